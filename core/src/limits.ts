@@ -1,0 +1,20 @@
+/** Input limits shared by the forms and the server. Text lengths count Unicode code points. */
+export const LIMITS = {
+  requestBodyBytes: 1024 * 1024,
+  sessionsPerBatch: 50,
+  entriesPerSession: 50,
+  longText: 10_000,
+  shortText: 2_000,
+  name: 80,
+  email: 254,
+  passwordMin: 8,
+  passwordMax: 128,
+  goalTitleMin: 3,
+  goalTitleMax: 120,
+  goalUnit: 30,
+  durationMinutes: 1_440,
+  trialsPerEntry: 1_000,
+  pendingInvites: 50,
+  defaultPageSize: 50,
+  maxPageSize: 200,
+} as const;

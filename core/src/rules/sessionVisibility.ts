@@ -1,0 +1,30 @@
+export interface SessionReader {
+  userId: string;
+  /** Ids of the goals in the reader's areas, or null if the reader is not scoped. */
+  visibleGoalIds: ReadonlySet<string> | null;
+}
+
+export interface SessionVisibility<Entry> {
+  entries: Entry[];
+  /** Whether the reader sees "what happened", "next steps", the rating and the addenda. */
+  textShared: boolean;
+  /** Whether the reader sees the notes of `entries`. */
+  entryNotesShared: boolean;
+}
+
+/** Returns the parts of `session` that `reader` may see, or null if the whole session is hidden. */
+export function getSessionVisibility<Entry extends { goalId: string }>(
+  reader: SessionReader,
+  session: { authorId: string | null; voided: boolean; entries: Entry[] },
+): SessionVisibility<Entry> | null {
+  const { visibleGoalIds } = reader;
+  const entries = visibleGoalIds
+    ? session.entries.filter((entry) => visibleGoalIds.has(entry.goalId))
+    : session.entries;
+
+  if (session.authorId === reader.userId) return { entries, textShared: true, entryNotesShared: true };
+  if (visibleGoalIds && entries.length === 0) return null;
+  // A voided session may describe another child, so only its author reads its text.
+  if (session.voided) return { entries, textShared: false, entryNotesShared: false };
+  return { entries, textShared: entries.length === session.entries.length, entryNotesShared: true };
+}

@@ -1,0 +1,137 @@
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import type { Endpoint } from "./endpoint";
+import { codeField, countCodePoints, createNameField, emailField, idField, instantSchema } from "./fields";
+
+export const userSchema = z.object({
+  id: idField,
+  email: z.string(),
+  displayName: z.string(),
+  emailConfirmed: z.boolean(),
+  hasPassword: z.boolean(),
+  createdAt: instantSchema,
+  deletionRequestedAt: instantSchema.nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+/** Not trimmed: every character counts. NFC makes keyboards that compose accents differently agree. */
+const passwordField = z
+  .string("Password is needed.")
+  .normalize("NFC")
+  .min(1, { error: "Password is needed.", abort: true })
+  .refine(
+    (password) => countCodePoints(password) <= LIMITS.passwordMax,
+    `Password can be up to ${LIMITS.passwordMax} characters.`,
+  );
+
+const newPasswordField = passwordField
+  .refine(
+    (password) => countCodePoints(password) >= LIMITS.passwordMin,
+    `Password needs at least ${LIMITS.passwordMin} characters.`,
+  )
+  .meta({ minLength: LIMITS.passwordMin, maxLength: LIMITS.passwordMax });
+
+const ADULT_MESSAGE = "Please confirm that you are 18 or older.";
+
+/** What every new account must provide, whichever way it signs up. */
+export const newProfileSchema = z.object({
+  displayName: createNameField("Your name"),
+  isAdult: z.boolean(ADULT_MESSAGE).refine((isAdult): boolean => isAdult, ADULT_MESSAGE),
+});
+
+export const signUpSchema = newProfileSchema.extend({ email: emailField, password: newPasswordField });
+export type SignUpInput = z.output<typeof signUpSchema>;
+
+export const signInSchema = z.object({ email: emailField, password: passwordField });
+export type SignInInput = z.output<typeof signInSchema>;
+
+export const emailLinkSchema = z.object({
+  email: emailField,
+  code: codeField.optional(),
+  displayName: newProfileSchema.shape.displayName.optional(),
+  isAdult: z.boolean(ADULT_MESSAGE).optional(),
+  cancelDeletion: z.boolean().optional().describe("Cancels a pending deletion request and signs in."),
+});
+export type EmailLinkInput = z.output<typeof emailLinkSchema>;
+
+export const codeBodySchema = z.object({ code: codeField });
+
+export const accountChangesSchema = z.object({
+  displayName: newProfileSchema.shape.displayName.optional(),
+  email: emailField.optional().describe("Only while the current address is unconfirmed."),
+});
+export type AccountChanges = z.output<typeof accountChangesSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordField.optional().describe("Not needed after a fresh email link sign-in."),
+  newPassword: newPasswordField,
+});
+export type PasswordChangeInput = z.output<typeof passwordChangeSchema>;
+
+const credentialsSchema = z.object({ token: z.string(), user: userSchema });
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+const userResponseSchema = z.object({ user: userSchema });
+
+export const accountEndpoints = {
+  signUp: {
+    method: "POST",
+    path: "/auth/signup",
+    summary: "Creates an account and mails a confirmation code.",
+    isPublic: true,
+    body: signUpSchema,
+    response: credentialsSchema,
+    status: 201,
+  },
+  signIn: {
+    method: "POST",
+    path: "/auth/signin",
+    summary: "Signs in with a password.",
+    isPublic: true,
+    body: signInSchema,
+    response: credentialsSchema,
+  },
+  signInWithEmailLink: {
+    method: "POST",
+    path: "/auth/email-link",
+    summary:
+      "Without `code`, mails one and answers 202. With `code`, signs in; a new account also needs `isAdult` and `displayName`.",
+    isPublic: true,
+    body: emailLinkSchema,
+    response: credentialsSchema.optional(),
+  },
+  confirmEmail: {
+    method: "POST",
+    path: "/auth/confirm-email",
+    summary: "Confirms the account's address with the mailed code.",
+    body: codeBodySchema,
+    response: userResponseSchema,
+  },
+  resendConfirmation: {
+    method: "POST",
+    path: "/auth/resend-confirmation",
+    summary: "Mails a new confirmation code.",
+    emptyStatus: 202,
+  },
+  signOut: { method: "POST", path: "/auth/signout", summary: "Ends the token of this request." },
+  getAccount: {
+    method: "GET",
+    path: "/account",
+    summary: "Returns the signed-in user.",
+    response: userResponseSchema,
+  },
+  updateAccount: {
+    method: "PATCH",
+    path: "/account",
+    summary: "Changes the display name, or corrects an unconfirmed address.",
+    body: accountChangesSchema,
+    response: userResponseSchema,
+  },
+  changePassword: {
+    method: "PUT",
+    path: "/account/password",
+    summary: "Sets a new password and ends the account's other tokens.",
+    body: passwordChangeSchema,
+    response: userResponseSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,24 @@
+import { z } from "zod";
+import type { Endpoint } from "./endpoint";
+import { createIntegerField } from "./fields";
+
+export const careAreaSchema = z.object({
+  key: z.string(),
+  plainName: z.string(),
+  clinicalTerm: z.string(),
+  sortOrder: z.int(),
+  active: z.boolean(),
+  version: z.int(),
+});
+export type CareArea = z.infer<typeof careAreaSchema>;
+
+export const careAreaEndpoints = {
+  listCareAreas: {
+    method: "GET",
+    path: "/care-areas",
+    summary: "Returns the care areas changed after version `since`, deactivated ones included.",
+    isPublic: true,
+    query: z.object({ since: createIntegerField("Version", 0, 2 ** 31 - 1).default(0) }),
+    response: z.object({ areas: z.array(careAreaSchema), version: z.int() }),
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,53 @@
+import type { z } from "zod";
+
+/** One HTTP route. The server's router, the app's client and the API reference are all derived from these. */
+export interface Endpoint {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  /** Express path. Every parameter is a UUID. */
+  path: string;
+  summary: string;
+  /** Set on routes that need no bearer token. */
+  isPublic?: true;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  response?: z.ZodType;
+  /** Success status of a response with a body. Defaults to 200. */
+  status?: number;
+  /** Success status of a response without a body. Defaults to 204. */
+  emptyStatus?: number;
+  /** Media type of a streamed download. */
+  download?: "text/csv" | "application/json";
+}
+
+type PathParameterName<Path extends string> = Path extends `${string}:${infer Name}/${infer Rest}`
+  ? Name | PathParameterName<Rest>
+  : Path extends `${string}:${infer Name}`
+    ? Name
+    : never;
+
+export type EndpointParams<E extends Endpoint> = Record<PathParameterName<E["path"]>, string>;
+
+type SchemaKey = "query" | "body" | "response";
+
+/** What a client sends for `Key`. */
+export type EndpointInput<E extends Endpoint, Key extends SchemaKey> =
+  E extends Record<Key, infer Schema extends z.ZodType> ? z.input<Schema> : undefined;
+
+/** The value of `Key` after validation. */
+export type EndpointOutput<E extends Endpoint, Key extends SchemaKey> =
+  E extends Record<Key, infer Schema extends z.ZodType> ? z.output<Schema> : undefined;
+
+export type EndpointResponse<E extends Endpoint> = E extends { response: infer Schema extends z.ZodType }
+  ? z.output<Schema>
+  : void;
+
+export function buildEndpointPath(endpoint: Endpoint, params: Record<string, string> = {}): string {
+  return endpoint.path.replace(/:(\w+)/g, (_match, name: string) => {
+    const value = params[name];
+    if (value === undefined) throw new Error(`Missing path parameter "${name}" for ${endpoint.path}`);
+    return encodeURIComponent(value);
+  });
+}
+
+/** Response header with the server's clock as an ISO 8601 instant. */
+export const SERVER_TIME_HEADER = "server-time";

@@ -1,0 +1,57 @@
+import { z } from "zod";
+
+/** HTTP status of each error code. */
+export const ERROR_STATUSES = {
+  "invalid-input": 400,
+  "invalid-code": 400,
+  "profile-required": 400,
+  "wrong-password": 400,
+  unauthenticated: 401,
+  "invalid-credentials": 401,
+  forbidden: 403,
+  "https-required": 403,
+  "email-unconfirmed": 403,
+  "deletion-pending": 403,
+  "invite-wrong-address": 403,
+  "not-found": 404,
+  conflict: 409,
+  "email-taken": 409,
+  "already-member": 409,
+  "invite-limit": 409,
+  "session-locked": 409,
+  "session-deleted": 409,
+  "measure-type-changed": 409,
+  "org-required": 409,
+  "invite-expired": 410,
+  "invite-used": 410,
+  "invite-revoked": 410,
+  "payload-too-large": 413,
+  "rate-limited": 429,
+  internal: 500,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+const fieldErrorSchema = z.object({ field: z.string(), message: z.string() });
+export type FieldError = z.infer<typeof fieldErrorSchema>;
+
+export const errorBodySchema = z.object({
+  code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
+  message: z.string(),
+  details: z.array(fieldErrorSchema).optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
+
+const MAX_REPORTED_ISSUES = 20;
+
+export function describeValidationError(error: z.ZodError): ErrorBody {
+  const details = error.issues
+    .slice(0, MAX_REPORTED_ISSUES)
+    .map((issue) => ({ field: issue.path.join("."), message: issue.message }));
+  return {
+    code: "invalid-input",
+    message: details[0]?.message ?? "Something is not filled in right.",
+    details,
+  };
+}

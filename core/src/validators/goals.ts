@@ -1,0 +1,130 @@
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import { findMeasureValueError } from "../rules/measures";
+import type { Endpoint } from "./endpoint";
+import {
+  areaKeyField,
+  createDateField,
+  createLineField,
+  createNumberField,
+  createTextField,
+  dateSchema,
+  idField,
+  instantSchema,
+} from "./fields";
+
+export const measureTypeSchema = z.enum(["rating", "percent", "count"], "Choose how this goal is measured.");
+export type MeasureType = z.infer<typeof measureTypeSchema>;
+
+export const goalStatusSchema = z.enum(
+  ["active", "achieved", "archived"],
+  "Status must be active, achieved or archived.",
+);
+export type GoalStatus = z.infer<typeof goalStatusSchema>;
+
+export const targetChangeSchema = z.object({
+  changedAt: instantSchema,
+  previousBaseline: z.number(),
+  previousTarget: z.number(),
+  baseline: z.number(),
+  target: z.number(),
+});
+export type TargetChange = z.infer<typeof targetChangeSchema>;
+
+export const goalSchema = z.object({
+  id: idField,
+  childId: idField,
+  areaKey: z.string(),
+  title: z.string(),
+  description: z.string(),
+  measureType: measureTypeSchema,
+  unit: z.string().describe("What a count goal counts; empty if not set."),
+  ratingLabels: z.array(z.string()).describe("Words for ratings 1 to 5; empty if not set."),
+  baseline: z.number(),
+  target: z.number(),
+  targetDate: dateSchema.nullable(),
+  status: goalStatusSchema,
+  achievedAt: instantSchema.nullable(),
+  history: z.array(targetChangeSchema).describe("Changes of baseline or target, oldest first."),
+  hasEntries: z.boolean(),
+  latestEntry: z.object({ sessionId: idField, startedAt: instantSchema, value: z.number() }).nullable(),
+  createdBy: idField.nullable(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Goal = z.infer<typeof goalSchema>;
+
+const RATING_LABELS_MESSAGE = "Give words for five rating levels, or for none.";
+
+const goalFieldsSchema = z.object({
+  areaKey: areaKeyField,
+  title: createLineField("Title", { min: LIMITS.goalTitleMin, max: LIMITS.goalTitleMax }),
+  description: createTextField("Description", { max: LIMITS.shortText }),
+  measureType: measureTypeSchema,
+  unit: createLineField("Unit", { max: LIMITS.goalUnit }),
+  ratingLabels: z
+    .array(createLineField("A rating's words", { max: LIMITS.name }), RATING_LABELS_MESSAGE)
+    .refine((labels) => labels.length === 0 || labels.length === 5, RATING_LABELS_MESSAGE),
+  baseline: createNumberField("Baseline"),
+  target: createNumberField("Target"),
+  targetDate: createDateField("Target date").nullable(),
+});
+
+type GoalScale = Pick<Goal, "measureType" | "baseline" | "target">;
+
+function checkGoalScale(goal: GoalScale, context: z.RefinementCtx): void {
+  for (const [field, label] of [
+    ["baseline", "Baseline"],
+    ["target", "Target"],
+  ] as const) {
+    const message = findMeasureValueError(label, goal.measureType, goal[field]);
+    if (message) context.addIssue({ code: "custom", path: [field], message });
+  }
+}
+
+/** Validates a stored goal with changes applied, since a partial update can change any one of the three. */
+export const goalScaleSchema = goalSchema
+  .pick({ measureType: true, baseline: true, target: true })
+  .superRefine(checkGoalScale);
+
+export const newGoalSchema = goalFieldsSchema
+  .extend({
+    description: goalFieldsSchema.shape.description.default(""),
+    unit: goalFieldsSchema.shape.unit.default(""),
+    ratingLabels: goalFieldsSchema.shape.ratingLabels.default([]),
+    targetDate: goalFieldsSchema.shape.targetDate.default(null),
+  })
+  .superRefine(checkGoalScale);
+export type NewGoal = z.output<typeof newGoalSchema>;
+
+export const goalChangesSchema = goalFieldsSchema.extend({ status: goalStatusSchema }).partial();
+export type GoalChanges = z.output<typeof goalChangesSchema>;
+
+const goalResponseSchema = z.object({ goal: goalSchema });
+
+export const goalEndpoints = {
+  listGoals: {
+    method: "GET",
+    path: "/children/:id/goals",
+    summary: "Lists a child's goals within the caller's areas; every status unless `status` is given.",
+    query: z.object({ status: goalStatusSchema.optional() }),
+    response: z.object({ goals: z.array(goalSchema) }),
+  },
+  createGoal: {
+    method: "POST",
+    path: "/children/:id/goals",
+    summary: "Adds a goal. Needs full access to its area.",
+    body: newGoalSchema,
+    response: goalResponseSchema,
+    status: 201,
+  },
+  getGoal: { method: "GET", path: "/goals/:id", summary: "Returns one goal.", response: goalResponseSchema },
+  updateGoal: {
+    method: "PATCH",
+    path: "/goals/:id",
+    summary:
+      "Edits a goal or changes its status. Once it has entries, its measure type is fixed and only the owner moves it to another area.",
+    body: goalChangesSchema,
+    response: goalResponseSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

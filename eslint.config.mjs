@@ -1,0 +1,124 @@
+import js from "@eslint/js";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const TEST_FILES = ["test/**", "*/tests/**"];
+
+const NO_TOOLING = {
+  regex: "(^|/)(dev|test|tests|bench)/",
+  message: "Product source must not import dev or test code.",
+};
+const NO_MOBILE = { regex: "(^|/)mobile(/|$)", message: "The backend must not import the app." };
+const NO_BACKEND = { regex: "(^|/)backend(/|$)", message: "The app must not import the backend." };
+const NO_CORE_PATHS = { regex: "(^|/)core/", message: "Import core as @inchstones/core." };
+const NO_SQL = { regex: "^(pg|drizzle-orm)(/|$)", message: "Only models hold SQL." };
+const NO_HTTP = {
+  regex: "^(express|ws|node:https?)$|/(routes|controllers|middleware)(/|$)",
+  message: "This layer knows no HTTP.",
+};
+const NO_NATIVE_MODULES = {
+  regex: "^expo-(?!font|status-bar)|^@react-native-(async-storage|community)/|/device/phone",
+  message: "Use the Device that the entry point hands in.",
+};
+const NO_SCREENS = { regex: "/screens/", message: "Only navigation and other screens import screens." };
+
+const BACKEND = [NO_TOOLING, NO_MOBILE, NO_CORE_PATHS];
+const MOBILE = [NO_TOOLING, NO_BACKEND, NO_CORE_PATHS];
+const APP = [...MOBILE, NO_NATIVE_MODULES];
+
+function restrictImports(files, patterns) {
+  return { files, rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns }] } };
+}
+
+export default defineConfig(
+  globalIgnores(["**/dist/", "**/.expo/", ".dev/", "test-results/", "mobile/android/", "mobile/ios/"]),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: "error",
+      "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+    },
+  },
+  { files: ["**/*.{js,cjs}", ...TEST_FILES], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/consistent-type-imports": "error",
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+    },
+  },
+  {
+    files: ["{mobile,dev/browser}/**/*.{ts,tsx}"],
+    plugins: { "react-hooks": reactHooks },
+    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+  },
+  {
+    files: ["{core,backend,mobile}/src/**", "{backend,mobile}/*.{ts,tsx}"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Identifier[name=/^(__DEV__|NODE_ENV)$/]",
+          message: "Entry points choose implementations.",
+        },
+      ],
+    },
+  },
+
+  // A later entry replaces an earlier one for the files that both match.
+  restrictImports(
+    ["core/src/**"],
+    [
+      NO_TOOLING,
+      NO_MOBILE,
+      NO_BACKEND,
+      { regex: "^(?!\\.|zod$|luxon$)", message: "core imports only zod and luxon." },
+    ],
+  ),
+  restrictImports(["backend/*.ts", "backend/src/**"], BACKEND),
+  restrictImports(
+    ["backend/src/{routes,controllers}/**"],
+    [...BACKEND, NO_SQL, { regex: "/models/", message: "Call a service." }],
+  ),
+  restrictImports(["backend/src/services/**"], [...BACKEND, NO_SQL, NO_HTTP]),
+  restrictImports(
+    ["backend/src/models/**"],
+    [...BACKEND, NO_HTTP, { regex: "/services/", message: "Models hold no rules." }],
+  ),
+  restrictImports(["mobile/index.ts"], MOBILE),
+  restrictImports(["mobile/App.tsx", "mobile/src/**"], APP),
+  restrictImports(["mobile/src/device/phone/**"], [...MOBILE, NO_SCREENS]),
+  restrictImports(
+    ["mobile/src/screens/**"],
+    [
+      ...APP,
+      {
+        regex: "^(axios|@tanstack/)|/offline/|/api/(?!requestError)",
+        allowTypeImports: true,
+        message: "Screens reach data through hooks.",
+      },
+    ],
+  ),
+  restrictImports(["mobile/src/hooks/**"], [...APP, NO_SCREENS]),
+  restrictImports(
+    ["mobile/src/{api,offline}/**"],
+    [...APP, NO_SCREENS, { regex: "/hooks/", message: "Hooks depend on this layer." }],
+  ),
+  restrictImports(
+    ["mobile/src/components/**"],
+    [
+      ...APP,
+      NO_SCREENS,
+      {
+        regex: "^(axios|@tanstack/)|/(api|auth|hooks|offline)/",
+        allowTypeImports: true,
+        message: "Components do not fetch.",
+      },
+    ],
+  ),
+);
