@@ -1,0 +1,47 @@
+import { APP_SCHEME, LIMITS, SERVER_TIME_HEADER } from "@inchstones/core";
+import cors from "cors";
+import express, { type Express } from "express";
+import helmet from "helmet";
+import { createErrorResponder } from "./middleware/errorResponder";
+import { createRequestLimit } from "./middleware/requestLimit";
+import { createRequestLogger } from "./middleware/requestLogger";
+import { createResponseHeaders } from "./middleware/responseHeaders";
+import { createApiRoutes } from "./routes/apiRoutes";
+import { createAppLinkRoutes } from "./routes/appLinkRoutes";
+import { createHealthRoutes } from "./routes/healthRoutes";
+import type { ServiceContext } from "./services/context";
+import { ServiceError } from "./services/serviceError";
+
+export interface AppOptions {
+  rateLimitScale: number;
+  /** Origin of a browser build of the app. It may call the API, and mailed links open it instead of the phone app. */
+  browserOrigin?: string;
+}
+
+const PREFLIGHT_MAX_AGE_SECONDS = 600;
+
+export function buildApp(context: ServiceContext, { rateLimitScale, browserOrigin }: AppOptions): Express {
+  const app = express();
+  app.set("etag", false);
+
+  app.use(createRequestLogger(context.logger), helmet(), createResponseHeaders(context.clock));
+  if (browserOrigin) {
+    app.use(
+      cors({
+        origin: browserOrigin,
+        exposedHeaders: [SERVER_TIME_HEADER],
+        maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+      }),
+    );
+  }
+  app.use(createRequestLimit(rateLimitScale), express.json({ limit: LIMITS.requestBodyBytes }));
+
+  app.use(createApiRoutes(context));
+  app.use(createHealthRoutes(context));
+  app.use(createAppLinkRoutes(browserOrigin ? `${browserOrigin}/` : `${APP_SCHEME}://`));
+  app.use((_request, _response, next) =>
+    next(new ServiceError("not-found", "There is nothing at this address.")),
+  );
+  app.use(createErrorResponder(context.logger));
+  return app;
+}

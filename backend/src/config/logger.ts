@@ -1,0 +1,18 @@
+import { destination, pino, type DestinationStream, type Logger } from "pino";
+
+/** Error messages can quote query parameters or request bodies, so only the type, code and stack frames are logged. */
+function serializeError(error: unknown): object {
+  if (typeof error !== "object" || error === null) return { type: typeof error };
+  const { name, message, code, stack, cause } = error as NodeJS.ErrnoException;
+  const frames = stack
+    ?.replace(message, "")
+    .split("\n")
+    .slice(1)
+    .map((frame) => frame.trim());
+  return { type: name, code, frames, cause: cause === undefined ? undefined : serializeError(cause) };
+}
+
+/** Log errors under the `error` key so that they pass through `serializeError`. */
+export function createLogger(stream: DestinationStream = destination({ sync: false })): Logger {
+  return pino({ base: null, serializers: { error: serializeError } }, stream);
+}

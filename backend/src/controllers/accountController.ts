@@ -1,0 +1,36 @@
+import type { accountEndpoints } from "@inchstones/core";
+import * as accountService from "../services/accountService";
+import * as signInService from "../services/signInService";
+import { revokeCallerToken } from "../services/tokenService";
+import type { Controller } from "./types";
+
+export const accountController: Controller<typeof accountEndpoints> = {
+  signUp: (context, { body, ipAddress }) => signInService.signUp(context, body, ipAddress),
+
+  signIn: (context, { body, ipAddress }) => signInService.signInWithPassword(context, body, ipAddress),
+
+  async signInWithEmailLink(context, { body, ipAddress }) {
+    if (body.code) return signInService.signInWithEmailCode(context, { ...body, code: body.code }, ipAddress);
+    await signInService.requestEmailLink(context, body.email, ipAddress);
+    return undefined;
+  },
+
+  confirmEmail: async (context, { caller, body, ipAddress }) => ({
+    user: await accountService.confirmEmail(context, caller, body.code, ipAddress),
+  }),
+
+  resendConfirmation: (context, { caller, ipAddress }) =>
+    accountService.resendConfirmation(context, caller, ipAddress),
+
+  signOut: (context, { caller }) => revokeCallerToken(context, caller),
+
+  getAccount: async (context, { caller }) => ({ user: await accountService.getAccount(context, caller) }),
+
+  updateAccount: async (context, { caller, body, ipAddress }) => ({
+    user: await accountService.updateAccount(context, caller, body, ipAddress),
+  }),
+
+  changePassword: async (context, { caller, body, ipAddress }) => ({
+    user: await accountService.changePassword(context, caller, body, ipAddress),
+  }),
+};

@@ -1,0 +1,7 @@
+import type { careAreaEndpoints } from "@inchstones/core";
+import { listCareAreaChanges } from "../services/careAreaService";
+import type { Controller } from "./types";
+
+export const careAreaController: Controller<typeof careAreaEndpoints> = {
+  listCareAreas: (context, { query }) => listCareAreaChanges(context, query.since),
+};

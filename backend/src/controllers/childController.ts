@@ -1,0 +1,23 @@
+import type { childEndpoints } from "@inchstones/core";
+import * as childService from "../services/childService";
+import type { Controller } from "./types";
+
+export const childController: Controller<typeof childEndpoints> = {
+  listChildren: async (context, { caller }) => ({
+    children: await childService.listChildren(context, caller),
+  }),
+
+  createChild: async (context, { caller, body }) => ({
+    child: await childService.createChild(context, caller, body),
+  }),
+
+  getChild: async (context, { caller, params }) => ({
+    child: await childService.getChild(context, caller, params.id),
+  }),
+
+  updateChild: async (context, { caller, params, body }) => ({
+    child: await childService.updateChild(context, caller, params.id, body),
+  }),
+
+  deleteChild: (context, { caller, params }) => childService.deleteChild(context, caller, params.id),
+};

@@ -1,0 +1,28 @@
+import type { Endpoint, EndpointOutput, EndpointParams, EndpointResponse } from "@inchstones/core";
+import type { Caller } from "../services/authorization";
+import type { ServiceContext } from "../services/context";
+
+/** A request after authentication and validation. */
+export interface EndpointRequest<E extends Endpoint> {
+  caller: E extends { isPublic: true } ? undefined : Caller;
+  params: EndpointParams<E>;
+  query: EndpointOutput<E, "query">;
+  body: EndpointOutput<E, "body">;
+  ipAddress: string;
+}
+
+export interface Download {
+  /** Must hold nothing about a child. */
+  fileName: string;
+  chunks: AsyncIterable<string>;
+}
+
+type EndpointResult<E extends Endpoint> = E extends { download: string } ? Download : EndpointResponse<E>;
+
+/** One handler for each of `Endpoints`, under the same name. */
+export type Controller<Endpoints extends Record<string, Endpoint>> = {
+  [Name in keyof Endpoints]: (
+    context: ServiceContext,
+    request: EndpointRequest<Endpoints[Name]>,
+  ) => Promise<EndpointResult<Endpoints[Name]>>;
+};

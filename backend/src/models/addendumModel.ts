@@ -1,0 +1,7 @@
+import type { Database } from "./database";
+
+export type AddendumModel = object;
+
+export function createAddendumModel(_database: Database): AddendumModel {
+  return {};
+}

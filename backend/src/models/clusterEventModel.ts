@@ -1,0 +1,17 @@
+import type { ClusterEvent } from "../ports/clusterEvents";
+import type { Database } from "./database";
+
+export const CLUSTER_EVENT_CHANNEL = "inchstones_events";
+
+export interface ClusterEventModel {
+  /** Sends `event` to every server. Inside a transaction, it is sent only on commit. */
+  publishEvent(event: ClusterEvent): Promise<void>;
+}
+
+export function createClusterEventModel({ client }: Database): ClusterEventModel {
+  return {
+    async publishEvent(event) {
+      await client.query("select pg_notify($1, $2)", [CLUSTER_EVENT_CHANNEL, JSON.stringify(event)]);
+    },
+  };
+}

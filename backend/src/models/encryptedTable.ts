@@ -1,0 +1,64 @@
+import { getTableColumns, type SQL } from "drizzle-orm";
+import type { LockStrength, PgColumn, PgTable } from "drizzle-orm/pg-core";
+import type { Database } from "./database";
+
+export type TableWithCiphertext = PgTable & { id: PgColumn; ciphertext: PgColumn };
+
+interface ListOptions {
+  orderBy?: (PgColumn | SQL)[];
+  limit?: number;
+}
+
+/** Queries over a table with a `ciphertext` column, which holds every record field that has no column of its own. */
+export interface EncryptedTable<Row> {
+  listRecords(condition: SQL | undefined, options?: ListOptions): Promise<Row[]>;
+  findRecord(condition: SQL | undefined): Promise<Row | undefined>;
+  /** The default strength does not block other transactions from inserting rows that reference this one. */
+  lockRecord(condition: SQL | undefined, strength?: LockStrength): Promise<Row | undefined>;
+  /** Inserts the record, or replaces the one with the same id. */
+  saveRecord(record: Row): Promise<void>;
+}
+
+export function createEncryptedTable<Row extends { id: string }>(
+  { orm, cipher }: Database,
+  table: TableWithCiphertext,
+): EncryptedTable<Row> {
+  function decryptRow(row: object): Row {
+    const { ciphertext, ...columns } = row as { id: string; ciphertext: Buffer };
+    return { ...columns, ...cipher.decryptContent<Row>(table, { id: columns.id, ciphertext }) };
+  }
+
+  async function listRecords(
+    condition: SQL | undefined,
+    { orderBy = [], limit }: ListOptions = {},
+  ): Promise<Row[]> {
+    const query = orm
+      .select()
+      .from(table)
+      .where(condition)
+      .orderBy(...orderBy);
+    return (await (limit === undefined ? query : query.limit(limit))).map(decryptRow);
+  }
+
+  return {
+    listRecords,
+
+    findRecord: async (condition) => (await listRecords(condition))[0],
+
+    async lockRecord(condition, strength = "no key update") {
+      const [row] = await orm.select().from(table).where(condition).for(strength);
+      return row && decryptRow(row);
+    },
+
+    async saveRecord({ id, ...fields }) {
+      const tableColumns = getTableColumns(table);
+      const columns = Object.fromEntries(Object.entries(fields).filter(([name]) => name in tableColumns));
+      const content = Object.fromEntries(Object.entries(fields).filter(([name]) => !(name in tableColumns)));
+      const row = { ...columns, ciphertext: cipher.encryptContent(table, id, content) };
+      await orm
+        .insert(table)
+        .values({ id, ...row })
+        .onConflictDoUpdate({ target: table.id, set: row });
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import type { Goal } from "@inchstones/core";
+import { eq } from "drizzle-orm";
+import type { Database } from "./database";
+import { createEncryptedTable } from "./encryptedTable";
+import { goals, type GoalRecord } from "./tables/goals";
+
+/** `hasEntries` counts voided entries too; `latestEntry` skips them. */
+export interface GoalUsage extends Pick<Goal, "hasEntries" | "latestEntry"> {
+  goalId: string;
+}
+
+export interface GoalModel {
+  findGoal(id: string): Promise<GoalRecord | undefined>;
+  /** Oldest first. */
+  listGoals(childId: string): Promise<GoalRecord[]>;
+  /** Reads the goal, and blocks changes to it and new entries for it until the transaction ends. */
+  lockGoal(id: string): Promise<GoalRecord | undefined>;
+  /** Inserts or replaces the goal. */
+  saveGoal(goal: GoalRecord): Promise<void>;
+  listGoalUsage(goalIds: string[]): Promise<GoalUsage[]>;
+}
+
+interface GoalUsageRow {
+  goalId: string;
+  hasEntries: boolean;
+  sessionId: string | null;
+  startedAt: Date;
+  value: number;
+}
+
+const GOAL_USAGE_SQL = `
+  select goal.id as "goalId", exists(select from goal_entries where goal_id = goal.id) as "hasEntries", latest.*
+  from unnest($1::uuid[]) as goal(id)
+  left join lateral (
+    select session_id as "sessionId", started_at as "startedAt", value from goal_entries
+    where goal_id = goal.id and not voided and not session_voided
+    order by started_at desc, session_id desc limit 1
+  ) as latest on true`;
+
+export function createGoalModel(database: Database): GoalModel {
+  const table = createEncryptedTable<GoalRecord>(database, goals);
+  return {
+    findGoal: (id) => table.findRecord(eq(goals.id, id)),
+    listGoals: (childId) =>
+      table.listRecords(eq(goals.childId, childId), { orderBy: [goals.createdAt, goals.id] }),
+    lockGoal: (id) => table.lockRecord(eq(goals.id, id), "update"),
+    saveGoal: table.saveRecord,
+
+    async listGoalUsage(goalIds) {
+      const { rows } = await database.client.query<GoalUsageRow>({
+        name: "listGoalUsage",
+        text: GOAL_USAGE_SQL,
+        values: [goalIds],
+      });
+      return rows.map(({ goalId, hasEntries, sessionId, startedAt, value }) => ({
+        goalId,
+        hasEntries,
+        latestEntry: sessionId ? { sessionId, startedAt: startedAt.toISOString(), value } : null,
+      }));
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import type { Database } from "./database";
+
+export type OrgLinkModel = object;
+
+export function createOrgLinkModel(_database: Database): OrgLinkModel {
+  return {};
+}

@@ -1,0 +1,116 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import type { Pool } from "pg";
+import { createAccessEventModel, type AccessEventModel } from "./accessEventModel";
+import { createAddendumModel, type AddendumModel } from "./addendumModel";
+import { createAssignmentModel, type AssignmentModel } from "./assignmentModel";
+import { createAuthTokenModel, type AuthTokenModel } from "./authTokenModel";
+import { createCareAreaModel, type CareAreaModel } from "./careAreaModel";
+import { createChildModel, type ChildModel } from "./childModel";
+import { createClusterEventModel, type ClusterEventModel } from "./clusterEventModel";
+import { createDeliveryModel, type DeliveryModel } from "./deliveryModel";
+import { createEmailCodeModel, type EmailCodeModel } from "./emailCodeModel";
+import { createGoalModel, type GoalModel } from "./goalModel";
+import { createInviteModel, type InviteModel } from "./inviteModel";
+import { createLastSessionModel, type LastSessionModel } from "./lastSessionModel";
+import { createMembershipModel, type MembershipModel } from "./membershipModel";
+import { createOrgModel, type OrgModel } from "./orgModel";
+import { createOrgLinkModel, type OrgLinkModel } from "./orgLinkModel";
+import { createOrgMemberModel, type OrgMemberModel } from "./orgMemberModel";
+import { createOutgoingMailModel, type OutgoingMailModel } from "./outgoingMailModel";
+import { createPostModel, type PostModel } from "./postModel";
+import { createProgressModel, type ProgressModel } from "./progressModel";
+import { createPurgeModel, type PurgeModel } from "./purgeModel";
+import { createReminderModel, type ReminderModel } from "./reminderModel";
+import { createSessionModel, type SessionModel } from "./sessionModel";
+import { createSessionSyncModel, type SessionSyncModel } from "./sessionSyncModel";
+import { createUserModel, type UserModel } from "./userModel";
+import type { Database } from "./database";
+import type { RecordCipher } from "./recordCipher";
+
+export interface Models {
+  accessEvents: AccessEventModel;
+  addenda: AddendumModel;
+  assignments: AssignmentModel;
+  authTokens: AuthTokenModel;
+  careAreas: CareAreaModel;
+  children: ChildModel;
+  clusterEvents: ClusterEventModel;
+  deliveries: DeliveryModel;
+  emailCodes: EmailCodeModel;
+  goals: GoalModel;
+  invites: InviteModel;
+  lastSessions: LastSessionModel;
+  memberships: MembershipModel;
+  orgs: OrgModel;
+  orgLinks: OrgLinkModel;
+  orgMembers: OrgMemberModel;
+  outgoingMail: OutgoingMailModel;
+  posts: PostModel;
+  progress: ProgressModel;
+  purge: PurgeModel;
+  reminders: ReminderModel;
+  sessions: SessionModel;
+  sessionSync: SessionSyncModel;
+  users: UserModel;
+}
+
+export interface Store extends Models {
+  /** Commits if `work` resolves and rolls back if it throws. A nested call joins the outer transaction. */
+  runTransaction<Result>(work: (store: Store) => Promise<Result>): Promise<Result>;
+  checkConnection(): Promise<void>;
+}
+
+function createModels(database: Database): Models {
+  return {
+    accessEvents: createAccessEventModel(database),
+    addenda: createAddendumModel(database),
+    assignments: createAssignmentModel(database),
+    authTokens: createAuthTokenModel(database),
+    careAreas: createCareAreaModel(database),
+    children: createChildModel(database),
+    clusterEvents: createClusterEventModel(database),
+    deliveries: createDeliveryModel(database),
+    emailCodes: createEmailCodeModel(database),
+    goals: createGoalModel(database),
+    invites: createInviteModel(database),
+    lastSessions: createLastSessionModel(database),
+    memberships: createMembershipModel(database),
+    orgs: createOrgModel(database),
+    orgLinks: createOrgLinkModel(database),
+    orgMembers: createOrgMemberModel(database),
+    outgoingMail: createOutgoingMailModel(database),
+    posts: createPostModel(database),
+    progress: createProgressModel(database),
+    purge: createPurgeModel(database),
+    reminders: createReminderModel(database),
+    sessions: createSessionModel(database),
+    sessionSync: createSessionSyncModel(database),
+    users: createUserModel(database),
+  };
+}
+
+function createStore(
+  client: Database["client"],
+  cipher: RecordCipher,
+  runTransaction: Store["runTransaction"],
+): Store {
+  return {
+    ...createModels({ orm: drizzle(client, { casing: "snake_case" }), client, cipher }),
+    runTransaction,
+    async checkConnection() {
+      await client.query("select 1");
+    },
+  };
+}
+
+export function createPostgresStore(pool: Pool, cipher: RecordCipher): Store {
+  return createStore(pool, cipher, async (work) => {
+    const client = await pool.connect();
+    const transactionStore: Store = createStore(client, cipher, (nestedWork) => nestedWork(transactionStore));
+    try {
+      return await drizzle(client).transaction(() => work(transactionStore));
+    } finally {
+      client.release();
+    }
+  });
+}

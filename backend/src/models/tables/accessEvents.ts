@@ -1,0 +1,47 @@
+import { accessEventTypeSchema, type AccessEventDetails } from "@inchstones/core";
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  date,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { users } from "./accounts";
+import { children } from "./children";
+import { INSTANT } from "./columns";
+import { orgs } from "./orgs";
+
+export const accessEventType = pgEnum("access_event_type", accessEventTypeSchema.enum);
+
+/** Append-only: a trigger rejects every change except the foreign key actions of a purge. */
+export const accessEvents = pgTable(
+  "access_events",
+  {
+    id: bigint({ mode: "number" }).primaryKey().generatedAlwaysAsIdentity(),
+    childId: uuid()
+      .notNull()
+      .references(() => children.id, { onDelete: "cascade" }),
+    type: accessEventType().notNull(),
+    actorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** The member whom the event is about. */
+    subjectId: uuid().references(() => users.id, { onDelete: "set null" }),
+    orgId: uuid().references(() => orgs.id, { onDelete: "set null" }),
+    details: jsonb().$type<AccessEventDetails>(),
+    /** The day in the child's time zone. Set on "opened" events only. */
+    localDate: date({ mode: "string" }),
+    occurredAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [
+    index().on(table.childId, table.id),
+    uniqueIndex("access_events_one_open_per_day")
+      .on(table.childId, table.actorId, table.localDate)
+      .where(sql`type = 'opened'`),
+  ],
+);
+export type AccessEventRecord = typeof accessEvents.$inferSelect;
+export type NewAccessEvent = typeof accessEvents.$inferInsert;

@@ -1,0 +1,14 @@
+import { boolean, integer, pgTable, text } from "drizzle-orm/pg-core";
+
+/** A trigger sets `version` on every insert and update, so a plain SQL change reaches the phones. */
+export const careAreas = pgTable("care_areas", {
+  key: text().primaryKey(),
+  plainName: text().notNull(),
+  clinicalTerm: text().notNull(),
+  sortOrder: integer().notNull(),
+  active: boolean().notNull().default(true),
+  version: integer().notNull().default(0),
+});
+
+/** One row: the counter behind `care_areas.version`. */
+export const careAreaVersion = pgTable("care_area_version", { version: integer().notNull() });

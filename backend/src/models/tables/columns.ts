@@ -1,0 +1,13 @@
+import { customType } from "drizzle-orm/pg-core";
+
+export const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
+
+/** Millisecond precision, so that a JavaScript Date round-trips exactly. */
+export const INSTANT = { withTimezone: true, precision: 3 } as const;
+
+/** A row of `Table` with its `ciphertext` column replaced by the decrypted `Content` fields. */
+export type DecryptedRow<Table extends { $inferSelect: object }, Content> = Omit<
+  Table["$inferSelect"],
+  "ciphertext"
+> &
+  Content;

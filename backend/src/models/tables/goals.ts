@@ -1,0 +1,50 @@
+import { goalStatusSchema, measureTypeSchema, type Goal, type TargetChange } from "@inchstones/core";
+import {
+  date,
+  doublePrecision,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { users } from "./accounts";
+import { careAreas } from "./careAreas";
+import { children } from "./children";
+import { bytea, INSTANT, type DecryptedRow } from "./columns";
+
+export const measureType = pgEnum("measure_type", measureTypeSchema.enum);
+export const goalStatus = pgEnum("goal_status", goalStatusSchema.enum);
+
+export const goals = pgTable(
+  "goals",
+  {
+    id: uuid().primaryKey(),
+    childId: uuid()
+      .notNull()
+      .references(() => children.id, { onDelete: "cascade" }),
+    areaKey: text()
+      .notNull()
+      .references(() => careAreas.key),
+    measureType: measureType().notNull(),
+    baseline: doublePrecision().notNull(),
+    target: doublePrecision().notNull(),
+    targetDate: date({ mode: "string" }),
+    status: goalStatus().notNull(),
+    achievedAt: timestamp(INSTANT),
+    history: jsonb().$type<TargetChange[]>().notNull(),
+    createdBy: uuid().references(() => users.id, { onDelete: "set null" }),
+    createdAt: timestamp(INSTANT).notNull(),
+    updatedAt: timestamp(INSTANT).notNull(),
+    ciphertext: bytea().notNull(),
+  },
+  (table) => [
+    index().on(table.childId),
+    unique("goals_id_measure_type_unique").on(table.id, table.measureType),
+  ],
+);
+export type GoalContent = Pick<Goal, "title" | "description" | "unit" | "ratingLabels">;
+export type GoalRecord = DecryptedRow<typeof goals, GoalContent>;

@@ -1,0 +1,50 @@
+import { sql } from "drizzle-orm";
+import { check, index, pgEnum, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import { users } from "./accounts";
+import { children } from "./children";
+import { bytea, INSTANT, type DecryptedRow } from "./columns";
+import { memberAccess } from "./memberships";
+import { orgs } from "./orgs";
+
+export const inviteRole = pgEnum("invite_role", ["parent", "caregiver", "therapist", "admin"]);
+export const inviteStatus = pgEnum("invite_status", [
+  "pending",
+  "accepted",
+  "declined",
+  "expired",
+  "revoked",
+]);
+
+/** An invite to a child's circle or to an organisation's roster. */
+export const invites = pgTable(
+  "invites",
+  {
+    id: uuid().primaryKey(),
+    childId: uuid().references(() => children.id, { onDelete: "cascade" }),
+    orgId: uuid().references(() => orgs.id, { onDelete: "cascade" }),
+    codeHash: bytea().notNull().unique("invites_code_hash_unique"),
+    /** Null for a QR invite. */
+    emailHash: bytea(),
+    role: inviteRole().notNull(),
+    /** Null for an organisation invite. */
+    access: memberAccess(),
+    areaScope: text().array().notNull(),
+    status: inviteStatus().notNull(),
+    invitedBy: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    createdAt: timestamp(INSTANT).notNull(),
+    expiresAt: timestamp(INSTANT).notNull(),
+    ciphertext: bytea().notNull(),
+  },
+  (table) => [
+    index().on(table.childId),
+    index().on(table.orgId),
+    index().on(table.emailHash),
+    check("invites_one_target", sql`(child_id is null) <> (org_id is null)`),
+  ],
+);
+export interface InviteContent {
+  email: string | null;
+}
+export type InviteRecord = DecryptedRow<typeof invites, InviteContent>;

@@ -1,0 +1,59 @@
+import { accessSchema, roleSchema } from "@inchstones/core";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  check,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { users } from "./accounts";
+import { children } from "./children";
+import { INSTANT } from "./columns";
+
+export const memberRole = pgEnum("member_role", roleSchema.enum);
+export const memberAccess = pgEnum("member_access", accessSchema.enum);
+export const memberStatus = pgEnum("member_status", ["active", "removed"]);
+export const membershipSource = pgEnum("membership_source", ["direct", "org"]);
+
+/** One row per child and user. A member who returns reuses their row. */
+export const memberships = pgTable(
+  "memberships",
+  {
+    id: uuid().primaryKey(),
+    childId: uuid()
+      .notNull()
+      .references(() => children.id, { onDelete: "cascade" }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    role: memberRole().notNull(),
+    access: memberAccess().notNull(),
+    areaScope: text().array().notNull(),
+    status: memberStatus().notNull(),
+    source: membershipSource().notNull(),
+    /** The owner's own last choices for this member, which an organisation's reassignment must not undo. */
+    ownerAccess: memberAccess(),
+    ownerAreaScope: text().array(),
+    /** Blocks reassignment by an organisation until the owner allows it. */
+    removedByOwner: boolean().notNull(),
+    addedBy: uuid().references(() => users.id, { onDelete: "set null" }),
+    createdAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.childId, table.userId),
+    uniqueIndex("memberships_one_owner")
+      .on(table.childId)
+      .where(sql`role = 'owner'`),
+    index().on(table.userId),
+    check(
+      "memberships_owner_unrestricted",
+      sql`role <> 'owner' or (access = 'full' and area_scope = '{}' and status = 'active')`,
+    ),
+  ],
+);
+export type MembershipRecord = typeof memberships.$inferSelect;

@@ -1,0 +1,57 @@
+import {
+  boolean,
+  date,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  timestamp,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { users } from "./accounts";
+import { INSTANT } from "./columns";
+
+export const reminderType = pgEnum("reminder_type", ["sessionLog", "boardDigest"]);
+
+export const reminders = pgTable(
+  "reminders",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    type: reminderType().notNull(),
+    enabled: boolean().notNull(),
+    /** ISO weekdays: Monday is 1. */
+    weekdays: smallint().array().notNull(),
+    /** Wall-clock time in `timeZone`, as HH:mm. */
+    time: text().notNull(),
+    timeZone: text().notNull(),
+    updatedAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.type] })],
+);
+export type ReminderRecord = typeof reminders.$inferSelect;
+
+export const pushDevices = pgTable("push_devices", {
+  deviceId: text().primaryKey(),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" }),
+  platform: text().notNull(),
+});
+export type PushDeviceRecord = typeof pushDevices.$inferSelect;
+
+/** The primary key allows one digest per user and local date, however many servers run. */
+export const digestDeliveries = pgTable(
+  "digest_deliveries",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    localDate: date({ mode: "string" }).notNull(),
+    sentAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.localDate] })],
+);
+export type DigestDeliveryRecord = typeof digestDeliveries.$inferSelect;

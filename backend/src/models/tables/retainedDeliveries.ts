@@ -1,0 +1,22 @@
+import { index, pgTable, smallint, timestamp, uuid } from "drizzle-orm/pg-core";
+import { users } from "./accounts";
+import { INSTANT } from "./columns";
+import { orgs } from "./orgs";
+import { locationType } from "./sessions";
+
+/** What an organisation keeps of a delivered session after the child is purged. */
+export const retainedDeliveries = pgTable(
+  "retained_deliveries",
+  {
+    id: uuid().primaryKey(),
+    orgId: uuid()
+      .notNull()
+      .references(() => orgs.id, { onDelete: "cascade" }),
+    therapistId: uuid().references(() => users.id, { onDelete: "set null" }),
+    startedAt: timestamp(INSTANT).notNull(),
+    durationMin: smallint().notNull(),
+    locationType: locationType().notNull(),
+  },
+  (table) => [index().on(table.orgId, table.startedAt, table.id)],
+);
+export type RetainedDeliveryRecord = typeof retainedDeliveries.$inferSelect;

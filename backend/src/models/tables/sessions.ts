@@ -1,0 +1,135 @@
+import { locationTypeSchema, type Trials } from "@inchstones/core";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  doublePrecision,
+  foreignKey,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  timestamp,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { users } from "./accounts";
+import { children } from "./children";
+import { bytea, INSTANT, type DecryptedRow } from "./columns";
+import { goals, measureType } from "./goals";
+import { orgs } from "./orgs";
+
+export const locationType = pgEnum("location_type", locationTypeSchema.enum);
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: uuid().primaryKey(),
+    childId: uuid()
+      .notNull()
+      .references(() => children.id, { onDelete: "cascade" }),
+    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    orgId: uuid().references(() => orgs.id, { onDelete: "set null" }),
+    startedAt: timestamp(INSTANT).notNull(),
+    durationMin: smallint().notNull(),
+    locationType: locationType().notNull(),
+    rating: smallint().notNull(),
+    voided: boolean().notNull(),
+    /** Keyed hashes of the revisions applied so far, oldest first, by which a replay is recognised. */
+    revisionHashes: text().array().notNull(),
+    lockedAt: timestamp(INSTANT).notNull(),
+    createdAt: timestamp(INSTANT).notNull(),
+    updatedAt: timestamp(INSTANT).notNull(),
+    ciphertext: bytea().notNull(),
+  },
+  (table) => [
+    index().on(table.childId, table.startedAt, table.id),
+    index().on(table.childId, table.authorId, table.startedAt, table.id),
+    index()
+      .on(table.orgId, table.startedAt, table.id)
+      .where(sql`org_id is not null`),
+  ],
+);
+/** All of a session's text is one ciphertext, because a decryption costs about the same at any size. */
+export interface SessionContent {
+  whatHappened: string;
+  nextSteps: string;
+  entryNotesByGoalId: Record<string, string>;
+}
+export type SessionRecord = DecryptedRow<typeof sessions, SessionContent>;
+
+/** What is left of a deleted session. It stops a stale phone from creating the session again. */
+export const sessionTombstones = pgTable(
+  "session_tombstones",
+  {
+    id: uuid().primaryKey(),
+    childId: uuid()
+      .notNull()
+      .references(() => children.id, { onDelete: "cascade" }),
+    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    deletedAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [index().on(table.childId)],
+);
+export type SessionTombstoneRecord = typeof sessionTombstones.$inferSelect;
+
+export const goalEntries = pgTable(
+  "goal_entries",
+  {
+    /** Client-made, and unique only within its session. */
+    id: uuid().notNull(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: "cascade" }),
+    goalId: uuid().notNull(),
+    measureType: measureType().notNull(),
+    value: doublePrecision().notNull(),
+    position: smallint().notNull(),
+    voided: boolean().notNull(),
+    trials: jsonb().$type<Trials>(),
+    /** These three are copies from the session, so that progress is read from one index alone. */
+    startedAt: timestamp(INSTANT).notNull(),
+    locationType: locationType().notNull(),
+    sessionVoided: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.sessionId, table.goalId] }),
+    // Including the measure type makes a type change and a concurrent first entry exclude each other.
+    foreignKey({
+      name: "goal_entries_goal_fk",
+      columns: [table.goalId, table.measureType],
+      foreignColumns: [goals.id, goals.measureType],
+    }).onDelete("cascade"),
+    index("goal_entries_progress").on(
+      table.goalId,
+      table.startedAt,
+      table.sessionId,
+      table.value,
+      table.locationType,
+      table.voided,
+      table.sessionVoided,
+    ),
+  ],
+);
+export type GoalEntryRecord = typeof goalEntries.$inferSelect;
+
+export const addenda = pgTable(
+  "addenda",
+  {
+    id: uuid().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: "cascade" }),
+    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    voidEntryIds: uuid().array().notNull(),
+    voidSession: boolean().notNull(),
+    createdAt: timestamp(INSTANT).notNull(),
+    ciphertext: bytea().notNull(),
+  },
+  (table) => [index().on(table.sessionId)],
+);
+export interface AddendumContent {
+  body: string;
+}
+export type AddendumRecord = DecryptedRow<typeof addenda, AddendumContent>;

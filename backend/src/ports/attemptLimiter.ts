@@ -1,0 +1,12 @@
+export interface AttemptPolicy {
+  name: string;
+  maxAttempts: number;
+  windowSeconds: number;
+}
+
+export interface AttemptLimiter {
+  /** Counts one attempt for `key` and resolves to false if that exceeds `policy`. */
+  consumeAttempt(policy: AttemptPolicy, key: string): Promise<boolean>;
+  /** Takes one counted attempt back. */
+  refundAttempt(policy: AttemptPolicy, key: string): Promise<void>;
+}

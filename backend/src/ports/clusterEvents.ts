@@ -1,0 +1,16 @@
+/** A message between servers. It holds ids only: NOTIFY payloads are small and not encrypted. */
+export type ClusterEvent =
+  | { type: "post.created" | "post.pinned" | "post.reply"; childId: string; postId: string }
+  | { type: "access.changed"; childId: string }
+  | { type: "tokens.revoked"; userId: string };
+
+export interface ClusterEventListener {
+  onEvent(event: ClusterEvent): void;
+  /** Events that are published while the source is disconnected are lost. */
+  onConnectionChange(isConnected: boolean): void;
+}
+
+export interface ClusterEventSource {
+  /** Resolves, once events are being received, to a function that ends the subscription. */
+  subscribe(listener: ClusterEventListener): Promise<() => Promise<void>>;
+}

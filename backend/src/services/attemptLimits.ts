@@ -1,0 +1,63 @@
+import type { AttemptPolicy } from "../ports/attemptLimiter";
+import { computeKeyedHash } from "../security/secrets";
+import type { ServiceContext } from "./context";
+import { ServiceError } from "./serviceError";
+
+const WINDOW_MINUTES = 15;
+
+/** Attempts per window. The limits per IP address leave room for a whole clinic behind one router. */
+const ATTEMPT_LIMITS = {
+  password: { perAccount: 10, perIpAddress: 150 },
+  codeMail: { perAccount: 6, perIpAddress: 150 },
+  emailCode: { perAccount: 15, perIpAddress: 150 },
+  /** Invite codes and organisation link codes. */
+  sharedCode: { perAccount: 10, perIpAddress: 100 },
+  inviteMail: { perAccount: 120, perIpAddress: 600 },
+} as const;
+
+export interface Attempt {
+  kind: keyof typeof ATTEMPT_LIMITS;
+  /** The email address or user id that the attempt counts against. */
+  account: string;
+  ipAddress: string;
+}
+
+function listCounters(
+  context: ServiceContext,
+  { kind, account, ipAddress }: Attempt,
+): [AttemptPolicy, string][] {
+  const { perAccount, perIpAddress } = ATTEMPT_LIMITS[kind];
+  const windowSeconds = WINDOW_MINUTES * 60;
+  const hashKey = (value: string): string =>
+    computeKeyedHash(context.indexKey, "attempt", value).toString("base64url");
+  return [
+    [{ name: `${kind}.account`, maxAttempts: perAccount, windowSeconds }, hashKey(account)],
+    [{ name: `${kind}.ip`, maxAttempts: perIpAddress, windowSeconds }, hashKey(ipAddress)],
+  ];
+}
+
+/** Counts `attempt` or throws 429. Call it outside transactions: the limiter takes its own connection. */
+export async function countAttempt(context: ServiceContext, attempt: Attempt): Promise<void> {
+  for (const [policy, key] of listCounters(context, attempt)) {
+    if (!(await context.attemptLimiter.consumeAttempt(policy, key))) {
+      throw new ServiceError(
+        "rate-limited",
+        `Too many tries. Please wait ${WINDOW_MINUTES} minutes and try again.`,
+      );
+    }
+  }
+}
+
+/** Counts `attempt` only if `work` throws. It is counted first so that parallel guesses cannot exceed the limit. */
+export async function limitFailedAttempts<Result>(
+  context: ServiceContext,
+  attempt: Attempt,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  await countAttempt(context, attempt);
+  const result = await work();
+  await Promise.all(
+    listCounters(context, attempt).map(([policy, key]) => context.attemptLimiter.refundAttempt(policy, key)),
+  );
+  return result;
+}

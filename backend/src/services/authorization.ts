@@ -1,0 +1,71 @@
+import { hasPermission, type Permission } from "@inchstones/core";
+import type { CallerMembership, CallerRecord } from "../models/authTokenModel";
+import type { ChildRecord } from "../models/tables/children";
+import type { MembershipRecord } from "../models/tables/memberships";
+import { runInTransaction, type ServiceContext } from "./context";
+import { ServiceError } from "./serviceError";
+
+export type Caller = CallerRecord;
+
+/** The same error whether or not the requested record exists. */
+export function createForbiddenError(): ServiceError {
+  return new ServiceError("forbidden", "You don't have access to this.");
+}
+
+export function findAuthorizedMembership(
+  caller: Caller,
+  childId: string,
+  permission: Permission,
+): CallerMembership | undefined {
+  const membership = caller.memberships.find((candidate) => candidate.childId === childId);
+  return hasPermission(membership, permission) ? membership : undefined;
+}
+
+/** The access check for every request about a child. Returns the caller's membership or throws 403. */
+export function authorize(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  permission: Permission,
+): CallerMembership {
+  const membership = findAuthorizedMembership(caller, childId, permission);
+  if (!membership) throw createForbiddenError();
+  context.readRecorder.recordRead(membership);
+  return membership;
+}
+
+export interface LockedCircle {
+  child: ChildRecord;
+  /** The caller's membership, read after the lock was taken. */
+  membership: MembershipRecord;
+}
+
+/**
+ * Runs `work` in a transaction that holds the child's row lock, which serializes all changes to a circle.
+ * `permission` is checked again under the lock, because a concurrent change may have withdrawn it.
+ */
+export async function runWithCircleLock<Result>(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  permission: Permission,
+  work: (transaction: ServiceContext, circle: LockedCircle) => Promise<Result>,
+): Promise<Result> {
+  authorize(context, caller, childId, permission);
+  return runInTransaction(context, async (transaction) => {
+    const child = await transaction.store.children.lockChild(childId);
+    const membership = await transaction.store.memberships.findMembership(childId, caller.userId);
+    if (!child || child.deletedAt || !membership || !hasPermission(membership, permission))
+      throw createForbiddenError();
+    return work(transaction, { child, membership });
+  });
+}
+
+export function requireConfirmedEmail(caller: Caller): void {
+  if (!caller.emailConfirmed) {
+    throw new ServiceError(
+      "email-unconfirmed",
+      "Please confirm your email address first, with the code we sent you.",
+    );
+  }
+}

@@ -1,0 +1,136 @@
+import { randomUUID } from "node:crypto";
+import { membershipSchema, type Child, type ChildChanges, type NewChild } from "@inchstones/core";
+import { DateTime } from "luxon";
+import type { CallerMembership } from "../models/authTokenModel";
+import type { ChildRecord } from "../models/tables/children";
+import type { MembershipRecord } from "../models/tables/memberships";
+import { lockCallerUser } from "./accountService";
+import {
+  authorize,
+  createForbiddenError,
+  requireConfirmedEmail,
+  runWithCircleLock,
+  type Caller,
+} from "./authorization";
+import { runInTransaction, type ServiceContext } from "./context";
+import { loadDisplayNames } from "./displayNames";
+import { createFieldError } from "./serviceError";
+
+/** Builds the caller's view of the child of each of `memberships`. */
+async function loadChildren(
+  context: ServiceContext,
+  userId: string,
+  memberships: CallerMembership[],
+): Promise<Child[]> {
+  const { store } = context;
+  const orgIds = memberships.flatMap((membership) => membership.assignedOrgIds);
+  const [children, lastSessionTimes, orgs] = await Promise.all([
+    store.children.listChildren(memberships.map((membership) => membership.childId)),
+    store.lastSessions.findLastSessionTimes(userId, memberships),
+    orgIds.length > 0 ? store.orgs.listOrgs(orgIds) : [],
+  ]);
+  const getDisplayName = await loadDisplayNames(
+    context,
+    children.map((child) => child.ownerId),
+  );
+
+  return memberships.flatMap((membership) => {
+    const child = children.find(({ id }) => id === membership.childId);
+    if (!child) return [];
+    return {
+      id: child.id,
+      firstName: child.firstName,
+      dob: child.dob,
+      notes: child.notes,
+      timeZone: child.timeZone,
+      ownerId: child.ownerId,
+      ownerName: getDisplayName(child.ownerId),
+      createdAt: child.createdAt.toISOString(),
+      lastSessionAt: lastSessionTimes.get(child.id)?.toISOString() ?? null,
+      membership: membershipSchema.parse(membership),
+      assignedOrgs: orgs
+        .filter(({ id }) => membership.assignedOrgIds.includes(id))
+        .map(({ id, name }) => ({ id, name })),
+    };
+  });
+}
+
+async function loadChild(context: ServiceContext, membership: CallerMembership): Promise<Child> {
+  const [child] = await loadChildren(context, membership.userId, [membership]);
+  if (!child) throw createForbiddenError();
+  return child;
+}
+
+function validateBirthDate({ clock }: ServiceContext, { dob, timeZone }: ChildRecord): void {
+  if (dob && DateTime.fromISO(dob, { zone: timeZone }).toJSDate() > clock.now()) {
+    throw createFieldError("dob", "Date of birth can't be in the future.");
+  }
+}
+
+export async function listChildren(context: ServiceContext, caller: Caller): Promise<Child[]> {
+  const children = await loadChildren(context, caller.userId, caller.memberships);
+  return children.sort(
+    (a, b) => a.firstName.localeCompare(b.firstName) || a.createdAt.localeCompare(b.createdAt),
+  );
+}
+
+export async function getChild(context: ServiceContext, caller: Caller, childId: string): Promise<Child> {
+  return loadChild(context, authorize(context, caller, childId, "read"));
+}
+
+export async function createChild(context: ServiceContext, caller: Caller, input: NewChild): Promise<Child> {
+  requireConfirmedEmail(caller);
+  const createdAt = context.clock.now();
+  const child: ChildRecord = {
+    ...input,
+    id: randomUUID(),
+    ownerId: caller.userId,
+    createdAt,
+    deletedAt: null,
+  };
+  validateBirthDate(context, child);
+  const membership: MembershipRecord = {
+    id: randomUUID(),
+    childId: child.id,
+    userId: caller.userId,
+    role: "owner",
+    access: "full",
+    areaScope: [],
+    status: "active",
+    source: "direct",
+    ownerAccess: null,
+    ownerAreaScope: null,
+    removedByOwner: false,
+    addedBy: caller.userId,
+    createdAt,
+  };
+
+  await runInTransaction(context, async (transaction) => {
+    // The lock keeps a concurrent account deletion from missing this child.
+    await lockCallerUser(transaction, caller);
+    await transaction.store.children.saveChild(child);
+    await transaction.store.memberships.saveMembership(membership);
+  });
+  return loadChild(context, { ...membership, childTimeZone: child.timeZone, assignedOrgIds: [] });
+}
+
+export async function updateChild(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  changes: ChildChanges,
+): Promise<Child> {
+  await runWithCircleLock(context, caller, childId, "manageCircle", async ({ store }, { child }) => {
+    const updatedChild = { ...child, ...changes };
+    validateBirthDate(context, updatedChild);
+    await store.children.saveChild(updatedChild);
+  });
+  return getChild(context, caller, childId);
+}
+
+export function deleteChild(context: ServiceContext, caller: Caller, childId: string): Promise<void> {
+  return runWithCircleLock(context, caller, childId, "manageCircle", async ({ store, clock }, { child }) => {
+    await store.children.saveChild({ ...child, deletedAt: clock.now() });
+    await store.clusterEvents.publishEvent({ type: "access.changed", childId });
+  });
+}

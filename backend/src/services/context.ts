@@ -1,0 +1,39 @@
+import type { KeyObject } from "node:crypto";
+import type { Logger } from "pino";
+import type { Store } from "../models/store";
+import type { AttemptLimiter } from "../ports/attemptLimiter";
+import type { Clock } from "../ports/clock";
+import type { Mailer } from "../ports/mailer";
+import type { PasswordHasher } from "../ports/passwordHasher";
+import type { PushSender } from "../ports/pushSender";
+import { createReadRecorder, type ReadRecorder } from "./readRecorder";
+
+export interface ServiceDependencies {
+  store: Store;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  pushSender: PushSender;
+  passwordHasher: PasswordHasher;
+  attemptLimiter: AttemptLimiter;
+  indexKey: KeyObject;
+  /** The server's public address, without a trailing slash. */
+  publicUrl: string;
+}
+
+/** The first argument of every service function. */
+export interface ServiceContext extends ServiceDependencies {
+  readRecorder: ReadRecorder;
+}
+
+export function createServiceContext(dependencies: ServiceDependencies): ServiceContext {
+  return { ...dependencies, readRecorder: createReadRecorder(dependencies) };
+}
+
+/** Calls `work` with a context whose store is bound to one transaction. A nested call joins the outer one. */
+export function runInTransaction<Result>(
+  context: ServiceContext,
+  work: (transaction: ServiceContext) => Promise<Result>,
+): Promise<Result> {
+  return context.store.runTransaction((store) => work({ ...context, store }));
+}

@@ -1,0 +1,79 @@
+import { timingSafeEqual } from "node:crypto";
+import { MINUTE_MS } from "@inchstones/core";
+import { buildConfirmationMail, buildSignInMail } from "../mail/accountMail";
+import type { EmailCodeRecord } from "../models/tables/accounts";
+import { computeKeyedHash, generateCode } from "../security/secrets";
+import { limitFailedAttempts } from "./attemptLimits";
+import { runInTransaction, type ServiceContext } from "./context";
+import { enqueueMail } from "./mailService";
+import { createFieldError, type ServiceError } from "./serviceError";
+
+const CODE_LIFETIME_MINUTES = 10;
+const MAX_FAILED_ATTEMPTS = 5;
+
+type Purpose = EmailCodeRecord["purpose"];
+
+export function hashEmail({ indexKey }: ServiceContext, email: string): Buffer {
+  return computeKeyedHash(indexKey, "email", email);
+}
+
+export function createInvalidCodeError(): ServiceError {
+  return createFieldError(
+    "code",
+    "That code is not right, or it has expired. Check it or ask for a new one.",
+    "invalid-code",
+  );
+}
+
+/** Mails a new code to `email`, replacing any earlier code for the same `purpose`. */
+export async function sendEmailCode(context: ServiceContext, email: string, purpose: Purpose): Promise<void> {
+  const code = generateCode();
+  const mailFields = { to: email, code, lifetimeMinutes: CODE_LIFETIME_MINUTES };
+  const mail =
+    purpose === "sign-in"
+      ? buildSignInMail(mailFields, context.publicUrl)
+      : buildConfirmationMail(mailFields);
+
+  await runInTransaction(context, async (transaction) => {
+    await transaction.store.emailCodes.saveCode({
+      emailHash: hashEmail(context, email),
+      purpose,
+      codeHash: computeKeyedHash(context.indexKey, "email-code", code),
+      failedAttempts: 0,
+      expiresAt: new Date(context.clock.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS),
+    });
+    await enqueueMail(transaction, mail);
+  });
+}
+
+interface CodeSubmission {
+  email: string;
+  purpose: Purpose;
+  code: string;
+  ipAddress: string;
+}
+
+/** Checks the code, then deletes it and runs `work` in one transaction. If `work` throws, the code stays valid. */
+export function redeemEmailCode<Result>(
+  context: ServiceContext,
+  { email, purpose, code, ipAddress }: CodeSubmission,
+  work: (transaction: ServiceContext) => Promise<Result>,
+): Promise<Result> {
+  return limitFailedAttempts(context, { kind: "emailCode", account: email, ipAddress }, async () => {
+    // A wrong code returns instead of throwing, so that the failed attempt is committed.
+    const outcome = await runInTransaction(context, async (transaction) => {
+      const { emailCodes } = transaction.store;
+      const stored = await emailCodes.lockCode({ emailHash: hashEmail(context, email), purpose });
+      if (!stored || stored.expiresAt <= context.clock.now() || stored.failedAttempts >= MAX_FAILED_ATTEMPTS)
+        return null;
+      if (!timingSafeEqual(stored.codeHash, computeKeyedHash(context.indexKey, "email-code", code))) {
+        await emailCodes.saveCode({ ...stored, failedAttempts: stored.failedAttempts + 1 });
+        return null;
+      }
+      await emailCodes.deleteCode(stored);
+      return { result: await work(transaction) };
+    });
+    if (!outcome) throw createInvalidCodeError();
+    return outcome.result;
+  });
+}

@@ -1,0 +1,34 @@
+import type { z } from "zod";
+import { createFieldError } from "./serviceError";
+
+type CursorKey = (string | number)[];
+
+const SEPARATOR = "_";
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** `rows` must be fetched with `limit + 1`; the extra row shows that there is another page. */
+export function buildPage<Item>(
+  rows: Item[],
+  limit: number,
+  getCursorKey: (item: Item) => CursorKey,
+): Page<Item> {
+  const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
+  return {
+    items,
+    nextCursor: lastItem && rows.length > limit ? getCursorKey(lastItem).join(SEPARATOR) : null,
+  };
+}
+
+/** Parses a cursor from `buildPage`. `keySchema` is a tuple schema over its parts as strings. */
+export function parseCursor<Key>(keySchema: z.ZodType<Key>, cursor: string | undefined): Key | undefined {
+  if (!cursor) return undefined;
+  const result = keySchema.safeParse(cursor.split(SEPARATOR));
+  if (!result.success)
+    throw createFieldError("cursor", "That page could not be found. Please load the list again.");
+  return result.data;
+}

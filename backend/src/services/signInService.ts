@@ -1,0 +1,114 @@
+import { randomUUID } from "node:crypto";
+import type { Credentials, EmailLinkInput, SignInInput, SignUpInput } from "@inchstones/core";
+import type { UserContent, UserRecord } from "../models/tables/accounts";
+import { saveAccount, serializeUser } from "./accountService";
+import { countAttempt, limitFailedAttempts } from "./attemptLimits";
+import { runInTransaction, type ServiceContext } from "./context";
+import { hashEmail, redeemEmailCode, sendEmailCode } from "./emailCodeService";
+import { ServiceError } from "./serviceError";
+import { issueToken, revokeUserTokens } from "./tokenService";
+
+function buildUser(context: ServiceContext, { email, displayName }: UserContent): UserRecord {
+  return {
+    id: randomUUID(),
+    email,
+    emailHash: hashEmail(context, email),
+    displayName,
+    passwordHash: null,
+    emailConfirmedAt: null,
+    createdAt: context.clock.now(),
+    deletionRequestedAt: null,
+  };
+}
+
+export async function signUp(
+  context: ServiceContext,
+  input: SignUpInput,
+  ipAddress: string,
+): Promise<Credentials> {
+  await countAttempt(context, { kind: "codeMail", account: input.email, ipAddress });
+  const passwordHash = await context.passwordHasher.hashPassword(input.password);
+  return runInTransaction(context, async (transaction) => {
+    const user = await saveAccount(transaction, { ...buildUser(context, input), passwordHash });
+    await sendEmailCode(transaction, user.email, "confirm");
+    return { user, token: await issueToken(transaction, user.id, "password") };
+  });
+}
+
+function createInvalidCredentialsError(): ServiceError {
+  return new ServiceError("invalid-credentials", "That email and password don't match.");
+}
+
+export function signInWithPassword(
+  context: ServiceContext,
+  { email, password }: SignInInput,
+  ipAddress: string,
+): Promise<Credentials> {
+  return limitFailedAttempts(context, { kind: "password", account: email, ipAddress }, async () => {
+    const candidate = await context.store.users.findUserByEmailHash(hashEmail(context, email));
+    const isMatch = await context.passwordHasher.verifyPassword(password, candidate?.passwordHash ?? null);
+    if (!candidate || !isMatch) throw createInvalidCredentialsError();
+
+    return runInTransaction(context, async (transaction) => {
+      // The password may have been replaced while bcrypt was running.
+      const user = await transaction.store.users.lockUser(candidate.id);
+      if (user?.passwordHash !== candidate.passwordHash) throw createInvalidCredentialsError();
+      if (user.deletionRequestedAt) {
+        throw new ServiceError(
+          "deletion-pending",
+          "This account is waiting to be deleted. To keep it, sign in with an email link.",
+        );
+      }
+      return { user: serializeUser(user), token: await issueToken(transaction, user.id, "password") };
+    });
+  });
+}
+
+export async function requestEmailLink(
+  context: ServiceContext,
+  email: string,
+  ipAddress: string,
+): Promise<void> {
+  await countAttempt(context, { kind: "codeMail", account: email, ipAddress });
+  await sendEmailCode(context, email, "sign-in");
+}
+
+function buildUserFromLink(
+  context: ServiceContext,
+  { email, displayName, isAdult }: EmailLinkInput,
+): UserRecord {
+  if (!displayName || !isAdult) {
+    throw new ServiceError(
+      "profile-required",
+      "To create your account, tell us your name and confirm that you are 18 or older.",
+    );
+  }
+  return buildUser(context, { email, displayName });
+}
+
+export function signInWithEmailCode(
+  context: ServiceContext,
+  input: EmailLinkInput & { code: string },
+  ipAddress: string,
+): Promise<Credentials> {
+  const { email, code } = input;
+  return redeemEmailCode(context, { email, purpose: "sign-in", code, ipAddress }, async (transaction) => {
+    let user =
+      (await transaction.store.users.lockUserByEmailHash(hashEmail(context, email))) ??
+      buildUserFromLink(context, input);
+    if (!user.emailConfirmedAt) {
+      // Whoever registered the unconfirmed address may not own the mailbox, so their credentials end here.
+      await revokeUserTokens(transaction, user.id);
+      user = {
+        ...user,
+        displayName: input.displayName ?? user.displayName,
+        passwordHash: null,
+        emailConfirmedAt: context.clock.now(),
+      };
+    }
+    return {
+      user: await saveAccount(transaction, user),
+      token: await issueToken(transaction, user.id, "email-link"),
+    };
+  });
+}

@@ -1,0 +1,66 @@
+import { DAY_MS, HOUR_MS } from "@inchstones/core";
+import type { AuthTokenRecord } from "../models/tables/accounts";
+import { generateToken, hashToken } from "../security/secrets";
+import type { Caller } from "./authorization";
+import type { ServiceContext } from "./context";
+import { ServiceError } from "./serviceError";
+
+export const TOKEN_IDLE_TIMEOUT_MS = 30 * DAY_MS;
+/** `lastUsedAt` is written at most this often, so that most requests only read. */
+const LAST_USED_RESOLUTION_MS = HOUR_MS;
+
+export function createUnauthenticatedError(): ServiceError {
+  return new ServiceError("unauthenticated", "Please sign in again.");
+}
+
+/** Returns the callers of the `tokenHashes` that are known and have not expired. */
+export async function listValidCallers(
+  { store, clock }: ServiceContext,
+  tokenHashes: Buffer[],
+): Promise<Caller[]> {
+  const callers = await store.authTokens.listCallers(tokenHashes);
+  const oldestValidMs = clock.now().getTime() - TOKEN_IDLE_TIMEOUT_MS;
+  return callers.filter((caller) => caller.token.lastUsedAt.getTime() > oldestValidMs);
+}
+
+export async function authenticateToken(context: ServiceContext, token: string | undefined): Promise<Caller> {
+  const [caller] = token ? await listValidCallers(context, [hashToken(token)]) : [];
+  if (!caller) throw createUnauthenticatedError();
+
+  const now = context.clock.now();
+  if (now.getTime() - caller.token.lastUsedAt.getTime() >= LAST_USED_RESOLUTION_MS) {
+    await context.store.authTokens.updateLastUsed(caller.token.tokenHash, now);
+  }
+  return caller;
+}
+
+export async function issueToken(
+  { store, clock }: ServiceContext,
+  userId: string,
+  method: AuthTokenRecord["method"],
+): Promise<string> {
+  const token = generateToken();
+  const now = clock.now();
+  await store.authTokens.insertToken({
+    tokenHash: hashToken(token),
+    userId,
+    method,
+    createdAt: now,
+    lastUsedAt: now,
+  });
+  return token;
+}
+
+export async function revokeCallerToken({ store }: ServiceContext, caller: Caller): Promise<void> {
+  await store.authTokens.deleteToken(caller.token.tokenHash);
+  await store.clusterEvents.publishEvent({ type: "tokens.revoked", userId: caller.userId });
+}
+
+export async function revokeUserTokens(
+  { store }: ServiceContext,
+  userId: string,
+  exceptTokenHash?: Buffer,
+): Promise<void> {
+  await store.authTokens.deleteUserTokens(userId, exceptTokenHash);
+  await store.clusterEvents.publishEvent({ type: "tokens.revoked", userId });
+}

@@ -1,0 +1,63 @@
+import { existsSync } from "node:fs";
+import { userInfo } from "node:os";
+import { Client, escapeIdentifier } from "pg";
+
+const DEV_DATABASE_NAME = "inchstones_dev";
+const LINUX_SOCKET_DIRECTORY = "/var/run/postgresql";
+
+/** `DATABASE_URL`, or the local server with the role that `psql` would use. */
+export function getDevDatabaseUrl(): string {
+  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
+  const url = `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/${DEV_DATABASE_NAME}`;
+  // Linux packages accept a local role without a password only on the Unix socket.
+  return existsSync(`${LINUX_SOCKET_DIRECTORY}/.s.PGSQL.5432`)
+    ? `${url}?host=${LINUX_SOCKET_DIRECTORY}`
+    : url;
+}
+
+/** The address of the database `name` on the development server. */
+export function buildDatabaseUrl(name: string): string {
+  return getDevDatabaseUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
+}
+
+async function runOnServer(work: (client: Client) => Promise<unknown>): Promise<void> {
+  const client = new Client({
+    connectionString: buildDatabaseUrl("postgres"),
+    connectionTimeoutMillis: 10_000,
+  });
+  try {
+    await client.connect();
+    await work(client);
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(
+      `Cannot use PostgreSQL at ${client.host}:${client.port} as role "${client.user}" (${message || code}).\n` +
+        `Start the server and create the role (sudo -u postgres createuser --createdb ${client.user}), or set DATABASE_URL.`,
+      { cause: error },
+    );
+  } finally {
+    await client.end();
+  }
+}
+
+export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const name = new Client(databaseUrl).database ?? DEV_DATABASE_NAME;
+  return runOnServer(async (client) => {
+    const { rowCount } = await client.query("select from pg_database where datname = $1", [name]);
+    if (rowCount === 0)
+      await client.query(`create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+  });
+}
+
+export interface TemporaryDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** Creates an empty database with a unique name, for one test file or benchmark run. */
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const name = `inchstones_test_${crypto.randomUUID().replaceAll("-", "")}`;
+  const url = buildDatabaseUrl(name);
+  await createDatabaseIfMissing(url);
+  return { url, drop: () => runOnServer((client) => client.query(`drop database ${name}`)) };
+}

@@ -1,0 +1,51 @@
+import { membershipSchema } from "@inchstones/core";
+import type { AuthTokenModel, CallerMembership } from "../../../backend/src/models/authTokenModel";
+import type { MemoryDatabase } from "../database";
+
+export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel {
+  function listActiveMemberships(userId: string): CallerMembership[] {
+    return tables.memberships
+      .filter((membership) => membership.userId === userId && membership.status === "active")
+      .flatMap((membership) => {
+        const child = tables.children.find(({ id }) => id === membership.childId);
+        if (!child || child.deletedAt) return [];
+        const assignedOrgIds = tables.assignments
+          .filter((row) => row.active && row.childId === child.id && row.therapistId === userId)
+          .map((row) => row.orgId);
+        return { ...membershipSchema.parse(membership), childTimeZone: child.timeZone, assignedOrgIds };
+      });
+  }
+
+  return {
+    listCallers: async (tokenHashes) =>
+      tables.authTokens
+        .filter((token) => tokenHashes.some((hash) => hash.equals(token.tokenHash)))
+        .flatMap((token) =>
+          tables.users
+            .filter((user) => user.id === token.userId)
+            .map((user) => ({
+              token,
+              userId: user.id,
+              displayName: user.displayName,
+              emailConfirmed: user.emailConfirmedAt !== null,
+              memberships: listActiveMemberships(user.id),
+            })),
+        ),
+    async insertToken(token) {
+      tables.authTokens.push(token);
+    },
+    async updateLastUsed(tokenHash, lastUsedAt) {
+      tables.authTokens = tables.authTokens.map((token) =>
+        token.tokenHash.equals(tokenHash) ? { ...token, lastUsedAt } : token,
+      );
+    },
+    async deleteToken(tokenHash) {
+      tables.authTokens = tables.authTokens.filter((token) => !token.tokenHash.equals(tokenHash));
+    },
+    async deleteUserTokens(userId, exceptTokenHash) {
+      tables.authTokens = tables.authTokens.filter(
+        (token) => token.userId !== userId || exceptTokenHash?.equals(token.tokenHash),
+      );
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import type { GoalModel } from "../../../backend/src/models/goalModel";
+import { upsertRow, type MemoryDatabase } from "../database";
+
+export function createGoalModel({ tables }: MemoryDatabase): GoalModel {
+  const findGoal: GoalModel["findGoal"] = async (id) => tables.goals.find((goal) => goal.id === id);
+
+  return {
+    findGoal,
+    lockGoal: findGoal,
+    listGoals: async (childId) => tables.goals.filter((goal) => goal.childId === childId),
+    saveGoal: async (goal) => upsertRow(tables.goals, goal, ["id"]),
+    listGoalUsage: async (goalIds) =>
+      goalIds.map((goalId) => {
+        const entries = tables.goalEntries.filter((entry) => entry.goalId === goalId);
+        const [latest] = entries
+          .filter((entry) => !entry.voided && !entry.sessionVoided)
+          .sort(
+            (a, b) => b.startedAt.getTime() - a.startedAt.getTime() || b.sessionId.localeCompare(a.sessionId),
+          );
+        const latestEntry = latest
+          ? { sessionId: latest.sessionId, startedAt: latest.startedAt.toISOString(), value: latest.value }
+          : null;
+        return { goalId, hasEntries: entries.length > 0, latestEntry };
+      }),
+  };
+}

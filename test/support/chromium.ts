@@ -1,0 +1,14 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+export function findChromium() {
+  const directories = (process.env.PATH ?? "").split(delimiter);
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => join(directory, name)));
+  const executablePath = candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath) throw new Error("Chromium was not found. Install it on PATH, or set CHROMIUM_PATH.");
+  return executablePath;
+}

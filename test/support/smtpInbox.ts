@@ -1,0 +1,27 @@
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+
+/** A real SMTP server on loopback that keeps what it receives. */
+export async function startSmtpInbox(port = 0) {
+  const messages: { to: string; subject: string; text: string }[] = [];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    onData(stream, session, callback) {
+      simpleParser(stream).then(({ subject = "", text = "" }) => {
+        messages.push(...session.envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
+        callback();
+      }, callback);
+    },
+  });
+  await new Promise<void>((resolve) => smtp.listen(port, "127.0.0.1", resolve));
+
+  const boundPort = smtp.server.address().port;
+  return {
+    port: boundPort,
+    url: `smtp://127.0.0.1:${boundPort}`,
+    messages,
+    stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
+  };
+}
