@@ -1,0 +1,40 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { Settings } from "luxon";
+import type { ComponentType, ReactNode } from "react";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { AccountProvider } from "./src/auth/AccountProvider";
+import { PendingLinkProvider } from "./src/auth/PendingLinkProvider";
+import { DeviceContext } from "./src/device/DeviceContext";
+import type { Device } from "./src/device/types";
+import { AppNavigation } from "./src/navigation/AppNavigation";
+import { connectQueryManagers } from "./src/offline/connectivity";
+import { PaletteProvider } from "./src/theme";
+import { FONT_ASSETS } from "./src/theme/fonts";
+
+/** Builds the root component. The entry point decides which `device` the app runs on. */
+export function createApp(device: Device): ComponentType {
+  Settings.defaultLocale = device.locale;
+  connectQueryManagers(device);
+
+  return function App(): ReactNode {
+    const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
+    if (!areFontsLoaded && !fontError) return null;
+
+    return (
+      <DeviceContext value={device}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar style="auto" />
+          <PaletteProvider>
+            <PendingLinkProvider>
+              <AccountProvider>
+                <AppNavigation />
+              </AccountProvider>
+            </PendingLinkProvider>
+          </PaletteProvider>
+        </SafeAreaProvider>
+      </DeviceContext>
+    );
+  };
+}

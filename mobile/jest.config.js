@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: "mobile",
+  preset: "jest-expo",
+  testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
+};

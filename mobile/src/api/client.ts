@@ -1,0 +1,78 @@
+import {
+  buildEndpointPath,
+  endpoints,
+  SECOND_MS,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointName,
+  type EndpointParams,
+  type EndpointResponse,
+  type Endpoints,
+} from "@inchstones/core";
+import axios from "axios";
+import type { Device } from "../device/types";
+import { convertToRequestError, createNetworkError } from "./requestError";
+
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+export type ApiInput<Name extends EndpointName> = {
+  query?: EndpointInput<Endpoints[Name], "query">;
+} & (keyof EndpointParams<Endpoints[Name]> extends never
+  ? unknown
+  : { params: EndpointParams<Endpoints[Name]> }) &
+  ("body" extends keyof Endpoints[Name] ? { body: EndpointInput<Endpoints[Name], "body"> } : unknown);
+
+export type ApiResponse<Name extends EndpointName> = EndpointResponse<Endpoints[Name]>;
+
+export interface ServerClient {
+  /** Rejects with a RequestError. */
+  callEndpoint<Name extends EndpointName>(name: Name, input: ApiInput<Name>): Promise<ApiResponse<Name>>;
+}
+
+interface ClientOptions extends Pick<Device, "apiUrl" | "httpAdapter"> {
+  token?: string;
+  /** Called when the server says that `token` is no longer valid. */
+  onTokenRejected?(): void;
+}
+
+/** A client is bound to one token, so a request can never go out under a later account. */
+export function createServerClient({
+  apiUrl,
+  httpAdapter,
+  token,
+  onTokenRejected,
+}: ClientOptions): ServerClient {
+  const http = axios.create({
+    baseURL: apiUrl,
+    adapter: httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  return {
+    async callEndpoint(name, input) {
+      const endpoint: Endpoint = endpoints[name];
+      const { params, query, body } = input as {
+        params?: Record<string, string>;
+        query?: unknown;
+        body?: unknown;
+      };
+      const response = await http
+        .request({
+          method: endpoint.method,
+          url: buildEndpointPath(endpoint, params),
+          params: query,
+          data: body,
+        })
+        .catch((cause: unknown) => {
+          const error = convertToRequestError(cause);
+          if (error.code === "unauthenticated") onTokenRejected?.();
+          throw error;
+        });
+      // A Wi-Fi sign-in page answers 200 with HTML.
+      if (response.status === 200 && typeof response.data !== "object") throw createNetworkError();
+      return response.data || undefined;
+    },
+  };
+}

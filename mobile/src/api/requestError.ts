@@ -1,0 +1,31 @@
+import { errorBodySchema, type ErrorCode, type FieldError } from "@inchstones/core";
+import { AxiosError, isAxiosError } from "axios";
+
+/** A failed request. `message` is fit to show to the user. */
+export class RequestError extends Error {
+  constructor(
+    readonly code: ErrorCode | "network" | "timeout",
+    message: string,
+    readonly details: FieldError[] = [],
+  ) {
+    super(message);
+  }
+}
+
+export function createNetworkError(): RequestError {
+  return new RequestError("network", "We can't reach Inchstones. Check your connection and try again.");
+}
+
+export function convertToRequestError(error: unknown): RequestError {
+  if (!isAxiosError<{ error?: unknown }>(error)) return createNetworkError();
+  if (error.code === AxiosError.ETIMEDOUT)
+    return new RequestError("timeout", "That took too long. Please try again.");
+
+  // A response without our error body comes from a proxy or a Wi-Fi sign-in page, whatever its status.
+  const body = errorBodySchema.safeParse(error.response?.data?.error).data;
+  return body ? new RequestError(body.code, body.message, body.details) : createNetworkError();
+}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof RequestError ? error.message : "Something went wrong. Please try again.";
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { RADII, SIZES, SPACE, usePalette, type IconName, type ToneName } from "../theme";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+
+export interface ActionButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: "solid" | "tinted" | "plain";
+  tone?: ToneName;
+  icon?: IconName;
+  isBusy?: boolean;
+  disabled?: boolean;
+  /** For a label that is repeated on the screen. It must contain `label`. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ActionButton({
+  label,
+  onPress,
+  variant = "solid",
+  tone = "accent",
+  icon,
+  isBusy,
+  disabled,
+  accessibilityLabel = label,
+  style,
+}: ActionButtonProps): ReactNode {
+  const palette = usePalette();
+  const { solid, tint } = palette.tones[tone];
+  const backgroundColor = { solid, tinted: tint, plain: "transparent" }[variant];
+  const color = variant === "solid" ? palette.onSolid : solid;
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={() => onPress()}
+      style={[styles.button, { backgroundColor }, style]}
+    >
+      {isBusy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}
+      <AppText variant="label" style={[styles.label, { color }]}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZES.control,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADII.control,
+  },
+  label: { flexShrink: 1, textAlign: "center" },
+});

@@ -1,0 +1,127 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, RefreshControl, ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
+import { SIZES, SPACE } from "../theme";
+import { ActionButton } from "./ActionButton";
+import { AppText } from "./AppText";
+import { Column, Row } from "./Layout";
+import { PageFrame, type PageFrameProps } from "./PageFrame";
+
+interface PageProps extends PageFrameProps {
+  title?: string;
+  subtitle?: string;
+  /** A control at the end of the title row. */
+  titleAction?: ReactNode;
+  /** Enables pull to refresh. */
+  onRefresh?(): Promise<unknown>;
+}
+
+function PageTitle({ title, subtitle, titleAction }: PageProps): ReactNode {
+  if (!title) return null;
+  return (
+    <Row>
+      <Column fill gap="xs">
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {subtitle ? <AppText tone="neutral">{subtitle}</AppText> : null}
+      </Column>
+      {titleAction}
+    </Row>
+  );
+}
+
+function useScrollProps({ onRefresh, addAction }: PageProps): ScrollViewProps {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshContent(): Promise<void> {
+    setIsRefreshing(true);
+    await onRefresh?.();
+    setIsRefreshing(false);
+  }
+
+  return {
+    keyboardShouldPersistTaps: "handled",
+    keyboardDismissMode: "interactive",
+    contentContainerStyle: [styles.content, addAction && styles.addButtonClearance],
+    refreshControl: onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />,
+  };
+}
+
+/** A scrolling screen with a large title. */
+export function Page(props: PageProps): ReactNode {
+  return (
+    <PageFrame {...props}>
+      <ScrollView {...useScrollProps(props)}>
+        <PageTitle {...props} />
+        {props.children}
+      </ScrollView>
+    </PageFrame>
+  );
+}
+
+/** The part of an infinite query's result that loads further pages. */
+export interface Pager {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage(): unknown;
+}
+
+interface ListPageProps<Item> extends PageProps {
+  items: Item[];
+  renderItem(item: Item): ReactElement;
+  /** Shown while `items` is empty: an empty state or a QueryStatus. */
+  emptyContent: ReactElement;
+  pager?: Pager;
+}
+
+/** A virtualised list with a large title. `children` appear between the title and the items. */
+export function ListPage<Item extends { id: string | number }>(props: ListPageProps<Item>): ReactNode {
+  const { items, renderItem, emptyContent, pager, children } = props;
+
+  function loadNextPage(): void {
+    if (pager?.hasNextPage && !pager.isFetching && !pager.isFetchNextPageError) pager.fetchNextPage();
+  }
+
+  return (
+    <PageFrame {...props}>
+      <FlatList
+        {...useScrollProps(props)}
+        data={items}
+        keyExtractor={(item) => String(item.id)}
+        renderItem={({ item }) => renderItem(item)}
+        initialNumToRender={8}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={
+          <Column gap="lg">
+            <PageTitle {...props} />
+            {children}
+          </Column>
+        }
+        ListEmptyComponent={emptyContent}
+        ListFooterComponent={
+          pager?.hasNextPage ? (
+            <ActionButton
+              label="Show more"
+              variant="tinted"
+              isBusy={pager.isFetching}
+              onPress={pager.fetchNextPage}
+            />
+          ) : null
+        }
+      />
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: SIZES.maxContentWidth,
+    padding: SPACE.lg,
+    paddingBottom: SPACE.xxl,
+    gap: SPACE.lg,
+  },
+  addButtonClearance: { paddingBottom: SIZES.largeControl + SPACE.xxl },
+});

@@ -1,0 +1,45 @@
+import type { FetchStatus } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { ActionButton } from "./ActionButton";
+import { Spinner, StatusMessage } from "./StatusMessage";
+import { useAnnouncement } from "./useAnnouncement";
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  fetchStatus: FetchStatus;
+  refetch(): unknown;
+}
+
+/** The loading, offline or error state of a query that has no data. */
+export function QueryStatus({ query }: { query: QueryState<unknown> }): ReactNode {
+  const errorMessage = query.fetchStatus === "idle" ? query.error?.message : undefined;
+  useAnnouncement(errorMessage);
+
+  if (query.fetchStatus === "paused") {
+    return (
+      <StatusMessage
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title="Not on this phone yet"
+        message="This will load as soon as you're connected."
+      />
+    );
+  }
+  if (!errorMessage) return <Spinner />;
+  return (
+    <StatusMessage icon="alert-circle-outline" tone="danger" title="That didn't load" message={errorMessage}>
+      <ActionButton label="Retry" icon="refresh" variant="tinted" onPress={query.refetch} />
+    </StatusMessage>
+  );
+}
+
+interface QueryContentProps<Data> {
+  query: QueryState<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** Renders the query's data, cached or fresh, and its status only while there is none. */
+export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
+  return query.data === undefined ? <QueryStatus query={query} /> : children(query.data);
+}

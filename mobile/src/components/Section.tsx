@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { SPACE } from "../theme";
+import { AppText } from "./AppText";
+import { Column, Row } from "./Layout";
+
+interface SectionProps {
+  title: string;
+  description?: string;
+  leading?: ReactNode;
+  /** A control at the end of the title row. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Section({ title, description, leading, action, children }: SectionProps): ReactNode {
+  return (
+    <Column style={styles.section}>
+      <Row>
+        {leading}
+        <Column fill gap="none">
+          <AppText role="heading" variant="subheading">
+            {title}
+          </AppText>
+          {description ? (
+            <AppText variant="small" tone="neutral">
+              {description}
+            </AppText>
+          ) : null}
+        </Column>
+        {action}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ section: { marginTop: SPACE.sm } });

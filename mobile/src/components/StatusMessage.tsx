@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { SPACE, usePalette, type IconName, type ToneName } from "../theme";
+import { AppText } from "./AppText";
+import { IconTile } from "./Icon";
+import { Column } from "./Layout";
+
+interface StatusMessageProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: ToneName;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+/** Takes the place of content that is empty or unavailable. */
+export function StatusMessage({ icon, title, message, tone, children }: StatusMessageProps): ReactNode {
+  return (
+    <Column style={styles.container}>
+      <IconTile name={icon} tone={tone} size={64} />
+      <AppText role="heading" variant="subheading" style={styles.text}>
+        {title}
+      </AppText>
+      <AppText tone="neutral" style={styles.text}>
+        {message}
+      </AppText>
+      <Column gap="sm" style={styles.actions}>
+        {children}
+      </Column>
+    </Column>
+  );
+}
+
+export function Spinner(): ReactNode {
+  const palette = usePalette();
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size="large"
+      color={palette.tones.accent.solid}
+      style={styles.container}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: "center",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 360,
+    paddingVertical: SPACE.xl,
+  },
+  text: { textAlign: "center" },
+  actions: { alignSelf: "stretch", marginTop: SPACE.xs },
+});

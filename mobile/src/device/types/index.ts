@@ -1,0 +1,49 @@
+import type { AxiosRequestConfig } from "axios";
+import type { ComponentType } from "react";
+import type { DocumentOutput } from "./documents";
+import type { LocalNotifications } from "./notifications";
+import type { OpenSocket } from "./socket";
+import type { DeviceCrypto, KeyValueStorage, SecretStorage } from "./storage";
+
+export type Unsubscribe = () => void;
+
+export interface DateTimePickerProps {
+  mode: "date" | "time";
+  label: string;
+  /** YYYY-MM-DD or HH:mm. Wall-clock text keeps time zones out of the picker. */
+  initialValue: string;
+  onConfirm(value: string): void;
+  onCancel(): void;
+}
+
+export interface QrScannerProps {
+  /** May be called many times for the same code. */
+  onScan(text: string): void;
+  onPermissionDenied(): void;
+}
+
+/** Everything that the app needs from the platform. An entry point hands it in. */
+export interface Device {
+  apiUrl: string;
+  httpAdapter: AxiosRequestConfig["adapter"];
+  /** BCP 47 tag for dates and numbers. */
+  locale: string;
+  storage: KeyValueStorage;
+  secrets: SecretStorage;
+  crypto: DeviceCrypto;
+  notifications: LocalNotifications;
+  documents: DocumentOutput;
+  openSocket: OpenSocket;
+  /** Calls `listener` with the current state and then on every change. */
+  subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
+  /** Calls `listener` with the URL that launched the app, if any, and with every later one. */
+  subscribeToLinks(listener: (url: string) => void): Unsubscribe;
+  announceMessage(message: string): void;
+  copyText(text: string): Promise<unknown>;
+  playTapFeedback(): void;
+  openSystemSettings(): void;
+  /** Open while it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Asks for camera permission when it mounts. */
+  QrScanner: ComponentType<QrScannerProps>;
+}

@@ -1,0 +1,25 @@
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+
+/** The first grapheme of the first two words. Hermes has no Intl.Segmenter. */
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words
+    .map((word) => [...splitGraphemes(word)][0])
+    .join("")
+    .toUpperCase();
+}
+
+function foldForSearch(text: string): string {
+  return text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+}
+
+/** True if `text` contains every word of `query`, ignoring case and accents. */
+export function matchesSearch(text: string, query: string): boolean {
+  const foldedText = foldForSearch(text);
+  return foldForSearch(query)
+    .split(/\s+/)
+    .every((word) => foldedText.includes(word));
+}

@@ -1,0 +1,3 @@
+export function useIsOrgAdmin(): boolean {
+  return false;
+}

@@ -1,0 +1,46 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef } from "react";
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
+import type { z } from "zod";
+import { getErrorMessage, RequestError } from "../api/requestError";
+import type { Submission } from "../components/form/SubmitButton";
+
+export interface SchemaForm<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>;
+  submission: Submission;
+}
+
+/** A form validated by a core schema. If `onSubmit` throws, the error appears under its field or above the button. */
+export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+  onSubmit: (values: Output) => Promise<unknown>,
+): SchemaForm<Input, Output> {
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  // A second tap can arrive before the render that disables the button.
+  const isRunning = useRef(false);
+
+  function showError(error: unknown): void {
+    const fieldErrors =
+      error instanceof RequestError ? error.details.filter(({ field }) => field in defaultValues) : [];
+    for (const { field, message } of fieldErrors)
+      form.setError(field as FieldPath<Input>, { message }, { shouldFocus: true });
+    if (fieldErrors.length === 0) form.setError("root", { message: getErrorMessage(error) });
+  }
+
+  async function submit(): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    await form.handleSubmit((values) => onSubmit(values).catch(showError))();
+    isRunning.current = false;
+  }
+
+  const { errors, isSubmitting } = form.formState;
+  return { form, submission: { submit, isSubmitting, errorMessage: errors.root?.message } };
+}

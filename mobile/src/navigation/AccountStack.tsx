@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { AccountScreen } from "../screens/account/AccountScreen";
+import { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
+import { EditProfileScreen } from "../screens/account/EditProfileScreen";
+import { PasswordScreen } from "../screens/account/PasswordScreen";
+import { CreateOrgScreen } from "../screens/org/CreateOrgScreen";
+import type { AppRoutes } from "./routes";
+import { useStackOptions } from "./useStackOptions";
+
+const Stack = createNativeStackNavigator<AppRoutes>();
+
+export function AccountStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name="Account" component={AccountScreen} options={{ headerShown: false }} />
+      <Stack.Screen name="Profile" component={EditProfileScreen} />
+      <Stack.Screen name="Password" component={PasswordScreen} />
+      <Stack.Screen name="CreateOrg" component={CreateOrgScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,77 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { useChildren } from "../hooks/useChildren";
+import { BoardScreen } from "../screens/board/BoardScreen";
+import { AddChildScreen } from "../screens/children/AddChildScreen";
+import { ChildrenScreen } from "../screens/children/ChildrenScreen";
+import { EditChildScreen } from "../screens/children/EditChildScreen";
+import { ExportScreen } from "../screens/children/ExportScreen";
+import { AcceptInviteScreen } from "../screens/circle/AcceptInviteScreen";
+import { AccessHistoryScreen } from "../screens/circle/AccessHistoryScreen";
+import { CircleScreen } from "../screens/circle/CircleScreen";
+import { InviteScreen } from "../screens/circle/InviteScreen";
+import { MemberScreen } from "../screens/circle/MemberScreen";
+import { GoalEditorScreen } from "../screens/goals/GoalEditorScreen";
+import { GoalsScreen } from "../screens/goals/GoalsScreen";
+import { ChildHomeScreen } from "../screens/home/ChildHomeScreen";
+import { LogSessionScreen } from "../screens/logSession/LogSessionScreen";
+import { LinkOrgScreen } from "../screens/org/LinkOrgScreen";
+import { GoalProgressScreen } from "../screens/progress/GoalProgressScreen";
+import { ProgressScreen } from "../screens/progress/ProgressScreen";
+import { ChooseChildScreen } from "../screens/reminders/ChooseChildScreen";
+import { ReviewPackScreen } from "../screens/review/ReviewPackScreen";
+import { AddendumScreen } from "../screens/sessions/AddendumScreen";
+import { SessionDetailScreen } from "../screens/sessions/SessionDetailScreen";
+import { SessionsScreen } from "../screens/sessions/SessionsScreen";
+import { UnsentScreen } from "../screens/unsent/UnsentScreen";
+import { ChildBoundary } from "./ChildBoundary";
+import type { AppRoutes } from "./routes";
+import { useStackOptions } from "./useStackOptions";
+
+const Stack = createNativeStackNavigator<AppRoutes>();
+
+function getChildId(route: { params?: object }): string | undefined {
+  return (route.params as { childId?: string } | undefined)?.childId;
+}
+
+export function ChildrenStack(): ReactNode {
+  const stackOptions = useStackOptions();
+  const { data } = useChildren();
+
+  return (
+    <Stack.Navigator
+      screenOptions={({ route }) => ({
+        ...stackOptions,
+        title: data?.children.find(({ id }) => id === getChildId(route))?.firstName ?? "",
+      })}
+      screenLayout={({ route, children }) => {
+        const childId = getChildId(route);
+        return childId ? <ChildBoundary childId={childId}>{children}</ChildBoundary> : children;
+      }}
+    >
+      <Stack.Screen name="Children" component={ChildrenScreen} options={{ headerShown: false }} />
+      <Stack.Screen name="AddChild" component={AddChildScreen} />
+      <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
+      <Stack.Screen name="ChooseChild" component={ChooseChildScreen} />
+      <Stack.Screen name="Unsent" component={UnsentScreen} />
+      <Stack.Screen name="ChildHome" component={ChildHomeScreen} options={{ title: "" }} />
+      <Stack.Screen name="EditChild" component={EditChildScreen} />
+      <Stack.Screen name="Goals" component={GoalsScreen} />
+      <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
+      <Stack.Screen name="GoalDetail" component={GoalProgressScreen} />
+      <Stack.Screen name="LogSession" component={LogSessionScreen} />
+      <Stack.Screen name="Sessions" component={SessionsScreen} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="Addendum" component={AddendumScreen} />
+      <Stack.Screen name="Progress" component={ProgressScreen} />
+      <Stack.Screen name="ReviewPack" component={ReviewPackScreen} />
+      <Stack.Screen name="Board" component={BoardScreen} />
+      <Stack.Screen name="Circle" component={CircleScreen} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
+      <Stack.Screen name="Member" component={MemberScreen} />
+      <Stack.Screen name="LinkOrg" component={LinkOrgScreen} />
+      <Stack.Screen name="AccessHistory" component={AccessHistoryScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function OrgStack(): ReactNode {
+  return null;
+}

@@ -1,0 +1,62 @@
+import type { LocationType } from "@inchstones/core";
+import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+
+/** A route with `childId` is wrapped in ChildBoundary, so its screen can call `useCurrentChild`. */
+type ChildParams = { childId: string };
+
+export type SignedOutRoutes = {
+  SignIn: undefined;
+  SignUp: undefined;
+  EmailLink: { email?: string; code?: string } | undefined;
+};
+
+export type ChildrenRoutes = {
+  Children: undefined;
+  AddChild: undefined;
+  AcceptInvite: { code?: string } | undefined;
+  ChooseChild: undefined;
+  Unsent: undefined;
+  EditChild: ChildParams;
+  ChildHome: ChildParams;
+  Goals: ChildParams;
+  GoalEditor: ChildParams & { goalId?: string };
+  GoalDetail: ChildParams & { goalId: string };
+  /** `sessionId` edits that session. `goalIds` and `locationType` preset a new one. */
+  LogSession: ChildParams & { sessionId?: string; goalIds?: string[]; locationType?: LocationType };
+  Sessions: ChildParams & { goalId?: string };
+  SessionDetail: ChildParams & { sessionId: string };
+  Addendum: ChildParams & { sessionId: string };
+  Progress: ChildParams;
+  ReviewPack: ChildParams;
+  Board: ChildParams;
+  Circle: ChildParams;
+  Invite: ChildParams;
+  Member: ChildParams & { membershipId: string };
+  LinkOrg: ChildParams;
+  AccessHistory: ChildParams;
+  Export: ChildParams;
+};
+
+export type AccountRoutes = {
+  Account: undefined;
+  Profile: undefined;
+  Password: undefined;
+  CreateOrg: undefined;
+  DeleteAccount: undefined;
+};
+
+export type TabRoutes = {
+  ChildrenTab: NavigatorScreenParams<ChildrenRoutes> | undefined;
+  RemindersTab: undefined;
+  OrgTab: undefined;
+  AccountTab: NavigatorScreenParams<AccountRoutes> | undefined;
+};
+
+export type AppRoutes = SignedOutRoutes & ChildrenRoutes & AccountRoutes & TabRoutes;
+
+export type ScreenProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<AppRoutes> {
+  return useNavigation();
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+import { Page } from "../../components/Page";
+
+export function DeleteAccountScreen(): ReactNode {
+  return <Page title="DeleteAccount" />;
+}

@@ -1,0 +1,80 @@
+import { codeBodySchema, emailLinkSchema } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { useAccount, useCredentials } from "../../auth/AccountProvider";
+import { AppText } from "../../components/AppText";
+import { FormInput } from "../../components/form/FormFields";
+import { CODE_INPUT, EMAIL_INPUT } from "../../components/form/LabeledInput";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { ModalSheet } from "../../components/ModalSheet";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { ResendActions } from "./ResendActions";
+
+const addressSchema = emailLinkSchema.pick({ email: true });
+
+function AddressForm({ onDone }: { onDone(): void }): ReactNode {
+  const { client, updateUser } = useAccount();
+  const { email } = useCredentials().user;
+  const { form, submission } = useSchemaForm(addressSchema, { email }, async (body) => {
+    if (body.email === email) await client.callEndpoint("resendConfirmation", {});
+    else await updateUser((await client.callEndpoint("updateAccount", { body })).user);
+    onDone();
+  });
+
+  return (
+    <>
+      <FormInput
+        control={form.control}
+        name="email"
+        label="Email"
+        {...EMAIL_INPUT}
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton label="Send a code to this address" submission={submission} />
+    </>
+  );
+}
+
+interface ConfirmEmailSheetProps {
+  /** Continues the action that needed a confirmed address. */
+  onConfirmed(): void;
+  onClose(): void;
+}
+
+/** Open it when the server answers "email-unconfirmed". */
+export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetProps): ReactNode {
+  const { client, updateUser } = useAccount();
+  const { email } = useCredentials().user;
+  const [isChangingAddress, setIsChangingAddress] = useState(false);
+  const { form, submission } = useSchemaForm(codeBodySchema, { code: "" }, async (body) => {
+    await updateUser((await client.callEndpoint("confirmEmail", { body })).user);
+    onClose();
+    onConfirmed();
+  });
+
+  return (
+    <ModalSheet title="Confirm your email" onClose={onClose}>
+      {isChangingAddress ? (
+        <AddressForm onDone={() => setIsChangingAddress(false)} />
+      ) : (
+        <>
+          <AppText>
+            We sent a code to <AppText variant="label">{email}</AppText>. It makes sure that a child's record
+            never goes to the wrong mailbox.
+          </AppText>
+          <FormInput
+            control={form.control}
+            name="code"
+            label="Code"
+            {...CODE_INPUT}
+            onSubmitEditing={submission.submit}
+          />
+          <SubmitButton label="Confirm" submission={submission} />
+          <ResendActions
+            onResend={() => client.callEndpoint("resendConfirmation", {})}
+            onChangeAddress={() => setIsChangingAddress(true)}
+          />
+        </>
+      )}
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Child } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { AppText } from "../../components/AppText";
+import { Icon } from "../../components/Icon";
+import { InitialsAvatar } from "../../components/InitialsAvatar";
+import { Column, Row } from "../../components/Layout";
+import { Panel } from "../../components/Panel";
+import { formatDay } from "../../format/dates";
+
+export function ChildCard({ child, onPress }: { child: Child; onPress(): void }): ReactNode {
+  return (
+    <Panel onPress={onPress}>
+      <Row gap="md">
+        <InitialsAvatar id={child.id} name={child.firstName} size={52} />
+        <Column fill gap="none">
+          <AppText variant="subheading">{child.firstName}</AppText>
+          {child.membership.role !== "owner" && (
+            <AppText variant="small" tone="neutral">
+              Family: {child.ownerName}
+            </AppText>
+          )}
+          <AppText variant="small" tone="neutral">
+            {child.lastSessionAt
+              ? `Last session: ${formatDay(child.lastSessionAt, child.timeZone)}`
+              : "No sessions yet"}
+          </AppText>
+        </Column>
+        <Icon name="chevron-forward" size={18} />
+      </Row>
+    </Panel>
+  );
+}

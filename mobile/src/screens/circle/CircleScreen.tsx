@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+import { Page } from "../../components/Page";
+
+export function CircleScreen(): ReactNode {
+  return <Page title="Circle" />;
+}

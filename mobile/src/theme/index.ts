@@ -1,0 +1,4 @@
+export * from "./areaStyles";
+export * from "./PaletteProvider";
+export * from "./palettes";
+export * from "./tokens";

@@ -1,0 +1,32 @@
+import { join } from "node:path";
+import { expect, type Page } from "@playwright/test";
+import axe from "axe-core";
+
+const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+
+/**
+ * Asserts that axe finds no WCAG 2.2 AA violation on the current screen, in either theme.
+ * With SCREENSHOT_DIRECTORY set, also saves a screenshot of each theme under `screenName`.
+ */
+export async function expectAccessible(page: Page, screenName: string) {
+  if (!(await page.evaluate(() => "axe" in globalThis))) await page.evaluate(axe.source);
+
+  for (const colorScheme of ["dark", "light"] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
+    if (process.env.SCREENSHOT_DIRECTORY) {
+      await page.screenshot({
+        path: join(process.env.SCREENSHOT_DIRECTORY, `${screenName}-${colorScheme}.png`),
+      });
+    }
+    const violations = await page.evaluate(async (tags) => {
+      const results = await globalThis.axe.run({ runOnly: tags, resultTypes: ["violations"] });
+      return results.violations.flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+      );
+    }, WCAG_TAGS);
+    expect(violations, `${screenName} (${colorScheme})`).toEqual([]);
+  }
+}

@@ -1,0 +1,64 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from "@playwright/test";
+import { signIn } from "./actions";
+import { startAcceptanceServer, type AcceptanceServer } from "./server";
+
+export { expect };
+
+interface TestFixtures {
+  /** Opens the app on a new device, and signs in as `user` if one is given. */
+  openApp(user?: { email: string; password: string }, options?: BrowserContextOptions): Promise<Page>;
+}
+
+export const test = base.extend<TestFixtures, { server: AcceptanceServer }>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads fixture dependencies from this pattern.
+    async ({}, provide) => {
+      const server = await startAcceptanceServer(process.env.APP_URL!);
+      await provide(server);
+      await server.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  async openApp({ browser, server }, provide) {
+    const appUrl = process.env.APP_URL!;
+    const contexts: BrowserContext[] = [];
+    const problems: string[] = [];
+
+    await provide(async (user, options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      context.on("weberror", (event) => problems.push(`Uncaught error: ${event.error().stack}`));
+      context.on("request", (request) => {
+        const { origin, protocol } = new URL(request.url());
+        if (protocol.startsWith("http") && origin !== appUrl && origin !== server.url)
+          problems.push(`Third-party request: ${origin}`);
+      });
+      await context.addInitScript((apiUrl) => (globalThis.inchstonesApiUrl = apiUrl), server.url);
+      // A phone has the app installed, so its files load even while the browser is offline.
+      await context.route(`${appUrl}/**`, async (route) =>
+        route.fulfill({ response: await route.fetch({ timeout: 0 }) }),
+      );
+      // Chromium treats a routed page as public, and asks before it may call the loopback test server.
+      await context.grantPermissions(["local-network-access"]);
+
+      const page = await context.newPage();
+      await page.goto(appUrl);
+      if (user) await signIn(page, user);
+      return page;
+    });
+
+    for (const context of contexts) {
+      await context.unrouteAll({ behavior: "ignoreErrors" });
+      await context.close();
+    }
+    server.clock.setTime(new Date());
+    expect(problems).toEqual([]);
+  },
+});
