@@ -1,0 +1,46 @@
+import type { EntrySummary, Goal } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Column, Row } from "../../components/Layout";
+import { StatusTag } from "../../components/StatusTag";
+import { formatGoalValue } from "../../format/numbers";
+import { describeTrials, getRatingLabel } from "./sessionLabels";
+
+interface EntryValueProps {
+  goal: Pick<Goal, "measureType" | "unit" | "ratingLabels">;
+  entry: Pick<EntrySummary, "value" | "trials" | "voided"> & { note?: string };
+}
+
+export function VoidedTag(): ReactNode {
+  return <StatusTag label="Entered in error" tone="warning" icon="ban-outline" />;
+}
+
+/** An entry's value in its goal's unit, with its rating words, trials and note. */
+export function EntryValue({ goal, entry }: EntryValueProps): ReactNode {
+  const textStyle = entry.voided && styles.voided;
+  const ratingLabel = getRatingLabel(goal, entry.value);
+
+  return (
+    <Column gap="xs">
+      <Row wrap>
+        <AppText variant="subheading" style={[styles.value, textStyle]}>
+          {formatGoalValue(goal, entry.value)}
+          {ratingLabel ? <AppText> · {ratingLabel}</AppText> : null}
+        </AppText>
+        {entry.voided && <VoidedTag />}
+      </Row>
+      {entry.trials && (
+        <AppText variant="small" tone="neutral" style={textStyle}>
+          {describeTrials(entry.trials)}
+        </AppText>
+      )}
+      {entry.note ? <AppText style={textStyle}>{entry.note}</AppText> : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexShrink: 1 },
+  voided: { textDecorationLine: "line-through" },
+});

@@ -1,0 +1,32 @@
+import { countTrials, type Goal, type LocationType, type Trials } from "@inchstones/core";
+import { formatNumber } from "../../format/numbers";
+import type { IconName } from "../../theme";
+
+/** Words for a session's overall rating of 1 to 5. They describe the session, never the child. */
+export const SESSION_RATING_LABELS = ["Hard", "Mixed", "OK", "Good", "Great"];
+
+export const LOCATION_ICONS: Record<LocationType, IconName> = {
+  clinic: "medkit-outline",
+  home: "home-outline",
+  school: "school-outline",
+  online: "videocam-outline",
+};
+
+export const UNSHARED_GOAL_TITLE = "A goal that isn't shared with you";
+
+/** The goal's own words for a rating `value`, if it has any. */
+export function getRatingLabel(
+  goal: Pick<Goal, "measureType" | "ratingLabels">,
+  value: number,
+): string | undefined {
+  return goal.measureType === "rating" ? goal.ratingLabels[value - 1] || undefined : undefined;
+}
+
+/** The independent trials out of all trials: "7 of 10". */
+export function formatTally(trials: Trials): string {
+  return `${formatNumber(trials.independent)} of ${formatNumber(countTrials(trials))}`;
+}
+
+export function describeTrials(trials: Trials): string {
+  return `${formatTally(trials)} independent · ${formatNumber(trials.prompted)} prompted · ${formatNumber(trials.missed)} missed`;
+}
