@@ -42,5 +42,6 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   }
 
   const { errors, isSubmitting } = form.formState;
-  return { form, submission: { submit, isSubmitting, errorMessage: errors.root?.message } };
+  const hasFieldErrors = Object.keys(errors).some((field) => field !== "root");
+  return { form, submission: { submit, isSubmitting, hasFieldErrors, errorMessage: errors.root?.message } };
 }

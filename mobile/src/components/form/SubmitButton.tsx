@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 import { ActionButton, type ActionButtonProps } from "../ActionButton";
+import { AppText } from "../AppText";
 import { Column } from "../Layout";
 import { ErrorNotice } from "../Notice";
 
 export interface Submission {
   submit(): void;
   isSubmitting: boolean;
+  /** Mentioned beside the button, because the field itself may be scrolled out of view. */
+  hasFieldErrors?: boolean;
   /** A failure that belongs to no single field. */
   errorMessage: string | undefined;
 }
@@ -18,6 +21,11 @@ export function SubmitButton({
   return (
     <Column gap="sm">
       <ErrorNotice message={submission.errorMessage} />
+      {submission.hasFieldErrors && (
+        <AppText variant="smallLabel" tone="danger">
+          Please check the marked fields.
+        </AppText>
+      )}
       <ActionButton {...props} isBusy={submission.isSubmitting} onPress={submission.submit} />
     </Column>
   );

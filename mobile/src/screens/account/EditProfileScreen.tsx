@@ -1,6 +1,39 @@
+import { newProfileSchema } from "@inchstones/core";
 import type { ReactNode } from "react";
+import { useAccount, useCredentials } from "../../auth/AccountProvider";
+import { FormInput } from "../../components/form/FormFields";
+import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import type { ScreenProps } from "../../navigation/routes";
+import { DISPLAY_NAME_INPUT } from "../auth/fieldProps";
 
-export function EditProfileScreen(): ReactNode {
-  return <Page title="Profile" />;
+const nameSchema = newProfileSchema.pick({ displayName: true });
+
+export function EditProfileScreen({ navigation }: ScreenProps<"Profile">): ReactNode {
+  const { updateUser } = useAccount();
+  const { displayName } = useCredentials().user;
+  const updateAccount = useEndpointMutation(null, "updateAccount");
+  const { form, submission } = useSchemaForm(nameSchema, { displayName }, saveProfile);
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
+
+  async function saveProfile(body: { displayName: string }): Promise<void> {
+    await updateUser((await updateAccount.mutateAsync({ body })).user);
+    disableGuard();
+    navigation.goBack();
+  }
+
+  return (
+    <Page title="Edit profile">
+      <FormInput
+        control={form.control}
+        name="displayName"
+        {...DISPLAY_NAME_INPUT}
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton label="Save changes" submission={submission} />
+    </Page>
+  );
 }

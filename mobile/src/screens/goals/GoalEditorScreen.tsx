@@ -1,6 +1,116 @@
-import type { ReactNode } from "react";
+import { canChangeGoalArea, isAreaInScope, newGoalSchema, type Goal, type NewGoal } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { FormChips, FormDate, FormInput } from "../../components/form/FormFields";
+import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
+import { QueryContent } from "../../components/QueryContent";
+import { StatusMessage } from "../../components/StatusMessage";
+import { useCareAreas } from "../../hooks/useCareAreas";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { useGoals } from "../../hooks/useGoals";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import { getAreaStyle } from "../../theme";
+import { ExamplePicker } from "./ExamplePicker";
+import { buildDefaultValues, clearHiddenFields, listSaveConfirmations, pickChangedFields } from "./goalForm";
+import { MeasureFields } from "./MeasureFields";
 
-export function GoalEditorScreen(): ReactNode {
-  return <Page title="GoalEditor" />;
+function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
+  const navigation = useAppNavigation();
+  const { id: childId, membership } = useCurrentChild();
+  const requestConfirmation = useConfirm();
+  const createGoal = useEndpointMutation(childId, "createGoal");
+  const updateGoal = useEndpointMutation(childId, "updateGoal");
+  // Edits are compared with the goal as the form first showed it, not with a later refetch.
+  const [original] = useState(goal);
+
+  const areas = useCareAreas().filter(
+    (area) => area.key === original?.areaKey || (area.active && isAreaInScope(membership, area.key)),
+  );
+  const onlyArea = areas.length === 1 ? areas[0] : undefined;
+  const { form, submission } = useSchemaForm(
+    newGoalSchema,
+    buildDefaultValues(original, onlyArea?.key ?? ""),
+    saveGoal,
+  );
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
+
+  async function saveGoal(formValues: NewGoal): Promise<void> {
+    const values = clearHiddenFields(formValues);
+    for (const confirmation of listSaveConfirmations(values, original)) {
+      if (!(await requestConfirmation(confirmation))) return;
+    }
+    if (original)
+      await updateGoal.mutateAsync({
+        params: { id: original.id },
+        body: pickChangedFields(original, values),
+      });
+    else await createGoal.mutateAsync({ params: { id: childId }, body: values });
+    disableGuard();
+    navigation.popTo("Goals", { childId });
+  }
+
+  const areaKey = useWatch({ control: form.control, name: "areaKey" });
+  const clinicalTerm = areas.find((area) => area.key === areaKey)?.clinicalTerm;
+  const isAreaFixed = original !== undefined && !canChangeGoalArea(membership, original);
+  const areaHint = original?.hasEntries
+    ? "Moving this goal changes who can read its entries, so only the circle owner can do it."
+    : clinicalTerm && `Therapists call this area “${clinicalTerm}”.`;
+
+  return (
+    <Page
+      title={original ? "Edit goal" : "New goal"}
+      footer={<SubmitButton label="Save goal" submission={submission} />}
+    >
+      <FormChips
+        control={form.control}
+        name="areaKey"
+        label="Care area"
+        options={areas.map((area) => ({
+          value: area.key,
+          label: area.plainName,
+          icon: getAreaStyle(area.key).icon,
+        }))}
+        disabled={isAreaFixed}
+        hint={areaHint}
+      />
+      {!original && <ExamplePicker form={form} />}
+      <FormInput control={form.control} name="title" label="Title" />
+      <FormInput
+        control={form.control}
+        name="description"
+        label="Description (optional)"
+        hint="Say what counts, so that everyone measures it the same way."
+        multiline
+      />
+      <MeasureFields form={form} isMeasureFixed={original?.hasEntries ?? false} />
+      <FormDate control={form.control} name="targetDate" label="Target date (optional)" />
+    </Page>
+  );
+}
+
+export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactNode {
+  const { childId, goalId } = route.params;
+  const query = useGoals(childId);
+  const goal = query.data?.goals.find(({ id }) => id === goalId);
+  if (goal || !goalId) return <GoalEditor goal={goal} />;
+
+  return (
+    <Page title="Edit goal">
+      <QueryContent query={query}>
+        {() => (
+          <StatusMessage
+            icon="lock-closed-outline"
+            tone="neutral"
+            title="No longer shared with you"
+            message="This goal is outside the areas that you can see."
+          />
+        )}
+      </QueryContent>
+    </Page>
+  );
 }

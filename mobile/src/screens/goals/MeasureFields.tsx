@@ -1,0 +1,100 @@
+import { MEASURE_RANGES, type MeasureType } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import type { ChipOption } from "../../components/Chips";
+import { FormChips, FormInput } from "../../components/form/FormFields";
+import { Column, Row } from "../../components/Layout";
+import { Notice } from "../../components/Notice";
+import { getUnitLabel } from "../../format/numbers";
+import { describeDirection, EMPTY_RATING_LABELS, type GoalForm } from "./goalForm";
+
+const MEASURE_OPTIONS: ChipOption<MeasureType>[] = [
+  { value: "rating", label: "Rating 1–5" },
+  { value: "percent", label: "Percent" },
+  { value: "count", label: "Count" },
+];
+
+const MEASURE_HINTS: Record<MeasureType, string> = {
+  rating: "How it went, such as how much help was needed.",
+  percent: "How many tries out of all of them. You can tally them during a session.",
+  count: "How many times something happened in a session.",
+};
+
+export function MeasureFields({
+  form,
+  isMeasureFixed,
+}: {
+  form: GoalForm;
+  isMeasureFixed: boolean;
+}): ReactNode {
+  const { control } = form;
+  const [measureType, unit = "", ratingLabels, baseline, target] = useWatch({
+    control,
+    name: ["measureType", "unit", "ratingLabels", "baseline", "target"],
+  });
+  const [areLabelsOpen, setAreLabelsOpen] = useState(false);
+  // Stored or example labels open the fields, which then stay open even if they are emptied.
+  if (!areLabelsOpen && ratingLabels?.some(Boolean)) setAreLabelsOpen(true);
+
+  const direction = describeDirection({ measureType, unit, baseline, target });
+  const numberProps = {
+    control,
+    unit: getUnitLabel({ measureType, unit }),
+    inputMode: MEASURE_RANGES[measureType].isInteger ? "numeric" : "decimal",
+  } as const;
+
+  return (
+    <>
+      <FormChips
+        control={control}
+        name="measureType"
+        label="How it is measured"
+        options={MEASURE_OPTIONS}
+        disabled={isMeasureFixed}
+        hint={isMeasureFixed ? "This is fixed now that the goal has entries." : MEASURE_HINTS[measureType]}
+      />
+      {measureType === "count" && (
+        <FormInput
+          control={control}
+          name="unit"
+          label="What is counted (optional)"
+          placeholder="words, steps, minutes"
+          autoCapitalize="none"
+        />
+      )}
+      {measureType === "rating" && !areLabelsOpen && (
+        <ActionButton
+          label="Add words for each rating"
+          variant="tinted"
+          tone="neutral"
+          onPress={() => setAreLabelsOpen(true)}
+        />
+      )}
+      {measureType === "rating" && areLabelsOpen && (
+        <Column gap="sm">
+          {EMPTY_RATING_LABELS.map((_label, index) => (
+            <FormInput
+              key={index}
+              control={control}
+              name={`ratingLabels.${index}`}
+              label={`${index + 1} means`}
+            />
+          ))}
+        </Column>
+      )}
+      <Row gap="md" style={styles.pair}>
+        <Column fill>
+          <FormInput {...numberProps} name="baseline" label="Baseline" hint="Where things start." />
+        </Column>
+        <Column fill>
+          <FormInput {...numberProps} name="target" label="Target" hint="What you're aiming for." />
+        </Column>
+      </Row>
+      {direction && <Notice tone="accent" message={direction} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { alignItems: "flex-start" } });
