@@ -1,3 +1,115 @@
+import { z } from "zod";
+import { LIMITS } from "../limits";
 import type { Endpoint } from "./endpoint";
+import { createDateField, createTextField, dateSchema, idField, instantSchema } from "./fields";
+import { goalStatusSchema } from "./goals";
+import { locationTypeSchema } from "./sessions";
 
-export const progressEndpoints = {} as const satisfies Record<string, Endpoint>;
+export const progressWindowSchema = z.enum(["4w", "3m", "all"], "Window must be 4w, 3m or all.");
+export type ProgressWindow = z.infer<typeof progressWindowSchema>;
+
+export const DEFAULT_PROGRESS_WINDOW: ProgressWindow = "4w";
+
+const startDateField = createDateField("Start date");
+const endDateField = createDateField("End date");
+const DATE_ORDER_ISSUE = { path: ["to"], message: "The end date can't be before the start date." };
+
+export const progressQuerySchema = z
+  .object({ window: progressWindowSchema, from: startDateField, to: endDateField })
+  .partial()
+  .refine(({ from, to }) => Boolean(from) === Boolean(to), {
+    path: ["from"],
+    message: "Give both a start date and an end date.",
+  })
+  .refine(({ window, from }) => !(window && from), {
+    path: ["window"],
+    message: "Give a window or dates, not both.",
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, DATE_ORDER_ISSUE);
+export type ProgressQuery = z.output<typeof progressQuerySchema>;
+
+/** Inclusive calendar dates in the child's time zone. */
+export const periodSchema = z.object({
+  from: dateSchema.nullable().describe("Null for all time."),
+  to: dateSchema,
+});
+export type Period = z.infer<typeof periodSchema>;
+
+const trendResultSchema = z.object({
+  trend: z.enum(["improving", "declining", "steady", "not-enough-data"]),
+  certainty: z.enum(["clear", "unclear"]).nullable().describe("Null unless improving or declining."),
+  slopePerWeek: z.number().nullable().describe("Change in percent of target per week."),
+  slopeInterval: z
+    .object({ low: z.number(), high: z.number() })
+    .nullable()
+    .describe("95% confidence interval of `slopePerWeek`."),
+});
+export type TrendResult = z.infer<typeof trendResultSchema>;
+
+const latestResultSchema = z.object({
+  latestPercent: z
+    .number()
+    .nullable()
+    .describe("Percent of target of the latest entry, whatever the window."),
+  worseThanBaseline: z.boolean(),
+  suggestAchieved: z.boolean(),
+  recentAtTarget: z.int().describe("How many of the last three entries were at target."),
+});
+export type LatestResult = z.infer<typeof latestResultSchema>;
+
+export const goalTrendSchema = z.object({
+  goalId: idField,
+  areaKey: z.string(),
+  status: goalStatusSchema,
+  entryCount: z.int().describe("Entries in the period."),
+  ...latestResultSchema.shape,
+  ...trendResultSchema.shape,
+});
+export type GoalTrend = z.infer<typeof goalTrendSchema>;
+
+const progressPointSchema = z.object({ sessionId: idField, startedAt: instantSchema, value: z.number() });
+export type ProgressPoint = z.infer<typeof progressPointSchema>;
+
+const locationAverageSchema = z.object({
+  locationType: locationTypeSchema,
+  entryCount: z.int(),
+  averageValue: z.number().nullable(),
+});
+export type LocationAverage = z.infer<typeof locationAverageSchema>;
+
+export const goalProgressSchema = goalTrendSchema.extend({
+  trackedSince: instantSchema.describe("The earlier of the goal's creation and its first entry."),
+  points: z.array(progressPointSchema).describe("Oldest first; thinned when fewer than `entryCount`."),
+  recentPoints: z.array(progressPointSchema).describe("The last three entries, oldest first."),
+  locationAverages: z.array(locationAverageSchema),
+});
+export type GoalProgress = z.infer<typeof goalProgressSchema>;
+
+const areaSummarySchema = z.object({
+  areaKey: z.string(),
+  active: z.int(),
+  achieved: z.int(),
+  averagePercent: z.number().nullable().describe("Over the active and achieved goals that have entries."),
+});
+export type AreaSummary = z.infer<typeof areaSummarySchema>;
+
+export const progressSchema = z.object({
+  period: periodSchema,
+  goals: z.array(goalProgressSchema),
+  areas: z.array(areaSummarySchema),
+});
+export type Progress = z.infer<typeof progressSchema>;
+
+/** Stays on the phone: it is printed or shared, and never sent to the server. */
+export const familyStatementField = createTextField("The family's words", { max: LIMITS.longText });
+
+export const progressEndpoints = {
+  getProgress: {
+    method: "GET",
+    path: "/children/:id/progress",
+    summary:
+      "Returns the trend and chart points of each goal in the caller's areas, and a summary per area, over `window` (4 weeks by default) or from `from` to `to`.",
+    query: progressQuerySchema,
+    response: progressSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

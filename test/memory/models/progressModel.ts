@@ -1,6 +1,34 @@
-import type { ProgressModel } from "../../../backend/src/models/progressModel";
+import { locationTypeSchema, RECENT_ENTRY_COUNT, type GoalEntryData } from "@inchstones/core";
+import type { EntryBounds, ProgressModel } from "../../../backend/src/models/progressModel";
 import type { MemoryDatabase } from "../database";
 
-export function createProgressModel(_database: MemoryDatabase): ProgressModel {
-  return {};
+export function createProgressModel({ tables }: MemoryDatabase): ProgressModel {
+  function getEntryData(goalId: string, { from, to, recentBefore }: EntryBounds): GoalEntryData {
+    const entries = tables.goalEntries
+      .filter((entry) => entry.goalId === goalId && !entry.voided && !entry.sessionVoided)
+      .sort((a, b) => a.startedAt.getTime() - b.startedAt.getTime() || (a.sessionId < b.sessionId ? -1 : 1));
+    const periodEntries = entries.filter(
+      ({ startedAt }) => (!from || startedAt >= from) && (!to || startedAt < to),
+    );
+
+    return {
+      series: {
+        times: Float64Array.from(periodEntries, (entry) => entry.startedAt.getTime()),
+        values: Float64Array.from(periodEntries, (entry) => entry.value),
+        locationIndexes: Uint8Array.from(periodEntries, (entry) =>
+          locationTypeSchema.options.indexOf(entry.locationType),
+        ),
+        getSessionId: (index) => periodEntries[index]!.sessionId,
+      },
+      recentPoints: entries
+        .filter(({ startedAt }) => !recentBefore || startedAt < recentBefore)
+        .slice(-RECENT_ENTRY_COUNT)
+        .map(({ sessionId, startedAt, value }) => ({ sessionId, startedAt: startedAt.toISOString(), value })),
+      firstEntryAt: entries[0]?.startedAt ?? null,
+    };
+  }
+
+  return {
+    listEntryData: async (goalIds, bounds) => goalIds.map((goalId) => getEntryData(goalId, bounds)),
+  };
 }

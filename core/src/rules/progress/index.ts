@@ -1,1 +1,6 @@
-export {};
+export * from "./areaSummary";
+export * from "./calendarDays";
+export * from "./entrySeries";
+export * from "./goalProgress";
+export * from "./period";
+export * from "./trend";

@@ -1,0 +1,61 @@
+import type { Goal } from "../../validators/goals";
+import type { GoalProgress, GoalTrend, LatestResult, ProgressPoint } from "../../validators/progress";
+import { calculatePercentOfTarget, isWorseThanBaseline } from "../percentOfTarget";
+import { calculateLocationAverages, selectChartPoints, type EntrySeries } from "./entrySeries";
+import { calculateTrend, type TrendDependencies } from "./trend";
+
+export const RECENT_ENTRY_COUNT = 3;
+
+export type MeasuredGoal = Pick<Goal, "id" | "areaKey" | "status" | "baseline" | "target">;
+
+/** What the rules need of one goal's entries. Voided entries and sessions are left out. */
+export interface GoalEntryData {
+  /** The entries of the period. */
+  series: EntrySeries;
+  /** The last RECENT_ENTRY_COUNT entries, oldest first. They may lie outside the period. */
+  recentPoints: ProgressPoint[];
+  firstEntryAt: Date | null;
+}
+
+export function calculateLatestResult(goal: MeasuredGoal, recentPoints: ProgressPoint[]): LatestResult {
+  const latest = recentPoints.at(-1);
+  const percents = recentPoints.map(({ value }) => calculatePercentOfTarget(goal, value));
+  const latestPercent = percents.at(-1) ?? null;
+  return {
+    latestPercent,
+    worseThanBaseline: latest !== undefined && isWorseThanBaseline(goal, latest.value),
+    suggestAchieved: goal.status === "active" && latestPercent === 100,
+    recentAtTarget: percents.filter((percent) => percent === 100).length,
+  };
+}
+
+export function calculateGoalTrend(
+  goal: MeasuredGoal,
+  { series, recentPoints }: GoalEntryData,
+  dependencies: TrendDependencies,
+): GoalTrend {
+  return {
+    goalId: goal.id,
+    areaKey: goal.areaKey,
+    status: goal.status,
+    entryCount: series.times.length,
+    ...calculateLatestResult(goal, recentPoints),
+    ...calculateTrend(goal, series, dependencies),
+  };
+}
+
+export function calculateGoalProgress(
+  goal: MeasuredGoal & { createdAt: Date },
+  entryData: GoalEntryData,
+  dependencies: TrendDependencies,
+): GoalProgress {
+  const { series, recentPoints, firstEntryAt } = entryData;
+  const trackedSince = firstEntryAt && firstEntryAt < goal.createdAt ? firstEntryAt : goal.createdAt;
+  return {
+    ...calculateGoalTrend(goal, entryData, dependencies),
+    trackedSince: trackedSince.toISOString(),
+    points: selectChartPoints(series),
+    recentPoints,
+    locationAverages: calculateLocationAverages(series),
+  };
+}

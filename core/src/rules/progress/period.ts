@@ -1,0 +1,28 @@
+import { DateTime, type DurationLike } from "luxon";
+import type { Period, ProgressWindow } from "../../validators/progress";
+
+const WINDOW_DURATIONS = { "4w": { weeks: 4 }, "3m": { months: 3 } } as const;
+
+/** The period of length `duration` whose last day is the date of `now` in `timeZone`. */
+export function getTrailingPeriod(
+  duration: DurationLike,
+  timeZone: string,
+  now: Date,
+): { from: string; to: string } {
+  const today = DateTime.fromJSDate(now, { zone: timeZone }) as DateTime<true>;
+  return { from: today.minus(duration).plus({ days: 1 }).toISODate(), to: today.toISODate() };
+}
+
+export function getWindowPeriod(window: ProgressWindow, timeZone: string, now: Date): Period {
+  if (window !== "all") return getTrailingPeriod(WINDOW_DURATIONS[window], timeZone, now);
+  return { from: null, to: (DateTime.fromJSDate(now, { zone: timeZone }) as DateTime<true>).toISODate() };
+}
+
+export function getStartOfDate(date: string, timeZone: string): Date {
+  return DateTime.fromISO(date, { zone: timeZone }).toJSDate();
+}
+
+/** The exclusive end of `date`: the first instant of the next day. */
+export function getEndOfDate(date: string, timeZone: string): Date {
+  return DateTime.fromISO(date, { zone: timeZone }).plus({ days: 1 }).startOf("day").toJSDate();
+}
