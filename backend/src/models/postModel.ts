@@ -1,7 +1,75 @@
+import { and, desc, eq, gt, inArray, lt, max } from "drizzle-orm";
 import type { Database } from "./database";
+import { createEncryptedTable } from "./encryptedTable";
+import { posts, type PostRecord } from "./tables/posts";
 
-export type PostModel = object;
+export interface PostFilter {
+  beforeSequenceNumber?: number;
+  pinned?: boolean;
+  limit: number;
+}
 
-export function createPostModel(_database: Database): PostModel {
-  return {};
+export interface PostModel {
+  findPost(id: string): Promise<PostRecord | undefined>;
+  listPostsByIds(ids: string[]): Promise<PostRecord[]>;
+  listPostsByAuthor(authorId: string): Promise<PostRecord[]>;
+  /** Newest first. */
+  listPosts(childId: string, filter: PostFilter): Promise<PostRecord[]>;
+  /** Oldest first. Pass 0 as `sequenceNumber` to start at the first post. */
+  listPostsAfter(childId: string, sequenceNumber: number, limit: number): Promise<PostRecord[]>;
+  /** Returns 0 for an empty board. */
+  getLastSequenceNumber(childId: string): Promise<number>;
+  /** Resolves to false, and changes nothing, if a post with that id exists. */
+  insertPost(post: PostRecord): Promise<boolean>;
+  /** Inserts or replaces the post. */
+  savePost(post: PostRecord): Promise<void>;
+  updatePinned(id: string, pinned: boolean): Promise<void>;
+}
+
+export function createPostModel(database: Database): PostModel {
+  const { orm, cipher } = database;
+  const table = createEncryptedTable<PostRecord>(database, posts);
+  return {
+    findPost: (id) => table.findRecord(eq(posts.id, id)),
+    listPostsByIds: (ids) => table.listRecords(inArray(posts.id, ids)),
+    listPostsByAuthor: (authorId) => table.listRecords(eq(posts.authorId, authorId)),
+
+    listPosts: (childId, { beforeSequenceNumber, pinned, limit }) =>
+      table.listRecords(
+        and(
+          eq(posts.childId, childId),
+          beforeSequenceNumber === undefined ? undefined : lt(posts.sequenceNumber, beforeSequenceNumber),
+          pinned === undefined ? undefined : eq(posts.pinned, pinned),
+        ),
+        { orderBy: [desc(posts.sequenceNumber)], limit },
+      ),
+
+    listPostsAfter: (childId, sequenceNumber, limit) =>
+      table.listRecords(and(eq(posts.childId, childId), gt(posts.sequenceNumber, sequenceNumber)), {
+        orderBy: [posts.sequenceNumber],
+        limit,
+      }),
+
+    async getLastSequenceNumber(childId) {
+      const [row] = await orm
+        .select({ sequenceNumber: max(posts.sequenceNumber) })
+        .from(posts)
+        .where(eq(posts.childId, childId));
+      return row?.sequenceNumber ?? 0;
+    },
+
+    async insertPost({ body, ...columns }) {
+      const { rowCount } = await orm
+        .insert(posts)
+        .values({ ...columns, ciphertext: cipher.encryptContent(posts, columns.id, { body }) })
+        .onConflictDoNothing({ target: posts.id });
+      return rowCount === 1;
+    },
+
+    savePost: table.saveRecord,
+
+    async updatePinned(id, pinned) {
+      await orm.update(posts).set({ pinned }).where(eq(posts.id, id));
+    },
+  };
 }

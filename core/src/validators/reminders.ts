@@ -1,3 +1,90 @@
+import { z } from "zod";
 import type { Endpoint } from "./endpoint";
+import { timeZoneField } from "./fields";
 
-export const reminderEndpoints = {} as const satisfies Record<string, Endpoint>;
+/** ISO 8601 weekday numbers: Monday is 1 and Sunday is 7. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const SUNDAY = 7;
+
+export const reminderTypeSchema = z.enum(
+  ["sessionLog", "boardDigest"],
+  "Type must be sessionLog or boardDigest.",
+);
+export type ReminderType = z.infer<typeof reminderTypeSchema>;
+
+export const reminderSchema = z.object({
+  type: reminderTypeSchema,
+  enabled: z.boolean(),
+  weekdays: z.array(z.number()).describe("1 is Monday and 7 is Sunday. On a digest, empty means every day."),
+  time: z.string().describe("Wall-clock time as HH:mm."),
+  timeZone: z.string(),
+});
+export type Reminder = z.infer<typeof reminderSchema>;
+
+const WEEKDAYS_MESSAGE = "Days must be numbers from 1 (Monday) to 7 (Sunday).";
+const TIME_MESSAGE = "Time must be hours and minutes, like 18:30.";
+
+/** As in cron, 0 is also Sunday. */
+const weekdaysField = z
+  .array(z.literal([0, ...WEEKDAYS], WEEKDAYS_MESSAGE), WEEKDAYS_MESSAGE)
+  .overwrite((days) => WEEKDAYS.filter((day) => days.includes(day) || (day === SUNDAY && days.includes(0))));
+
+export const reminderInputSchema = z
+  .object({
+    type: reminderTypeSchema,
+    enabled: z.boolean("Enabled must be true or false."),
+    weekdays: weekdaysField,
+    time: z.iso.time({ precision: z.TimePrecision.Minute, error: TIME_MESSAGE }),
+    timeZone: timeZoneField.optional(),
+  })
+  .refine(({ type, enabled, weekdays }) => type !== "sessionLog" || !enabled || weekdays.length > 0, {
+    path: ["weekdays"],
+    error: "Choose at least one day.",
+  });
+export type ReminderInput = z.output<typeof reminderInputSchema>;
+
+export const DEFAULT_REMINDERS: readonly ReminderInput[] = [
+  { type: "sessionLog", enabled: false, weekdays: [1, 2, 3, 4, 5], time: "18:00" },
+  { type: "boardDigest", enabled: false, weekdays: WEEKDAYS, time: "19:00" },
+];
+
+const DEVICE_ID_MESSAGE = "Device id must be 1 to 200 printable ASCII characters.";
+const PLATFORM_MESSAGE = "Platform must be one word, like ios or android.";
+
+export const newDeviceSchema = z.object({
+  deviceId: z.string(DEVICE_ID_MESSAGE).regex(/^[ -~]{1,200}$/, DEVICE_ID_MESSAGE),
+  platform: z.string(PLATFORM_MESSAGE).regex(/^[\w-]{1,20}$/, PLATFORM_MESSAGE),
+});
+export type NewDevice = z.output<typeof newDeviceSchema>;
+
+const remindersResponseSchema = z.object({ reminders: z.array(reminderSchema) });
+
+export const reminderEndpoints = {
+  listReminders: {
+    method: "GET",
+    path: "/reminders",
+    summary: "Returns the caller's session-log reminder and board digest. Both are off by default.",
+    response: remindersResponseSchema,
+  },
+  saveReminders: {
+    method: "PUT",
+    path: "/reminders",
+    summary:
+      "Replaces the listed reminders and returns both. Without `timeZone`, a reminder keeps its zone, which starts as that of one of the caller's children, or UTC.",
+    body: z.object({
+      reminders: z
+        .array(reminderInputSchema, "Reminders must be a list.")
+        .refine(
+          (reminders) => new Set(reminders.map(({ type }) => type)).size === reminders.length,
+          "Each type of reminder can be listed once.",
+        ),
+    }),
+    response: remindersResponseSchema,
+  },
+  registerDevice: {
+    method: "POST",
+    path: "/devices",
+    summary: "Records a device of the caller and registers it with the push sender.",
+    body: newDeviceSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,6 +1,37 @@
 import type { PostModel } from "../../../backend/src/models/postModel";
-import type { MemoryDatabase } from "../database";
+import type { PostRecord } from "../../../backend/src/models/tables/posts";
+import { upsertRow, type MemoryDatabase } from "../database";
 
-export function createPostModel(_database: MemoryDatabase): PostModel {
-  return {};
+export function createPostModel({ tables }: MemoryDatabase): PostModel {
+  function listOldestFirst(childId: string): PostRecord[] {
+    return tables.posts
+      .filter((post) => post.childId === childId)
+      .sort((a, b) => a.sequenceNumber - b.sequenceNumber);
+  }
+
+  return {
+    findPost: async (id) => tables.posts.find((post) => post.id === id),
+    listPostsByIds: async (ids) => tables.posts.filter((post) => ids.includes(post.id)),
+    listPostsByAuthor: async (authorId) => tables.posts.filter((post) => post.authorId === authorId),
+    listPosts: async (childId, { beforeSequenceNumber = Infinity, pinned, limit }) =>
+      listOldestFirst(childId)
+        .filter((post) => post.sequenceNumber < beforeSequenceNumber)
+        .filter((post) => pinned === undefined || post.pinned === pinned)
+        .reverse()
+        .slice(0, limit),
+    listPostsAfter: async (childId, sequenceNumber, limit) =>
+      listOldestFirst(childId)
+        .filter((post) => post.sequenceNumber > sequenceNumber)
+        .slice(0, limit),
+    getLastSequenceNumber: async (childId) => listOldestFirst(childId).at(-1)?.sequenceNumber ?? 0,
+    async insertPost(post) {
+      if (tables.posts.some(({ id }) => id === post.id)) return false;
+      tables.posts.push(post);
+      return true;
+    },
+    savePost: async (post) => upsertRow(tables.posts, post, ["id"]),
+    async updatePinned(id, pinned) {
+      tables.posts = tables.posts.map((post) => (post.id === id ? { ...post, pinned } : post));
+    },
+  };
 }

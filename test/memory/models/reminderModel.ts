@@ -1,6 +1,62 @@
 import type { ReminderModel } from "../../../backend/src/models/reminderModel";
-import type { MemoryDatabase } from "../database";
+import type { ReminderRecord } from "../../../backend/src/models/tables/reminders";
+import { upsertRow, type MemoryDatabase } from "../database";
 
-export function createReminderModel(_database: MemoryDatabase): ReminderModel {
-  return {};
+export function createReminderModel({ tables }: MemoryDatabase): ReminderModel {
+  const listReminders: ReminderModel["listReminders"] = async (userId) =>
+    tables.reminders.filter((reminder) => reminder.userId === userId);
+
+  function saveReminder(reminder: ReminderRecord): void {
+    upsertRow(tables.reminders, reminder, ["userId", "type"]);
+  }
+
+  function findDigest(userId: string): ReminderRecord | undefined {
+    return tables.reminders.find((reminder) => reminder.userId === userId && reminder.type === "boardDigest");
+  }
+
+  function countNewPosts({ userId, digestedUntil }: ReminderRecord, now: Date): number {
+    if (!digestedUntil || tables.users.some((user) => user.id === userId && user.deletionRequestedAt))
+      return 0;
+    const childIds = tables.memberships
+      .filter((membership) => membership.userId === userId && membership.status === "active")
+      .map((membership) => membership.childId)
+      .filter((childId) => tables.children.some((child) => child.id === childId && !child.deletedAt));
+    return tables.posts
+      .filter((post) => childIds.includes(post.childId) && post.authorId && post.authorId !== userId)
+      .filter((post) => post.createdAt > digestedUntil && post.createdAt <= now).length;
+  }
+
+  return {
+    listReminders,
+    lockReminders: listReminders,
+    saveReminder: async (reminder) => saveReminder(reminder),
+    savePushDevice: async (device) => upsertRow(tables.pushDevices, device, ["deviceId"]),
+    listDueDigests: async (now) =>
+      tables.reminders.flatMap((reminder) => {
+        const { userId, weekdays, time, timeZone, nextDigestAt: dueAt } = reminder;
+        if (!dueAt || dueAt > now) return [];
+        return { userId, weekdays, time, timeZone, dueAt, newPostCount: countNewPosts(reminder, now) };
+      }),
+    async rescheduleDigests(changes) {
+      let rowCount = 0;
+      for (const { userId, dueAt, nextDigestAt } of changes) {
+        const digest = findDigest(userId);
+        if (!digest || digest.nextDigestAt?.getTime() !== dueAt.getTime()) continue;
+        saveReminder({ ...digest, nextDigestAt });
+        rowCount += 1;
+      }
+      return rowCount;
+    },
+    async insertDigestDelivery(delivery) {
+      const isDuplicate = tables.digestDeliveries.some(
+        ({ userId, localDate }) => userId === delivery.userId && localDate === delivery.localDate,
+      );
+      if (!isDuplicate) tables.digestDeliveries.push(delivery);
+      return !isDuplicate;
+    },
+    async updateDigestedUntil(userId, digestedUntil) {
+      const digest = findDigest(userId);
+      if (digest) saveReminder({ ...digest, digestedUntil });
+    },
+  };
 }

@@ -1,4 +1,14 @@
-import { bigint, boolean, index, pgTable, timestamp, uuid, type AnyPgColumn } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  timestamp,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from "drizzle-orm/pg-core";
 import { users } from "./accounts";
 import { children } from "./children";
 import { bytea, INSTANT, type DecryptedRow } from "./columns";
@@ -7,11 +17,11 @@ export const posts = pgTable(
   "posts",
   {
     id: uuid().primaryKey(),
-    /** Arrival order, which `createdAt` cannot give for posts made in the same millisecond. */
-    sequenceNumber: bigint({ mode: "number" }).notNull().generatedAlwaysAsIdentity(),
     childId: uuid()
       .notNull()
       .references(() => children.id, { onDelete: "cascade" }),
+    /** Arrival order on the child's board, from 1. `createdAt` can tie, and differs between servers' clocks. */
+    sequenceNumber: integer().notNull(),
     /** Null once the author is purged; the body is then empty. */
     authorId: uuid().references(() => users.id, { onDelete: "set null" }),
     parentId: uuid().references((): AnyPgColumn => posts.id, { onDelete: "cascade" }),
@@ -20,7 +30,11 @@ export const posts = pgTable(
     ciphertext: bytea().notNull(),
   },
   (table) => [
-    index().on(table.childId, table.sequenceNumber),
+    uniqueIndex("posts_board_order").on(table.childId, table.sequenceNumber),
+    index("posts_pinned")
+      .on(table.childId, table.sequenceNumber)
+      .where(sql`pinned`),
+    index().on(table.childId, table.createdAt),
     index().on(table.parentId),
     index().on(table.authorId),
   ],

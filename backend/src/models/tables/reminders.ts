@@ -1,6 +1,7 @@
 import {
   boolean,
   date,
+  index,
   pgEnum,
   pgTable,
   primaryKey,
@@ -27,19 +28,26 @@ export const reminders = pgTable(
     /** Wall-clock time in `timeZone`, as HH:mm. */
     time: text().notNull(),
     timeZone: text().notNull(),
-    updatedAt: timestamp(INSTANT).notNull(),
+    /** Set only on an enabled board digest. */
+    nextDigestAt: timestamp(INSTANT),
+    /** The next digest counts the posts created after this instant. */
+    digestedUntil: timestamp(INSTANT),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.type] })],
+  (table) => [primaryKey({ columns: [table.userId, table.type] }), index().on(table.nextDigestAt)],
 );
 export type ReminderRecord = typeof reminders.$inferSelect;
 
-export const pushDevices = pgTable("push_devices", {
-  deviceId: text().primaryKey(),
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: "cascade" }),
-  platform: text().notNull(),
-});
+export const pushDevices = pgTable(
+  "push_devices",
+  {
+    deviceId: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    platform: text().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
 export type PushDeviceRecord = typeof pushDevices.$inferSelect;
 
 /** The primary key allows one digest per user and local date, however many servers run. */

@@ -1,0 +1,54 @@
+import { DateTime } from "luxon";
+import type { DigestReschedule, DueDigest } from "../models/reminderModel";
+import type { PushPayload } from "../ports/pushSender";
+import { runInTransaction, type ServiceContext } from "./context";
+import { computeNextDigestTime } from "./digestSchedule";
+
+type PlannedDigest = DueDigest & DigestReschedule;
+
+/** Most users share a few schedules, and time zone arithmetic is slow, so each schedule is computed once. */
+function planDigests(digests: DueDigest[], now: Date): PlannedDigest[] {
+  const nextTimesBySchedule = new Map<string, Date>();
+  return digests.map((digest) => {
+    const scheduleKey = [digest.timeZone, digest.time, ...digest.weekdays].join();
+    const nextDigestAt = nextTimesBySchedule.get(scheduleKey) ?? computeNextDigestTime(digest, now);
+    nextTimesBySchedule.set(scheduleKey, nextDigestAt);
+    return { ...digest, nextDigestAt };
+  });
+}
+
+function buildDigestPayload(newPostCount: number): PushPayload {
+  const summary = newPostCount === 1 ? "There is 1 new post" : `There are ${newPostCount} new posts`;
+  return {
+    title: "New posts in Inchstones",
+    body: `${summary} on your boards. Open Inchstones to catch up.`,
+  };
+}
+
+/** Sends inside the transaction, so that a failed send leaves the digest due for the next run. */
+function sendDigest(context: ServiceContext, digest: PlannedDigest, now: Date): Promise<void> {
+  const { userId, timeZone, newPostCount } = digest;
+  const localDate = DateTime.fromJSDate(now, { zone: timeZone }).toFormat("yyyy-MM-dd");
+  return runInTransaction(context, async ({ store, pushSender }) => {
+    // Another server has handled it, or the user has changed the setting.
+    if ((await store.reminders.rescheduleDigests([digest])) === 0) return;
+    if (!(await store.reminders.insertDigestDelivery({ userId, localDate, sentAt: now }))) return;
+    await store.reminders.updateDigestedUntil(userId, now);
+    await pushSender.send(userId, buildDigestPayload(newPostCount));
+  });
+}
+
+/** Sends each due digest that has new posts. Safe to run on several servers at once. */
+export async function sendDueDigests(context: ServiceContext): Promise<void> {
+  const { store, clock, logger } = context;
+  const now = clock.now();
+  const digests = planDigests(await store.reminders.listDueDigests(now), now);
+  if (digests.length === 0) return;
+
+  await store.reminders.rescheduleDigests(digests.filter((digest) => digest.newPostCount === 0));
+  for (const digest of digests.filter(({ newPostCount }) => newPostCount > 0)) {
+    await sendDigest(context, digest, now).catch((error: unknown) =>
+      logger.error({ error }, "digest not sent"),
+    );
+  }
+}

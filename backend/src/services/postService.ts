@@ -1,0 +1,132 @@
+import type { NewPost, Post, PostListQuery, PostPage } from "@inchstones/core";
+import { z } from "zod";
+import type { PostRecord } from "../models/tables/posts";
+import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
+import type { ServiceContext } from "./context";
+import { loadDisplayNames } from "./displayNames";
+import { buildPage, parseCursor } from "./pagination";
+import { createFieldError, ServiceError } from "./serviceError";
+
+/** In UTF-16 code units. */
+const MAX_EXCERPT_LENGTH = 120;
+
+const cursorKeySchema = z.tuple([z.coerce.number().pipe(z.int32())]);
+const graphemeSegmenter = new Intl.Segmenter();
+
+/** The start of `body` on one line, truncated at a grapheme boundary. */
+function buildExcerpt(body: string): string {
+  const line = body.replace(/\s+/g, " ");
+  const firstOmitted = graphemeSegmenter.segment(line).containing(MAX_EXCERPT_LENGTH);
+  return firstOmitted ? `${line.slice(0, firstOmitted.index).trimEnd()}…` : line;
+}
+
+/** Loads the parents and author names that `records` refer to, in at most two queries. */
+export async function loadPostSerializer(
+  context: ServiceContext,
+  records: PostRecord[],
+): Promise<(record: PostRecord) => Post> {
+  const parentIds = records.flatMap((record) => record.parentId ?? []);
+  const parents = parentIds.length > 0 ? await context.store.posts.listPostsByIds(parentIds) : [];
+  const parentsById = new Map<string | null, PostRecord>(parents.map((parent) => [parent.id, parent]));
+  const getDisplayName = await loadDisplayNames(
+    context,
+    [...records, ...parents].map((record) => record.authorId),
+  );
+
+  return (record) => {
+    const parent = parentsById.get(record.parentId);
+    return {
+      ...record,
+      authorName: getDisplayName(record.authorId),
+      parentQuote: parent
+        ? { authorName: getDisplayName(parent.authorId), excerpt: buildExcerpt(parent.body) }
+        : null,
+      createdAt: record.createdAt.toISOString(),
+    };
+  };
+}
+
+export async function serializePost(context: ServiceContext, record: PostRecord): Promise<Post> {
+  const serializeRecord = await loadPostSerializer(context, [record]);
+  return serializeRecord(record);
+}
+
+/** The newest post or reply. Does not check access. */
+export async function findLatestPost(context: ServiceContext, childId: string): Promise<Post | null> {
+  const [record] = await context.store.posts.listPosts(childId, { limit: 1 });
+  return record ? serializePost(context, record) : null;
+}
+
+export async function listPosts(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  { cursor, limit, pinned }: PostListQuery,
+): Promise<PostPage> {
+  authorize(context, caller, childId, "read");
+  const beforeSequenceNumber = parseCursor(cursorKeySchema, cursor)?.[0];
+  const records = await context.store.posts.listPosts(childId, {
+    beforeSequenceNumber,
+    pinned,
+    limit: limit + 1,
+  });
+  const { items, nextCursor } = buildPage(records, limit, (record) => [record.sequenceNumber]);
+  return { posts: items.map(await loadPostSerializer(context, items)), nextCursor };
+}
+
+async function validateParent({ store }: ServiceContext, childId: string, parentId: string): Promise<void> {
+  const parent = await store.posts.findPost(parentId);
+  if (parent?.childId !== childId)
+    throw createFieldError("parentId", "The post you are replying to is not on this board.");
+}
+
+/** Returns the stored post that has `retry.id`, provided that the same author sent it to the same board. */
+async function resolveRetry({ store }: ServiceContext, retry: PostRecord): Promise<PostRecord> {
+  const stored = await store.posts.findPost(retry.id);
+  if (stored?.childId !== retry.childId || stored.authorId !== retry.authorId) throw createForbiddenError();
+  if (stored.body !== retry.body || stored.parentId !== retry.parentId)
+    throw new ServiceError("conflict", "An earlier version of this post is already on the board.");
+  return stored;
+}
+
+/** The circle lock makes sequence numbers, commits and therefore events follow one order. */
+export async function createPost(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  input: NewPost,
+): Promise<Post> {
+  const stored = await runWithCircleLock(context, caller, childId, "writeBoard", async (transaction) => {
+    const { store, clock } = transaction;
+    if (input.parentId) await validateParent(transaction, childId, input.parentId);
+    const record: PostRecord = {
+      ...input,
+      childId,
+      sequenceNumber: (await store.posts.getLastSequenceNumber(childId)) + 1,
+      authorId: caller.userId,
+      pinned: false,
+      createdAt: clock.now(),
+    };
+    if (!(await store.posts.insertPost(record))) return resolveRetry(transaction, record);
+
+    const type = record.parentId ? "post.reply" : "post.created";
+    await store.clusterEvents.publishEvent({ type, childId, postId: record.id });
+    return record;
+  });
+  return serializePost(context, stored);
+}
+
+export async function setPostPinned(
+  context: ServiceContext,
+  caller: Caller,
+  postId: string,
+  pinned: boolean,
+): Promise<Post> {
+  const record = await context.store.posts.findPost(postId);
+  if (!record) throw createForbiddenError();
+  await runWithCircleLock(context, caller, record.childId, "writeBoard", async ({ store }) => {
+    await store.posts.updatePinned(postId, pinned);
+    await store.clusterEvents.publishEvent({ type: "post.pinned", childId: record.childId, postId });
+  });
+  return serializePost(context, { ...record, pinned });
+}
