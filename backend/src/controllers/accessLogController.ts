@@ -1,4 +1,8 @@
 import type { accessLogEndpoints } from "@inchstones/core";
+import * as accessLogService from "../services/accessLogService";
 import type { Controller } from "./types";
 
-export const accessLogController: Controller<typeof accessLogEndpoints> = {};
+export const accessLogController: Controller<typeof accessLogEndpoints> = {
+  listAccessEvents: (context, { caller, params, query }) =>
+    accessLogService.listAccessEvents(context, caller, params.id, query),
+};

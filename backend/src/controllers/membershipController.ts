@@ -1,4 +1,20 @@
 import type { membershipEndpoints } from "@inchstones/core";
+import * as membershipService from "../services/membershipService";
 import type { Controller } from "./types";
 
-export const membershipController: Controller<typeof membershipEndpoints> = {};
+export const membershipController: Controller<typeof membershipEndpoints> = {
+  listMembers: (context, { caller, params }) => membershipService.listMembers(context, caller, params.id),
+
+  updateMember: async (context, { caller, params: { id: childId, membershipId }, body }) => ({
+    member: await membershipService.updateMember(context, caller, { childId, membershipId }, body),
+  }),
+
+  removeMember: (context, { caller, params: { id: childId, membershipId } }) =>
+    membershipService.removeMember(context, caller, { childId, membershipId }),
+
+  allowReassignment: (context, { caller, params: { id: childId, membershipId } }) =>
+    membershipService.allowReassignment(context, caller, { childId, membershipId }),
+
+  transferOwnership: (context, { caller, params: { id: childId }, body: { membershipId } }) =>
+    membershipService.transferOwnership(context, caller, { childId, membershipId }),
+};

@@ -1,15 +1,42 @@
+import { and, desc, eq, lt, max } from "drizzle-orm";
 import type { Database } from "./database";
-import { accessEvents, type NewAccessEvent } from "./tables/accessEvents";
+import { accessEvents, type AccessEventRecord, type NewAccessEvent } from "./tables/accessEvents";
 
 export interface AccessEventModel {
   /** Ignores a second "opened" event with the same child, actor and local date. */
   insertAccessEvent(event: NewAccessEvent): Promise<void>;
+  /** Newest first. */
+  listAccessEvents(childId: string, page: { beforeId?: number; limit: number }): Promise<AccessEventRecord[]>;
+  /** The time of the latest "member-removed" event about `subjectId`. */
+  findLastRemovalTime(childId: string, subjectId: string): Promise<Date | null>;
 }
 
 export function createAccessEventModel({ orm }: Database): AccessEventModel {
   return {
     async insertAccessEvent(event) {
       await orm.insert(accessEvents).values(event).onConflictDoNothing();
+    },
+
+    listAccessEvents: async (childId, { beforeId, limit }) =>
+      orm
+        .select()
+        .from(accessEvents)
+        .where(and(eq(accessEvents.childId, childId), beforeId ? lt(accessEvents.id, beforeId) : undefined))
+        .orderBy(desc(accessEvents.id))
+        .limit(limit),
+
+    async findLastRemovalTime(childId, subjectId) {
+      const [row] = await orm
+        .select({ occurredAt: max(accessEvents.occurredAt) })
+        .from(accessEvents)
+        .where(
+          and(
+            eq(accessEvents.childId, childId),
+            eq(accessEvents.subjectId, subjectId),
+            eq(accessEvents.type, "member-removed"),
+          ),
+        );
+      return row?.occurredAt ?? null;
     },
   };
 }

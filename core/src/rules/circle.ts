@@ -1,1 +1,32 @@
-export {};
+import { z } from "zod";
+import type { CareArea } from "../validators/careAreas";
+import { areaScopeField } from "../validators/fields";
+import type { Membership } from "../validators/memberships";
+import { OTHER_AREA_NAME } from "./careAreas";
+
+export const INVITE_LIFETIME_DAYS = 7;
+
+/** The value of an area picker. Unlike in an `areaScope`, the empty array means that nothing is selected. */
+export type AreaChoice = "all" | string[];
+
+/** Converts an AreaChoice to an `areaScope`. An empty selection is an error, so that it never grants all areas. */
+export const areaChoiceSchema = z
+  .union([z.literal("all"), areaScopeField], "Choose which areas to share.")
+  .refine((choice) => choice === "all" || choice.length > 0, "Choose at least one area, or choose All areas.")
+  .transform((choice) => (choice === "all" ? [] : choice));
+
+export function convertToAreaChoice(areaScope: string[]): AreaChoice {
+  return areaScope.length === 0 ? "all" : areaScope;
+}
+
+/** The plain names of the areas in `areaScope`, in the order of `areas`. */
+export function describeAreaScope(areaScope: string[], areas: CareArea[]): string {
+  if (areaScope.length === 0) return "All areas";
+  const names = areas.filter((area) => areaScope.includes(area.key)).map((area) => area.plainName);
+  const hasUnknownArea = names.length < areaScope.length;
+  return (hasUnknownArea ? [...names, OTHER_AREA_NAME] : names).join(", ");
+}
+
+export function canBecomeOwner({ role, status }: Pick<Membership, "role" | "status">): boolean {
+  return status === "active" && role === "parent";
+}

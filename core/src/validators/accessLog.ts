@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { Endpoint } from "./endpoint";
+import { dateSchema, idField, instantSchema, nextCursorSchema, pageQuerySchema } from "./fields";
 import { membershipSchema } from "./memberships";
 
 export const accessEventTypeSchema = z.enum([
@@ -24,4 +25,26 @@ export const accessEventDetailsSchema = membershipSchema
   .partial();
 export type AccessEventDetails = z.infer<typeof accessEventDetailsSchema>;
 
-export const accessLogEndpoints = {} as const satisfies Record<string, Endpoint>;
+export const accessEventSchema = z.object({
+  id: z.int(),
+  type: accessEventTypeSchema,
+  occurredAt: instantSchema,
+  date: dateSchema.describe("The day in the child's time zone."),
+  actorId: idField.nullable(),
+  displayName: z.string().describe("The person who acted."),
+  subjectName: z.string().nullable().describe("The member whom the event is about. Null if none, or purged."),
+  orgName: z.string().nullable(),
+  details: accessEventDetailsSchema,
+});
+export type AccessEvent = z.infer<typeof accessEventSchema>;
+
+export const accessLogEndpoints = {
+  listAccessEvents: {
+    method: "GET",
+    path: "/children/:id/access-log",
+    summary:
+      "Lists who opened or exported a child's record and every change of access, newest first. Owner only.",
+    query: pageQuerySchema,
+    response: z.object({ events: z.array(accessEventSchema), nextCursor: nextCursorSchema }),
+  },
+} as const satisfies Record<string, Endpoint>;

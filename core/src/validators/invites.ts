@@ -1,3 +1,123 @@
+import { z } from "zod";
 import type { Endpoint } from "./endpoint";
+import { areaScopeField, codeField, emailField, idField, instantSchema } from "./fields";
+import { accessSchema } from "./memberships";
 
-export const inviteEndpoints = {} as const satisfies Record<string, Endpoint>;
+const circleRoleSchema = z.enum(
+  ["parent", "caregiver", "therapist"],
+  "Choose parent, caregiver or therapist.",
+);
+const rosterRoleSchema = z.enum(["therapist", "admin"], "Choose therapist or admin.");
+const inviteRoleSchema = z.enum({ ...circleRoleSchema.enum, ...rosterRoleSchema.enum }, "Choose a role.");
+
+export const inviteSchema = z.object({
+  id: idField,
+  childId: idField.nullable(),
+  orgId: idField.nullable(),
+  email: z.string().nullable().describe("Null for a QR invite."),
+  role: inviteRoleSchema,
+  access: accessSchema.nullable().describe("Null for an organisation invite."),
+  areaScope: z.array(z.string()),
+  status: z.enum(["pending", "accepted", "declined", "expired", "revoked"]),
+  createdAt: instantSchema,
+  expiresAt: instantSchema,
+  code: z.string().optional().describe("Returned once, when a QR invite is created."),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const invitePreviewSchema = inviteSchema.pick({ role: true, access: true, areaScope: true }).extend({
+  childFirstName: z.string().nullable(),
+  orgName: z.string().nullable(),
+  inviterName: z.string(),
+  inviterRole: z.enum(["owner", "admin"]),
+});
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;
+
+export const newCircleInviteSchema = z.object({
+  childId: idField,
+  role: circleRoleSchema,
+  access: accessSchema,
+  areaScope: areaScopeField,
+  email: emailField.nullable().default(null),
+});
+export type NewCircleInvite = z.output<typeof newCircleInviteSchema>;
+
+export const newOrgInviteSchema = z.object({ orgId: idField, role: rosterRoleSchema, email: emailField });
+export type NewOrgInvite = z.output<typeof newOrgInviteSchema>;
+
+/** Selects the schema by target, because a zod union would report its errors without their fields. */
+export const newInviteSchema = z
+  .object({
+    childId: idField.nullish(),
+    orgId: idField.nullish(),
+    role: inviteRoleSchema,
+    access: accessSchema.nullish().describe("Required with childId."),
+    areaScope: areaScopeField.optional().describe("Required with childId."),
+    email: emailField.nullish().describe("Required with orgId."),
+  })
+  .refine(({ childId, orgId }) => Boolean(childId) !== Boolean(orgId), {
+    path: ["childId"],
+    error: "An invite is for either a child's circle or an organisation.",
+  })
+  .transform((input, context) => {
+    const result = (input.childId ? newCircleInviteSchema : newOrgInviteSchema).safeParse(input);
+    if (result.success) return result.data;
+    for (const { path, message } of result.error.issues)
+      context.issues.push({ code: "custom", input, path, message });
+    return z.NEVER;
+  });
+export type NewInvite = NewCircleInvite | NewOrgInvite;
+
+export const inviteCodeSchema = z.object({ code: codeField });
+
+const inviteListSchema = z.object({ invites: z.array(inviteSchema) });
+
+export const inviteEndpoints = {
+  createInvite: {
+    method: "POST",
+    path: "/invites",
+    summary:
+      "Invites someone to a circle (owner only) or an organisation (admins only). The code is mailed, or returned if there is no email.",
+    body: newInviteSchema,
+    response: z.object({ invite: inviteSchema }),
+    status: 201,
+  },
+  listChildInvites: {
+    method: "GET",
+    path: "/children/:id/invites",
+    summary: "Lists a circle's pending invites. Owner only.",
+    response: inviteListSchema,
+  },
+  listOrgInvites: {
+    method: "GET",
+    path: "/orgs/:id/invites",
+    summary: "Lists an organisation's pending invites. Admins only.",
+    response: inviteListSchema,
+  },
+  revokeInvite: {
+    method: "DELETE",
+    path: "/invites/:id",
+    summary: "Revokes a pending invite. For the circle's owner or the organisation's admins.",
+  },
+  previewInvite: {
+    method: "POST",
+    path: "/invites/preview",
+    summary: "Shows what an invite is for, without using it up.",
+    body: inviteCodeSchema,
+    response: z.object({ invite: invitePreviewSchema }),
+  },
+  acceptInvite: {
+    method: "POST",
+    path: "/invites/accept",
+    summary:
+      "Accepts an invite. An emailed code confirms the caller's address; a QR code needs a confirmed one.",
+    body: inviteCodeSchema,
+    response: inviteSchema.pick({ childId: true, orgId: true }),
+  },
+  declineInvite: {
+    method: "POST",
+    path: "/invites/decline",
+    summary: "Declines an invite, which uses it up.",
+    body: inviteCodeSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -36,4 +36,44 @@ export const memberChangesSchema = z.object({
 });
 export type MemberChanges = z.output<typeof memberChangesSchema>;
 
-export const membershipEndpoints = {} as const satisfies Record<string, Endpoint>;
+const memberListSchema = z.object({
+  members: z.array(memberSchema).describe("Active members, the owner first."),
+  removedTherapists: z
+    .array(memberSchema)
+    .describe(
+      "Therapists whom no organisation can assign until the owner allows it. Empty for other callers.",
+    ),
+});
+export type MemberList = z.infer<typeof memberListSchema>;
+
+export const membershipEndpoints = {
+  listMembers: {
+    method: "GET",
+    path: "/children/:id/members",
+    summary: "Lists the members of a child's circle.",
+    response: memberListSchema,
+  },
+  updateMember: {
+    method: "PATCH",
+    path: "/children/:id/members/:membershipId",
+    summary: "Changes a member's access or areas. Owner only.",
+    body: memberChangesSchema,
+    response: z.object({ member: memberSchema }),
+  },
+  removeMember: {
+    method: "DELETE",
+    path: "/children/:id/members/:membershipId",
+    summary: "Removes a member (owner only), or leaves the circle (anyone but the owner).",
+  },
+  allowReassignment: {
+    method: "POST",
+    path: "/children/:id/members/:membershipId/allow-reassignment",
+    summary: "Lets linked organisations assign a therapist whom the owner removed. Owner only.",
+  },
+  transferOwnership: {
+    method: "POST",
+    path: "/children/:id/owner",
+    summary: "Makes another parent the owner, and the caller a parent with full access. Owner only.",
+    body: z.object({ membershipId: idField }),
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -25,5 +25,18 @@ export function createAccessEventModel({ tables }: MemoryDatabase): AccessEventM
         ...event,
       });
     },
+
+    listAccessEvents: async (childId, { beforeId = Infinity, limit }) =>
+      tables.accessEvents
+        .filter((row) => row.childId === childId && row.id < beforeId)
+        .reverse()
+        .slice(0, limit),
+
+    findLastRemovalTime: async (childId, subjectId) =>
+      tables.accessEvents
+        .filter(
+          (row) => row.childId === childId && row.subjectId === subjectId && row.type === "member-removed",
+        )
+        .at(-1)?.occurredAt ?? null,
   };
 }

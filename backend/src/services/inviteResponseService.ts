@@ -1,0 +1,119 @@
+import { INVITE_LIFETIME_DAYS, type Invite, type InvitePreview } from "@inchstones/core";
+import type { UserRecord } from "../models/tables/accounts";
+import type { InviteRecord } from "../models/tables/invites";
+import { computeKeyedHash } from "../security/secrets";
+import { lockCallerUser } from "./accountService";
+import { limitFailedAttempts } from "./attemptLimits";
+import { requireConfirmedEmail, type Caller } from "./authorization";
+import { runInTransaction, type ServiceContext } from "./context";
+import { loadDisplayNames } from "./displayNames";
+import { lockInviteTarget, type InviteTarget } from "./inviteTargets";
+import { createFieldError, type ServiceError } from "./serviceError";
+
+const REFUSAL_MESSAGES = {
+  "invalid-code": "We couldn't find an invite with that code. Check it and try again.",
+  "invite-wrong-address":
+    "This invite was sent to a different email address. Sign in with that address, or ask for a new invite.",
+  "invite-used": "This invite has already been used. If you still need to join, ask for a new one.",
+  "invite-revoked": "This invite was withdrawn. If you still need to join, ask for a new one.",
+  "invite-expired": `This invite has expired, as invites last ${INVITE_LIFETIME_DAYS} days. Ask for a new one.`,
+} as const;
+
+function createRefusal(code: keyof typeof REFUSAL_MESSAGES): ServiceError {
+  return createFieldError("code", REFUSAL_MESSAGES[code], code);
+}
+
+export interface InviteCodeSubmission {
+  code: string;
+  ipAddress: string;
+}
+
+interface UsableInvite {
+  invite: InviteRecord;
+  target: InviteTarget;
+  user: UserRecord;
+}
+
+/** Locks the caller, the target and the invite, in that order. Throws unless the caller can use `code` now. */
+async function lockUsableInvite(
+  transaction: ServiceContext,
+  caller: Caller,
+  code: string,
+): Promise<UsableInvite> {
+  const { store, clock, indexKey } = transaction;
+  const user = await lockCallerUser(transaction, caller);
+  const unlockedInvite = await store.invites.findInviteByCodeHash(
+    computeKeyedHash(indexKey, "invite-code", code),
+  );
+  if (!unlockedInvite) throw createRefusal("invalid-code");
+
+  const { emailHash } = unlockedInvite;
+  if (!emailHash) requireConfirmedEmail(caller);
+  else if (!emailHash.equals(user.emailHash)) throw createRefusal("invite-wrong-address");
+
+  const target = await lockInviteTarget(transaction, unlockedInvite, user);
+  const invite = await store.invites.lockInvite(unlockedInvite.id);
+  if (!invite || !target) throw createRefusal("invite-revoked");
+  if (invite.status === "accepted" || invite.status === "declined") throw createRefusal("invite-used");
+  if (target.isAlreadyMember) {
+    const message = `You don't need this invite: you are already in ${invite.childId ? "circle" : "this organisation"}.`;
+    throw createFieldError("code", message, "already-member");
+  }
+  if (invite.status === "revoked") throw createRefusal("invite-revoked");
+  if (invite.status === "expired" || invite.expiresAt <= clock.now()) throw createRefusal("invite-expired");
+  return { invite, target, user };
+}
+
+function runWithUsableInvite<Result>(
+  context: ServiceContext,
+  caller: Caller,
+  { code, ipAddress }: InviteCodeSubmission,
+  work: (transaction: ServiceContext, usableInvite: UsableInvite) => Promise<Result>,
+): Promise<Result> {
+  return limitFailedAttempts(context, { kind: "sharedCode", account: caller.userId, ipAddress }, () =>
+    runInTransaction(context, async (transaction) =>
+      work(transaction, await lockUsableInvite(transaction, caller, code)),
+    ),
+  );
+}
+
+export function previewInvite(
+  context: ServiceContext,
+  caller: Caller,
+  submission: InviteCodeSubmission,
+): Promise<InvitePreview> {
+  return runWithUsableInvite(context, caller, submission, async (transaction, { invite, target }) => {
+    const getDisplayName = await loadDisplayNames(transaction, [invite.invitedBy]);
+    const { role, access, areaScope } = invite;
+    return { ...target.preview, inviterName: getDisplayName(invite.invitedBy), role, access, areaScope };
+  });
+}
+
+export function acceptInvite(
+  context: ServiceContext,
+  caller: Caller,
+  submission: InviteCodeSubmission,
+): Promise<Pick<Invite, "childId" | "orgId">> {
+  return runWithUsableInvite(
+    context,
+    caller,
+    submission,
+    async ({ store, clock }, { invite, target, user }) => {
+      // An unconfirmed user gets here only with a code that was mailed to their address.
+      if (!user.emailConfirmedAt) await store.users.saveUser({ ...user, emailConfirmedAt: clock.now() });
+      await store.invites.saveInvite({ ...invite, status: "accepted" });
+      await target.addMember();
+      return { childId: invite.childId, orgId: invite.orgId };
+    },
+  );
+}
+
+export function declineInvite(
+  context: ServiceContext,
+  caller: Caller,
+  submission: InviteCodeSubmission,
+): Promise<void> {
+  return runWithUsableInvite(context, caller, submission, ({ store }, { invite }) =>
+    store.invites.saveInvite({ ...invite, status: "declined" }),
+  );
+}

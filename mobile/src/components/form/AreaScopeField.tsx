@@ -1,0 +1,65 @@
+import type { AreaChoice, CareArea } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { getAreaStyle } from "../../theme";
+import { ChipGroup, ChoiceChip } from "../Chips";
+import { Column, Row } from "../Layout";
+import { Field } from "./Field";
+
+const LABEL = "Areas they can see";
+const SCOPED_HINT =
+  "Goals and sessions in other areas stay hidden from them. The board and the child's details are shared with the whole circle.";
+
+const MODE_OPTIONS = [
+  { value: "all", label: "All areas" },
+  { value: "some", label: "Only some areas" },
+] as const;
+
+interface AreaScopeFieldProps {
+  areas: CareArea[];
+  value: AreaChoice;
+  onChange(value: AreaChoice): void;
+  error?: string;
+}
+
+export function AreaScopeField({ areas, value, onChange, error }: AreaScopeFieldProps): ReactNode {
+  const isAll = value === "all";
+  const selectedKeys = isAll ? [] : value;
+  // An inactive area is offered only if it was already shared.
+  const [initialKeys] = useState(selectedKeys);
+  const offeredAreas = areas.filter((area) => area.active || initialKeys.includes(area.key));
+
+  function toggleArea(areaKey: string): void {
+    onChange(
+      selectedKeys.includes(areaKey)
+        ? selectedKeys.filter((key) => key !== areaKey)
+        : [...selectedKeys, areaKey],
+    );
+  }
+
+  return (
+    <Field label={LABEL} hint={isAll ? undefined : SCOPED_HINT} error={error}>
+      <Column>
+        <ChipGroup
+          label={LABEL}
+          options={MODE_OPTIONS}
+          value={isAll ? "all" : "some"}
+          onChange={(mode) => onChange(mode === "all" ? "all" : selectedKeys)}
+        />
+        {!isAll && (
+          <Row wrap role="group" aria-label="Care areas">
+            {offeredAreas.map(({ key, plainName }) => (
+              <ChoiceChip
+                key={key}
+                role="checkbox"
+                label={plainName}
+                icon={getAreaStyle(key).icon}
+                isSelected={selectedKeys.includes(key)}
+                onPress={() => toggleArea(key)}
+              />
+            ))}
+          </Row>
+        )}
+      </Column>
+    </Field>
+  );
+}
