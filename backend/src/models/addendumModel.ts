@@ -1,7 +1,48 @@
+import { and, eq, inArray } from "drizzle-orm";
 import type { Database } from "./database";
+import { createEncryptedTable } from "./encryptedTable";
+import { addenda, goalEntries, sessions, type AddendumRecord } from "./tables/sessions";
 
-export type AddendumModel = object;
+export interface AddendumModel {
+  findAddendum(id: string): Promise<AddendumRecord | undefined>;
+  /** Oldest first. */
+  listAddenda(sessionIds: string[]): Promise<AddendumRecord[]>;
+  /** Returns false, and changes nothing, if the id is taken. */
+  insertAddendum(addendum: AddendumRecord): Promise<boolean>;
+  voidEntries(sessionId: string, entryIds: string[]): Promise<void>;
+  /** Writes two tables, so call it in a transaction. */
+  voidSession(sessionId: string): Promise<void>;
+}
 
-export function createAddendumModel(_database: Database): AddendumModel {
-  return {};
+export function createAddendumModel(database: Database): AddendumModel {
+  const { orm, cipher } = database;
+  const table = createEncryptedTable<AddendumRecord>(database, addenda);
+  return {
+    findAddendum: (id) => table.findRecord(eq(addenda.id, id)),
+
+    listAddenda: (sessionIds) =>
+      table.listRecords(inArray(addenda.sessionId, sessionIds), { orderBy: [addenda.createdAt, addenda.id] }),
+
+    async insertAddendum({ body, ...columns }) {
+      const ciphertext = cipher.encryptContent(addenda, columns.id, { body });
+      const inserted = await orm
+        .insert(addenda)
+        .values({ ...columns, ciphertext })
+        .onConflictDoNothing()
+        .returning({ id: addenda.id });
+      return inserted.length === 1;
+    },
+
+    async voidEntries(sessionId, entryIds) {
+      await orm
+        .update(goalEntries)
+        .set({ voided: true })
+        .where(and(eq(goalEntries.sessionId, sessionId), inArray(goalEntries.id, entryIds)));
+    },
+
+    async voidSession(sessionId) {
+      await orm.update(sessions).set({ voided: true }).where(eq(sessions.id, sessionId));
+      await orm.update(goalEntries).set({ sessionVoided: true }).where(eq(goalEntries.sessionId, sessionId));
+    },
+  };
 }

@@ -1,7 +1,25 @@
+import type { Membership } from "../validators/memberships";
+import { isAreaInScope, isScoped } from "./access";
+
 export interface SessionReader {
   userId: string;
   /** Ids of the goals in the reader's areas, or null if the reader is not scoped. */
   visibleGoalIds: ReadonlySet<string> | null;
+}
+
+/** `goals` must include every goal of the child that is within the member's areas. */
+export function createSessionReader(
+  membership: Membership,
+  goals: { id: string; areaKey: string }[],
+): SessionReader {
+  const { userId } = membership;
+  if (!isScoped(membership)) return { userId, visibleGoalIds: null };
+  const visibleGoals = goals.filter((goal) => isAreaInScope(membership, goal.areaKey));
+  return { userId, visibleGoalIds: new Set(visibleGoals.map((goal) => goal.id)) };
+}
+
+export function isGoalVisible({ visibleGoalIds }: SessionReader, goalId: string): boolean {
+  return visibleGoalIds === null || visibleGoalIds.has(goalId);
 }
 
 export interface SessionVisibility<Entry> {
@@ -17,13 +35,10 @@ export function getSessionVisibility<Entry extends { goalId: string }>(
   reader: SessionReader,
   session: { authorId: string | null; voided: boolean; entries: Entry[] },
 ): SessionVisibility<Entry> | null {
-  const { visibleGoalIds } = reader;
-  const entries = visibleGoalIds
-    ? session.entries.filter((entry) => visibleGoalIds.has(entry.goalId))
-    : session.entries;
+  const entries = session.entries.filter((entry) => isGoalVisible(reader, entry.goalId));
 
   if (session.authorId === reader.userId) return { entries, textShared: true, entryNotesShared: true };
-  if (visibleGoalIds && entries.length === 0) return null;
+  if (reader.visibleGoalIds && entries.length === 0) return null;
   // A voided session may describe another child, so only its author reads its text.
   if (session.voided) return { entries, textShared: false, entryNotesShared: false };
   return { entries, textShared: entries.length === session.entries.length, entryNotesShared: true };

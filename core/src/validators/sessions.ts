@@ -148,7 +148,7 @@ export const syncResultSchema = z.object({
   id: z.string().nullable(),
   status: z.enum(["synced", "superseded", "refused"]),
   session: sessionSchema.optional().describe("The stored session; absent when it is deleted or was refused."),
-  error: errorBodySchema.optional(),
+  error: errorBodySchema.optional().describe("Why it was refused, or that a deletion superseded it."),
 });
 export type SyncResult = z.infer<typeof syncResultSchema>;
 
@@ -171,6 +171,16 @@ export type NewAddendum = z.output<typeof newAddendumSchema>;
 
 export const sessionAuthorSchema = z.object({ id: idField, displayName: z.string() });
 export type SessionAuthor = z.infer<typeof sessionAuthorSchema>;
+
+export const nextStepsSchema = z.object({
+  sessionId: idField,
+  authorId: idField,
+  authorName: z.string(),
+  startedAt: instantSchema,
+  nextSteps: z.string(),
+  goalIds: z.array(idField).describe("The goals that were worked on in that session."),
+});
+export type NextSteps = z.infer<typeof nextStepsSchema>;
 
 export const sessionEndpoints = {
   syncSessions: {

@@ -1,6 +1,66 @@
-import type { SessionSyncModel } from "../../../backend/src/models/sessionSyncModel";
-import type { MemoryDatabase } from "../database";
+import type { SessionSyncModel, SessionWrite } from "../../../backend/src/models/sessionSyncModel";
+import { upsertRow, type MemoryDatabase } from "../database";
 
-export function createSessionSyncModel(_database: MemoryDatabase): SessionSyncModel {
-  return {};
+export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncModel {
+  function isIdUsed(id: string): boolean {
+    return [...tables.sessions, ...tables.sessionTombstones].some((row) => row.id === id);
+  }
+
+  function countRevisions(id: string): number | undefined {
+    return tables.sessions.find((session) => session.id === id)?.revisionHashes.length;
+  }
+
+  function deleteEntries(sessionId: string): void {
+    tables.goalEntries = tables.goalEntries.filter((entry) => entry.sessionId !== sessionId);
+  }
+
+  function writeSession({ entries, authorName, ...session }: SessionWrite): void {
+    const { authorId, startedAt, locationType, voided: sessionVoided } = session;
+    upsertRow(tables.sessions, { ...session, hasNextSteps: session.nextSteps !== "" }, ["id"]);
+    deleteEntries(session.id);
+    for (const [index, entry] of entries.entries()) {
+      tables.goalEntries.push({
+        ...entry,
+        position: index + 1,
+        authorId,
+        startedAt,
+        locationType,
+        sessionVoided,
+      });
+    }
+  }
+
+  return {
+    readSyncState: async (childId, sessionId) => ({
+      goals: tables.goals.filter((goal) => goal.childId === childId),
+      hasSession: tables.sessions.some((session) => session.id === sessionId),
+      tombstone: tables.sessionTombstones.find((tombstone) => tombstone.id === sessionId) ?? null,
+    }),
+
+    async insertSession(session) {
+      if (isIdUsed(session.id)) return false;
+      writeSession(session);
+      return true;
+    },
+
+    async updateSession(session) {
+      if (countRevisions(session.id) !== session.revisionHashes.length - 1) return false;
+      writeSession(session);
+      return true;
+    },
+
+    async insertTombstone(tombstone) {
+      if (isIdUsed(tombstone.id)) return false;
+      tables.sessionTombstones.push(tombstone);
+      return true;
+    },
+
+    async replaceWithTombstone({ id, childId, authorId, revisionHashes }, deletedAt) {
+      if (countRevisions(id) !== revisionHashes.length) return false;
+      tables.sessions = tables.sessions.filter((session) => session.id !== id);
+      deleteEntries(id);
+      tables.sessionTombstones.push({ id, childId, authorId, deletedAt });
+      return true;
+    },
+  };
 }

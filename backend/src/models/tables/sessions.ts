@@ -36,6 +36,8 @@ export const sessions = pgTable(
     locationType: locationType().notNull(),
     rating: smallint().notNull(),
     voided: boolean().notNull(),
+    /** Lets SQL find the latest next steps without decrypting. */
+    hasNextSteps: boolean().notNull().default(false),
     /** Keyed hashes of the revisions applied so far, oldest first, by which a replay is recognised. */
     revisionHashes: text().array().notNull(),
     lockedAt: timestamp(INSTANT).notNull(),
@@ -45,7 +47,7 @@ export const sessions = pgTable(
   },
   (table) => [
     index().on(table.childId, table.startedAt, table.id),
-    index().on(table.childId, table.authorId, table.startedAt, table.id),
+    index().on(table.authorId, table.childId, table.startedAt, table.id),
     index()
       .on(table.orgId, table.startedAt, table.id)
       .where(sql`org_id is not null`),
@@ -88,7 +90,8 @@ export const goalEntries = pgTable(
     position: smallint().notNull(),
     voided: boolean().notNull(),
     trials: jsonb().$type<Trials>(),
-    /** These three are copies from the session, so that progress is read from one index alone. */
+    /** These four are copies from the session, so that progress and filters each read one index alone. */
+    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
     startedAt: timestamp(INSTANT).notNull(),
     locationType: locationType().notNull(),
     sessionVoided: boolean().notNull(),
@@ -110,6 +113,7 @@ export const goalEntries = pgTable(
       table.voided,
       table.sessionVoided,
     ),
+    index("goal_entries_by_author").on(table.authorId, table.goalId, table.startedAt, table.sessionId),
   ],
 );
 export type GoalEntryRecord = typeof goalEntries.$inferSelect;

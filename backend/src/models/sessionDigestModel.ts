@@ -1,0 +1,123 @@
+import type { LocationType } from "@inchstones/core";
+import type { Database } from "./database";
+import {
+  AUTHOR_COLUMNS,
+  createAuthorNameReader,
+  createSessionRowReader,
+  SESSION_COLUMNS,
+  type AuthorColumns,
+  type SessionRow,
+  type SessionSelection,
+  type StoredSession,
+} from "./sessionRows";
+
+/** Limits `startedAt`: `from` is inclusive and `to` is exclusive. */
+export interface SessionPeriod {
+  from?: Date;
+  to?: Date;
+}
+
+export interface SessionTimeTotal {
+  authorId: string | null;
+  authorName: string;
+  locationType: LocationType;
+  sessionCount: number;
+  minutes: number;
+}
+
+export interface NextStepsSearch extends SessionPeriod {
+  authorIds?: string[];
+  /** If set, only this many of each author's latest sessions are searched. */
+  searchLimit?: number;
+}
+
+/** Every query here skips voided sessions. */
+export interface SessionDigestModel {
+  /** One total for each author and location, in no particular order. */
+  sumSessionTime(selection: SessionSelection, period: SessionPeriod): Promise<SessionTimeTotal[]>;
+  /**
+   * Each author's latest selected session that has next steps, newest first. A session with an entry outside
+   * `selection.goalIds` is skipped unless it is by `selection.exemptAuthorId`.
+   */
+  listLatestWithNextSteps(selection: SessionSelection, search: NextStepsSearch): Promise<StoredSession[]>;
+  findLatestByAuthor(childId: string, authorId: string): Promise<StoredSession | undefined>;
+}
+
+const SUM_SESSION_TIME_SQL = `
+  select ${AUTHOR_COLUMNS}, s.location_type as "locationType",
+    count(*)::int as "sessionCount", sum(s.duration_min)::int as minutes
+  from sessions s
+  where s.child_id = $1 and s.started_at >= $4 and s.started_at < $5 and not s.voided
+    and ($2::uuid[] is null or s.author_id = $3
+      or (select bool_or(goal_id = any($2)) from goal_entries where session_id = s.id))
+  group by s.author_id, s.location_type`;
+
+const LATEST_WITH_NEXT_STEPS_SQL = `
+  select ${SESSION_COLUMNS}
+  from memberships m, lateral (
+    select * from (
+      select * from sessions
+      where author_id = m.user_id and child_id = m.child_id and started_at >= $4 and started_at < $5
+      order by started_at desc, id desc limit $7
+    ) as recent
+    where has_next_steps and not voided
+      and ($2::uuid[] is null or author_id = $3
+        or (select bool_and(goal_id = any($2)) from goal_entries where session_id = recent.id))
+    order by started_at desc, id desc limit 1
+  ) as s
+  where m.child_id = $1 and ($6::uuid[] is null or m.user_id = any($6))
+  order by s.started_at desc, s.id desc`;
+
+const LATEST_BY_AUTHOR_SQL = `
+  select ${SESSION_COLUMNS} from sessions s
+  where s.child_id = $1 and s.author_id = $2 and not s.voided
+  order by s.started_at desc, s.id desc limit 1`;
+
+/** Parameters $1 to $5 of the two queries over a period. */
+function buildPeriodValues(selection: SessionSelection, { from, to }: SessionPeriod): unknown[] {
+  return [
+    selection.childId,
+    selection.goalIds,
+    selection.exemptAuthorId,
+    from ?? "-infinity",
+    to ?? "infinity",
+  ];
+}
+
+export function createSessionDigestModel({ client, cipher }: Database): SessionDigestModel {
+  return {
+    async sumSessionTime(selection, period) {
+      const { rows } = await client.query<AuthorColumns & Omit<SessionTimeTotal, "authorName">>({
+        name: "sumSessionTime",
+        text: SUM_SESSION_TIME_SQL,
+        values: buildPeriodValues(selection, period),
+      });
+      const readAuthorName = createAuthorNameReader(cipher);
+      return rows.map((row) => ({
+        authorId: row.authorId,
+        authorName: readAuthorName(row),
+        locationType: row.locationType,
+        sessionCount: row.sessionCount,
+        minutes: row.minutes,
+      }));
+    },
+
+    async listLatestWithNextSteps(selection, search) {
+      const { rows } = await client.query<SessionRow>({
+        name: "listLatestWithNextSteps",
+        text: LATEST_WITH_NEXT_STEPS_SQL,
+        values: [...buildPeriodValues(selection, search), search.authorIds, search.searchLimit],
+      });
+      return rows.map(createSessionRowReader(cipher));
+    },
+
+    async findLatestByAuthor(childId, authorId) {
+      const { rows } = await client.query<SessionRow>({
+        name: "findLatestByAuthor",
+        text: LATEST_BY_AUTHOR_SQL,
+        values: [childId, authorId],
+      });
+      return rows.map(createSessionRowReader(cipher))[0];
+    },
+  };
+}

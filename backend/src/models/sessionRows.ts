@@ -1,0 +1,92 @@
+import { FORMER_MEMBER_NAME, type EntrySummary, type Trials } from "@inchstones/core";
+import type { RecordCipher } from "./recordCipher";
+import { users, type UserContent } from "./tables/accounts";
+import { sessions, type SessionContent, type SessionRecord } from "./tables/sessions";
+
+/** A session with its author's name and all of its entries, before any access rule is applied. */
+export interface StoredSession extends Omit<SessionRecord, "revisionHashes" | "hasNextSteps"> {
+  authorName: string;
+  entries: EntrySummary[];
+}
+
+/** Selects among a child's sessions. */
+export interface SessionSelection {
+  childId: string;
+  /** If set, only sessions with an entry for one of these goals, which must be the child's. */
+  goalIds?: string[];
+  /** An author whose sessions are selected whatever `goalIds` is. */
+  exemptAuthorId?: string;
+}
+
+export interface AuthorColumns {
+  authorId: string | null;
+  authorCiphertext: Buffer | null;
+}
+
+type EntryTuple = [id: string, goalId: string, value: number, trials: Trials | null, voided: boolean];
+
+export interface SessionRow
+  extends AuthorColumns, Omit<StoredSession, keyof SessionContent | "authorName" | "entries"> {
+  ciphertext: Buffer;
+  entries: EntryTuple[];
+}
+
+/** The select list of an AuthorColumns, for a relation named `s`. */
+export const AUTHOR_COLUMNS = `
+  s.author_id as "authorId", (select ciphertext from users where id = s.author_id) as "authorCiphertext"`;
+
+/** The select list of a SessionRow, for a relation named `s`. */
+export const SESSION_COLUMNS = `
+  s.id, s.child_id as "childId", s.org_id as "orgId", s.started_at as "startedAt",
+  s.duration_min as "durationMin", s.location_type as "locationType", s.rating, s.voided,
+  s.locked_at as "lockedAt", s.created_at as "createdAt", s.updated_at as "updatedAt", s.ciphertext,
+  to_json(array(
+    select json_build_array(id, goal_id, value, trials, voided) from goal_entries
+    where session_id = s.id order by position
+  )) as entries, ${AUTHOR_COLUMNS}`;
+
+/** Returns a function that decrypts the name of each distinct author once. */
+export function createAuthorNameReader(cipher: RecordCipher): (row: AuthorColumns) => string {
+  const namesById = new Map<string, string>();
+  return ({ authorId: id, authorCiphertext: ciphertext }) => {
+    if (!id || !ciphertext) return FORMER_MEMBER_NAME;
+    const name =
+      namesById.get(id) ?? cipher.decryptContent<UserContent>(users, { id, ciphertext }).displayName;
+    namesById.set(id, name);
+    return name;
+  };
+}
+
+/** Returns a function that decrypts the rows of one result. */
+export function createSessionRowReader(cipher: RecordCipher): (row: SessionRow) => StoredSession {
+  const readAuthorName = createAuthorNameReader(cipher);
+  return (row) => {
+    const content = cipher.decryptContent<SessionContent>(sessions, row);
+    return {
+      id: row.id,
+      childId: row.childId,
+      authorId: row.authorId,
+      authorName: readAuthorName(row),
+      orgId: row.orgId,
+      startedAt: row.startedAt,
+      durationMin: row.durationMin,
+      locationType: row.locationType,
+      rating: row.rating,
+      voided: row.voided,
+      lockedAt: row.lockedAt,
+      createdAt: row.createdAt,
+      updatedAt: row.updatedAt,
+      whatHappened: content.whatHappened,
+      nextSteps: content.nextSteps,
+      entryNotesByGoalId: content.entryNotesByGoalId,
+      entries: row.entries.map(([id, goalId, value, trials, voided]) => ({
+        id,
+        sessionId: row.id,
+        goalId,
+        value,
+        trials,
+        voided,
+      })),
+    };
+  };
+}

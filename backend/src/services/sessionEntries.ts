@@ -1,0 +1,107 @@
+import { isDeepStrictEqual } from "node:util";
+import {
+  calculateTrialPercent,
+  findMeasureValueError,
+  isGoalVisible,
+  sessionUpsertSchema,
+  type EntryInput,
+  type SessionReader,
+  type SessionUpsert,
+} from "@inchstones/core";
+import type { StoredSession } from "../models/sessionRows";
+import type { SessionWrite, SyncGoal } from "../models/sessionSyncModel";
+import { createFieldError, parseInput, type ServiceError } from "./serviceError";
+
+/** The same error for a goal that is unknown, another child's or out of scope. */
+function createGoalError(index: number): ServiceError {
+  return createFieldError(
+    `entries.${index}.goalId`,
+    "One of the goals in this session isn't shared with you.",
+    "forbidden",
+  );
+}
+
+function getExactValue({ trials, value }: EntryInput): number {
+  return trials ? calculateTrialPercent(trials) : value;
+}
+
+function validateMeasure(entry: EntryInput, index: number, { measureType }: SyncGoal): void {
+  if (entry.measureType && entry.measureType !== measureType) {
+    throw createFieldError(
+      `entries.${index}.value`,
+      "A goal is now measured in a different way. Please enter its value again.",
+      "measure-type-changed",
+    );
+  }
+  if (entry.trials && measureType !== "percent") {
+    throw createFieldError(`entries.${index}.trials`, "Only a percent goal can have a tally.");
+  }
+  const message = findMeasureValueError("Value", measureType, getExactValue(entry));
+  if (message) throw createFieldError(`entries.${index}.value`, message);
+}
+
+/** The entries of `session` that are outside the areas of its author, whose scope has narrowed since. */
+export function listHiddenEntries(reader: SessionReader, session: StoredSession): EntryInput[] {
+  return session.entries
+    .filter((entry) => !isGoalVisible(reader, entry.goalId))
+    .map((entry) => ({ ...entry, note: session.entryNotesByGoalId[entry.goalId] ?? "" }));
+}
+
+function hasSameContent(a: EntryInput, b: EntryInput): boolean {
+  return (
+    a.goalId === b.goalId &&
+    getExactValue(a) === getExactValue(b) &&
+    a.note === b.note &&
+    isDeepStrictEqual(a.trials, b.trials)
+  );
+}
+
+/** An edit that was queued before the scope narrowed may repeat a hidden entry, but cannot change it. */
+function mergeHiddenEntries(
+  reader: SessionReader,
+  entries: EntryInput[],
+  hiddenEntries: EntryInput[],
+): EntryInput[] {
+  const forbiddenIndex = entries.findIndex(
+    (entry) =>
+      !isGoalVisible(reader, entry.goalId) && !hiddenEntries.some((hidden) => hasSameContent(hidden, entry)),
+  );
+  if (forbiddenIndex !== -1) throw createGoalError(forbiddenIndex);
+  if (hiddenEntries.length === 0) return entries;
+
+  const omittedEntries = hiddenEntries.filter(
+    (hidden) => !entries.some(({ goalId }) => goalId === hidden.goalId),
+  );
+  // The entry limit and the distinct ids must hold for the merged list too.
+  return parseInput(sessionUpsertSchema.shape.entries, [...entries, ...omittedEntries]);
+}
+
+/** Validates the entries of `revision` against the child's `goals`, and returns them as they are stored. */
+export function buildEntryWrites(
+  revision: SessionUpsert,
+  { reader, goals, stored }: { reader: SessionReader; goals: SyncGoal[]; stored?: StoredSession },
+): Pick<SessionWrite, "entries" | "entryNotesByGoalId"> {
+  const inputs = mergeHiddenEntries(
+    reader,
+    revision.entries,
+    stored ? listHiddenEntries(reader, stored) : [],
+  );
+  const entries = inputs.map((entry, index) => {
+    const goal = goals.find(({ id }) => id === entry.goalId);
+    if (!goal) throw createGoalError(index);
+    validateMeasure(entry, index, goal);
+    return {
+      id: entry.id,
+      sessionId: revision.id,
+      goalId: goal.id,
+      measureType: goal.measureType,
+      value: getExactValue(entry),
+      trials: entry.trials,
+      voided: false,
+    };
+  });
+  const notes = inputs
+    .filter((entry) => entry.note !== "")
+    .map((entry) => [entry.goalId, entry.note] as const);
+  return { entries, entryNotesByGoalId: Object.fromEntries(notes) };
+}

@@ -1,0 +1,128 @@
+import {
+  createInstantField,
+  createSessionReader,
+  idField,
+  isAreaInScope,
+  isScoped,
+  type Membership,
+  type Session,
+  type SessionAuthor,
+  type SessionListQuery,
+  type SessionReader,
+  type SessionSummary,
+} from "@inchstones/core";
+import { z } from "zod";
+import type { SessionSelection, StoredSession } from "../models/sessionRows";
+import { authorize, createForbiddenError, type Caller } from "./authorization";
+import type { ServiceContext } from "./context";
+import { loadDisplayNames } from "./displayNames";
+import { listGoalsInScope } from "./goalService";
+import { buildPage, parseCursor, type Page } from "./pagination";
+import { serializeAddendum, serializeSession, serializeSessionSummary } from "./sessionSerializer";
+
+const cursorSchema = z
+  .tuple([createInstantField("Cursor"), idField])
+  .transform(([startedAt, id]) => ({ startedAt: new Date(startedAt), id }));
+
+export async function loadSessionReader(
+  context: ServiceContext,
+  membership: Membership,
+): Promise<SessionReader> {
+  const goals = isScoped(membership) ? await listGoalsInScope(context, membership) : [];
+  return createSessionReader(membership, goals);
+}
+
+/** Selects the sessions that `getSessionVisibility` shows to `reader`. */
+export function selectVisibleSessions(
+  childId: string,
+  { userId, visibleGoalIds }: SessionReader,
+): SessionSelection {
+  return visibleGoalIds ? { childId, goalIds: [...visibleGoalIds], exemptAuthorId: userId } : { childId };
+}
+
+/** What `reader` may see of `sessions`, with entry notes and addenda. */
+export async function loadSessionDetails(
+  context: ServiceContext,
+  reader: SessionReader,
+  sessions: StoredSession[],
+): Promise<Session[]> {
+  const records = await context.store.addenda.listAddenda(sessions.map((session) => session.id));
+  const getDisplayName = await loadDisplayNames(
+    context,
+    records.map((record) => record.authorId),
+  );
+  const addenda = records.map((record) => serializeAddendum(record, getDisplayName(record.authorId)));
+  return sessions.flatMap((session) => {
+    const sessionAddenda = addenda.filter((addendum) => addendum.sessionId === session.id);
+    return serializeSession(reader, session, sessionAddenda) ?? [];
+  });
+}
+
+/** A `goalId` that is out of scope or another child's selects nothing, as an unknown one does. */
+async function selectGoalSessions(
+  context: ServiceContext,
+  membership: Membership,
+  goalId: string,
+): Promise<SessionSelection> {
+  const goal = await context.store.goals.findGoal(goalId);
+  const isVisible = goal?.childId === membership.childId && isAreaInScope(membership, goal.areaKey);
+  return { childId: membership.childId, goalIds: isVisible ? [goalId] : [] };
+}
+
+async function loadSessionPage(
+  context: ServiceContext,
+  membership: Membership,
+  { goalId, authorId, cursor, limit }: SessionListQuery,
+): Promise<{ reader: SessionReader; page: Page<StoredSession> }> {
+  const before = parseCursor(cursorSchema, cursor);
+  const reader = await loadSessionReader(context, membership);
+  const selection = goalId
+    ? await selectGoalSessions(context, membership, goalId)
+    : selectVisibleSessions(membership.childId, reader);
+  const rows = await context.store.sessions.listSessions(selection, { authorId, before, limit: limit + 1 });
+  return { reader, page: buildPage(rows, limit, (session) => [session.startedAt.toISOString(), session.id]) };
+}
+
+export async function listSessions(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  query: SessionListQuery,
+): Promise<{ sessions: SessionSummary[]; nextCursor: string | null }> {
+  const { reader, page } = await loadSessionPage(context, authorize(context, caller, childId, "read"), query);
+  const sessions = page.items.flatMap((session) => serializeSessionSummary(reader, session) ?? []);
+  return { sessions, nextCursor: page.nextCursor };
+}
+
+export async function listSessionDetails(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  query: SessionListQuery,
+): Promise<{ sessions: Session[]; nextCursor: string | null }> {
+  const { reader, page } = await loadSessionPage(context, authorize(context, caller, childId, "read"), query);
+  return { sessions: await loadSessionDetails(context, reader, page.items), nextCursor: page.nextCursor };
+}
+
+export async function listSessionAuthors(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+): Promise<SessionAuthor[]> {
+  const reader = await loadSessionReader(context, authorize(context, caller, childId, "read"));
+  const authors = await context.store.sessions.listAuthors(selectVisibleSessions(childId, reader));
+  return authors.sort((a, b) => a.displayName.localeCompare(b.displayName) || a.id.localeCompare(b.id));
+}
+
+export async function getSession(
+  context: ServiceContext,
+  caller: Caller,
+  sessionId: string,
+): Promise<Session> {
+  const stored = await context.store.sessions.findSession(sessionId);
+  if (!stored) throw createForbiddenError();
+  const reader = await loadSessionReader(context, authorize(context, caller, stored.childId, "read"));
+  const [session] = await loadSessionDetails(context, reader, [stored]);
+  if (!session) throw createForbiddenError();
+  return session;
+}

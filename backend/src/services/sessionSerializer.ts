@@ -1,0 +1,70 @@
+import {
+  getSessionVisibility,
+  type Addendum,
+  type EntrySummary,
+  type Session,
+  type SessionReader,
+  type SessionSummary,
+  type SessionVisibility,
+} from "@inchstones/core";
+import type { StoredSession } from "../models/sessionRows";
+import type { AddendumRecord } from "../models/tables/sessions";
+
+export function serializeAddendum(addendum: AddendumRecord, authorName: string): Addendum {
+  return { ...addendum, authorName, createdAt: addendum.createdAt.toISOString() };
+}
+
+function buildSummary(
+  session: StoredSession,
+  { entries, textShared }: SessionVisibility<EntrySummary>,
+): SessionSummary {
+  return {
+    id: session.id,
+    childId: session.childId,
+    authorId: session.authorId,
+    authorName: session.authorName,
+    orgId: session.orgId,
+    startedAt: session.startedAt.toISOString(),
+    durationMin: session.durationMin,
+    locationType: session.locationType,
+    textShared,
+    whatHappened: textShared ? session.whatHappened : null,
+    nextSteps: textShared ? session.nextSteps : null,
+    rating: textShared ? session.rating : null,
+    voided: session.voided,
+    lockedAt: session.lockedAt.toISOString(),
+    createdAt: session.createdAt.toISOString(),
+    updatedAt: session.updatedAt.toISOString(),
+    entries,
+  };
+}
+
+/** What `reader` may see of `session` in a list, or undefined if it is hidden. */
+export function serializeSessionSummary(
+  reader: SessionReader,
+  session: StoredSession,
+): SessionSummary | undefined {
+  const visibility = getSessionVisibility(reader, session);
+  return visibility ? buildSummary(session, visibility) : undefined;
+}
+
+/** What `reader` may see of `session` and its `addenda`, or undefined if it is hidden. */
+export function serializeSession(
+  reader: SessionReader,
+  session: StoredSession,
+  addenda: Addendum[],
+): Session | undefined {
+  const visibility = getSessionVisibility(reader, session);
+  if (!visibility) return undefined;
+
+  const entries = visibility.entries.map((entry) => ({
+    id: entry.id,
+    sessionId: entry.sessionId,
+    goalId: entry.goalId,
+    value: entry.value,
+    trials: entry.trials,
+    voided: entry.voided,
+    note: visibility.entryNotesShared ? (session.entryNotesByGoalId[entry.goalId] ?? "") : "",
+  }));
+  return { ...buildSummary(session, visibility), entries, addenda: visibility.textShared ? addenda : [] };
+}

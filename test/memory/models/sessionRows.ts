@@ -1,0 +1,46 @@
+import { FORMER_MEMBER_NAME } from "@inchstones/core";
+import type { VersionedSession } from "../../../backend/src/models/sessionModel";
+import type { SessionSelection } from "../../../backend/src/models/sessionRows";
+import type { SessionRecord } from "../../../backend/src/models/tables/sessions";
+import type { MemoryTables } from "../database";
+
+type SessionKey = Pick<SessionRecord, "startedAt" | "id">;
+
+export function compareNewestFirst(a: SessionKey, b: SessionKey): number {
+  return b.startedAt.getTime() - a.startedAt.getTime() || b.id.localeCompare(a.id);
+}
+
+export function joinSession(
+  tables: MemoryTables,
+  { hasNextSteps, ...session }: SessionRecord,
+): VersionedSession {
+  return {
+    ...session,
+    authorName: tables.users.find((user) => user.id === session.authorId)?.displayName ?? FORMER_MEMBER_NAME,
+    entries: tables.goalEntries
+      .filter((entry) => entry.sessionId === session.id)
+      .map(({ id, sessionId, goalId, value, trials, voided }) => ({
+        id,
+        sessionId,
+        goalId,
+        value,
+        trials,
+        voided,
+      })),
+  };
+}
+
+/** Newest first. */
+export function selectSessions(
+  tables: MemoryTables,
+  { childId, goalIds, exemptAuthorId }: SessionSelection,
+): VersionedSession[] {
+  return tables.sessions
+    .filter((session) => session.childId === childId)
+    .map((session) => joinSession(tables, session))
+    .filter(
+      ({ authorId, entries }) =>
+        !goalIds || authorId === exemptAuthorId || entries.some((entry) => goalIds.includes(entry.goalId)),
+    )
+    .sort(compareNewestFirst);
+}
