@@ -1,4 +1,73 @@
 import type { orgEndpoints } from "@inchstones/core";
+import * as assignmentService from "../services/assignmentService";
+import { exportDeliveries } from "../services/deliveryExport";
+import { listDeliveries } from "../services/deliveryService";
+import * as linkService from "../services/orgLinkService";
+import * as rosterService from "../services/orgRosterService";
+import * as orgService from "../services/orgService";
 import type { Controller } from "./types";
 
-export const orgController: Controller<typeof orgEndpoints> = {};
+export const orgController: Controller<typeof orgEndpoints> = {
+  listOrgs: async (context, { caller }) => ({ orgs: await orgService.listOrgs(context, caller) }),
+
+  createOrg: async (context, { caller, body }) => ({
+    org: await orgService.createOrg(context, caller, body),
+  }),
+
+  updateOrg: async (context, { caller, params, body }) => ({
+    org: await orgService.updateOrg(context, caller, params.id, body),
+  }),
+
+  closeOrg: (context, { caller, params }) => orgService.closeOrg(context, caller, params.id),
+
+  replaceLinkCode: async (context, { caller, params }) => ({
+    org: await orgService.replaceLinkCode(context, caller, params.id),
+  }),
+
+  listOrgMembers: async (context, { caller, params }) => ({
+    members: await rosterService.listOrgMembers(context, caller, params.id),
+  }),
+
+  updateOrgMember: (context, { caller, params: { id: orgId, userId }, body }) =>
+    rosterService.changeRosterRole(context, caller, { orgId, userId }, body.role),
+
+  removeOrgMember: (context, { caller, params: { id: orgId, userId } }) =>
+    rosterService.removeOrgMember(context, caller, { orgId, userId }),
+
+  listLinkedChildren: async (context, { caller, params }) => ({
+    children: await assignmentService.listLinkedChildren(context, caller, params.id),
+  }),
+
+  async assignTherapist(context, { caller, params, body }) {
+    const assignment = { ...body, orgId: params.id };
+    await assignmentService.assignTherapist(context, caller, assignment);
+    return { assignment };
+  },
+
+  unassignTherapist: (context, { caller, params: { id: orgId, therapistId, childId } }) =>
+    assignmentService.unassignTherapist(context, caller, { orgId, therapistId, childId }),
+
+  listDeliveries: (context, { caller, params, query }) => listDeliveries(context, caller, params.id, query),
+
+  exportDeliveries: (context, { caller, params, query }) =>
+    exportDeliveries(context, caller, params.id, query),
+
+  listOrgLinks: async (context, { caller, params }) => ({
+    links: await linkService.listOrgLinks(context, caller, params.id),
+  }),
+
+  previewOrgLink: async (context, { caller, params, body, ipAddress }) => ({
+    org: await linkService.previewOrgLink(context, caller, { ...body, childId: params.id, ipAddress }),
+  }),
+
+  linkOrg: async (context, { caller, params, body, ipAddress }) => ({
+    link: await linkService.linkOrg(context, caller, { ...body, childId: params.id, ipAddress }),
+  }),
+
+  updateOrgLink: async (context, { caller, params: { id: childId, orgId }, body }) => ({
+    link: await linkService.changeLinkAreas(context, caller, { orgId, childId }, body.areaScope),
+  }),
+
+  unlinkOrg: (context, { caller, params: { id: childId, orgId } }) =>
+    linkService.unlinkOrg(context, caller, { orgId, childId }),
+};

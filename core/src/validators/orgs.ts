@@ -1,3 +1,177 @@
+import { z } from "zod";
 import type { Endpoint } from "./endpoint";
+import { areaScopeField, codeField, createNameField, idField, instantSchema, timeZoneField } from "./fields";
+import { orgReferenceSchema } from "./memberships";
+import { deliveryFilterSchema, deliveryPageSchema, deliveryQuerySchema } from "./orgDeliveries";
 
-export const orgEndpoints = {} as const satisfies Record<string, Endpoint>;
+export * from "./orgDeliveries";
+
+const rosterRoleSchema = z.enum(["admin", "therapist"], "Choose admin or therapist.");
+export type RosterRole = z.infer<typeof rosterRoleSchema>;
+
+const orgSchema = orgReferenceSchema.extend({
+  timeZone: z.string(),
+  createdBy: idField.nullable(),
+  role: rosterRoleSchema.describe("The caller's role."),
+  linkCode: z.string().optional().describe("Sent to admins only."),
+});
+export type Org = z.infer<typeof orgSchema>;
+
+export const newOrgSchema = z.object({ name: createNameField("Name"), timeZone: timeZoneField });
+export type NewOrg = z.output<typeof newOrgSchema>;
+
+const orgMemberSchema = z.object({
+  userId: idField,
+  displayName: z.string(),
+  email: z.string(),
+  role: rosterRoleSchema,
+});
+export type OrgMember = z.infer<typeof orgMemberSchema>;
+
+/** All that an organisation sees of a linked child. */
+const linkedChildSchema = z.object({
+  id: idField,
+  firstName: z.string(),
+  ownerName: z.string(),
+  therapistIds: z.array(idField).describe("The members whom this organisation assigns to the child."),
+});
+export type LinkedChild = z.infer<typeof linkedChildSchema>;
+
+const orgLinkSchema = z.object({
+  orgId: idField,
+  orgName: z.string(),
+  childId: idField,
+  areaScope: z.array(z.string()),
+  createdAt: instantSchema,
+});
+export type OrgLink = z.infer<typeof orgLinkSchema>;
+
+export const linkCodeBodySchema = z.object({ linkCode: codeField });
+
+const newOrgLinkSchema = linkCodeBodySchema.extend({ areaScope: areaScopeField });
+export type NewOrgLink = z.output<typeof newOrgLinkSchema>;
+
+const assignmentSchema = z.object({ orgId: idField, therapistId: idField, childId: idField });
+export type Assignment = z.output<typeof assignmentSchema>;
+
+const orgResponseSchema = z.object({ org: orgSchema });
+const linkResponseSchema = z.object({ link: orgLinkSchema });
+
+export const orgEndpoints = {
+  listOrgs: {
+    method: "GET",
+    path: "/orgs",
+    summary: "Lists the organisations whose roster the caller is on.",
+    response: z.object({ orgs: z.array(orgSchema) }),
+  },
+  createOrg: {
+    method: "POST",
+    path: "/orgs",
+    summary: "Creates an organisation, with the caller as admin. Needs a confirmed address.",
+    body: newOrgSchema,
+    response: orgResponseSchema,
+    status: 201,
+  },
+  updateOrg: {
+    method: "PATCH",
+    path: "/orgs/:id",
+    summary: "Changes an organisation's name or time zone. Admins only.",
+    body: newOrgSchema.partial(),
+    response: orgResponseSchema,
+  },
+  closeOrg: {
+    method: "DELETE",
+    path: "/orgs/:id",
+    summary: "Closes an organisation, which ends its roster, invites, links and assignments. Admins only.",
+  },
+  replaceLinkCode: {
+    method: "POST",
+    path: "/orgs/:id/link-code",
+    summary: "Replaces the link code. Existing links stay. Admins only.",
+    response: orgResponseSchema,
+  },
+  listOrgMembers: {
+    method: "GET",
+    path: "/orgs/:id/members",
+    summary: "Lists the roster. Admins only.",
+    response: z.object({ members: z.array(orgMemberSchema) }),
+  },
+  updateOrgMember: {
+    method: "PATCH",
+    path: "/orgs/:id/members/:userId",
+    summary: "Changes a member's role. The last admin cannot step down. Admins only.",
+    body: z.object({ role: rosterRoleSchema }),
+  },
+  removeOrgMember: {
+    method: "DELETE",
+    path: "/orgs/:id/members/:userId",
+    summary:
+      "Removes a member and ends their assignments. Admins, or the member. The last admin cannot leave.",
+  },
+  listLinkedChildren: {
+    method: "GET",
+    path: "/orgs/:id/children",
+    summary: "Lists the linked children and who is assigned to each. Admins only.",
+    response: z.object({ children: z.array(linkedChildSchema) }),
+  },
+  assignTherapist: {
+    method: "POST",
+    path: "/orgs/:id/assignments",
+    summary: "Assigns a member of the roster to a linked child, and tells the child's owner. Admins only.",
+    body: assignmentSchema.omit({ orgId: true }),
+    response: z.object({ assignment: assignmentSchema }),
+    status: 201,
+  },
+  unassignTherapist: {
+    method: "DELETE",
+    path: "/orgs/:id/assignments/:therapistId/:childId",
+    summary: "Ends an assignment and the access that it gave. Admins only.",
+  },
+  listDeliveries: {
+    method: "GET",
+    path: "/orgs/:id/sessions",
+    summary: "Lists a month's delivered sessions, oldest first, with totals. Admins only.",
+    query: deliveryQuerySchema,
+    response: deliveryPageSchema,
+  },
+  exportDeliveries: {
+    method: "GET",
+    path: "/orgs/:id/sessions.csv",
+    summary: "Downloads a month's delivered sessions. Admins only.",
+    query: deliveryFilterSchema,
+    download: "text/csv",
+  },
+  listOrgLinks: {
+    method: "GET",
+    path: "/children/:id/org-links",
+    summary: "Lists the organisations that a child is linked to. Owner only.",
+    response: z.object({ links: z.array(orgLinkSchema) }),
+  },
+  previewOrgLink: {
+    method: "POST",
+    path: "/children/:id/org-links/preview",
+    summary: "Names the organisation that a link code belongs to. Owner only.",
+    body: linkCodeBodySchema,
+    response: z.object({ org: orgReferenceSchema }),
+  },
+  linkOrg: {
+    method: "POST",
+    path: "/children/:id/org-links",
+    summary: "Lets an organisation assign therapists to the child, within `areaScope`. Owner only.",
+    body: newOrgLinkSchema,
+    response: linkResponseSchema,
+    status: 201,
+  },
+  updateOrgLink: {
+    method: "PATCH",
+    path: "/children/:id/org-links/:orgId",
+    summary: "Changes a link's areas, also for the therapists already assigned. Owner only.",
+    body: newOrgLinkSchema.pick({ areaScope: true }),
+    response: linkResponseSchema,
+  },
+  unlinkOrg: {
+    method: "DELETE",
+    path: "/children/:id/org-links/:orgId",
+    summary: "Ends a link and its assignments. Owner only.",
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,6 +1,40 @@
-import type { DeliveryModel } from "../../../backend/src/models/deliveryModel";
+import type {
+  DeliveryKey,
+  DeliveryModel,
+  DeliveryRange,
+  DeliverySum,
+} from "../../../backend/src/models/deliveryModel";
 import type { MemoryDatabase } from "../database";
 
-export function createDeliveryModel(_database: MemoryDatabase): DeliveryModel {
-  return {};
+function compareKeys(a: DeliveryKey, b: DeliveryKey) {
+  return a.startedAt.getTime() - b.startedAt.getTime() || a.id.localeCompare(b.id);
+}
+
+export function createDeliveryModel({ tables }: MemoryDatabase): DeliveryModel {
+  function listInRange({ orgId, therapistId, from, to }: DeliveryRange) {
+    return [
+      ...tables.sessions.map((row) => ({ ...row, therapistId: row.authorId })),
+      ...tables.retainedDeliveries.map((row) => ({ ...row, childId: null, voided: false })),
+    ]
+      .filter((row) => row.orgId === orgId && row.startedAt >= from && row.startedAt < to)
+      .filter((row) => therapistId === null || row.therapistId === therapistId);
+  }
+
+  return {
+    listDeliveries: async (range, page) =>
+      listInRange(range)
+        .filter((row) => !page?.after || compareKeys(row, page.after) > 0)
+        .sort(compareKeys)
+        .slice(0, page?.limit),
+
+    async sumDeliveries(range) {
+      const sums = new Map<string, DeliverySum>();
+      for (const { therapistId, childId, durationMin } of listInRange(range).filter((row) => !row.voided)) {
+        const key = `${therapistId} ${childId}`;
+        const { sessions, minutes } = sums.get(key) ?? { sessions: 0, minutes: 0 };
+        sums.set(key, { therapistId, childId, sessions: sessions + 1, minutes: minutes + durationMin });
+      }
+      return [...sums.values()];
+    },
+  };
 }

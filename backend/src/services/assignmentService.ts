@@ -1,0 +1,158 @@
+import { randomUUID } from "node:crypto";
+import { computeAssignedGrant, type Assignment, type LinkedChild } from "@inchstones/core";
+import { buildAssignmentMail } from "../mail/orgMail";
+import type { ChildRecord } from "../models/tables/children";
+import type { MembershipRecord } from "../models/tables/memberships";
+import type { OrgChildLinkRecord } from "../models/tables/orgs";
+import { recordAccessChange } from "./accessChanges";
+import { endAssignments, listAssignments, listLinkScopes } from "./assignedAccess";
+import type { Caller } from "./authorization";
+import type { ServiceContext } from "./context";
+import { loadDisplayNames } from "./displayNames";
+import { enqueueMail } from "./mailService";
+import { authorizeOrgAdmin, runWithOrgLock } from "./orgAuthorization";
+import { ServiceError } from "./serviceError";
+
+/** Locks a child who is linked to the organisation. The 403 is the same whether or not the child exists. */
+async function lockLinkedChild(
+  { store }: ServiceContext,
+  { orgId, childId }: Assignment,
+): Promise<{ child: ChildRecord; link: OrgChildLinkRecord }> {
+  const link = await store.orgLinks.findLink(orgId, childId);
+  const child = link && (await store.children.lockChild(childId));
+  if (!link || !child || child.deletedAt) {
+    throw new ServiceError(
+      "forbidden",
+      "This child isn't linked to your organisation. Their family can link with your code.",
+    );
+  }
+  return { child, link };
+}
+
+/** The membership that the therapist holds once `assignment` is added through `link`. */
+async function buildAssignedMembership(
+  transaction: ServiceContext,
+  assignment: Assignment,
+  link: OrgChildLinkRecord,
+  adminId: string,
+): Promise<MembershipRecord> {
+  const { childId, therapistId } = assignment;
+  const existing = await transaction.store.memberships.findMembership(childId, therapistId);
+  if (existing?.status === "active" && existing.source === "direct") return existing;
+  if (existing?.removedByOwner) {
+    throw new ServiceError(
+      "forbidden",
+      "The family removed this person from the circle. They can be assigned again once the family allows it.",
+    );
+  }
+
+  const scopes = await listLinkScopes(transaction, assignment);
+  const grant = computeAssignedGrant(existing, { before: scopes, after: [...scopes, link.areaScope] });
+  if (!grant) {
+    throw new ServiceError(
+      "forbidden",
+      "The areas that the family chose for this person aren't shared with your organisation. Please ask the family.",
+    );
+  }
+
+  if (existing?.status === "active") return { ...existing, ...grant };
+  return {
+    ...grant,
+    id: existing?.id ?? randomUUID(),
+    childId,
+    userId: therapistId,
+    role: "therapist",
+    status: "active",
+    source: "org",
+    ownerAccess: existing?.ownerAccess ?? null,
+    ownerAreaScope: existing?.ownerAreaScope ?? null,
+    removedByOwner: false,
+    addedBy: adminId,
+    createdAt: transaction.clock.now(),
+  };
+}
+
+async function notifyOwner(
+  transaction: ServiceContext,
+  { ownerId, therapistId, orgName }: { ownerId: string; therapistId: string; orgName: string },
+): Promise<void> {
+  const owner = await transaction.store.users.findUser(ownerId);
+  if (!owner) throw new Error(`No user with ownerId ${ownerId}`);
+  const getDisplayName = await loadDisplayNames(transaction, [therapistId]);
+  await enqueueMail(
+    transaction,
+    buildAssignmentMail({ to: owner.email, orgName, therapistName: getDisplayName(therapistId) }),
+  );
+}
+
+export async function listLinkedChildren(
+  context: ServiceContext,
+  caller: Caller,
+  orgId: string,
+): Promise<LinkedChild[]> {
+  await authorizeOrgAdmin(context, caller, orgId);
+  const { store } = context;
+  const [links, assignments] = await Promise.all([
+    store.orgLinks.listOrgLinks(orgId),
+    store.assignments.listOrgAssignments(orgId),
+  ]);
+  const children = await store.children.listChildren(links.map((link) => link.childId));
+  const getDisplayName = await loadDisplayNames(
+    context,
+    children.map((child) => child.ownerId),
+  );
+
+  const therapistIdsByChild = new Map<string, string[]>(children.map((child) => [child.id, []]));
+  for (const { childId, therapistId } of assignments) therapistIdsByChild.get(childId)?.push(therapistId);
+
+  return children
+    .filter((child) => !child.deletedAt)
+    .map(({ id, firstName, ownerId }) => ({
+      id,
+      firstName,
+      ownerName: getDisplayName(ownerId),
+      therapistIds: therapistIdsByChild.get(id) ?? [],
+    }))
+    .sort((a, b) => a.firstName.localeCompare(b.firstName) || a.ownerName.localeCompare(b.ownerName));
+}
+
+/** Repeating an active assignment changes nothing, so a retry is safe. */
+export function assignTherapist(
+  context: ServiceContext,
+  caller: Caller,
+  assignment: Assignment,
+): Promise<void> {
+  const { orgId, childId, therapistId } = assignment;
+  return runWithOrgLock(context, caller, orgId, async (transaction, org) => {
+    const { store, clock } = transaction;
+    const { child, link } = await lockLinkedChild(transaction, assignment);
+    const rosterMember = await store.orgMembers.findOrgMember(orgId, therapistId);
+    if (rosterMember?.status !== "active")
+      throw new ServiceError("forbidden", "This person isn't on your roster.");
+    if ((await listAssignments(transaction, assignment)).length > 0) return;
+
+    const membership = await buildAssignedMembership(transaction, assignment, link, caller.userId);
+    await store.memberships.saveMembership(membership);
+    await store.assignments.saveAssignment({ ...assignment, active: true, createdAt: clock.now() });
+    await recordAccessChange(transaction, {
+      type: "therapist-assigned",
+      childId,
+      orgId,
+      actorId: caller.userId,
+      subjectId: therapistId,
+      details: { role: membership.role, access: membership.access, areaScope: membership.areaScope },
+    });
+    await notifyOwner(transaction, { ownerId: child.ownerId, therapistId, orgName: org.name });
+  });
+}
+
+export function unassignTherapist(
+  context: ServiceContext,
+  caller: Caller,
+  assignment: Assignment,
+): Promise<void> {
+  return runWithOrgLock(context, caller, assignment.orgId, async (transaction) => {
+    await lockLinkedChild(transaction, assignment);
+    await endAssignments(transaction, assignment, caller.userId);
+  });
+}

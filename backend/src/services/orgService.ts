@@ -1,0 +1,98 @@
+import { randomUUID } from "node:crypto";
+import type { NewOrg, Org, RosterRole } from "@inchstones/core";
+import type { OrgRecord } from "../models/tables/orgs";
+import { computeKeyedHash, generateCode } from "../security/secrets";
+import { lockCallerUser } from "./accountService";
+import { endLink, lockChildren } from "./assignedAccess";
+import { requireConfirmedEmail, type Caller } from "./authorization";
+import { runInTransaction, type ServiceContext } from "./context";
+import { runWithOrgLock } from "./orgAuthorization";
+
+function serializeOrg({ id, name, timeZone, createdBy, linkCode }: OrgRecord, role: RosterRole): Org {
+  return { id, name, timeZone, createdBy, role, linkCode: role === "admin" ? linkCode : undefined };
+}
+
+function generateLinkCode({ indexKey }: ServiceContext): Pick<OrgRecord, "linkCode" | "linkCodeHash"> {
+  const linkCode = generateCode();
+  return { linkCode, linkCodeHash: computeKeyedHash(indexKey, "link-code", linkCode) };
+}
+
+export async function listOrgs({ store }: ServiceContext, caller: Caller): Promise<Org[]> {
+  const memberships = await store.orgMembers.listUserOrgMemberships(caller.userId);
+  const rolesByOrgId = new Map(
+    memberships.filter(({ status }) => status === "active").map(({ orgId, role }) => [orgId, role]),
+  );
+  if (rolesByOrgId.size === 0) return [];
+  return (await store.orgs.listOrgs([...rolesByOrgId.keys()]))
+    .map((org) => serializeOrg(org, rolesByOrgId.get(org.id) ?? "therapist"))
+    .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id));
+}
+
+export async function createOrg(context: ServiceContext, caller: Caller, input: NewOrg): Promise<Org> {
+  requireConfirmedEmail(caller);
+  const { userId } = caller;
+  const createdAt = context.clock.now();
+  const org: OrgRecord = {
+    ...input,
+    ...generateLinkCode(context),
+    id: randomUUID(),
+    createdBy: userId,
+    createdAt,
+    closedAt: null,
+  };
+
+  await runInTransaction(context, async (transaction) => {
+    const { store } = transaction;
+    // The lock keeps a concurrent account deletion from missing this organisation.
+    await lockCallerUser(transaction, caller);
+    await store.orgs.saveOrg(org);
+    await store.orgMembers.saveOrgMember({
+      orgId: org.id,
+      userId,
+      role: "admin",
+      status: "active",
+      createdAt,
+    });
+  });
+  return serializeOrg(org, "admin");
+}
+
+export function updateOrg(
+  context: ServiceContext,
+  caller: Caller,
+  orgId: string,
+  changes: Partial<Pick<OrgRecord, "name" | "timeZone" | "linkCode" | "linkCodeHash">>,
+): Promise<Org> {
+  return runWithOrgLock(context, caller, orgId, async ({ store }, org) => {
+    const updatedOrg = { ...org, ...changes };
+    await store.orgs.saveOrg(updatedOrg);
+    return serializeOrg(updatedOrg, "admin");
+  });
+}
+
+export function replaceLinkCode(context: ServiceContext, caller: Caller, orgId: string): Promise<Org> {
+  return updateOrg(context, caller, orgId, generateLinkCode(context));
+}
+
+/** Ends the organisation's links, assignments, roster and invites. Requires its row lock. */
+export async function closeLockedOrg(
+  transaction: ServiceContext,
+  org: OrgRecord,
+  actorId: string,
+): Promise<void> {
+  const { store, clock } = transaction;
+  const linkedChildIds = (await store.orgLinks.listOrgLinks(org.id)).map((link) => link.childId);
+  await lockChildren(transaction, linkedChildIds);
+  // Read again under the children's locks, because a purge deletes links without the organisation's lock.
+  for (const link of await store.orgLinks.listOrgLinks(org.id)) await endLink(transaction, link, actorId);
+  for (const member of await store.orgMembers.listOrgMembers(org.id))
+    await store.orgMembers.saveOrgMember({ ...member, status: "removed" });
+  await store.invites.revokePendingInvites({ orgId: org.id });
+  await store.orgs.saveOrg({ ...org, closedAt: clock.now() });
+}
+
+export function closeOrg(context: ServiceContext, caller: Caller, orgId: string): Promise<void> {
+  return runWithOrgLock(context, caller, orgId, (transaction, org) =>
+    closeLockedOrg(transaction, org, caller.userId),
+  );
+}

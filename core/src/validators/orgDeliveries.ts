@@ -1,0 +1,59 @@
+import { z } from "zod";
+import { idField, instantSchema, nextCursorSchema, pageQuerySchema } from "./fields";
+import { locationTypeSchema } from "./sessions";
+
+const therapistSchema = z.object({
+  therapistId: idField.nullable().describe("Null once the therapist's account is purged."),
+  therapistName: z.string(),
+});
+
+const childSchema = z.object({
+  childId: idField.nullable().describe("Null once the child is deleted."),
+  childFirstName: z.string(),
+  ownerName: z.string().nullable(),
+});
+export type DeliveryChild = z.infer<typeof childSchema>;
+
+/** All that an organisation sees of a session. */
+const deliverySchema = z.object({
+  id: idField,
+  ...therapistSchema.shape,
+  ...childSchema.shape,
+  startedAt: instantSchema,
+  durationMin: z.number(),
+  locationType: locationTypeSchema,
+  voided: z.boolean(),
+  overlaps: z.boolean().describe("The therapist has another session for this organisation at the same time."),
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+const totalSchema = z.object({ sessions: z.number(), minutes: z.number() });
+export type DeliveryTotal = z.infer<typeof totalSchema>;
+
+const totalsSchema = totalSchema.extend({
+  byTherapist: z.array(totalSchema.extend(therapistSchema.shape)),
+  byChild: z.array(totalSchema.extend(childSchema.shape)),
+});
+export type DeliveryTotals = z.infer<typeof totalsSchema>;
+
+const MONTH_MESSAGE = "Month must be a year and month, like 2026-03.";
+
+export const deliveryFilterSchema = z.object({
+  month: z
+    .string(MONTH_MESSAGE)
+    .regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, MONTH_MESSAGE)
+    .optional()
+    .describe("In the organisation's time zone. Defaults to the current month."),
+  therapistId: idField.or(z.literal("")).optional(),
+});
+export type DeliveryFilter = z.output<typeof deliveryFilterSchema>;
+
+export const deliveryQuerySchema = deliveryFilterSchema.extend(pageQuerySchema.shape);
+export type DeliveryQuery = z.output<typeof deliveryQuerySchema>;
+
+export const deliveryPageSchema = z.object({
+  sessions: z.array(deliverySchema),
+  totals: totalsSchema.describe("Covers every page, and leaves out voided sessions."),
+  nextCursor: nextCursorSchema,
+});
+export type DeliveryPage = z.infer<typeof deliveryPageSchema>;
