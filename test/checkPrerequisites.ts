@@ -1,5 +1,5 @@
 import { createTemporaryDatabase } from "../dev/postgres";
-import { findChromium } from "./support/chromium";
+import { findChromium } from "../dev/chromium";
 
 async function checkPrerequisites() {
   findChromium();

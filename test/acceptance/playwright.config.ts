@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { findChromium } from "../support/chromium";
+import { findChromium } from "../../dev/chromium";
 
 export default defineConfig({
   testMatch: "*.spec.ts",

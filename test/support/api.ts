@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import supertest from "supertest";
+import { findMailedCode } from "../../dev/mailedCode";
 
 /** Any running server: the in-memory one, one on PostgreSQL, or the built one with an SMTP inbox. */
 export interface ApiServer {
@@ -36,9 +37,7 @@ export function generateEmail() {
 
 /** The code in the latest mail to `email` that has one. */
 export async function readMailedCode(server: ApiServer, email: string) {
-  const codes = (await server.readMail(email)).flatMap(
-    (mail) => mail.text.match(/^[0-9A-Z]{4}-[0-9A-Z]{4}$/m) ?? [],
-  );
+  const codes = (await server.readMail(email)).flatMap((mail) => findMailedCode(mail.text) ?? []);
   if (codes.length === 0) throw new Error(`No code was mailed to ${email}`);
   return codes[codes.length - 1];
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { FlatList, RefreshControl, ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
 import { SIZES, SPACE } from "../theme";
 import { ActionButton } from "./ActionButton";
@@ -48,10 +48,10 @@ function useScrollProps({ onRefresh, addAction }: PageProps): ScrollViewProps {
 }
 
 /** A scrolling screen with a large title. */
-export function Page(props: PageProps): ReactNode {
+export function Page(props: PageProps & { scrollRef?: Ref<ScrollView> }): ReactNode {
   return (
     <PageFrame {...props}>
-      <ScrollView {...useScrollProps(props)}>
+      <ScrollView ref={props.scrollRef} {...useScrollProps(props)}>
         <PageTitle {...props} />
         {props.children}
       </ScrollView>

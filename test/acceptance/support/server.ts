@@ -1,5 +1,4 @@
 import { randomBytes } from "node:crypto";
-import { join } from "node:path";
 import { Pool } from "pg";
 import { createEmailPushSender } from "../../../backend/emailPushSender";
 import { createLogger } from "../../../backend/src/config/logger";
@@ -7,11 +6,11 @@ import { parseSettings } from "../../../backend/src/config/settings";
 import { createSmtpMailer } from "../../../backend/src/mail/smtpMailer";
 import { startServer } from "../../../backend/src/server";
 import { createTemporaryDatabase } from "../../../dev/postgres";
+import { SOURCE_PATHS } from "../../../dev/sourcePaths";
 import { createAdjustableClock } from "../../memory/fakes";
 import { startSmtpInbox } from "../../support/smtpInbox";
 import { waitUntil } from "../../support/wait";
 
-const ROOT_DIRECTORY = join(__dirname, "../../..");
 export const PUBLIC_URL = "http://localhost";
 
 /** The real server, on its own PostgreSQL database, sending mail over SMTP. */
@@ -37,8 +36,7 @@ export async function startAcceptanceServer(browserOrigin: string) {
     logger: createLogger({ write: (line) => JSON.parse(line).error && console.error(line) }),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     createPushSender: (store) => createEmailPushSender(store, clock),
-    migrationsDirectory: join(ROOT_DIRECTORY, "backend/migrations"),
-    passwordWorkerPath: join(ROOT_DIRECTORY, "dev/passwordWorker.cjs"),
+    ...SOURCE_PATHS,
   });
   const pool = new Pool({ connectionString: database.url, max: 1 });
 

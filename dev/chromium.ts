@@ -3,7 +3,7 @@ import { delimiter, join } from "node:path";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
-export function findChromium() {
+export function findChromium(): string {
   const directories = (process.env.PATH ?? "").split(delimiter);
   const candidates = process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]

@@ -1,0 +1,65 @@
+import { execFileSync } from "node:child_process";
+import { join } from "node:path";
+import { APP_SCHEME } from "@inchstones/core";
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "../../dev/expo";
+
+let manifest, infoPlist, entitlements;
+
+beforeAll(() => {
+  const output = execFileSync(process.execPath, [EXPO_CLI_PATH, "config", "--type", "introspect", "--json"], {
+    cwd: join(__dirname, "../../mobile"),
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
+    encoding: "utf8",
+  });
+  const { android, ios } = JSON.parse(output)._internal.modResults;
+  manifest = android.manifest.manifest;
+  ({ infoPlist, entitlements } = ios);
+});
+
+describe("the resolved Android manifest", () => {
+  test("turns backup off", () => {
+    expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
+  });
+
+  test("forbids cleartext traffic", () => {
+    expect(manifest.application[0].$["android:usesCleartextTraffic"]).toBe("false");
+  });
+
+  test("requests only the permissions that the app uses", () => {
+    const requested = manifest["uses-permission"]
+      .filter(({ $ }) => $["tools:node"] !== "remove")
+      .map(({ $ }) => $["android:name"]);
+
+    expect(requested.sort()).toEqual([
+      "android.permission.CAMERA",
+      "android.permission.INTERNET",
+      "android.permission.VIBRATE",
+    ]);
+  });
+
+  test("registers the link scheme", () => {
+    const filters = manifest.application[0].activity[0]["intent-filter"];
+
+    expect(filters.flatMap(({ data = [] }) => data)).toContainEqual({ $: { "android:scheme": APP_SCHEME } });
+  });
+});
+
+describe("the resolved iOS configuration", () => {
+  test("has a usage description for the camera only", () => {
+    expect(Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription"))).toEqual([
+      "NSCameraUsageDescription",
+    ]);
+  });
+
+  test("has no transport security exception", () => {
+    expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
+  });
+
+  test("has no entitlements", () => {
+    expect(entitlements).toEqual({});
+  });
+
+  test("registers the link scheme", () => {
+    expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(APP_SCHEME);
+  });
+});
