@@ -24,11 +24,13 @@ const PERCENT_SIGN = /^[%٪]|[%٪]$/;
 const AMBIGUOUS_SEPARATOR = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED_INTEGER = /^-?[1-9]\d{0,2}([ '’٬.,])\d{3}(\1\d{3})*$/;
 const DECIMAL = /^-?(\d+[.,٫]?\d*|[.,٫]\d+)$/;
+/** NFKC would turn "2²" into "22". */
+const NON_DECIMAL_NUMERAL = /\p{No}/u;
 const MAX_INPUT_LENGTH = 64;
 
 /** Parses a typed number with either decimal mark, an optional percent sign and digits of any script. */
 export function parseTypedNumber(input: string): NumberParseResult {
-  if (input.length > MAX_INPUT_LENGTH) return { status: "invalid" };
+  if (input.length > MAX_INPUT_LENGTH || NON_DECIMAL_NUMERAL.test(input)) return { status: "invalid" };
   const trimmed = convertDigitsToAscii(input).replace(BIDI_MARKS, "").trim();
   if (trimmed === "") return { status: "blank" };
 

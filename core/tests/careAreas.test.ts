@@ -1,0 +1,24 @@
+import { BUNDLED_CARE_AREAS, groupByCareArea, mergeCareAreas } from "../src";
+
+const motor = BUNDLED_CARE_AREAS.find((area) => area.key === "motor");
+
+test("a delta replaces the cached area with the same key", () => {
+  const areas = mergeCareAreas(BUNDLED_CARE_AREAS, [{ ...motor, plainName: "Getting about", sortOrder: 0 }]);
+
+  expect(areas.map((area) => area.plainName).slice(0, 2)).toEqual([
+    "Getting about",
+    "Talking and understanding",
+  ]);
+  expect(areas).toHaveLength(6);
+});
+
+test("goals of inactive and unknown areas are grouped last, under Other", () => {
+  const areas = mergeCareAreas(BUNDLED_CARE_AREAS, [{ ...motor, active: false }]);
+
+  const groups = groupByCareArea([{ areaKey: "motor" }, { areaKey: "music" }, { areaKey: "sensory" }], areas);
+
+  expect(groups.map(({ heading, items }) => [heading, items.length])).toEqual([
+    ["Senses and comfort · Sensory", 1],
+    ["Other", 2],
+  ]);
+});
