@@ -2,6 +2,7 @@ import {
   buildEndpointPath,
   endpoints,
   SECOND_MS,
+  SERVER_TIME_HEADER,
   type Endpoint,
   type EndpointInput,
   type EndpointName,
@@ -33,6 +34,8 @@ interface ClientOptions extends Pick<Device, "apiUrl" | "httpAdapter"> {
   token?: string;
   /** Called when the server says that `token` is no longer valid. */
   onTokenRejected?(): void;
+  /** Called after each successful request with the server's time minus the device's. */
+  onClockOffset?(offsetMs: number): void;
 }
 
 /** A client is bound to one token, so a request can never go out under a later account. */
@@ -41,6 +44,7 @@ export function createServerClient({
   httpAdapter,
   token,
   onTokenRejected,
+  onClockOffset,
 }: ClientOptions): ServerClient {
   const http = axios.create({
     baseURL: apiUrl,
@@ -58,6 +62,7 @@ export function createServerClient({
         query?: unknown;
         body?: unknown;
       };
+      const sentAtMs = Date.now();
       const response = await http
         .request({
           method: endpoint.method,
@@ -72,6 +77,10 @@ export function createServerClient({
         });
       // A Wi-Fi sign-in page answers 200 with HTML.
       if (response.status === 200 && typeof response.data !== "object") throw createNetworkError();
+
+      // The server reads its clock when the request arrives, so a slow response does not skew the offset.
+      const serverTimeMs = Date.parse(response.headers[SERVER_TIME_HEADER]);
+      if (!Number.isNaN(serverTimeMs)) onClockOffset?.(serverTimeMs - sentAtMs);
       return response.data || undefined;
     },
   };

@@ -1,8 +1,10 @@
 import { errorBodySchema, type ErrorCode, type FieldError } from "@inchstones/core";
 import { AxiosError, isAxiosError } from "axios";
 
-/** A failed request. `message` is fit to show to the user. */
-export class RequestError extends Error {
+/** An error whose `message` is fit to show to the user. */
+export class DisplayableError extends Error {}
+
+export class RequestError extends DisplayableError {
   constructor(
     readonly code: ErrorCode | "network" | "timeout",
     message: string,
@@ -26,6 +28,10 @@ export function convertToRequestError(error: unknown): RequestError {
   return body ? new RequestError(body.code, body.message, body.details) : createNetworkError();
 }
 
+export function hasErrorCode(error: unknown, ...codes: RequestError["code"][]): boolean {
+  return error instanceof RequestError && codes.includes(error.code);
+}
+
 export function getErrorMessage(error: unknown): string {
-  return error instanceof RequestError ? error.message : "Something went wrong. Please try again.";
+  return error instanceof DisplayableError ? error.message : "Something went wrong. Please try again.";
 }

@@ -1,20 +1,17 @@
-import type { Credentials, User } from "@inchstones/core";
+import type { Credentials } from "@inchstones/core";
+import { onlineManager } from "@tanstack/react-query";
 import { createContext, useEffect, useMemo, useState, type ReactNode } from "react";
-import { createServerClient, type ServerClient } from "../api/client";
 import { useDevice } from "../device/DeviceContext";
+import { useObservable } from "../offline/useObservable";
 import { useRequiredContext } from "../useRequiredContext";
+import {
+  openAccountManager,
+  type AccountActions,
+  type AccountManager,
+  type AccountState,
+} from "./accountManager";
 
-const CREDENTIALS_KEY = "credentials";
-
-interface Account {
-  /** Null while signed out. */
-  credentials: Credentials | null;
-  client: ServerClient;
-  signIn(credentials: Credentials): Promise<void>;
-  /** Ends the token, clears the cache and reminders, and keeps unsent work. */
-  signOut(): Promise<void>;
-  updateUser(user: User): Promise<void>;
-}
+type Account = AccountState & AccountActions;
 
 const AccountContext = createContext<Account | null>(null);
 
@@ -29,32 +26,36 @@ export function useCredentials(): Credentials {
   return credentials;
 }
 
-export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
-  const device = useDevice();
-  const [credentials, setCredentials] = useState<Credentials | null>();
+function OpenAccountProvider({
+  manager,
+  children,
+}: {
+  manager: AccountManager;
+  children: ReactNode;
+}): ReactNode {
+  const state = useObservable(manager.state);
+  const account = useMemo(() => ({ ...state, ...manager.actions }), [state, manager]);
 
   useEffect(() => {
-    void device.secrets.getItem(CREDENTIALS_KEY).then((json) => setCredentials(JSON.parse(json ?? "null")));
+    void manager.revokePendingTokens();
+    return onlineManager.subscribe((isOnline) => isOnline && void manager.revokePendingTokens());
+  }, [manager]);
+
+  return <AccountContext value={account}>{children}</AccountContext>;
+}
+
+/** Android mounts the root again when it recreates the activity, and a device's storage must have one owner. */
+const managersByDevice = new WeakMap<object, Promise<AccountManager>>();
+
+export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
+  const device = useDevice();
+  const [manager, setManager] = useState<AccountManager>();
+
+  useEffect(() => {
+    const managerPromise = managersByDevice.get(device) ?? openAccountManager(device);
+    managersByDevice.set(device, managerPromise);
+    void managerPromise.then(setManager);
   }, [device]);
 
-  const account = useMemo<Account>(() => {
-    async function saveCredentials(next: Credentials | null): Promise<void> {
-      await device.secrets.setItem(CREDENTIALS_KEY, JSON.stringify(next));
-      setCredentials(next);
-    }
-    const client = createServerClient({
-      ...device,
-      token: credentials?.token,
-      onTokenRejected: () => void saveCredentials(null),
-    });
-    return {
-      credentials: credentials ?? null,
-      client,
-      signIn: saveCredentials,
-      signOut: () => saveCredentials(null),
-      updateUser: (user) => saveCredentials(credentials ? { ...credentials, user } : null),
-    };
-  }, [device, credentials]);
-
-  return credentials === undefined ? null : <AccountContext value={account}>{children}</AccountContext>;
+  return manager ? <OpenAccountProvider manager={manager}>{children}</OpenAccountProvider> : null;
 }

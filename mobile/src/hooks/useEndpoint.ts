@@ -1,18 +1,41 @@
 import type { EndpointName } from "@inchstones/core";
+import { NavigationContext } from "@react-navigation/native";
 import {
+  hashKey,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryKey,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { use, useEffect } from "react";
 import type { ApiInput, ApiResponse } from "../api/client";
 import { buildEndpointQuery, buildQueryKey, buildScopeKey } from "../api/queries";
 import type { RequestError } from "../api/requestError";
 import { useAccount } from "../auth/AccountProvider";
+import { isRefetchDue } from "../offline/cache/queryClient";
+
+/** A screen stays mounted under the next one and in other tabs, so returning to it mounts nothing. */
+function useRefetchOnScreenFocus(queryKey: QueryKey): void {
+  const navigation = use(NavigationContext);
+  const queryClient = useQueryClient();
+  const queryHash = hashKey(queryKey);
+
+  useEffect(
+    () =>
+      navigation?.addListener("focus", () => {
+        void queryClient.refetchQueries(
+          { type: "active", predicate: (query) => query.queryHash === queryHash && isRefetchDue(query) },
+          { cancelRefetch: false },
+        );
+      }),
+    [navigation, queryClient, queryHash],
+  );
+}
 
 // In these hooks, `childId` names the child whom the request is about, or is null for account-level data.
 
@@ -23,7 +46,9 @@ export function useEndpointQuery<Name extends EndpointName>(
   options?: { enabled?: boolean },
 ): UseQueryResult<ApiResponse<Name>, RequestError> {
   const { client } = useAccount();
-  return useQuery({ ...buildEndpointQuery(client, childId, name, input), ...options });
+  const query = buildEndpointQuery(client, childId, name, input);
+  useRefetchOnScreenFocus(query.queryKey);
+  return useQuery({ ...query, ...options });
 }
 
 /** For endpoints that take `cursor` and return `nextCursor`. */
@@ -33,8 +58,10 @@ export function useEndpointPages<Name extends EndpointName>(
   input: ApiInput<Name>,
 ): UseInfiniteQueryResult<InfiniteData<ApiResponse<Name>>, RequestError> {
   const { client } = useAccount();
+  const queryKey = [...buildQueryKey(childId, name, input), "pages"];
+  useRefetchOnScreenFocus(queryKey);
   return useInfiniteQuery({
-    queryKey: [...buildQueryKey(childId, name, input), "pages"],
+    queryKey,
     queryFn: ({ pageParam }) =>
       client.callEndpoint(name, { ...input, query: { ...(input.query as object), cursor: pageParam } }),
     initialPageParam: null as string | null,

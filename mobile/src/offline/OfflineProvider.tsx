@@ -1,13 +1,33 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
+import { QueryClientProvider, useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { buildScopeKey } from "../api/queries";
+import { useAccount } from "../auth/AccountProvider";
+import { PageBannerContext } from "../components/PageFrame";
+import { SyncBanner } from "./SyncBanner";
+import { useOfflineStore } from "./useOfflineStore";
+import { useSyncAnnouncements, useSyncSummary } from "./useSyncSummary";
 
-/** Holds the signed-in account's cache. It is mounted anew for each account. */
+/** Provides the signed-in account's cache, and the banner that every page shows about it. */
 export function OfflineProvider({ children }: { children: ReactNode }): ReactNode {
-  const [queryClient] = useState(
-    () =>
-      new QueryClient({
-        defaultOptions: { queries: { retry: false }, mutations: { networkMode: "always" } },
-      }),
+  const { refreshUser } = useAccount();
+  const { queryClient } = useOfflineStore();
+  const summary = useSyncSummary();
+  useSyncAnnouncements(summary);
+
+  // As a query, the user is refreshed whenever the rest of the account's data is.
+  useQuery(
+    {
+      queryKey: [...buildScopeKey(null), "refreshUser"],
+      queryFn: () => refreshUser().then(() => null),
+      notifyOnChangeProps: [],
+    },
+    queryClient,
   );
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+
+  const banner = summary.connectionMessage || summary.unsentMessage ? <SyncBanner summary={summary} /> : null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <PageBannerContext value={banner}>{children}</PageBannerContext>
+    </QueryClientProvider>
+  );
 }

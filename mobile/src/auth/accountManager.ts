@@ -1,0 +1,129 @@
+import type { Credentials, User } from "@inchstones/core";
+import { createServerClient, type ServerClient } from "../api/client";
+import type { Device } from "../device/types";
+import { createMutex } from "../offline/mutex";
+import { createObservable, type Observable } from "../offline/observable";
+import { openOfflineStore, type OfflineStore } from "../offline/offlineStore";
+import { loadServerClock } from "../offline/serverClock";
+import {
+  openAccountStorage,
+  type AccountStorage,
+  type StorageDevice,
+} from "../offline/storage/accountStorage";
+import { readCredentials, removeCredentials, writeCredentials } from "./credentialStore";
+import { createTokenRevocation, type TokenRevocation } from "./tokenRevocation";
+
+export type AccountDevice = StorageDevice & Pick<Device, "apiUrl" | "httpAdapter" | "notifications">;
+
+export interface AccountState {
+  client: ServerClient;
+  /** Null while signed out, as is `offlineStore`. */
+  credentials: Credentials | null;
+  offlineStore: OfflineStore | null;
+}
+
+export interface AccountActions {
+  signIn(credentials: Credentials): Promise<void>;
+  /** Ends the token, clears the cache and reminders, and keeps unsent work. Works offline. */
+  signOut(): Promise<void>;
+  /** Signs out and erases unsent work too, even if a 401 has signed the account out a moment earlier. */
+  wipeAccount(): Promise<void>;
+  updateUser(user: User): Promise<void>;
+  /** Replaces the stored user with the server's. */
+  refreshUser(): Promise<void>;
+}
+
+export interface AccountManager extends Pick<TokenRevocation, "revokePendingTokens"> {
+  state: Observable<AccountState>;
+  actions: AccountActions;
+}
+
+/** Resolves with the stored sign-in restored. It waits for no request, so it works offline. */
+export async function openAccountManager(device: AccountDevice): Promise<AccountManager> {
+  const clock = await loadServerClock(device.storage);
+  const clientOptions = {
+    apiUrl: device.apiUrl,
+    httpAdapter: device.httpAdapter,
+    onClockOffset: clock.setOffset,
+  };
+  const signedOutState = { client: createServerClient(clientOptions), credentials: null, offlineStore: null };
+  const state = createObservable<AccountState>(signedOutState);
+  const { addToken, revokePendingTokens } = createTokenRevocation(device);
+  const runExclusive = createMutex();
+  let latestStorage: AccountStorage | undefined;
+
+  async function openAccount(credentials: Credentials): Promise<void> {
+    const { token, user } = credentials;
+    const onTokenRejected = (): void => void runExclusive(() => closeAccount(token));
+    const client = createServerClient({ ...clientOptions, token, onTokenRejected });
+    latestStorage = await openAccountStorage(device, user.id);
+    state.setValue({
+      client,
+      credentials,
+      offlineStore: await openOfflineStore(latestStorage, client, clock),
+    });
+  }
+
+  /** Does nothing unless `token` is the current one, so that a late 401 cannot end a later sign-in. */
+  async function closeAccount(token: string): Promise<void> {
+    const { credentials, offlineStore } = state.getValue();
+    if (credentials?.token !== token) return;
+    await offlineStore?.close();
+    await removeCredentials(device);
+    state.setValue(signedOutState);
+    await device.notifications.replaceSchedule([]);
+  }
+
+  async function closeAndRevokeAccount(): Promise<void> {
+    const { credentials } = state.getValue();
+    if (!credentials) return;
+    await closeAccount(credentials.token);
+    await addToken(credentials.token);
+    void revokePendingTokens();
+  }
+
+  function updateUser(user: User): Promise<void> {
+    return runExclusive(async () => {
+      const current = state.getValue();
+      if (current.credentials?.user.id !== user.id) return;
+      if (JSON.stringify(current.credentials.user) === JSON.stringify(user)) return;
+      const credentials = { ...current.credentials, user };
+      await writeCredentials(device, credentials);
+      state.setValue({ ...current, credentials });
+    });
+  }
+
+  const actions: AccountActions = {
+    updateUser,
+    signOut: () => runExclusive(closeAndRevokeAccount),
+
+    signIn: (credentials) =>
+      runExclusive(async () => {
+        if (state.getValue().credentials?.token === credentials.token) return;
+        await closeAndRevokeAccount();
+        await writeCredentials(device, credentials);
+        await openAccount(credentials);
+      }),
+
+    wipeAccount: () =>
+      runExclusive(async () => {
+        await latestStorage?.eraseAll();
+        await closeAndRevokeAccount();
+      }),
+
+    async refreshUser() {
+      const { client, credentials } = state.getValue();
+      const { user } = await client.callEndpoint("getAccount", {});
+      // A change made while the request was in flight is newer than its response.
+      if (state.getValue().credentials === credentials) await updateUser(user);
+    },
+  };
+
+  try {
+    const credentials = await readCredentials(device);
+    if (credentials) await runExclusive(() => openAccount(credentials));
+  } catch {
+    // With an unreadable keychain the app starts signed out. Nothing is deleted.
+  }
+  return { state, actions, revokePendingTokens };
+}

@@ -1,0 +1,29 @@
+import type { Credentials } from "@inchstones/core";
+import type { Device } from "../device/types";
+
+const CREDENTIALS_KEY = "credentials";
+/** The iOS keychain outlives an uninstall and AsyncStorage does not, so credentials count only with this key. */
+const INSTALLATION_KEY = "hasSignedIn";
+
+type CredentialDevice = Pick<Device, "storage" | "secrets">;
+
+export async function readCredentials(device: CredentialDevice): Promise<Credentials | null> {
+  const [json, installationMarker] = await Promise.all([
+    device.secrets.getItem(CREDENTIALS_KEY),
+    device.storage.getItem(INSTALLATION_KEY),
+  ]);
+  if (json && installationMarker) return JSON.parse(json);
+  if (json) await removeCredentials(device);
+  return null;
+}
+
+export async function writeCredentials(device: CredentialDevice, credentials: Credentials): Promise<void> {
+  // A full device must still sign in, since that is how its unsent work gets sent.
+  if (!(await device.storage.getItem(INSTALLATION_KEY)))
+    await device.storage.setItem(INSTALLATION_KEY, "true");
+  await device.secrets.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+}
+
+export function removeCredentials(device: CredentialDevice): Promise<void> {
+  return device.secrets.removeItem(CREDENTIALS_KEY);
+}

@@ -1,0 +1,122 @@
+import type { Session, SessionSummary } from "@inchstones/core";
+import {
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+import { useMemo } from "react";
+import { DisplayableError, hasErrorCode } from "../api/requestError";
+import { useAccount, useCredentials } from "../auth/AccountProvider";
+import type { Pager } from "../components/Page";
+import type { QueryState } from "../components/QueryContent";
+import { buildRecentSessionsQuery } from "../offline/cache/cachedQueries";
+import { mergeRecentSessions, type SessionSnapshot } from "../offline/cache/recentSessions";
+import { findCachedSession } from "../offline/cache/sessionCache";
+import {
+  overlaySession,
+  overlaySessionList,
+  type LocalSession,
+  type LocalSessionSummary,
+  type SessionFilter,
+  type SyncStatus,
+} from "../offline/queue/localSessions";
+import { useObservable } from "../offline/useObservable";
+import { useOfflineStore } from "../offline/useOfflineStore";
+import { useEndpointPages, useEndpointQuery } from "./useEndpoint";
+
+export type { LocalSession, LocalSessionSummary, SessionFilter };
+
+export interface SessionState<Data> extends QueryState<Data> {
+  refetch(): Promise<unknown>;
+}
+
+export type SessionListState<Item> = SessionState<Item[]> & Pager;
+
+const UNAVAILABLE_ERROR = new DisplayableError(
+  "This session has been deleted, or is no longer shared with you.",
+);
+
+/** Reads what the prefetcher has cached, and makes no request itself. */
+function useRecentSessions(childId: string): SessionSnapshot<Session> | undefined {
+  const { client } = useAccount();
+  const query = buildRecentSessionsQuery(client, useQueryClient(), childId);
+  const { data, dataUpdatedAt } = useQuery({ ...query, enabled: false });
+  return useMemo(
+    () => data && { sessions: data.sessions, isComplete: !data.nextCursor, fetchedAtMs: dataUpdatedAt },
+    [data, dataUpdatedAt],
+  );
+}
+
+/** One session, with any unsent change laid over it. */
+export function useSession(childId: string, sessionId: string): SessionState<LocalSession> {
+  const { user } = useCredentials();
+  const { queryClient, sessionQueue } = useOfflineStore();
+  const record = useObservable(sessionQueue.records).find(({ revision }) => revision.id === sessionId);
+  const input = { params: { id: sessionId } };
+  const query = useEndpointQuery(childId, "getSession", input, { enabled: !record?.isNew });
+
+  const isUnavailable = hasErrorCode(query.error, "forbidden", "not-found", "session-deleted");
+  const fetched = query.data?.session;
+  const stored = isUnavailable ? undefined : (findCachedSession(queryClient, childId, sessionId) ?? fetched);
+  const data = useMemo(() => overlaySession(stored, record, user), [stored, record, user]);
+
+  const { error, fetchStatus, refetch } = query;
+  if (!data && (isUnavailable || record))
+    return { data, error: UNAVAILABLE_ERROR, fetchStatus: "idle", refetch };
+  return { data, error, fetchStatus, refetch };
+}
+
+function useOverlaidList<Item extends SessionSummary>(
+  childId: string,
+  { goalId, authorId }: SessionFilter,
+  query: UseInfiniteQueryResult<InfiniteData<{ sessions: Item[] }>>,
+): SessionListState<(Item | Session) & SyncStatus> {
+  const { user } = useCredentials();
+  const records = useObservable(useOfflineStore().sessionQueue.records);
+  const recent = useRecentSessions(childId);
+  const { data: pagedData, dataUpdatedAt, hasNextPage } = query;
+
+  const data = useMemo(() => {
+    const listed = pagedData && {
+      sessions: pagedData.pages.flatMap((page) => page.sessions),
+      isComplete: !hasNextPage,
+      fetchedAtMs: dataUpdatedAt,
+    };
+    const stored = mergeRecentSessions<Item | Session>(listed, recent) ?? [];
+    const childRecords = records.filter(({ revision }) => revision.childId === childId);
+    const sessions = overlaySessionList(stored, childRecords, user, { goalId, authorId });
+    // No match among the recent sessions does not mean that there is none.
+    return sessions.length > 0 || listed || recent?.isComplete ? sessions : undefined;
+  }, [pagedData, dataUpdatedAt, hasNextPage, recent, records, childId, user, goalId, authorId]);
+
+  const { error, fetchStatus, isFetching, isFetchNextPageError } = query;
+  return {
+    data,
+    error,
+    fetchStatus,
+    hasNextPage,
+    isFetching,
+    isFetchNextPageError,
+    refetch: () => query.refetch(),
+    fetchNextPage: () => query.fetchNextPage(),
+  };
+}
+
+/** The child's sessions, newest first, with unsent work laid over them. */
+export function useSessionList(
+  childId: string,
+  filter: SessionFilter = {},
+): SessionListState<LocalSessionSummary> {
+  const input = { params: { id: childId }, query: filter };
+  return useOverlaidList(childId, filter, useEndpointPages(childId, "listSessions", input));
+}
+
+/** As `useSessionList`, with entry notes and addenda. */
+export function useSessionDetailList(
+  childId: string,
+  filter: SessionFilter = {},
+): SessionListState<LocalSession> {
+  const input = { params: { id: childId }, query: filter };
+  return useOverlaidList(childId, filter, useEndpointPages(childId, "listSessionDetails", input));
+}

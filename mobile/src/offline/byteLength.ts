@@ -1,0 +1,5 @@
+const encoder = new TextEncoder();
+
+export function countUtf8Bytes(text: string): number {
+  return encoder.encode(text).length;
+}

@@ -1,0 +1,91 @@
+import { isAreaInScope, isScoped, type Child, type Membership } from "@inchstones/core";
+import { matchQuery, type Query, type QueryClient } from "@tanstack/react-query";
+import { buildScopeKey } from "../../api/queries";
+import { hasErrorCode } from "../../api/requestError";
+import type { Unsubscribe } from "../../device/types";
+import {
+  buildGoalsKey,
+  CHILDREN_KEY,
+  getCachedChildren,
+  getCachedGoals,
+  parseQueryKey,
+  RECENT_SESSIONS_QUERY_NAME,
+} from "./cachedQueries";
+import { subscribeToChildList, subscribeToQueryData } from "./queryEvents";
+
+/** Every member may read these, so a 403 means that the membership has ended. */
+const MEMBER_QUERY_NAMES = ["listGoals", "getHome", RECENT_SESSIONS_QUERY_NAME];
+
+function hasAccessNarrowed(previous: Membership, current: Membership): boolean {
+  if (previous.role === "owner" && current.role !== "owner") return true;
+  if (!isScoped(previous)) return isScoped(current);
+  return previous.areaScope.some((areaKey) => !isAreaInScope(current, areaKey));
+}
+
+function watchChildList(queryClient: QueryClient): Unsubscribe {
+  let previousChildren = getCachedChildren(queryClient);
+
+  return subscribeToChildList(queryClient, () => {
+    const childrenById = new Map<string, Child>(
+      getCachedChildren(queryClient).map((child) => [child.id, child]),
+    );
+    queryClient.removeQueries({
+      predicate({ queryKey }) {
+        const { childId } = parseQueryKey(queryKey);
+        return childId !== undefined && !childrenById.has(childId);
+      },
+    });
+    for (const previous of previousChildren) {
+      const current = childrenById.get(previous.id);
+      if (current && hasAccessNarrowed(previous.membership, current.membership))
+        void queryClient.resetQueries({ queryKey: buildScopeKey(current.id) });
+    }
+    previousChildren = [...childrenById.values()];
+  });
+}
+
+/** Goals are never deleted, so one that is missing from a child's list has moved out of the user's areas. */
+function watchGoalLists(queryClient: QueryClient): Unsubscribe {
+  const getGoalIds = (childId: string): string[] => getCachedGoals(queryClient, childId).map(({ id }) => id);
+  const goalIdsByChildId = new Map(getCachedChildren(queryClient).map(({ id }) => [id, getGoalIds(id)]));
+
+  return subscribeToQueryData(queryClient, (goalsQuery) => {
+    const { childId } = parseQueryKey(goalsQuery.queryKey);
+    if (!childId || !matchQuery({ queryKey: buildGoalsKey(childId), exact: true }, goalsQuery)) return;
+
+    const previousIds = goalIdsByChildId.get(childId) ?? [];
+    const currentIds = getGoalIds(childId);
+    goalIdsByChildId.set(childId, currentIds);
+    if (previousIds.every((id) => currentIds.includes(id))) return;
+    void queryClient.resetQueries({
+      queryKey: buildScopeKey(childId),
+      predicate: (query) => query !== goalsQuery,
+    });
+  });
+}
+
+function dropForbiddenData(queryClient: QueryClient, query: Query): void {
+  if (query.state.data !== undefined) query.setState({ data: undefined, dataUpdatedAt: 0 });
+
+  const { childId, name = "" } = parseQueryKey(query.queryKey);
+  const listState = queryClient.getQueryState(CHILDREN_KEY);
+  if (!childId || !listState?.data) return;
+  if (MEMBER_QUERY_NAMES.includes(name)) {
+    const children = getCachedChildren(queryClient).filter(({ id }) => id !== childId);
+    queryClient.setQueryData(CHILDREN_KEY, { children }, { updatedAt: listState.dataUpdatedAt });
+  } else {
+    void queryClient.invalidateQueries({ queryKey: CHILDREN_KEY }, { cancelRefetch: false });
+  }
+}
+
+/** Drops cached data as soon as a response shows that the user may no longer see it. */
+export function watchAccessRevocation(queryClient: QueryClient): Unsubscribe[] {
+  return [
+    watchChildList(queryClient),
+    watchGoalLists(queryClient),
+    queryClient.getQueryCache().subscribe((event) => {
+      const error = event.type === "updated" && event.action.type === "error" && event.action.error;
+      if (hasErrorCode(error, "forbidden")) dropForbiddenData(queryClient, event.query);
+    }),
+  ];
+}

@@ -1,0 +1,68 @@
+import type { PersistedClient } from "@tanstack/react-query-persist-client";
+import { countUtf8Bytes } from "../byteLength";
+import { CARE_AREAS_QUERY_NAME, parseQueryKey, RECENT_SESSIONS_QUERY_NAME } from "./cachedQueries";
+import { keepFirstPage } from "./pages";
+
+/**
+ * As base64 ciphertext this is 1.7 MB. On Android, AsyncStorage reads rows of up to 2 MB and holds 6 MB in all,
+ * so the rest is left for unsent work.
+ */
+export const MAX_CACHE_BYTES = 1_300_000;
+
+/** What logging a session offline needs most comes first. All other queries follow, newest first. */
+const PRIORITY_QUERY_NAMES = [
+  "listChildren",
+  CARE_AREAS_QUERY_NAME,
+  "listGoals",
+  "getHome",
+  RECENT_SESSIONS_QUERY_NAME,
+];
+
+type PersistedQuery = PersistedClient["clientState"]["queries"][number];
+
+interface SerializedQuery {
+  json: string;
+  byteCount: number;
+}
+
+/** Keyed by query data, so that a write serializes only the queries that were fetched since the last one. */
+const serializedQueries = new WeakMap<object, SerializedQuery & { version: string }>();
+
+function serializeQuery({ queryKey, queryHash, state, ...rest }: PersistedQuery): SerializedQuery {
+  const data = state.data as object;
+  const version = `${queryHash}/${state.dataUpdatedAt}/${state.isInvalidated}`;
+  const memoized = serializedQueries.get(data);
+  if (memoized?.version === version) return memoized;
+
+  // A query whose latest refetch failed still has data, and is restored without the error.
+  const successState = { status: "success", error: null, fetchFailureReason: null, fetchMeta: null };
+  const storedState = { ...state, ...successState, data: keepFirstPage(data) };
+  const json = JSON.stringify({ ...rest, queryKey, queryHash, state: storedState });
+  const serialized = { json, byteCount: countUtf8Bytes(json), version };
+  serializedQueries.set(data, serialized);
+  return serialized;
+}
+
+function getPriorityIndex({ queryKey }: PersistedQuery): number {
+  const index = PRIORITY_QUERY_NAMES.indexOf(parseQueryKey(queryKey).name ?? "");
+  return index === -1 ? PRIORITY_QUERY_NAMES.length : index;
+}
+
+/** The JSON of a PersistedClient with as many of its queries as fit in MAX_CACHE_BYTES. */
+export function serializeCache({ buster, timestamp, clientState }: PersistedClient): string {
+  const prefix = `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"mutations":[],"queries":[`;
+  const suffix = "]}}";
+  const queries = [...clientState.queries].sort(
+    (a, b) => getPriorityIndex(a) - getPriorityIndex(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+
+  const includedQueries: string[] = [];
+  let remainingBytes = MAX_CACHE_BYTES - prefix.length - suffix.length;
+  for (const { json, byteCount } of queries.map(serializeQuery)) {
+    const bytesWithSeparator = byteCount + 1;
+    if (bytesWithSeparator > remainingBytes) continue;
+    includedQueries.push(json);
+    remainingBytes -= bytesWithSeparator;
+  }
+  return prefix + includedQueries.join(",") + suffix;
+}

@@ -1,0 +1,66 @@
+import { BUNDLED_CARE_AREAS, LIMITS, mergeCareAreas, type Child, type Goal } from "@inchstones/core";
+import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import type { ApiResponse, ServerClient } from "../../api/client";
+import { buildQueryKey, buildScopeKey, type EndpointQuery } from "../../api/queries";
+
+export const CHILDREN_KEY = buildQueryKey(null, "listChildren", {});
+export const CARE_AREAS_QUERY_NAME = "careAreas";
+export const RECENT_SESSIONS_QUERY_NAME = "recentSessions";
+
+/** How many sessions are kept for offline use, shared between all the children, so that they fit the cache. */
+const RECENT_SESSION_TOTAL = 400;
+const MIN_RECENT_SESSIONS_PER_CHILD = 10;
+
+/** The inverse of `buildQueryKey`. A key without a scope is named by its first element. */
+export function parseQueryKey(queryKey: QueryKey): { childId?: string; name?: string } {
+  const [first, second, third] = queryKey as string[];
+  if (first === "child") return { childId: second, name: third };
+  return { name: first === "account" ? second : first };
+}
+
+export function buildGoalsKey(childId: string): QueryKey {
+  return buildQueryKey(childId, "listGoals", { params: { id: childId } });
+}
+
+export function getCachedChildren(queryClient: QueryClient): Child[] {
+  return queryClient.getQueryData<ApiResponse<"listChildren">>(CHILDREN_KEY)?.children ?? [];
+}
+
+export function findCachedChild(queryClient: QueryClient, childId: string): Child | undefined {
+  return getCachedChildren(queryClient).find(({ id }) => id === childId);
+}
+
+export function getCachedGoals(queryClient: QueryClient, childId: string): Goal[] {
+  return queryClient.getQueryData<ApiResponse<"listGoals">>(buildGoalsKey(childId))?.goals ?? [];
+}
+
+export function buildCareAreasQuery(
+  client: ServerClient,
+  queryClient: QueryClient,
+): EndpointQuery<ApiResponse<"listCareAreas">> {
+  const queryKey = [CARE_AREAS_QUERY_NAME];
+  return {
+    queryKey,
+    async queryFn() {
+      const cached = queryClient.getQueryData<ApiResponse<"listCareAreas">>(queryKey);
+      const delta = await client.callEndpoint("listCareAreas", { query: { since: cached?.version ?? 0 } });
+      return { ...delta, areas: mergeCareAreas(cached?.areas ?? BUNDLED_CARE_AREAS, delta.areas) };
+    },
+  };
+}
+
+/** The child's newest sessions in full. Offline, every session screen falls back to them. */
+export function buildRecentSessionsQuery(
+  client: ServerClient,
+  queryClient: QueryClient,
+  childId: string,
+): EndpointQuery<ApiResponse<"listSessionDetails">> {
+  return {
+    queryKey: [...buildScopeKey(childId), RECENT_SESSIONS_QUERY_NAME],
+    queryFn() {
+      const share = Math.floor(RECENT_SESSION_TOTAL / getCachedChildren(queryClient).length);
+      const limit = Math.min(Math.max(share, MIN_RECENT_SESSIONS_PER_CHILD), LIMITS.defaultPageSize);
+      return client.callEndpoint("listSessionDetails", { params: { id: childId }, query: { limit } });
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { z } from "zod";
+import type { KeyValueStorage } from "../device/types/storage";
+import { openRecordStore, type RecordStore } from "./storage/recordStore";
+
+/** A stored format: a new field must be optional, so that the drafts of earlier releases still open. */
+const draftSchema = z.object({
+  childId: z.string(),
+  /** The session that is being edited. Absent for a new session. */
+  sessionId: z.string().optional(),
+  /** A readable copy of `form`, which can be shown without access to the child. */
+  text: z.string(),
+  form: z.unknown(),
+  childName: z.string().optional(),
+  savedAt: z.string(),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+export function buildDraftId(childId: string, sessionId = "new"): string {
+  return `${childId}/${sessionId}`;
+}
+
+export function openDraftStore(storage: KeyValueStorage): Promise<RecordStore<Draft>> {
+  return openRecordStore(storage, "draft/", draftSchema);
+}

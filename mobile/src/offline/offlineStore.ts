@@ -1,0 +1,70 @@
+import { onlineManager, type QueryClient } from "@tanstack/react-query";
+import type { ServerClient } from "../api/client";
+import { watchAccessRevocation } from "./cache/accessRevocation";
+import { startCachePersistence } from "./cache/cachePersistence";
+import { trimClosedLists } from "./cache/pages";
+import { startPrefetching } from "./cache/prefetch";
+import { createQueryClient } from "./cache/queryClient";
+import { watchReachability } from "./cache/reachability";
+import { applySyncOutcomes, getChangeContext } from "./cache/sessionCache";
+import { openDraftStore, type Draft } from "./drafts";
+import { createObservable, type Observable } from "./observable";
+import { openSessionQueue, type SessionQueue } from "./queue/sessionQueue";
+import { startSyncScheduler } from "./queue/syncScheduler";
+import type { ServerClock } from "./serverClock";
+import type { AccountStorage } from "./storage/accountStorage";
+import type { RecordStore } from "./storage/recordStore";
+
+/** Everything that the device holds for the signed-in account. */
+export interface OfflineStore {
+  queryClient: QueryClient;
+  sessionQueue: SessionQueue;
+  drafts: RecordStore<Draft>;
+  clock: ServerClock;
+  /** False while requests fail although the device may report a connection. */
+  isServerReachable: Observable<boolean>;
+  /** Stops all background work and deletes the cache. Unsent work stays, and can still be saved. */
+  close(): Promise<void>;
+}
+
+export async function openOfflineStore(
+  storage: AccountStorage,
+  client: ServerClient,
+  clock: ServerClock,
+): Promise<OfflineStore> {
+  const queryClient = createQueryClient();
+  const [sessionQueue, drafts] = await Promise.all([
+    openSessionQueue({
+      storage,
+      client,
+      clock,
+      isOnline: () => onlineManager.isOnline(),
+      getChangeContext: (change) => getChangeContext(queryClient, change),
+      onOutcomes: (outcomes) => applySyncOutcomes(queryClient, outcomes),
+    }),
+    openDraftStore(storage),
+  ]);
+  const cachePersistence = await startCachePersistence(queryClient, storage);
+
+  const isServerReachable = createObservable(true);
+  const subscriptions = [
+    // Revoked data is dropped before the prefetcher decides what is missing.
+    ...watchAccessRevocation(queryClient),
+    startPrefetching(queryClient, client),
+    trimClosedLists(queryClient),
+    watchReachability(queryClient, isServerReachable),
+    startSyncScheduler(sessionQueue),
+  ];
+
+  return {
+    queryClient,
+    sessionQueue,
+    drafts,
+    clock,
+    isServerReachable,
+    async close() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      await Promise.all([sessionQueue.stopSyncing(), cachePersistence.deleteCache()]);
+    },
+  };
+}

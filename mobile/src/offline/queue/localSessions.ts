@@ -1,0 +1,104 @@
+import {
+  calculateLockTime,
+  type GoalEntry,
+  type MeasureType,
+  type Session,
+  type SessionSummary,
+  type SessionUpsert,
+  type User,
+} from "@inchstones/core";
+import { isSendable, type QueuedSession } from "./queuedSession";
+
+export type SyncState = "local" | "synced" | "failed";
+
+export interface SyncStatus {
+  syncState: SyncState;
+  /** Why the sync failed, in words for the user. */
+  syncError?: string;
+  /** True until the server is known to have the session. Until then, no edit lock applies. */
+  isNew?: boolean;
+}
+
+/** An unsent entry keeps the measure type that its value was entered in. */
+type LocalEntry = GoalEntry & { measureType?: MeasureType };
+
+export type LocalSession = Omit<Session, "entries"> & { entries: LocalEntry[] } & SyncStatus;
+export type LocalSessionSummary = SessionSummary & SyncStatus;
+
+export interface SessionFilter {
+  goalId?: string;
+  authorId?: string;
+}
+
+type Author = Pick<User, "id" | "displayName">;
+
+/** The session as the server will return it once it has applied `revision`. */
+function predictSession(
+  revision: SessionUpsert,
+  author: Author,
+  stored: (SessionSummary & Partial<Pick<Session, "addenda">>) | undefined,
+): Session {
+  const { deleted, entries, ...fields } = revision;
+  const storedLockTime = stored && new Date(stored.lockedAt);
+  const lockTime = calculateLockTime(new Date(fields.startedAt), new Date(fields.updatedAt), storedLockTime);
+  return {
+    ...fields,
+    authorId: author.id,
+    authorName: author.displayName,
+    orgId: stored ? stored.orgId : fields.orgId,
+    textShared: true,
+    voided: stored?.voided ?? false,
+    lockedAt: lockTime.toISOString(),
+    createdAt: stored?.createdAt ?? fields.updatedAt,
+    entries: entries.map((entry) => ({ ...entry, sessionId: fields.id, voided: false })),
+    addenda: stored?.addenda ?? [],
+  };
+}
+
+function getSyncStatus({ failure, isNew }: QueuedSession): SyncStatus {
+  if (!failure) return { syncState: "local", isNew };
+  const suffix = failure.kind === "superseded" ? " Your change is in Unsent work." : "";
+  return { syncState: "failed", syncError: failure.message + suffix, isNew };
+}
+
+/** Lays `record` over the server's version of its session. Returns undefined for a deleted session. */
+export function overlaySession<Stored extends SessionSummary>(
+  stored: Stored | undefined,
+  record: QueuedSession | undefined,
+  author: Author,
+): ((Stored | Session) & SyncStatus) | undefined {
+  if (!record) return stored && { ...stored, syncState: "synced" };
+
+  const status = getSyncStatus(record);
+  if (record.revision.deleted) return stored && !isSendable(record) ? { ...stored, ...status } : undefined;
+  if (stored && record.failure?.kind === "superseded") return { ...stored, ...status };
+  return { ...predictSession(record.revision, author, stored), ...status };
+}
+
+function matchesFilter(session: SessionSummary, { goalId, authorId }: SessionFilter): boolean {
+  if (authorId && session.authorId !== authorId) return false;
+  return !goalId || session.entries.some((entry) => entry.goalId === goalId);
+}
+
+/** The server's list order: by start and then by id, both descending. */
+export function compareNewestFirst(a: SessionSummary, b: SessionSummary): number {
+  if (a.startedAt !== b.startedAt) return a.startedAt < b.startedAt ? 1 : -1;
+  if (a.id !== b.id) return a.id < b.id ? 1 : -1;
+  return 0;
+}
+
+/** Lays one child's queued `records` over that child's `storedSessions`, newest first. */
+export function overlaySessionList<Stored extends SessionSummary>(
+  storedSessions: Stored[],
+  records: QueuedSession[],
+  author: Author,
+  filter: SessionFilter,
+): ((Stored | Session) & SyncStatus)[] {
+  const storedById = new Map(storedSessions.map((session) => [session.id, session]));
+  const recordsById = new Map(records.map((record) => [record.revision.id, record]));
+  return [...new Set([...storedById.keys(), ...recordsById.keys()])]
+    .map((id) => overlaySession(storedById.get(id), recordsById.get(id), author))
+    .filter((session) => session !== undefined)
+    .filter((session) => matchesFilter(session, filter))
+    .sort(compareNewestFirst);
+}

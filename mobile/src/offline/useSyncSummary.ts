@@ -1,0 +1,72 @@
+import { SECOND_MS } from "@inchstones/core";
+import { onlineManager } from "@tanstack/react-query";
+import { useEffect, useRef, useState, useSyncExternalStore } from "react";
+import { useDevice } from "../device/DeviceContext";
+import { formatCount } from "../format/numbers";
+import { isSendable } from "./queue/queuedSession";
+import { useObservable } from "./useObservable";
+import { useOfflineStore } from "./useOfflineStore";
+
+/** An ordinary save is sent within this time, and shows no banner. */
+const SLOW_SYNC_DELAY_MS = 5 * SECOND_MS;
+
+export interface SyncSummary {
+  /** Set while the screens show cached data that cannot be refreshed. */
+  connectionMessage?: string;
+  /** Set while there is unsent work that the user should know of. */
+  unsentMessage?: string;
+  /** True if some work will not be sent unless the user acts. */
+  needsAttention: boolean;
+}
+
+/** True once `condition` has held for `delayMs`. */
+function useDelayedCondition(condition: boolean, delayMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setHasElapsed(true), delayMs);
+    return () => {
+      clearTimeout(timer);
+      setHasElapsed(false);
+    };
+  }, [condition, delayMs]);
+  return condition && hasElapsed;
+}
+
+function useConnectionMessage(): string | undefined {
+  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isServerReachable = useObservable(useOfflineStore().isServerReachable);
+  if (!isOnline) return "You're offline";
+  return isServerReachable ? undefined : "Can't reach Inchstones";
+}
+
+export function useSyncSummary(): SyncSummary {
+  const records = useObservable(useOfflineStore().sessionQueue.records);
+  const connectionMessage = useConnectionMessage();
+  const waitingCount = records.filter(isSendable).length;
+  const refusedCount = records.length - waitingCount;
+  const isSlow = useDelayedCondition(waitingCount > 0, SLOW_SYNC_DELAY_MS);
+
+  if (refusedCount > 0) {
+    const unsentMessage = `${formatCount(refusedCount, "session")} couldn't be sent`;
+    return { connectionMessage, unsentMessage, needsAttention: true };
+  }
+  const isDelayed = isSlow || connectionMessage !== undefined || records.some(({ failure }) => failure);
+  const unsentMessage =
+    waitingCount > 0 && isDelayed ? `${formatCount(waitingCount, "session")} waiting to send` : undefined;
+  return { connectionMessage, unsentMessage, needsAttention: false };
+}
+
+/** Has the screen reader speak each change of `summary`, including the return to normal. */
+export function useSyncAnnouncements({ connectionMessage, unsentMessage }: SyncSummary): void {
+  const { announceMessage } = useDevice();
+  const isQueueEmpty = useObservable(useOfflineStore().sessionQueue.records).length === 0;
+  const message = [connectionMessage, unsentMessage].filter(Boolean).join(". ");
+  const lastMessage = useRef("");
+
+  useEffect(() => {
+    if (message === lastMessage.current || (!message && !isQueueEmpty)) return;
+    lastMessage.current = message;
+    announceMessage(message || "Connected. No sessions are waiting to send.");
+  }, [announceMessage, message, isQueueEmpty]);
+}
