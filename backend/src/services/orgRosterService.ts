@@ -1,4 +1,4 @@
-import type { OrgMember, RosterRole } from "@inchstones/core";
+import { LAST_ADMIN_MESSAGE, type OrgMember, type RosterRole } from "@inchstones/core";
 import type { OrgMemberRecord, OrgRecord } from "../models/tables/orgs";
 import { endAssignments, lockChildren } from "./assignedAccess";
 import { createForbiddenError, type Caller } from "./authorization";
@@ -28,12 +28,7 @@ async function isLastAdmin(transaction: ServiceContext, { orgId, userId }: Membe
 }
 
 async function requireAnotherAdmin(transaction: ServiceContext, member: MemberKey): Promise<void> {
-  if (await isLastAdmin(transaction, member)) {
-    throw new ServiceError(
-      "conflict",
-      "You're the only admin. Make someone else an admin first, or close the organisation in its settings.",
-    );
-  }
+  if (await isLastAdmin(transaction, member)) throw new ServiceError("conflict", LAST_ADMIN_MESSAGE);
 }
 
 /** Requires the organisation's row lock. */

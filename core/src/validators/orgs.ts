@@ -9,7 +9,7 @@ export * from "./orgDeliveries";
 const rosterRoleSchema = z.enum(["admin", "therapist"], "Choose admin or therapist.");
 export type RosterRole = z.infer<typeof rosterRoleSchema>;
 
-const orgSchema = orgReferenceSchema.extend({
+export const orgSchema = orgReferenceSchema.extend({
   timeZone: z.string(),
   createdBy: idField.nullable(),
   role: rosterRoleSchema.describe("The caller's role."),
