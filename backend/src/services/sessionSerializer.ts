@@ -66,5 +66,9 @@ export function serializeSession(
     voided: entry.voided,
     note: visibility.entryNotesShared ? (session.entryNotesByGoalId[entry.goalId] ?? "") : "",
   }));
-  return { ...buildSummary(session, visibility), entries, addenda: visibility.textShared ? addenda : [] };
+  // An owner who voids a former member's session still reads their own note about it.
+  const visibleAddenda = addenda.filter(
+    ({ authorId }) => visibility.textShared || (session.voided && authorId === reader.userId),
+  );
+  return { ...buildSummary(session, visibility), entries, addenda: visibleAddenda };
 }
