@@ -1,4 +1,9 @@
 import type { accountDeletionEndpoints } from "@inchstones/core";
+import { previewAccountDeletion, requestAccountDeletion } from "../services/accountDeletionService";
 import type { Controller } from "./types";
 
-export const accountDeletionController: Controller<typeof accountDeletionEndpoints> = {};
+export const accountDeletionController: Controller<typeof accountDeletionEndpoints> = {
+  previewAccountDeletion: (context, { caller }) => previewAccountDeletion(context, caller),
+
+  deleteAccount: async (context, { caller }) => ({ user: await requestAccountDeletion(context, caller) }),
+};

@@ -1,4 +1,4 @@
-import { formatCode } from "@inchstones/core";
+import { formatCode, PURGE_DELAY_DAYS } from "@inchstones/core";
 import type { MailMessage } from "../ports/mailer";
 import { buildMailLink, joinParagraphs } from "./formatting";
 
@@ -32,6 +32,17 @@ export function buildConfirmationMail({ to, code, lifetimeMinutes }: CodeMailFie
       "Welcome to Inchstones. When the app asks, type this code to confirm your address:",
       formatCode(code),
       `It works once, for ${lifetimeMinutes} minutes. If you didn't sign up, ignore this message and share the code with no one.`,
+    ),
+  };
+}
+
+export function buildDeletionMail(to: string): MailMessage {
+  return {
+    to,
+    subject: "Your Inchstones account will be deleted",
+    text: joinParagraphs(
+      `As you asked, we have closed your Inchstones account. In ${PURGE_DELAY_DAYS} days it will be erased for good, along with any care circles that you own.`,
+      "If you change your mind before then, or if this wasn't you, open the app and sign in with an email link. You can then choose to keep your account.",
     ),
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Credentials, EmailLinkInput, SignInInput, SignUpInput } from "@inchstones/core";
 import type { UserContent, UserRecord } from "../models/tables/accounts";
+import { restoreHiddenChildren } from "./accountDeletionService";
 import { saveAccount, serializeUser } from "./accountService";
 import { countAttempt, limitFailedAttempts } from "./attemptLimits";
 import { runInTransaction, type ServiceContext } from "./context";
@@ -96,6 +97,16 @@ export function signInWithEmailCode(
     let user =
       (await transaction.store.users.lockUserByEmailHash(hashEmail(context, email))) ??
       buildUserFromLink(context, input);
+    if (user.deletionRequestedAt) {
+      if (!input.cancelDeletion) {
+        throw new ServiceError(
+          "deletion-pending",
+          "This account is waiting to be deleted. You can cancel that and keep it.",
+        );
+      }
+      await restoreHiddenChildren(transaction, user);
+      user = { ...user, deletionRequestedAt: null };
+    }
     if (!user.emailConfirmedAt) {
       // Whoever registered the unconfirmed address may not own the mailbox, so their credentials end here.
       await revokeUserTokens(transaction, user.id);

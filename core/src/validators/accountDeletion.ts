@@ -1,3 +1,58 @@
+import { z } from "zod";
+import { userSchema } from "./accounts";
 import type { Endpoint } from "./endpoint";
+import { idField } from "./fields";
 
-export const accountDeletionEndpoints = {} as const satisfies Record<string, Endpoint>;
+/** Days between the deletion of an account or a child and its purge. */
+export const PURGE_DELAY_DAYS = 14;
+
+export const DELETION_CONFIRMATION = "DELETE";
+
+const CONFIRMATION_MESSAGE = `Type ${DELETION_CONFIRMATION} to confirm.`;
+
+export const accountDeletionSchema = z.object({
+  confirmation: z
+    .string(CONFIRMATION_MESSAGE)
+    .refine((text): boolean => text.trim().toUpperCase() === DELETION_CONFIRMATION, CONFIRMATION_MESSAGE)
+    .describe(`The word ${DELETION_CONFIRMATION}.`),
+});
+
+const ownedChildSchema = z.object({
+  id: idField,
+  firstName: z.string(),
+  otherMemberCount: z.int().describe("Members who lose access if the child is not transferred."),
+  candidates: z
+    .array(z.object({ membershipId: idField, displayName: z.string() }))
+    .describe("Parents to whom ownership can be transferred."),
+});
+
+const soleAdminOrgSchema = z.object({
+  id: idField,
+  name: z.string(),
+  candidates: z
+    .array(z.object({ userId: idField, displayName: z.string() }))
+    .describe("Members who can be made an admin."),
+});
+
+const accountDeletionPreviewSchema = z.object({
+  children: z.array(ownedChildSchema).describe("Children that are deleted with the account."),
+  orgs: z.array(soleAdminOrgSchema).describe("Organisations that close because they have no other admin."),
+});
+export type AccountDeletionPreview = z.infer<typeof accountDeletionPreviewSchema>;
+
+export const accountDeletionEndpoints = {
+  previewAccountDeletion: {
+    method: "GET",
+    path: "/account/deletion-preview",
+    summary:
+      "Lists the children and organisations that would go with the account, and who could take them over.",
+    response: accountDeletionPreviewSchema,
+  },
+  deleteAccount: {
+    method: "DELETE",
+    path: "/account",
+    summary: `Ends the account's tokens and invites and hides its children at once. The purge follows ${PURGE_DELAY_DAYS} days later.`,
+    body: accountDeletionSchema,
+    response: z.object({ user: userSchema }),
+  },
+} as const satisfies Record<string, Endpoint>;

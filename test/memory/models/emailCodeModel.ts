@@ -11,5 +11,8 @@ export function createEmailCodeModel({ tables }: MemoryDatabase): EmailCodeModel
     async deleteCode(key) {
       tables.emailCodes = tables.emailCodes.filter((code) => !matchesKey(code, key));
     },
+    async deleteAddressCodes(emailHash) {
+      tables.emailCodes = tables.emailCodes.filter((code) => !code.emailHash.equals(emailHash));
+    },
   };
 }

@@ -1,0 +1,256 @@
+import { MINUTE_MS } from "@inchstones/core";
+import {
+  addMember,
+  createChild,
+  createFamily,
+  readMailedCode,
+  signUp,
+  signUpUnconfirmed,
+} from "../../test/support/api";
+import { addOrgMember, createAssignedFamily, createClinic } from "../../test/support/orgs";
+import {
+  postEmailLink,
+  requestDeletion,
+  requestSignInCode,
+  signIn,
+  signInByEmailLink,
+  signInOnAnotherDevice,
+} from "./support/accounts";
+import { describeWithEachStore } from "./support/servers";
+
+const VIEWER_GRANT = { role: "caregiver", access: "viewer", areaScope: [] };
+
+describeWithEachStore("account deletion", (server) => {
+  async function getPreview(user) {
+    return (await user.get("/account/deletion-preview").expect(200)).body;
+  }
+
+  function cancelDeletion(user) {
+    return signInByEmailLink(server, user.email, { cancelDeletion: true });
+  }
+
+  describe("preview", () => {
+    test("an owned child is listed with the parents who could take it over", async () => {
+      const { owner, child } = await createFamily(server);
+      const parent = await addMember(server, owner, child.id, { role: "parent", displayName: "Alex" });
+      await addMember(server, owner, child.id, { role: "therapist" });
+
+      expect((await getPreview(owner)).children).toEqual([
+        {
+          id: child.id,
+          firstName: child.firstName,
+          otherMemberCount: 2,
+          candidates: [{ membershipId: parent.membershipId, displayName: "Alex" }],
+        },
+      ]);
+    });
+
+    test("another family's child and a deleted child are not listed", async () => {
+      const { owner, child } = await createFamily(server);
+      const member = await addMember(server, owner, child.id);
+      await member.delete(`/children/${(await createChild(member)).id}`).expect(204);
+
+      expect((await getPreview(member)).children).toEqual([]);
+    });
+
+    test("an organisation with no other admin is listed with its members", async () => {
+      const { admin, org, therapist } = await createClinic(server);
+
+      expect((await getPreview(admin)).orgs).toEqual([
+        {
+          id: org.id,
+          name: org.name,
+          candidates: [{ userId: therapist.id, displayName: therapist.displayName }],
+        },
+      ]);
+    });
+
+    test("an organisation with another admin is not listed", async () => {
+      const { admin, org } = await createClinic(server);
+      await addOrgMember(server, admin, org.id, { role: "admin" });
+
+      expect((await getPreview(admin)).orgs).toEqual([]);
+    });
+  });
+
+  describe("request", () => {
+    test.each([undefined, "", "yes"])("confirmation %p is refused", async (confirmation) => {
+      const user = await signUpUnconfirmed(server);
+
+      await user.delete("/account", { confirmation }).expect(400);
+
+      await user.get("/account").expect(200);
+    });
+
+    test("every token ends", async () => {
+      const user = await signUp(server);
+      const otherDevice = await signInOnAnotherDevice(server, user);
+
+      await requestDeletion(user);
+
+      await user.get("/account").expect(401);
+      await otherDevice.get("/account").expect(401);
+    });
+
+    test("a code mailed earlier ends", async () => {
+      const user = await signUp(server);
+      const code = await requestSignInCode(server, user.email);
+
+      await requestDeletion(user);
+
+      await postEmailLink(server, { email: user.email, code, cancelDeletion: true }).expect(400);
+    });
+
+    test("the user is told by mail how to cancel", async () => {
+      const user = await signUp(server);
+
+      await requestDeletion(user);
+
+      expect((await server.readMail(user.email)).at(-1).text).toMatch(/14 days[^]*email link/);
+    });
+
+    test("invites from and to the user are revoked", async () => {
+      const { owner, child } = await createFamily(server);
+      const other = await createFamily(server);
+      await owner.post("/invites", { childId: child.id, ...VIEWER_GRANT });
+      await other.owner.post("/invites", { childId: other.child.id, email: owner.email, ...VIEWER_GRANT });
+
+      await requestDeletion(owner);
+
+      const { invites } = await server.readTables();
+      const affected = invites.filter((invite) => [child.id, other.child.id].includes(invite.childId));
+      expect(affected.map((invite) => invite.status)).toEqual(["revoked", "revoked"]);
+    });
+
+    test("an invite to an unconfirmed address stays valid for the mailbox's owner", async () => {
+      const { owner, child } = await createFamily(server);
+      const registrant = await signUpUnconfirmed(server);
+      await owner.post("/invites", { childId: child.id, email: registrant.email, ...VIEWER_GRANT });
+      const code = await readMailedCode(server, registrant.email);
+
+      await requestDeletion(registrant);
+
+      await (await cancelDeletion(registrant)).post("/invites/accept", { code }).expect(200);
+    });
+
+    test("an owned child is hidden from its circle at once", async () => {
+      const { owner, child, goal } = await createFamily(server);
+      const member = await addMember(server, owner, child.id);
+
+      await requestDeletion(owner);
+
+      await member.get("/children").expect(200, { children: [] });
+      await member.get(`/goals/${goal.id}`).expect(403);
+    });
+
+    test("a child transferred beforehand stays with its new owner", async () => {
+      const { owner, child } = await createFamily(server);
+      const parent = await addMember(server, owner, child.id, { role: "parent" });
+      await owner.post(`/children/${child.id}/owner`, { membershipId: parent.membershipId });
+
+      await requestDeletion(owner);
+
+      await parent.get(`/children/${child.id}`).expect(200);
+    });
+
+    test("the user leaves other families' circles", async () => {
+      const { owner, child } = await createFamily(server);
+
+      await requestDeletion(await addMember(server, owner, child.id, { role: "parent" }));
+
+      const { body } = await owner.get(`/children/${child.id}/members`).expect(200);
+      expect(body.members.map((member) => member.userId)).toEqual([owner.id]);
+    });
+
+    test("a transfer to the user at the same moment never leaves a visible child without an owner", async () => {
+      const { owner, child } = await createFamily(server);
+      const parent = await addMember(server, owner, child.id, { role: "parent" });
+
+      const [transfer] = await Promise.all([
+        owner.post(`/children/${child.id}/owner`, { membershipId: parent.membershipId }),
+        requestDeletion(parent),
+      ]);
+
+      await owner.get(`/children/${child.id}`).expect(transfer.ok ? 403 : 200);
+    });
+
+    test("a therapist can no longer be assigned", async () => {
+      const { admin, org, therapist, child } = await createAssignedFamily(server);
+
+      await requestDeletion(therapist);
+
+      const assignment = { therapistId: therapist.id, childId: child.id };
+      expect((await admin.post(`/orgs/${org.id}/assignments`, assignment)).clientError).toBe(true);
+    });
+
+    test("the last admin's organisation closes, which ends its assignments", async () => {
+      const { admin, therapist, child } = await createAssignedFamily(server);
+
+      await requestDeletion(admin);
+
+      await therapist.get(`/children/${child.id}`).expect(403);
+    });
+  });
+
+  describe("before the purge", () => {
+    test("a password sign-in is refused with the reason", async () => {
+      const user = await signUp(server);
+      await requestDeletion(user);
+
+      const { body } = await signIn(server, user.email, user.password).expect(403);
+
+      expect(body.error.code).toBe("deletion-pending");
+    });
+
+    test("a wrong password does not reveal the request", async () => {
+      const user = await signUp(server);
+      await requestDeletion(user);
+
+      await signIn(server, user.email, "not the password").expect(401);
+    });
+
+    test("an email link reports the request, and the same code then cancels it", async () => {
+      const { email, ...user } = await signUp(server);
+      await requestDeletion(user);
+      const code = await requestSignInCode(server, email);
+
+      const refusal = await postEmailLink(server, { email, code }).expect(403);
+      const cancellation = await postEmailLink(server, { email, code, cancelDeletion: true }).expect(200);
+
+      expect(refusal.body.error.code).toBe("deletion-pending");
+      expect(cancellation.body.user.deletionRequestedAt).toBeNull();
+    });
+
+    test("cancelling restores the hidden children, but not one deleted earlier", async () => {
+      const { owner, child } = await createFamily(server);
+      await owner.delete(`/children/${(await createChild(owner)).id}`).expect(204);
+      server.clock.advanceTime(MINUTE_MS);
+      await requestDeletion(owner);
+
+      const { body } = await (await cancelDeletion(owner)).get("/children").expect(200);
+
+      expect(body.children.map(({ id }) => id)).toEqual([child.id]);
+    });
+
+    test("cancelling gives the circle its access back", async () => {
+      const { owner, child } = await createFamily(server);
+      const member = await addMember(server, owner, child.id);
+      await requestDeletion(owner);
+
+      await cancelDeletion(owner);
+
+      await member.get(`/children/${child.id}`).expect(200);
+    });
+
+    test("a member who asked for deletion while the child was hidden is not restored with it", async () => {
+      const { owner, child } = await createFamily(server);
+      const parent = await addMember(server, owner, child.id, { role: "parent" });
+      await requestDeletion(owner);
+      await requestDeletion(parent);
+
+      const { children } = await getPreview(await cancelDeletion(owner));
+
+      expect(children).toMatchObject([{ otherMemberCount: 0, candidates: [] }]);
+    });
+  });
+});
