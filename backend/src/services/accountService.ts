@@ -62,7 +62,7 @@ export async function updateAccount(
   ipAddress: string,
 ): Promise<User> {
   if (changes.email && !caller.emailConfirmed) {
-    await countAttempt(context, { kind: "codeMail", account: caller.userId, ipAddress });
+    await countAttempt(context, { kind: "codeMail", account: changes.email, ipAddress });
   }
   return runInTransaction(context, async (transaction) => {
     const user = await lockCallerUser(transaction, caller);

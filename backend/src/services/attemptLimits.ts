@@ -22,10 +22,12 @@ export interface Attempt {
   ipAddress: string;
 }
 
+type Counter = [policy: AttemptPolicy, key: string];
+
 function listCounters(
   context: ServiceContext,
   { kind, account, ipAddress }: Attempt,
-): [AttemptPolicy, string][] {
+): [accountCounter: Counter, ipCounter: Counter] {
   const { perAccount, perIpAddress } = ATTEMPT_LIMITS[kind];
   const windowSeconds = WINDOW_MINUTES * 60;
   const hashKey = (value: string): string =>
@@ -38,14 +40,18 @@ function listCounters(
 
 /** Counts `attempt` or throws 429. Call it outside transactions: the limiter takes its own connection. */
 export async function countAttempt(context: ServiceContext, attempt: Attempt): Promise<void> {
-  for (const [policy, key] of listCounters(context, attempt)) {
-    if (!(await context.attemptLimiter.consumeAttempt(policy, key))) {
-      throw new ServiceError(
-        "rate-limited",
-        `Too many tries. Please wait ${WINDOW_MINUTES} minutes and try again.`,
-      );
-    }
+  const { attemptLimiter } = context;
+  const [accountCounter, ipCounter] = listCounters(context, attempt);
+  // An attempt that one limit refuses does not count against the other. So a blocked IP address cannot lock
+  // further accounts, and one locked account cannot block everyone behind its router.
+  if (await attemptLimiter.consumeAttempt(...ipCounter)) {
+    if (await attemptLimiter.consumeAttempt(...accountCounter)) return;
+    await attemptLimiter.refundAttempt(...ipCounter);
   }
+  throw new ServiceError(
+    "rate-limited",
+    `Too many tries. Please wait ${WINDOW_MINUTES} minutes and try again.`,
+  );
 }
 
 /** Counts `attempt` only if `work` throws. It is counted first so that parallel guesses cannot exceed the limit. */

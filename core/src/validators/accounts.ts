@@ -99,6 +99,7 @@ export const accountEndpoints = {
     isPublic: true,
     body: emailLinkSchema,
     response: credentialsSchema.optional(),
+    emptyStatus: 202,
   },
   confirmEmail: {
     method: "POST",

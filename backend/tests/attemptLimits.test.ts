@@ -1,0 +1,69 @@
+import { startTestServer, createMemoryStorage, type TestServer } from "../../test/memory/server";
+import { generateEmail, signUpUnconfirmed } from "../../test/support/api";
+import { countAttempt } from "../src/services/attemptLimits";
+import { postEmailLink, signIn, WRONG_CODE } from "./support/accounts";
+
+let server: TestServer;
+
+beforeEach(async () => {
+  server = await startTestServer(createMemoryStorage(), { rateLimitScale: 1 });
+});
+afterEach(() => server.stop());
+
+async function countStatuses(requestCount: number, sendRequest) {
+  const counts = {};
+  for (const { status } of await Promise.all(Array.from({ length: requestCount }, sendRequest)))
+    counts[status] = (counts[status] ?? 0) + 1;
+  return counts;
+}
+
+function countPasswordAttempt(account: string, ipAddress: string) {
+  return countAttempt(server.context, { kind: "password", account, ipAddress });
+}
+
+test("of 15 concurrent password guesses, 10 are checked", async () => {
+  const { email } = await signUpUnconfirmed(server);
+
+  expect(await countStatuses(15, () => signIn(server, email, "a wrong guess"))).toEqual({ 401: 10, 429: 5 });
+});
+
+test("successful sign-ins do not count", async () => {
+  const { email, password } = await signUpUnconfirmed(server);
+
+  for (let index = 0; index < 12; index++) await signIn(server, email, password).expect(200);
+});
+
+test("one address is mailed at most 6 codes", async () => {
+  const email = generateEmail();
+
+  expect(await countStatuses(8, () => postEmailLink(server, { email }))).toEqual({ 202: 6, 429: 2 });
+});
+
+test("correcting an unconfirmed address counts against the mailbox that gets the code", async () => {
+  const email = generateEmail();
+  const user = await signUpUnconfirmed(server);
+  await countStatuses(6, () => postEmailLink(server, { email }));
+
+  await user.patch("/account", { email }).expect(429);
+});
+
+test("one address allows 15 code guesses", async () => {
+  const guess = { email: generateEmail(), code: WRONG_CODE };
+
+  expect(await countStatuses(17, () => postEmailLink(server, guess))).toEqual({ 400: 15, 429: 2 });
+});
+
+test("a blocked IP address cannot lock another account", async () => {
+  for (let index = 0; index < 150; index++) await countPasswordAttempt(`account-${index}`, "192.0.2.1");
+
+  for (let index = 0; index < 10; index++)
+    await expect(countPasswordAttempt("target", "192.0.2.1")).rejects.toMatchObject({ code: "rate-limited" });
+
+  await expect(countPasswordAttempt("target", "192.0.2.2")).resolves.toBeUndefined();
+});
+
+test("retries on a locked account do not block its IP address", async () => {
+  for (let index = 0; index < 160; index++) await countPasswordAttempt("locked", "192.0.2.1").catch(() => {});
+
+  await expect(countPasswordAttempt("colleague", "192.0.2.1")).resolves.toBeUndefined();
+});
