@@ -1,13 +1,21 @@
 import { cpSync, rmSync } from "node:fs";
+import { join, resolve } from "node:path";
 import { buildSync } from "esbuild";
 import { dependencies } from "./package.json";
 
-const OUTPUT_DIRECTORY = "dist";
+// Usage: tsx build.ts [parent directory of dist]
+const outputDirectory = resolve(process.argv[2] ?? __dirname, "dist");
 
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+rmSync(outputDirectory, { recursive: true, force: true });
 buildSync({
-  entryPoints: { index: "index.ts", passwordWorker: "src/security/passwordWorker.ts" },
-  outdir: OUTPUT_DIRECTORY,
+  absWorkingDir: __dirname,
+  entryPoints: {
+    index: "index.ts",
+    admin: "admin.ts",
+    healthCheck: "healthCheck.ts",
+    passwordWorker: "src/security/passwordWorker.ts",
+  },
+  outdir: outputDirectory,
   bundle: true,
   platform: "node",
   target: "node20",
@@ -16,4 +24,4 @@ buildSync({
   external: Object.keys(dependencies).filter((name) => name !== "@inchstones/core"),
   logLevel: "warning",
 });
-cpSync("migrations", `${OUTPUT_DIRECTORY}/migrations`, { recursive: true });
+cpSync(join(__dirname, "migrations"), join(outputDirectory, "migrations"), { recursive: true });

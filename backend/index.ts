@@ -6,6 +6,8 @@ import { createSmtpMailer } from "./src/mail/smtpMailer";
 import { systemClock } from "./src/ports/clock";
 import { startServer } from "./src/server";
 
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
 async function main(): Promise<void> {
   const settings = parseSettings(process.env);
   const logger = createLogger();
@@ -18,11 +20,20 @@ async function main(): Promise<void> {
     migrationsDirectory: join(__dirname, "migrations"),
     passwordWorkerPath: join(__dirname, "passwordWorker.js"),
   });
+
+  // The listeners stay, because npm forwards a terminal's SIGINT and so delivers it twice.
+  const shutdownSignal = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
   logger.info({ port: server.port }, "listening");
-  for (const signal of ["SIGTERM", "SIGINT"]) process.once(signal, () => void server.stop());
+  logger.info({ signal: await shutdownSignal }, "shutting down");
+
+  setTimeout(() => {
+    logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, "shutdown timed out");
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  await server.stop();
 }
 
 main().catch((error: Error) => {
-  console.error(`Inchstones could not start:\n${error.message}`);
+  console.error(`Inchstones cannot run:\n${error.message}`);
   process.exit(1);
 });

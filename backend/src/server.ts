@@ -1,14 +1,13 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import type { Logger } from "pino";
 import { buildApp } from "./app";
 import type { Settings } from "./config/settings";
+import { createHttpServer, drainHttpServer } from "./httpServer";
 import { startJobRunner } from "./jobs/jobRunner";
+import { isTransportAllowed, type TransportPolicy } from "./middleware/httpsOnly";
 import { createAttemptCounter } from "./models/attemptCounter";
-import { migrateDatabase } from "./models/migrate";
-import { createPool } from "./models/pool";
-import { createRecordCipher } from "./models/recordCipher";
+import { openDatabase } from "./models/openDatabase";
 import { createPostgresStore, type Store } from "./models/store";
 import type { Clock } from "./ports/clock";
 import type { Mailer } from "./ports/mailer";
@@ -28,6 +27,8 @@ export interface ServerOptions {
   migrationsDirectory: string;
   passwordWorkerPath: string;
   browserOrigin?: string;
+  /** Accepts plain HTTP beyond loopback. It is not a setting, so that a deployment cannot turn it on. */
+  allowPlainHttp?: boolean;
 }
 
 export interface RunningServer {
@@ -40,10 +41,9 @@ export interface RunningServer {
 /** Migrates the database, then serves the API and the board sockets and runs the background jobs. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { settings, clock, logger, mailer, browserOrigin } = options;
-  const pool = createPool(settings.DATABASE_URL, logger);
-  await migrateDatabase(pool, options.migrationsDirectory);
+  const { client: pool, cipher } = await openDatabase(settings, options.migrationsDirectory, logger);
 
-  const store = createPostgresStore(pool, createRecordCipher(settings.DATA_KEYS));
+  const store = createPostgresStore(pool, cipher);
   const passwordHasher = createBcryptHasher(options.passwordWorkerPath);
   const context = createServiceContext({
     store,
@@ -60,21 +60,26 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     publicUrl: settings.PUBLIC_URL,
   });
 
-  const httpServer = createServer(
-    buildApp(context, { rateLimitScale: settings.RATE_LIMIT_SCALE, browserOrigin }),
+  const transportPolicy: TransportPolicy = {
+    isTrustedProxy: settings.TRUST_PROXY,
+    allowPlainHttp: options.allowPlainHttp,
+  };
+  const httpServer = createHttpServer(
+    settings,
+    buildApp(context, { rateLimitScale: settings.RATE_LIMIT_SCALE, transportPolicy, browserOrigin }),
   );
   const boardSockets = await attachBoardSockets(httpServer, context, {
     eventSource: createPostgresEventSource(pool, logger),
-    isTransportAllowed: () => true,
+    isTransportAllowed: (request) => isTransportAllowed(request, transportPolicy),
   });
-  const jobRunner = await startJobRunner(pool, context);
   await once(httpServer.listen(settings.PORT, settings.HOST), "listening");
+  const jobRunner = startJobRunner(pool, context);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     context,
     async stop() {
-      await Promise.all([once(httpServer.close(), "close"), boardSockets.close(), jobRunner.stop()]);
+      await Promise.all([drainHttpServer(httpServer), boardSockets.close(), jobRunner.stop()]);
       await context.readRecorder.waitForPendingWrites();
       await Promise.all([passwordHasher.close(), pool.end()]);
     },

@@ -7,7 +7,7 @@ function serializeError(error: unknown): object {
   const frames = stack
     ?.replace(message, "")
     .split("\n")
-    .slice(1)
+    .filter((line) => line.startsWith("    at "))
     .map((frame) => frame.trim());
   return { type: name, code, frames, cause: cause === undefined ? undefined : serializeError(cause) };
 }

@@ -1,52 +1,76 @@
-import { createSecretKey } from "node:crypto";
 import { z } from "zod";
+import { isLoopbackHost } from "../security/addresses";
+import { dataKeysField, fileContentField, keyField, requiredText, trustProxyField } from "./settingFields";
 
-const KEY_BYTES = 32;
+type Environment = Record<string, string | undefined>;
 
-const requiredText = z.string("is missing").trim().min(1, "is missing");
+const PORT_MESSAGE = "needs a whole number from 0 to 65535";
+const SCALE_MESSAGE = "needs a number above 0";
 
-const keyField = requiredText
-  .transform((text) => Buffer.from(text, "base64"))
-  .refine((bytes) => bytes.length === KEY_BYTES, `needs the base64 of ${KEY_BYTES} bytes`)
-  .transform((bytes) => createSecretKey(bytes));
-
-const dataKeySchema = z.object({
-  id: z.string().regex(/^[\w.-]{1,32}$/, "needs entries of the form id:base64"),
-  key: keyField,
-});
-
-const dataKeysField = requiredText
-  .transform((text): unknown =>
-    text.split(",").map((entry) => {
-      const [id, key] = entry.trim().split(":");
-      return { id, key };
-    }),
-  )
-  .pipe(z.tuple([dataKeySchema], dataKeySchema));
-
-const settingsSchema = z.object({
-  DATABASE_URL: requiredText,
-  SMTP_URL: requiredText,
-  MAIL_FROM: requiredText,
-  PUBLIC_URL: requiredText.transform((url) => url.replace(/\/+$/, "")),
-  HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+const databaseSettingsSchema = z.object({
+  DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, "needs a postgres:// URL"),
   DATA_KEYS: dataKeysField,
   INDEX_KEY: keyField,
-  TRUST_PROXY: z.string().optional(),
-  TLS_CERT_FILE: z.string().optional(),
-  TLS_KEY_FILE: z.string().optional(),
-  RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
 });
 
+const settingsSchema = databaseSettingsSchema.extend({
+  SMTP_URL: requiredText.pipe(
+    z.url({ protocol: /^smtps?$/, hostname: /./, error: "needs an smtp:// or smtps:// URL" }),
+  ),
+  MAIL_FROM: requiredText.regex(/\S@\S/, "needs an email address"),
+  PUBLIC_URL: requiredText
+    .pipe(z.url({ protocol: /^https?$/, error: "needs an https:// URL" }))
+    .transform((url) => url.replace(/\/+$/, "")),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number(PORT_MESSAGE).int().min(0).max(65_535).default(4000),
+  TRUST_PROXY: trustProxyField.optional(),
+  TLS_CERT_FILE: fileContentField.optional(),
+  TLS_KEY_FILE: fileContentField.optional(),
+  RATE_LIMIT_SCALE: z.coerce.number(SCALE_MESSAGE).positive().default(1),
+});
+
+export type DatabaseSettings = z.output<typeof databaseSettingsSchema>;
 export type Settings = z.output<typeof settingsSchema>;
 
 export class SettingsError extends Error {}
 
-export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  const result = settingsSchema.safeParse(environment);
-  if (result.success) return result.data;
-  throw new SettingsError(
-    result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`).join("\n"),
+/** Compose files and shells often pass an unset variable as the empty string. */
+function omitBlankValues(environment: Environment): Environment {
+  return Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
   );
+}
+
+function listTransportProblems(environment: Environment): string[] {
+  const { PUBLIC_URL = "", HOST, TRUST_PROXY, TLS_CERT_FILE, TLS_KEY_FILE } = environment;
+  const publicUrl = URL.canParse(PUBLIC_URL) ? new URL(PUBLIC_URL) : undefined;
+  const problems: string[] = [];
+  if (publicUrl?.protocol === "http:" && !isLoopbackHost(publicUrl.hostname))
+    problems.push("PUBLIC_URL needs https:// unless its host is loopback");
+  if (TLS_CERT_FILE && !TLS_KEY_FILE) problems.push("TLS_KEY_FILE is missing, and TLS_CERT_FILE needs it");
+  if (TLS_KEY_FILE && !TLS_CERT_FILE) problems.push("TLS_CERT_FILE is missing, and TLS_KEY_FILE needs it");
+  if (HOST && !isLoopbackHost(HOST) && !TLS_CERT_FILE && !TRUST_PROXY)
+    problems.push("HOST is not loopback, so HTTPS needs TLS_CERT_FILE and TLS_KEY_FILE, or TRUST_PROXY");
+  return problems;
+}
+
+/** Throws one SettingsError with a line for each problem, `otherProblems` included. */
+function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Environment,
+  otherProblems: string[] = [],
+): z.output<Schema> {
+  const result = schema.safeParse(environment);
+  if (result.success && otherProblems.length === 0) return result.data;
+  const fieldProblems = result.error?.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
+  throw new SettingsError([...new Set(fieldProblems), ...otherProblems].join("\n"));
+}
+
+export function parseSettings(environment: Environment): Settings {
+  const values = omitBlankValues(environment);
+  return parseEnvironment(settingsSchema, values, listTransportProblems(values));
+}
+
+export function parseDatabaseSettings(environment: Environment): DatabaseSettings {
+  return parseEnvironment(databaseSettingsSchema, omitBlankValues(environment));
 }

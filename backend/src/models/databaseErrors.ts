@@ -1,7 +1,10 @@
 const NETWORK_ERROR_CODES =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOENT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)$/;
-/** SQLSTATE classes 08 (connection exception), 53 (insufficient resources) and 57 (operator intervention). */
-const OUTAGE_SQL_STATES = /^(08|53|57)\w{3}$/;
+/**
+ * SQLSTATE classes after which a retry can succeed: 08 (connection exception), 40 (transaction rollback),
+ * 53 (insufficient resources) and 57 (operator intervention).
+ */
+const OUTAGE_SQL_STATES = /^(08|40|53|57)\w{3}$/;
 /** pg raises these without a code. */
 const OUTAGE_MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;

@@ -1,8 +1,17 @@
-import { Pool, TypeOverrides, types } from "pg";
+import { Client, Pool, TypeOverrides, types } from "pg";
 import type { Logger } from "pino";
+import { isLoopbackHost } from "../security/addresses";
 
 const MAX_CONNECTIONS = 20;
 const CONNECTION_TIMEOUT_MS = 5000;
+/** The operating system's default is two hours, which is how long a query to a vanished host would hang. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+function isLocalDatabase(databaseUrl: string): boolean {
+  // An unconnected Client resolves the host exactly as a connection would: from `?host=`, the URL or PGHOST.
+  const { host } = new Client(databaseUrl);
+  return host.startsWith("/") || isLoopbackHost(host);
+}
 
 export function createPool(databaseUrl: string, logger: Logger): Pool {
   // pg parses DATE as local midnight, which shifts the day in other time zones.
@@ -11,9 +20,12 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
 
   const pool = new Pool({
     connectionString: databaseUrl,
+    // `true` verifies the certificate and the host name. An `sslmode` in the URL takes precedence.
+    ssl: !isLocalDatabase(databaseUrl),
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: typeOverrides,
   });
   // A dropped connection emits "error" on its client, and on the pool too if it was idle.

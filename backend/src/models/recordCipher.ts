@@ -6,7 +6,7 @@ export interface DataKey {
   key: KeyObject;
 }
 
-interface EncryptedRow {
+export interface EncryptedRow {
   id: string;
   ciphertext: Buffer;
 }
@@ -30,6 +30,14 @@ function buildAssociatedData(table: Table, rowId: string): Buffer {
   return Buffer.from(`${getTableName(table)}:${rowId}`);
 }
 
+function getIvOffset(ciphertext: Buffer): number {
+  return 1 + ciphertext.readUInt8(0);
+}
+
+export function readKeyId(ciphertext: Buffer): string {
+  return ciphertext.toString("utf8", 1, getIvOffset(ciphertext));
+}
+
 /** `dataKeys` is ordered newest first. The newest key encrypts; any of them decrypts. */
 export function createRecordCipher(dataKeys: [DataKey, ...DataKey[]]): RecordCipher {
   const [currentKey] = dataKeys;
@@ -48,11 +56,16 @@ export function createRecordCipher(dataKeys: [DataKey, ...DataKey[]]): RecordCip
     },
 
     decryptContent<Content>(table: Table, { id, ciphertext }: EncryptedRow): Content {
-      const ivOffset = 1 + ciphertext.readUInt8(0);
+      const ivOffset = getIvOffset(ciphertext);
       const dataOffset = ivOffset + IV_BYTES;
-      const keyId = ciphertext.toString("utf8", 1, ivOffset);
+      const keyId = readKeyId(ciphertext);
       const key = keysById.get(keyId);
-      if (!key) throw new Error(`DATA_KEYS has no key with id "${keyId}"`);
+      if (!key) {
+        // The logger keeps `code` and drops the message.
+        throw Object.assign(new Error(`DATA_KEYS has no key with id "${keyId}"`), {
+          code: "DATA_KEY_MISSING",
+        });
+      }
 
       const decipher = createDecipheriv(ALGORITHM, key, ciphertext.subarray(ivOffset, dataOffset))
         .setAAD(buildAssociatedData(table, id))

@@ -1,0 +1,71 @@
+import { and, eq, getTableName, gt, is, sql, type SQL } from "drizzle-orm";
+import { PgTable } from "drizzle-orm/pg-core";
+import type { Database } from "./database";
+import type { TableWithCiphertext } from "./encryptedTable";
+import type { EncryptedRow } from "./recordCipher";
+import * as schema from "./schema";
+
+const BATCH_SIZE = 500;
+
+/** Derived from the schema, so that a new table cannot be left out. */
+const ENCRYPTED_TABLES = Object.values<unknown>(schema).filter(
+  (value): value is TableWithCiphertext => is(value, PgTable) && "ciphertext" in value,
+);
+
+export interface TableRotation {
+  tableName: string;
+  rotatedCount: number;
+  /** Rows that a server wrote with an older key while the rotation ran. */
+  remainingCount: number;
+}
+
+function matchOlderKeys({ cipher }: Database, table: TableWithCiphertext): SQL {
+  const prefix = cipher.currentKeyPrefix;
+  return sql`substr(${table.ciphertext}, 1, ${prefix.length}) <> ${prefix}`;
+}
+
+/** Resolves to false if the row changed after it was read, in which case the newer content stays. */
+async function reencryptRow(
+  { orm, cipher }: Database,
+  table: TableWithCiphertext,
+  row: EncryptedRow,
+): Promise<boolean> {
+  const ciphertext = cipher.encryptContent(table, row.id, cipher.decryptContent<object>(table, row));
+  const { rowCount } = await orm
+    .update(table)
+    .set({ ciphertext })
+    .where(and(eq(table.id, row.id), eq(table.ciphertext, row.ciphertext)));
+  return rowCount === 1;
+}
+
+async function* readOutdatedRows(
+  database: Database,
+  table: TableWithCiphertext,
+): AsyncGenerator<EncryptedRow> {
+  let lastId: string | undefined;
+  do {
+    const rows = (await database.orm
+      .select({ id: table.id, ciphertext: table.ciphertext })
+      .from(table)
+      .where(and(matchOlderKeys(database, table), lastId ? gt(table.id, lastId) : undefined))
+      .orderBy(table.id)
+      .limit(BATCH_SIZE)) as EncryptedRow[];
+    yield* rows;
+    lastId = rows.at(-1)?.id;
+  } while (lastId);
+}
+
+/**
+ * Re-encrypts every row that is not under the newest key, and yields each table's result.
+ * Each row commits by itself, so servers keep running and an interrupted rotation resumes where it stopped.
+ */
+export async function* rotateDataKey(database: Database): AsyncGenerator<TableRotation> {
+  for (const table of ENCRYPTED_TABLES) {
+    let rotatedCount = 0;
+    for await (const row of readOutdatedRows(database, table)) {
+      if (await reencryptRow(database, table, row)) rotatedCount += 1;
+    }
+    const remainingCount = await database.orm.$count(table, matchOlderKeys(database, table));
+    yield { tableName: getTableName(table), rotatedCount, remainingCount };
+  }
+}
