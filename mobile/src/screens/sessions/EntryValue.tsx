@@ -3,22 +3,18 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Column, Row } from "../../components/Layout";
-import { StatusTag } from "../../components/StatusTag";
 import { formatGoalValue } from "../../format/numbers";
 import { describeTrials, getRatingLabel } from "./sessionLabels";
+import { VOIDED_TEXT_STYLE, VoidedTag } from "./VoidedTag";
 
 interface EntryValueProps {
   goal: Pick<Goal, "measureType" | "unit" | "ratingLabels">;
   entry: Pick<EntrySummary, "value" | "trials" | "voided"> & { note?: string };
 }
 
-export function VoidedTag(): ReactNode {
-  return <StatusTag label="Entered in error" tone="warning" icon="ban-outline" />;
-}
-
 /** An entry's value in its goal's unit, with its rating words, trials and note. */
 export function EntryValue({ goal, entry }: EntryValueProps): ReactNode {
-  const textStyle = entry.voided && styles.voided;
+  const textStyle = entry.voided && VOIDED_TEXT_STYLE;
   const ratingLabel = getRatingLabel(goal, entry.value);
 
   return (
@@ -42,5 +38,4 @@ export function EntryValue({ goal, entry }: EntryValueProps): ReactNode {
 
 const styles = StyleSheet.create({
   value: { flexShrink: 1 },
-  voided: { textDecorationLine: "line-through" },
 });

@@ -1,6 +1,85 @@
+import { LOCATION_LABELS } from "@inchstones/core";
 import type { ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
+import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
+import { QueryStatus } from "../../components/QueryContent";
+import { MetricTile, TileRow } from "../../components/Tiles";
+import { formatDayAndTime } from "../../format/dates";
+import { formatNumber } from "../../format/numbers";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useRefresh } from "../../hooks/useEndpoint";
+import { useServerClock } from "../../hooks/useServerClock";
+import { useSession } from "../../hooks/useSessions";
+import type { ScreenProps } from "../../navigation/routes";
+import { canEditLocalSession, isLocalSessionLocked } from "./sessionAccess";
+import { DeleteSessionAction, LockNotice } from "./SessionActions";
+import { SessionEntries } from "./SessionEntries";
+import { SESSION_RATING_LABELS } from "./sessionLabels";
+import { SessionNotes } from "./SessionNotes";
+import { SyncNotice } from "./SyncNotice";
 
-export function SessionDetailScreen(): ReactNode {
-  return <Page title="SessionDetail" />;
+export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionDetail">): ReactNode {
+  const { childId, sessionId } = route.params;
+  const { timeZone, membership } = useCurrentChild();
+  const refreshData = useRefresh(childId);
+  const getServerTime = useServerClock();
+  const query = useSession(childId, sessionId);
+  const session = query.data;
+
+  if (!session) {
+    return (
+      <Page title="Session">
+        <QueryStatus query={query} />
+      </Page>
+    );
+  }
+
+  const now = getServerTime();
+  const canEdit = canEditLocalSession(membership, session, now);
+  const editButton = (
+    <ActionButton
+      label="Edit"
+      accessibilityLabel="Edit session"
+      icon="create-outline"
+      variant="tinted"
+      onPress={() => navigation.navigate("LogSession", { childId, sessionId })}
+    />
+  );
+
+  return (
+    <Page
+      title="Session"
+      subtitle={`${formatDayAndTime(session.startedAt, timeZone)} · ${session.authorName}`}
+      titleAction={canEdit && editButton}
+      onRefresh={refreshData}
+    >
+      {(canEdit || session.syncState !== "synced") && <SyncNotice session={session} />}
+      {session.voided && (
+        <Notice
+          tone="warning"
+          icon="ban-outline"
+          title="This session was entered in error"
+          message="It stays in the record, and is left out of every chart and total."
+        />
+      )}
+      <TileRow>
+        <MetricTile
+          value={formatNumber(session.durationMin)}
+          caption={session.durationMin === 1 ? "Minute" : "Minutes"}
+        />
+        <MetricTile value={LOCATION_LABELS[session.locationType]} caption="Place" />
+        {session.rating !== null && (
+          <MetricTile
+            value={SESSION_RATING_LABELS[session.rating - 1] ?? ""}
+            caption={`${formatNumber(session.rating)} of 5`}
+          />
+        )}
+      </TileRow>
+      <SessionEntries session={session} />
+      <SessionNotes session={session} />
+      {canEdit && <DeleteSessionAction session={session} />}
+      {isLocalSessionLocked(session, now) && <LockNotice session={session} />}
+    </Page>
+  );
 }

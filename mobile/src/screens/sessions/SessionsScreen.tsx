@@ -1,6 +1,110 @@
-import type { ReactNode } from "react";
-import { Page } from "../../components/Page";
+import { useState, type ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { Row } from "../../components/Layout";
+import { ListPage } from "../../components/Page";
+import { QueryContent } from "../../components/QueryContent";
+import { StatusMessage } from "../../components/StatusMessage";
+import { usePermission } from "../../hooks/useChildren";
+import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
+import { useGoals } from "../../hooks/useGoals";
+import { useSessionList, type SessionFilter } from "../../hooks/useSessions";
+import type { ScreenProps } from "../../navigation/routes";
+import { FilterChip } from "./FilterChip";
+import { SessionCard } from "./SessionCard";
 
-export function SessionsScreen(): ReactNode {
-  return <Page title="Sessions" />;
+/** Includes the authors of the cached sessions, so that the filter has options while offline. */
+function useAuthorNamesById(childId: string): Map<string, string> {
+  const sessions = useSessionList(childId).data ?? [];
+  const authors =
+    useEndpointQuery(childId, "listSessionAuthors", { params: { id: childId } }).data?.authors ?? [];
+  const namesById = new Map(authors.map(({ id, displayName }) => [id, displayName]));
+  for (const { authorId, authorName } of sessions) if (authorId) namesById.set(authorId, authorName);
+  return namesById;
+}
+
+export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): ReactNode {
+  const { childId } = route.params;
+  const canLog = usePermission("logSession");
+  const refreshData = useRefresh(childId);
+  const [filter, setFilter] = useState<SessionFilter>({ goalId: route.params.goalId });
+  const list = useSessionList(childId, filter);
+  const goals = useGoals(childId).data?.goals ?? [];
+  const authorNamesById = useAuthorNamesById(childId);
+
+  const sessions = list.data ?? [];
+  const { goalId, authorId } = filter;
+  const isFiltered = Boolean(goalId ?? authorId);
+  const filterNames = [
+    authorId && authorNamesById.get(authorId),
+    goals.find(({ id }) => id === goalId)?.title,
+  ];
+
+  const emptyState = isFiltered ? (
+    <StatusMessage
+      icon="filter"
+      tone="neutral"
+      title="No sessions match"
+      message="Try another goal or person."
+    >
+      <ActionButton label="Show all sessions" variant="tinted" onPress={() => setFilter({})} />
+    </StatusMessage>
+  ) : (
+    <StatusMessage
+      icon="document-text-outline"
+      title="No sessions yet"
+      message={
+        canLog
+          ? "Log a therapy visit or some practice at home. A few minutes count too."
+          : "Sessions will appear here as the circle logs them."
+      }
+    />
+  );
+
+  return (
+    <ListPage
+      title="Sessions"
+      addAction={
+        canLog && { label: "Log session", onPress: () => navigation.navigate("LogSession", { childId }) }
+      }
+      onRefresh={refreshData}
+      items={sessions}
+      pager={list}
+      renderItem={(session) => (
+        <SessionCard
+          session={session}
+          goals={goals}
+          goalId={goalId}
+          onPress={() => navigation.navigate("SessionDetail", { childId, sessionId: session.id })}
+        />
+      )}
+      emptyContent={<QueryContent query={list}>{() => emptyState}</QueryContent>}
+    >
+      {(isFiltered || sessions.length > 0) && (
+        <Row wrap>
+          <FilterChip
+            title="Filter by goal"
+            unfilteredLabel="All goals"
+            filteredLabel="One goal"
+            options={goals.map(({ id, title }) => ({ value: id, label: title }))}
+            value={goalId}
+            onChange={(value) => setFilter({ authorId, goalId: value })}
+          />
+          <FilterChip
+            title="Filter by author"
+            unfilteredLabel="Everyone"
+            filteredLabel="One person"
+            options={[...authorNamesById].map(([value, label]) => ({ value, label }))}
+            value={authorId}
+            onChange={(value) => setFilter({ goalId, authorId: value })}
+          />
+        </Row>
+      )}
+      {isFiltered && (
+        <AppText tone="neutral" numberOfLines={2}>
+          {filterNames.filter(Boolean).join(" · ")}
+        </AppText>
+      )}
+    </ListPage>
+  );
 }

@@ -1,18 +1,10 @@
-import { countTrials, type Goal, type LocationType, type Trials } from "@inchstones/core";
+import { countTrials, type Goal, type Trials } from "@inchstones/core";
 import { formatNumber } from "../../format/numbers";
-import type { IconName } from "../../theme";
 
 /** Words for a session's overall rating of 1 to 5. They describe the session, never the child. */
 export const SESSION_RATING_LABELS = ["Hard", "Mixed", "OK", "Good", "Great"];
 
-export const LOCATION_ICONS: Record<LocationType, IconName> = {
-  clinic: "medkit-outline",
-  home: "home-outline",
-  school: "school-outline",
-  online: "videocam-outline",
-};
-
-export const UNSHARED_GOAL_TITLE = "A goal that isn't shared with you";
+export const UNAVAILABLE_GOAL_TITLE = "A goal that you can't see at the moment";
 
 /** The goal's own words for a rating `value`, if it has any. */
 export function getRatingLabel(

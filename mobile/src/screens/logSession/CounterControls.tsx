@@ -1,0 +1,106 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { Column, Row } from "../../components/Layout";
+import { Touchable } from "../../components/Touchable";
+import { useDevice } from "../../device/DeviceContext";
+import { RADII, SPACE, usePalette, type ToneName } from "../../theme";
+
+const BUTTON_HEIGHT = 76;
+const MIN_BUTTON_WIDTH = 80;
+
+interface CounterButtonProps {
+  accessibilityLabel: string;
+  figure: string;
+  caption: string;
+  /** Plain words for a clinical `caption`. */
+  hint?: string;
+  tone: ToneName;
+  /** The button's share of the row's spare width. */
+  flexGrow?: number;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+/** Large enough to hit without looking, with haptic feedback in place of a glance. */
+export function CounterButton({
+  accessibilityLabel,
+  figure,
+  caption,
+  hint,
+  tone,
+  flexGrow = 1,
+  disabled,
+  onPress,
+}: CounterButtonProps): ReactNode {
+  const { solid, tint } = usePalette().tones[tone];
+  const { playTapFeedback } = useDevice();
+  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => {
+        playTapFeedback();
+        onPress();
+      }}
+      style={[styles.button, { flexGrow, flexBasis, backgroundColor: tint, borderColor: solid }]}
+    >
+      <AppText variant="title" tone={tone} numberOfLines={1}>
+        {figure}
+      </AppText>
+      <AppText variant="smallLabel" tone={tone} numberOfLines={1}>
+        {caption}
+      </AppText>
+      {hint ? (
+        <AppText variant="small" tone={tone} numberOfLines={1}>
+          {hint}
+        </AppText>
+      ) : null}
+    </Touchable>
+  );
+}
+
+interface CounterReadoutProps {
+  total: string;
+  caption: string;
+  canUndo: boolean;
+  onUndo(): void;
+}
+
+/** The running total. Each text is one line, so that the buttons below it never move. */
+export function CounterReadout({ total, caption, canUndo, onUndo }: CounterReadoutProps): ReactNode {
+  return (
+    <Row>
+      <Column fill gap="none" aria-live="polite">
+        <AppText variant="heading" tone={canUndo ? undefined : "neutral"} numberOfLines={1}>
+          {total}
+        </AppText>
+        <AppText variant="small" tone="neutral" numberOfLines={1}>
+          {caption}
+        </AppText>
+      </Column>
+      <ActionButton
+        label="Undo"
+        icon="arrow-undo-outline"
+        variant="tinted"
+        tone="neutral"
+        disabled={!canUndo}
+        onPress={onUndo}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: BUTTON_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingVertical: SPACE.sm,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+  },
+});

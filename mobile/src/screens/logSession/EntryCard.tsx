@@ -1,0 +1,110 @@
+import type { Goal } from "@inchstones/core";
+import { memo, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { FieldMessage } from "../../components/form/Field";
+import { IconTile } from "../../components/Icon";
+import { IconButton } from "../../components/IconButton";
+import { Column, Row } from "../../components/Layout";
+import { Notice } from "../../components/Notice";
+import { Panel } from "../../components/Panel";
+import { formatDay } from "../../format/dates";
+import { formatGoalValue } from "../../format/numbers";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { getAreaStyle, SPACE } from "../../theme";
+import { UNAVAILABLE_GOAL_TITLE } from "../sessions/sessionLabels";
+import { describeEntry, describeValue } from "./draft/describeDraft";
+import type { DraftEntry, UpdateDraft, UpdateEntry } from "./draft/draftSchema";
+import { hasStaleMeasure, isEntryBlank, removeGoal, setValue, updateGoalEntry } from "./draft/entries";
+import { EntryFields } from "./EntryFields";
+import { FieldAnchor } from "./FieldAnchor";
+
+interface EntryCardProps {
+  /** Undefined if the goal has left the author's areas. */
+  goal: Goal | undefined;
+  entry: DraftEntry;
+  error: string | undefined;
+  updateDraft: UpdateDraft;
+}
+
+const GoalHeading = memo(function GoalHeading({ goal }: Pick<EntryCardProps, "goal">): ReactNode {
+  const { timeZone } = useCurrentChild();
+  const { icon, tone } = getAreaStyle(goal?.areaKey);
+  return (
+    <Row fill gap="md">
+      <IconTile name={icon} tone={tone} size={36} />
+      <Column fill gap="none">
+        <AppText role="heading" variant="label">
+          {goal?.title ?? UNAVAILABLE_GOAL_TITLE}
+        </AppText>
+        {goal && (
+          <AppText variant="small" tone="neutral" numberOfLines={1}>
+            {goal.latestEntry
+              ? `Last: ${formatGoalValue(goal, goal.latestEntry.value)} · ${formatDay(goal.latestEntry.startedAt, timeZone)}`
+              : "Not logged before"}
+          </AppText>
+        )}
+      </Column>
+    </Row>
+  );
+});
+
+function EntryBody({ goal, entry, error, updateDraft }: EntryCardProps): ReactNode {
+  if (!goal) return <AppText selectable>{describeEntry(entry, goal)}</AppText>;
+
+  const updateEntry: UpdateEntry = (update) => updateDraft((draft) => updateGoalEntry(draft, goal, update));
+  if (!hasStaleMeasure(entry, goal))
+    return <EntryFields goal={goal} entry={entry} error={error} updateEntry={updateEntry} />;
+
+  return (
+    <Notice
+      tone="warning"
+      title="The way this goal is measured has changed"
+      message={`You entered ${describeValue(entry, goal)}.`}
+    >
+      <ActionButton
+        label="Enter the value again"
+        tone="warning"
+        onPress={() => updateEntry((current) => setValue(current, ""))}
+      />
+    </Notice>
+  );
+}
+
+/** Memoized, so that a tap re-renders only the card that it changes. */
+export const EntryCard = memo(function EntryCard(props: EntryCardProps): ReactNode {
+  const { goal, entry, error, updateDraft } = props;
+  const requestConfirmation = useConfirm();
+  const title = goal?.title ?? UNAVAILABLE_GOAL_TITLE;
+
+  async function removeEntry(): Promise<void> {
+    const canRemove =
+      isEntryBlank(entry) ||
+      (await requestConfirmation({
+        title: "Remove this goal from the session?",
+        message: `What you entered here for "${title}" will be removed too.`,
+        confirmLabel: "Remove",
+        isDestructive: true,
+      }));
+    if (canRemove) updateDraft((draft) => removeGoal(draft, entry.goalId));
+  }
+
+  return (
+    <FieldAnchor field={entry.id}>
+      <Panel style={styles.card}>
+        <Column role="group" aria-label={title} gap="sm">
+          <Row gap="none">
+            <GoalHeading goal={goal} />
+            <IconButton label={`Remove ${title}`} icon="close" tone="neutral" onPress={removeEntry} />
+          </Row>
+          <EntryBody {...props} />
+          <FieldMessage error={error} />
+        </Column>
+      </Panel>
+    </FieldAnchor>
+  );
+});
+
+const styles = StyleSheet.create({ card: { padding: SPACE.md } });

@@ -1,0 +1,51 @@
+import { LIMITS, type Goal } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
+import { Section } from "../../components/Section";
+import { AddGoalsSheet } from "./AddGoalsSheet";
+import type { DraftEntry, UpdateDraft } from "./draft/draftSchema";
+import { EntryCard } from "./EntryCard";
+
+interface GoalsSectionProps {
+  goals: Goal[];
+  entries: DraftEntry[];
+  getError(field: string): string | undefined;
+  updateDraft: UpdateDraft;
+}
+
+function getDescription(entryCount: number, addableCount: number): string {
+  if (entryCount > 0) return "Skip any you didn't work on. They aren't recorded.";
+  if (addableCount > 0) return "Add the goals you worked on.";
+  return "There are no active goals yet. You can still log how the session went.";
+}
+
+export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSectionProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const addableGoals = goals.filter(
+    (goal) => goal.status === "active" && !entries.some((entry) => entry.goalId === goal.id),
+  );
+
+  return (
+    <Section title="Goals" description={getDescription(entries.length, addableGoals.length)}>
+      {entries.map((entry) => (
+        <EntryCard
+          key={entry.goalId}
+          goal={goals.find((goal) => goal.id === entry.goalId)}
+          entry={entry}
+          error={getError(entry.id)}
+          updateDraft={updateDraft}
+        />
+      ))}
+      {addableGoals.length > 0 && entries.length < LIMITS.entriesPerSession && (
+        <ActionButton label="Add goals" icon="add" variant="tinted" onPress={() => setIsSheetOpen(true)} />
+      )}
+      {isSheetOpen && (
+        <AddGoalsSheet
+          addableGoals={addableGoals}
+          updateDraft={updateDraft}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}

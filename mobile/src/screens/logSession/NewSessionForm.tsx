@@ -1,0 +1,61 @@
+import type { Goal } from "@inchstones/core";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { useDevice } from "../../device/DeviceContext";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useDraftStore } from "../../hooks/useDrafts";
+import { useHome } from "../../hooks/useHome";
+import { useServerClock } from "../../hooks/useServerClock";
+import { useSessionList } from "../../hooks/useSessions";
+import { useAppNavigation } from "../../navigation/routes";
+import { createBlankDraft } from "./draft/createDraft";
+import { sessionDraftSchema } from "./draft/draftSchema";
+import { addGoals } from "./draft/entries";
+import { chooseSetup, findLastSetup, selectActiveGoals, type SessionPreset } from "./draft/sessionSetup";
+import { SessionForm } from "./SessionForm";
+
+interface NewSessionFormProps {
+  goals: Goal[];
+  preset: SessionPreset;
+  onDiscarded(): void;
+}
+
+export function NewSessionForm({ goals, preset, onDiscarded }: NewSessionFormProps): ReactNode {
+  const navigation = useAppNavigation();
+  const {
+    id: childId,
+    membership: { userId, role },
+  } = useCurrentChild();
+  const { generateUuid } = useDevice().crypto;
+  const getServerTime = useServerClock();
+  const { readDraft, removeDraft } = useDraftStore();
+  const sessions = useSessionList(childId).data;
+  const serverSetup = useHome(childId).data?.lastOwnSession;
+
+  const baseDraft = useMemo(() => {
+    const lastSetup = findLastSetup(sessions ?? [], userId, serverSetup ?? null);
+    const setup = chooseSetup({ goals, role, preset, lastSetup });
+    return createBlankDraft({ childId, goals, setup, now: getServerTime(), generateId: generateUuid });
+  }, [sessions, userId, serverSetup, goals, role, preset, childId, getServerTime, generateUuid]);
+
+  const [storedDraft] = useState(() => {
+    const draft = sessionDraftSchema.safeParse(readDraft(childId)?.form).data;
+    return draft && addGoals(draft, selectActiveGoals(goals, preset.goalIds), generateUuid);
+  });
+
+  // If the app was killed between saving a session and removing its draft, that draft would overwrite the session.
+  const [isAlreadySaved] = useState(() => sessions?.some(({ id }) => id === storedDraft?.id));
+  useEffect(() => {
+    if (isAlreadySaved) void removeDraft(childId);
+  }, [isAlreadySaved, removeDraft, childId]);
+
+  return (
+    <SessionForm
+      goals={goals}
+      baseDraft={baseDraft}
+      restoredDraft={isAlreadySaved ? undefined : storedDraft}
+      canChooseOrg
+      onSaved={(sessionId) => navigation.replace("SessionDetail", { childId, sessionId })}
+      onDiscarded={onDiscarded}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Touchable } from "../../components/Touchable";
+import { useDevice } from "../../device/DeviceContext";
+import { formatNumber } from "../../format/numbers";
+import { RADII, SIZES, SPACE, usePalette } from "../../theme";
+
+const RATINGS = [1, 2, 3, 4, 5];
+/** The longest label, in characters at the default text size, that fits under its number on a narrow phone. */
+const MAX_INLINE_LABEL_LENGTH = 6;
+
+interface RatingPickerProps {
+  /** Names the group for screen readers. */
+  label: string;
+  /** Words for ratings 1 to 5, or empty. */
+  ratingLabels: string[];
+  value: number | null;
+  onChange(value: number): void;
+}
+
+export function RatingPicker({ label, ratingLabels, value, onChange }: RatingPickerProps): ReactNode {
+  const palette = usePalette();
+  const { playTapFeedback } = useDevice();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = ratingLabels.some((words) => words.length * fontScale > MAX_INLINE_LABEL_LENGTH);
+  const { solid, tint } = palette.tones.accent;
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, !isStacked && styles.inlineGroup]}>
+      {RATINGS.map((rating) => {
+        const isSelected = rating === value;
+        const words = ratingLabels[rating - 1];
+        return (
+          <Touchable
+            key={rating}
+            role="radio"
+            aria-label={words ? `${rating}, ${words}` : `${rating} of 5`}
+            aria-checked={isSelected}
+            onPress={() => {
+              playTapFeedback();
+              onChange(rating);
+            }}
+            style={[
+              styles.option,
+              isStacked ? styles.stackedOption : styles.inlineOption,
+              { backgroundColor: isSelected ? solid : tint },
+            ]}
+          >
+            <AppText
+              variant="subheading"
+              style={[styles.number, { color: isSelected ? palette.onSolid : solid }]}
+            >
+              {formatNumber(rating)}
+            </AppText>
+            {words ? (
+              <AppText
+                variant={isStacked ? "body" : "small"}
+                style={[styles.words, isSelected && { color: palette.onSolid }]}
+              >
+                {words}
+              </AppText>
+            ) : null}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACE.xs },
+  inlineGroup: { flexDirection: "row" },
+  option: { alignItems: "center", borderRadius: RADII.control, paddingVertical: SPACE.xs },
+  inlineOption: { flex: 1, minHeight: SIZES.largeControl, justifyContent: "center" },
+  stackedOption: { flexDirection: "row", gap: SPACE.md, paddingHorizontal: SPACE.lg },
+  number: { fontVariant: ["tabular-nums"] },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,140 @@
+import type { Child } from "@inchstones/core";
+import { useMemo, useRef, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { getErrorMessage } from "../../api/requestError";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { Notice } from "../../components/Notice";
+import { Page } from "../../components/Page";
+import { formatDayAndTime } from "../../format/dates";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useServerClock } from "../../hooks/useServerClock";
+import { useSessionQueue } from "../../hooks/useSessionQueue";
+import { SPACE } from "../../theme";
+import { describeDurationAndPlace } from "./draft/describeDraft";
+import { validateDraft } from "./draft/validateDraft";
+import { FieldAnchorsContext, useFieldScroll } from "./FieldAnchor";
+import { GoalsSection } from "./GoalsSection";
+import { OutcomeSection } from "./OutcomeSection";
+import { RestoredDraftNotice } from "./RestoredDraftNotice";
+import { SettingSection } from "./SettingSection";
+import { TimerCard } from "./TimerCard";
+import { useSessionDraft, type SessionDraftOptions } from "./useSessionDraft";
+
+const NO_ORG_CHOICES: Child["assignedOrgs"] = [];
+const DRAFT_FAILURE_MESSAGE =
+  "This phone may be full, so your draft isn't being kept. Free up some space, then save.";
+
+interface SessionFormProps extends SessionDraftOptions {
+  /** False once the server has the session, since its organisation is then fixed. */
+  canChooseOrg: boolean;
+  onSaved(sessionId: string): void;
+  onDiscarded(): void;
+}
+
+export function SessionForm({
+  canChooseOrg,
+  onSaved,
+  onDiscarded,
+  ...draftOptions
+}: SessionFormProps): ReactNode {
+  const { goals, restoredDraft, sessionId } = draftOptions;
+  const { timeZone, assignedOrgs } = useCurrentChild();
+  const isOnline = useIsOnline();
+  const getServerTime = useServerClock();
+  const { saveSession } = useSessionQueue();
+  const { draft, updateDraft, hasWriteFailed, closeDraft } = useSessionDraft(draftOptions);
+  const disableGuard = useDiscardGuard(hasWriteFailed);
+  const { anchors, scrollRef, contentRef, scrollToField } = useFieldScroll();
+  const [attempt, setAttempt] = useState<{ isSaving: boolean; errorMessage?: string }>();
+  // A second tap can arrive before the render that disables the button.
+  const isSaveStarted = useRef(false);
+
+  const orgChoices = canChooseOrg && assignedOrgs.length > 1 ? assignedOrgs : NO_ORG_CHOICES;
+  const startText = useMemo(() => formatDayAndTime(draft.startedAt, timeZone), [draft.startedAt, timeZone]);
+
+  function validateForm(): ReturnType<typeof validateDraft> {
+    return validateDraft(draft, { goals, orgChoices, serverTime: getServerTime(), deviceTimeMs: Date.now() });
+  }
+
+  async function submit(): Promise<void> {
+    if (isSaveStarted.current) return;
+    const {
+      content,
+      errors: [firstError],
+    } = validateForm();
+    setAttempt({ isSaving: content !== null });
+    if (firstError) scrollToField(firstError.field);
+    if (!content) return;
+
+    isSaveStarted.current = true;
+    try {
+      await saveSession(content);
+      await closeDraft();
+      disableGuard();
+      onSaved(content.id);
+    } catch (error) {
+      isSaveStarted.current = false;
+      setAttempt({ isSaving: false, errorMessage: getErrorMessage(error) });
+    }
+  }
+
+  const errors = attempt ? validateForm().errors : [];
+  const getError = (field: string): string | undefined =>
+    errors.find((error) => error.field === field)?.message;
+  const submission = {
+    submit,
+    isSubmitting: attempt?.isSaving ?? false,
+    errorMessage:
+      errors[0]?.message ?? attempt?.errorMessage ?? (hasWriteFailed ? DRAFT_FAILURE_MESSAGE : undefined),
+  };
+
+  // The connection banner is omitted, because its appearance would move the tally buttons.
+  return (
+    <Page
+      title={sessionId ? "Edit session" : "Log session"}
+      subtitle={`${startText} · ${describeDurationAndPlace(draft)}`}
+      banner={null}
+      scrollRef={scrollRef}
+      footer={<SubmitButton label="Save session" submission={submission} />}
+    >
+      <FieldAnchorsContext value={anchors}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {restoredDraft && <RestoredDraftNotice discardDraft={() => closeDraft().then(onDiscarded)} />}
+          {!sessionId && <TimerCard timer={draft.timer} updateDraft={updateDraft} />}
+          <GoalsSection goals={goals} entries={draft.entries} getError={getError} updateDraft={updateDraft} />
+          <OutcomeSection
+            rating={draft.rating}
+            whatHappened={draft.whatHappened}
+            nextSteps={draft.nextSteps}
+            ratingError={getError("rating")}
+            whatHappenedError={getError("whatHappened")}
+            nextStepsError={getError("nextSteps")}
+            updateDraft={updateDraft}
+          />
+          <SettingSection
+            startedAt={draft.startedAt}
+            durationMin={draft.durationMin}
+            locationType={draft.locationType}
+            orgId={draft.orgId}
+            isTimerRunning={draft.timer.status === "running"}
+            orgChoices={orgChoices}
+            startError={getError("startedAt")}
+            durationError={getError("durationMin")}
+            orgError={getError("orgId")}
+            updateDraft={updateDraft}
+          />
+          {!isOnline && (
+            <Notice
+              icon="cloud-offline-outline"
+              message="You're offline. The session is saved on this phone and sent once you're connected."
+            />
+          )}
+        </View>
+      </FieldAnchorsContext>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACE.md } });

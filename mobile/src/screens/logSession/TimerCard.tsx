@@ -1,0 +1,122 @@
+import { HOUR_MS, SECOND_MS } from "@inchstones/core";
+import { Duration } from "luxon";
+import { memo, useEffect, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { Icon } from "../../components/Icon";
+import { IconButton } from "../../components/IconButton";
+import { Column, Row } from "../../components/Layout";
+import { Panel } from "../../components/Panel";
+import { useServerClock } from "../../hooks/useServerClock";
+import { useAppNavigation } from "../../navigation/routes";
+import { SPACE } from "../../theme";
+import type { SessionTimer, UpdateDraft } from "./draft/draftSchema";
+import { getElapsedMs, pauseTimer, resetTimer, startTimer, stopTimer } from "./draft/timer";
+
+const STATUS_LABELS: Record<SessionTimer["status"], string> = {
+  idle: "Timer (optional)",
+  running: "Running",
+  paused: "Paused",
+  stopped: "Stopped",
+};
+
+function useElapsedText(timer: SessionTimer): string {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    if (timer.status !== "running") return;
+    const interval = setInterval(() => setNowMs(Date.now()), SECOND_MS);
+    return () => clearInterval(interval);
+  }, [timer.status]);
+
+  const elapsedMs = getElapsedMs(timer, nowMs);
+  return Duration.fromMillis(elapsedMs).toFormat(elapsedMs >= HOUR_MS ? "h:mm:ss" : "mm:ss");
+}
+
+function TimerReadout({ timer }: { timer: SessionTimer }): ReactNode {
+  return (
+    <AppText role="timer" variant="heading" numberOfLines={1} style={styles.digits}>
+      {useElapsedText(timer)}
+    </AppText>
+  );
+}
+
+/** Keeps a running timer in view after its card has scrolled away. */
+function HeaderTimer({ timer }: { timer: SessionTimer }): ReactNode {
+  return (
+    <Row gap="xs" style={styles.headerTimer}>
+      <Icon name="stopwatch-outline" tone="accent" size={18} />
+      <AppText variant="label" tone="accent" style={styles.digits}>
+        {useElapsedText(timer)}
+      </AppText>
+    </Row>
+  );
+}
+
+interface TimerCardProps {
+  timer: SessionTimer;
+  updateDraft: UpdateDraft;
+}
+
+export const TimerCard = memo(function TimerCard({ timer, updateDraft }: TimerCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const getServerTime = useServerClock();
+  const { status } = timer;
+
+  useEffect(() => {
+    if (timer.status !== "running") return;
+    navigation.setOptions({ headerRight: () => <HeaderTimer timer={timer} /> });
+    return () => navigation.setOptions({ headerRight: undefined });
+  }, [navigation, timer]);
+
+  function toggleTimer(): void {
+    const nowMs = Date.now();
+    const startedAt = getServerTime().toISOString();
+    updateDraft((draft) =>
+      status === "running" ? pauseTimer(draft, nowMs) : startTimer(draft, nowMs, startedAt),
+    );
+  }
+
+  function finishTiming(): void {
+    const nowMs = Date.now();
+    updateDraft((draft) => stopTimer(draft, nowMs));
+  }
+
+  const toggleLabel = { idle: "Start", running: "Pause", paused: "Resume", stopped: "Resume" }[status];
+  return (
+    <Panel style={styles.card}>
+      <Row gap="xs">
+        <Column fill gap="none">
+          <TimerReadout timer={timer} />
+          <AppText variant="small" tone="neutral" numberOfLines={1}>
+            {STATUS_LABELS[status]}
+          </AppText>
+        </Column>
+        {(status === "running" || status === "paused") && (
+          <IconButton label="Stop timer" icon="stop-circle-outline" onPress={finishTiming} />
+        )}
+        {status === "stopped" && (
+          <IconButton
+            label="Reset timer"
+            icon="refresh"
+            tone="neutral"
+            onPress={() => updateDraft(resetTimer)}
+          />
+        )}
+        <ActionButton
+          label={toggleLabel}
+          accessibilityLabel={`${toggleLabel} timer`}
+          icon={status === "running" ? "pause" : "play"}
+          variant="tinted"
+          onPress={toggleTimer}
+        />
+      </Row>
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.md },
+  digits: { fontVariant: ["tabular-nums"] },
+  headerTimer: { paddingHorizontal: SPACE.md },
+});

@@ -1,0 +1,104 @@
+import {
+  findMeasureValueError,
+  LIMITS,
+  MEASURE_RANGES,
+  parseTypedNumber,
+  suggestPercentForFraction,
+  type Goal,
+  type Trials,
+} from "@inchstones/core";
+import type { DraftEntry, SessionDraft, TrialOutcome } from "./draftSchema";
+
+export function hasValue(entry: DraftEntry): boolean {
+  if (entry.trialOutcomes.length > 0 || typeof entry.value === "number") return true;
+  return parseTypedNumber(entry.value).status !== "blank";
+}
+
+export function isEntryBlank(entry: DraftEntry): boolean {
+  return !hasValue(entry) && entry.note.trim() === "";
+}
+
+/** True if the goal's measure type changed after the value was entered. */
+export function hasStaleMeasure(entry: DraftEntry, goal: Goal): boolean {
+  return hasValue(entry) && entry.measureType !== undefined && entry.measureType !== goal.measureType;
+}
+
+export function setValue(entry: DraftEntry, value: string | number): DraftEntry {
+  return { ...entry, value, trialOutcomes: [] };
+}
+
+export function sumTrials({ trialOutcomes }: DraftEntry): Trials {
+  const trials = { independent: 0, prompted: 0, missed: 0 };
+  for (const outcome of trialOutcomes) trials[outcome] += 1;
+  return trials;
+}
+
+export function addTrial(entry: DraftEntry, outcome: TrialOutcome): DraftEntry {
+  if (sumTrials(entry)[outcome] >= LIMITS.trialsPerEntry) return entry;
+  return { ...entry, trialOutcomes: [...entry.trialOutcomes, outcome] };
+}
+
+export function undoTrial(entry: DraftEntry): DraftEntry {
+  return { ...entry, trialOutcomes: entry.trialOutcomes.slice(0, -1) };
+}
+
+/** The entry's value as a valid count, or null if it is blank or invalid. */
+export function parseCount({ value }: DraftEntry): number | null {
+  if (typeof value === "number") return value;
+  const result = parseTypedNumber(value);
+  return result.status === "ok" && !findMeasureValueError("Value", "count", result.value)
+    ? result.value
+    : null;
+}
+
+export function incrementCount(entry: DraftEntry): DraftEntry {
+  return setValue(entry, Math.min((parseCount(entry) ?? 0) + 1, MEASURE_RANGES.count.max));
+}
+
+/** Undoing the first +1 leaves the entry blank: zero is recorded only when it is chosen. */
+export function decrementCount(entry: DraftEntry): DraftEntry {
+  const count = parseCount(entry) ?? 0;
+  return setValue(entry, count > 1 ? count - 1 : "");
+}
+
+/** For a fraction typed as a percent, returns both readings: 0.8 and 80. */
+export function findFractionReadings(entry: DraftEntry): { typed: number; suggested: number } | null {
+  if (entry.measureType !== "percent" || entry.trialOutcomes.length > 0 || typeof entry.value === "number")
+    return null;
+  const result = parseTypedNumber(entry.value);
+  if (result.status !== "ok") return null;
+  const suggested = suggestPercentForFraction(result.value);
+  return suggested === null ? null : { typed: result.value, suggested };
+}
+
+/** Appends a blank entry for each of `goals` that the draft does not have. */
+export function addGoals(draft: SessionDraft, goals: Goal[], generateId: () => string): SessionDraft {
+  const addedEntries = goals
+    .filter((goal) => !draft.entries.some((entry) => entry.goalId === goal.id))
+    .map(({ id, measureType }) => ({
+      id: generateId(),
+      goalId: id,
+      measureType,
+      value: "",
+      trialOutcomes: [],
+      note: "",
+    }));
+  return { ...draft, entries: [...draft.entries, ...addedEntries] };
+}
+
+export function removeGoal(draft: SessionDraft, goalId: string): SessionDraft {
+  return { ...draft, entries: draft.entries.filter((entry) => entry.goalId !== goalId) };
+}
+
+/** Applies `update` to the entry of `goal`. The entry takes the goal's measure type unless its value is stale. */
+export function updateGoalEntry(
+  draft: SessionDraft,
+  goal: Goal,
+  update: (entry: DraftEntry) => DraftEntry,
+): SessionDraft {
+  const entries = draft.entries.map((entry) => {
+    if (entry.goalId !== goal.id) return entry;
+    return update(hasStaleMeasure(entry, goal) ? entry : { ...entry, measureType: goal.measureType });
+  });
+  return { ...draft, entries };
+}

@@ -1,0 +1,46 @@
+import { MINUTE_MS } from "@inchstones/core";
+import type { SessionDraft, SessionTimer } from "./draftSchema";
+
+// The timer stores timestamps and counts no ticks, so it keeps time while the app is suspended or killed.
+
+export const IDLE_TIMER: SessionTimer = { status: "idle", accumulatedMs: 0 };
+
+export function getElapsedMs(timer: SessionTimer, nowMs: number): number {
+  if (timer.status !== "running") return timer.accumulatedMs;
+  return timer.accumulatedMs + Math.max(0, nowMs - timer.resumedAtMs);
+}
+
+export function getElapsedMinutes(timer: SessionTimer, nowMs: number): number {
+  return Math.max(1, Math.round(getElapsedMs(timer, nowMs) / MINUTE_MS));
+}
+
+/** Starts or resumes the timer. `startedAt` becomes the session's start unless one was already chosen. */
+export function startTimer(draft: SessionDraft, nowMs: number, startedAt: string): SessionDraft {
+  return {
+    ...draft,
+    startedAt: draft.isStartChosen || draft.timer.status !== "idle" ? draft.startedAt : startedAt,
+    timer: { status: "running", accumulatedMs: getElapsedMs(draft.timer, nowMs), resumedAtMs: nowMs },
+  };
+}
+
+/** Fills in the duration only from a running timer, so a duration typed during a pause is kept. */
+function haltTimer(draft: SessionDraft, nowMs: number, status: "paused" | "stopped"): SessionDraft {
+  const { timer } = draft;
+  return {
+    ...draft,
+    durationMin: timer.status === "running" ? String(getElapsedMinutes(timer, nowMs)) : draft.durationMin,
+    timer: { status, accumulatedMs: getElapsedMs(timer, nowMs) },
+  };
+}
+
+export function pauseTimer(draft: SessionDraft, nowMs: number): SessionDraft {
+  return haltTimer(draft, nowMs, "paused");
+}
+
+export function stopTimer(draft: SessionDraft, nowMs: number): SessionDraft {
+  return haltTimer(draft, nowMs, "stopped");
+}
+
+export function resetTimer(draft: SessionDraft): SessionDraft {
+  return { ...draft, timer: IDLE_TIMER };
+}

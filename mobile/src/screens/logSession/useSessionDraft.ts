@@ -1,0 +1,65 @@
+import type { Goal } from "@inchstones/core";
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useDraftStore } from "../../hooks/useDrafts";
+import { describeDraft } from "./draft/describeDraft";
+import type { SessionDraft, UpdateDraft } from "./draft/draftSchema";
+
+export interface SessionDraftOptions {
+  /** What the form shows until it is changed. It may be replaced when fresher data arrives. */
+  baseDraft: SessionDraft;
+  restoredDraft: SessionDraft | undefined;
+  /** The session that is being edited; undefined for a new one. */
+  sessionId?: string;
+  goals: Goal[];
+}
+
+interface SessionDraftState {
+  draft: SessionDraft;
+  updateDraft: UpdateDraft;
+  /** True while the latest change is not on the device. */
+  hasWriteFailed: boolean;
+  /** Removes the stored draft and stores no further change. */
+  closeDraft(): Promise<void>;
+}
+
+/** Holds the form's state and writes every change to the device. */
+export function useSessionDraft({
+  baseDraft,
+  restoredDraft,
+  sessionId,
+  goals,
+}: SessionDraftOptions): SessionDraftState {
+  const { id: childId, timeZone } = useCurrentChild();
+  const { saveDraft, removeDraft } = useDraftStore();
+  const [changedDraft, setChangedDraft] = useState(restoredDraft);
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const isClosed = useRef(false);
+
+  const updateDraft = useCallback<UpdateDraft>(
+    (update) => setChangedDraft((current) => update(current ?? baseDraft)),
+    [baseDraft],
+  );
+
+  const persistDraft = useEffectEvent(async (form: SessionDraft) => {
+    if (isClosed.current || form === restoredDraft) return;
+    try {
+      if (JSON.stringify(form) === JSON.stringify(baseDraft)) await removeDraft(childId, sessionId);
+      else await saveDraft({ childId, sessionId, form, text: describeDraft(form, goals, timeZone) });
+      setHasWriteFailed(false);
+    } catch {
+      setHasWriteFailed(true);
+    }
+  });
+
+  useEffect(() => {
+    if (changedDraft) void persistDraft(changedDraft);
+  }, [changedDraft]);
+
+  function closeDraft(): Promise<void> {
+    isClosed.current = true;
+    return removeDraft(childId, sessionId);
+  }
+
+  return { draft: changedDraft ?? baseDraft, updateDraft, hasWriteFailed, closeDraft };
+}

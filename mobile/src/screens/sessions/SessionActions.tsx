@@ -1,0 +1,75 @@
+import { canWriteAddendum } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { Column } from "../../components/Layout";
+import { Notice } from "../../components/Notice";
+import { formatDate, formatTime } from "../../format/dates";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useMembers } from "../../hooks/useMembers";
+import { useSessionQueue } from "../../hooks/useSessionQueue";
+import type { LocalSession } from "../../hooks/useSessions";
+import { useAppNavigation } from "../../navigation/routes";
+
+export function DeleteSessionAction({ session }: { session: LocalSession }): ReactNode {
+  const navigation = useAppNavigation();
+  const { timeZone } = useCurrentChild();
+  const requestConfirmation = useConfirm();
+  const { deleteSession } = useSessionQueue();
+  const { id, childId, lockedAt } = session;
+
+  const deletion = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: "Delete this session?",
+      message: "Its notes and goal values are removed for the whole circle. This can't be undone.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteSession({ id, childId });
+    navigation.goBack();
+  });
+
+  return (
+    <Column gap="sm">
+      {!session.isNew && (
+        <AppText variant="small" tone="neutral">
+          You can edit or delete this session until {formatDate(lockedAt, timeZone)},{" "}
+          {formatTime(lockedAt, timeZone)}.
+        </AppText>
+      )}
+      <SubmitButton
+        label="Delete session"
+        icon="trash-outline"
+        variant="tinted"
+        tone="danger"
+        submission={deletion}
+      />
+    </Column>
+  );
+}
+
+export function LockNotice({ session }: { session: LocalSession }): ReactNode {
+  const navigation = useAppNavigation();
+  const { id: childId, membership } = useCurrentChild();
+  const { data } = useMembers(childId);
+  const isAuthorInCircle = data?.members.some(({ userId }) => userId === session.authorId) ?? true;
+
+  return (
+    <Notice
+      icon="lock-closed-outline"
+      title="This session is locked"
+      message="After 7 days a session can't be edited or deleted, so that everyone can rely on the record."
+    >
+      {session.textShared && canWriteAddendum(membership, session, isAuthorInCircle) && (
+        <ActionButton
+          label="Add a note or correction"
+          onPress={() => navigation.navigate("Addendum", { childId, sessionId: session.id })}
+        />
+      )}
+    </Notice>
+  );
+}

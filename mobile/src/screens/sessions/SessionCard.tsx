@@ -1,0 +1,101 @@
+import { LOCATION_LABELS, type EntrySummary, type Goal } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Icon } from "../../components/Icon";
+import { Column, Row } from "../../components/Layout";
+import { Panel } from "../../components/Panel";
+import { SyncStateTag } from "../../components/SyncStateTag";
+import { formatDayAndTime } from "../../format/dates";
+import { formatCount, formatGoalValue, formatMinutes } from "../../format/numbers";
+import { useCurrentChild } from "../../hooks/useChildren";
+import type { LocalSessionSummary } from "../../hooks/useSessions";
+import { getAreaStyle, SPACE } from "../../theme";
+import { formatTally } from "./sessionLabels";
+import { VOIDED_TEXT_STYLE, VoidedTag } from "./VoidedTag";
+
+const MAX_PREVIEWED_ENTRIES = 3;
+
+function EntryPreview({ goal, entry }: { goal: Goal; entry: EntrySummary }): ReactNode {
+  const { icon, tone } = getAreaStyle(goal.areaKey);
+  const tally = entry.trials ? ` (${formatTally(entry.trials)})` : "";
+  return (
+    <Row>
+      <Icon name={icon} tone={tone} size={16} />
+      <AppText
+        variant="small"
+        numberOfLines={1}
+        style={[styles.goalTitle, entry.voided && VOIDED_TEXT_STYLE]}
+      >
+        {goal.title}
+      </AppText>
+      <AppText variant="smallLabel" numberOfLines={1} style={styles.value}>
+        {entry.voided ? "Entered in error" : formatGoalValue(goal, entry.value) + tally}
+      </AppText>
+    </Row>
+  );
+}
+
+interface SessionCardProps {
+  session: LocalSessionSummary;
+  goals: Goal[];
+  /** If set, only this goal's entry is previewed. */
+  goalId: string | undefined;
+  onPress(): void;
+}
+
+function SessionPreview({ session, goals, goalId }: Omit<SessionCardProps, "onPress">): ReactNode {
+  const previewedEntries = session.entries
+    .filter((entry) => !goalId || entry.goalId === goalId)
+    .slice(0, MAX_PREVIEWED_ENTRIES);
+  const remainingCount = session.entries.length - previewedEntries.length;
+
+  return (
+    <>
+      {session.whatHappened ? <AppText numberOfLines={2}>{session.whatHappened}</AppText> : null}
+      {previewedEntries.length > 0 && (
+        <Column gap="xs">
+          {previewedEntries.map((entry) => {
+            const goal = goals.find(({ id }) => id === entry.goalId);
+            return goal && <EntryPreview key={entry.id} goal={goal} entry={entry} />;
+          })}
+          {remainingCount > 0 && (
+            <AppText variant="small" tone="neutral">
+              and {formatCount(remainingCount, "more goal")}
+            </AppText>
+          )}
+        </Column>
+      )}
+    </>
+  );
+}
+
+export function SessionCard({ onPress, ...previewProps }: SessionCardProps): ReactNode {
+  const { session } = previewProps;
+  const { timeZone } = useCurrentChild();
+
+  return (
+    <Panel onPress={onPress} style={styles.card}>
+      <Row>
+        <Column fill gap="none">
+          <AppText variant="subheading" style={session.voided && VOIDED_TEXT_STYLE}>
+            {formatDayAndTime(session.startedAt, timeZone)}
+          </AppText>
+          <AppText variant="small" tone="neutral">
+            {session.authorName} · {formatMinutes(session.durationMin)} ·{" "}
+            {LOCATION_LABELS[session.locationType]}
+          </AppText>
+        </Column>
+        <Icon name="chevron-forward" size={18} />
+      </Row>
+      <SyncStateTag syncState={session.syncState} />
+      {session.voided ? <VoidedTag /> : <SessionPreview {...previewProps} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm },
+  goalTitle: { flex: 1 },
+  value: { maxWidth: "50%" },
+});

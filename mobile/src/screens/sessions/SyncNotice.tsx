@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { Column } from "../../components/Layout";
+import { Notice } from "../../components/Notice";
+import { StatusTag } from "../../components/StatusTag";
+import { SyncStateTag } from "../../components/SyncStateTag";
+import { useAnnouncement } from "../../components/useAnnouncement";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useSessionQueue } from "../../hooks/useSessionQueue";
+import type { LocalSession } from "../../hooks/useSessions";
+import { useAppNavigation } from "../../navigation/routes";
+
+/** Tells the author whether the session has reached the server. */
+export function SyncNotice({ session }: { session: LocalSession }): ReactNode {
+  const navigation = useAppNavigation();
+  const { retrySession } = useSessionQueue();
+  const retrying = useAsyncAction(() => retrySession(session.id));
+  useAnnouncement(session.syncError);
+
+  switch (session.syncState) {
+    case "synced":
+      return <StatusTag label="Saved to the circle" tone="success" icon="checkmark-circle-outline" />;
+    case "local":
+      return (
+        <Column gap="xs">
+          <SyncStateTag syncState="local" />
+          <AppText variant="small" tone="neutral">
+            Safe on this phone. It will be sent by itself.
+          </AppText>
+        </Column>
+      );
+    case "failed":
+      return (
+        <Notice tone="danger" icon="alert-circle-outline" title="Not sent" message={session.syncError ?? ""}>
+          <Column gap="xs">
+            <SubmitButton label="Retry" icon="refresh" tone="danger" submission={retrying} />
+            <ActionButton
+              label="Open Unsent work"
+              variant="plain"
+              tone="danger"
+              onPress={() => navigation.navigate("Unsent")}
+            />
+          </Column>
+        </Notice>
+      );
+  }
+}

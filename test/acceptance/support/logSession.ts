@@ -1,0 +1,47 @@
+import { expect, type Page } from "@playwright/test";
+import { chooseOption, getButton, getInput, pressButton } from "./actions";
+
+export function getGoalCard(page: Page, goalTitle: string) {
+  return page.getByRole("group", { name: goalTitle, exact: true });
+}
+
+export function chooseRating(page: Page, groupName: string, rating: number | string) {
+  return chooseOption(
+    page.getByRole("radiogroup", { name: groupName, exact: true }),
+    new RegExp(`^${rating}`),
+  );
+}
+
+export async function expectSessionDetail(page: Page) {
+  await expect(page.getByRole("heading", { name: "Session", exact: true })).toBeVisible();
+}
+
+/** Rates the session, saves it and waits for Session Detail. */
+export async function saveSessionForm(page: Page) {
+  await chooseRating(page, "Overall", 4);
+  await pressButton(page, "Save session");
+  await expectSessionDetail(page);
+}
+
+export async function addGoalToForm(page: Page, goalTitle: string) {
+  await pressButton(page, "Add goals");
+  await page.getByRole("checkbox", { name: goalTitle }).click();
+  await pressButton(page, "Done");
+}
+
+/** Starts on Child Home and ends on Session Detail. `values` maps goal titles to values. */
+export async function logSessionThroughForm(
+  page: Page,
+  { values = {}, whatHappened }: { values?: Record<string, string>; whatHappened?: string },
+) {
+  await pressButton(page, "Log session");
+  await expect(getButton(page, "Save session")).toBeVisible();
+  for (const [goalTitle, value] of Object.entries(values)) {
+    const card = getGoalCard(page, goalTitle);
+    if (!(await card.isVisible())) await addGoalToForm(page, goalTitle);
+    if (await card.getByRole("radiogroup").isVisible()) await chooseRating(page, goalTitle, value);
+    else await getInput(card, `Value for ${goalTitle}`).fill(value);
+  }
+  if (whatHappened) await getInput(page, /^What happened/).fill(whatHappened);
+  await saveSessionForm(page);
+}

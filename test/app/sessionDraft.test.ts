@@ -1,0 +1,134 @@
+import { randomUUID } from "node:crypto";
+import { createDraftFromSession } from "../../mobile/src/screens/logSession/draft/createDraft";
+import { describeDraft } from "../../mobile/src/screens/logSession/draft/describeDraft";
+import { updateGoalEntry } from "../../mobile/src/screens/logSession/draft/entries";
+import { chooseSetup, findLastSetup } from "../../mobile/src/screens/logSession/draft/sessionSetup";
+import { buildEntry, buildSession } from "../support/api";
+import { buildDraft, buildGoal, NOW, runValidation } from "./support/sessionDrafts";
+
+const [firstGoal, secondGoal] = [buildGoal(), buildGoal()];
+const archivedGoal = buildGoal({ status: "archived" });
+const goals = [firstGoal, secondGoal, archivedGoal];
+
+describe("the setup of a new session", () => {
+  const lastSetup = { goalIds: [secondGoal.id, archivedGoal.id], locationType: "school", durationMin: 50 };
+  const sources = { goals, role: "therapist", preset: {}, lastSetup };
+
+  test("repeats the last session's active goals, place and duration", () => {
+    expect(chooseSetup(sources)).toEqual({
+      goalIds: [secondGoal.id],
+      locationType: "school",
+      durationMin: 50,
+    });
+  });
+
+  test("prefers a preset's goals and place", () => {
+    const preset = { goalIds: [firstGoal.id], locationType: "home" };
+    expect(chooseSetup({ ...sources, preset })).toEqual({ ...preset, durationMin: 50 });
+  });
+
+  test("lists the active goals for an author's first session", () => {
+    expect(chooseSetup({ ...sources, lastSetup: null }).goalIds).toEqual([firstGoal.id, secondGoal.id]);
+  });
+
+  test("leaves the choice to a new author when there are many goals", () => {
+    const manyGoals = Array.from({ length: 12 }, () => buildGoal());
+    expect(chooseSetup({ ...sources, goals: manyGoals, lastSetup: null }).goalIds).toEqual([]);
+  });
+
+  const ownSession = {
+    authorId: "me",
+    locationType: "online",
+    durationMin: 20,
+    entries: [{ goalId: firstGoal.id }],
+  };
+
+  test("takes an unsent session over the server's last one", () => {
+    expect(findLastSetup([{ ...ownSession, syncState: "local" }], "me", lastSetup)).toEqual({
+      goalIds: [firstGoal.id],
+      locationType: "online",
+      durationMin: 20,
+    });
+  });
+
+  test.each([{ authorId: "colleague" }, { voided: true }])("ignores a session with %j", (overrides) => {
+    expect(findLastSetup([{ ...ownSession, syncState: "synced", ...overrides }], "me", null)).toBeNull();
+  });
+});
+
+describe("editing a session", () => {
+  function resaveEntry(entry, currentGoals = goals) {
+    const session = buildSession(randomUUID(), {
+      startedAt: NOW.toISOString(),
+      orgId: null,
+      entries: [entry],
+    });
+    return runValidation(createDraftFromSession(session, currentGoals), currentGoals);
+  }
+
+  test("keeps the entry of an archived goal", () => {
+    const entry = buildEntry(archivedGoal.id, 40, { note: "Last try" });
+    expect(resaveEntry(entry).content.entries).toMatchObject([entry]);
+  });
+
+  test("keeps the entry of a goal that is not cached yet", () => {
+    const entry = buildEntry(firstGoal.id, 40);
+    expect(resaveEntry(entry, []).content.entries).toMatchObject([entry]);
+  });
+
+  test.each([12.345, 0.8, 1e-7])("keeps the value %d, which would be questioned if typed", (value) => {
+    expect(resaveEntry(buildEntry(firstGoal.id, value)).content.entries).toMatchObject([{ value }]);
+  });
+
+  test("does not reread an unsent rating as a percent", () => {
+    expect(resaveEntry(buildEntry(firstGoal.id, 3, { measureType: "rating" })).content).toBeNull();
+  });
+});
+
+describe("validation", () => {
+  test.each([
+    ["rating", "Choose how the session went overall.", null],
+    ["durationMin", "Duration in minutes is needed.", ""],
+    ["durationMin", "Duration in minutes must be a whole number from 1 to 1,440.", "1441"],
+    ["startedAt", "The start can be no more than 1 day ahead.", "2026-11-03T15:01:00.000Z"],
+    ["whatHappened", "What happened can be up to 10,000 characters.", "a".repeat(10_001)],
+    ["nextSteps", "Next steps can be up to 10,000 characters.", "a".repeat(10_001)],
+  ])("reports on %s: %s", (field, message, value) => {
+    expect(runValidation(buildDraft([], { [field]: value }))).toEqual({
+      content: null,
+      errors: [{ field, message }],
+    });
+  });
+
+  const orgChoices = [{ id: randomUUID() }, { id: randomUUID() }];
+
+  test.each([
+    ["none is chosen", null],
+    ["the chosen one no longer assigns the author", randomUUID()],
+  ])("asks for the organisation when %s", (_case, orgId) => {
+    expect(runValidation(buildDraft([], { orgId }), [], { orgChoices }).errors).toMatchObject([
+      { field: "orgId" },
+    ]);
+  });
+
+  test("sends the chosen organisation", () => {
+    const orgId = orgChoices[1].id;
+    expect(runValidation(buildDraft([], { orgId }), [], { orgChoices }).content.orgId).toBe(orgId);
+  });
+});
+
+test("a draft's readable copy holds everything typed, valid or not", () => {
+  const draft = updateGoalEntry(
+    buildDraft([firstGoal, secondGoal], { whatHappened: "Built a tower", nextSteps: "Try six" }),
+    firstGoal,
+    (entry) => ({ ...entry, value: "1,200", note: "Both hands" }),
+  );
+  expect(describeDraft(draft, goals, "UTC").split("\n")).toEqual([
+    expect.stringMatching(/2026.* · 45 min · Clinic$/),
+    "Stack five blocks: 1,200 %",
+    "Both hands",
+    "Overall: 4 of 5",
+    "What happened: Built a tower",
+    "Next steps: Try six",
+  ]);
+});

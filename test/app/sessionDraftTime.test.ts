@@ -1,0 +1,150 @@
+import { MINUTE_MS } from "@inchstones/core";
+import fc from "fast-check";
+import {
+  getWallClock,
+  listStartOccurrences,
+  setStartDate,
+  setStartTime,
+} from "../../mobile/src/screens/logSession/draft/startTime";
+import {
+  getElapsedMs,
+  pauseTimer,
+  startTimer,
+  stopTimer,
+} from "../../mobile/src/screens/logSession/draft/timer";
+import { buildDraft, NOW, runValidation } from "./support/sessionDrafts";
+
+const SEED = { seed: 20261101, numRuns: 300 };
+
+const getTimeMs = (minute) => NOW.getTime() + minute * MINUTE_MS;
+const getInstant = (minute) => new Date(getTimeMs(minute)).toISOString();
+const startTimerAt = (minute, draft = buildDraft()) =>
+  startTimer(draft, getTimeMs(minute), getInstant(minute));
+
+describe("timer", () => {
+  test("ten minutes with the phone locked count as ten", () => {
+    const storedDraft = JSON.parse(JSON.stringify(startTimerAt(0)));
+    expect(stopTimer(storedDraft, getTimeMs(10)).durationMin).toBe("10");
+  });
+
+  test("saving while it runs uses the elapsed time", () => {
+    expect(runValidation(startTimerAt(0), [], { deviceTimeMs: getTimeMs(12.4) }).content.durationMin).toBe(
+      12,
+    );
+  });
+
+  test("a few seconds count as one minute", () => {
+    expect(pauseTimer(startTimerAt(0), getTimeMs(0.1)).durationMin).toBe("1");
+  });
+
+  test("stopping keeps a duration that was typed during a pause", () => {
+    const draft = { ...pauseTimer(startTimerAt(0), getTimeMs(10)), durationMin: "25" };
+    expect(stopTimer(draft, getTimeMs(11)).durationMin).toBe("25");
+  });
+
+  test("a clock that is set back gives no negative time", () => {
+    expect(getElapsedMs(startTimerAt(0).timer, getTimeMs(-60))).toBe(0);
+  });
+
+  test("a timer left running for over a day is an error on the duration", () => {
+    expect(runValidation(startTimerAt(0), [], { deviceTimeMs: getTimeMs(1441) }).errors).toEqual([
+      { field: "durationMin", message: expect.stringContaining("more than 24 hours") },
+    ]);
+  });
+
+  test("only the first start sets the session's start", () => {
+    const pausedDraft = pauseTimer(startTimerAt(5), getTimeMs(10));
+    expect(startTimerAt(20, pausedDraft).startedAt).toBe(getInstant(5));
+  });
+
+  test("starting keeps a start that the author chose", () => {
+    const draft = setStartTime(buildDraft(), "UTC", "14:30");
+    expect(startTimerAt(5, draft).startedAt).toBe("2026-11-02T14:30:00.000Z");
+  });
+
+  test("the duration is the sum of the running periods, whatever the pauses", () => {
+    const periodArbitrary = fc.record({
+      runningMin: fc.integer({ min: 1, max: 60 }),
+      pausedMin: fc.nat(600),
+    });
+    fc.assert(
+      fc.property(fc.array(periodArbitrary, { minLength: 1 }), (periods) => {
+        let draft = buildDraft();
+        let minute = 0;
+        for (const { runningMin, pausedMin } of periods) {
+          draft = pauseTimer(startTimerAt(minute, draft), getTimeMs(minute + runningMin));
+          minute += runningMin + pausedMin;
+        }
+        const expectedMin = periods.reduce((sum, period) => sum + period.runningMin, 0);
+        expect(stopTimer(draft, getTimeMs(minute)).durationMin).toBe(String(expectedMin));
+      }),
+      SEED,
+    );
+  });
+});
+
+describe("start", () => {
+  const CHICAGO = "America/Chicago";
+  const REPEATED_TIME_INSTANTS = ["2026-11-01T06:06:00.000Z", "2026-11-01T07:06:00.000Z"];
+
+  test("the pickers use the child's time zone", () => {
+    expect(getWallClock("2026-11-02T15:00:00.000Z", "Pacific/Auckland")).toEqual({
+      date: "2026-11-03",
+      time: "04:00",
+    });
+  });
+
+  test("01:06 on 1 November 2026 in Chicago saves and reads back", () => {
+    const draft = setStartTime(setStartDate(buildDraft(), CHICAGO, "2026-11-01"), CHICAGO, "01:06");
+    expect(getWallClock(runValidation(draft).content.startedAt, CHICAGO)).toEqual({
+      date: "2026-11-01",
+      time: "01:06",
+    });
+  });
+
+  test.each(REPEATED_TIME_INSTANTS)(
+    "confirming the pickers keeps %s, whose hour happens twice",
+    (startedAt) => {
+      const draft = setStartDate(
+        setStartTime(buildDraft([], { startedAt }), CHICAGO, "01:06"),
+        CHICAGO,
+        "2026-11-01",
+      );
+      expect(draft.startedAt).toBe(startedAt);
+    },
+  );
+
+  test.each(REPEATED_TIME_INSTANTS)("%s offers both occurrences of its time", (startedAt) => {
+    expect(listStartOccurrences(startedAt, CHICAGO)).toEqual(REPEATED_TIME_INSTANTS);
+  });
+
+  test("a time that the clocks skipped moves forward", () => {
+    const draft = setStartTime(setStartDate(buildDraft(), CHICAGO, "2026-03-08"), CHICAGO, "02:30");
+    expect(getWallClock(draft.startedAt, CHICAGO)).toEqual({ date: "2026-03-08", time: "03:30" });
+  });
+
+  test("confirming the pickers without a change never moves the start", () => {
+    const instantArbitrary = fc.date({
+      min: new Date("2026-01-01"),
+      max: new Date("2027-01-01"),
+      noInvalidDate: true,
+    });
+    const zoneArbitrary = fc.constantFrom(
+      CHICAGO,
+      "Europe/London",
+      "Australia/Lord_Howe",
+      "Asia/Kathmandu",
+      "UTC",
+    );
+    fc.assert(
+      fc.property(instantArbitrary, zoneArbitrary, (instant, zone) => {
+        const startedAt = instant.toISOString();
+        const { date, time } = getWallClock(startedAt, zone);
+        expect(
+          setStartTime(setStartDate(buildDraft([], { startedAt }), zone, date), zone, time).startedAt,
+        ).toBe(startedAt);
+      }),
+      SEED,
+    );
+  });
+});
