@@ -8,6 +8,7 @@ import {
   summarizeAreas,
   type GoalProgress,
   type GoalTrend,
+  type MeasuredGoal,
   type Period,
   type Progress,
   type ProgressQuery,
@@ -37,7 +38,7 @@ function resolveQuery(
 export async function listGoalProgress(
   { store }: ServiceContext,
   membership: CallerMembership,
-  goals: GoalRecord[],
+  goals: (MeasuredGoal & { createdAt: Date })[],
   bounds: EntryBounds,
 ): Promise<GoalProgress[]> {
   const goalIds = goals.map((goal) => goal.id);

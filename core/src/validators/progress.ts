@@ -1,9 +1,16 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import type { Endpoint } from "./endpoint";
-import { createDateField, createTextField, dateSchema, idField, instantSchema } from "./fields";
-import { goalStatusSchema } from "./goals";
-import { locationTypeSchema } from "./sessions";
+import {
+  areaScopeField,
+  createDateField,
+  createTextField,
+  dateSchema,
+  idField,
+  instantSchema,
+} from "./fields";
+import { goalSchema, goalStatusSchema } from "./goals";
+import { locationTypeSchema, nextStepsSchema } from "./sessions";
 
 export const progressWindowSchema = z.enum(["4w", "3m", "all"], "Window must be 4w, 3m or all.");
 export type ProgressWindow = z.infer<typeof progressWindowSchema>;
@@ -100,8 +107,36 @@ export const progressSchema = z.object({
 });
 export type Progress = z.infer<typeof progressSchema>;
 
+const trackedGoalSchema = z.object({ goal: goalSchema, progress: goalProgressSchema });
+export type TrackedGoal = z.infer<typeof trackedGoalSchema>;
+
+export const reviewRequestSchema = z
+  .object({
+    from: startDateField,
+    to: endDateField,
+    areaKeys: areaScopeField.default([]).describe("Empty means all of the caller's areas."),
+  })
+  .refine(({ from, to }) => from <= to, DATE_ORDER_ISSUE);
+export type ReviewRequest = z.output<typeof reviewRequestSchema>;
+
+const sessionTimeSchema = z.object({
+  authorId: idField.nullable(),
+  authorName: z.string(),
+  locationType: locationTypeSchema,
+  sessionCount: z.int(),
+  minutes: z.int(),
+});
+
+export const reviewSchema = z.object({
+  period: z.object({ from: dateSchema, to: dateSchema }),
+  goals: z.array(trackedGoalSchema).describe("Status and latest entries are as at the end of the period."),
+  sessionTime: z.array(sessionTimeSchema),
+  nextSteps: z.array(nextStepsSchema),
+});
+export type Review = z.infer<typeof reviewSchema>;
+
 /** Stays on the phone: it is printed or shared, and never sent to the server. */
-export const familyStatementField = createTextField("The family's words", { max: LIMITS.longText });
+export const familyStatementField = createTextField("Your words", { max: LIMITS.longText });
 
 export const progressEndpoints = {
   getProgress: {
@@ -111,5 +146,13 @@ export const progressEndpoints = {
       "Returns the trend and chart points of each goal in the caller's areas, and a summary per area, over `window` (4 weeks by default) or from `from` to `to`.",
     query: progressQuerySchema,
     response: progressSchema,
+  },
+  getReview: {
+    method: "POST",
+    path: "/children/:id/review",
+    summary:
+      "Returns the data of a review pack for the given dates and areas. It changes nothing; POST keeps the areas out of the URL.",
+    body: reviewRequestSchema,
+    response: reviewSchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -3,4 +3,6 @@ export * from "./calendarDays";
 export * from "./entrySeries";
 export * from "./goalProgress";
 export * from "./period";
+export * from "./queuedEntries";
+export * from "./review";
 export * from "./trend";

@@ -16,7 +16,7 @@ const TAGS_BY_TREND: Record<GoalTrend["trend"], TrendTag> = {
   "not-enough-data": { label: "Not enough data", tone: "neutral", icon: "hourglass-outline" },
 };
 
-const WORSE_THAN_BASELINE_TAG: TrendTag = {
+export const WORSE_THAN_BASELINE_TAG: TrendTag = {
   label: "Worse than baseline",
   tone: "warning",
   icon: "alert-circle-outline",

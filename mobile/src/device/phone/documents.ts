@@ -1,29 +1,58 @@
+import { MINUTE_MS } from "@inchstones/core";
+import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import type { DocumentOutput, SharedFile } from "../types/documents";
 
+/** In points. iOS takes its page margins from this option, and Android from the HTML's `@page` rule. */
+const IOS_PAGE_MARGINS = { top: 45, right: 45, bottom: 45, left: 45 };
+/** iOS rejects with this code when the user closes the print dialog. */
+const PRINT_CANCELLED_CODE = "ERR_PRINT_INCOMPLETE";
+/** On Android, `shareAsync` resolves when the chooser returns, which can be before the receiving app reads the file. */
+const ANDROID_DELETE_DELAY_MS = 5 * MINUTE_MS;
+
+async function printHtml(html: string): Promise<void> {
+  try {
+    await printAsync({ html, margins: IOS_PAGE_MARGINS });
+  } catch (error) {
+    if ((error as { code?: string }).code !== PRINT_CANCELLED_CODE) throw error;
+  }
+}
+
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) directory.delete();
+}
+
 export function createDocumentOutput(): DocumentOutput {
-  const directory = new Directory(Paths.cache, "shared");
+  const rootDirectory = new Directory(Paths.cache, "shared");
+  // Removes the files of a previous run that ended before it could delete them.
+  deleteDirectory(rootDirectory);
 
   async function shareFile(
     { fileName, mimeType }: SharedFile,
     writeFile: (file: File) => unknown,
   ): Promise<void> {
-    directory.create({ idempotent: true });
-    const file = new File(directory, fileName);
+    // One directory per share, so that a delayed deletion cannot remove a later file of the same name.
+    const directory = new Directory(rootDirectory, randomUUID());
+    directory.create({ intermediates: true });
     try {
+      const file = new File(directory, fileName);
       await writeFile(file);
       await shareAsync(file.uri, { mimeType });
-    } finally {
-      directory.delete();
+    } catch (error) {
+      deleteDirectory(directory);
+      throw error;
     }
+    if (Platform.OS === "android") setTimeout(() => deleteDirectory(directory), ANDROID_DELETE_DELAY_MS);
+    else deleteDirectory(directory);
   }
 
   return {
-    printHtml: (html) => printAsync({ html }),
+    printHtml,
     shareText: (file, text) => shareFile(file, (target) => target.write(text)),
     shareDownload: (file, url, headers) =>
-      shareFile(file, (target) => File.downloadFileAsync(url, target, { headers, idempotent: true })),
+      shareFile(file, (target) => File.downloadFileAsync(url, target, { headers })),
   };
 }

@@ -1,6 +1,83 @@
+import { groupByCareArea, type Goal } from "@inchstones/core";
 import type { ReactNode } from "react";
-import { Page } from "../../components/Page";
+import { AppText } from "../../components/AppText";
+import { IconButton } from "../../components/IconButton";
+import { ListPage, Page } from "../../components/Page";
+import { QueryContent } from "../../components/QueryContent";
+import { Section } from "../../components/Section";
+import { StatusMessage } from "../../components/StatusMessage";
+import { useCareAreas } from "../../hooks/useCareAreas";
+import { usePermission } from "../../hooks/useChildren";
+import { useRefresh } from "../../hooks/useEndpoint";
+import { useGoals } from "../../hooks/useGoals";
+import { useSessionDetailList } from "../../hooks/useSessions";
+import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import { GoalEntryCard } from "./GoalEntryCard";
+import { GoalOverview } from "./GoalOverview";
 
-export function GoalProgressScreen(): ReactNode {
-  return <Page title="GoalDetail" />;
+function GoalDetail({ goal }: { goal: Goal }): ReactNode {
+  const { childId, id: goalId } = goal;
+  const navigation = useAppNavigation();
+  const sessionsQuery = useSessionDetailList(childId, { goalId });
+  const [areaGroup] = groupByCareArea([goal], useCareAreas());
+  const canManageGoals = usePermission("manageGoals");
+  const canLogSession = usePermission("logSession") && goal.status === "active";
+  const refreshData = useRefresh(childId);
+
+  return (
+    <ListPage
+      title={goal.title}
+      subtitle={areaGroup?.heading}
+      titleAction={
+        canManageGoals && (
+          <IconButton
+            label="Edit goal"
+            icon="create-outline"
+            onPress={() => navigation.navigate("GoalEditor", { childId, goalId })}
+          />
+        )
+      }
+      addAction={
+        canLogSession && {
+          label: "Log session",
+          onPress: () => navigation.navigate("LogSession", { childId, goalIds: [goalId] }),
+        }
+      }
+      onRefresh={refreshData}
+      items={sessionsQuery.data ?? []}
+      virtualization={{ initialNumToRender: 2 }}
+      pager={sessionsQuery}
+      renderItem={(session) => <GoalEntryCard goal={goal} session={session} />}
+      emptyContent={
+        <QueryContent query={sessionsQuery}>
+          {() => <AppText tone="neutral">Each session logged for this goal will appear here.</AppText>}
+        </QueryContent>
+      }
+    >
+      {goal.description ? <AppText>{goal.description}</AppText> : null}
+      <GoalOverview goal={goal} />
+      <Section title="Entries" />
+    </ListPage>
+  );
+}
+
+export function GoalProgressScreen({ route }: ScreenProps<"GoalDetail">): ReactNode {
+  const goalsQuery = useGoals(route.params.childId);
+  const goal = goalsQuery.data?.goals.find(({ id }) => id === route.params.goalId);
+  if (goal) return <GoalDetail goal={goal} />;
+
+  return (
+    <Page>
+      <QueryContent query={goalsQuery}>
+        {() => (
+          <StatusMessage
+            icon="lock-closed-outline"
+            tone="neutral"
+            title="This goal isn't shared with you"
+            message="The circle owner chooses which areas you can see."
+          />
+        )}
+      </QueryContent>
+    </Page>
+  );
 }

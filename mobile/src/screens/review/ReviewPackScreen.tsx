@@ -1,6 +1,94 @@
-import type { ReactNode } from "react";
-import { Page } from "../../components/Page";
+import { getTrailingPeriod } from "@inchstones/core";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { AppText } from "../../components/AppText";
+import { Notice } from "../../components/Notice";
+import { ListPage } from "../../components/Page";
+import { QueryStatus } from "../../components/QueryContent";
+import { Section } from "../../components/Section";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useQueuedRevisions } from "../../hooks/useSessionQueue";
+import { CHART_LIST_VIRTUALIZATION } from "../progress/goalListItems";
+import { GoalProgressCard } from "../progress/GoalProgressCard";
+import { PackActions } from "./PackActions";
+import { PackOptionFields } from "./PackOptionFields";
+import { parsePackOptions, type PackOptions } from "./packOptions";
+import { PackSectionView } from "./PackSectionView";
+import { addFamilyStatement, GOALS_SECTION_TITLE, type PackSection, type ReviewPack } from "./reviewPack";
+import { useReviewPack } from "./useReviewPack";
+
+interface PreviewItem {
+  id: string;
+  element: ReactElement;
+}
+
+function buildSectionItem(section: PackSection): PreviewItem {
+  return { id: section.title, element: <PackSectionView section={section} /> };
+}
+
+function listPreviewItems({
+  title,
+  subtitle,
+  openingSections,
+  goals,
+  closingSections,
+}: ReviewPack): PreviewItem[] {
+  return [
+    {
+      id: "title",
+      element: <Notice tone="accent" icon="document-text-outline" title={title} message={subtitle} />,
+    },
+    ...openingSections.map(buildSectionItem),
+    ...(goals.length > 0 ? [buildSectionItem({ title: GOALS_SECTION_TITLE })] : []),
+    ...goals.map((goal) => ({ id: goal.id, element: <GoalProgressCard item={goal} notes={goal.notes} /> })),
+    ...closingSections.map(buildSectionItem),
+  ];
+}
 
 export function ReviewPackScreen(): ReactNode {
-  return <Page title="ReviewPack" />;
+  const child = useCurrentChild();
+  const [options, setOptions] = useState<PackOptions>(() => ({
+    ...getTrailingPeriod({ months: 3 }, child.timeZone, new Date()),
+    areaChoice: "all",
+    statement: "",
+  }));
+  const { request, statement, errors } = parsePackOptions(options);
+  const query = useReviewPack(request);
+  const hasUnsentWork = useQueuedRevisions(child.id).length > 0;
+  useDiscardGuard(options.statement.trim() !== "");
+
+  const pack = query.data;
+  const completePack = pack && statement !== undefined ? addFamilyStatement(pack, statement) : undefined;
+
+  return (
+    <ListPage
+      title="Review pack"
+      subtitle="For a school plan, a funding review or a new therapist."
+      items={pack ? listPreviewItems(pack) : []}
+      virtualization={CHART_LIST_VIRTUALIZATION}
+      renderItem={({ element }) => element}
+      emptyContent={
+        request ? (
+          <QueryStatus query={query} />
+        ) : (
+          <AppText tone="neutral">Check the dates and areas above to see the pack.</AppText>
+        )
+      }
+      footer={<PackActions pack={completePack} />}
+    >
+      <PackOptionFields
+        options={options}
+        errors={errors}
+        onChange={(changes) => setOptions((current) => ({ ...current, ...changes }))}
+      />
+      {hasUnsentWork && (
+        <Notice
+          tone="warning"
+          icon="cloud-upload-outline"
+          message="Some work is only on this phone. The pack will include it once it has been sent."
+        />
+      )}
+      <Section title="Preview" />
+    </ListPage>
+  );
 }

@@ -1,0 +1,53 @@
+import type { GoalProgress, ProgressPoint } from "../../validators/progress";
+import type { SessionRevision } from "../../validators/sessions";
+import { calculateLatestResult, RECENT_ENTRY_COUNT, type MeasuredGoal } from "./goalProgress";
+
+/** The entries for `goalId` in revisions that the server has not acknowledged. */
+export function listQueuedPoints(goalId: string, revisions: SessionRevision[]): ProgressPoint[] {
+  return revisions.flatMap((revision) => {
+    if (revision.deleted) return [];
+    const entry = revision.entries.find((candidate) => candidate.goalId === goalId);
+    return entry ? [{ sessionId: revision.id, startedAt: revision.startedAt, value: entry.value }] : [];
+  });
+}
+
+/** Each revision replaces or removes its session's point. The result is in the server's order. */
+export function mergeQueuedPoints(
+  goalId: string,
+  points: ProgressPoint[],
+  revisions: SessionRevision[],
+): ProgressPoint[] {
+  const revisedSessionIds = new Set(revisions.map(({ id }) => id));
+  return points
+    .filter(({ sessionId }) => !revisedSessionIds.has(sessionId))
+    .concat(listQueuedPoints(goalId, revisions))
+    .sort(
+      (a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt) || (a.sessionId < b.sessionId ? -1 : 1),
+    );
+}
+
+/**
+ * Applies `revisions` to the points and the latest result. The trend and the location averages stay as the
+ * server computed them, because they need every entry and `points` may be thinned.
+ */
+export function applyQueuedRevisions(
+  goal: MeasuredGoal,
+  progress: GoalProgress,
+  revisions: SessionRevision[],
+  periodStart: Date | null,
+): GoalProgress {
+  const mergedPoints = mergeQueuedPoints(goal.id, progress.points, revisions);
+  const points = mergedPoints.filter(({ startedAt }) => !periodStart || new Date(startedAt) >= periodStart);
+  const recentPoints = mergeQueuedPoints(goal.id, progress.recentPoints, revisions).slice(
+    -RECENT_ENTRY_COUNT,
+  );
+  const firstPointAt = mergedPoints[0]?.startedAt ?? progress.trackedSince;
+  return {
+    ...progress,
+    ...calculateLatestResult(goal, recentPoints),
+    entryCount: progress.entryCount + points.length - progress.points.length,
+    trackedSince: firstPointAt < progress.trackedSince ? firstPointAt : progress.trackedSince,
+    points,
+    recentPoints,
+  };
+}

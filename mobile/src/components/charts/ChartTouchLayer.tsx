@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { RADII, SIZES } from "../../theme";
+import type { ChartPoint } from "./chartGeometry";
+
+const TOUCH_RADIUS = SIZES.largeControl / 2;
+
+interface ChartTouchLayerProps {
+  points: ChartPoint[];
+  color: string;
+  onPressPoint(sessionId: string): void;
+}
+
+/** Gives a touch to the nearest point within a thumb's reach, since targets of their own would overlap. */
+export function ChartTouchLayer({ points, color, onPressPoint }: ChartTouchLayerProps): ReactNode {
+  const [pressedPoint, setPressedPoint] = useState<ChartPoint>();
+
+  function findNearestPoint({ nativeEvent }: GestureResponderEvent): ChartPoint | undefined {
+    const distances = points.map(({ x, y }) =>
+      Math.hypot(x - nativeEvent.locationX, y - nativeEvent.locationY),
+    );
+    const minDistance = Math.min(...distances);
+    return minDistance <= TOUCH_RADIUS ? points[distances.indexOf(minDistance)] : undefined;
+  }
+
+  function highlightPoint(event: GestureResponderEvent): void {
+    setPressedPoint(findNearestPoint(event));
+  }
+
+  function releasePoint(event: GestureResponderEvent): void {
+    const point = findNearestPoint(event);
+    setPressedPoint(undefined);
+    if (point) onPressPoint(point.sessionId);
+  }
+
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onStartShouldSetResponder={(event) => findNearestPoint(event) !== undefined}
+      onResponderGrant={highlightPoint}
+      onResponderMove={highlightPoint}
+      onResponderRelease={releasePoint}
+      onResponderTerminate={() => setPressedPoint(undefined)}
+    >
+      {pressedPoint && (
+        <View
+          style={[styles.highlight, { left: pressedPoint.x, top: pressedPoint.y, backgroundColor: color }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  highlight: {
+    position: "absolute",
+    width: 2 * TOUCH_RADIUS,
+    height: 2 * TOUCH_RADIUS,
+    margin: -TOUCH_RADIUS,
+    borderRadius: RADII.pill,
+    opacity: 0.2,
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,66 @@
+import { useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { describeChart, describeChartScale } from "../../format/progress";
+import { getAreaStyle, usePalette } from "../../theme";
+import { AppText } from "../AppText";
+import { Column } from "../Layout";
+import type { ChartData } from "./chartAxes";
+import { buildChartGeometry } from "./chartGeometry";
+import { ChartGuides } from "./ChartGuides";
+import { ChartSeries } from "./ChartSeries";
+import { ChartTouchLayer } from "./ChartTouchLayer";
+
+const CHART_HEIGHT = 210;
+const FONT_SIZE = 12;
+const MAX_FONT_SCALE = 1.4;
+
+interface GoalChartProps {
+  data: ChartData;
+  onPressPoint(sessionId: string): void;
+}
+
+/** A goal's chart and the sentence that says the same. It is drawn after layout, so it never delays a screen. */
+export function GoalChart({ data, onPressPoint }: GoalChartProps): ReactNode {
+  const color = usePalette().tones[getAreaStyle(data.goal.areaKey).tone].solid;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const height = CHART_HEIGHT * fontScale;
+  const [width, setWidth] = useState<number>();
+  const geometry = useMemo(
+    () => (width ? buildChartGeometry(data, { width, height, fontSize: FONT_SIZE * fontScale }) : undefined),
+    [data, width, height, fontScale],
+  );
+  const scaleText = describeChartScale(data.goal, data.progress);
+
+  return (
+    <Column gap="sm">
+      {scaleText ? (
+        <AppText variant="small" tone="neutral">
+          {scaleText}
+        </AppText>
+      ) : null}
+      {data.progress.points.length > 0 && (
+        <View
+          accessible
+          role="img"
+          aria-label={`Chart of ${data.goal.title}`}
+          style={{ height }}
+          // A hidden screen reports a width of 0; keeping the last width avoids redrawing on return.
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+        >
+          {geometry && (
+            <>
+              <View aria-hidden style={styles.drawing}>
+                <ChartGuides geometry={geometry} />
+                <ChartSeries geometry={geometry} color={color} />
+              </View>
+              <ChartTouchLayer points={geometry.points} color={color} onPressPoint={onPressPoint} />
+            </>
+          )}
+        </View>
+      )}
+      <AppText>{describeChart(data.goal, data.progress, data.timeZone)}</AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ drawing: { flex: 1, overflow: "hidden", pointerEvents: "none" } });

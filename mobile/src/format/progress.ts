@@ -1,0 +1,116 @@
+import {
+  calculatePercentOfTarget,
+  getGoalDirection,
+  LOCATION_LABELS,
+  MIN_TREND_ENTRIES,
+  roundPercentForDisplay,
+  type Goal,
+  type GoalProgress,
+  type LocationAverage,
+  type TargetChange,
+} from "@inchstones/core";
+import { formatDate } from "./dates";
+import { formatCount, formatGoalValue, formatNumber } from "./numbers";
+
+export function formatPercent(percent: number): string {
+  return `${formatNumber(roundPercentForDisplay(percent))}%`;
+}
+
+export function formatPercentOfTarget(percent: number | null): string {
+  return percent === null ? "No entries yet" : `${formatPercent(percent)} of target`;
+}
+
+export function formatEntryCount(entryCount: number): string {
+  return formatCount(entryCount, "entry", "entries");
+}
+
+/** Leaves out a count's unit, which can be 30 characters long. */
+export function formatShortValue({ measureType }: Goal, value: number): string {
+  return formatGoalValue({ measureType, unit: "" }, value);
+}
+
+export function describeGoalRange(goal: Goal): string {
+  const deadline = goal.targetDate ? ` by ${formatDate(goal.targetDate)}` : "";
+  const target = formatGoalValue(goal, goal.target);
+  if (getGoalDirection(goal) === "maintain") return `Target: stay at or above ${target}${deadline}`;
+  return `From ${formatGoalValue(goal, goal.baseline)} to a target of ${target}${deadline}`;
+}
+
+/** What the axis cannot say: a count's unit, the direction, and that points are thinned. Empty if none applies. */
+export function describeChartScale(goal: Goal, { points, entryCount }: GoalProgress): string {
+  if (points.length === 0) return "";
+  return [
+    goal.measureType === "count" && goal.unit && `Number of ${goal.unit}`,
+    getGoalDirection(goal) === "lower" && "Lower is better",
+    points.length < entryCount && "Showing the highs and lows",
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+function describeMovement(goal: Goal, { trend, certainty, worseThanBaseline, points }: GoalProgress): string {
+  if (trend === "steady") {
+    if (points.every(({ value }) => calculatePercentOfTarget(goal, value) === 100))
+      return "are all at target";
+    // Percent of target stays at 0 below the baseline, so a steady slope there does not mean steady values.
+    return worseThanBaseline ? "are no nearer the target" : "show little change in progress overall";
+  }
+  const direction = trend === "improving" ? "towards" : "away from";
+  return certainty === "clear"
+    ? `are moving ${direction} the target`
+    : `lean ${direction} the target, though that could be ordinary ups and downs`;
+}
+
+function describePeriodEntries(goal: Goal, progress: GoalProgress): string {
+  if (progress.points.length === 0) return "Nothing was logged for this goal in this period.";
+
+  const values = progress.points.map(({ value }) => value);
+  const lowest = formatGoalValue(goal, Math.min(...values));
+  const highest = formatGoalValue(goal, Math.max(...values));
+  const range = lowest === highest ? `at ${lowest}` : `between ${lowest} and ${highest}`;
+  const summary = `This period has ${formatEntryCount(progress.entryCount)}, ${range}.`;
+  return progress.trend === "not-enough-data"
+    ? `${summary} A trend needs at least ${MIN_TREND_ENTRIES} entries, over more than one day.`
+    : `${summary} They ${describeMovement(goal, progress)}.`;
+}
+
+/** The chart in words. */
+export function describeChart(goal: Goal, progress: GoalProgress, timeZone: string): string {
+  const periodText = describePeriodEntries(goal, progress);
+  const latest = progress.recentPoints.at(-1);
+  if (!latest) return periodText;
+
+  const side = latest.value < goal.baseline ? "below" : "above";
+  const comparison = progress.worseThanBaseline
+    ? `, ${side} the baseline of ${formatGoalValue(goal, goal.baseline)}`
+    : "";
+  const latestText = `${formatGoalValue(goal, latest.value)} on ${formatDate(latest.startedAt, timeZone)}`;
+  return `The latest entry was ${latestText}${comparison}. ${periodText}`;
+}
+
+/** For a goal whose latest entry is at target. */
+export function describeRecentAtTarget({ recentAtTarget, recentPoints }: GoalProgress): string {
+  if (recentPoints.length === 1) return "There is only one session so far, and it was at target.";
+  const verb = recentAtTarget === 1 ? "was" : "were";
+  return `${formatNumber(recentAtTarget)} of the last ${formatNumber(recentPoints.length)} sessions ${verb} at target.`;
+}
+
+export function describeTargetChange(goal: Goal, change: TargetChange): string {
+  const fields = [
+    { name: "Target", previous: change.previousTarget, current: change.target },
+    { name: "Baseline", previous: change.previousBaseline, current: change.baseline },
+  ];
+  return fields
+    .filter(({ previous, current }) => previous !== current)
+    .map(
+      ({ name, previous, current }) =>
+        `${name} changed from ${formatGoalValue(goal, previous)} to ${formatGoalValue(goal, current)}.`,
+    )
+    .join(" ");
+}
+
+export function describeLocationAverage(goal: Goal, average: LocationAverage): string {
+  const location = LOCATION_LABELS[average.locationType];
+  if (average.averageValue === null) return `${location}: no entries`;
+  return `${location} ${formatGoalValue(goal, average.averageValue)} (${formatEntryCount(average.entryCount)})`;
+}

@@ -1,0 +1,35 @@
+import { LOCATION_LABELS, type Goal } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { AppText } from "../../components/AppText";
+import { Icon } from "../../components/Icon";
+import { Column, Row } from "../../components/Layout";
+import { Panel } from "../../components/Panel";
+import { SyncStateTag } from "../../components/SyncStateTag";
+import { formatDay } from "../../format/dates";
+import { useCurrentChild } from "../../hooks/useChildren";
+import type { LocalSession } from "../../hooks/useSessions";
+import { EntryValue } from "../sessions/EntryValue";
+import { useOpenSession } from "./useOpenSession";
+
+export function GoalEntryCard({ goal, session }: { goal: Goal; session: LocalSession }): ReactNode {
+  const { timeZone } = useCurrentChild();
+  const openSession = useOpenSession(goal.childId);
+  const entry = session.entries.find(({ goalId }) => goalId === goal.id);
+  if (!entry) return null;
+
+  return (
+    <Panel onPress={() => openSession(session.id)}>
+      <Row>
+        <Column fill gap="xs">
+          <AppText variant="small" tone="neutral">
+            {formatDay(session.startedAt, timeZone)} · {LOCATION_LABELS[session.locationType]} ·{" "}
+            {session.authorName}
+          </AppText>
+          <EntryValue goal={goal} entry={{ ...entry, voided: entry.voided || session.voided }} />
+          <SyncStateTag syncState={session.syncState} />
+        </Column>
+        <Icon name="chevron-forward" size={18} />
+      </Row>
+    </Panel>
+  );
+}

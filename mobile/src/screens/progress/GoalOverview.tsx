@@ -1,0 +1,67 @@
+import {
+  calculateLatestResult,
+  DEFAULT_PROGRESS_WINDOW,
+  listQueuedPoints,
+  mergeQueuedPoints,
+  type Goal,
+} from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { GoalChart } from "../../components/charts/GoalChart";
+import { WORSE_THAN_BASELINE_TAG } from "../../components/charts/trendTagList";
+import { TrendTags } from "../../components/charts/TrendTags";
+import { Panel } from "../../components/Panel";
+import { QueryStatus } from "../../components/QueryContent";
+import { StatusTag } from "../../components/StatusTag";
+import { useCurrentChild, usePermission } from "../../hooks/useChildren";
+import { useProgress } from "../../hooks/useProgress";
+import { useQueuedRevisions } from "../../hooks/useSessionQueue";
+import { GoalHeadline } from "./GoalHeadline";
+import { AchievementSuggestion, GoalStatusActions } from "./GoalStatusActions";
+import { LocationAverages } from "./LocationAverages";
+import { TargetHistory } from "./TargetHistory";
+import { UnsentEntriesNotice } from "./UnsentEntriesNotice";
+import { useOpenSession } from "./useOpenSession";
+import { WindowChips } from "./WindowChips";
+
+/** Everything on Goal Detail above the list of entries. */
+export function GoalOverview({ goal }: { goal: Goal }): ReactNode {
+  const { timeZone } = useCurrentChild();
+  const [window, setWindow] = useState(DEFAULT_PROGRESS_WINDOW);
+  const query = useProgress(window);
+  const revisions = useQueuedRevisions(goal.childId);
+  const canManageGoals = usePermission("manageGoals");
+  const openSession = useOpenSession(goal.childId);
+
+  const chart = query.data?.find((candidate) => candidate.goal.id === goal.id);
+  // The goal carries its own latest entry, so the headline also shows for a window that is not cached.
+  const storedPoints = goal.latestEntry ? [goal.latestEntry] : [];
+  const latest =
+    chart?.progress ?? calculateLatestResult(goal, mergeQueuedPoints(goal.id, storedPoints, revisions));
+
+  return (
+    <>
+      <WindowChips value={window} onChange={setWindow} />
+      {chart?.progress.suggestAchieved && <AchievementSuggestion goal={goal} progress={chart.progress} />}
+      <Panel>
+        <GoalHeadline goal={goal} latestPercent={latest.latestPercent} />
+        {chart ? (
+          <>
+            <TrendTags progress={chart.progress} />
+            <GoalChart data={chart} onPressPoint={openSession} />
+          </>
+        ) : (
+          <>
+            {latest.worseThanBaseline && <StatusTag {...WORSE_THAN_BASELINE_TAG} />}
+            <QueryStatus query={query} />
+          </>
+        )}
+        {listQueuedPoints(goal.id, revisions).length > 0 && <UnsentEntriesNotice />}
+      </Panel>
+      {chart && <LocationAverages goal={goal} progress={chart.progress} />}
+      <TargetHistory goal={goal} timeZone={timeZone} />
+      {canManageGoals && (
+        <GoalStatusActions goal={goal} isSuggestionShown={chart?.progress.suggestAchieved ?? false} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  calculatePercentOfTarget,
+  LOCATION_LABELS,
+  type Goal,
+  type LocationAverage,
+  type TrackedGoal,
+} from "@inchstones/core";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { AppText } from "../../components/AppText";
+import { ProgressBar } from "../../components/charts/ProgressBar";
+import { Column, Row } from "../../components/Layout";
+import { Panel } from "../../components/Panel";
+import { Section } from "../../components/Section";
+import { describeLocationAverage, formatEntryCount, formatShortValue } from "../../format/progress";
+import { getAreaStyle } from "../../theme";
+
+const MIN_COLUMN_WIDTH = 56;
+
+function LocationColumn({ goal, average }: { goal: Goal; average: LocationAverage }): ReactNode {
+  const { locationType, averageValue, entryCount } = average;
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <Column
+      accessible
+      role="group"
+      aria-label={describeLocationAverage(goal, average)}
+      gap="xs"
+      style={[styles.column, { flexBasis }]}
+    >
+      <AppText variant="small">{LOCATION_LABELS[locationType]}</AppText>
+      <AppText variant="label">{averageValue === null ? "–" : formatShortValue(goal, averageValue)}</AppText>
+      <ProgressBar
+        percent={averageValue === null ? 0 : calculatePercentOfTarget(goal, averageValue)}
+        tone={averageValue === null ? "neutral" : getAreaStyle(goal.areaKey).tone}
+      />
+      <AppText variant="small" tone="neutral">
+        {formatEntryCount(entryCount)}
+      </AppText>
+    </Column>
+  );
+}
+
+export function LocationAverages({ goal, progress }: TrackedGoal): ReactNode {
+  if (progress.locationAverages.every(({ entryCount }) => entryCount === 0)) return null;
+  return (
+    <Section title="Does it carry over?" description="The average in each place over this period.">
+      <Panel>
+        <Row wrap style={styles.columns}>
+          {progress.locationAverages.map((average) => (
+            <LocationColumn key={average.locationType} goal={goal} average={average} />
+          ))}
+        </Row>
+      </Panel>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ columns: { alignItems: "flex-start" }, column: { flexGrow: 1 } });

@@ -1,0 +1,24 @@
+import { calculateGoalTotals, groupByCareArea, type CareArea, type GoalTrend } from "@inchstones/core";
+import type { Table } from "../../components/charts/table";
+import { formatNumber } from "../../format/numbers";
+import { formatPercent } from "../../format/progress";
+
+export const AREA_TABLE_NOTE = "The average is of each goal's latest percent of target.";
+
+/** Totals are taken per heading, because "Other" can hold the goals of several inactive areas. */
+export function buildAreaTable(goals: GoalTrend[], areas: CareArea[]): Table {
+  const unarchivedGoals = goals.filter(({ status }) => status !== "archived");
+  return {
+    labelHeading: "Area",
+    valueHeadings: ["Active", "Achieved", "Average"],
+    rows: groupByCareArea(unarchivedGoals, areas).map(({ area, heading, items }) => {
+      const { active, achieved, averagePercent } = calculateGoalTotals(items);
+      const average = averagePercent === null ? "–" : formatPercent(averagePercent);
+      return {
+        label: area?.plainName ?? heading,
+        detail: area?.clinicalTerm,
+        values: [formatNumber(active), formatNumber(achieved), average],
+      };
+    }),
+  };
+}

@@ -1,0 +1,19 @@
+import { groupByCareArea, type CareArea } from "@inchstones/core";
+import type { ChartData } from "../../components/charts/chartAxes";
+
+export interface GoalListItem {
+  id: string;
+  areaHeading: string;
+  chart: ChartData;
+}
+
+/** A chart is slow to mount, so lists render only those near the viewport, one per batch. */
+export const CHART_LIST_VIRTUALIZATION = { initialNumToRender: 1, maxToRenderPerBatch: 1, windowSize: 3 };
+
+/** Orders `charts` by care area. */
+export function buildGoalListItems(charts: ChartData[], areas: CareArea[]): GoalListItem[] {
+  const keyedCharts = charts.map((chart) => ({ areaKey: chart.goal.areaKey, chart }));
+  return groupByCareArea(keyedCharts, areas).flatMap(({ heading, items }) =>
+    items.map(({ chart }) => ({ id: chart.goal.id, areaHeading: heading, chart })),
+  );
+}

@@ -1,0 +1,100 @@
+import type { Table, TableRow } from "../../components/charts/table";
+import { describeChartScale } from "../../format/progress";
+import type { Paragraph } from "../progress/ParagraphList";
+import { renderChartSvg } from "./chartSvg";
+import { markup, type Markup } from "./markup";
+import { GOALS_SECTION_TITLE, type PackGoal, type PackSection, type ReviewPack } from "./reviewPack";
+
+// `@page` names no size, so the layout follows the paper that the print dialog chooses.
+const STYLESHEET = markup`
+  @page { margin: 16mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
+  body { margin: 0; color: #000; background: #fff; overflow-wrap: anywhere;
+    font: 10pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; }
+  h1, h2, h3, p { margin: 0; }
+  h1 { font-size: 20pt; }
+  h2 { font-size: 13pt; margin: 16pt 0 4pt; padding-bottom: 2pt; border-bottom: 1.5pt solid #000; }
+  h3 { font-size: 10.5pt; }
+  h2, h3 { break-after: avoid; }
+  article, section, tr, .paragraph { break-inside: avoid; }
+  section.long, section.long .paragraph { break-inside: auto; }
+  article { padding-top: 8pt; }
+  article + article { margin-top: 8pt; border-top: 0.5pt solid #999; }
+  svg { display: block; width: 100%; }
+  table { width: 100%; margin: 4pt 0 8pt; border-collapse: collapse; }
+  th, td { padding: 3pt 0; border-bottom: 0.5pt solid #999; text-align: right; }
+  th:first-child { text-align: left; }
+  th + th { width: 72pt; }
+  thead th, .detail { font-size: 9pt; font-weight: normal; color: #333; }
+  .row { display: flex; justify-content: space-between; align-items: baseline; gap: 12pt; }
+  .result { flex: none; }
+  .tag { margin-left: 4pt; padding: 0.5pt 5pt; border: 0.75pt solid #000; border-radius: 8pt; font-size: 9pt; }
+  .paragraph { margin-top: 6pt; }
+  .paragraph p { white-space: pre-wrap; unicode-bidi: plaintext; }
+`;
+
+/** Keeping a longer section on one page would leave a large gap before it. */
+const MAX_UNBROKEN_CHARACTERS = 1500;
+
+function renderRow({ label, detail, values }: TableRow): Markup {
+  return markup`<tr>
+    <th scope="row"><bdi>${label}</bdi> <span class="detail">${detail}</span></th>
+    ${values.map((value) => markup`<td>${value}</td>`)}
+  </tr>`;
+}
+
+function renderTable({ labelHeading, valueHeadings, rows }: Table): Markup {
+  const headings = [labelHeading, ...valueHeadings].map((heading) => markup`<th scope="col">${heading}</th>`);
+  return markup`<table><thead><tr>${headings}</tr></thead><tbody>${rows.map(renderRow)}</tbody></table>`;
+}
+
+function renderParagraph({ heading, text }: Paragraph): Markup {
+  return markup`<div class="paragraph">${heading && markup`<h3>${heading}</h3>`}<p>${text}</p></div>`;
+}
+
+function renderSection({ title, description, tables = [], paragraphs = [] }: PackSection): Markup {
+  const characterCount = paragraphs.reduce((count, { text }) => count + text.length, 0);
+  return markup`<section class="${characterCount > MAX_UNBROKEN_CHARACTERS && "long"}">
+    <h2>${title}</h2>
+    <p class="detail">${description}</p>
+    ${tables.map(renderTable)}
+    ${paragraphs.map(renderParagraph)}
+  </section>`;
+}
+
+/** The first goal holds the section's heading, so that a page never ends between them. */
+function renderGoal(packGoal: PackGoal, index: number): Markup {
+  const { chart, title, areaHeading, range, headline, tags, sentence, notes } = packGoal;
+  const scaleText = [range, describeChartScale(chart.goal, chart.progress)].filter(Boolean).join(" · ");
+  return markup`<article>
+    ${index === 0 && markup`<h2>${GOALS_SECTION_TITLE}</h2>`}
+    <div class="row"><h3 dir="auto">${title}</h3><strong class="result">${headline}</strong></div>
+    <div class="row">
+      <p class="detail">${areaHeading}</p>
+      <p class="result">${tags.map((tag) => markup`<span class="tag">${tag}</span>`)}</p>
+    </div>
+    <p class="detail">${scaleText}</p>
+    ${chart.progress.points.length > 0 && renderChartSvg(chart)}
+    <p>${sentence}</p>
+    <p class="detail">${notes.join(" ")}</p>
+  </article>`;
+}
+
+/** The document's title becomes the PDF's file name, so it holds nothing about the child. */
+export function renderPackHtml(pack: ReviewPack): string {
+  return markup`<!doctype html>
+    <html lang="en-GB">
+      <head>
+        <meta charset="utf-8">
+        <meta name="viewport" content="width=device-width, initial-scale=1">
+        <title>Inchstones review pack</title>
+        <style>${STYLESHEET}</style>
+      </head>
+      <body>
+        <h1>${pack.title}</h1>
+        <p>${pack.subtitle}</p>
+        ${pack.openingSections.map(renderSection)}
+        ${pack.goals.map(renderGoal)}
+        ${pack.closingSections.map(renderSection)}
+      </body>
+    </html>`.source;
+}

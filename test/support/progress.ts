@@ -1,0 +1,60 @@
+import { calculateGoalProgress, DAY_MS, locationTypeSchema, RECENT_ENTRY_COUNT } from "@inchstones/core";
+import { getTrendDependencies } from "../../backend/src/services/trendDependencies";
+import { buildEntry, logSession, type TestUser } from "./api";
+
+const FIRST_DAY_MS = Date.parse("2026-03-02T10:00:00Z");
+
+export function buildGoal(overrides = {}) {
+  return {
+    id: "goal-1",
+    childId: "child-1",
+    areaKey: "motor",
+    title: "Stack five blocks",
+    measureType: "percent",
+    unit: "",
+    baseline: 20,
+    target: 80,
+    targetDate: null,
+    status: "active",
+    achievedAt: null,
+    history: [],
+    createdAt: new Date(FIRST_DAY_MS).toISOString(),
+    ...overrides,
+  };
+}
+
+/** One point per value. `days` count from 2 March 2026, and default to one a week. */
+export function buildPoints(values: number[], days = values.map((_, index) => 7 * index)) {
+  return values.map((value, index) => ({
+    sessionId: `session-${index}`,
+    startedAt: new Date(FIRST_DAY_MS + days[index] * DAY_MS).toISOString(),
+    value,
+  }));
+}
+
+/** Runs the server's calculation over `points`, which may each carry a `locationType`. */
+export function calculateProgress(goal, points, timeZone = "UTC") {
+  const series = {
+    times: Float64Array.from(points, (point) => Date.parse(point.startedAt)),
+    values: Float64Array.from(points, (point) => point.value),
+    locationIndexes: Uint8Array.from(points, (point) =>
+      locationTypeSchema.options.indexOf(point.locationType ?? "home"),
+    ),
+    getSessionId: (index) => points[index].sessionId,
+  };
+  const firstEntryAt = points.length > 0 ? new Date(points[0].startedAt) : null;
+  return calculateGoalProgress(
+    { ...goal, createdAt: new Date(goal.createdAt) },
+    { series, recentPoints: points.slice(-RECENT_ENTRY_COUNT), firstEntryAt },
+    getTrendDependencies(timeZone),
+  );
+}
+
+export function getInstantDaysAgo(dayCount: number) {
+  return new Date(Date.now() - dayCount * DAY_MS).toISOString();
+}
+
+/** Logs a session with one entry for `goal` through the API. */
+export function logGoalValue(user: TestUser, goal, value: number, startedAt: string, overrides = {}) {
+  return logSession(user, goal.childId, { startedAt, entries: [buildEntry(goal.id, value)], ...overrides });
+}
