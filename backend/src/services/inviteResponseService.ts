@@ -53,8 +53,8 @@ async function lockUsableInvite(
 
   const target = await lockInviteTarget(transaction, unlockedInvite, user);
   const invite = await store.invites.lockInvite(unlockedInvite.id);
+  if (invite?.status === "accepted" || invite?.status === "declined") throw createRefusal("invite-used");
   if (!invite || !target) throw createRefusal("invite-revoked");
-  if (invite.status === "accepted" || invite.status === "declined") throw createRefusal("invite-used");
   if (target.isAlreadyMember) {
     const message = `You don't need this invite: you are already in ${invite.childId ? "circle" : "this organisation"}.`;
     throw createFieldError("code", message, "already-member");

@@ -1,7 +1,7 @@
-import { isDeepStrictEqual } from "node:util";
 import {
   canBecomeOwner,
   hasPermission,
+  isSameAreaScope,
   membershipSchema,
   type Member,
   type MemberChanges,
@@ -86,7 +86,7 @@ export async function listMembers(
 }
 
 function hasSameAccess(a: MembershipRecord, b: MembershipRecord): boolean {
-  return a.access === b.access && isDeepStrictEqual(new Set(a.areaScope), new Set(b.areaScope));
+  return a.access === b.access && isSameAreaScope(a.areaScope, b.areaScope);
 }
 
 export async function updateMember(

@@ -19,6 +19,10 @@ export function convertToAreaChoice(areaScope: string[]): AreaChoice {
   return areaScope.length === 0 ? "all" : areaScope;
 }
 
+export function isSameAreaScope(a: string[], b: string[]): boolean {
+  return a.length === b.length && a.every((key) => b.includes(key));
+}
+
 /** The plain names of the areas in `areaScope`, in the order of `areas`. */
 export function describeAreaScope(areaScope: string[], areas: CareArea[]): string {
   if (areaScope.length === 0) return "All areas";

@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { codeBodySchema } from "./accounts";
 import type { Endpoint } from "./endpoint";
-import { areaScopeField, codeField, emailField, idField, instantSchema } from "./fields";
+import { areaScopeField, emailField, idField, instantSchema } from "./fields";
 import { accessSchema } from "./memberships";
 
 const circleRoleSchema = z.enum(
@@ -68,8 +69,6 @@ export const newInviteSchema = z
   });
 export type NewInvite = NewCircleInvite | NewOrgInvite;
 
-export const inviteCodeSchema = z.object({ code: codeField });
-
 const inviteListSchema = z.object({ invites: z.array(inviteSchema) });
 
 export const inviteEndpoints = {
@@ -103,7 +102,7 @@ export const inviteEndpoints = {
     method: "POST",
     path: "/invites/preview",
     summary: "Shows what an invite is for, without using it up.",
-    body: inviteCodeSchema,
+    body: codeBodySchema,
     response: z.object({ invite: invitePreviewSchema }),
   },
   acceptInvite: {
@@ -111,13 +110,13 @@ export const inviteEndpoints = {
     path: "/invites/accept",
     summary:
       "Accepts an invite. An emailed code confirms the caller's address; a QR code needs a confirmed one.",
-    body: inviteCodeSchema,
+    body: codeBodySchema,
     response: inviteSchema.pick({ childId: true, orgId: true }),
   },
   declineInvite: {
     method: "POST",
     path: "/invites/decline",
     summary: "Declines an invite, which uses it up.",
-    body: inviteCodeSchema,
+    body: codeBodySchema,
   },
 } as const satisfies Record<string, Endpoint>;

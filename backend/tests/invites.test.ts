@@ -1,0 +1,152 @@
+import { DAY_MS, normalizeCode } from "@inchstones/core";
+import { addMember, createChild, createFamily, generateEmail, signUp } from "../../test/support/api";
+import { buildInvite, createQrInvite, sendEmailInvite } from "../../test/support/invites";
+import { createClinic } from "../../test/support/orgs";
+import { describeWithEachStore } from "./support/servers";
+
+describeWithEachStore("creating and revoking invites", (server) => {
+  test("an emailed code is not returned to the inviter", async () => {
+    const { owner, child } = await createFamily(server);
+
+    const { body } = await owner
+      .post("/invites", buildInvite(child.id, { email: generateEmail() }))
+      .expect(201);
+
+    expect(body.invite).not.toHaveProperty("code");
+  });
+
+  test("the pending list omits codes", async () => {
+    const { owner, child } = await createFamily(server);
+    const { code, ...invite } = await createQrInvite(owner, child.id);
+
+    const { body } = await owner.get(`/children/${child.id}/invites`).expect(200);
+
+    expect(body.invites).toEqual([invite]);
+  });
+
+  test("a code is stored only as a hash", async () => {
+    const { owner, child } = await createFamily(server);
+
+    const { code } = await createQrInvite(owner, child.id);
+
+    expect(code).toMatch(/^[0-9A-HJKMNP-TV-Z]{8}$/);
+    expect(JSON.stringify(await server.readTables())).not.toContain(code);
+  });
+
+  test("the mail links to the invite page, with the code in the URL fragment", async () => {
+    const { owner, child } = await createFamily(server);
+
+    const { code, email } = await sendEmailInvite(server, owner, generateEmail(), buildInvite(child.id));
+
+    const [mail] = await server.readMail(email);
+    expect(mail.text).toContain(`https://inchstones.example/open/invite#${normalizeCode(code)}\n`);
+  });
+
+  test("the mail does not name the child", async () => {
+    const { owner, child } = await createFamily(server);
+
+    const { email } = await sendEmailInvite(server, owner, generateEmail(), buildInvite(child.id));
+
+    expect(JSON.stringify(await server.readMail(email))).not.toContain(child.firstName);
+  });
+
+  test.each([
+    "ABCD-2345",
+    "Sam\nABCD-2345\nLee",
+    "Sam\u2028ABCD-2345\u2029Lee",
+    "Sam\r\nBcc: other@example.com",
+  ])("the inviter name %j adds no code line or header", async (displayName) => {
+    const owner = await signUp(server, { displayName });
+    const child = await createChild(owner);
+
+    const { email } = await sendEmailInvite(server, owner, generateEmail(), buildInvite(child.id));
+
+    const [mail] = await server.readMail(email);
+    expect(mail.subject).toBe("You have an invite to Inchstones");
+    expect(mail.text).not.toMatch(/^(ABCD-2345|Bcc:)/m);
+  });
+
+  test("inviting a member is refused, whatever the case and spacing of the address", async () => {
+    const { owner, child } = await createFamily(server);
+    const member = await addMember(server, owner, child.id);
+
+    const { body } = await owner
+      .post("/invites", buildInvite(child.id, { email: ` ${member.email.toUpperCase()} ` }))
+      .expect(409);
+
+    expect(body.error.message).toContain("already in circle");
+  });
+
+  test.each([
+    ["role", { role: "owner" }],
+    ["role", { role: "admin" }],
+    ["access", { access: undefined }],
+    ["areaScope", { areaScope: undefined }],
+    ["areaScope", { areaScope: ["other"] }],
+    ["email", { email: "" }],
+    ["childId", { childId: undefined }],
+    ["childId", { orgId: "00000000-0000-4000-8000-000000000000" }],
+  ])("the error names %s for the input %o", async (field, overrides) => {
+    const { owner, child } = await createFamily(server);
+
+    const { body } = await owner.post("/invites", buildInvite(child.id, overrides)).expect(400);
+
+    expect(body.error.details).toEqual([{ field, message: body.error.message }]);
+  });
+
+  test("a revoked invite leaves the pending list", async () => {
+    const { owner, child } = await createFamily(server);
+    const invite = await createQrInvite(owner, child.id);
+
+    await owner.delete(`/invites/${invite.id}`).expect(204);
+
+    await owner.get(`/children/${child.id}/invites`).expect(200, { invites: [] });
+  });
+
+  test("revoking an accepted invite tells the owner that it is too late", async () => {
+    const { owner, child } = await createFamily(server);
+    const { id, code } = await createQrInvite(owner, child.id);
+    await (await signUp(server)).post("/invites/accept", { code }).expect(200);
+
+    const { body } = await owner.delete(`/invites/${id}`).expect(410);
+
+    expect(body.error.message).toContain("already accepted");
+  });
+
+  test("inviting a member of the roster is refused", async () => {
+    const { admin, org, therapist } = await createClinic(server);
+
+    const { body } = await admin
+      .post("/invites", { orgId: org.id, role: "therapist", email: therapist.email })
+      .expect(409);
+
+    expect(body.error.code).toBe("already-member");
+  });
+
+  describe("with 50 pending invites", () => {
+    let owner, child;
+
+    beforeAll(async () => {
+      ({ owner, child } = await createFamily(server));
+      for (let index = 0; index < 50; index++) await createQrInvite(owner, child.id);
+    });
+
+    test("another invite is refused", async () => {
+      const { body } = await owner.post("/invites", buildInvite(child.id)).expect(409);
+
+      expect(body.error.code).toBe("invite-limit");
+    });
+
+    test("the owner's other child has its own limit", async () => {
+      const sibling = await createChild(owner);
+
+      await owner.post("/invites", buildInvite(sibling.id)).expect(201);
+    });
+
+    test("expired invites do not count", async () => {
+      server.clock.advanceTime(7 * DAY_MS);
+
+      await owner.post("/invites", buildInvite(child.id)).expect(201);
+    });
+  });
+});
