@@ -5,8 +5,8 @@ import { ChipGroup, ChoiceChip } from "../Chips";
 import { Column, Row } from "../Layout";
 import { Field } from "./Field";
 
-const LABEL = "Areas they can see";
-const SCOPED_HINT =
+const DEFAULT_LABEL = "Areas they can see";
+const DEFAULT_SCOPED_HINT =
   "Goals and sessions in other areas stay hidden from them. The board and the child's details are shared with the whole circle.";
 
 const MODE_OPTIONS = [
@@ -19,9 +19,19 @@ interface AreaScopeFieldProps {
   value: AreaChoice;
   onChange(value: AreaChoice): void;
   error?: string;
+  label?: string;
+  /** Shown while only some areas are selected. */
+  scopedHint?: string;
 }
 
-export function AreaScopeField({ areas, value, onChange, error }: AreaScopeFieldProps): ReactNode {
+export function AreaScopeField({
+  areas,
+  value,
+  onChange,
+  error,
+  label = DEFAULT_LABEL,
+  scopedHint = DEFAULT_SCOPED_HINT,
+}: AreaScopeFieldProps): ReactNode {
   const isAll = value === "all";
   const selectedKeys = isAll ? [] : value;
   // An inactive area is offered only if it was already shared.
@@ -37,10 +47,10 @@ export function AreaScopeField({ areas, value, onChange, error }: AreaScopeField
   }
 
   return (
-    <Field label={LABEL} hint={isAll ? undefined : SCOPED_HINT} error={error}>
+    <Field label={label} hint={isAll ? undefined : scopedHint} error={error}>
       <Column>
         <ChipGroup
-          label={LABEL}
+          label={label}
           options={MODE_OPTIONS}
           value={isAll ? "all" : "some"}
           onChange={(mode) => onChange(mode === "all" ? "all" : selectedKeys)}

@@ -1,6 +1,94 @@
+import type { AccessEvent, AccessEventType } from "@inchstones/core";
 import type { ReactNode } from "react";
-import { Page } from "../../components/Page";
+import { ItemRow } from "../../components/ItemRow";
+import { ListPage } from "../../components/Page";
+import { RowGroup } from "../../components/Panel";
+import { QueryContent } from "../../components/QueryContent";
+import { Section } from "../../components/Section";
+import { StatusMessage } from "../../components/StatusMessage";
+import { formatDay, formatTime } from "../../format/dates";
+import { useCareAreas } from "../../hooks/useCareAreas";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useEndpointPages } from "../../hooks/useEndpoint";
+import type { IconName, ToneName } from "../../theme";
+import { describeAccessEvent, describeAccessEventDetails } from "./accessText";
+
+const EVENT_STYLES: Record<AccessEventType, { icon: IconName; tone: ToneName }> = {
+  opened: { icon: "eye-outline", tone: "neutral" },
+  exported: { icon: "download-outline", tone: "warning" },
+  "member-joined": { icon: "person-add-outline", tone: "success" },
+  "member-changed": { icon: "options-outline", tone: "blue" },
+  "member-removed": { icon: "person-remove-outline", tone: "orange" },
+  "member-left": { icon: "exit-outline", tone: "orange" },
+  "owner-changed": { icon: "key-outline", tone: "violet" },
+  "org-linked": { icon: "link-outline", tone: "teal" },
+  "org-unlinked": { icon: "unlink-outline", tone: "orange" },
+  "therapist-assigned": { icon: "person-add-outline", tone: "teal" },
+  "therapist-unassigned": { icon: "person-remove-outline", tone: "orange" },
+  "reassignment-allowed": { icon: "lock-open-outline", tone: "blue" },
+};
+
+interface DayGroup {
+  /** The date, as YYYY-MM-DD. */
+  id: string;
+  events: AccessEvent[];
+}
+
+function groupEventsByDay(events: AccessEvent[]): DayGroup[] {
+  const groups = new Map<string, DayGroup>();
+  for (const event of events) {
+    const group = groups.get(event.date) ?? { id: event.date, events: [] };
+    group.events.push(event);
+    groups.set(event.date, group);
+  }
+  return [...groups.values()];
+}
+
+function DaySection({ day }: { day: DayGroup }): ReactNode {
+  const { timeZone, membership } = useCurrentChild();
+  const areas = useCareAreas();
+  return (
+    <Section title={formatDay(day.id, timeZone)}>
+      <RowGroup>
+        {day.events.map((event) => (
+          <ItemRow
+            key={event.id}
+            {...EVENT_STYLES[event.type]}
+            title={describeAccessEvent(event, membership.userId)}
+            subtitle={[formatTime(event.occurredAt, timeZone), describeAccessEventDetails(event, areas)]
+              .filter(Boolean)
+              .join(" · ")}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
 
 export function AccessHistoryScreen(): ReactNode {
-  return <Page title="AccessHistory" />;
+  const { id } = useCurrentChild();
+  const query = useEndpointPages(id, "listAccessEvents", { params: { id }, query: {} });
+  const events = query.data?.pages.flatMap((page) => page.events) ?? [];
+
+  return (
+    <ListPage
+      title="Access history"
+      subtitle="Only you see this, and no one can change it. “Opened” means that their app loaded the record that day."
+      onRefresh={query.refetch}
+      items={groupEventsByDay(events)}
+      renderItem={(day) => <DaySection day={day} />}
+      pager={query}
+      emptyContent={
+        <QueryContent query={query}>
+          {() => (
+            <StatusMessage
+              icon="eye-outline"
+              title="Nothing yet"
+              message="When someone opens the record or access changes, it will show here."
+            />
+          )}
+        </QueryContent>
+      }
+    />
+  );
 }

@@ -1,6 +1,97 @@
 import type { ReactNode } from "react";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { ItemRow } from "../../components/ItemRow";
+import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
+import { RowGroup } from "../../components/Panel";
+import { QueryContent } from "../../components/QueryContent";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useCurrentChild, usePermission } from "../../hooks/useChildren";
+import { useEndpointMutation, useRefresh } from "../../hooks/useEndpoint";
+import { useMembers } from "../../hooks/useMembers";
+import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import { LinkedOrgsSection } from "../org/LinkedOrgsSection";
+import { MemberRow } from "./MemberRow";
+import { PendingInvitesSection } from "./PendingInvitesSection";
+import { RemovedTherapistsSection } from "./RemovedTherapistsSection";
 
-export function CircleScreen(): ReactNode {
-  return <Page title="Circle" />;
+function LeaveCircleButton(): ReactNode {
+  const navigation = useAppNavigation();
+  const { id, firstName, membership } = useCurrentChild();
+  const requestConfirmation = useConfirm();
+  const removeMember = useEndpointMutation(null, "removeMember");
+
+  const submission = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: `Leave ${firstName}'s circle?`,
+      message: `You'll no longer see ${firstName}'s record or be able to send sessions to it. What you have already sent stays with the family.`,
+      confirmLabel: "Leave circle",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await removeMember.mutateAsync({ params: { id, membershipId: membership.id } });
+    navigation.popToTop();
+  });
+
+  return (
+    <SubmitButton
+      label="Leave this circle"
+      icon="exit-outline"
+      variant="tinted"
+      tone="danger"
+      submission={submission}
+    />
+  );
+}
+
+export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
+  const { id: childId, firstName, ownerName } = useCurrentChild();
+  const isOwner = usePermission("manageCircle");
+  const query = useMembers(childId);
+  const refreshData = useRefresh(childId);
+
+  return (
+    <Page
+      title="Circle"
+      subtitle={isOwner ? "You decide who sees what." : `${ownerName} decides who sees what.`}
+      addAction={isOwner && { label: "Invite", onPress: () => navigation.navigate("Invite", { childId }) }}
+      onRefresh={refreshData}
+    >
+      <QueryContent query={query}>
+        {({ members, removedTherapists }) => (
+          <>
+            <RowGroup>
+              {members.map((member) => (
+                <MemberRow key={member.id} member={member} />
+              ))}
+            </RowGroup>
+            {members.length === 1 && (
+              <Notice
+                tone="accent"
+                icon="people-outline"
+                title="It's just you so far"
+                message={`Invite the family and therapists who support ${firstName}. You choose what each of them can see and do.`}
+              />
+            )}
+            {isOwner && <PendingInvitesSection />}
+            <LinkedOrgsSection />
+            <RemovedTherapistsSection therapists={removedTherapists} />
+            {isOwner ? (
+              <RowGroup>
+                <ItemRow
+                  icon="eye-outline"
+                  title="Access history"
+                  subtitle="Who opened the record, and every change of access"
+                  onPress={() => navigation.navigate("AccessHistory", { childId })}
+                />
+              </RowGroup>
+            ) : (
+              <LeaveCircleButton />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Page>
+  );
 }

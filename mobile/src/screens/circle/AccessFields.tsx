@@ -1,0 +1,48 @@
+import { ACCESS_LABELS, accessSchema, areaChoiceSchema, type Access } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { useController } from "react-hook-form";
+import { z } from "zod";
+import { AreaScopeField } from "../../components/form/AreaScopeField";
+import { Field } from "../../components/form/Field";
+import { OptionRow } from "../../components/form/OptionRow";
+import { Column } from "../../components/Layout";
+import { useCareAreas } from "../../hooks/useCareAreas";
+import { ACCESS_DESCRIPTIONS } from "./accessText";
+
+const ACCESS_FIELD_LABEL = "What they can do";
+const ACCESS_LEVELS: Access[] = ["viewer", "contributor", "full"];
+
+export const accessFormSchema = z.object({ access: accessSchema, areaScope: areaChoiceSchema });
+type AccessFormValues = z.input<typeof accessFormSchema>;
+
+/** The fields of `accessFormSchema`. Needs a FormProvider. */
+export function AccessFields(): ReactNode {
+  const areas = useCareAreas();
+  const access = useController<AccessFormValues, "access">({ name: "access" });
+  const areaScope = useController<AccessFormValues, "areaScope">({ name: "areaScope" });
+
+  return (
+    <>
+      <Field label={ACCESS_FIELD_LABEL} error={access.fieldState.error?.message}>
+        <Column gap="none" role="radiogroup" aria-label={ACCESS_FIELD_LABEL}>
+          {ACCESS_LEVELS.map((level) => (
+            <OptionRow
+              key={level}
+              role="radio"
+              label={ACCESS_LABELS[level]}
+              hint={ACCESS_DESCRIPTIONS[level]}
+              isChecked={access.field.value === level}
+              onPress={() => access.field.onChange(level)}
+            />
+          ))}
+        </Column>
+      </Field>
+      <AreaScopeField
+        areas={areas}
+        value={areaScope.field.value}
+        onChange={areaScope.field.onChange}
+        error={areaScope.fieldState.error?.message}
+      />
+    </>
+  );
+}

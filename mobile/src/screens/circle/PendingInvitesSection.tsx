@@ -1,0 +1,80 @@
+import type { Invite } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { AppText } from "../../components/AppText";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { FieldMessage } from "../../components/form/Field";
+import { IconButton } from "../../components/IconButton";
+import { ItemRow } from "../../components/ItemRow";
+import { RowGroup } from "../../components/Panel";
+import { QueryContent } from "../../components/QueryContent";
+import { Section } from "../../components/Section";
+import { formatDate } from "../../format/dates";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useCareAreas } from "../../hooks/useCareAreas";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useEndpointMutation, useEndpointQuery } from "../../hooks/useEndpoint";
+import { describeAccess } from "./accessText";
+
+function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
+  const areas = useCareAreas();
+  const requestConfirmation = useConfirm();
+  const revokeInvite = useEndpointMutation(invite.childId, "revokeInvite");
+  const title = invite.email ?? "QR code invite";
+
+  const revocation = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: "Withdraw this invite?",
+      message: "Its code stops working at once. You can send a new invite whenever you like.",
+      confirmLabel: "Withdraw invite",
+      isDestructive: true,
+    });
+    if (isConfirmed) await revokeInvite.mutateAsync({ params: { id: invite.id } });
+  });
+
+  return (
+    <ItemRow
+      icon={invite.email ? "mail-outline" : "qr-code-outline"}
+      tone="warning"
+      title={title}
+      subtitle={`As a ${invite.role} · Expires ${formatDate(invite.expiresAt)}`}
+      trailing={
+        <IconButton
+          label={`Withdraw invite: ${title}`}
+          icon="trash-outline"
+          tone="danger"
+          disabled={revocation.isSubmitting}
+          onPress={revocation.submit}
+        />
+      }
+    >
+      {invite.access && (
+        <AppText variant="small" tone="neutral">
+          {describeAccess(invite.access, invite.areaScope, areas)}
+        </AppText>
+      )}
+      <FieldMessage error={revocation.errorMessage} />
+    </ItemRow>
+  );
+}
+
+/** Hidden while loading and when there are no pending invites. */
+export function PendingInvitesSection(): ReactNode {
+  const { id } = useCurrentChild();
+  const query = useEndpointQuery(id, "listChildInvites", { params: { id } });
+  const isVisible = query.data ? query.data.invites.length > 0 : query.isError;
+  if (!isVisible) return null;
+
+  return (
+    <Section title="Pending invites" description="They join the circle only when they accept.">
+      <QueryContent query={query}>
+        {({ invites }) => (
+          <RowGroup>
+            {invites.map((invite) => (
+              <PendingInviteRow key={invite.id} invite={invite} />
+            ))}
+          </RowGroup>
+        )}
+      </QueryContent>
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Member } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { FieldMessage } from "../../components/form/Field";
+import { InitialsAvatar } from "../../components/InitialsAvatar";
+import { ItemRow } from "../../components/ItemRow";
+import { RowGroup } from "../../components/Panel";
+import { Section } from "../../components/Section";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useEndpointMutation } from "../../hooks/useEndpoint";
+
+function RemovedTherapistRow({ therapist }: { therapist: Member }): ReactNode {
+  const { id: membershipId, childId, displayName } = therapist;
+  const requestConfirmation = useConfirm();
+  const allowReassignment = useEndpointMutation(childId, "allowReassignment");
+
+  const submission = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: `Allow ${displayName} to be assigned again?`,
+      message:
+        "They get access again only if an organisation you have linked assigns them. We'll email you if that happens.",
+      confirmLabel: "Allow reassignment",
+    });
+    if (isConfirmed) await allowReassignment.mutateAsync({ params: { id: childId, membershipId } });
+  });
+
+  return (
+    <ItemRow
+      leading={<InitialsAvatar name={displayName} id={null} />}
+      title={displayName}
+      trailing={
+        <ActionButton
+          label="Allow"
+          accessibilityLabel={`Allow ${displayName} to be assigned again`}
+          variant="tinted"
+          isBusy={submission.isSubmitting}
+          onPress={submission.submit}
+        />
+      }
+    >
+      <FieldMessage error={submission.errorMessage} />
+    </ItemRow>
+  );
+}
+
+export function RemovedTherapistsSection({ therapists }: { therapists: Member[] }): ReactNode {
+  if (therapists.length === 0) return null;
+  return (
+    <Section
+      title="Therapists you removed"
+      description="No organisation can assign them again unless you allow it."
+    >
+      <RowGroup>
+        {therapists.map((therapist) => (
+          <RemovedTherapistRow key={therapist.id} therapist={therapist} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
