@@ -5,6 +5,7 @@ import { careAreaEndpoints } from "./validators/careAreas";
 import { childEndpoints } from "./validators/children";
 import { exportEndpoints } from "./validators/exports";
 import { goalEndpoints } from "./validators/goals";
+import { homeEndpoints } from "./validators/home";
 import { inviteEndpoints } from "./validators/invites";
 import { membershipEndpoints } from "./validators/memberships";
 import { orgEndpoints } from "./validators/orgs";
@@ -18,6 +19,7 @@ export const endpoints = {
   ...accountDeletionEndpoints,
   ...careAreaEndpoints,
   ...childEndpoints,
+  ...homeEndpoints,
   ...goalEndpoints,
   ...sessionEndpoints,
   ...progressEndpoints,

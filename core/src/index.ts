@@ -25,6 +25,7 @@ export * from "./validators/errors";
 export * from "./validators/exports";
 export * from "./validators/fields";
 export * from "./validators/goals";
+export * from "./validators/home";
 export * from "./validators/invites";
 export * from "./validators/memberships";
 export * from "./validators/orgs";

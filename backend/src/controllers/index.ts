@@ -6,6 +6,7 @@ import { careAreaController } from "./careAreaController";
 import { childController } from "./childController";
 import { exportController } from "./exportController";
 import { goalController } from "./goalController";
+import { homeController } from "./homeController";
 import { inviteController } from "./inviteController";
 import { membershipController } from "./membershipController";
 import { orgController } from "./orgController";
@@ -20,6 +21,7 @@ export const controllers: Controller<Endpoints> = {
   ...accountDeletionController,
   ...careAreaController,
   ...childController,
+  ...homeController,
   ...goalController,
   ...sessionController,
   ...progressController,

@@ -55,7 +55,7 @@ interface ChipGroupProps<Value> {
   label: string;
   options: readonly ChipOption<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   disabled?: boolean;
 }
 

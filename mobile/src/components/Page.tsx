@@ -1,5 +1,12 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { FlatList, RefreshControl, ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
+import {
+  FlatList,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  type FlatListProps,
+  type ScrollViewProps,
+} from "react-native";
 import { SIZES, SPACE } from "../theme";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
@@ -8,6 +15,8 @@ import { PageFrame, type PageFrameProps } from "./PageFrame";
 
 interface PageProps extends PageFrameProps {
   title?: string;
+  /** An avatar or icon before the title. */
+  titleIcon?: ReactNode;
   subtitle?: string;
   /** A control at the end of the title row. */
   titleAction?: ReactNode;
@@ -15,10 +24,11 @@ interface PageProps extends PageFrameProps {
   onRefresh?(): Promise<unknown>;
 }
 
-function PageTitle({ title, subtitle, titleAction }: PageProps): ReactNode {
+function PageTitle({ title, titleIcon, subtitle, titleAction }: PageProps): ReactNode {
   if (!title) return null;
   return (
-    <Row>
+    <Row gap="md">
+      {titleIcon}
       <Column fill gap="xs">
         <AppText role="heading" variant="title">
           {title}
@@ -73,6 +83,8 @@ interface ListPageProps<Item> extends PageProps {
   /** Shown while `items` is empty: an empty state or a QueryStatus. */
   emptyContent: ReactElement;
   pager?: Pager;
+  /** For items that are expensive to render. */
+  virtualization?: Pick<FlatListProps<Item>, "initialNumToRender" | "maxToRenderPerBatch" | "windowSize">;
 }
 
 /** A virtualised list with a large title. `children` appear between the title and the items. */
@@ -91,6 +103,7 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
         keyExtractor={(item) => String(item.id)}
         renderItem={({ item }) => renderItem(item)}
         initialNumToRender={8}
+        {...props.virtualization}
         onEndReached={loadNextPage}
         ListHeaderComponent={
           <Column gap="lg">

@@ -38,6 +38,9 @@ export function SignedInTabs(): ReactNode {
       fontWeight: "normal",
       fontSize: 12,
       lineHeight: 16,
+      // Uses the tab's padding, so that "Organisation" fits on a narrow phone.
+      marginHorizontal: -4,
+      maxWidth: "120%",
     },
     tabBarStyle: { height: SIZES.largeControl + insets.bottom },
   };

@@ -49,7 +49,7 @@ export type AccountRoutes = {
 export type TabRoutes = {
   ChildrenTab: NavigatorScreenParams<ChildrenRoutes> | undefined;
   RemindersTab: undefined;
-  OrgTab: undefined;
+  OrgTab: { orgId: string } | undefined;
   AccountTab: NavigatorScreenParams<AccountRoutes> | undefined;
 };
 

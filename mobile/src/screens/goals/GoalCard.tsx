@@ -1,30 +1,23 @@
-import {
-  calculatePercentOfTarget,
-  isWorseThanBaseline,
-  roundPercentForDisplay,
-  type Goal,
-} from "@inchstones/core";
+import { calculatePercentOfTarget, isWorseThanBaseline, type Goal } from "@inchstones/core";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
+import { ProgressBar } from "../../components/charts/ProgressBar";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
-import { formatDate } from "../../format/dates";
-import { formatGoalValue, formatNumber } from "../../format/numbers";
-import { getAreaStyle, RADII, SPACE, usePalette } from "../../theme";
+import { formatGoalValue } from "../../format/numbers";
+import { describeGoalRange, formatPercentOfTarget } from "../../format/progress";
+import { getAreaStyle } from "../../theme";
 
 function LatestResult({ goal, value }: { goal: Goal; value: number }): ReactNode {
-  const { solid, tint } = usePalette().tones[getAreaStyle(goal.areaKey).tone];
   const percent = calculatePercentOfTarget(goal, value);
 
   return (
     <Column gap="sm">
-      <View aria-hidden style={[styles.track, { backgroundColor: tint }]}>
-        <View style={[styles.track, { width: `${percent}%`, backgroundColor: solid }]} />
-      </View>
+      <ProgressBar percent={percent} tone={getAreaStyle(goal.areaKey).tone} />
       <Row wrap style={styles.figures}>
-        <AppText variant="smallLabel">{formatNumber(roundPercentForDisplay(percent))}% of target</AppText>
+        <AppText variant="smallLabel">{formatPercentOfTarget(percent)}</AppText>
         <AppText variant="small" tone="neutral">
           Latest: {formatGoalValue(goal, value)}
         </AppText>
@@ -37,13 +30,12 @@ function LatestResult({ goal, value }: { goal: Goal; value: number }): ReactNode
 }
 
 export function GoalCard({ goal, onPress }: { goal: Goal; onPress(): void }): ReactNode {
-  const range = `From ${formatGoalValue(goal, goal.baseline)} to ${formatGoalValue(goal, goal.target)}`;
   return (
     <Panel onPress={onPress}>
       <Column gap="none">
         <AppText variant="label">{goal.title}</AppText>
         <AppText variant="small" tone="neutral">
-          {goal.targetDate ? `${range} by ${formatDate(goal.targetDate)}` : range}
+          {describeGoalRange(goal)}
         </AppText>
       </Column>
       {goal.latestEntry ? (
@@ -56,6 +48,5 @@ export function GoalCard({ goal, onPress }: { goal: Goal; onPress(): void }): Re
 }
 
 const styles = StyleSheet.create({
-  track: { height: SPACE.sm, borderRadius: RADII.pill },
   figures: { justifyContent: "space-between" },
 });

@@ -12,6 +12,7 @@ import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import type { ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
+import { GettingStarted } from "../home/GettingStarted";
 import { GoalCard } from "./GoalCard";
 
 const STATUS_OPTIONS: ChipOption<GoalStatus>[] = [
@@ -91,6 +92,7 @@ export function GoalsScreen({ navigation }: ScreenProps<"Goals">): ReactNode {
         <QueryContent query={query}>{() => <NoGoals status={status} canManage={canManage} />}</QueryContent>
       }
     >
+      {status === "active" && goals.length > 0 && <GettingStarted goals={goals} />}
       <ChipGroup label="Goal status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
     </ListPage>
   );

@@ -1,12 +1,24 @@
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { ItemRow } from "../../components/ItemRow";
 import { Page } from "../../components/Page";
-import { RowGroup } from "../../components/Panel";
+import { Panel, RowGroup } from "../../components/Panel";
+import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { ShortcutTile, TileRow } from "../../components/Tiles";
+import { formatDate } from "../../format/dates";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
+import { useRefresh } from "../../hooks/useEndpoint";
+import { useGoals } from "../../hooks/useGoals";
+import { useHome } from "../../hooks/useHome";
 import type { ScreenProps } from "../../navigation/routes";
+import { GettingStarted } from "./GettingStarted";
+import { HomeMetrics } from "./HomeMetrics";
+import { LatestPostSection } from "./LatestPostSection";
+import { PracticeSection } from "./PracticeSection";
+import { TrendsSection } from "./TrendsSection";
 
 const SHORTCUTS = [
   { route: "Goals", label: "Goals", icon: "flag-outline", tone: "accent" },
@@ -22,21 +34,43 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
   const params = { childId: child.id };
   const canLog = usePermission("logSession");
   const isOwner = usePermission("manageCircle");
+  const refreshData = useRefresh(child.id);
+  const homeQuery = useHome(child.id);
+  const goalsQuery = useGoals(child.id);
+  const home = homeQuery.data;
+  const goals = goalsQuery.data?.goals;
 
   return (
-    <Page title={child.firstName}>
-      {canLog && (
-        <ActionButton
-          label="Log session"
-          icon="add-circle-outline"
-          onPress={() => navigation.navigate("LogSession", params)}
-        />
-      )}
+    <Page
+      title={child.firstName}
+      titleIcon={<InitialsAvatar id={child.id} name={child.firstName} size={56} />}
+      subtitle={child.dob ? `Born ${formatDate(child.dob)}` : undefined}
+      addAction={canLog && { label: "Log session", onPress: () => navigation.navigate("LogSession", params) }}
+      onRefresh={refreshData}
+    >
+      {goals && <GettingStarted goals={goals} />}
+      <HomeMetrics home={home} goals={goals} />
       <TileRow>
         {SHORTCUTS.map(({ route, ...tile }) => (
           <ShortcutTile key={route} {...tile} onPress={() => navigation.navigate(route, params)} />
         ))}
       </TileRow>
+      {home && goals ? (
+        <>
+          <PracticeSection nextSteps={home.nextSteps} goals={goals} />
+          <TrendsSection trends={home.trends} goals={goals} />
+          <LatestPostSection post={home.latestPost} onPress={() => navigation.navigate("Board", params)} />
+        </>
+      ) : (
+        <QueryStatus query={home ? goalsQuery : homeQuery} />
+      )}
+      {child.notes ? (
+        <Section title="Good to know">
+          <Panel>
+            <AppText>{child.notes}</AppText>
+          </Panel>
+        </Section>
+      ) : null}
       <Section title="The record">
         <RowGroup>
           {isOwner && (

@@ -1,0 +1,7 @@
+import type { homeEndpoints } from "@inchstones/core";
+import { getHome } from "../services/homeService";
+import type { Controller } from "./types";
+
+export const homeController: Controller<typeof homeEndpoints> = {
+  getHome: (context, { caller, params }) => getHome(context, caller, params.id),
+};

@@ -1,0 +1,70 @@
+import {
+  addMember,
+  buildEntry,
+  createChild,
+  createFamily,
+  createGoal,
+  logSession,
+  signUp,
+} from "../../test/support/api";
+import { describeWithEachStore } from "./support/servers";
+
+describeWithEachStore("children", (server) => {
+  test("the creator becomes the owner", async () => {
+    const owner = await signUp(server);
+
+    const child = await createChild(owner);
+
+    expect(child).toMatchObject({
+      ownerId: owner.id,
+      lastSessionAt: null,
+      membership: { role: "owner", access: "full", areaScope: [] },
+    });
+  });
+
+  test("the date of birth does not shift with the time zone", async () => {
+    const owner = await signUp(server);
+    const child = await createChild(owner, { dob: "2021-03-01", timeZone: "Pacific/Kiritimati" });
+
+    const { body } = await owner.patch(`/children/${child.id}`, { timeZone: "Pacific/Pago_Pago" });
+
+    expect(body.child.dob).toBe("2021-03-01");
+  });
+
+  test("a future date of birth is refused", async () => {
+    const owner = await signUp(server);
+
+    const { body } = await owner
+      .post("/children", { firstName: "Robin", timeZone: "UTC", dob: "2190-01-01" })
+      .expect(400);
+
+    expect(body.error.details).toMatchObject([{ field: "dob" }]);
+  });
+
+  test("a deleted child is hidden from every member", async () => {
+    const { owner, child, goal } = await createFamily(server);
+    const member = await addMember(server, owner, child.id);
+
+    await owner.delete(`/children/${child.id}`).expect(204);
+
+    expect((await member.get("/children")).body.children).toEqual([]);
+    await owner.get(`/goals/${goal.id}`).expect(403);
+  });
+
+  test("the last session date comes from the member's own view", async () => {
+    const { owner, child, goal } = await createFamily(server);
+    const hiddenGoal = await createGoal(owner, child.id, { areaKey: "sensory" });
+    const member = await addMember(server, owner, child.id, { areaScope: ["motor"] });
+    const visible = await logSession(owner, child.id, {
+      startedAt: "2025-03-01T10:00:00Z",
+      entries: [buildEntry(goal.id, 30)],
+    });
+    const hidden = await logSession(owner, child.id, {
+      startedAt: "2025-03-02T10:00:00Z",
+      entries: [buildEntry(hiddenGoal.id, 30)],
+    });
+
+    expect((await member.get("/children")).body.children[0].lastSessionAt).toBe(visible.startedAt);
+    expect((await owner.get("/children")).body.children[0].lastSessionAt).toBe(hidden.startedAt);
+  });
+});

@@ -1,0 +1,31 @@
+import { z } from "zod";
+import type { Endpoint } from "./endpoint";
+import { idField, instantSchema } from "./fields";
+import { postSchema } from "./posts";
+import { goalTrendSchema } from "./progress";
+import { locationTypeSchema, nextStepsSchema } from "./sessions";
+
+const homeSchema = z.object({
+  activeGoals: z.int(),
+  sessionsThisWeek: z.int().describe("Monday to Sunday, in the child's time zone."),
+  weekEndsAt: instantSchema.describe("When `sessionsThisWeek` goes out of date."),
+  latestPost: postSchema.nullable(),
+  trends: z.array(goalTrendSchema).describe("The active goals over the last 4 weeks."),
+  nextSteps: z
+    .array(nextStepsSchema)
+    .describe("Each therapist's latest next steps that the caller may read."),
+  lastOwnSession: z
+    .object({ goalIds: z.array(idField), locationType: locationTypeSchema, durationMin: z.int() })
+    .nullable()
+    .describe("The choices in the caller's own latest session."),
+});
+export type Home = z.infer<typeof homeSchema>;
+
+export const homeEndpoints = {
+  getHome: {
+    method: "GET",
+    path: "/children/:id/home",
+    summary: "Summarises a child's record as the caller may see it.",
+    response: homeSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,25 @@
+import type { Post } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { AppText } from "../../components/AppText";
+import { Panel } from "../../components/Panel";
+import { Section } from "../../components/Section";
+import { AuthorLine } from "./AuthorLine";
+
+export function LatestPostSection({ post, onPress }: { post: Post | null; onPress(): void }): ReactNode {
+  return (
+    <Section title="Latest on the board">
+      <Panel onPress={onPress}>
+        {post && <AuthorLine authorId={post.authorId} authorName={post.authorName} time={post.createdAt} />}
+        {post?.body ? (
+          <AppText numberOfLines={3}>{post.body}</AppText>
+        ) : (
+          <AppText tone="neutral">
+            {post
+              ? "This post was removed."
+              : "No posts yet. The board keeps everyone up to date between visits."}
+          </AppText>
+        )}
+      </Panel>
+    </Section>
+  );
+}

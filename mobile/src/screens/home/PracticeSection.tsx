@@ -1,0 +1,59 @@
+import type { Goal, NextSteps } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { Row } from "../../components/Layout";
+import { Panel } from "../../components/Panel";
+import { Section } from "../../components/Section";
+import { StatusTag } from "../../components/StatusTag";
+import { useCurrentChild, usePermission } from "../../hooks/useChildren";
+import { useAppNavigation } from "../../navigation/routes";
+import { getAreaStyle } from "../../theme";
+import { AuthorLine } from "./AuthorLine";
+
+function PracticeCard({ steps, goals }: { steps: NextSteps; goals: Goal[] }): ReactNode {
+  const navigation = useAppNavigation();
+  const { id: childId } = useCurrentChild();
+  const canLog = usePermission("logSession");
+  const practiceGoals = goals.filter((goal) => goal.status === "active" && steps.goalIds.includes(goal.id));
+
+  return (
+    <Panel>
+      <AuthorLine authorId={steps.authorId} authorName={steps.authorName} time={steps.startedAt} />
+      <AppText>{steps.nextSteps}</AppText>
+      {practiceGoals.length > 0 && (
+        <Row wrap gap="xs">
+          {practiceGoals.map((goal) => (
+            <StatusTag key={goal.id} label={goal.title} {...getAreaStyle(goal.areaKey)} />
+          ))}
+        </Row>
+      )}
+      {canLog && (
+        <ActionButton
+          label="Log home practice"
+          accessibilityLabel={`Log home practice from ${steps.authorName}`}
+          icon="home-outline"
+          variant="tinted"
+          onPress={() =>
+            navigation.navigate("LogSession", {
+              childId,
+              locationType: "home",
+              goalIds: practiceGoals.map(({ id }) => id),
+            })
+          }
+        />
+      )}
+    </Panel>
+  );
+}
+
+export function PracticeSection({ nextSteps, goals }: { nextSteps: NextSteps[]; goals: Goal[] }): ReactNode {
+  if (nextSteps.length === 0) return null;
+  return (
+    <Section title="Practise at home">
+      {nextSteps.map((steps) => (
+        <PracticeCard key={steps.authorId} steps={steps} goals={goals} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,102 @@
+import { BUNDLED_CARE_AREAS } from "@inchstones/core";
+import { buildEntry, createChild, createFamily, logSession, signUp } from "../support/api";
+import { expectAccessible } from "./support/accessibility";
+import {
+  chooseOption,
+  getButton,
+  getInput,
+  getText,
+  goBack,
+  openChild,
+  pressButton,
+} from "./support/actions";
+import { expect, test } from "./support/fixtures";
+
+test.afterEach(({ server }) =>
+  server.context.store.careAreas.saveCareArea(BUNDLED_CARE_AREAS.find(({ key }) => key === "motor")),
+);
+
+test("Acceptance check 2, create goal: it appears under Motor with both names", async ({
+  server,
+  openApp,
+}) => {
+  const owner = await signUp(server);
+  await createChild(owner);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Goals");
+
+  await pressButton(page, "Add goal");
+  await chooseOption(page, "Moving and using hands");
+  await getInput(page, "Title").fill("Stack five blocks");
+  await chooseOption(page, "Percent");
+  await getInput(page, "Baseline").fill("20");
+  await getInput(page, "Target").fill("80");
+  await expectAccessible(page, "goal-editor");
+  await pressButton(page, "Save goal");
+
+  await expect(page.getByRole("heading", { name: "Moving and using hands · Motor" })).toBeVisible();
+  await expect(getButton(page, /Stack five blocks/)).toBeVisible();
+  await expectAccessible(page, "goals");
+});
+
+test("Acceptance check 11, remote areas: a name changed in SQL shows after a relaunch", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp((await createFamily(server)).owner);
+  await openChild(page, "Robin", "Goals");
+  await expect(page.getByRole("heading", { name: "Moving and using hands · Motor" })).toBeVisible();
+
+  await server.pool.query("update care_areas set plain_name = 'Getting about' where key = 'motor'");
+  await page.reload();
+  await openChild(page, "Robin", "Goals");
+
+  await expect(page.getByRole("heading", { name: "Getting about · Motor" })).toBeVisible();
+});
+
+test("a new parent is led from an example goal to logging a session", async ({ server, openApp }) => {
+  const owner = await signUp(server);
+  await createChild(owner);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Add the first goal");
+
+  await chooseOption(page, "Feelings and actions");
+  await pressButton(page, "Start from an example");
+  await expectAccessible(page, "goal-examples");
+  await pressButton(page, /Has fewer overwhelming moments/);
+  await getInput(page, "Baseline").fill("10");
+  await getInput(page, "Target").fill("2");
+  await expect(getText(page, "Lower is better: from 10 moments down to 2 moments.")).toBeVisible();
+  await pressButton(page, "Save goal");
+  await pressButton(page, "Log the first session");
+
+  await expect(getButton(page, "Save session")).toBeVisible();
+});
+
+test("changing the target of a goal with entries asks first", async ({ server, openApp }) => {
+  const { owner, child, goal } = await createFamily(server);
+  await logSession(owner, child.id, { entries: [buildEntry(goal.id, 35)] });
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Goals");
+  await pressButton(page, /Stack five blocks/);
+  await pressButton(page, "Edit goal");
+
+  await getInput(page, "Target").fill("50");
+  await pressButton(page, "Save goal");
+  await pressButton(page.getByRole("dialog", { name: "Change the target?" }), "Change it");
+
+  await expect(getButton(page, /50% of target/)).toBeVisible();
+});
+
+test("going back from an edited goal asks before the text is lost", async ({ server, openApp }) => {
+  const page = await openApp((await createFamily(server)).owner);
+  await openChild(page, "Robin", "Goals");
+  await pressButton(page, "Add goal");
+  await getInput(page, "Title").fill("Half a thought");
+
+  await goBack(page);
+  await expectAccessible(page, "confirm-sheet");
+  await pressButton(page, "Keep editing");
+
+  await expect(getInput(page, "Title")).toHaveValue("Half a thought");
+});
