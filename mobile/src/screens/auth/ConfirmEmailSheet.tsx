@@ -36,7 +36,7 @@ function AddressForm({ onDone }: { onDone(): void }): ReactNode {
 
 interface ConfirmEmailSheetProps {
   /** Continues the action that needed a confirmed address. */
-  onConfirmed(): void;
+  onConfirmed?(): void;
   onClose(): void;
 }
 
@@ -48,7 +48,7 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
   const { form, submission } = useSchemaForm(codeBodySchema, { code: "" }, async (body) => {
     await updateUser((await client.callEndpoint("confirmEmail", { body })).user);
     onClose();
-    onConfirmed();
+    onConfirmed?.();
   });
 
   return (

@@ -1,4 +1,4 @@
-import { newChildSchema, type NewChild } from "@inchstones/core";
+import { newChildSchema, PURGE_DELAY_DAYS, type NewChild } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { useConfirm } from "../../components/ConfirmProvider";
@@ -28,8 +28,7 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
   const deletion = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${firstName}'s record?`,
-      message:
-        "Every goal, session and post disappears at once for the whole circle, and is erased after 14 days. This can't be undone. To keep a copy, export the record first.",
+      message: `Every goal, session and post disappears at once for the whole circle, and is erased after ${PURGE_DELAY_DAYS} days. This can't be undone. To keep a copy, export the record first.`,
       confirmLabel: "Delete for everyone",
       isDestructive: true,
     });
