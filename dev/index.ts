@@ -1,0 +1,99 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdirSync } from "node:fs";
+import { join } from "node:path";
+import { parseArgs } from "node:util";
+import { createLogger } from "../backend/src/config/logger";
+import { parseSettings, type Settings } from "../backend/src/config/settings";
+import { createSmtpMailer } from "../backend/src/mail/smtpMailer";
+import { systemClock } from "../backend/src/ports/clock";
+import { startServer, type ServerOptions } from "../backend/src/server";
+import { BROWSER_PROJECT_DIRECTORY, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "./expo";
+import { loadDevKeys } from "./keys";
+import { startMailbox } from "./mailbox";
+import { createDatabaseIfMissing, getDevDatabaseUrl } from "./postgres";
+import { createLoggingPushSender } from "./pushSender";
+import { createSampleDataIfMissing, describeSampleLogins } from "./sample";
+import { SOURCE_PATHS } from "./sourcePaths";
+
+const STATE_DIRECTORY = join(__dirname, "../.dev");
+const API_PORT = 4000;
+const APP_PORT = 8081;
+const BROWSER_APP_URL = `http://localhost:${APP_PORT}`;
+
+function buildSettings(smtpUrl: string, networkAddress: string | undefined): Settings {
+  return parseSettings({
+    ...loadDevKeys(join(STATE_DIRECTORY, "keys.json")),
+    DATABASE_URL: getDevDatabaseUrl(),
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: "Inchstones <hello@inchstones.example>",
+    PUBLIC_URL: `http://${networkAddress ?? "localhost"}:${API_PORT}`,
+    HOST: networkAddress ?? "127.0.0.1",
+    PORT: String(API_PORT),
+    RATE_LIMIT_SCALE: process.env.RATE_LIMIT_SCALE,
+  });
+}
+
+/** Runs the Expo dev server until it exits or this process is told to stop. Resolves to its exit code. */
+async function runExpo(expoArguments: string[], apiUrl: string): Promise<number> {
+  const expo = spawn(
+    process.execPath,
+    [EXPO_CLI_PATH, "start", ...expoArguments, "--port", String(APP_PORT)],
+    {
+      env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl },
+      stdio: ["ignore", "pipe", "inherit"],
+    },
+  );
+  // Piped so that Expo does not take over the terminal, where mailed codes are printed.
+  expo.stdout.pipe(process.stdout);
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => expo.kill());
+  await once(expo, "exit");
+  return expo.exitCode ?? 0;
+}
+
+async function main(): Promise<void> {
+  // `--phone <address>` names this computer's address on the local network.
+  const { phone: networkAddress } = parseArgs({ options: { phone: { type: "string" } } }).values;
+
+  await createDatabaseIfMissing(getDevDatabaseUrl());
+  mkdirSync(STATE_DIRECTORY, { recursive: true });
+  const mailbox = await startMailbox(join(STATE_DIRECTORY, "mail"));
+  const settings = buildSettings(mailbox.smtpUrl, networkAddress);
+  const options: ServerOptions = {
+    ...SOURCE_PATHS,
+    settings,
+    allowPlainHttp: networkAddress !== undefined,
+    clock: systemClock,
+    logger: createLogger().child({}, { level: "warn" }),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    createPushSender: () => createLoggingPushSender(join(STATE_DIRECTORY, "push.jsonl")),
+  };
+
+  await createSampleDataIfMissing(options);
+  const server = await startServer({
+    ...options,
+    browserOrigin: networkAddress ? undefined : BROWSER_APP_URL,
+  });
+  console.log(`
+App      ${networkAddress ? `exp://${networkAddress}:${APP_PORT} (open it in Expo Go)` : BROWSER_APP_URL}
+API      ${settings.PUBLIC_URL}
+Mailbox  ${mailbox.webUrl} (codes are also printed here)
+
+${describeSampleLogins()}
+
+Press Ctrl-C to stop.
+`);
+
+  const expoArguments = networkAddress
+    ? [join(__dirname, "phone"), "--go"]
+    : [BROWSER_PROJECT_DIRECTORY, "--web", "--localhost"];
+  const exitCode = await runExpo(expoArguments, settings.PUBLIC_URL);
+  await server.stop();
+  await mailbox.stop();
+  process.exit(exitCode);
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

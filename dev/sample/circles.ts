@@ -1,0 +1,81 @@
+import type { NewChild } from "@inchstones/core";
+import { LEO_GOALS, LEO_SLOTS, MAYA_GOALS, MAYA_SLOTS, type SampleGoal, type WeeklySlot } from "./content";
+import type { SamplePeople, SamplePerson } from "./people";
+import type { CreatedGoal } from "./sessions";
+
+export interface SampleChild {
+  id: string;
+  goals: CreatedGoal[];
+  slots: WeeklySlot[];
+}
+
+async function createChild(
+  owner: SamplePerson,
+  profile: NewChild,
+  sampleGoals: SampleGoal[],
+  slots: WeeklySlot[],
+): Promise<SampleChild> {
+  const { id } = (await owner.callEndpoint("createChild", profile)).child;
+  const goals: CreatedGoal[] = [];
+  for (const sampleGoal of sampleGoals) {
+    const { goal } = await owner.callEndpoint("createGoal", sampleGoal, { id });
+    goals.push({ ...sampleGoal, id: goal.id });
+  }
+  return { id, goals, slots };
+}
+
+async function acceptInvite(person: SamplePerson): Promise<void> {
+  await person.callEndpoint("acceptInvite", { code: await person.takeMailedCode() });
+}
+
+export async function createCircles(
+  people: SamplePeople,
+  timeZone: string,
+): Promise<{ maya: SampleChild; leo: SampleChild }> {
+  const { parent, neighbour, admin, occupational } = people;
+  const notes = "A made-up child in a made-up family. She loves bubbles, trains and being in charge.";
+  const maya = await createChild(
+    parent,
+    { firstName: "Maya", dob: "2022-04-12", notes, timeZone },
+    MAYA_GOALS,
+    MAYA_SLOTS,
+  );
+  const leo = await createChild(
+    neighbour,
+    { firstName: "Leo", dob: null, notes: "A made-up child.", timeZone },
+    LEO_GOALS,
+    LEO_SLOTS,
+  );
+
+  const members = [
+    { person: people.coparent, role: "parent", access: "full", areaScope: [] },
+    { person: people.grandparent, role: "caregiver", access: "viewer", areaScope: [] },
+    { person: people.speech, role: "therapist", access: "full", areaScope: ["communication"] },
+  ] as const;
+  for (const { person, role, access, areaScope } of members) {
+    await parent.callEndpoint("createInvite", {
+      childId: maya.id,
+      email: person.email,
+      role,
+      access,
+      areaScope: [...areaScope],
+    });
+    await acceptInvite(person);
+  }
+
+  const { org } = await admin.callEndpoint("createOrg", { name: "Sample Street Clinic", timeZone });
+  await admin.callEndpoint("createInvite", { orgId: org.id, role: "therapist", email: occupational.email });
+  await acceptInvite(occupational);
+  for (const [owner, child] of [
+    [parent, maya],
+    [neighbour, leo],
+  ] as const) {
+    await owner.callEndpoint("linkOrg", { linkCode: org.linkCode ?? "", areaScope: [] }, { id: child.id });
+    await admin.callEndpoint(
+      "assignTherapist",
+      { therapistId: occupational.id, childId: child.id },
+      { id: org.id },
+    );
+  }
+  return { maya, leo };
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from "node:crypto";
+import type { DateTime } from "luxon";
+import type { SampleChild } from "./circles";
+import { MAYA_POSTS } from "./content";
+import type { SamplePeople } from "./people";
+import { buildSession } from "./sessions";
+
+export interface SampleWeek {
+  index: number;
+  start: DateTime;
+  setServerTime(time: DateTime): void;
+}
+
+export async function logSessions(people: SamplePeople, child: SampleChild, week: SampleWeek): Promise<void> {
+  for (const slot of child.slots) {
+    const start = week.start.plus({ days: slot.dayOffset }).set({ hour: slot.hour });
+    week.setServerTime(start.plus({ minutes: slot.durationMin }));
+    const { results } = await people[slot.author].callEndpoint("syncSessions", {
+      sessions: [buildSession(child, slot, week.index, start)],
+    });
+    if (results[0]?.error) throw new Error(`Sample data: session refused: ${results[0].error.message}`);
+  }
+}
+
+export async function updateGoals(
+  { parent }: SamplePeople,
+  child: SampleChild,
+  week: SampleWeek,
+): Promise<void> {
+  for (const { id, achievedInWeek, newTarget } of child.goals) {
+    if (achievedInWeek === week.index)
+      await parent.callEndpoint("updateGoal", { status: "achieved" }, { id });
+    if (newTarget?.week === week.index)
+      await parent.callEndpoint("updateGoal", { target: newTarget.target }, { id });
+  }
+}
+
+export async function createPosts(people: SamplePeople, child: SampleChild, week: SampleWeek): Promise<void> {
+  let previousPostId: string | null = null;
+  for (const { author, body, isPinned, isReply } of MAYA_POSTS.filter((post) => post.week === week.index)) {
+    const id = randomUUID();
+    await people[author].callEndpoint(
+      "createPost",
+      { id, body, parentId: isReply ? previousPostId : null },
+      { id: child.id },
+    );
+    if (isPinned) await people[author].callEndpoint("updatePost", { pinned: true }, { id });
+    previousPostId = id;
+  }
+}

@@ -1,0 +1,51 @@
+import { createHash, randomUUID } from "node:crypto";
+import { calculateTrialPercent, MEASURE_RANGES, type EntryInput, type SessionUpsert } from "@inchstones/core";
+import type { DateTime } from "luxon";
+import { SAMPLE_WEEK_COUNT, type SampleGoal, type WeeklySlot } from "./content";
+
+export type CreatedGoal = SampleGoal & { id: string };
+
+const NOISE_AMPLITUDES = { rating: 0.6, percent: 12, count: 1.3 };
+const TRIAL_COUNT = 10;
+
+/** A repeatable number from -1 to 1. */
+function computeNoise(seed: string): number {
+  return createHash("sha256").update(seed).digest().readInt16BE() / 2 ** 15;
+}
+
+function buildEntry(goal: CreatedGoal, week: number, slot: WeeklySlot): EntryInput {
+  const { min, max } = MEASURE_RANGES[goal.measureType];
+  const expected = goal.baseline + ((goal.finalValue - goal.baseline) * week) / (SAMPLE_WEEK_COUNT - 1);
+  const noise = computeNoise(`${goal.title}:${slot.author}:${week}`) * NOISE_AMPLITUDES[goal.measureType];
+  const value = Math.min(max, Math.max(min, Math.round(expected + noise)));
+  const entry = { id: randomUUID(), goalId: goal.id, value, note: "", trials: null };
+  if (goal.measureType !== "percent") return entry;
+
+  const independent = Math.round((value / 100) * TRIAL_COUNT);
+  const prompted = Math.ceil((TRIAL_COUNT - independent) / 2);
+  const trials = { independent, prompted, missed: TRIAL_COUNT - independent - prompted };
+  return { ...entry, trials, value: calculateTrialPercent(trials) };
+}
+
+export function buildSession(
+  child: { id: string; goals: CreatedGoal[] },
+  slot: WeeklySlot,
+  week: number,
+  start: DateTime,
+): SessionUpsert {
+  const goals = child.goals.filter(
+    (goal) => goal.loggedBy.includes(slot.author) && week <= (goal.achievedInWeek ?? SAMPLE_WEEK_COUNT),
+  );
+  return {
+    id: randomUUID(),
+    childId: child.id,
+    orgId: null,
+    startedAt: start.toJSDate().toISOString(),
+    updatedAt: start.plus({ minutes: slot.durationMin }).toJSDate().toISOString(),
+    durationMin: slot.durationMin,
+    locationType: slot.locations[week % slot.locations.length] ?? "home",
+    rating: 4 + Math.round(computeNoise(`${slot.author}:${week}`)),
+    ...(slot.notes[week % slot.notes.length] ?? { whatHappened: "", nextSteps: "" }),
+    entries: goals.map((goal) => buildEntry(goal, week, slot)),
+  };
+}
