@@ -1,3 +1,4 @@
+import { DAY_MS, PURGE_DELAY_DAYS } from "@inchstones/core";
 import { buildEntry, createChild, logSession, readSuccessBody } from "../../test/support/api";
 import {
   assignTherapist,
@@ -6,7 +7,8 @@ import {
   joinRoster,
   linkOrg,
 } from "../../test/support/orgs";
-import { describeWithEachStore } from "./support/servers";
+import { purgeExpiredData } from "../src/services/purgeService";
+import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
 
 const START = "2026-01-15T15:00:00.000Z";
 
@@ -184,6 +186,21 @@ describeWithEachStore("delivered sessions", (server) => {
     });
   });
 
+  test("a delivery stays in the record after its child and its therapist are purged", async () => {
+    const { logDelivery, readMonth, owner, therapist, child } = await createNewYorkClinic();
+    await logDelivery(START);
+    await readSuccessBody(owner.delete(`/children/${child.id}`));
+    await readSuccessBody(therapist.delete("/account", { confirmation: "DELETE" }));
+
+    server.clock.advanceTime(PURGE_DELAY_DAYS * DAY_MS);
+    await purgeExpiredData(server.context);
+
+    expect(await readMonth("2026-01")).toMatchObject({
+      sessions: [{ therapistName: "Former member", childFirstName: "Deleted record", startedAt: START }],
+      totals: { sessions: 1, minutes: 30 },
+    });
+  });
+
   test.each(["month=2026-13", "month=0000-01", "month=2026-1", "cursor=x_y", "therapistId=1"])(
     "%s is a 400",
     async (query) => {
@@ -223,5 +240,25 @@ describeWithEachStore("delivered sessions", (server) => {
 
       expect((await readCsvLines("2026-01"))[1]).toContain(`"Home",0,30,`);
     });
+  });
+});
+
+describe("a month with more deliveries than one export batch", () => {
+  const server = setUpPostgresServer();
+
+  test("is exported with each delivery once", async () => {
+    const deliveryCount = 2500;
+    const { admin, org, therapist } = await createAssignedFamily(server);
+    await server.pool.query(
+      `insert into retained_deliveries (id, org_id, therapist_id, started_at, duration_min, location_type)
+       select gen_random_uuid(), $1, $2, $3, 30, 'home' from generate_series(1, $4::int)`,
+      [org.id, therapist.id, START, deliveryCount],
+    );
+
+    const { text } = await admin.get(`/orgs/${org.id}/sessions.csv?month=2026-01`).expect(200);
+
+    const [, ...rows] = text.trimEnd().split("\r\n");
+    expect(rows).toHaveLength(deliveryCount);
+    expect(new Set(rows).size).toBe(deliveryCount);
   });
 });
