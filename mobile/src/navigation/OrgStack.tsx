@@ -1,5 +1,52 @@
-import type { ReactNode } from "react";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, type ReactNode } from "react";
+import { CurrentOrgContext, useAdminOrgs } from "../hooks/useOrgs";
+import { AssignmentsScreen } from "../screens/org/AssignmentsScreen";
+import { ChildAssignmentsScreen } from "../screens/org/ChildAssignmentsScreen";
+import { DeliveriesScreen } from "../screens/org/DeliveriesScreen";
+import { LinkCodeScreen } from "../screens/org/LinkCodeScreen";
+import { OrgHomeScreen } from "../screens/org/OrgHomeScreen";
+import { OrgSettingsScreen } from "../screens/org/OrgSettingsScreen";
+import { RosterInviteScreen } from "../screens/org/RosterInviteScreen";
+import { RosterMemberScreen } from "../screens/org/RosterMemberScreen";
+import { RosterScreen } from "../screens/org/RosterScreen";
+import { TherapistAssignmentsScreen } from "../screens/org/TherapistAssignmentsScreen";
+import type { OrgRoutes } from "./orgRoutes";
+import type { TabRoutes } from "./routes";
+import { useStackOptions } from "./useStackOptions";
 
-export function OrgStack(): ReactNode {
-  return null;
+const Stack = createNativeStackNavigator<OrgRoutes>();
+
+export function OrgStack({ navigation, route }: BottomTabScreenProps<TabRoutes, "OrgTab">): ReactNode {
+  const stackOptions = useStackOptions();
+  const orgs = useAdminOrgs();
+  const selectedOrgId = route.params?.orgId;
+  const org = orgs.find(({ id }) => id === selectedOrgId) ?? orgs[0];
+
+  // Stores the default selection, so that a rename that reorders `orgs` does not switch organisation.
+  useEffect(() => {
+    if (org && org.id !== selectedOrgId) navigation.setParams({ orgId: org.id });
+  }, [navigation, org, selectedOrgId]);
+
+  if (!org) return null;
+  return (
+    <CurrentOrgContext value={org}>
+      <Stack.Navigator screenOptions={{ ...stackOptions, title: org.name }}>
+        <Stack.Screen name="OrgHome" component={OrgHomeScreen} options={{ headerShown: false }} />
+        {/* A change of `navigationKey` closes the screens that were open for the previous organisation. */}
+        <Stack.Group navigationKey={org.id}>
+          <Stack.Screen name="Roster" component={RosterScreen} />
+          <Stack.Screen name="RosterInvite" component={RosterInviteScreen} />
+          <Stack.Screen name="RosterMember" component={RosterMemberScreen} />
+          <Stack.Screen name="Assignments" component={AssignmentsScreen} />
+          <Stack.Screen name="ChildAssignments" component={ChildAssignmentsScreen} />
+          <Stack.Screen name="TherapistAssignments" component={TherapistAssignmentsScreen} />
+          <Stack.Screen name="LinkCode" component={LinkCodeScreen} />
+          <Stack.Screen name="Deliveries" component={DeliveriesScreen} />
+          <Stack.Screen name="OrgSettings" component={OrgSettingsScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </CurrentOrgContext>
+  );
 }

@@ -1,6 +1,68 @@
-import type { ReactNode } from "react";
+import { newOrgSchema, type NewOrg } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { RequestError } from "../../api/requestError";
+import { ActionButton } from "../../components/ActionButton";
+import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
+import { StatusMessage } from "../../components/StatusMessage";
+import { getDeviceTimeZone } from "../../format/dates";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import type { ScreenProps } from "../../navigation/routes";
+import { ConfirmEmailSheet } from "../auth/ConfirmEmailSheet";
+import { OrgFields } from "./OrgFields";
 
-export function CreateOrgScreen(): ReactNode {
-  return <Page title="CreateOrg" />;
+export function CreateOrgScreen({ navigation }: ScreenProps<"CreateOrg">): ReactNode {
+  const createOrg = useEndpointMutation(null, "createOrg");
+  const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
+  const { form, submission } = useSchemaForm(
+    newOrgSchema,
+    { name: "", timeZone: getDeviceTimeZone() },
+    saveOrg,
+  );
+  const createdOrg = createOrg.data?.org;
+  useDiscardGuard(form.formState.isDirty && !createdOrg);
+
+  async function saveOrg(body: NewOrg): Promise<void> {
+    try {
+      await createOrg.mutateAsync({ body });
+    } catch (error) {
+      if (!(error instanceof RequestError && error.code === "email-unconfirmed")) throw error;
+      setIsConfirmingEmail(true);
+    }
+  }
+
+  function openOrg(orgId: string): void {
+    navigation.goBack();
+    navigation.navigate("OrgTab", { orgId });
+  }
+
+  if (createdOrg) {
+    return (
+      <Page>
+        <StatusMessage
+          icon="business-outline"
+          tone="success"
+          title={`${createdOrg.name} is ready`}
+          message="You're its admin. Next, invite your therapists and give families your link code."
+        >
+          <ActionButton label="Open organisation" onPress={() => openOrg(createdOrg.id)} />
+        </StatusMessage>
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      title="Create an organisation"
+      subtitle="For a clinic or provider: manage a team, assign therapists and keep a record of the sessions delivered."
+      footer={<SubmitButton label="Create organisation" submission={submission} />}
+    >
+      <OrgFields control={form.control} />
+      {isConfirmingEmail && (
+        <ConfirmEmailSheet onConfirmed={submission.submit} onClose={() => setIsConfirmingEmail(false)} />
+      )}
+    </Page>
+  );
 }

@@ -1,6 +1,51 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
+import { ItemRow } from "../../components/ItemRow";
 import { Page } from "../../components/Page";
+import { RowGroup } from "../../components/Panel";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useEndpointMutation } from "../../hooks/useEndpoint";
+import type { ScreenProps } from "../../navigation/routes";
+import { LinkAreasForm } from "./LinkAreasForm";
+import { LinkCodeStep, type PreviewedOrg } from "./LinkCodeStep";
 
-export function LinkOrgScreen(): ReactNode {
-  return <Page title="LinkOrg" />;
+export function LinkOrgScreen({ navigation }: ScreenProps<"LinkOrg">): ReactNode {
+  const { id, firstName } = useCurrentChild();
+  const linkOrg = useEndpointMutation(id, "linkOrg");
+  const [org, setOrg] = useState<PreviewedOrg>();
+
+  async function saveLink(linkCode: string, areaScope: string[]): Promise<void> {
+    await linkOrg.mutateAsync({ params: { id }, body: { linkCode, areaScope } });
+    navigation.goBack();
+  }
+
+  if (!org) return <LinkCodeStep onPreviewed={setOrg} />;
+
+  return (
+    <Page
+      title={`Link ${org.name}?`}
+      subtitle="We'll email you each time it assigns someone. You can unlink at any time."
+    >
+      <RowGroup>
+        <ItemRow
+          icon="business-outline"
+          tone="blue"
+          title="Its admins will see"
+          subtitle={`${firstName}'s first name and your name. For its own sessions: the therapist, date and time, length and location. No notes, goals, progress or board.`}
+        />
+        <ItemRow
+          icon="people-outline"
+          tone="teal"
+          title="Anyone it assigns will see"
+          subtitle={`Goals, sessions and progress in the areas you choose below, ${firstName}'s details, the circle and the board. They can log sessions and post. An admin can be assigned too.`}
+        />
+      </RowGroup>
+      <LinkAreasForm
+        initialChoice={[]}
+        submitLabel="Link organisation"
+        onSubmit={({ areaScope }) => saveLink(org.linkCode, areaScope)}
+      />
+      <ActionButton label="Use a different code" variant="plain" onPress={() => setOrg(undefined)} />
+    </Page>
+  );
 }

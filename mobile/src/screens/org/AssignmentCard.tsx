@@ -1,0 +1,70 @@
+import type { LinkedChild, OrgMember } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { FieldMessage } from "../../components/form/Field";
+import { ItemRow } from "../../components/ItemRow";
+import { RowGroup } from "../../components/Panel";
+import { StatusTag } from "../../components/StatusTag";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { useCurrentOrg } from "../../hooks/useOrgs";
+import { describeFamily } from "./orgText";
+
+interface AssignmentCardProps {
+  child: LinkedChild;
+  member: OrgMember;
+  /** The one of the pair whom the card names. The screen's title names the other. */
+  subject: "child" | "member";
+}
+
+/** Assigns `member` to `child`, or ends that assignment. */
+export function AssignmentCard({ child, member, subject }: AssignmentCardProps): ReactNode {
+  const { id } = useCurrentOrg();
+  const requestConfirmation = useConfirm();
+  const assignTherapist = useEndpointMutation(null, "assignTherapist");
+  const unassignTherapist = useEndpointMutation(null, "unassignTherapist");
+  const isAssigned = child.therapistIds.includes(member.userId);
+  const pair = { childId: child.id, therapistId: member.userId };
+
+  async function confirmUnassignment(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Unassign ${member.displayName} from ${child.firstName}?`,
+      message:
+        "The access that this assignment gave ends at once, so ask them to send any unsent sessions first.",
+      confirmLabel: "Unassign",
+      isDestructive: true,
+    });
+    if (isConfirmed) await unassignTherapist.mutateAsync({ params: { id, ...pair } });
+  }
+
+  const submission = useAsyncAction(() =>
+    isAssigned ? confirmUnassignment() : assignTherapist.mutateAsync({ params: { id }, body: pair }),
+  );
+
+  const title = subject === "child" ? child.firstName : member.displayName;
+  const subtitle = subject === "child" ? describeFamily(child.ownerName) : member.email;
+  const label = isAssigned ? "Unassign" : "Assign";
+
+  return (
+    <RowGroup>
+      <ItemRow
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <ActionButton
+            label={label}
+            accessibilityLabel={`${label} ${title}, ${subtitle}`}
+            variant="tinted"
+            tone={isAssigned ? "neutral" : "accent"}
+            isBusy={submission.isSubmitting}
+            onPress={submission.submit}
+          />
+        }
+      >
+        {isAssigned && <StatusTag tone="success" icon="checkmark" label="Assigned" />}
+        <FieldMessage error={submission.errorMessage} />
+      </ItemRow>
+    </RowGroup>
+  );
+}

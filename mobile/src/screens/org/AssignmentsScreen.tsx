@@ -1,0 +1,113 @@
+import type { LinkedChild, OrgMember } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { ChipGroup } from "../../components/Chips";
+import { InitialsAvatar } from "../../components/InitialsAvatar";
+import { ItemRow } from "../../components/ItemRow";
+import { Row } from "../../components/Layout";
+import { ListPage } from "../../components/Page";
+import { RowGroup } from "../../components/Panel";
+import { QueryContent } from "../../components/QueryContent";
+import { StatusMessage } from "../../components/StatusMessage";
+import { StatusTag } from "../../components/StatusTag";
+import { matchesSearch } from "../../format/names";
+import { useRefresh } from "../../hooks/useEndpoint";
+import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
+import type { OrgScreenProps } from "../../navigation/orgRoutes";
+import { NameSearch, NoMatchesMessage } from "./NameSearch";
+import { NoChildrenMessage } from "./NoChildrenMessage";
+import { describeFamily } from "./orgText";
+import { RosterRow } from "./RosterRow";
+
+const VIEW_OPTIONS = [
+  { value: "children", label: "By child" },
+  { value: "therapists", label: "By therapist" },
+  { value: "unassigned", label: "Unassigned" },
+] as const;
+type AssignmentView = (typeof VIEW_OPTIONS)[number]["value"];
+
+interface LinkedChildRowProps {
+  child: LinkedChild;
+  members: OrgMember[];
+  onPress(): void;
+}
+
+function LinkedChildRow({ child, members, onPress }: LinkedChildRowProps): ReactNode {
+  const therapists = members.filter(({ userId }) => child.therapistIds.includes(userId));
+  return (
+    <ItemRow
+      leading={<InitialsAvatar name={child.firstName} id={child.id} />}
+      title={child.firstName}
+      subtitle={describeFamily(child.ownerName)}
+      onPress={onPress}
+    >
+      <Row wrap gap="xs">
+        {therapists.length === 0 && <StatusTag tone="warning" label="No therapist yet" />}
+        {therapists.map(({ userId, displayName }) => (
+          <StatusTag key={userId} icon="person-outline" label={displayName} />
+        ))}
+      </Row>
+    </ItemRow>
+  );
+}
+
+export function AssignmentsScreen({ navigation }: OrgScreenProps<"Assignments">): ReactNode {
+  const caseload = useCaseload(useCurrentOrg().id);
+  const refreshData = useRefresh(null);
+  const [view, setView] = useState<AssignmentView>("children");
+  const [searchText, setSearchText] = useState("");
+  const { members = [], children = [] } = caseload.data ?? {};
+
+  const matchingMembers = members
+    .filter((member) => matchesSearch(member.displayName, searchText))
+    .map((member) => ({ ...member, id: member.userId }));
+  const matchingChildren = children
+    .filter((child) => view !== "unassigned" || child.therapistIds.length === 0)
+    .filter((child) => matchesSearch(`${child.firstName} ${child.ownerName}`, searchText));
+
+  function renderEmptyState(): ReactNode {
+    if (searchText) return <NoMatchesMessage />;
+    if (children.length === 0)
+      return <NoChildrenMessage onShowCode={() => navigation.navigate("LinkCode")} />;
+    return (
+      <StatusMessage
+        icon="checkmark-circle-outline"
+        tone="success"
+        title="Every child has a therapist"
+        message="Newly linked children will appear here."
+      />
+    );
+  }
+
+  return (
+    <ListPage<LinkedChild | (OrgMember & { id: string })>
+      title="Assignments"
+      onRefresh={refreshData}
+      items={view === "therapists" ? matchingMembers : matchingChildren}
+      renderItem={(item) => (
+        <RowGroup>
+          {"userId" in item ? (
+            <RosterRow
+              member={item}
+              linkedChildren={children}
+              onPress={() => navigation.navigate("TherapistAssignments", { userId: item.userId })}
+            />
+          ) : (
+            <LinkedChildRow
+              child={item}
+              members={members}
+              onPress={() => navigation.navigate("ChildAssignments", { childId: item.id })}
+            />
+          )}
+        </RowGroup>
+      )}
+      emptyContent={<QueryContent query={caseload}>{renderEmptyState}</QueryContent>}
+    >
+      <ChipGroup<AssignmentView> label="Show" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      <NameSearch
+        itemCount={Math.max(children.length, members.length)}
+        value={searchText}
+        onChange={setSearchText}
+      />
+    </ListPage>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from "react";
+import { AppText } from "../../components/AppText";
+import { ListPage } from "../../components/Page";
+import { matchesSearch } from "../../format/names";
+import { useRefresh } from "../../hooks/useEndpoint";
+import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
+import type { OrgScreenProps } from "../../navigation/orgRoutes";
+import { AssignmentCard } from "./AssignmentCard";
+import { MissingItemPage } from "./MissingItemPage";
+import { NameSearch, NoMatchesMessage } from "./NameSearch";
+import { describeFamily } from "./orgText";
+
+export function ChildAssignmentsScreen({ route }: OrgScreenProps<"ChildAssignments">): ReactNode {
+  const caseload = useCaseload(useCurrentOrg().id);
+  const refreshData = useRefresh(null);
+  const [searchText, setSearchText] = useState("");
+  const { members = [], children = [] } = caseload.data ?? {};
+  const child = children.find(({ id }) => id === route.params.childId);
+
+  if (!child) return <MissingItemPage query={caseload} title="This child is no longer linked" />;
+
+  return (
+    <ListPage
+      title={child.firstName}
+      subtitle={describeFamily(child.ownerName)}
+      onRefresh={refreshData}
+      items={members
+        .filter((member) => matchesSearch(member.displayName, searchText))
+        .map((member) => ({ ...member, id: member.userId }))}
+      renderItem={(member) => <AssignmentCard subject="member" child={child} member={member} />}
+      emptyContent={<NoMatchesMessage />}
+    >
+      <AppText>
+        Whoever you assign joins the circle in the areas that the family chose. We email the family each time.
+      </AppText>
+      <NameSearch itemCount={members.length} value={searchText} onChange={setSearchText} />
+    </ListPage>
+  );
+}

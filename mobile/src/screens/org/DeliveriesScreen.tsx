@@ -1,0 +1,83 @@
+import { buildDeliveryFileName, getMonthInZone, type Delivery } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { ChipGroup } from "../../components/Chips";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { ListPage } from "../../components/Page";
+import { QueryContent } from "../../components/QueryContent";
+import { StatusMessage } from "../../components/StatusMessage";
+import { MetricTile, TileRow } from "../../components/Tiles";
+import { formatMinutes, formatNumber } from "../../format/numbers";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useDownload } from "../../hooks/useDownload";
+import { useRefresh } from "../../hooks/useEndpoint";
+import { useCurrentOrg, useDeliveries } from "../../hooks/useOrgs";
+import { DeliveryCard, listNamedTotals, TotalCard, type NamedTotal } from "./DeliveryCards";
+import { MonthStepper, TherapistFilter, type TherapistOption } from "./DeliveryFilters";
+
+const VIEW_OPTIONS = [
+  { value: "sessions", label: "Sessions" },
+  { value: "therapists", label: "By therapist" },
+  { value: "children", label: "By child" },
+] as const;
+type DeliveryView = (typeof VIEW_OPTIONS)[number]["value"];
+
+export function DeliveriesScreen(): ReactNode {
+  const { id, timeZone } = useCurrentOrg();
+  const refreshData = useRefresh(null);
+  const shareDownload = useDownload();
+  const [month, setMonth] = useState(() => getMonthInZone(new Date(), timeZone));
+  const [therapist, setTherapist] = useState<TherapistOption>();
+  const [view, setView] = useState<DeliveryView>("sessions");
+
+  const filter = { month, therapistId: therapist?.value };
+  const query = useDeliveries(id, filter);
+  const deliveries = query.data?.pages.flatMap((page) => page.sessions) ?? [];
+  const totals = query.data?.pages[0]?.totals;
+  const download = useAsyncAction(() =>
+    shareDownload("exportDeliveries", { params: { id }, query: filter }, buildDeliveryFileName(month)),
+  );
+
+  return (
+    <ListPage<Delivery | NamedTotal>
+      title="Delivered sessions"
+      onRefresh={refreshData}
+      items={totals && view !== "sessions" ? listNamedTotals(totals, view) : deliveries}
+      renderItem={(item) =>
+        "startedAt" in item ? <DeliveryCard delivery={item} /> : <TotalCard total={item} />
+      }
+      pager={view === "sessions" ? query : undefined}
+      footer={
+        deliveries.length > 0 && (
+          <SubmitButton label="Export CSV" icon="download-outline" submission={download} />
+        )
+      }
+      emptyContent={
+        <QueryContent query={query}>
+          {() => (
+            <StatusMessage
+              icon="calendar-outline"
+              tone="neutral"
+              title="No sessions in this month"
+              message="A session appears here when a therapist logs it for a child you assigned them to."
+            />
+          )}
+        </QueryContent>
+      }
+    >
+      <MonthStepper month={month} onChange={setMonth} />
+      <TherapistFilter month={month} selected={therapist} onChange={setTherapist} />
+      {totals && deliveries.length > 0 && (
+        <>
+          <TileRow>
+            <MetricTile
+              value={formatNumber(totals.sessions)}
+              caption={totals.sessions === 1 ? "Session delivered" : "Sessions delivered"}
+            />
+            <MetricTile value={formatMinutes(totals.minutes)} caption="Total time" />
+          </TileRow>
+          <ChipGroup<DeliveryView> label="Show" options={VIEW_OPTIONS} value={view} onChange={setView} />
+        </>
+      )}
+    </ListPage>
+  );
+}

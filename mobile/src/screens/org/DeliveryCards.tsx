@@ -1,0 +1,93 @@
+import { LOCATION_LABELS, type Delivery, type DeliveryTotal, type DeliveryTotals } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
+import { ItemRow } from "../../components/ItemRow";
+import { Column, Row } from "../../components/Layout";
+import { Panel, RowGroup } from "../../components/Panel";
+import { StatusTag } from "../../components/StatusTag";
+import { formatDayAndTime } from "../../format/dates";
+import { formatCount, formatMinutes } from "../../format/numbers";
+import { useCurrentOrg } from "../../hooks/useOrgs";
+import { SPACE } from "../../theme";
+import { describeFamily } from "./orgText";
+
+export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactNode {
+  const { timeZone } = useCurrentOrg();
+  return (
+    <Panel style={styles.card}>
+      <Column gap="none">
+        <Row wrap style={styles.heading}>
+          <AppText variant="label">{formatDayAndTime(delivery.startedAt, timeZone)}</AppText>
+          <AppText variant="label" style={delivery.voided && styles.voided}>
+            {formatMinutes(delivery.durationMin)}
+          </AppText>
+        </Row>
+        <AppText>
+          {delivery.childFirstName}
+          {delivery.ownerName ? (
+            <AppText tone="neutral"> · {describeFamily(delivery.ownerName)}</AppText>
+          ) : null}
+        </AppText>
+      </Column>
+      <Row wrap gap="xs">
+        <StatusTag icon="person-outline" label={delivery.therapistName} />
+        <StatusTag icon="location-outline" label={LOCATION_LABELS[delivery.locationType]} />
+        {delivery.overlaps && (
+          <StatusTag tone="warning" icon="warning-outline" label="Overlaps another session" />
+        )}
+        {delivery.voided && (
+          <StatusTag tone="danger" icon="close-circle-outline" label="Voided, not counted" />
+        )}
+      </Row>
+    </Panel>
+  );
+}
+
+export interface NamedTotal extends DeliveryTotal {
+  id: string;
+  title: string;
+  subtitle?: string;
+}
+
+export function listNamedTotals(totals: DeliveryTotals, grouping: "therapists" | "children"): NamedTotal[] {
+  if (grouping === "therapists") {
+    return totals.byTherapist.map((total) => ({
+      ...total,
+      id: String(total.therapistId),
+      title: total.therapistName,
+    }));
+  }
+  return totals.byChild.map((total) => ({
+    ...total,
+    id: String(total.childId),
+    title: total.childFirstName,
+    subtitle: total.ownerName ? describeFamily(total.ownerName) : undefined,
+  }));
+}
+
+export function TotalCard({ total }: { total: NamedTotal }): ReactNode {
+  return (
+    <RowGroup>
+      <ItemRow
+        title={total.title}
+        subtitle={total.subtitle}
+        trailing={
+          <Column gap="none" style={styles.amounts}>
+            <AppText variant="label">{formatMinutes(total.minutes)}</AppText>
+            <AppText variant="small" tone="neutral">
+              {formatCount(total.sessions, "session")}
+            </AppText>
+          </Column>
+        }
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm, paddingVertical: SPACE.md },
+  heading: { justifyContent: "space-between" },
+  voided: { textDecorationLine: "line-through" },
+  amounts: { alignItems: "flex-end" },
+});

@@ -1,0 +1,71 @@
+import { addMonths } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
+import { ChipGroup, type ChipOption } from "../../components/Chips";
+import { IconButton } from "../../components/IconButton";
+import { Panel } from "../../components/Panel";
+import { useCurrentOrg, useDeliveries } from "../../hooks/useOrgs";
+import { SPACE } from "../../theme";
+import { formatMonth } from "./orgText";
+
+export function MonthStepper({
+  month,
+  onChange,
+}: {
+  month: string;
+  onChange(month: string): void;
+}): ReactNode {
+  return (
+    <Panel style={styles.stepper}>
+      <IconButton label="Previous month" icon="chevron-back" onPress={() => onChange(addMonths(month, -1))} />
+      <AppText variant="subheading" aria-live="polite" style={styles.month}>
+        {formatMonth(month)}
+      </AppText>
+      <IconButton label="Next month" icon="chevron-forward" onPress={() => onChange(addMonths(month, 1))} />
+    </Panel>
+  );
+}
+
+/** A therapist's id and name. */
+export type TherapistOption = ChipOption<string>;
+
+interface TherapistFilterProps {
+  month: string;
+  selected: TherapistOption | undefined;
+  onChange(therapist: TherapistOption | undefined): void;
+}
+
+/** Offers everyone who delivered in `month`, on the roster or not, and keeps the selection across months. */
+export function TherapistFilter({ month, selected, onChange }: TherapistFilterProps): ReactNode {
+  const totals = useDeliveries(useCurrentOrg().id, { month }).data?.pages[0]?.totals;
+  const options = (totals?.byTherapist ?? []).flatMap(({ therapistId, therapistName }) =>
+    therapistId ? { value: therapistId, label: therapistName } : [],
+  );
+  if (selected && !options.some(({ value }) => value === selected.value)) options.unshift(selected);
+  if (options.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.chipScroller}
+      contentContainerStyle={styles.chips}
+    >
+      <ChipGroup
+        label="Therapist"
+        options={[{ value: null, label: "Everyone" }, ...options]}
+        value={selected?.value ?? null}
+        onChange={(therapistId) => onChange(options.find(({ value }) => value === therapistId))}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: "row", alignItems: "center", padding: SPACE.xs },
+  month: { flex: 1, textAlign: "center" },
+  // The chips scroll through the page's padding, so that a cut-off chip shows that there are more.
+  chipScroller: { marginHorizontal: -SPACE.lg },
+  chips: { paddingHorizontal: SPACE.lg },
+});

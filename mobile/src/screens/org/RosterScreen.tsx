@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { Notice } from "../../components/Notice";
+import { Page } from "../../components/Page";
+import { RowGroup } from "../../components/Panel";
+import { QueryContent } from "../../components/QueryContent";
+import { Section } from "../../components/Section";
+import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
+import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
+import type { OrgScreenProps } from "../../navigation/orgRoutes";
+import { PendingInviteRow } from "../circle/PendingInvitesSection";
+import { RosterRow } from "./RosterRow";
+
+export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNode {
+  const { id } = useCurrentOrg();
+  const refreshData = useRefresh(null);
+  const caseload = useCaseload(id);
+  const invitesQuery = useEndpointQuery(null, "listOrgInvites", { params: { id } });
+  const showsInvites = invitesQuery.data ? invitesQuery.data.invites.length > 0 : invitesQuery.isError;
+
+  return (
+    <Page
+      title="Roster"
+      addAction={{ label: "Invite", onPress: () => navigation.navigate("RosterInvite") }}
+      onRefresh={refreshData}
+    >
+      <QueryContent query={caseload}>
+        {({ members, children }) => (
+          <RowGroup>
+            {members.map((member) => (
+              <RosterRow
+                key={member.userId}
+                member={member}
+                linkedChildren={children}
+                onPress={() => navigation.navigate("RosterMember", { userId: member.userId })}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryContent>
+      {caseload.data?.members.length === 1 && !showsInvites && (
+        <Notice
+          tone="accent"
+          icon="people-outline"
+          title="It's just you so far"
+          message="Invite your therapists by email. If you see children too, you can assign yourself."
+        />
+      )}
+      {showsInvites && (
+        <Section title="Pending invites" description="They join the roster only when they accept.">
+          <QueryContent query={invitesQuery}>
+            {({ invites }) => (
+              <RowGroup>
+                {invites.map((invite) => (
+                  <PendingInviteRow key={invite.id} invite={invite} />
+                ))}
+              </RowGroup>
+            )}
+          </QueryContent>
+        </Section>
+      )}
+    </Page>
+  );
+}
