@@ -10,6 +10,15 @@ export function buildBoardInputs(childId: string): Record<"timeline" | "pins", A
   return { timeline: { params }, pins: { params, query: { pinned: "true" } } };
 }
 
+/** The keys under which `useEndpointPages` stores the two lists. */
+export function buildBoardKeys(childId: string): Record<"timeline" | "pins", QueryKey> {
+  const { timeline, pins } = buildBoardInputs(childId);
+  return {
+    timeline: [...buildQueryKey(childId, "listPosts", timeline), "pages"],
+    pins: [...buildQueryKey(childId, "listPosts", pins), "pages"],
+  };
+}
+
 /** Newest first. */
 export function flattenPosts(data: PostPages | undefined): Post[] {
   return data?.pages.flatMap((page) => page.posts) ?? [];
@@ -38,14 +47,10 @@ export interface BoardCache {
   applyPost(post: Post): Promise<void>;
   applyPinChange(post: Post): Promise<void>;
   refetchBoard(): Promise<void>;
-  /** Keeps only the newest page, because a refetch requests every cached page again. */
-  dropOlderPages(): void;
 }
 
 export function createBoardCache(queryClient: QueryClient, childId: string): BoardCache {
-  const inputs = buildBoardInputs(childId);
-  const timelineKey = [...buildQueryKey(childId, "listPosts", inputs.timeline), "pages"];
-  const pinsKey = [...buildQueryKey(childId, "listPosts", inputs.pins), "pages"];
+  const { timeline: timelineKey, pins: pinsKey } = buildBoardKeys(childId);
 
   /** The response to a fetch in flight may predate a change, and overwrites the cache when it arrives. */
   function waitForFetch(queryKey: QueryKey): Promise<void> {
@@ -77,12 +82,6 @@ export function createBoardCache(queryClient: QueryClient, childId: string): Boa
     },
     async refetchBoard() {
       await Promise.all([refetchList(timelineKey), refetchList(pinsKey)]);
-    },
-    dropOlderPages() {
-      const { data, dataUpdatedAt } = queryClient.getQueryState<PostPages>(timelineKey) ?? {};
-      if (!data || data.pages.length === 1) return;
-      const firstPage = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
-      queryClient.setQueryData(timelineKey, firstPage, { updatedAt: dataUpdatedAt });
     },
   };
 }

@@ -12,6 +12,7 @@ import {
 } from "@inchstones/core";
 import axios from "axios";
 import type { Device } from "../device/types";
+import type { ServerClock } from "../offline/serverClock";
 import { convertToRequestError, createNetworkError } from "./requestError";
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
@@ -34,8 +35,8 @@ interface ClientOptions extends Pick<Device, "apiUrl" | "httpAdapter"> {
   token?: string;
   /** Called when the server says that `token` is no longer valid. */
   onTokenRejected?(): void;
-  /** Called after each successful request with the server's time minus the device's. */
-  onClockOffset?(offsetMs: number): void;
+  /** Corrected by each successful response. */
+  clock?: ServerClock;
 }
 
 /** A client is bound to one token, so a request can never go out under a later account. */
@@ -44,7 +45,7 @@ export function createServerClient({
   httpAdapter,
   token,
   onTokenRejected,
-  onClockOffset,
+  clock,
 }: ClientOptions): ServerClient {
   const http = axios.create({
     baseURL: apiUrl,
@@ -62,7 +63,7 @@ export function createServerClient({
         query?: unknown;
         body?: unknown;
       };
-      const sentAtMs = Date.now();
+      const recordServerTime = clock?.startMeasurement();
       const response = await http
         .request({
           method: endpoint.method,
@@ -78,9 +79,8 @@ export function createServerClient({
       // A Wi-Fi sign-in page answers 200 with HTML.
       if (response.status === 200 && typeof response.data !== "object") throw createNetworkError();
 
-      // The server reads its clock when the request arrives, so a slow response does not skew the offset.
       const serverTimeMs = Date.parse(response.headers[SERVER_TIME_HEADER]);
-      if (!Number.isNaN(serverTimeMs)) onClockOffset?.(serverTimeMs - sentAtMs);
+      if (!Number.isNaN(serverTimeMs)) recordServerTime?.(serverTimeMs);
       return response.data || undefined;
     },
   };

@@ -39,13 +39,12 @@ export interface AccountManager extends Pick<TokenRevocation, "revokePendingToke
 }
 
 /** Resolves with the stored sign-in restored. It waits for no request, so it works offline. */
-export async function openAccountManager(device: AccountDevice): Promise<AccountManager> {
-  const clock = await loadServerClock(device.storage);
-  const clientOptions = {
-    apiUrl: device.apiUrl,
-    httpAdapter: device.httpAdapter,
-    onClockOffset: clock.setOffset,
-  };
+export async function openAccountManager(
+  device: AccountDevice,
+  getDeviceTimeMs: () => number = Date.now,
+): Promise<AccountManager> {
+  const clock = await loadServerClock(device.storage, getDeviceTimeMs);
+  const clientOptions = { apiUrl: device.apiUrl, httpAdapter: device.httpAdapter, clock };
   const signedOutState = { client: createServerClient(clientOptions), credentials: null, offlineStore: null };
   const state = createObservable<AccountState>(signedOutState);
   const { addToken, revokePendingTokens } = createTokenRevocation(device);

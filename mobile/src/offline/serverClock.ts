@@ -3,26 +3,38 @@ import type { KeyValueStorage } from "../device/types/storage";
 
 const OFFSET_KEY = "clockOffsetMs";
 
-/** The device's clock, corrected by the offset of the latest response. The offset survives a restart. */
+/** The device's clock, corrected by the time in the server's responses. The correction survives a restart. */
 export interface ServerClock {
   getTime(): Date;
-  setOffset(offsetMs: number): void;
+  /** Call as a request is sent, and pass the time in its response to the returned function. */
+  startMeasurement(): (serverTimeMs: number) => void;
 }
 
-export async function loadServerClock(storage: KeyValueStorage): Promise<ServerClock> {
+export async function loadServerClock(
+  storage: KeyValueStorage,
+  getDeviceTimeMs: () => number,
+): Promise<ServerClock> {
   let storedOffsetMs = Number(await storage.getItem(OFFSET_KEY).catch(() => null)) || 0;
-  let currentOffsetMs = storedOffsetMs;
+  let offsetMs = storedOffsetMs;
+
+  async function storeOffset(newOffsetMs: number): Promise<void> {
+    await storage.setItem(OFFSET_KEY, String(newOffsetMs));
+    storedOffsetMs = newOffsetMs;
+  }
 
   return {
-    getTime: () => new Date(Date.now() + currentOffsetMs),
-    setOffset(offsetMs) {
-      currentOffsetMs = offsetMs;
-      if (Math.abs(offsetMs - storedOffsetMs) < SECOND_MS) return;
-      storage.setItem(OFFSET_KEY, String(offsetMs)).then(
-        () => (storedOffsetMs = offsetMs),
+    getTime: () => new Date(getDeviceTimeMs() + offsetMs),
+    startMeasurement() {
+      const sentAtMs = getDeviceTimeMs();
+      return (serverTimeMs) => {
+        // The server read its clock between sending and receiving. The offset moves only as far as that
+        // requires, so a slow request cannot spoil an accurate one.
+        const minOffsetMs = serverTimeMs - getDeviceTimeMs();
+        const maxOffsetMs = serverTimeMs - sentAtMs;
+        offsetMs = Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs);
         // On a full device, the write is attempted again after the next response.
-        () => {},
-      );
+        if (Math.abs(offsetMs - storedOffsetMs) >= SECOND_MS) storeOffset(offsetMs).catch(() => {});
+      };
     },
   };
 }

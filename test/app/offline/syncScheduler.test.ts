@@ -1,0 +1,58 @@
+import { HOUR_MS, SECOND_MS } from "@inchstones/core";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { createObservable } from "../../../mobile/src/offline/observable";
+import { startSyncScheduler } from "../../../mobile/src/offline/queue/syncScheduler";
+
+const records = createObservable([]);
+const syncSessions = jest.fn();
+let stopScheduler: () => void;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  records.setValue([]);
+  stopScheduler = startSyncScheduler({ records, syncSessions });
+  syncSessions.mockClear();
+});
+
+afterEach(() => {
+  stopScheduler();
+  jest.useRealTimers();
+});
+
+test("syncs at launch", () => {
+  stopScheduler();
+  stopScheduler = startSyncScheduler({ records, syncSessions });
+
+  expect(syncSessions).toHaveBeenCalledTimes(1);
+});
+
+test("syncs on reconnection, without a delay", () => {
+  onlineManager.setOnline(false);
+  onlineManager.setOnline(true);
+
+  expect(syncSessions).toHaveBeenCalledTimes(1);
+});
+
+test("syncs when the app returns to the foreground", () => {
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+
+  expect(syncSessions).toHaveBeenCalledTimes(1);
+});
+
+test("still retries within 30 seconds after an hour of transient failures", () => {
+  records.setValue([{ failure: { kind: "transient" } }]);
+  jest.advanceTimersByTime(HOUR_MS);
+  syncSessions.mockClear();
+
+  jest.advanceTimersByTime(30 * SECOND_MS);
+
+  expect(syncSessions).toHaveBeenCalledTimes(2);
+});
+
+test("stops the timer once only refused sessions remain", () => {
+  records.setValue([{ failure: null }]);
+  records.setValue([{ failure: { kind: "refused" } }]);
+
+  expect(jest.getTimerCount()).toBe(0);
+});
