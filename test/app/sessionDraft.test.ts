@@ -123,8 +123,8 @@ test("a draft's readable copy holds everything typed, valid or not", () => {
     firstGoal,
     (entry) => ({ ...entry, value: "1,200", note: "Both hands" }),
   );
-  expect(describeDraft(draft, goals, "UTC").split("\n")).toEqual([
-    expect.stringMatching(/2026.* · 45 min · Clinic$/),
+  expect(describeDraft(draft, goals, "2 Nov 2026, 15:00").split("\n")).toEqual([
+    "2 Nov 2026, 15:00 · 45 min · Clinic",
     "Stack five blocks: 1,200 %",
     "Both hands",
     "Overall: 4 of 5",

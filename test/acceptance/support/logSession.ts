@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { readSuccessBody, type TestUser } from "../../support/api";
 import { chooseOption, getButton, getInput, pressButton } from "./actions";
 
 export function getGoalCard(page: Page, goalTitle: string) {
@@ -10,6 +11,19 @@ export function chooseRating(page: Page, groupName: string, rating: number | str
     page.getByRole("radiogroup", { name: groupName, exact: true }),
     new RegExp(`^${rating}`),
   );
+}
+
+/** Taps the tally of the form's only percent goal. `tapCounts` maps button labels to numbers of taps. */
+export async function tallyTrials(page: Page, tapCounts: Record<string, number>) {
+  for (const [label, clickCount] of Object.entries(tapCounts))
+    await getButton(page, new RegExp(label)).click({ clickCount });
+}
+
+/** Waits until the server's sessions for the child, newest first, match `expected`. */
+export async function expectStoredSessions(user: TestUser, childId: string, expected: object[]) {
+  await expect
+    .poll(async () => (await readSuccessBody(user.get(`/children/${childId}/session-details`))).sessions)
+    .toMatchObject(expected);
 }
 
 export async function expectSessionDetail(page: Page) {

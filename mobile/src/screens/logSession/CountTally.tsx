@@ -25,7 +25,6 @@ export function CountTally({ entry, unit, updateEntry }: CountTallyProps): React
       />
       <TileRow>
         <CounterButton
-          accessibilityLabel="None"
           figure={formatNumber(0)}
           caption="None"
           tone="neutral"
@@ -34,7 +33,6 @@ export function CountTally({ entry, unit, updateEntry }: CountTallyProps): React
           onPress={() => updateEntry((current) => setValue(current, 0))}
         />
         <CounterButton
-          accessibilityLabel="Add one"
           figure={`+${formatNumber(1)}`}
           caption="Add one"
           tone="accent"

@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { Column, Row } from "../../components/Layout";
 import { Touchable } from "../../components/Touchable";
 import { useDevice } from "../../device/DeviceContext";
-import { RADII, SPACE, usePalette, type ToneName } from "../../theme";
+import { RADII, SIZES, SPACE, usePalette, type ToneName } from "../../theme";
 
 const BUTTON_HEIGHT = 76;
-const MIN_BUTTON_WIDTH = 80;
+const MIN_BUTTON_WIDTH = 70;
 
 interface CounterButtonProps {
-  accessibilityLabel: string;
   figure: string;
   caption: string;
   /** Plain words for a clinical `caption`. */
@@ -25,7 +24,6 @@ interface CounterButtonProps {
 
 /** Large enough to hit without looking, with haptic feedback in place of a glance. */
 export function CounterButton({
-  accessibilityLabel,
   figure,
   caption,
   hint,
@@ -36,17 +34,15 @@ export function CounterButton({
 }: CounterButtonProps): ReactNode {
   const { solid, tint } = usePalette().tones[tone];
   const { playTapFeedback } = useDevice();
-  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <Touchable
-      aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={() => {
         playTapFeedback();
         onPress();
       }}
-      style={[styles.button, { flexGrow, flexBasis, backgroundColor: tint, borderColor: solid }]}
+      style={[styles.button, { flexGrow, backgroundColor: tint, borderColor: solid }]}
     >
       <AppText variant="title" tone={tone} numberOfLines={1}>
         {figure}
@@ -89,17 +85,21 @@ export function CounterReadout({ total, caption, canUndo, onUndo }: CounterReado
         tone="neutral"
         disabled={!canUndo}
         onPress={onUndo}
+        style={styles.undoButton}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  undoButton: { minHeight: SIZES.largeControl },
   button: {
     minHeight: BUTTON_HEIGHT,
+    minWidth: MIN_BUTTON_WIDTH,
     alignItems: "center",
     justifyContent: "center",
     paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADII.card,
     borderWidth: 1,
   },

@@ -1,5 +1,6 @@
 import type { Goal } from "@inchstones/core";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { AppState } from "react-native";
 import { useDevice } from "../../device/DeviceContext";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
@@ -19,6 +20,17 @@ interface NewSessionFormProps {
   onDiscarded(): void;
 }
 
+/** When the form was opened or the app was last resumed, so that a form left untouched overnight is not dated yesterday. */
+function useDefaultStart(): Date {
+  const getServerTime = useServerClock();
+  const [defaultStart, setDefaultStart] = useState(getServerTime);
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", () => setDefaultStart(getServerTime()));
+    return () => subscription.remove();
+  }, [getServerTime]);
+  return defaultStart;
+}
+
 export function NewSessionForm({ goals, preset, onDiscarded }: NewSessionFormProps): ReactNode {
   const navigation = useAppNavigation();
   const {
@@ -26,7 +38,7 @@ export function NewSessionForm({ goals, preset, onDiscarded }: NewSessionFormPro
     membership: { userId, role },
   } = useCurrentChild();
   const { generateUuid } = useDevice().crypto;
-  const getServerTime = useServerClock();
+  const defaultStart = useDefaultStart();
   const { readDraft, removeDraft } = useDraftStore();
   const sessions = useSessionList(childId).data;
   const serverSetup = useHome(childId).data?.lastOwnSession;
@@ -34,8 +46,8 @@ export function NewSessionForm({ goals, preset, onDiscarded }: NewSessionFormPro
   const baseDraft = useMemo(() => {
     const lastSetup = findLastSetup(sessions ?? [], userId, serverSetup ?? null);
     const setup = chooseSetup({ goals, role, preset, lastSetup });
-    return createBlankDraft({ childId, goals, setup, now: getServerTime(), generateId: generateUuid });
-  }, [sessions, userId, serverSetup, goals, role, preset, childId, getServerTime, generateUuid]);
+    return createBlankDraft({ childId, goals, setup, now: defaultStart, generateId: generateUuid });
+  }, [sessions, userId, serverSetup, goals, role, preset, childId, defaultStart, generateUuid]);
 
   const [storedDraft] = useState(() => {
     const draft = sessionDraftSchema.safeParse(readDraft(childId)?.form).data;

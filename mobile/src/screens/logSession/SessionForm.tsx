@@ -1,18 +1,17 @@
 import type { Child } from "@inchstones/core";
-import { useMemo, useRef, useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { getErrorMessage } from "../../api/requestError";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { formatDayAndTime } from "../../format/dates";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { SPACE } from "../../theme";
-import { describeDurationAndPlace } from "./draft/describeDraft";
+import { describeSetting } from "./draft/describeDraft";
 import { validateDraft } from "./draft/validateDraft";
 import { FieldAnchorsContext, useFieldScroll } from "./FieldAnchor";
 import { GoalsSection } from "./GoalsSection";
@@ -40,11 +39,11 @@ export function SessionForm({
   ...draftOptions
 }: SessionFormProps): ReactNode {
   const { goals, restoredDraft, sessionId } = draftOptions;
-  const { timeZone, assignedOrgs } = useCurrentChild();
+  const { assignedOrgs } = useCurrentChild();
   const isOnline = useIsOnline();
   const getServerTime = useServerClock();
   const { saveSession } = useSessionQueue();
-  const { draft, updateDraft, hasWriteFailed, closeDraft } = useSessionDraft(draftOptions);
+  const { draft, startText, updateDraft, hasWriteFailed, closeDraft } = useSessionDraft(draftOptions);
   const disableGuard = useDiscardGuard(hasWriteFailed);
   const { anchors, scrollRef, contentRef, scrollToField } = useFieldScroll();
   const [attempt, setAttempt] = useState<{ isSaving: boolean; errorMessage?: string }>();
@@ -52,7 +51,6 @@ export function SessionForm({
   const isSaveStarted = useRef(false);
 
   const orgChoices = canChooseOrg && assignedOrgs.length > 1 ? assignedOrgs : NO_ORG_CHOICES;
-  const startText = useMemo(() => formatDayAndTime(draft.startedAt, timeZone), [draft.startedAt, timeZone]);
 
   function validateForm(): ReturnType<typeof validateDraft> {
     return validateDraft(draft, { goals, orgChoices, serverTime: getServerTime(), deviceTimeMs: Date.now() });
@@ -94,7 +92,7 @@ export function SessionForm({
   return (
     <Page
       title={sessionId ? "Edit session" : "Log session"}
-      subtitle={`${startText} · ${describeDurationAndPlace(draft)}`}
+      subtitle={describeSetting(draft, startText)}
       banner={null}
       scrollRef={scrollRef}
       footer={<SubmitButton label="Save session" submission={submission} />}

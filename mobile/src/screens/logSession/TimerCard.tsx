@@ -5,7 +5,6 @@ import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
-import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { useServerClock } from "../../hooks/useServerClock";
@@ -83,6 +82,11 @@ export const TimerCard = memo(function TimerCard({ timer, updateDraft }: TimerCa
   }
 
   const toggleLabel = { idle: "Start", running: "Pause", paused: "Resume", stopped: "Resume" }[status];
+  const secondaryAction =
+    status === "stopped"
+      ? { label: "Reset", onPress: (): void => updateDraft(resetTimer) }
+      : { label: "Stop", onPress: finishTiming };
+
   return (
     <Panel style={styles.card}>
       <Row gap="xs">
@@ -92,15 +96,12 @@ export const TimerCard = memo(function TimerCard({ timer, updateDraft }: TimerCa
             {STATUS_LABELS[status]}
           </AppText>
         </Column>
-        {(status === "running" || status === "paused") && (
-          <IconButton label="Stop timer" icon="stop-circle-outline" onPress={finishTiming} />
-        )}
-        {status === "stopped" && (
-          <IconButton
-            label="Reset timer"
-            icon="refresh"
-            tone="neutral"
-            onPress={() => updateDraft(resetTimer)}
+        {status !== "idle" && (
+          <ActionButton
+            {...secondaryAction}
+            accessibilityLabel={`${secondaryAction.label} timer`}
+            variant="plain"
+            style={styles.secondaryButton}
           />
         )}
         <ActionButton
@@ -117,6 +118,7 @@ export const TimerCard = memo(function TimerCard({ timer, updateDraft }: TimerCa
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.md },
+  secondaryButton: { paddingHorizontal: SPACE.sm },
   digits: { fontVariant: ["tabular-nums"] },
   headerTimer: { paddingHorizontal: SPACE.md },
 });

@@ -37,7 +37,6 @@ export function TrialTally({
         {OUTCOME_BUTTONS.map(({ outcome, label, meaning, tone }) => (
           <CounterButton
             key={outcome}
-            accessibilityLabel={`${label}, ${meaning}: ${trials[outcome]}`}
             figure={formatNumber(trials[outcome])}
             caption={label}
             hint={meaning}

@@ -1,7 +1,8 @@
 import type { Goal } from "@inchstones/core";
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
+import { formatDateAndTime } from "../sessions/sessionLabels";
 import { describeDraft } from "./draft/describeDraft";
 import type { SessionDraft, UpdateDraft } from "./draft/draftSchema";
 
@@ -16,6 +17,7 @@ export interface SessionDraftOptions {
 
 interface SessionDraftState {
   draft: SessionDraft;
+  startText: string;
   updateDraft: UpdateDraft;
   /** True while the latest change is not on the device. */
   hasWriteFailed: boolean;
@@ -36,6 +38,10 @@ export function useSessionDraft({
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const isClosed = useRef(false);
 
+  const draft = changedDraft ?? baseDraft;
+  // Formatting in a time zone calls Intl, so it is not repeated on every tap.
+  const startText = useMemo(() => formatDateAndTime(draft.startedAt, timeZone), [draft.startedAt, timeZone]);
+
   const updateDraft = useCallback<UpdateDraft>(
     (update) => setChangedDraft((current) => update(current ?? baseDraft)),
     [baseDraft],
@@ -45,7 +51,7 @@ export function useSessionDraft({
     if (isClosed.current || form === restoredDraft) return;
     try {
       if (JSON.stringify(form) === JSON.stringify(baseDraft)) await removeDraft(childId, sessionId);
-      else await saveDraft({ childId, sessionId, form, text: describeDraft(form, goals, timeZone) });
+      else await saveDraft({ childId, sessionId, form, text: describeDraft(form, goals, startText) });
       setHasWriteFailed(false);
     } catch {
       setHasWriteFailed(true);
@@ -61,5 +67,5 @@ export function useSessionDraft({
     return removeDraft(childId, sessionId);
   }
 
-  return { draft: changedDraft ?? baseDraft, updateDraft, hasWriteFailed, closeDraft };
+  return { draft, startText, updateDraft, hasWriteFailed, closeDraft };
 }

@@ -6,13 +6,13 @@ import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
-import { formatDate, formatTime } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useMembers } from "../../hooks/useMembers";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import type { LocalSession } from "../../hooks/useSessions";
 import { useAppNavigation } from "../../navigation/routes";
+import { formatDateAndTime } from "./sessionLabels";
 
 export function DeleteSessionAction({ session }: { session: LocalSession }): ReactNode {
   const navigation = useAppNavigation();
@@ -37,8 +37,7 @@ export function DeleteSessionAction({ session }: { session: LocalSession }): Rea
     <Column gap="sm">
       {!session.isNew && (
         <AppText variant="small" tone="neutral">
-          You can edit or delete this session until {formatDate(lockedAt, timeZone)},{" "}
-          {formatTime(lockedAt, timeZone)}.
+          You can edit or delete this session until {formatDateAndTime(lockedAt, timeZone)}.
         </AppText>
       )}
       <SubmitButton

@@ -6,9 +6,9 @@ import { Notice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
 import { StatusTag } from "../../components/StatusTag";
-import { formatDate, formatTime } from "../../format/dates";
 import { formatCount } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { formatDateAndTime } from "./sessionLabels";
 import { VOIDED_TEXT_STYLE } from "./VoidedTag";
 
 function TextSection({
@@ -41,7 +41,7 @@ function AddendumCard({ addendum }: { addendum: Addendum }): ReactNode {
     <Panel>
       <Column gap="xs">
         <AppText variant="small" tone="neutral">
-          {authorName} · {formatDate(createdAt, timeZone)}, {formatTime(createdAt, timeZone)}
+          {authorName} · {formatDateAndTime(createdAt, timeZone)}
         </AppText>
         <AppText selectable>{body}</AppText>
       </Column>

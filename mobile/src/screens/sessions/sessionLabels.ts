@@ -1,10 +1,16 @@
 import { countTrials, type Goal, type Trials } from "@inchstones/core";
+import { formatDate, formatTime } from "../../format/dates";
 import { formatNumber } from "../../format/numbers";
 
 /** Words for a session's overall rating of 1 to 5. They describe the session, never the child. */
 export const SESSION_RATING_LABELS = ["Hard", "Mixed", "OK", "Good", "Great"];
 
 export const UNAVAILABLE_GOAL_TITLE = "A goal that you can't see at the moment";
+
+/** An absolute date, for text that may still be read after "Today" has become wrong. */
+export function formatDateAndTime(instant: string, zone: string): string {
+  return `${formatDate(instant, zone)}, ${formatTime(instant, zone)}`;
+}
 
 /** The goal's own words for a rating `value`, if it has any. */
 export function getRatingLabel(
@@ -20,5 +26,5 @@ export function formatTally(trials: Trials): string {
 }
 
 export function describeTrials(trials: Trials): string {
-  return `${formatTally(trials)} independent · ${formatNumber(trials.prompted)} prompted · ${formatNumber(trials.missed)} missed`;
+  return `${formatTally(trials)} independent · ${formatNumber(trials.prompted)}\u00a0prompted · ${formatNumber(trials.missed)}\u00a0missed`;
 }

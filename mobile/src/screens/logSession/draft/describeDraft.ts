@@ -1,5 +1,4 @@
 import { LOCATION_LABELS, type Goal } from "@inchstones/core";
-import { formatDate, formatTime } from "../../../format/dates";
 import { getUnitLabel } from "../../../format/numbers";
 import { describeTrials, UNAVAILABLE_GOAL_TITLE } from "../../sessions/sessionLabels";
 import type { DraftEntry, SessionDraft } from "./draftSchema";
@@ -16,9 +15,17 @@ export function describeEntry(entry: DraftEntry, goal: Goal | undefined): string
   return `${describeValue(entry, goal)}\n${entry.note}`.trim();
 }
 
+/** When and where, on one line. `startText` is the formatted start. */
+export function describeSetting(
+  { timer, durationMin, locationType }: SessionDraft,
+  startText: string,
+): string {
+  const durationText = timer.status === "running" ? "Timing" : `${durationMin.trim() || "?"} min`;
+  return `${startText} · ${durationText} · ${LOCATION_LABELS[locationType]}`;
+}
+
 /** Everything that was entered, as text that stays readable after access to the child has ended. */
-export function describeDraft(draft: SessionDraft, goals: Goal[], zone: string): string {
-  const start = `${formatDate(draft.startedAt, zone)}, ${formatTime(draft.startedAt, zone)}`;
+export function describeDraft(draft: SessionDraft, goals: Goal[], startText: string): string {
   const entryLines = draft.entries
     .filter((entry) => !isEntryBlank(entry))
     .map((entry) => {
@@ -26,15 +33,11 @@ export function describeDraft(draft: SessionDraft, goals: Goal[], zone: string):
       return `${goal?.title ?? UNAVAILABLE_GOAL_TITLE}: ${describeEntry(entry, goal)}`;
     });
   const lines = [
-    `${start} · ${describeDurationAndPlace(draft)}`,
+    describeSetting(draft, startText),
     ...entryLines,
     draft.rating && `Overall: ${draft.rating} of 5`,
     draft.whatHappened && `What happened: ${draft.whatHappened}`,
     draft.nextSteps && `Next steps: ${draft.nextSteps}`,
   ];
   return lines.filter(Boolean).join("\n");
-}
-
-export function describeDurationAndPlace({ timer, durationMin, locationType }: SessionDraft): string {
-  return `${timer.status === "running" ? "Timing" : `${durationMin.trim() || "?"} min`} · ${LOCATION_LABELS[locationType]}`;
 }

@@ -1,0 +1,161 @@
+import { addMember, buildEntry, createFamily, createGoal, logSession } from "../support/api";
+import { expectAccessible } from "./support/accessibility";
+import { getButton, getInput, getText, goBack, openChild, pressButton, signIn } from "./support/actions";
+import { expect, test } from "./support/fixtures";
+import {
+  chooseRating,
+  expectSessionDetail,
+  expectStoredSessions,
+  getGoalCard,
+  saveSessionForm,
+  tallyTrials,
+} from "./support/logSession";
+
+test("seven trials and a running timer survive a reload and a 401", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const page = await openApp(owner);
+  const timerStartMs = Date.now();
+  await page.clock.setFixedTime(timerStartMs);
+  await openChild(page, "Robin", "Log session");
+  await pressButton(page, "Start timer");
+  await tallyTrials(page, { Independent: 4, Prompted: 2, Missed: 1 });
+  await page.clock.setFixedTime(timerStartMs + 600_000);
+  await expect(page.getByRole("timer")).toHaveText("10:00");
+
+  async function expectRestoredDraft() {
+    await openChild(page, "Robin", "Log session");
+    await expect(getText(page, "Draft restored")).toBeVisible();
+    await expect(getText(page, "4 of 7")).toBeVisible();
+    await expect(page.getByRole("timer")).toHaveText("10:00");
+    await expect(getButton(page, "Pause timer")).toBeVisible();
+  }
+
+  await page.reload();
+  await expectRestoredDraft();
+  await expectAccessible(page, "log-session-restored");
+
+  await server.pool.query("delete from auth_tokens where user_id = $1", [owner.id]);
+  await page.reload();
+  await signIn(page, owner);
+  await expectRestoredDraft();
+
+  await saveSessionForm(page);
+  await expect(getText(page, "Saved to the circle")).toBeVisible();
+  await expect(getText(page, "4 of 7 independent · 2 prompted · 1 missed")).toBeVisible();
+  const { rows } = await server.pool.query("select duration_min from sessions where child_id = $1", [
+    child.id,
+  ]);
+  expect(rows).toEqual([{ duration_min: 10 }]);
+});
+
+test("a draft exists from the first change until it is discarded or saved", async ({ server, openApp }) => {
+  const { owner } = await createFamily(server);
+  const page = await openApp(owner);
+  const notes = getInput(page, /^What happened/);
+
+  async function expectNotesOnReturn(expectedText: string) {
+    await goBack(page);
+    await pressButton(page, "Log session");
+    await expect(notes).toHaveValue(expectedText);
+    await expect(getText(page, "Draft restored")).toBeVisible({ visible: expectedText !== "" });
+  }
+
+  await openChild(page, "Robin", "Log session");
+  await expectNotesOnReturn("");
+
+  await notes.fill("Built a tower");
+  await expectNotesOnReturn("Built a tower");
+
+  await pressButton(page, "Discard draft");
+  await pressButton(page, "Discard");
+  await expectNotesOnReturn("");
+
+  await notes.fill("Built a bridge");
+  await saveSessionForm(page);
+  await expectNotesOnReturn("");
+});
+
+test("a draft that outlives its saved session is not restored", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Log session");
+  await chooseRating(page, "Overall", 4);
+  // Leaves storage as it is when the app is killed just after storing the session.
+  await page.evaluate(() => void (Storage.prototype.removeItem = () => {}));
+  await pressButton(page, "Save session");
+  await expectStoredSessions(owner, child.id, [{ rating: 4 }]);
+
+  await page.reload();
+  await openChild(page, "Robin", "Log session");
+
+  await expect(getButton(page, "Save session")).toBeVisible();
+  await expect(getText(page, "Draft restored")).toBeHidden();
+});
+
+test("home practice adds its goals to an existing draft", async ({ server, openApp }) => {
+  const { owner, child, goal } = await createFamily(server);
+  const practiceGoal = await createGoal(owner, child.id, { title: "Thread beads" });
+  const therapist = await addMember(server, owner, child.id);
+  await logSession(therapist, child.id, {
+    nextSteps: "Try big beads.",
+    entries: [buildEntry(practiceGoal.id, 40)],
+  });
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Log session");
+  await pressButton(page, `Remove ${practiceGoal.title}`);
+  await getInput(page, `Value for ${goal.title}`).fill("55");
+  await goBack(page);
+
+  await pressButton(page, /^Log home practice/);
+
+  await expect(getGoalCard(page, practiceGoal.title)).toBeVisible();
+  await expect(getInput(page, `Value for ${goal.title}`)).toHaveValue("55");
+});
+
+test("Save tapped three times with the reply dropped gives one session", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Log session");
+  await chooseRating(page, "Overall", 4);
+  await page.route(
+    "**/sessions/sync",
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  await getButton(page, "Save session").evaluate((button: HTMLElement) => {
+    for (let tapCount = 0; tapCount < 3; tapCount++) button.click();
+  });
+  await expectSessionDetail(page);
+  await expect(getButton(page, "Retry")).toBeVisible();
+
+  await expect(getText(page, "Saved to the circle")).toBeVisible();
+  await expectStoredSessions(owner, child.id, [{ rating: 4 }]);
+});
+
+test("a full device keeps the form open, and Save works once there is room", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Log session");
+  const setItem = await page.evaluateHandle(() => Storage.prototype.setItem);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException("Storage is full", "QuotaExceededError");
+    };
+  });
+
+  await getInput(page, /^What happened/).fill("Built a tower");
+  await chooseRating(page, "Overall", 4);
+  await expect(getText(page, "your draft isn't being kept")).toBeVisible();
+  await pressButton(page, "Save session");
+  await expect(getText(page, "This couldn't be saved")).toBeVisible();
+  await goBack(page);
+  await pressButton(page, "Keep editing");
+
+  await page.evaluate((original) => void (Storage.prototype.setItem = original), setItem);
+  await saveSessionForm(page);
+  await expectStoredSessions(owner, child.id, [{ whatHappened: "Built a tower" }]);
+});
