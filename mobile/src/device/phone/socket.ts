@@ -13,6 +13,6 @@ export const openSocket: OpenSocket = (url, token, handlers) => {
   });
   socket.onopen = () => handlers.onOpen();
   socket.onmessage = (event) => handlers.onMessage(String(event.data));
-  socket.onclose = (event) => handlers.onClose(event.code);
+  socket.onclose = () => handlers.onClose();
   return socket;
 };

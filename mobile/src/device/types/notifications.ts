@@ -1,5 +1,7 @@
+/** "undetermined" means that the system will still show its prompt. */
 export type NotificationPermission = "granted" | "denied" | "undetermined";
 
+/** Repeats at this wall-clock time in the device's time zone. */
 export interface WeeklyNotification {
   /** ISO weekday: Monday is 1. */
   weekday: number;

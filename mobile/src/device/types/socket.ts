@@ -2,10 +2,11 @@ export interface SocketHandlers {
   onOpen(): void;
   onMessage(data: string): void;
   /** Also called when the connection could not be opened. */
-  onClose(code: number): void;
+  onClose(): void;
 }
 
 export interface SocketConnection {
+  send(data: string): void;
   close(): void;
 }
 

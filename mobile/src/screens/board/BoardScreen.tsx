@@ -1,6 +1,112 @@
-import type { ReactNode } from "react";
-import { Page } from "../../components/Page";
+import type { Post } from "@inchstones/core";
+import { useMemo, useRef, type ReactNode } from "react";
+import { ScrollView, StyleSheet, type FlatList } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { Column } from "../../components/Layout";
+import { ErrorNotice, Notice } from "../../components/Notice";
+import { PageFrame } from "../../components/PageFrame";
+import { QueryContent } from "../../components/QueryContent";
+import { StatusMessage } from "../../components/StatusMessage";
+import { useAnnouncement } from "../../components/useAnnouncement";
+import { useBoard } from "../../hooks/useBoard";
+import { useCurrentChild, usePermission } from "../../hooks/useChildren";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { SIZES, SPACE } from "../../theme";
+import { PinnedPosts } from "./PinnedPosts";
+import type { PostActions } from "./PostBubble";
+import { PostComposer } from "./PostComposer";
+import { PostTimeline } from "./PostTimeline";
+import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
+import { usePostDraft } from "./usePostDraft";
+
+const OFFLINE_MESSAGE = "Offline — posts will load when connected";
 
 export function BoardScreen(): ReactNode {
-  return <Page title="Board" />;
+  const child = useCurrentChild();
+  const canWrite = usePermission("writeBoard");
+  const board = useBoard(child.id);
+  const { timeline, pins, isOffline, togglePin } = board;
+  const { draft, dispatch, canSend, sendDraft } = usePostDraft(board);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const listRef = useRef<FlatList<Post>>(null);
+  const hasDraftText = draft.text.trim() !== "";
+  useDiscardGuard(hasDraftText);
+  useAnnouncement(isOffline ? OFFLINE_MESSAGE : undefined);
+
+  const actions = useMemo((): PostActions | undefined => {
+    if (!canWrite) return undefined;
+    return { togglePin, startReply: (post) => dispatch({ type: "replyTargetChanged", replyTo: post }) };
+  }, [canWrite, togglePin, dispatch]);
+
+  function scrollToNewest(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function submitDraft(): Promise<void> {
+    scrollToNewest();
+    return sendDraft();
+  }
+
+  // Text typed before the member was made a viewer stays on the screen.
+  const footer =
+    canWrite || hasDraftText ? (
+      <PostComposer draft={draft} dispatch={dispatch} canSend={canSend} sendDraft={submitDraft} />
+    ) : (
+      <AppText variant="small" tone="neutral" style={styles.readOnlyNote}>
+        You can read this board. To post, ask {child.ownerName} to change your access.
+      </AppText>
+    );
+
+  return (
+    <PageFrame footer={footer} banner={null}>
+      <Column gap="sm" style={styles.header}>
+        {!isKeyboardVisible && (
+          <AppText role="heading" variant="title">
+            Board
+          </AppText>
+        )}
+        {!isKeyboardVisible && pins.posts.length > 0 && <PinnedPosts {...pins} actions={actions} />}
+        {isOffline && <Notice tone="warning" icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />}
+        {!isOffline && timeline.query.data && (
+          <ErrorNotice message={timeline.query.error?.message}>
+            <ActionButton
+              label="Retry"
+              icon="refresh"
+              variant="plain"
+              tone="danger"
+              onPress={timeline.query.refetch}
+            />
+          </ErrorNotice>
+        )}
+      </Column>
+      {timeline.posts.length > 0 ? (
+        <PostTimeline {...timeline} actions={actions} listRef={listRef} onScrollToNewest={scrollToNewest} />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+          <QueryContent query={timeline.query}>
+            {() => (
+              <StatusMessage
+                icon="chatbubbles-outline"
+                title="No posts yet"
+                message={`This is where ${child.firstName}'s circle shares news, questions and small wins between visits.`}
+              />
+            )}
+          </QueryContent>
+        </ScrollView>
+      )}
+    </PageFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: SIZES.maxContentWidth,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
+  emptyContent: { flexGrow: 1, justifyContent: "center", paddingHorizontal: SPACE.lg },
+  readOnlyNote: { textAlign: "center", paddingVertical: SPACE.xs },
+});

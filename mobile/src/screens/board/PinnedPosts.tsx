@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { Icon, IconTile } from "../../components/Icon";
+import { Column, Row } from "../../components/Layout";
+import { ModalSheet } from "../../components/ModalSheet";
+import { Panel } from "../../components/Panel";
+import { formatDayAndTime } from "../../format/dates";
+import type { PostList } from "../../hooks/useBoard";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { SPACE } from "../../theme";
+import { PostBubble, type PostActions } from "./PostBubble";
+import { REMOVED_POST_TEXT } from "./QuotedPost";
+
+interface PinnedPostsProps extends PostList {
+  actions: PostActions | undefined;
+}
+
+/** A bar with the newest pinned post, which opens a sheet with all of them. */
+export function PinnedPosts({ posts, query, actions }: PinnedPostsProps): ReactNode {
+  const { timeZone } = useCurrentChild();
+  const [isOpen, setIsOpen] = useState(false);
+  const countText = `${posts.length}${query.hasNextPage ? "+" : ""}`;
+  const sheetActions: PostActions | undefined = actions && {
+    ...actions,
+    startReply(post) {
+      setIsOpen(false);
+      actions.startReply(post);
+    },
+  };
+
+  return (
+    <>
+      <Panel onPress={() => setIsOpen(true)} style={styles.bar}>
+        <Row gap="md">
+          <IconTile name="pin" tone="warning" size={36} />
+          <Column fill gap="none">
+            <AppText variant="smallLabel">
+              {posts.length === 1 ? "1 pinned post" : `${countText} pinned posts`}
+            </AppText>
+            <AppText variant="small" tone="neutral" numberOfLines={1}>
+              {posts[0]?.body || REMOVED_POST_TEXT}
+            </AppText>
+          </Column>
+          <Icon name="chevron-forward" size={18} />
+        </Row>
+      </Panel>
+      {isOpen && (
+        <ModalSheet title="Pinned posts" onClose={() => setIsOpen(false)}>
+          {posts.map((post) => (
+            <PostBubble
+              key={post.id}
+              post={post}
+              timeText={formatDayAndTime(post.createdAt, timeZone)}
+              actions={sheetActions}
+            />
+          ))}
+          {query.hasNextPage && (
+            <ActionButton
+              label="Show more"
+              variant="tinted"
+              isBusy={query.isFetching}
+              onPress={query.fetchNextPage}
+            />
+          )}
+        </ModalSheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { padding: SPACE.sm } });

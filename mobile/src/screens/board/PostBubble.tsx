@@ -1,0 +1,136 @@
+import type { Post } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useCredentials } from "../../auth/AccountProvider";
+import { AppText } from "../../components/AppText";
+import { FieldMessage } from "../../components/form/Field";
+import { Icon } from "../../components/Icon";
+import { InitialsAvatar } from "../../components/InitialsAvatar";
+import { Column, Row } from "../../components/Layout";
+import { StatusTag } from "../../components/StatusTag";
+import { Touchable } from "../../components/Touchable";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { RADII, SPACE, usePalette, type IconName } from "../../theme";
+import { QuotedPost, REMOVED_POST_TEXT } from "./QuotedPost";
+
+export interface PostActions {
+  startReply(post: Post): void;
+  togglePin(post: Post): Promise<void>;
+}
+
+interface PostActionButtonProps {
+  label: string;
+  accessibilityLabel: string;
+  icon: IconName;
+  onPress(): void;
+  disabled?: boolean;
+}
+
+function PostActionButton({
+  label,
+  accessibilityLabel,
+  icon,
+  onPress,
+  disabled,
+}: PostActionButtonProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.action}
+    >
+      <Icon name={icon} tone="accent" size={16} />
+      <AppText variant="smallLabel" tone="accent">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function PostActionRow({ post, actions }: { post: Post; actions: PostActions }): ReactNode {
+  const pinAction = useAsyncAction(() => actions.togglePin(post));
+  const pinLabel = post.pinned ? "Unpin" : "Pin";
+  return (
+    <>
+      <FieldMessage error={pinAction.errorMessage} />
+      <Row wrap gap="lg" style={styles.actionRow}>
+        <PostActionButton
+          label="Reply"
+          accessibilityLabel={`Reply to ${post.authorName}`}
+          icon="arrow-undo-outline"
+          onPress={() => actions.startReply(post)}
+        />
+        <PostActionButton
+          label={pinLabel}
+          accessibilityLabel={`${pinLabel} post by ${post.authorName}`}
+          icon="pin-outline"
+          disabled={pinAction.isSubmitting}
+          onPress={pinAction.submit}
+        />
+      </Row>
+    </>
+  );
+}
+
+interface PostBubbleProps {
+  post: Post;
+  timeText: string;
+  /** Undefined for a member who only reads. */
+  actions: PostActions | undefined;
+}
+
+export function PostBubble({ post, timeText, actions }: PostBubbleProps): ReactNode {
+  const palette = usePalette();
+  const isOwn = post.authorId === useCredentials().user.id;
+  const backgroundColor = isOwn ? palette.tones.accent.tint : palette.card;
+
+  return (
+    <Row role="article" style={[styles.row, isOwn ? styles.ownRow : styles.otherRow]}>
+      {!isOwn && <InitialsAvatar id={post.authorId} name={post.authorName} size={32} />}
+      <Column
+        gap="xs"
+        style={[
+          styles.bubble,
+          isOwn ? styles.ownBubble : styles.otherBubble,
+          { backgroundColor, borderColor: palette.hairline },
+        ]}
+      >
+        <Row wrap style={styles.header}>
+          <AppText variant="smallLabel" style={styles.author}>
+            {isOwn ? "You" : post.authorName}
+          </AppText>
+          <AppText variant="small" tone="neutral">
+            {timeText}
+          </AppText>
+          {post.pinned && <StatusTag label="Pinned" icon="pin" tone="warning" />}
+        </Row>
+        {post.parentQuote && (
+          <QuotedPost
+            heading={`Reply to ${post.parentQuote.authorName}`}
+            text={post.parentQuote.excerpt}
+            maxLines={2}
+          />
+        )}
+        <AppText selectable tone={post.body ? undefined : "neutral"}>
+          {post.body || REMOVED_POST_TEXT}
+        </AppText>
+        {actions && <PostActionRow post={post} actions={actions} />}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "flex-start" },
+  ownRow: { justifyContent: "flex-end", paddingLeft: SPACE.xxl + SPACE.xl },
+  otherRow: { paddingRight: SPACE.lg },
+  bubble: { flexShrink: 1, borderWidth: 1, borderRadius: RADII.card, padding: SPACE.md },
+  ownBubble: { borderTopRightRadius: SPACE.xs },
+  otherBubble: { borderTopLeftRadius: SPACE.xs },
+  header: { rowGap: 0 },
+  author: { flexShrink: 1 },
+  // The 44-point targets extend into the bubble's padding.
+  actionRow: { marginTop: -SPACE.sm, marginBottom: -SPACE.md, rowGap: 0 },
+  action: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+});

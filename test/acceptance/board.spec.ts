@@ -1,0 +1,163 @@
+import { DAY_MS } from "@inchstones/core";
+import type { Locator, Page } from "@playwright/test";
+import { addMember, createFamily } from "../support/api";
+import { createPost, pinPost } from "../support/posts";
+import { expectAccessible } from "./support/accessibility";
+import { getButton, getInput, getText, goBack, openChild, pressButton } from "./support/actions";
+import { expect, test } from "./support/fixtures";
+
+const OFFLINE_MESSAGE = "Offline — posts will load when connected";
+
+function getComposer(page: Page) {
+  return getInput(page, "Write a post");
+}
+
+function getPost(scope: Page | Locator, text: string) {
+  return scope.getByRole("article").filter({ hasText: text });
+}
+
+async function submitPost(page: Page, text: string) {
+  await getComposer(page).fill(text);
+  await pressButton(page, "Post");
+}
+
+test("Acceptance check 10, live board: posts, replies and pins appear on the other device", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child } = await createFamily(server);
+  const therapist = await addMember(server, owner, child.id, { displayName: "Test Therapist" });
+  const [ownerPage, therapistPage] = await Promise.all([openApp(owner), openApp(therapist)]);
+  for (const page of [ownerPage, therapistPage]) {
+    await openChild(page, "Robin", "Board");
+    await expect(getText(page, "No posts yet")).toBeVisible();
+  }
+  await expect(getText(ownerPage, "Everyone in Robin's circle can read this.")).toBeVisible();
+  await expectAccessible(ownerPage, "board-empty");
+
+  await submitPost(ownerPage, "Robin asked for juice with a sign today!");
+  await expect(getPost(therapistPage, "asked for juice")).toBeVisible({ timeout: 3000 });
+  await expect(getComposer(ownerPage)).toHaveValue("");
+
+  await pressButton(therapistPage, "Reply to Test Parent");
+  await submitPost(therapistPage, "Wonderful. Wait five seconds before you help.");
+  await expect(getPost(ownerPage, "Wait five seconds")).toContainText("Robin asked for juice");
+
+  await pressButton(ownerPage, "Pin post by Test Therapist");
+  await expect(getButton(therapistPage, /1 pinned post/)).toContainText("Wait five seconds");
+  await expectAccessible(therapistPage, "board");
+
+  await goBack(ownerPage);
+  await expect(getText(ownerPage, "Wait five seconds")).toBeVisible();
+
+  await owner.delete(`/children/${child.id}/members/${therapist.membershipId}`);
+  await expect(getText(therapistPage, "No longer shared with you")).toBeVisible();
+});
+
+test("offline, the board says so and keeps a failed post; online again, it fetches what it missed", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child } = await createFamily(server);
+  await createPost(owner, child.id, "Sent before");
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Board");
+  await expect(getPost(page, "Sent before")).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(getText(page, OFFLINE_MESSAGE)).toBeVisible();
+  await createPost(owner, child.id, "Sent meanwhile");
+  await submitPost(page, "Typed offline");
+  await expect(getText(page, "Not posted yet.")).toBeVisible();
+  await expectAccessible(page, "board-offline");
+  await goBack(page);
+  await pressButton(page, "Keep editing");
+
+  await page.context().setOffline(false);
+  await expect(getPost(page, "Sent meanwhile")).toBeVisible();
+  await expect(getText(page, OFFLINE_MESSAGE)).toBeHidden();
+  await pressButton(page, "Post");
+  await expect(getPost(page, "Typed offline")).toHaveCount(1);
+});
+
+test("a lost response neither doubles a post nor drops a later edit", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const page = await openApp(owner);
+  // Without a socket, only the response tells the app that a post was stored.
+  await page.routeWebSocket(/\/ws\?/, (socket) => socket.close());
+  await page.reload();
+  await openChild(page, "Robin", "Board");
+  await expect(getText(page, "No posts yet")).toBeVisible();
+  await expect(getText(page, OFFLINE_MESSAGE)).toBeVisible();
+
+  async function submitWithLostResponse(text: string) {
+    await page.route("**/posts", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await submitPost(page, text);
+    await expect(getText(page, "Not posted yet.")).toBeVisible();
+  }
+
+  await submitWithLostResponse("Swimming is on");
+  await pressButton(page, "Post");
+  await expect(getComposer(page)).toHaveValue("");
+
+  await submitWithLostResponse("See you at 3");
+  await submitPost(page, "See you at 4");
+  await expect(getText(page, "Your earlier wording was posted.")).toBeVisible();
+  await pressButton(page, "Post");
+
+  await expect(getPost(page, "See you at 4")).toBeVisible();
+  const { posts } = (await owner.get(`/children/${child.id}/posts`)).body;
+  expect(posts.map((post) => post.body)).toEqual(["See you at 4", "See you at 3", "Swimming is on"]);
+});
+
+test("the composer counts characters near the limit, and keeps text that is over it", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp((await createFamily(server)).owner);
+  await openChild(page, "Robin", "Board");
+
+  await getComposer(page).fill("🎉".repeat(2000));
+  await expect(getText(page, "2,000 / 2,000")).toBeVisible();
+  await expect(getButton(page, "Post")).toBeEnabled();
+
+  await getComposer(page).fill("a".repeat(2001));
+  await expect(getText(page, "A post can be up to 2,000 characters.")).toBeVisible();
+  await expect(getButton(page, "Post")).toBeDisabled();
+});
+
+test("a viewer reads an old pin and older pages, and is offered no way to write", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child } = await createFamily(server);
+  const viewer = await addMember(server, owner, child.id, { role: "caregiver", access: "viewer" });
+  server.clock.advanceTime(-3 * DAY_MS);
+  await pinPost(owner, (await createPost(owner, child.id, "The very first post")).id);
+  server.clock.advanceTime(3 * DAY_MS);
+  for (let index = 1; index <= 52; index += 1) await createPost(owner, child.id, `Update ${index}.`);
+  const page = await openApp(viewer);
+  await openChild(page, "Robin", "Board");
+
+  await expect(getPost(page, "Update 52.")).toBeInViewport();
+  const getTop = async (text: string) => (await getPost(page, text).boundingBox())!.y;
+  expect(await getTop("Update 52.")).toBeGreaterThan(await getTop("Update 51."));
+  await expect(getComposer(page)).toBeHidden();
+  await expect(getButton(page, /^(Reply|Pin|Unpin) /)).toHaveCount(0);
+
+  await pressButton(page, /1 pinned post/);
+  await expect(getPost(page.getByRole("dialog"), "The very first post")).toBeVisible();
+  await expectAccessible(page, "board-pinned");
+  await pressButton(page, "Close");
+  await expectAccessible(page, "board-viewer");
+
+  await getPost(page, "Update 50.").hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -3000);
+    await expect(getPost(page, "The very first post")).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await createPost(owner, child.id, "Just in");
+  await pressButton(page, "New posts");
+  await expect(getPost(page, "Just in")).toBeInViewport();
+});

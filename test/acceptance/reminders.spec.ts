@@ -1,0 +1,169 @@
+import type { Page } from "@playwright/test";
+import { DateTime } from "luxon";
+import { addMember, createChild, createFamily, signUp } from "../support/api";
+import { expectAccessible } from "./support/accessibility";
+import { getButton, getText, openTab, pickDateTime, pressButton, signIn } from "./support/actions";
+import { expect, test } from "./support/fixtures";
+
+/** Replaces the browser's Notification, whose prompt and banners a test cannot reach. */
+function installFakeNotification(promptAnswer: string) {
+  globalThis.shownNotifications = [];
+  class FakeNotification extends EventTarget {
+    static permission = "default";
+    static async requestPermission() {
+      if (this.permission === "default") this.permission = promptAnswer;
+      return this.permission;
+    }
+    constructor() {
+      super();
+      globalThis.shownNotifications.push(this);
+    }
+    close() {}
+  }
+  Object.assign(globalThis, { Notification: FakeNotification });
+}
+
+async function openPhone(openApp: () => Promise<Page>, user, promptAnswer = "granted") {
+  const page = await openApp();
+  await page.evaluate(installFakeNotification, promptAnswer);
+  await signIn(page, user);
+  return page;
+}
+
+function getSwitch(page: Page, name: string) {
+  return page.getByRole("switch", { name });
+}
+
+function readSchedule(page: Page) {
+  return page.evaluate(() => JSON.parse(localStorage.getItem("notifications") ?? "[]"));
+}
+
+function saveDailyReminder(user) {
+  const reminder = { type: "sessionLog", enabled: true, weekdays: [1, 2, 3, 4, 5, 6, 7], time: "18:00" };
+  return user.put("/reminders", { reminders: [reminder] }).expect(200);
+}
+
+async function tapNextReminder(page: Page) {
+  await expect.poll(() => readSchedule(page)).toHaveLength(7);
+  await page.clock.setSystemTime(DateTime.utc().plus({ days: 1 }).set({ hour: 18, minute: 0 }).toJSDate());
+  await page.waitForFunction(() => globalThis.shownNotifications.length > 0);
+  await page.evaluate(() => globalThis.shownNotifications[0].dispatchEvent(new Event("click")));
+}
+
+test("reminders start off, ask for permission at the first toggle, and follow the chosen days and time", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openPhone(openApp, await signUp(server));
+  await openTab(page, "Reminders");
+  await expect(getSwitch(page, "Session reminders")).not.toBeChecked();
+  await expect(getSwitch(page, "Board digest")).not.toBeChecked();
+  expect(await page.evaluate(() => Notification.permission)).toBe("default");
+
+  await getSwitch(page, "Session reminders").click();
+  for (const name of ["Tue", "Wed", "Thu", "Fri", "Mon"]) await page.getByRole("checkbox", { name }).click();
+  await expect(getText(page, "Keep at least one day")).toBeVisible();
+  await page.getByRole("checkbox", { name: "Sun" }).click();
+  await pickDateTime(page, "Time", "07:05");
+
+  await expect
+    .poll(() => readSchedule(page))
+    .toMatchObject([
+      { weekday: 1, hour: 7, minute: 5 },
+      { weekday: 7, hour: 7, minute: 5 },
+    ]);
+  await expectAccessible(page, "reminders");
+
+  await getSwitch(page, "Session reminders").click();
+  await expect.poll(() => readSchedule(page)).toEqual([]);
+});
+
+test("a denied permission shows the settings link until the app returns with it granted", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openPhone(openApp, await signUp(server), "denied");
+  await openTab(page, "Reminders");
+
+  await getSwitch(page, "Session reminders").click();
+  await expect(getButton(page, "Open settings")).toBeVisible();
+  await expect(getSwitch(page, "Session reminders")).not.toBeChecked();
+  await expectAccessible(page, "reminders-denied");
+
+  for (const visibilityState of ["hidden", "visible"]) {
+    await page.evaluate((value) => {
+      Object.assign(Notification, { permission: "granted" });
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }, visibilityState);
+  }
+  await expect(getButton(page, "Open settings")).toBeHidden();
+});
+
+test("the digest switch reverts if it cannot be saved, and then saves the phone's zone and device", async ({
+  server,
+  openApp,
+}) => {
+  const user = await signUp(server);
+  const page = await openApp(user, { timezoneId: "Pacific/Auckland" });
+  await openTab(page, "Reminders");
+  await expect(getSwitch(page, "Board digest")).toBeVisible();
+
+  await page.context().setOffline(true);
+  await getSwitch(page, "Board digest").click();
+  await expect(getText(page, "That change wasn't saved.")).toBeVisible();
+  await expect(getSwitch(page, "Board digest")).not.toBeChecked();
+
+  await page.context().setOffline(false);
+  const registration = page.waitForResponse("**/devices");
+  await getSwitch(page, "Board digest").click();
+  expect((await registration).status()).toBe(204);
+  expect((await user.get("/reminders")).body.reminders[1]).toMatchObject({
+    enabled: true,
+    timeZone: "Pacific/Auckland",
+  });
+});
+
+test("reminders come back after signing in on a new phone, and stop at sign-out", async ({
+  server,
+  openApp,
+}) => {
+  const user = await signUp(server);
+  await saveDailyReminder(user);
+  const page = await openPhone(openApp, user);
+  await expect.poll(() => readSchedule(page)).toHaveLength(7);
+
+  await openTab(page, "Account");
+  await pressButton(page, /^Sign out/);
+  await expect(getButton(page, "Sign in")).toBeVisible();
+  await expect.poll(() => readSchedule(page)).toEqual([]);
+});
+
+test("with one child to log for, a tapped reminder opens Log Session", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const user = await addMember(server, owner, child.id, { access: "viewer" });
+  await createChild(user, { firstName: "Wren" });
+  await saveDailyReminder(user);
+  const page = await openPhone(openApp, user);
+  await openTab(page, "Reminders");
+
+  await tapNextReminder(page);
+
+  await expect(getButton(page, "Save session")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Wren" })).toBeVisible();
+});
+
+test("with several children, a tapped reminder asks which one", async ({ server, openApp }) => {
+  const { owner } = await createFamily(server);
+  await createChild(owner, { firstName: "Wren" });
+  await saveDailyReminder(owner);
+  const page = await openPhone(openApp, owner);
+
+  await tapNextReminder(page);
+  await expect(getText(page, "Who was the session with?")).toBeVisible();
+  await expectAccessible(page, "choose-child");
+  await pressButton(page, /Wren/);
+
+  await expect(getButton(page, "Save session")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Wren" })).toBeVisible();
+});

@@ -1,0 +1,42 @@
+import {
+  createPostDraft,
+  reducePostDraft,
+  type PostDraftAction,
+} from "../../mobile/src/screens/board/postDraft";
+
+const FAILURE = { type: "sendFailed", id: "first", errorMessage: "No connection" } as const;
+const SUCCESS = { type: "postStored", id: "first", body: "Hello", nextId: "second" } as const;
+
+/** The draft after "Hello" was sent under the id "first" and `actions` followed. */
+function reduceAfterSend(...actions: PostDraftAction[]) {
+  const sendActions: PostDraftAction[] = [{ type: "textChanged", text: "Hello " }, { type: "sendStarted" }];
+  return [...sendActions, ...actions].reduce(reducePostDraft, createPostDraft("first"));
+}
+
+test("a stored post leaves an empty draft with a new id", () => {
+  expect(reduceAfterSend(SUCCESS)).toEqual(createPostDraft("second"));
+});
+
+test("a failed post keeps its text and id", () => {
+  expect(reduceAfterSend(FAILURE)).toMatchObject({
+    id: "first",
+    text: "Hello ",
+    errorMessage: "No connection",
+  });
+});
+
+test("text edited after a lost response is kept, under a new id", () => {
+  expect(reduceAfterSend(FAILURE, { type: "textChanged", text: "Hello all" }, SUCCESS)).toMatchObject({
+    id: "second",
+    text: "Hello all",
+    status: "diverged",
+  });
+});
+
+test("a request that fails after the socket has delivered the post shows no error", () => {
+  expect(reduceAfterSend(SUCCESS, FAILURE)).toEqual(createPostDraft("second"));
+});
+
+test("a late response does not clear the next post, even if its text is the same", () => {
+  expect(reduceAfterSend(SUCCESS, { type: "textChanged", text: "Hello" }, SUCCESS).text).toBe("Hello");
+});
