@@ -62,7 +62,11 @@ export function startPrefetching(queryClient: QueryClient, client: ServerClient)
     for (const { id, lastSessionAt } of children) {
       const previous = previousChildren.find((child) => child.id === id);
       if (previous && previous.lastSessionAt !== lastSessionAt)
-        void queryClient.invalidateQueries({ queryKey: buildScopeKey(id), type: "inactive" });
+        void queryClient.invalidateQueries({
+          queryKey: buildScopeKey(id),
+          type: "inactive",
+          refetchType: "none",
+        });
     }
     previousChildren = children;
   }

@@ -1,0 +1,64 @@
+import { addMember, createFamily, readSuccessBody } from "../support/api";
+import { expectAccessible } from "./support/accessibility";
+import { getButton, getInput, getText, goBack, openChild, openTab, pressButton } from "./support/actions";
+import { waitForCachedText } from "./support/deviceStorage";
+import { expect, test } from "./support/fixtures";
+import { expectStoredSessions, logSessionThroughForm } from "./support/logSession";
+
+const NOTE = "Balanced the last block alone";
+
+test("a session for a child whom the user has lost can be read, copied and discarded", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child, goal } = await createFamily(server);
+  const therapist = await addMember(server, owner, child.id);
+  const page = await openApp(therapist, { permissions: ["clipboard-read", "clipboard-write"] });
+  await waitForCachedText(page, therapist.id, goal.title);
+  await page.context().setOffline(true);
+  await openChild(page, child.firstName);
+  await logSessionThroughForm(page, { values: { [goal.title]: "50" }, whatHappened: NOTE });
+  await readSuccessBody(owner.delete(`/children/${child.id}/members/${therapist.membershipId}`));
+
+  await page.context().setOffline(false);
+  await expect(getText(page, "No longer shared with you")).toBeVisible();
+  await pressButton(page, "1 session couldn't be sent");
+
+  await expect(getText(page, /ask the circle's owner/)).toBeVisible();
+  await expect(getButton(page, /^Edit/)).toBeHidden();
+  await pressButton(page, /^Copy text: Robin/);
+  await expect(getText(page, /^Copied/)).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(`${NOTE}\n${goal.title}: 50%`);
+  await expectAccessible(page, "unsent-refused");
+
+  await pressButton(page, /^Discard: Robin/);
+  await pressButton(page, "Discard");
+  await expect(getText(page, "Nothing is waiting")).toBeVisible();
+  await expectAccessible(page, "unsent-empty");
+});
+
+test("a failed session and a draft can both be edited from Unsent work", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const page = await openApp(owner);
+  const syncUrl = `${server.url}/sessions/sync`;
+  await page.route(syncUrl, (route) => route.abort());
+  await openChild(page, child.firstName);
+  await logSessionThroughForm(page, { whatHappened: NOTE });
+  await goBack(page);
+  await pressButton(page, "Log session");
+  await getInput(page, /^What happened/).fill("Half a note");
+  await openTab(page, "Account");
+
+  await pressButton(page, "1 session waiting to send");
+  await expect(getText(page, /we'll keep trying/)).toBeVisible();
+  await expectAccessible(page, "unsent");
+  await pressButton(page, /^Continue: Robin/);
+  await expect(getInput(page, /^What happened/)).toHaveValue("Half a note");
+  await goBack(page);
+  await pressButton(page, /^Edit: Robin/);
+  await getInput(page, /^What happened/).fill("Corrected note");
+  await pressButton(page, "Save session");
+  await page.unroute(syncUrl);
+
+  await expectStoredSessions(owner, child.id, [{ whatHappened: "Corrected note" }]);
+});
