@@ -9,7 +9,6 @@ import {
   getButton,
   getInput,
   getText,
-  goBack,
   openChild,
   openTab,
   pressButton,
@@ -46,8 +45,8 @@ test("Acceptance check 9, org assignment: refused until the owner links the orga
   await pressButton(ownerPage, "Link organisation");
   await expect(getButton(ownerPage, "Unlink Test Clinic")).toBeVisible();
 
-  await goBack(adminPage);
-  await pressButton(adminPage, /^Assignments/);
+  await adminPage.reload();
+  await openOrgScreen(adminPage, "Assignments");
   await pressButton(adminPage, /^Robin/);
   await pressButton(adminPage, /^Assign Test Therapist/);
 
