@@ -38,6 +38,11 @@ export const accessEvents = pgTable(
   },
   (table) => [
     index().on(table.childId, table.id),
+    // For the foreign key actions of an account purge.
+    index().on(table.actorId),
+    index()
+      .on(table.subjectId)
+      .where(sql`subject_id is not null`),
     uniqueIndex("access_events_one_open_per_day")
       .on(table.childId, table.actorId, table.localDate)
       .where(sql`type = 'opened'`),

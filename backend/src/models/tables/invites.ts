@@ -41,6 +41,7 @@ export const invites = pgTable(
     index().on(table.childId),
     index().on(table.orgId),
     index().on(table.emailHash),
+    index().on(table.invitedBy),
     check("invites_one_target", sql`(child_id is null) <> (org_id is null)`),
   ],
 );
