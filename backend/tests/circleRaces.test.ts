@@ -94,3 +94,33 @@ test("a transfer to a parent who is leaving at that moment leaves exactly one ow
     await expectExactlyOneOwner(child.id);
   }
 });
+
+test("a transfer to a parent who is deleting their account never leaves them a visible child", async () => {
+  for (let round = 0; round < ROUND_COUNT; round++) {
+    const { owner, child } = await createFamily(server);
+    const parent = await addMember(server, owner, child.id, { role: "parent" });
+
+    const [transfer] = await Promise.all([
+      owner.post(`/children/${child.id}/owner`, { membershipId: parent.membershipId }),
+      parent.delete("/account", { confirmation: "DELETE" }).expect(200),
+    ]);
+
+    expect([204, 409]).toContain(transfer.status);
+    await owner.get(`/children/${child.id}`).expect(transfer.ok ? 403 : 200);
+  }
+});
+
+test("an acceptance during the owner's account deletion does not deadlock", async () => {
+  for (let round = 0; round < ROUND_COUNT; round++) {
+    const { owner, child } = await createFamily(server);
+    const { code } = await createQrInvite(owner, child.id);
+    const user = await signUp(server);
+
+    const [acceptance] = await Promise.all([
+      user.post("/invites/accept", { code }),
+      owner.delete("/account", { confirmation: "DELETE" }).expect(200),
+    ]);
+
+    expect([200, 410]).toContain(acceptance.status);
+  }
+});

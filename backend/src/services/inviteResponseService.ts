@@ -14,7 +14,8 @@ const REFUSAL_MESSAGES = {
   "invalid-code": "We couldn't find an invite with that code. Check it and try again.",
   "invite-wrong-address":
     "This invite was sent to a different email address. Sign in with that address, or ask for a new invite.",
-  "invite-used": "This invite has already been used. If you still need to join, ask for a new one.",
+  "invite-used":
+    "This invite has already been used. If you accepted it, you have joined. Otherwise, ask for a new one.",
   "invite-revoked": "This invite was withdrawn. If you still need to join, ask for a new one.",
   "invite-expired": `This invite has expired, as invites last ${INVITE_LIFETIME_DAYS} days. Ask for a new one.`,
 } as const;

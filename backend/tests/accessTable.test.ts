@@ -1,0 +1,127 @@
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+import { endpoints, ERROR_STATUSES, type Endpoint } from "@inchstones/core";
+import { WebSocket } from "ws";
+import { createClient } from "../../test/support/api";
+import {
+  callEndpoint,
+  createAccessScenario,
+  type AccessScenario,
+  type ActorName,
+} from "./support/accessScenario";
+import { ALL_ACTORS, MEMBERS, type AccessCase } from "./support/accessTable/accessCase";
+import { ACCOUNT_CASES } from "./support/accessTable/accountCases";
+import { CIRCLE_CASES } from "./support/accessTable/circleCases";
+import { ORG_CASES } from "./support/accessTable/orgCases";
+import { CHILD_CASES, GOAL_CASES, SESSION_CASES } from "./support/accessTable/recordCases";
+import { buildSocketUrl, readHandshakeStatus } from "./support/boardClient";
+import { describeWithEachStore } from "./support/servers";
+
+const ACCESS_TABLE = [ACCOUNT_CASES, CHILD_CASES, GOAL_CASES, SESSION_CASES, CIRCLE_CASES, ORG_CASES].flat();
+
+function getRefusalStatus(actor: ActorName) {
+  return actor === "signedOut" ? 401 : 403;
+}
+
+function getSuccessStatus({ response, download, status = 200, emptyStatus = 204 }: Endpoint) {
+  return response || download ? status : emptyStatus;
+}
+
+/** A sync batch answers 200 and reports a refusal in its result, which this converts to an error response. */
+function unwrapSyncRefusal({ status, body }) {
+  const { id, status: syncStatus, ...result } = body.results?.[0] ?? {};
+  return syncStatus === "refused"
+    ? { status: ERROR_STATUSES[result.error.code], body: result }
+    : { status, body };
+}
+
+test("the access table covers every endpoint", () => {
+  const coveredNames: string[] = ACCESS_TABLE.map(({ endpoint }) => endpoint);
+
+  expect(Object.keys(endpoints).filter((name) => !coveredNames.includes(name))).toEqual([]);
+});
+
+describeWithEachStore("the access table", (server) => {
+  let scenario: AccessScenario;
+  let isScenarioReusable = false;
+
+  beforeEach(async () => {
+    if (!isScenarioReusable) scenario = await createAccessScenario(server);
+    isScenarioReusable = true;
+  });
+
+  function getToken(actor: ActorName) {
+    return actor === "signedOut" ? undefined : scenario.users[actor].token;
+  }
+
+  /** Omits "opened" events, which a member's refused write also records. */
+  async function readSnapshot() {
+    const tables = await server.readTables();
+    return { ...tables, accessEvents: tables.accessEvents.filter(({ type }) => type !== "opened") };
+  }
+
+  async function listChangedTables(action: () => Promise<unknown>) {
+    const before = await readSnapshot();
+    await action();
+    const after = await readSnapshot();
+    return Object.keys(after).filter((name) => !isDeepStrictEqual(before[name], after[name]));
+  }
+
+  async function expectRefused(actor: ActorName, { endpoint }: AccessCase, call) {
+    const response = await callEndpoint(createClient(server, getToken(actor)), endpoint, call);
+    expect({ actor, ...unwrapSyncRefusal(response) }).toEqual({
+      actor,
+      status: getRefusalStatus(actor),
+      body: { error: expect.any(Object) },
+    });
+  }
+
+  async function expectAllowed(actor: ActorName, { endpoint: name, allowedStatus }: AccessCase, call) {
+    const endpoint: Endpoint = endpoints[name];
+    const { status, body } = unwrapSyncRefusal(
+      await callEndpoint(createClient(server, getToken(actor)), name, call),
+    );
+    expect({ actor, status }).toEqual({ actor, status: allowedStatus ?? getSuccessStatus(endpoint) });
+    // Parsing drops undeclared fields, so equality also shows that the response has none.
+    if (endpoint.response && !allowedStatus) expect(body).toEqual(endpoint.response.parse(body));
+  }
+
+  async function expectUnknownIdsIndistinguishable({ endpoint }: AccessCase, call) {
+    const { stranger } = scenario.users;
+    const params = Object.fromEntries(Object.keys(call.params).map((name) => [name, randomUUID()]));
+    const { body } = await callEndpoint(stranger, endpoint, call);
+    await callEndpoint(stranger, endpoint, { ...call, params }).expect(403, body);
+  }
+
+  for (const accessCase of ACCESS_TABLE) {
+    const { endpoint, variant, allowed, changes, altersScenario } = accessCase;
+    const buildCall = async () => (await accessCase.buildCall?.(scenario)) ?? {};
+    const refused = ALL_ACTORS.filter((actor) => !allowed.includes(actor));
+
+    test(variant ? `${endpoint} (${variant})` : endpoint, async () => {
+      isScenarioReusable = !altersScenario;
+      const [readers, writers] = changes ? [[], allowed] : [allowed, []];
+      const call = await buildCall();
+
+      const tablesChangedWithoutWrites = await listChangedTables(async () => {
+        await Promise.all(refused.map((actor) => expectRefused(actor, accessCase, call)));
+        await Promise.all(readers.map((actor) => expectAllowed(actor, accessCase, call)));
+        if (call.params) await expectUnknownIdsIndistinguishable(accessCase, call);
+      });
+      expect(tablesChangedWithoutWrites).toEqual([]);
+
+      for (const actor of writers) {
+        const writeCall = await buildCall();
+        expect(await listChangedTables(() => expectAllowed(actor, accessCase, writeCall))).toContain(changes);
+      }
+    });
+  }
+
+  test.each(ALL_ACTORS)("the board's WebSocket handshake as %s", async (actor) => {
+    const token = getToken(actor);
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const socket = new WebSocket(buildSocketUrl(server, scenario.child.id), { headers });
+
+    expect(await readHandshakeStatus(socket)).toBe(MEMBERS.includes(actor) ? 101 : getRefusalStatus(actor));
+  });
+});

@@ -1,0 +1,165 @@
+import { DAY_MS, endpoints, HOUR_MS, type Endpoint, type EndpointName } from "@inchstones/core";
+import type { TestServer } from "../../test/memory/server";
+import { buildEntry, buildSession, createGoal, syncSession } from "../../test/support/api";
+import { createPost } from "../../test/support/posts";
+import { callEndpoint, createAccessScenario, type EndpointCall } from "./support/accessScenario";
+import { describeWithEachStore } from "./support/servers";
+
+const MARKER_PATTERN = /marker:[\w.]+/g;
+
+/** The text that a member who is scoped to communication may read. */
+const SHARED_MARKERS = [
+  "marker:child.notes",
+  "marker:post",
+  "marker:inScopeGoal.title",
+  "marker:inScopeGoal.description",
+  "marker:inScopeSession.whatHappened",
+  "marker:inScopeSession.nextSteps",
+  "marker:inScopeSession.addendum",
+  "marker:inScopeSession.communicationNote",
+  "marker:mixedSession.communicationNote",
+  "marker:recentMixedSession.communicationNote",
+  "marker:ownSession.whatHappened",
+  "marker:ownSession.nextSteps",
+  "marker:ownSession.communicationNote",
+];
+
+function formatPastInstant(ageMs: number) {
+  return new Date(Date.now() - ageMs).toISOString();
+}
+
+/** An access scenario in which each free-text field holds a unique marker. */
+async function createMarkedScenario(server: TestServer) {
+  const scenario = await createAccessScenario(server);
+  const { owner, contributor, scoped } = scenario.users;
+  const childId = scenario.child.id;
+  const markers: string[] = [];
+  const revisions: ReturnType<typeof buildSession>[] = [];
+
+  function createMarker(name: string) {
+    markers.push(`marker:${name}`);
+    return `marker:${name}`;
+  }
+
+  function createMarkedGoal(name: string, areaKey: string) {
+    const text = { title: createMarker(`${name}.title`), description: createMarker(`${name}.description`) };
+    return createGoal(owner, childId, { areaKey, ...text });
+  }
+
+  async function logMarkedSession(name: string, author, goals, { isLocked }) {
+    const revision = buildSession(childId, {
+      startedAt: formatPastInstant(isLocked ? 8 * DAY_MS : HOUR_MS),
+      whatHappened: createMarker(`${name}.whatHappened`),
+      nextSteps: createMarker(`${name}.nextSteps`),
+      entries: goals.map((goal) =>
+        buildEntry(goal.id, 50, { note: createMarker(`${name}.${goal.areaKey}Note`) }),
+      ),
+    });
+    await syncSession(author, revision);
+    revisions.push(revision);
+    if (!isLocked) return;
+    await author
+      .post(`/sessions/${revision.id}/addenda`, { body: createMarker(`${name}.addendum`) })
+      .expect(201);
+  }
+
+  await owner.patch(`/children/${childId}`, { notes: createMarker("child.notes") }).expect(200);
+  await createPost(owner, childId, createMarker("post"));
+  const inScopeGoal = await createMarkedGoal("inScopeGoal", "communication");
+  const outOfScopeGoal = await createMarkedGoal("outOfScopeGoal", "behavioural");
+  const goals = [inScopeGoal, outOfScopeGoal];
+  await logMarkedSession("inScopeSession", contributor, [inScopeGoal], { isLocked: true });
+  await logMarkedSession("outOfScopeSession", contributor, [outOfScopeGoal], { isLocked: true });
+  await logMarkedSession("mixedSession", contributor, goals, { isLocked: true });
+  await logMarkedSession("sessionWithoutEntries", contributor, [], { isLocked: true });
+  await logMarkedSession("recentMixedSession", contributor, goals, { isLocked: false });
+
+  // The scoped member wrote this session before their areas were narrowed.
+  const scopedMemberPath = `/children/${childId}/members/${scoped.membershipId}`;
+  await owner.patch(scopedMemberPath, { areaScope: [] }).expect(200);
+  await logMarkedSession("ownSession", scoped, goals, { isLocked: false });
+  await owner.patch(scopedMemberPath, { areaScope: ["communication"] }).expect(200);
+
+  return { ...scenario, markers, revisions, goals, outOfScopeGoal };
+}
+
+type MarkedScenario = Awaited<ReturnType<typeof createMarkedScenario>>;
+type NamedCall = EndpointCall & { name: EndpointName };
+
+/** Every GET endpoint, with each record of the scenario that fits its path, and with each query. */
+function listGetCalls({ child, goals, revisions, org, otherOrg, users }: MarkedScenario): NamedCall[] {
+  const recordsByResource = { children: [child], goals, sessions: revisions, orgs: [org, otherOrg] };
+  const months = new Set(revisions.map(({ startedAt }) => startedAt.slice(0, 7)));
+  const queries = [
+    ...[...months].map((month) => ({ month })),
+    ...goals.map((goal) => ({ goalId: goal.id })),
+    { authorId: users.contributor.id, window: "all", status: "active" },
+  ];
+
+  return Object.entries<Endpoint>(endpoints)
+    .filter(([, { method }]) => method === "GET")
+    .flatMap(([name, { path, query: querySchema }]) => {
+      const records = path.includes(":") ? recordsByResource[path.split("/")[1]] : [{}];
+      return records.flatMap(({ id }) =>
+        (querySchema ? queries : [{}]).map((query) => ({ name, params: { id }, query })),
+      );
+    });
+}
+
+/** The POST requests that return stored text: a review, and the replay and an outdated edit of each session. */
+function listPostCalls({ child, revisions }: MarkedScenario): NamedCall[] {
+  const period = { from: "2020-01-01", to: "2199-01-01" };
+  const outdatedRevisions = revisions.map(({ id }) =>
+    buildSession(child.id, { id, updatedAt: formatPastInstant(HOUR_MS) }),
+  );
+  return [
+    { name: "getReview", params: { id: child.id }, body: period },
+    { name: "getReview", params: { id: child.id }, body: { ...period, areaKeys: ["behavioural"] } },
+    { name: "syncSessions", body: { sessions: revisions } },
+    { name: "syncSessions", body: { sessions: outdatedRevisions } },
+  ];
+}
+
+describeWithEachStore("marker text", (server) => {
+  let scenario: MarkedScenario;
+
+  beforeAll(async () => {
+    scenario = await createMarkedScenario(server);
+  });
+
+  /** Maps each match of `pattern` in any response to `user` to an endpoint that returned it. */
+  async function searchResponses(user, pattern: RegExp) {
+    const endpointsByMatch = {};
+    for (const call of [...listGetCalls(scenario), ...listPostCalls(scenario)]) {
+      const { status, text } = await callEndpoint(user, call.name, call);
+      expect(status).toBeLessThan(500);
+      for (const match of text.match(pattern) ?? []) endpointsByMatch[match] = call.name;
+    }
+    return endpointsByMatch;
+  }
+
+  async function expectReceivedMarkers(user, markers: string[]) {
+    const expected = Object.fromEntries(markers.map((marker) => [marker, expect.any(String)]));
+    expect(await searchResponses(user, MARKER_PATTERN)).toEqual(expected);
+  }
+
+  test("an unscoped viewer receives every marker", async () => {
+    await expectReceivedMarkers(scenario.users.viewer, scenario.markers);
+  });
+
+  test("a scoped member receives only the shared markers", async () => {
+    await expectReceivedMarkers(scenario.users.scoped, SHARED_MARKERS);
+  });
+
+  test("a scoped member never receives the id of an out-of-scope goal", async () => {
+    expect(await searchResponses(scenario.users.scoped, new RegExp(scenario.outOfScopeGoal.id))).toEqual({});
+  });
+
+  test.each(["linkedAdmin", "otherAdmin", "removed", "stranger"])("%s receives no marker", async (actor) => {
+    await expectReceivedMarkers(scenario.users[actor], []);
+  });
+
+  test.each(["otherAdmin", "removed", "stranger"])("%s never receives the child's id", async (actor) => {
+    expect(await searchResponses(scenario.users[actor], new RegExp(scenario.child.id))).toEqual({});
+  });
+});
