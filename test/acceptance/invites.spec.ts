@@ -154,3 +154,17 @@ test("a therapist accepts an organisation's invite", async ({ server, openApp })
 
   await expect(getText(page, `You've joined ${org.name}`)).toBeVisible();
 });
+
+test("declining an invite uses it up and returns to Children", async ({ server, openApp }) => {
+  const [{ owner, child }, invitee] = await Promise.all([createFamily(server), signUp(server)]);
+  const { code } = await createQrInvite(owner, child.id);
+  const page = await openApp(invitee);
+
+  await pressButton(page, "Accept invite");
+  await submitInviteCode(page, code);
+  await pressButton(page, "Decline");
+  await pressButton(page, "Decline invite");
+
+  await expect(getText(page, "Add a child or accept an invite")).toBeVisible();
+  await owner.get(`/children/${child.id}/invites`).expect(200, { invites: [] });
+});

@@ -1,9 +1,10 @@
 import type { AreaChoice, CareArea } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { getAreaStyle } from "../../theme";
-import { ChipGroup, ChoiceChip } from "../Chips";
-import { Column, Row } from "../Layout";
+import { ChipGroup } from "../Chips";
+import { Column } from "../Layout";
+import { RowGroup } from "../Panel";
 import { Field } from "./Field";
+import { OptionRow } from "./OptionRow";
 
 const DEFAULT_LABEL = "Areas they can see";
 const DEFAULT_SCOPED_HINT =
@@ -56,18 +57,17 @@ export function AreaScopeField({
           onChange={(mode) => onChange(mode === "all" ? "all" : selectedKeys)}
         />
         {!isAll && (
-          <Row wrap role="group" aria-label="Care areas">
+          <RowGroup>
             {offeredAreas.map(({ key, plainName }) => (
-              <ChoiceChip
+              <OptionRow
                 key={key}
                 role="checkbox"
                 label={plainName}
-                icon={getAreaStyle(key).icon}
-                isSelected={selectedKeys.includes(key)}
+                isChecked={selectedKeys.includes(key)}
                 onPress={() => toggleArea(key)}
               />
             ))}
-          </Row>
+          </RowGroup>
         )}
       </Column>
     </Field>

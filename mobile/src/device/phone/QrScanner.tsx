@@ -1,6 +1,6 @@
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { useEffect, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Spinner } from "../../components/StatusMessage";
 import { RADII } from "../../theme";
 import type { QrScannerProps } from "../types";
@@ -15,15 +15,19 @@ export function QrScanner({ onScan, onPermissionDenied }: QrScannerProps): React
 
   if (!permission?.granted) return <Spinner />;
   return (
-    <CameraView
-      aria-label="Camera view"
-      barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
-      onBarcodeScanned={({ data }) => onScan(data)}
-      style={styles.camera}
-    />
+    <View accessible role="img" aria-label="Camera view" style={styles.frame}>
+      <CameraView
+        testID="camera"
+        barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
+        onBarcodeScanned={({ data }) => onScan(data)}
+        // A camera that fails to start needs the same fallback as a denied one.
+        onMountError={onPermissionDenied}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  camera: { aspectRatio: 1, borderRadius: RADII.card, overflow: "hidden" },
+  frame: { aspectRatio: 1, borderRadius: RADII.card, overflow: "hidden" },
 });

@@ -9,7 +9,7 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { ConfirmEmailSheet } from "../auth/ConfirmEmailSheet";
-import { ScanInviteSheet } from "./ScanInviteSheet";
+import { ScanInvitePage } from "./ScanInvitePage";
 
 export interface PreviewedInvite extends InvitePreview {
   code: string;
@@ -23,23 +23,20 @@ interface InviteCodeStepProps {
 
 export function InviteCodeStep({ linkCode, onPreviewed }: InviteCodeStepProps): ReactNode {
   const { client } = useAccount();
-  const [openSheet, setOpenSheet] = useState<"scanner" | "confirmEmail">();
+  const [isScanning, setIsScanning] = useState(false);
+  const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
   const { form, submission } = useSchemaForm(codeBodySchema, { code: "" }, async ({ code }) => {
     try {
       const { invite } = await client.callEndpoint("previewInvite", { body: { code } });
       onPreviewed({ ...invite, code });
     } catch (error) {
       if (!(error instanceof RequestError && error.code === "email-unconfirmed")) throw error;
-      setOpenSheet("confirmEmail");
+      setIsConfirmingEmail(true);
     }
   });
 
-  function closeSheet(): void {
-    setOpenSheet(undefined);
-  }
-
   function submitCode(code: string): void {
-    closeSheet();
+    setIsScanning(false);
     form.setValue("code", formatCode(code));
     submission.submit();
   }
@@ -49,6 +46,7 @@ export function InviteCodeStep({ linkCode, onPreviewed }: InviteCodeStepProps): 
     if (linkCode) submitLinkCode(linkCode);
   }, [linkCode]);
 
+  if (isScanning) return <ScanInvitePage onCodeScanned={submitCode} onClose={() => setIsScanning(false)} />;
   return (
     <Page
       title="Accept an invite"
@@ -66,11 +64,10 @@ export function InviteCodeStep({ linkCode, onPreviewed }: InviteCodeStepProps): 
         label="Scan a QR code"
         icon="qr-code-outline"
         variant="tinted"
-        onPress={() => setOpenSheet("scanner")}
+        onPress={() => setIsScanning(true)}
       />
-      {openSheet === "scanner" && <ScanInviteSheet onCodeScanned={submitCode} onClose={closeSheet} />}
-      {openSheet === "confirmEmail" && (
-        <ConfirmEmailSheet onConfirmed={submission.submit} onClose={closeSheet} />
+      {isConfirmingEmail && (
+        <ConfirmEmailSheet onConfirmed={submission.submit} onClose={() => setIsConfirmingEmail(false)} />
       )}
     </Page>
   );

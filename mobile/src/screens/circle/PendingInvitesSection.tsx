@@ -15,7 +15,7 @@ import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointMutation, useEndpointQuery } from "../../hooks/useEndpoint";
 import { describeAccess } from "./accessText";
 
-function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
+export function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
   const areas = useCareAreas();
   const requestConfirmation = useConfirm();
   const revokeInvite = useEndpointMutation(invite.childId, "revokeInvite");
@@ -36,7 +36,7 @@ function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
       icon={invite.email ? "mail-outline" : "qr-code-outline"}
       tone="warning"
       title={title}
-      subtitle={`As a ${invite.role} · Expires ${formatDate(invite.expiresAt)}`}
+      subtitle={`Invited as ${invite.role}. Expires ${formatDate(invite.expiresAt)}.`}
       trailing={
         <IconButton
           label={`Withdraw invite: ${title}`}

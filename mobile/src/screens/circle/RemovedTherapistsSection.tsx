@@ -1,5 +1,6 @@
 import type { Member } from "@inchstones/core";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { FieldMessage } from "../../components/form/Field";
@@ -9,6 +10,7 @@ import { RowGroup } from "../../components/Panel";
 import { Section } from "../../components/Section";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { SPACE } from "../../theme";
 
 function RemovedTherapistRow({ therapist }: { therapist: Member }): ReactNode {
   const { id: membershipId, childId, displayName } = therapist;
@@ -26,19 +28,15 @@ function RemovedTherapistRow({ therapist }: { therapist: Member }): ReactNode {
   });
 
   return (
-    <ItemRow
-      leading={<InitialsAvatar name={displayName} id={null} />}
-      title={displayName}
-      trailing={
-        <ActionButton
-          label="Allow"
-          accessibilityLabel={`Allow ${displayName} to be assigned again`}
-          variant="tinted"
-          isBusy={submission.isSubmitting}
-          onPress={submission.submit}
-        />
-      }
-    >
+    <ItemRow leading={<InitialsAvatar name={displayName} id={null} />} title={displayName}>
+      <ActionButton
+        label="Allow"
+        style={styles.button}
+        accessibilityLabel={`Allow ${displayName} to be assigned again`}
+        variant="tinted"
+        isBusy={submission.isSubmitting}
+        onPress={submission.submit}
+      />
       <FieldMessage error={submission.errorMessage} />
     </ItemRow>
   );
@@ -59,3 +57,5 @@ export function RemovedTherapistsSection({ therapists }: { therapists: Member[] 
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ button: { alignSelf: "flex-start", marginTop: SPACE.xs } });

@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from "react";
+import { useDevice } from "../device/DeviceContext";
+import { ActionButton } from "./ActionButton";
+import { FieldMessage } from "./form/Field";
+import { StatusMessage } from "./StatusMessage";
+
+export interface CodeScannerProps {
+  hint: string;
+  /** Returns the code in the scanned `text`, or undefined for any other QR code. */
+  parseCode(text: string): string | undefined;
+  wrongCodeMessage: string;
+  onCodeScanned(code: string): void;
+  onClose(): void;
+}
+
+export function CodeScanner({
+  hint,
+  parseCode,
+  wrongCodeMessage,
+  onCodeScanned,
+  onClose,
+}: CodeScannerProps): ReactNode {
+  const { QrScanner, openSystemSettings } = useDevice();
+  const [isDenied, setIsDenied] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function handleScan(text: string): void {
+    const code = parseCode(text);
+    if (code) onCodeScanned(code);
+    else setErrorMessage(wrongCodeMessage);
+  }
+
+  function openSettings(): void {
+    onClose();
+    openSystemSettings();
+  }
+
+  if (isDenied) {
+    return (
+      <StatusMessage
+        icon="camera-outline"
+        tone="neutral"
+        title="Inchstones can't use the camera"
+        message="Allow the camera in your phone's settings, or type the code that is shown under the QR code."
+      >
+        <ActionButton label="Type the code" onPress={onClose} />
+        <ActionButton label="Open settings" variant="tinted" onPress={openSettings} />
+      </StatusMessage>
+    );
+  }
+  return (
+    <>
+      <QrScanner onScan={handleScan} onPermissionDenied={() => setIsDenied(true)} />
+      <FieldMessage hint={hint} error={errorMessage} />
+      <ActionButton label="Type the code instead" variant="tinted" onPress={onClose} />
+    </>
+  );
+}
