@@ -31,9 +31,9 @@ export function formatShortValue({ measureType }: Goal, value: number): string {
 
 export function describeGoalRange(goal: Goal): string {
   const deadline = goal.targetDate ? ` by ${formatDate(goal.targetDate)}` : "";
-  const target = formatGoalValue(goal, goal.target);
-  if (getGoalDirection(goal) === "maintain") return `Target: stay at or above ${target}${deadline}`;
-  return `From ${formatGoalValue(goal, goal.baseline)} to a target of ${target}${deadline}`;
+  const baseline = formatGoalValue(goal, goal.baseline);
+  if (getGoalDirection(goal) === "maintain") return `Target: stay at or above ${baseline}${deadline}`;
+  return `From ${baseline} to a target of ${formatShortValue(goal, goal.target)}${deadline}`;
 }
 
 /** What the axis cannot say: a count's unit, the direction, and that points are thinned. Empty if none applies. */
@@ -48,26 +48,38 @@ export function describeChartScale(goal: Goal, { points, entryCount }: GoalProgr
     .join(" · ");
 }
 
-function describeMovement(goal: Goal, { trend, certainty, worseThanBaseline, points }: GoalProgress): string {
-  if (trend === "steady") {
-    if (points.every(({ value }) => calculatePercentOfTarget(goal, value) === 100))
-      return "are all at target";
-    // Percent of target stays at 0 below the baseline, so a steady slope there does not mean steady values.
-    return worseThanBaseline ? "are no nearer the target" : "show little change in progress overall";
-  }
-  const direction = trend === "improving" ? "towards" : "away from";
-  return certainty === "clear"
+function describeSteadyMovement(goal: Goal, { points, slopeInterval }: GoalProgress): string {
+  // Percent of target is clamped, so a steady slope at either limit does not mean steady values.
+  const percents = points.map(({ value }) => calculatePercentOfTarget(goal, value));
+  if (percents.every((percent) => percent === 100)) return "are all at target";
+  if (percents.every((percent) => percent === 0)) return "show no gain on the baseline so far";
+  // Over a long period, a slope within the steady band can still add up to a large change.
+  if (slopeInterval && slopeInterval.low > 0) return "are moving slowly towards the target";
+  if (slopeInterval && slopeInterval.high < 0) return "are moving slowly away from the target";
+  return "show no overall direction";
+}
+
+function describeMovement(goal: Goal, progress: GoalProgress): string {
+  if (progress.trend === "steady") return describeSteadyMovement(goal, progress);
+  const direction = progress.trend === "improving" ? "towards" : "away from";
+  return progress.certainty === "clear"
     ? `are moving ${direction} the target`
     : `lean ${direction} the target, though that could be ordinary ups and downs`;
+}
+
+function describeValueRange(goal: Goal, values: number[]): string {
+  const lowest = Math.min(...values);
+  const highest = Math.max(...values);
+  if (lowest === highest) return `at ${formatShortValue(goal, lowest)}`;
+  const lowestText = goal.measureType === "percent" ? formatGoalValue(goal, lowest) : formatNumber(lowest);
+  return `between ${lowestText} and ${formatShortValue(goal, highest)}`;
 }
 
 function describePeriodEntries(goal: Goal, progress: GoalProgress): string {
   if (progress.points.length === 0) return "Nothing was logged for this goal in this period.";
 
   const values = progress.points.map(({ value }) => value);
-  const lowest = formatGoalValue(goal, Math.min(...values));
-  const highest = formatGoalValue(goal, Math.max(...values));
-  const range = lowest === highest ? `at ${lowest}` : `between ${lowest} and ${highest}`;
+  const range = describeValueRange(goal, values);
   const summary = `This period has ${formatEntryCount(progress.entryCount)}, ${range}.`;
   return progress.trend === "not-enough-data"
     ? `${summary} A trend needs at least ${MIN_TREND_ENTRIES} entries, over more than one day.`
@@ -82,7 +94,7 @@ export function describeChart(goal: Goal, progress: GoalProgress, timeZone: stri
 
   const side = latest.value < goal.baseline ? "below" : "above";
   const comparison = progress.worseThanBaseline
-    ? `, ${side} the baseline of ${formatGoalValue(goal, goal.baseline)}`
+    ? `, ${side} the baseline of ${formatShortValue(goal, goal.baseline)}`
     : "";
   const latestText = `${formatGoalValue(goal, latest.value)} on ${formatDate(latest.startedAt, timeZone)}`;
   return `The latest entry was ${latestText}${comparison}. ${periodText}`;
@@ -104,7 +116,7 @@ export function describeTargetChange(goal: Goal, change: TargetChange): string {
     .filter(({ previous, current }) => previous !== current)
     .map(
       ({ name, previous, current }) =>
-        `${name} changed from ${formatGoalValue(goal, previous)} to ${formatGoalValue(goal, current)}.`,
+        `${name} changed from ${formatShortValue(goal, previous)} to ${formatShortValue(goal, current)}.`,
     )
     .join(" ");
 }
@@ -112,5 +124,5 @@ export function describeTargetChange(goal: Goal, change: TargetChange): string {
 export function describeLocationAverage(goal: Goal, average: LocationAverage): string {
   const location = LOCATION_LABELS[average.locationType];
   if (average.averageValue === null) return `${location}: no entries`;
-  return `${location} ${formatGoalValue(goal, average.averageValue)} (${formatEntryCount(average.entryCount)})`;
+  return `${location} ${formatShortValue(goal, average.averageValue)} (${formatEntryCount(average.entryCount)})`;
 }

@@ -45,6 +45,7 @@ export function applyQueuedRevisions(
   return {
     ...progress,
     ...calculateLatestResult(goal, recentPoints),
+    status: goal.status,
     entryCount: progress.entryCount + points.length - progress.points.length,
     trackedSince: firstPointAt < progress.trackedSince ? firstPointAt : progress.trackedSince,
     points,

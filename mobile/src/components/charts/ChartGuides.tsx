@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Line, Text } from "react-native-svg";
 import { FONT_FAMILIES, usePalette } from "../../theme";
-import { LINE_STYLES, type ChartGeometry, type ChartLine } from "./chartGeometry";
+import type { ChartGeometry } from "./chartGeometry";
+import { LINE_STYLES, type ChartLine } from "./guideGeometry";
 
 /** Axes, reference lines and their labels. gifted-charts can label only data points, not a date axis. */
 export function ChartGuides({ geometry }: { geometry: ChartGeometry }): ReactNode {

@@ -1,44 +1,53 @@
-import { useMemo, type ReactNode } from "react";
-import { LineChart, type lineDataItem } from "react-native-gifted-charts";
+import { memo, type ReactNode } from "react";
+import { I18nManager, StyleSheet, View } from "react-native";
+import { LineChart } from "react-native-gifted-charts";
 import type { ChartGeometry } from "./chartGeometry";
 
 /** LineChart draws its maximum value this far above `yAxisExtraHeight`. */
 const LINE_CHART_TOP_OFFSET = 1;
+
+interface ChartSeriesProps {
+  geometry: ChartGeometry;
+  color: string;
+}
 
 /** Without a label component, LineChart prints each point's `x` under it. */
 function renderNoLabel(): null {
   return null;
 }
 
-/** The entries, drawn over ChartGuides. */
-export function ChartSeries({ geometry, color }: { geometry: ChartGeometry; color: string }): ReactNode {
-  const { points, plot, valueAxis, pointRadius } = geometry;
-  // `x` is in pixels, with a scale of 1, because LineChart does not redraw its path when only `xScale` changes.
-  const data = useMemo<lineDataItem[]>(
-    () => points.map(({ x, value }) => ({ x, value: value - valueAxis.min, labelComponent: renderNoLabel })),
-    [points, valueAxis.min],
-  );
-
+/** The entries. Both of LineChart's scales are one pixel per unit, so that the line registers with ChartGuides. */
+export const ChartSeries = memo(function ChartSeries({ geometry, color }: ChartSeriesProps): ReactNode {
+  const { width, height, points, pointRadius, seriesWidth } = geometry;
   return (
-    <LineChart
-      data={data}
-      xScale={1}
-      xOffset={0}
-      initialSpacing={0}
-      width={geometry.width - pointRadius}
-      height={plot.bottom - plot.top}
-      maxValue={valueAxis.max - valueAxis.min}
-      mostNegativeValue={0}
-      yAxisExtraHeight={plot.top + LINE_CHART_TOP_OFFSET}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      hideAxesAndRules
-      disableScroll
-      color={color}
-      thickness={geometry.seriesWidth}
-      dataPointsColor={color}
-      dataPointsRadius={pointRadius}
-    />
+    <View style={styles.leftToRight}>
+      <LineChart
+        data={points.map(({ x, y }) => ({ x, value: height - y, labelComponent: renderNoLabel }))}
+        xScale={1}
+        xOffset={0}
+        initialSpacing={0}
+        spacing={0}
+        endSpacing={width - (points.at(-1)?.x ?? 0)}
+        width={width - pointRadius}
+        height={height}
+        maxValue={height}
+        mostNegativeValue={0}
+        yAxisExtraHeight={LINE_CHART_TOP_OFFSET}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        disableScroll
+        // LineChart runs its JavaScript animation timers even when `isAnimated` is off.
+        animationDuration={0}
+        color={color}
+        thickness={seriesWidth}
+        dataPointsColor={color}
+        dataPointsRadius={pointRadius}
+      />
+    </View>
   );
-}
+});
+
+// In a right-to-left locale LineChart mirrors its line. The date axis is not mirrored, so this reverses it.
+const styles = StyleSheet.create({ leftToRight: { transform: [{ scaleX: I18nManager.isRTL ? -1 : 1 }] } });

@@ -6,16 +6,34 @@ import { Row } from "../Layout";
 import { Panel } from "../Panel";
 import { describeTableRow, type Table } from "./table";
 
+/** Longer text wraps. */
+const MAX_COLUMN_CHARACTERS = 14;
+
+/** Columns share the width in proportion to their longest text. */
+function listColumnStyles({ labelHeading, valueHeadings, rows }: Table): { flex: number }[] {
+  const cellRows = rows.map(({ label, detail = "", values }) => [label + detail, ...values]);
+  return [labelHeading, ...valueHeadings].map((heading, columnIndex) => {
+    const characterCount = Math.max(heading.length, ...cellRows.map((cells) => cells[columnIndex]!.length));
+    return { flex: Math.min(characterCount, MAX_COLUMN_CHARACTERS) };
+  });
+}
+
 export function SummaryTable({ table }: { table: Table }): ReactNode {
   const palette = usePalette();
+  const [labelStyle, ...valueStyles] = listColumnStyles(table);
   return (
     <Panel style={styles.table}>
       <Row aria-hidden gap="xs" style={styles.headings}>
-        <AppText variant="small" tone="neutral" style={styles.label}>
+        <AppText variant="small" tone="neutral" style={labelStyle}>
           {table.labelHeading}
         </AppText>
-        {table.valueHeadings.map((heading) => (
-          <AppText key={heading} variant="small" tone="neutral" style={styles.value}>
+        {table.valueHeadings.map((heading, columnIndex) => (
+          <AppText
+            key={heading}
+            variant="small"
+            tone="neutral"
+            style={[styles.value, valueStyles[columnIndex]]}
+          >
             {heading}
           </AppText>
         ))}
@@ -29,7 +47,7 @@ export function SummaryTable({ table }: { table: Table }): ReactNode {
           gap="xs"
           style={[styles.row, { borderColor: palette.hairline }]}
         >
-          <View style={styles.label}>
+          <View style={labelStyle}>
             <AppText variant="smallLabel">{row.label}</AppText>
             {row.detail ? (
               <AppText variant="small" tone="neutral">
@@ -38,7 +56,7 @@ export function SummaryTable({ table }: { table: Table }): ReactNode {
             ) : null}
           </View>
           {row.values.map((value, columnIndex) => (
-            <AppText key={columnIndex} variant="label" style={styles.value}>
+            <AppText key={columnIndex} variant="label" style={[styles.value, valueStyles[columnIndex]]}>
               {value}
             </AppText>
           ))}
@@ -52,6 +70,5 @@ const styles = StyleSheet.create({
   table: { gap: 0, paddingVertical: SPACE.xs, paddingHorizontal: SPACE.md },
   headings: { alignItems: "flex-end", paddingVertical: SPACE.sm },
   row: { borderTopWidth: 1, paddingVertical: SPACE.sm },
-  label: { flex: 1.65 },
-  value: { flex: 1, textAlign: "right" },
+  value: { textAlign: "right" },
 });

@@ -23,6 +23,15 @@ const MAX_DAYS_WITHOUT_YEAR = 330;
 /** How far the date axis may extend towards the target date, as a share of the period's length. */
 const AIM_EXTENSION = { allTime: 1, bounded: 0.2 };
 
+/** Maps `min`..`max` linearly to `start`..`end`. */
+export function createScale(
+  { min, max }: Pick<Axis, "min" | "max">,
+  start: number,
+  end: number,
+): (position: number) => number {
+  return (position) => start + ((position - min) / (max - min)) * (end - start);
+}
+
 /** The smallest whole number of the form 1, 2 or 5 times a power of ten that is at least `minimum`. */
 function roundUpStep(minimum: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(Math.max(1, minimum)));

@@ -1,10 +1,12 @@
 import { DEFAULT_PROGRESS_WINDOW } from "@inchstones/core";
 import { useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { SummaryTable } from "../../components/charts/SummaryTable";
+import type { Table } from "../../components/charts/table";
 import { IconButton } from "../../components/IconButton";
-import { ListPage } from "../../components/Page";
-import { QueryContent } from "../../components/QueryContent";
+import { ListPage, Page } from "../../components/Page";
+import { QueryContent, QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useCareAreas } from "../../hooks/useCareAreas";
@@ -12,7 +14,7 @@ import { usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useProgress } from "../../hooks/useProgress";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
-import type { ScreenProps } from "../../navigation/routes";
+import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { AREA_TABLE_NOTE, buildAreaTable } from "./areaTable";
 import { buildGoalListItems, CHART_LIST_VIRTUALIZATION } from "./goalListItems";
 import { GoalProgressCard } from "./GoalProgressCard";
@@ -20,22 +22,18 @@ import { ReadingGuideSheet } from "./ReadingGuideSheet";
 import { UnsentEntriesNotice } from "./UnsentEntriesNotice";
 import { WindowChips } from "./WindowChips";
 
-export function ProgressScreen({ navigation, route }: ScreenProps<"Progress">): ReactNode {
-  const { childId } = route.params;
+function ProgressList({ childId, areaTable }: { childId: string; areaTable: Table }): ReactNode {
+  const navigation = useAppNavigation();
   const [window, setWindow] = useState(DEFAULT_PROGRESS_WINDOW);
   const [isGuideOpen, setIsGuideOpen] = useState(false);
   const query = useProgress(window);
   const areas = useCareAreas();
   const hasUnsentWork = useQueuedRevisions(childId).length > 0;
-  const canManageGoals = usePermission("manageGoals");
   const refreshData = useRefresh(childId);
-
   const items = useMemo(
     () => buildGoalListItems(query.data?.filter(({ goal }) => goal.status !== "archived") ?? [], areas),
     [query.data, areas],
   );
-  const results = items.map(({ chart }) => chart.progress);
-  const hasGoals = items.length > 0;
 
   return (
     <ListPage
@@ -52,44 +50,56 @@ export function ProgressScreen({ navigation, route }: ScreenProps<"Progress">): 
       virtualization={CHART_LIST_VIRTUALIZATION}
       renderItem={(item) => <GoalProgressCard item={item} />}
       emptyContent={
-        <QueryContent query={query}>
-          {() => (
-            <StatusMessage
-              icon="analytics-outline"
-              title="No goals to chart yet"
-              message="Once there is a goal, each session logged for it adds a point here."
-            >
-              {canManageGoals && (
-                <ActionButton
-                  label="Add goal"
-                  onPress={() => navigation.navigate("GoalEditor", { childId })}
-                />
-              )}
-            </StatusMessage>
-          )}
-        </QueryContent>
+        <View style={styles.placeholder}>
+          <QueryStatus query={query} />
+        </View>
       }
       footer={
-        hasGoals && (
-          <ActionButton
-            label="Make a review pack"
-            icon="document-text-outline"
-            onPress={() => navigation.navigate("ReviewPack", { childId })}
-          />
-        )
+        <ActionButton
+          label="Make a review pack"
+          icon="document-text-outline"
+          onPress={() => navigation.navigate("ReviewPack", { childId })}
+        />
       }
     >
-      <WindowChips value={window} onChange={setWindow} />
-      {hasGoals && (
-        <>
-          {hasUnsentWork && <UnsentEntriesNotice />}
-          <Section title="By area" description={AREA_TABLE_NOTE}>
-            <SummaryTable table={buildAreaTable(results, areas)} />
-          </Section>
-          <Section title="Goal by goal" />
-        </>
-      )}
+      {hasUnsentWork && <UnsentEntriesNotice />}
+      <Section title="By area" description={AREA_TABLE_NOTE}>
+        <SummaryTable table={areaTable} />
+      </Section>
+      <Section title="Goal by goal">
+        <WindowChips value={window} onChange={setWindow} />
+      </Section>
       {isGuideOpen && <ReadingGuideSheet onClose={() => setIsGuideOpen(false)} />}
     </ListPage>
   );
 }
+
+export function ProgressScreen({ navigation, route }: ScreenProps<"Progress">): ReactNode {
+  const { childId } = route.params;
+  // The area table is the same for every window, and this window is cached for offline use.
+  const query = useProgress(DEFAULT_PROGRESS_WINDOW);
+  const canManageGoals = usePermission("manageGoals");
+  const areaTable = buildAreaTable(query.data?.map(({ progress }) => progress) ?? [], useCareAreas());
+  if (areaTable.rows.length > 0) return <ProgressList childId={childId} areaTable={areaTable} />;
+
+  return (
+    <Page title="Progress">
+      <QueryContent query={query}>
+        {() => (
+          <StatusMessage
+            icon="analytics-outline"
+            title="No goals to chart yet"
+            message="Once there is a goal, each session logged for it adds a point here."
+          >
+            {canManageGoals && (
+              <ActionButton label="Add goal" onPress={() => navigation.navigate("GoalEditor", { childId })} />
+            )}
+          </StatusMessage>
+        )}
+      </QueryContent>
+    </Page>
+  );
+}
+
+// As tall as a goal's card, so that the scroll position holds while another window loads.
+const styles = StyleSheet.create({ placeholder: { minHeight: 520 } });

@@ -3,7 +3,7 @@ import type { Table } from "../../components/charts/table";
 import { formatNumber } from "../../format/numbers";
 import { formatPercent } from "../../format/progress";
 
-export const AREA_TABLE_NOTE = "The average is of each goal's latest percent of target.";
+export const AREA_TABLE_NOTE = "Goals, and the average of their latest percent of target.";
 
 /** Totals are taken per heading, because "Other" can hold the goals of several inactive areas. */
 export function buildAreaTable(goals: GoalTrend[], areas: CareArea[]): Table {

@@ -7,8 +7,8 @@ export interface GoalListItem {
   chart: ChartData;
 }
 
-/** A chart is slow to mount, so lists render only those near the viewport, one per batch. */
-export const CHART_LIST_VIRTUALIZATION = { initialNumToRender: 1, maxToRenderPerBatch: 1, windowSize: 3 };
+/** A chart is slow to mount, so lists render only those near the viewport, in small batches. */
+export const CHART_LIST_VIRTUALIZATION = { initialNumToRender: 1, maxToRenderPerBatch: 2, windowSize: 3 };
 
 /** Orders `charts` by care area. */
 export function buildGoalListItems(charts: ChartData[], areas: CareArea[]): GoalListItem[] {

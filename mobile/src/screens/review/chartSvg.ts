@@ -1,6 +1,7 @@
 import type { ChartData } from "../../components/charts/chartAxes";
-import { buildChartGeometry, LINE_STYLES, type ChartLine } from "../../components/charts/chartGeometry";
+import { buildChartGeometry } from "../../components/charts/chartGeometry";
 import type { ChartLabel } from "../../components/charts/chartLabels";
+import { LINE_STYLES, type ChartLine } from "../../components/charts/guideGeometry";
 import { markup, type Markup } from "./markup";
 
 const CHART_SIZE = { width: 640, height: 170, fontSize: 11 };

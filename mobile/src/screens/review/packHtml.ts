@@ -19,7 +19,7 @@ const STYLESHEET = markup`
   section.long, section.long .paragraph { break-inside: auto; }
   article { padding-top: 8pt; }
   article + article { margin-top: 8pt; border-top: 0.5pt solid #999; }
-  svg { display: block; width: 100%; }
+  svg { display: block; width: 100%; max-height: 128pt; margin: 2pt 0; }
   table { width: 100%; margin: 4pt 0 8pt; border-collapse: collapse; }
   th, td { padding: 3pt 0; border-bottom: 0.5pt solid #999; text-align: right; }
   th:first-child { text-align: left; }

@@ -1,0 +1,95 @@
+import { printAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+import { createDocumentOutput } from "../src/device/phone/documents";
+
+/** File contents by URI. */
+const mockFiles = new Map<string, string>();
+
+jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-file-system", () => {
+  class FileSystemEntry {
+    uri: string;
+
+    constructor(parent, name) {
+      this.uri = `${parent.uri}/${name}`;
+    }
+
+    get exists() {
+      return [...mockFiles.keys()].some((uri) => uri.startsWith(this.uri));
+    }
+
+    create() {}
+
+    write(text) {
+      mockFiles.set(this.uri, text);
+    }
+
+    delete() {
+      for (const uri of mockFiles.keys()) if (uri.startsWith(this.uri)) mockFiles.delete(uri);
+    }
+  }
+  return { Directory: FileSystemEntry, File: FileSystemEntry, Paths: { cache: { uri: "cache" } } };
+});
+
+const shareReview = () =>
+  createDocumentOutput().shareText({ fileName: "review.txt", mimeType: "text/plain" }, "Review");
+
+beforeEach(() => mockFiles.clear());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+test("closing the iOS print dialog is not an error", async () => {
+  jest.mocked(printAsync).mockRejectedValueOnce({ code: "ERR_PRINT_INCOMPLETE" });
+
+  await expect(createDocumentOutput().printHtml("<p>Review</p>")).resolves.toBeUndefined();
+});
+
+test("a failed print job is reported", async () => {
+  jest.mocked(printAsync).mockRejectedValueOnce({ code: "ERR_PRINTING_JOB_FAILED" });
+
+  await expect(createDocumentOutput().printHtml("<p>Review</p>")).rejects.toEqual({
+    code: "ERR_PRINTING_JOB_FAILED",
+  });
+});
+
+test("on iOS the file is deleted when the share sheet closes", async () => {
+  jest.replaceProperty(Platform, "OS", "ios");
+
+  await shareReview();
+
+  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/review\.txt$/), {
+    mimeType: "text/plain",
+  });
+  expect(mockFiles.size).toBe(0);
+});
+
+test("on Android the file outlives the chooser and is deleted after a delay", async () => {
+  jest.useFakeTimers();
+  jest.replaceProperty(Platform, "OS", "android");
+
+  await shareReview();
+  expect([...mockFiles.values()]).toEqual(["Review"]);
+
+  jest.runOnlyPendingTimers();
+  expect(mockFiles.size).toBe(0);
+});
+
+test("a failed share leaves no file", async () => {
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error("Sharing failed"));
+
+  await expect(shareReview()).rejects.toThrow("Sharing failed");
+  expect(mockFiles.size).toBe(0);
+});
+
+test("a file left by a crash is deleted at the next launch", () => {
+  mockFiles.set("cache/shared/earlier/review.txt", "Review");
+
+  createDocumentOutput();
+
+  expect(mockFiles.size).toBe(0);
+});

@@ -1,0 +1,112 @@
+import { BUNDLED_CARE_AREAS } from "@inchstones/core";
+import fc from "fast-check";
+import { Settings } from "luxon";
+import { renderPackHtml } from "../../mobile/src/screens/review/packHtml";
+import { renderPackText } from "../../mobile/src/screens/review/packText";
+import { addFamilyStatement, buildReviewPack } from "../../mobile/src/screens/review/reviewPack";
+import { buildGoal, buildPoints, calculateProgress } from "../support/progress";
+
+Settings.defaultLocale = "en-GB";
+
+function buildTrackedGoal(overrides = {}, values = [30, 40, 65]) {
+  const goal = buildGoal(overrides);
+  return { goal, progress: calculateProgress(goal, buildPoints(values)) };
+}
+
+function buildPack(reviewOverrides, firstName = "Robin") {
+  const period = { from: "2026-03-01", to: "2026-03-31" };
+  return buildReviewPack({
+    review: { period, goals: [], sessionTime: [], nextSteps: [], ...reviewOverrides },
+    child: { firstName, timeZone: "UTC" },
+    areas: BUNDLED_CARE_AREAS,
+    areasLabel: "All areas",
+  });
+}
+
+function findSection(pack, title) {
+  return [...pack.openingSections, ...pack.closingSections].find((section) => section.title === title);
+}
+
+const SESSION_TIME = [
+  { authorId: "user-1", authorName: "Sam", locationType: "clinic", sessionCount: 2, minutes: 90 },
+  { authorId: "user-1", authorName: "Sam", locationType: "home", sessionCount: 1, minutes: 45 },
+  { authorId: "user-2", authorName: "Sam", locationType: "home", sessionCount: 4, minutes: 60 },
+];
+
+test("the print and the text give the same numbers", () => {
+  const pack = buildPack({ goals: [buildTrackedGoal()], sessionTime: SESSION_TIME });
+  const listNumbers = (text) => text.match(/\d+(\.\d+)?/g).sort();
+
+  const printedText = renderPackHtml(pack).replace(/<(style|svg)[^]*?<\/\1>|<[^>]*>|&#\d+;/g, " ");
+
+  expect(listNumbers(printedText)).toEqual(listNumbers(renderPackText(pack)));
+});
+
+test("two people with the same name keep their own hours", () => {
+  const [authorTable] = findSection(
+    buildPack({ sessionTime: SESSION_TIME }),
+    "Hours by person and place",
+  ).tables;
+
+  expect(authorTable.rows).toEqual([
+    { label: "Sam", detail: "Clinic 1 h 30 min, Home 45 min", values: ["3", "2 h 15 min"] },
+    { label: "Sam", detail: "Home 1 h", values: ["4", "1 h"] },
+  ]);
+});
+
+test("hours are summed by location and in total", () => {
+  const [, locationTable] = findSection(
+    buildPack({ sessionTime: SESSION_TIME }),
+    "Hours by person and place",
+  ).tables;
+
+  expect(locationTable.rows).toEqual([
+    { label: "Clinic", values: ["2", "1 h 30 min"] },
+    { label: "Home", values: ["5", "1 h 45 min"] },
+    { label: "Total", values: ["7", "3 h 15 min"] },
+  ]);
+});
+
+test("only goals achieved within the period are listed as achieved", () => {
+  const goals = ["2026-02-28", "2026-03-31", "2026-04-01"].map((date) =>
+    buildTrackedGoal({ status: "achieved", achievedAt: `${date}T12:00:00.000Z` }),
+  );
+
+  expect(findSection(buildPack({ goals }), "Goals achieved").paragraphs).toMatchObject([
+    { text: "Achieved on 31 Mar 2026." },
+  ]);
+});
+
+test("the goals of inactive areas are averaged together under Other", () => {
+  const goals = [
+    buildTrackedGoal({ areaKey: "feeding" }, [80]),
+    buildTrackedGoal({ areaKey: "sleep" }, [50]),
+  ];
+
+  expect(findSection(buildPack({ goals }), "By area").tables[0].rows).toEqual([
+    { label: "Other", values: ["2", "0", "75%"] },
+  ]);
+});
+
+test("no typed text changes the markup of the printed page", () => {
+  function listMarkupDelimiters(text) {
+    const review = {
+      goals: [buildTrackedGoal({ title: text, measureType: "count", unit: text })],
+      sessionTime: [{ ...SESSION_TIME[0], authorName: text }],
+      nextSteps: [{ authorName: text, startedAt: "2026-03-02T10:00:00.000Z", nextSteps: text }],
+    };
+    return renderPackHtml(addFamilyStatement(buildPack(review, text), text)).match(/[<>"']|&(?!#\d+;)/g);
+  }
+  const markupText = fc.string({
+    unit: fc.constantFrom("<b>", "</svg>", '"', "'", "&amp;", "x"),
+    minLength: 1,
+  });
+  const expected = listMarkupDelimiters("plain");
+
+  fc.assert(
+    fc.property(markupText, (text) => {
+      expect(listMarkupDelimiters(text)).toEqual(expected);
+    }),
+    { seed: 7, numRuns: 30 },
+  );
+});
