@@ -67,7 +67,8 @@ export async function openAccountManager(
   async function closeAccount(token: string): Promise<void> {
     const { credentials, offlineStore } = state.getValue();
     if (credentials?.token !== token) return;
-    await offlineStore?.close();
+    // A storage failure must not keep the user signed in. What it leaves behind is encrypted.
+    await offlineStore?.close().catch(() => {});
     await removeCredentials(device);
     state.setValue(signedOutState);
     await device.notifications.replaceSchedule([]);

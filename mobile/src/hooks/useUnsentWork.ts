@@ -3,6 +3,8 @@ import type { QueuedSession } from "../offline/queue/queuedSession";
 import { useObservable } from "../offline/useObservable";
 import { useOfflineStore } from "../offline/useOfflineStore";
 
+export { isRetryable } from "../offline/queue/queuedSession";
+
 export interface UnsentWork {
   /** Latest change first, as are `drafts`. */
   sessions: QueuedSession[];

@@ -43,15 +43,19 @@ function getBannerIcon({ connectionMessage, needsAttention }: SyncSummary): Icon
 
 /** Shown above every page while the app is offline or has work that it could not send yet. */
 export function SyncBanner({ summary }: { summary: SyncSummary }): ReactNode {
-  const { connectionMessage, unsentMessage, needsAttention } = summary;
   const palette = usePalette();
   const navigation = useAppNavigation();
-  const route = useRoute();
-  const tone = needsAttention ? "danger" : "warning";
+  const isUnsentScreen = useRoute().name === "Unsent";
+  const shown = isUnsentScreen
+    ? { connectionMessage: summary.connectionMessage, needsAttention: false }
+    : summary;
+  const { connectionMessage, unsentMessage, needsAttention }: SyncSummary = shown;
+  if (!connectionMessage && !unsentMessage) return null;
 
+  const tone = needsAttention ? "danger" : "warning";
   const content = (
     <>
-      <Icon name={getBannerIcon(summary)} tone={tone} />
+      <Icon name={getBannerIcon(shown)} tone={tone} />
       <Column fill gap="none">
         <AppText variant="smallLabel" tone={tone}>
           {[connectionMessage, unsentMessage].filter(Boolean).join(" · ")}
@@ -63,7 +67,7 @@ export function SyncBanner({ summary }: { summary: SyncSummary }): ReactNode {
 
   return (
     <View style={{ backgroundColor: palette.tones[tone].tint }}>
-      {unsentMessage && route.name !== "Unsent" ? (
+      {unsentMessage ? (
         <Touchable
           style={styles.row}
           accessibilityHint="Opens your unsent work"

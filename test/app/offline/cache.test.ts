@@ -103,6 +103,30 @@ test("of several components that mount in turn, only the first refetches their q
   expect(phone.network.requests).toHaveLength(1);
 });
 
+test("the server counts as unreachable from a lost request until the next response", async () => {
+  const { phone, goalsQuery, getQueryClient } = await setUpCachedFamily();
+  const { isServerReachable } = phone.getStore();
+
+  phone.network.transport = loseRequest;
+  await expect(getQueryClient().query(goalsQuery)).rejects.toThrow();
+  expect(isServerReachable.getValue()).toBe(false);
+
+  phone.network.transport = sendOverHttp;
+  await getQueryClient().query(goalsQuery);
+  expect(isServerReachable.getValue()).toBe(true);
+});
+
+test("a list that is closed keeps only its first page", async () => {
+  const { getQueryClient } = await setUpCachedFamily();
+  const queryKey = ["account", "example", "pages"];
+  getQueryClient().setQueryData(queryKey, { pages: ["first", "second"], pageParams: [null, "cursor"] });
+
+  const unsubscribe = new QueryObserver(getQueryClient(), { queryKey, enabled: false }).subscribe(() => {});
+  unsubscribe();
+
+  expect(getQueryClient().getQueryData(queryKey)).toEqual({ pages: ["first"], pageParams: [null] });
+});
+
 describe("persistence", () => {
   test("data whose refetch failed is still stored", async () => {
     const { child, phone, goalsQuery, getQueryClient } = await setUpCachedFamily();

@@ -76,6 +76,15 @@ describe("overlaying unsent work", () => {
     });
   });
 
+  test.each([
+    { failure: { kind: "superseded" }, expected: true },
+    { failure: { kind: "refused", code: "session-locked" }, expected: true },
+    { failure: { kind: "refused", code: "org-required" }, expected: false },
+    { failure: { kind: "transient" }, expected: false },
+  ])("after $failure, needsResolution is $expected", ({ failure, expected }) => {
+    expect(overlaySession(undefined, buildRecord(1, { failure }), AUTHOR)?.needsResolution).toBe(expected);
+  });
+
   test("an unsent edit does not move the lock later", () => {
     const stored = buildStoredSession(1);
 

@@ -14,6 +14,8 @@ const PRIORITY_QUERY_NAMES = [
   "listChildren",
   CARE_AREAS_QUERY_NAME,
   "listGoals",
+  "listOrgs",
+  "listReminders",
   "getHome",
   RECENT_SESSIONS_QUERY_NAME,
 ];

@@ -7,7 +7,7 @@ import {
   type SessionUpsert,
   type User,
 } from "@inchstones/core";
-import { isSendable, type QueuedSession } from "./queuedSession";
+import { isRetryable, isSendable, type QueuedSession } from "./queuedSession";
 
 export type SyncState = "local" | "synced" | "failed";
 
@@ -17,6 +17,8 @@ export interface SyncStatus {
   syncError?: string;
   /** True until the server is known to have the session. Until then, no edit lock applies. */
   isNew?: boolean;
+  /** True if the unsent change cannot be retried. A new edit or deletion would replace its text. */
+  needsResolution?: boolean;
 }
 
 /** An unsent entry keeps the measure type that its value was entered in. */
@@ -55,10 +57,12 @@ function predictSession(
   };
 }
 
-function getSyncStatus({ failure, isNew }: QueuedSession): SyncStatus {
+function getSyncStatus(record: QueuedSession): SyncStatus {
+  const { failure, isNew } = record;
   if (!failure) return { syncState: "local", isNew };
-  const suffix = failure.kind === "superseded" ? " Your change is in Unsent work." : "";
-  return { syncState: "failed", syncError: failure.message + suffix, isNew };
+  const needsResolution = !isRetryable(record);
+  const syncError = needsResolution ? `${failure.message} Your change is in Unsent work.` : failure.message;
+  return { syncState: "failed", syncError, isNew, needsResolution };
 }
 
 /** Lays `record` over the server's version of its session. Returns undefined for a deleted session. */

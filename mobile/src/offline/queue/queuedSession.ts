@@ -38,3 +38,10 @@ export type QueuedSession = z.infer<typeof queuedSessionSchema>;
 export function isSendable({ failure }: QueuedSession): boolean {
   return failure === null || failure.kind === "transient";
 }
+
+/** False if sending `record` again would get the same answer. */
+export function isRetryable({ failure }: QueuedSession): boolean {
+  return (
+    failure?.kind !== "superseded" && !["session-locked", "session-deleted"].includes(failure?.code ?? "")
+  );
+}

@@ -17,8 +17,6 @@ const SUPERSEDED_FAILURE: SyncFailure = {
   message: "This session was changed later on another phone, and that version was kept.",
 };
 
-const FORBIDDEN_ADVICE = " If that is a mistake, ask the circle's owner and then retry.";
-
 const DELETED_FAILURE: SyncFailure = {
   kind: "refused",
   code: "session-deleted",
@@ -43,6 +41,5 @@ export function findSyncFailure(
   if (isDeletedOnServer) return revision.deleted ? null : DELETED_FAILURE;
   if (status === "superseded") return SUPERSEDED_FAILURE;
   if (!error || ERROR_STATUSES[error.code] >= 500) return SERVER_FAILURE;
-  const advice = error.code === "forbidden" ? FORBIDDEN_ADVICE : "";
-  return { kind: "refused", code: error.code, message: error.message + advice };
+  return { kind: "refused", code: error.code, message: error.message };
 }

@@ -1,16 +1,18 @@
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { Notice } from "../../components/Notice";
+import { StatusTag } from "../../components/StatusTag";
 import { SyncStateTag } from "../../components/SyncStateTag";
 import { formatDayAndTime } from "../../format/dates";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
+import { isRetryable } from "../../hooks/useUnsentWork";
 import { useAppNavigation } from "../../navigation/routes";
-import type { QueuedSession, SyncFailure } from "../../offline/queue/queuedSession";
+import type { QueuedSession } from "../../offline/queue/queuedSession";
 import { formatRevisionText } from "./revisionText";
 import { UnsentCard, type CardAction } from "./UnsentCard";
 
-/** No retry or edit can succeed after these refusals. */
-const FINAL_REFUSAL_CODES = ["session-locked", "session-deleted"];
+const ACCESS_LOST_MESSAGE =
+  "You can no longer log sessions for this child. If that is a mistake, ask the circle's owner and then retry.";
 
 const WORDING_BY_CHANGE = {
   creation: {
@@ -33,7 +35,14 @@ function getChangeKind({ revision, isNew }: QueuedSession): keyof typeof WORDING
   return isNew ? "creation" : "edit";
 }
 
-function UnsentReason({ failure }: { failure: SyncFailure | null }): ReactNode {
+interface QueuedSessionCardProps {
+  record: QueuedSession;
+  canLogSessions: boolean;
+}
+
+function UnsentReason({ record: { failure }, canLogSessions }: QueuedSessionCardProps): ReactNode {
+  if (failure?.code === "forbidden" && !canLogSessions)
+    return <Notice tone="danger" message={ACCESS_LOST_MESSAGE} />;
   if (failure)
     return <Notice tone={failure.kind === "transient" ? "warning" : "danger"} message={failure.message} />;
   return (
@@ -43,11 +52,6 @@ function UnsentReason({ failure }: { failure: SyncFailure | null }): ReactNode {
   );
 }
 
-interface QueuedSessionCardProps {
-  record: QueuedSession;
-  canLogSessions: boolean;
-}
-
 export function QueuedSessionCard({ record, canLogSessions }: QueuedSessionCardProps): ReactNode {
   const { revision, labels, failure } = record;
   const { id, childId } = revision;
@@ -55,7 +59,6 @@ export function QueuedSessionCard({ record, canLogSessions }: QueuedSessionCardP
   const { retrySession, overwriteSession, discardSession } = useSessionQueue();
   const { name, discardMessage } = WORDING_BY_CHANGE[getChangeKind(record)];
   const startedAt = revision.deleted ? labels.startedAt : revision.startedAt;
-  const isFinal = FINAL_REFUSAL_CODES.includes(failure?.code ?? "");
 
   const actions: CardAction[] = [];
   if (failure?.kind === "superseded") {
@@ -69,7 +72,7 @@ export function QueuedSessionCard({ record, canLogSessions }: QueuedSessionCardP
       },
       run: () => overwriteSession(id),
     });
-  } else if (!isFinal) {
+  } else if (isRetryable(record)) {
     actions.push({ label: "Retry", icon: "refresh", run: () => retrySession(id) });
     if (canLogSessions && !revision.deleted) {
       actions.push({
@@ -84,8 +87,14 @@ export function QueuedSessionCard({ record, canLogSessions }: QueuedSessionCardP
     <UnsentCard
       title={labels.childName ?? "Session"}
       subtitle={startedAt ? `${name} · ${formatDayAndTime(startedAt, labels.timeZone)}` : name}
-      tag={<SyncStateTag syncState={failure ? "failed" : "local"} />}
-      reason={<UnsentReason failure={failure} />}
+      tag={
+        failure ? (
+          <StatusTag label="Not sent" tone="danger" icon="alert-circle-outline" />
+        ) : (
+          <SyncStateTag syncState="local" />
+        )
+      }
+      reason={<UnsentReason record={record} canLogSessions={canLogSessions} />}
       text={revision.deleted ? "" : formatRevisionText(revision, labels)}
       actions={actions}
       discardMessage={discardMessage}

@@ -1,6 +1,7 @@
 import { hasPermission } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
+import { useConfirm } from "../../components/ConfirmProvider";
 import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { StatusMessage } from "../../components/StatusMessage";
@@ -13,6 +14,17 @@ import { QueuedSessionCard } from "./QueuedSessionCard";
 export function UnsentScreen(): ReactNode {
   const { sessions, drafts, unreadableCount, removeUnreadableRecords } = useUnsentWork();
   const children = useChildren().data?.children;
+  const requestConfirmation = useConfirm();
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Remove the damaged items?",
+      message: "They can't be recovered afterwards.",
+      confirmLabel: "Remove",
+      isDestructive: true,
+    });
+    if (isConfirmed) await removeUnreadableRecords();
+  }
 
   function canLogSessions(childId: string): boolean {
     return hasPermission(children?.find(({ id }) => id === childId)?.membership, "logSession");
@@ -50,7 +62,7 @@ export function UnsentScreen(): ReactNode {
           title={`${formatCount(unreadableCount, "item")} couldn't be opened`}
           message="Part of this phone's storage may be damaged. Restart the app to try again, and check that your latest sessions are there."
         >
-          <ActionButton label="Remove damaged items" tone="warning" onPress={removeUnreadableRecords} />
+          <ActionButton label="Remove damaged items" tone="warning" onPress={confirmRemoval} />
         </Notice>
       )}
     </ListPage>

@@ -22,13 +22,13 @@ export function formatRevisionText(revision: SessionUpsert, labels: SessionLabel
     `${formatDate(startedAt, labels.timeZone)}, ${formatTime(startedAt, labels.timeZone)}`,
     formatMinutes(revision.durationMin),
     LOCATION_LABELS[revision.locationType],
-    `Overall ${revision.rating} of 5`,
   ];
-  const paragraphs = [
-    whatHappened,
-    ...revision.entries.map((entry) => formatEntry(entry, labels)),
-    nextSteps && `Next steps: ${nextSteps}`,
+  const lines = [
     details.join(" · "),
+    whatHappened && `What happened: ${whatHappened}`,
+    ...revision.entries.map((entry) => formatEntry(entry, labels)),
+    `Overall: ${revision.rating} of 5`,
+    nextSteps && `Next steps: ${nextSteps}`,
   ];
-  return paragraphs.filter(Boolean).join("\n");
+  return lines.filter(Boolean).join("\n");
 }

@@ -1,0 +1,66 @@
+import { MINUTE_MS, SECOND_MS } from "@inchstones/core";
+import { onlineManager } from "@tanstack/react-query";
+import { act, renderHook } from "@testing-library/react-native";
+import { DeviceContext } from "../src/device/DeviceContext";
+import { createObservable } from "../src/offline/observable";
+import { useSyncAnnouncements, useSyncSummary } from "../src/offline/useSyncSummary";
+
+const records = createObservable([]);
+const mockOfflineStore = { sessionQueue: { records }, isServerReachable: createObservable(true) };
+jest.mock("../src/offline/useOfflineStore", () => ({ useOfflineStore: () => mockOfflineStore }));
+
+const PENDING_RECORD = { failure: null };
+
+function renderSummary() {
+  const device = { announceMessage: jest.fn() };
+  const { result } = renderHook(
+    () => {
+      const summary = useSyncSummary();
+      useSyncAnnouncements(summary);
+      return summary;
+    },
+    { wrapper: ({ children }) => <DeviceContext value={device}>{children}</DeviceContext> },
+  );
+  return { result, getAnnouncements: () => device.announceMessage.mock.calls.flat() };
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  records.setValue([]);
+  onlineManager.setOnline(true);
+});
+
+test("a save that is sent quickly shows and announces nothing", () => {
+  const { result, getAnnouncements } = renderSummary();
+
+  act(() => records.setValue([PENDING_RECORD]));
+  act(() => jest.advanceTimersByTime(2 * SECOND_MS));
+  expect(result.current.unsentMessage).toBeUndefined();
+  act(() => records.setValue([]));
+
+  expect(getAnnouncements()).toEqual([]);
+});
+
+test("a save that is slow to send is shown", () => {
+  const { result } = renderSummary();
+
+  act(() => records.setValue([PENDING_RECORD]));
+  act(() => jest.advanceTimersByTime(MINUTE_MS));
+
+  expect(result.current.unsentMessage).toBe("1 session waiting to send");
+});
+
+test("going offline, saving and syncing are each announced once", () => {
+  const { getAnnouncements } = renderSummary();
+
+  act(() => onlineManager.setOnline(false));
+  act(() => records.setValue([PENDING_RECORD]));
+  act(() => onlineManager.setOnline(true));
+  act(() => records.setValue([]));
+
+  expect(getAnnouncements()).toEqual([
+    "You're offline",
+    "You're offline. 1 session waiting to send",
+    "Connected. No sessions are waiting to send.",
+  ]);
+});
