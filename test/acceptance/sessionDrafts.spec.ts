@@ -1,6 +1,15 @@
 import { addMember, buildEntry, createFamily, createGoal, logSession } from "../support/api";
 import { expectAccessible } from "./support/accessibility";
-import { getButton, getInput, getText, goBack, openChild, pressButton, signIn } from "./support/actions";
+import {
+  getButton,
+  getInput,
+  getText,
+  goBack,
+  openChild,
+  openTab,
+  pressButton,
+  signIn,
+} from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import {
   chooseRating,
@@ -158,4 +167,23 @@ test("a full device keeps the form open, and Save works once there is room", asy
   await page.evaluate((original) => void (Storage.prototype.setItem = original), setItem);
   await saveSessionForm(page);
   await expectStoredSessions(owner, child.id, [{ whatHappened: "Built a tower" }]);
+});
+
+test("a form lower in the stack does not keep a draft that was saved above it", async ({
+  server,
+  openApp,
+}) => {
+  const { owner } = await createFamily(server);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Log session");
+  await getInput(page, /^What happened/).fill("Built a tower");
+  await openTab(page, "Account");
+  await pressButton(page, /^Unsent work/);
+  await pressButton(page, /^Continue/);
+  await saveSessionForm(page);
+
+  await goBack(page);
+  await goBack(page);
+
+  await expect(getInput(page, /^What happened/)).toHaveValue("");
 });

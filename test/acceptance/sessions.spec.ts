@@ -19,7 +19,12 @@ import {
   pressButton,
 } from "./support/actions";
 import { expect, test } from "./support/fixtures";
-import { expectSessionDetail, expectStoredSessions, saveSessionForm } from "./support/logSession";
+import {
+  chooseRating,
+  expectSessionDetail,
+  expectStoredSessions,
+  saveSessionForm,
+} from "./support/logSession";
 
 function getPastInstant(dayCount: number) {
   return new Date(Date.now() - dayCount * 86_400_000).toISOString();
@@ -167,4 +172,36 @@ test("the list pages to the oldest session, and filters by goal and author", asy
   await expectAccessible(page, "sessions-filter");
   await chooseOption(page, goal.title);
   await expect(getText(page, "No sessions match")).toBeVisible();
+});
+
+test("a rating saved offline is entered again after its goal became a percent", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child } = await createFamily(server);
+  const goal = await createGoal(owner, child.id, {
+    title: "Take turns",
+    measureType: "rating",
+    baseline: 1,
+    target: 5,
+  });
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Sessions");
+  await pressButton(page, "Log session");
+  await chooseRating(page, goal.title, 3);
+  await page.context().setOffline(true);
+  await saveSessionForm(page);
+  await goBack(page);
+
+  await readSuccessBody(
+    owner.patch(`/goals/${goal.id}`, { measureType: "percent", title: "Take turns in a game" }),
+  );
+  await page.context().setOffline(false);
+  await openSession(page, /Not sent.* in a game 3 of 5/);
+  await pressButton(page, "Edit session");
+  await pressButton(page, "Enter the value again");
+  await getInput(page, /^Value/).fill("60");
+  await saveSessionForm(page);
+
+  await expectStoredSessions(owner, child.id, [{ entries: [{ goalId: goal.id, value: 60 }] }]);
 });

@@ -46,8 +46,11 @@ export function EditSessionForm({ sessionId, goals, onDiscarded }: EditSessionFo
         <StatusMessage
           icon="lock-closed-outline"
           tone="neutral"
-          title="This session is locked"
-          message="A session can be changed by its author for 7 days. Any changes you hadn't sent are kept in Unsent work."
+          title="This session can't be edited"
+          message={
+            session.syncError ??
+            "A session locks after 7 days. Any changes you hadn't sent are kept in Unsent work."
+          }
         >
           <ActionButton
             label="Open Unsent work"

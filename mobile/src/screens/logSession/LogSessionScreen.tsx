@@ -9,23 +9,17 @@ import type { ScreenProps } from "../../navigation/routes";
 import { EditSessionForm } from "./EditSessionForm";
 import { NewSessionForm } from "./NewSessionForm";
 
-/** True if another Log Session screen is above this one in the stack, as after opening a reminder. */
-function useIsSuperseded(routeKey: string): boolean {
-  return useNavigationState(({ routes }) => {
-    const formKeys = routes.filter(({ name }) => name === "LogSession").map(({ key }) => key);
-    return formKeys.slice(0, -1).includes(routeKey);
-  });
-}
-
 export function LogSessionScreen({ route }: ScreenProps<"LogSession">): ReactNode {
   const { childId, sessionId } = route.params;
   const canLog = usePermission("logSession");
   const goalsQuery = useGoals(childId);
-  const isSuperseded = useIsSuperseded(route.key);
+  const hasScreenAbove = useNavigationState(({ routes }) =>
+    routes.slice(0, -1).some(({ key }) => key === route.key),
+  );
   const [discardCount, setDiscardCount] = useState(0);
 
-  // Unmounting makes the form read the stored draft again, so two forms never hold copies of one draft.
-  if (isSuperseded) return <Page />;
+  // A screen above this one can save or discard the draft, so the form unmounts and later reads it again.
+  if (hasScreenAbove) return <Page />;
 
   if (!canLog) {
     return (

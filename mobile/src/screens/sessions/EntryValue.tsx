@@ -1,27 +1,28 @@
-import type { EntrySummary, Goal } from "@inchstones/core";
+import type { EntrySummary, MeasureType } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Column, Row } from "../../components/Layout";
 import { formatGoalValue } from "../../format/numbers";
-import { describeTrials, getRatingLabel } from "./sessionLabels";
+import { describeTrials, getEntryMeasure, getRatingLabel, type Measure } from "./sessionLabels";
 import { VOIDED_TEXT_STYLE, VoidedTag } from "./VoidedTag";
 
 interface EntryValueProps {
-  goal: Pick<Goal, "measureType" | "unit" | "ratingLabels">;
-  entry: Pick<EntrySummary, "value" | "trials" | "voided"> & { note?: string };
+  goal: Measure | undefined;
+  entry: Pick<EntrySummary, "value" | "trials" | "voided"> & { note?: string; measureType?: MeasureType };
 }
 
 /** An entry's value in its goal's unit, with its rating words, trials and note. */
 export function EntryValue({ goal, entry }: EntryValueProps): ReactNode {
   const textStyle = entry.voided && VOIDED_TEXT_STYLE;
-  const ratingLabel = getRatingLabel(goal, entry.value);
+  const measure = getEntryMeasure(goal, entry);
+  const ratingLabel = getRatingLabel(measure, entry.value);
 
   return (
     <Column gap="xs">
       <Row wrap>
         <AppText variant="subheading" style={[styles.value, textStyle]}>
-          {formatGoalValue(goal, entry.value)}
+          {formatGoalValue(measure, entry.value)}
           {ratingLabel ? <AppText> · {ratingLabel}</AppText> : null}
         </AppText>
         {entry.voided && <VoidedTag />}

@@ -8,6 +8,7 @@ import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useDraftStore } from "../../hooks/useDrafts";
 import { useMembers } from "../../hooks/useMembers";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import type { LocalSession } from "../../hooks/useSessions";
@@ -19,6 +20,7 @@ export function DeleteSessionAction({ session }: { session: LocalSession }): Rea
   const { timeZone } = useCurrentChild();
   const requestConfirmation = useConfirm();
   const { deleteSession } = useSessionQueue();
+  const { removeDraft } = useDraftStore();
   const { id, childId, lockedAt } = session;
 
   const deletion = useAsyncAction(async () => {
@@ -31,6 +33,7 @@ export function DeleteSessionAction({ session }: { session: LocalSession }): Rea
     if (!isConfirmed) return;
     await deleteSession({ id, childId });
     navigation.goBack();
+    await removeDraft(childId, id);
   });
 
   return (

@@ -11,7 +11,7 @@ import { formatCount, formatGoalValue, formatMinutes } from "../../format/number
 import { useCurrentChild } from "../../hooks/useChildren";
 import type { LocalSessionSummary } from "../../hooks/useSessions";
 import { getAreaStyle, SPACE } from "../../theme";
-import { formatTally } from "./sessionLabels";
+import { formatTally, getEntryMeasure } from "./sessionLabels";
 import { VOIDED_TEXT_STYLE, VoidedTag } from "./VoidedTag";
 
 const MAX_PREVIEWED_ENTRIES = 3;
@@ -30,7 +30,9 @@ function EntryPreview({ goal, entry }: { goal: Goal; entry: EntrySummary }): Rea
         {goal.title}
       </AppText>
       <AppText variant="smallLabel" numberOfLines={1} style={styles.value}>
-        {entry.voided ? "Entered in error" : formatGoalValue(goal, entry.value) + tally}
+        {entry.voided
+          ? "Entered in error"
+          : formatGoalValue(getEntryMeasure(goal, entry), entry.value) + tally}
       </AppText>
     </Row>
   );

@@ -6,7 +6,7 @@ import { Page } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
 import { MetricTile, TileRow } from "../../components/Tiles";
 import { formatDayAndTime } from "../../format/dates";
-import { formatNumber } from "../../format/numbers";
+import { formatMinutes, formatNumber } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useServerClock } from "../../hooks/useServerClock";
@@ -65,14 +65,13 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionD
       )}
       <TileRow>
         <MetricTile
-          value={formatNumber(session.durationMin)}
-          caption={session.durationMin === 1 ? "Minute" : "Minutes"}
+          value={formatMinutes(session.durationMin)}
+          caption={LOCATION_LABELS[session.locationType]}
         />
-        <MetricTile value={LOCATION_LABELS[session.locationType]} caption="Place" />
         {session.rating !== null && (
           <MetricTile
             value={SESSION_RATING_LABELS[session.rating - 1] ?? ""}
-            caption={`${formatNumber(session.rating)} of 5`}
+            caption={`${formatNumber(session.rating)} of 5 overall`}
           />
         )}
       </TileRow>

@@ -18,7 +18,7 @@ import type { LocalSession } from "../../hooks/useSessions";
 import { useAppNavigation } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 import { EntryValue } from "./EntryValue";
-import { UNAVAILABLE_GOAL_TITLE } from "./sessionLabels";
+import { getEntryMeasure, UNAVAILABLE_GOAL_TITLE } from "./sessionLabels";
 
 function TargetTags({ goal, entry }: { goal: Goal; entry: GoalEntry }): ReactNode {
   const percent = roundPercentForDisplay(calculatePercentOfTarget(goal, entry.value));
@@ -41,8 +41,7 @@ function EntryRow({
   entry: LocalSession["entries"][number];
 }): ReactNode {
   const navigation = useAppNavigation();
-  // An unsent entry is shown in the measure type that it was entered in, even if its goal has since changed.
-  const measureType = entry.measureType ?? goal?.measureType ?? "count";
+  const isComparable = !entry.voided && getEntryMeasure(goal, entry).measureType === goal?.measureType;
 
   return (
     <ItemRow
@@ -50,8 +49,8 @@ function EntryRow({
       title={goal?.title ?? UNAVAILABLE_GOAL_TITLE}
       onPress={goal && (() => navigation.navigate("GoalDetail", { childId: goal.childId, goalId: goal.id }))}
     >
-      <EntryValue goal={{ unit: "", ratingLabels: [], ...goal, measureType }} entry={entry} />
-      {goal?.measureType === measureType && !entry.voided && <TargetTags goal={goal} entry={entry} />}
+      <EntryValue goal={goal} entry={entry} />
+      {goal && isComparable && <TargetTags goal={goal} entry={entry} />}
     </ItemRow>
   );
 }

@@ -27,7 +27,7 @@ export function SyncNotice({ session }: { session: LocalSession }): ReactNode {
         <Column gap="xs">
           <SyncStateTag syncState="local" />
           <AppText variant="small" tone="neutral">
-            Safe on this phone. It will be sent by itself.
+            Safe on this phone. It will be sent automatically.
           </AppText>
         </Column>
       );
@@ -35,10 +35,12 @@ export function SyncNotice({ session }: { session: LocalSession }): ReactNode {
       return (
         <Notice tone="danger" icon="alert-circle-outline" title="Not sent" message={session.syncError ?? ""}>
           <Column gap="xs">
-            <SubmitButton label="Retry" icon="refresh" tone="danger" submission={retrying} />
+            {!session.needsResolution && (
+              <SubmitButton label="Retry" icon="refresh" tone="danger" submission={retrying} />
+            )}
             <ActionButton
               label="Open Unsent work"
-              variant="plain"
+              variant={session.needsResolution ? "solid" : "plain"}
               tone="danger"
               onPress={() => navigation.navigate("Unsent")}
             />

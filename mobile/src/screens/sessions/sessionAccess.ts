@@ -12,5 +12,7 @@ export function canEditLocalSession(
   session: LocalSessionSummary,
   now: Date,
 ): boolean {
+  // A new change would replace the unsent text that the author has not yet reviewed.
+  if (session.needsResolution) return false;
   return session.isNew ? hasPermission(membership, "logSession") : canEditSession(membership, session, now);
 }

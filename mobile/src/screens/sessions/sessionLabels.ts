@@ -1,4 +1,4 @@
-import { countTrials, type Goal, type Trials } from "@inchstones/core";
+import { countTrials, type Goal, type MeasureType, type Trials } from "@inchstones/core";
 import { formatDate, formatTime } from "../../format/dates";
 import { formatNumber } from "../../format/numbers";
 
@@ -12,12 +12,24 @@ export function formatDateAndTime(instant: string, zone: string): string {
   return `${formatDate(instant, zone)}, ${formatTime(instant, zone)}`;
 }
 
+export type Measure = Pick<Goal, "measureType" | "unit" | "ratingLabels">;
+
+/** An unsent entry keeps the measure type that it was entered in, even if its goal has since changed. */
+export function getEntryMeasure(
+  goal: Measure | undefined,
+  entry: { value: number; measureType?: MeasureType },
+): Measure {
+  return {
+    unit: "",
+    ratingLabels: [],
+    ...goal,
+    measureType: entry.measureType ?? goal?.measureType ?? "count",
+  };
+}
+
 /** The goal's own words for a rating `value`, if it has any. */
-export function getRatingLabel(
-  goal: Pick<Goal, "measureType" | "ratingLabels">,
-  value: number,
-): string | undefined {
-  return goal.measureType === "rating" ? goal.ratingLabels[value - 1] || undefined : undefined;
+export function getRatingLabel(measure: Measure, value: number): string | undefined {
+  return measure.measureType === "rating" ? measure.ratingLabels[value - 1] || undefined : undefined;
 }
 
 /** The independent trials out of all trials: "7 of 10". */
