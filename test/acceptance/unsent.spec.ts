@@ -1,4 +1,4 @@
-import { addMember, createFamily, readSuccessBody } from "../support/api";
+import { addMember, createFamily, logSession, readSuccessBody } from "../support/api";
 import { expectAccessible } from "./support/accessibility";
 import { getButton, getInput, getText, goBack, openChild, openTab, pressButton } from "./support/actions";
 import { waitForCachedText } from "./support/deviceStorage";
@@ -61,4 +61,31 @@ test("a failed session and a draft can both be edited from Unsent work", async (
   await page.unroute(syncUrl);
 
   await expectStoredSessions(owner, child.id, [{ whatHappened: "Corrected note" }]);
+});
+
+test("a phone that loses a conflict shows the other version, and can send its own", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child } = await createFamily(server);
+  const session = await logSession(owner, child.id, { whatHappened: "Original note" });
+  const page = await openApp(owner);
+  await waitForCachedText(page, owner.id, "Original note");
+  await page.context().setOffline(true);
+  await openChild(page, child.firstName, "Sessions");
+  await pressButton(page, /Original note/);
+  await pressButton(page, "Edit session");
+  await getInput(page, /^What happened/).fill(NOTE);
+  await pressButton(page, "Save session");
+  await expect(getText(page, /^Pending$/)).toBeVisible();
+  await logSession(owner, child.id, { id: session.id, whatHappened: "From the other phone" });
+
+  await page.context().setOffline(false);
+  await expect(getText(page, "From the other phone")).toBeVisible();
+  await expect(getButton(page, "Edit session")).toBeHidden();
+  await pressButton(page, "Open Unsent work");
+  await pressButton(page, /^Use my version: Robin/);
+  await pressButton(page, "Use my version");
+
+  await expectStoredSessions(owner, child.id, [{ whatHappened: NOTE }]);
 });

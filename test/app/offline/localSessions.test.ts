@@ -85,6 +85,12 @@ describe("overlaying unsent work", () => {
     expect(overlaySession(undefined, buildRecord(1, { failure }), AUTHOR)?.needsResolution).toBe(expected);
   });
 
+  test("an edit that was refused for the lock does not hide the locked text", () => {
+    const record = buildRecord(1, { failure: { kind: "refused", code: "session-locked" } });
+
+    expect(overlaySession(buildStoredSession(1), record, AUTHOR)?.whatHappened).toBe("Stored");
+  });
+
   test("an unsent edit does not move the lock later", () => {
     const stored = buildStoredSession(1);
 

@@ -75,7 +75,7 @@ export function overlaySession<Stored extends SessionSummary>(
 
   const status = getSyncStatus(record);
   if (record.revision.deleted) return stored && !isSendable(record) ? { ...stored, ...status } : undefined;
-  if (stored && record.failure?.kind === "superseded") return { ...stored, ...status };
+  if (stored && status.needsResolution) return { ...stored, ...status };
   return { ...predictSession(record.revision, author, stored), ...status };
 }
 
