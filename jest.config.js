@@ -7,6 +7,11 @@ module.exports = {
       testMatch: ["**/*.test.ts"],
       transform: { "\\.ts$": ["@swc/jest", { jsc: { target: "es2022" } }] },
     },
-    "<rootDir>/mobile",
+    ...["ios", "android"].map((platform) => ({
+      displayName: platform,
+      rootDir: "<rootDir>/mobile",
+      preset: `jest-expo/${platform}`,
+      testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
+    })),
   ],
 };

@@ -1,0 +1,69 @@
+// Replaces the native side of the libraries for which jest-expo has no working mock.
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("expo-secure-store", () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    async setItemAsync(key, value) {
+      if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid secure store key "${key}"`);
+      items.set(key, value);
+    },
+    deleteItemAsync: async (key) => items.delete(key),
+  };
+});
+
+jest.mock("expo-crypto", () => {
+  const { createCipheriv, createDecipheriv, randomBytes, randomUUID } = require("node:crypto");
+  const wrapKey = (bytes) => ({ bytes, encoded: async (encoding) => bytes.toString(encoding) });
+  return {
+    randomUUID,
+    AESEncryptionKey: {
+      generate: async () => wrapKey(randomBytes(32)),
+      import: async (text, encoding) => wrapKey(Buffer.from(text, encoding)),
+    },
+    AESSealedData: {
+      fromCombined(combined) {
+        if (typeof combined === "string") throw new Error("On Android, fromCombined accepts only bytes");
+        return Buffer.from(combined);
+      },
+    },
+    async aesEncryptAsync(plaintext, key, { additionalData }) {
+      const iv = randomBytes(12);
+      const cipher = createCipheriv("aes-256-gcm", key.bytes, iv).setAAD(additionalData);
+      const bytes = Buffer.concat([iv, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
+      return { combined: async (encoding) => bytes.toString(encoding) };
+    },
+    async aesDecryptAsync(bytes, key, { additionalData }) {
+      const decipher = createDecipheriv("aes-256-gcm", key.bytes, bytes.subarray(0, 12))
+        .setAAD(additionalData)
+        .setAuthTag(bytes.subarray(-16));
+      return new Uint8Array(Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final()]));
+    },
+  };
+});
+
+for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({
+    open: jest.fn(),
+    dismiss: jest.fn(),
+  }));
+}
+
+jest.mock("expo-notifications", () => ({
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  cancelAllScheduledNotificationsAsync: async () => {},
+  getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ status: "undetermined", canAskAgain: true }),
+  setNotificationHandler() {},
+}));
