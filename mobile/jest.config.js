@@ -1,5 +1,0 @@
-module.exports = {
-  displayName: "mobile",
-  preset: "jest-expo",
-  testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
-};
