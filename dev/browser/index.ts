@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { enableScreens } from "react-native-screens";
 import { createApp } from "../../mobile/App";
 import { createBrowserDevice } from "./device";
 
@@ -9,4 +10,6 @@ declare global {
 
 const apiUrl = globalThis.inchstonesApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:4000";
 
+// On by default on a phone. It keeps keyboard focus out of the inactive tabs.
+enableScreens();
 registerRootComponent(createApp(createBrowserDevice(apiUrl)));

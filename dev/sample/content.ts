@@ -1,4 +1,5 @@
 import type { LocationType, newGoalSchema } from "@inchstones/core";
+import { DateTime } from "luxon";
 import type { z } from "zod";
 
 // Every person, organisation and note in this file is made up.
@@ -37,6 +38,7 @@ export const MAYA_GOALS: SampleGoal[] = [
     unit: "phrases",
     baseline: 2,
     target: 10,
+    targetDate: DateTime.now().plus({ weeks: 8 }).toISODate(),
     finalValue: 12,
     loggedBy: ["speech", "parent"],
     newTarget: { week: 14, target: 15 },
@@ -88,6 +90,7 @@ export const MAYA_GOALS: SampleGoal[] = [
     measureType: "percent",
     baseline: 30,
     target: 80,
+    targetDate: DateTime.now().plus({ weeks: 20 }).toISODate(),
     finalValue: 50,
     loggedBy: ["occupational"],
   },

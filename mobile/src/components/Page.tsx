@@ -13,6 +13,8 @@ import { AppText } from "./AppText";
 import { Column, Row } from "./Layout";
 import { PageFrame, type PageFrameProps } from "./PageFrame";
 
+const MAX_LARGE_TITLE_LENGTH = 36;
+
 interface PageProps extends PageFrameProps {
   title?: string;
   /** An avatar or icon before the title. */
@@ -30,7 +32,7 @@ function PageTitle({ title, titleIcon, subtitle, titleAction }: PageProps): Reac
     <Row gap="md">
       {titleIcon}
       <Column fill gap="xs">
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}>
           {title}
         </AppText>
         {subtitle ? <AppText tone="neutral">{subtitle}</AppText> : null}

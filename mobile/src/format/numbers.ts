@@ -1,5 +1,6 @@
 import type { Goal } from "@inchstones/core";
 import { Settings } from "luxon";
+import pluralize from "pluralize";
 
 const formattersByLocale = new Map<string, Intl.NumberFormat>();
 
@@ -33,5 +34,6 @@ export function getUnitLabel({ measureType, unit }: Measure): string {
 /** A value in its goal's unit: "3 of 5", "62.5%" or "12 words". */
 export function formatGoalValue(measure: Measure, value: number): string {
   const separator = measure.measureType === "percent" ? "" : " ";
-  return `${formatNumber(value)}${separator}${getUnitLabel(measure)}`.trim();
+  const unit = getUnitLabel(measure);
+  return `${formatNumber(value)}${separator}${value === 1 ? pluralize.singular(unit) : unit}`.trim();
 }

@@ -33,6 +33,7 @@ export function SignedInTabs(): ReactNode {
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
     tabBarInactiveTintColor: palette.tones.neutral.solid,
+    tabBarLabelPosition: "below-icon",
     tabBarLabelStyle: {
       fontFamily: FONT_FAMILIES.semiBold,
       fontWeight: "normal",
