@@ -124,6 +124,37 @@ describeWithEachStore("session write access", (server) => {
     });
   });
 
+  describe("a goal that changed after the child's previous sync", () => {
+    let owner, child, therapist, speechGoal, motorGoal;
+    beforeEach(async () => {
+      ({ owner, child, therapist, speechGoal, motorGoal } = await createCircle(server, ["communication"]));
+      await logSession(therapist, child.id);
+    });
+
+    const syncEntry = (goal) =>
+      syncSession(therapist, buildSession(child.id, { entries: [buildEntry(goal.id, 50)] }));
+
+    test("is refused once it has moved out of scope", async () => {
+      await owner.patch(`/goals/${speechGoal.id}`, { areaKey: "motor" }).expect(200);
+
+      expect(await syncEntry(speechGoal)).toMatchObject(FORBIDDEN);
+    });
+
+    test("is accepted once it has moved into scope", async () => {
+      await owner.patch(`/goals/${motorGoal.id}`, { areaKey: "communication" }).expect(200);
+
+      expect((await syncEntry(motorGoal)).status).toBe("synced");
+    });
+
+    test("is validated on its new scale", async () => {
+      await owner
+        .patch(`/goals/${speechGoal.id}`, { measureType: "rating", baseline: 1, target: 5 })
+        .expect(200);
+
+      expect((await syncEntry(speechGoal)).error.message).toContain("from 1 to 5");
+    });
+  });
+
   describe("an author whose scope has narrowed", () => {
     let owner, therapist, revision, visibleEntry, hiddenEntry;
     beforeEach(async () => {

@@ -15,15 +15,16 @@ export interface SyncState {
   tombstone: Pick<SessionTombstoneRecord, "childId" | "authorId"> | null;
 }
 
-export type EntryWrite = EntrySummary & Pick<GoalRecord, "measureType">;
+/** An entry with the area and measure type of its goal, as they were when it was validated. */
+export type EntryWrite = EntrySummary & Omit<SyncGoal, "id">;
 
 export interface SessionWrite extends VersionedSession {
   entries: EntryWrite[];
 }
 
 /**
- * Each write is one atomic statement. It changes nothing and returns false if a concurrent request has
- * changed the session, or the measure type of one of its goals, since they were read.
+ * Each write is one atomic statement. It changes nothing and returns false if the session, or the area
+ * or measure type of one of its goals, is not as the caller expects.
  */
 export interface SessionSyncModel {
   readSyncState(childId: string, sessionId: string): Promise<SyncState>;
@@ -45,33 +46,41 @@ const SYNC_STATE_SQL = `
     (select json_build_object('childId', child_id, 'authorId', author_id)
       from session_tombstones where id = $2) as tombstone`;
 
+const ENTRIES_SQL = `
+  select * from rows from (json_to_recordset($11) as (
+    id uuid, "goalId" uuid, "areaKey" text, "measureType" measure_type, value float8, voided boolean, trials jsonb
+  )) with ordinality`;
+
+// The foreign key checks the measure type.
+const AREAS_UNCHANGED_SQL = `
+  not exists(select from entries e where e."areaKey" <> (select area_key from goals where id = e."goalId"))`;
+
 const INSERT_ENTRIES_SQL = `
   insert into goal_entries (id, session_id, goal_id, measure_type, value, position, voided, trials,
     author_id, started_at, location_type, session_voided)
   select e.id, s.id, e."goalId", e."measureType", e.value, e.ordinality, e.voided, e.trials,
     s.author_id, s.started_at, s.location_type, s.voided
-  from written s, rows from (json_to_recordset($11) as (
-    id uuid, "goalId" uuid, "measureType" measure_type, value float8, voided boolean, trials jsonb
-  )) with ordinality as e`;
+  from written s, entries e`;
 
 const INSERT_SESSION_SQL = `
-  with written as (
+  with entries as (${ENTRIES_SQL}), written as (
     insert into sessions (id, started_at, duration_min, location_type, rating, has_next_steps, revision_hashes,
       locked_at, updated_at, ciphertext, child_id, author_id, org_id, created_at, voided)
     select $1::uuid, $2, $3, $4, $5, $6, $7, $8, $9, $10, $12, $13, $14, $15, false
-    where claim_session_id($1)
+    where claim_session_id($1) and ${AREAS_UNCHANGED_SQL}
     returning id, author_id, started_at, location_type, voided
   ), inserted_entries as (${INSERT_ENTRIES_SQL})
   select from written`;
 
 const UPDATE_SESSION_SQL = `
-  with written as (
+  with entries as (${ENTRIES_SQL}), written as (
     update sessions set started_at = $2, duration_min = $3, location_type = $4, rating = $5,
       has_next_steps = $6, revision_hashes = $7, locked_at = $8, updated_at = $9, ciphertext = $10
-    where id = $1 and cardinality(revision_hashes) = cardinality($7::text[]) - 1
+    where id = $1 and cardinality(revision_hashes) = cardinality($7::text[]) - 1 and ${AREAS_UNCHANGED_SQL}
     returning id, author_id, started_at, location_type, voided
   ), deleted_entries as (
-    delete from goal_entries where session_id = (select id from written) and goal_id <> all($12)
+    delete from goal_entries
+    where session_id = (select id from written) and goal_id not in (select "goalId" from entries)
   ), upserted_entries as (
     ${INSERT_ENTRIES_SQL}
     on conflict (session_id, goal_id) do update set id = excluded.id, value = excluded.value,
@@ -147,7 +156,7 @@ export function createSessionSyncModel({ client, cipher }: Database): SessionSyn
       runWrite({
         name: "updateSession",
         text: UPDATE_SESSION_SQL,
-        values: [...buildSessionValues(session), session.entries.map((entry) => entry.goalId)],
+        values: buildSessionValues(session),
       }),
 
     insertTombstone: ({ id, childId, authorId, deletedAt }) =>

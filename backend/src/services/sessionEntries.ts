@@ -94,6 +94,7 @@ export function buildEntryWrites(
       id: entry.id,
       sessionId: revision.id,
       goalId: goal.id,
+      areaKey: goal.areaKey,
       measureType: goal.measureType,
       value: getExactValue(entry),
       trials: entry.trials,

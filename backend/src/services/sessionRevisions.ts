@@ -29,7 +29,7 @@ export interface RevisionTarget {
   now: Date;
 }
 
-/** "conflict" means that a concurrent write made the target stale, and nothing was written. */
+/** "conflict" means that the target was stale, and nothing was written. */
 export type RevisionOutcome = SyncResult | "conflict";
 
 function requireWritable({ membership, stored, now }: RevisionTarget): void {

@@ -3,10 +3,14 @@ import {
   sessionRevisionSchema,
   type ErrorBody,
   type SessionRevision,
+  type SessionUpsert,
   type SyncResult,
 } from "@inchstones/core";
+import { LRUCache } from "lru-cache";
 import { z } from "zod";
+import type { CallerMembership } from "../models/authTokenModel";
 import { isDatabaseUnavailable } from "../models/databaseErrors";
+import type { SyncGoal } from "../models/sessionSyncModel";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { parseInput, ServiceError } from "./serviceError";
@@ -14,6 +18,7 @@ import { applyDeletion, applyUpsert, type RevisionOutcome, type RevisionTarget }
 
 /** Every conflict means that another write succeeded, so this many writers of one session can all finish. */
 const MAX_WRITE_ATTEMPTS = 20;
+const MAX_CACHED_CHILDREN = 5000;
 
 const DELETED_ERROR: ErrorBody = { code: "session-deleted", message: "This session has been deleted." };
 const INTERNAL_ERROR: ErrorBody = {
@@ -23,16 +28,56 @@ const INTERNAL_ERROR: ErrorBody = {
 
 const itemIdSchema = z.object({ id: z.string() });
 
+/** A stale value is harmless, because every write checks that its goals are as expected. */
+const cachedGoalsByChildId = new LRUCache<string, SyncGoal[]>({ max: MAX_CACHED_CHILDREN });
+
+function buildTarget(
+  { clock }: ServiceContext,
+  caller: Caller,
+  membership: CallerMembership,
+  goals: SyncGoal[],
+): RevisionTarget {
+  const reader = createSessionReader(membership, goals);
+  return { membership, authorName: caller.displayName, reader, goals, now: clock.now() };
+}
+
+/**
+ * Stores a new, valid session without reading first, which saves the usual case a round trip.
+ * Returns undefined in every other case, since only the stored state can justify another answer.
+ */
+async function tryInsertWithCachedGoals(
+  context: ServiceContext,
+  caller: Caller,
+  membership: CallerMembership,
+  revision: SessionUpsert,
+): Promise<SyncResult | undefined> {
+  const goals = cachedGoalsByChildId.get(revision.childId);
+  if (!goals) return undefined;
+  try {
+    const outcome = await applyUpsert(context, revision, buildTarget(context, caller, membership, goals));
+    return outcome === "conflict" ? undefined : outcome;
+  } catch (error) {
+    if (error instanceof ServiceError) return undefined;
+    throw error;
+  }
+}
+
 async function applyRevision(
   context: ServiceContext,
   caller: Caller,
   revision: SessionRevision,
 ): Promise<RevisionOutcome> {
-  const { store, clock } = context;
+  const { store } = context;
   const { id, childId } = revision;
   // A replay only reads, so the permission to log is checked later, before a write.
   const membership = authorize(context, caller, childId, "read");
+  if (!revision.deleted) {
+    const result = await tryInsertWithCachedGoals(context, caller, membership, revision);
+    if (result) return result;
+  }
+
   const { goals, hasSession, tombstone } = await store.sessionSync.readSyncState(childId, id);
+  cachedGoalsByChildId.set(childId, goals);
   const stored = hasSession ? await store.sessions.findSession(id) : undefined;
 
   const existing = stored ?? tombstone;
@@ -43,14 +88,7 @@ async function applyRevision(
     return revision.deleted ? { id, status: "synced" } : { id, status: "superseded", error: DELETED_ERROR };
   }
 
-  const target: RevisionTarget = {
-    membership,
-    authorName: caller.displayName,
-    reader: createSessionReader(membership, goals),
-    goals,
-    stored,
-    now: clock.now(),
-  };
+  const target = { ...buildTarget(context, caller, membership, goals), stored };
   return revision.deleted ? applyDeletion(context, revision, target) : applyUpsert(context, revision, target);
 }
 

@@ -10,6 +10,14 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
     return tables.sessions.find((session) => session.id === id)?.revisionHashes.length;
   }
 
+  function areGoalsUnchanged({ entries }: SessionWrite): boolean {
+    return entries.every(({ goalId, areaKey, measureType }) =>
+      tables.goals.some(
+        (goal) => goal.id === goalId && goal.areaKey === areaKey && goal.measureType === measureType,
+      ),
+    );
+  }
+
   function deleteEntries(sessionId: string): void {
     tables.goalEntries = tables.goalEntries.filter((entry) => entry.sessionId !== sessionId);
   }
@@ -18,7 +26,7 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
     const { authorId, startedAt, locationType, voided: sessionVoided } = session;
     upsertRow(tables.sessions, { ...session, hasNextSteps: session.nextSteps !== "" }, ["id"]);
     deleteEntries(session.id);
-    for (const [index, entry] of entries.entries()) {
+    for (const [index, { areaKey, ...entry }] of entries.entries()) {
       tables.goalEntries.push({
         ...entry,
         position: index + 1,
@@ -38,13 +46,14 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
     }),
 
     async insertSession(session) {
-      if (isIdUsed(session.id)) return false;
+      if (isIdUsed(session.id) || !areGoalsUnchanged(session)) return false;
       writeSession(session);
       return true;
     },
 
     async updateSession(session) {
-      if (countRevisions(session.id) !== session.revisionHashes.length - 1) return false;
+      if (countRevisions(session.id) !== session.revisionHashes.length - 1 || !areGoalsUnchanged(session))
+        return false;
       writeSession(session);
       return true;
     },
