@@ -20,13 +20,7 @@ jest.mock("expo-notifications", () => ({
 const mocks = Notifications as unknown as Record<keyof typeof Notifications, jest.Mock>;
 
 function buildSchedule(weekdays: number[]) {
-  return buildReminderSchedule({
-    type: "sessionLog",
-    enabled: true,
-    weekdays,
-    time: "07:05",
-    timeZone: "UTC",
-  });
+  return buildReminderSchedule({ weekdays, time: "07:05" });
 }
 
 let scheduledRequests: unknown[];

@@ -4,6 +4,7 @@ import { addMember, createFamily } from "../support/api";
 import { createPost, pinPost } from "../support/posts";
 import { expectAccessible } from "./support/accessibility";
 import { getButton, getInput, getText, goBack, openChild, pressButton } from "./support/actions";
+import { setVisibilityState } from "./support/appState";
 import { expect, test } from "./support/fixtures";
 
 const OFFLINE_MESSAGE = "Offline — posts will load when connected";
@@ -78,6 +79,20 @@ test("offline, the board says so and keeps a failed post; online again, it fetch
   await expect(getText(page, OFFLINE_MESSAGE)).toBeHidden();
   await pressButton(page, "Post");
   await expect(getPost(page, "Typed offline")).toHaveCount(1);
+});
+
+test("the socket closes in the background and opens again in the foreground", async ({ server, openApp }) => {
+  const page = await openApp((await createFamily(server)).owner);
+  const [socket] = await Promise.all([page.waitForEvent("websocket"), openChild(page, "Robin", "Board")]);
+
+  await setVisibilityState(page, "hidden");
+  await expect.poll(() => socket.isClosed()).toBe(true);
+
+  const [nextSocket] = await Promise.all([
+    page.waitForEvent("websocket"),
+    setVisibilityState(page, "visible"),
+  ]);
+  expect(nextSocket.url()).toBe(socket.url());
 });
 
 test("a lost response neither doubles a post nor drops a later edit", async ({ server, openApp }) => {

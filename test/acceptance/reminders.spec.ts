@@ -3,6 +3,7 @@ import { DateTime } from "luxon";
 import { addMember, createChild, createFamily, signUp } from "../support/api";
 import { expectAccessible } from "./support/accessibility";
 import { getButton, getText, openTab, pickDateTime, pressButton, signIn } from "./support/actions";
+import { setVisibilityState } from "./support/appState";
 import { expect, test } from "./support/fixtures";
 
 /** Replaces the browser's Notification, whose prompt and banners a test cannot reach. */
@@ -28,6 +29,10 @@ async function openPhone(openApp: () => Promise<Page>, user, promptAnswer = "gra
   await page.evaluate(installFakeNotification, promptAnswer);
   await signIn(page, user);
   return page;
+}
+
+function grantPermission(page: Page) {
+  return page.evaluate(() => void Object.assign(Notification, { permission: "granted" }));
 }
 
 function getSwitch(page: Page, name: string) {
@@ -90,14 +95,28 @@ test("a denied permission shows the settings link until the app returns with it 
   await expect(getSwitch(page, "Session reminders")).not.toBeChecked();
   await expectAccessible(page, "reminders-denied");
 
-  for (const visibilityState of ["hidden", "visible"]) {
-    await page.evaluate((value) => {
-      Object.assign(Notification, { permission: "granted" });
-      Object.defineProperty(document, "visibilityState", { value, configurable: true });
-      document.dispatchEvent(new Event("visibilitychange"));
-    }, visibilityState);
-  }
+  await setVisibilityState(page, "hidden");
+  await grantPermission(page);
+  await setVisibilityState(page, "visible");
   await expect(getButton(page, "Open settings")).toBeHidden();
+});
+
+test("a permission that is granted at a second prompt schedules the reminders", async ({
+  server,
+  openApp,
+}) => {
+  const user = await signUp(server);
+  await saveDailyReminder(user);
+  const page = await openPhone(openApp, user, "denied");
+  await page.waitForFunction(() => Notification.permission === "denied");
+  await openTab(page, "Reminders");
+  await getSwitch(page, "Session reminders").click();
+  await expect(getSwitch(page, "Session reminders")).not.toBeChecked();
+
+  await grantPermission(page);
+  await getSwitch(page, "Session reminders").click();
+
+  await expect.poll(() => readSchedule(page)).toHaveLength(7);
 });
 
 test("the digest switch reverts if it cannot be saved, and then saves the phone's zone and device", async ({

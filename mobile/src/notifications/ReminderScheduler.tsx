@@ -1,9 +1,8 @@
 import { useEffect, type ReactNode } from "react";
 import { useDevice } from "../device/DeviceContext";
 import { useIsForeground } from "../hooks/useIsForeground";
-import { useNotificationPermission } from "../hooks/useNotificationPermission";
 import { useReminders } from "../hooks/useReminders";
-import { buildReminderSchedule } from "./reminderSchedule";
+import { resolveReminderSchedule } from "./reminderSchedule";
 import { useDeviceRegistration } from "./useDeviceRegistration";
 import { useReminderTaps } from "./useReminderTaps";
 
@@ -13,26 +12,23 @@ import { useReminderTaps } from "./useReminderTaps";
  */
 export function ReminderScheduler(): ReactNode {
   const { notifications } = useDevice();
-  const { permission, requestPermission } = useNotificationPermission();
   const isForeground = useIsForeground();
   const reminders = useReminders().data?.reminders ?? [];
   const sessionReminder = reminders.find(({ type }) => type === "sessionLog");
   useDeviceRegistration(reminders.some(({ type, enabled }) => type === "boardDigest" && enabled));
   useReminderTaps();
 
-  // A reminder that was turned on from another phone needs this phone's permission.
-  const needsPermission = sessionReminder?.enabled && permission === "undetermined";
+  // Runs on each return to the foreground, since the permission or the time zone may have changed meanwhile.
   useEffect(() => {
-    if (needsPermission) void requestPermission();
-  }, [needsPermission, requestPermission]);
-
-  // Repeated when `isForeground` changes, because Android's alarms do not follow a change of time zone.
-  useEffect(() => {
-    if (!sessionReminder || !permission) return;
-    void notifications.replaceSchedule(
-      permission === "granted" ? buildReminderSchedule(sessionReminder) : [],
-    );
-  }, [notifications, sessionReminder, permission, isForeground]);
+    if (!sessionReminder || !isForeground) return;
+    let isCurrent = true;
+    void resolveReminderSchedule(notifications, sessionReminder).then(async (schedule) => {
+      if (isCurrent) await notifications.replaceSchedule(schedule);
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [notifications, sessionReminder, isForeground]);
 
   return null;
 }

@@ -1,9 +1,11 @@
 import type { Reminder } from "@inchstones/core";
-import type { WeeklyNotification } from "../device/types/notifications";
+import type { LocalNotifications, WeeklyNotification } from "../device/types/notifications";
 
 /** The text shows on the lock screen, so it says nothing about a child. */
-export function buildReminderSchedule({ enabled, weekdays, time }: Reminder): WeeklyNotification[] {
-  if (!enabled) return [];
+export function buildReminderSchedule({
+  weekdays,
+  time,
+}: Pick<Reminder, "weekdays" | "time">): WeeklyNotification[] {
   return weekdays.map((weekday) => ({
     weekday,
     hour: Number(time.slice(0, 2)),
@@ -11,4 +13,15 @@ export function buildReminderSchedule({ enabled, weekdays, time }: Reminder): We
     title: "Time to log a session?",
     body: "A quick note now, while it's fresh.",
   }));
+}
+
+/** What this phone should schedule. Asks for permission if `reminder` was turned on from another phone. */
+export async function resolveReminderSchedule(
+  notifications: LocalNotifications,
+  reminder: Reminder,
+): Promise<WeeklyNotification[]> {
+  if (!reminder.enabled) return [];
+  let permission = await notifications.getPermission();
+  if (permission === "undetermined") permission = await notifications.requestPermission();
+  return permission === "granted" ? buildReminderSchedule(reminder) : [];
 }

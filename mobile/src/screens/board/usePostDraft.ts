@@ -1,4 +1,4 @@
-import { newPostSchema, type Post } from "@inchstones/core";
+import { newPostSchema } from "@inchstones/core";
 import { useEffect, useReducer, type Dispatch } from "react";
 import { getErrorMessage, RequestError } from "../../api/requestError";
 import { useDevice } from "../../device/DeviceContext";

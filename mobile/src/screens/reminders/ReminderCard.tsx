@@ -1,48 +1,15 @@
 import { WEEKDAYS } from "@inchstones/core";
-import { Info } from "luxon";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, Switch } from "react-native";
-import { ChoiceChip } from "../../components/Chips";
 import { DateTimeField } from "../../components/form/DateTimeField";
-import { Field } from "../../components/form/Field";
 import { ItemRow } from "../../components/ItemRow";
-import { Column, Row } from "../../components/Layout";
+import { Column } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
 import { getDeviceTimeZone } from "../../format/dates";
 import type { ReminderEditor } from "../../hooks/useReminders";
 import { SPACE, usePalette, type IconName } from "../../theme";
-
-interface WeekdaysFieldProps {
-  value: number[];
-  onChange(weekdays: number[]): void;
-}
-
-function WeekdaysField({ value, onChange }: WeekdaysFieldProps): ReactNode {
-  const [error, setError] = useState<string>();
-
-  function toggleWeekday(weekday: number): void {
-    const weekdays = value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday];
-    setError(weekdays.length === 0 ? "Keep at least one day, or turn this off." : undefined);
-    if (weekdays.length > 0) onChange(weekdays);
-  }
-
-  return (
-    <Field label="Days" error={error}>
-      <Row wrap role="group" aria-label="Days">
-        {Info.weekdays("short").map((name, index) => (
-          <ChoiceChip
-            key={name}
-            role="checkbox"
-            label={name}
-            isSelected={value.includes(index + 1)}
-            onPress={() => toggleWeekday(index + 1)}
-          />
-        ))}
-      </Row>
-    </Field>
-  );
-}
+import { WeekdaysField } from "./WeekdaysField";
 
 interface ReminderCardProps {
   title: string;
@@ -85,7 +52,7 @@ export function ReminderCard({
                 hitSlop={SPACE.md}
                 trackColor={{ false: palette.controlBorder, true: palette.tones.accent.solid }}
                 ios_backgroundColor={palette.controlBorder}
-                thumbColor="#FFFFFF"
+                thumbColor={palette.isDark ? palette.text : palette.card}
               />
             }
           />

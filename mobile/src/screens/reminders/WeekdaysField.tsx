@@ -1,0 +1,75 @@
+import { Info } from "luxon";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Field } from "../../components/form/Field";
+import { Row } from "../../components/Layout";
+import { Touchable } from "../../components/Touchable";
+import { RADII, SPACE, usePalette } from "../../theme";
+
+interface WeekdaysFieldProps {
+  /** ISO weekdays: Monday is 1. */
+  value: number[];
+  /** Never called with an empty list. */
+  onChange(weekdays: number[]): void;
+}
+
+/** Round toggles of constant width. Chips widen when ticked, which would move the next day from under the thumb. */
+export function WeekdaysField({ value, onChange }: WeekdaysFieldProps): ReactNode {
+  const palette = usePalette();
+  const [error, setError] = useState<string>();
+  const longNames = Info.weekdays("long");
+
+  function toggleWeekday(weekday: number): void {
+    const weekdays = value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday];
+    setError(weekdays.length === 0 ? "Keep at least one day, or turn this off." : undefined);
+    if (weekdays.length > 0) onChange(weekdays);
+  }
+
+  return (
+    <Field label="Days" error={error}>
+      <Row wrap gap="none" role="group" aria-label="Days" style={styles.row}>
+        {Info.weekdays("short").map((shortName, index) => {
+          const weekday = index + 1;
+          const isSelected = value.includes(weekday);
+          const backgroundColor = isSelected ? palette.tones.accent.solid : palette.card;
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-label={longNames[index]}
+              aria-checked={isSelected}
+              onPress={() => toggleWeekday(weekday)}
+              style={styles.target}
+            >
+              <View
+                style={[
+                  styles.circle,
+                  { backgroundColor, borderColor: isSelected ? backgroundColor : palette.controlBorder },
+                ]}
+              >
+                <AppText variant="smallLabel" style={{ color: isSelected ? palette.onSolid : palette.text }}>
+                  {shortName}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Extends into the card's padding, so that seven 44-point targets fit on a 360-point screen.
+  row: { justifyContent: "space-between", maxWidth: 400, marginHorizontal: -SPACE.sm, rowGap: SPACE.sm },
+  target: { padding: 2 },
+  circle: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+  },
+});
