@@ -1,4 +1,5 @@
 import type { Database } from "./database";
+import { buildAuthorScanSql } from "./sessionRows";
 
 export interface ChildScope {
   childId: string;
@@ -19,7 +20,8 @@ const LAST_SESSION_TIMES_SQL = `
   select scope."childId", case when scope."areaScope" = '{}'
     then (select max(started_at) from sessions where child_id = scope."childId" and not voided)
     else greatest(
-      (select max(started_at) from sessions where child_id = scope."childId" and author_id = $1 and not voided),
+      (select started_at from sessions
+        where child_id = scope."childId" and not voided ${buildAuthorScanSql("$1")} limit 1),
       (select max((select max(started_at) from goal_entries where goal_id = g.id and not session_voided))
         from goals g where g.child_id = scope."childId" and g.area_key = any(scope."areaScope")))
     end as "startedAt"

@@ -2,6 +2,7 @@ import type { LocationType } from "@inchstones/core";
 import type { Database } from "./database";
 import {
   AUTHOR_COLUMNS,
+  buildAuthorScanSql,
   createAuthorNameReader,
   createSessionRowReader,
   SESSION_COLUMNS,
@@ -57,21 +58,20 @@ const LATEST_WITH_NEXT_STEPS_SQL = `
   from memberships m, lateral (
     select * from (
       select * from sessions
-      where author_id = m.user_id and child_id = m.child_id and started_at >= $4 and started_at < $5
-      order by started_at desc, id desc limit $7
+      where child_id = $1 and started_at >= $4 and started_at < $5
+        ${buildAuthorScanSql("m.user_id")}, id desc limit $7
     ) as recent
     where has_next_steps and not voided
       and ($2::uuid[] is null or author_id = $3
         or (select bool_and(goal_id = any($2)) from goal_entries where session_id = recent.id))
-    order by started_at desc, id desc limit 1
+    order by author_id desc, started_at desc, id desc limit 1
   ) as s
   where m.child_id = $1 and ($6::uuid[] is null or m.user_id = any($6))
   order by s.started_at desc, s.id desc`;
 
 const LATEST_BY_AUTHOR_SQL = `
   select ${SESSION_COLUMNS} from sessions s
-  where s.child_id = $1 and s.author_id = $2 and not s.voided
-  order by s.started_at desc, s.id desc limit 1`;
+  where child_id = $1 and not voided ${buildAuthorScanSql("$2")}, id desc limit 1`;
 
 /** Parameters $1 to $5 of the two queries over a period. */
 function buildPeriodValues(selection: SessionSelection, { from, to }: SessionPeriod): unknown[] {

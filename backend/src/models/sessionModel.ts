@@ -3,6 +3,8 @@ import type { QueryConfig } from "pg";
 import type { Database } from "./database";
 import { createSessionDigestModel, type SessionDigestModel } from "./sessionDigestModel";
 import {
+  AUTHOR_COLUMNS,
+  buildAuthorScanSql,
   createAuthorNameReader,
   createSessionRowReader,
   SESSION_COLUMNS,
@@ -18,7 +20,7 @@ export type VersionedSession = StoredSession & Pick<SessionRecord, "revisionHash
 export interface SessionPageRequest {
   authorId?: string;
   /** The last session of the previous page. */
-  before?: Pick<SessionRecord, "startedAt" | "id">;
+  before?: Pick<StoredSession, "startedAt" | "id">;
   limit: number;
 }
 
@@ -35,65 +37,66 @@ const MAX_UUID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
 const FIND_SESSION_SQL = `
   select ${SESSION_COLUMNS}, s.revision_hashes as "revisionHashes" from sessions s where s.id = $1`;
 
-function buildChildPageSql(authorCondition: string): string {
+const DATE_SCAN_SQL = "order by started_at desc";
+
+function buildChildPageSql(scanSql: string): string {
   return `
     select ${SESSION_COLUMNS} from sessions s
-    where s.child_id = $1 and (s.started_at, s.id) < ($2, $3) ${authorCondition}
-    order by s.started_at desc, s.id desc limit $4`;
+    where child_id = $1 and (started_at, id) < ($2, $3) ${scanSql}, id desc limit $4`;
 }
 
 /** Merges one page from the index of each goal, so the cost does not depend on how rare the matches are. */
-function buildGoalPageSql(authorCondition: string): string {
+function buildGoalPageSql(scanSql: string): string {
   return `
-    select ${SESSION_COLUMNS} from (
+    with page as (
       select entry.* from unnest($5::uuid[]) as goal(id), lateral (
         select started_at, session_id from goal_entries
-        where goal_id = goal.id and (started_at, session_id) < ($2, $3) ${authorCondition}
-        order by started_at desc, session_id desc limit $4
+        where goal_id = goal.id and (started_at, session_id) < ($2, $3) ${scanSql}, session_id desc limit $4
       ) as entry
       union (
         select started_at, id from sessions
-        where child_id = $1 and author_id = $6 and (started_at, id) < ($2, $3) ${authorCondition}
-        order by started_at desc, id desc limit $4
+        where child_id = $1 and (started_at, id) < ($2, $3) ${buildAuthorScanSql("$6")}, id desc limit $4
       )
       order by started_at desc, session_id desc limit $4
-    ) as page join sessions s on s.id = page.session_id
-    order by page.started_at desc, page.session_id desc`;
+    )
+    select ${SESSION_COLUMNS} from sessions s
+    where id = any(array(select session_id from page)) order by started_at desc, id desc`;
 }
+
+const CHILD_PAGE_SQL = buildChildPageSql(DATE_SCAN_SQL);
+const AUTHOR_PAGE_SQL = buildChildPageSql(buildAuthorScanSql("$5"));
+const GOAL_PAGE_SQL = buildGoalPageSql(DATE_SCAN_SQL);
+const AUTHOR_GOAL_PAGE_SQL = buildGoalPageSql(buildAuthorScanSql("$7"));
 
 // Every author has a membership row, which outlasts their removal.
 const LIST_AUTHORS_SQL = `
-  select u.id as "authorId", u.ciphertext as "authorCiphertext"
-  from memberships m join users u on u.id = m.user_id
-  where m.child_id = $1 and case when $2::uuid[] is null or m.user_id = $3
-    then (select max(started_at) from sessions where author_id = m.user_id and child_id = m.child_id)
-    else (select max((select max(started_at) from goal_entries where author_id = m.user_id and goal_id = goal.id))
-      from unnest($2) as goal(id))
-    end is not null`;
+  select ${AUTHOR_COLUMNS} from (
+    select user_id as author_id from memberships m
+    where child_id = $1 and case when $2::uuid[] is null or user_id = $3
+      then (select true from sessions where child_id = $1 ${buildAuthorScanSql("m.user_id")} limit 1)
+      else (select bool_or((select true from goal_entries where goal_id = goal.id ${buildAuthorScanSql("m.user_id")} limit 1))
+        from unnest($2) as goal(id))
+      end
+  ) as s`;
 
 /** Each combination of filters is its own statement, because each reads a different index. */
 function buildPageQuery(
   { childId, goalIds, exemptAuthorId }: SessionSelection,
   { authorId, before, limit }: SessionPageRequest,
 ): QueryConfig {
-  const values = [childId, before?.startedAt.toISOString() ?? "infinity", before?.id ?? MAX_UUID, limit];
-  if (!goalIds) {
-    return authorId
-      ? {
-          name: "listAuthorSessions",
-          text: buildChildPageSql("and author_id = $5"),
-          values: [...values, authorId],
-        }
-      : { name: "listChildSessions", text: buildChildPageSql(""), values };
+  const values = [childId, before?.startedAt ?? "infinity", before?.id ?? MAX_UUID, limit];
+  if (goalIds && authorId) {
+    const matchingExemptId = exemptAuthorId === authorId ? authorId : null;
+    return {
+      name: "listAuthorGoalSessions",
+      text: AUTHOR_GOAL_PAGE_SQL,
+      values: [...values, goalIds, matchingExemptId, authorId],
+    };
   }
-  const goalValues = [...values, goalIds, exemptAuthorId];
-  return authorId
-    ? {
-        name: "listAuthorGoalSessions",
-        text: buildGoalPageSql("and author_id = $7"),
-        values: [...goalValues, authorId],
-      }
-    : { name: "listGoalSessions", text: buildGoalPageSql(""), values: goalValues };
+  if (goalIds)
+    return { name: "listGoalSessions", text: GOAL_PAGE_SQL, values: [...values, goalIds, exemptAuthorId] };
+  if (authorId) return { name: "listAuthorSessions", text: AUTHOR_PAGE_SQL, values: [...values, authorId] };
+  return { name: "listChildSessions", text: CHILD_PAGE_SQL, values };
 }
 
 export function createSessionModel(database: Database): SessionModel {

@@ -3,8 +3,14 @@ import type { RecordCipher } from "./recordCipher";
 import { users, type UserContent } from "./tables/accounts";
 import { sessions, type SessionContent, type SessionRecord } from "./tables/sessions";
 
+/** These stay ISO 8601 text, because converting them to Date and back is a tenth of the cost of a list. */
+type InstantField = "startedAt" | "lockedAt" | "createdAt" | "updatedAt";
+
 /** A session with its author's name and all of its entries, before any access rule is applied. */
-export interface StoredSession extends Omit<SessionRecord, "revisionHashes" | "hasNextSteps"> {
+export interface StoredSession
+  extends
+    Omit<SessionRecord, "revisionHashes" | "hasNextSteps" | InstantField>,
+    Record<InstantField, string> {
   authorName: string;
   entries: EntrySummary[];
 }
@@ -31,19 +37,33 @@ export interface SessionRow
   entries: EntryTuple[];
 }
 
+function formatInstantSql(column: string): string {
+  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 /** The select list of an AuthorColumns, for a relation named `s`. */
 export const AUTHOR_COLUMNS = `
   s.author_id as "authorId", (select ciphertext from users where id = s.author_id) as "authorCiphertext"`;
 
 /** The select list of a SessionRow, for a relation named `s`. */
 export const SESSION_COLUMNS = `
-  s.id, s.child_id as "childId", s.org_id as "orgId", s.started_at as "startedAt",
+  s.id, s.child_id as "childId", s.org_id as "orgId", s.ciphertext,
   s.duration_min as "durationMin", s.location_type as "locationType", s.rating, s.voided,
-  s.locked_at as "lockedAt", s.created_at as "createdAt", s.updated_at as "updatedAt", s.ciphertext,
+  ${formatInstantSql("s.started_at")} as "startedAt", ${formatInstantSql("s.locked_at")} as "lockedAt",
+  ${formatInstantSql("s.created_at")} as "createdAt", ${formatInstantSql("s.updated_at")} as "updatedAt",
   to_json(array(
     select json_build_array(id, goal_id, value, trials, voided) from goal_entries
     where session_id = s.id order by position
   )) as entries, ${AUTHOR_COLUMNS}`;
+
+/**
+ * The end of a query over one author's sessions or entries: its last condition, and the order, newest first.
+ * With a plain `=`, PostgreSQL may filter the child's or goal's whole history in date order. It does not treat
+ * `= any` as a constant, so only an index that starts with the author can give this order.
+ */
+export function buildAuthorScanSql(authorIdSql: string): string {
+  return `and author_id = any(array[${authorIdSql}::uuid]) order by author_id desc, started_at desc`;
+}
 
 /** Returns a function that decrypts the name of each distinct author once. */
 export function createAuthorNameReader(cipher: RecordCipher): (row: AuthorColumns) => string {

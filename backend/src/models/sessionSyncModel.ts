@@ -116,14 +116,14 @@ export function createSessionSyncModel({ client, cipher }: Database): SessionSyn
     const content: SessionContent = { whatHappened, nextSteps, entryNotesByGoalId };
     return [
       session.id,
-      session.startedAt.toISOString(),
+      session.startedAt,
       session.durationMin,
       session.locationType,
       session.rating,
       nextSteps !== "",
       session.revisionHashes,
-      session.lockedAt.toISOString(),
-      session.updatedAt.toISOString(),
+      session.lockedAt,
+      session.updatedAt,
       cipher.encryptContent(sessions, session.id, content),
       JSON.stringify(session.entries),
     ];

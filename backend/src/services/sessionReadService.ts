@@ -22,7 +22,7 @@ import { serializeAddendum, serializeSession, serializeSessionSummary } from "./
 
 const cursorSchema = z
   .tuple([createInstantField("Cursor"), idField])
-  .transform(([startedAt, id]) => ({ startedAt: new Date(startedAt), id }));
+  .transform(([startedAt, id]) => ({ startedAt, id }));
 
 export async function loadSessionReader(
   context: ServiceContext,
@@ -80,7 +80,7 @@ async function loadSessionPage(
     ? await selectGoalSessions(context, membership, goalId)
     : selectVisibleSessions(membership.childId, reader);
   const rows = await context.store.sessions.listSessions(selection, { authorId, before, limit: limit + 1 });
-  return { reader, page: buildPage(rows, limit, (session) => [session.startedAt.toISOString(), session.id]) };
+  return { reader, page: buildPage(rows, limit, (session) => [session.startedAt, session.id]) };
 }
 
 export async function listSessions(

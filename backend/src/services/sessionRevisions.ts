@@ -49,7 +49,7 @@ function requireWritable({ membership, stored, now }: RevisionTarget): void {
  * revisions from a fast clock tie when they arrive in the same millisecond.
  */
 function isNewerRevision(revision: SessionRevision, stored: VersionedSession): boolean {
-  return Date.parse(revision.updatedAt) > stored.updatedAt.getTime();
+  return Date.parse(revision.updatedAt) > Date.parse(stored.updatedAt);
 }
 
 function chooseOrgId({ assignedOrgIds }: CallerMembership, requestedOrgId: string | null): string | null {
@@ -77,14 +77,14 @@ function buildSessionWrite(
     authorId: membership.userId,
     authorName: target.authorName,
     orgId: stored ? stored.orgId : chooseOrgId(membership, revision.orgId),
-    startedAt,
+    startedAt: revision.startedAt,
     durationMin: revision.durationMin,
     locationType: revision.locationType,
     rating: revision.rating,
     voided: false,
-    lockedAt: calculateLockTime(startedAt, now, stored?.lockedAt),
-    createdAt: stored?.createdAt ?? now,
-    updatedAt: new Date(Math.min(Date.parse(revision.updatedAt), now.getTime())),
+    lockedAt: calculateLockTime(startedAt, now, stored && new Date(stored.lockedAt)).toISOString(),
+    createdAt: stored?.createdAt ?? now.toISOString(),
+    updatedAt: new Date(Math.min(Date.parse(revision.updatedAt), now.getTime())).toISOString(),
     whatHappened: revision.whatHappened,
     nextSteps: revision.nextSteps,
     entryNotesByGoalId,

@@ -24,7 +24,7 @@ function buildSummary(
     authorId: session.authorId,
     authorName: session.authorName,
     orgId: session.orgId,
-    startedAt: session.startedAt.toISOString(),
+    startedAt: session.startedAt,
     durationMin: session.durationMin,
     locationType: session.locationType,
     textShared,
@@ -32,9 +32,9 @@ function buildSummary(
     nextSteps: textShared ? session.nextSteps : null,
     rating: textShared ? session.rating : null,
     voided: session.voided,
-    lockedAt: session.lockedAt.toISOString(),
-    createdAt: session.createdAt.toISOString(),
-    updatedAt: session.updatedAt.toISOString(),
+    lockedAt: session.lockedAt,
+    createdAt: session.createdAt,
+    updatedAt: session.updatedAt,
     entries,
   };
 }

@@ -8,7 +8,7 @@ import type { MemoryDatabase } from "../database";
 import { compareNewestFirst, selectSessions } from "./sessionRows";
 
 function isInPeriod({ startedAt }: StoredSession, { from, to }: SessionPeriod): boolean {
-  return (!from || startedAt >= from) && (!to || startedAt < to);
+  return (!from || new Date(startedAt) >= from) && (!to || new Date(startedAt) < to);
 }
 
 function isWhollySelected(

@@ -4,10 +4,10 @@ import type { SessionSelection } from "../../../backend/src/models/sessionRows";
 import type { SessionRecord } from "../../../backend/src/models/tables/sessions";
 import type { MemoryTables } from "../database";
 
-type SessionKey = Pick<SessionRecord, "startedAt" | "id">;
+type SessionKey = Pick<VersionedSession, "startedAt" | "id">;
 
 export function compareNewestFirst(a: SessionKey, b: SessionKey): number {
-  return b.startedAt.getTime() - a.startedAt.getTime() || b.id.localeCompare(a.id);
+  return Date.parse(b.startedAt) - Date.parse(a.startedAt) || b.id.localeCompare(a.id);
 }
 
 export function joinSession(
@@ -16,6 +16,10 @@ export function joinSession(
 ): VersionedSession {
   return {
     ...session,
+    startedAt: session.startedAt.toISOString(),
+    lockedAt: session.lockedAt.toISOString(),
+    createdAt: session.createdAt.toISOString(),
+    updatedAt: session.updatedAt.toISOString(),
     authorName: tables.users.find((user) => user.id === session.authorId)?.displayName ?? FORMER_MEMBER_NAME,
     entries: tables.goalEntries
       .filter((entry) => entry.sessionId === session.id)

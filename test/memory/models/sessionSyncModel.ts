@@ -23,8 +23,16 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
   }
 
   function writeSession({ entries, authorName, ...session }: SessionWrite): void {
-    const { authorId, startedAt, locationType, voided: sessionVoided } = session;
-    upsertRow(tables.sessions, { ...session, hasNextSteps: session.nextSteps !== "" }, ["id"]);
+    const row = {
+      ...session,
+      hasNextSteps: session.nextSteps !== "",
+      startedAt: new Date(session.startedAt),
+      lockedAt: new Date(session.lockedAt),
+      createdAt: new Date(session.createdAt),
+      updatedAt: new Date(session.updatedAt),
+    };
+    const { authorId, startedAt, locationType, voided: sessionVoided } = row;
+    upsertRow(tables.sessions, row, ["id"]);
     deleteEntries(session.id);
     for (const [index, { areaKey, ...entry }] of entries.entries()) {
       tables.goalEntries.push({
