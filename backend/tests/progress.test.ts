@@ -8,6 +8,7 @@ import {
   createFamily,
   createGoal,
   signUp,
+  syncSession,
 } from "../../test/support/api";
 import { getInstantDaysAgo, logGoalValue } from "../../test/support/progress";
 import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
@@ -111,6 +112,40 @@ describeWithEachStore("progress", (server) => {
     const { goals } = await getProgress(owner, child.id);
 
     expect(goals[0]).toMatchObject({ latestPercent: 50, entryCount: 1, points: [{ value: 50 }] });
+  });
+
+  test("a repeated request gives the same result", async () => {
+    const { owner, child, goal } = await createFamily(server);
+    await logGoalValue(owner, goal, 50, getInstantDaysAgo(1));
+    const expected = await getProgress(owner, child.id);
+
+    expect((await getProgress(owner, child.id)).goals).toEqual(expected.goals);
+  });
+
+  const EDITED_START = getInstantDaysAgo(2);
+  test.each([
+    ["value", (entry) => ({ entries: [{ ...entry, value: 0 }] }), { points: [{ value: 0 }] }],
+    ["start", () => ({ startedAt: EDITED_START }), { points: [{ startedAt: EDITED_START }] }],
+    [
+      "location",
+      () => ({ locationType: "clinic" }),
+      {
+        locationAverages: expect.arrayContaining([
+          { locationType: "clinic", entryCount: 1, averageValue: 50 },
+        ]),
+      },
+    ],
+    ["entry list", () => ({ entries: [] }), { points: [] }],
+  ])("an edit of a session's %s shows in the next request", async (_name, buildChanges, expected) => {
+    const { owner, child, goal } = await createFamily(server);
+    const entry = buildEntry(goal.id, 50);
+    const session = buildSession(child.id, { entries: [entry], updatedAt: getInstantDaysAgo(1) });
+    await syncSession(owner, session);
+    await getProgress(owner, child.id);
+
+    await syncSession(owner, { ...session, ...buildChanges(entry), updatedAt: getInstantDaysAgo(0) });
+
+    expect((await getProgress(owner, child.id)).goals[0]).toMatchObject(expected);
   });
 
   test("changing the target changes the percent of an earlier entry", async () => {

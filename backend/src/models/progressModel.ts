@@ -1,11 +1,13 @@
 import {
-  locationTypeSchema,
   RECENT_ENTRY_COUNT,
   type EntrySeries,
   type GoalEntryData,
+  type MeasuredGoal,
   type ProgressPoint,
 } from "@inchstones/core";
+import { LRUCache } from "lru-cache";
 import type { Database } from "./database";
+import { PACKED_SERIES_COLUMNS, SERIES_CHECKSUM_SQL, unpackSeries, type PackedSeries } from "./packedSeries";
 
 /** An omitted bound is unbounded. */
 export interface EntryBounds {
@@ -17,39 +19,45 @@ export interface EntryBounds {
   recentBefore?: Date;
 }
 
+export type MeasuredGoalRecord = MeasuredGoal & { createdAt: Date };
+
 export interface ProgressModel {
+  /** The child's goals, oldest first, without the columns that need decryption. */
+  listMeasuredGoals(childId: string): Promise<MeasuredGoalRecord[]>;
   /** Returns one item for each of `goalIds`, in the same order. */
   listEntryData(goalIds: string[], bounds: EntryBounds): Promise<GoalEntryData[]>;
 }
 
-interface EntryDataRow {
-  times: Buffer;
-  values: Buffer;
-  locationIndexes: Buffer;
-  sessionIdsHex: string;
+interface CachedSeries {
+  checksum: string;
+  series: EntrySeries;
+}
+
+interface EntryDataRow extends PackedSeries {
+  checksum: string;
   recentPoints: ProgressPoint[];
   firstEntryAt: Date | null;
 }
 
+const MEASURED_GOALS_SQL = `
+  select id, area_key as "areaKey", status, baseline, target, created_at as "createdAt"
+  from goals where child_id = $1 order by created_at, id`;
+
 const COUNTED_ENTRIES_SQL = "goal_entries where goal_id = goal.id and not voided and not session_voided";
+const PERIOD_ENTRIES_SQL = `${COUNTED_ENTRIES_SQL} and started_at >= $3 and started_at < $4`;
 
-const LOCATION_INDEX_SQL = `case location_type ${locationTypeSchema.options
-  .map((locationType, index) => `when '${locationType}' then '\\x0${index}'::bytea`)
-  .join(" ")} end`;
-
-// Every subquery is a range scan of the covering index. Each column of the series is packed into one value in
-// PostgreSQL's binary format, which avoids formatting and parsing text for every entry.
+// Every subquery is a range scan of the covering index. Transferring a long series costs more than scanning it,
+// so it comes back empty when its checksum equals the cached one.
 const ENTRY_DATA_SQL = `
-  select series.*, recent.*, (select min(started_at) from ${COUNTED_ENTRIES_SQL}) as "firstEntryAt"
-  from unnest($1::uuid[]) with ordinality as goal(id, position),
+  select stored.checksum, series.*, recent.*,
+    (select min(started_at) from ${COUNTED_ENTRIES_SQL}) as "firstEntryAt"
+  from unnest($1::uuid[], $2::text[]) with ordinality as goal(id, cached_checksum, position),
+  lateral (select ${SERIES_CHECKSUM_SQL} as checksum from ${PERIOD_ENTRIES_SQL}) as stored,
   lateral (
-    select coalesce(string_agg(timestamptz_send(started_at), null), '') as times,
-      coalesce(string_agg(float8send(value), null), '') as values,
-      coalesce(string_agg(${LOCATION_INDEX_SQL}, null), '') as "locationIndexes",
-      coalesce(encode(string_agg(uuid_send(session_id), null), 'hex'), '') as "sessionIdsHex"
+    select ${PACKED_SERIES_COLUMNS}
     from (
-      select started_at, value, location_type, session_id from ${COUNTED_ENTRIES_SQL}
-        and started_at >= $2 and started_at < $3
+      select started_at, value, location_type, session_id
+      from ${PERIOD_ENTRIES_SQL} and stored.checksum is distinct from goal.cached_checksum
       order by started_at, session_id
     ) as entry
   ) as series,
@@ -58,55 +66,50 @@ const ENTRY_DATA_SQL = `
     from (
       select session_id as "sessionId",
         to_char(started_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "startedAt", value
-      from ${COUNTED_ENTRIES_SQL} and started_at < $4
+      from ${COUNTED_ENTRIES_SQL} and started_at < $5
       order by started_at desc, session_id desc limit ${RECENT_ENTRY_COUNT}
     ) as entry
   ) as recent
   order by goal.position`;
 
-const BYTES_PER_NUMBER = 8;
-const UUID_HEX_LENGTH = 32;
-/** A binary timestamptz is a big-endian int64 of microseconds since this instant. */
-const POSTGRES_EPOCH_MS = Date.UTC(2000, 0, 1);
-
-function createDataView(buffer: Buffer): DataView {
-  return new DataView(buffer.buffer, buffer.byteOffset, buffer.length);
-}
-
-function decodeSeries(row: EntryDataRow): EntrySeries {
-  const entryCount = row.locationIndexes.length;
-  const timeView = createDataView(row.times);
-  const valueView = createDataView(row.values);
-  const times = new Float64Array(entryCount);
-  const values = new Float64Array(entryCount);
-  for (let index = 0; index < entryCount; index++) {
-    const offset = index * BYTES_PER_NUMBER;
-    const microseconds = timeView.getInt32(offset) * 2 ** 32 + timeView.getUint32(offset + 4);
-    times[index] = POSTGRES_EPOCH_MS + microseconds / 1000;
-    values[index] = valueView.getFloat64(offset);
-  }
-
-  function getSessionId(index: number): string {
-    const hex = row.sessionIdsHex.slice(index * UUID_HEX_LENGTH, (index + 1) * UUID_HEX_LENGTH);
-    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
-  }
-
-  return { times, values, locationIndexes: row.locationIndexes, getSessionId };
-}
+/** An entry takes about 50 bytes, so a full cache holds about 15 MB. */
+const MAX_CACHED_ENTRIES = 300_000;
+/** The fixed memory cost of a series, in entries. */
+const SERIES_OVERHEAD = 30;
 
 export function createProgressModel({ client }: Database): ProgressModel {
+  const seriesCache = new LRUCache<string, CachedSeries>({
+    maxSize: MAX_CACHED_ENTRIES,
+    sizeCalculation: ({ series }) => series.times.length + SERIES_OVERHEAD,
+  });
+
   return {
+    async listMeasuredGoals(childId) {
+      const { rows } = await client.query<MeasuredGoalRecord>({
+        name: "listMeasuredGoals",
+        text: MEASURED_GOALS_SQL,
+        values: [childId],
+      });
+      return rows;
+    },
+
     async listEntryData(goalIds, { from, to, recentBefore }) {
+      const cacheKeys = goalIds.map((goalId) => `${goalId}:${from?.getTime()}:${to?.getTime()}`);
+      const cachedItems = cacheKeys.map((key) => seriesCache.get(key));
+      const cachedChecksums = cachedItems.map((cached) => cached?.checksum ?? null);
       const { rows } = await client.query<EntryDataRow>({
         name: "listEntryData",
         text: ENTRY_DATA_SQL,
-        values: [goalIds, from ?? "-infinity", to ?? "infinity", recentBefore ?? "infinity"],
+        values: [goalIds, cachedChecksums, from ?? "-infinity", to ?? "infinity", recentBefore ?? "infinity"],
       });
-      return rows.map((row) => ({
-        series: decodeSeries(row),
-        recentPoints: row.recentPoints,
-        firstEntryAt: row.firstEntryAt,
-      }));
+
+      return rows.map((row, index) => {
+        const { checksum, recentPoints, firstEntryAt } = row;
+        const cached = cachedItems[index];
+        const series = cached?.checksum === checksum ? cached.series : unpackSeries(row);
+        seriesCache.set(cacheKeys[index]!, { checksum, series });
+        return { series, recentPoints, firstEntryAt };
+      });
     },
   };
 }

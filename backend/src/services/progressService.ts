@@ -5,20 +5,19 @@ import {
   getEndOfDate,
   getStartOfDate,
   getWindowPeriod,
+  isAreaInScope,
   summarizeAreas,
   type GoalProgress,
   type GoalTrend,
-  type MeasuredGoal,
   type Period,
   type Progress,
   type ProgressQuery,
 } from "@inchstones/core";
 import type { CallerMembership } from "../models/authTokenModel";
-import type { EntryBounds } from "../models/progressModel";
+import type { EntryBounds, MeasuredGoalRecord } from "../models/progressModel";
 import type { GoalRecord } from "../models/tables/goals";
 import { authorize, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
-import { listGoalsInScope } from "./goalService";
 import { getTrendDependencies } from "./trendDependencies";
 
 function resolveQuery(
@@ -38,7 +37,7 @@ function resolveQuery(
 export async function listGoalProgress(
   { store }: ServiceContext,
   membership: CallerMembership,
-  goals: (MeasuredGoal & { createdAt: Date })[],
+  goals: MeasuredGoalRecord[],
   bounds: EntryBounds,
 ): Promise<GoalProgress[]> {
   const goalIds = goals.map((goal) => goal.id);
@@ -68,11 +67,8 @@ export async function getProgress(
 ): Promise<Progress> {
   const membership = authorize(context, caller, childId, "read");
   const { period, bounds } = resolveQuery(query, membership.childTimeZone, context.clock.now());
-  const goals = await listGoalProgress(
-    context,
-    membership,
-    await listGoalsInScope(context, membership),
-    bounds,
-  );
+  const allGoals = await context.store.progress.listMeasuredGoals(childId);
+  const goalsInScope = allGoals.filter((goal) => isAreaInScope(membership, goal.areaKey));
+  const goals = await listGoalProgress(context, membership, goalsInScope, bounds);
   return { period, goals, areas: summarizeAreas(goals) };
 }

@@ -1,10 +1,11 @@
 import { locationTypeSchema, RECENT_ENTRY_COUNT, type GoalEntryData } from "@inchstones/core";
 import type { EntryBounds, ProgressModel } from "../../../backend/src/models/progressModel";
 import type { MemoryDatabase } from "../database";
+import { createGoalModel } from "./goalModel";
 
-export function createProgressModel({ tables }: MemoryDatabase): ProgressModel {
+export function createProgressModel(database: MemoryDatabase): ProgressModel {
   function getEntryData(goalId: string, { from, to, recentBefore }: EntryBounds): GoalEntryData {
-    const entries = tables.goalEntries
+    const entries = database.tables.goalEntries
       .filter((entry) => entry.goalId === goalId && !entry.voided && !entry.sessionVoided)
       .sort((a, b) => a.startedAt.getTime() - b.startedAt.getTime() || (a.sessionId < b.sessionId ? -1 : 1));
     const periodEntries = entries.filter(
@@ -29,6 +30,7 @@ export function createProgressModel({ tables }: MemoryDatabase): ProgressModel {
   }
 
   return {
+    listMeasuredGoals: createGoalModel(database).listGoals,
     listEntryData: async (goalIds, bounds) => goalIds.map((goalId) => getEntryData(goalId, bounds)),
   };
 }

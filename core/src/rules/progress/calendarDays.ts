@@ -8,14 +8,16 @@ export type DayNumberLookup = (epochMs: number) => number;
 const BLOCK_MS = 4 * DAY_MS;
 
 interface OffsetBlock {
+  startMs: number;
   transitionMs: number;
   minutesBefore: number;
   minutesAfter: number;
 }
 
 function findOffsetBlock(zone: IANAZone, blockIndex: number): OffsetBlock {
-  let lowMs = blockIndex * BLOCK_MS;
-  let highMs = lowMs + BLOCK_MS;
+  const startMs = blockIndex * BLOCK_MS;
+  let lowMs = startMs;
+  let highMs = startMs + BLOCK_MS;
   const minutesBefore = zone.offset(lowMs);
   const minutesAfter = zone.offset(highMs);
   while (minutesBefore !== minutesAfter && highMs - lowMs > 1) {
@@ -23,7 +25,7 @@ function findOffsetBlock(zone: IANAZone, blockIndex: number): OffsetBlock {
     if (zone.offset(middleMs) === minutesBefore) lowMs = middleMs;
     else highMs = middleMs;
   }
-  return { transitionMs: highMs, minutesBefore, minutesAfter };
+  return { startMs, transitionMs: highMs, minutesBefore, minutesAfter };
 }
 
 /** The returned function caches UTC offsets, because each luxon offset lookup formats a date through Intl. */
@@ -31,13 +33,16 @@ export function createDayNumberLookup(timeZone: string): DayNumberLookup {
   const zone = IANAZone.create(timeZone);
   const blocksByIndex = new Map<number, OffsetBlock>();
 
-  return (epochMs) => {
+  function getBlock(epochMs: number): OffsetBlock {
     const blockIndex = Math.floor(epochMs / BLOCK_MS);
-    let block = blocksByIndex.get(blockIndex);
-    if (!block) {
-      block = findOffsetBlock(zone, blockIndex);
-      blocksByIndex.set(blockIndex, block);
-    }
+    if (!blocksByIndex.has(blockIndex)) blocksByIndex.set(blockIndex, findOffsetBlock(zone, blockIndex));
+    return blocksByIndex.get(blockIndex)!;
+  }
+
+  // Entries arrive in time order, so most fall in the same block as the previous one.
+  let block = getBlock(0);
+  return (epochMs) => {
+    if (epochMs < block.startMs || epochMs >= block.startMs + BLOCK_MS) block = getBlock(epochMs);
     const offsetMinutes = epochMs < block.transitionMs ? block.minutesBefore : block.minutesAfter;
     return Math.floor((epochMs + offsetMinutes * MINUTE_MS) / DAY_MS);
   };

@@ -13,7 +13,7 @@ export interface EntrySeries {
 }
 
 export const MAX_CHART_POINTS = 60;
-const THINNING_BUCKET_COUNT = 20;
+const THINNING_BUCKET_COUNT = 16;
 
 /** Keeps the first entry, the last, and the lowest and highest of each equal-sized run of entries. */
 function selectChartIndexes(values: Float64Array): number[] {

@@ -29,50 +29,53 @@ interface SlopeEstimate {
   standardError: number;
 }
 
-/** Ordinary least squares over at least three points. Returns null if every x is the same. */
-function estimateSlope(xs: Float64Array, ys: Float64Array): SlopeEstimate | null {
-  const count = xs.length;
+/** Least squares of percent of target on day number. Returns null if every entry is on the same day. */
+function estimateSlope(
+  { baseline, target }: GoalRange,
+  { times, values }: EntrySeries,
+  getDayNumber: DayNumberLookup,
+): SlopeEstimate | null {
+  const range = { baseline, target };
+  const count = times.length;
+  // Measuring from the first entry keeps the sums small, which limits cancellation error.
+  const firstDay = getDayNumber(times[0]!);
+  const firstPercent = calculatePercentOfTarget(range, values[0]!);
+
   let sumX = 0;
   let sumY = 0;
-  for (let index = 0; index < count; index++) {
-    sumX += xs[index]!;
-    sumY += ys[index]!;
-  }
-
   let sumXX = 0;
   let sumXY = 0;
   let sumYY = 0;
   for (let index = 0; index < count; index++) {
-    const deviationX = xs[index]! - sumX / count;
-    const deviationY = ys[index]! - sumY / count;
-    sumXX += deviationX * deviationX;
-    sumXY += deviationX * deviationY;
-    sumYY += deviationY * deviationY;
+    const x = getDayNumber(times[index]!) - firstDay;
+    const y = calculatePercentOfTarget(range, values[index]!) - firstPercent;
+    sumX += x;
+    sumY += y;
+    sumXX += x * x;
+    sumXY += x * y;
+    sumYY += y * y;
   }
-  if (sumXX === 0) return null;
 
-  const slope = sumXY / sumXX;
+  const centeredXX = sumXX - (sumX * sumX) / count;
+  const centeredXY = sumXY - (sumX * sumY) / count;
+  const centeredYY = sumYY - (sumY * sumY) / count;
+  if (centeredXX === 0) return null;
+
+  const slope = centeredXY / centeredXX;
   // For a perfect fit, rounding can make the difference slightly negative.
-  const residualSumOfSquares = Math.max(0, sumYY - slope * sumXY);
-  return { slope, standardError: Math.sqrt(residualSumOfSquares / (count - 2) / sumXX) };
+  const residualSumOfSquares = Math.max(0, centeredYY - slope * centeredXY);
+  return { slope, standardError: Math.sqrt(residualSumOfSquares / (count - 2) / centeredXX) };
 }
 
 /** Regresses percent of target on calendar days, and classifies the slope and its 95% interval. */
 export function calculateTrend(
   goal: GoalRange,
-  { times, values }: Pick<EntrySeries, "times" | "values">,
+  series: EntrySeries,
   { getDayNumber, getTQuantile }: TrendDependencies,
 ): TrendResult {
-  const entryCount = times.length;
+  const entryCount = series.times.length;
   if (entryCount < MIN_TREND_ENTRIES) return NOT_ENOUGH_DATA;
-
-  const days = new Float64Array(entryCount);
-  const percents = new Float64Array(entryCount);
-  for (let index = 0; index < entryCount; index++) {
-    days[index] = getDayNumber(times[index]!);
-    percents[index] = calculatePercentOfTarget(goal, values[index]!);
-  }
-  const estimate = estimateSlope(days, percents);
+  const estimate = estimateSlope(goal, series, getDayNumber);
   if (!estimate) return NOT_ENOUGH_DATA;
 
   const slopePerWeek = estimate.slope * DAYS_PER_WEEK;
