@@ -1,5 +1,6 @@
 import type { Membership } from "@inchstones/core";
 import { and, eq, ne } from "drizzle-orm";
+import type { QueryConfig } from "pg";
 import type { Database } from "./database";
 import { authTokens, users, type AuthTokenRecord, type UserContent } from "./tables/accounts";
 
@@ -31,7 +32,7 @@ interface CallerRow extends AuthTokenRecord, Pick<CallerRecord, "emailConfirmed"
   ciphertext: Buffer;
 }
 
-const LIST_CALLERS_SQL = `
+const SELECT_CALLERS_SQL = `
   select t.token_hash as "tokenHash", t.user_id as "userId", t.method, t.created_at as "createdAt",
     t.last_used_at as "lastUsedAt", u.ciphertext, u.email_confirmed_at is not null as "emailConfirmed",
     (select coalesce(json_agg(json_build_object(
@@ -43,17 +44,23 @@ const LIST_CALLERS_SQL = `
       )), '[]')
       from memberships m join children c on c.id = m.child_id
       where m.user_id = t.user_id and m.status = 'active' and c.deleted_at is null) as memberships
-  from auth_tokens t join users u on u.id = t.user_id
-  where t.token_hash = any($1)`;
+  from auth_tokens t join users u on u.id = t.user_id`;
+
+/** PostgreSQL plans `= any($1)` again on every call, so the single hash of a request has its own statement. */
+function buildCallersQuery(tokenHashes: Buffer[]): QueryConfig {
+  return tokenHashes.length === 1
+    ? { name: "findCaller", text: `${SELECT_CALLERS_SQL} where t.token_hash = $1`, values: tokenHashes }
+    : {
+        name: "listCallers",
+        text: `${SELECT_CALLERS_SQL} where t.token_hash = any($1)`,
+        values: [tokenHashes],
+      };
+}
 
 export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTokenModel {
   return {
     async listCallers(tokenHashes) {
-      const { rows } = await client.query<CallerRow>({
-        name: "listCallers",
-        text: LIST_CALLERS_SQL,
-        values: [tokenHashes],
-      });
+      const { rows } = await client.query<CallerRow>(buildCallersQuery(tokenHashes));
       return rows.map(({ ciphertext, emailConfirmed, memberships, ...token }) => ({
         token,
         userId: token.userId,

@@ -27,6 +27,9 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: typeOverrides,
+    // Long histories get high cost estimates, and JIT compilation then takes longer than the query itself.
+    // A statement instead of a startup option, which connection poolers can reject.
+    onConnect: (client) => client.query("set jit = off"),
   });
   // A dropped connection emits "error" on its client, and on the pool too if it was idle.
   // Either event would end the process without a listener.
