@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
 import { postEmailLink } from "../../backend/tests/support/accounts";
+import { openBoard } from "../../backend/tests/support/boardClient";
 import { buildSession, createClient, createFamily, generateEmail } from "../support/api";
 import { waitUntil } from "../support/wait";
-import { openBoardSocket } from "./support/boardSocket";
 import { setUpDeployment } from "./support/deployment";
 import { startDatabaseProxy, startTcpProxy } from "./support/tcpProxy";
 
@@ -104,17 +103,13 @@ describe("a database restart", () => {
   test("does not stop live posts between servers", async () => {
     const { owner, child } = family;
     await restartDatabase();
-    const socket = await waitUntil(() =>
-      openBoardSocket(servers[1], owner.token, child.id).catch(() => null),
-    );
+    const board = await waitUntil(() => openBoard(servers[1], owner, child.id).catch(() => null));
 
-    const [[message]] = await Promise.all([
-      once(socket, "message"),
-      owner.post(`/children/${child.id}/posts`, { id: randomUUID(), body: "Back again" }),
+    await owner.post(`/children/${child.id}/posts`, { id: randomUUID(), body: "Back again" });
+
+    expect(await board.waitForEvents(1)).toMatchObject([
+      { type: "post.created", post: { body: "Back again" } },
     ]);
-    socket.close();
-
-    expect(JSON.parse(message)).toMatchObject({ type: "post.created", post: { body: "Back again" } });
   });
 
   test("in the middle of a job ends neither the server nor its job runner", async () => {

@@ -2,8 +2,8 @@ import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync } from "node:fs";
 import { join, relative, resolve } from "node:path";
 import { postEmailLink } from "../../backend/tests/support/accounts";
+import { openBoard } from "../../backend/tests/support/boardClient";
 import { createClient, createFamily, generateEmail } from "../support/api";
-import { openBoardSocket } from "./support/boardSocket";
 import { ROOT_DIRECTORY } from "./support/builtServer";
 import { generateKey, setUpDeployment } from "./support/deployment";
 import { startDatabaseProxy } from "./support/tcpProxy";
@@ -76,8 +76,8 @@ describe("behind a named proxy", () => {
   });
 
   test("a socket that reached the proxy over HTTP is refused", async () => {
-    const handshake = openBoardSocket(proxiedServer, family.owner.token, family.child.id, {
-      "X-Forwarded-Proto": "http",
+    const handshake = openBoard(proxiedServer, family.owner, family.child.id, {
+      headers: { "X-Forwarded-Proto": "http" },
     });
 
     await expect(handshake).rejects.toThrow("403");

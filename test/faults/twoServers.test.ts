@@ -1,7 +1,7 @@
-import { once } from "node:events";
 import { BOARD_SOCKET } from "@inchstones/core";
 import journal from "../../backend/migrations/meta/_journal.json";
 import { postEmailLink, requestDeletion, WRONG_CODE } from "../../backend/tests/support/accounts";
+import { openBoard } from "../../backend/tests/support/boardClient";
 import {
   addMember,
   buildEntry,
@@ -15,7 +15,6 @@ import {
   syncSession,
 } from "../support/api";
 import { waitUntil } from "../support/wait";
-import { openBoardSocket } from "./support/boardSocket";
 import { setUpDeployment } from "./support/deployment";
 
 const deployment = setUpDeployment();
@@ -44,6 +43,18 @@ async function startBlockedSave(server, session) {
 
 test("servers that start together apply each migration once", async () => {
   expect(await deployment.countRows("select from drizzle.__drizzle_migrations")).toBe(journal.entries.length);
+});
+
+test("the digest, purge and queue maintenance jobs are registered with cron", async () => {
+  const { rows } = await deployment.pool.query(
+    "select identifier from graphile_worker._private_known_crontabs",
+  );
+
+  expect(rows.map((row) => row.identifier).sort()).toEqual([
+    "maintainJobQueue",
+    "purgeExpiredData",
+    "sendDueDigests",
+  ]);
 });
 
 describe("a server killed in the middle of a write", () => {
@@ -99,11 +110,11 @@ describe("SIGTERM", () => {
 
   test('closes board sockets as "going away"', async () => {
     const server = await deployment.startServer();
-    const socket = await openBoardSocket(server, family.owner.token, family.child.id);
+    const board = await openBoard(server, family.owner, family.child.id);
 
-    const [[closeCode]] = await Promise.all([once(socket, "close"), server.kill("SIGTERM")]);
+    await server.kill("SIGTERM");
 
-    expect(closeCode).toBe(1001);
+    expect(await board.closeCode).toBe(1001);
   });
 });
 
@@ -142,11 +153,11 @@ describe("account deletion", () => {
   test("closes a member's socket on the other server", async () => {
     const { owner, child } = await createFamily(servers[0]);
     const member = await addMember(servers[0], owner, child.id);
-    const socket = await openBoardSocket(servers[1], member.token, child.id);
+    const board = await openBoard(servers[1], member, child.id);
 
-    const [[closeCode]] = await Promise.all([once(socket, "close"), requestDeletion(owner)]);
+    await requestDeletion(owner);
 
-    expect(closeCode).toBe(BOARD_SOCKET.closeCodes.forbidden);
+    expect(await board.closeCode).toBe(BOARD_SOCKET.closeCodes.forbidden);
   });
 
   test("the purge job erases a child deleted 14 days ago", async () => {
