@@ -29,11 +29,16 @@ export function formatShortValue({ measureType }: Goal, value: number): string {
   return formatGoalValue({ measureType, unit: "" }, value);
 }
 
+/** The first of two values, where the second carries the unit. */
+function formatLeadingValue(goal: Goal, value: number): string {
+  return goal.measureType === "percent" ? formatGoalValue(goal, value) : formatNumber(value);
+}
+
 export function describeGoalRange(goal: Goal): string {
   const deadline = goal.targetDate ? ` by ${formatDate(goal.targetDate)}` : "";
-  const baseline = formatGoalValue(goal, goal.baseline);
-  if (getGoalDirection(goal) === "maintain") return `Target: stay at or above ${baseline}${deadline}`;
-  return `From ${baseline} to a target of ${formatShortValue(goal, goal.target)}${deadline}`;
+  const target = formatGoalValue(goal, goal.target);
+  if (getGoalDirection(goal) === "maintain") return `Target: stay at or above ${target}${deadline}`;
+  return `Baseline ${formatLeadingValue(goal, goal.baseline)} · Target ${target}${deadline}`;
 }
 
 /** What the axis cannot say: a count's unit, the direction, and that points are thinned. Empty if none applies. */
@@ -71,8 +76,7 @@ function describeValueRange(goal: Goal, values: number[]): string {
   const lowest = Math.min(...values);
   const highest = Math.max(...values);
   if (lowest === highest) return `at ${formatShortValue(goal, lowest)}`;
-  const lowestText = goal.measureType === "percent" ? formatGoalValue(goal, lowest) : formatNumber(lowest);
-  return `between ${lowestText} and ${formatShortValue(goal, highest)}`;
+  return `between ${formatLeadingValue(goal, lowest)} and ${formatShortValue(goal, highest)}`;
 }
 
 function describePeriodEntries(goal: Goal, progress: GoalProgress): string {
