@@ -3,7 +3,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
 import { DeviceContext } from "../src/device/DeviceContext";
 import { createObservable } from "../src/offline/observable";
-import { useSyncAnnouncements, useSyncSummary } from "../src/offline/useSyncSummary";
+import { useSyncAnnouncements, useConnectionSummary } from "../src/offline/useConnectionSummary";
 
 const records = createObservable([]);
 const mockOfflineStore = { sessionQueue: { records }, isServerReachable: createObservable(true) };
@@ -15,7 +15,7 @@ function renderSummary() {
   const device = { announceMessage: jest.fn() };
   const { result } = renderHook(
     () => {
-      const summary = useSyncSummary();
+      const summary = useConnectionSummary();
       useSyncAnnouncements(summary);
       return summary;
     },

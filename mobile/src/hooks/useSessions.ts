@@ -19,7 +19,7 @@ import {
   type LocalSession,
   type LocalSessionSummary,
   type SessionFilter,
-  type SyncStatus,
+  type QueueStatus,
 } from "../offline/queue/localSessions";
 import { useObservable } from "../offline/useObservable";
 import { useOfflineStore } from "../offline/useOfflineStore";
@@ -71,7 +71,7 @@ function useOverlaidList<Item extends SessionSummary>(
   childId: string,
   { goalId, authorId }: SessionFilter,
   query: UseInfiniteQueryResult<InfiniteData<{ sessions: Item[] }>>,
-): SessionListState<(Item | Session) & SyncStatus> {
+): SessionListState<(Item | Session) & QueueStatus> {
   const { user } = useCredentials();
   const records = useObservable(useOfflineStore().sessionQueue.records);
   const recent = useRecentSessions(childId);

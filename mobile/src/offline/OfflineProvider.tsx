@@ -3,15 +3,15 @@ import type { ReactNode } from "react";
 import { buildScopeKey } from "../api/queries";
 import { useAccount } from "../auth/AccountProvider";
 import { PageBannerContext } from "../components/PageFrame";
-import { SyncBanner } from "./SyncBanner";
+import { ConnectionBanner } from "./ConnectionBanner";
 import { useOfflineStore } from "./useOfflineStore";
-import { useSyncAnnouncements, useSyncSummary } from "./useSyncSummary";
+import { useSyncAnnouncements, useConnectionSummary } from "./useConnectionSummary";
 
 /** Provides the signed-in account's cache, and the banner that every page shows about it. */
 export function OfflineProvider({ children }: { children: ReactNode }): ReactNode {
   const { refreshUser } = useAccount();
   const { queryClient } = useOfflineStore();
-  const summary = useSyncSummary();
+  const summary = useConnectionSummary();
   useSyncAnnouncements(summary);
 
   // As a query, the user is refreshed whenever the rest of the account's data is.
@@ -24,7 +24,8 @@ export function OfflineProvider({ children }: { children: ReactNode }): ReactNod
     queryClient,
   );
 
-  const banner = summary.connectionMessage || summary.unsentMessage ? <SyncBanner summary={summary} /> : null;
+  const banner =
+    summary.connectionMessage || summary.unsentMessage ? <ConnectionBanner summary={summary} /> : null;
   return (
     <QueryClientProvider client={queryClient}>
       <PageBannerContext value={banner}>{children}</PageBannerContext>

@@ -11,7 +11,7 @@ import { isRetryable, isSendable, type QueuedSession } from "./queuedSession";
 
 export type SyncState = "local" | "synced" | "failed";
 
-export interface SyncStatus {
+export interface QueueStatus {
   syncState: SyncState;
   /** Why the sync failed, in words for the user. */
   syncError?: string;
@@ -24,8 +24,8 @@ export interface SyncStatus {
 /** An unsent entry keeps the measure type that its value was entered in. */
 type LocalEntry = GoalEntry & { measureType?: MeasureType };
 
-export type LocalSession = Omit<Session, "entries"> & { entries: LocalEntry[] } & SyncStatus;
-export type LocalSessionSummary = SessionSummary & SyncStatus;
+export type LocalSession = Omit<Session, "entries"> & { entries: LocalEntry[] } & QueueStatus;
+export type LocalSessionSummary = SessionSummary & QueueStatus;
 
 export interface SessionFilter {
   goalId?: string;
@@ -57,7 +57,7 @@ function predictSession(
   };
 }
 
-function getSyncStatus(record: QueuedSession): SyncStatus {
+function getQueueStatus(record: QueuedSession): QueueStatus {
   const { failure, isNew } = record;
   if (!failure) return { syncState: "local", isNew };
   const needsResolution = !isRetryable(record);
@@ -70,10 +70,10 @@ export function overlaySession<Stored extends SessionSummary>(
   stored: Stored | undefined,
   record: QueuedSession | undefined,
   author: Author,
-): ((Stored | Session) & SyncStatus) | undefined {
+): ((Stored | Session) & QueueStatus) | undefined {
   if (!record) return stored && { ...stored, syncState: "synced" };
 
-  const status = getSyncStatus(record);
+  const status = getQueueStatus(record);
   if (record.revision.deleted) return stored && !isSendable(record) ? { ...stored, ...status } : undefined;
   if (stored && status.needsResolution) return { ...stored, ...status };
   return { ...predictSession(record.revision, author, stored), ...status };
@@ -97,7 +97,7 @@ export function overlaySessionList<Stored extends SessionSummary>(
   records: QueuedSession[],
   author: Author,
   filter: SessionFilter,
-): ((Stored | Session) & SyncStatus)[] {
+): ((Stored | Session) & QueueStatus)[] {
   const storedById = new Map(storedSessions.map((session) => [session.id, session]));
   const recordsById = new Map(records.map((record) => [record.revision.id, record]));
   return [...new Set([...storedById.keys(), ...recordsById.keys()])]

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { ItemRow } from "../../components/ItemRow";

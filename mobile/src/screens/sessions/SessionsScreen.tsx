@@ -10,7 +10,7 @@ import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useSessionList, type SessionFilter } from "../../hooks/useSessions";
 import type { ScreenProps } from "../../navigation/routes";
-import { FilterChip } from "./FilterChip";
+import { FilterPicker } from "./FilterPicker";
 import { SessionCard } from "./SessionCard";
 
 /** Includes the authors of the cached sessions, so that the filter has options while offline. */
@@ -82,7 +82,7 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
     >
       {(isFiltered || sessions.length > 0) && (
         <Row wrap>
-          <FilterChip
+          <FilterPicker
             title="Filter by goal"
             unfilteredLabel="All goals"
             filteredLabel="One goal"
@@ -90,7 +90,7 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
             value={goalId}
             onChange={(value) => setFilter({ authorId, goalId: value })}
           />
-          <FilterChip
+          <FilterPicker
             title="Filter by author"
             unfilteredLabel="Everyone"
             filteredLabel="One person"

@@ -4,7 +4,7 @@ import { OptionRow } from "../../components/form/OptionRow";
 import { Column } from "../../components/Layout";
 import { ModalSheet } from "../../components/ModalSheet";
 
-interface FilterChipProps {
+interface FilterPickerProps {
   title: string;
   /** The chip's label, and the first option's, while nothing is filtered out. */
   unfilteredLabel: string;
@@ -16,14 +16,14 @@ interface FilterChipProps {
 }
 
 /** A chip that opens its options in a sheet. */
-export function FilterChip({
+export function FilterPicker({
   title,
   unfilteredLabel,
   filteredLabel,
   options,
   value,
   onChange,
-}: FilterChipProps): ReactNode {
+}: FilterPickerProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function chooseValue(chosenValue: string | undefined): void {

@@ -10,7 +10,7 @@ import { useOfflineStore } from "./useOfflineStore";
 /** An ordinary save is sent within this time, and shows no banner. */
 const SLOW_SYNC_DELAY_MS = 5 * SECOND_MS;
 
-export interface SyncSummary {
+export interface ConnectionSummary {
   /** Set while the screens show cached data that cannot be refreshed. */
   connectionMessage?: string;
   /** Set while there is unsent work that the user should know of. */
@@ -40,7 +40,7 @@ function useConnectionMessage(): string | undefined {
   return isServerReachable ? undefined : "Can't reach Inchstones";
 }
 
-export function useSyncSummary(): SyncSummary {
+export function useConnectionSummary(): ConnectionSummary {
   const records = useObservable(useOfflineStore().sessionQueue.records);
   const connectionMessage = useConnectionMessage();
   const waitingCount = records.filter(isSendable).length;
@@ -58,7 +58,7 @@ export function useSyncSummary(): SyncSummary {
 }
 
 /** Has the screen reader speak each change of `summary`, including the return to normal. */
-export function useSyncAnnouncements({ connectionMessage, unsentMessage }: SyncSummary): void {
+export function useSyncAnnouncements({ connectionMessage, unsentMessage }: ConnectionSummary): void {
   const { announceMessage } = useDevice();
   const isQueueEmpty = useObservable(useOfflineStore().sessionQueue.records).length === 0;
   const message = [connectionMessage, unsentMessage].filter(Boolean).join(". ");

@@ -10,7 +10,7 @@ import { formatDayAndTime } from "../format/dates";
 import { useAppNavigation } from "../navigation/routes";
 import { SIZES, SPACE, usePalette, type IconName } from "../theme";
 import { CARE_AREAS_QUERY_NAME, parseQueryKey } from "./cache/cachedQueries";
-import type { SyncSummary } from "./useSyncSummary";
+import type { ConnectionSummary } from "./useConnectionSummary";
 
 /** States when the oldest data on any open screen was fetched. */
 function CacheAgeNote(): ReactNode {
@@ -36,20 +36,20 @@ function CacheAgeNote(): ReactNode {
   );
 }
 
-function getBannerIcon({ connectionMessage, needsAttention }: SyncSummary): IconName {
+function getBannerIcon({ connectionMessage, needsAttention }: ConnectionSummary): IconName {
   if (needsAttention) return "alert-circle-outline";
   return connectionMessage ? "cloud-offline-outline" : "cloud-upload-outline";
 }
 
 /** Shown above every page while the app is offline or has work that it could not send yet. */
-export function SyncBanner({ summary }: { summary: SyncSummary }): ReactNode {
+export function ConnectionBanner({ summary }: { summary: ConnectionSummary }): ReactNode {
   const palette = usePalette();
   const navigation = useAppNavigation();
   const isUnsentScreen = useRoute().name === "Unsent";
   const shown = isUnsentScreen
     ? { connectionMessage: summary.connectionMessage, needsAttention: false }
     : summary;
-  const { connectionMessage, unsentMessage, needsAttention }: SyncSummary = shown;
+  const { connectionMessage, unsentMessage, needsAttention }: ConnectionSummary = shown;
   if (!connectionMessage && !unsentMessage) return null;
 
   const tone = needsAttention ? "danger" : "warning";
