@@ -15,17 +15,17 @@ async function createChild(
   sampleGoals: SampleGoal[],
   slots: WeeklySlot[],
 ): Promise<SampleChild> {
-  const { id } = (await owner.callEndpoint("createChild", profile)).child;
+  const { id } = (await owner.callEndpoint("createChild", {}, profile)).child;
   const goals: CreatedGoal[] = [];
   for (const sampleGoal of sampleGoals) {
-    const { goal } = await owner.callEndpoint("createGoal", sampleGoal, { id });
+    const { goal } = await owner.callEndpoint("createGoal", { id }, sampleGoal);
     goals.push({ ...sampleGoal, id: goal.id });
   }
   return { id, goals, slots };
 }
 
 async function acceptInvite(person: SamplePerson): Promise<void> {
-  await person.callEndpoint("acceptInvite", { code: await person.takeMailedCode() });
+  await person.callEndpoint("acceptInvite", {}, { code: await person.takeMailedCode() });
 }
 
 export async function createCircles(
@@ -53,28 +53,36 @@ export async function createCircles(
     { person: people.speech, role: "therapist", access: "full", areaScope: ["communication"] },
   ] as const;
   for (const { person, role, access, areaScope } of members) {
-    await parent.callEndpoint("createInvite", {
-      childId: maya.id,
-      email: person.email,
-      role,
-      access,
-      areaScope: [...areaScope],
-    });
+    await parent.callEndpoint(
+      "createInvite",
+      {},
+      {
+        childId: maya.id,
+        email: person.email,
+        role,
+        access,
+        areaScope: [...areaScope],
+      },
+    );
     await acceptInvite(person);
   }
 
-  const { org } = await admin.callEndpoint("createOrg", { name: "Sample Street Clinic", timeZone });
-  await admin.callEndpoint("createInvite", { orgId: org.id, role: "therapist", email: occupational.email });
+  const { org } = await admin.callEndpoint("createOrg", {}, { name: "Sample Street Clinic", timeZone });
+  await admin.callEndpoint(
+    "createInvite",
+    {},
+    { orgId: org.id, role: "therapist", email: occupational.email },
+  );
   await acceptInvite(occupational);
   for (const [owner, child] of [
     [parent, maya],
     [neighbour, leo],
   ] as const) {
-    await owner.callEndpoint("linkOrg", { linkCode: org.linkCode ?? "", areaScope: [] }, { id: child.id });
+    await owner.callEndpoint("linkOrg", { id: child.id }, { linkCode: org.linkCode ?? "", areaScope: [] });
     await admin.callEndpoint(
       "assignTherapist",
-      { therapistId: occupational.id, childId: child.id },
       { id: org.id },
+      { therapistId: occupational.id, childId: child.id },
     );
   }
   return { maya, leo };

@@ -15,9 +15,13 @@ export async function logSessions(people: SamplePeople, child: SampleChild, week
   for (const slot of child.slots) {
     const start = week.start.plus({ days: slot.dayOffset }).set({ hour: slot.hour });
     week.setServerTime(start.plus({ minutes: slot.durationMin }));
-    const { results } = await people[slot.author].callEndpoint("syncSessions", {
-      sessions: [buildSession(child, slot, week.index, start)],
-    });
+    const { results } = await people[slot.author].callEndpoint(
+      "syncSessions",
+      {},
+      {
+        sessions: [buildSession(child, slot, week.index, start)],
+      },
+    );
     if (results[0]?.error) throw new Error(`Sample data: session refused: ${results[0].error.message}`);
   }
 }
@@ -29,9 +33,9 @@ export async function updateGoals(
 ): Promise<void> {
   for (const { id, achievedInWeek, newTarget } of child.goals) {
     if (achievedInWeek === week.index)
-      await parent.callEndpoint("updateGoal", { status: "achieved" }, { id });
+      await parent.callEndpoint("updateGoal", { id }, { status: "achieved" });
     if (newTarget?.week === week.index)
-      await parent.callEndpoint("updateGoal", { target: newTarget.target }, { id });
+      await parent.callEndpoint("updateGoal", { id }, { target: newTarget.target });
   }
 }
 
@@ -41,10 +45,10 @@ export async function createPosts(people: SamplePeople, child: SampleChild, week
     const id = randomUUID();
     await people[author].callEndpoint(
       "createPost",
-      { id, body, parentId: isReply ? previousPostId : null },
       { id: child.id },
+      { id, body, parentId: isReply ? previousPostId : null },
     );
-    if (isPinned) await people[author].callEndpoint("updatePost", { pinned: true }, { id });
+    if (isPinned) await people[author].callEndpoint("updatePost", { id }, { pinned: true });
     previousPostId = id;
   }
 }

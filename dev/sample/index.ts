@@ -57,7 +57,7 @@ export async function createSampleDataIfMissing(options: ServerOptions): Promise
       await updateGoals(people, maya, week);
       await createPosts(people, maya, week);
       // Keeps every token from expiring as the clock advances.
-      for (const person of Object.values(people)) await person.callEndpoint("getAccount", undefined);
+      for (const person of Object.values(people)) await person.callEndpoint("getAccount");
     }
   } finally {
     await server.stop();

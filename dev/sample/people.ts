@@ -1,4 +1,4 @@
-import { createEndpointCaller, type CallEndpoint } from "./api";
+import { createApiClient, type CallEndpoint } from "../apiClient";
 import { PEOPLE, SAMPLE_PASSWORD, type PersonKey } from "./content";
 
 export interface SamplePerson {
@@ -22,14 +22,18 @@ export async function signUpPeople(
   const entries = Object.entries(PEOPLE).map(
     async ([key, { displayName }]): Promise<[string, SamplePerson]> => {
       const email = getSampleEmail(key);
-      const { token, user } = await createEndpointCaller(apiUrl)("signUp", {
-        email,
-        password: SAMPLE_PASSWORD,
-        displayName,
-        isAdult: true,
-      });
-      const callEndpoint = createEndpointCaller(apiUrl, token);
-      await callEndpoint("confirmEmail", { code: await takeMailedCode(email) });
+      const { token, user } = await createApiClient(apiUrl, "")(
+        "signUp",
+        {},
+        {
+          email,
+          password: SAMPLE_PASSWORD,
+          displayName,
+          isAdult: true,
+        },
+      );
+      const callEndpoint = createApiClient(apiUrl, token);
+      await callEndpoint("confirmEmail", {}, { code: await takeMailedCode(email) });
       return [key, { id: user.id, email, callEndpoint, takeMailedCode: () => takeMailedCode(email) }];
     },
   );
