@@ -35,7 +35,7 @@ jest.mock("expo-crypto", () => {
     AESSealedData: {
       fromCombined(combined) {
         if (typeof combined === "string") throw new Error("On Android, fromCombined accepts only bytes");
-        return Buffer.from(combined);
+        return { bytes: Buffer.from(combined), combinedSize: combined.length, ivSize: 12, tagSize: 16 };
       },
     },
     async aesEncryptAsync(plaintext, key, { additionalData }) {
@@ -44,11 +44,15 @@ jest.mock("expo-crypto", () => {
       const bytes = Buffer.concat([iv, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
       return { combined: async (encoding) => bytes.toString(encoding) };
     },
-    async aesDecryptAsync(bytes, key, { additionalData }) {
+    async aesDecryptAsync({ bytes }, key, { additionalData }) {
       const decipher = createDecipheriv("aes-256-gcm", key.bytes, bytes.subarray(0, 12))
         .setAAD(additionalData)
         .setAuthTag(bytes.subarray(-16));
-      return new Uint8Array(Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final()]));
+      // Before Android 10, the output buffer is sized to include the tag, and expo-crypto returns all of it.
+      const padding = Buffer.alloc(require("react-native").Platform.OS === "android" ? 16 : 0);
+      return new Uint8Array(
+        Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final(), padding]),
+      );
     },
   };
 });

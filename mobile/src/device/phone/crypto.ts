@@ -23,8 +23,9 @@ export const deviceCrypto: DeviceCrypto = {
     // On Android, `fromCombined` accepts bytes but not base64.
     const encrypted = AESSealedData.fromCombined(toByteArray(ciphertext));
     const options = { additionalData: encoder.encode(associatedData) };
-    return new TextDecoder().decode(
-      await aesDecryptAsync(encrypted, await AESEncryptionKey.import(key, "base64"), options),
-    );
+    const bytes = await aesDecryptAsync(encrypted, await AESEncryptionKey.import(key, "base64"), options);
+    // Before Android 10, `bytes` ends with `tagSize` zeros after the plaintext.
+    const plaintextSize = encrypted.combinedSize - encrypted.ivSize - encrypted.tagSize;
+    return new TextDecoder().decode(bytes.subarray(0, plaintextSize));
   },
 };
