@@ -12,10 +12,13 @@ import {
 } from "@inchstones/core";
 import axios from "axios";
 import type { Device } from "../device/types";
+import { resolveTimeZone } from "../format/timeZones";
 import type { ServerClock } from "../offline/serverClock";
 import { convertToRequestError, createNetworkError } from "./requestError";
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+/** Dates are shown in the time zones of these responses, which may have been chosen on another phone. */
+const TIME_ZONE_ENDPOINTS: EndpointName[] = ["listChildren", "listOrgs"];
 
 export type ApiInput<Name extends EndpointName> = {
   query?: EndpointInput<Endpoints[Name], "query">;
@@ -37,6 +40,10 @@ interface ClientOptions extends Pick<Device, "apiUrl" | "httpAdapter"> {
   onTokenRejected?(): void;
   /** Corrected by each successful response. */
   clock?: ServerClock;
+}
+
+function reviveTimeZone(key: string, value: unknown): unknown {
+  return key === "timeZone" ? resolveTimeZone(String(value)) : value;
 }
 
 /** A client is bound to one token, so a request can never go out under a later account. */
@@ -70,6 +77,7 @@ export function createServerClient({
           url: buildEndpointPath(endpoint, params),
           params: query,
           data: body,
+          parseReviver: TIME_ZONE_ENDPOINTS.includes(name) ? reviveTimeZone : undefined,
         })
         .catch((cause: unknown) => {
           const error = convertToRequestError(cause);

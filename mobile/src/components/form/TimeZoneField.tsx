@@ -1,6 +1,7 @@
 import { rawTimeZones } from "@vvo/tzdb";
 import { useState, type ReactNode } from "react";
 import { matchesSearch } from "../../format/names";
+import { resolveTimeZone } from "../../format/timeZones";
 import { AppText } from "../AppText";
 import { ItemRow } from "../ItemRow";
 import { ModalSheet } from "../ModalSheet";
@@ -31,7 +32,7 @@ export function TimeZoneField({ value, onChange, ...fieldProps }: TimeZoneFieldP
 
   function selectZone(zoneName: string): void {
     setQuery(null);
-    onChange(zoneName);
+    onChange(resolveTimeZone(zoneName));
   }
 
   return (

@@ -1,0 +1,48 @@
+import { IANAZone } from "luxon";
+import { formatTime } from "../../mobile/src/format/dates";
+import { resolveTimeZone } from "../../mobile/src/format/timeZones";
+import { getCachedChildren } from "../../mobile/src/offline/cache/cachedQueries";
+import { createChild, signUp } from "../support/api";
+import { loadChildren, setUpPhones } from "./offline/support/fixtures";
+
+const { server, signInOnNewPhone } = setUpPhones();
+
+/** Simulates Hermes on a system that does not list `zoneName`. */
+function rejectZoneName(zoneName: string) {
+  const { isValidZone } = IANAZone;
+  IANAZone.resetCache();
+  jest.spyOn(IANAZone, "isValidZone").mockImplementation((name) => name !== zoneName && isValidZone(name));
+}
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  IANAZone.resetCache();
+});
+
+test("a supported zone name is unchanged", () => {
+  expect(resolveTimeZone("America/Detroit")).toBe("America/Detroit");
+});
+
+test.each([
+  ["Asia/Kolkata", "Asia/Calcutta"],
+  ["Europe/Kyiv", "Europe/Kiev"],
+  ["US/Eastern", "America/New_York"],
+])("the unsupported zone name %s resolves to one with the offsets of %s", (zoneName, expectedZoneName) => {
+  const listOffsets = (name: string) =>
+    ["2025-01-15", "2025-07-15"].map((date) => IANAZone.create(name).offset(Date.parse(date)));
+  rejectZoneName(zoneName);
+
+  expect(listOffsets(resolveTimeZone(zoneName))).toEqual(listOffsets(expectedZoneName));
+});
+
+test("a child's times are shown on a phone that does not list the child's zone name", async () => {
+  const owner = await signUp(server);
+  await createChild(owner, { timeZone: "Asia/Kolkata" });
+  const phone = await signInOnNewPhone(owner);
+  rejectZoneName("Asia/Kolkata");
+
+  await loadChildren(phone);
+
+  const [{ timeZone }] = getCachedChildren(phone.getStore().queryClient);
+  expect(formatTime("2025-01-15T05:00:00Z", timeZone)).toContain("10:30");
+});
