@@ -56,11 +56,8 @@ export async function openAccountManager(
     const onTokenRejected = (): void => void runExclusive(() => closeAccount(token));
     const client = createServerClient({ ...clientOptions, token, onTokenRejected });
     latestStorage = await openAccountStorage(device, user.id);
-    state.setValue({
-      client,
-      credentials,
-      offlineStore: await openOfflineStore(latestStorage, client, clock),
-    });
+    const offlineStore = await openOfflineStore(latestStorage, client, clock);
+    state.setValue({ client: offlineStore.client, credentials, offlineStore });
   }
 
   /** Does nothing unless `token` is the current one, so that a late 401 cannot end a later sign-in. */

@@ -1,5 +1,6 @@
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import type { ServerClient } from "../api/client";
+import type { Unsubscribe } from "../device/types";
 import { watchAccessRevocation } from "./cache/accessRevocation";
 import { startCachePersistence } from "./cache/cachePersistence";
 import { trimClosedLists } from "./cache/pages";
@@ -17,6 +18,9 @@ import type { RecordStore } from "./storage/recordStore";
 
 /** Everything that the device holds for the signed-in account. */
 export interface OfflineStore {
+  /** Its calls settle only after `cacheRestored`, so that stored data never arrives after a response that revokes it. */
+  client: ServerClient;
+  cacheRestored: Promise<unknown>;
   queryClient: QueryClient;
   sessionQueue: SessionQueue;
   drafts: RecordStore<Draft>;
@@ -29,10 +33,13 @@ export interface OfflineStore {
 
 export async function openOfflineStore(
   storage: AccountStorage,
-  client: ServerClient,
+  serverClient: ServerClient,
   clock: ServerClock,
 ): Promise<OfflineStore> {
   const queryClient = createQueryClient();
+  const client: ServerClient = {
+    callEndpoint: (name, input) => serverClient.callEndpoint(name, input).finally(() => cacheSubscriptions),
+  };
   const [sessionQueue, drafts] = await Promise.all([
     openSessionQueue({
       storage,
@@ -46,17 +53,22 @@ export async function openOfflineStore(
   ]);
   const cachePersistence = await startCachePersistence(queryClient, storage);
 
-  const isServerReachable = createObservable(true);
-  const subscriptions = [
+  // These compare each response with the cache, so they need all of it.
+  const cacheSubscriptions: Promise<Unsubscribe[]> = cachePersistence.childrenRestored.then(() => [
     // Revoked data is dropped before the prefetcher decides what is missing.
     ...watchAccessRevocation(queryClient),
     startPrefetching(queryClient, client),
+  ]);
+  const isServerReachable = createObservable(true);
+  const subscriptions = [
     trimClosedLists(queryClient),
     watchReachability(queryClient, isServerReachable),
     startSyncScheduler(sessionQueue),
   ];
 
   return {
+    client,
+    cacheRestored: cacheSubscriptions,
     queryClient,
     sessionQueue,
     drafts,
@@ -64,6 +76,7 @@ export async function openOfflineStore(
     isServerReachable,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
+      void cacheSubscriptions.then((started) => started.forEach((unsubscribe) => unsubscribe()));
       await Promise.all([sessionQueue.stopSyncing(), cachePersistence.deleteCache()]);
     },
   };

@@ -8,9 +8,14 @@ export function readDeviceStorage(page: Page): Promise<Record<string, string>> {
 
 async function readStoredCache(page: Page, userId: string) {
   const items = await readDeviceStorage(page);
-  const cacheKey = `account/${userId}/cache`;
-  const ciphertext = items[cacheKey]?.replace("v1:", "");
-  return ciphertext ? nodeCrypto.decryptText(items[`secret:storageKey.${userId}`], ciphertext, cacheKey) : "";
+  const keyPrefix = `account/${userId}/cache/`;
+  // A child's row is restored only together with the account's row, which is written last.
+  if (!items[`${keyPrefix}account`]) return "";
+  const encryptionKey = items[`secret:storageKey.${userId}`];
+  const rows = Object.entries(items)
+    .filter(([key]) => key.startsWith(keyPrefix))
+    .map(([key, value]) => nodeCrypto.decryptText(encryptionKey, value.replace("v1:", ""), key));
+  return (await Promise.all(rows)).join();
 }
 
 /** Waits until the app has fetched `text` and written it to the device. */

@@ -20,7 +20,7 @@ const { server, signInOnNewPhone } = setUpPhones();
 async function setUpPhoneWithWork() {
   const { owner, child } = await createFamily(server);
   const phone = await signInOnNewPhone(owner);
-  const hasStoredCache = () => phone.hardware.storage.has(`account/${owner.id}/cache`);
+  const hasStoredCache = () => [...phone.hardware.storage.keys()].some((key) => key.includes("/cache/"));
   await loadChildren(phone);
   await waitUntil(hasStoredCache);
   phone.hardware.notifications = [{ weekday: 1 }];

@@ -1,22 +1,19 @@
 import { DAY_MS } from "@inchstones/core";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { focusManager, type Query, type QueryClient } from "@tanstack/react-query";
-import { persistQueryClientRestore, persistQueryClientSave } from "@tanstack/react-query-persist-client";
 import type { KeyValueStorage } from "../../device/types/storage";
-import { CARE_AREAS_QUERY_NAME, parseQueryKey } from "./cachedQueries";
-import { serializeCache } from "./cacheSerializer";
+import { createMutex } from "../mutex";
+import { CARE_AREAS_QUERY_NAME, getCachedChildren, hasData, parseQueryKey } from "./cachedQueries";
+import { ACCOUNT_ROW_ID, createCacheRows } from "./cacheRows";
 
 const MAX_CACHE_AGE_MS = 14 * DAY_MS;
-/** Increase this when a response changes shape. A cache of another version is discarded. */
-const CACHE_VERSION = "1";
+/** Lets the screen render first, and related changes be stored together. */
+const SAVE_DELAY_MS = 250;
 
 export interface CachePersistence {
+  /** Resolves once every child's stored queries are in the query client. */
+  childrenRestored: Promise<void>;
   /** Deletes the stored cache. No write follows, not even one that was already scheduled. */
   deleteCache(): Promise<void>;
-}
-
-function hasData({ state }: Query): boolean {
-  return typeof state.data === "object" && state.data !== null;
 }
 
 function isExpired(query: Query): boolean {
@@ -24,32 +21,56 @@ function isExpired(query: Query): boolean {
   return Date.now() - query.state.dataUpdatedAt > MAX_CACHE_AGE_MS;
 }
 
-/** Restores `queryClient` from `storage`, and stores it again whenever its data changes. */
+/**
+ * Restores `queryClient` from `storage`, and stores each row again when its data changes.
+ * Resolves after the account's row, which is all that the first screen needs.
+ */
 export async function startCachePersistence(
   queryClient: QueryClient,
   storage: KeyValueStorage,
 ): Promise<CachePersistence> {
-  const persister = createAsyncStoragePersister({
-    storage,
-    key: "cache",
-    serialize: serializeCache,
-    // The stored copy may hold data that has been revoked since, and unsent work needs the space more.
-    retry: () => storage.removeItem("cache").then(() => undefined),
-  });
-  const options = { queryClient, persister, buster: CACHE_VERSION };
-  const dehydrateOptions = { shouldDehydrateQuery: hasData, shouldDehydrateMutation: () => false };
+  const rows = createCacheRows(queryClient, storage);
+  await rows.restoreRow(ACCOUNT_ROW_ID);
 
-  // `maxAge` counts from the last write, so each query is expired by its own age instead.
-  // An unreadable cache is deleted by the call that rejects, and the app starts without one.
-  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => {});
-
+  const runExclusive = createMutex();
+  const dirtyChildIds = new Set<string>();
+  let isAccountRowDirty = false;
+  let savedChildCount = getCachedChildren(queryClient).length;
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
-  /** Deferred, so that the screen renders first and related changes are stored together. */
-  function scheduleSave(): void {
+
+  async function restoreChildRows(): Promise<void> {
+    const childIds = getCachedChildren(queryClient).map(({ id }) => id);
+    for (const rowId of await rows.listChildRowIds()) {
+      if (childIds.includes(rowId)) await rows.restoreRow(rowId);
+      else await rows.removeRow(rowId);
+      resetExpiredQueries();
+    }
+  }
+
+  async function saveDirtyRows(): Promise<void> {
+    const children = getCachedChildren(queryClient);
+    // An added child lowers every row's size limit.
+    if (children.length > savedChildCount) for (const { id } of children) dirtyChildIds.add(id);
+    savedChildCount = children.length;
+
+    for (const childId of dirtyChildIds) {
+      dirtyChildIds.delete(childId);
+      await rows.saveRow(childId);
+    }
+    // Saved last: once a narrowed membership is stored, a restart no longer drops the child's earlier data.
+    if (!isAccountRowDirty) return;
+    isAccountRowDirty = false;
+    await rows.saveRow(ACCOUNT_ROW_ID);
+  }
+
+  function scheduleSave({ queryKey }: Query): void {
+    const { childId } = parseQueryKey(queryKey);
+    if (childId) dirtyChildIds.add(childId);
+    else isAccountRowDirty = true;
     saveTimer ??= setTimeout(() => {
       saveTimer = undefined;
-      void persistQueryClientSave({ ...options, dehydrateOptions });
-    });
+      void runExclusive(saveDirtyRows);
+    }, SAVE_DELAY_MS);
   }
 
   function resetExpiredQueries(): void {
@@ -61,16 +82,22 @@ export async function startCachePersistence(
     focusManager.subscribe(resetExpiredQueries),
     queryClient.getQueryCache().subscribe((event) => {
       const isDataUpdate = event.type === "updated" && ["success", "setState"].includes(event.action.type);
-      if (isDataUpdate || event.type === "removed") scheduleSave();
+      if (isDataUpdate || event.type === "removed") scheduleSave(event.query);
     }),
   ];
   resetExpiredQueries();
 
   return {
-    async deleteCache() {
+    // The app works without the rows that a storage failure keeps from being restored.
+    childrenRestored: runExclusive(restoreChildRows).catch(() => {}),
+
+    deleteCache() {
       for (const unsubscribe of subscriptions) unsubscribe();
       clearTimeout(saveTimer);
-      await persister.removeClient();
+      return runExclusive(async () => {
+        await rows.removeRow(ACCOUNT_ROW_ID);
+        for (const rowId of await rows.listChildRowIds()) await rows.removeRow(rowId);
+      });
     },
   };
 }

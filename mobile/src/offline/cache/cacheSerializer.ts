@@ -3,12 +3,6 @@ import { countUtf8Bytes } from "../byteLength";
 import { CARE_AREAS_QUERY_NAME, parseQueryKey, RECENT_SESSIONS_QUERY_NAME } from "./cachedQueries";
 import { keepFirstPage } from "./pages";
 
-/**
- * As base64 ciphertext this is 1.7 MB. On Android, AsyncStorage reads rows of up to 2 MB and holds 6 MB in all,
- * so the rest is left for unsent work.
- */
-export const MAX_CACHE_BYTES = 1_300_000;
-
 /** What logging a session offline needs most comes first. All other queries follow, newest first. */
 const PRIORITY_QUERY_NAMES = [
   "listChildren",
@@ -18,6 +12,7 @@ const PRIORITY_QUERY_NAMES = [
   "listReminders",
   "getHome",
   RECENT_SESSIONS_QUERY_NAME,
+  "getProgress",
 ];
 
 type PersistedQuery = PersistedClient["clientState"]["queries"][number];
@@ -50,8 +45,11 @@ function getPriorityIndex({ queryKey }: PersistedQuery): number {
   return index === -1 ? PRIORITY_QUERY_NAMES.length : index;
 }
 
-/** The JSON of a PersistedClient with as many of its queries as fit in MAX_CACHE_BYTES. */
-export function serializeCache({ buster, timestamp, clientState }: PersistedClient): string {
+/** The JSON of a PersistedClient with as many of its queries as fit in `maxBytes`. */
+export function serializeCache(
+  { buster, timestamp, clientState }: PersistedClient,
+  maxBytes: number,
+): string {
   const prefix = `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"mutations":[],"queries":[`;
   const suffix = "]}}";
   const queries = [...clientState.queries].sort(
@@ -59,7 +57,7 @@ export function serializeCache({ buster, timestamp, clientState }: PersistedClie
   );
 
   const includedQueries: string[] = [];
-  let remainingBytes = MAX_CACHE_BYTES - prefix.length - suffix.length;
+  let remainingBytes = maxBytes - prefix.length - suffix.length;
   for (const { json, byteCount } of queries.map(serializeQuery)) {
     const bytesWithSeparator = byteCount + 1;
     if (bytesWithSeparator > remainingBytes) continue;

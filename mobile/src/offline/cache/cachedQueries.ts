@@ -1,5 +1,5 @@
 import { BUNDLED_CARE_AREAS, LIMITS, mergeCareAreas, type Child, type Goal } from "@inchstones/core";
-import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 import type { ApiResponse, ServerClient } from "../../api/client";
 import { buildQueryKey, buildScopeKey, type EndpointQuery } from "../../api/queries";
 
@@ -16,6 +16,10 @@ export function parseQueryKey(queryKey: QueryKey): { childId?: string; name?: st
   const [first, second, third] = queryKey as string[];
   if (first === "child") return { childId: second, name: third };
   return { name: first === "account" ? second : first };
+}
+
+export function hasData({ state }: Query): boolean {
+  return typeof state.data === "object" && state.data !== null;
 }
 
 export function buildGoalsKey(childId: string): QueryKey {

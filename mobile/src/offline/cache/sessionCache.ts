@@ -1,8 +1,15 @@
 import type { Session, SessionSummary } from "@inchstones/core";
 import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 import { buildQueryKey, buildScopeKey } from "../../api/queries";
+import { getDistinctChildName } from "../../format/childNames";
 import type { ChangeContext, SessionChange, SyncOutcome } from "../queue/sessionQueue";
-import { findCachedChild, getCachedGoals, parseQueryKey, RECENT_SESSIONS_QUERY_NAME } from "./cachedQueries";
+import {
+  findCachedChild,
+  getCachedChildren,
+  getCachedGoals,
+  parseQueryKey,
+  RECENT_SESSIONS_QUERY_NAME,
+} from "./cachedQueries";
 import { isPagedData } from "./pages";
 
 const DETAIL_LIST_QUERY_NAMES = [RECENT_SESSIONS_QUERY_NAME, "listSessionDetails"];
@@ -52,7 +59,7 @@ export function getChangeContext(queryClient: QueryClient, change: SessionChange
 
   return {
     labels: child && {
-      childName: child.firstName,
+      childName: getDistinctChildName(getCachedChildren(queryClient), child.id),
       timeZone: child.timeZone,
       startedAt: stored?.startedAt,
       goals,

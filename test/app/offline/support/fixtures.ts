@@ -54,11 +54,11 @@ export async function loadChildren(phone: Phone) {
   await waitUntil(() => queryClient.isFetching() === 0);
 }
 
-/** Writes are throttled, so this adds a marker to the cache and restarts once the marker is stored. */
+/** Writes are deferred, so this adds a marker to the row that is written last, and restarts once the marker is stored. */
 export async function restartAfterCacheWrite(phone: Phone) {
   const marker = randomUUID();
   phone.getStore().queryClient.setQueryData(["marker"], { marker });
-  await waitUntil(async () => (await phone.readStoredCache())?.includes(marker));
+  await waitUntil(async () => (await phone.readAccountCacheRow())?.includes(marker));
   await phone.restartApp();
 }
 

@@ -13,6 +13,8 @@ export async function launchPhone(apiUrl: string, httpAdapter: AxiosAdapter, clo
     storage: new Map<string, string>(),
     secrets: new Map<string, string>(),
     isStorageFull: false,
+    /** Awaited before each read. */
+    beforeRead: async (_key: string) => {},
     clockSkewMs,
     notifications: [] as unknown[],
   };
@@ -28,7 +30,7 @@ export async function launchPhone(apiUrl: string, httpAdapter: AxiosAdapter, clo
       async (...args) =>
         ownProcess.isRunning ? operation(...args) : new Promise(() => {});
     const createStorage = (items: Map<string, string>) => ({
-      getItem: bindToProcess((key) => items.get(key) ?? null),
+      getItem: bindToProcess((key) => hardware.beforeRead(key).then(() => items.get(key) ?? null)),
       getAllKeys: bindToProcess(() => [...items.keys()]),
       removeItem: bindToProcess((key) => void items.delete(key)),
       setItem: bindToProcess((key, value) => {
@@ -66,12 +68,14 @@ export async function launchPhone(apiUrl: string, httpAdapter: AxiosAdapter, clo
     getQueuedSessions: () => getStore().sessionQueue.records.getValue(),
     revokePendingTokens: () => manager.revokePendingTokens(),
     killApp,
-    async readStoredCache() {
-      return (await openAccountStorage(device, getAccount().credentials!.user.id)).getItem("cache");
+    async readAccountCacheRow() {
+      return (await openAccountStorage(device, getAccount().credentials!.user.id)).getItem("cache/account");
     },
+    launchApp,
     async restartApp() {
       killApp();
       await launchApp();
+      await getAccount().offlineStore?.cacheRestored;
     },
     async signIn({ email, password }: { email: string; password: string }) {
       const { client, signIn } = getAccount();
