@@ -9,6 +9,13 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
+const LEFT_TO_RIGHT_MARK = "\u200e";
+
+/** Text takes its direction from its first letter, so a leading Arabic or Hebrew name would reverse `sentence`. */
+export function forceLeftToRight(sentence: string): string {
+  return LEFT_TO_RIGHT_MARK + sentence;
+}
+
 function foldForSearch(text: string): string {
   return text
     .normalize("NFKD")

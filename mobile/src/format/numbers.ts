@@ -2,6 +2,8 @@ import type { Goal } from "@inchstones/core";
 import { Settings } from "luxon";
 import pluralize from "pluralize";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 const formattersByLocale = new Map<string, Intl.NumberFormat>();
 
 /** At most one decimal, in the phone's locale. */
@@ -21,8 +23,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatMinutes(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  if (hours === 0) return `${formatNumber(minutes)} min`;
-  return minutes === 0 ? `${formatNumber(hours)} h` : `${formatNumber(hours)} h ${formatNumber(minutes)} min`;
+  const hoursText = `${formatNumber(hours)}${NO_BREAK_SPACE}h`;
+  const minutesText = `${formatNumber(minutes)}${NO_BREAK_SPACE}min`;
+  if (hours === 0) return minutesText;
+  return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
 }
 
 type Measure = Pick<Goal, "measureType" | "unit">;
