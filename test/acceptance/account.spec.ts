@@ -60,6 +60,7 @@ test("a forgotten password is replaced after an email link sign-in", async ({ se
   await signInWithMailedCode(page, server, email);
 
   await getInput(page, "New password").fill(NEW_PASSWORD);
+  await expect(getButton(page, "Skip the new password")).toBeVisible();
   await expectAccessible(page, "email-link-password");
   await pressButton(page, "Set password");
 
@@ -139,4 +140,15 @@ test("an email link offers to cancel a pending deletion", async ({ server, openA
   await pressButton(page, "Continue");
 
   await expect(getButton(page, /Robin/)).toBeVisible();
+});
+
+test("the address typed on Sign in is kept for an email link", async ({ openApp }) => {
+  const page = await openApp();
+  await getInput(page, "Email").fill("sam@example.com");
+
+  await pressButton(page, "Email me a sign-in link");
+
+  await expect(getButton(page, "Send link")).toBeVisible();
+  await expect(getInput(page, "Email")).toHaveValue("sam@example.com");
+  await expectAccessible(page, "email-link-address");
 });

@@ -1,5 +1,6 @@
-import { codeBodySchema, emailLinkSchema } from "@inchstones/core";
+import { codeBodySchema } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
+import { RequestError } from "../../api/requestError";
 import { useAccount, useCredentials } from "../../auth/AccountProvider";
 import { AppText } from "../../components/AppText";
 import { FormInput } from "../../components/form/FormFields";
@@ -7,9 +8,8 @@ import { CODE_INPUT, EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { ModalSheet } from "../../components/ModalSheet";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { addressSchema } from "./fieldProps";
 import { ResendActions } from "./ResendActions";
-
-const addressSchema = emailLinkSchema.pick({ email: true });
 
 function AddressForm({ onDone }: { onDone(): void }): ReactNode {
   const { client, updateUser } = useAccount();
@@ -34,13 +34,16 @@ function AddressForm({ onDone }: { onDone(): void }): ReactNode {
   );
 }
 
+export function isEmailUnconfirmedError(error: unknown): boolean {
+  return error instanceof RequestError && error.code === "email-unconfirmed";
+}
+
 interface ConfirmEmailSheetProps {
   /** Continues the action that needed a confirmed address. */
   onConfirmed?(): void;
   onClose(): void;
 }
 
-/** Open it when the server answers "email-unconfirmed". */
 export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetProps): ReactNode {
   const { client, updateUser } = useAccount();
   const { email } = useCredentials().user;

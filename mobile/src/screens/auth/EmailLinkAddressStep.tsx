@@ -1,12 +1,10 @@
-import { emailLinkSchema } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { FormInput } from "../../components/form/FormFields";
 import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-
-const addressSchema = emailLinkSchema.pick({ email: true });
+import { addressSchema } from "./fieldProps";
 
 interface EmailLinkAddressStepProps {
   initialEmail: string;

@@ -1,5 +1,6 @@
 import { passwordChangeSchema, type Credentials } from "@inchstones/core";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { useAccount } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
 import { FormPassword } from "../../components/form/FormFields";
@@ -17,10 +18,15 @@ export function EmailLinkPasswordStep({ credentials }: { credentials: Credential
     { newPassword: "" },
     usePasswordReset(credentials),
   );
+  const hasTypedPassword = useWatch({ control: form.control, name: "newPassword" }) !== "";
 
   return (
     <Page title={`Hello, ${credentials.user.displayName}`} subtitle="Your email is confirmed.">
-      <ActionButton label="Continue" onPress={() => signIn(credentials)} />
+      <ActionButton
+        label={hasTypedPassword ? "Skip the new password" : "Continue"}
+        variant={hasTypedPassword ? "tinted" : "solid"}
+        onPress={() => signIn(credentials)}
+      />
       <Section
         title={credentials.user.hasPassword ? "Forgotten your password?" : "Would you like a password?"}
         description="This is optional. An email link always works."
@@ -31,7 +37,11 @@ export function EmailLinkPasswordStep({ credentials }: { credentials: Credential
           label="New password"
           {...NEW_PASSWORD_INPUT}
         />
-        <SubmitButton label="Set password" variant="tinted" submission={submission} />
+        <SubmitButton
+          label="Set password"
+          variant={hasTypedPassword ? "solid" : "tinted"}
+          submission={submission}
+        />
       </Section>
     </Page>
   );

@@ -50,7 +50,7 @@ export function EmailLinkScreen({ route, navigation }: ScreenProps<"EmailLink">)
       />
     );
   }
-  // With a code already at hand, a new request would replace it.
+  // Requesting a new link would invalidate `linkCode`.
   return (
     <EmailLinkAddressStep
       initialEmail={route.params?.email ?? ""}

@@ -1,4 +1,6 @@
-import { LIMITS } from "@inchstones/core";
+import { emailLinkSchema, LIMITS } from "@inchstones/core";
+
+export const addressSchema = emailLinkSchema.pick({ email: true });
 
 export const ADULT_LABEL = "I am 18 or older";
 
