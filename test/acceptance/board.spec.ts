@@ -6,6 +6,7 @@ import { expectAccessible } from "./support/accessibility";
 import { getButton, getInput, getText, goBack, openChild, pressButton } from "./support/actions";
 import { setVisibilityState } from "./support/appState";
 import { expect, test } from "./support/fixtures";
+import { dropNextPostResponse } from "./support/network";
 
 const OFFLINE_MESSAGE = "Offline — posts will load when connected";
 
@@ -33,7 +34,7 @@ test("Acceptance check 10, live board: posts, replies and pins appear on the oth
     await openChild(page, "Robin", "Board");
     await expect(getText(page, "No posts yet")).toBeVisible();
   }
-  await expect(getText(ownerPage, "Everyone in Robin's circle can read this.")).toBeVisible();
+  await expect(getText(ownerPage, "Everyone in the circle can read this.")).toBeVisible();
   await expectAccessible(ownerPage, "board-empty");
 
   await submitPost(ownerPage, "Robin asked for juice with a sign today!");
@@ -106,7 +107,7 @@ test("a lost response neither doubles a post nor drops a later edit", async ({ s
   await expect(getText(page, OFFLINE_MESSAGE)).toBeVisible();
 
   async function submitWithLostResponse(text: string) {
-    await page.route("**/posts", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await dropNextPostResponse(page, "**/posts");
     await submitPost(page, text);
     await expect(getText(page, "Not posted yet.")).toBeVisible();
   }

@@ -1,6 +1,6 @@
 import type { Post } from "@inchstones/core";
 import { useMemo, useRef, type ReactNode } from "react";
-import { ScrollView, StyleSheet, type FlatList } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, type FlatList } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
@@ -21,6 +21,8 @@ import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 import { usePostDraft } from "./usePostDraft";
 
 const OFFLINE_MESSAGE = "Offline — posts will load when connected";
+/** The header does not scroll, so with large text on a small phone it would crowd out the posts. */
+const MIN_HEIGHT_FOR_TITLE = 520;
 
 export function BoardScreen(): ReactNode {
   const child = useCurrentChild();
@@ -29,6 +31,8 @@ export function BoardScreen(): ReactNode {
   const { timeline, pins, isOffline, togglePin } = board;
   const { draft, dispatch, canSend, sendDraft } = usePostDraft(board);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { height, fontScale } = useWindowDimensions();
+  const isTitleVisible = !isKeyboardVisible && height / fontScale >= MIN_HEIGHT_FOR_TITLE;
   const listRef = useRef<FlatList<Post>>(null);
   const hasDraftText = draft.text.trim() !== "";
   useDiscardGuard(hasDraftText);
@@ -61,7 +65,7 @@ export function BoardScreen(): ReactNode {
   return (
     <PageFrame footer={footer} banner={null}>
       <Column gap="sm" style={styles.header}>
-        {!isKeyboardVisible && (
+        {isTitleVisible && (
           <AppText role="heading" variant="title">
             Board
           </AppText>
@@ -104,7 +108,7 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: "100%",
     maxWidth: SIZES.maxContentWidth,
-    paddingHorizontal: SPACE.lg,
+    padding: SPACE.lg,
     paddingBottom: SPACE.sm,
   },
   emptyContent: { flexGrow: 1, justifyContent: "center", paddingHorizontal: SPACE.lg },

@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
   ownBubble: { borderTopRightRadius: SPACE.xs },
   otherBubble: { borderTopLeftRadius: SPACE.xs },
   header: { rowGap: 0 },
-  author: { flexShrink: 1 },
+  author: { maxWidth: "100%" },
   // The 44-point targets extend into the bubble's padding.
   actionRow: { marginTop: -SPACE.sm, marginBottom: -SPACE.md, rowGap: 0 },
   action: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },

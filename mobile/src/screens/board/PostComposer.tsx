@@ -9,7 +9,6 @@ import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { useAnnouncement } from "../../components/useAnnouncement";
-import { useCurrentChild } from "../../hooks/useChildren";
 import { SIZES } from "../../theme";
 import { QuotedPost } from "./QuotedPost";
 import type { PostDraftControls } from "./usePostDraft";
@@ -17,17 +16,16 @@ import type { PostDraftControls } from "./usePostDraft";
 const MAX_LENGTH = LIMITS.shortText;
 const COUNTER_MIN_LENGTH = MAX_LENGTH - 200;
 const TOO_LONG_MESSAGE = `A post can be up to ${formatLimit(MAX_LENGTH)} characters.`;
+const AUDIENCE_HINT = "Everyone in the circle can read this.";
 const DIVERGED_MESSAGE =
   "Your earlier wording was posted. Your changes are still here, if you want to post them too.";
 
 export function PostComposer({ draft, dispatch, canSend, sendDraft }: PostDraftControls): ReactNode {
-  const { firstName } = useCurrentChild();
   const inputRef = useRef<TextInput>(null);
   const { text, replyTo, status } = draft;
   const length = countCodePoints(text.trim());
   const isTooLong = length > MAX_LENGTH;
   const error = isTooLong ? TOO_LONG_MESSAGE : draft.errorMessage;
-  const hint = `Everyone in ${firstName}'s circle can read this.`;
   useAnnouncement(status === "diverged" ? DIVERGED_MESSAGE : undefined);
 
   useEffect(() => {
@@ -56,7 +54,7 @@ export function PostComposer({ draft, dispatch, canSend, sendDraft }: PostDraftC
             ref={inputRef}
             label="Write a post"
             placeholder={replyTo ? "Write a reply" : "Write a post"}
-            hint={hint}
+            hint={AUDIENCE_HINT}
             error={error}
             multiline
             value={text}
@@ -68,7 +66,7 @@ export function PostComposer({ draft, dispatch, canSend, sendDraft }: PostDraftC
       </Row>
       <Row>
         <Column fill>
-          <FieldMessage hint={hint} error={error} />
+          <FieldMessage hint={AUDIENCE_HINT} error={error} />
         </Column>
         {length >= COUNTER_MIN_LENGTH && (
           <AppText variant="smallLabel" tone={isTooLong ? "danger" : "neutral"}>

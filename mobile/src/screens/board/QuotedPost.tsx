@@ -4,7 +4,7 @@ import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
 import { SPACE, usePalette } from "../../theme";
 
-/** Stands in for the blanked body of a purged author's post. */
+/** Placeholder for the empty body of a purged author's post. */
 export const REMOVED_POST_TEXT = "This post was removed.";
 
 interface QuotedPostProps {
