@@ -104,12 +104,22 @@ test("the owner can leave after making another parent the owner", async ({ serve
   await openChild(page, "Robin", "Circle");
 
   await pressButton(page, /^Pat/);
-  await pressButton(page, "Make owner");
-  await pressButton(page, "Transfer ownership");
+  await pressButton(page, "Hand over the circle");
+  await pressButton(page, "Hand over");
   await expect(getText(page, "Pat decides who sees what.")).toBeVisible();
   await expect(getButton(page, "Invite")).toHaveCount(0);
   await pressButton(page, "Leave this circle");
   await pressButton(page, "Leave circle");
 
   await expect(getText(page, "Add a child or accept an invite")).toBeVisible();
+});
+
+test("a sentence that starts with an Arabic name reads left to right", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  await addMember(server, owner, child.id, { displayName: "ليلى" });
+  const page = await openApp(owner);
+
+  await openChild(page, "Robin", "Access history");
+
+  await expect(getText(page, "ليلى joined as a therapist")).toHaveCSS("direction", "ltr");
 });

@@ -4,53 +4,59 @@ import { AppText } from "../../components/AppText";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Panel } from "../../components/Panel";
+import { forceLeftToRight } from "../../format/names";
 import { formatCount } from "../../format/numbers";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useChildExport } from "../../hooks/useChildExport";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 
-interface HandoverButtonProps {
+interface TransferButtonProps {
   recipientName: string;
-  consequence: string;
-  onHandOver(): Promise<unknown>;
+  confirmationMessage: string;
+  onTransfer(): Promise<unknown>;
 }
 
-function HandoverButton({ recipientName, consequence, onHandOver }: HandoverButtonProps): ReactNode {
+function TransferButton({ recipientName, confirmationMessage, onTransfer }: TransferButtonProps): ReactNode {
   const requestConfirmation = useConfirm();
   const label = `Hand over to ${recipientName}`;
   const submission = useAsyncAction(async () => {
-    if (await requestConfirmation({ title: `${label}?`, message: consequence, confirmLabel: "Hand over" }))
-      await onHandOver();
+    const isConfirmed = await requestConfirmation({
+      title: `${label}?`,
+      message: confirmationMessage,
+      confirmLabel: "Hand over",
+      isDestructive: true,
+    });
+    if (isConfirmed) await onTransfer();
   });
-  return <SubmitButton label={label} icon="swap-horizontal" variant="tinted" submission={submission} />;
+  return <SubmitButton label={label} icon="key-outline" variant="tinted" submission={submission} />;
 }
 
 export function OwnedChildCard({ child }: { child: AccountDeletionPreview["children"][number] }): ReactNode {
   const transferOwnership = useEndpointMutation(child.id, "transferOwnership");
   const exportSubmission = useChildExport(child.id, "json");
-  const others =
+  const otherMembersText =
     child.otherMemberCount > 0 ? `, for you and ${formatCount(child.otherMemberCount, "other member")}` : "";
 
   return (
     <Panel>
-      <AppText variant="label">{child.firstName}'s record</AppText>
+      <AppText variant="label">{forceLeftToRight(`${child.firstName}'s record`)}</AppText>
       <AppText tone="neutral">
-        Every goal, session and post will be deleted{others}. To keep it,{" "}
+        Every goal, session and post will be deleted{otherMembersText}. To keep it,{" "}
         {child.candidates.length === 0 && "invite another parent and "}hand the circle over first.
       </AppText>
       {child.candidates.map(({ membershipId, displayName }) => (
-        <HandoverButton
+        <TransferButton
           key={membershipId}
           recipientName={displayName}
-          consequence={`They will own ${child.firstName}'s circle and decide who sees what. Only they can hand it back.`}
-          onHandOver={() =>
+          confirmationMessage={`They will own ${child.firstName}'s circle and decide who sees what. Only they can hand it back.`}
+          onTransfer={() =>
             transferOwnership.mutateAsync({ params: { id: child.id }, body: { membershipId } })
           }
         />
       ))}
       <SubmitButton
         label={`Export ${child.firstName}'s record`}
-        icon="download-outline"
+        icon="share-outline"
         variant="tinted"
         tone="neutral"
         submission={exportSubmission}
@@ -69,11 +75,11 @@ export function SoleAdminOrgCard({ org }: { org: AccountDeletionPreview["orgs"][
         open, make someone else an admin first.
       </AppText>
       {org.candidates.map(({ userId, displayName }) => (
-        <HandoverButton
+        <TransferButton
           key={userId}
           recipientName={displayName}
-          consequence={`They will become an admin of ${org.name}.`}
-          onHandOver={() =>
+          confirmationMessage={`They will become an admin of ${org.name}.`}
+          onTransfer={() =>
             updateOrgMember.mutateAsync({ params: { id: org.id, userId }, body: { role: "admin" } })
           }
         />

@@ -1,14 +1,39 @@
+import { parseAppLink } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
+import { useAccount } from "../../auth/AccountProvider";
 import type { ScreenProps } from "../../navigation/routes";
-import { InviteCodeStep, type PreviewedInvite } from "./InviteCodeStep";
-import { InvitePreviewStep } from "./InvitePreviewStep";
+import { CodeEntryPage } from "./CodeEntryPage";
+import { InvitePreviewStep, type PreviewedInvite } from "./InvitePreviewStep";
+
+function parseInviteCode(text: string): string | undefined {
+  const link = parseAppLink(text);
+  return link?.kind === "invite" ? link.code : undefined;
+}
 
 function AcceptInviteFlow({ linkCode }: { linkCode: string | undefined }): ReactNode {
+  const { client } = useAccount();
   const [invite, setInvite] = useState<PreviewedInvite>();
-  return invite ? (
-    <InvitePreviewStep invite={invite} />
-  ) : (
-    <InviteCodeStep linkCode={linkCode} onPreviewed={setInvite} />
+
+  async function previewInvite(code: string): Promise<void> {
+    const response = await client.callEndpoint("previewInvite", { body: { code } });
+    setInvite({ ...response.invite, code });
+  }
+
+  if (invite) return <InvitePreviewStep invite={invite} />;
+  return (
+    <CodeEntryPage
+      title="Accept an invite"
+      subtitle="Type the code from your email, or scan it from the other person's phone."
+      label="Invite code"
+      scanner={{
+        title: "Scan the invite",
+        hint: "Point the camera at the QR code on the other phone.",
+        parseCode: parseInviteCode,
+        wrongCodeMessage: "That QR code is not an Inchstones invite.",
+      }}
+      initialCode={linkCode}
+      onSubmit={previewInvite}
+    />
   );
 }
 

@@ -7,6 +7,7 @@ import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusMessage } from "../../components/StatusMessage";
 import { formatDay, formatTime } from "../../format/dates";
+import { forceLeftToRight } from "../../format/names";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointPages } from "../../hooks/useEndpoint";
@@ -14,7 +15,7 @@ import type { IconName, ToneName } from "../../theme";
 import { describeAccessEvent, describeAccessEventDetails } from "./accessText";
 
 const EVENT_STYLES: Record<AccessEventType, { icon: IconName; tone: ToneName }> = {
-  opened: { icon: "eye-outline", tone: "neutral" },
+  opened: { icon: "phone-portrait-outline", tone: "neutral" },
   exported: { icon: "download-outline", tone: "warning" },
   "member-joined": { icon: "person-add-outline", tone: "success" },
   "member-changed": { icon: "options-outline", tone: "blue" },
@@ -54,7 +55,7 @@ function DaySection({ day }: { day: DayGroup }): ReactNode {
           <ItemRow
             key={event.id}
             {...EVENT_STYLES[event.type]}
-            title={describeAccessEvent(event, membership.userId)}
+            title={forceLeftToRight(describeAccessEvent(event, membership.userId))}
             subtitle={[formatTime(event.occurredAt, timeZone), describeAccessEventDetails(event, areas)]
               .filter(Boolean)
               .join(" · ")}
@@ -73,7 +74,7 @@ export function AccessHistoryScreen(): ReactNode {
   return (
     <ListPage
       title="Access history"
-      subtitle="Only you see this, and no one can change it. “Opened” means that their app loaded the record that day."
+      subtitle="Only you see this, and no one can change it. Apps load the record for offline use, even when no one looks at it."
       onRefresh={query.refetch}
       items={groupEventsByDay(events)}
       renderItem={(day) => <DaySection day={day} />}
@@ -84,7 +85,7 @@ export function AccessHistoryScreen(): ReactNode {
             <StatusMessage
               icon="eye-outline"
               title="Nothing yet"
-              message="When someone opens the record or access changes, it will show here."
+              message="When an app loads the record or access changes, it will show here."
             />
           )}
         </QueryContent>

@@ -6,15 +6,22 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
+import { forceLeftToRight } from "../../format/names";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
-import { useEndpointMutation, useRefresh } from "../../hooks/useEndpoint";
+import { useEndpointMutation, useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useMembers } from "../../hooks/useMembers";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { LinkedOrgsSection } from "../org/LinkedOrgsSection";
 import { MemberRow } from "./MemberRow";
 import { PendingInvitesSection } from "./PendingInvitesSection";
 import { RemovedTherapistsSection } from "./RemovedTherapistsSection";
+
+function CircleInvites(): ReactNode {
+  const { id } = useCurrentChild();
+  const query = useEndpointQuery(id, "listChildInvites", { params: { id } });
+  return <PendingInvitesSection query={query} />;
+}
 
 function LeaveCircleButton(): ReactNode {
   const navigation = useAppNavigation();
@@ -54,7 +61,9 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
   return (
     <Page
       title="Circle"
-      subtitle={isOwner ? "You decide who sees what." : `${ownerName} decides who sees what.`}
+      subtitle={
+        isOwner ? "You decide who sees what." : forceLeftToRight(`${ownerName} decides who sees what.`)
+      }
       addAction={isOwner && { label: "Invite", onPress: () => navigation.navigate("Invite", { childId }) }}
       onRefresh={refreshData}
     >
@@ -74,7 +83,7 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
                 message={`Invite the family and therapists who support ${firstName}. You choose what each of them can see and do.`}
               />
             )}
-            {isOwner && <PendingInvitesSection />}
+            {isOwner && <CircleInvites />}
             <LinkedOrgsSection />
             <RemovedTherapistsSection therapists={removedTherapists} />
             {isOwner ? (
@@ -82,7 +91,7 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
                 <ItemRow
                   icon="eye-outline"
                   title="Access history"
-                  subtitle="Who opened the record, and every change of access"
+                  subtitle="Whose app loaded the record, and every change of access"
                   onPress={() => navigation.navigate("AccessHistory", { childId })}
                 />
               </RowGroup>

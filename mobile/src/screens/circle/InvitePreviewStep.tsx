@@ -1,4 +1,4 @@
-import { ACCESS_LABELS, describeAreaScope, ROLE_LABELS } from "@inchstones/core";
+import { ACCESS_LABELS, describeAreaScope, ROLE_LABELS, type InvitePreview } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { useConfirm } from "../../components/ConfirmProvider";
@@ -11,8 +11,11 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useAppNavigation } from "../../navigation/routes";
-import { ACCESS_DESCRIPTIONS } from "./accessText";
-import type { PreviewedInvite } from "./InviteCodeStep";
+import { ACCESS_DESCRIPTIONS, describeInvitedRole } from "./accessText";
+
+export interface PreviewedInvite extends InvitePreview {
+  code: string;
+}
 
 const INVITER_ROLE_LABELS = { owner: ROLE_LABELS.owner, admin: "Organisation admin" };
 
@@ -25,12 +28,12 @@ export function InvitePreviewStep({ invite }: { invite: PreviewedInvite }): Reac
   const body = { code: invite.code };
   const isAdminInvite = invite.role === "admin";
 
-  const acceptance = useAsyncAction(async () => {
+  const acceptAction = useAsyncAction(async () => {
     const { childId } = await acceptInvite.mutateAsync({ body });
     if (childId) navigation.replace("ChildHome", { childId });
   });
 
-  const refusal = useAsyncAction(async () => {
+  const declineAction = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: "Decline this invite?",
       message: `The code will stop working. To join later, you'd need a new invite from ${invite.inviterName}.`,
@@ -42,7 +45,7 @@ export function InvitePreviewStep({ invite }: { invite: PreviewedInvite }): Reac
     navigation.popToTop();
   });
 
-  if (invite.orgName && acceptance.hasSucceeded) {
+  if (invite.orgName && acceptAction.hasSucceeded) {
     return (
       <Page>
         <StatusMessage
@@ -64,7 +67,7 @@ export function InvitePreviewStep({ invite }: { invite: PreviewedInvite }): Reac
   return (
     <Page
       title={`Join ${invite.orgName ?? `${invite.childFirstName}'s circle`}`}
-      subtitle={`You're invited as ${isAdminInvite ? "an admin" : `a ${invite.role}`}.`}
+      subtitle={`You're invited as ${describeInvitedRole(invite.role)}.`}
     >
       <RowGroup>
         <ItemRow
@@ -89,13 +92,13 @@ export function InvitePreviewStep({ invite }: { invite: PreviewedInvite }): Reac
           />
         )}
       </RowGroup>
-      <SubmitButton label="Accept" disabled={refusal.isSubmitting} submission={acceptance} />
+      <SubmitButton label="Accept" disabled={declineAction.isSubmitting} submission={acceptAction} />
       <SubmitButton
         label="Decline"
         variant="tinted"
         tone="neutral"
-        disabled={acceptance.isSubmitting}
-        submission={refusal}
+        disabled={acceptAction.isSubmitting}
+        submission={declineAction}
       />
     </Page>
   );

@@ -15,9 +15,9 @@ export function MemberActions({ member, onDone }: { member: Member; onDone(): vo
 
   const transfer = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: `Make ${member.displayName} the owner?`,
-      message: `They will see everything and decide who is in ${firstName}'s circle, including you. You stay as a parent with full access, and pending invites are withdrawn. Only they can hand it back.`,
-      confirmLabel: "Transfer ownership",
+      title: `Hand over to ${member.displayName}?`,
+      message: `They will own ${firstName}'s circle, see everything and decide who is in it, including you. You stay as a parent with full access, and pending invites are withdrawn. Only they can hand it back.`,
+      confirmLabel: "Hand over",
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -40,7 +40,12 @@ export function MemberActions({ member, onDone }: { member: Member; onDone(): vo
   return (
     <Section title="Membership">
       {canBecomeOwner(member) && (
-        <SubmitButton label="Make owner" icon="key-outline" variant="tinted" submission={transfer} />
+        <SubmitButton
+          label="Hand over the circle"
+          icon="key-outline"
+          variant="tinted"
+          submission={transfer}
+        />
       )}
       <SubmitButton
         label="Remove from circle"

@@ -7,6 +7,7 @@ import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { ItemRow } from "../../components/ItemRow";
 import { Row } from "../../components/Layout";
 import { StatusTag } from "../../components/StatusTag";
+import { forceLeftToRight } from "../../format/names";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
@@ -49,7 +50,7 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
     <>
       <ItemRow
         leading={<InitialsAvatar name={member.displayName} id={member.userId} />}
-        title={isSelf ? `${member.displayName} (you)` : member.displayName}
+        title={isSelf ? forceLeftToRight(`${member.displayName} (you)`) : member.displayName}
         onPress={isEditable ? openMember : undefined}
       >
         <Row wrap gap="xs" style={styles.tags}>

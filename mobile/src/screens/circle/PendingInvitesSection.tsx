@@ -6,16 +6,15 @@ import { FieldMessage } from "../../components/form/Field";
 import { IconButton } from "../../components/IconButton";
 import { ItemRow } from "../../components/ItemRow";
 import { RowGroup } from "../../components/Panel";
-import { QueryContent } from "../../components/QueryContent";
+import { QueryContent, type QueryState } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { formatDate } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
-import { useCurrentChild } from "../../hooks/useChildren";
-import { useEndpointMutation, useEndpointQuery } from "../../hooks/useEndpoint";
-import { describeAccess } from "./accessText";
+import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { describeAccess, describeInvitedRole } from "./accessText";
 
-export function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
+function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
   const areas = useCareAreas();
   const requestConfirmation = useConfirm();
   const revokeInvite = useEndpointMutation(invite.childId, "revokeInvite");
@@ -36,7 +35,7 @@ export function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
       icon={invite.email ? "mail-outline" : "qr-code-outline"}
       tone="warning"
       title={title}
-      subtitle={`Invited as ${invite.role}. Expires ${formatDate(invite.expiresAt)}.`}
+      subtitle={`Invited as ${describeInvitedRole(invite.role)}. Expires ${formatDate(invite.expiresAt)}.`}
       trailing={
         <IconButton
           label={`Withdraw invite: ${title}`}
@@ -58,14 +57,12 @@ export function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
 }
 
 /** Hidden while loading and when there are no pending invites. */
-export function PendingInvitesSection(): ReactNode {
-  const { id } = useCurrentChild();
-  const query = useEndpointQuery(id, "listChildInvites", { params: { id } });
-  const isVisible = query.data ? query.data.invites.length > 0 : query.isError;
+export function PendingInvitesSection({ query }: { query: QueryState<{ invites: Invite[] }> }): ReactNode {
+  const isVisible = query.data ? query.data.invites.length > 0 : query.error !== null;
   if (!isVisible) return null;
 
   return (
-    <Section title="Pending invites" description="They join the circle only when they accept.">
+    <Section title="Pending invites" description="They join only when they accept.">
       <QueryContent query={query}>
         {({ invites }) => (
           <RowGroup>

@@ -4,6 +4,7 @@ import {
   type AccessEvent,
   type AccessEventType,
   type CareArea,
+  type Invite,
 } from "@inchstones/core";
 
 export const ACCESS_DESCRIPTIONS: Record<Access, string> = {
@@ -16,13 +17,19 @@ export function describeAccess(access: Access, areaScope: string[], areas: CareA
   return `${ACCESS_DESCRIPTIONS[access]} Sees: ${describeAreaScope(areaScope, areas)}`;
 }
 
+export function describeInvitedRole(role: Invite["role"]): string {
+  return role === "admin" ? "an admin" : `a ${role}`;
+}
+
 /** A sentence about `event`, addressed to the user with `readerId`. */
 export function describeAccessEvent(event: AccessEvent, readerId: string): string {
-  const actor = event.actorId === readerId ? "You" : event.displayName;
+  const isOwnEvent = event.actorId === readerId;
+  const actor = isOwnEvent ? "You" : event.displayName;
   const subject = event.subjectName ?? "a former member";
   const org = event.orgName ?? "an organisation";
   const sentences: Record<AccessEventType, string> = {
-    opened: `${actor} opened the record`,
+    // The app prefetches records for offline use, so this event does not prove that a person read one.
+    opened: `${isOwnEvent ? "Your" : `${actor}'s`} app loaded the record`,
     exported: `${actor} exported the record`,
     "member-joined": `${actor} joined as a ${event.details.role}`,
     "member-changed": `${actor} changed access for ${subject}`,
