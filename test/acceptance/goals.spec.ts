@@ -1,5 +1,5 @@
 import { BUNDLED_CARE_AREAS } from "@inchstones/core";
-import { buildEntry, createChild, createFamily, logSession, signUp } from "../support/api";
+import { buildEntry, createChild, createFamily, logSession, readSuccessBody, signUp } from "../support/api";
 import { expectAccessible } from "./support/accessibility";
 import {
   chooseOption,
@@ -11,6 +11,7 @@ import {
   pressButton,
 } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { dropNextPostResponse } from "./support/network";
 
 test.afterEach(({ server }) =>
   server.context.store.careAreas.saveCareArea(BUNDLED_CARE_AREAS.find(({ key }) => key === "motor")),
@@ -99,4 +100,50 @@ test("going back from an edited goal asks before the text is lost", async ({ ser
   await pressButton(page, "Keep editing");
 
   await expect(getInput(page, "Title")).toHaveValue("Half a thought");
+});
+
+test("saving an archived goal returns to the list that contains it", async ({ server, openApp }) => {
+  const { owner, goal } = await createFamily(server);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Goals");
+  await pressButton(page, /Stack five blocks/);
+  await pressButton(page, "Edit goal");
+  await readSuccessBody(owner.patch(`/goals/${goal.id}`, { status: "archived" }));
+
+  await getInput(page, "Title").fill("Stack six blocks");
+  await pressButton(page, "Save goal");
+
+  await expect(page.getByRole("radio", { name: "Archived" })).toBeChecked();
+  await expect(getButton(page, /Stack six blocks/)).toBeVisible();
+});
+
+test("a target of 0.9 percent offers to use 90", async ({ server, openApp }) => {
+  const page = await openApp((await createFamily(server)).owner);
+  await openChild(page, "Robin", "Goals");
+  await pressButton(page, /Stack five blocks/);
+  await pressButton(page, "Edit goal");
+
+  await getInput(page, "Target").fill("0,9");
+  await expectAccessible(page, "goal-editor-suggestion");
+  await pressButton(page, "Use 90%");
+  await pressButton(page, "Save goal");
+
+  await expect(getButton(page, /Target 90%/)).toBeVisible();
+});
+
+test("saving again after a lost response adds one goal", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const page = await openApp(owner);
+  await dropNextPostResponse(page, `${server.url}/children/${child.id}/goals`);
+  await openChild(page, "Robin", "Goals");
+  await pressButton(page, "Add goal");
+  await chooseOption(page, "Moving and using hands");
+  await getInput(page, "Title").fill("Hop on one foot");
+  await getInput(page, "Baseline").fill("1");
+  await getInput(page, "Target").fill("4");
+  await pressButton(page, "Save goal");
+
+  await pressButton(page, "Save goal");
+
+  await expect(getButton(page, /Hop on one foot/)).toHaveCount(1);
 });

@@ -5,8 +5,7 @@ import { useConfirm } from "../../components/ConfirmProvider";
 import { FormChips, FormDate, FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
-import { QueryContent } from "../../components/QueryContent";
-import { StatusMessage } from "../../components/StatusMessage";
+import { useDevice } from "../../device/DeviceContext";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
@@ -18,15 +17,25 @@ import { getAreaStyle } from "../../theme";
 import { ExamplePicker } from "./ExamplePicker";
 import { buildDefaultValues, clearHiddenFields, listSaveConfirmations, pickChangedFields } from "./goalForm";
 import { MeasureFields } from "./MeasureFields";
+import { UnavailableGoalPage } from "./UnavailableGoalPage";
+
+function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): string {
+  if (goal?.hasEntries)
+    return "Moving this goal changes who can read its entries, so only the circle owner can do it.";
+  return clinicalTerm ? `Therapists call this area “${clinicalTerm}”.` : "Choose one to see example goals.";
+}
 
 function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, membership } = useCurrentChild();
+  const { crypto } = useDevice();
   const requestConfirmation = useConfirm();
   const createGoal = useEndpointMutation(childId, "createGoal");
   const updateGoal = useEndpointMutation(childId, "updateGoal");
   // Edits are compared with the goal as the form first showed it, not with a later refetch.
   const [original] = useState(goal);
+  // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
+  const [newGoalId] = useState(() => crypto.generateUuid());
 
   const areas = useCareAreas().filter(
     (area) => area.key === original?.areaKey || (area.active && isAreaInScope(membership, area.key)),
@@ -44,22 +53,19 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
     for (const confirmation of listSaveConfirmations(values, original)) {
       if (!(await requestConfirmation(confirmation))) return;
     }
-    if (original)
-      await updateGoal.mutateAsync({
-        params: { id: original.id },
-        body: pickChangedFields(original, values),
-      });
-    else await createGoal.mutateAsync({ params: { id: childId }, body: values });
+    const response = original
+      ? await updateGoal.mutateAsync({
+          params: { id: original.id },
+          body: pickChangedFields(original, values),
+        })
+      : await createGoal.mutateAsync({ params: { id: childId }, body: { ...values, id: newGoalId } });
     disableGuard();
-    navigation.popTo("Goals", { childId });
+    navigation.popTo("Goals", { childId, status: response.goal.status });
   }
 
   const areaKey = useWatch({ control: form.control, name: "areaKey" });
   const clinicalTerm = areas.find((area) => area.key === areaKey)?.clinicalTerm;
   const isAreaFixed = original !== undefined && !canChangeGoalArea(membership, original);
-  const areaHint = original?.hasEntries
-    ? "Moving this goal changes who can read its entries, so only the circle owner can do it."
-    : clinicalTerm && `Therapists call this area “${clinicalTerm}”.`;
 
   return (
     <Page
@@ -76,7 +82,7 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
           icon: getAreaStyle(area.key).icon,
         }))}
         disabled={isAreaFixed}
-        hint={areaHint}
+        hint={getAreaHint(original, clinicalTerm)}
       />
       {!original && <ExamplePicker form={form} />}
       <FormInput control={form.control} name="title" label="Title" />
@@ -97,20 +103,5 @@ export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactNod
   const { childId, goalId } = route.params;
   const query = useGoals(childId);
   const goal = query.data?.goals.find(({ id }) => id === goalId);
-  if (goal || !goalId) return <GoalEditor goal={goal} />;
-
-  return (
-    <Page title="Edit goal">
-      <QueryContent query={query}>
-        {() => (
-          <StatusMessage
-            icon="lock-closed-outline"
-            tone="neutral"
-            title="No longer shared with you"
-            message="This goal is outside the areas that you can see."
-          />
-        )}
-      </QueryContent>
-    </Page>
-  );
+  return goal || !goalId ? <GoalEditor goal={goal} /> : <UnavailableGoalPage goalsQuery={query} />;
 }

@@ -1,5 +1,5 @@
 import { groupByCareArea, isScoped, type CareAreaGroup, type Goal, type GoalStatus } from "@inchstones/core";
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ChipGroup, type ChipOption } from "../../components/Chips";
 import { IconTile } from "../../components/Icon";
 import { ListPage } from "../../components/Page";
@@ -48,13 +48,13 @@ function NoGoals({ status, canManage }: { status: GoalStatus; canManage: boolean
   return <StatusMessage icon="flag-outline" title="No active goals" message={message} />;
 }
 
-export function GoalsScreen({ navigation }: ScreenProps<"Goals">): ReactNode {
+export function GoalsScreen({ navigation, route }: ScreenProps<"Goals">): ReactNode {
   const { id: childId, membership } = useCurrentChild();
   const canManage = usePermission("manageGoals");
   const query = useGoals(childId);
   const areas = useCareAreas();
   const refreshData = useRefresh(childId);
-  const [status, setStatus] = useState<GoalStatus>("active");
+  const { status = "active" } = route.params;
 
   const goals = query.data?.goals.filter((goal) => goal.status === status) ?? [];
   const items = groupByCareArea(goals, areas).flatMap<ListItem>((group) => [
@@ -74,17 +74,13 @@ export function GoalsScreen({ navigation }: ScreenProps<"Goals">): ReactNode {
     return <Section title={item.heading} leading={<IconTile name={icon} tone={tone} size={36} />} />;
   }
 
-  function addGoal(): void {
-    // The new goal must be in the list that the editor returns to.
-    setStatus("active");
-    navigation.navigate("GoalEditor", { childId });
-  }
-
   return (
     <ListPage
       title="Goals"
       subtitle={isScoped(membership) ? "In the areas that the family shares with you." : undefined}
-      addAction={canManage && { label: "Add goal", onPress: addGoal }}
+      addAction={
+        canManage && { label: "Add goal", onPress: () => navigation.navigate("GoalEditor", { childId }) }
+      }
       onRefresh={refreshData}
       items={items}
       renderItem={renderItem}
@@ -93,7 +89,12 @@ export function GoalsScreen({ navigation }: ScreenProps<"Goals">): ReactNode {
       }
     >
       {status === "active" && goals.length > 0 && <GettingStarted goals={goals} />}
-      <ChipGroup label="Goal status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+      <ChipGroup
+        label="Goal status"
+        options={STATUS_OPTIONS}
+        value={status}
+        onChange={(value) => navigation.setParams({ status: value })}
+      />
     </ListPage>
   );
 }

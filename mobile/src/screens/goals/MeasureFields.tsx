@@ -7,8 +7,8 @@ import type { ChipOption } from "../../components/Chips";
 import { FormChips, FormInput } from "../../components/form/FormFields";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
-import { getUnitLabel } from "../../format/numbers";
-import { describeDirection, EMPTY_RATING_LABELS, type GoalForm } from "./goalForm";
+import { formatNumber, getUnitLabel } from "../../format/numbers";
+import { describeDirection, EMPTY_RATING_LABELS, findFractionReadings, type GoalForm } from "./goalForm";
 
 const MEASURE_OPTIONS: ChipOption<MeasureType>[] = [
   { value: "rating", label: "Rating 1–5" },
@@ -21,6 +21,23 @@ const MEASURE_HINTS: Record<MeasureType, string> = {
   percent: "How many tries out of all of them. You can tally them during a session.",
   count: "How many times something happened in a session.",
 };
+
+function PercentSuggestion({ form, name }: { form: GoalForm; name: "baseline" | "target" }): ReactNode {
+  const [measureType, input] = useWatch({ control: form.control, name: ["measureType", name] });
+  const readings = findFractionReadings(measureType, input);
+  if (!readings) return null;
+
+  const suggestedText = `${formatNumber(readings.suggested)}%`;
+  return (
+    <Notice tone="warning" icon="help-circle-outline" message={`Did you mean a ${name} of ${suggestedText}?`}>
+      <ActionButton
+        label={`Use ${suggestedText}`}
+        tone="warning"
+        onPress={() => form.setValue(name, readings.suggested, { shouldDirty: true })}
+      />
+    </Notice>
+  );
+}
 
 export function MeasureFields({
   form,
@@ -92,6 +109,8 @@ export function MeasureFields({
           <FormInput {...numberProps} name="target" label="Target" hint="What you're aiming for." />
         </Column>
       </Row>
+      <PercentSuggestion form={form} name="baseline" />
+      <PercentSuggestion form={form} name="target" />
       {direction && <Notice tone="accent" message={direction} />}
     </>
   );

@@ -4,6 +4,7 @@ import {
   suggestPercentForFraction,
   type Goal,
   type GoalChanges,
+  type MeasureType,
   type NewGoal,
   type newGoalSchema,
 } from "@inchstones/core";
@@ -53,7 +54,7 @@ export function pickChangedFields(original: Goal, values: NewGoal): GoalChanges 
   );
 }
 
-/** Says which way is better, once both numbers can be read. */
+/** Describes the goal's direction, or returns null until `baseline` and `target` both parse. */
 export function describeDirection(
   values: Pick<GoalFormValues, "measureType" | "unit" | "baseline" | "target">,
 ): string | null {
@@ -71,6 +72,17 @@ export function describeDirection(
   }[getGoalDirection({ baseline: baseline.value, target: target.value })];
 }
 
+/** For a fraction typed as a percent, returns both readings: 0.8 and 80. */
+export function findFractionReadings(
+  measureType: MeasureType,
+  input: string | number,
+): { typed: number; suggested: number } | null {
+  const result = parseTypedNumber(String(input));
+  if (measureType !== "percent" || result.status !== "ok") return null;
+  const suggested = suggestPercentForFraction(result.value);
+  return suggested === null ? null : { typed: result.value, suggested };
+}
+
 /** The questions to ask, in order, before `values` replace `original` or make a new goal. */
 export function listSaveConfirmations(values: NewGoal, original: Goal | undefined): ConfirmOptions[] {
   const confirmations: ConfirmOptions[] = [];
@@ -79,12 +91,12 @@ export function listSaveConfirmations(values: NewGoal, original: Goal | undefine
   );
 
   for (const field of changedFields) {
-    const suggestion = values.measureType === "percent" ? suggestPercentForFraction(values[field]) : null;
-    if (suggestion === null) continue;
+    const readings = findFractionReadings(values.measureType, values[field]);
+    if (!readings) continue;
     confirmations.push({
-      title: `Did you mean ${suggestion}%?`,
-      message: `The ${field} is ${values[field]}%, which is less than one in a hundred.`,
-      confirmLabel: `Keep ${values[field]}%`,
+      title: `Keep a ${field} of ${readings.typed}%?`,
+      message: `That is less than one in a hundred. You may have meant ${readings.suggested}%.`,
+      confirmLabel: `Keep ${readings.typed}%`,
       cancelLabel: "Go back and change it",
     });
   }

@@ -2,16 +2,16 @@ import { groupByCareArea, type Goal } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/IconButton";
-import { ListPage, Page } from "../../components/Page";
+import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
-import { StatusMessage } from "../../components/StatusMessage";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useSessionDetailList } from "../../hooks/useSessions";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import { UnavailableGoalPage } from "../goals/UnavailableGoalPage";
 import { GoalEntryCard } from "./GoalEntryCard";
 import { GoalOverview } from "./GoalOverview";
 
@@ -64,20 +64,5 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
 export function GoalProgressScreen({ route }: ScreenProps<"GoalDetail">): ReactNode {
   const goalsQuery = useGoals(route.params.childId);
   const goal = goalsQuery.data?.goals.find(({ id }) => id === route.params.goalId);
-  if (goal) return <GoalDetail goal={goal} />;
-
-  return (
-    <Page>
-      <QueryContent query={goalsQuery}>
-        {() => (
-          <StatusMessage
-            icon="lock-closed-outline"
-            tone="neutral"
-            title="This goal isn't shared with you"
-            message="The circle owner chooses which areas you can see."
-          />
-        )}
-      </QueryContent>
-    </Page>
-  );
+  return goal ? <GoalDetail goal={goal} /> : <UnavailableGoalPage goalsQuery={goalsQuery} />;
 }

@@ -40,13 +40,17 @@ function StatusButton({ goal, status, variant = "tinted" }: StatusButtonProps): 
 
 export function AchievementSuggestion({ goal, progress }: TrackedGoal): ReactNode {
   const canManageGoals = usePermission("manageGoals");
-  const evidence = describeRecentAtTarget(progress);
+  const recentResultsText = describeRecentAtTarget(progress);
   return (
     <Notice
       tone="success"
       icon="sparkles-outline"
       title="Target reached. Does it hold?"
-      message={canManageGoals ? evidence : `${evidence} Someone with full access can mark it as achieved.`}
+      message={
+        canManageGoals
+          ? recentResultsText
+          : `${recentResultsText} Someone with full access can mark it as achieved.`
+      }
     >
       {canManageGoals && <StatusButton goal={goal} status="achieved" variant="solid" />}
     </Notice>

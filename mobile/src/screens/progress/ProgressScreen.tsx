@@ -57,7 +57,7 @@ function ProgressList({ childId, areaTable }: { childId: string; areaTable: Tabl
       footer={
         <ActionButton
           label="Make a review pack"
-          icon="document-text-outline"
+          icon="print-outline"
           onPress={() => navigation.navigate("ReviewPack", { childId })}
         />
       }
