@@ -1,7 +1,17 @@
-import { addMember, createChild, createFamily, signUp } from "../support/api";
+import {
+  addMember,
+  buildEntry,
+  createChild,
+  createFamily,
+  createGoal,
+  logSession,
+  signUp,
+} from "../support/api";
+import { createPost } from "../support/posts";
 import { expectAccessible } from "./support/accessibility";
 import { getButton, getInput, getText, openChild, pressButton, signIn } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { dropNextPostResponse } from "./support/network";
 
 test("search finds a namesake by the parent's name", async ({ server, openApp }) => {
   const owner = await signUp(server, { displayName: "Inés Example" });
@@ -53,4 +63,32 @@ test("a call with no response shows a spinner and then a retry button", async ({
   await pressButton(page, "Retry");
 
   await expect(getButton(page, /Robin/)).toBeVisible();
+});
+
+test("saving again after a lost response adds one child", async ({ server, openApp }) => {
+  const owner = await signUp(server);
+  const page = await openApp(owner);
+  await dropNextPostResponse(page, `${server.url}/children`);
+  await pressButton(page, "Add a child");
+  await getInput(page, "First name").fill("Robin");
+  await pressButton(page, "Save child");
+
+  await pressButton(page, "Save child");
+
+  await expect(getButton(page, "Goals")).toBeVisible();
+  expect((await owner.get("/children")).body.children).toHaveLength(1);
+});
+
+test("Child Home lists trends in care area order", async ({ server, openApp }) => {
+  const { owner, child, goal } = await createFamily(server);
+  await createGoal(owner, child.id, { areaKey: "communication", title: "Ask for help" });
+  const therapist = await addMember(server, owner, child.id);
+  await logSession(therapist, child.id, { nextSteps: "Try six.", entries: [buildEntry(goal.id, 35)] });
+  await createPost(therapist, child.id);
+  const page = await openApp(owner);
+
+  await openChild(page, "Robin");
+
+  await expect(getButton(page, /Not enough data/)).toHaveText([/Ask for help/, /Stack five blocks/]);
+  await expectAccessible(page, "child-home");
 });

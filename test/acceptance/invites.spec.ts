@@ -63,6 +63,8 @@ test("Acceptance check 5, invite: a viewer sees the child but has no Log session
 
   await expect(caregiverPage.getByRole("heading", { name: "Robin", exact: true })).toBeVisible();
   await expect(getButton(caregiverPage, /log session/i)).toHaveCount(0);
+  await expect(getButton(caregiverPage, /Your access/)).toContainText("Can only read.");
+  await expectAccessible(caregiverPage, "child-home-viewer");
 });
 
 test("the mail's link survives signing up, and needs no confirmation code", async ({ server, openApp }) => {

@@ -56,7 +56,7 @@ test("a pack of chosen areas says nothing about the others", async ({ server, op
   await logGoalValue(owner, speechGoal, 50, getInstantDaysAgo(4));
   await logGoalValue(owner, goal, 50, getInstantDaysAgo(2), { nextSteps: "Use larger blocks." });
   const page = await openApp(owner);
-  await openChild(page, child.firstName, "Review");
+  await openChild(page, child.firstName, "Review pack");
 
   await chooseOption(page, "Only some areas");
   await expect(getButton(page, "Share as text")).toBeDisabled();
@@ -70,7 +70,7 @@ test("a pack of chosen areas says nothing about the others", async ({ server, op
 test("going back asks before discarding the family's words", async ({ server, openApp }) => {
   const { owner, child } = await createFamily(server);
   const page = await openApp(owner);
-  await openChild(page, child.firstName, "Review");
+  await openChild(page, child.firstName, "Review pack");
   await getInput(page, STATEMENT_LABEL).fill("Mornings are calmer.");
 
   await goBack(page);

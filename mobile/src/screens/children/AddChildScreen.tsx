@@ -1,17 +1,20 @@
 import { newChildSchema, type NewChild } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { RequestError } from "../../api/requestError";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
+import { useDevice } from "../../device/DeviceContext";
 import { getDeviceTimeZone } from "../../format/dates";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { ScreenProps } from "../../navigation/routes";
-import { ConfirmEmailSheet } from "../auth/ConfirmEmailSheet";
+import { ConfirmEmailSheet, isEmailUnconfirmedError } from "../auth/ConfirmEmailSheet";
 import { ChildFields } from "./ChildFields";
 
 export function AddChildScreen({ navigation }: ScreenProps<"AddChild">): ReactNode {
+  const { crypto } = useDevice();
+  // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
+  const [childId] = useState(() => crypto.generateUuid());
   const createChild = useEndpointMutation(null, "createChild");
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
   const { form, submission } = useSchemaForm(
@@ -21,13 +24,13 @@ export function AddChildScreen({ navigation }: ScreenProps<"AddChild">): ReactNo
   );
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
-  async function saveChild(body: NewChild): Promise<void> {
+  async function saveChild(values: NewChild): Promise<void> {
     try {
-      const { child } = await createChild.mutateAsync({ body });
+      const { child } = await createChild.mutateAsync({ body: { ...values, id: childId } });
       disableGuard();
       navigation.replace("ChildHome", { childId: child.id });
     } catch (error) {
-      if (!(error instanceof RequestError && error.code === "email-unconfirmed")) throw error;
+      if (!isEmailUnconfirmedError(error)) throw error;
       setIsConfirmingEmail(true);
     }
   }

@@ -5,7 +5,9 @@ import { Icon } from "../../components/Icon";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
+import { describeFamily } from "../../format/childNames";
 import { formatDay } from "../../format/dates";
+import { DraftTag } from "../unsent/DraftTag";
 
 export function ChildCard({ child, onPress }: { child: Child; onPress(): void }): ReactNode {
   return (
@@ -16,7 +18,7 @@ export function ChildCard({ child, onPress }: { child: Child; onPress(): void })
           <AppText variant="subheading">{child.firstName}</AppText>
           {child.membership.role !== "owner" && (
             <AppText variant="small" tone="neutral">
-              Family: {child.ownerName}
+              {describeFamily(child.ownerName)}
             </AppText>
           )}
           <AppText variant="small" tone="neutral">
@@ -24,6 +26,7 @@ export function ChildCard({ child, onPress }: { child: Child; onPress(): void })
               ? `Last session: ${formatDay(child.lastSessionAt, child.timeZone)}`
               : "No sessions yet"}
           </AppText>
+          <DraftTag childId={child.id} />
         </Column>
         <Icon name="chevron-forward" size={18} />
       </Row>

@@ -1,3 +1,4 @@
+import type { Child } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
@@ -7,12 +8,16 @@ import { Panel, RowGroup } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { ShortcutTile, TileRow } from "../../components/Tiles";
+import { describeFamily } from "../../format/childNames";
 import { formatDate } from "../../format/dates";
+import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useHome } from "../../hooks/useHome";
 import type { ScreenProps } from "../../navigation/routes";
+import { describeAccess } from "../circle/accessText";
+import { DraftTag } from "../unsent/DraftTag";
 import { GettingStarted } from "./GettingStarted";
 import { HomeMetrics } from "./HomeMetrics";
 import { LatestPostSection } from "./LatestPostSection";
@@ -25,14 +30,20 @@ const SHORTCUTS = [
   { route: "Progress", label: "Progress", icon: "trending-up-outline", tone: "teal" },
   { route: "Board", label: "Board", icon: "chatbubbles-outline", tone: "violet" },
   { route: "Circle", label: "Circle", icon: "people-outline", tone: "pink" },
-  { route: "ReviewPack", label: "Review", icon: "print-outline", tone: "orange" },
+  { route: "ReviewPack", label: "Review pack", icon: "print-outline", tone: "orange" },
 ] as const;
+
+function describeChild({ dob, membership, ownerName }: Child): string {
+  const lines = [dob && `Born ${formatDate(dob)}`, membership.role !== "owner" && describeFamily(ownerName)];
+  return lines.filter(Boolean).join("\n");
+}
 
 export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): ReactNode {
   const child = useCurrentChild();
   const params = { childId: child.id };
   const canLog = usePermission("logSession");
   const isOwner = usePermission("manageCircle");
+  const areas = useCareAreas();
   const refreshData = useRefresh(child.id);
   const homeQuery = useHome(child.id);
   const goalsQuery = useGoals(child.id);
@@ -43,10 +54,11 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
     <Page
       title={child.firstName}
       titleIcon={<InitialsAvatar id={child.id} name={child.firstName} size={56} />}
-      subtitle={child.dob ? `Born ${formatDate(child.dob)}` : undefined}
+      subtitle={describeChild(child)}
       addAction={canLog && { label: "Log session", onPress: () => navigation.navigate("LogSession", params) }}
       onRefresh={refreshData}
     >
+      <DraftTag childId={child.id} />
       {goals && <GettingStarted goals={goals} />}
       <HomeMetrics home={home} goals={goals} />
       <TileRow>
@@ -72,6 +84,14 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
       ) : null}
       <Section title="The record">
         <RowGroup>
+          {!isOwner && (
+            <ItemRow
+              icon="key-outline"
+              title="Your access"
+              subtitle={describeAccess(child.membership.access, child.membership.areaScope, areas)}
+              onPress={() => navigation.navigate("Circle", params)}
+            />
+          )}
           {isOwner && (
             <ItemRow
               icon="create-outline"

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
+import { REMOVED_POST_TEXT } from "../board/QuotedPost";
 import { AuthorLine } from "./AuthorLine";
 
 export function LatestPostSection({ post, onPress }: { post: Post | null; onPress(): void }): ReactNode {
@@ -14,9 +15,7 @@ export function LatestPostSection({ post, onPress }: { post: Post | null; onPres
           <AppText numberOfLines={3}>{post.body}</AppText>
         ) : (
           <AppText tone="neutral">
-            {post
-              ? "This post was removed."
-              : "No posts yet. The board keeps everyone up to date between visits."}
+            {post ? REMOVED_POST_TEXT : "No posts yet. The board keeps everyone up to date between visits."}
           </AppText>
         )}
       </Panel>

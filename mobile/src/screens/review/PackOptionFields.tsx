@@ -66,7 +66,7 @@ export function PackOptionFields({ options, errors, onChange }: PackOptionFields
       />
       <LabeledInput
         label="In the family's words (optional)"
-        hint="This opens the pack. It isn't saved, so print or share before you leave."
+        hint="This comes first in the pack. It isn't saved, so print or share before you leave."
         placeholder="What is going well, and what would help?"
         multiline
         value={options.statement}
