@@ -14,7 +14,7 @@ interface WeekdaysFieldProps {
   onChange(weekdays: number[]): void;
 }
 
-/** Round toggles of constant width. Chips widen when ticked, which would move the next day from under the thumb. */
+/** Round toggles of constant width. Chips widen when ticked, which would shift the adjacent touch targets. */
 export function WeekdaysField({ value, onChange }: WeekdaysFieldProps): ReactNode {
   const palette = usePalette();
   const [error, setError] = useState<string>();
@@ -62,7 +62,7 @@ export function WeekdaysField({ value, onChange }: WeekdaysFieldProps): ReactNod
 
 const styles = StyleSheet.create({
   // Extends into the card's padding, so that seven 44-point targets fit on a 360-point screen.
-  row: { justifyContent: "space-between", maxWidth: 400, marginHorizontal: -SPACE.sm, rowGap: SPACE.sm },
+  row: { marginRight: -SPACE.lg },
   target: { padding: 2 },
   circle: {
     flexGrow: 1,
