@@ -6,6 +6,7 @@ import type { ComponentType, ReactNode } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AccountProvider } from "./src/auth/AccountProvider";
 import { PendingLinkProvider } from "./src/auth/PendingLinkProvider";
+import { ErrorBoundary } from "./src/components/ErrorBoundary";
 import { DeviceContext } from "./src/device/DeviceContext";
 import type { Device } from "./src/device/types";
 import { AppNavigation } from "./src/navigation/AppNavigation";
@@ -22,18 +23,21 @@ export function createApp(device: Device): ComponentType {
     const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
     if (!areFontsLoaded && !fontError) return null;
 
+    // The first native view hides the splash screen, so none is mounted above AccountProvider.
     return (
       <DeviceContext value={device}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StatusBar style="auto" />
-          <PaletteProvider>
-            <PendingLinkProvider>
-              <AccountProvider>
-                <AppNavigation />
-              </AccountProvider>
-            </PendingLinkProvider>
-          </PaletteProvider>
-        </SafeAreaProvider>
+        <AccountProvider>
+          <PendingLinkProvider>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar style="auto" />
+              <PaletteProvider>
+                <ErrorBoundary>
+                  <AppNavigation />
+                </ErrorBoundary>
+              </PaletteProvider>
+            </SafeAreaProvider>
+          </PendingLinkProvider>
+        </AccountProvider>
       </DeviceContext>
     );
   };

@@ -1,7 +1,16 @@
 import { parseAppLink, type AppLinkKind } from "@inchstones/core";
-import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from "react";
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactNode,
+} from "react";
 import { useDevice } from "../device/DeviceContext";
 import { useRequiredContext } from "../useRequiredContext";
+import { useAccount } from "./AccountProvider";
 
 /** An invite code is stored, because the app may be closed while its recipient signs up. */
 const INVITE_CODE_KEY = "pendingInviteCode";
@@ -20,18 +29,22 @@ export function usePendingLinks(): PendingLinks {
 
 export function PendingLinkProvider({ children }: { children: ReactNode }): ReactNode {
   const { secrets, subscribeToLinks } = useDevice();
+  const { credentials } = useAccount();
   const [codes, setCodes] = useState<PendingLinks["codes"]>({});
+
+  const handleLink = useEffectEvent((url: string) => {
+    const link = parseAppLink(url);
+    // A sign-in code that was kept until sign-out would then sign the user back in.
+    if (!link || (link.kind === "sign-in" && credentials)) return;
+    if (link.kind === "invite" && !credentials) void secrets.setItem(INVITE_CODE_KEY, link.code);
+    setCodes((current) => ({ ...current, [link.kind]: link.code }));
+  });
 
   useEffect(() => {
     void secrets
       .getItem(INVITE_CODE_KEY)
       .then((invite) => invite && setCodes((current) => ({ invite, ...current })));
-    return subscribeToLinks((url) => {
-      const link = parseAppLink(url);
-      if (!link) return;
-      if (link.kind === "invite") void secrets.setItem(INVITE_CODE_KEY, link.code);
-      setCodes((current) => ({ ...current, [link.kind]: link.code }));
-    });
+    return subscribeToLinks((url) => handleLink(url));
   }, [secrets, subscribeToLinks]);
 
   const clearCode = useCallback(
