@@ -1,5 +1,6 @@
 import { useMemo } from "react";
-import { findCachedChild } from "../offline/cache/cachedQueries";
+import { getDistinctChildName } from "../format/childNames";
+import { getCachedChildren } from "../offline/cache/cachedQueries";
 import { buildDraftId, type Draft } from "../offline/drafts";
 import { useOfflineStore } from "../offline/useOfflineStore";
 
@@ -23,7 +24,8 @@ export function useDraftStore(): DraftStore {
       saveDraft(draft) {
         const id = buildDraftId(draft.childId, draft.sessionId);
         const childName =
-          findCachedChild(queryClient, draft.childId)?.firstName ?? drafts.getRecord(id)?.childName;
+          getDistinctChildName(getCachedChildren(queryClient), draft.childId) ??
+          drafts.getRecord(id)?.childName;
         return drafts.saveRecord(id, { ...draft, childName, savedAt: clock.getTime().toISOString() });
       },
     }),

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
+import { renderInErrorBoundary } from "../components/ErrorBoundary";
 import { AccountScreen } from "../screens/account/AccountScreen";
 import { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
 import { EditProfileScreen } from "../screens/account/EditProfileScreen";
@@ -12,7 +13,7 @@ const Stack = createNativeStackNavigator<AppRoutes>();
 
 export function AccountStack(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()}>
+    <Stack.Navigator screenLayout={renderInErrorBoundary} screenOptions={useStackOptions()}>
       <Stack.Screen name="Account" component={AccountScreen} options={{ headerShown: false }} />
       <Stack.Screen name="Profile" component={EditProfileScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />

@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
+import { ErrorBoundary } from "../components/ErrorBoundary";
+import { getDistinctChildName } from "../format/childNames";
 import { useChildren } from "../hooks/useChildren";
 import { BoardScreen } from "../screens/board/BoardScreen";
 import { AddChildScreen } from "../screens/children/AddChildScreen";
@@ -42,11 +44,12 @@ export function ChildrenStack(): ReactNode {
     <Stack.Navigator
       screenOptions={({ route }) => ({
         ...stackOptions,
-        title: data?.children.find(({ id }) => id === getChildId(route))?.firstName ?? "",
+        title: getDistinctChildName(data?.children ?? [], getChildId(route)) ?? "",
       })}
       screenLayout={({ route, children }) => {
         const childId = getChildId(route);
-        return childId ? <ChildBoundary childId={childId}>{children}</ChildBoundary> : children;
+        const screen = <ErrorBoundary>{children}</ErrorBoundary>;
+        return childId ? <ChildBoundary childId={childId}>{screen}</ChildBoundary> : screen;
       }}
     >
       <Stack.Screen name="Children" component={ChildrenScreen} options={{ headerShown: false }} />

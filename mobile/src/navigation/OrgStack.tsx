@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, type ReactNode } from "react";
+import { renderInErrorBoundary } from "../components/ErrorBoundary";
 import { CurrentOrgContext, useAdminOrgs } from "../hooks/useOrgs";
 import { AssignmentsScreen } from "../screens/org/AssignmentsScreen";
 import { ChildAssignmentsScreen } from "../screens/org/ChildAssignmentsScreen";
@@ -32,7 +33,10 @@ export function OrgStack({ navigation, route }: BottomTabScreenProps<TabRoutes, 
   if (!org) return null;
   return (
     <CurrentOrgContext value={org}>
-      <Stack.Navigator screenOptions={{ ...stackOptions, title: org.name }}>
+      <Stack.Navigator
+        screenLayout={renderInErrorBoundary}
+        screenOptions={{ ...stackOptions, title: org.name }}
+      >
         <Stack.Screen name="OrgHome" component={OrgHomeScreen} options={{ headerShown: false }} />
         {/* A change of `navigationKey` closes the screens that were open for the previous organisation. */}
         <Stack.Group navigationKey={org.id}>

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { Platform, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { renderInErrorBoundary } from "../components/ErrorBoundary";
 import { Icon } from "../components/Icon";
 import { useIsOrgAdmin } from "../hooks/useOrgs";
 import { ReminderScheduler } from "../notifications/ReminderScheduler";
@@ -10,6 +12,8 @@ import { AccountStack } from "./AccountStack";
 import { ChildrenStack } from "./ChildrenStack";
 import { OrgStack } from "./OrgStack";
 import type { TabRoutes } from "./routes";
+
+const LABEL_LINE_HEIGHT = 16;
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -30,6 +34,9 @@ export function SignedInTabs(): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isOrgAdmin = useIsOrgAdmin();
+  // iOS does not scale tab labels; it magnifies them on a long press.
+  const { fontScale } = useWindowDimensions();
+  const extraLabelHeight = Platform.OS === "ios" ? 0 : LABEL_LINE_HEIGHT * (fontScale - 1);
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
     tabBarInactiveTintColor: palette.tones.neutral.solid,
@@ -38,17 +45,17 @@ export function SignedInTabs(): ReactNode {
       fontFamily: FONT_FAMILIES.semiBold,
       fontWeight: "normal",
       fontSize: 12,
-      lineHeight: 16,
+      lineHeight: LABEL_LINE_HEIGHT,
       // Uses the tab's padding, so that "Organisation" fits on a narrow phone.
       marginHorizontal: -4,
       maxWidth: "120%",
     },
-    tabBarStyle: { height: SIZES.largeControl + insets.bottom },
+    tabBarStyle: { height: SIZES.largeControl + extraLabelHeight + insets.bottom },
   };
 
   return (
     <>
-      <Tabs.Navigator screenOptions={screenOptions}>
+      <Tabs.Navigator screenLayout={renderInErrorBoundary} screenOptions={screenOptions}>
         <Tabs.Screen
           name="ChildrenTab"
           component={ChildrenStack}

@@ -1,4 +1,4 @@
-import type { LocationType } from "@inchstones/core";
+import type { GoalStatus, LocationType } from "@inchstones/core";
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -19,7 +19,7 @@ export type ChildrenRoutes = {
   Unsent: undefined;
   EditChild: ChildParams;
   ChildHome: ChildParams;
-  Goals: ChildParams;
+  Goals: ChildParams & { status?: GoalStatus };
   GoalEditor: ChildParams & { goalId?: string };
   GoalDetail: ChildParams & { goalId: string };
   /** `sessionId` edits that session. `goalIds` and `locationType` preset a new one. */

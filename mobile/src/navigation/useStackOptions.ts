@@ -1,6 +1,8 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
+import { createElement } from "react";
 import { useReducedMotion } from "../components/useReducedMotion";
-import { FONT_FAMILIES, usePalette } from "../theme";
+import { usePalette } from "../theme";
+import { NavigationBarTitle } from "./NavigationBarTitle";
 
 /** The navigation bar holds only Back and the child's name; each page draws its own large title. */
 export function useStackOptions(): NativeStackNavigationOptions {
@@ -13,6 +15,6 @@ export function useStackOptions(): NativeStackNavigationOptions {
     headerStyle: { backgroundColor: palette.page },
     headerTintColor: palette.tones.accent.solid,
     headerTitleAlign: "center",
-    headerTitleStyle: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 18, color: palette.text },
+    headerTitle: ({ children }) => createElement(NavigationBarTitle, { title: children }),
   };
 }
