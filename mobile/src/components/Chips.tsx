@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
     borderWidth: 1,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

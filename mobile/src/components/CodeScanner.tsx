@@ -4,7 +4,7 @@ import { ActionButton } from "./ActionButton";
 import { FieldMessage } from "./form/Field";
 import { StatusMessage } from "./StatusMessage";
 
-export interface CodeScannerProps {
+interface CodeScannerProps {
   hint: string;
   /** Returns the code in the scanned `text`, or undefined for any other QR code. */
   parseCode(text: string): string | undefined;

@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { SIZES, SPACE, type IconName, type ToneName } from "../theme";
 import { AppText } from "./AppText";
 import { Icon, IconTile } from "./Icon";
-import { Column } from "./Layout";
+import { Column, Row } from "./Layout";
 import { Touchable } from "./Touchable";
+import { useIsStackedLayout } from "./useIsStackedLayout";
 
 interface ItemRowProps {
   title: string;
@@ -31,6 +32,7 @@ export function ItemRow({
   children,
   onPress,
 }: ItemRowProps): ReactNode {
+  const isStacked = useIsStackedLayout();
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
@@ -44,8 +46,9 @@ export function ItemRow({
           </AppText>
         ) : null}
         {children}
+        {isStacked && trailing ? <Row>{trailing}</Row> : null}
       </Column>
-      {trailing}
+      {!isStacked && trailing}
     </>
   );
 

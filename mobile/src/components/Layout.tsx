@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { SPACE } from "../theme";
 
@@ -6,6 +6,7 @@ interface LayoutProps extends ViewProps {
   gap?: keyof typeof SPACE | "none";
   /** Takes the remaining space of its parent. */
   fill?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({ gap = "md", fill, style, ...props }: LayoutProps): ReactNode {

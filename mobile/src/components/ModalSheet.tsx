@@ -1,11 +1,14 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, useState, type ReactNode } from "react";
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, SIZES, SPACE, usePalette } from "../theme";
 import { AppText } from "./AppText";
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { Row } from "./Layout";
 import { useReducedMotion } from "./useReducedMotion";
+
+const FADE_DURATION_MS = 200;
 
 interface ModalSheetProps {
   title: string;
@@ -13,11 +16,28 @@ interface ModalSheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet, open while it is mounted. iOS presents a second sheet only from inside the first. */
+function Backdrop({ onPress }: { onPress(): void }): ReactNode {
+  const backgroundColor = usePalette().backdrop;
+  const isMotionReduced = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
+  useEffect(() => {
+    Animated.timing(opacity, { toValue: 1, duration: FADE_DURATION_MS, useNativeDriver: true }).start();
+  }, [opacity]);
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor, opacity }]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
+    </Animated.View>
+  );
+}
+
+/**
+ * A bottom sheet, open while it is mounted. iOS presents a second sheet only from inside the first.
+ * It also drops a presentation that starts during another's dismissal, so the Modal itself is not animated.
+ */
 export function ModalSheet({ title, onClose, children }: ModalSheetProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const animationType = useReducedMotion() ? "none" : "fade";
 
   return (
     <Modal
@@ -25,24 +45,32 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={animationType}
+      animationType="none"
+      supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { backgroundColor: palette.backdrop, paddingTop: insets.top + SPACE.xl }]}
+        style={[styles.container, { paddingTop: insets.top + SPACE.xl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { backgroundColor: palette.card, paddingBottom: insets.bottom }]}>
+        <Backdrop onPress={onClose} />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { backgroundColor: palette.card, paddingBottom: insets.bottom }]}
+        >
           <Row style={styles.header}>
             <AppText role="heading" variant="subheading" style={styles.title}>
               {title}
             </AppText>
             <IconButton label="Close" icon="close" tone="neutral" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FormScrollView
+            focusable
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
-          </ScrollView>
+          </FormScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -50,7 +78,7 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, justifyContent: "flex-end", alignItems: "center" },
+  container: { flex: 1, justifyContent: "flex-end", alignItems: "center" },
   sheet: {
     flexShrink: 1,
     width: "100%",

@@ -2,16 +2,18 @@ import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import {
   FlatList,
   RefreshControl,
-  ScrollView,
   StyleSheet,
   type FlatListProps,
+  type ScrollView,
   type ScrollViewProps,
 } from "react-native";
 import { SIZES, SPACE } from "../theme";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
+import { FormScrollView } from "./FormScrollView";
 import { Column, Row } from "./Layout";
 import { PageFrame, type PageFrameProps } from "./PageFrame";
+import { useIsStackedLayout } from "./useIsStackedLayout";
 
 const MAX_LARGE_TITLE_LENGTH = 36;
 
@@ -27,6 +29,7 @@ interface PageProps extends PageFrameProps {
 }
 
 function PageTitle({ title, titleIcon, subtitle, titleAction }: PageProps): ReactNode {
+  const isStacked = useIsStackedLayout();
   if (!title) return null;
   return (
     <Row gap="md">
@@ -36,8 +39,9 @@ function PageTitle({ title, titleIcon, subtitle, titleAction }: PageProps): Reac
           {title}
         </AppText>
         {subtitle ? <AppText tone="neutral">{subtitle}</AppText> : null}
+        {isStacked && titleAction ? <Row>{titleAction}</Row> : null}
       </Column>
-      {titleAction}
+      {!isStacked && titleAction}
     </Row>
   );
 }
@@ -52,6 +56,8 @@ function useScrollProps({ onRefresh, addAction }: PageProps): ScrollViewProps {
   }
 
   return {
+    // A hardware keyboard can then scroll a page that has no control.
+    focusable: true,
     keyboardShouldPersistTaps: "handled",
     keyboardDismissMode: "interactive",
     contentContainerStyle: [styles.content, addAction && styles.addButtonClearance],
@@ -63,10 +69,10 @@ function useScrollProps({ onRefresh, addAction }: PageProps): ScrollViewProps {
 export function Page(props: PageProps & { scrollRef?: Ref<ScrollView> }): ReactNode {
   return (
     <PageFrame {...props}>
-      <ScrollView ref={props.scrollRef} {...useScrollProps(props)}>
+      <FormScrollView ref={props.scrollRef} {...useScrollProps(props)}>
         <PageTitle {...props} />
         {props.children}
-      </ScrollView>
+      </FormScrollView>
     </PageFrame>
   );
 }
@@ -107,6 +113,7 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
         initialNumToRender={8}
         {...props.virtualization}
         onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
         ListHeaderComponent={
           <Column gap="lg">
             <PageTitle {...props} />

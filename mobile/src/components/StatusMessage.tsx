@@ -14,7 +14,7 @@ interface StatusMessageProps {
   children?: ReactNode;
 }
 
-/** Takes the place of content that is empty or unavailable. */
+/** Replaces content that is empty or unavailable. */
 export function StatusMessage({ icon, title, message, tone, children }: StatusMessageProps): ReactNode {
   return (
     <Column style={styles.container}>
@@ -36,7 +36,9 @@ export function Spinner(): ReactNode {
   const palette = usePalette();
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      // ActivityIndicator does not map `aria-label` to its native view.
+      accessible
+      accessibilityLabel="Loading"
       size="large"
       color={palette.tones.accent.solid}
       style={styles.container}

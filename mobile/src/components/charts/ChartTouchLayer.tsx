@@ -11,7 +11,7 @@ interface ChartTouchLayerProps {
   onPressPoint(sessionId: string): void;
 }
 
-/** Gives a touch to the nearest point within a thumb's reach, since targets of their own would overlap. */
+/** Maps a touch to the nearest point within TOUCH_RADIUS, since one target per point would overlap. */
 export function ChartTouchLayer({ points, color, onPressPoint }: ChartTouchLayerProps): ReactNode {
   const [pressedPoint, setPressedPoint] = useState<ChartPoint>();
 

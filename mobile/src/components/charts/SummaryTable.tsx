@@ -4,6 +4,7 @@ import { SPACE, usePalette } from "../../theme";
 import { AppText } from "../AppText";
 import { Row } from "../Layout";
 import { Panel } from "../Panel";
+import { useIsStackedLayout } from "../useIsStackedLayout";
 import { describeTableRow, type Table } from "./table";
 
 /** Longer text wraps. */
@@ -20,24 +21,27 @@ function listColumnStyles({ labelHeading, valueHeadings, rows }: Table): { flex:
 
 export function SummaryTable({ table }: { table: Table }): ReactNode {
   const palette = usePalette();
+  const isStacked = useIsStackedLayout();
   const [labelStyle, ...valueStyles] = listColumnStyles(table);
   return (
     <Panel style={styles.table}>
-      <Row aria-hidden gap="xs" style={styles.headings}>
-        <AppText variant="small" tone="neutral" style={labelStyle}>
-          {table.labelHeading}
-        </AppText>
-        {table.valueHeadings.map((heading, columnIndex) => (
-          <AppText
-            key={heading}
-            variant="small"
-            tone="neutral"
-            style={[styles.value, valueStyles[columnIndex]]}
-          >
-            {heading}
+      {!isStacked && (
+        <Row aria-hidden gap="xs" style={styles.headings}>
+          <AppText variant="small" tone="neutral" style={labelStyle}>
+            {table.labelHeading}
           </AppText>
-        ))}
-      </Row>
+          {table.valueHeadings.map((heading, columnIndex) => (
+            <AppText
+              key={heading}
+              variant="small"
+              tone="neutral"
+              style={[styles.value, valueStyles[columnIndex]]}
+            >
+              {heading}
+            </AppText>
+          ))}
+        </Row>
+      )}
       {table.rows.map((row, rowIndex) => (
         <Row
           key={rowIndex}
@@ -45,9 +49,14 @@ export function SummaryTable({ table }: { table: Table }): ReactNode {
           role="group"
           aria-label={describeTableRow(row, table.valueHeadings)}
           gap="xs"
-          style={[styles.row, { borderColor: palette.hairline }]}
+          style={[
+            styles.row,
+            isStacked && styles.stackedRow,
+            (!isStacked || rowIndex > 0) && styles.divider,
+            { borderColor: palette.hairline },
+          ]}
         >
-          <View style={labelStyle}>
+          <View style={!isStacked && labelStyle}>
             <AppText variant="smallLabel">{row.label}</AppText>
             {row.detail ? (
               <AppText variant="small" tone="neutral">
@@ -56,7 +65,12 @@ export function SummaryTable({ table }: { table: Table }): ReactNode {
             ) : null}
           </View>
           {row.values.map((value, columnIndex) => (
-            <AppText key={columnIndex} variant="label" style={[styles.value, valueStyles[columnIndex]]}>
+            <AppText
+              key={columnIndex}
+              variant="label"
+              style={!isStacked && [styles.value, valueStyles[columnIndex]]}
+            >
+              {isStacked && <AppText tone="neutral">{table.valueHeadings[columnIndex]}: </AppText>}
               {value}
             </AppText>
           ))}
@@ -69,6 +83,8 @@ export function SummaryTable({ table }: { table: Table }): ReactNode {
 const styles = StyleSheet.create({
   table: { gap: 0, paddingVertical: SPACE.xs, paddingHorizontal: SPACE.md },
   headings: { alignItems: "flex-end", paddingVertical: SPACE.sm },
-  row: { borderTopWidth: 1, paddingVertical: SPACE.sm },
+  row: { paddingVertical: SPACE.sm },
+  divider: { borderTopWidth: 1 },
+  stackedRow: { flexDirection: "column", alignItems: "stretch" },
   value: { textAlign: "right" },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { FONT_FAMILIES, RADII, SIZES, SPACE, usePalette, type IconName } from "../../theme";
 import { AppText } from "../AppText";
+import { useScrollIntoView } from "../FormScrollView";
 import { Icon } from "../Icon";
 import { Row } from "../Layout";
 import { Field, type FieldProps } from "./Field";
@@ -30,11 +31,13 @@ export function InputBox({
 }: InputProps): ReactNode {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
-  const restingColor = isFocused ? palette.tones.accent.solid : palette.controlBorder;
-  const borderColor = error ? palette.tones.danger.solid : restingColor;
+  const scrollIntoViewProps = useScrollIntoView(isFocused);
+  const validBorderColor = isFocused ? palette.tones.accent.solid : palette.controlBorder;
+  const borderColor = error ? palette.tones.danger.solid : validBorderColor;
 
   return (
     <Row
+      {...scrollIntoViewProps}
       style={[
         styles.box,
         !trailing && styles.endPadding,
@@ -105,6 +108,8 @@ const styles = StyleSheet.create({
   },
   multiline: {
     minHeight: 2 * SIZES.control,
+    // Longer text scrolls inside the box, which therefore fits above the keyboard on a small phone.
+    maxHeight: 4 * SIZES.control,
     paddingTop: SPACE.md,
     paddingBottom: SPACE.md,
     textAlignVertical: "top",
