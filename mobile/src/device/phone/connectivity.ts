@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 import type { Unsubscribe } from "../types";
 
 // Unless it is configured before the first subscription, NetInfo polls a third-party host on iOS.
@@ -6,5 +7,13 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export function subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe {
   // `isConnected` is null while it is unknown, and a request is then worth trying.
-  return NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+  const unsubscribe = NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+  // iOS reports no network change to an app in the background.
+  const subscription = AppState.addEventListener("change", (state) => {
+    if (state === "active") void NetInfo.refresh();
+  });
+  return () => {
+    unsubscribe();
+    subscription.remove();
+  };
 }
