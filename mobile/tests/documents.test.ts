@@ -68,7 +68,7 @@ test("on iOS the file is deleted when the share sheet closes", async () => {
   expect(mockFiles.size).toBe(0);
 });
 
-test("on Android the file outlives the chooser and is deleted after a delay", async () => {
+test("on Android the file remains after the chooser closes and is deleted after a delay", async () => {
   jest.useFakeTimers();
   jest.replaceProperty(Platform, "OS", "android");
 

@@ -42,7 +42,7 @@ function hasSequenceGap(posts: Post[]): boolean {
   return posts.some((post, index) => post.sequenceNumber !== newestSequenceNumber - index);
 }
 
-/** Keeps the cached timeline and pins of one board in step with the server. */
+/** Keeps the cached timeline and pins of one board in sync with the server. */
 export interface BoardCache {
   applyPost(post: Post): Promise<void>;
   applyPinChange(post: Post): Promise<void>;

@@ -33,7 +33,7 @@ function parseEvent(message: string): BoardEvent | undefined {
   }
 }
 
-/** Keeps a socket to a child's board open. Returns a function that closes it for good. */
+/** Keeps a socket to a child's board open. Returns a function that closes it and stops reconnecting. */
 export function connectToBoard(options: BoardConnectionOptions): () => void {
   const { apiUrl, openSocket, childId, token, onConnect, onDisconnect, onEvent } = options;
   const url = `${apiUrl.replace(/^http/, "ws")}${BOARD_SOCKET.path}?childId=${childId}`;

@@ -2,7 +2,7 @@ import type { Credentials } from "@inchstones/core";
 import type { Device } from "../device/types";
 
 const CREDENTIALS_KEY = "credentials";
-/** The iOS keychain outlives an uninstall and AsyncStorage does not, so credentials count only with this key. */
+/** An uninstall clears AsyncStorage but not the iOS keychain, so credentials are valid only with this key. */
 const INSTALLATION_KEY = "hasSignedIn";
 
 type CredentialDevice = Pick<Device, "storage" | "secrets">;

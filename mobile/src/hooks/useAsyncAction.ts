@@ -8,7 +8,7 @@ export function useAsyncAction(action: () => Promise<unknown>): Submission & { h
     status: "idle",
   });
 
-  async function submit(): Promise<void> {
+  async function runAction(): Promise<void> {
     setState({ status: "running" });
     try {
       await action();
@@ -19,7 +19,7 @@ export function useAsyncAction(action: () => Promise<unknown>): Submission & { h
   }
 
   return {
-    submit,
+    submit: runAction,
     isSubmitting: state.status === "running",
     hasSucceeded: state.status === "succeeded",
     errorMessage: state.errorMessage,

@@ -34,7 +34,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     if (fieldErrors.length === 0) form.setError("root", { message: getErrorMessage(error) });
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     await form.handleSubmit((values) => onSubmit(values).catch(showError))();
@@ -43,5 +43,8 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
 
   const { errors, isSubmitting } = form.formState;
   const hasFieldErrors = Object.keys(errors).some((field) => field !== "root");
-  return { form, submission: { submit, isSubmitting, hasFieldErrors, errorMessage: errors.root?.message } };
+  return {
+    form,
+    submission: { submit: submitForm, isSubmitting, hasFieldErrors, errorMessage: errors.root?.message },
+  };
 }

@@ -7,7 +7,7 @@ import { useDeviceRegistration } from "./useDeviceRegistration";
 import { useReminderTaps } from "./useReminderTaps";
 
 /**
- * Keeps this phone's notifications in step with the account's reminders. It does not cancel them on unmount,
+ * Keeps this phone's notifications in sync with the account's reminders. It does not cancel them on unmount,
  * which also happens when Android destroys the activity; signing out does.
  */
 export function ReminderScheduler(): ReactNode {

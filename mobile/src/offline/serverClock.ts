@@ -28,7 +28,7 @@ export async function loadServerClock(
       const sentAtMs = getDeviceTimeMs();
       return (serverTimeMs) => {
         // The server read its clock between sending and receiving. The offset moves only as far as that
-        // requires, so a slow request cannot spoil an accurate one.
+        // requires, so a slow request does not degrade an accurate offset.
         const minOffsetMs = serverTimeMs - getDeviceTimeMs();
         const maxOffsetMs = serverTimeMs - sentAtMs;
         offsetMs = Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs);

@@ -41,21 +41,21 @@ test("work stored in format version 1 opens", async () => {
 test.each([
   ["truncated", (value: string) => value.slice(0, 40)],
   ["of an unknown format version", (value: string) => value.replace("v1:", "v9:")],
-])("a record that is %s stays in storage and harms no other", async (_name, damageValue) => {
+])("a record that is %s stays in storage and affects no other", async (_name, corruptValue) => {
   const { owner, child } = await createFamily(server);
   const phone = await signInOnNewPhone(owner);
-  const [damaged, intact] = [buildSessionContent(child.id), buildSessionContent(child.id)];
+  const [corrupt, intact] = [buildSessionContent(child.id), buildSessionContent(child.id)];
   onlineManager.setOnline(false);
-  await phone.getQueue().saveSession(damaged);
+  await phone.getQueue().saveSession(corrupt);
   await phone.getQueue().saveSession(intact);
-  const damagedKey = `account/${owner.id}/session/${damaged.id}`;
-  phone.hardware.storage.set(damagedKey, damageValue(phone.hardware.storage.get(damagedKey)!));
+  const corruptKey = `account/${owner.id}/session/${corrupt.id}`;
+  phone.hardware.storage.set(corruptKey, corruptValue(phone.hardware.storage.get(corruptKey)!));
 
   await phone.restartApp();
 
   expect(phone.getQueuedSessions()).toMatchObject([{ revision: intact }]);
-  expect(phone.getQueue().unreadableIds.getValue()).toEqual([damaged.id]);
-  expect(phone.hardware.storage.has(damagedKey)).toBe(true);
+  expect(phone.getQueue().unreadableIds.getValue()).toEqual([corrupt.id]);
+  expect(phone.hardware.storage.has(corruptKey)).toBe(true);
 });
 
 test("a draft that is removed while its write is pending stays removed", async () => {

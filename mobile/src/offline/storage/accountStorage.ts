@@ -2,7 +2,7 @@ import type { Device } from "../../device/types";
 import type { KeyValueStorage } from "../../device/types/storage";
 import { createMutex } from "../mutex";
 
-/** Unsent work outlives app updates: a new format needs a new prefix, and this one must stay readable. */
+/** Unsent work persists across app updates: a new format needs a new prefix, and this one must stay readable. */
 const FORMAT_PREFIX = "v1:";
 
 export type StorageDevice = Pick<Device, "storage" | "secrets" | "crypto">;

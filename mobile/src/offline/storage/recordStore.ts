@@ -6,7 +6,7 @@ import { createObservable, type Observable } from "../observable";
 const WRITE_FAILURE_MESSAGE =
   "This couldn't be saved, because the phone may be full. Free up some space and try again.";
 
-/** JSON records, each under its own storage key so that a damaged one harms no other, mirrored in memory. */
+/** JSON records, each under its own storage key so that a corrupt one affects no other, mirrored in memory. */
 export interface RecordStore<Item> {
   records: Observable<Item[]>;
   /** Ids of the stored records that could not be read. They stay in storage until they are removed. */
