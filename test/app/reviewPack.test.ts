@@ -49,8 +49,12 @@ test("two people with the same name keep their own hours", () => {
   ).tables;
 
   expect(authorTable.rows).toEqual([
-    { label: "Sam", detail: "Clinic 1 h 30 min, Home 45 min", values: ["3", "2 h 15 min"] },
-    { label: "Sam", detail: "Home 1 h", values: ["4", "1 h"] },
+    {
+      label: "Sam",
+      detail: "Clinic 1\u00a0h 30\u00a0min, Home 45\u00a0min",
+      values: ["3", "2\u00a0h 15\u00a0min"],
+    },
+    { label: "Sam", detail: "Home 1\u00a0h", values: ["4", "1\u00a0h"] },
   ]);
 });
 
@@ -61,9 +65,9 @@ test("hours are summed by location and in total", () => {
   ).tables;
 
   expect(locationTable.rows).toEqual([
-    { label: "Clinic", values: ["2", "1 h 30 min"] },
-    { label: "Home", values: ["5", "1 h 45 min"] },
-    { label: "Total", values: ["7", "3 h 15 min"] },
+    { label: "Clinic", values: ["2", "1\u00a0h 30\u00a0min"] },
+    { label: "Home", values: ["5", "1\u00a0h 45\u00a0min"] },
+    { label: "Total", values: ["7", "3\u00a0h 15\u00a0min"] },
   ]);
 });
 
