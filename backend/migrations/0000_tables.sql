@@ -181,8 +181,8 @@ CREATE TABLE "outgoing_mail" (
 --> statement-breakpoint
 CREATE TABLE "posts" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "posts_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"child_id" uuid NOT NULL,
+	"sequence_number" integer NOT NULL,
 	"author_id" uuid,
 	"parent_id" uuid,
 	"pinned" boolean NOT NULL,
@@ -210,7 +210,8 @@ CREATE TABLE "reminders" (
 	"weekdays" smallint[] NOT NULL,
 	"time" text NOT NULL,
 	"time_zone" text NOT NULL,
-	"updated_at" timestamp (3) with time zone NOT NULL,
+	"next_digest_at" timestamp (3) with time zone,
+	"digested_until" timestamp (3) with time zone,
 	CONSTRAINT "reminders_user_id_type_pk" PRIMARY KEY("user_id","type")
 );
 --> statement-breakpoint
@@ -242,6 +243,7 @@ CREATE TABLE "goal_entries" (
 	"position" smallint NOT NULL,
 	"voided" boolean NOT NULL,
 	"trials" jsonb,
+	"author_id" uuid,
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"location_type" "location_type" NOT NULL,
 	"session_voided" boolean NOT NULL,
@@ -265,6 +267,7 @@ CREATE TABLE "sessions" (
 	"location_type" "location_type" NOT NULL,
 	"rating" smallint NOT NULL,
 	"voided" boolean NOT NULL,
+	"has_next_steps" boolean DEFAULT false NOT NULL,
 	"revision_hashes" text[] NOT NULL,
 	"locked_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -307,6 +310,7 @@ ALTER TABLE "retained_deliveries" ADD CONSTRAINT "retained_deliveries_therapist_
 ALTER TABLE "addenda" ADD CONSTRAINT "addenda_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addenda" ADD CONSTRAINT "addenda_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goal_entries" ADD CONSTRAINT "goal_entries_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goal_entries" ADD CONSTRAINT "goal_entries_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goal_entries" ADD CONSTRAINT "goal_entries_goal_fk" FOREIGN KEY ("goal_id","measure_type") REFERENCES "public"."goals"("id","measure_type") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tombstones" ADD CONSTRAINT "session_tombstones_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tombstones" ADD CONSTRAINT "session_tombstones_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -314,6 +318,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_child_id_children_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_events_child_id_id_index" ON "access_events" USING btree ("child_id","id");--> statement-breakpoint
+CREATE INDEX "access_events_actor_id_index" ON "access_events" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "access_events_subject_id_index" ON "access_events" USING btree ("subject_id") WHERE subject_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "access_events_one_open_per_day" ON "access_events" USING btree ("child_id","actor_id","local_date") WHERE type = 'opened';--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "children_owner_id_index" ON "children" USING btree ("owner_id");--> statement-breakpoint
@@ -321,19 +327,25 @@ CREATE INDEX "goals_child_id_index" ON "goals" USING btree ("child_id");--> stat
 CREATE INDEX "invites_child_id_index" ON "invites" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "invites_org_id_index" ON "invites" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "invites_email_hash_index" ON "invites" USING btree ("email_hash");--> statement-breakpoint
+CREATE INDEX "invites_invited_by_index" ON "invites" USING btree ("invited_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_child_id_user_id_index" ON "memberships" USING btree ("child_id","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_one_owner" ON "memberships" USING btree ("child_id") WHERE role = 'owner';--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "assignments_child_id_therapist_id_index" ON "assignments" USING btree ("child_id","therapist_id");--> statement-breakpoint
 CREATE INDEX "org_child_links_child_id_index" ON "org_child_links" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "org_members_user_id_index" ON "org_members" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "posts_child_id_sequence_number_index" ON "posts" USING btree ("child_id","sequence_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "posts_board_order" ON "posts" USING btree ("child_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "posts_pinned" ON "posts" USING btree ("child_id","sequence_number") WHERE pinned;--> statement-breakpoint
+CREATE INDEX "posts_child_id_created_at_index" ON "posts" USING btree ("child_id","created_at");--> statement-breakpoint
 CREATE INDEX "posts_parent_id_index" ON "posts" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reminders_next_digest_at_index" ON "reminders" USING btree ("next_digest_at");--> statement-breakpoint
 CREATE INDEX "retained_deliveries_org_id_started_at_id_index" ON "retained_deliveries" USING btree ("org_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "addenda_session_id_index" ON "addenda" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "goal_entries_progress" ON "goal_entries" USING btree ("goal_id","started_at","session_id","value","location_type","voided","session_voided");--> statement-breakpoint
+CREATE INDEX "goal_entries_by_author" ON "goal_entries" USING btree ("author_id","goal_id","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_tombstones_child_id_index" ON "session_tombstones" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "sessions_child_id_started_at_id_index" ON "sessions" USING btree ("child_id","started_at","id");--> statement-breakpoint
-CREATE INDEX "sessions_child_id_author_id_started_at_id_index" ON "sessions" USING btree ("child_id","author_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_author_id_child_id_started_at_id_index" ON "sessions" USING btree ("author_id","child_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_org_id_started_at_id_index" ON "sessions" USING btree ("org_id","started_at","id") WHERE org_id is not null;

@@ -29,3 +29,12 @@ END $$;
 -- Foreign key actions run at a greater trigger depth, so a purge can still remove its rows.
 CREATE TRIGGER access_events_append_only BEFORE UPDATE OR DELETE ON access_events
   FOR EACH ROW WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION reject_access_event_change();
+--> statement-breakpoint
+-- Locks a session id until the transaction ends, and returns whether it is unused. A volatile function takes a
+-- new snapshot for each statement, so the check sees a session or tombstone that was committed during the wait.
+CREATE FUNCTION claim_session_id(session_id uuid) RETURNS boolean LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_advisory_xact_lock(uuid_hash_extended(session_id, 0));
+  RETURN NOT EXISTS (SELECT FROM sessions WHERE id = session_id)
+    AND NOT EXISTS (SELECT FROM session_tombstones WHERE id = session_id);
+END $$;
