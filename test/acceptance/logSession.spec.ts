@@ -46,7 +46,7 @@ test("a repeat session with three rating goals takes six taps and no typing", as
   await openChild(page, "Robin");
 
   await pressButton(page, "Log session");
-  await expect(getText(page, /45 min · School$/)).toBeVisible();
+  await expect(getText(page, /45\smin · School$/)).toBeVisible();
   await expect(getText(page, "Last: 2 of 5")).toHaveCount(3);
   await expect(getGoalCard(page, "Take turns").getByRole("radio", { checked: true })).toHaveCount(0);
   await chooseRating(page, "Ask for help", "3, Some help");
@@ -136,7 +136,7 @@ test("01:06 on 1 November 2026 in Chicago saves and reads back", async ({ server
   await openChild(page, "Robin", "Log session");
 
   await pickDateTime(page, "Date", "2026-11-01");
-  await pickDateTime(page, "Time", "01:06");
+  await pickDateTime(page, "Start time", "01:06");
   await chooseOption(page, "Before the change");
   await expect(getText(page, "In Robin's time zone, America/Chicago.")).toBeVisible();
   await expect(getText(page, "will lock as soon as it's saved")).toBeVisible();

@@ -1,4 +1,13 @@
-import { addMember, buildEntry, createFamily, createGoal, logSession } from "../support/api";
+import {
+  addMember,
+  buildEntry,
+  createChild,
+  createFamily,
+  createGoal,
+  logSession,
+  readSuccessBody,
+  signUp,
+} from "../support/api";
 import { expectAccessible } from "./support/accessibility";
 import {
   getButton,
@@ -16,6 +25,7 @@ import {
   expectSessionDetail,
   expectStoredSessions,
   getGoalCard,
+  logSessionThroughForm,
   saveSessionForm,
   tallyTrials,
 } from "./support/logSession";
@@ -84,6 +94,90 @@ test("a draft exists from the first change until it is discarded or saved", asyn
   await expectNotesOnReturn("");
 });
 
+test("a draft left overnight with its timer running is flagged, and saves a typed duration", async ({
+  server,
+  openApp,
+}) => {
+  const startedAt = new Date("2026-11-02T15:00:00Z");
+  const nextMorning = new Date("2026-11-03T09:00:00Z");
+  server.clock.setTime(startedAt);
+  const { owner, child } = await createFamily(server);
+  const page = await openApp();
+  await page.clock.setFixedTime(startedAt);
+  await signIn(page, owner);
+  await openChild(page, "Robin", "Log session");
+  await pressButton(page, "Start timer");
+  await chooseRating(page, "Overall", 4);
+  await goBack(page);
+  await expect(getText(page, "Unfinished session")).toBeVisible();
+
+  server.clock.setTime(nextMorning);
+  await page.clock.setFixedTime(nextMorning);
+  await page.reload();
+  await openChild(page, "Robin", "Log session");
+  await expect(getText(page, "This draft is for 2 Nov 2026")).toBeVisible();
+  await pressButton(page, "Save session");
+  await expect(getInput(page, "Duration")).toBeInViewport();
+  await getInput(page, "Duration").fill("45");
+  await pressButton(page, "Save session");
+
+  await expectStoredSessions(owner, child.id, [
+    { startedAt: expect.stringMatching(/^2026-11-02/), durationMin: 45 },
+  ]);
+});
+
+test("a draft keeps its input, and drops its blank goals, when the author's areas are narrowed", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child, goal } = await createFamily(server);
+  await createGoal(owner, child.id, { title: "Thread beads" });
+  const therapist = await addMember(server, owner, child.id);
+  const page = await openApp(therapist);
+  await openChild(page, "Robin", "Log session");
+  await getInput(page, `Value for ${goal.title}`).fill("55");
+  await page.context().setOffline(true);
+
+  await readSuccessBody(
+    owner.patch(`/children/${child.id}/members/${therapist.membershipId}`, { areaScope: ["sensory"] }),
+  );
+  await page.context().setOffline(false);
+
+  await expect(getGoalCard(page, "A goal that you can't see at the moment")).toHaveText([/55 %/]);
+});
+
+test("the form shows a goal's last value from a session that is still unsent", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, goal } = await createFamily(server);
+  const page = await openApp(owner);
+  // The request never gets a response.
+  await page.route("**/sessions/sync", () => {});
+  await openChild(page, "Robin");
+  await logSessionThroughForm(page, { values: { [goal.title]: "50" } });
+  await goBack(page);
+
+  await pressButton(page, "Log session");
+
+  await expect(getGoalCard(page, goal.title)).toContainText("Last: 50%");
+});
+
+test("namesakes have separate drafts, and their forms name the family", async ({ server, openApp }) => {
+  const owner = await signUp(server, { displayName: "Zoë Okafor" });
+  const therapist = await addMember(server, owner, (await createChild(owner)).id);
+  await createChild(therapist);
+  const page = await openApp(therapist);
+  await pressButton(page, /^Robin.*Zoë/);
+  await pressButton(page, "Log session");
+  await expect(page.getByRole("heading", { name: "Robin (Zoë Okafor)" })).toBeVisible();
+  await getInput(page, /^What happened/).fill("Built a tower");
+  await goBack(page);
+  await goBack(page);
+
+  await expect(getButton(page, /Unfinished session/)).toHaveText([/Zoë Okafor/]);
+});
+
 test("a draft that outlives its saved session is not restored", async ({ server, openApp }) => {
   const { owner, child } = await createFamily(server);
   const page = await openApp(owner);
@@ -145,7 +239,10 @@ test("Save tapped three times with the reply dropped gives one session", async (
   await expectStoredSessions(owner, child.id, [{ rating: 4 }]);
 });
 
-test("a full device keeps the form open, and Save works once there is room", async ({ server, openApp }) => {
+test("a full device keeps the form open, and Save works once storage is available", async ({
+  server,
+  openApp,
+}) => {
   const { owner, child } = await createFamily(server);
   const page = await openApp(owner);
   await openChild(page, "Robin", "Log session");

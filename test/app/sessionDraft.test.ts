@@ -3,6 +3,7 @@ import { createDraftFromSession } from "../../mobile/src/screens/logSession/draf
 import { describeDraft } from "../../mobile/src/screens/logSession/draft/describeDraft";
 import { updateGoalEntry } from "../../mobile/src/screens/logSession/draft/entries";
 import { chooseSetup, findLastSetup } from "../../mobile/src/screens/logSession/draft/sessionSetup";
+import { listOrgChoices } from "../../mobile/src/screens/logSession/draft/validateDraft";
 import { buildEntry, buildSession } from "../support/api";
 import { buildDraft, buildGoal, NOW, runValidation } from "./support/sessionDrafts";
 
@@ -14,7 +15,7 @@ describe("the setup of a new session", () => {
   const lastSetup = { goalIds: [secondGoal.id, archivedGoal.id], locationType: "school", durationMin: 50 };
   const sources = { goals, role: "therapist", preset: {}, lastSetup };
 
-  test("repeats the last session's active goals, place and duration", () => {
+  test("repeats the last session's active goals, location and duration", () => {
     expect(chooseSetup(sources)).toEqual({
       goalIds: [secondGoal.id],
       locationType: "school",
@@ -22,7 +23,7 @@ describe("the setup of a new session", () => {
     });
   });
 
-  test("prefers a preset's goals and place", () => {
+  test("prefers a preset's goals and location", () => {
     const preset = { goalIds: [firstGoal.id], locationType: "home" };
     expect(chooseSetup({ ...sources, preset })).toEqual({ ...preset, durationMin: 50 });
   });
@@ -111,6 +112,18 @@ describe("validation", () => {
     ]);
   });
 
+  test("does not credit the remaining organisation after the chosen one has unassigned the author", () => {
+    const [remainingOrg, chosenOrg] = orgChoices;
+    const context = { orgChoices: listOrgChoices([remainingOrg], chosenOrg.id) };
+    expect(runValidation(buildDraft([], { orgId: chosenOrg.id }), [], context).errors).toMatchObject([
+      { field: "orgId" },
+    ]);
+  });
+
+  test("offers no choice to an author with one organisation", () => {
+    expect(listOrgChoices([orgChoices[0]], null)).toEqual([]);
+  });
+
   test("sends the chosen organisation", () => {
     const orgId = orgChoices[1].id;
     expect(runValidation(buildDraft([], { orgId }), [], { orgChoices }).content.orgId).toBe(orgId);
@@ -124,7 +137,7 @@ test("a draft's readable copy holds everything typed, valid or not", () => {
     (entry) => ({ ...entry, value: "1,200", note: "Both hands" }),
   );
   expect(describeDraft(draft, goals, "2 Nov 2026, 15:00").split("\n")).toEqual([
-    "2 Nov 2026, 15:00 · 45 min · Clinic",
+    "2 Nov 2026, 15:00 · 45\u00a0min · Clinic",
     "Stack five blocks: 1,200 %",
     "Both hands",
     "Overall: 4 of 5",

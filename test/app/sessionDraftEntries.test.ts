@@ -82,6 +82,12 @@ describe("count", () => {
     ]);
   });
 
+  test("undo on a fractional count leaves no floating-point error", () => {
+    expect(getSavedEntries(applyUpdates(countGoal, enterValue("2.2"), decrementCount))).toMatchObject([
+      { value: 1.2 },
+    ]);
+  });
+
   test("an explicit zero makes an entry", () => {
     expect(getSavedEntries(applyUpdates(countGoal, enterValue(0)))).toMatchObject([{ value: 0 }]);
   });
@@ -98,7 +104,6 @@ describe("typed values", () => {
 
   test.each([
     ["1,200", "Value could mean 1200 or 1.2. Type the one you mean.", countGoal],
-    ["2.5", "Value must be a whole number from 0 to 100,000.", countGoal],
     ["101", "Value must be a percent from 0 to 100.", percentGoal],
     ["most", "Value must be a number.", percentGoal],
   ])("%j is refused: %s", (text, expectedMessage, goal) => {

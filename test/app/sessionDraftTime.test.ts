@@ -2,6 +2,7 @@ import { MINUTE_MS } from "@inchstones/core";
 import fc from "fast-check";
 import {
   getWallClock,
+  isOnEarlierDay,
   listStartOccurrences,
   setStartDate,
   setStartTime,
@@ -9,6 +10,7 @@ import {
 import {
   getElapsedMs,
   pauseTimer,
+  setDuration,
   startTimer,
   stopTimer,
 } from "../../mobile/src/screens/logSession/draft/timer";
@@ -46,10 +48,18 @@ describe("timer", () => {
     expect(getElapsedMs(startTimerAt(0).timer, getTimeMs(-60))).toBe(0);
   });
 
-  test("a timer left running for over a day is an error on the duration", () => {
-    expect(runValidation(startTimerAt(0), [], { deviceTimeMs: getTimeMs(1441) }).errors).toEqual([
-      { field: "durationMin", message: expect.stringContaining("more than 24 hours") },
-    ]);
+  test.each([241, 18 * 60, 1441])(
+    "a timer left running for %d minutes is an error on the duration",
+    (minute) => {
+      expect(runValidation(startTimerAt(0), [], { deviceTimeMs: getTimeMs(minute) }).errors).toEqual([
+        { field: "durationMin", message: expect.stringContaining("The timer has run for") },
+      ]);
+    },
+  );
+
+  test("a duration typed while it runs replaces the elapsed time", () => {
+    const draft = setDuration(startTimerAt(0), "300", getTimeMs(1000));
+    expect(runValidation(draft, [], { deviceTimeMs: getTimeMs(1001) }).content.durationMin).toBe(300);
   });
 
   test("only the first start sets the session's start", () => {
@@ -116,6 +126,13 @@ describe("start", () => {
 
   test.each(REPEATED_TIME_INSTANTS)("%s offers both occurrences of its time", (startedAt) => {
     expect(listStartOccurrences(startedAt, CHICAGO)).toEqual(REPEATED_TIME_INSTANTS);
+  });
+
+  test.each([
+    ["2026-11-02T05:59:00.000Z", true],
+    ["2026-11-02T06:00:00.000Z", false],
+  ])("%s is on an earlier day in the child's time zone: %s", (startedAt, expected) => {
+    expect(isOnEarlierDay(startedAt, NOW, CHICAGO)).toBe(expected);
   });
 
   test("a time that the clocks skipped moves forward", () => {

@@ -22,7 +22,7 @@ interface CounterButtonProps {
   onPress(): void;
 }
 
-/** Large enough to hit without looking, with haptic feedback in place of a glance. */
+/** A large tap target with haptic feedback, for use without looking at the screen. */
 export function CounterButton({
   figure,
   caption,
@@ -71,10 +71,15 @@ export function CounterReadout({ total, caption, canUndo, onUndo }: CounterReado
   return (
     <Row>
       <Column fill gap="none" aria-live="polite">
-        <AppText variant="heading" tone={canUndo ? undefined : "neutral"} numberOfLines={1}>
+        <AppText
+          variant="heading"
+          tone={canUndo ? undefined : "neutral"}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {total}
         </AppText>
-        <AppText variant="small" tone="neutral" numberOfLines={1}>
+        <AppText variant="small" tone="neutral" numberOfLines={1} adjustsFontSizeToFit>
           {caption}
         </AppText>
       </Column>

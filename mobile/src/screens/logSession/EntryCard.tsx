@@ -1,4 +1,4 @@
-import type { Goal } from "@inchstones/core";
+import { mergeQueuedPoints, type Goal } from "@inchstones/core";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
@@ -13,9 +13,10 @@ import { Panel } from "../../components/Panel";
 import { formatDay } from "../../format/dates";
 import { formatGoalValue } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useQueuedRevisions } from "../../hooks/useSessionQueue";
 import { getAreaStyle, SPACE } from "../../theme";
 import { UNAVAILABLE_GOAL_TITLE } from "../sessions/sessionLabels";
-import { describeEntry, describeValue } from "./draft/describeDraft";
+import { describeValue } from "./draft/describeDraft";
 import type { DraftEntry, UpdateDraft, UpdateEntry } from "./draft/draftSchema";
 import { hasStaleMeasure, isEntryBlank, removeGoal, setValue, updateGoalEntry } from "./draft/entries";
 import { EntryFields } from "./EntryFields";
@@ -29,8 +30,23 @@ interface EntryCardProps {
   updateDraft: UpdateDraft;
 }
 
-const GoalHeading = memo(function GoalHeading({ goal }: Pick<EntryCardProps, "goal">): ReactNode {
+/** The goal's latest value, including the sessions that are still in the queue. */
+function LastValue({ goal }: { goal: Goal }): ReactNode {
   const { timeZone } = useCurrentChild();
+  const revisions = useQueuedRevisions(goal.childId);
+  const point = mergeQueuedPoints(goal.id, goal.latestEntry ? [goal.latestEntry] : [], revisions).at(-1);
+  // If a queued change removes `latestEntry`, the entry before it is unknown until the next sync.
+  const placeholder = goal.latestEntry ? "Last: –" : "Not logged before";
+  return (
+    <AppText variant="small" tone="neutral" numberOfLines={1}>
+      {point
+        ? `Last: ${formatGoalValue(goal, point.value)} · ${formatDay(point.startedAt, timeZone)}`
+        : placeholder}
+    </AppText>
+  );
+}
+
+const GoalHeading = memo(function GoalHeading({ goal }: Pick<EntryCardProps, "goal">): ReactNode {
   const { icon, tone } = getAreaStyle(goal?.areaKey);
   return (
     <Row fill gap="md">
@@ -39,20 +55,14 @@ const GoalHeading = memo(function GoalHeading({ goal }: Pick<EntryCardProps, "go
         <AppText role="heading" variant="label">
           {goal?.title ?? UNAVAILABLE_GOAL_TITLE}
         </AppText>
-        {goal && (
-          <AppText variant="small" tone="neutral" numberOfLines={1}>
-            {goal.latestEntry
-              ? `Last: ${formatGoalValue(goal, goal.latestEntry.value)} · ${formatDay(goal.latestEntry.startedAt, timeZone)}`
-              : "Not logged before"}
-          </AppText>
-        )}
+        {goal && <LastValue goal={goal} />}
       </Column>
     </Row>
   );
 });
 
 function EntryBody({ goal, entry, error, updateDraft }: EntryCardProps): ReactNode {
-  if (!goal) return <AppText selectable>{describeEntry(entry, goal)}</AppText>;
+  if (!goal) return <AppText selectable>{`${describeValue(entry, goal)}\n${entry.note}`.trim()}</AppText>;
 
   const updateEntry: UpdateEntry = (update) => updateDraft((draft) => updateGoalEntry(draft, goal, update));
   if (!hasStaleMeasure(entry, goal))

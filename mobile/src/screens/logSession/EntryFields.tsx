@@ -1,6 +1,6 @@
 import type { Goal } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { InputBox, LabeledInput } from "../../components/form/LabeledInput";
@@ -14,6 +14,9 @@ import { findFractionReadings, hasValue, setValue } from "./draft/entries";
 import { RatingPicker } from "./RatingPicker";
 import { TrialTally } from "./TrialTally";
 
+/** At the default text size. In a narrower row, "Add note" wraps under the input. */
+const MIN_INPUT_WIDTH = 130;
+
 interface EntryFieldsProps {
   goal: Goal;
   entry: DraftEntry;
@@ -24,6 +27,7 @@ interface EntryFieldsProps {
 /** The controls for one goal's value and note. Whatever changes height comes after the tap targets. */
 export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProps): ReactNode {
   const requestConfirmation = useConfirm();
+  const { fontScale } = useWindowDimensions();
   const [isNoteOpen, setIsNoteOpen] = useState(entry.note !== "");
   const trialCount = entry.trialOutcomes.length;
   const isTypeable = goal.measureType !== "rating" && trialCount === 0;
@@ -59,13 +63,13 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
           onChange={changeValue}
         />
       )}
-      <Row>
-        <Column fill>
+      <Row wrap>
+        <Column style={{ flexGrow: 1, flexBasis: MIN_INPUT_WIDTH * fontScale }}>
           {isTypeable && (
             <InputBox
               label={`Value for ${goal.title}`}
               placeholder="Or type it"
-              inputMode={goal.measureType === "percent" ? "decimal" : "numeric"}
+              inputMode="decimal"
               returnKeyType="done"
               unit={getUnitLabel(goal)}
               value={String(entry.value)}

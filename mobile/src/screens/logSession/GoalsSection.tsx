@@ -4,6 +4,7 @@ import { ActionButton } from "../../components/ActionButton";
 import { Section } from "../../components/Section";
 import { AddGoalsSheet } from "./AddGoalsSheet";
 import type { DraftEntry, UpdateDraft } from "./draft/draftSchema";
+import { isEntryBlank } from "./draft/entries";
 import { EntryCard } from "./EntryCard";
 
 interface GoalsSectionProps {
@@ -24,13 +25,17 @@ export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSec
   const addableGoals = goals.filter(
     (goal) => goal.status === "active" && !entries.some((entry) => entry.goalId === goal.id),
   );
+  // An entry whose goal has left the author's areas is shown only if it holds input.
+  const cards = entries
+    .map((entry) => ({ entry, goal: goals.find(({ id }) => id === entry.goalId) }))
+    .filter(({ entry, goal }) => goal !== undefined || !isEntryBlank(entry));
 
   return (
-    <Section title="Goals" description={getDescription(entries.length, addableGoals.length)}>
-      {entries.map((entry) => (
+    <Section title="Goals" description={getDescription(cards.length, addableGoals.length)}>
+      {cards.map(({ entry, goal }) => (
         <EntryCard
           key={entry.goalId}
-          goal={goals.find((goal) => goal.id === entry.goalId)}
+          goal={goal}
           entry={entry}
           error={getError(entry.id)}
           updateDraft={updateDraft}

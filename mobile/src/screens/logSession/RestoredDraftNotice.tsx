@@ -1,12 +1,30 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
+import { formatDate } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useServerClock } from "../../hooks/useServerClock";
 import { SPACE } from "../../theme";
+import { isOnEarlierDay } from "./draft/startTime";
 
-export function RestoredDraftNotice({ discardDraft }: { discardDraft(): Promise<void> }): ReactNode {
+interface RestoredDraftNoticeProps {
+  /** The draft's start, or undefined if the draft edits a saved session. */
+  newSessionStart: string | undefined;
+  discardDraft(): Promise<void>;
+}
+
+export function RestoredDraftNotice({ newSessionStart, discardDraft }: RestoredDraftNoticeProps): ReactNode {
+  const { timeZone } = useCurrentChild();
+  const getServerTime = useServerClock();
+  // Computed once, because a change in the notice's height would move the tally buttons.
+  const [earlierDate] = useState(() =>
+    newSessionStart && isOnEarlierDay(newSessionStart, getServerTime(), timeZone)
+      ? formatDate(newSessionStart, timeZone)
+      : undefined,
+  );
   const requestConfirmation = useConfirm();
   const discarding = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -21,10 +39,12 @@ export function RestoredDraftNotice({ discardDraft }: { discardDraft(): Promise<
 
   return (
     <Notice
-      tone="accent"
+      tone={earlierDate ? "warning" : "accent"}
       icon="document-text-outline"
-      title="Draft restored"
-      message="Carry on where you left off."
+      title={earlierDate ? `This draft is for ${earlierDate}` : "Draft restored"}
+      message={
+        earlierDate ? "Save or discard it before you log today's session." : "Carry on where you left off."
+      }
     >
       <SubmitButton label="Discard draft" variant="plain" submission={discarding} style={styles.button} />
     </Notice>

@@ -1,5 +1,4 @@
-import type { Child } from "@inchstones/core";
-import { useRef, useState, type ReactNode } from "react";
+import { useMemo, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { getErrorMessage } from "../../api/requestError";
 import { SubmitButton } from "../../components/form/SubmitButton";
@@ -12,7 +11,7 @@ import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { SPACE } from "../../theme";
 import { describeSetting } from "./draft/describeDraft";
-import { validateDraft } from "./draft/validateDraft";
+import { listOrgChoices, validateDraft } from "./draft/validateDraft";
 import { FieldAnchorsContext, useFieldScroll } from "./FieldAnchor";
 import { GoalsSection } from "./GoalsSection";
 import { OutcomeSection } from "./OutcomeSection";
@@ -21,7 +20,6 @@ import { SettingSection } from "./SettingSection";
 import { TimerCard } from "./TimerCard";
 import { useSessionDraft, type SessionDraftOptions } from "./useSessionDraft";
 
-const NO_ORG_CHOICES: Child["assignedOrgs"] = [];
 const DRAFT_FAILURE_MESSAGE =
   "This phone may be full, so your draft isn't being kept. Free up some space, then save.";
 
@@ -50,13 +48,16 @@ export function SessionForm({
   // A second tap can arrive before the render that disables the button.
   const isSaveStarted = useRef(false);
 
-  const orgChoices = canChooseOrg && assignedOrgs.length > 1 ? assignedOrgs : NO_ORG_CHOICES;
+  const orgChoices = useMemo(
+    () => (canChooseOrg ? listOrgChoices(assignedOrgs, draft.orgId) : []),
+    [canChooseOrg, assignedOrgs, draft.orgId],
+  );
 
   function validateForm(): ReturnType<typeof validateDraft> {
     return validateDraft(draft, { goals, orgChoices, serverTime: getServerTime(), deviceTimeMs: Date.now() });
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isSaveStarted.current) return;
     const {
       content,
@@ -82,7 +83,7 @@ export function SessionForm({
   const getError = (field: string): string | undefined =>
     errors.find((error) => error.field === field)?.message;
   const submission = {
-    submit,
+    submit: submitForm,
     isSubmitting: attempt?.isSaving ?? false,
     errorMessage:
       errors[0]?.message ?? attempt?.errorMessage ?? (hasWriteFailed ? DRAFT_FAILURE_MESSAGE : undefined),
@@ -99,7 +100,12 @@ export function SessionForm({
     >
       <FieldAnchorsContext value={anchors}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
-          {restoredDraft && <RestoredDraftNotice discardDraft={() => closeDraft().then(onDiscarded)} />}
+          {restoredDraft && (
+            <RestoredDraftNotice
+              newSessionStart={sessionId ? undefined : restoredDraft.startedAt}
+              discardDraft={() => closeDraft().then(onDiscarded)}
+            />
+          )}
           {!sessionId && <TimerCard timer={draft.timer} updateDraft={updateDraft} />}
           <GoalsSection goals={goals} entries={draft.entries} getError={getError} updateDraft={updateDraft} />
           <OutcomeSection
@@ -126,7 +132,7 @@ export function SessionForm({
           {!isOnline && (
             <Notice
               icon="cloud-offline-outline"
-              message="You're offline. The session is saved on this phone and sent once you're connected."
+              message="You're offline. You can still save, and the session will be sent once you're connected."
             />
           )}
         </View>

@@ -5,6 +5,7 @@ import { Field } from "../../components/form/Field";
 import { LabeledInput } from "../../components/form/LabeledInput";
 import { Section } from "../../components/Section";
 import type { SessionDraft, UpdateDraft } from "./draft/draftSchema";
+import { setDuration } from "./draft/timer";
 import { FieldAnchor } from "./FieldAnchor";
 import { StartFields } from "./StartFields";
 
@@ -28,6 +29,11 @@ interface SettingSectionProps extends Pick<
 export const SettingSection = memo(function SettingSection(props: SettingSectionProps): ReactNode {
   const { isTimerRunning, orgChoices, updateDraft } = props;
 
+  function changeDuration(durationMin: string): void {
+    const nowMs = Date.now();
+    updateDraft((draft) => setDuration(draft, durationMin, nowMs));
+  }
+
   return (
     <Section title="When and where">
       <FieldAnchor field="startedAt">
@@ -40,11 +46,14 @@ export const SettingSection = memo(function SettingSection(props: SettingSection
           inputMode="numeric"
           returnKeyType="done"
           selectTextOnFocus
-          readOnly={isTimerRunning}
           placeholder={isTimerRunning ? "Timer running" : undefined}
-          hint={isTimerRunning ? "Filled in when you stop the timer or save." : undefined}
+          hint={
+            isTimerRunning
+              ? "Filled in when you stop the timer or save. Typing here stops the timer."
+              : undefined
+          }
           value={isTimerRunning ? "" : props.durationMin}
-          onChangeText={(durationMin) => updateDraft((draft) => ({ ...draft, durationMin }))}
+          onChangeText={changeDuration}
           error={props.durationError}
         />
       </FieldAnchor>

@@ -50,7 +50,7 @@ export function StartFields({ startedAt, error, updateDraft }: StartFieldsProps)
         <View style={styles.time}>
           <DateTimeField
             mode="time"
-            label="Time"
+            label="Start time"
             value={wallClock.time}
             onChange={(time) => updateDraft((draft) => setStartTime(draft, timeZone, time))}
           />

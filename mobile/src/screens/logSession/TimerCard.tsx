@@ -34,7 +34,7 @@ function useElapsedText(timer: SessionTimer): string {
 
 function TimerReadout({ timer }: { timer: SessionTimer }): ReactNode {
   return (
-    <AppText role="timer" variant="heading" numberOfLines={1} style={styles.digits}>
+    <AppText role="timer" variant="heading" style={styles.digits}>
       {useElapsedText(timer)}
     </AppText>
   );
@@ -89,28 +89,30 @@ export const TimerCard = memo(function TimerCard({ timer, updateDraft }: TimerCa
 
   return (
     <Panel style={styles.card}>
-      <Row gap="xs">
-        <Column fill gap="none">
+      <Row wrap gap="xs">
+        <Column gap="none" style={styles.readout}>
           <TimerReadout timer={timer} />
-          <AppText variant="small" tone="neutral" numberOfLines={1}>
+          <AppText variant="small" tone="neutral">
             {STATUS_LABELS[status]}
           </AppText>
         </Column>
-        {status !== "idle" && (
+        <Row gap="xs">
+          {status !== "idle" && (
+            <ActionButton
+              {...secondaryAction}
+              accessibilityLabel={`${secondaryAction.label} timer`}
+              variant="plain"
+              style={styles.secondaryButton}
+            />
+          )}
           <ActionButton
-            {...secondaryAction}
-            accessibilityLabel={`${secondaryAction.label} timer`}
-            variant="plain"
-            style={styles.secondaryButton}
+            label={toggleLabel}
+            accessibilityLabel={`${toggleLabel} timer`}
+            icon={status === "running" ? "pause" : "play"}
+            variant="tinted"
+            onPress={toggleTimer}
           />
-        )}
-        <ActionButton
-          label={toggleLabel}
-          accessibilityLabel={`${toggleLabel} timer`}
-          icon={status === "running" ? "pause" : "play"}
-          variant="tinted"
-          onPress={toggleTimer}
-        />
+        </Row>
       </Row>
     </Panel>
   );
@@ -118,6 +120,7 @@ export const TimerCard = memo(function TimerCard({ timer, updateDraft }: TimerCa
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.md },
+  readout: { flexGrow: 1 },
   secondaryButton: { paddingHorizontal: SPACE.sm },
   digits: { fontVariant: ["tabular-nums"] },
   headerTimer: { paddingHorizontal: SPACE.md },

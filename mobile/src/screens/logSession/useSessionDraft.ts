@@ -62,9 +62,15 @@ export function useSessionDraft({
     if (changedDraft) void persistDraft(changedDraft);
   }, [changedDraft]);
 
-  function closeDraft(): Promise<void> {
+  async function closeDraft(): Promise<void> {
     isClosed.current = true;
-    return removeDraft(childId, sessionId);
+    try {
+      await removeDraft(childId, sessionId);
+    } catch (error) {
+      // The form stays open, so its later changes must be stored.
+      isClosed.current = false;
+      throw error;
+    }
   }
 
   return { draft, startText, updateDraft, hasWriteFailed, closeDraft };

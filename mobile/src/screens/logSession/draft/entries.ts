@@ -51,14 +51,19 @@ export function parseCount({ value }: DraftEntry): number | null {
     : null;
 }
 
+/** Rounds away the floating-point error of a fractional `count`: 2.2 - 1 is 1.2000000000000002. */
+function addToCount(count: number, delta: number): number {
+  return Number((count + delta).toFixed(6));
+}
+
 export function incrementCount(entry: DraftEntry): DraftEntry {
-  return setValue(entry, Math.min((parseCount(entry) ?? 0) + 1, MEASURE_RANGES.count.max));
+  return setValue(entry, Math.min(addToCount(parseCount(entry) ?? 0, 1), MEASURE_RANGES.count.max));
 }
 
 /** Undoing the first +1 leaves the entry blank: zero is recorded only when it is chosen. */
 export function decrementCount(entry: DraftEntry): DraftEntry {
   const count = parseCount(entry) ?? 0;
-  return setValue(entry, count > 1 ? count - 1 : "");
+  return setValue(entry, count > 1 ? addToCount(count, -1) : "");
 }
 
 /** For a fraction typed as a percent, returns both readings: 0.8 and 80. */

@@ -10,6 +10,10 @@ export function getWallClock(startedAt: string, zone: string): { date: string; t
   return { date: localIso.slice(0, 10), time: localIso.slice(11, 16) };
 }
 
+export function isOnEarlierDay(startedAt: string, now: Date, zone: string): boolean {
+  return getWallClock(startedAt, zone).date < getWallClock(now.toISOString(), zone).date;
+}
+
 function convertToInstant(time: DateTime): string {
   return time.toJSDate().toISOString();
 }

@@ -41,6 +41,12 @@ export function stopTimer(draft: SessionDraft, nowMs: number): SessionDraft {
   return haltTimer(draft, nowMs, "stopped");
 }
 
+/** Sets a typed duration. A running timer is stopped, because it would overwrite `durationMin`. */
+export function setDuration(draft: SessionDraft, durationMin: string, nowMs: number): SessionDraft {
+  const { timer } = draft.timer.status === "running" ? stopTimer(draft, nowMs) : draft;
+  return { ...draft, timer, durationMin };
+}
+
 export function resetTimer(draft: SessionDraft): SessionDraft {
   return { ...draft, timer: IDLE_TIMER };
 }

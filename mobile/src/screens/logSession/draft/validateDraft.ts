@@ -3,17 +3,23 @@ import {
   entryInputSchema,
   findMeasureValueError,
   findStartTimeError,
-  LIMITS,
   sessionUpsertSchema,
   type EntryInput,
   type Goal,
 } from "@inchstones/core";
+import { formatMinutes } from "../../../format/numbers";
 import type { SessionContent } from "../../../hooks/useSessionQueue";
 import type { DraftEntry, SessionDraft } from "./draftSchema";
 import { findFractionReadings, hasStaleMeasure, hasValue, isEntryBlank, sumTrials } from "./entries";
 import { getElapsedMinutes } from "./timer";
 
 const sessionContentSchema = sessionUpsertSchema.omit({ updatedAt: true, deleted: true });
+
+/** A timer that is still running after this many minutes was probably left on after the session. */
+const MAX_RUNNING_TIMER_MINUTES = 240;
+
+const ORG_UNASSIGNED_MESSAGE =
+  "The organisation you chose has unassigned you. Ask its admin to assign you again, or choose another.";
 
 export interface DraftError {
   /** A key of the draft, or the id of one of its entries. */
@@ -27,6 +33,14 @@ export interface ValidationContext {
   orgChoices: { id: string }[];
   serverTime: Date;
   deviceTimeMs: number;
+}
+
+/**
+ * The organisations that the author must choose between. Once `chosenOrgId` is set, a single one is listed too,
+ * so that the end of the chosen assignment does not silently credit the session to the other organisation.
+ */
+export function listOrgChoices<Org>(assignedOrgs: Org[], chosenOrgId: string | null): Org[] {
+  return assignedOrgs.length > 1 || chosenOrgId !== null ? assignedOrgs : [];
 }
 
 function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryInput } | { message: string } {
@@ -71,11 +85,18 @@ export function validateDraft(
   if (startError) addError("startedAt", startError);
 
   const timedMinutes = draft.timer.status === "running" ? getElapsedMinutes(draft.timer, deviceTimeMs) : null;
-  if (timedMinutes !== null && timedMinutes > LIMITS.durationMinutes)
-    addError("durationMin", "The timer has run for more than 24 hours. Stop it, then type the duration.");
+  if (timedMinutes !== null && timedMinutes > MAX_RUNNING_TIMER_MINUTES)
+    addError(
+      "durationMin",
+      `The timer has run for ${formatMinutes(timedMinutes)}. Type how many minutes the session lasted.`,
+    );
 
   const orgId = orgChoices.find(({ id }) => id === draft.orgId)?.id ?? null;
-  if (orgChoices.length > 0 && !orgId) addError("orgId", "Choose which organisation this session was for.");
+  if (orgChoices.length > 0 && !orgId)
+    addError(
+      "orgId",
+      draft.orgId ? ORG_UNASSIGNED_MESSAGE : "Choose which organisation this session was for.",
+    );
 
   const durationMin = timedMinutes ?? draft.durationMin;
   const result = sessionContentSchema.safeParse({ ...draft, durationMin, orgId, entries });

@@ -1,0 +1,26 @@
+interface SessionTextParts {
+  /** The start, duration and location, on one line. */
+  setting: string;
+  entries: { goalTitle: string; valueText: string; note: string }[];
+  rating: number | null;
+  whatHappened: string;
+  nextSteps: string;
+}
+
+/** A draft or an unsent session as plain text, in the order of the form. */
+export function formatSessionText({
+  setting,
+  entries,
+  rating,
+  whatHappened,
+  nextSteps,
+}: SessionTextParts): string {
+  const lines = [
+    setting,
+    ...entries.flatMap(({ goalTitle, valueText, note }) => [`${goalTitle}: ${valueText}`, note.trim()]),
+    rating && `Overall: ${rating} of 5`,
+    whatHappened && `What happened: ${whatHappened}`,
+    nextSteps && `Next steps: ${nextSteps}`,
+  ];
+  return lines.filter(Boolean).join("\n");
+}
