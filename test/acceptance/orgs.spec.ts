@@ -135,6 +135,7 @@ test("an admin filters last month's record by therapist and exports it", async (
   await expect(getText(page, "2 h 5 min")).toBeVisible();
   await expect(getText(page, "Overlaps another session")).toHaveCount(2);
   await expectAccessible(page, "deliveries");
+  await pressButton(page, "All therapists");
   await chooseOption(page, "Test Therapist");
   await expect(getText(page, "1 h 45 min")).toBeVisible();
   const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, "Export CSV")]);

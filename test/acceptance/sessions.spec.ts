@@ -53,6 +53,7 @@ test("Acceptance check 8, edit lock: the author cannot edit or delete a session 
 
   await expect(getText(page, "This session is locked")).toBeVisible();
   await expect(getButton(page, /Edit|Delete/)).toHaveCount(0);
+  await expectAccessible(page, "session-locked");
 });
 
 test("the author edits a session with an archived goal, and then deletes it", async ({ server, openApp }) => {
@@ -71,6 +72,9 @@ test("the author edits a session with an archived goal, and then deletes it", as
 
   await pressButton(page, "Edit session");
   await getInput(page, /^What happened/).fill("Practised on the floor.");
+  await goBack(page);
+  await expect(getText(page, "Unfinished edit")).toBeVisible();
+  await pressButton(page, "Edit session");
   await saveSessionForm(page);
   await expectStoredSessions(owner, child.id, [
     { id, startedAt, whatHappened: "Practised on the floor.", entries: [entry] },
@@ -156,12 +160,13 @@ test("the list pages to the oldest session, and filters by goal and author", asy
   await logSession(therapist, child.id, { startedAt: getPastInstant(60), whatHappened: "First visit." });
   const page = await openApp(owner);
   await openChild(page, "Robin", "Sessions");
-  const cards = getButton(page, /30 min/);
+  const cards = getButton(page, /30\smin/);
   await expect(cards.first()).toContainText("80%");
   await expectAccessible(page, "sessions");
 
+  await cards.first().hover();
   await expect(async () => {
-    await cards.last().scrollIntoViewIfNeeded();
+    await page.mouse.wheel(0, 10_000);
     expect(await cards.last().textContent()).toContain("First visit.");
   }).toPass({ intervals: [100] });
 

@@ -28,7 +28,9 @@ test("a session for a child whom the user has lost can be read, copied and disca
   await expect(getButton(page, /^Edit/)).toBeHidden();
   await pressButton(page, /^Copy text: Robin/);
   await expect(getText(page, /^Copied/)).toBeVisible();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(`${NOTE}\n${goal.title}: 50%`);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+    `${goal.title}: 50%\nOverall: 4 of 5\nWhat happened: ${NOTE}`,
+  );
   await expectAccessible(page, "unsent-refused");
 
   await pressButton(page, /^Discard: Robin/);

@@ -6,10 +6,10 @@ import { FieldMessage } from "../../components/form/Field";
 import { ItemRow } from "../../components/ItemRow";
 import { RowGroup } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
+import { describeFamily } from "../../format/childNames";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCurrentOrg } from "../../hooks/useOrgs";
-import { describeFamily } from "./orgText";
 
 interface AssignmentCardProps {
   child: LinkedChild;

@@ -9,13 +9,13 @@ import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { StatusTag } from "../../components/StatusTag";
+import { describeFamily } from "../../format/childNames";
 import { matchesSearch } from "../../format/names";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { NameSearch, NoMatchesMessage } from "./NameSearch";
 import { NoChildrenMessage } from "./NoChildrenMessage";
-import { describeFamily } from "./orgText";
 import { RosterRow } from "./RosterRow";
 
 const VIEW_OPTIONS = [

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { ListPage } from "../../components/Page";
+import { describeFamily } from "../../format/childNames";
 import { matchesSearch } from "../../format/names";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
@@ -8,7 +9,6 @@ import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { AssignmentCard } from "./AssignmentCard";
 import { MissingItemPage } from "./MissingItemPage";
 import { NameSearch, NoMatchesMessage } from "./NameSearch";
-import { describeFamily } from "./orgText";
 
 export function ChildAssignmentsScreen({ route }: OrgScreenProps<"ChildAssignments">): ReactNode {
   const caseload = useCaseload(useCurrentOrg().id);

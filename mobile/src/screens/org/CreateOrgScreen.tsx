@@ -1,19 +1,22 @@
 import { newOrgSchema, type NewOrg } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { RequestError } from "../../api/requestError";
 import { ActionButton } from "../../components/ActionButton";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { StatusMessage } from "../../components/StatusMessage";
+import { useDevice } from "../../device/DeviceContext";
 import { getDeviceTimeZone } from "../../format/dates";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { ScreenProps } from "../../navigation/routes";
-import { ConfirmEmailSheet } from "../auth/ConfirmEmailSheet";
+import { ConfirmEmailSheet, isEmailUnconfirmedError } from "../auth/ConfirmEmailSheet";
 import { OrgFields } from "./OrgFields";
 
 export function CreateOrgScreen({ navigation }: ScreenProps<"CreateOrg">): ReactNode {
+  const { generateUuid } = useDevice().crypto;
+  // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
+  const [id] = useState(generateUuid);
   const createOrg = useEndpointMutation(null, "createOrg");
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
   const { form, submission } = useSchemaForm(
@@ -24,11 +27,11 @@ export function CreateOrgScreen({ navigation }: ScreenProps<"CreateOrg">): React
   const createdOrg = createOrg.data?.org;
   useDiscardGuard(form.formState.isDirty && !createdOrg);
 
-  async function saveOrg(body: NewOrg): Promise<void> {
+  async function saveOrg(values: NewOrg): Promise<void> {
     try {
-      await createOrg.mutateAsync({ body });
+      await createOrg.mutateAsync({ body: { ...values, id } });
     } catch (error) {
-      if (!(error instanceof RequestError && error.code === "email-unconfirmed")) throw error;
+      if (!isEmailUnconfirmedError(error)) throw error;
       setIsConfirmingEmail(true);
     }
   }

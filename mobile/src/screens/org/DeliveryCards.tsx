@@ -6,11 +6,13 @@ import { ItemRow } from "../../components/ItemRow";
 import { Column, Row } from "../../components/Layout";
 import { Panel, RowGroup } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
+import { describeFamily } from "../../format/childNames";
 import { formatDayAndTime } from "../../format/dates";
+import { forceLeftToRight } from "../../format/names";
 import { formatCount, formatMinutes } from "../../format/numbers";
 import { useCurrentOrg } from "../../hooks/useOrgs";
 import { SPACE } from "../../theme";
-import { describeFamily } from "./orgText";
+import { VOIDED_TEXT_STYLE } from "../sessions/VoidedTag";
 
 export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactNode {
   const { timeZone } = useCurrentOrg();
@@ -19,12 +21,12 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactNode {
       <Column gap="none">
         <Row wrap style={styles.heading}>
           <AppText variant="label">{formatDayAndTime(delivery.startedAt, timeZone)}</AppText>
-          <AppText variant="label" style={delivery.voided && styles.voided}>
+          <AppText variant="label" style={delivery.voided && VOIDED_TEXT_STYLE}>
             {formatMinutes(delivery.durationMin)}
           </AppText>
         </Row>
         <AppText>
-          {delivery.childFirstName}
+          {forceLeftToRight(delivery.childFirstName)}
           {delivery.ownerName ? (
             <AppText tone="neutral"> · {describeFamily(delivery.ownerName)}</AppText>
           ) : null}
@@ -37,7 +39,7 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactNode {
           <StatusTag tone="warning" icon="warning-outline" label="Overlaps another session" />
         )}
         {delivery.voided && (
-          <StatusTag tone="danger" icon="close-circle-outline" label="Voided, not counted" />
+          <StatusTag tone="warning" icon="ban-outline" label="Entered in error, not counted" />
         )}
       </Row>
     </Panel>
@@ -88,6 +90,5 @@ export function TotalCard({ total }: { total: NamedTotal }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, paddingVertical: SPACE.md },
   heading: { justifyContent: "space-between" },
-  voided: { textDecorationLine: "line-through" },
   amounts: { alignItems: "flex-end" },
 });

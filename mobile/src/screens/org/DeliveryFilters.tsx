@@ -1,9 +1,11 @@
 import { addMonths } from "@inchstones/core";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
-import { ChipGroup, type ChipOption } from "../../components/Chips";
+import type { ChipOption } from "../../components/Chips";
+import { FilterPicker } from "../../components/FilterPicker";
 import { IconButton } from "../../components/IconButton";
+import { Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { useCurrentOrg, useDeliveries } from "../../hooks/useOrgs";
 import { SPACE } from "../../theme";
@@ -46,26 +48,19 @@ export function TherapistFilter({ month, selected, onChange }: TherapistFilterPr
   if (options.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.chipScroller}
-      contentContainerStyle={styles.chips}
-    >
-      <ChipGroup
-        label="Therapist"
-        options={[{ value: null, label: "Everyone" }, ...options]}
-        value={selected?.value ?? null}
+    <Row>
+      <FilterPicker
+        title="Filter by therapist"
+        unfilteredLabel="All therapists"
+        options={options}
+        value={selected?.value}
         onChange={(therapistId) => onChange(options.find(({ value }) => value === therapistId))}
       />
-    </ScrollView>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: "row", alignItems: "center", padding: SPACE.xs },
   month: { flex: 1, textAlign: "center" },
-  // The chips scroll through the page's padding, so that a cut-off chip shows that there are more.
-  chipScroller: { marginHorizontal: -SPACE.lg },
-  chips: { paddingHorizontal: SPACE.lg },
 });

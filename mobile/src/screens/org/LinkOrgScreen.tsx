@@ -1,4 +1,6 @@
+import { codeField } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
+import { useAccount } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
 import { ItemRow } from "../../components/ItemRow";
 import { Page } from "../../components/Page";
@@ -6,20 +8,43 @@ import { RowGroup } from "../../components/Panel";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import type { ScreenProps } from "../../navigation/routes";
+import { CodeEntryPage } from "../circle/CodeEntryPage";
 import { LinkAreasForm } from "./LinkAreasForm";
-import { LinkCodeStep, type PreviewedOrg } from "./LinkCodeStep";
+
+const SCANNER_OPTIONS = {
+  title: "Scan the link code",
+  hint: "Point the camera at the organisation's QR code.",
+  parseCode: (text: string): string | undefined => codeField.safeParse(text).data,
+  wrongCodeMessage: "That QR code is not an organisation's link code.",
+};
 
 export function LinkOrgScreen({ navigation }: ScreenProps<"LinkOrg">): ReactNode {
+  const { client } = useAccount();
   const { id, firstName } = useCurrentChild();
   const linkOrg = useEndpointMutation(id, "linkOrg");
-  const [org, setOrg] = useState<PreviewedOrg>();
+  const [org, setOrg] = useState<{ name: string; linkCode: string }>();
+
+  async function previewLink(linkCode: string): Promise<void> {
+    const preview = await client.callEndpoint("previewOrgLink", { params: { id }, body: { linkCode } });
+    setOrg({ name: preview.org.name, linkCode });
+  }
 
   async function saveLink(linkCode: string, areaScope: string[]): Promise<void> {
     await linkOrg.mutateAsync({ params: { id }, body: { linkCode, areaScope } });
     navigation.goBack();
   }
 
-  if (!org) return <LinkCodeStep onPreviewed={setOrg} />;
+  if (!org) {
+    return (
+      <CodeEntryPage
+        title="Link an organisation"
+        subtitle="Ask your clinic for its Inchstones link code. Nothing is shared until you confirm on the next step."
+        label="Link code"
+        scanner={SCANNER_OPTIONS}
+        onSubmit={previewLink}
+      />
+    );
+  }
 
   return (
     <Page

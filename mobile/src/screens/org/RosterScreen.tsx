@@ -3,11 +3,10 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
-import { Section } from "../../components/Section";
 import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
-import { PendingInviteRow } from "../circle/PendingInvitesSection";
+import { PendingInvitesSection } from "../circle/PendingInvitesSection";
 import { RosterRow } from "./RosterRow";
 
 export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNode {
@@ -15,7 +14,6 @@ export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNod
   const refreshData = useRefresh(null);
   const caseload = useCaseload(id);
   const invitesQuery = useEndpointQuery(null, "listOrgInvites", { params: { id } });
-  const showsInvites = invitesQuery.data ? invitesQuery.data.invites.length > 0 : invitesQuery.isError;
 
   return (
     <Page
@@ -37,7 +35,7 @@ export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNod
           </RowGroup>
         )}
       </QueryContent>
-      {caseload.data?.members.length === 1 && !showsInvites && (
+      {caseload.data?.members.length === 1 && invitesQuery.data?.invites.length === 0 && (
         <Notice
           tone="accent"
           icon="people-outline"
@@ -45,19 +43,7 @@ export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNod
           message="Invite your therapists by email. If you see children too, you can assign yourself."
         />
       )}
-      {showsInvites && (
-        <Section title="Pending invites" description="They join the roster only when they accept.">
-          <QueryContent query={invitesQuery}>
-            {({ invites }) => (
-              <RowGroup>
-                {invites.map((invite) => (
-                  <PendingInviteRow key={invite.id} invite={invite} />
-                ))}
-              </RowGroup>
-            )}
-          </QueryContent>
-        </Section>
-      )}
+      <PendingInvitesSection query={invitesQuery} />
     </Page>
   );
 }

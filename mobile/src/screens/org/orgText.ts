@@ -16,11 +16,6 @@ export function formatMonth(month: string): string {
   });
 }
 
-/** Tells children with the same first name apart. */
-export function describeFamily(ownerName: string): string {
-  return `Family: ${ownerName}`;
-}
-
 export function describeAssignedChildren(children: LinkedChild[], userId: string): string {
   const count = children.filter((child) => child.therapistIds.includes(userId)).length;
   return count === 0 ? "No children assigned" : `${formatCount(count, "child", "children")} assigned`;

@@ -29,7 +29,7 @@ function EntryPreview({ goal, entry }: { goal: Goal; entry: EntrySummary }): Rea
       >
         {goal.title}
       </AppText>
-      <AppText variant="smallLabel" numberOfLines={1} style={styles.value}>
+      <AppText variant="smallLabel" style={styles.value}>
         {entry.voided
           ? "Entered in error"
           : formatGoalValue(getEntryMeasure(goal, entry), entry.value) + tally}
@@ -84,8 +84,8 @@ export function SessionCard({ onPress, ...previewProps }: SessionCardProps): Rea
             {formatDayAndTime(session.startedAt, timeZone)}
           </AppText>
           <AppText variant="small" tone="neutral">
-            {session.authorName} · {formatMinutes(session.durationMin)} ·{" "}
-            {LOCATION_LABELS[session.locationType]}
+            {formatMinutes(session.durationMin)} · {LOCATION_LABELS[session.locationType]} ·{" "}
+            {session.authorName}
           </AppText>
         </Column>
         <Icon name="chevron-forward" size={18} />
@@ -99,5 +99,5 @@ export function SessionCard({ onPress, ...previewProps }: SessionCardProps): Rea
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   goalTitle: { flex: 1 },
-  value: { maxWidth: "50%" },
+  value: { maxWidth: "50%", textAlign: "right" },
 });

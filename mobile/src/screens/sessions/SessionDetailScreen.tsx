@@ -12,6 +12,7 @@ import { useRefresh } from "../../hooks/useEndpoint";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useSession } from "../../hooks/useSessions";
 import type { ScreenProps } from "../../navigation/routes";
+import { DraftTag } from "../unsent/DraftTag";
 import { canEditLocalSession, isLocalSessionLocked } from "./sessionAccess";
 import { DeleteSessionAction, LockNotice } from "./SessionActions";
 import { SessionEntries } from "./SessionEntries";
@@ -55,6 +56,7 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionD
       onRefresh={refreshData}
     >
       {(canEdit || session.syncState !== "synced") && <SyncNotice session={session} />}
+      {canEdit && <DraftTag childId={childId} sessionId={sessionId} />}
       {session.voided && (
         <Notice
           tone="warning"

@@ -41,7 +41,7 @@ function AddendumCard({ addendum }: { addendum: Addendum }): ReactNode {
     <Panel>
       <Column gap="xs">
         <AppText variant="small" tone="neutral">
-          {authorName} · {formatDateAndTime(createdAt, timeZone)}
+          {formatDateAndTime(createdAt, timeZone)} · {authorName}
         </AppText>
         <AppText selectable>{body}</AppText>
       </Column>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
-import { AppText } from "../../components/AppText";
+import { FilterPicker } from "../../components/FilterPicker";
 import { Row } from "../../components/Layout";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
@@ -10,7 +10,6 @@ import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useSessionList, type SessionFilter } from "../../hooks/useSessions";
 import type { ScreenProps } from "../../navigation/routes";
-import { FilterPicker } from "./FilterPicker";
 import { SessionCard } from "./SessionCard";
 
 /** Includes the authors of the cached sessions, so that the filter has options while offline. */
@@ -35,10 +34,6 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
   const sessions = list.data ?? [];
   const { goalId, authorId } = filter;
   const isFiltered = Boolean(goalId ?? authorId);
-  const filterNames = [
-    authorId && authorNamesById.get(authorId),
-    goals.find(({ id }) => id === goalId)?.title,
-  ];
 
   const emptyState = isFiltered ? (
     <StatusMessage
@@ -85,7 +80,6 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
           <FilterPicker
             title="Filter by goal"
             unfilteredLabel="All goals"
-            filteredLabel="One goal"
             options={goals.map(({ id, title }) => ({ value: id, label: title }))}
             value={goalId}
             onChange={(value) => setFilter({ authorId, goalId: value })}
@@ -93,17 +87,11 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
           <FilterPicker
             title="Filter by author"
             unfilteredLabel="Everyone"
-            filteredLabel="One person"
             options={[...authorNamesById].map(([value, label]) => ({ value, label }))}
             value={authorId}
             onChange={(value) => setFilter({ goalId, authorId: value })}
           />
         </Row>
-      )}
-      {isFiltered && (
-        <AppText tone="neutral" numberOfLines={2}>
-          {filterNames.filter(Boolean).join(" · ")}
-        </AppText>
       )}
     </ListPage>
   );

@@ -8,7 +8,7 @@ export const SESSION_RATING_LABELS = ["Hard", "Mixed", "OK", "Good", "Great"];
 export const UNAVAILABLE_GOAL_TITLE = "A goal that you can't see at the moment";
 
 /** An absolute date, for text that may still be read after "Today" has become wrong. */
-export function formatDateAndTime(instant: string, zone: string): string {
+export function formatDateAndTime(instant: string, zone?: string): string {
   return `${formatDate(instant, zone)}, ${formatTime(instant, zone)}`;
 }
 
@@ -16,7 +16,7 @@ export type Measure = Pick<Goal, "measureType" | "unit" | "ratingLabels">;
 
 /** An unsent entry keeps the measure type that it was entered in, even if its goal has since changed. */
 export function getEntryMeasure(
-  goal: Measure | undefined,
+  goal: Partial<Measure> | undefined,
   entry: { value: number; measureType?: MeasureType },
 ): Measure {
   return {

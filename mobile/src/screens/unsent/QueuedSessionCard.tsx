@@ -12,7 +12,7 @@ import { formatRevisionText } from "./revisionText";
 import { UnsentCard, type CardAction } from "./UnsentCard";
 
 const ACCESS_LOST_MESSAGE =
-  "You can no longer log sessions for this child. If that is a mistake, ask the circle's owner and then retry.";
+  "You can no longer log sessions for this child. If that is a mistake, ask the circle's owner or your organisation, then retry.";
 
 const WORDING_BY_CHANGE = {
   creation: {
@@ -40,8 +40,9 @@ interface QueuedSessionCardProps {
   canLogSessions: boolean;
 }
 
-function UnsentReason({ record: { failure }, canLogSessions }: QueuedSessionCardProps): ReactNode {
-  if (failure?.code === "forbidden" && !canLogSessions)
+function UnsentReason({ record, canLogSessions }: QueuedSessionCardProps): ReactNode {
+  const { failure } = record;
+  if (failure?.kind === "refused" && isRetryable(record) && !canLogSessions)
     return <Notice tone="danger" message={ACCESS_LOST_MESSAGE} />;
   if (failure)
     return <Notice tone={failure.kind === "transient" ? "warning" : "danger"} message={failure.message} />;
@@ -73,7 +74,7 @@ export function QueuedSessionCard({ record, canLogSessions }: QueuedSessionCardP
       run: () => overwriteSession(id),
     });
   } else if (isRetryable(record)) {
-    actions.push({ label: "Retry", icon: "refresh", run: () => retrySession(id) });
+    if (failure) actions.push({ label: "Retry", icon: "refresh", run: () => retrySession(id) });
     if (canLogSessions && !revision.deleted) {
       actions.push({
         label: "Edit",
