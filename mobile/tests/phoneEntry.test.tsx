@@ -7,6 +7,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import axios from "axios";
 import { AppRegistry } from "react-native";
 import { requireHttpsUrl } from "../src/api/serverUrl";
+import * as accountManager from "../src/auth/accountManager";
 import { sendToTestServer } from "./support/httpAdapter";
 
 const WAIT_OPTIONS = { timeout: 20_000 };
@@ -15,6 +16,7 @@ const COLD_START_TIMEOUT_MS = 240_000;
 
 let serverProcess, server, App;
 
+const openAccountManager = jest.spyOn(accountManager, "openAccountManager");
 const mockHttpAdapter = (config) => sendToTestServer(server.url, config);
 
 jest.mock("../src/device/phone", () => ({
@@ -36,7 +38,13 @@ beforeAll(async () => {
   require("../index");
   App = registerComponent.mock.lastCall[1]();
 });
-afterAll(() => serverProcess.kill());
+
+afterAll(async () => {
+  // An open store would poll the stopped server, and its timer would keep Jest from exiting.
+  for (const { value } of openAccountManager.mock.results)
+    await (await value).state.getValue().offlineStore?.close();
+  serverProcess.kill();
+});
 
 function findText(text: string | RegExp) {
   return screen.findByText(text, {}, WAIT_OPTIONS);
