@@ -5,7 +5,7 @@ import { buildApp } from "./app";
 import type { Settings } from "./config/settings";
 import { createHttpServer, drainHttpServer } from "./httpServer";
 import { startJobRunner } from "./jobs/jobRunner";
-import { isTransportAllowed, type TransportPolicy } from "./middleware/httpsOnly";
+import type { TransportPolicy } from "./middleware/httpsOnly";
 import { createAttemptCounter } from "./models/attemptCounter";
 import { openDatabase } from "./models/openDatabase";
 import { createPostgresStore, type Store } from "./models/store";
@@ -70,7 +70,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   );
   const boardSockets = await attachBoardSockets(httpServer, context, {
     eventSource: createPostgresEventSource(pool, logger),
-    isTransportAllowed: (request) => isTransportAllowed(request, transportPolicy),
+    rateLimitScale: settings.RATE_LIMIT_SCALE,
+    transportPolicy,
   });
   await once(httpServer.listen(settings.PORT, settings.HOST), "listening");
   const jobRunner = startJobRunner(pool, context);

@@ -9,22 +9,23 @@ import { waitUntil } from "../../test/support/wait";
 import { attachBoardSockets, HEARTBEAT_INTERVAL_MS } from "../src/realtime/boardSockets";
 import { createSocket, openBoard, readHandshakeStatus, useFakeIntervals } from "./support/boardClient";
 
+const HANDSHAKES_PER_MINUTE = 3;
 const UPGRADE_HEADERS = "Host: localhost\r\nConnection: Upgrade\r\nUpgrade: websocket";
 
-/** An API server, and beside it a socket-only server whose transport rule and TCP streams the test can reach. */
+/** An API server, and beside it a socket-only server whose TCP streams the test can reach. */
 async function startServers() {
   const storage = createMemoryStorage();
   const api = await startTestServer(storage);
   const httpServer = createServer();
-  const isTransportAllowed = jest.fn(() => true);
   const boardSockets = await attachBoardSockets(httpServer, api.context, {
     eventSource: storage.eventSource,
-    isTransportAllowed,
+    rateLimitScale: HANDSHAKES_PER_MINUTE / 12_000,
+    transportPolicy: { isTrustedProxy: (_address, hopIndex) => hopIndex === 0 },
   });
   await once(httpServer.listen(0, "127.0.0.1"), "listening");
   const { port } = httpServer.address() as AddressInfo;
   const url = `http://127.0.0.1:${port}`;
-  return { api, httpServer, boardSockets, isTransportAllowed, port, url, ...(await createFamily(api)) };
+  return { api, httpServer, boardSockets, port, url, ...(await createFamily(api)) };
 }
 
 let server: Awaited<ReturnType<typeof startServers>>;
@@ -43,9 +44,24 @@ afterEach(async () => {
   await server.api.stop();
 });
 
-test("a handshake over a transport that is not allowed gets 403", async () => {
-  server.isTransportAllowed.mockReturnValue(false);
-  expect(await readOwnerHandshakeStatus()).toBe(403);
+/** Sends a handshake without a token, as the trusted proxy would forward it. */
+function readForwardedHandshakeStatus(forwardedFor: string, protocol = "https") {
+  const headers = { "X-Forwarded-For": forwardedFor, "X-Forwarded-Proto": protocol };
+  return readHandshakeStatus(createSocket(server, "", server.child.id, { headers }));
+}
+
+test("a handshake that reached the proxy over plain HTTP gets 403", async () => {
+  expect(await readForwardedHandshakeStatus("192.0.2.1", "http")).toBe(403);
+});
+
+test.each([
+  ["the same address", 429, "192.0.2.1"],
+  ["the same address with a forged earlier hop", 429, "192.0.2.2, 192.0.2.1"],
+  ["another address", 401, "192.0.2.2"],
+])("at the handshake limit of one address, %s gets %i", async (_title, expectedStatus, forwardedFor) => {
+  for (let index = 0; index < HANDSHAKES_PER_MINUTE; index++) await readForwardedHandshakeStatus("192.0.2.1");
+
+  expect(await readForwardedHandshakeStatus(forwardedFor)).toBe(expectedStatus);
 });
 
 test("a handshake during a database outage gets 503, not 401", async () => {
@@ -95,18 +111,21 @@ test("a ping message is answered with a pong message", async () => {
 
 test("the heartbeat drops a socket that does not answer, and keeps one that does", async () => {
   useFakeIntervals();
-  const [deadBoard, liveBoard] = [await openOwnerBoard({ autoPong: false }), await openOwnerBoard()];
+  const [unresponsiveBoard, responsiveBoard] = [
+    await openOwnerBoard({ autoPong: false }),
+    await openOwnerBoard(),
+  ];
 
   jest.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
-  await once(liveBoard.socket, "ping");
+  await once(responsiveBoard.socket, "ping");
   // A round trip shows that the server has read the pong.
-  liveBoard.socket.ping();
-  await once(liveBoard.socket, "pong");
+  responsiveBoard.socket.ping();
+  await once(responsiveBoard.socket, "pong");
   jest.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
 
-  expect(await deadBoard.closeCode).toBe(1006);
+  expect(await unresponsiveBoard.closeCode).toBe(1006);
   await createPost(server.owner, server.child.id);
-  expect(await liveBoard.waitForEvents(1)).toHaveLength(1);
+  expect(await responsiveBoard.waitForEvents(1)).toHaveLength(1);
 });
 
 test("a client that stops reading is disconnected instead of buffered without limit", async () => {

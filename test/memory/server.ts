@@ -91,7 +91,7 @@ export async function startTestServer(
   const httpServer = createServer(buildApp(context, { rateLimitScale }));
   const boardSockets = await attachBoardSockets(httpServer, context, {
     eventSource: storage.eventSource,
-    isTransportAllowed: () => true,
+    rateLimitScale,
   });
   await once(httpServer.listen(0, "127.0.0.1"), "listening");
 

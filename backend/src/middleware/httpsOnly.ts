@@ -22,7 +22,7 @@ export function isTransportAllowed(
   if (allowPlainHttp) return true;
 
   const forwardedProtocol = headers["x-forwarded-proto"]?.toString();
-  // Any peer may report an insecure hop, but only a trusted proxy may vouch for a secure one.
+  // Any peer may report an insecure hop, but only a trusted proxy may report a secure one.
   if (forwardedProtocol && !SECURE_FORWARDED_PROTOCOL.test(forwardedProtocol)) return false;
   if (socket instanceof TLSSocket) return true;
 
@@ -35,9 +35,14 @@ export function isTransportAllowed(
 }
 
 /** Refuses instead of redirecting, so that a misconfigured client fails visibly. */
+export function requireAllowedTransport(request: IncomingMessage, policy: TransportPolicy): void {
+  if (!isTransportAllowed(request, policy))
+    throw new ServiceError("https-required", "Inchstones needs a secure (HTTPS) connection.");
+}
+
 export function createHttpsOnly(policy: TransportPolicy): RequestHandler {
   return (request, _response, next) => {
-    if (isTransportAllowed(request, policy)) next();
-    else next(new ServiceError("https-required", "Inchstones needs a secure (HTTPS) connection."));
+    requireAllowedTransport(request, policy);
+    next();
   };
 }

@@ -1,10 +1,18 @@
-import { MINUTE_MS } from "@inchstones/core";
+import type { IncomingMessage } from "node:http";
+import { MINUTE_MS, SECOND_MS } from "@inchstones/core";
 import type { RequestHandler } from "express";
-import { rateLimit } from "express-rate-limit";
+import { ipKeyGenerator, rateLimit } from "express-rate-limit";
+import { RateLimiterMemory } from "rate-limiter-flexible";
 import { ServiceError } from "../services/serviceError";
+import { getClientAddress } from "./clientAddress";
+import type { ProxyMatcher } from "./httpsOnly";
 
 /** Enough for 30 therapists behind one router who each fill the offline cache for 35 children in the same minute. */
 const REQUESTS_PER_MINUTE = 12_000;
+
+function createRequestLimitError(): ServiceError {
+  return new ServiceError("rate-limited", "Too many requests. Please wait a minute.");
+}
 
 /** A coarse limit per IP address and server process. Password and code attempts have their own limits. */
 export function createRequestLimit(scale: number): RequestHandler {
@@ -14,7 +22,22 @@ export function createRequestLimit(scale: number): RequestHandler {
     legacyHeaders: false,
     // Without TRUST_PROXY, forwarding headers are ignored on purpose.
     validate: { xForwardedForHeader: false, forwardedHeader: false },
-    handler: (_request, _response, next) =>
-      next(new ServiceError("rate-limited", "Too many requests. Please wait a minute.")),
+    handler: (_request, _response, next) => next(createRequestLimitError()),
   });
+}
+
+/** The same limit for WebSocket handshakes. The returned function counts one, or throws 429. */
+export function createHandshakeLimit(
+  scale: number,
+  isTrustedProxy?: ProxyMatcher,
+): (request: IncomingMessage) => Promise<void> {
+  const limiter = new RateLimiterMemory({
+    duration: MINUTE_MS / SECOND_MS,
+    points: Math.ceil(REQUESTS_PER_MINUTE * scale),
+  });
+  return async (request) => {
+    await limiter.consume(ipKeyGenerator(getClientAddress(request, isTrustedProxy))).catch(() => {
+      throw createRequestLimitError();
+    });
+  };
 }

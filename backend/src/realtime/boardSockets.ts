@@ -2,6 +2,8 @@ import type { IncomingMessage, Server } from "node:http";
 import type { Duplex } from "node:stream";
 import { BOARD_SOCKET, SECOND_MS } from "@inchstones/core";
 import { WebSocketServer, type WebSocket } from "ws";
+import { requireAllowedTransport, type TransportPolicy } from "../middleware/httpsOnly";
+import { createHandshakeLimit } from "../middleware/requestLimit";
 import type { ClusterEventSource } from "../ports/clusterEvents";
 import type { ServiceContext } from "../services/context";
 import { ServiceError } from "../services/serviceError";
@@ -11,8 +13,8 @@ import { sendMessage } from "./sendMessage";
 
 export interface BoardSocketOptions {
   eventSource: ClusterEventSource;
-  /** Upgrade requests bypass Express, so the HTTPS rule is applied here as well. */
-  isTransportAllowed(request: IncomingMessage): boolean;
+  rateLimitScale: number;
+  transportPolicy?: TransportPolicy;
 }
 
 export interface BoardSockets {
@@ -52,11 +54,12 @@ function startHeartbeat(socket: WebSocket): void {
 export async function attachBoardSockets(
   server: Server,
   context: ServiceContext,
-  { eventSource, isTransportAllowed }: BoardSocketOptions,
+  { eventSource, rateLimitScale, transportPolicy = {} }: BoardSocketOptions,
 ): Promise<BoardSockets> {
   const { logger } = context;
   const socketServer = new WebSocketServer(SOCKET_SERVER_OPTIONS);
   const hub = createBoardHub(context);
+  const countHandshake = createHandshakeLimit(rateLimitScale, transportPolicy.isTrustedProxy);
   let isReceivingEvents = false;
 
   function closeAllSockets(code: number): void {
@@ -69,8 +72,9 @@ export async function attachBoardSockets(
   }
 
   async function handleUpgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
-    if (!isTransportAllowed(request))
-      throw new ServiceError("https-required", "Inchstones needs a secure connection.");
+    // Upgrade requests bypass the Express middleware.
+    await countHandshake(request);
+    requireAllowedTransport(request, transportPolicy);
     const subscription = await authorizeHandshake(context, request);
     if (!isReceivingEvents)
       throw new ServiceError("unavailable", "The live board is unavailable for a moment.");

@@ -1,6 +1,6 @@
 import type { WebSocket } from "ws";
 
-export const MAX_BUFFERED_BYTES = 256 * 1024;
+const MAX_BUFFERED_BYTES = 256 * 1024;
 
 /** Disconnects a client that has stopped reading. It fetches what it missed when it reconnects. */
 export function sendMessage(socket: WebSocket, message: string): void {
