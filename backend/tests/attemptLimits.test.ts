@@ -1,7 +1,7 @@
 import { startTestServer, createMemoryStorage, type TestServer } from "../../test/memory/server";
 import { generateEmail, signUpUnconfirmed } from "../../test/support/api";
-import { countAttempt } from "../src/services/attemptLimits";
-import { postEmailLink, signIn, WRONG_CODE } from "./support/accounts";
+import { countAttempt, limitFailedAttempts } from "../src/services/attemptLimits";
+import { postEmailLink, signIn, signInByEmailLink, WRONG_CODE } from "./support/accounts";
 
 let server: TestServer;
 
@@ -33,18 +33,33 @@ test("successful sign-ins do not count", async () => {
   for (let index = 0; index < 12; index++) await signIn(server, email, password).expect(200);
 });
 
-test("one address is mailed at most 6 codes", async () => {
+test("every email link request gets 202, and at most 6 are mailed to one address", async () => {
   const email = generateEmail();
 
-  expect(await countStatuses(8, () => postEmailLink(server, { email }))).toEqual({ 202: 6, 429: 2 });
+  expect(await countStatuses(8, () => postEmailLink(server, { email }))).toEqual({ 202: 8 });
+  expect(await server.readMail(email)).toHaveLength(6);
+});
+
+test("refused sign-ups with an address do not block its email link", async () => {
+  const { email } = await signUpUnconfirmed(server);
+  await Promise.allSettled(Array.from({ length: 8 }, () => signUpUnconfirmed(server, { email })));
+
+  expect((await signInByEmailLink(server, email)).user.email).toBe(email);
 });
 
 test("correcting an unconfirmed address counts against the mailbox that gets the code", async () => {
   const email = generateEmail();
   const user = await signUpUnconfirmed(server);
-  await countStatuses(6, () => postEmailLink(server, { email }));
 
-  await user.patch("/account", { email }).expect(429);
+  expect(await countStatuses(7, () => user.patch("/account", { email }))).toEqual({ 200: 6, 429: 1 });
+});
+
+test("a burst of successful attempts does not lock the account", async () => {
+  const attempt = { kind: "password", account: "target", ipAddress: "192.0.2.1" } as const;
+  const runAttempt = () => limitFailedAttempts(server.context, attempt, async () => "signed in");
+  await Promise.allSettled(Array.from({ length: 25 }, runAttempt));
+
+  await expect(runAttempt()).resolves.toBe("signed in");
 });
 
 test("one address allows 15 code guesses", async () => {

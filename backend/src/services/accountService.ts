@@ -6,7 +6,7 @@ import type { Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { createInvalidCodeError, hashEmail, redeemEmailCode, sendEmailCode } from "./emailCodeService";
 import { createFieldError } from "./serviceError";
-import { createUnauthenticatedError, listValidCallers, revokeUserTokens } from "./tokenService";
+import { createUnauthenticatedError, reloadCaller, revokeUserTokens } from "./tokenService";
 
 /** For this long after an email link sign-in, a new password needs no current one. */
 const PASSWORD_RESET_WINDOW_MS = 15 * MINUTE_MS;
@@ -46,8 +46,8 @@ export async function loadCallerUser({ store }: ServiceContext, caller: Caller):
 /** Locks the caller's user row, and throws 401 if their token was revoked while this request was running. */
 export async function lockCallerUser(transaction: ServiceContext, caller: Caller): Promise<UserRecord> {
   const user = await transaction.store.users.lockUser(caller.userId);
-  const [currentCaller] = await listValidCallers(transaction, [caller.token.tokenHash]);
-  if (!user || !currentCaller) throw createUnauthenticatedError();
+  if (!user) throw createUnauthenticatedError();
+  await reloadCaller(transaction, caller);
   return user;
 }
 
@@ -62,7 +62,7 @@ export async function updateAccount(
   ipAddress: string,
 ): Promise<User> {
   if (changes.email && !caller.emailConfirmed) {
-    await countAttempt(context, { kind: "codeMail", account: changes.email, ipAddress });
+    await countAttempt(context, { kind: "confirmationMail", account: changes.email, ipAddress });
   }
   return runInTransaction(context, async (transaction) => {
     const user = await lockCallerUser(transaction, caller);
@@ -82,7 +82,7 @@ export async function resendConfirmation(
 ): Promise<void> {
   if (caller.emailConfirmed) return;
   const { email } = await loadCallerUser(context, caller);
-  await countAttempt(context, { kind: "codeMail", account: email, ipAddress });
+  await countAttempt(context, { kind: "confirmationMail", account: email, ipAddress });
   await sendEmailCode(context, email, "confirm");
 }
 

@@ -8,7 +8,8 @@ const WINDOW_MINUTES = 15;
 /** Attempts per window. The limits per IP address leave room for a whole clinic behind one router. */
 const ATTEMPT_LIMITS = {
   password: { perAccount: 10, perIpAddress: 150 },
-  codeMail: { perAccount: 6, perIpAddress: 150 },
+  signInMail: { perAccount: 6, perIpAddress: 150 },
+  confirmationMail: { perAccount: 6, perIpAddress: 150 },
   emailCode: { perAccount: 15, perIpAddress: 150 },
   /** Invite codes and organisation link codes. */
   sharedCode: { perAccount: 10, perIpAddress: 100 },
@@ -38,20 +39,38 @@ function listCounters(
   ];
 }
 
-/** Counts `attempt` or throws 429. Call it outside transactions: the limiter takes its own connection. */
-export async function countAttempt(context: ServiceContext, attempt: Attempt): Promise<void> {
-  const { attemptLimiter } = context;
-  const [accountCounter, ipCounter] = listCounters(context, attempt);
-  // An attempt that one limit refuses does not count against the other. So a blocked IP address cannot lock
-  // further accounts, and one locked account cannot block everyone behind its router.
-  if (await attemptLimiter.consumeAttempt(...ipCounter)) {
-    if (await attemptLimiter.consumeAttempt(...accountCounter)) return;
-    await attemptLimiter.refundAttempt(...ipCounter);
-  }
-  throw new ServiceError(
+function createRateLimitError(): ServiceError {
+  return new ServiceError(
     "rate-limited",
     `Too many tries. Please wait ${WINDOW_MINUTES} minutes and try again.`,
   );
+}
+
+async function refundAttempt(context: ServiceContext, attempt: Attempt): Promise<void> {
+  await Promise.all(
+    listCounters(context, attempt).map((counter) => context.attemptLimiter.refundAttempt(...counter)),
+  );
+}
+
+/**
+ * Counts `attempt`. Resolves to false at the account's limit, and throws 429 at the IP address's.
+ * Call it outside transactions: the limiter takes its own connection.
+ */
+export async function tryCountAttempt(context: ServiceContext, attempt: Attempt): Promise<boolean> {
+  const { attemptLimiter } = context;
+  const [accountCounter, ipCounter] = listCounters(context, attempt);
+
+  // An attempt that one limit refuses does not count against the other. So a blocked IP address cannot lock
+  // further accounts, and one locked account cannot block everyone behind its router.
+  if (!(await attemptLimiter.consumeAttempt(...ipCounter))) throw createRateLimitError();
+  if (await attemptLimiter.consumeAttempt(...accountCounter)) return true;
+  await refundAttempt(context, attempt);
+  return false;
+}
+
+/** Counts `attempt`, or throws 429 at either limit. Call it outside transactions. */
+export async function countAttempt(context: ServiceContext, attempt: Attempt): Promise<void> {
+  if (!(await tryCountAttempt(context, attempt))) throw createRateLimitError();
 }
 
 /** Counts `attempt` only if `work` throws. It is counted first so that parallel guesses cannot exceed the limit. */
@@ -62,8 +81,6 @@ export async function limitFailedAttempts<Result>(
 ): Promise<Result> {
   await countAttempt(context, attempt);
   const result = await work();
-  await Promise.all(
-    listCounters(context, attempt).map(([policy, key]) => context.attemptLimiter.refundAttempt(policy, key)),
-  );
+  await refundAttempt(context, attempt);
   return result;
 }

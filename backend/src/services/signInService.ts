@@ -3,7 +3,7 @@ import type { Credentials, EmailLinkInput, SignInInput, SignUpInput } from "@inc
 import type { UserContent, UserRecord } from "../models/tables/accounts";
 import { restoreHiddenChildren } from "./accountDeletionService";
 import { saveAccount, serializeUser } from "./accountService";
-import { countAttempt, limitFailedAttempts } from "./attemptLimits";
+import { countAttempt, limitFailedAttempts, tryCountAttempt } from "./attemptLimits";
 import { runInTransaction, type ServiceContext } from "./context";
 import { hashEmail, redeemEmailCode, sendEmailCode } from "./emailCodeService";
 import { ServiceError } from "./serviceError";
@@ -27,7 +27,7 @@ export async function signUp(
   input: SignUpInput,
   ipAddress: string,
 ): Promise<Credentials> {
-  await countAttempt(context, { kind: "codeMail", account: input.email, ipAddress });
+  await countAttempt(context, { kind: "confirmationMail", account: input.email, ipAddress });
   const passwordHash = await context.passwordHasher.hashPassword(input.password);
   return runInTransaction(context, async (transaction) => {
     const user = await saveAccount(transaction, { ...buildUser(context, input), passwordHash });
@@ -65,13 +65,14 @@ export function signInWithPassword(
   });
 }
 
+/** Past the limit for `email`, sends nothing, so the last code in that mailbox stays valid. */
 export async function requestEmailLink(
   context: ServiceContext,
   email: string,
   ipAddress: string,
 ): Promise<void> {
-  await countAttempt(context, { kind: "codeMail", account: email, ipAddress });
-  await sendEmailCode(context, email, "sign-in");
+  const isWithinLimit = await tryCountAttempt(context, { kind: "signInMail", account: email, ipAddress });
+  if (isWithinLimit) await sendEmailCode(context, email, "sign-in");
 }
 
 function buildUserFromLink(
@@ -108,7 +109,7 @@ export function signInWithEmailCode(
       user = { ...user, deletionRequestedAt: null };
     }
     if (!user.emailConfirmedAt) {
-      // Whoever registered the unconfirmed address may not own the mailbox, so their credentials end here.
+      // Whoever registered the unconfirmed address may not own the mailbox, so their credentials are revoked.
       await revokeUserTokens(transaction, user.id);
       user = {
         ...user,

@@ -23,6 +23,13 @@ export async function listValidCallers(
   return callers.filter((caller) => caller.token.lastUsedAt.getTime() > oldestValidMs);
 }
 
+/** Returns `caller` with their current memberships, or throws 401 if their token was revoked since it was loaded. */
+export async function reloadCaller(context: ServiceContext, caller: Caller): Promise<Caller> {
+  const [currentCaller] = await listValidCallers(context, [caller.token.tokenHash]);
+  if (!currentCaller) throw createUnauthenticatedError();
+  return currentCaller;
+}
+
 export async function authenticateToken(context: ServiceContext, token: string | undefined): Promise<Caller> {
   const [caller] = token ? await listValidCallers(context, [hashToken(token)]) : [];
   if (!caller) throw createUnauthenticatedError();
