@@ -4,6 +4,7 @@ import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { generateCsv, type CsvRow } from "./csv";
 import { generateDeliveryBatches, resolveMonth } from "./deliveryService";
+import { guardDownload } from "./downloadGuard";
 import { authorizeOrgAdmin } from "./orgAuthorization";
 
 const CSV_HEADER = [
@@ -57,6 +58,8 @@ export async function exportDeliveries(
 
   return {
     fileName: buildDeliveryFileName(resolveMonth(context, org, filter)),
-    chunks: generateCsv(CSV_HEADER, generateRowBatches()),
+    chunks: guardDownload(context, caller, generateCsv(CSV_HEADER, generateRowBatches()), (currentCaller) =>
+      authorizeOrgAdmin(context, currentCaller, orgId),
+    ),
   };
 }

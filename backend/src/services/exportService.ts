@@ -1,8 +1,17 @@
-import type { CareArea, Child, Goal, Post, Session, SessionReader } from "@inchstones/core";
+import {
+  isSameAreaScope,
+  type CareArea,
+  type Child,
+  type Goal,
+  type Post,
+  type Session,
+  type SessionReader,
+} from "@inchstones/core";
 import type { PostRecord } from "../models/tables/posts";
-import { authorize, type Caller } from "./authorization";
+import { authorize, createForbiddenError, type Caller } from "./authorization";
 import { getChild } from "./childService";
 import type { ServiceContext } from "./context";
+import { guardDownload } from "./downloadGuard";
 import { generateEntryCsv } from "./exportCsv";
 import { listGoals } from "./goalService";
 import { listMembers } from "./membershipService";
@@ -85,6 +94,20 @@ async function startExport(context: ServiceContext, caller: Caller, childId: str
   return { child, careAreas, goals, sessionPages: generateSessionPages(context, childId, reader) };
 }
 
+/** Aborts the export when the caller's membership ends or their areas change. */
+function guardExport(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  chunks: AsyncIterable<string>,
+): AsyncIterable<string> {
+  const { areaScope } = authorize(context, caller, childId, "read");
+  return guardDownload(context, caller, chunks, (currentCaller) => {
+    const membership = authorize(context, currentCaller, childId, "read");
+    if (!isSameAreaScope(membership.areaScope, areaScope)) throw createForbiddenError();
+  });
+}
+
 export async function exportJson(
   context: ServiceContext,
   caller: Caller,
@@ -92,10 +115,11 @@ export async function exportJson(
 ): Promise<AsyncIterable<string>> {
   const { members } = await listMembers(context, caller, childId);
   const { child, careAreas, goals, sessionPages } = await startExport(context, caller, childId);
-  return generateJsonObject(
+  const chunks = generateJsonObject(
     { exportedAt: context.clock.now().toISOString(), child, members, careAreas, goals },
     { sessions: sessionPages, posts: generatePostPages(context, childId) },
   );
+  return guardExport(context, caller, childId, chunks);
 }
 
 export async function exportCsv(
@@ -104,5 +128,5 @@ export async function exportCsv(
   childId: string,
 ): Promise<AsyncIterable<string>> {
   const { child, ...source } = await startExport(context, caller, childId);
-  return generateEntryCsv({ ...source, timeZone: child.timeZone });
+  return guardExport(context, caller, childId, generateEntryCsv({ ...source, timeZone: child.timeZone }));
 }

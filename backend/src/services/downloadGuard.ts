@@ -1,0 +1,19 @@
+import type { Caller } from "./authorization";
+import type { ServiceContext } from "./context";
+import { reloadCaller } from "./tokenService";
+
+/**
+ * Checks the token and calls `checkAccess` before each of `chunks`. The client controls how long a download
+ * takes, so a single check at the start would let a removed member receive what was written after their removal.
+ */
+export async function* guardDownload(
+  context: ServiceContext,
+  caller: Caller,
+  chunks: AsyncIterable<string>,
+  checkAccess: (currentCaller: Caller) => unknown,
+): AsyncGenerator<string> {
+  for await (const chunk of chunks) {
+    await checkAccess(await reloadCaller(context, caller));
+    yield chunk;
+  }
+}
