@@ -1,4 +1,4 @@
-import { createFamily } from "../../test/support/api";
+import { addMember, createFamily } from "../../test/support/api";
 import {
   addOrgMember,
   assignTherapist,
@@ -94,4 +94,17 @@ test("two organisations unassigning the same therapist at once leave no access",
   await raceRequests("assignments", requests);
 
   await therapist.get(`/children/${child.id}`).expect(403);
+});
+
+test("two admins who are in the circles linked to each other's organisation can delete their accounts at once", async () => {
+  const families = [await createFamily(server), await createFamily(server)];
+  const deletions = [];
+  for (const [index, { owner, child }] of families.entries()) {
+    const admin = await addMember(server, owner, child.id);
+    const otherFamily = families[1 - index];
+    await linkOrg(otherFamily.owner, otherFamily.child.id, await createOrg(admin));
+    deletions.push(admin.delete("/account", { confirmation: "DELETE" }));
+  }
+
+  expect(await raceRequests("org_child_links", deletions)).toEqual([200, 200]);
 });

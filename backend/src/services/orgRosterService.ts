@@ -47,7 +47,7 @@ async function endRosterMembership(
     await endAssignments(transaction, { orgId, childId, therapistId: userId }, actorId);
 
   await store.orgMembers.saveOrgMember({ ...member, status: "removed" });
-  // A pending invite from or to this person would let them back in.
+  // A pending invite from or to this person would let them rejoin.
   await store.invites.revokePendingInvites({ orgId, invitedBy: userId });
   const user = await store.users.findUser(userId);
   if (user) await store.invites.revokePendingInvites({ orgId, emailHash: user.emailHash });
@@ -108,22 +108,29 @@ export async function removeOrgMember(
 }
 
 /**
- * Takes the user off every roster, and closes each organisation that they were the last admin of.
- * Call it with the user's row lock held, and before locking any child.
+ * Removes the user from every roster, and closes each organisation that they were the last admin of.
+ * Call it with the user's row lock held, and before locking any child. It locks the children of all the user's
+ * circles and of the closing organisations in one pass, because separate passes would not be in id order.
  */
 export async function removeUserFromOrgs(transaction: ServiceContext, userId: string): Promise<void> {
   const { store } = transaction;
   const orgIds = (await store.orgMembers.listUserOrgMemberships(userId)).map((member) => member.orgId);
-  const lockedOrgs: OrgRecord[] = [];
+  const closingOrgs: OrgRecord[] = [];
+  const endingMemberships: OrgMemberRecord[] = [];
   for (const orgId of orgIds.sort()) {
     const org = await store.orgs.lockOrg(orgId);
-    if (org) lockedOrgs.push(org);
+    const member = await store.orgMembers.findOrgMember(orgId, userId);
+    if (!org || member?.status !== "active") continue;
+    if (await isLastAdmin(transaction, member)) closingOrgs.push(org);
+    else endingMemberships.push(member);
   }
 
-  for (const org of lockedOrgs) {
-    const member = await store.orgMembers.findOrgMember(org.id, userId);
-    if (member?.status !== "active") continue;
-    if (await isLastAdmin(transaction, member)) await closeLockedOrg(transaction, org, userId);
-    else await endRosterMembership(transaction, member, userId);
+  const childIds = await store.purge.listMemberChildIds(userId);
+  for (const org of closingOrgs) {
+    for (const link of await store.orgLinks.listOrgLinks(org.id)) childIds.push(link.childId);
   }
+  await lockChildren(transaction, childIds);
+
+  for (const org of closingOrgs) await closeLockedOrg(transaction, org, userId);
+  for (const member of endingMemberships) await endRosterMembership(transaction, member, userId);
 }
