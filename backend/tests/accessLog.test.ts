@@ -29,11 +29,11 @@ describeWithEachStore("the access log", (server) => {
 
   test("a refused request is not recorded as a read", async () => {
     const { owner, child } = await createFamily(server);
-    const stranger = await signUp(server);
+    const nonMember = await signUp(server);
 
-    await stranger.get(`/children/${child.id}`).expect(403);
+    await nonMember.get(`/children/${child.id}`).expect(403);
 
-    expect((await listEvents(owner, child.id)).map(({ actorId }) => actorId)).not.toContain(stranger.id);
+    expect((await listEvents(owner, child.id)).map(({ actorId }) => actorId)).not.toContain(nonMember.id);
   });
 
   test("every change of membership and ownership is listed, newest first", async () => {

@@ -87,10 +87,10 @@ describeWithEachStore("the access table", (server) => {
   }
 
   async function expectUnknownIdsIndistinguishable({ endpoint }: AccessCase, call) {
-    const { stranger } = scenario.users;
+    const { nonMember } = scenario.users;
     const params = Object.fromEntries(Object.keys(call.params).map((name) => [name, randomUUID()]));
-    const { body } = await callEndpoint(stranger, endpoint, call);
-    await callEndpoint(stranger, endpoint, { ...call, params }).expect(403, body);
+    const { body } = await callEndpoint(nonMember, endpoint, call);
+    await callEndpoint(nonMember, endpoint, { ...call, params }).expect(403, body);
   }
 
   for (const accessCase of ACCESS_TABLE) {

@@ -122,7 +122,7 @@ describeWithEachStore("board digests", (server) => {
     expect(await runJobAt(`${MONDAY}T18:01Z`, member)).toHaveLength(1);
   });
 
-  test("one failed send does not hold up other users", async () => {
+  test("one failed send does not block other users", async () => {
     const subscribers = [await createSubscriber(), await createSubscriber()];
     const sendSpy = jest.spyOn(server.pushSender, "send").mockRejectedValueOnce(new Error("Sender is down"));
     server.clock.setTime(`${MONDAY}T18:00Z`);

@@ -155,11 +155,11 @@ describeWithEachStore("marker text", (server) => {
     expect(await searchResponses(scenario.users.scoped, new RegExp(scenario.outOfScopeGoal.id))).toEqual({});
   });
 
-  test.each(["linkedAdmin", "otherAdmin", "removed", "stranger"])("%s receives no marker", async (actor) => {
+  test.each(["linkedAdmin", "otherAdmin", "removed", "nonMember"])("%s receives no marker", async (actor) => {
     await expectReceivedMarkers(scenario.users[actor], []);
   });
 
-  test.each(["otherAdmin", "removed", "stranger"])("%s never receives the child's id", async (actor) => {
+  test.each(["otherAdmin", "removed", "nonMember"])("%s never receives the child's id", async (actor) => {
     expect(await searchResponses(scenario.users[actor], new RegExp(scenario.child.id))).toEqual({});
   });
 });

@@ -2,7 +2,7 @@ import { DAY_MS } from "@inchstones/core";
 import { buildEntry, logSession } from "../../test/support/api";
 import { createLastSessionModel } from "../src/models/lastSessionModel";
 import { createSessionModel } from "../src/models/sessionModel";
-import { NEXT_STEPS_SEARCH_LIMIT } from "../src/services/sessionDigests";
+import { NEXT_STEPS_SEARCH_LIMIT } from "../src/services/sessionAggregates";
 import { setUpPostgresServer } from "./support/servers";
 import { createCircle } from "./support/sessions";
 

@@ -1,5 +1,6 @@
 import type { accountDeletionEndpoints } from "@inchstones/core";
-import { previewAccountDeletion, requestAccountDeletion } from "../services/accountDeletionService";
+import { requestAccountDeletion } from "../services/accountDeletionService";
+import { previewAccountDeletion } from "../services/deletionPreviewService";
 import type { Controller } from "./types";
 
 export const accountDeletionController: Controller<typeof accountDeletionEndpoints> = {

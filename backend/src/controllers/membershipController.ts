@@ -1,5 +1,6 @@
 import type { membershipEndpoints } from "@inchstones/core";
 import * as membershipService from "../services/membershipService";
+import { transferOwnership } from "../services/ownershipService";
 import type { Controller } from "./types";
 
 export const membershipController: Controller<typeof membershipEndpoints> = {
@@ -16,5 +17,5 @@ export const membershipController: Controller<typeof membershipEndpoints> = {
     membershipService.allowReassignment(context, caller, { childId, membershipId }),
 
   transferOwnership: (context, { caller, params: { id: childId }, body: { membershipId } }) =>
-    membershipService.transferOwnership(context, caller, { childId, membershipId }),
+    transferOwnership(context, caller, { childId, membershipId }),
 };

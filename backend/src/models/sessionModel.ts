@@ -1,7 +1,7 @@
 import type { SessionAuthor } from "@inchstones/core";
 import type { QueryConfig } from "pg";
 import type { Database } from "./database";
-import { createSessionDigestModel, type SessionDigestModel } from "./sessionDigestModel";
+import { createSessionAggregateModel, type SessionAggregateModel } from "./sessionAggregateModel";
 import {
   AUTHOR_COLUMNS,
   buildAuthorScanSql,
@@ -24,7 +24,7 @@ export interface SessionPageRequest {
   limit: number;
 }
 
-export interface SessionModel extends SessionDigestModel {
+export interface SessionModel extends SessionAggregateModel {
   findSession(id: string): Promise<VersionedSession | undefined>;
   /** Newest first, voided sessions included. */
   listSessions(selection: SessionSelection, page: SessionPageRequest): Promise<StoredSession[]>;
@@ -102,7 +102,7 @@ function buildPageQuery(
 export function createSessionModel(database: Database): SessionModel {
   const { client, cipher } = database;
   return {
-    ...createSessionDigestModel(database),
+    ...createSessionAggregateModel(database),
 
     async findSession(id) {
       const { rows } = await client.query<SessionRow & Pick<SessionRecord, "revisionHashes">>({

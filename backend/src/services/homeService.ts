@@ -5,7 +5,7 @@ import type { ServiceContext } from "./context";
 import { listGoalsInScope } from "./goalService";
 import { findLatestPost } from "./postService";
 import { listGoalTrends } from "./progressService";
-import { findLastOwnSession, listLatestNextSteps, sumSessionTime } from "./sessionDigests";
+import { findLastOwnSession, listLatestNextSteps, sumSessionTime } from "./sessionAggregates";
 
 async function listTherapistNextSteps(context: ServiceContext, membership: Membership): Promise<NextSteps[]> {
   const members = await context.store.memberships.listMemberships(membership.childId);

@@ -12,7 +12,7 @@ import { authorize, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { listGoals } from "./goalService";
 import { listGoalProgress } from "./progressService";
-import { listLatestNextSteps, sumSessionTime } from "./sessionDigests";
+import { listLatestNextSteps, sumSessionTime } from "./sessionAggregates";
 
 /** Returns `goals` as they stood at `to`, so that nothing later is presented as the period's result. */
 async function listGoalsAtPeriodEnd(

@@ -6,7 +6,7 @@ import { createAssignedFamily, createOrg } from "../../../test/support/orgs";
 /** A circle with one caller of every kind. Its goal and session are in the motor area, outside `scoped`'s areas. */
 export async function createAccessScenario(server: TestServer) {
   const { owner, child, goal, org, admin, therapist } = await createAssignedFamily(server);
-  const [full, viewer, scoped, removed, { owner: stranger }, otherAdmin] = await Promise.all([
+  const [full, viewer, scoped, removed, { owner: nonMember }, otherAdmin] = await Promise.all([
     addMember(server, owner, child.id, { role: "parent", access: "full" }),
     addMember(server, owner, child.id, { role: "caregiver", access: "viewer" }),
     addMember(server, owner, child.id, { access: "full", areaScope: ["communication"] }),
@@ -25,7 +25,7 @@ export async function createAccessScenario(server: TestServer) {
       viewer,
       scoped,
       removed,
-      stranger,
+      nonMember,
       linkedAdmin: admin,
       otherAdmin,
     },

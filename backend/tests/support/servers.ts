@@ -18,7 +18,7 @@ import * as schema from "../../src/models/schema";
 import { createPostgresStore } from "../../src/models/store";
 import { createPostgresEventSource } from "../../src/realtime/postgresEventSource";
 
-export const MIGRATIONS_DIRECTORY = join(__dirname, "../../migrations");
+const MIGRATIONS_DIRECTORY = join(__dirname, "../../migrations");
 
 async function createPostgresStorage() {
   const database = await createTemporaryDatabase();

@@ -1,13 +1,13 @@
 import type { SessionAuthor } from "@inchstones/core";
 import type { SessionModel } from "../../../backend/src/models/sessionModel";
 import type { MemoryDatabase } from "../database";
-import { createSessionDigestModel } from "./sessionDigestModel";
+import { createSessionAggregateModel } from "./sessionAggregateModel";
 import { compareNewestFirst, joinSession, selectSessions } from "./sessionRows";
 
 export function createSessionModel(database: MemoryDatabase): SessionModel {
   const { tables } = database;
   return {
-    ...createSessionDigestModel(database),
+    ...createSessionAggregateModel(database),
 
     async findSession(id) {
       const session = tables.sessions.find((row) => row.id === id);

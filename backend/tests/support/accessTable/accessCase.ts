@@ -5,10 +5,10 @@ import type { AccessScenario, ActorName, EndpointCall } from "../accessScenario"
 export const OWNER: ActorName[] = ["owner"];
 export const ADMIN: ActorName[] = ["linkedAdmin"];
 export const AUTHOR: ActorName[] = ["contributor"];
-export const INVITEE: ActorName[] = ["stranger"];
+export const INVITEE: ActorName[] = ["nonMember"];
 export const WRITERS: ActorName[] = ["owner", "full", "contributor", "scoped"];
 export const MEMBERS: ActorName[] = [...WRITERS, "viewer"];
-export const SIGNED_IN: ActorName[] = [...MEMBERS, "removed", "stranger", "linkedAdmin", "otherAdmin"];
+export const SIGNED_IN: ActorName[] = [...MEMBERS, "removed", "nonMember", "linkedAdmin", "otherAdmin"];
 export const ALL_ACTORS: ActorName[] = [...SIGNED_IN, "signedOut"];
 
 export interface AccessCase {

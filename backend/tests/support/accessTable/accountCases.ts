@@ -17,7 +17,7 @@ export const ACCOUNT_CASES: AccessCase[] = [
     endpoint: "signIn",
     allowed: ALL_ACTORS,
     changes: "authTokens",
-    buildCall: ({ users }) => ({ body: { email: users.stranger.email, password: TEST_PASSWORD } }),
+    buildCall: ({ users }) => ({ body: { email: users.nonMember.email, password: TEST_PASSWORD } }),
   },
   {
     endpoint: "signInWithEmailLink",

@@ -19,7 +19,7 @@ function buildLinkCall({ child, otherOrg }: AccessScenario) {
 }
 
 async function buildInviteCodeCall({ server, users, child }: AccessScenario) {
-  const { code } = await sendEmailInvite(server, users.owner, users.stranger.email, buildInvite(child.id));
+  const { code } = await sendEmailInvite(server, users.owner, users.nonMember.email, buildInvite(child.id));
   return { body: { code } };
 }
 

@@ -1,8 +1,8 @@
 import type {
-  SessionDigestModel,
+  SessionAggregateModel,
   SessionPeriod,
   SessionTimeTotal,
-} from "../../../backend/src/models/sessionDigestModel";
+} from "../../../backend/src/models/sessionAggregateModel";
 import type { SessionSelection, StoredSession } from "../../../backend/src/models/sessionRows";
 import type { MemoryDatabase } from "../database";
 import { compareNewestFirst, selectSessions } from "./sessionRows";
@@ -19,7 +19,7 @@ function isWhollySelected(
   return entries.length > 0 && entries.every((entry) => goalIds.includes(entry.goalId));
 }
 
-export function createSessionDigestModel({ tables }: MemoryDatabase): SessionDigestModel {
+export function createSessionAggregateModel({ tables }: MemoryDatabase): SessionAggregateModel {
   return {
     async sumSessionTime(selection, period) {
       const totals = new Map<string, SessionTimeTotal>();

@@ -5,11 +5,11 @@ import {
   listLatestNextSteps,
   NEXT_STEPS_SEARCH_LIMIT,
   sumSessionTime,
-} from "../src/services/sessionDigests";
+} from "../src/services/sessionAggregates";
 import { describeWithEachStore } from "./support/servers";
 import { buildInstant, createCircle, syncBatch } from "./support/sessions";
 
-describeWithEachStore("session digests", (server) => {
+describeWithEachStore("session aggregates", (server) => {
   let owner,
     child,
     therapist,

@@ -5,14 +5,14 @@ import {
   type NextSteps,
   type SessionReader,
 } from "@inchstones/core";
-import type { SessionPeriod, SessionTimeTotal } from "../models/sessionDigestModel";
+import type { SessionPeriod, SessionTimeTotal } from "../models/sessionAggregateModel";
 import type { SessionSelection, StoredSession } from "../models/sessionRows";
 import type { ServiceContext } from "./context";
 import { listGoalsInScope } from "./goalService";
 import { loadSessionReader, selectVisibleSessions } from "./sessionReadService";
 import { serializeSessionSummary } from "./sessionSerializer";
 
-export interface DigestFilter extends SessionPeriod {
+export interface AggregateFilter extends SessionPeriod {
   /** Narrows the member's view to these areas, their own sessions included. Empty or absent means all. */
   areaKeys?: string[];
 }
@@ -26,7 +26,7 @@ export interface LastOwnSession {
 /** Without a start date, next steps are out of date once their author has logged this many sessions since. */
 export const NEXT_STEPS_SEARCH_LIMIT = 100;
 
-async function loadDigestView(
+async function loadSelection(
   context: ServiceContext,
   membership: Membership,
   areaKeys: string[] = [],
@@ -50,9 +50,9 @@ function listWorkedGoalIds(reader: SessionReader, session: StoredSession): strin
 export async function sumSessionTime(
   context: ServiceContext,
   membership: Membership,
-  { areaKeys, ...period }: DigestFilter,
+  { areaKeys, ...period }: AggregateFilter,
 ): Promise<SessionTimeTotal[]> {
-  const { selection } = await loadDigestView(context, membership, areaKeys);
+  const { selection } = await loadSelection(context, membership, areaKeys);
   const totals = await context.store.sessions.sumSessionTime(selection, period);
   return totals.sort(
     (a, b) => a.authorName.localeCompare(b.authorName) || a.locationType.localeCompare(b.locationType),
@@ -63,9 +63,9 @@ export async function sumSessionTime(
 export async function listLatestNextSteps(
   context: ServiceContext,
   membership: Membership,
-  { areaKeys, ...search }: DigestFilter & { authorIds?: string[] },
+  { areaKeys, ...search }: AggregateFilter & { authorIds?: string[] },
 ): Promise<NextSteps[]> {
-  const { reader, selection } = await loadDigestView(context, membership, areaKeys);
+  const { reader, selection } = await loadSelection(context, membership, areaKeys);
   const searchLimit = search.from ? undefined : NEXT_STEPS_SEARCH_LIMIT;
   const sessions = await context.store.sessions.listLatestWithNextSteps(selection, {
     ...search,

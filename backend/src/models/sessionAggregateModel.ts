@@ -33,7 +33,7 @@ export interface NextStepsSearch extends SessionPeriod {
 }
 
 /** Every query here skips voided sessions. */
-export interface SessionDigestModel {
+export interface SessionAggregateModel {
   /** One total for each author and location, in no particular order. */
   sumSessionTime(selection: SessionSelection, period: SessionPeriod): Promise<SessionTimeTotal[]>;
   /**
@@ -84,7 +84,7 @@ function buildPeriodValues(selection: SessionSelection, { from, to }: SessionPer
   ];
 }
 
-export function createSessionDigestModel({ client, cipher }: Database): SessionDigestModel {
+export function createSessionAggregateModel({ client, cipher }: Database): SessionAggregateModel {
   return {
     async sumSessionTime(selection, period) {
       const { rows } = await client.query<AuthorColumns & Omit<SessionTimeTotal, "authorName">>({
