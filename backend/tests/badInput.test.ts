@@ -168,6 +168,16 @@ test.each(Object.entries(endpoints))("no bad input to %s causes a server error",
   expect(failures).toEqual([]);
 });
 
+test.each(["goals?status=", "sessions?goalId=&authorId=&limit=&cursor=", "progress?window=&from=&to="])(
+  "the empty parameters of %s are the same as none",
+  async (url) => {
+    const childPath = `/children/${record.child.id}`;
+    const { body } = await record.owner.get(`${childPath}/${url.split("?")[0]}`);
+
+    await record.owner.get(`${childPath}/${url}`).expect(200, body);
+  },
+);
+
 test("a body over 1 MB is refused with the limit named", async () => {
   const { body } = await record.owner
     .post("/children", { notes: "x".repeat(LIMITS.requestBodyBytes) })

@@ -18,7 +18,7 @@ function countStatuses(responses: { status: number }[]) {
 
 async function expectExactlyOneOwner(childId: string) {
   const { children, memberships } = server.context.store;
-  const child = await children.findChild(childId);
+  const [child] = await children.listChildren([childId]);
   const owners = (await memberships.listMemberships(childId)).filter(({ role }) => role === "owner");
   expect(owners).toMatchObject([{ userId: child?.ownerId, status: "active" }]);
 }

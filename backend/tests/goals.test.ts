@@ -34,6 +34,14 @@ describeWithEachStore("goals", (server) => {
     expect(goal.baseline).toBe(62.5);
   });
 
+  test("a count's baseline can be a mean", async () => {
+    const { owner, child } = await createFamily(server);
+
+    const goal = await createGoal(owner, child.id, { measureType: "count", baseline: 67 / 6, target: 0 });
+
+    expect(goal.baseline).toBe(67 / 6);
+  });
+
   test.each([
     [{ title: "Hi" }, "Title needs at least 3 characters."],
     [{ title: "x".repeat(121) }, "Title can be up to 120 characters."],

@@ -9,7 +9,7 @@ import {
   syncSession,
 } from "../../test/support/api";
 import { describeWithEachStore } from "./support/servers";
-import { buildInstant, readSession, syncBatch } from "./support/sessions";
+import { buildEdit, buildInstant, readSession, syncBatch } from "./support/sessions";
 
 describeWithEachStore("session input", (server) => {
   let owner, child, goals;
@@ -128,6 +128,7 @@ describeWithEachStore("session input", (server) => {
       ["rating", 0, "refused"],
       ["rating", 2.5, "refused"],
       ["count", 100_000, "synced"],
+      ["count", 14 / 6, "synced"],
       ["count", 100_001, "refused"],
       ["count", -1, "refused"],
     ])("a %s value of %d is %s", async (measureType, value, expectedStatus) => {
@@ -138,6 +139,21 @@ describeWithEachStore("session input", (server) => {
       const { error } = await syncEntry(goals.percent, 4, { measureType: "rating" });
 
       expect(error.code).toBe("measure-type-changed");
+    });
+
+    test.each([
+      ["omitted", undefined, "Used both hands"],
+      ["empty", "", ""],
+    ])("an edit of a listed session with the note %s", async (_title, note, expectedNote) => {
+      const { session } = await syncEntry(goals.percent, 50, { note: "Used both hands" });
+      const { body } = await owner.get(`/children/${session.childId}/sessions`);
+      const summary = body.sessions.find(({ id }) => id === session.id);
+
+      await syncSession(owner, buildEdit(summary, { entries: [{ ...summary.entries[0], value: 60, note }] }));
+
+      expect((await readSession(owner, session.id)).entries).toMatchObject([
+        { value: 60, note: expectedNote },
+      ]);
     });
 
     test("two entries for one goal are refused", async () => {

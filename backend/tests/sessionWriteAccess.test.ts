@@ -230,6 +230,15 @@ describeWithEachStore("session write access", (server) => {
       );
     });
 
+    test("a session for an organisation that no longer assigns its author is not given to the other", async () => {
+      await assignThroughSecondOrg();
+      await unassignTherapist(admin, org.id, therapist.id, child.id);
+
+      const { error } = await syncSession(therapist, buildSession(child.id, { orgId: org.id }));
+
+      expect(error.code).toBe("org-required");
+    });
+
     test("with two assignments, is the one that the author chose", async () => {
       const { id: orgId } = await assignThroughSecondOrg();
 

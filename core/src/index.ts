@@ -28,6 +28,7 @@ export * from "./validators/goals";
 export * from "./validators/home";
 export * from "./validators/invites";
 export * from "./validators/memberships";
+export * from "./validators/orgDeliveries";
 export * from "./validators/orgs";
 export * from "./validators/posts";
 export * from "./validators/progress";

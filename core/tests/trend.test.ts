@@ -88,6 +88,13 @@ describe("certainty", () => {
     });
   });
 
+  test.each([
+    [[30, 40, 50], "clear"],
+    [[30, 40, 60], "unclear"],
+  ])("the three values %j are %s", (values, expected) => {
+    expect(calculateProgress(buildGoal(), buildPoints(values)).certainty).toBe(expected);
+  });
+
   test.each([[[50, 50, 50]], [[30, 60]]])("values %j have no certainty", (values) => {
     expect(calculateProgress(buildGoal(), buildPoints(values)).certainty).toBeNull();
   });

@@ -92,6 +92,13 @@ export function copyTables(tables: MemoryTables): Record<string, unknown[]> {
   return Object.fromEntries(Object.entries(tables).map(([name, rows]) => [name, [...rows]]));
 }
 
+/** Appends `row` and returns true, unless a row has its id. */
+export function insertRow<Row extends { id: string }>(rows: Row[], row: Row): boolean {
+  if (rows.some(({ id }) => id === row.id)) return false;
+  rows.push(row);
+  return true;
+}
+
 /** Replaces the row that matches `row` on `keyFields`, or appends `row`. */
 export function upsertRow<Row>(rows: Row[], row: Row, keyFields: (keyof Row)[]): void {
   const index = rows.findIndex((stored) =>

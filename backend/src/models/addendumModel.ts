@@ -15,7 +15,7 @@ export interface AddendumModel {
 }
 
 export function createAddendumModel(database: Database): AddendumModel {
-  const { orm, cipher } = database;
+  const { orm } = database;
   const table = createEncryptedTable<AddendumRecord>(database, addenda);
   return {
     findAddendum: (id) => table.findRecord(eq(addenda.id, id)),
@@ -23,15 +23,7 @@ export function createAddendumModel(database: Database): AddendumModel {
     listAddenda: (sessionIds) =>
       table.listRecords(inArray(addenda.sessionId, sessionIds), { orderBy: [addenda.createdAt, addenda.id] }),
 
-    async insertAddendum({ body, ...columns }) {
-      const ciphertext = cipher.encryptContent(addenda, columns.id, { body });
-      const inserted = await orm
-        .insert(addenda)
-        .values({ ...columns, ciphertext })
-        .onConflictDoNothing()
-        .returning({ id: addenda.id });
-      return inserted.length === 1;
-    },
+    insertAddendum: table.insertRecord,
 
     async voidEntries(sessionId, entryIds) {
       await orm

@@ -15,6 +15,8 @@ export interface EncryptedTable<Row> {
   findRecord(condition: SQL | undefined): Promise<Row | undefined>;
   /** The default strength does not block other transactions from inserting rows that reference this one. */
   lockRecord(condition: SQL | undefined, strength?: LockStrength): Promise<Row | undefined>;
+  /** Resolves to false, and changes nothing, if a record with that id exists. */
+  insertRecord(record: Row): Promise<boolean>;
   /** Inserts the record, or replaces the one with the same id. */
   saveRecord(record: Row): Promise<void>;
 }
@@ -26,6 +28,14 @@ export function createEncryptedTable<Row extends { id: string }>(
   function decryptRow(row: object): Row {
     const { ciphertext, ...columns } = row as { id: string; ciphertext: Buffer };
     return { ...columns, ...cipher.decryptContent<Row>(table, { id: columns.id, ciphertext }) };
+  }
+
+  /** The values of every column except `id`. */
+  function encryptFields({ id, ...fields }: Row): Record<string, unknown> {
+    const tableColumns = getTableColumns(table);
+    const columns = Object.fromEntries(Object.entries(fields).filter(([name]) => name in tableColumns));
+    const content = Object.fromEntries(Object.entries(fields).filter(([name]) => !(name in tableColumns)));
+    return { ...columns, ciphertext: cipher.encryptContent(table, id, content) };
   }
 
   async function listRecords(
@@ -50,14 +60,19 @@ export function createEncryptedTable<Row extends { id: string }>(
       return row && decryptRow(row);
     },
 
-    async saveRecord({ id, ...fields }) {
-      const tableColumns = getTableColumns(table);
-      const columns = Object.fromEntries(Object.entries(fields).filter(([name]) => name in tableColumns));
-      const content = Object.fromEntries(Object.entries(fields).filter(([name]) => !(name in tableColumns)));
-      const row = { ...columns, ciphertext: cipher.encryptContent(table, id, content) };
+    async insertRecord(record) {
+      const { rowCount } = await orm
+        .insert(table)
+        .values({ id: record.id, ...encryptFields(record) })
+        .onConflictDoNothing({ target: table.id });
+      return rowCount === 1;
+    },
+
+    async saveRecord(record) {
+      const row = encryptFields(record);
       await orm
         .insert(table)
-        .values({ id, ...row })
+        .values({ id: record.id, ...row })
         .onConflictDoUpdate({ target: table.id, set: row });
     },
   };

@@ -15,6 +15,8 @@ export interface GoalModel {
   listGoals(childId: string): Promise<GoalRecord[]>;
   /** Reads the goal, and blocks changes to it and new entries for it until the transaction ends. */
   lockGoal(id: string): Promise<GoalRecord | undefined>;
+  /** Resolves to false, and changes nothing, if a goal with that id exists. */
+  insertGoal(goal: GoalRecord): Promise<boolean>;
   /** Inserts or replaces the goal. */
   saveGoal(goal: GoalRecord): Promise<void>;
   listGoalUsage(goalIds: string[]): Promise<GoalUsage[]>;
@@ -44,6 +46,7 @@ export function createGoalModel(database: Database): GoalModel {
     listGoals: (childId) =>
       table.listRecords(eq(goals.childId, childId), { orderBy: [goals.createdAt, goals.id] }),
     lockGoal: (id) => table.lockRecord(eq(goals.id, id), "update"),
+    insertGoal: table.insertRecord,
     saveGoal: table.saveRecord,
 
     async listGoalUsage(goalIds) {

@@ -3,7 +3,7 @@ import type { Pool } from "pg";
 /** Longer than the SMTP timeouts add up to, and shorter than the lifetime of a mailed code. */
 const LOCK_TIMEOUT = "3 minutes";
 
-/** Frees the jobs of a server that died, which graphile-worker would leave locked for four hours. */
+/** Unlocks the jobs of a server that crashed, which graphile-worker would leave locked for four hours. */
 export async function unlockAbandonedJobs(pool: Pool): Promise<void> {
   await pool.query(
     `select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))

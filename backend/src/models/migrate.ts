@@ -3,7 +3,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { runMigrations } from "graphile-worker";
 import type { Pool } from "pg";
 
-/** Applies pending migrations. An advisory lock makes servers that start together take turns. */
+/** Applies pending migrations. An advisory lock serializes servers that start concurrently. */
 export async function migrateDatabase(pool: Pool, migrationsDirectory: string): Promise<void> {
   const client = await pool.connect();
   try {

@@ -10,6 +10,8 @@ export interface OrgModel {
   listOrgs(ids: string[]): Promise<OrgRecord[]>;
   /** Reads the organisation and holds a row lock until the transaction ends. */
   lockOrg(id: string): Promise<OrgRecord | undefined>;
+  /** Resolves to false, and changes nothing, if an organisation with that id exists. */
+  insertOrg(org: OrgRecord): Promise<boolean>;
   /** Inserts or replaces the organisation. */
   saveOrg(org: OrgRecord): Promise<void>;
 }
@@ -21,6 +23,7 @@ export function createOrgModel(database: Database): OrgModel {
     findOrgByLinkCodeHash: (linkCodeHash) => table.findRecord(eq(orgs.linkCodeHash, linkCodeHash)),
     listOrgs: (ids) => table.listRecords(inArray(orgs.id, ids)),
     lockOrg: (id) => table.lockRecord(eq(orgs.id, id)),
+    insertOrg: table.insertRecord,
     saveOrg: table.saveRecord,
   };
 }

@@ -4,7 +4,7 @@ import { isLoopbackHost } from "../security/addresses";
 
 const MAX_CONNECTIONS = 20;
 const CONNECTION_TIMEOUT_MS = 5000;
-/** The operating system's default is two hours, which is how long a query to a vanished host would hang. */
+/** The operating system's default is two hours, which is how long a query to an unreachable host would hang. */
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 function isLocalDatabase(databaseUrl: string): boolean {

@@ -27,7 +27,7 @@ export interface PostModel {
 }
 
 export function createPostModel(database: Database): PostModel {
-  const { orm, cipher } = database;
+  const { orm } = database;
   const table = createEncryptedTable<PostRecord>(database, posts);
   return {
     findPost: (id) => table.findRecord(eq(posts.id, id)),
@@ -58,14 +58,7 @@ export function createPostModel(database: Database): PostModel {
       return row?.sequenceNumber ?? 0;
     },
 
-    async insertPost({ body, ...columns }) {
-      const { rowCount } = await orm
-        .insert(posts)
-        .values({ ...columns, ciphertext: cipher.encryptContent(posts, columns.id, { body }) })
-        .onConflictDoNothing({ target: posts.id });
-      return rowCount === 1;
-    },
-
+    insertPost: table.insertRecord,
     savePost: table.saveRecord,
 
     async updatePinned(id, pinned) {

@@ -8,6 +8,7 @@ import {
 import { LRUCache } from "lru-cache";
 import type { Database } from "./database";
 import { PACKED_SERIES_COLUMNS, SERIES_CHECKSUM_SQL, unpackSeries, type PackedSeries } from "./packedSeries";
+import { formatInstantSql } from "./sessionRows";
 
 /** An omitted bound is unbounded. */
 export interface EntryBounds {
@@ -65,7 +66,7 @@ const ENTRY_DATA_SQL = `
     select coalesce(json_agg(entry order by "startedAt", "sessionId"), '[]') as "recentPoints"
     from (
       select session_id as "sessionId",
-        to_char(started_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "startedAt", value
+        ${formatInstantSql("started_at")} as "startedAt", value
       from ${COUNTED_ENTRIES_SQL} and started_at < $5
       order by started_at desc, session_id desc limit ${RECENT_ENTRY_COUNT}
     ) as entry

@@ -62,7 +62,7 @@ export function createPurgeModel(database: Database): PurgeModel {
       await orm.insert(retainedDeliveries).select(
         orm
           .select({
-            // A new id, because the session's id also stands in the family's exports.
+            // A new id, because the session's id also appears in the family's exports.
             id: sql<string>`gen_random_uuid()`.as("id"),
             orgId: sessions.orgId,
             therapistId: sessions.authorId,

@@ -37,7 +37,7 @@ export interface SessionRow
   entries: EntryTuple[];
 }
 
-function formatInstantSql(column: string): string {
+export function formatInstantSql(column: string): string {
   return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 

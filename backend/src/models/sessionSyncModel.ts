@@ -23,7 +23,7 @@ export interface SessionWrite extends VersionedSession {
 }
 
 /**
- * Each write is one atomic statement. It changes nothing and returns false if the session, or the area
+ * Each write is one atomic statement. It changes nothing and returns false if the session, or the child, area
  * or measure type of one of its goals, is not as the caller expects.
  */
 export interface SessionSyncModel {
@@ -51,9 +51,12 @@ const ENTRIES_SQL = `
     id uuid, "goalId" uuid, "areaKey" text, "measureType" measure_type, value float8, voided boolean, trials jsonb
   )) with ordinality`;
 
-// The foreign key checks the measure type.
-const AREAS_UNCHANGED_SQL = `
-  not exists(select from entries e where e."areaKey" <> (select area_key from goals where id = e."goalId"))`;
+/** Checks the child and the area of each entry's goal. The foreign key checks the measure type. */
+function buildGoalCheckSql(childIdSql: string): string {
+  return `
+    not exists(select from entries e where (
+      select area_key <> e."areaKey" or child_id <> ${childIdSql} from goals where id = e."goalId"))`;
+}
 
 const INSERT_ENTRIES_SQL = `
   insert into goal_entries (id, session_id, goal_id, measure_type, value, position, voided, trials,
@@ -67,7 +70,7 @@ const INSERT_SESSION_SQL = `
     insert into sessions (id, started_at, duration_min, location_type, rating, has_next_steps, revision_hashes,
       locked_at, updated_at, ciphertext, child_id, author_id, org_id, created_at, voided)
     select $1::uuid, $2, $3, $4, $5, $6, $7, $8, $9, $10, $12, $13, $14, $15, false
-    where claim_session_id($1) and ${AREAS_UNCHANGED_SQL}
+    where claim_session_id($1) and ${buildGoalCheckSql("$12")}
     returning id, author_id, started_at, location_type, voided
   ), inserted_entries as (${INSERT_ENTRIES_SQL})
   select from written`;
@@ -76,7 +79,8 @@ const UPDATE_SESSION_SQL = `
   with entries as (${ENTRIES_SQL}), written as (
     update sessions set started_at = $2, duration_min = $3, location_type = $4, rating = $5,
       has_next_steps = $6, revision_hashes = $7, locked_at = $8, updated_at = $9, ciphertext = $10
-    where id = $1 and cardinality(revision_hashes) = cardinality($7::text[]) - 1 and ${AREAS_UNCHANGED_SQL}
+    where id = $1 and cardinality(revision_hashes) = cardinality($7::text[]) - 1
+      and ${buildGoalCheckSql("sessions.child_id")}
     returning id, author_id, started_at, location_type, voided
   ), deleted_entries as (
     delete from goal_entries

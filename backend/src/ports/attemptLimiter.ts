@@ -7,6 +7,6 @@ export interface AttemptPolicy {
 export interface AttemptLimiter {
   /** Counts one attempt for `key` and resolves to false if that exceeds `policy`. */
   consumeAttempt(policy: AttemptPolicy, key: string): Promise<boolean>;
-  /** Takes one counted attempt back. */
+  /** Decrements the counter for `key`. */
   refundAttempt(policy: AttemptPolicy, key: string): Promise<void>;
 }

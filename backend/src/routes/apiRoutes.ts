@@ -21,11 +21,16 @@ function parseParams(params: Request["params"]): Record<string, string> {
   );
 }
 
+/** A parameter without a value, as in `?goalId=`, is the same as an absent one. */
+function omitEmptyValues(query: Request["query"]): Request["query"] {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+}
+
 async function parseRequest(context: ServiceContext, endpoint: Endpoint, request: Request): Promise<object> {
   return {
     caller: endpoint.isPublic ? undefined : await authenticateToken(context, readBearerToken(request)),
     params: parseParams(request.params),
-    query: endpoint.query && parseInput(endpoint.query, request.query),
+    query: endpoint.query && parseInput(endpoint.query, omitEmptyValues(request.query)),
     body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
     // Groups IPv6 addresses by subnet, since one client can hold many.
     ipAddress: ipKeyGenerator(request.ip ?? ""),

@@ -37,7 +37,7 @@ function renderPage(heading: string, appLink: string): string {
 </html>`;
 }
 
-/** The static pages behind mailed links. The code never reaches the server, so a link scanner cannot use it up. */
+/** The static pages behind mailed links. The code never reaches the server, so a link scanner cannot consume it. */
 export function createAppLinkRoutes(appLinkPrefix: string): Router {
   const scriptHash = createHash("sha256").update(SCRIPT).digest("base64");
   const policy = contentSecurityPolicy({

@@ -14,7 +14,7 @@ function digestPassword(password: string): string {
   return createHmac("sha256", "inchstones.password").update(password, "utf16le").digest("base64");
 }
 
-/** Runs bcrypt on worker threads, using at most half of the cores so that other requests keep theirs. */
+/** Runs bcrypt on worker threads, using at most half of the cores so that other requests are not delayed. */
 export function createBcryptHasher(workerPath: string): PasswordHasher & { close(): Promise<void> } {
   const maxThreads = Math.min(MAX_THREADS, Math.max(1, Math.floor(availableParallelism() / 2)));
   const pool = new Piscina({ filename: workerPath, minThreads: 1, maxThreads, idleTimeout: IDLE_TIMEOUT_MS });

@@ -4,7 +4,7 @@ import type { AssignmentRecord, OrgChildLinkRecord } from "../models/tables/orgs
 import { recordAccessChange } from "./accessChanges";
 import type { ServiceContext } from "./context";
 
-// These functions keep memberships in step with links and assignments. Except for `lockChildren`, they
+// These functions keep memberships consistent with links and assignments. Except for `lockChildren`, they
 // require the row locks of the organisation and of the child.
 
 /** Locks in id order, so that two transactions over the same children cannot deadlock. */

@@ -15,6 +15,7 @@ import {
 import { runInTransaction, type ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { createFieldError } from "./serviceError";
+import { reloadCaller } from "./tokenService";
 
 /** Builds the caller's view of the child of each of `memberships`. */
 async function loadChildren(
@@ -78,12 +79,17 @@ export async function getChild(context: ServiceContext, caller: Caller, childId:
   return loadChild(context, authorize(context, caller, childId, "read"));
 }
 
-export async function createChild(context: ServiceContext, caller: Caller, input: NewChild): Promise<Child> {
+/** A retry with the same `id` updates the child, because the form may have been edited in between. */
+export async function createChild(
+  context: ServiceContext,
+  caller: Caller,
+  { id = randomUUID(), ...fields }: NewChild & { id?: string },
+): Promise<Child> {
   requireConfirmedEmail(caller);
   const createdAt = context.clock.now();
   const child: ChildRecord = {
-    ...input,
-    id: randomUUID(),
+    ...fields,
+    id,
     ownerId: caller.userId,
     createdAt,
     deletedAt: null,
@@ -105,12 +111,15 @@ export async function createChild(context: ServiceContext, caller: Caller, input
     createdAt,
   };
 
-  await runInTransaction(context, async (transaction) => {
+  const isInserted = await runInTransaction(context, async (transaction) => {
     // The lock keeps a concurrent account deletion from missing this child.
     await lockCallerUser(transaction, caller);
-    await transaction.store.children.saveChild(child);
+    if (!(await transaction.store.children.insertChild(child))) return false;
     await transaction.store.memberships.saveMembership(membership);
+    return true;
   });
+  // The first request may have committed after `caller` was loaded.
+  if (!isInserted) return updateChild(context, await reloadCaller(context, caller), id, fields);
   return loadChild(context, { ...membership, childTimeZone: child.timeZone, assignedOrgIds: [] });
 }
 

@@ -122,7 +122,7 @@ export function resolveMonth({ clock }: ServiceContext, org: OrgRecord, { month 
 function buildRange(context: ServiceContext, org: OrgRecord, filter: DeliveryFilter): DeliveryRange {
   return {
     orgId: org.id,
-    therapistId: filter.therapistId || null,
+    therapistId: filter.therapistId ?? null,
     ...computeMonthRange(resolveMonth(context, org, filter), org.timeZone),
   };
 }

@@ -3,7 +3,7 @@ import type { ServiceContext } from "./context";
 
 export type DisplayNameLookup = (userId: string | null) => string;
 
-/** Loads the names of `userIds` in one query. A null id stands for a purged user. */
+/** Loads the names of `userIds` in one query. A null id denotes a purged user. */
 export async function loadDisplayNames(
   { store }: ServiceContext,
   userIds: (string | null)[],

@@ -80,17 +80,18 @@ async function validateGoalArea(
     throw createFieldError("areaKey", "Choose a care area from the list.");
 }
 
+/** A retry with the same `id` updates the goal, because the form may have been edited in between. */
 export async function createGoal(
   context: ServiceContext,
   caller: Caller,
   childId: string,
-  input: NewGoal,
+  { id = randomUUID(), ...fields }: NewGoal & { id?: string },
 ): Promise<Goal> {
-  await validateGoalArea(context, authorize(context, caller, childId, "manageGoals"), input.areaKey);
+  await validateGoalArea(context, authorize(context, caller, childId, "manageGoals"), fields.areaKey);
   const now = context.clock.now();
   const goal: GoalRecord = {
-    ...input,
-    id: randomUUID(),
+    ...fields,
+    id,
     childId,
     status: "active",
     achievedAt: null,
@@ -99,8 +100,11 @@ export async function createGoal(
     createdAt: now,
     updatedAt: now,
   };
-  await context.store.goals.saveGoal(goal);
-  return serializeGoal(goal);
+  if (await context.store.goals.insertGoal(goal)) return serializeGoal(goal);
+
+  const stored = await context.store.goals.findGoal(id);
+  if (stored?.childId !== childId || stored.createdBy !== caller.userId) throw createForbiddenError();
+  return updateGoal(context, caller, id, fields);
 }
 
 function applyGoalChanges(stored: GoalRecord, changes: GoalChanges, now: Date): GoalRecord {

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { MailMessage } from "../ports/mailer";
 import type { ServiceContext } from "./context";
 
-/** Stores `message` for a job to send, so that it survives an SMTP outage and a rollback takes it back. */
+/** Stores `message` for a job to send, so that it survives an SMTP outage and a rollback discards it. */
 export function enqueueMail(
   { store, clock }: Pick<ServiceContext, "store" | "clock">,
   message: MailMessage,

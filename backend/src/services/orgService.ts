@@ -28,24 +28,29 @@ export async function listOrgs({ store }: ServiceContext, caller: Caller): Promi
     .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id));
 }
 
-export async function createOrg(context: ServiceContext, caller: Caller, input: NewOrg): Promise<Org> {
+/** A retry with the same `id` updates the organisation, because the form may have been edited in between. */
+export async function createOrg(
+  context: ServiceContext,
+  caller: Caller,
+  { id = randomUUID(), ...fields }: NewOrg & { id?: string },
+): Promise<Org> {
   requireConfirmedEmail(caller);
   const { userId } = caller;
   const createdAt = context.clock.now();
   const org: OrgRecord = {
-    ...input,
+    ...fields,
     ...generateLinkCode(context),
-    id: randomUUID(),
+    id,
     createdBy: userId,
     createdAt,
     closedAt: null,
   };
 
-  await runInTransaction(context, async (transaction) => {
+  const isInserted = await runInTransaction(context, async (transaction) => {
     const { store } = transaction;
     // The lock keeps a concurrent account deletion from missing this organisation.
     await lockCallerUser(transaction, caller);
-    await store.orgs.saveOrg(org);
+    if (!(await store.orgs.insertOrg(org))) return false;
     await store.orgMembers.saveOrgMember({
       orgId: org.id,
       userId,
@@ -53,8 +58,9 @@ export async function createOrg(context: ServiceContext, caller: Caller, input: 
       status: "active",
       createdAt,
     });
+    return true;
   });
-  return serializeOrg(org, "admin");
+  return isInserted ? serializeOrg(org, "admin") : updateOrg(context, caller, id, fields);
 }
 
 export function updateOrg(

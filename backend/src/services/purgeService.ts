@@ -42,7 +42,7 @@ async function purgeUser(transaction: ServiceContext, userId: string, cutoff: Da
   await store.purge.deleteOrphanedOrgs();
 }
 
-/** Runs `purge` in one transaction per id. A failure is logged and does not hold up the other ids. */
+/** Runs `purge` in one transaction per id. A failure is logged and does not block the other ids. */
 async function purgeEach(
   context: ServiceContext,
   ids: string[],

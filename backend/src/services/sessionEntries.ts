@@ -2,12 +2,14 @@ import { isDeepStrictEqual } from "node:util";
 import {
   calculateTrialPercent,
   findMeasureValueError,
+  idField,
   isGoalVisible,
   sessionUpsertSchema,
   type EntryInput,
   type SessionReader,
   type SessionUpsert,
 } from "@inchstones/core";
+import { z } from "zod";
 import type { StoredSession } from "../models/sessionRows";
 import type { SessionWrite, SyncGoal } from "../models/sessionSyncModel";
 import { createFieldError, parseInput, type ServiceError } from "./serviceError";
@@ -76,14 +78,34 @@ function mergeHiddenEntries(
   return parseInput(sessionUpsertSchema.shape.entries, [...entries, ...omittedEntries]);
 }
 
+const sentNotesSchema = z.object({
+  entries: z.array(z.object({ goalId: idField, note: z.string().nullish() })).default([]),
+});
+
+/**
+ * The stored notes, by goal id, of the entries that the valid batch `item` sends without a `note` field.
+ * Lists omit entry notes, so an edit of a listed session would otherwise erase them.
+ */
+export function findOmittedNotes(item: unknown, stored: StoredSession): Record<string, string> {
+  const entries = sentNotesSchema.parse(item).entries.filter(({ note }) => note === undefined);
+  return Object.fromEntries(entries.map(({ goalId }) => [goalId, stored.entryNotesByGoalId[goalId] ?? ""]));
+}
+
+export interface EntryTarget {
+  reader: SessionReader;
+  goals: SyncGoal[];
+  stored?: StoredSession;
+  omittedNotes?: Record<string, string>;
+}
+
 /** Validates the entries of `revision` against the child's `goals`, and returns them as they are stored. */
 export function buildEntryWrites(
   revision: SessionUpsert,
-  { reader, goals, stored }: { reader: SessionReader; goals: SyncGoal[]; stored?: StoredSession },
+  { reader, goals, stored, omittedNotes = {} }: EntryTarget,
 ): Pick<SessionWrite, "entries" | "entryNotesByGoalId"> {
   const inputs = mergeHiddenEntries(
     reader,
-    revision.entries,
+    revision.entries.map((entry) => ({ ...entry, note: omittedNotes[entry.goalId] ?? entry.note })),
     stored ? listHiddenEntries(reader, stored) : [],
   );
   const entries = inputs.map((entry, index) => {

@@ -11,20 +11,18 @@ import {
 } from "@inchstones/core";
 import type { CallerMembership } from "../models/authTokenModel";
 import type { VersionedSession } from "../models/sessionModel";
-import type { SessionWrite, SyncGoal } from "../models/sessionSyncModel";
+import type { SessionWrite } from "../models/sessionSyncModel";
 import { computeKeyedHash } from "../security/secrets";
 import type { ServiceContext } from "./context";
 import { createFieldError, ServiceError } from "./serviceError";
-import { buildEntryWrites, listHiddenEntries } from "./sessionEntries";
+import { buildEntryWrites, listHiddenEntries, type EntryTarget } from "./sessionEntries";
 import { loadSessionDetails } from "./sessionReadService";
 import { serializeSession } from "./sessionSerializer";
 
 /** What a revision is checked against. `stored` is known to be the member's own session of this child. */
-export interface RevisionTarget {
+export interface RevisionTarget extends EntryTarget {
   membership: CallerMembership;
   authorName: string;
-  reader: SessionReader;
-  goals: SyncGoal[];
   stored?: VersionedSession;
   now: Date;
 }
@@ -45,7 +43,7 @@ function requireWritable({ membership, stored, now }: RevisionTarget): void {
 }
 
 /**
- * Compares the stamp as it was sent with the stored, capped one. Capping it first would make two
+ * Compares `updatedAt` as it was sent with the stored, capped one. Capping it first would make two
  * revisions from a fast clock tie when they arrive in the same millisecond.
  */
 function isNewerRevision(revision: SessionRevision, stored: VersionedSession): boolean {
@@ -57,7 +55,10 @@ function chooseOrgId({ assignedOrgIds }: CallerMembership, requestedOrgId: strin
   if (!firstOrgId) return null;
   if (!requestedOrgId && otherOrgIds.length === 0) return firstOrgId;
   if (requestedOrgId && assignedOrgIds.includes(requestedOrgId)) return requestedOrgId;
-  throw createFieldError("orgId", "Choose which of your organisations this session was for.", "org-required");
+  const message = requestedOrgId
+    ? "The organisation you chose has unassigned you. Ask its admin to assign you again, or edit the session."
+    : "Edit this session to choose which organisation it was for.";
+  throw createFieldError("orgId", message, "org-required");
 }
 
 function buildSessionWrite(

@@ -2,7 +2,6 @@ import {
   createSessionReader,
   sessionRevisionSchema,
   type ErrorBody,
-  type SessionRevision,
   type SessionUpsert,
   type SyncResult,
 } from "@inchstones/core";
@@ -14,6 +13,7 @@ import type { SyncGoal } from "../models/sessionSyncModel";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { parseInput, ServiceError } from "./serviceError";
+import { findOmittedNotes } from "./sessionEntries";
 import { applyDeletion, applyUpsert, type RevisionOutcome, type RevisionTarget } from "./sessionRevisions";
 
 /** Every conflict means that another write succeeded, so this many writers of one session can all finish. */
@@ -65,9 +65,10 @@ async function tryInsertWithCachedGoals(
 async function applyRevision(
   context: ServiceContext,
   caller: Caller,
-  revision: SessionRevision,
+  item: unknown,
 ): Promise<RevisionOutcome> {
   const { store } = context;
+  const revision = parseInput(sessionRevisionSchema, item);
   const { id, childId } = revision;
   // A replay only reads, so the permission to log is checked later, before a write.
   const membership = authorize(context, caller, childId, "read");
@@ -89,13 +90,17 @@ async function applyRevision(
   }
 
   const target = { ...buildTarget(context, caller, membership, goals), stored };
-  return revision.deleted ? applyDeletion(context, revision, target) : applyUpsert(context, revision, target);
+  if (revision.deleted) return applyDeletion(context, revision, target);
+  return applyUpsert(context, revision, {
+    ...target,
+    omittedNotes: stored && findOmittedNotes(item, stored),
+  });
 }
 
 /** Turns every failure of `item` into its own result, except a database outage, which fails the request. */
 async function applyItem(context: ServiceContext, caller: Caller, item: unknown): Promise<RevisionOutcome> {
   try {
-    return await applyRevision(context, caller, parseInput(sessionRevisionSchema, item));
+    return await applyRevision(context, caller, item);
   } catch (error) {
     const id = itemIdSchema.safeParse(item).data?.id ?? null;
     if (error instanceof ServiceError) return { id, status: "refused", error: error.toBody() };

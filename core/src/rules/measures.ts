@@ -4,12 +4,19 @@ import type { MeasureType } from "../validators/goals";
 export const MEASURE_RANGES: Record<MeasureType, { min: number; max: number; isInteger: boolean }> = {
   rating: { min: 1, max: 5, isInteger: true },
   percent: { min: 0, max: 100, isInteger: false },
-  count: { min: 0, max: 100_000, isInteger: true },
+  // A count can be a mean of several observations, or of a unit such as minutes.
+  count: { min: 0, max: 100_000, isInteger: false },
+};
+
+const VALUE_DESCRIPTIONS: Record<MeasureType, string> = {
+  rating: "a whole number",
+  percent: "a percent",
+  count: "a number",
 };
 
 /** Returns the message for a `value` outside the scale of `measureType`, or null if it is valid. */
 export function findMeasureValueError(label: string, measureType: MeasureType, value: number): string | null {
   const { min, max, isInteger } = MEASURE_RANGES[measureType];
   if (value >= min && value <= max && (!isInteger || Number.isInteger(value))) return null;
-  return `${label} must be ${isInteger ? "a whole number" : "a percent"} from ${min} to ${formatLimit(max)}.`;
+  return `${label} must be ${VALUE_DESCRIPTIONS[measureType]} from ${min} to ${formatLimit(max)}.`;
 }

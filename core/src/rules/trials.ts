@@ -1,6 +1,6 @@
 import type { Trials } from "../validators/sessions";
 
-/** Accepts a share that the client rounded to one decimal (2 of 3 as 66.7). */
+/** The largest error of rounding to one decimal, plus a margin for floating-point error. */
 const ROUNDING_TOLERANCE = 0.0501;
 
 export function countTrials(trials: Trials): number {
@@ -12,6 +12,8 @@ export function calculateTrialPercent(trials: Trials): number {
   return (100 * trials.independent) / countTrials(trials);
 }
 
+/** True if `value` is the share of `trials`, exact or rounded: 2 of 3 matches 66.67, 66.7 and 67. */
 export function matchesTrials(value: number, trials: Trials): boolean {
-  return Math.abs(value - calculateTrialPercent(trials)) <= ROUNDING_TOLERANCE;
+  const percent = calculateTrialPercent(trials);
+  return value === Math.round(percent) || Math.abs(value - percent) <= ROUNDING_TOLERANCE;
 }

@@ -20,12 +20,12 @@ export const accessEventTypeSchema = z.enum([
 export type AccessEventType = z.infer<typeof accessEventTypeSchema>;
 
 /** The role, access and areas after the change. */
-export const accessEventDetailsSchema = membershipSchema
+const accessEventDetailsSchema = membershipSchema
   .pick({ role: true, access: true, areaScope: true })
   .partial();
 export type AccessEventDetails = z.infer<typeof accessEventDetailsSchema>;
 
-export const accessEventSchema = z.object({
+const accessEventSchema = z.object({
   id: z.int(),
   type: accessEventTypeSchema,
   occurredAt: instantSchema,

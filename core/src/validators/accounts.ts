@@ -1,7 +1,15 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import type { Endpoint } from "./endpoint";
-import { codeField, countCodePoints, createNameField, emailField, idField, instantSchema } from "./fields";
+import {
+  codeField,
+  countCodePoints,
+  createNameField,
+  emailField,
+  idField,
+  instantSchema,
+  replaceBlank,
+} from "./fields";
 
 export const userSchema = z.object({
   id: idField,
@@ -47,16 +55,16 @@ export type SignInInput = z.output<typeof signInSchema>;
 
 export const emailLinkSchema = z.object({
   email: emailField,
-  code: codeField.optional(),
-  displayName: newProfileSchema.shape.displayName.optional(),
-  isAdult: z.boolean(ADULT_MESSAGE).optional(),
+  code: replaceBlank(codeField.optional(), undefined),
+  displayName: replaceBlank(newProfileSchema.shape.displayName.optional(), undefined),
+  isAdult: z.boolean(ADULT_MESSAGE).nullish(),
   cancelDeletion: z.boolean().optional().describe("Cancels a pending deletion request and signs in."),
 });
 export type EmailLinkInput = z.output<typeof emailLinkSchema>;
 
 export const codeBodySchema = z.object({ code: codeField });
 
-export const accountChangesSchema = z.object({
+const accountChangesSchema = z.object({
   displayName: newProfileSchema.shape.displayName.optional(),
   email: emailField.optional().describe("Only while the current address is unconfirmed."),
 });

@@ -8,6 +8,8 @@ import {
   dateSchema,
   idField,
   instantSchema,
+  optionalIdField,
+  replaceBlank,
   timeZoneField,
 } from "./fields";
 import { membershipSchema, orgReferenceSchema } from "./memberships";
@@ -30,8 +32,8 @@ export type Child = z.infer<typeof childSchema>;
 const childFieldsSchema = z.object({
   firstName: createNameField("First name"),
   timeZone: timeZoneField,
-  dob: createDateField("Date of birth").nullable(),
-  notes: createTextField("Notes", { max: LIMITS.longText }),
+  dob: replaceBlank(createDateField("Date of birth").nullable(), null),
+  notes: replaceBlank(createTextField("Notes", { max: LIMITS.longText }), ""),
 });
 
 export const newChildSchema = childFieldsSchema.extend({
@@ -40,7 +42,7 @@ export const newChildSchema = childFieldsSchema.extend({
 });
 export type NewChild = z.output<typeof newChildSchema>;
 
-export const childChangesSchema = childFieldsSchema.partial();
+const childChangesSchema = childFieldsSchema.partial();
 export type ChildChanges = z.output<typeof childChangesSchema>;
 
 const childResponseSchema = z.object({ child: childSchema });
@@ -56,7 +58,7 @@ export const childEndpoints = {
     method: "POST",
     path: "/children",
     summary: "Adds a child, with the caller as owner. Needs a confirmed address.",
-    body: newChildSchema,
+    body: newChildSchema.extend({ id: optionalIdField }),
     response: childResponseSchema,
     status: 201,
   },

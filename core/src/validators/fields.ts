@@ -26,6 +26,18 @@ export function createTextField(label: string, { min = 0, max }: { min?: number;
     .meta({ minLength: min, maxLength: max });
 }
 
+function isBlank(input: unknown): boolean {
+  return input === null || input === "";
+}
+
+/** Parses null and the empty string as `replacement`. */
+export function replaceBlank<Schema extends z.ZodType>(
+  schema: Schema,
+  replacement: z.input<Schema>,
+): z.ZodPreprocess<Schema, z.input<Schema>> {
+  return z.preprocess((input: z.input<Schema>) => (isBlank(input) ? replacement : input), schema);
+}
+
 /** Single-line text: each run of white space or control characters becomes one space. */
 export function createLineField(
   label: string,
@@ -79,6 +91,10 @@ export function createIntegerField(
 
 /** Lowercased because ciphertexts are bound to the id in the form that PostgreSQL returns. */
 export const idField = z.guid("That id is not valid.").toLowerCase();
+
+export const optionalIdField = replaceBlank(idField.optional(), undefined).describe(
+  "Client-made, so that a retry adds nothing twice.",
+);
 
 const EMAIL_MESSAGE = "Enter an email address, like name@example.com.";
 /** Allows any script, and excludes the characters that delimit addresses in a mail header. */

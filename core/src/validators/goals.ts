@@ -11,6 +11,8 @@ import {
   dateSchema,
   idField,
   instantSchema,
+  optionalIdField,
+  replaceBlank,
 } from "./fields";
 
 export const measureTypeSchema = z.enum(["rating", "percent", "count"], "Choose how this goal is measured.");
@@ -22,7 +24,7 @@ export const goalStatusSchema = z.enum(
 );
 export type GoalStatus = z.infer<typeof goalStatusSchema>;
 
-export const targetChangeSchema = z.object({
+const targetChangeSchema = z.object({
   changedAt: instantSchema,
   previousBaseline: z.number(),
   previousTarget: z.number(),
@@ -59,15 +61,16 @@ const RATING_LABELS_MESSAGE = "Give words for five rating levels, or for none.";
 const goalFieldsSchema = z.object({
   areaKey: areaKeyField,
   title: createLineField("Title", { min: LIMITS.goalTitleMin, max: LIMITS.goalTitleMax }),
-  description: createTextField("Description", { max: LIMITS.shortText }),
+  description: replaceBlank(createTextField("Description", { max: LIMITS.shortText }), ""),
   measureType: measureTypeSchema,
   unit: createLineField("Unit", { max: LIMITS.goalUnit }),
   ratingLabels: z
     .array(createLineField("A rating's words", { max: LIMITS.name }), RATING_LABELS_MESSAGE)
+    .max(5, { error: RATING_LABELS_MESSAGE, abort: true })
     .refine((labels) => labels.length === 0 || labels.length === 5, RATING_LABELS_MESSAGE),
   baseline: createNumberField("Baseline"),
   target: createNumberField("Target"),
-  targetDate: createDateField("Target date").nullable(),
+  targetDate: replaceBlank(createDateField("Target date").nullable(), null),
 });
 
 type GoalScale = Pick<Goal, "measureType" | "baseline" | "target">;
@@ -97,7 +100,7 @@ export const newGoalSchema = goalFieldsSchema
   .superRefine(checkGoalScale);
 export type NewGoal = z.output<typeof newGoalSchema>;
 
-export const goalChangesSchema = goalFieldsSchema.extend({ status: goalStatusSchema }).partial();
+const goalChangesSchema = goalFieldsSchema.extend({ status: goalStatusSchema }).partial();
 export type GoalChanges = z.output<typeof goalChangesSchema>;
 
 const goalResponseSchema = z.object({ goal: goalSchema });
@@ -114,7 +117,7 @@ export const goalEndpoints = {
     method: "POST",
     path: "/children/:id/goals",
     summary: "Adds a goal. Needs full access to its area.",
-    body: newGoalSchema,
+    body: newGoalSchema.safeExtend({ id: optionalIdField }),
     response: goalResponseSchema,
     status: 201,
   },

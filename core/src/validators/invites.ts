@@ -3,12 +3,12 @@ import { codeBodySchema } from "./accounts";
 import type { Endpoint } from "./endpoint";
 import { areaScopeField, emailField, idField, instantSchema } from "./fields";
 import { accessSchema } from "./memberships";
+import { rosterRoleSchema } from "./orgs";
 
 const circleRoleSchema = z.enum(
   ["parent", "caregiver", "therapist"],
   "Choose parent, caregiver or therapist.",
 );
-const rosterRoleSchema = z.enum(["therapist", "admin"], "Choose therapist or admin.");
 const inviteRoleSchema = z.enum({ ...circleRoleSchema.enum, ...rosterRoleSchema.enum }, "Choose a role.");
 
 export const inviteSchema = z.object({
@@ -26,7 +26,7 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
-export const invitePreviewSchema = inviteSchema.pick({ role: true, access: true, areaScope: true }).extend({
+const invitePreviewSchema = inviteSchema.pick({ role: true, access: true, areaScope: true }).extend({
   childFirstName: z.string().nullable(),
   orgName: z.string().nullable(),
   inviterName: z.string(),
@@ -47,13 +47,13 @@ export const newOrgInviteSchema = z.object({ orgId: idField, role: rosterRoleSch
 export type NewOrgInvite = z.output<typeof newOrgInviteSchema>;
 
 /** Selects the schema by target, because a zod union would report its errors without their fields. */
-export const newInviteSchema = z
+const newInviteSchema = z
   .object({
     childId: idField.nullish(),
     orgId: idField.nullish(),
     role: inviteRoleSchema,
     access: accessSchema.nullish().describe("Required with childId."),
-    areaScope: areaScopeField.optional().describe("Required with childId."),
+    areaScope: areaScopeField.nullish().describe("Required with childId."),
     email: emailField.nullish().describe("Required with orgId."),
   })
   .refine(({ childId, orgId }) => Boolean(childId) !== Boolean(orgId), {

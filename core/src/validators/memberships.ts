@@ -30,7 +30,7 @@ export const memberSchema = membershipSchema.extend({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-export const memberChangesSchema = z.object({
+const memberChangesSchema = z.object({
   access: accessSchema.optional(),
   areaScope: areaScopeField.optional(),
 });

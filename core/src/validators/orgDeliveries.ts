@@ -44,7 +44,7 @@ export const deliveryFilterSchema = z.object({
     .regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, MONTH_MESSAGE)
     .optional()
     .describe("In the organisation's time zone. Defaults to the current month."),
-  therapistId: idField.or(z.literal("")).optional(),
+  therapistId: idField.optional(),
 });
 export type DeliveryFilter = z.output<typeof deliveryFilterSchema>;
 

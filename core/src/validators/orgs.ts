@@ -1,12 +1,18 @@
 import { z } from "zod";
 import type { Endpoint } from "./endpoint";
-import { areaScopeField, codeField, createNameField, idField, instantSchema, timeZoneField } from "./fields";
+import {
+  areaScopeField,
+  codeField,
+  createNameField,
+  idField,
+  instantSchema,
+  optionalIdField,
+  timeZoneField,
+} from "./fields";
 import { orgReferenceSchema } from "./memberships";
 import { deliveryFilterSchema, deliveryPageSchema, deliveryQuerySchema } from "./orgDeliveries";
 
-export * from "./orgDeliveries";
-
-const rosterRoleSchema = z.enum(["admin", "therapist"], "Choose admin or therapist.");
+export const rosterRoleSchema = z.enum(["admin", "therapist"], "Choose admin or therapist.");
 export type RosterRole = z.infer<typeof rosterRoleSchema>;
 
 export const orgSchema = orgReferenceSchema.extend({
@@ -46,7 +52,7 @@ const orgLinkSchema = z.object({
 });
 export type OrgLink = z.infer<typeof orgLinkSchema>;
 
-export const linkCodeBodySchema = z.object({ linkCode: codeField });
+const linkCodeBodySchema = z.object({ linkCode: codeField });
 
 const newOrgLinkSchema = linkCodeBodySchema.extend({ areaScope: areaScopeField });
 export type NewOrgLink = z.output<typeof newOrgLinkSchema>;
@@ -68,7 +74,7 @@ export const orgEndpoints = {
     method: "POST",
     path: "/orgs",
     summary: "Creates an organisation, with the caller as admin. Needs a confirmed address.",
-    body: newOrgSchema,
+    body: newOrgSchema.extend({ id: optionalIdField }),
     response: orgResponseSchema,
     status: 201,
   },

@@ -1,10 +1,16 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import type { Endpoint } from "./endpoint";
-import { createTextField, idField, instantSchema, nextCursorSchema, pageQuerySchema } from "./fields";
+import {
+  createTextField,
+  idField,
+  instantSchema,
+  nextCursorSchema,
+  pageQuerySchema,
+  replaceBlank,
+} from "./fields";
 
-export const postQuoteSchema = z.object({ authorName: z.string(), excerpt: z.string() });
-export type PostQuote = z.infer<typeof postQuoteSchema>;
+const postQuoteSchema = z.object({ authorName: z.string(), excerpt: z.string() });
 
 export const postSchema = z.object({
   id: idField,
@@ -23,16 +29,16 @@ export type Post = z.infer<typeof postSchema>;
 export const newPostSchema = z.object({
   id: idField,
   body: createTextField("A post's text", { min: 1, max: LIMITS.shortText }),
-  parentId: idField.nullable().default(null),
+  parentId: replaceBlank(idField.nullable(), null).default(null),
 });
 export type NewPost = z.output<typeof newPostSchema>;
 
-export const postListQuerySchema = pageQuerySchema.extend({
+const postListQuerySchema = pageQuerySchema.extend({
   pinned: z.stringbool("Pinned must be true or false.").optional(),
 });
 export type PostListQuery = z.output<typeof postListQuerySchema>;
 
-export const postPageSchema = z.object({ posts: z.array(postSchema), nextCursor: nextCursorSchema });
+const postPageSchema = z.object({ posts: z.array(postSchema), nextCursor: nextCursorSchema });
 export type PostPage = z.infer<typeof postPageSchema>;
 
 /** A message of the board's WebSocket. `post.pinned` is also sent for an unpinned post. */

@@ -12,7 +12,7 @@ import {
 import { goalSchema, goalStatusSchema } from "./goals";
 import { locationTypeSchema, nextStepsSchema } from "./sessions";
 
-export const progressWindowSchema = z.enum(["4w", "3m", "all"], "Window must be 4w, 3m or all.");
+const progressWindowSchema = z.enum(["4w", "3m", "all"], "Window must be 4w, 3m or all.");
 export type ProgressWindow = z.infer<typeof progressWindowSchema>;
 
 export const DEFAULT_PROGRESS_WINDOW: ProgressWindow = "4w";
@@ -21,7 +21,7 @@ const startDateField = createDateField("Start date");
 const endDateField = createDateField("End date");
 const DATE_ORDER_ISSUE = { path: ["to"], message: "The end date can't be before the start date." };
 
-export const progressQuerySchema = z
+const progressQuerySchema = z
   .object({ window: progressWindowSchema, from: startDateField, to: endDateField })
   .partial()
   .refine(({ from, to }) => Boolean(from) === Boolean(to), {
@@ -36,7 +36,7 @@ export const progressQuerySchema = z
 export type ProgressQuery = z.output<typeof progressQuerySchema>;
 
 /** Inclusive calendar dates in the child's time zone. */
-export const periodSchema = z.object({
+const periodSchema = z.object({
   from: dateSchema.nullable().describe("Null for all time."),
   to: dateSchema,
 });

@@ -1,18 +1,14 @@
 import { z } from "zod";
 import type { Endpoint } from "./endpoint";
-import { timeZoneField } from "./fields";
+import { replaceBlank, timeZoneField } from "./fields";
 
 /** ISO 8601 weekday numbers: Monday is 1 and Sunday is 7. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const SUNDAY = 7;
 
-export const reminderTypeSchema = z.enum(
-  ["sessionLog", "boardDigest"],
-  "Type must be sessionLog or boardDigest.",
-);
-export type ReminderType = z.infer<typeof reminderTypeSchema>;
+const reminderTypeSchema = z.enum(["sessionLog", "boardDigest"], "Type must be sessionLog or boardDigest.");
 
-export const reminderSchema = z.object({
+const reminderSchema = z.object({
   type: reminderTypeSchema,
   enabled: z.boolean(),
   weekdays: z.array(z.number()).describe("1 is Monday and 7 is Sunday. On a digest, empty means every day."),
@@ -22,20 +18,22 @@ export const reminderSchema = z.object({
 export type Reminder = z.infer<typeof reminderSchema>;
 
 const WEEKDAYS_MESSAGE = "Days must be numbers from 1 (Monday) to 7 (Sunday).";
+const DUPLICATE_TYPE_MESSAGE = "Each type of reminder can be listed once.";
 const TIME_MESSAGE = "Time must be hours and minutes, like 18:30.";
 
 /** As in cron, 0 is also Sunday. */
 const weekdaysField = z
   .array(z.literal([0, ...WEEKDAYS], WEEKDAYS_MESSAGE), WEEKDAYS_MESSAGE)
+  .max(WEEKDAYS.length, `A week has ${WEEKDAYS.length} days.`)
   .overwrite((days) => WEEKDAYS.filter((day) => days.includes(day) || (day === SUNDAY && days.includes(0))));
 
-export const reminderInputSchema = z
+const reminderInputSchema = z
   .object({
     type: reminderTypeSchema,
     enabled: z.boolean("Enabled must be true or false."),
     weekdays: weekdaysField,
     time: z.iso.time({ precision: z.TimePrecision.Minute, error: TIME_MESSAGE }),
-    timeZone: timeZoneField.optional(),
+    timeZone: replaceBlank(timeZoneField.optional(), undefined),
   })
   .refine(({ type, enabled, weekdays }) => type !== "sessionLog" || !enabled || weekdays.length > 0, {
     path: ["weekdays"],
@@ -51,7 +49,7 @@ export const DEFAULT_REMINDERS: readonly ReminderInput[] = [
 const DEVICE_ID_MESSAGE = "Device id must be 1 to 200 printable ASCII characters.";
 const PLATFORM_MESSAGE = "Platform must be one word, like ios or android.";
 
-export const newDeviceSchema = z.object({
+const newDeviceSchema = z.object({
   deviceId: z.string(DEVICE_ID_MESSAGE).regex(/^[ -~]{1,200}$/, DEVICE_ID_MESSAGE),
   platform: z.string(PLATFORM_MESSAGE).regex(/^[\w-]{1,20}$/, PLATFORM_MESSAGE),
 });
@@ -74,9 +72,10 @@ export const reminderEndpoints = {
     body: z.object({
       reminders: z
         .array(reminderInputSchema, "Reminders must be a list.")
+        .max(reminderTypeSchema.options.length, { error: DUPLICATE_TYPE_MESSAGE, abort: true })
         .refine(
           (reminders) => new Set(reminders.map(({ type }) => type)).size === reminders.length,
-          "Each type of reminder can be listed once.",
+          DUPLICATE_TYPE_MESSAGE,
         ),
     }),
     response: remindersResponseSchema,

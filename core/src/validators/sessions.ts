@@ -11,7 +11,9 @@ import {
   idField,
   instantSchema,
   nextCursorSchema,
+  optionalIdField,
   pageQuerySchema,
+  replaceBlank,
 } from "./fields";
 import { measureTypeSchema } from "./goals";
 
@@ -33,8 +35,10 @@ export const entryInputSchema = z
     id: idField,
     goalId: idField,
     value: createNumberField("Value"),
-    note: createTextField("Goal note", { max: LIMITS.shortText }).default(""),
-    measureType: measureTypeSchema.optional().describe("The entry is refused if the goal's type differs."),
+    note: replaceBlank(createTextField("Goal note", { max: LIMITS.shortText }), "").default(""),
+    measureType: replaceBlank(measureTypeSchema.optional(), undefined).describe(
+      "The entry is refused if the goal's type differs.",
+    ),
     trials: trialsSchema.nullable().default(null),
   })
   .superRefine(({ trials, value }, context) => {
@@ -62,10 +66,12 @@ export const sessionUpsertSchema = revisionKeySchema.extend({
   startedAt: createInstantField("Start"),
   durationMin: createIntegerField("Duration in minutes", 1, LIMITS.durationMinutes),
   locationType: locationTypeSchema,
-  whatHappened: createTextField("What happened", { max: LIMITS.longText }).default(""),
+  whatHappened: replaceBlank(createTextField("What happened", { max: LIMITS.longText }), "").default(""),
   rating: createIntegerField("Overall rating", 1, 5),
-  nextSteps: createTextField("Next steps", { max: LIMITS.longText }).default(""),
-  orgId: idField.nullable().default(null).describe("Needed when two organisations assign the author."),
+  nextSteps: replaceBlank(createTextField("Next steps", { max: LIMITS.longText }), "").default(""),
+  orgId: replaceBlank(idField.nullable(), null)
+    .default(null)
+    .describe("Needed when two organisations assign the author."),
   entries: z
     .array(entryInputSchema, "Entries must be a list.")
     .max(LIMITS.entriesPerSession, `A session can have up to ${LIMITS.entriesPerSession} entries.`)
@@ -78,7 +84,7 @@ export const sessionUpsertSchema = revisionKeySchema.extend({
 });
 export type SessionUpsert = z.output<typeof sessionUpsertSchema>;
 
-export const sessionDeletionSchema = revisionKeySchema.extend({ deleted: z.literal(true) });
+const sessionDeletionSchema = revisionKeySchema.extend({ deleted: z.literal(true) });
 export type SessionDeletion = z.output<typeof sessionDeletionSchema>;
 
 /** One item of a sync batch. */
@@ -152,24 +158,26 @@ export const syncResultSchema = z.object({
 });
 export type SyncResult = z.infer<typeof syncResultSchema>;
 
-export const sessionListQuerySchema = pageQuerySchema.extend({
+const sessionListQuerySchema = pageQuerySchema.extend({
   goalId: idField.optional(),
   authorId: idField.optional(),
 });
 export type SessionListQuery = z.output<typeof sessionListQuerySchema>;
 
 export const newAddendumSchema = z.object({
-  id: idField.optional().describe("Client-made, so that a retry adds nothing twice."),
+  id: optionalIdField,
   body: createTextField("Note", { min: 1, max: LIMITS.longText }),
-  voidEntryIds: z
-    .array(idField, "Entries must be a list.")
-    .max(LIMITS.entriesPerSession, `A session has up to ${LIMITS.entriesPerSession} entries.`)
-    .default([]),
+  voidEntryIds: replaceBlank(
+    z
+      .array(idField, "Entries must be a list.")
+      .max(LIMITS.entriesPerSession, `A session has up to ${LIMITS.entriesPerSession} entries.`),
+    [],
+  ).default([]),
   voidSession: z.boolean().default(false),
 });
 export type NewAddendum = z.output<typeof newAddendumSchema>;
 
-export const sessionAuthorSchema = z.object({ id: idField, displayName: z.string() });
+const sessionAuthorSchema = z.object({ id: idField, displayName: z.string() });
 export type SessionAuthor = z.infer<typeof sessionAuthorSchema>;
 
 export const nextStepsSchema = z.object({
@@ -187,7 +195,7 @@ export const sessionEndpoints = {
     method: "POST",
     path: "/sessions/sync",
     summary:
-      "Creates, edits and deletes sessions. Each item is validated and answered on its own, in the order sent.",
+      "Creates, edits and deletes sessions. Each item is validated and answered on its own, in the order sent. An edit replaces the whole session, but an entry without `note` keeps its note.",
     body: z.object({
       sessions: z
         .array(z.unknown(), "Sessions must be a list.")

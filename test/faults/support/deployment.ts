@@ -11,7 +11,7 @@ export function generateKey() {
 }
 
 /** A production build, an empty database and an SMTP inbox, on which a test starts server processes. */
-export async function createDeployment() {
+async function createDeployment() {
   const build = buildServer();
   const database = await createTemporaryDatabase();
   const inbox = await startSmtpInbox();

@@ -1,5 +1,5 @@
 import type { AddendumModel } from "../../../backend/src/models/addendumModel";
-import type { MemoryDatabase } from "../database";
+import { insertRow, type MemoryDatabase } from "../database";
 
 export function createAddendumModel({ tables }: MemoryDatabase): AddendumModel {
   return {
@@ -8,11 +8,7 @@ export function createAddendumModel({ tables }: MemoryDatabase): AddendumModel {
     listAddenda: async (sessionIds) =>
       tables.addenda.filter((addendum) => sessionIds.includes(addendum.sessionId)),
 
-    async insertAddendum(addendum) {
-      if (tables.addenda.some(({ id }) => id === addendum.id)) return false;
-      tables.addenda.push(addendum);
-      return true;
-    },
+    insertAddendum: async (addendum) => insertRow(tables.addenda, addendum),
 
     async voidEntries(sessionId, entryIds) {
       tables.goalEntries = tables.goalEntries.map((entry) =>

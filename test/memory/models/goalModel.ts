@@ -1,5 +1,5 @@
 import type { GoalModel } from "../../../backend/src/models/goalModel";
-import { upsertRow, type MemoryDatabase } from "../database";
+import { insertRow, upsertRow, type MemoryDatabase } from "../database";
 
 export function createGoalModel({ tables }: MemoryDatabase): GoalModel {
   const findGoal: GoalModel["findGoal"] = async (id) => tables.goals.find((goal) => goal.id === id);
@@ -8,6 +8,7 @@ export function createGoalModel({ tables }: MemoryDatabase): GoalModel {
     findGoal,
     lockGoal: findGoal,
     listGoals: async (childId) => tables.goals.filter((goal) => goal.childId === childId),
+    insertGoal: async (goal) => insertRow(tables.goals, goal),
     saveGoal: async (goal) => upsertRow(tables.goals, goal, ["id"]),
     listGoalUsage: async (goalIds) =>
       goalIds.map((goalId) => {

@@ -1,5 +1,5 @@
 import type { OrgModel } from "../../../backend/src/models/orgModel";
-import { upsertRow, type MemoryDatabase } from "../database";
+import { insertRow, upsertRow, type MemoryDatabase } from "../database";
 
 export function createOrgModel({ tables }: MemoryDatabase): OrgModel {
   const findOrg: OrgModel["findOrg"] = async (id) => tables.orgs.find((org) => org.id === id);
@@ -10,6 +10,7 @@ export function createOrgModel({ tables }: MemoryDatabase): OrgModel {
     findOrgByLinkCodeHash: async (linkCodeHash) =>
       tables.orgs.find((org) => org.linkCodeHash.equals(linkCodeHash)),
     listOrgs: async (ids) => tables.orgs.filter((org) => ids.includes(org.id)),
+    insertOrg: async (org) => insertRow(tables.orgs, org),
     saveOrg: async (org) => upsertRow(tables.orgs, org, ["id"]),
   };
 }

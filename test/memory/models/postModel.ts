@@ -1,6 +1,6 @@
 import type { PostModel } from "../../../backend/src/models/postModel";
 import type { PostRecord } from "../../../backend/src/models/tables/posts";
-import { upsertRow, type MemoryDatabase } from "../database";
+import { insertRow, upsertRow, type MemoryDatabase } from "../database";
 
 export function createPostModel({ tables }: MemoryDatabase): PostModel {
   function listOldestFirst(childId: string): PostRecord[] {
@@ -24,11 +24,7 @@ export function createPostModel({ tables }: MemoryDatabase): PostModel {
         .filter((post) => post.sequenceNumber > sequenceNumber)
         .slice(0, limit),
     getLastSequenceNumber: async (childId) => listOldestFirst(childId).at(-1)?.sequenceNumber ?? 0,
-    async insertPost(post) {
-      if (tables.posts.some(({ id }) => id === post.id)) return false;
-      tables.posts.push(post);
-      return true;
-    },
+    insertPost: async (post) => insertRow(tables.posts, post),
     savePost: async (post) => upsertRow(tables.posts, post, ["id"]),
     async updatePinned(id, pinned) {
       tables.posts = tables.posts.map((post) => (post.id === id ? { ...post, pinned } : post));

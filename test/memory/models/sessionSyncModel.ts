@@ -10,10 +10,14 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
     return tables.sessions.find((session) => session.id === id)?.revisionHashes.length;
   }
 
-  function areGoalsUnchanged({ entries }: SessionWrite): boolean {
+  function areGoalsUnchanged({ childId, entries }: SessionWrite): boolean {
     return entries.every(({ goalId, areaKey, measureType }) =>
       tables.goals.some(
-        (goal) => goal.id === goalId && goal.areaKey === areaKey && goal.measureType === measureType,
+        (goal) =>
+          goal.id === goalId &&
+          goal.childId === childId &&
+          goal.areaKey === areaKey &&
+          goal.measureType === measureType,
       ),
     );
   }

@@ -1,6 +1,6 @@
 import type { Goal, GoalStatus } from "../../validators/goals";
 
-/** The status that `goal` had just before `instant`. Its last update stands in for the time of archiving. */
+/** The status that `goal` had just before `instant`. `updatedAt` approximates the time of archiving. */
 export function getGoalStatusAt(
   { status, achievedAt, updatedAt }: Pick<Goal, "status" | "achievedAt" | "updatedAt">,
   instant: Date,
