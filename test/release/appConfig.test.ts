@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { APP_SCHEME } from "@inchstones/core";
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "../../dev/expo";
 
-let manifest, infoPlist, entitlements;
+let manifest, gradleProperties, infoPlist, entitlements;
 
 beforeAll(() => {
   const output = execFileSync(process.execPath, [EXPO_CLI_PATH, "config", "--type", "introspect", "--json"], {
@@ -13,6 +13,7 @@ beforeAll(() => {
   });
   const { android, ios } = JSON.parse(output)._internal.modResults;
   manifest = android.manifest.manifest;
+  gradleProperties = android.gradleProperties;
   ({ infoPlist, entitlements } = ios);
 });
 
@@ -41,6 +42,14 @@ describe("the resolved Android manifest", () => {
     const filters = manifest.application[0].activity[0]["intent-filter"];
 
     expect(filters.flatMap(({ data = [] }) => data)).toContainEqual({ $: { "android:scheme": APP_SCHEME } });
+  });
+});
+
+test("Android's AsyncStorage has room for unsent work beside a full cache", () => {
+  expect(gradleProperties).toContainEqual({
+    type: "property",
+    key: "AsyncStorage_db_size_in_MB",
+    value: "32",
   });
 });
 
