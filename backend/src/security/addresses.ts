@@ -1,6 +1,8 @@
 import { BlockList, isIP } from "node:net";
+import { LRUCache } from "lru-cache";
 
 export const LOOPBACK_RANGES = ["127.0.0.0/8", "::1"];
+const MAX_CACHED_ADDRESSES = 1000;
 
 function getAddressFamily(address: string): "ipv4" | "ipv6" {
   return isIP(address) === 6 ? "ipv6" : "ipv4";
@@ -14,7 +16,12 @@ export function createAddressMatcher(ranges: string[]): (address: string) => boo
     if (prefixLength === undefined) list.addAddress(address, getAddressFamily(address));
     else list.addSubnet(address, Number(prefixLength), getAddressFamily(address));
   }
-  return (address) => list.check(address, getAddressFamily(address));
+  // Each check allocates a native object, and a request through a proxy needs several.
+  const results = new LRUCache<string, boolean>({
+    max: MAX_CACHED_ADDRESSES,
+    memoMethod: (address) => list.check(address, getAddressFamily(address)),
+  });
+  return (address) => results.memo(address);
 }
 
 const isLoopbackAddress = createAddressMatcher(LOOPBACK_RANGES);

@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, randomInt, type KeyObject } from "node:crypto";
+import { createHmac, hash, randomBytes, randomInt, type KeyObject } from "node:crypto";
 import { CODE_ALPHABET, CODE_LENGTH } from "@inchstones/core";
 
 /** Separates the uses of the index key, so that equal values give unrelated hashes in different columns. */
@@ -18,5 +18,5 @@ export function generateToken(): string {
 
 /** A token has 256 random bits, so an unkeyed hash is enough. */
 export function hashToken(token: string): Buffer {
-  return createHash("sha256").update(token).digest();
+  return hash("sha256", token, "buffer");
 }
