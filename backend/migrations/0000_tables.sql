@@ -247,6 +247,7 @@ CREATE TABLE "goal_entries" (
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"location_type" "location_type" NOT NULL,
 	"session_voided" boolean NOT NULL,
+	"packed_entry" text GENERATED ALWAYS AS (encode(timestamptz_send(started_at) || float8send(value) || case location_type when 'clinic' then '\x00'::bytea when 'home' then '\x01'::bytea when 'school' then '\x02'::bytea when 'online' then '\x03'::bytea end || uuid_send(session_id), 'base64')) STORED NOT NULL,
 	CONSTRAINT "goal_entries_session_id_goal_id_pk" PRIMARY KEY("session_id","goal_id")
 );
 --> statement-breakpoint
@@ -310,7 +311,6 @@ ALTER TABLE "retained_deliveries" ADD CONSTRAINT "retained_deliveries_therapist_
 ALTER TABLE "addenda" ADD CONSTRAINT "addenda_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addenda" ADD CONSTRAINT "addenda_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goal_entries" ADD CONSTRAINT "goal_entries_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "goal_entries" ADD CONSTRAINT "goal_entries_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goal_entries" ADD CONSTRAINT "goal_entries_goal_fk" FOREIGN KEY ("goal_id","measure_type") REFERENCES "public"."goals"("id","measure_type") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tombstones" ADD CONSTRAINT "session_tombstones_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tombstones" ADD CONSTRAINT "session_tombstones_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -343,7 +343,7 @@ CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_i
 CREATE INDEX "reminders_next_digest_at_index" ON "reminders" USING btree ("next_digest_at");--> statement-breakpoint
 CREATE INDEX "retained_deliveries_org_id_started_at_id_index" ON "retained_deliveries" USING btree ("org_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "addenda_session_id_index" ON "addenda" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "goal_entries_progress" ON "goal_entries" USING btree ("goal_id","started_at","session_id","value","location_type","voided","session_voided");--> statement-breakpoint
+CREATE INDEX "goal_entries_progress" ON "goal_entries" USING btree ("goal_id","started_at","session_id","voided","session_voided","packed_entry");--> statement-breakpoint
 CREATE INDEX "goal_entries_by_author" ON "goal_entries" USING btree ("author_id","goal_id","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_tombstones_child_id_index" ON "session_tombstones" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "sessions_child_id_started_at_id_index" ON "sessions" USING btree ("child_id","started_at","id");--> statement-breakpoint

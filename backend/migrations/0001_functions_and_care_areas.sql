@@ -38,3 +38,13 @@ BEGIN
   RETURN NOT EXISTS (SELECT FROM sessions WHERE id = session_id)
     AND NOT EXISTS (SELECT FROM session_tombstones WHERE id = session_id);
 END $$;
+--> statement-breakpoint
+CREATE FUNCTION copy_session_author() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE goal_entries SET author_id = NEW.author_id WHERE session_id = NEW.id;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+-- Runs when a user is purged. A foreign key on the entries would check the author again for each one inserted.
+CREATE TRIGGER sessions_copy_author AFTER UPDATE OF author_id ON sessions
+  FOR EACH ROW EXECUTE FUNCTION copy_session_author();

@@ -1,13 +1,11 @@
 import {
   RECENT_ENTRY_COUNT,
-  type EntrySeries,
   type GoalEntryData,
   type MeasuredGoal,
   type ProgressPoint,
 } from "@inchstones/core";
-import { LRUCache } from "lru-cache";
 import type { Database } from "./database";
-import { PACKED_SERIES_COLUMNS, SERIES_CHECKSUM_SQL, unpackSeries, type PackedSeries } from "./packedSeries";
+import { unpackSeries } from "./packedSeries";
 import { formatInstantSql } from "./sessionRows";
 
 /** An omitted bound is unbounded. */
@@ -29,13 +27,8 @@ export interface ProgressModel {
   listEntryData(goalIds: string[], bounds: EntryBounds): Promise<GoalEntryData[]>;
 }
 
-interface CachedSeries {
-  checksum: string;
-  series: EntrySeries;
-}
-
-interface EntryDataRow extends PackedSeries {
-  checksum: string;
+interface EntryDataRow {
+  packedEntries: string;
   recentPoints: ProgressPoint[];
   firstEntryAt: Date | null;
 }
@@ -45,20 +38,15 @@ const MEASURED_GOALS_SQL = `
   from goals where child_id = $1 order by created_at, id`;
 
 const COUNTED_ENTRIES_SQL = "goal_entries where goal_id = goal.id and not voided and not session_voided";
-const PERIOD_ENTRIES_SQL = `${COUNTED_ENTRIES_SQL} and started_at >= $3 and started_at < $4`;
 
-// Every subquery is a range scan of the covering index. Transferring a long series costs more than scanning it,
-// so it comes back empty when its checksum equals the cached one.
+// Every subquery is a range scan of the index `goal_entries_progress`.
 const ENTRY_DATA_SQL = `
-  select stored.checksum, series.*, recent.*,
-    (select min(started_at) from ${COUNTED_ENTRIES_SQL}) as "firstEntryAt"
-  from unnest($1::uuid[], $2::text[]) with ordinality as goal(id, cached_checksum, position),
-  lateral (select ${SERIES_CHECKSUM_SQL} as checksum from ${PERIOD_ENTRIES_SQL}) as stored,
+  select series.*, recent.*, (select min(started_at) from ${COUNTED_ENTRIES_SQL}) as "firstEntryAt"
+  from unnest((select $1::uuid[])) with ordinality as goal(id, position),
   lateral (
-    select ${PACKED_SERIES_COLUMNS}
+    select coalesce(string_agg(packed_entry, null), '') as "packedEntries"
     from (
-      select started_at, value, location_type, session_id
-      from ${PERIOD_ENTRIES_SQL} and stored.checksum is distinct from goal.cached_checksum
+      select packed_entry from ${COUNTED_ENTRIES_SQL} and started_at >= $2 and started_at < $3
       order by started_at, session_id
     ) as entry
   ) as series,
@@ -67,23 +55,13 @@ const ENTRY_DATA_SQL = `
     from (
       select session_id as "sessionId",
         ${formatInstantSql("started_at")} as "startedAt", value
-      from ${COUNTED_ENTRIES_SQL} and started_at < $5
+      from ${COUNTED_ENTRIES_SQL} and started_at < $4
       order by started_at desc, session_id desc limit ${RECENT_ENTRY_COUNT}
     ) as entry
   ) as recent
   order by goal.position`;
 
-/** An entry takes about 50 bytes, so a full cache holds about 15 MB. */
-const MAX_CACHED_ENTRIES = 300_000;
-/** The fixed memory cost of a series, in entries. */
-const SERIES_OVERHEAD = 30;
-
 export function createProgressModel({ client }: Database): ProgressModel {
-  const seriesCache = new LRUCache<string, CachedSeries>({
-    maxSize: MAX_CACHED_ENTRIES,
-    sizeCalculation: ({ series }) => series.times.length + SERIES_OVERHEAD,
-  });
-
   return {
     async listMeasuredGoals(childId) {
       const { rows } = await client.query<MeasuredGoalRecord>({
@@ -95,22 +73,17 @@ export function createProgressModel({ client }: Database): ProgressModel {
     },
 
     async listEntryData(goalIds, { from, to, recentBefore }) {
-      const cacheKeys = goalIds.map((goalId) => `${goalId}:${from?.getTime()}:${to?.getTime()}`);
-      const cachedItems = cacheKeys.map((key) => seriesCache.get(key));
-      const cachedChecksums = cachedItems.map((cached) => cached?.checksum ?? null);
       const { rows } = await client.query<EntryDataRow>({
         name: "listEntryData",
         text: ENTRY_DATA_SQL,
-        values: [goalIds, cachedChecksums, from ?? "-infinity", to ?? "infinity", recentBefore ?? "infinity"],
+        values: [goalIds, from ?? "-infinity", to ?? "infinity", recentBefore ?? "infinity"],
       });
 
-      return rows.map((row, index) => {
-        const { checksum, recentPoints, firstEntryAt } = row;
-        const cached = cachedItems[index];
-        const series = cached?.checksum === checksum ? cached.series : unpackSeries(row);
-        seriesCache.set(cacheKeys[index]!, { checksum, series });
-        return { series, recentPoints, firstEntryAt };
-      });
+      return rows.map(({ packedEntries, recentPoints, firstEntryAt }) => ({
+        series: unpackSeries(packedEntries),
+        recentPoints,
+        firstEntryAt,
+      }));
     },
   };
 }

@@ -7,6 +7,16 @@ const dayNumberLookups = new LRUCache<string, DayNumberLookup>({
   memoMethod: (timeZone) => createDayNumberLookup(timeZone),
 });
 
+/** Each quantile is found by iteration. */
+const tQuantiles = new LRUCache<string, number>({ max: 10_000 });
+
+function getTQuantile(probability: number, degreesOfFreedom: number): number {
+  const key = `${probability}:${degreesOfFreedom}`;
+  const quantile = tQuantiles.get(key) ?? calculateTQuantile(probability, degreesOfFreedom);
+  tQuantiles.set(key, quantile);
+  return quantile;
+}
+
 export function getTrendDependencies(timeZone: string): TrendDependencies {
-  return { getDayNumber: dayNumberLookups.memo(timeZone), getTQuantile: calculateTQuantile };
+  return { getDayNumber: dayNumberLookups.memo(timeZone), getTQuantile };
 }

@@ -37,6 +37,9 @@ export function createPurgeModel({ tables }: MemoryDatabase): PurgeModel {
     async deleteUser(userId) {
       tables.users = tables.users.filter((user) => user.id !== userId);
       applyDeleteActions(tables, "users", [userId]);
+      tables.goalEntries = tables.goalEntries.map((entry) =>
+        entry.authorId === userId ? { ...entry, authorId: null } : entry,
+      );
     },
 
     async deleteInvitesTo(emailHash) {

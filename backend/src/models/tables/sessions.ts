@@ -14,6 +14,7 @@ import {
   timestamp,
   uuid,
 } from "drizzle-orm/pg-core";
+import { PACKED_ENTRY_SQL } from "../packedSeries";
 import { users } from "./accounts";
 import { children } from "./children";
 import { bytea, INSTANT, type DecryptedRow } from "./columns";
@@ -90,11 +91,15 @@ export const goalEntries = pgTable(
     position: smallint().notNull(),
     voided: boolean().notNull(),
     trials: jsonb().$type<Trials>(),
-    /** These four are copies from the session, so that progress and filters each read one index alone. */
-    authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /**
+     * These four are copies from the session, so that progress and filters each read one index alone.
+     * The session's foreign key checks the author, and the trigger `sessions_copy_author` clears this copy.
+     */
+    authorId: uuid(),
     startedAt: timestamp(INSTANT).notNull(),
     locationType: locationType().notNull(),
     sessionVoided: boolean().notNull(),
+    packedEntry: text().notNull().generatedAlwaysAs(sql.raw(PACKED_ENTRY_SQL)),
   },
   (table) => [
     primaryKey({ columns: [table.sessionId, table.goalId] }),
@@ -108,15 +113,14 @@ export const goalEntries = pgTable(
       table.goalId,
       table.startedAt,
       table.sessionId,
-      table.value,
-      table.locationType,
       table.voided,
       table.sessionVoided,
+      table.packedEntry,
     ),
     index("goal_entries_by_author").on(table.authorId, table.goalId, table.startedAt, table.sessionId),
   ],
 );
-export type GoalEntryRecord = typeof goalEntries.$inferSelect;
+export type GoalEntryRecord = Omit<typeof goalEntries.$inferSelect, "packedEntry">;
 
 export const addenda = pgTable(
   "addenda",

@@ -35,8 +35,12 @@ export function createDayNumberLookup(timeZone: string): DayNumberLookup {
 
   function getBlock(epochMs: number): OffsetBlock {
     const blockIndex = Math.floor(epochMs / BLOCK_MS);
-    if (!blocksByIndex.has(blockIndex)) blocksByIndex.set(blockIndex, findOffsetBlock(zone, blockIndex));
-    return blocksByIndex.get(blockIndex)!;
+    let block = blocksByIndex.get(blockIndex);
+    if (!block) {
+      block = findOffsetBlock(zone, blockIndex);
+      blocksByIndex.set(blockIndex, block);
+    }
+    return block;
   }
 
   // Entries arrive in time order, so most fall in the same block as the previous one.

@@ -1,3 +1,4 @@
+import { formatIsoInstant } from "../../text/instants";
 import type { LocationAverage, ProgressPoint } from "../../validators/progress";
 import { locationTypeSchema } from "../../validators/sessions";
 
@@ -38,22 +39,22 @@ function selectChartIndexes(values: Float64Array): number[] {
 export function selectChartPoints({ times, values, getSessionId }: EntrySeries): ProgressPoint[] {
   return selectChartIndexes(values).map((index) => ({
     sessionId: getSessionId(index),
-    startedAt: new Date(times[index]!).toISOString(),
+    startedAt: formatIsoInstant(times[index]!),
     value: values[index]!,
   }));
 }
 
 /** The mean value at each location, in the goal's own unit. */
 export function calculateLocationAverages({ values, locationIndexes }: EntrySeries): LocationAverage[] {
-  const totals = locationTypeSchema.options.map((locationType) => ({ locationType, entryCount: 0, sum: 0 }));
+  const counts = new Uint32Array(locationTypeSchema.options.length);
+  const sums = new Float64Array(locationTypeSchema.options.length);
   for (let index = 0; index < values.length; index++) {
-    const total = totals[locationIndexes[index]!]!;
-    total.entryCount += 1;
-    total.sum += values[index]!;
+    const locationIndex = locationIndexes[index]!;
+    counts[locationIndex]! += 1;
+    sums[locationIndex]! += values[index]!;
   }
-  return totals.map(({ locationType, entryCount, sum }) => ({
-    locationType,
-    entryCount,
-    averageValue: entryCount > 0 ? sum / entryCount : null,
-  }));
+  return locationTypeSchema.options.map((locationType, index) => {
+    const entryCount = counts[index]!;
+    return { locationType, entryCount, averageValue: entryCount > 0 ? sums[index]! / entryCount : null };
+  });
 }

@@ -52,8 +52,8 @@ export function calculateGoalProgress(
   const { series, recentPoints, firstEntryAt } = entryData;
   const trackedSince = firstEntryAt && firstEntryAt < goal.createdAt ? firstEntryAt : goal.createdAt;
   return {
-    ...calculateGoalTrend(goal, entryData, dependencies),
     trackedSince: trackedSince.toISOString(),
+    ...calculateGoalTrend(goal, entryData, dependencies),
     points: selectChartPoints(series),
     recentPoints,
     locationAverages: calculateLocationAverages(series),
