@@ -66,7 +66,7 @@ test.each([
 
 test("a handshake during a database outage gets 503, not 401", async () => {
   const outage = Object.assign(new Error("Connection refused"), { code: "ECONNREFUSED" });
-  jest.spyOn(server.api.context.store.authTokens, "listCallers").mockRejectedValue(outage);
+  jest.spyOn(server.api.context.store.authTokens, "findCaller").mockRejectedValue(outage);
   expect(await readOwnerHandshakeStatus()).toBe(503);
 });
 
@@ -85,9 +85,9 @@ test.each([
 test("a connection that is reset during authentication does not crash the server", async () => {
   const stream = connect(server.port, "127.0.0.1");
   const [serverStream] = await once(server.httpServer, "connection");
-  jest.spyOn(server.api.context.store.authTokens, "listCallers").mockImplementationOnce(async () => {
+  jest.spyOn(server.api.context.store.authTokens, "findCaller").mockImplementationOnce(async () => {
     await once(stream.resetAndDestroy(), "close");
-    return [];
+    return undefined;
   });
 
   stream.write(`GET /ws HTTP/1.1\r\n${UPGRADE_HEADERS}\r\nAuthorization: Bearer unknown\r\n\r\n`);

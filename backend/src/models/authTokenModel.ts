@@ -1,6 +1,6 @@
 import type { Membership } from "@inchstones/core";
 import { and, eq, ne } from "drizzle-orm";
-import type { QueryConfig } from "pg";
+import { batchConcurrentCalls } from "./batching";
 import type { Database } from "./database";
 import { authTokens, users, type AuthTokenRecord, type UserContent } from "./tables/accounts";
 
@@ -20,54 +20,69 @@ export interface CallerRecord {
 }
 
 export interface AuthTokenModel {
-  /** Loads everything that the access rule needs in one query. Unknown hashes are left out. */
-  listCallers(tokenHashes: Buffer[]): Promise<CallerRecord[]>;
+  /** Loads everything that the access rule needs in one query. `childIds`, if set, limits the memberships. */
+  findCaller(tokenHash: Buffer, childIds?: string[]): Promise<CallerRecord | undefined>;
   insertToken(token: AuthTokenRecord): Promise<void>;
   updateLastUsed(tokenHash: Buffer, lastUsedAt: Date): Promise<void>;
   deleteToken(tokenHash: Buffer): Promise<void>;
   deleteUserTokens(userId: string, exceptTokenHash?: Buffer): Promise<void>;
 }
 
-interface CallerRow extends AuthTokenRecord, Pick<CallerRecord, "emailConfirmed" | "memberships"> {
+interface CallerLookup {
+  tokenHashHex: string;
+  childIds?: string[];
+}
+
+interface CallerRow
+  extends Omit<AuthTokenRecord, "tokenHash">, Pick<CallerRecord, "emailConfirmed" | "memberships"> {
+  lookupIndex: number;
   ciphertext: Buffer;
 }
 
-const SELECT_CALLERS_SQL = `
-  select t.token_hash as "tokenHash", t.user_id as "userId", t.method, t.created_at as "createdAt",
-    t.last_used_at as "lastUsedAt", u.ciphertext, u.email_confirmed_at is not null as "emailConfirmed",
-    (select coalesce(json_agg(json_build_object(
-        'id', m.id, 'childId', m.child_id, 'userId', m.user_id, 'role', m.role, 'access', m.access,
-        'areaScope', m.area_scope, 'status', m.status, 'addedBy', m.added_by, 'childTimeZone', c.time_zone,
-        'assignedOrgIds', array(
-          select a.org_id from assignments a
-          where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active)
-      )), '[]')
-      from memberships m join children c on c.id = m.child_id
-      where m.user_id = t.user_id and m.status = 'active' and c.deleted_at is null) as memberships
-  from auth_tokens t join users u on u.id = t.user_id`;
-
-/** PostgreSQL plans `= any($1)` again on every call, so the single hash of a request has its own statement. */
-function buildCallersQuery(tokenHashes: Buffer[]): QueryConfig {
-  return tokenHashes.length === 1
-    ? { name: "findCaller", text: `${SELECT_CALLERS_SQL} where t.token_hash = $1`, values: tokenHashes }
-    : {
-        name: "listCallers",
-        text: `${SELECT_CALLERS_SQL} where t.token_hash = any($1)`,
-        values: [tokenHashes],
-      };
-}
+// The limit keeps the planner, which expects 100 lookups, from joining whole tables.
+const FIND_CALLERS_SQL = `
+  select lookup.ordinality::int - 1 as "lookupIndex", caller.*
+  from rows from (json_to_recordset($1) as ("tokenHashHex" text, "childIds" uuid[])) with ordinality as lookup,
+  lateral (
+    select t.user_id as "userId", t.method, t.created_at as "createdAt", t.last_used_at as "lastUsedAt",
+      u.ciphertext, u.email_confirmed_at is not null as "emailConfirmed",
+      (select coalesce(json_agg(membership), '[]') from (
+        select m.id, m.child_id as "childId", m.user_id as "userId", m.role, m.access,
+          m.area_scope as "areaScope", m.status, m.added_by as "addedBy", c.time_zone as "childTimeZone",
+          array(
+            select a.org_id from assignments a
+            where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active
+          ) as "assignedOrgIds"
+        from memberships m join children c on c.id = m.child_id
+        where m.user_id = t.user_id and m.status = 'active' and c.deleted_at is null
+          and (lookup."childIds" is null or m.child_id = any(lookup."childIds"))
+      ) as membership) as memberships
+    from auth_tokens t join users u on u.id = t.user_id
+    where t.token_hash = decode(lookup."tokenHashHex", 'hex') limit 1
+  ) as caller`;
 
 export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTokenModel {
+  const findCallerRow = batchConcurrentCalls(async (lookups: readonly CallerLookup[]) => {
+    const { rows } = await client.query<CallerRow>({
+      name: "findCallers",
+      text: FIND_CALLERS_SQL,
+      values: [JSON.stringify(lookups)],
+    });
+    return lookups.map((_lookup, index) => rows.find((row) => row.lookupIndex === index));
+  });
+
   return {
-    async listCallers(tokenHashes) {
-      const { rows } = await client.query<CallerRow>(buildCallersQuery(tokenHashes));
-      return rows.map(({ ciphertext, emailConfirmed, memberships, ...token }) => ({
-        token,
-        userId: token.userId,
-        displayName: cipher.decryptContent<UserContent>(users, { id: token.userId, ciphertext }).displayName,
+    async findCaller(tokenHash, childIds) {
+      const row = await findCallerRow({ tokenHashHex: tokenHash.toString("hex"), childIds });
+      if (!row) return undefined;
+      const { userId, method, createdAt, lastUsedAt, ciphertext, emailConfirmed, memberships } = row;
+      return {
+        token: { tokenHash, userId, method, createdAt, lastUsedAt },
+        userId,
+        displayName: cipher.decryptContent<UserContent>(users, { id: userId, ciphertext }).displayName,
         emailConfirmed,
         memberships,
-      }));
+      };
     },
 
     async insertToken(token) {

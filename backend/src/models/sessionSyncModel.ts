@@ -1,9 +1,15 @@
 import type { EntrySummary } from "@inchstones/core";
 import { DatabaseError, type QueryConfig } from "pg";
+import { batchConcurrentCalls } from "./batching";
 import type { Database } from "./database";
 import type { VersionedSession } from "./sessionModel";
 import type { GoalRecord } from "./tables/goals";
-import { sessions, type SessionContent, type SessionTombstoneRecord } from "./tables/sessions";
+import {
+  sessions,
+  type GoalEntryRecord,
+  type SessionContent,
+  type SessionTombstoneRecord,
+} from "./tables/sessions";
 
 export type SyncGoal = Pick<GoalRecord, "id" | "areaKey" | "measureType">;
 
@@ -16,7 +22,7 @@ export interface SyncState {
 }
 
 /** An entry with the area and measure type of its goal, as they were when it was validated. */
-export type EntryWrite = EntrySummary & Omit<SyncGoal, "id">;
+export type EntryWrite = EntrySummary & Omit<SyncGoal, "id"> & Pick<GoalEntryRecord, "position">;
 
 export interface SessionWrite extends VersionedSession {
   entries: EntryWrite[];
@@ -28,6 +34,7 @@ export interface SessionWrite extends VersionedSession {
  */
 export interface SessionSyncModel {
   readSyncState(childId: string, sessionId: string): Promise<SyncState>;
+  /** Concurrent calls share one statement, but each succeeds or fails by itself. */
   insertSession(session: SessionWrite): Promise<boolean>;
   /** `session.revisionHashes` must be the stored hashes followed by one new hash. */
   updateSession(session: SessionWrite): Promise<boolean>;
@@ -46,42 +53,50 @@ const SYNC_STATE_SQL = `
     (select json_build_object('childId', child_id, 'authorId', author_id)
       from session_tombstones where id = $2) as tombstone`;
 
-const ENTRIES_SQL = `
-  select * from rows from (json_to_recordset($11) as (
-    id uuid, "goalId" uuid, "areaKey" text, "measureType" measure_type, value float8, voided boolean, trials jsonb
-  )) with ordinality`;
+/** Reads the parameters that `buildWriteValues` returns. */
+const WRITE_INPUT_SQL = `
+  sent as (
+    select * from json_to_recordset($1) as (id uuid, "childId" uuid, "authorId" uuid, "orgId" uuid,
+      "startedAt" timestamptz, "durationMin" smallint, "locationType" location_type, rating smallint,
+      "hasNextSteps" boolean, "revisionHashes" text[], "lockedAt" timestamptz, "createdAt" timestamptz,
+      "updatedAt" timestamptz, ciphertext text)
+  ), entries as (
+    select * from json_to_recordset($2) as (id uuid, "sessionId" uuid, "goalId" uuid, "areaKey" text,
+      "measureType" measure_type, value float8, position smallint, voided boolean, trials jsonb)
+  )`;
 
 /** Checks the child and the area of each entry's goal. The foreign key checks the measure type. */
-function buildGoalCheckSql(childIdSql: string): string {
-  return `
-    not exists(select from entries e where (
-      select area_key <> e."areaKey" or child_id <> ${childIdSql} from goals where id = e."goalId"))`;
-}
+const GOAL_CHECK_SQL = `
+  not exists(select from entries e where e."sessionId" = sent.id and (
+    select area_key <> e."areaKey" or child_id <> sent."childId" from goals where id = e."goalId"))`;
 
 const INSERT_ENTRIES_SQL = `
   insert into goal_entries (id, session_id, goal_id, measure_type, value, position, voided, trials,
     author_id, started_at, location_type, session_voided)
-  select e.id, s.id, e."goalId", e."measureType", e.value, e.ordinality, e.voided, e.trials,
+  select e.id, s.id, e."goalId", e."measureType", e.value, e.position, e.voided, e.trials,
     s.author_id, s.started_at, s.location_type, s.voided
-  from written s, entries e`;
+  from written s join entries e on e."sessionId" = s.id`;
 
-const INSERT_SESSION_SQL = `
-  with entries as (${ENTRIES_SQL}), written as (
-    insert into sessions (id, started_at, duration_min, location_type, rating, has_next_steps, revision_hashes,
-      locked_at, updated_at, ciphertext, child_id, author_id, org_id, created_at, voided)
-    select $1::uuid, $2, $3, $4, $5, $6, $7, $8, $9, $10, $12, $13, $14, $15, false
-    where claim_session_id($1) and ${buildGoalCheckSql("$12")}
+const INSERT_SESSIONS_SQL = `
+  with ${WRITE_INPUT_SQL}, written as (
+    insert into sessions (id, child_id, author_id, org_id, started_at, duration_min, location_type, rating,
+      has_next_steps, revision_hashes, locked_at, created_at, updated_at, ciphertext, voided)
+    select id, "childId", "authorId", "orgId", "startedAt", "durationMin", "locationType", rating,
+      "hasNextSteps", "revisionHashes", "lockedAt", "createdAt", "updatedAt", decode(ciphertext, 'base64'), false
+    from sent where claim_session_id(id) and ${GOAL_CHECK_SQL}
     returning id, author_id, started_at, location_type, voided
   ), inserted_entries as (${INSERT_ENTRIES_SQL})
-  select from written`;
+  select id from written`;
 
 const UPDATE_SESSION_SQL = `
-  with entries as (${ENTRIES_SQL}), written as (
-    update sessions set started_at = $2, duration_min = $3, location_type = $4, rating = $5,
-      has_next_steps = $6, revision_hashes = $7, locked_at = $8, updated_at = $9, ciphertext = $10
-    where id = $1 and cardinality(revision_hashes) = cardinality($7::text[]) - 1
-      and ${buildGoalCheckSql("sessions.child_id")}
-    returning id, author_id, started_at, location_type, voided
+  with ${WRITE_INPUT_SQL}, written as (
+    update sessions set started_at = "startedAt", duration_min = "durationMin", location_type = "locationType",
+      rating = sent.rating, has_next_steps = "hasNextSteps", revision_hashes = "revisionHashes",
+      locked_at = "lockedAt", updated_at = "updatedAt", ciphertext = decode(sent.ciphertext, 'base64')
+    from (select * from sent limit 1) as sent
+    where sessions.id = sent.id and child_id = "childId"
+      and cardinality(revision_hashes) = cardinality("revisionHashes") - 1 and ${GOAL_CHECK_SQL}
+    returning sessions.id, author_id, started_at, location_type, voided
   ), deleted_entries as (
     delete from goal_entries
     where session_id = (select id from written) and goal_id not in (select "goalId" from entries)
@@ -114,23 +129,57 @@ export function createSessionSyncModel({ client, cipher }: Database): SessionSyn
     }
   }
 
-  /** Parameters $1 to $11 of the insert and the update. */
-  function buildSessionValues(session: SessionWrite): unknown[] {
+  function buildSentRow(session: SessionWrite): object {
     const { whatHappened, nextSteps, entryNotesByGoalId } = session;
     const content: SessionContent = { whatHappened, nextSteps, entryNotesByGoalId };
+    return {
+      id: session.id,
+      childId: session.childId,
+      authorId: session.authorId,
+      orgId: session.orgId,
+      startedAt: session.startedAt,
+      durationMin: session.durationMin,
+      locationType: session.locationType,
+      rating: session.rating,
+      hasNextSteps: nextSteps !== "",
+      revisionHashes: session.revisionHashes,
+      lockedAt: session.lockedAt,
+      createdAt: session.createdAt,
+      updatedAt: session.updatedAt,
+      ciphertext: cipher.encryptContent(sessions, session.id, content).toString("base64"),
+    };
+  }
+
+  function buildWriteValues(writes: readonly SessionWrite[]): string[] {
     return [
-      session.id,
-      session.startedAt,
-      session.durationMin,
-      session.locationType,
-      session.rating,
-      nextSteps !== "",
-      session.revisionHashes,
-      session.lockedAt,
-      session.updatedAt,
-      cipher.encryptContent(sessions, session.id, content),
-      JSON.stringify(session.entries),
+      JSON.stringify(writes.map(buildSentRow)),
+      JSON.stringify(writes.flatMap((write) => write.entries)),
     ];
+  }
+
+  function buildInsertQuery(writes: readonly SessionWrite[]): QueryConfig {
+    // Ids are locked in order, so that two statements with the same sessions cannot deadlock.
+    const sortedWrites = writes.toSorted((a, b) => (a.id < b.id ? -1 : 1));
+    return { name: "insertSessions", text: INSERT_SESSIONS_SQL, values: buildWriteValues(sortedWrites) };
+  }
+
+  function insertSeparately(writes: readonly SessionWrite[]): Promise<(boolean | Error)[]> {
+    return Promise.all(
+      writes.map((write) => runWrite(buildInsertQuery([write])).catch((error: Error) => error)),
+    );
+  }
+
+  async function insertSessions(writes: readonly SessionWrite[]): Promise<(boolean | Error)[]> {
+    const hasRepeatedId = new Set(writes.map((write) => write.id)).size < writes.length;
+    if (writes.length === 1 || hasRepeatedId) return insertSeparately(writes);
+    try {
+      const { rows } = await client.query<{ id: string }>(buildInsertQuery(writes));
+      return writes.map((write) => rows.some((row) => row.id === write.id));
+    } catch (error) {
+      // PostgreSQL rolled the statement back, perhaps because of only one of the sessions.
+      if (error instanceof DatabaseError) return insertSeparately(writes);
+      throw error;
+    }
   }
 
   return {
@@ -143,24 +192,13 @@ export function createSessionSyncModel({ client, cipher }: Database): SessionSyn
       return rows[0] as SyncState;
     },
 
-    insertSession: (session) =>
-      runWrite({
-        name: "insertSession",
-        text: INSERT_SESSION_SQL,
-        values: [
-          ...buildSessionValues(session),
-          session.childId,
-          session.authorId,
-          session.orgId,
-          session.createdAt,
-        ],
-      }),
+    insertSession: batchConcurrentCalls(insertSessions),
 
     updateSession: (session) =>
       runWrite({
         name: "updateSession",
         text: UPDATE_SESSION_SQL,
-        values: buildSessionValues(session),
+        values: buildWriteValues([session]),
       }),
 
     insertTombstone: ({ id, childId, authorId, deletedAt }) =>

@@ -4,7 +4,7 @@ import type { ClusterEvent } from "../ports/clusterEvents";
 import { findAuthorizedMembership } from "../services/authorization";
 import type { ServiceContext } from "../services/context";
 import { serializePost } from "../services/postService";
-import { listValidCallers } from "../services/tokenService";
+import { findValidCaller } from "../services/tokenService";
 import { sendMessage } from "./sendMessage";
 
 export interface BoardSubscription {
@@ -33,15 +33,11 @@ const { closeCodes } = BOARD_SOCKET;
 
 /** Checks each subscriber's token and membership as they are now, and closes the sockets that fail. */
 async function closeUnauthorizedSockets(context: ServiceContext, subscribers: Subscriber[]): Promise<void> {
-  const callers = await listValidCallers(
-    context,
-    subscribers.map(({ tokenHash }) => tokenHash),
+  const callers = await Promise.all(
+    subscribers.map(({ tokenHash, childId }) => findValidCaller(context, tokenHash, [childId])),
   );
-  const callersByTokenHash = new Map(
-    callers.map((caller) => [caller.token.tokenHash.toString("hex"), caller]),
-  );
-  for (const { socket, childId, tokenHash } of subscribers) {
-    const caller = callersByTokenHash.get(tokenHash.toString("hex"));
+  for (const [index, { socket, childId }] of subscribers.entries()) {
+    const caller = callers[index];
     if (!caller) socket.close(closeCodes.unauthenticated);
     else if (!findAuthorizedMembership(caller, childId, "read")) socket.close(closeCodes.forbidden);
   }

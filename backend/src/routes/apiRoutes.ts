@@ -9,6 +9,7 @@ import { createForbiddenError } from "../services/authorization";
 import type { ServiceContext } from "../services/context";
 import { parseInput } from "../services/serviceError";
 import { authenticateToken } from "../services/tokenService";
+import { listRequestedChildIds } from "./requestedChildren";
 
 /** A malformed id gets the same answer as an unknown one. */
 function parseParams(params: Request["params"]): Record<string, string> {
@@ -28,7 +29,9 @@ function omitEmptyValues(query: Request["query"]): Request["query"] {
 
 async function parseRequest(context: ServiceContext, endpoint: Endpoint, request: Request): Promise<object> {
   return {
-    caller: endpoint.isPublic ? undefined : await authenticateToken(context, readBearerToken(request)),
+    caller: endpoint.isPublic
+      ? undefined
+      : await authenticateToken(context, readBearerToken(request), listRequestedChildIds(endpoint, request)),
     params: parseParams(request.params),
     query: endpoint.query && parseInput(endpoint.query, omitEmptyValues(request.query)),
     body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),

@@ -119,6 +119,7 @@ export function buildEntryWrites(
       areaKey: goal.areaKey,
       measureType: goal.measureType,
       value: getExactValue(entry),
+      position: index + 1,
       trials: entry.trials,
       voided: false,
     };

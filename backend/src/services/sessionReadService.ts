@@ -16,7 +16,6 @@ import type { SessionSelection, StoredSession } from "../models/sessionRows";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
-import { listGoalsInScope } from "./goalService";
 import { buildPage, parseCursor, type Page } from "./pagination";
 import { serializeAddendum, serializeSession, serializeSessionSummary } from "./sessionSerializer";
 
@@ -28,7 +27,9 @@ export async function loadSessionReader(
   context: ServiceContext,
   membership: Membership,
 ): Promise<SessionReader> {
-  const goals = isScoped(membership) ? await listGoalsInScope(context, membership) : [];
+  const goals = isScoped(membership)
+    ? await context.store.progress.listMeasuredGoals(membership.childId)
+    : [];
   return createSessionReader(membership, goals);
 }
 

@@ -105,9 +105,8 @@ async function reportStoredSession(
 }
 
 /** Identifies a revision by its content and its `updatedAt` as sent. Validation has fixed the order of its keys. */
-function hashRevision({ indexKey }: ServiceContext, revision: SessionUpsert): string {
-  const content = JSON.stringify({ ...revision, deleted: undefined });
-  return computeKeyedHash(indexKey, "revision", content).toString("base64url");
+function hashRevision({ indexKey }: ServiceContext, { deleted, ...content }: SessionUpsert): string {
+  return computeKeyedHash(indexKey, "revision", JSON.stringify(content)).toString("base64url");
 }
 
 export async function applyUpsert(

@@ -70,5 +70,5 @@ export function serializeSession(
   const visibleAddenda = addenda.filter(
     ({ authorId }) => visibility.textShared || (session.voided && authorId === reader.userId),
   );
-  return { ...buildSummary(session, visibility), entries, addenda: visibleAddenda };
+  return Object.assign(buildSummary(session, visibility), { entries, addenda: visibleAddenda });
 }

@@ -2,6 +2,7 @@ import {
   createSessionReader,
   sessionRevisionSchema,
   type ErrorBody,
+  type SessionRevision,
   type SessionUpsert,
   type SyncResult,
 } from "@inchstones/core";
@@ -9,8 +10,8 @@ import { LRUCache } from "lru-cache";
 import { z } from "zod";
 import type { CallerMembership } from "../models/authTokenModel";
 import { isDatabaseUnavailable } from "../models/databaseErrors";
-import type { SyncGoal } from "../models/sessionSyncModel";
-import { authorize, createForbiddenError, type Caller } from "./authorization";
+import type { SyncGoal, SyncState } from "../models/sessionSyncModel";
+import { authorize, createForbiddenError, findAuthorizedMembership, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { parseInput, ServiceError } from "./serviceError";
 import { findOmittedNotes } from "./sessionEntries";
@@ -26,6 +27,7 @@ const INTERNAL_ERROR: ErrorBody = {
   message: "Something went wrong on our side with this session. Please try again.",
 };
 
+const revisionSchema = z.compile(sessionRevisionSchema);
 const itemIdSchema = z.object({ id: z.string() });
 
 /** A stale value is harmless, because every write checks that its goals are as expected. */
@@ -41,25 +43,63 @@ function buildTarget(
   return { membership, authorName: caller.displayName, reader, goals, now: clock.now() };
 }
 
+async function loadSyncState(
+  { store }: ServiceContext,
+  { id, childId }: SessionRevision,
+): Promise<SyncState> {
+  const state = await store.sessionSync.readSyncState(childId, id);
+  cachedGoalsByChildId.set(childId, state.goals);
+  return state;
+}
+
+/** Turns a failure of `item` into its own result, except a database outage, which fails the request. */
+function buildRefusal({ logger }: ServiceContext, item: unknown, error: unknown): SyncResult {
+  const id = itemIdSchema.safeParse(item).data?.id ?? null;
+  if (error instanceof ServiceError) return { id, status: "refused", error: error.toBody() };
+  if (isDatabaseUnavailable(error)) throw error;
+  logger.error({ error }, "session sync failed");
+  return { id, status: "refused", error: INTERNAL_ERROR };
+}
+
 /**
  * Stores a new, valid session without reading first, which saves the usual case a round trip.
- * Returns undefined in every other case, since only the stored state can justify another answer.
+ * Returns "conflict" for any other session, since only the stored state can justify a refusal.
  */
-async function tryInsertWithCachedGoals(
+async function insertWithCachedGoals(
   context: ServiceContext,
   caller: Caller,
-  membership: CallerMembership,
   revision: SessionUpsert,
-): Promise<SyncResult | undefined> {
+): Promise<RevisionOutcome> {
   const goals = cachedGoalsByChildId.get(revision.childId);
-  if (!goals) return undefined;
+  if (!goals) return "conflict";
   try {
-    const outcome = await applyUpsert(context, revision, buildTarget(context, caller, membership, goals));
-    return outcome === "conflict" ? undefined : outcome;
+    const membership = authorize(context, caller, revision.childId, "read");
+    return await applyUpsert(context, revision, buildTarget(context, caller, membership, goals));
   } catch (error) {
-    if (error instanceof ServiceError) return undefined;
-    throw error;
+    return error instanceof ServiceError ? "conflict" : buildRefusal(context, revision, error);
   }
+}
+
+/** Inserts the new sessions among `items` concurrently, and returns "conflict" for every other item. */
+async function insertNewSessions(
+  context: ServiceContext,
+  caller: Caller,
+  items: unknown[],
+): Promise<RevisionOutcome[]> {
+  const revisions = items.map((item) => revisionSchema.safeParse(item).data);
+  const candidates = revisions.map((revision) => {
+    if (!revision || revision.deleted || !findAuthorizedMembership(caller, revision.childId, "read"))
+      return undefined;
+    const isFirstOfSession = revisions.find((other) => other?.id === revision.id) === revision;
+    return isFirstOfSession ? revision : undefined;
+  });
+
+  for (const revision of candidates) {
+    if (revision && !cachedGoalsByChildId.has(revision.childId)) await loadSyncState(context, revision);
+  }
+  return Promise.all(
+    candidates.map((revision) => (revision ? insertWithCachedGoals(context, caller, revision) : "conflict")),
+  );
 }
 
 async function applyRevision(
@@ -67,19 +107,12 @@ async function applyRevision(
   caller: Caller,
   item: unknown,
 ): Promise<RevisionOutcome> {
-  const { store } = context;
-  const revision = parseInput(sessionRevisionSchema, item);
+  const revision = parseInput(revisionSchema, item);
   const { id, childId } = revision;
   // A replay only reads, so the permission to log is checked later, before a write.
   const membership = authorize(context, caller, childId, "read");
-  if (!revision.deleted) {
-    const result = await tryInsertWithCachedGoals(context, caller, membership, revision);
-    if (result) return result;
-  }
-
-  const { goals, hasSession, tombstone } = await store.sessionSync.readSyncState(childId, id);
-  cachedGoalsByChildId.set(childId, goals);
-  const stored = hasSession ? await store.sessions.findSession(id) : undefined;
+  const { goals, hasSession, tombstone } = await loadSyncState(context, revision);
+  const stored = hasSession ? await context.store.sessions.findSession(id) : undefined;
 
   const existing = stored ?? tombstone;
   if (existing && (existing.childId !== childId || existing.authorId !== caller.userId)) {
@@ -97,22 +130,11 @@ async function applyRevision(
   });
 }
 
-/** Turns every failure of `item` into its own result, except a database outage, which fails the request. */
-async function applyItem(context: ServiceContext, caller: Caller, item: unknown): Promise<RevisionOutcome> {
-  try {
-    return await applyRevision(context, caller, item);
-  } catch (error) {
-    const id = itemIdSchema.safeParse(item).data?.id ?? null;
-    if (error instanceof ServiceError) return { id, status: "refused", error: error.toBody() };
-    if (isDatabaseUnavailable(error)) throw error;
-    context.logger.error({ error }, "session sync failed");
-    return { id, status: "refused", error: INTERNAL_ERROR };
-  }
-}
-
 async function syncItem(context: ServiceContext, caller: Caller, item: unknown): Promise<SyncResult> {
   for (let attempt = 1; attempt <= MAX_WRITE_ATTEMPTS; attempt++) {
-    const outcome = await applyItem(context, caller, item);
+    const outcome = await applyRevision(context, caller, item).catch((error: unknown) =>
+      buildRefusal(context, item, error),
+    );
     if (outcome !== "conflict") return outcome;
   }
   throw new ServiceError(
@@ -121,13 +143,19 @@ async function syncItem(context: ServiceContext, caller: Caller, item: unknown):
   );
 }
 
-/** Applies `items` in order. Each one commits by itself, and a replay of the whole batch is harmless. */
+/**
+ * Applies the revisions of each session in order. Each of `items` succeeds or fails by itself, and a replay of
+ * the whole batch is harmless.
+ */
 export async function syncSessions(
   context: ServiceContext,
   caller: Caller,
   items: unknown[],
 ): Promise<SyncResult[]> {
+  const outcomes = await insertNewSessions(context, caller, items);
   const results: SyncResult[] = [];
-  for (const item of items) results.push(await syncItem(context, caller, item));
+  for (const [index, outcome] of outcomes.entries()) {
+    results.push(outcome === "conflict" ? await syncItem(context, caller, items[index]) : outcome);
+  }
   return results;
 }

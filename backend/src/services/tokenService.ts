@@ -13,25 +13,30 @@ export function createUnauthenticatedError(): ServiceError {
   return new ServiceError("unauthenticated", "Please sign in again.");
 }
 
-/** Returns the callers of the `tokenHashes` that are known and have not expired. */
-export async function listValidCallers(
+/** Returns undefined if the token is unknown or has expired. `childIds`, if set, limits the memberships. */
+export async function findValidCaller(
   { store, clock }: ServiceContext,
-  tokenHashes: Buffer[],
-): Promise<Caller[]> {
-  const callers = await store.authTokens.listCallers(tokenHashes);
+  tokenHash: Buffer,
+  childIds?: string[],
+): Promise<Caller | undefined> {
+  const caller = await store.authTokens.findCaller(tokenHash, childIds);
   const oldestValidMs = clock.now().getTime() - TOKEN_IDLE_TIMEOUT_MS;
-  return callers.filter((caller) => caller.token.lastUsedAt.getTime() > oldestValidMs);
+  return caller && caller.token.lastUsedAt.getTime() > oldestValidMs ? caller : undefined;
 }
 
 /** Returns `caller` with their current memberships, or throws 401 if their token was revoked since it was loaded. */
 export async function reloadCaller(context: ServiceContext, caller: Caller): Promise<Caller> {
-  const [currentCaller] = await listValidCallers(context, [caller.token.tokenHash]);
+  const currentCaller = await findValidCaller(context, caller.token.tokenHash);
   if (!currentCaller) throw createUnauthenticatedError();
   return currentCaller;
 }
 
-export async function authenticateToken(context: ServiceContext, token: string | undefined): Promise<Caller> {
-  const [caller] = token ? await listValidCallers(context, [hashToken(token)]) : [];
+export async function authenticateToken(
+  context: ServiceContext,
+  token: string | undefined,
+  childIds?: string[],
+): Promise<Caller> {
+  const caller = token ? await findValidCaller(context, hashToken(token), childIds) : undefined;
   if (!caller) throw createUnauthenticatedError();
 
   const now = context.clock.now();

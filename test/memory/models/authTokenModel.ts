@@ -17,20 +17,20 @@ export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel
   }
 
   return {
-    listCallers: async (tokenHashes) =>
-      tables.authTokens
-        .filter((token) => tokenHashes.some((hash) => hash.equals(token.tokenHash)))
-        .flatMap((token) =>
-          tables.users
-            .filter((user) => user.id === token.userId)
-            .map((user) => ({
-              token,
-              userId: user.id,
-              displayName: user.displayName,
-              emailConfirmed: user.emailConfirmedAt !== null,
-              memberships: listActiveMemberships(user.id),
-            })),
+    async findCaller(tokenHash, childIds) {
+      const token = tables.authTokens.find((row) => row.tokenHash.equals(tokenHash));
+      const user = tables.users.find(({ id }) => id === token?.userId);
+      if (!token || !user) return undefined;
+      return {
+        token,
+        userId: user.id,
+        displayName: user.displayName,
+        emailConfirmed: user.emailConfirmedAt !== null,
+        memberships: listActiveMemberships(user.id).filter(
+          ({ childId }) => childIds?.includes(childId) ?? true,
         ),
+      };
+    },
     async insertToken(token) {
       tables.authTokens.push(token);
     },

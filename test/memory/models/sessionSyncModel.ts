@@ -38,15 +38,8 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
     const { authorId, startedAt, locationType, voided: sessionVoided } = row;
     upsertRow(tables.sessions, row, ["id"]);
     deleteEntries(session.id);
-    for (const [index, { areaKey, ...entry }] of entries.entries()) {
-      tables.goalEntries.push({
-        ...entry,
-        position: index + 1,
-        authorId,
-        startedAt,
-        locationType,
-        sessionVoided,
-      });
+    for (const { areaKey, ...entry } of entries) {
+      tables.goalEntries.push({ ...entry, authorId, startedAt, locationType, sessionVoided });
     }
   }
 
