@@ -343,7 +343,7 @@ CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_i
 CREATE INDEX "reminders_next_digest_at_index" ON "reminders" USING btree ("next_digest_at");--> statement-breakpoint
 CREATE INDEX "retained_deliveries_org_id_started_at_id_index" ON "retained_deliveries" USING btree ("org_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "addenda_session_id_index" ON "addenda" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "goal_entries_progress" ON "goal_entries" USING btree ("goal_id","started_at","session_id","voided","session_voided","packed_entry");--> statement-breakpoint
+CREATE INDEX "goal_entries_progress" ON "goal_entries" USING btree ("goal_id","started_at","session_id","value","voided","session_voided","packed_entry");--> statement-breakpoint
 CREATE INDEX "goal_entries_by_author" ON "goal_entries" USING btree ("author_id","goal_id","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_tombstones_child_id_index" ON "session_tombstones" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "sessions_child_id_started_at_id_index" ON "sessions" USING btree ("child_id","started_at","id");--> statement-breakpoint

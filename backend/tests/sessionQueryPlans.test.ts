@@ -1,6 +1,7 @@
 import { DAY_MS } from "@inchstones/core";
-import { buildEntry, logSession } from "../../test/support/api";
+import { buildEntry, createFamily, logSession } from "../../test/support/api";
 import { createLastSessionModel } from "../src/models/lastSessionModel";
+import { createProgressModel } from "../src/models/progressModel";
 import { createSessionModel } from "../src/models/sessionModel";
 import { NEXT_STEPS_SEARCH_LIMIT } from "../src/services/sessionAggregates";
 import { setUpPostgresServer } from "./support/servers";
@@ -10,9 +11,10 @@ const SESSION_COUNT = 3000;
 const MAX_SCANNED_ROWS = 500;
 
 const server = setUpPostgresServer();
-let childId, ownerId, therapistId, selections;
+let childId, ownerId, therapistId, selections, otherFamily;
 
 beforeAll(async () => {
+  otherFamily = await createFamily(server);
   const { owner, child, therapist, motorGoal, speechGoal } = await createCircle(server);
   [childId, ownerId, therapistId] = [child.id, owner.id, therapist.id];
   selections = {
@@ -58,7 +60,11 @@ async function countScannedRows(callModel) {
       return { rows: [] };
     },
   };
-  await callModel({ ...createSessionModel({ client }), ...createLastSessionModel({ client }) });
+  await callModel({
+    ...createSessionModel({ client }),
+    ...createLastSessionModel({ client }),
+    ...createProgressModel({ client }),
+  });
   return rowCount;
 }
 
@@ -103,6 +109,31 @@ test("the query for a scoped member's last session does not scan the history", a
 
 test("the query for the last own session of a member with none does not scan the history", async () => {
   expect(await countScannedRows((model) => model.findLatestByAuthor(childId, therapistId))).toBeLessThan(
+    MAX_SCANNED_ROWS,
+  );
+});
+
+test("the query for a week's progress does not scan the history when most goals have few entries", async () => {
+  const { owner, child, goal } = otherFamily;
+  const session = await logSession(owner, child.id);
+  await server.pool.query(
+    `with inserted as (
+      insert into goals (id, child_id, area_key, measure_type, baseline, target, status, history,
+        created_at, updated_at, ciphertext)
+      select gen_random_uuid(), child_id, area_key, measure_type, baseline, target, status, history,
+        created_at, updated_at, ''
+      from goals, generate_series(1, $3) where id = $1 returning id
+    )
+    insert into goal_entries (id, session_id, goal_id, measure_type, value, position, voided,
+      started_at, location_type, session_voided)
+    select id, $2, id, 'percent', 50, 1, false, now(), 'home', false from inserted`,
+    [goal.id, session.id, SESSION_COUNT / 2],
+  );
+  await server.pool.query("vacuum analyze goal_entries");
+  const { goalIds } = selections["a scope with many matches"];
+  const bounds = { from: new Date(Date.now() - 7 * DAY_MS) };
+
+  expect(await countScannedRows((model) => model.listEntryData(goalIds, bounds))).toBeLessThan(
     MAX_SCANNED_ROWS,
   );
 });

@@ -44,11 +44,12 @@ export interface SessionAggregateModel {
   findLatestByAuthor(childId: string, authorId: string): Promise<StoredSession | undefined>;
 }
 
+// The subquery hides the id from the planner, which scans the table for a child with a large share of its rows.
 const SUM_SESSION_TIME_SQL = `
   select ${AUTHOR_COLUMNS}, s.location_type as "locationType",
     count(*)::int as "sessionCount", sum(s.duration_min)::int as minutes
   from sessions s
-  where s.child_id = $1 and s.started_at >= $4 and s.started_at < $5 and not s.voided
+  where s.child_id = (select $1::uuid) and s.started_at >= $4 and s.started_at < $5 and not s.voided
     and ($2::uuid[] is null or s.author_id = $3
       or (select bool_or(goal_id = any($2)) from goal_entries where session_id = s.id))
   group by s.author_id, s.location_type`;

@@ -113,6 +113,7 @@ export const goalEntries = pgTable(
       table.goalId,
       table.startedAt,
       table.sessionId,
+      table.value,
       table.voided,
       table.sessionVoided,
       table.packedEntry,
