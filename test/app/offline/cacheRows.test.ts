@@ -17,6 +17,7 @@ import {
   loadChildren,
   restartAfterCacheWrite,
   setUpPhones,
+  waitForCacheWrite,
 } from "./support/fixtures";
 import type { Phone } from "./support/phone";
 
@@ -108,6 +109,19 @@ test("a change to one child does not rewrite another child's row", async () => {
 
   addLargeQueries(phone, children[1].id, 1);
   await restartAfterCacheWrite(phone);
+
+  expect(expectedCiphertext).toBeDefined();
+  expect(phone.hardware.storage.get(buildRowKey(children[0].id))).toBe(expectedCiphertext);
+});
+
+test("a refetch that returns the same data does not rewrite the row", async () => {
+  const { children, phone, buildRowKey } = await setUpCaseload(1);
+  await loadChildren(phone);
+  await waitForCacheWrite(phone);
+  const expectedCiphertext = phone.hardware.storage.get(buildRowKey(children[0].id));
+
+  await phone.getStore().queryClient.refetchQueries({ queryKey: buildScopeKey(children[0].id) });
+  await waitForCacheWrite(phone);
 
   expect(expectedCiphertext).toBeDefined();
   expect(phone.hardware.storage.get(buildRowKey(children[0].id))).toBe(expectedCiphertext);

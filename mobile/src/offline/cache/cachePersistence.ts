@@ -1,4 +1,4 @@
-import { DAY_MS } from "@inchstones/core";
+import { DAY_MS, HOUR_MS } from "@inchstones/core";
 import { focusManager, type Query, type QueryClient } from "@tanstack/react-query";
 import type { KeyValueStorage } from "../../device/types/storage";
 import { createMutex } from "../mutex";
@@ -8,6 +8,8 @@ import { ACCOUNT_ROW_ID, createCacheRows } from "./cacheRows";
 const MAX_CACHE_AGE_MS = 14 * DAY_MS;
 /** Lets the screen render first, and related changes be stored together. */
 const SAVE_DELAY_MS = 250;
+/** A refetch that returns the same data rewrites its row only to advance the fetch time by at least this. */
+const FETCH_TIME_PRECISION_MS = HOUR_MS;
 
 export interface CachePersistence {
   /** Resolves once every child's stored queries are in the query client. */
@@ -34,6 +36,7 @@ export async function startCachePersistence(
 
   const runExclusive = createMutex();
   const dirtyChildIds = new Set<string>();
+  const savedStates = new WeakMap<Query, Query["state"]>();
   let isAccountRowDirty = false;
   let savedChildCount = getCachedChildren(queryClient).length;
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
@@ -63,8 +66,15 @@ export async function startCachePersistence(
     await rows.saveRow(ACCOUNT_ROW_ID);
   }
 
-  function scheduleSave({ queryKey }: Query): void {
-    const { childId } = parseQueryKey(queryKey);
+  function isAlreadySaved(query: Query): boolean {
+    const savedState = savedStates.get(query);
+    if (!savedState || savedState.data !== query.state.data) return false;
+    return Math.abs(query.state.dataUpdatedAt - savedState.dataUpdatedAt) < FETCH_TIME_PRECISION_MS;
+  }
+
+  function scheduleSave(query: Query): void {
+    savedStates.set(query, query.state);
+    const { childId } = parseQueryKey(query.queryKey);
     if (childId) dirtyChildIds.add(childId);
     else isAccountRowDirty = true;
     saveTimer ??= setTimeout(() => {
@@ -82,7 +92,8 @@ export async function startCachePersistence(
     focusManager.subscribe(resetExpiredQueries),
     queryClient.getQueryCache().subscribe((event) => {
       const isDataUpdate = event.type === "updated" && ["success", "setState"].includes(event.action.type);
-      if (isDataUpdate || event.type === "removed") scheduleSave(event.query);
+      if (event.type === "removed" || (isDataUpdate && !isAlreadySaved(event.query)))
+        scheduleSave(event.query);
     }),
   ];
   resetExpiredQueries();

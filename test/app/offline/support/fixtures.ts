@@ -54,11 +54,15 @@ export async function loadChildren(phone: Phone) {
   await waitUntil(() => queryClient.isFetching() === 0);
 }
 
-/** Writes are deferred, so this adds a marker to the row that is written last, and restarts once the marker is stored. */
-export async function restartAfterCacheWrite(phone: Phone) {
+/** Writes are deferred, so this adds a marker to the row that is written last, and waits until the marker is stored. */
+export async function waitForCacheWrite(phone: Phone) {
   const marker = randomUUID();
   phone.getStore().queryClient.setQueryData(["marker"], { marker });
   await waitUntil(async () => (await phone.readAccountCacheRow())?.includes(marker));
+}
+
+export async function restartAfterCacheWrite(phone: Phone) {
+  await waitForCacheWrite(phone);
   await phone.restartApp();
 }
 
