@@ -13,10 +13,10 @@ function renderChart(values: number[]) {
   render(<GoalChart data={data} onPressPoint={jest.fn()} />, { wrapper: PaletteProvider });
 }
 
-test("nothing is drawn before the first layout", () => {
+test("the entries are drawn before the first layout", () => {
   renderChart([30, 40, 60]);
 
-  expect(screen.UNSAFE_queryAllByType(Circle)).toEqual([]);
+  expect(screen.UNSAFE_queryAllByType(Circle)).toHaveLength(3);
 });
 
 test.each([[[50]], [[0, 40, 100]]])("values %j each get a native circle at a finite position", (values) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { TEXT_STYLES, usePalette, type ToneName } from "../theme";
 
@@ -8,7 +8,12 @@ interface AppTextProps extends TextProps {
   tone?: ToneName;
 }
 
-export function AppText({ variant = "body", tone, style, ...props }: AppTextProps): ReactNode {
+export const AppText = memo(function AppText({
+  variant = "body",
+  tone,
+  style,
+  ...props
+}: AppTextProps): ReactNode {
   const palette = usePalette();
   return (
     <Text
@@ -16,6 +21,6 @@ export function AppText({ variant = "body", tone, style, ...props }: AppTextProp
       style={[styles[variant], { color: tone ? palette.tones[tone].solid : palette.text }, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create(TEXT_STYLES);

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADII, usePalette, type IconName, type ToneName } from "../theme";
 
@@ -10,7 +10,7 @@ interface IconProps {
 }
 
 /** Decorative: the text beside it or its control's label carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   tone = "neutral",
   size = 20,
@@ -18,7 +18,7 @@ export function Icon({
 }: IconProps & { color?: string }): ReactNode {
   const palette = usePalette();
   return <Ionicons aria-hidden name={name} size={size} color={color ?? palette.tones[tone].solid} />;
-}
+});
 
 export function IconTile({ name, tone = "accent", size = 40 }: IconProps): ReactNode {
   const palette = usePalette();

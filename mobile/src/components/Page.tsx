@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { memo, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import {
   FlatList,
   RefreshControl,
@@ -95,6 +95,15 @@ interface ListPageProps<Item> extends PageProps {
   virtualization?: Pick<FlatListProps<Item>, "initialNumToRender" | "maxToRenderPerBatch" | "windowSize">;
 }
 
+type ListItemProps<Item> = Pick<ListPageProps<Item>, "renderItem"> & { item: Item };
+
+function ListItem<Item>({ item, renderItem }: ListItemProps<Item>): ReactNode {
+  return renderItem(item);
+}
+
+/** FlatList would otherwise render every mounted item again with each batch that it adds. */
+const MemoizedListItem = memo(ListItem) as typeof ListItem;
+
 /** A virtualised list with a large title. `children` appear between the title and the items. */
 export function ListPage<Item extends { id: string | number }>(props: ListPageProps<Item>): ReactNode {
   const { items, renderItem, emptyContent, pager, children } = props;
@@ -109,7 +118,7 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
         {...useScrollProps(props)}
         data={items}
         keyExtractor={(item) => String(item.id)}
-        renderItem={({ item }) => renderItem(item)}
+        renderItem={({ item }) => <MemoizedListItem item={item} renderItem={renderItem} />}
         initialNumToRender={8}
         {...props.virtualization}
         onEndReached={loadNextPage}

@@ -11,6 +11,18 @@ export interface QueryState<Data> {
   refetch(): unknown;
 }
 
+/**
+ * The status to show for `data` that is derived from `query`. A component renders again whenever a query
+ * property that it has read changes, so the status is read only while there is no data.
+ */
+export function getQueryStatus(
+  query: QueryState<unknown>,
+  data: unknown,
+): Pick<QueryState<unknown>, "error" | "fetchStatus"> {
+  if (data !== undefined) return { error: null, fetchStatus: "idle" };
+  return { error: query.error, fetchStatus: query.fetchStatus };
+}
+
 /** The loading, offline or error state of a query that has no data. */
 export function QueryStatus({ query }: { query: QueryState<unknown> }): ReactNode {
   const errorMessage = query.fetchStatus === "idle" ? query.error?.message : undefined;

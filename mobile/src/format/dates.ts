@@ -1,3 +1,4 @@
+import { DAY_MS } from "@inchstones/core";
 import { DateTime } from "luxon";
 
 // `zone` is the child's or organisation's IANA zone, so that everyone sees an event on the same day.
@@ -12,12 +13,18 @@ export function formatTime(iso: string, zone?: string): string {
   return DateTime.fromISO(iso, { zone }).toLocaleString(DateTime.TIME_SIMPLE);
 }
 
+/** Unlike luxon's date arithmetic, this makes no Intl call. */
+function getEpochDay({ year, month, day }: DateTime): number {
+  return Date.UTC(year, month - 1, day) / DAY_MS;
+}
+
 /** "Today", "Yesterday", or the date, with its weekday in the current year and its year otherwise. */
 export function formatDay(iso: string, zone?: string): string {
   const time = DateTime.fromISO(iso, { zone });
   const now = DateTime.local({ zone });
-  if (time.toISODate() === now.toISODate()) return "Today";
-  if (time.toISODate() === now.minus({ days: 1 }).toISODate()) return "Yesterday";
+  const daysAgo = getEpochDay(now) - getEpochDay(time);
+  if (daysAgo === 0) return "Today";
+  if (daysAgo === 1) return "Yesterday";
   return time.toLocaleString(
     time.year === now.year ? { weekday: "short", day: "numeric", month: "short" } : DateTime.DATE_MED,
   );

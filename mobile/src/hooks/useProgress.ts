@@ -8,7 +8,7 @@ import {
 } from "@inchstones/core";
 import { useMemo } from "react";
 import type { ChartData } from "../components/charts/chartAxes";
-import type { QueryState } from "../components/QueryContent";
+import { getQueryStatus, type QueryState } from "../components/QueryContent";
 import { useCurrentChild } from "./useChildren";
 import { useEndpointQuery } from "./useEndpoint";
 import { useGoals } from "./useGoals";
@@ -28,8 +28,8 @@ function buildChartData(
   });
 }
 
-/** Each goal of the current child with its progress over `window`, unsent sessions included. */
-export function useProgress(window: ProgressWindow): QueryState<ChartData[]> {
+/** Each goal of the current child, or only `goalId`, with its progress over `window`, unsent sessions included. */
+export function useProgress(window: ProgressWindow, goalId?: string): QueryState<ChartData[]> {
   const { id, timeZone } = useCurrentChild();
   const goalsQuery = useGoals(id);
   const progressQuery = useEndpointQuery(id, "getProgress", { params: { id }, query: { window } });
@@ -37,15 +37,13 @@ export function useProgress(window: ProgressWindow): QueryState<ChartData[]> {
 
   const goals = goalsQuery.data?.goals;
   const progress = progressQuery.data;
-  const data = useMemo(
-    () => goals && progress && buildChartData(goals, progress, revisions, timeZone),
-    [goals, progress, revisions, timeZone],
-  );
-  const { error, fetchStatus } = goals ? progressQuery : goalsQuery;
+  const data = useMemo(() => {
+    const selectedGoals = goals?.filter((goal) => !goalId || goal.id === goalId);
+    return selectedGoals && progress && buildChartData(selectedGoals, progress, revisions, timeZone);
+  }, [goals, goalId, progress, revisions, timeZone]);
   return {
     data,
-    error,
-    fetchStatus,
+    ...getQueryStatus(goals ? progressQuery : goalsQuery, data),
     refetch: () => Promise.all([goalsQuery.refetch(), progressQuery.refetch()]),
   };
 }

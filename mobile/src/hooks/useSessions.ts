@@ -9,7 +9,7 @@ import { useMemo } from "react";
 import { DisplayableError, hasErrorCode } from "../api/requestError";
 import { useAccount, useCredentials } from "../auth/AccountProvider";
 import type { Pager } from "../components/Page";
-import type { QueryState } from "../components/QueryContent";
+import { getQueryStatus, type QueryState } from "../components/QueryContent";
 import { buildRecentSessionsQuery } from "../offline/cache/cachedQueries";
 import { mergeRecentSessions, type SessionSnapshot } from "../offline/cache/recentSessions";
 import { findCachedSession } from "../offline/cache/sessionCache";
@@ -24,6 +24,7 @@ import {
 import { useObservable } from "../offline/useObservable";
 import { useOfflineStore } from "../offline/useOfflineStore";
 import { useEndpointPages, useEndpointQuery } from "./useEndpoint";
+import { useStructuralSharing } from "./useStructuralSharing";
 
 export type { LocalSession, LocalSessionSummary, SessionFilter };
 
@@ -61,10 +62,10 @@ export function useSession(childId: string, sessionId: string): SessionState<Loc
   const stored = isUnavailable ? undefined : (findCachedSession(queryClient, childId, sessionId) ?? fetched);
   const data = useMemo(() => overlaySession(stored, record, user), [stored, record, user]);
 
-  const { error, fetchStatus, refetch } = query;
+  const { refetch } = query;
   if (!data && (isUnavailable || record))
     return { data, error: UNAVAILABLE_ERROR, fetchStatus: "idle", refetch };
-  return { data, error, fetchStatus, refetch };
+  return { data, ...getQueryStatus(query, data), refetch };
 }
 
 function useOverlaidList<Item extends SessionSummary>(
@@ -77,7 +78,7 @@ function useOverlaidList<Item extends SessionSummary>(
   const recent = useRecentSessions(childId);
   const { data: pagedData, dataUpdatedAt, hasNextPage } = query;
 
-  const data = useMemo(() => {
+  const overlaidSessions = useMemo(() => {
     const listed = pagedData && {
       sessions: pagedData.pages.flatMap((page) => page.sessions),
       isComplete: !hasNextPage,
@@ -89,6 +90,7 @@ function useOverlaidList<Item extends SessionSummary>(
     // No match among the recent sessions does not mean that there is none.
     return sessions.length > 0 || listed || recent?.isComplete ? sessions : undefined;
   }, [pagedData, dataUpdatedAt, hasNextPage, recent, records, childId, user, goalId, authorId]);
+  const data = useStructuralSharing(overlaidSessions);
 
   const { error, fetchStatus, isFetching, isFetchNextPageError } = query;
   return {

@@ -11,18 +11,14 @@ interface ChartSeriesProps {
   color: string;
 }
 
-/** Without a label component, LineChart prints each point's `x` under it. */
-function renderNoLabel(): null {
-  return null;
-}
-
 /** The entries. Both of LineChart's scales are one pixel per unit, so that the line registers with ChartGuides. */
 export const ChartSeries = memo(function ChartSeries({ geometry, color }: ChartSeriesProps): ReactNode {
   const { width, height, points, pointRadius, seriesWidth } = geometry;
   return (
     <View style={styles.leftToRight}>
       <LineChart
-        data={points.map(({ x, y }) => ({ x, value: height - y, labelComponent: renderNoLabel }))}
+        // For each point of the first series, `data`, LineChart would mount an axis label of two views.
+        data2={points.map(({ x, y }) => ({ x, value: height - y }))}
         xScale={1}
         xOffset={0}
         initialSpacing={0}

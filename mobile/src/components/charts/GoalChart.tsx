@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { describeChart, describeChartScale } from "../../format/progress";
-import { getAreaStyle, usePalette } from "../../theme";
+import { getAreaStyle, SIZES, SPACE, usePalette } from "../../theme";
 import { AppText } from "../AppText";
 import { Column } from "../Layout";
 import type { ChartData } from "./chartAxes";
@@ -13,20 +13,24 @@ import { ChartTouchLayer } from "./ChartTouchLayer";
 const CHART_HEIGHT = 210;
 const FONT_SIZE = 12;
 const MAX_FONT_SCALE = 1.4;
+/** A Page's padding, and a Panel's padding and border. */
+const ESTIMATED_INSET = 2 * SPACE.lg + 1;
 
 interface GoalChartProps {
   data: ChartData;
   onPressPoint(sessionId: string): void;
 }
 
-/** A goal's chart and the sentence that says the same. It is drawn after layout, so it never delays a screen. */
+/** A goal's chart and the sentence that says the same. */
 export function GoalChart({ data, onPressPoint }: GoalChartProps): ReactNode {
   const color = usePalette().tones[getAreaStyle(data.goal.areaKey).tone].solid;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const window = useWindowDimensions();
+  const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
   const height = CHART_HEIGHT * fontScale;
-  const [width, setWidth] = useState<number>();
+  // With an estimate, the first frame already has the chart. The layout event corrects it.
+  const [width, setWidth] = useState(Math.min(window.width, SIZES.maxContentWidth) - 2 * ESTIMATED_INSET);
   const geometry = useMemo(
-    () => (width ? buildChartGeometry(data, { width, height, fontSize: FONT_SIZE * fontScale }) : undefined),
+    () => buildChartGeometry(data, { width, height, fontSize: FONT_SIZE * fontScale }),
     [data, width, height, fontScale],
   );
   const scaleText = describeChartScale(data.goal, data.progress);
@@ -47,15 +51,11 @@ export function GoalChart({ data, onPressPoint }: GoalChartProps): ReactNode {
           // A hidden screen reports a width of 0; keeping the last width avoids redrawing on return.
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         >
-          {geometry && (
-            <>
-              <View aria-hidden style={styles.drawing}>
-                <ChartGuides geometry={geometry} />
-                <ChartSeries geometry={geometry} color={color} />
-              </View>
-              <ChartTouchLayer points={geometry.points} color={color} onPressPoint={onPressPoint} />
-            </>
-          )}
+          <View aria-hidden style={styles.drawing}>
+            <ChartGuides geometry={geometry} />
+            <ChartSeries geometry={geometry} color={color} />
+          </View>
+          <ChartTouchLayer points={geometry.points} color={color} onPressPoint={onPressPoint} />
         </View>
       )}
       <AppText>{describeChart(data.goal, data.progress, data.timeZone)}</AppText>

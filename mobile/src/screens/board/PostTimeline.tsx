@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, type NativeScrollEvent } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
+import { useVisibleItemCount } from "../../components/useVisibleItemCount";
 import { formatDay, formatTime } from "../../format/dates";
 import type { PostList } from "../../hooks/useBoard";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -13,6 +14,8 @@ import { PostBubble, type PostActions } from "./PostBubble";
 /** Within this distance of the newest post, the list follows new posts. Further up, it stays where it is. */
 const FOLLOW_THRESHOLD = 120;
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_THRESHOLD };
+const POST_LAYOUT = { minItemHeight: 78, reservedHeight: 220 };
+const POST_WITH_ACTIONS_LAYOUT = { minItemHeight: 106, reservedHeight: 260 };
 
 interface TimelineRowProps {
   post: Post;
@@ -50,6 +53,7 @@ export function PostTimeline({
   listRef,
   onScrollToNewest,
 }: PostTimelineProps): ReactNode {
+  const initialNumToRender = useVisibleItemCount(actions ? POST_WITH_ACTIONS_LAYOUT : POST_LAYOUT);
   const newestSequenceNumber = posts[0]?.sequenceNumber ?? 0;
   /** The newest sequence number at the time when the user scrolled up, or null while the list follows. */
   const [seenSequenceNumber, setSeenSequenceNumber] = useState<number | null>(null);
@@ -72,7 +76,7 @@ export function PostTimeline({
         renderItem={({ item, index }) => (
           <TimelineRow post={item} olderPost={posts[index + 1]} actions={actions} />
         )}
-        initialNumToRender={8}
+        initialNumToRender={initialNumToRender}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,11 +1,12 @@
 import type { AccessEvent, AccessEventType } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { memo, useMemo, type ReactNode } from "react";
 import { ItemRow } from "../../components/ItemRow";
 import { ListPage } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusMessage } from "../../components/StatusMessage";
+import { useVisibleItemCount } from "../../components/useVisibleItemCount";
 import { formatDay, formatTime } from "../../format/dates";
 import { forceLeftToRight } from "../../format/names";
 import { useCareAreas } from "../../hooks/useCareAreas";
@@ -29,6 +30,8 @@ const EVENT_STYLES: Record<AccessEventType, { icon: IconName; tone: ToneName }> 
   "reassignment-allowed": { icon: "lock-open-outline", tone: "blue" },
 };
 
+const DAY_LAYOUT = { minItemHeight: 128, reservedHeight: 220 };
+
 interface DayGroup {
   /** The date, as YYYY-MM-DD. */
   id: string;
@@ -45,7 +48,7 @@ function groupEventsByDay(events: AccessEvent[]): DayGroup[] {
   return [...groups.values()];
 }
 
-function DaySection({ day }: { day: DayGroup }): ReactNode {
+const DaySection = memo(function DaySection({ day }: { day: DayGroup }): ReactNode {
   const { timeZone, membership } = useCurrentChild();
   const areas = useCareAreas();
   return (
@@ -64,19 +67,22 @@ function DaySection({ day }: { day: DayGroup }): ReactNode {
       </RowGroup>
     </Section>
   );
-}
+});
 
 export function AccessHistoryScreen(): ReactNode {
   const { id } = useCurrentChild();
   const query = useEndpointPages(id, "listAccessEvents", { params: { id }, query: {} });
-  const events = query.data?.pages.flatMap((page) => page.events) ?? [];
+  const pages = query.data?.pages;
+  const days = useMemo(() => groupEventsByDay(pages?.flatMap((page) => page.events) ?? []), [pages]);
+  const initialNumToRender = useVisibleItemCount(DAY_LAYOUT);
 
   return (
     <ListPage
       title="Access history"
       subtitle="Only you see this, and no one can change it. Apps load the record for offline use, even when no one looks at it."
       onRefresh={query.refetch}
-      items={groupEventsByDay(events)}
+      items={days}
+      virtualization={{ initialNumToRender }}
       renderItem={(day) => <DaySection day={day} />}
       pager={query}
       emptyContent={

@@ -1,15 +1,31 @@
 import { groupByCareArea, type Goal, type GoalTrend } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { TrendTags } from "../../components/charts/TrendTags";
 import { ItemRow } from "../../components/ItemRow";
 import { RowGroup } from "../../components/Panel";
 import { Section } from "../../components/Section";
+import { useRenderLimit } from "../../components/useVisibleItemCount";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useAppNavigation } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 
-export function TrendsSection({ trends, goals }: { trends: GoalTrend[]; goals: Goal[] }): ReactNode {
+const ROW_LAYOUT = { minItemHeight: 72, reservedHeight: 520 };
+
+const TrendRow = memo(function TrendRow({ goal, trend }: { goal: Goal; trend: GoalTrend }): ReactNode {
   const navigation = useAppNavigation();
+  return (
+    <ItemRow
+      title={goal.title}
+      {...getAreaStyle(goal.areaKey)}
+      onPress={() => navigation.navigate("GoalDetail", { childId: goal.childId, goalId: goal.id })}
+    >
+      <TrendTags progress={trend} />
+    </ItemRow>
+  );
+});
+
+export function TrendsSection({ trends, goals }: { trends: GoalTrend[]; goals: Goal[] }): ReactNode {
+  const renderLimit = useRenderLimit(ROW_LAYOUT);
   const sortedGoals = groupByCareArea(goals, useCareAreas()).flatMap(({ items }) => items);
   const rows = sortedGoals.flatMap((goal) =>
     trends.filter(({ goalId }) => goalId === goal.id).map((trend) => ({ goal, trend })),
@@ -19,15 +35,8 @@ export function TrendsSection({ trends, goals }: { trends: GoalTrend[]; goals: G
   return (
     <Section title="How it's going" description="Over the last 4 weeks">
       <RowGroup>
-        {rows.map(({ goal, trend }) => (
-          <ItemRow
-            key={goal.id}
-            title={goal.title}
-            {...getAreaStyle(goal.areaKey)}
-            onPress={() => navigation.navigate("GoalDetail", { childId: goal.childId, goalId: goal.id })}
-          >
-            <TrendTags progress={trend} />
-          </ItemRow>
+        {rows.slice(0, renderLimit).map(({ goal, trend }) => (
+          <TrendRow key={goal.id} goal={goal} trend={trend} />
         ))}
       </RowGroup>
     </Section>

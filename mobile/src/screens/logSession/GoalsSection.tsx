@@ -10,6 +10,8 @@ import { EntryCard } from "./EntryCard";
 interface GoalsSectionProps {
   goals: Goal[];
   entries: DraftEntry[];
+  /** How many of the entries to render. */
+  renderLimit: number;
   getError(field: string): string | undefined;
   updateDraft: UpdateDraft;
 }
@@ -20,7 +22,13 @@ function getDescription(entryCount: number, addableCount: number): string {
   return "There are no active goals yet. You can still log how the session went.";
 }
 
-export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSectionProps): ReactNode {
+export function GoalsSection({
+  goals,
+  entries,
+  renderLimit,
+  getError,
+  updateDraft,
+}: GoalsSectionProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const addableGoals = goals.filter(
     (goal) => goal.status === "active" && !entries.some((entry) => entry.goalId === goal.id),
@@ -32,7 +40,7 @@ export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSec
 
   return (
     <Section title="Goals" description={getDescription(cards.length, addableGoals.length)}>
-      {cards.map(({ entry, goal }) => (
+      {cards.slice(0, renderLimit).map(({ entry, goal }) => (
         <EntryCard
           key={entry.goalId}
           goal={goal}

@@ -7,6 +7,7 @@ import { useDraftStore } from "../../hooks/useDrafts";
 import { useHome } from "../../hooks/useHome";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionList } from "../../hooks/useSessions";
+import { useStructuralSharing } from "../../hooks/useStructuralSharing";
 import { useAppNavigation } from "../../navigation/routes";
 import { createBlankDraft } from "./draft/createDraft";
 import { sessionDraftSchema } from "./draft/draftSchema";
@@ -43,11 +44,12 @@ export function NewSessionForm({ goals, preset, onDiscarded }: NewSessionFormPro
   const sessions = useSessionList(childId).data;
   const serverSetup = useHome(childId).data?.lastOwnSession;
 
-  const baseDraft = useMemo(() => {
-    const lastSetup = findLastSetup(sessions ?? [], userId, serverSetup ?? null);
-    const setup = chooseSetup({ goals, role, preset, lastSetup });
-    return createBlankDraft({ childId, goals, setup, now: defaultStart, generateId: generateUuid });
-  }, [sessions, userId, serverSetup, goals, role, preset, childId, defaultStart, generateUuid]);
+  const lastSetup = findLastSetup(sessions ?? [], userId, serverSetup ?? null);
+  const setup = useStructuralSharing(chooseSetup({ goals, role, preset, lastSetup }));
+  const baseDraft = useMemo(
+    () => createBlankDraft({ childId, goals, setup, now: defaultStart, generateId: generateUuid }),
+    [childId, goals, setup, defaultStart, generateUuid],
+  );
 
   const [storedDraft] = useState(() => {
     const draft = sessionDraftSchema.safeParse(readDraft(childId)?.form).data;

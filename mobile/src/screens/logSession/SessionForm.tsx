@@ -4,6 +4,7 @@ import { getErrorMessage } from "../../api/requestError";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
+import { useRenderLimit } from "../../components/useVisibleItemCount";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useIsOnline } from "../../hooks/useIsOnline";
@@ -22,6 +23,9 @@ import { useSessionDraft, type SessionDraftOptions } from "./useSessionDraft";
 
 const DRAFT_FAILURE_MESSAGE =
   "This phone may be full, so your draft isn't being kept. Free up some space, then save.";
+
+/** For the goals' cards and the two sections after them. */
+const SECTION_LAYOUT = { minItemHeight: 200, reservedHeight: 270 };
 
 interface SessionFormProps extends SessionDraftOptions {
   /** False once the server has the session, since its organisation is then fixed. */
@@ -44,6 +48,7 @@ export function SessionForm({
   const { draft, startText, updateDraft, hasWriteFailed, closeDraft } = useSessionDraft(draftOptions);
   const disableGuard = useDiscardGuard(hasWriteFailed);
   const { anchors, scrollRef, contentRef, scrollToField } = useFieldScroll();
+  const renderLimit = useRenderLimit(SECTION_LAYOUT);
   const [attempt, setAttempt] = useState<{ isSaving: boolean; errorMessage?: string }>();
   // A second tap can arrive before the render that disables the button.
   const isSaveStarted = useRef(false);
@@ -107,28 +112,38 @@ export function SessionForm({
             />
           )}
           {!sessionId && <TimerCard timer={draft.timer} updateDraft={updateDraft} />}
-          <GoalsSection goals={goals} entries={draft.entries} getError={getError} updateDraft={updateDraft} />
-          <OutcomeSection
-            rating={draft.rating}
-            whatHappened={draft.whatHappened}
-            nextSteps={draft.nextSteps}
-            ratingError={getError("rating")}
-            whatHappenedError={getError("whatHappened")}
-            nextStepsError={getError("nextSteps")}
+          <GoalsSection
+            goals={goals}
+            entries={draft.entries}
+            renderLimit={renderLimit}
+            getError={getError}
             updateDraft={updateDraft}
           />
-          <SettingSection
-            startedAt={draft.startedAt}
-            durationMin={draft.durationMin}
-            locationType={draft.locationType}
-            orgId={draft.orgId}
-            isTimerRunning={draft.timer.status === "running"}
-            orgChoices={orgChoices}
-            startError={getError("startedAt")}
-            durationError={getError("durationMin")}
-            orgError={getError("orgId")}
-            updateDraft={updateDraft}
-          />
+          {renderLimit > draft.entries.length && (
+            <OutcomeSection
+              rating={draft.rating}
+              whatHappened={draft.whatHappened}
+              nextSteps={draft.nextSteps}
+              ratingError={getError("rating")}
+              whatHappenedError={getError("whatHappened")}
+              nextStepsError={getError("nextSteps")}
+              updateDraft={updateDraft}
+            />
+          )}
+          {renderLimit > draft.entries.length + 1 && (
+            <SettingSection
+              startedAt={draft.startedAt}
+              durationMin={draft.durationMin}
+              locationType={draft.locationType}
+              orgId={draft.orgId}
+              isTimerRunning={draft.timer.status === "running"}
+              orgChoices={orgChoices}
+              startError={getError("startedAt")}
+              durationError={getError("durationMin")}
+              orgError={getError("orgId")}
+              updateDraft={updateDraft}
+            />
+          )}
           {!isOnline && (
             <Notice
               icon="cloud-offline-outline"

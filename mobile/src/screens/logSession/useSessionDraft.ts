@@ -1,5 +1,5 @@
 import type { Goal } from "@inchstones/core";
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { formatDateAndTime } from "../sessions/sessionLabels";
@@ -42,9 +42,14 @@ export function useSessionDraft({
   // Formatting in a time zone calls Intl, so it is not repeated on every tap.
   const startText = useMemo(() => formatDateAndTime(draft.startedAt, timeZone), [draft.startedAt, timeZone]);
 
+  // Every section of the form receives `updateDraft`, so it must not change with `baseDraft`.
+  const latestBaseDraft = useRef(baseDraft);
+  useLayoutEffect(() => {
+    latestBaseDraft.current = baseDraft;
+  });
   const updateDraft = useCallback<UpdateDraft>(
-    (update) => setChangedDraft((current) => update(current ?? baseDraft)),
-    [baseDraft],
+    (update) => setChangedDraft((current) => update(current ?? latestBaseDraft.current)),
+    [],
   );
 
   const persistDraft = useEffectEvent(async (form: SessionDraft) => {

@@ -1,5 +1,5 @@
 import { LOCATION_LABELS, type Goal } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
@@ -11,7 +11,12 @@ import type { LocalSession } from "../../hooks/useSessions";
 import { EntryValue } from "../sessions/EntryValue";
 import { useOpenSession } from "./useOpenSession";
 
-export function GoalEntryCard({ goal, session }: { goal: Goal; session: LocalSession }): ReactNode {
+interface GoalEntryCardProps {
+  goal: Goal;
+  session: LocalSession;
+}
+
+export const GoalEntryCard = memo(function GoalEntryCard({ goal, session }: GoalEntryCardProps): ReactNode {
   const { timeZone } = useCurrentChild();
   const openSession = useOpenSession(goal.childId);
   const entry = session.entries.find(({ goalId }) => goalId === goal.id);
@@ -32,4 +37,4 @@ export function GoalEntryCard({ goal, session }: { goal: Goal; session: LocalSes
       </Row>
     </Panel>
   );
-}
+});

@@ -5,7 +5,7 @@ import {
   mergeQueuedPoints,
   type Goal,
 } from "@inchstones/core";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { GoalChart } from "../../components/charts/GoalChart";
 import { WORSE_THAN_BASELINE_TAG } from "../../components/charts/trendTagList";
 import { TrendTags } from "../../components/charts/TrendTags";
@@ -24,15 +24,15 @@ import { useOpenSession } from "./useOpenSession";
 import { WindowChips } from "./WindowChips";
 
 /** Everything on Goal Detail above the list of entries. */
-export function GoalOverview({ goal }: { goal: Goal }): ReactNode {
+export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal }): ReactNode {
   const { timeZone } = useCurrentChild();
   const [window, setWindow] = useState(DEFAULT_PROGRESS_WINDOW);
-  const query = useProgress(window);
+  const query = useProgress(window, goal.id);
   const revisions = useQueuedRevisions(goal.childId);
   const canManageGoals = usePermission("manageGoals");
   const openSession = useOpenSession(goal.childId);
 
-  const chart = query.data?.find((candidate) => candidate.goal.id === goal.id);
+  const chart = query.data?.[0];
   // The goal carries its own latest entry, so the headline also shows for a window that is not cached.
   const storedPoints = goal.latestEntry ? [goal.latestEntry] : [];
   const latest =
@@ -64,4 +64,4 @@ export function GoalOverview({ goal }: { goal: Goal }): ReactNode {
       )}
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { describeAreaScope, type ReviewRequest } from "@inchstones/core";
 import { useMemo } from "react";
-import type { QueryState } from "../../components/QueryContent";
+import { getQueryStatus, type QueryState } from "../../components/QueryContent";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointQuery } from "../../hooks/useEndpoint";
@@ -14,18 +14,14 @@ export function useReviewPack(request: ReviewRequest | undefined): QueryState<Re
   const child = useCurrentChild();
   const areas = useCareAreas();
   const body = request ?? EMPTY_REQUEST;
-  const {
-    data: review,
-    error,
-    fetchStatus,
-    refetch,
-  } = useEndpointQuery(
+  const query = useEndpointQuery(
     child.id,
     "getReview",
     { params: { id: child.id }, body },
     { enabled: request !== undefined },
   );
 
+  const review = query.data;
   const areasLabel = describeAreaScope(
     body.areaKeys.length > 0 ? body.areaKeys : child.membership.areaScope,
     areas,
@@ -34,5 +30,5 @@ export function useReviewPack(request: ReviewRequest | undefined): QueryState<Re
     () => review && buildReviewPack({ review, child, areas, areasLabel }),
     [review, child, areas, areasLabel],
   );
-  return { data, error, fetchStatus, refetch };
+  return { data, ...getQueryStatus(query, data), refetch: query.refetch };
 }

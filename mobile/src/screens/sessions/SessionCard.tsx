@@ -1,5 +1,5 @@
 import { LOCATION_LABELS, type EntrySummary, type Goal } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
@@ -11,6 +11,7 @@ import { formatCount, formatGoalValue, formatMinutes } from "../../format/number
 import { useCurrentChild } from "../../hooks/useChildren";
 import type { LocalSessionSummary } from "../../hooks/useSessions";
 import { getAreaStyle, SPACE } from "../../theme";
+import { useOpenSession } from "../progress/useOpenSession";
 import { formatTally, getEntryMeasure } from "./sessionLabels";
 import { VOIDED_TEXT_STYLE, VoidedTag } from "./VoidedTag";
 
@@ -43,10 +44,9 @@ interface SessionCardProps {
   goals: Goal[];
   /** If set, only this goal's entry is previewed. */
   goalId: string | undefined;
-  onPress(): void;
 }
 
-function SessionPreview({ session, goals, goalId }: Omit<SessionCardProps, "onPress">): ReactNode {
+function SessionPreview({ session, goals, goalId }: SessionCardProps): ReactNode {
   const previewedEntries = session.entries
     .filter((entry) => !goalId || entry.goalId === goalId)
     .slice(0, MAX_PREVIEWED_ENTRIES);
@@ -72,12 +72,13 @@ function SessionPreview({ session, goals, goalId }: Omit<SessionCardProps, "onPr
   );
 }
 
-export function SessionCard({ onPress, ...previewProps }: SessionCardProps): ReactNode {
-  const { session } = previewProps;
+export const SessionCard = memo(function SessionCard(props: SessionCardProps): ReactNode {
+  const { session } = props;
+  const openSession = useOpenSession(session.childId);
   const { timeZone } = useCurrentChild();
 
   return (
-    <Panel onPress={onPress} style={styles.card}>
+    <Panel onPress={() => openSession(session.id)} style={styles.card}>
       <Row>
         <Column fill gap="none">
           <AppText variant="subheading" style={session.voided && VOIDED_TEXT_STYLE}>
@@ -91,10 +92,10 @@ export function SessionCard({ onPress, ...previewProps }: SessionCardProps): Rea
         <Icon name="chevron-forward" size={18} />
       </Row>
       <SyncStateTag syncState={session.syncState} />
-      {session.voided ? <VoidedTag /> : <SessionPreview {...previewProps} />}
+      {session.voided ? <VoidedTag /> : <SessionPreview {...props} />}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },

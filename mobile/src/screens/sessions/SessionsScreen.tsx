@@ -5,12 +5,16 @@ import { Row } from "../../components/Layout";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
+import { useVisibleItemCount } from "../../components/useVisibleItemCount";
 import { usePermission } from "../../hooks/useChildren";
 import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useSessionList, type SessionFilter } from "../../hooks/useSessions";
 import type { ScreenProps } from "../../navigation/routes";
 import { SessionCard } from "./SessionCard";
+
+/** For cards with one entry and no notes. */
+const CARD_LAYOUT = { minItemHeight: 118, reservedHeight: 245 };
 
 /** Includes the authors of the cached sessions, so that the filter has options while offline. */
 function useAuthorNamesById(childId: string): Map<string, string> {
@@ -30,6 +34,7 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
   const list = useSessionList(childId, filter);
   const goals = useGoals(childId).data?.goals ?? [];
   const authorNamesById = useAuthorNamesById(childId);
+  const initialNumToRender = useVisibleItemCount(CARD_LAYOUT);
 
   const sessions = list.data ?? [];
   const { goalId, authorId } = filter;
@@ -65,14 +70,8 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
       onRefresh={refreshData}
       items={sessions}
       pager={list}
-      renderItem={(session) => (
-        <SessionCard
-          session={session}
-          goals={goals}
-          goalId={goalId}
-          onPress={() => navigation.navigate("SessionDetail", { childId, sessionId: session.id })}
-        />
-      )}
+      virtualization={{ initialNumToRender }}
+      renderItem={(session) => <SessionCard session={session} goals={goals} goalId={goalId} />}
       emptyContent={<QueryContent query={list}>{() => emptyState}</QueryContent>}
     >
       {(isFiltered || sessions.length > 0) && (

@@ -1,0 +1,20 @@
+import { useDeferredValue } from "react";
+import { useWindowDimensions } from "react-native";
+
+/** Lower bounds at the default text size, for a column of items on a page that is scrolled to its start. */
+export interface ItemLayout {
+  minItemHeight: number;
+  /** What the bars and the content above the items take of the window. */
+  reservedHeight: number;
+}
+
+/** The most items that can be in the viewport. */
+export function useVisibleItemCount({ minItemHeight, reservedHeight }: ItemLayout): number {
+  const availableHeight = useWindowDimensions().height - reservedHeight;
+  return Math.max(0, Math.ceil(availableHeight / minItemHeight));
+}
+
+/** How many items to render: those that can be in the viewport at first, then all of them in a background render. */
+export function useRenderLimit(layout: ItemLayout): number {
+  return useDeferredValue(Infinity, useVisibleItemCount(layout));
+}
