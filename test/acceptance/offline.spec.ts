@@ -5,6 +5,7 @@ import { getButton, getInput, getText, goBack, openChild, pressButton, signIn } 
 import { readDeviceStorage, waitForCachedText } from "./support/deviceStorage";
 import { expect, test } from "./support/fixtures";
 import { expectSessionDetail, expectStoredSessions, logSessionThroughForm } from "./support/logSession";
+import { serveAppFilesOffline } from "./support/network";
 
 const NOTE = "Balanced the last block alone";
 
@@ -47,6 +48,7 @@ test("after an offline cold start, a child who was never opened can be read and 
   await waitForCachedText(page, owner.id, `"${child.id}","getProgress"`);
   await waitForCachedText(page, owner.id, NOTE);
 
+  await serveAppFilesOffline(page);
   await page.context().setOffline(true);
   await page.reload();
 

@@ -1,15 +1,22 @@
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, type Page } from "@playwright/test";
 import axe from "axe-core";
 
+const AXE_SOURCE = readFileSync(require.resolve("axe-core/axe.min.js"), "utf8");
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+/** The themes differ only in colour, so the other rules run in one of them. */
+const COLOR_RULE_IDS = axe
+  .getRules(WCAG_TAGS)
+  .filter(({ tags }) => tags.includes("cat.color"))
+  .map(({ ruleId }) => ruleId);
 
 /**
  * Asserts that axe finds no WCAG 2.2 AA violation on the current screen, in either theme.
  * With SCREENSHOT_DIRECTORY set, also saves a screenshot of each theme under `screenName`.
  */
 export async function expectAccessible(page: Page, screenName: string) {
-  if (!(await page.evaluate(() => "axe" in globalThis))) await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => "axe" in globalThis))) await page.evaluate(AXE_SOURCE);
 
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
@@ -21,12 +28,15 @@ export async function expectAccessible(page: Page, screenName: string) {
         path: join(process.env.SCREENSHOT_DIRECTORY, `${screenName}-${colorScheme}.png`),
       });
     }
-    const violations = await page.evaluate(async (tags) => {
-      const results = await globalThis.axe.run({ runOnly: tags, resultTypes: ["violations"] });
-      return results.violations.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
-      );
-    }, WCAG_TAGS);
+    const violations = await page.evaluate(
+      async (runOnly) => {
+        const results = await globalThis.axe.run({ runOnly, resultTypes: ["violations"] });
+        return results.violations.flatMap(({ id, nodes }) =>
+          nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+        );
+      },
+      colorScheme === "dark" ? COLOR_RULE_IDS : WCAG_TAGS,
+    );
     expect(violations, `${screenName} (${colorScheme})`).toEqual([]);
   }
 }

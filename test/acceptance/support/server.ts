@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { join } from "node:path";
 import { Pool } from "pg";
 import { createEmailPushSender } from "../../../backend/emailPushSender";
 import { createLogger } from "../../../backend/src/config/logger";
@@ -37,6 +38,7 @@ export async function startAcceptanceServer(browserOrigin: string) {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     createPushSender: (store) => createEmailPushSender(store, clock),
     ...SOURCE_PATHS,
+    passwordWorkerPath: join(__dirname, "passwordWorker.cjs"),
   });
   const pool = new Pool({ connectionString: database.url, max: 1 });
 
