@@ -19,7 +19,7 @@ export interface EntryCsvSource {
 }
 
 interface EntryRow {
-  start: DateTime;
+  start: { date: string | null; time: string | null; timeZone: string };
   session: Session;
   entry: GoalEntry;
   goal: Goal;
@@ -27,9 +27,9 @@ interface EntryRow {
 }
 
 const COLUMNS: Record<string, (row: EntryRow) => CsvRow[number]> = {
-  Date: ({ start }) => start.toISODate(),
-  Time: ({ start }) => start.toISOTime({ precision: "minute", includeOffset: false }),
-  "Time zone": ({ start }) => start.zoneName,
+  Date: ({ start }) => start.date,
+  Time: ({ start }) => start.time,
+  "Time zone": ({ start }) => start.timeZone,
   "Care area": ({ areaName }) => areaName,
   Goal: ({ goal }) => goal.title,
   Measure: ({ goal }) => goal.measureType,
@@ -56,7 +56,12 @@ async function* generateRowBatches(source: EntryCsvSource): AsyncGenerator<CsvRo
   const cellReaders = Object.values(COLUMNS);
 
   function buildSessionRows(session: Session): CsvRow[] {
-    const start = DateTime.fromJSDate(new Date(session.startedAt), { zone: source.timeZone });
+    const localTime = DateTime.fromJSDate(new Date(session.startedAt), { zone: source.timeZone });
+    const start = {
+      date: localTime.toISODate(),
+      time: localTime.toISOTime({ precision: "minute", includeOffset: false }),
+      timeZone: source.timeZone,
+    };
     return session.entries.flatMap((entry) => {
       const goal = goalsById.get(entry.goalId);
       // The goal was created after the export began.
