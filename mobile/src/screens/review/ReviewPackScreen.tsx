@@ -17,6 +17,9 @@ import { PackSectionView } from "./PackSectionView";
 import { addFamilyStatement, GOALS_SECTION_TITLE, type PackSection, type ReviewPack } from "./reviewPack";
 import { useReviewPack } from "./useReviewPack";
 
+/** The title and the first section can both be in the viewport. */
+const PREVIEW_VIRTUALIZATION = { ...CHART_LIST_VIRTUALIZATION, initialNumToRender: 2 };
+
 interface PreviewItem {
   id: string;
   element: ReactElement;
@@ -65,7 +68,7 @@ export function ReviewPackScreen(): ReactNode {
       title="Review pack"
       subtitle="For a school plan, a funding review or a new therapist."
       items={pack ? listPreviewItems(pack) : []}
-      virtualization={CHART_LIST_VIRTUALIZATION}
+      virtualization={PREVIEW_VIRTUALIZATION}
       renderItem={({ element }) => element}
       emptyContent={
         request ? (
