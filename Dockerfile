@@ -18,4 +18,4 @@ USER node
 EXPOSE 4000
 HEALTHCHECK --interval=15s --timeout=10s --start-period=30s CMD ["node", "backend/dist/healthCheck.js"]
 # Started without npm, so that SIGTERM reaches the server.
-CMD ["node", "backend/dist/index.js"]
+CMD ["node", "--max-old-space-size=1024", "backend/dist/index.js"]

@@ -43,7 +43,7 @@ export const accessLogEndpoints = {
     method: "GET",
     path: "/children/:id/access-log",
     summary:
-      "Lists who opened or exported a child's record and every change of access, newest first. Owner only.",
+      "Lists who loaded or exported a child's record and every change of access, newest first. Owner only.",
     query: pageQuerySchema,
     response: z.object({ events: z.array(accessEventSchema), nextCursor: nextCursorSchema }),
   },
