@@ -1,5 +1,7 @@
 module.exports = {
   testTimeout: 60_000,
+  // The default is one worker on two cores, and on many cores it exhausts PostgreSQL's connections.
+  maxWorkers: 2,
   projects: [
     {
       displayName: "node",
