@@ -19,7 +19,7 @@ export interface JobRunner {
 
 function buildRunnerOptions(pool: Pool, context: ServiceContext): RunnerOptions {
   /** graphile-worker stores and logs error messages, which can quote query parameters, so it gets a generic one. */
-  function createTask(name: string, work: (payload: unknown) => Promise<void>): [string, Task] {
+  function buildJobHandler(name: string, work: (payload: unknown) => Promise<void>): [string, Task] {
     const task: Task = (payload) =>
       work(payload).catch((error: unknown) => {
         context.logger.error({ error, job: name }, "job failed");
@@ -36,14 +36,16 @@ function buildRunnerOptions(pool: Pool, context: ServiceContext): RunnerOptions 
     // ends the process. With it, only the runner stops.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message, metadata) => {
-      // `metadata.failure` marks a failed job, which createTask has already logged.
+      // `metadata.failure` marks a failed job, which buildJobHandler has already logged.
       if (level === "error" && !metadata?.failure) context.logger.error(message);
     }),
     // One attempt each: the next scheduled run is the retry.
     crontab: scheduledJobs.map((job) => `${job.schedule} ${job.name} ?max=1`).join("\n"),
     taskList: Object.fromEntries([
-      createTask(SEND_MAIL_TASK, (payload) => sendQueuedMail(context, mailPayloadSchema.parse(payload).id)),
-      ...scheduledJobs.map((job) => createTask(job.name, () => job.run(context, pool))),
+      buildJobHandler(SEND_MAIL_TASK, (payload) =>
+        sendQueuedMail(context, mailPayloadSchema.parse(payload).id),
+      ),
+      ...scheduledJobs.map((job) => buildJobHandler(job.name, () => job.run(context, pool))),
     ]),
   };
 }

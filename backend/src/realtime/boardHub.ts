@@ -5,7 +5,7 @@ import { findAuthorizedMembership } from "../services/authorization";
 import type { ServiceContext } from "../services/context";
 import { serializePost } from "../services/postService";
 import { findValidCaller } from "../services/tokenService";
-import { sendMessage } from "./sendMessage";
+import { sendSocketText } from "./sendSocketText";
 
 export interface BoardSubscription {
   childId: string;
@@ -58,7 +58,7 @@ async function deliverPost(
   const message = JSON.stringify(event);
 
   await closeUnauthorizedSockets(context, subscribers);
-  for (const { socket } of subscribers.filter(isOpen)) sendMessage(socket, message);
+  for (const { socket } of subscribers.filter(isOpen)) sendSocketText(socket, message);
 }
 
 export function createBoardHub(context: ServiceContext): BoardHub {

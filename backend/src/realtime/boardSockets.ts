@@ -9,7 +9,7 @@ import type { ServiceContext } from "../services/context";
 import { ServiceError } from "../services/serviceError";
 import { createBoardHub } from "./boardHub";
 import { authorizeHandshake, refuseHandshake } from "./handshake";
-import { sendMessage } from "./sendMessage";
+import { sendSocketText } from "./sendSocketText";
 
 export interface BoardSocketOptions {
   eventSource: ClusterEventSource;
@@ -45,7 +45,7 @@ function startHeartbeat(socket: WebSocket): void {
 
   socket.on("pong", () => (isAwaitingPong = false));
   socket.on("message", (data) => {
-    if (String(data) === BOARD_SOCKET.pingMessage) sendMessage(socket, BOARD_SOCKET.pongMessage);
+    if (String(data) === BOARD_SOCKET.pingMessage) sendSocketText(socket, BOARD_SOCKET.pongMessage);
   });
   socket.once("close", () => clearInterval(timer));
 }

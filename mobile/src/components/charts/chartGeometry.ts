@@ -1,5 +1,5 @@
 import { buildDateAxis, buildValueAxis, createScale, type ChartData } from "./chartAxes";
-import { arrangeLabels, estimateTextWidth, type ChartLabel, type Segment } from "./chartLabels";
+import { arrangeLabels, estimateTextWidth, type ChartLabel, type LineSegment } from "./chartLabels";
 import {
   buildAimGuides,
   buildChangeGuides,
@@ -36,7 +36,7 @@ const MAX_SPARSE_POINTS = 24;
 const SPARSE_SERIES_STYLE = { pointRadius: 4, seriesWidth: 2 };
 const DENSE_SERIES_STYLE = { pointRadius: 2.5, seriesWidth: 1.25 };
 
-function listSeriesSegments(points: ChartPoint[]): Segment[] {
+function listSeriesSegments(points: ChartPoint[]): LineSegment[] {
   return points.map((point, index) => {
     const next = points[index + 1] ?? point;
     return { x1: point.x, y1: point.y, x2: next.x, y2: next.y };

@@ -11,7 +11,7 @@ export interface ChartLabel {
 export type LabelCandidates = ChartLabel[];
 
 /** `x1` is never greater than `x2`. */
-export interface Segment {
+export interface LineSegment {
   x1: number;
   y1: number;
   x2: number;
@@ -43,7 +43,7 @@ function intersectsBox(a: Box, b: Box): boolean {
   return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 }
 
-function intersectsSegment(box: Box, { x1, y1, x2, y2 }: Segment): boolean {
+function intersectsSegment(box: Box, { x1, y1, x2, y2 }: LineSegment): boolean {
   const left = Math.max(x1, box.left);
   const right = Math.min(x2, box.right);
   if (left > right) return false;
@@ -57,7 +57,7 @@ function intersectsSegment(box: Box, { x1, y1, x2, y2 }: Segment): boolean {
  */
 export function arrangeLabels(
   labels: LabelCandidates[],
-  segments: Segment[],
+  segments: LineSegment[],
   { width, fontSize }: { width: number; fontSize: number },
 ): ChartLabel[] {
   const arranged: ChartLabel[] = [];

@@ -1,7 +1,7 @@
 import { getGoalDirection, type Goal, type TargetChange } from "@inchstones/core";
 import { formatShortValue } from "../../format/progress";
 import { createScale, getAimInterval, type Axis, type ChartData } from "./chartAxes";
-import type { LabelCandidates, Segment } from "./chartLabels";
+import type { LabelCandidates, LineSegment } from "./chartLabels";
 
 /** Each reference line has its own dash pattern, so that none depends on colour. */
 export const LINE_STYLES = {
@@ -15,7 +15,7 @@ export const LINE_STYLES = {
 
 export const LABEL_GAP = 5;
 
-export interface ChartLine extends Segment {
+export interface ChartLine extends LineSegment {
   kind: keyof typeof LINE_STYLES;
 }
 
