@@ -6,7 +6,7 @@ import {
   addGoals,
   addTrial,
   decrementCount,
-  findFractionReadings,
+  findUnconfirmedFraction,
   incrementCount,
   setValue,
   undoTrial,
@@ -112,7 +112,7 @@ describe("typed values", () => {
 
   test("a fraction in a percent field offers both readings", () => {
     const draft = applyUpdates(percentGoal, enterValue("0,8"));
-    expect(findFractionReadings(draft.entries[0])).toEqual({ typed: 0.8, suggested: 80 });
+    expect(findUnconfirmedFraction(draft.entries[0])).toEqual({ typed: 0.8, suggested: 80 });
   });
 
   test("an unconfirmed fraction is not saved", () => {

@@ -1,3 +1,4 @@
+import { parseTypedNumber, suggestPercentForFraction } from "../text/numbers";
 import { formatLimit } from "../validators/fields";
 import type { MeasureType } from "../validators/goals";
 
@@ -19,4 +20,15 @@ export function findMeasureValueError(label: string, measureType: MeasureType, v
   const { min, max, isInteger } = MEASURE_RANGES[measureType];
   if (value >= min && value <= max && (!isInteger || Number.isInteger(value))) return null;
   return `${label} must be ${VALUE_DESCRIPTIONS[measureType]} from ${min} to ${formatLimit(max)}.`;
+}
+
+/** For a fraction typed as a percent, returns both readings: 0.8 and 80. */
+export function findFractionReadings(
+  measureType: MeasureType | undefined,
+  input: string | number,
+): { typed: number; suggested: number } | null {
+  const result = parseTypedNumber(String(input));
+  if (measureType !== "percent" || result.status !== "ok") return null;
+  const suggested = suggestPercentForFraction(result.value);
+  return suggested === null ? null : { typed: result.value, suggested };
 }

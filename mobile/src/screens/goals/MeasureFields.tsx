@@ -1,4 +1,4 @@
-import { MEASURE_RANGES, type MeasureType } from "@inchstones/core";
+import { findFractionReadings, MEASURE_RANGES, type MeasureType } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
@@ -8,7 +8,7 @@ import { FormChips, FormInput } from "../../components/form/FormFields";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { formatNumber, getUnitLabel } from "../../format/numbers";
-import { describeDirection, EMPTY_RATING_LABELS, findFractionReadings, type GoalForm } from "./goalForm";
+import { describeDirection, EMPTY_RATING_LABELS, type GoalForm } from "./goalForm";
 
 const MEASURE_OPTIONS: ChipOption<MeasureType>[] = [
   { value: "rating", label: "Rating 1–5" },

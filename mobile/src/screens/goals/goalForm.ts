@@ -1,10 +1,9 @@
 import {
+  findFractionReadings,
   getGoalDirection,
   parseTypedNumber,
-  suggestPercentForFraction,
   type Goal,
   type GoalChanges,
-  type MeasureType,
   type NewGoal,
   type newGoalSchema,
 } from "@inchstones/core";
@@ -70,17 +69,6 @@ export function describeDirection(
     lower: `Lower is better: from ${from} down to ${to}.`,
     maintain: `The target equals the baseline, which means “stay at or above this”: ${to}.`,
   }[getGoalDirection({ baseline: baseline.value, target: target.value })];
-}
-
-/** For a fraction typed as a percent, returns both readings: 0.8 and 80. */
-export function findFractionReadings(
-  measureType: MeasureType,
-  input: string | number,
-): { typed: number; suggested: number } | null {
-  const result = parseTypedNumber(String(input));
-  if (measureType !== "percent" || result.status !== "ok") return null;
-  const suggested = suggestPercentForFraction(result.value);
-  return suggested === null ? null : { typed: result.value, suggested };
 }
 
 /** The questions to ask, in order, before `values` replace `original` or make a new goal. */

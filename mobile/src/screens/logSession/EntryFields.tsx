@@ -10,7 +10,7 @@ import { formatCount, getUnitLabel } from "../../format/numbers";
 import { SPACE } from "../../theme";
 import { CountTally } from "./CountTally";
 import type { DraftEntry, UpdateEntry } from "./draft/draftSchema";
-import { findFractionReadings, hasValue, setValue } from "./draft/entries";
+import { findUnconfirmedFraction, hasValue, setValue } from "./draft/entries";
 import { RatingPicker } from "./RatingPicker";
 import { TrialTally } from "./TrialTally";
 
@@ -31,7 +31,7 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
   const [isNoteOpen, setIsNoteOpen] = useState(entry.note !== "");
   const trialCount = entry.trialOutcomes.length;
   const isTypeable = goal.measureType !== "rating" && trialCount === 0;
-  const fraction = findFractionReadings(entry);
+  const fraction = findUnconfirmedFraction(entry);
 
   function changeValue(value: string | number): void {
     updateEntry((current) => setValue(current, value));

@@ -1,9 +1,9 @@
 import {
+  findFractionReadings,
   findMeasureValueError,
   LIMITS,
   MEASURE_RANGES,
   parseTypedNumber,
-  suggestPercentForFraction,
   type Goal,
   type Trials,
 } from "@inchstones/core";
@@ -66,14 +66,10 @@ export function decrementCount(entry: DraftEntry): DraftEntry {
   return setValue(entry, count > 1 ? addToCount(count, -1) : "");
 }
 
-/** For a fraction typed as a percent, returns both readings: 0.8 and 80. */
-export function findFractionReadings(entry: DraftEntry): { typed: number; suggested: number } | null {
-  if (entry.measureType !== "percent" || entry.trialOutcomes.length > 0 || typeof entry.value === "number")
-    return null;
-  const result = parseTypedNumber(entry.value);
-  if (result.status !== "ok") return null;
-  const suggested = suggestPercentForFraction(result.value);
-  return suggested === null ? null : { typed: result.value, suggested };
+/** Both readings of a typed fraction, until the author chooses one and `entry.value` becomes a number. */
+export function findUnconfirmedFraction(entry: DraftEntry): ReturnType<typeof findFractionReadings> {
+  if (entry.trialOutcomes.length > 0 || typeof entry.value === "number") return null;
+  return findFractionReadings(entry.measureType, entry.value);
 }
 
 /** Appends a blank entry for each of `goals` that the draft does not have. */

@@ -10,7 +10,7 @@ import {
 import { formatMinutes } from "../../../format/numbers";
 import type { SessionContent } from "../../../hooks/useSessionQueue";
 import type { DraftEntry, SessionDraft } from "./draftSchema";
-import { findFractionReadings, hasStaleMeasure, hasValue, isEntryBlank, sumTrials } from "./entries";
+import { findUnconfirmedFraction, hasStaleMeasure, hasValue, isEntryBlank, sumTrials } from "./entries";
 import { getElapsedMinutes } from "./timer";
 
 const sessionContentSchema = sessionUpsertSchema.omit({ updatedAt: true, deleted: true });
@@ -49,7 +49,7 @@ function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryIn
   if (goal && hasStaleMeasure(entry, goal))
     return { message: "This goal is now measured differently. Enter its value again." };
   if (!hasValue(entry)) return { message: "Add a value to go with this note." };
-  if (findFractionReadings(entry)) return { message: "Choose which percent you meant." };
+  if (findUnconfirmedFraction(entry)) return { message: "Choose which percent you meant." };
 
   const trials = entry.trialOutcomes.length > 0 ? sumTrials(entry) : null;
   const value = trials ? calculateTrialPercent(trials) : entry.value;
