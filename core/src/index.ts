@@ -14,6 +14,7 @@ export * from "./rules/sessionVisibility";
 export * from "./rules/trials";
 export * from "./text/codes";
 export * from "./text/labels";
+export * from "./text/instants";
 export * from "./text/numbers";
 export * from "./validators/accessLog";
 export * from "./validators/accountDeletion";

@@ -1,6 +1,7 @@
-import { calculateGoalProgress, DAY_MS, locationTypeSchema, RECENT_ENTRY_COUNT } from "@inchstones/core";
+import { calculateGoalProgress, DAY_MS, RECENT_ENTRY_COUNT } from "@inchstones/core";
 import { getTrendDependencies } from "../../backend/src/services/trendDependencies";
 import { buildEntry, logSession, type TestUser } from "./api";
+import { buildEntrySeries } from "./entrySeries";
 
 const FIRST_DAY_MS = Date.parse("2026-03-02T10:00:00Z");
 
@@ -34,14 +35,7 @@ export function buildPoints(values: number[], days = values.map((_, index) => 7 
 
 /** Runs the server's calculation over `points`, which may each carry a `locationType`. */
 export function calculateProgress(goal, points, timeZone = "UTC") {
-  const series = {
-    times: Float64Array.from(points, (point) => Date.parse(point.startedAt)),
-    values: Float64Array.from(points, (point) => point.value),
-    locationIndexes: Uint8Array.from(points, (point) =>
-      locationTypeSchema.options.indexOf(point.locationType ?? "home"),
-    ),
-    getSessionId: (index) => points[index].sessionId,
-  };
+  const series = buildEntrySeries(points);
   const firstEntryAt = points.length > 0 ? new Date(points[0].startedAt) : null;
   return calculateGoalProgress(
     { ...goal, createdAt: new Date(goal.createdAt) },

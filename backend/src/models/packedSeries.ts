@@ -1,4 +1,5 @@
 import { locationTypeSchema, type EntrySeries } from "@inchstones/core";
+import { formatUuid } from "./formatUuid";
 
 const LOCATION_INDEX_SQL = `case location_type ${locationTypeSchema.options
   .map((locationType, index) => `when '${locationType}' then '\\x0${index}'::bytea`)
@@ -18,27 +19,32 @@ const ENTRY_BYTES = 33;
 /** A binary timestamptz is a big-endian int64 of microseconds since this instant. */
 const POSTGRES_EPOCH_MS = Date.UTC(2000, 0, 1);
 
-export function unpackSeries(packedEntries: string): EntrySeries {
-  const bytes = Buffer.from(packedEntries, "base64");
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const entryCount = bytes.length / ENTRY_BYTES;
-  const times = new Float64Array(entryCount);
-  const values = new Float64Array(entryCount);
-  const locationIndexes = new Uint8Array(entryCount);
-  for (let index = 0; index < entryCount; index++) {
-    const offset = index * ENTRY_BYTES;
-    const microseconds =
-      view.getInt32(offset + TIME_OFFSET) * 2 ** 32 + view.getUint32(offset + TIME_OFFSET + 4);
-    times[index] = POSTGRES_EPOCH_MS + microseconds / 1000;
-    values[index] = view.getFloat64(offset + VALUE_OFFSET);
-    locationIndexes[index] = view.getUint8(offset + LOCATION_OFFSET);
+/** Reads concatenated packed entries where they are, because copying each field to an array costs more. */
+export class PackedSeries implements EntrySeries {
+  readonly entryCount: number;
+  private readonly view: DataView;
+
+  constructor(packedEntries: string) {
+    const bytes = Buffer.from(packedEntries, "base64");
+    this.entryCount = bytes.length / ENTRY_BYTES;
+    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   }
 
-  function getSessionId(index: number): string {
-    const offset = index * ENTRY_BYTES;
-    const hex = bytes.toString("hex", offset + SESSION_ID_OFFSET, offset + ENTRY_BYTES);
-    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+  getTime(index: number): number {
+    const offset = index * ENTRY_BYTES + TIME_OFFSET;
+    const microseconds = this.view.getInt32(offset) * 2 ** 32 + this.view.getUint32(offset + 4);
+    return POSTGRES_EPOCH_MS + microseconds / 1000;
   }
 
-  return { times, values, locationIndexes, getSessionId };
+  getValue(index: number): number {
+    return this.view.getFloat64(index * ENTRY_BYTES + VALUE_OFFSET);
+  }
+
+  getLocationIndex(index: number): number {
+    return this.view.getUint8(index * ENTRY_BYTES + LOCATION_OFFSET);
+  }
+
+  getSessionId(index: number): string {
+    return formatUuid(this.view, index * ENTRY_BYTES + SESSION_ID_OFFSET);
+  }
 }

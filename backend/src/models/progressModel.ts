@@ -5,7 +5,7 @@ import {
   type ProgressPoint,
 } from "@inchstones/core";
 import type { Database } from "./database";
-import { unpackSeries } from "./packedSeries";
+import { PackedSeries } from "./packedSeries";
 import { formatInstantSql } from "./sessionRows";
 
 /** An omitted bound is unbounded. */
@@ -80,7 +80,7 @@ export function createProgressModel({ client }: Database): ProgressModel {
       });
 
       return rows.map(({ packedEntries, recentPoints, firstEntryAt }) => ({
-        series: unpackSeries(packedEntries),
+        series: new PackedSeries(packedEntries),
         recentPoints,
         firstEntryAt,
       }));

@@ -1,13 +1,36 @@
-const TWO_DIGIT_NUMBERS = Array.from({ length: 100 }, (_item, value) => String(value).padStart(2, "0"));
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "../durations";
 
-/** Equals `toISOString` for four-digit years. In V8 it takes half the time, and a chart has hundreds of instants. */
+/** Returns a function from a count of `unitMs` since the epoch to that instant's ISO text, sliced and cached. */
+function createPartFormatter(
+  unitMs: number,
+  startIndex: number,
+  endIndex: number,
+): (count: number) => string {
+  const partsByCount = new Map<number, string>();
+  return (count) => {
+    let part = partsByCount.get(count);
+    if (!part) {
+      part = new Date(count * unitMs).toISOString().slice(startIndex, endIndex);
+      partsByCount.set(count, part);
+    }
+    return part;
+  };
+}
+
+// The parts are "2026-03-31T", "09:30:", "05" and ".250Z". The supported years bound the cache of days.
+const formatDay = createPartFormatter(DAY_MS, 0, 11);
+const formatMinute = createPartFormatter(MINUTE_MS, 11, 17);
+const formatSecond = createPartFormatter(SECOND_MS, 17, 19);
+const formatMillisecond = createPartFormatter(1, 19, 24);
+
+/** Equals `toISOString` for four-digit years at a fraction of the cost. A chart has hundreds of instants. */
 export function formatIsoInstant(epochMs: number): string {
-  const date = new Date(epochMs);
-  const month = TWO_DIGIT_NUMBERS[date.getUTCMonth() + 1];
-  const day = TWO_DIGIT_NUMBERS[date.getUTCDate()];
-  const hours = TWO_DIGIT_NUMBERS[date.getUTCHours()];
-  const minutes = TWO_DIGIT_NUMBERS[date.getUTCMinutes()];
-  const seconds = TWO_DIGIT_NUMBERS[date.getUTCSeconds()];
-  const milliseconds = String(date.getUTCMilliseconds()).padStart(3, "0");
-  return `${date.getUTCFullYear()}-${month}-${day}T${hours}:${minutes}:${seconds}.${milliseconds}Z`;
+  const day = Math.floor(epochMs / DAY_MS);
+  const msOfDay = Math.floor(epochMs - day * DAY_MS);
+  return (
+    formatDay(day) +
+    formatMinute(Math.floor(msOfDay / MINUTE_MS)) +
+    formatSecond(Math.floor((msOfDay % MINUTE_MS) / SECOND_MS)) +
+    formatMillisecond(msOfDay % SECOND_MS)
+  );
 }

@@ -2,6 +2,7 @@ import { IANAZone } from "luxon";
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { CODE_ALPHABET, CODE_LENGTH, normalizeCode } from "../text/codes";
+import { formatIsoInstant } from "../text/instants";
 import { parseTypedNumber, type NumberParseResult } from "../text/numbers";
 
 export function countCodePoints(text: string): number {
@@ -141,7 +142,7 @@ export function createInstantField(label: string): z.ZodType<string, string> {
       error: `${label} must be a date and time, like 2026-03-31T09:30:00Z.`,
     })
     .refine(hasSupportedYear, `${label} must be between the years 1900 and 2199.`)
-    .transform((text) => new Date(text).toISOString());
+    .transform((text) => formatIsoInstant(Date.parse(text)));
 }
 
 export const areaKeyField = z

@@ -1,5 +1,6 @@
-import { locationTypeSchema, RECENT_ENTRY_COUNT, type GoalEntryData } from "@inchstones/core";
+import { RECENT_ENTRY_COUNT, type GoalEntryData } from "@inchstones/core";
 import type { EntryBounds, ProgressModel } from "../../../backend/src/models/progressModel";
+import { buildEntrySeries } from "../../support/entrySeries";
 import type { MemoryDatabase } from "../database";
 import { createGoalModel } from "./goalModel";
 
@@ -13,14 +14,7 @@ export function createProgressModel(database: MemoryDatabase): ProgressModel {
     );
 
     return {
-      series: {
-        times: Float64Array.from(periodEntries, (entry) => entry.startedAt.getTime()),
-        values: Float64Array.from(periodEntries, (entry) => entry.value),
-        locationIndexes: Uint8Array.from(periodEntries, (entry) =>
-          locationTypeSchema.options.indexOf(entry.locationType),
-        ),
-        getSessionId: (index) => periodEntries[index]!.sessionId,
-      },
+      series: buildEntrySeries(periodEntries),
       recentPoints: entries
         .filter(({ startedAt }) => !recentBefore || startedAt < recentBefore)
         .slice(-RECENT_ENTRY_COUNT)

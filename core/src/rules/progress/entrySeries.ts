@@ -2,59 +2,74 @@ import { formatIsoInstant } from "../../text/instants";
 import type { LocationAverage, ProgressPoint } from "../../validators/progress";
 import { locationTypeSchema } from "../../validators/sessions";
 
-/** One goal's entries as parallel arrays, ordered by start time and then by session id. */
+/** One goal's entries, ordered by start time and then by session id, without an object for each. */
 export interface EntrySeries {
+  readonly entryCount: number;
   /** Epoch milliseconds. */
-  times: Float64Array;
-  values: Float64Array;
-  /** Indexes into `locationTypeSchema.options`. */
-  locationIndexes: Uint8Array;
-  /** A function, so that only the ids of the chart's points are decoded. */
+  getTime(index: number): number;
+  getValue(index: number): number;
+  /** An index into `locationTypeSchema.options`. */
+  getLocationIndex(index: number): number;
   getSessionId(index: number): string;
 }
 
 export const MAX_CHART_POINTS = 60;
 const THINNING_BUCKET_COUNT = 16;
 
-/** Keeps the first entry, the last, and the lowest and highest of each equal-sized run of entries. */
-function selectChartIndexes(values: Float64Array): number[] {
-  const entryCount = values.length;
-  if (entryCount <= MAX_CHART_POINTS) return [...values.keys()];
+/** The indexes of the lowest and the highest value from `startIndex` to just before `endIndex`, in order. */
+function findExtremeIndexes(series: EntrySeries, startIndex: number, endIndex: number): [number, number] {
+  let minIndex = startIndex;
+  let maxIndex = startIndex;
+  let minValue = Infinity;
+  let maxValue = -Infinity;
+  for (let index = startIndex; index < endIndex; index++) {
+    const value = series.getValue(index);
+    if (value < minValue) {
+      minIndex = index;
+      minValue = value;
+    }
+    if (value > maxValue) {
+      maxIndex = index;
+      maxValue = value;
+    }
+  }
+  return minIndex < maxIndex ? [minIndex, maxIndex] : [maxIndex, minIndex];
+}
 
-  const indexes = new Set([0]);
+/** Keeps the first entry, the last, and the lowest and highest of each equal-sized run of entries. */
+function selectChartIndexes(series: EntrySeries): number[] {
+  const { entryCount } = series;
+  if (entryCount <= MAX_CHART_POINTS) return Array.from({ length: entryCount }, (_item, index) => index);
+
+  const indexes = [0];
   for (let bucket = 0; bucket < THINNING_BUCKET_COUNT; bucket++) {
     const startIndex = Math.floor((bucket * entryCount) / THINNING_BUCKET_COUNT);
     const endIndex = Math.floor(((bucket + 1) * entryCount) / THINNING_BUCKET_COUNT);
-    let minIndex = startIndex;
-    let maxIndex = startIndex;
-    for (let index = startIndex + 1; index < endIndex; index++) {
-      if (values[index]! < values[minIndex]!) minIndex = index;
-      if (values[index]! > values[maxIndex]!) maxIndex = index;
-    }
-    indexes.add(Math.min(minIndex, maxIndex)).add(Math.max(minIndex, maxIndex));
+    indexes.push(...findExtremeIndexes(series, startIndex, endIndex));
   }
-  return [...indexes.add(entryCount - 1)];
+  indexes.push(entryCount - 1);
+  return indexes.filter((entryIndex, position) => position === 0 || entryIndex !== indexes[position - 1]);
 }
 
-export function selectChartPoints({ times, values, getSessionId }: EntrySeries): ProgressPoint[] {
-  return selectChartIndexes(values).map((index) => ({
-    sessionId: getSessionId(index),
-    startedAt: formatIsoInstant(times[index]!),
-    value: values[index]!,
+export function selectChartPoints(series: EntrySeries): ProgressPoint[] {
+  return selectChartIndexes(series).map((index) => ({
+    sessionId: series.getSessionId(index),
+    startedAt: formatIsoInstant(series.getTime(index)),
+    value: series.getValue(index),
   }));
 }
 
 /** The mean value at each location, in the goal's own unit. */
-export function calculateLocationAverages({ values, locationIndexes }: EntrySeries): LocationAverage[] {
-  const counts = new Uint32Array(locationTypeSchema.options.length);
-  const sums = new Float64Array(locationTypeSchema.options.length);
-  for (let index = 0; index < values.length; index++) {
-    const locationIndex = locationIndexes[index]!;
-    counts[locationIndex]! += 1;
-    sums[locationIndex]! += values[index]!;
+export function calculateLocationAverages(series: EntrySeries): LocationAverage[] {
+  const totals = locationTypeSchema.options.map((locationType) => ({ locationType, entryCount: 0, sum: 0 }));
+  for (let index = 0; index < series.entryCount; index++) {
+    const total = totals[series.getLocationIndex(index)]!;
+    total.entryCount += 1;
+    total.sum += series.getValue(index);
   }
-  return locationTypeSchema.options.map((locationType, index) => {
-    const entryCount = counts[index]!;
-    return { locationType, entryCount, averageValue: entryCount > 0 ? sums[index]! / entryCount : null };
-  });
+  return totals.map(({ locationType, entryCount, sum }) => ({
+    locationType,
+    entryCount,
+    averageValue: entryCount > 0 ? sum / entryCount : null,
+  }));
 }

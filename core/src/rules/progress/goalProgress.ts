@@ -38,7 +38,7 @@ export function calculateGoalTrend(
     goalId: goal.id,
     areaKey: goal.areaKey,
     status: goal.status,
-    entryCount: series.times.length,
+    entryCount: series.entryCount,
     ...calculateLatestResult(goal, recentPoints),
     ...calculateTrend(goal, series, dependencies),
   };

@@ -32,14 +32,14 @@ interface SlopeEstimate {
 /** Least squares of percent of target on day number. Returns null if every entry is on the same day. */
 function estimateSlope(
   { baseline, target }: GoalRange,
-  { times, values }: EntrySeries,
+  series: EntrySeries,
   getDayNumber: DayNumberLookup,
 ): SlopeEstimate | null {
   const range = { baseline, target };
-  const count = times.length;
+  const count = series.entryCount;
   // Measuring from the first entry keeps the sums small, which limits cancellation error.
-  const firstDay = getDayNumber(times[0]!);
-  const firstPercent = calculatePercentOfTarget(range, values[0]!);
+  const firstDay = getDayNumber(series.getTime(0));
+  const firstPercent = calculatePercentOfTarget(range, series.getValue(0));
 
   let sumX = 0;
   let sumY = 0;
@@ -47,8 +47,8 @@ function estimateSlope(
   let sumXY = 0;
   let sumYY = 0;
   for (let index = 0; index < count; index++) {
-    const x = getDayNumber(times[index]!) - firstDay;
-    const y = calculatePercentOfTarget(range, values[index]!) - firstPercent;
+    const x = getDayNumber(series.getTime(index)) - firstDay;
+    const y = calculatePercentOfTarget(range, series.getValue(index)) - firstPercent;
     sumX += x;
     sumY += y;
     sumXX += x * x;
@@ -73,7 +73,7 @@ export function calculateTrend(
   series: EntrySeries,
   { getDayNumber, getTQuantile }: TrendDependencies,
 ): TrendResult {
-  const entryCount = series.times.length;
+  const entryCount = series.entryCount;
   if (entryCount < MIN_TREND_ENTRIES) return NOT_ENOUGH_DATA;
   const estimate = estimateSlope(goal, series, getDayNumber);
   if (!estimate) return NOT_ENOUGH_DATA;
