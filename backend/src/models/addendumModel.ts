@@ -1,4 +1,4 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
 import { addenda, goalEntries, sessions, type AddendumRecord } from "./tables/sessions";
@@ -20,8 +20,11 @@ export function createAddendumModel(database: Database): AddendumModel {
   return {
     findAddendum: (id) => table.findRecord(eq(addenda.id, id)),
 
+    // One array parameter, because drizzle is slow to build a parameter for each id of a page.
     listAddenda: (sessionIds) =>
-      table.listRecords(inArray(addenda.sessionId, sessionIds), { orderBy: [addenda.createdAt, addenda.id] }),
+      table.listRecords(sql`${addenda.sessionId} = any(${sql.param(sessionIds)})`, {
+        orderBy: [addenda.createdAt, addenda.id],
+      }),
 
     insertAddendum: table.insertRecord,
 
