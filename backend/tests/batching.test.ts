@@ -1,5 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import { LIMITS } from "@inchstones/core";
+import fc from "fast-check";
 import {
   buildEntry,
   buildSession,
@@ -72,6 +73,23 @@ describeWithEachStore("concurrent token lookups", (server) => {
 });
 
 describeWithEachStore("a sync batch", (server) => {
+  test("keeps the text of each session, whatever the lengths of the others", async () => {
+    const { owner, child } = await createFamily(server);
+    const texts = fc.sample(fc.string({ unit: "grapheme", size: "large" }), { seed: 1, numRuns: 20 });
+    const revisions = texts.map((text) => buildSession(child.id, { whatHappened: text.trim() }));
+
+    await syncBatch(owner, revisions);
+
+    expect(await Promise.all(revisions.map(({ id }) => readSession(owner, id)))).toMatchObject(revisions);
+  });
+
+  test("names its author as they are after a change of name", async () => {
+    const { owner, child } = await createFamily(server);
+    await owner.patch("/account", { displayName: "Renamed Parent" }).expect(200);
+
+    expect(await logSession(owner, child.id)).toMatchObject({ authorName: "Renamed Parent" });
+  });
+
   test("stores sessions of several children", async () => {
     const { owner, child } = await createFamily(server);
     const sibling = await createChild(owner);

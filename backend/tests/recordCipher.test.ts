@@ -20,8 +20,12 @@ test("any text round-trips, NULs and lone surrogates included", () => {
   );
 });
 
-test("equal content gives different ciphertexts", () => {
-  expect(cipher.encryptContent(children, row.id, content)).not.toEqual(row.ciphertext);
+test("equal content never gives the same ciphertext, over several blocks of IVs", () => {
+  const ciphertexts = Array.from({ length: 2000 }, () =>
+    cipher.encryptContent(children, row.id, content).toString("hex"),
+  );
+
+  expect(new Set(ciphertexts).size).toBe(ciphertexts.length);
 });
 
 test("a ciphertext copied to another row does not decrypt", () => {

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from "node:http";
 import { MINUTE_MS, SECOND_MS } from "@inchstones/core";
-import type { RequestHandler } from "express";
-import { ipKeyGenerator, rateLimit } from "express-rate-limit";
+import type { Request, RequestHandler } from "express";
+import { ipKeyGenerator, rateLimit, type AugmentedRequest } from "express-rate-limit";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { ServiceError } from "../services/serviceError";
 import { getClientAddress } from "./clientAddress";
@@ -24,6 +24,11 @@ export function createRequestLimit(scale: number): RequestHandler {
     validate: { xForwardedForHeader: false, forwardedHeader: false },
     handler: (_request, _response, next) => next(createRequestLimitError()),
   });
+}
+
+/** The address that the request limit counted. An IPv6 address is its subnet, since one client can hold many. */
+export function getAddressKey(request: Request): string {
+  return (request as AugmentedRequest).rateLimit!.key;
 }
 
 /** The same limit for WebSocket handshakes. The returned function counts one, or throws 429. */

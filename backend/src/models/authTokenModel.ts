@@ -1,5 +1,6 @@
 import type { Membership } from "@inchstones/core";
 import { and, eq, ne } from "drizzle-orm";
+import { LRUCache } from "lru-cache";
 import { batchConcurrentCalls } from "./batching";
 import type { Database } from "./database";
 import { authTokens, users, type AuthTokenRecord, type UserContent } from "./tables/accounts";
@@ -33,19 +34,23 @@ interface CallerLookup {
   childIds?: string[];
 }
 
-interface CallerRow
-  extends Omit<AuthTokenRecord, "tokenHash">, Pick<CallerRecord, "emailConfirmed" | "memberships"> {
-  lookupIndex: number;
-  ciphertext: Buffer;
+interface CallerRow extends Pick<CallerRecord, "userId" | "emailConfirmed" | "memberships"> {
+  method: AuthTokenRecord["method"];
+  createdAt: string;
+  lastUsedAt: string;
+  ciphertextHex: string;
 }
 
-// The limit keeps the planner, which expects 100 lookups, from joining whole tables.
+const MAX_CACHED_NAMES = 5000;
+
+/** Keyed by user id and ciphertext, so a changed name has a new key. */
+const cachedDisplayNames = new LRUCache<string, string>({ max: MAX_CACHED_NAMES });
+
+// One JSON array with a row or null for each lookup, which pg parses faster than rows and columns.
 const FIND_CALLERS_SQL = `
-  select lookup.ordinality::int - 1 as "lookupIndex", caller.*
-  from rows from (json_to_recordset($1) as ("tokenHashHex" text, "childIds" uuid[])) with ordinality as lookup,
-  lateral (
+  select json_agg((select caller from (
     select t.user_id as "userId", t.method, t.created_at as "createdAt", t.last_used_at as "lastUsedAt",
-      u.ciphertext, u.email_confirmed_at is not null as "emailConfirmed",
+      encode(u.ciphertext, 'hex') as "ciphertextHex", u.email_confirmed_at is not null as "emailConfirmed",
       (select coalesce(json_agg(membership), '[]') from (
         select m.id, m.child_id as "childId", m.user_id as "userId", m.role, m.access,
           m.area_scope as "areaScope", m.status, m.added_by as "addedBy", c.time_zone as "childTimeZone",
@@ -58,28 +63,45 @@ const FIND_CALLERS_SQL = `
           and (lookup."childIds" is null or m.child_id = any(lookup."childIds"))
       ) as membership) as memberships
     from auth_tokens t join users u on u.id = t.user_id
-    where t.token_hash = decode(lookup."tokenHashHex", 'hex') limit 1
-  ) as caller`;
+    where t.token_hash = decode(lookup."tokenHashHex", 'hex')
+  ) as caller) order by lookup.ordinality) as callers
+  from rows from (json_to_recordset($1) as ("tokenHashHex" text, "childIds" uuid[])) with ordinality as lookup`;
 
 export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTokenModel {
   const findCallerRow = batchConcurrentCalls(async (lookups: readonly CallerLookup[]) => {
-    const { rows } = await client.query<CallerRow>({
+    const { rows } = await client.query<{ callers: (CallerRow | null)[] }>({
       name: "findCallers",
       text: FIND_CALLERS_SQL,
       values: [JSON.stringify(lookups)],
     });
-    return lookups.map((_lookup, index) => rows.find((row) => row.lookupIndex === index));
+    return rows[0]!.callers;
   });
+
+  function decryptDisplayName({ userId: id, ciphertextHex }: CallerRow): string {
+    const cacheKey = id + ciphertextHex;
+    const displayName =
+      cachedDisplayNames.get(cacheKey) ??
+      cipher.decryptContent<UserContent>(users, { id, ciphertext: Buffer.from(ciphertextHex, "hex") })
+        .displayName;
+    cachedDisplayNames.set(cacheKey, displayName);
+    return displayName;
+  }
 
   return {
     async findCaller(tokenHash, childIds) {
       const row = await findCallerRow({ tokenHashHex: tokenHash.toString("hex"), childIds });
       if (!row) return undefined;
-      const { userId, method, createdAt, lastUsedAt, ciphertext, emailConfirmed, memberships } = row;
+      const { userId, method, createdAt, lastUsedAt, emailConfirmed, memberships } = row;
       return {
-        token: { tokenHash, userId, method, createdAt, lastUsedAt },
+        token: {
+          tokenHash,
+          userId,
+          method,
+          createdAt: new Date(createdAt),
+          lastUsedAt: new Date(lastUsedAt),
+        },
         userId,
-        displayName: cipher.decryptContent<UserContent>(users, { id: userId, ciphertext }).displayName,
+        displayName: decryptDisplayName(row),
         emailConfirmed,
         memberships,
       };

@@ -25,6 +25,16 @@ export interface RecordCipher {
 const ALGORITHM = "aes-256-gcm";
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
+const IVS_PER_BLOCK = 256;
+
+/** Draws random bytes in blocks, because a call costs about the same at any size. No bytes are used twice. */
+function* generateIvs(): Generator<Buffer, never> {
+  while (true) {
+    const block = randomBytes(IVS_PER_BLOCK * IV_BYTES);
+    for (let offset = 0; offset < block.length; offset += IV_BYTES)
+      yield block.subarray(offset, offset + IV_BYTES);
+  }
+}
 
 function buildAssociatedData(table: Table, rowId: string): Buffer {
   return Buffer.from(`${getTableName(table)}:${rowId}`);
@@ -44,12 +54,13 @@ export function createRecordCipher(dataKeys: [DataKey, ...DataKey[]]): RecordCip
   const keysById = new Map(dataKeys.map(({ id, key }) => [id, key]));
   const currentKeyId = Buffer.from(currentKey.id);
   const currentKeyPrefix = Buffer.concat([Buffer.of(currentKeyId.length), currentKeyId]);
+  const ivs = generateIvs();
 
   return {
     currentKeyPrefix,
 
     encryptContent(table, rowId, content) {
-      const iv = randomBytes(IV_BYTES);
+      const iv = ivs.next().value;
       const cipher = createCipheriv(ALGORITHM, currentKey.key, iv).setAAD(buildAssociatedData(table, rowId));
       const encrypted = cipher.update(JSON.stringify(content), "utf8");
       return Buffer.concat([currentKeyPrefix, iv, encrypted, cipher.final(), cipher.getAuthTag()]);

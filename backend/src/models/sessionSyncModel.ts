@@ -1,15 +1,10 @@
-import type { EntrySummary } from "@inchstones/core";
 import { DatabaseError, type QueryConfig } from "pg";
 import { batchConcurrentCalls } from "./batching";
 import type { Database } from "./database";
 import type { VersionedSession } from "./sessionModel";
+import { buildWriteValues, WRITE_INPUT_SQL, type SessionWrite } from "./sessionWriteInput";
 import type { GoalRecord } from "./tables/goals";
-import {
-  sessions,
-  type GoalEntryRecord,
-  type SessionContent,
-  type SessionTombstoneRecord,
-} from "./tables/sessions";
+import type { SessionTombstoneRecord } from "./tables/sessions";
 
 export type SyncGoal = Pick<GoalRecord, "id" | "areaKey" | "measureType">;
 
@@ -19,13 +14,6 @@ export interface SyncState {
   /** These two describe the session id, whichever child it belongs to. */
   hasSession: boolean;
   tombstone: Pick<SessionTombstoneRecord, "childId" | "authorId"> | null;
-}
-
-/** An entry with the area and measure type of its goal, as they were when it was validated. */
-export type EntryWrite = EntrySummary & Omit<SyncGoal, "id"> & Pick<GoalEntryRecord, "position">;
-
-export interface SessionWrite extends VersionedSession {
-  entries: EntryWrite[];
 }
 
 /**
@@ -53,18 +41,6 @@ const SYNC_STATE_SQL = `
     (select json_build_object('childId', child_id, 'authorId', author_id)
       from session_tombstones where id = $2) as tombstone`;
 
-/** Reads the parameters that `buildWriteValues` returns. */
-const WRITE_INPUT_SQL = `
-  sent as (
-    select * from json_to_recordset($1) as (id uuid, "childId" uuid, "authorId" uuid, "orgId" uuid,
-      "startedAt" timestamptz, "durationMin" smallint, "locationType" location_type, rating smallint,
-      "hasNextSteps" boolean, "revisionHashes" text[], "lockedAt" timestamptz, "createdAt" timestamptz,
-      "updatedAt" timestamptz, ciphertext text)
-  ), entries as (
-    select * from json_to_recordset($2) as (id uuid, "sessionId" uuid, "goalId" uuid, "areaKey" text,
-      "measureType" measure_type, value float8, position smallint, voided boolean, trials jsonb)
-  )`;
-
 /** Checks the child and the area of each entry's goal. The foreign key checks the measure type. */
 const GOAL_CHECK_SQL = `
   not exists(select from entries e where e."sessionId" = sent.id and (
@@ -82,7 +58,7 @@ const INSERT_SESSIONS_SQL = `
     insert into sessions (id, child_id, author_id, org_id, started_at, duration_min, location_type, rating,
       has_next_steps, revision_hashes, locked_at, created_at, updated_at, ciphertext, voided)
     select id, "childId", "authorId", "orgId", "startedAt", "durationMin", "locationType", rating,
-      "hasNextSteps", "revisionHashes", "lockedAt", "createdAt", "updatedAt", decode(ciphertext, 'base64'), false
+      "hasNextSteps", "revisionHashes", "lockedAt", "createdAt", "updatedAt", ciphertext, false
     from sent where claim_session_id(id) and ${GOAL_CHECK_SQL}
     returning id, author_id, started_at, location_type, voided
   ), inserted_entries as (${INSERT_ENTRIES_SQL})
@@ -92,7 +68,7 @@ const UPDATE_SESSION_SQL = `
   with ${WRITE_INPUT_SQL}, written as (
     update sessions set started_at = "startedAt", duration_min = "durationMin", location_type = "locationType",
       rating = sent.rating, has_next_steps = "hasNextSteps", revision_hashes = "revisionHashes",
-      locked_at = "lockedAt", updated_at = "updatedAt", ciphertext = decode(sent.ciphertext, 'base64')
+      locked_at = "lockedAt", updated_at = "updatedAt", ciphertext = sent.ciphertext
     from (select * from sent limit 1) as sent
     where sessions.id = sent.id and child_id = "childId"
       and cardinality(revision_hashes) = cardinality("revisionHashes") - 1 and ${GOAL_CHECK_SQL}
@@ -129,38 +105,14 @@ export function createSessionSyncModel({ client, cipher }: Database): SessionSyn
     }
   }
 
-  function buildSentRow(session: SessionWrite): object {
-    const { whatHappened, nextSteps, entryNotesByGoalId } = session;
-    const content: SessionContent = { whatHappened, nextSteps, entryNotesByGoalId };
-    return {
-      id: session.id,
-      childId: session.childId,
-      authorId: session.authorId,
-      orgId: session.orgId,
-      startedAt: session.startedAt,
-      durationMin: session.durationMin,
-      locationType: session.locationType,
-      rating: session.rating,
-      hasNextSteps: nextSteps !== "",
-      revisionHashes: session.revisionHashes,
-      lockedAt: session.lockedAt,
-      createdAt: session.createdAt,
-      updatedAt: session.updatedAt,
-      ciphertext: cipher.encryptContent(sessions, session.id, content).toString("base64"),
-    };
-  }
-
-  function buildWriteValues(writes: readonly SessionWrite[]): string[] {
-    return [
-      JSON.stringify(writes.map(buildSentRow)),
-      JSON.stringify(writes.flatMap((write) => write.entries)),
-    ];
-  }
-
   function buildInsertQuery(writes: readonly SessionWrite[]): QueryConfig {
     // Ids are locked in order, so that two statements with the same sessions cannot deadlock.
     const sortedWrites = writes.toSorted((a, b) => (a.id < b.id ? -1 : 1));
-    return { name: "insertSessions", text: INSERT_SESSIONS_SQL, values: buildWriteValues(sortedWrites) };
+    return {
+      name: "insertSessions",
+      text: INSERT_SESSIONS_SQL,
+      values: buildWriteValues(cipher, sortedWrites),
+    };
   }
 
   function insertSeparately(writes: readonly SessionWrite[]): Promise<(boolean | Error)[]> {
@@ -198,7 +150,7 @@ export function createSessionSyncModel({ client, cipher }: Database): SessionSyn
       runWrite({
         name: "updateSession",
         text: UPDATE_SESSION_SQL,
-        values: buildWriteValues([session]),
+        values: buildWriteValues(cipher, [session]),
       }),
 
     insertTombstone: ({ id, childId, authorId, deletedAt }) =>

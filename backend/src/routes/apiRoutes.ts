@@ -1,10 +1,10 @@
 import { pipeline } from "node:stream/promises";
 import { endpoints, idField, type Endpoint, type EndpointName } from "@inchstones/core";
 import { Router, type Request, type Response } from "express";
-import { ipKeyGenerator } from "express-rate-limit";
 import { controllers } from "../controllers";
 import type { Download } from "../controllers/types";
 import { readBearerToken } from "../middleware/bearerToken";
+import { getAddressKey } from "../middleware/requestLimit";
 import { createForbiddenError } from "../services/authorization";
 import type { ServiceContext } from "../services/context";
 import { parseInput } from "../services/serviceError";
@@ -35,8 +35,7 @@ async function parseRequest(context: ServiceContext, endpoint: Endpoint, request
     params: parseParams(request.params),
     query: endpoint.query && parseInput(endpoint.query, omitEmptyValues(request.query)),
     body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
-    // Groups IPv6 addresses by subnet, since one client can hold many.
-    ipAddress: ipKeyGenerator(request.ip ?? ""),
+    ipAddress: getAddressKey(request),
   };
 }
 
@@ -47,7 +46,9 @@ async function sendResult(endpoint: Endpoint, result: unknown, response: Respons
   } else if (result === undefined) {
     response.status(endpoint.emptyStatus ?? 204).end();
   } else {
-    response.status(endpoint.status ?? 200).json(result);
+    // `json()` would parse this header again and copy the body to a Buffer.
+    response.setHeader("Content-Type", "application/json; charset=utf-8");
+    response.status(endpoint.status ?? 200).end(JSON.stringify(result));
   }
 }
 

@@ -11,7 +11,8 @@ import {
 } from "@inchstones/core";
 import { z } from "zod";
 import type { StoredSession } from "../models/sessionRows";
-import type { SessionWrite, SyncGoal } from "../models/sessionSyncModel";
+import type { SyncGoal } from "../models/sessionSyncModel";
+import type { SessionWrite } from "../models/sessionWriteInput";
 import { createFieldError, parseInput, type ServiceError } from "./serviceError";
 
 /** The same error for a goal that is unknown, another child's or out of scope. */
@@ -101,13 +102,12 @@ export interface EntryTarget {
 /** Validates the entries of `revision` against the child's `goals`, and returns them as they are stored. */
 export function buildEntryWrites(
   revision: SessionUpsert,
-  { reader, goals, stored, omittedNotes = {} }: EntryTarget,
+  { reader, goals, stored, omittedNotes }: EntryTarget,
 ): Pick<SessionWrite, "entries" | "entryNotesByGoalId"> {
-  const inputs = mergeHiddenEntries(
-    reader,
-    revision.entries.map((entry) => ({ ...entry, note: omittedNotes[entry.goalId] ?? entry.note })),
-    stored ? listHiddenEntries(reader, stored) : [],
-  );
+  const sentEntries = omittedNotes
+    ? revision.entries.map((entry) => ({ ...entry, note: omittedNotes[entry.goalId] ?? entry.note }))
+    : revision.entries;
+  const inputs = mergeHiddenEntries(reader, sentEntries, stored ? listHiddenEntries(reader, stored) : []);
   const entries = inputs.map((entry, index) => {
     const goal = goals.find(({ id }) => id === entry.goalId);
     if (!goal) throw createGoalError(index);

@@ -1,6 +1,7 @@
 import {
   calculateLockTime,
   findStartTimeError,
+  formatIsoInstant,
   hasPermission,
   isSessionLocked,
   type SessionDeletion,
@@ -11,7 +12,7 @@ import {
 } from "@inchstones/core";
 import type { CallerMembership } from "../models/authTokenModel";
 import type { VersionedSession } from "../models/sessionModel";
-import type { SessionWrite } from "../models/sessionSyncModel";
+import type { SessionWrite } from "../models/sessionWriteInput";
 import { computeKeyedHash } from "../security/secrets";
 import type { ServiceContext } from "./context";
 import { createFieldError, ServiceError } from "./serviceError";
@@ -71,6 +72,7 @@ function buildSessionWrite(
   const startTimeError = findStartTimeError(startedAt, now);
   if (startTimeError) throw createFieldError("startedAt", startTimeError);
   const { entries, entryNotesByGoalId } = buildEntryWrites(revision, target);
+  const lockedAt = calculateLockTime(startedAt, now, stored && new Date(stored.lockedAt));
 
   return {
     id: revision.id,
@@ -83,9 +85,9 @@ function buildSessionWrite(
     locationType: revision.locationType,
     rating: revision.rating,
     voided: false,
-    lockedAt: calculateLockTime(startedAt, now, stored && new Date(stored.lockedAt)).toISOString(),
-    createdAt: stored?.createdAt ?? now.toISOString(),
-    updatedAt: new Date(Math.min(Date.parse(revision.updatedAt), now.getTime())).toISOString(),
+    lockedAt: formatIsoInstant(lockedAt.getTime()),
+    createdAt: stored?.createdAt ?? formatIsoInstant(now.getTime()),
+    updatedAt: formatIsoInstant(Math.min(Date.parse(revision.updatedAt), now.getTime())),
     whatHappened: revision.whatHappened,
     nextSteps: revision.nextSteps,
     entryNotesByGoalId,
@@ -105,7 +107,8 @@ async function reportStoredSession(
 }
 
 /** Identifies a revision by its content and its `updatedAt` as sent. Validation has fixed the order of its keys. */
-function hashRevision({ indexKey }: ServiceContext, { deleted, ...content }: SessionUpsert): string {
+function hashRevision({ indexKey }: ServiceContext, revision: SessionUpsert): string {
+  const content = { ...revision, deleted: undefined };
   return computeKeyedHash(indexKey, "revision", JSON.stringify(content)).toString("base64url");
 }
 

@@ -1,4 +1,5 @@
-import type { SessionSyncModel, SessionWrite } from "../../../backend/src/models/sessionSyncModel";
+import type { SessionSyncModel } from "../../../backend/src/models/sessionSyncModel";
+import type { SessionWrite } from "../../../backend/src/models/sessionWriteInput";
 import { upsertRow, type MemoryDatabase } from "../database";
 
 export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncModel {
