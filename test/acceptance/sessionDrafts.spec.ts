@@ -1,3 +1,4 @@
+import type { Locator, Page } from "@playwright/test";
 import {
   addMember,
   buildEntry,
@@ -10,6 +11,7 @@ import {
 } from "../support/api";
 import { expectAccessible } from "./support/accessibility";
 import {
+  getBackButton,
   getButton,
   getInput,
   getText,
@@ -283,4 +285,33 @@ test("a form lower in the stack does not keep a draft that was saved above it", 
   await goBack(page);
 
   await expect(getInput(page, /^What happened/)).toHaveValue("");
+});
+
+/** Clicks `controls` in one task, so that no background render can run between them. */
+async function clickInOneTask(page: Page, controls: Locator[]) {
+  const elements = await Promise.all(controls.map((control) => control.elementHandle()));
+  await page.evaluate((targets) => targets.forEach((target) => target.click()), elements);
+}
+
+test("a tally tap immediately before Save is saved", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Log session");
+  await chooseRating(page, "Overall", 4);
+
+  await clickInOneTask(page, [getButton(page, /Independent/), getButton(page, "Save session")]);
+
+  await expectStoredSessions(owner, child.id, [{ entries: [{ trials: { independent: 1 } }] }]);
+});
+
+test("a tally tap immediately before leaving the form is in the draft", async ({ server, openApp }) => {
+  const { owner } = await createFamily(server);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Log session");
+
+  await clickInOneTask(page, [getButton(page, /Independent/), getBackButton(page)]);
+
+  await expect(getText(page, "Unfinished session")).toBeVisible();
+  await pressButton(page, "Log session");
+  await expect(getText(page, "1 of 1")).toBeVisible();
 });

@@ -26,11 +26,14 @@ export function openTab(page: Page, name: string) {
   return page.getByRole("tab", { name }).click();
 }
 
-export function goBack(page: Page) {
+export function getBackButton(page: Page) {
   return page
     .getByRole("button", { name: /^Go back$|, back$/ })
-    .or(page.getByRole("link", { name: /back$/ }))
-    .click();
+    .or(page.getByRole("link", { name: /back$/ }));
+}
+
+export function goBack(page: Page) {
+  return getBackButton(page).click();
 }
 
 /** Sets a date (YYYY-MM-DD) or time (HH:mm) field through its picker. */

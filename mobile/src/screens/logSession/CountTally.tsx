@@ -4,6 +4,7 @@ import { formatNumber } from "../../format/numbers";
 import { CounterButton, CounterReadout } from "./CounterControls";
 import type { DraftEntry, UpdateEntry } from "./draft/draftSchema";
 import { decrementCount, hasValue, incrementCount, parseCount, setValue } from "./draft/entries";
+import { useOptimisticEntry } from "./useOptimisticEntry";
 
 interface CountTallyProps {
   entry: DraftEntry;
@@ -11,7 +12,8 @@ interface CountTallyProps {
   updateEntry: UpdateEntry;
 }
 
-export function CountTally({ entry, unit, updateEntry }: CountTallyProps): ReactNode {
+export function CountTally(props: CountTallyProps): ReactNode {
+  const [entry, updateEntry] = useOptimisticEntry(props.entry, props.updateEntry);
   const count = parseCount(entry);
   const hasInvalidText = count === null && hasValue(entry);
 
@@ -19,7 +21,7 @@ export function CountTally({ entry, unit, updateEntry }: CountTallyProps): React
     <>
       <CounterReadout
         total={count === null ? "Not counted" : formatNumber(count)}
-        caption={count === null ? "Tap +1 each time" : unit || "counted"}
+        caption={count === null ? "Tap +1 each time" : props.unit || "counted"}
         canUndo={count !== null}
         onUndo={() => updateEntry(decrementCount)}
       />

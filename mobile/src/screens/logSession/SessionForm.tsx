@@ -12,6 +12,7 @@ import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { SPACE } from "../../theme";
 import { describeSetting } from "./draft/describeDraft";
+import type { SessionDraft } from "./draft/draftSchema";
 import { listOrgChoices, validateDraft } from "./draft/validateDraft";
 import { FieldAnchorsContext, useFieldScroll } from "./FieldAnchor";
 import { GoalsSection } from "./GoalsSection";
@@ -24,8 +25,9 @@ import { useSessionDraft, type SessionDraftOptions } from "./useSessionDraft";
 const DRAFT_FAILURE_MESSAGE =
   "This phone may be full, so your draft isn't being kept. Free up some space, then save.";
 
-/** For the goals' cards and the two sections after them. */
-const SECTION_LAYOUT = { minItemHeight: 200, reservedHeight: 270 };
+/** For the goals' cards and the two sections after them. A card with a tally is taller than one with a rating. */
+const RATING_SECTION_LAYOUT = { minItemHeight: 200, reservedHeight: 330 };
+const TALLY_SECTION_LAYOUT = { ...RATING_SECTION_LAYOUT, minItemHeight: 290 };
 
 interface SessionFormProps extends SessionDraftOptions {
   /** False once the server has the session, since its organisation is then fixed. */
@@ -45,10 +47,12 @@ export function SessionForm({
   const isOnline = useIsOnline();
   const getServerTime = useServerClock();
   const { saveSession } = useSessionQueue();
-  const { draft, startText, updateDraft, hasWriteFailed, closeDraft } = useSessionDraft(draftOptions);
+  const { draft, startText, updateDraft, getLatestDraft, hasWriteFailed, closeDraft } =
+    useSessionDraft(draftOptions);
   const disableGuard = useDiscardGuard(hasWriteFailed);
   const { anchors, scrollRef, contentRef, scrollToField } = useFieldScroll();
-  const renderLimit = useRenderLimit(SECTION_LAYOUT);
+  const hasRatingCard = draft.entries.some(({ measureType }) => measureType === "rating");
+  const renderLimit = useRenderLimit(hasRatingCard ? RATING_SECTION_LAYOUT : TALLY_SECTION_LAYOUT);
   const [attempt, setAttempt] = useState<{ isSaving: boolean; errorMessage?: string }>();
   // A second tap can arrive before the render that disables the button.
   const isSaveStarted = useRef(false);
@@ -58,8 +62,8 @@ export function SessionForm({
     [canChooseOrg, assignedOrgs, draft.orgId],
   );
 
-  function validateForm(): ReturnType<typeof validateDraft> {
-    return validateDraft(draft, { goals, orgChoices, serverTime: getServerTime(), deviceTimeMs: Date.now() });
+  function validateForm(form: SessionDraft): ReturnType<typeof validateDraft> {
+    return validateDraft(form, { goals, orgChoices, serverTime: getServerTime(), deviceTimeMs: Date.now() });
   }
 
   async function submitForm(): Promise<void> {
@@ -67,7 +71,7 @@ export function SessionForm({
     const {
       content,
       errors: [firstError],
-    } = validateForm();
+    } = validateForm(getLatestDraft());
     setAttempt({ isSaving: content !== null });
     if (firstError) scrollToField(firstError.field);
     if (!content) return;
@@ -84,7 +88,7 @@ export function SessionForm({
     }
   }
 
-  const errors = attempt ? validateForm().errors : [];
+  const errors = attempt && !attempt.isSaving ? validateForm(draft).errors : [];
   const getError = (field: string): string | undefined =>
     errors.find((error) => error.field === field)?.message;
   const submission = {

@@ -6,6 +6,7 @@ import { formatTally } from "../sessions/sessionLabels";
 import { CounterButton, CounterReadout } from "./CounterControls";
 import type { DraftEntry, UpdateEntry } from "./draft/draftSchema";
 import { addTrial, sumTrials, undoTrial } from "./draft/entries";
+import { useOptimisticEntry } from "./useOptimisticEntry";
 
 const OUTCOME_BUTTONS = [
   { outcome: "independent", label: "Independent", meaning: "no help", tone: "success" },
@@ -13,13 +14,8 @@ const OUTCOME_BUTTONS = [
   { outcome: "missed", label: "Missed", meaning: "not this time", tone: "neutral" },
 ] as const;
 
-export function TrialTally({
-  entry,
-  updateEntry,
-}: {
-  entry: DraftEntry;
-  updateEntry: UpdateEntry;
-}): ReactNode {
+export function TrialTally(props: { entry: DraftEntry; updateEntry: UpdateEntry }): ReactNode {
+  const [entry, updateEntry] = useOptimisticEntry(props.entry, props.updateEntry);
   const trials = sumTrials(entry);
   const hasTrials = entry.trialOutcomes.length > 0;
 

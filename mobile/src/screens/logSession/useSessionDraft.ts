@@ -19,6 +19,8 @@ interface SessionDraftState {
   draft: SessionDraft;
   startText: string;
   updateDraft: UpdateDraft;
+  /** Unlike `draft`, includes a tally tap whose background render has not finished. */
+  getLatestDraft(): SessionDraft;
   /** True while the latest change is not on the device. */
   hasWriteFailed: boolean;
   /** Removes the stored draft and stores no further change. */
@@ -47,9 +49,14 @@ export function useSessionDraft({
   useLayoutEffect(() => {
     latestBaseDraft.current = baseDraft;
   });
+  const latestChangedDraft = useRef(restoredDraft);
+  const getLatestDraft = useCallback(() => latestChangedDraft.current ?? latestBaseDraft.current, []);
   const updateDraft = useCallback<UpdateDraft>(
-    (update) => setChangedDraft((current) => update(current ?? latestBaseDraft.current)),
-    [],
+    (update) => {
+      latestChangedDraft.current = update(getLatestDraft());
+      setChangedDraft(latestChangedDraft.current);
+    },
+    [getLatestDraft],
   );
 
   const persistDraft = useEffectEvent(async (form: SessionDraft) => {
@@ -67,6 +74,11 @@ export function useSessionDraft({
     if (changedDraft) void persistDraft(changedDraft);
   }, [changedDraft]);
 
+  const persistUnrenderedChange = useEffectEvent(() => {
+    if (latestChangedDraft.current !== changedDraft) void persistDraft(getLatestDraft());
+  });
+  useEffect(() => () => persistUnrenderedChange(), []);
+
   async function closeDraft(): Promise<void> {
     isClosed.current = true;
     try {
@@ -78,5 +90,5 @@ export function useSessionDraft({
     }
   }
 
-  return { draft, startText, updateDraft, hasWriteFailed, closeDraft };
+  return { draft, startText, updateDraft, getLatestDraft, hasWriteFailed, closeDraft };
 }
