@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { Circle } from "react-native-svg";
+import { Path } from "react-native-svg";
 import { buildGoal, buildPoints, calculateProgress } from "../../test/support/progress";
 import { GoalChart } from "../src/components/charts/GoalChart";
 import { PaletteProvider } from "../src/theme";
@@ -13,19 +13,35 @@ function renderChart(values: number[]) {
   render(<GoalChart data={data} onPressPoint={jest.fn()} />, { wrapper: PaletteProvider });
 }
 
+/** The coordinates of the absolute move and line commands in `pathData`. */
+function listVertices(pathData: string) {
+  return [...pathData.matchAll(/[ML]([\d.]+) ([\d.]+)/g)].map(([, x, y]) => ({ x: Number(x), y: Number(y) }));
+}
+
+function listMarkers() {
+  return listVertices(screen.getByTestId("chart-markers", { includeHiddenElements: true }).props.d);
+}
+
 test("the entries are drawn before the first layout", () => {
   renderChart([30, 40, 60]);
 
-  expect(screen.UNSAFE_queryAllByType(Circle)).toHaveLength(3);
+  expect(listMarkers()).toHaveLength(3);
 });
 
-test.each([[[50]], [[0, 40, 100]]])("values %j each get a native circle at a finite position", (values) => {
+test.each([[[50]], [[0, 40, 100]]])("values %j each get a marker at a finite position", (values) => {
   renderChart(values);
 
   fireEvent(screen.getByLabelText("Chart of Stack five blocks"), "layout", {
     nativeEvent: { layout: { width: 320 } },
   });
 
-  const circles = screen.UNSAFE_getAllByType(Circle);
-  expect(circles.filter(({ props }) => Number.isFinite(props.cx + props.cy))).toHaveLength(values.length);
+  expect(listMarkers()).toHaveLength(values.length);
+});
+
+test("the line has a vertex at the x of each marker", () => {
+  renderChart([0, 40, 100]);
+
+  const line = screen.UNSAFE_getAllByType(Path).find(({ props }) => props.fill === "none" && props.d);
+
+  expect(listVertices(line.props.d)).toMatchObject(listMarkers().map(({ x }) => ({ x: expect.closeTo(x) })));
 });

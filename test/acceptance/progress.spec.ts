@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { addMember, createFamily, createGoal } from "../support/api";
 import { getInstantDaysAgo, logGoalValue } from "../support/progress";
 import { expectAccessible } from "./support/accessibility";
@@ -13,8 +13,17 @@ async function openGoalDetail(page: Page, goalTitle: string) {
   await expect(page.getByRole("heading", { name: goalTitle })).toBeVisible();
 }
 
-function getChartPoints(page: Page, goalTitle: string) {
-  return page.getByRole("img", { name: `Chart of ${goalTitle}` }).locator("circle");
+async function expectMarkerCount(page: Page, goalTitle: string, expectedCount: number) {
+  const markers = page.getByRole("img", { name: `Chart of ${goalTitle}` }).getByTestId("chart-markers");
+  await expect.poll(async () => (await markers.getAttribute("d")).match(/M/g)).toHaveLength(expectedCount);
+}
+
+/** Where an SVG path or line starts, in the viewport's coordinates. */
+function getStartPoint(shape: Locator) {
+  return shape.evaluate((element: SVGGeometryElement) => {
+    const { x, y } = element.getPointAtLength(0).matrixTransform(element.getScreenCTM());
+    return { x, y };
+  });
 }
 
 test("Acceptance check 3, progress formula: a value of 50 shows 50% of target", async ({
@@ -63,7 +72,7 @@ test("offline, an unsent entry is in the list, the chart and the latest percent"
   await logGoalValue(owner, goal, 30, getInstantDaysAgo(3));
   const page = await openApp(owner);
   await openChild(page, child.firstName, "Progress");
-  await expect(getChartPoints(page, goal.title)).toHaveCount(1);
+  await expectMarkerCount(page, goal.title, 1);
   await goBack(page);
 
   await page.context().setOffline(true);
@@ -72,7 +81,7 @@ test("offline, an unsent entry is in the list, the chart and the latest percent"
   await openGoalDetail(page, goal.title);
 
   await expect(getText(page, "75% of target")).toBeVisible();
-  await expect(getChartPoints(page, goal.title)).toHaveCount(2);
+  await expectMarkerCount(page, goal.title, 2);
   await expect(getButton(page, /65%.*Pending/)).toBeVisible();
 });
 
@@ -125,11 +134,11 @@ test("Progress has the area table and a chart that follows the chosen window", a
   await openChild(page, child.firstName, "Progress");
 
   await expect(page.getByRole("group", { name: "(Motor): Active 1, Achieved 0, Average 50%" })).toBeVisible();
-  await expect(getChartPoints(page, goal.title)).toHaveCount(1);
+  await expectMarkerCount(page, goal.title, 1);
   await chooseOption(page, "3 months");
-  await expect(getChartPoints(page, goal.title)).toHaveCount(2);
+  await expectMarkerCount(page, goal.title, 2);
   await chooseOption(page, "All time");
-  await expect(getChartPoints(page, goal.title)).toHaveCount(3);
+  await expectMarkerCount(page, goal.title, 3);
   await expectAccessible(page, "progress");
   await pressButton(page, "How to read this");
   await expectAccessible(page, "progress-guide");
@@ -146,10 +155,16 @@ test("a point at target lies on the target line, and a tap near it opens its ses
   await openChild(page, child.firstName);
   await openGoalDetail(page, goal.title);
 
-  const point = await getChartPoints(page, goal.title).first().boundingBox();
-  const targetLine = await page.locator('line[stroke-width="1.5"]').boundingBox();
-  expect(point.y + point.height / 2).toBeCloseTo(targetLine.y + targetLine.height / 2, 0);
+  const point = await getStartPoint(page.getByRole("img").locator('path[fill="none"][d^="M"]'));
+  const targetLineStart = await getStartPoint(page.locator('line[stroke-width="1.5"]'));
+  expect(point.y).toBeCloseTo(targetLineStart.y, 0);
+  // The first entry is the leftmost and the highest, so its marker is in that corner of the markers' box.
+  const markerRadius = 4;
+  expect(await page.getByTestId("chart-markers").boundingBox()).toMatchObject({
+    x: expect.closeTo(point.x - markerRadius, 0),
+    y: expect.closeTo(point.y - markerRadius, 0),
+  });
 
-  await page.touchscreen.tap(point.x + 18, point.y + 18);
+  await page.touchscreen.tap(point.x + 14, point.y + 14);
   await expect(getText(page, "Built a tall tower.")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Line, Text } from "react-native-svg";
 import { FONT_FAMILIES, usePalette } from "../../theme";
@@ -6,7 +6,7 @@ import type { ChartGeometry } from "./chartGeometry";
 import { LINE_STYLES, type ChartLine } from "./guideGeometry";
 
 /** Axes, reference lines and their labels. gifted-charts can label only data points, not a date axis. */
-export function ChartGuides({ geometry }: { geometry: ChartGeometry }): ReactNode {
+export const ChartGuides = memo(function ChartGuides({ geometry }: { geometry: ChartGeometry }): ReactNode {
   const palette = usePalette();
   const mutedColor = palette.tones.neutral.solid;
   const lineColors: Record<ChartLine["kind"], string> = {
@@ -44,4 +44,4 @@ export function ChartGuides({ geometry }: { geometry: ChartGeometry }): ReactNod
       ))}
     </Svg>
   );
-}
+});

@@ -11,7 +11,7 @@ interface ChartSeriesProps {
   color: string;
 }
 
-/** The entries. Both of LineChart's scales are one pixel per unit, so that the line registers with ChartGuides. */
+/** The line through the entries. LineChart's scales are one pixel per unit, so that it registers with ChartGuides. */
 export const ChartSeries = memo(function ChartSeries({ geometry, color }: ChartSeriesProps): ReactNode {
   const { width, height, points, pointRadius, seriesWidth } = geometry;
   return (
@@ -38,8 +38,7 @@ export const ChartSeries = memo(function ChartSeries({ geometry, color }: ChartS
         animationDuration={0}
         color={color}
         thickness={seriesWidth}
-        dataPointsColor={color}
-        dataPointsRadius={pointRadius}
+        hideDataPoints
       />
     </View>
   );

@@ -7,6 +7,7 @@ import { Column } from "../Layout";
 import type { ChartData } from "./chartAxes";
 import { buildChartGeometry } from "./chartGeometry";
 import { ChartGuides } from "./ChartGuides";
+import { ChartMarkers } from "./ChartMarkers";
 import { ChartSeries } from "./ChartSeries";
 import { ChartTouchLayer } from "./ChartTouchLayer";
 
@@ -54,6 +55,7 @@ export function GoalChart({ data, onPressPoint }: GoalChartProps): ReactNode {
           <View aria-hidden style={styles.drawing}>
             <ChartGuides geometry={geometry} />
             <ChartSeries geometry={geometry} color={color} />
+            <ChartMarkers geometry={geometry} color={color} />
           </View>
           <ChartTouchLayer points={geometry.points} color={color} onPressPoint={onPressPoint} />
         </View>
