@@ -16,6 +16,8 @@ import { PageFrame, type PageFrameProps } from "./PageFrame";
 import { useIsStackedLayout } from "./useIsStackedLayout";
 
 const MAX_LARGE_TITLE_LENGTH = 36;
+/** The default of 21 mounts so many rows that the next screen is slow to open. */
+const MOUNTED_SCREEN_COUNT = 5;
 
 interface PageProps extends PageFrameProps {
   title?: string;
@@ -89,7 +91,7 @@ interface ListPageProps<Item> extends PageProps {
   items: Item[];
   renderItem(item: Item): ReactElement;
   /** Shown while `items` is empty: an empty state or a QueryStatus. */
-  emptyContent: ReactElement;
+  emptyContent: ReactElement | null;
   pager?: Pager;
   /** For items that are expensive to render. */
   virtualization?: Pick<FlatListProps<Item>, "initialNumToRender" | "maxToRenderPerBatch" | "windowSize">;
@@ -120,6 +122,7 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
         keyExtractor={(item) => String(item.id)}
         renderItem={({ item }) => <MemoizedListItem item={item} renderItem={renderItem} />}
         initialNumToRender={8}
+        windowSize={MOUNTED_SCREEN_COUNT}
         {...props.virtualization}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}

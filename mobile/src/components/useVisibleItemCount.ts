@@ -8,10 +8,10 @@ export interface ItemLayout {
   reservedHeight: number;
 }
 
-/** The most items that can be in the viewport. */
+/** The most items that can be in the viewport, and at least one. */
 export function useVisibleItemCount({ minItemHeight, reservedHeight }: ItemLayout): number {
   const availableHeight = useWindowDimensions().height - reservedHeight;
-  return Math.max(0, Math.ceil(availableHeight / minItemHeight));
+  return Math.max(1, Math.ceil(availableHeight / minItemHeight));
 }
 
 /** How many items to render: those that can be in the viewport at first, then all of them in a background render. */

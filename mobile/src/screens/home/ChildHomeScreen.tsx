@@ -1,27 +1,26 @@
 import type { Child } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
+import { DeferredContent } from "../../components/DeferredContent";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
-import { ItemRow } from "../../components/ItemRow";
 import { Page } from "../../components/Page";
-import { Panel, RowGroup } from "../../components/Panel";
+import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { ShortcutTile, TileRow } from "../../components/Tiles";
 import { describeFamily } from "../../format/childNames";
 import { formatDate } from "../../format/dates";
-import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useHome } from "../../hooks/useHome";
 import type { ScreenProps } from "../../navigation/routes";
-import { describeAccess } from "../circle/accessText";
 import { DraftTag } from "../unsent/DraftTag";
 import { GettingStarted } from "./GettingStarted";
 import { HomeMetrics } from "./HomeMetrics";
 import { LatestPostSection } from "./LatestPostSection";
 import { PracticeSection } from "./PracticeSection";
+import { RecordSection } from "./RecordSection";
 import { TrendsSection } from "./TrendsSection";
 
 const SHORTCUTS = [
@@ -42,8 +41,6 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
   const child = useCurrentChild();
   const params = { childId: child.id };
   const canLog = usePermission("logSession");
-  const isOwner = usePermission("manageCircle");
-  const areas = useCareAreas();
   const refreshData = useRefresh(child.id);
   const homeQuery = useHome(child.id);
   const goalsQuery = useGoals(child.id);
@@ -69,8 +66,10 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
       {home && goals ? (
         <>
           <PracticeSection nextSteps={home.nextSteps} goals={goals} />
-          <TrendsSection trends={home.trends} goals={goals} />
-          <LatestPostSection post={home.latestPost} onPress={() => navigation.navigate("Board", params)} />
+          <TrendsSection trends={home.trends} goals={goals} practiceCardCount={home.nextSteps.length} />
+          <DeferredContent>
+            <LatestPostSection post={home.latestPost} onPress={() => navigation.navigate("Board", params)} />
+          </DeferredContent>
         </>
       ) : (
         <QueryStatus query={home ? goalsQuery : homeQuery} />
@@ -82,37 +81,9 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
           </Panel>
         </Section>
       ) : null}
-      <Section title="The record">
-        <RowGroup>
-          {!isOwner && (
-            <ItemRow
-              icon="key-outline"
-              title="Your access"
-              subtitle={describeAccess(child.membership.access, child.membership.areaScope, areas)}
-              onPress={() => navigation.navigate("Circle", params)}
-            />
-          )}
-          {isOwner && (
-            <ItemRow
-              icon="create-outline"
-              title="Edit details"
-              onPress={() => navigation.navigate("EditChild", params)}
-            />
-          )}
-          <ItemRow
-            icon="download-outline"
-            title="Export"
-            onPress={() => navigation.navigate("Export", params)}
-          />
-          {isOwner && (
-            <ItemRow
-              icon="eye-outline"
-              title="Access history"
-              onPress={() => navigation.navigate("AccessHistory", params)}
-            />
-          )}
-        </RowGroup>
-      </Section>
+      <DeferredContent>
+        <RecordSection />
+      </DeferredContent>
     </Page>
   );
 }

@@ -10,6 +10,7 @@ import { useAppNavigation } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 
 const ROW_LAYOUT = { minItemHeight: 72, reservedHeight: 520 };
+const MIN_PRACTICE_CARD_HEIGHT = 180;
 
 const TrendRow = memo(function TrendRow({ goal, trend }: { goal: Goal; trend: GoalTrend }): ReactNode {
   const navigation = useAppNavigation();
@@ -24,8 +25,16 @@ const TrendRow = memo(function TrendRow({ goal, trend }: { goal: Goal; trend: Go
   );
 });
 
-export function TrendsSection({ trends, goals }: { trends: GoalTrend[]; goals: Goal[] }): ReactNode {
-  const renderLimit = useRenderLimit(ROW_LAYOUT);
+interface TrendsSectionProps {
+  trends: GoalTrend[];
+  goals: Goal[];
+  /** The cards above this section, which push its rows out of the viewport. */
+  practiceCardCount: number;
+}
+
+export function TrendsSection({ trends, goals, practiceCardCount }: TrendsSectionProps): ReactNode {
+  const reservedHeight = ROW_LAYOUT.reservedHeight + practiceCardCount * MIN_PRACTICE_CARD_HEIGHT;
+  const renderLimit = useRenderLimit({ ...ROW_LAYOUT, reservedHeight });
   const sortedGoals = groupByCareArea(goals, useCareAreas()).flatMap(({ items }) => items);
   const rows = sortedGoals.flatMap((goal) =>
     trends.filter(({ goalId }) => goalId === goal.id).map((trend) => ({ goal, trend })),

@@ -9,8 +9,10 @@ import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { StatusTag } from "../../components/StatusTag";
+import { useVisibleItemCount } from "../../components/useVisibleItemCount";
 import { describeFamily } from "../../format/childNames";
 import { matchesSearch } from "../../format/names";
+import { formatNumber } from "../../format/numbers";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
@@ -25,6 +27,9 @@ const VIEW_OPTIONS = [
 ] as const;
 type AssignmentView = (typeof VIEW_OPTIONS)[number]["value"];
 
+const ROW_LAYOUT = { minItemHeight: 110, reservedHeight: 300 };
+const MAX_THERAPIST_TAGS = 3;
+
 interface LinkedChildRowProps {
   child: LinkedChild;
   members: OrgMember[];
@@ -33,6 +38,7 @@ interface LinkedChildRowProps {
 
 function LinkedChildRow({ child, members, onPress }: LinkedChildRowProps): ReactNode {
   const therapists = members.filter(({ userId }) => child.therapistIds.includes(userId));
+  const omittedCount = therapists.length - MAX_THERAPIST_TAGS;
   return (
     <ItemRow
       leading={<InitialsAvatar name={child.firstName} id={child.id} />}
@@ -42,9 +48,10 @@ function LinkedChildRow({ child, members, onPress }: LinkedChildRowProps): React
     >
       <Row wrap gap="xs">
         {therapists.length === 0 && <StatusTag tone="warning" label="No therapist yet" />}
-        {therapists.map(({ userId, displayName }) => (
+        {therapists.slice(0, MAX_THERAPIST_TAGS).map(({ userId, displayName }) => (
           <StatusTag key={userId} icon="person-outline" label={displayName} />
         ))}
+        {omittedCount > 0 && <StatusTag label={`${formatNumber(omittedCount)} more`} />}
       </Row>
     </ItemRow>
   );
@@ -53,6 +60,7 @@ function LinkedChildRow({ child, members, onPress }: LinkedChildRowProps): React
 export function AssignmentsScreen({ navigation }: OrgScreenProps<"Assignments">): ReactNode {
   const caseload = useCaseload(useCurrentOrg().id);
   const refreshData = useRefresh(null);
+  const initialNumToRender = useVisibleItemCount(ROW_LAYOUT);
   const [view, setView] = useState<AssignmentView>("children");
   const [searchText, setSearchText] = useState("");
   const { members = [], children = [] } = caseload.data ?? {};
@@ -83,6 +91,7 @@ export function AssignmentsScreen({ navigation }: OrgScreenProps<"Assignments">)
       title="Assignments"
       onRefresh={refreshData}
       items={view === "therapists" ? matchingMembers : matchingChildren}
+      virtualization={{ initialNumToRender }}
       renderItem={(item) => (
         <RowGroup>
           {"userId" in item ? (

@@ -3,15 +3,19 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
+import { useRenderLimit } from "../../components/useVisibleItemCount";
 import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { PendingInvitesSection } from "../circle/PendingInvitesSection";
 import { RosterRow } from "./RosterRow";
 
+const ROW_LAYOUT = { minItemHeight: 92, reservedHeight: 185 };
+
 export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNode {
   const { id } = useCurrentOrg();
   const refreshData = useRefresh(null);
+  const renderLimit = useRenderLimit(ROW_LAYOUT);
   const caseload = useCaseload(id);
   const invitesQuery = useEndpointQuery(null, "listOrgInvites", { params: { id } });
 
@@ -24,7 +28,7 @@ export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNod
       <QueryContent query={caseload}>
         {({ members, children }) => (
           <RowGroup>
-            {members.map((member) => (
+            {members.slice(0, renderLimit).map((member) => (
               <RosterRow
                 key={member.userId}
                 member={member}

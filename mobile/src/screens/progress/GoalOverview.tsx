@@ -9,6 +9,7 @@ import { memo, useState, type ReactNode } from "react";
 import { GoalChart } from "../../components/charts/GoalChart";
 import { WORSE_THAN_BASELINE_TAG } from "../../components/charts/trendTagList";
 import { TrendTags } from "../../components/charts/TrendTags";
+import { DeferredContent } from "../../components/DeferredContent";
 import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { StatusTag } from "../../components/StatusTag";
@@ -57,11 +58,13 @@ export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal })
         )}
         {listQueuedPoints(goal.id, revisions).length > 0 && <UnsentEntriesNotice />}
       </Panel>
-      {chart && <LocationAverages goal={goal} progress={chart.progress} />}
-      <TargetHistory goal={goal} timeZone={timeZone} />
-      {canManageGoals && (
-        <GoalStatusActions goal={goal} isSuggestionShown={chart?.progress.suggestAchieved ?? false} />
-      )}
+      <DeferredContent>
+        {chart && <LocationAverages goal={goal} progress={chart.progress} />}
+        <TargetHistory goal={goal} timeZone={timeZone} />
+        {canManageGoals && (
+          <GoalStatusActions goal={goal} isSuggestionShown={chart?.progress.suggestAchieved ?? false} />
+        )}
+      </DeferredContent>
     </>
   );
 });

@@ -1,6 +1,7 @@
 import { groupByCareArea, type Goal } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
+import { useIsAfterFirstRender } from "../../components/DeferredContent";
 import { IconButton } from "../../components/IconButton";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
@@ -23,6 +24,8 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
   const canManageGoals = usePermission("manageGoals");
   const canLogSession = usePermission("logSession") && goal.status === "active";
   const refreshData = useRefresh(childId);
+  // The chart fills a phone's screen, so the entries follow in a background render.
+  const showsEntries = useIsAfterFirstRender();
 
   return (
     <ListPage
@@ -44,19 +47,21 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
         }
       }
       onRefresh={refreshData}
-      items={sessionsQuery.data ?? []}
+      items={showsEntries ? (sessionsQuery.data ?? []) : []}
       virtualization={{ initialNumToRender: 2 }}
-      pager={sessionsQuery}
+      pager={showsEntries ? sessionsQuery : undefined}
       renderItem={(session) => <GoalEntryCard goal={goal} session={session} />}
       emptyContent={
-        <QueryContent query={sessionsQuery}>
-          {() => <AppText tone="neutral">Each session logged for this goal will appear here.</AppText>}
-        </QueryContent>
+        showsEntries ? (
+          <QueryContent query={sessionsQuery}>
+            {() => <AppText tone="neutral">Each session logged for this goal will appear here.</AppText>}
+          </QueryContent>
+        ) : null
       }
     >
       {goal.description ? <AppText>{goal.description}</AppText> : null}
       <GoalOverview goal={goal} />
-      <Section title="Entries" />
+      {showsEntries && <Section title="Entries" />}
     </ListPage>
   );
 }
