@@ -1,10 +1,10 @@
-import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync } from "node:fs";
 import { join, relative, resolve } from "node:path";
 import { postEmailLink } from "../../backend/tests/support/accounts";
 import { openBoard } from "../../backend/tests/support/boardClient";
 import { createClient, createFamily, generateEmail } from "../support/api";
 import { ROOT_DIRECTORY } from "./support/builtServer";
+import { createCertificate } from "./support/certificate";
 import { generateKey, setUpDeployment } from "./support/deployment";
 import { startDatabaseProxy } from "./support/tcpProxy";
 
@@ -101,18 +101,8 @@ describe("with its own certificate", () => {
   let server;
 
   beforeAll(async () => {
-    tlsSettings = {
-      TLS_CERT_FILE: join(deployment.buildDirectory, "cert.pem"),
-      TLS_KEY_FILE: join(deployment.buildDirectory, "key.pem"),
-    };
-    const args = "req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1".split(
-      " ",
-    );
-    execFileSync(
-      "openssl",
-      [...args, "-out", tlsSettings.TLS_CERT_FILE, "-keyout", tlsSettings.TLS_KEY_FILE],
-      { stdio: "pipe" },
-    );
+    const { certPath, keyPath } = createCertificate(deployment.buildDirectory);
+    tlsSettings = { TLS_CERT_FILE: certPath, TLS_KEY_FILE: keyPath };
     server = await deployment.startServer(tlsSettings);
   });
 

@@ -1,16 +1,23 @@
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
-/** A real SMTP server on loopback that keeps what it receives. */
-export async function startSmtpInbox(port = 0) {
-  const messages: { to: string; subject: string; text: string }[] = [];
+/** A real SMTP server on loopback that keeps what it receives. With a `certificate` it offers STARTTLS. */
+export async function startSmtpInbox(port = 0, certificate?: { cert: Buffer; key: Buffer }) {
+  const messages: { to: string; subject: string; text: string; isSecure: boolean }[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
-    disabledCommands: ["STARTTLS"],
+    ...(certificate ?? { disabledCommands: ["STARTTLS"] }),
     disableReverseLookup: true,
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = "", text = "" }) => {
-        messages.push(...session.envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
+        messages.push(
+          ...session.envelope.rcptTo.map(({ address }) => ({
+            to: address,
+            subject,
+            text,
+            isSecure: session.secure,
+          })),
+        );
         callback();
       }, callback);
     },
