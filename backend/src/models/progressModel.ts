@@ -79,7 +79,8 @@ export function createProgressModel({ client }: Database): ProgressModel {
         values: [goalIds, from ?? "-infinity", to ?? "infinity", recentBefore ?? "infinity"],
       });
 
-      return rows.map(({ packedEntries, recentPoints, firstEntryAt }) => ({
+      // Empties `rows`, which under load can stay in V8's old generation and keep the large strings alive.
+      return rows.splice(0).map(({ packedEntries, recentPoints, firstEntryAt }) => ({
         series: new PackedSeries(packedEntries),
         recentPoints,
         firstEntryAt,

@@ -51,12 +51,24 @@ function selectChartIndexes(series: EntrySeries): number[] {
   return indexes.filter((entryIndex, position) => position === 0 || entryIndex !== indexes[position - 1]);
 }
 
+/**
+ * A class, because V8 may decide to allocate all later objects of a literal in its old generation
+ * (pretenuring). At hundreds of points a response, that causes frequent full garbage collections.
+ */
+class SeriesPoint implements ProgressPoint {
+  sessionId: string;
+  startedAt: string;
+  value: number;
+
+  constructor(series: EntrySeries, index: number) {
+    this.sessionId = series.getSessionId(index);
+    this.startedAt = formatIsoInstant(series.getTime(index));
+    this.value = series.getValue(index);
+  }
+}
+
 export function selectChartPoints(series: EntrySeries): ProgressPoint[] {
-  return selectChartIndexes(series).map((index) => ({
-    sessionId: series.getSessionId(index),
-    startedAt: formatIsoInstant(series.getTime(index)),
-    value: series.getValue(index),
-  }));
+  return selectChartIndexes(series).map((index) => new SeriesPoint(series, index));
 }
 
 /** The mean value at each location, in the goal's own unit. */
