@@ -5,7 +5,7 @@ export function useIsAfterFirstRender(): boolean {
   return useDeferredValue(true, false);
 }
 
-/** For the end of a page that fills a phone's screen: the page opens without waiting for `children`. */
+/** For the end of a page, which is usually below the viewport: the page opens without waiting for `children`. */
 export function DeferredContent({ children }: { children: ReactNode }): ReactNode {
   return useIsAfterFirstRender() ? children : null;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactNode } from "react";
+import { startTransition, useMemo, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { getErrorMessage } from "../../api/requestError";
 import { SubmitButton } from "../../components/form/SubmitButton";
@@ -72,11 +72,15 @@ export function SessionForm({
       content,
       errors: [firstError],
     } = validateForm(getLatestDraft());
-    setAttempt({ isSaving: content !== null });
-    if (firstError) scrollToField(firstError.field);
-    if (!content) return;
+    if (!content) {
+      setAttempt({ isSaving: false });
+      if (firstError) scrollToField(firstError.field);
+      return;
+    }
 
     isSaveStarted.current = true;
+    // A transition, so that the write does not wait for the form to render its busy state.
+    startTransition(() => setAttempt({ isSaving: true }));
     try {
       await saveSession(content);
       await closeDraft();

@@ -1,6 +1,7 @@
 import { LOCATION_LABELS } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
+import { DeferredContent } from "../../components/DeferredContent";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
@@ -78,9 +79,11 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionD
         )}
       </TileRow>
       <SessionEntries session={session} />
-      <SessionNotes session={session} />
-      {canEdit && <DeleteSessionAction session={session} />}
-      {isLocalSessionLocked(session, now) && <LockNotice session={session} />}
+      <DeferredContent>
+        <SessionNotes session={session} />
+        {canEdit && <DeleteSessionAction session={session} />}
+        {isLocalSessionLocked(session, now) && <LockNotice session={session} />}
+      </DeferredContent>
     </Page>
   );
 }
