@@ -79,10 +79,11 @@ export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTok
 
   function decryptDisplayName({ userId: id, ciphertextHex }: CallerRow): string {
     const cacheKey = id + ciphertextHex;
-    const displayName =
-      cachedDisplayNames.get(cacheKey) ??
-      cipher.decryptContent<UserContent>(users, { id, ciphertext: Buffer.from(ciphertextHex, "hex") })
-        .displayName;
+    const cachedName = cachedDisplayNames.get(cacheKey);
+    if (cachedName !== undefined) return cachedName;
+
+    const ciphertext = Buffer.from(ciphertextHex, "hex");
+    const { displayName } = cipher.decryptContent<UserContent>(users, { id, ciphertext });
     cachedDisplayNames.set(cacheKey, displayName);
     return displayName;
   }

@@ -48,7 +48,7 @@ function selectChartIndexes(series: EntrySeries): number[] {
     indexes.push(...findExtremeIndexes(series, startIndex, endIndex));
   }
   indexes.push(entryCount - 1);
-  return indexes.filter((entryIndex, position) => position === 0 || entryIndex !== indexes[position - 1]);
+  return [...new Set(indexes)];
 }
 
 /**
