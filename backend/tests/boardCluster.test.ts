@@ -20,7 +20,7 @@ describe("two servers on one database", () => {
   beforeAll(async () => {
     second = await startSecondServer(first);
   });
-  afterEach(() => second.clock.setTime(new Date()));
+  afterEach(() => second.clock.resetTime());
   afterAll(() => second.stop());
 
   test("concurrent posts to both reach every socket once, in board order", async () => {

@@ -7,6 +7,8 @@ import type { PushPayload, PushSender } from "../../backend/src/ports/pushSender
 export interface AdjustableClock extends Clock {
   advanceTime(durationMs: number): void;
   setTime(time: Date | string): void;
+  /** Returns to the system time exactly. `setTime(new Date())` reads it twice and can end up 1 ms behind. */
+  resetTime(): void;
 }
 
 /** Runs at real speed from an adjustable offset. */
@@ -19,6 +21,9 @@ export function createAdjustableClock(): AdjustableClock {
     },
     setTime(time) {
       offsetMs = new Date(time).getTime() - Date.now();
+    },
+    resetTime() {
+      offsetMs = 0;
     },
   };
 }

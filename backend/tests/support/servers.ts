@@ -63,7 +63,7 @@ function setUpServer(createStorage, options?: TestServerOptions) {
       await startTestServer(storage, options),
     );
   });
-  afterEach(() => server.clock.setTime(new Date()));
+  afterEach(() => server.clock.resetTime());
   afterAll(() => server.stop());
   return server;
 }

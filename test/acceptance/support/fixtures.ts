@@ -52,7 +52,7 @@ export const test = base.extend<TestFixtures, { server: AcceptanceServer }>({
       await context.unrouteAll({ behavior: "ignoreErrors" });
       await context.close();
     }
-    server.clock.setTime(new Date());
+    server.clock.resetTime();
     expect(problems).toEqual([]);
   },
 });

@@ -77,7 +77,7 @@ export function setUpPhones() {
     for (const phone of phones.splice(0)) phone.killApp();
     jest.useRealTimers();
     onlineManager.setOnline(true);
-    server.clock.setTime(new Date());
+    server.clock.resetTime();
   });
 
   async function signInOnNewPhone(user: TestUser, clockSkewMs = 0) {
