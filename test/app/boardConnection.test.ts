@@ -18,6 +18,7 @@ function startConnection() {
     openSocket,
     ...callbacks,
   });
+  jest.advanceTimersByTime(0);
   return { ...callbacks, sockets, closeConnection, getLastSocket: () => sockets.at(-1)! };
 }
 

@@ -89,6 +89,7 @@ export function connectToBoard(options: BoardConnectionOptions): () => void {
     currentSocket = socket;
   }
 
-  startAttempt();
+  // In a later task, so that the board's first frame does not wait for the socket to be created.
+  setTimer(startAttempt, 0);
   return closeSocket;
 }

@@ -37,6 +37,11 @@ function useRefetchOnScreenFocus(queryKey: QueryKey): void {
   );
 }
 
+/** After a tap, React runs effects before the frame is drawn, so a request started in one would delay the screen. */
+function waitForNextTask(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 // In these hooks, `childId` names the child whom the request is about, or is null for account-level data.
 
 export function useEndpointQuery<Name extends EndpointName>(
@@ -46,9 +51,9 @@ export function useEndpointQuery<Name extends EndpointName>(
   options?: { enabled?: boolean },
 ): UseQueryResult<ApiResponse<Name>, RequestError> {
   const { client } = useAccount();
-  const query = buildEndpointQuery(client, childId, name, input);
-  useRefetchOnScreenFocus(query.queryKey);
-  return useQuery({ ...query, ...options });
+  const { queryKey, queryFn } = buildEndpointQuery(client, childId, name, input);
+  useRefetchOnScreenFocus(queryKey);
+  return useQuery({ queryKey, queryFn: () => waitForNextTask().then(queryFn), ...options });
 }
 
 /** For endpoints that take `cursor` and return `nextCursor`. */
@@ -62,8 +67,13 @@ export function useEndpointPages<Name extends EndpointName>(
   useRefetchOnScreenFocus(queryKey);
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) =>
-      client.callEndpoint(name, { ...input, query: { ...(input.query as object), cursor: pageParam } }),
+    async queryFn({ pageParam }) {
+      await waitForNextTask();
+      return client.callEndpoint(name, {
+        ...input,
+        query: { ...(input.query as object), cursor: pageParam },
+      });
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => (page as { nextCursor: string | null }).nextCursor,
   });
