@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import { memo, useLayoutEffect, useMemo, useReducer, type ReactNode } from "react";
 import { I18nManager, StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import type { ChartGeometry } from "./chartGeometry";
@@ -14,11 +14,17 @@ interface ChartSeriesProps {
 /** The line through the entries. LineChart's scales are one pixel per unit, so that it registers with ChartGuides. */
 export const ChartSeries = memo(function ChartSeries({ geometry, color }: ChartSeriesProps): ReactNode {
   const { width, height, points, pointRadius, seriesWidth } = geometry;
+  const lineData = useMemo(() => points.map(({ x, y }) => ({ x, value: height - y })), [points, height]);
+  // LineChart builds its path in an effect, a frame after the markers have moved. An update from a layout effect
+  // makes React run that effect and render its result before the frame is drawn.
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useLayoutEffect(forceRender, [forceRender, lineData]);
+
   return (
     <View style={styles.leftToRight}>
       <LineChart
         // For each point of the first series, `data`, LineChart would mount an axis label of two views.
-        data2={points.map(({ x, y }) => ({ x, value: height - y }))}
+        data2={lineData}
         xScale={1}
         xOffset={0}
         initialSpacing={0}
