@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { memo, useDeferredValue, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import {
   FlatList,
   RefreshControl,
@@ -91,8 +91,10 @@ interface ListPageProps<Item> extends PageProps {
   items: Item[];
   renderItem(item: Item): ReactElement;
   /** Shown while `items` is empty: an empty state or a QueryStatus. */
-  emptyContent: ReactElement | null;
+  emptyContent: ReactElement;
   pager?: Pager;
+  /** For `children` that fill the viewport: the page opens without the list, which follows in a background render. */
+  isListDeferred?: boolean;
   /** For items that are expensive to render. */
   virtualization?: Pick<FlatListProps<Item>, "initialNumToRender" | "maxToRenderPerBatch" | "windowSize">;
 }
@@ -108,7 +110,9 @@ const MemoizedListItem = memo(ListItem) as typeof ListItem;
 
 /** A virtualised list with a large title. `children` appear between the title and the items. */
 export function ListPage<Item extends { id: string | number }>(props: ListPageProps<Item>): ReactNode {
-  const { items, renderItem, emptyContent, pager, children } = props;
+  const { items, renderItem, emptyContent, isListDeferred, children } = props;
+  const showsList = useDeferredValue(true, isListDeferred ? false : undefined);
+  const pager = showsList ? props.pager : undefined;
 
   function loadNextPage(): void {
     if (pager?.hasNextPage && !pager.isFetching && !pager.isFetchNextPageError) pager.fetchNextPage();
@@ -118,7 +122,7 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
     <PageFrame {...props}>
       <FlatList
         {...useScrollProps(props)}
-        data={items}
+        data={showsList ? items : []}
         keyExtractor={(item) => String(item.id)}
         renderItem={({ item }) => <MemoizedListItem item={item} renderItem={renderItem} />}
         initialNumToRender={8}
@@ -132,7 +136,7 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
             {children}
           </Column>
         }
-        ListEmptyComponent={emptyContent}
+        ListEmptyComponent={showsList ? emptyContent : null}
         ListFooterComponent={
           pager?.hasNextPage ? (
             <ActionButton

@@ -1,7 +1,7 @@
 import { groupByCareArea, type Goal } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
-import { useIsAfterFirstRender } from "../../components/DeferredContent";
+import { DeferredContent } from "../../components/DeferredContent";
 import { IconButton } from "../../components/IconButton";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
@@ -24,8 +24,6 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
   const canManageGoals = usePermission("manageGoals");
   const canLogSession = usePermission("logSession") && goal.status === "active";
   const refreshData = useRefresh(childId);
-  // The chart fills a phone's screen, so the entries follow in a background render.
-  const showsEntries = useIsAfterFirstRender();
 
   return (
     <ListPage
@@ -47,21 +45,22 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
         }
       }
       onRefresh={refreshData}
-      items={showsEntries ? (sessionsQuery.data ?? []) : []}
+      items={sessionsQuery.data ?? []}
+      isListDeferred
       virtualization={{ initialNumToRender: 2 }}
-      pager={showsEntries ? sessionsQuery : undefined}
+      pager={sessionsQuery}
       renderItem={(session) => <GoalEntryCard goal={goal} session={session} />}
       emptyContent={
-        showsEntries ? (
-          <QueryContent query={sessionsQuery}>
-            {() => <AppText tone="neutral">Each session logged for this goal will appear here.</AppText>}
-          </QueryContent>
-        ) : null
+        <QueryContent query={sessionsQuery}>
+          {() => <AppText tone="neutral">Each session logged for this goal will appear here.</AppText>}
+        </QueryContent>
       }
     >
       {goal.description ? <AppText>{goal.description}</AppText> : null}
       <GoalOverview goal={goal} />
-      {showsEntries && <Section title="Entries" />}
+      <DeferredContent>
+        <Section title="Entries" />
+      </DeferredContent>
     </ListPage>
   );
 }
