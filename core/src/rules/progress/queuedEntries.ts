@@ -17,6 +17,7 @@ export function mergeQueuedPoints(
   points: ProgressPoint[],
   revisions: SessionRevision[],
 ): ProgressPoint[] {
+  if (revisions.length === 0) return points;
   const revisedSessionIds = new Set(revisions.map(({ id }) => id));
   return points
     .filter(({ sessionId }) => !revisedSessionIds.has(sessionId))

@@ -2,6 +2,7 @@ import { canChangeGoalArea, isAreaInScope, newGoalSchema, type Goal, type NewGoa
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useConfirm } from "../../components/ConfirmProvider";
+import { DeferredContent } from "../../components/DeferredContent";
 import { FormChips, FormDate, FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
@@ -93,8 +94,10 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
         hint="Say what counts, so that everyone measures it the same way."
         multiline
       />
-      <MeasureFields form={form} isMeasureFixed={original?.hasEntries ?? false} />
-      <FormDate control={form.control} name="targetDate" label="Target date (optional)" />
+      <DeferredContent>
+        <MeasureFields form={form} isMeasureFixed={original?.hasEntries ?? false} />
+        <FormDate control={form.control} name="targetDate" label="Target date (optional)" />
+      </DeferredContent>
     </Page>
   );
 }

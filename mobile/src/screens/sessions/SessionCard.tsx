@@ -16,6 +16,21 @@ import { formatTally, getEntryMeasure } from "./sessionLabels";
 import { VOIDED_TEXT_STYLE, VoidedTag } from "./VoidedTag";
 
 const MAX_PREVIEWED_ENTRIES = 3;
+/** At the default text size, with the padding and gaps. */
+const PART_HEIGHTS = { heading: 76, notes: 30, entry: 22 };
+
+function listPreviewedEntries(session: LocalSessionSummary, goalId: string | undefined): EntrySummary[] {
+  return session.entries
+    .filter((entry) => !goalId || entry.goalId === goalId)
+    .slice(0, MAX_PREVIEWED_ENTRIES);
+}
+
+/** The card's height if none of its text wraps. */
+export function estimateCardHeight(session: LocalSessionSummary, goalId: string | undefined): number {
+  const { heading, notes, entry } = PART_HEIGHTS;
+  if (session.voided) return heading;
+  return heading + (session.whatHappened ? notes : 0) + listPreviewedEntries(session, goalId).length * entry;
+}
 
 function EntryPreview({ goal, entry }: { goal: Goal; entry: EntrySummary }): ReactNode {
   const { icon, tone } = getAreaStyle(goal.areaKey);
@@ -47,9 +62,7 @@ interface SessionCardProps {
 }
 
 function SessionPreview({ session, goals, goalId }: SessionCardProps): ReactNode {
-  const previewedEntries = session.entries
-    .filter((entry) => !goalId || entry.goalId === goalId)
-    .slice(0, MAX_PREVIEWED_ENTRIES);
+  const previewedEntries = listPreviewedEntries(session, goalId);
   const remainingCount = session.entries.length - previewedEntries.length;
 
   return (

@@ -11,10 +11,12 @@ import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useSessionList, type SessionFilter } from "../../hooks/useSessions";
 import type { ScreenProps } from "../../navigation/routes";
-import { SessionCard } from "./SessionCard";
+import { SPACE } from "../../theme";
+import { estimateCardHeight, SessionCard } from "./SessionCard";
 
-/** For cards with one entry and no notes. */
-const CARD_LAYOUT = { minItemHeight: 118, reservedHeight: 245 };
+const RESERVED_HEIGHT = 245;
+/** Enough cards to fill a phone's screen. */
+const SAMPLED_CARD_COUNT = 8;
 
 /** Includes the authors of the cached sessions, so that the filter has options while offline. */
 function useAuthorNamesById(childId: string): Map<string, string> {
@@ -34,11 +36,17 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
   const list = useSessionList(childId, filter);
   const goals = useGoals(childId).data?.goals ?? [];
   const authorNamesById = useAuthorNamesById(childId);
-  const initialNumToRender = useVisibleItemCount(CARD_LAYOUT);
 
   const sessions = list.data ?? [];
   const { goalId, authorId } = filter;
   const isFiltered = Boolean(goalId ?? authorId);
+  const cardHeights = sessions
+    .slice(0, SAMPLED_CARD_COUNT)
+    .map((session) => estimateCardHeight(session, goalId));
+  const initialNumToRender = useVisibleItemCount({
+    minItemHeight: Math.min(...cardHeights) + SPACE.lg,
+    reservedHeight: RESERVED_HEIGHT,
+  });
 
   const emptyState = isFiltered ? (
     <StatusMessage
