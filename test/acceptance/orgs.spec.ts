@@ -2,7 +2,14 @@ import { readFile } from "node:fs/promises";
 import { addMonths, formatCode, getMonthInZone } from "@inchstones/core";
 import type { Page } from "@playwright/test";
 import { createChild, createFamily, generateEmail, logSession, signUp } from "../support/api";
-import { assignTherapist, createAssignedFamily, createClinic, createOrg, linkOrg } from "../support/orgs";
+import {
+  addOrgMember,
+  assignTherapist,
+  createAssignedFamily,
+  createClinic,
+  createOrg,
+  linkOrg,
+} from "../support/orgs";
 import { expectAccessible } from "./support/accessibility";
 import {
   chooseOption,
@@ -119,6 +126,21 @@ test("an admin finds one of two namesakes in a caseload of 35 and unassigns", as
 
   await expect(getText(page, "1 child assigned")).toBeVisible();
   expect((await therapist.get("/children")).body.children).toMatchObject([{ id: child.id }]);
+});
+
+test("a child with five therapists names three and counts the rest", async ({ server, openApp }) => {
+  const { admin, org, child } = await createAssignedFamily(server);
+  for (let index = 2; index <= 5; index++) {
+    const therapist = await addOrgMember(server, admin, org.id, { displayName: `Test Therapist ${index}` });
+    await assignTherapist(admin, org.id, therapist.id, child.id);
+  }
+  const page = await openApp(admin);
+
+  await openOrgScreen(page, "Assignments");
+
+  const childRow = getButton(page, /^Robin/);
+  await expect(childRow.getByText(/^Test Therapist/)).toHaveCount(3);
+  await expect(childRow).toContainText("2 more");
 });
 
 test("an admin filters last month's record by therapist and exports it", async ({ server, openApp }) => {
