@@ -1,6 +1,8 @@
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
+const DISCONNECT_ERROR_CODES = ["ECONNRESET", "EPIPE"];
+
 /** A real SMTP server on loopback that keeps what it receives. With a `certificate` it offers STARTTLS. */
 export async function startSmtpInbox(port = 0, certificate?: { cert: Buffer; key: Buffer }) {
   const messages: { to: string; subject: string; text: string; isSecure: boolean }[] = [];
@@ -21,6 +23,10 @@ export async function startSmtpInbox(port = 0, certificate?: { cert: Buffer; key
         callback();
       }, callback);
     },
+  });
+  smtp.on("error", (error: NodeJS.ErrnoException) => {
+    // A server process that a test kills in the middle of a mail resets its connection.
+    if (!DISCONNECT_ERROR_CODES.includes(error.code ?? "")) throw error;
   });
   await new Promise<void>((resolve) => smtp.listen(port, "127.0.0.1", resolve));
 
