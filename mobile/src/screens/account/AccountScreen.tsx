@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { memo, useDeferredValue, useState, type ReactNode } from "react";
 import { useAccount, useCredentials } from "../../auth/AccountProvider";
 import { AppText } from "../../components/AppText";
 import { useConfirm } from "../../components/ConfirmProvider";
@@ -15,10 +15,13 @@ import type { ScreenProps } from "../../navigation/routes";
 import { ConfirmEmailSheet } from "../auth/ConfirmEmailSheet";
 import { AccountOrgsSection } from "../org/AccountOrgsSection";
 
-export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode {
+interface AccountPageProps extends Pick<ScreenProps<"Account">, "navigation"> {
+  unsentCount: number;
+}
+
+const AccountPage = memo(function AccountPage({ navigation, unsentCount }: AccountPageProps): ReactNode {
   const { user } = useCredentials();
   const { signOut } = useAccount();
-  const unsentCount = useUnsentCount();
   const requestConfirmation = useConfirm();
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
   const unsentText = formatCount(unsentCount, "unsent session");
@@ -93,4 +96,10 @@ export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode
       {isConfirmingEmail && <ConfirmEmailSheet onClose={() => setIsConfirmingEmail(false)} />}
     </Page>
   );
+});
+
+export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode {
+  // This tab stays mounted while hidden, and saving a session changes the count twice before its screen opens.
+  const unsentCount = useDeferredValue(useUnsentCount());
+  return <AccountPage navigation={navigation} unsentCount={unsentCount} />;
 }
