@@ -14,6 +14,18 @@ export function useVisibleItemCount({ minItemHeight, reservedHeight }: ItemLayou
   return Math.max(1, Math.ceil(availableHeight / minItemHeight));
 }
 
+/** As `useVisibleItemCount`, for items whose heights differ widely. `minItemHeights` has a lower bound for each. */
+export function useVisibleItemCountByHeights(minItemHeights: number[], reservedHeight: number): number {
+  let remainingHeight = useWindowDimensions().height - reservedHeight;
+  let itemCount = 1;
+  for (const itemHeight of minItemHeights) {
+    remainingHeight -= itemHeight;
+    if (remainingHeight <= 0) break;
+    itemCount += 1;
+  }
+  return itemCount;
+}
+
 /** How many items to render: those that can be in the viewport at first, then all of them in a background render. */
 export function useRenderLimit(layout: ItemLayout): number {
   return useDeferredValue(Infinity, useVisibleItemCount(layout));

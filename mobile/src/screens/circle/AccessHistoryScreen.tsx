@@ -6,7 +6,7 @@ import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusMessage } from "../../components/StatusMessage";
-import { useVisibleItemCount } from "../../components/useVisibleItemCount";
+import { useVisibleItemCountByHeights } from "../../components/useVisibleItemCount";
 import { formatDay, formatTime } from "../../format/dates";
 import { forceLeftToRight } from "../../format/names";
 import { useCareAreas } from "../../hooks/useCareAreas";
@@ -30,7 +30,9 @@ const EVENT_STYLES: Record<AccessEventType, { icon: IconName; tone: ToneName }> 
   "reassignment-allowed": { icon: "lock-open-outline", tone: "blue" },
 };
 
-const DAY_LAYOUT = { minItemHeight: 128, reservedHeight: 220 };
+const RESERVED_HEIGHT = 220;
+const DAY_HEADING_HEIGHT = 62;
+const MIN_EVENT_HEIGHT = 66;
 
 interface DayGroup {
   /** The date, as YYYY-MM-DD. */
@@ -74,7 +76,8 @@ export function AccessHistoryScreen(): ReactNode {
   const query = useEndpointPages(id, "listAccessEvents", { params: { id }, query: {} });
   const pages = query.data?.pages;
   const days = useMemo(() => groupEventsByDay(pages?.flatMap((page) => page.events) ?? []), [pages]);
-  const initialNumToRender = useVisibleItemCount(DAY_LAYOUT);
+  const dayHeights = days.map(({ events }) => DAY_HEADING_HEIGHT + events.length * MIN_EVENT_HEIGHT);
+  const initialNumToRender = useVisibleItemCountByHeights(dayHeights, RESERVED_HEIGHT);
 
   return (
     <ListPage

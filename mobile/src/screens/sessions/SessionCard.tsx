@@ -17,7 +17,7 @@ import { VOIDED_TEXT_STYLE, VoidedTag } from "./VoidedTag";
 
 const MAX_PREVIEWED_ENTRIES = 3;
 /** At the default text size, with the padding and gaps. */
-const PART_HEIGHTS = { heading: 76, notes: 30, entry: 22 };
+const PART_HEIGHTS = { heading: 92, notes: 30, entry: 22 };
 
 function listPreviewedEntries(session: LocalSessionSummary, goalId: string | undefined): EntrySummary[] {
   return session.entries
@@ -25,7 +25,7 @@ function listPreviewedEntries(session: LocalSessionSummary, goalId: string | und
     .slice(0, MAX_PREVIEWED_ENTRIES);
 }
 
-/** The card's height if none of its text wraps. */
+/** The height of the card and the gap after it, if none of its text wraps. */
 export function estimateCardHeight(session: LocalSessionSummary, goalId: string | undefined): number {
   const { heading, notes, entry } = PART_HEIGHTS;
   if (session.voided) return heading;

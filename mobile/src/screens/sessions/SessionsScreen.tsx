@@ -5,18 +5,15 @@ import { Row } from "../../components/Layout";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
-import { useVisibleItemCount } from "../../components/useVisibleItemCount";
+import { useVisibleItemCountByHeights } from "../../components/useVisibleItemCount";
 import { usePermission } from "../../hooks/useChildren";
 import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useSessionList, type SessionFilter } from "../../hooks/useSessions";
 import type { ScreenProps } from "../../navigation/routes";
-import { SPACE } from "../../theme";
 import { estimateCardHeight, SessionCard } from "./SessionCard";
 
 const RESERVED_HEIGHT = 245;
-/** Enough cards to fill a phone's screen. */
-const SAMPLED_CARD_COUNT = 8;
 
 /** Includes the authors of the cached sessions, so that the filter has options while offline. */
 function useAuthorNamesById(childId: string): Map<string, string> {
@@ -40,13 +37,8 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
   const sessions = list.data ?? [];
   const { goalId, authorId } = filter;
   const isFiltered = Boolean(goalId ?? authorId);
-  const cardHeights = sessions
-    .slice(0, SAMPLED_CARD_COUNT)
-    .map((session) => estimateCardHeight(session, goalId));
-  const initialNumToRender = useVisibleItemCount({
-    minItemHeight: Math.min(...cardHeights) + SPACE.lg,
-    reservedHeight: RESERVED_HEIGHT,
-  });
+  const cardHeights = sessions.map((session) => estimateCardHeight(session, goalId));
+  const initialNumToRender = useVisibleItemCountByHeights(cardHeights, RESERVED_HEIGHT);
 
   const emptyState = isFiltered ? (
     <StatusMessage
