@@ -12,7 +12,9 @@ test.each([
 ])("%s", (_title, itemHeights, expectedCount) => {
   const reservedHeight = Dimensions.get("window").height - AVAILABLE_HEIGHT;
 
-  const { result } = renderHook(() => useVisibleItemCountByHeights(itemHeights, reservedHeight));
+  const { result } = renderHook(() =>
+    useVisibleItemCountByHeights(itemHeights, (height) => height, reservedHeight),
+  );
 
   expect(result.current).toBe(expectedCount);
 });

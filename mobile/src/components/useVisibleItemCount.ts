@@ -14,12 +14,16 @@ export function useVisibleItemCount({ minItemHeight, reservedHeight }: ItemLayou
   return Math.max(1, Math.ceil(availableHeight / minItemHeight));
 }
 
-/** As `useVisibleItemCount`, for items whose heights differ widely. `minItemHeights` has a lower bound for each. */
-export function useVisibleItemCountByHeights(minItemHeights: number[], reservedHeight: number): number {
+/** As `useVisibleItemCount`, for items whose heights differ widely. */
+export function useVisibleItemCountByHeights<Item>(
+  items: Item[],
+  getMinHeight: (item: Item) => number,
+  reservedHeight: number,
+): number {
   let remainingHeight = useWindowDimensions().height - reservedHeight;
   let itemCount = 1;
-  for (const itemHeight of minItemHeights) {
-    remainingHeight -= itemHeight;
+  for (const item of items) {
+    remainingHeight -= getMinHeight(item);
     if (remainingHeight <= 0) break;
     itemCount += 1;
   }

@@ -76,8 +76,11 @@ export function AccessHistoryScreen(): ReactNode {
   const query = useEndpointPages(id, "listAccessEvents", { params: { id }, query: {} });
   const pages = query.data?.pages;
   const days = useMemo(() => groupEventsByDay(pages?.flatMap((page) => page.events) ?? []), [pages]);
-  const dayHeights = days.map(({ events }) => DAY_HEADING_HEIGHT + events.length * MIN_EVENT_HEIGHT);
-  const initialNumToRender = useVisibleItemCountByHeights(dayHeights, RESERVED_HEIGHT);
+  const initialNumToRender = useVisibleItemCountByHeights(
+    days,
+    ({ events }) => DAY_HEADING_HEIGHT + events.length * MIN_EVENT_HEIGHT,
+    RESERVED_HEIGHT,
+  );
 
   return (
     <ListPage

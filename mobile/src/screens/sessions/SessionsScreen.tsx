@@ -37,8 +37,11 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
   const sessions = list.data ?? [];
   const { goalId, authorId } = filter;
   const isFiltered = Boolean(goalId ?? authorId);
-  const cardHeights = sessions.map((session) => estimateCardHeight(session, goalId));
-  const initialNumToRender = useVisibleItemCountByHeights(cardHeights, RESERVED_HEIGHT);
+  const initialNumToRender = useVisibleItemCountByHeights(
+    sessions,
+    (session) => estimateCardHeight(session, goalId),
+    RESERVED_HEIGHT,
+  );
 
   const emptyState = isFiltered ? (
     <StatusMessage
