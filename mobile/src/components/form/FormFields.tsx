@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { ChipGroup, type ChipOption } from "../Chips";
 import { IconButton } from "../IconButton";
@@ -14,7 +14,7 @@ interface BoundFieldProps<Values extends FieldValues, Output> extends FieldProps
   name: FieldPath<Values>;
 }
 
-export function FormInput<Values extends FieldValues, Output>({
+function BoundInput<Values extends FieldValues, Output>({
   control,
   name,
   ...props
@@ -34,6 +34,9 @@ export function FormInput<Values extends FieldValues, Output>({
     />
   );
 }
+
+/** Memoized, because `useForm` renders its component a second time before the first frame. */
+export const FormInput = memo(BoundInput) as typeof BoundInput;
 
 export function FormPassword<Values extends FieldValues, Output>(
   props: BoundFieldProps<Values, Output> & InputProps,
@@ -58,7 +61,7 @@ export function FormPassword<Values extends FieldValues, Output>(
   );
 }
 
-export function FormChips<Values extends FieldValues, Output>({
+function BoundChips<Values extends FieldValues, Output>({
   control,
   name,
   options,
@@ -81,6 +84,8 @@ export function FormChips<Values extends FieldValues, Output>({
     </Field>
   );
 }
+
+export const FormChips = memo(BoundChips) as typeof BoundChips;
 
 export function FormCheckbox<Values extends FieldValues, Output>({
   control,

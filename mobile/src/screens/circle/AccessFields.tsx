@@ -1,5 +1,5 @@
 import { ACCESS_LABELS, accessSchema, areaChoiceSchema, type Access } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { z } from "zod";
 import { AreaScopeField } from "../../components/form/AreaScopeField";
@@ -16,7 +16,7 @@ export const accessFormSchema = z.object({ access: accessSchema, areaScope: area
 type AccessFormValues = z.input<typeof accessFormSchema>;
 
 /** The fields of `accessFormSchema`. Needs a FormProvider. */
-export function AccessFields(): ReactNode {
+export const AccessFields = memo(function AccessFields(): ReactNode {
   const areas = useCareAreas();
   const access = useController<AccessFormValues, "access">({ name: "access" });
   const areaScope = useController<AccessFormValues, "areaScope">({ name: "areaScope" });
@@ -45,4 +45,4 @@ export function AccessFields(): ReactNode {
       />
     </>
   );
-}
+});

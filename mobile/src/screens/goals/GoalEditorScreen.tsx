@@ -1,5 +1,5 @@
 import { canChangeGoalArea, isAreaInScope, newGoalSchema, type Goal, type NewGoal } from "@inchstones/core";
-import { useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { DeferredContent } from "../../components/DeferredContent";
@@ -38,13 +38,18 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
   const [newGoalId] = useState(() => crypto.generateUuid());
 
-  const areas = useCareAreas().filter(
-    (area) => area.key === original?.areaKey || (area.active && isAreaInScope(membership, area.key)),
+  const areas = useCareAreas();
+  const areaOptions = useMemo(
+    () =>
+      areas
+        .filter(({ key, active }) => key === original?.areaKey || (active && isAreaInScope(membership, key)))
+        .map(({ key, plainName }) => ({ value: key, label: plainName, icon: getAreaStyle(key).icon })),
+    [areas, original, membership],
   );
-  const onlyArea = areas.length === 1 ? areas[0] : undefined;
+  const onlyAreaOption = areaOptions.length === 1 ? areaOptions[0] : undefined;
   const { form, submission } = useSchemaForm(
     newGoalSchema,
-    buildDefaultValues(original, onlyArea?.key ?? ""),
+    buildDefaultValues(original, onlyAreaOption?.value ?? ""),
     saveGoal,
   );
   const disableGuard = useDiscardGuard(form.formState.isDirty);
@@ -77,11 +82,7 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
         control={form.control}
         name="areaKey"
         label="Care area"
-        options={areas.map((area) => ({
-          value: area.key,
-          label: area.plainName,
-          icon: getAreaStyle(area.key).icon,
-        }))}
+        options={areaOptions}
         disabled={isAreaFixed}
         hint={getAreaHint(original, clinicalTerm)}
       />
