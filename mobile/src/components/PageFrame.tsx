@@ -23,7 +23,6 @@ export function PageFrame({ footer, addAction, banner, children }: PageFrameProp
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
-  const defaultBanner = use(PageBannerContext);
   const safeAreaPadding = {
     paddingTop: headerHeight > 0 ? 0 : insets.top,
     paddingLeft: insets.left,
@@ -36,7 +35,7 @@ export function PageFrame({ footer, addAction, banner, children }: PageFrameProp
       keyboardVerticalOffset={headerHeight}
       style={[styles.fill, safeAreaPadding, { backgroundColor: palette.page }]}
     >
-      {banner === undefined ? defaultBanner : banner}
+      {banner === undefined ? use(PageBannerContext) : banner}
       <View style={styles.fill}>
         {children}
         {addAction && <ActionButton {...addAction} icon="add" style={styles.addButton} />}

@@ -50,7 +50,7 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
   }
 
   return (
-    <Column gap="sm">
+    <>
       {goal.measureType === "percent" && <TrialTally entry={entry} updateEntry={updateEntry} />}
       {goal.measureType === "count" && (
         <CountTally entry={entry} unit={goal.unit} updateEntry={updateEntry} />
@@ -124,7 +124,7 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
           onChangeText={(note) => updateEntry((current) => ({ ...current, note }))}
         />
       )}
-    </Column>
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Goal } from "@inchstones/core";
-import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
 import { useDevice } from "../../device/DeviceContext";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -62,13 +62,18 @@ export function NewSessionForm({ goals, preset, onDiscarded }: NewSessionFormPro
     if (isAlreadySaved) void removeDraft(childId);
   }, [isAlreadySaved, removeDraft, childId]);
 
+  const openSavedSession = useCallback(
+    (sessionId: string) => navigation.replace("SessionDetail", { childId, sessionId }),
+    [navigation, childId],
+  );
+
   return (
     <SessionForm
       goals={goals}
       baseDraft={baseDraft}
       restoredDraft={isAlreadySaved ? undefined : storedDraft}
       canChooseOrg
-      onSaved={(sessionId) => navigation.replace("SessionDetail", { childId, sessionId })}
+      onSaved={openSavedSession}
       onDiscarded={onDiscarded}
     />
   );

@@ -1,4 +1,4 @@
-import { startTransition, useMemo, useRef, useState, type ReactNode } from "react";
+import { memo, startTransition, useMemo, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { getErrorMessage } from "../../api/requestError";
 import { SubmitButton } from "../../components/form/SubmitButton";
@@ -36,7 +36,8 @@ interface SessionFormProps extends SessionDraftOptions {
   onDiscarded(): void;
 }
 
-export function SessionForm({
+/** Memoized, because its parent renders again whenever the session list or the queue changes. */
+export const SessionForm = memo(function SessionForm({
   canChooseOrg,
   onSaved,
   onDiscarded,
@@ -162,6 +163,6 @@ export function SessionForm({
       </FieldAnchorsContext>
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({ content: { gap: SPACE.md } });
