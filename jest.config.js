@@ -5,7 +5,7 @@ module.exports = {
   projects: [
     {
       displayName: "node",
-      roots: ["<rootDir>/core", "<rootDir>/backend", "<rootDir>/test"],
+      roots: ["<rootDir>/core", "<rootDir>/backend", "<rootDir>/test", "<rootDir>/bench"],
       testMatch: ["**/*.test.ts"],
       transform: { "\\.ts$": ["@swc/jest", { jsc: { target: "es2022" } }] },
     },

@@ -2,6 +2,8 @@
 
 const IDLE_PERIOD_MS = 120;
 const PAINT_TIMEOUT_MS = 30_000;
+const PROBE_JSON = JSON.stringify(Array.from({ length: 2000 }, (_, index) => index / 3));
+const PROBE_PARSE_COUNT = 30;
 
 function hasContent(xpath: string): boolean {
   return document.evaluate(xpath, document, null, XPathResult.BOOLEAN_TYPE).booleanValue;
@@ -50,4 +52,11 @@ function waitForIdle(): Promise<void> {
   });
 }
 
-Object.assign(globalThis, { frameTimer: { waitForPaint, measureTap, waitForIdle } });
+/** Times a fixed workload that is independent of the app, as a measure of the main thread's current speed. */
+function measureProbe(): number {
+  const startMs = performance.now();
+  for (let count = 0; count < PROBE_PARSE_COUNT; count++) JSON.parse(PROBE_JSON);
+  return performance.now() - startMs;
+}
+
+Object.assign(globalThis, { frameTimer: { waitForPaint, measureTap, measureProbe, waitForIdle } });
