@@ -74,6 +74,23 @@ test("a new parent is led from an example goal to logging a session", async ({ s
   await expect(getButton(page, "Save session")).toBeVisible();
 });
 
+test("the care area can be changed after an example is applied", async ({ server, openApp }) => {
+  const owner = await signUp(server);
+  await createChild(owner);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Add the first goal");
+  await chooseOption(page, "Feelings and actions");
+  await pressButton(page, "Start from an example");
+  await pressButton(page, /Has fewer overwhelming moments/);
+
+  await chooseOption(page, "Senses and comfort");
+  await getInput(page, "Baseline").fill("10");
+  await getInput(page, "Target").fill("2");
+  await pressButton(page, "Save goal");
+
+  await expect(page.getByRole("heading", { name: /^Senses and comfort/ })).toBeVisible();
+});
+
 test("changing the target of a goal with entries asks first", async ({ server, openApp }) => {
   const { owner, child, goal } = await createFamily(server);
   await logSession(owner, child.id, { entries: [buildEntry(goal.id, 35)] });
