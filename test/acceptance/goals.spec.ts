@@ -13,6 +13,14 @@ import {
 import { expect, test } from "./support/fixtures";
 import { dropNextPostResponse } from "./support/network";
 
+async function openFirstGoalForm({ server, openApp }) {
+  const owner = await signUp(server);
+  await createChild(owner);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Add the first goal");
+  return page;
+}
+
 test.afterEach(({ server }) =>
   server.context.store.careAreas.saveCareArea(BUNDLED_CARE_AREAS.find(({ key }) => key === "motor")),
 );
@@ -56,10 +64,7 @@ test("Acceptance check 11, remote areas: a name changed in SQL shows after a rel
 });
 
 test("a new parent is led from an example goal to logging a session", async ({ server, openApp }) => {
-  const owner = await signUp(server);
-  await createChild(owner);
-  const page = await openApp(owner);
-  await openChild(page, "Robin", "Add the first goal");
+  const page = await openFirstGoalForm({ server, openApp });
 
   await chooseOption(page, "Feelings and actions");
   await pressButton(page, "Start from an example");
@@ -75,10 +80,7 @@ test("a new parent is led from an example goal to logging a session", async ({ s
 });
 
 test("the care area can be changed after an example is applied", async ({ server, openApp }) => {
-  const owner = await signUp(server);
-  await createChild(owner);
-  const page = await openApp(owner);
-  await openChild(page, "Robin", "Add the first goal");
+  const page = await openFirstGoalForm({ server, openApp });
   await chooseOption(page, "Feelings and actions");
   await pressButton(page, "Start from an example");
   await pressButton(page, /Has fewer overwhelming moments/);
