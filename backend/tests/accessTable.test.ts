@@ -9,15 +9,10 @@ import {
   type AccessScenario,
   type ActorName,
 } from "./support/accessScenario";
+import { ACCESS_TABLE } from "./support/accessTable";
 import { ALL_ACTORS, MEMBERS, type AccessCase } from "./support/accessTable/accessCase";
-import { ACCOUNT_CASES } from "./support/accessTable/accountCases";
-import { CIRCLE_CASES } from "./support/accessTable/circleCases";
-import { ORG_CASES } from "./support/accessTable/orgCases";
-import { CHILD_CASES, GOAL_CASES, SESSION_CASES } from "./support/accessTable/recordCases";
 import { buildSocketUrl, readHandshakeStatus } from "./support/boardClient";
 import { describeWithEachStore } from "./support/servers";
-
-const ACCESS_TABLE = [ACCOUNT_CASES, CHILD_CASES, GOAL_CASES, SESSION_CASES, CIRCLE_CASES, ORG_CASES].flat();
 
 function getRefusalStatus(actor: ActorName) {
   return actor === "signedOut" ? 401 : 403;

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-import { DEFAULT_REMINDERS } from "@inchstones/core";
 import { generateEmail, TEST_PASSWORD } from "../../../../test/support/api";
 import { ALL_ACTORS, SIGNED_IN, type AccessCase } from "./accessCase";
 
@@ -56,18 +54,5 @@ export const ACCOUNT_CASES: AccessCase[] = [
     changes: "users",
     altersScenario: true,
     buildCall: () => ({ body: { confirmation: "DELETE" } }),
-  },
-  { endpoint: "listReminders", allowed: SIGNED_IN },
-  {
-    endpoint: "saveReminders",
-    allowed: SIGNED_IN,
-    changes: "reminders",
-    buildCall: () => ({ body: { reminders: DEFAULT_REMINDERS } }),
-  },
-  {
-    endpoint: "registerDevice",
-    allowed: SIGNED_IN,
-    changes: "pushDevices",
-    buildCall: () => ({ body: { deviceId: randomUUID(), platform: "ios" } }),
   },
 ];

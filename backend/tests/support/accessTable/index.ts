@@ -1,0 +1,19 @@
+import { ACCOUNT_CASES } from "./accountCases";
+import { BOARD_CASES } from "./boardCases";
+import { CHILD_CASES } from "./childCases";
+import { CIRCLE_CASES } from "./circleCases";
+import { GOAL_CASES } from "./goalCases";
+import { ORG_CASES } from "./orgCases";
+import { REMINDER_CASES } from "./reminderCases";
+import { SESSION_CASES } from "./sessionCases";
+
+export const ACCESS_TABLE = [
+  ACCOUNT_CASES,
+  REMINDER_CASES,
+  CHILD_CASES,
+  BOARD_CASES,
+  GOAL_CASES,
+  SESSION_CASES,
+  CIRCLE_CASES,
+  ORG_CASES,
+].flat();
