@@ -1,4 +1,4 @@
-/** Input limits shared by the forms and the server. Text lengths count Unicode code points. */
+/** Limits on input and on what can grow, shared by the app and the server. Text lengths count Unicode code points. */
 export const LIMITS = {
   requestBodyBytes: 1024 * 1024,
   sessionsPerBatch: 50,
@@ -15,6 +15,22 @@ export const LIMITS = {
   durationMinutes: 1_440,
   trialsPerEntry: 1_000,
   pendingInvites: 50,
+  addendaPerSession: 50,
+  editsPerSession: 100,
+  goalsPerChild: 500,
+  changesPerGoal: 500,
+  pinsPerBoard: 100,
+  childrenPerOwner: 100,
+  circlesPerAccount: 500,
+  membersPerCircle: 200,
+  linksPerChild: 50,
+  orgsPerAccount: 50,
+  membersPerOrg: 2_000,
+  childrenPerOrg: 10_000,
+  socketsPerAccount: 30,
+  devicesPerAccount: 30,
+  signInsPerAccount: 100,
+  pageBytes: 1024 * 1024,
   defaultPageSize: 50,
   maxPageSize: 200,
 } as const;

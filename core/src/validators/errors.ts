@@ -15,6 +15,8 @@ export const ERROR_STATUSES = {
   "invite-wrong-address": 403,
   "not-found": 404,
   conflict: 409,
+  "edit-conflict": 409,
+  "limit-reached": 409,
   "email-taken": 409,
   "already-member": 409,
   "invite-limit": 409,
@@ -33,7 +35,11 @@ export const ERROR_STATUSES = {
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
-const fieldErrorSchema = z.object({ field: z.string(), message: z.string() });
+const fieldErrorSchema = z.object({
+  field: z.string(),
+  message: z.string(),
+  currentValue: z.unknown().optional().describe("The stored value, in an `edit-conflict`."),
+});
 export type FieldError = z.infer<typeof fieldErrorSchema>;
 
 export const errorBodySchema = z.object({
