@@ -20,6 +20,7 @@ export * from "./validators/accessLog";
 export * from "./validators/accountDeletion";
 export * from "./validators/accounts";
 export * from "./validators/careAreas";
+export * from "./validators/changes";
 export * from "./validators/children";
 export * from "./validators/endpoint";
 export * from "./validators/errors";

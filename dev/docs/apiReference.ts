@@ -49,6 +49,7 @@ function formatRange(min: number | undefined, max: number | undefined): string {
 }
 
 function formatType(schema: JsonSchema): string {
+  if (schema.title) return schema.title;
   const alternatives = schema.anyOf ?? schema.oneOf;
   if (alternatives)
     return (

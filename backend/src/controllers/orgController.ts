@@ -29,7 +29,7 @@ export const orgController: Controller<typeof orgEndpoints> = {
   }),
 
   updateOrgMember: (context, { caller, params: { id: orgId, userId }, body }) =>
-    rosterService.changeRosterRole(context, caller, { orgId, userId }, body.role),
+    rosterService.changeRosterRole(context, caller, { orgId, userId }, body),
 
   removeOrgMember: (context, { caller, params: { id: orgId, userId } }) =>
     rosterService.removeOrgMember(context, caller, { orgId, userId }),
@@ -65,7 +65,7 @@ export const orgController: Controller<typeof orgEndpoints> = {
   }),
 
   updateOrgLink: async (context, { caller, params: { id: childId, orgId }, body }) => ({
-    link: await linkService.changeLinkAreas(context, caller, { orgId, childId }, body.areaScope),
+    link: await linkService.changeLinkAreas(context, caller, { orgId, childId }, body),
   }),
 
   unlinkOrg: (context, { caller, params: { id: childId, orgId } }) =>

@@ -4,6 +4,7 @@ import { DuplicateEmailError } from "../models/userModel";
 import { countAttempt, limitFailedAttempts } from "./attemptLimits";
 import type { Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
+import { extractCheckedChanges } from "./editConflicts";
 import { createInvalidCodeError, hashEmail, redeemEmailCode, sendEmailCode } from "./emailCodeService";
 import { createFieldError } from "./serviceError";
 import { createUnauthenticatedError, reloadCaller, revokeUserTokens } from "./tokenService";
@@ -66,7 +67,7 @@ export async function updateAccount(
   }
   return runInTransaction(context, async (transaction) => {
     const user = await lockCallerUser(transaction, caller);
-    const { email = user.email, displayName = user.displayName } = changes;
+    const { email = user.email, displayName = user.displayName } = extractCheckedChanges(user, changes);
     if (email !== user.email) {
       if (user.emailConfirmedAt) throw createFieldError("email", "A confirmed address can't be changed.");
       await sendEmailCode(transaction, email, "confirm");

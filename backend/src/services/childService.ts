@@ -14,6 +14,7 @@ import {
 } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
+import { extractCheckedChanges } from "./editConflicts";
 import { createFieldError } from "./serviceError";
 import { reloadCaller } from "./tokenService";
 
@@ -130,7 +131,7 @@ export async function updateChild(
   changes: ChildChanges,
 ): Promise<Child> {
   await runWithCircleLock(context, caller, childId, "manageCircle", async ({ store }, { child }) => {
-    const updatedChild = { ...child, ...changes };
+    const updatedChild = { ...child, ...extractCheckedChanges(child, changes) };
     validateBirthDate(context, updatedChild);
     await store.children.saveChild(updatedChild);
   });

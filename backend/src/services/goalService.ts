@@ -15,6 +15,7 @@ import type { GoalUsage } from "../models/goalModel";
 import type { GoalRecord } from "../models/tables/goals";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
+import { extractCheckedChanges } from "./editConflicts";
 import { createFieldError, parseInput } from "./serviceError";
 
 function serializeGoal(goal: GoalRecord, usage?: GoalUsage): Goal {
@@ -135,13 +136,14 @@ export async function updateGoal(
   context: ServiceContext,
   caller: Caller,
   goalId: string,
-  changes: GoalChanges,
+  input: GoalChanges,
 ): Promise<Goal> {
   const { membership } = await authorizeGoal(context, caller, goalId, "manageGoals");
   return runInTransaction(context, async (transaction) => {
     const stored = await transaction.store.goals.lockGoal(goalId);
     const [usage] = await transaction.store.goals.listGoalUsage([goalId]);
     if (!stored || !usage || !canManageGoalsInArea(membership, stored.areaKey)) throw createForbiddenError();
+    const changes = extractCheckedChanges(stored, input);
 
     if (usage.hasEntries && changes.measureType && changes.measureType !== stored.measureType) {
       throw createFieldError(

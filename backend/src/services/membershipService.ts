@@ -12,6 +12,7 @@ import { authorize, createForbiddenError, runWithCircleLock, type Caller } from 
 import { validateAreaScope } from "./careAreaService";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
+import { extractCheckedChanges } from "./editConflicts";
 import { endMembership } from "./membershipRemoval";
 import { ServiceError } from "./serviceError";
 
@@ -102,7 +103,10 @@ export async function updateMember(
       const current = await loadActiveMembership(transaction, key);
       if (current.role === "owner")
         throw new ServiceError("conflict", "The owner always has full access to all areas.");
-      const { access = current.access, areaScope = current.areaScope } = changes;
+      const { access = current.access, areaScope = current.areaScope } = extractCheckedChanges(
+        current,
+        changes,
+      );
       await validateAreaScope(transaction, areaScope);
 
       const updated: MembershipRecord = {

@@ -1,4 +1,4 @@
-import type { NewOrgLink, OrgLink, OrgReference } from "@inchstones/core";
+import type { Changes, NewOrgLink, OrgLink, OrgReference } from "@inchstones/core";
 import type { OrgChildLinkRecord, OrgRecord } from "../models/tables/orgs";
 import { computeKeyedHash } from "../security/secrets";
 import { applyLink, endLink } from "./assignedAccess";
@@ -6,6 +6,7 @@ import { limitFailedAttempts } from "./attemptLimits";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
 import { validateAreaScope } from "./careAreaService";
 import { runInTransaction, type ServiceContext } from "./context";
+import { extractCheckedChanges } from "./editConflicts";
 import { createFieldError, type ServiceError } from "./serviceError";
 
 type LinkKey = Pick<OrgChildLinkRecord, "orgId" | "childId">;
@@ -111,11 +112,12 @@ export function changeLinkAreas(
   context: ServiceContext,
   caller: Caller,
   key: LinkKey,
-  areaScope: string[],
+  changes: Changes<Pick<OrgLink, "areaScope">>,
 ): Promise<OrgLink> {
   return runWithLinkLocks(context, caller, key, async (transaction, org) => {
-    const link = { ...(await loadLink(transaction, key)), areaScope };
-    await validateAreaScope(transaction, areaScope);
+    const stored = await loadLink(transaction, key);
+    const link = { ...stored, ...extractCheckedChanges(stored, changes) };
+    await validateAreaScope(transaction, link.areaScope);
     await applyLink(transaction, link, caller.userId);
     return serializeLink(link, org);
   });

@@ -1,8 +1,9 @@
-import { LAST_ADMIN_MESSAGE, type OrgMember, type RosterRole } from "@inchstones/core";
+import { LAST_ADMIN_MESSAGE, type Changes, type OrgMember, type RosterRole } from "@inchstones/core";
 import type { OrgMemberRecord, OrgRecord } from "../models/tables/orgs";
 import { endAssignments, lockChildren } from "./assignedAccess";
 import { createForbiddenError, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
+import { extractCheckedChanges } from "./editConflicts";
 import { authorizeOrgAdmin, runWithOrgLock } from "./orgAuthorization";
 import { closeLockedOrg } from "./orgService";
 import { ServiceError } from "./serviceError";
@@ -74,10 +75,11 @@ export function changeRosterRole(
   context: ServiceContext,
   caller: Caller,
   key: MemberKey,
-  role: RosterRole,
+  changes: Changes<{ role: RosterRole }>,
 ): Promise<void> {
   return runWithOrgLock(context, caller, key.orgId, async (transaction) => {
     const member = await loadActiveMember(transaction, key);
+    const { role = member.role } = extractCheckedChanges(member, changes);
     if (role !== "admin") {
       await requireAnotherAdmin(transaction, member);
       await transaction.store.invites.revokePendingInvites({ orgId: key.orgId, invitedBy: key.userId });

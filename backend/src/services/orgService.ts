@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
-import type { NewOrg, Org, RosterRole } from "@inchstones/core";
+import type { Changes, NewOrg, Org, RosterRole } from "@inchstones/core";
 import type { OrgRecord } from "../models/tables/orgs";
 import { computeKeyedHash, generateCode } from "../security/secrets";
 import { lockCallerUser } from "./accountService";
 import { endLink, lockChildren } from "./assignedAccess";
 import { requireConfirmedEmail, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
+import { extractCheckedChanges } from "./editConflicts";
 import { runWithOrgLock } from "./orgAuthorization";
 
 function serializeOrg({ id, name, timeZone, createdBy, linkCode }: OrgRecord, role: RosterRole): Org {
@@ -67,10 +68,10 @@ export function updateOrg(
   context: ServiceContext,
   caller: Caller,
   orgId: string,
-  changes: Partial<Pick<OrgRecord, "name" | "timeZone" | "linkCode" | "linkCodeHash">>,
+  changes: Changes<Pick<OrgRecord, "name" | "timeZone" | "linkCode" | "linkCodeHash">>,
 ): Promise<Org> {
   return runWithOrgLock(context, caller, orgId, async ({ store }, org) => {
-    const updatedOrg = { ...org, ...changes };
+    const updatedOrg = { ...org, ...extractCheckedChanges(org, changes) };
     await store.orgs.saveOrg(updatedOrg);
     return serializeOrg(updatedOrg, "admin");
   });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
   codeField,
@@ -64,10 +65,12 @@ export type EmailLinkInput = z.output<typeof emailLinkSchema>;
 
 export const codeBodySchema = z.object({ code: codeField });
 
-const accountChangesSchema = z.object({
-  displayName: newProfileSchema.shape.displayName.optional(),
-  email: emailField.optional().describe("Only while the current address is unconfirmed."),
-});
+const accountChangesSchema = createChangesSchema(
+  z.object({
+    displayName: newProfileSchema.shape.displayName,
+    email: emailField.describe("Only while the current address is unconfirmed."),
+  }),
+);
 export type AccountChanges = z.output<typeof accountChangesSchema>;
 
 export const passwordChangeSchema = z.object({

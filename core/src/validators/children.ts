@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
   createDateField,
@@ -42,7 +43,7 @@ export const newChildSchema = childFieldsSchema.extend({
 });
 export type NewChild = z.output<typeof newChildSchema>;
 
-const childChangesSchema = childFieldsSchema.partial();
+const childChangesSchema = createChangesSchema(childFieldsSchema);
 export type ChildChanges = z.output<typeof childChangesSchema>;
 
 const childResponseSchema = z.object({ child: childSchema });

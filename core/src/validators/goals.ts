@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { findMeasureValueError } from "../rules/measures";
+import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
   areaKeyField,
@@ -100,7 +101,7 @@ export const newGoalSchema = goalFieldsSchema
   .superRefine(checkGoalScale);
 export type NewGoal = z.output<typeof newGoalSchema>;
 
-const goalChangesSchema = goalFieldsSchema.extend({ status: goalStatusSchema }).partial();
+const goalChangesSchema = createChangesSchema(goalFieldsSchema.extend({ status: goalStatusSchema }));
 export type GoalChanges = z.output<typeof goalChangesSchema>;
 
 const goalResponseSchema = z.object({ goal: goalSchema });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import { areaScopeField, idField } from "./fields";
 
@@ -30,10 +31,9 @@ export const memberSchema = membershipSchema.extend({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-const memberChangesSchema = z.object({
-  access: accessSchema.optional(),
-  areaScope: areaScopeField.optional(),
-});
+const memberChangesSchema = createChangesSchema(
+  z.object({ access: accessSchema, areaScope: areaScopeField }),
+);
 export type MemberChanges = z.output<typeof memberChangesSchema>;
 
 const memberListSchema = z.object({

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
   areaScopeField,
@@ -82,7 +83,7 @@ export const orgEndpoints = {
     method: "PATCH",
     path: "/orgs/:id",
     summary: "Changes an organisation's name or time zone. Admins only.",
-    body: newOrgSchema.partial(),
+    body: createChangesSchema(newOrgSchema),
     response: orgResponseSchema,
   },
   closeOrg: {
@@ -106,7 +107,7 @@ export const orgEndpoints = {
     method: "PATCH",
     path: "/orgs/:id/members/:userId",
     summary: "Changes a member's role. The last admin cannot step down. Admins only.",
-    body: z.object({ role: rosterRoleSchema }),
+    body: createChangesSchema(z.object({ role: rosterRoleSchema })),
   },
   removeOrgMember: {
     method: "DELETE",
@@ -172,7 +173,9 @@ export const orgEndpoints = {
     method: "PATCH",
     path: "/children/:id/org-links/:orgId",
     summary: "Changes a link's areas, also for the therapists already assigned. Owner only.",
-    body: newOrgLinkSchema.pick({ areaScope: true }),
+    body: createChangesSchema(newOrgLinkSchema.pick({ areaScope: true })).extend({
+      areaScope: areaScopeField,
+    }),
     response: linkResponseSchema,
   },
   unlinkOrg: {

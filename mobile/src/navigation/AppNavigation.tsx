@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation
 import type { ReactNode } from "react";
 import { useAccount } from "../auth/AccountProvider";
 import { ConfirmProvider } from "../components/ConfirmProvider";
+import { ConflictProvider } from "../components/ConflictProvider";
 import { OfflineProvider } from "../offline/OfflineProvider";
 import { usePalette, type Palette } from "../theme";
 import { SignedInTabs } from "./SignedInTabs";
@@ -32,7 +33,9 @@ export function AppNavigation(): ReactNode {
       <ConfirmProvider>
         {credentials ? (
           <OfflineProvider>
-            <SignedInTabs />
+            <ConflictProvider>
+              <SignedInTabs />
+            </ConflictProvider>
           </OfflineProvider>
         ) : (
           <SignedOutStack />
