@@ -15,10 +15,15 @@ import { waitUntil } from "../../support/wait";
 export const PUBLIC_URL = "http://localhost";
 
 /** The real server, on its own PostgreSQL database, sending mail over SMTP. */
-export async function startAcceptanceServer(browserOrigin: string) {
+export async function startAcceptanceServer(
+  browserOrigin?: string,
+  { dumpSql = "", clock = createAdjustableClock(), keySettings = {} } = {},
+) {
   const database = await createTemporaryDatabase();
+  const pool = new Pool({ connectionString: database.url, max: 1 });
+  // A dump changes its connection's settings.
+  await pool.query(`${dumpSql} reset all`);
   const inbox = await startSmtpInbox();
-  const clock = createAdjustableClock();
   const settings = parseSettings({
     DATABASE_URL: database.url,
     SMTP_URL: inbox.url,
@@ -29,6 +34,7 @@ export async function startAcceptanceServer(browserOrigin: string) {
     DATA_KEYS: `test:${randomBytes(32).toString("base64")}`,
     INDEX_KEY: randomBytes(32).toString("base64"),
     RATE_LIMIT_SCALE: "1000",
+    ...keySettings,
   });
   const server = await startServer({
     settings,
@@ -40,7 +46,6 @@ export async function startAcceptanceServer(browserOrigin: string) {
     ...SOURCE_PATHS,
     passwordWorkerPath: join(__dirname, "passwordWorker.cjs"),
   });
-  const pool = new Pool({ connectionString: database.url, max: 1 });
 
   return {
     url: `http://127.0.0.1:${server.port}`,
