@@ -2,6 +2,9 @@ import { DAY_MS, HOUR_MS } from "../durations";
 import type { Membership } from "../validators/memberships";
 import { hasPermission } from "./access";
 
+export * from "./sessionCredit";
+export * from "./sessionStart";
+
 export const EDIT_WINDOW_MS = 168 * HOUR_MS;
 
 /**
@@ -16,18 +19,30 @@ export function calculateLockTime(startedAt: Date, now: Date, currentLockedAt?: 
 interface LockableSession {
   authorId: string | null;
   lockedAt: Date | string;
+  hasHiddenEntries?: boolean;
+  unreadable?: boolean;
 }
 
 export function isSessionLocked(session: Pick<LockableSession, "lockedAt">, now: Date): boolean {
   return now.getTime() >= new Date(session.lockedAt).getTime();
 }
 
-export function canEditSession(membership: Membership, session: LockableSession, now: Date): boolean {
+function canChangeSession(membership: Membership, session: LockableSession, now: Date): boolean {
   return (
     hasPermission(membership, "logSession") &&
     session.authorId === membership.userId &&
     !isSessionLocked(session, now)
   );
+}
+
+/** An edit of an unreadable session would overwrite text that a backup may still recover. */
+export function canEditSession(membership: Membership, session: LockableSession, now: Date): boolean {
+  return canChangeSession(membership, session, now) && !session.unreadable;
+}
+
+/** An author whose areas have narrowed cannot erase the entries that are now hidden from them. */
+export function canDeleteSession(membership: Membership, session: LockableSession, now: Date): boolean {
+  return canChangeSession(membership, session, now) && !session.hasHiddenEntries;
 }
 
 /** Addenda are for the author, or for the owner once the author has left the circle. */

@@ -123,8 +123,10 @@ export const timeZoneField = z
   .regex(/^(UTC|GMT|[A-Z]{2,20}(\/[\w+-]{1,30}){1,2})$/i, { error: TIME_ZONE_MESSAGE, abort: true })
   .refine((name) => IANAZone.isValidZone(name), TIME_ZONE_MESSAGE);
 
+/** Judges by the UTC instant, so that a value is still valid in the form in which it is stored and returned. */
 function hasSupportedYear(isoText: string): boolean {
-  return isoText >= "1900" && isoText < "2200";
+  const epochMs = Date.parse(isoText);
+  return epochMs >= Date.UTC(1900, 0) && epochMs < Date.UTC(2200, 0);
 }
 
 export function createDateField(label: string): z.ZodType<string, string> {
@@ -158,6 +160,10 @@ export const areaScopeField = z
 /** Response fields. */
 export const instantSchema = z.iso.datetime();
 export const dateSchema = z.iso.date();
+export const unreadableSchema = z
+  .boolean()
+  .optional()
+  .describe("True if the stored text is damaged, and a placeholder is returned instead.");
 
 export const pageQuerySchema = z.object({
   limit: createIntegerField("Limit", 1, LIMITS.maxPageSize).default(LIMITS.defaultPageSize),

@@ -14,6 +14,7 @@ import {
   optionalIdField,
   pageQuerySchema,
   replaceBlank,
+  unreadableSchema,
 } from "./fields";
 import { measureTypeSchema } from "./goals";
 
@@ -71,7 +72,12 @@ export const sessionUpsertSchema = revisionKeySchema.extend({
   nextSteps: replaceBlank(createTextField("Next steps", { max: LIMITS.longText }), "").default(""),
   orgId: replaceBlank(idField.nullable(), null)
     .default(null)
-    .describe("Needed when two organisations assign the author."),
+    .describe(
+      "An organisation that assigns the author now, or did on the session's day. Null means the one that did on that day (refused if several did), or in an edit the stored one.",
+    ),
+  isPrivate: replaceBlank(z.boolean("Private must be true or false.").optional(), undefined).describe(
+    "Credits no organisation, whatever `orgId` is.",
+  ),
   entries: z
     .array(entryInputSchema, "Entries must be a list.")
     .max(LIMITS.entriesPerSession, `A session can have up to ${LIMITS.entriesPerSession} entries.`)
@@ -117,6 +123,7 @@ export const addendumSchema = z.object({
   voidEntryIds: z.array(idField),
   voidSession: z.boolean(),
   createdAt: instantSchema,
+  unreadable: unreadableSchema,
 });
 export type Addendum = z.infer<typeof addendumSchema>;
 
@@ -141,6 +148,12 @@ export const sessionSummarySchema = z.object({
   createdAt: instantSchema,
   updatedAt: instantSchema,
   entries: z.array(entrySummarySchema),
+  editCount: z.int().optional().describe("How often it was edited, if at all. For the author only."),
+  hasHiddenEntries: z
+    .boolean()
+    .optional()
+    .describe("True, for the author only, if some entries are outside their areas. They cannot delete it."),
+  unreadable: unreadableSchema,
 });
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
@@ -150,10 +163,27 @@ export const sessionSchema = sessionSummarySchema.extend({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
+/** A session as it was before an edit replaced it. */
+export const sessionVersionSchema = sessionSummarySchema
+  .pick({ orgId: true, startedAt: true, durationMin: true, locationType: true, updatedAt: true })
+  .extend({
+    versionNumber: z.int().describe("1 for the session as it was first saved."),
+    whatHappened: z.string(),
+    nextSteps: z.string(),
+    rating: z.int(),
+    entries: z.array(goalEntrySchema.extend({ measureType: measureTypeSchema })),
+    unreadable: unreadableSchema,
+  });
+export type SessionVersion = z.infer<typeof sessionVersionSchema>;
+
 export const syncResultSchema = z.object({
   id: z.string().nullable(),
   status: z.enum(["synced", "superseded", "refused"]),
   session: sessionSchema.optional().describe("The stored session; absent when it is deleted or was refused."),
+  sessionOmitted: z
+    .boolean()
+    .optional()
+    .describe("True if `session` exists but was left out because the response is full."),
   error: errorBodySchema.optional().describe("Why it was refused, or that a deletion superseded it."),
 });
 export type SyncResult = z.infer<typeof syncResultSchema>;
