@@ -14,7 +14,7 @@ export function createEmailPushSender(store: Store, clock: Clock): PushSender {
       const user = await store.users.findUser(userId);
       if (!user) return;
       const text = joinParagraphs(body, "You can turn these messages off in the app, under Reminders.");
-      await enqueueMail({ store, clock }, { to: user.email, subject: title, text });
+      await enqueueMail({ store, clock }, { to: user.email, subject: title, text }, { priority: "digest" });
     },
   };
 }

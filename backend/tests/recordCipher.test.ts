@@ -1,5 +1,12 @@
 import { createSecretKey, randomBytes } from "node:crypto";
+import { getTableName } from "drizzle-orm";
 import fc from "fast-check";
+import { ENCRYPTED_TABLES } from "../src/models/keyRotation";
+import {
+  buildPlaceholderContent,
+  UNREADABLE_TEXT,
+  UnreadableRecordError,
+} from "../src/models/placeholderContent";
 import { createRecordCipher, readKeyId } from "../src/models/recordCipher";
 import { children, goals } from "../src/models/schema";
 
@@ -29,20 +36,57 @@ test("equal content never gives the same ciphertext, over several blocks of IVs"
 });
 
 test("a ciphertext copied to another row does not decrypt", () => {
-  expect(() => cipher.decryptContent(children, { ...row, id: "row-2" })).toThrow("unable to authenticate");
+  expect(cipher.decryptContent(children, { ...row, id: "row-2" })).toEqual(buildPlaceholderContent(children));
 });
 
 test("a ciphertext copied to another table does not decrypt", () => {
-  expect(() => cipher.decryptContent(goals, row)).toThrow("unable to authenticate");
+  expect(cipher.decryptContent(goals, row)).toEqual(buildPlaceholderContent(goals));
 });
 
 test("a change to any byte is detected", () => {
   for (const index of row.ciphertext.keys()) {
     const ciphertext = Buffer.from(row.ciphertext);
     ciphertext[index] ^= 1;
-    expect(() => cipher.decryptContent(children, { ...row, ciphertext })).toThrow();
+    expect(cipher.decryptContent(children, { ...row, ciphertext })).toEqual(
+      buildPlaceholderContent(children),
+    );
   }
 });
+
+test("a ciphertext truncated at any length is unreadable", () => {
+  for (const length of row.ciphertext.keys()) {
+    const ciphertext = row.ciphertext.subarray(0, length);
+    expect(cipher.decryptContent(children, { ...row, ciphertext })).toEqual(
+      buildPlaceholderContent(children),
+    );
+  }
+});
+
+test("a placeholder cannot be encrypted", () => {
+  const edited = { ...buildPlaceholderContent(children), notes: "Allergy: peanuts" };
+
+  expect(() => cipher.encryptContent(children, row.id, edited)).toThrow(UnreadableRecordError);
+});
+
+test("a placeholder whose text is retyped is stored as readable content", () => {
+  const ciphertext = cipher.encryptContent(children, row.id, {
+    ...buildPlaceholderContent(children),
+    ...content,
+  });
+
+  expect(cipher.decryptContent(children, { ...row, ciphertext })).toEqual({
+    ...content,
+    dob: null,
+    notes: "",
+  });
+});
+
+test.each(ENCRYPTED_TABLES.map((table) => [getTableName(table), table]))(
+  "%s has a placeholder",
+  (_name, table) => {
+    expect(Object.values(buildPlaceholderContent(table))).toContain(UNREADABLE_TEXT);
+  },
+);
 
 test("the first key encrypts", () => {
   expect(readKeyId(createRecordCipher([newKey, oldKey]).encryptContent(children, row.id, content))).toBe(

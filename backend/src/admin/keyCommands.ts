@@ -33,10 +33,14 @@ export const keyCommands: Command[] = [
     summary: "Re-encrypt every record with the first key of DATA_KEYS. Safe to interrupt and run again.",
     async run({ connectDatabase, printLine }) {
       let totalRemainingCount = 0;
-      for await (const { tableName, rotatedCount, remainingCount } of rotateDataKey(
+      let unreadableCount = 0;
+      for await (const { tableName, rotatedCount, unreadableIds, remainingCount } of rotateDataKey(
         await connectDatabase(),
       )) {
         printLine(`${tableName}: ${rotatedCount} re-encrypted`);
+        for (const id of unreadableIds)
+          printLine(`${tableName}: row ${id} is unreadable and was left as it is`);
+        unreadableCount += unreadableIds.length;
         totalRemainingCount += remainingCount;
       }
       if (totalRemainingCount > 0) {
@@ -45,7 +49,8 @@ export const keyCommands: Command[] = [
             "Restart every server with the new key first in DATA_KEYS, then run this again.",
         );
       }
-      printLine("Every record is encrypted with the first key of DATA_KEYS.");
+      const subject = unreadableCount > 0 ? "Every readable record" : "Every record";
+      printLine(`${subject} is encrypted with the first key of DATA_KEYS.`);
     },
   },
 ];

@@ -2,10 +2,17 @@ import { ERROR_STATUSES, type ErrorBody } from "@inchstones/core";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { isDatabaseUnavailable } from "../models/databaseErrors";
+import { UNREADABLE_TEXT, UnreadableRecordError } from "../models/placeholderContent";
 import { ServiceError } from "../services/serviceError";
 
 export function describeError(error: unknown): ErrorBody {
   if (error instanceof ServiceError) return error.toBody();
+  if (error instanceof UnreadableRecordError) {
+    return {
+      code: "conflict",
+      message: `What was saved here can't be read. Type over "${UNREADABLE_TEXT}" to replace it.`,
+    };
+  }
 
   // Express and its body parser put the HTTP status on the errors that they raise.
   const { status = 500 } = error as { status?: number };

@@ -1,6 +1,7 @@
-import { getTableColumns, type SQL } from "drizzle-orm";
+import { eq, getTableColumns, type SQL } from "drizzle-orm";
 import type { LockStrength, PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Database } from "./database";
+import { isPlaceholderContent } from "./placeholderContent";
 
 export type TableWithCiphertext = PgTable & { id: PgColumn; ciphertext: PgColumn };
 
@@ -17,7 +18,7 @@ export interface EncryptedTable<Row> {
   lockRecord(condition: SQL | undefined, strength?: LockStrength): Promise<Row | undefined>;
   /** Resolves to false, and changes nothing, if a record with that id exists. */
   insertRecord(record: Row): Promise<boolean>;
-  /** Inserts the record, or replaces the one with the same id. */
+  /** Inserts the record, or replaces the one with the same id. An unchanged placeholder leaves the ciphertext as it is. */
   saveRecord(record: Row): Promise<void>;
 }
 
@@ -30,11 +31,16 @@ export function createEncryptedTable<Row extends { id: string }>(
     return { ...columns, ...cipher.decryptContent<Row>(table, { id: columns.id, ciphertext }) };
   }
 
-  /** The values of every column except `id`. */
-  function encryptFields({ id, ...fields }: Row): Record<string, unknown> {
+  function splitFields(fields: object): { columns: Record<string, unknown>; content: object } {
     const tableColumns = getTableColumns(table);
     const columns = Object.fromEntries(Object.entries(fields).filter(([name]) => name in tableColumns));
     const content = Object.fromEntries(Object.entries(fields).filter(([name]) => !(name in tableColumns)));
+    return { columns, content };
+  }
+
+  /** The values of every column except `id`. */
+  function encryptFields({ id, ...fields }: Row): Record<string, unknown> {
+    const { columns, content } = splitFields(fields);
     return { ...columns, ciphertext: cipher.encryptContent(table, id, content) };
   }
 
@@ -69,6 +75,10 @@ export function createEncryptedTable<Row extends { id: string }>(
     },
 
     async saveRecord(record) {
+      if ("unreadable" in record && isPlaceholderContent(table, record)) {
+        await orm.update(table).set(splitFields(record).columns).where(eq(table.id, record.id));
+        return;
+      }
       const row = encryptFields(record);
       await orm
         .insert(table)

@@ -8,13 +8,15 @@ import * as schema from "./schema";
 const BATCH_SIZE = 500;
 
 /** Derived from the schema, so that a new table cannot be left out. */
-const ENCRYPTED_TABLES = Object.values<unknown>(schema).filter(
+export const ENCRYPTED_TABLES = Object.values<unknown>(schema).filter(
   (value): value is TableWithCiphertext => is(value, PgTable) && "ciphertext" in value,
 );
 
 export interface TableRotation {
   tableName: string;
   rotatedCount: number;
+  /** Rows with a damaged ciphertext, which stay as they are. */
+  unreadableIds: string[];
   /** Rows that a server wrote with an older key while the rotation ran. */
   remainingCount: number;
 }
@@ -29,8 +31,9 @@ async function reencryptRow(
   { orm, cipher }: Database,
   table: TableWithCiphertext,
   row: EncryptedRow,
+  content: object,
 ): Promise<boolean> {
-  const ciphertext = cipher.encryptContent(table, row.id, cipher.decryptContent<object>(table, row));
+  const ciphertext = cipher.encryptContent(table, row.id, content);
   const { rowCount } = await orm
     .update(table)
     .set({ ciphertext })
@@ -62,10 +65,18 @@ async function* readOutdatedRows(
 export async function* rotateDataKey(database: Database): AsyncGenerator<TableRotation> {
   for (const table of ENCRYPTED_TABLES) {
     let rotatedCount = 0;
+    const unreadableIds: string[] = [];
     for await (const row of readOutdatedRows(database, table)) {
-      if (await reencryptRow(database, table, row)) rotatedCount += 1;
+      const content = database.cipher.decryptContent<object>(table, row);
+      if (content.unreadable) unreadableIds.push(row.id);
+      else if (await reencryptRow(database, table, row, content)) rotatedCount += 1;
     }
-    const remainingCount = await database.orm.$count(table, matchOlderKeys(database, table));
-    yield { tableName: getTableName(table), rotatedCount, remainingCount };
+    const outdatedCount = await database.orm.$count(table, matchOlderKeys(database, table));
+    yield {
+      tableName: getTableName(table),
+      rotatedCount,
+      unreadableIds,
+      remainingCount: Math.max(0, outdatedCount - unreadableIds.length),
+    };
   }
 }

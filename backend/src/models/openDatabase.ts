@@ -1,5 +1,3 @@
-import type { KeyObject } from "node:crypto";
-import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
 import type { Pool } from "pg";
 import type { Logger } from "pino";
@@ -27,22 +25,39 @@ async function connectPool(databaseUrl: string, logger: Logger): Promise<Pool> {
   }
 }
 
-function decryptUser({ cipher }: Database, row: EncryptedRow): UserContent {
+/** A few users under each key id, so that a damaged row is not mistaken for a wrong key. */
+const SAMPLE_USERS_SQL = `
+  select id, email_hash as "emailHash", ciphertext from (
+    select *, row_number() over (partition by substr(ciphertext, 1, 1 + get_byte(ciphertext, 0))) as row_index
+    from users where length(ciphertext) > 0
+  ) as numbered where row_index <= 10`;
+
+function decryptUser({ cipher }: Database, row: EncryptedRow): UserContent & { unreadable?: true } {
   try {
     return cipher.decryptContent<UserContent>(users, row);
   } catch {
-    throw new SettingsError(
-      `DATA_KEYS lacks the key "${readKeyId(row.ciphertext)}" that this database was encrypted with`,
-    );
+    throw createMissingKeyError(readKeyId(row.ciphertext));
   }
 }
 
-/** Checks one user per data key. With a wrong `indexKey` no account would be found, and each could be created again. */
-async function verifyKeys(database: Database, indexKey: KeyObject): Promise<void> {
-  const keyPrefix = sql`substr(${users.ciphertext}, 1, 1 + get_byte(${users.ciphertext}, 0))`;
-  for (const row of await database.orm.selectDistinctOn([keyPrefix]).from(users)) {
-    const { email } = decryptUser(database, row);
-    if (!computeKeyedHash(indexKey, "email", email).equals(row.emailHash))
+function createMissingKeyError(keyId: string | undefined): SettingsError {
+  return new SettingsError(`DATA_KEYS lacks the key "${keyId}" that this database was encrypted with`);
+}
+
+/**
+ * With a wrong data key every record would read as damaged. With a wrong INDEX_KEY no account would be found, and
+ * each could be created again.
+ */
+async function verifyKeys(database: Database, { DATA_KEYS, INDEX_KEY }: DatabaseSettings): Promise<void> {
+  const { rows } = await database.client.query<EncryptedRow & { emailHash: Buffer }>(SAMPLE_USERS_SQL);
+  const samples = rows.map((row) => ({ ...row, ...decryptUser(database, row) }));
+  for (const { id } of DATA_KEYS) {
+    const keySamples = samples.filter(({ ciphertext }) => readKeyId(ciphertext) === id);
+    if (keySamples.length > 0 && keySamples.every(({ unreadable }) => unreadable))
+      throw createMissingKeyError(id);
+  }
+  for (const { email, emailHash, unreadable } of samples) {
+    if (!unreadable && !computeKeyedHash(INDEX_KEY, "email", email).equals(emailHash))
       throw new SettingsError("INDEX_KEY is not the key that this database was written with");
   }
 }
@@ -57,11 +72,11 @@ export async function openDatabase(
   const database: PooledDatabase = {
     client: pool,
     orm: drizzle(pool, { casing: "snake_case" }),
-    cipher: createRecordCipher(settings.DATA_KEYS),
+    cipher: createRecordCipher(settings.DATA_KEYS, logger),
   };
   try {
     await migrateDatabase(pool, migrationsDirectory);
-    await verifyKeys(database, settings.INDEX_KEY);
+    await verifyKeys(database, settings);
     return database;
   } catch (error) {
     await pool.end();

@@ -1,37 +1,47 @@
 import { eq } from "drizzle-orm";
-import type { MailMessage } from "../ports/mailer";
 import type { Database } from "./database";
+import { createEncryptedTable } from "./encryptedTable";
 import { outgoingMail, type OutgoingMailRecord } from "./tables/outgoingMail";
 
 export const SEND_MAIL_TASK = "sendMail";
 
+/** graphile-worker runs the lowest number first. Scheduled jobs have 0. */
+const JOB_PRIORITIES = { code: -1, notice: 0, digest: 1 };
+export type MailPriority = keyof typeof JOB_PRIORITIES;
+
 export interface OutgoingMailModel {
-  /** Stores the message and adds the job that sends it. */
-  enqueueMail(mail: OutgoingMailRecord): Promise<void>;
-  findMail(id: string): Promise<MailMessage | undefined>;
+  /** Stores the message, deletes any with the same `replacementKey`, and adds the job that sends it. */
+  enqueueMail(mail: OutgoingMailRecord, priority: MailPriority): Promise<void>;
+  findMail(id: string): Promise<OutgoingMailRecord | undefined>;
   deleteMail(id: string): Promise<void>;
 }
 
 // Job payloads are stored in the clear, so the payload is only the id.
 const ENQUEUE_MAIL_SQL = `
-  with mail as (insert into outgoing_mail (id, created_at, ciphertext) values ($1, $2, $3) returning id)
-  select graphile_worker.add_job($4, json_build_object('id', id)) from mail`;
+  with replaced as (delete from outgoing_mail where replacement_key = $2), mail as (
+    insert into outgoing_mail (id, replacement_key, invite_id, created_at, expires_at, ciphertext)
+    values ($1, $2, $3, $4, $5, $6) returning id
+  )
+  select graphile_worker.add_job($7, json_build_object('id', id), priority => $8) from mail`;
 
-export function createOutgoingMailModel({ orm, client, cipher }: Database): OutgoingMailModel {
+export function createOutgoingMailModel(database: Database): OutgoingMailModel {
+  const { orm, client, cipher } = database;
+  const table = createEncryptedTable<OutgoingMailRecord>(database, outgoingMail);
   return {
-    async enqueueMail({ id, createdAt, ...message }) {
+    async enqueueMail({ id, replacementKey, inviteId, createdAt, expiresAt, ...message }, priority) {
       await client.query(ENQUEUE_MAIL_SQL, [
         id,
+        replacementKey,
+        inviteId,
         createdAt,
+        expiresAt,
         cipher.encryptContent(outgoingMail, id, message),
         SEND_MAIL_TASK,
+        JOB_PRIORITIES[priority],
       ]);
     },
 
-    async findMail(id) {
-      const [row] = await orm.select().from(outgoingMail).where(eq(outgoingMail.id, id));
-      return row && cipher.decryptContent<MailMessage>(outgoingMail, row);
-    },
+    findMail: (id) => table.findRecord(eq(outgoingMail.id, id)),
 
     async deleteMail(id) {
       await orm.delete(outgoingMail).where(eq(outgoingMail.id, id));

@@ -1,5 +1,7 @@
 import { createCipheriv, createDecipheriv, randomBytes, type KeyObject } from "node:crypto";
 import { getTableName, type Table } from "drizzle-orm";
+import type { Logger } from "pino";
+import { buildPlaceholderContent, omitUnreadableFlag } from "./placeholderContent";
 
 export interface DataKey {
   id: string;
@@ -19,13 +21,15 @@ export interface RecordCipher {
   /** The first bytes of every ciphertext made with the newest key. */
   currentKeyPrefix: Buffer;
   encryptContent(table: Table, rowId: string, content: object): Buffer;
-  decryptContent<Content>(table: Table, row: EncryptedRow): Content;
+  /** A damaged ciphertext is logged, and gives a placeholder with `unreadable` set. A missing key throws. */
+  decryptContent<Content>(table: Table, row: EncryptedRow): Content & { unreadable?: true };
 }
 
 const ALGORITHM = "aes-256-gcm";
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 const IVS_PER_BLOCK = 256;
+const KEY_ID = /^[\w.-]{1,32}$/;
 
 /** Draws random bytes in blocks, because a call costs about the same at any size. No bytes are used twice. */
 function* generateIvs(): Generator<Buffer, never> {
@@ -41,20 +45,56 @@ function buildAssociatedData(table: Table, rowId: string): Buffer {
 }
 
 function getIvOffset(ciphertext: Buffer): number {
-  return 1 + ciphertext.readUInt8(0);
+  return 1 + (ciphertext[0] ?? 0);
 }
 
-export function readKeyId(ciphertext: Buffer): string {
-  return ciphertext.toString("utf8", 1, getIvOffset(ciphertext));
+/** Returns undefined if `ciphertext` is too damaged to name a key. */
+export function readKeyId(ciphertext: Buffer): string | undefined {
+  if (ciphertext.length <= getIvOffset(ciphertext) + IV_BYTES + TAG_BYTES) return undefined;
+  const keyId = ciphertext.toString("utf8", 1, getIvOffset(ciphertext));
+  return KEY_ID.test(keyId) ? keyId : undefined;
+}
+
+/** Returns undefined if `row` does not authenticate with `dataKey`. */
+function decryptJson(
+  { id: keyId, key }: DataKey,
+  table: Table,
+  { id, ciphertext }: EncryptedRow,
+): string | undefined {
+  const ivOffset = 1 + keyId.length;
+  const dataOffset = ivOffset + IV_BYTES;
+  try {
+    const decipher = createDecipheriv(ALGORITHM, key, ciphertext.subarray(ivOffset, dataOffset))
+      .setAAD(buildAssociatedData(table, id))
+      .setAuthTag(ciphertext.subarray(-TAG_BYTES));
+    const json = decipher.update(ciphertext.subarray(dataOffset, -TAG_BYTES));
+    // GCM has no final block; final() only verifies the tag.
+    decipher.final();
+    return json.toString();
+  } catch {
+    return undefined;
+  }
 }
 
 /** `dataKeys` is ordered newest first. The newest key encrypts; any of them decrypts. */
-export function createRecordCipher(dataKeys: [DataKey, ...DataKey[]]): RecordCipher {
+export function createRecordCipher(dataKeys: [DataKey, ...DataKey[]], logger?: Logger): RecordCipher {
   const [currentKey] = dataKeys;
-  const keysById = new Map(dataKeys.map(({ id, key }) => [id, key]));
+  const keysById = new Map(dataKeys.map((dataKey) => [dataKey.id, dataKey]));
   const currentKeyId = Buffer.from(currentKey.id);
   const currentKeyPrefix = Buffer.concat([Buffer.of(currentKeyId.length), currentKeyId]);
   const ivs = generateIvs();
+
+  function decryptWithNamedKey(table: Table, row: EncryptedRow): string | undefined {
+    const keyId = readKeyId(row.ciphertext);
+    if (!keyId) return undefined;
+    const dataKey = keysById.get(keyId);
+    if (dataKey) return decryptJson(dataKey, table, row);
+    // If a known key authenticates the row, then no key is missing and the damage is in the key id.
+    if (dataKeys.some((candidate) => decryptJson(candidate, table, row))) return undefined;
+    logger?.error({ table: getTableName(table), rowId: row.id, keyId }, "data key missing");
+    // The logger keeps `code` and drops the message.
+    throw Object.assign(new Error(`DATA_KEYS has no key with id "${keyId}"`), { code: "DATA_KEY_MISSING" });
+  }
 
   return {
     currentKeyPrefix,
@@ -62,29 +102,15 @@ export function createRecordCipher(dataKeys: [DataKey, ...DataKey[]]): RecordCip
     encryptContent(table, rowId, content) {
       const iv = ivs.next().value;
       const cipher = createCipheriv(ALGORITHM, currentKey.key, iv).setAAD(buildAssociatedData(table, rowId));
-      const encrypted = cipher.update(JSON.stringify(content), "utf8");
+      const encrypted = cipher.update(JSON.stringify(omitUnreadableFlag(content)), "utf8");
       return Buffer.concat([currentKeyPrefix, iv, encrypted, cipher.final(), cipher.getAuthTag()]);
     },
 
-    decryptContent<Content>(table: Table, { id, ciphertext }: EncryptedRow): Content {
-      const ivOffset = getIvOffset(ciphertext);
-      const dataOffset = ivOffset + IV_BYTES;
-      const keyId = readKeyId(ciphertext);
-      const key = keysById.get(keyId);
-      if (!key) {
-        // The logger keeps `code` and drops the message.
-        throw Object.assign(new Error(`DATA_KEYS has no key with id "${keyId}"`), {
-          code: "DATA_KEY_MISSING",
-        });
-      }
-
-      const decipher = createDecipheriv(ALGORITHM, key, ciphertext.subarray(ivOffset, dataOffset))
-        .setAAD(buildAssociatedData(table, id))
-        .setAuthTag(ciphertext.subarray(-TAG_BYTES));
-      const json = decipher.update(ciphertext.subarray(dataOffset, -TAG_BYTES));
-      // GCM has no final block; final() only verifies the tag.
-      decipher.final();
-      return JSON.parse(json.toString()) as Content;
+    decryptContent(table, row) {
+      const json = decryptWithNamedKey(table, row);
+      if (json !== undefined) return JSON.parse(json);
+      logger?.error({ table: getTableName(table), rowId: row.id }, "record unreadable");
+      return buildPlaceholderContent(table);
     },
   };
 }

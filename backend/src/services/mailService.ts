@@ -1,22 +1,53 @@
 import { randomUUID } from "node:crypto";
+import type { MailPriority } from "../models/outgoingMailModel";
+import { UNREADABLE_TEXT } from "../models/placeholderContent";
+import type { OutgoingMailRecord } from "../models/tables/outgoingMail";
 import type { MailMessage } from "../ports/mailer";
 import type { ServiceContext } from "./context";
+
+export interface MailOptions {
+  priority?: MailPriority;
+  /** The mail is dropped if it is still queued at this time. */
+  expiresAt?: Date;
+  /** Drops any queued mail with the same key. It is stored in the clear, so it must hold only ids and hashes. */
+  replacementKey?: string;
+  /** The invite whose code the mail carries. */
+  inviteId?: string;
+}
 
 /** Stores `message` for a job to send, so that it survives an SMTP outage and a rollback discards it. */
 export function enqueueMail(
   { store, clock }: Pick<ServiceContext, "store" | "clock">,
   message: MailMessage,
+  { priority = "notice", expiresAt, replacementKey, inviteId }: MailOptions = {},
 ): Promise<void> {
-  return store.outgoingMail.enqueueMail({ id: randomUUID(), createdAt: clock.now(), ...message });
+  const mail = {
+    ...message,
+    id: randomUUID(),
+    createdAt: clock.now(),
+    expiresAt: expiresAt ?? null,
+    replacementKey: replacementKey ?? null,
+    inviteId: inviteId ?? null,
+  };
+  return store.outgoingMail.enqueueMail(mail, priority);
 }
 
-export async function sendQueuedMail(
-  { store, mailer, logger }: ServiceContext,
-  mailId: string,
-): Promise<void> {
-  const message = await store.outgoingMail.findMail(mailId);
-  if (!message) return;
-  if ((await mailer.sendMail(message)) === "rejected")
-    logger.warn({ mailId }, "SMTP server rejected the recipient");
-  await store.outgoingMail.deleteMail(mailId);
+async function isMailDue(context: ServiceContext, mail: OutgoingMailRecord): Promise<boolean> {
+  const isExpired = mail.expiresAt !== null && mail.expiresAt <= context.clock.now();
+  // The address is a placeholder if the mail's ciphertext, or its recipient's, is damaged.
+  if (isExpired || mail.to === UNREADABLE_TEXT) return false;
+  return true;
+}
+
+async function deliverMail(context: ServiceContext, mail: OutgoingMailRecord): Promise<void> {
+  const { id: mailId, to, subject, text } = mail;
+  if ((await context.mailer.sendMail({ to, subject, text })) === "sent") return;
+  context.logger.warn({ mailId }, "SMTP server rejected the recipient");
+}
+
+export async function sendQueuedMail(context: ServiceContext, mailId: string): Promise<void> {
+  const mail = await context.store.outgoingMail.findMail(mailId);
+  if (!mail) return;
+  if (await isMailDue(context, mail)) await deliverMail(context, mail);
+  await context.store.outgoingMail.deleteMail(mailId);
 }

@@ -10,4 +10,7 @@ export type DecryptedRow<Table extends { $inferSelect: object }, Content> = Omit
   Table["$inferSelect"],
   "ciphertext"
 > &
-  Content;
+  Content & {
+    /** Set if the ciphertext is damaged. `Content` is then a placeholder. */
+    unreadable?: true;
+  };
