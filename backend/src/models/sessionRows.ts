@@ -9,7 +9,7 @@ type InstantField = "startedAt" | "lockedAt" | "createdAt" | "updatedAt";
 /** A session with its author's name and all of its entries, before any access rule is applied. */
 export interface StoredSession
   extends
-    Omit<SessionRecord, "revisionHashes" | "hasNextSteps" | InstantField>,
+    Omit<SessionRecord, "revisionHashes" | "hasNextSteps" | "formerAuthorKey" | InstantField>,
     Record<InstantField, string> {
   authorName: string;
   entries: EntrySummary[];

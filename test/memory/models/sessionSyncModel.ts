@@ -30,6 +30,7 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
   function writeSession({ entries, authorName, ...session }: SessionWrite): void {
     const row = {
       ...session,
+      formerAuthorKey: null,
       hasNextSteps: session.nextSteps !== "",
       startedAt: new Date(session.startedAt),
       lockedAt: new Date(session.lockedAt),

@@ -1,10 +1,11 @@
-import { locationTypeSchema, type Trials } from "@inchstones/core";
+import { locationTypeSchema, type SessionVersion, type Trials } from "@inchstones/core";
 import { sql } from "drizzle-orm";
 import {
   boolean,
   doublePrecision,
   foreignKey,
   index,
+  integer,
   jsonb,
   pgEnum,
   pgTable,
@@ -12,6 +13,7 @@ import {
   smallint,
   text,
   timestamp,
+  uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
 import { PACKED_ENTRY_SQL } from "../packedSeries";
@@ -31,6 +33,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => children.id, { onDelete: "cascade" }),
     authorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** Random, and the same for all sessions of one purged author, so that their work is not merged with another's. */
+    formerAuthorKey: uuid(),
     orgId: uuid().references(() => orgs.id, { onDelete: "set null" }),
     startedAt: timestamp(INSTANT).notNull(),
     durationMin: smallint().notNull(),
@@ -61,6 +65,22 @@ export interface SessionContent {
   entryNotesByGoalId: Record<string, string>;
 }
 export type SessionRecord = DecryptedRow<typeof sessions, SessionContent>;
+
+/** The versions of a session that edits replaced. They are kept until the session locks. */
+export const sessionVersions = pgTable(
+  "session_versions",
+  {
+    id: uuid().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: "cascade" }),
+    versionNumber: integer().notNull(),
+    ciphertext: bytea().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.sessionId, table.versionNumber)],
+);
+export type SessionVersionContent = Omit<SessionVersion, "versionNumber" | "unreadable">;
+export type SessionVersionRecord = DecryptedRow<typeof sessionVersions, SessionVersionContent>;
 
 /** What is left of a deleted session. It stops a stale phone from creating the session again. */
 export const sessionTombstones = pgTable(
@@ -93,7 +113,8 @@ export const goalEntries = pgTable(
     trials: jsonb().$type<Trials>(),
     /**
      * These four are copies from the session, so that progress and filters each read one index alone.
-     * The session's foreign key checks the author, and the trigger `sessions_copy_author` clears this copy.
+     * The session's foreign key checks the author. When the author is purged, the trigger
+     * `sessions_copy_author` replaces this copy with the session's `formerAuthorKey`.
      */
     authorId: uuid(),
     startedAt: timestamp(INSTANT).notNull(),
