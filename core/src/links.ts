@@ -13,8 +13,11 @@ export interface AppLink {
   code: string;
 }
 
-/** Reads a link of the form `<prefix>/<kind>?code=<code>`. Returns null for any other text. */
-export function parseAppLink(url: string): AppLink | null {
-  const [, kind, code] = /\/(sign-in|invite)\/?\?code=([0-9A-Z]{8})$/.exec(url) ?? [];
-  return kind && code ? { kind: kind as AppLinkKind, code } : null;
+// Case-insensitive, because a code field on Android converts pasted text to upper case.
+const LINK_PATTERN = /\/(sign-in|invite)\/?(?:\?code=|#)([0-9A-Z]{8})(?![0-9A-Z])/i;
+
+/** Finds an app link (`…/<kind>?code=<code>`) or a mailed link (`…/<kind>#<code>`) in `text`. */
+export function parseAppLink(text: string): AppLink | null {
+  const [, kind, code] = LINK_PATTERN.exec(text) ?? [];
+  return kind && code ? { kind: kind.toLowerCase() as AppLinkKind, code: code.toUpperCase() } : null;
 }

@@ -21,9 +21,12 @@ export interface InviteModel {
   lockInvite(id: string): Promise<InviteRecord | undefined>;
   /** Pending invites that expire after `now`, newest first. */
   listPendingInvites(filter: InviteFilter, now: Date): Promise<InviteRecord[]>;
+  /** Resolves to false, and changes nothing, if an invite with that id exists. */
+  insertInvite(invite: InviteRecord): Promise<boolean>;
   /** Inserts or replaces the invite. */
   saveInvite(invite: InviteRecord): Promise<void>;
   revokePendingInvites(filter: InviteFilter): Promise<void>;
+  markUndeliverable(id: string): Promise<void>;
 }
 
 function buildPendingCondition({ childId, orgId, emailHash, invitedBy }: InviteFilter): SQL | undefined {
@@ -42,6 +45,7 @@ export function createInviteModel(database: Database): InviteModel {
     findInvite: (id) => table.findRecord(eq(invites.id, id)),
     findInviteByCodeHash: (codeHash) => table.findRecord(eq(invites.codeHash, codeHash)),
     lockInvite: (id) => table.lockRecord(eq(invites.id, id)),
+    insertInvite: table.insertRecord,
     saveInvite: table.saveRecord,
 
     listPendingInvites: (filter, now) =>
@@ -51,6 +55,10 @@ export function createInviteModel(database: Database): InviteModel {
 
     async revokePendingInvites(filter) {
       await database.orm.update(invites).set({ status: "revoked" }).where(buildPendingCondition(filter));
+    },
+
+    async markUndeliverable(id) {
+      await database.orm.update(invites).set({ undeliverable: true }).where(eq(invites.id, id));
     },
   };
 }

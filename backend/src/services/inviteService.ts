@@ -30,6 +30,7 @@ function serializeInvite(invite: InviteRecord): Invite {
     access: invite.access,
     areaScope: invite.areaScope,
     status: invite.status,
+    undeliverable: invite.undeliverable,
     createdAt: invite.createdAt.toISOString(),
     expiresAt: invite.expiresAt.toISOString(),
   };
@@ -64,6 +65,8 @@ async function issueInvite(
     emailHash: input.email ? hashEmail(transaction, input.email) : null,
     status: "pending",
     invitedBy: caller.userId,
+    respondedBy: null,
+    undeliverable: false,
     createdAt,
     expiresAt: new Date(createdAt.getTime() + INVITE_LIFETIME_DAYS * DAY_MS),
   };

@@ -23,6 +23,15 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+/** Why a token was revoked. `deleted-here` is the token that requested the account's deletion. */
+export const revocationReasonSchema = z.enum([
+  "password-changed",
+  "password-removed",
+  "deleted-here",
+  "deleted-elsewhere",
+]);
+export type RevocationReason = z.infer<typeof revocationReasonSchema>;
+
 /** Not trimmed: every character counts. NFC makes keyboards that compose accents differently agree. */
 const passwordField = z
   .string("Password is needed.")

@@ -20,6 +20,7 @@ export const inviteSchema = z.object({
   access: accessSchema.nullable().describe("Null for an organisation invite."),
   areaScope: z.array(z.string()),
   status: z.enum(["pending", "accepted", "declined", "expired", "revoked"]),
+  undeliverable: z.boolean().describe("The mail server permanently rejected the address."),
   createdAt: instantSchema,
   expiresAt: instantSchema,
   code: z.string().optional().describe("Returned once, when a QR invite is created."),

@@ -1,3 +1,4 @@
+import { revocationReasonSchema } from "@inchstones/core";
 import { index, integer, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import { bytea, INSTANT, type DecryptedRow } from "./columns";
 
@@ -13,6 +14,12 @@ export const users = pgTable("users", {
 export interface UserContent {
   email: string;
   displayName: string;
+  /** The `requestId` of the sign-up, by which its retry is recognised. */
+  signUpRequestId?: string;
+  /** The ISO instant at which the password was last replaced or removed. */
+  passwordChangedAt?: string;
+  /** Whether the purge leaves the user's posts in other families' circles. Set with a deletion request. */
+  keepPosts?: boolean;
 }
 export type UserRecord = DecryptedRow<typeof users, UserContent>;
 
@@ -32,6 +39,22 @@ export const authTokens = pgTable(
   (table) => [index().on(table.userId)],
 );
 export type AuthTokenRecord = typeof authTokens.$inferSelect;
+
+export const revocationReason = pgEnum("revocation_reason", revocationReasonSchema.enum);
+
+/** The tokens that a user's latest revocation ended, so that each phone can be told why. They grant nothing. */
+export const revokedTokens = pgTable(
+  "revoked_tokens",
+  {
+    tokenHash: bytea().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    reason: revocationReason().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+export type RevokedTokenRecord = typeof revokedTokens.$inferSelect;
 
 export const emailCodePurpose = pgEnum("email_code_purpose", ["sign-in", "confirm"]);
 

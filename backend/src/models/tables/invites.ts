@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { check, index, pgEnum, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import { boolean, check, index, pgEnum, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import { users } from "./accounts";
 import { children } from "./children";
 import { bytea, INSTANT, type DecryptedRow } from "./columns";
@@ -33,6 +33,10 @@ export const invites = pgTable(
     invitedBy: uuid()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
+    /** Who accepted or declined it, by which their retry is recognised. */
+    respondedBy: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** The mail server permanently rejected the address. */
+    undeliverable: boolean().notNull().default(false),
     createdAt: timestamp(INSTANT).notNull(),
     expiresAt: timestamp(INSTANT).notNull(),
     ciphertext: bytea().notNull(),
@@ -42,6 +46,7 @@ export const invites = pgTable(
     index().on(table.orgId),
     index().on(table.emailHash),
     index().on(table.invitedBy),
+    index().on(table.respondedBy),
     check("invites_one_target", sql`(child_id is null) <> (org_id is null)`),
   ],
 );
