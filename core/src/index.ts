@@ -10,6 +10,8 @@ export * from "./rules/measures";
 export * from "./rules/orgs";
 export * from "./rules/percentOfTarget";
 export * from "./rules/progress";
+export * from "./rules/sessionCredit";
+export * from "./rules/sessionStart";
 export * from "./rules/sessionVisibility";
 export * from "./rules/trials";
 export * from "./text/codes";

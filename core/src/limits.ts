@@ -27,6 +27,7 @@ export const LIMITS = {
   orgsPerAccount: 50,
   membersPerOrg: 2_000,
   childrenPerOrg: 10_000,
+  assignmentsPerOrg: 50_000,
   socketsPerAccount: 30,
   devicesPerAccount: 30,
   signInsPerAccount: 100,

@@ -14,6 +14,7 @@ const LIMIT_MESSAGES = {
   orgsPerAccount: "One person can be in up to {limit} organisations.",
   membersPerOrg: "An organisation can have up to {limit} members.",
   childrenPerOrg: "An organisation can be linked to up to {limit} children.",
+  assignmentsPerOrg: "An organisation can have up to {limit} assignments.",
   socketsPerAccount: "An account can have up to {limit} live connections.",
 } satisfies Partial<Record<keyof typeof LIMITS, string>>;
 
