@@ -1,5 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
 import { BUNDLED_CARE_AREAS, type CareArea } from "@inchstones/core";
+import { is } from "drizzle-orm";
+import { PgTable } from "drizzle-orm/pg-core";
+import * as schema from "../../backend/src/models/schema";
 import type { AccessEventRecord } from "../../backend/src/models/tables/accessEvents";
 import type { AuthTokenRecord, EmailCodeRecord, UserRecord } from "../../backend/src/models/tables/accounts";
 import type { ChildRecord } from "../../backend/src/models/tables/children";
@@ -60,31 +63,16 @@ export interface MemoryDatabase {
   eventListeners: Set<ClusterEventListener>;
 }
 
+/** The tables whose work a library or a trigger does. */
+const UNMODELLED_TABLES: unknown[] = [schema.attemptCounters, schema.careAreaVersion];
+
 export function createMemoryTables(): MemoryTables {
+  const emptyTables = Object.entries(schema)
+    .filter(([, table]) => is(table, PgTable) && !UNMODELLED_TABLES.includes(table))
+    .map(([name]) => [name, []]);
   return {
-    accessEvents: [],
-    addenda: [],
-    assignments: [],
-    authTokens: [],
+    ...Object.fromEntries(emptyTables),
     careAreas: BUNDLED_CARE_AREAS.map((area, index) => ({ ...area, version: index + 1 })),
-    children: [],
-    digestDeliveries: [],
-    emailCodes: [],
-    goalEntries: [],
-    goals: [],
-    invites: [],
-    memberships: [],
-    orgChildLinks: [],
-    orgMembers: [],
-    orgs: [],
-    outgoingMail: [],
-    posts: [],
-    pushDevices: [],
-    reminders: [],
-    retainedDeliveries: [],
-    sessions: [],
-    sessionTombstones: [],
-    users: [],
   };
 }
 
