@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Info } from "luxon";
 import { deviceCrypto } from "../../../mobile/src/device/phone/crypto";
 import type { Device, Unsubscribe } from "../../../mobile/src/device/types";
 import type { SecretStorage } from "../../../mobile/src/device/types/storage";
@@ -46,6 +47,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     apiUrl,
     httpAdapter: "xhr",
     locale: Intl.DateTimeFormat().resolvedOptions().locale,
+    weekStartDay: Info.getStartOfWeek(),
     storage: AsyncStorage,
     secrets,
     crypto: deviceCrypto,

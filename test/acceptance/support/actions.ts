@@ -18,8 +18,10 @@ export function pressButton(scope: Page | Locator, name: string | RegExp) {
   return getButton(scope, name).click();
 }
 
+/** Also matches a chip, whose label is "Group: Option". */
 export function chooseOption(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole("radio", { name, exact: true }).click();
+  const chip = scope.locator(`[aria-label$=${JSON.stringify(`: ${name}`)}]`);
+  return scope.getByRole("radio", { name, exact: true }).or(scope.getByRole("radio").and(chip)).click();
 }
 
 export function openTab(page: Page, name: string) {

@@ -28,6 +28,8 @@ export interface Device {
   httpAdapter: AxiosRequestConfig["adapter"];
   /** BCP 47 tag for dates and numbers. */
   locale: string;
+  /** The day on which the user's weeks start: 1 is Monday and 7 is Sunday. */
+  weekStartDay: number;
   storage: KeyValueStorage;
   secrets: SecretStorage;
   crypto: DeviceCrypto;
