@@ -85,7 +85,7 @@ describeWithEachStore("reminders", (server) => {
     for (const user of [firstUser, secondUser]) await user.post("/devices", device).expect(204);
     const { pushDevices } = await server.readTables();
     expect(pushDevices.filter(({ deviceId }) => deviceId === device.deviceId)).toEqual([
-      { ...device, userId: secondUser.id },
+      { ...device, userId: secondUser.id, registeredAt: expect.any(Date) },
     ]);
   });
 

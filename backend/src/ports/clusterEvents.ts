@@ -2,6 +2,7 @@
 export type ClusterEvent =
   | { type: "post.created" | "post.pinned" | "post.reply"; childId: string; postId: string }
   | { type: "access.changed"; childId: string }
+  | { type: "goal.moved"; childId: string; fromAreaKey: string; toAreaKey: string }
   | { type: "tokens.revoked"; userId: string };
 
 export interface ClusterEventListener {

@@ -106,7 +106,7 @@ export function createBoardHub(context: ServiceContext): BoardHub {
       const channel = channelsByChildId.get(event.childId);
       if (!channel) return;
       const subscribers = [...channel.subscribers];
-      if (event.type === "access.changed") enqueueAccessCheck(channel, subscribers);
+      if (!("postId" in event)) enqueueAccessCheck(channel, subscribers);
       else enqueueTask(channel, subscribers, () => deliverPost(context, subscribers, event));
     },
   };

@@ -106,6 +106,8 @@ export async function createPost(
       authorId: caller.userId,
       pinned: false,
       createdAt: clock.now(),
+      editedAt: null,
+      deletedAt: null,
     };
     if (!(await store.posts.insertPost(record))) return resolveRetry(transaction, record);
 

@@ -60,6 +60,7 @@ export function saveReminders(
         ...reminder,
         ...computeDigestState(reminder, stored, clock.now()),
         userId,
+        updatedAt: clock.now(),
       });
     }
     return listReminders(transaction, caller);
@@ -67,10 +68,15 @@ export function saveReminders(
 }
 
 export async function registerDevice(
-  { store, pushSender }: ServiceContext,
+  { store, clock, pushSender }: ServiceContext,
   caller: Caller,
   { deviceId, platform }: NewDevice,
 ): Promise<void> {
-  await store.reminders.savePushDevice({ deviceId, platform, userId: caller.userId });
+  await store.reminders.savePushDevice({
+    deviceId,
+    platform,
+    userId: caller.userId,
+    registeredAt: clock.now(),
+  });
   await pushSender.register(deviceId, platform);
 }

@@ -22,11 +22,14 @@ export const posts = pgTable(
       .references(() => children.id, { onDelete: "cascade" }),
     /** Arrival order on the child's board, from 1. `createdAt` can tie, and differs between servers' clocks. */
     sequenceNumber: integer().notNull(),
-    /** Null once the author is purged; the body is then empty. */
+    /** Null once the author is purged. The body is then empty, unless they chose to leave their posts. */
     authorId: uuid().references(() => users.id, { onDelete: "set null" }),
     parentId: uuid().references((): AnyPgColumn => posts.id, { onDelete: "cascade" }),
     pinned: boolean().notNull(),
     createdAt: timestamp(INSTANT).notNull(),
+    editedAt: timestamp(INSTANT),
+    /** Set on a tombstone: a row with an empty body, which stops a replayed request from creating the post again. */
+    deletedAt: timestamp(INSTANT),
     ciphertext: bytea().notNull(),
   },
   (table) => [

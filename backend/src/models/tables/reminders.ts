@@ -11,6 +11,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { users } from "./accounts";
+import { children } from "./children";
 import { INSTANT } from "./columns";
 
 export const reminderType = pgEnum("reminder_type", ["sessionLog", "boardDigest"]);
@@ -32,6 +33,8 @@ export const reminders = pgTable(
     nextDigestAt: timestamp(INSTANT),
     /** The next digest counts the posts created after this instant. */
     digestedUntil: timestamp(INSTANT),
+    /** When the user made this choice, which can be long before a phone sent it. */
+    updatedAt: timestamp(INSTANT),
   },
   (table) => [primaryKey({ columns: [table.userId, table.type] }), index().on(table.nextDigestAt)],
 );
@@ -45,6 +48,7 @@ export const pushDevices = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     platform: text().notNull(),
+    registeredAt: timestamp(INSTANT).notNull().defaultNow(),
   },
   (table) => [index().on(table.userId)],
 );
@@ -63,3 +67,19 @@ export const digestDeliveries = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.localDate] })],
 );
 export type DigestDeliveryRecord = typeof digestDeliveries.$inferSelect;
+
+/** What was created for the child up to `seenThrough` is not new to the user. */
+export const seenMarks = pgTable(
+  "seen_marks",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    childId: uuid()
+      .notNull()
+      .references(() => children.id, { onDelete: "cascade" }),
+    seenThrough: timestamp(INSTANT).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.childId] }), index().on(table.childId)],
+);
+export type SeenMarkRecord = typeof seenMarks.$inferSelect;
