@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, lte, not, notExists, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, lte, notExists, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
 import { authTokens, emailCodes, users } from "./tables/accounts";
@@ -8,8 +8,6 @@ import { memberships } from "./tables/memberships";
 import { orgMembers, orgs } from "./tables/orgs";
 import { outgoingMail, type OutgoingMailRecord } from "./tables/outgoingMail";
 import { digestDeliveries } from "./tables/reminders";
-import { retainedDeliveries } from "./tables/retainedDeliveries";
-import { sessions } from "./tables/sessions";
 
 /** A row is deleted if its timestamp is at or before the cutoff. */
 export interface ExpiryCutoffs {
@@ -59,20 +57,11 @@ export function createPurgeModel(database: Database): PurgeModel {
       orm.select({ id: children.id }).from(children).where(lte(children.deletedAt, cutoff)).then(extractIds),
 
     async retainDeliveries(childId) {
-      await orm.insert(retainedDeliveries).select(
-        orm
-          .select({
-            // A new id, because the session's id also appears in the family's exports.
-            id: sql<string>`gen_random_uuid()`.as("id"),
-            orgId: sessions.orgId,
-            therapistId: sessions.authorId,
-            startedAt: sessions.startedAt,
-            durationMin: sessions.durationMin,
-            locationType: sessions.locationType,
-          })
-          .from(sessions)
-          .where(and(eq(sessions.childId, childId), isNotNull(sessions.orgId), not(sessions.voided))),
-      );
+      // A new id, because the session's id also appears in the family's exports.
+      await orm.execute(sql`
+        insert into retained_deliveries (id, org_id, therapist_id, started_at, duration_min, location_type)
+        select gen_random_uuid(), org_id, author_id, started_at, duration_min, location_type from sessions
+        where child_id = ${childId} and org_id is not null and not voided`);
     },
 
     async deleteChild(childId) {
