@@ -77,7 +77,7 @@ export default defineConfig(
       NO_TOOLING,
       NO_MOBILE,
       NO_BACKEND,
-      { regex: "^(?!\\.|zod$|luxon$)", message: "core imports only zod and luxon." },
+      { regex: "^(?!\\.|zod$|luxon$|es-toolkit$)", message: "core imports only zod, luxon and es-toolkit." },
     ],
   ),
   restrictImports(["backend/*.ts", "backend/src/**"], BACKEND),
