@@ -133,7 +133,13 @@ export function assignTherapist(
 
     const membership = await buildAssignedMembership(transaction, assignment, link, caller.userId);
     await store.memberships.saveMembership(membership);
-    await store.assignments.saveAssignment({ ...assignment, active: true, createdAt: clock.now() });
+    await store.assignments.saveAssignment({
+      ...assignment,
+      active: true,
+      createdAt: clock.now(),
+      revokedAt: null,
+      revokedBy: null,
+    });
     await recordAccessChange(transaction, {
       type: "therapist-assigned",
       childId,

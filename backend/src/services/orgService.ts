@@ -45,6 +45,7 @@ export async function createOrg(
     createdBy: userId,
     createdAt,
     closedAt: null,
+    closedBy: null,
   };
 
   const isInserted = await runInTransaction(context, async (transaction) => {

@@ -16,6 +16,9 @@ export const accessEventTypeSchema = z.enum([
   "therapist-assigned",
   "therapist-unassigned",
   "reassignment-allowed",
+  "member-suspended",
+  "member-resumed",
+  "member-confirmed",
 ]);
 export type AccessEventType = z.infer<typeof accessEventTypeSchema>;
 

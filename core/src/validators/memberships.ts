@@ -1,13 +1,20 @@
 import { z } from "zod";
 import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
-import { areaScopeField, idField } from "./fields";
+import { areaScopeField, idField, instantSchema } from "./fields";
 
 export const roleSchema = z.enum(["owner", "parent", "caregiver", "therapist"], "Choose a role.");
 export type Role = z.infer<typeof roleSchema>;
 
 export const accessSchema = z.enum(["full", "contributor", "viewer"], "Choose what this person can do.");
 export type Access = z.infer<typeof accessSchema>;
+
+/**
+ * Only `active` gives access. `held` awaits the owner's confirmation after a backup was restored, and `suspended`
+ * lasts while the deletion of the member's account can be cancelled.
+ */
+export const memberStatusSchema = z.enum(["active", "removed", "held", "suspended"]);
+export type MemberStatus = z.infer<typeof memberStatusSchema>;
 
 export const membershipSchema = z.object({
   id: idField,
@@ -16,13 +23,20 @@ export const membershipSchema = z.object({
   role: roleSchema,
   access: accessSchema,
   areaScope: z.array(z.string()),
-  status: z.enum(["active", "removed"]),
+  status: memberStatusSchema,
   addedBy: idField.nullable(),
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
 export const orgReferenceSchema = z.object({ id: idField, name: z.string() });
 export type OrgReference = z.infer<typeof orgReferenceSchema>;
+
+export const assignmentPeriodSchema = z.object({
+  orgId: idField,
+  from: instantSchema,
+  to: instantSchema.nullable().describe("Null while the assignment lasts."),
+});
+export type AssignmentPeriod = z.infer<typeof assignmentPeriodSchema>;
 
 export const memberSchema = membershipSchema.extend({
   displayName: z.string(),

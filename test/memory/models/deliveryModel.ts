@@ -14,7 +14,12 @@ export function createDeliveryModel({ tables }: MemoryDatabase): DeliveryModel {
   function listInRange({ orgId, therapistId, from, to }: DeliveryRange) {
     return [
       ...tables.sessions.map((row) => ({ ...row, therapistId: row.authorId })),
-      ...tables.retainedDeliveries.map((row) => ({ ...row, childId: null, voided: false })),
+      ...tables.retainedDeliveries.map((row) => ({
+        therapistId: null,
+        ...row,
+        childId: null,
+        voided: false,
+      })),
     ]
       .filter((row) => row.orgId === orgId && row.startedAt >= from && row.startedAt < to)
       .filter((row) => therapistId === null || row.therapistId === therapistId);

@@ -1,4 +1,4 @@
-import { accessSchema, roleSchema } from "@inchstones/core";
+import { accessSchema, memberStatusSchema, roleSchema } from "@inchstones/core";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -17,7 +17,7 @@ import { INSTANT } from "./columns";
 
 export const memberRole = pgEnum("member_role", roleSchema.enum);
 export const memberAccess = pgEnum("member_access", accessSchema.enum);
-export const memberStatus = pgEnum("member_status", ["active", "removed"]);
+export const memberStatus = pgEnum("member_status", memberStatusSchema.enum);
 export const membershipSource = pgEnum("membership_source", ["direct", "org"]);
 
 /** One row per child and user. A member who returns reuses their row. */

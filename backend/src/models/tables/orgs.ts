@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { boolean, index, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import { users } from "./accounts";
 import { children } from "./children";
@@ -11,6 +12,7 @@ export const orgs = pgTable("orgs", {
   createdBy: uuid().references(() => users.id, { onDelete: "set null" }),
   createdAt: timestamp(INSTANT).notNull(),
   closedAt: timestamp(INSTANT),
+  closedBy: uuid().references(() => users.id, { onDelete: "set null" }),
   ciphertext: bytea().notNull(),
 });
 export interface OrgContent {
@@ -58,24 +60,74 @@ export const orgChildLinks = pgTable(
 );
 export type OrgChildLinkRecord = typeof orgChildLinks.$inferSelect;
 
-export const assignments = pgTable(
-  "assignments",
+/**
+ * A name as the organisation knew it when its link was revoked. The child's and the owner's are separate rows, so
+ * that the purge of either deletes their name.
+ */
+export const nameSnapshots = pgTable(
+  "name_snapshots",
   {
+    id: uuid().primaryKey(),
     orgId: uuid()
       .notNull()
       .references(() => orgs.id, { onDelete: "cascade" }),
-    therapistId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
     childId: uuid()
       .notNull()
       .references(() => children.id, { onDelete: "cascade" }),
+    /** Null in the row that holds the child's name. */
+    ownerId: uuid().references(() => users.id, { onDelete: "cascade" }),
+    ciphertext: bytea().notNull(),
+  },
+  (table) => [index().on(table.childId, table.orgId), index().on(table.ownerId)],
+);
+export type NameSnapshotRecord = DecryptedRow<typeof nameSnapshots, { name: string }>;
+
+const assignmentKeyColumns = {
+  orgId: uuid()
+    .notNull()
+    .references(() => orgs.id, { onDelete: "cascade" }),
+  therapistId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" }),
+  childId: uuid()
+    .notNull()
+    .references(() => children.id, { onDelete: "cascade" }),
+};
+
+/** One row per organisation, therapist and child. A reassignment reuses the row and resets `createdAt`. */
+export const assignments = pgTable(
+  "assignments",
+  {
+    ...assignmentKeyColumns,
     active: boolean().notNull(),
     createdAt: timestamp(INSTANT).notNull(),
+    /** Set in bulk, which ends the access. The row stays `active` until its circle has been updated. */
+    revokedAt: timestamp(INSTANT),
+    revokedBy: uuid().references(() => users.id, { onDelete: "set null" }),
   },
   (table) => [
     primaryKey({ columns: [table.orgId, table.therapistId, table.childId] }),
     index().on(table.childId, table.therapistId),
+    index("assignments_pending_revocation")
+      .on(table.childId)
+      .where(sql`active and revoked_at is not null`),
   ],
 );
 export type AssignmentRecord = typeof assignments.$inferSelect;
+
+/** The periods of the assignments that have ended, by which a late session is credited. */
+export const pastAssignments = pgTable(
+  "past_assignments",
+  {
+    ...assignmentKeyColumns,
+    startedAt: timestamp(INSTANT).notNull(),
+    endedAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: "past_assignments_pk",
+      columns: [table.childId, table.therapistId, table.startedAt, table.orgId],
+    }),
+  ],
+);
+export type PastAssignmentRecord = typeof pastAssignments.$inferSelect;

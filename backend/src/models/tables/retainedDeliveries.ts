@@ -13,10 +13,12 @@ export const retainedDeliveries = pgTable(
       .notNull()
       .references(() => orgs.id, { onDelete: "cascade" }),
     therapistId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** Tells purged therapists apart, and identifies nobody. */
+    therapistKey: uuid(),
     startedAt: timestamp(INSTANT).notNull(),
     durationMin: smallint().notNull(),
     locationType: locationType().notNull(),
   },
   (table) => [index().on(table.orgId, table.startedAt, table.id)],
 );
-export type RetainedDeliveryRecord = typeof retainedDeliveries.$inferSelect;
+export type RetainedDeliveryRecord = typeof retainedDeliveries.$inferInsert;

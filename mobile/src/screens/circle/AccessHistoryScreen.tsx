@@ -28,6 +28,9 @@ const EVENT_STYLES: Record<AccessEventType, { icon: IconName; tone: ToneName }> 
   "therapist-assigned": { icon: "person-add-outline", tone: "teal" },
   "therapist-unassigned": { icon: "person-remove-outline", tone: "orange" },
   "reassignment-allowed": { icon: "lock-open-outline", tone: "blue" },
+  "member-suspended": { icon: "exit-outline", tone: "orange" },
+  "member-resumed": { icon: "person-add-outline", tone: "success" },
+  "member-confirmed": { icon: "lock-open-outline", tone: "success" },
 };
 
 const RESERVED_HEIGHT = 220;

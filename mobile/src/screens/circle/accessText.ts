@@ -41,6 +41,9 @@ export function describeAccessEvent(event: AccessEvent, readerId: string): strin
     "therapist-assigned": `${actor} assigned ${subject} through ${org}`,
     "therapist-unassigned": `${actor} ended the assignment of ${subject} through ${org}`,
     "reassignment-allowed": `${actor} allowed ${subject} to be assigned again`,
+    "member-suspended": `${actor} left the circle by asking to delete their account`,
+    "member-resumed": `${actor} kept their account and came back to the circle`,
+    "member-confirmed": `${actor} confirmed that ${subject} is still in the circle`,
   };
   return sentences[event.type];
 }
