@@ -64,6 +64,12 @@ describe("the resolved iOS configuration", () => {
     expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
   });
 
+  test("adopts the scene life cycle, without which a build from Xcode 27 crashes at launch", () => {
+    expect(
+      infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+    ).toMatchObject([{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }]);
+  });
+
   test("has no entitlements", () => {
     expect(entitlements).toEqual({});
   });
