@@ -5,3 +5,19 @@ export const BROWSER_PROJECT_DIRECTORY = join(__dirname, "browser");
 
 /** Keeps the Expo CLI from contacting Expo's servers or starting desktop tools. */
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
+
+export interface ExpoTarget {
+  startArguments: string[];
+  environment: Record<string, string>;
+}
+
+export const BROWSER_TARGET: ExpoTarget = {
+  startArguments: [BROWSER_PROJECT_DIRECTORY, "--web", "--localhost"],
+  environment: EXPO_ENVIRONMENT,
+};
+
+export const PHONE_TARGET: ExpoTarget = {
+  startArguments: [join(__dirname, "phone"), "--go"],
+  // Expo Go on an iPhone opens a project only from a signed-in CLI, and EXPO_OFFLINE hides the sign-in.
+  environment: { ...EXPO_ENVIRONMENT, EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? "0" },
+};

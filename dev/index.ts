@@ -8,7 +8,7 @@ import { parseSettings, type Settings } from "../backend/src/config/settings";
 import { createSmtpMailer } from "../backend/src/mail/smtpMailer";
 import { systemClock } from "../backend/src/ports/clock";
 import { startServer, type ServerOptions } from "../backend/src/server";
-import { BROWSER_PROJECT_DIRECTORY, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "./expo";
+import { BROWSER_TARGET, EXPO_CLI_PATH, PHONE_TARGET, type ExpoTarget } from "./expo";
 import { loadDevKeys } from "./keys";
 import { startMailbox } from "./mailbox";
 import { createDatabaseIfMissing, getDevDatabaseUrl } from "./postgres";
@@ -35,12 +35,12 @@ function buildSettings(smtpUrl: string, networkAddress: string | undefined): Set
 }
 
 /** Runs the Expo dev server until it exits or this process is told to stop. Resolves to its exit code. */
-async function runExpo(expoArguments: string[], apiUrl: string): Promise<number> {
+async function runExpo({ startArguments, environment }: ExpoTarget, apiUrl: string): Promise<number> {
   const expo = spawn(
     process.execPath,
-    [EXPO_CLI_PATH, "start", ...expoArguments, "--port", String(APP_PORT)],
+    [EXPO_CLI_PATH, "start", ...startArguments, "--port", String(APP_PORT)],
     {
-      env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl },
+      env: { ...process.env, ...environment, EXPO_PUBLIC_API_URL: apiUrl },
       stdio: ["ignore", "pipe", "inherit"],
     },
   );
@@ -75,7 +75,7 @@ async function main(): Promise<void> {
     browserOrigin: networkAddress ? undefined : BROWSER_APP_URL,
   });
   console.log(`
-App      ${networkAddress ? `exp://${networkAddress}:${APP_PORT} (open it in Expo Go)` : BROWSER_APP_URL}
+App      ${networkAddress ? `exp://${networkAddress}:${APP_PORT} (open it in Expo Go; an iPhone needs "npx expo login" first)` : BROWSER_APP_URL}
 API      ${settings.PUBLIC_URL}
 Mailbox  ${mailbox.webUrl} (codes are also printed here)
 
@@ -84,10 +84,7 @@ ${describeSampleLogins()}
 Press Ctrl-C to stop.
 `);
 
-  const expoArguments = networkAddress
-    ? [join(__dirname, "phone"), "--go"]
-    : [BROWSER_PROJECT_DIRECTORY, "--web", "--localhost"];
-  const exitCode = await runExpo(expoArguments, settings.PUBLIC_URL);
+  const exitCode = await runExpo(networkAddress ? PHONE_TARGET : BROWSER_TARGET, settings.PUBLIC_URL);
   await server.stop();
   await mailbox.stop();
   process.exit(exitCode);
