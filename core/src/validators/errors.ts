@@ -12,6 +12,7 @@ export const ERROR_STATUSES = {
   "https-required": 403,
   "email-unconfirmed": 403,
   "deletion-pending": 403,
+  "circle-held": 403,
   "invite-wrong-address": 403,
   "not-found": 404,
   conflict: 409,
