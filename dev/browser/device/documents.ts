@@ -1,3 +1,5 @@
+import axios from "axios";
+import { runWithStallTimeout } from "../../../mobile/src/device/stallTimeout";
 import type { DocumentOutput } from "../../../mobile/src/device/types/documents";
 
 function downloadBlob(fileName: string, blob: Blob): void {
@@ -20,8 +22,9 @@ export const documents: DocumentOutput = {
     downloadBlob(fileName, new Blob([text], { type: mimeType })),
 
   async shareDownload({ fileName }, url, headers) {
-    const response = await fetch(url, { headers });
-    if (!response.ok) throw new Error(`Download failed with status ${response.status}`);
-    downloadBlob(fileName, await response.blob());
+    const response = await runWithStallTimeout(({ signal, onProgress }) =>
+      axios.get<Blob>(url, { headers, signal, responseType: "blob", onDownloadProgress: onProgress }),
+    );
+    downloadBlob(fileName, response.data);
   },
 };

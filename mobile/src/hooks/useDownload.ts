@@ -4,6 +4,7 @@ import type { ApiInput } from "../api/client";
 import { RequestError } from "../api/requestError";
 import { useAccount, useCredentials } from "../auth/AccountProvider";
 import { useDevice } from "../device/DeviceContext";
+import { StalledTransferError } from "../device/stallTimeout";
 
 export type DownloadName = {
   [Name in EndpointName]: Endpoints[Name] extends { download: string } ? Name : never;
@@ -32,7 +33,9 @@ export function useDownload(): ShareDownload {
       await documents.shareDownload({ fileName, mimeType: endpoint.download }, url, {
         Authorization: `Bearer ${token}`,
       });
-    } catch {
+    } catch (error) {
+      if (error instanceof StalledTransferError)
+        throw new RequestError("timeout", "The download stopped. Check your connection, then try again.");
       throw new RequestError(
         "network",
         "The file could not be saved. Check your connection and free space, then try again.",

@@ -3,15 +3,18 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
+import { runWithStallTimeout } from "../stallTimeout";
 import type { DocumentOutput, SharedFile } from "../types/documents";
 
 /** In points. iOS takes its page margins from this option, and Android from the HTML's `@page` rule. */
 const IOS_PAGE_MARGINS = { top: 45, right: 45, bottom: 45, left: 45 };
 /** iOS rejects with this code when the user closes the print dialog. */
 const PRINT_CANCELLED_CODE = "ERR_PRINT_INCOMPLETE";
-/** On Android, `shareAsync` resolves when the chooser returns, which can be before the receiving app reads the file. */
-const ANDROID_DELETE_DELAY_MS = 5 * MINUTE_MS;
+/**
+ * `shareAsync` can resolve before the file is read: on Android when the chooser returns, and on iOS when an
+ * activity is cancelled and the sheet stays open.
+ */
+const DELETE_DELAY_MS = 5 * MINUTE_MS;
 
 async function printHtml(html: string): Promise<void> {
   try {
@@ -45,14 +48,15 @@ export function createDocumentOutput(): DocumentOutput {
       deleteDirectory(directory);
       throw error;
     }
-    if (Platform.OS === "android") setTimeout(() => deleteDirectory(directory), ANDROID_DELETE_DELAY_MS);
-    else deleteDirectory(directory);
+    setTimeout(() => deleteDirectory(directory), DELETE_DELAY_MS);
   }
 
   return {
     printHtml,
     shareText: (file, text) => shareFile(file, (target) => target.write(text)),
     shareDownload: (file, url, headers) =>
-      shareFile(file, (target) => File.downloadFileAsync(url, target, { headers })),
+      shareFile(file, (target) =>
+        runWithStallTimeout((options) => File.downloadFileAsync(url, target, { ...options, headers })),
+      ),
   };
 }

@@ -1,5 +1,4 @@
 export interface SharedFile {
-  /** Must hold nothing about a child. */
   fileName: string;
   mimeType: "text/plain" | "text/csv" | "application/json";
 }
@@ -7,6 +6,6 @@ export interface SharedFile {
 export interface DocumentOutput {
   printHtml(html: string): Promise<void>;
   shareText(file: SharedFile, text: string): Promise<void>;
-  /** Streams `url` to a file and shares it. Rejects unless the response status is 2xx. */
+  /** Streams `url` to a file and shares it. Rejects if it stalls, or unless the response status is 2xx. */
   shareDownload(file: SharedFile, url: string, headers: Record<string, string>): Promise<void>;
 }
