@@ -70,12 +70,14 @@ function useScrollProps({ onRefresh, addAction }: PageProps): ScrollViewProps {
 /** A scrolling screen with a large title. */
 export function Page(props: PageProps & { scrollRef?: Ref<ScrollView> }): ReactNode {
   return (
-    <PageFrame {...props}>
-      <FormScrollView ref={props.scrollRef} {...useScrollProps(props)}>
-        <PageTitle {...props} />
-        {props.children}
-      </FormScrollView>
-    </PageFrame>
+    <FormScrollView
+      ref={props.scrollRef}
+      {...useScrollProps(props)}
+      renderFrame={(scrollView) => <PageFrame {...props}>{scrollView}</PageFrame>}
+    >
+      <PageTitle {...props} />
+      {props.children}
+    </FormScrollView>
   );
 }
 

@@ -22,7 +22,12 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   defaultValues: NoInfer<DefaultValues<Input>>,
   onSubmit: (values: Output) => Promise<unknown>,
 ): SchemaForm<Input, Output> {
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    // Only text inputs can take focus, which would scroll away from an earlier error in another kind of field.
+    shouldFocusError: false,
+  });
   // A second tap can arrive before the render that disables the button.
   const isRunning = useRef(false);
 

@@ -1,23 +1,37 @@
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { ActionButton, type ActionButtonProps } from "../ActionButton";
 import { AppText } from "../AppText";
+import { useScrollToFirstError } from "../FormScrollView";
 import { Column } from "../Layout";
 import { ErrorNotice } from "../Notice";
 
 export interface Submission {
   submit(): void;
   isSubmitting: boolean;
-  /** Mentioned beside the button, because the field itself may be scrolled out of view. */
+  /** Mentioned beside the button, because only the first such field is scrolled into view. */
   hasFieldErrors?: boolean;
   /** A failure that belongs to no single field. */
   errorMessage: string | undefined;
 }
 
-/** A form's main button, with the reason for a failed save above it. */
+/** A form's main button, with the reason for a failed save above it. Each attempt scrolls to the first error. */
 export function SubmitButton({
   submission,
   ...props
 }: Omit<ActionButtonProps, "onPress"> & { submission: Submission }): ReactNode {
+  const { isSubmitting } = submission;
+  const scrollToFirstError = useScrollToFirstError();
+  // A form that validates synchronously fails without ever setting `isSubmitting`.
+  const [pressCount, setPressCount] = useState(0);
+  useEffect(() => {
+    if (!isSubmitting) void scrollToFirstError?.();
+  }, [isSubmitting, pressCount, scrollToFirstError]);
+
+  function submitForm(): void {
+    setPressCount(pressCount + 1);
+    submission.submit();
+  }
+
   return (
     <Column gap="sm">
       <ErrorNotice message={submission.errorMessage} />
@@ -26,7 +40,7 @@ export function SubmitButton({
           Please check the marked fields.
         </AppText>
       )}
-      <ActionButton {...props} isBusy={submission.isSubmitting} onPress={submission.submit} />
+      <ActionButton {...props} isBusy={isSubmitting} onPress={submitForm} />
     </Column>
   );
 }
