@@ -1,4 +1,5 @@
 import type { childEndpoints } from "@inchstones/core";
+import * as childDeletionService from "../services/childDeletionService";
 import * as childService from "../services/childService";
 import type { Controller } from "./types";
 
@@ -19,5 +20,13 @@ export const childController: Controller<typeof childEndpoints> = {
     child: await childService.updateChild(context, caller, params.id, body),
   }),
 
-  deleteChild: (context, { caller, params }) => childService.deleteChild(context, caller, params.id),
+  deleteChild: (context, { caller, params }) => childDeletionService.deleteChild(context, caller, params.id),
+
+  restoreChild: async (context, { caller, params }) => ({
+    child: await childDeletionService.restoreChild(context, caller, params.id),
+  }),
+
+  listDeletedChildren: async (context, { caller }) => ({
+    children: await childDeletionService.listDeletedChildren(context, caller),
+  }),
 };

@@ -1,14 +1,19 @@
-import { eq, inArray } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
 import { children, type ChildRecord } from "./tables/children";
+import { memberships } from "./tables/memberships";
 
 export interface ChildModel {
   listChildren(ids: string[]): Promise<ChildRecord[]>;
   /** Includes deleted children. */
   listOwnedChildren(ownerId: string): Promise<ChildRecord[]>;
+  /** The deleted children in which the user has an active membership, most recently deleted first. */
+  listDeletedChildren(userId: string): Promise<ChildRecord[]>;
   /** Reads the child and holds a row lock until the transaction ends. */
   lockChild(id: string): Promise<ChildRecord | undefined>;
+  /** Like `lockChild`, but finds and locks nothing unless `ownerId` owns the child. */
+  lockOwnedChild(id: string, ownerId: string): Promise<ChildRecord | undefined>;
   /** Resolves to false, and changes nothing, if a child with that id exists. */
   insertChild(child: ChildRecord): Promise<boolean>;
   /** Inserts or replaces the child. */
@@ -21,7 +26,19 @@ export function createChildModel(database: Database): ChildModel {
     listChildren: (ids) => table.listRecords(inArray(children.id, ids)),
     listOwnedChildren: (ownerId) => table.listRecords(eq(children.ownerId, ownerId)),
     lockChild: (id) => table.lockRecord(eq(children.id, id)),
+    lockOwnedChild: (id, ownerId) =>
+      table.lockRecord(and(eq(children.id, id), eq(children.ownerId, ownerId))),
     insertChild: table.insertRecord,
     saveChild: table.saveRecord,
+
+    listDeletedChildren(userId) {
+      const memberChildIds = database.orm
+        .select({ id: memberships.childId })
+        .from(memberships)
+        .where(and(eq(memberships.userId, userId), eq(memberships.status, "active")));
+      return table.listRecords(and(inArray(children.id, memberChildIds), isNotNull(children.deletedAt)), {
+        orderBy: [desc(children.deletedAt)],
+      });
+    },
   };
 }

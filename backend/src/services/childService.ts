@@ -121,7 +121,13 @@ export async function createChild(
   });
   // The first request may have committed after `caller` was loaded.
   if (!isInserted) return updateChild(context, await reloadCaller(context, caller), id, fields);
-  return loadChild(context, { ...membership, childTimeZone: child.timeZone, assignedOrgIds: [] });
+  const callerMembership = {
+    ...membership,
+    childTimeZone: child.timeZone,
+    assignedOrgIds: [],
+    assignmentPeriods: [],
+  };
+  return loadChild(context, callerMembership);
 }
 
 export async function updateChild(
@@ -136,11 +142,4 @@ export async function updateChild(
     await store.children.saveChild(updatedChild);
   });
   return getChild(context, caller, childId);
-}
-
-export function deleteChild(context: ServiceContext, caller: Caller, childId: string): Promise<void> {
-  return runWithCircleLock(context, caller, childId, "manageCircle", async ({ store, clock }, { child }) => {
-    await store.children.saveChild({ ...child, deletedAt: clock.now() });
-    await store.clusterEvents.publishEvent({ type: "access.changed", childId });
-  });
 }

@@ -30,6 +30,17 @@ export const childSchema = z.object({
 });
 export type Child = z.infer<typeof childSchema>;
 
+const deletedChildSchema = z.object({
+  id: idField,
+  firstName: z.string().nullable().describe("Null unless the caller is the owner."),
+  ownerName: z.string(),
+  cause: z.enum(["child", "account"]).describe("Whether the owner deleted the child or their own account."),
+  deletedAt: instantSchema,
+  purgeAt: instantSchema,
+  canRestore: z.boolean(),
+});
+export type DeletedChild = z.infer<typeof deletedChildSchema>;
+
 const childFieldsSchema = z.object({
   firstName: createNameField("First name"),
   timeZone: timeZoneField,
@@ -79,6 +90,19 @@ export const childEndpoints = {
   deleteChild: {
     method: "DELETE",
     path: "/children/:id",
-    summary: "Hides a child from everyone at once; the record is purged 14 days later. Owner only.",
+    summary:
+      "Hides a child from everyone at once, and tells the members; the record is purged 14 days later. Owner only.",
+  },
+  restoreChild: {
+    method: "POST",
+    path: "/children/:id/restore",
+    summary: "Brings back a child that was deleted less than 14 days ago, with its circle. Owner only.",
+    response: childResponseSchema,
+  },
+  listDeletedChildren: {
+    method: "GET",
+    path: "/deleted-children",
+    summary: "Lists the children in the caller's circles that were deleted less than 14 days ago.",
+    response: z.object({ children: z.array(deletedChildSchema) }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,4 +1,10 @@
+import type { AccessScenario } from "../accessScenario";
 import { MEMBERS, OWNER, SIGNED_IN, targetChild, type AccessCase } from "./accessCase";
+
+async function targetDeletedChild({ users, child }: AccessScenario) {
+  await users.owner.delete(`/children/${child.id}`).expect(204);
+  return { params: { id: child.id } };
+}
 
 export const CHILD_CASES: AccessCase[] = [
   { endpoint: "listChildren", allowed: SIGNED_IN },
@@ -18,6 +24,20 @@ export const CHILD_CASES: AccessCase[] = [
     altersScenario: true,
     buildCall: targetChild(),
   },
+  {
+    endpoint: "restoreChild",
+    allowed: OWNER,
+    changes: "children",
+    buildCall: targetDeletedChild,
+  },
+  {
+    endpoint: "deleteChild",
+    variant: "repeated",
+    allowed: OWNER,
+    altersScenario: true,
+    buildCall: targetDeletedChild,
+  },
+  { endpoint: "listDeletedChildren", allowed: SIGNED_IN },
   { endpoint: "exportJson", allowed: MEMBERS, changes: "accessEvents", buildCall: targetChild() },
   { endpoint: "exportCsv", allowed: MEMBERS, changes: "accessEvents", buildCall: targetChild() },
 ];
