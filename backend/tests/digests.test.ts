@@ -1,4 +1,4 @@
-import { addMember, createFamily } from "../../test/support/api";
+import { addMember, createChild, createFamily } from "../../test/support/api";
 import { createPost } from "../../test/support/posts";
 import { createEmailPushSender } from "../emailPushSender";
 import { sendDueDigests } from "../src/services/digestService";
@@ -29,8 +29,8 @@ describeWithEachStore("board digests", (server) => {
     const { owner, child } = await createFamily(server);
     const member = await addMember(server, owner, child.id);
     await saveDigest(member, overrides);
-    await createPost(owner, child.id, "Robin said cat");
-    return { owner, child, member };
+    const post = await createPost(owner, child.id, "Robin said cat");
+    return { owner, child, member, post };
   }
 
   /** Runs the job at `time` and returns what that run sent to `user`. */
@@ -52,6 +52,48 @@ describeWithEachStore("board digests", (server) => {
         body: "There are 2 new posts on your boards. Open Inchstones to catch up.",
       },
     ]);
+  });
+
+  test("a deleted post is not counted", async () => {
+    const { owner, member, post } = await createSubscriber();
+    await owner.delete(`/posts/${post.id}`).expect(204);
+    expect(await runJobAt(`${MONDAY}T18:00Z`, member)).toEqual([]);
+  });
+
+  describe("a seen mark", () => {
+    function markSeen(user, childId: string, through?: string) {
+      return user.post(`/children/${childId}/seen`, through && { through }).expect(204);
+    }
+
+    test("covers everything by default, and never moves back", async () => {
+      const { child, member } = await createSubscriber();
+      await markSeen(member, child.id);
+      await markSeen(member, child.id, `${MONDAY}T08:00:00Z`);
+      expect(await runJobAt(`${MONDAY}T18:00Z`, member)).toEqual([]);
+    });
+
+    test("leaves the posts after `through` new", async () => {
+      const { owner, child, member, post } = await createSubscriber();
+      server.clock.setTime(`${MONDAY}T10:00Z`);
+      await createPost(owner, child.id);
+      await markSeen(member, child.id, post.createdAt);
+      expect((await runJobAt(`${MONDAY}T18:00Z`, member))[0]?.body).toContain("1 new post");
+    });
+
+    test("cannot cover future posts", async () => {
+      const { owner, child, member } = await createSubscriber();
+      await markSeen(member, child.id, `${WEDNESDAY}T00:00:00Z`);
+      server.clock.setTime(`${MONDAY}T10:00Z`);
+      await createPost(owner, child.id);
+      expect((await runJobAt(`${MONDAY}T18:00Z`, member))[0]?.body).toContain("1 new post");
+    });
+
+    test("applies to one member and one child", async () => {
+      const { owner, child, member } = await createSubscriber();
+      await markSeen(owner, child.id);
+      await markSeen(member, (await createChild(member)).id);
+      expect(await runJobAt(`${MONDAY}T18:00Z`, member)).toHaveLength(1);
+    });
   });
 
   test("it is sent at the chosen time in the reminder's zone", async () => {

@@ -1,3 +1,4 @@
+import { DAY_MS, LIMITS } from "@inchstones/core";
 import { createChild, signUp } from "../../test/support/api";
 import { describeWithEachStore } from "./support/servers";
 
@@ -91,5 +92,36 @@ describeWithEachStore("reminders", (server) => {
 
   test("a device id with a NUL character is refused", async () => {
     await (await signUp(server)).post("/devices", { deviceId: "a\u0000", platform: "ios" }).expect(400);
+  });
+
+  test("a device past the limit replaces the one that was registered longest ago", async () => {
+    const user = await signUp(server);
+    const deviceIds = Array.from({ length: LIMITS.devicesPerAccount }, (_, index) => `phone-${index}`);
+    for (const deviceId of [...deviceIds, "phone-0", "new-phone"]) {
+      server.clock.advanceTime(1000);
+      await user.post("/devices", { deviceId, platform: "ios" }).expect(204);
+    }
+    const storedIds = await server.context.store.reminders.listPushDeviceIds(user.id);
+    expect(storedIds.reverse()).toEqual([...deviceIds.slice(2), "phone-0", "new-phone"]);
+  });
+
+  describe("the later choice wins", () => {
+    async function saveTime(user, time: string, offsetMs: number) {
+      const updatedAt = new Date(server.clock.now().getTime() + offsetMs).toISOString();
+      const reminders = [{ ...SESSION_REMINDER, time, updatedAt }];
+      return (await user.put("/reminders", { reminders }).expect(200)).body.reminders[0].time;
+    }
+
+    test("over an earlier one that arrives late", async () => {
+      const user = await signUp(server);
+      await saveTime(user, "08:00", 0);
+      expect(await saveTime(user, "09:00", -DAY_MS)).toBe("08:00");
+    });
+
+    test("over one from a fast clock", async () => {
+      const user = await signUp(server);
+      await saveTime(user, "08:00", DAY_MS);
+      expect(await saveTime(user, "09:00", 0)).toBe("09:00");
+    });
   });
 });

@@ -29,6 +29,8 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
     body: "Hello",
     pinned: false,
     createdAt: "2030-01-07T09:00:00.000Z",
+    editedAt: null,
+    deletedAt: null,
     ...overrides,
   };
 }

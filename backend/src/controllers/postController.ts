@@ -1,5 +1,7 @@
 import type { postEndpoints } from "@inchstones/core";
+import * as postChangeService from "../services/postChangeService";
 import * as postService from "../services/postService";
+import { markSeen } from "../services/seenService";
 import type { Controller } from "./types";
 
 export const postController: Controller<typeof postEndpoints> = {
@@ -10,6 +12,10 @@ export const postController: Controller<typeof postEndpoints> = {
   }),
 
   updatePost: async (context, { caller, params, body }) => ({
-    post: await postService.setPostPinned(context, caller, params.id, body.pinned),
+    post: await postChangeService.updatePost(context, caller, params.id, body),
   }),
+
+  deletePost: (context, { caller, params }) => postChangeService.deletePost(context, caller, params.id),
+
+  markSeen: (context, { caller, params, body }) => markSeen(context, caller, params.id, body.through),
 };

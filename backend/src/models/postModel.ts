@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, lt, max } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNull, lt, max } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
 import { posts, type PostRecord } from "./tables/posts";
@@ -10,6 +10,7 @@ export interface PostFilter {
 }
 
 export interface PostModel {
+  /** Also finds a tombstone, which the lists leave out. */
   findPost(id: string): Promise<PostRecord | undefined>;
   listPostsByIds(ids: string[]): Promise<PostRecord[]>;
   listPostsByAuthor(authorId: string): Promise<PostRecord[]>;
@@ -17,6 +18,7 @@ export interface PostModel {
   listPosts(childId: string, filter: PostFilter): Promise<PostRecord[]>;
   /** Oldest first. Pass 0 as `sequenceNumber` to start at the first post. */
   listPostsAfter(childId: string, sequenceNumber: number, limit: number): Promise<PostRecord[]>;
+  countPinnedPosts(childId: string): Promise<number>;
   /** Returns 0 for an empty board. */
   getLastSequenceNumber(childId: string): Promise<number>;
   /** Resolves to false, and changes nothing, if a post with that id exists. */
@@ -29,15 +31,17 @@ export interface PostModel {
 export function createPostModel(database: Database): PostModel {
   const { orm } = database;
   const table = createEncryptedTable<PostRecord>(database, posts);
+  const isNotDeleted = isNull(posts.deletedAt);
   return {
     findPost: (id) => table.findRecord(eq(posts.id, id)),
-    listPostsByIds: (ids) => table.listRecords(inArray(posts.id, ids)),
+    listPostsByIds: (ids) => table.listRecords(and(inArray(posts.id, ids), isNotDeleted)),
     listPostsByAuthor: (authorId) => table.listRecords(eq(posts.authorId, authorId)),
 
     listPosts: (childId, { beforeSequenceNumber, pinned, limit }) =>
       table.listRecords(
         and(
           eq(posts.childId, childId),
+          isNotDeleted,
           beforeSequenceNumber === undefined ? undefined : lt(posts.sequenceNumber, beforeSequenceNumber),
           pinned === undefined ? undefined : eq(posts.pinned, pinned),
         ),
@@ -45,10 +49,16 @@ export function createPostModel(database: Database): PostModel {
       ),
 
     listPostsAfter: (childId, sequenceNumber, limit) =>
-      table.listRecords(and(eq(posts.childId, childId), gt(posts.sequenceNumber, sequenceNumber)), {
-        orderBy: [posts.sequenceNumber],
-        limit,
-      }),
+      table.listRecords(
+        and(eq(posts.childId, childId), isNotDeleted, gt(posts.sequenceNumber, sequenceNumber)),
+        {
+          orderBy: [posts.sequenceNumber],
+          limit,
+        },
+      ),
+
+    countPinnedPosts: async (childId) =>
+      orm.$count(posts, and(eq(posts.childId, childId), eq(posts.pinned, true))),
 
     async getLastSequenceNumber(childId) {
       const [row] = await orm

@@ -1,17 +1,19 @@
-import { eq } from "drizzle-orm";
+import { desc, eq, inArray, lt } from "drizzle-orm";
 import type { Database } from "./database";
 import {
   digestDeliveries,
   pushDevices,
   reminders,
+  seenMarks,
   type DigestDeliveryRecord,
   type PushDeviceRecord,
   type ReminderRecord,
+  type SeenMarkRecord,
 } from "./tables/reminders";
 
 export interface DueDigest extends Pick<ReminderRecord, "userId" | "weekdays" | "time" | "timeZone"> {
   dueAt: Date;
-  /** Posts by others in the user's current circles since `digestedUntil`; 0 while the account awaits deletion. */
+  /** Unseen posts by others in the user's circles since `digestedUntil`; 0 while the account awaits deletion. */
   newPostCount: number;
 }
 
@@ -27,6 +29,11 @@ export interface ReminderModel {
   saveReminder(reminder: ReminderRecord): Promise<void>;
   /** Inserts the device, or moves it to `device.userId`. */
   savePushDevice(device: PushDeviceRecord): Promise<void>;
+  /** Most recently registered first. */
+  listPushDeviceIds(userId: string): Promise<string[]>;
+  deletePushDevices(deviceIds: string[]): Promise<void>;
+  /** Stores `mark`, unless the stored one is later. */
+  advanceSeenMark(mark: SeenMarkRecord): Promise<void>;
   listDueDigests(now: Date): Promise<DueDigest[]>;
   /** Updates each digest that is still scheduled for its `dueAt`, and returns how many were. */
   rescheduleDigests(changes: DigestReschedule[]): Promise<number>;
@@ -41,9 +48,10 @@ const DUE_DIGESTS_SQL = `
       from memberships m
       join users u on u.id = m.user_id and u.deletion_requested_at is null
       join children c on c.id = m.child_id and c.deleted_at is null
-      join posts p on p.child_id = m.child_id and p.author_id <> m.user_id
+      left join seen_marks s on s.user_id = m.user_id and s.child_id = m.child_id
+      join posts p on p.child_id = m.child_id and p.author_id <> m.user_id and p.deleted_at is null
       where m.user_id = r.user_id and m.status = 'active'
-        and p.created_at > r.digested_until and p.created_at <= $1) as "newPostCount"
+        and p.created_at > greatest(r.digested_until, s.seen_through) and p.created_at <= $1) as "newPostCount"
   from reminders r
   where r.next_digest_at <= $1`;
 
@@ -80,6 +88,30 @@ export function createReminderModel({ orm, client }: Database): ReminderModel {
         .insert(pushDevices)
         .values(device)
         .onConflictDoUpdate({ target: pushDevices.deviceId, set: device });
+    },
+
+    async listPushDeviceIds(userId) {
+      const rows = await orm
+        .select({ deviceId: pushDevices.deviceId })
+        .from(pushDevices)
+        .where(eq(pushDevices.userId, userId))
+        .orderBy(desc(pushDevices.registeredAt));
+      return rows.map((row) => row.deviceId);
+    },
+
+    async deletePushDevices(deviceIds) {
+      await orm.delete(pushDevices).where(inArray(pushDevices.deviceId, deviceIds));
+    },
+
+    async advanceSeenMark(mark) {
+      await orm
+        .insert(seenMarks)
+        .values(mark)
+        .onConflictDoUpdate({
+          target: [seenMarks.userId, seenMarks.childId],
+          set: { seenThrough: mark.seenThrough },
+          setWhere: lt(seenMarks.seenThrough, mark.seenThrough),
+        });
     },
 
     listDueDigests: async (now) => (await client.query<DueDigest>(DUE_DIGESTS_SQL, [now])).rows,

@@ -1,6 +1,8 @@
+import type { PostEvent } from "@inchstones/core";
+
 /** A message between servers. It holds ids only: NOTIFY payloads are small and not encrypted. */
 export type ClusterEvent =
-  | { type: "post.created" | "post.pinned" | "post.reply"; childId: string; postId: string }
+  | { type: PostEvent["type"]; childId: string; postId: string }
   | { type: "access.changed"; childId: string }
   | { type: "goal.moved"; childId: string; fromAreaKey: string; toAreaKey: string }
   | { type: "tokens.revoked"; userId: string };

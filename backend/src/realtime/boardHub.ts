@@ -1,4 +1,5 @@
-import { BOARD_SOCKET, type BoardEvent } from "@inchstones/core";
+import { isDeepStrictEqual } from "node:util";
+import { BOARD_SOCKET, isAreaInScope, type AccessGrant, type BoardEvent } from "@inchstones/core";
 import type { WebSocket } from "ws";
 import type { ClusterEvent } from "../ports/clusterEvents";
 import { findAuthorizedMembership } from "../services/authorization";
@@ -11,6 +12,8 @@ export interface BoardSubscription {
   childId: string;
   userId: string;
   tokenHash: Buffer;
+  /** The membership as it was last checked. */
+  grant: AccessGrant;
 }
 
 interface Subscriber extends BoardSubscription {
@@ -26,25 +29,48 @@ interface Channel {
 /** Routes cluster events to this server's sockets, with one channel per child. */
 export interface BoardHub {
   addSubscriber(subscriber: Subscriber): void;
+  countUserSockets(userId: string): number;
   handleEvent(event: ClusterEvent): void;
 }
 
 const { closeCodes } = BOARD_SOCKET;
 
-/** Checks each subscriber's token and membership as they are now, and closes the sockets that fail. */
-async function closeUnauthorizedSockets(context: ServiceContext, subscribers: Subscriber[]): Promise<void> {
-  const callers = await Promise.all(
-    subscribers.map(({ tokenHash, childId }) => findValidCaller(context, tokenHash, [childId])),
-  );
-  for (const [index, { socket, childId }] of subscribers.entries()) {
-    const caller = callers[index];
-    if (!caller) socket.close(closeCodes.unauthenticated);
-    else if (!findAuthorizedMembership(caller, childId, "read")) socket.close(closeCodes.forbidden);
+function isSameGrant(a: AccessGrant, b: AccessGrant): boolean {
+  return a.role === b.role && a.access === b.access && isDeepStrictEqual(a.areaScope, b.areaScope);
+}
+
+function sendEvent(subscribers: Subscriber[], event: BoardEvent): void {
+  const message = JSON.stringify(event);
+  for (const { socket } of subscribers) {
+    if (socket.readyState === socket.OPEN) sendSocketText(socket, message);
   }
 }
 
-function isOpen({ socket }: Subscriber): boolean {
-  return socket.readyState === socket.OPEN;
+/** Checks each token and membership as they are now. Closes the sockets that fail, and reports changed access. */
+async function checkAccess(context: ServiceContext, subscribers: Subscriber[]): Promise<void> {
+  const callers = await Promise.all(
+    subscribers.map(({ tokenHash, childId }) => findValidCaller(context, tokenHash, [childId])),
+  );
+  for (const [index, subscriber] of subscribers.entries()) {
+    const caller = callers[index];
+    const grant = caller && findAuthorizedMembership(caller, subscriber.childId, "read");
+    if (!grant) {
+      subscriber.socket.close(caller ? closeCodes.forbidden : closeCodes.unauthenticated);
+    } else if (!isSameGrant(grant, subscriber.grant)) {
+      subscriber.grant = grant;
+      sendEvent([subscriber], { type: "access.changed" });
+    }
+  }
+}
+
+function deliverGoalMove(
+  subscribers: Subscriber[],
+  { fromAreaKey, toAreaKey }: Extract<ClusterEvent, { type: "goal.moved" }>,
+): void {
+  const affectedSubscribers = subscribers.filter(
+    ({ grant }) => isAreaInScope(grant, fromAreaKey) !== isAreaInScope(grant, toAreaKey),
+  );
+  sendEvent(affectedSubscribers, { type: "access.changed" });
 }
 
 async function deliverPost(
@@ -53,16 +79,27 @@ async function deliverPost(
   { type, postId }: Extract<ClusterEvent, { postId: string }>,
 ): Promise<void> {
   const record = await context.store.posts.findPost(postId);
-  if (!record) return;
-  const event: BoardEvent = { type, post: await serializePost(context, record) };
-  const message = JSON.stringify(event);
+  // A post that has been deleted since is reported by its own, later event.
+  if (!record || (record.deletedAt && type !== "post.deleted")) return;
+  const post = await serializePost(context, record);
 
-  await closeUnauthorizedSockets(context, subscribers);
-  for (const { socket } of subscribers.filter(isOpen)) sendSocketText(socket, message);
+  await checkAccess(context, subscribers);
+  sendEvent(subscribers, { type, post });
 }
 
 export function createBoardHub(context: ServiceContext): BoardHub {
   const channelsByChildId = new Map<string, Channel>();
+  const socketCountsByUserId = new Map<string, number>();
+
+  function countUserSockets(userId: string): number {
+    return socketCountsByUserId.get(userId) ?? 0;
+  }
+
+  function adjustSocketCount(userId: string, difference: number): void {
+    const socketCount = countUserSockets(userId) + difference;
+    if (socketCount > 0) socketCountsByUserId.set(userId, socketCount);
+    else socketCountsByUserId.delete(userId);
+  }
 
   /** If `task` fails, closes `subscribers`, since they may have missed a post or lost their access. */
   function enqueueTask(channel: Channel, subscribers: Subscriber[], task: () => Promise<void>): void {
@@ -74,19 +111,23 @@ export function createBoardHub(context: ServiceContext): BoardHub {
 
   function enqueueAccessCheck(channel: Channel, subscribers: Subscriber[]): void {
     if (subscribers.length === 0) return;
-    enqueueTask(channel, subscribers, () => closeUnauthorizedSockets(context, subscribers));
+    enqueueTask(channel, subscribers, () => checkAccess(context, subscribers));
   }
 
   return {
+    countUserSockets,
+
     addSubscriber(subscriber) {
-      const { childId, socket } = subscriber;
+      const { childId, userId, socket } = subscriber;
       const channel = channelsByChildId.get(childId) ?? {
         subscribers: new Set(),
         lastTask: Promise.resolve(),
       };
       channelsByChildId.set(childId, channel);
       channel.subscribers.add(subscriber);
+      adjustSocketCount(userId, 1);
       socket.once("close", () => {
+        adjustSocketCount(userId, -1);
         channel.subscribers.delete(subscriber);
         if (channel.subscribers.size === 0) channelsByChildId.delete(childId);
       });
@@ -106,7 +147,8 @@ export function createBoardHub(context: ServiceContext): BoardHub {
       const channel = channelsByChildId.get(event.childId);
       if (!channel) return;
       const subscribers = [...channel.subscribers];
-      if (!("postId" in event)) enqueueAccessCheck(channel, subscribers);
+      if (event.type === "access.changed") enqueueAccessCheck(channel, subscribers);
+      else if (event.type === "goal.moved") deliverGoalMove(subscribers, event);
       else enqueueTask(channel, subscribers, () => deliverPost(context, subscribers, event));
     },
   };

@@ -6,6 +6,7 @@ import { requireAllowedTransport, type TransportPolicy } from "../middleware/htt
 import { createHandshakeLimit } from "../middleware/requestLimit";
 import type { ClusterEventSource } from "../ports/clusterEvents";
 import type { ServiceContext } from "../services/context";
+import { requireBelowLimit } from "../services/growthLimits";
 import { ServiceError } from "../services/serviceError";
 import { createBoardHub } from "./boardHub";
 import { authorizeHandshake, refuseHandshake } from "./handshake";
@@ -78,6 +79,7 @@ export async function attachBoardSockets(
     const subscription = await authorizeHandshake(context, request);
     if (!isReceivingEvents)
       throw new ServiceError("unavailable", "The live board is unavailable for a moment.");
+    requireBelowLimit("socketsPerAccount", hub.countUserSockets(subscription.userId));
 
     socketServer.handleUpgrade(request, stream, head, (socket) => {
       socket.on("error", logSocketError);

@@ -27,8 +27,8 @@ export async function authorizeHandshake(
   const caller = await authenticateToken(context, readBearerToken(request) ?? readSubprotocolToken(request));
   const childId = idField.safeParse(new URLSearchParams(queryString).get("childId")).data;
   if (!childId) throw createForbiddenError();
-  authorize(context, caller, childId, "read");
-  return { childId, userId: caller.userId, tokenHash: caller.token.tokenHash };
+  const grant = authorize(context, caller, childId, "read");
+  return { childId, userId: caller.userId, tokenHash: caller.token.tokenHash, grant };
 }
 
 /** Answers an upgrade request with the status and body that `error` would get on any other route. */

@@ -42,6 +42,8 @@ export async function loadPostSerializer(
         ? { authorName: getDisplayName(parent.authorId), excerpt: buildExcerpt(parent.body) }
         : null,
       createdAt: record.createdAt.toISOString(),
+      editedAt: record.editedAt?.toISOString() ?? null,
+      deletedAt: record.deletedAt?.toISOString() ?? null,
     };
   };
 }
@@ -74,6 +76,7 @@ export async function listPosts(
   return { posts: items.map(await loadPostSerializer(context, items)), nextCursor };
 }
 
+/** A deleted parent is accepted, since it may have been deleted while the reply was being typed. */
 async function validateParent({ store }: ServiceContext, childId: string, parentId: string): Promise<void> {
   const parent = await store.posts.findPost(parentId);
   if (parent?.childId !== childId)
@@ -84,6 +87,8 @@ async function validateParent({ store }: ServiceContext, childId: string, parent
 async function resolveRetry({ store }: ServiceContext, retry: PostRecord): Promise<PostRecord> {
   const stored = await store.posts.findPost(retry.id);
   if (stored?.childId !== retry.childId || stored.authorId !== retry.authorId) throw createForbiddenError();
+  // The original text is gone, so there is nothing to compare the retry with.
+  if (stored.editedAt || stored.deletedAt) return stored;
   if (stored.body !== retry.body || stored.parentId !== retry.parentId)
     throw new ServiceError("conflict", "An earlier version of this post is already on the board.");
   return stored;
@@ -116,19 +121,4 @@ export async function createPost(
     return record;
   });
   return serializePost(context, stored);
-}
-
-export async function setPostPinned(
-  context: ServiceContext,
-  caller: Caller,
-  postId: string,
-  pinned: boolean,
-): Promise<Post> {
-  const record = await context.store.posts.findPost(postId);
-  if (!record) throw createForbiddenError();
-  await runWithCircleLock(context, caller, record.childId, "writeBoard", async ({ store }) => {
-    await store.posts.updatePinned(postId, pinned);
-    await store.clusterEvents.publishEvent({ type: "post.pinned", childId: record.childId, postId });
-  });
-  return serializePost(context, { ...record, pinned });
 }

@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   DEFAULT_REMINDERS,
+  LIMITS,
   MINUTE_MS,
   type NewDevice,
   type Reminder,
@@ -8,6 +9,7 @@ import {
 } from "@inchstones/core";
 import type { ReminderRecord } from "../models/tables/reminders";
 import type { Caller } from "./authorization";
+import { resolveClientInstant } from "./clientInstants";
 import { runInTransaction, type ServiceContext } from "./context";
 import { computeNextDigestTime } from "./digestSchedule";
 
@@ -52,6 +54,7 @@ export function saveReminders(
     const records = await store.reminders.lockReminders(userId);
     for (const input of inputs) {
       const stored = records.find(({ type }) => type === input.type);
+      if (input.updatedAt && stored?.updatedAt && new Date(input.updatedAt) < stored.updatedAt) continue;
       const reminder = {
         ...input,
         timeZone: input.timeZone ?? stored?.timeZone ?? getDefaultTimeZone(caller),
@@ -60,23 +63,24 @@ export function saveReminders(
         ...reminder,
         ...computeDigestState(reminder, stored, clock.now()),
         userId,
-        updatedAt: clock.now(),
+        updatedAt: resolveClientInstant(input.updatedAt, clock.now()),
       });
     }
     return listReminders(transaction, caller);
   });
 }
 
+/** Past the limit, the device replaces the one that was registered longest ago. */
 export async function registerDevice(
-  { store, clock, pushSender }: ServiceContext,
-  caller: Caller,
+  context: ServiceContext,
+  { userId }: Caller,
   { deviceId, platform }: NewDevice,
 ): Promise<void> {
-  await store.reminders.savePushDevice({
-    deviceId,
-    platform,
-    userId: caller.userId,
-    registeredAt: clock.now(),
+  await runInTransaction(context, async ({ store, clock }) => {
+    await store.users.lockUser(userId);
+    const otherIds = (await store.reminders.listPushDeviceIds(userId)).filter((id) => id !== deviceId);
+    await store.reminders.deletePushDevices(otherIds.slice(LIMITS.devicesPerAccount - 1));
+    await store.reminders.savePushDevice({ deviceId, platform, userId, registeredAt: clock.now() });
   });
-  await pushSender.register(deviceId, platform);
+  await context.pushSender.register(deviceId, platform);
 }

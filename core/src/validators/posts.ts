@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
+  createInstantField,
   createTextField,
   idField,
   instantSchema,
@@ -16,13 +18,22 @@ export const postSchema = z.object({
   id: idField,
   childId: idField,
   sequenceNumber: z.number().describe("Position on the child's board, from 1, in order of arrival."),
-  authorId: idField.nullable().describe("Null once the author's account is purged; `body` is then empty."),
+  authorId: idField
+    .nullable()
+    .describe(
+      "Null once the author's account is purged. `body` is then empty, unless they left their posts.",
+    ),
   authorName: z.string(),
   parentId: idField.nullable(),
-  parentQuote: postQuoteSchema.nullable().describe("The start of the post that this one replies to."),
+  parentQuote: postQuoteSchema
+    .nullable()
+    .describe("The start of the post that this one replies to, unless that was deleted."),
   body: z.string(),
   pinned: z.boolean(),
   createdAt: instantSchema,
+  editedAt: instantSchema.nullable(),
+  deletedAt: instantSchema.nullable().describe("Null in lists. A deleted post has an empty `body`."),
+  unreadable: z.literal(true).optional().describe("Set if the stored text is damaged."),
 });
 export type Post = z.infer<typeof postSchema>;
 
@@ -33,6 +44,13 @@ export const newPostSchema = z.object({
 });
 export type NewPost = z.output<typeof newPostSchema>;
 
+export const postTextSchema = newPostSchema.pick({ body: true });
+
+const postChangesSchema = createChangesSchema(
+  postTextSchema.extend({ pinned: z.boolean("Pinned must be true or false.") }),
+);
+export type PostChanges = z.output<typeof postChangesSchema>;
+
 const postListQuerySchema = pageQuerySchema.extend({
   pinned: z.stringbool("Pinned must be true or false.").optional(),
 });
@@ -41,11 +59,15 @@ export type PostListQuery = z.output<typeof postListQuerySchema>;
 const postPageSchema = z.object({ posts: z.array(postSchema), nextCursor: nextCursorSchema });
 export type PostPage = z.infer<typeof postPageSchema>;
 
-/** A message of the board's WebSocket. `post.pinned` is also sent for an unpinned post. */
-export const boardEventSchema = z.object({
-  type: z.enum(["post.created", "post.reply", "post.pinned"]),
+/** `post.pinned` is also sent for an unpinned post. */
+const postEventSchema = z.object({
+  type: z.enum(["post.created", "post.reply", "post.pinned", "post.edited", "post.deleted"]),
   post: postSchema,
 });
+export type PostEvent = z.infer<typeof postEventSchema>;
+
+/** A message of the WebSocket. `access.changed` goes only to a member who may now see or do something else. */
+export const boardEventSchema = z.union([postEventSchema, z.object({ type: z.literal("access.changed") })]);
 export type BoardEvent = z.infer<typeof boardEventSchema>;
 
 export const BOARD_SOCKET = {
@@ -72,7 +94,7 @@ export const postEndpoints = {
     method: "POST",
     path: "/children/:id/posts",
     summary:
-      "Adds a post, or a reply to `parentId`. A retry with the same `id` returns the stored post; with other content it gets 409.",
+      "Adds a post, or a reply to `parentId`. A retry with the same `id` returns the post as it is now, edited or deleted; other content for an unchanged post gets 409.",
     body: newPostSchema,
     response: postResponseSchema,
     status: 201,
@@ -80,8 +102,20 @@ export const postEndpoints = {
   updatePost: {
     method: "PATCH",
     path: "/posts/:id",
-    summary: "Pins or unpins a post.",
-    body: z.object({ pinned: z.boolean("Pinned must be true or false.") }),
+    summary: "Pins or unpins a post, or changes its text. Only the author changes the text.",
+    body: postChangesSchema,
     response: postResponseSchema,
+  },
+  deletePost: {
+    method: "DELETE",
+    path: "/posts/:id",
+    summary: "Erases a post, for its author or the owner. Replies to it stay. A retry succeeds.",
+  },
+  markSeen: {
+    method: "POST",
+    path: "/children/:id/seen",
+    summary:
+      "Records that the caller has seen what was created up to `through` (by default, everything), so that digests leave it out. The mark never moves back.",
+    body: z.object({ through: replaceBlank(createInstantField("Through").optional(), undefined) }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Endpoint } from "./endpoint";
-import { replaceBlank, timeZoneField } from "./fields";
+import { createInstantField, replaceBlank, timeZoneField } from "./fields";
 
 /** ISO 8601 weekday numbers: Monday is 1 and Sunday is 7. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -34,6 +34,7 @@ const reminderInputSchema = z
     weekdays: weekdaysField,
     time: z.iso.time({ precision: z.TimePrecision.Minute, error: TIME_MESSAGE }),
     timeZone: replaceBlank(timeZoneField.optional(), undefined),
+    updatedAt: createInstantField("Updated at").optional(),
   })
   .refine(({ type, enabled, weekdays }) => type !== "sessionLog" || !enabled || weekdays.length > 0, {
     path: ["weekdays"],
@@ -68,7 +69,7 @@ export const reminderEndpoints = {
     method: "PUT",
     path: "/reminders",
     summary:
-      "Replaces the listed reminders and returns both. Without `timeZone`, a reminder keeps its zone, which starts as that of one of the caller's children, or UTC.",
+      "Replaces the listed reminders and returns both. Without `timeZone`, a reminder keeps its zone, which starts as that of one of the caller's children, or UTC. A reminder whose `updatedAt` is earlier than the stored one's is ignored.",
     body: z.object({
       reminders: z
         .array(reminderInputSchema, "Reminders must be a list.")

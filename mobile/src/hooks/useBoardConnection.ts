@@ -18,7 +18,10 @@ export function useBoardConnection(childId: string, cache: BoardCache): { isOffl
   const isForeground = useIsForeground();
   const [isDisconnected, setIsDisconnected] = useState(false);
 
-  const applyEvent = useEffectEvent(({ type, post }: BoardEvent) => {
+  const applyEvent = useEffectEvent((event: BoardEvent) => {
+    if (event.type === "access.changed")
+      return void queryClient.invalidateQueries({ queryKey: CHILDREN_KEY });
+    const { type, post } = event;
     if (type === "post.pinned") {
       void cache.applyPinChange(post);
       return;

@@ -11,18 +11,19 @@ export function createPostModel({ tables }: MemoryDatabase): PostModel {
 
   return {
     findPost: async (id) => tables.posts.find((post) => post.id === id),
-    listPostsByIds: async (ids) => tables.posts.filter((post) => ids.includes(post.id)),
+    listPostsByIds: async (ids) => tables.posts.filter((post) => ids.includes(post.id) && !post.deletedAt),
     listPostsByAuthor: async (authorId) => tables.posts.filter((post) => post.authorId === authorId),
     listPosts: async (childId, { beforeSequenceNumber = Infinity, pinned, limit }) =>
       listOldestFirst(childId)
-        .filter((post) => post.sequenceNumber < beforeSequenceNumber)
+        .filter((post) => !post.deletedAt && post.sequenceNumber < beforeSequenceNumber)
         .filter((post) => pinned === undefined || post.pinned === pinned)
         .reverse()
         .slice(0, limit),
     listPostsAfter: async (childId, sequenceNumber, limit) =>
       listOldestFirst(childId)
-        .filter((post) => post.sequenceNumber > sequenceNumber)
+        .filter((post) => !post.deletedAt && post.sequenceNumber > sequenceNumber)
         .slice(0, limit),
+    countPinnedPosts: async (childId) => listOldestFirst(childId).filter((post) => post.pinned).length,
     getLastSequenceNumber: async (childId) => listOldestFirst(childId).at(-1)?.sequenceNumber ?? 0,
     insertPost: async (post) => insertRow(tables.posts, post),
     savePost: async (post) => upsertRow(tables.posts, post, ["id"]),

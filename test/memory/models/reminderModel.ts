@@ -1,6 +1,12 @@
 import type { ReminderModel } from "../../../backend/src/models/reminderModel";
-import type { ReminderRecord } from "../../../backend/src/models/tables/reminders";
+import type { ReminderRecord, SeenMarkRecord } from "../../../backend/src/models/tables/reminders";
 import { upsertRow, type MemoryDatabase } from "../database";
+
+declare module "../database" {
+  interface MemoryTables {
+    seenMarks: SeenMarkRecord[];
+  }
+}
 
 export function createReminderModel({ tables }: MemoryDatabase): ReminderModel {
   const listReminders: ReminderModel["listReminders"] = async (userId) =>
@@ -14,6 +20,12 @@ export function createReminderModel({ tables }: MemoryDatabase): ReminderModel {
     return tables.reminders.find((reminder) => reminder.userId === userId && reminder.type === "boardDigest");
   }
 
+  function isSeen(userId: string, childId: string, instant: Date): boolean {
+    return tables.seenMarks.some(
+      (mark) => mark.userId === userId && mark.childId === childId && mark.seenThrough >= instant,
+    );
+  }
+
   function countNewPosts({ userId, digestedUntil }: ReminderRecord, now: Date): number {
     if (!digestedUntil || tables.users.some((user) => user.id === userId && user.deletionRequestedAt))
       return 0;
@@ -23,6 +35,7 @@ export function createReminderModel({ tables }: MemoryDatabase): ReminderModel {
       .filter((childId) => tables.children.some((child) => child.id === childId && !child.deletedAt));
     return tables.posts
       .filter((post) => childIds.includes(post.childId) && post.authorId && post.authorId !== userId)
+      .filter((post) => !post.deletedAt && !isSeen(userId, post.childId, post.createdAt))
       .filter((post) => post.createdAt > digestedUntil && post.createdAt <= now).length;
   }
 
@@ -31,6 +44,18 @@ export function createReminderModel({ tables }: MemoryDatabase): ReminderModel {
     lockReminders: listReminders,
     saveReminder: async (reminder) => saveReminder(reminder),
     savePushDevice: async (device) => upsertRow(tables.pushDevices, device, ["deviceId"]),
+    listPushDeviceIds: async (userId) =>
+      tables.pushDevices
+        .filter((device) => device.userId === userId)
+        .sort((a, b) => b.registeredAt.getTime() - a.registeredAt.getTime())
+        .map((device) => device.deviceId),
+    async deletePushDevices(deviceIds) {
+      tables.pushDevices = tables.pushDevices.filter((device) => !deviceIds.includes(device.deviceId));
+    },
+    async advanceSeenMark(mark) {
+      if (!isSeen(mark.userId, mark.childId, mark.seenThrough))
+        upsertRow(tables.seenMarks, mark, ["userId", "childId"]);
+    },
     listDueDigests: async (now) =>
       tables.reminders.flatMap((reminder) => {
         const { userId, weekdays, time, timeZone, nextDigestAt: dueAt } = reminder;

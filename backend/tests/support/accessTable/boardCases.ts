@@ -1,6 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { createPost } from "../../../../test/support/posts";
-import { MEMBERS, targetChild, WRITERS, type AccessCase } from "./accessCase";
+import type { AccessScenario } from "../accessScenario";
+import { AUTHOR, MEMBERS, OWNER, targetChild, WRITERS, type AccessCase } from "./accessCase";
+
+function targetPost(body?: object) {
+  return async ({ users, child }: AccessScenario) => ({
+    params: { id: (await createPost(users.contributor, child.id)).id },
+    body,
+  });
+}
 
 export const BOARD_CASES: AccessCase[] = [
   { endpoint: "listPosts", allowed: MEMBERS, buildCall: targetChild() },
@@ -12,11 +20,18 @@ export const BOARD_CASES: AccessCase[] = [
   },
   {
     endpoint: "updatePost",
+    variant: "text",
+    allowed: AUTHOR,
+    changes: "posts",
+    buildCall: targetPost({ body: "Edited" }),
+  },
+  {
+    endpoint: "updatePost",
+    variant: "pin",
     allowed: WRITERS,
     changes: "posts",
-    buildCall: async ({ users, child }) => ({
-      params: { id: (await createPost(users.owner, child.id)).id },
-      body: { pinned: true },
-    }),
+    buildCall: targetPost({ pinned: true }),
   },
+  { endpoint: "deletePost", allowed: [...OWNER, ...AUTHOR], changes: "posts", buildCall: targetPost() },
+  { endpoint: "markSeen", allowed: MEMBERS, changes: "seenMarks", buildCall: targetChild({}) },
 ];
