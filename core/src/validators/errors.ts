@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { revocationReasonSchema } from "./accounts";
 
 /** HTTP status of each error code. */
 export const ERROR_STATUSES = {
@@ -47,6 +48,7 @@ export const errorBodySchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
   message: z.string(),
   details: z.array(fieldErrorSchema).optional(),
+  reason: revocationReasonSchema.optional().describe("Why the token was revoked, in an `unauthenticated`."),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 
