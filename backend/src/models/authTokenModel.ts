@@ -1,14 +1,23 @@
-import type { Membership } from "@inchstones/core";
-import { and, eq, ne } from "drizzle-orm";
+import type { AssignmentPeriod, Membership } from "@inchstones/core";
+import { and, desc, eq, inArray, ne } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { batchConcurrentCalls } from "./batching";
 import type { Database } from "./database";
-import { authTokens, users, type AuthTokenRecord, type UserContent } from "./tables/accounts";
+import {
+  authTokens,
+  revokedTokens,
+  users,
+  type AuthTokenRecord,
+  type RevokedTokenRecord,
+  type UserContent,
+} from "./tables/accounts";
 
 export interface CallerMembership extends Membership {
   childTimeZone: string;
   /** Organisations that currently assign this member to the child. */
   assignedOrgIds: string[];
+  /** This member's current and latest past assignments to the child, oldest first. */
+  assignmentPeriods: AssignmentPeriod[];
 }
 
 /** A token with its user and that user's active memberships in children that are not deleted. */
@@ -18,6 +27,8 @@ export interface CallerRecord {
   displayName: string;
   emailConfirmed: boolean;
   memberships: CallerMembership[];
+  /** The children whose owners have yet to confirm this user after a backup was restored. */
+  heldChildIds: string[];
 }
 
 export interface AuthTokenModel {
@@ -26,7 +37,13 @@ export interface AuthTokenModel {
   insertToken(token: AuthTokenRecord): Promise<void>;
   updateLastUsed(tokenHash: Buffer, lastUsedAt: Date): Promise<void>;
   deleteToken(tokenHash: Buffer): Promise<void>;
-  deleteUserTokens(userId: string, exceptTokenHash?: Buffer): Promise<void>;
+  /** Resolves to the hashes of the deleted tokens. */
+  deleteUserTokens(userId: string, exceptTokenHash?: Buffer): Promise<Buffer[]>;
+  /** Keeps the user's `keepCount` most recently used tokens. Resolves to the number deleted. */
+  deleteLeastRecentlyUsedTokens(userId: string, keepCount: number): Promise<number>;
+  /** Replaces the user's revoked tokens, which bounds their number. */
+  replaceRevokedTokens(userId: string, tokens: RevokedTokenRecord[]): Promise<void>;
+  findRevokedToken(tokenHash: Buffer): Promise<RevokedTokenRecord | undefined>;
 }
 
 interface CallerLookup {
@@ -34,17 +51,24 @@ interface CallerLookup {
   childIds?: string[];
 }
 
-interface CallerRow extends Pick<CallerRecord, "userId" | "emailConfirmed" | "memberships"> {
+interface CallerRow extends Pick<CallerRecord, "userId" | "emailConfirmed"> {
+  /** Active and held. */
+  memberships: CallerMembership[];
   method: AuthTokenRecord["method"];
   createdAt: string;
   lastUsedAt: string;
   ciphertextHex: string;
 }
 
+/** Bounds what each request loads per membership. */
+export const MAX_PAST_ASSIGNMENTS = 50;
+
 const MAX_CACHED_NAMES = 5000;
 
 /** Keyed by user id and ciphertext, so a changed name has a new key. */
 const cachedDisplayNames = new LRUCache<string, string>({ max: MAX_CACHED_NAMES });
+
+const ISO_INSTANT_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 
 // One JSON array with a row or null for each lookup, which pg parses faster than rows and columns.
 const FIND_CALLERS_SQL = `
@@ -57,9 +81,22 @@ const FIND_CALLERS_SQL = `
           array(
             select a.org_id from assignments a
             where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active
-          ) as "assignedOrgIds"
+          ) as "assignedOrgIds",
+          array(
+            select json_build_object('orgId', org_id,
+              'from', to_char(started_at at time zone 'UTC', ${ISO_INSTANT_FORMAT}),
+              'to', to_char(ended_at at time zone 'UTC', ${ISO_INSTANT_FORMAT}))
+            from (
+              (select p.org_id, p.started_at, p.ended_at from past_assignments p
+                where p.child_id = m.child_id and p.therapist_id = m.user_id
+                order by p.started_at desc limit ${MAX_PAST_ASSIGNMENTS})
+              union all
+              select a.org_id, a.created_at, a.revoked_at from assignments a
+              where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active
+            ) as period order by started_at, ended_at
+          ) as "assignmentPeriods"
         from memberships m join children c on c.id = m.child_id
-        where m.user_id = t.user_id and m.status = 'active' and c.deleted_at is null
+        where m.user_id = t.user_id and m.status in ('active', 'held') and c.deleted_at is null
           and (lookup."childIds" is null or m.child_id = any(lookup."childIds"))
       ) as membership) as memberships
     from auth_tokens t join users u on u.id = t.user_id
@@ -104,7 +141,8 @@ export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTok
         userId,
         displayName: decryptDisplayName(row),
         emailConfirmed,
-        memberships,
+        memberships: memberships.filter(({ status }) => status === "active"),
+        heldChildIds: memberships.filter(({ status }) => status === "held").map(({ childId }) => childId),
       };
     },
 
@@ -121,11 +159,34 @@ export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTok
     },
 
     async deleteUserTokens(userId, exceptTokenHash) {
-      await orm
+      const rows = await orm
         .delete(authTokens)
         .where(
           and(eq(authTokens.userId, userId), exceptTokenHash && ne(authTokens.tokenHash, exceptTokenHash)),
-        );
+        )
+        .returning({ tokenHash: authTokens.tokenHash });
+      return rows.map((row) => row.tokenHash);
+    },
+
+    async deleteLeastRecentlyUsedTokens(userId, keepCount) {
+      const excessTokens = orm
+        .select({ tokenHash: authTokens.tokenHash })
+        .from(authTokens)
+        .where(eq(authTokens.userId, userId))
+        .orderBy(desc(authTokens.lastUsedAt))
+        .offset(keepCount);
+      const { rowCount } = await orm.delete(authTokens).where(inArray(authTokens.tokenHash, excessTokens));
+      return rowCount ?? 0;
+    },
+
+    async replaceRevokedTokens(userId, tokens) {
+      await orm.delete(revokedTokens).where(eq(revokedTokens.userId, userId));
+      if (tokens.length > 0) await orm.insert(revokedTokens).values(tokens);
+    },
+
+    async findRevokedToken(tokenHash) {
+      const [row] = await orm.select().from(revokedTokens).where(eq(revokedTokens.tokenHash, tokenHash));
+      return row;
     },
   };
 }

@@ -39,7 +39,7 @@ async function deactivateAssignment(
   actorId: string,
 ): Promise<void> {
   const { childId, orgId, therapistId: subjectId } = assignment;
-  await transaction.store.assignments.saveAssignment({ ...assignment, active: false });
+  await transaction.store.assignments.endAssignment(assignment, transaction.clock.now());
   await recordAccessChange(transaction, { type: "therapist-unassigned", childId, orgId, subjectId, actorId });
 }
 

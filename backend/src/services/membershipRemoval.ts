@@ -17,7 +17,7 @@ export async function endMembership(
 
   for (const assignment of await store.assignments.listChildAssignments(childId)) {
     if (assignment.therapistId === userId)
-      await store.assignments.saveAssignment({ ...assignment, active: false });
+      await store.assignments.endAssignment(assignment, transaction.clock.now());
   }
 
   const user = await store.users.findUser(userId);

@@ -1,18 +1,50 @@
-import { membershipSchema } from "@inchstones/core";
-import type { AuthTokenModel, CallerMembership } from "../../../backend/src/models/authTokenModel";
+import { membershipSchema, type AssignmentPeriod, type MemberStatus } from "@inchstones/core";
+import {
+  MAX_PAST_ASSIGNMENTS,
+  type AuthTokenModel,
+  type CallerMembership,
+} from "../../../backend/src/models/authTokenModel";
+import type { RevokedTokenRecord } from "../../../backend/src/models/tables/accounts";
 import type { MemoryDatabase } from "../database";
 
+declare module "../database" {
+  interface MemoryTables {
+    revokedTokens: RevokedTokenRecord[];
+  }
+}
+
 export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel {
-  function listActiveMemberships(userId: string): CallerMembership[] {
+  function listAssignmentPeriods(childId: string, therapistId: string): AssignmentPeriod[] {
+    const pastPeriods = tables.pastAssignments
+      .filter((row) => row.childId === childId && row.therapistId === therapistId)
+      .slice(-MAX_PAST_ASSIGNMENTS)
+      .map((row) => ({ orgId: row.orgId, from: row.startedAt.toISOString(), to: row.endedAt.toISOString() }));
+    const currentPeriods = tables.assignments
+      .filter((row) => row.active && row.childId === childId && row.therapistId === therapistId)
+      .map((row) => ({
+        orgId: row.orgId,
+        from: row.createdAt.toISOString(),
+        to: row.revokedAt?.toISOString() ?? null,
+      }));
+    return [...pastPeriods, ...currentPeriods].sort((a, b) => a.from.localeCompare(b.from));
+  }
+
+  function listMemberships(userId: string, status: MemberStatus, childIds?: string[]): CallerMembership[] {
     return tables.memberships
-      .filter((membership) => membership.userId === userId && membership.status === "active")
+      .filter((membership) => membership.userId === userId && membership.status === status)
+      .filter(({ childId }) => childIds?.includes(childId) ?? true)
       .flatMap((membership) => {
         const child = tables.children.find(({ id }) => id === membership.childId);
         if (!child || child.deletedAt) return [];
         const assignedOrgIds = tables.assignments
           .filter((row) => row.active && row.childId === child.id && row.therapistId === userId)
           .map((row) => row.orgId);
-        return { ...membershipSchema.parse(membership), childTimeZone: child.timeZone, assignedOrgIds };
+        return {
+          ...membershipSchema.parse(membership),
+          childTimeZone: child.timeZone,
+          assignedOrgIds,
+          assignmentPeriods: listAssignmentPeriods(child.id, userId),
+        };
       });
   }
 
@@ -26,9 +58,8 @@ export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel
         userId: user.id,
         displayName: user.displayName,
         emailConfirmed: user.emailConfirmedAt !== null,
-        memberships: listActiveMemberships(user.id).filter(
-          ({ childId }) => childIds?.includes(childId) ?? true,
-        ),
+        memberships: listMemberships(user.id, "active", childIds),
+        heldChildIds: listMemberships(user.id, "held", childIds).map(({ childId }) => childId),
       };
     },
     async insertToken(token) {
@@ -43,9 +74,25 @@ export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel
       tables.authTokens = tables.authTokens.filter((token) => !token.tokenHash.equals(tokenHash));
     },
     async deleteUserTokens(userId, exceptTokenHash) {
-      tables.authTokens = tables.authTokens.filter(
-        (token) => token.userId !== userId || exceptTokenHash?.equals(token.tokenHash),
+      const tokens = tables.authTokens.filter(
+        (token) => token.userId === userId && !exceptTokenHash?.equals(token.tokenHash),
       );
+      tables.authTokens = tables.authTokens.filter((token) => !tokens.includes(token));
+      return tokens.map((token) => token.tokenHash);
     },
+    async deleteLeastRecentlyUsedTokens(userId, keepCount) {
+      const tokens = tables.authTokens
+        .filter((token) => token.userId === userId)
+        .reverse()
+        .sort((a, b) => b.lastUsedAt.getTime() - a.lastUsedAt.getTime())
+        .slice(keepCount);
+      tables.authTokens = tables.authTokens.filter((token) => !tokens.includes(token));
+      return tokens.length;
+    },
+    async replaceRevokedTokens(userId, tokens) {
+      tables.revokedTokens = [...tables.revokedTokens.filter((token) => token.userId !== userId), ...tokens];
+    },
+    findRevokedToken: async (tokenHash) =>
+      tables.revokedTokens.find((token) => token.tokenHash.equals(tokenHash)),
   };
 }
