@@ -8,7 +8,7 @@ type ChildParams = { childId: string };
 export type SignedOutRoutes = {
   SignIn: undefined;
   SignUp: undefined;
-  EmailLink: { email?: string; code?: string } | undefined;
+  EmailLink: { email?: string; code?: string; hasCode?: boolean } | undefined;
 };
 
 export type ChildrenRoutes = {
