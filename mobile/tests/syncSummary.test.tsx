@@ -6,10 +6,12 @@ import { createObservable } from "../src/offline/observable";
 import { useSyncAnnouncements, useConnectionSummary } from "../src/offline/useConnectionSummary";
 
 const records = createObservable([]);
-const mockOfflineStore = { sessionQueue: { records }, isServerReachable: createObservable(true) };
+const mockOfflineStore = { outbox: { records }, isServerReachable: createObservable(true) };
 jest.mock("../src/offline/useOfflineStore", () => ({ useOfflineStore: () => mockOfflineStore }));
 
-const PENDING_RECORD = { failure: null };
+const PENDING_RECORD = { kind: "session", revision: { id: "1" }, failure: null };
+const PENDING_ADDENDUM = { kind: "addendum", revision: { id: "2" }, failure: null };
+const PENDING_REMINDER = { kind: "reminder", revision: { type: "sessionLog" }, failure: null };
 
 function renderSummary() {
   const device = { announceMessage: jest.fn() };
@@ -50,6 +52,19 @@ test("a save that is slow to send is shown", () => {
   expect(result.current.unsentMessage).toBe("1 session waiting to send");
 });
 
+test("each kind of record is counted by its name, except a waiting reminder", () => {
+  onlineManager.setOnline(false);
+  records.setValue([PENDING_ADDENDUM, PENDING_REMINDER, PENDING_RECORD]);
+
+  expect(renderSummary().result.current.unsentMessage).toBe("1 session and 1 note waiting to send");
+});
+
+test("a refused reminder is reported", () => {
+  records.setValue([{ ...PENDING_REMINDER, failure: { kind: "refused" } }]);
+
+  expect(renderSummary().result.current.unsentMessage).toBe("1 reminder couldn't be sent");
+});
+
 test("going offline, saving and syncing are each announced once", () => {
   const { getAnnouncements } = renderSummary();
 
@@ -61,6 +76,6 @@ test("going offline, saving and syncing are each announced once", () => {
   expect(getAnnouncements()).toEqual([
     "You're offline",
     "You're offline. 1 session waiting to send",
-    "Connected. No sessions are waiting to send.",
+    "Connected. Nothing is waiting to send.",
   ]);
 });

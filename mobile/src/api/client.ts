@@ -11,10 +11,11 @@ import {
   type Endpoints,
 } from "@inchstones/core";
 import axios from "axios";
-import type { Device } from "../device/types";
+import type { Device, Unsubscribe } from "../device/types";
 import { resolveTimeZone } from "../format/timeZones";
+import { createObservable } from "../offline/observable";
 import type { ServerClock } from "../offline/serverClock";
-import { convertToRequestError, createNetworkError } from "./requestError";
+import { convertToRequestError, createNetworkError, type RequestError } from "./requestError";
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 /** Dates are shown in the time zones of these responses, which may have been chosen on another phone. */
@@ -31,13 +32,22 @@ export type ApiResponse<Name extends EndpointName> = EndpointResponse<Endpoints[
 
 export interface ServerClient {
   /** Rejects with a RequestError. */
-  callEndpoint<Name extends EndpointName>(name: Name, input: ApiInput<Name>): Promise<ApiResponse<Name>>;
+  callEndpoint<Name extends EndpointName>(
+    name: Name,
+    input: ApiInput<Name>,
+    options?: { timeoutMs?: number },
+  ): Promise<ApiResponse<Name>>;
 }
+
+type RequestListener = (error: RequestError | null) => void;
+
+/** Calls `listener` as each request settles: with its error, or with null after a success. */
+export type SubscribeToRequests = (listener: RequestListener) => Unsubscribe;
 
 interface ClientOptions extends Pick<Device, "apiUrl" | "httpAdapter"> {
   token?: string;
   /** Called when the server says that `token` is no longer valid. */
-  onTokenRejected?(): void;
+  onTokenRejected?(error: RequestError): void;
   /** Corrected by each successful response. */
   clock?: ServerClock;
 }
@@ -57,13 +67,12 @@ export function createServerClient({
   const http = axios.create({
     baseURL: apiUrl,
     adapter: httpAdapter,
-    timeout: REQUEST_TIMEOUT_MS,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     transitional: { clarifyTimeoutError: true },
   });
 
   return {
-    async callEndpoint(name, input) {
+    async callEndpoint(name, input, { timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
       const endpoint: Endpoint = endpoints[name];
       const { params, query, body } = input as {
         params?: Record<string, string>;
@@ -77,11 +86,12 @@ export function createServerClient({
           url: buildEndpointPath(endpoint, params),
           params: query,
           data: body,
+          timeout: timeoutMs,
           parseReviver: TIME_ZONE_ENDPOINTS.includes(name) ? reviveTimeZone : undefined,
         })
         .catch((cause: unknown) => {
           const error = convertToRequestError(cause);
-          if (error.code === "unauthenticated") onTokenRejected?.();
+          if (error.code === "unauthenticated") onTokenRejected?.(error);
           throw error;
         });
       // A Wi-Fi sign-in page answers 200 with HTML.
@@ -90,6 +100,24 @@ export function createServerClient({
       const serverTimeMs = Date.parse(response.headers[SERVER_TIME_HEADER]);
       if (!Number.isNaN(serverTimeMs)) recordServerTime?.(serverTimeMs);
       return response.data || undefined;
+    },
+  };
+}
+
+/** Wraps `source` in a client that reports the outcome of each call. */
+export function observeRequests(source: ServerClient): {
+  client: ServerClient;
+  subscribeToRequests: SubscribeToRequests;
+} {
+  const lastError = createObservable<RequestError | null>(null);
+  return {
+    subscribeToRequests: (listener) => lastError.subscribe(() => listener(lastError.getValue())),
+    client: {
+      callEndpoint(name, input, options) {
+        const response = source.callEndpoint(name, input, options);
+        response.then(() => lastError.setValue(null), lastError.setValue);
+        return response;
+      },
     },
   };
 }

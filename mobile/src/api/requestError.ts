@@ -1,4 +1,4 @@
-import { errorBodySchema, type ErrorCode, type FieldError } from "@inchstones/core";
+import { errorBodySchema, type ErrorCode, type FieldError, type RevocationReason } from "@inchstones/core";
 import { AxiosError, isAxiosError } from "axios";
 
 /** An error whose `message` is fit to show to the user. */
@@ -9,6 +9,7 @@ export class RequestError extends DisplayableError {
     readonly code: ErrorCode | "network" | "timeout",
     message: string,
     readonly details: FieldError[] = [],
+    readonly reason?: RevocationReason,
   ) {
     super(message);
   }
@@ -25,7 +26,7 @@ export function convertToRequestError(error: unknown): RequestError {
 
   // A response without our error body comes from a proxy or a Wi-Fi sign-in page, whatever its status.
   const body = errorBodySchema.safeParse(error.response?.data?.error).data;
-  return body ? new RequestError(body.code, body.message, body.details) : createNetworkError();
+  return body ? new RequestError(body.code, body.message, body.details, body.reason) : createNetworkError();
 }
 
 export function hasErrorCode(error: unknown, ...codes: RequestError["code"][]): boolean {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { SyncState } from "../offline/queue/localSessions";
+import type { SyncState } from "../offline/sessions/localSessions";
 import { StatusTag } from "./StatusTag";
 
 /** Renders nothing for a synced session. */

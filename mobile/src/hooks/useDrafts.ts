@@ -1,12 +1,12 @@
 import { useMemo } from "react";
 import { getDistinctChildName } from "../format/childNames";
 import { getCachedChildren } from "../offline/cache/cachedQueries";
-import { buildDraftId, type Draft } from "../offline/drafts";
+import { buildDraftId, type Draft, type DraftKind } from "../offline/drafts";
 import { useOfflineStore } from "../offline/useOfflineStore";
 
 export type { Draft };
 
-/** A child has one draft for a new session, and one for each `sessionId` being edited. Writes apply in call order. */
+/** The drafts of one kind: one for each child, and one for each `sessionId`. Writes apply in call order. */
 export interface DraftStore {
   readDraft(childId: string, sessionId?: string): Draft | undefined;
   /** Rejects if the device is full. */
@@ -15,20 +15,20 @@ export interface DraftStore {
 }
 
 /** The result is stable, and a write does not render its user again. */
-export function useDraftStore(): DraftStore {
+export function useDraftStore(kind: DraftKind = "session"): DraftStore {
   const { drafts, queryClient, clock } = useOfflineStore();
   return useMemo(
     () => ({
-      readDraft: (childId, sessionId) => drafts.getRecord(buildDraftId(childId, sessionId)),
-      removeDraft: (childId, sessionId) => drafts.removeRecord(buildDraftId(childId, sessionId)),
+      readDraft: (childId, sessionId) => drafts.getRecord(buildDraftId(childId, sessionId, kind)),
+      removeDraft: (childId, sessionId) => drafts.removeRecord(buildDraftId(childId, sessionId, kind)),
       saveDraft(draft) {
-        const id = buildDraftId(draft.childId, draft.sessionId);
+        const id = buildDraftId(draft.childId, draft.sessionId, kind);
         const childName =
           getDistinctChildName(getCachedChildren(queryClient), draft.childId) ??
           drafts.getRecord(id)?.childName;
-        return drafts.saveRecord(id, { ...draft, childName, savedAt: clock.getTime().toISOString() });
+        return drafts.saveRecord(id, { ...draft, kind, childName, savedAt: clock.getTime().toISOString() });
       },
     }),
-    [drafts, queryClient, clock],
+    [drafts, queryClient, clock, kind],
   );
 }

@@ -1,10 +1,10 @@
 import { useSyncExternalStore } from "react";
-import { buildDraftId } from "../offline/drafts";
+import { buildDraftId, type DraftKind } from "../offline/drafts";
 import { useOfflineStore } from "../offline/useOfflineStore";
 
-/** True if the child has a draft of a new session or, given `sessionId`, of an edit to that session. */
-export function useHasDraft(childId: string, sessionId?: string): boolean {
+/** True if the child has that draft. By default it is of a new session or, given `sessionId`, of an edit. */
+export function useHasDraft(childId: string, sessionId?: string, kind?: DraftKind): boolean {
   const { drafts } = useOfflineStore();
-  const draftId = buildDraftId(childId, sessionId);
+  const draftId = buildDraftId(childId, sessionId, kind);
   return useSyncExternalStore(drafts.records.subscribe, () => drafts.getRecord(draftId) !== undefined);
 }

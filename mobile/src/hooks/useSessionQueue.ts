@@ -1,20 +1,21 @@
-import type { SessionRevision } from "@inchstones/core";
+import type { SessionRevision, SessionUpsert } from "@inchstones/core";
 import { useMemo, useSyncExternalStore } from "react";
-import type { Observable } from "../offline/observable";
-import { isSendable } from "../offline/queue/queuedSession";
-import type { SessionQueue } from "../offline/queue/sessionQueue";
-import { useObservable } from "../offline/useObservable";
+import { findCachedSession } from "../offline/cache/sessionCache";
+import { isSendable } from "../offline/outbox/outboxRecord";
+import type { SessionQueue } from "../offline/sessions/sessionQueue";
 import { useOfflineStore } from "../offline/useOfflineStore";
+import { useReportedRecords } from "../offline/useReportedRecords";
+import { useOutboxRecords } from "./useOutbox";
 
-export type { SessionContent } from "../offline/queue/sessionQueue";
+export type { SessionContent } from "../offline/sessions/sessionQueue";
 
-export function useSessionQueue(): Omit<SessionQueue, "records" | "unreadableIds" | "stopSyncing"> {
+export function useSessionQueue(): SessionQueue {
   return useOfflineStore().sessionQueue;
 }
 
 /** The child's revisions that are on their way to the server. Refused and superseded ones are left out. */
 export function useQueuedRevisions(childId: string): SessionRevision[] {
-  const records = useObservable(useOfflineStore().sessionQueue.records);
+  const records = useOutboxRecords("session");
   return useMemo(
     () =>
       records
@@ -24,12 +25,18 @@ export function useQueuedRevisions(childId: string): SessionRevision[] {
   );
 }
 
-function useItemCount(items: Observable<unknown[]>): number {
-  return useSyncExternalStore(items.subscribe, () => items.getValue().length);
+/** The child's new sessions that are waiting to be sent, and that the cached totals do not count yet. */
+export function useUnsentSessions(childId: string): SessionUpsert[] {
+  const { queryClient } = useOfflineStore();
+  return useOutboxRecords("session")
+    .filter((record) => record.revision.childId === childId && record.isNew && isSendable(record))
+    .flatMap(({ revision }) => (revision.deleted ? [] : revision))
+    .filter(({ id }) => !findCachedSession(queryClient, childId, id));
 }
 
-/** The number of queued sessions and drafts. */
+/** The number of items in Unsent work. */
 export function useUnsentCount(): number {
-  const { sessionQueue, drafts } = useOfflineStore();
-  return useItemCount(sessionQueue.records) + useItemCount(drafts.records);
+  const { records } = useOfflineStore().drafts;
+  const draftCount = useSyncExternalStore(records.subscribe, () => records.getValue().length);
+  return useReportedRecords().length + draftCount;
 }

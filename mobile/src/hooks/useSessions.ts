@@ -20,10 +20,11 @@ import {
   type LocalSessionSummary,
   type SessionFilter,
   type QueueStatus,
-} from "../offline/queue/localSessions";
-import { useObservable } from "../offline/useObservable";
+} from "../offline/sessions/localSessions";
 import { useOfflineStore } from "../offline/useOfflineStore";
 import { useEndpointPages, useEndpointQuery } from "./useEndpoint";
+import { useIsOnline } from "./useIsOnline";
+import { useOutboxRecords } from "./useOutbox";
 import { useStructuralSharing } from "./useStructuralSharing";
 
 export type { LocalSession, LocalSessionSummary, SessionFilter };
@@ -32,9 +33,12 @@ export interface SessionState<Data> extends QueryState<Data> {
   refetch(): Promise<unknown>;
 }
 
-export type SessionListState<Item> = SessionState<Item[]> & Pager;
+export interface SessionListState<Item> extends SessionState<Item[]>, Pager {
+  /** True if the list may lack older sessions, and they cannot be fetched now. */
+  needsConnectionForOlder: boolean;
+}
 
-const UNAVAILABLE_ERROR = new DisplayableError(
+export const SESSION_UNAVAILABLE_ERROR = new DisplayableError(
   "This session has been deleted, or is no longer shared with you.",
 );
 
@@ -52,8 +56,8 @@ function useRecentSessions(childId: string): SessionSnapshot<Session> | undefine
 /** One session, with any unsent change laid over it. */
 export function useSession(childId: string, sessionId: string): SessionState<LocalSession> {
   const { user } = useCredentials();
-  const { queryClient, sessionQueue } = useOfflineStore();
-  const record = useObservable(sessionQueue.records).find(({ revision }) => revision.id === sessionId);
+  const { queryClient } = useOfflineStore();
+  const record = useOutboxRecords("session").find(({ revision }) => revision.id === sessionId);
   const input = { params: { id: sessionId } };
   const query = useEndpointQuery(childId, "getSession", input, { enabled: !record?.isNew });
 
@@ -64,7 +68,7 @@ export function useSession(childId: string, sessionId: string): SessionState<Loc
 
   const { refetch } = query;
   if (!data && (isUnavailable || record))
-    return { data, error: UNAVAILABLE_ERROR, fetchStatus: "idle", refetch };
+    return { data, error: SESSION_UNAVAILABLE_ERROR, fetchStatus: "idle", refetch };
   return { data, ...getQueryStatus(query, data), refetch };
 }
 
@@ -74,8 +78,9 @@ function useOverlaidList<Item extends SessionSummary>(
   query: UseInfiniteQueryResult<InfiniteData<{ sessions: Item[] }>>,
 ): SessionListState<(Item | Session) & QueueStatus> {
   const { user } = useCredentials();
-  const records = useObservable(useOfflineStore().sessionQueue.records);
+  const records = useOutboxRecords("session");
   const recent = useRecentSessions(childId);
+  const isOnline = useIsOnline();
   const { data: pagedData, dataUpdatedAt, hasNextPage } = query;
 
   const overlaidSessions = useMemo(() => {
@@ -93,8 +98,11 @@ function useOverlaidList<Item extends SessionSummary>(
   const data = useStructuralSharing(overlaidSessions);
 
   const { error, fetchStatus, isFetching, isFetchNextPageError } = query;
+  const mayLackOlder = pagedData ? hasNextPage : !recent?.isComplete;
+  const isDisconnected = !isOnline || hasErrorCode(error, "network", "timeout", "unavailable");
   return {
     data,
+    needsConnectionForOlder: data !== undefined && mayLackOlder && isDisconnected,
     error,
     fetchStatus,
     hasNextPage,

@@ -1,13 +1,12 @@
 import type { Draft } from "../offline/drafts";
-import type { QueuedSession } from "../offline/queue/queuedSession";
+import type { OutboxRecord } from "../offline/outbox/kinds";
 import { useObservable } from "../offline/useObservable";
 import { useOfflineStore } from "../offline/useOfflineStore";
-
-export { isRetryable } from "../offline/queue/queuedSession";
+import { useReportedRecords } from "../offline/useReportedRecords";
 
 export interface UnsentWork {
   /** Latest change first, as are `drafts`. */
-  sessions: QueuedSession[];
+  records: OutboxRecord[];
   drafts: Draft[];
   /** The number of stored records that could not be read. */
   unreadableCount: number;
@@ -15,19 +14,17 @@ export interface UnsentWork {
 }
 
 export function useUnsentWork(): UnsentWork {
-  const { sessionQueue, drafts } = useOfflineStore();
-  const unreadableSessionIds = useObservable(sessionQueue.unreadableIds);
+  const { outbox, drafts } = useOfflineStore();
+  const unreadableRecordIds = useObservable(outbox.unreadableIds);
   const unreadableDraftIds = useObservable(drafts.unreadableIds);
 
   return {
-    sessions: [...useObservable(sessionQueue.records)].sort((a, b) =>
-      b.revision.updatedAt.localeCompare(a.revision.updatedAt),
-    ),
+    records: useReportedRecords().reverse(),
     drafts: [...useObservable(drafts.records)].sort((a, b) => b.savedAt.localeCompare(a.savedAt)),
-    unreadableCount: unreadableSessionIds.length + unreadableDraftIds.length,
+    unreadableCount: unreadableRecordIds.length + unreadableDraftIds.length,
     removeUnreadableRecords: () =>
       Promise.all([
-        ...unreadableSessionIds.map((id) => sessionQueue.discardSession(id)),
+        ...unreadableRecordIds.map((id) => outbox.discardRecord(id)),
         ...unreadableDraftIds.map((id) => drafts.removeRecord(id)),
       ]),
   };

@@ -4,8 +4,9 @@ import { openRecordStore, type RecordStore } from "./storage/recordStore";
 
 /** A stored format: a new field must be optional, so that the drafts of earlier releases still open. */
 const draftSchema = z.object({
+  kind: z.enum(["session", "addendum", "post"]).default("session"),
   childId: z.string(),
-  /** The session that is being edited. Absent for a new session. */
+  /** The session that is being edited or added to. */
   sessionId: z.string().optional(),
   /** A readable copy of `form`, which can be shown without access to the child. */
   text: z.string(),
@@ -14,9 +15,12 @@ const draftSchema = z.object({
   savedAt: z.string(),
 });
 export type Draft = z.infer<typeof draftSchema>;
+export type DraftKind = Draft["kind"];
 
-export function buildDraftId(childId: string, sessionId = "new"): string {
-  return `${childId}/${sessionId}`;
+/** The ids of session drafts name no kind, as in release 1.0. */
+export function buildDraftId(childId: string, sessionId = "new", kind: DraftKind = "session"): string {
+  const id = `${childId}/${sessionId}`;
+  return kind === "session" ? id : `${id}/${kind}`;
 }
 
 export function openDraftStore(storage: KeyValueStorage): Promise<RecordStore<Draft>> {

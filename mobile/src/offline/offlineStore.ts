@@ -1,5 +1,5 @@
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
-import type { ServerClient } from "../api/client";
+import { observeRequests, type ServerClient, type SubscribeToRequests } from "../api/client";
 import type { Unsubscribe } from "../device/types";
 import { watchAccessRevocation } from "./cache/accessRevocation";
 import { startCachePersistence } from "./cache/cachePersistence";
@@ -7,12 +7,12 @@ import { trimClosedLists } from "./cache/pages";
 import { startPrefetching } from "./cache/prefetch";
 import { createQueryClient } from "./cache/queryClient";
 import { watchReachability } from "./cache/reachability";
-import { applySyncOutcomes, getChangeContext } from "./cache/sessionCache";
 import { openDraftStore, type Draft } from "./drafts";
 import { createObservable, type Observable } from "./observable";
-import { openSessionQueue, type SessionQueue } from "./queue/sessionQueue";
-import { startSyncScheduler } from "./queue/syncScheduler";
+import { openOutbox, type Outbox } from "./outbox/outbox";
+import { startSyncScheduler } from "./outbox/syncScheduler";
 import type { ServerClock } from "./serverClock";
+import { createSessionQueue, type SessionQueue } from "./sessions/sessionQueue";
 import type { AccountStorage } from "./storage/accountStorage";
 import type { RecordStore } from "./storage/recordStore";
 
@@ -20,8 +20,10 @@ import type { RecordStore } from "./storage/recordStore";
 export interface OfflineStore {
   /** Its calls settle only after `cacheRestored`, so that stored data never arrives after a response that revokes it. */
   client: ServerClient;
+  subscribeToRequests: SubscribeToRequests;
   cacheRestored: Promise<unknown>;
   queryClient: QueryClient;
+  outbox: Outbox;
   sessionQueue: SessionQueue;
   drafts: RecordStore<Draft>;
   clock: ServerClock;
@@ -37,18 +39,12 @@ export async function openOfflineStore(
   clock: ServerClock,
 ): Promise<OfflineStore> {
   const queryClient = createQueryClient();
-  const client: ServerClient = {
-    callEndpoint: (name, input) => serverClient.callEndpoint(name, input).finally(() => cacheSubscriptions),
-  };
-  const [sessionQueue, drafts] = await Promise.all([
-    openSessionQueue({
-      storage,
-      client,
-      clock,
-      isOnline: () => onlineManager.isOnline(),
-      getChangeContext: (change) => getChangeContext(queryClient, change),
-      onOutcomes: (outcomes) => applySyncOutcomes(queryClient, outcomes),
-    }),
+  const { client, subscribeToRequests } = observeRequests({
+    callEndpoint: (name, input, options) =>
+      serverClient.callEndpoint(name, input, options).finally(() => cacheSubscriptions),
+  });
+  const [outbox, drafts] = await Promise.all([
+    openOutbox({ storage, client, queryClient, isOnline: () => onlineManager.isOnline() }),
     openDraftStore(storage),
   ]);
   const cachePersistence = await startCachePersistence(queryClient, storage);
@@ -63,21 +59,23 @@ export async function openOfflineStore(
   const subscriptions = [
     trimClosedLists(queryClient),
     watchReachability(queryClient, isServerReachable),
-    startSyncScheduler(sessionQueue),
+    startSyncScheduler(outbox, isServerReachable),
   ];
 
   return {
     client,
+    subscribeToRequests,
     cacheRestored: cacheSubscriptions,
     queryClient,
-    sessionQueue,
+    outbox,
+    sessionQueue: createSessionQueue(outbox, queryClient, clock),
     drafts,
     clock,
     isServerReachable,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       void cacheSubscriptions.then((started) => started.forEach((unsubscribe) => unsubscribe()));
-      await Promise.all([sessionQueue.stopSyncing(), cachePersistence.deleteCache()]);
+      await Promise.all([outbox.stopSyncing(), cachePersistence.deleteCache()]);
     },
   };
 }

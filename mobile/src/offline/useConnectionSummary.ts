@@ -3,9 +3,11 @@ import { onlineManager } from "@tanstack/react-query";
 import { useEffect, useRef, useState, useSyncExternalStore } from "react";
 import { useDevice } from "../device/DeviceContext";
 import { formatCount } from "../format/numbers";
-import { isSendable } from "./queue/queuedSession";
+import { OUTBOX_KINDS, type OutboxRecord } from "./outbox/kinds";
+import { isSendable } from "./outbox/outboxRecord";
 import { useObservable } from "./useObservable";
 import { useOfflineStore } from "./useOfflineStore";
+import { useReportedRecords } from "./useReportedRecords";
 
 /** An ordinary save is sent within this time, and shows no banner. */
 const SLOW_SYNC_DELAY_MS = 5 * SECOND_MS;
@@ -40,33 +42,41 @@ function useConnectionMessage(): string | undefined {
   return isServerReachable ? undefined : "Can't reach Inchstones";
 }
 
-export function useConnectionSummary(): ConnectionSummary {
-  const records = useObservable(useOfflineStore().sessionQueue.records);
-  const connectionMessage = useConnectionMessage();
-  const waitingCount = records.filter(isSendable).length;
-  const refusedCount = records.length - waitingCount;
-  const isSlow = useDelayedCondition(waitingCount > 0, SLOW_SYNC_DELAY_MS);
+/** For example, "2 sessions and 1 note". */
+function formatRecordCounts(records: OutboxRecord[]): string {
+  return Object.entries(OUTBOX_KINDS)
+    .map(([name, { noun }]) => ({ noun, count: records.filter(({ kind }) => kind === name).length }))
+    .filter(({ count }) => count > 0)
+    .map(({ noun, count }) => formatCount(count, noun))
+    .join(" and ");
+}
 
-  if (refusedCount > 0) {
-    const unsentMessage = `${formatCount(refusedCount, "session")} couldn't be sent`;
+export function useConnectionSummary(): ConnectionSummary {
+  const records = useReportedRecords();
+  const connectionMessage = useConnectionMessage();
+  const refusedRecords = records.filter((record) => !isSendable(record));
+  const isSlow = useDelayedCondition(records.some(isSendable), SLOW_SYNC_DELAY_MS);
+
+  if (refusedRecords.length > 0) {
+    const unsentMessage = `${formatRecordCounts(refusedRecords)} couldn't be sent`;
     return { connectionMessage, unsentMessage, needsAttention: true };
   }
   const isDelayed = isSlow || connectionMessage !== undefined || records.some(({ failure }) => failure);
   const unsentMessage =
-    waitingCount > 0 && isDelayed ? `${formatCount(waitingCount, "session")} waiting to send` : undefined;
+    records.length > 0 && isDelayed ? `${formatRecordCounts(records)} waiting to send` : undefined;
   return { connectionMessage, unsentMessage, needsAttention: false };
 }
 
 /** Has the screen reader speak each change of `summary`, including the return to normal. */
 export function useSyncAnnouncements({ connectionMessage, unsentMessage }: ConnectionSummary): void {
   const { announceMessage } = useDevice();
-  const isQueueEmpty = useObservable(useOfflineStore().sessionQueue.records).length === 0;
+  const isQueueEmpty = useReportedRecords().length === 0;
   const message = [connectionMessage, unsentMessage].filter(Boolean).join(". ");
   const lastMessage = useRef("");
 
   useEffect(() => {
     if (message === lastMessage.current || (!message && !isQueueEmpty)) return;
     lastMessage.current = message;
-    announceMessage(message || "Connected. No sessions are waiting to send.");
+    announceMessage(message || "Connected. Nothing is waiting to send.");
   }, [announceMessage, message, isQueueEmpty]);
 }

@@ -177,7 +177,7 @@ describe("after a sync", () => {
     const { child, phone, getQueryClient } = await setUpCachedFamily();
     const content = buildSessionContent(child.id);
     const observations = [];
-    phone.getQueue().records.subscribe(() =>
+    phone.getOutbox().records.subscribe(() =>
       observations.push({
         isQueued: phone.getQueuedSessions().length > 0,
         isCached: findCachedSession(getQueryClient(), child.id, content.id) !== undefined,
@@ -187,6 +187,8 @@ describe("after a sync", () => {
     await saveAndSync(phone, content);
 
     expect(observations).toEqual([
+      // Saved, marked as sent, and acknowledged.
+      { isQueued: true, isCached: false },
       { isQueued: true, isCached: false },
       { isQueued: false, isCached: true },
     ]);
@@ -215,7 +217,7 @@ describe("after a sync", () => {
     const { child, session, phone, getQueryClient } = await setUpCachedFamily();
 
     await phone.getQueue().deleteSession(session);
-    await phone.getQueue().syncSessions();
+    await phone.getOutbox().syncRecords();
 
     expect(findCachedSession(getQueryClient(), child.id, session.id)).toBeUndefined();
   });

@@ -29,7 +29,7 @@ async function setUpConflict() {
   await saveAndSync(await signInOnNewPhone(owner), { ...content, whatHappened: "Later correction" });
   server.clock.advanceTime(MINUTE_MS);
   fastPhone.network.transport = sendOverHttp;
-  await fastPhone.getQueue().syncSessions();
+  await fastPhone.getOutbox().syncRecords();
   return { fastPhone, content, listSessions: () => listStoredSessions(owner, child.id) };
 }
 
@@ -51,7 +51,7 @@ test("the phone that loses a conflict can overwrite the other version", async ()
   const { fastPhone, content, listSessions } = await setUpConflict();
 
   await fastPhone.getQueue().overwriteSession(content.id);
-  await fastPhone.getQueue().syncSessions();
+  await fastPhone.getOutbox().syncRecords();
 
   expect(await listSessions()).toMatchObject([{ whatHappened: "Earlier edit" }]);
 });

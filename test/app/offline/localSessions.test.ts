@@ -1,5 +1,5 @@
 import { mergeRecentSessions } from "../../../mobile/src/offline/cache/recentSessions";
-import { overlaySession, overlaySessionList } from "../../../mobile/src/offline/queue/localSessions";
+import { overlaySession, overlaySessionList } from "../../../mobile/src/offline/sessions/localSessions";
 
 const AUTHOR = { id: "author", displayName: "Test Therapist" };
 

@@ -41,7 +41,7 @@ describe("saving", () => {
     await Promise.all([1, 2, 3].map(() => saveAndSync(phone, content)));
     expect(phone.getQueuedSessions()).toHaveLength(1);
     phone.network.transport = sendOverHttp;
-    await phone.getQueue().syncSessions();
+    await phone.getOutbox().syncRecords();
 
     expect(await listSessions()).toMatchObject([{ id: content.id }]);
     expect(phone.getQueuedSessions()).toEqual([]);
@@ -56,7 +56,7 @@ describe("saving", () => {
 
     await phone.getQueue().saveSession({ ...content, whatHappened: "Second version" });
     releaseResponses();
-    await phone.getQueue().syncSessions();
+    await phone.getOutbox().syncRecords();
 
     expect(await listSessions()).toMatchObject([{ whatHappened: "Second version" }]);
   });
@@ -65,7 +65,7 @@ describe("saving", () => {
     const { phone, content } = await setUpOwnerPhone();
 
     await phone.getQueue().saveSession(content);
-    await Promise.all([phone.getQueue().syncSessions(), phone.getQueue().syncSessions()]);
+    await Promise.all([phone.getOutbox().syncRecords(), phone.getOutbox().syncRecords()]);
 
     expect(phone.network.requests).toHaveLength(1);
   });
@@ -89,7 +89,7 @@ describe("saving", () => {
 
     phone.network.transport = sendOverHttp;
     await phone.getQueue().deleteSession(content);
-    await phone.getQueue().syncSessions();
+    await phone.getOutbox().syncRecords();
 
     expect(await listSessions()).toEqual([]);
     expect(phone.getQueuedSessions()).toEqual([]);
@@ -107,7 +107,7 @@ describe("batches", () => {
       await phone.getQueue().saveSession(buildSessionContent(child.id, { whatHappened: text }));
 
     onlineManager.setOnline(true);
-    await phone.getQueue().syncSessions();
+    await phone.getOutbox().syncRecords();
 
     expect(await listSessions()).toHaveLength(sessionCount);
   });
@@ -121,7 +121,7 @@ describe("batches", () => {
     await phone.getQueue().saveSession(content);
 
     onlineManager.setOnline(true);
-    await phone.getQueue().syncSessions();
+    await phone.getOutbox().syncRecords();
     await phone.restartApp();
 
     expect(await listSessions()).toMatchObject([{ id: content.id }]);
@@ -162,7 +162,7 @@ describe("failures", () => {
     await saveAndSync(phone, content);
     expect(phone.getQueuedSessions()).toMatchObject([{ revision: content, failure: { kind: "transient" } }]);
     phone.network.transport = sendOverHttp;
-    await phone.getQueue().syncSessions();
+    await phone.getOutbox().syncRecords();
 
     expect(await listSessions()).toHaveLength(1);
   });
@@ -175,9 +175,9 @@ describe("failures", () => {
     const memberPath = `/children/${child.id}/members/${member.membershipId}`;
     await readSuccessBody(owner.patch(memberPath, { access: "contributor" }));
 
-    await phone.getQueue().syncSessions();
+    await phone.getOutbox().syncRecords();
     expect(await listSessions()).toEqual([]);
-    await phone.getQueue().retrySession(content.id);
+    await phone.getOutbox().retryRecord(`session/${content.id}`);
 
     expect(await listSessions()).toHaveLength(1);
   });
@@ -199,7 +199,7 @@ describe("failures", () => {
     await saveAndSync(phone, content);
     const otherPhone = await signInOnNewPhone(owner);
     await otherPhone.getQueue().deleteSession(content);
-    await otherPhone.getQueue().syncSessions();
+    await otherPhone.getOutbox().syncRecords();
 
     await saveAndSync(phone, { ...content, whatHappened: "Late edit" });
 
@@ -214,10 +214,10 @@ describe("failures", () => {
     onlineManager.setOnline(false);
     await phone.getQueue().saveSession(content);
 
-    await phone.getQueue().discardSession(content.id);
+    await phone.getOutbox().discardRecord(`session/${content.id}`);
     onlineManager.setOnline(true);
     await phone.restartApp();
-    await phone.getQueue().syncSessions();
+    await phone.getOutbox().syncRecords();
 
     expect(await listSessions()).toEqual([]);
   });

@@ -54,7 +54,7 @@ test.each([
   await phone.restartApp();
 
   expect(phone.getQueuedSessions()).toMatchObject([{ revision: intact }]);
-  expect(phone.getQueue().unreadableIds.getValue()).toEqual([corrupt.id]);
+  expect(phone.getOutbox().unreadableIds.getValue()).toEqual([`session/${corrupt.id}`]);
   expect(phone.hardware.storage.has(corruptKey)).toBe(true);
 });
 

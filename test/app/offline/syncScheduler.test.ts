@@ -1,17 +1,18 @@
 import { HOUR_MS, SECOND_MS } from "@inchstones/core";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { createObservable } from "../../../mobile/src/offline/observable";
-import { startSyncScheduler } from "../../../mobile/src/offline/queue/syncScheduler";
+import { startSyncScheduler } from "../../../mobile/src/offline/outbox/syncScheduler";
 
 const records = createObservable([]);
-const syncSessions = jest.fn();
+const isServerReachable = createObservable(true);
+const syncRecords = jest.fn();
 let stopScheduler: () => void;
 
 beforeEach(() => {
   jest.useFakeTimers();
   records.setValue([]);
-  stopScheduler = startSyncScheduler({ records, syncSessions });
-  syncSessions.mockClear();
+  stopScheduler = startSyncScheduler({ records, syncRecords }, isServerReachable);
+  syncRecords.mockClear();
 });
 
 afterEach(() => {
@@ -21,33 +22,40 @@ afterEach(() => {
 
 test("syncs at launch", () => {
   stopScheduler();
-  stopScheduler = startSyncScheduler({ records, syncSessions });
+  stopScheduler = startSyncScheduler({ records, syncRecords }, isServerReachable);
 
-  expect(syncSessions).toHaveBeenCalledTimes(1);
+  expect(syncRecords).toHaveBeenCalledTimes(1);
 });
 
 test("syncs on reconnection, without a delay", () => {
   onlineManager.setOnline(false);
   onlineManager.setOnline(true);
 
-  expect(syncSessions).toHaveBeenCalledTimes(1);
+  expect(syncRecords).toHaveBeenCalledTimes(1);
+});
+
+test("syncs as soon as the server is reachable again", () => {
+  isServerReachable.setValue(false);
+  isServerReachable.setValue(true);
+
+  expect(syncRecords).toHaveBeenCalledTimes(1);
 });
 
 test("syncs when the app returns to the foreground", () => {
   focusManager.setFocused(false);
   focusManager.setFocused(true);
 
-  expect(syncSessions).toHaveBeenCalledTimes(1);
+  expect(syncRecords).toHaveBeenCalledTimes(1);
 });
 
 test("still retries within 30 seconds after an hour of transient failures", () => {
   records.setValue([{ failure: { kind: "transient" } }]);
   jest.advanceTimersByTime(HOUR_MS);
-  syncSessions.mockClear();
+  syncRecords.mockClear();
 
   jest.advanceTimersByTime(30 * SECOND_MS);
 
-  expect(syncSessions).toHaveBeenCalledTimes(2);
+  expect(syncRecords).toHaveBeenCalledTimes(2);
 });
 
 test("stops the timer once only refused sessions remain", () => {

@@ -1,5 +1,5 @@
 import type { SessionSummary } from "@inchstones/core";
-import { compareNewestFirst } from "../queue/localSessions";
+import { compareNewestFirst } from "../sessions/localSessions";
 
 /** The newest sessions of one query, as of `fetchedAtMs`. */
 export interface SessionSnapshot<Item> {

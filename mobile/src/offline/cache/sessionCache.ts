@@ -1,19 +1,14 @@
-import type { Session, SessionSummary } from "@inchstones/core";
+import type { Addendum, Session, SessionRevision, SessionSummary, SyncResult } from "@inchstones/core";
 import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 import { buildQueryKey, buildScopeKey } from "../../api/queries";
-import { getDistinctChildName } from "../../format/childNames";
-import type { ChangeContext, SessionChange, SyncOutcome } from "../queue/sessionQueue";
-import {
-  findCachedChild,
-  getCachedChildren,
-  getCachedGoals,
-  parseQueryKey,
-  RECENT_SESSIONS_QUERY_NAME,
-} from "./cachedQueries";
+import type { SendOutcome } from "../outbox/outboxRecord";
+import { findCachedChild, parseQueryKey, RECENT_SESSIONS_QUERY_NAME } from "./cachedQueries";
 import { isPagedData } from "./pages";
 
 const DETAIL_LIST_QUERY_NAMES = [RECENT_SESSIONS_QUERY_NAME, "listSessionDetails"];
 const LIST_QUERY_NAMES = [...DETAIL_LIST_QUERY_NAMES, "listSessions"];
+
+type SyncOutcome = SendOutcome<SessionRevision, SyncResult | undefined>;
 
 interface SessionPage<Item = SessionSummary> {
   sessions: Item[];
@@ -49,25 +44,6 @@ export function findCachedSession(
     .find(({ id }) => id === sessionId);
 }
 
-export function getChangeContext(queryClient: QueryClient, change: SessionChange): ChangeContext {
-  const child = findCachedChild(queryClient, change.childId);
-  const stored = findCachedSession(queryClient, change.childId, change.id);
-  const entries = "entries" in change ? change.entries : [];
-  const goals = getCachedGoals(queryClient, change.childId)
-    .filter((goal) => entries.some(({ goalId }) => goalId === goal.id))
-    .map(({ id, title, measureType, unit }) => ({ id, title, measureType, unit }));
-
-  return {
-    labels: child && {
-      childName: getDistinctChildName(getCachedChildren(queryClient), child.id),
-      timeZone: child.timeZone,
-      startedAt: stored?.startedAt,
-      goals,
-    },
-    storedUpdatedAt: stored?.updatedAt,
-  };
-}
-
 /** Puts `sessions` at the top of the first page. The hooks that read a list sort and filter it. */
 function replaceInList(data: unknown, replacedIds: Set<string>, sessions: Session[]): unknown {
   if (isPagedData(data)) {
@@ -80,34 +56,70 @@ function replaceInList(data: unknown, replacedIds: Set<string>, sessions: Sessio
   return { ...page, sessions: [...sessions, ...page.sessions.filter(({ id }) => !replacedIds.has(id))] };
 }
 
-function storeSyncedSessions(queryClient: QueryClient, childId: string, outcomes: SyncOutcome[]): void {
-  const replacedIds = new Set(outcomes.map(({ revision }) => revision.id));
-  const sessions = outcomes.flatMap(({ result }) => result?.session ?? []);
-
+/** Replaces every cached copy of the sessions with `ids`. One that `sessions` lacks has been deleted. */
+function storeSessions(queryClient: QueryClient, childId: string, ids: string[], sessions: Session[]): void {
   // A list keeps its fetch time, because the rest of it is as old as before.
   for (const { queryKey, state } of findQueriesWithData(queryClient, childId, LIST_QUERY_NAMES)) {
-    const data = replaceInList(state.data, replacedIds, sessions);
+    const data = replaceInList(state.data, new Set(ids), sessions);
     queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
   }
-  for (const { revision, result } of outcomes) {
-    const queryKey = buildSessionKey(childId, revision.id);
-    if (result?.session) queryClient.setQueryData(queryKey, { session: result.session });
+  for (const id of ids) {
+    const queryKey = buildSessionKey(childId, id);
+    const session = sessions.find((candidate) => candidate.id === id);
+    if (session) queryClient.setQueryData(queryKey, { session });
     else void queryClient.resetQueries({ queryKey });
   }
+}
+
+/** Runs `writeData` if the child is cached, and starts a refetch of the child's data. */
+async function updateChildCache(
+  queryClient: QueryClient,
+  childId: string,
+  writeData: () => void,
+): Promise<void> {
+  if (!findCachedChild(queryClient, childId)) return;
+  const queryKey = buildScopeKey(childId);
+  // A response that was requested before the change would undo the write.
+  await queryClient.cancelQueries({ queryKey });
+  writeData();
+  void queryClient.invalidateQueries({ queryKey });
 }
 
 /** Writes the server's version of each session into the cache, and starts a refetch of all that depends on it. */
 export async function applySyncOutcomes(queryClient: QueryClient, outcomes: SyncOutcome[]): Promise<void> {
   for (const childId of new Set(outcomes.map(({ revision }) => revision.childId))) {
-    if (!findCachedChild(queryClient, childId)) continue;
-    const queryKey = buildScopeKey(childId);
-    // A response that was requested before the sync would remove the sessions again.
-    await queryClient.cancelQueries({ queryKey });
     const storedOutcomes = outcomes.filter(
-      ({ revision, result }) => revision.childId === childId && result && result.status !== "refused",
+      ({ revision, result }) =>
+        revision.childId === childId && result && result.status !== "refused" && !result.sessionOmitted,
     );
-    storeSyncedSessions(queryClient, childId, storedOutcomes);
-    void queryClient.invalidateQueries({ queryKey });
+    const ids = storedOutcomes.map(({ revision }) => revision.id);
+    const sessions = storedOutcomes.flatMap(({ result }) => result?.session ?? []);
+    await updateChildCache(queryClient, childId, () => storeSessions(queryClient, childId, ids, sessions));
   }
+  void queryClient.invalidateQueries({ queryKey: buildScopeKey(null) });
+}
+
+function appendAddendum(session: Session, addendum: Addendum): Session {
+  return {
+    ...session,
+    voided: session.voided || addendum.voidSession,
+    entries: session.entries.map((entry) => ({
+      ...entry,
+      voided: entry.voided || addendum.voidEntryIds.includes(entry.id),
+    })),
+    addenda: [...session.addenda.filter(({ id }) => id !== addendum.id), addendum],
+  };
+}
+
+/** Adds `addendum` to its cached session, and starts a refetch of all that depends on it. */
+export async function applyAddendum(
+  queryClient: QueryClient,
+  childId: string,
+  addendum: Addendum,
+): Promise<void> {
+  await updateChildCache(queryClient, childId, () => {
+    const session = findCachedSession(queryClient, childId, addendum.sessionId);
+    if (session) storeSessions(queryClient, childId, [session.id], [appendAddendum(session, addendum)]);
+  });
   void queryClient.invalidateQueries({ queryKey: buildScopeKey(null) });
 }

@@ -19,14 +19,16 @@ export interface RecordStore<Item> {
   removeRecord(id: string): Promise<void>;
 }
 
+/** Opens the records whose storage key is `keyPrefix` and then an id that starts with one of `idPrefixes`. */
 export async function openRecordStore<Item>(
   storage: KeyValueStorage,
   keyPrefix: string,
   schema: z.ZodType<Item>,
+  idPrefixes = [""],
 ): Promise<RecordStore<Item>> {
   const recordsById = new Map<string, Item>();
   const storedIds = (await storage.getAllKeys())
-    .filter((key) => key.startsWith(keyPrefix))
+    .filter((key) => idPrefixes.some((idPrefix) => key.startsWith(keyPrefix + idPrefix)))
     .map((key) => key.slice(keyPrefix.length));
   await Promise.allSettled(
     storedIds.map(async (id) => {

@@ -8,15 +8,15 @@ import { StatusTag } from "../../components/StatusTag";
 import { SyncStateTag } from "../../components/SyncStateTag";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { useSessionQueue } from "../../hooks/useSessionQueue";
+import { buildRecordKey, useOutbox } from "../../hooks/useOutbox";
 import type { LocalSession } from "../../hooks/useSessions";
 import { useAppNavigation } from "../../navigation/routes";
 
 /** Tells the author whether the session has reached the server. */
 export function SyncNotice({ session }: { session: LocalSession }): ReactNode {
   const navigation = useAppNavigation();
-  const { retrySession } = useSessionQueue();
-  const retrying = useAsyncAction(() => retrySession(session.id));
+  const { retryRecord } = useOutbox();
+  const retrying = useAsyncAction(() => retryRecord(buildRecordKey("session", session.id)));
   useAnnouncement(session.syncError);
 
   switch (session.syncState) {

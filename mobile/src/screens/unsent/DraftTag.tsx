@@ -1,11 +1,18 @@
 import type { ReactNode } from "react";
 import { StatusTag } from "../../components/StatusTag";
 import { useHasDraft } from "../../hooks/useHasDraft";
+import type { DraftKind } from "../../offline/drafts";
+import { getDraftLabel } from "./draftLabels";
 
-/** Renders only while the child has a draft of a new session or, given `sessionId`, of an edit. */
-export function DraftTag({ childId, sessionId }: { childId: string; sessionId?: string }): ReactNode {
-  const hasDraft = useHasDraft(childId, sessionId);
+interface DraftTagProps {
+  childId: string;
+  sessionId?: string;
+  kind?: DraftKind;
+}
+
+/** Renders only while that draft exists. */
+export function DraftTag({ childId, sessionId, kind = "session" }: DraftTagProps): ReactNode {
+  const hasDraft = useHasDraft(childId, sessionId, kind);
   if (!hasDraft) return null;
-  const label = sessionId ? "Unfinished edit" : "Unfinished session";
-  return <StatusTag label={label} tone="warning" icon="create-outline" />;
+  return <StatusTag label={getDraftLabel({ kind, sessionId })} tone="warning" icon="create-outline" />;
 }

@@ -1,4 +1,3 @@
-import { hasPermission } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { useConfirm } from "../../components/ConfirmProvider";
@@ -6,14 +5,13 @@ import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { StatusMessage } from "../../components/StatusMessage";
 import { formatCount } from "../../format/numbers";
-import { useChildren } from "../../hooks/useChildren";
+import { getRecordKey } from "../../hooks/useOutbox";
 import { useUnsentWork } from "../../hooks/useUnsentWork";
 import { DraftCard } from "./DraftCard";
-import { QueuedSessionCard } from "./QueuedSessionCard";
+import { OutboxRecordCard } from "./OutboxRecordCard";
 
 export function UnsentScreen(): ReactNode {
-  const { sessions, drafts, unreadableCount, removeUnreadableRecords } = useUnsentWork();
-  const children = useChildren().data?.children;
+  const { records, drafts, unreadableCount, removeUnreadableRecords } = useUnsentWork();
   const requestConfirmation = useConfirm();
 
   async function confirmRemoval(): Promise<void> {
@@ -26,18 +24,11 @@ export function UnsentScreen(): ReactNode {
     if (isConfirmed) await removeUnreadableRecords();
   }
 
-  function canLogSessions(childId: string): boolean {
-    return hasPermission(children?.find(({ id }) => id === childId)?.membership, "logSession");
-  }
-
   const items = [
-    ...sessions.map((record) => ({
-      id: record.revision.id,
-      card: <QueuedSessionCard record={record} canLogSessions={canLogSessions(record.revision.childId)} />,
-    })),
+    ...records.map((record) => ({ id: getRecordKey(record), card: <OutboxRecordCard record={record} /> })),
     ...drafts.map((draft) => ({
-      id: `${draft.childId}/${draft.sessionId}`,
-      card: <DraftCard draft={draft} canLogSessions={canLogSessions(draft.childId)} />,
+      id: `${draft.kind}/${draft.childId}/${draft.sessionId}`,
+      card: <DraftCard draft={draft} />,
     })),
   ];
 
@@ -52,7 +43,7 @@ export function UnsentScreen(): ReactNode {
           icon="cloud-done-outline"
           tone="success"
           title="Nothing is waiting"
-          message="Drafts, and sessions that you save without a connection, are listed here until they are sent."
+          message="Drafts, and sessions and notes that you save without a connection, are listed here until they are sent."
         />
       }
     >

@@ -1,6 +1,6 @@
 import { LOCATION_LABELS, type SessionUpsert } from "@inchstones/core";
 import { formatGoalValue, formatMinutes } from "../../format/numbers";
-import type { SessionLabels } from "../../offline/queue/queuedSession";
+import type { SessionLabels } from "../../offline/outbox/kinds/session";
 import {
   describeTrials,
   formatDateAndTime,

@@ -44,7 +44,7 @@ export async function listStoredSessions(user: TestUser, childId: string) {
 
 export async function saveAndSync(phone: Phone, content) {
   await phone.getQueue().saveSession(content);
-  await phone.getQueue().syncSessions();
+  await phone.getOutbox().syncRecords();
 }
 
 /** Fetches the list of children as the first screen does, and waits for the prefetching that follows. */

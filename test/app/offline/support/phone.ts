@@ -4,6 +4,7 @@ import {
   type AccountDevice,
   type AccountManager,
 } from "../../../../mobile/src/auth/accountManager";
+import { filterByKind } from "../../../../mobile/src/offline/outbox/recordLists";
 import { openAccountStorage } from "../../../../mobile/src/offline/storage/accountStorage";
 import { nodeCrypto } from "../../../support/nodeCrypto";
 
@@ -64,8 +65,10 @@ export async function launchPhone(apiUrl: string, httpAdapter: AxiosAdapter, clo
     hardware,
     getAccount,
     getStore,
-    getQueue: () => getStore().sessionQueue,
-    getQueuedSessions: () => getStore().sessionQueue.records.getValue(),
+    getQueue: () => ({ ...getStore().sessionQueue, syncSessions: getStore().outbox.syncRecords }),
+    getOutbox: () => getStore().outbox,
+    getQueuedRecords: () => getStore().outbox.records.getValue(),
+    getQueuedSessions: () => filterByKind(getStore().outbox.records.getValue(), "session"),
     revokePendingTokens: () => manager.revokePendingTokens(),
     killApp,
     async readAccountCacheRow() {

@@ -7,7 +7,10 @@ import {
   type SessionUpsert,
   type User,
 } from "@inchstones/core";
-import { isRetryable, isSendable, type QueuedSession } from "./queuedSession";
+import type { OutboxRecord } from "../outbox/kinds";
+import { isRetryable, isSendable } from "../outbox/outboxRecord";
+
+type QueuedSession = OutboxRecord<"session">;
 
 export type SyncState = "local" | "synced" | "failed";
 

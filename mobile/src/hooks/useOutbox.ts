@@ -1,0 +1,19 @@
+import { useMemo } from "react";
+import type { OutboxKindName, OutboxRecord } from "../offline/outbox/kinds";
+import type { Outbox } from "../offline/outbox/outbox";
+import { filterByKind, listEffectiveRecords } from "../offline/outbox/recordLists";
+import { useObservable } from "../offline/useObservable";
+import { useOfflineStore } from "../offline/useOfflineStore";
+
+export { buildRecordKey, getRecordKey } from "../offline/outbox/kinds";
+export { isRetryable, mayBeDelivered } from "../offline/outbox/outboxRecord";
+
+export function useOutbox(): Pick<Outbox, "enqueueRecord" | "retryRecord" | "discardRecord"> {
+  return useOfflineStore().outbox;
+}
+
+/** The unsent records of one kind, refused ones included, for laying over the server's data. */
+export function useOutboxRecords<Name extends OutboxKindName>(name: Name): OutboxRecord<Name>[] {
+  const records = useObservable(useOfflineStore().outbox.records);
+  return useMemo(() => filterByKind(listEffectiveRecords(records), name), [records, name]);
+}

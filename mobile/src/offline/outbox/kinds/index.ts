@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { deliveryStateSchema, type OutboxKind } from "../outboxRecord";
+import { addendumKind } from "./addendum";
+import { reminderKind } from "./reminder";
+import { sessionKind } from "./session";
+
+/** Each key is the `kind` of its records, and the prefix of their storage keys. */
+export const OUTBOX_KINDS = { session: sessionKind, addendum: addendumKind, reminder: reminderKind };
+export type OutboxKindName = keyof typeof OUTBOX_KINDS;
+
+const outboxChangeSchema = z.union(Object.values(OUTBOX_KINDS).map(({ schema }) => schema));
+export type OutboxChange = z.infer<typeof outboxChangeSchema>;
+
+export const outboxRecordSchema = z.intersection(
+  outboxChangeSchema,
+  deliveryStateSchema.extend({
+    /** Enqueued once the server has this record. They are stored in it, so one write saves or discards all. */
+    dependents: z.array(outboxChangeSchema).optional(),
+  }),
+);
+export type OutboxRecord<Name extends OutboxKindName = OutboxKindName> = Extract<
+  z.infer<typeof outboxRecordSchema>,
+  { kind: Name }
+>;
+
+export function getKind({ kind }: OutboxChange): OutboxKind<OutboxChange, unknown> {
+  return OUTBOX_KINDS[kind];
+}
+
+export function buildRecordKey(name: OutboxKindName, id: string): string {
+  return `${name}/${id}`;
+}
+
+export function getRecordKey(change: OutboxChange): string {
+  return buildRecordKey(change.kind, getKind(change).getId(change.revision));
+}

@@ -1,0 +1,88 @@
+import { LIMITS, measureTypeSchema, type SessionRevision, type SyncResult } from "@inchstones/core";
+import { z } from "zod";
+import { applySyncOutcomes } from "../../cache/sessionCache";
+import { createRevisionSchema, type OutboxKind, type SyncFailure } from "../outboxRecord";
+import { describeServerError, SERVER_FAILURE } from "../syncFailures";
+
+const SUPERSEDED_FAILURE: SyncFailure = {
+  kind: "superseded",
+  message: "This session was changed later on another phone, and that version was kept.",
+};
+
+const DELETED_FAILURE: SyncFailure = {
+  kind: "refused",
+  code: "session-deleted",
+  message: "This session was deleted on another phone.",
+};
+
+/** What is needed to show a revision after the child's cache is gone. */
+export const sessionLabelsSchema = z.object({
+  childName: z.string().optional(),
+  timeZone: z.string().optional(),
+  startedAt: z.string().optional(),
+  goals: z.array(
+    z.object({ id: z.string(), title: z.string(), measureType: measureTypeSchema, unit: z.string() }),
+  ),
+});
+export type SessionLabels = z.infer<typeof sessionLabelsSchema>;
+
+const sessionChangeSchema = z.object({
+  // The records of release 1.0 have no kind.
+  kind: z.literal("session").default("session"),
+  revision: createRevisionSchema<SessionRevision>(
+    z.object({ id: z.string(), childId: z.string(), updatedAt: z.string() }),
+  ),
+  isNew: z.boolean(),
+  labels: sessionLabelsSchema,
+});
+export type SessionChange = z.infer<typeof sessionChangeSchema>;
+
+/** Returns `updatedAt`, advanced if needed to be later than `baseUpdatedAt`, since the clock may have been set back. */
+export function advanceUpdatedAt(updatedAt: string, baseUpdatedAt: string | undefined): string {
+  if (!baseUpdatedAt) return updatedAt;
+  return new Date(Math.max(Date.parse(updatedAt), Date.parse(baseUpdatedAt) + 1)).toISOString();
+}
+
+function findFailure(revision: SessionRevision, result: SyncResult | undefined): SyncFailure | null {
+  if (result?.id !== revision.id) return SERVER_FAILURE;
+  if (result.status === "synced") return null;
+
+  const { status, session, sessionOmitted, error } = result;
+  const isDeletedOnServer =
+    status === "superseded" ? !session && !sessionOmitted : error?.code === "session-deleted";
+  if (isDeletedOnServer) return revision.deleted ? null : DELETED_FAILURE;
+  if (status === "superseded") return SUPERSEDED_FAILURE;
+  return error ? describeServerError(error) : SERVER_FAILURE;
+}
+
+export const sessionKind: OutboxKind<SessionChange, SyncResult | undefined> = {
+  schema: sessionChangeSchema,
+  noun: "session",
+  getId: ({ id }) => id,
+  batching: { maxSize: LIMITS.sessionsPerBatch, findFailure },
+  updateCache: applySyncOutcomes,
+
+  async sendRevisions(client, sessions) {
+    const { results } = await client.callEndpoint("syncSessions", { body: { sessions } });
+    return results;
+  },
+
+  mergeChanges: (queued, { kind, revision, isNew, labels }) => ({
+    kind,
+    revision: { ...revision, updatedAt: advanceUpdatedAt(revision.updatedAt, queued.revision.updatedAt) },
+    isNew: isNew && queued.isNew,
+    labels: labels.childName === undefined ? queued.labels : labels,
+  }),
+
+  buildWithdrawal({ kind, revision, isNew, labels }) {
+    if (!isNew || revision.deleted) return undefined;
+    // With the discarded revision's time, the deletion loses to an edit made since on another phone.
+    const { id, childId, updatedAt, startedAt } = revision;
+    return {
+      kind,
+      revision: { id, childId, updatedAt, deleted: true },
+      isNew,
+      labels: { ...labels, startedAt, goals: [] },
+    };
+  },
+};

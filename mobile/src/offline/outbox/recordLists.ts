@@ -1,0 +1,39 @@
+import { getKind, getRecordKey, type OutboxKindName, type OutboxRecord } from "./kinds";
+import { isSendable } from "./outboxRecord";
+
+export function filterByKind<Name extends OutboxKindName>(
+  records: OutboxRecord[],
+  name: Name,
+): OutboxRecord<Name>[] {
+  return records.filter((record): record is OutboxRecord<Name> => record.kind === name);
+}
+
+function compareSequences(a: OutboxRecord, b: OutboxRecord): number {
+  return (a.sequence ?? 0) - (b.sequence ?? 0);
+}
+
+function listDependents(records: OutboxRecord[]): OutboxRecord[] {
+  return records.flatMap(({ dependents = [] }) => dependents.map((change) => ({ ...change, failure: null })));
+}
+
+/** Returns the `records` that none of `dependents` will replace, in the order in which they were saved. */
+function omitReplacedRecords(records: OutboxRecord[], dependents: OutboxRecord[]): OutboxRecord[] {
+  const replacedKeys = new Set(dependents.map(getRecordKey));
+  return records.filter((record) => !replacedKeys.has(getRecordKey(record))).sort(compareSequences);
+}
+
+/** A record that a dependent will replace is held, so that a session on its way to the wrong child is never sent. */
+export function omitHeldRecords(records: OutboxRecord[]): OutboxRecord[] {
+  return omitReplacedRecords(records, listDependents(records));
+}
+
+/** The records that the banner counts and Unsent work lists. */
+export function listReportedRecords(records: OutboxRecord[]): OutboxRecord[] {
+  return omitHeldRecords(records).filter((record) => !getKind(record).isSilent || !isSendable(record));
+}
+
+/** The records that screens lay over the server's data. The dependents of a sendable record count as queued. */
+export function listEffectiveRecords(records: OutboxRecord[]): OutboxRecord[] {
+  const dependents = listDependents(omitHeldRecords(records).filter(isSendable));
+  return [...omitReplacedRecords(records, dependents), ...dependents];
+}

@@ -1,0 +1,83 @@
+import type { SessionDeletion, SessionUpsert } from "@inchstones/core";
+import type { QueryClient } from "@tanstack/react-query";
+import { getDistinctChildName } from "../../format/childNames";
+import { findCachedChild, getCachedChildren, getCachedGoals } from "../cache/cachedQueries";
+import { findCachedSession } from "../cache/sessionCache";
+import type { OutboxRecord } from "../outbox/kinds";
+import type { AddendumRevision } from "../outbox/kinds/addendum";
+import { advanceUpdatedAt, type SessionChange, type SessionLabels } from "../outbox/kinds/session";
+import type { Outbox } from "../outbox/outbox";
+import { filterByKind } from "../outbox/recordLists";
+import type { ServerClock } from "../serverClock";
+
+export type SessionContent = Omit<SessionUpsert, "updatedAt" | "deleted">;
+type SessionKey = Pick<SessionDeletion, "id" | "childId">;
+
+/** Puts changes to sessions in the outbox. Each resolves once it is on the device, and rejects if it could not be stored. */
+export interface SessionQueue {
+  saveSession(content: SessionContent): Promise<void>;
+  deleteSession(session: SessionKey): Promise<void>;
+  /** Saves `content` as a new session, and deletes `source` once the server has acknowledged that. */
+  moveSession(content: SessionContent, source: SessionKey): Promise<void>;
+  /** Sends a superseded revision as a new one, which replaces the server's version. */
+  overwriteSession(id: string): Promise<void>;
+  saveAddendum(revision: AddendumRevision): Promise<void>;
+}
+
+export function createSessionQueue(
+  outbox: Outbox,
+  queryClient: QueryClient,
+  clock: ServerClock,
+): SessionQueue {
+  function findQueuedSession(id: string): OutboxRecord<"session"> | undefined {
+    return filterByKind(outbox.records.getValue(), "session").find(({ revision }) => revision.id === id);
+  }
+
+  function buildLabels({ id, childId }: SessionKey, goalIds: string[] = []): SessionLabels {
+    return {
+      childName: getDistinctChildName(getCachedChildren(queryClient), childId),
+      timeZone: findCachedChild(queryClient, childId)?.timeZone,
+      startedAt: findCachedSession(queryClient, childId, id)?.startedAt,
+      goals: getCachedGoals(queryClient, childId)
+        .filter((goal) => goalIds.includes(goal.id))
+        .map((goal) => ({ id: goal.id, title: goal.title, measureType: goal.measureType, unit: goal.unit })),
+    };
+  }
+
+  function buildChange(content: SessionContent | Omit<SessionDeletion, "updatedAt">): SessionChange {
+    const stored = findCachedSession(queryClient, content.childId, content.id);
+    const goalIds = "entries" in content ? content.entries.map(({ goalId }) => goalId) : [];
+    return {
+      kind: "session",
+      revision: { ...content, updatedAt: advanceUpdatedAt(clock.getTime().toISOString(), stored?.updatedAt) },
+      isNew: !stored,
+      labels: buildLabels(content, goalIds),
+    };
+  }
+
+  function buildDeletion({ id, childId }: SessionKey): SessionChange {
+    return buildChange({ id, childId, deleted: true });
+  }
+
+  return {
+    saveSession: (content) => outbox.enqueueRecord(buildChange(content)),
+    // Deleting the unsent copy of a moved session cancels the deletion of its source.
+    deleteSession: (session) => outbox.enqueueRecord(buildDeletion(session), []),
+
+    moveSession(content, source) {
+      // `source` may itself be the unsent copy of a moved session.
+      const earlierDeletions = findQueuedSession(source.id)?.dependents ?? [];
+      return outbox.enqueueRecord(buildChange(content), [buildDeletion(source), ...earlierDeletions]);
+    },
+
+    async overwriteSession(id) {
+      const record = findQueuedSession(id);
+      if (record) await outbox.enqueueRecord(buildChange(record.revision));
+    },
+
+    saveAddendum(revision) {
+      const labels = buildLabels({ id: revision.sessionId, childId: revision.childId });
+      return outbox.enqueueRecord({ kind: "addendum", revision, labels });
+    },
+  };
+}
