@@ -1,19 +1,28 @@
 import { BOARD_SOCKET, boardEventSchema, SECOND_MS, type BoardEvent } from "@inchstones/core";
 import type { Device } from "../device/types";
 import type { SocketConnection } from "../device/types/socket";
+import { isOutage } from "../offline/cache/reachability";
+import type { SubscribeToRequests } from "./client";
 
 export const FIRST_RETRY_DELAY_MS = SECOND_MS;
 export const MAX_RETRY_DELAY_MS = 20 * SECOND_MS;
-export const PING_INTERVAL_MS = 20 * SECOND_MS;
-/** Applies to the handshake and to the answer to a ping. */
-export const RESPONSE_TIMEOUT_MS = 10 * SECOND_MS;
+export const HANDSHAKE_TIMEOUT_MS = 10 * SECOND_MS;
+/** With the pong timeout, this detects a dead socket in under 10 seconds. */
+export const PING_INTERVAL_MS = 4 * SECOND_MS;
+export const PONG_TIMEOUT_MS = 5 * SECOND_MS;
+export const PROBE_INTERVAL_MS = SECOND_MS;
+/** Probes overlap, since a request sent during an outage may hang. This keeps them from using every connection. */
+const PROBE_TIMEOUT_MS = 2 * SECOND_MS;
 
 interface BoardConnectionOptions extends Pick<Device, "apiUrl" | "openSocket"> {
   childId: string;
   token: string;
+  subscribeToRequests: SubscribeToRequests;
+  /** Starts a cheap request, whose outcome arrives through `subscribeToRequests`. */
+  sendProbe(timeoutMs: number): void;
   /** The server does not replay events, so the caller must fetch what it missed. */
   onConnect(): void;
-  /** Also called after each failed attempt. */
+  /** Also called after each failed attempt, except an early one. */
   onDisconnect(): void;
   onEvent(event: BoardEvent): void;
 }
@@ -33,13 +42,20 @@ function parseEvent(message: string): BoardEvent | undefined {
   }
 }
 
-/** Keeps a socket to a child's board open. Returns a function that closes it and stops reconnecting. */
+/**
+ * Keeps a child's socket open. After a failure it retries with backoff, and early when any request succeeds.
+ * Returns a function that closes the socket and stops reconnecting.
+ */
 export function connectToBoard(options: BoardConnectionOptions): () => void {
-  const { apiUrl, openSocket, childId, token, onConnect, onDisconnect, onEvent } = options;
+  const { apiUrl, openSocket, childId, token, sendProbe, onConnect, onDisconnect, onEvent } = options;
   const url = `${apiUrl.replace(/^http/, "ws")}${BOARD_SOCKET.path}?childId=${childId}`;
   let currentSocket: SocketConnection | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let probeTimer: ReturnType<typeof setInterval> | undefined;
+  let phase: "waiting" | "connecting" | "connectingEarly" | "open" = "waiting";
   let failureCount = 0;
+  let canRetryEarly = false;
+  let isServerUnreachable = false;
 
   /** One timer is pending at a time: the next attempt, the next ping, or a response timeout. */
   function setTimer(callback: () => void, delayMs: number): void {
@@ -51,26 +67,38 @@ export function connectToBoard(options: BoardConnectionOptions): () => void {
     const socket = currentSocket;
     currentSocket = undefined;
     clearTimeout(timer);
+    clearInterval(probeTimer);
     socket?.close();
   }
 
   function handleFailure(): void {
+    const failedPhase = phase;
+    // Each connection causes requests, so a server that drops sockets at once would otherwise get no backoff.
+    canRetryEarly = failedPhase !== "open" || failureCount === 0;
+    phase = "waiting";
     closeSocket();
-    setTimer(startAttempt, computeRetryDelay(failureCount));
+    setTimer(() => startAttempt("connecting"), computeRetryDelay(failureCount));
     failureCount += 1;
+    // The success of the requests below would start another early attempt, without end.
+    if (failedPhase === "connectingEarly") return;
+    probeTimer = setInterval(() => sendProbe(PROBE_TIMEOUT_MS), PROBE_INTERVAL_MS);
     onDisconnect();
   }
 
   function sendPing(): void {
-    setTimer(handleFailure, RESPONSE_TIMEOUT_MS);
+    setTimer(handleFailure, PONG_TIMEOUT_MS);
     currentSocket?.send(BOARD_SOCKET.pingMessage);
   }
 
-  function startAttempt(): void {
-    setTimer(handleFailure, RESPONSE_TIMEOUT_MS);
-    const socket = openSocket(url, token, {
+  function startAttempt(attemptPhase: "connecting" | "connectingEarly"): void {
+    phase = attemptPhase;
+    setTimer(handleFailure, HANDSHAKE_TIMEOUT_MS);
+    const socket: SocketConnection = openSocket(url, token, {
       onOpen() {
-        if (socket !== currentSocket) return;
+        // Android ignores a close during the handshake, and the socket then opens after all.
+        if (socket !== currentSocket) return socket.close();
+        phase = "open";
+        clearInterval(probeTimer);
         setTimer(sendPing, PING_INTERVAL_MS);
         onConnect();
       },
@@ -89,7 +117,27 @@ export function connectToBoard(options: BoardConnectionOptions): () => void {
     currentSocket = socket;
   }
 
-  // In a later task, so that the board's first frame does not wait for the socket to be created.
-  setTimer(startAttempt, 0);
-  return closeSocket;
+  function handleRequestSuccess(): void {
+    const hasOutageEnded = isServerUnreachable;
+    isServerUnreachable = false;
+    clearInterval(probeTimer);
+    if (phase === "open" || !(hasOutageEnded || canRetryEarly)) return;
+
+    if (hasOutageEnded) failureCount = 0;
+    canRetryEarly = false;
+    // A handshake that began during the outage may hang.
+    closeSocket();
+    startAttempt("connectingEarly");
+  }
+
+  const unsubscribe = options.subscribeToRequests((error) => {
+    if (!error) handleRequestSuccess();
+    else if (isOutage(error)) isServerUnreachable = true;
+  });
+  // In a later task, so that the screen's first frame does not wait for the socket to be created.
+  setTimer(() => startAttempt("connecting"), 0);
+  return () => {
+    unsubscribe();
+    closeSocket();
+  };
 }

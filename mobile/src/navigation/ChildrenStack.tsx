@@ -27,6 +27,7 @@ import { SessionDetailScreen } from "../screens/sessions/SessionDetailScreen";
 import { SessionsScreen } from "../screens/sessions/SessionsScreen";
 import { UnsentScreen } from "../screens/unsent/UnsentScreen";
 import { ChildBoundary } from "./ChildBoundary";
+import { ChildConnection } from "./ChildConnection";
 import type { AppRoutes } from "./routes";
 import { useStackOptions } from "./useStackOptions";
 
@@ -46,6 +47,11 @@ export function ChildrenStack(): ReactNode {
         ...stackOptions,
         title: getDistinctChildName(data?.children ?? [], getChildId(route)) ?? "",
       })}
+      layout={({ state, children }) => {
+        const openChildId = state.routes.map(getChildId).filter(Boolean).at(-1);
+        const openChild = data?.children.find(({ id }) => id === openChildId);
+        return <ChildConnection childId={openChild?.id}>{children}</ChildConnection>;
+      }}
       screenLayout={({ route, children }) => {
         const childId = getChildId(route);
         const screen = <ErrorBoundary>{children}</ErrorBoundary>;

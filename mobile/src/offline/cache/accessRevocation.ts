@@ -6,6 +6,7 @@ import type { Unsubscribe } from "../../device/types";
 import {
   buildGoalsKey,
   CHILDREN_KEY,
+  findCachedChild,
   getCachedChildren,
   getCachedGoals,
   parseQueryKey,
@@ -44,7 +45,15 @@ function watchChildList(queryClient: QueryClient): Unsubscribe {
   });
 }
 
-/** Goals are never deleted, so one that is missing from a child's list has moved out of the user's areas. */
+function isScopedMember(queryClient: QueryClient, childId: string): boolean {
+  const child = findCachedChild(queryClient, childId);
+  return child !== undefined && isScoped(child.membership);
+}
+
+/**
+ * A goal that leaves a scoped member's list may have moved out of their areas. For anyone else it was deleted,
+ * and so had no entries.
+ */
 function watchGoalLists(queryClient: QueryClient): Unsubscribe {
   const getGoalIds = (childId: string): string[] => getCachedGoals(queryClient, childId).map(({ id }) => id);
   const goalIdsByChildId = new Map(getCachedChildren(queryClient).map(({ id }) => [id, getGoalIds(id)]));
@@ -56,7 +65,7 @@ function watchGoalLists(queryClient: QueryClient): Unsubscribe {
     const previousIds = goalIdsByChildId.get(childId) ?? [];
     const currentIds = getGoalIds(childId);
     goalIdsByChildId.set(childId, currentIds);
-    if (previousIds.every((id) => currentIds.includes(id))) return;
+    if (!isScopedMember(queryClient, childId) || previousIds.every((id) => currentIds.includes(id))) return;
     void queryClient.resetQueries({
       queryKey: buildScopeKey(childId),
       predicate: (query) => query !== goalsQuery,
@@ -78,6 +87,13 @@ function dropForbiddenData(queryClient: QueryClient, query: Query): void {
   }
 }
 
+/** Refetches the lists that reveal lost access to the child, whichever screen is open. */
+export function refetchAccess(queryClient: QueryClient, childId: string): void {
+  // If no screen shows the goals, the prefetcher fetches them when the children arrive.
+  if (isScopedMember(queryClient, childId)) void queryClient.invalidateQueries({ queryKey: buildGoalsKey(childId) });
+  void queryClient.invalidateQueries({ queryKey: CHILDREN_KEY });
+}
+
 /** Drops cached data as soon as a response shows that the user may no longer see it. */
 export function watchAccessRevocation(queryClient: QueryClient): Unsubscribe[] {
   return [
@@ -85,7 +101,7 @@ export function watchAccessRevocation(queryClient: QueryClient): Unsubscribe[] {
     watchGoalLists(queryClient),
     queryClient.getQueryCache().subscribe((event) => {
       const error = event.type === "updated" && event.action.type === "error" && event.action.error;
-      if (hasErrorCode(error, "forbidden")) dropForbiddenData(queryClient, event.query);
+      if (hasErrorCode(error, "forbidden", "circle-held")) dropForbiddenData(queryClient, event.query);
     }),
   ];
 }

@@ -1,5 +1,6 @@
 import { SECOND_MS } from "@inchstones/core";
 import type { QueryClient } from "@tanstack/react-query";
+import type { SubscribeToRequests } from "../../api/client";
 import { hasErrorCode } from "../../api/requestError";
 import type { Unsubscribe } from "../../device/types";
 import type { MutableObservable } from "../observable";
@@ -11,37 +12,46 @@ const PROBE_INTERVAL_MS = 15 * SECOND_MS;
 export function watchReachability(
   queryClient: QueryClient,
   isServerReachable: MutableObservable<boolean>,
+  subscribeToRequests?: SubscribeToRequests,
 ): Unsubscribe {
   let probeTimer: ReturnType<typeof setInterval> | undefined;
 
   function refetchFailedQueries(): void {
-    const options = { cancelRefetch: false };
-    void queryClient.refetchQueries({ queryKey: CHILDREN_KEY, type: "active" }, options);
     void queryClient.refetchQueries(
       { type: "active", predicate: ({ state }) => isOutage(state.error) },
-      options,
+      { cancelRefetch: false },
     );
+  }
+
+  function probeServer(): void {
+    void queryClient.refetchQueries({ queryKey: CHILDREN_KEY, type: "active" }, { cancelRefetch: false });
+    refetchFailedQueries();
   }
 
   function setReachable(isReachable: boolean): void {
     if (isReachable === isServerReachable.getValue()) return;
     isServerReachable.setValue(isReachable);
     clearInterval(probeTimer);
-    if (!isReachable) probeTimer = setInterval(refetchFailedQueries, PROBE_INTERVAL_MS);
+    if (isReachable) refetchFailedQueries();
+    else probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);
   }
 
-  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+  const unsubscribeFromRequests = subscribeToRequests?.((error) => {
+    if (!error) setReachable(true);
+  });
+  const unsubscribeFromQueries = queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== "updated") return;
     if (event.action.type === "error") setReachable(!isOutage(event.action.error));
     if (event.action.type === "success" && !event.action.manual) setReachable(true);
   });
 
   return () => {
-    unsubscribe();
+    unsubscribeFromQueries();
+    unsubscribeFromRequests?.();
     clearInterval(probeTimer);
   };
 }
 
-function isOutage(error: unknown): boolean {
+export function isOutage(error: unknown): boolean {
   return hasErrorCode(error, "network", "timeout", "unavailable");
 }

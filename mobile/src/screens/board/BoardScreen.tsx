@@ -1,6 +1,7 @@
 import type { Post } from "@inchstones/core";
-import { useMemo, useRef, type ReactNode } from "react";
+import { useMemo, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, type FlatList } from "react-native";
+import { useCredentials } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
@@ -9,39 +10,59 @@ import { PageFrame } from "../../components/PageFrame";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useAnnouncement } from "../../components/useAnnouncement";
-import { useBoard } from "../../hooks/useBoard";
+import { useBoard, type Board } from "../../hooks/useBoard";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { SIZES, SPACE } from "../../theme";
 import { PinnedPosts } from "./PinnedPosts";
 import type { PostActions } from "./PostBubble";
 import { PostComposer } from "./PostComposer";
+import { PostEditor } from "./PostEditor";
+import { PostMenuSheet } from "./PostMenuSheet";
 import { PostTimeline } from "./PostTimeline";
 import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
+import { useNewPostAnnouncement } from "./useNewPostAnnouncement";
 import { usePostDraft } from "./usePostDraft";
 
 const OFFLINE_MESSAGE = "Offline — posts will load when connected";
 /** The header does not scroll, so with large text on a small phone it would crowd out the posts. */
 const MIN_HEIGHT_FOR_TITLE = 520;
 
+function findLoadedPost({ timeline, pins }: Board, postId: string | null): Post | undefined {
+  return postId ? [...timeline.posts, ...pins.posts].find(({ id }) => id === postId) : undefined;
+}
+
 export function BoardScreen(): ReactNode {
   const child = useCurrentChild();
   const canWrite = usePermission("writeBoard");
+  const isOwner = usePermission("manageCircle");
+  const userId = useCredentials().user.id;
   const board = useBoard(child.id);
-  const { timeline, pins, isOffline, togglePin } = board;
-  const { draft, dispatch, canSend, sendDraft } = usePostDraft(board);
+  const { timeline, pins, isOffline, updatePost, deletePost } = board;
+  const { draft, dispatch, sendDraft } = usePostDraft(board);
+  const [menuPostId, setMenuPostId] = useState<string | null>(null);
+  const [editedPost, setEditedPost] = useState<Post>();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { height, fontScale } = useWindowDimensions();
   const isTitleVisible = !isKeyboardVisible && height / fontScale >= MIN_HEIGHT_FOR_TITLE;
   const listRef = useRef<FlatList<Post>>(null);
-  const hasDraftText = draft.text.trim() !== "";
-  useDiscardGuard(hasDraftText);
+  const menuPost = canWrite && findLoadedPost(board, menuPostId);
+  useNewPostAnnouncement(timeline);
   useAnnouncement(isOffline ? OFFLINE_MESSAGE : undefined);
 
   const actions = useMemo((): PostActions | undefined => {
-    if (!canWrite) return undefined;
-    return { togglePin, startReply: (post) => dispatch({ type: "replyTargetChanged", replyTo: post }) };
-  }, [canWrite, togglePin, dispatch]);
+    if (!canWrite || editedPost) return undefined;
+    return {
+      startReply: ({ id }) => dispatch({ type: "parentChanged", parentId: id }),
+      togglePin: ({ id, pinned }) => updatePost(id, { pinned: !pinned }),
+      hasMenu: ({ authorId }) => isOwner || authorId === userId,
+      openMenu: ({ id }) => setMenuPostId(id),
+    };
+  }, [canWrite, isOwner, userId, editedPost, updatePost, dispatch]);
+
+  function startEditing(post: Post): void {
+    setMenuPostId(null);
+    setEditedPost(post);
+  }
 
   function scrollToNewest(): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -52,18 +73,23 @@ export function BoardScreen(): ReactNode {
     return sendDraft();
   }
 
-  // Text typed before the member was made a viewer stays on the screen.
-  const footer =
-    canWrite || hasDraftText ? (
-      <PostComposer draft={draft} dispatch={dispatch} canSend={canSend} sendDraft={submitDraft} />
-    ) : (
+  function renderFooter(): ReactNode {
+    if (editedPost)
+      return <PostEditor post={editedPost} updatePost={updatePost} onClose={() => setEditedPost(undefined)} />;
+    // Text typed before the member was made a viewer stays on the screen.
+    if (canWrite || draft.text.trim() !== "") {
+      const parent = findLoadedPost(board, draft.parentId);
+      return <PostComposer draft={draft} dispatch={dispatch} parent={parent} sendDraft={submitDraft} />;
+    }
+    return (
       <AppText variant="small" tone="neutral" style={styles.readOnlyNote}>
         You can read this board. To post, ask {child.ownerName} to change your access.
       </AppText>
     );
+  }
 
   return (
-    <PageFrame footer={footer} banner={null}>
+    <PageFrame footer={renderFooter()} banner={null}>
       <Column gap="sm" style={styles.header}>
         {isTitleVisible && (
           <AppText role="heading" variant="title">
@@ -98,6 +124,14 @@ export function BoardScreen(): ReactNode {
             )}
           </QueryContent>
         </ScrollView>
+      )}
+      {menuPost && (
+        <PostMenuSheet
+          post={menuPost}
+          onEdit={() => startEditing(menuPost)}
+          onDelete={() => deletePost(menuPost)}
+          onClose={() => setMenuPostId(null)}
+        />
       )}
     </PageFrame>
   );

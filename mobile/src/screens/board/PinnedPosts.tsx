@@ -28,6 +28,10 @@ export function PinnedPosts({ posts, query, actions }: PinnedPostsProps): ReactN
       setIsOpen(false);
       actions.startReply(post);
     },
+    openMenu(post) {
+      setIsOpen(false);
+      actions.openMenu(post);
+    },
   };
 
   return (

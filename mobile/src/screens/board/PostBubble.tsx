@@ -1,10 +1,11 @@
 import type { Post } from "@inchstones/core";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useCredentials } from "../../auth/AccountProvider";
 import { AppText } from "../../components/AppText";
 import { FieldMessage } from "../../components/form/Field";
 import { Icon } from "../../components/Icon";
+import { IconButton } from "../../components/IconButton";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { Column, Row } from "../../components/Layout";
 import { StatusTag } from "../../components/StatusTag";
@@ -13,9 +14,14 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { RADII, SPACE, usePalette, type IconName } from "../../theme";
 import { QuotedPost, REMOVED_POST_TEXT } from "./QuotedPost";
 
+const UNREADABLE_POST_TEXT = "This post is unreadable: its saved copy is damaged.";
+
 export interface PostActions {
   startReply(post: Post): void;
   togglePin(post: Post): Promise<void>;
+  /** True if the user may edit or delete `post`. */
+  hasMenu(post: Post): boolean;
+  openMenu(post: Post): void;
 }
 
 interface PostActionButtonProps {
@@ -68,6 +74,15 @@ function PostActionRow({ post, actions }: { post: Post; actions: PostActions }):
           disabled={pinAction.isSubmitting}
           onPress={pinAction.submit}
         />
+        {actions.hasMenu(post) && (
+          <View style={styles.menuButton}>
+            <IconButton
+              label={`More options for post by ${post.authorName}`}
+              icon="ellipsis-horizontal"
+              onPress={() => actions.openMenu(post)}
+            />
+          </View>
+        )}
       </Row>
     </>
   );
@@ -101,7 +116,7 @@ export function PostBubble({ post, timeText, actions }: PostBubbleProps): ReactN
             {isOwn ? "You" : post.authorName}
           </AppText>
           <AppText variant="small" tone="neutral">
-            {timeText}
+            {post.editedAt ? `${timeText} · Edited` : timeText}
           </AppText>
           {post.pinned && <StatusTag label="Pinned" icon="pin" tone="warning" />}
         </Row>
@@ -112,8 +127,9 @@ export function PostBubble({ post, timeText, actions }: PostBubbleProps): ReactN
             maxLines={2}
           />
         )}
-        <AppText selectable tone={post.body ? undefined : "neutral"}>
-          {post.body || REMOVED_POST_TEXT}
+        {post.parentId && !post.parentQuote && <QuotedPost heading="Reply to a deleted post" />}
+        <AppText selectable tone={post.body && !post.unreadable ? undefined : "neutral"}>
+          {post.unreadable ? UNREADABLE_POST_TEXT : post.body || REMOVED_POST_TEXT}
         </AppText>
         {actions && <PostActionRow post={post} actions={actions} />}
       </Column>
@@ -132,5 +148,6 @@ const styles = StyleSheet.create({
   author: { maxWidth: "100%" },
   // The 44-point targets extend into the bubble's padding.
   actionRow: { marginTop: -SPACE.sm, marginBottom: -SPACE.md, rowGap: 0 },
+  menuButton: { marginLeft: "auto", marginRight: -SPACE.sm },
   action: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
 });

@@ -1,84 +1,49 @@
-import { countCodePoints, formatLimit, LIMITS } from "@inchstones/core";
+import type { Post } from "@inchstones/core";
 import { useEffect, useRef, type ReactNode } from "react";
-import { StyleSheet, type TextInput } from "react-native";
-import { ActionButton } from "../../components/ActionButton";
-import { AppText } from "../../components/AppText";
-import { FieldMessage } from "../../components/form/Field";
-import { InputBox } from "../../components/form/LabeledInput";
-import { IconButton } from "../../components/IconButton";
-import { Column, Row } from "../../components/Layout";
+import type { TextInput } from "react-native";
+import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { useAnnouncement } from "../../components/useAnnouncement";
-import { SIZES } from "../../theme";
-import { QuotedPost } from "./QuotedPost";
+import { PostInput, PostInputHeader } from "./PostInput";
 import type { PostDraftControls } from "./usePostDraft";
 
-const MAX_LENGTH = LIMITS.shortText;
-const COUNTER_MIN_LENGTH = MAX_LENGTH - 200;
-const TOO_LONG_MESSAGE = `A post can be up to ${formatLimit(MAX_LENGTH)} characters.`;
-const AUDIENCE_HINT = "Everyone in the circle can read this.";
 const DIVERGED_MESSAGE =
   "Your earlier wording was posted. Your changes are still here, if you want to post them too.";
 
-export function PostComposer({ draft, dispatch, canSend, sendDraft }: PostDraftControls): ReactNode {
+interface PostComposerProps extends PostDraftControls {
+  /** Undefined for a reply too, if its parent has been deleted or is not loaded. */
+  parent: Post | undefined;
+}
+
+export function PostComposer({ draft, dispatch, sendDraft, parent }: PostComposerProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
-  const { text, replyTo, status } = draft;
-  const length = countCodePoints(text.trim());
-  const isTooLong = length > MAX_LENGTH;
-  const error = isTooLong ? TOO_LONG_MESSAGE : draft.errorMessage;
+  const { text, parentId, status, errorMessage } = draft;
   useAnnouncement(status === "diverged" ? DIVERGED_MESSAGE : undefined);
 
   useEffect(() => {
-    if (replyTo) inputRef.current?.focus();
-  }, [replyTo]);
+    if (parentId) inputRef.current?.focus();
+  }, [parentId]);
 
   return (
     <Column gap="xs">
       {status === "diverged" && <Notice tone="warning" message={DIVERGED_MESSAGE} />}
-      {replyTo && (
-        <Row>
-          <Column fill>
-            <QuotedPost heading={`Replying to ${replyTo.authorName}`} text={replyTo.body} maxLines={1} />
-          </Column>
-          <IconButton
-            label="Cancel reply"
-            icon="close"
-            tone="neutral"
-            onPress={() => dispatch({ type: "replyTargetChanged", replyTo: null })}
-          />
-        </Row>
+      {parentId && (
+        <PostInputHeader
+          heading={`Replying to ${parent?.authorName ?? "an earlier post"}`}
+          text={parent?.body}
+          cancelLabel="Cancel reply"
+          onCancel={() => dispatch({ type: "parentChanged", parentId: null })}
+        />
       )}
-      <Row style={styles.inputRow}>
-        <Column fill>
-          <InputBox
-            ref={inputRef}
-            label="Write a post"
-            placeholder={replyTo ? "Write a reply" : "Write a post"}
-            hint={AUDIENCE_HINT}
-            error={error}
-            multiline
-            value={text}
-            onChangeText={(nextText) => dispatch({ type: "textChanged", text: nextText })}
-            style={styles.input}
-          />
-        </Column>
-        <ActionButton label="Post" disabled={!canSend} isBusy={status === "sending"} onPress={sendDraft} />
-      </Row>
-      <Row>
-        <Column fill>
-          <FieldMessage hint={AUDIENCE_HINT} error={error} />
-        </Column>
-        {length >= COUNTER_MIN_LENGTH && (
-          <AppText variant="smallLabel" tone={isTooLong ? "danger" : "neutral"}>
-            {formatLimit(length)} / {formatLimit(MAX_LENGTH)}
-          </AppText>
-        )}
-      </Row>
+      <PostInput
+        ref={inputRef}
+        label="Write a post"
+        placeholder={parentId ? "Write a reply" : "Write a post"}
+        value={text}
+        onChangeText={(nextText) => dispatch({ type: "textChanged", text: nextText })}
+        submitLabel="Post"
+        submission={{ submit: sendDraft, isSubmitting: status === "sending", errorMessage }}
+      />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  inputRow: { alignItems: "flex-end" },
-  input: { minHeight: SIZES.control - 2, maxHeight: 120 },
-});

@@ -1,6 +1,7 @@
 import type { Post } from "@inchstones/core";
 import { memo, useState, type ReactNode, type RefObject } from "react";
 import { FlatList, StyleSheet, type NativeScrollEvent } from "react-native";
+import { useCredentials } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
@@ -8,6 +9,7 @@ import { useVisibleItemCount } from "../../components/useVisibleItemCount";
 import { formatDay, formatTime } from "../../format/dates";
 import type { PostList } from "../../hooks/useBoard";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useSeenMark } from "../../hooks/useSeenMark";
 import { RADII, SIZES, SPACE } from "../../theme";
 import { PostBubble, type PostActions } from "./PostBubble";
 
@@ -57,6 +59,11 @@ export function PostTimeline({
   const newestSequenceNumber = posts[0]?.sequenceNumber ?? 0;
   /** The newest sequence number at the time when the user scrolled up, or null while the list follows. */
   const [seenSequenceNumber, setSeenSequenceNumber] = useState<number | null>(null);
+  const { user } = useCredentials();
+  const newestSeenPost = posts.find(
+    (post) => post.authorId !== user.id && post.sequenceNumber <= (seenSequenceNumber ?? Infinity),
+  );
+  useSeenMark(useCurrentChild().id, newestSeenPost?.createdAt);
 
   function trackScroll({ contentOffset }: NativeScrollEvent): void {
     const isFollowing = contentOffset.y <= FOLLOW_THRESHOLD;

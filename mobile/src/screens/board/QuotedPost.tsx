@@ -9,8 +9,9 @@ export const REMOVED_POST_TEXT = "This post was removed.";
 
 interface QuotedPostProps {
   heading: string;
-  text: string;
-  maxLines: number;
+  /** Undefined if the post is not available. */
+  text?: string;
+  maxLines?: number;
 }
 
 export function QuotedPost({ heading, text, maxLines }: QuotedPostProps): ReactNode {
@@ -20,9 +21,9 @@ export function QuotedPost({ heading, text, maxLines }: QuotedPostProps): ReactN
       <AppText variant="smallLabel" tone="accent" numberOfLines={1}>
         {heading}
       </AppText>
-      <AppText variant="small" tone="neutral" numberOfLines={maxLines}>
+      {text !== undefined && (<AppText variant="small" tone="neutral" numberOfLines={maxLines}>
         {text || REMOVED_POST_TEXT}
-      </AppText>
+      </AppText>)}
     </Column>
   );
 }

@@ -1,10 +1,14 @@
-import type { Post } from "@inchstones/core";
+import { z } from "zod";
 
-export interface PostDraft {
+/** A stored format: a new field must be optional. */
+const storedFieldsSchema = z.object({
   /** Kept until the post is known to be on the board, so that a retry cannot double it. */
-  id: string;
-  text: string;
-  replyTo: Post | null;
+  id: z.string(),
+  text: z.string(),
+  parentId: z.string().nullable(),
+});
+
+export interface PostDraft extends z.infer<typeof storedFieldsSchema> {
   /** "diverged": an earlier version reached the board, and `text` holds the edits made since. */
   status: "editing" | "sending" | "diverged";
   errorMessage?: string;
@@ -12,14 +16,23 @@ export interface PostDraft {
 
 export type PostDraftAction =
   | { type: "textChanged"; text: string }
-  | { type: "replyTargetChanged"; replyTo: Post | null }
+  | { type: "parentChanged"; parentId: string | null }
   | { type: "sendStarted" }
   | { type: "sendFailed"; id: string; errorMessage: string }
   /** `body` is the stored text, or null if the server said only that it differs. */
-  | { type: "postStored"; id: string; body: string | null; nextId: string };
+  | { type: "postStored"; id: string; body: string | null; nextId: string }
+  /** An earlier attempt reached the board, and that post has been deleted. */
+  | { type: "postDeleted"; id: string; nextId: string };
+
+const DELETED_MESSAGE = "This was posted earlier, and has since been deleted.";
 
 export function createPostDraft(id: string): PostDraft {
-  return { id, text: "", replyTo: null, status: "editing" };
+  return { id, text: "", parentId: null, status: "editing" };
+}
+
+/** The draft in `storedForm`, or an empty one with `newId`. */
+export function restorePostDraft(storedForm: unknown, newId: string): PostDraft {
+  return { ...createPostDraft(newId), ...storedFieldsSchema.safeParse(storedForm).data };
 }
 
 export function reducePostDraft(draft: PostDraft, action: PostDraftAction): PostDraft {
@@ -31,12 +44,14 @@ export function reducePostDraft(draft: PostDraft, action: PostDraftAction): Post
       const status = draft.status === "sending" ? "sending" : "editing";
       return { ...draft, text: action.text, status, errorMessage: undefined };
     }
-    case "replyTargetChanged":
-      return { ...draft, replyTo: action.replyTo };
+    case "parentChanged":
+      return { ...draft, parentId: action.parentId };
     case "sendStarted":
       return { ...draft, status: "sending", errorMessage: undefined };
     case "sendFailed":
       return { ...draft, status: "editing", errorMessage: action.errorMessage };
+    case "postDeleted":
+      return { ...draft, id: action.nextId, status: "editing", errorMessage: DELETED_MESSAGE };
     case "postStored": {
       const text = draft.text.trim();
       if (text === action.body || text === "") return createPostDraft(action.nextId);

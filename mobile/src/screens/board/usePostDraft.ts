@@ -1,24 +1,37 @@
-import { newPostSchema } from "@inchstones/core";
-import { useEffect, useReducer, type Dispatch } from "react";
+import { useEffect, useReducer, useState, type Dispatch } from "react";
 import { getErrorMessage, RequestError } from "../../api/requestError";
 import { useDevice } from "../../device/DeviceContext";
 import type { Board } from "../../hooks/useBoard";
-import { createPostDraft, reducePostDraft, type PostDraft, type PostDraftAction } from "./postDraft";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useDraftStore } from "../../hooks/useDrafts";
+import { reducePostDraft, restorePostDraft, type PostDraft, type PostDraftAction } from "./postDraft";
 
 export interface PostDraftControls {
   draft: PostDraft;
   dispatch: Dispatch<PostDraftAction>;
-  canSend: boolean;
   sendDraft(): Promise<void>;
 }
 
 export function usePostDraft({ timeline, sendPost }: Board): PostDraftControls {
   const { crypto } = useDevice();
+  const childId = useCurrentChild().id;
+  const { readDraft, saveDraft, removeDraft } = useDraftStore("post");
   const [draft, dispatch] = useReducer(reducePostDraft, undefined, () =>
-    createPostDraft(crypto.generateUuid()),
+    restorePostDraft(readDraft(childId)?.form, crypto.generateUuid()),
   );
-  const { id } = draft;
-  const input = newPostSchema.safeParse({ id, body: draft.text, parentId: draft.replyTo?.id }).data;
+  const { id, text, parentId } = draft;
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  useDiscardGuard(hasWriteFailed);
+
+  useEffect(() => {
+    const isBlank = text.trim() === "";
+    const write = isBlank ? removeDraft(childId) : saveDraft({ childId, text, form: { id, text, parentId } });
+    write.then(
+      () => setHasWriteFailed(false),
+      () => setHasWriteFailed(!isBlank),
+    );
+  }, [saveDraft, removeDraft, childId, id, text, parentId]);
 
   // A post can reach the board although its response was lost.
   const storedBody = timeline.posts.find((post) => post.id === id)?.body;
@@ -27,11 +40,13 @@ export function usePostDraft({ timeline, sendPost }: Board): PostDraftControls {
   }, [crypto, id, storedBody]);
 
   async function sendDraft(): Promise<void> {
-    if (!input) return;
     dispatch({ type: "sendStarted" });
     try {
-      const { body } = await sendPost(input);
+      const { body, deletedAt } = await sendPost({ id, body: text, parentId });
+      if (deletedAt) return dispatch({ type: "postDeleted", id, nextId: crypto.generateUuid() });
       dispatch({ type: "postStored", id, body, nextId: crypto.generateUuid() });
+      // The screen may have closed meanwhile, and its effect with it.
+      if (readDraft(childId)?.text.trim() === body) await removeDraft(childId);
     } catch (error) {
       if (error instanceof RequestError && error.code === "conflict") {
         dispatch({ type: "postStored", id, body: null, nextId: crypto.generateUuid() });
@@ -42,5 +57,5 @@ export function usePostDraft({ timeline, sendPost }: Board): PostDraftControls {
     }
   }
 
-  return { draft, dispatch, canSend: input !== undefined && draft.status !== "sending", sendDraft };
+  return { draft, dispatch, sendDraft };
 }

@@ -1,0 +1,33 @@
+import type { Post } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { Column } from "../../components/Layout";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import type { Board } from "../../hooks/useBoard";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useSaveChanges } from "../../hooks/useSaveChanges";
+import { PostInput, PostInputHeader } from "./PostInput";
+
+interface PostEditorProps extends Pick<Board, "updatePost"> {
+  /** The post as it was when editing began. */
+  post: Post;
+  onClose(): void;
+}
+
+/** Takes the composer's place. It is not a sheet, because iOS could not present the conflict sheet over one. */
+export function PostEditor({ post, updatePost, onClose }: PostEditorProps): ReactNode {
+  const [text, setText] = useState(post.body);
+  const body = text.trim();
+  const saveChanges = useSaveChanges<{ body: string }>({ body: { label: "Your post", isMultiline: true } });
+  const submission = useAsyncAction(async () => {
+    await saveChanges({ original: post, values: { body }, sendChanges: (changes) => updatePost(post.id, changes) });
+    onClose();
+  });
+  useDiscardGuard(body !== post.body);
+
+  return (
+    <Column gap="xs">
+      <PostInputHeader heading="Editing your post" cancelLabel="Cancel editing" onCancel={onClose} />
+      <PostInput label="Your post" autoFocus value={text} onChangeText={setText} submitLabel="Save" submission={submission} />
+    </Column>
+  );
+}

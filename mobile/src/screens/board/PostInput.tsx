@@ -1,0 +1,85 @@
+import { countCodePoints, formatLimit, LIMITS, postTextSchema } from "@inchstones/core";
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, type TextInput } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { FieldMessage } from "../../components/form/Field";
+import { InputBox } from "../../components/form/LabeledInput";
+import type { Submission } from "../../components/form/SubmitButton";
+import { IconButton } from "../../components/IconButton";
+import { Column, Row } from "../../components/Layout";
+import { usePermission } from "../../hooks/useChildren";
+import { SIZES } from "../../theme";
+import { QuotedPost } from "./QuotedPost";
+
+const MAX_LENGTH = LIMITS.shortText;
+const COUNTER_MIN_LENGTH = MAX_LENGTH - 200;
+const TOO_LONG_MESSAGE = `A post can be up to ${formatLimit(MAX_LENGTH)} characters.`;
+const AUDIENCE_HINT = "Everyone in the circle can read this.";
+const READ_ONLY_HINT = "You can now only read this board, so this can't be posted.";
+
+interface PostInputHeaderProps {
+  heading: string;
+  text?: string;
+  cancelLabel: string;
+  onCancel(): void;
+}
+
+/** Names the post that is being answered or edited. */
+export function PostInputHeader({ heading, text, cancelLabel, onCancel }: PostInputHeaderProps): ReactNode {
+  return (
+    <Row>
+      <Column fill>
+        <QuotedPost heading={heading} text={text} maxLines={1} />
+      </Column>
+      <IconButton label={cancelLabel} icon="close" tone="neutral" onPress={onCancel} />
+    </Row>
+  );
+}
+
+interface PostInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  placeholder?: string;
+  autoFocus?: boolean;
+  value: string;
+  onChangeText(text: string): void;
+  submitLabel: string;
+  submission: Submission;
+}
+
+export function PostInput({ submitLabel, submission, ...inputProps }: PostInputProps): ReactNode {
+  const { submit, isSubmitting, errorMessage } = submission;
+  const canWrite = usePermission("writeBoard");
+  const hint = canWrite ? AUDIENCE_HINT : READ_ONLY_HINT;
+  const length = countCodePoints(inputProps.value.trim());
+  const isTooLong = length > MAX_LENGTH;
+  const isValid = postTextSchema.safeParse({ body: inputProps.value }).success;
+  const error = isTooLong ? TOO_LONG_MESSAGE : errorMessage;
+
+  return (
+    <>
+      <Row style={styles.inputRow}>
+        <Column fill>
+          <InputBox {...inputProps} hint={hint} error={error} multiline style={styles.input} />
+        </Column>
+        {canWrite && <ActionButton label={submitLabel} disabled={!isValid || isSubmitting} isBusy={isSubmitting} onPress={submit} />}
+      </Row>
+      <Row>
+        <Column fill>
+          <FieldMessage hint={hint} error={error} />
+        </Column>
+        {length >= COUNTER_MIN_LENGTH && (
+          <AppText variant="smallLabel" tone={isTooLong ? "danger" : "neutral"}>
+            {formatLimit(length)} / {formatLimit(MAX_LENGTH)}
+          </AppText>
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inputRow: { alignItems: "flex-end" },
+  input: { minHeight: SIZES.control - 2, maxHeight: 120 },
+});
