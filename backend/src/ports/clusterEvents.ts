@@ -5,7 +5,7 @@ export type ClusterEvent =
   | { type: PostEvent["type"]; childId: string; postId: string }
   | { type: "access.changed"; childId: string }
   | { type: "goal.moved"; childId: string; fromAreaKey: string; toAreaKey: string }
-  | { type: "tokens.revoked"; userId: string };
+  | { type: "tokens.revoked" | "user-access.changed"; userId: string };
 
 export interface ClusterEventListener {
   onEvent(event: ClusterEvent): void;

@@ -136,7 +136,7 @@ export function createBoardHub(context: ServiceContext): BoardHub {
     },
 
     handleEvent(event) {
-      if (event.type === "tokens.revoked") {
+      if ("userId" in event) {
         for (const channel of channelsByChildId.values()) {
           const userSubscribers = [...channel.subscribers].filter(({ userId }) => userId === event.userId);
           enqueueAccessCheck(channel, userSubscribers);

@@ -32,13 +32,21 @@ function replacePost(data: PostPages, post: Post): PostPages {
   function updateLoadedPost(loaded: Post): Post | [] {
     if (loaded.id === post.id) return post.deletedAt ? [] : post;
     if (loaded.parentId !== post.id) return loaded;
-    return { ...loaded, parentQuote: post.deletedAt ? null : { authorName: post.authorName, excerpt: post.body } };
+    return {
+      ...loaded,
+      parentQuote: post.deletedAt ? null : { authorName: post.authorName, excerpt: post.body },
+    };
   }
-  return { ...data, pages: data.pages.map((page) => ({ ...page, posts: page.posts.flatMap(updateLoadedPost) })) };
+  return {
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, posts: page.posts.flatMap(updateLoadedPost) })),
+  };
 }
 
 function prependPost(data: PostPages, post: Post): PostPages {
-  const pages = data.pages.map((page, index) => (index === 0 ? { ...page, posts: [post, ...page.posts] } : page));
+  const pages = data.pages.map((page, index) =>
+    index === 0 ? { ...page, posts: [post, ...page.posts] } : page,
+  );
   return { ...data, pages };
 }
 

@@ -47,7 +47,8 @@ export function useChildConnection(childId: string | undefined): { isOffline: bo
       sendProbe: (timeoutMs) => void client.callEndpoint("getAccount", {}, { timeoutMs }).catch(() => {}),
       onEvent(event) {
         if (event.type === "access.changed") void refetchChild();
-        else if (event.type === "post.created" || event.type === "post.reply") void boardCache.applyNewPost(event.post);
+        else if (event.type === "post.created" || event.type === "post.reply")
+          void boardCache.applyNewPost(event.post);
         else void boardCache.applyPostChange(event.post);
       },
       onConnect() {

@@ -90,7 +90,8 @@ function dropForbiddenData(queryClient: QueryClient, query: Query): void {
 /** Refetches the lists that reveal lost access to the child, whichever screen is open. */
 export function refetchAccess(queryClient: QueryClient, childId: string): void {
   // If no screen shows the goals, the prefetcher fetches them when the children arrive.
-  if (isScopedMember(queryClient, childId)) void queryClient.invalidateQueries({ queryKey: buildGoalsKey(childId) });
+  if (isScopedMember(queryClient, childId))
+    void queryClient.invalidateQueries({ queryKey: buildGoalsKey(childId) });
   void queryClient.invalidateQueries({ queryKey: CHILDREN_KEY });
 }
 

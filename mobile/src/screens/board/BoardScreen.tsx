@@ -75,7 +75,9 @@ export function BoardScreen(): ReactNode {
 
   function renderFooter(): ReactNode {
     if (editedPost)
-      return <PostEditor post={editedPost} updatePost={updatePost} onClose={() => setEditedPost(undefined)} />;
+      return (
+        <PostEditor post={editedPost} updatePost={updatePost} onClose={() => setEditedPost(undefined)} />
+      );
     // Text typed before the member was made a viewer stays on the screen.
     if (canWrite || draft.text.trim() !== "") {
       const parent = findLoadedPost(board, draft.parentId);

@@ -19,7 +19,11 @@ export function PostEditor({ post, updatePost, onClose }: PostEditorProps): Reac
   const body = text.trim();
   const saveChanges = useSaveChanges<{ body: string }>({ body: { label: "Your post", isMultiline: true } });
   const submission = useAsyncAction(async () => {
-    await saveChanges({ original: post, values: { body }, sendChanges: (changes) => updatePost(post.id, changes) });
+    await saveChanges({
+      original: post,
+      values: { body },
+      sendChanges: (changes) => updatePost(post.id, changes),
+    });
     onClose();
   });
   useDiscardGuard(body !== post.body);
@@ -27,7 +31,14 @@ export function PostEditor({ post, updatePost, onClose }: PostEditorProps): Reac
   return (
     <Column gap="xs">
       <PostInputHeader heading="Editing your post" cancelLabel="Cancel editing" onCancel={onClose} />
-      <PostInput label="Your post" autoFocus value={text} onChangeText={setText} submitLabel="Save" submission={submission} />
+      <PostInput
+        label="Your post"
+        autoFocus
+        value={text}
+        onChangeText={setText}
+        submitLabel="Save"
+        submission={submission}
+      />
     </Column>
   );
 }

@@ -63,7 +63,14 @@ export function PostInput({ submitLabel, submission, ...inputProps }: PostInputP
         <Column fill>
           <InputBox {...inputProps} hint={hint} error={error} multiline style={styles.input} />
         </Column>
-        {canWrite && <ActionButton label={submitLabel} disabled={!isValid || isSubmitting} isBusy={isSubmitting} onPress={submit} />}
+        {canWrite && (
+          <ActionButton
+            label={submitLabel}
+            disabled={!isValid || isSubmitting}
+            isBusy={isSubmitting}
+            onPress={submit}
+          />
+        )}
       </Row>
       <Row>
         <Column fill>

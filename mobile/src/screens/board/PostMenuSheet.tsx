@@ -9,7 +9,8 @@ import { useAnnouncement } from "../../components/useAnnouncement";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { QuotedPost } from "./QuotedPost";
 
-const DELETION_MESSAGE = "It will go for everyone in the circle, and can't be brought back. Replies to it stay.";
+const DELETION_MESSAGE =
+  "It will go for everyone in the circle, and can't be brought back. Replies to it stay.";
 
 interface PostMenuSheetProps {
   post: Post;
@@ -38,7 +39,13 @@ export function PostMenuSheet({ post, onEdit, onDelete, onClose }: PostMenuSheet
           {isOwn && !post.unreadable && (
             <ActionButton label="Edit post" icon="create-outline" variant="tinted" onPress={onEdit} />
           )}
-          <ActionButton label="Delete post" icon="trash-outline" variant="tinted" tone="danger" onPress={() => setIsConfirming(true)} />
+          <ActionButton
+            label="Delete post"
+            icon="trash-outline"
+            variant="tinted"
+            tone="danger"
+            onPress={() => setIsConfirming(true)}
+          />
         </>
       )}
     </ModalSheet>

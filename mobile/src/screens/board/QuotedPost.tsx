@@ -21,9 +21,11 @@ export function QuotedPost({ heading, text, maxLines }: QuotedPostProps): ReactN
       <AppText variant="smallLabel" tone="accent" numberOfLines={1}>
         {heading}
       </AppText>
-      {text !== undefined && (<AppText variant="small" tone="neutral" numberOfLines={maxLines}>
-        {text || REMOVED_POST_TEXT}
-      </AppText>)}
+      {text !== undefined && (
+        <AppText variant="small" tone="neutral" numberOfLines={maxLines}>
+          {text || REMOVED_POST_TEXT}
+        </AppText>
+      )}
     </Column>
   );
 }

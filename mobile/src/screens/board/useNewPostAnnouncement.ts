@@ -18,6 +18,7 @@ export function useNewPostAnnouncement({ posts, query }: PostList): void {
     lastSequenceNumber.current ??= newestPost?.sequenceNumber ?? 0;
     if (!newestPost || newestPost.sequenceNumber <= lastSequenceNumber.current) return;
     lastSequenceNumber.current = newestPost.sequenceNumber;
-    if (isFocused && newestPost.authorId !== userId) announceMessage(`New post from ${newestPost.authorName}`);
+    if (isFocused && newestPost.authorId !== userId)
+      announceMessage(`New post from ${newestPost.authorName}`);
   }, [announceMessage, userId, isFocused, isLoaded, newestPost]);
 }
