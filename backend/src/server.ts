@@ -8,6 +8,7 @@ import { startJobRunner } from "./jobs/jobRunner";
 import type { TransportPolicy } from "./middleware/httpsOnly";
 import { createAttemptCounter } from "./models/attemptCounter";
 import { openDatabase } from "./models/openDatabase";
+import { createPool, JOB_POOL_LIMITS, REQUEST_POOL_LIMITS } from "./models/pool";
 import { createPostgresStore, type Store } from "./models/store";
 import type { Clock } from "./ports/clock";
 import type { Mailer } from "./ports/mailer";
@@ -41,7 +42,10 @@ export interface RunningServer {
 /** Migrates the database, then serves the API and the board sockets and runs the background jobs. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { settings, clock, logger, mailer, browserOrigin } = options;
-  const { client: pool, cipher } = await openDatabase(settings, options.migrationsDirectory, logger);
+  const { client: migrationPool, cipher } = await openDatabase(settings, options.migrationsDirectory, logger);
+  await migrationPool.end();
+  const pool = createPool(settings.DATABASE_URL, logger, REQUEST_POOL_LIMITS);
+  const jobPool = createPool(settings.DATABASE_URL, logger, JOB_POOL_LIMITS);
 
   const store = createPostgresStore(pool, cipher);
   const passwordHasher = createBcryptHasher(options.passwordWorkerPath);
@@ -74,7 +78,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     transportPolicy,
   });
   await once(httpServer.listen(settings.PORT, settings.HOST), "listening");
-  const jobRunner = startJobRunner(pool, context);
+  const jobRunner = startJobRunner(jobPool, { ...context, store: createPostgresStore(jobPool, cipher) });
 
   return {
     port: (httpServer.address() as AddressInfo).port,
@@ -82,7 +86,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     async stop() {
       await Promise.all([drainHttpServer(httpServer), boardSockets.close(), jobRunner.stop()]);
       await context.readRecorder.waitForPendingWrites();
-      await Promise.all([passwordHasher.close(), pool.end()]);
+      await Promise.all([passwordHasher.close(), pool.end(), jobPool.end()]);
     },
   };
 }

@@ -1,36 +1,48 @@
 import { inspect } from "node:util";
-import { SMTPServer } from "smtp-server";
+import { startSmtpInbox } from "../../test/support/smtpInbox";
 import { createSmtpMailer } from "../src/mail/smtpMailer";
 
-/** Refuses every recipient, with the reply code that the local part of its address names. */
-const smtp = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ["STARTTLS"],
-  disableReverseLookup: true,
-  onRcptTo: ({ address }, _session, callback) =>
-    callback(Object.assign(new Error(`Refused ${address}`), { responseCode: parseInt(address) })),
-});
+let inbox;
+beforeAll(async () => (inbox = await startSmtpInbox()));
+afterAll(() => inbox.stop());
 
-beforeAll(() => new Promise((resolve) => smtp.listen(0, "127.0.0.1", resolve)));
-afterAll(() => new Promise((resolve) => smtp.close(resolve)));
-
-function sendWithReplyCode(replyCode: number) {
-  const mailer = createSmtpMailer(`smtp://127.0.0.1:${smtp.server.address().port}`, "hello@clinic.example");
-  return mailer.sendMail({ to: `${replyCode}@example.com`, subject: "Hello", text: "Hello" });
+function sendWithReply(reply: string) {
+  inbox.setRecipientCheck(() => reply);
+  const mailer = createSmtpMailer(inbox.url, "hello@clinic.example");
+  return mailer.sendMail({ to: "sam@example.com", subject: "Hello", text: "Hello" });
 }
 
-test("an unknown mailbox is rejected without a retry", async () => {
-  expect(await sendWithReplyCode(550)).toBe("rejected");
+test.each([
+  "550 No such user here",
+  "550 5.1.1 Recipient address rejected: User unknown in relay recipient table",
+  "550 5.1.1 <sender@example.com> does not exist",
+  "550 #5.1.0 Address rejected",
+  "550 5.1.10 Recipient not found",
+  "550 5.2.1 The account is disabled",
+  "550 Unknown user at [10.5.7.1]",
+  "501 5.1.3 Bad recipient address syntax",
+  "553 5.1.2 No such domain",
+])("%s rejects the address without a retry", async (reply) => {
+  expect(await sendWithReply(reply)).toBe("rejected");
 });
 
 test.each([
-  ["a temporary failure", 451],
-  ["a missing login", 530],
-  ["a relay refusal", 554],
-])("%s throws, so that the mail is retried", async (_title, replyCode) => {
-  await expect(sendWithReplyCode(replyCode)).rejects.toMatchObject({ code: `SMTP EENVELOPE ${replyCode}` });
+  "451 Try again later",
+  "530 Login required",
+  "554 Refused",
+  "550 5.7.1 Access denied",
+  "550 5.4.5 Daily maximum exceeded",
+  "553 5.7.1 Not owned by user",
+  "553 5.1.8 Domain does not exist",
+  "550 5.1.0 Sender address rejected",
+  "550 5.2.2 Mailbox full",
+  "550 5.2.1 The user is receiving mail at too high a rate",
+  "550 relay not permitted",
+  "550 SMTP AUTH is required",
+])("%s throws, so that the mail is retried", async (reply) => {
+  await expect(sendWithReply(reply)).rejects.toMatchObject({ code: `SMTP EENVELOPE ${parseInt(reply)}` });
 });
 
 test("the error does not hold the recipient", async () => {
-  expect(await sendWithReplyCode(451).catch(inspect)).not.toContain("@example.com");
+  expect(await sendWithReply("451 Refused sam@example.com").catch(inspect)).not.toContain("@example.com");
 });

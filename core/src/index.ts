@@ -18,6 +18,7 @@ export * from "./text/codes";
 export * from "./text/instants";
 export * from "./text/labels";
 export * from "./text/numbers";
+export * from "./text/search";
 export * from "./validators/accessLog";
 export * from "./validators/accountDeletion";
 export * from "./validators/accounts";

@@ -31,6 +31,8 @@ export const LIMITS = {
   socketsPerAccount: 30,
   devicesPerAccount: 30,
   signInsPerAccount: 100,
+  downloadsPerAccount: 3,
+  downloadsPerServer: 16,
   pageBytes: 1024 * 1024,
   defaultPageSize: 50,
   maxPageSize: 200,

@@ -38,8 +38,7 @@ export const keyCommands: Command[] = [
         await connectDatabase(),
       )) {
         printLine(`${tableName}: ${rotatedCount} re-encrypted`);
-        for (const id of unreadableIds)
-          printLine(`${tableName}: row ${id} is unreadable and was left as it is`);
+        for (const id of unreadableIds) printLine(`${tableName}: row ${id} is unreadable`);
         unreadableCount += unreadableIds.length;
         totalRemainingCount += remainingCount;
       }

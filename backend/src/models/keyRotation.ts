@@ -15,7 +15,7 @@ export const ENCRYPTED_TABLES = Object.values<unknown>(schema).filter(
 export interface TableRotation {
   tableName: string;
   rotatedCount: number;
-  /** Rows with a damaged ciphertext, which stay as they are. */
+  /** Rows with a damaged ciphertext, whose bytes are kept behind the newest key id, so that the older key can be removed. */
   unreadableIds: string[];
   /** Rows that a server wrote with an older key while the rotation ran. */
   remainingCount: number;
@@ -27,13 +27,12 @@ function matchOlderKeys({ cipher }: Database, table: TableWithCiphertext): SQL {
 }
 
 /** Resolves to false if the row changed after it was read, in which case the newer content stays. */
-async function reencryptRow(
-  { orm, cipher }: Database,
+async function replaceCiphertext(
+  { orm }: Database,
   table: TableWithCiphertext,
   row: EncryptedRow,
-  content: object,
+  ciphertext: Buffer,
 ): Promise<boolean> {
-  const ciphertext = cipher.encryptContent(table, row.id, content);
   const { rowCount } = await orm
     .update(table)
     .set({ ciphertext })
@@ -63,20 +62,20 @@ async function* readOutdatedRows(
  * Each row commits by itself, so servers keep running and an interrupted rotation resumes where it stopped.
  */
 export async function* rotateDataKey(database: Database): AsyncGenerator<TableRotation> {
+  const { cipher } = database;
   for (const table of ENCRYPTED_TABLES) {
     let rotatedCount = 0;
     const unreadableIds: string[] = [];
     for await (const row of readOutdatedRows(database, table)) {
-      const content = database.cipher.decryptContent<object>(table, row);
+      const content = cipher.decryptContent<object>(table, row);
+      const ciphertext = content.unreadable
+        ? Buffer.concat([cipher.currentKeyPrefix, row.ciphertext])
+        : cipher.encryptContent(table, row.id, content);
+      if (!(await replaceCiphertext(database, table, row, ciphertext))) continue;
       if (content.unreadable) unreadableIds.push(row.id);
-      else if (await reencryptRow(database, table, row, content)) rotatedCount += 1;
+      else rotatedCount += 1;
     }
-    const outdatedCount = await database.orm.$count(table, matchOlderKeys(database, table));
-    yield {
-      tableName: getTableName(table),
-      rotatedCount,
-      unreadableIds,
-      remainingCount: Math.max(0, outdatedCount - unreadableIds.length),
-    };
+    const remainingCount = await database.orm.$count(table, matchOlderKeys(database, table));
+    yield { tableName: getTableName(table), rotatedCount, unreadableIds, remainingCount };
   }
 }

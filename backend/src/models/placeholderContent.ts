@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { getTableName, type Table } from "drizzle-orm";
 
 export const UNREADABLE_TEXT = "(Unreadable)";
+const EPOCH = new Date(0).toISOString();
 
 /** Thrown by a write that would replace a damaged ciphertext with its placeholder. */
 export class UnreadableRecordError extends Error {}
@@ -12,9 +13,21 @@ const PLACEHOLDERS_BY_TABLE: Record<string, object> = {
   children: { firstName: UNREADABLE_TEXT, dob: null, notes: "" },
   goals: { title: UNREADABLE_TEXT, description: "", unit: "", ratingLabels: [] },
   invites: { email: UNREADABLE_TEXT },
+  name_snapshots: { name: UNREADABLE_TEXT },
   orgs: { name: UNREADABLE_TEXT, linkCode: "" },
   outgoing_mail: { to: UNREADABLE_TEXT, subject: "", text: "" },
   posts: { body: UNREADABLE_TEXT },
+  session_versions: {
+    orgId: null,
+    startedAt: EPOCH,
+    updatedAt: EPOCH,
+    durationMin: 1,
+    locationType: "home",
+    rating: 1,
+    whatHappened: UNREADABLE_TEXT,
+    nextSteps: "",
+    entries: [],
+  },
   sessions: { whatHappened: UNREADABLE_TEXT, nextSteps: "", entryNotesByGoalId: {} },
   users: { email: UNREADABLE_TEXT, displayName: UNREADABLE_TEXT },
 };

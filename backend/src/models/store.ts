@@ -25,7 +25,9 @@ import { createSessionModel, type SessionModel } from "./sessionModel";
 import { createSessionSyncModel, type SessionSyncModel } from "./sessionSyncModel";
 import { createUserModel, type UserModel } from "./userModel";
 import type { Database } from "./database";
+import { createLockRetrier, createRetryingClient } from "./lockRetry";
 import type { RecordCipher } from "./recordCipher";
+import { runPoolTransaction } from "./transaction";
 
 export interface Models {
   accessEvents: AccessEventModel;
@@ -55,8 +57,12 @@ export interface Models {
 }
 
 export interface Store extends Models {
-  /** Commits if `work` resolves and rolls back if it throws. A nested call joins the outer transaction. */
+  /**
+   * Commits if `work` resolves and rolls back if it throws. A nested call joins the outer transaction.
+   * `work` runs again after a lock timeout, so it must have no effect outside the database.
+   */
   runTransaction<Result>(work: (store: Store) => Promise<Result>): Promise<Result>;
+  /** Throws unless the database is reachable and writable. */
   checkConnection(): Promise<void>;
 }
 
@@ -94,23 +100,27 @@ function createStore(
   cipher: RecordCipher,
   runTransaction: Store["runTransaction"],
 ): Store {
+  // Outside its own transactions, drizzle calls only `query`.
+  const orm = drizzle({ client: client as Pool, casing: "snake_case" });
   return {
-    ...createModels({ orm: drizzle(client, { casing: "snake_case" }), client, cipher }),
+    ...createModels({ orm, client, cipher }),
     runTransaction,
     async checkConnection() {
-      await client.query("select 1");
+      // A write that matches no row fails in a read-only database, and otherwise changes nothing.
+      await client.query("update care_areas set active = active where false");
     },
   };
 }
 
+/** `client` must be inside a transaction. */
+export function createTransactionStore(client: Database["client"], cipher: RecordCipher): Store {
+  const store: Store = createStore(client, cipher, (nestedWork) => nestedWork(store));
+  return store;
+}
+
 export function createPostgresStore(pool: Pool, cipher: RecordCipher): Store {
-  return createStore(pool, cipher, async (work) => {
-    const client = await pool.connect();
-    const transactionStore: Store = createStore(client, cipher, (nestedWork) => nestedWork(transactionStore));
-    try {
-      return await drizzle(client).transaction(() => work(transactionStore));
-    } finally {
-      client.release();
-    }
-  });
+  const retryOnLock = createLockRetrier();
+  return createStore(createRetryingClient(pool, retryOnLock), cipher, (work) =>
+    retryOnLock(() => runPoolTransaction(pool, (client) => work(createTransactionStore(client, cipher)))),
+  );
 }

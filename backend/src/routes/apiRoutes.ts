@@ -1,15 +1,17 @@
-import { pipeline } from "node:stream/promises";
 import { endpoints, idField, type Endpoint, type EndpointName } from "@inchstones/core";
 import { Router, type Request, type Response } from "express";
 import { controllers } from "../controllers";
 import type { Download } from "../controllers/types";
 import { readBearerToken } from "../middleware/bearerToken";
 import { getAddressKey } from "../middleware/requestLimit";
-import { createForbiddenError } from "../services/authorization";
+import { createForbiddenError, type Caller } from "../services/authorization";
 import type { ServiceContext } from "../services/context";
 import { parseInput } from "../services/serviceError";
 import { authenticateToken } from "../services/tokenService";
+import { createDownloadLimiter, streamDownload } from "./downloads";
 import { listRequestedChildIds } from "./requestedChildren";
+
+type ParsedRequest = Record<string, unknown> & { caller: Caller | undefined };
 
 /** A malformed id gets the same answer as an unknown one. */
 function parseParams(params: Request["params"]): Record<string, string> {
@@ -27,7 +29,11 @@ function omitEmptyValues(query: Request["query"]): Request["query"] {
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
 }
 
-async function parseRequest(context: ServiceContext, endpoint: Endpoint, request: Request): Promise<object> {
+async function parseRequest(
+  context: ServiceContext,
+  endpoint: Endpoint,
+  request: Request,
+): Promise<ParsedRequest> {
   return {
     caller: endpoint.isPublic
       ? undefined
@@ -39,11 +45,8 @@ async function parseRequest(context: ServiceContext, endpoint: Endpoint, request
   };
 }
 
-async function sendResult(endpoint: Endpoint, result: unknown, response: Response): Promise<void> {
-  if (endpoint.download) {
-    const { fileName, chunks } = result as Download;
-    await pipeline(chunks, response.attachment(fileName).type(endpoint.download));
-  } else if (result === undefined) {
+function sendResult(endpoint: Endpoint, result: unknown, response: Response): void {
+  if (result === undefined) {
     response.status(endpoint.emptyStatus ?? 204).end();
   } else {
     // `json()` would parse this header again and copy the body to a Buffer.
@@ -55,6 +58,7 @@ async function sendResult(endpoint: Endpoint, result: unknown, response: Respons
 /** Routes each endpoint of the core package to the controller of the same name. */
 export function createApiRoutes(context: ServiceContext): Router {
   const router = Router();
+  const limitDownloads = createDownloadLimiter();
   for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
     // The Controller type has already matched each handler to its endpoint's schemas.
     const handleRequest = controllers[name as EndpointName] as (
@@ -63,8 +67,13 @@ export function createApiRoutes(context: ServiceContext): Router {
     ) => Promise<unknown>;
     const method = endpoint.method.toLowerCase() as Lowercase<Endpoint["method"]>;
     router[method](endpoint.path, async (request, response) => {
-      const result = await handleRequest(context, await parseRequest(context, endpoint, request));
-      await sendResult(endpoint, result, response);
+      const parsed = await parseRequest(context, endpoint, request);
+      const mediaType = endpoint.download;
+      if (!mediaType) return sendResult(endpoint, await handleRequest(context, parsed), response);
+      await limitDownloads(parsed.caller?.userId, async () => {
+        const download = (await handleRequest(context, parsed)) as Download;
+        await streamDownload(download, mediaType, response, context.logger);
+      });
     });
   }
   return router;

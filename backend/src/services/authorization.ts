@@ -12,6 +12,13 @@ export function createForbiddenError(): ServiceError {
   return new ServiceError("forbidden", "You don't have access to this.");
 }
 
+function createHeldError(): ServiceError {
+  return new ServiceError(
+    "circle-held",
+    "Inchstones was restored from a backup. This circle opens again once your place in it is confirmed.",
+  );
+}
+
 export function findAuthorizedMembership(
   caller: Caller,
   childId: string,
@@ -29,7 +36,7 @@ export function authorize(
   permission: Permission,
 ): CallerMembership {
   const membership = findAuthorizedMembership(caller, childId, permission);
-  if (!membership) throw createForbiddenError();
+  if (!membership) throw caller.heldChildIds.includes(childId) ? createHeldError() : createForbiddenError();
   context.readRecorder.recordRead(membership);
   return membership;
 }

@@ -11,7 +11,7 @@ export interface MailOptions {
   expiresAt?: Date;
   /** Drops any queued mail with the same key. It is stored in the clear, so it must hold only ids and hashes. */
   replacementKey?: string;
-  /** The invite whose code the mail carries. */
+  /** The mail is dropped once this invite is no longer pending. A refused address marks it undeliverable. */
   inviteId?: string;
 }
 
@@ -36,13 +36,14 @@ async function isMailDue(context: ServiceContext, mail: OutgoingMailRecord): Pro
   const isExpired = mail.expiresAt !== null && mail.expiresAt <= context.clock.now();
   // The address is a placeholder if the mail's ciphertext, or its recipient's, is damaged.
   if (isExpired || mail.to === UNREADABLE_TEXT) return false;
-  return true;
+  return !mail.inviteId || (await context.store.invites.findInvite(mail.inviteId))?.status === "pending";
 }
 
 async function deliverMail(context: ServiceContext, mail: OutgoingMailRecord): Promise<void> {
   const { id: mailId, to, subject, text } = mail;
   if ((await context.mailer.sendMail({ to, subject, text })) === "sent") return;
   context.logger.warn({ mailId }, "SMTP server rejected the recipient");
+  if (mail.inviteId) await context.store.invites.markUndeliverable(mail.inviteId);
 }
 
 export async function sendQueuedMail(context: ServiceContext, mailId: string): Promise<void> {

@@ -8,7 +8,7 @@ import { waitUntil } from "../../support/wait";
 export const ROOT_DIRECTORY = join(__dirname, "../../..");
 
 /** Lets a build outside the repository find its external packages. */
-const NODE_PATH = ["backend/node_modules", "node_modules"]
+export const NODE_PATH = ["backend/node_modules", "node_modules"]
   .map((path) => join(ROOT_DIRECTORY, path))
   .join(delimiter);
 
@@ -34,6 +34,7 @@ export function spawnScript(scriptPath: string, args: string[], settings: object
   const exit = once(child, "close").then(([exitCode]) => ({ exitCode, output }));
 
   return {
+    sendSignal: (signal: NodeJS.Signals) => child.kill(signal),
     isRunning: () => child.exitCode === null && child.signalCode === null,
     readOutput: () => output,
     waitForExit: () => exit,

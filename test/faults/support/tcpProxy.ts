@@ -1,14 +1,21 @@
 import { once } from "node:events";
 import { connect, createServer, type NetConnectOpts, type Socket } from "node:net";
-import { pipeline } from "node:stream";
+import { pipeline, Transform } from "node:stream";
 import { Client } from "pg";
 
 /** Forwards a loopback port to `target`, so that a test can cause an outage without touching the real service. */
 export async function startTcpProxy(target: NetConnectOpts) {
   const sockets = new Set<Socket>();
+  let forwarding = Promise.resolve();
+  const createStallableStream = () =>
+    new Transform({
+      transform: (chunk, _encoding, callback) => void forwarding.then(() => callback(null, chunk)),
+    });
   const server = createServer({ noDelay: true }, (socket) => {
     sockets.add(socket);
-    pipeline(socket, connect(target).setNoDelay(), socket, () => sockets.delete(socket));
+    pipeline(socket, createStallableStream(), connect(target).setNoDelay(), socket, () =>
+      sockets.delete(socket),
+    );
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
   const { port } = server.address();
@@ -20,6 +27,12 @@ export async function startTcpProxy(target: NetConnectOpts) {
       const closed = once(server.close(), "close");
       for (const socket of sockets) socket.destroy();
       await closed;
+    },
+    /** Keeps connections open but forwards no request, until the returned function is called. */
+    stall() {
+      let resume: () => void;
+      forwarding = new Promise((resolve) => (resume = resolve));
+      return () => resume();
     },
     restart: () => once(server.listen(port, "127.0.0.1"), "listening"),
   };

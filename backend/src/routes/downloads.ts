@@ -1,0 +1,53 @@
+import { pipeline } from "node:stream/promises";
+import { LIMITS, SECOND_MS } from "@inchstones/core";
+import type { Response } from "express";
+import type { Logger } from "pino";
+import type { Download } from "../controllers/types";
+import { ServiceError } from "../services/serviceError";
+
+/** A partly sent write counts as progress once, so a stalled download ends within twice this time. */
+const STALL_TIMEOUT_MS = 15 * SECOND_MS;
+
+/** Runs `sendDownload` for the user, or refuses at once if this server has too many downloads open. */
+export type DownloadLimiter = (
+  userId: string | undefined,
+  sendDownload: () => Promise<void>,
+) => Promise<void>;
+
+/** Each open download holds a page of records in memory. */
+export function createDownloadLimiter(): DownloadLimiter {
+  const activeUserIds: (string | undefined)[] = [];
+  return async (userId, sendDownload) => {
+    if (activeUserIds.filter((id) => id === userId).length >= LIMITS.downloadsPerAccount)
+      throw new ServiceError(
+        "rate-limited",
+        "Your other downloads are still running. Try again when they finish.",
+      );
+    if (activeUserIds.length >= LIMITS.downloadsPerServer)
+      throw new ServiceError(
+        "unavailable",
+        "Inchstones is busy with other downloads. Please try again shortly.",
+      );
+
+    activeUserIds.push(userId);
+    try {
+      await sendDownload();
+    } finally {
+      activeUserIds.splice(activeUserIds.indexOf(userId), 1);
+    }
+  };
+}
+
+/** Reads the next chunk only once the last is sent. */
+export function streamDownload(
+  { fileName, chunks }: Download,
+  mediaType: string,
+  response: Response,
+  logger: Logger,
+): Promise<void> {
+  response.setTimeout(STALL_TIMEOUT_MS, () => {
+    logger.warn("download stalled");
+    response.destroy();
+  });
+  return pipeline(chunks, response.attachment(fileName).type(mediaType));
+}
