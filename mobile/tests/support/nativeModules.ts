@@ -1,27 +1,35 @@
 // Replaces the native side of the libraries for which jest-expo has no working mock.
+import { DeviceEventEmitter, Linking, NativeModules } from "react-native";
+import { nativeState as mockState } from "./nativeState";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
-);
-jest.mock("@react-native-community/netinfo", () =>
-  require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
-jest.mock("expo-secure-store", () => {
-  const items = new Map();
+jest.mock("expo-secure-store/build/ExpoSecureStore", () => {
+  function openKeychain() {
+    if (mockState.isKeychainLocked) throw new Error("User interaction is not allowed.");
+    return mockState.keychain;
+  }
   return {
-    getItemAsync: async (key) => items.get(key) ?? null,
-    async setItemAsync(key, value) {
-      if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid secure store key "${key}"`);
-      items.set(key, value);
-    },
-    deleteItemAsync: async (key) => items.delete(key),
+    getValueWithKeyAsync: async (key) => openKeychain().get(key) ?? null,
+    setValueWithKeyAsync: async (value, key) => openKeychain().set(key, value),
+    deleteValueWithKeyAsync: async (key) => openKeychain().delete(key),
   };
 });
+
+jest.mock("expo-camera/build/ExpoCameraManager", () => ({
+  requestCameraPermissionsAsync: async () => ({
+    status: mockState.promptAnswer,
+    granted: mockState.promptAnswer === "granted",
+  }),
+}));
+jest.mock("expo-print/build/ExponentPrint", () => ({ print: jest.fn() }));
+jest.mock("expo-sharing/build/SharingNativeModule", () => ({ shareAsync: jest.fn() }));
 
 jest.mock("expo-crypto", () => {
   const { createCipheriv, createDecipheriv, randomBytes, randomUUID } = require("node:crypto");
@@ -64,10 +72,42 @@ for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialT
   }));
 }
 
-jest.mock("expo-notifications", () => ({
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-  cancelAllScheduledNotificationsAsync: async () => {},
-  getLastNotificationResponse: () => null,
-  getPermissionsAsync: async () => ({ status: "undetermined", canAskAgain: true }),
-  setNotificationHandler() {},
-}));
+jest.mock("expo-notifications", () => {
+  const getPermissionsAsync = async () => ({
+    status: mockState.notificationPermission,
+    canAskAgain: mockState.notificationPermission === "undetermined",
+  });
+  return {
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DATE: "date", WEEKLY: "weekly", CALENDAR: "calendar" },
+    setNotificationHandler() {},
+    setNotificationChannelAsync: async () => null,
+    addNotificationResponseReceivedListener: () => ({ remove() {} }),
+    getLastNotificationResponse: () => mockState.lastNotificationResponse,
+    clearLastNotificationResponse: () => (mockState.lastNotificationResponse = null),
+    getPermissionsAsync,
+    requestPermissionsAsync() {
+      if (mockState.notificationPermission === "undetermined")
+        mockState.notificationPermission = mockState.promptAnswer;
+      return getPermissionsAsync();
+    },
+    async scheduleNotificationAsync({ identifier = require("node:crypto").randomUUID(), ...request }) {
+      mockState.scheduledNotifications.set(identifier, { identifier, ...request });
+      return identifier;
+    },
+    getAllScheduledNotificationsAsync: async () => [...mockState.scheduledNotifications.values()],
+    cancelScheduledNotificationAsync: async (identifier) =>
+      void mockState.scheduledNotifications.delete(identifier),
+    cancelAllScheduledNotificationsAsync: async () => mockState.scheduledNotifications.clear(),
+  };
+});
+
+jest.mocked(Linking.getInitialURL).mockImplementation(async () => mockState.initialUrl);
+jest
+  .mocked(Linking.addEventListener)
+  .mockImplementation((type, listener) => DeviceEventEmitter.addListener(type, listener));
+
+Object.assign(NativeModules.RNCNetInfo, {
+  configure() {},
+  getCurrentState: async () => mockState.connection,
+});

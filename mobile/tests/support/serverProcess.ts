@@ -1,23 +1,36 @@
-import { randomUUID } from "node:crypto";
 import { startTestServer } from "../../../test/memory/server";
-import { buildEntry, createFamily, logSession } from "../../../test/support/api";
+import {
+  buildEntry,
+  createClient,
+  createFamily,
+  logSession,
+  readSuccessBody,
+  signUp,
+} from "../../../test/support/api";
+import { createOrg } from "../../../test/support/orgs";
+import { createPost } from "../../../test/support/posts";
 
 // Runs in its own process, because jest-expo resolves packages as React Native does.
 async function main() {
   const server = await startTestServer();
-  const { owner, child, goal } = await createFamily(server);
-  await logSession(owner, child.id, { entries: [buildEntry(goal.id, 35)] });
-  await owner.post(`/children/${child.id}/posts`, { id: randomUUID(), body: "Welcome to the board" });
-  await owner.post("/orgs", { name: "Example Clinic", timeZone: "UTC" });
+  const commands = {
+    readMail: server.readMail,
+    advanceTime: server.clock.advanceTime,
+    signUp: () => signUp(server),
+    sendRequest: ({ token }, method, path, body) =>
+      readSuccessBody(createClient(server, token)[method](path, body)),
+    async createFamily() {
+      const { owner, child, goal } = await createFamily(server);
+      await logSession(owner, child.id, { entries: [buildEntry(goal.id, 35)] });
+      await createPost(owner, child.id, "Welcome to the board");
+      await createOrg(owner);
+      return { owner, child, goal };
+    },
+  };
 
+  process.on("message", async ({ name, args }) => process.send((await commands[name](...args)) ?? null));
   process.on("disconnect", () => process.exit());
-  process.send({
-    url: server.url,
-    email: owner.email,
-    password: owner.password,
-    token: owner.token,
-    childId: child.id,
-  });
+  process.send(server.url);
 }
 
 void main();

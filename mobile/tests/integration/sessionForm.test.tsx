@@ -1,0 +1,103 @@
+import {
+  killApp,
+  launchApp,
+  listServerSessions,
+  network,
+  openChildHome,
+  pressButton,
+  pressText,
+  runServerCommand,
+  sendToServer,
+} from "../support/phoneApp";
+import { MINUTE_MS } from "@inchstones/core";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import NativePicker from "@react-native-community/datetimepicker";
+import androidDateDialog from "@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AxiosError } from "axios";
+import { DeviceEventEmitter, Platform } from "react-native";
+import { nativeState } from "../support/nativeState";
+
+async function openSessionForm() {
+  const family = await openChildHome();
+  await pressText("Log session");
+  return family;
+}
+
+async function saveSession() {
+  await pressText("Good");
+  await pressText("Save session");
+}
+
+/** Opens the date picker and has the platform's own control report `date`, or a cancellation. */
+async function pickDate(date: Date | null) {
+  androidDateDialog.open.mockResolvedValue(
+    date
+      ? { action: "dateSetAction", timestamp: date.getTime(), utcOffset: 0 }
+      : { action: "dismissedAction" },
+  );
+  await pressButton(/^Date: /);
+  if (Platform.OS === "android") return act(async () => {});
+  fireEvent(screen.UNSAFE_getByType(NativePicker), "valueChange", {}, date ?? new Date(2020, 0, 1));
+  await pressButton(date ? "Done" : "Close");
+}
+
+function switchConnection(type: "wifi" | "cellular" | "none") {
+  const isConnected = type !== "none";
+  nativeState.connection = { type, isConnected, isInternetReachable: isConnected, details: {} };
+  act(() => DeviceEventEmitter.emit("netInfo.networkStatusDidChange", nativeState.connection));
+}
+
+test("a date from the native picker becomes the session's date", async () => {
+  const family = await openSessionForm();
+
+  await pickDate(new Date(2026, 2, 8, 23, 30));
+  await saveSession();
+
+  await waitFor(async () => expect((await listServerSessions(family))[1].startedAt).toMatch(/^2026-03-08/));
+});
+
+test("cancelling the native picker keeps the date", async () => {
+  await openSessionForm();
+  const { accessibilityLabel } = (await screen.findByRole("button", { name: /^Date: / })).props;
+
+  await pickDate(null);
+
+  expect(screen.getByRole("button", { name: accessibilityLabel })).toBeOnTheScreen();
+});
+
+test("a session whose reply is lost in a switch from Wi-Fi to mobile data is stored once", async () => {
+  const family = await openSessionForm();
+  network.transport = async (request) => {
+    const response = await sendToServer(request);
+    if (request.url !== "/sessions/sync") return response;
+    switchConnection("none");
+    throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, request);
+  };
+  await saveSession();
+  await screen.findByText(/waiting to send/);
+
+  network.transport = sendToServer;
+  switchConnection("cellular");
+
+  await waitFor(() => expect(screen.queryByText(/waiting to send/)).toBeNull());
+  expect(await listServerSessions(family)).toHaveLength(2);
+});
+
+test("the timer includes the time for which the system had ended the app", async () => {
+  await openSessionForm();
+  await pressButton("Start timer");
+  await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain("/draft/"));
+  await killApp();
+  const getRealTime = Date.now;
+  const getTime = jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + 25 * MINUTE_MS);
+  await runServerCommand("advanceTime", 25 * MINUTE_MS);
+
+  launchApp();
+  await pressText("Robin");
+  await pressText(/^(Log|Continue) session$/);
+  await pressButton("Stop timer");
+
+  expect(screen.getByLabelText(/^Duration/)).toHaveDisplayValue(/^2[56]$/);
+  getTime.mockRestore();
+});

@@ -1,0 +1,123 @@
+import "./nativeModules";
+import { fork } from "node:child_process";
+import { once } from "node:events";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { notifyManager } from "@tanstack/react-query";
+import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import * as accountManager from "../../src/auth/accountManager";
+import { createPhoneDevice } from "../../src/device/phone";
+import { sendToTestServer } from "./httpAdapter";
+import { nativeState, resetNativeState } from "./nativeState";
+
+/** A cold Jest cache compiles React Native on first use. */
+const COLD_START_TIMEOUT_MS = 240_000;
+
+jest.setTimeout(COLD_START_TIMEOUT_MS);
+configure({ asyncUtilTimeout: 20_000 });
+
+const openAccountManager = jest.spyOn(accountManager, "openAccountManager");
+const registerRootComponent = jest.fn();
+let serverProcess, serverUrl;
+let appProcess = { isRunning: false };
+
+export const sendToServer = (request) => sendToTestServer(serverUrl, request);
+
+/** Replace `transport` to lose or delay requests. */
+export const network = { transport: sendToServer };
+
+beforeAll(async () => {
+  process.env.EXPO_PUBLIC_API_URL = "https://api.inchstones.example";
+  notifyManager.setNotifyFunction(act);
+  serverProcess = fork(require.resolve("./serverProcess"), { execArgv: ["--import", "tsx"] });
+  [serverUrl] = await once(serverProcess, "message");
+});
+
+afterEach(async () => {
+  await killApp();
+  resetNativeState();
+  await AsyncStorage.clear();
+  network.transport = sendToServer;
+});
+
+afterAll(() => serverProcess.kill());
+
+/** Runs a command of serverProcess.ts. Await each call before the next. */
+export async function runServerCommand(name: string, ...args: unknown[]) {
+  serverProcess.send({ name, args });
+  return (await once(serverProcess, "message"))[0];
+}
+
+/** The real phone device, with the test's network. Once its process is killed, its I/O never takes effect. */
+function createTestDevice(apiUrl: string) {
+  const ownProcess = (appProcess = { isRunning: true });
+  const bindFunction =
+    (operation) =>
+    (...args) =>
+      ownProcess.isRunning ? operation(...args) : new Promise(() => {});
+  const bindStorage = (storage) =>
+    Object.fromEntries(
+      ["getItem", "setItem", "removeItem", "getAllKeys"].map((name) => [name, bindFunction(storage[name])]),
+    );
+  const device = createPhoneDevice(apiUrl);
+  return {
+    ...device,
+    storage: bindStorage(device.storage),
+    secrets: bindStorage(device.secrets),
+    httpAdapter: bindFunction((request) => network.transport(request)),
+    openSocket: () => ({ close() {} }),
+  };
+}
+
+/** Evaluates the release entry, as a launch does, and mounts the component that it registers. */
+export function launchApp() {
+  // Only the entry is evaluated again, so that the test and the app share one copy of React.
+  const [expo, app] = [jest.requireActual("expo"), jest.requireActual("../../App")];
+  jest.doMock("expo", () => Object.create(expo, { registerRootComponent: { value: registerRootComponent } }));
+  jest.doMock("../../App", () => app);
+  jest.doMock("../../src/device/phone", () => ({ createPhoneDevice: createTestDevice }));
+  jest.isolateModules(() => require("../../index"));
+  const [App] = registerRootComponent.mock.lastCall;
+  render(<App />);
+}
+
+/** Ends the app without letting it save anything, as the system does. */
+export async function killApp() {
+  if (!appProcess.isRunning) return;
+  appProcess.isRunning = false;
+  if (!screen.isDetached) screen.unmount();
+  // Stops the timers. It deletes nothing, because the storage no longer responds.
+  void (await openAccountManager.mock.results.at(-1).value).state.getValue().offlineStore?.close();
+  nativeState.initialUrl = null;
+}
+
+export async function relaunchApp() {
+  await killApp();
+  launchApp();
+}
+
+export async function pressText(text: string | RegExp) {
+  fireEvent.press(await screen.findByText(text));
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+}
+
+export async function signIn({ email, password }) {
+  fireEvent.changeText(await screen.findByLabelText("Email"), email);
+  fireEvent.changeText(screen.getByLabelText("Password"), password);
+  await pressText("Sign in");
+}
+
+/** Signs in as the owner of a new family, and opens the child's home. */
+export async function openChildHome() {
+  const family = await runServerCommand("createFamily");
+  launchApp();
+  await signIn(family.owner);
+  await pressText("Robin");
+  return family;
+}
+
+export async function listServerSessions({ owner, child }) {
+  return (await runServerCommand("sendRequest", owner, "get", `/children/${child.id}/sessions`)).sessions;
+}
