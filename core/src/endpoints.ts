@@ -5,6 +5,7 @@ import { careAreaEndpoints } from "./validators/careAreas";
 import { childEndpoints } from "./validators/children";
 import { exportEndpoints } from "./validators/exports";
 import { goalEndpoints } from "./validators/goals";
+import { holdEndpoints } from "./validators/holds";
 import { homeEndpoints } from "./validators/home";
 import { inviteEndpoints } from "./validators/invites";
 import { membershipEndpoints } from "./validators/memberships";
@@ -19,6 +20,7 @@ export const endpoints = {
   ...accountDeletionEndpoints,
   ...careAreaEndpoints,
   ...childEndpoints,
+  ...holdEndpoints,
   ...homeEndpoints,
   ...goalEndpoints,
   ...sessionEndpoints,

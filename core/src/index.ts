@@ -30,6 +30,7 @@ export * from "./validators/errors";
 export * from "./validators/exports";
 export * from "./validators/fields";
 export * from "./validators/goals";
+export * from "./validators/holds";
 export * from "./validators/home";
 export * from "./validators/invites";
 export * from "./validators/memberships";

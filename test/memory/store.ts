@@ -10,6 +10,7 @@ import { createClusterEventModel } from "./models/clusterEventModel";
 import { createDeliveryModel } from "./models/deliveryModel";
 import { createEmailCodeModel } from "./models/emailCodeModel";
 import { createGoalModel } from "./models/goalModel";
+import { createHoldModel } from "./models/holdModel";
 import { createInviteModel } from "./models/inviteModel";
 import { createLastSessionModel } from "./models/lastSessionModel";
 import { createMembershipModel } from "./models/membershipModel";
@@ -37,6 +38,7 @@ function createModels(database: MemoryDatabase): Models {
     deliveries: createDeliveryModel(database),
     emailCodes: createEmailCodeModel(database),
     goals: createGoalModel(database),
+    holds: createHoldModel(database),
     invites: createInviteModel(database),
     lastSessions: createLastSessionModel(database),
     memberships: createMembershipModel(database),

@@ -1,8 +1,12 @@
-import type { Database } from "../models/database";
+import type { Logger } from "pino";
+import type { DatabaseSettings } from "../config/settings";
+import type { OpenOptions, PooledDatabase } from "../models/openDatabase";
 
 export interface CommandContext {
-  /** Opens the database, so that a command which never calls this needs no settings. */
-  connectDatabase(): Promise<Database>;
+  logger: Logger;
+  /** These two are functions, so that a command which calls neither needs no settings. */
+  readSettings(): DatabaseSettings;
+  connectDatabase(options?: OpenOptions): Promise<PooledDatabase>;
   printLine(line: string): void;
 }
 

@@ -1,8 +1,9 @@
 import { careAreaCommands } from "./careAreaCommands";
 import type { Command, CommandContext } from "./command";
 import { keyCommands } from "./keyCommands";
+import { restoreCommands } from "./restoreCommands";
 
-const COMMANDS = [...keyCommands, ...careAreaCommands];
+const COMMANDS = [...keyCommands, ...careAreaCommands, ...restoreCommands];
 const HELP_NAMES = ["help", "--help", "-h"];
 
 function formatSignature({ name, parameters }: Command): string {

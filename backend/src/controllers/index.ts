@@ -6,6 +6,7 @@ import { careAreaController } from "./careAreaController";
 import { childController } from "./childController";
 import { exportController } from "./exportController";
 import { goalController } from "./goalController";
+import { holdController } from "./holdController";
 import { homeController } from "./homeController";
 import { inviteController } from "./inviteController";
 import { membershipController } from "./membershipController";
@@ -21,6 +22,7 @@ export const controllers: Controller<Endpoints> = {
   ...accountDeletionController,
   ...careAreaController,
   ...childController,
+  ...holdController,
   ...homeController,
   ...goalController,
   ...sessionController,

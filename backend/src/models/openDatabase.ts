@@ -7,13 +7,19 @@ import type { Database } from "./database";
 import { migrateDatabase } from "./migrate";
 import { createPool } from "./pool";
 import { createRecordCipher, readKeyId, type EncryptedRow } from "./recordCipher";
+import { hasRestoreMarker } from "./restoreMarker";
 import { users, type UserContent } from "./tables/accounts";
 
 export interface PooledDatabase extends Database {
   client: Pool;
 }
 
-async function connectPool(databaseUrl: string, logger: Logger): Promise<Pool> {
+export interface OpenOptions {
+  /** Accepts a database whose restore is unfinished, where removed members still have access. */
+  isRestoring?: boolean;
+}
+
+export async function connectPool(databaseUrl: string, logger: Logger): Promise<Pool> {
   try {
     const pool = createPool(databaseUrl, logger);
     (await pool.connect()).release();
@@ -67,6 +73,7 @@ export async function openDatabase(
   settings: DatabaseSettings,
   migrationsDirectory: string,
   logger: Logger,
+  { isRestoring }: OpenOptions = {},
 ): Promise<PooledDatabase> {
   const pool = await connectPool(settings.DATABASE_URL, logger);
   const database: PooledDatabase = {
@@ -75,6 +82,8 @@ export async function openDatabase(
     cipher: createRecordCipher(settings.DATA_KEYS, logger),
   };
   try {
+    if (!isRestoring && (await hasRestoreMarker(pool)))
+      throw new SettingsError("The restore of this database is unfinished. Run restore-backup again.");
     await migrateDatabase(pool, migrationsDirectory);
     await verifyKeys(database, settings);
     return database;

@@ -4,6 +4,7 @@ export * from "./tables/attemptCounters";
 export * from "./tables/careAreas";
 export * from "./tables/children";
 export * from "./tables/goals";
+export * from "./tables/holds";
 export * from "./tables/invites";
 export * from "./tables/memberships";
 export * from "./tables/orgs";

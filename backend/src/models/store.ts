@@ -10,6 +10,7 @@ import { createClusterEventModel, type ClusterEventModel } from "./clusterEventM
 import { createDeliveryModel, type DeliveryModel } from "./deliveryModel";
 import { createEmailCodeModel, type EmailCodeModel } from "./emailCodeModel";
 import { createGoalModel, type GoalModel } from "./goalModel";
+import { createHoldModel, type HoldModel } from "./holdModel";
 import { createInviteModel, type InviteModel } from "./inviteModel";
 import { createLastSessionModel, type LastSessionModel } from "./lastSessionModel";
 import { createMembershipModel, type MembershipModel } from "./membershipModel";
@@ -40,6 +41,7 @@ export interface Models {
   deliveries: DeliveryModel;
   emailCodes: EmailCodeModel;
   goals: GoalModel;
+  holds: HoldModel;
   invites: InviteModel;
   lastSessions: LastSessionModel;
   memberships: MembershipModel;
@@ -78,6 +80,7 @@ function createModels(database: Database): Models {
     deliveries: createDeliveryModel(database),
     emailCodes: createEmailCodeModel(database),
     goals: createGoalModel(database),
+    holds: createHoldModel(database),
     invites: createInviteModel(database),
     lastSessions: createLastSessionModel(database),
     memberships: createMembershipModel(database),

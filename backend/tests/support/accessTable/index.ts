@@ -3,6 +3,7 @@ import { BOARD_CASES } from "./boardCases";
 import { CHILD_CASES } from "./childCases";
 import { CIRCLE_CASES } from "./circleCases";
 import { GOAL_CASES } from "./goalCases";
+import { HOLD_CASES } from "./holdCases";
 import { ORG_CASES } from "./orgCases";
 import { REMINDER_CASES } from "./reminderCases";
 import { SESSION_CASES } from "./sessionCases";
@@ -14,6 +15,7 @@ export const ACCESS_TABLE = [
   BOARD_CASES,
   GOAL_CASES,
   SESSION_CASES,
+  HOLD_CASES,
   CIRCLE_CASES,
   ORG_CASES,
 ].flat();

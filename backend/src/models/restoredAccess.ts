@@ -1,0 +1,74 @@
+import type { Database } from "./database";
+
+type Client = Database["client"];
+
+/** Any of these may have been revoked, used or sent after the backup was made. */
+const REVOKE_CREDENTIALS_SQL = `
+  delete from auth_tokens;
+  delete from revoked_tokens;
+  delete from email_codes;
+  delete from push_devices;
+  delete from outgoing_mail;
+  update invites set status = 'revoked' where status = 'pending'`;
+
+/**
+ * A deletion may have been cancelled after the backup, so its delay starts again. A child hidden by an account's
+ * deletion is recognised by having the same timestamp, so a child deleted by itself gets a different one.
+ */
+const RESTART_DELETION_DELAYS_SQL = `
+  update children set deleted_at =
+    case when deleted_at = deletion_requested_at then now() else now() - interval '1 second' end
+  from users where users.id = owner_id and deleted_at is not null;
+  update users set deletion_requested_at = now() where deletion_requested_at is not null`;
+
+/**
+ * A suspended member would become active by cancelling their account's deletion, so they are removed.
+ * An only admin is the counterpart of a circle's owner. Of several admins, any may have been removed.
+ */
+const HOLD_MEMBERS_SQL = `
+  update assignments set active = false where active and (
+    (child_id, therapist_id) in (select child_id, user_id from memberships where status = 'suspended'));
+  update memberships set status = 'removed' where status = 'suspended';
+  update org_members set status = 'removed' where status = 'suspended';
+  update memberships set status = 'held' where status = 'active' and role <> 'owner';
+  update org_members set status = 'held'
+  where status = 'active' and org_id in (select id from orgs where closed_at is null) and (
+    role <> 'admin' or org_id in (
+      select org_id from org_members where status = 'active' and role = 'admin'
+      group by org_id having count(*) > 1));
+  delete from circle_holds;
+  delete from roster_holds`;
+
+const INSERT_HOLDS_SQL = `
+  with circles as (
+    insert into circle_holds (child_id, backup_date)
+    select child_id, $1::date from memberships where status = 'held'
+    union select child_id, $1::date from org_child_links where status = 'active'
+  )
+  insert into roster_holds (org_id, backup_date)
+  select distinct org_id, $1::date from org_members where status = 'held'`;
+
+const HELD_ADMINS_SQL = `
+  select org_id as "orgId", array_agg(user_id) as "userIds" from org_members
+  where role = 'admin' and status in ('active', 'held') group by org_id having every(status = 'held')`;
+
+/** `client` must be inside a transaction. `backupDate` is YYYY-MM-DD. */
+export async function holdRestoredAccess(client: Client, backupDate: string): Promise<void> {
+  await client.query(REVOKE_CREDENTIALS_SQL);
+  await client.query(RESTART_DELETION_DELAYS_SQL);
+  await client.query(HOLD_MEMBERS_SQL);
+  await client.query(INSERT_HOLDS_SQL, [backupDate]);
+}
+
+/** An unconfirmed address may be someone else's mailbox. */
+export async function listConfirmedUserIds(client: Client): Promise<string[]> {
+  const { rows } = await client.query<{ id: string }>(
+    "select id from users where email_confirmed_at is not null",
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** The admins of each organisation whose admins are all held. */
+export async function listHeldAdmins(client: Client): Promise<{ orgId: string; userIds: string[] }[]> {
+  return (await client.query(HELD_ADMINS_SQL)).rows;
+}
