@@ -1,3 +1,4 @@
+import { LIMITS } from "@inchstones/core";
 import {
   addMember,
   buildEntry,
@@ -66,5 +67,24 @@ describeWithEachStore("children", (server) => {
 
     expect((await member.get("/children")).body.children[0].lastSessionAt).toBe(visible.startedAt);
     expect((await owner.get("/children")).body.children[0].lastSessionAt).toBe(hidden.startedAt);
+  });
+
+  test("a repeated creation keeps a later edit, and still corrects another field", async () => {
+    const owner = await signUp(server);
+    const { id } = await createChild(owner);
+    await owner.patch(`/children/${id}`, { notes: "Allergy: peanuts" }).expect(200);
+
+    const child = await createChild(owner, { id, firstName: "Robyn" });
+
+    expect(child).toMatchObject({ firstName: "Robyn", notes: "Allergy: peanuts" });
+  });
+
+  test("an owner at the limit can repeat a creation, but not add a child", async () => {
+    const owner = await signUp(server);
+    const { id } = await createChild(owner);
+    for (let count = 1; count < LIMITS.childrenPerOwner; count++) await createChild(owner);
+
+    await createChild(owner, { id });
+    await expect(createChild(owner)).rejects.toThrow("limit-reached");
   });
 });

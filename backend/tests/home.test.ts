@@ -54,4 +54,20 @@ describeWithEachStore("child home", (server) => {
 
     expect(body.latestPost.body).toBe("Second");
   });
+
+  test("a week that starts on Sunday counts Sunday's session with Monday's", async () => {
+    server.clock.setTime("2026-03-04T12:00:00Z");
+    const owner = await signUp(server);
+    const child = await createChild(owner, { timeZone: "America/New_York", weekStartDay: 7 });
+    for (const startedAt of [
+      "2026-02-28T23:59:00-05:00",
+      "2026-03-01T00:00:00-05:00",
+      "2026-03-02T10:00:00-05:00",
+    ])
+      await logSession(owner, child.id, { startedAt });
+
+    const { body } = await owner.get(`/children/${child.id}/home`);
+
+    expect(body).toMatchObject({ sessionsThisWeek: 2, weekEndsAt: "2026-03-08T05:00:00.000Z" });
+  });
 });

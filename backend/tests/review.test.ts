@@ -110,4 +110,24 @@ describeWithEachStore("review", (server) => {
 
     await owner.post(`/children/${child.id}/review`, { from: MARCH.to, to: MARCH.from }).expect(400);
   });
+
+  test.each([
+    ["reopening an achieved goal", { status: "achieved" }, { status: "active" }],
+    ["reopening an archived goal", { status: "archived" }, { status: "active" }],
+    ["editing an archived goal", { status: "archived" }, { description: "Corrected" }],
+    ["a new baseline and target", { target: 60 }, { baseline: 40, target: 90 }],
+  ])("%s leaves an earlier period as it was", async (_name, changesInPeriod, laterChanges) => {
+    server.clock.setTime("2025-03-20T10:00:00Z");
+    const { owner, child, goal } = await createFamily(server);
+    await logGoalValue(owner, goal, 50, "2025-03-10T10:00:00Z");
+    await owner.patch(`/goals/${goal.id}`, changesInPeriod).expect(200);
+    const [before] = (await getReview(owner, child.id)).goals;
+
+    server.clock.setTime("2025-04-05T10:00:00Z");
+    await owner.patch(`/goals/${goal.id}`, laterChanges).expect(200);
+
+    const [after] = (await getReview(owner, child.id)).goals;
+    expect(after.goal).toMatchObject({ ...changesInPeriod, achievedAt: before.goal.achievedAt });
+    expect(after.progress).toEqual(before.progress);
+  });
 });

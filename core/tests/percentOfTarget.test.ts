@@ -1,4 +1,10 @@
-import { calculatePercentOfTarget, isWorseThanBaseline, roundPercentForDisplay } from "@inchstones/core";
+import {
+  calculatePercentOfTarget,
+  calculateTrialPercent,
+  isWorseThanBaseline,
+  roundPercentForDisplay,
+  roundValueForDisplay,
+} from "@inchstones/core";
 import fc from "fast-check";
 
 const SEED = { seed: 7 };
@@ -44,4 +50,39 @@ test("a value that is worse than the baseline is always 0% of target", () => {
     }),
     SEED,
   );
+});
+
+test.each([
+  [0, 100],
+  [7, 0],
+])("on a count goal from 0 to 0, %i is %i percent of target", (value, expected) => {
+  expect(calculatePercentOfTarget({ measureType: "count", baseline: 0, target: 0 }, value)).toBe(expected);
+});
+
+test("a share of trials meets a target and a baseline that are displayed the same", () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 40 }), fc.integer({ min: 1, max: 40 }), (independent, missed) => {
+      const value = calculateTrialPercent({ independent, prompted: 0, missed });
+      const displayed = roundValueForDisplay("percent", value);
+
+      for (const otherEnd of [0, 100]) {
+        expect(
+          calculatePercentOfTarget({ measureType: "percent", baseline: otherEnd, target: displayed }, value),
+        ).toBe(100);
+        expect(
+          isWorseThanBaseline({ measureType: "percent", baseline: displayed, target: otherEnd }, value),
+        ).toBe(false);
+      }
+    }),
+    SEED,
+  );
+});
+
+test.each([
+  [200 / 3, true],
+  [66.65, false],
+])("whether %f reaches a target of 66.7 percent is %s", (value, expected) => {
+  const percent = calculatePercentOfTarget({ measureType: "percent", baseline: 0, target: 66.7 }, value);
+
+  expect(percent === 100).toBe(expected);
 });

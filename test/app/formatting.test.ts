@@ -44,3 +44,15 @@ test("dates follow the locale", () => {
 
   expect(formatDate("2021-03-01")).toBe("Mar 1, 2021");
 });
+
+test.each([
+  [0.25, "miles", "0.25 miles"],
+  [1, "ms", "1 ms"],
+  [1, "s", "1 s"],
+])("a count of %f in the unit %j is shown as typed", (value, unit, expected) => {
+  expect(formatGoalValue({ measureType: "count", unit }, value)).toBe(expected);
+});
+
+test("a share of trials is shown with one decimal", () => {
+  expect(formatGoalValue({ measureType: "percent", unit: "" }, 200 / 3)).toBe("66.7%");
+});

@@ -18,7 +18,9 @@ export function buildGoal(overrides = {}) {
     targetDate: null,
     status: "active",
     achievedAt: null,
+    staysAtOrBelow: false,
     history: [],
+    statusHistory: [],
     createdAt: new Date(FIRST_DAY_MS).toISOString(),
     ...overrides,
   };

@@ -18,4 +18,6 @@ export const goalController: Controller<typeof goalEndpoints> = {
   updateGoal: async (context, { caller, params, body }) => ({
     goal: await goalService.updateGoal(context, caller, params.id, body),
   }),
+
+  deleteGoal: (context, { caller, params }) => goalService.deleteGoal(context, caller, params.id),
 };

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
 import { children, type ChildRecord } from "./tables/children";
@@ -8,6 +8,9 @@ export interface ChildModel {
   listChildren(ids: string[]): Promise<ChildRecord[]>;
   /** Includes deleted children. */
   listOwnedChildren(ownerId: string): Promise<ChildRecord[]>;
+  /** Counts the user's active memberships, and those as owner. Includes deleted children, which can be restored. */
+  countCircles(userId: string): Promise<{ circleCount: number; ownedCount: number }>;
+  findWeekStartDay(id: string): Promise<number | undefined>;
   /** The deleted children in which the user has an active membership, most recently deleted first. */
   listDeletedChildren(userId: string): Promise<ChildRecord[]>;
   /** Reads the child and holds a row lock until the transaction ends. */
@@ -20,7 +23,12 @@ export interface ChildModel {
   saveChild(child: ChildRecord): Promise<void>;
 }
 
+function matchActiveMemberships(userId: string): SQL | undefined {
+  return and(eq(memberships.userId, userId), eq(memberships.status, "active"));
+}
+
 export function createChildModel(database: Database): ChildModel {
+  const { orm } = database;
   const table = createEncryptedTable<ChildRecord>(database, children);
   return {
     listChildren: (ids) => table.listRecords(inArray(children.id, ids)),
@@ -31,11 +39,28 @@ export function createChildModel(database: Database): ChildModel {
     insertChild: table.insertRecord,
     saveChild: table.saveRecord,
 
+    async countCircles(userId) {
+      const rows = await orm
+        .select({ role: memberships.role })
+        .from(memberships)
+        .where(matchActiveMemberships(userId));
+      return { circleCount: rows.length, ownedCount: rows.filter(({ role }) => role === "owner").length };
+    },
+
+    async findWeekStartDay(id) {
+      const { rows } = await database.client.query<{ weekStartDay: number }>({
+        name: "findWeekStartDay",
+        text: 'select week_start_day as "weekStartDay" from children where id = $1',
+        values: [id],
+      });
+      return rows[0]?.weekStartDay;
+    },
+
     listDeletedChildren(userId) {
-      const memberChildIds = database.orm
+      const memberChildIds = orm
         .select({ id: memberships.childId })
         .from(memberships)
-        .where(and(eq(memberships.userId, userId), eq(memberships.status, "active")));
+        .where(matchActiveMemberships(userId));
       return table.listRecords(and(inArray(children.id, memberChildIds), isNotNull(children.deletedAt)), {
         orderBy: [desc(children.deletedAt)],
       });

@@ -2,7 +2,7 @@ import type { Goal } from "@inchstones/core";
 import { eq } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
-import { goals, type GoalRecord } from "./tables/goals";
+import { goals, goalTombstones, type GoalRecord, type GoalTombstoneRecord } from "./tables/goals";
 
 /** `hasEntries` counts voided entries too; `latestEntry` skips them. */
 export interface GoalUsage extends Pick<Goal, "hasEntries" | "latestEntry"> {
@@ -19,7 +19,12 @@ export interface GoalModel {
   insertGoal(goal: GoalRecord): Promise<boolean>;
   /** Inserts or replaces the goal. */
   saveGoal(goal: GoalRecord): Promise<void>;
-  listGoalUsage(goalIds: string[]): Promise<GoalUsage[]>;
+  /** `latestEntry` is the last one that starts before `latestBefore`. */
+  listGoalUsage(goalIds: string[], latestBefore: Date): Promise<GoalUsage[]>;
+  countGoals(childId: string): Promise<number>;
+  findTombstone(id: string): Promise<GoalTombstoneRecord | undefined>;
+  /** Call it in a transaction. It also deletes the goal's entries. */
+  replaceWithTombstone(goal: GoalRecord): Promise<void>;
 }
 
 interface GoalUsageRow {
@@ -35,11 +40,12 @@ const GOAL_USAGE_SQL = `
   from unnest($1::uuid[]) as goal(id)
   left join lateral (
     select session_id as "sessionId", started_at as "startedAt", value from goal_entries
-    where goal_id = goal.id and not voided and not session_voided
+    where goal_id = goal.id and not voided and not session_voided and started_at < $2
     order by started_at desc, session_id desc limit 1
   ) as latest on true`;
 
 export function createGoalModel(database: Database): GoalModel {
+  const { orm } = database;
   const table = createEncryptedTable<GoalRecord>(database, goals);
   return {
     findGoal: (id) => table.findRecord(eq(goals.id, id)),
@@ -48,12 +54,20 @@ export function createGoalModel(database: Database): GoalModel {
     lockGoal: (id) => table.lockRecord(eq(goals.id, id), "update"),
     insertGoal: table.insertRecord,
     saveGoal: table.saveRecord,
+    countGoals: async (childId) => orm.$count(goals, eq(goals.childId, childId)),
+    findTombstone: async (id) =>
+      (await orm.select().from(goalTombstones).where(eq(goalTombstones.id, id)))[0],
 
-    async listGoalUsage(goalIds) {
+    async replaceWithTombstone({ id, childId, areaKey }) {
+      await orm.delete(goals).where(eq(goals.id, id));
+      await orm.insert(goalTombstones).values({ id, childId, areaKey });
+    },
+
+    async listGoalUsage(goalIds, latestBefore) {
       const { rows } = await database.client.query<GoalUsageRow>({
         name: "listGoalUsage",
         text: GOAL_USAGE_SQL,
-        values: [goalIds],
+        values: [goalIds, latestBefore],
       });
       return rows.map(({ goalId, hasEntries, sessionId, startedAt, value }) => ({
         goalId,

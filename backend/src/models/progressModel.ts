@@ -34,7 +34,8 @@ interface EntryDataRow {
 }
 
 const MEASURED_GOALS_SQL = `
-  select id, area_key as "areaKey", status, baseline, target, created_at as "createdAt"
+  select id, area_key as "areaKey", status, ${formatInstantSql("achieved_at")} as "achievedAt",
+    measure_type as "measureType", baseline, target, stays_at_or_below as "staysAtOrBelow", created_at as "createdAt"
   from goals where child_id = $1 order by created_at, id`;
 
 const COUNTED_ENTRIES_SQL = "goal_entries where goal_id = goal.id and not voided and not session_voided";

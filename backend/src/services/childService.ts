@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { membershipSchema, type Child, type ChildChanges, type NewChild } from "@inchstones/core";
 import { DateTime } from "luxon";
 import type { CallerMembership } from "../models/authTokenModel";
-import type { ChildRecord } from "../models/tables/children";
+import { DEFAULT_WEEK_START_DAY, type ChildRecord } from "../models/tables/children";
 import type { MembershipRecord } from "../models/tables/memberships";
 import { lockCallerUser } from "./accountService";
 import {
@@ -15,6 +15,8 @@ import {
 import { runInTransaction, type ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { extractCheckedChanges } from "./editConflicts";
+import { requireBelowLimit } from "./growthLimits";
+import { mergeEditedFields, omitEditedFields } from "./repeatedCreation";
 import { createFieldError } from "./serviceError";
 import { reloadCaller } from "./tokenService";
 
@@ -25,7 +27,7 @@ async function loadChildren(
   memberships: CallerMembership[],
 ): Promise<Child[]> {
   const { store } = context;
-  const orgIds = memberships.flatMap((membership) => membership.assignedOrgIds);
+  const orgIds = memberships.flatMap((membership) => membership.assignmentPeriods.map(({ orgId }) => orgId));
   const [children, lastSessionTimes, orgs] = await Promise.all([
     store.children.listChildren(memberships.map((membership) => membership.childId)),
     store.lastSessions.findLastSessionTimes(userId, memberships),
@@ -45,6 +47,7 @@ async function loadChildren(
       dob: child.dob,
       notes: child.notes,
       timeZone: child.timeZone,
+      weekStartDay: child.weekStartDay,
       ownerId: child.ownerId,
       ownerName: getDisplayName(child.ownerId),
       createdAt: child.createdAt.toISOString(),
@@ -53,6 +56,11 @@ async function loadChildren(
       assignedOrgs: orgs
         .filter(({ id }) => membership.assignedOrgIds.includes(id))
         .map(({ id, name }) => ({ id, name })),
+      assignmentPeriods: membership.assignmentPeriods.flatMap((period) => {
+        const org = orgs.find(({ id }) => id === period.orgId);
+        return org ? { ...period, orgName: org.name } : [];
+      }),
+      unreadable: child.unreadable,
     };
   });
 }
@@ -80,7 +88,20 @@ export async function getChild(context: ServiceContext, caller: Caller, childId:
   return loadChild(context, authorize(context, caller, childId, "read"));
 }
 
-/** A retry with the same `id` updates the child, because the form may have been edited in between. */
+async function changeChild(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  selectChanges: (stored: ChildRecord) => Partial<ChildRecord>,
+): Promise<Child> {
+  await runWithCircleLock(context, caller, childId, "manageCircle", async ({ store }, { child }) => {
+    const updatedChild = { ...child, ...selectChanges(child) };
+    validateBirthDate(context, updatedChild);
+    await store.children.saveChild(updatedChild);
+  });
+  return getChild(context, caller, childId);
+}
+
 export async function createChild(
   context: ServiceContext,
   caller: Caller,
@@ -91,9 +112,11 @@ export async function createChild(
   const child: ChildRecord = {
     ...fields,
     id,
+    weekStartDay: fields.weekStartDay ?? DEFAULT_WEEK_START_DAY,
     ownerId: caller.userId,
     createdAt,
     deletedAt: null,
+    editedFields: [],
   };
   validateBirthDate(context, child);
   const membership: MembershipRecord = {
@@ -113,14 +136,22 @@ export async function createChild(
   };
 
   const isInserted = await runInTransaction(context, async (transaction) => {
+    const { store } = transaction;
     // The lock keeps a concurrent account deletion from missing this child.
     await lockCallerUser(transaction, caller);
-    if (!(await transaction.store.children.insertChild(child))) return false;
-    await transaction.store.memberships.saveMembership(membership);
+    const { circleCount, ownedCount } = await store.children.countCircles(caller.userId);
+    if (!(await store.children.insertChild(child))) return false;
+    requireBelowLimit("childrenPerOwner", ownedCount);
+    requireBelowLimit("circlesPerAccount", circleCount);
+    await store.memberships.saveMembership(membership);
     return true;
   });
-  // The first request may have committed after `caller` was loaded.
-  if (!isInserted) return updateChild(context, await reloadCaller(context, caller), id, fields);
+  if (!isInserted) {
+    // The first request may have committed after `caller` was loaded.
+    return changeChild(context, await reloadCaller(context, caller), id, (stored) =>
+      omitEditedFields(stored, fields),
+    );
+  }
   const callerMembership = {
     ...membership,
     childTimeZone: child.timeZone,
@@ -130,16 +161,14 @@ export async function createChild(
   return loadChild(context, callerMembership);
 }
 
-export async function updateChild(
+export function updateChild(
   context: ServiceContext,
   caller: Caller,
   childId: string,
-  changes: ChildChanges,
+  input: ChildChanges,
 ): Promise<Child> {
-  await runWithCircleLock(context, caller, childId, "manageCircle", async ({ store }, { child }) => {
-    const updatedChild = { ...child, ...extractCheckedChanges(child, changes) };
-    validateBirthDate(context, updatedChild);
-    await store.children.saveChild(updatedChild);
+  return changeChild(context, caller, childId, (stored) => {
+    const changes = extractCheckedChanges(stored, input);
+    return { ...changes, editedFields: mergeEditedFields(stored, changes) };
   });
-  return getChild(context, caller, childId);
 }

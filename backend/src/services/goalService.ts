@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 import {
   canChangeGoalArea,
   canManageGoalsInArea,
-  goalScaleSchema,
+  getFutureThreshold,
   isAreaInScope,
+  resolveStaysAtOrBelow,
   type Goal,
   type GoalChanges,
   type GoalStatus,
@@ -11,22 +12,30 @@ import {
   type NewGoal,
   type Permission,
 } from "@inchstones/core";
+import { omit } from "es-toolkit";
 import type { GoalUsage } from "../models/goalModel";
 import type { GoalRecord } from "../models/tables/goals";
-import { authorize, createForbiddenError, type Caller } from "./authorization";
+import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
-import { createFieldError, parseInput } from "./serviceError";
+import { applyGoalChanges, selectRepeatedFields } from "./goalChanges";
+import { requireBelowLimit } from "./growthLimits";
+import { mergeEditedFields } from "./repeatedCreation";
+import { createFieldError, ServiceError } from "./serviceError";
 
 function serializeGoal(goal: GoalRecord, usage?: GoalUsage): Goal {
   return {
-    ...goal,
+    ...omit(goal, ["editedFields"]),
     achievedAt: goal.achievedAt?.toISOString() ?? null,
     createdAt: goal.createdAt.toISOString(),
     updatedAt: goal.updatedAt.toISOString(),
     hasEntries: usage?.hasEntries ?? false,
     latestEntry: usage?.latestEntry ?? null,
   };
+}
+
+function listGoalUsage({ store, clock }: ServiceContext, goalIds: string[]): Promise<GoalUsage[]> {
+  return store.goals.listGoalUsage(goalIds, getFutureThreshold(clock.now()));
 }
 
 /** The goals of `membership`'s child that are within its areas. */
@@ -46,9 +55,23 @@ export async function listGoals(
 ): Promise<Goal[]> {
   const goalsInScope = await listGoalsInScope(context, authorize(context, caller, childId, "read"));
   const goals = goalsInScope.filter((goal) => !status || goal.status === status);
-  const usages = await context.store.goals.listGoalUsage(goals.map((goal) => goal.id));
+  const usages = await listGoalUsage(
+    context,
+    goals.map((goal) => goal.id),
+  );
   const usagesByGoalId = new Map(usages.map((usage) => [usage.goalId, usage]));
   return goals.map((goal) => serializeGoal(goal, usagesByGoalId.get(goal.id)));
+}
+
+function authorizeGoalArea(
+  context: ServiceContext,
+  caller: Caller,
+  { childId, areaKey }: Pick<GoalRecord, "childId" | "areaKey">,
+  permission: Permission,
+): Membership {
+  const membership = authorize(context, caller, childId, permission);
+  if (!isAreaInScope(membership, areaKey)) throw createForbiddenError();
+  return membership;
 }
 
 async function authorizeGoal(
@@ -59,14 +82,12 @@ async function authorizeGoal(
 ): Promise<{ goal: GoalRecord; membership: Membership }> {
   const goal = await context.store.goals.findGoal(goalId);
   if (!goal) throw createForbiddenError();
-  const membership = authorize(context, caller, goal.childId, permission);
-  if (!isAreaInScope(membership, goal.areaKey)) throw createForbiddenError();
-  return { goal, membership };
+  return { goal, membership: authorizeGoalArea(context, caller, goal, permission) };
 }
 
 export async function getGoal(context: ServiceContext, caller: Caller, goalId: string): Promise<Goal> {
   const { goal } = await authorizeGoal(context, caller, goalId, "read");
-  const [usage] = await context.store.goals.listGoalUsage([goalId]);
+  const [usage] = await listGoalUsage(context, [goalId]);
   return serializeGoal(goal, usage);
 }
 
@@ -81,7 +102,6 @@ async function validateGoalArea(
     throw createFieldError("areaKey", "Choose a care area from the list.");
 }
 
-/** A retry with the same `id` updates the goal, because the form may have been edited in between. */
 export async function createGoal(
   context: ServiceContext,
   caller: Caller,
@@ -94,56 +114,48 @@ export async function createGoal(
     ...fields,
     id,
     childId,
+    staysAtOrBelow: resolveStaysAtOrBelow(fields),
     status: "active",
     achievedAt: null,
     history: [],
+    statusHistory: [],
+    editedFields: [],
     createdBy: caller.userId,
     createdAt: now,
     updatedAt: now,
   };
-  if (await context.store.goals.insertGoal(goal)) return serializeGoal(goal);
+  const isInserted = await runWithCircleLock(context, caller, childId, "manageGoals", async ({ store }) => {
+    const goalCount = await store.goals.countGoals(childId);
+    if (!(await store.goals.insertGoal(goal))) return false;
+    // Read after the insert, which waits for a concurrent deletion of that id.
+    const tombstone = await store.goals.findTombstone(id);
+    if (tombstone?.childId === childId)
+      throw new ServiceError("conflict", "This goal was saved, and has since been deleted.");
+    if (tombstone) throw createForbiddenError();
+    requireBelowLimit("goalsPerChild", goalCount);
+    return true;
+  });
+  if (isInserted) return serializeGoal(goal);
 
-  const stored = await context.store.goals.findGoal(id);
-  if (stored?.childId !== childId || stored.createdBy !== caller.userId) throw createForbiddenError();
-  return updateGoal(context, caller, id, fields);
+  return changeGoal(context, caller, id, (stored) => {
+    if (stored.childId !== childId || stored.createdBy !== caller.userId) throw createForbiddenError();
+    return selectRepeatedFields(stored, fields);
+  });
 }
 
-function applyGoalChanges(stored: GoalRecord, changes: GoalChanges, now: Date): GoalRecord {
-  const goal: GoalRecord = { ...stored, ...changes, updatedAt: now };
-  const { baseline, target } = parseInput(goalScaleSchema, goal);
-
-  if (goal.measureType !== stored.measureType) {
-    // Earlier baselines and targets are on another scale.
-    goal.history = [];
-  } else if (baseline !== stored.baseline || target !== stored.target) {
-    const change = {
-      changedAt: now.toISOString(),
-      previousBaseline: stored.baseline,
-      previousTarget: stored.target,
-      baseline,
-      target,
-    };
-    goal.history = [...stored.history, change];
-  }
-
-  // Archiving keeps `achievedAt`, so an achieved goal stays in reviews of that period.
-  if (goal.status === "achieved") goal.achievedAt ??= now;
-  if (goal.status === "active") goal.achievedAt = null;
-  return goal;
-}
-
-export async function updateGoal(
+async function changeGoal(
   context: ServiceContext,
   caller: Caller,
   goalId: string,
-  input: GoalChanges,
+  selectChanges: (stored: GoalRecord) => Partial<GoalRecord>,
 ): Promise<Goal> {
   const { membership } = await authorizeGoal(context, caller, goalId, "manageGoals");
   return runInTransaction(context, async (transaction) => {
-    const stored = await transaction.store.goals.lockGoal(goalId);
-    const [usage] = await transaction.store.goals.listGoalUsage([goalId]);
+    const { store } = transaction;
+    const stored = await store.goals.lockGoal(goalId);
+    const [usage] = await listGoalUsage(transaction, [goalId]);
     if (!stored || !usage || !canManageGoalsInArea(membership, stored.areaKey)) throw createForbiddenError();
-    const changes = extractCheckedChanges(stored, input);
+    const changes = selectChanges(stored);
 
     if (usage.hasEntries && changes.measureType && changes.measureType !== stored.measureType) {
       throw createFieldError(
@@ -161,10 +173,51 @@ export async function updateGoal(
         );
       }
       await validateGoalArea(transaction, membership, changes.areaKey);
+      await store.clusterEvents.publishEvent({
+        type: "goal.moved",
+        childId: stored.childId,
+        fromAreaKey: stored.areaKey,
+        toAreaKey: changes.areaKey,
+      });
     }
 
     const goal = applyGoalChanges(stored, changes, context.clock.now());
-    await transaction.store.goals.saveGoal(goal);
+    await store.goals.saveGoal(goal);
     return serializeGoal(goal, usage);
+  });
+}
+
+export function updateGoal(
+  context: ServiceContext,
+  caller: Caller,
+  goalId: string,
+  input: GoalChanges,
+): Promise<Goal> {
+  return changeGoal(context, caller, goalId, (stored) => {
+    const changes = extractCheckedChanges(stored, input);
+    return { ...changes, editedFields: mergeEditedFields(stored, changes) };
+  });
+}
+
+/** A repeated request succeeds and changes nothing. */
+export async function deleteGoal(context: ServiceContext, caller: Caller, goalId: string): Promise<void> {
+  const { goals } = context.store;
+  const goalOrTombstone = (await goals.findGoal(goalId)) ?? (await goals.findTombstone(goalId));
+  if (!goalOrTombstone) throw createForbiddenError();
+  const membership = authorizeGoalArea(context, caller, goalOrTombstone, "manageGoals");
+
+  await runInTransaction(context, async (transaction) => {
+    // The lock waits for a concurrent first entry, and blocks later ones.
+    const goal = await transaction.store.goals.lockGoal(goalId);
+    if (!goal) return;
+    if (!canManageGoalsInArea(membership, goal.areaKey)) throw createForbiddenError();
+    const [usage] = await listGoalUsage(transaction, [goalId]);
+    if (usage?.hasEntries) {
+      throw new ServiceError(
+        "conflict",
+        "This goal has entries, so it can't be deleted. You can archive it instead.",
+      );
+    }
+    await transaction.store.goals.replaceWithTombstone(goal);
   });
 }

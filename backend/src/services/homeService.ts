@@ -1,10 +1,8 @@
-import type { Home, Membership, NextSteps } from "@inchstones/core";
-import { DateTime } from "luxon";
-import { authorize, type Caller } from "./authorization";
+import { getWeekBounds, type Home, type Membership, type NextSteps } from "@inchstones/core";
+import { authorize, createForbiddenError, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
-import { listGoalsInScope } from "./goalService";
 import { findLatestPost } from "./postService";
-import { listGoalTrends } from "./progressService";
+import { listGoalTrends, listMeasuredGoalsInScope } from "./progressService";
 import { findLastOwnSession, listLatestNextSteps, sumSessionTime } from "./sessionAggregates";
 
 async function listTherapistNextSteps(context: ServiceContext, membership: Membership): Promise<NextSteps[]> {
@@ -17,13 +15,13 @@ async function listTherapistNextSteps(context: ServiceContext, membership: Membe
 
 export async function getHome(context: ServiceContext, caller: Caller, childId: string): Promise<Home> {
   const membership = authorize(context, caller, childId, "read");
-  const weekStart = DateTime.fromJSDate(context.clock.now(), { zone: membership.childTimeZone }).startOf(
-    "week",
-  );
-  const week = { from: weekStart.toJSDate(), to: weekStart.plus({ weeks: 1 }).toJSDate() };
-  const activeGoals = (await listGoalsInScope(context, membership)).filter(
-    (goal) => goal.status === "active",
-  );
+  const [goals, weekStartDay] = await Promise.all([
+    listMeasuredGoalsInScope(context, membership),
+    context.store.children.findWeekStartDay(childId),
+  ]);
+  if (!weekStartDay) throw createForbiddenError();
+  const week = getWeekBounds({ timeZone: membership.childTimeZone, weekStartDay }, context.clock.now());
+  const activeGoals = goals.filter((goal) => goal.status === "active");
 
   const [weekTotals, latestPost, trends, nextSteps, lastOwnSession] = await Promise.all([
     sumSessionTime(context, membership, week),

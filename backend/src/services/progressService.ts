@@ -3,10 +3,12 @@ import {
   calculateGoalTrend,
   DEFAULT_PROGRESS_WINDOW,
   getEndOfDate,
+  getFutureThreshold,
   getStartOfDate,
   getWindowPeriod,
   isAreaInScope,
   summarizeAreas,
+  type GoalEntryData,
   type GoalProgress,
   type GoalTrend,
   type Period,
@@ -15,7 +17,6 @@ import {
 } from "@inchstones/core";
 import type { CallerMembership } from "../models/authTokenModel";
 import type { EntryBounds, MeasuredGoalRecord } from "../models/progressModel";
-import type { GoalRecord } from "../models/tables/goals";
 import { authorize, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { getTrendDependencies } from "./trendDependencies";
@@ -29,32 +30,50 @@ function resolveQuery(
     const bounds = { from: getStartOfDate(from, timeZone), to: getEndOfDate(to, timeZone) };
     return { period: { from, to }, bounds };
   }
-  // A window has no upper bound, because a session may start up to a day ahead of the server's clock.
   const period = getWindowPeriod(window, timeZone, now);
   return { period, bounds: period.from ? { from: getStartOfDate(period.from, timeZone) } : {} };
 }
 
-export async function listGoalProgress(
+/** The goals of `membership`'s child that are within its areas, without their text. */
+export async function listMeasuredGoalsInScope(
   { store }: ServiceContext,
+  membership: CallerMembership,
+): Promise<MeasuredGoalRecord[]> {
+  const goals = await store.progress.listMeasuredGoals(membership.childId);
+  return goals.filter((goal) => isAreaInScope(membership, goal.areaKey));
+}
+
+/** Leaves out the entries of sessions that have not happened yet. */
+function listPastEntryData(
+  { store, clock }: ServiceContext,
+  goals: MeasuredGoalRecord[],
+  { from, to, recentBefore }: EntryBounds,
+): Promise<GoalEntryData[]> {
+  const threshold = getFutureThreshold(clock.now());
+  const capEnd = (end: Date | undefined): Date => (end && end < threshold ? end : threshold);
+  const goalIds = goals.map((goal) => goal.id);
+  return store.progress.listEntryData(goalIds, { from, to: capEnd(to), recentBefore: capEnd(recentBefore) });
+}
+
+export async function listGoalProgress(
+  context: ServiceContext,
   membership: CallerMembership,
   goals: MeasuredGoalRecord[],
   bounds: EntryBounds,
 ): Promise<GoalProgress[]> {
-  const goalIds = goals.map((goal) => goal.id);
-  const entryData = await store.progress.listEntryData(goalIds, bounds);
+  const entryData = await listPastEntryData(context, goals, bounds);
   const dependencies = getTrendDependencies(membership.childTimeZone);
   return goals.map((goal, index) => calculateGoalProgress(goal, entryData[index]!, dependencies));
 }
 
 /** Trends over the default window. `goals` must already be limited to the areas of `membership`. */
 export async function listGoalTrends(
-  { store, clock }: ServiceContext,
+  context: ServiceContext,
   membership: CallerMembership,
-  goals: GoalRecord[],
+  goals: MeasuredGoalRecord[],
 ): Promise<GoalTrend[]> {
-  const { bounds } = resolveQuery({}, membership.childTimeZone, clock.now());
-  const goalIds = goals.map((goal) => goal.id);
-  const entryData = await store.progress.listEntryData(goalIds, bounds);
+  const { bounds } = resolveQuery({}, membership.childTimeZone, context.clock.now());
+  const entryData = await listPastEntryData(context, goals, bounds);
   const dependencies = getTrendDependencies(membership.childTimeZone);
   return goals.map((goal, index) => calculateGoalTrend(goal, entryData[index]!, dependencies));
 }
@@ -67,8 +86,7 @@ export async function getProgress(
 ): Promise<Progress> {
   const membership = authorize(context, caller, childId, "read");
   const { period, bounds } = resolveQuery(query, membership.childTimeZone, context.clock.now());
-  const allGoals = await context.store.progress.listMeasuredGoals(childId);
-  const goalsInScope = allGoals.filter((goal) => isAreaInScope(membership, goal.areaKey));
+  const goalsInScope = await listMeasuredGoalsInScope(context, membership);
   const goals = await listGoalProgress(context, membership, goalsInScope, bounds);
   return { period, goals, areas: summarizeAreas(goals) };
 }

@@ -1,6 +1,6 @@
 import {
   getEndOfDate,
-  getGoalStatusAt,
+  getGoalAt,
   getStartOfDate,
   type Goal,
   type Review,
@@ -21,15 +21,12 @@ async function listGoalsAtPeriodEnd(
   goals: Goal[],
   { from, to }: { from: Date; to: Date },
 ): Promise<TrackedGoal[]> {
-  const measuredGoals = goals.map((goal) => ({
-    ...goal,
-    status: getGoalStatusAt(goal, to),
-    createdAt: new Date(goal.createdAt),
-  }));
+  const pastGoals = goals.map((goal) => getGoalAt(goal, to));
+  const measuredGoals = pastGoals.map((goal) => ({ ...goal, createdAt: new Date(goal.createdAt) }));
   const results = await listGoalProgress(context, membership, measuredGoals, { from, to, recentBefore: to });
   return results
     .map((progress, index) => ({
-      goal: { ...goals[index]!, status: progress.status, latestEntry: progress.recentPoints.at(-1) ?? null },
+      goal: { ...pastGoals[index]!, latestEntry: progress.recentPoints.at(-1) ?? null },
       progress,
     }))
     .filter(({ progress }) => new Date(progress.trackedSince) < to);

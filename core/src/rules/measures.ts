@@ -22,6 +22,12 @@ export function findMeasureValueError(label: string, measureType: MeasureType, v
   return `${label} must be ${VALUE_DESCRIPTIONS[measureType]} from ${min} to ${formatLimit(max)}.`;
 }
 
+/** A percent with more than three decimals is a share of trials, and gets one. Any other value is as it was typed. */
+export function roundValueForDisplay(measureType: MeasureType | undefined, value: number): number {
+  const isCalculated = measureType === "percent" && Math.round(value * 1000) / 1000 !== value;
+  return isCalculated ? Math.round(value * 10) / 10 : value;
+}
+
 /** For a fraction typed as a percent, returns both readings: 0.8 and 80. */
 export function findFractionReadings(
   measureType: MeasureType | undefined,

@@ -1,24 +1,48 @@
-export interface GoalRange {
-  baseline: number;
-  target: number;
+import type { Goal } from "../validators/goals";
+import { roundValueForDisplay } from "./measures";
+
+export type GoalRange = Pick<Goal, "baseline" | "target"> &
+  Partial<Pick<Goal, "measureType" | "staysAtOrBelow">>;
+
+export type GoalDirection = "higher" | "lower" | "at-or-above" | "at-or-below";
+
+/** Only a count whose target equals its baseline can mean "stay at or below this". */
+export function canStayAtOrBelow({ measureType, baseline, target }: GoalRange): boolean {
+  return measureType === "count" && target === baseline;
 }
 
-export type GoalDirection = "higher" | "lower" | "maintain";
+/** Every count is at or above 0, so 0 to 0 means "at or below" whatever `goal.staysAtOrBelow` says. */
+export function resolveStaysAtOrBelow(goal: GoalRange): boolean {
+  return canStayAtOrBelow(goal) && (goal.staysAtOrBelow === true || goal.target === 0);
+}
 
-export function getGoalDirection({ baseline, target }: GoalRange): GoalDirection {
-  if (target === baseline) return "maintain";
-  return target > baseline ? "higher" : "lower";
+export function getGoalDirection(goal: GoalRange): GoalDirection {
+  if (goal.target === goal.baseline) return resolveStaysAtOrBelow(goal) ? "at-or-below" : "at-or-above";
+  return goal.target > goal.baseline ? "higher" : "lower";
+}
+
+export function isLowerBetter(goal: GoalRange): boolean {
+  return goal.target < goal.baseline || resolveStaysAtOrBelow(goal);
+}
+
+/** A `value` that is displayed as `threshold` meets it: 2 of 3 trials meets 66.7%. */
+function meetsThreshold(goal: GoalRange, value: number, threshold: number): boolean {
+  const displayedValue = roundValueForDisplay(goal.measureType, value);
+  return isLowerBetter(goal)
+    ? Math.min(value, displayedValue) <= threshold
+    : Math.max(value, displayedValue) >= threshold;
 }
 
 /** How far `value` is from baseline to target, clamped to 0..100. */
-export function calculatePercentOfTarget({ baseline, target }: GoalRange, value: number): number {
-  if (target === baseline) return value >= target ? 100 : 0;
-  return Math.min(100, Math.max(0, ((value - baseline) / (target - baseline)) * 100));
+export function calculatePercentOfTarget(goal: GoalRange, value: number): number {
+  const { baseline, target } = goal;
+  if (meetsThreshold(goal, value, target)) return 100;
+  return target === baseline ? 0 : Math.max(0, ((value - baseline) / (target - baseline)) * 100);
 }
 
 /** Detects a decline that the clamp at 0 would hide. */
 export function isWorseThanBaseline(goal: GoalRange, value: number): boolean {
-  return getGoalDirection(goal) === "lower" ? value > goal.baseline : value < goal.baseline;
+  return !meetsThreshold(goal, value, goal.baseline);
 }
 
 /** Rounds to a whole percent, but never up to 100. */

@@ -4,6 +4,7 @@ import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
   createDateField,
+  createIntegerField,
   createNameField,
   createTextField,
   dateSchema,
@@ -12,8 +13,9 @@ import {
   optionalIdField,
   replaceBlank,
   timeZoneField,
+  unreadableSchema,
 } from "./fields";
-import { membershipSchema, orgReferenceSchema } from "./memberships";
+import { assignmentPeriodSchema, membershipSchema, orgReferenceSchema } from "./memberships";
 
 export const childSchema = z.object({
   id: idField,
@@ -21,12 +23,17 @@ export const childSchema = z.object({
   dob: dateSchema.nullable(),
   notes: z.string(),
   timeZone: z.string(),
+  weekStartDay: z.int().describe("1 is Monday and 7 is Sunday."),
   ownerId: idField,
   ownerName: z.string(),
   createdAt: instantSchema,
   lastSessionAt: instantSchema.nullable().describe("Start of the latest session that the caller may see."),
   membership: membershipSchema,
   assignedOrgs: z.array(orgReferenceSchema).describe("Organisations that assign the caller to this child."),
+  assignmentPeriods: z
+    .array(assignmentPeriodSchema.extend({ orgName: z.string() }))
+    .describe("The caller's assignments to the child, oldest first."),
+  unreadable: unreadableSchema,
 });
 export type Child = z.infer<typeof childSchema>;
 
@@ -44,11 +51,13 @@ export type DeletedChild = z.infer<typeof deletedChildSchema>;
 const childFieldsSchema = z.object({
   firstName: createNameField("First name"),
   timeZone: timeZoneField,
+  weekStartDay: createIntegerField("The week's first day", 1, 7).describe("1 is Monday and 7 is Sunday."),
   dob: replaceBlank(createDateField("Date of birth").nullable(), null),
   notes: replaceBlank(createTextField("Notes", { max: LIMITS.longText }), ""),
 });
 
 export const newChildSchema = childFieldsSchema.extend({
+  weekStartDay: childFieldsSchema.shape.weekStartDay.optional(),
   dob: childFieldsSchema.shape.dob.default(null),
   notes: childFieldsSchema.shape.notes.default(""),
 });

@@ -14,6 +14,7 @@ import {
   instantSchema,
   optionalIdField,
   replaceBlank,
+  unreadableSchema,
 } from "./fields";
 
 export const measureTypeSchema = z.enum(["rating", "percent", "count"], "Choose how this goal is measured.");
@@ -29,10 +30,14 @@ const targetChangeSchema = z.object({
   changedAt: instantSchema,
   previousBaseline: z.number(),
   previousTarget: z.number(),
+  previousStaysAtOrBelow: z.boolean().optional(),
   baseline: z.number(),
   target: z.number(),
 });
 export type TargetChange = z.infer<typeof targetChangeSchema>;
+
+const statusChangeSchema = z.object({ changedAt: instantSchema, status: goalStatusSchema });
+export type StatusChange = z.infer<typeof statusChangeSchema>;
 
 export const goalSchema = z.object({
   id: idField,
@@ -45,15 +50,20 @@ export const goalSchema = z.object({
   ratingLabels: z.array(z.string()).describe("Words for ratings 1 to 5; empty if not set."),
   baseline: z.number(),
   target: z.number(),
+  staysAtOrBelow: z.boolean().describe("For a count whose target equals its baseline: lower is better."),
   targetDate: dateSchema.nullable(),
   status: goalStatusSchema,
   achievedAt: instantSchema.nullable(),
   history: z.array(targetChangeSchema).describe("Changes of baseline or target, oldest first."),
+  statusHistory: z
+    .array(statusChangeSchema)
+    .describe("Changes of status, oldest first. A goal starts active."),
   hasEntries: z.boolean(),
   latestEntry: z.object({ sessionId: idField, startedAt: instantSchema, value: z.number() }).nullable(),
   createdBy: idField.nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  unreadable: unreadableSchema,
 });
 export type Goal = z.infer<typeof goalSchema>;
 
@@ -71,10 +81,13 @@ const goalFieldsSchema = z.object({
     .refine((labels) => labels.length === 0 || labels.length === 5, RATING_LABELS_MESSAGE),
   baseline: createNumberField("Baseline"),
   target: createNumberField("Target"),
+  staysAtOrBelow: z
+    .boolean("Choose which way is better.")
+    .describe("Only for a count, and only read when its target equals its baseline. Always true for 0 to 0."),
   targetDate: replaceBlank(createDateField("Target date").nullable(), null),
 });
 
-type GoalScale = Pick<Goal, "measureType" | "baseline" | "target">;
+type GoalScale = Pick<Goal, "measureType" | "baseline" | "target" | "staysAtOrBelow">;
 
 function checkGoalScale(goal: GoalScale, context: z.RefinementCtx): void {
   for (const [field, label] of [
@@ -84,11 +97,15 @@ function checkGoalScale(goal: GoalScale, context: z.RefinementCtx): void {
     const message = findMeasureValueError(label, goal.measureType, goal[field]);
     if (message) context.addIssue({ code: "custom", path: [field], message });
   }
+  if (goal.staysAtOrBelow && goal.measureType !== "count") {
+    const message = "Only a count can have a target to stay at or below.";
+    context.addIssue({ code: "custom", path: ["staysAtOrBelow"], message });
+  }
 }
 
-/** Validates a stored goal with changes applied, since a partial update can change any one of the three. */
+/** Validates a stored goal with changes applied, since a partial update can change any one of these fields. */
 export const goalScaleSchema = goalSchema
-  .pick({ measureType: true, baseline: true, target: true })
+  .pick({ measureType: true, baseline: true, target: true, staysAtOrBelow: true })
   .superRefine(checkGoalScale);
 
 export const newGoalSchema = goalFieldsSchema
@@ -96,6 +113,7 @@ export const newGoalSchema = goalFieldsSchema
     description: goalFieldsSchema.shape.description.default(""),
     unit: goalFieldsSchema.shape.unit.default(""),
     ratingLabels: goalFieldsSchema.shape.ratingLabels.default([]),
+    staysAtOrBelow: goalFieldsSchema.shape.staysAtOrBelow.default(false),
     targetDate: goalFieldsSchema.shape.targetDate.default(null),
   })
   .superRefine(checkGoalScale);
@@ -130,5 +148,10 @@ export const goalEndpoints = {
       "Edits a goal or changes its status. Once it has entries, its measure type is fixed and only the owner moves it to another area.",
     body: goalChangesSchema,
     response: goalResponseSchema,
+  },
+  deleteGoal: {
+    method: "DELETE",
+    path: "/goals/:id",
+    summary: "Deletes a goal, or answers 409 if it has entries. Needs full access to its area.",
   },
 } as const satisfies Record<string, Endpoint>;

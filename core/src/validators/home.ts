@@ -7,7 +7,7 @@ import { locationTypeSchema, nextStepsSchema } from "./sessions";
 
 const homeSchema = z.object({
   activeGoals: z.int(),
-  sessionsThisWeek: z.int().describe("Monday to Sunday, in the child's time zone."),
+  sessionsThisWeek: z.int().describe("From the child's `weekStartDay`, in the child's time zone."),
   weekEndsAt: instantSchema.describe("When `sessionsThisWeek` goes out of date."),
   latestPost: postSchema.nullable(),
   trends: z.array(goalTrendSchema).describe("The active goals over the last 4 weeks."),

@@ -68,6 +68,7 @@ export const goalTrendSchema = z.object({
   goalId: idField,
   areaKey: z.string(),
   status: goalStatusSchema,
+  achievedAt: goalSchema.shape.achievedAt,
   entryCount: z.int().describe("Entries in the period."),
   ...latestResultSchema.shape,
   ...trendResultSchema.shape,
@@ -95,7 +96,7 @@ export type GoalProgress = z.infer<typeof goalProgressSchema>;
 const areaSummarySchema = z.object({
   areaKey: z.string(),
   active: z.int(),
-  achieved: z.int(),
+  achieved: z.int().describe("Includes goals that were archived after being achieved."),
   averagePercent: z.number().nullable().describe("Over the active and achieved goals that have entries."),
 });
 export type AreaSummary = z.infer<typeof areaSummarySchema>;
@@ -129,7 +130,9 @@ const sessionTimeSchema = z.object({
 
 export const reviewSchema = z.object({
   period: z.object({ from: dateSchema, to: dateSchema }),
-  goals: z.array(trackedGoalSchema).describe("Status and latest entries are as at the end of the period."),
+  goals: z
+    .array(trackedGoalSchema)
+    .describe("Status, baseline, target and latest entries are as at the end of the period."),
   sessionTime: z.array(sessionTimeSchema),
   nextSteps: z.array(nextStepsSchema),
 });

@@ -1,18 +1,20 @@
-import type { Goal } from "@inchstones/core";
+import { roundValueForDisplay, type Goal } from "@inchstones/core";
 import { Settings } from "luxon";
-import pluralize from "pluralize";
 
 const NO_BREAK_SPACE = "\u00a0";
 
-const formattersByLocale = new Map<string, Intl.NumberFormat>();
+/** More decimals than anyone types, and few enough to hide floating-point error. */
+const MAX_TYPED_DECIMALS = 9;
 
-/** At most one decimal, in the phone's locale. */
-export function formatNumber(value: number): string {
+const cachedFormatters = new Map<string, Intl.NumberFormat>();
+
+/** In the phone's locale. */
+export function formatNumber(value: number, { maximumFractionDigits = 1 } = {}): string {
   const locale = Settings.defaultLocale;
+  const cacheKey = `${locale} ${maximumFractionDigits}`;
   const formatter =
-    formattersByLocale.get(locale) ??
-    new Intl.NumberFormat(locale ?? undefined, { maximumFractionDigits: 1 });
-  formattersByLocale.set(locale, formatter);
+    cachedFormatters.get(cacheKey) ?? new Intl.NumberFormat(locale ?? undefined, { maximumFractionDigits });
+  cachedFormatters.set(cacheKey, formatter);
   return formatter.format(value);
 }
 
@@ -35,9 +37,10 @@ export function getUnitLabel({ measureType, unit }: Measure): string {
   return { rating: "of 5", percent: "%", count: unit }[measureType];
 }
 
-/** A value in its goal's unit: "3 of 5", "62.5%" or "12 words". */
+/** A value and its goal's unit, both as they were typed: "3 of 5", "62.5%" or "12 words". */
 export function formatGoalValue(measure: Measure, value: number): string {
   const separator = measure.measureType === "percent" ? "" : " ";
-  const unit = getUnitLabel(measure);
-  return `${formatNumber(value)}${separator}${value === 1 ? pluralize.singular(unit) : unit}`.trim();
+  const displayedValue = roundValueForDisplay(measure.measureType, value);
+  const valueText = formatNumber(displayedValue, { maximumFractionDigits: MAX_TYPED_DECIMALS });
+  return `${valueText}${separator}${getUnitLabel(measure)}`.trim();
 }

@@ -1,6 +1,6 @@
 import {
   calculatePercentOfTarget,
-  getGoalDirection,
+  isLowerBetter,
   LOCATION_LABELS,
   MIN_TREND_ENTRIES,
   roundPercentForDisplay,
@@ -34,10 +34,15 @@ function formatLeadingValue(goal: Goal, value: number): string {
   return goal.measureType === "percent" ? formatGoalValue(goal, value) : formatNumber(value);
 }
 
+function describeMaintenance(staysAtOrBelow: boolean): string {
+  return staysAtOrBelow ? "stay at or below" : "stay at or above";
+}
+
 export function describeGoalRange(goal: Goal): string {
   const deadline = goal.targetDate ? ` by ${formatDate(goal.targetDate)}` : "";
   const target = formatGoalValue(goal, goal.target);
-  if (getGoalDirection(goal) === "maintain") return `Target: stay at or above ${target}${deadline}`;
+  if (goal.target === goal.baseline)
+    return `Target: ${describeMaintenance(isLowerBetter(goal))} ${target}${deadline}`;
   return `Baseline ${formatLeadingValue(goal, goal.baseline)} · Target ${target}${deadline}`;
 }
 
@@ -46,7 +51,7 @@ export function describeChartScale(goal: Goal, { points, entryCount }: GoalProgr
   if (points.length === 0) return "";
   return [
     goal.measureType === "count" && goal.unit && `Number of ${goal.unit}`,
-    getGoalDirection(goal) === "lower" && "Lower is better",
+    isLowerBetter(goal) && "Lower is better",
     points.length < entryCount && "Showing the highs and lows",
   ]
     .filter(Boolean)
@@ -115,9 +120,11 @@ export function describeTargetChange(goal: Goal, change: TargetChange): string {
   const fields = [
     { name: "Target", previous: change.previousTarget, current: change.target },
     { name: "Baseline", previous: change.previousBaseline, current: change.baseline },
-  ];
+  ].filter(({ previous, current }) => previous !== current);
+  if (fields.length === 0) {
+    return `Target changed to ${describeMaintenance(!change.previousStaysAtOrBelow)} ${formatShortValue(goal, change.target)}.`;
+  }
   return fields
-    .filter(({ previous, current }) => previous !== current)
     .map(
       ({ name, previous, current }) =>
         `${name} changed from ${formatShortValue(goal, previous)} to ${formatShortValue(goal, current)}.`,
@@ -125,8 +132,13 @@ export function describeTargetChange(goal: Goal, change: TargetChange): string {
     .join(" ");
 }
 
+/** One decimal, or two significant digits for a mean below 1. */
+export function roundAverage(average: number): number {
+  return Number(average < 1 ? average.toPrecision(2) : average.toFixed(1));
+}
+
 export function describeLocationAverage(goal: Goal, average: LocationAverage): string {
   const location = LOCATION_LABELS[average.locationType];
   if (average.averageValue === null) return `${location}: no entries`;
-  return `${location} ${formatShortValue(goal, average.averageValue)} (${formatEntryCount(average.entryCount)})`;
+  return `${location} ${formatShortValue(goal, roundAverage(average.averageValue))} (${formatEntryCount(average.entryCount)})`;
 }

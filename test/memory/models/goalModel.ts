@@ -1,5 +1,12 @@
 import type { GoalModel } from "../../../backend/src/models/goalModel";
+import type { GoalTombstoneRecord } from "../../../backend/src/models/tables/goals";
 import { insertRow, upsertRow, type MemoryDatabase } from "../database";
+
+declare module "../database" {
+  interface MemoryTables {
+    goalTombstones: GoalTombstoneRecord[];
+  }
+}
 
 export function createGoalModel({ tables }: MemoryDatabase): GoalModel {
   const findGoal: GoalModel["findGoal"] = async (id) => tables.goals.find((goal) => goal.id === id);
@@ -10,11 +17,17 @@ export function createGoalModel({ tables }: MemoryDatabase): GoalModel {
     listGoals: async (childId) => tables.goals.filter((goal) => goal.childId === childId),
     insertGoal: async (goal) => insertRow(tables.goals, goal),
     saveGoal: async (goal) => upsertRow(tables.goals, goal, ["id"]),
-    listGoalUsage: async (goalIds) =>
+    countGoals: async (childId) => tables.goals.filter((goal) => goal.childId === childId).length,
+    findTombstone: async (id) => tables.goalTombstones.find((tombstone) => tombstone.id === id),
+    async replaceWithTombstone({ id, childId, areaKey }) {
+      tables.goals = tables.goals.filter((goal) => goal.id !== id);
+      tables.goalTombstones.push({ id, childId, areaKey });
+    },
+    listGoalUsage: async (goalIds, latestBefore) =>
       goalIds.map((goalId) => {
         const entries = tables.goalEntries.filter((entry) => entry.goalId === goalId);
         const [latest] = entries
-          .filter((entry) => !entry.voided && !entry.sessionVoided)
+          .filter((entry) => !entry.voided && !entry.sessionVoided && entry.startedAt < latestBefore)
           .sort(
             (a, b) => b.startedAt.getTime() - a.startedAt.getTime() || b.sessionId.localeCompare(a.sessionId),
           );

@@ -2,7 +2,6 @@ import { RECENT_ENTRY_COUNT, type GoalEntryData } from "@inchstones/core";
 import type { EntryBounds, ProgressModel } from "../../../backend/src/models/progressModel";
 import { buildEntrySeries } from "../../support/entrySeries";
 import type { MemoryDatabase } from "../database";
-import { createGoalModel } from "./goalModel";
 
 export function createProgressModel(database: MemoryDatabase): ProgressModel {
   function getEntryData(goalId: string, { from, to, recentBefore }: EntryBounds): GoalEntryData {
@@ -24,7 +23,10 @@ export function createProgressModel(database: MemoryDatabase): ProgressModel {
   }
 
   return {
-    listMeasuredGoals: createGoalModel(database).listGoals,
+    listMeasuredGoals: async (childId) =>
+      database.tables.goals
+        .filter((goal) => goal.childId === childId)
+        .map((goal) => ({ ...goal, achievedAt: goal.achievedAt?.toISOString() ?? null })),
     listEntryData: async (goalIds, bounds) => goalIds.map((goalId) => getEntryData(goalId, bounds)),
   };
 }

@@ -1,5 +1,12 @@
-import { goalStatusSchema, measureTypeSchema, type Goal, type TargetChange } from "@inchstones/core";
 import {
+  goalStatusSchema,
+  measureTypeSchema,
+  type Goal,
+  type StatusChange,
+  type TargetChange,
+} from "@inchstones/core";
+import {
+  boolean,
   date,
   doublePrecision,
   index,
@@ -32,10 +39,14 @@ export const goals = pgTable(
     measureType: measureType().notNull(),
     baseline: doublePrecision().notNull(),
     target: doublePrecision().notNull(),
+    staysAtOrBelow: boolean().notNull().default(false),
     targetDate: date({ mode: "string" }),
     status: goalStatus().notNull(),
     achievedAt: timestamp(INSTANT),
     history: jsonb().$type<TargetChange[]>().notNull(),
+    statusHistory: jsonb().$type<StatusChange[]>().notNull().default([]),
+    /** The names of the fields that a PATCH has set. */
+    editedFields: text().array().notNull().default([]),
     createdBy: uuid().references(() => users.id, { onDelete: "set null" }),
     createdAt: timestamp(INSTANT).notNull(),
     updatedAt: timestamp(INSTANT).notNull(),
@@ -48,3 +59,17 @@ export const goals = pgTable(
 );
 export type GoalContent = Pick<Goal, "title" | "description" | "unit" | "ratingLabels">;
 export type GoalRecord = DecryptedRow<typeof goals, GoalContent>;
+
+/** What is left of a deleted goal. A repeated deletion then succeeds, and a repeated creation does not. */
+export const goalTombstones = pgTable(
+  "goal_tombstones",
+  {
+    id: uuid().primaryKey(),
+    childId: uuid()
+      .notNull()
+      .references(() => children.id, { onDelete: "cascade" }),
+    areaKey: text().notNull(),
+  },
+  (table) => [index().on(table.childId)],
+);
+export type GoalTombstoneRecord = typeof goalTombstones.$inferSelect;

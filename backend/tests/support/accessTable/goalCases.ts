@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { createGoal } from "../../../../test/support/api";
 import { MEMBERS, OWNER, targetChild, type AccessCase } from "./accessCase";
 
 const GOAL_FIELDS = { title: "Wave goodbye", measureType: "count", baseline: 0, target: 5 };
@@ -37,6 +38,22 @@ export const GOAL_CASES: AccessCase[] = [
     changes: "goals",
     altersScenario: true,
     buildCall: ({ goal }) => ({ params: { id: goal.id }, body: { areaKey: "communication" } }),
+  },
+  {
+    endpoint: "deleteGoal",
+    allowed: ["owner", "full"],
+    changes: "goals",
+    buildCall: async ({ users, child }) => ({ params: { id: (await createGoal(users.owner, child.id)).id } }),
+  },
+  {
+    endpoint: "deleteGoal",
+    variant: "repeated",
+    allowed: ["owner", "full"],
+    async buildCall({ users, child }) {
+      const { id } = await createGoal(users.owner, child.id);
+      await users.owner.delete(`/goals/${id}`).expect(204);
+      return { params: { id } };
+    },
   },
   { endpoint: "getProgress", allowed: MEMBERS, buildCall: targetChild() },
   {

@@ -1,17 +1,25 @@
 import type { AreaSummary, GoalTrend } from "../../validators/progress";
 
-type SummarizedGoal = Pick<GoalTrend, "areaKey" | "status" | "latestPercent">;
+type GoalState = Pick<GoalTrend, "status" | "achievedAt">;
+type SummarizedGoal = GoalState & Pick<GoalTrend, "areaKey" | "latestPercent">;
 
 export type GoalTotals = Omit<AreaSummary, "areaKey">;
 
-/** The average skips archived goals and goals without entries. */
+/** Archiving a goal does not undo its achievement. */
+export function isGoalAchieved({ status, achievedAt }: GoalState): boolean {
+  return status === "achieved" || (status === "archived" && Boolean(achievedAt));
+}
+
+export function isGoalSummarized(goal: GoalState): boolean {
+  return goal.status === "active" || isGoalAchieved(goal);
+}
+
+/** The average covers the active and achieved goals that have entries. */
 export function calculateGoalTotals(goals: SummarizedGoal[]): GoalTotals {
-  const percents = goals.flatMap(({ status, latestPercent }) =>
-    status === "archived" || latestPercent === null ? [] : [latestPercent],
-  );
+  const percents = goals.filter(isGoalSummarized).flatMap(({ latestPercent }) => latestPercent ?? []);
   return {
     active: goals.filter(({ status }) => status === "active").length,
-    achieved: goals.filter(({ status }) => status === "achieved").length,
+    achieved: goals.filter(isGoalAchieved).length,
     averagePercent:
       percents.length > 0 ? percents.reduce((sum, percent) => sum + percent) / percents.length : null,
   };
@@ -19,7 +27,7 @@ export function calculateGoalTotals(goals: SummarizedGoal[]): GoalTotals {
 
 /** One summary for each area that has an active or achieved goal. */
 export function summarizeAreas(goals: SummarizedGoal[]): AreaSummary[] {
-  const areaKeys = new Set(goals.filter(({ status }) => status !== "archived").map(({ areaKey }) => areaKey));
+  const areaKeys = new Set(goals.filter(isGoalSummarized).map(({ areaKey }) => areaKey));
   return [...areaKeys].map((areaKey) => ({
     areaKey,
     ...calculateGoalTotals(goals.filter((goal) => goal.areaKey === areaKey)),

@@ -6,7 +6,10 @@ import { calculateTrend, type TrendDependencies } from "./trend";
 
 export const RECENT_ENTRY_COUNT = 3;
 
-export type MeasuredGoal = Pick<Goal, "id" | "areaKey" | "status" | "baseline" | "target">;
+export type MeasuredGoal = Pick<
+  Goal,
+  "id" | "areaKey" | "status" | "achievedAt" | "measureType" | "baseline" | "target" | "staysAtOrBelow"
+>;
 
 /** What the rules need of one goal's entries. Voided entries and sessions are left out. */
 export interface GoalEntryData {
@@ -38,6 +41,7 @@ export function calculateGoalTrend(
     goalId: goal.id,
     areaKey: goal.areaKey,
     status: goal.status,
+    achievedAt: goal.achievedAt,
     entryCount: series.entryCount,
     ...calculateLatestResult(goal, recentPoints),
     ...calculateTrend(goal, series, dependencies),

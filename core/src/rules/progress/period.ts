@@ -1,4 +1,5 @@
 import { DateTime, type DurationLike } from "luxon";
+import type { Child } from "../../validators/children";
 import type { Period, ProgressWindow } from "../../validators/progress";
 
 const WINDOW_DURATIONS = { "4w": { weeks: 4 }, "3m": { months: 3 } } as const;
@@ -25,4 +26,17 @@ export function getStartOfDate(date: string, timeZone: string): Date {
 /** The exclusive end of `date`: the first instant of the next day. */
 export function getEndOfDate(date: string, timeZone: string): Date {
   return DateTime.fromISO(date, { zone: timeZone }).plus({ days: 1 }).startOf("day").toJSDate();
+}
+
+/** The week that contains `now`, with an exclusive end. `weekStartDay` is 1 for Monday and 7 for Sunday. */
+export function getWeekBounds(
+  { timeZone, weekStartDay }: Pick<Child, "timeZone" | "weekStartDay">,
+  now: Date,
+): { from: Date; to: Date } {
+  const today = DateTime.fromJSDate(now, { zone: timeZone });
+  const firstDay = today.minus({ days: (today.weekday - weekStartDay + 7) % 7 });
+  return {
+    from: firstDay.startOf("day").toJSDate(),
+    to: firstDay.plus({ weeks: 1 }).startOf("day").toJSDate(),
+  };
 }

@@ -47,6 +47,7 @@ export function applyQueuedRevisions(
     ...progress,
     ...calculateLatestResult(goal, recentPoints),
     status: goal.status,
+    achievedAt: goal.achievedAt,
     entryCount: progress.entryCount + points.length - progress.points.length,
     trackedSince: firstPointAt < progress.trackedSince ? firstPointAt : progress.trackedSince,
     points,

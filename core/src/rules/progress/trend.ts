@@ -31,11 +31,11 @@ interface SlopeEstimate {
 
 /** Least squares of percent of target on day number. Returns null if every entry is on the same day. */
 function estimateSlope(
-  { baseline, target }: GoalRange,
+  { measureType, baseline, target, staysAtOrBelow }: GoalRange,
   series: EntrySeries,
   getDayNumber: DayNumberLookup,
 ): SlopeEstimate | null {
-  const range = { baseline, target };
+  const range = { measureType, baseline, target, staysAtOrBelow };
   const count = series.entryCount;
   // Measuring from the first entry keeps the sums small, which limits cancellation error.
   const firstDay = getDayNumber(series.getTime(0));

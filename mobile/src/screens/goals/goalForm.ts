@@ -67,7 +67,8 @@ export function describeDirection(
   return {
     higher: `Higher is better: from ${from} up to ${to}.`,
     lower: `Lower is better: from ${from} down to ${to}.`,
-    maintain: `The target equals the baseline, which means “stay at or above this”: ${to}.`,
+    "at-or-above": `The target equals the baseline, which means “stay at or above this”: ${to}.`,
+    "at-or-below": `The target equals the baseline, which means “stay at or below this”: ${to}.`,
   }[getGoalDirection({ baseline: baseline.value, target: target.value })];
 }
 

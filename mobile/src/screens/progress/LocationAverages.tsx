@@ -12,7 +12,12 @@ import { ProgressBar } from "../../components/charts/ProgressBar";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
-import { describeLocationAverage, formatEntryCount, formatShortValue } from "../../format/progress";
+import {
+  describeLocationAverage,
+  formatEntryCount,
+  formatShortValue,
+  roundAverage,
+} from "../../format/progress";
 import { getAreaStyle } from "../../theme";
 
 const MIN_COLUMN_WIDTH = 56;
@@ -29,7 +34,9 @@ function LocationColumn({ goal, average }: { goal: Goal; average: LocationAverag
       style={[styles.column, { flexBasis }]}
     >
       <AppText variant="small">{LOCATION_LABELS[locationType]}</AppText>
-      <AppText variant="label">{averageValue === null ? "–" : formatShortValue(goal, averageValue)}</AppText>
+      <AppText variant="label">
+        {averageValue === null ? "–" : formatShortValue(goal, roundAverage(averageValue))}
+      </AppText>
       <ProgressBar
         percent={averageValue === null ? 0 : calculatePercentOfTarget(goal, averageValue)}
         tone={averageValue === null ? "neutral" : getAreaStyle(goal.areaKey).tone}

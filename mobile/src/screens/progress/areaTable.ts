@@ -1,4 +1,10 @@
-import { calculateGoalTotals, groupByCareArea, type CareArea, type GoalTrend } from "@inchstones/core";
+import {
+  calculateGoalTotals,
+  groupByCareArea,
+  isGoalSummarized,
+  type CareArea,
+  type GoalTrend,
+} from "@inchstones/core";
 import type { Table } from "../../components/charts/table";
 import { formatNumber } from "../../format/numbers";
 import { formatPercent } from "../../format/progress";
@@ -7,11 +13,10 @@ export const AREA_TABLE_NOTE = "Goals, and the average of their latest percent o
 
 /** Totals are taken per heading, because "Other" can hold the goals of several inactive areas. */
 export function buildAreaTable(goals: GoalTrend[], areas: CareArea[]): Table {
-  const unarchivedGoals = goals.filter(({ status }) => status !== "archived");
   return {
     labelHeading: "Area",
     valueHeadings: ["Active", "Achieved", "Average"],
-    rows: groupByCareArea(unarchivedGoals, areas).map(({ area, heading, items }) => {
+    rows: groupByCareArea(goals.filter(isGoalSummarized), areas).map(({ area, heading, items }) => {
       const { active, achieved, averagePercent } = calculateGoalTotals(items);
       const average = averagePercent === null ? "–" : formatPercent(averagePercent);
       return {

@@ -1,7 +1,7 @@
 export const READING_GUIDE = [
   {
     heading: "Percent of target",
-    text: "How far the latest entry has come from the baseline (0%) to the goal's current target (100%).",
+    text: "How far the latest entry has come from the baseline (0%) to the target (100%), as both stand at the end of the period.",
   },
   {
     heading: "Trend",

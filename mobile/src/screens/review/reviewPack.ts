@@ -62,7 +62,6 @@ function listGoalNotes({ goal, progress, timeZone }: ChartData, periodStart: Dat
     .map((average) => describeLocationAverage(goal, average));
   if (averages.length > 0) notes.push(`Average by place: ${averages.join(", ")}.`);
 
-  // Changes after the period are listed too, because every percentage uses the current target.
   for (const change of goal.history.filter(({ changedAt }) => new Date(changedAt) >= periodStart)) {
     notes.push(`${formatDate(change.changedAt, timeZone)}: ${describeTargetChange(goal, change)}`);
   }
