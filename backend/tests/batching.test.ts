@@ -2,6 +2,7 @@ import { setImmediate } from "node:timers/promises";
 import { LIMITS } from "@inchstones/core";
 import fc from "fast-check";
 import {
+  addMember,
   buildEntry,
   buildSession,
   createChild,
@@ -48,7 +49,7 @@ describeWithEachStore("concurrent token lookups", (server) => {
     expect(results).toMatchObject([
       { value: { userId: first.owner.id, memberships: [{ childId: first.child.id }] } },
       { reason: { code: "unauthenticated" } },
-      { value: { userId: second.owner.id, memberships: [{ childId: second.child.id }] } },
+      { value: { userId: second.caller.userId, memberships: [{ childId: second.child.id }] } },
       { value: { userId: first.owner.id, memberships: [{ childId: first.child.id }] } },
     ]);
   });
@@ -122,7 +123,9 @@ describe("new sessions that share a statement", () => {
   }
 
   beforeEach(async () => {
-    [first, second] = await Promise.all([createActiveFamily(), createActiveFamily()]);
+    first = await createActiveFamily();
+    const member = await addMember(server, first.owner, first.child.id);
+    second = { ...first, caller: await authenticateToken(server.context, member.token) };
   });
 
   function buildFamilySession({ child, goal }, overrides = {}) {
@@ -155,7 +158,19 @@ describe("new sessions that share a statement", () => {
     expect(await countTransactions(revisions)).toBe(1);
   });
 
-  test("each family's session keeps its own author, text and entries", async () => {
+  test("two children's sessions never do", async () => {
+    const otherFamily = await createActiveFamily();
+    const revisions = [buildFamilySession(first), buildFamilySession(otherFamily)];
+
+    await syncConcurrently([
+      [first, revisions[0]],
+      [otherFamily, revisions[1]],
+    ]);
+
+    expect(await countTransactions(revisions)).toBe(2);
+  });
+
+  test("each member's session keeps its own author, text and entries", async () => {
     const firstRevision = buildFamilySession(first, { whatHappened: "First" });
     const secondRevision = buildFamilySession(second, { whatHappened: "Second" });
 
@@ -192,7 +207,7 @@ describe("new sessions that share a statement", () => {
     const staleRevision = buildFamilySession(first, {
       entries: [buildEntry(first.goal.id, 50, { measureType: "percent" })],
     });
-    const validRevision = buildFamilySession(second);
+    const validRevision = buildFamilySession(second, { entries: [buildEntry(second.otherGoal.id, 50)] });
 
     const results = await syncConcurrently([
       [first, staleRevision],
@@ -228,11 +243,12 @@ describe("new sessions that share a statement", () => {
   });
 
   test("only one of two families that send the same id gets it", async () => {
+    const otherFamily = await createActiveFamily();
     const revision = buildFamilySession(first);
 
     const results = await syncConcurrently([
       [first, revision],
-      [second, buildFamilySession(second, { id: revision.id })],
+      [otherFamily, buildFamilySession(otherFamily, { id: revision.id })],
     ]);
 
     expect(results.map((result) => result.status).sort()).toEqual(["refused", "synced"]);

@@ -74,6 +74,14 @@ describeWithEachStore("addenda", (server) => {
       expect((await readSession(owner, session.id)).addenda).toMatchObject([{ id }]);
     });
 
+    test("makes a retry succeed after its writer has become a viewer", async () => {
+      const id = randomUUID();
+      const { body } = await postAddendum(therapist, { id, voidSession: true }).expect(201);
+      await circle.updateTherapist({ access: "viewer" });
+
+      await postAddendum(therapist, { id, voidSession: true }).expect(201, body);
+    });
+
     test("with different content is a conflict that voids nothing", async () => {
       const id = randomUUID();
       await postAddendum(therapist, { id }).expect(201);

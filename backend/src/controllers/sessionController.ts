@@ -2,6 +2,7 @@ import type { sessionEndpoints } from "@inchstones/core";
 import { createAddendum } from "../services/addendumService";
 import * as sessionReadService from "../services/sessionReadService";
 import { syncSessions } from "../services/sessionSyncService";
+import { listSessionVersions } from "../services/sessionVersionService";
 import type { Controller } from "./types";
 
 export const sessionController: Controller<typeof sessionEndpoints> = {
@@ -22,6 +23,9 @@ export const sessionController: Controller<typeof sessionEndpoints> = {
   getSession: async (context, { caller, params }) => ({
     session: await sessionReadService.getSession(context, caller, params.id),
   }),
+
+  listSessionVersions: (context, { caller, params, query }) =>
+    listSessionVersions(context, caller, params.id, query),
 
   createAddendum: async (context, { caller, params, body }) => ({
     addendum: await createAddendum(context, caller, params.id, body),

@@ -7,6 +7,8 @@ export interface AddendumModel {
   findAddendum(id: string): Promise<AddendumRecord | undefined>;
   /** Oldest first. */
   listAddenda(sessionIds: string[]): Promise<AddendumRecord[]>;
+  /** Serializes the additions to one session until the transaction ends, and returns how many addenda it has. */
+  lockAndCountAddenda(sessionId: string): Promise<number>;
   /** Returns false, and changes nothing, if the id is taken. */
   insertAddendum(addendum: AddendumRecord): Promise<boolean>;
   voidEntries(sessionId: string, entryIds: string[]): Promise<void>;
@@ -25,6 +27,15 @@ export function createAddendumModel(database: Database): AddendumModel {
       table.listRecords(sql`${addenda.sessionId} = any(${sql.param(sessionIds)})`, {
         orderBy: [addenda.createdAt, addenda.id],
       }),
+
+    async lockAndCountAddenda(sessionId) {
+      await orm
+        .select({ id: sessions.id })
+        .from(sessions)
+        .where(eq(sessions.id, sessionId))
+        .for("no key update");
+      return orm.$count(addenda, eq(addenda.sessionId, sessionId));
+    },
 
     insertAddendum: table.insertRecord,
 

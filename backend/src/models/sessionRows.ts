@@ -12,6 +12,7 @@ export interface StoredSession
     Omit<SessionRecord, "revisionHashes" | "hasNextSteps" | "formerAuthorKey" | InstantField>,
     Record<InstantField, string> {
   authorName: string;
+  editCount: number;
   entries: EntrySummary[];
 }
 
@@ -47,7 +48,7 @@ export const AUTHOR_COLUMNS = `
 
 /** The select list of a SessionRow, for a relation named `s`. */
 export const SESSION_COLUMNS = `
-  s.id, s.child_id as "childId", s.org_id as "orgId", s.ciphertext,
+  s.id, s.child_id as "childId", s.org_id as "orgId", s.ciphertext, cardinality(s.revision_hashes) - 1 as "editCount",
   s.duration_min as "durationMin", s.location_type as "locationType", s.rating, s.voided,
   ${formatInstantSql("s.started_at")} as "startedAt", ${formatInstantSql("s.locked_at")} as "lockedAt",
   ${formatInstantSql("s.created_at")} as "createdAt", ${formatInstantSql("s.updated_at")} as "updatedAt",
@@ -96,6 +97,8 @@ export function createSessionRowReader(cipher: RecordCipher): (row: SessionRow) 
       lockedAt: row.lockedAt,
       createdAt: row.createdAt,
       updatedAt: row.updatedAt,
+      editCount: row.editCount,
+      unreadable: content.unreadable,
       whatHappened: content.whatHappened,
       nextSteps: content.nextSteps,
       entryNotesByGoalId: content.entryNotesByGoalId,

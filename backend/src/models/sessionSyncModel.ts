@@ -1,49 +1,65 @@
 import { DatabaseError, type QueryConfig } from "pg";
-import { batchConcurrentCalls } from "./batching";
+import { batchConcurrentCallsByKey } from "./batching";
 import type { Database } from "./database";
+import { isDatabaseUnavailable } from "./databaseErrors";
 import type { VersionedSession } from "./sessionModel";
 import { buildWriteValues, WRITE_INPUT_SQL, type SessionWrite } from "./sessionWriteInput";
+import { children, type ChildContent } from "./tables/children";
 import type { GoalRecord } from "./tables/goals";
-import type { SessionTombstoneRecord } from "./tables/sessions";
+import { sessionVersions, type SessionTombstoneRecord, type SessionVersionRecord } from "./tables/sessions";
 
 export type SyncGoal = Pick<GoalRecord, "id" | "areaKey" | "measureType">;
 
-export interface SyncState {
-  /** Every goal of the child. */
+/** What a session of one child is validated against. */
+export interface SyncChild {
   goals: SyncGoal[];
+  dob: string | null;
+  /** Changes whenever `dob` does. SQL cannot compare the date itself, which is encrypted. */
+  fingerprint: string;
+}
+
+export interface SyncState {
+  child: SyncChild;
   /** These two describe the session id, whichever child it belongs to. */
   hasSession: boolean;
   tombstone: Pick<SessionTombstoneRecord, "childId" | "authorId"> | null;
 }
 
 /**
- * Each write is one atomic statement. It changes nothing and returns false if the session, or the child, area
- * or measure type of one of its goals, is not as the caller expects.
+ * Each write is one atomic statement. It changes nothing and returns false if the session, the child's
+ * fingerprint, or the child, area or measure type of one of its goals, is not as the caller expects.
  */
 export interface SessionSyncModel {
-  readSyncState(childId: string, sessionId: string): Promise<SyncState>;
-  /** Concurrent calls share one statement, but each succeeds or fails by itself. */
+  /** Undefined if there is no such child. */
+  readSyncState(childId: string, sessionId: string): Promise<SyncState | undefined>;
+  /** Concurrent calls for one child share one statement, but each succeeds or fails by itself. */
   insertSession(session: SessionWrite): Promise<boolean>;
   /** `session.revisionHashes` must be the stored hashes followed by one new hash. */
-  updateSession(session: SessionWrite): Promise<boolean>;
+  updateSession(session: SessionWrite, replaced: SessionVersionRecord): Promise<boolean>;
   /** For an id that has no session. */
   insertTombstone(tombstone: SessionTombstoneRecord): Promise<boolean>;
   replaceWithTombstone(session: VersionedSession, deletedAt: Date): Promise<boolean>;
 }
 
+type SyncStateRow = Omit<SyncState, "child"> & Omit<SyncChild, "dob"> & { ciphertext: Buffer };
+
+const FINGERPRINT_SQL = "encode(sha256(children.ciphertext), 'base64')";
+
 const SYNC_STATE_SQL = `
-  select
+  select ciphertext, ${FINGERPRINT_SQL} as fingerprint,
     to_json(array(
       select json_build_object('id', id, 'areaKey', area_key, 'measureType', measure_type)
       from goals where child_id = $1
     )) as goals,
     exists(select from sessions where id = $2) as "hasSession",
     (select json_build_object('childId', child_id, 'authorId', author_id)
-      from session_tombstones where id = $2) as tombstone`;
+      from session_tombstones where id = $2) as tombstone
+  from children where id = $1`;
 
-/** Checks the child and the area of each entry's goal. The foreign key checks the measure type. */
-const GOAL_CHECK_SQL = `
-  not exists(select from entries e where e."sessionId" = sent.id and (
+/** Checks the child's fingerprint, and the child and area of each goal. The foreign key checks the measure type. */
+const CHILD_CHECK_SQL = `
+  (select ${FINGERPRINT_SQL} from children where id = sent."childId") = sent."childFingerprint"
+  and not exists(select from entries e where e."sessionId" = sent.id and (
     select area_key <> e."areaKey" or child_id <> sent."childId" from goals where id = e."goalId"))`;
 
 const INSERT_ENTRIES_SQL = `
@@ -59,7 +75,7 @@ const INSERT_SESSIONS_SQL = `
       has_next_steps, revision_hashes, locked_at, created_at, updated_at, ciphertext, voided)
     select id, "childId", "authorId", "orgId", "startedAt", "durationMin", "locationType", rating,
       "hasNextSteps", "revisionHashes", "lockedAt", "createdAt", "updatedAt", ciphertext, false
-    from sent where claim_session_id(id) and ${GOAL_CHECK_SQL}
+    from sent where claim_session_id(id) and ${CHILD_CHECK_SQL}
     returning id, author_id, started_at, location_type, voided
   ), inserted_entries as (${INSERT_ENTRIES_SQL})
   select id from written`;
@@ -68,11 +84,13 @@ const UPDATE_SESSION_SQL = `
   with ${WRITE_INPUT_SQL}, written as (
     update sessions set started_at = "startedAt", duration_min = "durationMin", location_type = "locationType",
       rating = sent.rating, has_next_steps = "hasNextSteps", revision_hashes = "revisionHashes",
-      locked_at = "lockedAt", updated_at = "updatedAt", ciphertext = sent.ciphertext
+      locked_at = "lockedAt", updated_at = "updatedAt", ciphertext = sent.ciphertext, org_id = "orgId"
     from (select * from sent limit 1) as sent
     where sessions.id = sent.id and child_id = "childId"
-      and cardinality(revision_hashes) = cardinality("revisionHashes") - 1 and ${GOAL_CHECK_SQL}
+      and cardinality(revision_hashes) = cardinality("revisionHashes") - 1 and ${CHILD_CHECK_SQL}
     returning sessions.id, author_id, started_at, location_type, voided
+  ), replaced_version as (
+    insert into session_versions (id, session_id, version_number, ciphertext) select $3, id, $4, $5 from written
   ), deleted_entries as (
     delete from goal_entries
     where session_id = (select id from written) and goal_id not in (select "goalId" from entries)
@@ -129,28 +147,37 @@ export function createSessionSyncModel({ client, cipher }: Database): SessionSyn
       return writes.map((write) => rows.some((row) => row.id === write.id));
     } catch (error) {
       // PostgreSQL rolled the statement back, perhaps because of only one of the sessions.
-      if (error instanceof DatabaseError) return insertSeparately(writes);
+      if (error instanceof DatabaseError && !isDatabaseUnavailable(error)) return insertSeparately(writes);
       throw error;
     }
   }
 
   return {
     async readSyncState(childId, sessionId) {
-      const { rows } = await client.query({
+      const { rows } = await client.query<SyncStateRow>({
         name: "readSyncState",
         text: SYNC_STATE_SQL,
         values: [childId, sessionId],
       });
-      return rows[0] as SyncState;
+      if (!rows[0]) return undefined;
+      const { ciphertext, fingerprint, goals, hasSession, tombstone } = rows[0];
+      const { dob } = cipher.decryptContent<ChildContent>(children, { id: childId, ciphertext });
+      return { child: { goals, dob, fingerprint }, hasSession, tombstone };
     },
 
-    insertSession: batchConcurrentCalls(insertSessions),
+    // A statement waits for every row that it references, so children never share one.
+    insertSession: batchConcurrentCallsByKey((session) => session.childId, insertSessions),
 
-    updateSession: (session) =>
+    updateSession: (session, { id, sessionId, versionNumber, ...content }) =>
       runWrite({
         name: "updateSession",
         text: UPDATE_SESSION_SQL,
-        values: buildWriteValues(cipher, [session]),
+        values: [
+          ...buildWriteValues(cipher, [session]),
+          id,
+          versionNumber,
+          cipher.encryptContent(sessionVersions, id, content),
+        ],
       }),
 
     insertTombstone: ({ id, childId, authorId, deletedAt }) =>

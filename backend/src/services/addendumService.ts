@@ -13,25 +13,10 @@ import type { StoredSession } from "../models/sessionRows";
 import type { AddendumRecord } from "../models/tables/sessions";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
+import { requireBelowLimit } from "./growthLimits";
 import { createFieldError, ServiceError } from "./serviceError";
 import { loadSessionReader } from "./sessionReadService";
 import { serializeAddendum } from "./sessionSerializer";
-
-async function authorizeAddendum(
-  context: ServiceContext,
-  caller: Caller,
-  sessionId: string,
-): Promise<{ session: StoredSession; membership: Membership }> {
-  const { store } = context;
-  const session = await store.sessions.findSession(sessionId);
-  if (!session) throw createForbiddenError();
-  const { childId, authorId } = session;
-  const membership = authorize(context, caller, childId, "logSession");
-  const authorMembership = authorId ? await store.memberships.findMembership(childId, authorId) : undefined;
-  if (!canWriteAddendum(membership, session, authorMembership?.status === "active"))
-    throw createForbiddenError();
-  return { session, membership };
-}
 
 function validateVoiding(reader: SessionReader, session: StoredSession, input: NewAddendum): void {
   const visibleEntries = session.entries.filter((entry) => isGoalVisible(reader, entry.goalId));
@@ -47,13 +32,27 @@ function validateVoiding(reader: SessionReader, session: StoredSession, input: N
   }
 }
 
-/** Returns the stored addendum that `retried` repeats, or throws if its id belongs to a different one. */
-async function findOriginalAddendum(
-  { store }: ServiceContext,
-  retried: AddendumRecord,
-): Promise<AddendumRecord> {
-  const stored = await store.addenda.findAddendum(retried.id);
-  if (stored?.sessionId !== retried.sessionId || stored.authorId !== retried.authorId)
+async function validateNewAddendum(
+  context: ServiceContext,
+  membership: Membership,
+  session: StoredSession,
+  addendum: AddendumRecord,
+): Promise<void> {
+  const { childId, authorId } = session;
+  const author = authorId ? await context.store.memberships.findMembership(childId, authorId) : undefined;
+  if (!canWriteAddendum(membership, session, author?.status === "active")) throw createForbiddenError();
+  if (!isSessionLocked(session, addendum.createdAt)) {
+    throw new ServiceError(
+      "conflict",
+      "Notes can be added once a session has locked. Until then, its author can edit it.",
+    );
+  }
+  validateVoiding(await loadSessionReader(context, membership), session, addendum);
+}
+
+/** Throws unless `retried` repeats `stored`, which has the same id. */
+function requireSameAddendum(stored: AddendumRecord, retried: AddendumRecord): void {
+  if (stored.sessionId !== retried.sessionId || stored.authorId !== retried.authorId)
     throw createForbiddenError();
   if (!isDeepStrictEqual({ ...stored, createdAt: retried.createdAt }, retried)) {
     throw new ServiceError(
@@ -61,7 +60,6 @@ async function findOriginalAddendum(
       "An earlier version of this note was already added. Add your changes as a new note.",
     );
   }
-  return stored;
 }
 
 export async function createAddendum(
@@ -70,20 +68,25 @@ export async function createAddendum(
   sessionId: string,
   input: NewAddendum,
 ): Promise<Addendum> {
-  const { session, membership } = await authorizeAddendum(context, caller, sessionId);
+  const session = await context.store.sessions.findSession(sessionId);
+  if (!session) throw createForbiddenError();
+  // A retry only reads, so it succeeds even if the writer's access has narrowed since the first attempt.
+  const membership = authorize(context, caller, session.childId, "read");
   const createdAt = context.clock.now();
-  if (!isSessionLocked(session, createdAt)) {
-    throw new ServiceError(
-      "conflict",
-      "Notes can be added once a session has locked. Until then, its author can edit it.",
-    );
-  }
-  validateVoiding(await loadSessionReader(context, membership), session, input);
-
   const addendum = { ...input, id: input.id ?? randomUUID(), sessionId, authorId: caller.userId, createdAt };
+
   const stored = await runInTransaction(context, async (transaction) => {
     const { addenda } = transaction.store;
-    if (!(await addenda.insertAddendum(addendum))) return findOriginalAddendum(transaction, addendum);
+    const addendumCount = await addenda.lockAndCountAddenda(sessionId);
+    const original = await addenda.findAddendum(addendum.id);
+    if (original) {
+      requireSameAddendum(original, addendum);
+      return original;
+    }
+
+    await validateNewAddendum(transaction, membership, session, addendum);
+    requireBelowLimit("addendaPerSession", addendumCount);
+    if (!(await addenda.insertAddendum(addendum))) throw createForbiddenError();
     if (addendum.voidSession) await addenda.voidSession(sessionId);
     await addenda.voidEntries(sessionId, addendum.voidEntryIds);
     return addendum;

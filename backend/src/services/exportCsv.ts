@@ -3,7 +3,9 @@ import {
   formatCareArea,
   LOCATION_LABELS,
   roundPercentForDisplay,
+  type Addendum,
   type CareArea,
+  type Child,
   type Goal,
   type GoalEntry,
   type Session,
@@ -11,70 +13,127 @@ import {
 import { DateTime } from "luxon";
 import { generateCsv, type CsvRow } from "./csv";
 
-export interface EntryCsvSource {
-  timeZone: string;
+export interface ExportSource {
+  child: Child;
   careAreas: CareArea[];
   goals: Goal[];
+  /** Newest first. */
   sessionPages: AsyncIterable<Session[]>;
 }
 
-interface EntryRow {
-  start: { date: string | null; time: string | null; timeZone: string };
-  session: Session;
-  entry: GoalEntry;
-  goal: Goal;
-  areaName: string;
+/** People's spreadsheets refer to these by position, so a new column goes at the end. */
+const COLUMNS = [
+  "Date",
+  "Time",
+  "Time zone",
+  "Care area",
+  "Goal",
+  "Measure",
+  "Value",
+  "Unit",
+  "Baseline",
+  "Target",
+  "Percent of target",
+  "Independent trials",
+  "Prompted trials",
+  "Missed trials",
+  "Note",
+  "Entered in error",
+  "Logged by",
+  "Location",
+  "Session minutes",
+  "Session id",
+  "Child",
+  "Overall rating",
+  "What happened",
+  "Next steps",
+  "Added note",
+  "Added by",
+  "Added on",
+] as const;
+
+type Cells = Partial<Record<(typeof COLUMNS)[number], CsvRow[number]>>;
+
+function formatLocalTime(instant: string, timeZone: string): { date: string | null; time: string | null } {
+  const localTime = DateTime.fromJSDate(new Date(instant), { zone: timeZone });
+  return {
+    date: localTime.toISODate(),
+    time: localTime.toISOTime({ precision: "minute", includeOffset: false }),
+  };
 }
 
-const COLUMNS: Record<string, (row: EntryRow) => CsvRow[number]> = {
-  Date: ({ start }) => start.date,
-  Time: ({ start }) => start.time,
-  "Time zone": ({ start }) => start.timeZone,
-  "Care area": ({ areaName }) => areaName,
-  Goal: ({ goal }) => goal.title,
-  Measure: ({ goal }) => goal.measureType,
-  Value: ({ entry }) => entry.value,
-  Unit: ({ goal }) => (goal.measureType === "percent" ? "%" : goal.unit),
-  Baseline: ({ goal }) => goal.baseline,
-  Target: ({ goal }) => goal.target,
-  "Percent of target": ({ goal, entry }) =>
-    roundPercentForDisplay(calculatePercentOfTarget(goal, entry.value)),
-  "Independent trials": ({ entry }) => entry.trials?.independent ?? null,
-  "Prompted trials": ({ entry }) => entry.trials?.prompted ?? null,
-  "Missed trials": ({ entry }) => entry.trials?.missed ?? null,
-  Note: ({ entry }) => entry.note,
-  "Entered in error": ({ session, entry }) => (session.voided || entry.voided ? "Yes" : "No"),
-  "Logged by": ({ session }) => session.authorName,
-  Location: ({ session }) => LOCATION_LABELS[session.locationType],
-  "Session minutes": ({ session }) => session.durationMin,
-  "Session id": ({ session }) => session.id,
-};
+function buildSessionCells({ firstName, timeZone }: Child, session: Session): Cells {
+  const { date, time } = formatLocalTime(session.startedAt, timeZone);
+  return {
+    Date: date,
+    Time: time,
+    "Time zone": timeZone,
+    "Entered in error": session.voided ? "Yes" : "No",
+    "Logged by": session.authorName,
+    Location: LOCATION_LABELS[session.locationType],
+    "Session minutes": session.durationMin,
+    "Session id": session.id,
+    Child: firstName,
+  };
+}
 
-async function* generateRowBatches(source: EntryCsvSource): AsyncGenerator<CsvRow[]> {
-  const goalsById = new Map(source.goals.map((goal) => [goal.id, goal]));
-  const areaNamesByKey = new Map(source.careAreas.map((area) => [area.key, formatCareArea(area)]));
-  const cellReaders = Object.values(COLUMNS);
+function buildEntryCells({ goals, careAreas }: ExportSource, entry: GoalEntry): Cells {
+  const cells: Cells = {
+    Value: entry.value,
+    "Independent trials": entry.trials?.independent,
+    "Prompted trials": entry.trials?.prompted,
+    "Missed trials": entry.trials?.missed,
+    Note: entry.note,
+    ...(entry.voided && { "Entered in error": "Yes" }),
+  };
+  const goal = goals.find(({ id }) => id === entry.goalId);
+  // The goal was created after the export began.
+  if (!goal) return cells;
 
-  function buildSessionRows(session: Session): CsvRow[] {
-    const localTime = DateTime.fromJSDate(new Date(session.startedAt), { zone: source.timeZone });
-    const start = {
-      date: localTime.toISODate(),
-      time: localTime.toISOTime({ precision: "minute", includeOffset: false }),
-      timeZone: source.timeZone,
-    };
-    return session.entries.flatMap((entry) => {
-      const goal = goalsById.get(entry.goalId);
-      // The goal was created after the export began.
-      if (!goal) return [];
-      const row = { start, session, entry, goal, areaName: areaNamesByKey.get(goal.areaKey) ?? goal.areaKey };
-      return [cellReaders.map((readCell) => readCell(row))];
-    });
+  const area = careAreas.find(({ key }) => key === goal.areaKey);
+  return {
+    ...cells,
+    "Care area": area ? formatCareArea(area) : goal.areaKey,
+    Goal: goal.title,
+    Measure: goal.measureType,
+    Unit: goal.measureType === "percent" ? "%" : goal.unit,
+    Baseline: goal.baseline,
+    Target: goal.target,
+    "Percent of target": roundPercentForDisplay(calculatePercentOfTarget(goal, entry.value)),
+  };
+}
+
+function buildAddendumCells({ timeZone }: Child, { body, authorName, createdAt }: Addendum): Cells {
+  const { date, time } = formatLocalTime(createdAt, timeZone);
+  return { "Added note": body, "Added by": authorName, "Added on": `${date} ${time}` };
+}
+
+function buildSessionRows(source: ExportSource, session: Session): CsvRow[] {
+  const sessionCells = buildSessionCells(source.child, session);
+  const [firstEntry, ...otherEntries] = session.entries.map((entry) => buildEntryCells(source, entry));
+  const rows: Cells[] = [
+    {
+      ...firstEntry,
+      "Overall rating": session.rating,
+      "What happened": session.whatHappened,
+      "Next steps": session.nextSteps,
+    },
+    ...otherEntries,
+    ...session.addenda.map((addendum) => buildAddendumCells(source.child, addendum)),
+  ];
+  return rows.map((cells) => COLUMNS.map((column) => cells[column] ?? sessionCells[column] ?? null));
+}
+
+async function* generateRowBatches(source: ExportSource): AsyncGenerator<CsvRow[]> {
+  for await (const sessions of source.sessionPages) {
+    yield sessions.flatMap((session) => buildSessionRows(source, session));
   }
-
-  for await (const sessions of source.sessionPages) yield sessions.flatMap(buildSessionRows);
 }
 
-/** One row for each goal entry. */
-export function generateEntryCsv(source: EntryCsvSource): AsyncGenerator<string> {
-  return generateCsv(Object.keys(COLUMNS), generateRowBatches(source));
+/**
+ * A row for each goal entry and each addendum, and at least one for each session. A session's text is only in
+ * its first row, because repeating it for every entry would multiply the file.
+ */
+export function generateSessionCsv(source: ExportSource): AsyncGenerator<string> {
+  return generateCsv([...COLUMNS], generateRowBatches(source));
 }

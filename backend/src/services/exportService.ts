@@ -1,18 +1,19 @@
 import {
+  createSessionReader,
+  isGoalVisible,
   isSameAreaScope,
-  type CareArea,
-  type Child,
-  type Goal,
+  LIMITS,
   type Post,
   type Session,
   type SessionReader,
 } from "@inchstones/core";
+import type { SessionPageRequest } from "../models/sessionModel";
 import type { PostRecord } from "../models/tables/posts";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import { getChild } from "./childService";
 import type { ServiceContext } from "./context";
 import { guardDownload } from "./downloadGuard";
-import { generateEntryCsv } from "./exportCsv";
+import { generateSessionCsv, type ExportSource } from "./exportCsv";
 import { listGoals } from "./goalService";
 import { listMembers } from "./membershipService";
 import { loadPostSerializer } from "./postService";
@@ -20,27 +21,22 @@ import { loadSessionDetails, loadSessionReader, selectVisibleSessions } from "./
 
 /** An export holds one page in memory, and no database connection while it waits for a slow client. */
 export const EXPORT_PAGE_SIZE = 100;
-
-interface ExportSource {
-  child: Child;
-  careAreas: CareArea[];
-  goals: Goal[];
-  /** Newest first. */
-  sessionPages: AsyncIterable<Session[]>;
-}
+/** Less than a list's page, because many exports can wait for their clients at once. */
+const EXPORT_PAGE_BYTES = LIMITS.pageBytes / 4;
 
 async function* generateSessionPages(
   context: ServiceContext,
   childId: string,
   reader: SessionReader,
 ): AsyncGenerator<Session[]> {
-  const { sessions } = context.store;
   const selection = selectVisibleSessions(childId, reader);
-  let page = await sessions.listSessions(selection, { limit: EXPORT_PAGE_SIZE });
-  while (page.length > 0) {
-    yield await loadSessionDetails(context, reader, page);
-    page = await sessions.listSessions(selection, { before: page.at(-1), limit: EXPORT_PAGE_SIZE });
-  }
+  const request = { limit: EXPORT_PAGE_SIZE, maxBytes: EXPORT_PAGE_BYTES, countsAddenda: true };
+  let before: SessionPageRequest["before"];
+  do {
+    const { items, hasMore } = await context.store.sessions.listSessions(selection, { ...request, before });
+    yield await loadSessionDetails(context, reader, items);
+    before = hasMore ? items.at(-1) : undefined;
+  } while (before);
 }
 
 async function* generatePostPages(context: ServiceContext, childId: string): AsyncGenerator<Post[]> {
@@ -79,12 +75,12 @@ async function* generateJsonObject(
 async function startExport(context: ServiceContext, caller: Caller, childId: string): Promise<ExportSource> {
   const { store, clock } = context;
   const membership = authorize(context, caller, childId, "read");
-  const [child, careAreas, goals, reader] = await Promise.all([
+  const [child, careAreas, goals] = await Promise.all([
     getChild(context, caller, childId),
     store.careAreas.listCareAreas(),
     listGoals(context, caller, childId),
-    loadSessionReader(context, membership),
   ]);
+  const reader = createSessionReader(membership, goals);
   await store.accessEvents.insertAccessEvent({
     type: "exported",
     childId,
@@ -94,17 +90,19 @@ async function startExport(context: ServiceContext, caller: Caller, childId: str
   return { child, careAreas, goals, sessionPages: generateSessionPages(context, childId, reader) };
 }
 
-/** Aborts the export when the caller's membership ends or their areas change. */
+/** Aborts the export when the caller's membership ends, their areas change, or one of `goals` leaves them. */
 function guardExport(
   context: ServiceContext,
   caller: Caller,
-  childId: string,
+  { child, goals }: ExportSource,
   chunks: AsyncIterable<string>,
 ): AsyncIterable<string> {
-  const { areaScope } = authorize(context, caller, childId, "read");
-  return guardDownload(context, caller, chunks, (currentCaller) => {
-    const membership = authorize(context, currentCaller, childId, "read");
+  const { areaScope } = authorize(context, caller, child.id, "read");
+  return guardDownload(context, caller, chunks, async (currentCaller) => {
+    const membership = authorize(context, currentCaller, child.id, "read");
     if (!isSameAreaScope(membership.areaScope, areaScope)) throw createForbiddenError();
+    const reader = await loadSessionReader(context, membership);
+    if (!goals.every((goal) => isGoalVisible(reader, goal.id))) throw createForbiddenError();
   });
 }
 
@@ -114,12 +112,13 @@ export async function exportJson(
   childId: string,
 ): Promise<AsyncIterable<string>> {
   const { members } = await listMembers(context, caller, childId);
-  const { child, careAreas, goals, sessionPages } = await startExport(context, caller, childId);
+  const source = await startExport(context, caller, childId);
+  const { child, careAreas, goals, sessionPages } = source;
   const chunks = generateJsonObject(
     { exportedAt: context.clock.now().toISOString(), child, members, careAreas, goals },
     { sessions: sessionPages, posts: generatePostPages(context, childId) },
   );
-  return guardExport(context, caller, childId, chunks);
+  return guardExport(context, caller, source, chunks);
 }
 
 export async function exportCsv(
@@ -127,6 +126,6 @@ export async function exportCsv(
   caller: Caller,
   childId: string,
 ): Promise<AsyncIterable<string>> {
-  const { child, ...source } = await startExport(context, caller, childId);
-  return guardExport(context, caller, childId, generateEntryCsv({ ...source, timeZone: child.timeZone }));
+  const source = await startExport(context, caller, childId);
+  return guardExport(context, caller, source, generateSessionCsv(source));
 }

@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import type { BoundedPage } from "../models/boundedPage";
 import { createFieldError } from "./serviceError";
 
 type CursorKey = (string | number)[];
@@ -10,21 +11,24 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
+export function addNextCursor<Item>(
+  { items, hasMore }: BoundedPage<Item>,
+  getCursorKey: (item: Item) => CursorKey,
+): Page<Item> {
+  const lastItem = items.at(-1);
+  return { items, nextCursor: lastItem && hasMore ? getCursorKey(lastItem).join(SEPARATOR) : null };
+}
+
 /** `rows` must be fetched with `limit + 1`; the extra row shows that there is another page. */
 export function buildPage<Item>(
   rows: Item[],
   limit: number,
   getCursorKey: (item: Item) => CursorKey,
 ): Page<Item> {
-  const items = rows.slice(0, limit);
-  const lastItem = items.at(-1);
-  return {
-    items,
-    nextCursor: lastItem && rows.length > limit ? getCursorKey(lastItem).join(SEPARATOR) : null,
-  };
+  return addNextCursor({ items: rows.slice(0, limit), hasMore: rows.length > limit }, getCursorKey);
 }
 
-/** Parses a cursor from `buildPage`. `keySchema` is a tuple schema over its parts as strings. */
+/** Parses a `nextCursor`. `keySchema` is a tuple schema over its parts as strings. */
 export function parseCursor<Key>(keySchema: z.ZodType<Key>, cursor: string | undefined): Key | undefined {
   if (!cursor) return undefined;
   const result = keySchema.safeParse(cursor.split(SEPARATOR));

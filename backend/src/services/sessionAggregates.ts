@@ -1,4 +1,5 @@
 import {
+  getFutureThreshold,
   isGoalVisible,
   type LocationType,
   type Membership,
@@ -40,20 +41,25 @@ async function loadSelection(
   return { reader, selection: { childId, goalIds } };
 }
 
+function excludeFuture({ clock }: ServiceContext, { from, to }: SessionPeriod): SessionPeriod {
+  const threshold = getFutureThreshold(clock.now());
+  return { from, to: to && to < threshold ? to : threshold };
+}
+
 function listWorkedGoalIds(reader: SessionReader, session: StoredSession): string[] {
   return session.entries
     .filter((entry) => !entry.voided && isGoalVisible(reader, entry.goalId))
     .map((entry) => entry.goalId);
 }
 
-/** Counts and minutes, per author and location, of the sessions that the member sees and that are not voided. */
+/** Counts and minutes, per author and location, of the sessions that the member sees, except voided and future ones. */
 export async function sumSessionTime(
   context: ServiceContext,
   membership: Membership,
   { areaKeys, ...period }: AggregateFilter,
 ): Promise<SessionTimeTotal[]> {
   const { selection } = await loadSelection(context, membership, areaKeys);
-  const totals = await context.store.sessions.sumSessionTime(selection, period);
+  const totals = await context.store.sessions.sumSessionTime(selection, excludeFuture(context, period));
   return totals.sort(
     (a, b) => a.authorName.localeCompare(b.authorName) || a.locationType.localeCompare(b.locationType),
   );
@@ -69,12 +75,13 @@ export async function listLatestNextSteps(
   const searchLimit = search.from ? undefined : NEXT_STEPS_SEARCH_LIMIT;
   const sessions = await context.store.sessions.listLatestWithNextSteps(selection, {
     ...search,
+    ...excludeFuture(context, search),
     searchLimit,
   });
 
   return sessions.flatMap((session) => {
     const summary = serializeSessionSummary(reader, session);
-    if (!summary?.nextSteps || !summary.authorId) return [];
+    if (!summary?.nextSteps) return [];
     return {
       sessionId: summary.id,
       authorId: summary.authorId,

@@ -11,15 +11,15 @@ import {
 } from "@inchstones/core";
 import { z } from "zod";
 import type { StoredSession } from "../models/sessionRows";
-import type { SyncGoal } from "../models/sessionSyncModel";
+import type { SyncChild, SyncGoal } from "../models/sessionSyncModel";
 import type { SessionWrite } from "../models/sessionWriteInput";
 import { createFieldError, parseInput, type ServiceError } from "./serviceError";
 
-/** The same error for a goal that is unknown, another child's or out of scope. */
+/** The same error for a goal that is unknown, deleted, another child's or out of scope. */
 function createGoalError(index: number): ServiceError {
   return createFieldError(
     `entries.${index}.goalId`,
-    "One of the goals in this session isn't shared with you.",
+    "One of the goals in this session was deleted or isn't shared with you. Take it off the session and save again.",
     "forbidden",
   );
 }
@@ -94,22 +94,22 @@ export function findOmittedNotes(item: unknown, stored: StoredSession): Record<s
 
 export interface EntryTarget {
   reader: SessionReader;
-  goals: SyncGoal[];
+  child: SyncChild;
   stored?: StoredSession;
   omittedNotes?: Record<string, string>;
 }
 
-/** Validates the entries of `revision` against the child's `goals`, and returns them as they are stored. */
+/** Validates the entries of `revision` against the child's goals, and returns them as they are stored. */
 export function buildEntryWrites(
   revision: SessionUpsert,
-  { reader, goals, stored, omittedNotes }: EntryTarget,
+  { reader, child, stored, omittedNotes }: EntryTarget,
 ): Pick<SessionWrite, "entries" | "entryNotesByGoalId"> {
   const sentEntries = omittedNotes
     ? revision.entries.map((entry) => ({ ...entry, note: omittedNotes[entry.goalId] ?? entry.note }))
     : revision.entries;
   const inputs = mergeHiddenEntries(reader, sentEntries, stored ? listHiddenEntries(reader, stored) : []);
   const entries = inputs.map((entry, index) => {
-    const goal = goals.find(({ id }) => id === entry.goalId);
+    const goal = child.goals.find(({ id }) => id === entry.goalId);
     if (!goal) throw createGoalError(index);
     validateMeasure(entry, index, goal);
     return {

@@ -4,6 +4,7 @@ import {
   idField,
   isAreaInScope,
   isScoped,
+  LIMITS,
   type Membership,
   type Session,
   type SessionAuthor,
@@ -16,7 +17,7 @@ import type { SessionSelection, StoredSession } from "../models/sessionRows";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
-import { buildPage, parseCursor, type Page } from "./pagination";
+import { addNextCursor, parseCursor, type Page } from "./pagination";
 import { serializeAddendum, serializeSession, serializeSessionSummary } from "./sessionSerializer";
 
 const cursorSchema = z
@@ -73,15 +74,16 @@ async function selectGoalSessions(
 async function loadSessionPage(
   context: ServiceContext,
   membership: Membership,
-  { goalId, authorId, cursor, limit }: SessionListQuery,
+  { goalId, authorId, cursor, limit, countsAddenda }: SessionListQuery & { countsAddenda?: boolean },
 ): Promise<{ reader: SessionReader; page: Page<StoredSession> }> {
   const before = parseCursor(cursorSchema, cursor);
   const reader = await loadSessionReader(context, membership);
   const selection = goalId
     ? await selectGoalSessions(context, membership, goalId)
     : selectVisibleSessions(membership.childId, reader);
-  const rows = await context.store.sessions.listSessions(selection, { authorId, before, limit: limit + 1 });
-  return { reader, page: buildPage(rows, limit, (session) => [session.startedAt, session.id]) };
+  const request = { authorId, before, limit, maxBytes: LIMITS.pageBytes, countsAddenda };
+  const page = await context.store.sessions.listSessions(selection, request);
+  return { reader, page: addNextCursor(page, (session) => [session.startedAt, session.id]) };
 }
 
 export async function listSessions(
@@ -101,7 +103,8 @@ export async function listSessionDetails(
   childId: string,
   query: SessionListQuery,
 ): Promise<{ sessions: Session[]; nextCursor: string | null }> {
-  const { reader, page } = await loadSessionPage(context, authorize(context, caller, childId, "read"), query);
+  const membership = authorize(context, caller, childId, "read");
+  const { reader, page } = await loadSessionPage(context, membership, { ...query, countsAddenda: true });
   return { sessions: await loadSessionDetails(context, reader, page.items), nextCursor: page.nextCursor };
 }
 

@@ -1,11 +1,11 @@
 import {
   calculateLockTime,
-  findStartTimeError,
+  findReceivedStartError,
   formatIsoInstant,
   hasPermission,
   isSessionLocked,
+  resolveSessionCredit,
   type SessionDeletion,
-  type SessionReader,
   type SessionRevision,
   type SessionUpsert,
   type SyncResult,
@@ -15,10 +15,12 @@ import type { VersionedSession } from "../models/sessionModel";
 import type { SessionWrite } from "../models/sessionWriteInput";
 import { computeKeyedHash } from "../security/secrets";
 import type { ServiceContext } from "./context";
+import { requireBelowLimit } from "./growthLimits";
 import { createFieldError, ServiceError } from "./serviceError";
 import { buildEntryWrites, listHiddenEntries, type EntryTarget } from "./sessionEntries";
 import { loadSessionDetails } from "./sessionReadService";
 import { serializeSession } from "./sessionSerializer";
+import { buildReplacedVersion } from "./sessionVersionService";
 
 /** What a revision is checked against. `stored` is known to be the member's own session of this child. */
 export interface RevisionTarget extends EntryTarget {
@@ -26,6 +28,8 @@ export interface RevisionTarget extends EntryTarget {
   authorName: string;
   stored?: VersionedSession;
   now: Date;
+  /** Set when the response has no room for another session. */
+  isResponseFull?: boolean;
 }
 
 /** "conflict" means that the target was stale, and nothing was written. */
@@ -51,15 +55,24 @@ function isNewerRevision(revision: SessionRevision, stored: VersionedSession): b
   return Date.parse(revision.updatedAt) > Date.parse(stored.updatedAt);
 }
 
-function chooseOrgId({ assignedOrgIds }: CallerMembership, requestedOrgId: string | null): string | null {
-  const [firstOrgId, ...otherOrgIds] = assignedOrgIds;
-  if (!firstOrgId) return null;
-  if (!requestedOrgId && otherOrgIds.length === 0) return firstOrgId;
-  if (requestedOrgId && assignedOrgIds.includes(requestedOrgId)) return requestedOrgId;
-  const message = requestedOrgId
-    ? "The organisation you chose has unassigned you. Ask its admin to assign you again, or edit the session."
-    : "Edit this session to choose which organisation it was for.";
-  throw createFieldError("orgId", message, "org-required");
+function chooseOrgId(revision: SessionUpsert, { membership, stored }: RevisionTarget): string | null {
+  const history = { assignmentPeriods: membership.assignmentPeriods, timeZone: membership.childTimeZone };
+  const credit = resolveSessionCredit(history, revision, stored);
+  if ("error" in credit) throw createFieldError("orgId", credit.error, "org-required");
+  return credit.orgId;
+}
+
+/** An unchanged start is not checked again, so that a corrected birth date blocks no other correction. */
+function validateStart(
+  { startedAt }: SessionUpsert,
+  { membership, child, stored, now }: RevisionTarget,
+): void {
+  if (startedAt === stored?.startedAt) return;
+  const message = findReceivedStartError(new Date(startedAt), now, {
+    dob: child.dob,
+    timeZone: membership.childTimeZone,
+  });
+  if (message) throw createFieldError("startedAt", message);
 }
 
 function buildSessionWrite(
@@ -68,18 +81,17 @@ function buildSessionWrite(
   target: RevisionTarget,
 ): SessionWrite {
   const { membership, stored, now } = target;
-  const startedAt = new Date(revision.startedAt);
-  const startTimeError = findStartTimeError(startedAt, now);
-  if (startTimeError) throw createFieldError("startedAt", startTimeError);
+  validateStart(revision, target);
   const { entries, entryNotesByGoalId } = buildEntryWrites(revision, target);
-  const lockedAt = calculateLockTime(startedAt, now, stored && new Date(stored.lockedAt));
+  const lockedAt = calculateLockTime(new Date(revision.startedAt), now, stored && new Date(stored.lockedAt));
 
   return {
     id: revision.id,
     childId: membership.childId,
+    childFingerprint: target.child.fingerprint,
     authorId: membership.userId,
     authorName: target.authorName,
-    orgId: stored ? stored.orgId : chooseOrgId(membership, revision.orgId),
+    orgId: chooseOrgId(revision, target),
     startedAt: revision.startedAt,
     durationMin: revision.durationMin,
     locationType: revision.locationType,
@@ -92,24 +104,55 @@ function buildSessionWrite(
     nextSteps: revision.nextSteps,
     entryNotesByGoalId,
     entries,
+    editCount: stored ? stored.editCount + 1 : 0,
     revisionHashes: [...(stored?.revisionHashes ?? []), revisionHash],
   };
 }
 
 async function reportStoredSession(
   context: ServiceContext,
-  reader: SessionReader,
+  { reader, isResponseFull }: RevisionTarget,
   stored: VersionedSession,
   status: SyncResult["status"],
 ): Promise<SyncResult> {
+  if (isResponseFull) return { id: stored.id, status, sessionOmitted: true };
   const [session] = await loadSessionDetails(context, reader, [stored]);
   return { id: stored.id, status, session };
 }
 
 /** Identifies a revision by its content and its `updatedAt` as sent. Validation has fixed the order of its keys. */
 function hashRevision({ indexKey }: ServiceContext, revision: SessionUpsert): string {
-  const content = { ...revision, deleted: undefined };
+  // A flag that is off is left out, so that a revision has the same hash with and without it.
+  const content = { ...revision, deleted: undefined, isPrivate: revision.isPrivate || undefined };
   return computeKeyedHash(indexKey, "revision", JSON.stringify(content)).toString("base64url");
+}
+
+async function applyEdit(
+  context: ServiceContext,
+  revision: SessionUpsert,
+  target: RevisionTarget,
+  stored: VersionedSession,
+): Promise<RevisionOutcome> {
+  const revisionHash = hashRevision(context, revision);
+  if (stored.revisionHashes.includes(revisionHash)) {
+    const isLatest = stored.revisionHashes.at(-1) === revisionHash;
+    return reportStoredSession(context, target, stored, isLatest ? "synced" : "superseded");
+  }
+
+  requireWritable(target);
+  if (!isNewerRevision(revision, stored)) return reportStoredSession(context, target, stored, "superseded");
+  if (stored.unreadable) {
+    throw new ServiceError("conflict", "This session's saved text is damaged, so it can't be edited.");
+  }
+  requireBelowLimit("editsPerSession", stored.editCount);
+
+  const session = buildSessionWrite(revision, revisionHash, target);
+  // The goals were read before `stored`, so a concurrent edit may have added one that they lack.
+  const replaced = buildReplacedVersion(stored, target.child.goals);
+  if (!replaced || !(await context.store.sessionSync.updateSession(session, replaced))) return "conflict";
+  if (target.isResponseFull) return { id: session.id, status: "synced", sessionOmitted: true };
+  // Only a session that was already locked can have addenda.
+  return { id: session.id, status: "synced", session: serializeSession(target.reader, session, []) };
 }
 
 export async function applyUpsert(
@@ -117,24 +160,11 @@ export async function applyUpsert(
   revision: SessionUpsert,
   target: RevisionTarget,
 ): Promise<RevisionOutcome> {
-  const { reader, stored } = target;
-  const revisionHash = hashRevision(context, revision);
-  if (stored?.revisionHashes.includes(revisionHash)) {
-    const isLatest = stored.revisionHashes.at(-1) === revisionHash;
-    return reportStoredSession(context, reader, stored, isLatest ? "synced" : "superseded");
-  }
-
+  if (target.stored) return applyEdit(context, revision, target, target.stored);
   requireWritable(target);
-  if (stored && !isNewerRevision(revision, stored)) {
-    return reportStoredSession(context, reader, stored, "superseded");
-  }
-
-  const session = buildSessionWrite(revision, revisionHash, target);
-  const { sessionSync } = context.store;
-  const isWritten = await (stored ? sessionSync.updateSession(session) : sessionSync.insertSession(session));
-  if (!isWritten) return "conflict";
-  // Only a session that was already locked can have addenda.
-  return { id: session.id, status: "synced", session: serializeSession(reader, session, []) };
+  const session = buildSessionWrite(revision, hashRevision(context, revision), target);
+  if (!(await context.store.sessionSync.insertSession(session))) return "conflict";
+  return { id: session.id, status: "synced", session: serializeSession(target.reader, session, []) };
 }
 
 export async function applyDeletion(
@@ -146,7 +176,7 @@ export async function applyDeletion(
   const { reader, stored, now } = target;
   requireWritable(target);
   if (stored && !isNewerRevision(revision, stored)) {
-    return reportStoredSession(context, reader, stored, "superseded");
+    return reportStoredSession(context, target, stored, "superseded");
   }
   if (stored && listHiddenEntries(reader, stored).length > 0) {
     throw new ServiceError(

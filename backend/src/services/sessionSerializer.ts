@@ -15,9 +15,11 @@ export function serializeAddendum(addendum: AddendumRecord, authorName: string):
 }
 
 function buildSummary(
+  reader: SessionReader,
   session: StoredSession,
   { entries, textShared }: SessionVisibility<EntrySummary>,
 ): SessionSummary {
+  const isAuthor = session.authorId === reader.userId;
   return {
     id: session.id,
     childId: session.childId,
@@ -36,6 +38,9 @@ function buildSummary(
     createdAt: session.createdAt,
     updatedAt: session.updatedAt,
     entries,
+    editCount: isAuthor && session.editCount > 0 ? session.editCount : undefined,
+    hasHiddenEntries: isAuthor && entries.length < session.entries.length ? true : undefined,
+    unreadable: session.unreadable,
   };
 }
 
@@ -45,7 +50,7 @@ export function serializeSessionSummary(
   session: StoredSession,
 ): SessionSummary | undefined {
   const visibility = getSessionVisibility(reader, session);
-  return visibility ? buildSummary(session, visibility) : undefined;
+  return visibility ? buildSummary(reader, session, visibility) : undefined;
 }
 
 /** What `reader` may see of `session` and its `addenda`, or undefined if it is hidden. */
@@ -70,5 +75,5 @@ export function serializeSession(
   const visibleAddenda = addenda.filter(
     ({ authorId }) => visibility.textShared || (session.voided && authorId === reader.userId),
   );
-  return Object.assign(buildSummary(session, visibility), { entries, addenda: visibleAddenda });
+  return Object.assign(buildSummary(reader, session, visibility), { entries, addenda: visibleAddenda });
 }

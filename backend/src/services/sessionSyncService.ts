@@ -1,5 +1,6 @@
 import {
   createSessionReader,
+  LIMITS,
   sessionRevisionSchema,
   type ErrorBody,
   type SessionRevision,
@@ -10,7 +11,7 @@ import { LRUCache } from "lru-cache";
 import { z } from "zod";
 import type { CallerMembership } from "../models/authTokenModel";
 import { isDatabaseUnavailable } from "../models/databaseErrors";
-import type { SyncGoal, SyncState } from "../models/sessionSyncModel";
+import type { SyncChild, SyncState } from "../models/sessionSyncModel";
 import { authorize, createForbiddenError, findAuthorizedMembership, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { parseInput, ServiceError } from "./serviceError";
@@ -30,17 +31,17 @@ const INTERNAL_ERROR: ErrorBody = {
 const revisionSchema = z.compile(sessionRevisionSchema);
 const itemIdSchema = z.object({ id: z.string() });
 
-/** A stale value is harmless, because every write checks that its goals are as expected. */
-const cachedGoalsByChildId = new LRUCache<string, SyncGoal[]>({ max: MAX_CACHED_CHILDREN });
+/** A stale value is harmless, because every write checks that the child and its goals are as expected. */
+const cachedChildrenById = new LRUCache<string, SyncChild>({ max: MAX_CACHED_CHILDREN });
 
 function buildTarget(
   { clock }: ServiceContext,
   caller: Caller,
   membership: CallerMembership,
-  goals: SyncGoal[],
+  child: SyncChild,
 ): RevisionTarget {
-  const reader = createSessionReader(membership, goals);
-  return { membership, authorName: caller.displayName, reader, goals, now: clock.now() };
+  const reader = createSessionReader(membership, child.goals);
+  return { membership, authorName: caller.displayName, reader, child, now: clock.now() };
 }
 
 async function loadSyncState(
@@ -48,7 +49,8 @@ async function loadSyncState(
   { id, childId }: SessionRevision,
 ): Promise<SyncState> {
   const state = await store.sessionSync.readSyncState(childId, id);
-  cachedGoalsByChildId.set(childId, state.goals);
+  if (!state) throw createForbiddenError();
+  cachedChildrenById.set(childId, state.child);
   return state;
 }
 
@@ -65,16 +67,16 @@ function buildRefusal({ logger }: ServiceContext, item: unknown, error: unknown)
  * Stores a new, valid session without reading first, which saves the usual case a round trip.
  * Returns "conflict" for any other session, since only the stored state can justify a refusal.
  */
-async function insertWithCachedGoals(
+async function insertWithCachedChild(
   context: ServiceContext,
   caller: Caller,
   revision: SessionUpsert,
 ): Promise<RevisionOutcome> {
-  const goals = cachedGoalsByChildId.get(revision.childId);
-  if (!goals) return "conflict";
+  const child = cachedChildrenById.get(revision.childId);
+  if (!child) return "conflict";
   try {
     const membership = authorize(context, caller, revision.childId, "read");
-    return await applyUpsert(context, revision, buildTarget(context, caller, membership, goals));
+    return await applyUpsert(context, revision, buildTarget(context, caller, membership, child));
   } catch (error) {
     return error instanceof ServiceError ? "conflict" : buildRefusal(context, revision, error);
   }
@@ -95,10 +97,10 @@ async function insertNewSessions(
   });
 
   for (const revision of candidates) {
-    if (revision && !cachedGoalsByChildId.has(revision.childId)) await loadSyncState(context, revision);
+    if (revision && !cachedChildrenById.has(revision.childId)) await loadSyncState(context, revision);
   }
   return Promise.all(
-    candidates.map((revision) => (revision ? insertWithCachedGoals(context, caller, revision) : "conflict")),
+    candidates.map((revision) => (revision ? insertWithCachedChild(context, caller, revision) : "conflict")),
   );
 }
 
@@ -106,12 +108,13 @@ async function applyRevision(
   context: ServiceContext,
   caller: Caller,
   item: unknown,
+  isResponseFull: boolean,
 ): Promise<RevisionOutcome> {
   const revision = parseInput(revisionSchema, item);
   const { id, childId } = revision;
   // A replay only reads, so the permission to log is checked later, before a write.
   const membership = authorize(context, caller, childId, "read");
-  const { goals, hasSession, tombstone } = await loadSyncState(context, revision);
+  const { child, hasSession, tombstone } = await loadSyncState(context, revision);
   const stored = hasSession ? await context.store.sessions.findSession(id) : undefined;
 
   const existing = stored ?? tombstone;
@@ -122,7 +125,7 @@ async function applyRevision(
     return revision.deleted ? { id, status: "synced" } : { id, status: "superseded", error: DELETED_ERROR };
   }
 
-  const target = { ...buildTarget(context, caller, membership, goals), stored };
+  const target = { ...buildTarget(context, caller, membership, child), stored, isResponseFull };
   if (revision.deleted) return applyDeletion(context, revision, target);
   return applyUpsert(context, revision, {
     ...target,
@@ -130,9 +133,14 @@ async function applyRevision(
   });
 }
 
-async function syncItem(context: ServiceContext, caller: Caller, item: unknown): Promise<SyncResult> {
+async function syncItem(
+  context: ServiceContext,
+  caller: Caller,
+  item: unknown,
+  isResponseFull: boolean,
+): Promise<SyncResult> {
   for (let attempt = 1; attempt <= MAX_WRITE_ATTEMPTS; attempt++) {
-    const outcome = await applyRevision(context, caller, item).catch((error: unknown) =>
+    const outcome = await applyRevision(context, caller, item, isResponseFull).catch((error: unknown) =>
       buildRefusal(context, item, error),
     );
     if (outcome !== "conflict") return outcome;
@@ -154,8 +162,16 @@ export async function syncSessions(
 ): Promise<SyncResult[]> {
   const outcomes = await insertNewSessions(context, caller, items);
   const results: SyncResult[] = [];
+  // A new session only echoes the request, but any other result can be far larger than its item.
+  let storedBytes = 0;
   for (const [index, outcome] of outcomes.entries()) {
-    results.push(outcome === "conflict" ? await syncItem(context, caller, items[index]) : outcome);
+    if (outcome !== "conflict") {
+      results.push(outcome);
+      continue;
+    }
+    const result = await syncItem(context, caller, items[index], storedBytes >= LIMITS.pageBytes);
+    storedBytes += Buffer.byteLength(JSON.stringify(result));
+    results.push(result);
   }
   return results;
 }

@@ -2,9 +2,6 @@ import { DAY_MS, HOUR_MS } from "../durations";
 import type { Membership } from "../validators/memberships";
 import { hasPermission } from "./access";
 
-export * from "./sessionCredit";
-export * from "./sessionStart";
-
 export const EDIT_WINDOW_MS = 168 * HOUR_MS;
 
 /**

@@ -11,7 +11,8 @@ export const exportEndpoints = {
   exportCsv: {
     method: "GET",
     path: "/children/:id/export.csv",
-    summary: "Downloads the goal entries that the caller may see, with dates in the child's time zone.",
+    summary:
+      "Downloads the sessions that the caller may see, with dates in the child's time zone: a row for each goal entry (or one for a session without entries), then a row for each addendum. A session's text and rating are in its first row.",
     download: "text/csv",
   },
 } as const satisfies Record<string, Endpoint>;

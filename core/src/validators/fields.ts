@@ -111,7 +111,7 @@ const CODE_MESSAGE = `A code has ${CODE_LENGTH} letters and numbers, like ABCD-2
 
 export const codeField = z
   .string(CODE_MESSAGE)
-  .overwrite((text) => normalizeCode(text.trim().slice(0, 8 * CODE_LENGTH)))
+  .overwrite(normalizeCode)
   .regex(new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`), CODE_MESSAGE);
 
 const TIME_ZONE_MESSAGE = "Choose a time zone, like Europe/London.";

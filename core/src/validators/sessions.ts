@@ -212,7 +212,7 @@ export type SessionAuthor = z.infer<typeof sessionAuthorSchema>;
 
 export const nextStepsSchema = z.object({
   sessionId: idField,
-  authorId: idField,
+  authorId: idField.nullable(),
   authorName: z.string(),
   startedAt: instantSchema,
   nextSteps: z.string(),
@@ -258,6 +258,14 @@ export const sessionEndpoints = {
     path: "/sessions/:id",
     summary: "Returns one session.",
     response: z.object({ session: sessionSchema }),
+  },
+  listSessionVersions: {
+    method: "GET",
+    path: "/sessions/:id/versions",
+    summary:
+      "Lists the versions of a session that edits replaced, newest first. For the author, and empty once the session has locked. To restore one, sync it as an edit.",
+    query: pageQuerySchema,
+    response: z.object({ versions: z.array(sessionVersionSchema), nextCursor: nextCursorSchema }),
   },
   createAddendum: {
     method: "POST",

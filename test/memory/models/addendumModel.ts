@@ -8,6 +8,9 @@ export function createAddendumModel({ tables }: MemoryDatabase): AddendumModel {
     listAddenda: async (sessionIds) =>
       tables.addenda.filter((addendum) => sessionIds.includes(addendum.sessionId)),
 
+    lockAndCountAddenda: async (sessionId) =>
+      tables.addenda.filter((addendum) => addendum.sessionId === sessionId).length,
+
     insertAddendum: async (addendum) => insertRow(tables.addenda, addendum),
 
     async voidEntries(sessionId, entryIds) {

@@ -11,11 +11,12 @@ export function createLastSessionModel({ tables }: MemoryDatabase): LastSessionM
   }
 
   return {
-    async findLastSessionTimes(userId, scopes) {
+    async findLastSessionTimes(userId, scopes, before) {
       const timesByChildId = new Map<string, Date>();
       for (const { childId, areaScope } of scopes) {
         const startTimes = tables.sessions
           .filter((session) => session.childId === childId && !session.voided)
+          .filter((session) => !before || session.startedAt < before)
           .filter(
             (session) =>
               areaScope.length === 0 || session.authorId === userId || hasEntryInAreas(session.id, areaScope),

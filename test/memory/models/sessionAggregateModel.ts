@@ -20,14 +20,26 @@ function isWhollySelected(
 }
 
 export function createSessionAggregateModel({ tables }: MemoryDatabase): SessionAggregateModel {
+  function getAuthorKey({ id, authorId }: StoredSession): string {
+    return authorId ?? tables.sessions.find((session) => session.id === id)?.formerAuthorKey ?? "";
+  }
+
   return {
     async sumSessionTime(selection, period) {
       const totals = new Map<string, SessionTimeTotal>();
       for (const session of selectSessions(tables, selection)) {
         if (session.voided || !isInPeriod(session, period)) continue;
         const { authorId, authorName, locationType } = session;
-        const key = `${authorId}:${locationType}`;
-        const total = totals.get(key) ?? { authorId, authorName, locationType, sessionCount: 0, minutes: 0 };
+        const authorKey = getAuthorKey(session);
+        const key = `${authorKey}:${locationType}`;
+        const total = totals.get(key) ?? {
+          authorId,
+          authorKey,
+          authorName,
+          locationType,
+          sessionCount: 0,
+          minutes: 0,
+        };
         total.sessionCount += 1;
         total.minutes += session.durationMin;
         totals.set(key, total);
@@ -38,12 +50,12 @@ export function createSessionAggregateModel({ tables }: MemoryDatabase): Session
     async listLatestWithNextSteps(selection, search) {
       const { childId } = selection;
       const sessions = selectSessions(tables, { childId }).filter((session) => isInPeriod(session, search));
-      return tables.memberships
-        .filter((member) => member.childId === childId && (search.authorIds?.includes(member.userId) ?? true))
+      return [...new Set(sessions.map(getAuthorKey))]
+        .filter((authorKey) => search.authorIds?.includes(authorKey) ?? true)
         .flatMap(
-          ({ userId }) =>
+          (authorKey) =>
             sessions
-              .filter((session) => session.authorId === userId)
+              .filter((session) => getAuthorKey(session) === authorKey)
               .slice(0, search.searchLimit)
               .find(
                 (session) => session.nextSteps && !session.voided && isWhollySelected(session, selection),

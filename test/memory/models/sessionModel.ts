@@ -1,24 +1,31 @@
 import type { SessionAuthor } from "@inchstones/core";
 import type { SessionModel } from "../../../backend/src/models/sessionModel";
 import type { MemoryDatabase } from "../database";
+import { takeBoundedPage } from "./boundedPage";
 import { createSessionAggregateModel } from "./sessionAggregateModel";
 import { compareNewestFirst, joinSession, selectSessions } from "./sessionRows";
+import { createSessionVersionModel } from "./sessionVersionModel";
 
 export function createSessionModel(database: MemoryDatabase): SessionModel {
   const { tables } = database;
   return {
     ...createSessionAggregateModel(database),
+    ...createSessionVersionModel(database),
 
     async findSession(id) {
       const session = tables.sessions.find((row) => row.id === id);
       return session && joinSession(tables, session);
     },
 
-    listSessions: async (selection, { authorId, before, limit }) =>
-      selectSessions(tables, selection)
+    async listSessions(selection, { authorId, before, countsAddenda, ...bounds }) {
+      const sessions = selectSessions(tables, selection)
         .filter((session) => !authorId || session.authorId === authorId)
-        .filter((session) => !before || compareNewestFirst(before, session) < 0)
-        .slice(0, limit),
+        .filter((session) => !before || compareNewestFirst(before, session) < 0);
+      return takeBoundedPage(sessions, bounds, ({ id, whatHappened, nextSteps, entryNotesByGoalId }) => [
+        { whatHappened, nextSteps, entryNotesByGoalId },
+        tables.addenda.filter(({ sessionId }) => countsAddenda && sessionId === id).map(({ body }) => body),
+      ]);
+    },
 
     async listAuthors(selection) {
       const authorsById = new Map<string, SessionAuthor>();
@@ -26,6 +33,15 @@ export function createSessionModel(database: MemoryDatabase): SessionModel {
         if (authorId) authorsById.set(authorId, { id: authorId, displayName: authorName });
       }
       return [...authorsById.values()];
+    },
+
+    async anonymizeAuthor(userId, formerAuthorKey) {
+      tables.sessions = tables.sessions.map((session) =>
+        session.authorId === userId ? { ...session, authorId: null, formerAuthorKey } : session,
+      );
+      tables.goalEntries = tables.goalEntries.map((entry) =>
+        entry.authorId === userId ? { ...entry, authorId: formerAuthorKey } : entry,
+      );
     },
   };
 }

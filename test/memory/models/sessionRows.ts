@@ -12,7 +12,7 @@ export function compareNewestFirst(a: SessionKey, b: SessionKey): number {
 
 export function joinSession(
   tables: MemoryTables,
-  { hasNextSteps, ...session }: SessionRecord,
+  { hasNextSteps, formerAuthorKey, ...session }: SessionRecord,
 ): VersionedSession {
   return {
     ...session,
@@ -20,6 +20,7 @@ export function joinSession(
     lockedAt: session.lockedAt.toISOString(),
     createdAt: session.createdAt.toISOString(),
     updatedAt: session.updatedAt.toISOString(),
+    editCount: session.revisionHashes.length - 1,
     authorName: tables.users.find((user) => user.id === session.authorId)?.displayName ?? FORMER_MEMBER_NAME,
     entries: tables.goalEntries
       .filter((entry) => entry.sessionId === session.id)

@@ -1,6 +1,7 @@
 import type { SessionSyncModel } from "../../../backend/src/models/sessionSyncModel";
 import type { SessionWrite } from "../../../backend/src/models/sessionWriteInput";
 import { upsertRow, type MemoryDatabase } from "../database";
+import { applyDeleteActions } from "../foreignKeys";
 
 export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncModel {
   function isIdUsed(id: string): boolean {
@@ -11,7 +12,9 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
     return tables.sessions.find((session) => session.id === id)?.revisionHashes.length;
   }
 
-  function areGoalsUnchanged({ childId, entries }: SessionWrite): boolean {
+  function isChildUnchanged({ childId, childFingerprint, entries }: SessionWrite): boolean {
+    if (!tables.children.some(({ id, dob }) => id === childId && String(dob) === childFingerprint))
+      return false;
     return entries.every(({ goalId, areaKey, measureType }) =>
       tables.goals.some(
         (goal) =>
@@ -23,11 +26,13 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
     );
   }
 
-  function deleteEntries(sessionId: string): void {
-    tables.goalEntries = tables.goalEntries.filter((entry) => entry.sessionId !== sessionId);
-  }
-
-  function writeSession({ entries, authorName, ...session }: SessionWrite): void {
+  function writeSession({
+    entries,
+    authorName,
+    editCount,
+    childFingerprint,
+    ...session
+  }: SessionWrite): void {
     const row = {
       ...session,
       formerAuthorKey: null,
@@ -39,29 +44,35 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
     };
     const { authorId, startedAt, locationType, voided: sessionVoided } = row;
     upsertRow(tables.sessions, row, ["id"]);
-    deleteEntries(session.id);
+    tables.goalEntries = tables.goalEntries.filter((entry) => entry.sessionId !== session.id);
     for (const { areaKey, ...entry } of entries) {
       tables.goalEntries.push({ ...entry, authorId, startedAt, locationType, sessionVoided });
     }
   }
 
   return {
-    readSyncState: async (childId, sessionId) => ({
-      goals: tables.goals.filter((goal) => goal.childId === childId),
-      hasSession: tables.sessions.some((session) => session.id === sessionId),
-      tombstone: tables.sessionTombstones.find((tombstone) => tombstone.id === sessionId) ?? null,
-    }),
+    async readSyncState(childId, sessionId) {
+      const child = tables.children.find(({ id }) => id === childId);
+      if (!child) return undefined;
+      const goals = tables.goals.filter((goal) => goal.childId === childId);
+      return {
+        child: { goals, dob: child.dob, fingerprint: String(child.dob) },
+        hasSession: tables.sessions.some((session) => session.id === sessionId),
+        tombstone: tables.sessionTombstones.find((tombstone) => tombstone.id === sessionId) ?? null,
+      };
+    },
 
     async insertSession(session) {
-      if (isIdUsed(session.id) || !areGoalsUnchanged(session)) return false;
+      if (isIdUsed(session.id) || !isChildUnchanged(session)) return false;
       writeSession(session);
       return true;
     },
 
-    async updateSession(session) {
-      if (countRevisions(session.id) !== session.revisionHashes.length - 1 || !areGoalsUnchanged(session))
+    async updateSession(session, replaced) {
+      if (countRevisions(session.id) !== session.revisionHashes.length - 1 || !isChildUnchanged(session))
         return false;
       writeSession(session);
+      tables.sessionVersions.push(replaced);
       return true;
     },
 
@@ -74,7 +85,7 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
     async replaceWithTombstone({ id, childId, authorId, revisionHashes }, deletedAt) {
       if (countRevisions(id) !== revisionHashes.length) return false;
       tables.sessions = tables.sessions.filter((session) => session.id !== id);
-      deleteEntries(id);
+      applyDeleteActions(tables, "sessions", [id]);
       tables.sessionTombstones.push({ id, childId, authorId, deletedAt });
       return true;
     },

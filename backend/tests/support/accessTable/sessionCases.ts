@@ -23,6 +23,11 @@ export const SESSION_CASES: AccessCase[] = [
     buildCall: ({ lockedSession }) => ({ params: { id: lockedSession.id } }),
   },
   {
+    endpoint: "listSessionVersions",
+    allowed: AUTHOR,
+    buildCall: ({ lockedSession }) => ({ params: { id: lockedSession.id } }),
+  },
+  {
     endpoint: "createAddendum",
     allowed: AUTHOR,
     changes: "addenda",
