@@ -106,5 +106,5 @@ test("two admins who are in the circles linked to each other's organisation can 
     deletions.push(admin.delete("/account", { confirmation: "DELETE" }));
   }
 
-  expect(await raceRequests("org_child_links", deletions)).toEqual([200, 200]);
+  expect(await raceRequests("assignments", deletions)).toEqual([200, 200]);
 });

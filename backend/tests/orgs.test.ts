@@ -8,7 +8,7 @@ import {
   linkOrg,
 } from "../../test/support/orgs";
 import { runInTransaction } from "../src/services/context";
-import { removeUserFromOrgs } from "../src/services/orgRosterService";
+import { suspendUserMemberships } from "../src/services/membershipSuspension";
 import { describeWithEachStore } from "./support/servers";
 
 describeWithEachStore("organisations", (server) => {
@@ -157,19 +157,21 @@ describeWithEachStore("organisations", (server) => {
       await admin.get(`/orgs/${org.id}/invites`).expect({ invites: [] });
     });
 
-    test("removeUserFromOrgs closes an organisation that is left with no admin", async () => {
+    test("suspendUserMemberships closes an organisation that is left with no admin", async () => {
       const { admin, therapist, child } = await createAssignedFamily(server);
 
-      await runInTransaction(server.context, (transaction) => removeUserFromOrgs(transaction, admin.id));
+      await runInTransaction(server.context, (transaction) => suspendUserMemberships(transaction, admin.id));
 
       await therapist.get("/orgs").expect({ orgs: [] });
       await therapist.get(`/children/${child.id}`).expect(403);
     });
 
-    test("removeUserFromOrgs ends a therapist's assignments and keeps the organisation", async () => {
+    test("suspendUserMemberships hides a therapist's assignments and keeps the organisation", async () => {
       const { admin, org, therapist } = await createAssignedFamily(server);
 
-      await runInTransaction(server.context, (transaction) => removeUserFromOrgs(transaction, therapist.id));
+      await runInTransaction(server.context, (transaction) =>
+        suspendUserMemberships(transaction, therapist.id),
+      );
 
       const { body } = await admin.get(`/orgs/${org.id}/children`).expect(200);
       expect(body.children).toMatchObject([{ therapistIds: [] }]);

@@ -81,7 +81,7 @@ describe("computeAssignedGrant", () => {
 
 test("findOverlappingIds agrees with a comparison of every pair", () => {
   const interval = fc.record({
-    therapistId: fc.constantFrom("first", "second", null),
+    therapistKey: fc.constantFrom("first", "second", null),
     startedAt: fc.nat(30).map((minute) => new Date(minute * MINUTE_MS)),
     durationMin: fc.integer({ min: 1, max: 12 }),
     voided: fc.nat(4).map((value) => value === 0),
@@ -90,12 +90,12 @@ test("findOverlappingIds agrees with a comparison of every pair", () => {
   fc.assert(
     fc.property(fc.array(interval, { maxLength: 12 }), (intervals) => {
       const deliveries = intervals.map((value, index) => ({ ...value, id: String(index) }));
-      const comparable = deliveries.filter(({ voided, therapistId }) => !voided && therapistId);
+      const comparable = deliveries.filter(({ voided, therapistKey }) => !voided && therapistKey);
       const expected = comparable.filter((a) =>
         comparable.some(
           (b) =>
             a !== b &&
-            a.therapistId === b.therapistId &&
+            a.therapistKey === b.therapistKey &&
             a.startedAt.getTime() < computeDeliveryEndMs(b) &&
             b.startedAt.getTime() < computeDeliveryEndMs(a),
         ),

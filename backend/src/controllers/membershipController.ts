@@ -13,8 +13,8 @@ export const membershipController: Controller<typeof membershipEndpoints> = {
   removeMember: (context, { caller, params: { id: childId, membershipId } }) =>
     membershipService.removeMember(context, caller, { childId, membershipId }),
 
-  allowReassignment: (context, { caller, params: { id: childId, membershipId } }) =>
-    membershipService.allowReassignment(context, caller, { childId, membershipId }),
+  allowReassignment: (context, { caller, params: { id: childId, membershipId }, body }) =>
+    membershipService.allowReassignment(context, caller, { childId, membershipId }, body.addedAreas),
 
   transferOwnership: (context, { caller, params: { id: childId }, body: { membershipId } }) =>
     transferOwnership(context, caller, { childId, membershipId }),

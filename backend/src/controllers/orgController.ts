@@ -20,13 +20,11 @@ export const orgController: Controller<typeof orgEndpoints> = {
 
   closeOrg: (context, { caller, params }) => orgService.closeOrg(context, caller, params.id),
 
-  replaceLinkCode: async (context, { caller, params }) => ({
-    org: await orgService.replaceLinkCode(context, caller, params.id),
+  replaceLinkCode: async (context, { caller, params, body }) => ({
+    org: await orgService.replaceLinkCode(context, caller, params.id, body.replacedCode),
   }),
 
-  listOrgMembers: async (context, { caller, params }) => ({
-    members: await rosterService.listOrgMembers(context, caller, params.id),
-  }),
+  listOrgMembers: (context, { caller, params }) => rosterService.listOrgMembers(context, caller, params.id),
 
   updateOrgMember: (context, { caller, params: { id: orgId, userId }, body }) =>
     rosterService.changeRosterRole(context, caller, { orgId, userId }, body),
@@ -56,12 +54,15 @@ export const orgController: Controller<typeof orgEndpoints> = {
     links: await linkService.listOrgLinks(context, caller, params.id),
   }),
 
-  previewOrgLink: async (context, { caller, params, body, ipAddress }) => ({
-    org: await linkService.previewOrgLink(context, caller, { ...body, childId: params.id, ipAddress }),
-  }),
+  previewOrgLink: (context, { caller, params, body, ipAddress }) =>
+    linkService.previewOrgLink(context, caller, { ...body, childId: params.id, ipAddress }),
 
   linkOrg: async (context, { caller, params, body, ipAddress }) => ({
     link: await linkService.linkOrg(context, caller, { ...body, childId: params.id, ipAddress }),
+  }),
+
+  previewLinkChange: async (context, { caller, params: { id: childId, orgId }, body }) => ({
+    changes: await linkService.previewLinkChange(context, caller, { orgId, childId }, body.areaScope),
   }),
 
   updateOrgLink: async (context, { caller, params: { id: childId, orgId }, body }) => ({

@@ -1,3 +1,4 @@
+import type { AccessEventType } from "@inchstones/core";
 import { and, desc, eq, lt, max } from "drizzle-orm";
 import type { Database } from "./database";
 import { accessEvents, type AccessEventRecord, type NewAccessEvent } from "./tables/accessEvents";
@@ -9,6 +10,11 @@ export interface AccessEventModel {
   listAccessEvents(childId: string, page: { beforeId?: number; limit: number }): Promise<AccessEventRecord[]>;
   /** The time of the latest "member-removed" event about `subjectId`. */
   findLastRemovalTime(childId: string, subjectId: string): Promise<Date | null>;
+  findLastAccessEvent(
+    childId: string,
+    type: AccessEventType,
+    orgId?: string,
+  ): Promise<AccessEventRecord | undefined>;
 }
 
 export function createAccessEventModel({ orm }: Database): AccessEventModel {
@@ -24,6 +30,22 @@ export function createAccessEventModel({ orm }: Database): AccessEventModel {
         .where(and(eq(accessEvents.childId, childId), beforeId ? lt(accessEvents.id, beforeId) : undefined))
         .orderBy(desc(accessEvents.id))
         .limit(limit),
+
+    async findLastAccessEvent(childId, type, orgId) {
+      const [row] = await orm
+        .select()
+        .from(accessEvents)
+        .where(
+          and(
+            eq(accessEvents.childId, childId),
+            eq(accessEvents.type, type),
+            orgId ? eq(accessEvents.orgId, orgId) : undefined,
+          ),
+        )
+        .orderBy(desc(accessEvents.id))
+        .limit(1);
+      return row;
+    },
 
     async findLastRemovalTime(childId, subjectId) {
       const [row] = await orm

@@ -1,4 +1,10 @@
-import type { AssignmentPeriod, Membership } from "@inchstones/core";
+import {
+  computeAssignedGrant,
+  type AssignedMembership,
+  type AssignmentPeriod,
+  type LinkScopeChange,
+  type Membership,
+} from "@inchstones/core";
 import { and, desc, eq, inArray, ne } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { batchConcurrentCalls } from "./batching";
@@ -51,9 +57,24 @@ interface CallerLookup {
   childIds?: string[];
 }
 
+export interface StoredMembership extends CallerMembership {
+  /** Set while a revoked assignment has yet to be applied to the membership's row. */
+  pendingRevocation: (LinkScopeChange & Pick<AssignedMembership, "ownerAccess" | "ownerAreaScope">) | null;
+}
+
+/** The active ones of `memberships`, as they will be stored once their pending revocations are applied. */
+export function listEffectiveMemberships(memberships: StoredMembership[]): CallerMembership[] {
+  return memberships.flatMap(({ pendingRevocation, ...membership }) => {
+    if (membership.status !== "active") return [];
+    if (!pendingRevocation) return membership;
+    const grant = computeAssignedGrant({ ...membership, ...pendingRevocation }, pendingRevocation);
+    return grant ? { ...membership, ...grant } : [];
+  });
+}
+
 interface CallerRow extends Pick<CallerRecord, "userId" | "emailConfirmed"> {
   /** Active and held. */
-  memberships: CallerMembership[];
+  memberships: StoredMembership[];
   method: AuthTokenRecord["method"];
   createdAt: string;
   lastUsedAt: string;
@@ -80,7 +101,7 @@ const FIND_CALLERS_SQL = `
           m.area_scope as "areaScope", m.status, m.added_by as "addedBy", c.time_zone as "childTimeZone",
           array(
             select a.org_id from assignments a
-            where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active
+            where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active and a.revoked_at is null
           ) as "assignedOrgIds",
           array(
             select json_build_object('orgId', org_id,
@@ -94,7 +115,15 @@ const FIND_CALLERS_SQL = `
               select a.org_id, a.created_at, a.revoked_at from assignments a
               where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active
             ) as period order by started_at, ended_at
-          ) as "assignmentPeriods"
+          ) as "assignmentPeriods",
+          case when m.source = 'org' then (
+            select json_build_object('ownerAccess', m.owner_access, 'ownerAreaScope', m.owner_area_scope,
+              'before', json_agg(l.area_scope),
+              'after', coalesce(json_agg(l.area_scope) filter (where a.revoked_at is null), '[]'))
+            from assignments a join org_child_links l using (org_id, child_id)
+            where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active
+            having bool_or(a.revoked_at is not null)
+          ) end as "pendingRevocation"
         from memberships m join children c on c.id = m.child_id
         where m.user_id = t.user_id and m.status in ('active', 'held') and c.deleted_at is null
           and (lookup."childIds" is null or m.child_id = any(lookup."childIds"))
@@ -141,7 +170,7 @@ export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTok
         userId,
         displayName: decryptDisplayName(row),
         emailConfirmed,
-        memberships: memberships.filter(({ status }) => status === "active"),
+        memberships: listEffectiveMemberships(memberships),
         heldChildIds: memberships.filter(({ status }) => status === "held").map(({ childId }) => childId),
       };
     },

@@ -1,14 +1,18 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import type { Database } from "./database";
 import { orgMembers, type OrgMemberRecord } from "./tables/orgs";
 
-/** Every query here includes removed members. */
+/** The queries include members of every status. */
 export interface OrgMemberModel {
   findOrgMember(orgId: string, userId: string): Promise<OrgMemberRecord | undefined>;
   listOrgMembers(orgId: string): Promise<OrgMemberRecord[]>;
   listUserOrgMemberships(userId: string): Promise<OrgMemberRecord[]>;
+  listMembersAmong(orgIds: string[], userIds: string[]): Promise<OrgMemberRecord[]>;
   /** Inserts or replaces the member. */
   saveOrgMember(member: OrgMemberRecord): Promise<void>;
+  removeAllOrgMembers(orgId: string): Promise<void>;
+  /** Makes the user active on each roster where they are suspended. */
+  resumeOrgMemberships(userId: string): Promise<void>;
 }
 
 export function createOrgMemberModel({ orm }: Database): OrgMemberModel {
@@ -25,6 +29,23 @@ export function createOrgMemberModel({ orm }: Database): OrgMemberModel {
 
     listUserOrgMemberships: async (userId) =>
       orm.select().from(orgMembers).where(eq(orgMembers.userId, userId)),
+
+    listMembersAmong: async (orgIds, userIds) =>
+      orm
+        .select()
+        .from(orgMembers)
+        .where(and(inArray(orgMembers.orgId, orgIds), inArray(orgMembers.userId, userIds))),
+
+    async removeAllOrgMembers(orgId) {
+      await orm.update(orgMembers).set({ status: "removed" }).where(eq(orgMembers.orgId, orgId));
+    },
+
+    async resumeOrgMemberships(userId) {
+      await orm
+        .update(orgMembers)
+        .set({ status: "active" })
+        .where(and(eq(orgMembers.userId, userId), eq(orgMembers.status, "suspended")));
+    },
 
     async saveOrgMember(member) {
       await orm

@@ -1,16 +1,11 @@
-import { isDeepStrictEqual } from "node:util";
-import { computeAssignedGrant, type Assignment } from "@inchstones/core";
+import { computeAssignedGrant, isSameAreaScope, type Assignment, type ScopeChange } from "@inchstones/core";
+import type { LinkKey } from "../models/orgLinkModel";
+import type { MembershipRecord } from "../models/tables/memberships";
 import type { AssignmentRecord, OrgChildLinkRecord } from "../models/tables/orgs";
 import { recordAccessChange } from "./accessChanges";
 import type { ServiceContext } from "./context";
 
-// These functions keep memberships consistent with links and assignments. Except for `lockChildren`, they
-// require the row locks of the organisation and of the child.
-
-/** Locks in id order, so that two transactions over the same children cannot deadlock. */
-export async function lockChildren({ store }: ServiceContext, childIds: string[]): Promise<void> {
-  for (const childId of [...new Set(childIds)].sort()) await store.children.lockChild(childId);
-}
+// These functions keep memberships consistent with links and assignments. Writing requires the child's row lock.
 
 /** The child's active assignments that match `orgId` and `therapistId`, where given. */
 export async function listAssignments(
@@ -22,21 +17,33 @@ export async function listAssignments(
     .filter((assignment) => therapistId === undefined || assignment.therapistId === therapistId);
 }
 
-/** The area scope of each link through which the therapist is assigned to the child. */
-export async function listLinkScopes(
-  transaction: ServiceContext,
+async function listAssignedLinks(
+  context: ServiceContext,
   { childId, therapistId }: Assignment,
-): Promise<string[][]> {
-  const assignments = await listAssignments(transaction, { childId, therapistId });
-  return (await transaction.store.orgLinks.listChildLinks(childId))
-    .filter((link) => assignments.some((assignment) => assignment.orgId === link.orgId))
-    .map((link) => link.areaScope);
+): Promise<OrgChildLinkRecord[]> {
+  const assignments = await listAssignments(context, { childId, therapistId });
+  const links = await context.store.orgLinks.listChildLinks(childId);
+  return links.filter((link) => assignments.some((assignment) => assignment.orgId === link.orgId));
+}
+
+/** The area scope of each link through which the therapist is assigned to the child. */
+export async function listLinkScopes(context: ServiceContext, assignment: Assignment): Promise<string[][]> {
+  return (await listAssignedLinks(context, assignment)).map((link) => link.areaScope);
+}
+
+/** The therapist's membership, if an organisation gave it. A held or suspended one follows changes too. */
+async function findAssignedMembership(
+  { store }: ServiceContext,
+  { childId, therapistId }: Assignment,
+): Promise<MembershipRecord | undefined> {
+  const membership = await store.memberships.findMembership(childId, therapistId);
+  return membership?.source === "org" && membership.status !== "removed" ? membership : undefined;
 }
 
 async function deactivateAssignment(
   transaction: ServiceContext,
   assignment: AssignmentRecord,
-  actorId: string,
+  actorId: string | null,
 ): Promise<void> {
   const { childId, orgId, therapistId: subjectId } = assignment;
   await transaction.store.assignments.endAssignment(assignment, transaction.clock.now());
@@ -48,24 +55,24 @@ async function updateAssignedMembership(
   transaction: ServiceContext,
   assignment: Assignment,
   previousScopes: string[][],
-  actorId: string,
+  actorId: string | null,
 ): Promise<void> {
   const { store } = transaction;
   const { childId, orgId, therapistId } = assignment;
-  const membership = await store.memberships.findMembership(childId, therapistId);
-  if (membership?.status !== "active" || membership.source === "direct") return;
+  const membership = await findAssignedMembership(transaction, assignment);
+  if (!membership) return;
 
   const grant = computeAssignedGrant(membership, {
     before: previousScopes,
     after: await listLinkScopes(transaction, assignment),
   });
   if (!grant) {
-    await store.memberships.saveMembership({ ...membership, status: "removed" });
+    await store.memberships.updateMembership(membership.id, { status: "removed" });
     // An assignment can remain whose link shares no area that the owner allows this therapist.
     for (const remaining of await listAssignments(transaction, { childId, therapistId }))
       await deactivateAssignment(transaction, remaining, actorId);
-  } else if (!isDeepStrictEqual(new Set(grant.areaScope), new Set(membership.areaScope))) {
-    await store.memberships.saveMembership({ ...membership, ...grant });
+  } else if (!isSameAreaScope(grant.areaScope, membership.areaScope)) {
+    await store.memberships.updateMembership(membership.id, grant);
     await recordAccessChange(transaction, {
       type: "member-changed",
       childId,
@@ -81,7 +88,7 @@ async function updateAssignedMembership(
 export async function endAssignments(
   transaction: ServiceContext,
   filter: Pick<Assignment, "orgId" | "childId"> & Partial<Assignment>,
-  actorId: string,
+  actorId: string | null,
 ): Promise<void> {
   for (const assignment of await listAssignments(transaction, filter)) {
     const previousScopes = await listLinkScopes(transaction, assignment);
@@ -90,11 +97,38 @@ export async function endAssignments(
   }
 }
 
+/** What `applyLink` with `areaScope`, or `endLink` if that is null, would do to the link's therapists. */
+export async function listScopeChanges(
+  context: ServiceContext,
+  key: LinkKey,
+  areaScope: string[] | null,
+): Promise<Omit<ScopeChange, "displayName">[]> {
+  const changes = [];
+  for (const assignment of await listAssignments(context, key)) {
+    const membership = await findAssignedMembership(context, assignment);
+    if (!membership) continue;
+    const links = await listAssignedLinks(context, assignment);
+    const grant = computeAssignedGrant(membership, {
+      before: links.map((link) => link.areaScope),
+      after: links
+        .map((link) => (link.orgId === key.orgId ? areaScope : link.areaScope))
+        .filter((scope) => scope !== null),
+    });
+    if (!grant || !isSameAreaScope(grant.areaScope, membership.areaScope))
+      changes.push({
+        userId: membership.userId,
+        before: membership.areaScope,
+        after: grant?.areaScope ?? null,
+      });
+  }
+  return changes;
+}
+
 /** Saves a new or changed link, and applies its areas to the therapists assigned through it. */
 export async function applyLink(
   transaction: ServiceContext,
   link: OrgChildLinkRecord,
-  actorId: string,
+  actorId: string | null,
 ): Promise<void> {
   const { childId, orgId, areaScope } = link;
   const previousScopes = new Map<Assignment, string[][]>();
@@ -116,7 +150,7 @@ export async function applyLink(
 export async function endLink(
   transaction: ServiceContext,
   link: OrgChildLinkRecord,
-  actorId: string,
+  actorId: string | null,
 ): Promise<void> {
   const { childId, orgId } = link;
   await endAssignments(transaction, { childId, orgId }, actorId);

@@ -1,6 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { computeAssignedGrant, type Assignment, type LinkedChild } from "@inchstones/core";
+import {
+  computeAssignedGrant,
+  hasPermission,
+  type Assignment,
+  type LinkedChild,
+  type TherapistAccess,
+} from "@inchstones/core";
+import { groupBy } from "es-toolkit";
 import { buildAssignmentMail } from "../mail/orgMail";
+import type { AssigneeRecord } from "../models/assignmentModel";
 import type { ChildRecord } from "../models/tables/children";
 import type { MembershipRecord } from "../models/tables/memberships";
 import type { OrgChildLinkRecord } from "../models/tables/orgs";
@@ -9,8 +17,12 @@ import { endAssignments, listAssignments, listLinkScopes } from "./assignedAcces
 import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
+import { requireBelowLimit } from "./growthLimits";
 import { enqueueMail } from "./mailService";
+import { requireRoomInCircle } from "./membershipLimits";
 import { authorizeOrgAdmin, runWithOrgLock } from "./orgAuthorization";
+import { loadChildNames } from "./orgChildNames";
+import { settleLockedCircle } from "./revocationService";
 import { ServiceError } from "./serviceError";
 
 /** Locks a child who is linked to the organisation. The 403 is the same whether or not the child exists. */
@@ -19,7 +31,7 @@ async function lockLinkedChild(
   { orgId, childId }: Assignment,
 ): Promise<{ child: ChildRecord; link: OrgChildLinkRecord }> {
   const link = await store.orgLinks.findLink(orgId, childId);
-  const child = link && (await store.children.lockChild(childId));
+  const child = link?.status === "active" && (await store.children.lockChild(childId));
   if (!link || !child || child.deletedAt) {
     throw new ServiceError(
       "forbidden",
@@ -38,11 +50,12 @@ async function buildAssignedMembership(
 ): Promise<MembershipRecord> {
   const { childId, therapistId } = assignment;
   const existing = await transaction.store.memberships.findMembership(childId, therapistId);
-  if (existing?.status === "active" && existing.source === "direct") return existing;
+  const isMember = existing !== undefined && existing.status !== "removed";
+  if (isMember && existing.source === "direct") return existing;
   if (existing?.removedByOwner) {
     throw new ServiceError(
       "forbidden",
-      "The family removed this person from the circle. They can be assigned again once the family allows it.",
+      "The family removed this person from the circle. The family can allow them again under Circle.",
     );
   }
 
@@ -51,11 +64,12 @@ async function buildAssignedMembership(
   if (!grant) {
     throw new ServiceError(
       "forbidden",
-      "The areas that the family chose for this person aren't shared with your organisation. Please ask the family.",
+      "The areas that the family chose for this person aren't shared with your organisation. The family can change that under Circle.",
     );
   }
 
-  if (existing?.status === "active") return { ...existing, ...grant };
+  if (isMember) return { ...existing, ...grant };
+  await requireRoomInCircle(transaction, childId, therapistId);
   return {
     ...grant,
     id: existing?.id ?? randomUUID(),
@@ -85,6 +99,18 @@ async function notifyOwner(
   );
 }
 
+/** Tells the organisation whether its people can work, but not their access level or areas. */
+function listAccessExceptions(assignees: AssigneeRecord[]): TherapistAccess[] | undefined {
+  const exceptions = assignees
+    .map((assignee) => ({
+      therapistId: assignee.therapistId,
+      canLogSessions: hasPermission(assignee, "logSession"),
+      isInvitedByFamily: assignee.source === "direct",
+    }))
+    .filter(({ canLogSessions, isInvitedByFamily }) => !canLogSessions || isInvitedByFamily);
+  return exceptions.length > 0 ? exceptions : undefined;
+}
+
 export async function listLinkedChildren(
   context: ServiceContext,
   caller: Caller,
@@ -92,27 +118,20 @@ export async function listLinkedChildren(
 ): Promise<LinkedChild[]> {
   await authorizeOrgAdmin(context, caller, orgId);
   const { store } = context;
-  const [links, assignments] = await Promise.all([
-    store.orgLinks.listOrgLinks(orgId),
-    store.assignments.listOrgAssignments(orgId),
-  ]);
-  const children = await store.children.listChildren(links.map((link) => link.childId));
-  const getDisplayName = await loadDisplayNames(
-    context,
-    children.map((child) => child.ownerId),
-  );
+  const childIds = (await store.orgLinks.listOrgLinks(orgId)).map((link) => link.childId);
+  const namesByChildId = await loadChildNames(context, orgId, childIds);
+  const assigneesByChildId = groupBy(await store.assignments.listAssignees(orgId), ({ childId }) => childId);
 
-  const therapistIdsByChild = new Map<string, string[]>(children.map((child) => [child.id, []]));
-  for (const { childId, therapistId } of assignments) therapistIdsByChild.get(childId)?.push(therapistId);
-
-  return children
-    .filter((child) => !child.deletedAt)
-    .map(({ id, firstName, ownerId }) => ({
-      id,
-      firstName,
-      ownerName: getDisplayName(ownerId),
-      therapistIds: therapistIdsByChild.get(id) ?? [],
-    }))
+  return [...namesByChildId]
+    .map(([id, names]) => {
+      const assignees = assigneesByChildId[id] ?? [];
+      return {
+        id,
+        ...names,
+        therapistIds: assignees.filter(({ isAssigned }) => isAssigned).map(({ therapistId }) => therapistId),
+        accessExceptions: listAccessExceptions(assignees),
+      };
+    })
     .sort((a, b) => a.firstName.localeCompare(b.firstName) || a.ownerName.localeCompare(b.ownerName));
 }
 
@@ -129,7 +148,9 @@ export function assignTherapist(
     const rosterMember = await store.orgMembers.findOrgMember(orgId, therapistId);
     if (rosterMember?.status !== "active")
       throw new ServiceError("forbidden", "This person isn't on your roster.");
+    await settleLockedCircle(transaction, childId);
     if ((await listAssignments(transaction, assignment)).length > 0) return;
+    requireBelowLimit("assignmentsPerOrg", await store.assignments.countOrgAssignments(orgId));
 
     const membership = await buildAssignedMembership(transaction, assignment, link, caller.userId);
     await store.memberships.saveMembership(membership);

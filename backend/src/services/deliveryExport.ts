@@ -37,7 +37,7 @@ function buildCsvRow(delivery: Delivery, timeZone: string): CsvRow {
     delivery.voided ? 0 : delivery.durationMin,
     delivery.voided ? delivery.durationMin : 0,
     delivery.overlaps ? "Yes" : "No",
-    delivery.therapistId,
+    delivery.formerTherapistKey ?? delivery.therapistId,
     delivery.childId,
     delivery.id,
   ];

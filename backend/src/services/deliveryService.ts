@@ -4,6 +4,7 @@ import {
   createInstantField,
   DELETED_CHILD_NAME,
   findOverlappingIds,
+  getFutureThreshold,
   getMonthInZone,
   idField,
   LIMITS,
@@ -13,19 +14,22 @@ import {
   type DeliveryFilter,
   type DeliveryPage,
   type DeliveryQuery,
+  type DeliveryTherapist,
   type DeliveryTotal,
   type DeliveryTotals,
 } from "@inchstones/core";
+import { groupBy, sumBy } from "es-toolkit";
 import { z } from "zod";
 import type { DeliveryKey, DeliveryRange, DeliveryRecord, DeliverySum } from "../models/deliveryModel";
 import type { OrgRecord } from "../models/tables/orgs";
 import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
-import { loadDisplayNames, type DisplayNameLookup } from "./displayNames";
+import { loadDisplayNames } from "./displayNames";
 import { authorizeOrgAdmin } from "./orgAuthorization";
+import { loadChildNames } from "./orgChildNames";
 import { buildPage, parseCursor } from "./pagination";
 
-const EXPORT_BATCH_SIZE = 1000;
+const BATCH_SIZE = 1000;
 
 const DELETED_CHILD: DeliveryChild = { childId: null, childFirstName: DELETED_CHILD_NAME, ownerName: null };
 
@@ -33,50 +37,85 @@ const cursorSchema = z
   .tuple([createInstantField("Cursor"), idField])
   .transform(([startedAt, id]): DeliveryKey => ({ startedAt: new Date(startedAt), id }));
 
+type TherapistKeys = Pick<DeliveryRecord, "therapistId" | "therapistKey">;
+
 interface NameLookup {
-  getDisplayName: DisplayNameLookup;
-  getChild(childId: string | null): DeliveryChild;
+  getTherapist(row: TherapistKeys): DeliveryTherapist;
+  getChild(row: Pick<DeliveryRecord, "childId">): DeliveryChild;
 }
 
-/** A deleted child is anonymous from the request on, not only after the purge. */
 async function loadNames(
   context: ServiceContext,
+  orgId: string,
   rows: Pick<DeliveryRecord, "therapistId" | "childId">[],
 ): Promise<NameLookup> {
-  const childIds = [...new Set(rows.map((row) => row.childId))].filter((id) => id !== null);
-  const children = (await context.store.children.listChildren(childIds)).filter((child) => !child.deletedAt);
-  const getDisplayName = await loadDisplayNames(context, [
-    ...rows.map((row) => row.therapistId),
-    ...children.map((child) => child.ownerId),
+  const [namesByChildId, getDisplayName] = await Promise.all([
+    loadChildNames(
+      context,
+      orgId,
+      rows.flatMap((row) => row.childId ?? []),
+    ),
+    loadDisplayNames(
+      context,
+      rows.map((row) => row.therapistId),
+    ),
   ]);
-  const childrenById = new Map<string | null, DeliveryChild>(
-    children.map(({ id, firstName, ownerId }) => [
-      id,
-      { childId: id, childFirstName: firstName, ownerName: getDisplayName(ownerId) },
-    ]),
-  );
-  return { getDisplayName, getChild: (childId) => childrenById.get(childId) ?? DELETED_CHILD };
+  return {
+    getTherapist: ({ therapistId, therapistKey }) => ({
+      therapistId,
+      therapistName: getDisplayName(therapistId),
+      formerTherapistKey: therapistId ? undefined : (therapistKey ?? undefined),
+    }),
+    getChild({ childId }) {
+      const names = childId && namesByChildId.get(childId);
+      return names ? { childId, childFirstName: names.firstName, ownerName: names.ownerName } : DELETED_CHILD;
+    },
+  };
 }
 
-/** Reads every delivery that could share time with `records`, also beyond their page and month. */
-async function loadOverlappingIds(
+async function* generateRecordBatches(
   { store }: ServiceContext,
+  range: DeliveryRange,
+): AsyncGenerator<DeliveryRecord[]> {
+  let records: DeliveryRecord[] = [];
+  do {
+    records = await store.deliveries.listDeliveries(range, { after: records.at(-1), limit: BATCH_SIZE });
+    yield records;
+  } while (records.length === BATCH_SIZE);
+}
+
+/** A session that has not started is not delivered yet. */
+function excludeFuture({ clock }: ServiceContext, range: DeliveryRange): DeliveryRange {
+  const threshold = getFutureThreshold(clock.now());
+  return range.to > threshold ? { ...range, to: threshold } : range;
+}
+
+/** Compares `records` with every delivery that could share time with them, also beyond their page and month. */
+async function loadOverlappingIds(
+  context: ServiceContext,
   range: DeliveryRange,
   records: DeliveryRecord[],
 ): Promise<Set<string>> {
+  const overlappingIds = new Set<string>();
   const [firstRecord] = records;
-  if (!firstRecord) return new Set();
+  if (!firstRecord) return overlappingIds;
+  const recordIds = new Set(records.map(({ id }) => id));
   const from = new Date(firstRecord.startedAt.getTime() - LIMITS.durationMinutes * MINUTE_MS);
   const to = new Date(Math.max(...records.map(computeDeliveryEndMs)));
-  return findOverlappingIds(await store.deliveries.listDeliveries({ ...range, from, to }));
+  for await (const batch of generateRecordBatches(context, excludeFuture(context, { ...range, from, to }))) {
+    const otherRecords = batch.filter(({ id }) => !recordIds.has(id));
+    for (const id of findOverlappingIds([...records, ...otherRecords])) {
+      if (recordIds.has(id)) overlappingIds.add(id);
+    }
+  }
+  return overlappingIds;
 }
 
 function serializeDelivery(record: DeliveryRecord, names: NameLookup, overlappingIds: Set<string>): Delivery {
   return {
     id: record.id,
-    therapistId: record.therapistId,
-    therapistName: names.getDisplayName(record.therapistId),
-    ...names.getChild(record.childId),
+    ...names.getTherapist(record),
+    ...names.getChild(record),
     startedAt: record.startedAt.toISOString(),
     durationMin: record.durationMin,
     locationType: record.locationType,
@@ -85,32 +124,21 @@ function serializeDelivery(record: DeliveryRecord, names: NameLookup, overlappin
   };
 }
 
-const ZERO_TOTAL: DeliveryTotal = { sessions: 0, minutes: 0 };
-
-function addTotals(a: DeliveryTotal, b: DeliveryTotal): DeliveryTotal {
-  return { sessions: a.sessions + b.sessions, minutes: a.minutes + b.minutes };
-}
-
-function groupTotals(
-  sums: DeliverySum[],
-  getGroupId: (sum: DeliverySum) => string | null,
-): [string | null, DeliveryTotal][] {
-  const totalsById = new Map<string | null, DeliveryTotal>();
-  for (const sum of sums) {
-    const id = getGroupId(sum);
-    totalsById.set(id, addTotals(totalsById.get(id) ?? ZERO_TOTAL, sum));
-  }
-  return [...totalsById];
-}
-
-function buildTotals(sums: DeliverySum[], { getDisplayName, getChild }: NameLookup): DeliveryTotals {
+function addTotals(totals: DeliveryTotal[]): DeliveryTotal {
   return {
-    ...sums.reduce(addTotals, ZERO_TOTAL),
-    byTherapist: groupTotals(sums, (sum) => sum.therapistId)
-      .map(([therapistId, total]) => ({ therapistId, therapistName: getDisplayName(therapistId), ...total }))
+    sessions: sumBy(totals, (total) => total.sessions),
+    minutes: sumBy(totals, (total) => total.minutes),
+  };
+}
+
+function buildTotals(sums: DeliverySum[], { getTherapist, getChild }: NameLookup): DeliveryTotals {
+  return {
+    ...addTotals(sums),
+    byTherapist: Object.values(groupBy(sums, (sum) => String(sum.therapistKey)))
+      .map((group) => ({ ...getTherapist(group[0]!), ...addTotals(group) }))
       .sort((a, b) => a.therapistName.localeCompare(b.therapistName)),
-    byChild: groupTotals(sums, (sum) => getChild(sum.childId).childId)
-      .map(([childId, total]) => ({ ...getChild(childId), ...total }))
+    byChild: Object.values(groupBy(sums, (sum) => String(getChild(sum).childId)))
+      .map((group) => ({ ...getChild(group[0]!), ...addTotals(group) }))
       .sort((a, b) => a.childFirstName.localeCompare(b.childFirstName)),
   };
 }
@@ -120,37 +148,38 @@ export function resolveMonth({ clock }: ServiceContext, org: OrgRecord, { month 
 }
 
 function buildRange(context: ServiceContext, org: OrgRecord, filter: DeliveryFilter): DeliveryRange {
-  return {
+  return excludeFuture(context, {
     orgId: org.id,
     therapistId: filter.therapistId ?? null,
     ...computeMonthRange(resolveMonth(context, org, filter), org.timeZone),
-  };
+  });
 }
 
 export async function listDeliveries(
   context: ServiceContext,
   caller: Caller,
   orgId: string,
-  { limit, cursor, ...filter }: DeliveryQuery,
+  { limit, cursor, totals, ...filter }: DeliveryQuery,
 ): Promise<DeliveryPage> {
   const { deliveries } = context.store;
   const range = buildRange(context, await authorizeOrgAdmin(context, caller, orgId), filter);
   const after = parseCursor(cursorSchema, cursor);
+  const hasTotals = !after || totals !== "first-page";
   const [records, sums] = await Promise.all([
     deliveries.listDeliveries(range, { after, limit: limit + 1 }),
-    deliveries.sumDeliveries(range),
+    hasTotals ? deliveries.sumDeliveries(range) : [],
   ]);
   const { items, nextCursor } = buildPage(records, limit, ({ startedAt, id }) => [
     startedAt.toISOString(),
     id,
   ]);
   const [names, overlappingIds] = await Promise.all([
-    loadNames(context, [...items, ...sums]),
+    loadNames(context, orgId, [...items, ...sums]),
     loadOverlappingIds(context, range, items),
   ]);
   return {
     sessions: items.map((record) => serializeDelivery(record, names, overlappingIds)),
-    totals: buildTotals(sums, names),
+    totals: hasTotals ? buildTotals(sums, names) : undefined,
     nextCursor,
   };
 }
@@ -162,14 +191,9 @@ export async function* generateDeliveryBatches(
   filter: DeliveryFilter,
 ): AsyncGenerator<Delivery[]> {
   const range = buildRange(context, org, filter);
-  let records: DeliveryRecord[] = [];
-  do {
-    records = await context.store.deliveries.listDeliveries(range, {
-      after: records.at(-1),
-      limit: EXPORT_BATCH_SIZE,
-    });
-    const names = await loadNames(context, records);
+  for await (const records of generateRecordBatches(context, range)) {
+    const names = await loadNames(context, org.id, records);
     const overlappingIds = await loadOverlappingIds(context, range, records);
     yield records.map((record) => serializeDelivery(record, names, overlappingIds));
-  } while (records.length === EXPORT_BATCH_SIZE);
+  }
 }

@@ -1,4 +1,5 @@
 import {
+  computeAssignedGrant,
   hasPermission,
   isSameAreaScope,
   membershipSchema,
@@ -6,7 +7,9 @@ import {
   type MemberChanges,
   type MemberList,
 } from "@inchstones/core";
+import { union, uniq } from "es-toolkit";
 import type { MembershipRecord } from "../models/tables/memberships";
+import type { AssignmentRecord } from "../models/tables/orgs";
 import { recordAccessChange } from "./accessChanges";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
 import { validateAreaScope } from "./careAreaService";
@@ -14,6 +17,8 @@ import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { extractCheckedChanges } from "./editConflicts";
 import { endMembership } from "./membershipRemoval";
+import { acceptRepeatedWrite } from "./repeatedWrites";
+import { settleCircle, settleLockedCircle } from "./revocationService";
 import { ServiceError } from "./serviceError";
 
 export interface MembershipKey {
@@ -21,7 +26,7 @@ export interface MembershipKey {
   membershipId: string;
 }
 
-/** Throws 403 unless the membership, active or removed, belongs to `childId`. */
+/** Throws 403 unless the membership, of any status, belongs to `childId`. */
 export async function loadMembership(
   { store }: ServiceContext,
   { childId, membershipId }: MembershipKey,
@@ -41,15 +46,14 @@ async function loadActiveMembership(context: ServiceContext, key: MembershipKey)
 /** Loads the names and organisations of `memberships`, and returns a function that serializes any of them. */
 async function loadMemberSerializer(
   context: ServiceContext,
-  childId: string,
   memberships: MembershipRecord[],
+  assignments: AssignmentRecord[],
 ): Promise<(membership: MembershipRecord) => Member> {
   const userIds = memberships.map((membership) => membership.userId);
-  const [getDisplayName, assignments] = await Promise.all([
+  const [getDisplayName, orgs] = await Promise.all([
     loadDisplayNames(context, userIds),
-    context.store.assignments.listChildAssignments(childId),
+    context.store.orgs.listOrgs(uniq(assignments.map((assignment) => assignment.orgId))),
   ]);
-  const orgs = await context.store.orgs.listOrgs(assignments.map((assignment) => assignment.orgId));
 
   return (membership) => ({
     ...membershipSchema.parse(membership),
@@ -63,23 +67,67 @@ async function loadMemberSerializer(
   });
 }
 
+/** The former members among `memberships` whom a linked organisation could assign if the owner allowed it. */
+async function listBlockedMemberships(
+  { store }: ServiceContext,
+  childId: string,
+  memberships: MembershipRecord[],
+): Promise<(MembershipRecord & { missingAreas?: string[] })[]> {
+  const formerMemberships = memberships.filter(({ status }) => status === "removed");
+  if (formerMemberships.length === 0) return [];
+  const links = await store.orgLinks.listChildLinks(childId);
+  const rosterMembers = await store.orgMembers.listMembersAmong(
+    links.map(({ orgId }) => orgId),
+    formerMemberships.map(({ userId }) => userId),
+  );
+
+  return formerMemberships.flatMap((membership) => {
+    const ownLinks = links.filter((link) =>
+      rosterMembers.some(
+        ({ orgId, userId, status }) =>
+          orgId === link.orgId && userId === membership.userId && status === "active",
+      ),
+    );
+    const missingAreas = ownLinks
+      .filter(({ areaScope }) => !computeAssignedGrant(membership, { before: [], after: [areaScope] }))
+      .flatMap(({ areaScope }) => areaScope);
+    if (missingAreas.length > 0) return { ...membership, missingAreas: uniq(missingAreas) };
+    const isAssignable = membership.role === "therapist" || ownLinks.length > 0;
+    return membership.removedByOwner && isAssignable ? membership : [];
+  });
+}
+
+/** Settles the circle first if needed, so that nobody is listed whose access has ended. */
+async function listSettledAssignments(context: ServiceContext, childId: string): Promise<AssignmentRecord[]> {
+  const assignments = await context.store.assignments.listChildAssignments(childId);
+  if (!assignments.some(({ revokedAt }) => revokedAt)) return assignments;
+  await settleCircle(context, childId);
+  return context.store.assignments.listChildAssignments(childId);
+}
+
 export async function listMembers(
   context: ServiceContext,
   caller: Caller,
   childId: string,
 ): Promise<MemberList> {
   const canManageCircle = hasPermission(authorize(context, caller, childId, "read"), "manageCircle");
+  const assignments = await listSettledAssignments(context, childId);
   const memberships = await context.store.memberships.listMemberships(childId);
-  const serializeMember = await loadMemberSerializer(context, childId, memberships);
-  const activeMemberships = memberships
+  const serializeMember = await loadMemberSerializer(context, memberships, assignments);
+  const members = memberships
     .filter(({ status }) => status === "active")
-    .sort((a, b) => Number(b.role === "owner") - Number(a.role === "owner"));
-  const removedTherapists = memberships.filter(
-    ({ role, removedByOwner }) => role === "therapist" && removedByOwner,
-  );
+    .sort((a, b) => Number(b.role === "owner") - Number(a.role === "owner"))
+    .map(serializeMember);
+  if (!canManageCircle) return { members, removedTherapists: [] };
+
+  const blockedMemberships = await listBlockedMemberships(context, childId, memberships);
   return {
-    members: activeMemberships.map(serializeMember),
-    removedTherapists: canManageCircle ? removedTherapists.map(serializeMember) : [],
+    members,
+    removedTherapists: blockedMemberships.map((blocked) => ({
+      ...serializeMember(blocked),
+      missingAreas: blocked.missingAreas,
+    })),
+    leavingMembers: memberships.filter(({ status }) => status === "suspended").map(serializeMember),
   };
 }
 
@@ -100,6 +148,7 @@ export async function updateMember(
     childId,
     "manageCircle",
     async (transaction) => {
+      await settleLockedCircle(transaction, childId);
       const current = await loadActiveMembership(transaction, key);
       if (current.role === "owner")
         throw new ServiceError("conflict", "The owner always has full access to all areas.");
@@ -109,14 +158,14 @@ export async function updateMember(
       );
       await validateAreaScope(transaction, areaScope);
 
-      const updated: MembershipRecord = {
-        ...current,
+      const grant = {
         access,
         areaScope,
         ownerAccess: changes.access ?? current.ownerAccess,
         ownerAreaScope: changes.areaScope ?? current.ownerAreaScope,
       };
-      await transaction.store.memberships.saveMembership(updated);
+      await transaction.store.memberships.updateMembership(current.id, grant);
+      const updated = { ...current, ...grant };
       if (!hasSameAccess(current, updated)) {
         await recordAccessChange(transaction, {
           type: "member-changed",
@@ -129,12 +178,12 @@ export async function updateMember(
       return updated;
     },
   );
-  const serializeMember = await loadMemberSerializer(context, childId, [membership]);
+  const assignments = await context.store.assignments.listChildAssignments(childId);
+  const serializeMember = await loadMemberSerializer(context, [membership], assignments);
   return serializeMember(membership);
 }
 
-/** The owner removes another member, or a member removes their own membership to leave. */
-export async function removeMember(
+async function endCircleMembership(
   context: ServiceContext,
   caller: Caller,
   key: MembershipKey,
@@ -142,7 +191,8 @@ export async function removeMember(
   const isLeaving = authorize(context, caller, key.childId, "read").id === key.membershipId;
   const permission = isLeaving ? "read" : "manageCircle";
   await runWithCircleLock(context, caller, key.childId, permission, async (transaction) => {
-    const membership = await loadActiveMembership(transaction, key);
+    const membership = await loadMembership(transaction, key);
+    if (membership.removedByOwner) return;
     if (membership.role === "owner") {
       throw new ServiceError(
         "conflict",
@@ -153,20 +203,42 @@ export async function removeMember(
   });
 }
 
+/** The owner removes another member, or a member removes their own membership to leave. */
+export function removeMember(context: ServiceContext, caller: Caller, key: MembershipKey): Promise<void> {
+  return acceptRepeatedWrite({
+    write: () => endCircleMembership(context, caller, key),
+    async isAlreadyDone() {
+      const own = await context.store.memberships.findMembership(key.childId, caller.userId);
+      return own?.id === key.membershipId && own.status === "removed" && !own.removedByOwner;
+    },
+  });
+}
+
+/** Lifts the owner's removal of a former member, and adds `addedAreas` to the areas that the owner chose for them. */
 export function allowReassignment(
   context: ServiceContext,
   caller: Caller,
   key: MembershipKey,
+  addedAreas: string[] = [],
 ): Promise<void> {
   return runWithCircleLock(context, caller, key.childId, "manageCircle", async (transaction) => {
     const membership = await loadMembership(transaction, key);
-    if (!membership.removedByOwner) return;
-    await transaction.store.memberships.saveMembership({ ...membership, removedByOwner: false });
+    await validateAreaScope(transaction, addedAreas);
+    const chosenAreas = membership.ownerAreaScope ?? [];
+    const isWidened = chosenAreas.length > 0 && addedAreas.some((areaKey) => !chosenAreas.includes(areaKey));
+    if (membership.status !== "removed" || !(membership.removedByOwner || isWidened)) return;
+
+    const ownerAreaScope = isWidened ? union(chosenAreas, addedAreas) : membership.ownerAreaScope;
+    await transaction.store.memberships.updateMembership(membership.id, {
+      removedByOwner: false,
+      ownerAreaScope,
+    });
     await recordAccessChange(transaction, {
       type: "reassignment-allowed",
       childId: key.childId,
       actorId: caller.userId,
       subjectId: membership.userId,
+      details: isWidened ? { areaScope: addedAreas } : null,
     });
   });
 }

@@ -1,15 +1,26 @@
-import type { Changes, NewOrgLink, OrgLink, OrgReference } from "@inchstones/core";
+import {
+  isSameAreaScope,
+  type Changes,
+  type LinkPreview,
+  type NewOrgLink,
+  type OrgLink,
+  type ScopeChange,
+} from "@inchstones/core";
+import type { LinkKey } from "../models/orgLinkModel";
+import type { ChildRecord } from "../models/tables/children";
 import type { OrgChildLinkRecord, OrgRecord } from "../models/tables/orgs";
 import { computeKeyedHash } from "../security/secrets";
-import { applyLink, endLink } from "./assignedAccess";
+import { applyLink, endLink, listScopeChanges } from "./assignedAccess";
 import { limitFailedAttempts } from "./attemptLimits";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
 import { validateAreaScope } from "./careAreaService";
 import { runInTransaction, type ServiceContext } from "./context";
+import { loadDisplayNames } from "./displayNames";
 import { extractCheckedChanges } from "./editConflicts";
-import { createFieldError, type ServiceError } from "./serviceError";
-
-type LinkKey = Pick<OrgChildLinkRecord, "orgId" | "childId">;
+import { requireBelowLimit } from "./growthLimits";
+import { saveNameSnapshots } from "./orgChildNames";
+import { settleLockedCircle } from "./revocationService";
+import { createFieldError, ServiceError } from "./serviceError";
 
 interface CodeAttempt {
   childId: string;
@@ -37,20 +48,31 @@ function runWithLinkLocks<Result>(
   context: ServiceContext,
   caller: Caller,
   { orgId, childId }: LinkKey,
-  work: (transaction: ServiceContext, org: OrgRecord) => Promise<Result>,
+  work: (transaction: ServiceContext, org: OrgRecord, child: ChildRecord) => Promise<Result>,
 ): Promise<Result> {
   authorize(context, caller, childId, "manageCircle");
   return runInTransaction(context, async (transaction) => {
     const org = await transaction.store.orgs.lockOrg(orgId);
     if (!org) throw createForbiddenError();
-    return runWithCircleLock(transaction, caller, childId, "manageCircle", () => work(transaction, org));
+    return runWithCircleLock(
+      transaction,
+      caller,
+      childId,
+      "manageCircle",
+      async (_transaction, { child }) => {
+        await settleLockedCircle(transaction, childId);
+        return work(transaction, org, child);
+      },
+    );
   });
 }
 
-async function loadLink({ store }: ServiceContext, { orgId, childId }: LinkKey): Promise<OrgChildLinkRecord> {
+async function findActiveLink(
+  { store }: ServiceContext,
+  { orgId, childId }: LinkKey,
+): Promise<OrgChildLinkRecord | undefined> {
   const link = await store.orgLinks.findLink(orgId, childId);
-  if (!link) throw createForbiddenError();
-  return link;
+  return link?.status === "active" ? link : undefined;
 }
 
 export async function listOrgLinks(
@@ -64,48 +86,89 @@ export async function listOrgLinks(
   return links
     .flatMap((link) => {
       const org = orgs.find(({ id }) => id === link.orgId);
-      return org ? serializeLink(link, org) : [];
+      return org && !org.closedAt ? serializeLink(link, org) : [];
     })
     .sort((a, b) => a.orgName.localeCompare(b.orgName));
 }
 
-export function previewOrgLink(
+function loadOrgByCode(
   context: ServiceContext,
   caller: Caller,
   { childId, linkCode, ipAddress }: CodeAttempt,
-): Promise<OrgReference> {
+): Promise<OrgRecord> {
   authorize(context, caller, childId, "manageCircle");
   return limitFailedAttempts(context, { kind: "sharedCode", account: caller.userId, ipAddress }, async () => {
     const linkCodeHash = computeKeyedHash(context.indexKey, "link-code", linkCode);
     const org = await context.store.orgs.findOrgByLinkCodeHash(linkCodeHash);
     if (!org || org.closedAt) throw createUnknownCodeError();
-    return { id: org.id, name: org.name };
+    return org;
   });
 }
 
-/** Linking an organisation again replaces the link's areas, so a retry is safe. */
+export async function previewOrgLink(
+  context: ServiceContext,
+  caller: Caller,
+  attempt: CodeAttempt,
+): Promise<LinkPreview> {
+  const org = await loadOrgByCode(context, caller, attempt);
+  const link = await findActiveLink(context, { orgId: org.id, childId: attempt.childId });
+  return { org: { id: org.id, name: org.name }, link: link && serializeLink(link, org) };
+}
+
+/** Linking again with the same areas changes nothing, so a retry is safe. Other areas are refused. */
 export async function linkOrg(
   context: ServiceContext,
   caller: Caller,
   request: CodeAttempt & NewOrgLink,
 ): Promise<OrgLink> {
   const { childId, linkCode, areaScope } = request;
-  const { id: orgId } = await previewOrgLink(context, caller, request);
+  const { id: orgId } = await loadOrgByCode(context, caller, request);
   await validateAreaScope(context, areaScope);
+  const key = { orgId, childId };
 
-  return runWithLinkLocks(context, caller, { orgId, childId }, async (transaction, org) => {
+  return runWithLinkLocks(context, caller, key, async (transaction, org) => {
+    const { orgLinks } = transaction.store;
     if (org.closedAt || org.linkCode !== linkCode) throw createUnknownCodeError();
+    const existingLink = await findActiveLink(transaction, key);
+    if (existingLink) {
+      if (isSameAreaScope(existingLink.areaScope, areaScope)) return serializeLink(existingLink, org);
+      throw new ServiceError(
+        "conflict",
+        "Already linked, with other areas. To change them, choose Change areas in the Circle.",
+      );
+    }
+    requireBelowLimit("linksPerChild", (await orgLinks.listChildLinks(childId)).length);
+    requireBelowLimit("childrenPerOrg", await orgLinks.countOrgLinks(orgId));
+
     const link: OrgChildLinkRecord = {
-      orgId,
-      childId,
+      ...key,
       areaScope,
       status: "active",
       linkedBy: caller.userId,
       createdAt: context.clock.now(),
     };
     await applyLink(transaction, link, caller.userId);
+    await orgLinks.replaceNameSnapshots(key, []);
     return serializeLink(link, org);
   });
+}
+
+/** A null `areaScope` previews the unlink. */
+export async function previewLinkChange(
+  context: ServiceContext,
+  caller: Caller,
+  key: LinkKey,
+  areaScope: string[] | null,
+): Promise<ScopeChange[]> {
+  authorize(context, caller, key.childId, "manageCircle");
+  const changes = await listScopeChanges(context, key, areaScope);
+  const getDisplayName = await loadDisplayNames(
+    context,
+    changes.map(({ userId }) => userId),
+  );
+  return changes
+    .map((change) => ({ ...change, displayName: getDisplayName(change.userId) }))
+    .sort((a, b) => a.displayName.localeCompare(b.displayName));
 }
 
 export function changeLinkAreas(
@@ -115,8 +178,10 @@ export function changeLinkAreas(
   changes: Changes<Pick<OrgLink, "areaScope">>,
 ): Promise<OrgLink> {
   return runWithLinkLocks(context, caller, key, async (transaction, org) => {
-    const stored = await loadLink(transaction, key);
+    const stored = await findActiveLink(transaction, key);
+    if (!stored) throw createForbiddenError();
     const link = { ...stored, ...extractCheckedChanges(stored, changes) };
+    if (isSameAreaScope(link.areaScope, stored.areaScope)) return serializeLink(stored, org);
     await validateAreaScope(transaction, link.areaScope);
     await applyLink(transaction, link, caller.userId);
     return serializeLink(link, org);
@@ -124,7 +189,11 @@ export function changeLinkAreas(
 }
 
 export function unlinkOrg(context: ServiceContext, caller: Caller, key: LinkKey): Promise<void> {
-  return runWithLinkLocks(context, caller, key, async (transaction) =>
-    endLink(transaction, await loadLink(transaction, key), caller.userId),
-  );
+  return runWithLinkLocks(context, caller, key, async (transaction, _org, child) => {
+    const link = await transaction.store.orgLinks.findLink(key.orgId, key.childId);
+    if (!link) throw createForbiddenError();
+    if (link.status === "revoked") return;
+    await endLink(transaction, link, caller.userId);
+    await saveNameSnapshots(transaction, key, child);
+  });
 }

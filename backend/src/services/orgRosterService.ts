@@ -1,18 +1,21 @@
-import { LAST_ADMIN_MESSAGE, type Changes, type OrgMember, type RosterRole } from "@inchstones/core";
-import type { OrgMemberRecord, OrgRecord } from "../models/tables/orgs";
-import { endAssignments, lockChildren } from "./assignedAccess";
+import {
+  LAST_ADMIN_MESSAGE,
+  type Changes,
+  type MemberStatus,
+  type OrgMember,
+  type Roster,
+  type RosterRole,
+} from "@inchstones/core";
+import type { OrgMemberRecord } from "../models/tables/orgs";
 import { createForbiddenError, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
 import { authorizeOrgAdmin, runWithOrgLock } from "./orgAuthorization";
-import { closeLockedOrg } from "./orgService";
+import { acceptRepeatedWrite } from "./repeatedWrites";
+import { revokeAssignments, settleFirstCircles } from "./revocationService";
 import { ServiceError } from "./serviceError";
 
 type MemberKey = Pick<OrgMemberRecord, "orgId" | "userId">;
-
-async function listActiveMembers({ store }: ServiceContext, orgId: string): Promise<OrgMemberRecord[]> {
-  return (await store.orgMembers.listOrgMembers(orgId)).filter((member) => member.status === "active");
-}
 
 async function loadActiveMember(
   { store }: ServiceContext,
@@ -23,52 +26,47 @@ async function loadActiveMember(
   return member;
 }
 
-async function isLastAdmin(transaction: ServiceContext, { orgId, userId }: MemberKey): Promise<boolean> {
-  const admins = (await listActiveMembers(transaction, orgId)).filter((member) => member.role === "admin");
-  return admins.every((admin) => admin.userId === userId);
+export async function isLastAdmin({ store }: ServiceContext, { orgId, userId }: MemberKey): Promise<boolean> {
+  return (await store.orgMembers.listOrgMembers(orgId))
+    .filter(({ status, role }) => status === "active" && role === "admin")
+    .every((admin) => admin.userId === userId);
 }
 
 async function requireAnotherAdmin(transaction: ServiceContext, member: MemberKey): Promise<void> {
   if (await isLastAdmin(transaction, member)) throw new ServiceError("conflict", LAST_ADMIN_MESSAGE);
 }
 
-/** Requires the organisation's row lock. */
-async function endRosterMembership(
-  transaction: ServiceContext,
-  member: OrgMemberRecord,
-  actorId: string,
-): Promise<void> {
-  const { store } = transaction;
-  const { orgId, userId } = member;
-  const childIds = (await store.assignments.listOrgAssignments(orgId))
-    .filter((assignment) => assignment.therapistId === userId)
-    .map((assignment) => assignment.childId);
-  await lockChildren(transaction, childIds);
-  for (const childId of childIds)
-    await endAssignments(transaction, { orgId, childId, therapistId: userId }, actorId);
-
-  await store.orgMembers.saveOrgMember({ ...member, status: "removed" });
-  // A pending invite from or to this person would let them rejoin.
-  await store.invites.revokePendingInvites({ orgId, invitedBy: userId });
-  const user = await store.users.findUser(userId);
-  if (user) await store.invites.revokePendingInvites({ orgId, emailHash: user.emailHash });
-}
-
 export async function listOrgMembers(
   context: ServiceContext,
   caller: Caller,
   orgId: string,
-): Promise<OrgMember[]> {
+): Promise<Roster> {
   await authorizeOrgAdmin(context, caller, orgId);
-  const members = await listActiveMembers(context, orgId);
-  const users = await context.store.users.listUsers(members.map((member) => member.userId));
+  const { store } = context;
+  const members = (await store.orgMembers.listOrgMembers(orgId)).filter(({ status }) => status !== "removed");
+  const users = await store.users.listUsers(members.map((member) => member.userId));
   const usersById = new Map(users.map((user) => [user.id, user]));
-  return members
-    .flatMap(({ userId, role }) => {
-      const user = usersById.get(userId);
-      return user ? { userId, role, displayName: user.displayName, email: user.email } : [];
-    })
-    .sort((a, b) => a.displayName.localeCompare(b.displayName) || a.email.localeCompare(b.email));
+
+  function serializeMembers(status: MemberStatus): OrgMember[] {
+    return members
+      .filter((member) => member.status === status)
+      .flatMap(({ userId, role }) => {
+        const user = usersById.get(userId);
+        return user ? { userId, role, displayName: user.displayName, email: user.email } : [];
+      })
+      .sort((a, b) => a.displayName.localeCompare(b.displayName) || a.email.localeCompare(b.email));
+  }
+
+  return { members: serializeMembers("active"), leavingMembers: serializeMembers("suspended") };
+}
+
+/** The caller's own row of any status, if `key` names it. */
+async function findOwnMember(
+  { store }: ServiceContext,
+  caller: Caller,
+  { orgId, userId }: MemberKey,
+): Promise<OrgMemberRecord | undefined> {
+  return userId === caller.userId ? store.orgMembers.findOrgMember(orgId, userId) : undefined;
 }
 
 export function changeRosterRole(
@@ -77,62 +75,66 @@ export function changeRosterRole(
   key: MemberKey,
   changes: Changes<{ role: RosterRole }>,
 ): Promise<void> {
-  return runWithOrgLock(context, caller, key.orgId, async (transaction) => {
-    const member = await loadActiveMember(transaction, key);
-    const { role = member.role } = extractCheckedChanges(member, changes);
-    if (role !== "admin") {
-      await requireAnotherAdmin(transaction, member);
-      await transaction.store.invites.revokePendingInvites({ orgId: key.orgId, invitedBy: key.userId });
-    }
-    await transaction.store.orgMembers.saveOrgMember({ ...member, role });
+  return acceptRepeatedWrite({
+    write: () =>
+      runWithOrgLock(context, caller, key.orgId, async (transaction) => {
+        const member = await loadActiveMember(transaction, key);
+        const { role = member.role } = extractCheckedChanges(member, changes);
+        if (role !== "admin") {
+          await requireAnotherAdmin(transaction, member);
+          await transaction.store.invites.revokePendingInvites({ orgId: key.orgId, invitedBy: key.userId });
+        }
+        await transaction.store.orgMembers.saveOrgMember({ ...member, role });
+      }),
+    async isAlreadyDone() {
+      const member = await findOwnMember(context, caller, key);
+      return member?.status === "active" && member.role === changes.role;
+    },
+  });
+}
+
+/** Requires the organisation's row lock. Resolves to the children whose circles need settling. */
+async function endRosterMembership(
+  transaction: ServiceContext,
+  { orgId, userId }: MemberKey,
+  actorId: string,
+): Promise<string[]> {
+  const { store } = transaction;
+  const member = await store.orgMembers.findOrgMember(orgId, userId);
+  if (!member) throw createForbiddenError();
+  if (member.status === "removed") return [];
+  await requireAnotherAdmin(transaction, member);
+
+  await store.orgMembers.saveOrgMember({ ...member, status: "removed" });
+  // A pending invite from or to this person would let them rejoin.
+  await store.invites.revokePendingInvites({ orgId, invitedBy: userId });
+  const user = await store.users.findUser(userId);
+  if (user) await store.invites.revokePendingInvites({ orgId, emailHash: user.emailHash });
+  return revokeAssignments(transaction, { orgId, therapistId: userId }, actorId);
+}
+
+async function leaveRoster(context: ServiceContext, key: MemberKey): Promise<string[]> {
+  await loadActiveMember(context, key);
+  return runInTransaction(context, async (transaction) => {
+    await transaction.store.orgs.lockOrg(key.orgId);
+    return endRosterMembership(transaction, key, key.userId);
   });
 }
 
 /** An admin removes any member, and any member removes themselves. */
-export async function removeOrgMember(
-  context: ServiceContext,
-  caller: Caller,
-  key: MemberKey,
-): Promise<void> {
-  async function removeMember(transaction: ServiceContext): Promise<void> {
-    const member = await loadActiveMember(transaction, key);
-    await requireAnotherAdmin(transaction, member);
-    await endRosterMembership(transaction, member, caller.userId);
-  }
-
-  if (key.userId !== caller.userId) return runWithOrgLock(context, caller, key.orgId, removeMember);
-
-  await loadActiveMember(context, key);
-  await runInTransaction(context, async (transaction) => {
-    await transaction.store.orgs.lockOrg(key.orgId);
-    await removeMember(transaction);
+export function removeOrgMember(context: ServiceContext, caller: Caller, key: MemberKey): Promise<void> {
+  return acceptRepeatedWrite({
+    async write() {
+      const childIds =
+        key.userId === caller.userId
+          ? await leaveRoster(context, key)
+          : await runWithOrgLock(context, caller, key.orgId, (transaction) =>
+              endRosterMembership(transaction, key, caller.userId),
+            );
+      await settleFirstCircles(context, childIds);
+    },
+    isAlreadyDone: async () => (await findOwnMember(context, caller, key))?.status === "removed",
   });
 }
 
-/**
- * Removes the user from every roster, and closes each organisation that they were the last admin of.
- * Call it with the user's row lock held, and before locking any child. It locks the children of all the user's
- * circles and of the closing organisations in one pass, because separate passes would not be in id order.
- */
-export async function removeUserFromOrgs(transaction: ServiceContext, userId: string): Promise<void> {
-  const { store } = transaction;
-  const orgIds = (await store.orgMembers.listUserOrgMemberships(userId)).map((member) => member.orgId);
-  const closingOrgs: OrgRecord[] = [];
-  const endingMemberships: OrgMemberRecord[] = [];
-  for (const orgId of orgIds.sort()) {
-    const org = await store.orgs.lockOrg(orgId);
-    const member = await store.orgMembers.findOrgMember(orgId, userId);
-    if (!org || member?.status !== "active") continue;
-    if (await isLastAdmin(transaction, member)) closingOrgs.push(org);
-    else endingMemberships.push(member);
-  }
-
-  const childIds = await store.purge.listMemberChildIds(userId);
-  for (const org of closingOrgs) {
-    for (const link of await store.orgLinks.listOrgLinks(org.id)) childIds.push(link.childId);
-  }
-  await lockChildren(transaction, childIds);
-
-  for (const org of closingOrgs) await closeLockedOrg(transaction, org, userId);
-  for (const member of endingMemberships) await endRosterMembership(transaction, member, userId);
-}
+export { suspendUserMemberships as removeUserFromOrgs } from "./membershipSuspension";

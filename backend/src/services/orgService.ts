@@ -3,11 +3,13 @@ import type { Changes, NewOrg, Org, RosterRole } from "@inchstones/core";
 import type { OrgRecord } from "../models/tables/orgs";
 import { computeKeyedHash, generateCode } from "../security/secrets";
 import { lockCallerUser } from "./accountService";
-import { endLink, lockChildren } from "./assignedAccess";
 import { requireConfirmedEmail, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
+import { requireRoomOnRoster } from "./membershipLimits";
 import { runWithOrgLock } from "./orgAuthorization";
+import { acceptRepeatedWrite } from "./repeatedWrites";
+import { revokeAssignments, settleFirstCircles } from "./revocationService";
 
 function serializeOrg({ id, name, timeZone, createdBy, linkCode }: OrgRecord, role: RosterRole): Org {
   return { id, name, timeZone, createdBy, role, linkCode: role === "admin" ? linkCode : undefined };
@@ -53,6 +55,7 @@ export async function createOrg(
     // The lock keeps a concurrent account deletion from missing this organisation.
     await lockCallerUser(transaction, caller);
     if (!(await store.orgs.insertOrg(org))) return false;
+    await requireRoomOnRoster(transaction, org.id, userId);
     await store.orgMembers.saveOrgMember({
       orgId: org.id,
       userId,
@@ -69,7 +72,7 @@ export function updateOrg(
   context: ServiceContext,
   caller: Caller,
   orgId: string,
-  changes: Changes<Pick<OrgRecord, "name" | "timeZone" | "linkCode" | "linkCodeHash">>,
+  changes: Changes<NewOrg>,
 ): Promise<Org> {
   return runWithOrgLock(context, caller, orgId, async ({ store }, org) => {
     const updatedOrg = { ...org, ...extractCheckedChanges(org, changes) };
@@ -78,29 +81,42 @@ export function updateOrg(
   });
 }
 
-export function replaceLinkCode(context: ServiceContext, caller: Caller, orgId: string): Promise<Org> {
-  return updateOrg(context, caller, orgId, generateLinkCode(context));
+export function replaceLinkCode(
+  context: ServiceContext,
+  caller: Caller,
+  orgId: string,
+  replacedCode?: string,
+): Promise<Org> {
+  return runWithOrgLock(context, caller, orgId, async ({ store }, org) => {
+    if (replacedCode && replacedCode !== org.linkCode) return serializeOrg(org, "admin");
+    const updatedOrg = { ...org, ...generateLinkCode(context) };
+    await store.orgs.saveOrg(updatedOrg);
+    return serializeOrg(updatedOrg, "admin");
+  });
 }
 
-/** Ends the organisation's links, assignments, roster and invites. Requires its row lock. */
+/** Requires the organisation's row lock. Resolves to the children whose circles need settling. */
 export async function closeLockedOrg(
   transaction: ServiceContext,
   org: OrgRecord,
   actorId: string,
-): Promise<void> {
+): Promise<string[]> {
   const { store, clock } = transaction;
-  const linkedChildIds = (await store.orgLinks.listOrgLinks(org.id)).map((link) => link.childId);
-  await lockChildren(transaction, linkedChildIds);
-  // Read again under the children's locks, because a purge deletes links without the organisation's lock.
-  for (const link of await store.orgLinks.listOrgLinks(org.id)) await endLink(transaction, link, actorId);
-  for (const member of await store.orgMembers.listOrgMembers(org.id))
-    await store.orgMembers.saveOrgMember({ ...member, status: "removed" });
+  await revokeAssignments(transaction, { orgId: org.id }, actorId);
+  await store.orgMembers.removeAllOrgMembers(org.id);
   await store.invites.revokePendingInvites({ orgId: org.id });
-  await store.orgs.saveOrg({ ...org, closedAt: clock.now() });
+  await store.orgs.saveOrg({ ...org, closedAt: clock.now(), closedBy: actorId });
+  return (await store.orgLinks.listOrgLinks(org.id)).map((link) => link.childId);
 }
 
 export function closeOrg(context: ServiceContext, caller: Caller, orgId: string): Promise<void> {
-  return runWithOrgLock(context, caller, orgId, (transaction, org) =>
-    closeLockedOrg(transaction, org, caller.userId),
-  );
+  return acceptRepeatedWrite({
+    async write() {
+      const childIds = await runWithOrgLock(context, caller, orgId, (transaction, org) =>
+        closeLockedOrg(transaction, org, caller.userId),
+      );
+      await settleFirstCircles(context, childIds);
+    },
+    isAlreadyDone: async () => (await context.store.orgs.findOrg(orgId))?.closedBy === caller.userId,
+  });
 }

@@ -6,6 +6,7 @@ import { authorize, runWithCircleLock, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { enqueueMail } from "./mailService";
 import { loadMembership, type MembershipKey } from "./membershipService";
+import { acceptRepeatedWrite } from "./repeatedWrites";
 import { ServiceError } from "./serviceError";
 
 /** What the previous and the new owner both hold after a transfer. */
@@ -17,18 +18,15 @@ const UNRESTRICTED_DIRECT_GRANT = {
   ownerAreaScope: null,
 } satisfies Partial<MembershipRecord>;
 
-export async function transferOwnership(
-  context: ServiceContext,
-  caller: Caller,
-  key: MembershipKey,
-): Promise<void> {
+async function changeOwner(context: ServiceContext, caller: Caller, key: MembershipKey): Promise<void> {
   const { childId } = key;
   authorize(context, caller, childId, "manageCircle");
   const { userId } = await loadMembership(context, key);
 
   await runInTransaction(context, async (transaction) => {
-    // The user lock keeps a concurrent deletion of the new owner's account from missing this child.
-    const newOwner = await transaction.store.users.lockUser(userId);
+    // The user locks keep a concurrent deletion of either account from missing this child.
+    for (const id of [caller.userId, userId].sort()) await transaction.store.users.lockUser(id);
+    const newOwner = await transaction.store.users.findUser(userId);
     await runWithCircleLock(transaction, caller, childId, "manageCircle", async ({ store }, circle) => {
       const membership = await loadMembership(transaction, key);
       if (!canBecomeOwner(membership)) {
@@ -58,5 +56,20 @@ export async function transferOwnership(
       });
       await enqueueMail(transaction, buildNewOwnerMail(newOwner.email, caller.displayName));
     });
+  });
+}
+
+export function transferOwnership(
+  context: ServiceContext,
+  caller: Caller,
+  key: MembershipKey,
+): Promise<void> {
+  return acceptRepeatedWrite({
+    write: () => changeOwner(context, caller, key),
+    async isAlreadyDone() {
+      authorize(context, caller, key.childId, "read");
+      const lastTransfer = await context.store.accessEvents.findLastAccessEvent(key.childId, "owner-changed");
+      return lastTransfer?.actorId === caller.userId && (await loadMembership(context, key)).role === "owner";
+    },
   });
 }

@@ -18,7 +18,10 @@ const PERMISSIONS_BY_ACCESS: Record<Access, readonly Permission[]> = {
 };
 
 /** The access rule. The server enforces it and the app uses it to decide what to offer. */
-export function hasPermission(grant: AccessGrant | undefined, permission: Permission): boolean {
+export function hasPermission(
+  grant: Omit<AccessGrant, "areaScope"> | undefined,
+  permission: Permission,
+): boolean {
   if (grant?.status !== "active") return false;
   return grant.role === "owner" || PERMISSIONS_BY_ACCESS[grant.access].includes(permission);
 }

@@ -54,7 +54,7 @@ export interface LinkScopeChange {
 
 /**
  * The access that a therapist holds through organisations after `linkScopes` changed, or null for none.
- * `membership` is their current or former one. An active membership that the owner made is not subject to this.
+ * `membership` is their current or former one. A current membership that the owner made is not subject to this.
  */
 export function computeAssignedGrant(
   membership: AssignedMembership | undefined,
@@ -64,7 +64,7 @@ export function computeAssignedGrant(
   if (linkedScope === null) return null;
   const assignedAreas = intersectScopes(linkedScope, membership?.ownerAreaScope ?? []);
 
-  if (membership?.status !== "active") {
+  if (!membership || membership.status === "removed") {
     const access = membership?.ownerAccess === "viewer" ? "viewer" : "contributor";
     return assignedAreas && { access, areaScope: assignedAreas };
   }
@@ -76,7 +76,8 @@ export function computeAssignedGrant(
 
 export interface DeliveryInterval {
   id: string;
-  therapistId: string | null;
+  /** The therapist's id, or the random key that replaced it at their purge. Null if they were purged without one. */
+  therapistKey: string | null;
   startedAt: Date;
   durationMin: number;
   voided: boolean;
@@ -88,19 +89,19 @@ export function computeDeliveryEndMs({ startedAt, durationMin }: DeliveryInterva
 
 /**
  * The ids of the deliveries that share time with another by the same therapist. Voided deliveries are skipped,
- * as are those of purged therapists, who cannot be told apart.
+ * as are those without a `therapistKey`.
  */
 export function findOverlappingIds(deliveries: DeliveryInterval[]): Set<string> {
   const overlappingIds = new Set<string>();
   const lastEndingByTherapist = new Map<string, DeliveryInterval>();
 
   for (const delivery of [...deliveries].sort((a, b) => a.startedAt.getTime() - b.startedAt.getTime())) {
-    if (delivery.voided || delivery.therapistId === null) continue;
-    const lastEnding = lastEndingByTherapist.get(delivery.therapistId);
+    if (delivery.voided || delivery.therapistKey === null) continue;
+    const lastEnding = lastEndingByTherapist.get(delivery.therapistKey);
     if (lastEnding && delivery.startedAt.getTime() < computeDeliveryEndMs(lastEnding))
       overlappingIds.add(lastEnding.id).add(delivery.id);
     if (!lastEnding || computeDeliveryEndMs(delivery) > computeDeliveryEndMs(lastEnding))
-      lastEndingByTherapist.set(delivery.therapistId, delivery);
+      lastEndingByTherapist.set(delivery.therapistKey, delivery);
   }
   return overlappingIds;
 }

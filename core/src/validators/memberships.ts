@@ -50,13 +50,25 @@ const memberChangesSchema = createChangesSchema(
 );
 export type MemberChanges = z.output<typeof memberChangesSchema>;
 
+const blockedMemberSchema = memberSchema.extend({
+  missingAreas: z
+    .array(z.string())
+    .optional()
+    .describe("Set if the areas shared with their organisation include none that the owner chose for them."),
+});
+export type BlockedMember = z.infer<typeof blockedMemberSchema>;
+
 const memberListSchema = z.object({
   members: z.array(memberSchema).describe("Active members, the owner first."),
   removedTherapists: z
-    .array(memberSchema)
+    .array(blockedMemberSchema)
     .describe(
-      "Therapists whom no organisation can assign until the owner allows it. Empty for other callers.",
+      "Former members whom an organisation cannot assign until the owner allows it. Empty for other callers.",
     ),
+  leavingMembers: z
+    .array(memberSchema)
+    .optional()
+    .describe("Members who return if they cancel their account's deletion, unless removed. Owner only."),
 });
 export type MemberList = z.infer<typeof memberListSchema>;
 
@@ -82,7 +94,10 @@ export const membershipEndpoints = {
   allowReassignment: {
     method: "POST",
     path: "/children/:id/members/:membershipId/allow-reassignment",
-    summary: "Lets linked organisations assign a therapist whom the owner removed. Owner only.",
+    summary: "Lets linked organisations assign a former member again. Owner only.",
+    body: z.object({
+      addedAreas: areaScopeField.optional().describe("Added to the areas that the owner chose for them."),
+    }),
   },
   transferOwnership: {
     method: "POST",

@@ -5,7 +5,9 @@ import { locationTypeSchema } from "./sessions";
 const therapistSchema = z.object({
   therapistId: idField.nullable().describe("Null once the therapist's account is purged."),
   therapistName: z.string(),
+  formerTherapistKey: idField.optional().describe("A random key that tells purged therapists apart."),
 });
+export type DeliveryTherapist = z.infer<typeof therapistSchema>;
 
 const childSchema = z.object({
   childId: idField.nullable().describe("Null once the child is deleted."),
@@ -48,12 +50,18 @@ export const deliveryFilterSchema = z.object({
 });
 export type DeliveryFilter = z.output<typeof deliveryFilterSchema>;
 
-export const deliveryQuerySchema = deliveryFilterSchema.extend(pageQuerySchema.shape);
+export const deliveryQuerySchema = deliveryFilterSchema.extend({
+  ...pageQuerySchema.shape,
+  totals: z
+    .enum(["every-page", "first-page"], "Totals must be every-page or first-page.")
+    .optional()
+    .describe("Which pages carry the totals. Defaults to every page."),
+});
 export type DeliveryQuery = z.output<typeof deliveryQuerySchema>;
 
 export const deliveryPageSchema = z.object({
   sessions: z.array(deliverySchema),
-  totals: totalsSchema.describe("Covers every page, and leaves out voided sessions."),
+  totals: totalsSchema.optional().describe("Covers every page, and leaves out voided sessions."),
   nextCursor: nextCursorSchema,
 });
 export type DeliveryPage = z.infer<typeof deliveryPageSchema>;

@@ -35,12 +35,32 @@ const orgMemberSchema = z.object({
 });
 export type OrgMember = z.infer<typeof orgMemberSchema>;
 
+const rosterSchema = z.object({
+  members: z.array(orgMemberSchema),
+  leavingMembers: z
+    .array(orgMemberSchema)
+    .optional()
+    .describe("Members who return if they cancel their account's deletion, unless removed."),
+});
+export type Roster = z.infer<typeof rosterSchema>;
+
+const therapistAccessSchema = z.object({
+  therapistId: idField,
+  canLogSessions: z.boolean(),
+  isInvitedByFamily: z.boolean().describe("Their access does not end with the assignment."),
+});
+export type TherapistAccess = z.infer<typeof therapistAccessSchema>;
+
 /** All that an organisation sees of a linked child. */
 const linkedChildSchema = z.object({
   id: idField,
   firstName: z.string(),
   ownerName: z.string(),
   therapistIds: z.array(idField).describe("The members whom this organisation assigns to the child."),
+  accessExceptions: z
+    .array(therapistAccessSchema)
+    .optional()
+    .describe("Members whose access is not what assigning or unassigning them would suggest."),
 });
 export type LinkedChild = z.infer<typeof linkedChildSchema>;
 
@@ -52,6 +72,20 @@ const orgLinkSchema = z.object({
   createdAt: instantSchema,
 });
 export type OrgLink = z.infer<typeof orgLinkSchema>;
+
+const scopeChangeSchema = z.object({
+  userId: idField,
+  displayName: z.string(),
+  before: z.array(z.string()),
+  after: z.array(z.string()).nullable().describe("Null if they would leave the circle."),
+});
+export type ScopeChange = z.infer<typeof scopeChangeSchema>;
+
+const linkPreviewSchema = z.object({
+  org: orgReferenceSchema,
+  link: orgLinkSchema.optional().describe("Set if the child is already linked to it."),
+});
+export type LinkPreview = z.infer<typeof linkPreviewSchema>;
 
 const linkCodeBodySchema = z.object({ linkCode: codeField });
 
@@ -95,13 +129,16 @@ export const orgEndpoints = {
     method: "POST",
     path: "/orgs/:id/link-code",
     summary: "Replaces the link code. Existing links stay. Admins only.",
+    body: z.object({
+      replacedCode: codeField.optional().describe("If this code has been replaced already, nothing changes."),
+    }),
     response: orgResponseSchema,
   },
   listOrgMembers: {
     method: "GET",
     path: "/orgs/:id/members",
     summary: "Lists the roster. Admins only.",
-    response: z.object({ members: z.array(orgMemberSchema) }),
+    response: rosterSchema,
   },
   updateOrgMember: {
     method: "PATCH",
@@ -159,15 +196,24 @@ export const orgEndpoints = {
     path: "/children/:id/org-links/preview",
     summary: "Names the organisation that a link code belongs to. Owner only.",
     body: linkCodeBodySchema,
-    response: z.object({ org: orgReferenceSchema }),
+    response: linkPreviewSchema,
   },
   linkOrg: {
     method: "POST",
     path: "/children/:id/org-links",
-    summary: "Lets an organisation assign therapists to the child, within `areaScope`. Owner only.",
+    summary:
+      "Lets an organisation assign therapists to the child, within `areaScope`. 409 if it is already linked with other areas. Owner only.",
     body: newOrgLinkSchema,
     response: linkResponseSchema,
     status: 201,
+  },
+  previewLinkChange: {
+    method: "POST",
+    path: "/children/:id/org-links/:orgId/preview",
+    summary:
+      "Lists whose areas would change with the link's, or at an unlink (`areaScope` null). Owner only.",
+    body: z.object({ areaScope: areaScopeField.nullable() }),
+    response: z.object({ changes: z.array(scopeChangeSchema) }),
   },
   updateOrgLink: {
     method: "PATCH",

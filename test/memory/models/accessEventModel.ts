@@ -32,6 +32,11 @@ export function createAccessEventModel({ tables }: MemoryDatabase): AccessEventM
         .reverse()
         .slice(0, limit),
 
+    findLastAccessEvent: async (childId, type, orgId) =>
+      tables.accessEvents
+        .filter((row) => row.childId === childId && row.type === type && (!orgId || row.orgId === orgId))
+        .at(-1),
+
     findLastRemovalTime: async (childId, subjectId) =>
       tables.accessEvents
         .filter(

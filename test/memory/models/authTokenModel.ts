@@ -1,10 +1,12 @@
 import { membershipSchema, type AssignmentPeriod, type MemberStatus } from "@inchstones/core";
 import {
+  listEffectiveMemberships,
   MAX_PAST_ASSIGNMENTS,
   type AuthTokenModel,
-  type CallerMembership,
+  type StoredMembership,
 } from "../../../backend/src/models/authTokenModel";
 import type { RevokedTokenRecord } from "../../../backend/src/models/tables/accounts";
+import type { MembershipRecord } from "../../../backend/src/models/tables/memberships";
 import type { MemoryDatabase } from "../database";
 
 declare module "../database" {
@@ -29,7 +31,22 @@ export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel
     return [...pastPeriods, ...currentPeriods].sort((a, b) => a.from.localeCompare(b.from));
   }
 
-  function listMemberships(userId: string, status: MemberStatus, childIds?: string[]): CallerMembership[] {
+  function findPendingRevocation({ childId, userId, source, ownerAccess, ownerAreaScope }: MembershipRecord) {
+    const assignments = tables.assignments.filter(
+      (row) => row.active && row.childId === childId && row.therapistId === userId,
+    );
+    if (source !== "org" || !assignments.some((row) => row.revokedAt)) return null;
+    const getLinkScope = ({ orgId }: { orgId: string }) =>
+      tables.orgChildLinks.find((link) => link.orgId === orgId && link.childId === childId)!.areaScope;
+    return {
+      ownerAccess,
+      ownerAreaScope,
+      before: assignments.map(getLinkScope),
+      after: assignments.filter((row) => !row.revokedAt).map(getLinkScope),
+    };
+  }
+
+  function listMemberships(userId: string, status: MemberStatus, childIds?: string[]): StoredMembership[] {
     return tables.memberships
       .filter((membership) => membership.userId === userId && membership.status === status)
       .filter(({ childId }) => childIds?.includes(childId) ?? true)
@@ -37,13 +54,16 @@ export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel
         const child = tables.children.find(({ id }) => id === membership.childId);
         if (!child || child.deletedAt) return [];
         const assignedOrgIds = tables.assignments
-          .filter((row) => row.active && row.childId === child.id && row.therapistId === userId)
+          .filter(
+            (row) => row.active && !row.revokedAt && row.childId === child.id && row.therapistId === userId,
+          )
           .map((row) => row.orgId);
         return {
           ...membershipSchema.parse(membership),
           childTimeZone: child.timeZone,
           assignedOrgIds,
           assignmentPeriods: listAssignmentPeriods(child.id, userId),
+          pendingRevocation: findPendingRevocation(membership),
         };
       });
   }
@@ -58,7 +78,7 @@ export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel
         userId: user.id,
         displayName: user.displayName,
         emailConfirmed: user.emailConfirmedAt !== null,
-        memberships: listMemberships(user.id, "active", childIds),
+        memberships: listEffectiveMemberships(listMemberships(user.id, "active", childIds)),
         heldChildIds: listMemberships(user.id, "held", childIds).map(({ childId }) => childId),
       };
     },

@@ -13,7 +13,11 @@ function compareKeys(a: DeliveryKey, b: DeliveryKey) {
 export function createDeliveryModel({ tables }: MemoryDatabase): DeliveryModel {
   function listInRange({ orgId, therapistId, from, to }: DeliveryRange) {
     return [
-      ...tables.sessions.map((row) => ({ ...row, therapistId: row.authorId })),
+      ...tables.sessions.map((row) => ({
+        ...row,
+        therapistId: row.authorId,
+        therapistKey: row.formerAuthorKey,
+      })),
       ...tables.retainedDeliveries.map((row) => ({
         therapistId: null,
         ...row,
@@ -21,6 +25,7 @@ export function createDeliveryModel({ tables }: MemoryDatabase): DeliveryModel {
         voided: false,
       })),
     ]
+      .map((row) => ({ ...row, therapistKey: row.therapistId ?? row.therapistKey ?? null }))
       .filter((row) => row.orgId === orgId && row.startedAt >= from && row.startedAt < to)
       .filter((row) => therapistId === null || row.therapistId === therapistId);
   }
@@ -28,18 +33,32 @@ export function createDeliveryModel({ tables }: MemoryDatabase): DeliveryModel {
   return {
     listDeliveries: async (range, page) =>
       listInRange(range)
-        .filter((row) => !page?.after || compareKeys(row, page.after) > 0)
+        .filter((row) => !page.after || compareKeys(row, page.after) > 0)
         .sort(compareKeys)
-        .slice(0, page?.limit),
+        .slice(0, page.limit),
 
     async sumDeliveries(range) {
       const sums = new Map<string, DeliverySum>();
-      for (const { therapistId, childId, durationMin } of listInRange(range).filter((row) => !row.voided)) {
-        const key = `${therapistId} ${childId}`;
+      for (const { therapistId, therapistKey, childId, durationMin } of listInRange(range).filter(
+        (row) => !row.voided,
+      )) {
+        const key = `${therapistKey} ${childId}`;
         const { sessions, minutes } = sums.get(key) ?? { sessions: 0, minutes: 0 };
-        sums.set(key, { therapistId, childId, sessions: sessions + 1, minutes: minutes + durationMin });
+        sums.set(key, {
+          therapistId,
+          therapistKey,
+          childId,
+          sessions: sessions + 1,
+          minutes: minutes + durationMin,
+        });
       }
       return [...sums.values()];
+    },
+
+    async anonymizeTherapist(userId, therapistKey) {
+      tables.retainedDeliveries = tables.retainedDeliveries.map((row) =>
+        row.therapistId === userId ? { ...row, therapistKey } : row,
+      );
     },
   };
 }

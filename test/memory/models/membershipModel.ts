@@ -7,5 +7,20 @@ export function createMembershipModel({ tables }: MemoryDatabase): MembershipMod
       tables.memberships.find((row) => row.childId === childId && row.userId === userId),
     listMemberships: async (childId) => tables.memberships.filter((row) => row.childId === childId),
     saveMembership: async (membership) => upsertRow(tables.memberships, membership, ["id"]),
+    async updateMembership(id, changes) {
+      tables.memberships = tables.memberships.map((row) => (row.id === id ? { ...row, ...changes } : row));
+    },
+    async changeUserStatus(userId, { from, to }) {
+      const rows = tables.memberships.filter(
+        (row) => row.userId === userId && row.status === from && row.role !== "owner",
+      );
+      for (const row of rows) upsertRow(tables.memberships, { ...row, status: to }, ["id"]);
+      return rows.map((row) => row.childId);
+    },
+    countUserCircles: async (userId) =>
+      tables.memberships
+        .filter((row) => row.userId === userId && row.status !== "removed")
+        .filter((row) => tables.children.some((child) => child.id === row.childId && !child.deletedAt))
+        .length,
   };
 }

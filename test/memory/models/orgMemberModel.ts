@@ -7,6 +7,18 @@ export function createOrgMemberModel({ tables }: MemoryDatabase): OrgMemberModel
       tables.orgMembers.find((row) => row.orgId === orgId && row.userId === userId),
     listOrgMembers: async (orgId) => tables.orgMembers.filter((row) => row.orgId === orgId),
     listUserOrgMemberships: async (userId) => tables.orgMembers.filter((row) => row.userId === userId),
+    listMembersAmong: async (orgIds, userIds) =>
+      tables.orgMembers.filter((row) => orgIds.includes(row.orgId) && userIds.includes(row.userId)),
+    async removeAllOrgMembers(orgId) {
+      tables.orgMembers = tables.orgMembers.map((row) =>
+        row.orgId === orgId ? { ...row, status: "removed" } : row,
+      );
+    },
+    async resumeOrgMemberships(userId) {
+      tables.orgMembers = tables.orgMembers.map((row) =>
+        row.userId === userId && row.status === "suspended" ? { ...row, status: "active" } : row,
+      );
+    },
     saveOrgMember: async (member) => upsertRow(tables.orgMembers, member, ["orgId", "userId"]),
   };
 }

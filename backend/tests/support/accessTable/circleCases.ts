@@ -93,6 +93,7 @@ export const CIRCLE_CASES: AccessCase[] = [
     altersScenario: true,
     buildCall: buildLinkCall,
   },
+  { endpoint: "previewLinkChange", allowed: OWNER, buildCall: targetOrgLink({ areaScope: ["sensory"] }) },
   {
     endpoint: "updateOrgLink",
     allowed: OWNER,

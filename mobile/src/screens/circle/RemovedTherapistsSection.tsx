@@ -1,4 +1,4 @@
-import type { Member } from "@inchstones/core";
+import { describeAreaScope, type BlockedMember } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
@@ -9,26 +9,40 @@ import { ItemRow } from "../../components/ItemRow";
 import { RowGroup } from "../../components/Panel";
 import { Section } from "../../components/Section";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { SPACE } from "../../theme";
 
-function RemovedTherapistRow({ therapist }: { therapist: Member }): ReactNode {
-  const { id: membershipId, childId, displayName } = therapist;
+function RemovedTherapistRow({ therapist }: { therapist: BlockedMember }): ReactNode {
+  const { id: membershipId, childId, displayName, missingAreas } = therapist;
+  const areas = useCareAreas();
   const requestConfirmation = useConfirm();
   const allowReassignment = useEndpointMutation(childId, "allowReassignment");
 
   const submission = useAsyncAction(async () => {
+    const areasText = missingAreas ? ` They would then see: ${describeAreaScope(missingAreas, areas)}.` : "";
     const isConfirmed = await requestConfirmation({
       title: `Allow ${displayName} to be assigned again?`,
-      message:
-        "They get access again only if an organisation you have linked assigns them. We'll email you if that happens.",
+      message: `They get access again only if an organisation you have linked assigns them.${areasText} We'll email you if that happens.`,
       confirmLabel: "Allow reassignment",
     });
-    if (isConfirmed) await allowReassignment.mutateAsync({ params: { id: childId, membershipId } });
+    if (isConfirmed)
+      await allowReassignment.mutateAsync({
+        params: { id: childId, membershipId },
+        body: { addedAreas: missingAreas },
+      });
   });
 
   return (
-    <ItemRow leading={<InitialsAvatar name={displayName} id={null} />} title={displayName}>
+    <ItemRow
+      leading={<InitialsAvatar name={displayName} id={null} />}
+      title={displayName}
+      subtitle={
+        missingAreas
+          ? "The areas you chose for them aren't shared with their organisation."
+          : "You removed them."
+      }
+    >
       <ActionButton
         label="Allow"
         style={styles.button}
@@ -42,12 +56,12 @@ function RemovedTherapistRow({ therapist }: { therapist: Member }): ReactNode {
   );
 }
 
-export function RemovedTherapistsSection({ therapists }: { therapists: Member[] }): ReactNode {
+export function RemovedTherapistsSection({ therapists }: { therapists: BlockedMember[] }): ReactNode {
   if (therapists.length === 0) return null;
   return (
     <Section
-      title="Therapists you removed"
-      description="No organisation can assign them again unless you allow it."
+      title="Former members"
+      description="Their organisation can't assign them again unless you allow it."
     >
       <RowGroup>
         {therapists.map((therapist) => (

@@ -24,7 +24,7 @@ export function LinkCodeScreen(): ReactNode {
       confirmLabel: "Replace code",
       isDestructive: true,
     });
-    if (isConfirmed) await replaceLinkCode.mutateAsync({ params: { id } });
+    if (isConfirmed) await replaceLinkCode.mutateAsync({ params: { id }, body: { replacedCode: linkCode } });
   });
 
   return (
