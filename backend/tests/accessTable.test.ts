@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { isDeepStrictEqual } from "node:util";
 import { endpoints, ERROR_STATUSES, type Endpoint } from "@inchstones/core";
 import { WebSocket } from "ws";
 import { createClient } from "../../test/support/api";
@@ -13,6 +12,7 @@ import { ACCESS_TABLE } from "./support/accessTable";
 import { ALL_ACTORS, MEMBERS, type AccessCase } from "./support/accessTable/accessCase";
 import { buildSocketUrl, readHandshakeStatus } from "./support/boardClient";
 import { describeWithEachStore } from "./support/servers";
+import { listChangedTables } from "./support/tableChanges";
 
 function getRefusalStatus(actor: ActorName) {
   return actor === "signedOut" ? 401 : 403;
@@ -47,19 +47,6 @@ describeWithEachStore("the access table", (server) => {
 
   function getToken(actor: ActorName) {
     return actor === "signedOut" ? undefined : scenario.users[actor].token;
-  }
-
-  /** Omits "opened" events, which a member's refused write also records. */
-  async function readSnapshot() {
-    const tables = await server.readTables();
-    return { ...tables, accessEvents: tables.accessEvents.filter(({ type }) => type !== "opened") };
-  }
-
-  async function listChangedTables(action: () => Promise<unknown>) {
-    const before = await readSnapshot();
-    await action();
-    const after = await readSnapshot();
-    return Object.keys(after).filter((name) => !isDeepStrictEqual(before[name], after[name]));
   }
 
   async function expectRefused(actor: ActorName, { endpoint }: AccessCase, call) {
@@ -98,7 +85,7 @@ describeWithEachStore("the access table", (server) => {
       const [readers, writers] = changes ? [[], allowed] : [allowed, []];
       const call = await buildCall();
 
-      const tablesChangedWithoutWrites = await listChangedTables(async () => {
+      const tablesChangedWithoutWrites = await listChangedTables(server, async () => {
         await Promise.all(refused.map((actor) => expectRefused(actor, accessCase, call)));
         await Promise.all(readers.map((actor) => expectAllowed(actor, accessCase, call)));
         if (call.params) await expectUnknownIdsIndistinguishable(accessCase, call);
@@ -107,7 +94,9 @@ describeWithEachStore("the access table", (server) => {
 
       for (const actor of writers) {
         const writeCall = await buildCall();
-        expect(await listChangedTables(() => expectAllowed(actor, accessCase, writeCall))).toContain(changes);
+        expect(await listChangedTables(server, () => expectAllowed(actor, accessCase, writeCall))).toContain(
+          changes,
+        );
       }
     });
   }

@@ -1,0 +1,43 @@
+import { sendChangedFields } from "../../mobile/src/api/editConflicts";
+import { RequestError } from "../../mobile/src/api/requestError";
+
+const original = { name: "Robin", notes: "" };
+const conflict = new RequestError("edit-conflict", "Changed", [
+  { field: "notes", message: "Changed", currentValue: "Theirs" },
+]);
+
+function createConflictingEdit() {
+  return {
+    original,
+    values: { name: "Rob", notes: "Mine" },
+    sendChanges: jest.fn().mockRejectedValueOnce(conflict),
+  };
+}
+
+test("only changed fields are sent, with the values that they replace", async () => {
+  const sendChanges = jest.fn();
+
+  await sendChangedFields({ original, values: { ...original, name: "Rob" }, sendChanges }, jest.fn());
+
+  expect(sendChanges.mock.calls).toEqual([[{ name: "Rob", expected: { name: "Robin" } }]]);
+});
+
+test("the chosen value replaces the one that the user was shown", async () => {
+  const edit = createConflictingEdit();
+
+  await sendChangedFields(edit, async ({ ownValue, currentValue }) => `${currentValue} ${ownValue}`);
+
+  expect(edit.sendChanges).toHaveBeenLastCalledWith({
+    name: "Rob",
+    notes: "Theirs Mine",
+    expected: { name: "Robin", notes: "Theirs" },
+  });
+});
+
+test("without a choice, nothing more is sent", async () => {
+  const edit = createConflictingEdit();
+
+  await expect(sendChangedFields(edit, async () => undefined)).rejects.toBe(conflict);
+
+  expect(edit.sendChanges).toHaveBeenCalledTimes(1);
+});
