@@ -18,22 +18,26 @@ import { buildEndpointQuery, buildQueryKey, buildScopeKey } from "../api/queries
 import type { RequestError } from "../api/requestError";
 import { useAccount } from "../auth/AccountProvider";
 import { isRefetchDue } from "../offline/cache/queryClient";
+import { useOfflineStore } from "../offline/useOfflineStore";
 
 /** A screen stays mounted under the next one and in other tabs, so returning to it mounts nothing. */
 function useRefetchOnScreenFocus(queryKey: QueryKey): void {
   const navigation = use(NavigationContext);
-  const queryClient = useQueryClient();
+  const { queryClient, clock } = useOfflineStore();
   const queryHash = hashKey(queryKey);
 
   useEffect(
     () =>
       navigation?.addListener("focus", () => {
         void queryClient.refetchQueries(
-          { type: "active", predicate: (query) => query.queryHash === queryHash && isRefetchDue(query) },
+          {
+            type: "active",
+            predicate: (query) => query.queryHash === queryHash && isRefetchDue(query, clock),
+          },
           { cancelRefetch: false },
         );
       }),
-    [navigation, queryClient, queryHash],
+    [navigation, queryClient, clock, queryHash],
   );
 }
 

@@ -1,16 +1,25 @@
 import { QueryClientProvider, useQuery } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { Settings } from "luxon";
+import { useState, type ReactNode } from "react";
 import { buildScopeKey } from "../api/queries";
 import { useAccount } from "../auth/AccountProvider";
 import { PageBannerContext } from "../components/PageFrame";
 import { ConnectionBanner } from "./ConnectionBanner";
+import type { ServerClock } from "./serverClock";
 import { useOfflineStore } from "./useOfflineStore";
 import { useSyncAnnouncements, useConnectionSummary } from "./useConnectionSummary";
+
+/** Makes "Today", ages and every other use of Luxon's current time follow `clock`. */
+function setLuxonClock(clock: ServerClock): void {
+  Settings.now = () => clock.getTime().getTime();
+}
 
 /** Provides the signed-in account's cache, and the banner that every page shows about it. */
 export function OfflineProvider({ children }: { children: ReactNode }): ReactNode {
   const { refreshUser } = useAccount();
-  const { queryClient } = useOfflineStore();
+  const { queryClient, clock } = useOfflineStore();
+  // Unlike an effect, an initializer runs before the first screen formats its dates.
+  useState(() => setLuxonClock(clock));
   const summary = useConnectionSummary();
   useSyncAnnouncements(summary);
 

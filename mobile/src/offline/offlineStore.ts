@@ -38,7 +38,7 @@ export async function openOfflineStore(
   serverClient: ServerClient,
   clock: ServerClock,
 ): Promise<OfflineStore> {
-  const queryClient = createQueryClient();
+  const queryClient = createQueryClient(clock);
   const { client, subscribeToRequests } = observeRequests({
     callEndpoint: (name, input, options) =>
       serverClient.callEndpoint(name, input, options).finally(() => cacheSubscriptions),
@@ -47,18 +47,18 @@ export async function openOfflineStore(
     openOutbox({ storage, client, queryClient, isOnline: () => onlineManager.isOnline() }),
     openDraftStore(storage),
   ]);
-  const cachePersistence = await startCachePersistence(queryClient, storage);
+  const cachePersistence = await startCachePersistence(queryClient, storage, clock);
 
   // These compare each response with the cache, so they need all of it.
   const cacheSubscriptions: Promise<Unsubscribe[]> = cachePersistence.childrenRestored.then(() => [
     // Revoked data is dropped before the prefetcher decides what is missing.
     ...watchAccessRevocation(queryClient),
-    startPrefetching(queryClient, client),
+    startPrefetching(queryClient, client, clock),
   ]);
   const isServerReachable = createObservable(true);
   const subscriptions = [
     trimClosedLists(queryClient),
-    watchReachability(queryClient, isServerReachable),
+    watchReachability(queryClient, isServerReachable, subscribeToRequests),
     startSyncScheduler(outbox, isServerReachable),
   ];
 

@@ -1,7 +1,18 @@
-import { SECOND_MS } from "@inchstones/core";
+import { MINUTE_MS, SECOND_MS } from "@inchstones/core";
+import { z } from "zod";
 import type { KeyValueStorage } from "../device/types/storage";
+import { adjustOffset } from "./clockJumps";
 
-const OFFSET_KEY = "clockOffsetMs";
+const STATE_KEY = "clockOffsetMs";
+const STORED_OFFSET_PRECISION_MS = SECOND_MS;
+const STORED_TIME_PRECISION_MS = MINUTE_MS;
+
+const clockStateSchema = z.object({
+  offsetMs: z.number(),
+  /** The device's time when `offsetMs` last held. */
+  deviceTimeMs: z.number(),
+});
+type ClockState = z.infer<typeof clockStateSchema>;
 
 /** The device's clock, corrected by the time in the server's responses. The correction survives a restart. */
 export interface ServerClock {
@@ -10,30 +21,63 @@ export interface ServerClock {
   startMeasurement(): (serverTimeMs: number) => void;
 }
 
+async function readClockState(storage: KeyValueStorage, deviceTimeMs: number): Promise<ClockState> {
+  try {
+    const stored: unknown = JSON.parse((await storage.getItem(STATE_KEY)) ?? "");
+    // Release 1.0 stored the offset alone.
+    return typeof stored === "number" ? { offsetMs: stored, deviceTimeMs } : clockStateSchema.parse(stored);
+  } catch {
+    return { offsetMs: 0, deviceTimeMs };
+  }
+}
+
 export async function loadServerClock(
   storage: KeyValueStorage,
   getDeviceTimeMs: () => number,
+  getMonotonicTimeMs = (): number => performance.now(),
 ): Promise<ServerClock> {
-  let storedOffsetMs = Number(await storage.getItem(OFFSET_KEY).catch(() => null)) || 0;
-  let offsetMs = storedOffsetMs;
+  let state = await readClockState(storage, getDeviceTimeMs());
+  let storedState: ClockState | undefined;
+  let lastMonotonicTimeMs = getMonotonicTimeMs();
 
-  async function storeOffset(newOffsetMs: number): Promise<void> {
-    await storage.setItem(OFFSET_KEY, String(newOffsetMs));
-    storedOffsetMs = newOffsetMs;
+  function setState(newState: ClockState): void {
+    state = newState;
+    const isStored =
+      storedState &&
+      Math.abs(state.offsetMs - storedState.offsetMs) < STORED_OFFSET_PRECISION_MS &&
+      Math.abs(state.deviceTimeMs - storedState.deviceTimeMs) < STORED_TIME_PRECISION_MS;
+    if (isStored) return;
+    storedState = state;
+    // On a full device, the write is attempted again a minute later.
+    storage.setItem(STATE_KEY, JSON.stringify(state)).catch(() => {});
+  }
+
+  /** Reads the device's clock, and takes any jump since the last reading out of the offset. */
+  function updateState(): ClockState {
+    const deviceTimeMs = getDeviceTimeMs();
+    const monotonicTimeMs = getMonotonicTimeMs();
+    const gapMs = Math.round(deviceTimeMs - state.deviceTimeMs - (monotonicTimeMs - lastMonotonicTimeMs));
+    lastMonotonicTimeMs = monotonicTimeMs;
+    setState({ offsetMs: adjustOffset(state.offsetMs, gapMs), deviceTimeMs });
+    return state;
   }
 
   return {
-    getTime: () => new Date(getDeviceTimeMs() + offsetMs),
+    getTime() {
+      const { offsetMs, deviceTimeMs } = updateState();
+      return new Date(deviceTimeMs + offsetMs);
+    },
+
     startMeasurement() {
       const sentAtMs = getDeviceTimeMs();
       return (serverTimeMs) => {
         // The server read its clock between sending and receiving. The offset moves only as far as that
         // requires, so a slow request does not degrade an accurate offset.
-        const minOffsetMs = serverTimeMs - getDeviceTimeMs();
-        const maxOffsetMs = serverTimeMs - sentAtMs;
-        offsetMs = Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs);
-        // On a full device, the write is attempted again after the next response.
-        if (Math.abs(offsetMs - storedOffsetMs) >= SECOND_MS) storeOffset(offsetMs).catch(() => {});
+        const { offsetMs, deviceTimeMs } = updateState();
+        const minOffsetMs = serverTimeMs - deviceTimeMs;
+        // `sentAtMs` is the later of the two if the clock was set back during the request.
+        const maxOffsetMs = serverTimeMs - Math.min(sentAtMs, deviceTimeMs);
+        setState({ offsetMs: Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs), deviceTimeMs });
       };
     },
   };

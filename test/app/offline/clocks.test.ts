@@ -1,7 +1,10 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from "@inchstones/core";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@inchstones/core";
+import { onlineManager } from "@tanstack/react-query";
 import { DateTime } from "luxon";
-import { loadServerClock } from "../../../mobile/src/offline/serverClock";
-import { createFamily } from "../../support/api";
+import { buildEndpointQuery } from "../../../mobile/src/api/queries";
+import { getCachedGoals } from "../../../mobile/src/offline/cache/cachedQueries";
+import { findCachedSession } from "../../../mobile/src/offline/cache/sessionCache";
+import { createFamily, logSession, readSuccessBody } from "../../support/api";
 import {
   buildSessionContent,
   listStoredSessions,
@@ -10,6 +13,7 @@ import {
   saveAndSync,
   sendOverHttp,
   setUpPhones,
+  waitForCacheWrite,
 } from "./support/fixtures";
 
 const YEAR_MS = 365 * DAY_MS;
@@ -82,13 +86,57 @@ test.each(["2026-11-01T01:06:00.000-05:00", "2026-11-01T01:06:00.000-06:00"])(
   },
 );
 
-test("a slow request does not move an accurate clock", async () => {
-  let deviceTimeMs = 0;
-  const clock = await loadServerClock({ getItem: async () => null }, () => deviceTimeMs);
+describe("the cache", () => {
+  /** Changes `Date.now`, which TanStack Query reads, and leaves the server's clock as it is. */
+  function setDeviceSkew(skewMs: number) {
+    const serverTime = server.clock.now();
+    jest.spyOn(Date, "now").mockImplementation(() => new Date().getTime() + skewMs);
+    server.clock.setTime(serverTime.toISOString());
+  }
+  afterEach(() => jest.restoreAllMocks());
 
-  const recordServerTime = clock.startMeasurement();
-  deviceTimeMs = 14 * SECOND_MS;
-  recordServerTime(9 * SECOND_MS);
+  async function setUpSkewedPhone(skewMs: number) {
+    const { owner, child } = await createFamily(server);
+    const session = await logSession(owner, child.id, {
+      startedAt: new Date(Date.now() - 8 * DAY_MS).toISOString(),
+    });
+    setDeviceSkew(skewMs);
+    const phone = await signInOnNewPhone(owner);
+    await loadChildren(phone);
+    const { client, queryClient } = phone.getStore();
+    const fetchSession = () =>
+      queryClient.query(buildEndpointQuery(client, child.id, "getSession", { params: { id: session.id } }));
+    const addAddendum = () =>
+      readSuccessBody(owner.post(`/sessions/${session.id}/addenda`, { body: "Added" }));
+    return { child, session, phone, fetchSession, addAddendum };
+  }
 
-  expect(clock.getTime().getTime()).toBe(deviceTimeMs);
+  test("prefers a session fetched after a fast clock was corrected", async () => {
+    const { child, session, phone, fetchSession, addAddendum } = await setUpSkewedPhone(6 * HOUR_MS);
+    setDeviceSkew(0);
+    await addAddendum();
+
+    await fetchSession();
+
+    expect(findCachedSession(phone.getStore().queryClient, child.id, session.id)?.addenda).toHaveLength(1);
+  });
+
+  test("is refetched on a phone whose clock is slow", async () => {
+    const { fetchSession, addAddendum } = await setUpSkewedPhone(-6 * HOUR_MS);
+    await fetchSession();
+    await addAddendum();
+
+    expect((await fetchSession()).session.addenda).toHaveLength(1);
+  });
+
+  test("does not expire when a clock that was a year slow is corrected offline", async () => {
+    const { child, phone } = await setUpSkewedPhone(-YEAR_MS);
+    await waitForCacheWrite(phone);
+    onlineManager.setOnline(false);
+
+    setDeviceSkew(0);
+    await phone.restartApp();
+
+    expect(getCachedGoals(phone.getStore().queryClient, child.id)).toHaveLength(1);
+  });
 });

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from "@inchstones/core";
 import { focusManager, type Query, type QueryClient } from "@tanstack/react-query";
 import type { KeyValueStorage } from "../../device/types/storage";
 import { createMutex } from "../mutex";
+import type { ServerClock } from "../serverClock";
 import { CARE_AREAS_QUERY_NAME, getCachedChildren, hasData, parseQueryKey } from "./cachedQueries";
 import { ACCOUNT_ROW_ID, createCacheRows } from "./cacheRows";
 
@@ -18,9 +19,9 @@ export interface CachePersistence {
   deleteCache(): Promise<void>;
 }
 
-function isExpired(query: Query): boolean {
+function isExpired(query: Query, now: Date): boolean {
   if (!hasData(query) || parseQueryKey(query.queryKey).name === CARE_AREAS_QUERY_NAME) return false;
-  return Date.now() - query.state.dataUpdatedAt > MAX_CACHE_AGE_MS;
+  return now.getTime() - query.state.dataUpdatedAt > MAX_CACHE_AGE_MS;
 }
 
 /**
@@ -30,8 +31,9 @@ function isExpired(query: Query): boolean {
 export async function startCachePersistence(
   queryClient: QueryClient,
   storage: KeyValueStorage,
+  clock: ServerClock,
 ): Promise<CachePersistence> {
-  const rows = createCacheRows(queryClient, storage);
+  const rows = createCacheRows(queryClient, storage, clock);
   await rows.restoreRow(ACCOUNT_ROW_ID);
 
   const runExclusive = createMutex();
@@ -84,8 +86,11 @@ export async function startCachePersistence(
   }
 
   function resetExpiredQueries(): void {
-    for (const { queryKey } of queryClient.getQueryCache().findAll({ predicate: isExpired }))
-      void queryClient.resetQueries({ queryKey, exact: true });
+    const now = clock.getTime();
+    const expiredQueries = queryClient
+      .getQueryCache()
+      .findAll({ predicate: (query) => isExpired(query, now) });
+    for (const { queryKey } of expiredQueries) void queryClient.resetQueries({ queryKey, exact: true });
   }
 
   const subscriptions = [

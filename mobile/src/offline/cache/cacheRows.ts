@@ -6,13 +6,13 @@ import {
   type PersistQueryClientOptions,
 } from "@tanstack/react-query-persist-client";
 import type { KeyValueStorage } from "../../device/types/storage";
+import type { ServerClock } from "../serverClock";
 import { getCachedChildren, hasData, parseQueryKey } from "./cachedQueries";
 import { serializeCache } from "./cacheSerializer";
+import { CACHE_VERSION, upgradeCacheRow } from "./cacheUpgrade";
 
 export const ACCOUNT_ROW_ID = "account";
 const KEY_PREFIX = "cache/";
-/** Increase this when a response changes shape. A row of another version is discarded. */
-const CACHE_VERSION = "1";
 /** As base64 ciphertext this is 1.7 MB. On Android, AsyncStorage reads rows of up to 2 MB. */
 const MAX_ROW_BYTES = 1_300_000;
 /** Divided equally between the children. */
@@ -26,7 +26,11 @@ interface CacheRows {
   removeRow(rowId: string): Promise<void>;
 }
 
-export function createCacheRows(queryClient: QueryClient, storage: KeyValueStorage): CacheRows {
+export function createCacheRows(
+  queryClient: QueryClient,
+  storage: KeyValueStorage,
+  clock: ServerClock,
+): CacheRows {
   function removeRow(rowId: string): Promise<void> {
     return storage.removeItem(KEY_PREFIX + rowId);
   }
@@ -41,6 +45,7 @@ export function createCacheRows(queryClient: QueryClient, storage: KeyValueStora
       storage,
       key: KEY_PREFIX + rowId,
       serialize: (client) => serializeCache(client, getMaxBytes(rowId)),
+      deserialize: (json) => upgradeCacheRow(JSON.parse(json), clock),
       // The stored copy may hold data that has been revoked since, and unsent work needs the space more.
       retry: () => removeRow(rowId).then(() => undefined),
     });

@@ -15,7 +15,7 @@ const PRIORITY_QUERY_NAMES = [
   "getProgress",
 ];
 
-type PersistedQuery = PersistedClient["clientState"]["queries"][number];
+export type PersistedQuery = PersistedClient["clientState"]["queries"][number];
 
 interface SerializedQuery {
   json: string;

@@ -3,6 +3,7 @@ import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import type { ServerClient } from "../../api/client";
 import { buildEndpointQuery, buildScopeKey, type EndpointQuery } from "../../api/queries";
 import type { Unsubscribe } from "../../device/types";
+import type { ServerClock } from "../serverClock";
 import { buildCareAreasQuery, buildRecentSessionsQuery, getCachedChildren } from "./cachedQueries";
 import { subscribeToChildList } from "./queryEvents";
 
@@ -18,8 +19,12 @@ interface PrefetchTask {
 }
 
 /** Each time the list of children arrives, fetches what every child's screens need offline. */
-export function startPrefetching(queryClient: QueryClient, client: ServerClient): Unsubscribe {
-  const launchedAtMs = Date.now();
+export function startPrefetching(
+  queryClient: QueryClient,
+  client: ServerClient,
+  clock: ServerClock,
+): Unsubscribe {
+  let launchedAtMs = clock.getTime().getTime();
   let previousChildren = getCachedChildren(queryClient);
   let pendingTasks: PrefetchTask[] = [];
   let workerCount = 0;
@@ -33,13 +38,16 @@ export function startPrefetching(queryClient: QueryClient, client: ServerClient)
       buildRecentSessionsQuery(client, queryClient, id),
       buildEndpointQuery(client, id, "getProgress", { params: { id }, query: { window: "4w" } }),
     ]);
-    const goalsMinUpdatedAtMs = Math.max(launchedAtMs, Date.now() - GOALS_MAX_AGE_MS);
+    const nowMs = clock.getTime().getTime();
+    // The first response may have set the clock back.
+    launchedAtMs = Math.min(launchedAtMs, nowMs);
+    const goalsMinUpdatedAtMs = Math.max(launchedAtMs, nowMs - GOALS_MAX_AGE_MS);
     return [
       ...[...goalQueries, buildCareAreasQuery(client, queryClient)].map((query) => ({
         query,
         minUpdatedAtMs: goalsMinUpdatedAtMs,
       })),
-      ...historyQueries.map((query) => ({ query, minUpdatedAtMs: Date.now() - HISTORY_MAX_AGE_MS })),
+      ...historyQueries.map((query) => ({ query, minUpdatedAtMs: nowMs - HISTORY_MAX_AGE_MS })),
     ];
   }
 

@@ -1,0 +1,90 @@
+import {
+  endpoints,
+  type Child,
+  type Endpoint,
+  type EndpointName,
+  type Goal,
+  type GoalTrend,
+  type Post,
+} from "@inchstones/core";
+import type { PersistedClient } from "@tanstack/react-query-persist-client";
+import type { ApiResponse } from "../../api/client";
+import type { ServerClock } from "../serverClock";
+import { CARE_AREAS_QUERY_NAME, parseQueryKey, RECENT_SESSIONS_QUERY_NAME } from "./cachedQueries";
+import type { PersistedQuery } from "./cacheSerializer";
+import { isPagedData } from "./pages";
+
+/** Increase this when a response changes shape, and add the defaults that offline logging needs below. */
+export const CACHE_VERSION = "2";
+/** The rows of this version have their fetch times on the device's clock. */
+const DEVICE_TIME_CACHE_VERSION = "1";
+
+const ENDPOINTS_BY_QUERY_NAME: Record<string, Endpoint> = {
+  ...endpoints,
+  [CARE_AREAS_QUERY_NAME]: endpoints.listCareAreas,
+  [RECENT_SESSIONS_QUERY_NAME]: endpoints.listSessionDetails,
+};
+
+function addDefaults(stored: object, defaults: object): object {
+  return { ...defaults, ...stored };
+}
+
+function upgradeChild(child: Child): object {
+  const from = new Date(0).toISOString();
+  const assignmentPeriods = child.assignedOrgs.map(({ id, name }) => ({
+    orgId: id,
+    orgName: name,
+    from,
+    to: null,
+  }));
+  return addDefaults(child, { weekStartDay: 1, assignmentPeriods });
+}
+
+function upgradeGoal(goal: Goal): object {
+  const staysAtOrBelow = goal.measureType === "count" && goal.baseline === 0 && goal.target === 0;
+  return addDefaults(goal, { staysAtOrBelow, statusHistory: [] });
+}
+
+function upgradeTrend(trend: GoalTrend): object {
+  return addDefaults(trend, { achievedAt: null });
+}
+
+function upgradePost(post: Post): object {
+  return addDefaults(post, { editedAt: null, deletedAt: null });
+}
+
+const RESPONSE_UPGRADES: Record<string, (stored: never) => object> = {
+  listChildren: ({ children }) => ({ children: children.map(upgradeChild) }),
+  listGoals: ({ goals }) => ({ goals: goals.map(upgradeGoal) }),
+  getHome: (home) => ({
+    ...home,
+    trends: home.trends.map(upgradeTrend),
+    latestPost: home.latestPost && upgradePost(home.latestPost),
+  }),
+  getProgress: (progress) => ({ ...progress, goals: progress.goals.map(upgradeTrend) }),
+  listPosts: (page) => ({ ...page, posts: page.posts.map(upgradePost) }),
+} satisfies { [Name in EndpointName]?: (stored: ApiResponse<Name>) => object };
+
+/** Returns undefined if the query's data, with its defaults, is still not a valid response. */
+function upgradeQueryData({ queryKey, state: { data } }: PersistedQuery): unknown {
+  const { name = "" } = parseQueryKey(queryKey);
+  const storedResponses = isPagedData(data) ? data.pages : [data];
+  const responses = storedResponses.map((stored) => RESPONSE_UPGRADES[name]?.(stored as never) ?? stored);
+  const schema = ENDPOINTS_BY_QUERY_NAME[name]?.response;
+  if (!responses.every((response) => schema?.safeParse(response).success)) return undefined;
+  return isPagedData(data) ? { ...data, pages: responses } : responses[0];
+}
+
+/** Brings a row of another version up to date, so that a phone that is updated while offline can still log. */
+export function upgradeCacheRow(row: PersistedClient, clock: ServerClock): PersistedClient {
+  if (row.buster === CACHE_VERSION) return row;
+  const nowMs = clock.getTime().getTime();
+  const offsetMs = row.buster === DEVICE_TIME_CACHE_VERSION ? nowMs - Date.now() : 0;
+
+  const queries = row.clientState.queries.flatMap((query) => {
+    const data = upgradeQueryData(query);
+    const dataUpdatedAt = Math.min(query.state.dataUpdatedAt + offsetMs, nowMs);
+    return data ? { ...query, state: { ...query.state, data, dataUpdatedAt, isInvalidated: true } } : [];
+  });
+  return { ...row, buster: CACHE_VERSION, clientState: { ...row.clientState, queries } };
+}
