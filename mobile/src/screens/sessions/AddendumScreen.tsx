@@ -1,79 +1,40 @@
-import { newAddendumSchema, type Goal, type NewAddendum, type Session } from "@inchstones/core";
-import { useState, type ReactNode } from "react";
+import type { Goal, Session } from "@inchstones/core";
+import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { hasErrorCode } from "../../api/requestError";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { FieldMessage } from "../../components/form/Field";
 import { FormCheckbox, FormInput } from "../../components/form/FormFields";
 import { OptionRow } from "../../components/form/OptionRow";
 import { SubmitButton } from "../../components/form/SubmitButton";
-import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
-import { useDevice } from "../../device/DeviceContext";
 import { formatDate } from "../../format/dates";
 import { formatGoalValue } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
-import { useIsOnline } from "../../hooks/useIsOnline";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useSession } from "../../hooks/useSessions";
-import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import type { ScreenProps } from "../../navigation/routes";
+import { useAddendumForm } from "./useAddendumForm";
 
 const TITLE = "Add a note";
 
 function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): ReactNode {
-  const navigation = useAppNavigation();
-  const { timeZone } = useCurrentChild();
-  const { generateUuid } = useDevice().crypto;
-  const isOnline = useIsOnline();
-  const requestConfirmation = useConfirm();
-  const createAddendum = useEndpointMutation(session.childId, "createAddendum");
-  // The id is kept across attempts, so a retry after a lost reply adds nothing twice.
-  const [id, setId] = useState(generateUuid);
-  const { form, submission } = useSchemaForm(
-    newAddendumSchema,
-    { body: "", voidEntryIds: [], voidSession: false },
-    saveAddendum,
-  );
+  const { timeZone, membership } = useCurrentChild();
+  const { form, submission } = useAddendumForm(session);
   const { control } = form;
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
   const isVoidingSession = useWatch({ control, name: "voidSession" });
   const { field: entryIdsField, fieldState: entryIdsState } = useController({
     control,
     name: "voidEntryIds",
   });
+  const readerText =
+    session.authorId === membership.userId ? "Only you" : "Nobody in the circle, not even you,";
   const checkedIds = entryIdsField.value ?? [];
 
   function toggleEntry(entryId: string): void {
     const otherIds = checkedIds.filter((checkedId) => checkedId !== entryId);
     entryIdsField.onChange(checkedIds.includes(entryId) ? otherIds : [...otherIds, entryId]);
-  }
-
-  async function saveAddendum(values: NewAddendum): Promise<void> {
-    const voidEntryIds = values.voidSession ? [] : values.voidEntryIds;
-    if (values.voidSession || voidEntryIds.length > 0) {
-      const isConfirmed = await requestConfirmation({
-        title: "Mark as entered in error?",
-        message:
-          "What you ticked will be struck through and left out of charts and totals. This can't be undone.",
-        confirmLabel: "Mark and save",
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-    }
-    try {
-      await createAddendum.mutateAsync({ params: { id: session.id }, body: { ...values, id, voidEntryIds } });
-    } catch (error) {
-      if (hasErrorCode(error, "conflict")) setId(generateUuid());
-      throw error;
-    }
-    disableGuard();
-    navigation.goBack();
   }
 
   return (
@@ -82,18 +43,11 @@ function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): 
       subtitle={`To the session of ${formatDate(session.startedAt, timeZone)}`}
       footer={<SubmitButton label="Save note" submission={submission} />}
     >
-      {!isOnline && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline-outline"
-          message="You'll need a connection to save this note."
-        />
-      )}
       <FormInput
         control={control}
         name="body"
         label="Note"
-        hint="It's added under the original with your name and today's date, and can't be changed afterwards."
+        hint="It's added under the original with your name and the date it is sent, and can't be changed afterwards."
         multiline
       />
       {!session.voided && (
@@ -122,7 +76,7 @@ function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): 
               control={control}
               name="voidSession"
               label="The whole session"
-              hint="For a duplicate or the wrong child. Only its author will still see its text."
+              hint={`For a duplicate or the wrong child. ${readerText} will be able to read its text.`}
             />
           </Panel>
         </Section>

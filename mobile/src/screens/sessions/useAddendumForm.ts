@@ -1,0 +1,90 @@
+import { newAddendumSchema, type NewAddendum, type Session } from "@inchstones/core";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { z } from "zod";
+import { getErrorMessage } from "../../api/requestError";
+import { useCredentials } from "../../auth/AccountProvider";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { useDevice } from "../../device/DeviceContext";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useDraftStore } from "../../hooks/useDrafts";
+import { useSchemaForm, type SchemaForm } from "../../hooks/useSchemaForm";
+import { useSessionQueue } from "../../hooks/useSessionQueue";
+import { useAppNavigation } from "../../navigation/routes";
+
+type AddendumInput = z.input<typeof newAddendumSchema>;
+
+/** A stored format: a new field must be optional, so that the drafts of earlier releases still open. */
+const addendumDraftSchema = z.object({
+  /** Stored, so that a draft that outlives its save cannot add the note twice. */
+  id: z.string(),
+  body: z.string(),
+  voidEntryIds: z.array(z.string()),
+  voidSession: z.boolean(),
+});
+
+function describeVoiding({ voidSession }: NewAddendum, isAuthor: boolean): string {
+  if (!voidSession)
+    return "What you ticked will be struck through and left out of charts and totals. Nothing will be hidden. This can't be undone.";
+  const readers = isAuthor
+    ? "everyone but you, and so will this note."
+    : "everyone in the circle, you included. Only you will see this note.";
+  return `The session will be struck through and left out of charts and totals. Its write-up, rating and notes will be hidden from ${readers} This can't be undone.`;
+}
+
+/** The form for an addendum to `session`. Every change goes into a draft, and saving queues the addendum. */
+export function useAddendumForm(session: Session): SchemaForm<AddendumInput, NewAddendum> {
+  const { id: sessionId, childId } = session;
+  const navigation = useAppNavigation();
+  const { user } = useCredentials();
+  const { generateUuid } = useDevice().crypto;
+  const requestConfirmation = useConfirm();
+  const { saveAddendum } = useSessionQueue();
+  const { readDraft, saveDraft, removeDraft } = useDraftStore("addendum");
+  const [{ id, ...initialValues }] = useState(() => {
+    const restored = addendumDraftSchema.safeParse(readDraft(childId, sessionId)?.form).data;
+    return restored ?? { id: generateUuid(), body: "", voidEntryIds: [], voidSession: false };
+  });
+  const [draftErrorMessage, setDraftErrorMessage] = useState<string>();
+  const disableGuard = useDiscardGuard(draftErrorMessage !== undefined);
+  const isSaved = useRef(false);
+  const { form, submission } = useSchemaForm(newAddendumSchema, initialValues, submitAddendum);
+
+  async function submitAddendum(values: NewAddendum): Promise<void> {
+    if (isSaved.current) return;
+    const voidEntryIds = values.voidSession ? [] : values.voidEntryIds;
+    if (values.voidSession || voidEntryIds.length > 0) {
+      const isConfirmed = await requestConfirmation({
+        title: "Mark as entered in error?",
+        message: describeVoiding(values, session.authorId === user.id),
+        confirmLabel: "Mark and save",
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+    }
+    await saveAddendum({ ...values, id, childId, sessionId, voidEntryIds });
+    isSaved.current = true;
+    // The addendum is saved. A draft that remains can be discarded in Unsent work.
+    await removeDraft(childId, sessionId).catch(() => {});
+    disableGuard();
+    navigation.goBack();
+  }
+
+  const persistDraft = useEffectEvent(async (values: AddendumInput) => {
+    if (isSaved.current) return;
+    try {
+      const draft = addendumDraftSchema.parse({ ...values, id });
+      if (draft.body.trim()) await saveDraft({ childId, sessionId, text: draft.body, form: draft });
+      else await removeDraft(childId, sessionId);
+      setDraftErrorMessage(undefined);
+    } catch (error) {
+      setDraftErrorMessage(getErrorMessage(error));
+    }
+  });
+  useEffect(
+    () =>
+      form.subscribe({ formState: { values: true }, callback: ({ values }) => void persistDraft(values) }),
+    [form],
+  );
+
+  return { form, submission: { ...submission, errorMessage: submission.errorMessage ?? draftErrorMessage } };
+}
