@@ -82,9 +82,10 @@ export async function openOutbox({ storage, client, queryClient, isOnline }: Out
       void syncRecords();
     },
 
-    async discardRecord(key) {
-      await store.discardRecord(key);
+    async discardRecord(key, shown) {
+      const result = await store.discardRecord(key, shown);
       void syncRecords();
+      return result;
     },
 
     async retryRecord(key) {

@@ -14,12 +14,17 @@ import { isSendable, mayBeDelivered, type SyncFailure } from "./outboxRecord";
 import { omitHeldRecords } from "./recordLists";
 import { describeTransientFailure } from "./syncFailures";
 
+type DiscardResult = "discarded" | "already-sent";
+
 /** The outbox's records and every transition between their states. Each `key` is a result of `getRecordKey`. */
 export interface OutboxStore extends Pick<RecordStore<OutboxRecord>, "records" | "unreadableIds"> {
   /** Replaces the queued change with the same id. Without `dependents`, it keeps those of that change. */
   saveChange(change: OutboxChange, dependents?: OutboxChange[]): Promise<void>;
-  /** Removes the record and its dependents. If it may have been delivered, its withdrawal takes its place. */
-  discardRecord(key: string): Promise<void>;
+  /**
+   * Removes the record and its dependents. If it may have been delivered, its withdrawal takes its place.
+   * `shown` is the record that the user was asked about, which may have been acknowledged since.
+   */
+  discardRecord(key: string, shown?: OutboxRecord): Promise<DiscardResult>;
   clearFailure(key: string): Promise<void>;
   /** Picks the next records to send, and stores that they may be delivered. Returns them as they were before. */
   beginBatch(skippedRevisions: ReadonlySet<unknown>): Promise<Batch | undefined>;
@@ -57,11 +62,26 @@ export async function openOutboxStore(storage: KeyValueStorage): Promise<OutboxS
     }
   }
 
+  async function withdrawAcknowledged(record: OutboxRecord): Promise<DiscardResult> {
+    const withdrawal = getKind(record).buildWithdrawal?.(record);
+    // Its dependents are on their way, and rely on it: one may delete the only other copy of a session.
+    if (!withdrawal || record.dependents?.length) return "already-sent";
+    await writeChange(withdrawal);
+    return "discarded";
+  }
+
   async function markAsSent(record: OutboxRecord): Promise<void> {
     const key = getRecordKey(record);
     const sent = { ...record, isUndelivered: false };
     // A full device must still send, because an acknowledgement frees space.
     await store.saveRecord(key, sent).catch(() => store.setRecordInMemory(key, sent));
+  }
+
+  /** The dependents are held while `record` lists them, so after a crash this step only runs again. */
+  async function releaseDependents(record: OutboxRecord): Promise<void> {
+    // Stored first, so that `record` can no longer be withdrawn once a dependent exists without it.
+    await store.saveRecord(getRecordKey(record), { ...record, isNew: false });
+    for (const dependent of record.dependents ?? []) await writeChange(dependent, []);
   }
 
   async function applyAnswer(
@@ -78,8 +98,7 @@ export async function openOutboxStore(storage: KeyValueStorage): Promise<OutboxS
     if (failure?.kind === "refused")
       return store.saveRecord(key, { ...record, isUndelivered: sent.isUndelivered });
 
-    // They are held until the next write, so a crash before it only repeats this step.
-    for (const dependent of queued.dependents ?? []) await writeChange(dependent, []);
+    if (queued.dependents?.length) await releaseDependents(queued);
     if (!failure && !isReplaced) return store.removeRecord(key);
     return store.saveRecord(key, { ...record, isNew: false, isUndelivered: true, dependents: [] });
   }
@@ -95,11 +114,13 @@ export async function openOutboxStore(storage: KeyValueStorage): Promise<OutboxS
         await writeChange(change, dependents);
       }),
 
-    discardRecord: (key) =>
-      runWrite(() => {
-        const record = store.getRecord(key);
-        const withdrawal = record && mayBeDelivered(record) && getKind(record).buildWithdrawal?.(record);
-        return withdrawal ? writeChange(withdrawal, []) : store.removeRecord(key);
+    discardRecord: (key, shown) =>
+      runWrite(async () => {
+        const queued = store.getRecord(key);
+        if (shown && !queued) return withdrawAcknowledged(shown);
+        const withdrawal = queued && mayBeDelivered(queued) && getKind(queued).buildWithdrawal?.(queued);
+        await (withdrawal ? writeChange(withdrawal, []) : store.removeRecord(key));
+        return "discarded";
       }),
 
     clearFailure: (key) =>

@@ -1,10 +1,11 @@
 import { hasPermission } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
+import { useConfirm } from "../../components/ConfirmProvider";
 import { Notice } from "../../components/Notice";
 import { StatusTag } from "../../components/StatusTag";
 import { SyncStateTag } from "../../components/SyncStateTag";
-import { getRecordKey, isRetryable, useOutbox } from "../../hooks/useOutbox";
+import { getRecordKey, isRetryable, mayBeDelivered, useOutbox } from "../../hooks/useOutbox";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { useAppNavigation } from "../../navigation/routes";
@@ -27,6 +28,13 @@ const DELETE_CONFIRMATION = {
   message: "The change that was made on the other phone goes with it.",
   confirmLabel: "Delete it anyway",
   isDestructive: true,
+};
+
+const ALREADY_SENT_CONFIRMATION = {
+  title: "This has just been sent",
+  message: "It reached the circle before it could be discarded.",
+  confirmLabel: "Open the session",
+  cancelLabel: "Close",
 };
 
 function UnsentReason({ record, hasAccess }: { record: OutboxRecord; hasAccess: boolean }): ReactNode {
@@ -78,16 +86,27 @@ interface OutboxRecordCardProps {
 }
 
 export function OutboxRecordCard({ record, heading }: OutboxRecordCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirm();
   const { discardRecord } = useOutbox();
   const getServerTime = useServerClock();
-  const childId = "childId" in record.revision ? record.revision.childId : undefined;
-  const membership = useMembership(childId);
-  const hasAccess = !childId || hasPermission(membership, "logSession");
+  const { session, ...view } = buildRecordView(record, {
+    mayBeDelivered: mayBeDelivered(record),
+    now: getServerTime(),
+  });
+  const membership = useMembership(session?.childId);
+  const hasAccess = !session || hasPermission(membership, "logSession");
   const actions = useRecordActions(record, hasAccess);
+
+  async function discardShownRecord(): Promise<void> {
+    const result = await discardRecord(getRecordKey(record), record);
+    if (result === "already-sent" && session && (await requestConfirmation(ALREADY_SENT_CONFIRMATION)))
+      navigation.navigate("SessionDetail", session);
+  }
 
   return (
     <UnsentCard
-      {...buildRecordView(record, getServerTime())}
+      {...view}
       {...heading}
       tag={
         record.failure ? (
@@ -98,7 +117,7 @@ export function OutboxRecordCard({ record, heading }: OutboxRecordCardProps): Re
       }
       reason={<UnsentReason record={record} hasAccess={hasAccess} />}
       actions={actions}
-      onDiscard={() => discardRecord(getRecordKey(record))}
+      onDiscard={discardShownRecord}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { calculateLockTime } from "@inchstones/core";
 import { formatDayAndTime } from "../../format/dates";
-import { mayBeDelivered } from "../../hooks/useOutbox";
 import type { OutboxKindName, OutboxRecord } from "../../offline/outbox/kinds";
 import type { SessionLabels } from "../../offline/outbox/kinds/session";
 import { formatRevisionText } from "./revisionText";
@@ -11,8 +10,16 @@ export interface RecordView {
   subtitle: string;
   /** What the user wrote. */
   text: string;
-  /** What discarding the record does, given that it may have reached the server. */
+  /** What discarding the record does. */
   discardMessage: string;
+  /** The session that the record belongs to. */
+  session?: { childId: string; sessionId: string };
+}
+
+interface ViewContext {
+  /** True if the server may have applied the record, because a request got no answer. */
+  mayBeDelivered: boolean;
+  now: Date;
 }
 
 const NOT_SENT_MESSAGE = "What you wrote here will be removed from this phone and won't be sent.";
@@ -55,15 +62,18 @@ function formatSubtitle(name: string, { startedAt, timeZone }: SessionLabels): s
   return startedAt ? `${name} · ${formatDayAndTime(startedAt, timeZone)}` : name;
 }
 
-function describeSessionDiscard(record: OutboxRecord<"session">, now: Date): string {
+function describeSessionDiscard(
+  record: OutboxRecord<"session">,
+  { mayBeDelivered, now }: ViewContext,
+): string {
   const { revision, isNew } = record;
   const { ifUndelivered, ifUnknown } = SESSION_WORDING[getSessionChangeType(record)];
-  if (!mayBeDelivered(record)) return ifUndelivered;
+  if (!mayBeDelivered) return ifUndelivered;
   const isLocked = !revision.deleted && calculateLockTime(new Date(revision.startedAt), now) <= now;
   return isNew && isLocked ? LOCKED_CREATION_MESSAGE : ifUnknown;
 }
 
-function buildSessionView(record: OutboxRecord<"session">, now: Date): RecordView {
+function buildSessionView(record: OutboxRecord<"session">, context: ViewContext): RecordView {
   const { revision, labels, dependents = [] } = record;
   const isMove = dependents.length > 0;
   const name = isMove ? "Moved session" : SESSION_WORDING[getSessionChangeType(record)].name;
@@ -72,19 +82,21 @@ function buildSessionView(record: OutboxRecord<"session">, now: Date): RecordVie
     title: labels.childName ?? "Session",
     subtitle: formatSubtitle(name, revision.deleted ? labels : { ...labels, startedAt: revision.startedAt }),
     text: revision.deleted ? "" : formatRevisionText(revision, labels),
-    discardMessage: describeSessionDiscard(record, now) + moveMessage,
+    discardMessage: describeSessionDiscard(record, context) + moveMessage,
+    session: { childId: revision.childId, sessionId: revision.id },
   };
 }
 
-function buildAddendumView(record: OutboxRecord<"addendum">): RecordView {
+function buildAddendumView(record: OutboxRecord<"addendum">, { mayBeDelivered }: ViewContext): RecordView {
   const { revision, labels } = record;
   return {
     title: labels.childName ?? "Note",
     subtitle: formatSubtitle("Note on a session", labels),
     text: revision.body,
-    discardMessage: mayBeDelivered(record)
+    discardMessage: mayBeDelivered
       ? "This note will be removed from this phone. It may have reached the circle already, and if so it stays there: a note can't be taken back."
       : NOT_SENT_MESSAGE,
+    session: { childId: revision.childId, sessionId: revision.sessionId },
   };
 }
 
@@ -98,7 +110,9 @@ function buildReminderView(): RecordView {
   };
 }
 
-const VIEW_BUILDERS: { [Name in OutboxKindName]: (record: OutboxRecord<Name>, now: Date) => RecordView } = {
+const VIEW_BUILDERS: {
+  [Name in OutboxKindName]: (record: OutboxRecord<Name>, context: ViewContext) => RecordView;
+} = {
   session: buildSessionView,
   addendum: buildAddendumView,
   reminder: buildReminderView,
@@ -106,8 +120,8 @@ const VIEW_BUILDERS: { [Name in OutboxKindName]: (record: OutboxRecord<Name>, no
 
 export function buildRecordView<Name extends OutboxKindName>(
   record: OutboxRecord<Name> & { kind: Name },
-  now: Date,
+  context: ViewContext,
 ): RecordView {
   const kind: Name = record.kind;
-  return VIEW_BUILDERS[kind](record, now);
+  return VIEW_BUILDERS[kind](record, context);
 }

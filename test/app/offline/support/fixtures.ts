@@ -47,6 +47,30 @@ export async function saveAndSync(phone: Phone, content) {
   await phone.getOutbox().syncRecords();
 }
 
+export async function reconnectAndSync(phone) {
+  phone.network.transport = sendOverHttp;
+  onlineManager.setOnline(true);
+  await phone.getOutbox().syncRecords();
+}
+
+export function buildAddendumRevision({ id: sessionId, childId }, overrides = {}) {
+  return {
+    id: randomUUID(),
+    childId,
+    sessionId,
+    body: "Added later",
+    voidEntryIds: [],
+    voidSession: false,
+    ...overrides,
+  };
+}
+
+export function saveReminder(phone: Phone, time: string) {
+  const updatedAt = phone.getStore().clock.getTime().toISOString();
+  const revision = { type: "sessionLog", enabled: true, weekdays: [1], time, timeZone: "UTC", updatedAt };
+  return phone.getOutbox().enqueueRecord({ kind: "reminder", revision });
+}
+
 /** Fetches the list of children as the first screen does, and waits for the prefetching that follows. */
 export async function loadChildren(phone: Phone) {
   const { queryClient } = phone.getStore();

@@ -19,7 +19,7 @@ export const DELIVERY_OUTCOMES = [
 type DeliveryOutcome = (typeof DELIVERY_OUTCOMES)[number];
 type Request = InternalAxiosRequestConfig;
 
-/** Calls the server's controllers without sockets, and holds each sync request until a test decides its outcome. */
+/** Calls the server's controllers without sockets, and holds each request of the outbox until a test decides its outcome. */
 export function createSimulatedNetwork(context: ServiceContext) {
   const heldRequests: { request: Request; resolve(response: Promise<AxiosResponse>): void }[] = [];
   const lateDeliveries: (() => unknown)[] = [];
@@ -27,12 +27,21 @@ export function createSimulatedNetwork(context: ServiceContext) {
   const appliedTexts = new Set<string>();
 
   async function callServer(request: Request, path = request.url) {
-    const [name, endpoint] = Object.entries(endpoints).find(([, candidate]) => candidate.path === path)!;
+    const id = /[\da-f-]{36}/.exec(path)?.[0];
+    const route = id ? path.replace(id, ":id") : path;
+    const [name, endpoint] = Object.entries(endpoints).find(
+      ([, candidate]) => candidate.path === route && candidate.method !== "GET",
+    )!;
     const token = String(request.headers.Authorization).replace("Bearer ", "");
     const body = request.data && JSON.parse(request.data);
     try {
       const caller = "isPublic" in endpoint ? undefined : await authenticateToken(context, token);
-      const result = await controllers[name](context, { caller, body, ipAddress: "127.0.0.1" });
+      const result = await controllers[name](context, {
+        caller,
+        params: { id },
+        body,
+        ipAddress: "127.0.0.1",
+      });
       result?.results?.forEach(({ status }, index) => {
         if (status === "synced") appliedTexts.add(body.sessions[index].whatHappened);
       });
@@ -74,9 +83,9 @@ export function createSimulatedNetwork(context: ServiceContext) {
   }
 
   const httpAdapter: AxiosAdapter = (request) =>
-    request.url === endpoints.syncSessions.path
-      ? new Promise((resolve) => heldRequests.push({ request, resolve }))
-      : callServer(request);
+    request.url.startsWith("/auth/")
+      ? callServer(request)
+      : new Promise((resolve) => heldRequests.push({ request, resolve }));
 
   return {
     httpAdapter,

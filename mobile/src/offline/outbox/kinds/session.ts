@@ -76,8 +76,9 @@ export const sessionKind: OutboxKind<SessionChange, SyncResult | undefined> = {
 
   buildWithdrawal({ kind, revision, isNew, labels }) {
     if (!isNew || revision.deleted) return undefined;
-    // With the discarded revision's time, the deletion loses to an edit made since on another phone.
-    const { id, childId, updatedAt, startedAt } = revision;
+    // Dated just after the discarded revision, the deletion loses to an edit made since on another phone.
+    const updatedAt = advanceUpdatedAt(revision.updatedAt, revision.updatedAt);
+    const { id, childId, startedAt } = revision;
     return {
       kind,
       revision: { id, childId, updatedAt, deleted: true },
