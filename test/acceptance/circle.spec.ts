@@ -94,7 +94,7 @@ test("the owner allows a removed therapist to be assigned again", async ({ serve
   await pressButton(page, "Allow Theo to be assigned again");
   await pressButton(page, "Allow reassignment");
 
-  await expect(page.getByText("Therapists you removed")).toHaveCount(0);
+  await expect(page.getByText("Former members")).toHaveCount(0);
 });
 
 test("the owner can leave after making another parent the owner", async ({ server, openApp }) => {

@@ -71,12 +71,14 @@ test("an owner narrows a link and then unlinks", async ({ server, openApp }) => 
   await pressButton(page, "Change areas for Test Clinic");
   await chooseOption(page, "Only some areas");
   await pressButton(page, "Save areas");
-  await expect(page.getByRole("dialog").getByText("Choose at least one area")).toBeVisible();
+  await expect(getText(page, "Choose at least one area, or choose All areas.")).toBeVisible();
   await expectAccessible(page, "link-areas");
   await page.getByRole("checkbox", { name: "Senses and comfort" }).click();
   await pressButton(page, "Save areas");
+  await pressButton(page, "Change areas");
   await expect(getButton(page, /Test Therapist.*Senses and comfort/)).toBeVisible();
   await pressButton(page, "Unlink Test Clinic");
+  await expect(page.getByRole("dialog")).toContainText("Test Therapist leaves the circle.");
   await pressButton(page, "Unlink organisation");
 
   await expect(getText(page, "Test Therapist")).toHaveCount(0);

@@ -15,6 +15,7 @@ import type { OrgChildLinkRecord } from "../models/tables/orgs";
 import { recordAccessChange } from "./accessChanges";
 import { endAssignments, listAssignments, listLinkScopes } from "./assignedAccess";
 import type { Caller } from "./authorization";
+import { requireNoCircleHold } from "./circleHoldService";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { requireBelowLimit } from "./growthLimits";
@@ -145,6 +146,7 @@ export function assignTherapist(
   return runWithOrgLock(context, caller, orgId, async (transaction, org) => {
     const { store, clock } = transaction;
     const { child, link } = await lockLinkedChild(transaction, assignment);
+    await requireNoCircleHold(transaction, childId);
     const rosterMember = await store.orgMembers.findOrgMember(orgId, therapistId);
     if (rosterMember?.status !== "active")
       throw new ServiceError("forbidden", "This person isn't on your roster.");

@@ -8,6 +8,7 @@ import { runInTransaction, type ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
 import { requireRoomOnRoster } from "./membershipLimits";
 import { runWithOrgLock } from "./orgAuthorization";
+import { mergeEditedFields, omitEditedFields } from "./repeatedCreation";
 import { acceptRepeatedWrite } from "./repeatedWrites";
 import { revokeAssignments, settleFirstCircles } from "./revocationService";
 
@@ -29,6 +30,19 @@ export async function listOrgs({ store }: ServiceContext, caller: Caller): Promi
   return (await store.orgs.listOrgs([...rolesByOrgId.keys()]))
     .map((org) => serializeOrg(org, rolesByOrgId.get(org.id) ?? "therapist"))
     .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id));
+}
+
+function changeOrg(
+  context: ServiceContext,
+  caller: Caller,
+  orgId: string,
+  buildChanges: (org: OrgRecord) => Partial<OrgRecord>,
+): Promise<Org> {
+  return runWithOrgLock(context, caller, orgId, async ({ store }, org) => {
+    const updatedOrg = { ...org, ...buildChanges(org) };
+    await store.orgs.saveOrg(updatedOrg);
+    return serializeOrg(updatedOrg, "admin");
+  });
 }
 
 /** A retry with the same `id` updates the organisation, because the form may have been edited in between. */
@@ -65,7 +79,10 @@ export async function createOrg(
     });
     return true;
   });
-  return isInserted ? serializeOrg(org, "admin") : updateOrg(context, caller, id, fields);
+  if (isInserted) return serializeOrg(org, "admin");
+  return changeOrg(context, caller, id, ({ editedFields = [] }) =>
+    omitEditedFields({ editedFields }, fields),
+  );
 }
 
 export function updateOrg(
@@ -74,25 +91,22 @@ export function updateOrg(
   orgId: string,
   changes: Changes<NewOrg>,
 ): Promise<Org> {
-  return runWithOrgLock(context, caller, orgId, async ({ store }, org) => {
-    const updatedOrg = { ...org, ...extractCheckedChanges(org, changes) };
-    await store.orgs.saveOrg(updatedOrg);
-    return serializeOrg(updatedOrg, "admin");
+  return changeOrg(context, caller, orgId, ({ editedFields = [], ...org }) => {
+    const fields = extractCheckedChanges(org, changes);
+    return { ...fields, editedFields: mergeEditedFields({ editedFields }, fields) };
   });
 }
 
+/** Changes nothing if `replacedCode` is no longer the code, so a retry is safe. */
 export function replaceLinkCode(
   context: ServiceContext,
   caller: Caller,
   orgId: string,
   replacedCode?: string,
 ): Promise<Org> {
-  return runWithOrgLock(context, caller, orgId, async ({ store }, org) => {
-    if (replacedCode && replacedCode !== org.linkCode) return serializeOrg(org, "admin");
-    const updatedOrg = { ...org, ...generateLinkCode(context) };
-    await store.orgs.saveOrg(updatedOrg);
-    return serializeOrg(updatedOrg, "admin");
-  });
+  return changeOrg(context, caller, orgId, ({ linkCode }) =>
+    replacedCode && replacedCode !== linkCode ? {} : generateLinkCode(context),
+  );
 }
 
 /** Requires the organisation's row lock. Resolves to the children whose circles need settling. */

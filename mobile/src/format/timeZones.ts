@@ -1,4 +1,5 @@
-import { rawTimeZones } from "@vvo/tzdb";
+import { foldSearchText, matchesSearch } from "@inchstones/core";
+import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
 import { IANAZone } from "luxon";
 
 function isSupportedZone(zoneName: string): boolean {
@@ -12,4 +13,35 @@ function isSupportedZone(zoneName: string): boolean {
 export function resolveTimeZone(zoneName: string): string {
   if (isSupportedZone(zoneName)) return zoneName;
   return rawTimeZones.find(({ group }) => group.includes(zoneName))?.group.find(isSupportedZone) ?? zoneName;
+}
+
+export function formatZoneName(zoneName: string): string {
+  return zoneName.replaceAll("_", " ");
+}
+
+/** Common names that the time zone database lacks, by ISO 3166 code. */
+const COUNTRY_ALIASES: Record<string, string[]> = {
+  AE: ["uae"],
+  GB: ["uk", "britain", "great britain", "england", "scotland", "wales", "northern ireland"],
+  NL: ["holland"],
+  US: ["usa"],
+};
+
+/** The zones whose country code or alias is `query`, then those with that abbreviation, then those whose names match. */
+export function searchTimeZones(query: string): RawTimeZone[] {
+  const shortName = foldSearchText(query).replaceAll(".", "").trim();
+  const countryZones = rawTimeZones.filter(
+    ({ countryCode }) =>
+      countryCode.toLowerCase() === shortName || COUNTRY_ALIASES[countryCode]?.includes(shortName),
+  );
+  const abbreviatedZones = rawTimeZones.filter(
+    ({ abbreviation }) => abbreviation.toLowerCase() === shortName,
+  );
+  const namedZones = rawTimeZones.filter(({ name, countryName, alternativeName, mainCities }) =>
+    matchesSearch(
+      formatZoneName([name, countryName, alternativeName, ...mainCities].join(" ")),
+      formatZoneName(query),
+    ),
+  );
+  return [...new Set([...countryZones, ...abbreviatedZones, ...namedZones])];
 }

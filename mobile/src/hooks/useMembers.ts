@@ -1,7 +1,33 @@
-import type { MemberList } from "@inchstones/core";
+import { ACCESS_LABELS, describeAreaScope, type Member, type MemberList } from "@inchstones/core";
 import type { QueryState } from "../components/QueryContent";
-import { useEndpointQuery } from "./useEndpoint";
+import { useCareAreas } from "./useCareAreas";
+import { useEndpointMutation, useEndpointQuery } from "./useEndpoint";
+import { useSaveChanges } from "./useSaveChanges";
 
 export function useMembers(childId: string): QueryState<MemberList> {
   return useEndpointQuery(childId, "listMembers", { params: { id: childId } });
+}
+
+export type MemberAccess = Pick<Member, "access" | "areaScope">;
+
+/** Returns a function that saves the fields of `values` that differ from `original`. */
+export function useMemberUpdate({
+  id,
+  childId,
+}: Member): (original: MemberAccess, values: MemberAccess) => Promise<unknown> {
+  const areas = useCareAreas();
+  const updateMember = useEndpointMutation(childId, "updateMember");
+  const saveChanges = useSaveChanges<MemberAccess>({
+    access: { label: "What they can do", formatValue: (access) => ACCESS_LABELS[access] },
+    areaScope: {
+      label: "Areas they can see",
+      formatValue: (areaScope) => describeAreaScope(areaScope, areas),
+    },
+  });
+  return (original, values) =>
+    saveChanges({
+      original,
+      values,
+      sendChanges: (body) => updateMember.mutateAsync({ params: { id: childId, membershipId: id }, body }),
+    });
 }

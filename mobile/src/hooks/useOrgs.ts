@@ -1,6 +1,15 @@
-import type { DeliveryPage, LinkedChild, Org, OrgMember } from "@inchstones/core";
-import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
-import { createContext } from "react";
+import type { DeliveryPage, LinkedChild, Org, Roster } from "@inchstones/core";
+import {
+  useQueryClient,
+  type InfiniteData,
+  type MutationCacheNotifyEvent,
+  type QueryCacheNotifyEvent,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { createContext, useEffect } from "react";
+import { buildQueryKey } from "../api/queries";
+import { hasErrorCode } from "../api/requestError";
 import type { QueryState } from "../components/QueryContent";
 import { useRequiredContext } from "../useRequiredContext";
 import { useEndpointPages, useEndpointQuery } from "./useEndpoint";
@@ -17,6 +26,27 @@ export function useIsOrgAdmin(): boolean {
   return useAdminOrgs().length > 0;
 }
 
+/** Reloads the user's organisations after any 403, so that one they no longer run leaves the screen. */
+export function useOrgRefetchOnForbidden(): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    function handleCacheEvent(event: QueryCacheNotifyEvent | MutationCacheNotifyEvent): void {
+      const error = event.type === "updated" && event.action.type === "error" && event.action.error;
+      if (hasErrorCode(error, "forbidden"))
+        void queryClient.invalidateQueries(
+          { queryKey: buildQueryKey(null, "listOrgs", {}) },
+          { cancelRefetch: false },
+        );
+    }
+    const unsubscribeFromQueries = queryClient.getQueryCache().subscribe(handleCacheEvent);
+    const unsubscribeFromMutations = queryClient.getMutationCache().subscribe(handleCacheEvent);
+    return () => {
+      unsubscribeFromQueries();
+      unsubscribeFromMutations();
+    };
+  }, [queryClient]);
+}
+
 export const CurrentOrgContext = createContext<Org | null>(null);
 
 /** The organisation that the Organisation tab shows. */
@@ -24,8 +54,7 @@ export function useCurrentOrg(): Org {
   return useRequiredContext(CurrentOrgContext, "OrgStack");
 }
 
-export interface Caseload {
-  members: OrgMember[];
+export interface Caseload extends Roster {
   children: LinkedChild[];
 }
 
@@ -46,5 +75,8 @@ export function useDeliveries(
   orgId: string,
   filter: { month: string; therapistId?: string },
 ): UseInfiniteQueryResult<InfiniteData<DeliveryPage>> {
-  return useEndpointPages(null, "listDeliveries", { params: { id: orgId }, query: filter });
+  return useEndpointPages(null, "listDeliveries", {
+    params: { id: orgId },
+    query: { ...filter, totals: "first-page" },
+  });
 }

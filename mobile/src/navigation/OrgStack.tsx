@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, type ReactNode } from "react";
 import { renderInErrorBoundary } from "../components/ErrorBoundary";
-import { CurrentOrgContext, useAdminOrgs } from "../hooks/useOrgs";
+import { CurrentOrgContext, useAdminOrgs, useOrgRefetchOnForbidden } from "../hooks/useOrgs";
 import { AssignmentsScreen } from "../screens/org/AssignmentsScreen";
 import { ChildAssignmentsScreen } from "../screens/org/ChildAssignmentsScreen";
 import { DeliveriesScreen } from "../screens/org/DeliveriesScreen";
@@ -22,6 +22,7 @@ const Stack = createNativeStackNavigator<OrgRoutes>();
 export function OrgStack({ navigation, route }: BottomTabScreenProps<TabRoutes, "OrgTab">): ReactNode {
   const stackOptions = useStackOptions();
   const orgs = useAdminOrgs();
+  useOrgRefetchOnForbidden();
   const selectedOrgId = route.params?.orgId;
   const org = orgs.find(({ id }) => id === selectedOrgId) ?? orgs[0];
 

@@ -18,6 +18,8 @@ export const orgs = pgTable("orgs", {
 export interface OrgContent {
   name: string;
   linkCode: string;
+  /** The fields that a PATCH has set, which a repeated POST leaves alone. */
+  editedFields?: string[];
 }
 export type OrgRecord = DecryptedRow<typeof orgs, OrgContent>;
 

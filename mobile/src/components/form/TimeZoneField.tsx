@@ -1,7 +1,5 @@
-import { rawTimeZones } from "@vvo/tzdb";
 import { useState, type ReactNode } from "react";
-import { matchesSearch } from "../../format/names";
-import { resolveTimeZone } from "../../format/timeZones";
+import { formatZoneName, resolveTimeZone, searchTimeZones } from "../../format/timeZones";
 import { AppText } from "../AppText";
 import { ItemRow } from "../ItemRow";
 import { ModalSheet } from "../ModalSheet";
@@ -12,10 +10,6 @@ import { PickerTile } from "./PickerTile";
 
 const MAX_RESULTS = 15;
 
-function formatZoneName(zoneName: string): string {
-  return zoneName.replaceAll("_", " ");
-}
-
 interface TimeZoneFieldProps extends FieldProps {
   value: string;
   onChange(zoneName: string): void;
@@ -24,11 +18,7 @@ interface TimeZoneFieldProps extends FieldProps {
 export function TimeZoneField({ value, onChange, ...fieldProps }: TimeZoneFieldProps): ReactNode {
   /** Null while the sheet is closed. */
   const [query, setQuery] = useState<string | null>(null);
-  const matches = query
-    ? rawTimeZones.filter((zone) =>
-        matchesSearch(formatZoneName([zone.name, zone.countryName, ...zone.mainCities].join(" ")), query),
-      )
-    : [];
+  const matches = query ? searchTimeZones(query) : [];
 
   function selectZone(zoneName: string): void {
     setQuery(null);

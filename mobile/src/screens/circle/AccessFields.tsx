@@ -13,7 +13,7 @@ const ACCESS_FIELD_LABEL = "What they can do";
 const ACCESS_LEVELS: Access[] = ["viewer", "contributor", "full"];
 
 export const accessFormSchema = z.object({ access: accessSchema, areaScope: areaChoiceSchema });
-type AccessFormValues = z.input<typeof accessFormSchema>;
+export type AccessFormValues = z.input<typeof accessFormSchema>;
 
 /** The fields of `accessFormSchema`. Needs a FormProvider. */
 export const AccessFields = memo(function AccessFields(): ReactNode {

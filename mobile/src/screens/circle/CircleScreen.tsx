@@ -10,9 +10,12 @@ import { forceLeftToRight } from "../../format/names";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useEndpointMutation, useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
+import { useCircleHold } from "../../hooks/useHolds";
 import { useMembers } from "../../hooks/useMembers";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import { CircleHoldSection } from "../holds/CircleHoldSection";
 import { LinkedOrgsSection } from "../org/LinkedOrgsSection";
+import { LeavingMembersSection } from "./LeavingMembersSection";
 import { MemberRow } from "./MemberRow";
 import { PendingInvitesSection } from "./PendingInvitesSection";
 import { RemovedTherapistsSection } from "./RemovedTherapistsSection";
@@ -56,6 +59,8 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
   const { id: childId, firstName, ownerName } = useCurrentChild();
   const isOwner = usePermission("manageCircle");
   const query = useMembers(childId);
+  const hold = useCircleHold(childId);
+  const removeMember = useEndpointMutation(childId, "removeMember");
   const refreshData = useRefresh(childId);
 
   return (
@@ -67,15 +72,16 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
       addAction={isOwner && { label: "Invite", onPress: () => navigation.navigate("Invite", { childId }) }}
       onRefresh={refreshData}
     >
+      <CircleHoldSection />
       <QueryContent query={query}>
-        {({ members, removedTherapists }) => (
+        {({ members, removedTherapists, leavingMembers = [] }) => (
           <>
             <RowGroup>
               {members.map((member) => (
                 <MemberRow key={member.id} member={member} />
               ))}
             </RowGroup>
-            {members.length === 1 && (
+            {members.length === 1 && !hold && (
               <Notice
                 tone="accent"
                 icon="people-outline"
@@ -83,6 +89,10 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
                 message={`Invite the family and therapists who support ${firstName}. You choose what each of them can see and do.`}
               />
             )}
+            <LeavingMembersSection
+              members={leavingMembers}
+              onRemove={({ id }) => removeMember.mutateAsync({ params: { id: childId, membershipId: id } })}
+            />
             {isOwner && <CircleInvites />}
             <LinkedOrgsSection />
             <RemovedTherapistsSection therapists={removedTherapists} />

@@ -11,15 +11,16 @@ import { forceLeftToRight } from "../../format/names";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
-import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { useMemberUpdate } from "../../hooks/useMembers";
 import { useAppNavigation } from "../../navigation/routes";
 import { SPACE } from "../../theme";
 import { describeAccess } from "./accessText";
 
 function GrantGoalsButton({ member }: { member: Member }): ReactNode {
-  const updateMember = useEndpointMutation(member.childId, "updateMember");
-  const params = { id: member.childId, membershipId: member.id };
-  const submission = useAsyncAction(() => updateMember.mutateAsync({ params, body: { access: "full" } }));
+  const updateMember = useMemberUpdate(member);
+  const submission = useAsyncAction(() =>
+    updateMember(member, { access: "full", areaScope: member.areaScope }),
+  );
   const label =
     member.areaScope.length > 0 ? "Let them manage goals in their areas" : "Let them manage goals";
   return (

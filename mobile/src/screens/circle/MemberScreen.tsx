@@ -1,5 +1,5 @@
 import { convertToAreaChoice, isSameAreaScope, ROLE_LABELS, type Member } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 import { ActionButton } from "../../components/ActionButton";
 import { SubmitButton } from "../../components/form/SubmitButton";
@@ -9,35 +9,38 @@ import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { usePermission } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { useEndpointMutation } from "../../hooks/useEndpoint";
-import { useMembers } from "../../hooks/useMembers";
+import { useMembers, useMemberUpdate, type MemberAccess } from "../../hooks/useMembers";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
-import { AccessFields, accessFormSchema } from "./AccessFields";
+import { AccessFields, accessFormSchema, type AccessFormValues } from "./AccessFields";
 import { MemberActions } from "./MemberActions";
+
+function buildFormValues({ access, areaScope }: MemberAccess): AccessFormValues {
+  return { access, areaScope: convertToAreaChoice(areaScope) };
+}
 
 function MemberForm({ member }: { member: Member }): ReactNode {
   const navigation = useAppNavigation();
-  const updateMember = useEndpointMutation(member.childId, "updateMember");
-  const { form, submission } = useSchemaForm(
-    accessFormSchema,
-    { access: member.access, areaScope: convertToAreaChoice(member.areaScope) },
-    saveChanges,
-  );
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const updateMember = useMemberUpdate(member);
+  const { form, submission } = useSchemaForm(accessFormSchema, buildFormValues(member), saveMember);
+  const { isDirty, defaultValues } = form.formState;
+  const disableGuard = useDiscardGuard(isDirty);
+
+  // The form may have opened from the cache, so it follows a refetch until it is edited.
+  useEffect(() => {
+    if (!isDirty) form.reset(buildFormValues(member));
+  }, [form, isDirty, member]);
 
   function closeScreen(): void {
     disableGuard();
     navigation.popTo("Circle", { childId: member.childId });
   }
 
-  async function saveChanges({ access, areaScope }: Pick<Member, "access" | "areaScope">): Promise<void> {
-    // The server records each field that it receives as the owner's own choice, so unchanged fields are omitted.
-    const body = {
-      access: access === member.access ? undefined : access,
-      areaScope: isSameAreaScope(areaScope, member.areaScope) ? undefined : areaScope,
-    };
-    await updateMember.mutateAsync({ params: { id: member.childId, membershipId: member.id }, body });
+  async function saveMember({ access, areaScope }: MemberAccess): Promise<void> {
+    const original = accessFormSchema.parse(defaultValues);
+    // The server records each field that it receives as the owner's own choice, so a mere reordering is not sent.
+    const hasSameAreas = isSameAreaScope(areaScope, original.areaScope);
+    await updateMember(original, { access, areaScope: hasSameAreas ? original.areaScope : areaScope });
     closeScreen();
   }
 
@@ -66,9 +69,7 @@ export function MemberScreen({ navigation, route }: ScreenProps<"Member">): Reac
   const isOwner = usePermission("manageCircle");
   const query = useMembers(route.params.childId);
   const member = query.data?.members.find(({ id }) => id === route.params.membershipId);
-  // The key resets the form if a refetch replaces cached values, so that saving cannot restore outdated access.
-  if (isOwner && member)
-    return <MemberForm key={[member.access, ...member.areaScope].join()} member={member} />;
+  if (isOwner && member) return <MemberForm member={member} />;
 
   return (
     <Page>

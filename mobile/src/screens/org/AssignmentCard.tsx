@@ -1,6 +1,7 @@
-import type { LinkedChild, OrgMember } from "@inchstones/core";
+import type { LinkedChild, OrgMember, TherapistAccess } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { FieldMessage } from "../../components/form/Field";
 import { ItemRow } from "../../components/ItemRow";
@@ -10,12 +11,18 @@ import { describeFamily } from "../../format/childNames";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCurrentOrg } from "../../hooks/useOrgs";
+import { findTherapistAccess } from "./orgText";
 
 interface AssignmentCardProps {
   child: LinkedChild;
   member: OrgMember;
   /** The one of the pair whom the card names. The screen's title names the other. */
   subject: "child" | "member";
+}
+
+function describeAccessException(isAssigned: boolean, access: TherapistAccess): string | undefined {
+  if (isAssigned && !access.canLogSessions) return "Assigned, but the family limits what they can do.";
+  return access.isInvitedByFamily ? "The family invited them, and decides their access." : undefined;
 }
 
 /** Assigns `member` to `child`, or ends that assignment. */
@@ -25,13 +32,16 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
   const assignTherapist = useEndpointMutation(null, "assignTherapist");
   const unassignTherapist = useEndpointMutation(null, "unassignTherapist");
   const isAssigned = child.therapistIds.includes(member.userId);
+  const access = findTherapistAccess(child, member.userId);
+  const { canLogSessions, isInvitedByFamily } = access;
   const pair = { childId: child.id, therapistId: member.userId };
 
   async function confirmUnassignment(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Unassign ${member.displayName} from ${child.firstName}?`,
-      message:
-        "The access that this assignment gave ends at once, so ask them to send any unsent sessions first.",
+      message: isInvitedByFamily
+        ? "The family also invited them, so they stay in the circle. Their later sessions won't be in your record."
+        : "The access that this assignment gave ends at once, so ask them to send any unsent sessions first.",
       confirmLabel: "Unassign",
       isDestructive: true,
     });
@@ -44,6 +54,7 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
 
   const title = subject === "child" ? child.firstName : member.displayName;
   const subtitle = subject === "child" ? describeFamily(child.ownerName) : member.email;
+  const accessNote = describeAccessException(isAssigned, access);
   const label = isAssigned ? "Unassign" : "Assign";
 
   return (
@@ -62,7 +73,16 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
           />
         }
       >
-        {isAssigned && <StatusTag tone="success" icon="checkmark" label="Assigned" />}
+        {isAssigned && canLogSessions && <StatusTag tone="success" icon="checkmark" label="Assigned" />}
+        {isAssigned && !canLogSessions && (
+          <StatusTag tone="warning" icon="warning-outline" label="Can't log sessions" />
+        )}
+        {!isAssigned && isInvitedByFamily && <StatusTag icon="people-outline" label="Still in the circle" />}
+        {accessNote && (
+          <AppText variant="small" tone="neutral">
+            {accessNote}
+          </AppText>
+        )}
         <FieldMessage error={submission.errorMessage} />
       </ItemRow>
     </RowGroup>

@@ -1,4 +1,4 @@
-import type { LinkedChild, OrgMember } from "@inchstones/core";
+import { matchesSearch, type LinkedChild, type OrgMember } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { ChipGroup } from "../../components/Chips";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
@@ -11,13 +11,14 @@ import { StatusMessage } from "../../components/StatusMessage";
 import { StatusTag } from "../../components/StatusTag";
 import { useVisibleItemCount } from "../../components/useVisibleItemCount";
 import { describeFamily } from "../../format/childNames";
-import { matchesSearch } from "../../format/names";
+import { forceLeftToRight } from "../../format/names";
 import { formatNumber } from "../../format/numbers";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { NameSearch, NoMatchesMessage } from "./NameSearch";
 import { NoChildrenMessage } from "./NoChildrenMessage";
+import { findTherapistAccess } from "./orgText";
 import { RosterRow } from "./RosterRow";
 
 const VIEW_OPTIONS = [
@@ -48,9 +49,20 @@ function LinkedChildRow({ child, members, onPress }: LinkedChildRowProps): React
     >
       <Row wrap gap="xs">
         {therapists.length === 0 && <StatusTag tone="warning" label="No therapist yet" />}
-        {therapists.slice(0, MAX_THERAPIST_TAGS).map(({ userId, displayName }) => (
-          <StatusTag key={userId} icon="person-outline" label={displayName} />
-        ))}
+        {therapists
+          .slice(0, MAX_THERAPIST_TAGS)
+          .map(({ userId, displayName }) =>
+            findTherapistAccess(child, userId).canLogSessions ? (
+              <StatusTag key={userId} icon="person-outline" label={displayName} />
+            ) : (
+              <StatusTag
+                key={userId}
+                tone="warning"
+                icon="warning-outline"
+                label={forceLeftToRight(`${displayName} can't log sessions`)}
+              />
+            ),
+          )}
         {omittedCount > 0 && <StatusTag label={`${formatNumber(omittedCount)} more`} />}
       </Row>
     </ItemRow>

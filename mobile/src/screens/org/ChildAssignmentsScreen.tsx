@@ -1,8 +1,8 @@
+import { matchesSearch } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { ListPage } from "../../components/Page";
 import { describeFamily } from "../../format/childNames";
-import { matchesSearch } from "../../format/names";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";

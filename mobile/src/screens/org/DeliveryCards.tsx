@@ -56,7 +56,7 @@ export function listNamedTotals(totals: DeliveryTotals, grouping: "therapists" |
   if (grouping === "therapists") {
     return totals.byTherapist.map((total) => ({
       ...total,
-      id: String(total.therapistId),
+      id: String(total.therapistId ?? total.formerTherapistKey),
       title: total.therapistName,
     }));
   }

@@ -1,15 +1,17 @@
-import { codeField } from "@inchstones/core";
+import { codeField, convertToAreaChoice, type OrgLink } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useAccount } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
 import { ItemRow } from "../../components/ItemRow";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
+import { forceLeftToRight } from "../../format/names";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import type { ScreenProps } from "../../navigation/routes";
 import { CodeEntryPage } from "../circle/CodeEntryPage";
 import { LinkAreasForm } from "./LinkAreasForm";
+import { useLinkChanges } from "./useLinkChanges";
 
 const SCANNER_OPTIONS = {
   title: "Scan the link code",
@@ -22,11 +24,12 @@ export function LinkOrgScreen({ navigation }: ScreenProps<"LinkOrg">): ReactNode
   const { client } = useAccount();
   const { id, firstName } = useCurrentChild();
   const linkOrg = useEndpointMutation(id, "linkOrg");
-  const [org, setOrg] = useState<{ name: string; linkCode: string }>();
+  const { changeAreas } = useLinkChanges(id);
+  const [org, setOrg] = useState<{ name: string; linkCode: string; link?: OrgLink }>();
 
   async function previewLink(linkCode: string): Promise<void> {
     const preview = await client.callEndpoint("previewOrgLink", { params: { id }, body: { linkCode } });
-    setOrg({ name: preview.org.name, linkCode });
+    setOrg({ name: preview.org.name, linkCode, link: preview.link });
   }
 
   async function saveLink(linkCode: string, areaScope: string[]): Promise<void> {
@@ -43,6 +46,28 @@ export function LinkOrgScreen({ navigation }: ScreenProps<"LinkOrg">): ReactNode
         scanner={SCANNER_OPTIONS}
         onSubmit={previewLink}
       />
+    );
+  }
+
+  const { link } = org;
+  const changeCodeButton = (
+    <ActionButton label="Use a different code" variant="plain" onPress={() => setOrg(undefined)} />
+  );
+  if (link) {
+    return (
+      <Page
+        title="Already linked"
+        subtitle={forceLeftToRight(`${org.name} is already linked to ${firstName}, with these areas.`)}
+      >
+        <LinkAreasForm
+          initialChoice={convertToAreaChoice(link.areaScope)}
+          submitLabel="Save areas"
+          onSubmit={async ({ areaScope }) => {
+            if (await changeAreas(link, areaScope)) navigation.goBack();
+          }}
+        />
+        {changeCodeButton}
+      </Page>
     );
   }
 
@@ -70,7 +95,7 @@ export function LinkOrgScreen({ navigation }: ScreenProps<"LinkOrg">): ReactNode
         submitLabel="Link organisation"
         onSubmit={({ areaScope }) => saveLink(org.linkCode, areaScope)}
       />
-      <ActionButton label="Use a different code" variant="plain" onPress={() => setOrg(undefined)} />
+      {changeCodeButton}
     </Page>
   );
 }

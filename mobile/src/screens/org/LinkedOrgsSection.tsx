@@ -2,11 +2,9 @@ import { convertToAreaChoice, describeAreaScope, type OrgLink } from "@inchstone
 import { useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { IconTile } from "../../components/Icon";
 import { ItemRow } from "../../components/ItemRow";
 import { Column, Row } from "../../components/Layout";
-import { ModalSheet } from "../../components/ModalSheet";
 import { ErrorNotice } from "../../components/Notice";
 import { Panel, RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
@@ -14,33 +12,35 @@ import { Section } from "../../components/Section";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
-import { useEndpointMutation, useEndpointQuery } from "../../hooks/useEndpoint";
+import { useEndpointQuery } from "../../hooks/useEndpoint";
 import { useAppNavigation } from "../../navigation/routes";
 import { LinkAreasForm } from "./LinkAreasForm";
+import { useLinkChanges } from "./useLinkChanges";
 
-function LinkCard({ link: { childId, orgId, orgName, areaScope } }: { link: OrgLink }): ReactNode {
+function LinkCard({ link }: { link: OrgLink }): ReactNode {
+  const { childId, orgName, areaScope } = link;
   const areas = useCareAreas();
-  const requestConfirmation = useConfirm();
-  const updateLink = useEndpointMutation(childId, "updateOrgLink");
-  const unlinkOrg = useEndpointMutation(childId, "unlinkOrg");
-  const [isEditing, setIsEditing] = useState(false);
-  const params = { id: childId, orgId };
+  const { changeAreas, unlinkOrg } = useLinkChanges(childId);
+  const unlinking = useAsyncAction(() => unlinkOrg(link));
+  /** The link as it was when editing began. */
+  const [editedLink, setEditedLink] = useState<OrgLink>();
 
-  async function saveAreas(body: { areaScope: string[] }): Promise<void> {
-    await updateLink.mutateAsync({ params, body });
-    setIsEditing(false);
+  // Not in a sheet, because iOS could not present the confirmation over it.
+  if (editedLink) {
+    return (
+      <Panel>
+        <AppText variant="subheading">{orgName}</AppText>
+        <LinkAreasForm
+          initialChoice={convertToAreaChoice(editedLink.areaScope)}
+          submitLabel="Save areas"
+          onSubmit={async (values) => {
+            if (await changeAreas(editedLink, values.areaScope)) setEditedLink(undefined);
+          }}
+        />
+        <ActionButton label="Leave as it is" variant="plain" onPress={() => setEditedLink(undefined)} />
+      </Panel>
+    );
   }
-
-  const unlinking = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: `Unlink ${orgName}?`,
-      message:
-        "Its therapists leave the circle at once, unless you invited them yourself. Their sessions stay with you, and the organisation keeps its list of the sessions it delivered.",
-      confirmLabel: "Unlink organisation",
-      isDestructive: true,
-    });
-    if (isConfirmed) await unlinkOrg.mutateAsync({ params });
-  });
 
   return (
     <Panel>
@@ -59,7 +59,7 @@ function LinkCard({ link: { childId, orgId, orgName, areaScope } }: { link: OrgL
           label="Change areas"
           accessibilityLabel={`Change areas for ${orgName}`}
           variant="tinted"
-          onPress={() => setIsEditing(true)}
+          onPress={() => setEditedLink(link)}
         />
         <ActionButton
           label="Unlink"
@@ -70,19 +70,6 @@ function LinkCard({ link: { childId, orgId, orgName, areaScope } }: { link: OrgL
           onPress={unlinking.submit}
         />
       </Row>
-      {isEditing && (
-        <ModalSheet title={orgName} onClose={() => setIsEditing(false)}>
-          <AppText tone="neutral">
-            This applies to its therapists at once. If you chose areas for one of them yourself, check that
-            person afterwards.
-          </AppText>
-          <LinkAreasForm
-            initialChoice={convertToAreaChoice(areaScope)}
-            submitLabel="Save areas"
-            onSubmit={saveAreas}
-          />
-        </ModalSheet>
-      )}
     </Panel>
   );
 }

@@ -13,6 +13,7 @@ import { formatNumber } from "../../format/numbers";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg, useDeliveries } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
+import { RosterHoldSection } from "../holds/RosterHoldSection";
 import { OrgSwitcher } from "./OrgSwitcher";
 import { describeTotal, formatMonth } from "./orgText";
 
@@ -27,6 +28,7 @@ export function OrgHomeScreen({ navigation }: OrgScreenProps<"OrgHome">): ReactN
 
   return (
     <Page title={org.name} titleAction={<OrgSwitcher />} onRefresh={refreshData}>
+      <RosterHoldSection />
       <QueryContent query={caseload}>
         {({ members, children }) => (
           <TileRow>

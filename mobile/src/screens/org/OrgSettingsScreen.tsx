@@ -1,12 +1,14 @@
 import { newOrgSchema, type NewOrg } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
+import { formatZoneName } from "../../format/timeZones";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCurrentOrg } from "../../hooks/useOrgs";
+import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { OrgFields } from "./OrgFields";
@@ -16,11 +18,20 @@ export function OrgSettingsScreen({ navigation }: OrgScreenProps<"OrgSettings">)
   const requestConfirmation = useConfirm();
   const updateOrg = useEndpointMutation(null, "updateOrg");
   const closeOrg = useEndpointMutation(null, "closeOrg");
-  const { form, submission } = useSchemaForm(newOrgSchema, { name, timeZone }, saveOrg);
+  const saveChanges = useSaveChanges<NewOrg>({
+    name: { label: "Organisation name" },
+    timeZone: { label: "Time zone", formatValue: formatZoneName },
+  });
+  const [original] = useState({ name, timeZone });
+  const { form, submission } = useSchemaForm(newOrgSchema, original, saveOrg);
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
-  async function saveOrg(body: NewOrg): Promise<void> {
-    await updateOrg.mutateAsync({ params: { id }, body });
+  async function saveOrg(values: NewOrg): Promise<void> {
+    await saveChanges({
+      original,
+      values,
+      sendChanges: (body) => updateOrg.mutateAsync({ params: { id }, body }),
+    });
     disableGuard();
     navigation.goBack();
   }

@@ -10,6 +10,7 @@ import { Notice } from "../../components/Notice";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
+import { useSaveChanges } from "../../hooks/useSaveChanges";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { MissingItemPage } from "./MissingItemPage";
 import { describeAssignedChildren, ROSTER_ROLE_DESCRIPTIONS } from "./orgText";
@@ -19,6 +20,9 @@ function ChangeRoleButton({ member }: { member: OrgMember }): ReactNode {
   const { id } = useCurrentOrg();
   const requestConfirmation = useConfirm();
   const updateMember = useEndpointMutation(null, "updateOrgMember");
+  const saveChanges = useSaveChanges<Pick<OrgMember, "role">>({
+    role: { label: "Role", formatValue: (value) => ROSTER_ROLE_LABELS[value] },
+  });
   const role = member.role === "admin" ? "therapist" : "admin";
   const roleText = role === "admin" ? "an admin" : "a therapist";
 
@@ -28,8 +32,12 @@ function ChangeRoleButton({ member }: { member: OrgMember }): ReactNode {
       message: `${ROSTER_ROLE_DESCRIPTIONS[role]} Their assignments stay as they are.`,
       confirmLabel: "Change role",
     });
-    if (isConfirmed)
-      await updateMember.mutateAsync({ params: { id, userId: member.userId }, body: { role } });
+    if (!isConfirmed) return;
+    await saveChanges({
+      original: member,
+      values: { role },
+      sendChanges: (body) => updateMember.mutateAsync({ params: { id, userId: member.userId }, body }),
+    });
   });
 
   return <SubmitButton label={`Make ${roleText}`} variant="tinted" submission={submission} />;

@@ -4,9 +4,10 @@ import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { useRenderLimit } from "../../components/useVisibleItemCount";
-import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
+import { useEndpointMutation, useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
+import { LeavingMembersSection } from "../circle/LeavingMembersSection";
 import { PendingInvitesSection } from "../circle/PendingInvitesSection";
 import { RosterRow } from "./RosterRow";
 
@@ -17,6 +18,7 @@ export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNod
   const refreshData = useRefresh(null);
   const renderLimit = useRenderLimit(ROW_LAYOUT);
   const caseload = useCaseload(id);
+  const removeMember = useEndpointMutation(null, "removeOrgMember");
   const invitesQuery = useEndpointQuery(null, "listOrgInvites", { params: { id } });
 
   return (
@@ -47,6 +49,10 @@ export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNod
           message="Invite your therapists by email. If you see children too, you can assign yourself."
         />
       )}
+      <LeavingMembersSection
+        members={caseload.data?.leavingMembers ?? []}
+        onRemove={({ userId }) => removeMember.mutateAsync({ params: { id, userId } })}
+      />
       <PendingInvitesSection query={invitesQuery} />
     </Page>
   );

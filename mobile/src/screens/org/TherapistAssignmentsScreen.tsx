@@ -1,7 +1,7 @@
+import { matchesSearch } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { ChipGroup } from "../../components/Chips";
 import { ListPage } from "../../components/Page";
-import { matchesSearch } from "../../format/names";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";

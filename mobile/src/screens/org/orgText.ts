@@ -1,5 +1,14 @@
-import type { DeliveryTotal, LinkedChild, RosterRole } from "@inchstones/core";
+import {
+  describeAreaScope,
+  type CareArea,
+  type DeliveryTotal,
+  type LinkedChild,
+  type RosterRole,
+  type ScopeChange,
+  type TherapistAccess,
+} from "@inchstones/core";
 import { DateTime } from "luxon";
+import { forceLeftToRight } from "../../format/names";
 import { formatCount, formatMinutes } from "../../format/numbers";
 
 export const ROSTER_ROLE_DESCRIPTIONS: Record<RosterRole, string> = {
@@ -23,4 +32,35 @@ export function describeAssignedChildren(children: LinkedChild[], userId: string
 
 export function describeTotal({ sessions, minutes }: DeliveryTotal): string {
   return `${formatCount(sessions, "session")} · ${formatMinutes(minutes)}`;
+}
+
+export function findTherapistAccess(child: LinkedChild, therapistId: string): TherapistAccess {
+  const exception = child.accessExceptions?.find((access) => access.therapistId === therapistId);
+  return (
+    exception ?? {
+      therapistId,
+      canLogSessions: child.therapistIds.includes(therapistId),
+      isInvitedByFamily: false,
+    }
+  );
+}
+
+function describeScopeEffect({ before, after }: ScopeChange, areas: CareArea[]): string {
+  if (!after) return "leaves the circle";
+  if (after.length === 0) return "gains all areas";
+  if (before.length === 0) return `loses every area except: ${describeAreaScope(after, areas)}`;
+  const lostAreas = before.filter((key) => !after.includes(key));
+  const gainedAreas = after.filter((key) => !before.includes(key));
+  const loss = `loses: ${describeAreaScope(lostAreas, areas)}`;
+  if (gainedAreas.length === 0) return loss;
+  const gain = `gains: ${describeAreaScope(gainedAreas, areas)}`;
+  return lostAreas.length === 0 ? gain : `${loss}; and ${gain}`;
+}
+
+/** One paragraph per person. */
+export function describeScopeChanges(changes: ScopeChange[], areas: CareArea[]): string {
+  if (changes.length === 0) return "No one's access changes now.";
+  return changes
+    .map((change) => forceLeftToRight(`${change.displayName} ${describeScopeEffect(change, areas)}.`))
+    .join("\n\n");
 }
