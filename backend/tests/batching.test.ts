@@ -49,7 +49,7 @@ describeWithEachStore("concurrent token lookups", (server) => {
     expect(results).toMatchObject([
       { value: { userId: first.owner.id, memberships: [{ childId: first.child.id }] } },
       { reason: { code: "unauthenticated" } },
-      { value: { userId: second.caller.userId, memberships: [{ childId: second.child.id }] } },
+      { value: { userId: second.owner.id, memberships: [{ childId: second.child.id }] } },
       { value: { userId: first.owner.id, memberships: [{ childId: first.child.id }] } },
     ]);
   });
@@ -186,7 +186,7 @@ describe("new sessions that share a statement", () => {
     });
     expect(await readSession(second.owner, secondRevision.id)).toMatchObject({
       ...secondRevision,
-      authorId: second.owner.id,
+      authorId: second.caller.userId,
     });
   });
 

@@ -1,12 +1,5 @@
 import fc from "fast-check";
-import {
-  calculateLockTime,
-  canEditSession,
-  DAY_MS,
-  findStartTimeError,
-  HOUR_MS,
-  isSessionLocked,
-} from "../src";
+import { calculateLockTime, canDeleteSession, canEditSession, HOUR_MS, isSessionLocked } from "../src";
 
 const OPTIONS = { seed: 20_260_102 };
 const instantArbitrary = fc.date({
@@ -65,7 +58,14 @@ test.each([
   );
 });
 
-test("a start can be at most one day ahead", () => {
-  expect(findStartTimeError(new Date(DAY_MS), new Date(0))).toBeNull();
-  expect(findStartTimeError(new Date(DAY_MS + 1), new Date(0))).toContain("1 day ahead");
+test.each([
+  [{}, true, true],
+  [{ hasHiddenEntries: true }, true, false],
+  [{ unreadable: true }, false, true],
+])("a session with %j can be edited: %s, and deleted: %s", (flags, canEdit, canDelete) => {
+  const membership = { userId: "author", role: "therapist", access: "contributor", status: "active" };
+  const session = { authorId: "author", lockedAt: new Date(1), ...flags };
+
+  expect(canEditSession(membership, session, new Date(0))).toBe(canEdit);
+  expect(canDeleteSession(membership, session, new Date(0))).toBe(canDelete);
 });

@@ -1,6 +1,9 @@
 import { DateTime } from "luxon";
 import type { Submission } from "../components/form/SubmitButton";
+import { getDistinctChildName } from "../format/childNames";
+import { buildChildFileName } from "../format/fileNames";
 import { useAsyncAction } from "./useAsyncAction";
+import { useChildren } from "./useChildren";
 import { useDownload } from "./useDownload";
 
 const EXPORT_ENDPOINTS = { json: "exportJson", csv: "exportCsv" } as const;
@@ -9,11 +12,12 @@ export type ExportFormat = keyof typeof EXPORT_ENDPOINTS;
 
 export function useChildExport(childId: string, format: ExportFormat): Submission {
   const shareDownload = useDownload();
+  const childName = getDistinctChildName(useChildren().data?.children ?? [], childId) ?? "";
   return useAsyncAction(() =>
     shareDownload(
       EXPORT_ENDPOINTS[format],
       { params: { id: childId } },
-      `inchstones-${DateTime.now().toISODate()}.${format}`,
+      buildChildFileName(childName, `${DateTime.now().toISODate()}.${format}`),
     ),
   );
 }

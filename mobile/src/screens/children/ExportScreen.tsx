@@ -33,20 +33,20 @@ function ExportCard({ format, title, description }: ExportCardProps): ReactNode 
 }
 
 export function ExportScreen(): ReactNode {
-  const { membership } = useCurrentChild();
+  const { firstName, membership } = useCurrentChild();
   return (
     <Page
       title="Export"
       subtitle={
         isScoped(membership)
-          ? "A copy of the parts that are shared with you."
-          : "A copy to keep, or to take to a new clinic."
+          ? `A copy of the parts of ${firstName}'s record that are shared with you.`
+          : `A copy of ${firstName}'s record to keep, or to take to a new clinic.`
       }
     >
       <ExportCard
         format="csv"
-        title="Entries for a spreadsheet"
-        description="One row for each goal entry, with its date, value, trials and note."
+        title="Sessions for a spreadsheet"
+        description="Every session, with its rating and notes, and a row for each goal that was worked on."
       />
       <ExportCard
         format="json"
