@@ -5,12 +5,23 @@ import {
   createFamily,
   createGoal,
   logSession,
+  readSuccessBody,
   signUp,
 } from "../support/api";
 import { createPost } from "../support/posts";
 import { expectAccessible } from "./support/accessibility";
-import { getButton, getInput, getText, openChild, pressButton, signIn } from "./support/actions";
+import {
+  getButton,
+  getInput,
+  getText,
+  goBack,
+  openChild,
+  pickDateTime,
+  pressButton,
+  signIn,
+} from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { saveSessionForm } from "./support/logSession";
 import { dropNextPostResponse } from "./support/network";
 
 test("search finds a namesake by the parent's name", async ({ server, openApp }) => {
@@ -40,14 +51,90 @@ test("the owner changes a child's time zone", async ({ server, openApp }) => {
   expect((await owner.get(`/children/${child.id}`)).body.child.timeZone).toBe("America/Chicago");
 });
 
-test("the owner deletes a child", async ({ server, openApp }) => {
+test("renaming a child keeps the notes that were saved on another device", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Edit details");
+  await getInput(page, "First name").fill("Robyn");
+  await readSuccessBody(owner.patch(`/children/${child.id}`, { notes: "Allergy: peanuts" }));
+
+  await pressButton(page, "Save changes");
+
+  await expect(page.getByRole("heading", { name: "Robyn" })).toBeVisible();
+  await expect(getText(page, "Allergy: peanuts")).toBeVisible();
+});
+
+test("the owner deletes a child and restores the record", async ({ server, openApp }) => {
   const page = await openApp((await createFamily(server)).owner);
   await openChild(page, "Robin", "Edit details");
 
   await pressButton(page, "Delete this record");
   await pressButton(page, "Delete for everyone");
-
   await expect(getText(page, "Add a child or accept an invite")).toBeVisible();
+  await expect(getText(page, "Recently deleted")).toBeVisible();
+  await expectAccessible(page, "children-deleted");
+  await pressButton(page, "Restore Robin's record");
+
+  await expect(getText(page, "Recently deleted")).toBeHidden();
+  await openChild(page, "Robin", "Goals");
+  await expect(getButton(page, /Stack five blocks/)).toBeVisible();
+});
+
+test("a member whose open child is deleted reads who deleted it", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  await createPost(owner, child.id, { body: "See you on Friday." });
+  const page = await openApp(await addMember(server, owner, child.id));
+  await openChild(page, "Robin", "Board");
+  await expect(getText(page, "See you on Friday.")).toBeVisible();
+
+  await readSuccessBody(owner.delete(`/children/${child.id}`));
+
+  await expect(getText(page, "Test Parent deleted this record for everyone")).toBeVisible();
+  await expectAccessible(page, "child-deleted");
+});
+
+test("adding a child with a name and birth date that are in the list asks first", async ({
+  server,
+  openApp,
+}) => {
+  const owner = await signUp(server);
+  await createChild(owner, { firstName: "Zoë", dob: "2021-03-01" });
+  const page = await openApp(owner);
+  await pressButton(page, "Add a child");
+  await getInput(page, "First name").fill(" zoe");
+  await pickDateTime(page, "Date of birth (optional)", "2021-03-01");
+
+  await pressButton(page, "Save child");
+
+  await expect(page.getByRole("dialog", { name: "Add another Zoë?" })).toBeVisible();
+  await expectAccessible(page, "add-child-duplicate");
+  expect((await owner.get("/children")).body.children).toHaveLength(1);
+  await pressButton(page, "Add a separate record");
+  await expect(page.getByRole("heading", { name: "zoe", exact: true })).toBeVisible();
+});
+
+test("the owner's US phone starts an existing child's week on Sunday", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+
+  await openApp(owner, { locale: "en-US" });
+
+  await expect.poll(async () => (await owner.get(`/children/${child.id}`)).body.child.weekStartDay).toBe(7);
+});
+
+test("a session that is waiting to be sent counts on Child Home and Children", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp((await createFamily(server)).owner);
+  await page.route(`${server.url}/sessions/sync`, (route) => route.abort());
+  await openChild(page, "Robin", "Log session");
+  await saveSessionForm(page);
+
+  await goBack(page);
+  await expect(getText(page, "Session this week")).toBeVisible();
+  await expect(getButton(page, "Log the first session")).toBeHidden();
+  await goBack(page);
+  await expect(getButton(page, /Robin.*Last session: Today/)).toBeVisible();
 });
 
 test("a call with no response shows a spinner and then a retry button", async ({ server, openApp }) => {
@@ -72,8 +159,10 @@ test("saving again after a lost response adds one child", async ({ server, openA
   await pressButton(page, "Add a child");
   await getInput(page, "First name").fill("Robin");
   await pressButton(page, "Save child");
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await expectAccessible(page, "add-child-retry");
 
-  await pressButton(page, "Save child");
+  await pressButton(page, "Retry");
 
   await expect(getButton(page, "Goals")).toBeVisible();
   expect((await owner.get("/children")).body.children).toHaveLength(1);

@@ -1,5 +1,13 @@
 import { BUNDLED_CARE_AREAS } from "@inchstones/core";
-import { buildEntry, createChild, createFamily, logSession, readSuccessBody, signUp } from "../support/api";
+import {
+  addMember,
+  buildEntry,
+  createChild,
+  createFamily,
+  logSession,
+  readSuccessBody,
+  signUp,
+} from "../support/api";
 import { expectAccessible } from "./support/accessibility";
 import {
   chooseOption,
@@ -165,4 +173,70 @@ test("saving again after a lost response adds one goal", async ({ server, openAp
   await pressButton(page, "Save goal");
 
   await expect(getButton(page, /Hop on one foot/)).toHaveCount(1);
+});
+
+test("the second member to edit a description sees both texts, and other fields merge", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child, goal } = await createFamily(server);
+  const page = await openApp(await addMember(server, owner, child.id, { access: "full" }));
+  await openChild(page, "Robin", "Goals");
+  await pressButton(page, /Stack five blocks/);
+  await pressButton(page, "Edit goal");
+  await getInput(page, "Description (optional)").fill("Sitting at the table.");
+  await readSuccessBody(owner.patch(`/goals/${goal.id}`, { description: "Wooden blocks only.", target: 90 }));
+
+  await pressButton(page, "Save goal");
+  const sheet = page.getByRole("dialog", { name: /^Description/ });
+  await expect(sheet).toContainText(/Wooden blocks only.*Sitting at the table/);
+  await expectAccessible(page, "goal-conflict");
+  await pressButton(sheet, "Keep both");
+
+  await pressButton(page, /Target 90%/);
+  await expect(getText(page, "Wooden blocks only. Sitting at the table.")).toBeVisible();
+});
+
+test("a goal without entries can be deleted", async ({ server, openApp }) => {
+  const page = await openApp((await createFamily(server)).owner);
+  await openChild(page, "Robin", "Goals");
+  await pressButton(page, /Stack five blocks/);
+  await pressButton(page, "Mark as achieved");
+  await expect(getText(page, "Marked as achieved.")).toBeVisible();
+  await getButton(page, "Delete goal").scrollIntoViewIfNeeded();
+  await expectAccessible(page, "goal-actions");
+
+  await pressButton(page, "Delete goal");
+  await pressButton(page, "Delete");
+
+  await expect(getButton(page, "Add goal")).toBeVisible();
+  await chooseOption(page, "Achieved");
+  await expect(getText(page, "No achieved goals yet")).toBeVisible();
+});
+
+test("a count whose target equals its baseline asks which way is better", async ({ server, openApp }) => {
+  const page = await openFirstGoalForm({ server, openApp });
+  await chooseOption(page, "Feelings and actions");
+  await getInput(page, "Title").fill("Stays calm at school");
+  await chooseOption(page, "Count");
+  await getInput(page, "Baseline").fill("2");
+  await getInput(page, "Target").fill("2");
+
+  await chooseOption(page, "Stay at or below this");
+  await expectAccessible(page, "goal-editor-aim");
+  await pressButton(page, "Save goal");
+
+  await pressButton(page, "Goals");
+  await expect(getButton(page, /Target: stay at or below 2/)).toBeVisible();
+});
+
+test("saving a form scrolls back to its first error", async ({ server, openApp }) => {
+  const page = await openFirstGoalForm({ server, openApp });
+  await pressButton(page, "Add words for each rating");
+  await getButton(page, /^Target date/).scrollIntoViewIfNeeded();
+  await expect(page.getByRole("radiogroup", { name: "Care area" })).not.toBeInViewport();
+
+  await pressButton(page, "Save goal");
+
+  await expect(getText(page, "Choose a care area.")).toBeInViewport();
 });

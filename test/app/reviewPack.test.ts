@@ -28,9 +28,9 @@ function findSection(pack, title) {
 }
 
 const SESSION_TIME = [
-  { authorId: "user-1", authorName: "Sam", locationType: "clinic", sessionCount: 2, minutes: 90 },
-  { authorId: "user-1", authorName: "Sam", locationType: "home", sessionCount: 1, minutes: 45 },
-  { authorId: "user-2", authorName: "Sam", locationType: "home", sessionCount: 4, minutes: 60 },
+  { authorKey: "user-1", authorName: "Sam", locationType: "clinic", sessionCount: 2, minutes: 90 },
+  { authorKey: "user-1", authorName: "Sam", locationType: "home", sessionCount: 1, minutes: 45 },
+  { authorKey: "user-2", authorName: "Sam", locationType: "home", sessionCount: 4, minutes: 60 },
 ];
 
 test("the print and the text give the same numbers", () => {
@@ -113,4 +113,24 @@ test("no typed text changes the markup of the printed page", () => {
     }),
     { seed: 7, numRuns: 30 },
   );
+});
+
+test("two former members keep their own hours", () => {
+  const sessionTime = SESSION_TIME.map((total) => ({
+    ...total,
+    authorId: null,
+    authorName: "Former member",
+  }));
+
+  const [authorTable] = findSection(buildPack({ sessionTime }), "Hours by person and place").tables;
+
+  expect(authorTable.rows.map(({ label }) => label)).toEqual(["Former member", "Former member"]);
+});
+
+test("a goal that was achieved and then archived is counted as achieved", () => {
+  const goals = [buildTrackedGoal({ status: "archived", achievedAt: "2026-03-20T10:00:00.000Z" })];
+
+  const [areaTable] = findSection(buildPack({ goals }), "By area").tables;
+
+  expect(areaTable.rows).toMatchObject([{ values: ["0", "1", "75%"] }]);
 });

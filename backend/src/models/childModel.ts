@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
 import { children, type ChildRecord } from "./tables/children";
@@ -8,8 +8,8 @@ export interface ChildModel {
   listChildren(ids: string[]): Promise<ChildRecord[]>;
   /** Includes deleted children. */
   listOwnedChildren(ownerId: string): Promise<ChildRecord[]>;
-  /** Counts the user's active memberships, and those as owner. Includes deleted children, which can be restored. */
-  countCircles(userId: string): Promise<{ circleCount: number; ownedCount: number }>;
+  /** Includes deleted children, which can be restored. */
+  countOwnedChildren(ownerId: string): Promise<number>;
   findWeekStartDay(id: string): Promise<number | undefined>;
   /** The deleted children in which the user has an active membership, most recently deleted first. */
   listDeletedChildren(userId: string): Promise<ChildRecord[]>;
@@ -23,10 +23,6 @@ export interface ChildModel {
   saveChild(child: ChildRecord): Promise<void>;
 }
 
-function matchActiveMemberships(userId: string): SQL | undefined {
-  return and(eq(memberships.userId, userId), eq(memberships.status, "active"));
-}
-
 export function createChildModel(database: Database): ChildModel {
   const { orm } = database;
   const table = createEncryptedTable<ChildRecord>(database, children);
@@ -38,14 +34,7 @@ export function createChildModel(database: Database): ChildModel {
       table.lockRecord(and(eq(children.id, id), eq(children.ownerId, ownerId))),
     insertChild: table.insertRecord,
     saveChild: table.saveRecord,
-
-    async countCircles(userId) {
-      const rows = await orm
-        .select({ role: memberships.role })
-        .from(memberships)
-        .where(matchActiveMemberships(userId));
-      return { circleCount: rows.length, ownedCount: rows.filter(({ role }) => role === "owner").length };
-    },
+    countOwnedChildren: async (ownerId) => orm.$count(children, eq(children.ownerId, ownerId)),
 
     async findWeekStartDay(id) {
       const { rows } = await database.client.query<{ weekStartDay: number }>({
@@ -60,7 +49,7 @@ export function createChildModel(database: Database): ChildModel {
       const memberChildIds = orm
         .select({ id: memberships.childId })
         .from(memberships)
-        .where(matchActiveMemberships(userId));
+        .where(and(eq(memberships.userId, userId), eq(memberships.status, "active")));
       return table.listRecords(and(inArray(children.id, memberChildIds), isNotNull(children.deletedAt)), {
         orderBy: [desc(children.deletedAt)],
       });

@@ -1,5 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { membershipSchema, type Child, type ChildChanges, type NewChild } from "@inchstones/core";
+import {
+  getFutureThreshold,
+  membershipSchema,
+  type Child,
+  type ChildChanges,
+  type NewChild,
+} from "@inchstones/core";
 import { DateTime } from "luxon";
 import type { CallerMembership } from "../models/authTokenModel";
 import { DEFAULT_WEEK_START_DAY, type ChildRecord } from "../models/tables/children";
@@ -26,11 +32,11 @@ async function loadChildren(
   userId: string,
   memberships: CallerMembership[],
 ): Promise<Child[]> {
-  const { store } = context;
+  const { store, clock } = context;
   const orgIds = memberships.flatMap((membership) => membership.assignmentPeriods.map(({ orgId }) => orgId));
   const [children, lastSessionTimes, orgs] = await Promise.all([
     store.children.listChildren(memberships.map((membership) => membership.childId)),
-    store.lastSessions.findLastSessionTimes(userId, memberships),
+    store.lastSessions.findLastSessionTimes(userId, memberships, getFutureThreshold(clock.now())),
     orgIds.length > 0 ? store.orgs.listOrgs(orgIds) : [],
   ]);
   const getDisplayName = await loadDisplayNames(
@@ -139,10 +145,10 @@ export async function createChild(
     const { store } = transaction;
     // The lock keeps a concurrent account deletion from missing this child.
     await lockCallerUser(transaction, caller);
-    const { circleCount, ownedCount } = await store.children.countCircles(caller.userId);
+    const ownedCount = await store.children.countOwnedChildren(caller.userId);
     if (!(await store.children.insertChild(child))) return false;
     requireBelowLimit("childrenPerOwner", ownedCount);
-    requireBelowLimit("circlesPerAccount", circleCount);
+    requireBelowLimit("circlesPerAccount", await store.memberships.countUserCircles(caller.userId));
     await store.memberships.saveMembership(membership);
     return true;
   });

@@ -5,6 +5,7 @@ import {
   resolveStaysAtOrBelow,
   type NewGoal,
 } from "@inchstones/core";
+import { isEqual } from "es-toolkit";
 import type { GoalRecord } from "../models/tables/goals";
 import { requireBelowLimit } from "./growthLimits";
 import { omitEditedFields } from "./repeatedCreation";
@@ -30,11 +31,13 @@ export function selectRepeatedFields({ editedFields }: GoalRecord, fields: NewGo
 
 /** Validates the scale that results from `changes`, and appends to the goal's histories. */
 export function applyGoalChanges(stored: GoalRecord, changes: Partial<GoalRecord>, now: Date): GoalRecord {
-  const goal: GoalRecord = { ...stored, ...changes, updatedAt: now };
+  const goal: GoalRecord = { ...stored, ...changes };
   // A stored `staysAtOrBelow` that no longer applies is dropped, not refused.
   parseInput(goalScaleSchema, { ...goal, staysAtOrBelow: changes.staysAtOrBelow ?? false });
   goal.staysAtOrBelow = resolveStaysAtOrBelow(goal);
+  if (isEqual(goal, stored)) return stored;
 
+  goal.updatedAt = now;
   const changedAt = now.toISOString();
   const targetChange = buildTargetChange(stored, goal, changedAt);
   const isStatusChanged = goal.status !== stored.status;

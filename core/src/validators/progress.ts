@@ -122,6 +122,7 @@ export type ReviewRequest = z.output<typeof reviewRequestSchema>;
 
 const sessionTimeSchema = z.object({
   authorId: idField.nullable(),
+  authorKey: z.string().describe("Tells authors apart, also after their accounts are purged."),
   authorName: z.string(),
   locationType: locationTypeSchema,
   sessionCount: z.int(),

@@ -8,6 +8,8 @@ import { Touchable } from "./Touchable";
 
 interface ChoiceChipProps {
   label: string;
+  /** Spoken before `label`, because a phone's screen reader skips the label of the view around the chips. */
+  groupLabel?: string;
   isSelected: boolean;
   onPress(): void;
   role: "radio" | "checkbox" | "button";
@@ -15,7 +17,15 @@ interface ChoiceChipProps {
   disabled?: boolean;
 }
 
-export function ChoiceChip({ label, isSelected, onPress, role, icon, disabled }: ChoiceChipProps): ReactNode {
+export function ChoiceChip({
+  label,
+  groupLabel,
+  isSelected,
+  onPress,
+  role,
+  icon,
+  disabled,
+}: ChoiceChipProps): ReactNode {
   const palette = usePalette();
   const accent = palette.tones.accent.solid;
   const color = isSelected ? palette.onSolid : palette.text;
@@ -24,7 +34,7 @@ export function ChoiceChip({ label, isSelected, onPress, role, icon, disabled }:
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={groupLabel ? `${groupLabel}: ${label}` : label}
       aria-checked={role === "button" ? undefined : isSelected}
       disabled={disabled}
       onPress={() => onPress()}
@@ -60,7 +70,7 @@ interface ChipGroupProps<Value> {
 }
 
 /** A single choice among a few options. */
-export function ChipGroup<Value extends string | number | null>({
+export function ChipGroup<Value extends string | number | boolean | null>({
   label,
   options,
   value,
@@ -74,6 +84,7 @@ export function ChipGroup<Value extends string | number | null>({
           key={String(option.value)}
           role="radio"
           label={option.label}
+          groupLabel={label}
           icon={option.icon}
           isSelected={option.value === value}
           disabled={disabled}

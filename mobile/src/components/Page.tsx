@@ -94,6 +94,8 @@ interface ListPageProps<Item> extends PageProps {
   renderItem(item: Item): ReactElement;
   /** Shown while `items` is empty: an empty state or a QueryStatus. */
   emptyContent: ReactElement;
+  /** Shown after the last item. */
+  closingContent?: ReactElement;
   pager?: Pager;
   /** For `children` that fill the viewport: the page opens without the list, which follows in a background render. */
   isListDeferred?: boolean;
@@ -147,7 +149,9 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
               isBusy={pager.isFetching}
               onPress={pager.fetchNextPage}
             />
-          ) : null
+          ) : (
+            props.closingContent
+          )
         }
       />
     </PageFrame>

@@ -1,4 +1,4 @@
-import type { Child } from "@inchstones/core";
+import { foldSearchText, type Child } from "@inchstones/core";
 
 type NamedChild = Pick<Child, "id" | "firstName" | "ownerName">;
 
@@ -7,8 +7,24 @@ export function describeFamily(ownerName: string): string {
   return `Family: ${ownerName}`;
 }
 
+/** Ignores case, accents and spaces. */
+function hasSameName(a: Pick<Child, "firstName">, b: Pick<Child, "firstName">): boolean {
+  const foldName = (name: string): string => foldSearchText(name).replace(/\s/g, "");
+  return foldName(a.firstName) === foldName(b.firstName);
+}
+
+/** A child with the name of `candidate`, unless their dates of birth tell them apart. */
+export function findPossibleDuplicate(
+  children: Child[],
+  candidate: Pick<Child, "firstName" | "dob">,
+): Child | undefined {
+  return children.find(
+    (child) => hasSameName(child, candidate) && (!child.dob || !candidate.dob || child.dob === candidate.dob),
+  );
+}
+
 function isNamesake(a: NamedChild, b: NamedChild): boolean {
-  return a.id !== b.id && a.firstName.toLowerCase() === b.firstName.toLowerCase();
+  return a.id !== b.id && hasSameName(a, b);
 }
 
 /** The first name of `childId`, followed by the owner's name if `children` contains a namesake. */

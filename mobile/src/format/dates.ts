@@ -8,9 +8,18 @@ export function formatDate(iso: string, zone?: string): string {
   return DateTime.fromISO(iso, { zone }).toLocaleString(DateTime.DATE_MED);
 }
 
-/** Accepts an instant or HH:mm. */
+/** "London time" for Europe/London. */
+function describeTimeZone(zone: string): string {
+  const [region, ...places] = zone.replaceAll("_", " ").split("/");
+  // The sign in a name such as Etc/GMT+5 is the reverse of the usual one, so its last part would mislead.
+  return places.length === 0 || region === "Etc" ? zone : `${places.at(-1)} time`;
+}
+
+/** Accepts an instant or HH:mm. Names `zone` if the phone's own clock reads differently. */
 export function formatTime(iso: string, zone?: string): string {
-  return DateTime.fromISO(iso, { zone }).toLocaleString(DateTime.TIME_SIMPLE);
+  const time = DateTime.fromISO(iso, { zone });
+  const text = time.toLocaleString(DateTime.TIME_SIMPLE);
+  return zone && time.offset !== time.toLocal().offset ? `${text} ${describeTimeZone(zone)}` : text;
 }
 
 /** Unlike luxon's date arithmetic, this makes no Intl call. */

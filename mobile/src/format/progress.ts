@@ -34,7 +34,7 @@ function formatLeadingValue(goal: Goal, value: number): string {
   return goal.measureType === "percent" ? formatGoalValue(goal, value) : formatNumber(value);
 }
 
-function describeMaintenance(staysAtOrBelow: boolean): string {
+export function describeMaintenance(staysAtOrBelow: boolean): string {
   return staysAtOrBelow ? "stay at or below" : "stay at or above";
 }
 

@@ -1,10 +1,13 @@
 import { useState } from "react";
-import { getErrorMessage } from "../api/requestError";
+import { getErrorMessage, hasErrorCode } from "../api/requestError";
 import type { Submission } from "../components/form/SubmitButton";
 
 /** Tracks a button's action that has no form, for SubmitButton. */
 export function useAsyncAction(action: () => Promise<unknown>): Submission & { hasSucceeded: boolean } {
-  const [state, setState] = useState<{ status: "idle" | "running" | "succeeded"; errorMessage?: string }>({
+  const [state, setState] = useState<{
+    status: "idle" | "running" | "succeeded" | "failed";
+    error?: unknown;
+  }>({
     status: "idle",
   });
 
@@ -14,7 +17,7 @@ export function useAsyncAction(action: () => Promise<unknown>): Submission & { h
       await action();
       setState({ status: "succeeded" });
     } catch (error) {
-      setState({ status: "idle", errorMessage: getErrorMessage(error) });
+      setState({ status: "failed", error });
     }
   }
 
@@ -22,6 +25,7 @@ export function useAsyncAction(action: () => Promise<unknown>): Submission & { h
     submit: runAction,
     isSubmitting: state.status === "running",
     hasSucceeded: state.status === "succeeded",
-    errorMessage: state.errorMessage,
+    errorMessage: state.status === "failed" ? getErrorMessage(state.error) : undefined,
+    canRetry: hasErrorCode(state.error, "network", "timeout"),
   };
 }

@@ -1,11 +1,22 @@
-import { hasPermission, type Child, type Permission } from "@inchstones/core";
+import { hasPermission, type Child, type DeletedChild, type Permission } from "@inchstones/core";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { createContext } from "react";
+import { createContext, useEffect } from "react";
 import { useRequiredContext } from "../useRequiredContext";
 import { useEndpointQuery } from "./useEndpoint";
 
 export function useChildren(): UseQueryResult<{ children: Child[] }> {
   return useEndpointQuery(null, "listChildren", {});
+}
+
+/** Refetched whenever a child joins or leaves `useChildren`, because it may have moved between the two lists. */
+export function useDeletedChildren(): UseQueryResult<{ children: DeletedChild[] }> {
+  const childCount = useChildren().data?.children.length;
+  const query = useEndpointQuery(null, "listDeletedChildren", {}, { enabled: childCount !== undefined });
+  const { refetch } = query;
+  useEffect(() => {
+    if (childCount !== undefined) void refetch({ cancelRefetch: false });
+  }, [childCount, refetch]);
+  return query;
 }
 
 export const CurrentChildContext = createContext<Child | null>(null);

@@ -8,7 +8,7 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 import type { z } from "zod";
-import { getErrorMessage, RequestError } from "../api/requestError";
+import { getErrorMessage, hasErrorCode, RequestError } from "../api/requestError";
 import type { Submission } from "../components/form/SubmitButton";
 
 export interface SchemaForm<Input extends FieldValues, Output> {
@@ -36,7 +36,8 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
       error instanceof RequestError ? error.details.filter(({ field }) => field in defaultValues) : [];
     for (const { field, message } of fieldErrors)
       form.setError(field as FieldPath<Input>, { message }, { shouldFocus: true });
-    if (fieldErrors.length === 0) form.setError("root", { message: getErrorMessage(error) });
+    const type = hasErrorCode(error, "network", "timeout") ? "connection" : "refusal";
+    if (fieldErrors.length === 0) form.setError("root", { type, message: getErrorMessage(error) });
   }
 
   async function submitForm(): Promise<void> {
@@ -50,6 +51,12 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   const hasFieldErrors = Object.keys(errors).some((field) => field !== "root");
   return {
     form,
-    submission: { submit: submitForm, isSubmitting, hasFieldErrors, errorMessage: errors.root?.message },
+    submission: {
+      submit: submitForm,
+      isSubmitting,
+      hasFieldErrors,
+      errorMessage: errors.root?.message,
+      canRetry: errors.root?.type === "connection",
+    },
   };
 }

@@ -112,13 +112,20 @@ export function buildAimGuides(plot: Plot, data: ChartData, dateAxis: Axis): Gui
   return [{ line, label }];
 }
 
+function describePreviousLevel(
+  goal: Goal,
+  { baseline, target, previousBaseline, previousTarget }: TargetChange,
+): string {
+  if (target !== previousTarget) return `Target was ${formatShortValue(goal, previousTarget)}`;
+  return baseline === previousBaseline
+    ? "Aim changed"
+    : `Baseline was ${formatShortValue(goal, previousBaseline)}`;
+}
+
 export function buildChangeGuides(plot: Plot, goal: Goal, changes: TargetChange[]): Guide[] {
-  return changes.map(({ changedAt, target, previousTarget, previousBaseline }) => {
-    const x = plot.getX(Date.parse(changedAt));
-    const text =
-      target === previousTarget
-        ? `Baseline was ${formatShortValue(goal, previousBaseline)}`
-        : `Target was ${formatShortValue(goal, previousTarget)}`;
+  return changes.map((change) => {
+    const x = plot.getX(Date.parse(change.changedAt));
+    const text = describePreviousLevel(goal, change);
     return {
       line: { kind: "change", x1: x, y1: plot.fontSize + LABEL_GAP, x2: x, y2: plot.bottom },
       label: [{ text, x, y: plot.fontSize, anchor: "middle" }],

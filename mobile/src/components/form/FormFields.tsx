@@ -68,7 +68,7 @@ function BoundChips<Values extends FieldValues, Output>({
   disabled,
   ...props
 }: BoundFieldProps<Values, Output> & {
-  options: readonly ChipOption<string>[];
+  options: readonly ChipOption<string | boolean>[];
   disabled?: boolean;
 }): ReactNode {
   const { field, fieldState } = useController({ control, name });

@@ -12,6 +12,8 @@ export interface Submission {
   hasFieldErrors?: boolean;
   /** A failure that belongs to no single field. */
   errorMessage: string | undefined;
+  /** True if the failure was the connection's, so that the same request can succeed. */
+  canRetry?: boolean;
 }
 
 /** A form's main button, with the reason for a failed save above it. Each attempt scrolls to the first error. */
@@ -34,7 +36,11 @@ export function SubmitButton({
 
   return (
     <Column gap="sm">
-      <ErrorNotice message={submission.errorMessage} />
+      <ErrorNotice message={submission.errorMessage}>
+        {submission.canRetry && (
+          <ActionButton label="Retry" icon="refresh" tone="danger" onPress={submitForm} />
+        )}
+      </ErrorNotice>
       {submission.hasFieldErrors && (
         <AppText variant="smallLabel" tone="danger">
           Please check the marked fields.

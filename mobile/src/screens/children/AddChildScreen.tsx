@@ -1,9 +1,12 @@
-import { newChildSchema, type NewChild } from "@inchstones/core";
+import { newChildSchema, type Child, type NewChild } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
+import { useConfirm, type ConfirmOptions } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
-import { getDeviceTimeZone } from "../../format/dates";
+import { findPossibleDuplicate } from "../../format/childNames";
+import { formatDate, getDeviceTimeZone } from "../../format/dates";
+import { useChildren } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
@@ -11,11 +14,26 @@ import type { ScreenProps } from "../../navigation/routes";
 import { ConfirmEmailSheet, isEmailUnconfirmedError } from "../auth/ConfirmEmailSheet";
 import { ChildFields } from "./ChildFields";
 
+function buildDuplicateConfirmation({ firstName, dob, membership, ownerName }: Child): ConfirmOptions {
+  const birth = dob ? `, born ${formatDate(dob)}` : "";
+  const holder =
+    membership.role === "owner"
+      ? "You already have a record"
+      : `${ownerName} already shares a record with you`;
+  return {
+    title: `Add another ${firstName}?`,
+    message: `${holder} for ${firstName}${birth}. A second one would have its own goals, sessions and circle.`,
+    confirmLabel: "Add a separate record",
+  };
+}
+
 export function AddChildScreen({ navigation }: ScreenProps<"AddChild">): ReactNode {
-  const { crypto } = useDevice();
+  const { crypto, weekStartDay } = useDevice();
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
   const [childId] = useState(() => crypto.generateUuid());
   const createChild = useEndpointMutation(null, "createChild");
+  const otherChildren = useChildren().data?.children.filter(({ id }) => id !== childId) ?? [];
+  const requestConfirmation = useConfirm();
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
   const { form, submission } = useSchemaForm(
     newChildSchema,
@@ -25,8 +43,10 @@ export function AddChildScreen({ navigation }: ScreenProps<"AddChild">): ReactNo
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
   async function saveChild(values: NewChild): Promise<void> {
+    const duplicate = findPossibleDuplicate(otherChildren, values);
+    if (duplicate && !(await requestConfirmation(buildDuplicateConfirmation(duplicate)))) return;
     try {
-      const { child } = await createChild.mutateAsync({ body: { ...values, id: childId } });
+      const { child } = await createChild.mutateAsync({ body: { ...values, weekStartDay, id: childId } });
       disableGuard();
       navigation.replace("ChildHome", { childId: child.id });
     } catch (error) {

@@ -7,9 +7,11 @@ import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { describeFamily } from "../../format/childNames";
 import { formatDay } from "../../format/dates";
+import { useLastSessionAt } from "../../hooks/useLastSessionAt";
 import { DraftTag } from "../unsent/DraftTag";
 
 export function ChildCard({ child, onPress }: { child: Child; onPress(): void }): ReactNode {
+  const lastSessionAt = useLastSessionAt(child);
   return (
     <Panel onPress={onPress}>
       <Row gap="md">
@@ -22,9 +24,7 @@ export function ChildCard({ child, onPress }: { child: Child; onPress(): void })
             </AppText>
           )}
           <AppText variant="small" tone="neutral">
-            {child.lastSessionAt
-              ? `Last session: ${formatDay(child.lastSessionAt, child.timeZone)}`
-              : "No sessions yet"}
+            {lastSessionAt ? `Last session: ${formatDay(lastSessionAt, child.timeZone)}` : "No sessions yet"}
           </AppText>
           <DraftTag childId={child.id} />
         </Column>

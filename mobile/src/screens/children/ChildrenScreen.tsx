@@ -1,3 +1,4 @@
+import { matchesSearch } from "@inchstones/core";
 import { useEffect, useState, type ReactNode } from "react";
 import { usePendingLinks } from "../../auth/PendingLinkProvider";
 import { ActionButton } from "../../components/ActionButton";
@@ -5,11 +6,13 @@ import { InputBox } from "../../components/form/LabeledInput";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
-import { matchesSearch } from "../../format/names";
 import { useChildren } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
+import { useWeekStartSync } from "../../hooks/useWeekStartSync";
 import type { ScreenProps } from "../../navigation/routes";
+import { HeldMemberNotice } from "../holds/HoldNotices";
 import { ChildCard } from "./ChildCard";
+import { DeletedChildrenSection } from "./DeletedChildren";
 
 const MIN_CHILDREN_FOR_SEARCH = 6;
 
@@ -18,6 +21,7 @@ export function ChildrenScreen({ navigation }: ScreenProps<"Children">): ReactNo
   const refreshData = useRefresh(null);
   const { codes, clearCode } = usePendingLinks();
   const [searchText, setSearchText] = useState("");
+  useWeekStartSync(query.data?.children);
 
   useEffect(() => {
     if (!codes.invite) return;
@@ -64,7 +68,9 @@ export function ChildrenScreen({ navigation }: ScreenProps<"Children">): ReactNo
         <ChildCard child={child} onPress={() => navigation.navigate("ChildHome", { childId: child.id })} />
       )}
       emptyContent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
+      closingContent={<DeletedChildrenSection />}
     >
+      <HeldMemberNotice />
       {isSearchable && (
         <InputBox
           label="Search children"

@@ -16,9 +16,10 @@ import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 import { ExamplePicker } from "./ExamplePicker";
-import { buildDefaultValues, clearHiddenFields, listSaveConfirmations, pickChangedFields } from "./goalForm";
+import { buildDefaultValues, clearHiddenFields, listSaveConfirmations } from "./goalForm";
 import { MeasureFields } from "./MeasureFields";
 import { UnavailableGoalPage } from "./UnavailableGoalPage";
+import { useSaveGoal } from "./useSaveGoal";
 
 function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): string {
   if (goal?.hasEntries)
@@ -32,7 +33,7 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
   const { crypto } = useDevice();
   const requestConfirmation = useConfirm();
   const createGoal = useEndpointMutation(childId, "createGoal");
-  const updateGoal = useEndpointMutation(childId, "updateGoal");
+  const updateGoal = useSaveGoal(childId);
   // Edits are compared with the goal as the form first showed it, not with a later refetch.
   const [original] = useState(goal);
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
@@ -60,10 +61,7 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
       if (!(await requestConfirmation(confirmation))) return;
     }
     const response = original
-      ? await updateGoal.mutateAsync({
-          params: { id: original.id },
-          body: pickChangedFields(original, values),
-        })
+      ? await updateGoal(original, values)
       : await createGoal.mutateAsync({ params: { id: childId }, body: { ...values, id: newGoalId } });
     disableGuard();
     navigation.popTo("Goals", { childId, status: response.goal.status });

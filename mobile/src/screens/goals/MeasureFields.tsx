@@ -1,4 +1,4 @@
-import { findFractionReadings, MEASURE_RANGES, type MeasureType } from "@inchstones/core";
+import { canStayAtOrBelow, findFractionReadings, MEASURE_RANGES, type MeasureType } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
@@ -8,12 +8,17 @@ import { FormChips, FormInput } from "../../components/form/FormFields";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { formatNumber, getUnitLabel } from "../../format/numbers";
-import { describeDirection, EMPTY_RATING_LABELS, type GoalForm } from "./goalForm";
+import { describeDirection, EMPTY_RATING_LABELS, parseScale, type GoalForm } from "./goalForm";
 
 const MEASURE_OPTIONS: ChipOption<MeasureType>[] = [
   { value: "rating", label: "Rating 1–5" },
   { value: "percent", label: "Percent" },
   { value: "count", label: "Count" },
+];
+
+const MAINTENANCE_OPTIONS: ChipOption<boolean>[] = [
+  { value: false, label: "Stay at or above this" },
+  { value: true, label: "Stay at or below this" },
 ];
 
 const MEASURE_HINTS: Record<MeasureType, string> = {
@@ -47,15 +52,15 @@ export function MeasureFields({
   isMeasureFixed: boolean;
 }): ReactNode {
   const { control } = form;
-  const [measureType, unit = "", ratingLabels, baseline, target] = useWatch({
+  const [measureType, unit = "", ratingLabels, baseline, target, staysAtOrBelow] = useWatch({
     control,
-    name: ["measureType", "unit", "ratingLabels", "baseline", "target"],
+    name: ["measureType", "unit", "ratingLabels", "baseline", "target", "staysAtOrBelow"],
   });
   const [areLabelsOpen, setAreLabelsOpen] = useState(false);
   // Stored or example labels open the fields, which then stay open even if they are emptied.
   if (!areLabelsOpen && ratingLabels?.some(Boolean)) setAreLabelsOpen(true);
 
-  const direction = describeDirection({ measureType, unit, baseline, target });
+  const scale = parseScale({ measureType, unit, baseline, target, staysAtOrBelow });
   const numberProps = {
     control,
     unit: getUnitLabel({ measureType, unit }),
@@ -111,7 +116,15 @@ export function MeasureFields({
       </Row>
       <PercentSuggestion form={form} name="baseline" />
       <PercentSuggestion form={form} name="target" />
-      {direction && <Notice tone="accent" message={direction} />}
+      {scale && canStayAtOrBelow(scale) && scale.target > 0 && (
+        <FormChips
+          control={control}
+          name="staysAtOrBelow"
+          label="Which is the aim?"
+          options={MAINTENANCE_OPTIONS}
+        />
+      )}
+      {scale && <Notice tone="accent" message={describeDirection(scale)} />}
     </>
   );
 }

@@ -2,8 +2,8 @@ import {
   findFractionReadings,
   getGoalDirection,
   parseTypedNumber,
+  resolveStaysAtOrBelow,
   type Goal,
-  type GoalChanges,
   type NewGoal,
   type newGoalSchema,
 } from "@inchstones/core";
@@ -30,6 +30,7 @@ export function buildDefaultValues(
     ratingLabels: goal?.ratingLabels.length ? goal.ratingLabels : EMPTY_RATING_LABELS,
     baseline: goal?.baseline ?? "",
     target: goal?.target ?? "",
+    staysAtOrBelow: goal?.staysAtOrBelow ?? false,
     targetDate: goal?.targetDate ?? null,
   };
 }
@@ -41,35 +42,30 @@ export function clearHiddenFields(values: NewGoal): NewGoal {
     ...values,
     unit: values.measureType === "count" ? values.unit : "",
     ratingLabels: hasRatingLabels ? values.ratingLabels : [],
+    staysAtOrBelow: resolveStaysAtOrBelow(values),
   };
 }
 
-/** Only edited fields are sent, so that a save does not undo another member's change to a different field. */
-export function pickChangedFields(original: Goal, values: NewGoal): GoalChanges {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(original[field as keyof NewGoal]),
-    ),
-  );
-}
+type GoalScale = Pick<Goal, "measureType" | "unit" | "baseline" | "target" | "staysAtOrBelow">;
 
-/** Describes the goal's direction, or returns null until `baseline` and `target` both parse. */
-export function describeDirection(
-  values: Pick<GoalFormValues, "measureType" | "unit" | "baseline" | "target">,
-): string | null {
+/** Returns null until `baseline` and `target` both parse. */
+export function parseScale(values: Pick<GoalFormValues, keyof GoalScale>): GoalScale | null {
+  const { measureType, unit = "", staysAtOrBelow = false } = values;
   const baseline = parseTypedNumber(String(values.baseline));
   const target = parseTypedNumber(String(values.target));
   if (baseline.status !== "ok" || target.status !== "ok") return null;
+  return { measureType, unit, baseline: baseline.value, target: target.value, staysAtOrBelow };
+}
 
-  const measure = { measureType: values.measureType, unit: values.unit ?? "" };
-  const from = formatGoalValue(measure, baseline.value);
-  const to = formatGoalValue(measure, target.value);
+export function describeDirection(scale: GoalScale): string {
+  const from = formatGoalValue(scale, scale.baseline);
+  const to = formatGoalValue(scale, scale.target);
   return {
     higher: `Higher is better: from ${from} up to ${to}.`,
     lower: `Lower is better: from ${from} down to ${to}.`,
     "at-or-above": `The target equals the baseline, which means “stay at or above this”: ${to}.`,
-    "at-or-below": `The target equals the baseline, which means “stay at or below this”: ${to}.`,
-  }[getGoalDirection({ baseline: baseline.value, target: target.value })];
+    "at-or-below": `Lower is better: anything above ${to} misses the target.`,
+  }[getGoalDirection(scale)];
 }
 
 /** The questions to ask, in order, before `values` replace `original` or make a new goal. */
@@ -90,11 +86,14 @@ export function listSaveConfirmations(values: NewGoal, original: Goal | undefine
     });
   }
 
-  if (original?.hasEntries && changedFields.length > 0) {
+  if (
+    original?.hasEntries &&
+    (changedFields.length > 0 || values.staysAtOrBelow !== original.staysAtOrBelow)
+  ) {
     confirmations.push({
-      title: `Change the ${changedFields.join(" and ")}?`,
+      title: `Change the ${changedFields.join(" and ") || "aim"}?`,
       message:
-        "Every percent of target for this goal will be worked out again, past ones too. The entries stay as they are, and the change is kept in the goal's history.",
+        "Every percent of target for this goal will be worked out again, past ones too. The entries and the review packs for earlier dates stay as they are, and the change is kept in the goal's history.",
       confirmLabel: "Change it",
     });
   }

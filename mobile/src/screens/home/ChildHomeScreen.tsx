@@ -8,6 +8,7 @@ import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { ShortcutTile, TileRow } from "../../components/Tiles";
+import { UnreadableNotice } from "../../components/UnreadableNotice";
 import { describeFamily } from "../../format/childNames";
 import { formatDate } from "../../format/dates";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
@@ -15,6 +16,7 @@ import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useHome } from "../../hooks/useHome";
 import type { ScreenProps } from "../../navigation/routes";
+import { CircleHoldNotice } from "../holds/HoldNotices";
 import { DraftTag } from "../unsent/DraftTag";
 import { GettingStarted } from "./GettingStarted";
 import { HomeMetrics } from "./HomeMetrics";
@@ -55,6 +57,10 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
       addAction={canLog && { label: "Log session", onPress: () => navigation.navigate("LogSession", params) }}
       onRefresh={refreshData}
     >
+      <CircleHoldNotice />
+      {child.unreadable && (
+        <UnreadableNotice message="This child's name, date of birth and notes are damaged. The circle owner can enter them again in Edit details." />
+      )}
       <DraftTag childId={child.id} />
       {goals && <GettingStarted goals={goals} />}
       <HomeMetrics home={home} goals={goals} />

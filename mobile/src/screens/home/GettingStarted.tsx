@@ -3,12 +3,15 @@ import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { Notice } from "../../components/Notice";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
+import { useLastSessionAt } from "../../hooks/useLastSessionAt";
 import { useAppNavigation } from "../../navigation/routes";
 
 /** Leads a new circle to its first goal and its first session. */
 export function GettingStarted({ goals }: { goals: Goal[] }): ReactNode {
   const navigation = useAppNavigation();
-  const { id: childId, firstName, lastSessionAt } = useCurrentChild();
+  const child = useCurrentChild();
+  const { id: childId, firstName } = child;
+  const lastSessionAt = useLastSessionAt(child);
   const canManageGoals = usePermission("manageGoals");
 
   if (!canManageGoals) return null;

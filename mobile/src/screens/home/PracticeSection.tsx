@@ -52,7 +52,7 @@ export function PracticeSection({ nextSteps, goals }: { nextSteps: NextSteps[]; 
   return (
     <Section title="Practise at home">
       {nextSteps.map((steps) => (
-        <PracticeCard key={steps.authorId} steps={steps} goals={goals} />
+        <PracticeCard key={steps.sessionId} steps={steps} goals={goals} />
       ))}
     </Section>
   );

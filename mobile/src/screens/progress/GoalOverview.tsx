@@ -17,9 +17,9 @@ import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useProgress } from "../../hooks/useProgress";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
 import { GoalHeadline } from "./GoalHeadline";
+import { GoalHistory } from "./GoalHistory";
 import { AchievementSuggestion, GoalStatusActions } from "./GoalStatusActions";
 import { LocationAverages } from "./LocationAverages";
-import { TargetHistory } from "./TargetHistory";
 import { UnsentEntriesNotice } from "./UnsentEntriesNotice";
 import { useOpenSession } from "./useOpenSession";
 import { WindowChips } from "./WindowChips";
@@ -33,6 +33,7 @@ export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal })
   const canManageGoals = usePermission("manageGoals");
   const openSession = useOpenSession(goal.childId);
 
+  const hasUnsentEntries = listQueuedPoints(goal.id, revisions).length > 0;
   const chart = query.data?.[0];
   // The goal carries its own latest entry, so the headline also shows for a window that is not cached.
   const storedPoints = goal.latestEntry ? [goal.latestEntry] : [];
@@ -56,13 +57,17 @@ export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal })
             <QueryStatus query={query} />
           </>
         )}
-        {listQueuedPoints(goal.id, revisions).length > 0 && <UnsentEntriesNotice />}
+        {hasUnsentEntries && <UnsentEntriesNotice />}
       </Panel>
       <DeferredContent>
         {chart && <LocationAverages goal={goal} progress={chart.progress} />}
-        <TargetHistory goal={goal} timeZone={timeZone} />
+        <GoalHistory goal={goal} timeZone={timeZone} />
         {canManageGoals && (
-          <GoalStatusActions goal={goal} isSuggestionShown={chart?.progress.suggestAchieved ?? false} />
+          <GoalStatusActions
+            goal={goal}
+            isSuggestionShown={chart?.progress.suggestAchieved ?? false}
+            hasUnsentEntries={hasUnsentEntries}
+          />
         )}
       </DeferredContent>
     </>

@@ -6,6 +6,7 @@ import { IconButton } from "../../components/IconButton";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
+import { UnreadableNotice } from "../../components/UnreadableNotice";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
@@ -56,6 +57,9 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
         </QueryContent>
       }
     >
+      {goal.unreadable && (
+        <UnreadableNotice message="This goal's title and wording are damaged, but its entries are whole. Someone with full access can edit the goal to enter them again." />
+      )}
       {goal.description ? <AppText>{goal.description}</AppText> : null}
       <GoalOverview goal={goal} />
       <DeferredContent>

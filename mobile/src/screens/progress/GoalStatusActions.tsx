@@ -9,6 +9,8 @@ import { describeRecentAtTarget } from "../../format/progress";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { usePermission } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { useAppNavigation } from "../../navigation/routes";
+import { useSaveGoal } from "../goals/useSaveGoal";
 
 const BUTTONS_BY_STATUS: Record<GoalStatus, Pick<ActionButtonProps, "label" | "icon" | "tone">> = {
   active: { label: "Make active again", icon: "refresh-outline", tone: "accent" },
@@ -22,6 +24,14 @@ const ARCHIVE_CONFIRMATION: ConfirmOptions = {
   confirmLabel: "Archive",
 };
 
+const DELETE_CONFIRMATION: ConfirmOptions = {
+  title: "Delete this goal?",
+  message:
+    "It has no entries yet. It goes for the whole circle and from every review pack. This can't be undone.",
+  confirmLabel: "Delete",
+  isDestructive: true,
+};
+
 interface StatusButtonProps {
   goal: Goal;
   status: GoalStatus;
@@ -30,12 +40,32 @@ interface StatusButtonProps {
 
 function StatusButton({ goal, status, variant = "tinted" }: StatusButtonProps): ReactNode {
   const requestConfirmation = useConfirm();
-  const updateGoal = useEndpointMutation(goal.childId, "updateGoal");
+  const saveGoal = useSaveGoal(goal.childId);
   const submission = useAsyncAction(async () => {
     if (status === "archived" && !(await requestConfirmation(ARCHIVE_CONFIRMATION))) return;
-    await updateGoal.mutateAsync({ params: { id: goal.id }, body: { status } });
+    await saveGoal(goal, { status });
   });
   return <SubmitButton {...BUTTONS_BY_STATUS[status]} variant={variant} submission={submission} />;
+}
+
+function DeleteButton({ goal }: { goal: Goal }): ReactNode {
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirm();
+  const deleteGoal = useEndpointMutation(goal.childId, "deleteGoal");
+  const submission = useAsyncAction(async () => {
+    if (!(await requestConfirmation(DELETE_CONFIRMATION))) return;
+    await deleteGoal.mutateAsync({ params: { id: goal.id } });
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  return (
+    <SubmitButton
+      label="Delete goal"
+      icon="trash-outline"
+      variant="tinted"
+      tone="danger"
+      submission={submission}
+    />
+  );
 }
 
 export function AchievementSuggestion({ goal, progress }: TrackedGoal): ReactNode {
@@ -61,14 +91,20 @@ interface GoalStatusActionsProps {
   goal: Goal;
   /** AchievementSuggestion already offers "Mark as achieved". */
   isSuggestionShown: boolean;
+  hasUnsentEntries: boolean;
 }
 
-export function GoalStatusActions({ goal, isSuggestionShown }: GoalStatusActionsProps): ReactNode {
+export function GoalStatusActions({
+  goal,
+  isSuggestionShown,
+  hasUnsentEntries,
+}: GoalStatusActionsProps): ReactNode {
   return (
     <Column gap="sm">
       {goal.status === "active" && !isSuggestionShown && <StatusButton goal={goal} status="achieved" />}
       {goal.status !== "active" && <StatusButton goal={goal} status="active" />}
       {goal.status !== "archived" && <StatusButton goal={goal} status="archived" />}
+      {!goal.hasEntries && !hasUnsentEntries && <DeleteButton goal={goal} />}
     </Column>
   );
 }

@@ -14,9 +14,9 @@ function formatSums(totals: TimeTotals): string[] {
 }
 
 export function buildAuthorTimeTable(totals: TimeTotals): Table {
-  const namesByAuthorId = new Map(totals.map(({ authorId, authorName }) => [authorId, authorName]));
-  const rows = [...namesByAuthorId].map(([authorId, authorName]) => {
-    const authorTotals = totals.filter((total) => total.authorId === authorId);
+  const namesByAuthorKey = new Map(totals.map(({ authorKey, authorName }) => [authorKey, authorName]));
+  const rows = [...namesByAuthorKey].map(([authorKey, authorName]) => {
+    const authorTotals = totals.filter((total) => total.authorKey === authorKey);
     const locationTimes = authorTotals.map(
       ({ locationType, minutes }) => `${LOCATION_LABELS[locationType]} ${formatMinutes(minutes)}`,
     );

@@ -1,0 +1,14 @@
+import type { ReactNode } from "react";
+import { Notice } from "./Notice";
+
+/** For a record whose stored text is damaged. `message` says what is missing and what to do. */
+export function UnreadableNotice({ message }: { message: string }): ReactNode {
+  return (
+    <Notice
+      tone="warning"
+      icon="alert-circle-outline"
+      title="Some saved text is unreadable"
+      message={message}
+    />
+  );
+}
