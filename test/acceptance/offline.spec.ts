@@ -1,5 +1,13 @@
+import { DAY_MS } from "@inchstones/core";
 import type { Page } from "@playwright/test";
-import { buildEntry, createChild, createFamily, createGoal, logSession } from "../support/api";
+import {
+  buildEntry,
+  createChild,
+  createFamily,
+  createGoal,
+  logSession,
+  readSuccessBody,
+} from "../support/api";
 import { expectAccessible } from "./support/accessibility";
 import { getButton, getInput, getText, goBack, openChild, pressButton, signIn } from "./support/actions";
 import { readDeviceStorage, waitForCachedText } from "./support/deviceStorage";
@@ -107,4 +115,26 @@ test("the cache, the queue and drafts hold nothing readable about a child", asyn
   const storageDump = JSON.stringify(items) + decodedValues.join();
 
   for (const text of [child.firstName, goal.title, NOTE]) expect(storageDump).not.toContain(text);
+});
+
+test("after a clock that was a year fast is corrected offline, a session is dated today", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child, goal } = await createFamily(server);
+  const page = await openApp();
+  await page.clock.setSystemTime(Date.now() + 365 * DAY_MS);
+  await page.reload();
+  await signIn(page, owner);
+  await waitForCachedText(page, owner.id, goal.title);
+  await page.context().setOffline(true);
+
+  await page.clock.setSystemTime(Date.now());
+  await openChild(page, child.firstName);
+  await logSessionThroughForm(page, { whatHappened: NOTE });
+  await page.context().setOffline(false);
+
+  await expectStoredSessions(owner, child.id, [{ whatHappened: NOTE }]);
+  const { sessions } = await readSuccessBody(owner.get(`/children/${child.id}/sessions`));
+  expect(Math.abs(Date.now() - Date.parse(sessions[0].startedAt))).toBeLessThan(DAY_MS);
 });

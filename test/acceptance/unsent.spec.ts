@@ -1,9 +1,11 @@
+import { DAY_MS } from "@inchstones/core";
 import { addMember, createFamily, logSession, readSuccessBody } from "../support/api";
 import { expectAccessible } from "./support/accessibility";
 import { getButton, getInput, getText, goBack, openChild, openTab, pressButton } from "./support/actions";
-import { waitForCachedText } from "./support/deviceStorage";
+import { readDeviceStorage, waitForCachedText } from "./support/deviceStorage";
 import { expect, test } from "./support/fixtures";
 import { expectStoredSessions, logSessionThroughForm } from "./support/logSession";
+import { serveAppFilesOffline } from "./support/network";
 
 const NOTE = "Balanced the last block alone";
 
@@ -90,4 +92,69 @@ test("a phone that loses a conflict shows the other version, and can send its ow
   await pressButton(page, "Use my version");
 
   await expectStoredSessions(owner, child.id, [{ whatHappened: NOTE }]);
+});
+
+test("discarding a session whose response was lost withdraws it from the circle", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child } = await createFamily(server);
+  const page = await openApp(owner);
+  const syncUrl = `${server.url}/sessions/sync`;
+  await page.route(syncUrl, (route) => route.fetch().then(() => route.abort()));
+  await openChild(page, child.firstName);
+  await logSessionThroughForm(page, { whatHappened: NOTE });
+  await expectStoredSessions(owner, child.id, [{ whatHappened: NOTE }]);
+
+  await pressButton(page, /1 session waiting to send/);
+  await pressButton(page, /^Discard: Robin/);
+  await expect(getText(page, /it will be deleted there too/)).toBeVisible();
+  await expectAccessible(page, "unsent-discard");
+  await pressButton(page, "Discard");
+  await page.unrouteAll({ behavior: "wait" });
+
+  await expectStoredSessions(owner, child.id, []);
+});
+
+test("a note on a locked session survives restarts as a draft and offline, and is then sent", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child } = await createFamily(server);
+  const startedAt = new Date(Date.now() - 8 * DAY_MS).toISOString();
+  await logSession(owner, child.id, { startedAt, whatHappened: "Original note" });
+  const page = await openApp(owner);
+  await waitForCachedText(page, owner.id, "Original note");
+  await serveAppFilesOffline(page);
+  await page.context().setOffline(true);
+  await openChild(page, child.firstName, "Sessions");
+  await pressButton(page, /Original note/);
+  await pressButton(page, "Add a note or correction");
+  await getInput(page, "Note").fill("Logged twice by mistake");
+  await expect.poll(async () => Object.keys(await readDeviceStorage(page)).join()).toContain("/addendum");
+
+  await page.reload();
+  await openChild(page, child.firstName, "Sessions");
+  await pressButton(page, /Original note/);
+  await expect(getText(page, "Unfinished note")).toBeVisible();
+  await pressButton(page, "Add a note or correction");
+  await expect(getInput(page, "Note")).toHaveValue("Logged twice by mistake");
+  await page.getByRole("checkbox", { name: "The whole session" }).click();
+  await pressButton(page, "Save note");
+  await expect(getText(page, /hidden from everyone but you/)).toBeVisible();
+  await expectAccessible(page, "addendum-confirmation");
+  await pressButton(page, "Mark and save");
+  await expect(getText(page, "Marks the session as entered in error")).toBeVisible();
+  await expectAccessible(page, "addendum-pending");
+
+  await page.reload();
+  await pressButton(page, /1 note waiting to send/);
+  await expect(getText(page, "Logged twice by mistake")).toHaveCount(1);
+  await expectAccessible(page, "unsent-addendum");
+  await page.context().setOffline(false);
+
+  await expect(getText(page, "Nothing is waiting").first()).toBeVisible();
+  await expectStoredSessions(owner, child.id, [
+    { voided: true, addenda: [{ body: "Logged twice by mistake" }] },
+  ]);
 });

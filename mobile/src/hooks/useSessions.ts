@@ -10,12 +10,13 @@ import { DisplayableError, hasErrorCode } from "../api/requestError";
 import { useAccount, useCredentials } from "../auth/AccountProvider";
 import type { Pager } from "../components/Page";
 import { getQueryStatus, type QueryState } from "../components/QueryContent";
-import { buildRecentSessionsQuery } from "../offline/cache/cachedQueries";
+import { buildRecentSessionsQuery, findCachedChild } from "../offline/cache/cachedQueries";
 import { mergeRecentSessions, type SessionSnapshot } from "../offline/cache/recentSessions";
 import { findCachedSession } from "../offline/cache/sessionCache";
 import {
   overlaySession,
   overlaySessionList,
+  type Author,
   type LocalSession,
   type LocalSessionSummary,
   type SessionFilter,
@@ -53,9 +54,15 @@ function useRecentSessions(childId: string): SessionSnapshot<Session> | undefine
   );
 }
 
+function useAuthor(childId: string): Author {
+  const { id, displayName } = useCredentials().user;
+  const assignments = findCachedChild(useQueryClient(), childId);
+  return useMemo(() => ({ id, displayName, assignments }), [id, displayName, assignments]);
+}
+
 /** One session, with any unsent change laid over it. */
 export function useSession(childId: string, sessionId: string): SessionState<LocalSession> {
-  const { user } = useCredentials();
+  const author = useAuthor(childId);
   const { queryClient } = useOfflineStore();
   const record = useOutboxRecords("session").find(({ revision }) => revision.id === sessionId);
   const input = { params: { id: sessionId } };
@@ -64,7 +71,7 @@ export function useSession(childId: string, sessionId: string): SessionState<Loc
   const isUnavailable = hasErrorCode(query.error, "forbidden", "not-found", "session-deleted");
   const fetched = query.data?.session;
   const stored = isUnavailable ? undefined : (findCachedSession(queryClient, childId, sessionId) ?? fetched);
-  const data = useMemo(() => overlaySession(stored, record, user), [stored, record, user]);
+  const data = useMemo(() => overlaySession(stored, record, author), [stored, record, author]);
 
   const { refetch } = query;
   if (!data && (isUnavailable || record))
@@ -77,7 +84,7 @@ function useOverlaidList<Item extends SessionSummary>(
   { goalId, authorId }: SessionFilter,
   query: UseInfiniteQueryResult<InfiniteData<{ sessions: Item[] }>>,
 ): SessionListState<(Item | Session) & QueueStatus> {
-  const { user } = useCredentials();
+  const author = useAuthor(childId);
   const records = useOutboxRecords("session");
   const recent = useRecentSessions(childId);
   const isOnline = useIsOnline();
@@ -91,10 +98,10 @@ function useOverlaidList<Item extends SessionSummary>(
     };
     const stored = mergeRecentSessions<Item | Session>(listed, recent) ?? [];
     const childRecords = records.filter(({ revision }) => revision.childId === childId);
-    const sessions = overlaySessionList(stored, childRecords, user, { goalId, authorId });
+    const sessions = overlaySessionList(stored, childRecords, author, { goalId, authorId });
     // No match among the recent sessions does not mean that there is none.
     return sessions.length > 0 || listed || recent?.isComplete ? sessions : undefined;
-  }, [pagedData, dataUpdatedAt, hasNextPage, recent, records, childId, user, goalId, authorId]);
+  }, [pagedData, dataUpdatedAt, hasNextPage, recent, records, childId, author, goalId, authorId]);
   const data = useStructuralSharing(overlaidSessions);
 
   const { error, fetchStatus, isFetching, isFetchNextPageError } = query;

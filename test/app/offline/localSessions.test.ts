@@ -91,6 +91,25 @@ describe("overlaying unsent work", () => {
     expect(overlaySession(buildStoredSession(1), record, AUTHOR)?.whatHappened).toBe("Stored");
   });
 
+  test.each([
+    { choice: { orgId: null }, expectedOrgId: "clinic" },
+    { choice: { orgId: null, isPrivate: true }, expectedOrgId: null },
+  ])(
+    "an assigned author's unsent session with $choice is credited to $expectedOrgId",
+    ({ choice, expectedOrgId }) => {
+      const assignmentPeriods = [{ orgId: "clinic", from: "2026-01-01T00:00:00.000Z", to: null }];
+      const author = { ...AUTHOR, assignments: { assignmentPeriods, timeZone: "UTC" } };
+
+      expect(overlaySession(undefined, buildRecord(1, choice), author)?.orgId).toBe(expectedOrgId);
+    },
+  );
+
+  test("an unsent edit still reports the session's hidden entries", () => {
+    const stored = buildStoredSession(1, { hasHiddenEntries: true });
+
+    expect(overlaySession(stored, buildRecord(1), AUTHOR)?.hasHiddenEntries).toBe(true);
+  });
+
   test("an unsent edit does not move the lock later", () => {
     const stored = buildStoredSession(1);
 

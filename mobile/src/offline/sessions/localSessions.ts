@@ -1,5 +1,7 @@
 import {
   calculateLockTime,
+  resolveSessionCredit,
+  type AssignmentHistory,
   type GoalEntry,
   type MeasureType,
   type Session,
@@ -35,7 +37,10 @@ export interface SessionFilter {
   authorId?: string;
 }
 
-type Author = Pick<User, "id" | "displayName">;
+export interface Author extends Pick<User, "id" | "displayName"> {
+  /** Absent if the child is not cached. */
+  assignments?: AssignmentHistory;
+}
 
 /** The session as the server will return it once it has applied `revision`. */
 function predictSession(
@@ -43,14 +48,17 @@ function predictSession(
   author: Author,
   stored: (SessionSummary & Partial<Pick<Session, "addenda">>) | undefined,
 ): Session {
-  const { deleted, entries, ...fields } = revision;
+  const { deleted, isPrivate, entries, ...fields } = revision;
   const storedLockTime = stored && new Date(stored.lockedAt);
   const lockTime = calculateLockTime(new Date(fields.startedAt), new Date(fields.updatedAt), storedLockTime);
+  const credit = author.assignments && resolveSessionCredit(author.assignments, revision, stored);
   return {
     ...fields,
     authorId: author.id,
     authorName: author.displayName,
-    orgId: stored ? stored.orgId : fields.orgId,
+    orgId: credit && "orgId" in credit ? credit.orgId : fields.orgId,
+    editCount: stored?.editCount,
+    hasHiddenEntries: stored?.hasHiddenEntries,
     textShared: true,
     voided: stored?.voided ?? false,
     lockedAt: lockTime.toISOString(),
