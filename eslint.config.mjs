@@ -77,7 +77,10 @@ export default defineConfig(
       NO_TOOLING,
       NO_MOBILE,
       NO_BACKEND,
-      { regex: "^(?!\\.|zod$|luxon$|es-toolkit$)", message: "core imports only zod, luxon and es-toolkit." },
+      {
+        regex: "^(?!\\.|zod$|luxon$|es-toolkit$|i18next$)",
+        message: "core imports only zod, luxon, es-toolkit and i18next.",
+      },
     ],
   ),
   restrictImports(["backend/*.ts", "backend/src/**"], BACKEND),

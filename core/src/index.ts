@@ -2,6 +2,7 @@ export * from "./durations";
 export * from "./endpoints";
 export * from "./limits";
 export * from "./links";
+export * from "./locales";
 export * from "./rules/access";
 export * from "./rules/careAreas";
 export * from "./rules/circle";
