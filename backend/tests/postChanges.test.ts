@@ -1,7 +1,7 @@
 import { LIMITS } from "@inchstones/core";
 import { addMember, createFamily } from "../../test/support/api";
 import { createPost, pinPost } from "../../test/support/posts";
-import { describeWithEachStore } from "./support/servers";
+import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
 
 const ORIGINAL_TEXT = "Meant for another board";
 
@@ -120,5 +120,20 @@ describeWithEachStore("changing a post", (server) => {
 
     expect(body.error.code).toBe("limit-reached");
     await owner.patch(path, { pinned: true }).expect(200);
+  });
+});
+
+describe("a post whose ciphertext is damaged", () => {
+  const server = setUpPostgresServer();
+
+  test("is listed as unreadable until it is deleted", async () => {
+    const { owner, child } = await createFamily(server);
+    const { id } = await createPost(owner, child.id);
+    const listPosts = async () => (await owner.get(`/children/${child.id}/posts`)).body.posts;
+    await server.pool.query("update posts set ciphertext = ciphertext || 'x' where id = $1", [id]);
+
+    expect(await listPosts()).toMatchObject([{ id, unreadable: true }]);
+    await owner.delete(`/posts/${id}`).expect(204);
+    expect(await listPosts()).toEqual([]);
   });
 });

@@ -1,13 +1,17 @@
 import * as Notifications from "expo-notifications";
+import { DateTime, Settings } from "luxon";
+import { Platform } from "react-native";
 import { createLocalNotifications } from "../src/device/phone/notifications";
 import { buildReminderSchedule } from "../src/notifications/reminderSchedule";
+import { createNotificationScheduler } from "./support/notificationScheduler";
 
 // The mock has no push token function, so a call to one would fail these tests.
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { DEFAULT: 5 },
-  SchedulableTriggerInputTypes: { WEEKLY: "weekly" },
+  SchedulableTriggerInputTypes: { WEEKLY: "weekly", DATE: "date" },
   addNotificationResponseReceivedListener: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -17,19 +21,28 @@ jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
 }));
 
+jest.useFakeTimers();
+
 const mocks = Notifications as unknown as Record<keyof typeof Notifications, jest.Mock>;
 
-function buildSchedule(weekdays: number[]) {
-  return buildReminderSchedule({ weekdays, time: "07:05" });
+function buildSchedule(weekdays: number[], loggedDate?: string) {
+  return buildReminderSchedule({ weekdays, time: "07:05" }, loggedDate);
 }
 
-let scheduledRequests: unknown[];
+function setLocalTime(dateTime: string) {
+  jest.setSystemTime(DateTime.fromISO(dateTime).toMillis());
+}
+
+let scheduler: ReturnType<typeof createNotificationScheduler>;
 
 beforeEach(() => {
   jest.resetAllMocks();
-  scheduledRequests = [];
-  mocks.scheduleNotificationAsync.mockImplementation(async (request) => scheduledRequests.push(request));
-  mocks.cancelAllScheduledNotificationsAsync.mockImplementation(async () => (scheduledRequests = []));
+  Settings.defaultZone = "Europe/London";
+  setLocalTime("2030-01-07T06:00");
+  scheduler = createNotificationScheduler();
+  mocks.scheduleNotificationAsync.mockImplementation(scheduler.scheduleRequest);
+  mocks.cancelScheduledNotificationAsync.mockImplementation(scheduler.cancelRequest);
+  mocks.getAllScheduledNotificationsAsync.mockImplementation(scheduler.listRequests);
 });
 
 test.each([
@@ -38,8 +51,9 @@ test.each([
   ["Saturday", 6, 7],
 ])("%s, ISO day %i, is a weekly wall-clock trigger on day %i", async (_name, isoWeekday, weekday) => {
   await createLocalNotifications().replaceSchedule(buildSchedule([isoWeekday]));
-  expect(scheduledRequests).toEqual([
+  expect(await scheduler.listRequests()).toEqual([
     {
+      identifier: expect.any(String),
       content: { title: "Time to log a session?", body: "A quick note now, while it's fresh.", sound: true },
       trigger: { type: "weekly", channelId: "session-reminders", weekday, hour: 7, minute: 5 },
     },
@@ -52,7 +66,73 @@ test("clearing the schedule while another is being applied leaves nothing schedu
     notifications.replaceSchedule(buildSchedule([1, 2, 3])),
     notifications.replaceSchedule([]),
   ]);
-  expect(scheduledRequests).toEqual([]);
+  expect(await scheduler.listRequests()).toEqual([]);
+});
+
+describe("with a reminder on Mondays and Tuesdays", () => {
+  const MONDAY = "2030-01-07";
+  const launchApp = (loggedDate?: string) =>
+    createLocalNotifications().replaceSchedule(buildSchedule([1, 2], loggedDate));
+
+  test("an unchanged schedule is left alone", async () => {
+    const notifications = createLocalNotifications();
+    await notifications.replaceSchedule(buildSchedule([1, 2]));
+    await notifications.replaceSchedule(buildSchedule([1, 2]));
+    expect(mocks.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+    expect(mocks.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  test("a launch while the alarm is late does not drop it", async () => {
+    await launchApp();
+    setLocalTime(`${MONDAY}T07:50`);
+    await launchApp();
+    expect(scheduler.fireAlarmsUntil(`${MONDAY}T08:05`)).toEqual([`${MONDAY} 07:05`]);
+  });
+
+  test.each(["06:30", "07:50"])("a session logged at %s skips only that day", async (time) => {
+    await launchApp();
+    setLocalTime(`${MONDAY}T${time}`);
+    await launchApp(MONDAY);
+    expect(scheduler.fireAlarmsUntil("2030-01-15T00:00")).toEqual(["2030-01-08 07:05", "2030-01-14 07:05"]);
+  });
+
+  test("after a skip, they fire at the same time for half a year with the app closed", async () => {
+    await launchApp(MONDAY);
+    const times = scheduler.fireAlarmsUntil("2030-07-09T00:00").map((dateTime) => dateTime.slice(-5));
+    expect(times).toEqual(Array(52).fill("07:05"));
+  });
+
+  test("a launch on a later day makes them repeat without end again, once each", async () => {
+    await launchApp(MONDAY);
+    setLocalTime("2030-01-09T12:00");
+    await launchApp();
+    expect(scheduler.fireAlarmsUntil("2031-01-08T12:00")).toHaveLength(104);
+  });
+
+  test("a late alarm in the week after a skip survives a launch", async () => {
+    await launchApp(MONDAY);
+    scheduler.fireAlarmsUntil("2030-01-14T07:00");
+    setLocalTime("2030-01-14T07:50");
+    await launchApp();
+    expect(scheduler.fireAlarmsUntil("2030-01-14T08:05")).toEqual(["2030-01-14 07:05"]);
+  });
+
+  test("they follow a change of time zone", async () => {
+    const notifications = createLocalNotifications();
+    await notifications.replaceSchedule(buildSchedule([1, 2]));
+    Settings.defaultZone = "America/New_York";
+    await notifications.replaceSchedule(buildSchedule([1, 2]));
+    expect(scheduler.fireAlarmsUntil(`${MONDAY}T12:00`)).toEqual([`${MONDAY} 07:05`]);
+  });
+
+  if (Platform.OS === "android") {
+    test("a launch restores the alarms that a force stop cancelled", async () => {
+      await launchApp();
+      scheduler.forceStop();
+      await launchApp();
+      expect(scheduler.fireAlarmsUntil(`${MONDAY}T12:00`)).toEqual([`${MONDAY} 07:05`]);
+    });
+  }
 });
 
 test("a notification is shown while the app is open", async () => {

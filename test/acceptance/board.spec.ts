@@ -3,7 +3,7 @@ import type { Locator, Page } from "@playwright/test";
 import { addMember, createFamily } from "../support/api";
 import { createPost, pinPost } from "../support/posts";
 import { expectAccessible } from "./support/accessibility";
-import { getButton, getInput, getText, goBack, openChild, pressButton } from "./support/actions";
+import { getButton, getInput, getText, goBack, openChild, openTab, pressButton } from "./support/actions";
 import { setVisibilityState } from "./support/appState";
 import { expect, test } from "./support/fixtures";
 import { dropNextPostResponse } from "./support/network";
@@ -16,6 +16,10 @@ function getComposer(page: Page) {
 
 function getPost(scope: Page | Locator, text: string) {
   return scope.getByRole("article").filter({ hasText: text });
+}
+
+function countStoredDrafts(page: Page) {
+  return page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes("draft/")).length);
 }
 
 async function submitPost(page: Page, text: string) {
@@ -56,6 +60,70 @@ test("Acceptance check 10, live board: posts, replies and pins appear on the oth
   await expect(getText(therapistPage, "No longer shared with you")).toBeVisible();
 });
 
+test("an author edits a post and the owner deletes it, and every open screen follows", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child } = await createFamily(server);
+  const therapist = await addMember(server, owner, child.id, { displayName: "Test Therapist" });
+  const post = await createPost(therapist, child.id, "Wren used two signs today");
+  await pinPost(owner, post.id);
+  const reply = await createPost(owner, child.id, "Is this the right board?", { parentId: post.id });
+  const [ownerPage, therapistPage] = await Promise.all([openApp(owner), openApp(therapist)]);
+  for (const page of [ownerPage, therapistPage]) await openChild(page, "Robin", "Board");
+
+  await pressButton(therapistPage, "More options for post by Test Therapist");
+  await expectAccessible(therapistPage, "board-post-menu");
+  await pressButton(therapistPage, "Edit post");
+  await getInput(therapistPage, "Your post").fill("Wren used three signs today");
+  await expectAccessible(therapistPage, "board-editing");
+  await therapist.patch(`/posts/${post.id}`, { body: "Wren, from another phone" }).expect(200);
+  await pressButton(therapistPage, "Save");
+  await pressButton(therapistPage, "Use mine");
+  await expect(getPost(ownerPage, "Edited")).toContainText("three signs");
+  await expect(getPost(ownerPage, "right board")).toContainText("three signs");
+  await expect(getButton(therapistPage, /^More options/)).toHaveCount(1);
+  await expectAccessible(ownerPage, "board-edited");
+
+  await pressButton(therapistPage, "Reply to Test Therapist");
+  await pressButton(ownerPage, "More options for post by Test Therapist");
+  await expect(getButton(ownerPage, "Edit post")).toBeHidden();
+  await pressButton(ownerPage, "Delete post");
+  await expectAccessible(ownerPage, "board-delete");
+  await pressButton(ownerPage, "Delete for everyone");
+  for (const page of [ownerPage, therapistPage]) {
+    await expect(getPost(page, "right board")).toContainText("Reply to a deleted post");
+    await expect(page.getByText("Wren")).toHaveCount(0);
+  }
+  await expectAccessible(therapistPage, "board-deleted");
+
+  await goBack(therapistPage);
+  await expect(getText(therapistPage, "right board")).toBeVisible();
+  await owner.delete(`/posts/${reply.id}`).expect(204);
+  await expect(getText(therapistPage, "right board")).toBeHidden();
+});
+
+test("a reply that is being typed survives a restart, and is gone once posted", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child } = await createFamily(server);
+  await createPost(owner, child.id, "Who has the cards?");
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Board");
+  await pressButton(page, "Reply to Test Parent");
+  await getComposer(page).fill("In the blue bag");
+  await expect.poll(() => countStoredDrafts(page)).toBe(1);
+
+  await page.reload();
+  await openChild(page, "Robin", "Board");
+  await expect(getComposer(page)).toHaveValue("In the blue bag");
+  await pressButton(page, "Post");
+
+  await expect(getPost(page, "In the blue bag")).toContainText("Who has the cards?");
+  await expect.poll(() => countStoredDrafts(page)).toBe(0);
+});
+
 test("offline, the board says so and keeps a failed post; online again, it fetches what it missed", async ({
   server,
   openApp,
@@ -73,13 +141,37 @@ test("offline, the board says so and keeps a failed post; online again, it fetch
   await expect(getText(page, "Not posted yet.")).toBeVisible();
   await expectAccessible(page, "board-offline");
   await goBack(page);
-  await pressButton(page, "Keep editing");
+  await pressButton(page, "Board");
+  await expect(getComposer(page)).toHaveValue("Typed offline");
 
   await page.context().setOffline(false);
   await expect(getPost(page, "Sent meanwhile")).toBeVisible();
   await expect(getText(page, OFFLINE_MESSAGE)).toBeHidden();
   await pressButton(page, "Post");
   await expect(getPost(page, "Typed offline")).toHaveCount(1);
+});
+
+test("a post counts as seen on the Board, and not while another tab is in front", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child } = await createFamily(server);
+  const page = await openApp(await addMember(server, owner, child.id));
+  const marks: string[] = [];
+  page.on("requestfinished", (request) => {
+    if (request.url().endsWith("/seen")) marks.push(request.postDataJSON().through);
+  });
+  await openChild(page, "Robin", "Board");
+  const first = await createPost(owner, child.id, "Read live");
+  await expect.poll(() => marks).toEqual([first.createdAt]);
+
+  await openTab(page, "Account");
+  const second = await createPost(owner, child.id, "Not read yet");
+  await expect(page.getByText("Not read yet").first()).toBeAttached();
+  expect(marks).toEqual([first.createdAt]);
+
+  await openTab(page, "Children");
+  await expect.poll(() => marks).toEqual([first.createdAt, second.createdAt]);
 });
 
 test("the socket closes in the background and opens again in the foreground", async ({ server, openApp }) => {

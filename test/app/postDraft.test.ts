@@ -1,6 +1,7 @@
 import {
   createPostDraft,
   reducePostDraft,
+  restorePostDraft,
   type PostDraftAction,
 } from "../../mobile/src/screens/board/postDraft";
 
@@ -39,4 +40,17 @@ test("a request that fails after the socket has delivered the post shows no erro
 
 test("a late response does not clear the next post, even if its text is the same", () => {
   expect(reduceAfterSend(SUCCESS, { type: "textChanged", text: "Hello" }, SUCCESS).text).toBe("Hello");
+});
+
+test("text whose post has since been deleted is kept under a new id, with the reason", () => {
+  expect(reduceAfterSend({ type: "postDeleted", id: "first", nextId: "second" })).toMatchObject({
+    id: "second",
+    text: "Hello ",
+    errorMessage: expect.stringContaining("deleted"),
+  });
+});
+
+test("a restored draft keeps its id, so that a retry after a restart cannot double the post", () => {
+  const stored = { id: "first", text: "Hello", parentId: "parent" };
+  expect(restorePostDraft(stored, "second")).toEqual({ ...stored, status: "editing" });
 });

@@ -20,7 +20,9 @@ export class FakeSocket implements SocketConnection {
     this.isClosed = true;
   }
 
+  /** As on Android, a close during the handshake has no effect. */
   emitOpen() {
+    this.isClosed = false;
     this.handlers.onOpen();
   }
 

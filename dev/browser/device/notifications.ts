@@ -26,6 +26,7 @@ export function createLocalNotifications(): LocalNotifications {
     const schedule: WeeklyNotification[] = JSON.parse(localStorage.getItem(SCHEDULE_KEY) ?? "[]");
     for (const entry of schedule.filter(({ weekday }) => weekday === now.weekday)) {
       const dueTime = now.set({ hour: entry.hour, minute: entry.minute }).startOf("minute");
+      if (entry.skippedDate === now.toISODate()) continue;
       if (dueTime > lastPollTime && dueTime <= now) showNotification(entry, dueTime);
     }
     lastPollTime = now;

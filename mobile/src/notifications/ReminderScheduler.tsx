@@ -4,6 +4,7 @@ import { useIsForeground } from "../hooks/useIsForeground";
 import { useReminders } from "../hooks/useReminders";
 import { resolveReminderSchedule } from "./reminderSchedule";
 import { useDeviceRegistration } from "./useDeviceRegistration";
+import { useLoggedDate } from "./useLoggedDate";
 import { useReminderTaps } from "./useReminderTaps";
 
 /**
@@ -13,22 +14,23 @@ import { useReminderTaps } from "./useReminderTaps";
 export function ReminderScheduler(): ReactNode {
   const { notifications } = useDevice();
   const isForeground = useIsForeground();
-  const reminders = useReminders().data?.reminders ?? [];
+  const reminders = useReminders().data ?? [];
   const sessionReminder = reminders.find(({ type }) => type === "sessionLog");
   useDeviceRegistration(reminders.some(({ type, enabled }) => type === "boardDigest" && enabled));
   useReminderTaps();
+  const loggedDate = useLoggedDate();
 
   // Runs on each return to the foreground, since the permission or the time zone may have changed meanwhile.
   useEffect(() => {
-    if (!sessionReminder || !isForeground) return;
+    if (!sessionReminder || !isForeground || loggedDate === undefined) return;
     let isCurrent = true;
-    void resolveReminderSchedule(notifications, sessionReminder).then(async (schedule) => {
+    void resolveReminderSchedule(notifications, sessionReminder, loggedDate).then(async (schedule) => {
       if (isCurrent) await notifications.replaceSchedule(schedule);
     });
     return () => {
       isCurrent = false;
     };
-  }, [notifications, sessionReminder, isForeground]);
+  }, [notifications, sessionReminder, loggedDate, isForeground]);
 
   return null;
 }

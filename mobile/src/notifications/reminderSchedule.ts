@@ -1,17 +1,20 @@
 import type { Reminder } from "@inchstones/core";
+import { DateTime } from "luxon";
 import type { LocalNotifications, WeeklyNotification } from "../device/types/notifications";
 
-/** The text shows on the lock screen, so it says nothing about a child. */
-export function buildReminderSchedule({
-  weekdays,
-  time,
-}: Pick<Reminder, "weekdays" | "time">): WeeklyNotification[] {
+/** Leaves out `loggedDate`. The text shows on the lock screen, so it says nothing about a child. */
+export function buildReminderSchedule(
+  { weekdays, time }: Pick<Reminder, "weekdays" | "time">,
+  loggedDate: string | null = null,
+): WeeklyNotification[] {
+  const loggedWeekday = loggedDate && DateTime.fromISO(loggedDate).weekday;
   return weekdays.map((weekday) => ({
     weekday,
     hour: Number(time.slice(0, 2)),
     minute: Number(time.slice(3)),
     title: "Time to log a session?",
     body: "A quick note now, while it's fresh.",
+    skippedDate: loggedDate && weekday === loggedWeekday ? loggedDate : undefined,
   }));
 }
 
@@ -19,9 +22,10 @@ export function buildReminderSchedule({
 export async function resolveReminderSchedule(
   notifications: LocalNotifications,
   reminder: Reminder,
+  loggedDate: string | null,
 ): Promise<WeeklyNotification[]> {
   if (!reminder.enabled) return [];
   let permission = await notifications.getPermission();
   if (permission === "undetermined") permission = await notifications.requestPermission();
-  return permission === "granted" ? buildReminderSchedule(reminder) : [];
+  return permission === "granted" ? buildReminderSchedule(reminder, loggedDate) : [];
 }

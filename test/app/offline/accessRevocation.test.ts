@@ -83,6 +83,15 @@ test("a goal that moves out of scope takes its cached sessions with it", async (
   expect(dumpCache()).not.toContain(MOTOR_NOTE);
 });
 
+test("a deleted goal leaves the cached sessions of a member who sees every area", async () => {
+  const { owner, speechGoal, dumpCache, fetchGoals } = await setUpTherapistPhone();
+  await readSuccessBody(owner.delete(`/goals/${speechGoal.id}`));
+
+  await fetchGoals();
+
+  expect(dumpCache()).toContain(MOTOR_NOTE);
+});
+
 test("a relaunch finds a moved goal without the child being opened", async () => {
   const { owner, goal, phone, dumpCache } = await setUpTherapistPhone(["motor", "communication"]);
   await readSuccessBody(owner.patch(`/goals/${goal.id}`, { areaKey: "sensory" }));

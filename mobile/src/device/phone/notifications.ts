@@ -1,38 +1,13 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 import { createMutex } from "../../offline/mutex";
-import type { LocalNotifications, WeeklyNotification } from "../types/notifications";
-
-const CHANNEL_ID = "session-reminders";
-
-/** Android 13 shows its permission prompt only once a channel exists. Does nothing on iOS. */
-async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: "Session reminders",
-    importance: Notifications.AndroidImportance.DEFAULT,
-  });
-}
-
-async function applySchedule(notifications: WeeklyNotification[]): Promise<void> {
-  await Notifications.cancelAllScheduledNotificationsAsync();
-  if (notifications.length > 0) await createChannel();
-  for (const { weekday, hour, minute, title, body } of notifications) {
-    await Notifications.scheduleNotificationAsync({
-      content: { title, body, sound: true },
-      // A weekly trigger follows the calendar, so it keeps its wall-clock time across daylight saving.
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.WEEKLY,
-        channelId: CHANNEL_ID,
-        // expo-notifications counts Sunday as 1.
-        weekday: (weekday % 7) + 1,
-        hour,
-        minute,
-      },
-    });
-  }
-}
+import type { LocalNotifications } from "../types/notifications";
+import { applySchedule, createChannel } from "./notificationSchedule";
 
 export function createLocalNotifications(): LocalNotifications {
   let wasPermissionRefused = false;
+  // A force stop cancels Android's alarms, although expo-notifications still lists their requests.
+  let mayHaveLostAlarms = Platform.OS === "android";
   const runExclusive = createMutex();
 
   // Without a handler, a notification that fires while the app is open is not shown.
@@ -61,7 +36,11 @@ export function createLocalNotifications(): LocalNotifications {
     },
 
     // One change at a time, or an earlier one could add notifications after a later one has cancelled them.
-    replaceSchedule: (notifications) => runExclusive(() => applySchedule(notifications)),
+    replaceSchedule: (notifications) =>
+      runExclusive(async () => {
+        await applySchedule(notifications, mayHaveLostAlarms);
+        mayHaveLostAlarms = false;
+      }),
 
     subscribeToTaps(listener) {
       function handleTap(): void {

@@ -9,12 +9,14 @@ export interface WeeklyNotification {
   minute: number;
   title: string;
   body: string;
+  /** A local date (YYYY-MM-DD), on this weekday, on which the notification is left out. */
+  skippedDate?: string;
 }
 
 export interface LocalNotifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Cancels every scheduled notification and schedules `notifications`. */
+  /** Makes `notifications` the only scheduled ones. */
   replaceSchedule(notifications: WeeklyNotification[]): Promise<void>;
   /** Calls `listener` when a notification is tapped, including the tap that launched the app. */
   subscribeToTaps(listener: () => void): () => void;

@@ -12,7 +12,7 @@ const PROBE_INTERVAL_MS = 15 * SECOND_MS;
 export function watchReachability(
   queryClient: QueryClient,
   isServerReachable: MutableObservable<boolean>,
-  subscribeToRequests?: SubscribeToRequests,
+  subscribeToRequests: SubscribeToRequests,
 ): Unsubscribe {
   let probeTimer: ReturnType<typeof setInterval> | undefined;
 
@@ -36,7 +36,7 @@ export function watchReachability(
     else probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);
   }
 
-  const unsubscribeFromRequests = subscribeToRequests?.((error) => {
+  const unsubscribeFromRequests = subscribeToRequests((error) => {
     if (!error) setReachable(true);
   });
   const unsubscribeFromQueries = queryClient.getQueryCache().subscribe((event) => {
@@ -47,7 +47,7 @@ export function watchReachability(
 
   return () => {
     unsubscribeFromQueries();
-    unsubscribeFromRequests?.();
+    unsubscribeFromRequests();
     clearInterval(probeTimer);
   };
 }

@@ -26,7 +26,7 @@ function SessionReminderCard({ stored }: { stored: Reminder }): ReactNode {
   return (
     <ReminderCard
       title="Session reminders"
-      description="A nudge on this phone to log a session."
+      description="A nudge on this phone, unless you've already logged that day."
       icon="create-outline"
       editor={editor}
       onToggle={toggleReminder}
@@ -51,7 +51,7 @@ function BoardDigestCard({ stored }: { stored: Reminder }): ReactNode {
   return (
     <ReminderCard
       title="Board digest"
-      description="An email when others have posted, once a day at most."
+      description="An email about posts you haven't read, once a day at most."
       icon="chatbubbles-outline"
       editor={editor}
       onToggle={(enabled) => editor.updateReminder({ enabled })}
@@ -64,7 +64,7 @@ export function RemindersScreen(): ReactNode {
   return (
     <Page title="Reminders" subtitle="Only if they help. Changes save as you go.">
       <QueryContent query={query}>
-        {({ reminders }) =>
+        {(reminders) =>
           reminders.map((reminder) =>
             reminder.type === "sessionLog" ? (
               <SessionReminderCard key={reminder.type} stored={reminder} />

@@ -1,4 +1,5 @@
-import { Info } from "luxon";
+import { WEEKDAYS } from "@inchstones/core";
+import { DateTime } from "luxon";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
@@ -14,11 +15,16 @@ interface WeekdaysFieldProps {
   onChange(weekdays: number[]): void;
 }
 
+/** luxon's own weekday names rely on `formatToParts`, whose parts Hermes on iOS does not label. */
+function formatWeekday(weekday: number, length: "short" | "long"): string {
+  // January 2024 began on a Monday.
+  return DateTime.local(2024, 1, weekday, 12).toLocaleString({ weekday: length });
+}
+
 /** Round toggles of constant width. Chips widen when ticked, which would shift the adjacent touch targets. */
 export function WeekdaysField({ value, onChange }: WeekdaysFieldProps): ReactNode {
   const palette = usePalette();
   const [error, setError] = useState<string>();
-  const longNames = Info.weekdays("long");
 
   function toggleWeekday(weekday: number): void {
     const weekdays = value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday];
@@ -29,15 +35,14 @@ export function WeekdaysField({ value, onChange }: WeekdaysFieldProps): ReactNod
   return (
     <Field label="Days" error={error}>
       <Row wrap gap="none" role="group" aria-label="Days" style={styles.row}>
-        {Info.weekdays("short").map((shortName, index) => {
-          const weekday = index + 1;
+        {WEEKDAYS.map((weekday) => {
           const isSelected = value.includes(weekday);
           const backgroundColor = isSelected ? palette.tones.accent.solid : palette.card;
           return (
             <Touchable
               key={weekday}
               role="checkbox"
-              aria-label={longNames[index]}
+              aria-label={formatWeekday(weekday, "long")}
               aria-checked={isSelected}
               onPress={() => toggleWeekday(weekday)}
               style={styles.target}
@@ -49,7 +54,7 @@ export function WeekdaysField({ value, onChange }: WeekdaysFieldProps): ReactNod
                 ]}
               >
                 <AppText variant="smallLabel" style={{ color: isSelected ? palette.onSolid : palette.text }}>
-                  {shortName}
+                  {formatWeekday(weekday, "short")}
                 </AppText>
               </View>
             </Touchable>
