@@ -6,6 +6,8 @@ import { SettingsError, type Settings } from "./config/settings";
 
 /** Longer than the 60 s for which common proxies reuse a connection, so the proxy is the side that closes it. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Frees the response of a client that has stopped reading. WebSockets are exempt. */
+const INACTIVITY_TIMEOUT_MS = 65_000;
 const DRAIN_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -24,9 +26,11 @@ function createMessageClasses(app: Express): ServerOptions {
 /** Serves HTTPS if `settings` has a certificate, and plain HTTP otherwise. */
 export function createHttpServer(settings: Settings, app: Express): Server {
   const options = { ...createMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
-  if (!settings.TLS_CERT_FILE) return http.createServer(options, app);
+  if (!settings.TLS_CERT_FILE) return http.createServer(options, app).setTimeout(INACTIVITY_TIMEOUT_MS);
   try {
-    return https.createServer({ ...options, cert: settings.TLS_CERT_FILE, key: settings.TLS_KEY_FILE }, app);
+    return https
+      .createServer({ ...options, cert: settings.TLS_CERT_FILE, key: settings.TLS_KEY_FILE }, app)
+      .setTimeout(INACTIVITY_TIMEOUT_MS);
   } catch (error) {
     throw new SettingsError(
       `TLS_CERT_FILE and TLS_KEY_FILE are not a matching PEM pair (${(error as Error).message})`,

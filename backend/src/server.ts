@@ -18,6 +18,7 @@ import { createPostgresEventSource } from "./realtime/postgresEventSource";
 import { createAttemptLimiter } from "./security/attemptLimiter";
 import { createBcryptHasher } from "./security/bcryptHasher";
 import { createServiceContext, type ServiceContext } from "./services/context";
+import { saveMissingNameSnapshots } from "./services/orgChildNames";
 
 export interface ServerOptions {
   settings: Settings;
@@ -64,6 +65,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     publicUrl: settings.PUBLIC_URL,
   });
 
+  const jobContext = { ...context, store: createPostgresStore(jobPool, cipher) };
+  await saveMissingNameSnapshots(jobContext);
+
   const transportPolicy: TransportPolicy = {
     isTrustedProxy: settings.TRUST_PROXY,
     allowPlainHttp: options.allowPlainHttp,
@@ -78,7 +82,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     transportPolicy,
   });
   await once(httpServer.listen(settings.PORT, settings.HOST), "listening");
-  const jobRunner = startJobRunner(jobPool, { ...context, store: createPostgresStore(jobPool, cipher) });
+  const jobRunner = startJobRunner(jobPool, jobContext);
 
   return {
     port: (httpServer.address() as AddressInfo).port,

@@ -3,6 +3,7 @@ import { deleteExhaustedJobs, unlockAbandonedJobs } from "../models/jobQueue";
 import type { ServiceContext } from "../services/context";
 import { sendDueDigests } from "../services/digestService";
 import { purgeExpiredData } from "../services/purgeService";
+import { settlePendingCircles } from "../services/revocationService";
 
 /** Runs on one of the servers at each scheduled time. Runs may overlap, so `run` must be idempotent. */
 export interface ScheduledJob {
@@ -17,6 +18,7 @@ const EVERY_TEN_MINUTES = "*/10 * * * *";
 
 export const scheduledJobs: ScheduledJob[] = [
   { name: "sendDueDigests", schedule: EVERY_MINUTE, run: sendDueDigests },
+  { name: "settlePendingCircles", schedule: EVERY_MINUTE, run: settlePendingCircles },
   { name: "purgeExpiredData", schedule: EVERY_TEN_MINUTES, run: purgeExpiredData },
   {
     name: "maintainJobQueue",

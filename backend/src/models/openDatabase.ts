@@ -6,7 +6,7 @@ import { computeKeyedHash } from "../security/secrets";
 import type { Database } from "./database";
 import { migrateDatabase } from "./migrate";
 import { createPool } from "./pool";
-import { createRecordCipher, readKeyId, type EncryptedRow } from "./recordCipher";
+import { createRecordCipher, readKeyId, type EncryptedRow, type RecordCipher } from "./recordCipher";
 import { hasRestoreMarker } from "./restoreMarker";
 import { users, type UserContent } from "./tables/accounts";
 
@@ -38,7 +38,7 @@ const SAMPLE_USERS_SQL = `
     from users where length(ciphertext) > 0
   ) as numbered where row_index <= 10`;
 
-function decryptUser({ cipher }: Database, row: EncryptedRow): UserContent & { unreadable?: true } {
+function decryptUser(cipher: RecordCipher, row: EncryptedRow): UserContent & { unreadable?: true } {
   try {
     return cipher.decryptContent<UserContent>(users, row);
   } catch {
@@ -54,9 +54,11 @@ function createMissingKeyError(keyId: string | undefined): SettingsError {
  * With a wrong data key every record would read as damaged. With a wrong INDEX_KEY no account would be found, and
  * each could be created again.
  */
-async function verifyKeys(database: Database, { DATA_KEYS, INDEX_KEY }: DatabaseSettings): Promise<void> {
-  const { rows } = await database.client.query<EncryptedRow & { emailHash: Buffer }>(SAMPLE_USERS_SQL);
-  const samples = rows.map((row) => ({ ...row, ...decryptUser(database, row) }));
+async function verifyKeys(pool: Pool, { DATA_KEYS, INDEX_KEY }: DatabaseSettings): Promise<void> {
+  // Without a logger, because a wrong key is not damage to the rows.
+  const cipher = createRecordCipher(DATA_KEYS);
+  const { rows } = await pool.query<EncryptedRow & { emailHash: Buffer }>(SAMPLE_USERS_SQL);
+  const samples = rows.map((row) => ({ ...row, ...decryptUser(cipher, row) }));
   for (const { id } of DATA_KEYS) {
     const keySamples = samples.filter(({ ciphertext }) => readKeyId(ciphertext) === id);
     if (keySamples.length > 0 && keySamples.every(({ unreadable }) => unreadable))
@@ -85,7 +87,7 @@ export async function openDatabase(
     if (!isRestoring && (await hasRestoreMarker(pool)))
       throw new SettingsError("The restore of this database is unfinished. Run restore-backup again.");
     await migrateDatabase(pool, migrationsDirectory);
-    await verifyKeys(database, settings);
+    await verifyKeys(pool, settings);
     return database;
   } catch (error) {
     await pool.end();

@@ -22,18 +22,14 @@ const RESTART_DELETION_DELAYS_SQL = `
   update users set deletion_requested_at = now() where deletion_requested_at is not null`;
 
 /**
- * A suspended member would become active by cancelling their account's deletion, so they are removed.
+ * A suspended member would become active by cancelling their account's deletion, so they are held too.
  * An only admin is the counterpart of a circle's owner. Of several admins, any may have been removed.
  */
 const HOLD_MEMBERS_SQL = `
-  update assignments set active = false where active and (
-    (child_id, therapist_id) in (select child_id, user_id from memberships where status = 'suspended'));
-  update memberships set status = 'removed' where status = 'suspended';
-  update org_members set status = 'removed' where status = 'suspended';
-  update memberships set status = 'held' where status = 'active' and role <> 'owner';
+  update memberships set status = 'held' where status <> 'removed' and role <> 'owner';
   update org_members set status = 'held'
-  where status = 'active' and org_id in (select id from orgs where closed_at is null) and (
-    role <> 'admin' or org_id in (
+  where status <> 'removed' and org_id in (select id from orgs where closed_at is null) and (
+    role <> 'admin' or status = 'suspended' or org_id in (
       select org_id from org_members where status = 'active' and role = 'admin'
       group by org_id having count(*) > 1));
   delete from circle_holds;

@@ -1,10 +1,11 @@
-import type { CircleHold } from "@inchstones/core";
+import type { CircleHold, MemberStatus } from "@inchstones/core";
 import type { MembershipRecord } from "../models/tables/memberships";
 import { recordAccessChange } from "./accessChanges";
 import { authorize, runWithCircleLock, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { endMembership } from "./membershipRemoval";
+import { settleLockedCircle } from "./revocationService";
 import { ServiceError } from "./serviceError";
 
 async function listHeldMemberships({ store }: ServiceContext, childId: string): Promise<MembershipRecord[]> {
@@ -61,7 +62,12 @@ async function isConfirmedByRosters(
       assignments.some(({ orgId, therapistId }) => orgId === member.orgId && therapistId === userId),
     )
     .map(({ status }) => status);
-  return rosterStatuses.includes("active") && !rosterStatuses.includes("held");
+  return rosterStatuses.some((status) => status !== "removed") && !rosterStatuses.includes("held");
+}
+
+/** A user whose account awaits deletion regains access only by cancelling it. */
+export async function loadConfirmedStatus({ store }: ServiceContext, userId: string): Promise<MemberStatus> {
+  return (await store.users.findUser(userId))?.deletionRequestedAt ? "suspended" : "active";
 }
 
 /** Call it with the child's row lock held, after the circle's hold has ended. */
@@ -70,9 +76,11 @@ export async function activateConfirmedMemberships(
   childId: string,
 ): Promise<void> {
   const { store } = transaction;
+  await settleLockedCircle(transaction, childId);
   for (const membership of await listHeldMemberships(transaction, childId)) {
-    if (await isConfirmedByRosters(transaction, membership))
-      await store.memberships.saveMembership({ ...membership, status: "active" });
+    if (!(await isConfirmedByRosters(transaction, membership))) continue;
+    const status = await loadConfirmedStatus(transaction, membership.userId);
+    await store.memberships.updateMembership(membership.id, { status });
   }
   await store.clusterEvents.publishEvent({ type: "access.changed", childId });
 }

@@ -1,7 +1,7 @@
 import type { RosterHold } from "@inchstones/core";
 import type { OrgMemberRecord } from "../models/tables/orgs";
 import type { Caller } from "./authorization";
-import { activateConfirmedMemberships } from "./circleHoldService";
+import { activateConfirmedMemberships, loadConfirmedStatus } from "./circleHoldService";
 import { runInTransaction, type ServiceContext } from "./context";
 import { runWithOrgLock } from "./orgAuthorization";
 import { removeOrgMember } from "./orgRosterService";
@@ -43,8 +43,9 @@ export async function releaseRosterHold(
 ): Promise<void> {
   await runWithOrgLock(context, caller, orgId, async (transaction) => {
     for (const member of await listHeldMembers(transaction, orgId)) {
-      if (confirmedUserIds.includes(member.userId))
-        await transaction.store.orgMembers.saveOrgMember({ ...member, status: "active" });
+      if (!confirmedUserIds.includes(member.userId)) continue;
+      const status = await loadConfirmedStatus(transaction, member.userId);
+      await transaction.store.orgMembers.saveOrgMember({ ...member, status });
     }
   });
   for (const { userId } of await listHeldMembers(context, orgId))

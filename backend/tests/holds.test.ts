@@ -1,0 +1,192 @@
+import {
+  addMember,
+  buildSession,
+  createClient,
+  createFamily,
+  readMailedCode,
+  syncSession,
+} from "../../test/support/api";
+import { addOrgMember, createAssignedFamily, createClinic, linkOrg } from "../../test/support/orgs";
+import { signInAgain } from "../../test/support/restore";
+import { holdRestoredAccess } from "../src/models/restoredAccess";
+import { runPoolTransaction } from "../src/models/transaction";
+import { setUpPostgresServer } from "./support/servers";
+
+const BACKUP_DATE = "2030-01-07";
+
+const server = setUpPostgresServer();
+
+/** Holds everything as a restore does, then signs `users` in again. */
+async function simulateRestore(...users) {
+  await runPoolTransaction(server.pool, (client) => holdRestoredAccess(client, BACKUP_DATE));
+  await signInAgain(server, ...users);
+}
+
+function confirmMembers(caller, path: string, users) {
+  return caller.post(`${path}/confirm-members`, { confirmedUserIds: users.map(({ id }) => id) }).expect(204);
+}
+
+async function readAccess(user, child) {
+  return (await user.get(`/children/${child.id}`)).body.error?.code ?? "allowed";
+}
+
+describe("a held circle", () => {
+  let owner, child, member;
+
+  beforeEach(async () => {
+    ({ owner, child } = await createFamily(server));
+    member = await addMember(server, owner, child.id, { areaScope: ["motor"] });
+    await simulateRestore(owner, member);
+  });
+
+  test("is open only to its owner", async () => {
+    expect([await readAccess(owner, child), await readAccess(member, child)]).toEqual([
+      "allowed",
+      "circle-held",
+    ]);
+    await member.get("/children").expect(200, { children: [] });
+  });
+
+  test("shows its owner the members to confirm", async () => {
+    const members = [
+      {
+        userId: member.id,
+        displayName: member.displayName,
+        role: "therapist",
+        access: "contributor",
+        areaScope: ["motor"],
+      },
+    ];
+
+    expect((await owner.get("/holds")).body.circles).toEqual([
+      { childId: child.id, backupDate: BACKUP_DATE, members, orgNames: [] },
+    ]);
+  });
+
+  test("tells a member only that they are waiting", async () => {
+    await member.get("/holds").expect(200, { circles: [], rosters: [], isCallerHeld: true });
+  });
+
+  test("cannot be confirmed by a held member", async () => {
+    await member.post(`/children/${child.id}/confirm-members`, { confirmedUserIds: [member.id] }).expect(403);
+  });
+
+  test("removes a member who is not confirmed, whatever a later request says", async () => {
+    await confirmMembers(owner, `/children/${child.id}`, []);
+    await confirmMembers(owner, `/children/${child.id}`, [member]);
+
+    expect(await readAccess(member, child)).toBe("forbidden");
+  });
+
+  test("keeps a confirmed member when the request is repeated", async () => {
+    await confirmMembers(owner, `/children/${child.id}`, [member]);
+    await confirmMembers(owner, `/children/${child.id}`, [member]);
+
+    expect(await readAccess(member, child)).toBe("allowed");
+    expect((await owner.get("/holds")).body.circles).toEqual([]);
+  });
+
+  test("is not opened by requesting and cancelling an account's deletion", async () => {
+    await member.delete("/account", { confirmation: "DELETE" }).expect(200);
+    await createClient(server).post("/auth/email-link", { email: member.email });
+    const { body } = await createClient(server)
+      .post("/auth/email-link", {
+        email: member.email,
+        code: await readMailedCode(server, member.email),
+        cancelDeletion: true,
+      })
+      .expect(200);
+
+    expect(await readAccess(createClient(server, body.token), child)).not.toBe("allowed");
+  });
+});
+
+test("a held member's session is accepted once they are confirmed", async () => {
+  const { owner, child } = await createFamily(server);
+  const member = await addMember(server, owner, child.id);
+  await simulateRestore(owner, member);
+  const session = buildSession(child.id);
+  expect((await syncSession(member, session)).error.code).toBe("circle-held");
+
+  await confirmMembers(owner, `/children/${child.id}`, [member]);
+
+  expect((await syncSession(member, session)).status).toBe("synced");
+});
+
+test("a circle of only its owner needs no confirmation", async () => {
+  const { owner } = await createFamily(server);
+
+  await simulateRestore(owner);
+
+  expect((await owner.get("/holds")).body.circles).toEqual([]);
+});
+
+describe("a therapist assigned by an organisation", () => {
+  let owner, child, admin, org, therapist;
+  const confirmCircle = (users) => confirmMembers(owner, `/children/${child.id}`, users);
+  const confirmRoster = (users) => confirmMembers(admin, `/orgs/${org.id}`, users);
+
+  beforeEach(async () => {
+    ({ owner, child, admin, org, therapist } = await createAssignedFamily(server));
+    await simulateRestore(owner, admin, therapist);
+  });
+
+  test.each([
+    ["family", [confirmCircle, confirmRoster]],
+    ["organisation", [confirmRoster, confirmCircle]],
+  ])("needs both confirmations, the %s's first", async (_title, [confirmFirst, confirmSecond]) => {
+    await confirmFirst([therapist]);
+    expect(await readAccess(therapist, child)).toBe("circle-held");
+
+    await confirmSecond([therapist]);
+    expect(await readAccess(therapist, child)).toBe("allowed");
+  });
+
+  test("gets access when both confirm at once", async () => {
+    await Promise.all([confirmCircle([therapist]), confirmRoster([therapist])]);
+
+    expect(await readAccess(therapist, child)).toBe("allowed");
+  });
+
+  test("is removed if the organisation leaves them out, although the family confirmed them", async () => {
+    await confirmCircle([therapist]);
+    await confirmRoster([]);
+
+    expect(await readAccess(therapist, child)).toBe("forbidden");
+  });
+
+  test("is removed if the family ends the link before it confirms", async () => {
+    await confirmRoster([therapist]);
+    await owner.delete(`/children/${child.id}/org-links/${org.id}`).expect(204);
+    await confirmCircle([therapist]);
+
+    expect(await readAccess(therapist, child)).toBe("forbidden");
+  });
+
+  test("comes back with only the areas to which the family narrowed the link", async () => {
+    await confirmRoster([therapist]);
+    await owner.patch(`/children/${child.id}/org-links/${org.id}`, { areaScope: ["motor"] }).expect(200);
+    expect(await readAccess(therapist, child)).toBe("circle-held");
+    await confirmCircle([therapist]);
+
+    expect((await therapist.get(`/children/${child.id}`)).body.child.membership.areaScope).toEqual(["motor"]);
+  });
+});
+
+test("an organisation cannot assign anyone to a held circle", async () => {
+  const { owner, child } = await createFamily(server);
+  const { admin, org } = await createClinic(server);
+  await linkOrg(owner, child.id, org);
+  await simulateRestore(admin);
+
+  await admin.post(`/orgs/${org.id}/assignments`, { therapistId: admin.id, childId: child.id }).expect(403);
+});
+
+test("of several admins, none can open the organisation", async () => {
+  const { admin, org } = await createClinic(server);
+  const admins = [admin, await addOrgMember(server, admin, org.id, { role: "admin" })];
+
+  await simulateRestore(...admins);
+
+  for (const user of admins) await user.get(`/orgs/${org.id}/members`).expect(403);
+});

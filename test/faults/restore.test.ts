@@ -1,0 +1,144 @@
+import { execFileSync } from "node:child_process";
+import { join } from "node:path";
+import { DateTime } from "luxon";
+import { postEmailLink } from "../../backend/tests/support/accounts";
+import { createTemporaryDatabase } from "../../dev/postgres";
+import {
+  addMember,
+  createClient,
+  createFamily,
+  generateEmail,
+  logSession,
+  readMailedCode,
+  signUp,
+} from "../support/api";
+import { createQrInvite } from "../support/invites";
+import { addOrgMember, createClinic } from "../support/orgs";
+import { signInAgain } from "../support/restore";
+import { generateKey, setUpDeployment } from "./support/deployment";
+
+const original = setUpDeployment();
+const restored = setUpDeployment();
+const queuedMailAddress = generateEmail();
+let archivePath, backupDates, restoreResult, server;
+let family, session, removedMember, invite, signInCode, clinic, removedAdmin, leaver, oldTokens;
+
+beforeAll(async () => {
+  server = await original.startServer();
+  family = await createFamily(server);
+  session = await logSession(family.owner, family.child.id);
+  removedMember = await addMember(server, family.owner, family.child.id);
+  invite = await createQrInvite(family.owner, family.child.id);
+  clinic = await createClinic(server);
+  removedAdmin = await addOrgMember(server, clinic.admin, clinic.org.id, { role: "admin" });
+  leaver = await signUp(server);
+  await leaver.delete("/account", { confirmation: "DELETE" }).expect(200);
+  await original.pool.query(
+    "update users set deletion_requested_at = deletion_requested_at - interval '13 days'",
+  );
+  await postEmailLink(server, { email: removedMember.email });
+  signInCode = await readMailedCode(server, removedMember.email);
+  original.inbox.setRecipientCheck(() => "451 Try again later");
+  await postEmailLink(server, { email: queuedMailAddress });
+  oldTokens = [family.owner.token, removedMember.token];
+
+  archivePath = join(original.buildDirectory, "inchstones.dump");
+  backupDates = [DateTime.now()];
+  execFileSync("pg_dump", ["--format", "custom", "--file", archivePath, original.settings.DATABASE_URL]);
+  backupDates.push(DateTime.now());
+  await family.owner.delete(`/children/${family.child.id}/members/${removedMember.membershipId}`).expect(204);
+  await clinic.admin.delete(`/orgs/${clinic.org.id}/members/${removedAdmin.id}`).expect(204);
+  await server.kill("SIGKILL");
+
+  const { DATA_KEYS, INDEX_KEY } = original.settings;
+  Object.assign(restored.settings, { DATA_KEYS, INDEX_KEY, PATH: process.env.PATH });
+  restoreResult = await restored.runAdmin(["restore-backup", archivePath]);
+  server = await restored.startServer();
+  await signInAgain(server, family.owner, removedMember, clinic.admin, removedAdmin);
+});
+
+test("the owner finds the record as it was at the backup", async () => {
+  expect(restoreResult.exitCode).toBe(0);
+  expect((await family.owner.get(`/sessions/${session.id}`)).body.session).toMatchObject(session);
+});
+
+test("every token has ended", async () => {
+  for (const token of oldTokens) await createClient(server, token).get("/children").expect(401);
+});
+
+test("a member who was removed after the backup is not back in", async () => {
+  await removedMember.get(`/children/${family.child.id}`).expect(403);
+});
+
+test("a pending invite has ended", async () => {
+  await removedAdmin.post("/invites/accept", { code: invite.code }).expect(410);
+});
+
+test("a mailed code has ended", async () => {
+  await postEmailLink(server, { email: removedMember.email, code: signInCode }).expect(400);
+});
+
+test("mail that was queued at the backup is dropped", async () => {
+  expect(await server.readMail(queuedMailAddress)).toEqual([]);
+});
+
+test("each user is told the date of the backup, once", async () => {
+  const datePattern = backupDates
+    .map((date) => date.setLocale("en-GB").toLocaleString(DateTime.DATE_FULL))
+    .join("|");
+
+  for (const { email } of [family.owner, removedMember, clinic.therapist, leaver])
+    expect(await server.readMail(email)).toMatchObject([{ text: expect.stringMatching(datePattern) }]);
+});
+
+test("a pending deletion, which may have been cancelled since, waits its whole delay again", async () => {
+  expect(
+    await restored.countRows("select from users where deletion_requested_at > now() - interval '1 day'"),
+  ).toBe(1);
+});
+
+test("the operator lets one of several admins back in, and not the others", async () => {
+  const { admin, org } = clinic;
+  expect(restoreResult.output).toContain(`${org.id} ${admin.email}`);
+
+  await restored.runAdmin(["confirm-admin", org.id, admin.email.toUpperCase()]);
+
+  await admin.get(`/orgs/${org.id}/members`).expect(200);
+  await removedAdmin.get(`/orgs/${org.id}/members`).expect(403);
+});
+
+test("a database that is in use is refused and left alone", async () => {
+  const result = await restored.runAdmin(["restore-backup", archivePath]);
+
+  expect(result).toEqual({ exitCode: 1, output: expect.stringContaining("must name an empty database") });
+  await family.owner.get("/children").expect(200);
+});
+
+test("a file that is no archive is refused", async () => {
+  expect(await restored.runAdmin(["restore-backup", __filename])).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining("pg_restore failed"),
+  });
+});
+
+test("no server starts on a half-finished restore, which a second run finishes", async () => {
+  const database = await createTemporaryDatabase();
+  const settings = { DATABASE_URL: database.url };
+  await restored.runAdmin(["restore-backup", archivePath], { ...settings, INDEX_KEY: generateKey() });
+
+  const start = await restored.spawnEntry("index.js", [], settings).waitForExit();
+  const secondRun = await restored.runAdmin(["restore-backup", archivePath], settings);
+  await database.drop();
+
+  expect(start).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining("restore of this database is unfinished"),
+  });
+  expect(secondRun.exitCode).toBe(0);
+});
+
+test("finish-restore ends the tokens of a database that was restored in another way", async () => {
+  await original.runAdmin(["finish-restore", "2030-01-07"]);
+
+  expect(await original.countRows("select from auth_tokens")).toBe(0);
+});
