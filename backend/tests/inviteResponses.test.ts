@@ -1,14 +1,21 @@
-import { DAY_MS, MINUTE_MS } from "@inchstones/core";
-import { addMember, createFamily, generateEmail, signUp, signUpUnconfirmed } from "../../test/support/api";
+import { DAY_MS, LIMITS, MINUTE_MS } from "@inchstones/core";
+import {
+  addMember,
+  createChild,
+  createFamily,
+  generateEmail,
+  signUp,
+  signUpUnconfirmed,
+} from "../../test/support/api";
 import { buildInvite, createQrInvite, sendEmailInvite } from "../../test/support/invites";
-import { addOrgMember, createClinic } from "../../test/support/orgs";
+import { addOrgMember, createClinic, createOrg } from "../../test/support/orgs";
 import { describeWithEachStore } from "./support/servers";
 
 const CODE_PATHS = ["/invites/preview", "/invites/accept", "/invites/decline"];
 
 /** Asserts that preview, accept and decline all refuse `code` with `errorCode`. */
-async function expectCodeRefused(user, code, errorCode) {
-  for (const path of CODE_PATHS) {
+async function expectCodeRefused(user, code, errorCode, paths = CODE_PATHS) {
+  for (const path of paths) {
     const { body } = await user.post(path, { code });
     expect({ path, errorCode: body.error?.code }).toEqual({ path, errorCode });
   }
@@ -21,6 +28,10 @@ describeWithEachStore("responding to invites", (server) => {
     ({ owner, child } = await createFamily(server));
     invitee = await signUp(server, { displayName: "Test Invitee" });
   });
+
+  async function getMembership() {
+    return (await invitee.get(`/children/${child.id}`)).body.child.membership;
+  }
 
   test("a preview shows only the child's first name, the inviter and the offered access", async () => {
     const { code } = await createQrInvite(owner, child.id);
@@ -111,8 +122,95 @@ describeWithEachStore("responding to invites", (server) => {
 
     await invitee.post("/invites/decline", { code }).expect(204);
 
-    await expectCodeRefused(invitee, code, "invite-used");
+    await expectCodeRefused(await signUp(server), code, "invite-used");
+    await expectCodeRefused(invitee, code, "invite-used", ["/invites/preview", "/invites/accept"]);
     await invitee.get(`/children/${child.id}`).expect(403);
+  });
+
+  test("a repeated decline succeeds", async () => {
+    const { code } = await createQrInvite(owner, child.id);
+    await invitee.post("/invites/decline", { code }).expect(204);
+
+    await invitee.post("/invites/decline", { code }).expect(204);
+  });
+
+  test("a repeated acceptance succeeds, and does not undo the owner's narrowing", async () => {
+    const { code } = await createQrInvite(owner, child.id, { access: "full" });
+    await invitee.post("/invites/accept", { code }).expect(200);
+    await owner.patch(`/children/${child.id}/members/${(await getMembership()).id}`, { access: "viewer" });
+
+    await invitee.post("/invites/accept", { code }).expect(200, { childId: child.id, orgId: null });
+
+    expect((await getMembership()).access).toBe("viewer");
+  });
+
+  test("a removed member cannot return by repeating their acceptance", async () => {
+    const { code } = await createQrInvite(owner, child.id);
+    await invitee.post("/invites/accept", { code }).expect(200);
+    await owner.delete(`/children/${child.id}/members/${(await getMembership()).id}`).expect(204);
+
+    await expectCodeRefused(invitee, code, "invite-used");
+  });
+
+  test("a newer invite to the same address withdraws the older, wider one", async () => {
+    const older = await sendEmailInvite(
+      server,
+      owner,
+      invitee.email,
+      buildInvite(child.id, { access: "full" }),
+    );
+    const grant = { access: "viewer", areaScope: ["motor"] };
+
+    const { code } = await sendEmailInvite(server, owner, invitee.email, buildInvite(child.id, grant));
+
+    await expectCodeRefused(invitee, older.code, "invite-revoked");
+    await invitee.post("/invites/accept", { code }).expect(200);
+    expect(await getMembership()).toMatchObject(grant);
+  });
+
+  test("a newer organisation invite withdraws the older one", async () => {
+    const { admin, org } = await createClinic(server);
+    const { code } = await sendEmailInvite(server, admin, invitee.email, { orgId: org.id, role: "admin" });
+
+    await sendEmailInvite(server, admin, invitee.email, { orgId: org.id, role: "therapist" });
+
+    await expectCodeRefused(invitee, code, "invite-revoked");
+  });
+
+  test("an invite to another circle withdraws nothing", async () => {
+    const { code } = await sendEmailInvite(server, owner, invitee.email, buildInvite(child.id));
+
+    await sendEmailInvite(server, owner, invitee.email, buildInvite((await createChild(owner)).id));
+
+    await invitee.post("/invites/accept", { code }).expect(200);
+  });
+
+  describe("at a limit", () => {
+    afterEach(() => jest.restoreAllMocks());
+
+    async function expectLimitReached(limitName, code) {
+      jest.replaceProperty(LIMITS, limitName, 1);
+      expect((await invitee.post("/invites/accept", { code }).expect(409)).body.error.code).toBe(
+        "limit-reached",
+      );
+      await invitee.post("/invites/preview", { code }).expect(200);
+    }
+
+    test.each(["membersPerCircle", "circlesPerAccount"])(
+      "%s refuses, and the invite stays",
+      async (limitName) => {
+        await createChild(invitee);
+
+        await expectLimitReached(limitName, (await createQrInvite(owner, child.id)).code);
+      },
+    );
+
+    test.each(["membersPerOrg", "orgsPerAccount"])("%s refuses, and the invite stays", async (limitName) => {
+      await createOrg(invitee);
+      const input = { orgId: (await createOrg(owner)).id, role: "therapist" };
+
+      await expectLimitReached(limitName, (await sendEmailInvite(server, owner, invitee.email, input)).code);
+    });
   });
 
   test("an invite expires after 7 days", async () => {

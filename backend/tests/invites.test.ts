@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { DAY_MS, normalizeCode } from "@inchstones/core";
 import { addMember, createChild, createFamily, generateEmail, signUp } from "../../test/support/api";
 import { buildInvite, createQrInvite, sendEmailInvite } from "../../test/support/invites";
@@ -121,6 +122,85 @@ describeWithEachStore("creating and revoking invites", (server) => {
       .expect(409);
 
     expect(body.error.code).toBe("already-member");
+  });
+
+  test("the mail of an invite that is withdrawn before it goes out is dropped", async () => {
+    const { owner, child } = await createFamily(server);
+    const { invite } = (await owner.post("/invites", buildInvite(child.id, { email: generateEmail() }))).body;
+
+    await owner.delete(`/invites/${invite.id}`).expect(204);
+
+    expect(await server.readMail(invite.email)).toEqual([]);
+  });
+
+  test("a pending invite shows that the mail server rejected its address", async () => {
+    const { owner, child } = await createFamily(server);
+    const email = generateEmail();
+    await owner.post("/invites", buildInvite(child.id, { email })).expect(201);
+
+    const sendMail = jest.spyOn(server.context.mailer, "sendMail").mockResolvedValue("rejected");
+    await server.readMail(email);
+    sendMail.mockRestore();
+
+    expect((await owner.get(`/children/${child.id}/invites`)).body.invites).toMatchObject([
+      { email, undeliverable: true },
+    ]);
+  });
+
+  describe("with a client-made id", () => {
+    let owner, child, input;
+
+    beforeEach(async () => {
+      ({ owner, child } = await createFamily(server));
+      input = buildInvite(child.id, { id: randomUUID() });
+    });
+
+    async function listPendingInvites() {
+      return (await owner.get(`/children/${child.id}/invites`)).body.invites;
+    }
+
+    test("a retry returns the same invite and sends no second mail", async () => {
+      const invite = await sendEmailInvite(server, owner, generateEmail(), input);
+
+      expect(await sendEmailInvite(server, owner, invite.email, input)).toEqual(invite);
+      expect(await server.readMail(invite.email)).toHaveLength(1);
+    });
+
+    test("a retry succeeds after the invite was accepted", async () => {
+      const invitee = await signUp(server);
+      const { code } = await sendEmailInvite(server, owner, invitee.email, input);
+      await invitee.post("/invites/accept", { code }).expect(200);
+
+      await owner.post("/invites", { ...input, email: invitee.email }).expect(201);
+    });
+
+    test("a retry with a corrected address replaces the first try", async () => {
+      const wrongRecipient = await signUp(server);
+      const { code } = await sendEmailInvite(server, owner, wrongRecipient.email, input);
+
+      const { email } = await sendEmailInvite(server, owner, generateEmail(), input);
+
+      expect(await listPendingInvites()).toMatchObject([{ email }]);
+      await wrongRecipient.post("/invites/accept", { code }).expect(400);
+    });
+
+    test("a retried QR invite is one invite, whose latest code works", async () => {
+      await createQrInvite(owner, child.id, input);
+
+      const { code } = await createQrInvite(owner, child.id, input);
+
+      expect(await listPendingInvites()).toHaveLength(1);
+      await (await signUp(server)).post("/invites/accept", { code }).expect(200);
+    });
+
+    test("another family's id gets 403 and changes nothing", async () => {
+      const { code, ...invite } = await createQrInvite(owner, child.id, input);
+      const other = await createFamily(server);
+
+      await other.owner.post("/invites", { ...input, childId: other.child.id }).expect(403);
+
+      expect(await listPendingInvites()).toEqual([invite]);
+    });
   });
 
   describe("with 50 pending invites", () => {

@@ -141,6 +141,18 @@ test("an invite that the owner withdrew says so", async ({ server, openApp }) =>
   await expectAccessible(inviteePage, "accept-invite");
 });
 
+test("an invite that could not be delivered says so in Circle", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const { id } = await sendEmailInvite(server, owner, generateEmail(), buildInvite(child.id));
+  await server.context.store.invites.markUndeliverable(id);
+  const page = await openApp(owner);
+
+  await openChild(page, "Robin", "Circle");
+
+  await expect(getText(page, /could not be delivered/)).toBeVisible();
+  await expectAccessible(page, "invite-undeliverable");
+});
+
 test("a therapist accepts an organisation's invite", async ({ server, openApp }) => {
   const [admin, therapist] = await Promise.all([signUp(server), signUp(server)]);
   const org = await createOrg(admin);

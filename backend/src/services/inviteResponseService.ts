@@ -35,11 +35,17 @@ interface UsableInvite {
   user: UserRecord;
 }
 
-/** Locks the caller, the target and the invite, in that order. Throws unless the caller can use `code` now. */
+type InviteAnswer = "accepted" | "declined";
+
+/**
+ * Locks the caller, the target and the invite, in that order. Throws unless the caller can use `code` now, or has
+ * already given `answer` and it still holds.
+ */
 async function lockUsableInvite(
   transaction: ServiceContext,
   caller: Caller,
   code: string,
+  answer: InviteAnswer | undefined,
 ): Promise<UsableInvite> {
   const { store, clock, indexKey } = transaction;
   const user = await lockCallerUser(transaction, caller);
@@ -54,7 +60,12 @@ async function lockUsableInvite(
 
   const target = await lockInviteTarget(transaction, unlockedInvite, user);
   const invite = await store.invites.lockInvite(unlockedInvite.id);
-  if (invite?.status === "accepted" || invite?.status === "declined") throw createRefusal("invite-used");
+  if (invite?.status === "accepted" || invite?.status === "declined") {
+    const isRetry = invite.status === answer && invite.respondedBy === user.id;
+    if (isRetry && target && (answer === "declined" || target.isAlreadyMember))
+      return { invite, target, user };
+    throw createRefusal("invite-used");
+  }
   if (!invite || !target) throw createRefusal("invite-revoked");
   if (target.isAlreadyMember) {
     const message = `You don't need this invite: you are already in ${invite.childId ? "circle" : "this organisation"}.`;
@@ -68,12 +79,12 @@ async function lockUsableInvite(
 function runWithUsableInvite<Result>(
   context: ServiceContext,
   caller: Caller,
-  { code, ipAddress }: InviteCodeSubmission,
+  { code, ipAddress, answer }: InviteCodeSubmission & { answer?: InviteAnswer },
   work: (transaction: ServiceContext, usableInvite: UsableInvite) => Promise<Result>,
 ): Promise<Result> {
   return limitFailedAttempts(context, { kind: "sharedCode", account: caller.userId, ipAddress }, () =>
     runInTransaction(context, async (transaction) =>
-      work(transaction, await lockUsableInvite(transaction, caller, code)),
+      work(transaction, await lockUsableInvite(transaction, caller, code, answer)),
     ),
   );
 }
@@ -98,12 +109,14 @@ export function acceptInvite(
   return runWithUsableInvite(
     context,
     caller,
-    submission,
+    { ...submission, answer: "accepted" },
     async ({ store, clock }, { invite, target, user }) => {
-      // An unconfirmed user gets here only with a code that was mailed to their address.
-      if (!user.emailConfirmedAt) await store.users.saveUser({ ...user, emailConfirmedAt: clock.now() });
-      await store.invites.saveInvite({ ...invite, status: "accepted" });
-      await target.addMember();
+      if (invite.status === "pending") {
+        // An unconfirmed user gets here only with a code that was mailed to their address.
+        if (!user.emailConfirmedAt) await store.users.saveUser({ ...user, emailConfirmedAt: clock.now() });
+        await store.invites.saveInvite({ ...invite, status: "accepted", respondedBy: user.id });
+        await target.addMember();
+      }
       return { childId: invite.childId, orgId: invite.orgId };
     },
   );
@@ -114,7 +127,11 @@ export function declineInvite(
   caller: Caller,
   submission: InviteCodeSubmission,
 ): Promise<void> {
-  return runWithUsableInvite(context, caller, submission, ({ store }, { invite }) =>
-    store.invites.saveInvite({ ...invite, status: "declined" }),
+  return runWithUsableInvite(
+    context,
+    caller,
+    { ...submission, answer: "declined" },
+    ({ store }, { invite, user }) =>
+      store.invites.saveInvite({ ...invite, status: "declined", respondedBy: user.id }),
   );
 }

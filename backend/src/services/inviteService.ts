@@ -1,14 +1,8 @@
 import { randomUUID } from "node:crypto";
-import {
-  DAY_MS,
-  INVITE_LIFETIME_DAYS,
-  LIMITS,
-  type Invite,
-  type NewCircleInvite,
-  type NewInvite,
-  type NewOrgInvite,
-} from "@inchstones/core";
+import { DAY_MS, INVITE_LIFETIME_DAYS, LIMITS, type Invite, type NewInvite } from "@inchstones/core";
+import { isEqual, pick } from "es-toolkit";
 import { buildInviteMail } from "../mail/circleMail";
+import type { InviteFilter } from "../models/inviteModel";
 import type { InviteRecord } from "../models/tables/invites";
 import { computeKeyedHash, generateCode } from "../security/secrets";
 import { countAttempt } from "./attemptLimits";
@@ -36,7 +30,64 @@ function serializeInvite(invite: InviteRecord): Invite {
   };
 }
 
-/** Saves the invite, and mails or returns its code. `transaction` must hold the lock of its child or organisation. */
+function createAlreadyAcceptedError(): ServiceError {
+  return new ServiceError(
+    "invite-used",
+    "This invite was already accepted. To end that person's access, remove them.",
+  );
+}
+
+type InviteTerms = Pick<InviteRecord, "childId" | "orgId" | "email" | "role" | "access" | "areaScope">;
+
+function extractTerms(source: NewInvite | InviteRecord): InviteTerms {
+  const terms = { childId: null, orgId: null, access: null, areaScope: [], ...source };
+  return pick(terms, ["childId", "orgId", "email", "role", "access", "areaScope"]);
+}
+
+/** The invite that an earlier try of this request created. Throws 403 if `input.id` belongs to another invite. */
+async function findEarlierTry(
+  { store }: ServiceContext,
+  caller: Caller,
+  input: NewInvite,
+): Promise<InviteRecord | undefined> {
+  const invite = input.id ? await store.invites.findInvite(input.id) : undefined;
+  const { childId, orgId } = extractTerms(input);
+  if (invite && (invite.invitedBy !== caller.userId || invite.childId !== childId || invite.orgId !== orgId))
+    throw createForbiddenError();
+  return invite;
+}
+
+async function requireNonMember(context: ServiceContext, input: NewInvite): Promise<void> {
+  const { store } = context;
+  const user = input.email && (await store.users.findUserByEmailHash(hashEmail(context, input.email)));
+  if (!user) return;
+  if ("childId" in input) {
+    if ((await store.memberships.findMembership(input.childId, user.id))?.status === "active")
+      throw createFieldError(
+        "email",
+        "No invite is needed: this person is already in circle.",
+        "already-member",
+      );
+  } else if ((await store.orgMembers.findOrgMember(input.orgId, user.id))?.status === "active") {
+    throw createFieldError("email", "This person is already in the organisation.", "already-member");
+  }
+}
+
+/** Throws 409 if the target has too many pending invites, which rolls back the one just saved. */
+async function enforceInviteLimit({ store, clock }: ServiceContext, filter: InviteFilter): Promise<void> {
+  const pendingInvites = await store.invites.listPendingInvites(filter, clock.now());
+  if (pendingInvites.length > LIMITS.pendingInvites) {
+    throw new ServiceError(
+      "invite-limit",
+      `Up to ${LIMITS.pendingInvites} invites can be waiting at once. Withdraw one to send another.`,
+    );
+  }
+}
+
+/**
+ * Saves the invite, and mails or returns its code. A retry replaces its earlier try, with a new code, if the form was
+ * edited in between or the code was in the lost reply. `transaction` must hold the lock of the child or organisation.
+ */
 async function issueInvite(
   transaction: ServiceContext,
   caller: Caller,
@@ -44,25 +95,24 @@ async function issueInvite(
   orgName: string | null,
 ): Promise<Invite> {
   const { store, clock, indexKey, publicUrl } = transaction;
-  const createdAt = clock.now();
-  const filter = "childId" in input ? { childId: input.childId } : { orgId: input.orgId };
-  if ((await store.invites.listPendingInvites(filter, createdAt)).length >= LIMITS.pendingInvites) {
-    throw new ServiceError(
-      "invite-limit",
-      `Up to ${LIMITS.pendingInvites} invites can be waiting at once. Withdraw one to send another.`,
-    );
-  }
+  const terms = extractTerms(input);
+  const earlierTry = await findEarlierTry(transaction, caller, input);
+  if (earlierTry?.email && isEqual(extractTerms(earlierTry), terms)) return serializeInvite(earlierTry);
+  if (earlierTry?.status === "accepted") throw createAlreadyAcceptedError();
+  await requireNonMember(transaction, input);
+
+  const target = "childId" in input ? { childId: input.childId } : { orgId: input.orgId };
+  const emailHash = input.email ? hashEmail(transaction, input.email) : null;
+  // Otherwise the recipient could choose the wider of two invites.
+  if (emailHash) await store.invites.revokePendingInvites({ ...target, emailHash });
 
   const code = generateCode();
+  const createdAt = clock.now();
   const invite: InviteRecord = {
-    childId: null,
-    orgId: null,
-    access: null,
-    areaScope: [],
-    ...input,
-    id: randomUUID(),
+    ...terms,
+    id: input.id ?? randomUUID(),
     codeHash: computeKeyedHash(indexKey, "invite-code", code),
-    emailHash: input.email ? hashEmail(transaction, input.email) : null,
+    emailHash,
     status: "pending",
     invitedBy: caller.userId,
     respondedBy: null,
@@ -70,49 +120,18 @@ async function issueInvite(
     createdAt,
     expiresAt: new Date(createdAt.getTime() + INVITE_LIFETIME_DAYS * DAY_MS),
   };
-  await store.invites.saveInvite(invite);
+  if (earlierTry) await store.invites.saveInvite(invite);
+  else if (!(await store.invites.insertInvite(invite))) throw createForbiddenError();
+  await enforceInviteLimit(transaction, target);
   if (!invite.email) return { ...serializeInvite(invite), code };
 
   const mailFields = { to: invite.email, code, inviterName: caller.displayName, orgName };
-  await enqueueMail(transaction, buildInviteMail(mailFields, publicUrl));
+  await enqueueMail(transaction, buildInviteMail(mailFields, publicUrl), {
+    inviteId: invite.id,
+    expiresAt: invite.expiresAt,
+    replacementKey: `invite:${invite.id}`,
+  });
   return serializeInvite(invite);
-}
-
-async function findUserId(context: ServiceContext, email: string): Promise<string | undefined> {
-  return (await context.store.users.findUserByEmailHash(hashEmail(context, email)))?.id;
-}
-
-function createCircleInvite(
-  context: ServiceContext,
-  caller: Caller,
-  input: NewCircleInvite,
-): Promise<Invite> {
-  return runWithCircleLock(context, caller, input.childId, "manageCircle", async (transaction) => {
-    await validateAreaScope(transaction, input.areaScope);
-    const userId = input.email && (await findUserId(transaction, input.email));
-    const membership = userId
-      ? await transaction.store.memberships.findMembership(input.childId, userId)
-      : undefined;
-    if (membership?.status === "active") {
-      throw createFieldError(
-        "email",
-        "No invite is needed: this person is already in circle.",
-        "already-member",
-      );
-    }
-    return issueInvite(transaction, caller, input, null);
-  });
-}
-
-function createOrgInvite(context: ServiceContext, caller: Caller, input: NewOrgInvite): Promise<Invite> {
-  return runWithOrgLock(context, caller, input.orgId, async (transaction, org) => {
-    const userId = await findUserId(transaction, input.email);
-    const member = userId ? await transaction.store.orgMembers.findOrgMember(org.id, userId) : undefined;
-    if (member?.status === "active") {
-      throw createFieldError("email", "This person is already in the organisation.", "already-member");
-    }
-    return issueInvite(transaction, caller, input, org.name);
-  });
 }
 
 export async function createInvite(
@@ -122,9 +141,15 @@ export async function createInvite(
   ipAddress: string,
 ): Promise<Invite> {
   if (input.email) await countAttempt(context, { kind: "inviteMail", account: caller.userId, ipAddress });
-  return "childId" in input
-    ? createCircleInvite(context, caller, input)
-    : createOrgInvite(context, caller, input);
+  if ("orgId" in input) {
+    return runWithOrgLock(context, caller, input.orgId, (transaction, org) =>
+      issueInvite(transaction, caller, input, org.name),
+    );
+  }
+  return runWithCircleLock(context, caller, input.childId, "manageCircle", async (transaction) => {
+    await validateAreaScope(transaction, input.areaScope);
+    return issueInvite(transaction, caller, input, null);
+  });
 }
 
 export async function listChildInvites(
@@ -152,12 +177,7 @@ export async function listOrgInvites(
 export async function revokeInvite(context: ServiceContext, caller: Caller, inviteId: string): Promise<void> {
   async function saveRevocation({ store }: ServiceContext): Promise<void> {
     const invite = await store.invites.lockInvite(inviteId);
-    if (invite?.status === "accepted") {
-      throw new ServiceError(
-        "invite-used",
-        "This invite was already accepted. To end that person's access, remove them.",
-      );
-    }
+    if (invite?.status === "accepted") throw createAlreadyAcceptedError();
     if (invite?.status === "pending") await store.invites.saveInvite({ ...invite, status: "revoked" });
   }
 

@@ -6,6 +6,7 @@ import type { InviteRecord } from "../models/tables/invites";
 import { recordAccessChange } from "./accessChanges";
 import type { ServiceContext } from "./context";
 import { enqueueMail } from "./mailService";
+import { requireRoomInCircle, requireRoomOnRoster } from "./membershipLimits";
 
 /** The circle or organisation of an invite, in relation to the user who presents its code. */
 export interface InviteTarget {
@@ -35,6 +36,7 @@ async function lockCircleTarget(
     isAlreadyMember: existingMembership?.status === "active",
 
     async addMember() {
+      await requireRoomInCircle(transaction, childId, user.id);
       await store.memberships.saveMembership({
         id: existingMembership?.id ?? randomUUID(),
         childId,
@@ -65,10 +67,11 @@ async function lockCircleTarget(
 }
 
 async function lockOrgTarget(
-  { store, clock }: ServiceContext,
+  transaction: ServiceContext,
   invite: InviteRecord,
   user: UserRecord,
 ): Promise<InviteTarget | null> {
+  const { store, clock } = transaction;
   const { orgId, role } = newOrgInviteSchema.parse(invite);
   const org = await store.orgs.lockOrg(orgId);
   const inviter = await store.orgMembers.findOrgMember(orgId, invite.invitedBy);
@@ -80,6 +83,7 @@ async function lockOrgTarget(
     isAlreadyMember: existingMember?.status === "active",
 
     async addMember() {
+      await requireRoomOnRoster(transaction, orgId, user.id);
       await store.orgMembers.saveOrgMember({
         orgId,
         userId: user.id,

@@ -23,7 +23,7 @@ export const inviteSchema = z.object({
   undeliverable: z.boolean().describe("The mail server permanently rejected the address."),
   createdAt: instantSchema,
   expiresAt: instantSchema,
-  code: z.string().optional().describe("Returned once, when a QR invite is created."),
+  code: z.string().optional().describe("Returned when a QR invite is created. A retry replaces it."),
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
@@ -35,7 +35,10 @@ const invitePreviewSchema = inviteSchema.pick({ role: true, access: true, areaSc
 });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
+const inviteIdField = idField.optional().describe("Client-made, so that a retry creates no second invite.");
+
 export const newCircleInviteSchema = z.object({
+  id: inviteIdField,
   childId: idField,
   role: circleRoleSchema,
   access: accessSchema,
@@ -44,12 +47,18 @@ export const newCircleInviteSchema = z.object({
 });
 export type NewCircleInvite = z.output<typeof newCircleInviteSchema>;
 
-export const newOrgInviteSchema = z.object({ orgId: idField, role: rosterRoleSchema, email: emailField });
+export const newOrgInviteSchema = z.object({
+  id: inviteIdField,
+  orgId: idField,
+  role: rosterRoleSchema,
+  email: emailField,
+});
 export type NewOrgInvite = z.output<typeof newOrgInviteSchema>;
 
 /** Selects the schema by target, because a zod union would report its errors without their fields. */
 const newInviteSchema = z
   .object({
+    id: inviteIdField,
     childId: idField.nullish(),
     orgId: idField.nullish(),
     role: inviteRoleSchema,
@@ -77,7 +86,7 @@ export const inviteEndpoints = {
     method: "POST",
     path: "/invites",
     summary:
-      "Invites someone to a circle (owner only) or an organisation (admins only). The code is mailed, or returned if there is no email.",
+      "Invites someone to a circle (owner only) or an organisation (admins only). The code is mailed, or returned if there is no email. Revokes earlier invites to that address.",
     body: newInviteSchema,
     response: z.object({ invite: inviteSchema }),
     status: 201,

@@ -6,6 +6,7 @@ import { FormChips, FormInput } from "../../components/form/FormFields";
 import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
+import { useDevice } from "../../device/DeviceContext";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation, useRefresh } from "../../hooks/useEndpoint";
@@ -30,12 +31,13 @@ const ROLE_OPTIONS = roleField.options.map((value) => ({ value, label: ROLE_LABE
 
 function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode {
   const { id: childId } = useCurrentChild();
+  const [id] = useState(useDevice().crypto.generateUuid);
   const createInvite = useEndpointMutation(childId, "createInvite");
   const { form, submission } = useSchemaForm(
     inviteFormSchema,
     { method: "email", email: "", role: undefined, access: "contributor", areaScope: [] },
     async ({ method, ...fields }) => {
-      const { invite } = await createInvite.mutateAsync({ body: { ...fields, childId } });
+      const { invite } = await createInvite.mutateAsync({ body: { ...fields, id, childId } });
       onIssued(invite);
     },
   );

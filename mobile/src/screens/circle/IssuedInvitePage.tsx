@@ -18,7 +18,7 @@ export function IssuedInvitePage({ invite, onDone }: { invite: Invite; onDone():
           icon="paper-plane-outline"
           tone="success"
           title="Invite sent"
-          message={`We emailed a code to ${invite.email}. It works only with that address, for ${INVITE_LIFETIME_DAYS} days. We'll email you when they join.`}
+          message={`A code is on its way to ${invite.email}, in place of any earlier invite. It works only with that address, for ${INVITE_LIFETIME_DAYS} days. We'll email you when they join. If the address is refused, Pending invites will say so.`}
         >
           {doneButton}
         </StatusMessage>

@@ -33,7 +33,7 @@ function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
   return (
     <ItemRow
       icon={invite.email ? "mail-outline" : "qr-code-outline"}
-      tone="warning"
+      tone={invite.undeliverable ? "danger" : "warning"}
       title={title}
       subtitle={`Invited as ${describeInvitedRole(invite.role)}. Expires ${formatDate(invite.expiresAt)}.`}
       trailing={
@@ -49,6 +49,11 @@ function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
       {invite.access && (
         <AppText variant="small" tone="neutral">
           {describeAccess(invite.access, invite.areaScope, areas)}
+        </AppText>
+      )}
+      {invite.undeliverable && (
+        <AppText variant="smallLabel" tone="danger">
+          This invite could not be delivered. Check the address, then withdraw it and send a new one.
         </AppText>
       )}
       <FieldMessage error={revocation.errorMessage} />

@@ -4,11 +4,12 @@ import {
   ROSTER_ROLE_LABELS,
   type NewOrgInvite,
 } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { FormChips, FormInput } from "../../components/form/FormFields";
 import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
+import { useDevice } from "../../device/DeviceContext";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCurrentOrg } from "../../hooks/useOrgs";
@@ -23,6 +24,7 @@ const ROLE_OPTIONS = [
 
 export function RosterInviteScreen({ navigation }: OrgScreenProps<"RosterInvite">): ReactNode {
   const { id: orgId } = useCurrentOrg();
+  const [id] = useState(useDevice().crypto.generateUuid);
   const createInvite = useEndpointMutation(null, "createInvite");
   const { form, submission } = useSchemaForm(
     newOrgInviteSchema,
@@ -31,8 +33,8 @@ export function RosterInviteScreen({ navigation }: OrgScreenProps<"RosterInvite"
   );
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
-  async function sendInvite(body: NewOrgInvite): Promise<void> {
-    await createInvite.mutateAsync({ body });
+  async function sendInvite(values: NewOrgInvite): Promise<void> {
+    await createInvite.mutateAsync({ body: { ...values, id } });
     disableGuard();
     navigation.goBack();
   }
