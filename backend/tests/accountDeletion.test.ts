@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@inchstones/core";
+import { DAY_MS, MINUTE_MS } from "@inchstones/core";
 import {
   addMember,
   createChild,
@@ -16,6 +16,7 @@ import {
   signInByEmailLink,
   signInOnAnotherDevice,
 } from "./support/accounts";
+import { createFullRecord } from "./support/fullRecord";
 import { describeWithEachStore } from "./support/servers";
 
 const VIEWER_GRANT = { role: "caregiver", access: "viewer", areaScope: [] };
@@ -29,7 +30,25 @@ describeWithEachStore("account deletion", (server) => {
     return signInByEmailLink(server, user.email, { cancelDeletion: true });
   }
 
+  async function readLastMail({ email }) {
+    return (await server.readMail(email)).at(-1).text;
+  }
+
+  /** A therapist with one pinned post in the owner's circle. */
+  async function createRecordWithPin() {
+    const record = await createFullRecord(server);
+    await record.owner.patch(`/posts/${record.post.id}`, { pinned: true }).expect(200);
+    return record;
+  }
+
   describe("preview", () => {
+    test("only posts in other people's circles are counted", async () => {
+      const { owner, therapist } = await createRecordWithPin();
+
+      expect(await getPreview(therapist)).toMatchObject({ postCount: 1, pinnedPostCount: 1 });
+      expect(await getPreview(owner)).toMatchObject({ postCount: 0, pinnedPostCount: 0 });
+    });
+
     test("an owned child is listed with the parents who could take it over", async () => {
       const { owner, child } = await createFamily(server);
       const parent = await addMember(server, owner, child.id, { role: "parent", displayName: "Alex" });
@@ -90,6 +109,70 @@ describeWithEachStore("account deletion", (server) => {
 
       await user.get("/account").expect(401);
       await otherDevice.get("/account").expect(401);
+    });
+
+    test("a retry gets the same answer and sends no second mail", async () => {
+      const user = await signUp(server);
+      const { body } = await user.delete("/account", { confirmation: "DELETE" }).expect(200);
+      const mailCount = (await server.readMail(user.email)).length;
+
+      await user.delete("/account", { confirmation: "DELETE" }).expect(200, body);
+
+      expect(await server.readMail(user.email)).toHaveLength(mailCount);
+    });
+
+    test("another ended token cannot repeat the request", async () => {
+      const user = await signUp(server);
+      const otherDevice = await signInOnAnotherDevice(server, user);
+      await requestDeletion(user);
+
+      await otherDevice.delete("/account", { confirmation: "DELETE" }).expect(401);
+    });
+
+    test("a retry after a cancellation deletes nothing", async () => {
+      const user = await signUp(server);
+      await requestDeletion(user);
+      const restoredUser = await cancelDeletion(user);
+
+      const { body } = await user.delete("/account", { confirmation: "DELETE" }).expect(401);
+
+      expect(body.error.reason).toBeUndefined();
+      await restoredUser.get("/account").expect(200);
+    });
+
+    test.each([
+      [undefined, /posts on your board \(1 in all, 1 pinned\) will be erased in 14 days/],
+      [true, /chose to leave their posts/],
+    ])("with keepPosts %s, the owner is told what becomes of the posts", async (keepPosts, expectedText) => {
+      const { owner, therapist, child } = await createRecordWithPin();
+
+      await requestDeletion(therapist, { keepPosts });
+
+      const text = await readLastMail(owner);
+      expect(text).toMatch(expectedText);
+      expect(text).not.toContain(child.firstName);
+    });
+
+    test("the owner of a circle that the user has already left is told about their posts", async () => {
+      const { owner, therapist, child } = await createRecordWithPin();
+      const { membership } = (await therapist.get(`/children/${child.id}`)).body.child;
+      await owner.delete(`/children/${child.id}/members/${membership.id}`).expect(204);
+
+      await requestDeletion(therapist);
+
+      expect(await readLastMail(owner)).toContain("will be erased in 14 days");
+    });
+
+    test("the members of an owned child are told", async () => {
+      const { owner, child } = await createFamily(server);
+      const member = await addMember(server, owner, child.id);
+      const mailCount = (await server.readMail(member.email)).length;
+
+      await requestDeletion(owner);
+
+      expect((await server.readMail(member.email)).slice(mailCount)).toMatchObject([
+        { text: expect.stringMatching(/account/) },
+      ]);
     });
 
     test("a code mailed earlier ends", async () => {
@@ -240,6 +323,66 @@ describeWithEachStore("account deletion", (server) => {
       await cancelDeletion(owner);
 
       await member.get(`/children/${child.id}`).expect(200);
+    });
+
+    test("cancelling restores a membership as it was", async () => {
+      const { owner, child } = await createFamily(server);
+      const member = await addMember(server, owner, child.id, { access: "full", areaScope: ["motor"] });
+      const { membership } = (await member.get(`/children/${child.id}`)).body.child;
+      await requestDeletion(member);
+
+      const { body } = await (await cancelDeletion(member)).get(`/children/${child.id}`).expect(200);
+
+      expect(body.child.membership).toEqual(membership);
+    });
+
+    test("the owner is told of a cancellation", async () => {
+      const { owner, child } = await createFamily(server);
+      const member = await addMember(server, owner, child.id);
+      await requestDeletion(member);
+
+      await cancelDeletion(member);
+
+      expect(await readLastMail(owner)).toContain("their access is back");
+    });
+
+    test("cancelling does not undo the owner's removal", async () => {
+      const { owner, child } = await createFamily(server);
+      const member = await addMember(server, owner, child.id);
+      await requestDeletion(member);
+      await owner.delete(`/children/${child.id}/members/${member.membershipId}`).expect(204);
+
+      await (await cancelDeletion(member)).get(`/children/${child.id}`).expect(403);
+    });
+
+    test("cancelling restores a therapist's roster place and assignment", async () => {
+      const { org, therapist, child } = await createAssignedFamily(server);
+      await requestDeletion(therapist);
+
+      const restoredUser = await cancelDeletion(therapist);
+
+      expect((await restoredUser.get("/orgs")).body.orgs).toMatchObject([{ id: org.id }]);
+      await restoredUser.get(`/children/${child.id}`).expect(200);
+    });
+
+    test("cancelling does not undo an admin's removal", async () => {
+      const { admin, org, therapist, child } = await createAssignedFamily(server);
+      await requestDeletion(therapist);
+      await admin.delete(`/orgs/${org.id}/members/${therapist.id}`).expect(204);
+
+      const restoredUser = await cancelDeletion(therapist);
+
+      expect((await restoredUser.get("/orgs")).body.orgs).toEqual([]);
+      await restoredUser.get(`/children/${child.id}`).expect(403);
+    });
+
+    test("a deletion cannot be cancelled once its purge is due", async () => {
+      const user = await signUp(server);
+      await requestDeletion(user);
+
+      server.clock.advanceTime(14 * DAY_MS);
+
+      await expect(cancelDeletion(user)).rejects.toThrow("can no longer be kept");
     });
 
     test("a member who asked for deletion while the child was hidden is not restored with it", async () => {

@@ -1,5 +1,5 @@
 import { startTestServer, createMemoryStorage, type TestServer } from "../../test/memory/server";
-import { generateEmail, signUpUnconfirmed } from "../../test/support/api";
+import { createClient, generateEmail, signUp, signUpUnconfirmed } from "../../test/support/api";
 import { countAttempt, limitFailedAttempts } from "../src/services/attemptLimits";
 import { postEmailLink, signIn, signInByEmailLink, WRONG_CODE } from "./support/accounts";
 
@@ -36,8 +36,47 @@ test("successful sign-ins do not count", async () => {
 test("every email link request gets 202, and at most 6 are mailed to one address", async () => {
   const email = generateEmail();
 
-  expect(await countStatuses(8, () => postEmailLink(server, { email }))).toEqual({ 202: 8 });
+  for (let index = 0; index < 8; index++) {
+    await postEmailLink(server, { email }).expect(202, "");
+    // Delivers the mail, which the next code's would otherwise replace in the queue.
+    await server.readMail(email);
+  }
+
   expect(await server.readMail(email)).toHaveLength(6);
+});
+
+test.each([
+  ["an account", async () => (await signUp(server)).email],
+  ["no account", generateEmail],
+])("the seventh code for an address with %s is reported as not sent", async (_title, createAddress) => {
+  const email = await createAddress();
+  const outcomes = [];
+
+  for (let index = 0; index < 7; index++)
+    outcomes.push(
+      (await createClient(server).post("/auth/email-link/send", { email }).expect(202)).body.outcome,
+    );
+
+  expect(outcomes).toEqual([...Array(6).fill("sent"), "limited"]);
+});
+
+test("the seventh confirmation code is refused with advice to use the last", async () => {
+  const user = await signUpUnconfirmed(server);
+  await countStatuses(5, () => user.post("/auth/resend-confirmation"));
+
+  const { body } = await user.post("/auth/resend-confirmation").expect(429);
+
+  expect(body.error.message).toContain("Use the last one");
+});
+
+test("a password set by email link works at once after ten wrong ones", async () => {
+  const { email } = await signUp(server);
+  await countStatuses(10, () => signIn(server, email, "a wrong guess"));
+  const newPassword = "a new long password";
+
+  await (await signInByEmailLink(server, email)).put("/account/password", { newPassword }).expect(200);
+
+  await signIn(server, email, newPassword).expect(200);
 });
 
 test("refused sign-ups with an address do not block its email link", async () => {

@@ -88,6 +88,32 @@ describeWithEachStore("emailed codes", (server) => {
       await postEmailLink(server, { email, code: ` ${code.toLowerCase().replace("-", " ")} ` }).expect(200);
     });
 
+    test("the mailed link is accepted as the code", async () => {
+      const { email } = await requestCodeForNewUser();
+      const [link] = (await server.readMail(email)).at(-1).text.match(/https:\S+/);
+
+      await postEmailLink(server, { email, code: link }).expect(200);
+    });
+
+    test("a replaced code's mail is dropped", async () => {
+      const email = generateEmail();
+      await postEmailLink(server, { email });
+
+      const code = await requestSignInCode(server, email);
+
+      expect(await server.readMail(email)).toHaveLength(1);
+      await postEmailLink(server, { email, code, ...PROFILE }).expect(200);
+    });
+
+    test("an expired code's mail is dropped", async () => {
+      const email = generateEmail();
+      await postEmailLink(server, { email });
+
+      server.clock.advanceTime(10 * MINUTE_MS);
+
+      expect(await server.readMail(email)).toEqual([]);
+    });
+
     test("a code is stored only as a keyed hash", async () => {
       const code = (await requestCodeForNewUser()).code.replace("-", "");
 
@@ -145,6 +171,26 @@ describeWithEachStore("emailed codes", (server) => {
       await registrant.get("/account").expect(401);
       await signIn(server, registrant.email, registrant.password).expect(401);
     });
+
+    test.each([
+      ["an unconfirmed", signUpUnconfirmed, true],
+      ["a confirmed", signUp, false],
+    ])("the reply for %s account says whether its password ended", async (_title, createUser, expected) => {
+      const { email } = await createUser(server);
+
+      const { body } = await postEmailLink(server, { email, code: await requestSignInCode(server, email) });
+
+      expect(body.passwordRemoved).toBe(expected);
+    });
+
+    test("the sign-in that follows a lost reply also says that the password ended", async () => {
+      const { email } = await signUpUnconfirmed(server);
+      await signInByEmailLink(server, email);
+
+      const { body } = await postEmailLink(server, { email, code: await requestSignInCode(server, email) });
+
+      expect(body.passwordRemoved).toBe(true);
+    });
   });
 
   describe("address confirmation", () => {
@@ -164,6 +210,29 @@ describeWithEachStore("emailed codes", (server) => {
       await user.post("/auth/confirm-email", { code: await readMailedCode(server, user.email) }).expect(200);
 
       await user.post("/children", NEW_CHILD).expect(201);
+    });
+
+    test.each([
+      [5, "not-needed", 1],
+      [11, "sent", 2],
+    ])("after %i minutes, the renewal of the first code is %s", async (minuteCount, outcome, mailCount) => {
+      const user = await signUpUnconfirmed(server);
+      await server.readMail(user.email);
+      server.clock.advanceTime(minuteCount * MINUTE_MS);
+
+      await user.post("/auth/resend-confirmation", { onlyIfExpired: true }).expect(202, { outcome });
+
+      expect(await server.readMail(user.email)).toHaveLength(mailCount);
+    });
+
+    test("a retry with the used code succeeds", async () => {
+      const user = await signUp(server);
+
+      const { body } = await user
+        .post("/auth/confirm-email", { code: await readMailedCode(server, user.email) })
+        .expect(200);
+
+      expect(body.user.emailConfirmed).toBe(true);
     });
 
     test("a corrected address gets its own code", async () => {

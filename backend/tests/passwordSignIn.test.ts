@@ -1,4 +1,5 @@
-import { DAY_MS, MINUTE_MS } from "@inchstones/core";
+import { randomUUID } from "node:crypto";
+import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS } from "@inchstones/core";
 import {
   createClient,
   generateEmail,
@@ -7,7 +8,14 @@ import {
   TEST_PASSWORD,
 } from "../../test/support/api";
 import { hashToken } from "../src/security/secrets";
-import { signIn, signInByEmailLink, signInOnAnotherDevice } from "./support/accounts";
+import {
+  requestDeletion,
+  requestSignInCode,
+  signIn,
+  signInByEmailLink,
+  signInOnAnotherDevice,
+  WRONG_CODE,
+} from "./support/accounts";
 import { describeWithEachStore } from "./support/servers";
 
 const NEW_PASSWORD = "a new long password";
@@ -51,6 +59,27 @@ describeWithEachStore("password sign-in", (server) => {
       const responses = await Promise.all([1, 2, 3].map(() => postSignUp({ email })));
 
       expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
+    });
+
+    test("retries with one request id sign in to one account, and mail one code", async () => {
+      const input = { email: generateEmail(), requestId: randomUUID() };
+
+      const responses = await Promise.all([1, 2, 3].map(() => postSignUp(input).expect(201)));
+
+      expect(new Set(responses.map(({ body }) => body.user.id)).size).toBe(1);
+      expect(await server.readMail(input.email)).toHaveLength(1);
+    });
+
+    test.each([
+      ["password", { password: NEW_PASSWORD }],
+      ["request id", { requestId: randomUUID() }],
+    ])("a repeat with another %s finds the address taken", async (_field, changes) => {
+      const input = { email: generateEmail(), requestId: randomUUID() };
+      await postSignUp(input).expect(201);
+
+      const { body } = await postSignUp({ ...input, ...changes }).expect(409);
+
+      expect(body.error.code).toBe("email-taken");
     });
   });
 
@@ -117,6 +146,37 @@ describeWithEachStore("password sign-in", (server) => {
       await user.get("/account").expect(200);
     });
 
+    test("a sign-in past the limit ends the least recently used one", async () => {
+      const user = await signUpUnconfirmed(server);
+      const idleDevice = await signInOnAnotherDevice(server, user);
+      server.clock.advanceTime(2 * HOUR_MS);
+      await user.get("/account").expect(200);
+
+      for (let count = 2; count <= LIMITS.signInsPerAccount; count++)
+        await signInOnAnotherDevice(server, user);
+
+      await idleDevice.get("/account").expect(401);
+      await user.get("/account").expect(200);
+    });
+
+    test.each([
+      [
+        "password-changed",
+        (user) =>
+          user.put("/account/password", { currentPassword: user.password, newPassword: NEW_PASSWORD }),
+      ],
+      ["password-removed", (user) => signInByEmailLink(server, user.email)],
+      ["deleted-elsewhere", requestDeletion],
+      [undefined, () => server.clock.advanceTime(30 * DAY_MS)],
+    ])("another device's 401 gives the reason %s", async (expectedReason, endTokens) => {
+      const user = await signUpUnconfirmed(server);
+      const otherDevice = await signInOnAnotherDevice(server, user);
+
+      await endTokens(user);
+
+      expect((await otherDevice.get("/account").expect(401)).body.error.reason).toBe(expectedReason);
+    });
+
     test("sign-out ends only its own token", async () => {
       const user = await signUpUnconfirmed(server);
       const otherDevice = await signInOnAnotherDevice(server, user);
@@ -174,7 +234,59 @@ describeWithEachStore("password sign-in", (server) => {
 
       server.clock.advanceTime(15 * MINUTE_MS);
 
-      await changePassword(client).expect(400);
+      const { body } = await changePassword(client).expect(400);
+      expect(body.error.message).toMatch(/15 minutes since your email link/);
+    });
+
+    test("the account says until when a link sign-in needs no current password", async () => {
+      const user = await signUp(server);
+      const client = await signInByEmailLink(server, user.email);
+
+      const { passwordResetUntil } = (await client.get("/account")).body;
+
+      const token = (await server.readTables()).authTokens.find(
+        (row) => row.userId === user.id && row.method === "email-link",
+      );
+      expect(Date.parse(passwordResetUntil) - token.createdAt.getTime()).toBe(15 * MINUTE_MS);
+      expect((await user.get("/account")).body.passwordResetUntil).toBeNull();
+    });
+
+    test("a retry succeeds, and ends no sign-in made since", async () => {
+      const user = await signUp(server);
+      await changePassword(user, user.password).expect(200);
+      const laterDevice = await signInOnAnotherDevice(server, { ...user, password: NEW_PASSWORD });
+
+      await changePassword(user, user.password).expect(200);
+
+      await laterDevice.get("/account").expect(200);
+    });
+
+    test("the same request from a later sign-in is no retry", async () => {
+      const user = await signUp(server);
+      await changePassword(user, user.password).expect(200);
+      server.clock.advanceTime(MINUTE_MS);
+      const laterDevice = await signInOnAnotherDevice(server, { ...user, password: NEW_PASSWORD });
+
+      await changePassword(laterDevice, user.password).expect(400);
+    });
+
+    test("a mailed code stands in for the current password, in a retry too", async () => {
+      const user = await signUp(server);
+      const body = { code: await requestSignInCode(server, user.email), newPassword: NEW_PASSWORD };
+
+      await user.put("/account/password", body).expect(200);
+      await user.put("/account/password", body).expect(200);
+
+      await signIn(server, user.email, NEW_PASSWORD).expect(200);
+    });
+
+    test("a wrong mailed code changes nothing", async () => {
+      const user = await signUp(server);
+      await requestSignInCode(server, user.email);
+
+      await user.put("/account/password", { code: WRONG_CODE, newPassword: NEW_PASSWORD }).expect(400);
+
+      await signIn(server, user.email, user.password).expect(200);
     });
   });
 });

@@ -1,9 +1,11 @@
-import { DAY_MS, FORMER_MEMBER_NAME, HOUR_MS, MINUTE_MS } from "@inchstones/core";
-import { createFamily, generateEmail, signUp, signUpUnconfirmed } from "../../test/support/api";
-import { createOrg } from "../../test/support/orgs";
+import { DAY_MS, FORMER_MEMBER_NAME, HOUR_MS, LIMITS, MINUTE_MS } from "@inchstones/core";
+import { chunk } from "es-toolkit";
+import { buildSession, createFamily, generateEmail, signUp, signUpUnconfirmed } from "../../test/support/api";
+import { createAssignedFamily, createOrg } from "../../test/support/orgs";
 import { hashToken } from "../src/security/secrets";
 import { hashEmail } from "../src/services/emailCodeService";
-import { purgeExpiredData } from "../src/services/purgeService";
+import { enqueueMail } from "../src/services/mailService";
+import { PURGE_BATCH_SIZE, purgeExpiredData } from "../src/services/purgeService";
 import { postEmailLink, requestDeletion, signInByEmailLink } from "./support/accounts";
 import { createFullRecord } from "./support/fullRecord";
 import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
@@ -118,6 +120,7 @@ describeWithEachStore("purge", (server) => {
           id: expect.any(String),
           orgId: record.org.id,
           therapistId: record.therapist.id,
+          therapistKey: null,
           startedAt: new Date(record.session.startedAt),
           durationMin: record.session.durationMin,
           locationType: record.session.locationType,
@@ -157,6 +160,24 @@ describeWithEachStore("purge", (server) => {
 
       expect(body.posts.map((post) => post.body).sort()).toEqual(["", record.reply.body]);
     });
+  });
+
+  test("a post that its author chose to keep stays pinned, by a former member", async () => {
+    const { owner, therapist, child, post } = await createFullRecord(server);
+    await owner.patch(`/posts/${post.id}`, { pinned: true }).expect(200);
+    await requestDeletion(therapist, { keepPosts: true });
+
+    await purgeAfter(14 * DAY_MS);
+
+    expect((await owner.get(`/children/${child.id}/posts`)).body.posts).toContainEqual(
+      expect.objectContaining({
+        body: post.body,
+        pinned: true,
+        authorId: null,
+        authorName: FORMER_MEMBER_NAME,
+      }),
+    );
+    expect(await searchTables(listUserTerms(therapist))).toEqual([]);
   });
 
   test("a one-person organisation goes with its admin", async () => {
@@ -221,5 +242,41 @@ describe("purge on two servers at once", () => {
     await Promise.all([purgeExpiredData(server.context), purgeExpiredData(server.context)]);
 
     expect((await server.readTables()).retainedDeliveries).toHaveLength(1);
+  });
+});
+
+describe("purge with a fault in the database", () => {
+  const server = setUpPostgresServer();
+
+  test("a damaged mail row does not stop it", async () => {
+    const user = await signUp(server);
+    await requestDeletion(user);
+    server.clock.advanceTime(14 * DAY_MS);
+    await enqueueMail(server.context, { to: generateEmail(), subject: "Subject", text: "Text" });
+    await server.pool.query("update outgoing_mail set ciphertext = ciphertext || '\\x00'::bytea");
+
+    await purgeExpiredData(server.context);
+
+    expect(await server.context.store.users.findUser(user.id)).toBeUndefined();
+  });
+
+  test("an interrupted purge keeps its progress, and the next run retains each delivery once", async () => {
+    const { owner, therapist, child } = await createAssignedFamily(server);
+    const revisions = Array.from({ length: PURGE_BATCH_SIZE + 1 }, () => buildSession(child.id));
+    for (const sessions of chunk(revisions, LIMITS.sessionsPerBatch))
+      await therapist.post("/sessions/sync", { sessions }).expect(200);
+    await requestDeletion(owner);
+    server.clock.advanceTime(14 * DAY_MS);
+    await server.pool.query(`
+      create table purge_blocker (child_id uuid references children);
+      insert into purge_blocker values ('${child.id}')`);
+
+    await purgeExpiredData(server.context);
+    expect(await server.readTables()).toMatchObject({ sessions: [], children: [{ id: child.id }] });
+    await server.pool.query("drop table purge_blocker");
+    await purgeExpiredData(server.context);
+
+    expect((await server.readTables()).retainedDeliveries).toHaveLength(revisions.length);
+    expect(await server.context.store.users.findUser(owner.id)).toBeUndefined();
   });
 });

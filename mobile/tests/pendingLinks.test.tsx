@@ -10,7 +10,7 @@ const CODE = "ABCD2345";
 async function openLink(kind: string, { isSignedIn }) {
   jest.mocked(useAccount).mockReturnValue({ credentials: isSignedIn ? { token: "token" } : null });
   const device = {
-    secrets: { getItem: async () => null, setItem: jest.fn() },
+    secrets: { getItem: async () => null, setItem: jest.fn(async () => {}) },
     subscribeToLinks: jest.fn(() => () => {}),
   };
   const { result } = renderHook(usePendingLinks, {

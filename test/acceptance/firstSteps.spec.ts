@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@inchstones/core";
 import { generateEmail, readMailedCode, signUpUnconfirmed, TEST_PASSWORD } from "../support/api";
 import { expectAccessible } from "./support/accessibility";
 import { getButton, getInput, getText, goBack, pickDateTime, pressButton } from "./support/actions";
@@ -40,4 +41,19 @@ test("adding the first child asks for the mailed code and then carries on", asyn
   await goBack(page);
   await expect(getButton(page, /Robin/)).toBeVisible();
   await expectAccessible(page, "children");
+});
+
+test("adding the first child 11 minutes after signing up mails a fresh code", async ({ server, openApp }) => {
+  const user = await signUpUnconfirmed(server);
+  server.clock.advanceTime(11 * MINUTE_MS);
+  const page = await openApp(user);
+
+  await pressButton(page, "Add a child");
+  await getInput(page, "First name").fill("Robin");
+  await pressButton(page, "Save child");
+  await expect(getText(page, /We sent a new code/)).toBeVisible();
+  await getInput(page, "Code").fill(await readMailedCode(server, user.email));
+  await pressButton(page, "Confirm");
+
+  await expect(page.getByRole("heading", { name: "Robin", exact: true })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import type { accountEndpoints } from "@inchstones/core";
 import * as accountService from "../services/accountService";
+import { changePassword } from "../services/passwordService";
 import * as signInService from "../services/signInService";
 import { revokeCallerToken } from "../services/tokenService";
 import type { Controller } from "./types";
@@ -8,6 +9,10 @@ export const accountController: Controller<typeof accountEndpoints> = {
   signUp: (context, { body, ipAddress }) => signInService.signUp(context, body, ipAddress),
 
   signIn: (context, { body, ipAddress }) => signInService.signInWithPassword(context, body, ipAddress),
+
+  sendEmailLink: async (context, { body, ipAddress }) => ({
+    outcome: await signInService.requestEmailLink(context, body.email, ipAddress),
+  }),
 
   async signInWithEmailLink(context, { body, ipAddress }) {
     if (body.code) return signInService.signInWithEmailCode(context, { ...body, code: body.code }, ipAddress);
@@ -19,18 +24,19 @@ export const accountController: Controller<typeof accountEndpoints> = {
     user: await accountService.confirmEmail(context, caller, body.code, ipAddress),
   }),
 
-  resendConfirmation: (context, { caller, ipAddress }) =>
-    accountService.resendConfirmation(context, caller, ipAddress),
+  resendConfirmation: async (context, { caller, body, ipAddress }) => ({
+    outcome: await accountService.resendConfirmation(context, caller, body, ipAddress),
+  }),
 
   signOut: (context, { caller }) => revokeCallerToken(context, caller),
 
-  getAccount: async (context, { caller }) => ({ user: await accountService.getAccount(context, caller) }),
+  getAccount: (context, { caller }) => accountService.getAccount(context, caller),
 
   updateAccount: async (context, { caller, body, ipAddress }) => ({
     user: await accountService.updateAccount(context, caller, body, ipAddress),
   }),
 
   changePassword: async (context, { caller, body, ipAddress }) => ({
-    user: await accountService.changePassword(context, caller, body, ipAddress),
+    user: await changePassword(context, caller, body, ipAddress),
   }),
 };

@@ -6,5 +6,7 @@ import type { Controller } from "./types";
 export const accountDeletionController: Controller<typeof accountDeletionEndpoints> = {
   previewAccountDeletion: (context, { caller }) => previewAccountDeletion(context, caller),
 
-  deleteAccount: async (context, { caller }) => ({ user: await requestAccountDeletion(context, caller) }),
+  deleteAccount: async (context, { caller, body }) => ({
+    user: await requestAccountDeletion(context, caller, body),
+  }),
 };

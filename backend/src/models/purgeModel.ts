@@ -1,4 +1,5 @@
-import { and, eq, inArray, isNotNull, lte, notExists, sql } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNotNull, lte, notExists, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
 import { authTokens, emailCodes, users } from "./tables/accounts";
@@ -7,6 +8,7 @@ import { invites } from "./tables/invites";
 import { memberships } from "./tables/memberships";
 import { orgMembers, orgs } from "./tables/orgs";
 import { outgoingMail, type OutgoingMailRecord } from "./tables/outgoingMail";
+import { posts, type PostRecord } from "./tables/posts";
 import { digestDeliveries } from "./tables/reminders";
 
 /** A row is deleted if its timestamp is at or before the cutoff. */
@@ -18,13 +20,28 @@ export interface ExpiryCutoffs {
   digestSentAt: Date;
 }
 
+export interface PostCounts {
+  postCount: number;
+  pinnedPostCount: number;
+}
+
+export type AffectedOwner = PostCounts & { ownerId: string };
+
 export interface PurgeModel {
+  /** The other users who own a circle that has this user as a member or holds a post of theirs. */
+  listAffectedOwners(userId: string): Promise<AffectedOwner[]>;
   /** The children of the user's active memberships, deleted children included. */
   listMemberChildIds(userId: string): Promise<string[]>;
   listUserIdsDeletedBy(cutoff: Date): Promise<string[]>;
   listChildIdsDeletedBy(cutoff: Date): Promise<string[]>;
-  /** Copies the child's sessions that have an organisation and are not voided to `retained_deliveries`. */
-  retainDeliveries(childId: string): Promise<void>;
+  /**
+   * Deletes up to `limit` of the child's sessions, and resolves to their number. Those that have an organisation
+   * and are not voided are copied to `retained_deliveries`.
+   */
+  deleteChildSessions(childId: string, limit: number): Promise<number>;
+  /** Deletes the child's newest `limit` posts, so that none cascades to replies, and resolves to their number. */
+  deleteChildPosts(childId: string, limit: number): Promise<number>;
+  listAuthorPosts(authorId: string, limit: number): Promise<PostRecord[]>;
   /** Deletes the child and, through foreign keys, every row about it. */
   deleteChild(childId: string): Promise<void>;
   /** Deletes the user. Foreign keys delete their own rows and clear their id from all others. */
@@ -33,16 +50,54 @@ export interface PurgeModel {
   deleteMailTo(email: string): Promise<void>;
   /** Deletes the closed organisations that have no present or former member left. */
   deleteOrphanedOrgs(): Promise<void>;
-  deleteExpiredRows(cutoffs: ExpiryCutoffs): Promise<void>;
+  /** Deletes up to `limit` rows of each table, and resolves to their total. */
+  deleteExpiredRows(cutoffs: ExpiryCutoffs, limit: number): Promise<number>;
 }
+
+const MAIL_PAGE_SIZE = 500;
+
+const AFFECTED_OWNERS_SQL = `
+  with own_posts as (select child_id, pinned from posts where author_id = $1 and deleted_at is null)
+  select c.owner_id as "ownerId", count(p.child_id)::int as "postCount",
+    count(*) filter (where p.pinned)::int as "pinnedPostCount"
+  from children c left join own_posts p on p.child_id = c.id
+  where c.owner_id <> $1 and c.id in (
+    select child_id from own_posts
+    union select child_id from memberships where user_id = $1 and status <> 'removed'
+  )
+  group by c.owner_id`;
+
+// A retained delivery gets a new id, because the session's id also appears in the family's exports.
+const DELETE_SESSIONS_SQL = `
+  with deleted as (
+    delete from sessions where id in (select id from sessions where child_id = $1 limit $2) returning *
+  ), retained as (
+    insert into retained_deliveries (id, org_id, therapist_id, therapist_key, started_at, duration_min, location_type)
+    select gen_random_uuid(), org_id, author_id, former_author_key, started_at, duration_min, location_type
+    from deleted where org_id is not null and not voided
+  )
+  select id from deleted`;
 
 function extractIds(rows: { id: string }[]): string[] {
   return rows.map((row) => row.id);
 }
 
 export function createPurgeModel(database: Database): PurgeModel {
-  const { orm } = database;
+  const { orm, client } = database;
+  const postTable = createEncryptedTable<PostRecord>(database, posts);
+  const mailTable = createEncryptedTable<OutgoingMailRecord>(database, outgoingMail);
+
+  /** A row that another transaction has locked is left for the next run. */
+  async function deleteRowsUpTo(column: PgColumn, cutoff: Date, limit: number): Promise<number> {
+    const batch = sql`select ctid from ${column.table} where ${lte(column, cutoff)} limit ${limit} for update skip locked`;
+    const { rowCount } = await orm.delete(column.table).where(sql`ctid = any(array(${batch}))`);
+    return rowCount ?? 0;
+  }
+
   return {
+    listAffectedOwners: async (userId) =>
+      (await client.query<AffectedOwner>(AFFECTED_OWNERS_SQL, [userId])).rows,
+
     listMemberChildIds: (userId) =>
       orm
         .select({ id: memberships.childId })
@@ -56,13 +111,20 @@ export function createPurgeModel(database: Database): PurgeModel {
     listChildIdsDeletedBy: (cutoff) =>
       orm.select({ id: children.id }).from(children).where(lte(children.deletedAt, cutoff)).then(extractIds),
 
-    async retainDeliveries(childId) {
-      // A new id, because the session's id also appears in the family's exports.
-      await orm.execute(sql`
-        insert into retained_deliveries (id, org_id, therapist_id, started_at, duration_min, location_type)
-        select gen_random_uuid(), org_id, author_id, started_at, duration_min, location_type from sessions
-        where child_id = ${childId} and org_id is not null and not voided`);
+    deleteChildSessions: async (childId, limit) =>
+      (await client.query(DELETE_SESSIONS_SQL, [childId, limit])).rows.length,
+
+    async deleteChildPosts(childId, limit) {
+      const batch = orm
+        .select({ id: posts.id })
+        .from(posts)
+        .where(eq(posts.childId, childId))
+        .orderBy(desc(posts.sequenceNumber))
+        .limit(limit);
+      return (await orm.delete(posts).where(inArray(posts.id, batch))).rowCount ?? 0;
     },
+
+    listAuthorPosts: (authorId, limit) => postTable.listRecords(eq(posts.authorId, authorId), { limit }),
 
     async deleteChild(childId) {
       await orm.delete(children).where(eq(children.id, childId));
@@ -77,12 +139,17 @@ export function createPurgeModel(database: Database): PurgeModel {
     },
 
     async deleteMailTo(email) {
-      // The recipient is encrypted, and the table is empty unless SMTP is down.
-      const queued = await createEncryptedTable<OutgoingMailRecord>(database, outgoingMail).listRecords(
-        undefined,
-      );
-      const ids = extractIds(queued.filter((mail) => mail.to === email));
-      await orm.delete(outgoingMail).where(inArray(outgoingMail.id, ids));
+      // The recipient is encrypted, so the queue is read in pages. It is short unless SMTP is down.
+      let lastId: string | undefined;
+      do {
+        const page = await mailTable.listRecords(lastId ? gt(outgoingMail.id, lastId) : undefined, {
+          orderBy: [outgoingMail.id],
+          limit: MAIL_PAGE_SIZE,
+        });
+        const ids = extractIds(page.filter((mail) => mail.to === email));
+        await orm.delete(outgoingMail).where(inArray(outgoingMail.id, ids));
+        lastId = page.at(-1)?.id;
+      } while (lastId);
     },
 
     async deleteOrphanedOrgs() {
@@ -90,12 +157,11 @@ export function createPurgeModel(database: Database): PurgeModel {
       await orm.delete(orgs).where(and(isNotNull(orgs.closedAt), notExists(members)));
     },
 
-    async deleteExpiredRows(cutoffs) {
-      await orm.delete(emailCodes).where(lte(emailCodes.expiresAt, cutoffs.codeExpiresAt));
-      await orm.delete(authTokens).where(lte(authTokens.lastUsedAt, cutoffs.tokenLastUsedAt));
-      await orm.delete(invites).where(lte(invites.expiresAt, cutoffs.inviteExpiresAt));
-      await orm.delete(outgoingMail).where(lte(outgoingMail.createdAt, cutoffs.mailCreatedAt));
-      await orm.delete(digestDeliveries).where(lte(digestDeliveries.sentAt, cutoffs.digestSentAt));
-    },
+    deleteExpiredRows: async (cutoffs, limit) =>
+      (await deleteRowsUpTo(emailCodes.expiresAt, cutoffs.codeExpiresAt, limit)) +
+      (await deleteRowsUpTo(authTokens.lastUsedAt, cutoffs.tokenLastUsedAt, limit)) +
+      (await deleteRowsUpTo(invites.expiresAt, cutoffs.inviteExpiresAt, limit)) +
+      (await deleteRowsUpTo(outgoingMail.createdAt, cutoffs.mailCreatedAt, limit)) +
+      (await deleteRowsUpTo(digestDeliveries.sentAt, cutoffs.digestSentAt, limit)),
   };
 }

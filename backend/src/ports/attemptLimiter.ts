@@ -9,4 +9,5 @@ export interface AttemptLimiter {
   consumeAttempt(policy: AttemptPolicy, key: string): Promise<boolean>;
   /** Decrements the counter for `key`. */
   refundAttempt(policy: AttemptPolicy, key: string): Promise<void>;
+  resetAttempts(policy: AttemptPolicy, key: string): Promise<void>;
 }

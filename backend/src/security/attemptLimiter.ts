@@ -30,5 +30,9 @@ export function createAttemptLimiter(
     async refundAttempt(policy, key) {
       await getLimiter(policy).reward(key);
     },
+
+    async resetAttempts(policy, key) {
+      await getLimiter(policy).delete(key);
+    },
   };
 }

@@ -1,78 +1,125 @@
-import type { User } from "@inchstones/core";
-import { buildDeletionMail } from "../mail/accountMail";
+import type { AccountDeletionInput, User } from "@inchstones/core";
+import { buildDeletionMail, buildMemberLeavingMail, buildMemberStayingMail } from "../mail/accountMail";
+import type { PostCounts } from "../models/purgeModel";
 import type { UserRecord } from "../models/tables/accounts";
 import type { ChildRecord } from "../models/tables/children";
-import { loadCallerUser, lockCallerUser, saveAccount } from "./accountService";
+import type { MailMessage } from "../ports/mailer";
+import { loadCallerUser, lockCallerUser, saveAccount, serializeUser } from "./accountService";
 import type { Caller } from "./authorization";
+import { hideChild, unhideChild } from "./childDeletionService";
 import { runInTransaction, type ServiceContext } from "./context";
 import { enqueueMail } from "./mailService";
-import { endMembership } from "./membershipRemoval";
-import { removeUserFromOrgs } from "./orgRosterService";
-import { revokeUserTokens } from "./tokenService";
+import { resumeUserMemberships, suspendUserMemberships } from "./membershipSuspension";
+import { getPurgeCutoff } from "./purgeService";
+import { settleFirstCircles } from "./revocationService";
+import { ServiceError } from "./serviceError";
+import { RevokedTokenError, revokeUserTokens } from "./tokenService";
 
-async function setChildDeletedAt(
+/** Locks each of `childIds`, and returns those that the user owns. */
+async function lockOwnedChildren(
   { store }: ServiceContext,
-  child: ChildRecord,
-  deletedAt: Date | null,
-): Promise<void> {
-  await store.children.saveChild({ ...child, deletedAt });
-  await store.clusterEvents.publishEvent({ type: "access.changed", childId: child.id });
+  userId: string,
+  childIds: string[],
+): Promise<ChildRecord[]> {
+  const ownedChildren: ChildRecord[] = [];
+  for (const childId of [...childIds].sort()) {
+    // The owner is read under the child's lock, because a concurrent transfer may have changed it.
+    const child = await store.children.lockChild(childId);
+    if (child?.ownerId === userId) ownedChildren.push(child);
+  }
+  return ownedChildren;
 }
 
-/** Hides the user's own children and ends their membership of every other circle. */
-async function withdrawFromCircles(
+/** Sends one mail to each owner of a circle that has the user as a member or holds a post of theirs. */
+async function notifyOwners(
   transaction: ServiceContext,
   userId: string,
-  requestedAt: Date,
+  buildMail: (to: string, counts: PostCounts) => MailMessage,
 ): Promise<void> {
   const { store } = transaction;
-  for (const childId of (await store.purge.listMemberChildIds(userId)).sort()) {
-    // Both are read under the child's lock, because a concurrent transfer may have changed the owner.
-    const child = await store.children.lockChild(childId);
-    const membership = await store.memberships.findMembership(childId, userId);
-    if (!child || membership?.status !== "active") continue;
-
-    if (membership.role !== "owner") {
-      await endMembership(transaction, membership, { actorId: userId, removedByOwner: false });
-    } else if (!child.deletedAt) {
-      await setChildDeletedAt(transaction, child, requestedAt);
-    }
+  for (const { ownerId, ...counts } of await store.purge.listAffectedOwners(userId)) {
+    const owner = await store.users.findUser(ownerId);
+    if (owner) await enqueueMail(transaction, buildMail(owner.email, counts));
   }
 }
 
-export async function requestAccountDeletion(context: ServiceContext, caller: Caller): Promise<User> {
+export async function requestAccountDeletion(
+  context: ServiceContext,
+  caller: Caller,
+  { keepPosts = false }: AccountDeletionInput,
+): Promise<User> {
   const { emailHash } = await loadCallerUser(context, caller);
-  return runInTransaction(context, async (transaction) => {
+  const outcome = await runInTransaction(context, async (transaction) => {
     const { store, clock } = transaction;
     // Redeeming a code locks the code and then the user, so the same order here avoids a deadlock.
     await store.emailCodes.deleteAddressCodes(emailHash);
     const user = await lockCallerUser(transaction, caller);
     const deletionRequestedAt = clock.now();
 
-    await removeUserFromOrgs(transaction, user.id);
-    await withdrawFromCircles(transaction, user.id, deletionRequestedAt);
+    // Listed before the suspension, to include a circle that is being transferred to the user.
+    const childIds = await store.purge.listMemberChildIds(user.id);
+    const unsettledChildIds = await suspendUserMemberships(transaction, user.id);
+    for (const child of await lockOwnedChildren(transaction, user.id, childIds)) {
+      if (!child.deletedAt) await hideChild(transaction, child, deletionRequestedAt, "account");
+    }
     await store.invites.revokePendingInvites({ invitedBy: user.id });
-    await revokeUserTokens(transaction, user.id);
+    await revokeUserTokens(transaction, user.id, {
+      getReason: (tokenHash) =>
+        tokenHash.equals(caller.token.tokenHash) ? "deleted-here" : "deleted-elsewhere",
+    });
     // An unconfirmed address may be someone else's mailbox.
     if (user.emailConfirmedAt) {
       await store.invites.revokePendingInvites({ emailHash: user.emailHash });
       await enqueueMail(transaction, buildDeletionMail(user.email));
     }
-    return saveAccount(transaction, { ...user, deletionRequestedAt });
+    await notifyOwners(transaction, user.id, (to, counts) =>
+      buildMemberLeavingMail(to, { displayName: user.displayName, keepPosts, ...counts }),
+    );
+    return {
+      user: await saveAccount(transaction, { ...user, deletionRequestedAt, keepPosts }),
+      unsettledChildIds,
+    };
   });
+  await settleFirstCircles(context, outcome.unsettledChildIds);
+  return outcome.user;
 }
 
-/**
- * Restores the children that `user`'s deletion request hid, which are those that carry its timestamp.
- * `transaction` must hold the user's row lock.
- */
-export async function restoreHiddenChildren(transaction: ServiceContext, user: UserRecord): Promise<void> {
-  const { children } = transaction.store;
-  const childIds = (await children.listOwnedChildren(user.id))
-    .filter((child) => child.deletedAt?.getTime() === user.deletionRequestedAt?.getTime())
-    .map((child) => child.id);
-  for (const childId of childIds.sort()) {
-    const child = await children.lockChild(childId);
-    if (child) await setChildDeletedAt(transaction, child, null);
+/** The account whose pending deletion was requested by the token that `error` rejects, if any. */
+export async function findDeletedAccount(
+  { store }: ServiceContext,
+  error: unknown,
+): Promise<User | undefined> {
+  if (!(error instanceof RevokedTokenError) || error.token.reason !== "deleted-here") return undefined;
+  const user = await store.users.findUser(error.token.userId);
+  return user && serializeUser(user);
+}
+
+/** The purge takes several transactions, so once it is due a cancellation could find the account half erased. */
+export function requireCancellableDeletion(requestedAt: Date, now: Date): void {
+  if (requestedAt > getPurgeCutoff(now)) return;
+  throw new ServiceError(
+    "conflict",
+    "This account is being erased, and can no longer be kept. To start a new one with this address, try again in an hour.",
+  );
+}
+
+/** Undoes `user`'s deletion request, and returns the saved user. `transaction` must hold their row lock. */
+export async function cancelAccountDeletion(
+  transaction: ServiceContext,
+  user: UserRecord,
+): Promise<UserRecord> {
+  const { store } = transaction;
+  const restoredUser = { ...user, deletionRequestedAt: null };
+  await store.users.saveUser(restoredUser);
+  await store.authTokens.replaceRevokedTokens(user.id, []);
+
+  const childIds = await store.purge.listMemberChildIds(user.id);
+  await resumeUserMemberships(transaction, user.id);
+  for (const child of await lockOwnedChildren(transaction, user.id, childIds)) {
+    // The children that the request hid are those that carry its timestamp.
+    if (child.deletedAt?.getTime() === user.deletionRequestedAt?.getTime())
+      await unhideChild(transaction, child);
   }
+  await notifyOwners(transaction, user.id, (to) => buildMemberStayingMail(to, user.displayName));
+  return restoredUser;
 }

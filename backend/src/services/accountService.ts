@@ -1,16 +1,27 @@
-import { MINUTE_MS, type AccountChanges, type PasswordChangeInput, type User } from "@inchstones/core";
+import {
+  CODE_LIMIT_MESSAGE,
+  MINUTE_MS,
+  PASSWORD_RESET_MINUTES,
+  type AccountChanges,
+  type AccountStatus,
+  type SendOutcome,
+  type User,
+} from "@inchstones/core";
 import type { UserRecord } from "../models/tables/accounts";
 import { DuplicateEmailError } from "../models/userModel";
-import { countAttempt, limitFailedAttempts } from "./attemptLimits";
+import { countAttempt, tryCountAttempt } from "./attemptLimits";
 import type { Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
-import { createInvalidCodeError, hashEmail, redeemEmailCode, sendEmailCode } from "./emailCodeService";
-import { createFieldError } from "./serviceError";
-import { createUnauthenticatedError, reloadCaller, revokeUserTokens } from "./tokenService";
-
-/** For this long after an email link sign-in, a new password needs no current one. */
-const PASSWORD_RESET_WINDOW_MS = 15 * MINUTE_MS;
+import {
+  createInvalidCodeError,
+  hashEmail,
+  hasUsableCode,
+  redeemEmailCode,
+  sendEmailCode,
+} from "./emailCodeService";
+import { createFieldError, ServiceError } from "./serviceError";
+import { createUnauthenticatedError, reloadCaller } from "./tokenService";
 
 export function serializeUser(user: UserRecord): User {
   return {
@@ -52,8 +63,17 @@ export async function lockCallerUser(transaction: ServiceContext, caller: Caller
   return user;
 }
 
-export async function getAccount(context: ServiceContext, caller: Caller): Promise<User> {
-  return serializeUser(await loadCallerUser(context, caller));
+/** Null unless the caller signed in by email link. */
+export function getPasswordResetDeadline({ token }: Caller): Date | null {
+  if (token.method !== "email-link") return null;
+  return new Date(token.createdAt.getTime() + PASSWORD_RESET_MINUTES * MINUTE_MS);
+}
+
+export async function getAccount(context: ServiceContext, caller: Caller): Promise<AccountStatus> {
+  return {
+    user: serializeUser(await loadCallerUser(context, caller)),
+    passwordResetUntil: getPasswordResetDeadline(caller)?.toISOString() ?? null,
+  };
 }
 
 export async function updateAccount(
@@ -79,12 +99,16 @@ export async function updateAccount(
 export async function resendConfirmation(
   context: ServiceContext,
   caller: Caller,
+  { onlyIfExpired }: { onlyIfExpired?: boolean },
   ipAddress: string,
-): Promise<void> {
-  if (caller.emailConfirmed) return;
+): Promise<SendOutcome> {
+  if (caller.emailConfirmed) return "not-needed";
   const { email } = await loadCallerUser(context, caller);
-  await countAttempt(context, { kind: "confirmationMail", account: email, ipAddress });
+  if (onlyIfExpired && (await hasUsableCode(context, email, "confirm"))) return "not-needed";
+  if (!(await tryCountAttempt(context, { kind: "confirmationMail", account: email, ipAddress })))
+    throw new ServiceError("rate-limited", CODE_LIMIT_MESSAGE);
   await sendEmailCode(context, email, "confirm");
+  return "sent";
 }
 
 export async function confirmEmail(
@@ -93,7 +117,9 @@ export async function confirmEmail(
   code: string,
   ipAddress: string,
 ): Promise<User> {
-  const { email } = await loadCallerUser(context, caller);
+  const account = await loadCallerUser(context, caller);
+  if (account.emailConfirmedAt) return serializeUser(account);
+  const { email } = account;
   return redeemEmailCode(context, { email, purpose: "confirm", code, ipAddress }, async (transaction) => {
     const user = await lockCallerUser(transaction, caller);
     // The code proves only the address that it was mailed to, which a concurrent request may have changed.
@@ -102,37 +128,5 @@ export async function confirmEmail(
       ...user,
       emailConfirmedAt: user.emailConfirmedAt ?? context.clock.now(),
     });
-  });
-}
-
-function canResetPassword({ token }: Caller, now: Date): boolean {
-  return (
-    token.method === "email-link" && now.getTime() - token.createdAt.getTime() < PASSWORD_RESET_WINDOW_MS
-  );
-}
-
-export async function changePassword(
-  context: ServiceContext,
-  caller: Caller,
-  input: PasswordChangeInput,
-  ipAddress: string,
-): Promise<User> {
-  const { email, passwordHash: currentHash } = await loadCallerUser(context, caller);
-  if (currentHash !== null && !canResetPassword(caller, context.clock.now())) {
-    await limitFailedAttempts(context, { kind: "password", account: email, ipAddress }, async () => {
-      if (await context.passwordHasher.verifyPassword(input.currentPassword ?? "", currentHash)) return;
-      throw createFieldError(
-        "currentPassword",
-        "That is not your current password. If you forgot it, sign in again with an email link.",
-        "wrong-password",
-      );
-    });
-  }
-
-  const passwordHash = await context.passwordHasher.hashPassword(input.newPassword);
-  return runInTransaction(context, async (transaction) => {
-    const user = await lockCallerUser(transaction, caller);
-    await revokeUserTokens(transaction, user.id, caller.token.tokenHash);
-    return saveAccount(transaction, { ...user, passwordHash });
   });
 }

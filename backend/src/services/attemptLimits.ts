@@ -1,9 +1,8 @@
+import { ATTEMPT_WINDOW_MINUTES } from "@inchstones/core";
 import type { AttemptPolicy } from "../ports/attemptLimiter";
 import { computeKeyedHash } from "../security/secrets";
 import type { ServiceContext } from "./context";
 import { ServiceError } from "./serviceError";
-
-const WINDOW_MINUTES = 15;
 
 /** Attempts per window. The limits per IP address leave room for a whole clinic behind one router. */
 const ATTEMPT_LIMITS = {
@@ -30,7 +29,7 @@ function listCounters(
   { kind, account, ipAddress }: Attempt,
 ): [accountCounter: Counter, ipCounter: Counter] {
   const { perAccount, perIpAddress } = ATTEMPT_LIMITS[kind];
-  const windowSeconds = WINDOW_MINUTES * 60;
+  const windowSeconds = ATTEMPT_WINDOW_MINUTES * 60;
   const hashKey = (value: string): string =>
     computeKeyedHash(context.indexKey, "attempt", value).toString("base64url");
   return [
@@ -42,7 +41,7 @@ function listCounters(
 function createRateLimitError(): ServiceError {
   return new ServiceError(
     "rate-limited",
-    `Too many tries. Please wait ${WINDOW_MINUTES} minutes and try again.`,
+    `Too many tries. Please wait ${ATTEMPT_WINDOW_MINUTES} minutes and try again.`,
   );
 }
 
@@ -83,4 +82,10 @@ export async function limitFailedAttempts<Result>(
   const result = await work();
   await refundAttempt(context, attempt);
   return result;
+}
+
+/** Clears the account's counter and leaves the IP address's. Call it outside transactions. */
+export async function resetAccountAttempts(context: ServiceContext, attempt: Attempt): Promise<void> {
+  const [accountCounter] = listCounters(context, attempt);
+  await context.attemptLimiter.resetAttempts(...accountCounter);
 }

@@ -1,4 +1,5 @@
 import { canBecomeOwner, type AccountDeletionPreview } from "@inchstones/core";
+import { sumBy } from "es-toolkit";
 import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
@@ -62,7 +63,10 @@ export async function previewAccountDeletion(
   context: ServiceContext,
   { userId }: Caller,
 ): Promise<AccountDeletionPreview> {
+  const owners = await context.store.purge.listAffectedOwners(userId);
   return {
+    postCount: sumBy(owners, (owner) => owner.postCount),
+    pinnedPostCount: sumBy(owners, (owner) => owner.pinnedPostCount),
     children: await listOwnedChildren(context, userId),
     orgs: await listSoleAdminOrgs(context, userId),
   };

@@ -1,5 +1,5 @@
 import { timingSafeEqual } from "node:crypto";
-import { MINUTE_MS } from "@inchstones/core";
+import { EMAIL_CODE_LIFETIME_MINUTES, MINUTE_MS } from "@inchstones/core";
 import { buildConfirmationMail, buildSignInMail } from "../mail/accountMail";
 import type { EmailCodeRecord } from "../models/tables/accounts";
 import { computeKeyedHash, generateCode } from "../security/secrets";
@@ -8,8 +8,9 @@ import { runInTransaction, type ServiceContext } from "./context";
 import { enqueueMail } from "./mailService";
 import { createFieldError, type ServiceError } from "./serviceError";
 
-const CODE_LIFETIME_MINUTES = 10;
 const MAX_FAILED_ATTEMPTS = 5;
+/** The time that a user needs to find a mailed code and type it. */
+const CODE_ENTRY_MS = MINUTE_MS;
 
 type Purpose = EmailCodeRecord["purpose"];
 
@@ -28,22 +29,39 @@ export function createInvalidCodeError(): ServiceError {
 /** Mails a new code to `email`, replacing any earlier code for the same `purpose`. */
 export async function sendEmailCode(context: ServiceContext, email: string, purpose: Purpose): Promise<void> {
   const code = generateCode();
-  const mailFields = { to: email, code, lifetimeMinutes: CODE_LIFETIME_MINUTES };
+  const mailFields = { to: email, code, lifetimeMinutes: EMAIL_CODE_LIFETIME_MINUTES };
   const mail =
     purpose === "sign-in"
       ? buildSignInMail(mailFields, context.publicUrl)
       : buildConfirmationMail(mailFields);
+  const emailHash = hashEmail(context, email);
+  const expiresAt = new Date(context.clock.now().getTime() + EMAIL_CODE_LIFETIME_MINUTES * MINUTE_MS);
 
   await runInTransaction(context, async (transaction) => {
     await transaction.store.emailCodes.saveCode({
-      emailHash: hashEmail(context, email),
+      emailHash,
       purpose,
       codeHash: computeKeyedHash(context.indexKey, "email-code", code),
       failedAttempts: 0,
-      expiresAt: new Date(context.clock.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS),
+      expiresAt,
     });
-    await enqueueMail(transaction, mail);
+    const replacementKey = `code:${purpose}:${emailHash.toString("hex")}`;
+    await enqueueMail(transaction, mail, { priority: "code", expiresAt, replacementKey });
   });
+}
+
+function isValidAt(code: EmailCodeRecord, time: Date): boolean {
+  return code.expiresAt > time && code.failedAttempts < MAX_FAILED_ATTEMPTS;
+}
+
+/** Whether the last code mailed to `email` stays valid for long enough to be typed. */
+export async function hasUsableCode(
+  context: ServiceContext,
+  email: string,
+  purpose: Purpose,
+): Promise<boolean> {
+  const stored = await context.store.emailCodes.lockCode({ emailHash: hashEmail(context, email), purpose });
+  return stored !== undefined && isValidAt(stored, new Date(context.clock.now().getTime() + CODE_ENTRY_MS));
 }
 
 interface CodeSubmission {
@@ -64,8 +82,7 @@ export function redeemEmailCode<Result>(
     const outcome = await runInTransaction(context, async (transaction) => {
       const { emailCodes } = transaction.store;
       const stored = await emailCodes.lockCode({ emailHash: hashEmail(context, email), purpose });
-      if (!stored || stored.expiresAt <= context.clock.now() || stored.failedAttempts >= MAX_FAILED_ATTEMPTS)
-        return null;
+      if (!stored || !isValidAt(stored, context.clock.now())) return null;
       if (!timingSafeEqual(stored.codeHash, computeKeyedHash(context.indexKey, "email-code", code))) {
         await emailCodes.saveCode({ ...stored, failedAttempts: stored.failedAttempts + 1 });
         return null;

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { DAY_MS, PURGE_DELAY_DAYS } from "@inchstones/core";
 import { runInTransaction, type ServiceContext } from "./context";
 import { TOKEN_IDLE_TIMEOUT_MS } from "./tokenService";
@@ -9,69 +10,86 @@ const UNSENT_MAIL_RETENTION_MS = 5 * DAY_MS;
 /** A digest delivery only prevents a second digest on the same local date. */
 const DIGEST_DELIVERY_RETENTION_MS = 7 * DAY_MS;
 
-type PurgeStep = (transaction: ServiceContext, id: string, cutoff: Date) => Promise<void>;
+/** The most rows of one kind that a transaction erases, so that no lock is held for long. */
+export const PURGE_BATCH_SIZE = 200;
 
-async function purgeChild({ store }: ServiceContext, childId: string, cutoff: Date): Promise<void> {
-  const child = await store.children.lockChild(childId);
-  // Since the ids were listed, the deletion may have been cancelled or another server may have purged the child.
-  if (!child?.deletedAt || child.deletedAt > cutoff) return;
-  await store.purge.retainDeliveries(childId);
-  await store.purge.deleteChild(childId);
+/** One transaction of a purge. Resolves to whether another is needed. */
+type PurgeStep = (transaction: ServiceContext) => Promise<boolean>;
+
+/** What was deleted at or before this time is due to be purged. */
+export function getPurgeCutoff(now: Date): Date {
+  return new Date(now.getTime() - PURGE_DELAY_DAYS * DAY_MS);
 }
 
-async function purgeUser(transaction: ServiceContext, userId: string, cutoff: Date): Promise<void> {
-  const { store } = transaction;
-  const user = await store.users.lockUser(userId);
-  if (!user?.deletionRequestedAt || user.deletionRequestedAt > cutoff) return;
+async function purgeChildBatch({ store }: ServiceContext, childId: string, cutoff: Date): Promise<boolean> {
+  const child = await store.children.lockChild(childId);
+  // Since the ids were listed, the deletion may have been cancelled or another server may have purged the child.
+  if (!child?.deletedAt || child.deletedAt > cutoff) return false;
 
-  const children = await store.children.listOwnedChildren(userId);
-  for (const childId of children.map((child) => child.id).sort()) {
-    await purgeChild(transaction, childId, cutoff);
-  }
+  if ((await store.purge.deleteChildSessions(childId, PURGE_BATCH_SIZE)) > 0) return true;
+  if ((await store.purge.deleteChildPosts(childId, PURGE_BATCH_SIZE)) > 0) return true;
+  await store.purge.deleteChild(childId);
+  return false;
+}
+
+async function purgeUserBatch({ store }: ServiceContext, userId: string, cutoff: Date): Promise<boolean> {
+  const user = await store.users.lockUser(userId);
+  if (!user?.deletionRequestedAt || user.deletionRequestedAt > cutoff) return false;
+  // A child remains only if its own purge failed, which the next run retries.
+  if ((await store.children.listOwnedChildren(userId)).length > 0) return false;
+
+  const posts = user.keepPosts ? [] : await store.purge.listAuthorPosts(userId, PURGE_BATCH_SIZE);
+  for (const post of posts) await store.posts.savePost({ ...post, body: "", pinned: false, authorId: null });
+  if (posts.length > 0) return true;
+
   // What was sent to an unconfirmed address belongs to the mailbox's owner, who may be someone else.
   if (user.emailConfirmedAt) {
     await store.emailCodes.deleteAddressCodes(user.emailHash);
     await store.purge.deleteInvitesTo(user.emailHash);
     await store.purge.deleteMailTo(user.email);
   }
-  for (const post of await store.posts.listPostsByAuthor(userId)) {
-    await store.posts.savePost({ ...post, body: "", pinned: false });
-  }
+  const authorKey = randomUUID();
+  await store.sessions.anonymizeAuthor(userId, authorKey);
+  await store.deliveries.anonymizeTherapist(userId, authorKey);
   await store.purge.deleteUser(userId);
-  // The name of a one-person practice often is that person's name.
-  await store.purge.deleteOrphanedOrgs();
+  return false;
 }
 
-/** Runs `purge` in one transaction per id. A failure is logged and does not block the other ids. */
-async function purgeEach(
-  context: ServiceContext,
-  ids: string[],
-  cutoff: Date,
-  purge: PurgeStep,
-): Promise<void> {
-  for (const id of ids) {
-    try {
-      await runInTransaction(context, (transaction) => purge(transaction, id, cutoff));
-    } catch (error) {
-      context.logger.error({ error }, "purge failed");
-    }
+/** Repeats `step` until it is done. A failure is logged and blocks no other purge; the next run resumes it. */
+async function runPurgeSteps(context: ServiceContext, step: PurgeStep): Promise<void> {
+  try {
+    let hasMoreWork = true;
+    while (hasMoreWork) hasMoreWork = await runInTransaction(context, step);
+  } catch (error) {
+    context.logger.error({ error }, "purge failed");
   }
 }
 
 /** Erases the accounts and children deleted PURGE_DELAY_DAYS ago, and expired codes, tokens, invites and mail. */
 export async function purgeExpiredData(context: ServiceContext): Promise<void> {
-  const { purge } = context.store;
+  const { purge, sessions } = context.store;
   const now = context.clock.now();
   const subtractFromNow = (durationMs: number): Date => new Date(now.getTime() - durationMs);
 
-  const cutoff = subtractFromNow(PURGE_DELAY_DAYS * DAY_MS);
-  await purgeEach(context, await purge.listUserIdsDeletedBy(cutoff), cutoff, purgeUser);
-  await purgeEach(context, await purge.listChildIdsDeletedBy(cutoff), cutoff, purgeChild);
-  await purge.deleteExpiredRows({
+  // A deletion request hides the account's children with its own timestamp, so they are due by now too.
+  const cutoff = getPurgeCutoff(now);
+  for (const childId of await purge.listChildIdsDeletedBy(cutoff))
+    await runPurgeSteps(context, (transaction) => purgeChildBatch(transaction, childId, cutoff));
+  for (const userId of await purge.listUserIdsDeletedBy(cutoff))
+    await runPurgeSteps(context, (transaction) => purgeUserBatch(transaction, userId, cutoff));
+
+  const expiryCutoffs = {
     codeExpiresAt: now,
     tokenLastUsedAt: subtractFromNow(TOKEN_IDLE_TIMEOUT_MS),
     inviteExpiresAt: subtractFromNow(EXPIRED_INVITE_RETENTION_MS),
     mailCreatedAt: subtractFromNow(UNSENT_MAIL_RETENTION_MS),
     digestSentAt: subtractFromNow(DIGEST_DELIVERY_RETENTION_MS),
-  });
+  };
+  await runPurgeSteps(
+    context,
+    async ({ store }) => (await store.purge.deleteExpiredRows(expiryCutoffs, PURGE_BATCH_SIZE)) > 0,
+  );
+  await sessions.deleteLockedVersions(now);
+  // The name of a one-person practice often is that person's name.
+  await purge.deleteOrphanedOrgs();
 }

@@ -1,13 +1,24 @@
 import { randomUUID } from "node:crypto";
-import type { Credentials, EmailLinkInput, SignInInput, SignUpInput } from "@inchstones/core";
+import {
+  HOUR_MS,
+  type Credentials,
+  type EmailLinkInput,
+  type EmailLinkSignIn,
+  type SendOutcome,
+  type SignInInput,
+  type SignUpInput,
+} from "@inchstones/core";
 import type { UserContent, UserRecord } from "../models/tables/accounts";
-import { restoreHiddenChildren } from "./accountDeletionService";
+import { cancelAccountDeletion, requireCancellableDeletion } from "./accountDeletionService";
 import { saveAccount, serializeUser } from "./accountService";
 import { countAttempt, limitFailedAttempts, tryCountAttempt } from "./attemptLimits";
 import { runInTransaction, type ServiceContext } from "./context";
 import { hashEmail, redeemEmailCode, sendEmailCode } from "./emailCodeService";
 import { ServiceError } from "./serviceError";
 import { issueToken, revokeUserTokens } from "./tokenService";
+
+/** The sign-in that removed a password may have lost its reply, so those that follow report the removal too. */
+const PASSWORD_REMOVAL_NOTICE_MS = HOUR_MS;
 
 function buildUser(context: ServiceContext, { email, displayName }: UserContent): UserRecord {
   return {
@@ -29,11 +40,21 @@ export async function signUp(
 ): Promise<Credentials> {
   await countAttempt(context, { kind: "confirmationMail", account: input.email, ipAddress });
   const passwordHash = await context.passwordHasher.hashPassword(input.password);
-  return runInTransaction(context, async (transaction) => {
-    const user = await saveAccount(transaction, { ...buildUser(context, input), passwordHash });
-    await sendEmailCode(transaction, user.email, "confirm");
-    return { user, token: await issueToken(transaction, user.id, "password") };
-  });
+  const newUser = { ...buildUser(context, input), passwordHash, signUpRequestId: input.requestId };
+  try {
+    return await runInTransaction(context, async (transaction) => {
+      const user = await saveAccount(transaction, newUser);
+      await sendEmailCode(transaction, user.email, "confirm");
+      return { user, token: await issueToken(transaction, user.id, "password") };
+    });
+  } catch (error) {
+    if (!input.requestId || !(error instanceof ServiceError)) throw error;
+    const existingUser = await context.store.users.findUserByEmailHash(newUser.emailHash);
+    if (existingUser?.signUpRequestId !== input.requestId) throw error;
+    return signInWithPassword(context, input, ipAddress).catch((signInError: unknown) => {
+      throw signInError instanceof ServiceError ? error : signInError;
+    });
+  }
 }
 
 function createInvalidCredentialsError(): ServiceError {
@@ -70,9 +91,10 @@ export async function requestEmailLink(
   context: ServiceContext,
   email: string,
   ipAddress: string,
-): Promise<void> {
-  const isWithinLimit = await tryCountAttempt(context, { kind: "signInMail", account: email, ipAddress });
-  if (isWithinLimit) await sendEmailCode(context, email, "sign-in");
+): Promise<SendOutcome> {
+  if (!(await tryCountAttempt(context, { kind: "signInMail", account: email, ipAddress }))) return "limited";
+  await sendEmailCode(context, email, "sign-in");
+  return "sent";
 }
 
 function buildUserFromLink(
@@ -88,39 +110,47 @@ function buildUserFromLink(
   return buildUser(context, { email, displayName });
 }
 
+function wasPasswordJustRemoved({ passwordHash, passwordChangedAt }: UserRecord, now: Date): boolean {
+  if (passwordHash !== null || !passwordChangedAt) return false;
+  return now.getTime() - Date.parse(passwordChangedAt) < PASSWORD_REMOVAL_NOTICE_MS;
+}
+
 export function signInWithEmailCode(
   context: ServiceContext,
   input: EmailLinkInput & { code: string },
   ipAddress: string,
-): Promise<Credentials> {
+): Promise<EmailLinkSignIn> {
   const { email, code } = input;
   return redeemEmailCode(context, { email, purpose: "sign-in", code, ipAddress }, async (transaction) => {
+    const now = context.clock.now();
     let user =
       (await transaction.store.users.lockUserByEmailHash(hashEmail(context, email))) ??
       buildUserFromLink(context, input);
     if (user.deletionRequestedAt) {
+      requireCancellableDeletion(user.deletionRequestedAt, now);
       if (!input.cancelDeletion) {
         throw new ServiceError(
           "deletion-pending",
           "This account is waiting to be deleted. You can cancel that and keep it.",
         );
       }
-      await restoreHiddenChildren(transaction, user);
-      user = { ...user, deletionRequestedAt: null };
+      user = await cancelAccountDeletion(transaction, user);
     }
     if (!user.emailConfirmedAt) {
       // Whoever registered the unconfirmed address may not own the mailbox, so their credentials are revoked.
-      await revokeUserTokens(transaction, user.id);
+      await revokeUserTokens(transaction, user.id, { getReason: () => "password-removed" });
       user = {
         ...user,
         displayName: input.displayName ?? user.displayName,
         passwordHash: null,
-        emailConfirmedAt: context.clock.now(),
+        passwordChangedAt: now.toISOString(),
+        emailConfirmedAt: now,
       };
     }
     return {
       user: await saveAccount(transaction, user),
       token: await issueToken(transaction, user.id, "email-link"),
+      passwordRemoved: wasPasswordJustRemoved(user, now),
     };
   });
 }

@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS } from "@inchstones/core";
-import type { AuthTokenRecord } from "../models/tables/accounts";
+import { DAY_MS, HOUR_MS, LIMITS, type ErrorBody, type RevocationReason } from "@inchstones/core";
+import type { AuthTokenRecord, RevokedTokenRecord } from "../models/tables/accounts";
 import { generateToken, hashToken } from "../security/secrets";
 import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
@@ -8,9 +8,26 @@ import { ServiceError } from "./serviceError";
 export const TOKEN_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 /** `lastUsedAt` is written at most this often, so that most requests only read. */
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
+const SIGN_IN_MESSAGE = "Please sign in again.";
 
 export function createUnauthenticatedError(): ServiceError {
-  return new ServiceError("unauthenticated", "Please sign in again.");
+  return new ServiceError("unauthenticated", SIGN_IN_MESSAGE);
+}
+
+export class RevokedTokenError extends ServiceError {
+  constructor(readonly token: RevokedTokenRecord) {
+    super("unauthenticated", SIGN_IN_MESSAGE);
+  }
+
+  override toBody(): ErrorBody {
+    return { ...super.toBody(), reason: this.token.reason };
+  }
+}
+
+/** The 401 for an invalid token, with the reason if it was revoked. */
+async function loadTokenError({ store }: ServiceContext, tokenHash: Buffer): Promise<ServiceError> {
+  const revokedToken = await store.authTokens.findRevokedToken(tokenHash);
+  return revokedToken ? new RevokedTokenError(revokedToken) : createUnauthenticatedError();
 }
 
 /** Returns undefined if the token is unknown or has expired. `childIds`, if set, limits the memberships. */
@@ -27,7 +44,7 @@ export async function findValidCaller(
 /** Returns `caller` with their current memberships, or throws 401 if their token was revoked since it was loaded. */
 export async function reloadCaller(context: ServiceContext, caller: Caller): Promise<Caller> {
   const currentCaller = await findValidCaller(context, caller.token.tokenHash);
-  if (!currentCaller) throw createUnauthenticatedError();
+  if (!currentCaller) throw await loadTokenError(context, caller.token.tokenHash);
   return currentCaller;
 }
 
@@ -36,8 +53,10 @@ export async function authenticateToken(
   token: string | undefined,
   childIds?: string[],
 ): Promise<Caller> {
-  const caller = token ? await findValidCaller(context, hashToken(token), childIds) : undefined;
-  if (!caller) throw createUnauthenticatedError();
+  if (!token) throw createUnauthenticatedError();
+  const tokenHash = hashToken(token);
+  const caller = await findValidCaller(context, tokenHash, childIds);
+  if (!caller) throw await loadTokenError(context, tokenHash);
 
   const now = context.clock.now();
   if (now.getTime() - caller.token.lastUsedAt.getTime() >= LAST_USED_RESOLUTION_MS) {
@@ -46,11 +65,18 @@ export async function authenticateToken(
   return caller;
 }
 
+/** At the limit of sign-ins, ends the least recently used one. Requires the user's row lock. */
 export async function issueToken(
   { store, clock }: ServiceContext,
   userId: string,
   method: AuthTokenRecord["method"],
 ): Promise<string> {
+  const deletedCount = await store.authTokens.deleteLeastRecentlyUsedTokens(
+    userId,
+    LIMITS.signInsPerAccount - 1,
+  );
+  if (deletedCount > 0) await store.clusterEvents.publishEvent({ type: "tokens.revoked", userId });
+
   const token = generateToken();
   const now = clock.now();
   await store.authTokens.insertToken({
@@ -68,11 +94,21 @@ export async function revokeCallerToken({ store }: ServiceContext, caller: Calle
   await store.clusterEvents.publishEvent({ type: "tokens.revoked", userId: caller.userId });
 }
 
+interface Revocation {
+  getReason(tokenHash: Buffer): RevocationReason;
+  exceptTokenHash?: Buffer;
+}
+
 export async function revokeUserTokens(
   { store }: ServiceContext,
   userId: string,
-  exceptTokenHash?: Buffer,
+  { getReason, exceptTokenHash }: Revocation,
 ): Promise<void> {
-  await store.authTokens.deleteUserTokens(userId, exceptTokenHash);
+  const tokenHashes = await store.authTokens.deleteUserTokens(userId, exceptTokenHash);
+  if (tokenHashes.length === 0) return;
+  await store.authTokens.replaceRevokedTokens(
+    userId,
+    tokenHashes.map((tokenHash) => ({ tokenHash, userId, reason: getReason(tokenHash) })),
+  );
   await store.clusterEvents.publishEvent({ type: "tokens.revoked", userId });
 }

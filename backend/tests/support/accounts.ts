@@ -33,6 +33,6 @@ export async function signInByEmailLink(server: ApiServer, email: string, fields
   return { ...createClient(server, token), user };
 }
 
-export async function requestDeletion(user: TestUser) {
-  await readSuccessBody(user.delete("/account", { confirmation: "DELETE" }));
+export async function requestDeletion(user: TestUser, choices = {}) {
+  await readSuccessBody(user.delete("/account", { confirmation: "DELETE", ...choices }));
 }

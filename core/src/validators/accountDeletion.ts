@@ -15,7 +15,12 @@ export const accountDeletionSchema = z.object({
     .string(CONFIRMATION_MESSAGE)
     .refine((text): boolean => text.trim().toUpperCase() === DELETION_CONFIRMATION, CONFIRMATION_MESSAGE)
     .describe(`The word ${DELETION_CONFIRMATION}.`),
+  keepPosts: z
+    .boolean()
+    .optional()
+    .describe("Leaves the posts in other families' circles, by a former member. By default they are erased."),
 });
+export type AccountDeletionInput = z.output<typeof accountDeletionSchema>;
 
 const ownedChildSchema = z.object({
   id: idField,
@@ -37,6 +42,8 @@ const soleAdminOrgSchema = z.object({
 const accountDeletionPreviewSchema = z.object({
   children: z.array(ownedChildSchema).describe("Children that are deleted with the account."),
   orgs: z.array(soleAdminOrgSchema).describe("Organisations that close because they have no other admin."),
+  postCount: z.int().describe("The user's posts and replies in circles that others own."),
+  pinnedPostCount: z.int(),
 });
 export type AccountDeletionPreview = z.infer<typeof accountDeletionPreviewSchema>;
 
@@ -51,7 +58,7 @@ export const accountDeletionEndpoints = {
   deleteAccount: {
     method: "DELETE",
     path: "/account",
-    summary: `Ends the account's tokens and invites and hides its children at once. The purge follows ${PURGE_DELAY_DAYS} days later.`,
+    summary: `Ends the account's tokens and invites, suspends its memberships and hides its children at once. The purge follows ${PURGE_DELAY_DAYS} days later.`,
     body: accountDeletionSchema,
     response: z.object({ user: userSchema }),
   },

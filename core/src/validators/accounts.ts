@@ -12,6 +12,14 @@ import {
   replaceBlank,
 } from "./fields";
 
+export const EMAIL_CODE_LIFETIME_MINUTES = 10;
+/** The window in which attempts and mailed codes are counted. */
+export const ATTEMPT_WINDOW_MINUTES = 15;
+/** For this long after an email link sign-in, a new password needs no current one. */
+export const PASSWORD_RESET_MINUTES = 15;
+
+export const CODE_LIMIT_MESSAGE = `We can't send another code just yet. Use the last one we sent, or try again in ${ATTEMPT_WINDOW_MINUTES} minutes.`;
+
 export const userSchema = z.object({
   id: idField,
   email: z.string(),
@@ -57,7 +65,11 @@ export const newProfileSchema = z.object({
   isAdult: z.boolean(ADULT_MESSAGE).refine((isAdult): boolean => isAdult, ADULT_MESSAGE),
 });
 
-export const signUpSchema = newProfileSchema.extend({ email: emailField, password: newPasswordField });
+export const signUpSchema = newProfileSchema.extend({
+  email: emailField,
+  password: newPasswordField,
+  requestId: idField.optional().describe("Client-made. A retry with the same id and password signs in."),
+});
 export type SignUpInput = z.output<typeof signUpSchema>;
 
 export const signInSchema = z.object({ email: emailField, password: passwordField });
@@ -72,6 +84,8 @@ export const emailLinkSchema = z.object({
 });
 export type EmailLinkInput = z.output<typeof emailLinkSchema>;
 
+export const addressSchema = emailLinkSchema.pick({ email: true });
+
 export const codeBodySchema = z.object({ code: codeField });
 
 const accountChangesSchema = createChangesSchema(
@@ -84,6 +98,7 @@ export type AccountChanges = z.output<typeof accountChangesSchema>;
 
 export const passwordChangeSchema = z.object({
   currentPassword: passwordField.optional().describe("Not needed after a fresh email link sign-in."),
+  code: codeField.optional().describe("A mailed sign-in code, instead of `currentPassword`."),
   newPassword: newPasswordField,
 });
 export type PasswordChangeInput = z.output<typeof passwordChangeSchema>;
@@ -91,7 +106,28 @@ export type PasswordChangeInput = z.output<typeof passwordChangeSchema>;
 const credentialsSchema = z.object({ token: z.string(), user: userSchema });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+const emailLinkSignInSchema = credentialsSchema.extend({
+  passwordRemoved: z.boolean().describe("The account's password ended, because its address was unconfirmed."),
+});
+export type EmailLinkSignIn = z.infer<typeof emailLinkSignInSchema>;
+
 const userResponseSchema = z.object({ user: userSchema });
+
+const accountStatusSchema = userResponseSchema.extend({
+  passwordResetUntil: instantSchema
+    .nullable()
+    .describe(
+      "Until then, this token sets a password without the current one. Null unless it is from a link.",
+    ),
+});
+export type AccountStatus = z.infer<typeof accountStatusSchema>;
+
+const codeDispatchSchema = z.object({
+  outcome: z
+    .enum(["sent", "not-needed", "limited"])
+    .describe("`limited`: the address has had too many codes, and its last one stands."),
+});
+export type SendOutcome = z.infer<typeof codeDispatchSchema>["outcome"];
 
 export const accountEndpoints = {
   signUp: {
@@ -111,6 +147,15 @@ export const accountEndpoints = {
     body: signInSchema,
     response: credentialsSchema,
   },
+  sendEmailLink: {
+    method: "POST",
+    path: "/auth/email-link/send",
+    summary: "Mails a sign-in code, whether or not the address has an account, and says whether it did.",
+    isPublic: true,
+    body: addressSchema,
+    response: codeDispatchSchema,
+    status: 202,
+  },
   signInWithEmailLink: {
     method: "POST",
     path: "/auth/email-link",
@@ -118,13 +163,13 @@ export const accountEndpoints = {
       "Without `code`, mails one and answers 202. With `code`, signs in; a new account also needs `isAdult` and `displayName`.",
     isPublic: true,
     body: emailLinkSchema,
-    response: credentialsSchema.optional(),
+    response: emailLinkSignInSchema.optional(),
     emptyStatus: 202,
   },
   confirmEmail: {
     method: "POST",
     path: "/auth/confirm-email",
-    summary: "Confirms the account's address with the mailed code.",
+    summary: "Confirms the account's address with the mailed code. Succeeds if it is already confirmed.",
     body: codeBodySchema,
     response: userResponseSchema,
   },
@@ -132,14 +177,18 @@ export const accountEndpoints = {
     method: "POST",
     path: "/auth/resend-confirmation",
     summary: "Mails a new confirmation code.",
-    emptyStatus: 202,
+    body: z.object({
+      onlyIfExpired: z.boolean().optional().describe("Sends none while the last one can still be used."),
+    }),
+    response: codeDispatchSchema,
+    status: 202,
   },
   signOut: { method: "POST", path: "/auth/signout", summary: "Ends the token of this request." },
   getAccount: {
     method: "GET",
     path: "/account",
     summary: "Returns the signed-in user.",
-    response: userResponseSchema,
+    response: accountStatusSchema,
   },
   updateAccount: {
     method: "PATCH",

@@ -1,4 +1,5 @@
 import { parseAppLink, type AppLinkKind } from "@inchstones/core";
+import { noop } from "es-toolkit";
 import {
   createContext,
   useCallback,
@@ -12,7 +13,10 @@ import { useDevice } from "../device/DeviceContext";
 import { useRequiredContext } from "../useRequiredContext";
 import { useAccount } from "./AccountProvider";
 
-/** An invite code is stored, because the app may be closed while its recipient signs up. */
+/**
+ * An invite code is stored, because the app may be closed while its recipient signs up. A locked keychain is
+ * ignored, since the link can be opened again.
+ */
 const INVITE_CODE_KEY = "pendingInviteCode";
 
 interface PendingLinks {
@@ -36,20 +40,21 @@ export function PendingLinkProvider({ children }: { children: ReactNode }): Reac
     const link = parseAppLink(url);
     // A sign-in code that was kept until sign-out would then sign the user back in.
     if (!link || (link.kind === "sign-in" && credentials)) return;
-    if (link.kind === "invite" && !credentials) void secrets.setItem(INVITE_CODE_KEY, link.code);
+    if (link.kind === "invite" && !credentials) secrets.setItem(INVITE_CODE_KEY, link.code).catch(noop);
     setCodes((current) => ({ ...current, [link.kind]: link.code }));
   });
 
   useEffect(() => {
-    void secrets
+    secrets
       .getItem(INVITE_CODE_KEY)
-      .then((invite) => invite && setCodes((current) => ({ invite, ...current })));
+      .then((invite) => invite && setCodes((current) => ({ invite, ...current })))
+      .catch(noop);
     return subscribeToLinks((url) => handleLink(url));
   }, [secrets, subscribeToLinks]);
 
   const clearCode = useCallback(
     (kind: AppLinkKind) => {
-      if (kind === "invite") void secrets.removeItem(INVITE_CODE_KEY);
+      if (kind === "invite") secrets.removeItem(INVITE_CODE_KEY).catch(noop);
       setCodes((current) => ({ ...current, [kind]: undefined }));
     },
     [secrets],

@@ -1,4 +1,4 @@
-import type { Credentials, User } from "@inchstones/core";
+import type { Credentials, RevocationReason, User } from "@inchstones/core";
 import { createServerClient, type ServerClient } from "../api/client";
 import type { Device } from "../device/types";
 import { createMutex } from "../offline/mutex";
@@ -15,11 +15,19 @@ import { createTokenRevocation, type TokenRevocation } from "./tokenRevocation";
 
 export type AccountDevice = StorageDevice & Pick<Device, "apiUrl" | "httpAdapter" | "notifications">;
 
+export interface EndedSignIn {
+  reason: RevocationReason | "expired";
+  /** Absent once the account is wiped from the device. */
+  email?: string;
+}
+
 export interface AccountState {
   client: ServerClient;
   /** Null while signed out, as is `offlineStore`. */
   credentials: Credentials | null;
   offlineStore: OfflineStore | null;
+  /** Why the user is signed out, unless they chose Sign out. */
+  endedSignIn?: EndedSignIn;
 }
 
 export interface AccountActions {
@@ -53,30 +61,40 @@ export async function openAccountManager(
 
   async function openAccount(credentials: Credentials): Promise<void> {
     const { token, user } = credentials;
-    const onTokenRejected = (): void => void runExclusive(() => closeAccount(token));
+    const onTokenRejected = ({ reason = "expired" }: { reason?: EndedSignIn["reason"] }): void =>
+      void runExclusive(async () => {
+        // A late 401 must not end a later sign-in.
+        if (state.getValue().credentials?.token !== token) return;
+        // This device's deletion request succeeded, although its reply may never have arrived.
+        await (reason === "deleted-here" ? eraseAccount() : closeAccount({ reason, email: user.email }));
+      });
     const client = createServerClient({ ...clientOptions, token, onTokenRejected });
     latestStorage = await openAccountStorage(device, user.id);
     const offlineStore = await openOfflineStore(latestStorage, client, clock);
     state.setValue({ client: offlineStore.client, credentials, offlineStore });
   }
 
-  /** Does nothing unless `token` is the current one, so that a late 401 cannot end a later sign-in. */
-  async function closeAccount(token: string): Promise<void> {
-    const { credentials, offlineStore } = state.getValue();
-    if (credentials?.token !== token) return;
+  async function closeAccount(endedSignIn?: EndedSignIn): Promise<void> {
+    const { offlineStore } = state.getValue();
     // A storage failure must not keep the user signed in. What it leaves behind is encrypted.
     await offlineStore?.close().catch(() => {});
     await removeCredentials(device);
-    state.setValue(signedOutState);
+    state.setValue({ ...signedOutState, endedSignIn });
     await device.notifications.replaceSchedule([]);
   }
 
   async function closeAndRevokeAccount(): Promise<void> {
     const { credentials } = state.getValue();
     if (!credentials) return;
-    await closeAccount(credentials.token);
+    await closeAccount();
     await addToken(credentials.token);
     void revokePendingTokens();
+  }
+
+  /** For an account whose deletion was requested, which has already ended its tokens. */
+  async function eraseAccount(): Promise<void> {
+    await latestStorage?.eraseAll();
+    await closeAccount({ reason: "deleted-here" });
   }
 
   function updateUser(user: User): Promise<void> {
@@ -93,6 +111,7 @@ export async function openAccountManager(
   const actions: AccountActions = {
     updateUser,
     signOut: () => runExclusive(closeAndRevokeAccount),
+    wipeAccount: () => runExclusive(eraseAccount),
 
     signIn: (credentials) =>
       runExclusive(async () => {
@@ -100,12 +119,6 @@ export async function openAccountManager(
         await closeAndRevokeAccount();
         await writeCredentials(device, credentials);
         await openAccount(credentials);
-      }),
-
-    wipeAccount: () =>
-      runExclusive(async () => {
-        await latestStorage?.eraseAll();
-        await closeAndRevokeAccount();
       }),
 
     async refreshUser() {

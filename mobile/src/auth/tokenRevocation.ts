@@ -41,7 +41,11 @@ export function createTokenRevocation(
   return {
     addToken: (token) => updateTokens((tokens) => [...tokens, token].slice(-MAX_PENDING_TOKENS)),
     async revokePendingTokens() {
-      for (const token of await readTokens()) await revokeToken(token);
+      try {
+        for (const token of await readTokens()) await revokeToken(token);
+      } catch {
+        // The keychain is locked. Its tokens stay there for the next call.
+      }
     },
   };
 }

@@ -42,7 +42,7 @@ async function signOutByUser({ phone }) {
 async function signOutBy401({ phone, tokenClient }) {
   await tokenClient.post("/auth/signout");
   phone.network.transport = sendOverHttp;
-  await phone.getQueue().syncSessions();
+  await phone.getOutbox().syncRecords();
   await waitUntil(() => phone.getAccount().credentials === null);
 }
 
@@ -68,7 +68,7 @@ describe.each([
     await signOut(fixture);
     phone.network.transport = sendOverHttp;
     await phone.signIn(owner);
-    await phone.getQueue().syncSessions();
+    await phone.getOutbox().syncRecords();
 
     expect(await listStoredSessions(owner, child.id)).toHaveLength(1);
     expect(phone.getStore().drafts.records.getValue()).toMatchObject([{ text: "Draft" }]);
@@ -92,6 +92,17 @@ test.each([
   expect(phone.getAccount().credentials?.user.id).toBe(owner.id);
 });
 
+test.each([
+  ["nothing after Sign out", signOutByUser, undefined],
+  ["an expiry after a plain 401", signOutBy401, "expired"],
+])("the sign-in screen is told of %s", async (_name, signOut, expectedReason) => {
+  const fixture = await setUpPhoneWithWork();
+
+  await signOut(fixture);
+
+  expect(fixture.phone.getAccount().endedSignIn?.reason).toBe(expectedReason);
+});
+
 test("a late 401 for an earlier token is ignored", async () => {
   const { owner, phone, tokenClient } = await setUpPhoneWithWork();
   const earlierClient = phone.getAccount().client;
@@ -112,7 +123,7 @@ test("a response to an earlier sign-in does not remove a revision saved since", 
   const { owner, content, phone } = await setUpPhoneWithWork();
   const { transport, waitForHeldResponse, releaseResponses } = createDelayedTransport();
   phone.network.transport = transport;
-  const earlierSync = phone.getQueue().syncSessions();
+  const earlierSync = phone.getOutbox().syncRecords();
   await waitForHeldResponse();
   phone.network.transport = (request) =>
     (request.url === "/auth/signin" ? sendOverHttp : loseRequest)(request);
@@ -171,7 +182,7 @@ test("another account on the phone neither sees nor sends the first one's work",
 
   phone.network.transport = sendOverHttp;
   await phone.signIn(member);
-  await phone.getQueue().syncSessions();
+  await phone.getOutbox().syncRecords();
 
   expect(await listStoredSessions(owner, child.id)).toEqual([]);
   expect(phone.getQueuedSessions()).toEqual([]);
@@ -194,6 +205,31 @@ describe("wiping the account", () => {
 
     expect(fixture.phone.getAccount().credentials).toBeNull();
     expect(listAccountKeys(fixture)).toEqual([]);
+  });
+
+  async function contactServer({ phone }) {
+    phone.network.transport = sendOverHttp;
+    await expect(phone.getAccount().refreshUser()).rejects.toThrow();
+    await waitUntil(() => phone.getAccount().credentials === null);
+  }
+
+  test("happens at the next contact if the reply to this phone's deletion request was lost", async () => {
+    const fixture = await setUpPhoneWithWork();
+    await fixture.tokenClient.delete("/account", { confirmation: "DELETE" }).expect(200);
+    await fixture.phone.restartApp();
+
+    await contactServer(fixture);
+
+    expect(listAccountKeys(fixture)).toEqual([]);
+  });
+
+  test("does not happen for a deletion that another device requested", async () => {
+    const fixture = await setUpPhoneWithWork();
+    await fixture.owner.delete("/account", { confirmation: "DELETE" }).expect(200);
+
+    await contactServer(fixture);
+
+    expect(listAccountKeys(fixture)).toContain(`storageKey.${fixture.owner.id}`);
   });
 
   test("works after the 401 that follows a deletion request", async () => {

@@ -1,10 +1,37 @@
 import { randomUUID } from "node:crypto";
+import { remove, uniq } from "es-toolkit";
 import type { PurgeModel } from "../../../backend/src/models/purgeModel";
 import type { MemoryDatabase } from "../database";
 import { applyDeleteActions } from "../foreignKeys";
 
 export function createPurgeModel({ tables }: MemoryDatabase): PurgeModel {
+  function deleteRows(tableName: "sessions" | "posts", rows: { id: string }[]): number {
+    const ids = rows.map((row) => row.id);
+    remove<{ id: string }>(tables[tableName], (row) => ids.includes(row.id));
+    applyDeleteActions(tables, tableName, ids);
+    return ids.length;
+  }
+
   return {
+    async listAffectedOwners(userId) {
+      const ownPosts = tables.posts.filter((post) => post.authorId === userId && !post.deletedAt);
+      const memberships = tables.memberships.filter(
+        (row) => row.userId === userId && row.status !== "removed",
+      );
+      const getOwnerId = ({ childId }: { childId: string }): string =>
+        tables.children.find((child) => child.id === childId)!.ownerId;
+      return uniq([...ownPosts, ...memberships].map(getOwnerId))
+        .filter((ownerId) => ownerId !== userId)
+        .map((ownerId) => {
+          const posts = ownPosts.filter((post) => getOwnerId(post) === ownerId);
+          return {
+            ownerId,
+            postCount: posts.length,
+            pinnedPostCount: posts.filter((post) => post.pinned).length,
+          };
+        });
+    },
+
     listMemberChildIds: async (userId) =>
       tables.memberships
         .filter((membership) => membership.userId === userId && membership.status === "active")
@@ -20,14 +47,36 @@ export function createPurgeModel({ tables }: MemoryDatabase): PurgeModel {
         .filter((child) => child.deletedAt && child.deletedAt <= cutoff)
         .map((child) => child.id),
 
-    async retainDeliveries(childId) {
-      const sessions = tables.sessions.filter((session) => session.childId === childId && !session.voided);
-      for (const { orgId, authorId: therapistId, startedAt, durationMin, locationType } of sessions) {
-        if (!orgId) continue;
-        const id = randomUUID();
-        tables.retainedDeliveries.push({ id, orgId, therapistId, startedAt, durationMin, locationType });
+    async deleteChildSessions(childId, limit) {
+      const sessions = tables.sessions.filter((session) => session.childId === childId).slice(0, limit);
+      for (const {
+        orgId,
+        voided,
+        authorId,
+        formerAuthorKey,
+        startedAt,
+        durationMin,
+        locationType,
+      } of sessions) {
+        if (!orgId || voided) continue;
+        tables.retainedDeliveries.push({
+          id: randomUUID(),
+          orgId,
+          therapistId: authorId,
+          therapistKey: formerAuthorKey,
+          startedAt,
+          durationMin,
+          locationType,
+        });
       }
+      return deleteRows("sessions", sessions);
     },
+
+    deleteChildPosts: async (childId, limit) =>
+      deleteRows("posts", tables.posts.filter((post) => post.childId === childId).slice(-limit)),
+
+    listAuthorPosts: async (authorId, limit) =>
+      tables.posts.filter((post) => post.authorId === authorId).slice(0, limit),
 
     async deleteChild(childId) {
       tables.children = tables.children.filter((child) => child.id !== childId);
@@ -58,12 +107,13 @@ export function createPurgeModel({ tables }: MemoryDatabase): PurgeModel {
       applyDeleteActions(tables, "orgs", orgIds);
     },
 
-    async deleteExpiredRows(cutoffs) {
-      tables.emailCodes = tables.emailCodes.filter((code) => code.expiresAt > cutoffs.codeExpiresAt);
-      tables.authTokens = tables.authTokens.filter((token) => token.lastUsedAt > cutoffs.tokenLastUsedAt);
-      tables.invites = tables.invites.filter((invite) => invite.expiresAt > cutoffs.inviteExpiresAt);
-      tables.outgoingMail = tables.outgoingMail.filter((mail) => mail.createdAt > cutoffs.mailCreatedAt);
-      tables.digestDeliveries = tables.digestDeliveries.filter(({ sentAt }) => sentAt > cutoffs.digestSentAt);
-    },
+    deleteExpiredRows: async (cutoffs) =>
+      [
+        ...remove(tables.emailCodes, (code) => code.expiresAt <= cutoffs.codeExpiresAt),
+        ...remove(tables.authTokens, (token) => token.lastUsedAt <= cutoffs.tokenLastUsedAt),
+        ...remove(tables.invites, (invite) => invite.expiresAt <= cutoffs.inviteExpiresAt),
+        ...remove(tables.outgoingMail, (mail) => mail.createdAt <= cutoffs.mailCreatedAt),
+        ...remove(tables.digestDeliveries, ({ sentAt }) => sentAt <= cutoffs.digestSentAt),
+      ].length,
   };
 }

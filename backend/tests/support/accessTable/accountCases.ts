@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { generateEmail, TEST_PASSWORD } from "../../../../test/support/api";
 import { ALL_ACTORS, SIGNED_IN, type AccessCase } from "./accessCase";
 
@@ -8,7 +9,13 @@ export const ACCOUNT_CASES: AccessCase[] = [
     allowed: ALL_ACTORS,
     changes: "users",
     buildCall: () => ({
-      body: { email: generateEmail(), password: TEST_PASSWORD, displayName: "Sam", isAdult: true },
+      body: {
+        email: generateEmail(),
+        password: TEST_PASSWORD,
+        displayName: "Sam",
+        isAdult: true,
+        requestId: randomUUID(),
+      },
     }),
   },
   {
@@ -24,11 +31,16 @@ export const ACCOUNT_CASES: AccessCase[] = [
     changes: "emailCodes",
     buildCall: () => ({ body: { email: generateEmail() } }),
   },
-  // Every actor is already confirmed, so no code is valid.
+  {
+    endpoint: "sendEmailLink",
+    allowed: ALL_ACTORS,
+    changes: "emailCodes",
+    buildCall: () => ({ body: { email: generateEmail() } }),
+  },
+  // Every actor is already confirmed, so the code is not checked.
   {
     endpoint: "confirmEmail",
     allowed: SIGNED_IN,
-    allowedStatus: 400,
     buildCall: () => ({ body: { code: "ABCD-2345" } }),
   },
   { endpoint: "resendConfirmation", allowed: SIGNED_IN },

@@ -1,4 +1,9 @@
-import { accountDeletionSchema, DELETION_CONFIRMATION, PURGE_DELAY_DAYS } from "@inchstones/core";
+import {
+  accountDeletionSchema,
+  DELETION_CONFIRMATION,
+  PURGE_DELAY_DAYS,
+  type AccountDeletionPreview,
+} from "@inchstones/core";
 import type { ReactNode } from "react";
 import { useAccount } from "../../auth/AccountProvider";
 import { FormInput } from "../../components/form/FormFields";
@@ -13,6 +18,12 @@ import { useEndpointQuery } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useUnsentCount } from "../../hooks/useSessionQueue";
 import { OwnedChildCard, SoleAdminOrgCard } from "./HandoverCards";
+import { PostsChoice } from "./PostsChoice";
+
+const postsChoiceSchema = accountDeletionSchema.refine(({ keepPosts }) => keepPosts !== undefined, {
+  path: ["keepPosts"],
+  error: "Choose what happens to your posts.",
+});
 
 function Consequences(): ReactNode {
   const unsentCount = useUnsentCount();
@@ -22,7 +33,7 @@ function Consequences(): ReactNode {
         icon="log-out-outline"
         tone="neutral"
         title="Straight away"
-        subtitle="You are signed out everywhere and leave every circle and organisation. Your invites end, and children you own are hidden from everyone."
+        subtitle="You are signed out everywhere and lose access to every circle and organisation. Your invites end, and children you own are hidden from everyone. We tell their members, and the owners of your other circles."
       />
       {unsentCount > 0 && (
         <ItemRow
@@ -36,7 +47,7 @@ function Consequences(): ReactNode {
         icon="time-outline"
         tone="neutral"
         title={`After ${PURGE_DELAY_DAYS} days`}
-        subtitle="Your account, your posts and the children you own are erased for good. Until then, you can cancel by signing in with an email link."
+        subtitle="Your account and the children you own are erased for good. Until then, you can cancel by signing in with an email link. That brings your access back, unless someone has removed you."
       />
       <ItemRow
         icon="document-text-outline"
@@ -48,41 +59,49 @@ function Consequences(): ReactNode {
   );
 }
 
-export function DeleteAccountScreen(): ReactNode {
+function DeletionForm({ preview }: { preview: AccountDeletionPreview }): ReactNode {
+  const { children, orgs, postCount } = preview;
   const { client, wipeAccount } = useAccount();
-  const preview = useEndpointQuery(null, "previewAccountDeletion", {});
-  const { form, submission } = useSchemaForm(accountDeletionSchema, { confirmation: "" }, async (body) => {
-    await client.callEndpoint("deleteAccount", { body });
-    await wipeAccount();
-  });
+  const { form, submission } = useSchemaForm(
+    postCount > 0 ? postsChoiceSchema : accountDeletionSchema,
+    { keepPosts: undefined, confirmation: "" },
+    async (body) => {
+      await client.callEndpoint("deleteAccount", { body });
+      await wipeAccount();
+    },
+  );
 
+  return (
+    <>
+      {children.length + orgs.length + postCount > 0 && (
+        <Section title="Before you go">
+          {children.map((child) => (
+            <OwnedChildCard key={child.id} child={child} />
+          ))}
+          {orgs.map((org) => (
+            <SoleAdminOrgCard key={org.id} org={org} />
+          ))}
+          {postCount > 0 && <PostsChoice control={form.control} preview={preview} />}
+        </Section>
+      )}
+      <FormInput
+        control={form.control}
+        name="confirmation"
+        label={`Type ${DELETION_CONFIRMATION} to go ahead`}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <SubmitButton label="Delete my account" tone="danger" submission={submission} />
+    </>
+  );
+}
+
+export function DeleteAccountScreen(): ReactNode {
+  const previewQuery = useEndpointQuery(null, "previewAccountDeletion", {});
   return (
     <Page title="Delete account">
       <Consequences />
-      <QueryContent query={preview}>
-        {({ children, orgs }) => (
-          <>
-            {children.length + orgs.length > 0 && (
-              <Section title="Before you go">
-                {children.map((child) => (
-                  <OwnedChildCard key={child.id} child={child} />
-                ))}
-                {orgs.map((org) => (
-                  <SoleAdminOrgCard key={org.id} org={org} />
-                ))}
-              </Section>
-            )}
-            <FormInput
-              control={form.control}
-              name="confirmation"
-              label={`Type ${DELETION_CONFIRMATION} to go ahead`}
-              autoCapitalize="characters"
-              autoCorrect={false}
-            />
-            <SubmitButton label="Delete my account" tone="danger" submission={submission} />
-          </>
-        )}
-      </QueryContent>
+      <QueryContent query={previewQuery}>{(preview) => <DeletionForm preview={preview} />}</QueryContent>
     </Page>
   );
 }

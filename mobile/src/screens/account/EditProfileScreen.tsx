@@ -1,11 +1,12 @@
 import { newProfileSchema } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useAccount, useCredentials } from "../../auth/AccountProvider";
 import { FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { ScreenProps } from "../../navigation/routes";
 import { DISPLAY_NAME_INPUT } from "../auth/fieldProps";
@@ -14,13 +15,19 @@ const nameSchema = newProfileSchema.pick({ displayName: true });
 
 export function EditProfileScreen({ navigation }: ScreenProps<"Profile">): ReactNode {
   const { updateUser } = useAccount();
-  const { displayName } = useCredentials().user;
+  const [original] = useState({ displayName: useCredentials().user.displayName });
+  const saveChanges = useSaveChanges<typeof original>({ displayName: { label: DISPLAY_NAME_INPUT.label } });
   const updateAccount = useEndpointMutation(null, "updateAccount");
-  const { form, submission } = useSchemaForm(nameSchema, { displayName }, saveProfile);
+  const { form, submission } = useSchemaForm(nameSchema, original, saveProfile);
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
-  async function saveProfile(body: { displayName: string }): Promise<void> {
-    await updateUser((await updateAccount.mutateAsync({ body })).user);
+  async function saveProfile(values: typeof original): Promise<void> {
+    const { user } = await saveChanges({
+      original,
+      values,
+      sendChanges: (body) => updateAccount.mutateAsync({ body }),
+    });
+    await updateUser(user);
     disableGuard();
     navigation.goBack();
   }

@@ -71,8 +71,8 @@ export function SoleAdminOrgCard({ org }: { org: AccountDeletionPreview["orgs"][
     <Panel>
       <AppText variant="label">{org.name}</AppText>
       <AppText tone="neutral">
-        You are its only admin, so it will close and its therapists will lose their assignments. To keep it
-        open, make someone else an admin first.
+        You are its only admin, so it will close straight away and its therapists will lose their assignments.
+        Cancelling won't reopen it. To keep it open, make someone else an admin first.
       </AppText>
       {org.candidates.map(({ userId, displayName }) => (
         <TransferButton

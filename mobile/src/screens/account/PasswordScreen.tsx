@@ -1,27 +1,109 @@
-import { passwordChangeSchema } from "@inchstones/core";
-import type { ReactNode } from "react";
-import { useAccount, useCredentials } from "../../auth/AccountProvider";
+import {
+  passwordChangeSchema,
+  type AccountStatus,
+  type PasswordChangeInput,
+  type SendOutcome,
+} from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import type { z } from "zod";
+import { hasErrorCode } from "../../api/requestError";
+import { useAccount } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
-import { FormPassword } from "../../components/form/FormFields";
+import { FormInput, FormPassword } from "../../components/form/FormFields";
+import { CODE_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { SuccessNotice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { QueryContent } from "../../components/QueryContent";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useEndpointMutation, useEndpointQuery } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useServerClock } from "../../hooks/useServerClock";
 import type { ScreenProps } from "../../navigation/routes";
 import { NEW_PASSWORD_INPUT } from "../auth/fieldProps";
+import { ResendActions } from "../auth/ResendActions";
 
-export function PasswordScreen({ navigation }: ScreenProps<"Password">): ReactNode {
-  const { updateUser } = useAccount();
-  const { hasPassword } = useCredentials().user;
+/** What the user gives to show that the account is theirs. */
+type Proof = "none" | "password" | "code";
+
+const FORM_SCHEMAS: Record<Proof, z.ZodType<PasswordChangeInput, PasswordChangeInput>> = {
+  none: passwordChangeSchema.pick({ newPassword: true }),
+  password: passwordChangeSchema.omit({ code: true }),
+  code: passwordChangeSchema.omit({ currentPassword: true }),
+};
+
+function PasswordForm({ account, onChanged }: { account: AccountStatus; onChanged(): void }): ReactNode {
+  const { user, passwordResetUntil } = account;
+  const { client, updateUser } = useAccount();
   const changePassword = useEndpointMutation(null, "changePassword");
+  const [openedAt] = useState(useServerClock());
+  const [wasPasswordRequired, setWasPasswordRequired] = useState(false);
+  const [codeOutcome, setCodeOutcome] = useState<SendOutcome>();
+
+  function selectProof(): Proof {
+    if (codeOutcome) return "code";
+    const isLinkFresh = passwordResetUntil !== null && openedAt < new Date(passwordResetUntil);
+    return wasPasswordRequired || (user.hasPassword && !isLinkFresh) ? "password" : "none";
+  }
+  const proof = selectProof();
+
   const { form, submission } = useSchemaForm(
-    passwordChangeSchema,
-    hasPassword ? { currentPassword: "", newPassword: "" } : { newPassword: "" },
-    async (body) => updateUser((await changePassword.mutateAsync({ body })).user),
+    FORM_SCHEMAS[proof],
+    { currentPassword: "", code: "", newPassword: "" },
+    async (body) => {
+      try {
+        await updateUser((await changePassword.mutateAsync({ body })).user);
+        onChanged();
+      } catch (error) {
+        // The email link can go stale while the form is open.
+        if (hasErrorCode(error, "wrong-password")) setWasPasswordRequired(true);
+        throw error;
+      }
+    },
   );
 
-  if (changePassword.isSuccess) {
+  async function sendCode(): Promise<SendOutcome> {
+    return (await client.callEndpoint("sendEmailLink", { body: { email: user.email } })).outcome;
+  }
+  const codeRequest = useAsyncAction(async () => {
+    setCodeOutcome(await sendCode());
+    form.clearErrors();
+  });
+
+  return (
+    <>
+      {proof === "password" && (
+        <FormPassword
+          control={form.control}
+          name="currentPassword"
+          label="Current password"
+          autoComplete="current-password"
+        />
+      )}
+      {proof === "code" && (
+        <FormInput
+          control={form.control}
+          name="code"
+          label="Code"
+          hint={`Type the code that we sent to ${user.email}.`}
+          {...CODE_INPUT}
+        />
+      )}
+      <FormPassword control={form.control} name="newPassword" label="New password" {...NEW_PASSWORD_INPUT} />
+      <SubmitButton label="Set password" submission={submission} />
+      {proof === "password" && (
+        <SubmitButton label="Forgotten it? Email me a code" variant="plain" submission={codeRequest} />
+      )}
+      {proof === "code" && <ResendActions isLimited={codeOutcome === "limited"} onResend={sendCode} />}
+    </>
+  );
+}
+
+export function PasswordScreen({ navigation }: ScreenProps<"Password">): ReactNode {
+  const accountQuery = useEndpointQuery(null, "getAccount", {});
+  const [isChanged, setIsChanged] = useState(false);
+
+  if (isChanged) {
     return (
       <Page title="Password">
         <SuccessNotice message="Your new password is set, and your other phones are signed out." />
@@ -31,17 +113,9 @@ export function PasswordScreen({ navigation }: ScreenProps<"Password">): ReactNo
   }
   return (
     <Page title="Password" subtitle="A new password signs you out on your other phones.">
-      {hasPassword && (
-        <FormPassword
-          control={form.control}
-          name="currentPassword"
-          label="Current password"
-          hint="Forgotten it? Sign out, then sign in with an email link."
-          autoComplete="current-password"
-        />
-      )}
-      <FormPassword control={form.control} name="newPassword" label="New password" {...NEW_PASSWORD_INPUT} />
-      <SubmitButton label="Set password" submission={submission} />
+      <QueryContent query={accountQuery}>
+        {(account) => <PasswordForm account={account} onChanged={() => setIsChanged(true)} />}
+      </QueryContent>
     </Page>
   );
 }

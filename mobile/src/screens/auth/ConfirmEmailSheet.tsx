@@ -1,6 +1,6 @@
-import { codeBodySchema } from "@inchstones/core";
+import { addressSchema, codeBodySchema, type SendOutcome } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { RequestError } from "../../api/requestError";
+import { hasErrorCode } from "../../api/requestError";
 import { useAccount, useCredentials } from "../../auth/AccountProvider";
 import { AppText } from "../../components/AppText";
 import { FormInput } from "../../components/form/FormFields";
@@ -8,14 +8,13 @@ import { CODE_INPUT, EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { ModalSheet } from "../../components/ModalSheet";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { addressSchema } from "./fieldProps";
 import { ResendActions } from "./ResendActions";
 
 function AddressForm({ onDone }: { onDone(): void }): ReactNode {
   const { client, updateUser } = useAccount();
   const { email } = useCredentials().user;
   const { form, submission } = useSchemaForm(addressSchema, { email }, async (body) => {
-    if (body.email === email) await client.callEndpoint("resendConfirmation", {});
+    if (body.email === email) await client.callEndpoint("resendConfirmation", { body: {} });
     else await updateUser((await client.callEndpoint("updateAccount", { body })).user);
     onDone();
   });
@@ -35,7 +34,7 @@ function AddressForm({ onDone }: { onDone(): void }): ReactNode {
 }
 
 export function isEmailUnconfirmedError(error: unknown): boolean {
-  return error instanceof RequestError && error.code === "email-unconfirmed";
+  return hasErrorCode(error, "email-unconfirmed");
 }
 
 interface ConfirmEmailSheetProps {
@@ -53,6 +52,10 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
     onClose();
     onConfirmed?.();
   });
+
+  async function resendCode(onlyIfExpired: boolean): Promise<SendOutcome> {
+    return (await client.callEndpoint("resendConfirmation", { body: { onlyIfExpired } })).outcome;
+  }
 
   return (
     <ModalSheet title="Confirm your email" onClose={onClose}>
@@ -73,7 +76,8 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
           />
           <SubmitButton label="Confirm" submission={submission} />
           <ResendActions
-            onResend={() => client.callEndpoint("resendConfirmation", {})}
+            onRenew={() => resendCode(true)}
+            onResend={() => resendCode(false)}
             onChangeAddress={() => setIsChangingAddress(true)}
           />
         </>

@@ -1,24 +1,27 @@
+import { addressSchema } from "@inchstones/core";
 import type { ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
 import { FormInput } from "../../components/form/FormFields";
 import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { addressSchema } from "./fieldProps";
 
 interface EmailLinkAddressStepProps {
   initialEmail: string;
-  hasCode: boolean;
-  onSubmit(email: string): Promise<void>;
+  /** Absent if a link has already been opened. */
+  onRequestLink?(email: string): Promise<void>;
+  onUseCode(email: string): void;
 }
 
 export function EmailLinkAddressStep({
   initialEmail,
-  hasCode,
-  onSubmit,
+  onRequestLink,
+  onUseCode,
 }: EmailLinkAddressStepProps): ReactNode {
-  const { form, submission } = useSchemaForm(addressSchema, { email: initialEmail }, ({ email }) =>
-    onSubmit(email),
+  const hasCode = !onRequestLink;
+  const { form, submission } = useSchemaForm(addressSchema, { email: initialEmail }, async ({ email }) =>
+    (onRequestLink ?? onUseCode)(email),
   );
   const subtitle = hasCode
     ? "Which address did the link come to?"
@@ -34,6 +37,13 @@ export function EmailLinkAddressStep({
         onSubmitEditing={submission.submit}
       />
       <SubmitButton label={hasCode ? "Continue" : "Send link"} submission={submission} />
+      {!hasCode && (
+        <ActionButton
+          label="I already have a code"
+          variant="plain"
+          onPress={() => form.handleSubmit(({ email }) => onUseCode(email))()}
+        />
+      )}
     </Page>
   );
 }

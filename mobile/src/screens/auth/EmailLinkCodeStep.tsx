@@ -1,13 +1,15 @@
 import {
   codeBodySchema,
+  EMAIL_CODE_LIFETIME_MINUTES,
   formatCode,
   newProfileSchema,
-  type Credentials,
   type EmailLinkInput,
+  type EmailLinkSignIn,
+  type SendOutcome,
 } from "@inchstones/core";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import type { z } from "zod";
-import { RequestError } from "../../api/requestError";
+import { DisplayableError, hasErrorCode, RequestError } from "../../api/requestError";
 import { useAccount } from "../../auth/AccountProvider";
 import { FormCheckbox, FormInput } from "../../components/form/FormFields";
 import { CODE_INPUT } from "../../components/form/LabeledInput";
@@ -22,18 +24,24 @@ type CodeFields = Omit<EmailLinkInput, "email">;
 
 const newAccountSchema = codeBodySchema.extend(newProfileSchema.shape);
 
+const LOST_REPLY_MESSAGE =
+  "That code may have been used up just as the connection dropped. Tap Send again for a fresh one.";
+
 interface EmailLinkCodeStepProps {
   email: string;
   /** The code of an opened link, which is submitted at once. */
   linkCode: string | undefined;
-  onVerified(credentials: Credentials): Promise<void>;
-  onResend(): Promise<void>;
+  /** The request that led here sent no mail. */
+  isSendLimited: boolean;
+  onVerified(linkSignIn: EmailLinkSignIn): Promise<void>;
+  onResend(): Promise<SendOutcome>;
   onChangeAddress(): void;
 }
 
 export function EmailLinkCodeStep({
   email,
   linkCode,
+  isSendLimited,
   onVerified,
   onResend,
   onChangeAddress,
@@ -41,6 +49,7 @@ export function EmailLinkCodeStep({
   const { client } = useAccount();
   // Only a valid code reveals whether the address is new or its account is waiting to be deleted.
   const [accountState, setAccountState] = useState<"profile-required" | "deletion-pending">();
+  const [unansweredCode, setUnansweredCode] = useState<string>();
   const schema: z.ZodType<CodeFields, CodeFields> =
     accountState === "profile-required" ? newAccountSchema : codeBodySchema;
 
@@ -50,10 +59,13 @@ export function EmailLinkCodeStep({
     async (fields) => {
       try {
         const body = { ...fields, email, cancelDeletion: accountState === "deletion-pending" };
-        const credentials = await client.callEndpoint("signInWithEmailLink", { body });
-        if (credentials) await onVerified(credentials);
+        const linkSignIn = await client.callEndpoint("signInWithEmailLink", { body });
+        if (linkSignIn) await onVerified(linkSignIn);
       } catch (error) {
         const code = error instanceof RequestError && error.code;
+        if (hasErrorCode(error, "network", "timeout")) setUnansweredCode(fields.code);
+        if (code === "invalid-code" && fields.code === unansweredCode)
+          throw new DisplayableError(LOST_REPLY_MESSAGE);
         if (code !== "profile-required" && code !== "deletion-pending") throw error;
         setAccountState(code);
       }
@@ -72,7 +84,7 @@ export function EmailLinkCodeStep({
   return (
     <Page
       title="Check your email"
-      subtitle={`Open the link we sent to ${email}, or type its code here. It works for 10 minutes.`}
+      subtitle={`Open the link we sent to ${email}, or type its code here. It works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
     >
       <FormInput
         control={form.control}
@@ -97,11 +109,11 @@ export function EmailLinkCodeStep({
           tone="warning"
           icon="time-outline"
           title="This account is waiting to be deleted"
-          message="You can cancel the deletion and get your account and your children's records back. To let it go ahead, just go back."
+          message="You can cancel the deletion and get back your account, your children's records and any circles you haven't been removed from. To let it go ahead, just go back."
         />
       )}
       <SubmitButton label={submitLabel} submission={submission} />
-      <ResendActions onResend={onResend} onChangeAddress={onChangeAddress} />
+      <ResendActions isLimited={isSendLimited} onResend={onResend} onChangeAddress={onChangeAddress} />
     </Page>
   );
 }

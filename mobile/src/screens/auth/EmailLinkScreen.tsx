@@ -1,51 +1,57 @@
-import type { Credentials } from "@inchstones/core";
+import type { EmailLinkSignIn } from "@inchstones/core";
 import { useEffect, useState, type ReactNode } from "react";
-import { useAccount } from "../../auth/AccountProvider";
-import { useDevice } from "../../device/DeviceContext";
+import { useEmailLink } from "../../hooks/useEmailLink";
 import type { ScreenProps } from "../../navigation/routes";
 import { EmailLinkAddressStep } from "./EmailLinkAddressStep";
 import { EmailLinkCodeStep } from "./EmailLinkCodeStep";
 import { EmailLinkPasswordStep } from "./EmailLinkPasswordStep";
 
-/** A link holds only the code, and the app may have been closed since the address was typed. */
-const LINK_EMAIL_KEY = "emailLinkAddress";
-
 export function EmailLinkScreen({ route, navigation }: ScreenProps<"EmailLink">): ReactNode {
-  const { secrets } = useDevice();
-  const { client } = useAccount();
-  const linkCode = route.params?.code;
-  const [email, setEmail] = useState<string | null>(null);
-  const [credentials, setCredentials] = useState<Credentials>();
+  const { sendLink, readAddress, clearAddress } = useEmailLink();
+  const { email: initialEmail = "", code: linkCode, hasCode } = route.params ?? {};
+  const [email, setEmail] = useState(hasCode ? initialEmail : null);
+  const [isSendLimited, setIsSendLimited] = useState(false);
+  const [linkSignIn, setLinkSignIn] = useState<EmailLinkSignIn>();
 
   useEffect(() => {
-    if (linkCode) void secrets.getItem(LINK_EMAIL_KEY).then(setEmail);
-  }, [linkCode, secrets]);
+    if (linkCode) void readAddress().then(setEmail);
+  }, [linkCode, readAddress]);
 
   async function requestLink(address: string): Promise<void> {
-    await client.callEndpoint("signInWithEmailLink", { body: { email: address } });
-    await secrets.setItem(LINK_EMAIL_KEY, address);
+    setIsSendLimited((await sendLink(address)) === "limited");
+    navigation.setParams({ code: undefined });
     setEmail(address);
+    setLinkSignIn(undefined);
   }
 
   function resetAddress(): void {
     navigation.setParams({ email: email ?? "", code: undefined });
+    setIsSendLimited(false);
     setEmail(null);
   }
 
-  async function acceptCredentials(verified: Credentials): Promise<void> {
-    await secrets.removeItem(LINK_EMAIL_KEY);
-    setCredentials(verified);
+  async function acceptSignIn(verified: EmailLinkSignIn): Promise<void> {
+    await clearAddress();
+    setLinkSignIn(verified);
   }
 
-  if (credentials) return <EmailLinkPasswordStep credentials={credentials} />;
+  if (linkSignIn) {
+    return (
+      <EmailLinkPasswordStep
+        linkSignIn={linkSignIn}
+        onRequestLink={() => requestLink(linkSignIn.user.email)}
+      />
+    );
+  }
   if (email) {
     return (
       <EmailLinkCodeStep
         key={linkCode}
         email={email}
         linkCode={linkCode}
-        onVerified={acceptCredentials}
-        onResend={() => requestLink(email)}
+        isSendLimited={isSendLimited}
+        onVerified={acceptSignIn}
+        onResend={() => sendLink(email)}
         onChangeAddress={resetAddress}
       />
     );
@@ -53,9 +59,9 @@ export function EmailLinkScreen({ route, navigation }: ScreenProps<"EmailLink">)
   // Requesting a new link would invalidate `linkCode`.
   return (
     <EmailLinkAddressStep
-      initialEmail={route.params?.email ?? ""}
-      hasCode={Boolean(linkCode)}
-      onSubmit={linkCode ? async (address) => setEmail(address) : requestLink}
+      initialEmail={initialEmail}
+      onRequestLink={linkCode ? undefined : requestLink}
+      onUseCode={setEmail}
     />
   );
 }

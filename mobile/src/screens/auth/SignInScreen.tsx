@@ -1,5 +1,5 @@
 import { signInSchema } from "@inchstones/core";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useAccount } from "../../auth/AccountProvider";
 import { usePendingLinks } from "../../auth/PendingLinkProvider";
@@ -12,16 +12,28 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
+import { useEmailLink } from "../../hooks/useEmailLink";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { ScreenProps } from "../../navigation/routes";
 import { SPACE } from "../../theme";
+import { EndedSignInNotice } from "./EndedSignInNotice";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
-  const { client, signIn } = useAccount();
+  const { client, signIn, endedSignIn } = useAccount();
+  const { readAddress, clearAddress } = useEmailLink();
+  const [linkAddress, setLinkAddress] = useState<string | null>(null);
   const { codes, clearCode } = usePendingLinks();
-  const { form, submission } = useSchemaForm(signInSchema, { email: "", password: "" }, async (body) =>
-    signIn(await client.callEndpoint("signIn", { body })),
+  const { form, submission } = useSchemaForm(
+    signInSchema,
+    { email: endedSignIn?.email ?? "", password: "" },
+    async (body) => {
+      const credentials = await client.callEndpoint("signIn", { body });
+      await clearAddress();
+      await signIn(credentials);
+    },
   );
+
+  useEffect(() => void readAddress().then(setLinkAddress), [readAddress]);
 
   const linkCode = codes["sign-in"];
   useEffect(() => {
@@ -37,10 +49,13 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
         <AppText role="heading" variant="title">
           Inchstones
         </AppText>
-        <AppText tone="neutral" style={styles.centered}>
-          The small steps between milestones, shared with everyone who supports your child.
-        </AppText>
+        {!endedSignIn && (
+          <AppText tone="neutral" style={styles.centered}>
+            The small steps between milestones, shared with everyone who supports your child.
+          </AppText>
+        )}
       </Column>
+      {endedSignIn && <EndedSignInNotice reason={endedSignIn.reason} />}
       {codes.invite ? (
         <Notice
           tone="accent"
@@ -73,6 +88,13 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
           variant="tinted"
           onPress={() => navigation.navigate("EmailLink", { email: form.getValues("email") })}
         />
+        {linkAddress ? (
+          <ActionButton
+            label="I already have a code"
+            variant="plain"
+            onPress={() => navigation.navigate("EmailLink", { email: linkAddress, hasCode: true })}
+          />
+        ) : null}
         <ActionButton
           label="New here? Create an account"
           variant="plain"

@@ -1,11 +1,12 @@
 import { signUpSchema } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useAccount } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
 import { FormCheckbox, FormInput, FormPassword } from "../../components/form/FormFields";
 import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
+import { useDevice } from "../../device/DeviceContext";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { ScreenProps } from "../../navigation/routes";
 import { ADULT_LABEL, DISPLAY_NAME_INPUT, NEW_PASSWORD_INPUT } from "./fieldProps";
@@ -14,8 +15,9 @@ const DEFAULT_VALUES = { displayName: "", email: "", password: "", isAdult: fals
 
 export function SignUpScreen({ navigation }: ScreenProps<"SignUp">): ReactNode {
   const { client, signIn } = useAccount();
-  const { form, submission } = useSchemaForm(signUpSchema, DEFAULT_VALUES, async (body) =>
-    signIn(await client.callEndpoint("signUp", { body })),
+  const [requestId] = useState(useDevice().crypto.generateUuid);
+  const { form, submission } = useSchemaForm(signUpSchema, DEFAULT_VALUES, async (values) =>
+    signIn(await client.callEndpoint("signUp", { body: { ...values, requestId } })),
   );
 
   return (

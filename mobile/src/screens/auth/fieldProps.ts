@@ -1,6 +1,4 @@
-import { emailLinkSchema, LIMITS } from "@inchstones/core";
-
-export const addressSchema = emailLinkSchema.pick({ email: true });
+import { LIMITS } from "@inchstones/core";
 
 export const ADULT_LABEL = "I am 18 or older";
 
