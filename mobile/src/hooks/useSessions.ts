@@ -11,6 +11,7 @@ import { useAccount, useCredentials } from "../auth/AccountProvider";
 import type { Pager } from "../components/Page";
 import { getQueryStatus, type QueryState } from "../components/QueryContent";
 import { buildRecentSessionsQuery, findCachedChild } from "../offline/cache/cachedQueries";
+import { isOutage } from "../offline/cache/reachability";
 import { mergeRecentSessions, type SessionSnapshot } from "../offline/cache/recentSessions";
 import { findCachedSession } from "../offline/cache/sessionCache";
 import {
@@ -106,7 +107,7 @@ function useOverlaidList<Item extends SessionSummary>(
 
   const { error, fetchStatus, isFetching, isFetchNextPageError } = query;
   const mayLackOlder = pagedData ? hasNextPage : !recent?.isComplete;
-  const isDisconnected = !isOnline || hasErrorCode(error, "network", "timeout", "unavailable");
+  const isDisconnected = !isOnline || isOutage(error);
   return {
     data,
     needsConnectionForOlder: data !== undefined && mayLackOlder && isDisconnected,

@@ -65,7 +65,7 @@ export async function launchPhone(apiUrl: string, httpAdapter: AxiosAdapter, clo
     hardware,
     getAccount,
     getStore,
-    getQueue: () => ({ ...getStore().sessionQueue, syncSessions: getStore().outbox.syncRecords }),
+    getQueue: () => getStore().sessionQueue,
     getOutbox: () => getStore().outbox,
     getQueuedRecords: () => getStore().outbox.records.getValue(),
     getQueuedSessions: () => filterByKind(getStore().outbox.records.getValue(), "session"),
