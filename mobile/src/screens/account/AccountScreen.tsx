@@ -24,7 +24,7 @@ const AccountPage = memo(function AccountPage({ navigation, unsentCount }: Accou
   const { signOut } = useAccount();
   const requestConfirmation = useConfirm();
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
-  const unsentText = formatCount(unsentCount, "unsent session");
+  const unsentText = formatCount(unsentCount, "unsent item");
 
   const signOutAction = useAsyncAction(async () => {
     const isConfirmed =

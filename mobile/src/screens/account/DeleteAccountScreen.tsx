@@ -33,13 +33,13 @@ function Consequences(): ReactNode {
         icon="log-out-outline"
         tone="neutral"
         title="Straight away"
-        subtitle="You are signed out everywhere and lose access to every circle and organisation. Your invites end, and children you own are hidden from everyone. We tell their members, and the owners of your other circles."
+        subtitle="You are signed out everywhere and lose access to every circle and organisation. Your invites end, and the circles you own are hidden from everyone. We tell their members, and the owners of your other circles."
       />
       {unsentCount > 0 && (
         <ItemRow
           icon="cloud-offline-outline"
           tone="danger"
-          title={`${formatCount(unsentCount, "unsent session")} will be lost`}
+          title={`${formatCount(unsentCount, "unsent item")} will be lost`}
           subtitle="Everything of yours on this phone is erased."
         />
       )}
@@ -47,7 +47,7 @@ function Consequences(): ReactNode {
         icon="time-outline"
         tone="neutral"
         title={`After ${PURGE_DELAY_DAYS} days`}
-        subtitle="Your account and the children you own are erased for good. Until then, you can cancel by signing in with an email link. That brings your access back, unless someone has removed you."
+        subtitle="Your account and the records you own are erased for good. Until then, you can cancel by signing in with an email link. That brings your access back, unless someone has removed you."
       />
       <ItemRow
         icon="document-text-outline"

@@ -48,7 +48,7 @@ export function OwnedChildCard({ child }: { child: AccountDeletionPreview["child
         <TransferButton
           key={membershipId}
           recipientName={displayName}
-          confirmationMessage={`They will own ${child.firstName}'s circle and decide who sees what. Only they can hand it back.`}
+          confirmationMessage={`They will own ${child.firstName}'s circle and decide who sees what. Only they can hand it back. If you wrote posts there, you choose next whether they stay.`}
           onTransfer={() =>
             transferOwnership.mutateAsync({ params: { id: child.id }, body: { membershipId } })
           }

@@ -1,0 +1,27 @@
+import { startAcceptanceServer } from "../../test/acceptance/support/server";
+import { dumpSql } from "../../test/upgrade/support/releasedServer";
+
+// Each pending invite of the released database gets an older copy with full access.
+const OLDER_INVITES_SQL = `
+  insert into public.invites
+  select gen_random_uuid(), child_id, org_id, sha256(code_hash), email_hash, role, 'full', area_scope, status,
+    invited_by, created_at - interval '1 hour', expires_at, ciphertext
+  from public.invites where status = 'pending' and child_id is not null;`;
+
+test("the upgrade withdraws the older of two invites to one address, and no QR invite", async () => {
+  const server = await startAcceptanceServer(undefined, { dumpSql: dumpSql + OLDER_INVITES_SQL });
+
+  const { rows } = await server.pool
+    .query(
+      `select email_hash is not null as "hasEmail", access, status from invites
+      where child_id is not null and status in ('pending', 'revoked') order by 1, created_at`,
+    )
+    .finally(server.stop);
+
+  expect(rows).toEqual([
+    { hasEmail: false, access: "full", status: "pending" },
+    { hasEmail: false, access: "viewer", status: "pending" },
+    { hasEmail: true, access: "full", status: "revoked" },
+    { hasEmail: true, access: "viewer", status: "pending" },
+  ]);
+});
