@@ -24,6 +24,17 @@ const NO_NATIVE_MODULES = {
 };
 const NO_SCREENS = { regex: "/screens/", message: "Only navigation and other screens import screens." };
 
+const NO_ENVIRONMENT_FLAGS = {
+  selector: "Identifier[name=/^(__DEV__|NODE_ENV)$/]",
+  message: "Entry points choose implementations.",
+};
+// luxon takes these names from formatToParts, whose parts Hermes on iOS labels correctly only in US English.
+const NO_LUXON_NAMES = [
+  "MemberExpression[object.name='Info'][property.name=/^(weekdays|months|meridiems|eras)/]",
+  "Identifier[name=/^(weekday|month|offsetName)(Short|Long)$/]",
+  "CallExpression[callee.property.name='toFormat'] Literal[value=/ccc|EEE|LLL|MMM|ZZZZ|[aG]/]",
+].map((selector) => ({ selector, message: "This is blank on an iPhone. Use toLocaleString." }));
+
 const BACKEND = [NO_TOOLING, NO_MOBILE, NO_CORE_PATHS];
 const MOBILE = [NO_TOOLING, NO_BACKEND, NO_CORE_PATHS];
 const APP = [...MOBILE, NO_NATIVE_MODULES];
@@ -60,13 +71,7 @@ export default defineConfig(
   {
     files: ["{core,backend,mobile}/src/**", "{backend,mobile}/*.{ts,tsx}"],
     rules: {
-      "no-restricted-syntax": [
-        "error",
-        {
-          selector: "Identifier[name=/^(__DEV__|NODE_ENV)$/]",
-          message: "Entry points choose implementations.",
-        },
-      ],
+      "no-restricted-syntax": ["error", NO_ENVIRONMENT_FLAGS, ...NO_LUXON_NAMES],
     },
   },
 
