@@ -38,6 +38,7 @@ export async function createFullRecord(server: ApiServer) {
   await assignTherapist(admin, org.id, therapist.id, child.id);
 
   const session = await logSession(therapist, child.id, {
+    orgId: org.id,
     startedAt: new Date(Date.now() - 8 * DAY_MS).toISOString(),
     whatHappened: markText("What happened"),
     nextSteps: markText("Next steps"),

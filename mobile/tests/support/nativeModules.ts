@@ -91,14 +91,9 @@ jest.mock("expo-notifications", () => {
         mockState.notificationPermission = mockState.promptAnswer;
       return getPermissionsAsync();
     },
-    async scheduleNotificationAsync({ identifier = require("node:crypto").randomUUID(), ...request }) {
-      mockState.scheduledNotifications.set(identifier, { identifier, ...request });
-      return identifier;
-    },
-    getAllScheduledNotificationsAsync: async () => [...mockState.scheduledNotifications.values()],
-    cancelScheduledNotificationAsync: async (identifier) =>
-      void mockState.scheduledNotifications.delete(identifier),
-    cancelAllScheduledNotificationsAsync: async () => mockState.scheduledNotifications.clear(),
+    scheduleNotificationAsync: (request) => mockState.scheduler.scheduleRequest(request),
+    getAllScheduledNotificationsAsync: () => mockState.scheduler.listRequests(),
+    cancelScheduledNotificationAsync: (identifier) => mockState.scheduler.cancelRequest(identifier),
   };
 });
 

@@ -1,3 +1,5 @@
+import { createNotificationScheduler } from "./notificationScheduler";
+
 function createNativeState() {
   return {
     keychain: new Map<string, string>(),
@@ -9,7 +11,7 @@ function createNativeState() {
     notificationPermission: "undetermined",
     /** What the user answers to the next system permission prompt. */
     promptAnswer: "granted",
-    scheduledNotifications: new Map<string, object>(),
+    scheduler: createNotificationScheduler(),
     /** The tap on a notification that launched the app. */
     lastNotificationResponse: null as object | null,
   };

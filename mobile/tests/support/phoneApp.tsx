@@ -29,6 +29,10 @@ beforeAll(async () => {
   process.env.EXPO_PUBLIC_API_URL = "https://api.inchstones.example";
   notifyManager.setNotifyFunction(act);
   serverProcess = fork(require.resolve("./serverProcess"), { execArgv: ["--import", "tsx"] });
+  serverProcess.once(
+    "exit",
+    (code) => code && serverProcess.emit("error", new Error(`Server exited with ${code}`)),
+  );
   [serverUrl] = await once(serverProcess, "message");
 });
 
