@@ -82,7 +82,7 @@ test("the owner deletes a child and restores the record", async ({ server, openA
 
 test("a member whose open child is deleted reads who deleted it", async ({ server, openApp }) => {
   const { owner, child } = await createFamily(server);
-  await createPost(owner, child.id, { body: "See you on Friday." });
+  await createPost(owner, child.id, "See you on Friday.");
   const page = await openApp(await addMember(server, owner, child.id));
   await openChild(page, "Robin", "Board");
   await expect(getText(page, "See you on Friday.")).toBeVisible();
