@@ -79,12 +79,18 @@ describeWithEachStore("children", (server) => {
     expect(child).toMatchObject({ firstName: "Robyn", notes: "Allergy: peanuts" });
   });
 
-  test("an owner at the limit can repeat a creation, but not add a child", async () => {
-    const owner = await signUp(server);
-    const { id } = await createChild(owner);
-    for (let count = 1; count < LIMITS.childrenPerOwner; count++) await createChild(owner);
+  test.each(["childrenPerOwner", "circlesPerAccount"])(
+    "at the limit %s, a creation can be repeated but no child added",
+    async (limitName) => {
+      const owner = await signUp(server);
+      const { id } = await createChild(owner);
+      const limit = jest.replaceProperty(LIMITS, limitName, 1);
 
-    await createChild(owner, { id });
-    await expect(createChild(owner)).rejects.toThrow("limit-reached");
-  });
+      const repetition = await owner.post("/children", { id, firstName: "Robin", timeZone: "UTC" });
+      const addition = await owner.post("/children", { firstName: "Alex", timeZone: "UTC" });
+      limit.restore();
+
+      expect([repetition.status, addition.body.error.code]).toEqual([201, "limit-reached"]);
+    },
+  );
 });

@@ -181,3 +181,26 @@ test("Child Home lists trends in care area order", async ({ server, openApp }) =
   await expect(getButton(page, /Not enough data/)).toHaveText([/Ask for help/, /Stack five blocks/]);
   await expectAccessible(page, "child-home");
 });
+
+test("a child and a goal with damaged text are shown as unreadable, and can be named again", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child, goal } = await createFamily(server);
+  for (const [table, { id }] of Object.entries({ children: child, goals: goal }))
+    await server.pool.query(`update ${table} set ciphertext = ciphertext || '\\x00'::bytea where id = $1`, [
+      id,
+    ]);
+  const page = await openApp(owner);
+
+  await openChild(page, "(Unreadable)");
+  await expect(getText(page, "name, date of birth and notes are damaged")).toBeVisible();
+  await expectAccessible(page, "child-unreadable");
+  await pressButton(page, "Edit details");
+  await getInput(page, "First name").fill("Robin");
+  await pressButton(page, "Save changes");
+  await expect(page.getByRole("heading", { name: "Robin", exact: true })).toBeVisible();
+
+  await pressButton(page, /Unreadable/);
+  await expect(getText(page, "title and wording are damaged")).toBeVisible();
+});

@@ -222,8 +222,10 @@ test("a count whose target equals its baseline asks which way is better", async 
   await getInput(page, "Baseline").fill("2");
   await getInput(page, "Target").fill("2");
 
-  await chooseOption(page, "Stay at or below this");
+  await pressButton(page, "Save goal");
+  await expect(getText(page, "Choose which way is better.").first()).toBeInViewport();
   await expectAccessible(page, "goal-editor-aim");
+  await chooseOption(page, "Stay at or below this");
   await pressButton(page, "Save goal");
 
   await expect(getButton(page, /Target: stay at or below 2/)).toBeVisible();

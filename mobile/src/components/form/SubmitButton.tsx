@@ -38,7 +38,7 @@ export function SubmitButton({
     <Column gap="sm">
       <ErrorNotice message={submission.errorMessage}>
         {submission.canRetry && (
-          <ActionButton label="Retry" icon="refresh" tone="danger" onPress={submitForm} />
+          <ActionButton label="Retry" icon="refresh" variant="tinted" tone="danger" onPress={submitForm} />
         )}
       </ErrorNotice>
       {submission.hasFieldErrors && (

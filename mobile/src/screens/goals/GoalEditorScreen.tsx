@@ -16,7 +16,12 @@ import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 import { ExamplePicker } from "./ExamplePicker";
-import { buildDefaultValues, clearHiddenFields, listSaveConfirmations } from "./goalForm";
+import {
+  buildDefaultValues,
+  clearHiddenFields,
+  isDirectionAmbiguous,
+  listSaveConfirmations,
+} from "./goalForm";
 import { MeasureFields } from "./MeasureFields";
 import { UnavailableGoalPage } from "./UnavailableGoalPage";
 import { useSaveGoal } from "./useSaveGoal";
@@ -57,6 +62,10 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
 
   async function saveGoal(formValues: NewGoal): Promise<void> {
     const values = clearHiddenFields(formValues);
+    if (isDirectionAmbiguous(values) && form.getValues("staysAtOrBelow") === undefined) {
+      form.setError("staysAtOrBelow", { message: "Choose which way is better." });
+      return;
+    }
     for (const confirmation of listSaveConfirmations(values, original)) {
       if (!(await requestConfirmation(confirmation))) return;
     }

@@ -1,4 +1,4 @@
-import { canStayAtOrBelow, findFractionReadings, MEASURE_RANGES, type MeasureType } from "@inchstones/core";
+import { findFractionReadings, MEASURE_RANGES, type MeasureType } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
@@ -8,7 +8,13 @@ import { FormChips, FormInput } from "../../components/form/FormFields";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { formatNumber, getUnitLabel } from "../../format/numbers";
-import { describeDirection, EMPTY_RATING_LABELS, parseScale, type GoalForm } from "./goalForm";
+import {
+  describeDirection,
+  EMPTY_RATING_LABELS,
+  isDirectionAmbiguous,
+  parseScale,
+  type GoalForm,
+} from "./goalForm";
 
 const MEASURE_OPTIONS: ChipOption<MeasureType>[] = [
   { value: "rating", label: "Rating 1–5" },
@@ -61,6 +67,7 @@ export function MeasureFields({
   if (!areLabelsOpen && ratingLabels?.some(Boolean)) setAreLabelsOpen(true);
 
   const scale = parseScale({ measureType, unit, baseline, target, staysAtOrBelow });
+  const asksDirection = scale !== null && isDirectionAmbiguous(scale);
   const numberProps = {
     control,
     unit: getUnitLabel({ measureType, unit }),
@@ -116,15 +123,16 @@ export function MeasureFields({
       </Row>
       <PercentSuggestion form={form} name="baseline" />
       <PercentSuggestion form={form} name="target" />
-      {scale && canStayAtOrBelow(scale) && scale.target > 0 && (
+      {asksDirection && (
         <FormChips
           control={control}
           name="staysAtOrBelow"
           label="Which is the aim?"
+          hint="The target is the same as the baseline, so it could be either."
           options={MAINTENANCE_OPTIONS}
         />
       )}
-      {scale && <Notice tone="accent" message={describeDirection(scale)} />}
+      {scale && !asksDirection && <Notice tone="accent" message={describeDirection(scale)} />}
     </>
   );
 }

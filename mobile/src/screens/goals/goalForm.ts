@@ -1,4 +1,5 @@
 import {
+  canStayAtOrBelow,
   findFractionReadings,
   getGoalDirection,
   parseTypedNumber,
@@ -30,7 +31,8 @@ export function buildDefaultValues(
     ratingLabels: goal?.ratingLabels.length ? goal.ratingLabels : EMPTY_RATING_LABELS,
     baseline: goal?.baseline ?? "",
     target: goal?.target ?? "",
-    staysAtOrBelow: goal?.staysAtOrBelow ?? false,
+    // Undefined until the user has answered.
+    staysAtOrBelow: goal && canStayAtOrBelow(goal) ? goal.staysAtOrBelow : undefined,
     targetDate: goal?.targetDate ?? null,
   };
 }
@@ -55,6 +57,11 @@ export function parseScale(values: Pick<GoalFormValues, keyof GoalScale>): GoalS
   const target = parseTypedNumber(String(values.target));
   if (baseline.status !== "ok" || target.status !== "ok") return null;
   return { measureType, unit, baseline: baseline.value, target: target.value, staysAtOrBelow };
+}
+
+/** True if `scale` can mean both "stay at or above this" and "stay at or below this". */
+export function isDirectionAmbiguous(scale: GoalScale): boolean {
+  return canStayAtOrBelow(scale) && scale.target > 0;
 }
 
 export function describeDirection(scale: GoalScale): string {

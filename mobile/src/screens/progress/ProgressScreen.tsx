@@ -2,11 +2,12 @@ import { DEFAULT_PROGRESS_WINDOW } from "@inchstones/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
 import { SummaryTable } from "../../components/charts/SummaryTable";
 import type { Table } from "../../components/charts/table";
 import { IconButton } from "../../components/IconButton";
 import { ListPage, Page } from "../../components/Page";
-import { QueryContent, QueryStatus } from "../../components/QueryContent";
+import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useCareAreas } from "../../hooks/useCareAreas";
@@ -51,7 +52,9 @@ function ProgressList({ childId, areaTable }: { childId: string; areaTable: Tabl
       renderItem={(item) => <GoalProgressCard item={item} />}
       emptyContent={
         <View style={styles.placeholder}>
-          <QueryStatus query={query} />
+          <QueryContent query={query}>
+            {() => <AppText tone="neutral">Every goal is archived. Their charts are under Goals.</AppText>}
+          </QueryContent>
         </View>
       }
       footer={

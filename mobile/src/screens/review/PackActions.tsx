@@ -4,19 +4,22 @@ import { ActionButton } from "../../components/ActionButton";
 import { Row } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
 import { useDevice } from "../../device/DeviceContext";
-import type { SharedFile } from "../../device/types/documents";
+import { buildChildFileName } from "../../format/fileNames";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useCurrentChild } from "../../hooks/useChildren";
 import { renderPackHtml } from "./packHtml";
 import { renderPackText } from "./packText";
 import type { ReviewPack } from "./reviewPack";
 
-const TEXT_FILE: SharedFile = { fileName: "inchstones-review.txt", mimeType: "text/plain" };
-
 /** The buttons are disabled while there is no `pack`. */
 export function PackActions({ pack }: { pack: ReviewPack | undefined }): ReactNode {
   const { documents } = useDevice();
+  const textFile = {
+    fileName: buildChildFileName(useCurrentChild().firstName, "review.txt"),
+    mimeType: "text/plain",
+  } as const;
   const printing = useAsyncAction(async () => pack && documents.printHtml(renderPackHtml(pack)));
-  const sharing = useAsyncAction(async () => pack && documents.shareText(TEXT_FILE, renderPackText(pack)));
+  const sharing = useAsyncAction(async () => pack && documents.shareText(textFile, renderPackText(pack)));
 
   return (
     <>
