@@ -1,26 +1,17 @@
 import { randomUUID } from "node:crypto";
-import { addMember, createFamily, type TestUser } from "../../test/support/api";
+import { addMember, createFamily } from "../../test/support/api";
 import {
   assignTherapist,
+  assignThroughNewClinic,
+  buildMemberPath,
   createAssignedFamily,
   createClinic,
-  joinRoster,
+  findMembership,
   linkOrg,
+  requestAssignment,
   unassignTherapist,
 } from "../../test/support/orgs";
 import { describeWithEachStore } from "./support/servers";
-
-async function findMembership(user: TestUser, childId: string) {
-  return (await user.get(`/children/${childId}`)).body.child?.membership;
-}
-
-async function buildMemberPath({ therapist, child }) {
-  return `/children/${child.id}/members/${(await findMembership(therapist, child.id)).id}`;
-}
-
-function requestAssignment({ admin, org, therapist, child }) {
-  return admin.post(`/orgs/${org.id}/assignments`, { therapistId: therapist.id, childId: child.id });
-}
 
 async function reassignTherapist({ admin, org, therapist, child }) {
   await unassignTherapist(admin, org.id, therapist.id, child.id);
@@ -29,15 +20,6 @@ async function reassignTherapist({ admin, org, therapist, child }) {
 }
 
 describeWithEachStore("assignments", (server) => {
-  /** Assigns `therapist` to `child` through a new clinic that is linked within `areaScope`. */
-  async function assignThroughNewClinic({ owner, child, therapist }, areaScope: string[]) {
-    const { admin, org } = await createClinic(server);
-    await joinRoster(server, admin, org.id, therapist);
-    await linkOrg(owner, child.id, org, areaScope);
-    await assignTherapist(admin, org.id, therapist.id, child.id);
-    return { admin, org };
-  }
-
   test("an assignment gives a therapist membership with contributor access in the link's areas", async () => {
     const { therapist, child } = await createAssignedFamily(server, { areaScope: ["motor"] });
 
@@ -132,7 +114,7 @@ describeWithEachStore("assignments", (server) => {
     test("give the areas of both links", async () => {
       const family = await createAssignedFamily(server, { areaScope: ["motor"] });
 
-      await assignThroughNewClinic(family, ["sensory"]);
+      await assignThroughNewClinic(server, family, ["sensory"]);
 
       const { areaScope } = await findMembership(family.therapist, family.child.id);
       expect(areaScope.sort()).toEqual(["motor", "sensory"]);
@@ -140,7 +122,7 @@ describeWithEachStore("assignments", (server) => {
 
     test("each end only what they gave", async () => {
       const { admin, org, owner, therapist, child } = await createAssignedFamily(server);
-      await assignThroughNewClinic({ owner, child, therapist }, ["sensory"]);
+      await assignThroughNewClinic(server, { owner, child, therapist }, ["sensory"]);
 
       await unassignTherapist(admin, org.id, therapist.id, child.id);
 
@@ -154,7 +136,7 @@ describeWithEachStore("assignments", (server) => {
     async function assignDirectMember() {
       const { owner, child } = await createFamily(server);
       const therapist = await addMember(server, owner, child.id, GRANT);
-      return { child, therapist, ...(await assignThroughNewClinic({ owner, child, therapist }, [])) };
+      return { child, therapist, ...(await assignThroughNewClinic(server, { owner, child, therapist }, [])) };
     }
 
     test("is not widened by an assignment", async () => {

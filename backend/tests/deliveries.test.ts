@@ -1,6 +1,7 @@
-import { DAY_MS, PURGE_DELAY_DAYS } from "@inchstones/core";
+import { DAY_MS, HOUR_MS, PURGE_DELAY_DAYS } from "@inchstones/core";
 import { buildEntry, createChild, logSession, readSuccessBody } from "../../test/support/api";
 import {
+  addOrgMember,
   assignTherapist,
   createAssignedFamily,
   createOrg,
@@ -8,6 +9,7 @@ import {
   linkOrg,
 } from "../../test/support/orgs";
 import { purgeExpiredData } from "../src/services/purgeService";
+import { requestDeletion } from "./support/accounts";
 import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
 
 const START = "2026-01-15T15:00:00.000Z";
@@ -199,6 +201,55 @@ describeWithEachStore("delivered sessions", (server) => {
       sessions: [{ therapistName: "Former member", childFirstName: "Deleted record", startedAt: START }],
       totals: { sessions: 1, minutes: 30 },
     });
+  });
+
+  test.each([
+    ["stays", null],
+    ["was purged first", "before"],
+    ["is purged later", "after"],
+  ])("two purged therapists stay separate rows when the child %s", async (_title, childPurgeOrder) => {
+    const { readMonth, admin, org, owner, therapist, child } = await createNewYorkClinic();
+    const secondTherapist = await addOrgMember(server, admin, org.id);
+    await assignTherapist(admin, org.id, secondTherapist.id, child.id);
+    const startedAt = server.clock.now().toISOString();
+    for (const author of [therapist, secondTherapist]) await logSession(author, child.id, { startedAt });
+    async function purgeAfter(deletions: PromiseLike<unknown>[]) {
+      await Promise.all(deletions);
+      server.clock.advanceTime(PURGE_DELAY_DAYS * DAY_MS);
+      await purgeExpiredData(server.context);
+    }
+
+    if (childPurgeOrder === "before") await purgeAfter([owner.delete(`/children/${child.id}`).expect(204)]);
+    await purgeAfter([therapist, secondTherapist].map((user) => requestDeletion(user)));
+    if (childPurgeOrder === "after") await purgeAfter([owner.delete(`/children/${child.id}`).expect(204)]);
+
+    const row = { therapistId: null, therapistName: "Former member", sessions: 1 };
+    expect((await readMonth(startedAt.slice(0, 7))).totals.byTherapist).toMatchObject([row, row]);
+  });
+
+  test("a session in the future is delivered only once it has started", async () => {
+    const { logDelivery, readMonth } = await createNewYorkClinic();
+    await logDelivery("2026-03-01T15:00:00Z");
+    expect(await readMonth("2026-03")).toMatchObject({ sessions: [], totals: { sessions: 0 } });
+
+    server.clock.advanceTime(3 * HOUR_MS);
+
+    expect((await readMonth("2026-03")).totals.sessions).toBe(1);
+  });
+
+  test.each([
+    [undefined, true],
+    ["first-page", false],
+  ])("with totals=%s, page 2 has totals: %s", async (totals, hasTotals) => {
+    const { logDelivery, readMonth } = await createNewYorkClinic();
+    await logDelivery(START);
+    await logDelivery(START);
+    const firstPage = await readMonth("2026-01", { totals, limit: 1 });
+
+    const secondPage = await readMonth("2026-01", { totals, cursor: firstPage.nextCursor });
+
+    expect(firstPage.totals.sessions).toBe(2);
+    expect("totals" in secondPage).toBe(hasTotals);
   });
 
   test.each(["month=2026-13", "month=0000-01", "month=2026-1", "cursor=x_y", "therapistId=1"])(

@@ -50,6 +50,14 @@ describeWithEachStore("organisations", (server) => {
       await admin.get("/orgs").expect({ orgs: [{ ...org, name: "Renamed" }] });
     });
 
+    test("a repeated creation does not undo a later rename", async () => {
+      const admin = await signUp(server);
+      const { id } = await createOrg(admin);
+      await admin.patch(`/orgs/${id}`, { name: "Renamed" }).expect(200);
+
+      expect(await createOrg(admin, { id })).toMatchObject({ name: "Renamed" });
+    });
+
     test("closing ends the roster, the links and the access that they gave", async () => {
       const { admin, org, therapist, owner, child } = await createAssignedFamily(server);
 
@@ -131,6 +139,28 @@ describeWithEachStore("organisations", (server) => {
 
       const { body } = await therapist.get(`/orgs/${org.id}/members`).expect(200);
       expect(body.members).toMatchObject([{ userId: therapist.id, role: "admin" }]);
+    });
+
+    test("leaving can be repeated", async () => {
+      const { org, therapist } = await createClinic(server);
+      await therapist.delete(`/orgs/${org.id}/members/${therapist.id}`).expect(204);
+
+      await therapist.delete(`/orgs/${org.id}/members/${therapist.id}`).expect(204);
+    });
+
+    test("someone who was never on the roster cannot leave it", async () => {
+      const { org } = await createClinic(server);
+      const stranger = await signUp(server);
+
+      await stranger.delete(`/orgs/${org.id}/members/${stranger.id}`).expect(403);
+    });
+
+    test("stepping down as an admin can be repeated", async () => {
+      const { admin, org } = await createClinic(server);
+      await addOrgMember(server, admin, org.id, { role: "admin" });
+      await admin.patch(`/orgs/${org.id}/members/${admin.id}`, { role: "therapist" }).expect(204);
+
+      await admin.patch(`/orgs/${org.id}/members/${admin.id}`, { role: "therapist" }).expect(204);
     });
 
     test.each(["admin", "therapist"])(

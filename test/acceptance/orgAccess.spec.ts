@@ -2,15 +2,7 @@ import { formatCode } from "@inchstones/core";
 import { addMember, createFamily } from "../support/api";
 import { addOrgMember, createAssignedFamily, createClinic, joinRoster, linkOrg } from "../support/orgs";
 import { expectAccessible } from "./support/accessibility";
-import {
-  chooseOption,
-  getButton,
-  getInput,
-  getText,
-  openChild,
-  openTab,
-  pressButton,
-} from "./support/actions";
+import { getButton, getInput, getText, openChild, openTab, pressButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 test("a linked clinic's code shows its areas, and a change names who gains and loses what", async ({
@@ -110,7 +102,7 @@ test("a member's access that was changed on another phone is not overwritten una
   const page = await openApp(owner);
   await openChild(page, "Robin", "Circle");
   await pressButton(page, /^Gran/);
-  await chooseOption(page, /^Full/);
+  await page.getByRole("radio", { name: /^Full/ }).click();
   await owner.patch(`/children/${child.id}/members/${membershipId}`, { access: "viewer" }).expect(200);
 
   await pressButton(page, "Save changes");

@@ -1,6 +1,6 @@
 import { IANAZone } from "luxon";
 import { formatTime } from "../../mobile/src/format/dates";
-import { resolveTimeZone } from "../../mobile/src/format/timeZones";
+import { resolveTimeZone, searchTimeZones } from "../../mobile/src/format/timeZones";
 import { getCachedChildren } from "../../mobile/src/offline/cache/cachedQueries";
 import { createChild, signUp } from "../support/api";
 import { loadChildren, setUpPhones } from "./offline/support/fixtures";
@@ -45,4 +45,15 @@ test("a child's times are shown on a phone that does not list the child's zone n
 
   const [{ timeZone }] = getCachedChildren(phone.getStore().queryClient);
   expect(formatTime("2025-01-15T05:00:00Z", timeZone)).toContain("10:30");
+});
+
+test.each([
+  ["uk", "Europe/London"],
+  [" U.K. ", "Europe/London"],
+  ["Scotland", "Europe/London"],
+  ["uae", "Asia/Dubai"],
+  ["lodz", "Europe/Warsaw"],
+  ["America/New_York", "America/New_York"],
+])("a search for %j lists %s first", (query, zoneName) => {
+  expect(searchTimeZones(query)[0].name).toBe(zoneName);
 });

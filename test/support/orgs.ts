@@ -71,3 +71,28 @@ export async function createAssignedFamily(
   await assignTherapist(clinic.admin, clinic.org.id, clinic.therapist.id, family.child.id);
   return { ...family, ...clinic };
 }
+
+export function requestAssignment({ admin, org, therapist, child }) {
+  return admin.post(`/orgs/${org.id}/assignments`, { therapistId: therapist.id, childId: child.id });
+}
+
+/** Assigns `therapist` to `child` through a new clinic that is linked within `areaScope`. */
+export async function assignThroughNewClinic(
+  server: ApiServer,
+  { owner, child, therapist },
+  areaScope: string[],
+) {
+  const { admin, org } = await createClinic(server);
+  await joinRoster(server, admin, org.id, therapist);
+  await linkOrg(owner, child.id, org, areaScope);
+  await assignTherapist(admin, org.id, therapist.id, child.id);
+  return { admin, org };
+}
+
+export async function findMembership(user: TestUser, childId: string) {
+  return (await user.get(`/children/${childId}`)).body.child?.membership;
+}
+
+export async function buildMemberPath({ therapist, child }) {
+  return `/children/${child.id}/members/${(await findMembership(therapist, child.id)).id}`;
+}

@@ -1,0 +1,14 @@
+import { BUNDLED_CARE_AREAS } from "@inchstones/core";
+import { describeScopeChanges } from "../../mobile/src/screens/org/orgText";
+
+test.each([
+  [["motor"], null, "Theo leaves the circle."],
+  [["motor"], [], "Theo gains all areas."],
+  [[], ["sensory"], "Theo loses every area except: Senses and comfort."],
+  [["motor"], ["motor", "sensory"], "Theo gains: Senses and comfort."],
+  [["motor", "sensory"], ["motor"], "Theo loses: Senses and comfort."],
+])("a change of areas from %j to %j reads %j", (before, after, expected) => {
+  expect(
+    describeScopeChanges([{ userId: "", displayName: "Theo", before, after }], BUNDLED_CARE_AREAS),
+  ).toContain(expected);
+});

@@ -1,0 +1,104 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import { parseDatabaseSettings } from "../../backend/src/config/settings";
+import { createRecordCipher } from "../../backend/src/models/recordCipher";
+import { seedFamilies } from "../../bench/seed/families";
+import { createClient, createFamily, signUp } from "../support/api";
+import { addOrgMember, createOrg } from "../support/orgs";
+import { waitUntil } from "../support/wait";
+import { setUpDeployment } from "./support/deployment";
+
+const CHILD_COUNT = 100;
+/** More than the server has database connections. */
+const POSTING_FAMILY_COUNT = 25;
+
+const ASSIGN_CHILDREN_SQL = `
+  with links as (
+    insert into org_child_links (org_id, child_id, area_scope, status, created_at)
+    select $1, unnest($3::uuid[]), '{}', 'active', now()
+  ), members as (
+    insert into memberships (id, child_id, user_id, role, access, area_scope, status, source, removed_by_owner, created_at)
+    select gen_random_uuid(), child_id, $2, 'therapist', 'contributor', '{}', 'active', 'org', false, now()
+    from unnest($3::uuid[]) as child_id
+  )
+  insert into assignments (org_id, therapist_id, child_id, active, created_at)
+  select $1, $2, unnest($3::uuid[]), true, now()`;
+
+const deployment = setUpDeployment();
+
+afterEach(() => deployment.killProcesses());
+
+async function createLargeClinic(server) {
+  const { pool, settings } = deployment;
+  const { DATA_KEYS, INDEX_KEY } = parseDatabaseSettings(settings);
+  const orm = drizzle(pool, { casing: "snake_case" });
+  const families = await seedFamilies(
+    { orm, client: pool, cipher: createRecordCipher(DATA_KEYS), indexKey: INDEX_KEY },
+    CHILD_COUNT,
+  );
+  families.sort((a, b) => a.childId.localeCompare(b.childId));
+  const admin = await signUp(server);
+  const org = await createOrg(admin);
+  const therapist = await addOrgMember(server, admin, org.id);
+  await pool.query(ASSIGN_CHILDREN_SQL, [org.id, therapist.id, families.map(({ childId }) => childId)]);
+  return { families, admin, org, therapist };
+}
+
+function countStoredMemberships(therapist) {
+  return deployment.countRows("select from memberships where user_id = $1 and status = 'active'", [
+    therapist.id,
+  ]);
+}
+
+test.each([
+  ["closing a clinic", ({ admin, org }) => admin.delete(`/orgs/${org.id}`).expect(204)],
+  [
+    "deleting its last admin's account",
+    ({ admin }) => admin.delete("/account", { confirmation: "DELETE" }).expect(200),
+  ],
+  [
+    "leaving its roster",
+    ({ therapist, org }) => therapist.delete(`/orgs/${org.id}/members/${therapist.id}`).expect(204),
+  ],
+])("%s ends all access at once, though one circle is locked and others post", async (_title, sendRequest) => {
+  const server = await deployment.startServer();
+  const clinic = await createLargeClinic(server);
+  const { families, therapist } = clinic;
+  const unrelatedFamily = await createFamily(server);
+  const lock = await deployment.holdLocks("select from children where id = $1 for no key update", [
+    families.at(-1)!.childId,
+  ]);
+
+  try {
+    await Promise.all([
+      sendRequest(clinic),
+      ...families
+        .slice(0, POSTING_FAMILY_COUNT)
+        .map(({ owner, childId }) =>
+          createClient(server, owner.token).post(`/children/${childId}/posts`, { body: "Hello" }).expect(201),
+        ),
+      unrelatedFamily.owner.get("/children").expect(200),
+      createClient(server).get("/health").expect(200),
+    ]);
+
+    expect((await therapist.get("/children").expect(200)).body.children).toEqual([]);
+  } finally {
+    await lock.commit();
+  }
+});
+
+test("another server settles the circles that a killed one left", async () => {
+  const server = await deployment.startServer();
+  const { admin, org, therapist } = await createLargeClinic(server);
+  await admin.delete(`/orgs/${org.id}`).expect(204);
+  await server.kill("SIGKILL");
+
+  await deployment.startServer();
+  await deployment.triggerJob("settlePendingCircles");
+
+  await waitUntil(async () => (await countStoredMemberships(therapist)) === 0);
+  expect(
+    await deployment.countRows("select from access_events where type = 'org-unlinked' and org_id = $1", [
+      org.id,
+    ]),
+  ).toBe(CHILD_COUNT);
+});
