@@ -23,7 +23,7 @@ describeWithEachStore("delivered sessions", (server) => {
     return {
       ...family,
       logDelivery: (startedAt: string, overrides = {}) =>
-        logSession(therapist, child.id, { startedAt, ...overrides }),
+        logSession(therapist, child.id, { startedAt, orgId: org.id, ...overrides }),
       voidSession: (sessionId: string) =>
         readSuccessBody(
           therapist.post(`/sessions/${sessionId}/addenda`, { body: "Logged twice.", voidSession: true }),
@@ -80,7 +80,7 @@ describeWithEachStore("delivered sessions", (server) => {
     await assignTherapist(admin, org.id, admin.id, sibling.id);
     await logDelivery(START, { durationMin: 45 });
     await logDelivery("2026-01-16T15:00:00Z", { durationMin: 60 });
-    await logSession(admin, sibling.id, { startedAt: START, durationMin: 20 });
+    await logSession(admin, sibling.id, { orgId: org.id, startedAt: START, durationMin: 20 });
 
     expect((await readMonth("2026-01", { limit: 1 })).totals).toMatchObject({
       sessions: 3,

@@ -43,7 +43,6 @@ test("Acceptance check 12, removal: the child is gone from a removed member's li
   await pressButton(ownerPage, "Remove");
   await expect(getText(ownerPage, "It's just you so far")).toBeVisible();
 
-  await pressButton(memberPage, "Circle");
   await pressButton(memberPage, "Back to Children");
 
   await expect(getText(memberPage, "Add a child or accept an invite")).toBeVisible();

@@ -16,7 +16,7 @@ test("a linked clinic's code shows its areas, and a change names who gains and l
   await pressButton(page, /^Link an organisation/);
   await getInput(page, "Link code").fill(formatCode(org.linkCode));
   await pressButton(page, "Continue");
-  await expect(getText(page, "Already linked")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Already linked" })).toBeVisible();
   await expect(page.getByRole("checkbox", { name: "Talking and understanding" })).toBeChecked();
   await expectAccessible(page, "already-linked");
   await page.getByRole("checkbox", { name: "Talking and understanding" }).click();
@@ -68,7 +68,7 @@ test("an owner allows a therapist whose areas no longer meet the link's, and rem
   const { id } = (await therapist.get(`/children/${child.id}`)).body.child.membership;
   await owner.patch(`/children/${child.id}/members/${id}`, { areaScope: ["motor"] }).expect(200);
   await owner.patch(`/children/${child.id}/org-links/${org.id}`, { areaScope: ["sensory"] }).expect(200);
-  const leaver = await addMember(server, owner, child.id, { displayName: "Gran" });
+  const leaver = await addMember(server, owner, child.id, { displayName: "Gran", role: "caregiver" });
   await leaver.delete("/account", { confirmation: "DELETE" }).expect(200);
   const page = await openApp(owner);
   await openChild(page, "Robin", "Circle");
@@ -97,6 +97,7 @@ test("a member's access that was changed on another phone is not overwritten una
   const { owner, child } = await createFamily(server);
   const { membershipId } = await addMember(server, owner, child.id, {
     displayName: "Gran",
+    role: "caregiver",
     access: "contributor",
   });
   const page = await openApp(owner);

@@ -149,9 +149,21 @@ test("an admin filters last month's record by therapist and exports it", async (
   const { admin, org, therapist, child } = await createAssignedFamily(server);
   await assignTherapist(admin, org.id, admin.id, child.id);
   const lastMonth = addMonths(getMonthInZone(new Date(), org.timeZone), -1);
-  await logSession(therapist, child.id, { startedAt: `${lastMonth}-10T09:00:00Z`, durationMin: 60 });
-  await logSession(therapist, child.id, { startedAt: `${lastMonth}-10T09:30:00Z`, durationMin: 45 });
-  await logSession(admin, child.id, { startedAt: `${lastMonth}-11T09:00:00Z`, durationMin: 20 });
+  await logSession(therapist, child.id, {
+    orgId: org.id,
+    startedAt: `${lastMonth}-10T09:00:00Z`,
+    durationMin: 60,
+  });
+  await logSession(therapist, child.id, {
+    orgId: org.id,
+    startedAt: `${lastMonth}-10T09:30:00Z`,
+    durationMin: 45,
+  });
+  await logSession(admin, child.id, {
+    orgId: org.id,
+    startedAt: `${lastMonth}-11T09:00:00Z`,
+    durationMin: 20,
+  });
   const page = await openApp(admin);
 
   await openOrgScreen(page, "Delivered sessions");

@@ -1,6 +1,8 @@
+import { randomUUID } from "node:crypto";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { parseDatabaseSettings } from "../../backend/src/config/settings";
 import { createRecordCipher } from "../../backend/src/models/recordCipher";
+import { insertAssignments } from "../../bench/seed/caseload";
 import { seedFamilies } from "../../bench/seed/families";
 import { createClient, createFamily, signUp } from "../support/api";
 import { addOrgMember, createOrg } from "../support/orgs";
@@ -11,18 +13,6 @@ const CHILD_COUNT = 100;
 /** More than the server has database connections. */
 const POSTING_FAMILY_COUNT = 25;
 
-const ASSIGN_CHILDREN_SQL = `
-  with links as (
-    insert into org_child_links (org_id, child_id, area_scope, status, created_at)
-    select $1, unnest($3::uuid[]), '{}', 'active', now()
-  ), members as (
-    insert into memberships (id, child_id, user_id, role, access, area_scope, status, source, removed_by_owner, created_at)
-    select gen_random_uuid(), child_id, $2, 'therapist', 'contributor', '{}', 'active', 'org', false, now()
-    from unnest($3::uuid[]) as child_id
-  )
-  insert into assignments (org_id, therapist_id, child_id, active, created_at)
-  select $1, $2, unnest($3::uuid[]), true, now()`;
-
 const deployment = setUpDeployment();
 
 afterEach(() => deployment.killProcesses());
@@ -31,15 +21,17 @@ async function createLargeClinic(server) {
   const { pool, settings } = deployment;
   const { DATA_KEYS, INDEX_KEY } = parseDatabaseSettings(settings);
   const orm = drizzle(pool, { casing: "snake_case" });
-  const families = await seedFamilies(
-    { orm, client: pool, cipher: createRecordCipher(DATA_KEYS), indexKey: INDEX_KEY },
-    CHILD_COUNT,
-  );
+  const database = { orm, client: pool, cipher: createRecordCipher(DATA_KEYS), indexKey: INDEX_KEY };
+  const families = await seedFamilies(database, CHILD_COUNT);
   families.sort((a, b) => a.childId.localeCompare(b.childId));
   const admin = await signUp(server);
   const org = await createOrg(admin);
   const therapist = await addOrgMember(server, admin, org.id);
-  await pool.query(ASSIGN_CHILDREN_SQL, [org.id, therapist.id, families.map(({ childId }) => childId)]);
+  await insertAssignments(
+    database,
+    org.id,
+    families.map(({ childId }) => ({ childId, therapistId: therapist.id })),
+  );
   return { families, admin, org, therapist };
 }
 
@@ -74,7 +66,9 @@ test.each([
       ...families
         .slice(0, POSTING_FAMILY_COUNT)
         .map(({ owner, childId }) =>
-          createClient(server, owner.token).post(`/children/${childId}/posts`, { body: "Hello" }).expect(201),
+          createClient(server, owner.token)
+            .post(`/children/${childId}/posts`, { id: randomUUID(), body: "Hello" })
+            .expect(201),
         ),
       unrelatedFamily.owner.get("/children").expect(200),
       createClient(server).get("/health").expect(200),

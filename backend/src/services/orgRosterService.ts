@@ -136,5 +136,3 @@ export function removeOrgMember(context: ServiceContext, caller: Caller, key: Me
     isAlreadyDone: async () => (await findOwnMember(context, caller, key))?.status === "removed",
   });
 }
-
-export { suspendUserMemberships as removeUserFromOrgs } from "./membershipSuspension";

@@ -15,18 +15,3 @@ const LEFT_TO_RIGHT_MARK = "\u200e";
 export function forceLeftToRight(sentence: string): string {
   return LEFT_TO_RIGHT_MARK + sentence;
 }
-
-function foldForSearch(text: string): string {
-  return text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
-
-/** True if `text` contains every word of `query`, ignoring case and accents. */
-export function matchesSearch(text: string, query: string): boolean {
-  const foldedText = foldForSearch(text);
-  return foldForSearch(query)
-    .split(/\s+/)
-    .every((word) => foldedText.includes(word));
-}
