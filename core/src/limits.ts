@@ -32,7 +32,7 @@ export const LIMITS = {
   devicesPerAccount: 30,
   signInsPerAccount: 100,
   downloadsPerAccount: 3,
-  downloadsPerServer: 16,
+  downloadsPerServer: 8,
   pageBytes: 1024 * 1024,
   defaultPageSize: 50,
   maxPageSize: 200,
