@@ -1,6 +1,7 @@
 import { endpoints, idField, type Endpoint, type EndpointName } from "@inchstones/core";
 import { Router, type Request, type Response } from "express";
 import { controllers } from "../controllers";
+import { createRepeatedDeletionResponder } from "../controllers/accountDeletionRetry";
 import type { Download } from "../controllers/types";
 import { readBearerToken } from "../middleware/bearerToken";
 import { getAddressKey } from "../middleware/requestLimit";
@@ -76,5 +77,6 @@ export function createApiRoutes(context: ServiceContext): Router {
       });
     });
   }
+  router.use(createRepeatedDeletionResponder(context));
   return router;
 }

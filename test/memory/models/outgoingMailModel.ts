@@ -4,6 +4,8 @@ import type { MemoryDatabase } from "../database";
 export function createOutgoingMailModel({ tables }: MemoryDatabase): OutgoingMailModel {
   return {
     async enqueueMail(mail) {
+      if (mail.replacementKey)
+        tables.outgoingMail = tables.outgoingMail.filter((row) => row.replacementKey !== mail.replacementKey);
       tables.outgoingMail.push(mail);
     },
     findMail: async (id) => tables.outgoingMail.find((mail) => mail.id === id),
