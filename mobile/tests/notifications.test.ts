@@ -104,6 +104,7 @@ describe("with a reminder on Mondays and Tuesdays", () => {
 
   test("a launch on a later day makes them repeat without end again, once each", async () => {
     await launchApp(MONDAY);
+    scheduler.fireAlarmsUntil("2030-01-09T12:00");
     setLocalTime("2030-01-09T12:00");
     await launchApp();
     expect(scheduler.fireAlarmsUntil("2031-01-08T12:00")).toHaveLength(104);
