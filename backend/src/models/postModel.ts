@@ -13,7 +13,6 @@ export interface PostModel {
   /** Also finds a tombstone, which the lists leave out. */
   findPost(id: string): Promise<PostRecord | undefined>;
   listPostsByIds(ids: string[]): Promise<PostRecord[]>;
-  listPostsByAuthor(authorId: string): Promise<PostRecord[]>;
   /** Newest first. */
   listPosts(childId: string, filter: PostFilter): Promise<PostRecord[]>;
   /** Oldest first. Pass 0 as `sequenceNumber` to start at the first post. */
@@ -35,7 +34,6 @@ export function createPostModel(database: Database): PostModel {
   return {
     findPost: (id) => table.findRecord(eq(posts.id, id)),
     listPostsByIds: (ids) => table.listRecords(and(inArray(posts.id, ids), isNotDeleted)),
-    listPostsByAuthor: (authorId) => table.listRecords(eq(posts.authorId, authorId)),
 
     listPosts: (childId, { beforeSequenceNumber, pinned, limit }) =>
       table.listRecords(

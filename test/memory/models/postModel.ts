@@ -12,7 +12,6 @@ export function createPostModel({ tables }: MemoryDatabase): PostModel {
   return {
     findPost: async (id) => tables.posts.find((post) => post.id === id),
     listPostsByIds: async (ids) => tables.posts.filter((post) => ids.includes(post.id) && !post.deletedAt),
-    listPostsByAuthor: async (authorId) => tables.posts.filter((post) => post.authorId === authorId),
     listPosts: async (childId, { beforeSequenceNumber = Infinity, pinned, limit }) =>
       listOldestFirst(childId)
         .filter((post) => !post.deletedAt && post.sequenceNumber < beforeSequenceNumber)
