@@ -1,4 +1,4 @@
-import { DAY_MS } from "@inchstones/core";
+import { DAY_MS, LIMITS } from "@inchstones/core";
 import { buildEntry, createFamily, logSession } from "../../test/support/api";
 import { createLastSessionModel } from "../src/models/lastSessionModel";
 import { createProgressModel } from "../src/models/progressModel";
@@ -9,6 +9,7 @@ import { createCircle } from "./support/sessions";
 
 const SESSION_COUNT = 3000;
 const MAX_SCANNED_ROWS = 500;
+const PAGE_BOUNDS = { limit: LIMITS.defaultPageSize, maxBytes: LIMITS.pageBytes };
 
 const server = setUpPostgresServer();
 let childId, ownerId, therapistId, selections, otherFamily;
@@ -72,14 +73,14 @@ describe.each(["no scope", "a scope with many matches", "a scope with one old ma
   "with %s",
   (selectionName) => {
     test.each([
-      ["a page", (model, selection) => model.listSessions(selection, { limit: 51 })],
+      ["a page", (model, selection) => model.listSessions(selection, PAGE_BOUNDS)],
       [
         "a page by a frequent author",
-        (model, selection) => model.listSessions(selection, { authorId: ownerId, limit: 51 }),
+        (model, selection) => model.listSessions(selection, { authorId: ownerId, ...PAGE_BOUNDS }),
       ],
       [
         "a page by an author with no sessions",
-        (model, selection) => model.listSessions(selection, { authorId: therapistId, limit: 51 }),
+        (model, selection) => model.listSessions(selection, { authorId: therapistId, ...PAGE_BOUNDS }),
       ],
       ["the list of authors", (model, selection) => model.listAuthors(selection)],
       [
@@ -102,9 +103,9 @@ describe.each(["no scope", "a scope with many matches", "a scope with one old ma
 test("the query for a scoped member's last session does not scan the history", async () => {
   const scopes = [{ childId, areaScope: ["communication"] }];
 
-  expect(await countScannedRows((model) => model.findLastSessionTimes(therapistId, scopes))).toBeLessThan(
-    MAX_SCANNED_ROWS,
-  );
+  expect(
+    await countScannedRows((model) => model.findLastSessionTimes(therapistId, scopes, new Date())),
+  ).toBeLessThan(MAX_SCANNED_ROWS);
 });
 
 test("the query for the last own session of a member with none does not scan the history", async () => {

@@ -1,5 +1,6 @@
 import { EDIT_WINDOW_MS, HOUR_MS, sessionVersionSchema } from "@inchstones/core";
 import { buildEntry, buildSession, readSuccessBody, syncSession } from "../../test/support/api";
+import { purgeExpiredData } from "../src/services/purgeService";
 import { describeWithEachStore } from "./support/servers";
 import { buildDeletion, buildEdit, buildInstant, createCircle, readSession } from "./support/sessions";
 
@@ -97,7 +98,7 @@ describeWithEachStore("replaced versions", (server) => {
   ])("are %s the lock", async (_title, durationMs, expectedCount) => {
     server.clock.advanceTime(durationMs);
 
-    await server.context.store.sessions.deleteLockedVersions(server.clock.now());
+    await purgeExpiredData(server.context);
 
     expect(await listStoredVersions()).toHaveLength(expectedCount);
   });

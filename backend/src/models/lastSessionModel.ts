@@ -12,7 +12,7 @@ export interface LastSessionModel {
    * Maps each child id to the start of its latest session before `before` that is not voided. With an `areaScope`,
    * only sessions by `userId` or with an entry in those areas count. Children with no such session are left out.
    */
-  findLastSessionTimes(userId: string, scopes: ChildScope[], before?: Date): Promise<Map<string, Date>>;
+  findLastSessionTimes(userId: string, scopes: ChildScope[], before: Date): Promise<Map<string, Date>>;
 }
 
 // Each subquery reads the end of one index, so the cost does not grow with the history.
@@ -34,7 +34,7 @@ export function createLastSessionModel({ client }: Database): LastSessionModel {
       const { rows } = await client.query<{ childId: string; startedAt: Date | null }>({
         name: "findLastSessionTimes",
         text: LAST_SESSION_TIMES_SQL,
-        values: [userId, JSON.stringify(scopes), before ?? "infinity"],
+        values: [userId, JSON.stringify(scopes), before],
       });
       return new Map(rows.flatMap(({ childId, startedAt }) => (startedAt ? [[childId, startedAt]] : [])));
     },

@@ -236,7 +236,8 @@ export const sessionEndpoints = {
   listSessions: {
     method: "GET",
     path: "/children/:id/sessions",
-    summary: "Lists the sessions that the caller may see, newest first, without entry notes and addenda.",
+    summary:
+      "Lists the sessions that the caller may see, newest first, without entry notes and addenda. A page of long sessions can be shorter than `limit`.",
     query: sessionListQuerySchema,
     response: z.object({ sessions: z.array(sessionSummarySchema), nextCursor: nextCursorSchema }),
   },

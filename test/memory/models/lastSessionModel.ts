@@ -16,7 +16,7 @@ export function createLastSessionModel({ tables }: MemoryDatabase): LastSessionM
       for (const { childId, areaScope } of scopes) {
         const startTimes = tables.sessions
           .filter((session) => session.childId === childId && !session.voided)
-          .filter((session) => !before || session.startedAt < before)
+          .filter((session) => session.startedAt < before)
           .filter(
             (session) =>
               areaScope.length === 0 || session.authorId === userId || hasEntryInAreas(session.id, areaScope),
