@@ -72,13 +72,13 @@ test("at 320 points wide, the tally buttons are at least 56 high and never move"
   await openChild(page, "Robin", "Log session");
   const buttons = getButton(getGoalCard(page, goal.title), /Independent|Prompted|Missed|Undo/);
   const measureButtons = async () => Promise.all((await buttons.all()).map((button) => button.boundingBox()));
-  await getButton(page, "Add note").scrollIntoViewIfNeeded();
+  await getButton(page, /^Add note/).scrollIntoViewIfNeeded();
   const initialBoxes = await measureButtons();
 
   await tallyTrials(page, { Independent: 7, Prompted: 2 });
   await page.context().setOffline(true);
   await tallyTrials(page, { Missed: 2 });
-  await pressButton(page, "Undo");
+  await pressButton(page, /^Undo/);
 
   await expect(getText(page, "7 of 10")).toBeVisible();
   expect(await measureButtons()).toEqual(initialBoxes);
@@ -109,7 +109,7 @@ test("Save scrolls to each invalid field until the session is valid", async ({ s
   await openChild(page, "Robin", "Log session");
   const countCard = getGoalCard(page, countGoal.title);
   await getInput(page, `Value for ${goal.title}`).fill("0,8");
-  await pressButton(countCard, "Add note");
+  await pressButton(countCard, /^Add note/);
   await getInput(countCard, /^Note/).fill("Sat all through lunch");
   await chooseOption(page, "School");
 
@@ -119,7 +119,7 @@ test("Save scrolls to each invalid field until the session is valid", async ({ s
   await pressButton(page, "Use 80%");
   await pressButton(page, "Save session");
   await expect(countCard.getByText("Add a value to go with this note.")).toBeInViewport();
-  await pressButton(countCard, "0 None");
+  await pressButton(countCard, /^0 None/);
   await saveSessionForm(page);
 
   const entries = [{ value: 80 }, { value: 0, note: "Sat all through lunch" }].map(expect.objectContaining);
@@ -192,4 +192,21 @@ test("a therapist assigned by two organisations is asked which one", async ({ se
   await saveSessionForm(page);
 
   await expectStoredSessions(owner, child.id, [{ orgId: secondOrg.id }]);
+});
+
+test("a start in the future or before the child's birth is refused with the reason", async ({
+  server,
+  openApp,
+}) => {
+  const owner = await signUp(server);
+  await createChild(owner, { dob: "2022-03-01" });
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Log session");
+  await chooseRating(page, "Overall", 4);
+
+  await pickDateTime(page, "Date", "2099-11-02");
+  await pressButton(page, "Save session");
+  await expect(getText(page, "The start can't be in the future.").first()).toBeInViewport();
+  await pickDateTime(page, "Date", "2017-11-02");
+  await expect(getText(page, "before the child's date of birth").first()).toBeInViewport();
 });

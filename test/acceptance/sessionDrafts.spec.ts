@@ -315,3 +315,31 @@ test("a tally tap immediately before leaving the form is in the draft", async ({
   await pressButton(page, "Log session");
   await expect(getText(page, "1 of 1")).toBeVisible();
 });
+
+test("a form that was only prepared at 2 o'clock is logged at 8, with its typed duration", async ({
+  server,
+  openApp,
+}) => {
+  const preparedAt = new Date("2026-11-02T14:00:00Z");
+  const loggedAt = new Date("2026-11-02T20:00:00Z");
+  server.clock.setTime(preparedAt);
+  const { owner, child, goal } = await createFamily(server);
+  const page = await openApp();
+  await page.clock.setFixedTime(preparedAt);
+  await signIn(page, owner);
+  await openChild(page, "Robin", "Log session");
+  await pressButton(page, `Remove ${goal.title}`);
+  await getInput(page, "Duration").fill("45");
+  for (const action of ["Start", "Stop", "Reset"]) await pressButton(page, `${action} timer`);
+  await goBack(page);
+
+  server.clock.setTime(loggedAt);
+  await page.clock.setFixedTime(loggedAt);
+  await page.reload();
+  await openChild(page, "Robin", "Log session");
+  await saveSessionForm(page);
+
+  await expectStoredSessions(owner, child.id, [
+    { startedAt: expect.stringMatching(/T(19:59|20:0)/), durationMin: 45 },
+  ]);
+});

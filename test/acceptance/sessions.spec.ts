@@ -18,22 +18,16 @@ import {
   openChild,
   pressButton,
 } from "./support/actions";
+import { waitForCachedText } from "./support/deviceStorage";
 import { expect, test } from "./support/fixtures";
 import {
   chooseRating,
   expectSessionDetail,
   expectStoredSessions,
+  getPastInstant,
+  openSession,
   saveSessionForm,
 } from "./support/logSession";
-
-function getPastInstant(dayCount: number) {
-  return new Date(Date.now() - dayCount * 86_400_000).toISOString();
-}
-
-async function openSession(page: Page, text: RegExp) {
-  await pressButton(page, text);
-  await expectSessionDetail(page);
-}
 
 async function fillAddendum(page: Page, body: string, voidedPart: string) {
   await pressButton(page, "Add a note or correction");
@@ -128,6 +122,8 @@ test("the owner can void another author's session only once that author has left
   await pressButton(page, "Mark and save");
   await expect(getText(page, "This session was entered in error")).toBeVisible();
   await expect(getText(page, "About another child.")).toBeHidden();
+  await expect(getText(page, "Logged for the wrong child.")).toBeVisible();
+  await expectAccessible(page, "session-voided");
   await goBack(page);
   await expect(getButton(page, /Entered in error/)).toBeVisible();
 
@@ -179,6 +175,49 @@ test("the list pages to the oldest session, and filters by goal and author", asy
   await expect(getText(page, "No sessions match")).toBeVisible();
 });
 
+test("a list that is filtered offline says that older sessions need a connection", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child, goal } = await createFamily(server);
+  const sessions = Array.from({ length: 50 }, (_, index) =>
+    buildSession(child.id, {
+      startedAt: getPastInstant(index),
+      entries: [buildEntry(goal.id, 50, { note: "Both hands" })],
+    }),
+  );
+  await readSuccessBody(owner.post("/sessions/sync", { sessions }));
+  await logSession(owner, child.id, { startedAt: getPastInstant(60) });
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Sessions");
+  await waitForCachedText(page, owner.id, "Both hands");
+
+  await page.context().setOffline(true);
+  await pressButton(page, "All goals");
+  await chooseOption(page, goal.title);
+  await expect(getText(page, "Older ones need a connection")).toBeVisible();
+  await expectAccessible(page, "sessions-offline");
+
+  await page.context().setOffline(false);
+  await expect(getText(page, "Older ones need a connection")).toBeHidden();
+});
+
+test("a session that is damaged on the server is shown as unreadable, and cannot be edited", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child, goal } = await createFamily(server);
+  const { id } = await logSession(owner, child.id, { entries: [buildEntry(goal.id, 50)] });
+  await server.pool.query("update sessions set ciphertext = ciphertext || 'x' where id = $1", [id]);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Sessions");
+  await openSession(page, /Notes can't be read/);
+
+  await expect(getText(page, "This session's notes can't be read")).toBeVisible();
+  await expect(getButton(page, "Edit session")).toBeHidden();
+  await expectAccessible(page, "session-unreadable");
+});
+
 test("a rating saved offline is entered again after its goal became a percent", async ({
   server,
   openApp,
@@ -204,7 +243,7 @@ test("a rating saved offline is entered again after its goal became a percent", 
   await page.context().setOffline(false);
   await openSession(page, /Not sent.* in a game 3 of 5/);
   await pressButton(page, "Edit session");
-  await pressButton(page, "Enter the value again");
+  await pressButton(page, /^Enter the value again/);
   await getInput(page, /^Value/).fill("60");
   await saveSessionForm(page);
 

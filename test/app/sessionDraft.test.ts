@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { createDraftFromSession } from "../../mobile/src/screens/logSession/draft/createDraft";
+import { listOrgChoices } from "../../mobile/src/screens/logSession/draft/credit";
 import { describeDraft } from "../../mobile/src/screens/logSession/draft/describeDraft";
 import { updateGoalEntry } from "../../mobile/src/screens/logSession/draft/entries";
 import { chooseSetup, findLastSetup } from "../../mobile/src/screens/logSession/draft/sessionSetup";
-import { listOrgChoices } from "../../mobile/src/screens/logSession/draft/validateDraft";
 import { buildEntry, buildSession } from "../support/api";
-import { buildDraft, buildGoal, NOW, runValidation } from "./support/sessionDrafts";
+import { buildDraft, buildGoal, CHILD, NOW, runValidation } from "./support/sessionDrafts";
 
 const [firstGoal, secondGoal] = [buildGoal(), buildGoal()];
 const archivedGoal = buildGoal({ status: "archived" });
@@ -91,7 +91,8 @@ describe("validation", () => {
     ["rating", "Choose how the session went overall.", null],
     ["durationMin", "Duration in minutes is needed.", ""],
     ["durationMin", "Duration in minutes must be a whole number from 1 to 1,440.", "1441"],
-    ["startedAt", "The start can be no more than 1 day ahead.", "2026-11-03T15:01:00.000Z"],
+    ["startedAt", "The start can't be in the future.", "2026-11-03T09:00:00.000Z"],
+    ["startedAt", "The start can't be before the child's date of birth.", "2017-11-02T15:00:00.000Z"],
     ["whatHappened", "What happened can be up to 10,000 characters.", "a".repeat(10_001)],
     ["nextSteps", "Next steps can be up to 10,000 characters.", "a".repeat(10_001)],
   ])("reports on %s: %s", (field, message, value) => {
@@ -101,32 +102,64 @@ describe("validation", () => {
     });
   });
 
-  const orgChoices = [{ id: randomUUID() }, { id: randomUUID() }];
+  test("accepts an edit's unchanged start, even if it could not be chosen now", () => {
+    const storedSession = { startedAt: "2017-11-02T15:00:00.000Z", orgId: null };
+    expect(runValidation(buildDraft([], storedSession), [], { storedSession }).errors).toEqual([]);
+  });
+});
+
+describe("the credited organisation", () => {
+  const [firstOrgId, secondOrgId, formerOrgId] = [randomUUID(), randomUUID(), randomUUID()];
+  const from = "2026-09-01T09:00:00.000Z";
+  const formerPeriod = { orgId: formerOrgId, from, to: "2026-10-31T09:00:00.000Z" };
+
+  function buildChild(...currentOrgIds) {
+    return {
+      ...CHILD,
+      assignmentPeriods: [formerPeriod, ...currentOrgIds.map((orgId) => ({ orgId, from, to: null }))],
+    };
+  }
+  const child = buildChild(firstOrgId, secondOrgId);
 
   test.each([
-    ["none is chosen", null],
-    ["the chosen one no longer assigns the author", randomUUID()],
-  ])("asks for the organisation when %s", (_case, orgId) => {
-    expect(runValidation(buildDraft([], { orgId }), [], { orgChoices }).errors).toMatchObject([
+    ["two covered the day and none is chosen", null],
+    ["the chosen one no longer assigns the author", formerOrgId],
+  ])("is asked for when %s", (_case, orgId) => {
+    expect(runValidation(buildDraft([], { orgId }), [], { child }).errors).toMatchObject([
       { field: "orgId" },
     ]);
   });
 
-  test("does not credit the remaining organisation after the chosen one has unassigned the author", () => {
-    const [remainingOrg, chosenOrg] = orgChoices;
-    const context = { orgChoices: listOrgChoices([remainingOrg], chosenOrg.id) };
-    expect(runValidation(buildDraft([], { orgId: chosenOrg.id }), [], context).errors).toMatchObject([
+  test("does not become the remaining one after the chosen one has unassigned the author", () => {
+    const draft = buildDraft([], { orgId: formerOrgId });
+    expect(runValidation(draft, [], { child: buildChild(firstOrgId) }).errors).toMatchObject([
       { field: "orgId" },
     ]);
   });
 
-  test("offers no choice to an author with one organisation", () => {
-    expect(listOrgChoices([orgChoices[0]], null)).toEqual([]);
+  test("is left to the default if the author does not choose", () => {
+    const { content } = runValidation(buildDraft(), [], { child: buildChild(firstOrgId) });
+    expect([content.orgId, content.isPrivate]).toEqual([null, undefined]);
   });
 
-  test("sends the chosen organisation", () => {
-    const orgId = orgChoices[1].id;
-    expect(runValidation(buildDraft([], { orgId }), [], { orgChoices }).content.orgId).toBe(orgId);
+  test.each([
+    [secondOrgId, { orgId: secondOrgId }],
+    [null, { isPrivate: true }],
+  ])("is sent as chosen (%#)", (orgId, expected) => {
+    expect(runValidation(buildDraft([], { orgId, isOrgChosen: true }), [], { child }).content).toMatchObject(
+      expected,
+    );
+  });
+
+  test.each([
+    ["2026-10-31T15:00:00.000Z", [formerOrgId]],
+    ["2026-11-01T15:00:00.000Z", []],
+  ])("can be a former one only on a day that it covered: %s", (startedAt, expected) => {
+    expect(listOrgChoices(buildChild(), startedAt)).toEqual(expected);
+  });
+
+  test("can stay the stored one in an edit", () => {
+    expect(listOrgChoices(buildChild(), NOW.toISOString(), formerOrgId)).toEqual([formerOrgId]);
   });
 });
 

@@ -8,6 +8,7 @@ import {
   decrementCount,
   findUnconfirmedFraction,
   incrementCount,
+  removeTrial,
   setValue,
   undoTrial,
   updateGoalEntry,
@@ -72,6 +73,36 @@ describe("tally", () => {
   test("undoing an accidental trial restores the typed value", () => {
     const draft = applyUpdates(percentGoal, enterValue("55"), enterTrial("missed"), undoTrial);
     expect(getSavedEntries(draft)).toMatchObject([{ value: 55, trials: null }]);
+  });
+});
+
+describe("the tally of a saved session", () => {
+  const tallied = applyUpdates(percentGoal, ...["missed", "independent", "independent"].map(enterTrial));
+  const edit = createDraftFromSession(runValidation(tallied, goals).content, goals);
+  const decrementTrials = (outcome) => (entry) => removeTrial(entry, outcome);
+
+  function getEditedTrials(...updates) {
+    return getSavedEntries(
+      updates.reduce((draft, update) => updateGoalEntry(draft, percentGoal, update), edit),
+    )[0].trials;
+  }
+
+  test("has each count corrected on its own", () => {
+    expect(getEditedTrials(decrementTrials("independent"))).toEqual({
+      independent: 1,
+      prompted: 0,
+      missed: 1,
+    });
+  });
+
+  test("has no count lowered below zero", () => {
+    expect(getEditedTrials(decrementTrials("prompted"))).toEqual({ independent: 2, prompted: 0, missed: 1 });
+  });
+
+  test("has only the edit's own taps undone", () => {
+    expect(
+      getEditedTrials(decrementTrials("independent"), enterTrial("prompted"), undoTrial, undoTrial),
+    ).toEqual({ independent: 1, prompted: 0, missed: 1 });
   });
 });
 

@@ -1,20 +1,23 @@
 import { MINUTE_MS } from "@inchstones/core";
 import fc from "fast-check";
+import { removeGoal, setValue, updateGoalEntry } from "../../mobile/src/screens/logSession/draft/entries";
 import {
   getWallClock,
   isOnEarlierDay,
   listStartOccurrences,
+  refreshDefaultStart,
   setStartDate,
   setStartTime,
 } from "../../mobile/src/screens/logSession/draft/startTime";
 import {
   getElapsedMs,
   pauseTimer,
+  resetTimer,
   setDuration,
   startTimer,
   stopTimer,
 } from "../../mobile/src/screens/logSession/draft/timer";
-import { buildDraft, NOW, runValidation } from "./support/sessionDrafts";
+import { buildDraft, buildGoal, NOW, runValidation } from "./support/sessionDrafts";
 
 const SEED = { seed: 20261101, numRuns: 300 };
 
@@ -57,6 +60,28 @@ describe("timer", () => {
     },
   );
 
+  test.each([stopTimer, pauseTimer])("nine hours are questioned after %p too", (haltTimer) => {
+    expect(runValidation(haltTimer(startTimerAt(0), getTimeMs(540))).errors).toEqual([
+      { field: "durationMin", message: expect.stringContaining("The timer has run for 9") },
+    ]);
+  });
+
+  test("a long duration typed after stopping is accepted", () => {
+    const draft = setDuration(stopTimer(startTimerAt(0), getTimeMs(540)), "540", getTimeMs(541));
+    expect(runValidation(draft).content.durationMin).toBe(540);
+  });
+
+  test("resetting restores the duration from before the first start", () => {
+    const pausedDraft = pauseTimer(startTimerAt(0, setDuration(buildDraft(), "50", 0)), getTimeMs(2));
+    const draft = resetTimer(stopTimer(startTimerAt(3, pausedDraft), getTimeMs(4)));
+    expect(runValidation(draft).content.durationMin).toBe(50);
+  });
+
+  test("resetting keeps a duration that was typed after stopping", () => {
+    const draft = setDuration(stopTimer(startTimerAt(0), getTimeMs(1)), "20", getTimeMs(2));
+    expect(resetTimer(draft).durationMin).toBe("20");
+  });
+
   test("a duration typed while it runs replaces the elapsed time", () => {
     const draft = setDuration(startTimerAt(0), "300", getTimeMs(1000));
     expect(runValidation(draft, [], { deviceTimeMs: getTimeMs(1001) }).content.durationMin).toBe(300);
@@ -90,6 +115,30 @@ describe("timer", () => {
       }),
       SEED,
     );
+  });
+});
+
+describe("the default start of a draft that is opened again six hours later", () => {
+  const goal = buildGoal();
+  const draft = buildDraft([goal], { rating: null });
+  const laterBlankDraft = { ...draft, startedAt: getInstant(360) };
+
+  test.each([
+    ["a blank card was removed", removeGoal(draft, goal.id)],
+    ["the place was chosen", { ...draft, locationType: "school" }],
+    ["the timer was reset", resetTimer(stopTimer(startTimerAt(0, draft), getTimeMs(1)))],
+  ])("moves on if only %s", (_case, changedDraft) => {
+    expect(refreshDefaultStart(changedDraft, laterBlankDraft).startedAt).toBe(getInstant(360));
+  });
+
+  test.each([
+    ["a value was entered", updateGoalEntry(draft, goal, (entry) => setValue(entry, "50"))],
+    ["text was typed", { ...draft, whatHappened: "Built a tower" }],
+    ["the session was rated", { ...draft, rating: 4 }],
+    ["the timer was started", startTimerAt(0, draft)],
+    ["the start was confirmed", setStartTime(draft, "UTC", "15:00")],
+  ])("stays if %s", (_case, changedDraft) => {
+    expect(refreshDefaultStart(changedDraft, laterBlankDraft).startedAt).toBe(getInstant(0));
   });
 });
 

@@ -30,6 +30,16 @@ export async function expectSessionDetail(page: Page) {
   await expect(page.getByRole("heading", { name: "Session", exact: true })).toBeVisible();
 }
 
+export function getPastInstant(dayCount: number) {
+  return new Date(Date.now() - dayCount * 86_400_000).toISOString();
+}
+
+/** From Sessions, opens the session whose card matches `text`. */
+export async function openSession(page: Page, text: RegExp) {
+  await pressButton(page, text);
+  await expectSessionDetail(page);
+}
+
 /** Rates the session, saves it and waits for Session Detail. */
 export async function saveSessionForm(page: Page) {
   await chooseRating(page, "Overall", 4);

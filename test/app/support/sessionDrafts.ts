@@ -3,6 +3,7 @@ import { createBlankDraft } from "../../../mobile/src/screens/logSession/draft/c
 import { validateDraft } from "../../../mobile/src/screens/logSession/draft/validateDraft";
 
 export const NOW = new Date("2026-11-02T15:00:00.000Z");
+export const CHILD = { dob: "2022-03-01", timeZone: "UTC", assignmentPeriods: [] };
 
 export function buildGoal(overrides = {}) {
   return {
@@ -26,7 +27,7 @@ export function buildDraft(goals = [], overrides = {}) {
 export function runValidation(draft, goals = [], overrides = {}) {
   return validateDraft(draft, {
     goals,
-    orgChoices: [],
+    child: CHILD,
     serverTime: NOW,
     deviceTimeMs: NOW.getTime(),
     ...overrides,

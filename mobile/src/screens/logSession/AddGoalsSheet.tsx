@@ -10,8 +10,14 @@ import { useCareAreas } from "../../hooks/useCareAreas";
 import type { UpdateDraft } from "./draft/draftSchema";
 import { addGoals, removeGoal } from "./draft/entries";
 
+/** A session that is written up late may be for a goal that has been closed since. */
+const INACTIVE_HEADINGS = [
+  { status: "achieved", heading: "Achieved" },
+  { status: "archived", heading: "Archived" },
+];
+
 interface AddGoalsSheetProps {
-  /** The active goals that the draft does not have. */
+  /** The goals of any status that the draft does not have. */
   addableGoals: Goal[];
   updateDraft: UpdateDraft;
   onClose(): void;
@@ -22,6 +28,15 @@ export function AddGoalsSheet({ addableGoals, updateDraft, onClose }: AddGoalsSh
   const areas = useCareAreas();
   // Only goals that were absent on opening are listed, so unticking one never removes a value.
   const [listedGoals] = useState(addableGoals);
+  const activeGroups = groupByCareArea(
+    listedGoals.filter((goal) => goal.status === "active"),
+    areas,
+  );
+  const inactiveGroups = INACTIVE_HEADINGS.map(({ status, heading }) => ({
+    heading,
+    items: listedGoals.filter((goal) => goal.status === status),
+  })).filter(({ items }) => items.length > 0);
+  const [showsInactiveGoals, setShowsInactiveGoals] = useState(activeGroups.length === 0);
 
   function isAdded(goal: Goal): boolean {
     return !addableGoals.some(({ id }) => id === goal.id);
@@ -35,7 +50,7 @@ export function AddGoalsSheet({ addableGoals, updateDraft, onClose }: AddGoalsSh
 
   return (
     <ModalSheet title="Add goals" onClose={onClose}>
-      {groupByCareArea(listedGoals, areas).map(({ heading, items }) => (
+      {[...activeGroups, ...(showsInactiveGoals ? inactiveGroups : [])].map(({ heading, items }) => (
         <Column key={heading} gap="none">
           <AppText role="heading" variant="smallLabel" tone="neutral">
             {heading}
@@ -51,6 +66,14 @@ export function AddGoalsSheet({ addableGoals, updateDraft, onClose }: AddGoalsSh
           ))}
         </Column>
       ))}
+      {!showsInactiveGoals && inactiveGroups.length > 0 && (
+        <ActionButton
+          label="Achieved and archived goals"
+          icon="chevron-down"
+          variant="plain"
+          onPress={() => setShowsInactiveGoals(true)}
+        />
+      )}
       <ActionButton label="Done" onPress={onClose} />
     </ModalSheet>
   );

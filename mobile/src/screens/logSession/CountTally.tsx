@@ -1,18 +1,20 @@
 import type { ReactNode } from "react";
 import { TileRow } from "../../components/Tiles";
-import { formatNumber } from "../../format/numbers";
+import { formatGoalValue, formatNumber } from "../../format/numbers";
 import { CounterButton, CounterReadout } from "./CounterControls";
 import type { DraftEntry, UpdateEntry } from "./draft/draftSchema";
 import { decrementCount, hasValue, incrementCount, parseCount, setValue } from "./draft/entries";
 import { useOptimisticEntry } from "./useOptimisticEntry";
 
 interface CountTallyProps {
+  goalTitle: string;
   entry: DraftEntry;
   unit: string;
   updateEntry: UpdateEntry;
 }
 
 export function CountTally(props: CountTallyProps): ReactNode {
+  const { goalTitle } = props;
   const [entry, updateEntry] = useOptimisticEntry(props.entry, props.updateEntry);
   const count = parseCount(entry);
   const hasInvalidText = count === null && hasValue(entry);
@@ -20,13 +22,16 @@ export function CountTally(props: CountTallyProps): ReactNode {
   return (
     <>
       <CounterReadout
-        total={count === null ? "Not counted" : formatNumber(count)}
+        goalTitle={goalTitle}
+        total={count === null ? "Not counted" : formatGoalValue({ measureType: "count", unit: "" }, count)}
         caption={count === null ? "Tap +1 each time" : props.unit || "counted"}
+        isBlank={count === null}
         canUndo={count !== null}
         onUndo={() => updateEntry(decrementCount)}
       />
       <TileRow>
         <CounterButton
+          goalTitle={goalTitle}
           figure={formatNumber(0)}
           caption="None"
           tone="neutral"
@@ -35,6 +40,7 @@ export function CountTally(props: CountTallyProps): ReactNode {
           onPress={() => updateEntry((current) => setValue(current, 0))}
         />
         <CounterButton
+          goalTitle={goalTitle}
           figure={`+${formatNumber(1)}`}
           caption="Add one"
           tone="accent"

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
@@ -10,7 +10,10 @@ import { RADII, SIZES, SPACE, usePalette, type ToneName } from "../../theme";
 const BUTTON_HEIGHT = 76;
 const MIN_BUTTON_WIDTH = 70;
 
+// Screen readers on phones skip the label of a group, so each control names its goal.
+
 interface CounterButtonProps {
+  goalTitle: string;
   figure: string;
   caption: string;
   /** Plain words for a clinical `caption`. */
@@ -24,6 +27,7 @@ interface CounterButtonProps {
 
 /** A large tap target with haptic feedback, for use without looking at the screen. */
 export function CounterButton({
+  goalTitle,
   figure,
   caption,
   hint,
@@ -37,6 +41,7 @@ export function CounterButton({
 
   return (
     <Touchable
+      aria-label={`${[figure, caption, hint].filter(Boolean).join(" ")}: ${goalTitle}`}
       disabled={disabled}
       onPress={() => {
         playTapFeedback();
@@ -59,32 +64,55 @@ export function CounterButton({
   );
 }
 
+/** Skips the first `message`, or a form would announce each of its totals as it opens. */
+function useChangeAnnouncement(message: string): void {
+  const { announceMessage } = useDevice();
+  const previousMessage = useRef(message);
+  useEffect(() => {
+    if (message !== previousMessage.current) announceMessage(message);
+    previousMessage.current = message;
+  }, [announceMessage, message]);
+}
+
 interface CounterReadoutProps {
+  goalTitle: string;
   total: string;
   caption: string;
+  isBlank: boolean;
   canUndo: boolean;
   onUndo(): void;
 }
 
 /** The running total. Each text is one line, so that the buttons below it never move. */
-export function CounterReadout({ total, caption, canUndo, onUndo }: CounterReadoutProps): ReactNode {
+export function CounterReadout(props: CounterReadoutProps): ReactNode {
+  const { goalTitle, total, caption, isBlank, canUndo, onUndo } = props;
+  useChangeAnnouncement(`${total}, ${caption}`);
+
   return (
     <Row>
-      <Column fill gap="none" aria-live="polite">
+      <Column fill gap="none">
         <AppText
           variant="heading"
-          tone={canUndo ? undefined : "neutral"}
+          tone={isBlank ? "neutral" : undefined}
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.fittedText}
         >
           {total}
         </AppText>
-        <AppText variant="small" tone="neutral" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          variant="small"
+          tone="neutral"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.fittedText}
+        >
           {caption}
         </AppText>
       </Column>
       <ActionButton
         label="Undo"
+        accessibilityLabel={`Undo: ${goalTitle}`}
         icon="arrow-undo-outline"
         variant="tinted"
         tone="neutral"
@@ -97,6 +125,8 @@ export function CounterReadout({ total, caption, canUndo, onUndo }: CounterReado
 }
 
 const styles = StyleSheet.create({
+  // With a fixed lineHeight, adjustsFontSizeToFit can shrink text to 4 points on iOS (react-native#52642).
+  fittedText: { lineHeight: undefined },
   undoButton: { minHeight: SIZES.largeControl },
   button: {
     minHeight: BUTTON_HEIGHT,

@@ -1,15 +1,19 @@
 import type { Goal } from "@inchstones/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
+import { useConfirm } from "../../components/ConfirmProvider";
 import { Page } from "../../components/Page";
-import { QueryStatus } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { useServerClock } from "../../hooks/useServerClock";
+import { useSessionPolling } from "../../hooks/useSessionPolling";
+import { useSessionQueue, type SessionContent } from "../../hooks/useSessionQueue";
 import { useSession } from "../../hooks/useSessions";
 import { useAppNavigation } from "../../navigation/routes";
-import { canEditLocalSession } from "../sessions/sessionAccess";
+import { canEditLocalSession, findEarlierLockTime } from "../sessions/sessionAccess";
+import { formatDateAndTime } from "../sessions/sessionLabels";
+import { SessionStatus } from "../sessions/SessionStatus";
 import { createDraftFromSession } from "./draft/createDraft";
 import { sessionDraftSchema } from "./draft/draftSchema";
 import { SessionForm } from "./SessionForm";
@@ -22,35 +26,52 @@ interface EditSessionFormProps {
 
 export function EditSessionForm({ sessionId, goals, onDiscarded }: EditSessionFormProps): ReactNode {
   const navigation = useAppNavigation();
-  const { id: childId, membership } = useCurrentChild();
+  const { id: childId, membership, timeZone } = useCurrentChild();
   const getServerTime = useServerClock();
   const { readDraft } = useDraftStore();
+  const { saveSession } = useSessionQueue();
+  const requestConfirmation = useConfirm();
   const query = useSession(childId, sessionId);
   const session = query.data;
+  useSessionPolling(childId, sessionId, session !== undefined && !session.isNew);
   const baseDraft = useMemo(() => session && createDraftFromSession(session, goals), [session, goals]);
   const [restoredDraft] = useState(
     () => sessionDraftSchema.safeParse(readDraft(childId, sessionId)?.form).data,
   );
 
+  async function confirmEarlierLock({ startedAt }: SessionContent): Promise<boolean> {
+    const now = getServerTime();
+    const lockTime = session && findEarlierLockTime(session, startedAt, now);
+    if (!lockTime) return true;
+    const newLockText =
+      lockTime <= now ? "as soon as you save" : `on ${formatDateAndTime(lockTime.toISOString(), timeZone)}`;
+    return requestConfirmation({
+      title: "Lock this session sooner?",
+      message: `A session locks 7 days after it starts. With the earlier start, this one locks ${newLockText} instead of ${formatDateAndTime(session.lockedAt, timeZone)}. Changing the start back won't undo that.`,
+      confirmLabel: "Save with this start",
+      cancelLabel: "Keep editing",
+    });
+  }
+
   if (!session || !baseDraft) {
     return (
       <Page title="Edit session">
-        <QueryStatus query={query} />
+        <SessionStatus query={query} />
       </Page>
     );
   }
 
   if (!canEditLocalSession(membership, session, getServerTime())) {
+    const reason = session.unreadable
+      ? "Its text is damaged on the server."
+      : "A session locks after 7 days.";
     return (
       <Page>
         <StatusMessage
           icon="lock-closed-outline"
           tone="neutral"
           title="This session can't be edited"
-          message={
-            session.syncError ??
-            "A session locks after 7 days. Any changes you hadn't sent are kept in Unsent work."
-          }
+          message={session.syncError ?? `${reason} Any changes you hadn't sent are kept in Unsent work.`}
         >
           <ActionButton
             label="Open Unsent work"
@@ -68,7 +89,9 @@ export function EditSessionForm({ sessionId, goals, onDiscarded }: EditSessionFo
       goals={goals}
       baseDraft={baseDraft}
       restoredDraft={restoredDraft}
-      canChooseOrg={session.isNew ?? false}
+      storedSession={session.isNew ? undefined : session}
+      confirmSave={confirmEarlierLock}
+      saveSession={saveSession}
       onSaved={() => navigation.popTo("SessionDetail", { childId, sessionId })}
       onDiscarded={onDiscarded}
     />

@@ -5,6 +5,7 @@ import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { FieldMessage } from "../../components/form/Field";
+import { useErrorAnchor } from "../../components/FormScrollView";
 import { IconTile } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Layout";
@@ -20,7 +21,6 @@ import { describeValue } from "./draft/describeDraft";
 import type { DraftEntry, UpdateDraft, UpdateEntry } from "./draft/draftSchema";
 import { hasStaleMeasure, isEntryBlank, removeGoal, setValue, updateGoalEntry } from "./draft/entries";
 import { EntryFields } from "./EntryFields";
-import { FieldAnchor } from "./FieldAnchor";
 
 interface EntryCardProps {
   /** Undefined if the goal has left the author's areas. */
@@ -76,6 +76,7 @@ function EntryBody({ goal, entry, error, updateDraft }: EntryCardProps): ReactNo
     >
       <ActionButton
         label="Enter the value again"
+        accessibilityLabel={`Enter the value again: ${goal.title}`}
         tone="warning"
         onPress={() => updateEntry((current) => setValue(current, ""))}
       />
@@ -87,6 +88,7 @@ function EntryBody({ goal, entry, error, updateDraft }: EntryCardProps): ReactNo
 export const EntryCard = memo(function EntryCard(props: EntryCardProps): ReactNode {
   const { goal, entry, error, updateDraft } = props;
   const requestConfirmation = useConfirm();
+  const errorAnchor = useErrorAnchor(Boolean(error));
   const title = goal?.title ?? UNAVAILABLE_GOAL_TITLE;
 
   async function removeEntry(): Promise<void> {
@@ -102,18 +104,16 @@ export const EntryCard = memo(function EntryCard(props: EntryCardProps): ReactNo
   }
 
   return (
-    <FieldAnchor field={entry.id}>
-      <Panel style={styles.card}>
-        <Column role="group" aria-label={title} gap="sm">
-          <Row gap="none">
-            <GoalHeading goal={goal} />
-            <IconButton label={`Remove ${title}`} icon="close" tone="neutral" onPress={removeEntry} />
-          </Row>
-          <EntryBody {...props} />
-          <FieldMessage error={error} />
-        </Column>
-      </Panel>
-    </FieldAnchor>
+    <Panel style={styles.card}>
+      <Column ref={errorAnchor} role="group" aria-label={title} gap="sm">
+        <Row gap="none">
+          <GoalHeading goal={goal} />
+          <IconButton label={`Remove ${title}`} icon="close" tone="neutral" onPress={removeEntry} />
+        </Row>
+        <EntryBody {...props} />
+        <FieldMessage error={error} />
+      </Column>
+    </Panel>
   );
 });
 

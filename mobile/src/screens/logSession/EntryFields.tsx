@@ -29,6 +29,7 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
   const requestConfirmation = useConfirm();
   const { fontScale } = useWindowDimensions();
   const [isNoteOpen, setIsNoteOpen] = useState(entry.note !== "");
+  const [isCorrecting, setIsCorrecting] = useState(entry.savedTrialCount > 0);
   const trialCount = entry.trialOutcomes.length;
   const isTypeable = goal.measureType !== "rating" && trialCount === 0;
   const fraction = findUnconfirmedFraction(entry);
@@ -51,9 +52,16 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
 
   return (
     <>
-      {goal.measureType === "percent" && <TrialTally entry={entry} updateEntry={updateEntry} />}
+      {goal.measureType === "percent" && (
+        <TrialTally
+          goalTitle={goal.title}
+          entry={entry}
+          isCorrecting={isCorrecting}
+          updateEntry={updateEntry}
+        />
+      )}
       {goal.measureType === "count" && (
-        <CountTally entry={entry} unit={goal.unit} updateEntry={updateEntry} />
+        <CountTally goalTitle={goal.title} entry={entry} unit={goal.unit} updateEntry={updateEntry} />
       )}
       {goal.measureType === "rating" && (
         <RatingPicker
@@ -78,18 +86,32 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
             />
           )}
           {!isTypeable && hasValue(entry) && (
-            <ActionButton
-              label="Clear"
-              variant="plain"
-              tone="neutral"
-              onPress={clearValue}
-              style={styles.action}
-            />
+            <Row wrap gap="none">
+              <ActionButton
+                label="Clear"
+                accessibilityLabel={`Clear: ${goal.title}`}
+                variant="plain"
+                tone="neutral"
+                onPress={clearValue}
+                style={styles.action}
+              />
+              {trialCount > 0 && !isCorrecting && (
+                <ActionButton
+                  label="Adjust"
+                  accessibilityLabel={`Adjust the counts: ${goal.title}`}
+                  variant="plain"
+                  tone="neutral"
+                  onPress={() => setIsCorrecting(true)}
+                  style={styles.action}
+                />
+              )}
+            </Row>
           )}
         </Column>
         {!isNoteOpen && (
           <ActionButton
             label="Add note"
+            accessibilityLabel={`Add note: ${goal.title}`}
             icon="create-outline"
             variant="plain"
             onPress={() => setIsNoteOpen(true)}

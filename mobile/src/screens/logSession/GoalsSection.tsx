@@ -16,9 +16,9 @@ interface GoalsSectionProps {
   updateDraft: UpdateDraft;
 }
 
-function getDescription(entryCount: number, addableCount: number): string {
+function getDescription(entryCount: number, hasActiveGoalToAdd: boolean): string {
   if (entryCount > 0) return "Skip any you didn't work on. They aren't recorded.";
-  if (addableCount > 0) return "Add the goals you worked on.";
+  if (hasActiveGoalToAdd) return "Add the goals you worked on.";
   return "There are no active goals yet. You can still log how the session went.";
 }
 
@@ -30,16 +30,15 @@ export function GoalsSection({
   updateDraft,
 }: GoalsSectionProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const addableGoals = goals.filter(
-    (goal) => goal.status === "active" && !entries.some((entry) => entry.goalId === goal.id),
-  );
+  const addableGoals = goals.filter((goal) => !entries.some((entry) => entry.goalId === goal.id));
+  const hasActiveGoalToAdd = addableGoals.some((goal) => goal.status === "active");
   // An entry whose goal has left the author's areas is shown only if it holds input.
   const cards = entries
     .map((entry) => ({ entry, goal: goals.find(({ id }) => id === entry.goalId) }))
     .filter(({ entry, goal }) => goal !== undefined || !isEntryBlank(entry));
 
   return (
-    <Section title="Goals" description={getDescription(cards.length, addableGoals.length)}>
+    <Section title="Goals" description={getDescription(cards.length, hasActiveGoalToAdd)}>
       {cards.slice(0, renderLimit).map(({ entry, goal }) => (
         <EntryCard
           key={entry.goalId}
@@ -50,7 +49,12 @@ export function GoalsSection({
         />
       ))}
       {addableGoals.length > 0 && entries.length < LIMITS.entriesPerSession && (
-        <ActionButton label="Add goals" icon="add" variant="tinted" onPress={() => setIsSheetOpen(true)} />
+        <ActionButton
+          label="Add goals"
+          icon="add"
+          variant={hasActiveGoalToAdd ? "tinted" : "plain"}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       {isSheetOpen && (
         <AddGoalsSheet

@@ -1,4 +1,4 @@
-import type { Goal } from "@inchstones/core";
+import { MINUTE_MS, type Goal } from "@inchstones/core";
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
 import { useDevice } from "../../device/DeviceContext";
@@ -6,6 +6,7 @@ import { useCurrentChild } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { useHome } from "../../hooks/useHome";
 import { useServerClock } from "../../hooks/useServerClock";
+import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { useSessionList } from "../../hooks/useSessions";
 import { useStructuralSharing } from "../../hooks/useStructuralSharing";
 import { useAppNavigation } from "../../navigation/routes";
@@ -13,6 +14,7 @@ import { createBlankDraft } from "./draft/createDraft";
 import { sessionDraftSchema } from "./draft/draftSchema";
 import { addGoals } from "./draft/entries";
 import { chooseSetup, findLastSetup, selectActiveGoals, type SessionPreset } from "./draft/sessionSetup";
+import { MovedSessionForm } from "./MovedSessionForm";
 import { SessionForm } from "./SessionForm";
 
 interface NewSessionFormProps {
@@ -21,14 +23,24 @@ interface NewSessionFormProps {
   onDiscarded(): void;
 }
 
-/** When the form was opened or the app was last resumed, so that a form left untouched overnight is not dated yesterday. */
+/** When the form last came into view, so that a form left untouched overnight is not dated yesterday. */
 function useDefaultStart(): Date {
+  const navigation = useAppNavigation();
   const getServerTime = useServerClock();
   const [defaultStart, setDefaultStart] = useState(getServerTime);
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", () => setDefaultStart(getServerTime()));
-    return () => subscription.remove();
-  }, [getServerTime]);
+    function refreshStart(): void {
+      const now = getServerTime();
+      // The screen also gains focus as it opens, which must not render the form twice.
+      if (Math.abs(now.getTime() - defaultStart.getTime()) >= MINUTE_MS) setDefaultStart(now);
+    }
+    const subscription = AppState.addEventListener("change", refreshStart);
+    const removeFocusListener = navigation.addListener("focus", refreshStart);
+    return () => {
+      subscription.remove();
+      removeFocusListener();
+    };
+  }, [navigation, getServerTime, defaultStart]);
   return defaultStart;
 }
 
@@ -41,6 +53,7 @@ export function NewSessionForm({ goals, preset, onDiscarded }: NewSessionFormPro
   const { generateUuid } = useDevice().crypto;
   const defaultStart = useDefaultStart();
   const { readDraft, removeDraft } = useDraftStore();
+  const { saveSession } = useSessionQueue();
   const sessions = useSessionList(childId).data;
   const serverSetup = useHome(childId).data?.lastOwnSession;
 
@@ -53,7 +66,8 @@ export function NewSessionForm({ goals, preset, onDiscarded }: NewSessionFormPro
 
   const [storedDraft] = useState(() => {
     const draft = sessionDraftSchema.safeParse(readDraft(childId)?.form).data;
-    return draft && addGoals(draft, selectActiveGoals(goals, preset.goalIds), generateUuid);
+    const goalIds = draft?.moveSource && draft.entries.length === 0 ? setup.goalIds : preset.goalIds;
+    return draft && addGoals(draft, selectActiveGoals(goals, goalIds), generateUuid);
   });
 
   // If the app was killed between saving a session and removing its draft, that draft would overwrite the session.
@@ -67,14 +81,9 @@ export function NewSessionForm({ goals, preset, onDiscarded }: NewSessionFormPro
     [navigation, childId],
   );
 
-  return (
-    <SessionForm
-      goals={goals}
-      baseDraft={baseDraft}
-      restoredDraft={isAlreadySaved ? undefined : storedDraft}
-      canChooseOrg
-      onSaved={openSavedSession}
-      onDiscarded={onDiscarded}
-    />
-  );
+  const restoredDraft = isAlreadySaved ? undefined : storedDraft;
+  const formProps = { goals, baseDraft, restoredDraft, saveSession, onSaved: openSavedSession, onDiscarded };
+  if (restoredDraft?.moveSource)
+    return <MovedSessionForm {...formProps} moveSource={restoredDraft.moveSource} />;
+  return <SessionForm {...formProps} />;
 }

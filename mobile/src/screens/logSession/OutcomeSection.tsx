@@ -5,7 +5,6 @@ import { Section } from "../../components/Section";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { SESSION_RATING_LABELS } from "../sessions/sessionLabels";
 import type { SessionDraft, UpdateDraft } from "./draft/draftSchema";
-import { FieldAnchor } from "./FieldAnchor";
 import { RatingPicker } from "./RatingPicker";
 
 interface OutcomeSectionProps extends Pick<SessionDraft, "rating" | "whatHappened" | "nextSteps"> {
@@ -21,35 +20,29 @@ export const OutcomeSection = memo(function OutcomeSection(props: OutcomeSection
 
   return (
     <Section title="How it went">
-      <FieldAnchor field="rating">
-        <Field label="Overall" error={props.ratingError}>
-          <RatingPicker
-            label="Overall"
-            ratingLabels={SESSION_RATING_LABELS}
-            value={props.rating}
-            onChange={(rating) => updateDraft((draft) => ({ ...draft, rating }))}
-          />
-        </Field>
-      </FieldAnchor>
-      <FieldAnchor field="whatHappened">
-        <LabeledInput
-          label="What happened (optional)"
-          multiline
-          value={props.whatHappened}
-          onChangeText={(whatHappened) => updateDraft((draft) => ({ ...draft, whatHappened }))}
-          error={props.whatHappenedError}
+      <Field label="Overall" error={props.ratingError}>
+        <RatingPicker
+          label="Overall"
+          ratingLabels={SESSION_RATING_LABELS}
+          value={props.rating}
+          onChange={(rating) => updateDraft((draft) => ({ ...draft, rating }))}
         />
-      </FieldAnchor>
-      <FieldAnchor field="nextSteps">
-        <LabeledInput
-          label="Next steps (optional)"
-          hint={isTherapist ? "The family sees this as what to practise at home." : undefined}
-          multiline
-          value={props.nextSteps}
-          onChangeText={(nextSteps) => updateDraft((draft) => ({ ...draft, nextSteps }))}
-          error={props.nextStepsError}
-        />
-      </FieldAnchor>
+      </Field>
+      <LabeledInput
+        label="What happened (optional)"
+        multiline
+        value={props.whatHappened}
+        onChangeText={(whatHappened) => updateDraft((draft) => ({ ...draft, whatHappened }))}
+        error={props.whatHappenedError}
+      />
+      <LabeledInput
+        label="Next steps (optional)"
+        hint={isTherapist ? "The family sees this as what to practise at home." : undefined}
+        multiline
+        value={props.nextSteps}
+        onChangeText={(nextSteps) => updateDraft((draft) => ({ ...draft, nextSteps }))}
+        error={props.nextStepsError}
+      />
     </Section>
   );
 });

@@ -11,7 +11,7 @@ const RATINGS = [1, 2, 3, 4, 5];
 const MAX_INLINE_LABEL_LENGTH = 6;
 
 interface RatingPickerProps {
-  /** Names the group for screen readers. */
+  /** What is rated. Each option repeats it, because screen readers on phones skip the label of a group. */
   label: string;
   /** Words for ratings 1 to 5, or empty. */
   ratingLabels: string[];
@@ -35,7 +35,7 @@ export function RatingPicker({ label, ratingLabels, value, onChange }: RatingPic
           <Touchable
             key={rating}
             role="radio"
-            aria-label={words ? `${rating}, ${words}` : `${rating} of 5`}
+            aria-label={words ? `${rating}, ${words}: ${label}` : `${rating} of 5: ${label}`}
             aria-checked={isSelected}
             onPress={() => {
               playTapFeedback();

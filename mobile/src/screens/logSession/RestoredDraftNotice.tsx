@@ -7,16 +7,38 @@ import { formatDate } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useServerClock } from "../../hooks/useServerClock";
-import { SPACE } from "../../theme";
+import { SPACE, type ToneName } from "../../theme";
 import { isOnEarlierDay } from "./draft/startTime";
 
+export interface DraftNoticeContent {
+  tone: ToneName;
+  title: string;
+  message: string;
+}
+
+function describeRestoredDraft(earlierDate: string | undefined): DraftNoticeContent {
+  if (!earlierDate)
+    return { tone: "accent", title: "Draft restored", message: "Carry on where you left off." };
+  return {
+    tone: "warning",
+    title: `This draft is for ${earlierDate}`,
+    message: "Save or discard it before you log today's session.",
+  };
+}
+
 interface RestoredDraftNoticeProps {
+  /** Replaces the usual wording. */
+  content: DraftNoticeContent | undefined;
   /** The draft's start, or undefined if the draft edits a saved session. */
   newSessionStart: string | undefined;
   discardDraft(): Promise<void>;
 }
 
-export function RestoredDraftNotice({ newSessionStart, discardDraft }: RestoredDraftNoticeProps): ReactNode {
+export function RestoredDraftNotice({
+  content,
+  newSessionStart,
+  discardDraft,
+}: RestoredDraftNoticeProps): ReactNode {
   const { timeZone } = useCurrentChild();
   const getServerTime = useServerClock();
   // Computed once, because a change in the notice's height would move the tally buttons.
@@ -38,14 +60,7 @@ export function RestoredDraftNotice({ newSessionStart, discardDraft }: RestoredD
   });
 
   return (
-    <Notice
-      tone={earlierDate ? "warning" : "accent"}
-      icon="document-text-outline"
-      title={earlierDate ? `This draft is for ${earlierDate}` : "Draft restored"}
-      message={
-        earlierDate ? "Save or discard it before you log today's session." : "Carry on where you left off."
-      }
-    >
+    <Notice icon="document-text-outline" {...(content ?? describeRestoredDraft(earlierDate))}>
       <SubmitButton label="Discard draft" variant="plain" submission={discarding} style={styles.button} />
     </Notice>
   );

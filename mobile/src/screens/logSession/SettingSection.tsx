@@ -1,12 +1,13 @@
-import { LOCATION_LABELS, locationTypeSchema, type Child } from "@inchstones/core";
+import { LOCATION_LABELS, locationTypeSchema } from "@inchstones/core";
 import { memo, type ReactNode } from "react";
 import { ChipGroup } from "../../components/Chips";
 import { Field } from "../../components/form/Field";
 import { LabeledInput } from "../../components/form/LabeledInput";
 import { Section } from "../../components/Section";
+import type { StoredSession } from "./draft/credit";
 import type { SessionDraft, UpdateDraft } from "./draft/draftSchema";
 import { setDuration } from "./draft/timer";
-import { FieldAnchor } from "./FieldAnchor";
+import { OrgField } from "./OrgField";
 import { StartFields } from "./StartFields";
 
 const LOCATION_OPTIONS = locationTypeSchema.options.map((value) => ({
@@ -16,10 +17,10 @@ const LOCATION_OPTIONS = locationTypeSchema.options.map((value) => ({
 
 interface SettingSectionProps extends Pick<
   SessionDraft,
-  "startedAt" | "durationMin" | "locationType" | "orgId"
+  "startedAt" | "durationMin" | "locationType" | "orgId" | "isOrgChosen"
 > {
   isTimerRunning: boolean;
-  orgChoices: Child["assignedOrgs"];
+  storedSession: StoredSession | undefined;
   startError: string | undefined;
   durationError: string | undefined;
   orgError: string | undefined;
@@ -27,7 +28,7 @@ interface SettingSectionProps extends Pick<
 }
 
 export const SettingSection = memo(function SettingSection(props: SettingSectionProps): ReactNode {
-  const { isTimerRunning, orgChoices, updateDraft } = props;
+  const { isTimerRunning, updateDraft } = props;
 
   function changeDuration(durationMin: string): void {
     const nowMs = Date.now();
@@ -36,27 +37,23 @@ export const SettingSection = memo(function SettingSection(props: SettingSection
 
   return (
     <Section title="When and where">
-      <FieldAnchor field="startedAt">
-        <StartFields startedAt={props.startedAt} error={props.startError} updateDraft={updateDraft} />
-      </FieldAnchor>
-      <FieldAnchor field="durationMin">
-        <LabeledInput
-          label="Duration"
-          unit="min"
-          inputMode="numeric"
-          returnKeyType="done"
-          selectTextOnFocus
-          placeholder={isTimerRunning ? "Timer running" : undefined}
-          hint={
-            isTimerRunning
-              ? "Filled in when you stop the timer or save. Typing here stops the timer."
-              : undefined
-          }
-          value={isTimerRunning ? "" : props.durationMin}
-          onChangeText={changeDuration}
-          error={props.durationError}
-        />
-      </FieldAnchor>
+      <StartFields startedAt={props.startedAt} error={props.startError} updateDraft={updateDraft} />
+      <LabeledInput
+        label="Duration"
+        unit="min"
+        inputMode="numeric"
+        returnKeyType="done"
+        selectTextOnFocus
+        placeholder={isTimerRunning ? "Timer running" : undefined}
+        hint={
+          isTimerRunning
+            ? "Filled in when you stop the timer or save. Typing here stops the timer."
+            : undefined
+        }
+        value={isTimerRunning ? "" : props.durationMin}
+        onChangeText={changeDuration}
+        error={props.durationError}
+      />
       <Field label="Place">
         <ChipGroup
           label="Place"
@@ -65,22 +62,14 @@ export const SettingSection = memo(function SettingSection(props: SettingSection
           onChange={(locationType) => updateDraft((draft) => ({ ...draft, locationType }))}
         />
       </Field>
-      {orgChoices.length > 0 && (
-        <FieldAnchor field="orgId">
-          <Field
-            label="Organisation"
-            hint="This can't be changed once the session is sent."
-            error={props.orgError}
-          >
-            <ChipGroup
-              label="Organisation"
-              options={orgChoices.map(({ id, name }) => ({ value: id, label: name }))}
-              value={props.orgId}
-              onChange={(orgId) => updateDraft((draft) => ({ ...draft, orgId }))}
-            />
-          </Field>
-        </FieldAnchor>
-      )}
+      <OrgField
+        startedAt={props.startedAt}
+        orgId={props.orgId}
+        isOrgChosen={props.isOrgChosen}
+        storedSession={props.storedSession}
+        error={props.orgError}
+        updateDraft={updateDraft}
+      />
     </Section>
   );
 });

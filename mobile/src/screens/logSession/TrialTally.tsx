@@ -1,11 +1,14 @@
 import { calculateTrialPercent } from "@inchstones/core";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { Column } from "../../components/Layout";
 import { TileRow } from "../../components/Tiles";
 import { formatNumber } from "../../format/numbers";
 import { formatTally } from "../sessions/sessionLabels";
 import { CounterButton, CounterReadout } from "./CounterControls";
 import type { DraftEntry, UpdateEntry } from "./draft/draftSchema";
-import { addTrial, sumTrials, undoTrial } from "./draft/entries";
+import { addTrial, canUndoTrial, removeTrial, sumTrials, undoTrial } from "./draft/entries";
 import { useOptimisticEntry } from "./useOptimisticEntry";
 
 const OUTCOME_BUTTONS = [
@@ -14,7 +17,16 @@ const OUTCOME_BUTTONS = [
   { outcome: "missed", label: "Missed", meaning: "not this time", tone: "neutral" },
 ] as const;
 
-export function TrialTally(props: { entry: DraftEntry; updateEntry: UpdateEntry }): ReactNode {
+interface TrialTallyProps {
+  goalTitle: string;
+  entry: DraftEntry;
+  /** Shows a button under each count that lowers it. */
+  isCorrecting: boolean;
+  updateEntry: UpdateEntry;
+}
+
+export function TrialTally(props: TrialTallyProps): ReactNode {
+  const { goalTitle, isCorrecting } = props;
   const [entry, updateEntry] = useOptimisticEntry(props.entry, props.updateEntry);
   const trials = sumTrials(entry);
   const hasTrials = entry.trialOutcomes.length > 0;
@@ -22,25 +34,41 @@ export function TrialTally(props: { entry: DraftEntry; updateEntry: UpdateEntry 
   return (
     <>
       <CounterReadout
+        goalTitle={goalTitle}
         total={hasTrials ? formatTally(trials) : "No tries yet"}
         caption={
           hasTrials ? `${formatNumber(calculateTrialPercent(trials))}% independent` : "Tap once for each try"
         }
-        canUndo={hasTrials}
+        isBlank={!hasTrials}
+        canUndo={canUndoTrial(entry)}
         onUndo={() => updateEntry(undoTrial)}
       />
       <TileRow>
         {OUTCOME_BUTTONS.map(({ outcome, label, meaning, tone }) => (
-          <CounterButton
-            key={outcome}
-            figure={formatNumber(trials[outcome])}
-            caption={label}
-            hint={meaning}
-            tone={tone}
-            onPress={() => updateEntry((current) => addTrial(current, outcome))}
-          />
+          <Column key={outcome} gap="xs" style={styles.outcome}>
+            <CounterButton
+              goalTitle={goalTitle}
+              figure={formatNumber(trials[outcome])}
+              caption={label}
+              hint={meaning}
+              tone={tone}
+              onPress={() => updateEntry((current) => addTrial(current, outcome))}
+            />
+            {isCorrecting && (
+              <ActionButton
+                label={`−${formatNumber(1)}`}
+                accessibilityLabel={`−${formatNumber(1)} ${label.toLowerCase()} try: ${goalTitle}`}
+                variant="tinted"
+                tone={tone}
+                disabled={trials[outcome] === 0}
+                onPress={() => updateEntry((current) => removeTrial(current, outcome))}
+              />
+            )}
+          </Column>
         ))}
       </TileRow>
     </>
   );
 }
+
+const styles = StyleSheet.create({ outcome: { flexGrow: 1 } });

@@ -3,8 +3,10 @@ import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRe
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { formatDateAndTime } from "../sessions/sessionLabels";
+import { rebaseDraft } from "./draft/baseVersion";
 import { describeDraft } from "./draft/describeDraft";
 import type { SessionDraft, UpdateDraft } from "./draft/draftSchema";
+import { refreshDefaultStart } from "./draft/startTime";
 
 export interface SessionDraftOptions {
   /** What the form shows until it is changed. It may be replaced when fresher data arrives. */
@@ -15,12 +17,13 @@ export interface SessionDraftOptions {
   goals: Goal[];
 }
 
-interface SessionDraftState {
+export interface SessionDraftState {
   draft: SessionDraft;
   startText: string;
   updateDraft: UpdateDraft;
   /** Unlike `draft`, includes a tally tap whose background render has not finished. */
   getLatestDraft(): SessionDraft;
+  getBaseDraft(): SessionDraft;
   /** True while the latest change is not on the device. */
   hasWriteFailed: boolean;
   /** Removes the stored draft and stores no further change. */
@@ -40,7 +43,8 @@ export function useSessionDraft({
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const isClosed = useRef(false);
 
-  const draft = changedDraft ?? baseDraft;
+  const mergeBase = sessionId ? rebaseDraft : refreshDefaultStart;
+  const draft = changedDraft ? mergeBase(changedDraft, baseDraft) : baseDraft;
   // Formatting in a time zone calls Intl, so it is not repeated on every tap.
   const startText = useMemo(() => formatDateAndTime(draft.startedAt, timeZone), [draft.startedAt, timeZone]);
 
@@ -50,7 +54,13 @@ export function useSessionDraft({
     latestBaseDraft.current = baseDraft;
   });
   const latestChangedDraft = useRef(restoredDraft);
-  const getLatestDraft = useCallback(() => latestChangedDraft.current ?? latestBaseDraft.current, []);
+  const getLatestDraft = useCallback(
+    () =>
+      latestChangedDraft.current
+        ? mergeBase(latestChangedDraft.current, latestBaseDraft.current)
+        : latestBaseDraft.current,
+    [mergeBase],
+  );
   const updateDraft = useCallback<UpdateDraft>(
     (update) => {
       latestChangedDraft.current = update(getLatestDraft());
@@ -90,5 +100,13 @@ export function useSessionDraft({
     }
   }
 
-  return { draft, startText, updateDraft, getLatestDraft, hasWriteFailed, closeDraft };
+  return {
+    draft,
+    startText,
+    updateDraft,
+    getLatestDraft,
+    getBaseDraft: () => latestBaseDraft.current,
+    hasWriteFailed,
+    closeDraft,
+  };
 }

@@ -13,15 +13,16 @@ import { useMembers } from "../../hooks/useMembers";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import type { LocalSession } from "../../hooks/useSessions";
 import { useAppNavigation } from "../../navigation/routes";
+import { MoveSessionAction } from "./MoveSessionAction";
 import { formatDateAndTime } from "./sessionLabels";
+import { VersionsAction } from "./VersionsAction";
 
-export function DeleteSessionAction({ session }: { session: LocalSession }): ReactNode {
+function DeleteSessionAction({ session }: { session: LocalSession }): ReactNode {
   const navigation = useAppNavigation();
-  const { timeZone } = useCurrentChild();
   const requestConfirmation = useConfirm();
   const { deleteSession } = useSessionQueue();
   const { removeDraft } = useDraftStore();
-  const { id, childId, lockedAt } = session;
+  const { id, childId } = session;
 
   const deletion = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -37,19 +38,43 @@ export function DeleteSessionAction({ session }: { session: LocalSession }): Rea
   });
 
   return (
+    <SubmitButton
+      label="Delete session"
+      icon="trash-outline"
+      variant="tinted"
+      tone="danger"
+      submission={deletion}
+    />
+  );
+}
+
+interface AuthorActionsProps {
+  session: LocalSession;
+  canEdit: boolean;
+  canDelete: boolean;
+}
+
+function describeEditWindow({ canEdit, canDelete }: AuthorActionsProps, lockText: string): string {
+  if (canDelete) return `You can ${canEdit ? "edit or delete" : "delete"} this session until ${lockText}.`;
+  return `You can edit this session until ${lockText}. You can't delete it, because it also has goals outside your areas.`;
+}
+
+/** What the author can do with the session until it locks. */
+export function AuthorActions(props: AuthorActionsProps): ReactNode {
+  const { session, canEdit, canDelete } = props;
+  const { timeZone } = useCurrentChild();
+  if (!canEdit && !canDelete) return null;
+
+  return (
     <Column gap="sm">
       {!session.isNew && (
         <AppText variant="small" tone="neutral">
-          You can edit or delete this session until {formatDateAndTime(lockedAt, timeZone)}.
+          {describeEditWindow(props, formatDateAndTime(session.lockedAt, timeZone))}
         </AppText>
       )}
-      <SubmitButton
-        label="Delete session"
-        icon="trash-outline"
-        variant="tinted"
-        tone="danger"
-        submission={deletion}
-      />
+      {canEdit && Boolean(session.editCount) && <VersionsAction session={session} />}
+      {canEdit && canDelete && <MoveSessionAction session={session} />}
+      {canDelete && <DeleteSessionAction session={session} />}
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
+import { StatusTag } from "../../components/StatusTag";
 import { SyncStateTag } from "../../components/SyncStateTag";
 import { formatDayAndTime } from "../../format/dates";
 import { formatCount, formatGoalValue, formatMinutes } from "../../format/numbers";
@@ -67,6 +68,7 @@ function SessionPreview({ session, goals, goalId }: SessionCardProps): ReactNode
 
   return (
     <>
+      {session.unreadable && <StatusTag label="Notes can't be read" tone="warning" icon="warning-outline" />}
       {session.whatHappened ? <AppText numberOfLines={2}>{session.whatHappened}</AppText> : null}
       {previewedEntries.length > 0 && (
         <Column gap="xs">

@@ -4,7 +4,6 @@ import { ActionButton } from "../../components/ActionButton";
 import { DeferredContent } from "../../components/DeferredContent";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { QueryStatus } from "../../components/QueryContent";
 import { MetricTile, TileRow } from "../../components/Tiles";
 import { formatDayAndTime } from "../../format/dates";
 import { formatMinutes, formatNumber } from "../../format/numbers";
@@ -14,11 +13,14 @@ import { useServerClock } from "../../hooks/useServerClock";
 import { useSession } from "../../hooks/useSessions";
 import type { ScreenProps } from "../../navigation/routes";
 import { DraftTag } from "../unsent/DraftTag";
-import { canEditLocalSession, isLocalSessionLocked } from "./sessionAccess";
-import { DeleteSessionAction, LockNotice } from "./SessionActions";
+import { UnsentAddenda } from "../unsent/UnsentAddenda";
+import { CreditTag } from "./CreditTag";
+import { canDeleteLocalSession, canEditLocalSession, isLocalSessionLocked } from "./sessionAccess";
+import { AuthorActions, LockNotice } from "./SessionActions";
 import { SessionEntries } from "./SessionEntries";
 import { SESSION_RATING_LABELS } from "./sessionLabels";
 import { SessionNotes } from "./SessionNotes";
+import { SessionStatus } from "./SessionStatus";
 import { SyncNotice } from "./SyncNotice";
 
 export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionDetail">): ReactNode {
@@ -32,7 +34,7 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionD
   if (!session) {
     return (
       <Page title="Session">
-        <QueryStatus query={query} />
+        <SessionStatus query={query} />
       </Page>
     );
   }
@@ -78,10 +80,16 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionD
           />
         )}
       </TileRow>
+      <CreditTag session={session} />
       <SessionEntries session={session} />
       <DeferredContent>
         <SessionNotes session={session} />
-        {canEdit && <DeleteSessionAction session={session} />}
+        <UnsentAddenda session={session} />
+        <AuthorActions
+          session={session}
+          canEdit={canEdit}
+          canDelete={canDeleteLocalSession(membership, session, now)}
+        />
         {isLocalSessionLocked(session, now) && <LockNotice session={session} />}
       </DeferredContent>
     </Page>

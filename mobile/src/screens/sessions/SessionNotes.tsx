@@ -9,6 +9,7 @@ import { StatusTag } from "../../components/StatusTag";
 import { formatCount } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { formatDateAndTime } from "./sessionLabels";
+import { UnreadableNotice } from "./UnreadableNotice";
 import { VOIDED_TEXT_STYLE } from "./VoidedTag";
 
 function TextSection({
@@ -43,7 +44,11 @@ function AddendumCard({ addendum }: { addendum: Addendum }): ReactNode {
         <AppText variant="small" tone="neutral">
           {formatDateAndTime(createdAt, timeZone)} · {authorName}
         </AppText>
-        <AppText selectable>{body}</AppText>
+        {addendum.unreadable ? (
+          <UnreadableNotice title="This note can't be read" />
+        ) : (
+          <AppText selectable>{body}</AppText>
+        )}
       </Column>
       {(voidSession || voidEntryIds.length > 0) && (
         <StatusTag label={`Marked ${voidedPart} as entered in error`} tone="warning" />
@@ -52,8 +57,8 @@ function AddendumCard({ addendum }: { addendum: Addendum }): ReactNode {
   );
 }
 
-/** The session's text and addenda, or the reason why the reader cannot see them. */
-export function SessionNotes({ session }: { session: Session }): ReactNode {
+/** The session's text, or the reason why the reader cannot see it. */
+function SessionText({ session }: { session: Session }): ReactNode {
   if (!session.textShared) {
     return (
       <Notice
@@ -68,10 +73,21 @@ export function SessionNotes({ session }: { session: Session }): ReactNode {
     );
   }
 
+  if (session.unreadable) return <UnreadableNotice title="This session's notes can't be read" />;
+
   return (
     <>
       <TextSection title="What happened" text={session.whatHappened} isVoided={session.voided} />
       <TextSection title="Next steps" text={session.nextSteps} isVoided={session.voided} />
+    </>
+  );
+}
+
+/** The server returns the addenda that the reader may see, which can include their own on a hidden session. */
+export function SessionNotes({ session }: { session: Session }): ReactNode {
+  return (
+    <>
+      <SessionText session={session} />
       {session.addenda.length > 0 && (
         <Section title="Added later">
           {session.addenda.map((addendum) => (

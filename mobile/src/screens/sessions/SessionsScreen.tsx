@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { FilterPicker } from "../../components/FilterPicker";
 import { Row } from "../../components/Layout";
+import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
@@ -94,6 +95,12 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
             onChange={(value) => setFilter({ goalId, authorId: value })}
           />
         </Row>
+      )}
+      {list.needsConnectionForOlder && sessions.length > 0 && (
+        <Notice
+          icon="cloud-offline-outline"
+          message="These are the sessions on this phone. Older ones need a connection."
+        />
       )}
     </ListPage>
   );

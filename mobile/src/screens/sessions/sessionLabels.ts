@@ -1,4 +1,4 @@
-import { countTrials, type Goal, type MeasureType, type Trials } from "@inchstones/core";
+import { countTrials, type Child, type Goal, type MeasureType, type Trials } from "@inchstones/core";
 import { formatDate, formatTime } from "../../format/dates";
 import { formatNumber } from "../../format/numbers";
 
@@ -10,6 +10,12 @@ export const UNAVAILABLE_GOAL_TITLE = "A goal that you can't see at the moment";
 /** An absolute date, for text that may still be read after "Today" has become wrong. */
 export function formatDateAndTime(instant: string, zone?: string): string {
   return `${formatDate(instant, zone)}, ${formatTime(instant, zone)}`;
+}
+
+/** `orgId` is an organisation that has assigned the user to `child`, or null for none. */
+export function getOrgName({ assignmentPeriods }: Child, orgId: string | null): string {
+  if (orgId === null) return "None";
+  return assignmentPeriods.find((period) => period.orgId === orgId)?.orgName ?? "A former organisation";
 }
 
 export type Measure = Pick<Goal, "measureType" | "unit" | "ratingLabels">;

@@ -1,7 +1,13 @@
+export interface EntryText {
+  goalTitle: string;
+  valueText: string;
+  note: string;
+}
+
 interface SessionTextParts {
   /** The start, duration and location, on one line. */
   setting: string;
-  entries: { goalTitle: string; valueText: string; note: string }[];
+  entries: EntryText[];
   rating: number | null;
   whatHappened: string;
   nextSteps: string;

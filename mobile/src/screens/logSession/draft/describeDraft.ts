@@ -1,7 +1,7 @@
 import { LOCATION_LABELS, type Goal } from "@inchstones/core";
 import { getUnitLabel } from "../../../format/numbers";
 import { describeTrials, UNAVAILABLE_GOAL_TITLE } from "../../sessions/sessionLabels";
-import { formatSessionText } from "../../sessions/sessionText";
+import { formatSessionText, type EntryText } from "../../sessions/sessionText";
 import type { DraftEntry, SessionDraft } from "./draftSchema";
 import { hasValue, isEntryBlank, sumTrials } from "./entries";
 
@@ -21,9 +21,8 @@ export function describeSetting(
   return `${startText} · ${durationText} · ${LOCATION_LABELS[locationType]}`;
 }
 
-/** Everything that was entered, as text that stays readable after access to the child has ended. */
-export function describeDraft(draft: SessionDraft, goals: Goal[], startText: string): string {
-  const entries = draft.entries
+export function describeEntries(draft: SessionDraft, goals: Goal[]): EntryText[] {
+  return draft.entries
     .filter((entry) => !isEntryBlank(entry))
     .map((entry) => {
       const goal = goals.find(({ id }) => id === entry.goalId);
@@ -33,5 +32,10 @@ export function describeDraft(draft: SessionDraft, goals: Goal[], startText: str
         note: entry.note,
       };
     });
+}
+
+/** Everything that was entered, as text that stays readable after access to the child has ended. */
+export function describeDraft(draft: SessionDraft, goals: Goal[], startText: string): string {
+  const entries = describeEntries(draft, goals);
   return formatSessionText({ ...draft, setting: describeSetting(draft, startText), entries });
 }

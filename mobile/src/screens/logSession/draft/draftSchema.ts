@@ -21,6 +21,8 @@ const draftEntrySchema = z.object({
   value: z.union([z.string(), z.number()]),
   /** In the order tapped. While there are any, they take precedence over `value`. */
   trialOutcomes: z.array(trialOutcomeSchema),
+  /** How many of the first `trialOutcomes` came from a saved session, which keeps their counts but not their order. */
+  savedTrialCount: z.number().default(0),
   note: z.string(),
 });
 export type DraftEntry = z.infer<typeof draftEntrySchema>;
@@ -31,6 +33,12 @@ const timerSchema = z.discriminatedUnion("status", [
 ]);
 export type SessionTimer = z.infer<typeof timerSchema>;
 
+/** The serialized parts of a saved session, by field name or goal id. */
+const versionSchema = z.record(z.string(), z.string());
+
+const moveSourceSchema = z.object({ id: idField, childId: idField, version: versionSchema });
+export type MoveSource = z.infer<typeof moveSourceSchema>;
+
 /** The state of the Log Session form. It may hold incomplete or invalid input. */
 export const sessionDraftSchema = z.object({
   /** The session's id. It is fixed with the draft, so saving twice makes one session. */
@@ -40,13 +48,23 @@ export const sessionDraftSchema = z.object({
   /** False while `startedAt` is a default, which starting the timer replaces. */
   isStartChosen: z.boolean(),
   durationMin: z.string(),
+  /** What `durationMin` was before the timer replaced it; null if the timer has not. */
+  untimedDurationMin: z.string().nullable().default(null),
   timer: timerSchema,
   locationType: locationTypeSchema,
   orgId: idField.nullable(),
+  /** A null `orgId` means none if this is true, and otherwise the default for the session's day. */
+  isOrgChosen: z.boolean().default(false),
   rating: z.number().nullable(),
   whatHappened: z.string(),
   nextSteps: z.string(),
   entries: z.array(draftEntrySchema),
+  /** For an edit, the version that it changes. If it is empty, every difference from the session is a conflict. */
+  baseVersion: versionSchema.default({}),
+  /** True once an edit has taken a change from a newer version. */
+  hasMergedChanges: z.boolean().default(false),
+  /** Another child's session that this new one replaces. */
+  moveSource: moveSourceSchema.optional(),
 });
 export type SessionDraft = z.infer<typeof sessionDraftSchema>;
 

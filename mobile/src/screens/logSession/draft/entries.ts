@@ -24,7 +24,7 @@ export function hasStaleMeasure(entry: DraftEntry, goal: Goal): boolean {
 }
 
 export function setValue(entry: DraftEntry, value: string | number): DraftEntry {
-  return { ...entry, value, trialOutcomes: [] };
+  return { ...entry, value, trialOutcomes: [], savedTrialCount: 0 };
 }
 
 export function sumTrials({ trialOutcomes }: DraftEntry): Trials {
@@ -38,8 +38,24 @@ export function addTrial(entry: DraftEntry, outcome: TrialOutcome): DraftEntry {
   return { ...entry, trialOutcomes: [...entry.trialOutcomes, outcome] };
 }
 
+export function canUndoTrial({ trialOutcomes, savedTrialCount }: DraftEntry): boolean {
+  return trialOutcomes.length > savedTrialCount;
+}
+
 export function undoTrial(entry: DraftEntry): DraftEntry {
-  return { ...entry, trialOutcomes: entry.trialOutcomes.slice(0, -1) };
+  return canUndoTrial(entry) ? { ...entry, trialOutcomes: entry.trialOutcomes.slice(0, -1) } : entry;
+}
+
+/** Removes the latest trial with `outcome`, if there is one. */
+export function removeTrial(entry: DraftEntry, outcome: TrialOutcome): DraftEntry {
+  const { trialOutcomes, savedTrialCount } = entry;
+  const removedIndex = trialOutcomes.lastIndexOf(outcome);
+  if (removedIndex === -1) return entry;
+  return {
+    ...entry,
+    trialOutcomes: trialOutcomes.filter((_outcome, index) => index !== removedIndex),
+    savedTrialCount: removedIndex < savedTrialCount ? savedTrialCount - 1 : savedTrialCount,
+  };
 }
 
 /** The entry's value as a valid count, or null if it is blank or invalid. */
@@ -82,6 +98,7 @@ export function addGoals(draft: SessionDraft, goals: Goal[], generateId: () => s
       measureType,
       value: "",
       trialOutcomes: [],
+      savedTrialCount: 0,
       note: "",
     }));
   return { ...draft, entries: [...draft.entries, ...addedEntries] };

@@ -1,5 +1,6 @@
 import { DateTime } from "luxon";
 import type { SessionDraft } from "./draftSchema";
+import { isEntryBlank } from "./entries";
 
 // `zone` is the child's time zone. DateTime.set keeps the current UTC offset wherever that offset is valid,
 // so an edit within an hour that happens twice stays in the same occurrence of that hour.
@@ -20,6 +21,19 @@ function convertToInstant(time: DateTime): string {
 
 export function setStart(draft: SessionDraft, startedAt: string): SessionDraft {
   return { ...draft, startedAt, isStartChosen: true };
+}
+
+/** Choosing the goals, the place or the duration only prepares a session, and says nothing of when it began. */
+function hasSessionBegun({ timer, entries, rating, whatHappened, nextSteps }: SessionDraft): boolean {
+  const hasText = (whatHappened + nextSteps).trim() !== "";
+  return timer.status !== "idle" || rating !== null || hasText || !entries.every(isEntryBlank);
+}
+
+/** Takes the start of `blankDraft`, unless the author chose it or has begun the session. */
+export function refreshDefaultStart(draft: SessionDraft, blankDraft: SessionDraft): SessionDraft {
+  return draft.isStartChosen || hasSessionBegun(draft)
+    ? draft
+    : { ...draft, startedAt: blankDraft.startedAt };
 }
 
 export function setStartDate(draft: SessionDraft, zone: string, date: string): SessionDraft {

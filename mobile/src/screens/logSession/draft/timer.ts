@@ -25,11 +25,13 @@ export function startTimer(draft: SessionDraft, nowMs: number, startedAt: string
 
 /** Fills in the duration only from a running timer, so a duration typed during a pause is kept. */
 function haltTimer(draft: SessionDraft, nowMs: number, status: "paused" | "stopped"): SessionDraft {
-  const { timer } = draft;
+  const timer = { status, accumulatedMs: getElapsedMs(draft.timer, nowMs) };
+  if (draft.timer.status !== "running") return { ...draft, timer };
   return {
     ...draft,
-    durationMin: timer.status === "running" ? String(getElapsedMinutes(timer, nowMs)) : draft.durationMin,
-    timer: { status, accumulatedMs: getElapsedMs(timer, nowMs) },
+    timer,
+    durationMin: String(getElapsedMinutes(timer, nowMs)),
+    untimedDurationMin: draft.untimedDurationMin ?? draft.durationMin,
   };
 }
 
@@ -44,9 +46,16 @@ export function stopTimer(draft: SessionDraft, nowMs: number): SessionDraft {
 /** Sets a typed duration. A running timer is stopped, because it would overwrite `durationMin`. */
 export function setDuration(draft: SessionDraft, durationMin: string, nowMs: number): SessionDraft {
   const { timer } = draft.timer.status === "running" ? stopTimer(draft, nowMs) : draft;
-  return { ...draft, timer, durationMin };
+  return { ...draft, timer, durationMin, untimedDurationMin: null };
 }
 
+/** Also restores the duration that the timer replaced. */
 export function resetTimer(draft: SessionDraft): SessionDraft {
-  return { ...draft, timer: IDLE_TIMER };
+  const durationMin = draft.untimedDurationMin ?? draft.durationMin;
+  return { ...draft, timer: IDLE_TIMER, durationMin, untimedDurationMin: null };
+}
+
+/** The duration if it comes from the timer, or null if it was typed or is a default. */
+export function getTimedMinutes({ timer, untimedDurationMin }: SessionDraft, nowMs: number): number | null {
+  return timer.status === "running" || untimedDurationMin !== null ? getElapsedMinutes(timer, nowMs) : null;
 }

@@ -1,25 +1,25 @@
 import {
   calculateTrialPercent,
   entryInputSchema,
+  findChosenStartError,
   findMeasureValueError,
-  findStartTimeError,
+  resolveSessionCredit,
   sessionUpsertSchema,
+  type Child,
   type EntryInput,
   type Goal,
 } from "@inchstones/core";
 import { formatMinutes } from "../../../format/numbers";
 import type { SessionContent } from "../../../hooks/useSessionQueue";
+import { buildCreditRequest, type StoredSession } from "./credit";
 import type { DraftEntry, SessionDraft } from "./draftSchema";
 import { findUnconfirmedFraction, hasStaleMeasure, hasValue, isEntryBlank, sumTrials } from "./entries";
-import { getElapsedMinutes } from "./timer";
+import { getTimedMinutes } from "./timer";
 
 const sessionContentSchema = sessionUpsertSchema.omit({ updatedAt: true, deleted: true });
 
-/** A timer that is still running after this many minutes was probably left on after the session. */
-const MAX_RUNNING_TIMER_MINUTES = 240;
-
-const ORG_UNASSIGNED_MESSAGE =
-  "The organisation you chose has unassigned you. Ask its admin to assign you again, or choose another.";
+/** A timer that ran for more than this many minutes was probably left on after the session. */
+const MAX_TIMED_MINUTES = 240;
 
 export interface DraftError {
   /** A key of the draft, or the id of one of its entries. */
@@ -29,18 +29,10 @@ export interface DraftError {
 
 export interface ValidationContext {
   goals: Goal[];
-  /** The organisations that the author must choose between; empty if there is no choice to make. */
-  orgChoices: { id: string }[];
+  child: Child;
+  storedSession?: StoredSession;
   serverTime: Date;
   deviceTimeMs: number;
-}
-
-/**
- * The organisations that the author must choose between. Once `chosenOrgId` is set, a single one is listed too,
- * so that the end of the chosen assignment does not silently credit the session to the other organisation.
- */
-export function listOrgChoices<Org>(assignedOrgs: Org[], chosenOrgId: string | null): Org[] {
-  return assignedOrgs.length > 1 || chosenOrgId !== null ? assignedOrgs : [];
 }
 
 function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryInput } | { message: string } {
@@ -63,7 +55,7 @@ function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryIn
 /** Converts a draft to a session. `content` is null if there are `errors`, of which each field has at most one. */
 export function validateDraft(
   draft: SessionDraft,
-  { goals, orgChoices, serverTime, deviceTimeMs }: ValidationContext,
+  { goals, child, storedSession, serverTime, deviceTimeMs }: ValidationContext,
 ): { content: SessionContent | null; errors: DraftError[] } {
   const errors: DraftError[] = [];
   function addError(field: string, message: string): void {
@@ -81,25 +73,22 @@ export function validateDraft(
 
   if (draft.rating === null) addError("rating", "Choose how the session went overall.");
 
-  const startError = findStartTimeError(new Date(draft.startedAt), serverTime);
-  if (startError) addError("startedAt", startError);
+  const startError = findChosenStartError(new Date(draft.startedAt), serverTime, child);
+  if (startError && draft.startedAt !== storedSession?.startedAt) addError("startedAt", startError);
 
-  const timedMinutes = draft.timer.status === "running" ? getElapsedMinutes(draft.timer, deviceTimeMs) : null;
-  if (timedMinutes !== null && timedMinutes > MAX_RUNNING_TIMER_MINUTES)
+  const timedMinutes = getTimedMinutes(draft, deviceTimeMs);
+  if (timedMinutes !== null && timedMinutes > MAX_TIMED_MINUTES)
     addError(
       "durationMin",
       `The timer has run for ${formatMinutes(timedMinutes)}. Type how many minutes the session lasted.`,
     );
 
-  const orgId = orgChoices.find(({ id }) => id === draft.orgId)?.id ?? null;
-  if (orgChoices.length > 0 && !orgId)
-    addError(
-      "orgId",
-      draft.orgId ? ORG_UNASSIGNED_MESSAGE : "Choose which organisation this session was for.",
-    );
+  const creditRequest = buildCreditRequest(draft, child);
+  const credit = resolveSessionCredit(child, creditRequest, storedSession);
+  if ("error" in credit) addError("orgId", credit.error);
 
   const durationMin = timedMinutes ?? draft.durationMin;
-  const result = sessionContentSchema.safeParse({ ...draft, durationMin, orgId, entries });
+  const result = sessionContentSchema.safeParse({ ...draft, ...creditRequest, durationMin, entries });
   for (const { path, message } of result.error?.issues ?? []) addError(String(path[0]), message);
 
   return { content: result.success && errors.length === 0 ? result.data : null, errors };

@@ -1,0 +1,38 @@
+import { resolveSessionCredit } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { ChipGroup } from "../../components/Chips";
+import { Field } from "../../components/form/Field";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { getOrgName } from "../sessions/sessionLabels";
+import { buildCreditRequest, listOrgChoices, type StoredSession } from "./draft/credit";
+import type { SessionDraft, UpdateDraft } from "./draft/draftSchema";
+
+interface OrgFieldProps extends Pick<SessionDraft, "startedAt" | "orgId" | "isOrgChosen"> {
+  storedSession: StoredSession | undefined;
+  error: string | undefined;
+  updateDraft: UpdateDraft;
+}
+
+/** Names the organisation that is credited. Renders nothing for an author who has none to choose. */
+export function OrgField({ storedSession, error, updateDraft, ...fields }: OrgFieldProps): ReactNode {
+  const child = useCurrentChild();
+  const orgIds = listOrgChoices(child, fields.startedAt, storedSession?.orgId);
+  const credit = resolveSessionCredit(child, buildCreditRequest(fields, child), storedSession);
+  const creditedOrgId = "orgId" in credit ? credit.orgId : undefined;
+  if (orgIds.length === 0 && creditedOrgId === null) return null;
+
+  return (
+    <Field
+      label="Organisation"
+      hint="The organisation you choose sees the date, duration and place, never your notes."
+      error={error}
+    >
+      <ChipGroup
+        label="Organisation"
+        options={[...orgIds, null].map((value) => ({ value, label: getOrgName(child, value) }))}
+        value={creditedOrgId}
+        onChange={(orgId) => updateDraft((draft) => ({ ...draft, orgId, isOrgChosen: true }))}
+      />
+    </Field>
+  );
+}

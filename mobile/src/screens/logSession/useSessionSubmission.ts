@@ -1,0 +1,99 @@
+import type { Goal } from "@inchstones/core";
+import { startTransition, useRef, useState } from "react";
+import { getErrorMessage } from "../../api/requestError";
+import type { Submission } from "../../components/form/SubmitButton";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useServerClock } from "../../hooks/useServerClock";
+import type { SessionContent } from "../../hooks/useSessionQueue";
+import type { StoredSession } from "./draft/credit";
+import type { SessionDraft } from "./draft/draftSchema";
+import { validateDraft } from "./draft/validateDraft";
+import { useConflictResolution } from "./useConflictResolution";
+import type { SessionDraftState } from "./useSessionDraft";
+
+const DRAFT_FAILURE_MESSAGE =
+  "This phone may be full, so your draft isn't being kept. Free up some space, then save.";
+
+export interface SubmissionOptions {
+  goals: Goal[];
+  /** Undefined until the server has the session. */
+  storedSession?: StoredSession;
+  /** Resolves to false if the author decides not to save `content`. */
+  confirmSave?(content: SessionContent): Promise<boolean>;
+  saveSession(content: SessionContent): Promise<void>;
+  onSaved(sessionId: string): void;
+}
+
+interface SessionSubmission extends Submission {
+  /** `field` is a key of the draft, or the id of one of its entries. */
+  getError(field: string): string | undefined;
+}
+
+/** Validates and saves the draft. Errors are shown from the first attempt on, and follow each change. */
+export function useSessionSubmission(
+  draftState: SessionDraftState,
+  { goals, storedSession, confirmSave, saveSession, onSaved }: SubmissionOptions,
+): SessionSubmission {
+  const { draft, getLatestDraft, hasWriteFailed, closeDraft } = draftState;
+  const child = useCurrentChild();
+  const getServerTime = useServerClock();
+  const resolveConflicts = useConflictResolution(draftState, goals);
+  const disableGuard = useDiscardGuard(hasWriteFailed);
+  const [attempt, setAttempt] = useState<{ isSaving: boolean; errorMessage?: string }>();
+  // A second tap can arrive before the render that disables the button.
+  const isSaveStarted = useRef(false);
+
+  function validateForm(form: SessionDraft): ReturnType<typeof validateDraft> {
+    return validateDraft(form, {
+      child,
+      goals,
+      storedSession,
+      serverTime: getServerTime(),
+      deviceTimeMs: Date.now(),
+    });
+  }
+
+  /** Returns the draft's content, or shows its errors and returns null. */
+  function validateLatestDraft(): SessionContent | null {
+    const { content } = validateForm(getLatestDraft());
+    if (!content) setAttempt({ isSaving: false });
+    return content;
+  }
+
+  /** Resolves to true once the session is saved. */
+  async function attemptSave(): Promise<boolean> {
+    if (!validateLatestDraft() || !(await resolveConflicts())) return false;
+    // Resolving a conflict changes the draft.
+    const content = validateLatestDraft();
+    if (!content || (confirmSave && !(await confirmSave(content)))) return false;
+
+    // A transition, so that the write does not wait for the form to render its busy state.
+    startTransition(() => setAttempt({ isSaving: true }));
+    try {
+      await saveSession(content);
+      await closeDraft();
+      disableGuard();
+      onSaved(content.id);
+      return true;
+    } catch (error) {
+      setAttempt({ isSaving: false, errorMessage: getErrorMessage(error) });
+      return false;
+    }
+  }
+
+  async function submitForm(): Promise<void> {
+    if (isSaveStarted.current) return;
+    isSaveStarted.current = true;
+    if (!(await attemptSave())) isSaveStarted.current = false;
+  }
+
+  const errors = attempt && !attempt.isSaving ? validateForm(draft).errors : [];
+  return {
+    submit: submitForm,
+    isSubmitting: attempt?.isSaving ?? false,
+    errorMessage:
+      errors[0]?.message ?? attempt?.errorMessage ?? (hasWriteFailed ? DRAFT_FAILURE_MESSAGE : undefined),
+    getError: (field) => errors.find((error) => error.field === field)?.message,
+  };
+}

@@ -1,0 +1,73 @@
+import { hasPermission } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { getErrorMessage } from "../../api/requestError";
+import { ActionButton } from "../../components/ActionButton";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { ErrorNotice } from "../../components/Notice";
+import { OptionSheet } from "../../components/OptionSheet";
+import { useDevice } from "../../device/DeviceContext";
+import { getDistinctChildName } from "../../format/childNames";
+import { useChildren } from "../../hooks/useChildren";
+import { useDraftStore } from "../../hooks/useDrafts";
+import type { LocalSession } from "../../hooks/useSessions";
+import { useAppNavigation } from "../../navigation/routes";
+import { describeDraft } from "../logSession/draft/describeDraft";
+import { createMoveDraft } from "../logSession/draft/moveDraft";
+import { formatDateAndTime } from "./sessionLabels";
+
+/** Starts a draft for another child from `session`. Renders nothing if the user can log for no other child. */
+export function MoveSessionAction({ session }: { session: LocalSession }): ReactNode {
+  const navigation = useAppNavigation();
+  const { generateUuid } = useDevice().crypto;
+  const requestConfirmation = useConfirm();
+  const { readDraft, saveDraft } = useDraftStore();
+  const children = useChildren().data?.children ?? [];
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  const options = children
+    .filter(({ id, membership }) => id !== session.childId && hasPermission(membership, "logSession"))
+    .map(({ id, firstName }) => ({ value: id, label: getDistinctChildName(children, id) ?? firstName }));
+  if (options.length === 0) return null;
+
+  async function offerExistingDraft(childId: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `${getDistinctChildName(children, childId)} has an unfinished session`,
+      message: "Save or discard that one first, then come back to move this one.",
+      confirmLabel: "Open it",
+    });
+    if (isConfirmed) navigation.navigate("LogSession", { childId });
+  }
+
+  async function startMove(childId: string): Promise<void> {
+    if (readDraft(childId)) return offerExistingDraft(childId);
+    const form = createMoveDraft(session, childId, generateUuid);
+    try {
+      await saveDraft({ childId, form, text: describeDraft(form, [], formatDateAndTime(form.startedAt)) });
+      navigation.replace("LogSession", { childId });
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <>
+      <ErrorNotice message={errorMessage} />
+      <ActionButton
+        label="Move to another child"
+        icon="swap-horizontal-outline"
+        variant="tinted"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <OptionSheet<string>
+          title="Who was this session for?"
+          options={options}
+          value=""
+          onChange={startMove}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { ConfirmProvider } from "../src/components/ConfirmProvider";
+import { DeviceContext } from "../src/device/DeviceContext";
+import { CurrentChildContext } from "../src/hooks/useChildren";
+import { addGoals } from "../src/screens/logSession/draft/entries";
+import { EntryCard } from "../src/screens/logSession/EntryCard";
+
+jest.mock("../src/hooks/useSessionQueue", () => ({ useQueuedRevisions: () => [] }));
+
+const TITLE = "Stack five blocks";
+
+function StatefulCard({ goal }) {
+  const [draft, updateDraft] = useState(() => addGoals({ entries: [] }, [goal], () => "entry"));
+  return <EntryCard goal={goal} entry={draft.entries[0]} error={undefined} updateDraft={updateDraft} />;
+}
+
+async function renderCard(measureType: string) {
+  const device = { announceMessage: jest.fn(), playTapFeedback: jest.fn() };
+  const goal = { id: "goal", title: TITLE, areaKey: "motor", measureType, unit: "blocks", ratingLabels: [] };
+  render(
+    <DeviceContext value={device}>
+      <CurrentChildContext value={{ timeZone: "UTC" }}>
+        <ConfirmProvider>
+          {" "}
+          <StatefulCard goal={goal} />
+        </ConfirmProvider>
+      </CurrentChildContext>
+    </DeviceContext>,
+  );
+  await screen.findByText(TITLE);
+  return { getAnnouncements: () => device.announceMessage.mock.calls.flat() };
+}
+
+const pressText = (text: string) => act(async () => fireEvent.press(screen.getByText(text)));
+
+test("each change of a tally is announced, and opening it is not", async () => {
+  const { getAnnouncements } = await renderCard("percent");
+
+  for (const text of ["Independent", "Missed", "Undo"]) await pressText(text);
+
+  expect(getAnnouncements()).toEqual([
+    "1 of 1, 100% independent",
+    "1 of 2, 50% independent",
+    "1 of 1, 100% independent",
+  ]);
+});
+
+test("each change of a count is announced", async () => {
+  const { getAnnouncements } = await renderCard("count");
+
+  for (const text of ["Add one", "Add one"]) await pressText(text);
+
+  expect(getAnnouncements()).toEqual(["1, blocks", "2, blocks"]);
+});
+
+test.each([
+  ["percent", ["Independent", "Adjust"]],
+  ["count", ["Add one"]],
+  ["rating", ["3"]],
+])("every control of a %s goal names the goal", async (measureType, pressedTexts) => {
+  await renderCard(measureType);
+  for (const text of pressedTexts) await pressText(text);
+
+  for (const control of screen.getAllByRole(/button|radio/))
+    expect(control).toHaveAccessibleName(new RegExp(TITLE));
+});
+
+test.each(["No tries yet", "Tap once for each try"])(
+  "%j shrinks to fit without a fixed line height",
+  async (text) => {
+    await renderCard("percent");
+
+    const { adjustsFontSizeToFit, style } = screen.getByText(text).props;
+
+    expect([adjustsFontSizeToFit, StyleSheet.flatten(style).lineHeight]).toEqual([true, undefined]);
+  },
+);
