@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from "../durations";
+import { HOUR_MS } from "../durations";
 import type { Membership } from "../validators/memberships";
 import { hasPermission } from "./access";
 
@@ -50,9 +50,4 @@ export function canWriteAddendum(
 ): boolean {
   if (session.authorId === membership.userId) return hasPermission(membership, "logSession");
   return !isAuthorInCircle && hasPermission(membership, "manageCircle");
-}
-
-/** Returns the message for a start more than a day after `now`, or null. */
-export function findStartTimeError(startedAt: Date, now: Date): string | null {
-  return startedAt.getTime() - now.getTime() > DAY_MS ? "The start can be no more than 1 day ahead." : null;
 }
