@@ -41,6 +41,23 @@ function countStoredMemberships(therapist) {
   ]);
 }
 
+test("another server settles the circles that a killed one left", async () => {
+  const server = await deployment.startServer();
+  const { admin, org, therapist } = await createLargeClinic(server);
+  await admin.delete(`/orgs/${org.id}`).expect(204);
+  await server.kill("SIGKILL");
+
+  await deployment.startServer();
+  await deployment.triggerJob("settlePendingCircles");
+
+  await waitUntil(async () => (await countStoredMemberships(therapist)) === 0);
+  expect(
+    await deployment.countRows("select from access_events where type = 'org-unlinked' and org_id = $1", [
+      org.id,
+    ]),
+  ).toBe(CHILD_COUNT);
+});
+
 test.each([
   ["closing a clinic", ({ admin, org }) => admin.delete(`/orgs/${org.id}`).expect(204)],
   [
@@ -78,21 +95,4 @@ test.each([
   } finally {
     await lock.commit();
   }
-});
-
-test("another server settles the circles that a killed one left", async () => {
-  const server = await deployment.startServer();
-  const { admin, org, therapist } = await createLargeClinic(server);
-  await admin.delete(`/orgs/${org.id}`).expect(204);
-  await server.kill("SIGKILL");
-
-  await deployment.startServer();
-  await deployment.triggerJob("settlePendingCircles");
-
-  await waitUntil(async () => (await countStoredMemberships(therapist)) === 0);
-  expect(
-    await deployment.countRows("select from access_events where type = 'org-unlinked' and org_id = $1", [
-      org.id,
-    ]),
-  ).toBe(CHILD_COUNT);
 });
