@@ -35,14 +35,15 @@ export function buildPoints(values: number[], days = values.map((_, index) => 7 
   }));
 }
 
-/** Runs the server's calculation over `points`, which may each carry a `locationType`. */
+/** Runs the server's calculation over `points`, which may each carry a `locationType` and an `authorId`. */
 export function calculateProgress(goal, points, timeZone = "UTC") {
   const series = buildEntrySeries(points);
   const firstEntryAt = points.length > 0 ? new Date(points[0].startedAt) : null;
   return calculateGoalProgress(
     { ...goal, createdAt: new Date(goal.createdAt) },
-    { series, recentPoints: points.slice(-RECENT_ENTRY_COUNT), firstEntryAt },
-    getTrendDependencies(timeZone),
+    { series, overallSeries: series, recentPoints: points.slice(-RECENT_ENTRY_COUNT), firstEntryAt },
+    getTrendDependencies(timeZone, new Date(points.at(-1)?.startedAt ?? FIRST_DAY_MS)),
+    (authorKey) => `Name of ${authorKey}`,
   );
 }
 

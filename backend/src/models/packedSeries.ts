@@ -15,19 +15,31 @@ const TIME_OFFSET = 0;
 const VALUE_OFFSET = 8;
 const LOCATION_OFFSET = 16;
 const SESSION_ID_OFFSET = 17;
-const ENTRY_BYTES = 33;
+const AUTHOR_OFFSET = 33;
+const ENTRY_BYTES = 51;
 /** A binary timestamptz is a big-endian int64 of microseconds since this instant. */
 const POSTGRES_EPOCH_MS = Date.UTC(2000, 0, 1);
 
 /** Reads concatenated packed entries where they are, because copying each field to an array costs more. */
 export class PackedSeries implements EntrySeries {
   readonly entryCount: number;
+  readonly authorKeys: string[];
+  private readonly authorIndexes: number[];
   private readonly view: DataView;
 
   constructor(packedEntries: string) {
     const bytes = Buffer.from(packedEntries, "base64");
     this.entryCount = bytes.length / ENTRY_BYTES;
     this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    const keys = Array.from({ length: this.entryCount }, (_item, index) =>
+      formatUuid(this.view, index * ENTRY_BYTES + AUTHOR_OFFSET),
+    );
+    this.authorKeys = [...new Set(keys)];
+    this.authorIndexes = keys.map((key) => this.authorKeys.indexOf(key));
+  }
+
+  getAuthorIndex(index: number): number {
+    return this.authorIndexes[index]!;
   }
 
   getTime(index: number): number {

@@ -1,4 +1,5 @@
 import {
+  MAX_SAMPLE_ENTRIES,
   RECENT_ENTRY_COUNT,
   type GoalEntryData,
   type MeasuredGoal,
@@ -14,7 +15,9 @@ export interface EntryBounds {
   from?: Date;
   /** Exclusive end of the series. */
   to?: Date;
-  /** Exclusive end of the search for the recent points. */
+  /** Inclusive start of the overall series. */
+  overallFrom?: Date;
+  /** Exclusive end of the overall series and of the search for the recent points. */
   recentBefore?: Date;
 }
 
@@ -29,6 +32,7 @@ export interface ProgressModel {
 
 interface EntryDataRow {
   packedEntries: string;
+  overallEntries: string;
   recentPoints: ProgressPoint[];
   firstEntryAt: Date | null;
 }
@@ -40,17 +44,26 @@ const MEASURED_GOALS_SQL = `
 
 const COUNTED_ENTRIES_SQL = "goal_entries where goal_id = goal.id and not voided and not session_voided";
 
+const ENTRY_SQL = `packed_entry || encode(uuid_send(coalesce(author_id, '00000000-0000-0000-0000-000000000000')) || '\\x0000'::bytea, 'base64') as packed_entry`;
+
 // Every subquery is a range scan of the index `goal_entries_progress`.
 const ENTRY_DATA_SQL = `
-  select series.*, recent.*, (select min(started_at) from ${COUNTED_ENTRIES_SQL}) as "firstEntryAt"
+  select series.*, overall.*, recent.*, (select min(started_at) from ${COUNTED_ENTRIES_SQL}) as "firstEntryAt"
   from unnest((select $1::uuid[])) with ordinality as goal(id, position),
   lateral (
     select coalesce(string_agg(packed_entry, null), '') as "packedEntries"
     from (
-      select packed_entry from ${COUNTED_ENTRIES_SQL} and started_at >= $2 and started_at < $3
+      select ${ENTRY_SQL} from ${COUNTED_ENTRIES_SQL} and started_at >= $2 and started_at < $3
       order by started_at, session_id
     ) as entry
   ) as series,
+  lateral (
+    select coalesce(string_agg(packed_entry, null order by started_at, session_id), '') as "overallEntries"
+    from (
+      select ${ENTRY_SQL}, started_at, session_id from ${COUNTED_ENTRIES_SQL} and started_at >= $5 and started_at < $4
+      order by started_at desc, session_id desc limit ${MAX_SAMPLE_ENTRIES}
+    ) as entry
+  ) as overall,
   lateral (
     select coalesce(json_agg(entry order by "startedAt", "sessionId"), '[]') as "recentPoints"
     from (
@@ -73,16 +86,23 @@ export function createProgressModel({ client }: Database): ProgressModel {
       return rows;
     },
 
-    async listEntryData(goalIds, { from, to, recentBefore }) {
+    async listEntryData(goalIds, { from, to, overallFrom, recentBefore }) {
       const { rows } = await client.query<EntryDataRow>({
         name: "listEntryData",
         text: ENTRY_DATA_SQL,
-        values: [goalIds, from ?? "-infinity", to ?? "infinity", recentBefore ?? "infinity"],
+        values: [
+          goalIds,
+          from ?? "-infinity",
+          to ?? "infinity",
+          recentBefore ?? "infinity",
+          overallFrom ?? "-infinity",
+        ],
       });
 
       // Empties `rows`, which under load can stay in V8's old generation and keep the large strings alive.
-      return rows.splice(0).map(({ packedEntries, recentPoints, firstEntryAt }) => ({
+      return rows.splice(0).map(({ packedEntries, overallEntries, recentPoints, firstEntryAt }) => ({
         series: new PackedSeries(packedEntries),
+        overallSeries: new PackedSeries(overallEntries),
         recentPoints,
         firstEntryAt,
       }));

@@ -23,7 +23,12 @@ async function listGoalsAtPeriodEnd(
 ): Promise<TrackedGoal[]> {
   const pastGoals = goals.map((goal) => getGoalAt(goal, to));
   const measuredGoals = pastGoals.map((goal) => ({ ...goal, createdAt: new Date(goal.createdAt) }));
-  const results = await listGoalProgress(context, membership, measuredGoals, { from, to, recentBefore: to });
+  const results = await listGoalProgress(context, membership, measuredGoals, {
+    from,
+    to,
+    overallFrom: from,
+    recentBefore: to,
+  });
   return results
     .map((progress, index) => ({
       goal: { ...pastGoals[index]!, latestEntry: progress.recentPoints.at(-1) ?? null },

@@ -17,6 +17,7 @@ function getTQuantile(probability: number, degreesOfFreedom: number): number {
   return quantile;
 }
 
-export function getTrendDependencies(timeZone: string): TrendDependencies {
-  return { getDayNumber: dayNumberLookups.memo(timeZone), getTQuantile };
+export function getTrendDependencies(timeZone: string, now: Date): TrendDependencies {
+  const getDayNumber = dayNumberLookups.memo(timeZone);
+  return { getDayNumber, today: getDayNumber(now.getTime()), getTQuantile };
 }

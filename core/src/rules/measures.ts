@@ -1,31 +1,98 @@
+import { round } from "es-toolkit";
 import { parseTypedNumber, suggestPercentForFraction } from "../text/numbers";
 import { formatLimit } from "../validators/fields";
-import type { MeasureType } from "../validators/goals";
+import type { Goal, MeasureType } from "../validators/goals";
 
-export const MEASURE_RANGES: Record<MeasureType, { min: number; max: number; isInteger: boolean }> = {
-  rating: { min: 1, max: 5, isInteger: true },
-  percent: { min: 0, max: 100, isInteger: false },
-  // A count can be a mean of several observations, or of a unit such as minutes.
-  count: { min: 0, max: 100_000, isInteger: false },
+export interface MeasureDefinition {
+  min: number;
+  max: number;
+  isInteger: boolean;
+  /** Completes "Value must be …". */
+  valueDescription: string;
+  /** How a value is written: "3 of 5", "62.5%" or "12 words". */
+  format: "out-of-max" | "percent" | "with-unit";
+  /** The decimals shown for a value that was calculated, such as a share of trials. Null if values are only typed. */
+  calculatedDecimals: number | null;
+  /** Whether a chart's value axis runs to `max`, or only as far as the goal's own values. */
+  axis: "full-range" | "fit-values";
+  /** Null means the goal's own `unit`. */
+  csvUnit: string | null;
+  takesTrials: boolean;
+  takesUnit: boolean;
+  /** Whether each whole value from `min` to `max` can have words, in `ratingLabels`. */
+  takesLabels: boolean;
+  takesStayAtOrBelow: boolean;
+}
+
+/** Everything that differs between measures, except their controls in the app. */
+export const MEASURES: Record<MeasureType, MeasureDefinition> = {
+  rating: {
+    min: 1,
+    max: 5,
+    isInteger: true,
+    valueDescription: "a whole number",
+    format: "out-of-max",
+    calculatedDecimals: null,
+    axis: "full-range",
+    csvUnit: null,
+    takesTrials: false,
+    takesUnit: false,
+    takesLabels: true,
+    takesStayAtOrBelow: false,
+  },
+  percent: {
+    min: 0,
+    max: 100,
+    isInteger: false,
+    valueDescription: "a percent",
+    format: "percent",
+    calculatedDecimals: 1,
+    axis: "full-range",
+    csvUnit: "%",
+    takesTrials: true,
+    takesUnit: false,
+    takesLabels: false,
+    takesStayAtOrBelow: false,
+  },
+  count: {
+    min: 0,
+    max: 100_000,
+    // A count can be a mean of several observations, or of a unit such as minutes.
+    isInteger: false,
+    valueDescription: "a number",
+    format: "with-unit",
+    calculatedDecimals: null,
+    axis: "fit-values",
+    csvUnit: null,
+    takesTrials: false,
+    takesUnit: true,
+    takesLabels: false,
+    takesStayAtOrBelow: true,
+  },
 };
 
-const VALUE_DESCRIPTIONS: Record<MeasureType, string> = {
-  rating: "a whole number",
-  percent: "a percent",
-  count: "a number",
-};
+export const MEASURE_RANGES = MEASURES;
 
 /** Returns the message for a `value` outside the scale of `measureType`, or null if it is valid. */
 export function findMeasureValueError(label: string, measureType: MeasureType, value: number): string | null {
-  const { min, max, isInteger } = MEASURE_RANGES[measureType];
+  const { min, max, isInteger, valueDescription } = MEASURES[measureType];
   if (value >= min && value <= max && (!isInteger || Number.isInteger(value))) return null;
-  return `${label} must be ${VALUE_DESCRIPTIONS[measureType]} from ${min} to ${formatLimit(max)}.`;
+  return `${label} must be ${valueDescription} from ${min} to ${formatLimit(max)}.`;
 }
 
-/** A percent with more than three decimals is a share of trials, and gets one. Any other value is as it was typed. */
+/** A value with more than three decimals is taken for a calculated one. Any other is shown as it was typed. */
 export function roundValueForDisplay(measureType: MeasureType | undefined, value: number): number {
-  const isCalculated = measureType === "percent" && Math.round(value * 1000) / 1000 !== value;
-  return isCalculated ? Math.round(value * 10) / 10 : value;
+  const decimals = measureType ? MEASURES[measureType].calculatedDecimals : null;
+  return decimals === null || Math.round(value * 1000) / 1000 === value ? value : round(value, decimals);
+}
+
+/** The goal's own words for `value`, if it has any. */
+export function findValueLabel(
+  { measureType, ratingLabels }: Pick<Goal, "measureType" | "ratingLabels">,
+  value: number,
+): string | undefined {
+  const { takesLabels, min } = MEASURES[measureType];
+  return (takesLabels && ratingLabels[value - min]) || undefined;
 }
 
 /** For a fraction typed as a percent, returns both readings: 0.8 and 80. */
@@ -34,7 +101,7 @@ export function findFractionReadings(
   input: string | number,
 ): { typed: number; suggested: number } | null {
   const result = parseTypedNumber(String(input));
-  if (measureType !== "percent" || result.status !== "ok") return null;
+  if (!measureType || MEASURES[measureType].format !== "percent" || result.status !== "ok") return null;
   const suggested = suggestPercentForFraction(result.value);
   return suggested === null ? null : { typed: result.value, suggested };
 }

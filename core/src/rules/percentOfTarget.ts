@@ -1,14 +1,14 @@
 import type { Goal } from "../validators/goals";
-import { roundValueForDisplay } from "./measures";
+import { MEASURES, roundValueForDisplay } from "./measures";
 
 export type GoalRange = Pick<Goal, "baseline" | "target"> &
   Partial<Pick<Goal, "measureType" | "staysAtOrBelow">>;
 
 export type GoalDirection = "higher" | "lower" | "at-or-above" | "at-or-below";
 
-/** Only a count whose target equals its baseline can mean "stay at or below this". */
+/** Only a goal whose target equals its baseline can mean "stay at or below this". */
 export function canStayAtOrBelow({ measureType, baseline, target }: GoalRange): boolean {
-  return measureType === "count" && target === baseline;
+  return target === baseline && measureType !== undefined && MEASURES[measureType].takesStayAtOrBelow;
 }
 
 /** Every count is at or above 0, so 0 to 0 means "at or below" whatever `goal.staysAtOrBelow` says. */

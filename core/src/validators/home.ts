@@ -5,12 +5,17 @@ import { postSchema } from "./posts";
 import { goalTrendSchema } from "./progress";
 import { locationTypeSchema, nextStepsSchema } from "./sessions";
 
+const homeTrendSchema = goalTrendSchema.extend({
+  sparkline: z.array(z.number()).describe("Up to 12 values over the span of `overall`, oldest first."),
+});
+export type HomeTrend = z.infer<typeof homeTrendSchema>;
+
 const homeSchema = z.object({
   activeGoals: z.int(),
   sessionsThisWeek: z.int().describe("From the child's `weekStartDay`, in the child's time zone."),
   weekEndsAt: instantSchema.describe("When `sessionsThisWeek` goes out of date."),
   latestPost: postSchema.nullable(),
-  trends: z.array(goalTrendSchema).describe("The active goals over the last 4 weeks."),
+  trends: z.array(homeTrendSchema).describe("The active goals over the last 4 weeks."),
   nextSteps: z
     .array(nextStepsSchema)
     .describe("Each therapist's latest next steps that the caller may read."),

@@ -64,6 +64,19 @@ const latestResultSchema = z.object({
 });
 export type LatestResult = z.infer<typeof latestResultSchema>;
 
+const overallReadingSchema = z.object({
+  trend: trendResultSchema.shape.trend,
+  verdict: z.enum(["better", "worse", "no-clear-change", "too-early"]),
+  recentDrop: z.boolean().describe("The last four entries are clearly worse than those before them."),
+  startValue: z.number().nullable().describe("The median of the first few entries. Null with fewer than 3."),
+  currentValue: z.number().nullable().describe("The median of the last few entries. Null with fewer than 3."),
+  since: instantSchema
+    .nullable()
+    .describe("The start of the first entry that was read. Null without entries."),
+});
+export type OverallReading = z.infer<typeof overallReadingSchema>;
+export type Verdict = OverallReading["verdict"];
+
 export const goalTrendSchema = z.object({
   goalId: idField,
   areaKey: z.string(),
@@ -72,11 +85,34 @@ export const goalTrendSchema = z.object({
   entryCount: z.int().describe("Entries in the period."),
   ...latestResultSchema.shape,
   ...trendResultSchema.shape,
+  overall: overallReadingSchema.describe(
+    "Over the latest 200 entries of the last 12 months, whatever the window. In a review pack, over its period.",
+  ),
+  suggestedWindow: progressWindowSchema.describe("The shortest window that shows what `overall` reports."),
+  suggestPlanReview: z
+    .boolean()
+    .describe("An active goal is short of its target after many weeks without a clear change."),
 });
 export type GoalTrend = z.infer<typeof goalTrendSchema>;
 
 const progressPointSchema = z.object({ sessionId: idField, startedAt: instantSchema, value: z.number() });
 export type ProgressPoint = z.infer<typeof progressPointSchema>;
+
+const authorKeySchema = z.string().describe("Tells authors apart, also after their accounts are purged.");
+
+const chartPointSchema = progressPointSchema.extend({
+  authorKey: authorKeySchema,
+  locationType: locationTypeSchema,
+});
+export type ChartPoint = z.infer<typeof chartPointSchema>;
+
+const authorAverageSchema = z.object({
+  authorKey: authorKeySchema,
+  authorName: z.string(),
+  entryCount: z.int(),
+  averageValue: z.number(),
+});
+export type AuthorAverage = z.infer<typeof authorAverageSchema>;
 
 const locationAverageSchema = z.object({
   locationType: locationTypeSchema,
@@ -87,9 +123,12 @@ export type LocationAverage = z.infer<typeof locationAverageSchema>;
 
 export const goalProgressSchema = goalTrendSchema.extend({
   trackedSince: instantSchema.describe("The earlier of the goal's creation and its first entry."),
-  points: z.array(progressPointSchema).describe("Oldest first; thinned when fewer than `entryCount`."),
+  points: z.array(chartPointSchema).describe("Oldest first; thinned when fewer than `entryCount`."),
   recentPoints: z.array(progressPointSchema).describe("The last three entries, oldest first."),
   locationAverages: z.array(locationAverageSchema),
+  authorAverages: z
+    .array(authorAverageSchema)
+    .describe("Everyone with an entry in the period, by first entry."),
 });
 export type GoalProgress = z.infer<typeof goalProgressSchema>;
 
@@ -122,7 +161,7 @@ export type ReviewRequest = z.output<typeof reviewRequestSchema>;
 
 const sessionTimeSchema = z.object({
   authorId: idField.nullable(),
-  authorKey: z.string().describe("Tells authors apart, also after their accounts are purged."),
+  authorKey: authorKeySchema,
   authorName: z.string(),
   locationType: locationTypeSchema,
   sessionCount: z.int(),

@@ -1,7 +1,9 @@
 import type { Goal } from "../../validators/goals";
 import type { GoalProgress, GoalTrend, LatestResult, ProgressPoint } from "../../validators/progress";
 import { calculatePercentOfTarget, isWorseThanBaseline } from "../percentOfTarget";
-import { calculateLocationAverages, selectChartPoints, type EntrySeries } from "./entrySeries";
+import { selectChartPoints } from "./chartPoints";
+import { calculateAuthorAverages, calculateLocationAverages, type EntrySeries } from "./entrySeries";
+import { calculateOverall } from "./overallReading";
 import { calculateTrend, type TrendDependencies } from "./trend";
 
 export const RECENT_ENTRY_COUNT = 3;
@@ -15,6 +17,8 @@ export type MeasuredGoal = Pick<
 export interface GoalEntryData {
   /** The entries of the period. */
   series: EntrySeries;
+  /** The entries of the overall reading. */
+  overallSeries: EntrySeries;
   /** The last RECENT_ENTRY_COUNT entries, oldest first. They may lie outside the period. */
   recentPoints: ProgressPoint[];
   firstEntryAt: Date | null;
@@ -34,7 +38,7 @@ export function calculateLatestResult(goal: MeasuredGoal, recentPoints: Progress
 
 export function calculateGoalTrend(
   goal: MeasuredGoal,
-  { series, recentPoints }: GoalEntryData,
+  { series, overallSeries, recentPoints }: GoalEntryData,
   dependencies: TrendDependencies,
 ): GoalTrend {
   return {
@@ -45,6 +49,7 @@ export function calculateGoalTrend(
     entryCount: series.entryCount,
     ...calculateLatestResult(goal, recentPoints),
     ...calculateTrend(goal, series, dependencies),
+    ...calculateOverall(goal, overallSeries, dependencies),
   };
 }
 
@@ -52,6 +57,7 @@ export function calculateGoalProgress(
   goal: MeasuredGoal & { createdAt: Date },
   entryData: GoalEntryData,
   dependencies: TrendDependencies,
+  getAuthorName: (authorKey: string) => string,
 ): GoalProgress {
   const { series, recentPoints, firstEntryAt } = entryData;
   const trackedSince = firstEntryAt && firstEntryAt < goal.createdAt ? firstEntryAt : goal.createdAt;
@@ -61,5 +67,6 @@ export function calculateGoalProgress(
     points: selectChartPoints(series),
     recentPoints,
     locationAverages: calculateLocationAverages(series),
+    authorAverages: calculateAuthorAverages(series, getAuthorName),
   };
 }

@@ -1,43 +1,56 @@
-import type { GoalProgress, ProgressPoint } from "../../validators/progress";
+import type { ChartPoint, GoalProgress, ProgressPoint } from "../../validators/progress";
 import type { SessionRevision } from "../../validators/sessions";
 import { calculateLatestResult, RECENT_ENTRY_COUNT, type MeasuredGoal } from "./goalProgress";
 
+type QueuedPoint = Omit<ChartPoint, "authorKey">;
+
 /** The entries for `goalId` in revisions that the server has not acknowledged. */
-export function listQueuedPoints(goalId: string, revisions: SessionRevision[]): ProgressPoint[] {
+export function listQueuedPoints(goalId: string, revisions: SessionRevision[]): QueuedPoint[] {
   return revisions.flatMap((revision) => {
     if (revision.deleted) return [];
     const entry = revision.entries.find((candidate) => candidate.goalId === goalId);
-    return entry ? [{ sessionId: revision.id, startedAt: revision.startedAt, value: entry.value }] : [];
+    return entry
+      ? [
+          {
+            sessionId: revision.id,
+            startedAt: revision.startedAt,
+            value: entry.value,
+            locationType: revision.locationType,
+          },
+        ]
+      : [];
   });
 }
 
 /** Each revision replaces or removes its session's point. The result is in the server's order. */
-export function mergeQueuedPoints(
+export function mergeQueuedPoints<Point extends ProgressPoint>(
   goalId: string,
-  points: ProgressPoint[],
+  points: Point[],
   revisions: SessionRevision[],
-): ProgressPoint[] {
+): (Point | QueuedPoint)[] {
   if (revisions.length === 0) return points;
   const revisedSessionIds = new Set(revisions.map(({ id }) => id));
-  return points
-    .filter(({ sessionId }) => !revisedSessionIds.has(sessionId))
-    .concat(listQueuedPoints(goalId, revisions))
-    .sort(
-      (a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt) || (a.sessionId < b.sessionId ? -1 : 1),
-    );
+  const keptPoints = points.filter(({ sessionId }) => !revisedSessionIds.has(sessionId));
+  return [...keptPoints, ...listQueuedPoints(goalId, revisions)].sort(
+    (a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt) || (a.sessionId < b.sessionId ? -1 : 1),
+  );
 }
 
 /**
- * Applies `revisions` to the points and the latest result. The trend and the location averages stay as the
- * server computed them, because they need every entry and `points` may be thinned.
+ * Applies the `revisions` of `userId` to the points and the latest result. Trends, readings and averages stay as
+ * the server computed them, because they need every entry and `points` may be thinned.
  */
 export function applyQueuedRevisions(
   goal: MeasuredGoal,
   progress: GoalProgress,
   revisions: SessionRevision[],
   periodStart: Date | null,
+  userId = "",
 ): GoalProgress {
-  const mergedPoints = mergeQueuedPoints(goal.id, progress.points, revisions);
+  const mergedPoints = mergeQueuedPoints(goal.id, progress.points, revisions).map((point) => ({
+    authorKey: userId,
+    ...point,
+  }));
   const points = mergedPoints.filter(({ startedAt }) => !periodStart || new Date(startedAt) >= periodStart);
   const recentPoints = mergeQueuedPoints(goal.id, progress.recentPoints, revisions).slice(
     -RECENT_ENTRY_COUNT,

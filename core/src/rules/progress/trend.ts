@@ -20,6 +20,8 @@ const NOT_ENOUGH_DATA: TrendResult = {
 
 export interface TrendDependencies {
   getDayNumber: DayNumberLookup;
+  /** Today's day number. */
+  today: number;
   /** The quantile function of Student's t distribution. */
   getTQuantile(probability: number, degreesOfFreedom: number): number;
 }
