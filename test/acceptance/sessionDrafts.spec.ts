@@ -120,6 +120,9 @@ test("a draft left overnight with its timer running is flagged, and saves a type
   await expect(getText(page, "This draft is for 2 Nov 2026")).toBeVisible();
   await pressButton(page, "Save session");
   await expect(getInput(page, "Duration")).toBeInViewport();
+  await pressButton(page, "Stop timer");
+  await pressButton(page, "Save session");
+  await expect(getText(page, "The timer has run for 18").first()).toBeInViewport();
   await getInput(page, "Duration").fill("45");
   await pressButton(page, "Save session");
 

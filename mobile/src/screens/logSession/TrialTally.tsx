@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { Column } from "../../components/Layout";
 import { TileRow } from "../../components/Tiles";
-import { formatNumber } from "../../format/numbers";
+import { formatGoalValue, formatNumber } from "../../format/numbers";
 import { formatTally } from "../sessions/sessionLabels";
 import { CounterButton, CounterReadout } from "./CounterControls";
 import type { DraftEntry, UpdateEntry } from "./draft/draftSchema";
@@ -37,7 +37,9 @@ export function TrialTally(props: TrialTallyProps): ReactNode {
         goalTitle={goalTitle}
         total={hasTrials ? formatTally(trials) : "No tries yet"}
         caption={
-          hasTrials ? `${formatNumber(calculateTrialPercent(trials))}% independent` : "Tap once for each try"
+          hasTrials
+            ? `${formatGoalValue({ measureType: "percent", unit: "" }, calculateTrialPercent(trials))} independent`
+            : "Tap once for each try"
         }
         isBlank={!hasTrials}
         canUndo={canUndoTrial(entry)}
