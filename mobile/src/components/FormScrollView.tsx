@@ -4,11 +4,11 @@ import {
   useCallback,
   useEffect,
   useImperativeHandle,
+  useLayoutEffect,
   useMemo,
   useRef,
   type ReactNode,
   type Ref,
-  type RefCallback,
   type RefObject,
 } from "react";
 import { Keyboard, ScrollView, type ScrollViewProps, type View } from "react-native";
@@ -56,9 +56,14 @@ export function useScrollIntoView(isFocused: boolean): { ref: RefObject<View | n
 }
 
 /** Marks a view as a place to scroll to while `hasError`. Pass the result as its `ref`. */
-export function useErrorAnchor(hasError: boolean): RefCallback<MeasurableView> | undefined {
+export function useErrorAnchor(hasError: boolean): RefObject<View | null> {
   const scroller = use(FormScrollerContext);
-  return hasError ? scroller?.registerErrorView : undefined;
+  const ref = useRef<View>(null);
+  useLayoutEffect(
+    () => (hasError && ref.current ? scroller?.registerErrorView(ref.current) : undefined),
+    [hasError, scroller],
+  );
+  return ref;
 }
 
 /** Returns a function that scrolls the enclosing form to its first error. It is undefined outside a form. */
