@@ -40,7 +40,7 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
     const isConfirmed = await requestConfirmation({
       title: `Unassign ${member.displayName} from ${child.firstName}?`,
       message: isInvitedByFamily
-        ? "The family also invited them, so they stay in the circle. Their later sessions won't be in your record."
+        ? "The family also invited them, so they stay in the circle. Their sessions after today won't be in your record."
         : "The access that this assignment gave ends at once, so ask them to send any unsent sessions first.",
       confirmLabel: "Unassign",
       isDestructive: true,
