@@ -83,13 +83,18 @@ test("an invite to an address that is refused for good is marked undeliverable",
 test("a code goes before 3,000 waiting digests", async () => {
   let resumeRelay;
   const relayResumed = new Promise<void>((resolve) => (resumeRelay = resolve));
-  deployment.inbox.setRecipientCheck(() => relayResumed);
+  let inProgressCount = 0;
+  deployment.inbox.setRecipientCheck(() => {
+    inProgressCount += 1;
+    return relayResumed;
+  });
   const cipher = createRecordCipher(parseDatabaseSettings(deployment.settings).DATA_KEYS);
   await createPostgresStore(deployment.pool, cipher).runTransaction(async (store) => {
     const pushSender = createEmailPushSender(store, systemClock);
     for (let index = 0; index < 3000; index++)
       await pushSender.send(family.owner.id, { title: "New posts", body: "1 new post" });
   });
+  await waitUntil(() => inProgressCount >= CONCURRENT_JOBS);
   const email = generateEmail();
   await postEmailLink(server, { email }).expect(202);
 

@@ -12,8 +12,6 @@ const LOCK_WAIT_TIMEOUT_MS = 10 * SECOND_MS;
 /** Runs `attempt`, which must be atomic, and runs it again while it fails with a lock timeout. */
 export type LockRetrier = <Result>(attempt: () => Promise<Result>) => Promise<Result>;
 
-type Query = QueryConfig & { skipLockRetry?: true };
-
 /** Waiters queue in this process, without a connection, so one locked row cannot exhaust the pool. */
 export function createLockRetrier(): LockRetrier {
   const limitConcurrency = pLimit(CONCURRENT_RETRIES);
@@ -31,13 +29,8 @@ export function createLockRetrier(): LockRetrier {
   };
 }
 
-/** For a statement that several requests share: it fails at the first lock timeout, so that each can wait alone. */
-export function skipLockRetry(query: QueryConfig): Query {
-  return { ...query, skipLockRetry: true };
-}
-
 /** Unlike `pool.query`, which destroys its connection after any error, this keeps it after a lock timeout. */
-async function runPoolQuery(pool: Pool, query: string | Query, values?: unknown[]): Promise<unknown> {
+async function runPoolQuery(pool: Pool, query: QueryConfig, values?: unknown[]): Promise<unknown> {
   const client = await pool.connect();
   try {
     const result = await client.query(query, values);
@@ -50,9 +43,7 @@ async function runPoolQuery(pool: Pool, query: string | Query, values?: unknown[
 }
 
 export function createRetryingClient(pool: Pool, retryOnLock: LockRetrier): Database["client"] {
-  function runQuery(query: string | Query, values?: unknown[]): Promise<unknown> {
-    const attempt = (): Promise<unknown> => runPoolQuery(pool, query, values);
-    return typeof query === "object" && query.skipLockRetry ? attempt() : retryOnLock(attempt);
-  }
+  const runQuery = (query: QueryConfig, values?: unknown[]): Promise<unknown> =>
+    retryOnLock(() => runPoolQuery(pool, query, values));
   return { query: runQuery as Pool["query"] };
 }
