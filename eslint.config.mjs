@@ -19,10 +19,36 @@ const NO_HTTP = {
   message: "This layer knows no HTTP.",
 };
 const NO_NATIVE_MODULES = {
-  regex: "^expo-(?!font|status-bar)|^@react-native-(async-storage|community)/|/device/phone",
+  regex: "^expo-(?!font|status-bar)|^@react-native-(async-storage|community)/|/phone/",
   message: "Use the Device that the entry point hands in.",
 };
-const NO_SCREENS = { regex: "/screens/", message: "Only navigation and other screens import screens." };
+
+/** The directories of mobile/src, lowest first. Each imports only from those before it. */
+const APP_LAYERS = [
+  "utils",
+  "device",
+  "i18n",
+  "theme",
+  "format",
+  "components",
+  "api",
+  "offline",
+  "auth",
+  "hooks",
+  "notifications",
+  "features",
+  "screens",
+  "navigation",
+];
+
+/** The route declarations are exempt, because whatever navigates needs them. */
+function forbidLayersAbove(layer) {
+  const higherLayers = APP_LAYERS.slice(APP_LAYERS.indexOf(layer) + 1);
+  return {
+    regex: `^(\\.\\./)+(${higherLayers.join("|")})(/(?!routes$|orgRoutes$)|$)`,
+    message: `${layer} must not import from a higher layer.`,
+  };
+}
 
 const NO_ENVIRONMENT_FLAGS = {
   selector: "Identifier[name=/^(__DEV__|NODE_ENV)$/]",
@@ -98,34 +124,22 @@ export default defineConfig(
     ["backend/src/models/**"],
     [...BACKEND, NO_HTTP, { regex: "/services/", message: "Models hold no rules." }],
   ),
-  restrictImports(["mobile/index.ts"], MOBILE),
-  restrictImports(["mobile/App.tsx", "mobile/src/**"], APP),
-  restrictImports(["mobile/src/device/phone/**"], [...MOBILE, NO_SCREENS]),
+  restrictImports(["mobile/{index,phoneDevice}.ts"], MOBILE),
+  restrictImports(["mobile/App.tsx"], APP),
+  APP_LAYERS.map((layer) => restrictImports([`mobile/src/${layer}/**`], [...APP, forbidLayersAbove(layer)])),
+  ["device", "components"].map((layer) =>
+    restrictImports([`mobile/src/${layer}/phone/**`], [...MOBILE, forbidLayersAbove(layer)]),
+  ),
   restrictImports(
     ["mobile/src/screens/**"],
     [
       ...APP,
+      forbidLayersAbove("screens"),
+      { regex: "^\\.\\./\\w+/|/screens/", message: "Move what screen directories share to features." },
       {
         regex: "^(axios|@tanstack/)|/offline/|/api/(?!requestError)",
         allowTypeImports: true,
         message: "Screens reach data through hooks.",
-      },
-    ],
-  ),
-  restrictImports(["mobile/src/hooks/**"], [...APP, NO_SCREENS]),
-  restrictImports(
-    ["mobile/src/{api,offline}/**"],
-    [...APP, NO_SCREENS, { regex: "/hooks/", message: "Hooks depend on this layer." }],
-  ),
-  restrictImports(
-    ["mobile/src/components/**"],
-    [
-      ...APP,
-      NO_SCREENS,
-      {
-        regex: "^(axios|@tanstack/)|/(api|auth|hooks|offline)/",
-        allowTypeImports: true,
-        message: "Components do not fetch.",
       },
     ],
   ),

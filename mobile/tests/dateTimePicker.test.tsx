@@ -4,7 +4,7 @@ import androidDateDialog from "@react-native-community/datetimepicker/src/specs/
 import androidTimeDialog from "@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { DateTimePicker } from "../src/device/phone/DateTimePicker";
+import { DateTimePicker } from "../src/components/phone/DateTimePicker";
 
 /** Opens the picker and has the platform's own control report `picked`. */
 function pickValue(mode: "date" | "time", initialValue: string, picked: Date) {

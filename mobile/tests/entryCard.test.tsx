@@ -3,8 +3,8 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { ConfirmProvider } from "../src/components/ConfirmProvider";
 import { DeviceContext } from "../src/device/DeviceContext";
+import { addGoals } from "../src/features/sessionDraft/entries";
 import { CurrentChildContext } from "../src/hooks/useChildren";
-import { addGoals } from "../src/screens/logSession/draft/entries";
 import { EntryCard } from "../src/screens/logSession/EntryCard";
 
 jest.mock("../src/hooks/useSessionQueue", () => ({ useQueuedRevisions: () => [] }));

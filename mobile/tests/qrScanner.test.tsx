@@ -1,5 +1,5 @@
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { QrScanner } from "../src/device/phone/QrScanner";
+import { QrScanner } from "../src/components/phone/QrScanner";
 import { PaletteProvider } from "../src/theme";
 
 const mockRequestPermission = jest.fn();

@@ -5,7 +5,7 @@ import { useUnsentSessions } from "../src/hooks/useSessionQueue";
 import { useSessionList } from "../src/hooks/useSessions";
 import { RECENT_SESSIONS_QUERY_NAME } from "../src/offline/cache/cachedQueries";
 import { createQueryClient } from "../src/offline/cache/queryClient";
-import { createObservable } from "../src/offline/observable";
+import { createObservable } from "../src/utils/observable";
 
 const CHILD_ID = "child";
 const CACHED_SESSION = { id: "cached", entries: [{ goalId: "goal" }] };

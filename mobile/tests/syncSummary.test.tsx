@@ -2,12 +2,12 @@ import { MINUTE_MS, SECOND_MS } from "@inchstones/core";
 import { onlineManager } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
 import { DeviceContext } from "../src/device/DeviceContext";
-import { createObservable } from "../src/offline/observable";
-import { useSyncAnnouncements, useConnectionSummary } from "../src/offline/useConnectionSummary";
+import { useSyncAnnouncements, useConnectionSummary } from "../src/features/sync/useConnectionSummary";
+import { createObservable } from "../src/utils/observable";
 
 const records = createObservable([]);
 const mockOfflineStore = { outbox: { records }, isServerReachable: createObservable(true) };
-jest.mock("../src/offline/useOfflineStore", () => ({ useOfflineStore: () => mockOfflineStore }));
+jest.mock("../src/hooks/useOfflineStore", () => ({ useOfflineStore: () => mockOfflineStore }));
 
 const PENDING_RECORD = { kind: "session", revision: { id: "1" }, failure: null };
 const PENDING_ADDENDUM = { kind: "addendum", revision: { id: "2" }, failure: null };

@@ -1,5 +1,8 @@
 import { BUNDLED_CARE_AREAS, type AccessEvent } from "@inchstones/core";
-import { describeAccessEvent, describeAccessEventDetails } from "../../mobile/src/screens/circle/accessText";
+import {
+  describeAccessEvent,
+  describeAccessEventDetails,
+} from "../../mobile/src/features/members/accessText";
 
 const READER_ID = "reader-id";
 

@@ -1,5 +1,5 @@
 import { BUNDLED_CARE_AREAS } from "@inchstones/core";
-import { describeScopeChanges } from "../../mobile/src/screens/org/orgText";
+import { describeScopeChanges } from "../../mobile/src/features/members/orgText";
 
 test.each([
   [["motor"], null, "Theo leaves the circle."],

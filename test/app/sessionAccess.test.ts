@@ -2,7 +2,7 @@ import {
   canDeleteLocalSession,
   canEditLocalSession,
   findEarlierLockTime,
-} from "../../mobile/src/screens/sessions/sessionAccess";
+} from "../../mobile/src/features/sessions/sessionAccess";
 
 const membership = {
   userId: "me",

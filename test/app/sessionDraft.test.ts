@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { createDraftFromSession } from "../../mobile/src/screens/logSession/draft/createDraft";
-import { listOrgChoices } from "../../mobile/src/screens/logSession/draft/credit";
-import { describeDraft } from "../../mobile/src/screens/logSession/draft/describeDraft";
-import { updateGoalEntry } from "../../mobile/src/screens/logSession/draft/entries";
-import { chooseSetup, findLastSetup } from "../../mobile/src/screens/logSession/draft/sessionSetup";
+import { createDraftFromSession } from "../../mobile/src/features/sessionDraft/createDraft";
+import { listOrgChoices } from "../../mobile/src/features/sessionDraft/credit";
+import { describeDraft } from "../../mobile/src/features/sessionDraft/describeDraft";
+import { updateGoalEntry } from "../../mobile/src/features/sessionDraft/entries";
+import { chooseSetup, findLastSetup } from "../../mobile/src/features/sessionDraft/sessionSetup";
 import { buildEntry, buildSession } from "../support/api";
 import { buildDraft, buildGoal, CHILD, NOW, runValidation } from "./support/sessionDrafts";
 

@@ -1,7 +1,7 @@
 import { sessionUpsertSchema } from "@inchstones/core";
 import fc from "fast-check";
-import { createDraftFromSession } from "../../mobile/src/screens/logSession/draft/createDraft";
-import { sessionDraftSchema } from "../../mobile/src/screens/logSession/draft/draftSchema";
+import { createDraftFromSession } from "../../mobile/src/features/sessionDraft/createDraft";
+import { sessionDraftSchema } from "../../mobile/src/features/sessionDraft/draftSchema";
 import {
   addGoals,
   addTrial,
@@ -12,7 +12,7 @@ import {
   setValue,
   undoTrial,
   updateGoalEntry,
-} from "../../mobile/src/screens/logSession/draft/entries";
+} from "../../mobile/src/features/sessionDraft/entries";
 import { buildDraft, buildGoal, NOW, runValidation } from "./support/sessionDrafts";
 
 const SEED = { seed: 20261101, numRuns: 300 };

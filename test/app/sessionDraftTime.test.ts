@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@inchstones/core";
 import fc from "fast-check";
-import { removeGoal, setValue, updateGoalEntry } from "../../mobile/src/screens/logSession/draft/entries";
+import { removeGoal, setValue, updateGoalEntry } from "../../mobile/src/features/sessionDraft/entries";
 import {
   getWallClock,
   isOnEarlierDay,
@@ -8,7 +8,7 @@ import {
   refreshDefaultStart,
   setStartDate,
   setStartTime,
-} from "../../mobile/src/screens/logSession/draft/startTime";
+} from "../../mobile/src/features/sessionDraft/startTime";
 import {
   getElapsedMs,
   pauseTimer,
@@ -16,7 +16,7 @@ import {
   setDuration,
   startTimer,
   stopTimer,
-} from "../../mobile/src/screens/logSession/draft/timer";
+} from "../../mobile/src/features/sessionDraft/timer";
 import { buildDraft, buildGoal, NOW, runValidation } from "./support/sessionDrafts";
 
 const SEED = { seed: 20261101, numRuns: 300 };

@@ -5,11 +5,11 @@ import {
   listConflicts,
   rebaseDraft,
   takeCurrentPart,
-} from "../../mobile/src/screens/logSession/draft/baseVersion";
-import { createDraftFromSession } from "../../mobile/src/screens/logSession/draft/createDraft";
-import { sessionDraftSchema } from "../../mobile/src/screens/logSession/draft/draftSchema";
-import { removeGoal, setValue, updateGoalEntry } from "../../mobile/src/screens/logSession/draft/entries";
-import { createMoveDraft, hasSourceChanged } from "../../mobile/src/screens/logSession/draft/moveDraft";
+} from "../../mobile/src/features/sessionDraft/baseVersion";
+import { createDraftFromSession } from "../../mobile/src/features/sessionDraft/createDraft";
+import { sessionDraftSchema } from "../../mobile/src/features/sessionDraft/draftSchema";
+import { removeGoal, setValue, updateGoalEntry } from "../../mobile/src/features/sessionDraft/entries";
+import { createMoveDraft, hasSourceChanged } from "../../mobile/src/features/sessionDraft/moveDraft";
 import { buildRestoredContent } from "../../mobile/src/screens/sessions/sessionVersions";
 import { buildEntry, buildSession } from "../support/api";
 import { buildDraft, buildGoal, NOW, runValidation } from "./support/sessionDrafts";

@@ -1,7 +1,7 @@
-import { onlineManager } from "@tanstack/react-query";
 import { childSchema, goalSchema } from "@inchstones/core";
+import { onlineManager } from "@tanstack/react-query";
+import { sessionDraftSchema } from "../../mobile/src/features/sessionDraft/draftSchema";
 import { getCachedChildren, getCachedGoals } from "../../mobile/src/offline/cache/cachedQueries";
-import { sessionDraftSchema } from "../../mobile/src/screens/logSession/draft/draftSchema";
 import { sendOverHttp } from "../app/offline/support/fixtures";
 import { launchPhone, type Phone } from "../app/offline/support/phone";
 import storedPhone from "./fixtures/format1/phone.json";

@@ -1,8 +1,8 @@
 import { BOARD_SOCKET, boardEventSchema, SECOND_MS, type BoardEvent } from "@inchstones/core";
 import type { Device } from "../device/types";
 import type { SocketConnection } from "../device/types/socket";
-import { isOutage } from "../offline/cache/reachability";
 import type { SubscribeToRequests } from "./client";
+import { isOutage } from "./requestError";
 
 export const FIRST_RETRY_DELAY_MS = SECOND_MS;
 export const MAX_RETRY_DELAY_MS = 20 * SECOND_MS;

@@ -13,9 +13,9 @@ import {
 import axios from "axios";
 import type { Device, Unsubscribe } from "../device/types";
 import { resolveTimeZone } from "../format/timeZones";
-import { createObservable } from "../offline/observable";
-import type { ServerClock } from "../offline/serverClock";
+import { createObservable } from "../utils/observable";
 import { convertToRequestError, createNetworkError, type RequestError } from "./requestError";
+import type { ServerClock } from "./serverClock";
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 /** Dates are shown in the time zones of these responses, which may have been chosen on another phone. */

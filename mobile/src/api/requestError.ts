@@ -36,3 +36,7 @@ export function hasErrorCode(error: unknown, ...codes: RequestError["code"][]): 
 export function getErrorMessage(error: unknown): string {
   return error instanceof DisplayableError ? error.message : "Something went wrong. Please try again.";
 }
+
+export function isOutage(error: unknown): boolean {
+  return hasErrorCode(error, "network", "timeout", "unavailable");
+}

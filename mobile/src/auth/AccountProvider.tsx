@@ -2,8 +2,8 @@ import type { Credentials } from "@inchstones/core";
 import { onlineManager } from "@tanstack/react-query";
 import { createContext, useEffect, useMemo, useState, type ReactNode } from "react";
 import { useDevice } from "../device/DeviceContext";
-import { useObservable } from "../offline/useObservable";
-import { useRequiredContext } from "../useRequiredContext";
+import { useObservable } from "../utils/useObservable";
+import { useRequiredContext } from "../utils/useRequiredContext";
 import {
   openAccountManager,
   type AccountActions,

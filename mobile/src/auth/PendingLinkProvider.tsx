@@ -10,7 +10,7 @@ import {
   type ReactNode,
 } from "react";
 import { useDevice } from "../device/DeviceContext";
-import { useRequiredContext } from "../useRequiredContext";
+import { useRequiredContext } from "../utils/useRequiredContext";
 import { useAccount } from "./AccountProvider";
 
 /**

@@ -1,15 +1,15 @@
 import type { Credentials, RevocationReason, User } from "@inchstones/core";
+import pLimit from "p-limit";
 import { createServerClient, type ServerClient } from "../api/client";
+import { loadServerClock } from "../api/serverClock";
 import type { Device } from "../device/types";
-import { createMutex } from "../offline/mutex";
-import { createObservable, type Observable } from "../offline/observable";
 import { openOfflineStore, type OfflineStore } from "../offline/offlineStore";
-import { loadServerClock } from "../offline/serverClock";
 import {
   openAccountStorage,
   type AccountStorage,
   type StorageDevice,
 } from "../offline/storage/accountStorage";
+import { createObservable, type Observable } from "../utils/observable";
 import { readCredentials, removeCredentials, writeCredentials } from "./credentialStore";
 import { createTokenRevocation, type TokenRevocation } from "./tokenRevocation";
 
@@ -56,7 +56,7 @@ export async function openAccountManager(
   const signedOutState = { client: createServerClient(clientOptions), credentials: null, offlineStore: null };
   const state = createObservable<AccountState>(signedOutState);
   const { addToken, revokePendingTokens } = createTokenRevocation(device);
-  const runExclusive = createMutex();
+  const runExclusive = pLimit(1);
   let latestStorage: AccountStorage | undefined;
 
   async function openAccount(credentials: Credentials): Promise<void> {

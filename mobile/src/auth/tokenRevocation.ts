@@ -1,7 +1,7 @@
+import pLimit from "p-limit";
 import { createServerClient } from "../api/client";
 import { hasErrorCode } from "../api/requestError";
 import type { Device } from "../device/types";
-import { createMutex } from "../offline/mutex";
 
 const PENDING_TOKENS_KEY = "tokensToRevoke";
 /** Keeps the value within the 2 KB that the secure store takes. An older token expires by itself. */
@@ -17,7 +17,7 @@ export function createTokenRevocation(
   device: Pick<Device, "apiUrl" | "httpAdapter" | "secrets">,
 ): TokenRevocation {
   const { apiUrl, httpAdapter, secrets } = device;
-  const runExclusive = createMutex();
+  const runExclusive = pLimit(1);
 
   async function readTokens(): Promise<string[]> {
     return JSON.parse((await secrets.getItem(PENDING_TOKENS_KEY)) ?? "[]");

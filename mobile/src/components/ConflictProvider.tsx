@@ -1,5 +1,5 @@
 import { createContext, useCallback, useState, type ReactNode } from "react";
-import { useRequiredContext } from "../useRequiredContext";
+import { useRequiredContext } from "../utils/useRequiredContext";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { ModalSheet } from "./ModalSheet";

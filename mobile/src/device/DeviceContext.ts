@@ -1,5 +1,5 @@
 import { createContext } from "react";
-import { useRequiredContext } from "../useRequiredContext";
+import { useRequiredContext } from "../utils/useRequiredContext";
 import type { Device } from "./types";
 
 export const DeviceContext = createContext<Device | null>(null);

@@ -7,9 +7,9 @@ import { useCredentials } from "../auth/AccountProvider";
 import { useDevice } from "../device/DeviceContext";
 import { refetchAccess } from "../offline/cache/accessRevocation";
 import { CHILDREN_KEY } from "../offline/cache/cachedQueries";
-import { useOfflineStore } from "../offline/useOfflineStore";
 import { useIsForeground } from "./useIsForeground";
 import { useIsOnline } from "./useIsOnline";
+import { useOfflineStore } from "./useOfflineStore";
 
 /** True while the open child's live events are not arriving. */
 export const IsChildOfflineContext = createContext(false);

@@ -1,7 +1,7 @@
 import { hasPermission, type Child, type DeletedChild, type Permission } from "@inchstones/core";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { createContext, useEffect } from "react";
-import { useRequiredContext } from "../useRequiredContext";
+import { useRequiredContext } from "../utils/useRequiredContext";
 import { useEndpointQuery } from "./useEndpoint";
 
 export function useChildren(): UseQueryResult<{ children: Child[] }> {

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { getDistinctChildName } from "../format/childNames";
 import { getCachedChildren } from "../offline/cache/cachedQueries";
 import { buildDraftId, type Draft, type DraftKind } from "../offline/drafts";
-import { useOfflineStore } from "../offline/useOfflineStore";
+import { useOfflineStore } from "./useOfflineStore";
 
 export type { Draft };
 

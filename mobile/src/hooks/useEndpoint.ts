@@ -18,7 +18,7 @@ import { buildEndpointQuery, buildQueryKey, buildScopeKey } from "../api/queries
 import type { RequestError } from "../api/requestError";
 import { useAccount } from "../auth/AccountProvider";
 import { isRefetchDue } from "../offline/cache/queryClient";
-import { useOfflineStore } from "../offline/useOfflineStore";
+import { useOfflineStore } from "./useOfflineStore";
 
 /** A screen stays mounted under the next one and in other tabs, so returning to it mounts nothing. */
 function useRefetchOnScreenFocus(queryKey: QueryKey): void {

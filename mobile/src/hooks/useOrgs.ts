@@ -11,7 +11,7 @@ import { createContext, useEffect } from "react";
 import { buildQueryKey } from "../api/queries";
 import { hasErrorCode } from "../api/requestError";
 import type { QueryState } from "../components/QueryContent";
-import { useRequiredContext } from "../useRequiredContext";
+import { useRequiredContext } from "../utils/useRequiredContext";
 import { useEndpointPages, useEndpointQuery } from "./useEndpoint";
 
 export function useOrgs(): UseQueryResult<{ orgs: Org[] }> {

@@ -2,8 +2,8 @@ import { useMemo } from "react";
 import type { OutboxKindName, OutboxRecord } from "../offline/outbox/kinds";
 import type { Outbox } from "../offline/outbox/outbox";
 import { filterByKind, listEffectiveRecords } from "../offline/outbox/recordLists";
-import { useObservable } from "../offline/useObservable";
-import { useOfflineStore } from "../offline/useOfflineStore";
+import { useObservable } from "../utils/useObservable";
+import { useOfflineStore } from "./useOfflineStore";
 
 export { buildRecordKey, getRecordKey } from "../offline/outbox/kinds";
 export { isRetryable, mayBeDelivered } from "../offline/outbox/outboxRecord";

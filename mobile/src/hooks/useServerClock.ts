@@ -1,4 +1,4 @@
-import { useOfflineStore } from "../offline/useOfflineStore";
+import { useOfflineStore } from "./useOfflineStore";
 
 /** Returns a stable function that gives the current time, corrected by the server's clock. */
 export function useServerClock(): () => Date {

@@ -3,9 +3,9 @@ import { useMemo, useSyncExternalStore } from "react";
 import { findCachedSession } from "../offline/cache/sessionCache";
 import { isSendable } from "../offline/outbox/outboxRecord";
 import type { SessionQueue } from "../offline/sessions/sessionQueue";
-import { useOfflineStore } from "../offline/useOfflineStore";
-import { useReportedRecords } from "../offline/useReportedRecords";
+import { useOfflineStore } from "./useOfflineStore";
 import { useOutboxRecords } from "./useOutbox";
+import { useReportedRecords } from "./useReportedRecords";
 
 export type { SessionContent } from "../offline/sessions/sessionQueue";
 

@@ -6,12 +6,11 @@ import {
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { DisplayableError, hasErrorCode } from "../api/requestError";
+import { DisplayableError, hasErrorCode, isOutage } from "../api/requestError";
 import { useAccount, useCredentials } from "../auth/AccountProvider";
 import type { Pager } from "../components/Page";
 import { getQueryStatus, type QueryState } from "../components/QueryContent";
 import { buildRecentSessionsQuery, findCachedChild } from "../offline/cache/cachedQueries";
-import { isOutage } from "../offline/cache/reachability";
 import { mergeRecentSessions, type SessionSnapshot } from "../offline/cache/recentSessions";
 import { findCachedSession } from "../offline/cache/sessionCache";
 import {
@@ -23,9 +22,9 @@ import {
   type SessionFilter,
   type QueueStatus,
 } from "../offline/sessions/localSessions";
-import { useOfflineStore } from "../offline/useOfflineStore";
 import { useEndpointPages, useEndpointQuery } from "./useEndpoint";
 import { useIsOnline } from "./useIsOnline";
+import { useOfflineStore } from "./useOfflineStore";
 import { useOutboxRecords } from "./useOutbox";
 import { useStructuralSharing } from "./useStructuralSharing";
 

@@ -1,8 +1,8 @@
 import type { Draft } from "../offline/drafts";
 import type { OutboxRecord } from "../offline/outbox/kinds";
-import { useObservable } from "../offline/useObservable";
-import { useOfflineStore } from "../offline/useOfflineStore";
-import { useReportedRecords } from "../offline/useReportedRecords";
+import { useObservable } from "../utils/useObservable";
+import { useOfflineStore } from "./useOfflineStore";
+import { useReportedRecords } from "./useReportedRecords";
 
 export interface UnsentWork {
   /** Latest change first, as are `drafts`. */

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useAccount } from "../auth/AccountProvider";
 import { ConfirmProvider } from "../components/ConfirmProvider";
 import { ConflictProvider } from "../components/ConflictProvider";
-import { OfflineProvider } from "../offline/OfflineProvider";
+import { OfflineProvider } from "../features/sync/OfflineProvider";
 import { usePalette, type Palette } from "../theme";
 import { SignedInTabs } from "./SignedInTabs";
 import { SignedOutStack } from "./SignedOutStack";

@@ -4,10 +4,10 @@ import { useEffect, useState } from "react";
 import type { ApiResponse } from "../api/client";
 import { useCredentials } from "../auth/AccountProvider";
 import { useIsForeground } from "../hooks/useIsForeground";
+import { useOfflineStore } from "../hooks/useOfflineStore";
 import { useOutboxRecords } from "../hooks/useOutbox";
 import { parseQueryKey, RECENT_SESSIONS_QUERY_NAME } from "../offline/cache/cachedQueries";
 import { subscribeToQueryData } from "../offline/cache/queryEvents";
-import { useOfflineStore } from "../offline/useOfflineStore";
 
 function listCachedStartTimes(queryClient: QueryClient, authorId: string): string[] {
   return queryClient

@@ -5,7 +5,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager } from "@tanstack/react-query";
 import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
 import * as accountManager from "../../src/auth/accountManager";
-import { createPhoneDevice } from "../../src/device/phone";
+import { createPhoneDevice } from "../../phoneDevice";
 import { sendToTestServer } from "./httpAdapter";
 import { nativeState, resetNativeState } from "./nativeState";
 
@@ -78,7 +78,7 @@ export function launchApp() {
   const [expo, app] = [jest.requireActual("expo"), jest.requireActual("../../App")];
   jest.doMock("expo", () => Object.create(expo, { registerRootComponent: { value: registerRootComponent } }));
   jest.doMock("../../App", () => app);
-  jest.doMock("../../src/device/phone", () => ({ createPhoneDevice: createTestDevice }));
+  jest.doMock("../../phoneDevice", () => ({ createPhoneDevice: createTestDevice }));
   jest.isolateModules(() => require("../../index"));
   const [App] = registerRootComponent.mock.lastCall;
   render(<App />);

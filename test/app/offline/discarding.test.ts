@@ -1,7 +1,7 @@
 import { DAY_MS } from "@inchstones/core";
 import { onlineManager } from "@tanstack/react-query";
+import { buildRecordView } from "../../../mobile/src/features/sync/recordViews";
 import { mayBeDelivered } from "../../../mobile/src/offline/outbox/outboxRecord";
-import { buildRecordView } from "../../../mobile/src/screens/unsent/recordViews";
 import { addMember, createFamily, logSession } from "../../support/api";
 import {
   buildAddendumRevision,

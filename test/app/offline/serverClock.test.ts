@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@inchstones/core";
 import fc from "fast-check";
-import { loadServerClock } from "../../../mobile/src/offline/serverClock";
+import { loadServerClock } from "../../../mobile/src/api/serverClock";
 
 const YEAR_MS = 365 * DAY_MS;
 

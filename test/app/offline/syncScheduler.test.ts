@@ -1,7 +1,7 @@
 import { HOUR_MS, SECOND_MS } from "@inchstones/core";
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { createObservable } from "../../../mobile/src/offline/observable";
 import { startSyncScheduler } from "../../../mobile/src/offline/outbox/syncScheduler";
+import { createObservable } from "../../../mobile/src/utils/observable";
 
 const records = createObservable([]);
 const isServerReachable = createObservable(true);

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { createBlankDraft } from "../../../mobile/src/screens/logSession/draft/createDraft";
-import { validateDraft } from "../../../mobile/src/screens/logSession/draft/validateDraft";
+import { createBlankDraft } from "../../../mobile/src/features/sessionDraft/createDraft";
+import { validateDraft } from "../../../mobile/src/features/sessionDraft/validateDraft";
 
 export const NOW = new Date("2026-11-02T15:00:00.000Z");
 export const CHILD = { dob: "2022-03-01", timeZone: "UTC", assignmentPeriods: [] };

@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
+import pLimit from "p-limit";
 import { Platform } from "react-native";
-import { createMutex } from "../../offline/mutex";
 import type { LocalNotifications } from "../types/notifications";
 import { applySchedule, createChannel } from "./notificationSchedule";
 
@@ -8,7 +8,7 @@ export function createLocalNotifications(): LocalNotifications {
   let wasPermissionRefused = false;
   // A force stop cancels Android's alarms, although expo-notifications still lists their requests.
   let mayHaveLostAlarms = Platform.OS === "android";
-  const runExclusive = createMutex();
+  const runExclusive = pLimit(1);
 
   // Without a handler, a notification that fires while the app is open is not shown.
   Notifications.setNotificationHandler({

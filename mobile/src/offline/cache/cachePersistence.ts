@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from "@inchstones/core";
 import { focusManager, type Query, type QueryClient } from "@tanstack/react-query";
+import pLimit from "p-limit";
+import type { ServerClock } from "../../api/serverClock";
 import type { KeyValueStorage } from "../../device/types/storage";
-import { createMutex } from "../mutex";
-import type { ServerClock } from "../serverClock";
 import { CARE_AREAS_QUERY_NAME, getCachedChildren, hasData, parseQueryKey } from "./cachedQueries";
 import { ACCOUNT_ROW_ID, createCacheRows } from "./cacheRows";
 
@@ -36,7 +36,7 @@ export async function startCachePersistence(
   const rows = createCacheRows(queryClient, storage, clock);
   await rows.restoreRow(ACCOUNT_ROW_ID);
 
-  const runExclusive = createMutex();
+  const runExclusive = pLimit(1);
   const dirtyChildIds = new Set<string>();
   const savedStates = new WeakMap<Query, Query["state"]>();
   let isAccountRowDirty = false;

@@ -5,8 +5,8 @@ import {
   persistQueryClientSave,
   type PersistQueryClientOptions,
 } from "@tanstack/react-query-persist-client";
+import type { ServerClock } from "../../api/serverClock";
 import type { KeyValueStorage } from "../../device/types/storage";
-import type { ServerClock } from "../serverClock";
 import { getCachedChildren, hasData, parseQueryKey } from "./cachedQueries";
 import { serializeCache } from "./cacheSerializer";
 import { CACHE_VERSION, upgradeCacheRow } from "./cacheUpgrade";

@@ -1,5 +1,5 @@
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
-import { countUtf8Bytes } from "../byteLength";
+import { countUtf8Bytes } from "../../utils/byteLength";
 import { CARE_AREAS_QUERY_NAME, parseQueryKey, RECENT_SESSIONS_QUERY_NAME } from "./cachedQueries";
 import { keepFirstPage } from "./pages";
 

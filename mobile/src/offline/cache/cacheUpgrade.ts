@@ -9,7 +9,7 @@ import {
 } from "@inchstones/core";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import type { ApiResponse } from "../../api/client";
-import type { ServerClock } from "../serverClock";
+import type { ServerClock } from "../../api/serverClock";
 import { CARE_AREAS_QUERY_NAME, parseQueryKey, RECENT_SESSIONS_QUERY_NAME } from "./cachedQueries";
 import type { PersistedQuery } from "./cacheSerializer";
 import { isPagedData } from "./pages";

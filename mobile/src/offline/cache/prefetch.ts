@@ -2,8 +2,8 @@ import { HOUR_MS, MINUTE_MS, type Child } from "@inchstones/core";
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import type { ServerClient } from "../../api/client";
 import { buildEndpointQuery, buildScopeKey, type EndpointQuery } from "../../api/queries";
+import type { ServerClock } from "../../api/serverClock";
 import type { Unsubscribe } from "../../device/types";
-import type { ServerClock } from "../serverClock";
 import { buildCareAreasQuery, buildRecentSessionsQuery, getCachedChildren } from "./cachedQueries";
 import { subscribeToChildList } from "./queryEvents";
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@inchstones/core";
 import { QueryClient, type Query } from "@tanstack/react-query";
-import type { ServerClock } from "../serverClock";
+import type { ServerClock } from "../../api/serverClock";
 
 const SHARED_QUERY_MAX_AGE_MS = 10 * SECOND_MS;
 

@@ -1,9 +1,9 @@
 import { SECOND_MS } from "@inchstones/core";
 import type { QueryClient } from "@tanstack/react-query";
 import type { SubscribeToRequests } from "../../api/client";
-import { hasErrorCode } from "../../api/requestError";
+import { isOutage } from "../../api/requestError";
 import type { Unsubscribe } from "../../device/types";
-import type { MutableObservable } from "../observable";
+import type { MutableObservable } from "../../utils/observable";
 import { CHILDREN_KEY } from "./cachedQueries";
 
 const PROBE_INTERVAL_MS = 15 * SECOND_MS;
@@ -50,8 +50,4 @@ export function watchReachability(
     unsubscribeFromRequests();
     clearInterval(probeTimer);
   };
-}
-
-export function isOutage(error: unknown): boolean {
-  return hasErrorCode(error, "network", "timeout", "unavailable");
 }

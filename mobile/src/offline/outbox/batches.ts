@@ -1,5 +1,5 @@
 import { LIMITS } from "@inchstones/core";
-import { countUtf8Bytes } from "../byteLength";
+import { countUtf8Bytes } from "../../utils/byteLength";
 import { getKind, type OutboxRecord } from "./kinds";
 
 /** Well under the server's limit, so that a batch uploads within the request timeout on a weak signal. */

@@ -1,7 +1,7 @@
 import type { QueryClient } from "@tanstack/react-query";
+import pLimit from "p-limit";
 import type { ServerClient } from "../../api/client";
 import type { KeyValueStorage } from "../../device/types/storage";
-import { createMutex } from "../mutex";
 import type { Batch } from "./batches";
 import { getKind, type OutboxChange } from "./kinds";
 import type { SyncFailure } from "./outboxRecord";
@@ -32,7 +32,7 @@ export interface Outbox extends Pick<OutboxStore, "records" | "unreadableIds" | 
 
 export async function openOutbox({ storage, client, queryClient, isOnline }: OutboxOptions): Promise<Outbox> {
   const store = await openOutboxStore(storage);
-  const runSync = createMutex();
+  const runSync = pLimit(1);
   let waitingSync: Promise<void> | undefined;
   let isStopped = false;
 

@@ -1,5 +1,5 @@
+import pLimit from "p-limit";
 import type { KeyValueStorage } from "../../device/types/storage";
-import { createMutex } from "../mutex";
 import { openRecordStore, type RecordStore } from "../storage/recordStore";
 import { selectFirstBatch, type Batch } from "./batches";
 import {
@@ -37,7 +37,7 @@ export interface OutboxStore extends Pick<RecordStore<OutboxRecord>, "records" |
 export async function openOutboxStore(storage: KeyValueStorage): Promise<OutboxStore> {
   const idPrefixes = Object.keys(OUTBOX_KINDS).map((name) => `${name}/`);
   const store = await openRecordStore<OutboxRecord>(storage, "", outboxRecordSchema, idPrefixes);
-  const runWrite = createMutex();
+  const runWrite = pLimit(1);
   let lastSequence = Math.max(0, ...store.records.getValue().map(({ sequence = 0 }) => sequence));
 
   function writeChange(change: OutboxChange, dependents?: OutboxChange[]): Promise<void> {

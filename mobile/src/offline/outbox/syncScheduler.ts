@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@inchstones/core";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import type { Unsubscribe } from "../../device/types";
-import type { Observable } from "../observable";
+import type { Observable } from "../../utils/observable";
 import type { Outbox } from "./outbox";
 import { isSendable } from "./outboxRecord";
 

@@ -1,5 +1,6 @@
 import type { SessionDeletion, SessionUpsert } from "@inchstones/core";
 import type { QueryClient } from "@tanstack/react-query";
+import type { ServerClock } from "../../api/serverClock";
 import { getDistinctChildName } from "../../format/childNames";
 import { findCachedChild, getCachedChildren, getCachedGoals } from "../cache/cachedQueries";
 import { findCachedSession } from "../cache/sessionCache";
@@ -8,7 +9,6 @@ import type { AddendumRevision } from "../outbox/kinds/addendum";
 import { advanceUpdatedAt, type SessionChange, type SessionLabels } from "../outbox/kinds/session";
 import type { Outbox } from "../outbox/outbox";
 import { filterByKind } from "../outbox/recordLists";
-import type { ServerClock } from "../serverClock";
 
 export type SessionContent = Omit<SessionUpsert, "updatedAt" | "deleted">;
 type SessionKey = Pick<SessionDeletion, "id" | "childId">;

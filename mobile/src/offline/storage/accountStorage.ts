@@ -1,6 +1,6 @@
+import pLimit from "p-limit";
 import type { Device } from "../../device/types";
 import type { KeyValueStorage } from "../../device/types/storage";
-import { createMutex } from "../mutex";
 
 /** Unsent work persists across app updates: a new format needs a new prefix, and this one must stay readable. */
 const FORMAT_PREFIX = "v1:";
@@ -19,7 +19,7 @@ export async function openAccountStorage(
 ): Promise<AccountStorage> {
   const keyPrefix = `account/${userId}/`;
   const secretName = `storageKey.${userId}`;
-  const runExclusive = createMutex();
+  const runExclusive = pLimit(1);
   let isErased = false;
 
   async function createEncryptionKey(): Promise<string> {

@@ -1,7 +1,7 @@
 import type { z } from "zod";
 import { DisplayableError } from "../../api/requestError";
 import type { KeyValueStorage } from "../../device/types/storage";
-import { createObservable, type Observable } from "../observable";
+import { createObservable, type Observable } from "../../utils/observable";
 
 const WRITE_FAILURE_MESSAGE =
   "This couldn't be saved, because the phone may be full. Free up some space and try again.";

@@ -8,12 +8,12 @@ import { ItemRow } from "../../components/ItemRow";
 import { Column, Row } from "../../components/Layout";
 import { Page } from "../../components/Page";
 import { Panel, RowGroup } from "../../components/Panel";
+import { ConfirmEmailSheet } from "../../features/auth/ConfirmEmailSheet";
 import { formatCount } from "../../format/numbers";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useUnsentCount } from "../../hooks/useSessionQueue";
 import type { ScreenProps } from "../../navigation/routes";
-import { ConfirmEmailSheet } from "../auth/ConfirmEmailSheet";
-import { AccountOrgsSection } from "../org/AccountOrgsSection";
+import { AccountOrgsSection } from "./AccountOrgsSection";
 
 interface AccountPageProps extends Pick<ScreenProps<"Account">, "navigation"> {
   unsentCount: number;

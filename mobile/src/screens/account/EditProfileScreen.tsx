@@ -4,12 +4,12 @@ import { useAccount, useCredentials } from "../../auth/AccountProvider";
 import { FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
+import { DISPLAY_NAME_INPUT } from "../../features/auth/fieldProps";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { ScreenProps } from "../../navigation/routes";
-import { DISPLAY_NAME_INPUT } from "../auth/fieldProps";
 
 const nameSchema = newProfileSchema.pick({ displayName: true });
 

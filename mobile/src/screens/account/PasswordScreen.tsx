@@ -15,13 +15,13 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { SuccessNotice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
+import { NEW_PASSWORD_INPUT } from "../../features/auth/fieldProps";
+import { ResendActions } from "../../features/auth/ResendActions";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation, useEndpointQuery } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useServerClock } from "../../hooks/useServerClock";
 import type { ScreenProps } from "../../navigation/routes";
-import { NEW_PASSWORD_INPUT } from "../auth/fieldProps";
-import { ResendActions } from "../auth/ResendActions";
 
 /** What the user gives to show that the account is theirs. */
 type Proof = "none" | "password" | "code";

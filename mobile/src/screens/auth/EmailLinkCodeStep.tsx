@@ -16,9 +16,9 @@ import { CODE_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
+import { ADULT_LABEL, DISPLAY_NAME_INPUT } from "../../features/auth/fieldProps";
+import { ResendActions } from "../../features/auth/ResendActions";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { ADULT_LABEL, DISPLAY_NAME_INPUT } from "./fieldProps";
-import { ResendActions } from "./ResendActions";
 
 type CodeFields = Omit<EmailLinkInput, "email">;
 

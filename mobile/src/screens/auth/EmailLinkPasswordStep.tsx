@@ -10,10 +10,10 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { Section } from "../../components/Section";
 import { useAnnouncement } from "../../components/useAnnouncement";
+import { NEW_PASSWORD_INPUT } from "../../features/auth/fieldProps";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { usePasswordReset } from "../../hooks/usePasswordReset";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { NEW_PASSWORD_INPUT } from "./fieldProps";
 
 const STALE_LINK_MESSAGE = `It's over ${PASSWORD_RESET_MINUTES} minutes since you used your link. To keep your account safe, a new password needs a fresh one.`;
 

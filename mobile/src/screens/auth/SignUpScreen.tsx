@@ -7,9 +7,9 @@ import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
+import { ADULT_LABEL, DISPLAY_NAME_INPUT, NEW_PASSWORD_INPUT } from "../../features/auth/fieldProps";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { ScreenProps } from "../../navigation/routes";
-import { ADULT_LABEL, DISPLAY_NAME_INPUT, NEW_PASSWORD_INPUT } from "./fieldProps";
 
 const DEFAULT_VALUES = { displayName: "", email: "", password: "", isAdult: false };
 

@@ -6,12 +6,12 @@ import { Icon, IconTile } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { ModalSheet } from "../../components/ModalSheet";
 import { Panel } from "../../components/Panel";
+import { REMOVED_POST_TEXT } from "../../features/board/QuotedPost";
 import { formatDayAndTime } from "../../format/dates";
 import type { PostList } from "../../hooks/useBoard";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { SPACE } from "../../theme";
 import { PostBubble, type PostActions } from "./PostBubble";
-import { REMOVED_POST_TEXT } from "./QuotedPost";
 
 interface PinnedPostsProps extends PostList {
   actions: PostActions | undefined;

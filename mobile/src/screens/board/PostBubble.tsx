@@ -10,9 +10,9 @@ import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { Column, Row } from "../../components/Layout";
 import { StatusTag } from "../../components/StatusTag";
 import { Touchable } from "../../components/Touchable";
+import { QuotedPost, REMOVED_POST_TEXT } from "../../features/board/QuotedPost";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { RADII, SPACE, usePalette, type IconName } from "../../theme";
-import { QuotedPost, REMOVED_POST_TEXT } from "./QuotedPost";
 
 const UNREADABLE_POST_TEXT = "This post is unreadable: its saved copy is damaged.";
 

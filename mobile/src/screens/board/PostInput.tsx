@@ -8,9 +8,9 @@ import { InputBox } from "../../components/form/LabeledInput";
 import type { Submission } from "../../components/form/SubmitButton";
 import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Layout";
+import { QuotedPost } from "../../features/board/QuotedPost";
 import { usePermission } from "../../hooks/useChildren";
 import { SIZES } from "../../theme";
-import { QuotedPost } from "./QuotedPost";
 
 const MAX_LENGTH = LIMITS.shortText;
 const COUNTER_MIN_LENGTH = MAX_LENGTH - 200;

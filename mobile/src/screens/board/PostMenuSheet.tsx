@@ -6,8 +6,8 @@ import { AppText } from "../../components/AppText";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { ModalSheet } from "../../components/ModalSheet";
 import { useAnnouncement } from "../../components/useAnnouncement";
+import { QuotedPost } from "../../features/board/QuotedPost";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { QuotedPost } from "./QuotedPost";
 
 const DELETION_MESSAGE =
   "It will go for everyone in the circle, and can't be brought back. Replies to it stay.";

@@ -4,6 +4,7 @@ import { useConfirm, type ConfirmOptions } from "../../components/ConfirmProvide
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
+import { ConfirmEmailSheet, isEmailUnconfirmedError } from "../../features/auth/ConfirmEmailSheet";
 import { findPossibleDuplicate } from "../../format/childNames";
 import { formatDate, getDeviceTimeZone } from "../../format/dates";
 import { useChildren } from "../../hooks/useChildren";
@@ -11,7 +12,6 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { ScreenProps } from "../../navigation/routes";
-import { ConfirmEmailSheet, isEmailUnconfirmedError } from "../auth/ConfirmEmailSheet";
 import { ChildFields } from "./ChildFields";
 
 function buildDuplicateConfirmation({ firstName, dob, membership, ownerName }: Child): ConfirmOptions {

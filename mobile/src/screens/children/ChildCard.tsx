@@ -5,10 +5,10 @@ import { Icon } from "../../components/Icon";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
+import { DraftTag } from "../../features/sessions/DraftTag";
 import { describeFamily } from "../../format/childNames";
 import { formatDay } from "../../format/dates";
 import { useLastSessionAt } from "../../hooks/useLastSessionAt";
-import { DraftTag } from "../unsent/DraftTag";
 
 export function ChildCard({ child, onPress }: { child: Child; onPress(): void }): ReactNode {
   const lastSessionAt = useLastSessionAt(child);

@@ -6,11 +6,11 @@ import { InputBox } from "../../components/form/LabeledInput";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
+import { HeldMemberNotice } from "../../features/members/HoldNotices";
 import { useChildren } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useWeekStartSync } from "../../hooks/useWeekStartSync";
 import type { ScreenProps } from "../../navigation/routes";
-import { HeldMemberNotice } from "../holds/HoldNotices";
 import { ChildCard } from "./ChildCard";
 import { DeletedChildrenSection } from "./DeletedChildren";
 

@@ -1,8 +1,8 @@
 import { parseAppLink } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useAccount } from "../../auth/AccountProvider";
+import { CodeEntryPage } from "../../features/auth/CodeEntryPage";
 import type { ScreenProps } from "../../navigation/routes";
-import { CodeEntryPage } from "./CodeEntryPage";
 import { InvitePreviewStep, type PreviewedInvite } from "./InvitePreviewStep";
 
 function parseInviteCode(text: string): string | undefined {

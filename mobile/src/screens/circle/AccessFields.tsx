@@ -6,8 +6,8 @@ import { AreaScopeField } from "../../components/form/AreaScopeField";
 import { Field } from "../../components/form/Field";
 import { OptionRow } from "../../components/form/OptionRow";
 import { Column } from "../../components/Layout";
+import { ACCESS_DESCRIPTIONS } from "../../features/members/accessText";
 import { useCareAreas } from "../../hooks/useCareAreas";
-import { ACCESS_DESCRIPTIONS } from "./accessText";
 
 const ACCESS_FIELD_LABEL = "What they can do";
 const ACCESS_LEVELS: Access[] = ["viewer", "contributor", "full"];

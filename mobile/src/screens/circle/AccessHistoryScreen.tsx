@@ -7,13 +7,13 @@ import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useVisibleItemCountByHeights } from "../../components/useVisibleItemCount";
+import { describeAccessEvent, describeAccessEventDetails } from "../../features/members/accessText";
 import { formatDay, formatTime } from "../../format/dates";
 import { forceLeftToRight } from "../../format/names";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointPages } from "../../hooks/useEndpoint";
 import type { IconName, ToneName } from "../../theme";
-import { describeAccessEvent, describeAccessEventDetails } from "./accessText";
 
 const EVENT_STYLES: Record<AccessEventType, { icon: IconName; tone: ToneName }> = {
   opened: { icon: "phone-portrait-outline", tone: "neutral" },

@@ -6,6 +6,8 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
+import { LeavingMembersSection } from "../../features/members/LeavingMembersSection";
+import { PendingInvitesSection } from "../../features/members/PendingInvitesSection";
 import { forceLeftToRight } from "../../format/names";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
@@ -13,11 +15,9 @@ import { useEndpointMutation, useEndpointQuery, useRefresh } from "../../hooks/u
 import { useCircleHold } from "../../hooks/useHolds";
 import { useMembers } from "../../hooks/useMembers";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
-import { CircleHoldSection } from "../holds/CircleHoldSection";
-import { LinkedOrgsSection } from "../org/LinkedOrgsSection";
-import { LeavingMembersSection } from "./LeavingMembersSection";
+import { CircleHoldSection } from "./CircleHoldSection";
+import { LinkedOrgsSection } from "./LinkedOrgsSection";
 import { MemberRow } from "./MemberRow";
-import { PendingInvitesSection } from "./PendingInvitesSection";
 import { RemovedTherapistsSection } from "./RemovedTherapistsSection";
 
 function CircleInvites(): ReactNode {

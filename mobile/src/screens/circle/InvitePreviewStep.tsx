@@ -7,11 +7,11 @@ import { ItemRow } from "../../components/ItemRow";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { StatusMessage } from "../../components/StatusMessage";
+import { ACCESS_DESCRIPTIONS, describeInvitedRole } from "../../features/members/accessText";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useAppNavigation } from "../../navigation/routes";
-import { ACCESS_DESCRIPTIONS, describeInvitedRole } from "./accessText";
 
 export interface PreviewedInvite extends InvitePreview {
   code: string;

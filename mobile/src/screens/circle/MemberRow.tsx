@@ -7,6 +7,7 @@ import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { ItemRow } from "../../components/ItemRow";
 import { Row } from "../../components/Layout";
 import { StatusTag } from "../../components/StatusTag";
+import { describeAccess } from "../../features/members/accessText";
 import { forceLeftToRight } from "../../format/names";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
@@ -14,7 +15,6 @@ import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useMemberUpdate } from "../../hooks/useMembers";
 import { useAppNavigation } from "../../navigation/routes";
 import { SPACE } from "../../theme";
-import { describeAccess } from "./accessText";
 
 function GrantGoalsButton({ member }: { member: Member }): ReactNode {
   const updateMember = useMemberUpdate(member);

@@ -2,9 +2,9 @@ import { describeAreaScope, type BlockedMember } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { RowGroup } from "../../components/Panel";
 import { Section } from "../../components/Section";
+import { InactiveMemberRow } from "../../features/members/InactiveMemberRow";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
-import { InactiveMemberRow } from "./InactiveMemberRow";
 
 function RemovedTherapistRow({ therapist }: { therapist: BlockedMember }): ReactNode {
   const { id: membershipId, childId, displayName, missingAreas } = therapist;

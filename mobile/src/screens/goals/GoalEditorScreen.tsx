@@ -7,6 +7,8 @@ import { FormChips, FormDate, FormInput } from "../../components/form/FormFields
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
+import { UnavailableGoalPage } from "../../features/goals/UnavailableGoalPage";
+import { useSaveGoal } from "../../features/goals/useSaveGoal";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
@@ -23,8 +25,6 @@ import {
   listSaveConfirmations,
 } from "./goalForm";
 import { MeasureFields } from "./MeasureFields";
-import { UnavailableGoalPage } from "./UnavailableGoalPage";
-import { useSaveGoal } from "./useSaveGoal";
 
 function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): string {
   if (goal?.hasEntries)

@@ -6,13 +6,13 @@ import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusMessage } from "../../components/StatusMessage";
+import { GettingStarted } from "../../features/goals/GettingStarted";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import type { ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
-import { GettingStarted } from "../home/GettingStarted";
 import { GoalCard } from "./GoalCard";
 
 const STATUS_OPTIONS: ChipOption<GoalStatus>[] = [

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
-import { REMOVED_POST_TEXT } from "../board/QuotedPost";
+import { REMOVED_POST_TEXT } from "../../features/board/QuotedPost";
 import { AuthorLine } from "./AuthorLine";
 
 export function LatestPostSection({ post, onPress }: { post: Post | null; onPress(): void }): ReactNode {

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { ItemRow } from "../../components/ItemRow";
 import { RowGroup } from "../../components/Panel";
 import { Section } from "../../components/Section";
+import { describeAccess } from "../../features/members/accessText";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useAppNavigation } from "../../navigation/routes";
-import { describeAccess } from "../circle/accessText";
 
 export function RecordSection(): ReactNode {
   const navigation = useAppNavigation();

@@ -6,9 +6,9 @@ import { OptionRow } from "../../components/form/OptionRow";
 import { Column } from "../../components/Layout";
 import { ModalSheet } from "../../components/ModalSheet";
 import { useDevice } from "../../device/DeviceContext";
+import type { UpdateDraft } from "../../features/sessionDraft/draftSchema";
+import { addGoals, removeGoal } from "../../features/sessionDraft/entries";
 import { useCareAreas } from "../../hooks/useCareAreas";
-import type { UpdateDraft } from "./draft/draftSchema";
-import { addGoals, removeGoal } from "./draft/entries";
 
 /** A session that is written up late may be for a goal that has been closed since. */
 const INACTIVE_HEADINGS = [

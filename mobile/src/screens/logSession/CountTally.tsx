@@ -1,9 +1,15 @@
 import type { ReactNode } from "react";
 import { TileRow } from "../../components/Tiles";
+import type { DraftEntry, UpdateEntry } from "../../features/sessionDraft/draftSchema";
+import {
+  decrementCount,
+  hasValue,
+  incrementCount,
+  parseCount,
+  setValue,
+} from "../../features/sessionDraft/entries";
 import { formatGoalValue, formatNumber } from "../../format/numbers";
 import { CounterButton, CounterReadout } from "./CounterControls";
-import type { DraftEntry, UpdateEntry } from "./draft/draftSchema";
-import { decrementCount, hasValue, incrementCount, parseCount, setValue } from "./draft/entries";
 import { useOptimisticEntry } from "./useOptimisticEntry";
 
 interface CountTallyProps {

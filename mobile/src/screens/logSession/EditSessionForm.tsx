@@ -4,6 +4,11 @@ import { ActionButton } from "../../components/ActionButton";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { Page } from "../../components/Page";
 import { StatusMessage } from "../../components/StatusMessage";
+import { createDraftFromSession } from "../../features/sessionDraft/createDraft";
+import { sessionDraftSchema } from "../../features/sessionDraft/draftSchema";
+import { canEditLocalSession, findEarlierLockTime } from "../../features/sessions/sessionAccess";
+import { formatDateAndTime } from "../../features/sessions/sessionLabels";
+import { SessionStatus } from "../../features/sessions/SessionStatus";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { useServerClock } from "../../hooks/useServerClock";
@@ -11,11 +16,6 @@ import { useSessionPolling } from "../../hooks/useSessionPolling";
 import { useSessionQueue, type SessionContent } from "../../hooks/useSessionQueue";
 import { useSession } from "../../hooks/useSessions";
 import { useAppNavigation } from "../../navigation/routes";
-import { canEditLocalSession, findEarlierLockTime } from "../sessions/sessionAccess";
-import { formatDateAndTime } from "../sessions/sessionLabels";
-import { SessionStatus } from "../sessions/SessionStatus";
-import { createDraftFromSession } from "./draft/createDraft";
-import { sessionDraftSchema } from "./draft/draftSchema";
 import { SessionForm } from "./SessionForm";
 
 interface EditSessionFormProps {

@@ -11,15 +11,21 @@ import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
+import { describeValue } from "../../features/sessionDraft/describeDraft";
+import type { DraftEntry, UpdateDraft, UpdateEntry } from "../../features/sessionDraft/draftSchema";
+import {
+  hasStaleMeasure,
+  isEntryBlank,
+  removeGoal,
+  setValue,
+  updateGoalEntry,
+} from "../../features/sessionDraft/entries";
+import { UNAVAILABLE_GOAL_TITLE } from "../../features/sessions/sessionLabels";
 import { formatDay } from "../../format/dates";
 import { formatGoalValue } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
 import { getAreaStyle, SPACE } from "../../theme";
-import { UNAVAILABLE_GOAL_TITLE } from "../sessions/sessionLabels";
-import { describeValue } from "./draft/describeDraft";
-import type { DraftEntry, UpdateDraft, UpdateEntry } from "./draft/draftSchema";
-import { hasStaleMeasure, isEntryBlank, removeGoal, setValue, updateGoalEntry } from "./draft/entries";
 import { EntryFields } from "./EntryFields";
 
 interface EntryCardProps {

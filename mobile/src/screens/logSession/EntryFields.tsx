@@ -6,11 +6,11 @@ import { useConfirm } from "../../components/ConfirmProvider";
 import { InputBox, LabeledInput } from "../../components/form/LabeledInput";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
+import type { DraftEntry, UpdateEntry } from "../../features/sessionDraft/draftSchema";
+import { findUnconfirmedFraction, hasValue, setValue } from "../../features/sessionDraft/entries";
 import { formatCount, getUnitLabel } from "../../format/numbers";
 import { SPACE } from "../../theme";
 import { CountTally } from "./CountTally";
-import type { DraftEntry, UpdateEntry } from "./draft/draftSchema";
-import { findUnconfirmedFraction, hasValue, setValue } from "./draft/entries";
 import { RatingPicker } from "./RatingPicker";
 import { TrialTally } from "./TrialTally";
 

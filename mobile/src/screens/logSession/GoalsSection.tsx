@@ -2,9 +2,9 @@ import { LIMITS, type Goal } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { Section } from "../../components/Section";
+import type { DraftEntry, UpdateDraft } from "../../features/sessionDraft/draftSchema";
+import { isEntryBlank } from "../../features/sessionDraft/entries";
 import { AddGoalsSheet } from "./AddGoalsSheet";
-import type { DraftEntry, UpdateDraft } from "./draft/draftSchema";
-import { isEntryBlank } from "./draft/entries";
 import { EntryCard } from "./EntryCard";
 
 interface GoalsSectionProps {

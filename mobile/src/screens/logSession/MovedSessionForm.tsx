@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
+import { createDraftFromSession } from "../../features/sessionDraft/createDraft";
+import { describeEntries } from "../../features/sessionDraft/describeDraft";
+import type { MoveSource } from "../../features/sessionDraft/draftSchema";
+import { hasSourceChanged } from "../../features/sessionDraft/moveDraft";
+import { canDeleteLocalSession } from "../../features/sessions/sessionAccess";
 import { getDistinctChildName } from "../../format/childNames";
 import { useChildren } from "../../hooks/useChildren";
 import { useGoals } from "../../hooks/useGoals";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { useSession } from "../../hooks/useSessions";
-import { canDeleteLocalSession } from "../sessions/sessionAccess";
-import { createDraftFromSession } from "./draft/createDraft";
-import { describeEntries } from "./draft/describeDraft";
-import type { MoveSource } from "./draft/draftSchema";
-import { hasSourceChanged } from "./draft/moveDraft";
 import { SessionForm, type SessionFormProps } from "./SessionForm";
 
 const SOURCE_KEPT_MESSAGE =

@@ -2,6 +2,15 @@ import { MINUTE_MS, type Goal } from "@inchstones/core";
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
 import { useDevice } from "../../device/DeviceContext";
+import { createBlankDraft } from "../../features/sessionDraft/createDraft";
+import { sessionDraftSchema } from "../../features/sessionDraft/draftSchema";
+import { addGoals } from "../../features/sessionDraft/entries";
+import {
+  chooseSetup,
+  findLastSetup,
+  selectActiveGoals,
+  type SessionPreset,
+} from "../../features/sessionDraft/sessionSetup";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { useHome } from "../../hooks/useHome";
@@ -10,10 +19,6 @@ import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { useSessionList } from "../../hooks/useSessions";
 import { useStructuralSharing } from "../../hooks/useStructuralSharing";
 import { useAppNavigation } from "../../navigation/routes";
-import { createBlankDraft } from "./draft/createDraft";
-import { sessionDraftSchema } from "./draft/draftSchema";
-import { addGoals } from "./draft/entries";
-import { chooseSetup, findLastSetup, selectActiveGoals, type SessionPreset } from "./draft/sessionSetup";
 import { MovedSessionForm } from "./MovedSessionForm";
 import { SessionForm } from "./SessionForm";
 

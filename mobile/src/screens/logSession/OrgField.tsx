@@ -2,10 +2,10 @@ import { resolveSessionCredit } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ChipGroup } from "../../components/Chips";
 import { Field } from "../../components/form/Field";
+import { buildCreditRequest, listOrgChoices, type StoredSession } from "../../features/sessionDraft/credit";
+import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draftSchema";
+import { getOrgName } from "../../features/sessions/sessionLabels";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { getOrgName } from "../sessions/sessionLabels";
-import { buildCreditRequest, listOrgChoices, type StoredSession } from "./draft/credit";
-import type { SessionDraft, UpdateDraft } from "./draft/draftSchema";
 
 interface OrgFieldProps extends Pick<SessionDraft, "startedAt" | "orgId" | "isOrgChosen"> {
   storedSession: StoredSession | undefined;

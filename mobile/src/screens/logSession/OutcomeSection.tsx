@@ -2,9 +2,9 @@ import { memo, type ReactNode } from "react";
 import { Field } from "../../components/form/Field";
 import { LabeledInput } from "../../components/form/LabeledInput";
 import { Section } from "../../components/Section";
+import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draftSchema";
+import { SESSION_RATING_LABELS } from "../../features/sessions/sessionLabels";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { SESSION_RATING_LABELS } from "../sessions/sessionLabels";
-import type { SessionDraft, UpdateDraft } from "./draft/draftSchema";
 import { RatingPicker } from "./RatingPicker";
 
 interface OutcomeSectionProps extends Pick<SessionDraft, "rating" | "whatHappened" | "nextSteps"> {

@@ -3,12 +3,12 @@ import { StyleSheet } from "react-native";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
+import { isOnEarlierDay } from "../../features/sessionDraft/startTime";
 import { formatDate } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useServerClock } from "../../hooks/useServerClock";
 import { SPACE, type ToneName } from "../../theme";
-import { isOnEarlierDay } from "./draft/startTime";
 
 export interface DraftNoticeContent {
   tone: ToneName;

@@ -4,9 +4,9 @@ import { ChipGroup } from "../../components/Chips";
 import { Field } from "../../components/form/Field";
 import { LabeledInput } from "../../components/form/LabeledInput";
 import { Section } from "../../components/Section";
-import type { StoredSession } from "./draft/credit";
-import type { SessionDraft, UpdateDraft } from "./draft/draftSchema";
-import { setDuration } from "./draft/timer";
+import type { StoredSession } from "../../features/sessionDraft/credit";
+import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draftSchema";
+import { setDuration } from "../../features/sessionDraft/timer";
 import { OrgField } from "./OrgField";
 import { StartFields } from "./StartFields";
 

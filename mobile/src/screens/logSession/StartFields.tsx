@@ -6,10 +6,7 @@ import { DateTimeField } from "../../components/form/DateTimeField";
 import { Field, FieldMessage } from "../../components/form/Field";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
-import { formatTime } from "../../format/dates";
-import { useCurrentChild } from "../../hooks/useChildren";
-import { useServerClock } from "../../hooks/useServerClock";
-import type { UpdateDraft } from "./draft/draftSchema";
+import type { UpdateDraft } from "../../features/sessionDraft/draftSchema";
 import {
   differsFromDeviceZone,
   getWallClock,
@@ -17,7 +14,10 @@ import {
   setStart,
   setStartDate,
   setStartTime,
-} from "./draft/startTime";
+} from "../../features/sessionDraft/startTime";
+import { formatTime } from "../../format/dates";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useServerClock } from "../../hooks/useServerClock";
 
 interface StartFieldsProps {
   startedAt: string;

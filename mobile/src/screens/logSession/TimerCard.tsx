@@ -7,11 +7,17 @@ import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
+import type { SessionTimer, UpdateDraft } from "../../features/sessionDraft/draftSchema";
+import {
+  getElapsedMs,
+  pauseTimer,
+  resetTimer,
+  startTimer,
+  stopTimer,
+} from "../../features/sessionDraft/timer";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useAppNavigation } from "../../navigation/routes";
 import { SPACE } from "../../theme";
-import type { SessionTimer, UpdateDraft } from "./draft/draftSchema";
-import { getElapsedMs, pauseTimer, resetTimer, startTimer, stopTimer } from "./draft/timer";
 
 const STATUS_LABELS: Record<SessionTimer["status"], string> = {
   idle: "Timer (optional)",

@@ -5,10 +5,16 @@ import { ActionButton } from "../../components/ActionButton";
 import { Column } from "../../components/Layout";
 import { TileRow } from "../../components/Tiles";
 import { formatGoalValue, formatNumber } from "../../format/numbers";
-import { formatTally } from "../sessions/sessionLabels";
+import { formatTally } from "../../features/sessions/sessionLabels";
 import { CounterButton, CounterReadout } from "./CounterControls";
-import type { DraftEntry, UpdateEntry } from "./draft/draftSchema";
-import { addTrial, canUndoTrial, removeTrial, sumTrials, undoTrial } from "./draft/entries";
+import type { DraftEntry, UpdateEntry } from "../../features/sessionDraft/draftSchema";
+import {
+  addTrial,
+  canUndoTrial,
+  removeTrial,
+  sumTrials,
+  undoTrial,
+} from "../../features/sessionDraft/entries";
 import { useOptimisticEntry } from "./useOptimisticEntry";
 
 const OUTCOME_BUTTONS = [

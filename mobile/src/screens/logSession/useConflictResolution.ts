@@ -1,12 +1,5 @@
 import { LOCATION_LABELS, type Child, type Goal } from "@inchstones/core";
 import { useConflictChoice } from "../../components/ConflictProvider";
-import { useCurrentChild } from "../../hooks/useChildren";
-import {
-  formatDateAndTime,
-  getOrgName,
-  SESSION_RATING_LABELS,
-  UNAVAILABLE_GOAL_TITLE,
-} from "../sessions/sessionLabels";
 import {
   findEntry,
   isMergedField,
@@ -14,9 +7,16 @@ import {
   listConflicts,
   takeCurrentPart,
   type MergedField,
-} from "./draft/baseVersion";
-import { describeValue } from "./draft/describeDraft";
-import type { SessionDraft } from "./draft/draftSchema";
+} from "../../features/sessionDraft/baseVersion";
+import { describeValue } from "../../features/sessionDraft/describeDraft";
+import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
+import {
+  formatDateAndTime,
+  getOrgName,
+  SESSION_RATING_LABELS,
+  UNAVAILABLE_GOAL_TITLE,
+} from "../../features/sessions/sessionLabels";
+import { useCurrentChild } from "../../hooks/useChildren";
 import type { SessionDraftState } from "./useSessionDraft";
 
 interface PartDescription {

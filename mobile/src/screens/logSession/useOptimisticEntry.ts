@@ -1,5 +1,5 @@
 import { startTransition, useOptimistic } from "react";
-import type { DraftEntry, UpdateEntry } from "./draft/draftSchema";
+import type { DraftEntry, UpdateEntry } from "../../features/sessionDraft/draftSchema";
 
 /** Shows an update in the calling component at once, and renders the rest of the form in the background. */
 export function useOptimisticEntry(entry: DraftEntry, updateEntry: UpdateEntry): [DraftEntry, UpdateEntry] {

@@ -1,12 +1,12 @@
 import type { Goal } from "@inchstones/core";
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { rebaseDraft } from "../../features/sessionDraft/baseVersion";
+import { describeDraft } from "../../features/sessionDraft/describeDraft";
+import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draftSchema";
+import { refreshDefaultStart } from "../../features/sessionDraft/startTime";
+import { formatDateAndTime } from "../../features/sessions/sessionLabels";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
-import { formatDateAndTime } from "../sessions/sessionLabels";
-import { rebaseDraft } from "./draft/baseVersion";
-import { describeDraft } from "./draft/describeDraft";
-import type { SessionDraft, UpdateDraft } from "./draft/draftSchema";
-import { refreshDefaultStart } from "./draft/startTime";
 
 export interface SessionDraftOptions {
   /** What the form shows until it is changed. It may be replaced when fresher data arrives. */

@@ -2,13 +2,13 @@ import type { Goal } from "@inchstones/core";
 import { startTransition, useRef, useState } from "react";
 import { getErrorMessage } from "../../api/requestError";
 import type { Submission } from "../../components/form/SubmitButton";
+import type { StoredSession } from "../../features/sessionDraft/credit";
+import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
+import { validateDraft } from "../../features/sessionDraft/validateDraft";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useServerClock } from "../../hooks/useServerClock";
 import type { SessionContent } from "../../hooks/useSessionQueue";
-import type { StoredSession } from "./draft/credit";
-import type { SessionDraft } from "./draft/draftSchema";
-import { validateDraft } from "./draft/validateDraft";
 import { useConflictResolution } from "./useConflictResolution";
 import type { SessionDraftState } from "./useSessionDraft";
 

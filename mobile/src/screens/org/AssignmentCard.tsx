@@ -7,11 +7,11 @@ import { FieldMessage } from "../../components/form/Field";
 import { ItemRow } from "../../components/ItemRow";
 import { RowGroup } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
+import { findTherapistAccess } from "../../features/members/orgText";
 import { describeFamily } from "../../format/childNames";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCurrentOrg } from "../../hooks/useOrgs";
-import { findTherapistAccess } from "./orgText";
 
 interface AssignmentCardProps {
   child: LinkedChild;

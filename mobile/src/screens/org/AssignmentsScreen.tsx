@@ -10,6 +10,7 @@ import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { StatusTag } from "../../components/StatusTag";
 import { useVisibleItemCount } from "../../components/useVisibleItemCount";
+import { findTherapistAccess } from "../../features/members/orgText";
 import { describeFamily } from "../../format/childNames";
 import { forceLeftToRight } from "../../format/names";
 import { formatNumber } from "../../format/numbers";
@@ -18,7 +19,6 @@ import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { NameSearch, NoMatchesMessage } from "./NameSearch";
 import { NoChildrenMessage } from "./NoChildrenMessage";
-import { findTherapistAccess } from "./orgText";
 import { RosterRow } from "./RosterRow";
 
 const VIEW_OPTIONS = [

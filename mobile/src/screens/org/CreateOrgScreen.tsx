@@ -5,12 +5,12 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useDevice } from "../../device/DeviceContext";
+import { ConfirmEmailSheet, isEmailUnconfirmedError } from "../../features/auth/ConfirmEmailSheet";
 import { getDeviceTimeZone } from "../../format/dates";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { ScreenProps } from "../../navigation/routes";
-import { ConfirmEmailSheet, isEmailUnconfirmedError } from "../auth/ConfirmEmailSheet";
 import { OrgFields } from "./OrgFields";
 
 export function CreateOrgScreen({ navigation }: ScreenProps<"CreateOrg">): ReactNode {

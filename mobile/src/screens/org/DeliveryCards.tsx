@@ -6,13 +6,13 @@ import { ItemRow } from "../../components/ItemRow";
 import { Column, Row } from "../../components/Layout";
 import { Panel, RowGroup } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
+import { VOIDED_TEXT_STYLE } from "../../features/sessions/VoidedTag";
 import { describeFamily } from "../../format/childNames";
 import { formatDayAndTime } from "../../format/dates";
 import { forceLeftToRight } from "../../format/names";
 import { formatCount, formatMinutes } from "../../format/numbers";
 import { useCurrentOrg } from "../../hooks/useOrgs";
 import { SPACE } from "../../theme";
-import { VOIDED_TEXT_STYLE } from "../sessions/VoidedTag";
 
 export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactNode {
   const { timeZone } = useCurrentOrg();

@@ -7,9 +7,9 @@ import { FilterPicker } from "../../components/FilterPicker";
 import { IconButton } from "../../components/IconButton";
 import { Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
+import { formatMonth } from "../../features/members/orgText";
 import { useCurrentOrg, useDeliveries } from "../../hooks/useOrgs";
 import { SPACE } from "../../theme";
-import { formatMonth } from "./orgText";
 
 export function MonthStepper({
   month,

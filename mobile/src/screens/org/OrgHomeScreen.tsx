@@ -9,13 +9,13 @@ import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusTag } from "../../components/StatusTag";
 import { MetricTile, TileRow } from "../../components/Tiles";
+import { describeTotal, formatMonth } from "../../features/members/orgText";
 import { formatNumber } from "../../format/numbers";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg, useDeliveries } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
-import { RosterHoldSection } from "../holds/RosterHoldSection";
 import { OrgSwitcher } from "./OrgSwitcher";
-import { describeTotal, formatMonth } from "./orgText";
+import { RosterHoldSection } from "./RosterHoldSection";
 
 export function OrgHomeScreen({ navigation }: OrgScreenProps<"OrgHome">): ReactNode {
   const org = useCurrentOrg();

@@ -10,12 +10,12 @@ import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
+import { ROSTER_ROLE_DESCRIPTIONS } from "../../features/members/orgText";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCurrentOrg } from "../../hooks/useOrgs";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
-import { ROSTER_ROLE_DESCRIPTIONS } from "./orgText";
 
 const ROLE_OPTIONS = [
   { value: "therapist", label: ROSTER_ROLE_LABELS.therapist },

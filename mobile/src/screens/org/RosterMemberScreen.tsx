@@ -4,17 +4,17 @@ import { useCredentials } from "../../auth/AccountProvider";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { ItemRow } from "../../components/ItemRow";
+import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
-import { Notice } from "../../components/Notice";
+import { describeAssignedChildren, ROSTER_ROLE_DESCRIPTIONS } from "../../features/members/orgText";
+import { useLeaveOrg } from "../../features/members/useLeaveOrg";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { MissingItemPage } from "./MissingItemPage";
-import { describeAssignedChildren, ROSTER_ROLE_DESCRIPTIONS } from "./orgText";
-import { useLeaveOrg } from "./useLeaveOrg";
 
 function ChangeRoleButton({ member }: { member: OrgMember }): ReactNode {
   const { id } = useCurrentOrg();

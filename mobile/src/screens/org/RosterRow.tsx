@@ -4,7 +4,7 @@ import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { ItemRow } from "../../components/ItemRow";
 import { Row } from "../../components/Layout";
 import { StatusTag } from "../../components/StatusTag";
-import { describeAssignedChildren } from "./orgText";
+import { describeAssignedChildren } from "../../features/members/orgText";
 
 interface RosterRowProps {
   member: OrgMember;

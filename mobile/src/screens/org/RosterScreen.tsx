@@ -4,11 +4,11 @@ import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { useRenderLimit } from "../../components/useVisibleItemCount";
+import { LeavingMembersSection } from "../../features/members/LeavingMembersSection";
+import { PendingInvitesSection } from "../../features/members/PendingInvitesSection";
 import { useEndpointMutation, useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
-import { LeavingMembersSection } from "../circle/LeavingMembersSection";
-import { PendingInvitesSection } from "../circle/PendingInvitesSection";
 import { RosterRow } from "./RosterRow";
 
 const ROW_LAYOUT = { minItemHeight: 92, reservedHeight: 185 };

@@ -2,6 +2,7 @@ import { matchesSearch } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { ChipGroup } from "../../components/Chips";
 import { ListPage } from "../../components/Page";
+import { describeAssignedChildren } from "../../features/members/orgText";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
@@ -9,7 +10,6 @@ import { AssignmentCard } from "./AssignmentCard";
 import { MissingItemPage } from "./MissingItemPage";
 import { NameSearch, NoMatchesMessage } from "./NameSearch";
 import { NoChildrenMessage } from "./NoChildrenMessage";
-import { describeAssignedChildren } from "./orgText";
 
 const FILTER_OPTIONS = [
   { value: "all", label: "All children" },

@@ -4,12 +4,12 @@ import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
-import { SyncStateTag } from "../../components/SyncStateTag";
+import { EntryValue } from "../../features/sessions/EntryValue";
+import { SyncStateTag } from "../../features/sessions/SyncStateTag";
+import { useOpenSession } from "../../features/sessions/useOpenSession";
 import { formatDay } from "../../format/dates";
 import { useCurrentChild } from "../../hooks/useChildren";
 import type { LocalSession } from "../../hooks/useSessions";
-import { EntryValue } from "../sessions/EntryValue";
-import { useOpenSession } from "./useOpenSession";
 
 interface GoalEntryCardProps {
   goal: Goal;

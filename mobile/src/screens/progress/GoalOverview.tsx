@@ -13,15 +13,15 @@ import { DeferredContent } from "../../components/DeferredContent";
 import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { StatusTag } from "../../components/StatusTag";
+import { GoalHeadline } from "../../features/progress/GoalHeadline";
+import { useOpenSession } from "../../features/sessions/useOpenSession";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useProgress } from "../../hooks/useProgress";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
-import { GoalHeadline } from "./GoalHeadline";
 import { GoalHistory } from "./GoalHistory";
 import { AchievementSuggestion, GoalStatusActions } from "./GoalStatusActions";
 import { LocationAverages } from "./LocationAverages";
 import { UnsentEntriesNotice } from "./UnsentEntriesNotice";
-import { useOpenSession } from "./useOpenSession";
 import { WindowChips } from "./WindowChips";
 
 /** Everything on Goal Detail above the list of entries. */

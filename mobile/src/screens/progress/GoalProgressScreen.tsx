@@ -7,13 +7,13 @@ import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { UnreadableNotice } from "../../components/UnreadableNotice";
+import { UnavailableGoalPage } from "../../features/goals/UnavailableGoalPage";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useSessionDetailList } from "../../hooks/useSessions";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
-import { UnavailableGoalPage } from "../goals/UnavailableGoalPage";
 import { GoalEntryCard } from "./GoalEntryCard";
 import { GoalOverview } from "./GoalOverview";
 

@@ -5,12 +5,12 @@ import { useConfirm, type ConfirmOptions } from "../../components/ConfirmProvide
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
+import { useSaveGoal } from "../../features/goals/useSaveGoal";
 import { describeRecentAtTarget } from "../../format/progress";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { usePermission } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useAppNavigation } from "../../navigation/routes";
-import { useSaveGoal } from "../goals/useSaveGoal";
 
 const BUTTONS_BY_STATUS: Record<GoalStatus, Pick<ActionButtonProps, "label" | "icon" | "tone">> = {
   active: { label: "Make active again", icon: "refresh-outline", tone: "accent" },

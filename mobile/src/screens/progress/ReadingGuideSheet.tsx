@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ModalSheet } from "../../components/ModalSheet";
-import { ParagraphList } from "./ParagraphList";
-import { READING_GUIDE } from "./readingGuide";
+import { ParagraphList } from "../../features/progress/ParagraphList";
+import { READING_GUIDE } from "../../features/progress/readingGuide";
 
 export function ReadingGuideSheet({ onClose }: { onClose(): void }): ReactNode {
   return (

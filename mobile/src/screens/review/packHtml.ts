@@ -1,6 +1,6 @@
 import type { Table, TableRow } from "../../components/charts/table";
+import type { Paragraph } from "../../features/progress/ParagraphList";
 import { describeChartScale } from "../../format/progress";
-import type { Paragraph } from "../progress/ParagraphList";
 import { renderChartSvg } from "./chartSvg";
 import { markup, type Markup } from "./markup";
 import { GOALS_SECTION_TITLE, type PackGoal, type PackSection, type ReviewPack } from "./reviewPack";

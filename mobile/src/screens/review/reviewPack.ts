@@ -2,6 +2,11 @@ import { getEndOfDate, getStartOfDate, type CareArea, type Child, type Review } 
 import type { ChartData } from "../../components/charts/chartAxes";
 import type { Table } from "../../components/charts/table";
 import { listTrendTags } from "../../components/charts/trendTagList";
+import { AREA_TABLE_NOTE, buildAreaTable } from "../../features/progress/areaTable";
+import { buildGoalListItems, type GoalListItem } from "../../features/progress/goalListItems";
+import { GOAL_STATUS_TAGS } from "../../features/progress/goalStatusTags";
+import type { Paragraph } from "../../features/progress/ParagraphList";
+import { READING_GUIDE } from "../../features/progress/readingGuide";
 import { formatDate } from "../../format/dates";
 import {
   describeChart,
@@ -11,11 +16,6 @@ import {
   describeTargetChange,
   formatPercentOfTarget,
 } from "../../format/progress";
-import { AREA_TABLE_NOTE, buildAreaTable } from "../progress/areaTable";
-import { buildGoalListItems, type GoalListItem } from "../progress/goalListItems";
-import { GOAL_STATUS_TAGS } from "../progress/goalStatusTags";
-import type { Paragraph } from "../progress/ParagraphList";
-import { READING_GUIDE } from "../progress/readingGuide";
 import { buildAuthorTimeTable, buildLocationTimeTable } from "./timeTables";
 
 export interface PackSection {

@@ -1,8 +1,8 @@
 import { listCreditableOrgIds, type SessionSummary } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { StatusTag } from "../../components/StatusTag";
+import { getOrgName } from "../../features/sessions/sessionLabels";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { getOrgName } from "./sessionLabels";
 
 /** Tells the author which organisation is credited. Renders nothing if they had none to choose. */
 export function CreditTag({

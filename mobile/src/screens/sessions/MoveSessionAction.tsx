@@ -6,14 +6,14 @@ import { useConfirm } from "../../components/ConfirmProvider";
 import { ErrorNotice } from "../../components/Notice";
 import { OptionSheet } from "../../components/OptionSheet";
 import { useDevice } from "../../device/DeviceContext";
+import { describeDraft } from "../../features/sessionDraft/describeDraft";
+import { createMoveDraft } from "../../features/sessionDraft/moveDraft";
+import { formatDateAndTime } from "../../features/sessions/sessionLabels";
 import { getDistinctChildName } from "../../format/childNames";
 import { useChildren } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
 import type { LocalSession } from "../../hooks/useSessions";
 import { useAppNavigation } from "../../navigation/routes";
-import { describeDraft } from "../logSession/draft/describeDraft";
-import { createMoveDraft } from "../logSession/draft/moveDraft";
-import { formatDateAndTime } from "./sessionLabels";
 
 /** Starts a draft for another child from `session`. Renders nothing if the user can log for no other child. */
 export function MoveSessionAction({ session }: { session: LocalSession }): ReactNode {

@@ -6,6 +6,7 @@ import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
+import { formatDateAndTime } from "../../features/sessions/sessionLabels";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
@@ -14,7 +15,6 @@ import { useSessionQueue } from "../../hooks/useSessionQueue";
 import type { LocalSession } from "../../hooks/useSessions";
 import { useAppNavigation } from "../../navigation/routes";
 import { MoveSessionAction } from "./MoveSessionAction";
-import { formatDateAndTime } from "./sessionLabels";
 import { VersionsAction } from "./VersionsAction";
 
 function DeleteSessionAction({ session }: { session: LocalSession }): ReactNode {

@@ -6,15 +6,15 @@ import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
-import { SyncStateTag } from "../../components/SyncStateTag";
+import { formatTally, getEntryMeasure } from "../../features/sessions/sessionLabels";
+import { SyncStateTag } from "../../features/sessions/SyncStateTag";
+import { useOpenSession } from "../../features/sessions/useOpenSession";
+import { VOIDED_TEXT_STYLE, VoidedTag } from "../../features/sessions/VoidedTag";
 import { formatDayAndTime } from "../../format/dates";
 import { formatCount, formatGoalValue, formatMinutes } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
 import type { LocalSessionSummary } from "../../hooks/useSessions";
 import { getAreaStyle, SPACE } from "../../theme";
-import { useOpenSession } from "../progress/useOpenSession";
-import { formatTally, getEntryMeasure } from "./sessionLabels";
-import { VOIDED_TEXT_STYLE, VoidedTag } from "./VoidedTag";
 
 const MAX_PREVIEWED_ENTRIES = 3;
 /** At the default text size, with the padding and gaps. */

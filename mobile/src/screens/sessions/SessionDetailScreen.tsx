@@ -5,6 +5,15 @@ import { DeferredContent } from "../../components/DeferredContent";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { MetricTile, TileRow } from "../../components/Tiles";
+import { DraftTag } from "../../features/sessions/DraftTag";
+import {
+  canDeleteLocalSession,
+  canEditLocalSession,
+  isLocalSessionLocked,
+} from "../../features/sessions/sessionAccess";
+import { SESSION_RATING_LABELS } from "../../features/sessions/sessionLabels";
+import { SessionStatus } from "../../features/sessions/SessionStatus";
+import { SyncNotice } from "../../features/sessions/SyncNotice";
 import { formatDayAndTime } from "../../format/dates";
 import { formatMinutes, formatNumber } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -12,16 +21,11 @@ import { useRefresh } from "../../hooks/useEndpoint";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useSession } from "../../hooks/useSessions";
 import type { ScreenProps } from "../../navigation/routes";
-import { DraftTag } from "../unsent/DraftTag";
-import { UnsentAddenda } from "../unsent/UnsentAddenda";
 import { CreditTag } from "./CreditTag";
-import { canDeleteLocalSession, canEditLocalSession, isLocalSessionLocked } from "./sessionAccess";
 import { AuthorActions, LockNotice } from "./SessionActions";
 import { SessionEntries } from "./SessionEntries";
-import { SESSION_RATING_LABELS } from "./sessionLabels";
 import { SessionNotes } from "./SessionNotes";
-import { SessionStatus } from "./SessionStatus";
-import { SyncNotice } from "./SyncNotice";
+import { UnsentAddenda } from "./UnsentAddenda";
 
 export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionDetail">): ReactNode {
   const { childId, sessionId } = route.params;

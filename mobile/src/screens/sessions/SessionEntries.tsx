@@ -12,13 +12,13 @@ import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusTag } from "../../components/StatusTag";
+import { EntryValue } from "../../features/sessions/EntryValue";
+import { getEntryMeasure, UNAVAILABLE_GOAL_TITLE } from "../../features/sessions/sessionLabels";
 import { formatNumber } from "../../format/numbers";
 import { useGoals } from "../../hooks/useGoals";
 import type { LocalSession } from "../../hooks/useSessions";
 import { useAppNavigation } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
-import { EntryValue } from "./EntryValue";
-import { getEntryMeasure, UNAVAILABLE_GOAL_TITLE } from "./sessionLabels";
 
 function TargetTags({ goal, entry }: { goal: Goal; entry: GoalEntry }): ReactNode {
   const percent = roundPercentForDisplay(calculatePercentOfTarget(goal, entry.value));

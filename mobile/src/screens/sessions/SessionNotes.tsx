@@ -6,11 +6,11 @@ import { Notice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
 import { StatusTag } from "../../components/StatusTag";
+import { formatDateAndTime } from "../../features/sessions/sessionLabels";
+import { VOIDED_TEXT_STYLE } from "../../features/sessions/VoidedTag";
 import { formatCount } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { formatDateAndTime } from "./sessionLabels";
 import { UnreadableNotice } from "./UnreadableNotice";
-import { VOIDED_TEXT_STYLE } from "./VoidedTag";
 
 function TextSection({
   title,

@@ -2,16 +2,16 @@ import { hasPermission, type Permission } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { StatusTag } from "../../components/StatusTag";
+import { isLocalSessionLocked } from "../../features/sessions/sessionAccess";
+import { getDraftLabel } from "../../features/sync/draftLabels";
+import { UnsentCard, type CardAction } from "../../features/sync/UnsentCard";
+import { useMembership } from "../../features/sync/useMembership";
 import { formatDayAndTime } from "../../format/dates";
 import { useDraftStore, type Draft } from "../../hooks/useDrafts";
 import { useServerClock } from "../../hooks/useServerClock";
 import { SESSION_UNAVAILABLE_ERROR, useSession } from "../../hooks/useSessions";
 import { useAppNavigation } from "../../navigation/routes";
 import type { DraftKind } from "../../offline/drafts";
-import { isLocalSessionLocked } from "../sessions/sessionAccess";
-import { getDraftLabel } from "./draftLabels";
-import { UnsentCard, type CardAction } from "./UnsentCard";
-import { useMembership } from "./useMembership";
 
 interface DraftEditor {
   permission: Permission;

@@ -4,11 +4,11 @@ import { useConfirm } from "../../components/ConfirmProvider";
 import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { StatusMessage } from "../../components/StatusMessage";
+import { OutboxRecordCard } from "../../features/sync/OutboxRecordCard";
 import { formatCount } from "../../format/numbers";
 import { getRecordKey } from "../../hooks/useOutbox";
 import { useUnsentWork } from "../../hooks/useUnsentWork";
 import { DraftCard } from "./DraftCard";
-import { OutboxRecordCard } from "./OutboxRecordCard";
 
 export function UnsentScreen(): ReactNode {
   const { records, drafts, unreadableCount, removeUnreadableRecords } = useUnsentWork();

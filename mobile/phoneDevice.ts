@@ -1,0 +1,45 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { setStringAsync } from "expo-clipboard";
+import { selectionAsync } from "expo-haptics";
+import { getCalendars, getLocales, Weekday } from "expo-localization";
+import { AccessibilityInfo, Linking } from "react-native";
+import { DateTimePicker } from "./src/components/phone/DateTimePicker";
+import { QrScanner } from "./src/components/phone/QrScanner";
+import { subscribeToConnectivity } from "./src/device/phone/connectivity";
+import { deviceCrypto } from "./src/device/phone/crypto";
+import { createDocumentOutput } from "./src/device/phone/documents";
+import { subscribeToLinks } from "./src/device/phone/links";
+import { createLocalNotifications } from "./src/device/phone/notifications";
+import { secrets } from "./src/device/phone/secrets";
+import { openSocket } from "./src/device/phone/socket";
+import type { Device } from "./src/device/types";
+
+/** expo-localization counts Sunday as 1. */
+function getWeekStartDay(): number {
+  const firstWeekday = getCalendars()[0].firstWeekday ?? Weekday.MONDAY;
+  return firstWeekday === Weekday.SUNDAY ? 7 : firstWeekday - 1;
+}
+
+export function createPhoneDevice(apiUrl: string): Device {
+  return {
+    apiUrl,
+    httpAdapter: "xhr",
+    locale: getLocales()[0].languageTag,
+    weekStartDay: getWeekStartDay(),
+    storage: AsyncStorage,
+    secrets,
+    crypto: deviceCrypto,
+    notifications: createLocalNotifications(),
+    documents: createDocumentOutput(),
+    openSocket,
+    subscribeToConnectivity,
+    subscribeToLinks,
+    announceMessage: (message) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+    copyText: setStringAsync,
+    playTapFeedback: () => void selectionAsync(),
+    openSystemSettings: () => void Linking.openSettings(),
+    DateTimePicker,
+    QrScanner,
+  };
+}

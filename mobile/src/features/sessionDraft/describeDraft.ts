@@ -1,0 +1,41 @@
+import { LOCATION_LABELS, type Goal } from "@inchstones/core";
+import { getUnitLabel } from "../../format/numbers";
+import { describeTrials, UNAVAILABLE_GOAL_TITLE } from "../sessions/sessionLabels";
+import { formatSessionText, type EntryText } from "../sessions/sessionText";
+import type { DraftEntry, SessionDraft } from "./draftSchema";
+import { hasValue, isEntryBlank, sumTrials } from "./entries";
+
+/** The value as it was entered, in the measure type that it was entered in. */
+export function describeValue(entry: DraftEntry, goal: Goal | undefined): string {
+  if (!hasValue(entry)) return "No value";
+  if (entry.trialOutcomes.length > 0) return describeTrials(sumTrials(entry));
+  return `${entry.value} ${getUnitLabel({ measureType: entry.measureType ?? "count", unit: goal?.unit ?? "" })}`.trim();
+}
+
+/** The start, duration and location, on one line. `startText` is the formatted start. */
+export function describeSetting(
+  { timer, durationMin, locationType }: SessionDraft,
+  startText: string,
+): string {
+  const durationText = timer.status === "running" ? "Timing" : `${durationMin.trim() || "?"}\u00a0min`;
+  return `${startText} · ${durationText} · ${LOCATION_LABELS[locationType]}`;
+}
+
+export function describeEntries(draft: SessionDraft, goals: Goal[]): EntryText[] {
+  return draft.entries
+    .filter((entry) => !isEntryBlank(entry))
+    .map((entry) => {
+      const goal = goals.find(({ id }) => id === entry.goalId);
+      return {
+        goalTitle: goal?.title ?? UNAVAILABLE_GOAL_TITLE,
+        valueText: describeValue(entry, goal),
+        note: entry.note,
+      };
+    });
+}
+
+/** Everything that was entered, as text that stays readable after access to the child has ended. */
+export function describeDraft(draft: SessionDraft, goals: Goal[], startText: string): string {
+  const entries = describeEntries(draft, goals);
+  return formatSessionText({ ...draft, setting: describeSetting(draft, startText), entries });
+}

@@ -1,0 +1,82 @@
+import { SECOND_MS } from "@inchstones/core";
+import { onlineManager } from "@tanstack/react-query";
+import { useEffect, useRef, useState, useSyncExternalStore } from "react";
+import { useDevice } from "../../device/DeviceContext";
+import { formatCount } from "../../format/numbers";
+import { useOfflineStore } from "../../hooks/useOfflineStore";
+import { useReportedRecords } from "../../hooks/useReportedRecords";
+import { OUTBOX_KINDS, type OutboxRecord } from "../../offline/outbox/kinds";
+import { isSendable } from "../../offline/outbox/outboxRecord";
+import { useObservable } from "../../utils/useObservable";
+
+/** An ordinary save is sent within this time, and shows no banner. */
+const SLOW_SYNC_DELAY_MS = 5 * SECOND_MS;
+
+export interface ConnectionSummary {
+  /** Set while the screens show cached data that cannot be refreshed. */
+  connectionMessage?: string;
+  /** Set while there is unsent work that the user should know of. */
+  unsentMessage?: string;
+  /** True if some work will not be sent unless the user acts. */
+  needsAttention: boolean;
+}
+
+/** True once `condition` has held for `delayMs`. */
+function useDelayedCondition(condition: boolean, delayMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setHasElapsed(true), delayMs);
+    return () => {
+      clearTimeout(timer);
+      setHasElapsed(false);
+    };
+  }, [condition, delayMs]);
+  return condition && hasElapsed;
+}
+
+function useConnectionMessage(): string | undefined {
+  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isServerReachable = useObservable(useOfflineStore().isServerReachable);
+  if (!isOnline) return "You're offline";
+  return isServerReachable ? undefined : "Can't reach Inchstones";
+}
+
+/** For example, "2 sessions and 1 note". */
+function formatRecordCounts(records: OutboxRecord[]): string {
+  return Object.entries(OUTBOX_KINDS)
+    .map(([name, { noun }]) => ({ noun, count: records.filter(({ kind }) => kind === name).length }))
+    .filter(({ count }) => count > 0)
+    .map(({ noun, count }) => formatCount(count, noun))
+    .join(" and ");
+}
+
+export function useConnectionSummary(): ConnectionSummary {
+  const records = useReportedRecords();
+  const connectionMessage = useConnectionMessage();
+  const refusedRecords = records.filter((record) => !isSendable(record));
+  const isSlow = useDelayedCondition(records.some(isSendable), SLOW_SYNC_DELAY_MS);
+
+  if (refusedRecords.length > 0) {
+    const unsentMessage = `${formatRecordCounts(refusedRecords)} couldn't be sent`;
+    return { connectionMessage, unsentMessage, needsAttention: true };
+  }
+  const isDelayed = isSlow || connectionMessage !== undefined || records.some(({ failure }) => failure);
+  const unsentMessage =
+    records.length > 0 && isDelayed ? `${formatRecordCounts(records)} waiting to send` : undefined;
+  return { connectionMessage, unsentMessage, needsAttention: false };
+}
+
+/** Has the screen reader speak each change of `summary`, including the return to normal. */
+export function useSyncAnnouncements({ connectionMessage, unsentMessage }: ConnectionSummary): void {
+  const { announceMessage } = useDevice();
+  const isQueueEmpty = useReportedRecords().length === 0;
+  const message = [connectionMessage, unsentMessage].filter(Boolean).join(". ");
+  const lastMessage = useRef("");
+
+  useEffect(() => {
+    if (message === lastMessage.current || (!message && !isQueueEmpty)) return;
+    lastMessage.current = message;
+    announceMessage(message || "Connected. Nothing is waiting to send.");
+  }, [announceMessage, message, isQueueEmpty]);
+}
