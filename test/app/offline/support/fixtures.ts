@@ -38,8 +38,11 @@ export function buildSessionContent(childId: string, overrides = {}) {
   return content;
 }
 
-export async function listStoredSessions(user: TestUser, childId: string) {
-  return (await readSuccessBody(user.get(`/children/${childId}/sessions?limit=200`))).sessions;
+/** Reads every page, since a page of long sessions ends before its limit. */
+export async function listStoredSessions(user: TestUser, childId: string, cursor?: string) {
+  const query = new URLSearchParams({ limit: "200", ...(cursor && { cursor }) });
+  const { sessions, nextCursor } = await readSuccessBody(user.get(`/children/${childId}/sessions?${query}`));
+  return nextCursor ? [...sessions, ...(await listStoredSessions(user, childId, nextCursor))] : sessions;
 }
 
 export async function saveAndSync(phone: Phone, content) {
