@@ -1,5 +1,9 @@
-import { startAcceptanceServer } from "../../test/acceptance/support/server";
+import { join } from "node:path";
+import { createTemporaryDatabase } from "../../dev/postgres";
 import { dumpSql } from "../../test/upgrade/support/releasedServer";
+import { createLogger } from "../src/config/logger";
+import { migrateDatabase } from "../src/models/migrate";
+import { createPool } from "../src/models/pool";
 
 // Each pending invite of the released database gets an older copy with full access.
 const OLDER_INVITES_SQL = `
@@ -8,16 +12,26 @@ const OLDER_INVITES_SQL = `
     invited_by, created_at - interval '1 hour', expires_at, ciphertext
   from public.invites where status = 'pending' and child_id is not null;`;
 
+let database, pool;
+
+beforeAll(async () => {
+  database = await createTemporaryDatabase();
+  pool = createPool(database.url, createLogger({ write: () => {} }));
+});
+afterAll(async () => {
+  await pool.end();
+  await database.drop();
+});
+
 test("the upgrade withdraws the older of two invites to one address, and no QR invite", async () => {
-  const server = await startAcceptanceServer(undefined, { dumpSql: dumpSql + OLDER_INVITES_SQL });
+  await pool.query(`${dumpSql} ${OLDER_INVITES_SQL} reset all`);
 
-  const { rows } = await server.pool
-    .query(
-      `select email_hash is not null as "hasEmail", access, status from invites
+  await migrateDatabase(pool, join(__dirname, "../migrations"));
+
+  const { rows } = await pool.query(
+    `select email_hash is not null as "hasEmail", access, status from invites
       where child_id is not null and status in ('pending', 'revoked') order by 1, created_at`,
-    )
-    .finally(server.stop);
-
+  );
   expect(rows).toEqual([
     { hasEmail: false, access: "full", status: "pending" },
     { hasEmail: false, access: "viewer", status: "pending" },
