@@ -1,4 +1,5 @@
 import js from "@eslint/js";
+import i18next from "eslint-plugin-i18next";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
@@ -61,6 +62,19 @@ const NO_LUXON_NAMES = [
   "CallExpression[callee.property.name='toFormat'] Literal[value=/ccc|EEE|LLL|MMM|ZZZZ|[aG]/]",
 ].map((selector) => ({ selector, message: "This is blank on an iPhone. Use toLocaleString." }));
 
+const TEXT_NAME =
+  /^(label|title|subtitle|heading|message|hint|description|placeholder|caption|aria-label)$|(Label|Title|Message|Hint)$/;
+const NOT_IN_ERROR = ":not(NewExpression[callee.name=/^(StalledTransfer)?Error$/] *)";
+const NO_LITERAL_TEXT = [
+  `Literal[value=/[A-Za-z]{2} [a-z]{2}/]${NOT_IN_ERROR}:not(ExpressionStatement > *)`,
+  `TemplateElement[value.raw=/^[^<{;=]*[A-Za-z]{2} [a-z]{2}[^>};=]*$/]${NOT_IN_ERROR}`,
+  `Property[key.name=${TEXT_NAME}] > Literal[value=/^[A-Z][a-z]/]`,
+].map((selector) => ({ selector, message: "Move this text to core/src/locales." }));
+const NO_EARLY_TRANSLATION = {
+  selector: "CallExpression[callee.name='t']:not(:function *)",
+  message: "The language is not known at import time. Store the key instead.",
+};
+
 const BACKEND = [NO_TOOLING, NO_MOBILE, NO_CORE_PATHS];
 const MOBILE = [NO_TOOLING, NO_BACKEND, NO_CORE_PATHS];
 const APP = [...MOBILE, NO_NATIVE_MODULES];
@@ -98,6 +112,27 @@ export default defineConfig(
     files: ["{core,backend,mobile}/src/**", "{backend,mobile}/*.{ts,tsx}"],
     rules: {
       "no-restricted-syntax": ["error", NO_ENVIRONMENT_FLAGS, ...NO_LUXON_NAMES],
+    },
+  },
+  {
+    files: ["mobile/src/**"],
+    plugins: { i18next },
+    rules: {
+      "i18next/no-literal-string": [
+        "error",
+        {
+          mode: "jsx-only",
+          "jsx-attributes": { include: [TEXT_NAME] },
+          words: { exclude: [/^[^A-Za-z]*$/, /^[a-z][\w.-]*$/] },
+        },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        NO_ENVIRONMENT_FLAGS,
+        ...NO_LUXON_NAMES,
+        ...NO_LITERAL_TEXT,
+        NO_EARLY_TRANSLATION,
+      ],
     },
   },
 
