@@ -13,6 +13,11 @@ module.exports = {
       displayName: platform,
       rootDir: "<rootDir>/mobile",
       preset: `jest-expo/${platform}`,
+      // The packages that jest-expo transforms, and the Intl polyfills, which are ES modules.
+      transformIgnorePatterns: [
+        "/node_modules/(?!@?(react-native|expo|react-navigation|standard-navigation|formatjs))",
+        "/node_modules/@react-native/babel-preset/",
+      ],
       testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
     })),
   ],

@@ -1,22 +1,19 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
-import { StatusBar } from "expo-status-bar";
-import { Settings } from "luxon";
 import type { ComponentType, ReactNode } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AccountProvider } from "./src/auth/AccountProvider";
 import { PendingLinkProvider } from "./src/auth/PendingLinkProvider";
 import { ErrorBoundary } from "./src/components/ErrorBoundary";
+import { PreferencesProvider } from "./src/components/preferences/PreferencesProvider";
 import { DeviceContext } from "./src/device/DeviceContext";
 import type { Device } from "./src/device/types";
 import { AppNavigation } from "./src/navigation/AppNavigation";
 import { connectQueryManagers } from "./src/offline/connectivity";
-import { PaletteProvider } from "./src/theme";
 import { FONT_ASSETS } from "./src/theme/fonts";
 
 /** Builds the root component. The entry point decides which `device` the app runs on. */
 export function createApp(device: Device): ComponentType {
-  Settings.defaultLocale = device.locale;
   connectQueryManagers(device);
 
   return function App(): ReactNode {
@@ -26,18 +23,17 @@ export function createApp(device: Device): ComponentType {
     // The first native view hides the splash screen, so none is mounted above AccountProvider.
     return (
       <DeviceContext value={device}>
-        <AccountProvider>
-          <PendingLinkProvider>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <StatusBar style="auto" />
-              <PaletteProvider>
+        <PreferencesProvider>
+          <AccountProvider>
+            <PendingLinkProvider>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <ErrorBoundary>
                   <AppNavigation />
                 </ErrorBoundary>
-              </PaletteProvider>
-            </SafeAreaProvider>
-          </PendingLinkProvider>
-        </AccountProvider>
+              </SafeAreaProvider>
+            </PendingLinkProvider>
+          </AccountProvider>
+        </PreferencesProvider>
       </DeviceContext>
     );
   };

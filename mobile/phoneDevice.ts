@@ -1,8 +1,9 @@
+import "./src/device/phone/intlPolyfills";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { setStringAsync } from "expo-clipboard";
 import { selectionAsync } from "expo-haptics";
 import { getCalendars, getLocales, Weekday } from "expo-localization";
-import { AccessibilityInfo, Linking } from "react-native";
+import { AccessibilityInfo, Appearance, Linking } from "react-native";
 import { DateTimePicker } from "./src/components/phone/DateTimePicker";
 import { QrScanner } from "./src/components/phone/QrScanner";
 import { subscribeToConnectivity } from "./src/device/phone/connectivity";
@@ -24,7 +25,9 @@ export function createPhoneDevice(apiUrl: string): Device {
   return {
     apiUrl,
     httpAdapter: "xhr",
-    locale: getLocales()[0].languageTag,
+    getPreferredLocales: () => getLocales().map(({ languageTag }) => languageTag),
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
     weekStartDay: getWeekStartDay(),
     storage: AsyncStorage,
     secrets,

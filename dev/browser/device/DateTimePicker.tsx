@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { ActionButton } from "../../../mobile/src/components/ActionButton";
 import { ModalSheet } from "../../../mobile/src/components/ModalSheet";
 import type { DateTimePickerProps } from "../../../mobile/src/device/types";
+import { t } from "../../../mobile/src/i18n";
 import { FONT_FAMILIES, RADII, SPACE, usePalette } from "../../../mobile/src/theme";
 
 export function DateTimePicker({
@@ -31,7 +32,7 @@ export function DateTimePicker({
         onChange={(event) => setValue(event.target.value)}
         style={style}
       />
-      <ActionButton label="Done" disabled={!value} onPress={() => onConfirm(value)} />
+      <ActionButton label={t("common.done")} disabled={!value} onPress={() => onConfirm(value)} />
     </ModalSheet>
   );
 }

@@ -46,7 +46,12 @@ export function createBrowserDevice(apiUrl: string): Device {
   return {
     apiUrl,
     httpAdapter: "xhr",
-    locale: Intl.DateTimeFormat().resolvedOptions().locale,
+    getPreferredLocales: () => [...navigator.languages],
+    setAppearance: (appearance) =>
+      document.documentElement.style.setProperty(
+        "color-scheme",
+        appearance === "system" ? "light dark" : appearance,
+      ),
     weekStartDay: Info.getStartOfWeek(),
     storage: AsyncStorage,
     secrets,

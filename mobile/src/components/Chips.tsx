@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "../i18n";
 import { RADII, SPACE, usePalette, type IconName } from "../theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -27,27 +28,27 @@ export function ChoiceChip({
   disabled,
 }: ChoiceChipProps): ReactNode {
   const palette = usePalette();
-  const accent = palette.tones.accent.solid;
-  const color = isSelected ? palette.onSolid : palette.text;
+  const accent = palette.tones.accent;
+  const color = isSelected ? accent.solid : palette.text;
   const shownIcon = role === "checkbox" && isSelected ? "checkmark" : icon;
 
   return (
     <Touchable
       role={role}
-      aria-label={groupLabel ? `${groupLabel}: ${label}` : label}
+      aria-label={groupLabel ? t("common.labeledValue", { label: groupLabel, value: label }) : label}
       aria-checked={role === "button" ? undefined : isSelected}
       disabled={disabled}
       onPress={() => onPress()}
       style={[
         styles.chip,
         {
-          backgroundColor: isSelected ? accent : palette.card,
-          borderColor: isSelected ? accent : palette.hairline,
+          backgroundColor: isSelected ? accent.tint : palette.card,
+          borderColor: isSelected ? accent.solid : palette.hairline,
         },
       ]}
     >
       {shownIcon && <Icon name={shownIcon} color={color} size={16} />}
-      <AppText variant="label" style={[styles.label, { color }]}>
+      <AppText variant="smallLabel" style={[styles.label, { color }]}>
         {label}
       </AppText>
     </Touchable>
@@ -60,7 +61,9 @@ export interface ChipOption<Value> {
   icon?: IconName;
 }
 
-interface ChipGroupProps<Value> {
+export type ChipValue = string | number | boolean | null;
+
+export interface ChipGroupProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly ChipOption<Value>[];
@@ -70,7 +73,7 @@ interface ChipGroupProps<Value> {
 }
 
 /** A single choice among a few options. */
-export function ChipGroup<Value extends string | number | boolean | null>({
+export function ChipGroup<Value extends ChipValue>({
   label,
   options,
   value,

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { useDevice } from "../device/DeviceContext";
+import { t } from "../i18n";
 import { RADII, SPACE } from "../theme";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
@@ -41,12 +42,12 @@ export function CodePanel({ code, qrValue, qrLabel }: CodePanelProps): ReactNode
         {formatCode(code)}
       </AppText>
       <ActionButton
-        label={copyStatus === "copied" ? "Copied" : "Copy code"}
+        label={copyStatus === "copied" ? t("common.code.copied") : t("common.code.copy")}
         icon={copyStatus === "copied" ? "checkmark" : "copy-outline"}
         variant="tinted"
         onPress={copyCode}
       />
-      {copyStatus === "failed" && <FieldMessage error="The code could not be copied. Please try again." />}
+      {copyStatus === "failed" && <FieldMessage error={t("common.code.copyFailed")} />}
     </Panel>
   );
 }

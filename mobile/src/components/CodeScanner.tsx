@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useDevice } from "../device/DeviceContext";
+import { t } from "../i18n";
 import { ActionButton } from "./ActionButton";
 import { FieldMessage } from "./form/Field";
 import { StatusMessage } from "./StatusMessage";
@@ -40,11 +41,11 @@ export function CodeScanner({
       <StatusMessage
         icon="camera-outline"
         tone="neutral"
-        title="Inchstones can't use the camera"
-        message="Allow the camera in your phone's settings, or type the code that is shown under the QR code."
+        title={t("common.code.cameraDeniedTitle")}
+        message={t("common.code.cameraDeniedMessage")}
       >
-        <ActionButton label="Type the code" onPress={onClose} />
-        <ActionButton label="Open settings" variant="tinted" onPress={openSettings} />
+        <ActionButton label={t("common.code.type")} onPress={onClose} />
+        <ActionButton label={t("common.openSettings")} variant="tinted" onPress={openSettings} />
       </StatusMessage>
     );
   }
@@ -52,7 +53,7 @@ export function CodeScanner({
     <>
       <QrScanner onScan={handleScan} onPermissionDenied={() => setIsDenied(true)} />
       <FieldMessage hint={hint} error={errorMessage} />
-      <ActionButton label="Type the code instead" variant="tinted" onPress={onClose} />
+      <ActionButton label={t("common.code.typeInstead")} variant="tinted" onPress={onClose} />
     </>
   );
 }

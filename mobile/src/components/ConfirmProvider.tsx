@@ -1,4 +1,5 @@
 import { createContext, useCallback, useState, type ReactNode } from "react";
+import { t } from "../i18n";
 import { useRequiredContext } from "../utils/useRequiredContext";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
@@ -45,7 +46,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
             onPress={() => closeSheet(true)}
           />
           <ActionButton
-            label={request.cancelLabel ?? "Cancel"}
+            label={request.cancelLabel ?? t("common.cancel")}
             variant="tinted"
             tone="neutral"
             onPress={() => closeSheet(false)}

@@ -1,4 +1,5 @@
 import { createContext, useCallback, useState, type ReactNode } from "react";
+import { t } from "../i18n";
 import { useRequiredContext } from "../utils/useRequiredContext";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
@@ -31,7 +32,7 @@ function VersionPanel({ heading, text }: { heading: string; text: string }): Rea
       <AppText variant="smallLabel" tone="neutral">
         {heading}
       </AppText>
-      <AppText selectable>{text || "Left empty"}</AppText>
+      <AppText selectable>{text || t("common.conflict.empty")}</AppText>
     </Panel>
   );
 }
@@ -52,13 +53,26 @@ export function ConflictProvider({ children }: { children: ReactNode }): ReactNo
     <ConflictContext value={requestChoice}>
       {children}
       {request && (
-        <ModalSheet title={`${request.label}: which should stay?`} onClose={() => closeSheet(undefined)}>
-          <AppText>This was changed somewhere else while you were editing it.</AppText>
-          <VersionPanel heading="Saved now" text={request.currentText} />
-          <VersionPanel heading="Yours" text={request.ownText} />
-          {request.canKeepBoth && <ActionButton label="Keep both" onPress={() => closeSheet("both")} />}
-          <ActionButton label="Keep the saved one" variant="tinted" onPress={() => closeSheet("current")} />
-          <ActionButton label="Use mine" variant="tinted" onPress={() => closeSheet("own")} />
+        <ModalSheet
+          title={t("common.conflict.title", { label: request.label })}
+          onClose={() => closeSheet(undefined)}
+        >
+          <AppText>{t("common.conflict.message")}</AppText>
+          <VersionPanel heading={t("common.conflict.current")} text={request.currentText} />
+          <VersionPanel heading={t("common.conflict.own")} text={request.ownText} />
+          {request.canKeepBoth && (
+            <ActionButton label={t("common.conflict.keepBoth")} onPress={() => closeSheet("both")} />
+          )}
+          <ActionButton
+            label={t("common.conflict.keepCurrent")}
+            variant="tinted"
+            onPress={() => closeSheet("current")}
+          />
+          <ActionButton
+            label={t("common.conflict.keepOwn")}
+            variant="tinted"
+            onPress={() => closeSheet("own")}
+          />
         </ModalSheet>
       )}
     </ConflictContext>

@@ -1,4 +1,5 @@
 import { Component, type ReactElement, type ReactNode } from "react";
+import { t } from "../i18n";
 import { ActionButton } from "./ActionButton";
 import { Page } from "./Page";
 import { StatusMessage } from "./StatusMessage";
@@ -26,10 +27,14 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
         <StatusMessage
           icon="alert-circle-outline"
           tone="danger"
-          title="This screen ran into a problem"
-          message="Your saved sessions and session drafts are safe."
+          title={t("common.crash.title")}
+          message={t("common.crash.message")}
         >
-          <ActionButton label="Try again" icon="refresh" onPress={() => this.setState({ hasError: false })} />
+          <ActionButton
+            label={t("common.tryAgain")}
+            icon="refresh"
+            onPress={() => this.setState({ hasError: false })}
+          />
         </StatusMessage>
       </Page>
     );

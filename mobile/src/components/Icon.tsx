@@ -30,5 +30,5 @@ export function IconTile({ name, tone = "accent", size = 40 }: IconProps): React
 }
 
 const styles = StyleSheet.create({
-  tile: { borderRadius: RADII.control, alignItems: "center", justifyContent: "center" },
+  tile: { borderRadius: RADII.pill, alignItems: "center", justifyContent: "center" },
 });

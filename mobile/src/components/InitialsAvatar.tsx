@@ -4,7 +4,7 @@ import { getInitials } from "../format/names";
 import { RADII, usePalette, type ToneName } from "../theme";
 import { AppText } from "./AppText";
 
-const AVATAR_TONES: ToneName[] = ["accent", "blue", "violet", "teal", "pink", "olive", "orange"];
+const AVATAR_TONES: ToneName[] = ["blue", "violet", "teal", "pink", "olive", "orange"];
 
 interface InitialsAvatarProps {
   name: string;

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "../i18n";
 import { RADII, SIZES, SPACE, usePalette } from "../theme";
 import { AppText } from "./AppText";
 import { FormScrollView } from "./FormScrollView";
@@ -62,7 +63,7 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
             <AppText role="heading" variant="subheading" style={styles.title}>
               {title}
             </AppText>
-            <IconButton label="Close" icon="close" tone="neutral" onPress={onClose} />
+            <IconButton label={t("common.close")} icon="close" tone="neutral" onPress={onClose} />
           </Row>
           <FormScrollView
             focusable

@@ -1,54 +1,52 @@
-import { memo, useDeferredValue, useState, type ReactElement, type ReactNode, type Ref } from "react";
-import {
-  FlatList,
-  RefreshControl,
-  StyleSheet,
-  type FlatListProps,
-  type ScrollView,
-  type ScrollViewProps,
-} from "react-native";
-import { SIZES, SPACE } from "../theme";
+import { memo, useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, RefreshControl, StyleSheet, type FlatListProps, type ScrollViewProps } from "react-native";
+import { t } from "../i18n";
+import { SPACE } from "../theme";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { FormScrollView } from "./FormScrollView";
+import { GridCell, useIsWideLayout } from "./Grid";
 import { Column, Row } from "./Layout";
-import { PageFrame, type PageFrameProps } from "./PageFrame";
+import { getPageWidthStyle, PageFrame, type PageFrameProps } from "./PageFrame";
 import { useIsStackedLayout } from "./useIsStackedLayout";
 
-const MAX_LARGE_TITLE_LENGTH = 36;
+const MAX_HEADER_TITLE_LENGTH = 44;
 /** The default of 21 mounts so many rows that the next screen is slow to open. */
 const MOUNTED_SCREEN_COUNT = 5;
 
 interface PageProps extends PageFrameProps {
-  title?: string;
-  /** An avatar or icon before the title. */
-  titleIcon?: ReactNode;
+  /** A sentence at the start of the content. */
   subtitle?: string;
-  /** A control at the end of the title row. */
-  titleAction?: ReactNode;
   /** Enables pull to refresh. */
   onRefresh?(): Promise<unknown>;
 }
 
-function PageTitle({ title, titleIcon, subtitle, titleAction }: PageProps): ReactNode {
-  const isStacked = useIsStackedLayout();
-  if (!title) return null;
-  return (
-    <Row gap="md">
-      {titleIcon}
-      <Column fill gap="xs">
-        <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}>
-          {title}
-        </AppText>
+/** Moves whatever does not fit in the fixed header to an `intro` that scrolls with the content. */
+function usePageLayout({ subtitle, ...props }: PageProps): { frameProps: PageFrameProps; intro: ReactNode } {
+  const { title = "", titleAction } = props;
+  const isActionMoved = useIsStackedLayout() && Boolean(titleAction);
+  const isTitleMoved = title.length > MAX_HEADER_TITLE_LENGTH;
+  return {
+    frameProps: {
+      ...props,
+      title: isTitleMoved ? undefined : props.title,
+      titleAction: isActionMoved ? undefined : titleAction,
+    },
+    intro: (isTitleMoved || isActionMoved || Boolean(subtitle)) && (
+      <Column gap="xs">
+        {isTitleMoved && (
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+        )}
         {subtitle ? <AppText tone="neutral">{subtitle}</AppText> : null}
-        {isStacked && titleAction ? <Row>{titleAction}</Row> : null}
+        {isActionMoved && <Row>{titleAction}</Row>}
       </Column>
-      {!isStacked && titleAction}
-    </Row>
-  );
+    ),
+  };
 }
 
-function useScrollProps({ onRefresh, addAction }: PageProps): ScrollViewProps {
+function useScrollProps({ onRefresh, hasColumns }: PageProps): ScrollViewProps {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshContent(): Promise<void> {
@@ -62,20 +60,20 @@ function useScrollProps({ onRefresh, addAction }: PageProps): ScrollViewProps {
     focusable: true,
     keyboardShouldPersistTaps: "handled",
     keyboardDismissMode: "interactive",
-    contentContainerStyle: [styles.content, addAction && styles.addButtonClearance],
+    contentContainerStyle: [styles.content, getPageWidthStyle(hasColumns)],
     refreshControl: onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />,
   };
 }
 
-/** A scrolling screen with a large title. */
-export function Page(props: PageProps & { scrollRef?: Ref<ScrollView> }): ReactNode {
+/** A scrolling screen. */
+export function Page(props: PageProps): ReactNode {
+  const { frameProps, intro } = usePageLayout(props);
   return (
     <FormScrollView
-      ref={props.scrollRef}
       {...useScrollProps(props)}
-      renderFrame={(scrollView) => <PageFrame {...props}>{scrollView}</PageFrame>}
+      renderFrame={(scrollView) => <PageFrame {...frameProps}>{scrollView}</PageFrame>}
     >
-      <PageTitle {...props} />
+      {intro}
       {props.children}
     </FormScrollView>
   );
@@ -112,9 +110,12 @@ function ListItem<Item>({ item, renderItem }: ListItemProps<Item>): ReactNode {
 /** FlatList would otherwise render every mounted item again with each batch that it adds. */
 const MemoizedListItem = memo(ListItem) as typeof ListItem;
 
-/** A virtualised list with a large title. `children` appear between the title and the items. */
+/** A screen with a virtualised list. `children` appear above the items. */
 export function ListPage<Item extends { id: string | number }>(props: ListPageProps<Item>): ReactNode {
   const { items, renderItem, emptyContent, isListDeferred, children } = props;
+  const { frameProps, intro } = usePageLayout(props);
+  const scrollProps = useScrollProps(props);
+  const columnCount = useIsWideLayout() && props.hasColumns ? 2 : 1;
   const showsList = useDeferredValue(true, isListDeferred ? false : undefined);
   const pager = showsList ? props.pager : undefined;
 
@@ -123,28 +124,36 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
   }
 
   return (
-    <PageFrame {...props}>
+    <PageFrame {...frameProps}>
       <FlatList
-        {...useScrollProps(props)}
+        // FlatList cannot change `numColumns` once it is mounted.
+        key={columnCount}
+        {...scrollProps}
+        contentContainerStyle={[scrollProps.contentContainerStyle, styles.listContent]}
         data={showsList ? items : []}
         keyExtractor={(item) => String(item.id)}
-        renderItem={({ item }) => <MemoizedListItem item={item} renderItem={renderItem} />}
+        numColumns={columnCount}
+        renderItem={({ item, index }) => {
+          const content = <MemoizedListItem item={item} renderItem={renderItem} />;
+          return columnCount === 1 ? content : <GridCell index={index}>{content}</GridCell>;
+        }}
         initialNumToRender={8}
         windowSize={MOUNTED_SCREEN_COUNT}
         {...props.virtualization}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         ListHeaderComponent={
-          <Column gap="lg">
-            <PageTitle {...props} />
+          <>
+            {intro}
             {children}
-          </Column>
+          </>
         }
+        ListHeaderComponentStyle={styles.listHeader}
         ListEmptyComponent={showsList ? emptyContent : null}
         ListFooterComponent={
           pager?.hasNextPage ? (
             <ActionButton
-              label="Show more"
+              label={t("common.showMore")}
               variant="tinted"
               isBusy={pager.isFetching}
               onPress={pager.fetchNextPage}
@@ -159,13 +168,7 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
 }
 
 const styles = StyleSheet.create({
-  content: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: SIZES.maxContentWidth,
-    padding: SPACE.lg,
-    paddingBottom: SPACE.xxl,
-    gap: SPACE.lg,
-  },
-  addButtonClearance: { paddingBottom: SIZES.largeControl + SPACE.xxl },
+  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xl, gap: SPACE.lg },
+  listContent: { paddingTop: 0, gap: SPACE.md },
+  listHeader: { gap: SPACE.md },
 });

@@ -1,71 +1,67 @@
-import { HeaderHeightContext } from "@react-navigation/elements";
 import { createContext, use, type ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADII, SIZES, SPACE, usePalette } from "../theme";
-import { ActionButton, type ActionButtonProps } from "./ActionButton";
+import { SIZES, SPACE, usePalette } from "../theme";
+import { ActionDock, type ActionDockProps } from "./ActionDock";
+import { PageHeader, PageRouteContext, type PageHeaderProps } from "./PageHeader";
 
 /** A banner that every page shows above its content. */
 export const PageBannerContext = createContext<ReactNode>(null);
 
-export interface PageFrameProps {
+export interface PageFrameProps extends PageHeaderProps, ActionDockProps {
   /** Stays above the keyboard and the tab bar. */
   footer?: ReactNode;
-  /** The floating add button. */
-  addAction?: Pick<ActionButtonProps, "label" | "onPress"> | false;
   /** Replaces the banner of PageBannerContext. */
   banner?: ReactNode;
+  /** Widens the page for a Grid. A ListPage also puts its items in columns. */
+  hasColumns?: boolean;
   children?: ReactNode;
 }
 
-/** Keeps a screen clear of the system bars and the keyboard. It does not scroll; Page and ListPage do. */
-export function PageFrame({ footer, addAction, banner, children }: PageFrameProps): ReactNode {
+/** Centres the header, content or footer of a page in a wide window. */
+export function getPageWidthStyle(hasColumns?: boolean): ViewStyle {
+  const maxWidth = hasColumns ? SIZES.maxTwoColumnWidth : SIZES.maxContentWidth;
+  return { alignSelf: "center", width: "100%", maxWidth };
+}
+
+/** A screen's header and footer, clear of the system bars and the keyboard. Page and ListPage add scrolling. */
+export function PageFrame(props: PageFrameProps): ReactNode {
+  const { footer, addAction, secondaryAction, banner, hasColumns, children } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const headerHeight = use(HeaderHeightContext) ?? 0;
-  const safeAreaPadding = {
-    paddingTop: headerHeight > 0 ? 0 : insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  const defaultBanner = use(PageBannerContext);
+  const bottomInset = use(PageRouteContext).hasTabBar ? 0 : insets.bottom;
+  const safeAreaPadding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  const footerSurface = { backgroundColor: palette.card, borderColor: palette.hairline, borderTopWidth: 1 };
+  const widthStyle = getPageWidthStyle(hasColumns);
+  const hasDock = Boolean(addAction || secondaryAction);
+  const hasFooter = hasDock || Boolean(footer);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={headerHeight}
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, safeAreaPadding, { backgroundColor: palette.page }]}
     >
-      {banner === undefined ? use(PageBannerContext) : banner}
-      <View style={styles.fill}>
-        {children}
-        {addAction && <ActionButton {...addAction} icon="add" style={styles.addButton} />}
+      <View style={widthStyle}>
+        <PageHeader {...props} />
+        {banner === undefined ? defaultBanner : banner}
       </View>
-      {footer ? (
-        <View style={[styles.footer, { backgroundColor: palette.card, borderColor: palette.hairline }]}>
-          <View style={styles.footerContent}>{footer}</View>
-        </View>
-      ) : null}
+      <View style={styles.fill}>{children}</View>
+      <View style={[{ paddingBottom: bottomInset }, hasFooter && footerSurface]}>
+        {hasFooter && (
+          <View style={[widthStyle, styles.footer]}>
+            {footer}
+            {hasDock && <ActionDock addAction={addAction} secondaryAction={secondaryAction} />}
+          </View>
+        )}
+      </View>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  addButton: {
-    position: "absolute",
-    right: SPACE.lg,
-    bottom: SPACE.lg,
-    minHeight: SIZES.largeControl,
-    paddingHorizontal: 20,
-    borderRadius: RADII.pill,
-    boxShadow: "0 4px 12px rgba(14, 16, 22, 0.25)",
-  },
-  footer: { borderTopWidth: 1, alignItems: "center" },
-  footerContent: {
-    width: "100%",
-    maxWidth: SIZES.maxContentWidth,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
-    gap: SPACE.sm,
-  },
+  footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, gap: SPACE.sm },
 });

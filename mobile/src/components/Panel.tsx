@@ -10,10 +10,14 @@ interface PanelProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A card with a hairline border. */
+/** A card with a hairline border and a faint shadow. */
 export function Panel({ children, onPress, style }: PanelProps): ReactNode {
   const palette = usePalette();
-  const panelStyle = [styles.panel, { backgroundColor: palette.card, borderColor: palette.hairline }, style];
+  const panelStyle = [
+    styles.panel,
+    { backgroundColor: palette.card, borderColor: palette.hairline, boxShadow: palette.cardShadow },
+    style,
+  ];
   if (!onPress) return <View style={panelStyle}>{children}</View>;
   return (
     <Touchable onPress={() => onPress()} style={panelStyle}>

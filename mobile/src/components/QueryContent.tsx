@@ -1,7 +1,9 @@
 import type { FetchStatus } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { t } from "../i18n";
 import { ActionButton } from "./ActionButton";
-import { Spinner, StatusMessage } from "./StatusMessage";
+import { Skeleton, type SkeletonShape } from "./Skeleton";
+import { StatusMessage } from "./StatusMessage";
 import { useAnnouncement } from "./useAnnouncement";
 
 export interface QueryState<Data> {
@@ -23,8 +25,13 @@ export function getQueryStatus(
   return { error: query.error, fetchStatus: query.fetchStatus };
 }
 
+interface QueryStatusProps<Data> {
+  query: QueryState<Data>;
+  skeleton?: SkeletonShape;
+}
+
 /** The loading, offline or error state of a query that has no data. */
-export function QueryStatus({ query }: { query: QueryState<unknown> }): ReactNode {
+export function QueryStatus({ query, skeleton }: QueryStatusProps<unknown>): ReactNode {
   const errorMessage = query.fetchStatus === "idle" ? query.error?.message : undefined;
   useAnnouncement(errorMessage);
 
@@ -33,25 +40,29 @@ export function QueryStatus({ query }: { query: QueryState<unknown> }): ReactNod
       <StatusMessage
         icon="cloud-offline-outline"
         tone="neutral"
-        title="Not on this phone yet"
-        message="This will load as soon as you're connected."
+        title={t("common.query.offlineTitle")}
+        message={t("common.query.offlineMessage")}
       />
     );
   }
-  if (!errorMessage) return <Spinner />;
+  if (!errorMessage) return <Skeleton shape={skeleton} />;
   return (
-    <StatusMessage icon="alert-circle-outline" tone="danger" title="That didn't load" message={errorMessage}>
-      <ActionButton label="Retry" icon="refresh" variant="tinted" onPress={query.refetch} />
+    <StatusMessage
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t("common.query.errorTitle")}
+      message={errorMessage}
+    >
+      <ActionButton label={t("common.retry")} icon="refresh" variant="tinted" onPress={query.refetch} />
     </StatusMessage>
   );
 }
 
-interface QueryContentProps<Data> {
-  query: QueryState<Data>;
+interface QueryContentProps<Data> extends QueryStatusProps<Data> {
   children(data: Data): ReactNode;
 }
 
 /** Renders the query's data, cached or fresh, and its status only while there is none. */
-export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
-  return query.data === undefined ? <QueryStatus query={query} /> : children(query.data);
+export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>): ReactNode {
+  return query.data === undefined ? <QueryStatus query={query} skeleton={skeleton} /> : children(query.data);
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { t } from "../i18n";
 import { SPACE, usePalette, type IconName, type ToneName } from "../theme";
 import { AppText } from "./AppText";
 import { IconTile } from "./Icon";
@@ -38,7 +39,7 @@ export function Spinner(): ReactNode {
     <ActivityIndicator
       // ActivityIndicator does not map `aria-label` to its native view.
       accessible
-      accessibilityLabel="Loading"
+      accessibilityLabel={t("common.loading")}
       size="large"
       color={palette.tones.accent.solid}
       style={styles.container}

@@ -1,13 +1,15 @@
+import { chunk } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { RADII, SPACE, usePalette, type IconName, type ToneName } from "../theme";
+import { SPACE, type IconName, type ToneName } from "../theme";
 import { AppText } from "./AppText";
-import { Icon } from "./Icon";
-import { Row } from "./Layout";
+import { IconTile } from "./Icon";
+import { Column, Row } from "./Layout";
 import { Panel } from "./Panel";
-import { Touchable } from "./Touchable";
 
 const MIN_TILE_WIDTH = 88;
+/** The width of a shortcut and its gap. */
+const MIN_SHORTCUT_PITCH = 70;
 
 /** Tiles widen with the system text size, and wrap onto more rows. */
 function useTileSize(): { flexGrow: number; flexBasis: number } {
@@ -39,38 +41,46 @@ export function MetricTile({ value, caption, onPress }: MetricTileProps): ReactN
   );
 }
 
-interface ShortcutTileProps {
+export interface Shortcut {
   label: string;
   icon: IconName;
   tone: ToneName;
   onPress(): void;
 }
 
-export function ShortcutTile({ label, icon, tone, onPress }: ShortcutTileProps): ReactNode {
-  const palette = usePalette();
+export function ShortcutTile({ label, icon, tone, onPress }: Shortcut): ReactNode {
   return (
-    <Touchable
-      aria-label={label}
-      onPress={() => onPress()}
-      style={[styles.shortcut, useTileSize(), { backgroundColor: palette.tones[tone].tint }]}
-    >
-      <Icon name={icon} tone={tone} size={24} />
-      <AppText variant="smallLabel" tone={tone} style={styles.shortcutLabel}>
+    <Panel onPress={onPress} style={styles.shortcut}>
+      <IconTile name={icon} tone={tone} size={36} />
+      <AppText variant="smallLabel" style={styles.shortcutLabel}>
         {label}
       </AppText>
-    </Touchable>
+    </Panel>
+  );
+}
+
+/** Quick actions with one-word labels, in as few rows of similar length as fit. */
+export function ShortcutGrid({ shortcuts }: { shortcuts: Shortcut[] }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const maxRowLength = Math.floor((width - 2 * SPACE.lg) / (MIN_SHORTCUT_PITCH * fontScale));
+  const rowCount = Math.ceil(shortcuts.length / Math.max(1, maxRowLength));
+  return (
+    <Column style={styles.shortcutGap}>
+      {chunk(shortcuts, Math.ceil(shortcuts.length / rowCount)).map((row, rowIndex) => (
+        <Row key={rowIndex} style={[styles.row, styles.shortcutGap]}>
+          {row.map((shortcut) => (
+            <ShortcutTile key={shortcut.label} {...shortcut} />
+          ))}
+        </Row>
+      ))}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: "stretch" },
   metric: { gap: 0, padding: SPACE.md },
-  shortcut: {
-    alignItems: "center",
-    gap: SPACE.xs,
-    paddingVertical: SPACE.md,
-    paddingHorizontal: SPACE.xs,
-    borderRadius: RADII.card,
-  },
+  shortcutGap: { gap: 6 },
+  shortcut: { flex: 1, alignItems: "center", gap: SPACE.xs, paddingVertical: SPACE.sm, paddingHorizontal: 0 },
   shortcutLabel: { textAlign: "center" },
 });

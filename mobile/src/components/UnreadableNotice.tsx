@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { t } from "../i18n";
 import { Notice } from "./Notice";
 
 /** For a record whose stored text is damaged. `message` says what is missing and what to do. */
@@ -7,7 +8,7 @@ export function UnreadableNotice({ message }: { message: string }): ReactNode {
     <Notice
       tone="warning"
       icon="alert-circle-outline"
-      title="Some saved text is unreadable"
+      title={t("common.unreadableTitle")}
       message={message}
     />
   );

@@ -1,20 +1,20 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
-import { renderInErrorBoundary } from "../components/ErrorBoundary";
 import { AccountScreen } from "../screens/account/AccountScreen";
 import { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
 import { EditProfileScreen } from "../screens/account/EditProfileScreen";
 import { PasswordScreen } from "../screens/account/PasswordScreen";
 import { CreateOrgScreen } from "../screens/org/CreateOrgScreen";
 import type { AppRoutes } from "./routes";
+import { renderScreenLayout } from "./ScreenLayout";
 import { useStackOptions } from "./useStackOptions";
 
 const Stack = createNativeStackNavigator<AppRoutes>();
 
 export function AccountStack(): ReactNode {
   return (
-    <Stack.Navigator screenLayout={renderInErrorBoundary} screenOptions={useStackOptions()}>
-      <Stack.Screen name="Account" component={AccountScreen} options={{ headerShown: false }} />
+    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={useStackOptions()}>
+      <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Profile" component={EditProfileScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
       <Stack.Screen name="CreateOrg" component={CreateOrgScreen} />

@@ -7,6 +7,7 @@ import { OfflineProvider } from "../features/sync/OfflineProvider";
 import { usePalette, type Palette } from "../theme";
 import { SignedInTabs } from "./SignedInTabs";
 import { SignedOutStack } from "./SignedOutStack";
+import { useLaunchState } from "./useLaunchState";
 
 function buildNavigationTheme(palette: Palette): Theme {
   return {
@@ -26,10 +27,16 @@ function buildNavigationTheme(palette: Palette): Theme {
 export function AppNavigation(): ReactNode {
   const { credentials } = useAccount();
   const theme = buildNavigationTheme(usePalette());
+  const launchState = useLaunchState();
 
   // The key discards all navigation and cache state when the account changes.
   return (
-    <NavigationContainer key={credentials?.user.id} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={credentials?.user.id}
+      initialState={launchState}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <ConfirmProvider>
         {credentials ? (
           <OfflineProvider>

@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
-import { ErrorBoundary } from "../components/ErrorBoundary";
 import { getDistinctChildName } from "../format/childNames";
 import { useChildren } from "../hooks/useChildren";
 import { BoardScreen } from "../screens/board/BoardScreen";
@@ -29,6 +28,7 @@ import { UnsentScreen } from "../screens/unsent/UnsentScreen";
 import { ChildBoundary } from "./ChildBoundary";
 import { ChildConnection } from "./ChildConnection";
 import type { AppRoutes } from "./routes";
+import { ScreenLayout } from "./ScreenLayout";
 import { useStackOptions } from "./useStackOptions";
 
 const Stack = createNativeStackNavigator<AppRoutes>();
@@ -43,10 +43,7 @@ export function ChildrenStack(): ReactNode {
 
   return (
     <Stack.Navigator
-      screenOptions={({ route }) => ({
-        ...stackOptions,
-        title: getDistinctChildName(data?.children ?? [], getChildId(route)) ?? "",
-      })}
+      screenOptions={stackOptions}
       layout={({ state, children }) => {
         const openChildId = state.routes.map(getChildId).filter(Boolean).at(-1);
         const openChild = data?.children.find(({ id }) => id === openChildId);
@@ -54,16 +51,19 @@ export function ChildrenStack(): ReactNode {
       }}
       screenLayout={({ route, children }) => {
         const childId = getChildId(route);
-        const screen = <ErrorBoundary>{children}</ErrorBoundary>;
-        return childId ? <ChildBoundary childId={childId}>{screen}</ChildBoundary> : screen;
+        return (
+          <ScreenLayout subjectName={getDistinctChildName(data?.children ?? [], childId)}>
+            {childId ? <ChildBoundary childId={childId}>{children}</ChildBoundary> : children}
+          </ScreenLayout>
+        );
       }}
     >
-      <Stack.Screen name="Children" component={ChildrenScreen} options={{ headerShown: false }} />
+      <Stack.Screen name="Children" component={ChildrenScreen} />
       <Stack.Screen name="AddChild" component={AddChildScreen} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
       <Stack.Screen name="ChooseChild" component={ChooseChildScreen} />
       <Stack.Screen name="Unsent" component={UnsentScreen} />
-      <Stack.Screen name="ChildHome" component={ChildHomeScreen} options={{ title: "" }} />
+      <Stack.Screen name="ChildHome" component={ChildHomeScreen} />
       <Stack.Screen name="EditChild" component={EditChildScreen} />
       <Stack.Screen name="Goals" component={GoalsScreen} />
       <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />

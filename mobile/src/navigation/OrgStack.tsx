@@ -1,7 +1,6 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, type ReactNode } from "react";
-import { renderInErrorBoundary } from "../components/ErrorBoundary";
 import { CurrentOrgContext, useAdminOrgs, useOrgRefetchOnForbidden } from "../hooks/useOrgs";
 import { AssignmentsScreen } from "../screens/org/AssignmentsScreen";
 import { ChildAssignmentsScreen } from "../screens/org/ChildAssignmentsScreen";
@@ -15,6 +14,7 @@ import { RosterScreen } from "../screens/org/RosterScreen";
 import { TherapistAssignmentsScreen } from "../screens/org/TherapistAssignmentsScreen";
 import type { OrgRoutes } from "./orgRoutes";
 import type { TabRoutes } from "./routes";
+import { ScreenLayout } from "./ScreenLayout";
 import { useStackOptions } from "./useStackOptions";
 
 const Stack = createNativeStackNavigator<OrgRoutes>();
@@ -35,10 +35,10 @@ export function OrgStack({ navigation, route }: BottomTabScreenProps<TabRoutes, 
   return (
     <CurrentOrgContext value={org}>
       <Stack.Navigator
-        screenLayout={renderInErrorBoundary}
-        screenOptions={{ ...stackOptions, title: org.name }}
+        screenLayout={({ children }) => <ScreenLayout subjectName={org.name}>{children}</ScreenLayout>}
+        screenOptions={stackOptions}
       >
-        <Stack.Screen name="OrgHome" component={OrgHomeScreen} options={{ headerShown: false }} />
+        <Stack.Screen name="OrgHome" component={OrgHomeScreen} />
         {/* A change of `navigationKey` closes the screens that were open for the previous organisation. */}
         <Stack.Group navigationKey={org.id}>
           <Stack.Screen name="Roster" component={RosterScreen} />

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { Platform, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { renderInErrorBoundary } from "../components/ErrorBoundary";
@@ -10,8 +12,10 @@ import { RemindersScreen } from "../screens/reminders/RemindersScreen";
 import { FONT_FAMILIES, SIZES, usePalette, type IconName } from "../theme";
 import { AccountStack } from "./AccountStack";
 import { ChildrenStack } from "./ChildrenStack";
+import { isFormRoute } from "./formRoutes";
 import { OrgStack } from "./OrgStack";
 import type { TabRoutes } from "./routes";
+import { renderScreenLayout } from "./ScreenLayout";
 
 const LABEL_LINE_HEIGHT = 16;
 
@@ -24,6 +28,8 @@ function buildTabOptions(
 ): BottomTabNavigationOptions {
   return {
     title,
+    // The default on iOS adds English words.
+    tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused, color }) => (
       <Icon name={focused ? activeIcon : inactiveIcon} color={color} size={24} />
     ),
@@ -31,6 +37,7 @@ function buildTabOptions(
 }
 
 export function SignedInTabs(): ReactNode {
+  const { t, i18n } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isOrgAdmin = useIsOrgAdmin();
@@ -50,36 +57,44 @@ export function SignedInTabs(): ReactNode {
       marginHorizontal: -4,
       maxWidth: "120%",
     },
-    tabBarStyle: { height: SIZES.largeControl + extraLabelHeight + insets.bottom },
   };
+  const height = SIZES.largeControl + extraLabelHeight + insets.bottom;
 
   return (
     <>
-      <Tabs.Navigator screenLayout={renderInErrorBoundary} screenOptions={screenOptions}>
+      <Tabs.Navigator
+        screenLayout={renderInErrorBoundary}
+        screenOptions={({ route }) => ({
+          ...screenOptions,
+          tabBarStyle: isFormRoute(getFocusedRouteNameFromRoute(route)) ? { display: "none" } : { height },
+        })}
+      >
         <Tabs.Screen
           name="ChildrenTab"
           component={ChildrenStack}
-          options={buildTabOptions("Children", "people", "people-outline")}
+          options={buildTabOptions(t("navigation.children"), "people", "people-outline")}
         />
         <Tabs.Screen
           name="RemindersTab"
           component={RemindersScreen}
-          options={buildTabOptions("Reminders", "notifications", "notifications-outline")}
+          layout={renderScreenLayout}
+          options={buildTabOptions(t("navigation.reminders"), "notifications", "notifications-outline")}
         />
         {isOrgAdmin && (
           <Tabs.Screen
             name="OrgTab"
             component={OrgStack}
-            options={buildTabOptions("Organisation", "business", "business-outline")}
+            options={buildTabOptions(t("navigation.organisation"), "business", "business-outline")}
           />
         )}
         <Tabs.Screen
           name="AccountTab"
           component={AccountStack}
-          options={buildTabOptions("Account", "person-circle", "person-circle-outline")}
+          options={buildTabOptions(t("navigation.account"), "person-circle", "person-circle-outline")}
         />
       </Tabs.Navigator>
-      <ReminderScheduler />
+      {/* Scheduled notifications hold translated text. */}
+      <ReminderScheduler key={i18n.language} />
     </>
   );
 }

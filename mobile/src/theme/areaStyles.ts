@@ -10,10 +10,10 @@ export interface AreaStyle {
 
 const AREA_STYLES = new Map<string | undefined, AreaStyle>([
   ["communication", { icon: "chatbubbles-outline", tone: "blue" }],
-  ["cognitive", { icon: "bulb-outline", tone: "violet" }],
+  ["cognitive", { icon: "bulb-outline", tone: "olive" }],
   ["daily-living", { icon: "shirt-outline", tone: "teal" }],
-  ["behavioural", { icon: "heart-outline", tone: "pink" }],
-  ["sensory", { icon: "ear-outline", tone: "olive" }],
+  ["behavioural", { icon: "partly-sunny-outline", tone: "violet" }],
+  ["sensory", { icon: "ear-outline", tone: "pink" }],
   ["motor", { icon: "walk-outline", tone: "orange" }],
 ]);
 

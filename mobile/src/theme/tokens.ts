@@ -2,7 +2,14 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const RADII = { control: 12, card: 16, sheet: 24, pill: 999 } as const;
 
-export const SIZES = { minTarget: 44, control: 48, largeControl: 56, maxContentWidth: 720 } as const;
+export const SIZES = {
+  minTarget: 44,
+  control: 48,
+  largeControl: 56,
+  maxContentWidth: 720,
+  minTwoColumnWidth: 700,
+  maxTwoColumnWidth: 1040,
+} as const;
 
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.5;
@@ -18,8 +25,8 @@ export const TEXT_STYLES = {
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 34 },
   heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 22, lineHeight: 28 },
   subheading: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 18, lineHeight: 24 },
-  body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 22 },
-  label: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 15, lineHeight: 22 },
-  small: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
-  smallLabel: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 13, lineHeight: 18 },
+  body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 16, lineHeight: 22 },
+  small: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 19 },
+  smallLabel: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 14, lineHeight: 19 },
 } as const;

@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
+import { LANGUAGES } from "@inchstones/core";
 import { expect, type Page } from "@playwright/test";
 import axe from "axe-core";
 
@@ -11,8 +12,33 @@ const COLOR_RULE_IDS = axe
   .filter(({ tags }) => tags.includes("cat.color"))
   .map(({ ruleId }) => ruleId);
 
+const MESSAGE_GROUPS = Object.keys(LANGUAGES.en.translation).join("|");
+/** A message key, unless it is part of an address or file name, or an unfilled placeholder. */
+const UNTRANSLATED_PATTERN = new RegExp(`(?<![\\w@./-])(${MESSAGE_GROUPS})(\\.\\w+)+(?!\\S*@)|{{.*?}}`, "g");
+
+async function findUntranslatedText(page: Page) {
+  const body = page.locator("body");
+  return `${await body.innerText()}\n${await body.ariaSnapshot()}`.match(UNTRANSLATED_PATTERN) ?? [];
+}
+
+/** The text and controls that cross a side of the window, other than in a horizontal scroll view. */
+function findHorizontalOverflow(page: Page) {
+  return page.locator("[dir=auto], [role], input, textarea").evaluateAll((elements) => {
+    const isInScrollView = ({ parentElement }) =>
+      parentElement &&
+      (/auto|scroll/.test(getComputedStyle(parentElement).overflowX) || isInScrollView(parentElement));
+    return elements
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return (left < -1 || right > innerWidth + 1) && !isInScrollView(element);
+      })
+      .map((element) => element.ariaLabel ?? element.textContent);
+  });
+}
+
 /**
- * Asserts that axe finds no WCAG 2.2 AA violation on the current screen, in either theme.
+ * Asserts that the current screen is translated, fits the window's width, and has no WCAG 2.2 AA violation that axe
+ * finds in either theme.
  * With SCREENSHOT_DIRECTORY set, also saves a screenshot of each theme under `screenName`.
  */
 export async function expectAccessible(page: Page, screenName: string) {
@@ -39,4 +65,6 @@ export async function expectAccessible(page: Page, screenName: string) {
     );
     expect(violations, `${screenName} (${colorScheme})`).toEqual([]);
   }
+  expect(await findUntranslatedText(page), `${screenName} (untranslated text)`).toEqual([]);
+  expect(await findHorizontalOverflow(page), `${screenName} (horizontal overflow)`).toEqual([]);
 }

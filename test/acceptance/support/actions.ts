@@ -1,6 +1,14 @@
+import { getTranslator, LANGUAGE_CODES, type MessageKey } from "@inchstones/core";
 import { expect, type Locator, type Page } from "@playwright/test";
+import { escapeRegExp } from "es-toolkit";
 
 // Screens below the top of a stack stay mounted, so these helpers match visible elements only.
+
+/** Matches the whole message of `key` in any language. */
+function matchMessage(key: MessageKey) {
+  const messages = LANGUAGE_CODES.map((language) => escapeRegExp(getTranslator(language)(key)));
+  return new RegExp(`^(${messages.join("|")})$`);
+}
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole("button", { name, exact: true });
@@ -29,9 +37,7 @@ export function openTab(page: Page, name: string) {
 }
 
 export function getBackButton(page: Page) {
-  return page
-    .getByRole("button", { name: /^Go back$|, back$/ })
-    .or(page.getByRole("link", { name: /back$/ }));
+  return getButton(page, matchMessage("navigation.goBack"));
 }
 
 export function goBack(page: Page) {
@@ -42,19 +48,22 @@ export function goBack(page: Page) {
 export async function pickDateTime(page: Page, label: string, value: string) {
   await page.getByRole("button", { name: `${label}: ` }).click();
   await page.getByLabel(/^Choose a (date|time)$/).fill(value);
-  await pressButton(page, "Done");
+  await pressButton(page, matchMessage("common.done"));
 }
 
 export async function signIn(page: Page, user: { email: string; password: string }) {
-  await getInput(page, "Email").fill(user.email);
-  await getInput(page, "Password").fill(user.password);
-  await pressButton(page, "Sign in");
-  await expect(page.getByRole("tab", { name: "Children" })).toBeVisible();
+  await getInput(page, /^(Email|Correo( electrónico)?)$/).fill(user.email);
+  await getInput(page, /^(Password|Contraseña)$/).fill(user.password);
+  await pressButton(page, /^(Sign in|Iniciar sesión)$/);
+  await expect(page.getByRole("tab", { name: matchMessage("navigation.children") })).toBeVisible();
 }
 
-/** From Children, opens Child Home and then the button named `destination`, if given. */
+/** Opens Child Home, unless the launch already has, and then the button named `destination`, if given. */
 export async function openChild(page: Page, firstName: string, destination?: string) {
-  await page.getByRole("button", { name: firstName }).click();
-  await expect(page.getByRole("heading", { name: firstName, exact: true })).toBeVisible();
+  const childHeading = page.getByRole("heading", { name: firstName, exact: true });
+  const listHeading = page.getByRole("heading", { name: matchMessage("navigation.children") });
+  await expect(childHeading.or(listHeading)).toBeVisible();
+  if (await listHeading.isVisible()) await page.getByRole("button", { name: firstName }).click();
+  await expect(childHeading).toBeVisible();
   if (destination) await pressButton(page, destination);
 }

@@ -1,19 +1,11 @@
 import type { AreaChoice, CareArea } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
+import { t } from "../../i18n";
 import { ChipGroup } from "../Chips";
 import { Column } from "../Layout";
 import { RowGroup } from "../Panel";
 import { Field } from "./Field";
 import { OptionRow } from "./OptionRow";
-
-const DEFAULT_LABEL = "Areas they can see";
-const DEFAULT_SCOPED_HINT =
-  "Goals and sessions in other areas stay hidden from them. The board and the child's details are shared with the whole circle.";
-
-const MODE_OPTIONS = [
-  { value: "all", label: "All areas" },
-  { value: "some", label: "Only some areas" },
-] as const;
 
 interface AreaScopeFieldProps {
   areas: CareArea[];
@@ -30,8 +22,8 @@ export function AreaScopeField({
   value,
   onChange,
   error,
-  label = DEFAULT_LABEL,
-  scopedHint = DEFAULT_SCOPED_HINT,
+  label = t("common.areaScope.label"),
+  scopedHint = t("common.areaScope.hint"),
 }: AreaScopeFieldProps): ReactNode {
   const isAll = value === "all";
   const selectedKeys = isAll ? [] : value;
@@ -52,7 +44,10 @@ export function AreaScopeField({
       <Column>
         <ChipGroup
           label={label}
-          options={MODE_OPTIONS}
+          options={[
+            { value: "all", label: t("labels.allAreas") },
+            { value: "some", label: t("common.areaScope.some") },
+          ]}
           value={isAll ? "all" : "some"}
           onChange={(mode) => onChange(mode === "all" ? "all" : selectedKeys)}
         />

@@ -1,5 +1,6 @@
 import { memo, useState, type ReactNode } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+import { t } from "../../i18n";
 import { ChipGroup, type ChipOption } from "../Chips";
 import { IconButton } from "../IconButton";
 import { DateTimeField } from "./DateTimeField";
@@ -44,7 +45,7 @@ export function FormPassword<Values extends FieldValues, Output>(
   const [isVisible, setIsVisible] = useState(false);
   const toggle = (
     <IconButton
-      label={isVisible ? "Hide characters" : "Show characters"}
+      label={isVisible ? t("common.form.hideCharacters") : t("common.form.showCharacters")}
       icon={isVisible ? "eye-off-outline" : "eye-outline"}
       tone="neutral"
       onPress={() => setIsVisible(!isVisible)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "../../i18n";
 import { RADII, SIZES, SPACE, usePalette, type IconName } from "../../theme";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
@@ -19,7 +20,7 @@ interface PickerTileProps extends FieldProps {
 /** A field that shows its value and opens a picker. */
 export function PickerTile({ icon, valueText, onPress, onClear, ...fieldProps }: PickerTileProps): ReactNode {
   const palette = usePalette();
-  const text = valueText ?? "Not set";
+  const text = valueText ?? t("common.form.notSet");
   return (
     <Field {...fieldProps}>
       <Row
@@ -27,7 +28,7 @@ export function PickerTile({ icon, valueText, onPress, onClear, ...fieldProps }:
         style={[styles.box, { backgroundColor: palette.card, borderColor: palette.controlBorder }]}
       >
         <Touchable
-          aria-label={`${fieldProps.label}: ${text}`}
+          aria-label={t("common.labeledValue", { label: fieldProps.label, value: text })}
           onPress={() => onPress()}
           style={styles.button}
         >
@@ -38,7 +39,7 @@ export function PickerTile({ icon, valueText, onPress, onClear, ...fieldProps }:
         </Touchable>
         {onClear && valueText ? (
           <IconButton
-            label={`Clear ${fieldProps.label}`}
+            label={t("common.form.clear", { label: fieldProps.label })}
             icon="close-circle-outline"
             tone="neutral"
             onPress={onClear}

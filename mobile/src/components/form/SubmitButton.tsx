@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from "react";
+import { t } from "../../i18n";
 import { ActionButton, type ActionButtonProps } from "../ActionButton";
 import { AppText } from "../AppText";
 import { useScrollToFirstError } from "../FormScrollView";
@@ -38,12 +39,18 @@ export function SubmitButton({
     <Column gap="sm">
       <ErrorNotice message={submission.errorMessage}>
         {submission.canRetry && (
-          <ActionButton label="Retry" icon="refresh" variant="tinted" tone="danger" onPress={submitForm} />
+          <ActionButton
+            label={t("common.retry")}
+            icon="refresh"
+            variant="tinted"
+            tone="danger"
+            onPress={submitForm}
+          />
         )}
       </ErrorNotice>
       {submission.hasFieldErrors && (
         <AppText variant="smallLabel" tone="danger">
-          Please check the marked fields.
+          {t("common.form.checkFields")}
         </AppText>
       )}
       <ActionButton {...props} isBusy={isSubmitting} onPress={submitForm} />

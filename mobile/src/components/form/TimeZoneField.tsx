@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { formatZoneName, resolveTimeZone, searchTimeZones } from "../../format/timeZones";
+import { t } from "../../i18n";
 import { AppText } from "../AppText";
 import { ItemRow } from "../ItemRow";
 import { ModalSheet } from "../ModalSheet";
@@ -36,8 +37,8 @@ export function TimeZoneField({ value, onChange, ...fieldProps }: TimeZoneFieldP
       {query !== null && (
         <ModalSheet title={fieldProps.label} onClose={() => setQuery(null)}>
           <InputBox
-            label="City or country"
-            placeholder="City or country"
+            label={t("common.timeZone.search")}
+            placeholder={t("common.timeZone.search")}
             icon="search"
             autoFocus
             autoCorrect={false}
@@ -45,7 +46,7 @@ export function TimeZoneField({ value, onChange, ...fieldProps }: TimeZoneFieldP
             onChangeText={setQuery}
           />
           {matches.length === 0 ? (
-            <AppText tone="neutral">Type your country or the nearest large city.</AppText>
+            <AppText tone="neutral">{t("common.timeZone.hint")}</AppText>
           ) : (
             <RowGroup>
               {matches.slice(0, MAX_RESULTS).map((zone) => (

@@ -3,6 +3,7 @@ import { DateTime } from "luxon";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
 import type { DateTimePickerProps } from "../../device/types";
+import { i18n, t } from "../../i18n";
 import { ActionButton } from "../ActionButton";
 import { ModalSheet } from "../ModalSheet";
 
@@ -40,11 +41,12 @@ function IosPicker({ mode, label, initialValue, onConfirm, onCancel }: DateTimeP
       <NativePicker
         mode={mode}
         display="spinner"
+        locale={i18n.language}
         value={date}
         onValueChange={(_event, picked) => setDate(picked)}
         style={styles.picker}
       />
-      <ActionButton label="Done" onPress={() => onConfirm(formatValue(mode, date))} />
+      <ActionButton label={t("common.done")} onPress={() => onConfirm(formatValue(mode, date))} />
     </ModalSheet>
   );
 }

@@ -7,6 +7,8 @@ import type { DeviceCrypto, KeyValueStorage, SecretStorage } from "./storage";
 
 export type Unsubscribe = () => void;
 
+export type AppearanceChoice = "system" | "light" | "dark";
+
 export interface DateTimePickerProps {
   mode: "date" | "time";
   label: string;
@@ -26,8 +28,10 @@ export interface QrScannerProps {
 export interface Device {
   apiUrl: string;
   httpAdapter: AxiosRequestConfig["adapter"];
-  /** BCP 47 tag for dates and numbers. */
-  locale: string;
+  /** BCP 47 tags, in the user's order of preference. */
+  getPreferredLocales(): string[];
+  /** Sets the colour scheme of what the system draws: pickers, keyboards and dialogs. */
+  setAppearance(appearance: AppearanceChoice): void;
   /** The day on which the user's weeks start: 1 is Monday and 7 is Sunday. */
   weekStartDay: number;
   storage: KeyValueStorage;

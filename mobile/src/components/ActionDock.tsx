@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { RADII, SIZES } from "../theme";
+import { ActionButton, type ActionButtonProps } from "./ActionButton";
+import { Row } from "./Layout";
+
+type DockedAction = Pick<ActionButtonProps, "label" | "icon" | "onPress">;
+
+export interface ActionDockProps {
+  /** The screen's main action. Its icon is a plus unless it names another. */
+  addAction?: DockedAction | false;
+  /** A smaller action beside `addAction`. */
+  secondaryAction?: DockedAction | false;
+}
+
+export function ActionDock({ addAction, secondaryAction }: ActionDockProps): ReactNode {
+  return (
+    <Row style={styles.dock}>
+      {addAction && <ActionButton icon="add" {...addAction} style={[styles.button, styles.main]} />}
+      {secondaryAction && (
+        <ActionButton
+          {...secondaryAction}
+          variant="tinted"
+          style={[styles.button, addAction ? styles.secondary : styles.main]}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { alignItems: "stretch" },
+  button: { minHeight: SIZES.largeControl, borderRadius: RADII.card },
+  main: { flex: 1 },
+  secondary: { maxWidth: "42%" },
+});

@@ -1,0 +1,69 @@
+import { LANGUAGE_CODES, LANGUAGES } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { t } from "../../i18n";
+import type { IconName } from "../../theme";
+import type { ChipOption } from "../Chips";
+import { ItemRow } from "../ItemRow";
+import { OptionSheet } from "../OptionSheet";
+import { usePreferences } from "./PreferencesProvider";
+import type { Preferences } from "./preferenceStore";
+
+interface PreferenceRowProps<Name extends keyof Preferences> {
+  name: Name;
+  title: string;
+  icon: IconName;
+  /** The choices other than following the phone. */
+  overrides: ChipOption<Preferences[Name]>[];
+}
+
+function PreferenceRow<Name extends keyof Preferences>({
+  name,
+  title,
+  icon,
+  overrides,
+}: PreferenceRowProps<Name>): ReactNode {
+  const { preferences, updatePreferences } = usePreferences();
+  const [isOpen, setIsOpen] = useState(false);
+  const options = [{ value: "system", label: t("common.preferences.system") }, ...overrides];
+  const selectedOption = options.find(({ value }) => value === preferences[name]);
+
+  return (
+    <>
+      <ItemRow title={title} subtitle={selectedOption?.label} icon={icon} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <OptionSheet
+          title={title}
+          options={options}
+          value={preferences[name]}
+          onChange={(value) => updatePreferences({ [name]: value })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function LanguageRow(): ReactNode {
+  return (
+    <PreferenceRow
+      name="language"
+      title={t("common.preferences.language")}
+      icon="language-outline"
+      overrides={LANGUAGE_CODES.map((code) => ({ value: code, label: LANGUAGES[code].name }))}
+    />
+  );
+}
+
+export function AppearanceRow(): ReactNode {
+  return (
+    <PreferenceRow
+      name="appearance"
+      title={t("common.preferences.appearance")}
+      icon="contrast-outline"
+      overrides={[
+        { value: "light", label: t("common.preferences.light") },
+        { value: "dark", label: t("common.preferences.dark") },
+      ]}
+    />
+  );
+}
