@@ -10,7 +10,6 @@ import {
 } from "../../features/sessionDraft/entries";
 import { formatGoalValue, formatNumber } from "../../format/numbers";
 import { CounterButton, CounterReadout } from "./CounterControls";
-import { useOptimisticEntry } from "./useOptimisticEntry";
 
 interface CountTallyProps {
   goalTitle: string;
@@ -19,9 +18,7 @@ interface CountTallyProps {
   updateEntry: UpdateEntry;
 }
 
-export function CountTally(props: CountTallyProps): ReactNode {
-  const { goalTitle } = props;
-  const [entry, updateEntry] = useOptimisticEntry(props.entry, props.updateEntry);
+export function CountTally({ goalTitle, entry, unit, updateEntry }: CountTallyProps): ReactNode {
   const count = parseCount(entry);
   const hasInvalidText = count === null && hasValue(entry);
 
@@ -30,7 +27,7 @@ export function CountTally(props: CountTallyProps): ReactNode {
       <CounterReadout
         goalTitle={goalTitle}
         total={count === null ? "Not counted" : formatGoalValue({ measureType: "count", unit: "" }, count)}
-        caption={count === null ? "Tap +1 each time" : props.unit || "counted"}
+        caption={count === null ? "Tap +1 each time" : unit || "counted"}
         isBlank={count === null}
         canUndo={count !== null}
         onUndo={() => updateEntry(decrementCount)}

@@ -10,8 +10,6 @@ import { EntryCard } from "./EntryCard";
 interface GoalsSectionProps {
   goals: Goal[];
   entries: DraftEntry[];
-  /** How many of the entries to render. */
-  renderLimit: number;
   getError(field: string): string | undefined;
   updateDraft: UpdateDraft;
 }
@@ -22,13 +20,7 @@ function getDescription(entryCount: number, hasActiveGoalToAdd: boolean): string
   return "There are no active goals yet. You can still log how the session went.";
 }
 
-export function GoalsSection({
-  goals,
-  entries,
-  renderLimit,
-  getError,
-  updateDraft,
-}: GoalsSectionProps): ReactNode {
+export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSectionProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const addableGoals = goals.filter((goal) => !entries.some((entry) => entry.goalId === goal.id));
   const hasActiveGoalToAdd = addableGoals.some((goal) => goal.status === "active");
@@ -39,7 +31,7 @@ export function GoalsSection({
 
   return (
     <Section title="Goals" description={getDescription(cards.length, hasActiveGoalToAdd)}>
-      {cards.slice(0, renderLimit).map(({ entry, goal }) => (
+      {cards.map(({ entry, goal }) => (
         <EntryCard
           key={entry.goalId}
           goal={goal}

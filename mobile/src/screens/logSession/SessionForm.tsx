@@ -3,7 +3,6 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { useRenderLimit } from "../../components/useVisibleItemCount";
 import { hasNewerVersion } from "../../features/sessionDraft/baseVersion";
 import { describeSetting } from "../../features/sessionDraft/describeDraft";
 import { useIsOnline } from "../../hooks/useIsOnline";
@@ -14,10 +13,6 @@ import { SettingSection } from "./SettingSection";
 import { TimerCard } from "./TimerCard";
 import { useSessionDraft, type SessionDraftOptions } from "./useSessionDraft";
 import { useSessionSubmission, type SubmissionOptions } from "./useSessionSubmission";
-
-/** For the goals' cards and the two sections after them. A card with a tally is taller than one with a rating. */
-const RATING_SECTION_LAYOUT = { minItemHeight: 200, reservedHeight: 330 };
-const TALLY_SECTION_LAYOUT = { ...RATING_SECTION_LAYOUT, minItemHeight: 290 };
 
 export interface SessionFormProps extends SessionDraftOptions, SubmissionOptions {
   draftNotice?: DraftNoticeContent;
@@ -31,8 +26,6 @@ export const SessionForm = memo(function SessionForm(props: SessionFormProps): R
   const draftState = useSessionDraft(props);
   const { draft, startText, updateDraft, closeDraft } = draftState;
   const { getError, ...submission } = useSessionSubmission(draftState, props);
-  const hasRatingCard = draft.entries.some(({ measureType }) => measureType === "rating");
-  const renderLimit = useRenderLimit(hasRatingCard ? RATING_SECTION_LAYOUT : TALLY_SECTION_LAYOUT);
 
   // The connection banner is omitted, because its appearance would move the tally buttons.
   return (
@@ -62,36 +55,32 @@ export const SessionForm = memo(function SessionForm(props: SessionFormProps): R
         <GoalsSection
           goals={goals}
           entries={draft.entries}
-          renderLimit={renderLimit}
+
           getError={getError}
           updateDraft={updateDraft}
         />
-        {renderLimit > draft.entries.length && (
-          <OutcomeSection
-            rating={draft.rating}
-            whatHappened={draft.whatHappened}
-            nextSteps={draft.nextSteps}
-            ratingError={getError("rating")}
-            whatHappenedError={getError("whatHappened")}
-            nextStepsError={getError("nextSteps")}
-            updateDraft={updateDraft}
-          />
-        )}
-        {renderLimit > draft.entries.length + 1 && (
-          <SettingSection
-            startedAt={draft.startedAt}
-            durationMin={draft.durationMin}
-            locationType={draft.locationType}
-            orgId={draft.orgId}
-            isTimerRunning={draft.timer.status === "running"}
-            isOrgChosen={draft.isOrgChosen}
-            storedSession={storedSession}
-            startError={getError("startedAt")}
-            durationError={getError("durationMin")}
-            orgError={getError("orgId")}
-            updateDraft={updateDraft}
-          />
-        )}
+        <OutcomeSection
+          rating={draft.rating}
+          whatHappened={draft.whatHappened}
+          nextSteps={draft.nextSteps}
+          ratingError={getError("rating")}
+          whatHappenedError={getError("whatHappened")}
+          nextStepsError={getError("nextSteps")}
+          updateDraft={updateDraft}
+        />
+        <SettingSection
+          startedAt={draft.startedAt}
+          durationMin={draft.durationMin}
+          locationType={draft.locationType}
+          orgId={draft.orgId}
+          isTimerRunning={draft.timer.status === "running"}
+          isOrgChosen={draft.isOrgChosen}
+          storedSession={storedSession}
+          startError={getError("startedAt")}
+          durationError={getError("durationMin")}
+          orgError={getError("orgId")}
+          updateDraft={updateDraft}
+        />
         {!isOnline && (
           <Notice
             icon="cloud-offline-outline"

@@ -15,7 +15,6 @@ import {
   sumTrials,
   undoTrial,
 } from "../../features/sessionDraft/entries";
-import { useOptimisticEntry } from "./useOptimisticEntry";
 
 const OUTCOME_BUTTONS = [
   { outcome: "independent", label: "Independent", meaning: "no help", tone: "success" },
@@ -31,9 +30,7 @@ interface TrialTallyProps {
   updateEntry: UpdateEntry;
 }
 
-export function TrialTally(props: TrialTallyProps): ReactNode {
-  const { goalTitle, isCorrecting } = props;
-  const [entry, updateEntry] = useOptimisticEntry(props.entry, props.updateEntry);
+export function TrialTally({ goalTitle, entry, isCorrecting, updateEntry }: TrialTallyProps): ReactNode {
   const trials = sumTrials(entry);
   const hasTrials = entry.trialOutcomes.length > 0;
 

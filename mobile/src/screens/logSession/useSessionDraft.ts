@@ -21,7 +21,7 @@ export interface SessionDraftState {
   draft: SessionDraft;
   startText: string;
   updateDraft: UpdateDraft;
-  /** Unlike `draft`, includes a tally tap whose background render has not finished. */
+  /** Unlike `draft`, includes the changes made since this render, for a handler that awaits. */
   getLatestDraft(): SessionDraft;
   getBaseDraft(): SessionDraft;
   /** True while the latest change is not on the device. */
@@ -83,11 +83,6 @@ export function useSessionDraft({
   useEffect(() => {
     if (changedDraft) void persistDraft(changedDraft);
   }, [changedDraft]);
-
-  const persistUnrenderedChange = useEffectEvent(() => {
-    if (latestChangedDraft.current !== changedDraft) void persistDraft(getLatestDraft());
-  });
-  useEffect(() => () => persistUnrenderedChange(), []);
 
   async function closeDraft(): Promise<void> {
     isClosed.current = true;

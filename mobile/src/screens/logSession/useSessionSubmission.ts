@@ -1,5 +1,5 @@
 import type { Goal } from "@inchstones/core";
-import { startTransition, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { getErrorMessage } from "../../api/requestError";
 import type { Submission } from "../../components/form/SubmitButton";
 import type { StoredSession } from "../../features/sessionDraft/credit";
@@ -68,8 +68,7 @@ export function useSessionSubmission(
     const content = validateLatestDraft();
     if (!content || (confirmSave && !(await confirmSave(content)))) return false;
 
-    // A transition, so that the write does not wait for the form to render its busy state.
-    startTransition(() => setAttempt({ isSaving: true }));
+    setAttempt({ isSaving: true });
     try {
       await saveSession(content);
       await closeDraft();

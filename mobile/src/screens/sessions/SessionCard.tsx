@@ -17,20 +17,11 @@ import type { LocalSessionSummary } from "../../hooks/useSessions";
 import { getAreaStyle, SPACE } from "../../theme";
 
 const MAX_PREVIEWED_ENTRIES = 3;
-/** At the default text size, with the padding and gaps. */
-const PART_HEIGHTS = { heading: 92, notes: 30, entry: 22 };
 
 function listPreviewedEntries(session: LocalSessionSummary, goalId: string | undefined): EntrySummary[] {
   return session.entries
     .filter((entry) => !goalId || entry.goalId === goalId)
     .slice(0, MAX_PREVIEWED_ENTRIES);
-}
-
-/** The height of the card and the gap after it, if none of its text wraps. */
-export function estimateCardHeight(session: LocalSessionSummary, goalId: string | undefined): number {
-  const { heading, notes, entry } = PART_HEIGHTS;
-  if (session.voided) return heading;
-  return heading + (session.whatHappened ? notes : 0) + listPreviewedEntries(session, goalId).length * entry;
 }
 
 function EntryPreview({ goal, entry }: { goal: Goal; entry: EntrySummary }): ReactNode {

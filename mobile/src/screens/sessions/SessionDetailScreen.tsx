@@ -1,7 +1,6 @@
 import { LOCATION_LABELS } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
-import { DeferredContent } from "../../components/DeferredContent";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { MetricTile, TileRow } from "../../components/Tiles";
@@ -86,16 +85,14 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionD
       </TileRow>
       <CreditTag session={session} />
       <SessionEntries session={session} />
-      <DeferredContent>
-        <SessionNotes session={session} />
-        <UnsentAddenda session={session} />
-        <AuthorActions
-          session={session}
-          canEdit={canEdit}
-          canDelete={canDeleteLocalSession(membership, session, now)}
-        />
-        {isLocalSessionLocked(session, now) && <LockNotice session={session} />}
-      </DeferredContent>
+      <SessionNotes session={session} />
+      <UnsentAddenda session={session} />
+      <AuthorActions
+        session={session}
+        canEdit={canEdit}
+        canDelete={canDeleteLocalSession(membership, session, now)}
+      />
+      {isLocalSessionLocked(session, now) && <LockNotice session={session} />}
     </Page>
   );
 }

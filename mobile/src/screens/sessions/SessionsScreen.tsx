@@ -6,15 +6,12 @@ import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
-import { useVisibleItemCountByHeights } from "../../components/useVisibleItemCount";
 import { usePermission } from "../../hooks/useChildren";
 import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useSessionList, type SessionFilter } from "../../hooks/useSessions";
 import type { ScreenProps } from "../../navigation/routes";
-import { estimateCardHeight, SessionCard } from "./SessionCard";
-
-const RESERVED_HEIGHT = 245;
+import { SessionCard } from "./SessionCard";
 
 /** Includes the authors of the cached sessions, so that the filter has options while offline. */
 function useAuthorNamesById(childId: string): Map<string, string> {
@@ -38,11 +35,6 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
   const sessions = list.data ?? [];
   const { goalId, authorId } = filter;
   const isFiltered = Boolean(goalId ?? authorId);
-  const initialNumToRender = useVisibleItemCountByHeights(
-    sessions,
-    (session) => estimateCardHeight(session, goalId),
-    RESERVED_HEIGHT,
-  );
 
   const emptyState = isFiltered ? (
     <StatusMessage
@@ -74,7 +66,7 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
       onRefresh={refreshData}
       items={sessions}
       pager={list}
-      virtualization={{ initialNumToRender }}
+
       renderItem={(session) => <SessionCard session={session} goals={goals} goalId={goalId} />}
       emptyContent={<QueryContent query={list}>{() => emptyState}</QueryContent>}
     >
