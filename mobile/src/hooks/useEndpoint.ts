@@ -41,23 +41,18 @@ function useRefetchOnScreenFocus(queryKey: QueryKey): void {
   );
 }
 
-/** After a tap, React runs effects before the frame is drawn, so a request started in one would delay the screen. */
-function waitForNextTask(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 // In these hooks, `childId` names the child whom the request is about, or is null for account-level data.
 
-export function useEndpointQuery<Name extends EndpointName>(
+export function useEndpointQuery<Name extends EndpointName, Data = ApiResponse<Name>>(
   childId: string | null,
   name: Name,
   input: ApiInput<Name>,
-  options?: { enabled?: boolean },
-): UseQueryResult<ApiResponse<Name>, RequestError> {
+  options?: { enabled?: boolean; select?(response: ApiResponse<Name>): Data },
+): UseQueryResult<Data, RequestError> {
   const { client } = useAccount();
   const { queryKey, queryFn } = buildEndpointQuery(client, childId, name, input);
   useRefetchOnScreenFocus(queryKey);
-  return useQuery({ queryKey, queryFn: () => waitForNextTask().then(queryFn), ...options });
+  return useQuery({ queryKey, queryFn, ...options });
 }
 
 /** For endpoints that take `cursor` and return `nextCursor`. */
@@ -71,13 +66,8 @@ export function useEndpointPages<Name extends EndpointName>(
   useRefetchOnScreenFocus(queryKey);
   return useInfiniteQuery({
     queryKey,
-    async queryFn({ pageParam }) {
-      await waitForNextTask();
-      return client.callEndpoint(name, {
-        ...input,
-        query: { ...(input.query as object), cursor: pageParam },
-      });
-    },
+    queryFn: ({ pageParam }) =>
+      client.callEndpoint(name, { ...input, query: { ...(input.query as object), cursor: pageParam } }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => (page as { nextCursor: string | null }).nextCursor,
   });
