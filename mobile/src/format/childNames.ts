@@ -1,10 +1,11 @@
 import { foldSearchText, type Child } from "@inchstones/core";
+import { t } from "../i18n";
 
 type NamedChild = Pick<Child, "id" | "firstName" | "ownerName">;
 
 /** Distinguishes children with the same first name in a list. */
 export function describeFamily(ownerName: string): string {
-  return `Family: ${ownerName}`;
+  return t("children.family", { name: ownerName });
 }
 
 /** Ignores case, accents and spaces. */

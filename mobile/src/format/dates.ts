@@ -1,5 +1,6 @@
 import { DAY_MS } from "@inchstones/core";
-import { DateTime } from "luxon";
+import { DateTime, type DurationUnit } from "luxon";
+import { t } from "../i18n";
 
 // `zone` is the child's or organisation's IANA zone, so that everyone sees an event on the same day.
 // A plain date (YYYY-MM-DD) is read in that zone too, and so never shifts.
@@ -8,18 +9,35 @@ export function formatDate(iso: string, zone?: string): string {
   return DateTime.fromISO(iso, { zone }).toLocaleString(DateTime.DATE_MED);
 }
 
-/** "London time" for Europe/London. */
-function describeTimeZone(zone: string): string {
-  const [region, ...places] = zone.replaceAll("_", " ").split("/");
-  // The sign in a name such as Etc/GMT+5 is the reverse of the usual one, so its last part would mislead.
-  return places.length === 0 || region === "Etc" ? zone : `${places.at(-1)} time`;
+/** The month's name, with its year once the name alone could mean two months. */
+export function formatPastMonth(iso: string, zone?: string): string {
+  const time = DateTime.fromISO(iso, { zone });
+  const isAmbiguous = time.startOf("month").plus({ years: 1 }) <= DateTime.now();
+  return time.toLocaleString({ month: "long", year: isAmbiguous ? "numeric" : undefined });
 }
 
-/** Accepts an instant or HH:mm. Names `zone` if the phone's own clock reads differently. */
+/** In the largest unit of which there are at least two, as in "18 months old". */
+export function formatAge(dob: string, zone: string): string {
+  const birth = DateTime.fromISO(dob, { zone });
+  const today = DateTime.local({ zone }).startOf("day");
+  const countUnits = (unit: DurationUnit): number =>
+    Math.max(0, Math.floor(today.diff(birth, unit).get(unit)));
+  const unit = (["years", "months"] as const).find((candidate) => countUnits(candidate) >= 2) ?? "weeks";
+  return t(`measures.age.${unit}`, { count: countUnits(unit) });
+}
+
+/** Accepts an instant or HH:mm. Names `zone` ("London time") if the phone's own clock reads differently. */
 export function formatTime(iso: string, zone?: string): string {
-  const time = DateTime.fromISO(iso, { zone });
-  const text = time.toLocaleString(DateTime.TIME_SIMPLE);
-  return zone && time.offset !== time.toLocal().offset ? `${text} ${describeTimeZone(zone)}` : text;
+  const dateTime = DateTime.fromISO(iso, { zone });
+  const time = dateTime.toLocaleString(DateTime.TIME_SIMPLE);
+  if (!zone || dateTime.offset === dateTime.toLocal().offset) return time;
+
+  const [region, ...locations] = zone.replaceAll("_", " ").split("/");
+  const city = locations.at(-1);
+  // The sign in a name such as Etc/GMT+5 is the reverse of the usual one, so its last part would mislead.
+  return city && region !== "Etc"
+    ? t("measures.date.timeInCity", { time, city })
+    : t("measures.date.timeInZone", { time, zone });
 }
 
 /** Unlike luxon's date arithmetic, this makes no Intl call. */
@@ -32,15 +50,15 @@ export function formatDay(iso: string, zone?: string): string {
   const time = DateTime.fromISO(iso, { zone });
   const now = DateTime.local({ zone });
   const daysAgo = getEpochDay(now) - getEpochDay(time);
-  if (daysAgo === 0) return "Today";
-  if (daysAgo === 1) return "Yesterday";
+  if (daysAgo === 0) return t("measures.date.today");
+  if (daysAgo === 1) return t("measures.date.yesterday");
   return time.toLocaleString(
     time.year === now.year ? { weekday: "short", day: "numeric", month: "short" } : DateTime.DATE_MED,
   );
 }
 
 export function formatDayAndTime(iso: string, zone?: string): string {
-  return `${formatDay(iso, zone)}, ${formatTime(iso, zone)}`;
+  return t("measures.date.dayAndTime", { day: formatDay(iso, zone), time: formatTime(iso, zone) });
 }
 
 export function getDeviceTimeZone(): string {
