@@ -1,0 +1,70 @@
+import type { Goal, GoalTrend, OverallReading } from "@inchstones/core";
+import { listTrendTags } from "../../../components/charts/trendTagList";
+import { formatPastMonth } from "../../../format/dates";
+import { formatGoalValue, formatLeadingValue } from "../../../format/numbers";
+import { t } from "../../../i18n";
+
+/** Rounding to whole numbers would distort a smaller change. */
+const MIN_CHANGE_FOR_ROUNDING = 5;
+
+const SURE_VERDICTS = {
+  better: { trend: "improving", tone: "success", icon: "trending-up", message: "home.reading.betterOverall" },
+  worse: { trend: "declining", tone: "warning", icon: "trending-down", message: "home.reading.worseOverall" },
+} as const;
+
+export type TaggedReading = Pick<GoalTrend, "overall" | "worseThanBaseline">;
+type TrendTags = ReturnType<typeof listTrendTags>;
+
+function applyVerdict(
+  tag: TrendTags[number],
+  { trend, verdict, recentDrop }: OverallReading,
+): TrendTags[number] {
+  const isColoured = verdict === "worse" || (verdict === "better" && !recentDrop);
+  if (!isColoured) return { ...tag, tone: "neutral" };
+  const { trend: expectedTrend, tone, icon, message } = SURE_VERDICTS[verdict];
+  // `trend` misses a change that is slow, or that lies beyond the baseline or the target.
+  return { tone, icon, label: trend === expectedTrend ? tag.label : t(message, { trend: tag.label }) };
+}
+
+/** "Worse than baseline" if it applies, then `overall.trend`, which has colour only when the verdict is sure. */
+export function listReadingTags({ overall, worseThanBaseline }: TaggedReading): TrendTags {
+  const tags = listTrendTags({ trend: overall.trend, certainty: null, worseThanBaseline });
+  return [...tags.slice(0, -1), applyVerdict(tags.at(-1)!, overall)];
+}
+
+/** One sentence without a full stop. It gives a start and an end only for a change that is sure. */
+export function describeReading(goal: Goal, overall: OverallReading, timeZone: string): string {
+  const { verdict, recentDrop, startValue, currentValue, since } = overall;
+  if (since === null || startValue === null || currentValue === null) {
+    if (!goal.latestEntry) return t("home.reading.noEntries");
+    if (since === null) return t("home.reading.noRecentEntries");
+    return t("home.reading.latestOnly", { current: formatGoalValue(goal, goal.latestEntry.value) });
+  }
+
+  const month = formatPastMonth(since, timeZone);
+  if (verdict in SURE_VERDICTS && startValue !== currentValue) {
+    const isRounded = Math.abs(currentValue - startValue) >= MIN_CHANGE_FOR_ROUNDING;
+    return t("home.reading.change", {
+      start: formatLeadingValue(goal, isRounded ? Math.round(startValue) : startValue),
+      current: formatGoalValue(goal, isRounded ? Math.round(currentValue) : currentValue),
+      month,
+    });
+  }
+
+  const current = formatGoalValue(goal, currentValue);
+  if (recentDrop || verdict in SURE_VERDICTS) return t("home.reading.lately", { current });
+  return t(verdict === "too-early" ? "home.reading.tooEarly" : "home.reading.noClearChange", {
+    current,
+    month,
+  });
+}
+
+export type AdvisedReading = Pick<GoalTrend, "overall" | "suggestPlanReview" | "status">;
+export type Concern = "recentDrop" | "planReview";
+
+/** What is worth raising with the circle about an active goal, if anything. */
+export function findConcern({ overall, suggestPlanReview, status }: AdvisedReading): Concern | null {
+  if (status !== "active") return null;
+  if (overall.recentDrop) return "recentDrop";
+  return suggestPlanReview ? "planReview" : null;
+}

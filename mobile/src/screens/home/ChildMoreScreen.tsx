@@ -1,0 +1,62 @@
+import { hasPermission, type MessageKey, type Permission } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { ItemRow } from "../../components/ItemRow";
+import { Page } from "../../components/Page";
+import { RowGroup } from "../../components/Panel";
+import { describeAccess } from "../../features/members/accessText";
+import { useCareAreas } from "../../hooks/useCareAreas";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { t } from "../../i18n";
+import { useAppNavigation, type ChildrenRoutes } from "../../navigation/routes";
+import type { IconName } from "../../theme";
+import { NotesSection } from "./NotesSection";
+
+interface Destination {
+  route: keyof ChildrenRoutes;
+  title: MessageKey;
+  icon: IconName;
+  permission: Permission;
+}
+
+const DESTINATIONS = [
+  { route: "ReviewPack", title: "home.more.reviewPack", icon: "print-outline", permission: "read" },
+  { route: "Export", title: "home.more.export", icon: "download-outline", permission: "read" },
+  {
+    route: "AccessHistory",
+    title: "home.more.accessHistory",
+    icon: "eye-outline",
+    permission: "manageCircle",
+  },
+  { route: "EditChild", title: "home.more.editDetails", icon: "create-outline", permission: "manageCircle" },
+] as const satisfies Destination[];
+
+export function ChildMoreScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const { id: childId, membership } = useCurrentChild();
+  const areas = useCareAreas();
+  const destinations = DESTINATIONS.filter(({ permission }) => hasPermission(membership, permission));
+
+  return (
+    <Page title={t("home.more.title")}>
+      <NotesSection />
+      <RowGroup>
+        {destinations.map(({ route, title, icon }) => (
+          <ItemRow
+            key={route}
+            icon={icon}
+            title={t(title)}
+            onPress={() => navigation.navigate(route, { childId })}
+          />
+        ))}
+        {membership.role !== "owner" && (
+          <ItemRow
+            icon="key-outline"
+            title={t("home.more.yourAccess")}
+            subtitle={describeAccess(membership.access, membership.areaScope, areas)}
+            onPress={() => navigation.navigate("Circle", { childId })}
+          />
+        )}
+      </RowGroup>
+    </Page>
+  );
+}
