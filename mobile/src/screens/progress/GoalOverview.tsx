@@ -9,7 +9,6 @@ import { memo, useState, type ReactNode } from "react";
 import { GoalChart } from "../../components/charts/GoalChart";
 import { WORSE_THAN_BASELINE_TAG } from "../../components/charts/trendTagList";
 import { TrendTags } from "../../components/charts/TrendTags";
-import { DeferredContent } from "../../components/DeferredContent";
 import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { StatusTag } from "../../components/StatusTag";
@@ -59,17 +58,15 @@ export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal })
         )}
         {hasUnsentEntries && <UnsentEntriesNotice />}
       </Panel>
-      <DeferredContent>
-        {chart && <LocationAverages goal={goal} progress={chart.progress} />}
-        <GoalHistory goal={goal} timeZone={timeZone} />
-        {canManageGoals && (
-          <GoalStatusActions
-            goal={goal}
-            isSuggestionShown={chart?.progress.suggestAchieved ?? false}
-            hasUnsentEntries={hasUnsentEntries}
-          />
-        )}
-      </DeferredContent>
+      {chart && <LocationAverages goal={goal} progress={chart.progress} />}
+      <GoalHistory goal={goal} timeZone={timeZone} />
+      {canManageGoals && (
+        <GoalStatusActions
+          goal={goal}
+          isSuggestionShown={chart?.progress.suggestAchieved ?? false}
+          hasUnsentEntries={hasUnsentEntries}
+        />
+      )}
     </>
   );
 });

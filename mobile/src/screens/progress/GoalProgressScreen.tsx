@@ -1,7 +1,6 @@
 import { groupByCareArea, type Goal } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
-import { DeferredContent } from "../../components/DeferredContent";
 import { IconButton } from "../../components/IconButton";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
@@ -47,7 +46,6 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
       }
       onRefresh={refreshData}
       items={sessionsQuery.data ?? []}
-      isListDeferred
       virtualization={{ initialNumToRender: 2 }}
       pager={sessionsQuery}
       renderItem={(session) => <GoalEntryCard goal={goal} session={session} />}
@@ -62,9 +60,7 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
       )}
       {goal.description ? <AppText>{goal.description}</AppText> : null}
       <GoalOverview goal={goal} />
-      <DeferredContent>
-        <Section title="Entries" />
-      </DeferredContent>
+      <Section title="Entries" />
     </ListPage>
   );
 }
