@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useAccount, useCredentials } from "../../auth/AccountProvider";
 import { AppText } from "../../components/AppText";
 import { useConfirm } from "../../components/ConfirmProvider";
@@ -8,6 +8,7 @@ import { ItemRow } from "../../components/ItemRow";
 import { Column, Row } from "../../components/Layout";
 import { Page } from "../../components/Page";
 import { Panel, RowGroup } from "../../components/Panel";
+import { AppearanceRow, LanguageRow } from "../../components/preferences/PreferenceRows";
 import { ConfirmEmailSheet } from "../../features/auth/ConfirmEmailSheet";
 import { formatCount } from "../../format/numbers";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
@@ -15,11 +16,8 @@ import { useUnsentCount } from "../../hooks/useSessionQueue";
 import type { ScreenProps } from "../../navigation/routes";
 import { AccountOrgsSection } from "./AccountOrgsSection";
 
-interface AccountPageProps extends Pick<ScreenProps<"Account">, "navigation"> {
-  unsentCount: number;
-}
-
-const AccountPage = memo(function AccountPage({ navigation, unsentCount }: AccountPageProps): ReactNode {
+export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode {
+  const unsentCount = useUnsentCount();
   const { user } = useCredentials();
   const { signOut } = useAccount();
   const requestConfirmation = useConfirm();
@@ -77,6 +75,10 @@ const AccountPage = memo(function AccountPage({ navigation, unsentCount }: Accou
           onPress={() => navigation.navigate("Password")}
         />
       </RowGroup>
+      <RowGroup>
+        <LanguageRow />
+        <AppearanceRow />
+      </RowGroup>
       <AccountOrgsSection />
       <SubmitButton
         label="Sign out"
@@ -96,10 +98,4 @@ const AccountPage = memo(function AccountPage({ navigation, unsentCount }: Accou
       {isConfirmingEmail && <ConfirmEmailSheet onClose={() => setIsConfirmingEmail(false)} />}
     </Page>
   );
-});
-
-export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode {
-  // This tab stays mounted while hidden, and saving a session changes the count twice before its screen opens.
-  const unsentCount = useDeferredValue(useUnsentCount());
-  return <AccountPage navigation={navigation} unsentCount={unsentCount} />;
 }

@@ -5,7 +5,6 @@ import { useCredentials } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
-import { useVisibleItemCount } from "../../components/useVisibleItemCount";
 import { formatDay, formatTime } from "../../format/dates";
 import type { PostList } from "../../hooks/useBoard";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -16,8 +15,6 @@ import { PostBubble, type PostActions } from "./PostBubble";
 /** Within this distance of the newest post, the list follows new posts. Further up, it stays where it is. */
 const FOLLOW_THRESHOLD = 120;
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_THRESHOLD };
-const POST_LAYOUT = { minItemHeight: 78, reservedHeight: 220 };
-const POST_WITH_ACTIONS_LAYOUT = { minItemHeight: 106, reservedHeight: 260 };
 
 interface TimelineRowProps {
   post: Post;
@@ -55,7 +52,6 @@ export function PostTimeline({
   listRef,
   onScrollToNewest,
 }: PostTimelineProps): ReactNode {
-  const initialNumToRender = useVisibleItemCount(actions ? POST_WITH_ACTIONS_LAYOUT : POST_LAYOUT);
   const newestSequenceNumber = posts[0]?.sequenceNumber ?? 0;
   /** The newest sequence number at the time when the user scrolled up, or null while the list follows. */
   const [seenSequenceNumber, setSeenSequenceNumber] = useState<number | null>(null);
@@ -83,7 +79,6 @@ export function PostTimeline({
         renderItem={({ item, index }) => (
           <TimelineRow post={item} olderPost={posts[index + 1]} actions={actions} />
         )}
-        initialNumToRender={initialNumToRender}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -6,7 +6,6 @@ import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusMessage } from "../../components/StatusMessage";
-import { useVisibleItemCountByHeights } from "../../components/useVisibleItemCount";
 import { describeAccessEvent, describeAccessEventDetails } from "../../features/members/accessText";
 import { formatDay, formatTime } from "../../format/dates";
 import { forceLeftToRight } from "../../format/names";
@@ -32,10 +31,6 @@ const EVENT_STYLES: Record<AccessEventType, { icon: IconName; tone: ToneName }> 
   "member-resumed": { icon: "person-add-outline", tone: "success" },
   "member-confirmed": { icon: "lock-open-outline", tone: "success" },
 };
-
-const RESERVED_HEIGHT = 220;
-const DAY_HEADING_HEIGHT = 62;
-const MIN_EVENT_HEIGHT = 66;
 
 interface DayGroup {
   /** The date, as YYYY-MM-DD. */
@@ -79,11 +74,6 @@ export function AccessHistoryScreen(): ReactNode {
   const query = useEndpointPages(id, "listAccessEvents", { params: { id }, query: {} });
   const pages = query.data?.pages;
   const days = useMemo(() => groupEventsByDay(pages?.flatMap((page) => page.events) ?? []), [pages]);
-  const initialNumToRender = useVisibleItemCountByHeights(
-    days,
-    ({ events }) => DAY_HEADING_HEIGHT + events.length * MIN_EVENT_HEIGHT,
-    RESERVED_HEIGHT,
-  );
 
   return (
     <ListPage
@@ -91,7 +81,6 @@ export function AccessHistoryScreen(): ReactNode {
       subtitle="Only you see this, and no one can change it. Apps load the record for offline use, even when no one looks at it."
       onRefresh={query.refetch}
       items={days}
-      virtualization={{ initialNumToRender }}
       renderItem={(day) => <DaySection day={day} />}
       pager={query}
       emptyContent={

@@ -9,7 +9,6 @@ import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { StatusTag } from "../../components/StatusTag";
-import { useVisibleItemCount } from "../../components/useVisibleItemCount";
 import { findTherapistAccess } from "../../features/members/orgText";
 import { describeFamily } from "../../format/childNames";
 import { forceLeftToRight } from "../../format/names";
@@ -28,7 +27,6 @@ const VIEW_OPTIONS = [
 ] as const;
 type AssignmentView = (typeof VIEW_OPTIONS)[number]["value"];
 
-const ROW_LAYOUT = { minItemHeight: 110, reservedHeight: 300 };
 const MAX_THERAPIST_TAGS = 3;
 
 interface LinkedChildRowProps {
@@ -72,7 +70,6 @@ function LinkedChildRow({ child, members, onPress }: LinkedChildRowProps): React
 export function AssignmentsScreen({ navigation }: OrgScreenProps<"Assignments">): ReactNode {
   const caseload = useCaseload(useCurrentOrg().id);
   const refreshData = useRefresh(null);
-  const initialNumToRender = useVisibleItemCount(ROW_LAYOUT);
   const [view, setView] = useState<AssignmentView>("children");
   const [searchText, setSearchText] = useState("");
   const { members = [], children = [] } = caseload.data ?? {};
@@ -103,7 +100,7 @@ export function AssignmentsScreen({ navigation }: OrgScreenProps<"Assignments">)
       title="Assignments"
       onRefresh={refreshData}
       items={view === "therapists" ? matchingMembers : matchingChildren}
-      virtualization={{ initialNumToRender }}
+      hasColumns
       renderItem={(item) => (
         <RowGroup>
           {"userId" in item ? (

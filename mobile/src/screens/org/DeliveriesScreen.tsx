@@ -6,7 +6,6 @@ import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { MetricTile, TileRow } from "../../components/Tiles";
-import { useVisibleItemCount } from "../../components/useVisibleItemCount";
 import { formatMinutes, formatNumber } from "../../format/numbers";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDownload } from "../../hooks/useDownload";
@@ -22,13 +21,10 @@ const VIEW_OPTIONS = [
 ] as const;
 type DeliveryView = (typeof VIEW_OPTIONS)[number]["value"];
 
-const CARD_LAYOUT = { minItemHeight: 110, reservedHeight: 480 };
-
 export function DeliveriesScreen(): ReactNode {
   const { id, timeZone } = useCurrentOrg();
   const refreshData = useRefresh(null);
   const shareDownload = useDownload();
-  const initialNumToRender = useVisibleItemCount(CARD_LAYOUT);
   const [month, setMonth] = useState(() => getMonthInZone(new Date(), timeZone));
   const [therapist, setTherapist] = useState<TherapistOption>();
   const [view, setView] = useState<DeliveryView>("sessions");
@@ -46,7 +42,7 @@ export function DeliveriesScreen(): ReactNode {
       title="Delivered sessions"
       onRefresh={refreshData}
       items={totals && view !== "sessions" ? listNamedTotals(totals, view) : deliveries}
-      virtualization={{ initialNumToRender }}
+      hasColumns
       renderItem={(item) =>
         "startedAt" in item ? <DeliveryCard delivery={item} /> : <TotalCard total={item} />
       }

@@ -5,6 +5,7 @@ import {
   type NewOrgInvite,
 } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { FormChips, FormInput } from "../../components/form/FormFields";
 import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
@@ -31,6 +32,7 @@ export function RosterInviteScreen({ navigation }: OrgScreenProps<"RosterInvite"
     { orgId, email: "", role: "therapist" },
     sendInvite,
   );
+  const role = useWatch({ control: form.control, name: "role" });
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
   async function sendInvite(values: NewOrgInvite): Promise<void> {
@@ -57,7 +59,7 @@ export function RosterInviteScreen({ navigation }: OrgScreenProps<"RosterInvite"
         name="role"
         label="Role"
         options={ROLE_OPTIONS}
-        hint={ROSTER_ROLE_DESCRIPTIONS[form.watch("role")]}
+        hint={ROSTER_ROLE_DESCRIPTIONS[role]}
       />
     </Page>
   );

@@ -3,7 +3,6 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
-import { useRenderLimit } from "../../components/useVisibleItemCount";
 import { LeavingMembersSection } from "../../features/members/LeavingMembersSection";
 import { PendingInvitesSection } from "../../features/members/PendingInvitesSection";
 import { useEndpointMutation, useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
@@ -11,12 +10,9 @@ import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { RosterRow } from "./RosterRow";
 
-const ROW_LAYOUT = { minItemHeight: 92, reservedHeight: 185 };
-
 export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNode {
   const { id } = useCurrentOrg();
   const refreshData = useRefresh(null);
-  const renderLimit = useRenderLimit(ROW_LAYOUT);
   const caseload = useCaseload(id);
   const removeMember = useEndpointMutation(null, "removeOrgMember");
   const invitesQuery = useEndpointQuery(null, "listOrgInvites", { params: { id } });
@@ -30,7 +26,7 @@ export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNod
       <QueryContent query={caseload}>
         {({ members, children }) => (
           <RowGroup>
-            {members.slice(0, renderLimit).map((member) => (
+            {members.map((member) => (
               <RosterRow
                 key={member.userId}
                 member={member}
