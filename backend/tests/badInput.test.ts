@@ -217,6 +217,13 @@ test.each([
 
     const { body } = await record.owner.patch(path, { [field]: "🙂".repeat(limit + 1) }).expect(400);
 
-    expect(body.error.details).toEqual([{ field, message: expect.stringContaining(limitText) }]);
+    expect(body.error.details).toEqual([
+      {
+        field,
+        message: expect.stringContaining(limitText),
+        key: expect.any(String),
+        params: expect.any(Object),
+      },
+    ]);
   },
 );

@@ -92,7 +92,9 @@ describeWithEachStore("creating and revoking invites", (server) => {
 
     const { body } = await owner.post("/invites", buildInvite(child.id, overrides)).expect(400);
 
-    expect(body.error.details).toEqual([{ field, message: body.error.message }]);
+    expect(body.error.details).toEqual([
+      { field, message: body.error.message, key: expect.any(String), params: expect.any(Object) },
+    ]);
   });
 
   test("a revoked invite leaves the pending list", async () => {

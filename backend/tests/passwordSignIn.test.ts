@@ -38,7 +38,14 @@ describeWithEachStore("password sign-in", (server) => {
     ])("%s is refused under its field", async (_title, overrides, field, message) => {
       const { body } = await postSignUp(overrides).expect(400);
 
-      expect(body.error.details).toEqual([{ field, message: expect.stringMatching(message) }]);
+      expect(body.error.details).toEqual([
+        {
+          field,
+          message: expect.stringMatching(message),
+          key: expect.any(String),
+          params: expect.any(Object),
+        },
+      ]);
     });
 
     test("a password of 128 emoji is accepted", async () => {

@@ -41,7 +41,9 @@ describeWithEachStore("posts", (server) => {
   ])("invalid text is refused with: %s", async (message, body) => {
     const { owner, child } = await createFamily(server);
     const response = await owner.post(`/children/${child.id}/posts`, { id: randomUUID(), body }).expect(400);
-    expect(response.body.error.details).toEqual([{ field: "body", message }]);
+    expect(response.body.error.details).toEqual([
+      { field: "body", message, key: expect.any(String), params: expect.any(Object) },
+    ]);
   });
 
   test("concurrent retries with one id store one post", async () => {

@@ -83,7 +83,14 @@ describeWithEachStore("session input", (server) => {
     ])("%s is refused with the limit %s", async (field, limit, value) => {
       const { error } = await syncSession(owner, buildSession(child.id, { [field]: value }));
 
-      expect(error.details).toEqual([{ field, message: expect.stringContaining(limit) }]);
+      expect(error.details).toEqual([
+        {
+          field,
+          message: expect.stringContaining(limit),
+          key: expect.any(String),
+          params: expect.any(Object),
+        },
+      ]);
     });
 
     test("text with a NUL, a lone surrogate, quotes and emoji reads back unchanged", async () => {

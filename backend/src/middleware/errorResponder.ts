@@ -1,40 +1,34 @@
-import { ERROR_STATUSES, type ErrorBody } from "@inchstones/core";
+import type { IncomingMessage } from "node:http";
+import { ERROR_STATUSES, getTranslator, type ErrorBody } from "@inchstones/core";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { isDatabaseUnavailable } from "../models/databaseErrors";
-import { UNREADABLE_TEXT, UnreadableRecordError } from "../models/placeholderContent";
+import { UnreadableRecordError } from "../models/placeholderContent";
 import { ServiceError } from "../services/serviceError";
+import { getRequestLanguage } from "./requestLanguage";
 
-export function describeError(error: unknown): ErrorBody {
-  if (error instanceof ServiceError) return error.toBody();
-  if (error instanceof UnreadableRecordError) {
-    return {
-      code: "conflict",
-      message: `What was saved here can't be read. Type over "${UNREADABLE_TEXT}" to replace it.`,
-    };
-  }
+function convertToServiceError(error: unknown): ServiceError {
+  if (error instanceof ServiceError) return error;
+  if (error instanceof UnreadableRecordError)
+    return new ServiceError("conflict", "errors.unreadableRecord", {
+      placeholder: { key: "labels.unreadable" },
+    });
 
   // Express and its body parser put the HTTP status on the errors that they raise.
   const { status = 500 } = error as { status?: number };
-  if (status === 413)
-    return {
-      code: "payload-too-large",
-      message: "That is too much to send at once. The request body limit is 1 MB.",
-    };
-  if (status < 500) return { code: "invalid-input", message: "That request could not be read." };
+  if (status === 413) return new ServiceError("payload-too-large", "errors.payloadTooLarge");
+  if (status < 500) return new ServiceError("invalid-input", "errors.unreadableRequest");
+  if (isDatabaseUnavailable(error)) return new ServiceError("unavailable", "errors.unavailable");
+  return new ServiceError("internal", "errors.internal");
+}
 
-  if (isDatabaseUnavailable(error)) {
-    return {
-      code: "unavailable",
-      message: "Inchstones is unavailable for a moment. Please try again shortly.",
-    };
-  }
-  return { code: "internal", message: "Something went wrong on our side. Please try again." };
+export function describeError(error: unknown, request: IncomingMessage): ErrorBody {
+  return convertToServiceError(error).toBody(getTranslator(getRequestLanguage(request)));
 }
 
 export function createErrorResponder(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, _next) => {
-    const body = describeError(error);
+  return (error: unknown, request, response, _next) => {
+    const body = describeError(error, request);
     const status = ERROR_STATUSES[body.code];
     if (status >= 500) logger.error({ error }, "request failed");
 

@@ -98,7 +98,9 @@ export async function attachBoardSockets(
 
   server.on("upgrade", (request, stream, head) => {
     stream.on("error", logSocketError);
-    handleUpgrade(request, stream, head).catch((error: unknown) => refuseHandshake(stream, error, logger));
+    handleUpgrade(request, stream, head).catch((error: unknown) =>
+      refuseHandshake(request, stream, error, logger),
+    );
   });
 
   return {

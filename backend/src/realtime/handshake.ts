@@ -32,8 +32,13 @@ export async function authorizeHandshake(
 }
 
 /** Answers an upgrade request with the status and body that `error` would get on any other route. */
-export function refuseHandshake(socket: Duplex, error: unknown, logger: Logger): void {
-  const errorBody = describeError(error);
+export function refuseHandshake(
+  request: IncomingMessage,
+  socket: Duplex,
+  error: unknown,
+  logger: Logger,
+): void {
+  const errorBody = describeError(error, request);
   const status = ERROR_STATUSES[errorBody.code];
   if (status >= 500) logger.error({ error }, "WebSocket handshake failed");
 
@@ -42,7 +47,7 @@ export function refuseHandshake(socket: Duplex, error: unknown, logger: Logger):
     `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
     "Connection: close",
     "Cache-Control: no-store",
-    "Content-Type: application/json",
+    "Content-Type: application/json; charset=utf-8",
     `Content-Length: ${Buffer.byteLength(body)}`,
   ];
   socket.end(`${head.join("\r\n")}\r\n\r\n${body}`, () => socket.destroy());

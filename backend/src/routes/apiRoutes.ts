@@ -4,9 +4,10 @@ import { controllers } from "../controllers";
 import { createRepeatedDeletionResponder } from "../controllers/accountDeletionRetry";
 import type { Download } from "../controllers/types";
 import { readBearerToken } from "../middleware/bearerToken";
+import { getRequestLanguage } from "../middleware/requestLanguage";
 import { getAddressKey } from "../middleware/requestLimit";
 import { createForbiddenError, type Caller } from "../services/authorization";
-import type { ServiceContext } from "../services/context";
+import { bindLanguage, type ServiceContext } from "../services/context";
 import { parseInput } from "../services/serviceError";
 import { authenticateToken } from "../services/tokenService";
 import { createDownloadLimiter, streamDownload } from "./downloads";
@@ -57,7 +58,7 @@ function sendResult(endpoint: Endpoint, result: unknown, response: Response): vo
 }
 
 /** Routes each endpoint of the core package to the controller of the same name. */
-export function createApiRoutes(context: ServiceContext): Router {
+export function createApiRoutes(serverContext: ServiceContext): Router {
   const router = Router();
   const limitDownloads = createDownloadLimiter();
   for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
@@ -68,6 +69,7 @@ export function createApiRoutes(context: ServiceContext): Router {
     ) => Promise<unknown>;
     const method = endpoint.method.toLowerCase() as Lowercase<Endpoint["method"]>;
     router[method](endpoint.path, async (request, response) => {
+      const context = bindLanguage(serverContext, getRequestLanguage(request));
       const parsed = await parseRequest(context, endpoint, request);
       const mediaType = endpoint.download;
       if (!mediaType) return sendResult(endpoint, await handleRequest(context, parsed), response);
@@ -77,6 +79,6 @@ export function createApiRoutes(context: ServiceContext): Router {
       });
     });
   }
-  router.use(createRepeatedDeletionResponder(context));
+  router.use(createRepeatedDeletionResponder(serverContext));
   return router;
 }

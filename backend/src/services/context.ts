@@ -1,4 +1,5 @@
 import type { KeyObject } from "node:crypto";
+import { DEFAULT_LANGUAGE, getTranslator, type Language, type Translate } from "@inchstones/core";
 import type { Logger } from "pino";
 import type { Store } from "../models/store";
 import type { AttemptLimiter } from "../ports/attemptLimiter";
@@ -24,10 +25,22 @@ export interface ServiceDependencies {
 /** The first argument of every service function. */
 export interface ServiceContext extends ServiceDependencies {
   readRecorder: ReadRecorder;
+  /** The language of the request, or the default one in a job. */
+  language: Language;
+  t: Translate;
 }
 
 export function createServiceContext(dependencies: ServiceDependencies): ServiceContext {
-  return { ...dependencies, readRecorder: createReadRecorder(dependencies) };
+  return {
+    ...dependencies,
+    readRecorder: createReadRecorder(dependencies),
+    language: DEFAULT_LANGUAGE,
+    t: getTranslator(DEFAULT_LANGUAGE),
+  };
+}
+
+export function bindLanguage(context: ServiceContext, language: Language): ServiceContext {
+  return { ...context, language, t: getTranslator(language) };
 }
 
 /** Calls `work` with a context whose store is bound to one transaction. A nested call joins the outer one. */

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { ServiceError } from "./serviceError";
 
-const CONFLICT_MESSAGE = "This was changed somewhere else while you were editing it.";
+const CONFLICT_KEY = "errors.editConflict" as const;
 
 /**
  * Returns the changed fields without `expected`. Throws 409 if one of them has a `stored` value that is neither
@@ -18,8 +18,8 @@ export function extractCheckedChanges<Changes extends { expected?: object }>(
       changes[field] !== undefined &&
       !isDeepStrictEqual(currentValue, expectedValue) &&
       !isDeepStrictEqual(currentValue, changes[field]);
-    return isConflict ? { field: name, message: CONFLICT_MESSAGE, currentValue } : [];
+    return isConflict ? { field: name, key: CONFLICT_KEY, currentValue } : [];
   });
-  if (conflicts.length > 0) throw new ServiceError("edit-conflict", CONFLICT_MESSAGE, conflicts);
+  if (conflicts.length > 0) throw new ServiceError("edit-conflict", CONFLICT_KEY, {}, conflicts);
   return changes;
 }

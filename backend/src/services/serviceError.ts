@@ -1,33 +1,71 @@
-import { describeValidationError, type ErrorBody, type ErrorCode, type FieldError } from "@inchstones/core";
+import {
+  decodeIssue,
+  DEFAULT_LANGUAGE,
+  getTranslator,
+  translateMessage,
+  type ErrorBody,
+  type ErrorCode,
+  type ErrorText,
+  type Message,
+  type MessageKey,
+  type MessageSource,
+  type MessageValues,
+  type Translate,
+} from "@inchstones/core";
 import type { z } from "zod";
 
-/** A refusal whose `message` is shown to the user. */
+const MAX_REPORTED_ISSUES = 20;
+
+interface FieldMessage extends Message {
+  field: string;
+  currentValue?: unknown;
+}
+
+function buildErrorText({ key, params = {} }: Message, t: Translate): ErrorText {
+  return { message: translateMessage({ key, params }, t), key, params };
+}
+
+/** A refusal that is shown to the user, as the catalogue message `key`. */
 export class ServiceError extends Error {
   constructor(
     readonly code: ErrorCode,
-    message: string,
-    readonly details?: FieldError[],
+    readonly key: MessageSource,
+    readonly params?: MessageValues,
+    readonly details?: FieldMessage[],
   ) {
-    super(message);
+    super(translateMessage({ key, params } as Message, getTranslator(DEFAULT_LANGUAGE)));
   }
 
-  toBody(): ErrorBody {
-    return { code: this.code, message: this.message, details: this.details };
+  toBody(t: Translate = getTranslator(DEFAULT_LANGUAGE)): ErrorBody {
+    return {
+      code: this.code,
+      ...buildErrorText(this as Message, t),
+      details: this.details?.map((detail) => ({ ...detail, ...buildErrorText(detail, t) })),
+    };
   }
 }
 
 /** A refusal that a form shows under `field`. */
 export function createFieldError(
   field: string,
-  message: string,
+  message: MessageSource | Message,
   code: ErrorCode = "invalid-input",
 ): ServiceError {
-  return new ServiceError(code, message, [{ field, message }]);
+  const { key, params }: Message = typeof message === "string" ? { key: message as MessageKey } : message;
+  return new ServiceError(code, key, params, [{ field, key, params }]);
 }
 
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const { code, message, details } = describeValidationError(result.error);
-  throw new ServiceError(code, message, details);
+  const details = result.error.issues.slice(0, MAX_REPORTED_ISSUES).map((issue) => ({
+    field: issue.path.join("."),
+    ...(issue.message.startsWith("{") ? decodeIssue(issue) : { key: issue.message as MessageKey }),
+  }));
+  throw new ServiceError(
+    "invalid-input",
+    details[0]?.key ?? "validation.invalid",
+    details[0]?.params,
+    details,
+  );
 }

@@ -2,7 +2,6 @@ import {
   createSessionReader,
   LIMITS,
   sessionRevisionSchema,
-  type ErrorBody,
   type SessionRevision,
   type SessionUpsert,
   type SyncResult,
@@ -22,11 +21,8 @@ import { applyDeletion, applyUpsert, type RevisionOutcome, type RevisionTarget }
 const MAX_WRITE_ATTEMPTS = 20;
 const MAX_CACHED_CHILDREN = 5000;
 
-const DELETED_ERROR: ErrorBody = { code: "session-deleted", message: "This session has been deleted." };
-const INTERNAL_ERROR: ErrorBody = {
-  code: "internal",
-  message: "Something went wrong on our side with this session. Please try again.",
-};
+const DELETED_ERROR = new ServiceError("session-deleted", "errors.sessionDeleted");
+const INTERNAL_ERROR = new ServiceError("internal", "errors.sessionInternal");
 
 const revisionSchema = z.compile(sessionRevisionSchema);
 const itemIdSchema = z.object({ id: z.string() });
@@ -55,12 +51,12 @@ async function loadSyncState(
 }
 
 /** Turns a failure of `item` into its own result, except a database outage, which fails the request. */
-function buildRefusal({ logger }: ServiceContext, item: unknown, error: unknown): SyncResult {
+function buildRefusal({ logger, t }: ServiceContext, item: unknown, error: unknown): SyncResult {
   const id = itemIdSchema.safeParse(item).data?.id ?? null;
-  if (error instanceof ServiceError) return { id, status: "refused", error: error.toBody() };
+  if (error instanceof ServiceError) return { id, status: "refused", error: error.toBody(t) };
   if (isDatabaseUnavailable(error)) throw error;
   logger.error({ error }, "session sync failed");
-  return { id, status: "refused", error: INTERNAL_ERROR };
+  return { id, status: "refused", error: INTERNAL_ERROR.toBody(t) };
 }
 
 /**
@@ -122,7 +118,9 @@ async function applyRevision(
     throw createForbiddenError();
   }
   if (tombstone) {
-    return revision.deleted ? { id, status: "synced" } : { id, status: "superseded", error: DELETED_ERROR };
+    return revision.deleted
+      ? { id, status: "synced" }
+      : { id, status: "superseded", error: DELETED_ERROR.toBody(context.t) };
   }
 
   const target = { ...buildTarget(context, caller, membership, child), stored, isResponseFull };

@@ -1,4 +1,11 @@
-import { DAY_MS, HOUR_MS, LIMITS, type ErrorBody, type RevocationReason } from "@inchstones/core";
+import {
+  DAY_MS,
+  HOUR_MS,
+  LIMITS,
+  type ErrorBody,
+  type RevocationReason,
+  type Translate,
+} from "@inchstones/core";
 import type { AuthTokenRecord, RevokedTokenRecord } from "../models/tables/accounts";
 import { generateToken, hashToken } from "../security/secrets";
 import type { Caller } from "./authorization";
@@ -19,8 +26,8 @@ export class RevokedTokenError extends ServiceError {
     super("unauthenticated", SIGN_IN_MESSAGE);
   }
 
-  override toBody(): ErrorBody {
-    return { ...super.toBody(), reason: this.token.reason };
+  override toBody(t?: Translate): ErrorBody {
+    return { ...super.toBody(t), reason: this.token.reason };
   }
 }
 

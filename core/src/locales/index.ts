@@ -2,6 +2,8 @@ import { createInstance, type i18n, type ParseKeys } from "i18next";
 import { en } from "./en";
 import { es } from "./es";
 
+export * from "./messages";
+
 declare module "i18next" {
   interface CustomTypeOptions {
     resources: { translation: typeof en };

@@ -1,3 +1,4 @@
+import { getTranslator, type Translate } from "../locales";
 import type { CareArea } from "../validators/careAreas";
 
 /** Used until the first response from the server. Version 0 is older than every server version. */
@@ -33,6 +34,7 @@ export interface CareAreaGroup<Item> {
 export function groupByCareArea<Item extends { areaKey: string }>(
   items: Item[],
   areas: CareArea[],
+  t: Translate = getTranslator("en"),
 ): CareAreaGroup<Item>[] {
   const activeAreas = areas.filter((area) => area.active);
   const activeKeys = new Set(activeAreas.map((area) => area.key));
@@ -43,7 +45,7 @@ export function groupByCareArea<Item extends { areaKey: string }>(
   }));
   groups.push({
     area: null,
-    heading: OTHER_AREA_NAME,
+    heading: t("labels.otherArea"),
     items: items.filter((item) => !activeKeys.has(item.areaKey)),
   });
   return groups.filter((group) => group.items.length > 0);

@@ -1,8 +1,8 @@
 import { z } from "zod";
+import { getTranslator, type Translate } from "../locales";
 import type { CareArea } from "../validators/careAreas";
 import { areaScopeField } from "../validators/fields";
 import type { Membership } from "../validators/memberships";
-import { OTHER_AREA_NAME } from "./careAreas";
 
 export const INVITE_LIFETIME_DAYS = 7;
 
@@ -24,11 +24,15 @@ export function isSameAreaScope(a: string[], b: string[]): boolean {
 }
 
 /** The plain names of the areas in `areaScope`, in the order of `areas`. */
-export function describeAreaScope(areaScope: string[], areas: CareArea[]): string {
-  if (areaScope.length === 0) return "All areas";
+export function describeAreaScope(
+  areaScope: string[],
+  areas: CareArea[],
+  t: Translate = getTranslator("en"),
+): string {
+  if (areaScope.length === 0) return t("labels.allAreas");
   const names = areas.filter((area) => areaScope.includes(area.key)).map((area) => area.plainName);
   const hasUnknownArea = names.length < areaScope.length;
-  return (hasUnknownArea ? [...names, OTHER_AREA_NAME] : names).join(", ");
+  return (hasUnknownArea ? [...names, t("labels.otherArea")] : names).join(", ");
 }
 
 export function canBecomeOwner({ role, status }: Pick<Membership, "role" | "status">): boolean {

@@ -37,30 +37,24 @@ export const ERROR_STATUSES = {
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
+const errorTextSchema = z.object({
+  message: z.string().describe("In the language of `Accept-Language`."),
+  key: z.string().optional().describe("Names `message` in every language."),
+  params: z.record(z.string(), z.unknown()).optional().describe("The values in `message`."),
+});
+export type ErrorText = z.infer<typeof errorTextSchema>;
+
 const fieldErrorSchema = z.object({
   field: z.string(),
-  message: z.string(),
+  ...errorTextSchema.shape,
   currentValue: z.unknown().optional().describe("The stored value, in an `edit-conflict`."),
 });
 export type FieldError = z.infer<typeof fieldErrorSchema>;
 
 export const errorBodySchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
-  message: z.string(),
+  ...errorTextSchema.shape,
   details: z.array(fieldErrorSchema).optional(),
   reason: revocationReasonSchema.optional().describe("Why the token was revoked, in an `unauthenticated`."),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
-
-const MAX_REPORTED_ISSUES = 20;
-
-export function describeValidationError(error: z.ZodError): ErrorBody {
-  const details = error.issues
-    .slice(0, MAX_REPORTED_ISSUES)
-    .map((issue) => ({ field: issue.path.join("."), message: issue.message }));
-  return {
-    code: "invalid-input",
-    message: details[0]?.message ?? "Something is not filled in right.",
-    details,
-  };
-}
