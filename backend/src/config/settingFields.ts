@@ -1,8 +1,8 @@
 import { createSecretKey } from "node:crypto";
 import { readFileSync } from "node:fs";
+import proxyAddr from "proxy-addr";
 import { z } from "zod";
 import type { ProxyMatcher } from "../middleware/httpsOnly";
-import { createAddressMatcher, LOOPBACK_RANGES } from "../security/addresses";
 
 // Each message here follows the name of its setting. None quotes the value, which may be a secret.
 
@@ -42,14 +42,19 @@ export const dataKeysField = requiredText
 
 const PROXY_MESSAGE = 'needs IP addresses, CIDR blocks or "loopback", or the number of proxies';
 
-const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const addressRangeSchema = z.union([z.literal("loopback"), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+/** proxy-addr refuses a prefix length of 0. */
+const UNIVERSAL_RANGES = new Map([
+  ["0.0.0.0/0", ["0.0.0.0/1", "128.0.0.0/1"]],
+  ["::/0", ["::/1", "8000::/1"]],
+]);
 
 export const trustProxyField = z.string().transform((text, context): ProxyMatcher => {
   if (/^[1-9]$/.test(text)) return (_address, hopIndex) => hopIndex < Number(text);
 
-  const ranges = splitList(text).flatMap((entry) => (entry === "loopback" ? LOOPBACK_RANGES : entry));
-  if (ranges.every((range) => addressRangeSchema.safeParse(range).success))
-    return createAddressMatcher(ranges);
+  const ranges = splitList(text).flatMap((entry) => UNIVERSAL_RANGES.get(entry) ?? entry);
+  if (ranges.every((range) => addressRangeSchema.safeParse(range).success)) return proxyAddr.compile(ranges);
   context.addIssue(PROXY_MESSAGE);
   return z.NEVER;
 });

@@ -2,9 +2,9 @@ import type { IncomingMessage } from "node:http";
 import { MINUTE_MS, SECOND_MS } from "@inchstones/core";
 import type { Request, RequestHandler } from "express";
 import { ipKeyGenerator, rateLimit, type AugmentedRequest } from "express-rate-limit";
+import proxyAddr from "proxy-addr";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { ServiceError } from "../services/serviceError";
-import { getClientAddress } from "./clientAddress";
 import type { ProxyMatcher } from "./httpsOnly";
 
 /** Enough for 30 therapists behind one router who each fill the offline cache for 35 children in the same minute. */
@@ -41,7 +41,7 @@ export function createHandshakeLimit(
     points: Math.ceil(REQUESTS_PER_MINUTE * scale),
   });
   return async (request) => {
-    await limiter.consume(ipKeyGenerator(getClientAddress(request, isTrustedProxy))).catch(() => {
+    await limiter.consume(ipKeyGenerator(proxyAddr(request, isTrustedProxy ?? []))).catch(() => {
       throw createRequestLimitError();
     });
   };
