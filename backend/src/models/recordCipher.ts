@@ -28,17 +28,7 @@ export interface RecordCipher {
 const ALGORITHM = "aes-256-gcm";
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
-const IVS_PER_BLOCK = 256;
 const KEY_ID = /^[\w.-]{1,32}$/;
-
-/** Draws random bytes in blocks, because a call costs about the same at any size. No bytes are used twice. */
-function* generateIvs(): Generator<Buffer, never> {
-  while (true) {
-    const block = randomBytes(IVS_PER_BLOCK * IV_BYTES);
-    for (let offset = 0; offset < block.length; offset += IV_BYTES)
-      yield block.subarray(offset, offset + IV_BYTES);
-  }
-}
 
 function buildAssociatedData(table: Table, rowId: string): Buffer {
   return Buffer.from(`${getTableName(table)}:${rowId}`);
@@ -82,7 +72,6 @@ export function createRecordCipher(dataKeys: [DataKey, ...DataKey[]], logger?: L
   const keysById = new Map(dataKeys.map((dataKey) => [dataKey.id, dataKey]));
   const currentKeyId = Buffer.from(currentKey.id);
   const currentKeyPrefix = Buffer.concat([Buffer.of(currentKeyId.length), currentKeyId]);
-  const ivs = generateIvs();
 
   function decryptWithNamedKey(table: Table, row: EncryptedRow): string | undefined {
     const keyId = readKeyId(row.ciphertext);
@@ -100,7 +89,7 @@ export function createRecordCipher(dataKeys: [DataKey, ...DataKey[]], logger?: L
     currentKeyPrefix,
 
     encryptContent(table, rowId, content) {
-      const iv = ivs.next().value;
+      const iv = randomBytes(IV_BYTES);
       const cipher = createCipheriv(ALGORITHM, currentKey.key, iv).setAAD(buildAssociatedData(table, rowId));
       const encrypted = cipher.update(JSON.stringify(omitUnreadableFlag(content)), "utf8");
       return Buffer.concat([currentKeyPrefix, iv, encrypted, cipher.final(), cipher.getAuthTag()]);
