@@ -5,10 +5,11 @@ import {
   type LinkScopeChange,
   type Membership,
 } from "@inchstones/core";
-import { and, desc, eq, inArray, ne } from "drizzle-orm";
-import { LRUCache } from "lru-cache";
+import { and, desc, eq, inArray, ne, sql, type SQL } from "drizzle-orm";
 import { batchConcurrentCalls } from "./batching";
 import type { Database } from "./database";
+import { runPreparedQuery } from "./preparedQuery";
+import { formatInstantSql } from "./sessionRows";
 import {
   authTokens,
   revokedTokens,
@@ -84,15 +85,9 @@ interface CallerRow extends Pick<CallerRecord, "userId" | "emailConfirmed"> {
 /** Bounds what each request loads per membership. */
 export const MAX_PAST_ASSIGNMENTS = 50;
 
-const MAX_CACHED_NAMES = 5000;
-
-/** Keyed by user id and ciphertext, so a changed name has a new key. */
-const cachedDisplayNames = new LRUCache<string, string>({ max: MAX_CACHED_NAMES });
-
-const ISO_INSTANT_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
-
 // One JSON array with a row or null for each lookup, which pg parses faster than rows and columns.
-const FIND_CALLERS_SQL = `
+function buildCallersSql(lookups: readonly CallerLookup[]): SQL {
+  return sql`
   select json_agg((select caller from (
     select t.user_id as "userId", t.method, t.created_at as "createdAt", t.last_used_at as "lastUsedAt",
       encode(u.ciphertext, 'hex') as "ciphertextHex", u.email_confirmed_at is not null as "emailConfirmed",
@@ -105,12 +100,12 @@ const FIND_CALLERS_SQL = `
           ) as "assignedOrgIds",
           array(
             select json_build_object('orgId', org_id,
-              'from', to_char(started_at at time zone 'UTC', ${ISO_INSTANT_FORMAT}),
-              'to', to_char(ended_at at time zone 'UTC', ${ISO_INSTANT_FORMAT}))
+              'from', ${sql.raw(formatInstantSql("started_at"))},
+              'to', ${sql.raw(formatInstantSql("ended_at"))})
             from (
               (select p.org_id, p.started_at, p.ended_at from past_assignments p
                 where p.child_id = m.child_id and p.therapist_id = m.user_id
-                order by p.started_at desc limit ${MAX_PAST_ASSIGNMENTS})
+                order by p.started_at desc limit ${sql.raw(String(MAX_PAST_ASSIGNMENTS))})
               union all
               select a.org_id, a.created_at, a.revoked_at from assignments a
               where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active
@@ -131,27 +126,22 @@ const FIND_CALLERS_SQL = `
     from auth_tokens t join users u on u.id = t.user_id
     where t.token_hash = decode(lookup."tokenHashHex", 'hex')
   ) as caller) order by lookup.ordinality) as callers
-  from rows from (json_to_recordset($1) as ("tokenHashHex" text, "childIds" uuid[])) with ordinality as lookup`;
+  from rows from (json_to_recordset(${JSON.stringify(lookups)}) as ("tokenHashHex" text, "childIds" uuid[]))
+    with ordinality as lookup`;
+}
 
 export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTokenModel {
   const findCallerRow = batchConcurrentCalls(async (lookups: readonly CallerLookup[]) => {
-    const { rows } = await client.query<{ callers: (CallerRow | null)[] }>({
-      name: "findCallers",
-      text: FIND_CALLERS_SQL,
-      values: [JSON.stringify(lookups)],
-    });
+    const rows = await runPreparedQuery<{ callers: (CallerRow | null)[] }>(
+      { client },
+      buildCallersSql(lookups),
+    );
     return rows[0]!.callers;
   });
 
   function decryptDisplayName({ userId: id, ciphertextHex }: CallerRow): string {
-    const cacheKey = id + ciphertextHex;
-    const cachedName = cachedDisplayNames.get(cacheKey);
-    if (cachedName !== undefined) return cachedName;
-
-    const ciphertext = Buffer.from(ciphertextHex, "hex");
-    const { displayName } = cipher.decryptContent<UserContent>(users, { id, ciphertext });
-    cachedDisplayNames.set(cacheKey, displayName);
-    return displayName;
+    return cipher.decryptContent<UserContent>(users, { id, ciphertext: Buffer.from(ciphertextHex, "hex") })
+      .displayName;
   }
 
   return {

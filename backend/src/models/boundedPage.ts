@@ -1,3 +1,5 @@
+import { sql, type SQL } from "drizzle-orm";
+
 export interface PageBounds {
   limit: number;
   /** Bounds the stored text of a page. Its first item is returned whatever its size. */
@@ -15,18 +17,18 @@ export interface BoundedRow {
 }
 
 /**
- * A relation with the first rows of `candidatesSql` that fit the limit ($1) and the maximum bytes ($2).
+ * A relation with the first rows of `candidatesSql` that fit `bounds`.
  * `candidatesSql` selects a `byte_count`, and one row more than the limit. `octet_length` reads only a value's
  * header, so the ciphertexts of the rows that are cut are never loaded.
  */
-export function buildBoundedPageSql(candidatesSql: string, orderSql: string): string {
-  return `(
+export function buildBoundedPageSql(candidatesSql: SQL, orderSql: SQL, bounds: PageBounds): SQL {
+  return sql`(
     select * from (
       select *, row_number() over ordered as row_number, sum(byte_count) over ordered as total_bytes,
         lead(true, 1, false) over ordered as "hasNext"
       from (${candidatesSql}) as candidate window ordered as (${orderSql})
     ) as numbered
-    where row_number = 1 or (row_number <= $1::int and total_bytes <= $2::int)
+    where row_number = 1 or (row_number <= ${bounds.limit}::int and total_bytes <= ${bounds.maxBytes}::int)
   )`;
 }
 

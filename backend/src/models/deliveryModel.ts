@@ -1,5 +1,7 @@
 import type { DeliveryInterval, DeliveryTotal, LocationType } from "@inchstones/core";
+import { sql, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
+import { runPreparedQuery } from "./preparedQuery";
 
 /** A session stamped with an organisation, or what is retained of one. `childId` is null after a purge. */
 export interface DeliveryRecord extends DeliveryInterval {
@@ -33,44 +35,43 @@ export interface DeliveryModel {
   anonymizeTherapist(userId: string, key: string): Promise<void>;
 }
 
-const DELIVERIES_IN_RANGE_SQL = `
-  (select id, org_id, author_id as therapist_id, coalesce(author_id, former_author_key) as therapist_key,
+function buildRangeSql({ orgId, therapistId, from, to }: DeliveryRange): SQL {
+  return sql`(
+    select id, org_id, author_id as therapist_id, coalesce(author_id, former_author_key) as therapist_key,
       child_id, started_at, duration_min, location_type, voided
     from sessions
     union all
     select id, org_id, therapist_id, coalesce(therapist_id, therapist_key),
       null::uuid, started_at, duration_min, location_type, false
     from retained_deliveries) as deliveries
-  where org_id = $1 and ($2::uuid is null or therapist_id = $2) and started_at >= $3 and started_at < $4`;
+  where org_id = ${orgId} and started_at >= ${from} and started_at < ${to}
+    ${sql`and therapist_id = ${therapistId}`.if(therapistId)}`;
+}
 
-const LIST_DELIVERIES_SQL = `
-  select id, therapist_id as "therapistId", therapist_key as "therapistKey", child_id as "childId",
-    started_at as "startedAt", duration_min as "durationMin", location_type as "locationType", voided
-  from ${DELIVERIES_IN_RANGE_SQL} and ($5::timestamptz is null or (started_at, id) > ($5, $6::uuid))
-  order by started_at, id limit $7`;
-
-const SUM_DELIVERIES_SQL = `
-  select therapist_id as "therapistId", therapist_key as "therapistKey", child_id as "childId",
-    count(*)::int as sessions, sum(duration_min)::int as minutes
-  from ${DELIVERIES_IN_RANGE_SQL} and not voided
-  group by therapist_id, therapist_key, child_id`;
-
-export function createDeliveryModel({ client }: Database): DeliveryModel {
+export function createDeliveryModel(database: Database): DeliveryModel {
   return {
-    async listDeliveries({ orgId, therapistId, from, to }, page) {
-      const values = [orgId, therapistId, from, to, page.after?.startedAt, page.after?.id, page.limit];
-      return (await client.query<DeliveryRecord>(LIST_DELIVERIES_SQL, values)).rows;
-    },
+    listDeliveries: (range, { after, limit }) =>
+      runPreparedQuery(
+        database,
+        sql`select id, therapist_id as "therapistId", therapist_key as "therapistKey", child_id as "childId",
+          started_at as "startedAt", duration_min as "durationMin", location_type as "locationType", voided
+        from ${buildRangeSql(range)} ${after && sql`and (started_at, id) > (${after.startedAt}, ${after.id})`}
+        order by started_at, id limit ${limit}`,
+      ),
 
-    async sumDeliveries({ orgId, therapistId, from, to }) {
-      return (await client.query<DeliverySum>(SUM_DELIVERIES_SQL, [orgId, therapistId, from, to])).rows;
-    },
+    sumDeliveries: (range) =>
+      runPreparedQuery(
+        database,
+        sql`select therapist_id as "therapistId", therapist_key as "therapistKey", child_id as "childId",
+          count(*)::int as sessions, sum(duration_min)::int as minutes
+        from ${buildRangeSql(range)} and not voided
+        group by therapist_id, therapist_key, child_id`,
+      ),
 
     async anonymizeTherapist(userId, key) {
-      await client.query("update retained_deliveries set therapist_key = $2 where therapist_id = $1", [
-        userId,
-        key,
-      ]);
+      await database.orm.execute(
+        sql`update retained_deliveries set therapist_key = ${key} where therapist_id = ${userId}`,
+      );
     },
   };
 }

@@ -1,5 +1,7 @@
+import { sql } from "drizzle-orm";
 import type { Database } from "./database";
-import { buildAuthorScanSql } from "./sessionRows";
+import { runPreparedQuery } from "./preparedQuery";
+import { buildSelectedSessionsSql } from "./sessionSelection";
 
 export interface ChildScope {
   childId: string;
@@ -15,28 +17,22 @@ export interface LastSessionModel {
   findLastSessionTimes(userId: string, scopes: ChildScope[], before: Date): Promise<Map<string, Date>>;
 }
 
-// Each subquery reads the end of one index, so the cost does not grow with the history.
-const LAST_SESSION_TIMES_SQL = `
-  select scope."childId", case when scope."areaScope" = '{}'
-    then (select max(started_at) from sessions where child_id = scope."childId" and started_at < $3 and not voided)
-    else greatest(
-      (select started_at from sessions
-        where child_id = scope."childId" and started_at < $3 and not voided ${buildAuthorScanSql("$1")} limit 1),
-      (select max((select max(started_at) from goal_entries
-          where goal_id = g.id and started_at < $3 and not session_voided))
-        from goals g where g.child_id = scope."childId" and g.area_key = any(scope."areaScope")))
-    end as "startedAt"
-  from json_to_recordset($2) as scope("childId" uuid, "areaScope" text[])`;
-
-export function createLastSessionModel({ client }: Database): LastSessionModel {
+export function createLastSessionModel(database: Database): LastSessionModel {
   return {
     async findLastSessionTimes(userId, scopes, before) {
-      const { rows } = await client.query<{ childId: string; startedAt: Date | null }>({
-        name: "findLastSessionTimes",
-        text: LAST_SESSION_TIMES_SQL,
-        values: [userId, JSON.stringify(scopes), before],
-      });
-      return new Map(rows.flatMap(({ childId, startedAt }) => (startedAt ? [[childId, startedAt]] : [])));
+      const childId = sql`scope."childId"`;
+      const goalIds = sql`array(select id from goals where child_id = ${childId} and area_key = any(scope."areaScope"))`;
+      const search = { to: before, skipsVoided: true, limit: 1 };
+      const latestSql = buildSelectedSessionsSql({ childId }, search);
+      const latestInScopeSql = buildSelectedSessionsSql({ childId, goalIds, exemptAuthorId: userId }, search);
+      const rows = await runPreparedQuery<{ childId: string; startedAt: Date | null }>(
+        database,
+        sql`select ${childId}, case when scope."areaScope" = '{}'
+          then (select started_at from ${latestSql} as latest)
+          else (select started_at from ${latestInScopeSql} as latest) end as "startedAt"
+        from json_to_recordset(${JSON.stringify(scopes)}) as scope("childId" uuid, "areaScope" text[])`,
+      );
+      return new Map(rows.flatMap((row) => (row.startedAt ? [[row.childId, row.startedAt]] : [])));
     },
   };
 }

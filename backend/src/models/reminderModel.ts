@@ -1,5 +1,6 @@
-import { desc, eq, inArray, lt } from "drizzle-orm";
+import { and, desc, eq, inArray, lt, sql, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
+import { runPreparedQuery } from "./preparedQuery";
 import {
   digestDeliveries,
   pushDevices,
@@ -42,7 +43,8 @@ export interface ReminderModel {
   updateDigestedUntil(userId: string, digestedUntil: Date): Promise<void>;
 }
 
-const DUE_DIGESTS_SQL = `
+function buildDueDigestsSql(now: Date): SQL {
+  return sql`
   select r.user_id as "userId", r.weekdays, r.time, r.time_zone as "timeZone", r.next_digest_at as "dueAt",
     (select count(*)::int
       from memberships m
@@ -51,23 +53,24 @@ const DUE_DIGESTS_SQL = `
       left join seen_marks s on s.user_id = m.user_id and s.child_id = m.child_id
       join posts p on p.child_id = m.child_id and p.author_id <> m.user_id and p.deleted_at is null
       where m.user_id = r.user_id and m.status = 'active'
-        and p.created_at > greatest(r.digested_until, s.seen_through) and p.created_at <= $1) as "newPostCount"
+        and p.created_at > greatest(r.digested_until, s.seen_through) and p.created_at <= ${now}) as "newPostCount"
   from reminders r
-  where r.next_digest_at <= $1`;
+  where r.next_digest_at <= ${now}`;
+}
 
 /** The subquery locks the rows in user id order, so that two servers cannot deadlock. */
-const RESCHEDULE_DIGESTS_SQL = `
+function buildRescheduleSql(changes: DigestReschedule[]): SQL {
+  return sql`
   update reminders set next_digest_at = locked.next_digest_at
   from (
-    select r.user_id, r.type, change.next_digest_at
-    from unnest($1::uuid[], $2::timestamptz[], $3::timestamptz[]) as change(user_id, due_at, next_digest_at)
-    join reminders r on r.user_id = change.user_id and r.type = 'boardDigest' and r.next_digest_at = change.due_at
+    select r.user_id, r.type, change."nextDigestAt" as next_digest_at
+    from json_to_recordset(${JSON.stringify(changes)})
+      as change("userId" uuid, "dueAt" timestamptz, "nextDigestAt" timestamptz)
+    join reminders r on r.user_id = change."userId" and r.type = 'boardDigest' and r.next_digest_at = change."dueAt"
     order by r.user_id for no key update of r
   ) as locked
   where reminders.user_id = locked.user_id and reminders.type = locked.type`;
-
-const UPDATE_DIGESTED_UNTIL_SQL = `
-  update reminders set digested_until = $2 where user_id = $1 and type = 'boardDigest'`;
+}
 
 export function createReminderModel({ orm, client }: Database): ReminderModel {
   return {
@@ -114,16 +117,9 @@ export function createReminderModel({ orm, client }: Database): ReminderModel {
         });
     },
 
-    listDueDigests: async (now) => (await client.query<DueDigest>(DUE_DIGESTS_SQL, [now])).rows,
+    listDueDigests: (now) => runPreparedQuery({ client }, buildDueDigestsSql(now)),
 
-    async rescheduleDigests(changes) {
-      const { rowCount } = await client.query(RESCHEDULE_DIGESTS_SQL, [
-        changes.map((change) => change.userId),
-        changes.map((change) => change.dueAt),
-        changes.map((change) => change.nextDigestAt),
-      ]);
-      return rowCount ?? 0;
-    },
+    rescheduleDigests: async (changes) => (await orm.execute(buildRescheduleSql(changes))).rowCount ?? 0,
 
     async insertDigestDelivery(delivery) {
       const { rowCount } = await orm.insert(digestDeliveries).values(delivery).onConflictDoNothing();
@@ -131,7 +127,10 @@ export function createReminderModel({ orm, client }: Database): ReminderModel {
     },
 
     async updateDigestedUntil(userId, digestedUntil) {
-      await client.query(UPDATE_DIGESTED_UNTIL_SQL, [userId, digestedUntil]);
+      await orm
+        .update(reminders)
+        .set({ digestedUntil })
+        .where(and(eq(reminders.userId, userId), eq(reminders.type, "boardDigest")));
     },
   };
 }

@@ -1,16 +1,18 @@
 import type { LocationType } from "@inchstones/core";
+import { sql, type SQL } from "drizzle-orm";
+import { omit } from "es-toolkit";
 import type { Database } from "./database";
+import { runPreparedQuery } from "./preparedQuery";
 import {
   AUTHOR_COLUMNS,
-  buildAuthorScanSql,
   createAuthorNameReader,
   createSessionRowReader,
   SESSION_COLUMNS,
   type AuthorColumns,
   type SessionRow,
-  type SessionSelection,
   type StoredSession,
 } from "./sessionRows";
+import { buildSelectedSessionsSql, buildTextSharedSql, type SessionSelection } from "./sessionSelection";
 
 /** Limits `startedAt`: `from` is inclusive and `to` is exclusive. */
 export interface SessionPeriod {
@@ -47,93 +49,60 @@ export interface SessionAggregateModel {
   findLatestByAuthor(childId: string, authorId: string): Promise<StoredSession | undefined>;
 }
 
-// The subquery hides the id from the planner, which scans the table for a child with a large share of its rows.
-const SUM_SESSION_TIME_SQL = `
-  select ${AUTHOR_COLUMNS}, s.location_type as "locationType",
-    coalesce(s.author_id::text, s.former_author_key::text, '') as "authorKey",
-    count(*)::int as "sessionCount", sum(s.duration_min)::int as minutes
-  from sessions s
-  where s.child_id = (select $1::uuid) and s.started_at >= $4 and s.started_at < $5 and not s.voided
-    and ($2::uuid[] is null or s.author_id = $3
-      or (select bool_or(goal_id = any($2)) from goal_entries where session_id = s.id))
-  group by s.author_id, s.former_author_key, s.location_type`;
-
-const HAS_SELECTED_NEXT_STEPS_SQL = `
-  has_next_steps and not voided and ($2::uuid[] is null or author_id = $3
-    or (select bool_and(goal_id = any($2)) from goal_entries where session_id = candidate.id))`;
-
-// A purged author has no membership row, so the second branch finds them by their key.
-const LATEST_WITH_NEXT_STEPS_SQL = `
-  select ${SESSION_COLUMNS} from (
-    select latest.* from memberships m, lateral (
-      select * from (
-        select * from sessions
-        where child_id = $1 and started_at >= $4 and started_at < $5
-          ${buildAuthorScanSql("m.user_id")}, id desc limit $7
-      ) as candidate
-      where ${HAS_SELECTED_NEXT_STEPS_SQL}
-      order by author_id desc, started_at desc, id desc limit 1
-    ) as latest
-    where m.child_id = $1 and ($6::uuid[] is null or m.user_id = any($6))
-    union all (
-      select distinct on (former_author_key) * from sessions candidate
-      where $6 is null and author_id is null and child_id = $1 and started_at >= $4 and started_at < $5
-        and ${HAS_SELECTED_NEXT_STEPS_SQL}
-      order by former_author_key, started_at desc, id desc
-    )
-  ) as s
-  order by s.started_at desc, s.id desc`;
-
-const LATEST_BY_AUTHOR_SQL = `
-  select ${SESSION_COLUMNS} from sessions s
-  where child_id = $1 and not voided ${buildAuthorScanSql("$2")}, id desc limit 1`;
-
-/** Parameters $1 to $5 of the two queries over a period. */
-function buildPeriodValues(selection: SessionSelection, { from, to }: SessionPeriod): unknown[] {
-  return [
-    selection.childId,
-    selection.goalIds,
-    selection.exemptAuthorId,
-    from ?? "-infinity",
-    to ?? "infinity",
-  ];
+function buildLatestNextStepsSql(selection: SessionSelection, search: NextStepsSearch): SQL {
+  const { childId } = selection;
+  const { from, to, authorIds, searchLimit } = search;
+  const recentSessionsSql = buildSelectedSessionsSql(
+    { childId },
+    { authorId: sql`m.user_id`, from, to, limit: searchLimit },
+  );
+  const hasSharedNextStepsSql = sql`has_next_steps and not voided and ${buildTextSharedSql(selection)}`;
+  // A purged author has no membership row, and is found by their key.
+  const purgedAuthorsSql = sql`union all (
+    select distinct on (former_author_key) * from sessions s
+    where author_id is null and child_id = ${childId} and ${hasSharedNextStepsSql}
+      and started_at >= ${from ?? "-infinity"} and started_at < ${to ?? "infinity"}
+    order by former_author_key, started_at desc, id desc)`;
+  return sql`
+    select ${SESSION_COLUMNS} from (
+      select latest.* from memberships m, lateral (
+        select * from sessions s
+        where id = any(array(select id from ${recentSessionsSql} as recent)) and ${hasSharedNextStepsSql}
+        order by started_at desc, id desc limit 1
+      ) as latest
+      where m.child_id = ${childId} ${authorIds ? sql`and m.user_id = any(${sql.param(authorIds)})` : purgedAuthorsSql}
+    ) as s
+    order by s.started_at desc, s.id desc`;
 }
 
-export function createSessionAggregateModel({ client, cipher }: Database): SessionAggregateModel {
+export function createSessionAggregateModel(database: Database): SessionAggregateModel {
+  async function querySessions(query: SQL): Promise<StoredSession[]> {
+    return (await runPreparedQuery<SessionRow>(database, query)).map(createSessionRowReader(database.cipher));
+  }
+
   return {
     async sumSessionTime(selection, period) {
-      const { rows } = await client.query<AuthorColumns & Omit<SessionTimeTotal, "authorName">>({
-        name: "sumSessionTime",
-        text: SUM_SESSION_TIME_SQL,
-        values: buildPeriodValues(selection, period),
-      });
-      const readAuthorName = createAuthorNameReader(cipher);
-      return rows.map((row) => ({
-        authorId: row.authorId,
-        authorKey: row.authorKey,
-        authorName: readAuthorName(row),
-        locationType: row.locationType,
-        sessionCount: row.sessionCount,
-        minutes: row.minutes,
-      }));
+      const selectedSql = buildSelectedSessionsSql(selection, { ...period, skipsVoided: true });
+      const rows = await runPreparedQuery<AuthorColumns & Omit<SessionTimeTotal, "authorName">>(
+        database,
+        sql`select ${AUTHOR_COLUMNS}, s.location_type as "locationType",
+          coalesce(s.author_id::text, s.former_author_key::text, '') as "authorKey",
+          count(*)::int as "sessionCount", sum(s.duration_min)::int as minutes
+        from sessions s where s.id = any(array(select id from ${selectedSql} as selected))
+        group by s.author_id, s.former_author_key, s.location_type`,
+      );
+      const readAuthorName = createAuthorNameReader(database.cipher);
+      return rows.map((row) => ({ ...omit(row, ["authorCiphertext"]), authorName: readAuthorName(row) }));
     },
 
-    async listLatestWithNextSteps(selection, search) {
-      const { rows } = await client.query<SessionRow>({
-        name: "listLatestWithNextSteps",
-        text: LATEST_WITH_NEXT_STEPS_SQL,
-        values: [...buildPeriodValues(selection, search), search.authorIds, search.searchLimit],
-      });
-      return rows.map(createSessionRowReader(cipher));
-    },
+    listLatestWithNextSteps: (selection, search) => querySessions(buildLatestNextStepsSql(selection, search)),
 
     async findLatestByAuthor(childId, authorId) {
-      const { rows } = await client.query<SessionRow>({
-        name: "findLatestByAuthor",
-        text: LATEST_BY_AUTHOR_SQL,
-        values: [childId, authorId],
-      });
-      return rows.map(createSessionRowReader(cipher))[0];
+      const latestSql = buildSelectedSessionsSql({ childId }, { authorId, skipsVoided: true, limit: 1 });
+      const [session] = await querySessions(
+        sql`select ${SESSION_COLUMNS} from sessions s where id = (select id from ${latestSql} as latest)`,
+      );
+      return session;
     },
   };
 }

@@ -1,4 +1,5 @@
 import { FORMER_MEMBER_NAME, type EntrySummary, type Trials } from "@inchstones/core";
+import { sql } from "drizzle-orm";
 import type { RecordCipher } from "./recordCipher";
 import { users, type UserContent } from "./tables/accounts";
 import { sessions, type SessionContent, type SessionRecord } from "./tables/sessions";
@@ -14,15 +15,6 @@ export interface StoredSession
   authorName: string;
   editCount: number;
   entries: EntrySummary[];
-}
-
-/** Selects among a child's sessions. */
-export interface SessionSelection {
-  childId: string;
-  /** If set, only sessions with an entry for one of these goals, which must be the child's. */
-  goalIds?: string[];
-  /** An author whose sessions are selected whatever `goalIds` is. */
-  exemptAuthorId?: string;
 }
 
 export interface AuthorColumns {
@@ -43,28 +35,21 @@ export function formatInstantSql(column: string): string {
 }
 
 /** The select list of an AuthorColumns, for a relation named `s`. */
-export const AUTHOR_COLUMNS = `
+export const AUTHOR_COLUMNS = sql`
   s.author_id as "authorId", (select ciphertext from users where id = s.author_id) as "authorCiphertext"`;
 
-/** The select list of a SessionRow, for a relation named `s`. */
-export const SESSION_COLUMNS = `
-  s.id, s.child_id as "childId", s.org_id as "orgId", s.ciphertext, cardinality(s.revision_hashes) - 1 as "editCount",
-  s.duration_min as "durationMin", s.location_type as "locationType", s.rating, s.voided,
+const INSTANT_COLUMNS = sql.raw(`
   ${formatInstantSql("s.started_at")} as "startedAt", ${formatInstantSql("s.locked_at")} as "lockedAt",
-  ${formatInstantSql("s.created_at")} as "createdAt", ${formatInstantSql("s.updated_at")} as "updatedAt",
+  ${formatInstantSql("s.created_at")} as "createdAt", ${formatInstantSql("s.updated_at")} as "updatedAt"`);
+
+/** The select list of a SessionRow, for a relation named `s`. */
+export const SESSION_COLUMNS = sql`
+  s.id, s.child_id as "childId", s.org_id as "orgId", s.ciphertext, cardinality(s.revision_hashes) - 1 as "editCount",
+  s.duration_min as "durationMin", s.location_type as "locationType", s.rating, s.voided, ${INSTANT_COLUMNS},
   to_json(array(
     select json_build_array(id, goal_id, value, trials, voided) from goal_entries
     where session_id = s.id order by position
   )) as entries, ${AUTHOR_COLUMNS}`;
-
-/**
- * The end of a query over one author's sessions or entries: its last condition, and the order, newest first.
- * With a plain `=`, PostgreSQL may filter the child's or goal's whole history in date order. It does not treat
- * `= any` as a constant, so only an index that starts with the author can give this order.
- */
-export function buildAuthorScanSql(authorIdSql: string): string {
-  return `and author_id = any(array[${authorIdSql}::uuid]) order by author_id desc, started_at desc`;
-}
 
 /** Returns a function that decrypts the name of each distinct author once. */
 export function createAuthorNameReader(cipher: RecordCipher): (row: AuthorColumns) => string {

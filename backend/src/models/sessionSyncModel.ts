@@ -1,9 +1,12 @@
-import { DatabaseError, type QueryConfig } from "pg";
+import { sql, type SQL } from "drizzle-orm";
+import { DatabaseError } from "pg";
 import { batchConcurrentCallsByKey } from "./batching";
 import type { Database } from "./database";
 import { isDatabaseUnavailable } from "./databaseErrors";
+import { runPreparedQuery } from "./preparedQuery";
+import type { EncryptedRow } from "./recordCipher";
 import type { VersionedSession } from "./sessionModel";
-import { buildWriteValues, WRITE_INPUT_SQL, type SessionWrite } from "./sessionWriteInput";
+import { buildWriteInputSql, type SessionWrite } from "./sessionWriteInput";
 import { children, type ChildContent } from "./tables/children";
 import type { GoalRecord } from "./tables/goals";
 import { sessionVersions, type SessionTombstoneRecord, type SessionVersionRecord } from "./tables/sessions";
@@ -43,34 +46,37 @@ export interface SessionSyncModel {
 
 type SyncStateRow = Omit<SyncState, "child"> & Omit<SyncChild, "dob"> & { ciphertext: Buffer };
 
-const FINGERPRINT_SQL = "encode(sha256(children.ciphertext), 'base64')";
+const FINGERPRINT_SQL = sql`encode(sha256(children.ciphertext), 'base64')`;
 
-const SYNC_STATE_SQL = `
+function buildSyncStateSql(childId: string, sessionId: string): SQL {
+  return sql`
   select ciphertext, ${FINGERPRINT_SQL} as fingerprint,
     to_json(array(
       select json_build_object('id', id, 'areaKey', area_key, 'measureType', measure_type)
-      from goals where child_id = $1
+      from goals where child_id = ${childId}
     )) as goals,
-    exists(select from sessions where id = $2) as "hasSession",
+    exists(select from sessions where id = ${sessionId}) as "hasSession",
     (select json_build_object('childId', child_id, 'authorId', author_id)
-      from session_tombstones where id = $2) as tombstone
-  from children where id = $1`;
+      from session_tombstones where id = ${sessionId}) as tombstone
+  from children where id = ${childId}`;
+}
 
 /** Checks the child's fingerprint, and the child and area of each goal. The foreign key checks the measure type. */
-const CHILD_CHECK_SQL = `
+const CHILD_CHECK_SQL = sql`
   (select ${FINGERPRINT_SQL} from children where id = sent."childId") = sent."childFingerprint"
   and not exists(select from entries e where e."sessionId" = sent.id and (
     select area_key <> e."areaKey" or child_id <> sent."childId" from goals where id = e."goalId"))`;
 
-const INSERT_ENTRIES_SQL = `
+const INSERT_ENTRIES_SQL = sql`
   insert into goal_entries (id, session_id, goal_id, measure_type, value, position, voided, trials,
     author_id, started_at, location_type, session_voided)
   select e.id, s.id, e."goalId", e."measureType", e.value, e.position, e.voided, e.trials,
     s.author_id, s.started_at, s.location_type, s.voided
   from written s join entries e on e."sessionId" = s.id`;
 
-const INSERT_SESSIONS_SQL = `
-  with ${WRITE_INPUT_SQL}, written as (
+function buildInsertSql(inputSql: SQL): SQL {
+  return sql`
+  with ${inputSql}, written as (
     insert into sessions (id, child_id, author_id, org_id, started_at, duration_min, location_type, rating,
       has_next_steps, revision_hashes, locked_at, created_at, updated_at, ciphertext, voided)
     select id, "childId", "authorId", "orgId", "startedAt", "durationMin", "locationType", rating,
@@ -79,9 +85,11 @@ const INSERT_SESSIONS_SQL = `
     returning id, author_id, started_at, location_type, voided
   ), inserted_entries as (${INSERT_ENTRIES_SQL})
   select id from written`;
+}
 
-const UPDATE_SESSION_SQL = `
-  with ${WRITE_INPUT_SQL}, written as (
+function buildUpdateSql(inputSql: SQL, replaced: EncryptedRow & { versionNumber: number }): SQL {
+  return sql`
+  with ${inputSql}, written as (
     update sessions set started_at = "startedAt", duration_min = "durationMin", location_type = "locationType",
       rating = sent.rating, has_next_steps = "hasNextSteps", revision_hashes = "revisionHashes",
       locked_at = "lockedAt", updated_at = "updatedAt", ciphertext = sent.ciphertext, org_id = "orgId"
@@ -90,7 +98,8 @@ const UPDATE_SESSION_SQL = `
       and cardinality(revision_hashes) = cardinality("revisionHashes") - 1 and ${CHILD_CHECK_SQL}
     returning sessions.id, author_id, started_at, location_type, voided
   ), replaced_version as (
-    insert into session_versions (id, session_id, version_number, ciphertext) select $3, id, $4, $5 from written
+    insert into session_versions (id, session_id, version_number, ciphertext)
+    select ${replaced.id}, id, ${replaced.versionNumber}, ${replaced.ciphertext} from written
   ), deleted_entries as (
     delete from goal_entries
     where session_id = (select id from written) and goal_id not in (select "goalId" from entries)
@@ -101,36 +110,24 @@ const UPDATE_SESSION_SQL = `
       location_type = excluded.location_type
   )
   select from written`;
+}
 
-const INSERT_TOMBSTONE_SQL = `
-  insert into session_tombstones (id, child_id, author_id, deleted_at)
-  select $1::uuid, $2, $3, $4 where claim_session_id($1)`;
+export function createSessionSyncModel(database: Database): SessionSyncModel {
+  const { cipher } = database;
 
-const REPLACE_WITH_TOMBSTONE_SQL = `
-  with deleted as (
-    delete from sessions where id = $1 and cardinality(revision_hashes) = $2 returning id, child_id, author_id
-  )
-  insert into session_tombstones (id, child_id, author_id, deleted_at)
-  select id, child_id, author_id, $3 from deleted`;
-
-export function createSessionSyncModel({ client, cipher }: Database): SessionSyncModel {
-  async function runWrite(query: QueryConfig): Promise<boolean> {
+  async function runWrite(query: SQL): Promise<boolean> {
     try {
-      return (await client.query(query)).rowCount === 1;
+      return (await runPreparedQuery(database, query)).length === 1;
     } catch (error) {
       if (error instanceof DatabaseError && error.constraint === "goal_entries_goal_fk") return false;
       throw error;
     }
   }
 
-  function buildInsertQuery(writes: readonly SessionWrite[]): QueryConfig {
+  function buildInsertQuery(writes: readonly SessionWrite[]): SQL {
     // Ids are locked in order, so that two statements with the same sessions cannot deadlock.
     const sortedWrites = writes.toSorted((a, b) => (a.id < b.id ? -1 : 1));
-    return {
-      name: "insertSessions",
-      text: INSERT_SESSIONS_SQL,
-      values: buildWriteValues(cipher, sortedWrites),
-    };
+    return buildInsertSql(buildWriteInputSql(cipher, sortedWrites));
   }
 
   function insertSeparately(writes: readonly SessionWrite[]): Promise<(boolean | Error)[]> {
@@ -143,7 +140,7 @@ export function createSessionSyncModel({ client, cipher }: Database): SessionSyn
     const hasRepeatedId = new Set(writes.map((write) => write.id)).size < writes.length;
     if (writes.length === 1 || hasRepeatedId) return insertSeparately(writes);
     try {
-      const { rows } = await client.query<{ id: string }>(buildInsertQuery(writes));
+      const rows = await runPreparedQuery<{ id: string }>(database, buildInsertQuery(writes));
       return writes.map((write) => rows.some((row) => row.id === write.id));
     } catch (error) {
       // PostgreSQL rolled the statement back, perhaps because of only one of the sessions.
@@ -154,11 +151,7 @@ export function createSessionSyncModel({ client, cipher }: Database): SessionSyn
 
   return {
     async readSyncState(childId, sessionId) {
-      const { rows } = await client.query<SyncStateRow>({
-        name: "readSyncState",
-        text: SYNC_STATE_SQL,
-        values: [childId, sessionId],
-      });
+      const rows = await runPreparedQuery<SyncStateRow>(database, buildSyncStateSql(childId, sessionId));
       if (!rows[0]) return undefined;
       const { ciphertext, fingerprint, goals, hasSession, tombstone } = rows[0];
       const { dob } = cipher.decryptContent<ChildContent>(children, { id: childId, ciphertext });
@@ -168,22 +161,25 @@ export function createSessionSyncModel({ client, cipher }: Database): SessionSyn
     // A statement waits for every row that it references, so children never share one.
     insertSession: batchConcurrentCallsByKey((session) => session.childId, insertSessions),
 
-    updateSession: (session, { id, sessionId, versionNumber, ...content }) =>
-      runWrite({
-        name: "updateSession",
-        text: UPDATE_SESSION_SQL,
-        values: [
-          ...buildWriteValues(cipher, [session]),
-          id,
-          versionNumber,
-          cipher.encryptContent(sessionVersions, id, content),
-        ],
-      }),
+    updateSession(session, { id, sessionId, versionNumber, ...content }) {
+      const ciphertext = cipher.encryptContent(sessionVersions, id, content);
+      return runWrite(
+        buildUpdateSql(buildWriteInputSql(cipher, [session]), { id, versionNumber, ciphertext }),
+      );
+    },
 
     insertTombstone: ({ id, childId, authorId, deletedAt }) =>
-      runWrite({ text: INSERT_TOMBSTONE_SQL, values: [id, childId, authorId, deletedAt] }),
+      runWrite(sql`
+        insert into session_tombstones (id, child_id, author_id, deleted_at)
+        select ${id}, ${childId}, ${authorId}, ${deletedAt} where claim_session_id(${id}) returning id`),
 
     replaceWithTombstone: ({ id, revisionHashes }, deletedAt) =>
-      runWrite({ text: REPLACE_WITH_TOMBSTONE_SQL, values: [id, revisionHashes.length, deletedAt] }),
+      runWrite(sql`
+        with deleted as (
+          delete from sessions where id = ${id} and cardinality(revision_hashes) = ${revisionHashes.length}
+          returning id, child_id, author_id
+        )
+        insert into session_tombstones (id, child_id, author_id, deleted_at)
+        select id, child_id, author_id, ${deletedAt} from deleted returning id`),
   };
 }

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   buildBoundedPageSql,
   readBoundedPage,
@@ -6,6 +7,7 @@ import {
   type PageBounds,
 } from "./boundedPage";
 import type { Database } from "./database";
+import { runPreparedQuery } from "./preparedQuery";
 import type { EncryptedRow } from "./recordCipher";
 import { sessionVersions, type SessionVersionContent, type SessionVersionRecord } from "./tables/sessions";
 
@@ -22,26 +24,20 @@ export interface SessionVersionModel {
   deleteLockedVersions(now: Date): Promise<void>;
 }
 
-const ORDER_SQL = "order by version_number desc";
+const ORDER_SQL = sql`order by version_number desc`;
 
-const CANDIDATES_SQL = `
-  select *, octet_length(ciphertext) as byte_count from session_versions
-  where session_id = $3 and ($4::int is null or version_number < $4) ${ORDER_SQL} limit $1::int + 1`;
-
-const LIST_VERSIONS_SQL = `
-  select id, version_number as "versionNumber", ciphertext, "hasNext"
-  from ${buildBoundedPageSql(CANDIDATES_SQL, ORDER_SQL)} as page ${ORDER_SQL}`;
-
-// The subquery looks up each version's session, because nearly all sessions are locked and few have versions.
-const DELETE_LOCKED_VERSIONS_SQL = `
-  delete from session_versions v where (select locked_at from sessions where id = v.session_id) <= $1`;
-
-export function createSessionVersionModel({ client, cipher }: Database): SessionVersionModel {
+export function createSessionVersionModel(database: Database): SessionVersionModel {
+  const { orm, cipher } = database;
   return {
-    async listVersions(sessionId, { limit, maxBytes, before }) {
-      const { rows } = await client.query<EncryptedRow & BoundedRow & { versionNumber: number }>(
-        LIST_VERSIONS_SQL,
-        [limit, maxBytes, sessionId, before],
+    async listVersions(sessionId, page) {
+      const candidatesSql = sql`
+        select *, octet_length(ciphertext) as byte_count from session_versions
+        where session_id = ${sessionId} ${sql`and version_number < ${page.before}`.if(page.before !== undefined)}
+        ${ORDER_SQL} limit ${page.limit + 1}`;
+      const rows = await runPreparedQuery<EncryptedRow & BoundedRow & { versionNumber: number }>(
+        database,
+        sql`select id, version_number as "versionNumber", ciphertext, "hasNext"
+        from ${buildBoundedPageSql(candidatesSql, ORDER_SQL, page)} as page ${ORDER_SQL}`,
       );
       return readBoundedPage(rows, (row) => ({
         ...cipher.decryptContent<SessionVersionContent>(sessionVersions, row),
@@ -52,7 +48,10 @@ export function createSessionVersionModel({ client, cipher }: Database): Session
     },
 
     async deleteLockedVersions(now) {
-      await client.query(DELETE_LOCKED_VERSIONS_SQL, [now]);
+      // The subquery looks up each version's session, because nearly all sessions are locked and few have versions.
+      await orm.execute(
+        sql`delete from session_versions v where (select locked_at from sessions where id = v.session_id) <= ${now}`,
+      );
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { EntrySummary } from "@inchstones/core";
+import { sql, type SQL } from "drizzle-orm";
 import type { RecordCipher } from "./recordCipher";
 import type { VersionedSession } from "./sessionModel";
 import type { GoalRecord } from "./tables/goals";
@@ -15,19 +16,6 @@ export interface SessionWrite extends VersionedSession {
   childFingerprint: string;
 }
 
-/** Defines the relations `sent` and `entries` from the parameters that `buildWriteValues` returns. */
-export const WRITE_INPUT_SQL = `
-  sent as (
-    select *, decode("ciphertextBase64", 'base64') as ciphertext
-    from json_to_recordset($1) as (id uuid, "childId" uuid, "childFingerprint" text, "authorId" uuid,
-      "orgId" uuid, "startedAt" timestamptz, "durationMin" smallint, "locationType" location_type,
-      rating smallint, "hasNextSteps" boolean, "revisionHashes" text[], "lockedAt" timestamptz,
-      "createdAt" timestamptz, "updatedAt" timestamptz, "ciphertextBase64" text)
-  ), entries as (
-    select * from json_to_recordset($2) as (id uuid, "sessionId" uuid, "goalId" uuid, "areaKey" text,
-      "measureType" measure_type, value float8, position smallint, voided boolean, trials jsonb)
-  )`;
-
 function buildSentRow(
   cipher: RecordCipher,
   { whatHappened, nextSteps, entryNotesByGoalId, authorName, entries, ...columns }: SessionWrite,
@@ -40,7 +28,19 @@ function buildSentRow(
   };
 }
 
-export function buildWriteValues(cipher: RecordCipher, writes: readonly SessionWrite[]): [string, string] {
-  const sentRows = writes.map((write) => buildSentRow(cipher, write));
-  return [JSON.stringify(sentRows), JSON.stringify(writes.flatMap((write) => write.entries))];
+/** Defines the relations `sent` and `entries`. */
+export function buildWriteInputSql(cipher: RecordCipher, writes: readonly SessionWrite[]): SQL {
+  const sentJson = JSON.stringify(writes.map((write) => buildSentRow(cipher, write)));
+  const entriesJson = JSON.stringify(writes.flatMap((write) => write.entries));
+  return sql`
+  sent as (
+    select *, decode("ciphertextBase64", 'base64') as ciphertext
+    from json_to_recordset(${sentJson}) as (id uuid, "childId" uuid, "childFingerprint" text, "authorId" uuid,
+      "orgId" uuid, "startedAt" timestamptz, "durationMin" smallint, "locationType" location_type,
+      rating smallint, "hasNextSteps" boolean, "revisionHashes" text[], "lockedAt" timestamptz,
+      "createdAt" timestamptz, "updatedAt" timestamptz, "ciphertextBase64" text)
+  ), entries as (
+    select * from json_to_recordset(${entriesJson}) as (id uuid, "sessionId" uuid, "goalId" uuid, "areaKey" text,
+      "measureType" measure_type, value float8, position smallint, voided boolean, trials jsonb)
+  )`;
 }

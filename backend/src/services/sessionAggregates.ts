@@ -7,7 +7,8 @@ import {
   type SessionReader,
 } from "@inchstones/core";
 import type { SessionPeriod, SessionTimeTotal } from "../models/sessionAggregateModel";
-import type { SessionSelection, StoredSession } from "../models/sessionRows";
+import type { StoredSession } from "../models/sessionRows";
+import type { SessionSelection } from "../models/sessionSelection";
 import type { ServiceContext } from "./context";
 import { listGoalsInScope } from "./goalService";
 import { loadSessionReader, selectVisibleSessions } from "./sessionReadService";

@@ -13,7 +13,8 @@ import {
   type SessionSummary,
 } from "@inchstones/core";
 import { z } from "zod";
-import type { SessionSelection, StoredSession } from "../models/sessionRows";
+import type { StoredSession } from "../models/sessionRows";
+import type { SessionSelection } from "../models/sessionSelection";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";

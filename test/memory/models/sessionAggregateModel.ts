@@ -3,7 +3,8 @@ import type {
   SessionPeriod,
   SessionTimeTotal,
 } from "../../../backend/src/models/sessionAggregateModel";
-import type { SessionSelection, StoredSession } from "../../../backend/src/models/sessionRows";
+import type { StoredSession } from "../../../backend/src/models/sessionRows";
+import type { SessionSelection } from "../../../backend/src/models/sessionSelection";
 import type { MemoryDatabase } from "../database";
 import { compareNewestFirst, selectSessions } from "./sessionRows";
 
