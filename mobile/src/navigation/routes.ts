@@ -19,6 +19,7 @@ export type ChildrenRoutes = {
   Unsent: undefined;
   EditChild: ChildParams;
   ChildHome: ChildParams;
+  ChildMore: ChildParams;
   Goals: ChildParams & { status?: GoalStatus };
   GoalEditor: ChildParams & { goalId?: string };
   GoalDetail: ChildParams & { goalId: string };
@@ -29,7 +30,8 @@ export type ChildrenRoutes = {
   Addendum: ChildParams & { sessionId: string };
   Progress: ChildParams;
   ReviewPack: ChildParams;
-  Board: ChildParams;
+  /** `draftText` begins a post, unless one is already being written. */
+  Board: ChildParams & { draftText?: string };
   Circle: ChildParams;
   Invite: ChildParams;
   Member: ChildParams & { membershipId: string };
