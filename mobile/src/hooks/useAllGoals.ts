@@ -3,6 +3,8 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { hasKnownMeasure } from "../api/knownMeasures";
 import { useEndpointQuery } from "./useEndpoint";
 
+export { hasKnownMeasure };
+
 /** As `useGoals`, with the goals whose measure is unknown. Check `hasKnownMeasure` before using a measure. */
 export function useAllGoals(childId: string): UseQueryResult<{ goals: Goal[] }> {
   return useEndpointQuery(childId, "listGoals", { params: { id: childId } });

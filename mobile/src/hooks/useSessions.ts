@@ -10,6 +10,7 @@ import { DisplayableError, hasErrorCode, isOutage } from "../api/requestError";
 import { useAccount, useCredentials } from "../auth/AccountProvider";
 import type { Pager } from "../components/Page";
 import { getQueryStatus, type QueryState } from "../components/QueryContent";
+import { t } from "../i18n";
 import { buildRecentSessionsQuery, findCachedChild } from "../offline/cache/cachedQueries";
 import { mergeRecentSessions, type SessionSnapshot } from "../offline/cache/recentSessions";
 import { findCachedSession } from "../offline/cache/sessionCache";
@@ -39,9 +40,11 @@ export interface SessionListState<Item> extends SessionState<Item[]>, Pager {
   needsConnectionForOlder: boolean;
 }
 
-export const SESSION_UNAVAILABLE_ERROR = new DisplayableError(
-  "This session has been deleted, or is no longer shared with you.",
-);
+export class SessionUnavailableError extends DisplayableError {
+  constructor() {
+    super(t("sessions.unavailable.message"));
+  }
+}
 
 /** Reads what the prefetcher has cached, and makes no request itself. */
 function useRecentSessions(childId: string): SessionSnapshot<Session> | undefined {
@@ -75,7 +78,7 @@ export function useSession(childId: string, sessionId: string): SessionState<Loc
 
   const { refetch } = query;
   if (!data && (isUnavailable || record))
-    return { data, error: SESSION_UNAVAILABLE_ERROR, fetchStatus: "idle", refetch };
+    return { data, error: new SessionUnavailableError(), fetchStatus: "idle", refetch };
   return { data, ...getQueryStatus(query, data), refetch };
 }
 

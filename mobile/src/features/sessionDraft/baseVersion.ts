@@ -73,6 +73,15 @@ export function listChangedParts(current: SessionDraft, version: SessionDraft["b
   return [...parts].filter((part) => hasPartChanged(current, version, part));
 }
 
+/** An entry of an unknown measure can change in fields that `serializePart` does not compare. */
+function refreshSavedEntries(draft: SessionDraft, current: SessionDraft): SessionDraft {
+  if (!draft.entries.some((entry) => entry.savedEntry)) return draft;
+  const entries = draft.entries.map(
+    (entry) => (entry.savedEntry && findEntry(current, entry.goalId)) ?? entry,
+  );
+  return { ...draft, entries };
+}
+
 /**
  * Takes from `current` each part that `draft` has not changed. A part that both have changed, in different ways,
  * keeps its old base version: it is a conflict until `keepOwnPart` or `takeCurrentPart` resolves it.
@@ -85,7 +94,7 @@ export function rebaseDraft(draft: SessionDraft, current: SessionDraft): Session
     else if (!hasPartChanged(draft, draft.baseVersion, part))
       rebased = { ...takeCurrentPart(rebased, current, part), hasMergedChanges: true };
   }
-  return rebased;
+  return refreshSavedEntries(rebased, current);
 }
 
 /** The conflicts of a rebased `draft`. A new session, whose blank draft has no version, has none. */

@@ -1,7 +1,8 @@
 import { countTrials, type Goal, type Trials } from "@inchstones/core";
+import { isKnownMeasure } from "../../api/knownMeasures";
 import type { LocalSession } from "../../hooks/useSessions";
 import { serializeVersion } from "./baseVersion";
-import type { SessionDraft, TrialOutcome } from "./draftSchema";
+import type { DraftEntry, SessionDraft, TrialOutcome } from "./draftSchema";
 import { addGoals } from "./entries";
 import { selectActiveGoals, type SessionSetup } from "./sessionSetup";
 import { IDLE_TIMER } from "./timer";
@@ -50,14 +51,20 @@ function expandTrials({ independent, prompted, missed }: Trials): TrialOutcome[]
   ];
 }
 
+function createDraftEntry(entry: LocalSession["entries"][number], goals: Goal[]): DraftEntry {
+  const { id, goalId, value, trials, note } = entry;
+  const measureType = entry.measureType ?? goals.find((goal) => goal.id === goalId)?.measureType;
+  const measurement = trials
+    ? { value: "", trialOutcomes: expandTrials(trials), savedTrialCount: countTrials(trials) }
+    : { value, trialOutcomes: [], savedTrialCount: 0 };
+  if (!measureType || isKnownMeasure(measureType)) return { id, goalId, measureType, note, ...measurement };
+
+  const { sessionId, voided, ...savedEntry } = entry;
+  return { id, goalId, savedEntry, note, ...measurement };
+}
+
 export function createDraftFromSession(session: LocalSession, goals: Goal[]): SessionDraft {
-  const entries = session.entries.map(({ id, goalId, value, trials, note, measureType: enteredType }) => {
-    const measureType = enteredType ?? goals.find((goal) => goal.id === goalId)?.measureType;
-    const measurement = trials
-      ? { value: "", trialOutcomes: expandTrials(trials), savedTrialCount: countTrials(trials) }
-      : { value, trialOutcomes: [], savedTrialCount: 0 };
-    return { id, goalId, measureType, note, ...measurement };
-  });
+  const entries = session.entries.map((entry) => createDraftEntry(entry, goals));
   const draft: SessionDraft = {
     id: session.id,
     childId: session.childId,

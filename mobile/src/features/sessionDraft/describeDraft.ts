@@ -1,15 +1,18 @@
-import { LOCATION_LABELS, type Goal } from "@inchstones/core";
+import type { Goal } from "@inchstones/core";
 import { getUnitLabel } from "../../format/numbers";
-import { describeTrials, UNAVAILABLE_GOAL_TITLE } from "../sessions/sessionLabels";
+import { t } from "../../i18n";
+import { describeTrials, findEntryMeasure, getGoalTitle } from "../sessions/sessionLabels";
 import { formatSessionText, type EntryText } from "../sessions/sessionText";
 import type { DraftEntry, SessionDraft } from "./draftSchema";
 import { hasValue, isEntryBlank, sumTrials } from "./entries";
 
 /** The value as it was entered, in the measure type that it was entered in. */
 export function describeValue(entry: DraftEntry, goal: Goal | undefined): string {
-  if (!hasValue(entry)) return "No value";
+  if (!hasValue(entry)) return t("logSession.entry.noValue");
+  const measure = findEntryMeasure(goal, entry);
+  if (!measure) return t("common.updateApp");
   if (entry.trialOutcomes.length > 0) return describeTrials(sumTrials(entry));
-  return `${entry.value} ${getUnitLabel({ measureType: entry.measureType ?? "count", unit: goal?.unit ?? "" })}`.trim();
+  return `${entry.value} ${getUnitLabel(measure)}`.trim();
 }
 
 /** The start, duration and location, on one line. `startText` is the formatted start. */
@@ -17,8 +20,11 @@ export function describeSetting(
   { timer, durationMin, locationType }: SessionDraft,
   startText: string,
 ): string {
-  const durationText = timer.status === "running" ? "Timing" : `${durationMin.trim() || "?"}\u00a0min`;
-  return `${startText} · ${durationText} · ${LOCATION_LABELS[locationType]}`;
+  const durationText =
+    timer.status === "running"
+      ? t("logSession.timer.timing")
+      : t("sessions.minutes", { minutes: durationMin.trim() || "?" });
+  return [startText, durationText, t(`labels.location.${locationType}`)].join(" · ");
 }
 
 export function describeEntries(draft: SessionDraft, goals: Goal[]): EntryText[] {
@@ -27,7 +33,7 @@ export function describeEntries(draft: SessionDraft, goals: Goal[]): EntryText[]
     .map((entry) => {
       const goal = goals.find(({ id }) => id === entry.goalId);
       return {
-        goalTitle: goal?.title ?? UNAVAILABLE_GOAL_TITLE,
+        goalTitle: getGoalTitle(goal),
         valueText: describeValue(entry, goal),
         note: entry.note,
       };

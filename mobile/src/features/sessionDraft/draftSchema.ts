@@ -4,6 +4,7 @@ import {
   locationTypeSchema,
   measureTypeSchema,
   trialsSchema,
+  type EntryInput,
 } from "@inchstones/core";
 import { z } from "zod";
 
@@ -15,8 +16,10 @@ export type TrialOutcome = z.infer<typeof trialOutcomeSchema>;
 const draftEntrySchema = z.object({
   id: idField,
   goalId: idField,
-  /** The goal's measure type when the value was entered. Absent for a stored entry whose goal is not cached. */
-  measureType: measureTypeSchema.optional(),
+  /** The goal's measure type when the value was entered. Absent if the goal is not cached, or its measure is unknown. */
+  measureType: measureTypeSchema.optional().catch(undefined),
+  /** A saved entry whose measure is unknown. Unless it is edited, it is sent back with every field that it came with. */
+  savedEntry: z.custom<EntryInput>().optional(),
   /** Text as it was typed, or a number that was tapped, confirmed or loaded from a session. */
   value: z.union([z.string(), z.number()]),
   /** In the order tapped. While there are any, they take precedence over `value`. */

@@ -2,7 +2,7 @@ import {
   findFractionReadings,
   findMeasureValueError,
   LIMITS,
-  MEASURE_RANGES,
+  MEASURES,
   parseTypedNumber,
   type Goal,
   type Trials,
@@ -73,7 +73,7 @@ function addToCount(count: number, delta: number): number {
 }
 
 export function incrementCount(entry: DraftEntry): DraftEntry {
-  return setValue(entry, Math.min(addToCount(parseCount(entry) ?? 0, 1), MEASURE_RANGES.count.max));
+  return setValue(entry, Math.min(addToCount(parseCount(entry) ?? 0, 1), MEASURES.count.max));
 }
 
 /** Undoing the first +1 leaves the entry blank: zero is recorded only when it is chosen. */
@@ -116,7 +116,8 @@ export function updateGoalEntry(
 ): SessionDraft {
   const entries = draft.entries.map((entry) => {
     if (entry.goalId !== goal.id) return entry;
-    return update(hasStaleMeasure(entry, goal) ? entry : { ...entry, measureType: goal.measureType });
+    const { savedEntry, ...editable } = entry;
+    return update(hasStaleMeasure(entry, goal) ? editable : { ...editable, measureType: goal.measureType });
   });
   return { ...draft, entries };
 }

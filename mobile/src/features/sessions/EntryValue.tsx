@@ -1,10 +1,11 @@
-import type { EntrySummary, MeasureType } from "@inchstones/core";
+import { findValueLabel, type EntrySummary, type MeasureType } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Column, Row } from "../../components/Layout";
 import { formatGoalValue } from "../../format/numbers";
-import { describeTrials, getEntryMeasure, getRatingLabel, type Measure } from "./sessionLabels";
+import { t } from "../../i18n";
+import { describeTrials, findEntryMeasure, type Measure } from "./sessionLabels";
 import { VOIDED_TEXT_STYLE, VoidedTag } from "./VoidedTag";
 
 interface EntryValueProps {
@@ -15,19 +16,25 @@ interface EntryValueProps {
 /** An entry's value in its goal's unit, with its rating words, trials and note. */
 export function EntryValue({ goal, entry }: EntryValueProps): ReactNode {
   const textStyle = entry.voided && VOIDED_TEXT_STYLE;
-  const measure = getEntryMeasure(goal, entry);
-  const ratingLabel = getRatingLabel(measure, entry.value);
+  const measure = findEntryMeasure(goal, entry);
+  const ratingLabel = measure && findValueLabel(measure, entry.value);
 
   return (
     <Column gap="xs">
       <Row wrap>
-        <AppText variant="subheading" style={[styles.value, textStyle]}>
-          {formatGoalValue(measure, entry.value)}
-          {ratingLabel ? <AppText> · {ratingLabel}</AppText> : null}
-        </AppText>
+        {measure ? (
+          <AppText variant="subheading" style={[styles.value, textStyle]}>
+            {formatGoalValue(measure, entry.value)}
+            {ratingLabel ? <AppText> · {ratingLabel}</AppText> : null}
+          </AppText>
+        ) : (
+          <AppText tone="neutral" style={styles.value}>
+            {t("common.updateApp")}
+          </AppText>
+        )}
         {entry.voided && <VoidedTag />}
       </Row>
-      {entry.trials && (
+      {measure && entry.trials && (
         <AppText variant="small" tone="neutral" style={textStyle}>
           {describeTrials(entry.trials)}
         </AppText>

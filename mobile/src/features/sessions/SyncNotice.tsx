@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { SubmitButton } from "../../components/form/SubmitButton";
-import { Column } from "../../components/Layout";
+import { Icon } from "../../components/Icon";
+import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
-import { StatusTag } from "../../components/StatusTag";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { buildRecordKey, useOutbox } from "../../hooks/useOutbox";
 import type { LocalSession } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { SyncStateTag } from "./SyncStateTag";
 
@@ -21,25 +22,37 @@ export function SyncNotice({ session }: { session: LocalSession }): ReactNode {
 
   switch (session.syncState) {
     case "synced":
-      return <StatusTag label="Saved to the circle" tone="success" icon="checkmark-circle-outline" />;
+      return (
+        <Row gap="xs">
+          <Icon name="checkmark-circle-outline" tone="success" size={18} />
+          <AppText variant="small" tone="neutral">
+            {t("sessions.sync.saved")}
+          </AppText>
+        </Row>
+      );
     case "local":
       return (
         <Column gap="xs">
           <SyncStateTag syncState="local" />
           <AppText variant="small" tone="neutral">
-            Safe on this phone. It will be sent automatically.
+            {t("sessions.sync.pending")}
           </AppText>
         </Column>
       );
     case "failed":
       return (
-        <Notice tone="danger" icon="alert-circle-outline" title="Not sent" message={session.syncError ?? ""}>
+        <Notice
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t("unsent.notSent")}
+          message={session.syncError ?? ""}
+        >
           <Column gap="xs">
             {!session.needsResolution && (
-              <SubmitButton label="Retry" icon="refresh" tone="danger" submission={retrying} />
+              <SubmitButton label={t("common.retry")} icon="refresh" tone="danger" submission={retrying} />
             )}
             <ActionButton
-              label="Open Unsent work"
+              label={t("unsent.open")}
               variant={session.needsResolution ? "solid" : "plain"}
               tone="danger"
               onPress={() => navigation.navigate("Unsent")}

@@ -1,11 +1,16 @@
-import { countTrials, type Child, type Goal, type MeasureType, type Trials } from "@inchstones/core";
+import { countTrials, type Child, type Goal, type Trials } from "@inchstones/core";
+import { isKnownMeasure } from "../../api/knownMeasures";
 import { formatDate, formatTime } from "../../format/dates";
-import { formatNumber } from "../../format/numbers";
+import { t } from "../../i18n";
 
 /** Words for a session's overall rating of 1 to 5. They describe the session, never the child. */
-export const SESSION_RATING_LABELS = ["Hard", "Mixed", "OK", "Good", "Great"];
+export function listSessionRatingLabels(): string[] {
+  return (["hard", "mixed", "ok", "good", "great"] as const).map((name) => t(`sessions.rating.${name}`));
+}
 
-export const UNAVAILABLE_GOAL_TITLE = "A goal that you can't see at the moment";
+export function getGoalTitle(goal: Pick<Goal, "title"> | undefined): string {
+  return goal?.title ?? t("sessions.unavailableGoal");
+}
 
 /** An absolute date, for text that may still be read after "Today" has become wrong. */
 export function formatDateAndTime(instant: string, zone?: string): string {
@@ -14,35 +19,29 @@ export function formatDateAndTime(instant: string, zone?: string): string {
 
 /** `orgId` is an organisation that has assigned the user to `child`, or null for none. */
 export function getOrgName({ assignmentPeriods }: Child, orgId: string | null): string {
-  if (orgId === null) return "None";
-  return assignmentPeriods.find((period) => period.orgId === orgId)?.orgName ?? "A former organisation";
+  if (orgId === null) return t("sessions.org.none");
+  return assignmentPeriods.find((period) => period.orgId === orgId)?.orgName ?? t("sessions.org.former");
 }
 
 export type Measure = Pick<Goal, "measureType" | "unit" | "ratingLabels">;
 
-/** An unsent entry keeps the measure type that it was entered in, even if its goal has since changed. */
-export function getEntryMeasure(
-  goal: Partial<Measure> | undefined,
-  entry: { value: number; measureType?: MeasureType },
-): Measure {
-  return {
-    unit: "",
-    ratingLabels: [],
-    ...goal,
-    measureType: entry.measureType ?? goal?.measureType ?? "count",
-  };
-}
-
-/** The goal's own words for a rating `value`, if it has any. */
-export function getRatingLabel(measure: Measure, value: number): string | undefined {
-  return measure.measureType === "rating" ? measure.ratingLabels[value - 1] || undefined : undefined;
+/**
+ * Undefined if this version of the app does not know the measure. An unsent entry keeps the measure type that it was
+ * entered in, even if its goal has since changed.
+ */
+export function findEntryMeasure(
+  goal: { measureType: string; unit: string; ratingLabels?: string[] } | undefined,
+  entry: { value: unknown; measureType?: string },
+): Measure | undefined {
+  const measureType = entry.measureType ?? goal?.measureType ?? "count";
+  return isKnownMeasure(measureType) ? { unit: "", ratingLabels: [], ...goal, measureType } : undefined;
 }
 
 /** The independent trials out of all trials: "7 of 10". */
 export function formatTally(trials: Trials): string {
-  return `${formatNumber(trials.independent)} of ${formatNumber(countTrials(trials))}`;
+  return t("sessions.tally", { ...trials, total: countTrials(trials) });
 }
 
 export function describeTrials(trials: Trials): string {
-  return `${formatTally(trials)} independent · ${formatNumber(trials.prompted)}\u00a0prompted · ${formatNumber(trials.missed)}\u00a0missed`;
+  return t("sessions.trials", { ...trials, total: countTrials(trials) });
 }

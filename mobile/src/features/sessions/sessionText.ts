@@ -1,3 +1,5 @@
+import { t } from "../../i18n";
+
 export interface EntryText {
   goalTitle: string;
   valueText: string;
@@ -23,10 +25,13 @@ export function formatSessionText({
 }: SessionTextParts): string {
   const lines = [
     setting,
-    ...entries.flatMap(({ goalTitle, valueText, note }) => [`${goalTitle}: ${valueText}`, note.trim()]),
-    rating && `Overall: ${rating} of 5`,
-    whatHappened && `What happened: ${whatHappened}`,
-    nextSteps && `Next steps: ${nextSteps}`,
+    ...entries.flatMap(({ goalTitle, valueText, note }) => [
+      t("common.labeledValue", { label: goalTitle, value: valueText }),
+      note.trim(),
+    ]),
+    rating && t("sessions.text.overall", { rating }),
+    whatHappened && t("sessions.text.whatHappened", { text: whatHappened }),
+    nextSteps && t("sessions.text.nextSteps", { text: nextSteps }),
   ];
   return lines.filter(Boolean).join("\n");
 }

@@ -1,12 +1,13 @@
 import { hasPermission } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
-import { useConfirm } from "../../components/ConfirmProvider";
+import { useConfirm, type ConfirmOptions } from "../../components/ConfirmProvider";
 import { Notice } from "../../components/Notice";
 import { StatusTag } from "../../components/StatusTag";
 import { getRecordKey, isRetryable, mayBeDelivered, useOutbox } from "../../hooks/useOutbox";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import type { OutboxRecord } from "../../offline/outbox/kinds";
 import { SyncStateTag } from "../sessions/SyncStateTag";
@@ -14,38 +15,25 @@ import { buildRecordView } from "./recordViews";
 import { UnsentCard, type CardAction } from "./UnsentCard";
 import { useMembership } from "./useMembership";
 
-const ACCESS_LOST_MESSAGE =
-  "You can no longer log sessions for this child. If that is a mistake, ask the circle's owner or your organisation, then retry.";
-
-const OVERWRITE_CONFIRMATION = {
-  title: "Use this phone's version?",
-  message: "It will replace the change that was made on the other phone.",
-  confirmLabel: "Use my version",
-};
-
-const DELETE_CONFIRMATION = {
-  title: "Delete this session?",
-  message: "The change that was made on the other phone goes with it.",
-  confirmLabel: "Delete it anyway",
-  isDestructive: true,
-};
-
-const ALREADY_SENT_CONFIRMATION = {
-  title: "This has just been sent",
-  message: "It reached the circle before it could be discarded.",
-  confirmLabel: "Open the session",
-  cancelLabel: "Close",
-};
+function buildOverwriteConfirmation(isDeletion: boolean): ConfirmOptions {
+  const changeType = isDeletion ? "deletion" : "edit";
+  return {
+    title: t(`unsent.overwrite.${changeType}.title`),
+    message: t(`unsent.overwrite.${changeType}.message`),
+    confirmLabel: t(`unsent.overwrite.${changeType}.confirm`),
+    isDestructive: isDeletion,
+  };
+}
 
 function UnsentReason({ record, hasAccess }: { record: OutboxRecord; hasAccess: boolean }): ReactNode {
   const { failure } = record;
   if (failure?.kind === "refused" && isRetryable(record) && !hasAccess)
-    return <Notice tone="danger" message={ACCESS_LOST_MESSAGE} />;
+    return <Notice tone="danger" message={t("unsent.failure.accessLost")} />;
   if (failure)
     return <Notice tone={failure.kind === "transient" ? "warning" : "danger"} message={failure.message} />;
   return (
     <AppText variant="small" tone="neutral">
-      Safe on this phone. It will be sent as soon as there is a connection.
+      {t("unsent.pending")}
     </AppText>
   );
 }
@@ -57,12 +45,12 @@ function useRecordActions(record: OutboxRecord, hasAccess: boolean): CardAction[
 
   const actions: CardAction[] = [];
   if (record.failure && isRetryable(record))
-    actions.push({ label: "Retry", icon: "refresh", run: () => retryRecord(getRecordKey(record)) });
+    actions.push({ label: t("common.retry"), icon: "refresh", run: () => retryRecord(getRecordKey(record)) });
   if (record.kind !== "session") return actions;
 
   const { id, childId, deleted } = record.revision;
   if (record.failure?.kind === "superseded") {
-    const confirmation = deleted ? DELETE_CONFIRMATION : OVERWRITE_CONFIRMATION;
+    const confirmation = buildOverwriteConfirmation(Boolean(deleted));
     actions.push({
       label: confirmation.confirmLabel,
       icon: "cloud-upload-outline",
@@ -71,7 +59,7 @@ function useRecordActions(record: OutboxRecord, hasAccess: boolean): CardAction[
     });
   } else if (isRetryable(record) && hasAccess && !deleted) {
     actions.push({
-      label: "Edit",
+      label: t("common.edit"),
       icon: "create-outline",
       run: () => navigation.navigate("LogSession", { childId, sessionId: id }),
     });
@@ -100,8 +88,14 @@ export function OutboxRecordCard({ record, heading }: OutboxRecordCardProps): Re
 
   async function discardShownRecord(): Promise<void> {
     const result = await discardRecord(getRecordKey(record), record);
-    if (result === "already-sent" && session && (await requestConfirmation(ALREADY_SENT_CONFIRMATION)))
-      navigation.navigate("SessionDetail", session);
+    if (result !== "already-sent" || !session) return;
+    const isConfirmed = await requestConfirmation({
+      title: t("unsent.alreadySent.title"),
+      message: t("unsent.alreadySent.message"),
+      confirmLabel: t("unsent.alreadySent.open"),
+      cancelLabel: t("common.close"),
+    });
+    if (isConfirmed) navigation.navigate("SessionDetail", session);
   }
 
   return (
@@ -110,7 +104,7 @@ export function OutboxRecordCard({ record, heading }: OutboxRecordCardProps): Re
       {...heading}
       tag={
         record.failure ? (
-          <StatusTag label="Not sent" tone="danger" icon="alert-circle-outline" />
+          <StatusTag label={t("unsent.notSent")} tone="danger" icon="alert-circle-outline" />
         ) : (
           <SyncStateTag syncState="local" />
         )

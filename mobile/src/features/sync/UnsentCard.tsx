@@ -8,6 +8,7 @@ import { Column, Row } from "../../components/Layout";
 import { ErrorNotice, SuccessNotice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
 import { useDevice } from "../../device/DeviceContext";
+import { t } from "../../i18n";
 import type { IconName, ToneName } from "../../theme";
 
 const PREVIEW_LINE_COUNT = 6;
@@ -54,19 +55,19 @@ export function UnsentCard(props: UnsentCardProps): ReactNode {
   }
 
   const copyAction: CardAction = {
-    label: "Copy text",
+    label: t("unsent.card.copy"),
     icon: "copy-outline",
     run: () => copyText(text).then(() => setCopiedText(text)),
   };
   const discardAction: CardAction = {
-    label: "Discard",
+    label: t("common.discard"),
     icon: "trash-outline",
     tone: "danger",
     confirmation: {
-      title: "Discard this for good?",
+      title: t("unsent.card.discardTitle"),
       message: discardMessage,
-      confirmLabel: "Discard",
-      cancelLabel: "Keep it",
+      confirmLabel: t("common.discard"),
+      cancelLabel: t("unsent.card.keep"),
       isDestructive: true,
     },
     run: onDiscard,
@@ -92,7 +93,11 @@ export function UnsentCard(props: UnsentCardProps): ReactNode {
         </AppText>
       ) : null}
       {isCollapsed && (
-        <ActionButton label="Show all the text" variant="plain" onPress={() => setIsCollapsed(false)} />
+        <ActionButton
+          label={t("unsent.card.showAll")}
+          variant="plain"
+          onPress={() => setIsCollapsed(false)}
+        />
       )}
       <Row wrap>
         {[...actions, ...(text ? [copyAction] : []), discardAction].map((action) => (
@@ -102,14 +107,14 @@ export function UnsentCard(props: UnsentCardProps): ReactNode {
             accessibilityLabel={`${action.label}: ${title}, ${subtitle}`}
             icon={action.icon}
             tone={action.tone}
-            variant="tinted"
+            variant={actions.includes(action) ? "tinted" : "plain"}
             isBusy={status.runningLabel === action.label}
             onPress={() => runAction(action)}
             style={styles.action}
           />
         ))}
       </Row>
-      {copiedText === text && <SuccessNotice message="Copied. You can paste it anywhere." />}
+      {copiedText === text && <SuccessNotice message={t("unsent.card.copied")} />}
       <ErrorNotice message={status.errorMessage} />
     </Panel>
   );

@@ -1,9 +1,6 @@
+import { t } from "../../i18n";
 import type { Draft } from "../../offline/drafts";
 
 export function getDraftLabel({ kind, sessionId }: Pick<Draft, "kind" | "sessionId">): string {
-  return {
-    session: sessionId ? "Unfinished edit" : "Unfinished session",
-    addendum: "Unfinished note",
-    post: "Unfinished post",
-  }[kind];
+  return t(kind === "session" && sessionId ? "unsent.draft.kind.edit" : `unsent.draft.kind.${kind}`);
 }

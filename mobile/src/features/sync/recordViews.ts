@@ -1,5 +1,6 @@
 import { calculateLockTime } from "@inchstones/core";
 import { formatDayAndTime } from "../../format/dates";
+import { t } from "../../i18n";
 import type { OutboxKindName, OutboxRecord } from "../../offline/outbox/kinds";
 import type { SessionLabels } from "../../offline/outbox/kinds/session";
 import { formatRevisionText } from "./revisionText";
@@ -22,37 +23,11 @@ interface ViewContext {
   now: Date;
 }
 
-const NOT_SENT_MESSAGE = "What you wrote here will be removed from this phone and won't be sent.";
-const LOCKED_CREATION_MESSAGE =
-  "What you wrote here will be removed from this phone. It may have reached the circle already. If so, it has locked because of its date and stays there, and you can add a note to mark it as entered in error.";
-
-const SESSION_WORDING = {
-  creation: {
-    name: "New session",
-    ifUndelivered: NOT_SENT_MESSAGE,
-    ifUnknown:
-      "What you wrote here will be removed from this phone. It may have reached the circle already, so it will be deleted there too as soon as there is a connection.",
-  },
-  edit: {
-    name: "Edited session",
-    ifUndelivered:
-      "Your changes will be removed from this phone. The session stays as the circle sees it now.",
-    ifUnknown:
-      "Your changes will be removed from this phone. They may have reached the circle already, and if so they stay there. Check the session when you have a connection.",
-  },
-  deletion: {
-    name: "Session to delete",
-    ifUndelivered: "Your request to delete the session won't be sent.",
-    ifUnknown:
-      "This phone will stop trying to delete the session. The circle may or may not still have it, so check Sessions when you have a connection.",
-  },
-};
-
 function getSessionChangeType({
   revision,
   isNew,
   failure,
-}: OutboxRecord<"session">): keyof typeof SESSION_WORDING {
+}: OutboxRecord<"session">): "creation" | "edit" | "deletion" {
   if (revision.deleted) return "deletion";
   // Only a session that the server has can be locked.
   return isNew && failure?.code !== "session-locked" ? "creation" : "edit";
@@ -67,19 +42,23 @@ function describeSessionDiscard(
   { mayBeDelivered, now }: ViewContext,
 ): string {
   const { revision, isNew } = record;
-  const { ifUndelivered, ifUnknown } = SESSION_WORDING[getSessionChangeType(record)];
-  if (!mayBeDelivered) return ifUndelivered;
+  const changeType = getSessionChangeType(record);
+  if (!mayBeDelivered) return t(`unsent.record.${changeType}.discard`);
   const isLocked = !revision.deleted && calculateLockTime(new Date(revision.startedAt), now) <= now;
-  return isNew && isLocked ? LOCKED_CREATION_MESSAGE : ifUnknown;
+  return t(
+    isNew && isLocked
+      ? "unsent.record.creation.discardIfLocked"
+      : `unsent.record.${changeType}.discardIfDelivered`,
+  );
 }
 
 function buildSessionView(record: OutboxRecord<"session">, context: ViewContext): RecordView {
   const { revision, labels, dependents = [] } = record;
   const isMove = dependents.length > 0;
-  const name = isMove ? "Moved session" : SESSION_WORDING[getSessionChangeType(record)].name;
-  const moveMessage = isMove ? " The session stays with the child that you moved it from." : "";
+  const name = t(isMove ? "unsent.record.move.name" : `unsent.record.${getSessionChangeType(record)}.name`);
+  const moveMessage = isMove ? ` ${t("unsent.record.move.discard")}` : "";
   return {
-    title: labels.childName ?? "Session",
+    title: labels.childName ?? t("sessions.detailTitle"),
     subtitle: formatSubtitle(name, revision.deleted ? labels : { ...labels, startedAt: revision.startedAt }),
     text: revision.deleted ? "" : formatRevisionText(revision, labels),
     discardMessage: describeSessionDiscard(record, context) + moveMessage,
@@ -90,23 +69,22 @@ function buildSessionView(record: OutboxRecord<"session">, context: ViewContext)
 function buildAddendumView(record: OutboxRecord<"addendum">, { mayBeDelivered }: ViewContext): RecordView {
   const { revision, labels } = record;
   return {
-    title: labels.childName ?? "Note",
-    subtitle: formatSubtitle("Note on a session", labels),
+    title: labels.childName ?? t("sessions.fields.note"),
+    subtitle: formatSubtitle(t("unsent.record.addendum.name"), labels),
     text: revision.body,
     discardMessage: mayBeDelivered
-      ? "This note will be removed from this phone. It may have reached the circle already, and if so it stays there: a note can't be taken back."
-      : NOT_SENT_MESSAGE,
+      ? t("unsent.record.addendum.discardIfDelivered")
+      : t("unsent.record.creation.discard"),
     session: { childId: revision.childId, sessionId: revision.sessionId },
   };
 }
 
 function buildReminderView(): RecordView {
   return {
-    title: "Reminders",
-    subtitle: "Changed setting",
+    title: t("unsent.record.reminder.title"),
+    subtitle: t("unsent.record.reminder.name"),
     text: "",
-    discardMessage:
-      "This change will be removed from this phone. You can set the reminder again in Reminders.",
+    discardMessage: t("unsent.record.reminder.discard"),
   };
 }
 

@@ -1,12 +1,8 @@
-import { LOCATION_LABELS, type SessionUpsert } from "@inchstones/core";
+import type { SessionUpsert } from "@inchstones/core";
 import { formatGoalValue, formatMinutes } from "../../format/numbers";
+import { t } from "../../i18n";
 import type { SessionLabels } from "../../offline/outbox/kinds/session";
-import {
-  describeTrials,
-  formatDateAndTime,
-  getEntryMeasure,
-  UNAVAILABLE_GOAL_TITLE,
-} from "../sessions/sessionLabels";
+import { describeTrials, formatDateAndTime, findEntryMeasure, getGoalTitle } from "../sessions/sessionLabels";
 import { formatSessionText } from "../sessions/sessionText";
 
 /** Everything that the user entered for a session, as plain text. */
@@ -14,15 +10,16 @@ export function formatRevisionText(revision: SessionUpsert, labels: SessionLabel
   const setting = [
     formatDateAndTime(revision.startedAt, labels.timeZone),
     formatMinutes(revision.durationMin),
-    LOCATION_LABELS[revision.locationType],
+    t(`labels.location.${revision.locationType}`),
   ].join(" · ");
 
   const entries = revision.entries.map((entry) => {
     const goal = labels.goals.find(({ id }) => id === entry.goalId);
+    const measure = findEntryMeasure(goal, entry);
     const trialsText = entry.trials ? ` (${describeTrials(entry.trials)})` : "";
     return {
-      goalTitle: goal?.title ?? UNAVAILABLE_GOAL_TITLE,
-      valueText: formatGoalValue(getEntryMeasure(goal, entry), entry.value) + trialsText,
+      goalTitle: getGoalTitle(goal),
+      valueText: measure ? formatGoalValue(measure, entry.value) + trialsText : t("common.updateApp"),
       note: entry.note,
     };
   });

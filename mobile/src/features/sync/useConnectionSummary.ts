@@ -1,12 +1,14 @@
 import { SECOND_MS } from "@inchstones/core";
 import { onlineManager } from "@tanstack/react-query";
 import { useEffect, useRef, useState, useSyncExternalStore } from "react";
+import { useTranslation } from "react-i18next";
 import { useDevice } from "../../device/DeviceContext";
-import { formatCount } from "../../format/numbers";
 import { useOfflineStore } from "../../hooks/useOfflineStore";
 import { useReportedRecords } from "../../hooks/useReportedRecords";
-import { OUTBOX_KINDS, type OutboxRecord } from "../../offline/outbox/kinds";
+import { i18n, t } from "../../i18n";
+import { OUTBOX_KINDS, type OutboxKindName, type OutboxRecord } from "../../offline/outbox/kinds";
 import { isSendable } from "../../offline/outbox/outboxRecord";
+import { filterByKind } from "../../offline/outbox/recordLists";
 import { useObservable } from "../../utils/useObservable";
 
 /** An ordinary save is sent within this time, and shows no banner. */
@@ -38,32 +40,39 @@ function useDelayedCondition(condition: boolean, delayMs: number): boolean {
 function useConnectionMessage(): string | undefined {
   const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
   const isServerReachable = useObservable(useOfflineStore().isServerReachable);
-  if (!isOnline) return "You're offline";
-  return isServerReachable ? undefined : "Can't reach Inchstones";
+  if (!isOnline) return t("unsent.banner.offline");
+  return isServerReachable ? undefined : t("unsent.banner.unreachable");
 }
 
-/** For example, "2 sessions and 1 note". */
+/** For example, "2 sessions and 1 note". `records` must not be empty. */
 function formatRecordCounts(records: OutboxRecord[]): string {
-  return Object.entries(OUTBOX_KINDS)
-    .map(([name, { noun }]) => ({ noun, count: records.filter(({ kind }) => kind === name).length }))
+  return (Object.keys(OUTBOX_KINDS) as OutboxKindName[])
+    .map((name) => ({ name, count: filterByKind(records, name).length }))
     .filter(({ count }) => count > 0)
-    .map(({ noun, count }) => formatCount(count, noun))
-    .join(" and ");
+    .map(({ name, count }) => t(`unsent.banner.count.${name}`, { count }))
+    .reduce((first, second) => t("unsent.banner.pair", { first, second }));
 }
 
 export function useConnectionSummary(): ConnectionSummary {
+  // This runs above the screens, which are all that a change of language remounts.
+  useTranslation(undefined, { i18n });
   const records = useReportedRecords();
   const connectionMessage = useConnectionMessage();
   const refusedRecords = records.filter((record) => !isSendable(record));
   const isSlow = useDelayedCondition(records.some(isSendable), SLOW_SYNC_DELAY_MS);
 
   if (refusedRecords.length > 0) {
-    const unsentMessage = `${formatRecordCounts(refusedRecords)} couldn't be sent`;
+    const unsentMessage = t("unsent.banner.refused", {
+      items: formatRecordCounts(refusedRecords),
+      count: refusedRecords.length,
+    });
     return { connectionMessage, unsentMessage, needsAttention: true };
   }
   const isDelayed = isSlow || connectionMessage !== undefined || records.some(({ failure }) => failure);
   const unsentMessage =
-    records.length > 0 && isDelayed ? `${formatRecordCounts(records)} waiting to send` : undefined;
+    records.length > 0 && isDelayed
+      ? t("unsent.banner.waiting", { items: formatRecordCounts(records) })
+      : undefined;
   return { connectionMessage, unsentMessage, needsAttention: false };
 }
 
@@ -77,6 +86,6 @@ export function useSyncAnnouncements({ connectionMessage, unsentMessage }: Conne
   useEffect(() => {
     if (message === lastMessage.current || (!message && !isQueueEmpty)) return;
     lastMessage.current = message;
-    announceMessage(message || "Connected. Nothing is waiting to send.");
+    announceMessage(message || t("unsent.banner.connected"));
   }, [announceMessage, message, isQueueEmpty]);
 }

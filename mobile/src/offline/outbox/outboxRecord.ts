@@ -37,8 +37,6 @@ export interface SendOutcome<Revision, Result> {
 export interface OutboxKind<Change extends { kind: string; revision: unknown }, Result> {
   /** A stored format: a new field must be optional. */
   schema: z.ZodType<Change>;
-  /** What the user calls one, as in "1 session waiting to send". */
-  noun: string;
   /** If true, the user is told of a record only when it is refused. */
   isSilent?: boolean;
   /** The outbox holds the latest change for each id. */

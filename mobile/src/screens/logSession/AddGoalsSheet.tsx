@@ -9,12 +9,13 @@ import { useDevice } from "../../device/DeviceContext";
 import type { UpdateDraft } from "../../features/sessionDraft/draftSchema";
 import { addGoals, removeGoal } from "../../features/sessionDraft/entries";
 import { useCareAreas } from "../../hooks/useCareAreas";
+import { t } from "../../i18n";
 
 /** A session that is written up late may be for a goal that has been closed since. */
 const INACTIVE_HEADINGS = [
-  { status: "achieved", heading: "Achieved" },
-  { status: "archived", heading: "Archived" },
-];
+  { status: "achieved", headingKey: "logSession.goals.achieved" },
+  { status: "archived", headingKey: "logSession.goals.archived" },
+] as const;
 
 interface AddGoalsSheetProps {
   /** The goals of any status that the draft does not have. */
@@ -32,8 +33,8 @@ export function AddGoalsSheet({ addableGoals, updateDraft, onClose }: AddGoalsSh
     listedGoals.filter((goal) => goal.status === "active"),
     areas,
   );
-  const inactiveGroups = INACTIVE_HEADINGS.map(({ status, heading }) => ({
-    heading,
+  const inactiveGroups = INACTIVE_HEADINGS.map(({ status, headingKey }) => ({
+    heading: t(headingKey),
     items: listedGoals.filter((goal) => goal.status === status),
   })).filter(({ items }) => items.length > 0);
   const [showsInactiveGoals, setShowsInactiveGoals] = useState(activeGroups.length === 0);
@@ -49,7 +50,7 @@ export function AddGoalsSheet({ addableGoals, updateDraft, onClose }: AddGoalsSh
   }
 
   return (
-    <ModalSheet title="Add goals" onClose={onClose}>
+    <ModalSheet title={t("logSession.goals.add")} onClose={onClose}>
       {[...activeGroups, ...(showsInactiveGoals ? inactiveGroups : [])].map(({ heading, items }) => (
         <Column key={heading} gap="none">
           <AppText role="heading" variant="smallLabel" tone="neutral">
@@ -68,13 +69,13 @@ export function AddGoalsSheet({ addableGoals, updateDraft, onClose }: AddGoalsSh
       ))}
       {!showsInactiveGoals && inactiveGroups.length > 0 && (
         <ActionButton
-          label="Achieved and archived goals"
+          label={t("logSession.goals.showInactive")}
           icon="chevron-down"
           variant="plain"
           onPress={() => setShowsInactiveGoals(true)}
         />
       )}
-      <ActionButton label="Done" onPress={onClose} />
+      <ActionButton label={t("common.done")} onPress={onClose} />
     </ModalSheet>
   );
 }

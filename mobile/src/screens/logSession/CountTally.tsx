@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { TileRow } from "../../components/Tiles";
-import type { DraftEntry, UpdateEntry } from "../../features/sessionDraft/draftSchema";
 import {
   decrementCount,
   hasValue,
@@ -9,43 +8,38 @@ import {
   setValue,
 } from "../../features/sessionDraft/entries";
 import { formatGoalValue, formatNumber } from "../../format/numbers";
+import { t } from "../../i18n";
 import { CounterButton, CounterReadout } from "./CounterControls";
+import type { MeasureControlProps } from "./measureControls";
 
-interface CountTallyProps {
-  goalTitle: string;
-  entry: DraftEntry;
-  unit: string;
-  updateEntry: UpdateEntry;
-}
-
-export function CountTally({ goalTitle, entry, unit, updateEntry }: CountTallyProps): ReactNode {
+export function CountTally({ goal, entry, updateEntry }: MeasureControlProps): ReactNode {
   const count = parseCount(entry);
   const hasInvalidText = count === null && hasValue(entry);
 
   return (
     <>
       <CounterReadout
-        goalTitle={goalTitle}
-        total={count === null ? "Not counted" : formatGoalValue({ measureType: "count", unit: "" }, count)}
-        caption={count === null ? "Tap +1 each time" : unit || "counted"}
+        goalTitle={goal.title}
+        total={count === null ? t("logSession.count.blank") : formatGoalValue({ ...goal, unit: "" }, count)}
+        caption={count === null ? t("logSession.count.hint") : goal.unit || t("logSession.count.counted")}
         isBlank={count === null}
         canUndo={count !== null}
         onUndo={() => updateEntry(decrementCount)}
       />
       <TileRow>
         <CounterButton
-          goalTitle={goalTitle}
+          goalTitle={goal.title}
           figure={formatNumber(0)}
-          caption="None"
+          caption={t("logSession.count.none")}
           tone="neutral"
           flexGrow={0}
           disabled={hasValue(entry)}
           onPress={() => updateEntry((current) => setValue(current, 0))}
         />
         <CounterButton
-          goalTitle={goalTitle}
+          goalTitle={goal.title}
           figure={`+${formatNumber(1)}`}
-          caption="Add one"
+          caption={t("logSession.count.addOne")}
           tone="accent"
           disabled={hasInvalidText}
           onPress={() => updateEntry(incrementCount)}

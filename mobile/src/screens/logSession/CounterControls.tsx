@@ -5,6 +5,7 @@ import { AppText } from "../../components/AppText";
 import { Column, Row } from "../../components/Layout";
 import { Touchable } from "../../components/Touchable";
 import { useDevice } from "../../device/DeviceContext";
+import { t } from "../../i18n";
 import { RADII, SIZES, SPACE, usePalette, type ToneName } from "../../theme";
 
 const BUTTON_HEIGHT = 76;
@@ -111,8 +112,8 @@ export function CounterReadout(props: CounterReadoutProps): ReactNode {
         </AppText>
       </Column>
       <ActionButton
-        label="Undo"
-        accessibilityLabel={`Undo: ${goalTitle}`}
+        label={t("common.undo")}
+        accessibilityLabel={t("logSession.entry.undoFor", { goal: goalTitle })}
         icon="arrow-undo-outline"
         variant="tinted"
         tone="neutral"

@@ -15,6 +15,7 @@ import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionPolling } from "../../hooks/useSessionPolling";
 import { useSessionQueue, type SessionContent } from "../../hooks/useSessionQueue";
 import { useSession } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { SessionForm } from "./SessionForm";
 
@@ -43,38 +44,38 @@ export function EditSessionForm({ sessionId, goals, onDiscarded }: EditSessionFo
     const now = getServerTime();
     const lockTime = session && findEarlierLockTime(session, startedAt, now);
     if (!lockTime) return true;
-    const newLockText =
-      lockTime <= now ? "as soon as you save" : `on ${formatDateAndTime(lockTime.toISOString(), timeZone)}`;
     return requestConfirmation({
-      title: "Lock this session sooner?",
-      message: `A session locks 7 days after it starts. With the earlier start, this one locks ${newLockText} instead of ${formatDateAndTime(session.lockedAt, timeZone)}. Changing the start back won't undo that.`,
-      confirmLabel: "Save with this start",
-      cancelLabel: "Keep editing",
+      title: t("logSession.edit.lockTitle"),
+      message: t(lockTime <= now ? "logSession.edit.locksOnSave" : "logSession.edit.locksSooner", {
+        newTime: formatDateAndTime(lockTime.toISOString(), timeZone),
+        currentTime: formatDateAndTime(session.lockedAt, timeZone),
+      }),
+      confirmLabel: t("logSession.edit.lockConfirm"),
+      cancelLabel: t("logSession.edit.lockCancel"),
     });
   }
 
   if (!session || !baseDraft) {
     return (
-      <Page title="Edit session">
+      <Page title={t("logSession.edit.title")}>
         <SessionStatus query={query} />
       </Page>
     );
   }
 
   if (!canEditLocalSession(membership, session, getServerTime())) {
-    const reason = session.unreadable
-      ? "Its text is damaged on the server."
-      : "A session locks after 7 days.";
     return (
       <Page>
         <StatusMessage
           icon="lock-closed-outline"
           tone="neutral"
-          title="This session can't be edited"
-          message={session.syncError ?? `${reason} Any changes you hadn't sent are kept in Unsent work.`}
+          title={t("logSession.edit.blockedTitle")}
+          message={
+            session.syncError ?? t(session.unreadable ? "logSession.edit.damaged" : "logSession.edit.locked")
+          }
         >
           <ActionButton
-            label="Open Unsent work"
+            label={t("unsent.open")}
             variant="tinted"
             onPress={() => navigation.popTo("Unsent")}
           />

@@ -20,11 +20,13 @@ import {
   setValue,
   updateGoalEntry,
 } from "../../features/sessionDraft/entries";
-import { UNAVAILABLE_GOAL_TITLE } from "../../features/sessions/sessionLabels";
+import { getGoalTitle } from "../../features/sessions/sessionLabels";
 import { formatDay } from "../../format/dates";
 import { formatGoalValue } from "../../format/numbers";
+import { hasKnownMeasure } from "../../hooks/useAllGoals";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
+import { t } from "../../i18n";
 import { getAreaStyle, SPACE } from "../../theme";
 import { EntryFields } from "./EntryFields";
 
@@ -42,11 +44,16 @@ function LastValue({ goal }: { goal: Goal }): ReactNode {
   const revisions = useQueuedRevisions(goal.childId);
   const point = mergeQueuedPoints(goal.id, goal.latestEntry ? [goal.latestEntry] : [], revisions).at(-1);
   // If a queued change removes `latestEntry`, the entry before it is unknown until the next sync.
-  const placeholder = goal.latestEntry ? "Last: –" : "Not logged before";
+  const placeholder = goal.latestEntry
+    ? t("logSession.entry.lastUnknown")
+    : t("logSession.entry.neverLogged");
   return (
     <AppText variant="small" tone="neutral" numberOfLines={1}>
       {point
-        ? `Last: ${formatGoalValue(goal, point.value)} · ${formatDay(point.startedAt, timeZone)}`
+        ? t("logSession.entry.last", {
+            value: formatGoalValue(goal, point.value),
+            day: formatDay(point.startedAt, timeZone),
+          })
         : placeholder}
     </AppText>
   );
@@ -59,9 +66,9 @@ const GoalHeading = memo(function GoalHeading({ goal }: Pick<EntryCardProps, "go
       <IconTile name={icon} tone={tone} size={36} />
       <Column fill gap="none">
         <AppText role="heading" variant="label">
-          {goal?.title ?? UNAVAILABLE_GOAL_TITLE}
+          {getGoalTitle(goal)}
         </AppText>
-        {goal && <LastValue goal={goal} />}
+        {goal && hasKnownMeasure(goal) && <LastValue goal={goal} />}
       </Column>
     </Row>
   );
@@ -70,6 +77,19 @@ const GoalHeading = memo(function GoalHeading({ goal }: Pick<EntryCardProps, "go
 function EntryBody({ goal, entry, error, updateDraft }: EntryCardProps): ReactNode {
   if (!goal) return <AppText selectable>{`${describeValue(entry, goal)}\n${entry.note}`.trim()}</AppText>;
 
+  if (!hasKnownMeasure(goal)) {
+    return (
+      <>
+        <Notice
+          icon="arrow-up-circle-outline"
+          title={t("common.updateApp")}
+          message={t(entry.savedEntry ? "logSession.entry.unknownKept" : "logSession.entry.unknownSkipped")}
+        />
+        {entry.note ? <AppText selectable>{entry.note}</AppText> : null}
+      </>
+    );
+  }
+
   const updateEntry: UpdateEntry = (update) => updateDraft((draft) => updateGoalEntry(draft, goal, update));
   if (!hasStaleMeasure(entry, goal))
     return <EntryFields goal={goal} entry={entry} error={error} updateEntry={updateEntry} />;
@@ -77,12 +97,12 @@ function EntryBody({ goal, entry, error, updateDraft }: EntryCardProps): ReactNo
   return (
     <Notice
       tone="warning"
-      title="The way this goal is measured has changed"
-      message={`You entered ${describeValue(entry, goal)}.`}
+      title={t("logSession.entry.staleTitle")}
+      message={t("logSession.entry.staleValue", { value: describeValue(entry, goal) })}
     >
       <ActionButton
-        label="Enter the value again"
-        accessibilityLabel={`Enter the value again: ${goal.title}`}
+        label={t("logSession.entry.enterAgain")}
+        accessibilityLabel={t("logSession.entry.enterAgainFor", { goal: goal.title })}
         tone="warning"
         onPress={() => updateEntry((current) => setValue(current, ""))}
       />
@@ -95,15 +115,16 @@ export const EntryCard = memo(function EntryCard(props: EntryCardProps): ReactNo
   const { goal, entry, error, updateDraft } = props;
   const requestConfirmation = useConfirm();
   const errorAnchor = useErrorAnchor(Boolean(error));
-  const title = goal?.title ?? UNAVAILABLE_GOAL_TITLE;
+  const title = getGoalTitle(goal);
+  const isReadOnly = entry.savedEntry && goal && !hasKnownMeasure(goal);
 
   async function removeEntry(): Promise<void> {
     const canRemove =
       isEntryBlank(entry) ||
       (await requestConfirmation({
-        title: "Remove this goal from the session?",
-        message: `What you entered here for "${title}" will be removed too.`,
-        confirmLabel: "Remove",
+        title: t("logSession.entry.removeTitle"),
+        message: t("logSession.entry.removeMessage", { goal: title }),
+        confirmLabel: t("common.remove"),
         isDestructive: true,
       }));
     if (canRemove) updateDraft((draft) => removeGoal(draft, entry.goalId));
@@ -114,7 +135,14 @@ export const EntryCard = memo(function EntryCard(props: EntryCardProps): ReactNo
       <Column ref={errorAnchor} role="group" aria-label={title} gap="sm">
         <Row gap="none">
           <GoalHeading goal={goal} />
-          <IconButton label={`Remove ${title}`} icon="close" tone="neutral" onPress={removeEntry} />
+          {!isReadOnly && (
+            <IconButton
+              label={t("logSession.entry.remove", { goal: title })}
+              icon="close"
+              tone="neutral"
+              onPress={removeEntry}
+            />
+          )}
         </Row>
         <EntryBody {...props} />
         <FieldMessage error={error} />

@@ -8,13 +8,12 @@ import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import type { DraftEntry, UpdateEntry } from "../../features/sessionDraft/draftSchema";
 import { findUnconfirmedFraction, hasValue, setValue } from "../../features/sessionDraft/entries";
-import { formatCount, getUnitLabel } from "../../format/numbers";
+import { formatGoalValue, getUnitLabel } from "../../format/numbers";
+import { t } from "../../i18n";
 import { SPACE } from "../../theme";
-import { CountTally } from "./CountTally";
-import { RatingPicker } from "./RatingPicker";
-import { TrialTally } from "./TrialTally";
+import { MEASURE_CONTROLS } from "./measureControls";
 
-/** At the default text size. In a narrower row, "Add note" wraps under the input. */
+/** At the default text size. In a narrower row, t("logSession.entry.addNote") wraps under the input. */
 const MIN_INPUT_WIDTH = 130;
 
 interface EntryFieldsProps {
@@ -31,7 +30,8 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
   const [isNoteOpen, setIsNoteOpen] = useState(entry.note !== "");
   const [isCorrecting, setIsCorrecting] = useState(entry.savedTrialCount > 0);
   const trialCount = entry.trialOutcomes.length;
-  const isTypeable = goal.measureType !== "rating" && trialCount === 0;
+  const { Control, hasTextInput } = MEASURE_CONTROLS[goal.measureType];
+  const isTypeable = hasTextInput && trialCount === 0;
   const fraction = findUnconfirmedFraction(entry);
 
   function changeValue(value: string | number): void {
@@ -42,9 +42,9 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
     const canClear =
       trialCount === 0 ||
       (await requestConfirmation({
-        title: "Clear the tally?",
-        message: `This removes the ${formatCount(trialCount, "try", "tries")} you counted. You can then count again or type a percent.`,
-        confirmLabel: "Clear tally",
+        title: t("logSession.trials.clear.title"),
+        message: t("logSession.trials.clear.message", { count: trialCount }),
+        confirmLabel: t("logSession.trials.clear.confirm"),
         isDestructive: true,
       }));
     if (canClear) changeValue("");
@@ -52,31 +52,13 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
 
   return (
     <>
-      {goal.measureType === "percent" && (
-        <TrialTally
-          goalTitle={goal.title}
-          entry={entry}
-          isCorrecting={isCorrecting}
-          updateEntry={updateEntry}
-        />
-      )}
-      {goal.measureType === "count" && (
-        <CountTally goalTitle={goal.title} entry={entry} unit={goal.unit} updateEntry={updateEntry} />
-      )}
-      {goal.measureType === "rating" && (
-        <RatingPicker
-          label={goal.title}
-          ratingLabels={goal.ratingLabels}
-          value={typeof entry.value === "number" ? entry.value : null}
-          onChange={changeValue}
-        />
-      )}
+      <Control goal={goal} entry={entry} isCorrecting={isCorrecting} updateEntry={updateEntry} />
       <Row wrap>
         <Column style={{ flexGrow: 1, flexBasis: MIN_INPUT_WIDTH * fontScale }}>
           {isTypeable && (
             <InputBox
-              label={`Value for ${goal.title}`}
-              placeholder="Or type it"
+              label={t("logSession.entry.valueFor", { goal: goal.title })}
+              placeholder={t("logSession.entry.placeholder")}
               inputMode="decimal"
               returnKeyType="done"
               unit={getUnitLabel(goal)}
@@ -88,8 +70,8 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
           {!isTypeable && hasValue(entry) && (
             <Row wrap gap="none">
               <ActionButton
-                label="Clear"
-                accessibilityLabel={`Clear: ${goal.title}`}
+                label={t("logSession.entry.clear")}
+                accessibilityLabel={t("logSession.entry.clearFor", { goal: goal.title })}
                 variant="plain"
                 tone="neutral"
                 onPress={clearValue}
@@ -97,8 +79,8 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
               />
               {trialCount > 0 && !isCorrecting && (
                 <ActionButton
-                  label="Adjust"
-                  accessibilityLabel={`Adjust the counts: ${goal.title}`}
+                  label={t("logSession.entry.adjust")}
+                  accessibilityLabel={t("logSession.entry.adjustFor", { goal: goal.title })}
                   variant="plain"
                   tone="neutral"
                   onPress={() => setIsCorrecting(true)}
@@ -110,8 +92,8 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
         </Column>
         {!isNoteOpen && (
           <ActionButton
-            label="Add note"
-            accessibilityLabel={`Add note: ${goal.title}`}
+            label={t("logSession.entry.addNote")}
+            accessibilityLabel={t("logSession.entry.addNoteFor", { goal: goal.title })}
             icon="create-outline"
             variant="plain"
             onPress={() => setIsNoteOpen(true)}
@@ -120,15 +102,19 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
         )}
       </Row>
       {fraction && (
-        <Notice tone="warning" icon="help-circle-outline" message={`Did you mean ${fraction.suggested}%?`}>
+        <Notice
+          tone="warning"
+          icon="help-circle-outline"
+          message={t("logSession.fraction.question", { percent: formatGoalValue(goal, fraction.suggested) })}
+        >
           <Row wrap>
             <ActionButton
-              label={`Use ${fraction.suggested}%`}
+              label={t("logSession.fraction.use", { percent: formatGoalValue(goal, fraction.suggested) })}
               tone="warning"
               onPress={() => changeValue(fraction.suggested)}
             />
             <ActionButton
-              label={`Keep ${fraction.typed}%`}
+              label={t("logSession.fraction.keep", { percent: formatGoalValue(goal, fraction.typed) })}
               tone="warning"
               variant="plain"
               onPress={() => changeValue(fraction.typed)}
@@ -138,8 +124,8 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
       )}
       {isNoteOpen && (
         <LabeledInput
-          label="Note"
-          aria-label={`Note for ${goal.title}`}
+          label={t("sessions.fields.note")}
+          aria-label={t("logSession.entry.noteFor", { goal: goal.title })}
           multiline
           autoFocus={entry.note === ""}
           value={entry.note}

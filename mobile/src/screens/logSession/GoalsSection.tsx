@@ -4,6 +4,7 @@ import { ActionButton } from "../../components/ActionButton";
 import { Section } from "../../components/Section";
 import type { DraftEntry, UpdateDraft } from "../../features/sessionDraft/draftSchema";
 import { isEntryBlank } from "../../features/sessionDraft/entries";
+import { t } from "../../i18n";
 import { AddGoalsSheet } from "./AddGoalsSheet";
 import { EntryCard } from "./EntryCard";
 
@@ -15,9 +16,9 @@ interface GoalsSectionProps {
 }
 
 function getDescription(entryCount: number, hasActiveGoalToAdd: boolean): string {
-  if (entryCount > 0) return "Skip any you didn't work on. They aren't recorded.";
-  if (hasActiveGoalToAdd) return "Add the goals you worked on.";
-  return "There are no active goals yet. You can still log how the session went.";
+  if (entryCount > 0) return t("logSession.goals.skipHint");
+  if (hasActiveGoalToAdd) return t("logSession.goals.addHint");
+  return t("logSession.goals.emptyHint");
 }
 
 export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSectionProps): ReactNode {
@@ -30,7 +31,10 @@ export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSec
     .filter(({ entry, goal }) => goal !== undefined || !isEntryBlank(entry));
 
   return (
-    <Section title="Goals" description={getDescription(cards.length, hasActiveGoalToAdd)}>
+    <Section
+      title={t("sessions.fields.goals")}
+      description={getDescription(cards.length, hasActiveGoalToAdd)}
+    >
       {cards.map(({ entry, goal }) => (
         <EntryCard
           key={entry.goalId}
@@ -42,7 +46,7 @@ export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSec
       ))}
       {addableGoals.length > 0 && entries.length < LIMITS.entriesPerSession && (
         <ActionButton
-          label="Add goals"
+          label={t("logSession.goals.add")}
           icon="add"
           variant={hasActiveGoalToAdd ? "tinted" : "plain"}
           onPress={() => setIsSheetOpen(true)}

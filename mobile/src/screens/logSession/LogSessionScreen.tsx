@@ -3,8 +3,9 @@ import { useState, type ReactNode } from "react";
 import { Page } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
+import { useAllGoals } from "../../hooks/useAllGoals";
 import { usePermission } from "../../hooks/useChildren";
-import { useGoals } from "../../hooks/useGoals";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { EditSessionForm } from "./EditSessionForm";
 import { NewSessionForm } from "./NewSessionForm";
@@ -12,7 +13,7 @@ import { NewSessionForm } from "./NewSessionForm";
 export function LogSessionScreen({ route }: ScreenProps<"LogSession">): ReactNode {
   const { childId, sessionId } = route.params;
   const canLog = usePermission("logSession");
-  const goalsQuery = useGoals(childId);
+  const goalsQuery = useAllGoals(childId);
   const hasScreenAbove = useNavigationState(({ routes }) =>
     routes.slice(0, -1).some(({ key }) => key === route.key),
   );
@@ -27,8 +28,8 @@ export function LogSessionScreen({ route }: ScreenProps<"LogSession">): ReactNod
         <StatusMessage
           icon="eye-outline"
           tone="neutral"
-          title="You have view-only access"
-          message="Ask the circle's owner if you need to log sessions. Any draft of yours is kept in Unsent work."
+          title={t("logSession.viewOnly.title")}
+          message={t("logSession.viewOnly.message")}
         />
       </Page>
     );

@@ -5,15 +5,13 @@ import type { MoveSource } from "../../features/sessionDraft/draftSchema";
 import { hasSourceChanged } from "../../features/sessionDraft/moveDraft";
 import { canDeleteLocalSession } from "../../features/sessions/sessionAccess";
 import { getDistinctChildName } from "../../format/childNames";
+import { useAllGoals } from "../../hooks/useAllGoals";
 import { useChildren } from "../../hooks/useChildren";
-import { useGoals } from "../../hooks/useGoals";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { useSession } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import { SessionForm, type SessionFormProps } from "./SessionForm";
-
-const SOURCE_KEPT_MESSAGE =
-  "The first session has been changed, locked or removed since you began, so saving this one won't delete it.";
 
 /** The form of a new session that replaces one logged under another child. */
 export function MovedSessionForm({
@@ -25,9 +23,9 @@ export function MovedSessionForm({
   const { moveSession } = useSessionQueue();
   const children = useChildren().data?.children ?? [];
   const source = useSession(childId, id).data;
-  const sourceGoals = useGoals(childId).data?.goals ?? [];
+  const sourceGoals = useAllGoals(childId).data?.goals ?? [];
   const membership = children.find((child) => child.id === childId)?.membership;
-  const sourceName = getDistinctChildName(children, childId) ?? "another child";
+  const sourceName = getDistinctChildName(children, childId) ?? t("logSession.move.anotherChild");
 
   const canReplaceSource =
     source &&
@@ -38,24 +36,26 @@ export function MovedSessionForm({
     return (
       <SessionForm
         {...formProps}
-        draftNotice={{ tone: "warning", title: `Copied from ${sourceName}`, message: SOURCE_KEPT_MESSAGE }}
+        draftNotice={{
+          tone: "warning",
+          title: t("logSession.move.copiedFrom", { name: sourceName }),
+          message: t("logSession.move.sourceKept"),
+        }}
       />
     );
 
   const valueLines = describeEntries(createDraftFromSession(source, sourceGoals), sourceGoals).map(
-    ({ goalTitle, valueText }) => `${goalTitle}: ${valueText}`,
+    ({ goalTitle, valueText }) => t("common.labeledValue", { label: goalTitle, value: valueText }),
   );
   const message = [
-    "The time and notes are filled in. The first session is deleted once this one is saved.",
-    ...(valueLines.length > 0
-      ? ["\nThe goals differ, so enter any values again. You had:", ...valueLines]
-      : []),
+    t("logSession.move.message"),
+    ...(valueLines.length > 0 ? ["", t("logSession.move.values"), ...valueLines] : []),
   ].join("\n");
 
   return (
     <SessionForm
       {...formProps}
-      draftNotice={{ tone: "accent", title: `Moving from ${sourceName}`, message }}
+      draftNotice={{ tone: "accent", title: t("logSession.move.movingFrom", { name: sourceName }), message }}
       saveSession={(content) => moveSession(content, { id, childId })}
     />
   );

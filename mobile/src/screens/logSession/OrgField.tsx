@@ -6,6 +6,7 @@ import { buildCreditRequest, listOrgChoices, type StoredSession } from "../../fe
 import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draftSchema";
 import { getOrgName } from "../../features/sessions/sessionLabels";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 
 interface OrgFieldProps extends Pick<SessionDraft, "startedAt" | "orgId" | "isOrgChosen"> {
   storedSession: StoredSession | undefined;
@@ -22,13 +23,9 @@ export function OrgField({ storedSession, error, updateDraft, ...fields }: OrgFi
   if (orgIds.length === 0 && creditedOrgId === null) return null;
 
   return (
-    <Field
-      label="Organisation"
-      hint="The organisation you choose sees the date, duration and place, never your notes."
-      error={error}
-    >
+    <Field label={t("sessions.fields.org")} hint={t("logSession.setting.orgHint")} error={error}>
       <ChipGroup
-        label="Organisation"
+        label={t("sessions.fields.org")}
         options={[...orgIds, null].map((value) => ({ value, label: getOrgName(child, value) }))}
         value={creditedOrgId}
         onChange={(orgId) => updateDraft((draft) => ({ ...draft, orgId, isOrgChosen: true }))}

@@ -3,8 +3,9 @@ import { Field } from "../../components/form/Field";
 import { LabeledInput } from "../../components/form/LabeledInput";
 import { Section } from "../../components/Section";
 import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draftSchema";
-import { SESSION_RATING_LABELS } from "../../features/sessions/sessionLabels";
+import { listSessionRatingLabels } from "../../features/sessions/sessionLabels";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 import { RatingPicker } from "./RatingPicker";
 
 interface OutcomeSectionProps extends Pick<SessionDraft, "rating" | "whatHappened" | "nextSteps"> {
@@ -19,25 +20,25 @@ export const OutcomeSection = memo(function OutcomeSection(props: OutcomeSection
   const isTherapist = useCurrentChild().membership.role === "therapist";
 
   return (
-    <Section title="How it went">
-      <Field label="Overall" error={props.ratingError}>
+    <Section title={t("logSession.outcome.title")}>
+      <Field label={t("sessions.fields.overall")} error={props.ratingError}>
         <RatingPicker
-          label="Overall"
-          ratingLabels={SESSION_RATING_LABELS}
+          label={t("sessions.fields.overall")}
+          ratingLabels={listSessionRatingLabels()}
           value={props.rating}
           onChange={(rating) => updateDraft((draft) => ({ ...draft, rating }))}
         />
       </Field>
       <LabeledInput
-        label="What happened (optional)"
+        label={t("logSession.outcome.whatHappened")}
         multiline
         value={props.whatHappened}
         onChangeText={(whatHappened) => updateDraft((draft) => ({ ...draft, whatHappened }))}
         error={props.whatHappenedError}
       />
       <LabeledInput
-        label="Next steps (optional)"
-        hint={isTherapist ? "The family sees this as what to practise at home." : undefined}
+        label={t("logSession.outcome.nextSteps")}
+        hint={isTherapist ? t("logSession.outcome.nextStepsHint") : undefined}
         multiline
         value={props.nextSteps}
         onChangeText={(nextSteps) => updateDraft((draft) => ({ ...draft, nextSteps }))}

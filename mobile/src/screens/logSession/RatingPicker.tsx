@@ -4,6 +4,7 @@ import { AppText } from "../../components/AppText";
 import { Touchable } from "../../components/Touchable";
 import { useDevice } from "../../device/DeviceContext";
 import { formatNumber } from "../../format/numbers";
+import { t } from "../../i18n";
 import { RADII, SIZES, SPACE, usePalette } from "../../theme";
 
 const RATINGS = [1, 2, 3, 4, 5];
@@ -35,7 +36,11 @@ export function RatingPicker({ label, ratingLabels, value, onChange }: RatingPic
           <Touchable
             key={rating}
             role="radio"
-            aria-label={words ? `${rating}, ${words}: ${label}` : `${rating} of 5: ${label}`}
+            aria-label={
+              words
+                ? t("logSession.rating.withWords", { rating, words, label })
+                : t("logSession.rating.withoutWords", { rating, label })
+            }
             aria-checked={isSelected}
             onPress={() => {
               playTapFeedback();

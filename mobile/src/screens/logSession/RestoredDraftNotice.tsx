@@ -8,6 +8,7 @@ import { formatDate } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useServerClock } from "../../hooks/useServerClock";
+import { t } from "../../i18n";
 import { SPACE, type ToneName } from "../../theme";
 
 export interface DraftNoticeContent {
@@ -18,11 +19,15 @@ export interface DraftNoticeContent {
 
 function describeRestoredDraft(earlierDate: string | undefined): DraftNoticeContent {
   if (!earlierDate)
-    return { tone: "accent", title: "Draft restored", message: "Carry on where you left off." };
+    return {
+      tone: "accent",
+      title: t("logSession.draft.restoredTitle"),
+      message: t("logSession.draft.restoredMessage"),
+    };
   return {
     tone: "warning",
-    title: `This draft is for ${earlierDate}`,
-    message: "Save or discard it before you log today's session.",
+    title: t("logSession.draft.earlierTitle", { date: earlierDate }),
+    message: t("logSession.draft.earlierMessage"),
   };
 }
 
@@ -50,10 +55,10 @@ export function RestoredDraftNotice({
   const requestConfirmation = useConfirm();
   const discarding = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: "Discard this draft?",
-      message: "What you entered and haven't saved will be removed from this phone.",
-      confirmLabel: "Discard",
-      cancelLabel: "Keep draft",
+      title: t("logSession.draft.discardTitle"),
+      message: t("logSession.draft.discardMessage"),
+      confirmLabel: t("common.discard"),
+      cancelLabel: t("logSession.draft.keep"),
       isDestructive: true,
     });
     if (isConfirmed) await discardDraft();
@@ -61,7 +66,12 @@ export function RestoredDraftNotice({
 
   return (
     <Notice icon="document-text-outline" {...(content ?? describeRestoredDraft(earlierDate))}>
-      <SubmitButton label="Discard draft" variant="plain" submission={discarding} style={styles.button} />
+      <SubmitButton
+        label={t("logSession.draft.discard")}
+        variant="plain"
+        submission={discarding}
+        style={styles.button}
+      />
     </Notice>
   );
 }

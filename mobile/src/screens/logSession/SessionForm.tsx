@@ -6,6 +6,7 @@ import { Page } from "../../components/Page";
 import { hasNewerVersion } from "../../features/sessionDraft/baseVersion";
 import { describeSetting } from "../../features/sessionDraft/describeDraft";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { t } from "../../i18n";
 import { GoalsSection } from "./GoalsSection";
 import { OutcomeSection } from "./OutcomeSection";
 import { RestoredDraftNotice, type DraftNoticeContent } from "./RestoredDraftNotice";
@@ -30,10 +31,10 @@ export const SessionForm = memo(function SessionForm(props: SessionFormProps): R
   // The connection banner is omitted, because its appearance would move the tally buttons.
   return (
     <Page
-      title={sessionId ? "Edit session" : "Log session"}
+      title={sessionId ? t("logSession.edit.title") : t("common.logSession")}
       subtitle={describeSetting(draft, startText)}
       banner={null}
-      footer={<SubmitButton label="Save session" submission={submission} />}
+      footer={<SubmitButton label={t("logSession.save")} submission={submission} />}
     >
       <Column>
         {restoredDraft && (
@@ -47,8 +48,8 @@ export const SessionForm = memo(function SessionForm(props: SessionFormProps): R
           <Notice
             tone="warning"
             icon="git-compare-outline"
-            title="There is a newer version of this session"
-            message="What you haven't changed now shows that version. If a part was changed in both, you choose which stays when you save."
+            title={t("logSession.edit.newerTitle")}
+            message={t("logSession.edit.newerMessage")}
           />
         )}
         {!sessionId && !draft.moveSource && <TimerCard timer={draft.timer} updateDraft={updateDraft} />}
@@ -81,12 +82,7 @@ export const SessionForm = memo(function SessionForm(props: SessionFormProps): R
           orgError={getError("orgId")}
           updateDraft={updateDraft}
         />
-        {!isOnline && (
-          <Notice
-            icon="cloud-offline-outline"
-            message="You're offline. You can still save, and the session will be sent once you're connected."
-          />
-        )}
+        {!isOnline && <Notice icon="cloud-offline-outline" message={t("logSession.offline")} />}
       </Column>
     </Page>
   );

@@ -1,4 +1,4 @@
-import { LOCATION_LABELS, locationTypeSchema } from "@inchstones/core";
+import { locationTypeSchema } from "@inchstones/core";
 import { memo, type ReactNode } from "react";
 import { ChipGroup } from "../../components/Chips";
 import { Field } from "../../components/form/Field";
@@ -7,13 +7,9 @@ import { Section } from "../../components/Section";
 import type { StoredSession } from "../../features/sessionDraft/credit";
 import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draftSchema";
 import { setDuration } from "../../features/sessionDraft/timer";
+import { t } from "../../i18n";
 import { OrgField } from "./OrgField";
 import { StartFields } from "./StartFields";
-
-const LOCATION_OPTIONS = locationTypeSchema.options.map((value) => ({
-  value,
-  label: LOCATION_LABELS[value],
-}));
 
 interface SettingSectionProps extends Pick<
   SessionDraft,
@@ -36,28 +32,27 @@ export const SettingSection = memo(function SettingSection(props: SettingSection
   }
 
   return (
-    <Section title="When and where">
+    <Section title={t("logSession.setting.title")}>
       <StartFields startedAt={props.startedAt} error={props.startError} updateDraft={updateDraft} />
       <LabeledInput
-        label="Duration"
-        unit="min"
+        label={t("sessions.fields.duration")}
+        unit={t("logSession.setting.minuteUnit")}
         inputMode="numeric"
         returnKeyType="done"
         selectTextOnFocus
-        placeholder={isTimerRunning ? "Timer running" : undefined}
-        hint={
-          isTimerRunning
-            ? "Filled in when you stop the timer or save. Typing here stops the timer."
-            : undefined
-        }
+        placeholder={isTimerRunning ? t("logSession.setting.timerPlaceholder") : undefined}
+        hint={isTimerRunning ? t("logSession.setting.timerHint") : undefined}
         value={isTimerRunning ? "" : props.durationMin}
         onChangeText={changeDuration}
         error={props.durationError}
       />
-      <Field label="Place">
+      <Field label={t("sessions.fields.place")}>
         <ChipGroup
-          label="Place"
-          options={LOCATION_OPTIONS}
+          label={t("sessions.fields.place")}
+          options={locationTypeSchema.options.map((value) => ({
+            value,
+            label: t(`labels.location.${value}`),
+          }))}
           value={props.locationType}
           onChange={(locationType) => updateDraft((draft) => ({ ...draft, locationType }))}
         />

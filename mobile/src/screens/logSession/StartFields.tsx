@@ -18,6 +18,7 @@ import {
 import { formatTime } from "../../format/dates";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useServerClock } from "../../hooks/useServerClock";
+import { t } from "../../i18n";
 
 interface StartFieldsProps {
   startedAt: string;
@@ -33,7 +34,11 @@ export function StartFields({ startedAt, error, updateDraft }: StartFieldsProps)
   const occurrences = listStartOccurrences(startedAt, timeZone);
   const locksOnSave = isSessionLocked({ lockedAt: calculateLockTime(new Date(startedAt), now) }, now);
   const zoneHint = differsFromDeviceZone(startedAt, timeZone)
-    ? `In ${firstName}'s time zone, ${timeZone.replaceAll("_", " ")}. That is ${formatTime(startedAt)} where you are.`
+    ? t("logSession.start.zoneHint", {
+        name: firstName,
+        zone: timeZone.replaceAll("_", " "),
+        time: formatTime(startedAt),
+      })
     : undefined;
 
   return (
@@ -42,7 +47,7 @@ export function StartFields({ startedAt, error, updateDraft }: StartFieldsProps)
         <View style={styles.date}>
           <DateTimeField
             mode="date"
-            label="Date"
+            label={t("logSession.start.date")}
             value={wallClock.date}
             onChange={(date) => updateDraft((draft) => setStartDate(draft, timeZone, date))}
           />
@@ -50,7 +55,7 @@ export function StartFields({ startedAt, error, updateDraft }: StartFieldsProps)
         <View style={styles.time}>
           <DateTimeField
             mode="time"
-            label="Start time"
+            label={t("logSession.start.time")}
             value={wallClock.time}
             onChange={(time) => updateDraft((draft) => setStartTime(draft, timeZone, time))}
           />
@@ -58,12 +63,12 @@ export function StartFields({ startedAt, error, updateDraft }: StartFieldsProps)
       </Row>
       <FieldMessage hint={zoneHint} error={error} />
       {occurrences.length > 1 && (
-        <Field label="The clocks went back, so this time happened twice">
+        <Field label={t("logSession.start.repeatedTime")}>
           <ChipGroup
-            label="Which time"
+            label={t("logSession.start.whichTime")}
             options={occurrences.map((value, index) => ({
               value,
-              label: index === 0 ? "Before the change" : "After the change",
+              label: index === 0 ? t("logSession.start.beforeChange") : t("logSession.start.afterChange"),
             }))}
             value={startedAt}
             onChange={(instant) => updateDraft((draft) => setStart(draft, instant))}
@@ -71,11 +76,7 @@ export function StartFields({ startedAt, error, updateDraft }: StartFieldsProps)
         </Field>
       )}
       {locksOnSave && (
-        <Notice
-          tone="warning"
-          icon="lock-closed-outline"
-          message="This was more than 7 days ago, so the session will lock as soon as it's saved. Check it first: you won't be able to edit or delete it."
-        />
+        <Notice tone="warning" icon="lock-closed-outline" message={t("logSession.start.locksOnSave")} />
       )}
     </Column>
   );

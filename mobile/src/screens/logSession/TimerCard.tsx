@@ -16,15 +16,11 @@ import {
   stopTimer,
 } from "../../features/sessionDraft/timer";
 import { useServerClock } from "../../hooks/useServerClock";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { SPACE } from "../../theme";
 
-const STATUS_LABELS: Record<SessionTimer["status"], string> = {
-  idle: "Timer (optional)",
-  running: "Running",
-  paused: "Paused",
-  stopped: "Stopped",
-};
+const TOGGLE_ACTIONS = { idle: "start", running: "pause", paused: "resume", stopped: "resume" } as const;
 
 function useElapsedText(timer: SessionTimer): string {
   const [nowMs, setNowMs] = useState(Date.now);
@@ -87,11 +83,8 @@ export const TimerCard = memo(function TimerCard({ timer, updateDraft }: TimerCa
     updateDraft((draft) => stopTimer(draft, nowMs));
   }
 
-  const toggleLabel = { idle: "Start", running: "Pause", paused: "Resume", stopped: "Resume" }[status];
-  const secondaryAction =
-    status === "stopped"
-      ? { label: "Reset", onPress: (): void => updateDraft(resetTimer) }
-      : { label: "Stop", onPress: finishTiming };
+  const toggleAction = TOGGLE_ACTIONS[status];
+  const secondaryAction = status === "stopped" ? "reset" : "stop";
 
   return (
     <Panel style={styles.card}>
@@ -99,21 +92,22 @@ export const TimerCard = memo(function TimerCard({ timer, updateDraft }: TimerCa
         <Column gap="none" style={styles.readout}>
           <TimerReadout timer={timer} />
           <AppText variant="small" tone="neutral">
-            {STATUS_LABELS[status]}
+            {t(`logSession.timer.status.${status}`)}
           </AppText>
         </Column>
         <Row gap="xs">
           {status !== "idle" && (
             <ActionButton
-              {...secondaryAction}
-              accessibilityLabel={`${secondaryAction.label} timer`}
+              label={t(`logSession.timer.${secondaryAction}.short`)}
+              accessibilityLabel={t(`logSession.timer.${secondaryAction}.full`)}
+              onPress={status === "stopped" ? () => updateDraft(resetTimer) : finishTiming}
               variant="plain"
               style={styles.secondaryButton}
             />
           )}
           <ActionButton
-            label={toggleLabel}
-            accessibilityLabel={`${toggleLabel} timer`}
+            label={t(`logSession.timer.${toggleAction}.short`)}
+            accessibilityLabel={t(`logSession.timer.${toggleAction}.full`)}
             icon={status === "running" ? "pause" : "play"}
             variant="tinted"
             onPress={toggleTimer}

@@ -6,8 +6,8 @@ import { Column } from "../../components/Layout";
 import { TileRow } from "../../components/Tiles";
 import { formatGoalValue, formatNumber } from "../../format/numbers";
 import { formatTally } from "../../features/sessions/sessionLabels";
+import { t } from "../../i18n";
 import { CounterButton, CounterReadout } from "./CounterControls";
-import type { DraftEntry, UpdateEntry } from "../../features/sessionDraft/draftSchema";
 import {
   addTrial,
   canUndoTrial,
@@ -15,54 +15,47 @@ import {
   sumTrials,
   undoTrial,
 } from "../../features/sessionDraft/entries";
+import type { MeasureControlProps } from "./measureControls";
 
 const OUTCOME_BUTTONS = [
-  { outcome: "independent", label: "Independent", meaning: "no help", tone: "success" },
-  { outcome: "prompted", label: "Prompted", meaning: "with help", tone: "blue" },
-  { outcome: "missed", label: "Missed", meaning: "not this time", tone: "neutral" },
+  { outcome: "independent", tone: "success" },
+  { outcome: "prompted", tone: "blue" },
+  { outcome: "missed", tone: "neutral" },
 ] as const;
 
-interface TrialTallyProps {
-  goalTitle: string;
-  entry: DraftEntry;
-  /** Shows a button under each count that lowers it. */
-  isCorrecting: boolean;
-  updateEntry: UpdateEntry;
-}
-
-export function TrialTally({ goalTitle, entry, isCorrecting, updateEntry }: TrialTallyProps): ReactNode {
+export function TrialTally({ goal, entry, isCorrecting, updateEntry }: MeasureControlProps): ReactNode {
   const trials = sumTrials(entry);
   const hasTrials = entry.trialOutcomes.length > 0;
 
   return (
     <>
       <CounterReadout
-        goalTitle={goalTitle}
-        total={hasTrials ? formatTally(trials) : "No tries yet"}
+        goalTitle={goal.title}
+        total={hasTrials ? formatTally(trials) : t("logSession.trials.blank")}
         caption={
           hasTrials
-            ? `${formatGoalValue({ measureType: "percent", unit: "" }, calculateTrialPercent(trials))} independent`
-            : "Tap once for each try"
+            ? t("logSession.trials.share", { percent: formatGoalValue(goal, calculateTrialPercent(trials)) })
+            : t("logSession.trials.hint")
         }
         isBlank={!hasTrials}
         canUndo={canUndoTrial(entry)}
         onUndo={() => updateEntry(undoTrial)}
       />
       <TileRow>
-        {OUTCOME_BUTTONS.map(({ outcome, label, meaning, tone }) => (
+        {OUTCOME_BUTTONS.map(({ outcome, tone }) => (
           <Column key={outcome} gap="xs" style={styles.outcome}>
             <CounterButton
-              goalTitle={goalTitle}
+              goalTitle={goal.title}
               figure={formatNumber(trials[outcome])}
-              caption={label}
-              hint={meaning}
+              caption={t(`logSession.trials.${outcome}.label`)}
+              hint={t(`logSession.trials.${outcome}.meaning`)}
               tone={tone}
               onPress={() => updateEntry((current) => addTrial(current, outcome))}
             />
             {isCorrecting && (
               <ActionButton
                 label={`−${formatNumber(1)}`}
-                accessibilityLabel={`−${formatNumber(1)} ${label.toLowerCase()} try: ${goalTitle}`}
+                accessibilityLabel={t(`logSession.trials.${outcome}.removeOne`, { goal: goal.title })}
                 variant="tinted"
                 tone={tone}
                 disabled={trials[outcome] === 0}

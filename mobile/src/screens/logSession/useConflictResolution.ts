@@ -1,4 +1,4 @@
-import { LOCATION_LABELS, type Child, type Goal } from "@inchstones/core";
+import type { Child, Goal, MessageKey } from "@inchstones/core";
 import { useConflictChoice } from "../../components/ConflictProvider";
 import {
   findEntry,
@@ -13,10 +13,11 @@ import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
 import {
   formatDateAndTime,
   getOrgName,
-  SESSION_RATING_LABELS,
-  UNAVAILABLE_GOAL_TITLE,
+  listSessionRatingLabels,
+  getGoalTitle,
 } from "../../features/sessions/sessionLabels";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 import type { SessionDraftState } from "./useSessionDraft";
 
 interface PartDescription {
@@ -24,27 +25,42 @@ interface PartDescription {
   formatPart(draft: SessionDraft, child: Child): string;
 }
 
-const FIELD_DESCRIPTIONS: Record<MergedField, PartDescription> = {
+const FIELD_DESCRIPTIONS: Record<
+  MergedField,
+  { labelKey: MessageKey } & Pick<PartDescription, "formatPart">
+> = {
   startedAt: {
-    label: "Start",
+    labelKey: "sessions.fields.start",
     formatPart: ({ startedAt }, { timeZone }) => formatDateAndTime(startedAt, timeZone),
   },
-  durationMin: { label: "Duration", formatPart: ({ durationMin }) => `${durationMin} min` },
-  locationType: { label: "Place", formatPart: ({ locationType }) => LOCATION_LABELS[locationType] },
+  durationMin: {
+    labelKey: "sessions.fields.duration",
+    formatPart: ({ durationMin }) => t("sessions.minutes", { minutes: durationMin }),
+  },
+  locationType: {
+    labelKey: "sessions.fields.place",
+    formatPart: ({ locationType }) => t(`labels.location.${locationType}`),
+  },
   orgId: {
-    label: "Organisation",
+    labelKey: "sessions.fields.org",
     formatPart: ({ orgId }, child) => getOrgName(child, orgId),
   },
-  rating: { label: "Overall", formatPart: ({ rating }) => SESSION_RATING_LABELS[(rating ?? 0) - 1] ?? "" },
-  whatHappened: { label: "What happened", formatPart: ({ whatHappened }) => whatHappened },
-  nextSteps: { label: "Next steps", formatPart: ({ nextSteps }) => nextSteps },
+  rating: {
+    labelKey: "sessions.fields.overall",
+    formatPart: ({ rating }) => listSessionRatingLabels()[(rating ?? 0) - 1] ?? "",
+  },
+  whatHappened: { labelKey: "sessions.fields.whatHappened", formatPart: ({ whatHappened }) => whatHappened },
+  nextSteps: { labelKey: "sessions.fields.nextSteps", formatPart: ({ nextSteps }) => nextSteps },
 };
 
 function describePart(part: string, goals: Goal[]): PartDescription {
-  if (isMergedField(part)) return FIELD_DESCRIPTIONS[part];
+  if (isMergedField(part)) {
+    const { labelKey, formatPart } = FIELD_DESCRIPTIONS[part];
+    return { label: t(labelKey), formatPart };
+  }
   const goal = goals.find(({ id }) => id === part);
   return {
-    label: goal?.title ?? UNAVAILABLE_GOAL_TITLE,
+    label: getGoalTitle(goal),
     formatPart(draft) {
       const entry = findEntry(draft, part);
       return entry ? `${describeValue(entry, goal)}\n${entry.note}`.trim() : "";

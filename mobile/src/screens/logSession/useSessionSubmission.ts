@@ -9,11 +9,9 @@ import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useServerClock } from "../../hooks/useServerClock";
 import type { SessionContent } from "../../hooks/useSessionQueue";
+import { t } from "../../i18n";
 import { useConflictResolution } from "./useConflictResolution";
 import type { SessionDraftState } from "./useSessionDraft";
-
-const DRAFT_FAILURE_MESSAGE =
-  "This phone may be full, so your draft isn't being kept. Free up some space, then save.";
 
 export interface SubmissionOptions {
   goals: Goal[];
@@ -92,7 +90,9 @@ export function useSessionSubmission(
     submit: submitForm,
     isSubmitting: attempt?.isSaving ?? false,
     errorMessage:
-      errors[0]?.message ?? attempt?.errorMessage ?? (hasWriteFailed ? DRAFT_FAILURE_MESSAGE : undefined),
+      errors[0]?.message ??
+      attempt?.errorMessage ??
+      (hasWriteFailed ? t("logSession.draft.writeFailed") : undefined),
     getError: (field) => errors.find((error) => error.field === field)?.message,
   };
 }

@@ -11,13 +11,12 @@ import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { formatDate } from "../../format/dates";
 import { formatGoalValue } from "../../format/numbers";
+import { hasKnownMeasure, useAllGoals } from "../../hooks/useAllGoals";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { useGoals } from "../../hooks/useGoals";
 import { useSession } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { useAddendumForm } from "./useAddendumForm";
-
-const TITLE = "Add a note";
 
 function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): ReactNode {
   const { timeZone, membership } = useCurrentChild();
@@ -28,8 +27,7 @@ function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): 
     control,
     name: "voidEntryIds",
   });
-  const readerText =
-    session.authorId === membership.userId ? "Only you" : "Nobody in the circle, not even you,";
+  const isAuthor = session.authorId === membership.userId;
   const checkedIds = entryIdsField.value ?? [];
 
   function toggleEntry(entryId: string): void {
@@ -39,22 +37,19 @@ function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): 
 
   return (
     <Page
-      title={TITLE}
-      subtitle={`To the session of ${formatDate(session.startedAt, timeZone)}`}
-      footer={<SubmitButton label="Save note" submission={submission} />}
+      title={t("sessions.addendum.title")}
+      subtitle={t("sessions.addendum.subtitle", { date: formatDate(session.startedAt, timeZone) })}
+      footer={<SubmitButton label={t("sessions.addendum.save")} submission={submission} />}
     >
       <FormInput
         control={control}
         name="body"
-        label="Note"
-        hint="It's added under the original with your name and the date it is sent, and can't be changed afterwards."
+        label={t("sessions.fields.note")}
+        hint={t("sessions.addendum.hint")}
         multiline
       />
       {!session.voided && (
-        <Section
-          title="Was anything entered in error?"
-          description="Optional. What you tick stays in the record, struck through, and leaves the charts."
-        >
+        <Section title={t("sessions.addendum.voidTitle")} description={t("sessions.addendum.voidHint")}>
           <Panel>
             {session.entries.map((entry) => {
               const goal = goals.find((candidate) => candidate.id === entry.goalId);
@@ -64,7 +59,7 @@ function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): 
                   key={entry.id}
                   role="checkbox"
                   label={goal.title}
-                  hint={formatGoalValue(goal, entry.value)}
+                  hint={hasKnownMeasure(goal) ? formatGoalValue(goal, entry.value) : t("common.updateApp")}
                   isChecked={isVoidingSession || checkedIds.includes(entry.id)}
                   disabled={isVoidingSession}
                   onPress={() => toggleEntry(entry.id)}
@@ -75,8 +70,10 @@ function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): 
             <FormCheckbox
               control={control}
               name="voidSession"
-              label="The whole session"
-              hint={`For a duplicate or the wrong child. ${readerText} will be able to read its text.`}
+              label={t("sessions.addendum.whole")}
+              hint={t(
+                isAuthor ? "sessions.addendum.wholeHintForAuthor" : "sessions.addendum.wholeHintForOwner",
+              )}
             />
           </Panel>
         </Section>
@@ -88,12 +85,12 @@ function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): 
 export function AddendumScreen({ route }: ScreenProps<"Addendum">): ReactNode {
   const { childId, sessionId } = route.params;
   const sessionQuery = useSession(childId, sessionId);
-  const goalsQuery = useGoals(childId);
+  const goalsQuery = useAllGoals(childId);
 
   if (sessionQuery.data && goalsQuery.data)
     return <AddendumForm session={sessionQuery.data} goals={goalsQuery.data.goals} />;
   return (
-    <Page title={TITLE}>
+    <Page title={t("sessions.addendum.title")}>
       <QueryStatus query={sessionQuery.data ? goalsQuery : sessionQuery} />
     </Page>
   );

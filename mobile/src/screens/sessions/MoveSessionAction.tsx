@@ -13,6 +13,7 @@ import { getDistinctChildName } from "../../format/childNames";
 import { useChildren } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
 import type { LocalSession } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 
 /** Starts a draft for another child from `session`. Renders nothing if the user can log for no other child. */
@@ -32,9 +33,9 @@ export function MoveSessionAction({ session }: { session: LocalSession }): React
 
   async function offerExistingDraft(childId: string): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `${getDistinctChildName(children, childId)} has an unfinished session`,
-      message: "Save or discard that one first, then come back to move this one.",
-      confirmLabel: "Open it",
+      title: t("sessions.move.draftTitle", { name: getDistinctChildName(children, childId) ?? "" }),
+      message: t("sessions.move.draftMessage"),
+      confirmLabel: t("sessions.move.openDraft"),
     });
     if (isConfirmed) navigation.navigate("LogSession", { childId });
   }
@@ -54,14 +55,14 @@ export function MoveSessionAction({ session }: { session: LocalSession }): React
     <>
       <ErrorNotice message={errorMessage} />
       <ActionButton
-        label="Move to another child"
+        label={t("sessions.move.action")}
         icon="swap-horizontal-outline"
         variant="tinted"
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <OptionSheet<string>
-          title="Who was this session for?"
+          title={t("sessions.move.title")}
           options={options}
           value=""
           onChange={startMove}

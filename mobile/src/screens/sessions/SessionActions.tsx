@@ -13,6 +13,7 @@ import { useDraftStore } from "../../hooks/useDrafts";
 import { useMembers } from "../../hooks/useMembers";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import type { LocalSession } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { MoveSessionAction } from "./MoveSessionAction";
 import { VersionsAction } from "./VersionsAction";
@@ -26,9 +27,9 @@ function DeleteSessionAction({ session }: { session: LocalSession }): ReactNode 
 
   const deletion = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: "Delete this session?",
-      message: "Its notes and goal values are removed for the whole circle. This can't be undone.",
-      confirmLabel: "Delete",
+      title: t("sessions.delete.title"),
+      message: t("sessions.delete.message"),
+      confirmLabel: t("common.delete"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -39,7 +40,7 @@ function DeleteSessionAction({ session }: { session: LocalSession }): ReactNode 
 
   return (
     <SubmitButton
-      label="Delete session"
+      label={t("sessions.delete.action")}
       icon="trash-outline"
       variant="tinted"
       tone="danger"
@@ -55,8 +56,8 @@ interface AuthorActionsProps {
 }
 
 function describeEditWindow({ canEdit, canDelete }: AuthorActionsProps, lockText: string): string {
-  if (canDelete) return `You can ${canEdit ? "edit or delete" : "delete"} this session until ${lockText}.`;
-  return `You can edit this session until ${lockText}. You can't delete it, because it also has goals outside your areas.`;
+  if (!canDelete) return t("sessions.window.editOnly", { time: lockText });
+  return t(canEdit ? "sessions.window.editOrDelete" : "sessions.window.deleteOnly", { time: lockText });
 }
 
 /** What the author can do with the session until it locks. */
@@ -88,12 +89,12 @@ export function LockNotice({ session }: { session: LocalSession }): ReactNode {
   return (
     <Notice
       icon="lock-closed-outline"
-      title="This session is locked"
-      message="After 7 days a session can't be edited or deleted, so that everyone can rely on the record."
+      title={t("sessions.locked.title")}
+      message={t("sessions.locked.message")}
     >
       {session.textShared && canWriteAddendum(membership, session, isAuthorInCircle) && (
         <ActionButton
-          label="Add a note or correction"
+          label={t("sessions.locked.addNote")}
           onPress={() => navigation.navigate("Addendum", { childId, sessionId: session.id })}
         />
       )}

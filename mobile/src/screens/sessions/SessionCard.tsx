@@ -1,19 +1,20 @@
-import { LOCATION_LABELS, type EntrySummary, type Goal } from "@inchstones/core";
+import type { EntrySummary, Goal } from "@inchstones/core";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
-import { Icon } from "../../components/Icon";
+import { Icon, IconTile } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
-import { formatTally, getEntryMeasure } from "../../features/sessions/sessionLabels";
+import { formatTally, findEntryMeasure } from "../../features/sessions/sessionLabels";
 import { SyncStateTag } from "../../features/sessions/SyncStateTag";
 import { useOpenSession } from "../../features/sessions/useOpenSession";
 import { VOIDED_TEXT_STYLE, VoidedTag } from "../../features/sessions/VoidedTag";
 import { formatDayAndTime } from "../../format/dates";
-import { formatCount, formatGoalValue, formatMinutes } from "../../format/numbers";
+import { formatGoalValue, formatMinutes } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
 import type { LocalSessionSummary } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import { getAreaStyle, SPACE } from "../../theme";
 
 const MAX_PREVIEWED_ENTRIES = 3;
@@ -24,23 +25,28 @@ function listPreviewedEntries(session: LocalSessionSummary, goalId: string | und
     .slice(0, MAX_PREVIEWED_ENTRIES);
 }
 
+function formatEntryPreview(goal: Goal, entry: EntrySummary): string {
+  if (entry.voided) return t("sessions.voided.tag");
+  const measure = findEntryMeasure(goal, entry);
+  if (!measure) return t("common.updateApp");
+  const valueText = formatGoalValue(measure, entry.value);
+  return entry.trials ? `${valueText} (${formatTally(entry.trials)})` : valueText;
+}
+
 function EntryPreview({ goal, entry }: { goal: Goal; entry: EntrySummary }): ReactNode {
   const { icon, tone } = getAreaStyle(goal.areaKey);
-  const tally = entry.trials ? ` (${formatTally(entry.trials)})` : "";
   return (
     <Row>
-      <Icon name={icon} tone={tone} size={16} />
+      <IconTile name={icon} tone={tone} size={28} />
       <AppText
         variant="small"
-        numberOfLines={1}
+        numberOfLines={2}
         style={[styles.goalTitle, entry.voided && VOIDED_TEXT_STYLE]}
       >
         {goal.title}
       </AppText>
       <AppText variant="smallLabel" style={styles.value}>
-        {entry.voided
-          ? "Entered in error"
-          : formatGoalValue(getEntryMeasure(goal, entry), entry.value) + tally}
+        {formatEntryPreview(goal, entry)}
       </AppText>
     </Row>
   );
@@ -59,8 +65,9 @@ function SessionPreview({ session, goals, goalId }: SessionCardProps): ReactNode
 
   return (
     <>
-      {session.unreadable && <StatusTag label="Notes can't be read" tone="warning" icon="warning-outline" />}
-      {session.whatHappened ? <AppText numberOfLines={2}>{session.whatHappened}</AppText> : null}
+      {session.unreadable && (
+        <StatusTag label={t("sessions.unreadable.tag")} tone="warning" icon="warning-outline" />
+      )}
       {previewedEntries.length > 0 && (
         <Column gap="xs">
           {previewedEntries.map((entry) => {
@@ -69,11 +76,12 @@ function SessionPreview({ session, goals, goalId }: SessionCardProps): ReactNode
           })}
           {remainingCount > 0 && (
             <AppText variant="small" tone="neutral">
-              and {formatCount(remainingCount, "more goal")}
+              {t("sessions.moreGoals", { count: remainingCount })}
             </AppText>
           )}
         </Column>
       )}
+      {session.whatHappened ? <AppText numberOfLines={2}>{session.whatHappened}</AppText> : null}
     </>
   );
 }
@@ -91,7 +99,7 @@ export const SessionCard = memo(function SessionCard(props: SessionCardProps): R
             {formatDayAndTime(session.startedAt, timeZone)}
           </AppText>
           <AppText variant="small" tone="neutral">
-            {formatMinutes(session.durationMin)} · {LOCATION_LABELS[session.locationType]} ·{" "}
+            {formatMinutes(session.durationMin)} · {t(`labels.location.${session.locationType}`)} ·{" "}
             {session.authorName}
           </AppText>
         </Column>

@@ -1,4 +1,3 @@
-import { LOCATION_LABELS } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { Notice } from "../../components/Notice";
@@ -10,15 +9,16 @@ import {
   canEditLocalSession,
   isLocalSessionLocked,
 } from "../../features/sessions/sessionAccess";
-import { SESSION_RATING_LABELS } from "../../features/sessions/sessionLabels";
+import { listSessionRatingLabels } from "../../features/sessions/sessionLabels";
 import { SessionStatus } from "../../features/sessions/SessionStatus";
 import { SyncNotice } from "../../features/sessions/SyncNotice";
 import { formatDayAndTime } from "../../format/dates";
-import { formatMinutes, formatNumber } from "../../format/numbers";
+import { formatMinutes } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useSession } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { CreditTag } from "./CreditTag";
 import { AuthorActions, LockNotice } from "./SessionActions";
@@ -36,7 +36,7 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionD
 
   if (!session) {
     return (
-      <Page title="Session">
+      <Page title={t("sessions.detailTitle")}>
         <SessionStatus query={query} />
       </Page>
     );
@@ -46,17 +46,16 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionD
   const canEdit = canEditLocalSession(membership, session, now);
   const editButton = (
     <ActionButton
-      label="Edit"
-      accessibilityLabel="Edit session"
-      icon="create-outline"
-      variant="tinted"
+      label={t("common.edit")}
+      accessibilityLabel={t("logSession.edit.title")}
+      variant="plain"
       onPress={() => navigation.navigate("LogSession", { childId, sessionId })}
     />
   );
 
   return (
     <Page
-      title="Session"
+      title={t("sessions.detailTitle")}
       subtitle={`${formatDayAndTime(session.startedAt, timeZone)} · ${session.authorName}`}
       titleAction={canEdit && editButton}
       onRefresh={refreshData}
@@ -67,19 +66,19 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionD
         <Notice
           tone="warning"
           icon="ban-outline"
-          title="This session was entered in error"
-          message="It stays in the record, and is left out of every chart and total."
+          title={t("sessions.voided.title")}
+          message={t("sessions.voided.message")}
         />
       )}
       <TileRow>
         <MetricTile
           value={formatMinutes(session.durationMin)}
-          caption={LOCATION_LABELS[session.locationType]}
+          caption={t(`labels.location.${session.locationType}`)}
         />
         {session.rating !== null && (
           <MetricTile
-            value={SESSION_RATING_LABELS[session.rating - 1] ?? ""}
-            caption={`${formatNumber(session.rating)} of 5 overall`}
+            value={listSessionRatingLabels()[session.rating - 1] ?? ""}
+            caption={t("sessions.overallRating", { rating: session.rating })}
           />
         )}
       </TileRow>

@@ -8,8 +8,8 @@ import { Section } from "../../components/Section";
 import { StatusTag } from "../../components/StatusTag";
 import { formatDateAndTime } from "../../features/sessions/sessionLabels";
 import { VOIDED_TEXT_STYLE } from "../../features/sessions/VoidedTag";
-import { formatCount } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 import { UnreadableNotice } from "./UnreadableNotice";
 
 function TextSection({
@@ -36,7 +36,9 @@ function TextSection({
 function AddendumCard({ addendum }: { addendum: Addendum }): ReactNode {
   const { timeZone } = useCurrentChild();
   const { authorName, createdAt, body, voidSession, voidEntryIds } = addendum;
-  const voidedPart = voidSession ? "the session" : formatCount(voidEntryIds.length, "entry", "entries");
+  const voidedLabel = voidSession
+    ? t("sessions.addendum.markedSession")
+    : t("sessions.addendum.markedEntries", { count: voidEntryIds.length });
 
   return (
     <Panel>
@@ -45,14 +47,12 @@ function AddendumCard({ addendum }: { addendum: Addendum }): ReactNode {
           {formatDateAndTime(createdAt, timeZone)} · {authorName}
         </AppText>
         {addendum.unreadable ? (
-          <UnreadableNotice title="This note can't be read" />
+          <UnreadableNotice title={t("sessions.unreadable.note")} />
         ) : (
           <AppText selectable>{body}</AppText>
         )}
       </Column>
-      {(voidSession || voidEntryIds.length > 0) && (
-        <StatusTag label={`Marked ${voidedPart} as entered in error`} tone="warning" />
-      )}
+      {(voidSession || voidEntryIds.length > 0) && <StatusTag label={voidedLabel} tone="warning" />}
     </Panel>
   );
 }
@@ -63,22 +63,26 @@ function SessionText({ session }: { session: Session }): ReactNode {
     return (
       <Notice
         icon="eye-off-outline"
-        title="The notes are not shared with you"
-        message={
-          session.voided
-            ? "Only its author can read a session that was entered in error."
-            : "This session also covers areas outside yours, so you see only the goals in your areas."
-        }
+        title={t("sessions.notes.hiddenTitle")}
+        message={session.voided ? t("sessions.notes.hiddenVoided") : t("sessions.notes.hiddenAreas")}
       />
     );
   }
 
-  if (session.unreadable) return <UnreadableNotice title="This session's notes can't be read" />;
+  if (session.unreadable) return <UnreadableNotice title={t("sessions.unreadable.session")} />;
 
   return (
     <>
-      <TextSection title="What happened" text={session.whatHappened} isVoided={session.voided} />
-      <TextSection title="Next steps" text={session.nextSteps} isVoided={session.voided} />
+      <TextSection
+        title={t("sessions.fields.whatHappened")}
+        text={session.whatHappened}
+        isVoided={session.voided}
+      />
+      <TextSection
+        title={t("sessions.fields.nextSteps")}
+        text={session.nextSteps}
+        isVoided={session.voided}
+      />
     </>
   );
 }
@@ -89,7 +93,7 @@ export function SessionNotes({ session }: { session: Session }): ReactNode {
     <>
       <SessionText session={session} />
       {session.addenda.length > 0 && (
-        <Section title="Added later">
+        <Section title={t("sessions.notes.addedLater")}>
           {session.addenda.map((addendum) => (
             <AddendumCard key={addendum.id} addendum={addendum} />
           ))}

@@ -6,10 +6,11 @@ import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
+import { useAllGoals } from "../../hooks/useAllGoals";
 import { usePermission } from "../../hooks/useChildren";
 import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
-import { useGoals } from "../../hooks/useGoals";
 import { useSessionList, type SessionFilter } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { SessionCard } from "./SessionCard";
 
@@ -29,7 +30,7 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
   const refreshData = useRefresh(childId);
   const [filter, setFilter] = useState<SessionFilter>({ goalId: route.params.goalId });
   const list = useSessionList(childId, filter);
-  const goals = useGoals(childId).data?.goals ?? [];
+  const goals = useAllGoals(childId).data?.goals ?? [];
   const authorNamesById = useAuthorNamesById(childId);
 
   const sessions = list.data ?? [];
@@ -40,30 +41,30 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
     <StatusMessage
       icon="filter"
       tone="neutral"
-      title="No sessions match"
-      message="Try another goal or person."
+      title={t("sessions.filter.emptyTitle")}
+      message={t("sessions.filter.emptyMessage")}
     >
-      <ActionButton label="Show all sessions" variant="tinted" onPress={() => setFilter({})} />
+      <ActionButton label={t("sessions.filter.clear")} variant="tinted" onPress={() => setFilter({})} />
     </StatusMessage>
   ) : (
     <StatusMessage
       icon="document-text-outline"
-      title="No sessions yet"
-      message={
-        canLog
-          ? "Log a therapy visit or some practice at home. A few minutes count too."
-          : "Sessions will appear here as the circle logs them."
-      }
+      title={t("sessions.empty.title")}
+      message={canLog ? t("sessions.empty.forAuthor") : t("sessions.empty.forViewer")}
     />
   );
 
   return (
     <ListPage
-      title="Sessions"
+      title={t("sessions.title")}
       addAction={
-        canLog && { label: "Log session", onPress: () => navigation.navigate("LogSession", { childId }) }
+        canLog && {
+          label: t("common.logSession"),
+          onPress: () => navigation.navigate("LogSession", { childId }),
+        }
       }
       onRefresh={refreshData}
+      hasColumns
       items={sessions}
       pager={list}
 
@@ -73,15 +74,15 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
       {(isFiltered || sessions.length > 0) && (
         <Row wrap>
           <FilterPicker
-            title="Filter by goal"
-            unfilteredLabel="All goals"
+            title={t("sessions.filter.byGoal")}
+            unfilteredLabel={t("sessions.filter.allGoals")}
             options={goals.map(({ id, title }) => ({ value: id, label: title }))}
             value={goalId}
             onChange={(value) => setFilter({ authorId, goalId: value })}
           />
           <FilterPicker
-            title="Filter by author"
-            unfilteredLabel="Everyone"
+            title={t("sessions.filter.byAuthor")}
+            unfilteredLabel={t("sessions.filter.everyone")}
             options={[...authorNamesById].map(([value, label]) => ({ value, label }))}
             value={authorId}
             onChange={(value) => setFilter({ goalId, authorId: value })}
@@ -89,10 +90,7 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
         </Row>
       )}
       {list.needsConnectionForOlder && sessions.length > 0 && (
-        <Notice
-          icon="cloud-offline-outline"
-          message="These are the sessions on this phone. Older ones need a connection."
-        />
+        <Notice icon="cloud-offline-outline" message={t("sessions.olderNeedConnection")} />
       )}
     </ListPage>
   );

@@ -2,14 +2,14 @@ import type { Session } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { DraftTag } from "../../features/sessions/DraftTag";
 import { OutboxRecordCard } from "../../features/sync/OutboxRecordCard";
-import { formatCount } from "../../format/numbers";
 import { useOutboxRecords } from "../../hooks/useOutbox";
+import { t } from "../../i18n";
 import type { AddendumRevision } from "../../offline/outbox/kinds/addendum";
 
 function describeEffect({ voidSession, voidEntryIds }: AddendumRevision): string {
-  if (voidSession) return "Marks the session as entered in error";
-  if (voidEntryIds.length === 0) return "To be added to this session";
-  return `Marks ${formatCount(voidEntryIds.length, "entry", "entries")} as entered in error`;
+  if (voidSession) return t("sessions.addendum.marksSession");
+  if (voidEntryIds.length === 0) return t("sessions.addendum.queued");
+  return t("sessions.addendum.marksEntries", { count: voidEntryIds.length });
 }
 
 /** The user's addenda to `session` that are still on this phone, queued or as a draft. */
@@ -26,7 +26,7 @@ export function UnsentAddenda({ session }: { session: Session }): ReactNode {
         <OutboxRecordCard
           key={record.revision.id}
           record={record}
-          heading={{ title: "Your note", subtitle: describeEffect(record.revision) }}
+          heading={{ title: t("sessions.addendum.yourNote"), subtitle: describeEffect(record.revision) }}
         />
       ))}
       <DraftTag childId={session.childId} sessionId={session.id} kind="addendum" />

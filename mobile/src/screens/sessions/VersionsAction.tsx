@@ -10,13 +10,13 @@ import { createDraftFromSession } from "../../features/sessionDraft/createDraft"
 import { describeDraft } from "../../features/sessionDraft/describeDraft";
 import { formatDateAndTime, getOrgName } from "../../features/sessions/sessionLabels";
 import { formatDayAndTime } from "../../format/dates";
-import { formatNumber } from "../../format/numbers";
+import { useAllGoals } from "../../hooks/useAllGoals";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointPages } from "../../hooks/useEndpoint";
-import { useGoals } from "../../hooks/useGoals";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import type { LocalSession } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import { buildRestoredContent } from "./sessionVersions";
 import { UnreadableNotice } from "./UnreadableNotice";
 
@@ -36,23 +36,26 @@ function VersionCard({
   const restoring = useAsyncAction(() =>
     saveSession(buildRestoredContent(session, version, goals)).then(onRestored),
   );
-  const name = `Version ${formatNumber(version.versionNumber)}`;
-  if (version.unreadable) return <UnreadableNotice title={`${name} can't be read`} />;
+  const { versionNumber } = version;
+  if (version.unreadable)
+    return <UnreadableNotice title={t("sessions.versions.unreadable", { versionNumber })} />;
 
   const draft = createDraftFromSession({ ...session, ...version }, goals);
   return (
     <Panel>
       <AppText role="heading" variant="label">
-        {name} · {formatDayAndTime(version.updatedAt, child.timeZone)}
+        {t("sessions.versions.name", { versionNumber })} ·{" "}
+        {formatDayAndTime(version.updatedAt, child.timeZone)}
       </AppText>
       <AppText selectable>
         {describeDraft(draft, goals, formatDateAndTime(version.startedAt, child.timeZone))}
-        {version.orgId !== session.orgId && `\nOrganisation: ${getOrgName(child, version.orgId)}`}
+        {version.orgId !== session.orgId &&
+          `\n${t("sessions.text.org", { name: getOrgName(child, version.orgId) })}`}
       </AppText>
       {session.syncState === "synced" && (
         <SubmitButton
-          label="Restore"
-          accessibilityLabel={`Restore ${name.toLowerCase()}`}
+          label={t("sessions.versions.restore")}
+          accessibilityLabel={t("sessions.versions.restoreVersion", { versionNumber })}
           icon="arrow-undo-outline"
           variant="tinted"
           submission={restoring}
@@ -64,7 +67,7 @@ function VersionCard({
 
 function VersionList(props: VersionListProps): ReactNode {
   const { id, childId, syncState } = props.session;
-  const goalsQuery = useGoals(childId);
+  const goalsQuery = useAllGoals(childId);
   const query = useEndpointPages(childId, "listSessionVersions", { params: { id }, query: {} });
   if (!query.data) return <QueryStatus query={query} />;
   if (!goalsQuery.data) return <QueryStatus query={goalsQuery} />;
@@ -73,11 +76,8 @@ function VersionList(props: VersionListProps): ReactNode {
   return (
     <>
       <AppText tone="neutral">
-        Only you can see these, until the session locks.{" "}
         {/* The server has no copy of an unsent change, so restoring over it would lose it. */}
-        {syncState === "synced"
-          ? "If you restore one, the current version is kept here."
-          : "You can restore one once your latest change has been sent."}
+        {syncState === "synced" ? t("sessions.versions.hint") : t("sessions.versions.hintWhileUnsent")}
       </AppText>
       {query.data.pages
         .flatMap((page) => page.versions)
@@ -86,7 +86,7 @@ function VersionList(props: VersionListProps): ReactNode {
         ))}
       {query.hasNextPage && (
         <ActionButton
-          label="Show more"
+          label={t("common.showMore")}
           variant="tinted"
           isBusy={query.isFetching}
           onPress={query.fetchNextPage}
@@ -104,13 +104,13 @@ export function VersionsAction({ session }: { session: LocalSession }): ReactNod
   return (
     <>
       <ActionButton
-        label="Earlier versions"
+        label={t("sessions.versions.title")}
         icon="time-outline"
         variant="tinted"
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <ModalSheet title="Earlier versions" onClose={closeSheet}>
+        <ModalSheet title={t("sessions.versions.title")} onClose={closeSheet}>
           <VersionList session={session} onRestored={closeSheet} />
         </ModalSheet>
       )}

@@ -9,6 +9,7 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { useSchemaForm, type SchemaForm } from "../../hooks/useSchemaForm";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 
 type AddendumInput = z.input<typeof newAddendumSchema>;
@@ -23,12 +24,8 @@ const addendumDraftSchema = z.object({
 });
 
 function describeVoiding({ voidSession }: NewAddendum, isAuthor: boolean): string {
-  if (!voidSession)
-    return "What you ticked will be struck through and left out of charts and totals. Nothing will be hidden. This can't be undone.";
-  const readers = isAuthor
-    ? "everyone but you, and so will this note."
-    : "everyone in the circle, you included. Only you will see this note.";
-  return `The session will be struck through and left out of charts and totals. Its write-up, rating and notes will be hidden from ${readers} This can't be undone.`;
+  if (!voidSession) return t("sessions.addendum.confirmEntries");
+  return t(isAuthor ? "sessions.addendum.confirmWholeForAuthor" : "sessions.addendum.confirmWholeForOwner");
 }
 
 /** The form for an addendum to `session`. Every change goes into a draft, and saving queues the addendum. */
@@ -54,9 +51,9 @@ export function useAddendumForm(session: Session): SchemaForm<AddendumInput, New
     const voidEntryIds = values.voidSession ? [] : values.voidEntryIds;
     if (values.voidSession || voidEntryIds.length > 0) {
       const isConfirmed = await requestConfirmation({
-        title: "Mark as entered in error?",
+        title: t("sessions.addendum.confirmTitle"),
         message: describeVoiding(values, session.authorId === user.id),
-        confirmLabel: "Mark and save",
+        confirmLabel: t("sessions.addendum.confirm"),
         isDestructive: true,
       });
       if (!isConfirmed) return;

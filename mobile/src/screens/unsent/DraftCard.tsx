@@ -5,37 +5,34 @@ import { StatusTag } from "../../components/StatusTag";
 import { isLocalSessionLocked } from "../../features/sessions/sessionAccess";
 import { getDraftLabel } from "../../features/sync/draftLabels";
 import { UnsentCard, type CardAction } from "../../features/sync/UnsentCard";
+import { useDraftText } from "../../features/sync/useDraftText";
 import { useMembership } from "../../features/sync/useMembership";
 import { formatDayAndTime } from "../../format/dates";
 import { useDraftStore, type Draft } from "../../hooks/useDrafts";
 import { useServerClock } from "../../hooks/useServerClock";
-import { SESSION_UNAVAILABLE_ERROR, useSession } from "../../hooks/useSessions";
+import { SessionUnavailableError, useSession } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import type { DraftKind } from "../../offline/drafts";
 
 interface DraftEditor {
   permission: Permission;
-  /** Shown to a user who lacks `permission`. */
-  forbiddenMessage: string;
   openEditor(navigation: ReturnType<typeof useAppNavigation>, draft: Draft): void;
 }
 
 const DRAFT_EDITORS: Record<DraftKind, DraftEditor> = {
   session: {
     permission: "logSession",
-    forbiddenMessage: "You can't log sessions for this child at the moment, but your text is still here.",
     openEditor: (navigation, { childId, sessionId }) =>
       navigation.navigate("LogSession", { childId, sessionId }),
   },
   addendum: {
     permission: "logSession",
-    forbiddenMessage: "You can't add notes for this child at the moment, but your text is still here.",
     openEditor: (navigation, { childId, sessionId }) =>
       sessionId && navigation.navigate("Addendum", { childId, sessionId }),
   },
   post: {
     permission: "writeBoard",
-    forbiddenMessage: "You can't post on this child's board at the moment, but your text is still here.",
     openEditor: (navigation, { childId }) => navigation.navigate("Board", { childId }),
   },
 };
@@ -49,25 +46,26 @@ interface DraftCardViewProps {
 function DraftCardView({ draft, blockedMessage }: DraftCardViewProps): ReactNode {
   const navigation = useAppNavigation();
   const { removeDraft } = useDraftStore(draft.kind);
+  const text = useDraftText(draft);
   const continueAction: CardAction = {
-    label: "Continue",
+    label: t("common.continue"),
     icon: "create-outline",
     run: () => DRAFT_EDITORS[draft.kind].openEditor(navigation, draft),
   };
 
   return (
     <UnsentCard
-      title={draft.childName ?? "Draft"}
+      title={draft.childName ?? t("unsent.draft.tag")}
       subtitle={`${getDraftLabel(draft)} · ${formatDayAndTime(draft.savedAt)}`}
-      tag={<StatusTag label="Draft" icon="document-text-outline" />}
+      tag={<StatusTag label={t("unsent.draft.tag")} icon="document-text-outline" />}
       reason={
         <AppText variant="small" tone="neutral">
-          {blockedMessage ?? "Only on this phone until you finish and save it."}
+          {blockedMessage ?? t("unsent.draft.hint")}
         </AppText>
       }
-      text={draft.text}
+      text={text}
       actions={blockedMessage ? [] : [continueAction]}
-      discardMessage="This draft will be removed from this phone."
+      discardMessage={t("unsent.draft.discard")}
       onDiscard={() => removeDraft(draft.childId, draft.sessionId)}
     />
   );
@@ -79,12 +77,10 @@ function SessionDraftCard({ draft, sessionId }: { draft: Draft; sessionId: strin
   const { data: session, error } = useSession(draft.childId, sessionId);
 
   function findBlockedMessage(): string | undefined {
-    if (error === SESSION_UNAVAILABLE_ERROR) return `${error.message} Your text is still here.`;
+    if (error instanceof SessionUnavailableError) return t("unsent.draft.sessionUnavailable");
     if (!session || draft.kind !== "session") return undefined;
-    if (isLocalSessionLocked(session, getServerTime()))
-      return "This session has locked, so the edit can't be saved. You can copy your text and add it to the session as a note.";
-    if (session.needsResolution)
-      return "First choose what happens to your unsent change to this session. Your text is still here.";
+    if (isLocalSessionLocked(session, getServerTime())) return t("unsent.draft.sessionLocked");
+    if (session.needsResolution) return t("unsent.draft.needsResolution");
     return undefined;
   }
 
@@ -93,10 +89,10 @@ function SessionDraftCard({ draft, sessionId }: { draft: Draft; sessionId: strin
 
 export function DraftCard({ draft }: { draft: Draft }): ReactNode {
   const membership = useMembership(draft.childId);
-  const { permission, forbiddenMessage } = DRAFT_EDITORS[draft.kind];
+  const { permission } = DRAFT_EDITORS[draft.kind];
 
   if (!hasPermission(membership, permission))
-    return <DraftCardView draft={draft} blockedMessage={forbiddenMessage} />;
+    return <DraftCardView draft={draft} blockedMessage={t(`unsent.draft.forbidden.${draft.kind}`)} />;
   if (draft.sessionId) return <SessionDraftCard draft={draft} sessionId={draft.sessionId} />;
   return <DraftCardView draft={draft} />;
 }

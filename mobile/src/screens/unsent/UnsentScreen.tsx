@@ -5,9 +5,9 @@ import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { StatusMessage } from "../../components/StatusMessage";
 import { OutboxRecordCard } from "../../features/sync/OutboxRecordCard";
-import { formatCount } from "../../format/numbers";
 import { getRecordKey } from "../../hooks/useOutbox";
 import { useUnsentWork } from "../../hooks/useUnsentWork";
+import { t } from "../../i18n";
 import { DraftCard } from "./DraftCard";
 
 export function UnsentScreen(): ReactNode {
@@ -16,9 +16,9 @@ export function UnsentScreen(): ReactNode {
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: "Remove the damaged items?",
-      message: "They can't be recovered afterwards.",
-      confirmLabel: "Remove",
+      title: t("unsent.damaged.confirmTitle"),
+      message: t("unsent.damaged.confirmMessage"),
+      confirmLabel: t("common.remove"),
       isDestructive: true,
     });
     if (isConfirmed) await removeUnreadableRecords();
@@ -34,26 +34,27 @@ export function UnsentScreen(): ReactNode {
 
   return (
     <ListPage
-      title="Unsent work"
-      subtitle={items.length > 0 ? "Kept on this phone until it is sent or you discard it." : undefined}
+      title={t("unsent.title")}
+      subtitle={items.length > 0 ? t("unsent.subtitle") : undefined}
+      hasColumns
       items={items}
       renderItem={({ card }) => card}
       emptyContent={
         <StatusMessage
           icon="cloud-done-outline"
           tone="success"
-          title="Nothing is waiting"
-          message="Drafts, and sessions and notes that you save without a connection, are listed here until they are sent."
+          title={t("unsent.empty.title")}
+          message={t("unsent.empty.message")}
         />
       }
     >
       {unreadableCount > 0 && (
         <Notice
           tone="warning"
-          title={`${formatCount(unreadableCount, "item")} couldn't be opened`}
-          message="Part of this phone's storage may be damaged. Restart the app to try again, and check that your latest sessions are there."
+          title={t("unsent.damaged.title", { count: unreadableCount })}
+          message={t("unsent.damaged.message")}
         >
-          <ActionButton label="Remove damaged items" tone="warning" onPress={confirmRemoval} />
+          <ActionButton label={t("unsent.damaged.remove")} tone="warning" onPress={confirmRemoval} />
         </Notice>
       )}
     </ListPage>

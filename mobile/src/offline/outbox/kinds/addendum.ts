@@ -21,7 +21,6 @@ const addendumChangeSchema = z.object({
 
 export const addendumKind: OutboxKind<z.infer<typeof addendumChangeSchema>, Addendum> = {
   schema: addendumChangeSchema,
-  noun: "note",
   getId: ({ id }) => id,
 
   async sendRevisions(client, [{ childId, sessionId, ...body }]) {

@@ -13,7 +13,6 @@ const reminderChangeSchema = z.object({
 
 export const reminderKind: OutboxKind<z.infer<typeof reminderChangeSchema>, ApiResponse<"saveReminders">> = {
   schema: reminderChangeSchema,
-  noun: "reminder",
   isSilent: true,
   getId: ({ type }) => type,
 

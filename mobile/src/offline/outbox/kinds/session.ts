@@ -57,7 +57,6 @@ function findFailure(revision: SessionRevision, result: SyncResult | undefined):
 
 export const sessionKind: OutboxKind<SessionChange, SyncResult | undefined> = {
   schema: sessionChangeSchema,
-  noun: "session",
   getId: ({ id }) => id,
   batching: { maxSize: LIMITS.sessionsPerBatch, findFailure },
   updateCache: applySyncOutcomes,
