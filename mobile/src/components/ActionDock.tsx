@@ -4,7 +4,7 @@ import { RADII, SIZES } from "../theme";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
 import { Row } from "./Layout";
 
-type DockedAction = Pick<ActionButtonProps, "label" | "icon" | "onPress">;
+type DockedAction = Omit<ActionButtonProps, "variant" | "style">;
 
 export interface ActionDockProps {
   /** The screen's main action. Its icon is a plus unless it names another. */

@@ -129,7 +129,8 @@ export function FormScrollView({ ref, renderFrame, ...props }: FormScrollViewPro
       ref={scrollRef}
       onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => (viewport.current.offsetY = nativeEvent.contentOffset.y)}
-      scrollEventThrottle={100}
+      // Unthrottled, because a stale `offsetY` would count a hidden error as visible.
+      scrollEventThrottle={1}
     />
   );
   return (

@@ -17,6 +17,7 @@ import { MemberScreen } from "../screens/circle/MemberScreen";
 import { GoalEditorScreen } from "../screens/goals/GoalEditorScreen";
 import { GoalsScreen } from "../screens/goals/GoalsScreen";
 import { ChildHomeScreen } from "../screens/home/ChildHomeScreen";
+import { ChildMoreScreen } from "../screens/home/ChildMoreScreen";
 import { LogSessionScreen } from "../screens/logSession/LogSessionScreen";
 import { GoalProgressScreen } from "../screens/progress/GoalProgressScreen";
 import { ProgressScreen } from "../screens/progress/ProgressScreen";
@@ -64,6 +65,7 @@ export function ChildrenStack(): ReactNode {
       <Stack.Screen name="ChooseChild" component={ChooseChildScreen} />
       <Stack.Screen name="Unsent" component={UnsentScreen} />
       <Stack.Screen name="ChildHome" component={ChildHomeScreen} />
+      <Stack.Screen name="ChildMore" component={ChildMoreScreen} />
       <Stack.Screen name="EditChild" component={EditChildScreen} />
       <Stack.Screen name="Goals" component={GoalsScreen} />
       <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />

@@ -30,7 +30,7 @@ function findHorizontalOverflow(page: Page) {
     return elements
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
-        return (left < -1 || right > innerWidth + 1) && !isInScrollView(element);
+        return (left < -1 || right > document.documentElement.clientWidth + 1) && !isInScrollView(element);
       })
       .map((element) => element.ariaLabel ?? element.textContent);
   });

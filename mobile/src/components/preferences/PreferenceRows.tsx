@@ -29,7 +29,13 @@ function PreferenceRow<Name extends keyof Preferences>({
 
   return (
     <>
-      <ItemRow title={title} subtitle={selectedOption?.label} icon={icon} onPress={() => setIsOpen(true)} />
+      <ItemRow
+        title={title}
+        subtitle={selectedOption?.label}
+        icon={icon}
+        tone="teal"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <OptionSheet
           title={title}
