@@ -1,4 +1,4 @@
-import { DAY_MS, LIMITS } from "@inchstones/core";
+import { DAY_MS, LIMITS, MAX_SAMPLE_ENTRIES } from "@inchstones/core";
 import { buildEntry, createFamily, logSession } from "../../test/support/api";
 import { createLastSessionModel } from "../src/models/lastSessionModel";
 import { createProgressModel } from "../src/models/progressModel";
@@ -132,9 +132,13 @@ test("the query for a week's progress does not scan the history when most goals 
   );
   await server.pool.query("vacuum analyze goal_entries");
   const { goalIds } = selections["a scope with many matches"];
-  const bounds = { from: new Date(Date.now() - 7 * DAY_MS) };
+  const now = new Date();
+  const query = {
+    from: new Date(now - 7 * DAY_MS),
+    to: now,
+    latestBefore: now,
+    latestCount: MAX_SAMPLE_ENTRIES,
+  };
 
-  expect(await countScannedRows((model) => model.listEntryData(goalIds, bounds))).toBeLessThan(
-    MAX_SCANNED_ROWS,
-  );
+  expect(await countScannedRows((model) => model.listEntries(goalIds, query))).toBeLessThan(MAX_SCANNED_ROWS);
 });

@@ -97,6 +97,16 @@ describe("thinning", () => {
     });
   });
 
+  test.each([{ authorKey: "visitor" }, { locationType: "school" }])(
+    "keeps the line of a few entries with %j",
+    (fields) => {
+      const points = buildPoints(Array.from({ length: 300 }, (_, index) => 100 * (index % 2)));
+      const rarePoints = [101, 202].map((index) => Object.assign(points[index], fields, { value: 50 }));
+
+      expect(calculateProgress(goal, points).points).toEqual(expect.arrayContaining(rarePoints));
+    },
+  );
+
   test("returns at most MAX_CHART_POINTS", () => {
     checkThinning((thinned) => expect(thinned.length).toBeLessThanOrEqual(MAX_CHART_POINTS));
   });

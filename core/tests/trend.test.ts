@@ -89,7 +89,7 @@ describe("certainty", () => {
   });
 
   test.each([
-    [[30, 40, 50], "clear"],
+    [[30, 40, 50], "unclear"],
     [[30, 40, 60], "unclear"],
   ])("the three values %j are %s", (values, expected) => {
     expect(calculateProgress(buildGoal(), buildPoints(values)).certainty).toBe(expected);

@@ -5,19 +5,21 @@ interface SeriesEntry {
   startedAt: Date | string;
   value: number;
   locationType?: LocationType;
-  authorId?: string | null;
+  authorKey?: string;
 }
 
+/** Each author's tag is their whole key. */
 export function buildEntrySeries(entries: SeriesEntry[]): EntrySeries {
-  const keys = entries.map(({ authorId }) => authorId ?? "00000000-0000-0000-0000-000000000000");
-  const authorKeys = [...new Set(keys)];
+  const times = entries.map(({ startedAt }) => new Date(startedAt).getTime());
+  const authorTags = [...new Set(entries.map(({ authorKey }) => authorKey ?? ""))];
   return {
     entryCount: entries.length,
-    authorKeys,
-    getAuthorIndex: (index) => authorKeys.indexOf(keys[index]!),
-    getTime: (index) => new Date(entries[index]!.startedAt).getTime(),
+    authorTags,
+    getTime: (index) => times[index]!,
     getValue: (index) => entries[index]!.value,
+    getAuthorIndex: (index) => authorTags.indexOf(entries[index]!.authorKey ?? ""),
     getLocationIndex: (index) => locationTypeSchema.options.indexOf(entries[index]!.locationType ?? "home"),
     getSessionId: (index) => entries[index]!.sessionId,
+    slice: (startIndex) => buildEntrySeries(entries.slice(startIndex)),
   };
 }

@@ -32,10 +32,12 @@ export function buildPoints(values: number[], days = values.map((_, index) => 7 
     sessionId: `session-${index}`,
     startedAt: new Date(FIRST_DAY_MS + days[index] * DAY_MS).toISOString(),
     value,
+    authorKey: "author-1",
+    locationType: "home",
   }));
 }
 
-/** Runs the server's calculation over `points`, which may each carry a `locationType` and an `authorId`. */
+/** Runs the server's calculation over `points`, on the day of the last one. */
 export function calculateProgress(goal, points, timeZone = "UTC") {
   const series = buildEntrySeries(points);
   const firstEntryAt = points.length > 0 ? new Date(points[0].startedAt) : null;
@@ -43,7 +45,7 @@ export function calculateProgress(goal, points, timeZone = "UTC") {
     { ...goal, createdAt: new Date(goal.createdAt) },
     { series, overallSeries: series, recentPoints: points.slice(-RECENT_ENTRY_COUNT), firstEntryAt },
     getTrendDependencies(timeZone, new Date(points.at(-1)?.startedAt ?? FIRST_DAY_MS)),
-    (authorKey) => `Name of ${authorKey}`,
+    (authorKey) => ({ authorKey, authorName: `Name of ${authorKey}` }),
   );
 }
 

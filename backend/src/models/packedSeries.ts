@@ -11,31 +11,57 @@ const LOCATION_INDEX_SQL = `case location_type ${locationTypeSchema.options
  */
 export const PACKED_ENTRY_SQL = `encode(timestamptz_send(started_at) || float8send(value) || ${LOCATION_INDEX_SQL} || uuid_send(session_id), 'base64')`;
 
+/** The first eight hex digits of the author's random id, which is enough to tell one child's authors apart. */
+export const AUTHOR_TAG_SQL = "coalesce(left(author_id::text, 8), '00000000')";
+
 const TIME_OFFSET = 0;
 const VALUE_OFFSET = 8;
 const LOCATION_OFFSET = 16;
 const SESSION_ID_OFFSET = 17;
-const AUTHOR_OFFSET = 33;
-const ENTRY_BYTES = 51;
+const ENTRY_BYTES = 33;
+const AUTHOR_TAG_BYTES = 4;
 /** A binary timestamptz is a big-endian int64 of microseconds since this instant. */
 const POSTGRES_EPOCH_MS = Date.UTC(2000, 0, 1);
 
 /** Reads concatenated packed entries where they are, because copying each field to an array costs more. */
 export class PackedSeries implements EntrySeries {
   readonly entryCount: number;
-  readonly authorKeys: string[];
-  private readonly authorIndexes: number[];
+  readonly authorTags: string[] = [];
+  private readonly authorIndexes: Uint16Array;
   private readonly view: DataView;
 
-  constructor(packedEntries: string) {
-    const bytes = Buffer.from(packedEntries, "base64");
-    this.entryCount = bytes.length / ENTRY_BYTES;
-    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-    const keys = Array.from({ length: this.entryCount }, (_item, index) =>
-      formatUuid(this.view, index * ENTRY_BYTES + AUTHOR_OFFSET),
+  /** Takes the two columns of a series, each concatenated, or null for no entries. */
+  static parse(packedEntries: string | null, authorTags: string | null): PackedSeries {
+    return new PackedSeries(Buffer.from(packedEntries ?? "", "base64"), Buffer.from(authorTags ?? "", "hex"));
+  }
+
+  private constructor(
+    private readonly entryBytes: Buffer,
+    private readonly tagBytes: Buffer,
+  ) {
+    this.entryCount = entryBytes.length / ENTRY_BYTES;
+    this.view = new DataView(entryBytes.buffer, entryBytes.byteOffset, entryBytes.length);
+    this.authorIndexes = new Uint16Array(this.entryCount);
+
+    const tagNumbers: number[] = [];
+    for (let index = 0; index < this.entryCount; index++) {
+      const offset = index * AUTHOR_TAG_BYTES;
+      const tagNumber = tagBytes.readInt32BE(offset);
+      let authorIndex = tagNumbers.indexOf(tagNumber);
+      if (authorIndex === -1) {
+        authorIndex = tagNumbers.length;
+        tagNumbers.push(tagNumber);
+        this.authorTags.push(tagBytes.toString("hex", offset, offset + AUTHOR_TAG_BYTES));
+      }
+      this.authorIndexes[index] = authorIndex;
+    }
+  }
+
+  slice(startIndex: number): PackedSeries {
+    return new PackedSeries(
+      this.entryBytes.subarray(startIndex * ENTRY_BYTES),
+      this.tagBytes.subarray(startIndex * AUTHOR_TAG_BYTES),
     );
-    this.authorKeys = [...new Set(keys)];
-    this.authorIndexes = keys.map((key) => this.authorKeys.indexOf(key));
   }
 
   getAuthorIndex(index: number): number {

@@ -1,24 +1,26 @@
-import {
-  MAX_SAMPLE_ENTRIES,
-  RECENT_ENTRY_COUNT,
-  type GoalEntryData,
-  type MeasuredGoal,
-  type ProgressPoint,
-} from "@inchstones/core";
+import type { AuthorLookup, EntrySeries, MeasuredGoal } from "@inchstones/core";
+import { sql, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
 import { PackedSeries } from "./packedSeries";
-import { formatInstantSql } from "./sessionRows";
+import { runPreparedQuery } from "./preparedQuery";
+import { createAuthorNameReader, formatInstantSql, type AuthorColumns } from "./sessionRows";
 
-/** An omitted bound is unbounded. */
-export interface EntryBounds {
-  /** Inclusive start of the series. */
+export interface EntryQuery {
+  /** Inclusive start of `series`. Omitted means all time. */
   from?: Date;
-  /** Exclusive end of the series. */
-  to?: Date;
-  /** Inclusive start of the overall series. */
-  overallFrom?: Date;
-  /** Exclusive end of the overall series and of the search for the recent points. */
-  recentBefore?: Date;
+  /** Exclusive end of `series`. */
+  to: Date;
+  /** Exclusive end of `latestSeries`. */
+  latestBefore: Date;
+  /** The most entries in `latestSeries`. */
+  latestCount: number;
+}
+
+/** One goal's entries, except those that are voided or in a voided session. */
+export interface StoredEntries {
+  series: EntrySeries;
+  latestSeries: EntrySeries;
+  firstEntryAt: Date | null;
 }
 
 export type MeasuredGoalRecord = MeasuredGoal & { createdAt: Date };
@@ -27,85 +29,84 @@ export interface ProgressModel {
   /** The child's goals, oldest first, without the columns that need decryption. */
   listMeasuredGoals(childId: string): Promise<MeasuredGoalRecord[]>;
   /** Returns one item for each of `goalIds`, in the same order. */
-  listEntryData(goalIds: string[], bounds: EntryBounds): Promise<GoalEntryData[]>;
+  listEntries(goalIds: string[], query: EntryQuery): Promise<StoredEntries[]>;
+  /** Looks among the child's present and past members. A purged author's tag is their key. */
+  loadAuthorLookup(childId: string): Promise<AuthorLookup>;
 }
 
-interface EntryDataRow {
-  packedEntries: string;
-  overallEntries: string;
-  recentPoints: ProgressPoint[];
+interface EntriesRow {
+  entries: string | null;
+  authorTags: string | null;
+  latestEntries: string | null;
+  latestAuthorTags: string | null;
   firstEntryAt: Date | null;
 }
 
-const MEASURED_GOALS_SQL = `
-  select id, area_key as "areaKey", status, ${formatInstantSql("achieved_at")} as "achievedAt",
-    measure_type as "measureType", baseline, target, stays_at_or_below as "staysAtOrBelow", created_at as "createdAt"
-  from goals where child_id = $1 order by created_at, id`;
+const COUNTED_ENTRIES = sql`goal_entries where goal_id = goal.id and not voided and not session_voided`;
 
-const COUNTED_ENTRIES_SQL = "goal_entries where goal_id = goal.id and not voided and not session_voided";
+/** Every scan is a range of the index `goal_entries_progress`. `(select value)` keeps one plan for all values. */
+function buildEntriesQuery(goalIds: string[], { from, to, latestBefore, latestCount }: EntryQuery): SQL {
+  return sql`
+    select series.*, latest.*, (select min(started_at) from ${COUNTED_ENTRIES}) as "firstEntryAt"
+    from unnest((select ${sql.param(goalIds)}::uuid[])) with ordinality as goal(id, position),
+    lateral (
+      select string_agg(packed_entry, null) as entries, string_agg(author_tag, null) as "authorTags"
+      from (
+        select packed_entry, author_tag from ${COUNTED_ENTRIES}
+          and started_at >= ${from ?? "-infinity"} and started_at < ${to}
+        order by started_at, session_id
+      ) as entry
+    ) as series,
+    lateral (
+      select string_agg(packed_entry, null) as "latestEntries", string_agg(author_tag, null) as "latestAuthorTags"
+      from (
+        select * from (
+          select packed_entry, author_tag, started_at, session_id from ${COUNTED_ENTRIES}
+            and started_at < ${latestBefore}
+          order by started_at desc, session_id desc limit (select ${latestCount}::int)
+        ) as newest_first
+        order by started_at, session_id
+      ) as entry
+    ) as latest
+    order by goal.position`;
+}
 
-const ENTRY_SQL = `packed_entry || encode(uuid_send(coalesce(author_id, '00000000-0000-0000-0000-000000000000')) || '\\x0000'::bytea, 'base64') as packed_entry`;
-
-// Every subquery is a range scan of the index `goal_entries_progress`.
-const ENTRY_DATA_SQL = `
-  select series.*, overall.*, recent.*, (select min(started_at) from ${COUNTED_ENTRIES_SQL}) as "firstEntryAt"
-  from unnest((select $1::uuid[])) with ordinality as goal(id, position),
-  lateral (
-    select coalesce(string_agg(packed_entry, null), '') as "packedEntries"
-    from (
-      select ${ENTRY_SQL} from ${COUNTED_ENTRIES_SQL} and started_at >= $2 and started_at < $3
-      order by started_at, session_id
-    ) as entry
-  ) as series,
-  lateral (
-    select coalesce(string_agg(packed_entry, null order by started_at, session_id), '') as "overallEntries"
-    from (
-      select ${ENTRY_SQL}, started_at, session_id from ${COUNTED_ENTRIES_SQL} and started_at >= $5 and started_at < $4
-      order by started_at desc, session_id desc limit ${MAX_SAMPLE_ENTRIES}
-    ) as entry
-  ) as overall,
-  lateral (
-    select coalesce(json_agg(entry order by "startedAt", "sessionId"), '[]') as "recentPoints"
-    from (
-      select session_id as "sessionId",
-        ${formatInstantSql("started_at")} as "startedAt", value
-      from ${COUNTED_ENTRIES_SQL} and started_at < $4
-      order by started_at desc, session_id desc limit ${RECENT_ENTRY_COUNT}
-    ) as entry
-  ) as recent
-  order by goal.position`;
-
-export function createProgressModel({ client }: Database): ProgressModel {
+export function createProgressModel(database: Database): ProgressModel {
   return {
-    async listMeasuredGoals(childId) {
-      const { rows } = await client.query<MeasuredGoalRecord>({
-        name: "listMeasuredGoals",
-        text: MEASURED_GOALS_SQL,
-        values: [childId],
-      });
-      return rows;
+    listMeasuredGoals: (childId) =>
+      runPreparedQuery<MeasuredGoalRecord>(
+        database,
+        sql`
+          select id, area_key as "areaKey", status, ${sql.raw(formatInstantSql("achieved_at"))} as "achievedAt",
+            measure_type as "measureType", baseline, target, stays_at_or_below as "staysAtOrBelow",
+            created_at as "createdAt"
+          from goals where child_id = ${childId} order by created_at, id`,
+      ),
+
+    async listEntries(goalIds, query) {
+      const rows = await runPreparedQuery<EntriesRow>(database, buildEntriesQuery(goalIds, query));
+      return rows.splice(0).map((row) => ({
+        series: PackedSeries.parse(row.entries, row.authorTags),
+        latestSeries: PackedSeries.parse(row.latestEntries, row.latestAuthorTags),
+        firstEntryAt: row.firstEntryAt,
+      }));
     },
 
-    async listEntryData(goalIds, { from, to, overallFrom, recentBefore }) {
-      const { rows } = await client.query<EntryDataRow>({
-        name: "listEntryData",
-        text: ENTRY_DATA_SQL,
-        values: [
-          goalIds,
-          from ?? "-infinity",
-          to ?? "infinity",
-          recentBefore ?? "infinity",
-          overallFrom ?? "-infinity",
-        ],
-      });
-
-      // Empties `rows`, which under load can stay in V8's old generation and keep the large strings alive.
-      return rows.splice(0).map(({ packedEntries, overallEntries, recentPoints, firstEntryAt }) => ({
-        series: new PackedSeries(packedEntries),
-        overallSeries: new PackedSeries(overallEntries),
-        recentPoints,
-        firstEntryAt,
-      }));
+    async loadAuthorLookup(childId) {
+      const members = await runPreparedQuery<AuthorColumns>(
+        database,
+        sql`
+          select user_id as "authorId", (select ciphertext from users where id = user_id) as "authorCiphertext"
+          from memberships where child_id = ${childId}`,
+      );
+      const readAuthorName = createAuthorNameReader(database.cipher);
+      return (authorTag) => {
+        const member = members.find(({ authorId }) => authorId?.startsWith(authorTag)) ?? {
+          authorId: null,
+          authorCiphertext: null,
+        };
+        return { authorKey: member.authorId ?? authorTag, authorName: readAuthorName(member) };
+      };
     },
   };
 }

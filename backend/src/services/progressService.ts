@@ -6,10 +6,12 @@ import {
   getEndOfDate,
   getFutureThreshold,
   getStartOfDate,
-  getTrailingPeriod,
   getWindowPeriod,
   isAreaInScope,
-  OVERALL_MONTHS,
+  listRecentPoints,
+  MAX_SAMPLE_ENTRIES,
+  RECENT_ENTRY_COUNT,
+  selectOverallEntries,
   summarizeAreas,
   type GoalEntryData,
   type GoalProgress,
@@ -19,30 +21,31 @@ import {
   type ProgressQuery,
 } from "@inchstones/core";
 import type { CallerMembership } from "../models/authTokenModel";
-import type { EntryBounds, MeasuredGoalRecord } from "../models/progressModel";
+import type { MeasuredGoalRecord } from "../models/progressModel";
 import { authorize, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
-import { loadDisplayNames } from "./displayNames";
 import { getTrendDependencies } from "./trendDependencies";
+
+interface EntryBounds {
+  /** Inclusive. Omitted means all time. */
+  from?: Date;
+  /** Exclusive. Omitted means until now. */
+  to?: Date;
+  /** Takes the overall reading over these bounds and the latest entries as at `to`, instead of as of today. */
+  isReviewPeriod?: boolean;
+}
 
 function resolveQuery(
   { window = DEFAULT_PROGRESS_WINDOW, from, to }: ProgressQuery,
   timeZone: string,
   now: Date,
 ): { period: Period; bounds: EntryBounds } {
-  const overallFrom = getStartOfDate(
-    getTrailingPeriod({ months: OVERALL_MONTHS }, timeZone, now).from,
-    timeZone,
-  );
   if (from && to) {
-    const bounds = { from: getStartOfDate(from, timeZone), to: getEndOfDate(to, timeZone), overallFrom };
+    const bounds = { from: getStartOfDate(from, timeZone), to: getEndOfDate(to, timeZone) };
     return { period: { from, to }, bounds };
   }
   const period = getWindowPeriod(window, timeZone, now);
-  return {
-    period,
-    bounds: period.from ? { from: getStartOfDate(period.from, timeZone), overallFrom } : { overallFrom },
-  };
+  return { period, bounds: period.from ? { from: getStartOfDate(period.from, timeZone) } : {} };
 }
 
 /** The goals of `membership`'s child that are within its areas, without their text. */
@@ -55,37 +58,43 @@ export async function listMeasuredGoalsInScope(
 }
 
 /** Leaves out the entries of sessions that have not happened yet. */
-function listPastEntryData(
+async function listEntryData(
   { store, clock }: ServiceContext,
+  { childTimeZone }: CallerMembership,
   goals: MeasuredGoalRecord[],
-  { from, to, overallFrom, recentBefore }: EntryBounds,
+  { from, to, isReviewPeriod }: EntryBounds,
 ): Promise<GoalEntryData[]> {
   const threshold = getFutureThreshold(clock.now());
-  const capEnd = (end: Date | undefined): Date => (end && end < threshold ? end : threshold);
+  const end = to && to < threshold ? to : threshold;
+  // An all-time series already ends with the latest entries.
+  const isAllTime = !from && !to;
+  const latestQuery = isReviewPeriod
+    ? { latestBefore: end, latestCount: RECENT_ENTRY_COUNT }
+    : { latestBefore: threshold, latestCount: isAllTime ? 0 : MAX_SAMPLE_ENTRIES };
   const goalIds = goals.map((goal) => goal.id);
-  return store.progress.listEntryData(goalIds, {
-    from,
-    to: capEnd(to),
-    overallFrom,
-    recentBefore: capEnd(recentBefore),
+  const results = await store.progress.listEntries(goalIds, { from, to: end, ...latestQuery });
+
+  const dependencies = getTrendDependencies(childTimeZone, clock.now());
+  return results.map(({ series, latestSeries, firstEntryAt }) => {
+    const latest = isAllTime ? series : latestSeries;
+    const overallSeries = isReviewPeriod ? series : selectOverallEntries(latest, dependencies);
+    return { series, overallSeries, recentPoints: listRecentPoints(latest), firstEntryAt };
   });
 }
 
+/** `goals` must already be limited to the areas of `membership`. */
 export async function listGoalProgress(
   context: ServiceContext,
   membership: CallerMembership,
   goals: MeasuredGoalRecord[],
   bounds: EntryBounds,
 ): Promise<GoalProgress[]> {
-  const entryData = await listPastEntryData(context, goals, bounds);
+  const [entryData, getAuthor] = await Promise.all([
+    listEntryData(context, membership, goals, bounds),
+    context.store.progress.loadAuthorLookup(membership.childId),
+  ]);
   const dependencies = getTrendDependencies(membership.childTimeZone, context.clock.now());
-  const getAuthorName = await loadDisplayNames(
-    context,
-    entryData.flatMap(({ series }) => series.authorKeys),
-  );
-  return goals.map((goal, index) =>
-    calculateGoalProgress(goal, entryData[index]!, dependencies, getAuthorName),
-  );
+  return goals.map((goal, index) => calculateGoalProgress(goal, entryData[index]!, dependencies, getAuthor));
 }
 
 /** Trends over the default window. `goals` must already be limited to the areas of `membership`. */
@@ -95,11 +104,11 @@ export async function listGoalTrends(
   goals: MeasuredGoalRecord[],
 ): Promise<HomeTrend[]> {
   const { bounds } = resolveQuery({}, membership.childTimeZone, context.clock.now());
-  const entryData = await listPastEntryData(context, goals, bounds);
+  const entryData = await listEntryData(context, membership, goals, bounds);
   const dependencies = getTrendDependencies(membership.childTimeZone, context.clock.now());
-  return goals.map((goal, index) => ({
-    ...calculateGoalTrend(goal, entryData[index]!, dependencies),
-    sparkline: buildSparkline(entryData[index]!.overallSeries),
+  return entryData.map((data, index) => ({
+    ...calculateGoalTrend(goals[index]!, data, dependencies),
+    sparkline: buildSparkline(data.overallSeries),
   }));
 }
 

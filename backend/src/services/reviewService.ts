@@ -26,8 +26,7 @@ async function listGoalsAtPeriodEnd(
   const results = await listGoalProgress(context, membership, measuredGoals, {
     from,
     to,
-    overallFrom: from,
-    recentBefore: to,
+    isReviewPeriod: true,
   });
   return results
     .map((progress, index) => ({

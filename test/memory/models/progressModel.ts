@@ -1,28 +1,22 @@
-import { MAX_SAMPLE_ENTRIES, RECENT_ENTRY_COUNT, type GoalEntryData } from "@inchstones/core";
-import type { EntryBounds, ProgressModel } from "../../../backend/src/models/progressModel";
+import { FORMER_MEMBER_NAME } from "@inchstones/core";
+import { takeRight } from "es-toolkit";
+import type { EntryQuery, ProgressModel, StoredEntries } from "../../../backend/src/models/progressModel";
 import { buildEntrySeries } from "../../support/entrySeries";
 import type { MemoryDatabase } from "../database";
 
 export function createProgressModel(database: MemoryDatabase): ProgressModel {
-  function getEntryData(goalId: string, { from, to, overallFrom, recentBefore }: EntryBounds): GoalEntryData {
+  function getEntries(goalId: string, { from, to, latestBefore, latestCount }: EntryQuery): StoredEntries {
     const entries = database.tables.goalEntries
       .filter((entry) => entry.goalId === goalId && !entry.voided && !entry.sessionVoided)
-      .sort((a, b) => a.startedAt.getTime() - b.startedAt.getTime() || (a.sessionId < b.sessionId ? -1 : 1));
-    const periodEntries = entries.filter(
-      ({ startedAt }) => (!from || startedAt >= from) && (!to || startedAt < to),
-    );
-    const pastEntries = entries.filter(({ startedAt }) => !recentBefore || startedAt < recentBefore);
+      .sort((a, b) => a.startedAt.getTime() - b.startedAt.getTime() || (a.sessionId < b.sessionId ? -1 : 1))
+      .map((entry) => ({ ...entry, authorKey: entry.authorId ?? "" }));
+    const earlierEntries = entries.filter(({ startedAt }) => startedAt < latestBefore);
 
     return {
-      series: buildEntrySeries(periodEntries),
-      overallSeries: buildEntrySeries(
-        pastEntries
-          .filter(({ startedAt }) => !overallFrom || startedAt >= overallFrom)
-          .slice(-MAX_SAMPLE_ENTRIES),
+      series: buildEntrySeries(
+        entries.filter(({ startedAt }) => (!from || startedAt >= from) && startedAt < to),
       ),
-      recentPoints: pastEntries
-        .slice(-RECENT_ENTRY_COUNT)
-        .map(({ sessionId, startedAt, value }) => ({ sessionId, startedAt: startedAt.toISOString(), value })),
+      latestSeries: buildEntrySeries(takeRight(earlierEntries, latestCount)),
       firstEntryAt: entries[0]?.startedAt ?? null,
     };
   }
@@ -32,6 +26,10 @@ export function createProgressModel(database: MemoryDatabase): ProgressModel {
       database.tables.goals
         .filter((goal) => goal.childId === childId)
         .map((goal) => ({ ...goal, achievedAt: goal.achievedAt?.toISOString() ?? null })),
-    listEntryData: async (goalIds, bounds) => goalIds.map((goalId) => getEntryData(goalId, bounds)),
+    listEntries: async (goalIds, query) => goalIds.map((goalId) => getEntries(goalId, query)),
+    loadAuthorLookup: async () => (authorKey) => ({
+      authorKey,
+      authorName: database.tables.users.find(({ id }) => id === authorKey)?.displayName ?? FORMER_MEMBER_NAME,
+    }),
   };
 }

@@ -16,7 +16,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { PACKED_ENTRY_SQL } from "../packedSeries";
+import { AUTHOR_TAG_SQL, PACKED_ENTRY_SQL } from "../packedSeries";
 import { users } from "./accounts";
 import { children } from "./children";
 import { bytea, INSTANT, type DecryptedRow } from "./columns";
@@ -121,6 +121,7 @@ export const goalEntries = pgTable(
     locationType: locationType().notNull(),
     sessionVoided: boolean().notNull(),
     packedEntry: text().notNull().generatedAlwaysAs(sql.raw(PACKED_ENTRY_SQL)),
+    authorTag: text().notNull().generatedAlwaysAs(sql.raw(AUTHOR_TAG_SQL)),
   },
   (table) => [
     primaryKey({ columns: [table.sessionId, table.goalId] }),
@@ -138,11 +139,12 @@ export const goalEntries = pgTable(
       table.voided,
       table.sessionVoided,
       table.packedEntry,
+      table.authorTag,
     ),
     index("goal_entries_by_author").on(table.authorId, table.goalId, table.startedAt, table.sessionId),
   ],
 );
-export type GoalEntryRecord = Omit<typeof goalEntries.$inferSelect, "packedEntry">;
+export type GoalEntryRecord = Omit<typeof goalEntries.$inferSelect, "packedEntry" | "authorTag">;
 
 export const addenda = pgTable(
   "addenda",

@@ -1,53 +1,73 @@
 import { range } from "es-toolkit";
 import { formatIsoInstant } from "../../text/instants";
-import type { ChartPoint } from "../../validators/progress";
+import type { ChartPoint, ProgressPoint } from "../../validators/progress";
 import { locationTypeSchema } from "../../validators/sessions";
-import type { EntrySeries } from "./entrySeries";
+import type { Author, EntrySeries } from "./entrySeries";
 
 export const MAX_CHART_POINTS = 60;
-const THINNING_BUCKET_COUNT = 16;
+const THINNING_RUN_COUNT = 16;
+const LOCATION_TYPES = locationTypeSchema.options;
 
-/** The indexes of the lowest and the highest value from `startIndex` to just before `endIndex`, in order. */
-function findExtremeIndexes(series: EntrySeries, startIndex: number, endIndex: number): [number, number] {
-  let minIndex = startIndex;
-  let maxIndex = startIndex;
-  let minValue = Infinity;
-  let maxValue = -Infinity;
-  for (let index = startIndex; index < endIndex; index++) {
+/** Splits `items` into `runCount` consecutive runs whose lengths differ by at most one. */
+export function splitIntoRuns<Item>(items: Item[], runCount: number): Item[][] {
+  const getRunStart = (run: number): number => Math.floor((run * items.length) / runCount);
+  return range(runCount).map((run) => items.slice(getRunStart(run), getRunStart(run + 1)));
+}
+
+/** Of `indexes`, those of the lowest and the highest value. */
+function findExtremeIndexes(series: EntrySeries, indexes: number[]): number[] {
+  let lowest = { index: 0, value: Infinity };
+  let highest = { index: 0, value: -Infinity };
+  for (const index of indexes) {
     const value = series.getValue(index);
-    if (value < minValue) {
-      minIndex = index;
-      minValue = value;
-    }
-    if (value > maxValue) {
-      maxIndex = index;
-      maxValue = value;
-    }
+    if (value < lowest.value) lowest = { index, value };
+    if (value > highest.value) highest = { index, value };
   }
-  return minIndex < maxIndex ? [minIndex, maxIndex] : [maxIndex, minIndex];
+  return [lowest.index, highest.index];
 }
 
-/** Keeps the first entry, the last, and the lowest and highest of each equal-sized run of entries. */
+function groupIndexesByAuthorAndLocation(series: EntrySeries): number[][] {
+  const groups = series.authorTags.map(() => LOCATION_TYPES.map((): number[] => []));
+  for (let index = 0; index < series.entryCount; index++) {
+    groups[series.getAuthorIndex(index)]![series.getLocationIndex(index)]!.push(index);
+  }
+  return groups.flat().filter((indexes) => indexes.length > 0);
+}
+
+/** Thins each author's entries at each location separately, so that a split chart loses no line. */
 function selectChartIndexes(series: EntrySeries): number[] {
-  const { entryCount } = series;
-  if (entryCount <= MAX_CHART_POINTS) return range(entryCount);
+  if (series.entryCount <= MAX_CHART_POINTS) return range(series.entryCount);
 
-  const indexes = [0];
-  for (let bucket = 0; bucket < THINNING_BUCKET_COUNT; bucket++) {
-    const startIndex = Math.floor((bucket * entryCount) / THINNING_BUCKET_COUNT);
-    const endIndex = Math.floor(((bucket + 1) * entryCount) / THINNING_BUCKET_COUNT);
-    indexes.push(...findExtremeIndexes(series, startIndex, endIndex));
+  const selected = new Set<number>();
+  for (const indexes of groupIndexesByAuthorAndLocation(series)) {
+    selected.add(indexes[0]!).add(indexes.at(-1)!);
+    const runCount = Math.max(1, Math.floor((THINNING_RUN_COUNT * indexes.length) / series.entryCount));
+    for (const run of splitIntoRuns(indexes, runCount)) {
+      for (const index of findExtremeIndexes(series, run)) selected.add(index);
+    }
   }
-  indexes.push(entryCount - 1);
-  return [...new Set(indexes)];
+  return [...selected].sort((a, b) => a - b);
 }
 
-export function selectChartPoints(series: EntrySeries): ChartPoint[] {
-  return selectChartIndexes(series).map((index) => ({
+export function readPoint(series: EntrySeries, index: number): ProgressPoint {
+  return {
     sessionId: series.getSessionId(index),
     startedAt: formatIsoInstant(series.getTime(index)),
     value: series.getValue(index),
-    authorKey: series.authorKeys[series.getAuthorIndex(index)]!,
-    locationType: locationTypeSchema.options[series.getLocationIndex(index)]!,
-  }));
+  };
+}
+
+/** `authors` has one item for each of `series.authorTags`. */
+export function selectChartPoints(series: EntrySeries, authors: Author[]): ChartPoint[] {
+  return selectChartIndexes(series).map((index) => {
+    const { sessionId, startedAt, value } = readPoint(series, index);
+    const { authorKey } = authors[series.getAuthorIndex(index)]!;
+    return {
+      sessionId,
+      startedAt,
+      value,
+      authorKey,
+      locationType: LOCATION_TYPES[series.getLocationIndex(index)]!,
+    };
+  });
 }

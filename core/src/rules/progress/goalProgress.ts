@@ -1,8 +1,14 @@
+import { range } from "es-toolkit";
 import type { Goal } from "../../validators/goals";
 import type { GoalProgress, GoalTrend, LatestResult, ProgressPoint } from "../../validators/progress";
 import { calculatePercentOfTarget, isWorseThanBaseline } from "../percentOfTarget";
-import { selectChartPoints } from "./chartPoints";
-import { calculateAuthorAverages, calculateLocationAverages, type EntrySeries } from "./entrySeries";
+import { readPoint, selectChartPoints } from "./chartPoints";
+import {
+  calculateAuthorAverages,
+  calculateLocationAverages,
+  type AuthorLookup,
+  type EntrySeries,
+} from "./entrySeries";
 import { calculateOverall } from "./overallReading";
 import { calculateTrend, type TrendDependencies } from "./trend";
 
@@ -22,6 +28,11 @@ export interface GoalEntryData {
   /** The last RECENT_ENTRY_COUNT entries, oldest first. They may lie outside the period. */
   recentPoints: ProgressPoint[];
   firstEntryAt: Date | null;
+}
+
+export function listRecentPoints(series: EntrySeries): ProgressPoint[] {
+  const startIndex = Math.max(0, series.entryCount - RECENT_ENTRY_COUNT);
+  return range(startIndex, series.entryCount).map((index) => readPoint(series, index));
 }
 
 export function calculateLatestResult(goal: MeasuredGoal, recentPoints: ProgressPoint[]): LatestResult {
@@ -57,16 +68,17 @@ export function calculateGoalProgress(
   goal: MeasuredGoal & { createdAt: Date },
   entryData: GoalEntryData,
   dependencies: TrendDependencies,
-  getAuthorName: (authorKey: string) => string,
+  getAuthor: AuthorLookup,
 ): GoalProgress {
   const { series, recentPoints, firstEntryAt } = entryData;
+  const authors = series.authorTags.map(getAuthor);
   const trackedSince = firstEntryAt && firstEntryAt < goal.createdAt ? firstEntryAt : goal.createdAt;
   return {
     trackedSince: trackedSince.toISOString(),
     ...calculateGoalTrend(goal, entryData, dependencies),
-    points: selectChartPoints(series),
+    points: selectChartPoints(series, authors),
     recentPoints,
     locationAverages: calculateLocationAverages(series),
-    authorAverages: calculateAuthorAverages(series, getAuthorName),
+    authorAverages: calculateAuthorAverages(series, authors),
   };
 }

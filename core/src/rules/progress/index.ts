@@ -1,6 +1,5 @@
 export * from "./areaSummary";
 export * from "./calendarDays";
-export * from "./changeTests";
 export * from "./chartPoints";
 export * from "./entrySeries";
 export * from "./goalHistory";
@@ -8,4 +7,6 @@ export * from "./goalProgress";
 export * from "./overallReading";
 export * from "./period";
 export * from "./queuedEntries";
+export * from "./sample";
 export * from "./trend";
+export * from "./verdict";

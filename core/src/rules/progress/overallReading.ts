@@ -1,54 +1,75 @@
-import { clamp, mean, median, range } from "es-toolkit";
+import { mean, range, round } from "es-toolkit";
 import type { GoalTrend, OverallReading, ProgressWindow } from "../../validators/progress";
-import { calculatePercentOfTarget, type GoalRange } from "../percentOfTarget";
-import { DROP_ENTRY_COUNT, hasRecentDrop, judgeChange, readSample, type Sample } from "./changeTests";
+import { calculatePercentOfTarget } from "../percentOfTarget";
+import { splitIntoRuns } from "./chartPoints";
 import type { EntrySeries } from "./entrySeries";
-import { calculateTrend, MIN_TREND_ENTRIES, type TrendDependencies } from "./trend";
+import { calculateTypicalValues, MAX_SAMPLE_ENTRIES, readSample, type Sample } from "./sample";
+import { calculateSlopeLabel, MIN_TREND_ENTRIES, type TrendDependencies } from "./trend";
+import { hasRecentDrop, judgeChange, MIN_DROP_SAMPLE_ENTRIES, type MeasuredRange } from "./verdict";
 
-export const OVERALL_MONTHS = 12;
+const OVERALL_DAYS = 365;
 const SPARKLINE_VALUE_COUNT = 12;
 const PLAN_REVIEW_DAYS = 12 * 7;
+const FOUR_WEEK_DAYS = 28;
+/** February to April. */
+const SHORTEST_THREE_MONTH_DAYS = 89;
 
-function calculateTypicalValues({ values }: Sample): Pick<OverallReading, "startValue" | "currentValue"> {
-  if (values.length < MIN_TREND_ENTRIES) return { startValue: null, currentValue: null };
-  const count = clamp(Math.floor(values.length / 2), 2, DROP_ENTRY_COUNT);
-  return { startValue: median(values.slice(0, count)), currentValue: median(values.slice(-count)) };
+type ReadGoal = MeasuredRange & Pick<GoalTrend, "status">;
+
+/** The latest MAX_SAMPLE_ENTRIES entries of the last 12 months. */
+export function selectOverallEntries(
+  series: EntrySeries,
+  { getDayNumber, today }: TrendDependencies,
+): EntrySeries {
+  const isTooOld = (index: number): boolean => today - getDayNumber(series.getTime(index)) > OVERALL_DAYS;
+  let startIndex = Math.max(0, series.entryCount - MAX_SAMPLE_ENTRIES);
+  while (startIndex < series.entryCount && isTooOld(startIndex)) startIndex++;
+  return series.slice(startIndex);
 }
 
-function chooseWindow({ days }: Sample, today: number): ProgressWindow {
-  const ageDays = today - (days[0] ?? today);
-  if (ageDays < 28) return "4w";
-  return ageDays < 89 ? "3m" : "all";
+/** The shortest window that holds every entry or, after a drop, the drop and as many entries before it. */
+function chooseWindow({ recentDrop }: OverallReading, { days }: Sample, today: number): ProgressWindow {
+  const firstDay = days.at(recentDrop ? -MIN_DROP_SAMPLE_ENTRIES : 0) ?? today;
+  if (today - firstDay < FOUR_WEEK_DAYS) return "4w";
+  return today - firstDay < SHORTEST_THREE_MONTH_DAYS ? "3m" : "all";
+}
+
+function needsPlanReview(
+  goal: ReadGoal,
+  { verdict, currentValue }: OverallReading,
+  { days }: Sample,
+): boolean {
+  if (goal.status !== "active" || verdict !== "no-clear-change" || currentValue === null) return false;
+  return days.at(-1)! - days[0]! >= PLAN_REVIEW_DAYS && calculatePercentOfTarget(goal, currentValue) < 100;
 }
 
 export function calculateOverall(
-  goal: GoalRange & Pick<GoalTrend, "status">,
+  goal: ReadGoal,
   series: EntrySeries,
   dependencies: TrendDependencies,
 ): Pick<GoalTrend, "overall" | "suggestedWindow" | "suggestPlanReview"> {
-  const sample = readSample(series, dependencies.getDayNumber);
+  const { getDayNumber, getTQuantile, today } = dependencies;
+  const sample = readSample(series, getDayNumber);
   const overall = {
-    trend: calculateTrend(goal, series, dependencies).trend,
-    verdict: judgeChange(goal, sample, dependencies.getTQuantile),
-    recentDrop: hasRecentDrop(goal, sample, dependencies.getTQuantile),
-    ...calculateTypicalValues(sample),
+    trend: calculateSlopeLabel(goal, series, dependencies).trend,
+    verdict: judgeChange(goal, sample, getTQuantile),
+    recentDrop: hasRecentDrop(goal, sample, getTQuantile),
+    ...(series.entryCount >= MIN_TREND_ENTRIES
+      ? calculateTypicalValues(sample.values)
+      : { startValue: null, currentValue: null }),
     since: series.entryCount > 0 ? new Date(series.getTime(0)).toISOString() : null,
   };
   return {
     overall,
-    suggestedWindow: chooseWindow(sample, dependencies.today),
-    suggestPlanReview:
-      goal.status === "active" &&
-      overall.verdict === "no-clear-change" &&
-      sample.days.at(-1)! - sample.days[0]! >= PLAN_REVIEW_DAYS &&
-      calculatePercentOfTarget(goal, overall.currentValue!) < 100,
+    suggestedWindow: chooseWindow(overall, sample, today),
+    suggestPlanReview: needsPlanReview(goal, overall, sample),
   };
 }
 
 /** The means of equal runs of entries. */
 export function buildSparkline(series: EntrySeries): number[] {
   const values = range(series.entryCount).map((index) => series.getValue(index));
-  const runCount = Math.min(values.length, SPARKLINE_VALUE_COUNT);
-  const getRunStart = (run: number): number => Math.floor((run * values.length) / runCount);
-  return range(runCount).map((run) => mean(values.slice(getRunStart(run), getRunStart(run + 1))));
+  return splitIntoRuns(values, Math.min(values.length, SPARKLINE_VALUE_COUNT)).map((run) =>
+    round(mean(run), 3),
+  );
 }

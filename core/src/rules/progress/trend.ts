@@ -2,6 +2,8 @@ import type { TrendResult } from "../../validators/progress";
 import { calculatePercentOfTarget, type GoalRange } from "../percentOfTarget";
 import type { DayNumberLookup } from "./calendarDays";
 import type { EntrySeries } from "./entrySeries";
+import { readSample } from "./sample";
+import { judgeChange, type MeasuredRange, type TQuantileLookup } from "./verdict";
 
 export const MIN_TREND_ENTRIES = 3;
 const STEADY_SLOPE_PER_WEEK = 0.5;
@@ -11,9 +13,10 @@ const INTERVAL_PROBABILITY = 0.975;
 /** Rounding to this many decimals keeps floating-point error from moving a slope across the threshold. */
 const COMPARISON_DECIMALS = 9;
 
-const NOT_ENOUGH_DATA: TrendResult = {
+type SlopeLabel = Omit<TrendResult, "certainty">;
+
+const NOT_ENOUGH_DATA: SlopeLabel = {
   trend: "not-enough-data",
-  certainty: null,
   slopePerWeek: null,
   slopeInterval: null,
 };
@@ -22,8 +25,7 @@ export interface TrendDependencies {
   getDayNumber: DayNumberLookup;
   /** Today's day number. */
   today: number;
-  /** The quantile function of Student's t distribution. */
-  getTQuantile(probability: number, degreesOfFreedom: number): number;
+  getTQuantile: TQuantileLookup;
 }
 
 interface SlopeEstimate {
@@ -69,12 +71,12 @@ function estimateSlope(
   return { slope, standardError: Math.sqrt(residualSumOfSquares / (count - 2) / centeredXX) };
 }
 
-/** Regresses percent of target on calendar days, and classifies the slope and its 95% interval. */
-export function calculateTrend(
+/** Regresses percent of target on calendar days, and classifies the slope. */
+export function calculateSlopeLabel(
   goal: GoalRange,
   series: EntrySeries,
   { getDayNumber, getTQuantile }: TrendDependencies,
-): TrendResult {
+): SlopeLabel {
   const entryCount = series.entryCount;
   if (entryCount < MIN_TREND_ENTRIES) return NOT_ENOUGH_DATA;
   const estimate = estimateSlope(goal, series, getDayNumber);
@@ -85,12 +87,21 @@ export function calculateTrend(
   const slopeInterval = { low: slopePerWeek - margin, high: slopePerWeek + margin };
 
   if (Math.abs(Number(slopePerWeek.toFixed(COMPARISON_DECIMALS))) <= STEADY_SLOPE_PER_WEEK) {
-    return { trend: "steady", certainty: null, slopePerWeek, slopeInterval };
+    return { trend: "steady", slopePerWeek, slopeInterval };
   }
-  return {
-    trend: slopePerWeek > 0 ? "improving" : "declining",
-    certainty: slopeInterval.low > 0 || slopeInterval.high < 0 ? "clear" : "unclear",
-    slopePerWeek,
-    slopeInterval,
-  };
+  return { trend: slopePerWeek > 0 ? "improving" : "declining", slopePerWeek, slopeInterval };
+}
+
+/** The label of `series`, which is clear when the verdict on its real values agrees with it. */
+export function calculateTrend(
+  goal: MeasuredRange,
+  series: EntrySeries,
+  dependencies: TrendDependencies,
+): TrendResult {
+  const label = calculateSlopeLabel(goal, series, dependencies);
+  if (label.trend !== "improving" && label.trend !== "declining") return { ...label, certainty: null };
+
+  const verdict = judgeChange(goal, readSample(series, dependencies.getDayNumber), dependencies.getTQuantile);
+  const expectedVerdict = label.trend === "improving" ? "better" : "worse";
+  return { ...label, certainty: verdict === expectedVerdict ? "clear" : "unclear" };
 }

@@ -1,0 +1,44 @@
+import { median, range } from "es-toolkit";
+import type { DayNumberLookup } from "./calendarDays";
+import type { EntrySeries } from "./entrySeries";
+
+export const MAX_SAMPLE_ENTRIES = 200;
+/** Typical values and drops are read from this many entries at either end. */
+export const END_ENTRY_COUNT = 16;
+
+/** The entries that a statistical test reads, as parallel arrays, oldest first. */
+export interface Sample {
+  days: number[];
+  values: number[];
+  authors: number[];
+}
+
+/** Every index or, of a longer series, both ends in full and evenly spaced ones between them. */
+function selectSampleIndexes(entryCount: number): number[] {
+  if (entryCount <= MAX_SAMPLE_ENTRIES) return range(entryCount);
+  const middleCount = MAX_SAMPLE_ENTRIES - 2 * END_ENTRY_COUNT;
+  const stride = (entryCount - 2 * END_ENTRY_COUNT) / middleCount;
+  const middle = range(middleCount).map((position) => END_ENTRY_COUNT + Math.floor(position * stride));
+  return range(END_ENTRY_COUNT).concat(middle, range(entryCount - END_ENTRY_COUNT, entryCount));
+}
+
+export function readSample(series: EntrySeries, getDayNumber: DayNumberLookup): Sample {
+  const indexes = selectSampleIndexes(series.entryCount);
+  return {
+    days: indexes.map((index) => getDayNumber(series.getTime(index))),
+    values: indexes.map((index) => series.getValue(index)),
+    authors: indexes.map((index) => series.getAuthorIndex(index)),
+  };
+}
+
+/** Even counts give two people who take turns equal weight. */
+function countTypicalEntries(entryCount: number): number {
+  if (entryCount >= 40) return 6;
+  return entryCount >= 8 ? 4 : Math.min(3, entryCount - 1);
+}
+
+/** The medians of the first few and the last few of at least three `values`. */
+export function calculateTypicalValues(values: number[]): { startValue: number; currentValue: number } {
+  const count = countTypicalEntries(values.length);
+  return { startValue: median(values.slice(0, count)), currentValue: median(values.slice(-count)) };
+}
