@@ -8,6 +8,7 @@ import { CODE_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { ConfirmEmailSheet, isEmailUnconfirmedError } from "./ConfirmEmailSheet";
 
 interface CodeEntryPageProps {
@@ -74,9 +75,9 @@ export function CodeEntryPage({
         {...CODE_INPUT}
         onSubmitEditing={submission.submit}
       />
-      <SubmitButton label="Continue" submission={{ ...submission, hasFieldErrors: false }} />
+      <SubmitButton label={t("common.continue")} submission={{ ...submission, hasFieldErrors: false }} />
       <ActionButton
-        label="Scan a QR code"
+        label={t("auth.code.scan")}
         icon="qr-code-outline"
         variant="tinted"
         onPress={() => setIsScanning(true)}

@@ -8,6 +8,7 @@ import { CODE_INPUT, EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { ModalSheet } from "../../components/ModalSheet";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { ResendActions } from "./ResendActions";
 
 function AddressForm({ onDone }: { onDone(): void }): ReactNode {
@@ -24,11 +25,11 @@ function AddressForm({ onDone }: { onDone(): void }): ReactNode {
       <FormInput
         control={form.control}
         name="email"
-        label="Email"
+        label={t("auth.fields.email")}
         {...EMAIL_INPUT}
         onSubmitEditing={submission.submit}
       />
-      <SubmitButton label="Send a code to this address" submission={submission} />
+      <SubmitButton label={t("auth.confirmEmail.sendCode")} submission={submission} />
     </>
   );
 }
@@ -58,23 +59,20 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
   }
 
   return (
-    <ModalSheet title="Confirm your email" onClose={onClose}>
+    <ModalSheet title={t("auth.confirmEmail.title")} onClose={onClose}>
       {isChangingAddress ? (
         <AddressForm onDone={() => setIsChangingAddress(false)} />
       ) : (
         <>
-          <AppText>
-            We sent a code to <AppText variant="label">{email}</AppText>. It makes sure that a child's record
-            never goes to the wrong mailbox.
-          </AppText>
+          <AppText>{t("auth.confirmEmail.message", { email })}</AppText>
           <FormInput
             control={form.control}
             name="code"
-            label="Code"
+            label={t("auth.fields.code")}
             {...CODE_INPUT}
             onSubmitEditing={submission.submit}
           />
-          <SubmitButton label="Confirm" submission={submission} />
+          <SubmitButton label={t("auth.confirmEmail.submit")} submission={submission} />
           <ResendActions
             onRenew={() => resendCode(true)}
             onResend={() => resendCode(false)}

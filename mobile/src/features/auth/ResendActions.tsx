@@ -1,4 +1,4 @@
-import { CODE_LIMIT_MESSAGE, type SendOutcome } from "@inchstones/core";
+import { ATTEMPT_WINDOW_MINUTES, type SendOutcome } from "@inchstones/core";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { getErrorMessage } from "../../api/requestError";
@@ -6,6 +6,7 @@ import { ActionButton } from "../../components/ActionButton";
 import { Row } from "../../components/Layout";
 import { ErrorNotice, Notice, SuccessNotice } from "../../components/Notice";
 import { useAnnouncement } from "../../components/useAnnouncement";
+import { t } from "../../i18n";
 
 interface SendState {
   outcome?: SendOutcome;
@@ -46,16 +47,19 @@ export function ResendActions({
 
   const renewCode = useEffectEvent(() => showResult(onRenew?.()));
   useEffect(() => renewCode(), []);
-  useAnnouncement(outcome === "limited" ? CODE_LIMIT_MESSAGE : undefined);
+  const limitMessage = t("errors.codeLimit", { minutes: ATTEMPT_WINDOW_MINUTES });
+  useAnnouncement(outcome === "limited" ? limitMessage : undefined);
 
   return (
     <>
       <ErrorNotice message={errorMessage} />
-      {outcome === "sent" && <SuccessNotice message="We sent a new code. Only the newest one works." />}
-      {outcome === "limited" && <Notice tone="warning" icon="time-outline" message={CODE_LIMIT_MESSAGE} />}
+      {outcome === "sent" && <SuccessNotice message={t("auth.code.resent")} />}
+      {outcome === "limited" && <Notice tone="warning" icon="time-outline" message={limitMessage} />}
       <Row wrap style={styles.actions}>
-        <ActionButton label="Send again" variant="plain" isBusy={isSending} onPress={resendCode} />
-        {onChangeAddress && <ActionButton label="Change address" variant="plain" onPress={onChangeAddress} />}
+        <ActionButton label={t("auth.code.resend")} variant="plain" isBusy={isSending} onPress={resendCode} />
+        {onChangeAddress && (
+          <ActionButton label={t("auth.code.changeAddress")} variant="plain" onPress={onChangeAddress} />
+        )}
       </Row>
     </>
   );

@@ -1,15 +1,18 @@
 import { LIMITS } from "@inchstones/core";
+import type { TextInputProps } from "react-native";
+import { t } from "../../i18n";
 
-export const ADULT_LABEL = "I am 18 or older";
+type InputProps = Pick<TextInputProps, "autoComplete" | "autoCapitalize"> & { hint: string };
 
-export const DISPLAY_NAME_INPUT = {
-  label: "Your name",
-  hint: "This is how others in a circle see you.",
-  autoComplete: "name",
-  autoCapitalize: "words",
-} as const;
+export function getDisplayNameProps(): InputProps & { label: string } {
+  return {
+    label: t("auth.fields.name"),
+    hint: t("auth.fields.nameHint"),
+    autoComplete: "name",
+    autoCapitalize: "words",
+  };
+}
 
-export const NEW_PASSWORD_INPUT = {
-  hint: `At least ${LIMITS.passwordMin} characters.`,
-  autoComplete: "new-password",
-} as const;
+export function getNewPasswordProps(): InputProps {
+  return { hint: t("auth.fields.passwordHint", { min: LIMITS.passwordMin }), autoComplete: "new-password" };
+}

@@ -6,6 +6,7 @@ import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 
 interface EmailLinkAddressStepProps {
   initialEmail: string;
@@ -23,23 +24,24 @@ export function EmailLinkAddressStep({
   const { form, submission } = useSchemaForm(addressSchema, { email: initialEmail }, async ({ email }) =>
     (onRequestLink ?? onUseCode)(email),
   );
-  const subtitle = hasCode
-    ? "Which address did the link come to?"
-    : "We'll send you a link and a code. No password is needed, and you can set a new one afterwards.";
+  const subtitle = hasCode ? t("auth.address.openedLink") : t("auth.address.subtitle");
 
   return (
-    <Page title="Sign in by email" subtitle={subtitle}>
+    <Page title={t("auth.address.title")} subtitle={subtitle}>
       <FormInput
         control={form.control}
         name="email"
-        label="Email"
+        label={t("auth.fields.email")}
         {...EMAIL_INPUT}
         onSubmitEditing={submission.submit}
       />
-      <SubmitButton label={hasCode ? "Continue" : "Send link"} submission={submission} />
+      <SubmitButton
+        label={hasCode ? t("common.continue") : t("auth.address.submit")}
+        submission={submission}
+      />
       {!hasCode && (
         <ActionButton
-          label="I already have a code"
+          label={t("auth.hasCode")}
           variant="plain"
           onPress={() => form.handleSubmit(({ email }) => onUseCode(email))()}
         />

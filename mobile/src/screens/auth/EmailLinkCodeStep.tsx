@@ -16,16 +16,14 @@ import { CODE_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { ADULT_LABEL, DISPLAY_NAME_INPUT } from "../../features/auth/fieldProps";
+import { getDisplayNameProps } from "../../features/auth/fieldProps";
 import { ResendActions } from "../../features/auth/ResendActions";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 
 type CodeFields = Omit<EmailLinkInput, "email">;
 
 const newAccountSchema = codeBodySchema.extend(newProfileSchema.shape);
-
-const LOST_REPLY_MESSAGE =
-  "That code may have been used up just as the connection dropped. Tap Send again for a fresh one.";
 
 interface EmailLinkCodeStepProps {
   email: string;
@@ -65,7 +63,7 @@ export function EmailLinkCodeStep({
         const code = error instanceof RequestError && error.code;
         if (hasErrorCode(error, "network", "timeout")) setUnansweredCode(fields.code);
         if (code === "invalid-code" && fields.code === unansweredCode)
-          throw new DisplayableError(LOST_REPLY_MESSAGE);
+          throw new DisplayableError(t("auth.code.lostReply"));
         if (code !== "profile-required" && code !== "deletion-pending") throw error;
         setAccountState(code);
       }
@@ -78,38 +76,36 @@ export function EmailLinkCodeStep({
   }, [linkCode]);
 
   const submitLabel = accountState
-    ? { "profile-required": "Create account", "deletion-pending": "Keep my account" }[accountState]
-    : "Sign in";
+    ? { "profile-required": t("auth.createAccount"), "deletion-pending": t("auth.code.keepAccount") }[
+        accountState
+      ]
+    : t("auth.signIn.submit");
 
   return (
     <Page
-      title="Check your email"
-      subtitle={`Open the link we sent to ${email}, or type its code here. It works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`}
+      title={t("auth.code.title")}
+      subtitle={t("auth.code.subtitle", { email, minutes: EMAIL_CODE_LIFETIME_MINUTES })}
     >
       <FormInput
         control={form.control}
         name="code"
-        label="Code"
+        label={t("auth.fields.code")}
         {...CODE_INPUT}
         onSubmitEditing={submission.submit}
       />
       {accountState === "profile-required" && (
         <>
-          <Notice
-            tone="accent"
-            icon="sparkles-outline"
-            message="Welcome! Two more things and your account is ready."
-          />
-          <FormInput control={form.control} name="displayName" {...DISPLAY_NAME_INPUT} />
-          <FormCheckbox control={form.control} name="isAdult" label={ADULT_LABEL} />
+          <Notice tone="accent" icon="sparkles-outline" message={t("auth.code.welcome")} />
+          <FormInput control={form.control} name="displayName" {...getDisplayNameProps()} />
+          <FormCheckbox control={form.control} name="isAdult" label={t("auth.fields.adult")} />
         </>
       )}
       {accountState === "deletion-pending" && (
         <Notice
           tone="warning"
           icon="time-outline"
-          title="This account is waiting to be deleted"
-          message="You can cancel the deletion and get back your account, your children's records and any circles you haven't been removed from. To let it go ahead, just go back."
+          title={t("auth.code.deletionTitle")}
+          message={t("auth.code.deletionMessage")}
         />
       )}
       <SubmitButton label={submitLabel} submission={submission} />

@@ -10,12 +10,11 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { Section } from "../../components/Section";
 import { useAnnouncement } from "../../components/useAnnouncement";
-import { NEW_PASSWORD_INPUT } from "../../features/auth/fieldProps";
+import { getNewPasswordProps } from "../../features/auth/fieldProps";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { usePasswordReset } from "../../hooks/usePasswordReset";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-
-const STALE_LINK_MESSAGE = `It's over ${PASSWORD_RESET_MINUTES} minutes since you used your link. To keep your account safe, a new password needs a fresh one.`;
+import { t } from "../../i18n";
 
 interface EmailLinkPasswordStepProps {
   linkSignIn: EmailLinkSignIn;
@@ -24,11 +23,12 @@ interface EmailLinkPasswordStepProps {
 
 function FreshLinkOffer({ onRequestLink }: Pick<EmailLinkPasswordStepProps, "onRequestLink">): ReactNode {
   const submission = useAsyncAction(onRequestLink);
-  useAnnouncement(STALE_LINK_MESSAGE);
+  const message = t("auth.newPassword.staleLink", { minutes: PASSWORD_RESET_MINUTES });
+  useAnnouncement(message);
   return (
     <>
-      <Notice tone="warning" icon="time-outline" message={STALE_LINK_MESSAGE} />
-      <SubmitButton label="Send a fresh link" icon="mail-outline" submission={submission} />
+      <Notice tone="warning" icon="time-outline" message={message} />
+      <SubmitButton label={t("auth.newPassword.freshLink")} icon="mail-outline" submission={submission} />
     </>
   );
 }
@@ -49,23 +49,26 @@ export function EmailLinkPasswordStep({ linkSignIn, onRequestLink }: EmailLinkPa
   const hasTypedPassword = useWatch({ control: form.control, name: "newPassword" }) !== "";
 
   return (
-    <Page title={`Hello, ${credentials.user.displayName}`} subtitle="Your email is confirmed.">
+    <Page
+      title={t("auth.newPassword.title", { name: credentials.user.displayName })}
+      subtitle={t("auth.newPassword.subtitle")}
+    >
       {passwordRemoved && (
         <Notice
           tone="warning"
           icon="key-outline"
-          title="Your old password no longer works"
-          message="It was chosen before this address was confirmed, so we can't be sure it was yours. You can set one below, and it can be the same one."
+          title={t("auth.newPassword.removedTitle")}
+          message={t("auth.newPassword.removedMessage")}
         />
       )}
       <ActionButton
-        label={hasTypedPassword ? "Skip the new password" : "Continue"}
+        label={hasTypedPassword ? t("auth.newPassword.skip") : t("common.continue")}
         variant={hasTypedPassword ? "tinted" : "solid"}
         onPress={() => signIn(credentials)}
       />
       <Section
-        title={credentials.user.hasPassword ? "Forgotten your password?" : "Would you like a password?"}
-        description="This is optional. An email link always works."
+        title={credentials.user.hasPassword ? t("auth.newPassword.forgotten") : t("auth.newPassword.offer")}
+        description={t("auth.newPassword.optional")}
       >
         {isLinkStale ? (
           <FreshLinkOffer onRequestLink={onRequestLink} />
@@ -74,11 +77,11 @@ export function EmailLinkPasswordStep({ linkSignIn, onRequestLink }: EmailLinkPa
             <FormPassword
               control={form.control}
               name="newPassword"
-              label="New password"
-              {...NEW_PASSWORD_INPUT}
+              label={t("auth.fields.newPassword")}
+              {...getNewPasswordProps()}
             />
             <SubmitButton
-              label="Set password"
+              label={t("auth.setPassword")}
               variant={hasTypedPassword ? "solid" : "tinted"}
               submission={submission}
             />

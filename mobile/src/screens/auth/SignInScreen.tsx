@@ -14,6 +14,7 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { useEmailLink } from "../../hooks/useEmailLink";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { SPACE } from "../../theme";
 import { EndedSignInNotice } from "./EndedSignInNotice";
@@ -47,26 +48,22 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
       <Column gap="sm" style={styles.brand}>
         <BrandMark size={72} />
         <AppText role="heading" variant="title">
-          Inchstones
+          {t("auth.signIn.appName")}
         </AppText>
         {!endedSignIn && (
           <AppText tone="neutral" style={styles.centered}>
-            The small steps between milestones, shared with everyone who supports your child.
+            {t("auth.signIn.tagline")}
           </AppText>
         )}
       </Column>
       {endedSignIn && <EndedSignInNotice reason={endedSignIn.reason} />}
       {codes.invite ? (
-        <Notice
-          tone="accent"
-          icon="mail-open-outline"
-          message="You have an invite. Sign in or create an account with the address it was sent to."
-        />
+        <Notice tone="accent" icon="mail-open-outline" message={t("auth.signIn.invite")} />
       ) : null}
       <FormInput
         control={form.control}
         name="email"
-        label="Email"
+        label={t("auth.fields.email")}
         {...EMAIL_INPUT}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus("password")}
@@ -74,29 +71,29 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
       <FormPassword
         control={form.control}
         name="password"
-        label="Password"
-        hint="Forgotten it? Sign in with an email link."
+        label={t("auth.fields.password")}
+        hint={t("auth.signIn.passwordHint")}
         autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />
       <Column gap="sm">
-        <SubmitButton label="Sign in" submission={submission} />
+        <SubmitButton label={t("auth.signIn.submit")} submission={submission} />
         <ActionButton
-          label="Email me a sign-in link"
+          label={t("auth.signIn.emailLink")}
           icon="mail-outline"
           variant="tinted"
           onPress={() => navigation.navigate("EmailLink", { email: form.getValues("email") })}
         />
         {linkAddress ? (
           <ActionButton
-            label="I already have a code"
+            label={t("auth.hasCode")}
             variant="plain"
             onPress={() => navigation.navigate("EmailLink", { email: linkAddress, hasCode: true })}
           />
         ) : null}
         <ActionButton
-          label="New here? Create an account"
+          label={t("auth.signIn.signUp")}
           variant="plain"
           onPress={() => navigation.navigate("SignUp")}
         />

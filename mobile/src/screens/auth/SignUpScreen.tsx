@@ -7,8 +7,9 @@ import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
-import { ADULT_LABEL, DISPLAY_NAME_INPUT, NEW_PASSWORD_INPUT } from "../../features/auth/fieldProps";
+import { getDisplayNameProps, getNewPasswordProps } from "../../features/auth/fieldProps";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 
 const DEFAULT_VALUES = { displayName: "", email: "", password: "", isAdult: false };
@@ -21,17 +22,19 @@ export function SignUpScreen({ navigation }: ScreenProps<"SignUp">): ReactNode {
   );
 
   return (
-    <Page
-      title="Create your account"
-      subtitle="For parents, caregivers and therapists. Children don't need one."
-    >
-      <FormInput control={form.control} name="displayName" {...DISPLAY_NAME_INPUT} />
-      <FormInput control={form.control} name="email" label="Email" {...EMAIL_INPUT} />
-      <FormPassword control={form.control} name="password" label="Password" {...NEW_PASSWORD_INPUT} />
-      <FormCheckbox control={form.control} name="isAdult" label={ADULT_LABEL} />
-      <SubmitButton label="Create account" submission={submission} />
+    <Page title={t("auth.signUp.title")} subtitle={t("auth.signUp.subtitle")}>
+      <FormInput control={form.control} name="displayName" {...getDisplayNameProps()} />
+      <FormInput control={form.control} name="email" label={t("auth.fields.email")} {...EMAIL_INPUT} />
+      <FormPassword
+        control={form.control}
+        name="password"
+        label={t("auth.fields.password")}
+        {...getNewPasswordProps()}
+      />
+      <FormCheckbox control={form.control} name="isAdult" label={t("auth.fields.adult")} />
+      <SubmitButton label={t("auth.createAccount")} submission={submission} />
       <ActionButton
-        label="Use an email link instead"
+        label={t("auth.signUp.emailLink")}
         variant="plain"
         onPress={() => navigation.navigate("EmailLink", { email: form.getValues("email") })}
       />
