@@ -1,6 +1,7 @@
 import type { Reminder } from "@inchstones/core";
 import { DateTime } from "luxon";
 import type { LocalNotifications, WeeklyNotification } from "../device/types/notifications";
+import { t } from "../i18n";
 
 /** Leaves out `loggedDate`. The text shows on the lock screen, so it says nothing about a child. */
 export function buildReminderSchedule(
@@ -12,8 +13,8 @@ export function buildReminderSchedule(
     weekday,
     hour: Number(time.slice(0, 2)),
     minute: Number(time.slice(3)),
-    title: "Time to log a session?",
-    body: "A quick note now, while it's fresh.",
+    title: t("reminders.notification.title"),
+    body: t("reminders.notification.body"),
     skippedDate: loggedDate && weekday === loggedWeekday ? loggedDate : undefined,
   }));
 }

@@ -8,6 +8,7 @@ import { ErrorNotice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
 import { getDeviceTimeZone } from "../../format/dates";
 import type { ReminderEditor } from "../../hooks/useReminders";
+import { t } from "../../i18n";
 import { SPACE, usePalette, type IconName } from "../../theme";
 import { WeekdaysField } from "./WeekdaysField";
 
@@ -33,7 +34,7 @@ export function ReminderCard({
   const { reminder, errorMessage, updateReminder } = editor;
   const zoneHint =
     reminder.type === "boardDigest" && reminder.timeZone !== getDeviceTimeZone()
-      ? `This is ${reminder.timeZone.replaceAll("_", " ")} time. Choose it again to use this phone's time zone.`
+      ? t("reminders.zoneHint", { zone: reminder.timeZone.replaceAll("_", " ") })
       : undefined;
 
   return (
@@ -58,7 +59,7 @@ export function ReminderCard({
           />
         </Column>
         {children}
-        <ErrorNotice message={errorMessage && `That change wasn't saved. ${errorMessage}`} />
+        <ErrorNotice message={errorMessage && t("reminders.notSaved", { reason: errorMessage })} />
         {reminder.enabled && (
           <>
             <WeekdaysField
@@ -66,7 +67,7 @@ export function ReminderCard({
               onChange={(weekdays) => updateReminder({ weekdays })}
             />
             <DateTimeField
-              label="Time"
+              label={t("reminders.time")}
               mode="time"
               hint={zoneHint}
               value={reminder.time}

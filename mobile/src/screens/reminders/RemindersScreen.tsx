@@ -8,10 +8,8 @@ import { QueryContent } from "../../components/QueryContent";
 import { useDevice } from "../../device/DeviceContext";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission";
 import { useReminderEditor, useReminders } from "../../hooks/useReminders";
+import { t } from "../../i18n";
 import { ReminderCard } from "./ReminderCard";
-
-const PERMISSION_DENIED_MESSAGE =
-  "Notifications are off for Inchstones. Allow them in your phone's settings to get reminders.";
 
 function SessionReminderCard({ stored }: { stored: Reminder }): ReactNode {
   const { openSystemSettings, announceMessage } = useDevice();
@@ -19,22 +17,23 @@ function SessionReminderCard({ stored }: { stored: Reminder }): ReactNode {
   const editor = useReminderEditor(stored);
 
   async function toggleReminder(enabled: boolean): Promise<void> {
-    if (enabled && (await requestPermission()) !== "granted") announceMessage(PERMISSION_DENIED_MESSAGE);
+    if (enabled && (await requestPermission()) !== "granted")
+      announceMessage(t("reminders.permissionDenied"));
     else editor.updateReminder({ enabled });
   }
 
   return (
     <ReminderCard
-      title="Session reminders"
-      description="A nudge on this phone, unless you've already logged that day."
+      title={t("reminders.session.title")}
+      description={t("reminders.session.description")}
       icon="create-outline"
       editor={editor}
       onToggle={toggleReminder}
     >
       {permission === "denied" && (
-        <Notice tone="warning" icon="notifications-off-outline" message={PERMISSION_DENIED_MESSAGE}>
+        <Notice tone="warning" icon="notifications-off-outline" message={t("reminders.permissionDenied")}>
           <ActionButton
-            label="Open settings"
+            label={t("common.openSettings")}
             icon="settings-outline"
             tone="warning"
             onPress={openSystemSettings}
@@ -50,8 +49,8 @@ function BoardDigestCard({ stored }: { stored: Reminder }): ReactNode {
   const editor = useReminderEditor(stored);
   return (
     <ReminderCard
-      title="Board digest"
-      description="An email about posts you haven't read, once a day at most."
+      title={t("reminders.digest.title")}
+      description={t("reminders.digest.description")}
       icon="chatbubbles-outline"
       editor={editor}
       onToggle={(enabled) => editor.updateReminder({ enabled })}
@@ -62,7 +61,7 @@ function BoardDigestCard({ stored }: { stored: Reminder }): ReactNode {
 export function RemindersScreen(): ReactNode {
   const query = useReminders();
   return (
-    <Page title="Reminders" subtitle="Only if they help. Changes save as you go.">
+    <Page title={t("reminders.title")} subtitle={t("reminders.subtitle")}>
       <QueryContent query={query}>
         {(reminders) =>
           reminders.map((reminder) =>
@@ -75,7 +74,7 @@ export function RemindersScreen(): ReactNode {
         }
       </QueryContent>
       <AppText variant="small" tone="neutral">
-        Reminders and digests never name a child or quote a post.
+        {t("reminders.privacy")}
       </AppText>
     </Page>
   );

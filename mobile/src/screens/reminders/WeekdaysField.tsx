@@ -6,6 +6,7 @@ import { AppText } from "../../components/AppText";
 import { Field } from "../../components/form/Field";
 import { Row } from "../../components/Layout";
 import { Touchable } from "../../components/Touchable";
+import { t } from "../../i18n";
 import { RADII, SPACE, usePalette } from "../../theme";
 
 interface WeekdaysFieldProps {
@@ -28,13 +29,13 @@ export function WeekdaysField({ value, onChange }: WeekdaysFieldProps): ReactNod
 
   function toggleWeekday(weekday: number): void {
     const weekdays = value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday];
-    setError(weekdays.length === 0 ? "Keep at least one day, or turn this off." : undefined);
+    setError(weekdays.length === 0 ? t("reminders.lastDay") : undefined);
     if (weekdays.length > 0) onChange(weekdays);
   }
 
   return (
-    <Field label="Days" error={error}>
-      <Row wrap gap="none" role="group" aria-label="Days" style={styles.row}>
+    <Field label={t("reminders.days")} error={error}>
+      <Row wrap gap="none" role="group" aria-label={t("reminders.days")} style={styles.row}>
         {WEEKDAYS.map((weekday) => {
           const isSelected = value.includes(weekday);
           const backgroundColor = isSelected ? palette.tones.accent.solid : palette.card;
