@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useConfirm } from "../components/ConfirmProvider";
+import { t } from "../i18n";
 
 /** Asks before leaving a form with unsaved changes. Call the returned function before navigating away after a save. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
@@ -12,10 +13,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
     const canLeave =
       isDisabled.current ||
       (await requestConfirmation({
-        title: "Discard your changes?",
-        message: "What you entered here hasn't been saved.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
+        title: t("account.discard.title"),
+        message: t("account.discard.message"),
+        confirmLabel: t("common.discard"),
+        cancelLabel: t("account.discard.keep"),
         isDestructive: true,
       }));
     if (canLeave) navigation.dispatch(data.action);

@@ -1,4 +1,4 @@
-import { ROSTER_ROLE_LABELS, type Org } from "@inchstones/core";
+import { type Org } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { FieldMessage } from "../../components/form/Field";
@@ -8,6 +8,7 @@ import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { useLeaveOrg } from "../../features/members/useLeaveOrg";
 import { useOrgs } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 
 function OrgRow({ org }: { org: Org }): ReactNode {
@@ -15,11 +16,11 @@ function OrgRow({ org }: { org: Org }): ReactNode {
   return (
     <ItemRow
       title={org.name}
-      subtitle={ROSTER_ROLE_LABELS[org.role]}
+      subtitle={t(`labels.role.${org.role}`)}
       trailing={
         <ActionButton
-          label="Leave"
-          accessibilityLabel={`Leave ${org.name}`}
+          label={t("account.orgs.leave")}
+          accessibilityLabel={t("account.orgs.leaveNamed", { org: org.name })}
           variant="tinted"
           tone="neutral"
           isBusy={departure.isSubmitting}
@@ -37,7 +38,7 @@ export function AccountOrgsSection(): ReactNode {
   const query = useOrgs();
 
   return (
-    <Section title="Organisations">
+    <Section title={t("account.orgs.title")}>
       {query.isError && !query.data && <QueryStatus query={query} />}
       <RowGroup>
         {query.data?.orgs.map((org) => (
@@ -45,8 +46,9 @@ export function AccountOrgsSection(): ReactNode {
         ))}
         <ItemRow
           icon="business-outline"
-          title="Create an organisation"
-          subtitle="For clinics and therapy providers"
+          tone="teal"
+          title={t("account.orgs.create")}
+          subtitle={t("account.orgs.createHint")}
           onPress={() => navigation.navigate("CreateOrg")}
         />
       </RowGroup>

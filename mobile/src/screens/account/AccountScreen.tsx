@@ -10,9 +10,9 @@ import { Page } from "../../components/Page";
 import { Panel, RowGroup } from "../../components/Panel";
 import { AppearanceRow, LanguageRow } from "../../components/preferences/PreferenceRows";
 import { ConfirmEmailSheet } from "../../features/auth/ConfirmEmailSheet";
-import { formatCount } from "../../format/numbers";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useUnsentCount } from "../../hooks/useSessionQueue";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { AccountOrgsSection } from "./AccountOrgsSection";
 
@@ -22,23 +22,21 @@ export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode
   const { signOut } = useAccount();
   const requestConfirmation = useConfirm();
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
-  const unsentText = formatCount(unsentCount, "unsent item");
 
   const signOutAction = useAsyncAction(async () => {
     const isConfirmed =
       unsentCount === 0 ||
       (await requestConfirmation({
-        title: `You have ${unsentText}`,
-        message:
-          "Unsent work stays encrypted on this phone. Nobody else can see it until you sign in here again and it is sent.",
-        confirmLabel: "Sign out anyway",
-        cancelLabel: "Stay signed in",
+        title: t("account.signOut.title", { count: unsentCount }),
+        message: t("account.signOut.message"),
+        confirmLabel: t("account.signOut.confirm"),
+        cancelLabel: t("account.signOut.cancel"),
       }));
     if (isConfirmed) await signOut();
   });
 
   return (
-    <Page title="Account">
+    <Page title={t("account.title")}>
       <Panel>
         <Row gap="md">
           <InitialsAvatar id={user.id} name={user.displayName} size={56} />
@@ -53,7 +51,7 @@ export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode
           <ItemRow
             icon="mail-unread-outline"
             tone="warning"
-            title="Confirm your email"
+            title={t("auth.confirmEmail.title")}
             onPress={() => setIsConfirmingEmail(true)}
           />
         )}
@@ -61,27 +59,39 @@ export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode
           <ItemRow
             icon="cloud-upload-outline"
             tone="warning"
-            title="Unsent work"
-            subtitle={unsentText}
+            title={t("account.unsentWork")}
+            subtitle={t("account.unsentCount", { count: unsentCount })}
             onPress={() =>
               navigation.navigate("ChildrenTab", { screen: "Unsent", initial: false, pop: true })
             }
           />
         )}
-        <ItemRow icon="person-outline" title="Edit profile" onPress={() => navigation.navigate("Profile")} />
+        <ItemRow
+          icon="person-outline"
+          tone="blue"
+          title={t("account.editProfile")}
+          onPress={() => navigation.navigate("Profile")}
+        />
         <ItemRow
           icon="key-outline"
-          title={user.hasPassword ? "Change password" : "Set a password"}
+          tone="violet"
+          title={user.hasPassword ? t("account.changePassword") : t("account.setPassword")}
           onPress={() => navigation.navigate("Password")}
         />
       </RowGroup>
       <RowGroup>
+        <ItemRow
+          icon="notifications-outline"
+          tone="orange"
+          title={t("reminders.title")}
+          onPress={() => navigation.navigate("RemindersTab")}
+        />
         <LanguageRow />
         <AppearanceRow />
       </RowGroup>
       <AccountOrgsSection />
       <SubmitButton
-        label="Sign out"
+        label={t("account.signOut.action")}
         icon="log-out-outline"
         variant="tinted"
         tone="neutral"
@@ -91,7 +101,7 @@ export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode
         <ItemRow
           icon="trash-outline"
           tone="danger"
-          title="Delete account"
+          title={t("account.deletion.title")}
           onPress={() => navigation.navigate("DeleteAccount")}
         />
       </RowGroup>

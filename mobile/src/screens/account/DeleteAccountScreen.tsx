@@ -1,6 +1,6 @@
 import {
   accountDeletionSchema,
-  DELETION_CONFIRMATION,
+  encodeMessage,
   PURGE_DELAY_DAYS,
   type AccountDeletionPreview,
 } from "@inchstones/core";
@@ -13,16 +13,16 @@ import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
-import { formatCount } from "../../format/numbers";
 import { useEndpointQuery } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useUnsentCount } from "../../hooks/useSessionQueue";
+import { t } from "../../i18n";
 import { OwnedChildCard, SoleAdminOrgCard } from "./HandoverCards";
 import { PostsChoice } from "./PostsChoice";
 
 const postsChoiceSchema = accountDeletionSchema.refine(({ keepPosts }) => keepPosts !== undefined, {
   path: ["keepPosts"],
-  error: "Choose what happens to your posts.",
+  error: encodeMessage("account.posts.required"),
 });
 
 function Consequences(): ReactNode {
@@ -32,28 +32,28 @@ function Consequences(): ReactNode {
       <ItemRow
         icon="log-out-outline"
         tone="neutral"
-        title="Straight away"
-        subtitle="You are signed out everywhere and lose access to every circle and organisation. Your invites end, and the circles you own are hidden from everyone. We tell their members, and the owners of your other circles."
+        title={t("account.deletion.nowTitle")}
+        subtitle={t("account.deletion.nowMessage")}
       />
       {unsentCount > 0 && (
         <ItemRow
           icon="cloud-offline-outline"
           tone="danger"
-          title={`${formatCount(unsentCount, "unsent item")} will be lost`}
-          subtitle="Everything of yours on this phone is erased."
+          title={t("account.deletion.unsentTitle", { count: unsentCount })}
+          subtitle={t("account.deletion.unsentMessage")}
         />
       )}
       <ItemRow
         icon="time-outline"
         tone="neutral"
-        title={`After ${PURGE_DELAY_DAYS} days`}
-        subtitle="Your account and the records you own are erased for good. Until then, you can cancel by signing in with an email link. That brings your access back, unless someone has removed you."
+        title={t("account.deletion.laterTitle", { days: PURGE_DELAY_DAYS })}
+        subtitle={t("account.deletion.laterMessage")}
       />
       <ItemRow
         icon="document-text-outline"
         tone="neutral"
-        title="What stays"
-        subtitle="Sessions you wrote for other families stay with them, by “Former member”. An organisation keeps the therapist, date, length and place of sessions it delivered."
+        title={t("account.deletion.keptTitle")}
+        subtitle={t("account.deletion.keptMessage")}
       />
     </RowGroup>
   );
@@ -74,7 +74,7 @@ function DeletionForm({ preview }: { preview: AccountDeletionPreview }): ReactNo
   return (
     <>
       {children.length + orgs.length + postCount > 0 && (
-        <Section title="Before you go">
+        <Section title={t("account.deletion.choices")}>
           {children.map((child) => (
             <OwnedChildCard key={child.id} child={child} />
           ))}
@@ -87,11 +87,11 @@ function DeletionForm({ preview }: { preview: AccountDeletionPreview }): ReactNo
       <FormInput
         control={form.control}
         name="confirmation"
-        label={`Type ${DELETION_CONFIRMATION} to go ahead`}
+        label={t("account.deletion.confirmation", { word: t("labels.deletionWord") })}
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <SubmitButton label="Delete my account" tone="danger" submission={submission} />
+      <SubmitButton label={t("account.deletion.submit")} tone="danger" submission={submission} />
     </>
   );
 }
@@ -99,7 +99,7 @@ function DeletionForm({ preview }: { preview: AccountDeletionPreview }): ReactNo
 export function DeleteAccountScreen(): ReactNode {
   const previewQuery = useEndpointQuery(null, "previewAccountDeletion", {});
   return (
-    <Page title="Delete account">
+    <Page title={t("account.deletion.title")}>
       <Consequences />
       <QueryContent query={previewQuery}>{(preview) => <DeletionForm preview={preview} />}</QueryContent>
     </Page>

@@ -4,11 +4,12 @@ import { useAccount, useCredentials } from "../../auth/AccountProvider";
 import { FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
-import { DISPLAY_NAME_INPUT } from "../../features/auth/fieldProps";
+import { getDisplayNameProps } from "../../features/auth/fieldProps";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 
 const nameSchema = newProfileSchema.pick({ displayName: true });
@@ -16,7 +17,7 @@ const nameSchema = newProfileSchema.pick({ displayName: true });
 export function EditProfileScreen({ navigation }: ScreenProps<"Profile">): ReactNode {
   const { updateUser } = useAccount();
   const [original] = useState({ displayName: useCredentials().user.displayName });
-  const saveChanges = useSaveChanges<typeof original>({ displayName: { label: DISPLAY_NAME_INPUT.label } });
+  const saveChanges = useSaveChanges<typeof original>({ displayName: { label: t("auth.fields.name") } });
   const updateAccount = useEndpointMutation(null, "updateAccount");
   const { form, submission } = useSchemaForm(nameSchema, original, saveProfile);
   const disableGuard = useDiscardGuard(form.formState.isDirty);
@@ -33,14 +34,14 @@ export function EditProfileScreen({ navigation }: ScreenProps<"Profile">): React
   }
 
   return (
-    <Page title="Edit profile">
+    <Page title={t("account.editProfile")}>
       <FormInput
         control={form.control}
         name="displayName"
-        {...DISPLAY_NAME_INPUT}
+        {...getDisplayNameProps()}
         onSubmitEditing={submission.submit}
       />
-      <SubmitButton label="Save changes" submission={submission} />
+      <SubmitButton label={t("common.saveChanges")} submission={submission} />
     </Page>
   );
 }

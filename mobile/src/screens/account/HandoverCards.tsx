@@ -5,10 +5,10 @@ import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Panel } from "../../components/Panel";
 import { forceLeftToRight } from "../../format/names";
-import { formatCount } from "../../format/numbers";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useChildExport } from "../../hooks/useChildExport";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
 
 interface TransferButtonProps {
   recipientName: string;
@@ -18,12 +18,12 @@ interface TransferButtonProps {
 
 function TransferButton({ recipientName, confirmationMessage, onTransfer }: TransferButtonProps): ReactNode {
   const requestConfirmation = useConfirm();
-  const label = `Hand over to ${recipientName}`;
+  const label = t("account.handover.action", { name: recipientName });
   const submission = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: `${label}?`,
+      title: t("account.handover.title", { name: recipientName }),
       message: confirmationMessage,
-      confirmLabel: "Hand over",
+      confirmLabel: t("account.handover.confirm"),
       isDestructive: true,
     });
     if (isConfirmed) await onTransfer();
@@ -34,28 +34,29 @@ function TransferButton({ recipientName, confirmationMessage, onTransfer }: Tran
 export function OwnedChildCard({ child }: { child: AccountDeletionPreview["children"][number] }): ReactNode {
   const transferOwnership = useEndpointMutation(child.id, "transferOwnership");
   const exportSubmission = useChildExport(child.id, "json");
-  const otherMembersText =
-    child.otherMemberCount > 0 ? `, for you and ${formatCount(child.otherMemberCount, "other member")}` : "";
+  const count = child.otherMemberCount;
 
   return (
     <Panel>
-      <AppText variant="label">{forceLeftToRight(`${child.firstName}'s record`)}</AppText>
+      <AppText variant="label">
+        {forceLeftToRight(t("account.handover.record", { child: child.firstName }))}
+      </AppText>
       <AppText tone="neutral">
-        Every goal, session and post will be deleted{otherMembersText}. To keep it,{" "}
-        {child.candidates.length === 0 && "invite another parent and "}hand the circle over first.
+        {count > 0 ? t("account.handover.sharedLoss", { count }) : t("account.handover.loss")}{" "}
+        {t(child.candidates.length > 0 ? "account.handover.advice" : "account.handover.inviteAdvice")}
       </AppText>
       {child.candidates.map(({ membershipId, displayName }) => (
         <TransferButton
           key={membershipId}
           recipientName={displayName}
-          confirmationMessage={`They will own ${child.firstName}'s circle and decide who sees what. Only they can hand it back. If you wrote posts there, you choose next whether they stay.`}
+          confirmationMessage={t("account.handover.circleMessage", { child: child.firstName })}
           onTransfer={() =>
             transferOwnership.mutateAsync({ params: { id: child.id }, body: { membershipId } })
           }
         />
       ))}
       <SubmitButton
-        label={`Export ${child.firstName}'s record`}
+        label={t("account.handover.export", { child: child.firstName })}
         icon="share-outline"
         variant="tinted"
         tone="neutral"
@@ -70,15 +71,12 @@ export function SoleAdminOrgCard({ org }: { org: AccountDeletionPreview["orgs"][
   return (
     <Panel>
       <AppText variant="label">{org.name}</AppText>
-      <AppText tone="neutral">
-        You are its only admin, so it will close straight away and its therapists will lose their assignments.
-        Cancelling won't reopen it. To keep it open, make someone else an admin first.
-      </AppText>
+      <AppText tone="neutral">{t("account.handover.soleAdmin")}</AppText>
       {org.candidates.map(({ userId, displayName }) => (
         <TransferButton
           key={userId}
           recipientName={displayName}
-          confirmationMessage={`They will become an admin of ${org.name}.`}
+          confirmationMessage={t("account.handover.orgMessage", { org: org.name })}
           onTransfer={() =>
             updateOrgMember.mutateAsync({ params: { id: org.id, userId }, body: { role: "admin" } })
           }

@@ -15,12 +15,13 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { SuccessNotice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
-import { NEW_PASSWORD_INPUT } from "../../features/auth/fieldProps";
+import { getNewPasswordProps } from "../../features/auth/fieldProps";
 import { ResendActions } from "../../features/auth/ResendActions";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation, useEndpointQuery } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useServerClock } from "../../hooks/useServerClock";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 
 /** What the user gives to show that the account is theirs. */
@@ -76,7 +77,7 @@ function PasswordForm({ account, onChanged }: { account: AccountStatus; onChange
         <FormPassword
           control={form.control}
           name="currentPassword"
-          label="Current password"
+          label={t("account.password.current")}
           autoComplete="current-password"
         />
       )}
@@ -84,15 +85,20 @@ function PasswordForm({ account, onChanged }: { account: AccountStatus; onChange
         <FormInput
           control={form.control}
           name="code"
-          label="Code"
-          hint={`Type the code that we sent to ${user.email}.`}
+          label={t("auth.fields.code")}
+          hint={t("account.password.codeHint", { email: user.email })}
           {...CODE_INPUT}
         />
       )}
-      <FormPassword control={form.control} name="newPassword" label="New password" {...NEW_PASSWORD_INPUT} />
-      <SubmitButton label="Set password" submission={submission} />
+      <FormPassword
+        control={form.control}
+        name="newPassword"
+        label={t("auth.fields.newPassword")}
+        {...getNewPasswordProps()}
+      />
+      <SubmitButton label={t("auth.setPassword")} submission={submission} />
       {proof === "password" && (
-        <SubmitButton label="Forgotten it? Email me a code" variant="plain" submission={codeRequest} />
+        <SubmitButton label={t("account.password.forgotten")} variant="plain" submission={codeRequest} />
       )}
       {proof === "code" && <ResendActions isLimited={codeOutcome === "limited"} onResend={sendCode} />}
     </>
@@ -105,14 +111,14 @@ export function PasswordScreen({ navigation }: ScreenProps<"Password">): ReactNo
 
   if (isChanged) {
     return (
-      <Page title="Password">
-        <SuccessNotice message="Your new password is set, and your other phones are signed out." />
-        <ActionButton label="Done" onPress={navigation.goBack} />
+      <Page title={t("auth.fields.password")}>
+        <SuccessNotice message={t("account.password.changed")} />
+        <ActionButton label={t("common.done")} onPress={navigation.goBack} />
       </Page>
     );
   }
   return (
-    <Page title="Password" subtitle="A new password signs you out on your other phones.">
+    <Page title={t("auth.fields.password")} subtitle={t("account.password.subtitle")}>
       <QueryContent query={accountQuery}>
         {(account) => <PasswordForm account={account} onChanged={() => setIsChanged(true)} />}
       </QueryContent>

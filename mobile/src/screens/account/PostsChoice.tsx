@@ -1,4 +1,4 @@
-import { FORMER_MEMBER_NAME, type AccountDeletionInput, type AccountDeletionPreview } from "@inchstones/core";
+import { type AccountDeletionInput, type AccountDeletionPreview } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 import { AppText } from "../../components/AppText";
@@ -6,18 +6,12 @@ import { Field } from "../../components/form/Field";
 import { OptionRow } from "../../components/form/OptionRow";
 import { Column } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
-import { formatCount } from "../../format/numbers";
-
-const LABEL = "Your posts";
+import { t } from "../../i18n";
 
 const OPTIONS = [
-  { keepPosts: true, label: "Leave my posts", hint: `They stay on the board, by “${FORMER_MEMBER_NAME}”.` },
-  {
-    keepPosts: false,
-    label: "Erase my posts",
-    hint: "They go with your account, pinned ones too. Other people's replies stay.",
-  },
-];
+  { keepPosts: true, labelKey: "account.posts.keep", hintKey: "account.posts.keepHint" },
+  { keepPosts: false, labelKey: "account.posts.erase", hintKey: "account.posts.eraseHint" },
+] as const;
 
 interface PostsChoiceProps {
   control: Control<AccountDeletionInput, unknown, AccountDeletionInput>;
@@ -29,22 +23,19 @@ export function PostsChoice({
   preview: { postCount, pinnedPostCount },
 }: PostsChoiceProps): ReactNode {
   const { field, fieldState } = useController({ control, name: "keepPosts" });
-  const pinnedText = pinnedPostCount > 0 ? ` (${pinnedPostCount} pinned)` : "";
+  const summaryKey = pinnedPostCount > 0 ? "account.posts.pinnedSummary" : "account.posts.summary";
 
   return (
     <Panel>
-      <Field label={LABEL} error={fieldState.error?.message}>
-        <AppText tone="neutral">
-          You have {formatCount(postCount, "post")}
-          {pinnedText} in circles that carry on without you.
-        </AppText>
-        <Column gap="none" role="radiogroup" aria-label={LABEL}>
-          {OPTIONS.map(({ keepPosts, label, hint }) => (
+      <Field label={t("account.posts.title")} error={fieldState.error?.message}>
+        <AppText tone="neutral">{t(summaryKey, { count: postCount, pinnedCount: pinnedPostCount })}</AppText>
+        <Column gap="none" role="radiogroup" aria-label={t("account.posts.title")}>
+          {OPTIONS.map(({ keepPosts, labelKey, hintKey }) => (
             <OptionRow
-              key={label}
+              key={labelKey}
               role="radio"
-              label={label}
-              hint={hint}
+              label={t(labelKey)}
+              hint={t(hintKey)}
               isChecked={field.value === keepPosts}
               onPress={() => field.onChange(keepPosts)}
             />
