@@ -2,14 +2,14 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
+import { t } from "../../i18n";
 import { SPACE, usePalette } from "../../theme";
 
-/** Placeholder for the empty body of a purged author's post. */
 export const REMOVED_POST_TEXT = "This post was removed.";
 
 interface QuotedPostProps {
   heading: string;
-  /** Undefined if the post is not available. */
+  /** Undefined if the post is not available, and empty if its author was purged. */
   text?: string;
   maxLines?: number;
 }
@@ -23,7 +23,7 @@ export function QuotedPost({ heading, text, maxLines }: QuotedPostProps): ReactN
       </AppText>
       {text !== undefined && (
         <AppText variant="small" tone="neutral" numberOfLines={maxLines}>
-          {text || REMOVED_POST_TEXT}
+          {text || t("board.post.removed")}
         </AppText>
       )}
     </Column>

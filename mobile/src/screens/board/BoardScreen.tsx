@@ -1,6 +1,6 @@
 import type { Post } from "@inchstones/core";
 import { useMemo, useRef, useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, type FlatList } from "react-native";
+import { ScrollView, StyleSheet, type FlatList } from "react-native";
 import { useCredentials } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
@@ -12,6 +12,8 @@ import { StatusMessage } from "../../components/StatusMessage";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { useBoard, type Board } from "../../hooks/useBoard";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
+import { t } from "../../i18n";
+import type { ScreenProps } from "../../navigation/routes";
 import { SIZES, SPACE } from "../../theme";
 import { PinnedPosts } from "./PinnedPosts";
 import type { PostActions } from "./PostBubble";
@@ -23,31 +25,25 @@ import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 import { useNewPostAnnouncement } from "./useNewPostAnnouncement";
 import { usePostDraft } from "./usePostDraft";
 
-const OFFLINE_MESSAGE = "Offline — posts will load when connected";
-/** The header does not scroll, so with large text on a small phone it would crowd out the posts. */
-const MIN_HEIGHT_FOR_TITLE = 520;
-
 function findLoadedPost({ timeline, pins }: Board, postId: string | null): Post | undefined {
   return postId ? [...timeline.posts, ...pins.posts].find(({ id }) => id === postId) : undefined;
 }
 
-export function BoardScreen(): ReactNode {
+export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
   const child = useCurrentChild();
   const canWrite = usePermission("writeBoard");
   const isOwner = usePermission("manageCircle");
   const userId = useCredentials().user.id;
   const board = useBoard(child.id);
   const { timeline, pins, isOffline, updatePost, deletePost } = board;
-  const { draft, dispatch, sendDraft } = usePostDraft(board);
+  const { draft, dispatch, sendDraft } = usePostDraft(board, route.params.draftText);
   const [menuPostId, setMenuPostId] = useState<string | null>(null);
   const [editedPost, setEditedPost] = useState<Post>();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { height, fontScale } = useWindowDimensions();
-  const isTitleVisible = !isKeyboardVisible && height / fontScale >= MIN_HEIGHT_FOR_TITLE;
   const listRef = useRef<FlatList<Post>>(null);
   const menuPost = canWrite && findLoadedPost(board, menuPostId);
   useNewPostAnnouncement(timeline);
-  useAnnouncement(isOffline ? OFFLINE_MESSAGE : undefined);
+  useAnnouncement(isOffline ? t("board.offline") : undefined);
 
   const actions = useMemo((): PostActions | undefined => {
     if (!canWrite || editedPost) return undefined;
@@ -85,25 +81,20 @@ export function BoardScreen(): ReactNode {
     }
     return (
       <AppText variant="small" tone="neutral" style={styles.readOnlyNote}>
-        You can read this board. To post, ask {child.ownerName} to change your access.
+        {t("board.readOnly", { owner: child.ownerName })}
       </AppText>
     );
   }
 
   return (
-    <PageFrame footer={renderFooter()} banner={null}>
+    <PageFrame title={t("board.title")} footer={renderFooter()} banner={null}>
       <Column gap="sm" style={styles.header}>
-        {isTitleVisible && (
-          <AppText role="heading" variant="title">
-            Board
-          </AppText>
-        )}
         {!isKeyboardVisible && pins.posts.length > 0 && <PinnedPosts {...pins} actions={actions} />}
-        {isOffline && <Notice tone="warning" icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />}
+        {isOffline && <Notice tone="warning" icon="cloud-offline-outline" message={t("board.offline")} />}
         {!isOffline && timeline.query.data && (
           <ErrorNotice message={timeline.query.error?.message}>
             <ActionButton
-              label="Retry"
+              label={t("common.retry")}
               icon="refresh"
               variant="plain"
               tone="danger"
@@ -120,8 +111,8 @@ export function BoardScreen(): ReactNode {
             {() => (
               <StatusMessage
                 icon="chatbubbles-outline"
-                title="No posts yet"
-                message={`This is where ${child.firstName}'s circle shares news, questions and small wins between visits.`}
+                title={t("board.emptyTitle")}
+                message={t("board.emptyMessage", { child: child.firstName })}
               />
             )}
           </QueryContent>
@@ -144,7 +135,7 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: "100%",
     maxWidth: SIZES.maxContentWidth,
-    padding: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.sm,
   },
   emptyContent: { flexGrow: 1, justifyContent: "center", paddingHorizontal: SPACE.lg },

@@ -6,10 +6,10 @@ import { Icon, IconTile } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { ModalSheet } from "../../components/ModalSheet";
 import { Panel } from "../../components/Panel";
-import { REMOVED_POST_TEXT } from "../../features/board/QuotedPost";
 import { formatDayAndTime } from "../../format/dates";
 import type { PostList } from "../../hooks/useBoard";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 import { SPACE } from "../../theme";
 import { PostBubble, type PostActions } from "./PostBubble";
 
@@ -21,7 +21,6 @@ interface PinnedPostsProps extends PostList {
 export function PinnedPosts({ posts, query, actions }: PinnedPostsProps): ReactNode {
   const { timeZone } = useCurrentChild();
   const [isOpen, setIsOpen] = useState(false);
-  const countText = `${posts.length}${query.hasNextPage ? "+" : ""}`;
   const sheetActions: PostActions | undefined = actions && {
     ...actions,
     startReply(post) {
@@ -41,17 +40,17 @@ export function PinnedPosts({ posts, query, actions }: PinnedPostsProps): ReactN
           <IconTile name="pin" tone="warning" size={36} />
           <Column fill gap="none">
             <AppText variant="smallLabel">
-              {posts.length === 1 ? "1 pinned post" : `${countText} pinned posts`}
+              {t(query.hasNextPage ? "board.pins.partialCount" : "board.pins.count", { count: posts.length })}
             </AppText>
             <AppText variant="small" tone="neutral" numberOfLines={1}>
-              {posts[0]?.body || REMOVED_POST_TEXT}
+              {posts[0]?.body || t("board.post.removed")}
             </AppText>
           </Column>
           <Icon name="chevron-forward" size={18} />
         </Row>
       </Panel>
       {isOpen && (
-        <ModalSheet title="Pinned posts" onClose={() => setIsOpen(false)}>
+        <ModalSheet title={t("board.pins.title")} onClose={() => setIsOpen(false)}>
           {posts.map((post) => (
             <PostBubble
               key={post.id}
@@ -62,7 +61,7 @@ export function PinnedPosts({ posts, query, actions }: PinnedPostsProps): ReactN
           ))}
           {query.hasNextPage && (
             <ActionButton
-              label="Show more"
+              label={t("common.showMore")}
               variant="tinted"
               isBusy={query.isFetching}
               onPress={query.fetchNextPage}

@@ -10,11 +10,10 @@ import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { Column, Row } from "../../components/Layout";
 import { StatusTag } from "../../components/StatusTag";
 import { Touchable } from "../../components/Touchable";
-import { QuotedPost, REMOVED_POST_TEXT } from "../../features/board/QuotedPost";
+import { QuotedPost } from "../../features/board/QuotedPost";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { t } from "../../i18n";
 import { RADII, SPACE, usePalette, type IconName } from "../../theme";
-
-const UNREADABLE_POST_TEXT = "This post is unreadable: its saved copy is damaged.";
 
 export interface PostActions {
   startReply(post: Post): void;
@@ -56,20 +55,22 @@ function PostActionButton({
 
 function PostActionRow({ post, actions }: { post: Post; actions: PostActions }): ReactNode {
   const pinAction = useAsyncAction(() => actions.togglePin(post));
-  const pinLabel = post.pinned ? "Unpin" : "Pin";
+  const pinLabel = post.pinned ? t("board.post.unpin") : t("board.post.pin");
   return (
     <>
       <FieldMessage error={pinAction.errorMessage} />
       <Row wrap gap="lg" style={styles.actionRow}>
         <PostActionButton
-          label="Reply"
-          accessibilityLabel={`Reply to ${post.authorName}`}
+          label={t("board.post.reply")}
+          accessibilityLabel={t("board.post.replyLabel", { name: post.authorName })}
           icon="arrow-undo-outline"
           onPress={() => actions.startReply(post)}
         />
         <PostActionButton
           label={pinLabel}
-          accessibilityLabel={`${pinLabel} post by ${post.authorName}`}
+          accessibilityLabel={t(post.pinned ? "board.post.unpinLabel" : "board.post.pinLabel", {
+            name: post.authorName,
+          })}
           icon="pin-outline"
           disabled={pinAction.isSubmitting}
           onPress={pinAction.submit}
@@ -77,7 +78,7 @@ function PostActionRow({ post, actions }: { post: Post; actions: PostActions }):
         {actions.hasMenu(post) && (
           <View style={styles.menuButton}>
             <IconButton
-              label={`More options for post by ${post.authorName}`}
+              label={t("board.post.moreLabel", { name: post.authorName })}
               icon="ellipsis-horizontal"
               onPress={() => actions.openMenu(post)}
             />
@@ -113,23 +114,23 @@ export function PostBubble({ post, timeText, actions }: PostBubbleProps): ReactN
       >
         <Row wrap style={styles.header}>
           <AppText variant="smallLabel" style={styles.author}>
-            {isOwn ? "You" : post.authorName}
+            {isOwn ? t("board.post.you") : post.authorName}
           </AppText>
           <AppText variant="small" tone="neutral">
-            {post.editedAt ? `${timeText} · Edited` : timeText}
+            {post.editedAt ? t("board.post.edited", { time: timeText }) : timeText}
           </AppText>
-          {post.pinned && <StatusTag label="Pinned" icon="pin" tone="warning" />}
+          {post.pinned && <StatusTag label={t("board.post.pinned")} icon="pin" tone="warning" />}
         </Row>
         {post.parentQuote && (
           <QuotedPost
-            heading={`Reply to ${post.parentQuote.authorName}`}
+            heading={t("board.post.replyHeading", { name: post.parentQuote.authorName })}
             text={post.parentQuote.excerpt}
             maxLines={2}
           />
         )}
-        {post.parentId && !post.parentQuote && <QuotedPost heading="Reply to a deleted post" />}
+        {post.parentId && !post.parentQuote && <QuotedPost heading={t("board.post.deletedParent")} />}
         <AppText selectable tone={post.body && !post.unreadable ? undefined : "neutral"}>
-          {post.unreadable ? UNREADABLE_POST_TEXT : post.body || REMOVED_POST_TEXT}
+          {post.unreadable ? t("board.post.unreadable") : post.body || t("board.post.removed")}
         </AppText>
         {actions && <PostActionRow post={post} actions={actions} />}
       </Column>

@@ -4,11 +4,9 @@ import type { TextInput } from "react-native";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { useAnnouncement } from "../../components/useAnnouncement";
+import { t } from "../../i18n";
 import { PostInput, PostInputHeader } from "./PostInput";
 import type { PostDraftControls } from "./usePostDraft";
-
-const DIVERGED_MESSAGE =
-  "Your earlier wording was posted. Your changes are still here, if you want to post them too.";
 
 interface PostComposerProps extends PostDraftControls {
   /** Undefined for a reply too, if its parent has been deleted or is not loaded. */
@@ -18,7 +16,7 @@ interface PostComposerProps extends PostDraftControls {
 export function PostComposer({ draft, dispatch, sendDraft, parent }: PostComposerProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const { text, parentId, status, errorMessage } = draft;
-  useAnnouncement(status === "diverged" ? DIVERGED_MESSAGE : undefined);
+  useAnnouncement(status === "diverged" ? t("board.composer.diverged") : undefined);
 
   useEffect(() => {
     if (parentId) inputRef.current?.focus();
@@ -26,22 +24,26 @@ export function PostComposer({ draft, dispatch, sendDraft, parent }: PostCompose
 
   return (
     <Column gap="xs">
-      {status === "diverged" && <Notice tone="warning" message={DIVERGED_MESSAGE} />}
+      {status === "diverged" && <Notice tone="warning" message={t("board.composer.diverged")} />}
       {parentId && (
         <PostInputHeader
-          heading={`Replying to ${parent?.authorName ?? "an earlier post"}`}
+          heading={
+            parent
+              ? t("board.composer.replyingTo", { name: parent.authorName })
+              : t("board.composer.replyingToEarlier")
+          }
           text={parent?.body}
-          cancelLabel="Cancel reply"
+          cancelLabel={t("board.composer.cancelReply")}
           onCancel={() => dispatch({ type: "parentChanged", parentId: null })}
         />
       )}
       <PostInput
         ref={inputRef}
-        label="Write a post"
-        placeholder={parentId ? "Write a reply" : "Write a post"}
+        label={t("board.composer.writePost")}
+        placeholder={parentId ? t("board.composer.writeReply") : t("board.composer.writePost")}
         value={text}
         onChangeText={(nextText) => dispatch({ type: "textChanged", text: nextText })}
-        submitLabel="Post"
+        submitLabel={t("board.composer.submit")}
         submission={{ submit: sendDraft, isSubmitting: status === "sending", errorMessage }}
       />
     </Column>

@@ -5,6 +5,7 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import type { Board } from "../../hooks/useBoard";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
+import { t } from "../../i18n";
 import { PostInput, PostInputHeader } from "./PostInput";
 
 interface PostEditorProps extends Pick<Board, "updatePost"> {
@@ -17,7 +18,9 @@ interface PostEditorProps extends Pick<Board, "updatePost"> {
 export function PostEditor({ post, updatePost, onClose }: PostEditorProps): ReactNode {
   const [text, setText] = useState(post.body);
   const body = text.trim();
-  const saveChanges = useSaveChanges<{ body: string }>({ body: { label: "Your post", isMultiline: true } });
+  const saveChanges = useSaveChanges<{ body: string }>({
+    body: { label: t("board.editor.label"), isMultiline: true },
+  });
   const submission = useAsyncAction(async () => {
     await saveChanges({
       original: post,
@@ -30,13 +33,17 @@ export function PostEditor({ post, updatePost, onClose }: PostEditorProps): Reac
 
   return (
     <Column gap="xs">
-      <PostInputHeader heading="Editing your post" cancelLabel="Cancel editing" onCancel={onClose} />
+      <PostInputHeader
+        heading={t("board.editor.heading")}
+        cancelLabel={t("board.editor.cancel")}
+        onCancel={onClose}
+      />
       <PostInput
-        label="Your post"
+        label={t("board.editor.label")}
         autoFocus
         value={text}
         onChangeText={setText}
-        submitLabel="Save"
+        submitLabel={t("board.editor.submit")}
         submission={submission}
       />
     </Column>

@@ -1,4 +1,4 @@
-import { countCodePoints, formatLimit, LIMITS, postTextSchema } from "@inchstones/core";
+import { countCodePoints, LIMITS, postTextSchema } from "@inchstones/core";
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
@@ -10,13 +10,11 @@ import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Layout";
 import { QuotedPost } from "../../features/board/QuotedPost";
 import { usePermission } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 import { SIZES } from "../../theme";
 
 const MAX_LENGTH = LIMITS.shortText;
 const COUNTER_MIN_LENGTH = MAX_LENGTH - 200;
-const TOO_LONG_MESSAGE = `A post can be up to ${formatLimit(MAX_LENGTH)} characters.`;
-const AUDIENCE_HINT = "Everyone in the circle can read this.";
-const READ_ONLY_HINT = "You can now only read this board, so this can't be posted.";
 
 interface PostInputHeaderProps {
   heading: string;
@@ -51,11 +49,11 @@ interface PostInputProps {
 export function PostInput({ submitLabel, submission, ...inputProps }: PostInputProps): ReactNode {
   const { submit, isSubmitting, errorMessage } = submission;
   const canWrite = usePermission("writeBoard");
-  const hint = canWrite ? AUDIENCE_HINT : READ_ONLY_HINT;
+  const hint = canWrite ? t("board.composer.audience") : t("board.composer.readOnly");
   const length = countCodePoints(inputProps.value.trim());
   const isTooLong = length > MAX_LENGTH;
   const isValid = postTextSchema.safeParse({ body: inputProps.value }).success;
-  const error = isTooLong ? TOO_LONG_MESSAGE : errorMessage;
+  const error = isTooLong ? t("board.composer.tooLong", { max: MAX_LENGTH }) : errorMessage;
 
   return (
     <>
@@ -78,7 +76,7 @@ export function PostInput({ submitLabel, submission, ...inputProps }: PostInputP
         </Column>
         {length >= COUNTER_MIN_LENGTH && (
           <AppText variant="smallLabel" tone={isTooLong ? "danger" : "neutral"}>
-            {formatLimit(length)} / {formatLimit(MAX_LENGTH)}
+            {t("board.composer.length", { length, max: MAX_LENGTH })}
           </AppText>
         )}
       </Row>

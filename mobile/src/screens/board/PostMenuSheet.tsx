@@ -8,9 +8,7 @@ import { ModalSheet } from "../../components/ModalSheet";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { QuotedPost } from "../../features/board/QuotedPost";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-
-const DELETION_MESSAGE =
-  "It will go for everyone in the circle, and can't be brought back. Replies to it stay.";
+import { t } from "../../i18n";
 
 interface PostMenuSheetProps {
   post: Post;
@@ -23,24 +21,29 @@ export function PostMenuSheet({ post, onEdit, onDelete, onClose }: PostMenuSheet
   const isOwn = post.authorId === useCredentials().user.id;
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAsyncAction(onDelete);
-  useAnnouncement(isConfirming ? DELETION_MESSAGE : undefined);
+  useAnnouncement(isConfirming ? t("board.menu.deleteMessage") : undefined);
 
   return (
-    <ModalSheet title={isConfirming ? "Delete this post?" : "This post"} onClose={onClose}>
-      <QuotedPost heading={isOwn ? "You" : post.authorName} text={post.body} maxLines={3} />
+    <ModalSheet title={isConfirming ? t("board.menu.deleteTitle") : t("board.menu.title")} onClose={onClose}>
+      <QuotedPost heading={isOwn ? t("board.post.you") : post.authorName} text={post.body} maxLines={3} />
       {isConfirming ? (
         <>
-          <AppText>{DELETION_MESSAGE}</AppText>
-          <SubmitButton label="Delete for everyone" tone="danger" submission={deletion} />
-          <ActionButton label="Keep it" variant="tinted" tone="neutral" onPress={onClose} />
+          <AppText>{t("board.menu.deleteMessage")}</AppText>
+          <SubmitButton label={t("board.menu.deleteConfirm")} tone="danger" submission={deletion} />
+          <ActionButton label={t("board.menu.keep")} variant="tinted" tone="neutral" onPress={onClose} />
         </>
       ) : (
         <>
           {isOwn && !post.unreadable && (
-            <ActionButton label="Edit post" icon="create-outline" variant="tinted" onPress={onEdit} />
+            <ActionButton
+              label={t("board.menu.edit")}
+              icon="create-outline"
+              variant="tinted"
+              onPress={onEdit}
+            />
           )}
           <ActionButton
-            label="Delete post"
+            label={t("board.menu.delete")}
             icon="trash-outline"
             variant="tinted"
             tone="danger"

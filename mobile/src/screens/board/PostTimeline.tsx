@@ -9,6 +9,7 @@ import { formatDay, formatTime } from "../../format/dates";
 import type { PostList } from "../../hooks/useBoard";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useSeenMark } from "../../hooks/useSeenMark";
+import { t } from "../../i18n";
 import { RADII, SIZES, SPACE } from "../../theme";
 import { PostBubble, type PostActions } from "./PostBubble";
 
@@ -88,7 +89,7 @@ export function PostTimeline({
         ListFooterComponent={
           query.hasNextPage ? (
             <ActionButton
-              label="Show older posts"
+              label={t("board.showOlder")}
               variant="tinted"
               isBusy={query.isFetching}
               onPress={query.fetchNextPage}
@@ -98,7 +99,7 @@ export function PostTimeline({
       />
       {seenSequenceNumber !== null && (
         <ActionButton
-          label={newestSequenceNumber > seenSequenceNumber ? "New posts" : "Latest"}
+          label={newestSequenceNumber > seenSequenceNumber ? t("board.newPosts") : t("board.latest")}
           icon="arrow-down"
           onPress={onScrollToNewest}
           style={styles.scrollButton}

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../../i18n";
 
 /** A stored format: a new field must be optional. */
 const storedFieldsSchema = z.object({
@@ -24,15 +25,13 @@ export type PostDraftAction =
   /** An earlier attempt reached the board, and that post has been deleted. */
   | { type: "postDeleted"; id: string; nextId: string };
 
-const DELETED_MESSAGE = "This was posted earlier, and has since been deleted.";
-
 export function createPostDraft(id: string): PostDraft {
   return { id, text: "", parentId: null, status: "editing" };
 }
 
-/** The draft in `storedForm`, or an empty one with `newId`. */
-export function restorePostDraft(storedForm: unknown, newId: string): PostDraft {
-  return { ...createPostDraft(newId), ...storedFieldsSchema.safeParse(storedForm).data };
+/** The draft in `storedForm`, or a new one with `newId` and `text`. */
+export function restorePostDraft(storedForm: unknown, newId: string, text = ""): PostDraft {
+  return { ...createPostDraft(newId), text, ...storedFieldsSchema.safeParse(storedForm).data };
 }
 
 export function reducePostDraft(draft: PostDraft, action: PostDraftAction): PostDraft {
@@ -51,7 +50,7 @@ export function reducePostDraft(draft: PostDraft, action: PostDraftAction): Post
     case "sendFailed":
       return { ...draft, status: "editing", errorMessage: action.errorMessage };
     case "postDeleted":
-      return { ...draft, id: action.nextId, status: "editing", errorMessage: DELETED_MESSAGE };
+      return { ...draft, id: action.nextId, status: "editing", errorMessage: t("board.composer.deleted") };
     case "postStored": {
       const text = draft.text.trim();
       if (text === action.body || text === "") return createPostDraft(action.nextId);

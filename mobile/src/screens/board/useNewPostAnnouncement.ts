@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 import { useCredentials } from "../../auth/AccountProvider";
 import { useDevice } from "../../device/DeviceContext";
 import type { PostList } from "../../hooks/useBoard";
+import { t } from "../../i18n";
 
 /** Has the screen reader name the author of each post that arrives after the timeline has loaded. */
 export function useNewPostAnnouncement({ posts, query }: PostList): void {
@@ -19,6 +20,6 @@ export function useNewPostAnnouncement({ posts, query }: PostList): void {
     if (!newestPost || newestPost.sequenceNumber <= lastSequenceNumber.current) return;
     lastSequenceNumber.current = newestPost.sequenceNumber;
     if (isFocused && newestPost.authorId !== userId)
-      announceMessage(`New post from ${newestPost.authorName}`);
+      announceMessage(t("board.newPostFrom", { name: newestPost.authorName }));
   }, [announceMessage, userId, isFocused, isLoaded, newestPost]);
 }

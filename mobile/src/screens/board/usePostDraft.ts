@@ -5,6 +5,7 @@ import type { Board } from "../../hooks/useBoard";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useDraftStore } from "../../hooks/useDrafts";
+import { t } from "../../i18n";
 import { reducePostDraft, restorePostDraft, type PostDraft, type PostDraftAction } from "./postDraft";
 
 export interface PostDraftControls {
@@ -13,25 +14,28 @@ export interface PostDraftControls {
   sendDraft(): Promise<void>;
 }
 
-export function usePostDraft({ timeline, sendPost }: Board): PostDraftControls {
+/** `suggestedText` fills the composer unless a draft is stored. */
+export function usePostDraft({ timeline, sendPost }: Board, suggestedText?: string): PostDraftControls {
   const { crypto } = useDevice();
   const childId = useCurrentChild().id;
   const { readDraft, saveDraft, removeDraft } = useDraftStore("post");
   const [draft, dispatch] = useReducer(reducePostDraft, undefined, () =>
-    restorePostDraft(readDraft(childId)?.form, crypto.generateUuid()),
+    restorePostDraft(readDraft(childId)?.form, crypto.generateUuid(), suggestedText),
   );
   const { id, text, parentId } = draft;
+  const isUntouched = text === suggestedText && draft.status === "editing" && !draft.errorMessage;
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   useDiscardGuard(hasWriteFailed);
 
   useEffect(() => {
-    const isBlank = text.trim() === "";
+    // An untouched suggestion is not the user's work, so it is not listed as a draft.
+    const isBlank = text.trim() === "" || isUntouched;
     const write = isBlank ? removeDraft(childId) : saveDraft({ childId, text, form: { id, text, parentId } });
     write.then(
       () => setHasWriteFailed(false),
       () => setHasWriteFailed(!isBlank),
     );
-  }, [saveDraft, removeDraft, childId, id, text, parentId]);
+  }, [saveDraft, removeDraft, childId, id, text, parentId, isUntouched]);
 
   // A post can reach the board although its response was lost.
   const storedBody = timeline.posts.find((post) => post.id === id)?.body;
@@ -52,7 +56,11 @@ export function usePostDraft({ timeline, sendPost }: Board): PostDraftControls {
         dispatch({ type: "postStored", id, body: null, nextId: crypto.generateUuid() });
         void timeline.query.refetch();
       } else {
-        dispatch({ type: "sendFailed", id, errorMessage: `Not posted yet. ${getErrorMessage(error)}` });
+        dispatch({
+          type: "sendFailed",
+          id,
+          errorMessage: t("board.composer.notPosted", { reason: getErrorMessage(error) }),
+        });
       }
     }
   }
