@@ -1,5 +1,6 @@
-import { ACCESS_LABELS, describeAreaScope, type Member, type MemberList } from "@inchstones/core";
+import { describeAreaScope, type Member, type MemberList } from "@inchstones/core";
 import type { QueryState } from "../components/QueryContent";
+import { t } from "../i18n";
 import { useCareAreas } from "./useCareAreas";
 import { useEndpointMutation, useEndpointQuery } from "./useEndpoint";
 import { useSaveChanges } from "./useSaveChanges";
@@ -18,10 +19,10 @@ export function useMemberUpdate({
   const areas = useCareAreas();
   const updateMember = useEndpointMutation(childId, "updateMember");
   const saveChanges = useSaveChanges<MemberAccess>({
-    access: { label: "What they can do", formatValue: (access) => ACCESS_LABELS[access] },
+    access: { label: t("circle.access.label"), formatValue: (access) => t(`labels.access.${access}`) },
     areaScope: {
-      label: "Areas they can see",
-      formatValue: (areaScope) => describeAreaScope(areaScope, areas),
+      label: t("common.areaScope.label"),
+      formatValue: (areaScope) => describeAreaScope(areaScope, areas, t),
     },
   });
   return (original, values) =>

@@ -9,6 +9,7 @@ import { Column } from "../../components/Layout";
 import { RowGroup } from "../../components/Panel";
 import { Section } from "../../components/Section";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { t } from "../../i18n";
 import { RestoreNotice } from "./HoldNotices";
 
 /** Below this, each person is ticked by hand. */
@@ -35,7 +36,8 @@ function listNames(members: HeldMember[]): string {
     .slice(0, MAX_LISTED_NAMES)
     .map(({ displayName }) => displayName)
     .join(", ");
-  return members.length > MAX_LISTED_NAMES ? `${names} and ${members.length - MAX_LISTED_NAMES} more` : names;
+  const count = members.length - MAX_LISTED_NAMES;
+  return count > 0 ? t("circle.hold.moreNames", { names, count }) : names;
 }
 
 export function HeldMembersForm({
@@ -52,9 +54,9 @@ export function HeldMembersForm({
 
   function confirmRemoval(): Promise<boolean> {
     return requestConfirmation({
-      title: omittedMembers.length === 1 ? "Remove 1 person?" : `Remove ${omittedMembers.length} people?`,
-      message: `You haven't ticked ${listNames(omittedMembers)}. They'll be removed, and you can invite them again later.`,
-      confirmLabel: "Remove and confirm",
+      title: t("circle.hold.removeTitle", { count: omittedMembers.length }),
+      message: t("circle.hold.removeMessage", { names: listNames(omittedMembers) }),
+      confirmLabel: t("circle.hold.removeConfirm"),
       isDestructive: true,
     });
   }
@@ -65,7 +67,7 @@ export function HeldMembersForm({
 
   const selectAllButton = members.length >= MIN_MEMBERS_FOR_SELECT_ALL && (
     <ActionButton
-      label="Tick all"
+      label={t("circle.hold.tickAll")}
       variant="tinted"
       onPress={() => setConfirmedUserIds(members.map(({ userId }) => userId))}
     />
@@ -75,11 +77,7 @@ export function HeldMembersForm({
     <Column>
       <RestoreNotice backupDate={backupDate} />
       {members.length > 0 && (
-        <Section
-          title={title}
-          description="Tick each person who should have the access shown. If it should be less, leave them out and invite them again."
-          action={selectAllButton}
-        >
+        <Section title={title} description={t("circle.hold.instructions")} action={selectAllButton}>
           <RowGroup>
             {members.map(({ userId, displayName, description }) => (
               <OptionRow

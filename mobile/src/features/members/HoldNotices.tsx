@@ -4,6 +4,7 @@ import { Notice } from "../../components/Notice";
 import { formatDate } from "../../format/dates";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useCircleHold, useHolds } from "../../hooks/useHolds";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 
 export function RestoreNotice({
@@ -17,8 +18,8 @@ export function RestoreNotice({
     <Notice
       tone="warning"
       icon="shield-checkmark-outline"
-      title="Please confirm who has access"
-      message={`Inchstones was restored from a backup made on ${formatDate(backupDate)}, so later changes are missing. Everyone else is on hold until you confirm them.`}
+      title={t("circle.hold.title")}
+      message={t("circle.hold.message", { date: formatDate(backupDate) })}
     >
       {children}
     </Notice>
@@ -33,7 +34,10 @@ export function CircleHoldNotice(): ReactNode {
   if (!hold) return null;
   return (
     <RestoreNotice backupDate={hold.backupDate}>
-      <ActionButton label="Check the circle" onPress={() => navigation.navigate("Circle", { childId })} />
+      <ActionButton
+        label={t("circle.hold.check")}
+        onPress={() => navigation.navigate("Circle", { childId })}
+      />
     </RestoreNotice>
   );
 }
@@ -45,8 +49,8 @@ export function HeldMemberNotice(): ReactNode {
     <Notice
       tone="warning"
       icon="time-outline"
-      title="Waiting to be confirmed"
-      message="Inchstones was restored from a backup. Each circle or organisation comes back here once its owner or admin has confirmed you. Your unsent work is safe, and is sent then."
+      title={t("circle.hold.waitingTitle")}
+      message={t("circle.hold.waitingMessage")}
     />
   );
 }

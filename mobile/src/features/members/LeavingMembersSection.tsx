@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { RowGroup } from "../../components/Panel";
 import { Section } from "../../components/Section";
+import { t } from "../../i18n";
 import { InactiveMemberRow } from "./InactiveMemberRow";
 
 interface LeavingMembersSectionProps<Member> {
@@ -15,20 +16,21 @@ export function LeavingMembersSection<Member extends { userId: string; displayNa
 }: LeavingMembersSectionProps<Member>): ReactNode {
   if (members.length === 0) return null;
   return (
-    <Section
-      title="Leaving"
-      description="They are deleting their account and have no access. If they change their mind they come back, unless you remove them."
-    >
+    <Section title={t("circle.leaving.title")} description={t("circle.leaving.description")}>
       <RowGroup>
         {members.map((member) => (
           <InactiveMemberRow
             key={member.userId}
             name={member.displayName}
-            button={{ label: "Remove", accessibilityLabel: `Remove ${member.displayName}`, tone: "danger" }}
+            button={{
+              label: t("common.remove"),
+              accessibilityLabel: t("circle.leaving.removeLabel", { name: member.displayName }),
+              tone: "danger",
+            }}
             confirmation={{
-              title: `Remove ${member.displayName}?`,
-              message: "They won't come back, even if they keep their account.",
-              confirmLabel: "Remove",
+              title: t("circle.member.removeTitle", { name: member.displayName }),
+              message: t("circle.leaving.removeMessage"),
+              confirmLabel: t("common.remove"),
               isDestructive: true,
             }}
             onConfirmed={() => onRemove(member)}

@@ -12,19 +12,20 @@ import { formatDate } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
-import { describeAccess, describeInvitedRole } from "./accessText";
+import { t } from "../../i18n";
+import { describeAccess } from "./accessText";
 
 function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
   const areas = useCareAreas();
   const requestConfirmation = useConfirm();
   const revokeInvite = useEndpointMutation(invite.childId, "revokeInvite");
-  const title = invite.email ?? "QR code invite";
+  const title = invite.email ?? t("circle.pending.qrInvite");
 
   const revocation = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: "Withdraw this invite?",
-      message: "Its code stops working at once. You can send a new invite whenever you like.",
-      confirmLabel: "Withdraw invite",
+      title: t("circle.pending.withdrawTitle"),
+      message: t("circle.pending.withdrawMessage"),
+      confirmLabel: t("circle.pending.withdrawConfirm"),
       isDestructive: true,
     });
     if (isConfirmed) await revokeInvite.mutateAsync({ params: { id: invite.id } });
@@ -35,10 +36,10 @@ function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
       icon={invite.email ? "mail-outline" : "qr-code-outline"}
       tone={invite.undeliverable ? "danger" : "warning"}
       title={title}
-      subtitle={`Invited as ${describeInvitedRole(invite.role)}. Expires ${formatDate(invite.expiresAt)}.`}
+      subtitle={t(`circle.pending.summary.${invite.role}`, { date: formatDate(invite.expiresAt) })}
       trailing={
         <IconButton
-          label={`Withdraw invite: ${title}`}
+          label={t("circle.pending.withdrawLabel", { invite: title })}
           icon="trash-outline"
           tone="danger"
           disabled={revocation.isSubmitting}
@@ -53,7 +54,7 @@ function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
       )}
       {invite.undeliverable && (
         <AppText variant="smallLabel" tone="danger">
-          This invite could not be delivered. Check the address, then withdraw it and send a new one.
+          {t("circle.pending.undeliverable")}
         </AppText>
       )}
       <FieldMessage error={revocation.errorMessage} />
@@ -67,7 +68,7 @@ export function PendingInvitesSection({ query }: { query: QueryState<{ invites: 
   if (!isVisible) return null;
 
   return (
-    <Section title="Pending invites" description="They join only when they accept.">
+    <Section title={t("circle.pending.title")} description={t("circle.pending.description")}>
       <QueryContent query={query}>
         {({ invites }) => (
           <RowGroup>

@@ -3,19 +3,14 @@ import {
   type CareArea,
   type DeliveryTotal,
   type LinkedChild,
-  type RosterRole,
   type ScopeChange,
   type TherapistAccess,
 } from "@inchstones/core";
+import { difference } from "es-toolkit";
 import { DateTime } from "luxon";
 import { forceLeftToRight } from "../../format/names";
-import { formatCount, formatMinutes } from "../../format/numbers";
-
-export const ROSTER_ROLE_DESCRIPTIONS: Record<RosterRole, string> = {
-  therapist: "A therapist sees only the children they are assigned to, and can't manage the organisation.",
-  admin:
-    "An admin manages the roster and assignments, sees delivered sessions, and can close the organisation.",
-};
+import { formatMinutes } from "../../format/numbers";
+import { t } from "../../i18n";
 
 /** `month` is YYYY-MM. The record follows Gregorian months whatever the phone's calendar. */
 export function formatMonth(month: string): string {
@@ -27,11 +22,11 @@ export function formatMonth(month: string): string {
 
 export function describeAssignedChildren(children: LinkedChild[], userId: string): string {
   const count = children.filter((child) => child.therapistIds.includes(userId)).length;
-  return count === 0 ? "No children assigned" : `${formatCount(count, "child", "children")} assigned`;
+  return count === 0 ? t("org.assignments.noChildren") : t("org.assignments.childCount", { count });
 }
 
 export function describeTotal({ sessions, minutes }: DeliveryTotal): string {
-  return `${formatCount(sessions, "session")} · ${formatMinutes(minutes)}`;
+  return `${t("common.sessionCount", { count: sessions })} · ${formatMinutes(minutes)}`;
 }
 
 export function findTherapistAccess(child: LinkedChild, therapistId: string): TherapistAccess {
@@ -45,22 +40,23 @@ export function findTherapistAccess(child: LinkedChild, therapistId: string): Th
   );
 }
 
-function describeScopeEffect({ before, after }: ScopeChange, areas: CareArea[]): string {
-  if (!after) return "leaves the circle";
-  if (after.length === 0) return "gains all areas";
-  if (before.length === 0) return `loses every area except: ${describeAreaScope(after, areas)}`;
-  const lostAreas = before.filter((key) => !after.includes(key));
-  const gainedAreas = after.filter((key) => !before.includes(key));
-  const loss = `loses: ${describeAreaScope(lostAreas, areas)}`;
-  if (gainedAreas.length === 0) return loss;
-  const gain = `gains: ${describeAreaScope(gainedAreas, areas)}`;
-  return lostAreas.length === 0 ? gain : `${loss}; and ${gain}`;
+function describeScopeChange({ displayName: name, before, after }: ScopeChange, areas: CareArea[]): string {
+  if (!after) return t("circle.scopeChange.leaves", { name });
+  if (after.length === 0) return t("circle.scopeChange.gainsAll", { name });
+  if (before.length === 0)
+    return t("circle.scopeChange.keepsOnly", { name, areas: describeAreaScope(after, areas, t) });
+
+  const lostKeys = difference(before, after);
+  const gainedKeys = difference(after, before);
+  const lostAreas = describeAreaScope(lostKeys, areas, t);
+  const gainedAreas = describeAreaScope(gainedKeys, areas, t);
+  if (gainedKeys.length === 0) return t("circle.scopeChange.loses", { name, lostAreas });
+  if (lostKeys.length === 0) return t("circle.scopeChange.gains", { name, gainedAreas });
+  return t("circle.scopeChange.losesAndGains", { name, lostAreas, gainedAreas });
 }
 
 /** One paragraph per person. */
 export function describeScopeChanges(changes: ScopeChange[], areas: CareArea[]): string {
-  if (changes.length === 0) return "No one's access changes now.";
-  return changes
-    .map((change) => forceLeftToRight(`${change.displayName} ${describeScopeEffect(change, areas)}.`))
-    .join("\n\n");
+  if (changes.length === 0) return t("circle.scopeChange.none");
+  return changes.map((change) => forceLeftToRight(describeScopeChange(change, areas))).join("\n\n");
 }

@@ -4,6 +4,7 @@ import { useConfirm } from "../../components/ConfirmProvider";
 import type { Submission } from "../../components/form/SubmitButton";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
 
 export function useLeaveOrg(org: Org): Submission {
   const { user } = useCredentials();
@@ -12,10 +13,9 @@ export function useLeaveOrg(org: Org): Submission {
 
   return useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: `Leave ${org.name}?`,
-      message:
-        "You'll lose the access to children that it gave you, so send any unsent sessions first. To come back, you'll need a new invite.",
-      confirmLabel: "Leave organisation",
+      title: t("org.leave.title", { org: org.name }),
+      message: t("org.leave.message"),
+      confirmLabel: t("org.leave.confirm"),
       isDestructive: true,
     });
     if (isConfirmed) await removeMember.mutateAsync({ params: { id: org.id, userId: user.id } });

@@ -2,6 +2,7 @@ import { parseAppLink } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useAccount } from "../../auth/AccountProvider";
 import { CodeEntryPage } from "../../features/auth/CodeEntryPage";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { InvitePreviewStep, type PreviewedInvite } from "./InvitePreviewStep";
 
@@ -22,14 +23,14 @@ function AcceptInviteFlow({ linkCode }: { linkCode: string | undefined }): React
   if (invite) return <InvitePreviewStep invite={invite} />;
   return (
     <CodeEntryPage
-      title="Accept an invite"
-      subtitle="Type the code from your email, or scan it from the other person's phone."
-      label="Invite code"
+      title={t("circle.accept.title")}
+      subtitle={t("circle.accept.subtitle")}
+      label={t("circle.accept.code")}
       scanner={{
-        title: "Scan the invite",
-        hint: "Point the camera at the QR code on the other phone.",
+        title: t("circle.accept.scanTitle"),
+        hint: t("circle.accept.scanHint"),
         parseCode: parseInviteCode,
-        wrongCodeMessage: "That QR code is not an Inchstones invite.",
+        wrongCodeMessage: t("circle.accept.wrongCode"),
       }}
       initialCode={linkCode}
       onSubmit={previewInvite}

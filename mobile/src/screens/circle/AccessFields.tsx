@@ -1,4 +1,4 @@
-import { ACCESS_LABELS, accessSchema, areaChoiceSchema, type Access } from "@inchstones/core";
+import { accessSchema, areaChoiceSchema, type Access } from "@inchstones/core";
 import { memo, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { z } from "zod";
@@ -6,10 +6,9 @@ import { AreaScopeField } from "../../components/form/AreaScopeField";
 import { Field } from "../../components/form/Field";
 import { OptionRow } from "../../components/form/OptionRow";
 import { Column } from "../../components/Layout";
-import { ACCESS_DESCRIPTIONS } from "../../features/members/accessText";
 import { useCareAreas } from "../../hooks/useCareAreas";
+import { t } from "../../i18n";
 
-const ACCESS_FIELD_LABEL = "What they can do";
 const ACCESS_LEVELS: Access[] = ["viewer", "contributor", "full"];
 
 export const accessFormSchema = z.object({ access: accessSchema, areaScope: areaChoiceSchema });
@@ -23,14 +22,14 @@ export const AccessFields = memo(function AccessFields(): ReactNode {
 
   return (
     <>
-      <Field label={ACCESS_FIELD_LABEL} error={access.fieldState.error?.message}>
-        <Column gap="none" role="radiogroup" aria-label={ACCESS_FIELD_LABEL}>
+      <Field label={t("circle.access.label")} error={access.fieldState.error?.message}>
+        <Column gap="none" role="radiogroup" aria-label={t("circle.access.label")}>
           {ACCESS_LEVELS.map((level) => (
             <OptionRow
               key={level}
               role="radio"
-              label={ACCESS_LABELS[level]}
-              hint={ACCESS_DESCRIPTIONS[level]}
+              label={t(`labels.access.${level}`)}
+              hint={t(`circle.access.description.${level}`)}
               isChecked={access.field.value === level}
               onPress={() => access.field.onChange(level)}
             />

@@ -12,6 +12,7 @@ import { forceLeftToRight } from "../../format/names";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointPages } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
 import type { IconName, ToneName } from "../../theme";
 
 const EVENT_STYLES: Record<AccessEventType, { icon: IconName; tone: ToneName }> = {
@@ -77,8 +78,8 @@ export function AccessHistoryScreen(): ReactNode {
 
   return (
     <ListPage
-      title="Access history"
-      subtitle="Only you see this, and no one can change it. Apps load the record for offline use, even when no one looks at it."
+      title={t("circle.history.title")}
+      subtitle={t("circle.history.subtitle")}
       onRefresh={query.refetch}
       items={days}
       renderItem={(day) => <DaySection day={day} />}
@@ -88,8 +89,8 @@ export function AccessHistoryScreen(): ReactNode {
           {() => (
             <StatusMessage
               icon="eye-outline"
-              title="Nothing yet"
-              message="When an app loads the record or access changes, it will show here."
+              title={t("circle.history.emptyTitle")}
+              message={t("circle.history.emptyMessage")}
             />
           )}
         </QueryContent>

@@ -1,4 +1,3 @@
-import { ROLE_LABELS } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { describeAccess } from "../../features/members/accessText";
 import { HeldMembersForm } from "../../features/members/HeldMembersForm";
@@ -6,6 +5,7 @@ import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCircleHold } from "../../hooks/useHolds";
+import { t } from "../../i18n";
 
 export function CircleHoldSection(): ReactNode {
   const { id } = useCurrentChild();
@@ -17,17 +17,15 @@ export function CircleHoldSection(): ReactNode {
   return (
     <HeldMembersForm
       backupDate={hold.backupDate}
-      title="Who is still in the circle?"
+      title={t("circle.hold.question")}
       members={hold.members.map((member) => ({
         ...member,
-        description: `${ROLE_LABELS[member.role]}. ${describeAccess(member.access, member.areaScope, areas)}`,
+        description: `${t(`labels.role.${member.role}`)}. ${describeAccess(member.access, member.areaScope, areas)}`,
       }))}
       footnote={
-        hold.orgNames.length > 0
-          ? `Also linked: ${hold.orgNames.join(", ")}. If you had ended or changed a link, do that again below before you confirm. An organisation's therapists come back once it has confirmed them too.`
-          : undefined
+        hold.orgNames.length > 0 ? t("circle.hold.linkedOrgs", { orgs: hold.orgNames.join(", ") }) : undefined
       }
-      submitLabel="Confirm circle"
+      submitLabel={t("circle.hold.submit")}
       onConfirm={(confirmedUserIds) =>
         releaseHold.mutateAsync({ params: { id }, body: { confirmedUserIds } })
       }

@@ -14,6 +14,7 @@ import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useEndpointMutation, useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useCircleHold } from "../../hooks/useHolds";
 import { useMembers } from "../../hooks/useMembers";
+import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { CircleHoldSection } from "./CircleHoldSection";
 import { LinkedOrgsSection } from "./LinkedOrgsSection";
@@ -34,9 +35,9 @@ function LeaveCircleButton(): ReactNode {
 
   const submission = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: `Leave ${firstName}'s circle?`,
-      message: `You'll no longer see ${firstName}'s record or be able to send sessions to it. What you have already sent stays with the family.`,
-      confirmLabel: "Leave circle",
+      title: t("circle.leave.title", { child: firstName }),
+      message: t("circle.leave.message", { child: firstName }),
+      confirmLabel: t("circle.leave.confirm"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -46,7 +47,7 @@ function LeaveCircleButton(): ReactNode {
 
   return (
     <SubmitButton
-      label="Leave this circle"
+      label={t("circle.leave.action")}
       icon="exit-outline"
       variant="tinted"
       tone="danger"
@@ -65,11 +66,16 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
 
   return (
     <Page
-      title="Circle"
+      title={t("circle.title")}
       subtitle={
-        isOwner ? "You decide who sees what." : forceLeftToRight(`${ownerName} decides who sees what.`)
+        isOwner ? t("circle.ownSubtitle") : forceLeftToRight(t("circle.subtitle", { owner: ownerName }))
       }
-      addAction={isOwner && { label: "Invite", onPress: () => navigation.navigate("Invite", { childId }) }}
+      addAction={
+        isOwner && {
+          label: t("circle.inviteAction"),
+          onPress: () => navigation.navigate("Invite", { childId }),
+        }
+      }
       onRefresh={refreshData}
     >
       <CircleHoldSection />
@@ -85,8 +91,8 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
               <Notice
                 tone="accent"
                 icon="people-outline"
-                title="It's just you so far"
-                message={`Invite the family and therapists who support ${firstName}. You choose what each of them can see and do.`}
+                title={t("circle.aloneTitle")}
+                message={t("circle.aloneMessage", { child: firstName })}
               />
             )}
             <LeavingMembersSection
@@ -100,8 +106,9 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
               <RowGroup>
                 <ItemRow
                   icon="eye-outline"
-                  title="Access history"
-                  subtitle="Whose app loaded the record, and every change of access"
+                  tone="blue"
+                  title={t("circle.history.title")}
+                  subtitle={t("circle.history.hint")}
                   onPress={() => navigation.navigate("AccessHistory", { childId })}
                 />
               </RowGroup>

@@ -1,4 +1,4 @@
-import { ACCESS_LABELS, describeAreaScope, ROLE_LABELS, type InvitePreview } from "@inchstones/core";
+import { describeAreaScope, type InvitePreview } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { useConfirm } from "../../components/ConfirmProvider";
@@ -7,17 +7,17 @@ import { ItemRow } from "../../components/ItemRow";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { StatusMessage } from "../../components/StatusMessage";
-import { ACCESS_DESCRIPTIONS, describeInvitedRole } from "../../features/members/accessText";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 
 export interface PreviewedInvite extends InvitePreview {
   code: string;
 }
 
-const INVITER_ROLE_LABELS = { owner: ROLE_LABELS.owner, admin: "Organisation admin" };
+const INVITER_ROLE_KEYS = { owner: "labels.role.owner", admin: "circle.accept.orgAdmin" } as const;
 
 export function InvitePreviewStep({ invite }: { invite: PreviewedInvite }): ReactNode {
   const navigation = useAppNavigation();
@@ -35,9 +35,9 @@ export function InvitePreviewStep({ invite }: { invite: PreviewedInvite }): Reac
 
   const declineAction = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: "Decline this invite?",
-      message: `The code will stop working. To join later, you'd need a new invite from ${invite.inviterName}.`,
-      confirmLabel: "Decline invite",
+      title: t("circle.accept.declineTitle"),
+      message: t("circle.accept.declineMessage", { name: invite.inviterName }),
+      confirmLabel: t("circle.accept.declineConfirm"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -51,14 +51,10 @@ export function InvitePreviewStep({ invite }: { invite: PreviewedInvite }): Reac
         <StatusMessage
           icon="checkmark-circle-outline"
           tone="success"
-          title={`You've joined ${invite.orgName}`}
-          message={
-            isAdminInvite
-              ? "You can manage the team from the Organisation tab."
-              : "When an admin assigns you to a child, you'll find that child under Children."
-          }
+          title={t("circle.accept.joined", { org: invite.orgName })}
+          message={isAdminInvite ? t("circle.accept.joinedAsAdmin") : t("circle.accept.joinedAsTherapist")}
         >
-          <ActionButton label="Done" onPress={navigation.popToTop} />
+          <ActionButton label={t("common.done")} onPress={navigation.popToTop} />
         </StatusMessage>
       </Page>
     );
@@ -66,35 +62,44 @@ export function InvitePreviewStep({ invite }: { invite: PreviewedInvite }): Reac
 
   return (
     <Page
-      title={`Join ${invite.orgName ?? `${invite.childFirstName}'s circle`}`}
-      subtitle={`You're invited as ${describeInvitedRole(invite.role)}.`}
+      title={
+        invite.orgName
+          ? t("circle.accept.joinOrg", { org: invite.orgName })
+          : t("circle.accept.joinCircle", { child: invite.childFirstName ?? "" })
+      }
+      subtitle={t(`circle.accept.invitedAs.${invite.role}`)}
     >
       <RowGroup>
         <ItemRow
           icon="person-outline"
-          title={`From ${invite.inviterName}`}
-          subtitle={INVITER_ROLE_LABELS[invite.inviterRole]}
+          tone="violet"
+          title={t("circle.accept.from", { name: invite.inviterName })}
+          subtitle={t(INVITER_ROLE_KEYS[invite.inviterRole])}
         />
         {invite.access && (
           <ItemRow
             icon="key-outline"
             tone="blue"
-            title={`${ACCESS_LABELS[invite.access]} access`}
-            subtitle={ACCESS_DESCRIPTIONS[invite.access]}
+            title={t(`circle.access.title.${invite.access}`)}
+            subtitle={t(`circle.access.description.${invite.access}`)}
           />
         )}
         {invite.access && (
           <ItemRow
             icon="eye-outline"
             tone="teal"
-            title="What you'll see"
-            subtitle={describeAreaScope(invite.areaScope, areas)}
+            title={t("circle.accept.areas")}
+            subtitle={describeAreaScope(invite.areaScope, areas, t)}
           />
         )}
       </RowGroup>
-      <SubmitButton label="Accept" disabled={declineAction.isSubmitting} submission={acceptAction} />
       <SubmitButton
-        label="Decline"
+        label={t("circle.accept.submit")}
+        disabled={declineAction.isSubmitting}
+        submission={acceptAction}
+      />
+      <SubmitButton
+        label={t("circle.accept.decline")}
         variant="tinted"
         tone="neutral"
         disabled={acceptAction.isSubmitting}

@@ -1,4 +1,4 @@
-import { emailField, newCircleInviteSchema, ROLE_LABELS, type Invite } from "@inchstones/core";
+import { emailField, newCircleInviteSchema, type Invite } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { z } from "zod";
@@ -11,6 +11,7 @@ import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation, useRefresh } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { AccessFields, accessFormSchema } from "./AccessFields";
 import { IssuedInvitePage } from "./IssuedInvitePage";
@@ -21,13 +22,6 @@ const inviteFormSchema = z.discriminatedUnion("method", [
   accessFormSchema.extend({ method: z.literal("email"), role: roleField, email: emailField }),
   accessFormSchema.extend({ method: z.literal("qr"), role: roleField }),
 ]);
-
-const METHOD_OPTIONS = [
-  { value: "email", label: "By email", icon: "mail-outline" },
-  { value: "qr", label: "By QR code", icon: "qr-code-outline" },
-] as const;
-
-const ROLE_OPTIONS = roleField.options.map((value) => ({ value, label: ROLE_LABELS[value] }));
 
 function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode {
   const { id: childId } = useCurrentChild();
@@ -46,27 +40,40 @@ function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode
 
   return (
     <Page
-      title="Invite someone"
-      subtitle="You can change or end their access at any time."
-      footer={<SubmitButton label={isEmailInvite ? "Send invite" : "Show QR code"} submission={submission} />}
+      title={t("circle.invite.title")}
+      subtitle={t("circle.invite.subtitle")}
+      footer={
+        <SubmitButton
+          label={isEmailInvite ? t("circle.invite.send") : t("circle.invite.showQr")}
+          submission={submission}
+        />
+      }
     >
       <FormChips
         control={form.control}
         name="method"
-        label="How to invite them"
-        hint={isEmailInvite ? undefined : "For someone who is with you now."}
-        options={METHOD_OPTIONS}
+        label={t("circle.invite.method")}
+        hint={isEmailInvite ? undefined : t("circle.invite.qrHint")}
+        options={[
+          { value: "email", label: t("circle.invite.byEmail"), icon: "mail-outline" },
+          { value: "qr", label: t("circle.invite.byQr"), icon: "qr-code-outline" },
+        ]}
       />
       {isEmailInvite && (
         <FormInput
           control={form.control}
           name="email"
-          label="Their email"
+          label={t("circle.invite.email")}
           {...EMAIL_INPUT}
           autoComplete="off"
         />
       )}
-      <FormChips control={form.control} name="role" label="Their role" options={ROLE_OPTIONS} />
+      <FormChips
+        control={form.control}
+        name="role"
+        label={t("circle.invite.role")}
+        options={roleField.options.map((value) => ({ value, label: t(`labels.role.${value}`) }))}
+      />
       <FormProvider {...form}>
         <AccessFields />
       </FormProvider>

@@ -6,10 +6,11 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useAnnouncement } from "../../components/useAnnouncement";
+import { t } from "../../i18n";
 
 export function IssuedInvitePage({ invite, onDone }: { invite: Invite; onDone(): void }): ReactNode {
-  useAnnouncement(invite.code ? "QR code ready" : "Invite sent");
-  const doneButton = <ActionButton label="Done" onPress={onDone} />;
+  useAnnouncement(invite.code ? t("circle.invite.qrReady") : t("circle.invite.sent"));
+  const doneButton = <ActionButton label={t("common.done")} onPress={onDone} />;
 
   if (!invite.code) {
     return (
@@ -17,8 +18,8 @@ export function IssuedInvitePage({ invite, onDone }: { invite: Invite; onDone():
         <StatusMessage
           icon="paper-plane-outline"
           tone="success"
-          title="Invite sent"
-          message={`A code is on its way to ${invite.email}, in place of any earlier invite. It works only with that address, for ${INVITE_LIFETIME_DAYS} days. We'll email you when they join. If the address is refused, Pending invites will say so.`}
+          title={t("circle.invite.sent")}
+          message={t("circle.invite.sentMessage", { email: invite.email ?? "", days: INVITE_LIFETIME_DAYS })}
         >
           {doneButton}
         </StatusMessage>
@@ -26,15 +27,15 @@ export function IssuedInvitePage({ invite, onDone }: { invite: Invite; onDone():
     );
   }
   return (
-    <Page
-      title="Show them this code"
-      subtitle="In Inchstones on their own phone, they choose Accept invite and scan or type it."
-      footer={doneButton}
-    >
-      <CodePanel code={invite.code} qrValue={buildAppLink("invite", invite.code)} qrLabel="Invite QR code" />
+    <Page title={t("circle.invite.qrTitle")} subtitle={t("circle.invite.qrSubtitle")} footer={doneButton}>
+      <CodePanel
+        code={invite.code}
+        qrValue={buildAppLink("invite", invite.code)}
+        qrLabel={t("circle.invite.qrLabel")}
+      />
       <Notice
         icon="lock-closed-outline"
-        message={`The first person to use this code joins the circle, so share it with no one else. It lasts ${INVITE_LIFETIME_DAYS} days and is shown only now.`}
+        message={t("circle.invite.qrWarning", { days: INVITE_LIFETIME_DAYS })}
       />
     </Page>
   );

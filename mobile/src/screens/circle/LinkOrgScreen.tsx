@@ -9,16 +9,10 @@ import { CodeEntryPage } from "../../features/auth/CodeEntryPage";
 import { forceLeftToRight } from "../../format/names";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { LinkAreasForm } from "./LinkAreasForm";
 import { useLinkChanges } from "./useLinkChanges";
-
-const SCANNER_OPTIONS = {
-  title: "Scan the link code",
-  hint: "Point the camera at the organisation's QR code.",
-  parseCode: (text: string): string | undefined => codeField.safeParse(text).data,
-  wrongCodeMessage: "That QR code is not an organisation's link code.",
-};
 
 export function LinkOrgScreen({ navigation }: ScreenProps<"LinkOrg">): ReactNode {
   const { client } = useAccount();
@@ -40,10 +34,15 @@ export function LinkOrgScreen({ navigation }: ScreenProps<"LinkOrg">): ReactNode
   if (!org) {
     return (
       <CodeEntryPage
-        title="Link an organisation"
-        subtitle="Ask your clinic for its Inchstones link code. Nothing is shared until you confirm on the next step."
-        label="Link code"
-        scanner={SCANNER_OPTIONS}
+        title={t("circle.link.title")}
+        subtitle={t("circle.link.subtitle")}
+        label={t("circle.link.code")}
+        scanner={{
+          title: t("circle.link.scanTitle"),
+          hint: t("circle.link.scanHint"),
+          parseCode: (text) => codeField.safeParse(text).data,
+          wrongCodeMessage: t("circle.link.wrongCode"),
+        }}
         onSubmit={previewLink}
       />
     );
@@ -51,17 +50,17 @@ export function LinkOrgScreen({ navigation }: ScreenProps<"LinkOrg">): ReactNode
 
   const { link } = org;
   const changeCodeButton = (
-    <ActionButton label="Use a different code" variant="plain" onPress={() => setOrg(undefined)} />
+    <ActionButton label={t("circle.link.changeCode")} variant="plain" onPress={() => setOrg(undefined)} />
   );
   if (link) {
     return (
       <Page
-        title="Already linked"
-        subtitle={forceLeftToRight(`${org.name} is already linked to ${firstName}, with these areas.`)}
+        title={t("circle.link.existingTitle")}
+        subtitle={forceLeftToRight(t("circle.link.existingSubtitle", { org: org.name, child: firstName }))}
       >
         <LinkAreasForm
           initialChoice={convertToAreaChoice(link.areaScope)}
-          submitLabel="Save areas"
+          submitLabel={t("circle.link.saveAreas")}
           onSubmit={async ({ areaScope }) => {
             if (await changeAreas(link, areaScope)) navigation.goBack();
           }}
@@ -73,26 +72,26 @@ export function LinkOrgScreen({ navigation }: ScreenProps<"LinkOrg">): ReactNode
 
   return (
     <Page
-      title={`Link ${org.name}?`}
-      subtitle="We'll email you each time it assigns someone. You can unlink at any time."
+      title={t("circle.link.confirmTitle", { org: org.name })}
+      subtitle={t("circle.link.confirmSubtitle")}
     >
       <RowGroup>
         <ItemRow
           icon="business-outline"
           tone="blue"
-          title="Its admins will see"
-          subtitle={`${firstName}'s first name and your name. For its own sessions: the therapist, date and time, length and location. No notes, goals, progress or board.`}
+          title={t("circle.link.adminsTitle")}
+          subtitle={t("circle.link.adminsMessage", { child: firstName })}
         />
         <ItemRow
           icon="people-outline"
           tone="teal"
-          title="Anyone it assigns will see"
-          subtitle={`Goals, sessions and progress in the areas you choose below, ${firstName}'s details, the circle and the board. They can log sessions and post. An admin can be assigned too.`}
+          title={t("circle.link.therapistsTitle")}
+          subtitle={t("circle.link.therapistsMessage", { child: firstName })}
         />
       </RowGroup>
       <LinkAreasForm
         initialChoice={[]}
-        submitLabel="Link organisation"
+        submitLabel={t("circle.link.submit")}
         onSubmit={({ areaScope }) => saveLink(org.linkCode, areaScope)}
       />
       {changeCodeButton}

@@ -13,6 +13,7 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useEndpointQuery } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { LinkAreasForm } from "./LinkAreasForm";
 import { useLinkChanges } from "./useLinkChanges";
@@ -32,12 +33,16 @@ function LinkCard({ link }: { link: OrgLink }): ReactNode {
         <AppText variant="subheading">{orgName}</AppText>
         <LinkAreasForm
           initialChoice={convertToAreaChoice(editedLink.areaScope)}
-          submitLabel="Save areas"
+          submitLabel={t("circle.link.saveAreas")}
           onSubmit={async (values) => {
             if (await changeAreas(editedLink, values.areaScope)) setEditedLink(undefined);
           }}
         />
-        <ActionButton label="Leave as it is" variant="plain" onPress={() => setEditedLink(undefined)} />
+        <ActionButton
+          label={t("circle.link.keepAreas")}
+          variant="plain"
+          onPress={() => setEditedLink(undefined)}
+        />
       </Panel>
     );
   }
@@ -45,25 +50,25 @@ function LinkCard({ link }: { link: OrgLink }): ReactNode {
   return (
     <Panel>
       <Row gap="md">
-        <IconTile name="business-outline" />
+        <IconTile name="business-outline" tone="teal" />
         <Column fill gap="none">
           <AppText variant="label">{orgName}</AppText>
           <AppText variant="small" tone="neutral">
-            {describeAreaScope(areaScope, areas)}
+            {describeAreaScope(areaScope, areas, t)}
           </AppText>
         </Column>
       </Row>
       <ErrorNotice message={unlinking.errorMessage} />
       <Row wrap>
         <ActionButton
-          label="Change areas"
-          accessibilityLabel={`Change areas for ${orgName}`}
+          label={t("circle.link.changeAreas")}
+          accessibilityLabel={t("circle.link.changeAreasLabel", { org: orgName })}
           variant="tinted"
           onPress={() => setEditedLink(link)}
         />
         <ActionButton
-          label="Unlink"
-          accessibilityLabel={`Unlink ${orgName}`}
+          label={t("circle.link.unlink")}
+          accessibilityLabel={t("circle.link.unlinkLabel", { org: orgName })}
           variant="tinted"
           tone="danger"
           isBusy={unlinking.isSubmitting}
@@ -83,15 +88,16 @@ export function LinkedOrgsSection(): ReactNode {
   if (!isOwner) return null;
 
   return (
-    <Section title="Organisations">
+    <Section title={t("circle.link.section")}>
       <QueryContent query={query}>
         {({ links }) => links.map((link) => <LinkCard key={link.orgId} link={link} />)}
       </QueryContent>
       <RowGroup>
         <ItemRow
           icon="link-outline"
-          title="Link an organisation"
-          subtitle="Let a clinic assign its own therapists"
+          tone="teal"
+          title={t("circle.link.title")}
+          subtitle={t("circle.link.hint")}
           onPress={() => navigation.navigate("LinkOrg", { childId })}
         />
       </RowGroup>

@@ -6,6 +6,7 @@ import { Section } from "../../components/Section";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
 
 export function MemberActions({ member, onDone }: { member: Member; onDone(): void }): ReactNode {
   const { id, firstName } = useCurrentChild();
@@ -15,9 +16,9 @@ export function MemberActions({ member, onDone }: { member: Member; onDone(): vo
 
   const transfer = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: `Hand over to ${member.displayName}?`,
-      message: `They will own ${firstName}'s circle, see everything and decide who is in it, including you. You stay as a parent with full access, and pending invites are withdrawn. Only they can hand it back.`,
-      confirmLabel: "Hand over",
+      title: t("circle.member.handOverTitle", { name: member.displayName }),
+      message: t("circle.member.handOverMessage", { child: firstName }),
+      confirmLabel: t("account.handover.confirm"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -27,9 +28,9 @@ export function MemberActions({ member, onDone }: { member: Member; onDone(): vo
 
   const removal = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: `Remove ${member.displayName}?`,
-      message: `Their access ends at once. The sessions and posts they wrote stay in ${firstName}'s record.`,
-      confirmLabel: "Remove",
+      title: t("circle.member.removeTitle", { name: member.displayName }),
+      message: t("circle.member.removeMessage", { child: firstName }),
+      confirmLabel: t("common.remove"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -38,17 +39,17 @@ export function MemberActions({ member, onDone }: { member: Member; onDone(): vo
   });
 
   return (
-    <Section title="Membership">
+    <Section title={t("circle.member.membership")}>
       {canBecomeOwner(member) && (
         <SubmitButton
-          label="Hand over the circle"
+          label={t("circle.member.handOver")}
           icon="key-outline"
           variant="tinted"
           submission={transfer}
         />
       )}
       <SubmitButton
-        label="Remove from circle"
+        label={t("circle.member.remove")}
         icon="person-remove-outline"
         variant="tinted"
         tone="danger"

@@ -1,4 +1,4 @@
-import { ACCESS_LABELS, ROLE_LABELS, type Member } from "@inchstones/core";
+import { type Member } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
@@ -13,6 +13,7 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useMemberUpdate } from "../../hooks/useMembers";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { SPACE } from "../../theme";
 
@@ -22,12 +23,12 @@ function GrantGoalsButton({ member }: { member: Member }): ReactNode {
     updateMember(member, { access: "full", areaScope: member.areaScope }),
   );
   const label =
-    member.areaScope.length > 0 ? "Let them manage goals in their areas" : "Let them manage goals";
+    member.areaScope.length > 0 ? t("circle.member.grantAreaGoals") : t("circle.member.grantGoals");
   return (
     <View style={styles.action}>
       <SubmitButton
         label={label}
-        accessibilityLabel={`${member.displayName}: ${label}`}
+        accessibilityLabel={t("common.labeledValue", { label: member.displayName, value: label })}
         icon="flag-outline"
         variant="tinted"
         submission={submission}
@@ -51,20 +52,27 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
     <>
       <ItemRow
         leading={<InitialsAvatar name={member.displayName} id={member.userId} />}
-        title={isSelf ? forceLeftToRight(`${member.displayName} (you)`) : member.displayName}
+        title={
+          isSelf
+            ? forceLeftToRight(t("circle.member.self", { name: member.displayName }))
+            : member.displayName
+        }
         onPress={isEditable ? openMember : undefined}
       >
         <Row wrap gap="xs" style={styles.tags}>
-          <StatusTag label={ROLE_LABELS[member.role]} tone="accent" />
-          {!isOwner && <StatusTag label={ACCESS_LABELS[member.access]} />}
+          <StatusTag label={t(`labels.role.${member.role}`)} tone="violet" />
+          {!isOwner && <StatusTag label={t(`labels.access.${member.access}`)} />}
           {member.orgs.map((org) => (
-            <StatusTag key={org.id} label={`Through ${org.name}`} tone="teal" icon="business-outline" />
+            <StatusTag
+              key={org.id}
+              label={t("circle.member.throughOrg", { org: org.name })}
+              tone="teal"
+              icon="business-outline"
+            />
           ))}
         </Row>
         <AppText variant="small" tone="neutral">
-          {isOwner
-            ? "Decides who is in the circle. Sees everything."
-            : describeAccess(member.access, member.areaScope, areas)}
+          {isOwner ? t("circle.member.ownerAccess") : describeAccess(member.access, member.areaScope, areas)}
         </AppText>
       </ItemRow>
       {isEditable && member.role === "therapist" && member.access === "contributor" && (

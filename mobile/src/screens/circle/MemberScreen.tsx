@@ -1,4 +1,4 @@
-import { convertToAreaChoice, isSameAreaScope, ROLE_LABELS, type Member } from "@inchstones/core";
+import { convertToAreaChoice, isSameAreaScope, type Member } from "@inchstones/core";
 import { useEffect, type ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 import { ActionButton } from "../../components/ActionButton";
@@ -11,6 +11,7 @@ import { usePermission } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useMembers, useMemberUpdate, type MemberAccess } from "../../hooks/useMembers";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { AccessFields, accessFormSchema, type AccessFormValues } from "./AccessFields";
 import { MemberActions } from "./MemberActions";
@@ -47,14 +48,14 @@ function MemberForm({ member }: { member: Member }): ReactNode {
   return (
     <Page
       title={member.displayName}
-      subtitle={ROLE_LABELS[member.role]}
-      footer={<SubmitButton label="Save changes" submission={submission} />}
+      subtitle={t(`labels.role.${member.role}`)}
+      footer={<SubmitButton label={t("common.saveChanges")} submission={submission} />}
     >
       {member.source === "org" && (
         <Notice
           tone="teal"
           icon="business-outline"
-          message={`Assigned by ${member.orgs.map((org) => org.name).join(" and ")}. Their access ends when the assignment does.`}
+          message={t("circle.member.assignedBy", { orgs: member.orgs.map((org) => org.name).join(" and ") })}
         />
       )}
       <FormProvider {...form}>
@@ -78,14 +79,10 @@ export function MemberScreen({ navigation, route }: ScreenProps<"Member">): Reac
           <StatusMessage
             icon="people-outline"
             tone="neutral"
-            title={isOwner ? "No longer in the circle" : "The circle has a new owner"}
-            message={
-              isOwner
-                ? "This person has left or was removed."
-                : "Only the owner can change a member's access."
-            }
+            title={isOwner ? t("circle.member.goneTitle") : t("circle.member.newOwnerTitle")}
+            message={isOwner ? t("circle.member.goneMessage") : t("circle.member.newOwnerMessage")}
           >
-            <ActionButton label="Back to Circle" onPress={navigation.goBack} />
+            <ActionButton label={t("circle.member.back")} onPress={navigation.goBack} />
           </StatusMessage>
         )}
       </QueryContent>

@@ -5,26 +5,27 @@ import { Section } from "../../components/Section";
 import { InactiveMemberRow } from "../../features/members/InactiveMemberRow";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
 
 function RemovedTherapistRow({ therapist }: { therapist: BlockedMember }): ReactNode {
   const { id: membershipId, childId, displayName, missingAreas } = therapist;
   const areas = useCareAreas();
   const allowReassignment = useEndpointMutation(childId, "allowReassignment");
-  const areasText = missingAreas ? ` They would then see: ${describeAreaScope(missingAreas, areas)}.` : "";
 
   return (
     <InactiveMemberRow
       name={displayName}
-      subtitle={
-        missingAreas
-          ? "The areas you chose for them aren't shared with their organisation."
-          : "You removed them."
-      }
-      button={{ label: "Allow", accessibilityLabel: `Allow ${displayName} to be assigned again` }}
+      subtitle={missingAreas ? t("circle.former.areasNotShared") : t("circle.former.removed")}
+      button={{
+        label: t("circle.former.allow"),
+        accessibilityLabel: t("circle.former.allowLabel", { name: displayName }),
+      }}
       confirmation={{
-        title: `Allow ${displayName} to be assigned again?`,
-        message: `They get access again only if an organisation you have linked assigns them.${areasText} We'll email you if that happens.`,
-        confirmLabel: "Allow reassignment",
+        title: t("circle.former.allowTitle", { name: displayName }),
+        message: missingAreas
+          ? t("circle.former.allowAreasMessage", { areas: describeAreaScope(missingAreas, areas, t) })
+          : t("circle.former.allowMessage"),
+        confirmLabel: t("circle.former.allowConfirm"),
       }}
       onConfirmed={() =>
         allowReassignment.mutateAsync({
@@ -39,10 +40,7 @@ function RemovedTherapistRow({ therapist }: { therapist: BlockedMember }): React
 export function RemovedTherapistsSection({ therapists }: { therapists: BlockedMember[] }): ReactNode {
   if (therapists.length === 0) return null;
   return (
-    <Section
-      title="Former members"
-      description="Their organisation can't assign them again unless you allow it."
-    >
+    <Section title={t("circle.former.title")} description={t("circle.former.description")}>
       <RowGroup>
         {therapists.map((therapist) => (
           <RemovedTherapistRow key={therapist.id} therapist={therapist} />

@@ -5,6 +5,7 @@ import { describeScopeChanges } from "../../features/members/orgText";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation, useRefresh } from "../../hooks/useEndpoint";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
+import { t } from "../../i18n";
 
 interface LinkChanges {
   /** `link` is as it was when the form opened. Resolves to false if the user cancels. */
@@ -21,7 +22,10 @@ export function useLinkChanges(childId: string): LinkChanges {
   const deleteLink = useEndpointMutation(childId, "unlinkOrg");
   const refreshData = useRefresh(childId);
   const saveChanges = useSaveChanges<Pick<OrgLink, "areaScope">>({
-    areaScope: { label: "Shared areas", formatValue: (areaScope) => describeAreaScope(areaScope, areas) },
+    areaScope: {
+      label: t("circle.link.sharedAreas"),
+      formatValue: (areaScope) => describeAreaScope(areaScope, areas, t),
+    },
   });
 
   async function loadEffectsText({ orgId }: OrgLink, areaScope: string[] | null): Promise<string> {
@@ -39,9 +43,12 @@ export function useLinkChanges(childId: string): LinkChanges {
     // The user has kept the areas that were saved somewhere else.
     if (!areaScope) return refreshData().then(() => true);
     const isConfirmed = await requestConfirmation({
-      title: `Change areas for ${link.orgName}?`,
-      message: `${await loadEffectsText(link, areaScope)}\n\nAnyone it assigns later will see: ${describeAreaScope(areaScope, areas)}.`,
-      confirmLabel: "Change areas",
+      title: t("circle.link.changeAreasTitle", { org: link.orgName }),
+      message: [
+        await loadEffectsText(link, areaScope),
+        t("circle.link.changeAreasMessage", { areas: describeAreaScope(areaScope, areas, t) }),
+      ].join("\n\n"),
+      confirmLabel: t("circle.link.changeAreas"),
     });
     if (isConfirmed)
       await updateLink.mutateAsync({
@@ -63,9 +70,9 @@ export function useLinkChanges(childId: string): LinkChanges {
 
     async unlinkOrg(link) {
       const isConfirmed = await requestConfirmation({
-        title: `Unlink ${link.orgName}?`,
-        message: `${await loadEffectsText(link, null)}\n\nIts therapists' sessions stay with you, and the organisation keeps its list of the sessions it delivered.`,
-        confirmLabel: "Unlink organisation",
+        title: t("circle.link.unlinkTitle", { org: link.orgName }),
+        message: [await loadEffectsText(link, null), t("circle.link.unlinkMessage")].join("\n\n"),
+        confirmLabel: t("circle.link.unlinkConfirm"),
         isDestructive: true,
       });
       if (isConfirmed) await deleteLink.mutateAsync({ params: { id: childId, orgId: link.orgId } });
