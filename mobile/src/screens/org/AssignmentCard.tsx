@@ -12,6 +12,7 @@ import { describeFamily } from "../../format/childNames";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCurrentOrg } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 
 interface AssignmentCardProps {
   child: LinkedChild;
@@ -21,8 +22,8 @@ interface AssignmentCardProps {
 }
 
 function describeAccessException(isAssigned: boolean, access: TherapistAccess): string | undefined {
-  if (isAssigned && !access.canLogSessions) return "Assigned, but the family limits what they can do.";
-  return access.isInvitedByFamily ? "The family invited them, and decides their access." : undefined;
+  if (isAssigned && !access.canLogSessions) return t("org.assignments.limited");
+  return access.isInvitedByFamily ? t("org.assignments.invitedByFamily") : undefined;
 }
 
 /** Assigns `member` to `child`, or ends that assignment. */
@@ -38,11 +39,11 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
 
   async function confirmUnassignment(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Unassign ${member.displayName} from ${child.firstName}?`,
+      title: t("org.assignments.unassignTitle", { name: member.displayName, child: child.firstName }),
       message: isInvitedByFamily
-        ? "The family also invited them, so they stay in the circle. Their sessions after today won't be in your record."
-        : "The access that this assignment gave ends at once, so ask them to send any unsent sessions first.",
-      confirmLabel: "Unassign",
+        ? t("org.assignments.unassignInvitedMessage")
+        : t("org.assignments.unassignMessage"),
+      confirmLabel: t("org.assignments.unassign"),
       isDestructive: true,
     });
     if (isConfirmed) await unassignTherapist.mutateAsync({ params: { id, ...pair } });
@@ -55,7 +56,7 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
   const title = subject === "child" ? child.firstName : member.displayName;
   const subtitle = subject === "child" ? describeFamily(child.ownerName) : member.email;
   const accessNote = describeAccessException(isAssigned, access);
-  const label = isAssigned ? "Unassign" : "Assign";
+  const label = isAssigned ? t("org.assignments.unassign") : t("org.assignments.assign");
 
   return (
     <RowGroup>
@@ -65,7 +66,10 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
         trailing={
           <ActionButton
             label={label}
-            accessibilityLabel={`${label} ${title}, ${subtitle}`}
+            accessibilityLabel={t(
+              isAssigned ? "org.assignments.unassignLabel" : "org.assignments.assignLabel",
+              { name: title, detail: subtitle },
+            )}
             variant="tinted"
             tone={isAssigned ? "neutral" : "accent"}
             isBusy={submission.isSubmitting}
@@ -73,11 +77,15 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
           />
         }
       >
-        {isAssigned && canLogSessions && <StatusTag tone="success" icon="checkmark" label="Assigned" />}
-        {isAssigned && !canLogSessions && (
-          <StatusTag tone="warning" icon="warning-outline" label="Can't log sessions" />
+        {isAssigned && canLogSessions && (
+          <StatusTag tone="success" icon="checkmark" label={t("org.assignments.assigned")} />
         )}
-        {!isAssigned && isInvitedByFamily && <StatusTag icon="people-outline" label="Still in the circle" />}
+        {isAssigned && !canLogSessions && (
+          <StatusTag tone="warning" icon="warning-outline" label={t("org.assignments.cannotLog")} />
+        )}
+        {!isAssigned && isInvitedByFamily && (
+          <StatusTag icon="people-outline" label={t("org.assignments.stillInCircle")} />
+        )}
         {accessNote && (
           <AppText variant="small" tone="neutral">
             {accessNote}

@@ -1,31 +1,27 @@
 import { matchesSearch, type LinkedChild, type OrgMember } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { ChipGroup } from "../../components/Chips";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { ItemRow } from "../../components/ItemRow";
 import { Row } from "../../components/Layout";
 import { ListPage } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
+import { SegmentedControl } from "../../components/SegmentedControl";
 import { StatusMessage } from "../../components/StatusMessage";
 import { StatusTag } from "../../components/StatusTag";
 import { findTherapistAccess } from "../../features/members/orgText";
 import { describeFamily } from "../../format/childNames";
 import { forceLeftToRight } from "../../format/names";
-import { formatNumber } from "../../format/numbers";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { NameSearch, NoMatchesMessage } from "./NameSearch";
 import { NoChildrenMessage } from "./NoChildrenMessage";
 import { RosterRow } from "./RosterRow";
 
-const VIEW_OPTIONS = [
-  { value: "children", label: "By child" },
-  { value: "therapists", label: "By therapist" },
-  { value: "unassigned", label: "Unassigned" },
-] as const;
-type AssignmentView = (typeof VIEW_OPTIONS)[number]["value"];
+const VIEWS = ["children", "therapists", "unassigned"] as const;
+type AssignmentView = (typeof VIEWS)[number];
 
 const MAX_THERAPIST_TAGS = 3;
 
@@ -46,7 +42,7 @@ function LinkedChildRow({ child, members, onPress }: LinkedChildRowProps): React
       onPress={onPress}
     >
       <Row wrap gap="xs">
-        {therapists.length === 0 && <StatusTag tone="warning" label="No therapist yet" />}
+        {therapists.length === 0 && <StatusTag tone="warning" label={t("org.assignments.noTherapist")} />}
         {therapists
           .slice(0, MAX_THERAPIST_TAGS)
           .map(({ userId, displayName }) =>
@@ -57,11 +53,11 @@ function LinkedChildRow({ child, members, onPress }: LinkedChildRowProps): React
                 key={userId}
                 tone="warning"
                 icon="warning-outline"
-                label={forceLeftToRight(`${displayName} can't log sessions`)}
+                label={forceLeftToRight(t("org.assignments.namedCannotLog", { name: displayName }))}
               />
             ),
           )}
-        {omittedCount > 0 && <StatusTag label={`${formatNumber(omittedCount)} more`} />}
+        {omittedCount > 0 && <StatusTag label={t("org.assignments.moreTherapists", { omittedCount })} />}
       </Row>
     </ItemRow>
   );
@@ -89,15 +85,15 @@ export function AssignmentsScreen({ navigation }: OrgScreenProps<"Assignments">)
       <StatusMessage
         icon="checkmark-circle-outline"
         tone="success"
-        title="Every child has a therapist"
-        message="Newly linked children will appear here."
+        title={t("org.assignments.completeTitle")}
+        message={t("org.assignments.completeMessage")}
       />
     );
   }
 
   return (
     <ListPage<LinkedChild | (OrgMember & { id: string })>
-      title="Assignments"
+      title={t("org.assignments.title")}
       onRefresh={refreshData}
       items={view === "therapists" ? matchingMembers : matchingChildren}
       hasColumns
@@ -120,7 +116,12 @@ export function AssignmentsScreen({ navigation }: OrgScreenProps<"Assignments">)
       )}
       emptyContent={<QueryContent query={caseload}>{renderEmptyState}</QueryContent>}
     >
-      <ChipGroup<AssignmentView> label="Show" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      <SegmentedControl<AssignmentView>
+        label={t("org.views.label")}
+        options={VIEWS.map((value) => ({ value, label: t(`org.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
       <NameSearch
         itemCount={Math.max(children.length, members.length)}
         value={searchText}

@@ -5,6 +5,7 @@ import { ListPage } from "../../components/Page";
 import { describeFamily } from "../../format/childNames";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { AssignmentCard } from "./AssignmentCard";
 import { MissingItemPage } from "./MissingItemPage";
@@ -17,7 +18,7 @@ export function ChildAssignmentsScreen({ route }: OrgScreenProps<"ChildAssignmen
   const { members = [], children = [] } = caseload.data ?? {};
   const child = children.find(({ id }) => id === route.params.childId);
 
-  if (!child) return <MissingItemPage query={caseload} title="This child is no longer linked" />;
+  if (!child) return <MissingItemPage query={caseload} title={t("org.assignments.missingChild")} />;
 
   return (
     <ListPage
@@ -30,9 +31,7 @@ export function ChildAssignmentsScreen({ route }: OrgScreenProps<"ChildAssignmen
       renderItem={(member) => <AssignmentCard subject="member" child={child} member={member} />}
       emptyContent={<NoMatchesMessage />}
     >
-      <AppText>
-        Whoever you assign joins the circle in the areas that the family chose. We email the family each time.
-      </AppText>
+      <AppText>{t("org.assignments.intro")}</AppText>
       <NameSearch itemCount={members.length} value={searchText} onChange={setSearchText} />
     </ListPage>
   );

@@ -10,6 +10,7 @@ import { getDeviceTimeZone } from "../../format/dates";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { OrgFields } from "./OrgFields";
 
@@ -47,10 +48,10 @@ export function CreateOrgScreen({ navigation }: ScreenProps<"CreateOrg">): React
         <StatusMessage
           icon="business-outline"
           tone="success"
-          title={`${createdOrg.name} is ready`}
-          message="You're its admin. Next, invite your therapists and give families your link code."
+          title={t("org.create.readyTitle", { org: createdOrg.name })}
+          message={t("org.create.readyMessage")}
         >
-          <ActionButton label="Open organisation" onPress={() => openOrg(createdOrg.id)} />
+          <ActionButton label={t("org.create.open")} onPress={() => openOrg(createdOrg.id)} />
         </StatusMessage>
       </Page>
     );
@@ -58,9 +59,9 @@ export function CreateOrgScreen({ navigation }: ScreenProps<"CreateOrg">): React
 
   return (
     <Page
-      title="Create an organisation"
-      subtitle="For a clinic or provider: manage a team, assign therapists and keep a record of the sessions delivered."
-      footer={<SubmitButton label="Create organisation" submission={submission} />}
+      title={t("org.create.title")}
+      subtitle={t("org.create.subtitle")}
+      footer={<SubmitButton label={t("org.create.submit")} submission={submission} />}
     >
       <OrgFields control={form.control} />
       {isConfirmingEmail && (

@@ -1,9 +1,9 @@
 import { buildDeliveryFileName, getMonthInZone, type Delivery } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { ChipGroup } from "../../components/Chips";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
+import { SegmentedControl } from "../../components/SegmentedControl";
 import { StatusMessage } from "../../components/StatusMessage";
 import { MetricTile, TileRow } from "../../components/Tiles";
 import { formatMinutes, formatNumber } from "../../format/numbers";
@@ -11,15 +11,12 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDownload } from "../../hooks/useDownload";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCurrentOrg, useDeliveries } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 import { DeliveryCard, listNamedTotals, TotalCard, type NamedTotal } from "./DeliveryCards";
 import { MonthStepper, TherapistFilter, type TherapistOption } from "./DeliveryFilters";
 
-const VIEW_OPTIONS = [
-  { value: "sessions", label: "Sessions" },
-  { value: "therapists", label: "By therapist" },
-  { value: "children", label: "By child" },
-] as const;
-type DeliveryView = (typeof VIEW_OPTIONS)[number]["value"];
+const VIEWS = ["sessions", "therapists", "children"] as const;
+type DeliveryView = (typeof VIEWS)[number];
 
 export function DeliveriesScreen(): ReactNode {
   const { id, timeZone } = useCurrentOrg();
@@ -39,7 +36,7 @@ export function DeliveriesScreen(): ReactNode {
 
   return (
     <ListPage<Delivery | NamedTotal>
-      title="Delivered sessions"
+      title={t("org.deliveries.title")}
       onRefresh={refreshData}
       items={totals && view !== "sessions" ? listNamedTotals(totals, view) : deliveries}
       hasColumns
@@ -49,7 +46,7 @@ export function DeliveriesScreen(): ReactNode {
       pager={view === "sessions" ? query : undefined}
       footer={
         deliveries.length > 0 && (
-          <SubmitButton label="Export CSV" icon="download-outline" submission={download} />
+          <SubmitButton label={t("org.deliveries.export")} icon="download-outline" submission={download} />
         )
       }
       emptyContent={
@@ -58,8 +55,8 @@ export function DeliveriesScreen(): ReactNode {
             <StatusMessage
               icon="calendar-outline"
               tone="neutral"
-              title="No sessions in this month"
-              message="A session appears here when a therapist logs it for a child you assigned them to."
+              title={t("org.deliveries.emptyTitle")}
+              message={t("org.deliveries.emptyMessage")}
             />
           )}
         </QueryContent>
@@ -72,11 +69,16 @@ export function DeliveriesScreen(): ReactNode {
           <TileRow>
             <MetricTile
               value={formatNumber(totals.sessions)}
-              caption={totals.sessions === 1 ? "Session delivered" : "Sessions delivered"}
+              caption={t("org.deliveries.sessionCaption", { count: totals.sessions })}
             />
-            <MetricTile value={formatMinutes(totals.minutes)} caption="Total time" />
+            <MetricTile value={formatMinutes(totals.minutes)} caption={t("org.deliveries.totalTime")} />
           </TileRow>
-          <ChipGroup<DeliveryView> label="Show" options={VIEW_OPTIONS} value={view} onChange={setView} />
+          <SegmentedControl<DeliveryView>
+            label={t("org.views.label")}
+            options={VIEWS.map((value) => ({ value, label: t(`org.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
         </>
       )}
     </ListPage>

@@ -1,4 +1,4 @@
-import { LOCATION_LABELS, type Delivery, type DeliveryTotal, type DeliveryTotals } from "@inchstones/core";
+import { type Delivery, type DeliveryTotal, type DeliveryTotals } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
@@ -10,8 +10,9 @@ import { VOIDED_TEXT_STYLE } from "../../features/sessions/VoidedTag";
 import { describeFamily } from "../../format/childNames";
 import { formatDayAndTime } from "../../format/dates";
 import { forceLeftToRight } from "../../format/names";
-import { formatCount, formatMinutes } from "../../format/numbers";
+import { formatMinutes } from "../../format/numbers";
 import { useCurrentOrg } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 import { SPACE } from "../../theme";
 
 export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactNode {
@@ -34,12 +35,12 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactNode {
       </Column>
       <Row wrap gap="xs">
         <StatusTag icon="person-outline" label={delivery.therapistName} />
-        <StatusTag icon="location-outline" label={LOCATION_LABELS[delivery.locationType]} />
+        <StatusTag icon="location-outline" label={t(`labels.location.${delivery.locationType}`)} />
         {delivery.overlaps && (
-          <StatusTag tone="warning" icon="warning-outline" label="Overlaps another session" />
+          <StatusTag tone="warning" icon="warning-outline" label={t("org.deliveries.overlaps")} />
         )}
         {delivery.voided && (
-          <StatusTag tone="warning" icon="ban-outline" label="Entered in error, not counted" />
+          <StatusTag tone="warning" icon="ban-outline" label={t("org.deliveries.voided")} />
         )}
       </Row>
     </Panel>
@@ -78,7 +79,7 @@ export function TotalCard({ total }: { total: NamedTotal }): ReactNode {
           <Column gap="none" style={styles.amounts}>
             <AppText variant="label">{formatMinutes(total.minutes)}</AppText>
             <AppText variant="small" tone="neutral">
-              {formatCount(total.sessions, "session")}
+              {t("common.sessionCount", { count: total.sessions })}
             </AppText>
           </Column>
         }

@@ -9,6 +9,7 @@ import { Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { formatMonth } from "../../features/members/orgText";
 import { useCurrentOrg, useDeliveries } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 import { SPACE } from "../../theme";
 
 export function MonthStepper({
@@ -20,11 +21,19 @@ export function MonthStepper({
 }): ReactNode {
   return (
     <Panel style={styles.stepper}>
-      <IconButton label="Previous month" icon="chevron-back" onPress={() => onChange(addMonths(month, -1))} />
+      <IconButton
+        label={t("org.deliveries.previousMonth")}
+        icon="chevron-back"
+        onPress={() => onChange(addMonths(month, -1))}
+      />
       <AppText variant="subheading" aria-live="polite" style={styles.month}>
         {formatMonth(month)}
       </AppText>
-      <IconButton label="Next month" icon="chevron-forward" onPress={() => onChange(addMonths(month, 1))} />
+      <IconButton
+        label={t("org.deliveries.nextMonth")}
+        icon="chevron-forward"
+        onPress={() => onChange(addMonths(month, 1))}
+      />
     </Panel>
   );
 }
@@ -50,8 +59,8 @@ export function TherapistFilter({ month, selected, onChange }: TherapistFilterPr
   return (
     <Row>
       <FilterPicker
-        title="Filter by therapist"
-        unfilteredLabel="All therapists"
+        title={t("org.deliveries.filter")}
+        unfilteredLabel={t("org.deliveries.allTherapists")}
         options={options}
         value={selected?.value}
         onChange={(therapistId) => onChange(options.find(({ value }) => value === therapistId))}

@@ -7,6 +7,7 @@ import { Page } from "../../components/Page";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation, useRefresh } from "../../hooks/useEndpoint";
 import { useAdminOrgs, useCurrentOrg } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 
 export function LinkCodeScreen(): ReactNode {
   const { id } = useCurrentOrg();
@@ -18,26 +19,26 @@ export function LinkCodeScreen(): ReactNode {
 
   const replacement = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: "Replace the link code?",
-      message:
-        "The current code stops working, printed copies too. Families who have already linked stay linked.",
-      confirmLabel: "Replace code",
+      title: t("org.linkCode.replaceTitle"),
+      message: t("org.linkCode.replaceMessage"),
+      confirmLabel: t("org.linkCode.replaceConfirm"),
       isDestructive: true,
     });
     if (isConfirmed) await replaceLinkCode.mutateAsync({ params: { id }, body: { replacedCode: linkCode } });
   });
 
   return (
-    <Page
-      title="Link code"
-      subtitle="A parent opens their child's Circle, chooses Link an organisation, and scans or types this. Every family uses the same code."
-      onRefresh={refreshData}
-    >
+    <Page title={t("circle.link.code")} subtitle={t("org.linkCode.subtitle")} onRefresh={refreshData}>
       {linkCode ? (
-        <CodePanel key={linkCode} code={linkCode} qrValue={formatCode(linkCode)} qrLabel="Link QR code" />
+        <CodePanel
+          key={linkCode}
+          code={linkCode}
+          qrValue={formatCode(linkCode)}
+          qrLabel={t("org.linkCode.qrLabel")}
+        />
       ) : null}
       <SubmitButton
-        label="Replace this code"
+        label={t("org.linkCode.replace")}
         icon="refresh"
         variant="tinted"
         tone="danger"

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Page } from "../../components/Page";
 import { QueryContent, type QueryState } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
+import { t } from "../../i18n";
 
 /** Replaces a screen whose member or child is not in the query's data, yet or any more. */
 export function MissingItemPage({ query, title }: { query: QueryState<unknown>; title: string }): ReactNode {
@@ -13,7 +14,7 @@ export function MissingItemPage({ query, title }: { query: QueryState<unknown>; 
             icon="person-remove-outline"
             tone="neutral"
             title={title}
-            message="Go back to see the current list."
+            message={t("org.missingItem")}
           />
         )}
       </QueryContent>

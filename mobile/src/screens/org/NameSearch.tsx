@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { InputBox } from "../../components/form/LabeledInput";
 import { StatusMessage } from "../../components/StatusMessage";
+import { t } from "../../i18n";
 
 const MIN_ITEMS_FOR_SEARCH = 6;
 
@@ -15,8 +16,8 @@ export function NameSearch({ itemCount, value, onChange }: NameSearchProps): Rea
   if (itemCount < MIN_ITEMS_FOR_SEARCH && !value) return null;
   return (
     <InputBox
-      label="Search by name"
-      placeholder="Search by name"
+      label={t("org.search.label")}
+      placeholder={t("org.search.label")}
       icon="search"
       autoCorrect={false}
       value={value}
@@ -30,8 +31,8 @@ export function NoMatchesMessage(): ReactNode {
     <StatusMessage
       icon="search"
       tone="neutral"
-      title="No one matches"
-      message="Try another name or filter."
+      title={t("org.search.emptyTitle")}
+      message={t("org.search.emptyMessage")}
     />
   );
 }

@@ -1,15 +1,16 @@
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { StatusMessage } from "../../components/StatusMessage";
+import { t } from "../../i18n";
 
 export function NoChildrenMessage({ onShowCode }: { onShowCode(): void }): ReactNode {
   return (
     <StatusMessage
       icon="link-outline"
-      title="No children are linked yet"
-      message="You can assign a therapist only after the child's family has linked with your code."
+      title={t("org.assignments.emptyTitle")}
+      message={t("org.assignments.emptyMessage")}
     >
-      <ActionButton label="Show link code" icon="qr-code-outline" onPress={onShowCode} />
+      <ActionButton label={t("org.linkCode.show")} icon="qr-code-outline" onPress={onShowCode} />
     </StatusMessage>
   );
 }

@@ -2,6 +2,7 @@ import type { NewOrg } from "@inchstones/core";
 import type { ReactNode } from "react";
 import type { Control } from "react-hook-form";
 import { FormInput, FormTimeZone } from "../../components/form/FormFields";
+import { t } from "../../i18n";
 
 export function OrgFields({ control }: { control: Control<NewOrg> }): ReactNode {
   return (
@@ -9,16 +10,16 @@ export function OrgFields({ control }: { control: Control<NewOrg> }): ReactNode 
       <FormInput
         control={control}
         name="name"
-        label="Organisation name"
-        hint="Families see this name before they link."
+        label={t("org.fields.name")}
+        hint={t("org.fields.nameHint")}
         autoCapitalize="words"
         autoComplete="organization"
       />
       <FormTimeZone
         control={control}
         name="timeZone"
-        label="Time zone"
-        hint="Each month's record starts and ends at midnight here."
+        label={t("org.fields.timeZone")}
+        hint={t("org.fields.timeZoneHint")}
       />
     </>
   );

@@ -13,6 +13,7 @@ import { describeTotal, formatMonth } from "../../features/members/orgText";
 import { formatNumber } from "../../format/numbers";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg, useDeliveries } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { OrgSwitcher } from "./OrgSwitcher";
 import { RosterHoldSection } from "./RosterHoldSection";
@@ -34,17 +35,17 @@ export function OrgHomeScreen({ navigation }: OrgScreenProps<"OrgHome">): ReactN
           <TileRow>
             <MetricTile
               value={formatNumber(members.length)}
-              caption="On the roster"
+              caption={t("org.home.memberCaption")}
               onPress={() => navigation.navigate("Roster")}
             />
             <MetricTile
               value={formatNumber(children.length)}
-              caption={children.length === 1 ? "Linked child" : "Linked children"}
+              caption={t("org.home.childCaption", { count: children.length })}
               onPress={() => navigation.navigate("Assignments")}
             />
             <MetricTile
               value={totals ? formatNumber(totals.minutes / 60) : "–"}
-              caption="Hours this month"
+              caption={t("org.home.hoursCaption")}
               onPress={() => navigation.navigate("Deliveries")}
             />
           </TileRow>
@@ -54,30 +55,33 @@ export function OrgHomeScreen({ navigation }: OrgScreenProps<"OrgHome">): ReactN
         <Notice
           tone="accent"
           icon="link-outline"
-          title="Start with your link code"
-          message="A family enters it on their child's Circle screen. Then you can assign a therapist to that child."
+          title={t("org.home.startTitle")}
+          message={t("org.home.startMessage")}
         >
-          <ActionButton label="Show link code" onPress={() => navigation.navigate("LinkCode")} />
+          <ActionButton label={t("org.linkCode.show")} onPress={() => navigation.navigate("LinkCode")} />
         </Notice>
       )}
-      <Section title="Team">
+      <Section title={t("org.home.team")}>
         <RowGroup>
           <ItemRow
             icon="git-network-outline"
             tone="teal"
-            title="Assignments"
-            subtitle="Who works with each child"
+            title={t("org.assignments.title")}
+            subtitle={t("org.home.assignmentsHint")}
             onPress={() => navigation.navigate("Assignments")}
           >
             {unassignedCount > 0 && (
-              <StatusTag tone="warning" label={`${formatNumber(unassignedCount)} without a therapist`} />
+              <StatusTag
+                tone="warning"
+                label={t("org.home.unassignedCount", { childCount: unassignedCount })}
+              />
             )}
           </ItemRow>
           <ItemRow
             icon="people-outline"
             tone="pink"
-            title="Roster"
-            subtitle="Therapists, admins and invites"
+            title={t("org.roster.title")}
+            subtitle={t("org.home.rosterHint")}
             onPress={() => navigation.navigate("Roster")}
           />
         </RowGroup>
@@ -87,25 +91,26 @@ export function OrgHomeScreen({ navigation }: OrgScreenProps<"OrgHome">): ReactN
           <ItemRow
             icon="calendar-outline"
             tone="blue"
-            title="Delivered sessions"
-            subtitle={totals?.sessions ? describeTotal(totals) : "Monthly totals and CSV export"}
+            title={t("org.deliveries.title")}
+            subtitle={totals?.sessions ? describeTotal(totals) : t("org.home.deliveriesHint")}
             onPress={() => navigation.navigate("Deliveries")}
           />
         </RowGroup>
       </Section>
-      <Section title="Organisation">
+      <Section title={t("org.home.organisation")}>
         <RowGroup>
           <ItemRow
             icon="qr-code-outline"
-            title="Link code"
-            subtitle="For families to link their child"
+            tone="violet"
+            title={t("circle.link.code")}
+            subtitle={t("org.home.linkCodeHint")}
             onPress={() => navigation.navigate("LinkCode")}
           />
           <ItemRow
             icon="settings-outline"
             tone="neutral"
-            title="Settings"
-            subtitle="Name and time zone"
+            title={t("org.settings.title")}
+            subtitle={t("org.home.settingsHint")}
             onPress={() => navigation.navigate("OrgSettings")}
           />
         </RowGroup>

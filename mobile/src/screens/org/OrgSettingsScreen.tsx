@@ -10,6 +10,7 @@ import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCurrentOrg } from "../../hooks/useOrgs";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { OrgFields } from "./OrgFields";
 
@@ -19,8 +20,8 @@ export function OrgSettingsScreen({ navigation }: OrgScreenProps<"OrgSettings">)
   const updateOrg = useEndpointMutation(null, "updateOrg");
   const closeOrg = useEndpointMutation(null, "closeOrg");
   const saveChanges = useSaveChanges<NewOrg>({
-    name: { label: "Organisation name" },
-    timeZone: { label: "Time zone", formatValue: formatZoneName },
+    name: { label: t("org.fields.name") },
+    timeZone: { label: t("org.fields.timeZone"), formatValue: formatZoneName },
   });
   const [original] = useState({ name, timeZone });
   const { form, submission } = useSchemaForm(newOrgSchema, original, saveOrg);
@@ -38,20 +39,22 @@ export function OrgSettingsScreen({ navigation }: OrgScreenProps<"OrgSettings">)
 
   const closure = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: `Close ${name}?`,
-      message:
-        "Every link and assignment ends at once, and no one can open its delivered sessions again, so export the months you need first. Families keep their own records. This can't be undone.",
-      confirmLabel: "Close for everyone",
+      title: t("org.settings.closeTitle", { org: name }),
+      message: t("org.settings.closeMessage"),
+      confirmLabel: t("org.settings.closeConfirm"),
       isDestructive: true,
     });
     if (isConfirmed) await closeOrg.mutateAsync({ params: { id } });
   });
 
   return (
-    <Page title="Settings" footer={<SubmitButton label="Save changes" submission={submission} />}>
+    <Page
+      title={t("org.settings.title")}
+      footer={<SubmitButton label={t("common.saveChanges")} submission={submission} />}
+    >
       <OrgFields control={form.control} />
       <SubmitButton
-        label="Close this organisation"
+        label={t("org.settings.close")}
         icon="trash-outline"
         variant="tinted"
         tone="danger"

@@ -2,9 +2,8 @@ import { useState, type ReactNode } from "react";
 import { IconButton } from "../../components/IconButton";
 import { OptionSheet } from "../../components/OptionSheet";
 import { useAdminOrgs, useCurrentOrg } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
-
-const LABEL = "Switch organisation";
 
 /** Shown only to an admin of several organisations. */
 export function OrgSwitcher(): ReactNode {
@@ -16,10 +15,10 @@ export function OrgSwitcher(): ReactNode {
   if (orgs.length < 2) return null;
   return (
     <>
-      <IconButton label={LABEL} icon="swap-horizontal" onPress={() => setIsOpen(true)} />
+      <IconButton label={t("org.switch")} icon="swap-horizontal" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <OptionSheet
-          title={LABEL}
+          title={t("org.switch")}
           options={orgs.map(({ id, name }) => ({ value: id, label: name }))}
           value={currentOrg.id}
           onChange={(orgId) => navigation.navigate("OrgTab", { orgId })}

@@ -1,9 +1,9 @@
-import { ROSTER_ROLE_LABELS } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { HeldMembersForm } from "../../features/members/HeldMembersForm";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useHolds } from "../../hooks/useHolds";
 import { useCurrentOrg } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 
 export function RosterHoldSection(): ReactNode {
   const { id } = useCurrentOrg();
@@ -15,13 +15,13 @@ export function RosterHoldSection(): ReactNode {
     <HeldMembersForm
       key={id}
       backupDate={hold.backupDate}
-      title="Who is still on the roster?"
+      title={t("org.roster.holdQuestion")}
       members={hold.members.map((member) => ({
         ...member,
-        description: `${ROSTER_ROLE_LABELS[member.role]}, ${member.email}`,
+        description: `${t(`labels.role.${member.role}`)}, ${member.email}`,
       }))}
-      footnote="Assignments are as they were on that date, so check those next."
-      submitLabel="Confirm roster"
+      footnote={t("org.roster.holdFootnote")}
+      submitLabel={t("org.roster.holdSubmit")}
       onConfirm={(confirmedUserIds) =>
         releaseHold.mutateAsync({ params: { id }, body: { confirmedUserIds } })
       }

@@ -1,9 +1,4 @@
-import {
-  INVITE_LIFETIME_DAYS,
-  newOrgInviteSchema,
-  ROSTER_ROLE_LABELS,
-  type NewOrgInvite,
-} from "@inchstones/core";
+import { INVITE_LIFETIME_DAYS, newOrgInviteSchema, type NewOrgInvite } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { FormChips, FormInput } from "../../components/form/FormFields";
@@ -11,17 +6,12 @@ import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
-import { ROSTER_ROLE_DESCRIPTIONS } from "../../features/members/orgText";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCurrentOrg } from "../../hooks/useOrgs";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
-
-const ROLE_OPTIONS = [
-  { value: "therapist", label: ROSTER_ROLE_LABELS.therapist },
-  { value: "admin", label: ROSTER_ROLE_LABELS.admin },
-];
 
 export function RosterInviteScreen({ navigation }: OrgScreenProps<"RosterInvite">): ReactNode {
   const { id: orgId } = useCurrentOrg();
@@ -43,23 +33,26 @@ export function RosterInviteScreen({ navigation }: OrgScreenProps<"RosterInvite"
 
   return (
     <Page
-      title="Invite to the roster"
-      subtitle={`We'll email them a code that works for ${INVITE_LIFETIME_DAYS} days, with that address only.`}
-      footer={<SubmitButton label="Send invite" submission={submission} />}
+      title={t("org.roster.inviteTitle")}
+      subtitle={t("org.roster.inviteSubtitle", { days: INVITE_LIFETIME_DAYS })}
+      footer={<SubmitButton label={t("circle.invite.send")} submission={submission} />}
     >
       <FormInput
         control={form.control}
         name="email"
-        label="Their email"
+        label={t("circle.invite.email")}
         {...EMAIL_INPUT}
         autoComplete="off"
       />
       <FormChips
         control={form.control}
         name="role"
-        label="Role"
-        options={ROLE_OPTIONS}
-        hint={ROSTER_ROLE_DESCRIPTIONS[role]}
+        label={t("org.fields.role")}
+        options={[
+          { value: "therapist", label: t("labels.role.therapist") },
+          { value: "admin", label: t("labels.role.admin") },
+        ]}
+        hint={t(`org.roleDescription.${role}`)}
       />
     </Page>
   );

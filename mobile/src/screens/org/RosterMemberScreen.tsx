@@ -1,4 +1,4 @@
-import { LAST_ADMIN_MESSAGE, ROSTER_ROLE_LABELS, type OrgMember } from "@inchstones/core";
+import { type OrgMember } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { useCredentials } from "../../auth/AccountProvider";
 import { useConfirm } from "../../components/ConfirmProvider";
@@ -7,12 +7,13 @@ import { ItemRow } from "../../components/ItemRow";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
-import { describeAssignedChildren, ROSTER_ROLE_DESCRIPTIONS } from "../../features/members/orgText";
+import { describeAssignedChildren } from "../../features/members/orgText";
 import { useLeaveOrg } from "../../features/members/useLeaveOrg";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
+import { t } from "../../i18n";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { MissingItemPage } from "./MissingItemPage";
 
@@ -21,16 +22,15 @@ function ChangeRoleButton({ member }: { member: OrgMember }): ReactNode {
   const requestConfirmation = useConfirm();
   const updateMember = useEndpointMutation(null, "updateOrgMember");
   const saveChanges = useSaveChanges<Pick<OrgMember, "role">>({
-    role: { label: "Role", formatValue: (value) => ROSTER_ROLE_LABELS[value] },
+    role: { label: t("org.fields.role"), formatValue: (value) => t(`labels.role.${value}`) },
   });
   const role = member.role === "admin" ? "therapist" : "admin";
-  const roleText = role === "admin" ? "an admin" : "a therapist";
 
   const submission = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: `Make ${member.displayName} ${roleText}?`,
-      message: `${ROSTER_ROLE_DESCRIPTIONS[role]} Their assignments stay as they are.`,
-      confirmLabel: "Change role",
+      title: t(`org.roster.makeRoleTitle.${role}`, { name: member.displayName }),
+      message: t("org.roster.changeRoleMessage", { roleDescription: t(`org.roleDescription.${role}`) }),
+      confirmLabel: t("org.roster.changeRole"),
     });
     if (!isConfirmed) return;
     await saveChanges({
@@ -40,7 +40,7 @@ function ChangeRoleButton({ member }: { member: OrgMember }): ReactNode {
     });
   });
 
-  return <SubmitButton label={`Make ${roleText}`} variant="tinted" submission={submission} />;
+  return <SubmitButton label={t(`org.roster.makeRole.${role}`)} variant="tinted" submission={submission} />;
 }
 
 export function RosterMemberScreen({ navigation, route }: OrgScreenProps<"RosterMember">): ReactNode {
@@ -56,11 +56,11 @@ export function RosterMemberScreen({ navigation, route }: OrgScreenProps<"Roster
   const hasOtherAdmin = members.some((other) => other.role === "admin" && other.userId !== userId);
 
   const removal = useAsyncAction(async () => {
+    if (!member) return;
     const isConfirmed = await requestConfirmation({
-      title: `Remove ${member?.displayName}?`,
-      message:
-        "All their assignments end at once, so ask them to send any unsent sessions first. The sessions they delivered stay in your record.",
-      confirmLabel: "Remove",
+      title: t("org.roster.removeTitle", { name: member.displayName }),
+      message: t("org.roster.removeMessage"),
+      confirmLabel: t("common.remove"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -68,20 +68,21 @@ export function RosterMemberScreen({ navigation, route }: OrgScreenProps<"Roster
     navigation.goBack();
   });
 
-  if (!member) return <MissingItemPage query={caseload} title="No longer on the roster" />;
+  if (!member) return <MissingItemPage query={caseload} title={t("org.roster.missing")} />;
 
   return (
     <Page title={member.displayName} subtitle={member.email}>
       <RowGroup>
         <ItemRow
           icon="key-outline"
-          title={ROSTER_ROLE_LABELS[member.role]}
-          subtitle={ROSTER_ROLE_DESCRIPTIONS[member.role]}
+          tone="violet"
+          title={t(`labels.role.${member.role}`)}
+          subtitle={t(`org.roleDescription.${member.role}`)}
         />
         <ItemRow
           icon="git-network-outline"
           tone="teal"
-          title="Assignments"
+          title={t("org.assignments.title")}
           subtitle={describeAssignedChildren(children, userId)}
           onPress={() => navigation.navigate("TherapistAssignments", { userId })}
         />
@@ -90,7 +91,7 @@ export function RosterMemberScreen({ navigation, route }: OrgScreenProps<"Roster
         <>
           <ChangeRoleButton member={member} />
           <SubmitButton
-            label={isSelf ? "Leave this organisation" : "Remove from the roster"}
+            label={isSelf ? t("org.leave.action") : t("org.roster.remove")}
             icon="person-remove-outline"
             variant="tinted"
             tone="danger"
@@ -98,7 +99,7 @@ export function RosterMemberScreen({ navigation, route }: OrgScreenProps<"Roster
           />
         </>
       ) : (
-        <Notice message={LAST_ADMIN_MESSAGE} />
+        <Notice message={t("errors.lastAdmin")} />
       )}
     </Page>
   );

@@ -1,10 +1,11 @@
-import { ROSTER_ROLE_LABELS, type LinkedChild, type OrgMember } from "@inchstones/core";
+import { type LinkedChild, type OrgMember } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { ItemRow } from "../../components/ItemRow";
 import { Row } from "../../components/Layout";
 import { StatusTag } from "../../components/StatusTag";
 import { describeAssignedChildren } from "../../features/members/orgText";
+import { t } from "../../i18n";
 
 interface RosterRowProps {
   member: OrgMember;
@@ -21,7 +22,7 @@ export function RosterRow({ member, linkedChildren, onPress }: RosterRowProps): 
       onPress={onPress}
     >
       <Row wrap gap="xs">
-        {member.role === "admin" && <StatusTag tone="accent" label={ROSTER_ROLE_LABELS.admin} />}
+        {member.role === "admin" && <StatusTag tone="violet" label={t("labels.role.admin")} />}
         <StatusTag label={describeAssignedChildren(linkedChildren, member.userId)} />
       </Row>
     </ItemRow>

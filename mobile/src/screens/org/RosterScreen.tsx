@@ -7,6 +7,7 @@ import { LeavingMembersSection } from "../../features/members/LeavingMembersSect
 import { PendingInvitesSection } from "../../features/members/PendingInvitesSection";
 import { useEndpointMutation, useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { RosterRow } from "./RosterRow";
 
@@ -19,8 +20,8 @@ export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNod
 
   return (
     <Page
-      title="Roster"
-      addAction={{ label: "Invite", onPress: () => navigation.navigate("RosterInvite") }}
+      title={t("org.roster.title")}
+      addAction={{ label: t("circle.inviteAction"), onPress: () => navigation.navigate("RosterInvite") }}
       onRefresh={refreshData}
     >
       <QueryContent query={caseload}>
@@ -41,8 +42,8 @@ export function RosterScreen({ navigation }: OrgScreenProps<"Roster">): ReactNod
         <Notice
           tone="accent"
           icon="people-outline"
-          title="It's just you so far"
-          message="Invite your therapists by email. If you see children too, you can assign yourself."
+          title={t("circle.aloneTitle")}
+          message={t("org.roster.aloneMessage")}
         />
       )}
       <LeavingMembersSection

@@ -1,21 +1,19 @@
 import { matchesSearch } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { ChipGroup } from "../../components/Chips";
 import { ListPage } from "../../components/Page";
+import { SegmentedControl } from "../../components/SegmentedControl";
 import { describeAssignedChildren } from "../../features/members/orgText";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { AssignmentCard } from "./AssignmentCard";
 import { MissingItemPage } from "./MissingItemPage";
 import { NameSearch, NoMatchesMessage } from "./NameSearch";
 import { NoChildrenMessage } from "./NoChildrenMessage";
 
-const FILTER_OPTIONS = [
-  { value: "all", label: "All children" },
-  { value: "assigned", label: "Assigned" },
-] as const;
-type ChildFilter = (typeof FILTER_OPTIONS)[number]["value"];
+const FILTERS = ["all", "assigned"] as const;
+type ChildFilter = (typeof FILTERS)[number];
 
 export function TherapistAssignmentsScreen({
   navigation,
@@ -29,7 +27,7 @@ export function TherapistAssignmentsScreen({
   const { members = [], children = [] } = caseload.data ?? {};
   const member = members.find((candidate) => candidate.userId === userId);
 
-  if (!member) return <MissingItemPage query={caseload} title="No longer on the roster" />;
+  if (!member) return <MissingItemPage query={caseload} title={t("org.roster.missing")} />;
 
   return (
     <ListPage
@@ -49,7 +47,12 @@ export function TherapistAssignmentsScreen({
       }
     >
       {children.length > 0 && (
-        <ChipGroup<ChildFilter> label="Show" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+        <SegmentedControl<ChildFilter>
+          label={t("org.views.label")}
+          options={FILTERS.map((value) => ({ value, label: t(`org.views.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
       )}
       <NameSearch itemCount={children.length} value={searchText} onChange={setSearchText} />
     </ListPage>
