@@ -2,8 +2,10 @@ import type { Goal } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { Notice } from "../../components/Notice";
+import { useUnknownGoals } from "../../hooks/useAllGoals";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useLastSessionAt } from "../../hooks/useLastSessionAt";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 
 /** Leads a new circle to its first goal and its first session. */
@@ -13,18 +15,19 @@ export function GettingStarted({ goals }: { goals: Goal[] }): ReactNode {
   const { id: childId, firstName } = child;
   const lastSessionAt = useLastSessionAt(child);
   const canManageGoals = usePermission("manageGoals");
+  const unknownGoals = useUnknownGoals(childId);
 
-  if (!canManageGoals) return null;
+  if (!canManageGoals || unknownGoals.length > 0) return null;
   if (goals.length === 0) {
     return (
       <Notice
         tone="accent"
         icon="flag-outline"
-        title="Start with one goal"
-        message={`Choose one small step that ${firstName} is working on. You can invite others from Circle at any time.`}
+        title={t("goals.firstGoal.title")}
+        message={t("goals.firstGoal.message", { name: firstName })}
       >
         <ActionButton
-          label="Add the first goal"
+          label={t("goals.firstGoal.action")}
           onPress={() => navigation.navigate("GoalEditor", { childId })}
         />
       </Notice>
@@ -35,11 +38,11 @@ export function GettingStarted({ goals }: { goals: Goal[] }): ReactNode {
     <Notice
       tone="accent"
       icon="create-outline"
-      title="Next, log a session"
-      message="Five minutes of practice at home counts. After three entries for a goal, you'll see its trend."
+      title={t("goals.firstSession.title")}
+      message={t("goals.firstSession.message")}
     >
       <ActionButton
-        label="Log the first session"
+        label={t("goals.firstSession.action")}
         onPress={() => navigation.navigate("LogSession", { childId })}
       />
     </Notice>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Page } from "../../components/Page";
 import { QueryContent, type QueryState } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
+import { t } from "../../i18n";
 
 /** For a goal id that `goalsQuery` does not contain: the query has no data yet, or the goal is deleted or out of scope. */
 export function UnavailableGoalPage({ goalsQuery }: { goalsQuery: QueryState<unknown> }): ReactNode {
@@ -12,8 +13,8 @@ export function UnavailableGoalPage({ goalsQuery }: { goalsQuery: QueryState<unk
           <StatusMessage
             icon="flag-outline"
             tone="neutral"
-            title="This goal isn't available"
-            message="It was deleted, or it is in an area that isn't shared with you."
+            title={t("goals.unavailable.title")}
+            message={t("goals.unavailable.message")}
           />
         )}
       </QueryContent>

@@ -1,10 +1,9 @@
 import type { Goal, NewGoal } from "@inchstones/core";
-import { upperFirst } from "es-toolkit";
 import { formatDate } from "../../format/dates";
-import { describeMaintenance } from "../../format/progress";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
+import { t } from "../../i18n";
 
 type GoalValues = NewGoal & Pick<Goal, "status">;
 
@@ -16,22 +15,25 @@ export function useSaveGoal(
   const updateGoal = useEndpointMutation(childId, "updateGoal");
   const saveChanges = useSaveChanges<GoalValues>({
     areaKey: {
-      label: "Care area",
+      label: t("goals.fields.area"),
       formatValue: (key) => areas.find((area) => area.key === key)?.plainName ?? key,
     },
-    title: { label: "Title" },
-    description: { label: "Description", isMultiline: true },
-    measureType: { label: "How it is measured", formatValue: upperFirst },
-    unit: { label: "What is counted" },
+    title: { label: t("goals.fields.title") },
+    description: { label: t("goals.fields.description"), isMultiline: true },
+    measureType: { label: t("goals.fields.measure"), formatValue: (type) => t(`measures.type.${type}.name`) },
+    unit: { label: t("goals.fields.unit") },
     ratingLabels: {
-      label: "Words for each rating",
+      label: t("goals.fields.ratingLabels"),
       formatValue: (labels) => labels.map((label, index) => `${index + 1}: ${label}`).join("\n"),
     },
-    baseline: { label: "Baseline" },
-    target: { label: "Target" },
-    staysAtOrBelow: { label: "The aim", formatValue: (value) => upperFirst(describeMaintenance(value)) },
-    targetDate: { label: "Target date", formatValue: formatDate },
-    status: { label: "Status", formatValue: upperFirst },
+    baseline: { label: t("goals.fields.baseline") },
+    target: { label: t("goals.fields.target") },
+    staysAtOrBelow: {
+      label: t("goals.fields.aim"),
+      formatValue: (value) => t(value ? "goals.aim.atOrBelow" : "goals.aim.atOrAbove"),
+    },
+    targetDate: { label: t("goals.fields.targetDate"), formatValue: formatDate },
+    status: { label: t("goals.fields.status"), formatValue: (status) => t(`goals.status.${status}`) },
   });
 
   return (original, changes) =>

@@ -11,19 +11,19 @@ import { useChildren } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { ChildFields } from "./ChildFields";
 
 function buildDuplicateConfirmation({ firstName, dob, membership, ownerName }: Child): ConfirmOptions {
-  const birth = dob ? `, born ${formatDate(dob)}` : "";
-  const holder =
-    membership.role === "owner"
-      ? "You already have a record"
-      : `${ownerName} already shares a record with you`;
+  const holder = membership.role === "owner" ? "own" : "shared";
+  const params = { name: firstName, ownerName };
   return {
-    title: `Add another ${firstName}?`,
-    message: `${holder} for ${firstName}${birth}. A second one would have its own goals, sessions and circle.`,
-    confirmLabel: "Add a separate record",
+    title: t("children.duplicate.title", params),
+    message: dob
+      ? t(`children.duplicate.${holder}WithBirthDate`, { ...params, date: formatDate(dob) })
+      : t(`children.duplicate.${holder}`, params),
+    confirmLabel: t("children.duplicate.confirm"),
   };
 }
 
@@ -57,9 +57,9 @@ export function AddChildScreen({ navigation }: ScreenProps<"AddChild">): ReactNo
 
   return (
     <Page
-      title="Add a child"
-      subtitle="You'll own this circle and decide who sees what."
-      footer={<SubmitButton label="Save child" submission={submission} />}
+      title={t("children.add.title")}
+      subtitle={t("children.add.subtitle")}
+      footer={<SubmitButton label={t("children.add.save")} submission={submission} />}
     >
       <ChildFields control={form.control} />
       {isConfirmingEmail && (

@@ -9,6 +9,7 @@ import { DraftTag } from "../../features/sessions/DraftTag";
 import { describeFamily } from "../../format/childNames";
 import { formatDay } from "../../format/dates";
 import { useLastSessionAt } from "../../hooks/useLastSessionAt";
+import { t } from "../../i18n";
 
 export function ChildCard({ child, onPress }: { child: Child; onPress(): void }): ReactNode {
   const lastSessionAt = useLastSessionAt(child);
@@ -24,7 +25,9 @@ export function ChildCard({ child, onPress }: { child: Child; onPress(): void })
             </AppText>
           )}
           <AppText variant="small" tone="neutral">
-            {lastSessionAt ? `Last session: ${formatDay(lastSessionAt, child.timeZone)}` : "No sessions yet"}
+            {lastSessionAt
+              ? t("children.lastSession", { day: formatDay(lastSessionAt, child.timeZone) })
+              : t("children.noSessions")}
           </AppText>
           <DraftTag childId={child.id} />
         </Column>

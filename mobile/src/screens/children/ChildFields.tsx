@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { Control } from "react-hook-form";
 import type { z } from "zod";
 import { FormDate, FormInput, FormTimeZone } from "../../components/form/FormFields";
+import { t } from "../../i18n";
 
 export function ChildFields({
   control,
@@ -14,24 +15,24 @@ export function ChildFields({
       <FormInput
         control={control}
         name="firstName"
-        label="First name"
+        label={t("children.fields.firstName")}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
       />
-      <FormDate control={control} name="dob" label="Date of birth (optional)" />
+      <FormDate control={control} name="dob" label={t("children.fields.optionalDob")} />
       <FormInput
         control={control}
         name="notes"
-        label="Notes (optional)"
-        hint="What helps, what to avoid. Everyone in the circle can read this, whatever their areas."
+        label={t("children.fields.optionalNotes")}
+        hint={t("children.fields.notesHint")}
         multiline
       />
       <FormTimeZone
         control={control}
         name="timeZone"
-        label="Time zone"
-        hint="Days and weeks follow the clock where your child lives."
+        label={t("children.fields.timeZone")}
+        hint={t("children.fields.timeZoneHint")}
       />
     </>
   );

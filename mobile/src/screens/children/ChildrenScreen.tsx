@@ -10,6 +10,7 @@ import { HeldMemberNotice } from "../../features/members/HoldNotices";
 import { useChildren } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useWeekStartSync } from "../../hooks/useWeekStartSync";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { ChildCard } from "./ChildCard";
 import { DeletedChildrenSection } from "./DeletedChildren";
@@ -32,21 +33,24 @@ export function ChildrenScreen({ navigation }: ScreenProps<"Children">): ReactNo
   const children = query.data?.children ?? [];
   const hasChildren = children.length > 0;
   const isSearchable = children.length >= MIN_CHILDREN_FOR_SEARCH;
-  const addChild = { label: "Add a child", onPress: (): void => navigation.navigate("AddChild") };
-  const acceptInvite = { label: "Accept invite", onPress: (): void => navigation.navigate("AcceptInvite") };
+  const addChild = { label: t("children.add.title"), onPress: (): void => navigation.navigate("AddChild") };
+  const acceptInvite = {
+    label: t("children.acceptInvite"),
+    onPress: (): void => navigation.navigate("AcceptInvite"),
+  };
 
   const emptyState = hasChildren ? (
     <StatusMessage
       icon="search"
       tone="neutral"
-      title="No one matches"
-      message="Try the child's first name or a parent's name."
+      title={t("children.search.emptyTitle")}
+      message={t("children.search.emptyMessage")}
     />
   ) : (
     <StatusMessage
       icon="people-outline"
-      title="Add a child or accept an invite"
-      message="Each child has a private circle where family and therapists share goals, sessions and progress."
+      title={t("children.empty.title")}
+      message={t("children.empty.message")}
     >
       <ActionButton {...addChild} icon="add" />
       <ActionButton {...acceptInvite} icon="mail-open-outline" variant="tinted" />
@@ -55,7 +59,8 @@ export function ChildrenScreen({ navigation }: ScreenProps<"Children">): ReactNo
 
   return (
     <ListPage
-      title="Children"
+      hasColumns
+      title={t("children.title")}
       titleAction={hasChildren && <ActionButton {...acceptInvite} variant="tinted" />}
       addAction={hasChildren && addChild}
       onRefresh={refreshData}
@@ -73,8 +78,8 @@ export function ChildrenScreen({ navigation }: ScreenProps<"Children">): ReactNo
       <HeldMemberNotice />
       {isSearchable && (
         <InputBox
-          label="Search children"
-          placeholder="Search by child or parent"
+          label={t("children.search.label")}
+          placeholder={t("children.search.placeholder")}
           icon="search"
           autoCorrect={false}
           value={searchText}

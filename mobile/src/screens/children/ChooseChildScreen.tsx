@@ -4,6 +4,7 @@ import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useChildren } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { filterLoggableChildren } from "../../notifications/useReminderTaps";
 import { ChildCard } from "./ChildCard";
@@ -13,7 +14,7 @@ export function ChooseChildScreen({ navigation }: ScreenProps<"ChooseChild">): R
   const query = useChildren();
   return (
     <ListPage
-      title="Who was the session with?"
+      title={t("children.choose.title")}
       items={filterLoggableChildren(query.data?.children)}
       renderItem={(child) => (
         <ChildCard child={child} onPress={() => navigation.replace("LogSession", { childId: child.id })} />
@@ -23,10 +24,10 @@ export function ChooseChildScreen({ navigation }: ScreenProps<"ChooseChild">): R
           {() => (
             <StatusMessage
               icon="people-outline"
-              title="No one to log for yet"
-              message="You can log sessions once you add a child, or a circle's owner gives you access."
+              title={t("children.choose.emptyTitle")}
+              message={t("children.choose.emptyMessage")}
             >
-              <ActionButton label="Go to Children" onPress={() => navigation.popToTop()} />
+              <ActionButton label={t("children.choose.goToChildren")} onPress={() => navigation.popToTop()} />
             </StatusMessage>
           )}
         </QueryContent>

@@ -9,23 +9,23 @@ import { formatDate, formatTime } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDeletedChildren } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
 
 export function describeDeletion(child: DeletedChild): { title: string; message: string } {
-  const date = formatDate(child.deletedAt);
-  const deadline = `${formatDate(child.purgeAt)} at ${formatTime(child.purgeAt)}`;
+  const deadline = { purgeDate: formatDate(child.purgeAt), purgeTime: formatTime(child.purgeAt) };
   if (child.canRestore) {
     return {
-      title: `You deleted ${child.firstName}'s record`,
-      message: `You can bring it back, with its whole circle, until ${deadline}. Then it is erased for good.`,
+      title: t("children.deleted.ownTitle", { name: child.firstName ?? "" }),
+      message: t("children.deleted.ownMessage", deadline),
     };
   }
-  const action =
-    child.cause === "account"
-      ? "asked to delete their account, and this record with it"
-      : "deleted this record for everyone";
   return {
-    title: "A child's record was deleted",
-    message: `On ${date}, ${child.ownerName} ${action}. They can bring it back until ${deadline}.`,
+    title: t("children.deleted.title"),
+    message: t(child.cause === "account" ? "children.deleted.withAccount" : "children.deleted.byOwner", {
+      ...deadline,
+      date: formatDate(child.deletedAt),
+      ownerName: child.ownerName,
+    }),
   };
 }
 
@@ -35,8 +35,8 @@ export function RestoreChildButton({ child }: { child: DeletedChild }): ReactNod
   if (!child.canRestore) return null;
   return (
     <SubmitButton
-      label="Restore"
-      accessibilityLabel={`Restore ${child.firstName}'s record`}
+      label={t("children.deleted.restore")}
+      accessibilityLabel={t("children.deleted.restoreRecord", { name: child.firstName ?? "" })}
       icon="arrow-undo-outline"
       variant="tinted"
       submission={submission}
@@ -48,7 +48,7 @@ export function DeletedChildrenSection(): ReactNode {
   const children = useDeletedChildren().data?.children ?? [];
   if (children.length === 0) return null;
   return (
-    <Section title="Recently deleted">
+    <Section title={t("children.deleted.section")}>
       {children.map((child) => {
         const { title, message } = describeDeletion(child);
         return (

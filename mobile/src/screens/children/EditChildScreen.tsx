@@ -8,25 +8,24 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
-import { useSaveChanges, type FieldDescriptions } from "../../hooks/useSaveChanges";
+import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { ChildFields } from "./ChildFields";
 
 type ChildDetails = Omit<NewChild, "weekStartDay">;
 
-const CHILD_FIELD_DESCRIPTIONS: FieldDescriptions<ChildDetails> = {
-  firstName: { label: "First name" },
-  dob: { label: "Date of birth", formatValue: formatDate },
-  notes: { label: "Notes", isMultiline: true },
-  timeZone: { label: "Time zone" },
-};
-
 export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): ReactNode {
   const { id, firstName, dob, notes, timeZone } = useCurrentChild();
   // Edits are compared with the child as the form first showed it, not with a later refetch.
   const [original] = useState({ firstName, dob, notes, timeZone });
-  const saveChanges = useSaveChanges(CHILD_FIELD_DESCRIPTIONS);
+  const saveChanges = useSaveChanges<ChildDetails>({
+    firstName: { label: t("children.fields.firstName") },
+    dob: { label: t("children.fields.dob"), formatValue: formatDate },
+    notes: { label: t("children.fields.notes"), isMultiline: true },
+    timeZone: { label: t("children.fields.timeZone") },
+  });
   const requestConfirmation = useConfirm();
   const updateChild = useEndpointMutation(id, "updateChild");
   const deleteChild = useEndpointMutation(null, "deleteChild");
@@ -45,9 +44,9 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
 
   const deletion = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${firstName}'s record?`,
-      message: `Every goal, session and post disappears at once for the whole circle, who are told by email. You can restore the record from Children for ${PURGE_DELAY_DAYS} days, and then it is erased for good. To keep a copy, export the record first.`,
-      confirmLabel: "Delete for everyone",
+      title: t("children.delete.title", { name: firstName }),
+      message: t("children.delete.message", { count: PURGE_DELAY_DAYS }),
+      confirmLabel: t("children.delete.confirm"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -57,10 +56,13 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
   });
 
   return (
-    <Page title="Edit details" footer={<SubmitButton label="Save changes" submission={submission} />}>
+    <Page
+      title={t("home.more.editDetails")}
+      footer={<SubmitButton label={t("common.saveChanges")} submission={submission} />}
+    >
       <ChildFields control={form.control} />
       <SubmitButton
-        label="Delete this record"
+        label={t("children.delete.action")}
         icon="trash-outline"
         variant="tinted"
         tone="danger"

@@ -7,6 +7,7 @@ import { Page } from "../../components/Page";
 import { Panel } from "../../components/Panel";
 import { useChildExport, type ExportFormat } from "../../hooks/useChildExport";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 
 interface ExportCardProps {
   format: ExportFormat;
@@ -23,7 +24,7 @@ function ExportCard({ format, title, description }: ExportCardProps): ReactNode 
       </AppText>
       <AppText tone="neutral">{description}</AppText>
       <SubmitButton
-        label={`Export ${format.toUpperCase()}`}
+        label={t("children.export.action", { fileType: format.toUpperCase() })}
         icon="share-outline"
         variant="tinted"
         submission={submission}
@@ -36,27 +37,22 @@ export function ExportScreen(): ReactNode {
   const { firstName, membership } = useCurrentChild();
   return (
     <Page
-      title="Export"
-      subtitle={
-        isScoped(membership)
-          ? `A copy of the parts of ${firstName}'s record that are shared with you.`
-          : `A copy of ${firstName}'s record to keep, or to take to a new clinic.`
-      }
+      title={t("home.more.export")}
+      subtitle={t(isScoped(membership) ? "children.export.scopedSubtitle" : "children.export.subtitle", {
+        name: firstName,
+      })}
     >
       <ExportCard
         format="csv"
-        title="Sessions for a spreadsheet"
-        description="Every session, with its rating and notes, and a row for each goal that was worked on."
+        title={t("children.export.csvTitle")}
+        description={t("children.export.csvDescription")}
       />
       <ExportCard
         format="json"
-        title="The whole record"
-        description="Goals, sessions, later notes, the board and the circle's members, in one file that other programs can read."
+        title={t("children.export.jsonTitle")}
+        description={t("children.export.jsonDescription")}
       />
-      <Notice
-        icon="lock-open-outline"
-        message="An exported file is not encrypted. Anyone you send it to can read it."
-      />
+      <Notice icon="lock-open-outline" message={t("children.export.warning")} />
     </Page>
   );
 }

@@ -3,6 +3,7 @@ import { ActionButton } from "../../components/ActionButton";
 import { QueryStatus } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useDeletedChildren } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { describeDeletion, RestoreChildButton } from "./DeletedChildren";
 
@@ -11,7 +12,9 @@ export function MissingChildMessage({ childId }: { childId: string }): ReactNode
   const navigation = useAppNavigation();
   const query = useDeletedChildren();
   const deletedChild = query.data?.children.find(({ id }) => id === childId);
-  const backButton = <ActionButton label="Back to Children" onPress={() => navigation.popToTop()} />;
+  const backButton = (
+    <ActionButton label={t("children.missing.back")} onPress={() => navigation.popToTop()} />
+  );
 
   if (deletedChild) {
     return (
@@ -27,8 +30,8 @@ export function MissingChildMessage({ childId }: { childId: string }): ReactNode
     <StatusMessage
       icon="lock-closed-outline"
       tone="neutral"
-      title="No longer shared with you"
-      message="You are not in this child's circle any more."
+      title={t("children.missing.title")}
+      message={t("children.missing.message")}
     >
       {backButton}
     </StatusMessage>

@@ -5,8 +5,9 @@ import { AppText } from "../../components/AppText";
 import { ItemRow } from "../../components/ItemRow";
 import { ModalSheet } from "../../components/ModalSheet";
 import { RowGroup } from "../../components/Panel";
-import { EXAMPLE_GOALS, type ExampleGoal } from "./exampleGoals";
-import { EMPTY_RATING_LABELS, type GoalForm } from "./goalForm";
+import { t } from "../../i18n";
+import { listExampleGoals, type ExampleGoal } from "./exampleGoals";
+import type { GoalForm } from "./goalForm";
 
 /** Offers the chosen area's examples, but only while there is no typed text that one would replace. */
 export function ExamplePicker({ form }: { form: GoalForm }): ReactNode {
@@ -15,17 +16,15 @@ export function ExamplePicker({ form }: { form: GoalForm }): ReactNode {
     name: ["areaKey", "title", "description"],
   });
   const [isOpen, setIsOpen] = useState(false);
-  const examples = EXAMPLE_GOALS.filter((example) => example.areaKey === areaKey);
-  const isUneditedExample = EXAMPLE_GOALS.some(
+  const allExamples = listExampleGoals();
+  const examples = allExamples.filter((example) => example.areaKey === areaKey);
+  const isUneditedExample = allExamples.some(
     (example) => example.title === title && example.description === description,
   );
   const hasTypedText = Boolean(title || description) && !isUneditedExample;
 
   function applyExample(example: ExampleGoal): void {
-    form.reset(
-      { ...form.getValues(), unit: "", ratingLabels: EMPTY_RATING_LABELS, ...example },
-      { keepDefaultValues: true },
-    );
+    form.reset({ ...form.getValues(), ...example }, { keepDefaultValues: true });
     setIsOpen(false);
   }
 
@@ -33,17 +32,15 @@ export function ExamplePicker({ form }: { form: GoalForm }): ReactNode {
   return (
     <>
       <ActionButton
-        label="Start from an example"
+        label={t("examples.action")}
         icon="bulb-outline"
         variant="tinted"
         disabled={hasTypedText}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ModalSheet title="Example goals" onClose={() => setIsOpen(false)}>
-          <AppText tone="neutral">
-            Starting points to change in any way. Your child's therapist can help you choose.
-          </AppText>
+        <ModalSheet title={t("examples.title")} onClose={() => setIsOpen(false)}>
+          <AppText tone="neutral">{t("examples.intro")}</AppText>
           <RowGroup>
             {examples.map((example) => (
               <ItemRow

@@ -6,24 +6,39 @@ import { ProgressBar } from "../../components/charts/ProgressBar";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
+import { formatDay } from "../../format/dates";
 import { formatGoalValue } from "../../format/numbers";
-import { describeGoalRange, formatPercentOfTarget } from "../../format/progress";
+import { describeGoalRange } from "../../format/progress";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 import { getAreaStyle } from "../../theme";
 
-function LatestResult({ goal, value }: { goal: Goal; value: number }): ReactNode {
+function LatestResult({
+  goal,
+  value,
+  startedAt,
+}: {
+  goal: Goal;
+  value: number;
+  startedAt: string;
+}): ReactNode {
+  const { timeZone } = useCurrentChild();
   const percent = calculatePercentOfTarget(goal, value);
 
   return (
     <Column gap="sm">
-      <ProgressBar percent={percent} tone={getAreaStyle(goal.areaKey).tone} />
-      <Row wrap style={styles.figures}>
-        <AppText variant="smallLabel">{formatPercentOfTarget(percent)}</AppText>
+      <Row wrap gap="xs" style={styles.figures}>
+        <AppText variant="label" style={styles.value}>
+          {t("goals.card.latest", { value: formatGoalValue(goal, value) })}
+        </AppText>
         <AppText variant="small" tone="neutral">
-          Latest: {formatGoalValue(goal, value)}
+          {formatDay(startedAt, timeZone)}
         </AppText>
       </Row>
+      <ProgressBar percent={percent} tone={getAreaStyle(goal.areaKey).tone} />
+      {percent === 100 && <StatusTag label={t("goals.card.atTarget")} tone="success" icon="checkmark" />}
       {isWorseThanBaseline(goal, value) && (
-        <StatusTag label="Worse than baseline" tone="warning" icon="alert-circle-outline" />
+        <StatusTag label={t("goals.card.worseThanBaseline")} tone="warning" icon="alert-circle-outline" />
       )}
     </Column>
   );
@@ -39,14 +54,15 @@ export function GoalCard({ goal, onPress }: { goal: Goal; onPress(): void }): Re
         </AppText>
       </Column>
       {goal.latestEntry ? (
-        <LatestResult goal={goal} value={goal.latestEntry.value} />
+        <LatestResult goal={goal} {...goal.latestEntry} />
       ) : (
-        <StatusTag label="No entries yet" />
+        <StatusTag label={t("home.reading.noEntries")} />
       )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  value: { flexShrink: 1 },
   figures: { justifyContent: "space-between" },
 });

@@ -1,8 +1,7 @@
 import { canChangeGoalArea, isAreaInScope, newGoalSchema, type Goal, type NewGoal } from "@inchstones/core";
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useConfirm } from "../../components/ConfirmProvider";
-import { DeferredContent } from "../../components/DeferredContent";
 import { FormChips, FormDate, FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
@@ -15,6 +14,7 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 import { ExamplePicker } from "./ExamplePicker";
@@ -27,9 +27,10 @@ import {
 import { MeasureFields } from "./MeasureFields";
 
 function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): string {
-  if (goal?.hasEntries)
-    return "Moving this goal changes who can read its entries, so only the circle owner can do it.";
-  return clinicalTerm ? `Therapists call this area “${clinicalTerm}”.` : "Choose one to see example goals.";
+  if (goal?.hasEntries) return t("goals.editor.fixedAreaHint");
+  return clinicalTerm
+    ? t("goals.editor.clinicalTermHint", { term: clinicalTerm })
+    : t("goals.editor.areaHint");
 }
 
 function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
@@ -45,13 +46,9 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
   const [newGoalId] = useState(() => crypto.generateUuid());
 
   const areas = useCareAreas();
-  const areaOptions = useMemo(
-    () =>
-      areas
-        .filter(({ key, active }) => key === original?.areaKey || (active && isAreaInScope(membership, key)))
-        .map(({ key, plainName }) => ({ value: key, label: plainName, icon: getAreaStyle(key).icon })),
-    [areas, original, membership],
-  );
+  const areaOptions = areas
+    .filter(({ key, active }) => key === original?.areaKey || (active && isAreaInScope(membership, key)))
+    .map(({ key, plainName }) => ({ value: key, label: plainName, icon: getAreaStyle(key).icon }));
   const onlyAreaOption = areaOptions.length === 1 ? areaOptions[0] : undefined;
   const { form, submission } = useSchemaForm(
     newGoalSchema,
@@ -63,7 +60,7 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
   async function saveGoal(formValues: NewGoal): Promise<void> {
     const values = clearHiddenFields(formValues);
     if (isDirectionAmbiguous(values) && form.getValues("staysAtOrBelow") === undefined) {
-      form.setError("staysAtOrBelow", { message: "Choose which way is better." });
+      form.setError("staysAtOrBelow", { message: t("goals.editor.directionRequired") });
       return;
     }
     for (const confirmation of listSaveConfirmations(values, original)) {
@@ -82,30 +79,29 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
 
   return (
     <Page
-      title={original ? "Edit goal" : "New goal"}
-      footer={<SubmitButton label="Save goal" submission={submission} />}
+      title={original ? t("goals.editor.editTitle") : t("goals.editor.newTitle")}
+      footer={<SubmitButton label={t("goals.editor.save")} submission={submission} />}
     >
       <FormChips
         control={form.control}
         name="areaKey"
-        label="Care area"
+        label={t("goals.fields.area")}
         options={areaOptions}
         disabled={isAreaFixed}
         hint={getAreaHint(original, clinicalTerm)}
       />
       {!original && <ExamplePicker form={form} />}
-      <FormInput control={form.control} name="title" label="Title" />
+      <FormInput control={form.control} name="title" label={t("goals.fields.title")} />
       <FormInput
         control={form.control}
         name="description"
-        label="Description (optional)"
-        hint="Say what counts, so that everyone measures it the same way."
+        label={t("goals.editor.description")}
+        hint={t("goals.editor.descriptionHint")}
         multiline
       />
-      <DeferredContent>
-        <MeasureFields form={form} isMeasureFixed={original?.hasEntries ?? false} />
-        <FormDate control={form.control} name="targetDate" label="Target date (optional)" />
-      </DeferredContent>
+
+      <MeasureFields form={form} isMeasureFixed={original?.hasEntries ?? false} />
+      <FormDate control={form.control} name="targetDate" label={t("goals.editor.targetDate")} />
     </Page>
   );
 }

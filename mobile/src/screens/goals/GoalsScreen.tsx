@@ -1,51 +1,52 @@
-import { groupByCareArea, isScoped, type CareAreaGroup, type Goal, type GoalStatus } from "@inchstones/core";
+import {
+  goalStatusSchema,
+  groupByCareArea,
+  isScoped,
+  type CareAreaGroup,
+  type Goal,
+  type GoalStatus,
+} from "@inchstones/core";
 import type { ReactElement, ReactNode } from "react";
-import { ChipGroup, type ChipOption } from "../../components/Chips";
 import { IconTile } from "../../components/Icon";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
+import { SegmentedControl } from "../../components/SegmentedControl";
 import { StatusMessage } from "../../components/StatusMessage";
 import { GettingStarted } from "../../features/goals/GettingStarted";
+import { UnknownGoalRows } from "../../features/sync/UnknownGoalRows";
+import { useUnknownGoals } from "../../hooks/useAllGoals";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
-import { getAreaStyle } from "../../theme";
+import { getAreaStyle, type IconName } from "../../theme";
 import { GoalCard } from "./GoalCard";
 
-const STATUS_OPTIONS: ChipOption<GoalStatus>[] = [
-  { value: "active", label: "Active" },
-  { value: "achieved", label: "Achieved" },
-  { value: "archived", label: "Archived" },
-];
+const STATUS_ICONS: Record<GoalStatus, IconName> = {
+  active: "flag-outline",
+  achieved: "ribbon-outline",
+  archived: "archive-outline",
+};
 
 type ListItem = Goal | (CareAreaGroup<Goal> & { id: string });
 
 function NoGoals({ status, canManage }: { status: GoalStatus; canManage: boolean }): ReactNode {
-  if (status === "achieved") {
-    return (
-      <StatusMessage
-        icon="ribbon-outline"
-        title="No achieved goals yet"
-        message="Goals appear here when someone marks them as achieved."
-      />
-    );
-  }
-  if (status === "archived") {
-    return (
-      <StatusMessage
-        icon="archive-outline"
-        title="No archived goals"
-        message="Goals that are set aside wait here with their history."
-      />
-    );
-  }
-  const message = canManage
-    ? "Start with one small step that matters to you. There are examples to adapt."
-    : "Goals appear here when the family or a therapist adds them.";
-  return <StatusMessage icon="flag-outline" title="No active goals" message={message} />;
+  const unknownGoals = useUnknownGoals(useCurrentChild().id);
+  if (unknownGoals.some((goal) => goal.status === status)) return null;
+  return (
+    <StatusMessage
+      icon={STATUS_ICONS[status]}
+      title={t(`goals.list.${status}.emptyTitle`)}
+      message={t(
+        status === "active" && canManage
+          ? "goals.list.active.startMessage"
+          : `goals.list.${status}.emptyMessage`,
+      )}
+    />
+  );
 }
 
 export function GoalsScreen({ navigation, route }: ScreenProps<"Goals">): ReactNode {
@@ -57,7 +58,7 @@ export function GoalsScreen({ navigation, route }: ScreenProps<"Goals">): ReactN
   const { status = "active" } = route.params;
 
   const goals = query.data?.goals.filter((goal) => goal.status === status) ?? [];
-  const items = groupByCareArea(goals, areas).flatMap<ListItem>((group) => [
+  const items = groupByCareArea(goals, areas, t).flatMap<ListItem>((group) => [
     { ...group, id: `area:${group.area?.key}` },
     ...group.items,
   ]);
@@ -71,27 +72,31 @@ export function GoalsScreen({ navigation, route }: ScreenProps<"Goals">): ReactN
         />
       );
     const { icon, tone } = getAreaStyle(item.area?.key);
-    return <Section title={item.heading} leading={<IconTile name={icon} tone={tone} size={36} />} />;
+    return <Section title={item.heading} leading={<IconTile name={icon} tone={tone} size={32} />} />;
   }
 
   return (
     <ListPage
-      title="Goals"
-      subtitle={isScoped(membership) ? "In the areas that the family shares with you." : undefined}
+      title={t("goals.list.title")}
+      subtitle={isScoped(membership) ? t("goals.list.scoped") : undefined}
       addAction={
-        canManage && { label: "Add goal", onPress: () => navigation.navigate("GoalEditor", { childId }) }
+        canManage && {
+          label: t("goals.list.add"),
+          onPress: () => navigation.navigate("GoalEditor", { childId }),
+        }
       }
       onRefresh={refreshData}
       items={items}
       renderItem={renderItem}
+      closingContent={<UnknownGoalRows status={status} />}
       emptyContent={
         <QueryContent query={query}>{() => <NoGoals status={status} canManage={canManage} />}</QueryContent>
       }
     >
       {status === "active" && goals.length > 0 && <GettingStarted goals={goals} />}
-      <ChipGroup
-        label="Goal status"
-        options={STATUS_OPTIONS}
+      <SegmentedControl
+        label={t("goals.list.filterLabel")}
+        options={goalStatusSchema.options.map((value) => ({ value, label: t(`goals.list.${value}.filter`) }))}
         value={status}
         onChange={(value) => navigation.setParams({ status: value })}
       />

@@ -1,13 +1,13 @@
-import { findFractionReadings, MEASURE_RANGES, type MeasureType } from "@inchstones/core";
+import { findFractionReadings, MEASURES, measureTypeSchema } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
-import type { ChipOption } from "../../components/Chips";
 import { FormChips, FormInput } from "../../components/form/FormFields";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
-import { formatNumber, getUnitLabel } from "../../format/numbers";
+import { formatGoalValue, getUnitLabel } from "../../format/numbers";
+import { t } from "../../i18n";
 import {
   describeDirection,
   EMPTY_RATING_LABELS,
@@ -16,33 +16,20 @@ import {
   type GoalForm,
 } from "./goalForm";
 
-const MEASURE_OPTIONS: ChipOption<MeasureType>[] = [
-  { value: "rating", label: "Rating 1–5" },
-  { value: "percent", label: "Percent" },
-  { value: "count", label: "Count" },
-];
-
-const MAINTENANCE_OPTIONS: ChipOption<boolean>[] = [
-  { value: false, label: "Stay at or above this" },
-  { value: true, label: "Stay at or below this" },
-];
-
-const MEASURE_HINTS: Record<MeasureType, string> = {
-  rating: "How it went, such as how much help was needed.",
-  percent: "How many tries out of all of them. You can tally them during a session.",
-  count: "How many times something happened in a session.",
-};
-
 function PercentSuggestion({ form, name }: { form: GoalForm; name: "baseline" | "target" }): ReactNode {
   const [measureType, input] = useWatch({ control: form.control, name: ["measureType", name] });
   const readings = findFractionReadings(measureType, input);
   if (!readings) return null;
 
-  const suggestedText = `${formatNumber(readings.suggested)}%`;
+  const value = formatGoalValue({ measureType, unit: "" }, readings.suggested);
   return (
-    <Notice tone="warning" icon="help-circle-outline" message={`Did you mean a ${name} of ${suggestedText}?`}>
+    <Notice
+      tone="warning"
+      icon="help-circle-outline"
+      message={t(`goals.fraction.${name}Suggestion`, { value })}
+    >
       <ActionButton
-        label={`Use ${suggestedText}`}
+        label={t("goals.fraction.use", { value })}
         tone="warning"
         onPress={() => form.setValue(name, readings.suggested, { shouldDirty: true })}
       />
@@ -66,12 +53,13 @@ export function MeasureFields({
   // Stored or example labels open the fields, which then stay open even if they are emptied.
   if (!areLabelsOpen && ratingLabels?.some(Boolean)) setAreLabelsOpen(true);
 
+  const { isInteger, takesUnit, takesLabels } = MEASURES[measureType];
   const scale = parseScale({ measureType, unit, baseline, target, staysAtOrBelow });
   const asksDirection = scale !== null && isDirectionAmbiguous(scale);
   const numberProps = {
     control,
     unit: getUnitLabel({ measureType, unit }),
-    inputMode: MEASURE_RANGES[measureType].isInteger ? "numeric" : "decimal",
+    inputMode: isInteger ? "numeric" : "decimal",
   } as const;
 
   return (
@@ -79,46 +67,59 @@ export function MeasureFields({
       <FormChips
         control={control}
         name="measureType"
-        label="How it is measured"
-        options={MEASURE_OPTIONS}
+        label={t("goals.fields.measure")}
+        options={measureTypeSchema.options.map((value) => ({
+          value,
+          label: t(`measures.type.${value}.name`),
+        }))}
         disabled={isMeasureFixed}
-        hint={isMeasureFixed ? "This is fixed now that the goal has entries." : MEASURE_HINTS[measureType]}
+        hint={isMeasureFixed ? t("goals.editor.fixedMeasureHint") : t(`measures.type.${measureType}.hint`)}
       />
-      {measureType === "count" && (
+      {takesUnit && (
         <FormInput
           control={control}
           name="unit"
-          label="What is counted (optional)"
-          placeholder="words, steps, minutes"
+          label={t("goals.editor.unit")}
+          placeholder={t("goals.editor.unitPlaceholder")}
           autoCapitalize="none"
         />
       )}
-      {measureType === "rating" && !areLabelsOpen && (
+      {takesLabels && !areLabelsOpen && (
         <ActionButton
-          label="Add words for each rating"
+          label={t("goals.editor.addRatingLabels")}
           variant="tinted"
           tone="neutral"
           onPress={() => setAreLabelsOpen(true)}
         />
       )}
-      {measureType === "rating" && areLabelsOpen && (
+      {takesLabels && areLabelsOpen && (
         <Column gap="sm">
           {EMPTY_RATING_LABELS.map((_label, index) => (
             <FormInput
               key={index}
               control={control}
               name={`ratingLabels.${index}`}
-              label={`${index + 1} means`}
+              label={t("goals.editor.ratingLabel", { rating: index + 1 })}
             />
           ))}
         </Column>
       )}
       <Row gap="md" style={styles.pair}>
         <Column fill>
-          <FormInput {...numberProps} name="baseline" label="Baseline" hint="Where things start." />
+          <FormInput
+            {...numberProps}
+            name="baseline"
+            label={t("goals.fields.baseline")}
+            hint={t("goals.editor.baselineHint")}
+          />
         </Column>
         <Column fill>
-          <FormInput {...numberProps} name="target" label="Target" hint="What you're aiming for." />
+          <FormInput
+            {...numberProps}
+            name="target"
+            label={t("goals.fields.target")}
+            hint={t("goals.editor.targetHint")}
+          />
         </Column>
       </Row>
       <PercentSuggestion form={form} name="baseline" />
@@ -127,9 +128,12 @@ export function MeasureFields({
         <FormChips
           control={control}
           name="staysAtOrBelow"
-          label="Which is the aim?"
-          hint="The target is the same as the baseline, so it could be either."
-          options={MAINTENANCE_OPTIONS}
+          label={t("goals.aim.label")}
+          hint={t("goals.aim.hint")}
+          options={[
+            { value: false, label: t("goals.aim.atOrAbove") },
+            { value: true, label: t("goals.aim.atOrBelow") },
+          ]}
         />
       )}
       {scale && !asksDirection && <Notice tone="accent" message={describeDirection(scale)} />}

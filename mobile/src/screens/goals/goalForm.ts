@@ -2,6 +2,7 @@ import {
   canStayAtOrBelow,
   findFractionReadings,
   getGoalDirection,
+  MEASURES,
   parseTypedNumber,
   resolveStaysAtOrBelow,
   type Goal,
@@ -12,6 +13,7 @@ import type { DefaultValues, UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 import type { ConfirmOptions } from "../../components/ConfirmProvider";
 import { formatGoalValue } from "../../format/numbers";
+import { t } from "../../i18n";
 
 type GoalFormValues = z.input<typeof newGoalSchema>;
 export type GoalForm = UseFormReturn<GoalFormValues, unknown, NewGoal>;
@@ -39,10 +41,11 @@ export function buildDefaultValues(
 
 /** Clears the fields that belong to another measure type, which the form keeps but does not show. */
 export function clearHiddenFields(values: NewGoal): NewGoal {
-  const hasRatingLabels = values.measureType === "rating" && values.ratingLabels.some(Boolean);
+  const { takesLabels, takesUnit } = MEASURES[values.measureType];
+  const hasRatingLabels = takesLabels && values.ratingLabels.some(Boolean);
   return {
     ...values,
-    unit: values.measureType === "count" ? values.unit : "",
+    unit: takesUnit ? values.unit : "",
     ratingLabels: hasRatingLabels ? values.ratingLabels : [],
     staysAtOrBelow: resolveStaysAtOrBelow(values),
   };
@@ -65,14 +68,10 @@ export function isDirectionAmbiguous(scale: GoalScale): boolean {
 }
 
 export function describeDirection(scale: GoalScale): string {
-  const from = formatGoalValue(scale, scale.baseline);
-  const to = formatGoalValue(scale, scale.target);
-  return {
-    higher: `Higher is better: from ${from} up to ${to}.`,
-    lower: `Lower is better: from ${from} down to ${to}.`,
-    "at-or-above": `The target equals the baseline, which means “stay at or above this”: ${to}.`,
-    "at-or-below": `Lower is better: anything above ${to} misses the target.`,
-  }[getGoalDirection(scale)];
+  return t(`goals.direction.${getGoalDirection(scale)}`, {
+    baseline: formatGoalValue(scale, scale.baseline),
+    target: formatGoalValue(scale, scale.target),
+  });
 }
 
 /** The questions to ask, in order, before `values` replace `original` or make a new goal. */
@@ -85,11 +84,12 @@ export function listSaveConfirmations(values: NewGoal, original: Goal | undefine
   for (const field of changedFields) {
     const readings = findFractionReadings(values.measureType, values[field]);
     if (!readings) continue;
+    const value = formatGoalValue(values, readings.typed);
     confirmations.push({
-      title: `Keep a ${field} of ${readings.typed}%?`,
-      message: `That is less than one in a hundred. You may have meant ${readings.suggested}%.`,
-      confirmLabel: `Keep ${readings.typed}%`,
-      cancelLabel: "Go back and change it",
+      title: t(`goals.fraction.${field}Question`, { value }),
+      message: t("goals.fraction.message", { value: formatGoalValue(values, readings.suggested) }),
+      confirmLabel: t("goals.fraction.keep", { value }),
+      cancelLabel: t("goals.fraction.goBack"),
     });
   }
 
@@ -97,11 +97,11 @@ export function listSaveConfirmations(values: NewGoal, original: Goal | undefine
     original?.hasEntries &&
     (changedFields.length > 0 || values.staysAtOrBelow !== original.staysAtOrBelow)
   ) {
+    const subject = changedFields.length > 1 ? "both" : (changedFields[0] ?? "aim");
     confirmations.push({
-      title: `Change the ${changedFields.join(" and ") || "aim"}?`,
-      message:
-        "Every percent of target for this goal will be worked out again, past ones too. The entries and the review packs for earlier dates stay as they are, and the change is kept in the goal's history.",
-      confirmLabel: "Change it",
+      title: t(`goals.scaleChange.${subject}Title`),
+      message: t("goals.scaleChange.message"),
+      confirmLabel: t("goals.scaleChange.confirm"),
     });
   }
   return confirmations;

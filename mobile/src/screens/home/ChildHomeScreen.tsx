@@ -1,42 +1,40 @@
 import type { Child } from "@inchstones/core";
 import type { ReactNode } from "react";
-import { AppText } from "../../components/AppText";
-import { DeferredContent } from "../../components/DeferredContent";
+import { ActionButton } from "../../components/ActionButton";
+import { Grid } from "../../components/Grid";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { Page } from "../../components/Page";
-import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
-import { Section } from "../../components/Section";
-import { ShortcutTile, TileRow } from "../../components/Tiles";
+import { ShortcutGrid } from "../../components/Tiles";
 import { UnreadableNotice } from "../../components/UnreadableNotice";
 import { GettingStarted } from "../../features/goals/GettingStarted";
 import { CircleHoldNotice } from "../../features/members/HoldNotices";
 import { DraftTag } from "../../features/sessions/DraftTag";
+import { UnknownGoalRows } from "../../features/sync/UnknownGoalRows";
 import { describeFamily } from "../../format/childNames";
-import { formatDate } from "../../format/dates";
+import { formatAge } from "../../format/dates";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useHome } from "../../hooks/useHome";
+import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
-import { HomeMetrics } from "./HomeMetrics";
 import { LatestPostSection } from "./LatestPostSection";
-import { PracticeSection } from "./PracticeSection";
-import { RecordSection } from "./RecordSection";
+import { NextStepsSection } from "./NextStepsSection";
+import { SummaryRow } from "./SummaryRow";
 import { TrendsSection } from "./TrendsSection";
 
 const SHORTCUTS = [
-  { route: "Goals", label: "Goals", icon: "flag-outline", tone: "accent" },
-  { route: "Sessions", label: "Sessions", icon: "document-text-outline", tone: "blue" },
-  { route: "Progress", label: "Progress", icon: "trending-up-outline", tone: "teal" },
-  { route: "Board", label: "Board", icon: "chatbubbles-outline", tone: "violet" },
-  { route: "Circle", label: "Circle", icon: "people-outline", tone: "pink" },
-  { route: "ReviewPack", label: "Review pack", icon: "print-outline", tone: "orange" },
+  { route: "Goals", label: "home.shortcuts.goals", icon: "flag-outline", tone: "orange" },
+  { route: "Sessions", label: "home.shortcuts.sessions", icon: "document-text-outline", tone: "blue" },
+  { route: "Progress", label: "home.shortcuts.progress", icon: "trending-up-outline", tone: "teal" },
+  { route: "Board", label: "home.shortcuts.board", icon: "chatbubbles-outline", tone: "violet" },
+  { route: "Circle", label: "home.shortcuts.circle", icon: "people-outline", tone: "pink" },
 ] as const;
 
-function describeChild({ dob, membership, ownerName }: Child): string {
-  const lines = [dob && `Born ${formatDate(dob)}`, membership.role !== "owner" && describeFamily(ownerName)];
-  return lines.filter(Boolean).join("\n");
+function describeChild({ dob, timeZone, membership, ownerName }: Child): string {
+  const parts = [dob && formatAge(dob, timeZone), membership.role !== "owner" && describeFamily(ownerName)];
+  return parts.filter(Boolean).join(" · ");
 }
 
 export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): ReactNode {
@@ -48,48 +46,54 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
   const goalsQuery = useGoals(child.id);
   const home = homeQuery.data;
   const goals = goalsQuery.data?.goals;
+  const shortcuts = SHORTCUTS.map(({ route, label, ...tile }) => ({
+    ...tile,
+    label: t(label),
+    onPress: (): void => navigation.navigate(route, params),
+  }));
 
   return (
     <Page
+      hasColumns
       title={child.firstName}
-      titleIcon={<InitialsAvatar id={child.id} name={child.firstName} size={56} />}
-      subtitle={describeChild(child)}
-      addAction={canLog && { label: "Log session", onPress: () => navigation.navigate("LogSession", params) }}
+      titleIcon={<InitialsAvatar id={child.id} name={child.firstName} size={40} />}
+      caption={describeChild(child)}
+      titleAction={
+        <ActionButton
+          label={t("home.more.title")}
+          variant="tinted"
+          onPress={() => navigation.navigate("ChildMore", params)}
+        />
+      }
+      addAction={
+        canLog && { label: t("common.logSession"), onPress: () => navigation.navigate("LogSession", params) }
+      }
       onRefresh={refreshData}
     >
       <CircleHoldNotice />
-      {child.unreadable && (
-        <UnreadableNotice message="This child's name, date of birth and notes are damaged. The circle owner can enter them again in Edit details." />
-      )}
+      {child.unreadable && <UnreadableNotice message={t("home.unreadable")} />}
       <DraftTag childId={child.id} />
+      <Grid>
+        <SummaryRow home={home} goals={goals} />
+        <ShortcutGrid shortcuts={shortcuts} />
+      </Grid>
       {goals && <GettingStarted goals={goals} />}
-      <HomeMetrics home={home} goals={goals} />
-      <TileRow>
-        {SHORTCUTS.map(({ route, ...tile }) => (
-          <ShortcutTile key={route} {...tile} onPress={() => navigation.navigate(route, params)} />
-        ))}
-      </TileRow>
       {home && goals ? (
-        <>
-          <PracticeSection nextSteps={home.nextSteps} goals={goals} />
-          <TrendsSection trends={home.trends} goals={goals} practiceCardCount={home.nextSteps.length} />
-          <DeferredContent>
+        <Grid>
+          {home.activeGoals > 0 && (
+            <>
+              <TrendsSection trends={home.trends} goals={goals} />
+              <UnknownGoalRows status="active" />
+            </>
+          )}
+          <>
+            <NextStepsSection nextSteps={home.nextSteps} goals={goals} />
             <LatestPostSection post={home.latestPost} onPress={() => navigation.navigate("Board", params)} />
-          </DeferredContent>
-        </>
+          </>
+        </Grid>
       ) : (
         <QueryStatus query={home ? goalsQuery : homeQuery} />
       )}
-      {child.notes ? (
-        <Section title="Good to know">
-          <Panel>
-            <AppText>{child.notes}</AppText>
-          </Panel>
-        </Section>
-      ) : null}
-      <DeferredContent>
-        <RecordSection />
-      </DeferredContent>
     </Page>
   );
 }

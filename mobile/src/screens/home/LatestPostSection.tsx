@@ -4,19 +4,18 @@ import { AppText } from "../../components/AppText";
 import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
 import { REMOVED_POST_TEXT } from "../../features/board/QuotedPost";
+import { t } from "../../i18n";
 import { AuthorLine } from "./AuthorLine";
 
 export function LatestPostSection({ post, onPress }: { post: Post | null; onPress(): void }): ReactNode {
   return (
-    <Section title="Latest on the board">
+    <Section title={t("home.latestPost.title")}>
       <Panel onPress={onPress}>
         {post && <AuthorLine authorId={post.authorId} authorName={post.authorName} time={post.createdAt} />}
         {post?.body ? (
           <AppText numberOfLines={3}>{post.body}</AppText>
         ) : (
-          <AppText tone="neutral">
-            {post ? REMOVED_POST_TEXT : "No posts yet. The board keeps everyone up to date between visits."}
-          </AppText>
+          <AppText tone="neutral">{post ? REMOVED_POST_TEXT : t("home.latestPost.empty")}</AppText>
         )}
       </Panel>
     </Section>

@@ -1,4 +1,4 @@
-import type { Goal, NextSteps } from "@inchstones/core";
+import { isLowerBetter, type Goal, type NextSteps } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
@@ -7,15 +7,19 @@ import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
 import { StatusTag } from "../../components/StatusTag";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 import { AuthorLine } from "./AuthorLine";
 
-function PracticeCard({ steps, goals }: { steps: NextSteps; goals: Goal[] }): ReactNode {
+function NextStepsCard({ steps, goals }: { steps: NextSteps; goals: Goal[] }): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId } = useCurrentChild();
   const canLog = usePermission("logSession");
-  const practiceGoals = goals.filter((goal) => goal.status === "active" && steps.goalIds.includes(goal.id));
+  const activeGoals = goals.filter((goal) => goal.status === "active" && steps.goalIds.includes(goal.id));
+  // A behaviour to reduce is not something to practise.
+  const practiceGoals = activeGoals.filter((goal) => !isLowerBetter(goal));
+  const hasOnlyReductionGoals = activeGoals.length > 0 && practiceGoals.length === 0;
 
   return (
     <Panel>
@@ -28,10 +32,10 @@ function PracticeCard({ steps, goals }: { steps: NextSteps; goals: Goal[] }): Re
           ))}
         </Row>
       )}
-      {canLog && (
+      {canLog && !hasOnlyReductionGoals && (
         <ActionButton
-          label="Log home practice"
-          accessibilityLabel={`Log home practice from ${steps.authorName}`}
+          label={t("home.nextSteps.logPractice")}
+          accessibilityLabel={t("home.nextSteps.logPracticeFrom", { name: steps.authorName })}
           icon="home-outline"
           variant="tinted"
           onPress={() =>
@@ -47,12 +51,12 @@ function PracticeCard({ steps, goals }: { steps: NextSteps; goals: Goal[] }): Re
   );
 }
 
-export function PracticeSection({ nextSteps, goals }: { nextSteps: NextSteps[]; goals: Goal[] }): ReactNode {
+export function NextStepsSection({ nextSteps, goals }: { nextSteps: NextSteps[]; goals: Goal[] }): ReactNode {
   if (nextSteps.length === 0) return null;
   return (
-    <Section title="Practise at home">
+    <Section title={t("home.nextSteps.title")}>
       {nextSteps.map((steps) => (
-        <PracticeCard key={steps.sessionId} steps={steps} goals={goals} />
+        <NextStepsCard key={steps.sessionId} steps={steps} goals={goals} />
       ))}
     </Section>
   );
