@@ -20,9 +20,14 @@ export type PersonKey = keyof typeof PEOPLE;
 
 export interface SampleGoal extends z.input<typeof newGoalSchema> {
   baseline: number;
+  /** The value that the first entries are around, if not the baseline. */
+  firstValue?: number;
   /** The value that the entries tend toward by the last week. */
   finalValue: number;
   loggedBy: PersonKey[];
+  firstEntryWeek?: number;
+  /** From `week` on, the entries are around `value` instead. */
+  setback?: { week: number; value: number };
   achievedInWeek?: number;
   newTarget?: { week: number; target: number };
 }
@@ -50,8 +55,10 @@ export const MAYA_GOALS: SampleGoal[] = [
     measureType: "percent",
     baseline: 20,
     target: 80,
-    finalValue: 85,
+    firstValue: 45,
+    finalValue: 90,
     loggedBy: ["speech"],
+    setback: { week: 18, value: 35 },
   },
   {
     areaKey: "cognitive",
@@ -80,18 +87,30 @@ export const MAYA_GOALS: SampleGoal[] = [
     unit: "moments",
     baseline: 7,
     target: 1,
-    finalValue: 3,
+    finalValue: 2,
     loggedBy: ["parent"],
+  },
+  {
+    areaKey: "sensory",
+    title: "Explores new textures",
+    measureType: "count",
+    unit: "textures",
+    baseline: 1,
+    target: 6,
+    finalValue: 3,
+    loggedBy: ["occupational"],
+    firstEntryWeek: 19,
   },
   {
     areaKey: "motor",
     title: "Catches a large ball",
     description: "Thrown gently from two steps away.",
     measureType: "percent",
-    baseline: 30,
+    baseline: 20,
     target: 80,
     targetDate: DateTime.now().plus({ weeks: 20 }).toISODate(),
-    finalValue: 50,
+    firstValue: 35,
+    finalValue: 35,
     loggedBy: ["occupational"],
   },
 ];
@@ -208,6 +227,7 @@ export const MAYA_POSTS: {
     isPinned: true,
   },
   { week: 14, author: "speech", body: "Phrases are coming so well that we've raised the target to 15." },
+  { week: 17, author: "parent", body: "Maya has had a heavy cold, and keeps rubbing her ears." },
   { week: 20, author: "coparent", body: "She put her coat on at nursery with only a reminder today!" },
   { week: 20, author: "occupational", body: "Wonderful. Let's start on the zip next.", isReply: true },
   { week: 21, author: "parent", body: "The school review is in three weeks. I'll bring the review pack." },

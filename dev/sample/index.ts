@@ -28,10 +28,36 @@ function interceptSampleMail(mailer: Mailer): Mailer & { takeMailedCode(email: s
   };
 }
 
-/** Creates the made-up families through the API of a temporary server whose clock runs through the past months. */
-export async function createSampleDataIfMissing(options: ServerOptions): Promise<void> {
+interface SampleServer {
+  apiUrl: string;
+  takeMailedCode(email: string): Promise<string>;
+  setServerTime(time: DateTime): void;
+}
+
+/** Creates the made-up families through the API, while the server's clock runs through the past months. */
+export async function createSampleData({
+  apiUrl,
+  takeMailedCode,
+  setServerTime,
+}: SampleServer): Promise<void> {
   const firstDay = DateTime.now().startOf("day").minus({ weeks: SAMPLE_WEEK_COUNT });
-  let offsetMs = firstDay.diffNow().toMillis();
+  setServerTime(firstDay);
+  const people = await signUpPeople(apiUrl, takeMailedCode);
+  const { maya, leo } = await createCircles(people, firstDay.zoneName);
+  for (let index = 0; index < SAMPLE_WEEK_COUNT; index++) {
+    const week = { index, start: firstDay.plus({ weeks: index }), setServerTime };
+    await logSessions(people, leo, week);
+    await logSessions(people, maya, week);
+    await updateGoals(people, maya, week);
+    await createPosts(people, maya, week);
+    // Keeps every token from expiring as the clock advances.
+    for (const person of Object.values(people)) await person.callEndpoint("getAccount");
+  }
+}
+
+/** Uses a temporary server, whose clock can be set. */
+export async function createSampleDataIfMissing(options: ServerOptions): Promise<void> {
+  let offsetMs = 0;
   const setServerTime = (time: DateTime): void => {
     offsetMs = time.diffNow().toMillis();
   };
@@ -48,17 +74,11 @@ export async function createSampleDataIfMissing(options: ServerOptions): Promise
     if (await context.store.users.findUserByEmailHash(hashEmail(context, getSampleEmail("parent")))) return;
 
     console.log("Creating the sample family...");
-    const people = await signUpPeople(`http://127.0.0.1:${server.port}`, mailer.takeMailedCode);
-    const { maya, leo } = await createCircles(people, firstDay.zoneName);
-    for (let index = 0; index < SAMPLE_WEEK_COUNT; index++) {
-      const week = { index, start: firstDay.plus({ weeks: index }), setServerTime };
-      await logSessions(people, leo, week);
-      await logSessions(people, maya, week);
-      await updateGoals(people, maya, week);
-      await createPosts(people, maya, week);
-      // Keeps every token from expiring as the clock advances.
-      for (const person of Object.values(people)) await person.callEndpoint("getAccount");
-    }
+    await createSampleData({
+      apiUrl: `http://127.0.0.1:${server.port}`,
+      takeMailedCode: mailer.takeMailedCode,
+      setServerTime,
+    });
   } finally {
     await server.stop();
   }

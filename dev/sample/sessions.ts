@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from "node:crypto";
-import { calculateTrialPercent, MEASURE_RANGES, type EntryInput, type SessionUpsert } from "@inchstones/core";
+import { calculateTrialPercent, MEASURES, type EntryInput, type SessionUpsert } from "@inchstones/core";
 import type { DateTime } from "luxon";
 import { SAMPLE_WEEK_COUNT, type SampleGoal, type WeeklySlot } from "./content";
 
@@ -13,13 +13,19 @@ function computeNoise(seed: string): number {
   return createHash("sha256").update(seed).digest().readInt16BE() / 2 ** 15;
 }
 
+function calculateExpectedValue(goal: SampleGoal, week: number): number {
+  const { firstValue = goal.baseline, finalValue, setback } = goal;
+  if (setback && week >= setback.week) return setback.value;
+  return firstValue + ((finalValue - firstValue) * week) / (SAMPLE_WEEK_COUNT - 1);
+}
+
 function buildEntry(goal: CreatedGoal, week: number, slot: WeeklySlot): EntryInput {
-  const { min, max } = MEASURE_RANGES[goal.measureType];
-  const expected = goal.baseline + ((goal.finalValue - goal.baseline) * week) / (SAMPLE_WEEK_COUNT - 1);
+  const { min, max, takesTrials } = MEASURES[goal.measureType];
+  const expected = calculateExpectedValue(goal, week);
   const noise = computeNoise(`${goal.title}:${slot.author}:${week}`) * NOISE_AMPLITUDES[goal.measureType];
   const value = Math.min(max, Math.max(min, Math.round(expected + noise)));
   const entry = { id: randomUUID(), goalId: goal.id, value, note: "", trials: null };
-  if (goal.measureType !== "percent") return entry;
+  if (!takesTrials) return entry;
 
   const independent = Math.round((value / 100) * TRIAL_COUNT);
   const prompted = Math.ceil((TRIAL_COUNT - independent) / 2);
@@ -34,7 +40,8 @@ export function buildSession(
   start: DateTime,
 ): SessionUpsert {
   const goals = child.goals.filter(
-    (goal) => goal.loggedBy.includes(slot.author) && week <= (goal.achievedInWeek ?? SAMPLE_WEEK_COUNT),
+    ({ loggedBy, firstEntryWeek = 0, achievedInWeek = SAMPLE_WEEK_COUNT }) =>
+      loggedBy.includes(slot.author) && week >= firstEntryWeek && week <= achievedInWeek,
   );
   return {
     id: randomUUID(),
