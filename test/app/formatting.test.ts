@@ -1,6 +1,6 @@
 import { Settings } from "luxon";
 import { findPossibleDuplicate } from "../../mobile/src/format/childNames";
-import { formatDate, formatTime } from "../../mobile/src/format/dates";
+import { formatAge, formatDate, formatTime } from "../../mobile/src/format/dates";
 import { getInitials } from "../../mobile/src/format/names";
 import { formatGoalValue } from "../../mobile/src/format/numbers";
 
@@ -71,4 +71,16 @@ test.each([
   const children = [{ firstName: "Zoë Ann", dob: "2021-03-01" }];
 
   expect(findPossibleDuplicate(children, { firstName, dob }) !== undefined).toBe(expected);
+});
+
+test.each([
+  ["2027-01-02", "1 week old"],
+  ["2026-11-09", "2 months old"],
+  ["2025-01-10", "23 months old"],
+  ["2025-01-09", "2 years old"],
+  ["2022-01-10", "4 years old"],
+])("on 9 January 2027 in the child's zone, a child born on %s is %s", (dob, expected) => {
+  Settings.now = () => Date.parse("2027-01-10T02:00:00Z");
+
+  expect(formatAge(dob, "America/Chicago")).toBe(expected);
 });
