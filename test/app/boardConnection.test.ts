@@ -17,6 +17,7 @@ function startConnection() {
     onConnect: jest.fn(),
     onDisconnect: jest.fn(),
     onEvent: jest.fn(),
+    onUnknownEvent: jest.fn(),
     sendProbe: jest.fn(),
   };
   const requestListeners = new Set<(error: RequestError | null) => void>();
@@ -33,7 +34,6 @@ function startConnection() {
     },
     ...callbacks,
   });
-  jest.advanceTimersByTime(0);
 
   /** Closes the last socket from the server's side and returns the delay before the next attempt. */
   function measureRetryDelay() {
@@ -79,10 +79,20 @@ test.each(["post.created", "post.reply", "post.pinned", "post.edited", "post.del
   },
 );
 
-test.each(["pong", "<html>", '{"type":"post.future"}'])("the message %s is ignored", (message) => {
+test.each(["pong", "<html>", '{"type":"post.future"}'])("the message %s is not passed on", (message) => {
   const { getLastSocket, onEvent } = startConnection();
   getLastSocket().emitMessage(message);
   expect(onEvent).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['{"type":"post.future"}', 1],
+  ['{"type":"post.created","post":{}}', 1],
+  ["pong", 0],
+])("the message %s is reported as an unknown event %i times", (message, callCount) => {
+  const { getLastSocket, onUnknownEvent } = startConnection();
+  getLastSocket().emitMessage(message);
+  expect(onUnknownEvent).toHaveBeenCalledTimes(callCount);
 });
 
 test("the retry delay doubles up to its limit", () => {

@@ -25,6 +25,8 @@ interface BoardConnectionOptions extends Pick<Device, "apiUrl" | "openSocket"> {
   /** Also called after each failed attempt, except an early one. */
   onDisconnect(): void;
   onEvent(event: BoardEvent): void;
+  /** Called for an event that this version of the app cannot read. */
+  onUnknownEvent(): void;
 }
 
 /** Exponential, with jitter so that phones do not all return at once after a server restart. */
@@ -33,10 +35,10 @@ function computeRetryDelay(failureCount: number): number {
   return maxDelayMs * (0.5 + Math.random() / 2);
 }
 
-/** Returns undefined for a pong, and for a message that this version of the app does not know. */
-function parseEvent(message: string): BoardEvent | undefined {
+/** Returns undefined for a message that is not JSON, such as a pong. */
+function parseEvent(message: string): BoardEvent | "unknown" | undefined {
   try {
-    return boardEventSchema.parse(JSON.parse(message));
+    return boardEventSchema.safeParse(JSON.parse(message)).data ?? "unknown";
   } catch {
     return undefined;
   }
@@ -108,7 +110,8 @@ export function connectToBoard(options: BoardConnectionOptions): () => void {
         failureCount = 0;
         setTimer(sendPing, PING_INTERVAL_MS);
         const event = parseEvent(message);
-        if (event) onEvent(event);
+        if (event === "unknown") options.onUnknownEvent();
+        else if (event) onEvent(event);
       },
       onClose() {
         if (socket === currentSocket) handleFailure();
@@ -134,8 +137,7 @@ export function connectToBoard(options: BoardConnectionOptions): () => void {
     if (!error) handleRequestSuccess();
     else if (isOutage(error)) isServerUnreachable = true;
   });
-  // In a later task, so that the screen's first frame does not wait for the socket to be created.
-  setTimer(() => startAttempt("connecting"), 0);
+  startAttempt("connecting");
   return () => {
     unsubscribe();
     closeSocket();

@@ -15,6 +15,7 @@ import type { Device, Unsubscribe } from "../device/types";
 import { resolveTimeZone } from "../format/timeZones";
 import { createObservable } from "../utils/observable";
 import { convertToRequestError, createNetworkError, type RequestError } from "./requestError";
+import { buildRequestHeaders } from "./requestHeaders";
 import type { ServerClock } from "./serverClock";
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
@@ -67,7 +68,6 @@ export function createServerClient({
   const http = axios.create({
     baseURL: apiUrl,
     adapter: httpAdapter,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
     transitional: { clarifyTimeoutError: true },
   });
 
@@ -84,6 +84,7 @@ export function createServerClient({
         .request({
           method: endpoint.method,
           url: buildEndpointPath(endpoint, params),
+          headers: buildRequestHeaders(token),
           params: query,
           data: body,
           timeout: timeoutMs,

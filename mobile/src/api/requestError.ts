@@ -1,32 +1,55 @@
-import { errorBodySchema, type ErrorCode, type FieldError, type RevocationReason } from "@inchstones/core";
+import {
+  ERROR_STATUSES,
+  errorBodySchema,
+  type ErrorBody,
+  type ErrorCode,
+  type FieldError,
+  type RevocationReason,
+} from "@inchstones/core";
 import { AxiosError, isAxiosError } from "axios";
+import { z } from "zod";
+import { t } from "../i18n";
+
+/** Also accepts the codes and reasons of a newer server. */
+const receivedErrorSchema = errorBodySchema.extend({
+  code: z.string().regex(/^[a-z][a-z\d-]*$/),
+  reason: errorBodySchema.shape.reason.catch(undefined),
+});
+
+export function isKnownErrorCode(code: string): code is ErrorCode {
+  return Object.hasOwn(ERROR_STATUSES, code);
+}
 
 /** An error whose `message` is fit to show to the user. */
 export class DisplayableError extends Error {}
 
 export class RequestError extends DisplayableError {
   constructor(
-    readonly code: ErrorCode | "network" | "timeout",
+    readonly code: ErrorCode | "network" | "timeout" | "unknown-code",
     message: string,
     readonly details: FieldError[] = [],
     readonly reason?: RevocationReason,
+    /** The server's whole error, if this is one. */
+    readonly body?: ErrorBody,
   ) {
     super(message);
   }
 }
 
 export function createNetworkError(): RequestError {
-  return new RequestError("network", "We can't reach Inchstones. Check your connection and try again.");
+  return new RequestError("network", t("unsent.request.network"));
 }
 
 export function convertToRequestError(error: unknown): RequestError {
   if (!isAxiosError<{ error?: unknown }>(error)) return createNetworkError();
-  if (error.code === AxiosError.ETIMEDOUT)
-    return new RequestError("timeout", "That took too long. Please try again.");
+  if (error.code === AxiosError.ETIMEDOUT) return new RequestError("timeout", t("unsent.request.timeout"));
 
   // A response without our error body comes from a proxy or a Wi-Fi sign-in page, whatever its status.
-  const body = errorBodySchema.safeParse(error.response?.data?.error).data;
-  return body ? new RequestError(body.code, body.message, body.details, body.reason) : createNetworkError();
+  const body = receivedErrorSchema.safeParse(error.response?.data?.error).data;
+  if (!body) return createNetworkError();
+  const { code, message, details, reason } = body;
+  if (!isKnownErrorCode(code)) return new RequestError("unknown-code", t("common.updateApp"));
+  return new RequestError(code, message, details, reason, { ...body, code });
 }
 
 export function hasErrorCode(error: unknown, ...codes: RequestError["code"][]): boolean {
@@ -34,7 +57,7 @@ export function hasErrorCode(error: unknown, ...codes: RequestError["code"][]): 
 }
 
 export function getErrorMessage(error: unknown): string {
-  return error instanceof DisplayableError ? error.message : "Something went wrong. Please try again.";
+  return error instanceof DisplayableError ? error.message : t("unsent.request.unexpected");
 }
 
 export function isOutage(error: unknown): boolean {

@@ -18,7 +18,7 @@ export const IsChildOfflineContext = createContext(false);
 export function useChildConnection(childId: string | undefined): { isOffline: boolean } {
   const { apiUrl, openSocket } = useDevice();
   const { token } = useCredentials();
-  const { client, subscribeToRequests } = useOfflineStore();
+  const { client, subscribeToRequests, hasUnknownEvent } = useOfflineStore();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
@@ -51,6 +51,11 @@ export function useChildConnection(childId: string | undefined): { isOffline: bo
           void boardCache.applyNewPost(event.post);
         else void boardCache.applyPostChange(event.post);
       },
+      onUnknownEvent() {
+        hasUnknownEvent.setValue(true);
+        // The event may also have changed data that this version can show.
+        void refetchChild();
+      },
       onConnect() {
         if (wasDisconnected()) {
           void refetchChild();
@@ -67,7 +72,18 @@ export function useChildConnection(childId: string | undefined): { isOffline: bo
         void queryClient.invalidateQueries({ queryKey: CHILDREN_KEY });
       },
     });
-  }, [apiUrl, openSocket, childId, token, client, subscribeToRequests, queryClient, isOnline, isForeground]);
+  }, [
+    apiUrl,
+    openSocket,
+    childId,
+    token,
+    client,
+    subscribeToRequests,
+    hasUnknownEvent,
+    queryClient,
+    isOnline,
+    isForeground,
+  ]);
 
   return { isOffline: !isOnline || isDisconnected };
 }

@@ -2,9 +2,11 @@ import { buildEndpointPath, endpoints, type EndpointName, type Endpoints } from 
 import axios from "axios";
 import type { ApiInput } from "../api/client";
 import { RequestError } from "../api/requestError";
+import { buildRequestHeaders } from "../api/requestHeaders";
 import { useAccount, useCredentials } from "../auth/AccountProvider";
 import { useDevice } from "../device/DeviceContext";
 import { StalledTransferError } from "../device/stallTimeout";
+import { t } from "../i18n";
 
 export type DownloadName = {
   [Name in EndpointName]: Endpoints[Name] extends { download: string } ? Name : never;
@@ -30,16 +32,15 @@ export function useDownload(): ShareDownload {
     const { params, query } = input as { params?: Record<string, string>; query?: unknown };
     const url = axios.getUri({ baseURL: apiUrl, url: buildEndpointPath(endpoint, params), params: query });
     try {
-      await documents.shareDownload({ fileName, mimeType: endpoint.download }, url, {
-        Authorization: `Bearer ${token}`,
-      });
+      await documents.shareDownload(
+        { fileName, mimeType: endpoint.download },
+        url,
+        buildRequestHeaders(token),
+      );
     } catch (error) {
       if (error instanceof StalledTransferError)
-        throw new RequestError("timeout", "The download stopped. Check your connection, then try again.");
-      throw new RequestError(
-        "network",
-        "The file could not be saved. Check your connection and free space, then try again.",
-      );
+        throw new RequestError("timeout", t("unsent.request.downloadStalled"));
+      throw new RequestError("network", t("unsent.request.downloadFailed"));
     }
   };
 }

@@ -2,7 +2,7 @@ import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import { observeRequests, type ServerClient, type SubscribeToRequests } from "../api/client";
 import type { ServerClock } from "../api/serverClock";
 import type { Unsubscribe } from "../device/types";
-import { createObservable, type Observable } from "../utils/observable";
+import { createObservable, type MutableObservable, type Observable } from "../utils/observable";
 import { watchAccessRevocation } from "./cache/accessRevocation";
 import { startCachePersistence } from "./cache/cachePersistence";
 import { trimClosedLists } from "./cache/pages";
@@ -29,6 +29,8 @@ export interface OfflineStore {
   clock: ServerClock;
   /** False while requests fail although the device may report a connection. */
   isServerReachable: Observable<boolean>;
+  /** True once a live event has arrived that this version of the app cannot read. */
+  hasUnknownEvent: MutableObservable<boolean>;
   /** Stops all background work and deletes the cache. Unsent work stays, and can still be saved. */
   close(): Promise<void>;
 }
@@ -72,6 +74,7 @@ export async function openOfflineStore(
     drafts,
     clock,
     isServerReachable,
+    hasUnknownEvent: createObservable(false),
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       void cacheSubscriptions.then((started) => started.forEach((unsubscribe) => unsubscribe()));

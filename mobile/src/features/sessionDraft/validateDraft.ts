@@ -3,20 +3,25 @@ import {
   entryInputSchema,
   findChosenStartError,
   findMeasureValueError,
+  LIMITS,
   resolveSessionCredit,
   sessionUpsertSchema,
+  translateIssue,
   type Child,
   type EntryInput,
   type Goal,
 } from "@inchstones/core";
+import { hasKnownMeasure } from "../../api/knownMeasures";
 import { formatMinutes } from "../../format/numbers";
 import type { SessionContent } from "../../hooks/useSessionQueue";
+import { t } from "../../i18n";
 import { buildCreditRequest, type StoredSession } from "./credit";
 import type { DraftEntry, SessionDraft } from "./draftSchema";
 import { findUnconfirmedFraction, hasStaleMeasure, hasValue, isEntryBlank, sumTrials } from "./entries";
 import { getTimedMinutes } from "./timer";
 
-const sessionContentSchema = sessionUpsertSchema.omit({ updatedAt: true, deleted: true });
+/** Entries are parsed one by one, so that an entry of an unknown measure keeps all of its fields. */
+const sessionContentSchema = sessionUpsertSchema.omit({ updatedAt: true, deleted: true, entries: true });
 
 /** A timer that ran for more than this many minutes was probably left on after the session. */
 const MAX_TIMED_MINUTES = 240;
@@ -36,17 +41,18 @@ export interface ValidationContext {
 }
 
 function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryInput } | { message: string } {
-  if (!goal && entry.measureType)
-    return { message: "This goal is no longer shared with you. Remove it to save the session." };
-  if (goal && hasStaleMeasure(entry, goal))
-    return { message: "This goal is now measured differently. Enter its value again." };
-  if (!hasValue(entry)) return { message: "Add a value to go with this note." };
-  if (findUnconfirmedFraction(entry)) return { message: "Choose which percent you meant." };
+  if (entry.savedEntry) return { input: entry.savedEntry };
+  if (goal && !hasKnownMeasure(goal)) return { message: t("logSession.errors.unknownMeasure") };
+  if (!goal && entry.measureType) return { message: t("logSession.errors.goalHidden") };
+  if (goal && hasStaleMeasure(entry, goal)) return { message: t("logSession.errors.measureChanged") };
+  if (!hasValue(entry)) return { message: t("logSession.errors.valueMissing") };
+  if (findUnconfirmedFraction(entry)) return { message: t("logSession.errors.fraction") };
 
   const trials = entry.trialOutcomes.length > 0 ? sumTrials(entry) : null;
   const value = trials ? calculateTrialPercent(trials) : entry.value;
   const result = entryInputSchema.safeParse({ ...entry, trials, value });
-  if (!result.success) return { message: result.error.issues.map((issue) => issue.message).join(" ") };
+  if (!result.success)
+    return { message: result.error.issues.map((issue) => translateIssue(issue, t)).join(" ") };
 
   const message = goal && findMeasureValueError("Value", goal.measureType, result.data.value);
   return message ? { message } : { input: result.data };
@@ -71,25 +77,24 @@ export function validateDraft(
     else addError(entry.id, result.message);
   }
 
-  if (draft.rating === null) addError("rating", "Choose how the session went overall.");
+  if (entries.length > LIMITS.entriesPerSession)
+    addError("entries", t("logSession.errors.tooManyEntries", { max: LIMITS.entriesPerSession }));
+  if (draft.rating === null) addError("rating", t("logSession.errors.ratingMissing"));
 
   const startError = findChosenStartError(new Date(draft.startedAt), serverTime, child);
   if (startError && draft.startedAt !== storedSession?.startedAt) addError("startedAt", startError);
 
   const timedMinutes = getTimedMinutes(draft, deviceTimeMs);
   if (timedMinutes !== null && timedMinutes > MAX_TIMED_MINUTES)
-    addError(
-      "durationMin",
-      `The timer has run for ${formatMinutes(timedMinutes)}. Type how many minutes the session lasted.`,
-    );
+    addError("durationMin", t("logSession.errors.timerTooLong", { duration: formatMinutes(timedMinutes) }));
 
   const creditRequest = buildCreditRequest(draft, child);
   const credit = resolveSessionCredit(child, creditRequest, storedSession);
   if ("error" in credit) addError("orgId", credit.error);
 
   const durationMin = timedMinutes ?? draft.durationMin;
-  const result = sessionContentSchema.safeParse({ ...draft, ...creditRequest, durationMin, entries });
-  for (const { path, message } of result.error?.issues ?? []) addError(String(path[0]), message);
+  const result = sessionContentSchema.safeParse({ ...draft, ...creditRequest, durationMin });
+  for (const issue of result.error?.issues ?? []) addError(String(issue.path[0]), translateIssue(issue, t));
 
-  return { content: result.success && errors.length === 0 ? result.data : null, errors };
+  return { content: result.success && errors.length === 0 ? { ...result.data, entries } : null, errors };
 }

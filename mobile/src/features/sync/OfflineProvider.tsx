@@ -7,6 +7,7 @@ import { useAccount } from "../../auth/AccountProvider";
 import { PageBannerContext } from "../../components/PageFrame";
 import { useOfflineStore } from "../../hooks/useOfflineStore";
 import { ConnectionBanner } from "./ConnectionBanner";
+import { UnknownEventBanner } from "./UnknownEventBanner";
 import { useSyncAnnouncements, useConnectionSummary } from "./useConnectionSummary";
 
 /** Makes "Today", ages and every other use of Luxon's current time follow `clock`. */
@@ -33,8 +34,12 @@ export function OfflineProvider({ children }: { children: ReactNode }): ReactNod
     queryClient,
   );
 
-  const banner =
-    summary.connectionMessage || summary.unsentMessage ? <ConnectionBanner summary={summary} /> : null;
+  const banner = (
+    <>
+      {summary.connectionMessage || summary.unsentMessage ? <ConnectionBanner summary={summary} /> : null}
+      <UnknownEventBanner />
+    </>
+  );
   return (
     <QueryClientProvider client={queryClient}>
       <PageBannerContext value={banner}>{children}</PageBannerContext>

@@ -10,6 +10,7 @@ import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import type { OutboxRecord } from "../../offline/outbox/kinds";
+import { getFailureMessage } from "../../offline/outbox/syncFailures";
 import { SyncStateTag } from "../sessions/SyncStateTag";
 import { buildRecordView } from "./recordViews";
 import { UnsentCard, type CardAction } from "./UnsentCard";
@@ -30,7 +31,12 @@ function UnsentReason({ record, hasAccess }: { record: OutboxRecord; hasAccess: 
   if (failure?.kind === "refused" && isRetryable(record) && !hasAccess)
     return <Notice tone="danger" message={t("unsent.failure.accessLost")} />;
   if (failure)
-    return <Notice tone={failure.kind === "transient" ? "warning" : "danger"} message={failure.message} />;
+    return (
+      <Notice
+        tone={failure.kind === "transient" ? "warning" : "danger"}
+        message={getFailureMessage(failure)}
+      />
+    );
   return (
     <AppText variant="small" tone="neutral">
       {t("unsent.pending")}

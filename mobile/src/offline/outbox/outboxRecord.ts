@@ -1,3 +1,4 @@
+import { errorBodySchema } from "@inchstones/core";
 import type { QueryClient } from "@tanstack/react-query";
 import { z } from "zod";
 import type { ServerClient } from "../../api/client";
@@ -5,9 +6,12 @@ import type { ServerClient } from "../../api/client";
 const syncFailureSchema = z.object({
   /** Only a transient failure is retried without the user. */
   kind: z.enum(["transient", "refused", "superseded"]),
-  /** The server's error code, for a refusal. */
+  /** The server's error code, for a refusal or a hold. */
   code: z.string().optional(),
+  /** In the language of the time. Show `getFailureMessage` instead. */
   message: z.string(),
+  key: errorBodySchema.shape.key,
+  params: errorBodySchema.shape.params,
 });
 export type SyncFailure = z.infer<typeof syncFailureSchema>;
 

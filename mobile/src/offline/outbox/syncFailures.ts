@@ -1,34 +1,47 @@
-import { ERROR_STATUSES, errorBodySchema, type ErrorBody, type ErrorCode } from "@inchstones/core";
-import { hasErrorCode, RequestError } from "../../api/requestError";
+import {
+  ERROR_STATUSES,
+  translateMessage,
+  type ErrorBody,
+  type ErrorCode,
+  type Message,
+  type MessageKey,
+} from "@inchstones/core";
+import { hasErrorCode, isKnownErrorCode, RequestError } from "../../api/requestError";
+import { i18n, t } from "../../i18n";
 import type { SyncFailure } from "./outboxRecord";
 
 /** The errors below status 500 that say nothing about the record that was sent. */
 const TRANSIENT_CODES: ErrorCode[] = ["unauthenticated", "https-required", "rate-limited"];
 
-const CONNECTION_FAILURE: SyncFailure = {
-  kind: "transient",
-  message: "We couldn't reach Inchstones. This is safe on your phone, and we'll keep trying.",
-};
-
-export const SERVER_FAILURE: SyncFailure = {
-  kind: "transient",
-  message: "Inchstones couldn't take this just now. It is safe on your phone, and we'll keep trying.",
-};
-
-export function describeTransientFailure(error: unknown): SyncFailure {
-  return hasErrorCode(error, "network", "timeout") ? CONNECTION_FAILURE : SERVER_FAILURE;
+export function createFailure(kind: SyncFailure["kind"], key: MessageKey): SyncFailure {
+  return { kind, key, message: t(key) };
 }
 
-export function describeServerError({ code, message }: ErrorBody): SyncFailure {
+/** Without `error`, the server gave no usable answer. */
+export function describeTransientFailure(error?: unknown): SyncFailure {
+  if (hasErrorCode(error, "network", "timeout"))
+    return createFailure("transient", "unsent.failure.connection");
+  if (hasErrorCode(error, "unknown-code")) return createFailure("transient", "unsent.failure.updateApp");
+  return createFailure("transient", "unsent.failure.server");
+}
+
+/** In a sync result, `code` may be unknown to this version of the app, which makes it a refusal. */
+export function describeServerError({ code, message, key, params }: ErrorBody): SyncFailure {
   // The hold after a restore from backup ends when the owner confirms the member.
-  if (code === "circle-held")
-    return { kind: "transient", message: `${message} This is safe on your phone, and we'll keep trying.` };
-  if (ERROR_STATUSES[code] >= 500 || TRANSIENT_CODES.includes(code)) return SERVER_FAILURE;
-  return { kind: "refused", code, message };
+  if (code === "circle-held") return { kind: "transient", code, message, key, params };
+  if (ERROR_STATUSES[code] >= 500 || TRANSIENT_CODES.includes(code)) return describeTransientFailure();
+  return { kind: "refused", code, message, key, params };
 }
 
 /** The failure of a record that had a request to itself. */
 export function describeRequestFailure(error: unknown): SyncFailure {
-  const body = error instanceof RequestError && errorBodySchema.safeParse(error).data;
+  const body = error instanceof RequestError && error.body;
   return body ? describeServerError(body) : describeTransientFailure(error);
+}
+
+/** In the current language, unless the failure has no `key` that the catalogue knows. */
+export function getFailureMessage({ code, message, key, params }: SyncFailure): string {
+  if (code && !isKnownErrorCode(code)) return t("unsent.failure.updateApp");
+  const reason = key && i18n.exists(key, params) ? translateMessage({ key, params } as Message, t) : message;
+  return code === "circle-held" ? t("unsent.failure.held", { reason }) : reason;
 }

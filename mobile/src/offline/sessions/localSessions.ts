@@ -9,8 +9,10 @@ import {
   type SessionUpsert,
   type User,
 } from "@inchstones/core";
+import { t } from "../../i18n";
 import type { OutboxRecord } from "../outbox/kinds";
 import { isRetryable, isSendable } from "../outbox/outboxRecord";
+import { getFailureMessage } from "../outbox/syncFailures";
 
 type QueuedSession = OutboxRecord<"session">;
 
@@ -72,7 +74,8 @@ function getQueueStatus(record: QueuedSession): QueueStatus {
   const { failure, isNew } = record;
   if (!failure) return { syncState: "local", isNew };
   const needsResolution = !isRetryable(record);
-  const syncError = needsResolution ? `${failure.message} Your change is in Unsent work.` : failure.message;
+  const reason = getFailureMessage(failure);
+  const syncError = needsResolution ? t("unsent.failure.needsResolution", { reason }) : reason;
   return { syncState: "failed", syncError, isNew, needsResolution };
 }
 

@@ -1,10 +1,8 @@
 import type { z } from "zod";
 import { DisplayableError } from "../../api/requestError";
 import type { KeyValueStorage } from "../../device/types/storage";
+import { t } from "../../i18n";
 import { createObservable, type Observable } from "../../utils/observable";
-
-const WRITE_FAILURE_MESSAGE =
-  "This couldn't be saved, because the phone may be full. Free up some space and try again.";
 
 /** JSON records, each under its own storage key so that a corrupt one affects no other, mirrored in memory. */
 export interface RecordStore<Item> {
@@ -57,7 +55,7 @@ export async function openRecordStore<Item>(
 
     async saveRecord(id, record) {
       await storage.setItem(keyPrefix + id, JSON.stringify(record)).catch((cause: unknown) => {
-        throw new DisplayableError(WRITE_FAILURE_MESSAGE, { cause });
+        throw new DisplayableError(t("unsent.storageFull"), { cause });
       });
       setRecordInMemory(id, record);
     },

@@ -1,28 +1,16 @@
-import { LIMITS, measureTypeSchema, type SessionRevision, type SyncResult } from "@inchstones/core";
+import { LIMITS, type SessionRevision, type SyncResult } from "@inchstones/core";
 import { z } from "zod";
 import { applySyncOutcomes } from "../../cache/sessionCache";
 import { createRevisionSchema, type OutboxKind, type SyncFailure } from "../outboxRecord";
-import { describeServerError, SERVER_FAILURE } from "../syncFailures";
-
-const SUPERSEDED_FAILURE: SyncFailure = {
-  kind: "superseded",
-  message: "This session was changed later on another phone, and that version was kept.",
-};
-
-const DELETED_FAILURE: SyncFailure = {
-  kind: "refused",
-  code: "session-deleted",
-  message: "This session was deleted on another phone.",
-};
+import { createFailure, describeServerError, describeTransientFailure } from "../syncFailures";
 
 /** What is needed to show a revision after the child's cache is gone. */
 export const sessionLabelsSchema = z.object({
   childName: z.string().optional(),
   timeZone: z.string().optional(),
   startedAt: z.string().optional(),
-  goals: z.array(
-    z.object({ id: z.string(), title: z.string(), measureType: measureTypeSchema, unit: z.string() }),
-  ),
+  /** A `measureType` may be one that this version of the app does not know. */
+  goals: z.array(z.object({ id: z.string(), title: z.string(), measureType: z.string(), unit: z.string() })),
 });
 export type SessionLabels = z.infer<typeof sessionLabelsSchema>;
 
@@ -44,15 +32,18 @@ export function advanceUpdatedAt(updatedAt: string, baseUpdatedAt: string | unde
 }
 
 function findFailure(revision: SessionRevision, result: SyncResult | undefined): SyncFailure | null {
-  if (result?.id !== revision.id) return SERVER_FAILURE;
+  if (result?.id !== revision.id) return describeTransientFailure();
   if (result.status === "synced") return null;
 
   const { status, session, sessionOmitted, error } = result;
   const isDeletedOnServer =
     status === "superseded" ? !session && !sessionOmitted : error?.code === "session-deleted";
-  if (isDeletedOnServer) return revision.deleted ? null : DELETED_FAILURE;
-  if (status === "superseded") return SUPERSEDED_FAILURE;
-  return error ? describeServerError(error) : SERVER_FAILURE;
+  if (isDeletedOnServer)
+    return revision.deleted
+      ? null
+      : { ...createFailure("refused", "unsent.failure.deleted"), code: "session-deleted" };
+  if (status === "superseded") return createFailure("superseded", "unsent.failure.superseded");
+  return error ? describeServerError(error) : describeTransientFailure();
 }
 
 export const sessionKind: OutboxKind<SessionChange, SyncResult | undefined> = {
