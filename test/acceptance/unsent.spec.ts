@@ -51,6 +51,7 @@ test("a failed session and a draft can both be edited from Unsent work", async (
   await goBack(page);
   await pressButton(page, "Log session");
   await getInput(page, /^What happened/).fill("Half a note");
+  await goBack(page);
   await openTab(page, "Account");
 
   await pressButton(page, "1 session waiting to send");

@@ -30,11 +30,7 @@ function getExactValue({ trials, value }: EntryInput): number {
 
 function validateMeasure(entry: EntryInput, index: number, { measureType }: SyncGoal): void {
   if (entry.measureType && entry.measureType !== measureType) {
-    throw createFieldError(
-      `entries.${index}.value`,
-      "A goal is now measured in a different way. Please enter its value again.",
-      "measure-type-changed",
-    );
+    throw createFieldError(`entries.${index}.value`, "errors.measureChanged", "measure-type-changed");
   }
   if (entry.trials && measureType !== "percent") {
     throw createFieldError(`entries.${index}.trials`, "Only a percent goal can have a tally.");

@@ -37,7 +37,12 @@ export function CounterButton({
   disabled,
   onPress,
 }: CounterButtonProps): ReactNode {
-  const { solid, tint } = usePalette().tones[tone];
+  const palette = usePalette();
+  const { solid, tint } = palette.tones[tone];
+  const colors =
+    tone === "accent"
+      ? { backgroundColor: tint, borderColor: solid }
+      : { borderColor: palette.controlBorder };
   const { playTapFeedback } = useDevice();
 
   return (
@@ -48,7 +53,7 @@ export function CounterButton({
         playTapFeedback();
         onPress();
       }}
-      style={[styles.button, { flexGrow, backgroundColor: tint, borderColor: solid }]}
+      style={[styles.button, colors, { flexGrow }]}
     >
       <AppText variant="title" tone={tone} numberOfLines={1}>
         {figure}

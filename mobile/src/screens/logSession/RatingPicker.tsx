@@ -25,7 +25,7 @@ export function RatingPicker({ label, ratingLabels, value, onChange }: RatingPic
   const { playTapFeedback } = useDevice();
   const { fontScale } = useWindowDimensions();
   const isStacked = ratingLabels.some((words) => words.length * fontScale > MAX_INLINE_LABEL_LENGTH);
-  const { solid, tint } = palette.tones.accent;
+  const { solid } = palette.tones.accent;
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, !isStacked && styles.inlineGroup]}>
@@ -49,13 +49,12 @@ export function RatingPicker({ label, ratingLabels, value, onChange }: RatingPic
             style={[
               styles.option,
               isStacked ? styles.stackedOption : styles.inlineOption,
-              { backgroundColor: isSelected ? solid : tint },
+              isSelected
+                ? { backgroundColor: solid, borderColor: solid }
+                : { borderColor: palette.controlBorder },
             ]}
           >
-            <AppText
-              variant="subheading"
-              style={[styles.number, { color: isSelected ? palette.onSolid : solid }]}
-            >
+            <AppText variant="subheading" style={[styles.number, isSelected && { color: palette.onSolid }]}>
               {formatNumber(rating)}
             </AppText>
             {words ? (
@@ -76,7 +75,7 @@ export function RatingPicker({ label, ratingLabels, value, onChange }: RatingPic
 const styles = StyleSheet.create({
   group: { gap: SPACE.xs },
   inlineGroup: { flexDirection: "row" },
-  option: { alignItems: "center", borderRadius: RADII.control, paddingVertical: SPACE.xs },
+  option: { alignItems: "center", borderRadius: RADII.control, borderWidth: 1, paddingVertical: SPACE.xs },
   inlineOption: { flex: 1, minHeight: SIZES.largeControl, justifyContent: "center" },
   stackedOption: { flexDirection: "row", gap: SPACE.md, paddingHorizontal: SPACE.lg },
   number: { fontVariant: ["tabular-nums"] },
