@@ -1,4 +1,5 @@
-import { joinParagraphs } from "./src/mail/formatting";
+import { getTranslator } from "@inchstones/core";
+import { getUserLanguage, joinParagraphs } from "./src/mail/formatting";
 import type { Store } from "./src/models/store";
 import type { Clock } from "./src/ports/clock";
 import type { PushSender } from "./src/ports/pushSender";
@@ -13,7 +14,8 @@ export function createEmailPushSender(store: Store, clock: Clock): PushSender {
     async send(userId, { title, body }) {
       const user = await store.users.findUser(userId);
       if (!user) return;
-      const text = joinParagraphs(body, "You can turn these messages off in the app, under Reminders.");
+      const t = getTranslator(getUserLanguage(user));
+      const text = joinParagraphs(body, t("mail.digest.advice"));
       await enqueueMail({ store, clock }, { to: user.email, subject: title, text }, { priority: "digest" });
     },
   };

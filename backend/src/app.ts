@@ -48,9 +48,7 @@ export function buildApp(
 
   app.use(createApiRoutes(context));
   app.use(createAppLinkRoutes(browserOrigin ? `${browserOrigin}/` : `${APP_SCHEME}://`));
-  app.use((_request, _response, next) =>
-    next(new ServiceError("not-found", "There is nothing at this address.")),
-  );
+  app.use((_request, _response, next) => next(new ServiceError("not-found", "errors.notFound")));
   app.use(createErrorResponder(context.logger));
   return app;
 }

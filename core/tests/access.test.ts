@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { getIssueText, translateToEnglish } from "../../test/support/messages";
 import {
   accessSchema,
   areaChoiceSchema,
@@ -80,7 +81,7 @@ describe("the access rule", () => {
 
 describe("area choices", () => {
   test("an empty selection is an error, not all areas", () => {
-    expect(areaChoiceSchema.safeParse([]).error?.issues[0].message).toMatch(/at least one area/);
+    expect(getIssueText(areaChoiceSchema.safeParse([]))).toMatch(/at least one area/);
   });
 
   test("an area scope survives the round trip through a form", () => {
@@ -94,6 +95,6 @@ describe("area choices", () => {
     [["motor", "communication"], "Talking and understanding, Moving and using hands"],
     [["feeding"], "Other"],
   ])("the scope %j is described as %j", (areaScope, expected) => {
-    expect(describeAreaScope(areaScope, BUNDLED_CARE_AREAS)).toBe(expected);
+    expect(describeAreaScope(areaScope, BUNDLED_CARE_AREAS, translateToEnglish)).toBe(expected);
   });
 });

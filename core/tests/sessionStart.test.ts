@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { getIssueText, translateToEnglish } from "../../test/support/messages";
 import {
   createInstantField,
   DAY_MS,
@@ -15,12 +16,14 @@ const addToNow = (durationMs: number) => new Date(NOW.getTime() + durationMs);
 
 test("the server accepts a start at most one day ahead", () => {
   expect(findReceivedStartError(addToNow(DAY_MS), NOW, CHILD)).toBeNull();
-  expect(findReceivedStartError(addToNow(DAY_MS + 1), NOW, CHILD)).toContain("1 day ahead");
+  expect(translateToEnglish(findReceivedStartError(addToNow(DAY_MS + 1), NOW, CHILD))).toContain(
+    "1 day ahead",
+  );
 });
 
 test("the form refuses the future, beyond a clock's small error", () => {
   expect(findChosenStartError(addToNow(MINUTE_MS), NOW, CHILD)).toBeNull();
-  expect(findChosenStartError(addToNow(HOUR_MS), NOW, CHILD)).toContain("future");
+  expect(translateToEnglish(findChosenStartError(addToNow(HOUR_MS), NOW, CHILD))).toContain("future");
 });
 
 describe.each([findReceivedStartError, findChosenStartError])("%p", (findStartError) => {
@@ -31,7 +34,9 @@ describe.each([findReceivedStartError, findChosenStartError])("%p", (findStartEr
     const child = { ...CHILD, timeZone };
 
     expect(findStartError(new Date(earliestStart), NOW, child)).toBeNull();
-    expect(findStartError(new Date(Date.parse(earliestStart) - 1), NOW, child)).toContain("date of birth");
+    expect(translateToEnglish(findStartError(new Date(Date.parse(earliestStart) - 1), NOW, child))).toContain(
+      "date of birth",
+    );
   });
 
   test("accepts any past start without a birth date", () => {
@@ -40,12 +45,12 @@ describe.each([findReceivedStartError, findChosenStartError])("%p", (findStartEr
 });
 
 describe("an instant", () => {
-  const field = createInstantField("Start");
+  const field = createInstantField("fields.start");
 
   test.each(["1900-01-01T00:00:00+01:00", "2199-12-31T23:30:00-01:00"])(
     "%s is refused by its UTC year",
     (text) => {
-      expect(field.safeParse(text).error.message).toContain("1900 and 2199");
+      expect(getIssueText(field.safeParse(text))).toContain("1900 and 2199");
     },
   );
 

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { getIssueText } from "../../test/support/messages";
 import {
   CODE_ALPHABET,
   codeField,
@@ -28,7 +29,7 @@ describe("typed numbers", () => {
   });
 
   test.each(["1,200", "1.200"])("%j gets a message with both readings", (text) => {
-    expect(createNumberField("Target").safeParse(text).error.issues[0].message).toBe(
+    expect(getIssueText(createNumberField("fields.target").safeParse(text))).toBe(
       "Target could mean 1200 or 1.2. Type the one you mean.",
     );
   });
@@ -108,16 +109,14 @@ describe("emails", () => {
 });
 
 describe("names", () => {
-  const nameField = createNameField("Name");
+  const nameField = createNameField("fields.name");
 
   test("80 code points are accepted, whatever their UTF-16 length", () => {
     expect(nameField.parse("🦊".repeat(80))).toBe("🦊".repeat(80));
   });
 
   test("81 code points are refused with the field and the limit", () => {
-    expect(nameField.safeParse("🦊".repeat(81)).error.issues[0].message).toBe(
-      "Name can be up to 80 characters.",
-    );
+    expect(getIssueText(nameField.safeParse("🦊".repeat(81)))).toBe("Name can be up to 80 characters.");
   });
 
   test("line breaks and control characters become one space", () => {

@@ -48,11 +48,11 @@ async function finishRestore(context: CommandContext, backupDate: string): Promi
     await holdRestoredAccess(client, backupDate);
     const userIds = await listConfirmedUserIds(client);
     for (const ids of chunk(userIds, USERS_PER_QUERY)) {
-      for (const { email, deletionRequestedAt } of await store.users.listUsers(ids)) {
+      for (const user of await store.users.listUsers(ids)) {
         const mail = buildRestoreMail({
-          to: email,
+          to: user,
           backupDate,
-          isDeletionPending: deletionRequestedAt !== null,
+          isDeletionPending: user.deletionRequestedAt !== null,
         });
         await enqueueMail({ store, clock: systemClock }, mail);
       }

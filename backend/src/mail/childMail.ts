@@ -1,31 +1,21 @@
 import { PURGE_DELAY_DAYS, type DeletedChild } from "@inchstones/core";
 import type { MailMessage } from "../ports/mailer";
-import { joinParagraphs } from "./formatting";
+import { composeMail, type Recipient } from "./formatting";
 
 export function buildChildDeletedMail(
-  to: string,
+  to: Recipient,
   ownerName: string,
   cause: DeletedChild["cause"],
 ): MailMessage {
-  const ownerAction =
-    cause === "account" ? "is deleting their account, and the record with it" : "has deleted it";
-  return {
-    to,
-    subject: "A care circle that you were in has closed",
-    text: joinParagraphs(
-      `A child's record that was shared with you on Inchstones is no longer available, because its owner, ${ownerName}, ${ownerAction}.`,
-      `It will be erased in ${PURGE_DELAY_DAYS} days. Until then they can bring it back, with the whole circle. If this may be a mistake, please talk to them.`,
-    ),
-  };
+  return composeMail(to, "mail.childDeleted.subject", (t) => [
+    t(`mail.childDeleted.notice.${cause}`, { ownerName }),
+    t("mail.childDeleted.advice", { days: PURGE_DELAY_DAYS }),
+  ]);
 }
 
-export function buildChildRestoredMail(to: string, ownerName: string): MailMessage {
-  return {
-    to,
-    subject: "A care circle is open again",
-    text: joinParagraphs(
-      `A child's record on Inchstones has been brought back by its owner, ${ownerName}.`,
-      "Nothing was lost, and you have the same access as before.",
-    ),
-  };
+export function buildChildRestoredMail(to: Recipient, ownerName: string): MailMessage {
+  return composeMail(to, "mail.childRestored.subject", (t) => [
+    t("mail.childRestored.notice", { ownerName }),
+    t("mail.childRestored.advice"),
+  ]);
 }

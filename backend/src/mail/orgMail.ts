@@ -1,19 +1,15 @@
 import type { MailMessage } from "../ports/mailer";
-import { joinParagraphs } from "./formatting";
+import { composeMail, type Recipient } from "./formatting";
 
 interface AssignmentMailFields {
-  to: string;
+  to: Recipient;
   orgName: string;
   therapistName: string;
 }
 
 export function buildAssignmentMail({ to, orgName, therapistName }: AssignmentMailFields): MailMessage {
-  return {
-    to,
-    subject: "A therapist was assigned in Inchstones",
-    text: joinParagraphs(
-      `${orgName} has assigned ${therapistName} to a circle that you own.`,
-      "Open Circle in Inchstones to check what they can see. You can change that, or remove them, at any time.",
-    ),
-  };
+  return composeMail(to, "mail.assignment.subject", (t) => [
+    t("mail.assignment.notice", { orgName, therapistName }),
+    t("mail.assignment.advice"),
+  ]);
 }

@@ -36,8 +36,7 @@ export function isTransportAllowed(
 
 /** Refuses instead of redirecting, so that a misconfigured client fails visibly. */
 export function requireAllowedTransport(request: IncomingMessage, policy: TransportPolicy): void {
-  if (!isTransportAllowed(request, policy))
-    throw new ServiceError("https-required", "Inchstones needs a secure (HTTPS) connection.");
+  if (!isTransportAllowed(request, policy)) throw new ServiceError("https-required", "errors.httpsRequired");
 }
 
 export function createHttpsOnly(policy: TransportPolicy): RequestHandler {

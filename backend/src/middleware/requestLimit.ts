@@ -11,7 +11,7 @@ import type { ProxyMatcher } from "./httpsOnly";
 const REQUESTS_PER_MINUTE = 12_000;
 
 function createRequestLimitError(): ServiceError {
-  return new ServiceError("rate-limited", "Too many requests. Please wait a minute.");
+  return new ServiceError("rate-limited", "errors.tooManyRequests");
 }
 
 /** A coarse limit per IP address and server process. Password and code attempts have their own limits. */

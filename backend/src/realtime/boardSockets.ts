@@ -77,8 +77,7 @@ export async function attachBoardSockets(
     await countHandshake(request);
     requireAllowedTransport(request, transportPolicy);
     const subscription = await authorizeHandshake(context, request);
-    if (!isReceivingEvents)
-      throw new ServiceError("unavailable", "The live board is unavailable for a moment.");
+    if (!isReceivingEvents) throw new ServiceError("unavailable", "errors.boardUnavailable");
     requireBelowLimit("socketsPerAccount", hub.countUserSockets(subscription.userId));
 
     socketServer.handleUpgrade(request, stream, head, (socket) => {

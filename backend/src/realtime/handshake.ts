@@ -21,8 +21,7 @@ export async function authorizeHandshake(
   request: IncomingMessage,
 ): Promise<BoardSubscription> {
   const [path, queryString] = (request.url ?? "").split("?");
-  if (path !== BOARD_SOCKET.path)
-    throw new ServiceError("not-found", "There is no WebSocket at this address.");
+  if (path !== BOARD_SOCKET.path) throw new ServiceError("not-found", "errors.socketNotFound");
 
   const caller = await authenticateToken(context, readBearerToken(request) ?? readSubprotocolToken(request));
   const childId = idField.safeParse(new URLSearchParams(queryString).get("childId")).data;

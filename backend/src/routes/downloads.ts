@@ -19,15 +19,9 @@ export function createDownloadLimiter(): DownloadLimiter {
   const activeUserIds: (string | undefined)[] = [];
   return async (userId, sendDownload) => {
     if (activeUserIds.filter((id) => id === userId).length >= LIMITS.downloadsPerAccount)
-      throw new ServiceError(
-        "rate-limited",
-        "Your other downloads are still running. Try again when they finish.",
-      );
+      throw new ServiceError("rate-limited", "errors.ownDownloadsRunning");
     if (activeUserIds.length >= LIMITS.downloadsPerServer)
-      throw new ServiceError(
-        "unavailable",
-        "Inchstones is busy with other downloads. Please try again shortly.",
-      );
+      throw new ServiceError("unavailable", "errors.downloadsBusy");
 
     activeUserIds.push(userId);
     try {

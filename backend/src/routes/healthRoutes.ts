@@ -12,7 +12,7 @@ export function createHealthHandler({ store }: ServiceContext): RequestHandler {
       store.checkConnection().then(() => true),
       setTimeout(HEALTH_TIMEOUT_MS, false, { ref: false }),
     ]);
-    if (!hasAnswered) throw new ServiceError("unavailable", "The database is not answering.");
+    if (!hasAnswered) throw new ServiceError("unavailable", "errors.databaseUnavailable");
     response.json({ status: "ok" });
   };
 }

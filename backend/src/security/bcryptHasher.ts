@@ -21,10 +21,7 @@ export function createBcryptHasher(workerPath: string): PasswordHasher & { close
 
   async function runTask<Result>(name: string, task: object): Promise<Result> {
     if (pool.queueSize >= MAX_QUEUED_TASKS * maxThreads) {
-      throw new ServiceError(
-        "unavailable",
-        "Many people are signing in right now. Please try again in a moment.",
-      );
+      throw new ServiceError("unavailable", "errors.signInBusy");
     }
     return pool.run(task, { name });
   }

@@ -1,5 +1,6 @@
 import type { AccountDeletionInput, User } from "@inchstones/core";
 import { buildDeletionMail, buildMemberLeavingMail, buildMemberStayingMail } from "../mail/accountMail";
+import type { Recipient } from "../mail/formatting";
 import type { PostCounts } from "../models/purgeModel";
 import type { UserRecord } from "../models/tables/accounts";
 import type { ChildRecord } from "../models/tables/children";
@@ -34,12 +35,12 @@ async function lockOwnedChildren(
 async function notifyOwners(
   transaction: ServiceContext,
   userId: string,
-  buildMail: (to: string, counts: PostCounts) => MailMessage,
+  buildMail: (to: Recipient, counts: PostCounts) => MailMessage,
 ): Promise<void> {
   const { store } = transaction;
   for (const { ownerId, ...counts } of await store.purge.listAffectedOwners(userId)) {
     const owner = await store.users.findUser(ownerId);
-    if (owner) await enqueueMail(transaction, buildMail(owner.email, counts));
+    if (owner) await enqueueMail(transaction, buildMail(owner, counts));
   }
 }
 
@@ -70,7 +71,7 @@ export async function requestAccountDeletion(
     // An unconfirmed address may be someone else's mailbox.
     if (user.emailConfirmedAt) {
       await store.invites.revokePendingInvites({ emailHash: user.emailHash });
-      await enqueueMail(transaction, buildDeletionMail(user.email));
+      await enqueueMail(transaction, buildDeletionMail(user));
     }
     await notifyOwners(transaction, user.id, (to, counts) =>
       buildMemberLeavingMail(to, { displayName: user.displayName, keepPosts, ...counts }),
@@ -97,10 +98,7 @@ export async function findDeletedAccount(
 /** The purge takes several transactions, so once it is due a cancellation could find the account half erased. */
 export function requireCancellableDeletion(requestedAt: Date, now: Date): void {
   if (requestedAt > getPurgeCutoff(now)) return;
-  throw new ServiceError(
-    "conflict",
-    "This account is being erased, and can no longer be kept. To start a new one with this address, try again in an hour.",
-  );
+  throw new ServiceError("conflict", "errors.accountBeingErased");
 }
 
 /** Undoes `user`'s deletion request, and returns the saved user. `transaction` must hold their row lock. */

@@ -1,5 +1,5 @@
 import {
-  CODE_LIMIT_MESSAGE,
+  ATTEMPT_WINDOW_MINUTES,
   MINUTE_MS,
   PASSWORD_RESET_MINUTES,
   type AccountChanges,
@@ -7,6 +7,7 @@ import {
   type SendOutcome,
   type User,
 } from "@inchstones/core";
+import { getUserLanguage } from "../mail/formatting";
 import type { UserRecord } from "../models/tables/accounts";
 import { DuplicateEmailError } from "../models/userModel";
 import { countAttempt, tryCountAttempt } from "./attemptLimits";
@@ -30,6 +31,7 @@ export function serializeUser(user: UserRecord): User {
     displayName: user.displayName,
     emailConfirmed: user.emailConfirmedAt !== null,
     hasPassword: user.passwordHash !== null,
+    locale: getUserLanguage(user),
     createdAt: user.createdAt.toISOString(),
     deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
   };
@@ -40,11 +42,7 @@ export async function saveAccount({ store }: ServiceContext, user: UserRecord): 
     await store.users.saveUser(user);
   } catch (error) {
     if (!(error instanceof DuplicateEmailError)) throw error;
-    throw createFieldError(
-      "email",
-      "That address already has an account. Sign in with your password or an email link.",
-      "email-taken",
-    );
+    throw createFieldError("email", "errors.emailTaken", "email-taken");
   }
   return serializeUser(user);
 }
@@ -87,12 +85,22 @@ export async function updateAccount(
   }
   return runInTransaction(context, async (transaction) => {
     const user = await lockCallerUser(transaction, caller);
-    const { email = user.email, displayName = user.displayName } = extractCheckedChanges(user, changes);
+    const {
+      email = user.email,
+      displayName = user.displayName,
+      locale = user.locale,
+    } = extractCheckedChanges(serializeUser(user), changes);
     if (email !== user.email) {
-      if (user.emailConfirmedAt) throw createFieldError("email", "A confirmed address can't be changed.");
+      if (user.emailConfirmedAt) throw createFieldError("email", "errors.emailFixed");
       await sendEmailCode(transaction, email, "confirm");
     }
-    return saveAccount(transaction, { ...user, email, emailHash: hashEmail(context, email), displayName });
+    return saveAccount(transaction, {
+      ...user,
+      email,
+      emailHash: hashEmail(context, email),
+      displayName,
+      locale,
+    });
   });
 }
 
@@ -106,7 +114,7 @@ export async function resendConfirmation(
   const { email } = await loadCallerUser(context, caller);
   if (onlyIfExpired && (await hasUsableCode(context, email, "confirm"))) return "not-needed";
   if (!(await tryCountAttempt(context, { kind: "confirmationMail", account: email, ipAddress })))
-    throw new ServiceError("rate-limited", CODE_LIMIT_MESSAGE);
+    throw new ServiceError("rate-limited", "errors.codeLimit", { minutes: ATTEMPT_WINDOW_MINUTES });
   await sendEmailCode(context, email, "confirm");
   return "sent";
 }

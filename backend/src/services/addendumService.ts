@@ -21,14 +21,10 @@ import { serializeAddendum } from "./sessionSerializer";
 function validateVoiding(reader: SessionReader, session: StoredSession, input: NewAddendum): void {
   const visibleEntries = session.entries.filter((entry) => isGoalVisible(reader, entry.goalId));
   if (!input.voidEntryIds.every((entryId) => visibleEntries.some(({ id }) => id === entryId))) {
-    throw createFieldError("voidEntryIds", "Choose entries from this session.");
+    throw createFieldError("voidEntryIds", "errors.foreignEntries");
   }
   if (input.voidSession && visibleEntries.length < session.entries.length) {
-    throw createFieldError(
-      "voidSession",
-      "This session has entries in areas that are no longer shared with you, so you can't mark all of it.",
-      "forbidden",
-    );
+    throw createFieldError("voidSession", "errors.voidHiddenEntries", "forbidden");
   }
 }
 
@@ -42,10 +38,7 @@ async function validateNewAddendum(
   const author = authorId ? await context.store.memberships.findMembership(childId, authorId) : undefined;
   if (!canWriteAddendum(membership, session, author?.status === "active")) throw createForbiddenError();
   if (!isSessionLocked(session, addendum.createdAt)) {
-    throw new ServiceError(
-      "conflict",
-      "Notes can be added once a session has locked. Until then, its author can edit it.",
-    );
+    throw new ServiceError("conflict", "errors.addendumTooEarly");
   }
   validateVoiding(await loadSessionReader(context, membership), session, addendum);
 }
@@ -55,10 +48,7 @@ function requireSameAddendum(stored: AddendumRecord, retried: AddendumRecord): v
   if (stored.sessionId !== retried.sessionId || stored.authorId !== retried.authorId)
     throw createForbiddenError();
   if (!isDeepStrictEqual({ ...stored, createdAt: retried.createdAt }, retried)) {
-    throw new ServiceError(
-      "conflict",
-      "An earlier version of this note was already added. Add your changes as a new note.",
-    );
+    throw new ServiceError("conflict", "errors.addendumRepeated");
   }
 }
 

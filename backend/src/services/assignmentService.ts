@@ -34,10 +34,7 @@ async function lockLinkedChild(
   const link = await store.orgLinks.findLink(orgId, childId);
   const child = link?.status === "active" && (await store.children.lockChild(childId));
   if (!link || !child || child.deletedAt) {
-    throw new ServiceError(
-      "forbidden",
-      "This child isn't linked to your organisation. Their family can link with your code.",
-    );
+    throw new ServiceError("forbidden", "errors.childNotLinked");
   }
   return { child, link };
 }
@@ -54,19 +51,13 @@ async function buildAssignedMembership(
   const isMember = existing !== undefined && existing.status !== "removed";
   if (isMember && existing.source === "direct") return existing;
   if (existing?.removedByOwner) {
-    throw new ServiceError(
-      "forbidden",
-      "The family removed this person from the circle. The family can allow them again under Circle.",
-    );
+    throw new ServiceError("forbidden", "errors.therapistRemoved");
   }
 
   const scopes = await listLinkScopes(transaction, assignment);
   const grant = computeAssignedGrant(existing, { before: scopes, after: [...scopes, link.areaScope] });
   if (!grant) {
-    throw new ServiceError(
-      "forbidden",
-      "The areas that the family chose for this person aren't shared with your organisation. The family can change that under Circle.",
-    );
+    throw new ServiceError("forbidden", "errors.areasNotShared");
   }
 
   if (isMember) return { ...existing, ...grant };
@@ -96,7 +87,7 @@ async function notifyOwner(
   const getDisplayName = await loadDisplayNames(transaction, [therapistId]);
   await enqueueMail(
     transaction,
-    buildAssignmentMail({ to: owner.email, orgName, therapistName: getDisplayName(therapistId) }),
+    buildAssignmentMail({ to: owner, orgName, therapistName: getDisplayName(therapistId) }),
   );
 }
 
@@ -148,8 +139,7 @@ export function assignTherapist(
     const { child, link } = await lockLinkedChild(transaction, assignment);
     await requireNoCircleHold(transaction, childId);
     const rosterMember = await store.orgMembers.findOrgMember(orgId, therapistId);
-    if (rosterMember?.status !== "active")
-      throw new ServiceError("forbidden", "This person isn't on your roster.");
+    if (rosterMember?.status !== "active") throw new ServiceError("forbidden", "errors.notOnRoster");
     await settleLockedCircle(transaction, childId);
     if ((await listAssignments(transaction, assignment)).length > 0) return;
     requireBelowLimit("assignmentsPerOrg", await store.assignments.countOrgAssignments(orgId));

@@ -39,10 +39,7 @@ function listCounters(
 }
 
 function createRateLimitError(): ServiceError {
-  return new ServiceError(
-    "rate-limited",
-    `Too many tries. Please wait ${ATTEMPT_WINDOW_MINUTES} minutes and try again.`,
-  );
+  return new ServiceError("rate-limited", "errors.tooManyAttempts", { minutes: ATTEMPT_WINDOW_MINUTES });
 }
 
 async function refundAttempt(context: ServiceContext, attempt: Attempt): Promise<void> {

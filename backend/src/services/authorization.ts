@@ -9,14 +9,11 @@ export type Caller = CallerRecord;
 
 /** The same error whether or not the requested record exists. */
 export function createForbiddenError(): ServiceError {
-  return new ServiceError("forbidden", "You don't have access to this.");
+  return new ServiceError("forbidden", "errors.forbidden");
 }
 
 function createHeldError(): ServiceError {
-  return new ServiceError(
-    "circle-held",
-    "Inchstones was restored from a backup. This circle opens again once your place in it is confirmed.",
-  );
+  return new ServiceError("circle-held", "errors.circleHeld");
 }
 
 export function findAuthorizedMembership(
@@ -70,9 +67,6 @@ export async function runWithCircleLock<Result>(
 
 export function requireConfirmedEmail(caller: Caller): void {
   if (!caller.emailConfirmed) {
-    throw new ServiceError(
-      "email-unconfirmed",
-      "Please confirm your email address first, with the code we sent you.",
-    );
+    throw new ServiceError("email-unconfirmed", "errors.emailUnconfirmed");
   }
 }

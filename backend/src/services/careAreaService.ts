@@ -16,5 +16,5 @@ export async function listCareAreaChanges(
 export async function validateAreaScope({ store }: ServiceContext, areaScope: string[]): Promise<void> {
   const knownKeys = new Set((await store.careAreas.listCareAreas()).map((area) => area.key));
   if (!areaScope.every((key) => knownKeys.has(key)))
-    throw createFieldError("areaScope", "Choose areas from the list.");
+    throw createFieldError("areaScope", "errors.unknownAreas");
 }

@@ -1,5 +1,6 @@
 import { DAY_MS, PURGE_DELAY_DAYS, type Child, type DeletedChild } from "@inchstones/core";
 import { buildChildDeletedMail, buildChildRestoredMail } from "../mail/childMail";
+import type { Recipient } from "../mail/formatting";
 import type { ChildRecord } from "../models/tables/children";
 import type { MailMessage } from "../ports/mailer";
 import { lockCallerUser } from "./accountService";
@@ -17,7 +18,7 @@ function getPurgeTime(deletedAt: Date): Date {
 async function notifyMembers(
   transaction: ServiceContext,
   child: ChildRecord,
-  buildMail: (to: string, ownerName: string) => MailMessage,
+  buildMail: (to: Recipient, ownerName: string) => MailMessage,
 ): Promise<void> {
   const { store } = transaction;
   await store.clusterEvents.publishEvent({ type: "access.changed", childId: child.id });
@@ -28,7 +29,7 @@ async function notifyMembers(
   );
   const owner = users.find(({ id }) => id === child.ownerId)!;
   for (const member of users.filter((user) => user !== owner && !user.deletionRequestedAt)) {
-    await enqueueMail(transaction, buildMail(member.email, owner.displayName));
+    await enqueueMail(transaction, buildMail(member, owner.displayName));
   }
 }
 

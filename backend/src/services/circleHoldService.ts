@@ -44,10 +44,7 @@ export async function listCircleHolds(context: ServiceContext, caller: Caller): 
 /** The owner may have ended an organisation's link after the backup, so a held circle takes no new assignment. */
 export async function requireNoCircleHold({ store }: ServiceContext, childId: string): Promise<void> {
   if (!(await store.holds.hasCircleHold(childId))) return;
-  throw new ServiceError(
-    "circle-held",
-    "Inchstones was restored from a backup. You can assign someone once the family has confirmed this child's circle.",
-  );
+  throw new ServiceError("circle-held", "errors.assignmentHeld");
 }
 
 /** A family cannot know who has left a roster, so access through an organisation needs its confirmation too. */

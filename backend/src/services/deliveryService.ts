@@ -2,7 +2,6 @@ import {
   computeDeliveryEndMs,
   computeMonthRange,
   createInstantField,
-  DELETED_CHILD_NAME,
   findOverlappingIds,
   getFutureThreshold,
   getMonthInZone,
@@ -31,10 +30,8 @@ import { buildPage, parseCursor } from "./pagination";
 
 const BATCH_SIZE = 1000;
 
-const DELETED_CHILD: DeliveryChild = { childId: null, childFirstName: DELETED_CHILD_NAME, ownerName: null };
-
 const cursorSchema = z
-  .tuple([createInstantField("Cursor"), idField])
+  .tuple([createInstantField("fields.cursor"), idField])
   .transform(([startedAt, id]): DeliveryKey => ({ startedAt: new Date(startedAt), id }));
 
 type TherapistKeys = Pick<DeliveryRecord, "therapistId" | "therapistKey">;
@@ -60,6 +57,7 @@ async function loadNames(
       rows.map((row) => row.therapistId),
     ),
   ]);
+  const deletedChild = { childId: null, childFirstName: context.t("labels.deletedRecord"), ownerName: null };
   return {
     getTherapist: ({ therapistId, therapistKey }) => ({
       therapistId,
@@ -68,7 +66,7 @@ async function loadNames(
     }),
     getChild({ childId }) {
       const names = childId && namesByChildId.get(childId);
-      return names ? { childId, childFirstName: names.firstName, ownerName: names.ownerName } : DELETED_CHILD;
+      return names ? { childId, childFirstName: names.firstName, ownerName: names.ownerName } : deletedChild;
     },
   };
 }

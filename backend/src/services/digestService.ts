@@ -1,4 +1,6 @@
+import { getTranslator, type Translate } from "@inchstones/core";
 import { DateTime } from "luxon";
+import { getUserLanguage } from "../mail/formatting";
 import type { DigestReschedule, DueDigest } from "../models/reminderModel";
 import type { PushPayload } from "../ports/pushSender";
 import { runInTransaction, type ServiceContext } from "./context";
@@ -17,12 +19,8 @@ function planDigests(digests: DueDigest[], now: Date): PlannedDigest[] {
   });
 }
 
-function buildDigestPayload(newPostCount: number): PushPayload {
-  const summary = newPostCount === 1 ? "There is 1 new post" : `There are ${newPostCount} new posts`;
-  return {
-    title: "New posts in Inchstones",
-    body: `${summary} on your boards. Open Inchstones to catch up.`,
-  };
+function buildDigestPayload(newPostCount: number, t: Translate): PushPayload {
+  return { title: t("mail.digest.subject"), body: t("mail.digest.notice", { count: newPostCount }) };
 }
 
 /** Sends inside the transaction, so that a failed send leaves the digest due for the next run. */
@@ -34,7 +32,8 @@ function sendDigest(context: ServiceContext, digest: PlannedDigest, now: Date): 
     if ((await store.reminders.rescheduleDigests([digest])) === 0) return;
     if (!(await store.reminders.insertDigestDelivery({ userId, localDate, sentAt: now }))) return;
     await store.reminders.updateDigestedUntil(userId, now);
-    await pushSender.send(userId, buildDigestPayload(newPostCount));
+    const t = getTranslator(getUserLanguage(await store.users.findUser(userId)));
+    await pushSender.send(userId, buildDigestPayload(newPostCount, t));
   });
 }
 

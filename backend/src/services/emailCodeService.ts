@@ -5,7 +5,7 @@ import type { EmailCodeRecord } from "../models/tables/accounts";
 import { computeKeyedHash, generateCode } from "../security/secrets";
 import { limitFailedAttempts } from "./attemptLimits";
 import { runInTransaction, type ServiceContext } from "./context";
-import { enqueueMail } from "./mailService";
+import { enqueueMail, loadRecipient } from "./mailService";
 import { createFieldError, type ServiceError } from "./serviceError";
 
 const MAX_FAILED_ATTEMPTS = 5;
@@ -19,17 +19,17 @@ export function hashEmail({ indexKey }: ServiceContext, email: string): Buffer {
 }
 
 export function createInvalidCodeError(): ServiceError {
-  return createFieldError(
-    "code",
-    "That code is not right, or it has expired. Check it or ask for a new one.",
-    "invalid-code",
-  );
+  return createFieldError("code", "errors.invalidCode", "invalid-code");
 }
 
 /** Mails a new code to `email`, replacing any earlier code for the same `purpose`. */
 export async function sendEmailCode(context: ServiceContext, email: string, purpose: Purpose): Promise<void> {
   const code = generateCode();
-  const mailFields = { to: email, code, lifetimeMinutes: EMAIL_CODE_LIFETIME_MINUTES };
+  const mailFields = {
+    to: await loadRecipient(context, email),
+    code,
+    lifetimeMinutes: EMAIL_CODE_LIFETIME_MINUTES,
+  };
   const mail =
     purpose === "sign-in"
       ? buildSignInMail(mailFields, context.publicUrl)

@@ -99,7 +99,7 @@ async function validateGoalArea(
   if (!canManageGoalsInArea(membership, areaKey)) throw createForbiddenError();
   const areas = await store.careAreas.listCareAreas();
   if (!areas.some((area) => area.key === areaKey && area.active))
-    throw createFieldError("areaKey", "Choose a care area from the list.");
+    throw createFieldError("areaKey", "errors.unknownArea");
 }
 
 export async function createGoal(
@@ -129,8 +129,7 @@ export async function createGoal(
     if (!(await store.goals.insertGoal(goal))) return false;
     // Read after the insert, which waits for a concurrent deletion of that id.
     const tombstone = await store.goals.findTombstone(id);
-    if (tombstone?.childId === childId)
-      throw new ServiceError("conflict", "This goal was saved, and has since been deleted.");
+    if (tombstone?.childId === childId) throw new ServiceError("conflict", "errors.goalDeleted");
     if (tombstone) throw createForbiddenError();
     requireBelowLimit("goalsPerChild", goalCount);
     return true;
@@ -158,19 +157,11 @@ async function changeGoal(
     const changes = selectChanges(stored);
 
     if (usage.hasEntries && changes.measureType && changes.measureType !== stored.measureType) {
-      throw createFieldError(
-        "measureType",
-        "This goal has entries, so how it is measured can't change. Add a new goal instead.",
-        "conflict",
-      );
+      throw createFieldError("measureType", "errors.goalMeasureFixed", "conflict");
     }
     if (changes.areaKey && changes.areaKey !== stored.areaKey) {
       if (!canChangeGoalArea(membership, usage)) {
-        throw createFieldError(
-          "areaKey",
-          "Only the circle owner can move a goal that has entries.",
-          "forbidden",
-        );
+        throw createFieldError("areaKey", "errors.goalMoveOwnerOnly", "forbidden");
       }
       await validateGoalArea(transaction, membership, changes.areaKey);
       await store.clusterEvents.publishEvent({
@@ -213,10 +204,7 @@ export async function deleteGoal(context: ServiceContext, caller: Caller, goalId
     if (!canManageGoalsInArea(membership, goal.areaKey)) throw createForbiddenError();
     const [usage] = await listGoalUsage(transaction, [goalId]);
     if (usage?.hasEntries) {
-      throw new ServiceError(
-        "conflict",
-        "This goal has entries, so it can't be deleted. You can archive it instead.",
-      );
+      throw new ServiceError("conflict", "errors.goalHasEntries");
     }
     await transaction.store.goals.replaceWithTombstone(goal);
   });

@@ -1,4 +1,4 @@
-import { INVITE_LIFETIME_DAYS, type Invite, type InvitePreview } from "@inchstones/core";
+import { INVITE_LIFETIME_DAYS, type Invite, type InvitePreview, type Message } from "@inchstones/core";
 import type { UserRecord } from "../models/tables/accounts";
 import type { InviteRecord } from "../models/tables/invites";
 import { computeKeyedHash } from "../security/secrets";
@@ -11,14 +11,12 @@ import { lockInviteTarget, type InviteTarget } from "./inviteTargets";
 import { createFieldError, type ServiceError } from "./serviceError";
 
 const REFUSAL_MESSAGES = {
-  "invalid-code": "We couldn't find an invite with that code. Check it and try again.",
-  "invite-wrong-address":
-    "This invite was sent to a different email address. Sign in with that address, or ask for a new invite.",
-  "invite-used":
-    "This invite has already been used. If you accepted it, you have joined. Otherwise, ask for a new one.",
-  "invite-revoked": "This invite was withdrawn. If you still need to join, ask for a new one.",
-  "invite-expired": `This invite has expired, as invites last ${INVITE_LIFETIME_DAYS} days. Ask for a new one.`,
-} as const;
+  "invalid-code": { key: "errors.inviteNotFound" },
+  "invite-wrong-address": { key: "errors.inviteWrongAddress" },
+  "invite-used": { key: "errors.inviteUsed" },
+  "invite-revoked": { key: "errors.inviteRevoked" },
+  "invite-expired": { key: "errors.inviteExpired", params: { days: INVITE_LIFETIME_DAYS } },
+} satisfies Record<string, Message>;
 
 function createRefusal(code: keyof typeof REFUSAL_MESSAGES): ServiceError {
   return createFieldError("code", REFUSAL_MESSAGES[code], code);
@@ -68,7 +66,7 @@ async function lockUsableInvite(
   }
   if (!invite || !target) throw createRefusal("invite-revoked");
   if (target.isAlreadyMember) {
-    const message = `You don't need this invite: you are already in ${invite.childId ? "circle" : "this organisation"}.`;
+    const message = invite.childId ? "errors.alreadyInCircle" : "errors.alreadyInOrg";
     throw createFieldError("code", message, "already-member");
   }
   if (invite.status === "revoked") throw createRefusal("invite-revoked");

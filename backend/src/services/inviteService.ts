@@ -10,7 +10,7 @@ import { authorize, createForbiddenError, runWithCircleLock, type Caller } from 
 import { validateAreaScope } from "./careAreaService";
 import type { ServiceContext } from "./context";
 import { hashEmail } from "./emailCodeService";
-import { enqueueMail } from "./mailService";
+import { enqueueMail, loadRecipient } from "./mailService";
 import { authorizeOrgAdmin, runWithOrgLock } from "./orgAuthorization";
 import { createFieldError, ServiceError } from "./serviceError";
 
@@ -31,10 +31,7 @@ function serializeInvite(invite: InviteRecord): Invite {
 }
 
 function createAlreadyAcceptedError(): ServiceError {
-  return new ServiceError(
-    "invite-used",
-    "This invite was already accepted. To end that person's access, remove them.",
-  );
+  return new ServiceError("invite-used", "errors.inviteAccepted");
 }
 
 type InviteTerms = Pick<InviteRecord, "childId" | "orgId" | "email" | "role" | "access" | "areaScope">;
@@ -63,13 +60,9 @@ async function requireNonMember(context: ServiceContext, input: NewInvite): Prom
   if (!user) return;
   if ("childId" in input) {
     if ((await store.memberships.findMembership(input.childId, user.id))?.status === "active")
-      throw createFieldError(
-        "email",
-        "No invite is needed: this person is already in circle.",
-        "already-member",
-      );
+      throw createFieldError("email", "errors.inviteeInCircle", "already-member");
   } else if ((await store.orgMembers.findOrgMember(input.orgId, user.id))?.status === "active") {
-    throw createFieldError("email", "This person is already in the organisation.", "already-member");
+    throw createFieldError("email", "errors.inviteeInOrg", "already-member");
   }
 }
 
@@ -77,10 +70,7 @@ async function requireNonMember(context: ServiceContext, input: NewInvite): Prom
 async function enforceInviteLimit({ store, clock }: ServiceContext, filter: InviteFilter): Promise<void> {
   const pendingInvites = await store.invites.listPendingInvites(filter, clock.now());
   if (pendingInvites.length > LIMITS.pendingInvites) {
-    throw new ServiceError(
-      "invite-limit",
-      `Up to ${LIMITS.pendingInvites} invites can be waiting at once. Withdraw one to send another.`,
-    );
+    throw new ServiceError("invite-limit", "errors.inviteLimit", { max: LIMITS.pendingInvites });
   }
 }
 
@@ -125,7 +115,12 @@ async function issueInvite(
   await enforceInviteLimit(transaction, target);
   if (!invite.email) return { ...serializeInvite(invite), code };
 
-  const mailFields = { to: invite.email, code, inviterName: caller.displayName, orgName };
+  const mailFields = {
+    to: await loadRecipient(transaction, invite.email),
+    code,
+    inviterName: caller.displayName,
+    orgName,
+  };
   await enqueueMail(transaction, buildInviteMail(mailFields, publicUrl), {
     inviteId: invite.id,
     expiresAt: invite.expiresAt,

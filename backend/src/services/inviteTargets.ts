@@ -61,7 +61,7 @@ async function lockCircleTarget(
         details: { role, access, areaScope },
       });
       const owner = await store.users.findUser(child.ownerId);
-      if (owner) await enqueueMail(transaction, buildMemberJoinedMail(owner.email, { ...user, role }));
+      if (owner) await enqueueMail(transaction, buildMemberJoinedMail(owner, { ...user, role }));
     },
   };
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
+import type { Recipient } from "../mail/formatting";
 import type { MailPriority } from "../models/outgoingMailModel";
 import { UNREADABLE_TEXT } from "../models/placeholderContent";
 import type { OutgoingMailRecord } from "../models/tables/outgoingMail";
 import type { MailMessage } from "../ports/mailer";
+import { computeKeyedHash } from "../security/secrets";
 import type { ServiceContext } from "./context";
 
 export interface MailOptions {
@@ -13,6 +15,15 @@ export interface MailOptions {
   replacementKey?: string;
   /** The mail is dropped once this invite is no longer pending. A refused address marks it undeliverable. */
   inviteId?: string;
+}
+
+/** Mail follows the language of the address's account, or that of the request if it has none. */
+export async function loadRecipient(
+  { store, indexKey, language }: ServiceContext,
+  email: string,
+): Promise<Recipient> {
+  const user = await store.users.findUserByEmailHash(computeKeyedHash(indexKey, "email", email));
+  return { email, locale: user?.locale ?? language };
 }
 
 /** Stores `message` for a job to send, so that it survives an SMTP outage and a rollback discards it. */

@@ -38,8 +38,7 @@ export async function loadMembership(
 
 async function loadActiveMembership(context: ServiceContext, key: MembershipKey): Promise<MembershipRecord> {
   const membership = await loadMembership(context, key);
-  if (membership.status !== "active")
-    throw new ServiceError("conflict", "This person is no longer in the circle.");
+  if (membership.status !== "active") throw new ServiceError("conflict", "errors.memberGone");
   return membership;
 }
 
@@ -150,8 +149,7 @@ export async function updateMember(
     async (transaction) => {
       await settleLockedCircle(transaction, childId);
       const current = await loadActiveMembership(transaction, key);
-      if (current.role === "owner")
-        throw new ServiceError("conflict", "The owner always has full access to all areas.");
+      if (current.role === "owner") throw new ServiceError("conflict", "errors.ownerAccessFixed");
       const { access = current.access, areaScope = current.areaScope } = extractCheckedChanges(
         current,
         changes,
@@ -194,10 +192,7 @@ async function endCircleMembership(
     const membership = await loadMembership(transaction, key);
     if (membership.removedByOwner) return;
     if (membership.role === "owner") {
-      throw new ServiceError(
-        "conflict",
-        "A circle needs an owner. Make another parent the owner before you leave.",
-      );
+      throw new ServiceError("conflict", "errors.ownerRequired");
     }
     await endMembership(transaction, membership, { actorId: caller.userId, removedByOwner: !isLeaving });
   });

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { FORMER_MEMBER_NAME, type LinkedChild } from "@inchstones/core";
+import type { LinkedChild, Translate } from "@inchstones/core";
 import { chunk } from "es-toolkit";
 import type { LinkKey } from "../models/orgLinkModel";
 import type { NameSnapshotRecord } from "../models/tables/orgs";
@@ -11,11 +11,14 @@ export type ChildNames = Pick<LinkedChild, "firstName" | "ownerName">;
 /** A child's ciphertext also holds their notes, so a whole caseload would not fit in memory. */
 const CHILDREN_PER_BATCH = 100;
 
-function readSnapshotNames(snapshots: NameSnapshotRecord[]): ChildNames | undefined {
+function readSnapshotNames(snapshots: NameSnapshotRecord[], t: Translate): ChildNames | undefined {
   const childSnapshot = snapshots.find(({ ownerId }) => ownerId === null);
   const ownerSnapshot = snapshots.find(({ ownerId }) => ownerId !== null);
   return (
-    childSnapshot && { firstName: childSnapshot.name, ownerName: ownerSnapshot?.name ?? FORMER_MEMBER_NAME }
+    childSnapshot && {
+      firstName: childSnapshot.name,
+      ownerName: ownerSnapshot?.name ?? t("labels.formerMember"),
+    }
   );
 }
 
@@ -40,7 +43,10 @@ export async function loadChildNames(
       children.map((child) => child.ownerId),
     );
     for (const { id, firstName, ownerId } of children.filter((child) => !child.deletedAt)) {
-      const snapshotNames = readSnapshotNames(snapshots.filter(({ childId }) => childId === id));
+      const snapshotNames = readSnapshotNames(
+        snapshots.filter(({ childId }) => childId === id),
+        context.t,
+      );
       namesByChildId.set(id, snapshotNames ?? { firstName, ownerName: getDisplayName(ownerId) });
     }
   }

@@ -36,11 +36,7 @@ function serializeLink(
 }
 
 function createUnknownCodeError(): ServiceError {
-  return createFieldError(
-    "linkCode",
-    "That code doesn't match an organisation. Check it, or ask them for their current code.",
-    "invalid-code",
-  );
+  return createFieldError("linkCode", "errors.unknownLinkCode", "invalid-code");
 }
 
 /** Runs the owner's `work` with the organisation locked first and the child second, as assignments do. */
@@ -132,10 +128,7 @@ export async function linkOrg(
     const existingLink = await findActiveLink(transaction, key);
     if (existingLink) {
       if (isSameAreaScope(existingLink.areaScope, areaScope)) return serializeLink(existingLink, org);
-      throw new ServiceError(
-        "conflict",
-        "Already linked, with other areas. To change them, choose Change areas in the Circle.",
-      );
+      throw new ServiceError("conflict", "errors.alreadyLinked");
     }
     requireBelowLimit("linksPerChild", (await orgLinks.listChildLinks(childId)).length);
     requireBelowLimit("childrenPerOrg", await orgLinks.countOrgLinks(orgId));

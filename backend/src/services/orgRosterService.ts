@@ -1,11 +1,4 @@
-import {
-  LAST_ADMIN_MESSAGE,
-  type Changes,
-  type MemberStatus,
-  type OrgMember,
-  type Roster,
-  type RosterRole,
-} from "@inchstones/core";
+import type { Changes, MemberStatus, OrgMember, Roster, RosterRole } from "@inchstones/core";
 import type { OrgMemberRecord } from "../models/tables/orgs";
 import { createForbiddenError, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
@@ -33,7 +26,7 @@ export async function isLastAdmin({ store }: ServiceContext, { orgId, userId }: 
 }
 
 async function requireAnotherAdmin(transaction: ServiceContext, member: MemberKey): Promise<void> {
-  if (await isLastAdmin(transaction, member)) throw new ServiceError("conflict", LAST_ADMIN_MESSAGE);
+  if (await isLastAdmin(transaction, member)) throw new ServiceError("conflict", "errors.lastAdmin");
 }
 
 export async function listOrgMembers(

@@ -30,13 +30,10 @@ async function changeOwner(context: ServiceContext, caller: Caller, key: Members
     await runWithCircleLock(transaction, caller, childId, "manageCircle", async ({ store }, circle) => {
       const membership = await loadMembership(transaction, key);
       if (!canBecomeOwner(membership)) {
-        throw new ServiceError("conflict", "Only a parent who is in the circle can become its owner.");
+        throw new ServiceError("conflict", "errors.ownerMustBeParent");
       }
       if (!newOwner || newOwner.deletionRequestedAt) {
-        throw new ServiceError(
-          "conflict",
-          "This person is deleting their account, so they can't become the owner.",
-        );
+        throw new ServiceError("conflict", "errors.ownerDeletingAccount");
       }
 
       // The previous owner is saved first because of the unique index on the owner role.
@@ -54,7 +51,7 @@ async function changeOwner(context: ServiceContext, caller: Caller, key: Members
         actorId: caller.userId,
         subjectId: userId,
       });
-      await enqueueMail(transaction, buildNewOwnerMail(newOwner.email, caller.displayName));
+      await enqueueMail(transaction, buildNewOwnerMail(newOwner, caller.displayName));
     });
   });
 }

@@ -32,7 +32,6 @@ export function buildPage<Item>(
 export function parseCursor<Key>(keySchema: z.ZodType<Key>, cursor: string | undefined): Key | undefined {
   if (!cursor) return undefined;
   const result = keySchema.safeParse(cursor.split(SEPARATOR));
-  if (!result.success)
-    throw createFieldError("cursor", "That page could not be found. Please load the list again.");
+  if (!result.success) throw createFieldError("cursor", "errors.invalidCursor");
   return result.data;
 }

@@ -1,4 +1,4 @@
-import { PASSWORD_RESET_MINUTES, type PasswordChangeInput, type User } from "@inchstones/core";
+import { PASSWORD_RESET_MINUTES, type Message, type PasswordChangeInput, type User } from "@inchstones/core";
 import type { UserRecord } from "../models/tables/accounts";
 import {
   getPasswordResetDeadline,
@@ -14,9 +14,8 @@ import { redeemEmailCode } from "./emailCodeService";
 import { createFieldError, ServiceError } from "./serviceError";
 import { revokeUserTokens } from "./tokenService";
 
-const WRONG_PASSWORD_MESSAGE =
-  "That is not your current password. If you forgot it, we can email you a code.";
-const STALE_LINK_MESSAGE = `It's over ${PASSWORD_RESET_MINUTES} minutes since your email link. Type your current password, or ask for a fresh code.`;
+const WRONG_PASSWORD_MESSAGE: Message = { key: "errors.wrongPassword" };
+const STALE_LINK_MESSAGE: Message = { key: "errors.staleLink", params: { minutes: PASSWORD_RESET_MINUTES } };
 
 /** Throws unless the account has no password, the caller's email link is fresh, or `currentPassword` matches. */
 async function verifyCurrentPassword(

@@ -52,7 +52,7 @@ export async function updatePost(
 ): Promise<Post> {
   const updated = await runWithLockedPost(context, caller, postId, async (transaction, stored) => {
     if (changes.body !== undefined && stored.authorId !== caller.userId) throw createForbiddenError();
-    if (stored.deletedAt) throw new ServiceError("conflict", "This post has been deleted.");
+    if (stored.deletedAt) throw new ServiceError("conflict", "errors.postDeleted");
     const { body = stored.body, pinned = stored.pinned } = extractCheckedChanges(stored, changes);
     const edited = await saveBody(transaction, stored, body);
     return savePinned(transaction, edited, pinned);

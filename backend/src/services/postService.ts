@@ -79,8 +79,7 @@ export async function listPosts(
 /** A deleted parent is accepted, since it may have been deleted while the reply was being typed. */
 async function validateParent({ store }: ServiceContext, childId: string, parentId: string): Promise<void> {
   const parent = await store.posts.findPost(parentId);
-  if (parent?.childId !== childId)
-    throw createFieldError("parentId", "The post you are replying to is not on this board.");
+  if (parent?.childId !== childId) throw createFieldError("parentId", "errors.parentPostMissing");
 }
 
 /** Returns the stored post that has `retry.id`, provided that the same author sent it to the same board. */
@@ -90,7 +89,7 @@ async function resolveRetry({ store }: ServiceContext, retry: PostRecord): Promi
   // The original text is gone, so there is nothing to compare the retry with.
   if (stored.editedAt || stored.deletedAt) return stored;
   if (stored.body !== retry.body || stored.parentId !== retry.parentId)
-    throw new ServiceError("conflict", "An earlier version of this post is already on the board.");
+    throw new ServiceError("conflict", "errors.postRepeated");
   return stored;
 }
 

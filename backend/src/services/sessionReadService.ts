@@ -22,7 +22,7 @@ import { addNextCursor, parseCursor, type Page } from "./pagination";
 import { serializeAddendum, serializeSession, serializeSessionSummary } from "./sessionSerializer";
 
 const cursorSchema = z
-  .tuple([createInstantField("Cursor"), idField])
+  .tuple([createInstantField("fields.cursor"), idField])
   .transform(([startedAt, id]) => ({ startedAt, id }));
 
 export async function loadSessionReader(

@@ -1,7 +1,6 @@
 import {
   calculateLockTime,
   findReceivedStartError,
-  formatIsoInstant,
   hasPermission,
   isSessionLocked,
   resolveSessionCredit,
@@ -37,13 +36,10 @@ export type RevisionOutcome = SyncResult | "conflict";
 
 function requireWritable({ membership, stored, now }: RevisionTarget): void {
   if (!hasPermission(membership, "logSession")) {
-    throw new ServiceError("forbidden", "You can read this child's sessions, but not log or change them.");
+    throw new ServiceError("forbidden", "errors.sessionsReadOnly");
   }
   if (stored && isSessionLocked(stored, now)) {
-    throw new ServiceError(
-      "session-locked",
-      "Sessions lock after 7 days, so this one can't be changed. You can add a note to it instead.",
-    );
+    throw new ServiceError("session-locked", "errors.sessionLocked");
   }
 }
 
@@ -97,9 +93,9 @@ function buildSessionWrite(
     locationType: revision.locationType,
     rating: revision.rating,
     voided: false,
-    lockedAt: formatIsoInstant(lockedAt.getTime()),
-    createdAt: stored?.createdAt ?? formatIsoInstant(now.getTime()),
-    updatedAt: formatIsoInstant(Math.min(Date.parse(revision.updatedAt), now.getTime())),
+    lockedAt: lockedAt.toISOString(),
+    createdAt: stored?.createdAt ?? now.toISOString(),
+    updatedAt: new Date(Math.min(Date.parse(revision.updatedAt), now.getTime())).toISOString(),
     whatHappened: revision.whatHappened,
     nextSteps: revision.nextSteps,
     entryNotesByGoalId,
@@ -142,7 +138,7 @@ async function applyEdit(
   requireWritable(target);
   if (!isNewerRevision(revision, stored)) return reportStoredSession(context, target, stored, "superseded");
   if (stored.unreadable) {
-    throw new ServiceError("conflict", "This session's saved text is damaged, so it can't be edited.");
+    throw new ServiceError("conflict", "errors.sessionDamaged");
   }
   requireBelowLimit("editsPerSession", stored.editCount);
 
@@ -179,10 +175,7 @@ export async function applyDeletion(
     return reportStoredSession(context, target, stored, "superseded");
   }
   if (stored && listHiddenEntries(reader, stored).length > 0) {
-    throw new ServiceError(
-      "forbidden",
-      "This session has entries in areas that are no longer shared with you, so you can't delete it.",
-    );
+    throw new ServiceError("forbidden", "errors.deleteHiddenEntries");
   }
 
   const { sessionSync } = context.store;

@@ -143,10 +143,7 @@ async function syncItem(
     );
     if (outcome !== "conflict") return outcome;
   }
-  throw new ServiceError(
-    "unavailable",
-    "This session is being changed somewhere else. Please try again shortly.",
-  );
+  throw new ServiceError("unavailable", "errors.sessionBusy");
 }
 
 /**

@@ -26,6 +26,7 @@ function buildUser(context: ServiceContext, { email, displayName }: UserContent)
     email,
     emailHash: hashEmail(context, email),
     displayName,
+    locale: context.language,
     passwordHash: null,
     emailConfirmedAt: null,
     createdAt: context.clock.now(),
@@ -58,7 +59,7 @@ export async function signUp(
 }
 
 function createInvalidCredentialsError(): ServiceError {
-  return new ServiceError("invalid-credentials", "That email and password don't match.");
+  return new ServiceError("invalid-credentials", "errors.invalidCredentials");
 }
 
 export function signInWithPassword(
@@ -76,10 +77,7 @@ export function signInWithPassword(
       const user = await transaction.store.users.lockUser(candidate.id);
       if (user?.passwordHash !== candidate.passwordHash) throw createInvalidCredentialsError();
       if (user.deletionRequestedAt) {
-        throw new ServiceError(
-          "deletion-pending",
-          "This account is waiting to be deleted. To keep it, sign in with an email link.",
-        );
+        throw new ServiceError("deletion-pending", "errors.deletionPendingUseLink");
       }
       return { user: serializeUser(user), token: await issueToken(transaction, user.id, "password") };
     });
@@ -102,10 +100,7 @@ function buildUserFromLink(
   { email, displayName, isAdult }: EmailLinkInput,
 ): UserRecord {
   if (!displayName || !isAdult) {
-    throw new ServiceError(
-      "profile-required",
-      "To create your account, tell us your name and confirm that you are 18 or older.",
-    );
+    throw new ServiceError("profile-required", "errors.profileRequired");
   }
   return buildUser(context, { email, displayName });
 }
@@ -129,10 +124,7 @@ export function signInWithEmailCode(
     if (user.deletionRequestedAt) {
       requireCancellableDeletion(user.deletionRequestedAt, now);
       if (!input.cancelDeletion) {
-        throw new ServiceError(
-          "deletion-pending",
-          "This account is waiting to be deleted. You can cancel that and keep it.",
-        );
+        throw new ServiceError("deletion-pending", "errors.deletionPending");
       }
       user = await cancelAccountDeletion(transaction, user);
     }

@@ -15,15 +15,14 @@ import { ServiceError } from "./serviceError";
 export const TOKEN_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 /** `lastUsedAt` is written at most this often, so that most requests only read. */
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
-const SIGN_IN_MESSAGE = "Please sign in again.";
 
 export function createUnauthenticatedError(): ServiceError {
-  return new ServiceError("unauthenticated", SIGN_IN_MESSAGE);
+  return new ServiceError("unauthenticated", "errors.signInAgain");
 }
 
 export class RevokedTokenError extends ServiceError {
   constructor(readonly token: RevokedTokenRecord) {
-    super("unauthenticated", SIGN_IN_MESSAGE);
+    super("unauthenticated", "errors.signInAgain");
   }
 
   override toBody(t?: Translate): ErrorBody {

@@ -47,6 +47,11 @@ export function getTranslator(language: Language): Translate {
   return sharedInstance.getFixedT(language) as Translate;
 }
 
+/** The text of `key` in every language, by which it is recognised in input. */
+export function listTranslations(key: MessageKey): string[] {
+  return LANGUAGE_CODES.map((language) => getTranslator(language)(key));
+}
+
 /** The first supported language among the BCP 47 `tags`, which are in order of preference. */
 export function chooseLanguage(tags: string[]): Language {
   const codes = tags.map((tag) => tag.split("-")[0]?.toLowerCase());

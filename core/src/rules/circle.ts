@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { getTranslator, type Translate } from "../locales";
+import { encodeMessage, getTranslator, type Translate } from "../locales";
 import type { CareArea } from "../validators/careAreas";
 import { areaScopeField } from "../validators/fields";
 import type { Membership } from "../validators/memberships";
@@ -11,8 +11,8 @@ export type AreaChoice = "all" | string[];
 
 /** Converts an AreaChoice to an `areaScope`. An empty selection is an error, so that it never grants all areas. */
 export const areaChoiceSchema = z
-  .union([z.literal("all"), areaScopeField], "Choose which areas to share.")
-  .refine((choice) => choice === "all" || choice.length > 0, "Choose at least one area, or choose All areas.")
+  .union([z.literal("all"), areaScopeField], encodeMessage("validation.chooseSharedAreas"))
+  .refine((choice) => choice === "all" || choice.length > 0, encodeMessage("validation.chooseSomeArea"))
   .transform((choice) => (choice === "all" ? [] : choice));
 
 export function convertToAreaChoice(areaScope: string[]): AreaChoice {

@@ -1,14 +1,14 @@
 import { round } from "es-toolkit";
+import { getTranslator, translateMessage, type Message, type MessageKey } from "../locales";
 import { parseTypedNumber, suggestPercentForFraction } from "../text/numbers";
-import { formatLimit } from "../validators/fields";
 import type { Goal, MeasureType } from "../validators/goals";
 
 export interface MeasureDefinition {
   min: number;
   max: number;
   isInteger: boolean;
-  /** Completes "Value must be …". */
-  valueDescription: string;
+  /** The message for a value outside the scale. */
+  rangeMessageKey: MessageKey;
   /** How a value is written: "3 of 5", "62.5%" or "12 words". */
   format: "out-of-max" | "percent" | "with-unit";
   /** The decimals shown for a value that was calculated, such as a share of trials. Null if values are only typed. */
@@ -30,7 +30,7 @@ export const MEASURES: Record<MeasureType, MeasureDefinition> = {
     min: 1,
     max: 5,
     isInteger: true,
-    valueDescription: "a whole number",
+    rangeMessageKey: "validation.integerRange",
     format: "out-of-max",
     calculatedDecimals: null,
     axis: "full-range",
@@ -44,7 +44,7 @@ export const MEASURES: Record<MeasureType, MeasureDefinition> = {
     min: 0,
     max: 100,
     isInteger: false,
-    valueDescription: "a percent",
+    rangeMessageKey: "validation.percentRange",
     format: "percent",
     calculatedDecimals: 1,
     axis: "full-range",
@@ -59,7 +59,7 @@ export const MEASURES: Record<MeasureType, MeasureDefinition> = {
     max: 100_000,
     // A count can be a mean of several observations, or of a unit such as minutes.
     isInteger: false,
-    valueDescription: "a number",
+    rangeMessageKey: "validation.numberRange",
     format: "with-unit",
     calculatedDecimals: null,
     axis: "fit-values",
@@ -74,10 +74,19 @@ export const MEASURES: Record<MeasureType, MeasureDefinition> = {
 export const MEASURE_RANGES = MEASURES;
 
 /** Returns the message for a `value` outside the scale of `measureType`, or null if it is valid. */
-export function findMeasureValueError(label: string, measureType: MeasureType, value: number): string | null {
-  const { min, max, isInteger, valueDescription } = MEASURES[measureType];
+export function findMeasureRangeError(
+  fieldKey: MessageKey,
+  measureType: MeasureType,
+  value: number,
+): Message | null {
+  const { min, max, isInteger, rangeMessageKey } = MEASURES[measureType];
   if (value >= min && value <= max && (!isInteger || Number.isInteger(value))) return null;
-  return `${label} must be ${valueDescription} from ${min} to ${formatLimit(max)}.`;
+  return { key: rangeMessageKey, params: { field: { key: fieldKey }, min, max } };
+}
+
+export function findMeasureValueError(label: string, measureType: MeasureType, value: number): string | null {
+  const message = findMeasureRangeError(label as MessageKey, measureType, value);
+  return message && translateMessage(message, getTranslator("en"));
 }
 
 /** A value with more than three decimals is taken for a calculated one. Any other is shown as it was typed. */

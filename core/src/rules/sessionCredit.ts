@@ -1,4 +1,5 @@
 import { DateTime } from "luxon";
+import type { MessageKey } from "../locales";
 import type { SessionUpsert } from "../validators/sessions";
 
 /** When organisations have assigned one author to one child, and that child's time zone. */
@@ -7,7 +8,7 @@ export interface AssignmentHistory {
   timeZone: string;
 }
 
-export type SessionCredit = { orgId: string | null } | { error: string };
+export type SessionCredit = { orgId: string | null } | { error: MessageKey };
 
 /** The organisations whose assignment covered any part of the child's calendar day of `startedAt`. */
 export function listCoveringOrgIds(
@@ -48,10 +49,8 @@ export function resolveSessionCredit(
   if (orgId !== null) {
     return listCreditableOrgIds(history, startedAt).includes(orgId)
       ? { orgId }
-      : { error: "The organisation you chose hadn't assigned you on that day. Choose another, or none." };
+      : { error: "validation.orgNotAssigned" };
   }
   const [defaultOrgId = null, ...otherOrgIds] = listCoveringOrgIds(history, startedAt);
-  return otherOrgIds.length === 0
-    ? { orgId: defaultOrgId }
-    : { error: "Choose which organisation this session was for." };
+  return otherOrgIds.length === 0 ? { orgId: defaultOrgId } : { error: "validation.chooseOrg" };
 }

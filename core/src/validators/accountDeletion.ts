@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { encodeMessage, listTranslations } from "../locales";
 import { userSchema } from "./accounts";
 import type { Endpoint } from "./endpoint";
 import { idField } from "./fields";
@@ -8,13 +9,16 @@ export const PURGE_DELAY_DAYS = 14;
 
 export const DELETION_CONFIRMATION = "DELETE";
 
-const CONFIRMATION_MESSAGE = `Type ${DELETION_CONFIRMATION} to confirm.`;
+const CONFIRMATION_WORDS = listTranslations("labels.deletionWord");
+const CONFIRMATION_MESSAGE = encodeMessage("validation.confirmDeletion", {
+  word: { key: "labels.deletionWord" },
+});
 
 export const accountDeletionSchema = z.object({
   confirmation: z
     .string(CONFIRMATION_MESSAGE)
-    .refine((text): boolean => text.trim().toUpperCase() === DELETION_CONFIRMATION, CONFIRMATION_MESSAGE)
-    .describe(`The word ${DELETION_CONFIRMATION}.`),
+    .refine((text): boolean => CONFIRMATION_WORDS.includes(text.trim().toUpperCase()), CONFIRMATION_MESSAGE)
+    .describe(`The word ${CONFIRMATION_WORDS.join(" or ")}.`),
   keepPosts: z
     .boolean()
     .optional()

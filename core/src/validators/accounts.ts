@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { encodeMessage, LANGUAGE_CODES } from "../locales";
 import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
@@ -7,6 +8,7 @@ import {
   countCodePoints,
   createNameField,
   emailField,
+  encodeFieldMessage,
   idField,
   instantSchema,
   replaceBlank,
@@ -20,12 +22,15 @@ export const PASSWORD_RESET_MINUTES = 15;
 
 export const CODE_LIMIT_MESSAGE = `We can't send another code just yet. Use the last one we sent, or try again in ${ATTEMPT_WINDOW_MINUTES} minutes.`;
 
+const localeField = z.enum(LANGUAGE_CODES, encodeMessage("validation.chooseLanguage"));
+
 export const userSchema = z.object({
   id: idField,
   email: z.string(),
   displayName: z.string(),
   emailConfirmed: z.boolean(),
   hasPassword: z.boolean(),
+  locale: localeField.describe("The language of the user's mail."),
   createdAt: instantSchema,
   deletionRequestedAt: instantSchema.nullable(),
 });
@@ -40,28 +45,30 @@ export const revocationReasonSchema = z.enum([
 ]);
 export type RevocationReason = z.infer<typeof revocationReasonSchema>;
 
+const PASSWORD_REQUIRED_MESSAGE = encodeFieldMessage("validation.required", "fields.password");
+
 /** Not trimmed: every character counts. NFC makes keyboards that compose accents differently agree. */
 const passwordField = z
-  .string("Password is needed.")
+  .string(PASSWORD_REQUIRED_MESSAGE)
   .normalize("NFC")
-  .min(1, { error: "Password is needed.", abort: true })
+  .min(1, { error: PASSWORD_REQUIRED_MESSAGE, abort: true })
   .refine(
     (password) => countCodePoints(password) <= LIMITS.passwordMax,
-    `Password can be up to ${LIMITS.passwordMax} characters.`,
+    encodeFieldMessage("validation.tooLong", "fields.password", { max: LIMITS.passwordMax }),
   );
 
 const newPasswordField = passwordField
   .refine(
     (password) => countCodePoints(password) >= LIMITS.passwordMin,
-    `Password needs at least ${LIMITS.passwordMin} characters.`,
+    encodeFieldMessage("validation.tooShort", "fields.password", { min: LIMITS.passwordMin }),
   )
   .meta({ minLength: LIMITS.passwordMin, maxLength: LIMITS.passwordMax });
 
-const ADULT_MESSAGE = "Please confirm that you are 18 or older.";
+const ADULT_MESSAGE = encodeMessage("validation.confirmAdult");
 
 /** What every new account must provide, whichever way it signs up. */
 export const newProfileSchema = z.object({
-  displayName: createNameField("Your name"),
+  displayName: createNameField("fields.displayName"),
   isAdult: z.boolean(ADULT_MESSAGE).refine((isAdult): boolean => isAdult, ADULT_MESSAGE),
 });
 
@@ -92,6 +99,7 @@ const accountChangesSchema = createChangesSchema(
   z.object({
     displayName: newProfileSchema.shape.displayName,
     email: emailField.describe("Only while the current address is unconfirmed."),
+    locale: localeField,
   }),
 );
 export type AccountChanges = z.output<typeof accountChangesSchema>;
@@ -193,7 +201,7 @@ export const accountEndpoints = {
   updateAccount: {
     method: "PATCH",
     path: "/account",
-    summary: "Changes the display name, or corrects an unconfirmed address.",
+    summary: "Changes the display name or the language of mail, or corrects an unconfirmed address.",
     body: accountChangesSchema,
     response: userResponseSchema,
   },

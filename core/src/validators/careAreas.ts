@@ -18,7 +18,7 @@ export const careAreaEndpoints = {
     path: "/care-areas",
     summary: "Returns the care areas changed after version `since`, deactivated ones included.",
     isPublic: true,
-    query: z.object({ since: createIntegerField("Version", 0, 2 ** 31 - 1).default(0) }),
+    query: z.object({ since: createIntegerField("fields.version", 0, 2 ** 31 - 1).default(0) }),
     response: z.object({ areas: z.array(careAreaSchema), version: z.int() }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
-import { findMeasureValueError } from "../rules/measures";
+import { encodeMessage } from "../locales";
+import { findMeasureRangeError, MEASURES } from "../rules/measures";
 import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
@@ -17,12 +18,15 @@ import {
   unreadableSchema,
 } from "./fields";
 
-export const measureTypeSchema = z.enum(["rating", "percent", "count"], "Choose how this goal is measured.");
+export const measureTypeSchema = z.enum(
+  ["rating", "percent", "count"],
+  encodeMessage("validation.chooseMeasure"),
+);
 export type MeasureType = z.infer<typeof measureTypeSchema>;
 
 export const goalStatusSchema = z.enum(
   ["active", "achieved", "archived"],
-  "Status must be active, achieved or archived.",
+  encodeMessage("validation.goalStatus"),
 );
 export type GoalStatus = z.infer<typeof goalStatusSchema>;
 
@@ -67,38 +71,36 @@ export const goalSchema = z.object({
 });
 export type Goal = z.infer<typeof goalSchema>;
 
-const RATING_LABELS_MESSAGE = "Give words for five rating levels, or for none.";
+const RATING_LABELS_MESSAGE = encodeMessage("validation.ratingLabels");
 
 const goalFieldsSchema = z.object({
   areaKey: areaKeyField,
-  title: createLineField("Title", { min: LIMITS.goalTitleMin, max: LIMITS.goalTitleMax }),
-  description: replaceBlank(createTextField("Description", { max: LIMITS.shortText }), ""),
+  title: createLineField("fields.title", { min: LIMITS.goalTitleMin, max: LIMITS.goalTitleMax }),
+  description: replaceBlank(createTextField("fields.description", { max: LIMITS.shortText }), ""),
   measureType: measureTypeSchema,
-  unit: createLineField("Unit", { max: LIMITS.goalUnit }),
+  unit: createLineField("fields.unit", { max: LIMITS.goalUnit }),
   ratingLabels: z
-    .array(createLineField("A rating's words", { max: LIMITS.name }), RATING_LABELS_MESSAGE)
+    .array(createLineField("fields.ratingLabel", { max: LIMITS.name }), RATING_LABELS_MESSAGE)
     .max(5, { error: RATING_LABELS_MESSAGE, abort: true })
     .refine((labels) => labels.length === 0 || labels.length === 5, RATING_LABELS_MESSAGE),
-  baseline: createNumberField("Baseline"),
-  target: createNumberField("Target"),
+  baseline: createNumberField("fields.baseline"),
+  target: createNumberField("fields.target"),
   staysAtOrBelow: z
-    .boolean("Choose which way is better.")
+    .boolean(encodeMessage("validation.chooseDirection"))
     .describe("Only for a count, and only read when its target equals its baseline. Always true for 0 to 0."),
-  targetDate: replaceBlank(createDateField("Target date").nullable(), null),
+  targetDate: replaceBlank(createDateField("fields.targetDate").nullable(), null),
 });
 
 type GoalScale = Pick<Goal, "measureType" | "baseline" | "target" | "staysAtOrBelow">;
 
 function checkGoalScale(goal: GoalScale, context: z.RefinementCtx): void {
-  for (const [field, label] of [
-    ["baseline", "Baseline"],
-    ["target", "Target"],
-  ] as const) {
-    const message = findMeasureValueError(label, goal.measureType, goal[field]);
-    if (message) context.addIssue({ code: "custom", path: [field], message });
+  for (const field of ["baseline", "target"] as const) {
+    const error = findMeasureRangeError(`fields.${field}`, goal.measureType, goal[field]);
+    if (error)
+      context.addIssue({ code: "custom", path: [field], message: encodeMessage(error.key, error.params) });
   }
-  if (goal.staysAtOrBelow && goal.measureType !== "count") {
-    const message = "Only a count can have a target to stay at or below.";
+  if (goal.staysAtOrBelow && !MEASURES[goal.measureType].takesStayAtOrBelow) {
+    const message = encodeMessage("validation.staysAtOrBelow");
     context.addIssue({ code: "custom", path: ["staysAtOrBelow"], message });
   }
 }

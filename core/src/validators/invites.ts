@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { encodeMessage } from "../locales";
 import { codeBodySchema } from "./accounts";
 import type { Endpoint } from "./endpoint";
 import { areaScopeField, emailField, idField, instantSchema } from "./fields";
@@ -7,9 +8,12 @@ import { rosterRoleSchema } from "./orgs";
 
 const circleRoleSchema = z.enum(
   ["parent", "caregiver", "therapist"],
-  "Choose parent, caregiver or therapist.",
+  encodeMessage("validation.chooseCircleRole"),
 );
-const inviteRoleSchema = z.enum({ ...circleRoleSchema.enum, ...rosterRoleSchema.enum }, "Choose a role.");
+const inviteRoleSchema = z.enum(
+  { ...circleRoleSchema.enum, ...rosterRoleSchema.enum },
+  encodeMessage("validation.chooseRole"),
+);
 
 export const inviteSchema = z.object({
   id: idField,
@@ -68,7 +72,7 @@ const newInviteSchema = z
   })
   .refine(({ childId, orgId }) => Boolean(childId) !== Boolean(orgId), {
     path: ["childId"],
-    error: "An invite is for either a child's circle or an organisation.",
+    error: encodeMessage("validation.inviteTarget"),
   })
   .transform((input, context) => {
     const result = (input.childId ? newCircleInviteSchema : newOrgInviteSchema).safeParse(input);

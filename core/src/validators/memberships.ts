@@ -1,12 +1,19 @@
 import { z } from "zod";
+import { encodeMessage } from "../locales";
 import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import { areaScopeField, idField, instantSchema } from "./fields";
 
-export const roleSchema = z.enum(["owner", "parent", "caregiver", "therapist"], "Choose a role.");
+export const roleSchema = z.enum(
+  ["owner", "parent", "caregiver", "therapist"],
+  encodeMessage("validation.chooseRole"),
+);
 export type Role = z.infer<typeof roleSchema>;
 
-export const accessSchema = z.enum(["full", "contributor", "viewer"], "Choose what this person can do.");
+export const accessSchema = z.enum(
+  ["full", "contributor", "viewer"],
+  encodeMessage("validation.chooseAccess"),
+);
 export type Access = z.infer<typeof accessSchema>;
 
 /**

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { encodeMessage } from "../locales";
 import { idField, instantSchema, nextCursorSchema, pageQuerySchema } from "./fields";
 import { locationTypeSchema } from "./sessions";
 
@@ -38,7 +39,7 @@ const totalsSchema = totalSchema.extend({
 });
 export type DeliveryTotals = z.infer<typeof totalsSchema>;
 
-const MONTH_MESSAGE = "Month must be a year and month, like 2026-03.";
+const MONTH_MESSAGE = encodeMessage("validation.month");
 
 export const deliveryFilterSchema = z.object({
   month: z
@@ -53,7 +54,7 @@ export type DeliveryFilter = z.output<typeof deliveryFilterSchema>;
 export const deliveryQuerySchema = deliveryFilterSchema.extend({
   ...pageQuerySchema.shape,
   totals: z
-    .enum(["every-page", "first-page"], "Totals must be every-page or first-page.")
+    .enum(["every-page", "first-page"], encodeMessage("validation.totals"))
     .optional()
     .describe("Which pages carry the totals. Defaults to every page."),
 });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { encodeMessage } from "../locales";
 import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
@@ -13,7 +14,7 @@ import {
 import { orgReferenceSchema } from "./memberships";
 import { deliveryFilterSchema, deliveryPageSchema, deliveryQuerySchema } from "./orgDeliveries";
 
-export const rosterRoleSchema = z.enum(["admin", "therapist"], "Choose admin or therapist.");
+export const rosterRoleSchema = z.enum(["admin", "therapist"], encodeMessage("validation.chooseRosterRole"));
 export type RosterRole = z.infer<typeof rosterRoleSchema>;
 
 export const orgSchema = orgReferenceSchema.extend({
@@ -24,7 +25,7 @@ export const orgSchema = orgReferenceSchema.extend({
 });
 export type Org = z.infer<typeof orgSchema>;
 
-export const newOrgSchema = z.object({ name: createNameField("Name"), timeZone: timeZoneField });
+export const newOrgSchema = z.object({ name: createNameField("fields.name"), timeZone: timeZoneField });
 export type NewOrg = z.output<typeof newOrgSchema>;
 
 const orgMemberSchema = z.object({

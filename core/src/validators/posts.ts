@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { encodeMessage } from "../locales";
 import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
@@ -39,7 +40,7 @@ export type Post = z.infer<typeof postSchema>;
 
 export const newPostSchema = z.object({
   id: idField,
-  body: createTextField("A post's text", { min: 1, max: LIMITS.shortText }),
+  body: createTextField("fields.postBody", { min: 1, max: LIMITS.shortText }),
   parentId: replaceBlank(idField.nullable(), null).default(null),
 });
 export type NewPost = z.output<typeof newPostSchema>;
@@ -47,12 +48,12 @@ export type NewPost = z.output<typeof newPostSchema>;
 export const postTextSchema = newPostSchema.pick({ body: true });
 
 const postChangesSchema = createChangesSchema(
-  postTextSchema.extend({ pinned: z.boolean("Pinned must be true or false.") }),
+  postTextSchema.extend({ pinned: z.boolean(encodeMessage("validation.pinned")) }),
 );
 export type PostChanges = z.output<typeof postChangesSchema>;
 
 const postListQuerySchema = pageQuerySchema.extend({
-  pinned: z.stringbool("Pinned must be true or false.").optional(),
+  pinned: z.stringbool(encodeMessage("validation.pinned")).optional(),
 });
 export type PostListQuery = z.output<typeof postListQuerySchema>;
 
@@ -116,6 +117,6 @@ export const postEndpoints = {
     path: "/children/:id/seen",
     summary:
       "Records that the caller has seen what was created up to `through` (by default, everything), so that digests leave it out. The mark never moves back.",
-    body: z.object({ through: replaceBlank(createInstantField("Through").optional(), undefined) }),
+    body: z.object({ through: replaceBlank(createInstantField("fields.through").optional(), undefined) }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { encodeMessage } from "../locales";
 import type { Endpoint } from "./endpoint";
 import {
   areaScopeField,
@@ -12,25 +13,25 @@ import {
 import { goalSchema, goalStatusSchema } from "./goals";
 import { locationTypeSchema, nextStepsSchema } from "./sessions";
 
-const progressWindowSchema = z.enum(["4w", "3m", "all"], "Window must be 4w, 3m or all.");
+const progressWindowSchema = z.enum(["4w", "3m", "all"], encodeMessage("validation.window"));
 export type ProgressWindow = z.infer<typeof progressWindowSchema>;
 
 export const DEFAULT_PROGRESS_WINDOW: ProgressWindow = "4w";
 
-const startDateField = createDateField("Start date");
-const endDateField = createDateField("End date");
-const DATE_ORDER_ISSUE = { path: ["to"], message: "The end date can't be before the start date." };
+const startDateField = createDateField("fields.startDate");
+const endDateField = createDateField("fields.endDate");
+const DATE_ORDER_ISSUE = { path: ["to"], message: encodeMessage("validation.endBeforeStart") };
 
 const progressQuerySchema = z
   .object({ window: progressWindowSchema, from: startDateField, to: endDateField })
   .partial()
   .refine(({ from, to }) => Boolean(from) === Boolean(to), {
     path: ["from"],
-    message: "Give both a start date and an end date.",
+    message: encodeMessage("validation.bothDates"),
   })
   .refine(({ window, from }) => !(window && from), {
     path: ["window"],
-    message: "Give a window or dates, not both.",
+    message: encodeMessage("validation.windowOrDates"),
   })
   .refine(({ from, to }) => !from || !to || from <= to, DATE_ORDER_ISSUE);
 export type ProgressQuery = z.output<typeof progressQuerySchema>;
@@ -179,7 +180,7 @@ export const reviewSchema = z.object({
 export type Review = z.infer<typeof reviewSchema>;
 
 /** Stays on the phone: it is printed or shared, and never sent to the server. */
-export const familyStatementField = createTextField("Your words", { max: LIMITS.longText });
+export const familyStatementField = createTextField("fields.statement", { max: LIMITS.longText });
 
 export const progressEndpoints = {
   getProgress: {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { encodeMessage } from "../locales";
 import type { Endpoint } from "./endpoint";
 import { createInstantField, replaceBlank, timeZoneField } from "./fields";
 
@@ -6,7 +7,7 @@ import { createInstantField, replaceBlank, timeZoneField } from "./fields";
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const SUNDAY = 7;
 
-const reminderTypeSchema = z.enum(["sessionLog", "boardDigest"], "Type must be sessionLog or boardDigest.");
+const reminderTypeSchema = z.enum(["sessionLog", "boardDigest"], encodeMessage("validation.reminderType"));
 
 const reminderSchema = z.object({
   type: reminderTypeSchema,
@@ -17,28 +18,28 @@ const reminderSchema = z.object({
 });
 export type Reminder = z.infer<typeof reminderSchema>;
 
-const WEEKDAYS_MESSAGE = "Days must be numbers from 1 (Monday) to 7 (Sunday).";
-const DUPLICATE_TYPE_MESSAGE = "Each type of reminder can be listed once.";
-const TIME_MESSAGE = "Time must be hours and minutes, like 18:30.";
+const WEEKDAYS_MESSAGE = encodeMessage("validation.weekdays");
+const DUPLICATE_TYPE_MESSAGE = encodeMessage("validation.duplicateReminder");
+const TIME_MESSAGE = encodeMessage("validation.time");
 
 /** As in cron, 0 is also Sunday. */
 const weekdaysField = z
   .array(z.literal([0, ...WEEKDAYS], WEEKDAYS_MESSAGE), WEEKDAYS_MESSAGE)
-  .max(WEEKDAYS.length, `A week has ${WEEKDAYS.length} days.`)
+  .max(WEEKDAYS.length, encodeMessage("validation.tooManyWeekdays", { max: WEEKDAYS.length }))
   .overwrite((days) => WEEKDAYS.filter((day) => days.includes(day) || (day === SUNDAY && days.includes(0))));
 
 const reminderInputSchema = z
   .object({
     type: reminderTypeSchema,
-    enabled: z.boolean("Enabled must be true or false."),
+    enabled: z.boolean(encodeMessage("validation.enabled")),
     weekdays: weekdaysField,
     time: z.iso.time({ precision: z.TimePrecision.Minute, error: TIME_MESSAGE }),
     timeZone: replaceBlank(timeZoneField.optional(), undefined),
-    updatedAt: createInstantField("Updated at").optional(),
+    updatedAt: createInstantField("fields.updatedAt").optional(),
   })
   .refine(({ type, enabled, weekdays }) => type !== "sessionLog" || !enabled || weekdays.length > 0, {
     path: ["weekdays"],
-    error: "Choose at least one day.",
+    error: encodeMessage("validation.chooseDay"),
   });
 export type ReminderInput = z.output<typeof reminderInputSchema>;
 
@@ -47,8 +48,8 @@ export const DEFAULT_REMINDERS: readonly ReminderInput[] = [
   { type: "boardDigest", enabled: false, weekdays: WEEKDAYS, time: "19:00" },
 ];
 
-const DEVICE_ID_MESSAGE = "Device id must be 1 to 200 printable ASCII characters.";
-const PLATFORM_MESSAGE = "Platform must be one word, like ios or android.";
+const DEVICE_ID_MESSAGE = encodeMessage("validation.deviceId");
+const PLATFORM_MESSAGE = encodeMessage("validation.platform");
 
 const newDeviceSchema = z.object({
   deviceId: z.string(DEVICE_ID_MESSAGE).regex(/^[ -~]{1,200}$/, DEVICE_ID_MESSAGE),
@@ -72,7 +73,7 @@ export const reminderEndpoints = {
       "Replaces the listed reminders and returns both. Without `timeZone`, a reminder keeps its zone, which starts as that of one of the caller's children, or UTC. A reminder whose `updatedAt` is earlier than the stored one's is ignored.",
     body: z.object({
       reminders: z
-        .array(reminderInputSchema, "Reminders must be a list.")
+        .array(reminderInputSchema, encodeMessage("validation.reminderList"))
         .max(reminderTypeSchema.options.length, { error: DUPLICATE_TYPE_MESSAGE, abort: true })
         .refine(
           (reminders) => new Set(reminders.map(({ type }) => type)).size === reminders.length,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { encodeMessage } from "../locales";
 import { countTrials, matchesTrials } from "../rules/trials";
 import type { Endpoint } from "./endpoint";
 import { errorBodySchema } from "./errors";
@@ -20,14 +21,14 @@ import { measureTypeSchema } from "./goals";
 
 export const locationTypeSchema = z.enum(
   ["clinic", "home", "school", "online"],
-  "Choose where the session took place.",
+  encodeMessage("validation.chooseLocation"),
 );
 export type LocationType = z.infer<typeof locationTypeSchema>;
 
 export const trialsSchema = z.object({
-  independent: createIntegerField("Independent trials", 0, LIMITS.trialsPerEntry),
-  prompted: createIntegerField("Prompted trials", 0, LIMITS.trialsPerEntry),
-  missed: createIntegerField("Missed trials", 0, LIMITS.trialsPerEntry),
+  independent: createIntegerField("fields.independentTrials", 0, LIMITS.trialsPerEntry),
+  prompted: createIntegerField("fields.promptedTrials", 0, LIMITS.trialsPerEntry),
+  missed: createIntegerField("fields.missedTrials", 0, LIMITS.trialsPerEntry),
 });
 export type Trials = z.output<typeof trialsSchema>;
 
@@ -35,8 +36,8 @@ export const entryInputSchema = z
   .object({
     id: idField,
     goalId: idField,
-    value: createNumberField("Value"),
-    note: replaceBlank(createTextField("Goal note", { max: LIMITS.shortText }), "").default(""),
+    value: createNumberField("fields.value"),
+    note: replaceBlank(createTextField("fields.goalNote", { max: LIMITS.shortText }), "").default(""),
     measureType: replaceBlank(measureTypeSchema.optional(), undefined).describe(
       "The entry is refused if the goal's type differs.",
     ),
@@ -45,9 +46,13 @@ export const entryInputSchema = z
   .superRefine(({ trials, value }, context) => {
     if (!trials) return;
     if (countTrials(trials) === 0) {
-      context.addIssue({ code: "custom", path: ["trials"], message: "A tally needs at least one trial." });
+      context.addIssue({ code: "custom", path: ["trials"], message: encodeMessage("validation.emptyTally") });
     } else if (!matchesTrials(value, trials)) {
-      context.addIssue({ code: "custom", path: ["value"], message: "The value does not match the tally." });
+      context.addIssue({
+        code: "custom",
+        path: ["value"],
+        message: encodeMessage("validation.tallyMismatch"),
+      });
     }
   });
 export type EntryInput = z.output<typeof entryInputSchema>;
@@ -55,7 +60,7 @@ export type EntryInput = z.output<typeof entryInputSchema>;
 const revisionKeySchema = z.object({
   id: idField,
   childId: idField,
-  updatedAt: createInstantField("Time of the change"),
+  updatedAt: createInstantField("fields.changedAt"),
 });
 
 function hasDistinctValues(values: string[]): boolean {
@@ -64,28 +69,36 @@ function hasDistinctValues(values: string[]): boolean {
 
 export const sessionUpsertSchema = revisionKeySchema.extend({
   deleted: z.literal(false).optional(),
-  startedAt: createInstantField("Start"),
-  durationMin: createIntegerField("Duration in minutes", 1, LIMITS.durationMinutes),
+  startedAt: createInstantField("fields.start"),
+  durationMin: createIntegerField("fields.duration", 1, LIMITS.durationMinutes),
   locationType: locationTypeSchema,
-  whatHappened: replaceBlank(createTextField("What happened", { max: LIMITS.longText }), "").default(""),
-  rating: createIntegerField("Overall rating", 1, 5),
-  nextSteps: replaceBlank(createTextField("Next steps", { max: LIMITS.longText }), "").default(""),
+  whatHappened: replaceBlank(createTextField("fields.whatHappened", { max: LIMITS.longText }), "").default(
+    "",
+  ),
+  rating: createIntegerField("fields.overallRating", 1, 5),
+  nextSteps: replaceBlank(createTextField("fields.nextSteps", { max: LIMITS.longText }), "").default(""),
   orgId: replaceBlank(idField.nullable(), null)
     .default(null)
     .describe(
       "An organisation that assigns the author now, or did on the session's day. Null means the one that did on that day (refused if several did), or in an edit the stored one.",
     ),
-  isPrivate: replaceBlank(z.boolean("Private must be true or false.").optional(), undefined).describe(
+  isPrivate: replaceBlank(z.boolean(encodeMessage("validation.private")).optional(), undefined).describe(
     "Credits no organisation, whatever `orgId` is.",
   ),
   entries: z
-    .array(entryInputSchema, "Entries must be a list.")
-    .max(LIMITS.entriesPerSession, `A session can have up to ${LIMITS.entriesPerSession} entries.`)
+    .array(entryInputSchema, encodeMessage("validation.entryList"))
+    .max(
+      LIMITS.entriesPerSession,
+      encodeMessage("validation.tooManyEntries", { max: LIMITS.entriesPerSession }),
+    )
     .refine(
       (entries) => hasDistinctValues(entries.map((entry) => entry.goalId)),
-      "A session takes one entry per goal.",
+      encodeMessage("validation.duplicateGoal"),
     )
-    .refine((entries) => hasDistinctValues(entries.map((entry) => entry.id)), "Each entry needs its own id.")
+    .refine(
+      (entries) => hasDistinctValues(entries.map((entry) => entry.id)),
+      encodeMessage("validation.duplicateEntryId"),
+    )
     .default([]),
 });
 export type SessionUpsert = z.output<typeof sessionUpsertSchema>;
@@ -97,7 +110,7 @@ export type SessionDeletion = z.output<typeof sessionDeletionSchema>;
 export const sessionRevisionSchema = z.discriminatedUnion(
   "deleted",
   [sessionUpsertSchema, sessionDeletionSchema],
-  "This session could not be read.",
+  encodeMessage("validation.session"),
 );
 export type SessionRevision = z.output<typeof sessionRevisionSchema>;
 
@@ -196,11 +209,14 @@ export type SessionListQuery = z.output<typeof sessionListQuerySchema>;
 
 export const newAddendumSchema = z.object({
   id: optionalIdField,
-  body: createTextField("Note", { min: 1, max: LIMITS.longText }),
+  body: createTextField("fields.note", { min: 1, max: LIMITS.longText }),
   voidEntryIds: replaceBlank(
     z
-      .array(idField, "Entries must be a list.")
-      .max(LIMITS.entriesPerSession, `A session has up to ${LIMITS.entriesPerSession} entries.`),
+      .array(idField, encodeMessage("validation.entryList"))
+      .max(
+        LIMITS.entriesPerSession,
+        encodeMessage("validation.tooManyVoidedEntries", { max: LIMITS.entriesPerSession }),
+      ),
     [],
   ).default([]),
   voidSession: z.boolean().default(false),
@@ -228,8 +244,11 @@ export const sessionEndpoints = {
       "Creates, edits and deletes sessions. Each item is validated and answered on its own, in the order sent. An edit replaces the whole session, but an entry without `note` keeps its note.",
     body: z.object({
       sessions: z
-        .array(z.unknown(), "Sessions must be a list.")
-        .max(LIMITS.sessionsPerBatch, `A batch can have up to ${LIMITS.sessionsPerBatch} sessions.`),
+        .array(z.unknown(), encodeMessage("validation.sessionList"))
+        .max(
+          LIMITS.sessionsPerBatch,
+          encodeMessage("validation.tooManySessions", { max: LIMITS.sessionsPerBatch }),
+        ),
     }),
     response: z.object({ results: z.array(syncResultSchema) }),
   },

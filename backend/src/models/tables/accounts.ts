@@ -1,4 +1,4 @@
-import { revocationReasonSchema } from "@inchstones/core";
+import { revocationReasonSchema, type Language } from "@inchstones/core";
 import { index, integer, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import { bytea, INSTANT, type DecryptedRow } from "./columns";
 
@@ -14,6 +14,8 @@ export const users = pgTable("users", {
 export interface UserContent {
   email: string;
   displayName: string;
+  /** The language of mail. Absent means the default one. */
+  locale?: Language;
   /** The `requestId` of the sign-up, by which its retry is recognised. */
   signUpRequestId?: string;
   /** The ISO instant at which the password was last replaced or removed. */
