@@ -27,8 +27,8 @@ const NO_NATIVE_MODULES = {
 /** The directories of mobile/src, lowest first. Each imports only from those before it. */
 const APP_LAYERS = [
   "utils",
-  "device",
   "i18n",
+  "device",
   "theme",
   "format",
   "components",
