@@ -1,6 +1,6 @@
-import { getTranslator, LANGUAGE_CODES, type MessageKey } from "@inchstones/core";
+import { getTranslator, LANGUAGE_CODES, LANGUAGES, type MessageKey } from "@inchstones/core";
 import { expect, type Locator, type Page } from "@playwright/test";
-import { escapeRegExp } from "es-toolkit";
+import { escapeRegExp, omit } from "es-toolkit";
 
 // Screens below the top of a stack stay mounted, so these helpers match visible elements only.
 
@@ -58,6 +58,10 @@ export async function signIn(page: Page, user: { email: string; password: string
   await expect(page.getByRole("tab", { name: matchMessage("navigation.children") })).toBeVisible();
 }
 
+const MORE_DESTINATIONS = Object.values(LANGUAGES).flatMap(({ translation }) =>
+  Object.values(omit(translation.home.more, ["title"])),
+);
+
 /** Opens Child Home, unless the launch already has, and then the button named `destination`, if given. */
 export async function openChild(page: Page, firstName: string, destination?: string) {
   const childHeading = page.getByRole("heading", { name: firstName, exact: true });
@@ -65,5 +69,7 @@ export async function openChild(page: Page, firstName: string, destination?: str
   await expect(childHeading.or(listHeading)).toBeVisible();
   if (await listHeading.isVisible()) await page.getByRole("button", { name: firstName }).click();
   await expect(childHeading).toBeVisible();
-  if (destination) await pressButton(page, destination);
+  if (!destination) return;
+  if (MORE_DESTINATIONS.includes(destination)) await pressButton(page, matchMessage("home.more.title"));
+  await pressButton(page, destination);
 }
