@@ -86,8 +86,8 @@ export const MAYA_GOALS: SampleGoal[] = [
     measureType: "count",
     unit: "moments",
     baseline: 7,
-    target: 1,
-    finalValue: 2,
+    target: 2,
+    finalValue: 3,
     loggedBy: ["parent"],
   },
   {

@@ -57,7 +57,7 @@ test("a goal that was never logged says so", () => {
 
 test.each([
   [{}, "Improving", "success"],
-  [{ recentDrop: true }, "Improving", "neutral"],
+  [{ recentDrop: true }, "Improving overall", "neutral"],
   [{ verdict: "too-early" }, "Improving", "neutral"],
   [{ trend: "declining", verdict: "no-clear-change" }, "Declining", "neutral"],
   [{ trend: "declining", verdict: "worse" }, "Declining", "warning"],

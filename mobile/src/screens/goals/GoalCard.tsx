@@ -6,23 +6,12 @@ import { ProgressBar } from "../../components/charts/ProgressBar";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
-import { formatDay } from "../../format/dates";
 import { formatGoalValue } from "../../format/numbers";
-import { describeGoalRange } from "../../format/progress";
-import { useCurrentChild } from "../../hooks/useChildren";
+import { describeGoalRange, formatPercentOfTarget } from "../../format/progress";
 import { t } from "../../i18n";
 import { getAreaStyle } from "../../theme";
 
-function LatestResult({
-  goal,
-  value,
-  startedAt,
-}: {
-  goal: Goal;
-  value: number;
-  startedAt: string;
-}): ReactNode {
-  const { timeZone } = useCurrentChild();
+function LatestResult({ goal, value }: { goal: Goal; value: number }): ReactNode {
   const percent = calculatePercentOfTarget(goal, value);
 
   return (
@@ -32,11 +21,10 @@ function LatestResult({
           {t("goals.card.latest", { value: formatGoalValue(goal, value) })}
         </AppText>
         <AppText variant="small" tone="neutral">
-          {formatDay(startedAt, timeZone)}
+          {formatPercentOfTarget(percent)}
         </AppText>
       </Row>
       <ProgressBar percent={percent} tone={getAreaStyle(goal.areaKey).tone} />
-      {percent === 100 && <StatusTag label={t("goals.card.atTarget")} tone="success" icon="checkmark" />}
       {isWorseThanBaseline(goal, value) && (
         <StatusTag label={t("goals.card.worseThanBaseline")} tone="warning" icon="alert-circle-outline" />
       )}
@@ -54,7 +42,7 @@ export function GoalCard({ goal, onPress }: { goal: Goal; onPress(): void }): Re
         </AppText>
       </Column>
       {goal.latestEntry ? (
-        <LatestResult goal={goal} {...goal.latestEntry} />
+        <LatestResult goal={goal} value={goal.latestEntry.value} />
       ) : (
         <StatusTag label={t("home.reading.noEntries")} />
       )}

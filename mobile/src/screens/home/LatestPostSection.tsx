@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
-import { REMOVED_POST_TEXT } from "../../features/board/QuotedPost";
 import { t } from "../../i18n";
 import { AuthorLine } from "./AuthorLine";
 
@@ -15,7 +14,7 @@ export function LatestPostSection({ post, onPress }: { post: Post | null; onPres
         {post?.body ? (
           <AppText numberOfLines={3}>{post.body}</AppText>
         ) : (
-          <AppText tone="neutral">{post ? REMOVED_POST_TEXT : t("home.latestPost.empty")}</AppText>
+          <AppText tone="neutral">{post ? t("board.post.removed") : t("home.latestPost.empty")}</AppText>
         )}
       </Panel>
     </Section>

@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   card: { padding: SPACE.xs, gap: 0 },
   reading: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.xs },
   strip: { borderRadius: RADII.control },
-  stripText: { flexGrow: 1, flexBasis: 160, paddingStart: SPACE.md, paddingVertical: SPACE.xs },
+  stripText: { flexGrow: 1, flexBasis: 160, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   stripButton: { maxWidth: "100%", paddingHorizontal: SPACE.md },
 });

@@ -5,7 +5,7 @@ import { formatGoalValue, formatLeadingValue } from "../../../format/numbers";
 import { t } from "../../../i18n";
 
 /** Rounding to whole numbers would distort a smaller change. */
-const MIN_CHANGE_FOR_ROUNDING = 5;
+const MIN_CHANGE_FOR_ROUNDING = 3;
 
 const SURE_VERDICTS = {
   better: { trend: "improving", tone: "success", icon: "trending-up", message: "home.reading.betterOverall" },
@@ -19,8 +19,9 @@ function applyVerdict(
   tag: TrendTags[number],
   { trend, verdict, recentDrop }: OverallReading,
 ): TrendTags[number] {
-  const isColoured = verdict === "worse" || (verdict === "better" && !recentDrop);
-  if (!isColoured) return { ...tag, tone: "neutral" };
+  if (recentDrop && verdict !== "worse")
+    return { ...tag, tone: "neutral", label: t("home.reading.trendOverall", { trend: tag.label }) };
+  if (verdict !== "better" && verdict !== "worse") return { ...tag, tone: "neutral" };
   const { trend: expectedTrend, tone, icon, message } = SURE_VERDICTS[verdict];
   // `trend` misses a change that is slow, or that lies beyond the baseline or the target.
   return { tone, icon, label: trend === expectedTrend ? tag.label : t(message, { trend: tag.label }) };
