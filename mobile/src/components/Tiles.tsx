@@ -48,7 +48,7 @@ export interface Shortcut {
   onPress(): void;
 }
 
-export function ShortcutTile({ label, icon, tone, onPress }: Shortcut): ReactNode {
+function ShortcutTile({ label, icon, tone, onPress }: Shortcut): ReactNode {
   return (
     <Panel onPress={onPress} style={styles.shortcut}>
       <IconTile name={icon} tone={tone} size={36} />

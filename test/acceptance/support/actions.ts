@@ -52,9 +52,9 @@ export async function pickDateTime(page: Page, label: string, value: string) {
 }
 
 export async function signIn(page: Page, user: { email: string; password: string }) {
-  await getInput(page, /^(Email|Correo( electrónico)?)$/).fill(user.email);
-  await getInput(page, /^(Password|Contraseña)$/).fill(user.password);
-  await pressButton(page, /^(Sign in|Iniciar sesión)$/);
+  await getInput(page, matchMessage("auth.fields.email")).fill(user.email);
+  await getInput(page, matchMessage("auth.fields.password")).fill(user.password);
+  await pressButton(page, matchMessage("auth.signIn.submit"));
   await expect(page.getByRole("tab", { name: matchMessage("navigation.children") })).toBeVisible();
 }
 

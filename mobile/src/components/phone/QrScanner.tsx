@@ -2,8 +2,8 @@ import { CameraView, useCameraPermissions } from "expo-camera";
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { QrScannerProps } from "../../device/types";
+import { t } from "../../i18n";
 import { RADII } from "../../theme";
-import { Spinner } from "../StatusMessage";
 
 export function QrScanner({ onScan, onPermissionDenied }: QrScannerProps): ReactNode {
   const [permission] = useCameraPermissions({ request: true });
@@ -13,9 +13,10 @@ export function QrScanner({ onScan, onPermissionDenied }: QrScannerProps): React
     if (isDenied) onPermissionDenied();
   }, [isDenied, onPermissionDenied]);
 
-  if (!permission?.granted) return <Spinner />;
+  if (!permission?.granted)
+    return <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.frame} />;
   return (
-    <View accessible role="img" aria-label="Camera view" style={styles.frame}>
+    <View accessible role="img" aria-label={t("common.code.cameraView")} style={styles.frame}>
       <CameraView
         testID="camera"
         barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
@@ -29,5 +30,5 @@ export function QrScanner({ onScan, onPermissionDenied }: QrScannerProps): React
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 1, borderRadius: RADII.card, overflow: "hidden" },
+  frame: { aspectRatio: 1, borderRadius: RADII.card, overflow: "hidden", backgroundColor: "black" },
 });
