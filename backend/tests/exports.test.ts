@@ -8,7 +8,8 @@ import {
   logSession,
   signUp,
 } from "../../test/support/api";
-import { EXPORT_PAGE_SIZE, exportCsv, exportJson } from "../src/services/exportService";
+import { EXPORT_PAGE_SIZE } from "../src/services/exportLists";
+import { exportCsv, exportJson } from "../src/services/exportService";
 import { authenticateToken } from "../src/services/tokenService";
 import { describeWithEachStore } from "./support/servers";
 import { buildLockedStart, createCircle, readSession, syncBatch } from "./support/sessions";

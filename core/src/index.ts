@@ -9,6 +9,7 @@ export * from "./rules/circle";
 export * from "./rules/editLock";
 export * from "./rules/measures";
 export * from "./rules/orgs";
+export * from "./rules/parents";
 export * from "./rules/percentOfTarget";
 export * from "./rules/progress";
 export * from "./rules/sessionCredit";

@@ -18,7 +18,7 @@ export const LIMITS = {
   addendaPerSession: 50,
   editsPerSession: 100,
   goalsPerChild: 500,
-  changesPerGoal: 500,
+  changesPerGoal: 100,
   pinsPerBoard: 100,
   childrenPerOwner: 100,
   circlesPerAccount: 500,

@@ -1,61 +1,17 @@
 import { isDeepStrictEqual } from "node:util";
-import { BUNDLED_CARE_AREAS, type CareArea } from "@inchstones/core";
-import { is } from "drizzle-orm";
-import { PgTable } from "drizzle-orm/pg-core";
-import * as schema from "../../backend/src/models/schema";
-import type { AccessEventRecord } from "../../backend/src/models/tables/accessEvents";
-import type { AuthTokenRecord, EmailCodeRecord, UserRecord } from "../../backend/src/models/tables/accounts";
-import type { ChildRecord } from "../../backend/src/models/tables/children";
-import type { GoalRecord } from "../../backend/src/models/tables/goals";
-import type { InviteRecord } from "../../backend/src/models/tables/invites";
-import type { MembershipRecord } from "../../backend/src/models/tables/memberships";
-import type {
-  AssignmentRecord,
-  OrgChildLinkRecord,
-  OrgMemberRecord,
-  OrgRecord,
-} from "../../backend/src/models/tables/orgs";
-import type { OutgoingMailRecord } from "../../backend/src/models/tables/outgoingMail";
-import type { PostRecord } from "../../backend/src/models/tables/posts";
-import type {
-  DigestDeliveryRecord,
-  PushDeviceRecord,
-  ReminderRecord,
-} from "../../backend/src/models/tables/reminders";
+import { BUNDLED_CARE_AREAS } from "@inchstones/core";
+import { DECLARED_TABLES, type RecordOf, type TableName } from "../../backend/src/models/declaredTables";
 import type { RetainedDeliveryRecord } from "../../backend/src/models/tables/retainedDeliveries";
-import type {
-  AddendumRecord,
-  GoalEntryRecord,
-  SessionRecord,
-  SessionTombstoneRecord,
-} from "../../backend/src/models/tables/sessions";
+import type { GoalEntryRecord } from "../../backend/src/models/tables/sessions";
 import type { ClusterEventListener } from "../../backend/src/ports/clusterEvents";
 
+type RecordArrays = { [Name in Exclude<TableName, "goalEntries" | "retainedDeliveries">]: RecordOf<Name>[] };
+
 /** One array per PostgreSQL table. Models replace rows and never mutate them, so a shallow copy is a snapshot. */
-export interface MemoryTables {
-  accessEvents: AccessEventRecord[];
-  addenda: AddendumRecord[];
-  assignments: AssignmentRecord[];
-  authTokens: AuthTokenRecord[];
-  careAreas: CareArea[];
-  children: ChildRecord[];
-  digestDeliveries: DigestDeliveryRecord[];
-  emailCodes: EmailCodeRecord[];
+export interface MemoryTables extends RecordArrays {
+  /** Without the column that PostgreSQL generates. */
   goalEntries: GoalEntryRecord[];
-  goals: GoalRecord[];
-  invites: InviteRecord[];
-  memberships: MembershipRecord[];
-  orgChildLinks: OrgChildLinkRecord[];
-  orgMembers: OrgMemberRecord[];
-  orgs: OrgRecord[];
-  outgoingMail: OutgoingMailRecord[];
-  posts: PostRecord[];
-  pushDevices: PushDeviceRecord[];
-  reminders: ReminderRecord[];
   retainedDeliveries: RetainedDeliveryRecord[];
-  sessions: SessionRecord[];
-  sessionTombstones: SessionTombstoneRecord[];
-  users: UserRecord[];
 }
 
 export interface MemoryDatabase {
@@ -64,12 +20,12 @@ export interface MemoryDatabase {
 }
 
 /** The tables whose work a library or a trigger does. */
-const UNMODELLED_TABLES: unknown[] = [schema.attemptCounters, schema.careAreaVersion];
+const UNMODELLED_TABLES: TableName[] = ["attemptCounters", "careAreaVersion", "revisionCounters"];
 
 export function createMemoryTables(): MemoryTables {
-  const emptyTables = Object.entries(schema)
-    .filter(([, table]) => is(table, PgTable) && !UNMODELLED_TABLES.includes(table))
-    .map(([name]) => [name, []]);
+  const emptyTables = DECLARED_TABLES.filter(({ name }) => !UNMODELLED_TABLES.includes(name)).map(
+    ({ name }) => [name, []],
+  );
   return {
     ...Object.fromEntries(emptyTables),
     careAreas: BUNDLED_CARE_AREAS.map((area, index) => ({ ...area, version: index + 1 })),

@@ -43,3 +43,12 @@ export function applyDeleteActions(tables: MemoryTables, targetName: TableName, 
     }
   }
 }
+
+/** Deletes `rows` with their ON DELETE actions, and returns their number. */
+export function deleteRows(tables: MemoryTables, tableName: TableName, rows: { id: string }[]): number {
+  const ids: unknown[] = rows.map((row) => row.id);
+  const untypedTables = tables as unknown as UntypedTables;
+  untypedTables[tableName] = untypedTables[tableName].filter((row) => !ids.includes(row.id));
+  applyDeleteActions(tables, tableName, ids);
+  return ids.length;
+}

@@ -1,3 +1,4 @@
+import { createRecordModels } from "../../backend/src/models/recordModel";
 import type { Models, Store } from "../../backend/src/models/store";
 import { copyTables, type MemoryDatabase } from "./database";
 import { createAccessEventModel } from "./models/accessEventModel";
@@ -21,13 +22,16 @@ import { createOutgoingMailModel } from "./models/outgoingMailModel";
 import { createPostModel } from "./models/postModel";
 import { createProgressModel } from "./models/progressModel";
 import { createPurgeModel } from "./models/purgeModel";
+import { createRecordModel } from "./models/recordModel";
 import { createReminderModel } from "./models/reminderModel";
+import { createRevisionModel } from "./models/revisionModel";
 import { createSessionModel } from "./models/sessionModel";
 import { createSessionSyncModel } from "./models/sessionSyncModel";
 import { createUserModel } from "./models/userModel";
 
 function createModels(database: MemoryDatabase): Models {
   return {
+    ...createRecordModels((tableName) => createRecordModel(database, tableName)),
     accessEvents: createAccessEventModel(database),
     addenda: createAddendumModel(database),
     assignments: createAssignmentModel(database),
@@ -50,6 +54,7 @@ function createModels(database: MemoryDatabase): Models {
     progress: createProgressModel(database),
     purge: createPurgeModel(database),
     reminders: createReminderModel(database),
+    revisions: createRevisionModel(database),
     sessions: createSessionModel(database),
     sessionSync: createSessionSyncModel(database),
     users: createUserModel(database),

@@ -3,14 +3,15 @@ import type { LockStrength, PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Database } from "./database";
 import { isPlaceholderContent } from "./placeholderContent";
 
-export type TableWithCiphertext = PgTable & { id: PgColumn; ciphertext: PgColumn };
+export type TableWithId = PgTable & { id: PgColumn };
+export type TableWithCiphertext = TableWithId & { ciphertext: PgColumn };
 
 interface ListOptions {
   orderBy?: (PgColumn | SQL)[];
   limit?: number;
 }
 
-/** Queries over a table with a `ciphertext` column, which holds every record field that has no column of its own. */
+/** Queries over a table whose `ciphertext` column, if it has one, holds every field without a column of its own. */
 export interface EncryptedTable<Row> {
   listRecords(condition: SQL | undefined, options?: ListOptions): Promise<Row[]>;
   findRecord(condition: SQL | undefined): Promise<Row | undefined>;
@@ -24,9 +25,12 @@ export interface EncryptedTable<Row> {
 
 export function createEncryptedTable<Row extends { id: string }>(
   { orm, cipher }: Database,
-  table: TableWithCiphertext,
+  table: TableWithId,
 ): EncryptedTable<Row> {
+  const isEncrypted = "ciphertext" in table;
+
   function decryptRow(row: object): Row {
+    if (!isEncrypted) return row as Row;
     const { ciphertext, ...columns } = row as { id: string; ciphertext: Buffer };
     return { ...columns, ...cipher.decryptContent<Row>(table, { id: columns.id, ciphertext }) };
   }
@@ -41,7 +45,7 @@ export function createEncryptedTable<Row extends { id: string }>(
   /** The values of every column except `id`. */
   function encryptFields({ id, ...fields }: Row): Record<string, unknown> {
     const { columns, content } = splitFields(fields);
-    return { ...columns, ciphertext: cipher.encryptContent(table, id, content) };
+    return isEncrypted ? { ...columns, ciphertext: cipher.encryptContent(table, id, content) } : columns;
   }
 
   async function listRecords(

@@ -1,14 +1,14 @@
-import { and, desc, eq, gt, inArray, isNotNull, lte, notExists, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, isNotNull, lte, notExists, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
 import { authTokens, emailCodes, users } from "./tables/accounts";
 import { children } from "./tables/children";
+import { goalTombstones } from "./tables/goals";
 import { invites } from "./tables/invites";
 import { memberships } from "./tables/memberships";
 import { orgMembers, orgs } from "./tables/orgs";
 import { outgoingMail, type OutgoingMailRecord } from "./tables/outgoingMail";
-import { posts, type PostRecord } from "./tables/posts";
 import { digestDeliveries } from "./tables/reminders";
 
 /** A row is deleted if its timestamp is at or before the cutoff. */
@@ -18,6 +18,7 @@ export interface ExpiryCutoffs {
   inviteExpiresAt: Date;
   mailCreatedAt: Date;
   digestSentAt: Date;
+  goalDeletedAt: Date;
 }
 
 export interface PostCounts {
@@ -39,9 +40,6 @@ export interface PurgeModel {
    * and are not voided are copied to `retained_deliveries`.
    */
   deleteChildSessions(childId: string, limit: number): Promise<number>;
-  /** Deletes the child's newest `limit` posts, so that none cascades to replies, and resolves to their number. */
-  deleteChildPosts(childId: string, limit: number): Promise<number>;
-  listAuthorPosts(authorId: string, limit: number): Promise<PostRecord[]>;
   /** Deletes the child and, through foreign keys, every row about it. */
   deleteChild(childId: string): Promise<void>;
   /** Deletes the user. Foreign keys delete their own rows and clear their id from all others. */
@@ -84,7 +82,6 @@ function extractIds(rows: { id: string }[]): string[] {
 
 export function createPurgeModel(database: Database): PurgeModel {
   const { orm, client } = database;
-  const postTable = createEncryptedTable<PostRecord>(database, posts);
   const mailTable = createEncryptedTable<OutgoingMailRecord>(database, outgoingMail);
 
   /** A row that another transaction has locked is left for the next run. */
@@ -113,18 +110,6 @@ export function createPurgeModel(database: Database): PurgeModel {
 
     deleteChildSessions: async (childId, limit) =>
       (await client.query(DELETE_SESSIONS_SQL, [childId, limit])).rows.length,
-
-    async deleteChildPosts(childId, limit) {
-      const batch = orm
-        .select({ id: posts.id })
-        .from(posts)
-        .where(eq(posts.childId, childId))
-        .orderBy(desc(posts.sequenceNumber))
-        .limit(limit);
-      return (await orm.delete(posts).where(inArray(posts.id, batch))).rowCount ?? 0;
-    },
-
-    listAuthorPosts: (authorId, limit) => postTable.listRecords(eq(posts.authorId, authorId), { limit }),
 
     async deleteChild(childId) {
       await orm.delete(children).where(eq(children.id, childId));
@@ -162,6 +147,7 @@ export function createPurgeModel(database: Database): PurgeModel {
       (await deleteRowsUpTo(authTokens.lastUsedAt, cutoffs.tokenLastUsedAt, limit)) +
       (await deleteRowsUpTo(invites.expiresAt, cutoffs.inviteExpiresAt, limit)) +
       (await deleteRowsUpTo(outgoingMail.createdAt, cutoffs.mailCreatedAt, limit)) +
-      (await deleteRowsUpTo(digestDeliveries.sentAt, cutoffs.digestSentAt, limit)),
+      (await deleteRowsUpTo(digestDeliveries.sentAt, cutoffs.digestSentAt, limit)) +
+      (await deleteRowsUpTo(goalTombstones.deletedAt, cutoffs.goalDeletedAt, limit)),
   };
 }

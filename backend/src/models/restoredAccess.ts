@@ -44,6 +44,11 @@ const INSERT_HOLDS_SQL = `
   insert into roster_holds (org_id, backup_date)
   select distinct org_id, $1::date from org_members where status = 'held'`;
 
+/** Restored counters would reach counts that phones have already seen with other data. New ones have new ids. */
+const RESET_REVISIONS_SQL = `
+  delete from revision_counters;
+  insert into revision_counters (child_id, audience_key) select id, 'circle' from children`;
+
 const HELD_ADMINS_SQL = `
   select org_id as "orgId", array_agg(user_id) as "userIds" from org_members
   where role = 'admin' and status in ('active', 'held') group by org_id having every(status = 'held')`;
@@ -54,6 +59,7 @@ export async function holdRestoredAccess(client: Client, backupDate: string): Pr
   await client.query(RESTART_DELETION_DELAYS_SQL);
   await client.query(HOLD_MEMBERS_SQL);
   await client.query(INSERT_HOLDS_SQL, [backupDate]);
+  await client.query(RESET_REVISIONS_SQL);
 }
 
 /** An unconfirmed address may be someone else's mailbox. */

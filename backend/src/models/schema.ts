@@ -1,6 +1,8 @@
 export * from "./tables/accessEvents";
+export * from "./tables/accountDeclarations";
 export * from "./tables/accounts";
 export * from "./tables/attemptCounters";
+export * from "./tables/careAreaDeclarations";
 export * from "./tables/careAreas";
 export * from "./tables/children";
 export * from "./tables/goals";
@@ -12,4 +14,6 @@ export * from "./tables/outgoingMail";
 export * from "./tables/posts";
 export * from "./tables/reminders";
 export * from "./tables/retainedDeliveries";
+export * from "./tables/revisionCounters";
+export * from "./tables/sessionDeclarations";
 export * from "./tables/sessions";

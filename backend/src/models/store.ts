@@ -21,7 +21,9 @@ import { createOutgoingMailModel, type OutgoingMailModel } from "./outgoingMailM
 import { createPostModel, type PostModel } from "./postModel";
 import { createProgressModel, type ProgressModel } from "./progressModel";
 import { createPurgeModel, type PurgeModel } from "./purgeModel";
+import { createRecordModel, createRecordModels, type RecordModels } from "./recordModel";
 import { createReminderModel, type ReminderModel } from "./reminderModel";
+import { createRevisionModel, type RevisionModel } from "./revisionModel";
 import { createSessionModel, type SessionModel } from "./sessionModel";
 import { createSessionSyncModel, type SessionSyncModel } from "./sessionSyncModel";
 import { createUserModel, type UserModel } from "./userModel";
@@ -30,7 +32,7 @@ import { createLockRetrier, createRetryingClient } from "./lockRetry";
 import type { RecordCipher } from "./recordCipher";
 import { runPoolTransaction } from "./transaction";
 
-export interface Models {
+export interface Models extends RecordModels {
   accessEvents: AccessEventModel;
   addenda: AddendumModel;
   assignments: AssignmentModel;
@@ -53,6 +55,7 @@ export interface Models {
   progress: ProgressModel;
   purge: PurgeModel;
   reminders: ReminderModel;
+  revisions: RevisionModel;
   sessions: SessionModel;
   sessionSync: SessionSyncModel;
   users: UserModel;
@@ -70,6 +73,7 @@ export interface Store extends Models {
 
 function createModels(database: Database): Models {
   return {
+    ...createRecordModels((tableName) => createRecordModel(database, tableName)),
     accessEvents: createAccessEventModel(database),
     addenda: createAddendumModel(database),
     assignments: createAssignmentModel(database),
@@ -92,6 +96,7 @@ function createModels(database: Database): Models {
     progress: createProgressModel(database),
     purge: createPurgeModel(database),
     reminders: createReminderModel(database),
+    revisions: createRevisionModel(database),
     sessions: createSessionModel(database),
     sessionSync: createSessionSyncModel(database),
     users: createUserModel(database),

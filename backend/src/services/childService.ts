@@ -34,17 +34,18 @@ async function loadChildren(
 ): Promise<Child[]> {
   const { store, clock } = context;
   const orgIds = memberships.flatMap((membership) => membership.assignmentPeriods.map(({ orgId }) => orgId));
-  const [children, lastSessionTimes, orgs] = await Promise.all([
+  const [children, lastSessionTimes, orgs, revisions] = await Promise.all([
     store.children.listChildren(memberships.map((membership) => membership.childId)),
     store.lastSessions.findLastSessionTimes(userId, memberships, getFutureThreshold(clock.now())),
     orgIds.length > 0 ? store.orgs.listOrgs(orgIds) : [],
+    store.revisions.listRevisions(memberships),
   ]);
   const getDisplayName = await loadDisplayNames(
     context,
     children.map((child) => child.ownerId),
   );
 
-  return memberships.flatMap((membership) => {
+  return memberships.flatMap((membership, index) => {
     const child = children.find(({ id }) => id === membership.childId);
     if (!child) return [];
     return {
@@ -58,6 +59,7 @@ async function loadChildren(
       ownerName: getDisplayName(child.ownerId),
       createdAt: child.createdAt.toISOString(),
       lastSessionAt: lastSessionTimes.get(child.id)?.toISOString() ?? null,
+      revision: revisions[index]!,
       membership: membershipSchema.parse(membership),
       assignedOrgs: orgs
         .filter(({ id }) => membership.assignedOrgIds.includes(id))

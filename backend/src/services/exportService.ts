@@ -7,20 +7,21 @@ import {
   type Session,
   type SessionReader,
 } from "@inchstones/core";
+import { isSubset } from "es-toolkit";
+import { listAudienceKeys, type RecordReader } from "../models/readScope";
 import type { SessionPageRequest } from "../models/sessionModel";
-import type { PostRecord } from "../models/tables/posts";
+import type { ExportSection } from "../models/tableDeclaration";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import { getChild } from "./childService";
 import type { ServiceContext } from "./context";
 import { guardDownload } from "./downloadGuard";
 import { generateSessionCsv, type ExportSource } from "./exportCsv";
+import { EXPORT_PAGE_SIZE, generateExportedLists, generateRecordPages } from "./exportLists";
 import { listGoals } from "./goalService";
 import { listMembers } from "./membershipService";
 import { loadPostSerializer } from "./postService";
 import { loadSessionDetails, loadSessionReader, selectVisibleSessions } from "./sessionReadService";
 
-/** An export holds one page in memory, and no database connection while it waits for a slow client. */
-export const EXPORT_PAGE_SIZE = 100;
 /** Less than a list's page, because many exports can wait for their clients at once. */
 const EXPORT_PAGE_BYTES = LIMITS.pageBytes / 4;
 
@@ -40,16 +41,11 @@ async function* generateSessionPages(
 }
 
 async function* generatePostPages(context: ServiceContext, childId: string): AsyncGenerator<Post[]> {
-  let sequenceNumber: number | undefined = 0;
-  while (sequenceNumber !== undefined) {
-    const page: PostRecord[] = await context.store.posts.listPostsAfter(
-      childId,
-      sequenceNumber,
-      EXPORT_PAGE_SIZE,
-    );
-    yield page.map(await loadPostSerializer(context, page));
-    sequenceNumber = page.at(-1)?.sequenceNumber;
-  }
+  const pages = generateRecordPages(context.store.getModel("posts"), {
+    where: { childId, deletedAt: null },
+    orderBy: ["sequenceNumber"],
+  });
+  for await (const page of pages) yield page.map(await loadPostSerializer(context, page));
 }
 
 /** Writes one JSON object with the non-empty `fields`, followed by one array for each of `pagedFields`. */
@@ -71,8 +67,12 @@ async function* generateJsonObject(
   yield "}\n";
 }
 
+interface StartedExport extends ExportSource {
+  reader: RecordReader;
+}
+
 /** Authorizes and records the export before any of it is sent. */
-async function startExport(context: ServiceContext, caller: Caller, childId: string): Promise<ExportSource> {
+async function startExport(context: ServiceContext, caller: Caller, childId: string): Promise<StartedExport> {
   const { store, clock } = context;
   const membership = authorize(context, caller, childId, "read");
   const [child, careAreas, goals] = await Promise.all([
@@ -80,27 +80,28 @@ async function startExport(context: ServiceContext, caller: Caller, childId: str
     store.careAreas.listCareAreas(),
     listGoals(context, caller, childId),
   ]);
-  const reader = createSessionReader(membership, goals);
+  const reader = { ...createSessionReader(membership, goals), membership };
   await store.accessEvents.insertAccessEvent({
     type: "exported",
     childId,
     actorId: caller.userId,
     occurredAt: clock.now(),
   });
-  return { child, careAreas, goals, sessionPages: generateSessionPages(context, childId, reader) };
+  return { child, careAreas, goals, reader, sessionPages: generateSessionPages(context, childId, reader) };
 }
 
-/** Aborts the export when the caller's membership ends, their areas change, or one of `goals` leaves them. */
+/** Aborts the export when the caller's membership ends, their areas change, or they lose an audience or a goal. */
 function guardExport(
   context: ServiceContext,
   caller: Caller,
-  { child, goals }: ExportSource,
+  { child, goals, reader: { membership: initialMembership } }: StartedExport,
   chunks: AsyncIterable<string>,
 ): AsyncIterable<string> {
-  const { areaScope } = authorize(context, caller, child.id, "read");
   return guardDownload(context, caller, chunks, async (currentCaller) => {
     const membership = authorize(context, currentCaller, child.id, "read");
-    if (!isSameAreaScope(membership.areaScope, areaScope)) throw createForbiddenError();
+    if (!isSameAreaScope(membership.areaScope, initialMembership.areaScope)) throw createForbiddenError();
+    if (!isSubset(listAudienceKeys(membership), listAudienceKeys(initialMembership)))
+      throw createForbiddenError();
     const reader = await loadSessionReader(context, membership);
     if (!goals.every((goal) => isGoalVisible(reader, goal.id))) throw createForbiddenError();
   });
@@ -113,10 +114,18 @@ export async function exportJson(
 ): Promise<AsyncIterable<string>> {
   const { members } = await listMembers(context, caller, childId);
   const source = await startExport(context, caller, childId);
-  const { child, careAreas, goals, sessionPages } = source;
+  const { child, careAreas, goals, reader, sessionPages } = source;
+  const { sessions, posts, ...unpagedSections } = {
+    child,
+    members,
+    careAreas,
+    goals,
+    sessions: sessionPages,
+    posts: generatePostPages(context, childId),
+  } satisfies Record<ExportSection, object>;
   const chunks = generateJsonObject(
-    { exportedAt: context.clock.now().toISOString(), child, members, careAreas, goals },
-    { sessions: sessionPages, posts: generatePostPages(context, childId) },
+    { exportedAt: context.clock.now().toISOString(), ...unpagedSections },
+    { sessions, posts, ...generateExportedLists(context, reader) },
   );
   return guardExport(context, caller, source, chunks);
 }

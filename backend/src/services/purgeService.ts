@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS, PURGE_DELAY_DAYS } from "@inchstones/core";
+import { DECLARED_TABLES, type DeclaredTable } from "../models/declaredTables";
+import type { UserRecord } from "../models/tables/accounts";
 import { runInTransaction, type ServiceContext } from "./context";
+import { EXPORTED_LISTS } from "./exportLists";
 import { TOKEN_IDLE_TIMEOUT_MS } from "./tokenService";
 
 /** For this long after an invite expires, its code is answered with "expired" instead of "not found". */
@@ -9,6 +12,8 @@ const EXPIRED_INVITE_RETENTION_MS = 7 * DAY_MS;
 const UNSENT_MAIL_RETENTION_MS = 5 * DAY_MS;
 /** A digest delivery only prevents a second digest on the same local date. */
 const DIGEST_DELIVERY_RETENTION_MS = 7 * DAY_MS;
+/** A goal is created only online, so a repeated request follows the first within minutes. */
+const GOAL_TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
 
 /** The most rows of one kind that a transaction erases, so that no lock is held for long. */
 export const PURGE_BATCH_SIZE = 200;
@@ -27,20 +32,47 @@ async function purgeChildBatch({ store }: ServiceContext, childId: string, cutof
   if (!child?.deletedAt || child.deletedAt > cutoff) return false;
 
   if ((await store.purge.deleteChildSessions(childId, PURGE_BATCH_SIZE)) > 0) return true;
-  if ((await store.purge.deleteChildPosts(childId, PURGE_BATCH_SIZE)) > 0) return true;
+  const batch = { where: { childId }, limit: PURGE_BATCH_SIZE };
+  // Newest first, so that none cascades to replies.
+  const postCount = await store
+    .getModel("posts")
+    .deleteRecords({ ...batch, orderBy: ["sequenceNumber"], direction: "desc" });
+  if (postCount > 0) return true;
+  for (const { name } of EXPORTED_LISTS) {
+    if ((await store.getUntypedModel(name).deleteRecords(batch)) > 0) return true;
+  }
   await store.purge.deleteChild(childId);
   return false;
 }
 
-async function purgeUserBatch({ store }: ServiceContext, userId: string, cutoff: Date): Promise<boolean> {
+/** Applies a table's `onAuthorPurge` to one batch of the user's rows, and resolves to their number. */
+async function purgeAuthoredRows(
+  { store }: ServiceContext,
+  { name, onAuthorPurge }: DeclaredTable,
+  user: UserRecord,
+): Promise<number> {
+  if (onAuthorPurge === "foreignKeys" || onAuthorPurge === "keep") return 0;
+  const model = store.getUntypedModel(name);
+  const batch = { where: { authorId: user.id }, limit: PURGE_BATCH_SIZE };
+  if (onAuthorPurge === "delete") return model.deleteRecords(batch);
+
+  const { erase, unlessUserChose } = onAuthorPurge;
+  if (unlessUserChose && user[unlessUserChose]) return 0;
+  const records = await model.listRecords(batch);
+  for (const record of records) await model.saveRecord({ ...record, ...erase, authorId: null });
+  return records.length;
+}
+
+async function purgeUserBatch(context: ServiceContext, userId: string, cutoff: Date): Promise<boolean> {
+  const { store } = context;
   const user = await store.users.lockUser(userId);
   if (!user?.deletionRequestedAt || user.deletionRequestedAt > cutoff) return false;
   // A child remains only if its own purge failed, which the next run retries.
   if ((await store.children.listOwnedChildren(userId)).length > 0) return false;
 
-  const posts = user.keepPosts ? [] : await store.purge.listAuthorPosts(userId, PURGE_BATCH_SIZE);
-  for (const post of posts) await store.posts.savePost({ ...post, body: "", pinned: false, authorId: null });
-  if (posts.length > 0) return true;
+  for (const table of DECLARED_TABLES) {
+    if ((await purgeAuthoredRows(context, table, user)) > 0) return true;
+  }
 
   // What was sent to an unconfirmed address belongs to the mailbox's owner, who may be someone else.
   if (user.emailConfirmedAt) {
@@ -84,6 +116,7 @@ export async function purgeExpiredData(context: ServiceContext): Promise<void> {
     inviteExpiresAt: subtractFromNow(EXPIRED_INVITE_RETENTION_MS),
     mailCreatedAt: subtractFromNow(UNSENT_MAIL_RETENTION_MS),
     digestSentAt: subtractFromNow(DIGEST_DELIVERY_RETENTION_MS),
+    goalDeletedAt: subtractFromNow(GOAL_TOMBSTONE_RETENTION_MS),
   };
   await runPurgeSteps(
     context,

@@ -28,6 +28,11 @@ export const childSchema = z.object({
   ownerName: z.string(),
   createdAt: instantSchema,
   lastSessionAt: instantSchema.nullable().describe("Start of the latest session that the caller may see."),
+  revision: z
+    .string()
+    .describe(
+      "Opaque. Changes whenever what the caller may read of the child does, the access history aside.",
+    ),
   membership: membershipSchema,
   assignedOrgs: z.array(orgReferenceSchema).describe("Organisations that assign the caller to this child."),
   assignmentPeriods: z

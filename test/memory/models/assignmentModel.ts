@@ -1,12 +1,5 @@
 import type { AssignmentModel } from "../../../backend/src/models/assignmentModel";
-import type { PastAssignmentRecord } from "../../../backend/src/models/tables/orgs";
 import { upsertRow, type MemoryDatabase } from "../database";
-
-declare module "../database" {
-  interface MemoryTables {
-    pastAssignments: PastAssignmentRecord[];
-  }
-}
 
 const KEY_FIELDS = ["orgId", "therapistId", "childId"] as const;
 

@@ -1,12 +1,5 @@
 import type { GoalModel } from "../../../backend/src/models/goalModel";
-import type { GoalTombstoneRecord } from "../../../backend/src/models/tables/goals";
 import { insertRow, upsertRow, type MemoryDatabase } from "../database";
-
-declare module "../database" {
-  interface MemoryTables {
-    goalTombstones: GoalTombstoneRecord[];
-  }
-}
 
 export function createGoalModel({ tables }: MemoryDatabase): GoalModel {
   const findGoal: GoalModel["findGoal"] = async (id) => tables.goals.find((goal) => goal.id === id);
@@ -21,7 +14,7 @@ export function createGoalModel({ tables }: MemoryDatabase): GoalModel {
     findTombstone: async (id) => tables.goalTombstones.find((tombstone) => tombstone.id === id),
     async replaceWithTombstone({ id, childId, areaKey }) {
       tables.goals = tables.goals.filter((goal) => goal.id !== id);
-      tables.goalTombstones.push({ id, childId, areaKey });
+      tables.goalTombstones.push({ id, childId, areaKey, deletedAt: new Date() });
     },
     listGoalUsage: async (goalIds, latestBefore) =>
       goalIds.map((goalId) => {

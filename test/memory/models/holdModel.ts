@@ -1,13 +1,5 @@
 import type { HoldModel } from "../../../backend/src/models/holdModel";
-import type { CircleHoldRecord, RosterHoldRecord } from "../../../backend/src/models/tables/holds";
 import type { MemoryDatabase } from "../database";
-
-declare module "../database" {
-  interface MemoryTables {
-    circleHolds: CircleHoldRecord[];
-    rosterHolds: RosterHoldRecord[];
-  }
-}
 
 export function createHoldModel({ tables }: MemoryDatabase): HoldModel {
   const hasCircleHold = (childId: string): boolean =>

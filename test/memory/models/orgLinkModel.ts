@@ -1,12 +1,5 @@
 import type { LinkKey, OrgLinkModel } from "../../../backend/src/models/orgLinkModel";
-import type { NameSnapshotRecord } from "../../../backend/src/models/tables/orgs";
 import { upsertRow, type MemoryDatabase } from "../database";
-
-declare module "../database" {
-  interface MemoryTables {
-    nameSnapshots: NameSnapshotRecord[];
-  }
-}
 
 function hasSameKey(a: LinkKey, b: LinkKey) {
   return a.orgId === b.orgId && a.childId === b.childId;

@@ -2,16 +2,9 @@ import { randomUUID } from "node:crypto";
 import { remove, uniq } from "es-toolkit";
 import type { PurgeModel } from "../../../backend/src/models/purgeModel";
 import type { MemoryDatabase } from "../database";
-import { applyDeleteActions } from "../foreignKeys";
+import { applyDeleteActions, deleteRows } from "../foreignKeys";
 
 export function createPurgeModel({ tables }: MemoryDatabase): PurgeModel {
-  function deleteRows(tableName: "sessions" | "posts", rows: { id: string }[]): number {
-    const ids = rows.map((row) => row.id);
-    remove<{ id: string }>(tables[tableName], (row) => ids.includes(row.id));
-    applyDeleteActions(tables, tableName, ids);
-    return ids.length;
-  }
-
   return {
     async listAffectedOwners(userId) {
       const ownPosts = tables.posts.filter((post) => post.authorId === userId && !post.deletedAt);
@@ -69,14 +62,8 @@ export function createPurgeModel({ tables }: MemoryDatabase): PurgeModel {
           locationType,
         });
       }
-      return deleteRows("sessions", sessions);
+      return deleteRows(tables, "sessions", sessions);
     },
-
-    deleteChildPosts: async (childId, limit) =>
-      deleteRows("posts", tables.posts.filter((post) => post.childId === childId).slice(-limit)),
-
-    listAuthorPosts: async (authorId, limit) =>
-      tables.posts.filter((post) => post.authorId === authorId).slice(0, limit),
 
     async deleteChild(childId) {
       tables.children = tables.children.filter((child) => child.id !== childId);
@@ -114,6 +101,7 @@ export function createPurgeModel({ tables }: MemoryDatabase): PurgeModel {
         ...remove(tables.invites, (invite) => invite.expiresAt <= cutoffs.inviteExpiresAt),
         ...remove(tables.outgoingMail, (mail) => mail.createdAt <= cutoffs.mailCreatedAt),
         ...remove(tables.digestDeliveries, ({ sentAt }) => sentAt <= cutoffs.digestSentAt),
+        ...remove(tables.goalTombstones, ({ deletedAt }) => deletedAt <= cutoffs.goalDeletedAt),
       ].length,
   };
 }

@@ -11,9 +11,10 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
 import { children } from "./children";
-import { INSTANT } from "./columns";
+import { INSTANT, NOT_IN_CHILD_RECORD } from "./columns";
 import { orgs } from "./orgs";
 
 export const accessEventType = pgEnum("access_event_type", accessEventTypeSchema.enum);
@@ -50,3 +51,6 @@ export const accessEvents = pgTable(
 );
 export type AccessEventRecord = typeof accessEvents.$inferSelect;
 export type NewAccessEvent = typeof accessEvents.$inferInsert;
+
+/** The owner reads these, but they move no revision: reading a child would then count as changing it. */
+export const accessEventsDeclaration: TableDeclaration<typeof accessEvents> = NOT_IN_CHILD_RECORD;

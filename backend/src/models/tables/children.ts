@@ -1,6 +1,7 @@
 import { index, pgTable, smallint, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
-import { bytea, INSTANT, type DecryptedRow } from "./columns";
+import { bytea, INSTANT, UNREADABLE_TEXT, type DecryptedRow } from "./columns";
 
 /** Monday. */
 export const DEFAULT_WEEK_START_DAY = 1;
@@ -29,3 +30,10 @@ export interface ChildContent {
   notes: string;
 }
 export type ChildRecord = DecryptedRow<typeof children, ChildContent>;
+
+export const childrenDeclaration: TableDeclaration<typeof children, ChildContent> = {
+  scope: { audiencesSql: "select id, 'circle' from changed" },
+  export: { within: "child" },
+  onAuthorPurge: "foreignKeys",
+  placeholder: { firstName: UNREADABLE_TEXT, dob: null, notes: "" },
+};

@@ -14,3 +14,13 @@ export type DecryptedRow<Table extends { $inferSelect: object }, Content> = Omit
     /** Set if the ciphertext is damaged. `Content` is then a placeholder. */
     unreadable?: true;
   };
+
+/** The text of a declaration's `placeholder`. */
+export const UNREADABLE_TEXT = "(Unreadable)";
+
+/** The declaration of a table that no member reads or exports as part of a child's record. */
+export const NOT_IN_CHILD_RECORD: { scope: []; export: "omitted"; onAuthorPurge: "foreignKeys" } = {
+  scope: [],
+  export: "omitted",
+  onAuthorPurge: "foreignKeys",
+};

@@ -18,10 +18,11 @@ import {
   unique,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
 import { careAreas } from "./careAreas";
 import { children } from "./children";
-import { bytea, INSTANT, type DecryptedRow } from "./columns";
+import { bytea, INSTANT, NOT_IN_CHILD_RECORD, UNREADABLE_TEXT, type DecryptedRow } from "./columns";
 
 export const measureType = pgEnum("measure_type", measureTypeSchema.enum);
 export const goalStatus = pgEnum("goal_status", goalStatusSchema.enum);
@@ -69,7 +70,17 @@ export const goalTombstones = pgTable(
       .notNull()
       .references(() => children.id, { onDelete: "cascade" }),
     areaKey: text().notNull(),
+    deletedAt: timestamp(INSTANT).notNull().defaultNow(),
   },
   (table) => [index().on(table.childId)],
 );
 export type GoalTombstoneRecord = typeof goalTombstones.$inferSelect;
+
+export const goalsDeclaration: TableDeclaration<typeof goals, GoalContent> = {
+  scope: ["area"],
+  export: { within: "goals" },
+  onAuthorPurge: "foreignKeys",
+  placeholder: { title: UNREADABLE_TEXT, description: "", unit: "", ratingLabels: [] },
+};
+
+export const goalTombstonesDeclaration: TableDeclaration<typeof goalTombstones> = NOT_IN_CHILD_RECORD;

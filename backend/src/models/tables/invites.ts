@@ -1,8 +1,9 @@
 import { sql } from "drizzle-orm";
 import { boolean, check, index, pgEnum, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
 import { children } from "./children";
-import { bytea, INSTANT, type DecryptedRow } from "./columns";
+import { bytea, INSTANT, UNREADABLE_TEXT, type DecryptedRow } from "./columns";
 import { memberAccess } from "./memberships";
 import { orgs } from "./orgs";
 
@@ -54,3 +55,10 @@ export interface InviteContent {
   email: string | null;
 }
 export type InviteRecord = DecryptedRow<typeof invites, InviteContent>;
+
+export const invitesDeclaration: TableDeclaration<typeof invites, InviteContent> = {
+  scope: ["owner"],
+  export: "omitted",
+  onAuthorPurge: "foreignKeys",
+  placeholder: { email: UNREADABLE_TEXT },
+};

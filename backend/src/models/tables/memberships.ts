@@ -11,6 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
 import { children } from "./children";
 import { INSTANT } from "./columns";
@@ -57,3 +58,9 @@ export const memberships = pgTable(
   ],
 );
 export type MembershipRecord = typeof memberships.$inferSelect;
+
+export const membershipsDeclaration: TableDeclaration<typeof memberships> = {
+  scope: ["circle"],
+  export: { within: "members" },
+  onAuthorPurge: "foreignKeys",
+};

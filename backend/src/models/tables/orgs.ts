@@ -1,8 +1,9 @@
 import { sql } from "drizzle-orm";
 import { boolean, index, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
 import { children } from "./children";
-import { bytea, INSTANT, type DecryptedRow } from "./columns";
+import { bytea, INSTANT, NOT_IN_CHILD_RECORD, UNREADABLE_TEXT, type DecryptedRow } from "./columns";
 import { memberStatus } from "./memberships";
 
 export const orgs = pgTable("orgs", {
@@ -133,3 +134,38 @@ export const pastAssignments = pgTable(
   ],
 );
 export type PastAssignmentRecord = typeof pastAssignments.$inferSelect;
+
+export const orgsDeclaration: TableDeclaration<typeof orgs, OrgContent> = {
+  scope: {
+    audiencesSql:
+      "select child_id, 'circle' from org_child_links where org_id = any(array(select id from changed))",
+  },
+  export: "omitted",
+  onAuthorPurge: "foreignKeys",
+  placeholder: { name: UNREADABLE_TEXT, linkCode: "" },
+};
+
+export const orgMembersDeclaration: TableDeclaration<typeof orgMembers> = NOT_IN_CHILD_RECORD;
+
+export const orgChildLinksDeclaration: TableDeclaration<typeof orgChildLinks> = {
+  scope: ["owner"],
+  export: "omitted",
+  onAuthorPurge: "foreignKeys",
+};
+
+export const nameSnapshotsDeclaration: TableDeclaration<typeof nameSnapshots, { name: string }> = {
+  ...NOT_IN_CHILD_RECORD,
+  placeholder: { name: UNREADABLE_TEXT },
+};
+
+export const assignmentsDeclaration: TableDeclaration<typeof assignments> = {
+  scope: ["circle"],
+  export: "omitted",
+  onAuthorPurge: "foreignKeys",
+};
+
+export const pastAssignmentsDeclaration: TableDeclaration<typeof pastAssignments> = {
+  scope: [{ user: "therapistId" }],
+  export: "omitted",
+  onAuthorPurge: "foreignKeys",
+};

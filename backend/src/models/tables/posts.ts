@@ -9,9 +9,10 @@ import {
   uuid,
   type AnyPgColumn,
 } from "drizzle-orm/pg-core";
+import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
 import { children } from "./children";
-import { bytea, INSTANT, type DecryptedRow } from "./columns";
+import { bytea, INSTANT, UNREADABLE_TEXT, type DecryptedRow } from "./columns";
 
 export const posts = pgTable(
   "posts",
@@ -46,3 +47,10 @@ export interface PostContent {
   body: string;
 }
 export type PostRecord = DecryptedRow<typeof posts, PostContent>;
+
+export const postsDeclaration: TableDeclaration<typeof posts, PostContent> = {
+  scope: ["circle"],
+  export: { within: "posts" },
+  onAuthorPurge: { erase: { body: "", pinned: false }, unlessUserChose: "keepPosts" },
+  placeholder: { body: UNREADABLE_TEXT },
+};

@@ -10,9 +10,10 @@ import {
   timestamp,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
 import { children } from "./children";
-import { INSTANT } from "./columns";
+import { INSTANT, NOT_IN_CHILD_RECORD } from "./columns";
 
 export const reminderType = pgEnum("reminder_type", ["sessionLog", "boardDigest"]);
 
@@ -83,3 +84,8 @@ export const seenMarks = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.childId] }), index().on(table.childId)],
 );
 export type SeenMarkRecord = typeof seenMarks.$inferSelect;
+
+export const remindersDeclaration: TableDeclaration<typeof reminders> = NOT_IN_CHILD_RECORD;
+export const pushDevicesDeclaration: TableDeclaration<typeof pushDevices> = NOT_IN_CHILD_RECORD;
+export const digestDeliveriesDeclaration: TableDeclaration<typeof digestDeliveries> = NOT_IN_CHILD_RECORD;
+export const seenMarksDeclaration: TableDeclaration<typeof seenMarks> = NOT_IN_CHILD_RECORD;

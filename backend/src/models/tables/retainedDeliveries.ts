@@ -1,6 +1,7 @@
 import { index, pgTable, smallint, timestamp, uuid } from "drizzle-orm/pg-core";
+import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
-import { INSTANT } from "./columns";
+import { INSTANT, NOT_IN_CHILD_RECORD } from "./columns";
 import { orgs } from "./orgs";
 import { locationType } from "./sessions";
 
@@ -22,3 +23,5 @@ export const retainedDeliveries = pgTable(
   (table) => [index().on(table.orgId, table.startedAt, table.id)],
 );
 export type RetainedDeliveryRecord = typeof retainedDeliveries.$inferInsert;
+
+export const retainedDeliveriesDeclaration: TableDeclaration<typeof retainedDeliveries> = NOT_IN_CHILD_RECORD;

@@ -37,7 +37,7 @@ function upgradeChild(child: Child): object {
     from,
     to: null,
   }));
-  return addDefaults(child, { weekStartDay: 1, assignmentPeriods });
+  return addDefaults(child, { weekStartDay: 1, revision: "", assignmentPeriods });
 }
 
 function upgradeGoal(goal: Goal): object {
