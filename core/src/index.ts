@@ -1,3 +1,4 @@
+export * from "./cachePolicies";
 export * from "./durations";
 export * from "./endpoints";
 export * from "./limits";

@@ -1,6 +1,7 @@
-import { and, desc, eq, inArray, isNotNull } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
+import { runPreparedQuery } from "./preparedQuery";
 import { children, type ChildRecord } from "./tables/children";
 import { memberships } from "./tables/memberships";
 
@@ -37,11 +38,10 @@ export function createChildModel(database: Database): ChildModel {
     countOwnedChildren: async (ownerId) => orm.$count(children, eq(children.ownerId, ownerId)),
 
     async findWeekStartDay(id) {
-      const { rows } = await database.client.query<{ weekStartDay: number }>({
-        name: "findWeekStartDay",
-        text: 'select week_start_day as "weekStartDay" from children where id = $1',
-        values: [id],
-      });
+      const rows = await runPreparedQuery<{ weekStartDay: number }>(
+        database,
+        sql`select week_start_day as "weekStartDay" from children where id = ${id}`,
+      );
       return rows[0]?.weekStartDay;
     },
 

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import type { ClusterEvent } from "../ports/clusterEvents";
 import type { Database } from "./database";
 
@@ -8,10 +9,10 @@ export interface ClusterEventModel {
   publishEvent(event: ClusterEvent): Promise<void>;
 }
 
-export function createClusterEventModel({ client }: Database): ClusterEventModel {
+export function createClusterEventModel({ orm }: Database): ClusterEventModel {
   return {
     async publishEvent(event) {
-      await client.query("select pg_notify($1, $2)", [CLUSTER_EVENT_CHANNEL, JSON.stringify(event)]);
+      await orm.execute(sql`select pg_notify(${CLUSTER_EVENT_CHANNEL}, ${JSON.stringify(event)})`);
     },
   };
 }

@@ -26,9 +26,9 @@ export type TableNameWith<Columns> = {
 export type UntypedReaders = MemberGroup | "area" | "goal" | "audience" | { user: string };
 
 export interface UntypedList {
-fields: string[];
-orderBy: string;
-where?: UntypedFilter;
+  fields: string[];
+  orderBy: string;
+  where?: UntypedFilter;
 }
 
 /** A `TableDeclaration` as the code that serves every table sees it. */

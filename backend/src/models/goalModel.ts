@@ -1,7 +1,8 @@
 import type { Goal } from "@inchstones/core";
-import { eq } from "drizzle-orm";
+import { eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
+import { runPreparedQuery } from "./preparedQuery";
 import { goals, goalTombstones, type GoalRecord, type GoalTombstoneRecord } from "./tables/goals";
 
 /** `hasEntries` counts voided entries too; `latestEntry` skips them. */
@@ -35,14 +36,16 @@ interface GoalUsageRow {
   value: number;
 }
 
-const GOAL_USAGE_SQL = `
-  select goal.id as "goalId", exists(select from goal_entries where goal_id = goal.id) as "hasEntries", latest.*
-  from unnest($1::uuid[]) as goal(id)
-  left join lateral (
-    select session_id as "sessionId", started_at as "startedAt", value from goal_entries
-    where goal_id = goal.id and not voided and not session_voided and started_at < $2
-    order by started_at desc, session_id desc limit 1
-  ) as latest on true`;
+function buildGoalUsageSql(goalIds: string[], latestBefore: Date): SQL {
+  return sql`
+    select goal.id as "goalId", exists(select from goal_entries where goal_id = goal.id) as "hasEntries", latest.*
+    from unnest(${sql.param(goalIds)}::uuid[]) as goal(id)
+    left join lateral (
+      select session_id as "sessionId", started_at as "startedAt", value from goal_entries
+      where goal_id = goal.id and not voided and not session_voided and started_at < ${latestBefore}
+      order by started_at desc, session_id desc limit 1
+    ) as latest on true`;
+}
 
 export function createGoalModel(database: Database): GoalModel {
   const { orm } = database;
@@ -64,11 +67,7 @@ export function createGoalModel(database: Database): GoalModel {
     },
 
     async listGoalUsage(goalIds, latestBefore) {
-      const { rows } = await database.client.query<GoalUsageRow>({
-        name: "listGoalUsage",
-        text: GOAL_USAGE_SQL,
-        values: [goalIds, latestBefore],
-      });
+      const rows = await runPreparedQuery<GoalUsageRow>(database, buildGoalUsageSql(goalIds, latestBefore));
       return rows.map(({ goalId, hasEntries, sessionId, startedAt, value }) => ({
         goalId,
         hasEntries,

@@ -1,7 +1,8 @@
-import { and, eq, gt, inArray, isNotNull, lte, notExists, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, isNotNull, lte, notExists, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
+import { runPreparedQuery } from "./preparedQuery";
 import { authTokens, emailCodes, users } from "./tables/accounts";
 import { children } from "./tables/children";
 import { goalTombstones } from "./tables/goals";
@@ -54,34 +55,38 @@ export interface PurgeModel {
 
 const MAIL_PAGE_SIZE = 500;
 
-const AFFECTED_OWNERS_SQL = `
-  with own_posts as (select child_id, pinned from posts where author_id = $1 and deleted_at is null)
-  select c.owner_id as "ownerId", count(p.child_id)::int as "postCount",
-    count(*) filter (where p.pinned)::int as "pinnedPostCount"
-  from children c left join own_posts p on p.child_id = c.id
-  where c.owner_id <> $1 and c.id in (
-    select child_id from own_posts
-    union select child_id from memberships where user_id = $1 and status <> 'removed'
-  )
-  group by c.owner_id`;
+function buildAffectedOwnersSql(userId: string): SQL {
+  return sql`
+    with own_posts as (select child_id, pinned from posts where author_id = ${userId} and deleted_at is null)
+    select c.owner_id as "ownerId", count(p.child_id)::int as "postCount",
+      count(*) filter (where p.pinned)::int as "pinnedPostCount"
+    from children c left join own_posts p on p.child_id = c.id
+    where c.owner_id <> ${userId} and c.id in (
+      select child_id from own_posts
+      union select child_id from memberships where user_id = ${userId} and status <> 'removed'
+    )
+    group by c.owner_id`;
+}
 
 // A retained delivery gets a new id, because the session's id also appears in the family's exports.
-const DELETE_SESSIONS_SQL = `
-  with deleted as (
-    delete from sessions where id in (select id from sessions where child_id = $1 limit $2) returning *
-  ), retained as (
-    insert into retained_deliveries (id, org_id, therapist_id, therapist_key, started_at, duration_min, location_type)
-    select gen_random_uuid(), org_id, author_id, former_author_key, started_at, duration_min, location_type
-    from deleted where org_id is not null and not voided
-  )
-  select id from deleted`;
+function buildDeleteSessionsSql(childId: string, limit: number): SQL {
+  return sql`
+    with deleted as (
+      delete from sessions where id in (select id from sessions where child_id = ${childId} limit ${limit}) returning *
+    ), retained as (
+      insert into retained_deliveries (id, org_id, therapist_id, therapist_key, started_at, duration_min, location_type)
+      select gen_random_uuid(), org_id, author_id, former_author_key, started_at, duration_min, location_type
+      from deleted where org_id is not null and not voided
+    )
+    select id from deleted`;
+}
 
 function extractIds(rows: { id: string }[]): string[] {
   return rows.map((row) => row.id);
 }
 
 export function createPurgeModel(database: Database): PurgeModel {
-  const { orm, client } = database;
+  const { orm } = database;
   const mailTable = createEncryptedTable<OutgoingMailRecord>(database, outgoingMail);
 
   /** A row that another transaction has locked is left for the next run. */
@@ -92,8 +97,7 @@ export function createPurgeModel(database: Database): PurgeModel {
   }
 
   return {
-    listAffectedOwners: async (userId) =>
-      (await client.query<AffectedOwner>(AFFECTED_OWNERS_SQL, [userId])).rows,
+    listAffectedOwners: (userId) => runPreparedQuery<AffectedOwner>(database, buildAffectedOwnersSql(userId)),
 
     listMemberChildIds: (userId) =>
       orm
@@ -109,7 +113,7 @@ export function createPurgeModel(database: Database): PurgeModel {
       orm.select({ id: children.id }).from(children).where(lte(children.deletedAt, cutoff)).then(extractIds),
 
     deleteChildSessions: async (childId, limit) =>
-      (await client.query(DELETE_SESSIONS_SQL, [childId, limit])).rows.length,
+      (await orm.execute(buildDeleteSessionsSql(childId, limit))).rows.length,
 
     async deleteChild(childId) {
       await orm.delete(children).where(eq(children.id, childId));

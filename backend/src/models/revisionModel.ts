@@ -1,5 +1,7 @@
 import type { Membership } from "@inchstones/core";
+import { sql, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
+import { runPreparedQuery } from "./preparedQuery";
 import { listAudienceKeys } from "./readScope";
 
 export interface RevisionModel {
@@ -8,23 +10,23 @@ export interface RevisionModel {
 }
 
 // Every commit changes a counter or adds one, whatever the order of commits. The random ids hide the counts.
-const LIST_REVISIONS_SQL = `
-  select left(encode(sha256(convert_to(reader::text || array(
-    select (id, write_count) from revision_counters
-    where child_id = (reader->>'childId')::uuid and reader->'audienceKeys' ? audience_key order by id
-  )::text, 'utf8')), 'hex'), 20) as revision
-  from jsonb_array_elements($1) with ordinality as readers (reader, index) order by index`;
+function buildRevisionsSql(readers: { childId: string; audienceKeys: string[] }[]): SQL {
+  return sql`
+    select left(encode(sha256(convert_to(reader::text || array(
+      select (id, write_count) from revision_counters
+      where child_id = (reader->>'childId')::uuid and reader->'audienceKeys' ? audience_key order by id
+    )::text, 'utf8')), 'hex'), 20) as revision
+    from jsonb_array_elements(${JSON.stringify(readers)}) with ordinality as readers (reader, index) order by index`;
+}
 
-export function createRevisionModel({ client }: Database): RevisionModel {
+export function createRevisionModel(database: Database): RevisionModel {
   return {
     async listRevisions(memberships) {
       const readers = memberships.map((membership) => ({
         childId: membership.childId,
         audienceKeys: listAudienceKeys(membership),
       }));
-      const { rows } = await client.query<{ revision: string }>(LIST_REVISIONS_SQL, [
-        JSON.stringify(readers),
-      ]);
+      const rows = await runPreparedQuery<{ revision: string }>(database, buildRevisionsSql(readers));
       return rows.map(({ revision }) => revision);
     },
   };

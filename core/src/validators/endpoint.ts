@@ -1,5 +1,18 @@
 import type { z } from "zod";
 
+/** How the phone keeps the response of a GET. When its storage is short, it keeps higher priorities; the default is 0. */
+export type CachePolicy =
+  | { mode: "notStored"; priority?: never }
+  | { mode: "stored"; priority?: number }
+  | {
+      /** Stored, and fetched in the background: for each child if the path starts with `/children/:id`, else once. */
+      mode: "prefetched";
+      priority: number;
+      query?: object;
+      /** Fetched first, and at every launch. */
+      isNeededToLog?: true;
+    };
+
 /** One HTTP route. The server's router, the app's client and the API reference are all derived from these. */
 export interface Endpoint {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
@@ -8,6 +21,8 @@ export interface Endpoint {
   summary: string;
   /** Set on routes that need no bearer token. */
   isPublic?: true;
+  /** A GET declares it here or in `cachePolicies.ts`. */
+  cache?: CachePolicy;
   query?: z.ZodType;
   body?: z.ZodType;
   response?: z.ZodType;

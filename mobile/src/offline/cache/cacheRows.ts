@@ -7,7 +7,7 @@ import {
 } from "@tanstack/react-query-persist-client";
 import type { ServerClock } from "../../api/serverClock";
 import type { KeyValueStorage } from "../../device/types/storage";
-import { getCachedChildren, hasData, parseQueryKey } from "./cachedQueries";
+import { getCachedChildren, getQueryCachePolicy, hasData, parseQueryKey } from "./cachedQueries";
 import { serializeCache } from "./cacheSerializer";
 import { CACHE_VERSION, upgradeCacheRow } from "./cacheUpgrade";
 
@@ -69,7 +69,9 @@ export function createCacheRows(
 
     saveRow(rowId) {
       const isInRow = (query: Query): boolean =>
-        hasData(query) && (parseQueryKey(query.queryKey).childId ?? ACCOUNT_ROW_ID) === rowId;
+        hasData(query) &&
+        getQueryCachePolicy(query.queryKey).mode !== "notStored" &&
+        (parseQueryKey(query.queryKey).childId ?? ACCOUNT_ROW_ID) === rowId;
       if (!queryClient.getQueryCache().getAll().some(isInRow)) return removeRow(rowId);
       return persistQueryClientSave({
         ...buildPersistOptions(rowId),

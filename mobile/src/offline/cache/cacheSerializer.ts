@@ -1,19 +1,7 @@
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import { countUtf8Bytes } from "../../utils/byteLength";
-import { CARE_AREAS_QUERY_NAME, parseQueryKey, RECENT_SESSIONS_QUERY_NAME } from "./cachedQueries";
+import { getQueryCachePolicy } from "./cachedQueries";
 import { keepFirstPage } from "./pages";
-
-/** What logging a session offline needs most comes first. All other queries follow, newest first. */
-const PRIORITY_QUERY_NAMES = [
-  "listChildren",
-  CARE_AREAS_QUERY_NAME,
-  "listGoals",
-  "listOrgs",
-  "listReminders",
-  "getHome",
-  RECENT_SESSIONS_QUERY_NAME,
-  "getProgress",
-];
 
 export type PersistedQuery = PersistedClient["clientState"]["queries"][number];
 
@@ -40,9 +28,8 @@ function serializeQuery({ queryKey, queryHash, state, ...rest }: PersistedQuery)
   return serialized;
 }
 
-function getPriorityIndex({ queryKey }: PersistedQuery): number {
-  const index = PRIORITY_QUERY_NAMES.indexOf(parseQueryKey(queryKey).name ?? "");
-  return index === -1 ? PRIORITY_QUERY_NAMES.length : index;
+function getPriority({ queryKey }: PersistedQuery): number {
+  return getQueryCachePolicy(queryKey).priority ?? 0;
 }
 
 /** The JSON of a PersistedClient with as many of its queries as fit in `maxBytes`. */
@@ -53,7 +40,7 @@ export function serializeCache(
   const prefix = `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"mutations":[],"queries":[`;
   const suffix = "]}}";
   const queries = [...clientState.queries].sort(
-    (a, b) => getPriorityIndex(a) - getPriorityIndex(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    (a, b) => getPriority(b) - getPriority(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
 
   const includedQueries: string[] = [];

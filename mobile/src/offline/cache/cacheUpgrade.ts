@@ -1,4 +1,5 @@
 import {
+  DEFAULT_PROGRESS_WINDOW,
   endpoints,
   type Child,
   type Endpoint,
@@ -10,7 +11,7 @@ import {
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import type { ApiResponse } from "../../api/client";
 import type { ServerClock } from "../../api/serverClock";
-import { CARE_AREAS_QUERY_NAME, parseQueryKey, RECENT_SESSIONS_QUERY_NAME } from "./cachedQueries";
+import { findEndpointName } from "./cachedQueries";
 import type { PersistedQuery } from "./cacheSerializer";
 import { isPagedData } from "./pages";
 
@@ -18,12 +19,6 @@ import { isPagedData } from "./pages";
 export const CACHE_VERSION = "2";
 /** The rows of this version have their fetch times on the device's clock. */
 const DEVICE_TIME_CACHE_VERSION = "1";
-
-const ENDPOINTS_BY_QUERY_NAME: Record<string, Endpoint> = {
-  ...endpoints,
-  [CARE_AREAS_QUERY_NAME]: endpoints.listCareAreas,
-  [RECENT_SESSIONS_QUERY_NAME]: endpoints.listSessionDetails,
-};
 
 function addDefaults(stored: object, defaults: object): object {
   return { ...defaults, ...stored };
@@ -46,7 +41,22 @@ function upgradeGoal(goal: Goal): object {
 }
 
 function upgradeTrend(trend: GoalTrend): object {
-  return addDefaults(trend, { achievedAt: null });
+  // The stored trend is of one window, so it gives no overall verdict.
+  const overall: GoalTrend["overall"] = {
+    trend: "not-enough-data",
+    verdict: "too-early",
+    recentDrop: false,
+    startValue: null,
+    currentValue: null,
+    since: null,
+  };
+  return addDefaults(trend, {
+    achievedAt: null,
+    recentAtTarget: 0,
+    overall,
+    suggestedWindow: DEFAULT_PROGRESS_WINDOW,
+    suggestPlanReview: false,
+  });
 }
 
 function upgradePost(post: Post): object {
@@ -67,10 +77,11 @@ const RESPONSE_UPGRADES: Record<string, (stored: never) => object> = {
 
 /** Returns undefined if the query's data, with its defaults, is still not a valid response. */
 function upgradeQueryData({ queryKey, state: { data } }: PersistedQuery): unknown {
-  const { name = "" } = parseQueryKey(queryKey);
+  const name = findEndpointName(queryKey);
+  if (!name) return undefined;
   const storedResponses = isPagedData(data) ? data.pages : [data];
   const responses = storedResponses.map((stored) => RESPONSE_UPGRADES[name]?.(stored as never) ?? stored);
-  const schema = ENDPOINTS_BY_QUERY_NAME[name]?.response;
+  const { response: schema }: Endpoint = endpoints[name];
   if (!responses.every((response) => schema?.safeParse(response).success)) return undefined;
   return isPagedData(data) ? { ...data, pages: responses } : responses[0];
 }

@@ -1,4 +1,14 @@
-import { BUNDLED_CARE_AREAS, LIMITS, mergeCareAreas, type Child, type Goal } from "@inchstones/core";
+import {
+  BUNDLED_CARE_AREAS,
+  endpoints,
+  getCachePolicy,
+  LIMITS,
+  mergeCareAreas,
+  type CachePolicy,
+  type Child,
+  type EndpointName,
+  type Goal,
+} from "@inchstones/core";
 import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 import type { ApiResponse, ServerClient } from "../../api/client";
 import { buildQueryKey, buildScopeKey, type EndpointQuery } from "../../api/queries";
@@ -16,6 +26,19 @@ export function parseQueryKey(queryKey: QueryKey): { childId?: string; name?: st
   const [first, second, third] = queryKey as string[];
   if (first === "child") return { childId: second, name: third };
   return { name: first === "account" ? second : first };
+}
+
+/** Undefined if the query is not named after an endpoint. */
+export function findEndpointName(queryKey: QueryKey): EndpointName | undefined {
+  const { name = "" } = parseQueryKey(queryKey);
+  if (name === CARE_AREAS_QUERY_NAME) return "listCareAreas";
+  if (name === RECENT_SESSIONS_QUERY_NAME) return "listSessionDetails";
+  return name in endpoints ? (name as EndpointName) : undefined;
+}
+
+export function getQueryCachePolicy(queryKey: QueryKey): CachePolicy {
+  const name = findEndpointName(queryKey);
+  return name ? getCachePolicy(name) : { mode: "stored" };
 }
 
 export function hasData({ state }: Query): boolean {

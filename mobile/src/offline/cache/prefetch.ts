@@ -1,6 +1,13 @@
-import { HOUR_MS, MINUTE_MS, type Child } from "@inchstones/core";
+import {
+  endpoints,
+  getCachePolicy,
+  HOUR_MS,
+  MINUTE_MS,
+  type Child,
+  type EndpointName,
+} from "@inchstones/core";
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
-import type { ServerClient } from "../../api/client";
+import type { ApiInput, ServerClient } from "../../api/client";
 import { buildEndpointQuery, buildScopeKey, type EndpointQuery } from "../../api/queries";
 import type { ServerClock } from "../../api/serverClock";
 import type { Unsubscribe } from "../../device/types";
@@ -9,7 +16,7 @@ import { subscribeToChildList } from "./queryEvents";
 
 /** Leaves connections free for the screen that the user is looking at. */
 const MAX_CONCURRENT_REQUESTS = 2;
-const GOALS_MAX_AGE_MS = 5 * MINUTE_MS;
+const LOGGING_DATA_MAX_AGE_MS = 5 * MINUTE_MS;
 const HISTORY_MAX_AGE_MS = 6 * HOUR_MS;
 
 interface PrefetchTask {
@@ -17,6 +24,17 @@ interface PrefetchTask {
   /** Data fetched at or after this time is not fetched again, unless it has been invalidated. */
   minUpdatedAtMs: number;
 }
+
+/** Highest priority first. */
+const PREFETCHED_ENDPOINTS = (Object.keys(endpoints) as EndpointName[])
+  .flatMap((name) => {
+    const policy = getCachePolicy(name);
+    const isPerChild = endpoints[name].path.startsWith("/children/:id");
+    return policy.mode === "prefetched" ? { ...policy, name, isPerChild } : [];
+  })
+  .sort((a, b) => b.priority - a.priority);
+
+type PrefetchedEndpoint = (typeof PREFETCHED_ENDPOINTS)[number];
 
 /** Each time the list of children arrives, fetches what every child's screens need offline. */
 export function startPrefetching(
@@ -29,25 +47,39 @@ export function startPrefetching(
   let pendingTasks: PrefetchTask[] = [];
   let workerCount = 0;
 
+  function buildQuery({ name, query }: PrefetchedEndpoint, childId: string | null): EndpointQuery<unknown> {
+    if (name === "listCareAreas") return buildCareAreasQuery(client, queryClient);
+    if (name === "listSessionDetails" && childId)
+      return buildRecentSessionsQuery(client, queryClient, childId);
+    const input = { params: childId ? { id: childId } : undefined, query } as ApiInput<EndpointName>;
+    return buildEndpointQuery(client, childId, name, input);
+  }
+
+  function buildQueries(selected: PrefetchedEndpoint[], children: Child[]): EndpointQuery<unknown>[] {
+    const childEndpoints = selected.filter(({ isPerChild }) => isPerChild);
+    const accountEndpoints = selected.filter(({ isPerChild }) => !isPerChild);
+    return [
+      ...children.flatMap(({ id }) => childEndpoints.map((endpoint) => buildQuery(endpoint, id))),
+      ...accountEndpoints.map((endpoint) => buildQuery(endpoint, null)),
+    ];
+  }
+
   function buildTasks(children: Child[]): PrefetchTask[] {
-    const goalQueries = children.map(({ id }) =>
-      buildEndpointQuery(client, id, "listGoals", { params: { id } }),
-    );
-    const historyQueries = children.flatMap(({ id }) => [
-      buildEndpointQuery(client, id, "getHome", { params: { id } }),
-      buildRecentSessionsQuery(client, queryClient, id),
-      buildEndpointQuery(client, id, "getProgress", { params: { id }, query: { window: "4w" } }),
-    ]);
+    const loggingEndpoints = PREFETCHED_ENDPOINTS.filter(({ isNeededToLog }) => isNeededToLog);
+    const historyEndpoints = PREFETCHED_ENDPOINTS.filter(({ isNeededToLog }) => !isNeededToLog);
     const nowMs = clock.getTime().getTime();
     // The first response may have set the clock back.
     launchedAtMs = Math.min(launchedAtMs, nowMs);
-    const goalsMinUpdatedAtMs = Math.max(launchedAtMs, nowMs - GOALS_MAX_AGE_MS);
+    const loggingMinUpdatedAtMs = Math.max(launchedAtMs, nowMs - LOGGING_DATA_MAX_AGE_MS);
     return [
-      ...[...goalQueries, buildCareAreasQuery(client, queryClient)].map((query) => ({
+      ...buildQueries(loggingEndpoints, children).map((query) => ({
         query,
-        minUpdatedAtMs: goalsMinUpdatedAtMs,
+        minUpdatedAtMs: loggingMinUpdatedAtMs,
       })),
-      ...historyQueries.map((query) => ({ query, minUpdatedAtMs: nowMs - HISTORY_MAX_AGE_MS })),
+      ...buildQueries(historyEndpoints, children).map((query) => ({
+        query,
+        minUpdatedAtMs: nowMs - HISTORY_MAX_AGE_MS,
+      })),
     ];
   }
 
