@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
 import { outgoingMail, type OutgoingMailRecord } from "./tables/outgoingMail";
@@ -16,29 +16,21 @@ export interface OutgoingMailModel {
   deleteMail(id: string): Promise<void>;
 }
 
-// Job payloads are stored in the clear, so the payload is only the id.
-const ENQUEUE_MAIL_SQL = `
-  with replaced as (delete from outgoing_mail where replacement_key = $2), mail as (
-    insert into outgoing_mail (id, replacement_key, invite_id, created_at, expires_at, ciphertext)
-    values ($1, $2, $3, $4, $5, $6) returning id
-  )
-  select graphile_worker.add_job($7, json_build_object('id', id), priority => $8) from mail`;
-
 export function createOutgoingMailModel(database: Database): OutgoingMailModel {
-  const { orm, client, cipher } = database;
+  const { orm, cipher } = database;
   const table = createEncryptedTable<OutgoingMailRecord>(database, outgoingMail);
   return {
     async enqueueMail({ id, replacementKey, inviteId, createdAt, expiresAt, ...message }, priority) {
-      await client.query(ENQUEUE_MAIL_SQL, [
-        id,
-        replacementKey,
-        inviteId,
-        createdAt,
-        expiresAt,
-        cipher.encryptContent(outgoingMail, id, message),
-        SEND_MAIL_TASK,
-        JOB_PRIORITIES[priority],
-      ]);
+      const ciphertext = cipher.encryptContent(outgoingMail, id, message);
+      // Job payloads are stored in the clear, so the payload is only the id.
+      await orm.execute(sql`
+        with replaced as (delete from outgoing_mail where replacement_key = ${replacementKey}), mail as (
+          insert into outgoing_mail (id, replacement_key, invite_id, created_at, expires_at, ciphertext)
+          values (${id}, ${replacementKey}, ${inviteId}, ${createdAt}, ${expiresAt}, ${ciphertext}) returning id
+        )
+        select graphile_worker.add_job(
+          ${SEND_MAIL_TASK}, json_build_object('id', id), priority => ${JOB_PRIORITIES[priority]}
+        ) from mail`);
     },
 
     findMail: (id) => table.findRecord(eq(outgoingMail.id, id)),

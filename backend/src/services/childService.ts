@@ -81,7 +81,7 @@ async function loadChild(context: ServiceContext, membership: CallerMembership):
 
 function validateBirthDate({ clock }: ServiceContext, { dob, timeZone }: ChildRecord): void {
   if (dob && DateTime.fromISO(dob, { zone: timeZone }).toJSDate() > clock.now()) {
-    throw createFieldError("dob", "Date of birth can't be in the future.");
+    throw createFieldError("dob", "errors.futureBirthDate");
   }
 }
 

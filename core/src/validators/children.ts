@@ -54,11 +54,11 @@ const deletedChildSchema = z.object({
 export type DeletedChild = z.infer<typeof deletedChildSchema>;
 
 const childFieldsSchema = z.object({
-  firstName: createNameField("First name"),
+  firstName: createNameField("fields.firstName"),
   timeZone: timeZoneField,
-  weekStartDay: createIntegerField("The week's first day", 1, 7).describe("1 is Monday and 7 is Sunday."),
-  dob: replaceBlank(createDateField("Date of birth").nullable(), null),
-  notes: replaceBlank(createTextField("Notes", { max: LIMITS.longText }), ""),
+  weekStartDay: createIntegerField("fields.weekStartDay", 1, 7).describe("1 is Monday and 7 is Sunday."),
+  dob: replaceBlank(createDateField("fields.dob").nullable(), null),
+  notes: replaceBlank(createTextField("fields.notes", { max: LIMITS.longText }), ""),
 });
 
 export const newChildSchema = childFieldsSchema.extend({

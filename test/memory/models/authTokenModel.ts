@@ -5,15 +5,8 @@ import {
   type AuthTokenModel,
   type StoredMembership,
 } from "../../../backend/src/models/authTokenModel";
-import type { RevokedTokenRecord } from "../../../backend/src/models/tables/accounts";
 import type { MembershipRecord } from "../../../backend/src/models/tables/memberships";
 import type { MemoryDatabase } from "../database";
-
-declare module "../database" {
-  interface MemoryTables {
-    revokedTokens: RevokedTokenRecord[];
-  }
-}
 
 export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel {
   function listAssignmentPeriods(childId: string, therapistId: string): AssignmentPeriod[] {

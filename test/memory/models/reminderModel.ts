@@ -1,12 +1,6 @@
 import type { ReminderModel } from "../../../backend/src/models/reminderModel";
-import type { ReminderRecord, SeenMarkRecord } from "../../../backend/src/models/tables/reminders";
+import type { ReminderRecord } from "../../../backend/src/models/tables/reminders";
 import { upsertRow, type MemoryDatabase } from "../database";
-
-declare module "../database" {
-  interface MemoryTables {
-    seenMarks: SeenMarkRecord[];
-  }
-}
 
 export function createReminderModel({ tables }: MemoryDatabase): ReminderModel {
   const listReminders: ReminderModel["listReminders"] = async (userId) =>

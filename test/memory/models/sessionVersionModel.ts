@@ -1,13 +1,6 @@
 import type { SessionVersionModel } from "../../../backend/src/models/sessionVersionModel";
-import type { SessionVersionRecord } from "../../../backend/src/models/tables/sessions";
 import type { MemoryDatabase } from "../database";
 import { takeBoundedPage } from "./boundedPage";
-
-declare module "../database" {
-  interface MemoryTables {
-    sessionVersions: SessionVersionRecord[];
-  }
-}
 
 export function createSessionVersionModel({ tables }: MemoryDatabase): SessionVersionModel {
   return {

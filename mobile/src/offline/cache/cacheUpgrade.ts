@@ -5,6 +5,7 @@ import {
   type Endpoint,
   type EndpointName,
   type Goal,
+  type GoalProgress,
   type GoalTrend,
   type Post,
 } from "@inchstones/core";
@@ -52,11 +53,16 @@ function upgradeTrend(trend: GoalTrend): object {
   };
   return addDefaults(trend, {
     achievedAt: null,
-    recentAtTarget: 0,
     overall,
     suggestedWindow: DEFAULT_PROGRESS_WINDOW,
     suggestPlanReview: false,
   });
+}
+
+function upgradeGoalProgress(goal: GoalProgress): object {
+  // Stored points name no author or place, so they are drawn as one person's.
+  const points = goal.points.map((point) => addDefaults(point, { authorKey: "", locationType: "home" }));
+  return { ...addDefaults(upgradeTrend(goal), { authorAverages: [] }), points };
 }
 
 function upgradePost(post: Post): object {
@@ -68,10 +74,10 @@ const RESPONSE_UPGRADES: Record<string, (stored: never) => object> = {
   listGoals: ({ goals }) => ({ goals: goals.map(upgradeGoal) }),
   getHome: (home) => ({
     ...home,
-    trends: home.trends.map(upgradeTrend),
+    trends: home.trends.map((trend) => addDefaults(upgradeTrend(trend), { sparkline: [] })),
     latestPost: home.latestPost && upgradePost(home.latestPost),
   }),
-  getProgress: (progress) => ({ ...progress, goals: progress.goals.map(upgradeTrend) }),
+  getProgress: (progress) => ({ ...progress, goals: progress.goals.map(upgradeGoalProgress) }),
   listPosts: (page) => ({ ...page, posts: page.posts.map(upgradePost) }),
 } satisfies { [Name in EndpointName]?: (stored: ApiResponse<Name>) => object };
 
