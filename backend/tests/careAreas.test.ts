@@ -2,8 +2,10 @@ import { BUNDLED_CARE_AREAS } from "@inchstones/core";
 import { createClient } from "../../test/support/api";
 import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
 
-async function getChanges(server, since = 0) {
-  return (await createClient(server).get(`/care-areas?since=${since}`).expect(200)).body;
+async function getChanges(server, since = 0, language = "en") {
+  return (
+    await createClient(server).get(`/care-areas?since=${since}`).set("Accept-Language", language).expect(200)
+  ).body;
 }
 
 describeWithEachStore("care areas", (server) => {
@@ -11,6 +13,12 @@ describeWithEachStore("care areas", (server) => {
     const { areas } = await getChanges(server);
 
     expect(areas.map((area) => ({ ...area, version: 0 }))).toEqual(BUNDLED_CARE_AREAS);
+  });
+
+  test("the names follow Accept-Language", async () => {
+    const { areas } = await getChanges(server, 0, "es-MX");
+
+    expect(areas[0]).toMatchObject({ plainName: "Hablar y entender", clinicalTerm: "Comunicación" });
   });
 
   test("a client with the current version gets no areas", async () => {
@@ -42,6 +50,26 @@ describe("care areas changed in SQL", () => {
     await server.pool.query(statement);
 
     expect(await getChanges(server, version)).toMatchObject({ areas: [expectedArea], version: version + 1 });
+  });
+
+  test("a changed translation reaches clients as a delta", async () => {
+    const { version } = await getChanges(server);
+
+    await server.pool.query(
+      `update care_areas set translations = '{"es": {"Everyday skills": "Rutinas"}}' where key = 'daily-living'`,
+    );
+
+    expect((await getChanges(server, version, "es")).areas).toMatchObject([{ plainName: "Rutinas" }]);
+  });
+
+  test("a changed English name replaces the translation of the former one", async () => {
+    const { version } = await getChanges(server);
+
+    await server.pool.query("update care_areas set plain_name = 'Talking' where key = 'communication'");
+
+    expect((await getChanges(server, version, "es")).areas).toMatchObject([
+      { plainName: "Talking", clinicalTerm: "Comunicación" },
+    ]);
   });
 
   test("a delete is rejected, since no delta could carry it", async () => {

@@ -1,5 +1,6 @@
-import { DAY_MS, FORMER_MEMBER_NAME } from "@inchstones/core";
+import { DAY_MS } from "@inchstones/core";
 import { addMember, buildEntry, createFamily, logSession, readSuccessBody } from "../../test/support/api";
+import { FORMER_MEMBER_NAME } from "../src/models/sessionRows";
 import { purgeExpiredData } from "../src/services/purgeService";
 import { requestDeletion } from "./support/accounts";
 import { describeWithEachStore } from "./support/servers";

@@ -43,7 +43,16 @@ describe("care areas", () => {
     expect(output).toMatch(/^cognitive +Thinking and learning · Cognitive$/m);
   });
 
+  test("translate-area changes the names in one language", async () => {
+    await deployment.runAdmin(["translate-area", "cognitive", "es", "Aprender", "Cognitiva"]);
+
+    const { output } = await deployment.runAdmin(["list-areas"]);
+
+    expect(output).toMatch(/Thinking and learning · Cognitive\n +es +Aprender · Cognitiva$/m);
+  });
+
   test.each([
+    [["translate-area", "motor", "fr", "Bouger", "Moteur"], 'Language "fr" is not one of: es'],
     [["add-area", "motor", "Moving", "Motor"], 'already has the key "motor"'],
     [["retire-area", "moter"], 'No care area has the key "moter"'],
     [["rename-area", "motor", "Unquoted", "plain", "name"], "rename-area <key> <plain-name> <clinical-term>"],

@@ -1,25 +1,33 @@
-import { areaKeyField, createNameField, formatCareArea, type CareArea } from "@inchstones/core";
+import {
+  areaKeyField,
+  buildAreaTranslation,
+  createNameField,
+  formatCareArea,
+  localizeCareArea,
+  TRANSLATED_LANGUAGES,
+  type CareArea,
+} from "@inchstones/core";
 import { z } from "zod";
 import { createCareAreaModel } from "../models/careAreaModel";
 import { parseInput } from "../services/serviceError";
 import type { Command, CommandContext } from "./command";
 
 const namesSchema = z.object({
-  plainName: createNameField("plain-name"),
-  clinicalTerm: createNameField("clinical-term"),
+  plainName: createNameField("fields.plainName"),
+  clinicalTerm: createNameField("fields.clinicalTerm"),
 });
 
 async function updateCareArea(
   { connectDatabase, printLine }: CommandContext,
   key: string | undefined,
-  changes: Partial<CareArea>,
+  getChanges: (area: CareArea) => Partial<CareArea>,
 ): Promise<void> {
   const model = createCareAreaModel(await connectDatabase());
   const areas = await model.listCareAreas();
   const area = areas.find((candidate) => candidate.key === key);
   if (!area)
     throw new Error(`No care area has the key "${key}". Keys: ${areas.map(({ key }) => key).join(", ")}`);
-  await model.saveCareArea({ ...area, ...changes });
+  await model.saveCareArea({ ...area, ...getChanges(area) });
   printLine(`Updated care area "${key}".`);
 }
 
@@ -31,8 +39,11 @@ export const careAreaCommands: Command[] = [
     async run({ connectDatabase, printLine }) {
       const areas = await createCareAreaModel(await connectDatabase()).listCareAreas();
       const keyWidth = Math.max(...areas.map((area) => area.key.length));
-      for (const area of areas)
+      for (const area of areas) {
         printLine(`${area.key.padEnd(keyWidth)}  ${formatCareArea(area)}${area.active ? "" : " (retired)"}`);
+        for (const language of TRANSLATED_LANGUAGES.filter((code) => area.translations?.[code]))
+          printLine(`${language.padStart(keyWidth)}  ${formatCareArea(localizeCareArea(area, language))}`);
+      }
     },
   },
   {
@@ -58,18 +69,32 @@ export const careAreaCommands: Command[] = [
     parameters: ["key", "plain-name", "clinical-term"],
     summary: "Change the names of a care area.",
     run: (context, [key, plainName, clinicalTerm]) =>
-      updateCareArea(context, key, parseInput(namesSchema, { plainName, clinicalTerm })),
+      updateCareArea(context, key, () => parseInput(namesSchema, { plainName, clinicalTerm })),
+  },
+  {
+    name: "translate-area",
+    parameters: ["key", "language", "plain-name", "clinical-term"],
+    summary: "Translate the current names of a care area.",
+    async run(context, [key, languageCode, plainName, clinicalTerm]) {
+      const language = TRANSLATED_LANGUAGES.find((candidate) => candidate === languageCode?.toLowerCase());
+      if (!language)
+        throw new Error(`Language "${languageCode}" is not one of: ${TRANSLATED_LANGUAGES.join(", ")}`);
+      const names = parseInput(namesSchema, { plainName, clinicalTerm });
+      await updateCareArea(context, key, (area) => ({
+        translations: { ...area.translations, [language]: buildAreaTranslation(area, names) },
+      }));
+    },
   },
   {
     name: "retire-area",
     parameters: ["key"],
     summary: 'Stop offering a care area. Its goals stay, under "Other".',
-    run: (context, [key]) => updateCareArea(context, key, { active: false }),
+    run: (context, [key]) => updateCareArea(context, key, () => ({ active: false })),
   },
   {
     name: "restore-area",
     parameters: ["key"],
     summary: "Offer a retired care area again.",
-    run: (context, [key]) => updateCareArea(context, key, { active: true }),
+    run: (context, [key]) => updateCareArea(context, key, () => ({ active: true })),
   },
 ];

@@ -6,7 +6,7 @@ export interface CareAreaModel {
   /** Returns every area, inactive ones included, in display order. */
   listCareAreas(): Promise<CareArea[]>;
   /** Inserts or replaces the area, which gives it the next version. */
-  saveCareArea(area: Omit<CareArea, "version">): Promise<void>;
+  saveCareArea(area: Omit<CareArea, "version" | "englishNames">): Promise<void>;
 }
 
 export function createCareAreaModel({ orm }: Database): CareAreaModel {

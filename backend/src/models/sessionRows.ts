@@ -1,8 +1,11 @@
-import { FORMER_MEMBER_NAME, type EntrySummary, type Trials } from "@inchstones/core";
+import { DEFAULT_LANGUAGE, getTranslator, type EntrySummary, type Trials } from "@inchstones/core";
 import { sql } from "drizzle-orm";
 import type { RecordCipher } from "./recordCipher";
 import { users, type UserContent } from "./tables/accounts";
 import { sessions, type SessionContent, type SessionRecord } from "./tables/sessions";
+
+/** The name of an author whose account was purged. */
+export const FORMER_MEMBER_NAME = getTranslator(DEFAULT_LANGUAGE)("labels.formerMember");
 
 /** These stay ISO 8601 text, because converting them to Date and back is a tenth of the cost of a list. */
 type InstantField = "startedAt" | "lockedAt" | "createdAt" | "updatedAt";

@@ -1,9 +1,17 @@
 import { isDeepStrictEqual } from "node:util";
-import { BOARD_SOCKET, isAreaInScope, type AccessGrant, type BoardEvent } from "@inchstones/core";
+import {
+  BOARD_SOCKET,
+  isAreaInScope,
+  type AccessGrant,
+  type BoardEvent,
+  type Language,
+} from "@inchstones/core";
+import { memoize } from "es-toolkit";
 import type { WebSocket } from "ws";
 import type { ClusterEvent } from "../ports/clusterEvents";
 import { findAuthorizedMembership } from "../services/authorization";
 import type { ServiceContext } from "../services/context";
+import { stringifyInLanguage } from "../services/placeholderText";
 import { serializePost } from "../services/postService";
 import { findValidCaller } from "../services/tokenService";
 import { sendSocketText } from "./sendSocketText";
@@ -12,6 +20,7 @@ export interface BoardSubscription {
   childId: string;
   userId: string;
   tokenHash: Buffer;
+  language: Language;
   /** The membership as it was last checked. */
   grant: AccessGrant;
 }
@@ -40,9 +49,9 @@ function isSameGrant(a: AccessGrant, b: AccessGrant): boolean {
 }
 
 function sendEvent(subscribers: Subscriber[], event: BoardEvent): void {
-  const message = JSON.stringify(event);
-  for (const { socket } of subscribers) {
-    if (socket.readyState === socket.OPEN) sendSocketText(socket, message);
+  const getMessage = memoize((language: Language) => stringifyInLanguage(event, language));
+  for (const { socket, language } of subscribers) {
+    if (socket.readyState === socket.OPEN) sendSocketText(socket, getMessage(language));
   }
 }
 

@@ -4,6 +4,7 @@ import { BOARD_SOCKET, ERROR_STATUSES, idField } from "@inchstones/core";
 import type { Logger } from "pino";
 import { readBearerToken } from "../middleware/bearerToken";
 import { describeError } from "../middleware/errorResponder";
+import { getRequestLanguage } from "../middleware/requestLanguage";
 import { authorize, createForbiddenError } from "../services/authorization";
 import type { ServiceContext } from "../services/context";
 import { ServiceError } from "../services/serviceError";
@@ -27,7 +28,13 @@ export async function authorizeHandshake(
   const childId = idField.safeParse(new URLSearchParams(queryString).get("childId")).data;
   if (!childId) throw createForbiddenError();
   const grant = authorize(context, caller, childId, "read");
-  return { childId, userId: caller.userId, tokenHash: caller.token.tokenHash, grant };
+  return {
+    childId,
+    userId: caller.userId,
+    tokenHash: caller.token.tokenHash,
+    grant,
+    language: getRequestLanguage(request),
+  };
 }
 
 /** Answers an upgrade request with the status and body that `error` would get on any other route. */

@@ -1,4 +1,4 @@
-import { endpoints, idField, type Endpoint, type EndpointName } from "@inchstones/core";
+import { endpoints, idField, type Endpoint, type EndpointName, type Language } from "@inchstones/core";
 import { Router, type Request, type Response } from "express";
 import { controllers } from "../controllers";
 import { createRepeatedDeletionResponder } from "../controllers/accountDeletionRetry";
@@ -8,6 +8,7 @@ import { getRequestLanguage } from "../middleware/requestLanguage";
 import { getAddressKey } from "../middleware/requestLimit";
 import { createForbiddenError, type Caller } from "../services/authorization";
 import { bindLanguage, type ServiceContext } from "../services/context";
+import { stringifyInLanguage } from "../services/placeholderText";
 import { parseInput } from "../services/serviceError";
 import { authenticateToken } from "../services/tokenService";
 import { createDownloadLimiter, streamDownload } from "./downloads";
@@ -47,13 +48,13 @@ async function parseRequest(
   };
 }
 
-function sendResult(endpoint: Endpoint, result: unknown, response: Response): void {
+function sendResult(endpoint: Endpoint, result: unknown, language: Language, response: Response): void {
   if (result === undefined) {
     response.status(endpoint.emptyStatus ?? 204).end();
   } else {
     // `json()` would parse this header again and copy the body to a Buffer.
     response.setHeader("Content-Type", "application/json; charset=utf-8");
-    response.status(endpoint.status ?? 200).end(JSON.stringify(result));
+    response.status(endpoint.status ?? 200).end(stringifyInLanguage(result, language));
   }
 }
 
@@ -72,7 +73,8 @@ export function createApiRoutes(serverContext: ServiceContext): Router {
       const context = bindLanguage(serverContext, getRequestLanguage(request));
       const parsed = await parseRequest(context, endpoint, request);
       const mediaType = endpoint.download;
-      if (!mediaType) return sendResult(endpoint, await handleRequest(context, parsed), response);
+      if (!mediaType)
+        return sendResult(endpoint, await handleRequest(context, parsed), context.language, response);
       await limitDownloads(parsed.caller?.userId, async () => {
         const download = (await handleRequest(context, parsed)) as Download;
         await streamDownload(download, mediaType, response, context.logger);

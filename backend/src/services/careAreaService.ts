@@ -1,12 +1,12 @@
-import type { CareArea } from "@inchstones/core";
+import { localizeCareArea, type CareArea } from "@inchstones/core";
 import type { ServiceContext } from "./context";
 import { createFieldError } from "./serviceError";
 
 export async function listCareAreaChanges(
-  { store }: ServiceContext,
+  { store, language }: ServiceContext,
   since: number,
 ): Promise<{ areas: CareArea[]; version: number }> {
-  const areas = await store.careAreas.listCareAreas();
+  const areas = (await store.careAreas.listCareAreas()).map((area) => localizeCareArea(area, language));
   const version = Math.max(0, ...areas.map((area) => area.version));
   // A client is ahead of the server after a database restore, and then needs every area.
   return { areas: since > version ? areas : areas.filter((area) => area.version > since), version };

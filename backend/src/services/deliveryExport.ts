@@ -1,4 +1,4 @@
-import { buildDeliveryFileName, LOCATION_LABELS, type Delivery, type DeliveryFilter } from "@inchstones/core";
+import { buildDeliveryFileName, type Delivery, type DeliveryFilter, type Translate } from "@inchstones/core";
 import { DateTime } from "luxon";
 import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
@@ -6,25 +6,26 @@ import { generateCsv, type CsvRow } from "./csv";
 import { generateDeliveryBatches, resolveMonth } from "./deliveryService";
 import { guardDownload } from "./downloadGuard";
 import { authorizeOrgAdmin } from "./orgAuthorization";
+import { translatePlaceholders } from "./placeholderText";
 
-const CSV_HEADER = [
-  "Date",
-  "Start time",
-  "Time zone",
-  "Therapist",
-  "Child",
-  "Circle owner",
-  "Location",
-  "Minutes",
-  "Voided minutes",
-  "Overlaps",
-  "Therapist ID",
-  "Child ID",
-  "Session ID",
-];
+const COLUMNS = [
+  "date",
+  "startTime",
+  "timeZone",
+  "therapist",
+  "child",
+  "circleOwner",
+  "location",
+  "minutes",
+  "voidedMinutes",
+  "overlaps",
+  "therapistId",
+  "childId",
+  "sessionId",
+] as const;
 
 /** A voided session's duration has its own column, so that the sum of Minutes equals the month's total. */
-function buildCsvRow(delivery: Delivery, timeZone: string): CsvRow {
+function buildCsvRow(delivery: Delivery, timeZone: string, t: Translate): CsvRow {
   const start = DateTime.fromISO(delivery.startedAt, { zone: timeZone });
   return [
     start.toISODate(),
@@ -33,10 +34,10 @@ function buildCsvRow(delivery: Delivery, timeZone: string): CsvRow {
     delivery.therapistName,
     delivery.childFirstName,
     delivery.ownerName,
-    LOCATION_LABELS[delivery.locationType],
+    t(`labels.location.${delivery.locationType}`),
     delivery.voided ? 0 : delivery.durationMin,
     delivery.voided ? delivery.durationMin : 0,
-    delivery.overlaps ? "Yes" : "No",
+    t(delivery.overlaps ? "csv.yes" : "csv.no"),
     delivery.formerTherapistKey ?? delivery.therapistId,
     delivery.childId,
     delivery.id,
@@ -50,15 +51,19 @@ export async function exportDeliveries(
   filter: DeliveryFilter,
 ): Promise<{ fileName: string; chunks: AsyncIterable<string> }> {
   const org = await authorizeOrgAdmin(context, caller, orgId);
+  const { language, t } = context;
+  const header = COLUMNS.map((column) => t(`csv.deliveries.${column}`));
 
   async function* generateRowBatches(): AsyncGenerator<CsvRow[]> {
     for await (const deliveries of generateDeliveryBatches(context, org, filter))
-      yield deliveries.map((delivery) => buildCsvRow(delivery, org.timeZone));
+      yield translatePlaceholders(deliveries, language).map((delivery) =>
+        buildCsvRow(delivery, org.timeZone, t),
+      );
   }
 
   return {
     fileName: buildDeliveryFileName(resolveMonth(context, org, filter)),
-    chunks: guardDownload(context, caller, generateCsv(CSV_HEADER, generateRowBatches()), (currentCaller) =>
+    chunks: guardDownload(context, caller, generateCsv(header, generateRowBatches()), (currentCaller) =>
       authorizeOrgAdmin(context, currentCaller, orgId),
     ),
   };

@@ -1,7 +1,16 @@
 import { isDeepStrictEqual } from "node:util";
+import { listTranslations } from "@inchstones/core";
+import { UNREADABLE_TEXT } from "../models/placeholderContent";
 import { ServiceError } from "./serviceError";
 
 const CONFLICT_KEY = "errors.editConflict" as const;
+
+/** A form holds a damaged record's placeholder in the user's language. */
+function isExpectedValue(currentValue: unknown, expectedValue: unknown): boolean {
+  return currentValue === UNREADABLE_TEXT
+    ? listTranslations("labels.unreadable").some((placeholder) => placeholder === expectedValue)
+    : isDeepStrictEqual(currentValue, expectedValue);
+}
 
 /**
  * Returns the changed fields without `expected`. Throws 409 if one of them has a `stored` value that is neither
@@ -16,7 +25,7 @@ export function extractCheckedChanges<Changes extends { expected?: object }>(
     const currentValue = stored[field];
     const isConflict =
       changes[field] !== undefined &&
-      !isDeepStrictEqual(currentValue, expectedValue) &&
+      !isExpectedValue(currentValue, expectedValue) &&
       !isDeepStrictEqual(currentValue, changes[field]);
     return isConflict ? { field: name, key: CONFLICT_KEY, currentValue } : [];
   });

@@ -1,17 +1,22 @@
 import {
   calculatePercentOfTarget,
   formatCareArea,
-  LOCATION_LABELS,
+  getTranslator,
+  localizeCareArea,
+  MEASURES,
   roundPercentForDisplay,
   type Addendum,
   type CareArea,
   type Child,
   type Goal,
   type GoalEntry,
+  type Language,
   type Session,
+  type Translate,
 } from "@inchstones/core";
 import { DateTime } from "luxon";
 import { generateCsv, type CsvRow } from "./csv";
+import { translatePlaceholders } from "./placeholderText";
 
 export interface ExportSource {
   child: Child;
@@ -22,37 +27,37 @@ export interface ExportSource {
 }
 
 /** People's spreadsheets refer to these by position, so a new column goes at the end. */
-const COLUMNS = [
-  "Date",
-  "Time",
-  "Time zone",
-  "Care area",
-  "Goal",
-  "Measure",
-  "Value",
-  "Unit",
-  "Baseline",
-  "Target",
-  "Percent of target",
-  "Independent trials",
-  "Prompted trials",
-  "Missed trials",
-  "Note",
-  "Entered in error",
-  "Logged by",
-  "Location",
-  "Session minutes",
-  "Session id",
-  "Child",
-  "Overall rating",
-  "What happened",
-  "Next steps",
-  "Added note",
-  "Added by",
-  "Added on",
+export const SESSION_COLUMNS = [
+  "date",
+  "time",
+  "timeZone",
+  "careArea",
+  "goal",
+  "measure",
+  "value",
+  "unit",
+  "baseline",
+  "target",
+  "percentOfTarget",
+  "independentTrials",
+  "promptedTrials",
+  "missedTrials",
+  "note",
+  "enteredInError",
+  "loggedBy",
+  "location",
+  "sessionMinutes",
+  "sessionId",
+  "child",
+  "overallRating",
+  "whatHappened",
+  "nextSteps",
+  "addedNote",
+  "addedBy",
+  "addedOn",
 ] as const;
 
-type Cells = Partial<Record<(typeof COLUMNS)[number], CsvRow[number]>>;
+type Cells = Partial<Record<(typeof SESSION_COLUMNS)[number], CsvRow[number]>>;
 
 function formatLocalTime(instant: string, timeZone: string): { date: string | null; time: string | null } {
   const localTime = DateTime.fromJSDate(new Date(instant), { zone: timeZone });
@@ -62,29 +67,29 @@ function formatLocalTime(instant: string, timeZone: string): { date: string | nu
   };
 }
 
-function buildSessionCells({ firstName, timeZone }: Child, session: Session): Cells {
+function buildSessionCells({ firstName, timeZone }: Child, session: Session, t: Translate): Cells {
   const { date, time } = formatLocalTime(session.startedAt, timeZone);
   return {
-    Date: date,
-    Time: time,
-    "Time zone": timeZone,
-    "Entered in error": session.voided ? "Yes" : "No",
-    "Logged by": session.authorName,
-    Location: LOCATION_LABELS[session.locationType],
-    "Session minutes": session.durationMin,
-    "Session id": session.id,
-    Child: firstName,
+    date: date,
+    time: time,
+    timeZone: timeZone,
+    enteredInError: t(session.voided ? "csv.yes" : "csv.no"),
+    loggedBy: session.authorName,
+    location: t(`labels.location.${session.locationType}`),
+    sessionMinutes: session.durationMin,
+    sessionId: session.id,
+    child: firstName,
   };
 }
 
-function buildEntryCells({ goals, careAreas }: ExportSource, entry: GoalEntry): Cells {
+function buildEntryCells({ goals, careAreas }: ExportSource, entry: GoalEntry, t: Translate): Cells {
   const cells: Cells = {
-    Value: entry.value,
-    "Independent trials": entry.trials?.independent,
-    "Prompted trials": entry.trials?.prompted,
-    "Missed trials": entry.trials?.missed,
-    Note: entry.note,
-    ...(entry.voided && { "Entered in error": "Yes" }),
+    value: entry.value,
+    independentTrials: entry.trials?.independent,
+    promptedTrials: entry.trials?.prompted,
+    missedTrials: entry.trials?.missed,
+    note: entry.note,
+    ...(entry.voided && { enteredInError: t("csv.yes") }),
   };
   const goal = goals.find(({ id }) => id === entry.goalId);
   // The goal was created after the export began.
@@ -93,40 +98,51 @@ function buildEntryCells({ goals, careAreas }: ExportSource, entry: GoalEntry): 
   const area = careAreas.find(({ key }) => key === goal.areaKey);
   return {
     ...cells,
-    "Care area": area ? formatCareArea(area) : goal.areaKey,
-    Goal: goal.title,
-    Measure: goal.measureType,
-    Unit: goal.measureType === "percent" ? "%" : goal.unit,
-    Baseline: goal.baseline,
-    Target: goal.target,
-    "Percent of target": roundPercentForDisplay(calculatePercentOfTarget(goal, entry.value)),
+    careArea: area ? formatCareArea(area) : goal.areaKey,
+    goal: goal.title,
+    measure: t(`csv.measure.${goal.measureType}`),
+    unit: MEASURES[goal.measureType].csvUnit ?? goal.unit,
+    baseline: goal.baseline,
+    target: goal.target,
+    percentOfTarget: roundPercentForDisplay(calculatePercentOfTarget(goal, entry.value)),
   };
 }
 
 function buildAddendumCells({ timeZone }: Child, { body, authorName, createdAt }: Addendum): Cells {
   const { date, time } = formatLocalTime(createdAt, timeZone);
-  return { "Added note": body, "Added by": authorName, "Added on": `${date} ${time}` };
+  return { addedNote: body, addedBy: authorName, addedOn: `${date} ${time}` };
 }
 
-function buildSessionRows(source: ExportSource, session: Session): CsvRow[] {
-  const sessionCells = buildSessionCells(source.child, session);
-  const [firstEntry, ...otherEntries] = session.entries.map((entry) => buildEntryCells(source, entry));
+function buildSessionRows(source: ExportSource, session: Session, t: Translate): CsvRow[] {
+  const sessionCells = buildSessionCells(source.child, session, t);
+  const [firstEntry, ...otherEntries] = session.entries.map((entry) => buildEntryCells(source, entry, t));
   const rows: Cells[] = [
     {
       ...firstEntry,
-      "Overall rating": session.rating,
-      "What happened": session.whatHappened,
-      "Next steps": session.nextSteps,
+      overallRating: session.rating,
+      whatHappened: session.whatHappened,
+      nextSteps: session.nextSteps,
     },
     ...otherEntries,
     ...session.addenda.map((addendum) => buildAddendumCells(source.child, addendum)),
   ];
-  return rows.map((cells) => COLUMNS.map((column) => cells[column] ?? sessionCells[column] ?? null));
+  return rows.map((cells) => SESSION_COLUMNS.map((column) => cells[column] ?? sessionCells[column] ?? null));
 }
 
-async function* generateRowBatches(source: ExportSource): AsyncGenerator<CsvRow[]> {
-  for await (const sessions of source.sessionPages) {
-    yield sessions.flatMap((session) => buildSessionRows(source, session));
+async function* generateRowBatches(
+  { sessionPages, child, goals, careAreas }: ExportSource,
+  language: Language,
+): AsyncGenerator<CsvRow[]> {
+  const t = getTranslator(language);
+  const source = {
+    ...translatePlaceholders({ child, goals }, language),
+    careAreas: careAreas.map((area) => localizeCareArea(area, language)),
+    sessionPages,
+  };
+  for await (const sessions of sessionPages) {
+    yield translatePlaceholders(sessions, language).flatMap((session) =>
+      buildSessionRows(source, session, t),
+    );
   }
 }
 
@@ -134,6 +150,7 @@ async function* generateRowBatches(source: ExportSource): AsyncGenerator<CsvRow[
  * A row for each goal entry and each addendum, and at least one for each session. A session's text is only in
  * its first row, because repeating it for every entry would multiply the file.
  */
-export function generateSessionCsv(source: ExportSource): AsyncGenerator<string> {
-  return generateCsv([...COLUMNS], generateRowBatches(source));
+export function generateSessionCsv(source: ExportSource, language: Language = "en"): AsyncGenerator<string> {
+  const header = SESSION_COLUMNS.map((column) => getTranslator(language)(`csv.sessions.${column}`));
+  return generateCsv(header, generateRowBatches(source, language));
 }

@@ -23,7 +23,7 @@ export async function loadRecipient(
   email: string,
 ): Promise<Recipient> {
   const user = await store.users.findUserByEmailHash(computeKeyedHash(indexKey, "email", email));
-  return { email, locale: user?.locale ?? language };
+  return { email, locale: user ? user.locale : language };
 }
 
 /** Stores `message` for a job to send, so that it survives an SMTP outage and a rollback discards it. */

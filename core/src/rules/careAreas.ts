@@ -1,15 +1,54 @@
-import { getTranslator, type Translate } from "../locales";
-import type { CareArea } from "../validators/careAreas";
+import {
+  DEFAULT_LANGUAGE,
+  getTranslator,
+  LANGUAGES,
+  TRANSLATED_LANGUAGES,
+  type Language,
+  type Translate,
+} from "../locales";
+import type { CareArea, CareAreaNames } from "../validators/careAreas";
+
+const BUNDLED_AREA_KEYS = [
+  "communication",
+  "cognitive",
+  "daily-living",
+  "behavioural",
+  "sensory",
+  "motor",
+] as const;
+
+function buildBundledArea(key: (typeof BUNDLED_AREA_KEYS)[number], index: number): CareArea {
+  const getNames = (language: Language): CareAreaNames => LANGUAGES[language].translation.labels.area[key];
+  const names = getNames(DEFAULT_LANGUAGE);
+  const translations = Object.fromEntries(
+    TRANSLATED_LANGUAGES.map((language) => [language, buildAreaTranslation(names, getNames(language))]),
+  );
+  return { key, ...names, translations, sortOrder: index + 1, active: true, version: 0 };
+}
 
 /** Used until the first response from the server. Version 0 is older than every server version. */
-export const BUNDLED_CARE_AREAS: CareArea[] = [
-  { key: "communication", plainName: "Talking and understanding", clinicalTerm: "Communication" },
-  { key: "cognitive", plainName: "Thinking and learning", clinicalTerm: "Cognitive" },
-  { key: "daily-living", plainName: "Everyday skills", clinicalTerm: "Daily living" },
-  { key: "behavioural", plainName: "Feelings and actions", clinicalTerm: "Behavioural" },
-  { key: "sensory", plainName: "Senses and comfort", clinicalTerm: "Sensory" },
-  { key: "motor", plainName: "Moving and using hands", clinicalTerm: "Motor" },
-].map((area, index) => ({ ...area, sortOrder: index + 1, active: true, version: 0 }));
+export const BUNDLED_CARE_AREAS = BUNDLED_AREA_KEYS.map(buildBundledArea);
+
+/** Keyed by the English text, so that a renamed area never shows the translation of its former name. */
+export function buildAreaTranslation(
+  english: CareAreaNames,
+  translated: CareAreaNames,
+): Record<string, string> {
+  return { [english.clinicalTerm]: translated.clinicalTerm, [english.plainName]: translated.plainName };
+}
+
+/** Gives `area`, in whichever language it is, its names in `language`. A name without a translation is English. */
+export function localizeCareArea({ englishNames, ...area }: CareArea, language: Language): CareArea {
+  const { plainName, clinicalTerm } = englishNames ?? area;
+  const translation = area.translations?.[language];
+  if (!translation) return { ...area, plainName, clinicalTerm };
+  return {
+    ...area,
+    plainName: translation[plainName] ?? plainName,
+    clinicalTerm: translation[clinicalTerm] ?? clinicalTerm,
+    englishNames: { plainName, clinicalTerm },
+  };
+}
 
 export const OTHER_AREA_NAME = "Other";
 

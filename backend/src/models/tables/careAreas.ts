@@ -1,4 +1,4 @@
-import { boolean, integer, pgTable, text } from "drizzle-orm/pg-core";
+import { boolean, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
 
 /** A trigger sets `version` on every insert and update, so a plain SQL change reaches the phones. */
 export const careAreas = pgTable("care_areas", {
@@ -8,6 +8,8 @@ export const careAreas = pgTable("care_areas", {
   sortOrder: integer().notNull(),
   active: boolean().notNull().default(true),
   version: integer().notNull().default(0),
+  /** By language, then by English name. */
+  translations: jsonb().$type<Record<string, Record<string, string>>>().notNull().default({}),
 });
 
 /** One row: the counter behind `care_areas.version`. */
