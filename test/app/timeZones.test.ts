@@ -52,6 +52,9 @@ test.each([
   [" U.K. ", "Europe/London"],
   ["Scotland", "Europe/London"],
   ["uae", "Asia/Dubai"],
+  ["Reino Unido", "Europe/London"],
+  ["republica dominicana", "America/Santo_Domingo"],
+  ["Perú", "America/Lima"],
   ["lodz", "Europe/Warsaw"],
   ["America/New_York", "America/New_York"],
 ])("a search for %j lists %s first", (query, zoneName) => {

@@ -24,7 +24,29 @@ const COUNTRY_ALIASES: Record<string, string[]> = {
   AE: ["uae"],
   GB: ["uk", "britain", "great britain", "england", "scotland", "wales", "northern ireland"],
   NL: ["holland"],
-  US: ["usa"],
+  US: ["usa", "eeuu", "ee uu", "eua"],
+};
+
+/** Where Spanish speakers mostly live, if the name differs by more than accents. Hermes has no Intl.DisplayNames. */
+const SPANISH_COUNTRY_NAMES: Record<string, string> = {
+  BE: "bélgica",
+  BR: "brasil",
+  BZ: "belice",
+  CH: "suiza",
+  DE: "alemania",
+  DO: "república dominicana",
+  ES: "españa",
+  FR: "francia",
+  GB: "reino unido",
+  GQ: "guinea ecuatorial",
+  IE: "irlanda",
+  IT: "italia",
+  JP: "japón",
+  MA: "marruecos",
+  NL: "países bajos",
+  PH: "filipinas",
+  SE: "suecia",
+  US: "estados unidos",
 };
 
 /** The zones whose country code or alias is `query`, then those with that abbreviation, then those whose names match. */
@@ -37,9 +59,11 @@ export function searchTimeZones(query: string): RawTimeZone[] {
   const abbreviatedZones = rawTimeZones.filter(
     ({ abbreviation }) => abbreviation.toLowerCase() === shortName,
   );
-  const namedZones = rawTimeZones.filter(({ name, countryName, alternativeName, mainCities }) =>
+  const namedZones = rawTimeZones.filter(({ name, countryCode, countryName, alternativeName, mainCities }) =>
     matchesSearch(
-      formatZoneName([name, countryName, alternativeName, ...mainCities].join(" ")),
+      formatZoneName(
+        [name, countryName, SPANISH_COUNTRY_NAMES[countryCode], alternativeName, ...mainCities].join(" "),
+      ),
       formatZoneName(query),
     ),
   );
