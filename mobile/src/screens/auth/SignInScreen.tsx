@@ -1,6 +1,6 @@
 import { signInSchema } from "@inchstones/core";
 import { useEffect, useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../auth/AccountProvider";
 import { usePendingLinks } from "../../auth/PendingLinkProvider";
 import { ActionButton } from "../../components/ActionButton";
@@ -12,14 +12,16 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
+import { Panel } from "../../components/Panel";
 import { useEmailLink } from "../../hooks/useEmailLink";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
-import { SPACE } from "../../theme";
+import { RADII, SPACE, usePalette } from "../../theme";
 import { EndedSignInNotice } from "./EndedSignInNotice";
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
+  const palette = usePalette();
   const { client, signIn, endedSignIn } = useAccount();
   const { readAddress, clearAddress } = useEmailLink();
   const [linkAddress, setLinkAddress] = useState<string | null>(null);
@@ -46,7 +48,9 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
   return (
     <Page>
       <Column gap="sm" style={styles.brand}>
-        <BrandMark size={72} />
+        <View style={[styles.markCircle, { backgroundColor: palette.tones.accent.tint }]}>
+          <BrandMark size={60} />
+        </View>
         <AppText role="heading" variant="title">
           {t("auth.signIn.appName")}
         </AppText>
@@ -60,49 +64,53 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
       {codes.invite ? (
         <Notice tone="accent" icon="mail-open-outline" message={t("auth.signIn.invite")} />
       ) : null}
-      <FormInput
-        control={form.control}
-        name="email"
-        label={t("auth.fields.email")}
-        {...EMAIL_INPUT}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus("password")}
-      />
-      <FormPassword
-        control={form.control}
-        name="password"
-        label={t("auth.fields.password")}
-        hint={t("auth.signIn.passwordHint")}
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={submission.submit}
-      />
-      <Column gap="sm">
-        <SubmitButton label={t("auth.signIn.submit")} submission={submission} />
-        <ActionButton
-          label={t("auth.signIn.emailLink")}
-          icon="mail-outline"
-          variant="tinted"
-          onPress={() => navigation.navigate("EmailLink", { email: form.getValues("email") })}
+      <Panel style={styles.form}>
+        <FormInput
+          control={form.control}
+          name="email"
+          label={t("auth.fields.email")}
+          {...EMAIL_INPUT}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus("password")}
         />
-        {linkAddress ? (
+        <FormPassword
+          control={form.control}
+          name="password"
+          label={t("auth.fields.password")}
+          hint={t("auth.signIn.passwordHint")}
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmitEditing={submission.submit}
+        />
+        <Column gap="sm">
+          <SubmitButton label={t("auth.signIn.submit")} submission={submission} />
           <ActionButton
-            label={t("auth.hasCode")}
-            variant="plain"
-            onPress={() => navigation.navigate("EmailLink", { email: linkAddress, hasCode: true })}
+            label={t("auth.signIn.emailLink")}
+            icon="mail-outline"
+            variant="tinted"
+            onPress={() => navigation.navigate("EmailLink", { email: form.getValues("email") })}
           />
-        ) : null}
-        <ActionButton
-          label={t("auth.signIn.signUp")}
-          variant="plain"
-          onPress={() => navigation.navigate("SignUp")}
-        />
-      </Column>
+          {linkAddress ? (
+            <ActionButton
+              label={t("auth.hasCode")}
+              variant="plain"
+              onPress={() => navigation.navigate("EmailLink", { email: linkAddress, hasCode: true })}
+            />
+          ) : null}
+        </Column>
+      </Panel>
+      <ActionButton
+        label={t("auth.signIn.signUp")}
+        variant="plain"
+        onPress={() => navigation.navigate("SignUp")}
+      />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: "center", paddingTop: SPACE.xxl, paddingBottom: SPACE.sm },
+  brand: { alignItems: "center", paddingTop: SPACE.lg },
+  markCircle: { padding: SPACE.md, borderRadius: RADII.pill },
+  form: { gap: SPACE.lg },
   centered: { textAlign: "center", maxWidth: 320 },
 });

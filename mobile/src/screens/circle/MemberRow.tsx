@@ -43,6 +43,7 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
   const isSelf = useCurrentChild().membership.id === member.id;
   const isEditable = usePermission("manageCircle") && !isSelf;
   const isOwner = member.role === "owner";
+  const roleLabel = t(`labels.role.${member.role}`);
 
   function openMember(): void {
     navigation.navigate("Member", { childId: member.childId, membershipId: member.id });
@@ -57,20 +58,21 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
             ? forceLeftToRight(t("circle.member.self", { name: member.displayName }))
             : member.displayName
         }
+        subtitle={isOwner ? roleLabel : [roleLabel, t(`labels.access.${member.access}`)].join(" · ")}
         onPress={isEditable ? openMember : undefined}
       >
-        <Row wrap gap="xs" style={styles.tags}>
-          <StatusTag label={t(`labels.role.${member.role}`)} tone="violet" />
-          {!isOwner && <StatusTag label={t(`labels.access.${member.access}`)} />}
-          {member.orgs.map((org) => (
-            <StatusTag
-              key={org.id}
-              label={t("circle.member.throughOrg", { org: org.name })}
-              tone="teal"
-              icon="business-outline"
-            />
-          ))}
-        </Row>
+        {member.orgs.length > 0 && (
+          <Row wrap gap="xs" style={styles.tags}>
+            {member.orgs.map((org) => (
+              <StatusTag
+                key={org.id}
+                label={t("circle.member.throughOrg", { org: org.name })}
+                tone="teal"
+                icon="business-outline"
+              />
+            ))}
+          </Row>
+        )}
         <AppText variant="small" tone="neutral">
           {isOwner ? t("circle.member.ownerAccess") : describeAccess(member.access, member.areaScope, areas)}
         </AppText>
