@@ -1,7 +1,10 @@
 import type { Credentials } from "@inchstones/core";
 import { onlineManager } from "@tanstack/react-query";
+import { noop } from "es-toolkit";
 import { createContext, useEffect, useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { useDevice } from "../device/DeviceContext";
+import { getLanguage } from "../i18n";
 import { useObservable } from "../utils/useObservable";
 import { useRequiredContext } from "../utils/useRequiredContext";
 import {
@@ -35,11 +38,21 @@ function OpenAccountProvider({
 }): ReactNode {
   const state = useObservable(manager.state);
   const account = useMemo(() => ({ ...state, ...manager.actions }), [state, manager]);
+  const token = state.credentials?.token;
+  const { i18n } = useTranslation();
 
   useEffect(() => {
     void manager.revokePendingTokens();
     return onlineManager.subscribe((isOnline) => isOnline && void manager.revokePendingTokens());
   }, [manager]);
+
+  // A failed request is repeated at the next reconnection or launch.
+  useEffect(() => {
+    if (!token) return;
+    const syncLanguage = (): void => void manager.actions.syncLanguage(getLanguage()).catch(noop);
+    syncLanguage();
+    return onlineManager.subscribe((isOnline) => isOnline && syncLanguage());
+  }, [manager, token, i18n.language]);
 
   return <AccountContext value={account}>{children}</AccountContext>;
 }

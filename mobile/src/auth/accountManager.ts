@@ -1,4 +1,4 @@
-import type { Credentials, RevocationReason, User } from "@inchstones/core";
+import type { Credentials, Language, RevocationReason, User } from "@inchstones/core";
 import pLimit from "p-limit";
 import { createServerClient, type ServerClient } from "../api/client";
 import { loadServerClock } from "../api/serverClock";
@@ -10,7 +10,12 @@ import {
   type StorageDevice,
 } from "../offline/storage/accountStorage";
 import { createObservable, type Observable } from "../utils/observable";
-import { readCredentials, removeCredentials, writeCredentials } from "./credentialStore";
+import {
+  readCredentials,
+  removeCredentials,
+  writeCredentials,
+  type StoredCredentials,
+} from "./credentialStore";
 import { createTokenRevocation, type TokenRevocation } from "./tokenRevocation";
 
 export type AccountDevice = StorageDevice & Pick<Device, "apiUrl" | "httpAdapter" | "notifications">;
@@ -24,7 +29,7 @@ export interface EndedSignIn {
 export interface AccountState {
   client: ServerClient;
   /** Null while signed out, as is `offlineStore`. */
-  credentials: Credentials | null;
+  credentials: StoredCredentials | null;
   offlineStore: OfflineStore | null;
   /** Why the user is signed out, unless they chose Sign out. */
   endedSignIn?: EndedSignIn;
@@ -39,6 +44,11 @@ export interface AccountActions {
   updateUser(user: User): Promise<void>;
   /** Replaces the stored user with the server's. */
   refreshUser(): Promise<void>;
+  /**
+   * Makes `language` the language of the account's mail. Each sign-in sends a change once, so that two phones in
+   * different languages do not overwrite each other at every launch.
+   */
+  syncLanguage(language: Language): Promise<void>;
 }
 
 export interface AccountManager extends Pick<TokenRevocation, "revokePendingTokens"> {
@@ -57,9 +67,10 @@ export async function openAccountManager(
   const state = createObservable<AccountState>(signedOutState);
   const { addToken, revokePendingTokens } = createTokenRevocation(device);
   const runExclusive = pLimit(1);
+  const runLanguageSync = pLimit(1);
   let latestStorage: AccountStorage | undefined;
 
-  async function openAccount(credentials: Credentials): Promise<void> {
+  async function openAccount(credentials: StoredCredentials): Promise<void> {
     const { token, user } = credentials;
     const onTokenRejected = ({ reason = "expired" }: { reason?: EndedSignIn["reason"] }): void =>
       void runExclusive(async () => {
@@ -97,19 +108,34 @@ export async function openAccountManager(
     await closeAccount({ reason: "deleted-here" });
   }
 
+  async function storeCredentials(credentials: StoredCredentials): Promise<void> {
+    await writeCredentials(device, credentials);
+    state.setValue({ ...state.getValue(), credentials });
+  }
+
   function updateUser(user: User): Promise<void> {
     return runExclusive(async () => {
-      const current = state.getValue();
-      if (current.credentials?.user.id !== user.id) return;
-      if (JSON.stringify(current.credentials.user) === JSON.stringify(user)) return;
-      const credentials = { ...current.credentials, user };
-      await writeCredentials(device, credentials);
-      state.setValue({ ...current, credentials });
+      const { credentials } = state.getValue();
+      if (credentials?.user.id !== user.id) return;
+      if (JSON.stringify(credentials.user) === JSON.stringify(user)) return;
+      await storeCredentials({ ...credentials, user });
+    });
+  }
+
+  async function sendLanguage(language: Language): Promise<void> {
+    const { client, credentials } = state.getValue();
+    if (!credentials || credentials.syncedLanguage === language) return;
+    await client.callEndpoint("updateAccount", { body: { locale: language } });
+    await runExclusive(async () => {
+      const latest = state.getValue().credentials;
+      if (latest?.token === credentials.token)
+        await storeCredentials({ ...latest, syncedLanguage: language });
     });
   }
 
   const actions: AccountActions = {
     updateUser,
+    syncLanguage: (language) => runLanguageSync(sendLanguage, language),
     signOut: () => runExclusive(closeAndRevokeAccount),
     wipeAccount: () => runExclusive(eraseAccount),
 
@@ -117,15 +143,16 @@ export async function openAccountManager(
       runExclusive(async () => {
         if (state.getValue().credentials?.token === credentials.token) return;
         await closeAndRevokeAccount();
-        await writeCredentials(device, credentials);
-        await openAccount(credentials);
+        const storedCredentials = { ...credentials, syncedLanguage: credentials.user.locale };
+        await writeCredentials(device, storedCredentials);
+        await openAccount(storedCredentials);
       }),
 
     async refreshUser() {
       const { client, credentials } = state.getValue();
       const { user } = await client.callEndpoint("getAccount", {});
       // A change made while the request was in flight is newer than its response.
-      if (state.getValue().credentials === credentials) await updateUser(user);
+      if (state.getValue().credentials?.user === credentials?.user) await updateUser(user);
     },
   };
 
