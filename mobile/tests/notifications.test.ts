@@ -2,6 +2,7 @@ import * as Notifications from "expo-notifications";
 import { DateTime, Settings } from "luxon";
 import { Platform } from "react-native";
 import { createLocalNotifications } from "../src/device/phone/notifications";
+import { setLocale } from "../src/i18n";
 import { buildReminderSchedule } from "../src/notifications/reminderSchedule";
 import { createNotificationScheduler } from "./support/notificationScheduler";
 
@@ -37,6 +38,7 @@ let scheduler: ReturnType<typeof createNotificationScheduler>;
 
 beforeEach(() => {
   jest.resetAllMocks();
+  setLocale("en");
   Settings.defaultZone = "Europe/London";
   setLocalTime("2030-01-07T06:00");
   scheduler = createNotificationScheduler();
@@ -186,4 +188,18 @@ test("the tap that launched the app is reported to the first subscriber only", (
   const listeners = [jest.fn(), jest.fn()];
   for (const listener of listeners) notifications.subscribeToTaps(listener);
   expect(listeners.map((listener) => listener.mock.calls.length)).toEqual([1, 0]);
+});
+
+test("a change of language replaces the scheduled text and renames the channel", async () => {
+  const notifications = createLocalNotifications();
+  await notifications.replaceSchedule(buildSchedule([1]));
+
+  setLocale("es-MX");
+  await notifications.replaceSchedule(buildSchedule([1]));
+
+  expect(await scheduler.listRequests()).toMatchObject([{ content: { title: "¿Registramos una sesión?" } }]);
+  expect(mocks.setNotificationChannelAsync).toHaveBeenLastCalledWith(
+    "session-reminders",
+    expect.objectContaining({ name: "Recordatorios de sesión" }),
+  );
 });

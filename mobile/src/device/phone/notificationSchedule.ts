@@ -1,6 +1,7 @@
 import { HOUR_MS } from "@inchstones/core";
 import * as Notifications from "expo-notifications";
 import { DateTime } from "luxon";
+import { t } from "../../i18n";
 import type { WeeklyNotification } from "../types/notifications";
 
 const CHANNEL_ID = "session-reminders";
@@ -11,10 +12,10 @@ const DATED_WEEK_COUNT = 26;
 
 type Request = Notifications.NotificationRequestInput & { identifier: string };
 
-/** Android 13 shows its permission prompt only once a channel exists. Does nothing on iOS. */
+/** Also renames an existing channel. Android 13 prompts for permission only once one exists. Does nothing on iOS. */
 export async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: "Session reminders",
+    name: t("reminders.session.title"),
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }
