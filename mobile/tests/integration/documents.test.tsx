@@ -57,6 +57,7 @@ test("a failed print job is reported", async () => {
 
 test("an export reaches the share sheet under the child's name", async () => {
   await openChildHome();
+  await pressButton("More");
   await pressText("Export");
 
   await pressText("Export CSV");
@@ -72,6 +73,7 @@ test("an export that stalls can be retried", async () => {
   const downloadFile = jest.spyOn(File, "downloadFileAsync").mockReturnValueOnce(new Promise(() => {}));
   const setTimer = jest.spyOn(globalThis, "setTimeout");
   await openChildHome();
+  await pressButton("More");
   await pressText("Export");
   await pressText("Export CSV");
   await waitFor(() => expect(downloadFile).toHaveBeenCalled());

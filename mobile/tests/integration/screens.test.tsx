@@ -1,4 +1,4 @@
-import { listServerSessions, openChildHome, pressText } from "../support/phoneApp";
+import { listServerSessions, openChildHome, pressButton, pressText } from "../support/phoneApp";
 import { screen, waitFor } from "@testing-library/react-native";
 import { requireHttpsUrl } from "../../src/api/serverUrl";
 
@@ -22,7 +22,6 @@ test.each([
   ["Progress", "25% of target"],
   ["Board", "Welcome to the board"],
   ["Circle", "Circle owner"],
-  ["Export", "Export CSV"],
   ["Organisation", "Roster"],
   ["Account", "Sign out"],
 ])("the phone entry opens %s", async (destination, expectedText) => {
@@ -31,6 +30,16 @@ test.each([
   await pressText(destination);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(listBareStrings()).toEqual([]);
+});
+
+test("the phone entry opens Export from More", async () => {
+  await openChildHome();
+
+  await pressButton("More");
+  await pressText("Export");
+
+  expect(await screen.findByText("Export CSV")).toBeOnTheScreen();
   expect(listBareStrings()).toEqual([]);
 });
 
