@@ -19,6 +19,7 @@ export function formatZoneName(zoneName: string): string {
   return zoneName.replaceAll("_", " ");
 }
 
+/* eslint-disable no-restricted-syntax -- Search terms, which match in every language and are never shown. */
 /** Common names that the time zone database lacks, by ISO 3166 code. */
 const COUNTRY_ALIASES: Record<string, string[]> = {
   AE: ["uae"],
@@ -48,6 +49,7 @@ const SPANISH_COUNTRY_NAMES: Record<string, string> = {
   SE: "suecia",
   US: "estados unidos",
 };
+/* eslint-enable no-restricted-syntax */
 
 /** The zones whose country code or alias is `query`, then those with that abbreviation, then those whose names match. */
 export function searchTimeZones(query: string): RawTimeZone[] {
