@@ -54,3 +54,13 @@ test("a restored draft keeps its id, so that a retry after a restart cannot doub
   const stored = { id: "first", text: "Hello", parentId: "parent" };
   expect(restorePostDraft(stored, "second")).toEqual({ ...stored, status: "editing" });
 });
+
+test("a suggested text fills a new draft", () => {
+  expect(restorePostDraft(undefined, "new-id", "Suggested").text).toBe("Suggested");
+});
+
+test("a suggested text does not replace a stored draft", () => {
+  const storedForm = { id: "stored-id", text: "Typed", parentId: null };
+
+  expect(restorePostDraft(storedForm, "new-id", "Suggested")).toMatchObject(storedForm);
+});

@@ -5,8 +5,6 @@ import { Column } from "../../components/Layout";
 import { t } from "../../i18n";
 import { SPACE, usePalette } from "../../theme";
 
-export const REMOVED_POST_TEXT = "This post was removed.";
-
 interface QuotedPostProps {
   heading: string;
   /** Undefined if the post is not available, and empty if its author was purged. */

@@ -10,6 +10,7 @@ import { PageFrame } from "../../components/PageFrame";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useAnnouncement } from "../../components/useAnnouncement";
+import { UnknownEventBanner } from "../../features/sync/UnknownEventBanner";
 import { useBoard, type Board } from "../../hooks/useBoard";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { t } from "../../i18n";
@@ -87,7 +88,7 @@ export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
   }
 
   return (
-    <PageFrame title={t("board.title")} footer={renderFooter()} banner={null}>
+    <PageFrame title={t("board.title")} footer={renderFooter()} banner={<UnknownEventBanner />}>
       <Column gap="sm" style={styles.header}>
         {!isKeyboardVisible && pins.posts.length > 0 && <PinnedPosts {...pins} actions={actions} />}
         {isOffline && <Notice tone="warning" icon="cloud-offline-outline" message={t("board.offline")} />}

@@ -59,7 +59,7 @@ function PostActionRow({ post, actions }: { post: Post; actions: PostActions }):
   return (
     <>
       <FieldMessage error={pinAction.errorMessage} />
-      <Row wrap gap="lg" style={styles.actionRow}>
+      <Row wrap style={styles.actionRow}>
         <PostActionButton
           label={t("board.post.reply")}
           accessibilityLabel={t("board.post.replyLabel", { name: post.authorName })}
@@ -102,7 +102,7 @@ export function PostBubble({ post, timeText, actions }: PostBubbleProps): ReactN
   const backgroundColor = isOwn ? palette.tones.accent.tint : palette.card;
 
   return (
-    <Row role="article" style={[styles.row, isOwn ? styles.ownRow : styles.otherRow]}>
+    <Row role="article" style={[styles.row, isOwn && styles.ownRow]}>
       {!isOwn && <InitialsAvatar id={post.authorId} name={post.authorName} size={32} />}
       <Column
         gap="xs"
@@ -141,7 +141,6 @@ export function PostBubble({ post, timeText, actions }: PostBubbleProps): ReactN
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start" },
   ownRow: { justifyContent: "flex-end", paddingLeft: SPACE.xxl + SPACE.xl },
-  otherRow: { paddingRight: SPACE.lg },
   bubble: { flexShrink: 1, borderWidth: 1, borderRadius: RADII.card, padding: SPACE.md },
   ownBubble: { borderTopRightRadius: SPACE.xs },
   otherBubble: { borderTopLeftRadius: SPACE.xs },
