@@ -6,7 +6,7 @@ import {
   type ScopeChange,
   type TherapistAccess,
 } from "@inchstones/core";
-import { difference } from "es-toolkit";
+import { difference, upperFirst } from "es-toolkit";
 import { DateTime } from "luxon";
 import { forceLeftToRight } from "../../format/names";
 import { formatMinutes } from "../../format/numbers";
@@ -14,10 +14,8 @@ import { t } from "../../i18n";
 
 /** `month` is YYYY-MM. The record follows Gregorian months whatever the phone's calendar. */
 export function formatMonth(month: string): string {
-  return DateTime.fromISO(month, { outputCalendar: "gregory" }).toLocaleString({
-    month: "long",
-    year: "numeric",
-  });
+  const start = DateTime.fromISO(month, { outputCalendar: "gregory" });
+  return upperFirst(start.toLocaleString({ month: "long", year: "numeric" }));
 }
 
 export function describeAssignedChildren(children: LinkedChild[], userId: string): string {

@@ -49,7 +49,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
     <Page>
       <Column gap="sm" style={styles.brand}>
         <View style={[styles.markCircle, { backgroundColor: palette.tones.accent.tint }]}>
-          <BrandMark size={60} />
+          <BrandMark size={56} />
         </View>
         <AppText role="heading" variant="title">
           {t("auth.signIn.appName")}

@@ -9,13 +9,14 @@ import { Panel } from "../../components/Panel";
 import { getDeviceTimeZone } from "../../format/dates";
 import type { ReminderEditor } from "../../hooks/useReminders";
 import { t } from "../../i18n";
-import { SPACE, usePalette, type IconName } from "../../theme";
+import { SPACE, usePalette, type IconName, type ToneName } from "../../theme";
 import { WeekdaysField } from "./WeekdaysField";
 
 interface ReminderCardProps {
   title: string;
   description: string;
   icon: IconName;
+  tone: ToneName;
   editor: ReminderEditor;
   onToggle(enabled: boolean): void;
   /** Shown under the switch. */
@@ -26,6 +27,7 @@ export function ReminderCard({
   title,
   description,
   icon,
+  tone,
   editor,
   onToggle,
   children,
@@ -45,6 +47,7 @@ export function ReminderCard({
             title={title}
             subtitle={description}
             icon={icon}
+            tone={tone}
             trailing={
               <Switch
                 aria-label={title}

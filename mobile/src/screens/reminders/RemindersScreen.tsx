@@ -27,6 +27,7 @@ function SessionReminderCard({ stored }: { stored: Reminder }): ReactNode {
       title={t("reminders.session.title")}
       description={t("reminders.session.description")}
       icon="create-outline"
+      tone="orange"
       editor={editor}
       onToggle={toggleReminder}
     >
@@ -52,6 +53,7 @@ function BoardDigestCard({ stored }: { stored: Reminder }): ReactNode {
       title={t("reminders.digest.title")}
       description={t("reminders.digest.description")}
       icon="chatbubbles-outline"
+      tone="blue"
       editor={editor}
       onToggle={(enabled) => editor.updateReminder({ enabled })}
     />
