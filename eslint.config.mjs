@@ -70,6 +70,12 @@ const NO_LITERAL_TEXT = [
   `TemplateElement[value.raw=/^[^<{;=]*[A-Za-z]{2} [a-z]{2}[^>};=]*$/]${NOT_IN_ERROR}`,
   `Property[key.name=${TEXT_NAME}] > Literal[value=/^[A-Z][a-z]/]`,
 ].map((selector) => ({ selector, message: "Move this text to core/src/locales." }));
+/** The API reference, logs and Express settings are not for users. */
+const NOT_FOR_DEVELOPERS = `:not(${[
+  "Property[key.name='summary'] *",
+  "CallExpression[callee.property.name=/^(describe|meta|set|debug|info|warn|error)$/] > .arguments",
+  "CallExpression[callee.property.name=/^(describe|meta)$/] > .arguments *",
+].join()})`;
 const NO_EARLY_TRANSLATION = {
   selector: "CallExpression[callee.name='t']:not(:function *)",
   message: "The language is not known at import time. Store the key instead.",
@@ -112,6 +118,17 @@ export default defineConfig(
     files: ["{core,backend,mobile}/src/**", "{backend,mobile}/*.{ts,tsx}"],
     rules: {
       "no-restricted-syntax": ["error", NO_ENVIRONMENT_FLAGS, ...NO_LUXON_NAMES],
+    },
+  },
+  {
+    files: ["core/src/**", "backend/src/{app.ts,{controllers,mail,middleware,routes,services}/**}"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        NO_ENVIRONMENT_FLAGS,
+        ...NO_LUXON_NAMES,
+        ...NO_LITERAL_TEXT.map((rule) => ({ ...rule, selector: rule.selector + NOT_FOR_DEVELOPERS })),
+      ],
     },
   },
   {
