@@ -1,5 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { buildEndpointPath, DAY_MS, endpoints, LIMITS, sessionUpsertSchema } from "@inchstones/core";
+import {
+  buildEndpointPath,
+  DAY_MS,
+  endpoints,
+  getTranslator,
+  LIMITS,
+  sessionUpsertSchema,
+  translateMessage,
+} from "@inchstones/core";
+import { uniqBy } from "es-toolkit";
 import fc from "fast-check";
 import { z } from "zod";
 import { buildEntry, buildSession, generateEmail, logSession, TEST_PASSWORD } from "../../test/support/api";
@@ -126,15 +135,24 @@ function replaceAtPath(input, [key, ...remainingPath]: string[], value) {
   return Object.assign(input, { [key]: replaceAtPath(input[key], remainingPath, value) });
 }
 
-/**
- * Valid inputs with one value replaced: all that `schema` accepts, since those reach the database, and a sample
- * of the others.
- */
-function buildBadInputs(schema) {
-  if (!schema) return [];
-  const inputs = listPaths(buildValidInput(schema)).flatMap((path) =>
+/** Valid inputs with one value replaced. */
+function buildAlteredInputs(schema) {
+  return listPaths(buildValidInput(schema)).flatMap((path) =>
     BAD_VALUES.map((value) => replaceAtPath(buildValidInput(schema), path, value)),
   );
+}
+
+/** One altered input for each message with which `schema` refuses them. */
+function buildRefusedInputs(schema) {
+  if (!schema) return [];
+  const findMessage = (input) => schema.safeParse(input).error?.issues[0].message;
+  return uniqBy(buildAlteredInputs(schema).filter(findMessage), findMessage);
+}
+
+/** All altered inputs that `schema` accepts, since those reach the database, and a sample of the others. */
+function buildBadInputs(schema) {
+  if (!schema) return [];
+  const inputs = buildAlteredInputs(schema);
   const sample = fc.sample(fc.constantFrom(...inputs), { seed: 1, numRuns: 10 });
   return inputs.filter((input) => schema.safeParse(input).success || sample.includes(input));
 }
@@ -145,14 +163,14 @@ function formatQuery(query) {
   return new URLSearchParams(entries.map(([name, value]) => [name, formatValue(value)]));
 }
 
-function buildBadRequests(endpoint) {
+function buildBadRequests(endpoint, buildInputs = buildBadInputs) {
   const validPath = buildEndpointPath(endpoint, buildValidParams(endpoint));
   const bodySchema = endpoint === endpoints.syncSessions ? syncBodySchema : endpoint.body;
   const badParams = endpoint.path.includes(":") ? ["%00", "%zz", "1", UNKNOWN_ID] : [];
   return [
     ...badParams.map((param) => ({ url: endpoint.path.replace(/:\w+/g, param) })),
-    ...buildBadInputs(endpoint.query).map((query) => ({ url: `${validPath}?${formatQuery(query)}` })),
-    ...buildBadInputs(bodySchema).map((body) => ({ url: validPath, json: JSON.stringify(body) })),
+    ...buildInputs(endpoint.query).map((query) => ({ url: `${validPath}?${formatQuery(query)}` })),
+    ...buildInputs(bodySchema).map((body) => ({ url: validPath, json: JSON.stringify(body) })),
   ];
 }
 
@@ -166,6 +184,27 @@ test.each(Object.entries(endpoints))("no bad input to %s causes a server error",
   }
 
   expect(failures).toEqual([]);
+});
+
+function isSpanish(error) {
+  const translate = (language) => translateMessage(error, getTranslator(language));
+  const messages = [error, ...Object.values(error.params).filter((value) => typeof value === "object")];
+  const isInCatalogue = messages.every(({ key }) => getTranslator("es")(key) !== key);
+  return isInCatalogue && error.message === translate("es") && error.message !== translate("en");
+}
+
+test.each(Object.entries(endpoints))("bad input to %s is refused in Spanish", async (_name, endpoint) => {
+  const errors = [];
+
+  for (const { url, json } of buildBadRequests(endpoint, buildRefusedInputs)) {
+    const request = record.owner[endpoint.method.toLowerCase()](url).set("Accept-Language", "es");
+    const { body } = await request.type("json").send(json);
+    errors.push(...(body.results ?? [body]).flatMap((result) => result.error ?? []));
+  }
+
+  expect(
+    errors.flatMap((error) => [error, ...(error.details ?? [])]).filter((error) => !isSpanish(error)),
+  ).toEqual([]);
 });
 
 test.each(["goals?status=", "sessions?goalId=&authorId=&limit=&cursor=", "progress?window=&from=&to="])(

@@ -54,6 +54,17 @@ describeWithEachStore("board digests", (server) => {
     ]);
   });
 
+  test("the text is in the recipient's language", async () => {
+    const { member } = await createSubscriber();
+    await member.patch("/account", { locale: "es" }).expect(200);
+    expect(await runJobAt(`${MONDAY}T18:00Z`, member)).toEqual([
+      {
+        title: "Publicaciones nuevas en Inchstones",
+        body: "Hay 1 publicación nueva en tus tablones. Abre Inchstones para ponerte al día.",
+      },
+    ]);
+  });
+
   test("a deleted post is not counted", async () => {
     const { owner, member, post } = await createSubscriber();
     await owner.delete(`/posts/${post.id}`).expect(204);

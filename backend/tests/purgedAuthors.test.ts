@@ -6,11 +6,10 @@ import { requestDeletion } from "./support/accounts";
 import { describeWithEachStore } from "./support/servers";
 
 describeWithEachStore("the sessions of two purged therapists", (server) => {
-  let goal, review;
+  let owner, child, goal, review;
   const therapistIds = [];
   beforeAll(async () => {
-    const { owner, child, ...family } = await createFamily(server);
-    goal = family.goal;
+    ({ owner, child, goal } = await createFamily(server));
     for (const day of [1, 2]) {
       const therapist = await addMember(server, owner, child.id);
       for (const date of [`2025-03-0${day}`, `2025-03-1${day}`]) {
@@ -38,6 +37,12 @@ describeWithEachStore("the sessions of two purged therapists", (server) => {
       { authorName: FORMER_MEMBER_NAME, nextSteps: "2025-03-12" },
       { authorName: FORMER_MEMBER_NAME, nextSteps: "2025-03-11" },
     ]);
+  });
+
+  test("name their authors in the request's language", async () => {
+    const { body } = await owner.get(`/children/${child.id}/sessions`).set("Accept-Language", "es");
+
+    expect(new Set(body.sessions.map(({ authorName }) => authorName))).toEqual(new Set(["Antiguo miembro"]));
   });
 
   test("have their authors' keys on their entries", async () => {
