@@ -87,7 +87,7 @@ async function deliverPost(
   subscribers: Subscriber[],
   { type, postId }: Extract<ClusterEvent, { postId: string }>,
 ): Promise<void> {
-  const record = await context.store.posts.findPost(postId);
+  const record = await context.store.getModel("posts").findRecord(postId);
   // A post that has been deleted since is reported by its own, later event.
   if (!record || (record.deletedAt && type !== "post.deleted")) return;
   const post = await serializePost(context, record);

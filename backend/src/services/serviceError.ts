@@ -60,7 +60,7 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   if (result.success) return result.data;
   const details = result.error.issues.slice(0, MAX_REPORTED_ISSUES).map((issue) => ({
     field: issue.path.join("."),
-    ...(issue.message.startsWith("{") ? decodeIssue(issue) : { key: issue.message as MessageKey }),
+    ...decodeIssue(issue),
   }));
   throw new ServiceError(
     "invalid-input",
