@@ -4,6 +4,8 @@ import { RADII, SIZES } from "../theme";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
 import { Row } from "./Layout";
 
+const MAX_DOCK_WIDTH = 480;
+
 type DockedAction = Omit<ActionButtonProps, "variant" | "style">;
 
 export interface ActionDockProps {
@@ -29,7 +31,7 @@ export function ActionDock({ addAction, secondaryAction }: ActionDockProps): Rea
 }
 
 const styles = StyleSheet.create({
-  dock: { alignItems: "stretch" },
+  dock: { alignItems: "stretch", alignSelf: "center", width: "100%", maxWidth: MAX_DOCK_WIDTH },
   button: { minHeight: SIZES.largeControl, borderRadius: RADII.card },
   main: { flex: 1 },
   secondary: { maxWidth: "42%" },

@@ -52,7 +52,7 @@ function ShortcutTile({ label, icon, tone, onPress }: Shortcut): ReactNode {
   return (
     <Panel onPress={onPress} style={styles.shortcut}>
       <IconTile name={icon} tone={tone} size={36} />
-      <AppText variant="smallLabel" style={styles.shortcutLabel}>
+      <AppText variant="small" style={styles.shortcutLabel}>
         {label}
       </AppText>
     </Panel>

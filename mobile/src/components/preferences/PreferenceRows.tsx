@@ -1,7 +1,7 @@
 import { LANGUAGE_CODES, LANGUAGES } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { t } from "../../i18n";
-import type { IconName } from "../../theme";
+import type { IconName, ToneName } from "../../theme";
 import type { ChipOption } from "../Chips";
 import { ItemRow } from "../ItemRow";
 import { OptionSheet } from "../OptionSheet";
@@ -12,6 +12,7 @@ interface PreferenceRowProps<Name extends keyof Preferences> {
   name: Name;
   title: string;
   icon: IconName;
+  tone: ToneName;
   /** The choices other than following the phone. */
   overrides: ChipOption<Preferences[Name]>[];
 }
@@ -20,6 +21,7 @@ function PreferenceRow<Name extends keyof Preferences>({
   name,
   title,
   icon,
+  tone,
   overrides,
 }: PreferenceRowProps<Name>): ReactNode {
   const { preferences, updatePreferences } = usePreferences();
@@ -33,7 +35,7 @@ function PreferenceRow<Name extends keyof Preferences>({
         title={title}
         subtitle={selectedOption?.label}
         icon={icon}
-        tone="teal"
+        tone={tone}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -55,6 +57,7 @@ export function LanguageRow(): ReactNode {
       name="language"
       title={t("common.preferences.language")}
       icon="language-outline"
+      tone="teal"
       overrides={LANGUAGE_CODES.map((code) => ({ value: code, label: LANGUAGES[code].name }))}
     />
   );
@@ -66,6 +69,7 @@ export function AppearanceRow(): ReactNode {
       name="appearance"
       title={t("common.preferences.appearance")}
       icon="contrast-outline"
+      tone="olive"
       overrides={[
         { value: "light", label: t("common.preferences.light") },
         { value: "dark", label: t("common.preferences.dark") },
