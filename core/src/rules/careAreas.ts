@@ -50,8 +50,6 @@ export function localizeCareArea({ englishNames, ...area }: CareArea, language: 
   };
 }
 
-export const OTHER_AREA_NAME = "Other";
-
 export function formatCareArea(area: CareArea): string {
   return `${area.plainName} · ${area.clinicalTerm}`;
 }

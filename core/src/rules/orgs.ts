@@ -1,15 +1,6 @@
 import { DateTime } from "luxon";
 import { MINUTE_MS } from "../durations";
 import type { Access, Membership } from "../validators/memberships";
-import type { RosterRole } from "../validators/orgs";
-
-export const ROSTER_ROLE_LABELS: Record<RosterRole, string> = { admin: "Admin", therapist: "Therapist" };
-
-export const LAST_ADMIN_MESSAGE =
-  "You're the only admin. To step down, first make someone else an admin, or close the organisation in its settings.";
-
-/** Shown to an organisation instead of the name of a child whose record was deleted. */
-export const DELETED_CHILD_NAME = "Deleted record";
 
 /** An area scope, where the empty array means all areas, or null for no area at all. */
 type AreaSet = string[] | null;

@@ -7,8 +7,6 @@ import { idField } from "./fields";
 /** Days between the deletion of an account or a child and its purge. */
 export const PURGE_DELAY_DAYS = 14;
 
-export const DELETION_CONFIRMATION = "DELETE";
-
 const CONFIRMATION_WORDS = listTranslations("labels.deletionWord");
 const CONFIRMATION_MESSAGE = encodeMessage("validation.confirmDeletion", {
   word: { key: "labels.deletionWord" },

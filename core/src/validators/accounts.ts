@@ -20,8 +20,6 @@ export const ATTEMPT_WINDOW_MINUTES = 15;
 /** For this long after an email link sign-in, a new password needs no current one. */
 export const PASSWORD_RESET_MINUTES = 15;
 
-export const CODE_LIMIT_MESSAGE = `We can't send another code just yet. Use the last one we sent, or try again in ${ATTEMPT_WINDOW_MINUTES} minutes.`;
-
 const localeField = z.enum(LANGUAGE_CODES, encodeMessage("validation.chooseLanguage"));
 
 export const userSchema = z.object({

@@ -1,5 +1,5 @@
-import { FORMER_MEMBER_NAME } from "@inchstones/core";
 import type { VersionedSession } from "../../../backend/src/models/sessionModel";
+import { FORMER_MEMBER_NAME } from "../../../backend/src/models/sessionRows";
 import type { SessionSelection } from "../../../backend/src/models/sessionSelection";
 import type { SessionRecord } from "../../../backend/src/models/tables/sessions";
 import type { MemoryTables } from "../database";
