@@ -7,15 +7,18 @@ module.exports = {
       displayName: "node",
       roots: ["<rootDir>/core", "<rootDir>/backend", "<rootDir>/test", "<rootDir>/bench"],
       testMatch: ["**/*.test.ts"],
-      transform: { "\\.ts$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+      transform: { "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+      // d3 ships only ES modules.
+      transformIgnorePatterns: ["/node_modules/(?!d3-|internmap)"],
     },
     ...["ios", "android"].map((platform) => ({
       displayName: platform,
       rootDir: "<rootDir>/mobile",
       preset: `jest-expo/${platform}`,
-      // The packages that jest-expo transforms, and the Intl polyfills, which are ES modules.
+      transform: { "\\.mjs$": "@swc/jest" },
+      // The packages that jest-expo transforms, and d3 and the Intl polyfills, which are ES modules.
       transformIgnorePatterns: [
-        "/node_modules/(?!@?(react-native|expo|react-navigation|standard-navigation|formatjs))",
+        "/node_modules/(?!@?(react-native|expo|react-navigation|standard-navigation|formatjs|d3-|internmap))",
         "/node_modules/@react-native/babel-preset/",
       ],
       testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],

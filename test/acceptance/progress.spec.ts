@@ -14,8 +14,15 @@ async function openGoalDetail(page: Page, goalTitle: string) {
 }
 
 async function expectMarkerCount(page: Page, goalTitle: string, expectedCount: number) {
-  const markers = page.getByRole("img", { name: `Chart of ${goalTitle}` }).getByTestId("chart-markers");
-  await expect.poll(async () => (await markers.getAttribute("d")).match(/M/g)).toHaveLength(expectedCount);
+  const chart = page.getByRole("img", { name: `Chart of ${goalTitle}` });
+  await expect(chart.locator("circle")).toHaveCount(expectedCount);
+}
+
+/** Five months of weekly gains, whose last four weeks dip a little. */
+async function logLongRise(owner, goal) {
+  const values = [20, 22, 28, 27, 35, 38, 37, 45, 48, 52, 51, 58, 62, 61, 68, 70, 76, 72, 75, 70];
+  for (const [index, value] of values.entries())
+    await logGoalValue(owner, goal, value, getInstantDaysAgo(7 * (values.length - 1 - index) + 1));
 }
 
 /** Where an SVG path or line starts, in the viewport's coordinates. */
@@ -134,6 +141,7 @@ test("Progress has the area table and a chart that follows the chosen window", a
   await openChild(page, child.firstName, "Progress");
 
   await expect(page.getByRole("group", { name: "(Motor): Active 1, Achieved 0, Average 50%" })).toBeVisible();
+  await chooseOption(page, "4 weeks");
   await expectMarkerCount(page, goal.title, 1);
   await chooseOption(page, "3 months");
   await expectMarkerCount(page, goal.title, 2);
@@ -142,6 +150,28 @@ test("Progress has the area table and a chart that follows the chosen window", a
   await expectAccessible(page, "progress");
   await pressButton(page, "How to read this");
   await expectAccessible(page, "progress-guide");
+});
+
+test("a long rise opens on all time, keeps a chosen window, and is not headlined by a dip", async ({
+  server,
+  openApp,
+}) => {
+  const { owner, child, goal } = await createFamily(server);
+  await logLongRise(owner, goal);
+  const page = await openApp(owner);
+  await openChild(page, child.firstName, "Progress");
+  await expect(page.getByRole("radio", { name: "All time" })).toBeChecked();
+
+  await chooseOption(page, "4 weeks");
+  await page.getByRole("button", { name: goal.title }).click();
+
+  await expect(page.getByRole("heading", { name: goal.title })).toBeVisible();
+  await expect(page.getByRole("radio", { name: "4 weeks" })).toBeChecked();
+  await expect(getText(page, /^(Improving|Declining|From about)/)).toHaveText([
+    "Improving",
+    /^From about/,
+    "Declining · too early to be sure",
+  ]);
 });
 
 test("a point at target lies on the target line, and a tap near it opens its session", async ({
@@ -158,9 +188,8 @@ test("a point at target lies on the target line, and a tap near it opens its ses
   const point = await getStartPoint(page.getByRole("img").locator('path[fill="none"][d^="M"]'));
   const targetLineStart = await getStartPoint(page.locator('line[stroke-width="1.5"]'));
   expect(point.y).toBeCloseTo(targetLineStart.y, 0);
-  // The first entry is the leftmost and the highest, so its marker is in that corner of the markers' box.
   const markerRadius = 4;
-  expect(await page.getByTestId("chart-markers").boundingBox()).toMatchObject({
+  expect(await page.getByTestId("chart-series").locator("circle").first().boundingBox()).toMatchObject({
     x: expect.closeTo(point.x - markerRadius, 0),
     y: expect.closeTo(point.y - markerRadius, 0),
   });

@@ -1,13 +1,20 @@
 import fc from "fast-check";
-import { Settings } from "luxon";
+import { DateTime, Settings } from "luxon";
 import { buildChartGeometry } from "../../mobile/src/components/charts/chartGeometry";
+import {
+  listAvailableSplits,
+  splitPoints,
+  suggestSplit,
+} from "../../mobile/src/components/charts/chartSplit";
+import { SERIES_STYLES } from "../../mobile/src/components/charts/seriesStyles";
 import { listTrendTags } from "../../mobile/src/components/charts/trendTagList";
-import { describeChart } from "../../mobile/src/format/progress";
+import { describeChart } from "../../mobile/src/format/chartText";
 import { buildGoal, buildPoints, calculateProgress } from "../support/progress";
 
 Settings.defaultLocale = "en-GB";
 
 const SIZE = { width: 320, height: 210, fontSize: 12 };
+const CLEAR_RISE = [30, 36, 42, 48, 54, 61];
 const MARCH = { from: "2026-03-01", to: "2026-03-31" };
 
 function buildGeometry(goal, points, period = MARCH) {
@@ -69,6 +76,34 @@ describe("chart geometry", () => {
     expect(findLabel(geometry, "Baseline 20%").anchor).toBe("start");
   });
 
+  test("a count's axis ends at a round number above its values", () => {
+    const geometry = buildGeometry(
+      buildGoal({ measureType: "count", baseline: 2, target: 12 }),
+      buildPoints([17]),
+    );
+
+    expect(geometry.labels.map(({ text }) => text).filter((text) => /^\d+$/.test(text))).toEqual([
+      "0",
+      "5",
+      "10",
+      "15",
+      "20",
+    ]);
+  });
+
+  test.each(["Pacific/Kiritimati", "America/Los_Angeles"])(
+    "a date label is at that day's midday in %s",
+    (zone) => {
+      const goal = buildGoal();
+      const startedAt = DateTime.fromISO("2026-03-15T12:00", { zone }).toUTC().toISO();
+      const progress = calculateProgress(goal, [{ sessionId: "session-0", startedAt, value: 50 }], zone);
+
+      const geometry = buildChartGeometry({ goal, progress, period: MARCH, timeZone: zone }, SIZE);
+
+      expect(findLabel(geometry, "15 Mar").x).toBe(geometry.points[0].x);
+    },
+  );
+
   test("every point and line is inside the chart", () => {
     const countValue = fc.integer({ min: 0, max: 100_000 });
     const goalFields = fc.record({
@@ -95,20 +130,69 @@ describe("chart geometry", () => {
   });
 });
 
+describe("chart split", () => {
+  function calculateSplitProgress(values, getFields) {
+    return calculateProgress(
+      buildGoal(),
+      buildPoints(values).map((point, index) => ({ ...point, ...getFields(index) })),
+    );
+  }
+  const alternateAuthors = (index) => ({ authorKey: `user-${index % 2}` });
+
+  test("two people who score far apart open as two lines", () => {
+    expect(suggestSplit(calculateSplitProgress([20, 80, 40, 60, 30, 70, 26, 74], alternateAuthors))).toBe(
+      "person",
+    );
+  });
+
+  test("two people who score alike open as one line", () => {
+    expect(suggestSplit(calculateSplitProgress([20, 25, 35, 40, 50, 55, 65, 70], alternateAuthors))).toBe(
+      "none",
+    );
+  });
+
+  test("one person in two places can be split only by place", () => {
+    const progress = calculateSplitProgress([30, 40], (index) => ({
+      locationType: ["home", "clinic"][index],
+    }));
+
+    expect(listAvailableSplits(progress)).toEqual(["place"]);
+  });
+
+  test("every entry is on exactly one line that has a style, however many people logged", () => {
+    fc.assert(
+      fc.property(fc.array(fc.nat(11), { minLength: 1, maxLength: 30, size: "max" }), (authorNumbers) => {
+        const progress = calculateSplitProgress(authorNumbers, (index) => ({
+          authorKey: `user-${authorNumbers[index]}`,
+        }));
+        const listSessionIds = (points) => points.map(({ sessionId }) => sessionId).sort();
+
+        const styledGroups = splitPoints(progress, "person").slice(0, SERIES_STYLES.length);
+
+        expect(listSessionIds(styledGroups.flatMap(({ points }) => points))).toEqual(
+          listSessionIds(progress.points),
+        );
+      }),
+      { seed: 7 },
+    );
+  });
+});
+
 describe("chart sentence", () => {
   test.each([
     [[], "Nothing was logged for this goal in this period."],
     [[30, 40], "A trend needs at least 3 entries"],
     [
-      [30, 40, 50, 61],
-      "The latest entry was 61% on 23 Mar 2026. This period has 4 entries, between 30% and 61%. They are moving towards the target.",
+      CLEAR_RISE,
+      "The latest entry was 61% on 6 Apr 2026. This period has 6 entries, between 30% and 61%. They are moving towards the target.",
     ],
     [[60, 30, 40], "They lean away from the target, though that could be ordinary ups and downs."],
     [[20, 10, 0], "0% on 16 Mar 2026, below the baseline of 20%"],
     [[0, 5, 15], "They show no gain on the baseline so far."],
     [[80, 95, 85], "They are all at target."],
     [[50, 60, 50], "They show no overall direction."],
-    [[50, 50.2, 50.4, 50.6], "They are moving slowly towards the target."],
+    [[50, 50.2, 50.4, 50.6], "They show no overall direction."],
+    [Array.from({ length: 50 }, (_, week) => 50 + week / 4), "They are moving slowly towards the target."],
   ])("values %j read: %s", (values, expected) => {
     const goal = buildGoal();
 
@@ -120,7 +204,7 @@ describe("trend tags", () => {
   const listTags = (values) => listTrendTags(calculateProgress(buildGoal(), buildPoints(values)));
 
   test("a clear improvement has the success colour", () => {
-    expect(listTags([30, 40, 50, 61])).toMatchObject([{ label: "Improving", tone: "success" }]);
+    expect(listTags(CLEAR_RISE)).toMatchObject([{ label: "Improving", tone: "success" }]);
   });
 
   test("an unclear trend says so, in the neutral colour", () => {

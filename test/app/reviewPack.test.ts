@@ -42,6 +42,31 @@ test("the print and the text give the same numbers", () => {
   expect(listNumbers(printedText)).toEqual(listNumbers(renderPackText(pack)));
 });
 
+test("a clear rise is headlined as start against now", () => {
+  const pack = buildPack({ goals: [buildTrackedGoal({}, [20, 20, 20, 35, 45, 55, 70, 70, 70])] });
+
+  expect(pack.goals[0].headline).toMatch(/^From about 20% to 70% since March/);
+});
+
+test("one good day at the end does not become the headline", () => {
+  const pack = buildPack({ goals: [buildTrackedGoal({}, [30, 30, 30, 30, 30, 30, 30, 90])] });
+
+  expect(pack.goals[0]).toMatchObject({
+    headline: expect.stringMatching(/^About 30%, with no clear change/),
+    sentence: expect.stringMatching(/^The period began at about 30% and ended at about 30%/),
+  });
+});
+
+test("a recent drop comes before the headline in the print and the text", () => {
+  const pack = buildPack({ goals: [buildTrackedGoal({}, [...Array(12).fill(80), 30, 30, 30, 30])] });
+
+  for (const output of [renderPackHtml(pack), renderPackText(pack)]) {
+    expect(output.split(pack.goals[0].headline)[0]).toContain(
+      "The last few sessions of this period were harder",
+    );
+  }
+});
+
 test("two people with the same name keep their own hours", () => {
   const [authorTable] = findSection(
     buildPack({ sessionTime: SESSION_TIME }),

@@ -7,6 +7,7 @@ import {
   type SessionRevision,
 } from "@inchstones/core";
 import { useMemo } from "react";
+import { useCredentials } from "../auth/AccountProvider";
 import type { ChartData } from "../components/charts/chartAxes";
 import { getQueryStatus, type QueryState } from "../components/QueryContent";
 import { useCurrentChild } from "./useChildren";
@@ -19,28 +20,35 @@ function buildChartData(
   { period, goals: results }: Progress,
   revisions: SessionRevision[],
   timeZone: string,
+  userId: string,
 ): ChartData[] {
   const periodStart = period.from ? getStartOfDate(period.from, timeZone) : null;
   return goals.flatMap((goal) => {
     const stored = results.find(({ goalId }) => goalId === goal.id);
     if (!stored) return [];
-    return { goal, progress: applyQueuedRevisions(goal, stored, revisions, periodStart), period, timeZone };
+    return {
+      goal,
+      progress: applyQueuedRevisions(goal, stored, revisions, periodStart, userId),
+      period,
+      timeZone,
+    };
   });
 }
 
-/** Each goal of the current child, or only `goalId`, with its progress over `window`, unsent sessions included. */
-export function useProgress(window: ProgressWindow, goalId?: string): QueryState<ChartData[]> {
+/** Each goal of the current child with its progress over `window`, unsent sessions included. */
+export function useProgress(window: ProgressWindow): QueryState<ChartData[]> {
   const { id, timeZone } = useCurrentChild();
+  const userId = useCredentials().user.id;
   const goalsQuery = useGoals(id);
   const progressQuery = useEndpointQuery(id, "getProgress", { params: { id }, query: { window } });
   const revisions = useQueuedRevisions(id);
 
   const goals = goalsQuery.data?.goals;
   const progress = progressQuery.data;
-  const data = useMemo(() => {
-    const selectedGoals = goals?.filter((goal) => !goalId || goal.id === goalId);
-    return selectedGoals && progress && buildChartData(selectedGoals, progress, revisions, timeZone);
-  }, [goals, goalId, progress, revisions, timeZone]);
+  const data = useMemo(
+    () => goals && progress && buildChartData(goals, progress, revisions, timeZone, userId),
+    [goals, progress, revisions, timeZone, userId],
+  );
   return {
     data,
     ...getQueryStatus(goals ? progressQuery : goalsQuery, data),

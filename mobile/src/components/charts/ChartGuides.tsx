@@ -5,7 +5,10 @@ import { FONT_FAMILIES, usePalette } from "../../theme";
 import type { ChartGeometry } from "./chartGeometry";
 import { LINE_STYLES, type ChartLine } from "./guideGeometry";
 
-/** Axes, reference lines and their labels. gifted-charts can label only data points, not a date axis. */
+/**
+ * Axes, reference lines and their labels, from the geometry that packs are printed with. gifted-charts puts dates
+ * and vertical lines only at data points or at even spacing, and cannot move a label away from a line.
+ */
 export const ChartGuides = memo(function ChartGuides({ geometry }: { geometry: ChartGeometry }): ReactNode {
   const palette = usePalette();
   const mutedColor = palette.tones.neutral.solid;

@@ -1,6 +1,7 @@
-import { memo, useLayoutEffect, useMemo, useReducer, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { I18nManager, StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
+import { usePalette, type ToneName } from "../../theme";
 import type { ChartGeometry } from "./chartGeometry";
 
 /** LineChart draws its maximum value this far above `yAxisExtraHeight`. */
@@ -8,29 +9,42 @@ const LINE_CHART_TOP_OFFSET = 1;
 
 interface ChartSeriesProps {
   geometry: ChartGeometry;
-  color: string;
+  /** The colour of a chart that has one line. */
+  tone: ToneName;
 }
 
-/** The line through the entries. LineChart's scales are one pixel per unit, so that it registers with ChartGuides. */
-export const ChartSeries = memo(function ChartSeries({ geometry, color }: ChartSeriesProps): ReactNode {
-  const { width, height, points, pointRadius, seriesWidth } = geometry;
-  const lineData = useMemo(() => points.map(({ x, y }) => ({ x, value: height - y })), [points, height]);
-  // LineChart builds its path in an effect, a frame after the markers have moved. An update from a layout effect
-  // makes React run that effect and render its result before the frame is drawn.
-  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  useLayoutEffect(forceRender, [forceRender, lineData]);
+/** The lines and their markers. LineChart's scales are one pixel per unit, so that it registers with ChartGuides. */
+export const ChartSeries = memo(function ChartSeries({ geometry, tone }: ChartSeriesProps): ReactNode {
+  const { tones } = usePalette();
+  const { width, height, series, pointRadius, seriesWidth } = geometry;
+  const dataSet = series.map(({ points, style }) => {
+    const color = tones[series.length > 1 ? style.tone : tone].solid;
+    return {
+      // Without `labelComponent`, LineChart writes each `x` under the axis.
+      data: points.map(({ x, y }) => ({ x, value: height - y, labelComponent: () => null })),
+      color,
+      thickness: seriesWidth,
+      strokeDashArray: style.dashes,
+      dataPointsShape: style.shape,
+      dataPointsColor: color,
+      dataPointsRadius: pointRadius,
+      dataPointsWidth: 2 * pointRadius,
+      dataPointsHeight: 2 * pointRadius,
+    };
+  });
 
   return (
-    <View style={styles.leftToRight}>
+    <View testID="chart-series" style={styles.leftToRight}>
       <LineChart
-        // For each point of the first series, `data`, LineChart would mount an axis label of two views.
-        data2={lineData}
+        // LineChart does not rebuild its lines when only `dataSet` changes.
+        key={JSON.stringify(series.map(({ points }) => points))}
+        dataSet={dataSet}
         xScale={1}
         xOffset={0}
         initialSpacing={0}
         spacing={0}
-        endSpacing={width - (points.at(-1)?.x ?? 0)}
-        width={width - pointRadius}
+        endSpacing={width}
+        width={width}
         height={height}
         maxValue={height}
         mostNegativeValue={0}
@@ -42,9 +56,6 @@ export const ChartSeries = memo(function ChartSeries({ geometry, color }: ChartS
         disableScroll
         // LineChart runs its JavaScript animation timers even when `isAnimated` is off.
         animationDuration={0}
-        color={color}
-        thickness={seriesWidth}
-        hideDataPoints
       />
     </View>
   );

@@ -1,21 +1,22 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
-import { RADII, SIZES } from "../../theme";
-import type { ChartPoint } from "./chartGeometry";
+import { RADII, SIZES, usePalette, type ToneName } from "../../theme";
+import type { PlottedPoint } from "./chartGeometry";
 
 const TOUCH_RADIUS = SIZES.largeControl / 2;
 
 interface ChartTouchLayerProps {
-  points: ChartPoint[];
-  color: string;
+  points: PlottedPoint[];
+  tone: ToneName;
   onPressPoint(sessionId: string): void;
 }
 
 /** Maps a touch to the nearest point within TOUCH_RADIUS, since one target per point would overlap. */
-export function ChartTouchLayer({ points, color, onPressPoint }: ChartTouchLayerProps): ReactNode {
-  const [pressedPoint, setPressedPoint] = useState<ChartPoint>();
+export function ChartTouchLayer({ points, tone, onPressPoint }: ChartTouchLayerProps): ReactNode {
+  const color = usePalette().tones[tone].solid;
+  const [pressedPoint, setPressedPoint] = useState<PlottedPoint>();
 
-  function findNearestPoint({ nativeEvent }: GestureResponderEvent): ChartPoint | undefined {
+  function findNearestPoint({ nativeEvent }: GestureResponderEvent): PlottedPoint | undefined {
     const distances = points.map(({ x, y }) =>
       Math.hypot(x - nativeEvent.locationX, y - nativeEvent.locationY),
     );

@@ -1,14 +1,18 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { describeChart, describeChartScale } from "../../format/progress";
-import { getAreaStyle, SIZES, SPACE, usePalette } from "../../theme";
+import { describeChartScale } from "../../format/chartText";
+import { t } from "../../i18n";
+import { getAreaStyle, SIZES, SPACE } from "../../theme";
 import { AppText } from "../AppText";
+import { useIsWideLayout } from "../Grid";
 import { Column } from "../Layout";
+import { SegmentedControl } from "../SegmentedControl";
 import type { ChartData } from "./chartAxes";
 import { buildChartGeometry } from "./chartGeometry";
 import { ChartGuides } from "./ChartGuides";
-import { ChartMarkers } from "./ChartMarkers";
+import { ChartLegend } from "./ChartLegend";
 import { ChartSeries } from "./ChartSeries";
+import { listAvailableSplits, suggestSplit, type ChartSplit } from "./chartSplit";
 import { ChartTouchLayer } from "./ChartTouchLayer";
 
 const CHART_HEIGHT = 210;
@@ -19,21 +23,29 @@ const ESTIMATED_INSET = 2 * SPACE.lg + 1;
 
 interface GoalChartProps {
   data: ChartData;
+  canChooseSplit?: boolean;
   onPressPoint(sessionId: string): void;
 }
 
-/** A goal's chart and the sentence that says the same. */
-export function GoalChart({ data, onPressPoint }: GoalChartProps): ReactNode {
-  const color = usePalette().tones[getAreaStyle(data.goal.areaKey).tone].solid;
+/** Renders nothing for a period without entries. Show `describeChart` with it, for those who cannot see it. */
+export function GoalChart({ data, canChooseSplit = true, onPressPoint }: GoalChartProps): ReactNode {
   const window = useWindowDimensions();
   const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
   const height = CHART_HEIGHT * fontScale;
+  const panelWidth = useIsWideLayout() ? Math.min(window.width, SIZES.maxTwoColumnWidth) / 2 : window.width;
   // With an estimate, the first frame already has the chart. The layout event corrects it.
-  const [width, setWidth] = useState(Math.min(window.width, SIZES.maxContentWidth) - 2 * ESTIMATED_INSET);
+  const [width, setWidth] = useState(panelWidth - 2 * ESTIMATED_INSET);
+  const [chosenSplit, setChosenSplit] = useState<ChartSplit>();
+  const splits: ChartSplit[] = ["none", ...listAvailableSplits(data.progress)];
+  // Another window may not offer the chosen split.
+  const split = chosenSplit && splits.includes(chosenSplit) ? chosenSplit : suggestSplit(data.progress);
   const geometry = useMemo(
-    () => buildChartGeometry(data, { width, height, fontSize: FONT_SIZE * fontScale }),
-    [data, width, height, fontScale],
+    () => buildChartGeometry(data, { width, height, fontSize: FONT_SIZE * fontScale }, split),
+    [data, width, height, fontScale, split],
   );
+  if (geometry.points.length === 0) return null;
+
+  const { tone } = getAreaStyle(data.goal.areaKey);
   const scaleText = describeChartScale(data.goal, data.progress);
 
   return (
@@ -43,24 +55,29 @@ export function GoalChart({ data, onPressPoint }: GoalChartProps): ReactNode {
           {scaleText}
         </AppText>
       ) : null}
-      {data.progress.points.length > 0 && (
-        <View
-          accessible
-          role="img"
-          aria-label={`Chart of ${data.goal.title}`}
-          style={{ height }}
-          // A hidden screen reports a width of 0; keeping the last width avoids redrawing on return.
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-        >
-          <View aria-hidden style={styles.drawing}>
-            <ChartGuides geometry={geometry} />
-            <ChartSeries geometry={geometry} color={color} />
-            <ChartMarkers geometry={geometry} color={color} />
-          </View>
-          <ChartTouchLayer points={geometry.points} color={color} onPressPoint={onPressPoint} />
+      <View
+        accessible
+        role="img"
+        aria-label={t("charts.label", { title: data.goal.title })}
+        style={{ height }}
+        // A hidden screen reports a width of 0; keeping the last width avoids redrawing on return.
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      >
+        <View aria-hidden style={styles.drawing}>
+          <ChartGuides geometry={geometry} />
+          <ChartSeries geometry={geometry} tone={tone} />
         </View>
+        <ChartTouchLayer points={geometry.points} tone={tone} onPressPoint={onPressPoint} />
+      </View>
+      {split !== "none" && <ChartLegend series={geometry.series} />}
+      {canChooseSplit && splits.length > 1 && (
+        <SegmentedControl
+          label={t("charts.split.label")}
+          options={splits.map((value) => ({ value, label: t(`charts.split.${value}`) }))}
+          value={split}
+          onChange={setChosenSplit}
+        />
       )}
-      <AppText>{describeChart(data.goal, data.progress, data.timeZone)}</AppText>
     </Column>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACE, usePalette } from "../../theme";
 import { AppText } from "../AppText";
 import { Row } from "../Layout";
@@ -9,6 +9,8 @@ import { describeTableRow, type Table } from "./table";
 
 /** Longer text wraps. */
 const MAX_COLUMN_CHARACTERS = 14;
+/** With less of the window for each column, words would break. */
+const MIN_WIDTH_PER_COLUMN = 88;
 
 /** Columns share the width in proportion to their longest text. */
 function listColumnStyles({ labelHeading, valueHeadings, rows }: Table): { flex: number }[] {
@@ -21,7 +23,8 @@ function listColumnStyles({ labelHeading, valueHeadings, rows }: Table): { flex:
 
 export function SummaryTable({ table }: { table: Table }): ReactNode {
   const palette = usePalette();
-  const isStacked = useIsStackedLayout();
+  const widthPerColumn = useWindowDimensions().width / (table.valueHeadings.length + 1);
+  const isStacked = useIsStackedLayout() || widthPerColumn < MIN_WIDTH_PER_COLUMN;
   const [labelStyle, ...valueStyles] = listColumnStyles(table);
   return (
     <Panel style={styles.table}>

@@ -1,6 +1,7 @@
-import { MEASURE_RANGES, type Goal, type GoalProgress, type Period } from "@inchstones/core";
+import { DAY_MS, MEASURES, type Goal, type GoalProgress, type Period } from "@inchstones/core";
+import { scaleLinear, scaleUtc } from "d3-scale";
 import { DateTime } from "luxon";
-import { formatNumber } from "../../format/numbers";
+import { formatLeadingValue } from "../../format/numbers";
 
 export interface ChartData {
   goal: Goal;
@@ -16,46 +17,25 @@ export interface Axis {
   ticks: { position: number; text: string }[];
 }
 
-const MAX_COUNT_INTERVALS = 4;
-const DATE_INTERVALS = 3;
+/** d3 takes this as a hint, and returns the nearest count that gives round values. */
+const TICK_COUNT = 4;
 const MIN_SPAN_DAYS = 6;
 const MAX_DAYS_WITHOUT_YEAR = 330;
 /** How far the date axis may extend towards the target date, as a share of the period's length. */
 const AIM_EXTENSION = { allTime: 1, bounded: 0.2 };
 
-/** Maps `min`..`max` linearly to `start`..`end`. */
-export function createScale(
-  { min, max }: Pick<Axis, "min" | "max">,
-  start: number,
-  end: number,
-): (position: number) => number {
-  return (position) => start + ((position - min) / (max - min)) * (end - start);
-}
-
-/** The smallest whole number of the form 1, 2 or 5 times a power of ten that is at least `minimum`. */
-function roundUpStep(minimum: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(Math.max(1, minimum)));
-  return ([1, 2, 5].find((factor) => factor * magnitude >= minimum) ?? 10) * magnitude;
-}
-
-function listValueTicks({ goal, progress }: ChartData): number[] {
-  if (goal.measureType === "count") {
-    const highest = Math.max(1, goal.baseline, goal.target, ...progress.points.map(({ value }) => value));
-    const step = roundUpStep(highest / MAX_COUNT_INTERVALS);
-    return Array.from({ length: Math.ceil(highest / step) + 1 }, (_, index) => index * step);
-  }
-  const { min, max } = MEASURE_RANGES[goal.measureType];
-  return [0, 0.25, 0.5, 0.75, 1].map((share) => min + share * (max - min));
-}
-
-export function buildValueAxis(data: ChartData): Axis {
-  const positions = listValueTicks(data);
-  const suffix = data.goal.measureType === "percent" ? "%" : "";
-  return {
-    min: Math.min(...positions),
-    max: Math.max(...positions),
-    ticks: positions.map((position) => ({ position, text: formatNumber(position) + suffix })),
-  };
+export function buildValueAxis({ goal, progress }: ChartData): Axis {
+  const measure = MEASURES[goal.measureType];
+  const values = [measure.min + 1, goal.baseline, goal.target, ...progress.points.map(({ value }) => value)];
+  const highest = measure.axis === "full-range" ? measure.max : Math.ceil(Math.max(...values));
+  // No more ticks than whole numbers, so that no tick is a fraction.
+  const tickCount = Math.min(TICK_COUNT, highest - measure.min);
+  const scale = scaleLinear().domain([measure.min, highest]).nice(tickCount);
+  const [min, max] = scale.domain() as [number, number];
+  const ticks = scale
+    .ticks(tickCount)
+    .map((position) => ({ position, text: formatLeadingValue(goal, position) }));
+  return { min, max, ticks };
 }
 
 /** The aim line runs from the baseline when tracking began to the target at the end of the target date. */
@@ -70,6 +50,27 @@ export function getAimInterval({
   return endMs > startMs ? { startMs, endMs } : null;
 }
 
+/** d3 knows only UTC and the phone's zone, so it is given the wall-clock times of `zone` as UTC. */
+function listDateTicks(startMs: number, endMs: number, zone: string): Axis["ticks"] {
+  const domain = [startMs, endMs].map((epochMs) =>
+    DateTime.fromMillis(epochMs, { zone }).setZone("utc", { keepLocalTime: true }).toMillis(),
+  );
+  const format: Intl.DateTimeFormatOptions =
+    endMs - startMs > MAX_DAYS_WITHOUT_YEAR * DAY_MS
+      ? { month: "short", year: "numeric" }
+      : { day: "numeric", month: "short" };
+  const midnights = scaleUtc()
+    .domain(domain)
+    .ticks(TICK_COUNT)
+    .filter((date) => date.getTime() % DAY_MS === 0);
+  return midnights.map((date) => {
+    const midday = DateTime.fromJSDate(date, { zone: "utc" })
+      .set({ hour: 12 })
+      .setZone(zone, { keepLocalTime: true });
+    return { position: Math.min(midday.toMillis(), endMs), text: midday.toLocaleString(format) };
+  });
+}
+
 export function buildDateAxis(data: ChartData): Axis {
   const { progress, period, timeZone } = data;
   const parseDay = (iso: string): DateTime => DateTime.fromISO(iso, { zone: timeZone }).startOf("day");
@@ -78,22 +79,10 @@ export function buildDateAxis(data: ChartData): Axis {
     ? parseDay(period.from)
     : DateTime.min(parseDay(progress.trackedSince), lastDay.minus({ days: MIN_SPAN_DAYS }));
 
-  const spanDays = Math.round(lastDay.diff(firstDay).as("days"));
-  const format: Intl.DateTimeFormatOptions =
-    spanDays > MAX_DAYS_WITHOUT_YEAR
-      ? { month: "short", year: "numeric" }
-      : { day: "numeric", month: "short" };
-  const dayOffsets = Array.from({ length: DATE_INTERVALS + 1 }, (_, index) =>
-    Math.round((index * spanDays) / DATE_INTERVALS),
-  );
-  const ticks = [...new Set(dayOffsets)].map((days) => {
-    const midday = firstDay.plus({ days, hours: 12 });
-    return { position: midday.toMillis(), text: midday.toLocaleString(format) };
-  });
-
   const startMs = firstDay.toMillis();
   const endMs = lastDay.endOf("day").toMillis();
   const maxEndMs = endMs + (endMs - startMs) * (period.from ? AIM_EXTENSION.bounded : AIM_EXTENSION.allTime);
   const aimEndMs = getAimInterval(data)?.endMs ?? endMs;
-  return { min: startMs, max: Math.max(endMs, Math.min(aimEndMs, maxEndMs)), ticks };
+  const max = Math.max(endMs, Math.min(aimEndMs, maxEndMs));
+  return { min: startMs, max, ticks: listDateTicks(startMs, max, timeZone) };
 }

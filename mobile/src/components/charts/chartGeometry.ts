@@ -1,5 +1,9 @@
-import { buildDateAxis, buildValueAxis, createScale, type ChartData } from "./chartAxes";
+import { scaleLinear } from "d3-scale";
+import { describeAverage } from "../../format/progress";
+import { buildDateAxis, buildValueAxis, type ChartData } from "./chartAxes";
+import { listChartChanges } from "./chartChanges";
 import { arrangeLabels, estimateTextWidth, type ChartLabel, type LineSegment } from "./chartLabels";
+import { splitPoints, type ChartSplit } from "./chartSplit";
 import {
   buildAimGuides,
   buildChangeGuides,
@@ -10,11 +14,20 @@ import {
   type ChartLine,
   type Plot,
 } from "./guideGeometry";
+import { SERIES_STYLES, type SeriesStyle } from "./seriesStyles";
 
-export interface ChartPoint {
+export interface PlottedPoint {
   sessionId: string;
   x: number;
   y: number;
+}
+
+export interface PlottedSeries {
+  label: string;
+  /** The series' average, in words. */
+  detail: string;
+  style: SeriesStyle;
+  points: PlottedPoint[];
 }
 
 interface ChartSize {
@@ -27,29 +40,35 @@ interface ChartSize {
 export interface ChartGeometry extends ChartSize {
   lines: ChartLine[];
   labels: ChartLabel[];
-  points: ChartPoint[];
+  series: PlottedSeries[];
+  /** The points of every series. */
+  points: PlottedPoint[];
   pointRadius: number;
   seriesWidth: number;
 }
 
 const MAX_SPARSE_POINTS = 24;
-const SPARSE_SERIES_STYLE = { pointRadius: 4, seriesWidth: 2 };
-const DENSE_SERIES_STYLE = { pointRadius: 2.5, seriesWidth: 1.25 };
+const SPARSE_SERIES_SIZES = { pointRadius: 4, seriesWidth: 2 };
+const DENSE_SERIES_SIZES = { pointRadius: 2.5, seriesWidth: 1.25 };
 
-function listSeriesSegments(points: ChartPoint[]): LineSegment[] {
+function listSeriesSegments({ points }: PlottedSeries): LineSegment[] {
   return points.map((point, index) => {
     const next = points[index + 1] ?? point;
     return { x1: point.x, y1: point.y, x2: next.x, y2: next.y };
   });
 }
 
-export function buildChartGeometry(data: ChartData, size: ChartSize): ChartGeometry {
+export function buildChartGeometry(
+  data: ChartData,
+  size: ChartSize,
+  split: ChartSplit = "none",
+): ChartGeometry {
   const { goal, progress } = data;
   const { width, height, fontSize } = size;
   const valueAxis = buildValueAxis(data);
   const dateAxis = buildDateAxis(data);
-  const changes = goal.history.filter(
-    ({ changedAt }) => Date.parse(changedAt) >= dateAxis.min && Date.parse(changedAt) <= dateAxis.max,
+  const changes = listChartChanges(data).filter(
+    ({ epochMs }) => epochMs >= dateAxis.min && epochMs <= dateAxis.max,
   );
 
   // One row of labels fits above the plot and one below it; dates and target changes each add a row.
@@ -59,8 +78,8 @@ export function buildChartGeometry(data: ChartData, size: ChartSize): ChartGeome
   const left =
     Math.max(...valueAxis.ticks.map(({ text }) => estimateTextWidth(text, fontSize))) + 2 * LABEL_GAP;
   const right = width - LABEL_GAP;
-  const getX = createScale(dateAxis, left, right);
-  const getY = createScale(valueAxis, bottom, top);
+  const getX = scaleLinear([dateAxis.min, dateAxis.max], [left, right]);
+  const getY = scaleLinear([valueAxis.min, valueAxis.max], [bottom, top]);
   const plot: Plot = { left, right, bottom, fontSize, getX, getY };
 
   const guides = [
@@ -68,20 +87,26 @@ export function buildChartGeometry(data: ChartData, size: ChartSize): ChartGeome
     ...buildDateGuides(plot, dateAxis, height),
     ...buildLevelGuides(plot, goal),
     ...buildAimGuides(plot, data, dateAxis),
-    ...buildChangeGuides(plot, goal, changes),
+    ...buildChangeGuides(plot, changes),
   ];
   const lines = guides.map(({ line }) => line);
-  const points = progress.points.map(({ sessionId, startedAt, value }) => ({
-    sessionId,
-    x: getX(Date.parse(startedAt)),
-    y: getY(value),
+  const series = splitPoints(progress, split).map((group, index) => ({
+    label: group.label,
+    detail: group.average ? describeAverage(goal, group.average) : "",
+    style: SERIES_STYLES[index]!,
+    points: group.points.map(({ sessionId, startedAt, value }) => ({
+      sessionId,
+      x: getX(Date.parse(startedAt)),
+      y: getY(value),
+    })),
   }));
+  const points = series.flatMap((line) => line.points);
   const labelCandidates = guides.map(({ label }) => label);
   const labels = arrangeLabels(
     labelCandidates,
-    [...lines.filter(({ kind }) => kind !== "grid"), ...listSeriesSegments(points)],
+    [...lines.filter(({ kind }) => kind !== "grid"), ...series.flatMap(listSeriesSegments)],
     size,
   );
-  const seriesStyle = points.length <= MAX_SPARSE_POINTS ? SPARSE_SERIES_STYLE : DENSE_SERIES_STYLE;
-  return { ...size, ...seriesStyle, lines, labels, points };
+  const seriesSizes = points.length <= MAX_SPARSE_POINTS ? SPARSE_SERIES_SIZES : DENSE_SERIES_SIZES;
+  return { ...size, ...seriesSizes, lines, labels, series, points };
 }

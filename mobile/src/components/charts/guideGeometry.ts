@@ -1,6 +1,9 @@
-import { getGoalDirection, type Goal, type TargetChange } from "@inchstones/core";
+import { getGoalDirection, type Goal } from "@inchstones/core";
+import { scaleLinear } from "d3-scale";
 import { formatShortValue } from "../../format/progress";
-import { createScale, getAimInterval, type Axis, type ChartData } from "./chartAxes";
+import { t } from "../../i18n";
+import { getAimInterval, type Axis, type ChartData } from "./chartAxes";
+import type { ChartChange } from "./chartChanges";
 import type { LabelCandidates, LineSegment } from "./chartLabels";
 
 /** Each reference line has its own dash pattern, so that none depends on colour. */
@@ -67,7 +70,7 @@ function listLabelYs(plot: Plot, lineY: number, prefersAbove: boolean): number[]
 /** Entries tend to start near the baseline and end near the target, so each label prefers the other end. */
 function buildLevelGuide(plot: Plot, goal: Goal, kind: "baseline" | "target"): Guide {
   const isTarget = kind === "target";
-  const text = `${isTarget ? "Target" : "Baseline"} ${formatShortValue(goal, goal[kind])}`;
+  const text = t(`charts.${kind}`, { value: formatShortValue(goal, goal[kind]) });
   const lineY = plot.getY(goal[kind]);
   const labelYs = listLabelYs(plot, lineY, getGoalDirection(goal) === (isTarget ? "higher" : "lower"));
   const start = { x: plot.left + LABEL_GAP, anchor: "start" } as const;
@@ -92,7 +95,7 @@ export function buildAimGuides(plot: Plot, data: ChartData, dateAxis: Axis): Gui
   if (!aim || aim.endMs <= dateAxis.min || aim.startMs >= dateAxis.max) return [];
 
   const { baseline, target } = data.goal;
-  const getAimY = createScale({ min: aim.startMs, max: aim.endMs }, plot.getY(baseline), plot.getY(target));
+  const getAimY = scaleLinear([aim.startMs, aim.endMs], [plot.getY(baseline), plot.getY(target)]);
   const startMs = Math.max(aim.startMs, dateAxis.min);
   const endMs = Math.min(aim.endMs, dateAxis.max);
   const line: ChartLine = {
@@ -103,7 +106,7 @@ export function buildAimGuides(plot: Plot, data: ChartData, dateAxis: Axis): Gui
     y2: getAimY(endMs),
   };
   const label: LabelCandidates = listLabelYs(plot, line.y2, target > baseline).map((y) => ({
-    text: "Aim",
+    text: t("charts.aim"),
     x: line.x2,
     y,
     anchor: "end",
@@ -112,20 +115,9 @@ export function buildAimGuides(plot: Plot, data: ChartData, dateAxis: Axis): Gui
   return [{ line, label }];
 }
 
-function describePreviousLevel(
-  goal: Goal,
-  { baseline, target, previousBaseline, previousTarget }: TargetChange,
-): string {
-  if (target !== previousTarget) return `Target was ${formatShortValue(goal, previousTarget)}`;
-  return baseline === previousBaseline
-    ? "Aim changed"
-    : `Baseline was ${formatShortValue(goal, previousBaseline)}`;
-}
-
-export function buildChangeGuides(plot: Plot, goal: Goal, changes: TargetChange[]): Guide[] {
-  return changes.map((change) => {
-    const x = plot.getX(Date.parse(change.changedAt));
-    const text = describePreviousLevel(goal, change);
+export function buildChangeGuides(plot: Plot, changes: ChartChange[]): Guide[] {
+  return changes.map(({ epochMs, text }) => {
+    const x = plot.getX(epochMs);
     return {
       line: { kind: "change", x1: x, y1: plot.fontSize + LABEL_GAP, x2: x, y2: plot.bottom },
       label: [{ text, x, y: plot.fontSize, anchor: "middle" }],

@@ -1,30 +1,22 @@
-import { memo, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { AppText } from "../../components/AppText";
-import { GoalChart } from "../../components/charts/GoalChart";
-import { TrendTags } from "../../components/charts/TrendTags";
 import { Icon, IconTile } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { Touchable } from "../../components/Touchable";
 import { useAppNavigation } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
-import { useOpenSession } from "../sessions/useOpenSession";
-import { GoalHeadline } from "./GoalHeadline";
 import type { GoalListItem } from "./goalListItems";
 
 interface GoalProgressCardProps {
   item: GoalListItem;
-  /** Further sentences, shown under the chart. */
-  notes?: string[];
+  children: ReactNode;
 }
 
-export const GoalProgressCard = memo(function GoalProgressCard({
-  item,
-  notes,
-}: GoalProgressCardProps): ReactNode {
-  const { goal, progress } = item.chart;
+/** A card whose title opens the goal. */
+export function GoalProgressCard({ item, children }: GoalProgressCardProps): ReactNode {
+  const { goal } = item.chart;
   const navigation = useAppNavigation();
-  const openSession = useOpenSession(goal.childId);
   const { icon, tone } = getAreaStyle(goal.areaKey);
 
   return (
@@ -43,14 +35,7 @@ export const GoalProgressCard = memo(function GoalProgressCard({
           <Icon name="chevron-forward" size={18} />
         </Row>
       </Touchable>
-      <GoalHeadline goal={goal} latestPercent={progress.latestPercent} />
-      <TrendTags progress={progress} />
-      <GoalChart data={item.chart} onPressPoint={openSession} />
-      {notes?.map((note, index) => (
-        <AppText key={index} variant="small" tone="neutral">
-          {note}
-        </AppText>
-      ))}
+      {children}
     </Panel>
   );
-});
+}

@@ -8,15 +8,14 @@ import {
 import type { Table } from "../../components/charts/table";
 import { formatNumber } from "../../format/numbers";
 import { formatPercent } from "../../format/progress";
-
-export const AREA_TABLE_NOTE = "Goals, and the average of their latest percent of target.";
+import { t } from "../../i18n";
 
 /** Totals are taken per heading, because "Other" can hold the goals of several inactive areas. */
 export function buildAreaTable(goals: GoalTrend[], areas: CareArea[]): Table {
   return {
-    labelHeading: "Area",
-    valueHeadings: ["Active", "Achieved", "Average"],
-    rows: groupByCareArea(goals.filter(isGoalSummarized), areas).map(({ area, heading, items }) => {
+    labelHeading: t("progress.areas.area"),
+    valueHeadings: [t("progress.areas.active"), t("progress.areas.achieved"), t("progress.areas.average")],
+    rows: groupByCareArea(goals.filter(isGoalSummarized), areas, t).map(({ area, heading, items }) => {
       const { active, achieved, averagePercent } = calculateGoalTotals(items);
       const average = averagePercent === null ? "–" : formatPercent(averagePercent);
       return {

@@ -1,5 +1,6 @@
 import { groupByCareArea, type CareArea } from "@inchstones/core";
 import type { ChartData } from "../../components/charts/chartAxes";
+import { t } from "../../i18n";
 
 export interface GoalListItem {
   id: string;
@@ -13,7 +14,7 @@ export const CHART_LIST_VIRTUALIZATION = { initialNumToRender: 1, maxToRenderPer
 /** Orders `charts` by care area. */
 export function buildGoalListItems(charts: ChartData[], areas: CareArea[]): GoalListItem[] {
   const keyedCharts = charts.map((chart) => ({ areaKey: chart.goal.areaKey, chart }));
-  return groupByCareArea(keyedCharts, areas).flatMap(({ heading, items }) =>
+  return groupByCareArea(keyedCharts, areas, t).flatMap(({ heading, items }) =>
     items.map(({ chart }) => ({ id: chart.goal.id, areaHeading: heading, chart })),
   );
 }

@@ -1,4 +1,4 @@
-import { LOCATION_LABELS, type Goal } from "@inchstones/core";
+import { type Goal } from "@inchstones/core";
 import { memo, type ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
@@ -10,6 +10,7 @@ import { useOpenSession } from "../../features/sessions/useOpenSession";
 import { formatDay } from "../../format/dates";
 import { useCurrentChild } from "../../hooks/useChildren";
 import type { LocalSession } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 
 interface GoalEntryCardProps {
   goal: Goal;
@@ -27,7 +28,7 @@ export const GoalEntryCard = memo(function GoalEntryCard({ goal, session }: Goal
       <Row>
         <Column fill gap="xs">
           <AppText variant="small" tone="neutral">
-            {formatDay(session.startedAt, timeZone)} · {LOCATION_LABELS[session.locationType]} ·{" "}
+            {formatDay(session.startedAt, timeZone)} · {t(`labels.location.${session.locationType}`)} ·{" "}
             {session.authorName}
           </AppText>
           <EntryValue goal={goal} entry={{ ...entry, voided: entry.voided || session.voided }} />

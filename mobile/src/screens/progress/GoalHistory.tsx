@@ -4,14 +4,10 @@ import type { ReactNode } from "react";
 import { ItemRow } from "../../components/ItemRow";
 import { RowGroup } from "../../components/Panel";
 import { Section } from "../../components/Section";
+import { GOAL_STATUS_STYLES } from "../../features/progress/goalSummary";
 import { formatDate } from "../../format/dates";
 import { describeTargetChange } from "../../format/progress";
-
-const ROWS_BY_STATUS = {
-  active: { title: "Made active again.", icon: "refresh-outline" },
-  achieved: { title: "Marked as achieved.", icon: "ribbon-outline" },
-  archived: { title: "Moved to the archive.", icon: "archive-outline" },
-} as const;
+import { t } from "../../i18n";
 
 export function GoalHistory({ goal, timeZone }: { goal: Goal; timeZone: string }): ReactNode {
   const rows = [
@@ -20,15 +16,17 @@ export function GoalHistory({ goal, timeZone }: { goal: Goal; timeZone: string }
       title: describeTargetChange(goal, change),
       icon: "flag-outline" as const,
     })),
-    ...goal.statusHistory.map(({ changedAt, status }) => ({ changedAt, ...ROWS_BY_STATUS[status] })),
+    ...goal.statusHistory.map(({ changedAt, status }) => ({
+      changedAt,
+      title: t(`progress.history.${status}`),
+      icon: GOAL_STATUS_STYLES[status].icon,
+    })),
   ];
   if (rows.length === 0) return null;
   return (
     <Section
-      title="Changes to this goal"
-      description={
-        goal.history.length > 0 ? "Every percentage here uses the current baseline and target." : undefined
-      }
+      title={t("progress.history.title")}
+      description={goal.history.length > 0 ? t("progress.history.description") : undefined}
     >
       <RowGroup>
         {orderBy(rows, ["changedAt"], ["desc"]).map(({ changedAt, ...row }, index) => (

@@ -1,72 +1,69 @@
-import {
-  calculateLatestResult,
-  DEFAULT_PROGRESS_WINDOW,
-  listQueuedPoints,
-  mergeQueuedPoints,
-  type Goal,
-} from "@inchstones/core";
-import { memo, useState, type ReactNode } from "react";
-import { GoalChart } from "../../components/charts/GoalChart";
-import { WORSE_THAN_BASELINE_TAG } from "../../components/charts/trendTagList";
-import { TrendTags } from "../../components/charts/TrendTags";
+import { calculateLatestResult, listQueuedPoints, mergeQueuedPoints, type Goal } from "@inchstones/core";
+import { useNavigationState } from "@react-navigation/native";
+import { memo, type ReactNode } from "react";
+import type { ChartData } from "../../components/charts/chartAxes";
+import { listBaselineTags } from "../../components/charts/trendTagList";
+import { Grid } from "../../components/Grid";
+import { Column } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
-import { StatusTag } from "../../components/StatusTag";
-import { GoalHeadline } from "../../features/progress/GoalHeadline";
-import { useOpenSession } from "../../features/sessions/useOpenSession";
+import { listStatusTags, summarizeGoal } from "../../features/progress/goalSummary";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
-import { useProgress } from "../../hooks/useProgress";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
 import { GoalHistory } from "./GoalHistory";
+import { GoalResults } from "./GoalResults";
 import { AchievementSuggestion, GoalStatusActions } from "./GoalStatusActions";
 import { LocationAverages } from "./LocationAverages";
 import { UnsentEntriesNotice } from "./UnsentEntriesNotice";
-import { WindowChips } from "./WindowChips";
+import { useWindowedProgress } from "./useWindowedProgress";
+import { WindowChart } from "./WindowChart";
+import { WindowControl } from "./WindowControl";
 
 /** Everything on Goal Detail above the list of entries. */
 export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal }): ReactNode {
   const { timeZone } = useCurrentChild();
-  const [window, setWindow] = useState(DEFAULT_PROGRESS_WINDOW);
-  const query = useProgress(window, goal.id);
+  // Opened from Progress, it keeps the window that suits all goals.
+  const isAboveProgress = useNavigationState(({ routes }) => routes.some(({ name }) => name === "Progress"));
+  const { window, chooseWindow, query, defaultQuery } = useWindowedProgress(
+    isAboveProgress ? undefined : goal.id,
+  );
   const revisions = useQueuedRevisions(goal.childId);
   const canManageGoals = usePermission("manageGoals");
-  const openSession = useOpenSession(goal.childId);
 
+  const findChart = (charts?: ChartData[]): ChartData | undefined =>
+    charts?.find(({ progress }) => progress.goalId === goal.id);
+  const chart = findChart(query.data);
+  const anyWindowChart = chart ?? findChart(defaultQuery.data);
+  const progress = anyWindowChart?.progress;
   const hasUnsentEntries = listQueuedPoints(goal.id, revisions).length > 0;
-  const chart = query.data?.[0];
-  // The goal carries its own latest entry, so the headline also shows for a window that is not cached.
+  // The goal carries its own latest entry, so its result also shows when no window is cached.
   const storedPoints = goal.latestEntry ? [goal.latestEntry] : [];
-  const latest =
-    chart?.progress ?? calculateLatestResult(goal, mergeQueuedPoints(goal.id, storedPoints, revisions));
+  const latest = progress ?? calculateLatestResult(goal, mergeQueuedPoints(goal.id, storedPoints, revisions));
+  const summary = anyWindowChart
+    ? summarizeGoal(anyWindowChart)
+    : { tags: [...listBaselineTags(latest.worseThanBaseline), ...listStatusTags(goal)], headline: "" };
 
   return (
-    <>
-      <WindowChips value={window} onChange={setWindow} />
-      {chart?.progress.suggestAchieved && <AchievementSuggestion goal={goal} progress={chart.progress} />}
+    <Grid>
       <Panel>
-        <GoalHeadline goal={goal} latestPercent={latest.latestPercent} />
-        {chart ? (
-          <>
-            <TrendTags progress={chart.progress} />
-            <GoalChart data={chart} onPressPoint={openSession} />
-          </>
-        ) : (
-          <>
-            {latest.worseThanBaseline && <StatusTag {...WORSE_THAN_BASELINE_TAG} />}
-            <QueryStatus query={query} />
-          </>
-        )}
+        <GoalResults goal={goal} progress={progress} summary={summary} latestPercent={latest.latestPercent}>
+          <WindowControl value={window} onChange={chooseWindow} />
+          {chart ? <WindowChart chart={chart} window={window} /> : <QueryStatus query={query} />}
+        </GoalResults>
         {hasUnsentEntries && <UnsentEntriesNotice />}
       </Panel>
-      {chart && <LocationAverages goal={goal} progress={chart.progress} />}
-      <GoalHistory goal={goal} timeZone={timeZone} />
-      {canManageGoals && (
-        <GoalStatusActions
-          goal={goal}
-          isSuggestionShown={chart?.progress.suggestAchieved ?? false}
-          hasUnsentEntries={hasUnsentEntries}
-        />
-      )}
-    </>
+      <Column gap="md">
+        {progress?.suggestAchieved && <AchievementSuggestion goal={goal} progress={progress} />}
+        {chart && <LocationAverages goal={goal} progress={chart.progress} />}
+        <GoalHistory goal={goal} timeZone={timeZone} />
+        {canManageGoals && (
+          <GoalStatusActions
+            goal={goal}
+            isSuggestionShown={progress?.suggestAchieved ?? false}
+            hasUnsentEntries={hasUnsentEntries}
+          />
+        )}
+      </Column>
+    </Grid>
   );
 });

@@ -12,6 +12,7 @@ import { usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useSessionDetailList } from "../../hooks/useSessions";
+import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { GoalEntryCard } from "./GoalEntryCard";
 import { GoalOverview } from "./GoalOverview";
@@ -20,7 +21,7 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
   const { childId, id: goalId } = goal;
   const navigation = useAppNavigation();
   const sessionsQuery = useSessionDetailList(childId, { goalId });
-  const [areaGroup] = groupByCareArea([goal], useCareAreas());
+  const [areaGroup] = groupByCareArea([goal], useCareAreas(), t);
   const canManageGoals = usePermission("manageGoals");
   const canLogSession = usePermission("logSession") && goal.status === "active";
   const refreshData = useRefresh(childId);
@@ -32,7 +33,7 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
       titleAction={
         canManageGoals && (
           <IconButton
-            label="Edit goal"
+            label={t("progress.goal.edit")}
             icon="create-outline"
             onPress={() => navigation.navigate("GoalEditor", { childId, goalId })}
           />
@@ -40,27 +41,25 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
       }
       addAction={
         canLogSession && {
-          label: "Log session",
+          label: t("common.logSession"),
           onPress: () => navigation.navigate("LogSession", { childId, goalIds: [goalId] }),
         }
       }
       onRefresh={refreshData}
       items={sessionsQuery.data ?? []}
-      virtualization={{ initialNumToRender: 2 }}
+      hasColumns
       pager={sessionsQuery}
       renderItem={(session) => <GoalEntryCard goal={goal} session={session} />}
       emptyContent={
         <QueryContent query={sessionsQuery}>
-          {() => <AppText tone="neutral">Each session logged for this goal will appear here.</AppText>}
+          {() => <AppText tone="neutral">{t("progress.goal.noEntries")}</AppText>}
         </QueryContent>
       }
     >
-      {goal.unreadable && (
-        <UnreadableNotice message="This goal's title and wording are damaged, but its entries are whole. Someone with full access can edit the goal to enter them again." />
-      )}
+      {goal.unreadable && <UnreadableNotice message={t("progress.goal.unreadable")} />}
       {goal.description ? <AppText>{goal.description}</AppText> : null}
       <GoalOverview goal={goal} />
-      <Section title="Entries" />
+      <Section title={t("progress.goal.entries")} />
     </ListPage>
   );
 }

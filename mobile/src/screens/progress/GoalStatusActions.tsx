@@ -1,36 +1,18 @@
 import type { Goal, GoalStatus, TrackedGoal } from "@inchstones/core";
 import type { ReactNode } from "react";
 import type { ActionButtonProps } from "../../components/ActionButton";
-import { useConfirm, type ConfirmOptions } from "../../components/ConfirmProvider";
+import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { useSaveGoal } from "../../features/goals/useSaveGoal";
+import { GOAL_STATUS_STYLES } from "../../features/progress/goalSummary";
 import { describeRecentAtTarget } from "../../format/progress";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { usePermission } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
-
-const BUTTONS_BY_STATUS: Record<GoalStatus, Pick<ActionButtonProps, "label" | "icon" | "tone">> = {
-  active: { label: "Make active again", icon: "refresh-outline", tone: "accent" },
-  achieved: { label: "Mark as achieved", icon: "ribbon-outline", tone: "success" },
-  archived: { label: "Archive goal", icon: "archive-outline", tone: "neutral" },
-};
-
-const ARCHIVE_CONFIRMATION: ConfirmOptions = {
-  title: "Archive this goal?",
-  message: "It leaves Progress and the session form. Its entries are kept, and you can make it active again.",
-  confirmLabel: "Archive",
-};
-
-const DELETE_CONFIRMATION: ConfirmOptions = {
-  title: "Delete this goal?",
-  message:
-    "It has no entries yet. It goes for the whole circle and from every review pack. This can't be undone.",
-  confirmLabel: "Delete",
-  isDestructive: true,
-};
 
 interface StatusButtonProps {
   goal: Goal;
@@ -41,25 +23,43 @@ interface StatusButtonProps {
 function StatusButton({ goal, status, variant = "tinted" }: StatusButtonProps): ReactNode {
   const requestConfirmation = useConfirm();
   const saveGoal = useSaveGoal(goal.childId);
+  const archiveConfirmation = {
+    title: t("progress.actions.archiveTitle"),
+    message: t("progress.actions.archiveMessage"),
+    confirmLabel: t("progress.actions.archiveConfirm"),
+  };
   const submission = useAsyncAction(async () => {
-    if (status === "archived" && !(await requestConfirmation(ARCHIVE_CONFIRMATION))) return;
+    if (status === "archived" && !(await requestConfirmation(archiveConfirmation))) return;
     await saveGoal(goal, { status });
   });
-  return <SubmitButton {...BUTTONS_BY_STATUS[status]} variant={variant} submission={submission} />;
+  return (
+    <SubmitButton
+      {...GOAL_STATUS_STYLES[status]}
+      label={t(`progress.actions.${status}`)}
+      variant={variant}
+      submission={submission}
+    />
+  );
 }
 
 function DeleteButton({ goal }: { goal: Goal }): ReactNode {
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirm();
   const deleteGoal = useEndpointMutation(goal.childId, "deleteGoal");
+  const confirmation = {
+    title: t("progress.actions.deleteTitle"),
+    message: t("progress.actions.deleteMessage"),
+    confirmLabel: t("common.delete"),
+    isDestructive: true,
+  };
   const submission = useAsyncAction(async () => {
-    if (!(await requestConfirmation(DELETE_CONFIRMATION))) return;
+    if (!(await requestConfirmation(confirmation))) return;
     await deleteGoal.mutateAsync({ params: { id: goal.id } });
     if (navigation.isFocused()) navigation.goBack();
   });
   return (
     <SubmitButton
-      label="Delete goal"
+      label={t("progress.actions.delete")}
       icon="trash-outline"
       variant="tinted"
       tone="danger"
@@ -75,11 +75,9 @@ export function AchievementSuggestion({ goal, progress }: TrackedGoal): ReactNod
     <Notice
       tone="success"
       icon="sparkles-outline"
-      title="Target reached. Does it hold?"
+      title={t("progress.atTarget.title")}
       message={
-        canManageGoals
-          ? recentResultsText
-          : `${recentResultsText} Someone with full access can mark it as achieved.`
+        canManageGoals ? recentResultsText : `${recentResultsText} ${t("progress.atTarget.needsFullAccess")}`
       }
     >
       {canManageGoals && <StatusButton goal={goal} status="achieved" variant="solid" />}
@@ -89,7 +87,7 @@ export function AchievementSuggestion({ goal, progress }: TrackedGoal): ReactNod
 
 interface GoalStatusActionsProps {
   goal: Goal;
-  /** AchievementSuggestion already offers "Mark as achieved". */
+  /** AchievementSuggestion already offers t("progress.actions.achieved"). */
   isSuggestionShown: boolean;
   hasUnsentEntries: boolean;
 }

@@ -1,6 +1,5 @@
 import {
   calculatePercentOfTarget,
-  LOCATION_LABELS,
   type Goal,
   type LocationAverage,
   type TrackedGoal,
@@ -12,12 +11,8 @@ import { ProgressBar } from "../../components/charts/ProgressBar";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
-import {
-  describeLocationAverage,
-  formatEntryCount,
-  formatShortValue,
-  roundAverage,
-} from "../../format/progress";
+import { describeLocationAverage, formatAverage } from "../../format/progress";
+import { t } from "../../i18n";
 import { getAreaStyle } from "../../theme";
 
 const MIN_COLUMN_WIDTH = 56;
@@ -33,16 +28,14 @@ function LocationColumn({ goal, average }: { goal: Goal; average: LocationAverag
       gap="xs"
       style={[styles.column, { flexBasis }]}
     >
-      <AppText variant="small">{LOCATION_LABELS[locationType]}</AppText>
-      <AppText variant="label">
-        {averageValue === null ? "–" : formatShortValue(goal, roundAverage(averageValue))}
-      </AppText>
+      <AppText variant="small">{t(`labels.location.${locationType}`)}</AppText>
+      <AppText variant="label">{averageValue === null ? "–" : formatAverage(goal, averageValue)}</AppText>
       <ProgressBar
         percent={averageValue === null ? 0 : calculatePercentOfTarget(goal, averageValue)}
         tone={averageValue === null ? "neutral" : getAreaStyle(goal.areaKey).tone}
       />
       <AppText variant="small" tone="neutral">
-        {formatEntryCount(entryCount)}
+        {t("progress.entryCount", { count: entryCount })}
       </AppText>
     </Column>
   );
@@ -51,7 +44,7 @@ function LocationColumn({ goal, average }: { goal: Goal; average: LocationAverag
 export function LocationAverages({ goal, progress }: TrackedGoal): ReactNode {
   if (progress.locationAverages.every(({ entryCount }) => entryCount === 0)) return null;
   return (
-    <Section title="Does it carry over?" description="The average in each place over this period.">
+    <Section title={t("progress.places.title")} description={t("progress.places.description")}>
       <Panel>
         <Row wrap style={styles.columns}>
           {progress.locationAverages.map((average) => (

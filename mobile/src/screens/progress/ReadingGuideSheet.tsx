@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { ModalSheet } from "../../components/ModalSheet";
 import { ParagraphList } from "../../features/progress/ParagraphList";
-import { READING_GUIDE } from "../../features/progress/readingGuide";
+import { buildReadingGuide } from "../../features/progress/readingGuide";
+import { t } from "../../i18n";
 
 export function ReadingGuideSheet({ onClose }: { onClose(): void }): ReactNode {
   return (
-    <ModalSheet title="How to read this" onClose={onClose}>
-      <ParagraphList paragraphs={READING_GUIDE} />
+    <ModalSheet title={t("progress.guide.title")} onClose={onClose}>
+      <ParagraphList paragraphs={buildReadingGuide()} />
     </ModalSheet>
   );
 }

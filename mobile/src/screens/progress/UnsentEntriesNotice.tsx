@@ -1,11 +1,7 @@
 import type { ReactNode } from "react";
 import { Notice } from "../../components/Notice";
+import { t } from "../../i18n";
 
 export function UnsentEntriesNotice(): ReactNode {
-  return (
-    <Notice
-      icon="cloud-upload-outline"
-      message="This includes work that is only on this phone. Trends and averages by place will count it once it has been sent."
-    />
-  );
+  return <Notice icon="cloud-upload-outline" message={t("progress.unsentWork")} />;
 }

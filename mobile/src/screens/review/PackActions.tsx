@@ -7,6 +7,7 @@ import { useDevice } from "../../device/DeviceContext";
 import { buildChildFileName } from "../../format/fileNames";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 import { renderPackHtml } from "./packHtml";
 import { renderPackText } from "./packText";
 import type { ReviewPack } from "./reviewPack";
@@ -26,7 +27,7 @@ export function PackActions({ pack }: { pack: ReviewPack | undefined }): ReactNo
       <ErrorNotice message={printing.errorMessage ?? sharing.errorMessage} />
       <Row wrap>
         <ActionButton
-          label="Share as text"
+          label={t("review.share")}
           icon="share-outline"
           variant="tinted"
           disabled={!pack}
@@ -35,7 +36,7 @@ export function PackActions({ pack }: { pack: ReviewPack | undefined }): ReactNo
           style={styles.button}
         />
         <ActionButton
-          label="Print"
+          label={t("review.print")}
           icon="print-outline"
           disabled={!pack}
           isBusy={printing.isSubmitting}

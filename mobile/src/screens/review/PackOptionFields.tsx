@@ -1,5 +1,5 @@
 import { getTrailingPeriod, isAreaInScope } from "@inchstones/core";
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ChipGroup } from "../../components/Chips";
 import { AreaScopeField } from "../../components/form/AreaScopeField";
@@ -9,14 +9,14 @@ import { LabeledInput } from "../../components/form/LabeledInput";
 import { Column, Row } from "../../components/Layout";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { t } from "../../i18n";
 import type { PackOptions, ParsedPackOptions } from "./packOptions";
 
 const PERIOD_PRESETS = [
-  { label: "3 months", duration: { months: 3 } },
-  { label: "6 months", duration: { months: 6 } },
-  { label: "1 year", duration: { years: 1 } },
-];
-const PRESET_OPTIONS = PERIOD_PRESETS.map(({ label }, index) => ({ label, value: index }));
+  { labelKey: "review.options.monthCount", unit: "months", count: 3 },
+  { labelKey: "review.options.monthCount", unit: "months", count: 6 },
+  { labelKey: "review.options.yearCount", unit: "years", count: 1 },
+] as const;
 
 interface PackOptionFieldsProps {
   options: PackOptions;
@@ -27,16 +27,18 @@ interface PackOptionFieldsProps {
 export function PackOptionFields({ options, errors, onChange }: PackOptionFieldsProps): ReactNode {
   const { timeZone, membership } = useCurrentChild();
   const areas = useCareAreas().filter(({ key }) => isAreaInScope(membership, key));
-  const presetPeriods = useMemo(
-    () => PERIOD_PRESETS.map(({ duration }) => getTrailingPeriod(duration, timeZone, new Date())),
-    [timeZone],
+  const presetPeriods = PERIOD_PRESETS.map(({ unit, count }) =>
+    getTrailingPeriod({ [unit]: count }, timeZone, new Date()),
   );
 
   return (
     <>
       <ChipGroup
-        label="Period"
-        options={PRESET_OPTIONS}
+        label={t("progress.window.label")}
+        options={PERIOD_PRESETS.map(({ labelKey, count }, index) => ({
+          label: t(labelKey, { count }),
+          value: index,
+        }))}
         value={presetPeriods.findIndex(({ from, to }) => from === options.from && to === options.to)}
         onChange={(index) => onChange(presetPeriods[index]!)}
       />
@@ -45,29 +47,34 @@ export function PackOptionFields({ options, errors, onChange }: PackOptionFields
           <View style={styles.date}>
             <DateTimeField
               mode="date"
-              label="From"
+              label={t("review.options.from")}
               value={options.from}
               onChange={(from) => onChange({ from })}
             />
           </View>
           <View style={styles.date}>
-            <DateTimeField mode="date" label="To" value={options.to} onChange={(to) => onChange({ to })} />
+            <DateTimeField
+              mode="date"
+              label={t("review.options.to")}
+              value={options.to}
+              onChange={(to) => onChange({ to })}
+            />
           </View>
         </Row>
         <FieldMessage error={errors.dates} />
       </Column>
       <AreaScopeField
-        label="Areas to include"
-        scopedHint="Next steps from sessions that also covered another area are left out."
+        label={t("review.options.areas")}
+        scopedHint={t("review.options.areasHint")}
         areas={areas}
         value={options.areaChoice}
         onChange={(areaChoice) => onChange({ areaChoice })}
         error={errors.areaChoice}
       />
       <LabeledInput
-        label="In the family's words (optional)"
-        hint="This comes first in the pack. It isn't saved, so print or share before you leave."
-        placeholder="What is going well, and what would help?"
+        label={t("review.options.statement")}
+        hint={t("review.options.statementHint")}
+        placeholder={t("review.options.statementPlaceholder")}
         multiline
         value={options.statement}
         onChangeText={(statement) => onChange({ statement })}

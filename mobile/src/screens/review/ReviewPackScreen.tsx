@@ -6,15 +6,16 @@ import { ListPage } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { CHART_LIST_VIRTUALIZATION } from "../../features/progress/goalListItems";
-import { GoalProgressCard } from "../../features/progress/GoalProgressCard";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
+import { t } from "../../i18n";
 import { PackActions } from "./PackActions";
+import { PackGoalCard } from "./PackGoalCard";
 import { PackOptionFields } from "./PackOptionFields";
 import { parsePackOptions, type PackOptions } from "./packOptions";
 import { PackSectionView } from "./PackSectionView";
-import { addFamilyStatement, GOALS_SECTION_TITLE, type PackSection, type ReviewPack } from "./reviewPack";
+import { addFamilyStatement, type PackSection, type ReviewPack } from "./reviewPack";
 import { useReviewPack } from "./useReviewPack";
 
 /** The title and the first section can both be in the viewport. */
@@ -39,11 +40,11 @@ function listPreviewItems({
   return [
     {
       id: "title",
-      element: <Notice tone="accent" icon="document-text-outline" title={title} message={subtitle} />,
+      element: <Notice tone="neutral" icon="document-text-outline" title={title} message={subtitle} />,
     },
     ...openingSections.map(buildSectionItem),
-    ...(goals.length > 0 ? [buildSectionItem({ title: GOALS_SECTION_TITLE })] : []),
-    ...goals.map((goal) => ({ id: goal.id, element: <GoalProgressCard item={goal} notes={goal.notes} /> })),
+    ...(goals.length > 0 ? [buildSectionItem({ title: t("review.goals.title") })] : []),
+    ...goals.map((goal) => ({ id: goal.id, element: <PackGoalCard packGoal={goal} /> })),
     ...closingSections.map(buildSectionItem),
   ];
 }
@@ -65,17 +66,13 @@ export function ReviewPackScreen(): ReactNode {
 
   return (
     <ListPage
-      title="Review pack"
-      subtitle="For a school plan, a funding review or a new therapist."
+      title={t("review.title")}
+      subtitle={t("review.subtitle")}
       items={pack ? listPreviewItems(pack) : []}
       virtualization={PREVIEW_VIRTUALIZATION}
       renderItem={({ element }) => element}
       emptyContent={
-        request ? (
-          <QueryStatus query={query} />
-        ) : (
-          <AppText tone="neutral">Check the dates and areas above to see the pack.</AppText>
-        )
+        request ? <QueryStatus query={query} /> : <AppText tone="neutral">{t("review.checkOptions")}</AppText>
       }
       footer={<PackActions pack={completePack} />}
     >
@@ -85,13 +82,9 @@ export function ReviewPackScreen(): ReactNode {
         onChange={(changes) => setOptions((current) => ({ ...current, ...changes }))}
       />
       {hasUnsentWork && (
-        <Notice
-          tone="warning"
-          icon="cloud-upload-outline"
-          message="Some work is only on this phone. The pack will include it once it has been sent."
-        />
+        <Notice tone="warning" icon="cloud-upload-outline" message={t("review.unsentWork")} />
       )}
-      <Section title="Preview" />
+      <Section title={t("review.preview")} />
     </ListPage>
   );
 }

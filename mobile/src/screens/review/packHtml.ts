@@ -1,9 +1,11 @@
 import type { Table, TableRow } from "../../components/charts/table";
 import type { Paragraph } from "../../features/progress/ParagraphList";
-import { describeChartScale } from "../../format/progress";
+import { describeChartScale } from "../../format/chartText";
+import { getLanguage, t } from "../../i18n";
 import { renderChartSvg } from "./chartSvg";
 import { markup, type Markup } from "./markup";
-import { GOALS_SECTION_TITLE, type PackGoal, type PackSection, type ReviewPack } from "./reviewPack";
+import type { PackGoal } from "./packGoals";
+import type { PackSection, ReviewPack } from "./reviewPack";
 
 // `@page` names no size, so the layout follows the paper that the print dialog chooses.
 const STYLESHEET = markup`
@@ -19,15 +21,18 @@ const STYLESHEET = markup`
   section.long, section.long .paragraph { break-inside: auto; }
   article { padding-top: 8pt; }
   article + article { margin-top: 8pt; border-top: 0.5pt solid #999; }
-  svg { display: block; width: 100%; max-height: 128pt; margin: 2pt 0; }
+  .chart { display: block; width: 100%; max-height: 128pt; margin: 2pt 0; }
   table { width: 100%; margin: 4pt 0 8pt; border-collapse: collapse; }
   th, td { padding: 3pt 0; border-bottom: 0.5pt solid #999; text-align: right; }
   th:first-child { text-align: left; }
   th + th { width: 72pt; }
   thead th, .detail { font-size: 9pt; font-weight: normal; color: #333; }
   .row { display: flex; justify-content: space-between; align-items: baseline; gap: 12pt; }
-  .result { flex: none; }
-  .tag { margin-left: 4pt; padding: 0.5pt 5pt; border: 0.75pt solid #000; border-radius: 8pt; font-size: 9pt; }
+  .concern { margin-top: 4pt; padding-left: 6pt; border-left: 2pt solid #000; }
+  .headline { margin-top: 4pt; font-size: 12pt; }
+  .legend { display: flex; flex-wrap: wrap; gap: 0 14pt; margin-bottom: 4pt; font-size: 9pt; }
+  .tags { flex: none; max-width: 55%; display: flex; flex-wrap: wrap; justify-content: flex-end; gap: 2pt 4pt; }
+  .tag { padding: 0.5pt 5pt; border: 0.75pt solid #000; border-radius: 8pt; font-size: 9pt; }
   .paragraph { margin-top: 6pt; }
   .paragraph p { white-space: pre-wrap; unicode-bidi: plaintext; }
 `;
@@ -63,16 +68,19 @@ function renderSection({ title, description, tables = [], paragraphs = [] }: Pac
 
 /** The first goal holds the section's heading, so that a page never ends between them. */
 function renderGoal(packGoal: PackGoal, index: number): Markup {
-  const { chart, title, areaHeading, range, headline, tags, sentence, notes } = packGoal;
-  const scaleText = [range, describeChartScale(chart.goal, chart.progress)].filter(Boolean).join(" · ");
+  const { chart, title, areaHeading, concern, range, headline, tags, sentence, notes } = packGoal;
+  const detailText = [areaHeading, range, describeChartScale(chart.goal, chart.progress)]
+    .filter(Boolean)
+    .join(" · ");
   return markup`<article>
-    ${index === 0 && markup`<h2>${GOALS_SECTION_TITLE}</h2>`}
-    <div class="row"><h3 dir="auto">${title}</h3><strong class="result">${headline}</strong></div>
+    ${index === 0 && markup`<h2>${t("review.goals.title")}</h2>`}
     <div class="row">
-      <p class="detail">${areaHeading}</p>
-      <p class="result">${tags.map((tag) => markup`<span class="tag">${tag}</span>`)}</p>
+      <h3 dir="auto">${title}</h3>
+      <p class="tags">${tags.map(({ label }) => markup`<span class="tag">${label}</span>`)}</p>
     </div>
-    <p class="detail">${scaleText}</p>
+    <p class="detail">${detailText}</p>
+    ${concern && markup`<p class="concern">${concern}</p>`}
+    <p class="headline">${headline}</p>
     ${chart.progress.points.length > 0 && renderChartSvg(chart)}
     <p>${sentence}</p>
     <p class="detail">${notes.join(" ")}</p>
@@ -82,11 +90,11 @@ function renderGoal(packGoal: PackGoal, index: number): Markup {
 /** The document's title becomes the PDF's file name, so it holds nothing about the child. */
 export function renderPackHtml(pack: ReviewPack): string {
   return markup`<!doctype html>
-    <html lang="en-GB">
+    <html lang="${getLanguage()}">
       <head>
         <meta charset="utf-8">
         <meta name="viewport" content="width=device-width, initial-scale=1">
-        <title>Inchstones review pack</title>
+        <title>${t("review.pack.documentTitle")}</title>
         <style>${STYLESHEET}</style>
       </head>
       <body>

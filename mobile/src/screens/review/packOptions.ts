@@ -2,9 +2,12 @@ import {
   areaChoiceSchema,
   familyStatementField,
   reviewRequestSchema,
+  translateIssue,
   type AreaChoice,
   type ReviewRequest,
 } from "@inchstones/core";
+import type { ZodError } from "zod";
+import { t } from "../../i18n";
 
 export interface PackOptions {
   from: string;
@@ -21,6 +24,11 @@ export interface ParsedPackOptions {
   errors: { dates?: string; areaChoice?: string; statement?: string };
 }
 
+function translateFirstIssue(error: ZodError | undefined): string | undefined {
+  const issue = error?.issues[0];
+  return issue && translateIssue(issue, t);
+}
+
 export function parsePackOptions({ from, to, areaChoice, statement }: PackOptions): ParsedPackOptions {
   const areaResult = areaChoiceSchema.safeParse(areaChoice);
   const requestResult = reviewRequestSchema.safeParse({ from, to, areaKeys: areaResult.data });
@@ -29,9 +37,9 @@ export function parsePackOptions({ from, to, areaChoice, statement }: PackOption
     request: areaResult.success ? requestResult.data : undefined,
     statement: statementResult.data,
     errors: {
-      dates: requestResult.error?.issues[0]?.message,
-      areaChoice: areaResult.error?.issues[0]?.message,
-      statement: statementResult.error?.issues[0]?.message,
+      dates: translateFirstIssue(requestResult.error),
+      areaChoice: translateFirstIssue(areaResult.error),
+      statement: translateFirstIssue(statementResult.error),
     },
   };
 }

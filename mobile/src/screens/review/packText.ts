@@ -1,5 +1,9 @@
+import { splitPoints, suggestSplit } from "../../components/charts/chartSplit";
 import { describeTableRow, type Table } from "../../components/charts/table";
-import { GOALS_SECTION_TITLE, type PackGoal, type PackSection, type ReviewPack } from "./reviewPack";
+import { describeAverage } from "../../format/progress";
+import { t } from "../../i18n";
+import type { PackGoal } from "./packGoals";
+import type { PackSection, ReviewPack } from "./reviewPack";
 
 function joinLines(lines: (string | undefined)[]): string {
   return lines.filter(Boolean).join("\n");
@@ -17,10 +21,30 @@ function renderSection({ title, description, tables = [], paragraphs = [] }: Pac
   ];
 }
 
-function renderGoal({ title, areaHeading, range, headline, tags, sentence, notes }: PackGoal): string {
+/** Stands in for the legend of a chart that is printed with several lines. */
+function listLegendLines({ goal, progress }: PackGoal["chart"]): string[] {
+  return splitPoints(progress, suggestSplit(progress)).flatMap(({ label, average }) =>
+    average ? `- ${t("common.labeledValue", { label, value: describeAverage(goal, average) })}` : [],
+  );
+}
+
+function renderGoal({
+  chart,
+  title,
+  areaHeading,
+  concern,
+  range,
+  headline,
+  tags,
+  sentence,
+  notes,
+}: PackGoal): string {
   return joinLines([
     `${title} (${areaHeading})`,
-    `${[range, headline, ...tags].join(". ")}.`,
+    concern,
+    `${[headline, ...tags.map(({ label }) => label)].join(". ")}.`,
+    range,
+    ...listLegendLines(chart),
     sentence,
     ...notes,
   ]);
@@ -30,7 +54,7 @@ export function renderPackText(pack: ReviewPack): string {
   const blocks = [
     joinLines([pack.title, pack.subtitle]),
     ...pack.openingSections.flatMap(renderSection),
-    ...(pack.goals.length > 0 ? renderSection({ title: GOALS_SECTION_TITLE }) : []),
+    ...(pack.goals.length > 0 ? renderSection({ title: t("review.goals.title") }) : []),
     ...pack.goals.map(renderGoal),
     ...pack.closingSections.flatMap(renderSection),
   ];

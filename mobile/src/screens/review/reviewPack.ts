@@ -1,21 +1,11 @@
 import { getEndOfDate, getStartOfDate, type CareArea, type Child, type Review } from "@inchstones/core";
-import type { ChartData } from "../../components/charts/chartAxes";
 import type { Table } from "../../components/charts/table";
-import { listTrendTags } from "../../components/charts/trendTagList";
-import { AREA_TABLE_NOTE, buildAreaTable } from "../../features/progress/areaTable";
-import { buildGoalListItems, type GoalListItem } from "../../features/progress/goalListItems";
-import { GOAL_STATUS_TAGS } from "../../features/progress/goalStatusTags";
+import { buildAreaTable } from "../../features/progress/areaTable";
 import type { Paragraph } from "../../features/progress/ParagraphList";
-import { READING_GUIDE } from "../../features/progress/readingGuide";
+import { buildReadingGuide } from "../../features/progress/readingGuide";
 import { formatDate } from "../../format/dates";
-import {
-  describeChart,
-  describeGoalRange,
-  describeLocationAverage,
-  describeRecentAtTarget,
-  describeTargetChange,
-  formatPercentOfTarget,
-} from "../../format/progress";
+import { t } from "../../i18n";
+import { buildPackGoals, type PackGoal } from "./packGoals";
 import { buildAuthorTimeTable, buildLocationTimeTable } from "./timeTables";
 
 export interface PackSection {
@@ -23,15 +13,6 @@ export interface PackSection {
   description?: string;
   tables?: Table[];
   paragraphs?: Paragraph[];
-}
-
-export interface PackGoal extends GoalListItem {
-  title: string;
-  range: string;
-  headline: string;
-  tags: string[];
-  sentence: string;
-  notes: string[];
 }
 
 /** The one view model behind the screen, the printed page and the shared text. */
@@ -51,43 +32,6 @@ interface ReviewPackSource {
   areasLabel: string;
 }
 
-export const GOALS_SECTION_TITLE = "Goal by goal";
-
-function listGoalNotes({ goal, progress, timeZone }: ChartData, periodStart: Date): string[] {
-  const notes: string[] = [];
-  if (progress.latestPercent === 100) notes.push(describeRecentAtTarget(progress));
-
-  const averages = progress.locationAverages
-    .filter(({ entryCount }) => entryCount > 0)
-    .map((average) => describeLocationAverage(goal, average));
-  if (averages.length > 0) notes.push(`Average by place: ${averages.join(", ")}.`);
-
-  for (const change of goal.history.filter(({ changedAt }) => new Date(changedAt) >= periodStart)) {
-    notes.push(`${formatDate(change.changedAt, timeZone)}: ${describeTargetChange(goal, change)}`);
-  }
-  return notes;
-}
-
-function buildPackGoals({ review, child: { timeZone }, areas }: ReviewPackSource): PackGoal[] {
-  const periodStart = getStartOfDate(review.period.from, timeZone);
-  const charts = review.goals
-    .filter(({ progress }) => progress.status === "active" || progress.entryCount > 0)
-    .map((trackedGoal) => ({ ...trackedGoal, period: review.period, timeZone }));
-
-  return buildGoalListItems(charts, areas).map((item) => {
-    const { goal, progress } = item.chart;
-    return {
-      ...item,
-      title: goal.title,
-      range: describeGoalRange(goal),
-      headline: formatPercentOfTarget(progress.latestPercent),
-      tags: [...listTrendTags(progress), GOAL_STATUS_TAGS[goal.status]].flatMap((tag) => tag?.label ?? []),
-      sentence: describeChart(goal, progress, timeZone),
-      notes: listGoalNotes(item.chart, periodStart),
-    };
-  });
-}
-
 function buildListSection(title: string, paragraphs: Paragraph[], emptyText: string): PackSection {
   return { title, paragraphs: paragraphs.length > 0 ? paragraphs : [{ text: emptyText }] };
 }
@@ -97,19 +41,18 @@ function buildAchievedSection({ goals, period }: Review, timeZone: string): Pack
   const periodEnd = getEndOfDate(period.to, timeZone);
   const paragraphs = goals.flatMap(({ goal: { title, achievedAt } }) =>
     achievedAt && new Date(achievedAt) >= periodStart && new Date(achievedAt) < periodEnd
-      ? { heading: title, text: `Achieved on ${formatDate(achievedAt, timeZone)}.` }
+      ? { heading: title, text: t("review.achieved.date", { date: formatDate(achievedAt, timeZone) }) }
       : [],
   );
-  return buildListSection("Goals achieved", paragraphs, "No goal was marked as achieved in this period.");
+  return buildListSection(t("review.achieved.title"), paragraphs, t("review.achieved.empty"));
 }
 
 function buildTimeSection({ sessionTime }: Review): PackSection {
-  const title = "Hours by person and place";
-  if (sessionTime.length === 0)
-    return { title, paragraphs: [{ text: "No sessions were logged in this period." }] };
+  const title = t("review.time.title");
+  if (sessionTime.length === 0) return { title, paragraphs: [{ text: t("review.time.empty") }] };
   return {
     title,
-    description: "Each session counts in full, for the person who logged it.",
+    description: t("review.time.description"),
     tables: [buildAuthorTimeTable(sessionTime), buildLocationTimeTable(sessionTime)],
   };
 }
@@ -119,27 +62,29 @@ function buildNextStepsSection(review: Review, timeZone: string): PackSection {
     heading: `${authorName}, ${formatDate(startedAt, timeZone)}`,
     text: nextSteps,
   }));
-  return buildListSection("Latest next steps", paragraphs, "There are none for these dates and areas.");
+  return buildListSection(t("review.nextSteps.title"), paragraphs, t("review.nextSteps.empty"));
 }
 
-export function buildReviewPack(source: ReviewPackSource): ReviewPack {
-  const { review, child, areas, areasLabel } = source;
+export function buildReviewPack({ review, child, areas, areasLabel }: ReviewPackSource): ReviewPack {
   const results = review.goals.map(({ progress }) => progress);
   const areaTable = buildAreaTable(results, areas);
   return {
-    title: `Progress review for ${child.firstName}`,
-    subtitle: `${formatDate(review.period.from)} to ${formatDate(review.period.to)} · ${areasLabel}`,
-    openingSections: [
-      areaTable.rows.length > 0
-        ? { title: "By area", description: AREA_TABLE_NOTE, tables: [areaTable] }
-        : { title: "By area", paragraphs: [{ text: "There were no goals in these dates and areas." }] },
-    ],
-    goals: buildPackGoals(source),
+    title: t("review.pack.title", { name: child.firstName }),
+    subtitle: t("review.pack.subtitle", {
+      from: formatDate(review.period.from),
+      to: formatDate(review.period.to),
+      areas: areasLabel,
+    }),
+    openingSections: [],
+    goals: buildPackGoals(review, areas, child.timeZone),
     closingSections: [
+      areaTable.rows.length > 0
+        ? { title: t("progress.areas.title"), description: t("progress.areas.note"), tables: [areaTable] }
+        : { title: t("progress.areas.title"), paragraphs: [{ text: t("review.pack.noGoals") }] },
       buildAchievedSection(review, child.timeZone),
       buildTimeSection(review),
       buildNextStepsSection(review, child.timeZone),
-      { title: "How to read this", paragraphs: READING_GUIDE },
+      { title: t("progress.guide.title"), paragraphs: buildReadingGuide() },
     ],
   };
 }
@@ -147,6 +92,6 @@ export function buildReviewPack(source: ReviewPackSource): ReviewPack {
 /** Separate from `buildReviewPack`, so that typing does not rebuild the charts. */
 export function addFamilyStatement(pack: ReviewPack, statement: string): ReviewPack {
   if (!statement) return pack;
-  const section: PackSection = { title: "In the family's words", paragraphs: [{ text: statement }] };
+  const section: PackSection = { title: t("review.pack.statement"), paragraphs: [{ text: statement }] };
   return { ...pack, openingSections: [section, ...pack.openingSections] };
 }

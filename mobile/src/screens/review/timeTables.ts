@@ -1,10 +1,13 @@
-import { LOCATION_LABELS, locationTypeSchema, type Review } from "@inchstones/core";
+import { locationTypeSchema, type Review } from "@inchstones/core";
 import type { Table } from "../../components/charts/table";
 import { formatMinutes, formatNumber } from "../../format/numbers";
+import { t } from "../../i18n";
 
 type TimeTotals = Review["sessionTime"];
 
-const VALUE_HEADINGS = ["Sessions", "Time"];
+function listValueHeadings(): string[] {
+  return [t("review.time.sessions"), t("review.time.time")];
+}
 
 function formatSums(totals: TimeTotals): string[] {
   return [
@@ -18,22 +21,22 @@ export function buildAuthorTimeTable(totals: TimeTotals): Table {
   const rows = [...namesByAuthorKey].map(([authorKey, authorName]) => {
     const authorTotals = totals.filter((total) => total.authorKey === authorKey);
     const locationTimes = authorTotals.map(
-      ({ locationType, minutes }) => `${LOCATION_LABELS[locationType]} ${formatMinutes(minutes)}`,
+      ({ locationType, minutes }) => `${t(`labels.location.${locationType}`)} ${formatMinutes(minutes)}`,
     );
     return { label: authorName, detail: locationTimes.join(", "), values: formatSums(authorTotals) };
   });
-  return { labelHeading: "Person", valueHeadings: VALUE_HEADINGS, rows };
+  return { labelHeading: t("review.time.person"), valueHeadings: listValueHeadings(), rows };
 }
 
 export function buildLocationTimeTable(totals: TimeTotals): Table {
   const rows = locationTypeSchema.options.flatMap((locationType) => {
     const locationTotals = totals.filter((total) => total.locationType === locationType);
     if (locationTotals.length === 0) return [];
-    return { label: LOCATION_LABELS[locationType], values: formatSums(locationTotals) };
+    return { label: t(`labels.location.${locationType}`), values: formatSums(locationTotals) };
   });
   return {
-    labelHeading: "Place",
-    valueHeadings: VALUE_HEADINGS,
-    rows: [...rows, { label: "Total", values: formatSums(totals) }],
+    labelHeading: t("review.time.place"),
+    valueHeadings: listValueHeadings(),
+    rows: [...rows, { label: t("review.time.total"), values: formatSums(totals) }],
   };
 }

@@ -1,0 +1,36 @@
+import type { Goal, GoalProgress } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { GoalHeadline } from "../../features/progress/GoalHeadline";
+import type { GoalSummary } from "../../features/progress/goalSummary";
+import { ConcernNotice } from "../../features/progress/reading/ConcernNotice";
+import { TargetProgress } from "./TargetProgress";
+
+interface GoalResultsProps {
+  goal: Goal;
+  progress: GoalProgress | undefined;
+  summary: GoalSummary;
+  latestPercent: number | null;
+  /** The chart. */
+  children: ReactNode;
+}
+
+/** A recent drop is said first. A suggestion to review the plan follows the chart that explains it. */
+export function GoalResults({
+  goal,
+  progress,
+  summary,
+  latestPercent,
+  children,
+}: GoalResultsProps): ReactNode {
+  const concernNotice = progress && <ConcernNotice progress={progress} />;
+  const hasRecentDrop = progress?.overall.recentDrop;
+  return (
+    <>
+      {hasRecentDrop && concernNotice}
+      <GoalHeadline {...summary} />
+      {children}
+      <TargetProgress goal={goal} latestPercent={latestPercent} />
+      {!hasRecentDrop && concernNotice}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Goal } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
+import { ProgressBar } from "../../components/charts/ProgressBar";
+import { Column, Row } from "../../components/Layout";
+import { describeGoalRange, formatPercentOfTarget } from "../../format/progress";
+import { t } from "../../i18n";
+import { getAreaStyle } from "../../theme";
+
+interface TargetProgressProps {
+  goal: Goal;
+  latestPercent: number | null;
+}
+
+/** The baseline and target, and where the latest entry lies between them. */
+export function TargetProgress({ goal, latestPercent }: TargetProgressProps): ReactNode {
+  return (
+    <Column gap="xs">
+      {latestPercent !== null && (
+        <>
+          <Row wrap style={styles.figures}>
+            <AppText variant="smallLabel">{t("progress.latestEntry")}</AppText>
+            <AppText variant="smallLabel">{formatPercentOfTarget(latestPercent)}</AppText>
+          </Row>
+          <ProgressBar percent={latestPercent} tone={getAreaStyle(goal.areaKey).tone} />
+        </>
+      )}
+      <AppText variant="small" tone="neutral">
+        {describeGoalRange(goal)}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { justifyContent: "space-between" } });

@@ -1,0 +1,86 @@
+import { getStartOfDate, type CareArea, type Review } from "@inchstones/core";
+import type { ChartData } from "../../components/charts/chartAxes";
+import { buildTrendTag } from "../../components/charts/trendTagList";
+import { buildGoalListItems, type GoalListItem } from "../../features/progress/goalListItems";
+import { summarizeGoal, type GoalSummary } from "../../features/progress/goalSummary";
+import { describeChart } from "../../format/chartText";
+import { formatDate } from "../../format/dates";
+import { formatGoalValue } from "../../format/numbers";
+import {
+  describeGoalRange,
+  describeLocationAverage,
+  describeRecentAtTarget,
+  describeTargetChange,
+  formatPercent,
+} from "../../format/progress";
+import { t } from "../../i18n";
+
+export interface PackGoal extends GoalListItem, GoalSummary {
+  title: string;
+  /** Said before the headline. */
+  concern: string | undefined;
+  range: string;
+  sentence: string;
+  notes: string[];
+}
+
+/** The headline gives both values only for a clear change. */
+function describeStartAndEnd({ goal, progress }: ChartData): string | null {
+  const { verdict, startValue, currentValue } = progress.overall;
+  if (verdict === "better" || verdict === "worse" || startValue === null || currentValue === null)
+    return null;
+  return t("review.goals.startAndEnd", {
+    start: formatGoalValue(goal, startValue),
+    current: formatGoalValue(goal, currentValue),
+  });
+}
+
+function listGoalNotes({ goal, progress, timeZone }: ChartData, periodStart: Date): string[] {
+  const { latestPercent, locationAverages } = progress;
+  const notes: string[] = [];
+  if (latestPercent !== null)
+    notes.push(t("review.goals.latestPercent", { percent: formatPercent(latestPercent) }));
+  if (latestPercent === 100) notes.push(describeRecentAtTarget(progress));
+
+  const averages = locationAverages
+    .filter(({ entryCount }) => entryCount > 0)
+    .map((average) => describeLocationAverage(goal, average));
+  if (averages.length > 0) notes.push(t("review.goals.placeAverages", { averages: averages.join(", ") }));
+
+  for (const change of goal.history.filter(({ changedAt }) => new Date(changedAt) >= periodStart)) {
+    notes.push(
+      t("common.labeledValue", {
+        label: formatDate(change.changedAt, timeZone),
+        value: describeTargetChange(goal, change),
+      }),
+    );
+  }
+  return notes;
+}
+
+function buildPackGoal(item: GoalListItem, periodStart: Date): PackGoal {
+  const { goal, progress, timeZone } = item.chart;
+  const { tags, headline } = summarizeGoal(item.chart);
+  return {
+    ...item,
+    title: goal.title,
+    concern: progress.overall.recentDrop ? t("review.goals.recentDrop") : undefined,
+    headline: progress.entryCount > 0 ? headline : t("review.goals.noEntries"),
+    // An early reading has no tag, and a pack shows the period's trend nowhere else.
+    tags: progress.overall.verdict === "too-early" ? [...tags, buildTrendTag(progress)] : tags,
+    range: describeGoalRange(goal),
+    sentence: [describeStartAndEnd(item.chart), describeChart(goal, progress, timeZone)]
+      .filter(Boolean)
+      .join(" "),
+    notes: listGoalNotes(item.chart, periodStart),
+  };
+}
+
+/** The server works out each goal's `overall` reading over the review's own period. */
+export function buildPackGoals({ goals, period }: Review, areas: CareArea[], timeZone: string): PackGoal[] {
+  const periodStart = getStartOfDate(period.from, timeZone);
+  const charts = goals
+    .filter(({ progress }) => progress.status === "active" || progress.entryCount > 0)
+    .map((trackedGoal) => ({ ...trackedGoal, period, timeZone }));
+  return buildGoalListItems(charts, areas).map((item) => buildPackGoal(item, periodStart));
+}
