@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import {
   calculateTrialPercent,
-  findMeasureValueError,
+  findMeasureRangeError,
   idField,
   isGoalVisible,
   sessionUpsertSchema,
@@ -35,7 +35,7 @@ function validateMeasure(entry: EntryInput, index: number, { measureType }: Sync
   if (entry.trials && measureType !== "percent") {
     throw createFieldError(`entries.${index}.trials`, "Only a percent goal can have a tally.");
   }
-  const message = findMeasureValueError("Value", measureType, getExactValue(entry));
+  const message = findMeasureRangeError("fields.value", measureType, getExactValue(entry));
   if (message) throw createFieldError(`entries.${index}.value`, message);
 }
 

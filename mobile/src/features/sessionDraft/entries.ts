@@ -1,6 +1,6 @@
 import {
   findFractionReadings,
-  findMeasureValueError,
+  findMeasureRangeError,
   LIMITS,
   MEASURES,
   parseTypedNumber,
@@ -62,7 +62,7 @@ export function removeTrial(entry: DraftEntry, outcome: TrialOutcome): DraftEntr
 export function parseCount({ value }: DraftEntry): number | null {
   if (typeof value === "number") return value;
   const result = parseTypedNumber(value);
-  return result.status === "ok" && !findMeasureValueError("Value", "count", result.value)
+  return result.status === "ok" && !findMeasureRangeError("fields.value", "count", result.value)
     ? result.value
     : null;
 }

@@ -2,11 +2,12 @@ import {
   calculateTrialPercent,
   entryInputSchema,
   findChosenStartError,
-  findMeasureValueError,
+  findMeasureRangeError,
   LIMITS,
   resolveSessionCredit,
   sessionUpsertSchema,
   translateIssue,
+  translateMessage,
   type Child,
   type EntryInput,
   type Goal,
@@ -54,8 +55,8 @@ function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryIn
   if (!result.success)
     return { message: result.error.issues.map((issue) => translateIssue(issue, t)).join(" ") };
 
-  const message = goal && findMeasureValueError("Value", goal.measureType, result.data.value);
-  return message ? { message } : { input: result.data };
+  const error = goal && findMeasureRangeError("fields.value", goal.measureType, result.data.value);
+  return error ? { message: translateMessage(error, t) } : { input: result.data };
 }
 
 /** Converts a draft to a session. `content` is null if there are `errors`, of which each field has at most one. */
@@ -82,7 +83,7 @@ export function validateDraft(
   if (draft.rating === null) addError("rating", t("logSession.errors.ratingMissing"));
 
   const startError = findChosenStartError(new Date(draft.startedAt), serverTime, child);
-  if (startError && draft.startedAt !== storedSession?.startedAt) addError("startedAt", startError);
+  if (startError && draft.startedAt !== storedSession?.startedAt) addError("startedAt", t(startError));
 
   const timedMinutes = getTimedMinutes(draft, deviceTimeMs);
   if (timedMinutes !== null && timedMinutes > MAX_TIMED_MINUTES)
@@ -90,7 +91,7 @@ export function validateDraft(
 
   const creditRequest = buildCreditRequest(draft, child);
   const credit = resolveSessionCredit(child, creditRequest, storedSession);
-  if ("error" in credit) addError("orgId", credit.error);
+  if ("error" in credit) addError("orgId", t(credit.error));
 
   const durationMin = timedMinutes ?? draft.durationMin;
   const result = sessionContentSchema.safeParse({ ...draft, ...creditRequest, durationMin });
