@@ -32,6 +32,7 @@ export function AddGoalsSheet({ addableGoals, updateDraft, onClose }: AddGoalsSh
   const activeGroups = groupByCareArea(
     listedGoals.filter((goal) => goal.status === "active"),
     areas,
+    t,
   );
   const inactiveGroups = INACTIVE_HEADINGS.map(({ status, headingKey }) => ({
     heading: t(headingKey),
