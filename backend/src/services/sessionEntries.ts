@@ -17,11 +17,7 @@ import { createFieldError, parseInput, type ServiceError } from "./serviceError"
 
 /** The same error for a goal that is unknown, deleted, another child's or out of scope. */
 function createGoalError(index: number): ServiceError {
-  return createFieldError(
-    `entries.${index}.goalId`,
-    "One of the goals in this session was deleted or isn't shared with you. Take it off the session and save again.",
-    "forbidden",
-  );
+  return createFieldError(`entries.${index}.goalId`, "errors.entryGoalUnavailable", "forbidden");
 }
 
 function getExactValue({ trials, value }: EntryInput): number {
@@ -33,7 +29,7 @@ function validateMeasure(entry: EntryInput, index: number, { measureType }: Sync
     throw createFieldError(`entries.${index}.value`, "errors.measureChanged", "measure-type-changed");
   }
   if (entry.trials && measureType !== "percent") {
-    throw createFieldError(`entries.${index}.trials`, "Only a percent goal can have a tally.");
+    throw createFieldError(`entries.${index}.trials`, "errors.tallyNotAllowed");
   }
   const message = findMeasureRangeError("fields.value", measureType, getExactValue(entry));
   if (message) throw createFieldError(`entries.${index}.value`, message);

@@ -1,4 +1,4 @@
-import { endpoints, ERROR_STATUSES, SERVER_TIME_HEADER } from "@inchstones/core";
+import { endpoints, ERROR_STATUSES, getTranslator, SERVER_TIME_HEADER } from "@inchstones/core";
 import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from "axios";
 import { controllers } from "../../../../backend/src/controllers";
 import type { ServiceContext } from "../../../../backend/src/services/context";
@@ -55,7 +55,9 @@ export function createSimulatedNetwork(context: ServiceContext) {
       };
     } catch (error) {
       if (!(error instanceof ServiceError)) throw error;
-      throw createHttpError(request, ERROR_STATUSES[error.toBody().code], { error: error.toBody() });
+      throw createHttpError(request, ERROR_STATUSES[error.toBody(getTranslator("en")).code], {
+        error: error.toBody(getTranslator("en")),
+      });
     }
   }
 
