@@ -8,7 +8,6 @@ import {
   type ErrorText,
   type Message,
   type MessageKey,
-  type MessageSource,
   type MessageValues,
   type Translate,
 } from "@inchstones/core";
@@ -29,17 +28,17 @@ function buildErrorText({ key, params = {} }: Message, t: Translate): ErrorText 
 export class ServiceError extends Error {
   constructor(
     readonly code: ErrorCode,
-    readonly key: MessageSource,
+    readonly key: MessageKey,
     readonly params?: MessageValues,
     readonly details?: FieldMessage[],
   ) {
-    super(translateMessage({ key, params } as Message, getTranslator(DEFAULT_LANGUAGE)));
+    super(translateMessage({ key, params }, getTranslator(DEFAULT_LANGUAGE)));
   }
 
-  toBody(t: Translate = getTranslator(DEFAULT_LANGUAGE)): ErrorBody {
+  toBody(t: Translate): ErrorBody {
     return {
       code: this.code,
-      ...buildErrorText(this as Message, t),
+      ...buildErrorText(this, t),
       details: this.details?.map((detail) => ({ ...detail, ...buildErrorText(detail, t) })),
     };
   }
@@ -48,10 +47,10 @@ export class ServiceError extends Error {
 /** A refusal that a form shows under `field`. */
 export function createFieldError(
   field: string,
-  message: MessageSource | Message,
+  message: MessageKey | Message,
   code: ErrorCode = "invalid-input",
 ): ServiceError {
-  const { key, params }: Message = typeof message === "string" ? { key: message as MessageKey } : message;
+  const { key, params }: Message = typeof message === "string" ? { key: message } : message;
   return new ServiceError(code, key, params, [{ field, key, params }]);
 }
 

@@ -25,7 +25,7 @@ export class RevokedTokenError extends ServiceError {
     super("unauthenticated", "errors.signInAgain");
   }
 
-  override toBody(t?: Translate): ErrorBody {
+  override toBody(t: Translate): ErrorBody {
     return { ...super.toBody(t), reason: this.token.reason };
   }
 }

@@ -9,9 +9,6 @@ export interface Message {
   params?: MessageValues;
 }
 
-/** A catalogue key, or English text that has not moved to a catalogue. */
-export type MessageSource = MessageKey | (string & {});
-
 export function translateMessage({ key, params = {} }: Message, t: Translate): string {
   const values = Object.entries(params).map(([name, value]) => [
     name,
@@ -31,5 +28,5 @@ export function decodeIssue({ message }: { message: string }): Message {
 }
 
 export function translateIssue(issue: { message: string }, t: Translate): string {
-  return issue.message.startsWith("{") ? translateMessage(decodeIssue(issue), t) : issue.message;
+  return translateMessage(decodeIssue(issue), t);
 }

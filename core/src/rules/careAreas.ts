@@ -1,11 +1,4 @@
-import {
-  DEFAULT_LANGUAGE,
-  getTranslator,
-  LANGUAGES,
-  TRANSLATED_LANGUAGES,
-  type Language,
-  type Translate,
-} from "../locales";
+import { DEFAULT_LANGUAGE, LANGUAGES, TRANSLATED_LANGUAGES, type Language, type Translate } from "../locales";
 import type { CareArea, CareAreaNames } from "../validators/careAreas";
 
 const BUNDLED_AREA_KEYS = [
@@ -71,7 +64,7 @@ export interface CareAreaGroup<Item> {
 export function groupByCareArea<Item extends { areaKey: string }>(
   items: Item[],
   areas: CareArea[],
-  t: Translate = getTranslator("en"),
+  t: Translate,
 ): CareAreaGroup<Item>[] {
   const activeAreas = areas.filter((area) => area.active);
   const activeKeys = new Set(activeAreas.map((area) => area.key));

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { encodeMessage, getTranslator, type Translate } from "../locales";
+import { encodeMessage, type Translate } from "../locales";
 import type { CareArea } from "../validators/careAreas";
 import { areaScopeField } from "../validators/fields";
 import type { Membership } from "../validators/memberships";
@@ -24,11 +24,7 @@ export function isSameAreaScope(a: string[], b: string[]): boolean {
 }
 
 /** The plain names of the areas in `areaScope`, in the order of `areas`. */
-export function describeAreaScope(
-  areaScope: string[],
-  areas: CareArea[],
-  t: Translate = getTranslator("en"),
-): string {
+export function describeAreaScope(areaScope: string[], areas: CareArea[], t: Translate): string {
   if (areaScope.length === 0) return t("labels.allAreas");
   const names = areas.filter((area) => areaScope.includes(area.key)).map((area) => area.plainName);
   const hasUnknownArea = names.length < areaScope.length;

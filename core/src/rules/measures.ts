@@ -1,5 +1,5 @@
 import { round } from "es-toolkit";
-import { getTranslator, translateMessage, type Message, type MessageKey } from "../locales";
+import type { Message, MessageKey } from "../locales";
 import { parseTypedNumber, suggestPercentForFraction } from "../text/numbers";
 import type { Goal, MeasureType } from "../validators/goals";
 
@@ -71,8 +71,6 @@ export const MEASURES: Record<MeasureType, MeasureDefinition> = {
   },
 };
 
-export const MEASURE_RANGES = MEASURES;
-
 /** Returns the message for a `value` outside the scale of `measureType`, or null if it is valid. */
 export function findMeasureRangeError(
   fieldKey: MessageKey,
@@ -82,11 +80,6 @@ export function findMeasureRangeError(
   const { min, max, isInteger, rangeMessageKey } = MEASURES[measureType];
   if (value >= min && value <= max && (!isInteger || Number.isInteger(value))) return null;
   return { key: rangeMessageKey, params: { field: { key: fieldKey }, min, max } };
-}
-
-export function findMeasureValueError(label: string, measureType: MeasureType, value: number): string | null {
-  const message = findMeasureRangeError(label as MessageKey, measureType, value);
-  return message && translateMessage(message, getTranslator("en"));
 }
 
 /** A value with more than three decimals is taken for a calculated one. Any other is shown as it was typed. */

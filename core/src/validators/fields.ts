@@ -1,7 +1,7 @@
 import { IANAZone } from "luxon";
 import { z } from "zod";
 import { LIMITS } from "../limits";
-import { encodeMessage, type MessageKey, type MessageSource, type MessageValues } from "../locales";
+import { encodeMessage, type MessageKey, type MessageValues } from "../locales";
 import { CODE_ALPHABET, CODE_LENGTH, normalizeCode } from "../text/codes";
 import { parseTypedNumber, type NumberParseResult } from "../text/numbers";
 
@@ -9,18 +9,14 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-export function formatLimit(limit: number): string {
-  return limit.toLocaleString("en");
-}
-
 /** Encodes a message whose subject is the field named by `fieldKey`. */
-export function encodeFieldMessage(key: MessageKey, fieldKey: MessageSource, params?: MessageValues): string {
-  return encodeMessage(key, { field: { key: fieldKey as MessageKey }, ...params });
+export function encodeFieldMessage(key: MessageKey, fieldKey: MessageKey, params?: MessageValues): string {
+  return encodeMessage(key, { field: { key: fieldKey }, ...params });
 }
 
 /** Trimmed text whose length limits count code points. `fieldKey` names the field in messages. */
 export function createTextField(
-  fieldKey: MessageSource,
+  fieldKey: MessageKey,
   { min = 0, max }: { min?: number; max: number },
 ): z.ZodString {
   const tooShortMessage =
@@ -52,7 +48,7 @@ export function replaceBlank<Schema extends z.ZodType>(
 
 /** Single-line text: each run of white space or control characters becomes one space. */
 export function createLineField(
-  fieldKey: MessageSource,
+  fieldKey: MessageKey,
   limits: { min?: number; max: number },
 ): z.ZodPipe<z.ZodString, z.ZodString> {
   return z
@@ -62,12 +58,12 @@ export function createLineField(
     .meta({ minLength: limits.min ?? 0, maxLength: limits.max });
 }
 
-export function createNameField(fieldKey: MessageSource): z.ZodPipe<z.ZodString, z.ZodString> {
+export function createNameField(fieldKey: MessageKey): z.ZodPipe<z.ZodString, z.ZodString> {
   return createLineField(fieldKey, { min: 1, max: LIMITS.name });
 }
 
 function describeParseFailure(
-  fieldKey: MessageSource,
+  fieldKey: MessageKey,
   result: Exclude<NumberParseResult, { status: "ok" }>,
 ): string {
   switch (result.status) {
@@ -84,7 +80,7 @@ function describeParseFailure(
 }
 
 /** A JSON number, or a number as a person types it. */
-export function createNumberField(fieldKey: MessageSource): z.ZodType<number, number | string> {
+export function createNumberField(fieldKey: MessageKey): z.ZodType<number, number | string> {
   return z
     .union([z.number(), z.string()], encodeFieldMessage("validation.number", fieldKey))
     .transform((input, context) => {
@@ -97,7 +93,7 @@ export function createNumberField(fieldKey: MessageSource): z.ZodType<number, nu
 }
 
 export function createIntegerField(
-  fieldKey: MessageSource,
+  fieldKey: MessageKey,
   min: number,
   max: number,
 ): z.ZodType<number, number | string> {
@@ -151,14 +147,14 @@ function hasSupportedYear(isoText: string): boolean {
   return epochMs >= Date.UTC(1900, 0) && epochMs < Date.UTC(2200, 0);
 }
 
-export function createDateField(fieldKey: MessageSource): z.ZodType<string, string> {
+export function createDateField(fieldKey: MessageKey): z.ZodType<string, string> {
   return z.iso
     .date({ error: encodeFieldMessage("validation.date", fieldKey), abort: true })
     .refine(hasSupportedYear, encodeFieldMessage("validation.yearRange", fieldKey));
 }
 
 /** An ISO 8601 instant with any offset, normalized to UTC with millisecond precision. */
-export function createInstantField(fieldKey: MessageSource): z.ZodType<string, string> {
+export function createInstantField(fieldKey: MessageKey): z.ZodType<string, string> {
   return z.iso
     .datetime({
       offset: true,

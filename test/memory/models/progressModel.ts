@@ -1,6 +1,6 @@
-import { FORMER_MEMBER_NAME } from "@inchstones/core";
 import { takeRight } from "es-toolkit";
 import type { EntryQuery, ProgressModel, StoredEntries } from "../../../backend/src/models/progressModel";
+import { FORMER_MEMBER_NAME } from "../../../backend/src/models/sessionRows";
 import { buildEntrySeries } from "../../support/entrySeries";
 import type { MemoryDatabase } from "../database";
 
