@@ -1,8 +1,9 @@
 import { createChild, signUp } from "../support/api";
 import { expectAccessible } from "./support/accessibility";
-import { goBack, openChild } from "./support/actions";
+import { getInput, goBack, openChild, openTab, pressButton } from "./support/actions";
 import { waitForCachedText } from "./support/deviceStorage";
 import { expect, test } from "./support/fixtures";
+import { saveSessionForm } from "./support/logSession";
 
 test("sign-in leads to Children, and a later launch opens the only child", async ({ server, openApp }) => {
   const owner = await signUp(server);
@@ -42,4 +43,27 @@ test("a form names the child and has no tab bar", async ({ server, openApp }) =>
   await expectAccessible(page, "form-header");
   await goBack(page);
   await expect(page.getByRole("tab", { name: "Children" })).toBeVisible();
+});
+
+test("the banner leads from a form to Unsent work, and the form keeps its text", async ({
+  server,
+  openApp,
+}) => {
+  const owner = await signUp(server);
+  await createChild(owner);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Log session");
+  await getInput(page, /^What happened/).fill("Built a tower");
+  await page.context().setOffline(true);
+  await saveSessionForm(page);
+  await openTab(page, "Account");
+  await pressButton(page, "Edit profile");
+  await getInput(page, /name/i).fill("Sam Lee");
+  await expectAccessible(page, "form-banner");
+
+  await pressButton(page, /1 session waiting to send/);
+
+  await expect(page.getByRole("heading", { name: "Unsent work" })).toBeVisible();
+  await openTab(page, "Account");
+  await expect(getInput(page, /name/i)).toHaveValue("Sam Lee");
 });
