@@ -43,10 +43,11 @@ export class PackedSeries implements EntrySeries {
     this.view = new DataView(entryBytes.buffer, entryBytes.byteOffset, entryBytes.length);
     this.authorIndexes = new Uint16Array(this.entryCount);
 
+    const tagView = new DataView(tagBytes.buffer, tagBytes.byteOffset, tagBytes.length);
     const tagNumbers: number[] = [];
     for (let index = 0; index < this.entryCount; index++) {
       const offset = index * AUTHOR_TAG_BYTES;
-      const tagNumber = tagBytes.readInt32BE(offset);
+      const tagNumber = tagView.getInt32(offset);
       let authorIndex = tagNumbers.indexOf(tagNumber);
       if (authorIndex === -1) {
         authorIndex = tagNumbers.length;

@@ -16,14 +16,23 @@ export function splitIntoRuns<Item>(items: Item[], runCount: number): Item[][] {
 
 /** Of `indexes`, those of the lowest and the highest value. */
 function findExtremeIndexes(series: EntrySeries, indexes: number[]): number[] {
-  let lowest = { index: 0, value: Infinity };
-  let highest = { index: 0, value: -Infinity };
-  for (const index of indexes) {
+  let minIndex = 0;
+  let maxIndex = 0;
+  let minValue = Infinity;
+  let maxValue = -Infinity;
+  for (let position = 0; position < indexes.length; position++) {
+    const index = indexes[position]!;
     const value = series.getValue(index);
-    if (value < lowest.value) lowest = { index, value };
-    if (value > highest.value) highest = { index, value };
+    if (value < minValue) {
+      minIndex = index;
+      minValue = value;
+    }
+    if (value > maxValue) {
+      maxIndex = index;
+      maxValue = value;
+    }
   }
-  return [lowest.index, highest.index];
+  return [minIndex, maxIndex];
 }
 
 function groupIndexesByAuthorAndLocation(series: EntrySeries): number[][] {

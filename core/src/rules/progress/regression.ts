@@ -10,43 +10,62 @@ export interface Fit {
 }
 
 const MIN_DEGREES_OF_FREEDOM = 2;
-/** A sum of squares below this is floating-point error. */
+/** A sum of products below this is floating-point error. */
 const EPSILON = 1e-12;
 
-function subtractGroupMeans(values: number[], groups: number[]): number[] {
-  const totals: { sum: number; count: number }[] = [];
-  values.forEach((value, index) => {
-    const total = (totals[groups[index]!] ??= { sum: 0, count: 0 });
-    total.sum += value;
-    total.count += 1;
-  });
-  return values.map((value, index) => {
-    const { sum, count } = totals[groups[index]!]!;
-    return value - sum / count;
-  });
+interface GroupTotal {
+  count: number;
+  sumX: number;
+  sumY: number;
 }
 
-function sumProducts(left: number[], right: number[]): number {
-  return left.reduce((sum, value, index) => sum + value * right[index]!, 0);
+function sumByGroup(xs: number[], ys: number[], groups: number[]): GroupTotal[] {
+  const totals: GroupTotal[] = [];
+  for (let index = 0; index < xs.length; index++) {
+    const total = (totals[groups[index]!] ??= { count: 0, sumX: 0, sumY: 0 });
+    total.count += 1;
+    total.sumX += xs[index]!;
+    total.sumY += ys[index]!;
+  }
+  return totals;
 }
 
 /** Least squares with one slope, and an intercept for each of `groups`. Null if the data cannot give a slope. */
-export function fitSlope(predictor: number[], values: number[], groups = values.map(() => 0)): Fit | null {
-  const x = subtractGroupMeans(predictor, groups);
-  const y = subtractGroupMeans(values, groups);
-  const sumXX = sumProducts(x, x);
-  const degreesOfFreedom = values.length - new Set(groups).size - 1;
-  if (sumXX < EPSILON || degreesOfFreedom < MIN_DEGREES_OF_FREEDOM) return null;
+export function fitSlope(
+  xs: number[],
+  ys: number[],
+  groups = new Array<number>(xs.length).fill(0),
+): Fit | null {
+  const totals = sumByGroup(xs, ys, groups);
+  const degreesOfFreedom = xs.length - totals.filter(Boolean).length - 1;
 
-  const slope = sumProducts(y, y) < EPSILON ? 0 : sumProducts(x, y) / sumXX;
-  const residuals = y.map((value, index) => value - slope * x[index]!);
-  const sumOfSquares = sumProducts(residuals, residuals);
-  const correlation = sumOfSquares < EPSILON ? 0 : sumProducts(residuals.slice(1), residuals) / sumOfSquares;
+  let sumXX = 0;
+  let sumXY = 0;
+  for (let index = 0; index < xs.length; index++) {
+    const { count, sumX, sumY } = totals[groups[index]!]!;
+    const x = xs[index]! - sumX / count;
+    sumXX += x * x;
+    sumXY += x * (ys[index]! - sumY / count);
+  }
+  if (sumXX < EPSILON || degreesOfFreedom < MIN_DEGREES_OF_FREEDOM) return null;
+  const slope = Math.abs(sumXY) < EPSILON ? 0 : sumXY / sumXX;
+
+  let sumOfSquares = 0;
+  let sumOfLagProducts = 0;
+  let previousResidual = 0;
+  for (let index = 0; index < xs.length; index++) {
+    const { count, sumX, sumY } = totals[groups[index]!]!;
+    const residual = ys[index]! - sumY / count - slope * (xs[index]! - sumX / count);
+    sumOfSquares += residual * residual;
+    sumOfLagProducts += residual * previousResidual;
+    previousResidual = residual;
+  }
+  const correlation = sumOfSquares < EPSILON ? 0 : sumOfLagProducts / sumOfSquares;
   return {
     slope,
     standardError: Math.sqrt(sumOfSquares / degreesOfFreedom / sumXX),
     degreesOfFreedom,
-    serialCorrelation: correlation + (2 + 4 * correlation) / values.length,
+    serialCorrelation: correlation + (2 + 4 * correlation) / xs.length,
   };
 }
 
