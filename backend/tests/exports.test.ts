@@ -8,10 +8,13 @@ import {
   logSession,
   signUp,
 } from "../../test/support/api";
+import { DECLARED_TABLES } from "../src/models/declaredTables";
 import { EXPORT_PAGE_SIZE } from "../src/services/exportLists";
 import { exportCsv, exportJson } from "../src/services/exportService";
 import { authenticateToken } from "../src/services/tokenService";
+import { createFullRecord } from "./support/fullRecord";
 import { describeWithEachStore } from "./support/servers";
+import { listEmptyTables } from "./support/tableChanges";
 import { buildLockedStart, createCircle, readSession, syncBatch } from "./support/sessions";
 
 /** Reads each row as a JSON array, which works for text without quotes, backslashes or line breaks. */
@@ -185,5 +188,27 @@ describeWithEachStore("exports", (server) => {
         code: "ECONNRESET",
       });
     });
+  });
+});
+
+describeWithEachStore("the export of a full record", (server) => {
+  let record;
+  beforeAll(async () => (record = await createFullRecord(server)));
+
+  test("the fixture fills every table", async () => {
+    expect(await listEmptyTables(server)).toEqual([]);
+  });
+
+  test("holds a row of every table that declares a part in it", async () => {
+    const { body } = await record.owner.get(`/children/${record.child.id}/export.json`).expect(200);
+    const tables = await server.readTables();
+
+    const missingTables = DECLARED_TABLES.filter(({ name, export: part }) => {
+      if (part === "omitted") return false;
+      const json = JSON.stringify(body["within" in part ? part.within : name]);
+      return !tables[name].some((row) => json.includes(row.id ?? row.key));
+    });
+
+    expect(missingTables.map(({ name }) => name)).toEqual([]);
   });
 });

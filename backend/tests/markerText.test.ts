@@ -1,16 +1,18 @@
-import { DAY_MS, endpoints, HOUR_MS, type Endpoint, type EndpointName } from "@inchstones/core";
+import { DAY_MS, endpoints, HOUR_MS, type EndpointName } from "@inchstones/core";
 import type { TestServer } from "../../test/memory/server";
 import { buildEntry, buildSession, createGoal, syncSession } from "../../test/support/api";
-import { createPost } from "../../test/support/posts";
 import { callEndpoint, createAccessScenario, type EndpointCall } from "./support/accessScenario";
+import { SIGNED_IN } from "./support/accessTable/accessCase";
+import { addFeatureRecords } from "./support/features";
+import { listGetCalls } from "./support/getCalls";
 import { describeWithEachStore } from "./support/servers";
+import { listEmptyTables } from "./support/tableChanges";
 
 const MARKER_PATTERN = /marker:[\w.]+/g;
 
 /** The text that a member who is scoped to communication may read. */
 const SHARED_MARKERS = [
   "marker:child.notes",
-  "marker:post",
   "marker:inScopeGoal.title",
   "marker:inScopeGoal.description",
   "marker:inScopeSession.whatHappened",
@@ -64,7 +66,6 @@ async function createMarkedScenario(server: TestServer) {
   }
 
   await owner.patch(`/children/${childId}`, { notes: createMarker("child.notes") }).expect(200);
-  await createPost(owner, childId, createMarker("post"));
   const inScopeGoal = await createMarkedGoal("inScopeGoal", "communication");
   const outOfScopeGoal = await createMarkedGoal("outOfScopeGoal", "behavioural");
   const goals = [inScopeGoal, outOfScopeGoal];
@@ -80,30 +81,41 @@ async function createMarkedScenario(server: TestServer) {
   await logMarkedSession("ownSession", scoped, goals, { isLocked: false });
   await owner.patch(scopedMemberPath, { areaScope: ["communication"] }).expect(200);
 
-  return { ...scenario, markers, revisions, goals, outOfScopeGoal };
+  const { child, goal, org, otherOrg } = scenario;
+  const readersByFeatureMarker: Record<string, string[]> = {};
+  function markText(label: string, readers: string[]) {
+    readersByFeatureMarker[`feature:${label}`] = readers;
+    return `feature:${label}`;
+  }
+  const recordsByResource = await addFeatureRecords(
+    { server, owner, therapist: contributor, admin: scenario.users.linkedAdmin, child, goal, org, markText },
+    { children: [child], goals, sessions: revisions, orgs: [org, otherOrg] },
+  );
+
+  return {
+    ...scenario,
+    markers,
+    readersByFeatureMarker,
+    recordsByResource,
+    revisions,
+    goals,
+    outOfScopeGoal,
+  };
 }
 
 type MarkedScenario = Awaited<ReturnType<typeof createMarkedScenario>>;
 type NamedCall = EndpointCall & { name: EndpointName };
 
-/** Every GET endpoint, with each record of the scenario that fits its path, and with each query. */
-function listGetCalls({ child, goals, revisions, org, otherOrg, users }: MarkedScenario): NamedCall[] {
-  const recordsByResource = { children: [child], goals, sessions: revisions, orgs: [org, otherOrg] };
+function listScenarioGetCalls({ recordsByResource, goals, revisions, users }: MarkedScenario): NamedCall[] {
   const months = new Set(revisions.map(({ startedAt }) => startedAt.slice(0, 7)));
   const queries = [
     ...[...months].map((month) => ({ month })),
     ...goals.map((goal) => ({ goalId: goal.id })),
     { authorId: users.contributor.id, window: "all", status: "active" },
+    { from: formatPastInstant(10 * DAY_MS).slice(0, 10), to: formatPastInstant(-10 * DAY_MS).slice(0, 10) },
   ];
 
-  return Object.entries<Endpoint>(endpoints)
-    .filter(([, { method }]) => method === "GET")
-    .flatMap(([name, { path, query: querySchema }]) => {
-      const records = path.includes(":") ? recordsByResource[path.split("/")[1]] : [{}];
-      return records.flatMap(({ id }) =>
-        (querySchema ? queries : [{}]).map((query) => ({ name, params: { id }, query })),
-      );
-    });
+  return listGetCalls(recordsByResource, queries);
 }
 
 /** The POST requests that return stored text: a review, and the replay and an outdated edit of each session. */
@@ -130,7 +142,7 @@ describeWithEachStore("marker text", (server) => {
   /** Maps each match of `pattern` in any response to `user` to an endpoint that returned it. */
   async function searchResponses(user, pattern: RegExp) {
     const endpointsByMatch = {};
-    for (const call of [...listGetCalls(scenario), ...listPostCalls(scenario)]) {
+    for (const call of [...listScenarioGetCalls(scenario), ...listPostCalls(scenario)]) {
       const { status, text } = await callEndpoint(user, call.name, call);
       expect(status).toBeLessThan(500);
       for (const match of text.match(pattern) ?? []) endpointsByMatch[match] = call.name;
@@ -142,6 +154,31 @@ describeWithEachStore("marker text", (server) => {
     const expected = Object.fromEntries(markers.map((marker) => [marker, expect.any(String)]));
     expect(await searchResponses(user, MARKER_PATTERN)).toEqual(expected);
   }
+
+  test("the fixture fills every table", async () => {
+    expect(await listEmptyTables(server)).toEqual([]);
+  });
+
+  test("the fixture has a record for every GET", () => {
+    const calledNames: string[] = listScenarioGetCalls(scenario).map(({ name }) => name);
+    const getNames = Object.keys(endpoints).filter((name) => endpoints[name].method === "GET");
+
+    expect(getNames.filter((name) => !calledNames.includes(name))).toEqual([]);
+  });
+
+  test.each(SIGNED_IN)(
+    "%s receives exactly the features' text that names them as a reader",
+    async (actor) => {
+      const { users, readersByFeatureMarker } = scenario;
+      const expected = Object.keys(readersByFeatureMarker).filter((marker) =>
+        readersByFeatureMarker[marker].includes(actor),
+      );
+
+      const received = Object.keys(await searchResponses(users[actor], /feature:[\w.]+/g));
+
+      expect(received.sort()).toEqual(expected.sort());
+    },
+  );
 
   test("an unscoped viewer receives every marker", async () => {
     await expectReceivedMarkers(scenario.users.viewer, scenario.markers);

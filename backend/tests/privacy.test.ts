@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { createClient, TEST_PASSWORD } from "../../test/support/api";
 import { createFullRecord } from "./support/fullRecord";
 import { setUpPostgresServer } from "./support/servers";
+import { listEmptyTables } from "./support/tableChanges";
 
 const server = setUpPostgresServer();
 let record;
@@ -18,6 +19,10 @@ function findPrivateTexts(content: string) {
     (text) => content.includes(text) || content.includes(Buffer.from(text).toString("hex")),
   );
 }
+
+test("the fixture fills every table", async () => {
+  expect(await listEmptyTables(server)).toEqual([]);
+});
 
 test("a database dump holds no name, email, birth date, note, password or token", () => {
   const dump = execFileSync("pg_dump", [server.databaseUrl], { encoding: "utf8" });

@@ -9,6 +9,7 @@ import { PURGE_BATCH_SIZE, purgeExpiredData } from "../src/services/purgeService
 import { postEmailLink, requestDeletion, signInByEmailLink } from "./support/accounts";
 import { createFullRecord } from "./support/fullRecord";
 import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
+import { listEmptyTables } from "./support/tableChanges";
 
 describeWithEachStore("purge", (server) => {
   async function purgeAfter(durationMs: number) {
@@ -32,6 +33,23 @@ describeWithEachStore("purge", (server) => {
     const ids = [child, goal, session, post, reply].map(({ id }) => id);
     return [...ids, child.firstName, goal.title, session.whatHappened, post.body, inviteeEmail];
   }
+
+  test("the fixture fills every table", async () => {
+    await createFullRecord(server);
+
+    expect(await listEmptyTables(server)).toEqual([]);
+  });
+
+  test("a deleted goal's tombstone is erased after 30 days", async () => {
+    const { owner, goal } = await createFamily(server);
+    await owner.delete(`/goals/${goal.id}`).expect(204);
+    await purgeAfter(29 * DAY_MS);
+    expect(await searchTables([goal.id])).toHaveLength(1);
+
+    await purgeAfter(2 * DAY_MS);
+
+    expect(await searchTables([goal.id])).toEqual([]);
+  });
 
   describe("of an owner", () => {
     test("nothing is erased before 14 days", async () => {

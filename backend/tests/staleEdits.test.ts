@@ -1,6 +1,6 @@
 import { endpoints } from "@inchstones/core";
-import { createPost } from "../../test/support/posts";
 import { callEndpoint, createAccessScenario, type AccessScenario } from "./support/accessScenario";
+import { FEATURES } from "./support/features";
 import { describeWithEachStore } from "./support/servers";
 import { listChangedTables } from "./support/tableChanges";
 
@@ -20,11 +20,6 @@ const PATCH_CASES = {
     field: "title",
     values: [goal.title, "Stale", "New"],
   }),
-  updatePost: async ({ users, child }) => ({
-    params: { id: (await createPost(users.owner, child.id, "Stored")).id },
-    field: "body",
-    values: ["Stored", "Stale", "New"],
-  }),
   updateMember: ({ users, child }) => ({
     params: { id: child.id, membershipId: users.viewer.membershipId },
     field: "access",
@@ -41,6 +36,7 @@ const PATCH_CASES = {
     field: "name",
     values: [org.name, "Stale", "New"],
   }),
+  ...Object.assign({}, ...FEATURES.map(({ patchCases }) => patchCases)),
 };
 
 /** A roster role has two values, so the stored one always is the expected one or the new one. */

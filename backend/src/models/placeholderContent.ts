@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
+import { listTranslations } from "@inchstones/core";
 import type { Table } from "drizzle-orm";
+import { intersection } from "es-toolkit";
 import { DECLARED_TABLES } from "./declaredTables";
 import { UNREADABLE_TEXT } from "./tables/columns";
 
@@ -20,6 +22,10 @@ export function isPlaceholderContent(table: Table, content: object): boolean {
 
 /** Returns `content` as it is stored. Content read as a placeholder can be stored only once all its text is retyped. */
 export function omitUnreadableFlag({ unreadable, ...content }: { unreadable?: true }): object {
-  if (unreadable && Object.values(content).includes(UNREADABLE_TEXT)) throw new UnreadableRecordError();
+  if (
+    unreadable &&
+    intersection<unknown>(Object.values(content), listTranslations("labels.unreadable")).length > 0
+  )
+    throw new UnreadableRecordError();
   return content;
 }

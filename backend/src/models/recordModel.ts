@@ -42,7 +42,7 @@ export interface Selection<Row> {
 
 export interface ListQuery<Row> extends Selection<Row> {
   /** Columns that are never null, and are neither text nor enums. To page, together they must be unique. */
-  orderBy?: ScalarColumn<Row>[];
+  orderBy?: readonly ScalarColumn<Row>[];
   direction?: "asc" | "desc";
   /** The last row of the previous page, or its values for `orderBy`. */
   after?: Partial<Pick<Row, ScalarColumn<Row>>>;

@@ -1,28 +1,12 @@
 import { hasPermission, type Post, type PostChanges } from "@inchstones/core";
-import type { MembershipRecord } from "../models/tables/memberships";
 import type { PostRecord } from "../models/tables/posts";
-import { createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
+import { createForbiddenError, type Caller } from "./authorization";
+import { runWithLockedRecord } from "./childRecords";
 import type { ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
 import { requireBelowLimit } from "./growthLimits";
 import { serializePost } from "./postService";
 import { ServiceError } from "./serviceError";
-
-/** Runs `work` with the post as it is under its circle's lock, if the caller may write to that board. */
-async function runWithLockedPost<Result>(
-  context: ServiceContext,
-  caller: Caller,
-  postId: string,
-  work: (transaction: ServiceContext, post: PostRecord, membership: MembershipRecord) => Promise<Result>,
-): Promise<Result> {
-  const childId = (await context.store.posts.findPost(postId))?.childId;
-  if (!childId) throw createForbiddenError();
-  return runWithCircleLock(context, caller, childId, "writeBoard", async (transaction, { membership }) => {
-    const post = await transaction.store.posts.findPost(postId);
-    if (!post) throw createForbiddenError();
-    return work(transaction, post, membership);
-  });
-}
 
 async function saveBody(
   { store, clock }: ServiceContext,
@@ -31,15 +15,17 @@ async function saveBody(
 ): Promise<PostRecord> {
   if (body === post.body) return post;
   const edited = { ...post, body, unreadable: undefined, editedAt: clock.now() };
-  await store.posts.savePost(edited);
+  await store.getModel("posts").saveRecord(edited);
   await store.clusterEvents.publishEvent({ type: "post.edited", childId: post.childId, postId: post.id });
   return edited;
 }
 
 async function savePinned({ store }: ServiceContext, post: PostRecord, pinned: boolean): Promise<PostRecord> {
   if (pinned === post.pinned) return post;
-  if (pinned) requireBelowLimit("pinsPerBoard", await store.posts.countPinnedPosts(post.childId));
-  await store.posts.updatePinned(post.id, pinned);
+  const model = store.getModel("posts");
+  if (pinned)
+    requireBelowLimit("pinsPerBoard", await model.countRecords({ where: { childId: post.childId, pinned } }));
+  await model.saveRecord({ ...post, pinned });
   await store.clusterEvents.publishEvent({ type: "post.pinned", childId: post.childId, postId: post.id });
   return { ...post, pinned };
 }
@@ -50,7 +36,8 @@ export async function updatePost(
   postId: string,
   changes: PostChanges,
 ): Promise<Post> {
-  const updated = await runWithLockedPost(context, caller, postId, async (transaction, stored) => {
+  const target = { tableName: "posts", id: postId, permission: "writeBoard" } as const;
+  const updated = await runWithLockedRecord(context, caller, target, async (transaction, stored) => {
     if (changes.body !== undefined && stored.authorId !== caller.userId) throw createForbiddenError();
     if (stored.deletedAt) throw new ServiceError("conflict", "errors.postDeleted");
     const { body = stored.body, pinned = stored.pinned } = extractCheckedChanges(stored, changes);
@@ -61,11 +48,12 @@ export async function updatePost(
 }
 
 export function deletePost(context: ServiceContext, caller: Caller, postId: string): Promise<void> {
-  return runWithLockedPost(context, caller, postId, async ({ store, clock }, stored, membership) => {
+  const target = { tableName: "posts", id: postId, permission: "writeBoard" } as const;
+  return runWithLockedRecord(context, caller, target, async ({ store, clock }, stored, { membership }) => {
     if (stored.authorId !== caller.userId && !hasPermission(membership, "manageCircle"))
       throw createForbiddenError();
     if (stored.deletedAt) return;
-    await store.posts.savePost({
+    await store.getModel("posts").saveRecord({
       ...stored,
       body: "",
       unreadable: undefined,

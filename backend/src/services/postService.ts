@@ -1,7 +1,8 @@
 import type { NewPost, Post, PostListQuery, PostPage } from "@inchstones/core";
 import { z } from "zod";
 import type { PostRecord } from "../models/tables/posts";
-import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
+import { runWithCircleLock, type Caller } from "./authorization";
+import { insertUnlessRetried, listReadableRecords } from "./childRecords";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { buildPage, parseCursor } from "./pagination";
@@ -9,6 +10,8 @@ import { createFieldError, ServiceError } from "./serviceError";
 
 /** In UTF-16 code units. */
 const MAX_EXCERPT_LENGTH = 120;
+
+const NEWEST_FIRST = { orderBy: ["sequenceNumber"], direction: "desc" } as const;
 
 const cursorKeySchema = z.tuple([z.coerce.number().pipe(z.int32())]);
 const graphemeSegmenter = new Intl.Segmenter();
@@ -26,7 +29,12 @@ export async function loadPostSerializer(
   records: PostRecord[],
 ): Promise<(record: PostRecord) => Post> {
   const parentIds = records.flatMap((record) => record.parentId ?? []);
-  const parents = parentIds.length > 0 ? await context.store.posts.listPostsByIds(parentIds) : [];
+  const parents =
+    parentIds.length > 0
+      ? await context.store
+          .getModel("posts")
+          .listRecords({ where: { id: { in: parentIds }, deletedAt: null } })
+      : [];
   const parentsById = new Map<string | null, PostRecord>(parents.map((parent) => [parent.id, parent]));
   const getDisplayName = await loadDisplayNames(
     context,
@@ -55,7 +63,9 @@ export async function serializePost(context: ServiceContext, record: PostRecord)
 
 /** The newest post or reply. Does not check access. */
 export async function findLatestPost(context: ServiceContext, childId: string): Promise<Post | null> {
-  const [record] = await context.store.posts.listPosts(childId, { limit: 1 });
+  const [record] = await context.store
+    .getModel("posts")
+    .listRecords({ where: { childId, deletedAt: null }, ...NEWEST_FIRST, limit: 1 });
   return record ? serializePost(context, record) : null;
 }
 
@@ -65,27 +75,34 @@ export async function listPosts(
   childId: string,
   { cursor, limit, pinned }: PostListQuery,
 ): Promise<PostPage> {
-  authorize(context, caller, childId, "read");
   const beforeSequenceNumber = parseCursor(cursorKeySchema, cursor)?.[0];
-  const records = await context.store.posts.listPosts(childId, {
-    beforeSequenceNumber,
-    pinned,
-    limit: limit + 1,
-  });
+  const records = await listReadableRecords(
+    context,
+    caller,
+    { tableName: "posts", childId },
+    {
+      where: { deletedAt: null, pinned, sequenceNumber: { lt: beforeSequenceNumber } },
+      ...NEWEST_FIRST,
+      limit: limit + 1,
+    },
+  );
   const { items, nextCursor } = buildPage(records, limit, (record) => [record.sequenceNumber]);
   return { posts: items.map(await loadPostSerializer(context, items)), nextCursor };
 }
 
 /** A deleted parent is accepted, since it may have been deleted while the reply was being typed. */
 async function validateParent({ store }: ServiceContext, childId: string, parentId: string): Promise<void> {
-  const parent = await store.posts.findPost(parentId);
+  const parent = await store.getModel("posts").findRecord(parentId);
   if (parent?.childId !== childId) throw createFieldError("parentId", "errors.parentPostMissing");
 }
 
-/** Returns the stored post that has `retry.id`, provided that the same author sent it to the same board. */
-async function resolveRetry({ store }: ServiceContext, retry: PostRecord): Promise<PostRecord> {
-  const stored = await store.posts.findPost(retry.id);
-  if (stored?.childId !== retry.childId || stored.authorId !== retry.authorId) throw createForbiddenError();
+async function getNextSequenceNumber({ store }: ServiceContext, childId: string): Promise<number> {
+  const [last] = await store.getModel("posts").listRecords({ where: { childId }, ...NEWEST_FIRST, limit: 1 });
+  return (last?.sequenceNumber ?? 0) + 1;
+}
+
+/** Returns `stored`, unless `retry` says something else. */
+function resolveRetry(stored: PostRecord, retry: PostRecord): PostRecord {
   // The original text is gone, so there is nothing to compare the retry with.
   if (stored.editedAt || stored.deletedAt) return stored;
   if (stored.body !== retry.body || stored.parentId !== retry.parentId)
@@ -106,14 +123,15 @@ export async function createPost(
     const record: PostRecord = {
       ...input,
       childId,
-      sequenceNumber: (await store.posts.getLastSequenceNumber(childId)) + 1,
+      sequenceNumber: await getNextSequenceNumber(transaction, childId),
       authorId: caller.userId,
       pinned: false,
       createdAt: clock.now(),
       editedAt: null,
       deletedAt: null,
     };
-    if (!(await store.posts.insertPost(record))) return resolveRetry(transaction, record);
+    const earlier = await insertUnlessRetried(transaction, "posts", record);
+    if (earlier) return resolveRetry(earlier, record);
 
     const type = record.parentId ? "post.reply" : "post.created";
     await store.clusterEvents.publishEvent({ type, childId, postId: record.id });

@@ -8,12 +8,10 @@ import {
   logSession,
   readSuccessBody,
   signUp,
-  syncSession,
   type ApiServer,
 } from "../../../test/support/api";
 import { addOrgMember, assignTherapist, createOrg, linkOrg } from "../../../test/support/orgs";
-
-const DIGEST_REMINDER = { type: "boardDigest", enabled: true, weekdays: [], time: "19:00", timeZone: "UTC" };
+import { addFeatureRecords } from "./features";
 
 /** A family and its clinic, with every kind of record. Each name and note holds `marker`, so a search finds it. */
 export async function createFullRecord(server: ApiServer) {
@@ -45,14 +43,8 @@ export async function createFullRecord(server: ApiServer) {
     entries: [buildEntry(goal.id, 50, { note: markText("Entry note") })],
   });
   await readSuccessBody(therapist.post(`/sessions/${session.id}/addenda`, { body: markText("Addendum") }));
-  await logSession(owner, child.id, { whatHappened: markText("Home practice") });
-  const { id: deletedId } = await logSession(owner, child.id);
-  await syncSession(owner, {
-    id: deletedId,
-    childId: child.id,
-    updatedAt: new Date().toISOString(),
-    deleted: true,
-  });
+
+  await addFeatureRecords({ server, owner, therapist, admin, child, goal, org, markText });
 
   const postsPath = `/children/${child.id}/posts`;
   const { post } = await readSuccessBody(
@@ -65,10 +57,6 @@ export async function createFullRecord(server: ApiServer) {
   const inviteeEmail = generateEmail();
   const grant = { role: "caregiver", access: "viewer", areaScope: [] };
   await readSuccessBody(owner.post("/invites", { childId: child.id, email: inviteeEmail, ...grant }));
-  for (const user of [owner, therapist]) {
-    await readSuccessBody(user.put("/reminders", { reminders: [DIGEST_REMINDER] }));
-    await readSuccessBody(user.post("/devices", { deviceId: randomUUID(), platform: "ios" }));
-  }
 
   return { marker, owner, child, goal, admin, org, therapist, session, post, reply, inviteeEmail };
 }

@@ -13,3 +13,13 @@ export async function listChangedTables(server: TestServer, action: () => Promis
   const after = await readSnapshot(server);
   return Object.keys(after).filter((name) => !isDeepStrictEqual(before[name], after[name]));
 }
+
+/** Only a restore, a purge or the digest job writes these, and they hold no text. */
+const TABLES_WITHOUT_REQUESTS = ["circleHolds", "rosterHolds", "retainedDeliveries", "digestDeliveries"];
+
+/** The tables that no fixture has filled. A new table gets its row from an `addRecords` in `tests/features`. */
+export async function listEmptyTables(server: TestServer) {
+  return Object.entries(await server.readTables())
+    .filter(([name, rows]) => rows.length === 0 && !TABLES_WITHOUT_REQUESTS.includes(name))
+    .map(([name]) => name);
+}

@@ -4,7 +4,7 @@ import type { ListQuery, UntypedModel, UntypedRecord } from "../../../backend/sr
 import { insertRow, upsertRow, type MemoryDatabase } from "../database";
 import { deleteRows } from "../foreignKeys";
 
-function compareRows(a: Partial<UntypedRow>, b: Partial<UntypedRow>, columns: string[]): number {
+function compareRows(a: Partial<UntypedRow>, b: Partial<UntypedRow>, columns: readonly string[]): number {
   const column = columns.find((name) => a[name]?.valueOf() !== b[name]?.valueOf());
   if (column === undefined) return 0;
   return a[column]! < b[column]! ? -1 : 1;

@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE, getTranslator } from "@inchstones/core";
 import { customType } from "drizzle-orm/pg-core";
 
 export const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
@@ -16,7 +17,7 @@ export type DecryptedRow<Table extends { $inferSelect: object }, Content> = Omit
   };
 
 /** The text of a declaration's `placeholder`. */
-export const UNREADABLE_TEXT = "(Unreadable)";
+export const UNREADABLE_TEXT = getTranslator(DEFAULT_LANGUAGE)("labels.unreadable");
 
 /** The declaration of a table that no member reads or exports as part of a child's record. */
 export const NOT_IN_CHILD_RECORD: { scope: []; export: "omitted"; onAuthorPurge: "foreignKeys" } = {

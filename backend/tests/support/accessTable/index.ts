@@ -1,5 +1,5 @@
+import { FEATURES } from "../features";
 import { ACCOUNT_CASES } from "./accountCases";
-import { BOARD_CASES } from "./boardCases";
 import { CHILD_CASES } from "./childCases";
 import { CIRCLE_CASES } from "./circleCases";
 import { GOAL_CASES } from "./goalCases";
@@ -12,10 +12,10 @@ export const ACCESS_TABLE = [
   ACCOUNT_CASES,
   REMINDER_CASES,
   CHILD_CASES,
-  BOARD_CASES,
   GOAL_CASES,
   SESSION_CASES,
   HOLD_CASES,
   CIRCLE_CASES,
   ORG_CASES,
+  ...FEATURES.map(({ accessCases = [] }) => accessCases),
 ].flat();

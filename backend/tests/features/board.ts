@@ -1,0 +1,20 @@
+import { readSuccessBody } from "../../../test/support/api";
+import { createPost } from "../../../test/support/posts";
+import { MEMBERS } from "../support/accessTable/accessCase";
+import { BOARD_CASES } from "../support/accessTable/boardCases";
+import type { Feature } from "../support/features";
+
+export const feature: Feature = {
+  async addRecords({ owner, child, markText }) {
+    await createPost(owner, child.id, markText("post", MEMBERS));
+    await readSuccessBody(owner.post(`/children/${child.id}/seen`, {}));
+  },
+  accessCases: BOARD_CASES,
+  patchCases: {
+    updatePost: async ({ users, child }) => ({
+      params: { id: (await createPost(users.owner, child.id, "Stored")).id },
+      field: "body",
+      values: ["Stored", "Stale", "New"],
+    }),
+  },
+};
