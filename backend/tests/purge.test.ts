@@ -1,7 +1,8 @@
-import { DAY_MS, FORMER_MEMBER_NAME, HOUR_MS, LIMITS, MINUTE_MS } from "@inchstones/core";
+import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS } from "@inchstones/core";
 import { chunk } from "es-toolkit";
 import { buildSession, createFamily, generateEmail, signUp, signUpUnconfirmed } from "../../test/support/api";
 import { createAssignedFamily, createOrg } from "../../test/support/orgs";
+import { FORMER_MEMBER_NAME } from "../src/models/sessionRows";
 import { hashToken } from "../src/security/secrets";
 import { hashEmail } from "../src/services/emailCodeService";
 import { enqueueMail } from "../src/services/mailService";

@@ -8,6 +8,7 @@ export * from "./rules/access";
 export * from "./rules/careAreas";
 export * from "./rules/circle";
 export * from "./rules/editLock";
+export * from "./rules/entries";
 export * from "./rules/measures";
 export * from "./rules/orgs";
 export * from "./rules/parents";

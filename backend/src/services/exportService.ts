@@ -3,6 +3,7 @@ import {
   isGoalVisible,
   isSameAreaScope,
   LIMITS,
+  type Language,
   type Post,
   type Session,
   type SessionReader,
@@ -19,6 +20,7 @@ import { generateSessionCsv, type ExportSource } from "./exportCsv";
 import { EXPORT_PAGE_SIZE, generateExportedLists, generateRecordPages } from "./exportLists";
 import { listGoals } from "./goalService";
 import { listMembers } from "./membershipService";
+import { stringifyInLanguage } from "./placeholderText";
 import { loadPostSerializer } from "./postService";
 import { loadSessionDetails, loadSessionReader, selectVisibleSessions } from "./sessionReadService";
 
@@ -52,14 +54,15 @@ async function* generatePostPages(context: ServiceContext, childId: string): Asy
 async function* generateJsonObject(
   fields: object,
   pagedFields: Record<string, AsyncIterable<object[]>>,
+  language: Language,
 ): AsyncGenerator<string> {
-  yield JSON.stringify(fields).slice(0, -"}".length);
+  yield stringifyInLanguage(fields, language).slice(0, -"}".length);
   for (const [name, pages] of Object.entries(pagedFields)) {
     yield `,\n${JSON.stringify(name)}:[`;
     let separator = "\n";
     for await (const page of pages) {
       if (page.length === 0) continue;
-      yield separator + page.map((item) => JSON.stringify(item)).join(",\n");
+      yield separator + page.map((item) => stringifyInLanguage(item, language)).join(",\n");
       separator = ",\n";
     }
     yield "]";
@@ -126,6 +129,7 @@ export async function exportJson(
   const chunks = generateJsonObject(
     { exportedAt: context.clock.now().toISOString(), ...unpagedSections },
     { sessions, posts, ...generateExportedLists(context, reader) },
+    context.language,
   );
   return guardExport(context, caller, source, chunks);
 }
@@ -136,5 +140,5 @@ export async function exportCsv(
   childId: string,
 ): Promise<AsyncIterable<string>> {
   const source = await startExport(context, caller, childId);
-  return guardExport(context, caller, source, generateSessionCsv(source));
+  return guardExport(context, caller, source, generateSessionCsv(source, context.language));
 }

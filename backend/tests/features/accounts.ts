@@ -7,7 +7,9 @@ export const feature: Feature = {
   async addRecords({ server }) {
     const user = await signUp(server);
     await signInOnAnotherDevice(server, user);
-    await user.post("/account/password", { currentPassword: TEST_PASSWORD, newPassword: "a new password" });
+    await user
+      .put("/account/password", { currentPassword: TEST_PASSWORD, newPassword: "a new password" })
+      .expect(204);
     await postEmailLink(server, { email: user.email }).expect(202);
   },
 };
