@@ -136,9 +136,14 @@ describeWithEachStore("board sockets", (server) => {
 
     test("closes the socket if a post cannot be loaded, so that the client fetches it", async () => {
       const { owner, child, board } = await createConnectedMember();
-      jest.spyOn(server.context.store.posts, "findPost").mockRejectedValueOnce(new Error("Query failed"));
+      const { store } = server.context;
+      const failingModel = {
+        ...store.getModel("posts"),
+        findRecord: () => Promise.reject(new Error("Query failed")),
+      };
+      const getModel = jest.spyOn(store, "getModel").mockReturnValue(failingModel);
       await createPost(owner, child.id, "After");
-      expect(await board.closeCode).toBe(1013);
+      expect(await board.closeCode.finally(() => getModel.mockRestore())).toBe(1013);
     });
   });
 

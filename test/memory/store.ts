@@ -19,7 +19,6 @@ import { createOrgModel } from "./models/orgModel";
 import { createOrgLinkModel } from "./models/orgLinkModel";
 import { createOrgMemberModel } from "./models/orgMemberModel";
 import { createOutgoingMailModel } from "./models/outgoingMailModel";
-import { createPostModel } from "./models/postModel";
 import { createProgressModel } from "./models/progressModel";
 import { createPurgeModel } from "./models/purgeModel";
 import { createRecordModel } from "./models/recordModel";
@@ -50,7 +49,6 @@ function createModels(database: MemoryDatabase): Models {
     orgLinks: createOrgLinkModel(database),
     orgMembers: createOrgMemberModel(database),
     outgoingMail: createOutgoingMailModel(database),
-    posts: createPostModel(database),
     progress: createProgressModel(database),
     purge: createPurgeModel(database),
     reminders: createReminderModel(database),

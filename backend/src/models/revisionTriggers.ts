@@ -16,8 +16,10 @@ const EVENTS = [
   },
 ];
 
-function buildAudiencesSql(scope: DeclaredTable["scope"]): string | undefined {
-  if (!Array.isArray(scope)) return scope.audiencesSql;
+/** Undefined if `event` needs no trigger. */
+function buildAudiencesSql(scope: DeclaredTable["scope"], event: string): string | undefined {
+  if (!Array.isArray(scope))
+    return scope.countsOnlyDeletes && event !== "delete" ? undefined : scope.audiencesSql;
   const keysSql = scope.flatMap((readers) => getReadRule(readers).audiencesSql);
   return keysSql.length > 0
     ? `select child_id, unnest(array[${keysSql.join(", ")}]) from changed`
@@ -29,9 +31,9 @@ export async function installTableTriggers(
   tableName: string,
   scope: DeclaredTable["scope"],
 ): Promise<void> {
-  const audiencesSql = buildAudiencesSql(scope);
   for (const { event, transitionSql, rowsSql } of EVENTS) {
     const name = `${tableName}_${event}_revision`;
+    const audiencesSql = buildAudiencesSql(scope, event);
     if (!audiencesSql) {
       await client.query(`drop function if exists ${name} cascade`);
       continue;

@@ -18,7 +18,6 @@ import { createOrgModel, type OrgModel } from "./orgModel";
 import { createOrgLinkModel, type OrgLinkModel } from "./orgLinkModel";
 import { createOrgMemberModel, type OrgMemberModel } from "./orgMemberModel";
 import { createOutgoingMailModel, type OutgoingMailModel } from "./outgoingMailModel";
-import { createPostModel, type PostModel } from "./postModel";
 import { createProgressModel, type ProgressModel } from "./progressModel";
 import { createPurgeModel, type PurgeModel } from "./purgeModel";
 import { createRecordModel, createRecordModels, type RecordModels } from "./recordModel";
@@ -51,7 +50,6 @@ export interface Models extends RecordModels {
   orgLinks: OrgLinkModel;
   orgMembers: OrgMemberModel;
   outgoingMail: OutgoingMailModel;
-  posts: PostModel;
   progress: ProgressModel;
   purge: PurgeModel;
   reminders: ReminderModel;
@@ -92,7 +90,6 @@ function createModels(database: Database): Models {
     orgLinks: createOrgLinkModel(database),
     orgMembers: createOrgMemberModel(database),
     outgoingMail: createOutgoingMailModel(database),
-    posts: createPostModel(database),
     progress: createProgressModel(database),
     purge: createPurgeModel(database),
     reminders: createReminderModel(database),

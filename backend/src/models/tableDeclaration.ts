@@ -23,6 +23,8 @@ export interface AudienceColumns {
 export interface JoinedScope {
   /** Selects `(child id, audience key)` for the rows of the relation `changed`. See `readScope.ts` for the keys. */
   audiencesSql: string;
+  /** Set if the write of a parent row already counts each insert and update. */
+  countsOnlyDeletes?: true;
 }
 
 /** The parts of the JSON export that `exportService.ts` builds by hand. */

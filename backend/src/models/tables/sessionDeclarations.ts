@@ -30,6 +30,7 @@ export const goalEntriesDeclaration: TableDeclaration<typeof goalEntries> = {
   scope: {
     audiencesSql:
       "select child_id, 'area:' || area_key from goals where id = any(array(select goal_id from changed))",
+    countsOnlyDeletes: true,
   },
   export: { within: "sessions" },
   onAuthorPurge: "keep",
