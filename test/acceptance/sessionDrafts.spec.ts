@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@inchstones/core";
 import type { Locator, Page } from "@playwright/test";
 import {
   addMember,
@@ -17,7 +18,6 @@ import {
   getText,
   goBack,
   openChild,
-  openTab,
   pressButton,
   signIn,
 } from "./support/actions";
@@ -272,26 +272,43 @@ test("a full device keeps the form open, and Save works once storage is availabl
   await expectStoredSessions(owner, child.id, [{ whatHappened: "Built a tower" }]);
 });
 
+/** Makes a reminder fall due, in a stand-in for the browser's Notification that clicks itself. */
+async function tapReminder(page: Page) {
+  const dueTimeMs = Date.now() + 2 * MINUTE_MS;
+  await page.evaluate((timeMs) => {
+    const due = new Date(timeMs);
+    const schedule = [{ weekday: due.getDay() || 7, hour: due.getHours(), minute: due.getMinutes() }];
+    localStorage.setItem("notifications", JSON.stringify(schedule));
+    globalThis.Notification = class {
+      close() {}
+      addEventListener(_type, listener) {
+        listener();
+      }
+    };
+  }, dueTimeMs);
+  await page.clock.setSystemTime(dueTimeMs);
+}
+
 test("a form lower in the stack does not keep a draft that was saved above it", async ({
   server,
   openApp,
 }) => {
   const { owner } = await createFamily(server);
+  await createChild(owner, { firstName: "Sam" });
   const page = await openApp(owner);
   await openChild(page, "Robin", "Log session");
   await getInput(page, /^What happened/).fill("Built a tower");
-  await openTab(page, "Account");
-  await pressButton(page, /^Unsent work/);
-  await pressButton(page, /^Continue/);
+  await tapReminder(page);
+  await pressButton(page, /Robin/);
+  await expect(getInput(page, /^What happened/)).toHaveValue("Built a tower");
   await saveSessionForm(page);
 
-  await goBack(page);
   await goBack(page);
 
   await expect(getInput(page, /^What happened/)).toHaveValue("");
 });
 
-/** Clicks `controls` in one task, so that no background render can run between them. */
+/** Clicks `controls` in one task, so that no render can run between them. */
 async function clickInOneTask(page: Page, controls: Locator[]) {
   const elements = await Promise.all(controls.map((control) => control.elementHandle()));
   await page.evaluate((targets) => targets.forEach((target) => target.click()), elements);

@@ -55,7 +55,7 @@ export function createSimulatedNetwork(context: ServiceContext) {
       };
     } catch (error) {
       if (!(error instanceof ServiceError)) throw error;
-      throw createHttpError(request, ERROR_STATUSES[error.toBody(getTranslator("en")).code], {
+      throw createHttpError(request, ERROR_STATUSES[error.code], {
         error: error.toBody(getTranslator("en")),
       });
     }
