@@ -61,7 +61,7 @@ export function ChildrenScreen({ navigation }: ScreenProps<"Children">): ReactNo
     <ListPage
       hasColumns
       title={t("children.title")}
-      titleAction={hasChildren && <ActionButton {...acceptInvite} variant="tinted" />}
+      secondaryAction={hasChildren && acceptInvite}
       addAction={hasChildren && addChild}
       onRefresh={refreshData}
       items={

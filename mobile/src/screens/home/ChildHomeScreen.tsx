@@ -61,7 +61,7 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
       titleAction={
         <ActionButton
           label={t("home.more.title")}
-          variant="tinted"
+          variant="plain"
           onPress={() => navigation.navigate("ChildMore", params)}
         />
       }
