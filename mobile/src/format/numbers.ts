@@ -23,10 +23,6 @@ export function formatNumber(value: number, { maximumFractionDigits = 1 } = {}):
   return formatter.format(value);
 }
 
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
-}
-
 export function formatMinutes(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
