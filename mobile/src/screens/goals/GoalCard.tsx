@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { ProgressBar } from "../../components/charts/ProgressBar";
+import { listBaselineTags } from "../../components/charts/trendTagList";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
@@ -25,9 +26,9 @@ function LatestResult({ goal, value }: { goal: Goal; value: number }): ReactNode
         </AppText>
       </Row>
       <ProgressBar percent={percent} tone={getAreaStyle(goal.areaKey).tone} />
-      {isWorseThanBaseline(goal, value) && (
-        <StatusTag label={t("goals.card.worseThanBaseline")} tone="warning" icon="alert-circle-outline" />
-      )}
+      {listBaselineTags(isWorseThanBaseline(goal, value)).map((tag) => (
+        <StatusTag key={tag.label} {...tag} />
+      ))}
     </Column>
   );
 }

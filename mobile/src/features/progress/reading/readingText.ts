@@ -1,5 +1,5 @@
 import type { Goal, GoalTrend, OverallReading } from "@inchstones/core";
-import { listTrendTags } from "../../../components/charts/trendTagList";
+import { buildTrendTag, listBaselineTags, type TrendTag } from "../../../components/charts/trendTagList";
 import { formatPastMonth } from "../../../format/dates";
 import { formatGoalValue, formatLeadingValue } from "../../../format/numbers";
 import { t } from "../../../i18n";
@@ -13,12 +13,9 @@ const SURE_VERDICTS = {
 } as const;
 
 export type TaggedReading = Pick<GoalTrend, "overall" | "worseThanBaseline">;
-type TrendTags = ReturnType<typeof listTrendTags>;
 
-function applyVerdict(
-  tag: TrendTags[number],
-  { trend, verdict, recentDrop }: OverallReading,
-): TrendTags[number] {
+function buildOverallTag({ trend, verdict, recentDrop }: OverallReading): TrendTag {
+  const tag = buildTrendTag({ trend, certainty: null });
   if (recentDrop && verdict !== "worse")
     return { ...tag, tone: "neutral", label: t("home.reading.trendOverall", { trend: tag.label }) };
   if (verdict !== "better" && verdict !== "worse") return { ...tag, tone: "neutral" };
@@ -28,9 +25,8 @@ function applyVerdict(
 }
 
 /** "Worse than baseline" if it applies, then `overall.trend`, which has colour only when the verdict is sure. */
-export function listReadingTags({ overall, worseThanBaseline }: TaggedReading): TrendTags {
-  const tags = listTrendTags({ trend: overall.trend, certainty: null, worseThanBaseline });
-  return [...tags.slice(0, -1), applyVerdict(tags.at(-1)!, overall)];
+export function listReadingTags({ overall, worseThanBaseline }: TaggedReading): TrendTag[] {
+  return [...listBaselineTags(worseThanBaseline), buildOverallTag(overall)];
 }
 
 /** One sentence without a full stop. It gives a start and an end only for a change that is sure. */
