@@ -5,8 +5,8 @@ import { BOARD_CASES } from "../support/accessTable/boardCases";
 import type { Feature } from "../support/features";
 
 export const feature: Feature = {
-  async addRecords({ owner, child, markText }) {
-    await createPost(owner, child.id, markText("post", MEMBERS));
+  async addRecords({ owner, therapist, child, markText }) {
+    await createPost(therapist, child.id, markText("post", MEMBERS));
     await readSuccessBody(owner.post(`/children/${child.id}/seen`, {}));
   },
   accessCases: BOARD_CASES,
