@@ -143,3 +143,9 @@ test.each(["(Unreadable)", "Former member"])("the note %j is not translated", as
 
   expect(body.session.whatHappened).toBe(whatHappened);
 });
+
+test("the page behind a mailed link follows the browser's language", async () => {
+  const { text } = await createClient(server).get("/open/invite").set(SPANISH).expect(200);
+
+  expect(text).toMatch(/<html lang="es">[^]*<h1>Tu invitación a Inchstones<\/h1>/);
+});

@@ -20,7 +20,6 @@ export * from "./rules/sessionVisibility";
 export * from "./rules/trials";
 export * from "./text/codes";
 export * from "./text/instants";
-export * from "./text/labels";
 export * from "./text/numbers";
 export * from "./text/search";
 export * from "./validators/accessLog";

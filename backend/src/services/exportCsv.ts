@@ -150,7 +150,7 @@ async function* generateRowBatches(
  * A row for each goal entry and each addendum, and at least one for each session. A session's text is only in
  * its first row, because repeating it for every entry would multiply the file.
  */
-export function generateSessionCsv(source: ExportSource, language: Language = "en"): AsyncGenerator<string> {
+export function generateSessionCsv(source: ExportSource, language: Language): AsyncGenerator<string> {
   const header = SESSION_COLUMNS.map((column) => getTranslator(language)(`csv.sessions.${column}`));
   return generateCsv(header, generateRowBatches(source, language));
 }
