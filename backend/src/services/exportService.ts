@@ -8,7 +8,7 @@ import {
   type Session,
   type SessionReader,
 } from "@inchstones/core";
-import { isSubset } from "es-toolkit";
+import { isSubset, omit } from "es-toolkit";
 import { listAudienceKeys, type RecordReader } from "../models/readScope";
 import type { SessionPageRequest } from "../models/sessionModel";
 import type { ExportSection } from "../models/tableDeclaration";
@@ -119,7 +119,7 @@ export async function exportJson(
   const source = await startExport(context, caller, childId);
   const { child, careAreas, goals, reader, sessionPages } = source;
   const { sessions, posts, ...unpagedSections } = {
-    child,
+    child: omit(child, ["revision"]),
     members,
     careAreas,
     goals,
