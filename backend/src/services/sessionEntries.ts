@@ -1,38 +1,18 @@
 import { isDeepStrictEqual } from "node:util";
-import {
-  calculateTrialPercent,
-  findMeasureRangeError,
-  idField,
-  isGoalVisible,
-  sessionUpsertSchema,
-  type EntryInput,
-  type SessionReader,
-  type SessionUpsert,
-} from "@inchstones/core";
+import { findEntryError, getExactValue, idField, isGoalVisible, sessionUpsertSchema, type EntryInput, type SessionReader, type SessionUpsert } from "@inchstones/core";
 import { z } from "zod";
 import type { StoredSession } from "../models/sessionRows";
-import type { SyncChild, SyncGoal } from "../models/sessionSyncModel";
+import type { SyncChild } from "../models/sessionSyncModel";
 import type { SessionWrite } from "../models/sessionWriteInput";
 import { createFieldError, parseInput, type ServiceError } from "./serviceError";
 
 /** The same error for a goal that is unknown, deleted, another child's or out of scope. */
 function createGoalError(index: number): ServiceError {
-  return createFieldError(`entries.${index}.goalId`, "errors.entryGoalUnavailable", "forbidden");
-}
-
-function getExactValue({ trials, value }: EntryInput): number {
-  return trials ? calculateTrialPercent(trials) : value;
-}
-
-function validateMeasure(entry: EntryInput, index: number, { measureType }: SyncGoal): void {
-  if (entry.measureType && entry.measureType !== measureType) {
-    throw createFieldError(`entries.${index}.value`, "errors.measureChanged", "measure-type-changed");
-  }
-  if (entry.trials && measureType !== "percent") {
-    throw createFieldError(`entries.${index}.trials`, "errors.tallyNotAllowed");
-  }
-  const message = findMeasureRangeError("fields.value", measureType, getExactValue(entry));
-  if (message) throw createFieldError(`entries.${index}.value`, message);
+  return createFieldError(
+    `entries.${index}.goalId`,
+    "errors.entryGoalUnavailable",
+    "forbidden",
+  );
 }
 
 /** The entries of `session` that are outside the areas of its author, whose scope has narrowed since. */
@@ -103,7 +83,8 @@ export function buildEntryWrites(
   const entries = inputs.map((entry, index) => {
     const goal = child.goals.find(({ id }) => id === entry.goalId);
     if (!goal) throw createGoalError(index);
-    validateMeasure(entry, index, goal);
+    const error = findEntryError(entry, goal.measureType);
+    if (error) throw createFieldError(`entries.${index}.${error.field}`, error.message, error.code);
     return {
       id: entry.id,
       sessionId: revision.id,

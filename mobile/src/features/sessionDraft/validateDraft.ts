@@ -1,17 +1,4 @@
-import {
-  calculateTrialPercent,
-  entryInputSchema,
-  findChosenStartError,
-  findMeasureRangeError,
-  LIMITS,
-  resolveSessionCredit,
-  sessionUpsertSchema,
-  translateIssue,
-  translateMessage,
-  type Child,
-  type EntryInput,
-  type Goal,
-} from "@inchstones/core";
+import { calculateTrialPercent, entryInputSchema, findChosenStartError, findEntryError, LIMITS, resolveSessionCredit, sessionUpsertSchema, translateIssue, translateMessage, type Child, type EntryInput, type Goal } from "@inchstones/core";
 import { hasKnownMeasure } from "../../api/knownMeasures";
 import { formatMinutes } from "../../format/numbers";
 import type { SessionContent } from "../../hooks/useSessionQueue";
@@ -55,8 +42,8 @@ function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryIn
   if (!result.success)
     return { message: result.error.issues.map((issue) => translateIssue(issue, t)).join(" ") };
 
-  const error = goal && findMeasureRangeError("fields.value", goal.measureType, result.data.value);
-  return error ? { message: translateMessage(error, t) } : { input: result.data };
+  const error = goal && findEntryError(result.data, goal.measureType);
+  return error ? { message: translateMessage(error.message, t) } : { input: result.data };
 }
 
 /** Converts a draft to a session. `content` is null if there are `errors`, of which each field has at most one. */
