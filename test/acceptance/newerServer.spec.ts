@@ -15,7 +15,7 @@ const UNKNOWN_ERROR = { code: "future-code", message: "From a newer server." };
 
 /** Gives every count goal a measure that the app does not know. */
 function renameCountMeasure(page: Page) {
-  return page.route(/\/children\/.*\/(goals|review)$/, async (route) => {
+  return page.route(/\/children\/.*\/goals$/, async (route) => {
     const response = await route.fetch();
     const body = (await response.text()).replaceAll('"measureType":"count"', '"measureType":"later"');
     await route.fulfill({ response, body });
@@ -54,6 +54,7 @@ test("a goal of an unknown measure asks for an update, and an edit keeps its ent
 
   await expectSessionDetail(page);
   await expectStoredSessions(owner, child.id, [{ entries: [entries[0], { value: 60 }] }]);
+  await page.unrouteAll({ behavior: "ignoreErrors" });
 });
 
 test("an unknown error code asks for an update", async ({ server, openApp }) => {
@@ -68,6 +69,7 @@ test("an unknown error code asks for an update", async ({ server, openApp }) => 
 
   await expect(getText(page, UPDATE_MESSAGE).first()).toBeVisible();
   await expect(getText(page, /reach Inchstones/)).toBeHidden();
+  await page.unrouteAll({ behavior: "ignoreErrors" });
 });
 
 test("a session refused with an unknown code keeps its text", async ({ server, openApp }) => {

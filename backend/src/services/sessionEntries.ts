@@ -1,5 +1,14 @@
 import { isDeepStrictEqual } from "node:util";
-import { findEntryError, getExactValue, idField, isGoalVisible, sessionUpsertSchema, type EntryInput, type SessionReader, type SessionUpsert } from "@inchstones/core";
+import {
+  findEntryError,
+  getExactValue,
+  idField,
+  isGoalVisible,
+  sessionUpsertSchema,
+  type EntryInput,
+  type SessionReader,
+  type SessionUpsert,
+} from "@inchstones/core";
 import { z } from "zod";
 import type { StoredSession } from "../models/sessionRows";
 import type { SyncChild } from "../models/sessionSyncModel";
@@ -8,11 +17,7 @@ import { createFieldError, parseInput, type ServiceError } from "./serviceError"
 
 /** The same error for a goal that is unknown, deleted, another child's or out of scope. */
 function createGoalError(index: number): ServiceError {
-  return createFieldError(
-    `entries.${index}.goalId`,
-    "errors.entryGoalUnavailable",
-    "forbidden",
-  );
+  return createFieldError(`entries.${index}.goalId`, "errors.entryGoalUnavailable", "forbidden");
 }
 
 /** The entries of `session` that are outside the areas of its author, whose scope has narrowed since. */

@@ -1,4 +1,17 @@
-import { calculateTrialPercent, entryInputSchema, findChosenStartError, findEntryError, LIMITS, resolveSessionCredit, sessionUpsertSchema, translateIssue, translateMessage, type Child, type EntryInput, type Goal } from "@inchstones/core";
+import {
+  calculateTrialPercent,
+  entryInputSchema,
+  findChosenStartError,
+  findEntryError,
+  LIMITS,
+  resolveSessionCredit,
+  sessionUpsertSchema,
+  translateIssue,
+  translateMessage,
+  type Child,
+  type EntryInput,
+  type Goal,
+} from "@inchstones/core";
 import { hasKnownMeasure } from "../../api/knownMeasures";
 import { formatMinutes } from "../../format/numbers";
 import type { SessionContent } from "../../hooks/useSessionQueue";
