@@ -1,6 +1,7 @@
 import { DAY_MS, endpoints, HOUR_MS, type EndpointName } from "@inchstones/core";
 import type { TestServer } from "../../test/memory/server";
 import { buildEntry, buildSession, createGoal, syncSession } from "../../test/support/api";
+import { createPost } from "../../test/support/posts";
 import { callEndpoint, createAccessScenario, type EndpointCall } from "./support/accessScenario";
 import { SIGNED_IN } from "./support/accessTable/accessCase";
 import { addFeatureRecords } from "./support/features";
@@ -13,6 +14,7 @@ const MARKER_PATTERN = /marker:[\w.]+/g;
 /** The text that a member who is scoped to communication may read. */
 const SHARED_MARKERS = [
   "marker:child.notes",
+  "marker:post",
   "marker:inScopeGoal.title",
   "marker:inScopeGoal.description",
   "marker:inScopeSession.whatHappened",
@@ -66,6 +68,7 @@ async function createMarkedScenario(server: TestServer) {
   }
 
   await owner.patch(`/children/${childId}`, { notes: createMarker("child.notes") }).expect(200);
+  await createPost(owner, childId, createMarker("post"));
   const inScopeGoal = await createMarkedGoal("inScopeGoal", "communication");
   const outOfScopeGoal = await createMarkedGoal("outOfScopeGoal", "behavioural");
   const goals = [inScopeGoal, outOfScopeGoal];
