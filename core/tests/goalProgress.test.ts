@@ -115,7 +115,7 @@ describe("thinning", () => {
 describe("queued revisions", () => {
   const stored = calculateProgress(goal, buildPoints([30, 50]));
   const periodStart = new Date("2026-03-01T00:00:00Z");
-  const applyRevision = (revision) => applyQueuedRevisions(goal, stored, [revision], periodStart);
+  const applyRevision = (revision) => applyQueuedRevisions(goal, stored, [revision], periodStart, "user-1");
   const buildUpsert = (id, date, value) => ({
     id,
     startedAt: `${date}T10:00:00.000Z`,
@@ -127,6 +127,12 @@ describe("queued revisions", () => {
       latestPercent: 100,
       entryCount: 3,
     });
+  });
+
+  test("a new session's point has its author and its place", () => {
+    const progress = applyRevision({ ...buildUpsert("new", "2026-03-20", 80), locationType: "school" });
+
+    expect(progress.points.at(-1)).toMatchObject({ authorKey: "user-1", locationType: "school" });
   });
 
   test("a backdated session is charted by date and does not become the latest entry", () => {

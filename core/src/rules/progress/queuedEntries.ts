@@ -45,7 +45,7 @@ export function applyQueuedRevisions(
   progress: GoalProgress,
   revisions: SessionRevision[],
   periodStart: Date | null,
-  userId = "",
+  userId: string,
 ): GoalProgress {
   const mergedPoints = mergeQueuedPoints(goal.id, progress.points, revisions).map((point) => ({
     authorKey: userId,
