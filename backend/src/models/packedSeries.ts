@@ -1,5 +1,4 @@
 import { locationTypeSchema, type EntrySeries } from "@inchstones/core";
-import { formatUuid } from "./formatUuid";
 
 const LOCATION_INDEX_SQL = `case location_type ${locationTypeSchema.options
   .map((locationType, index) => `when '${locationType}' then '\\x0${index}'::bytea`)
@@ -84,6 +83,8 @@ export class PackedSeries implements EntrySeries {
   }
 
   getSessionId(index: number): string {
-    return formatUuid(this.view, index * ENTRY_BYTES + SESSION_ID_OFFSET);
+    const offset = index * ENTRY_BYTES;
+    const hex = this.entryBytes.toString("hex", offset + SESSION_ID_OFFSET, offset + ENTRY_BYTES);
+    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
   }
 }

@@ -1,5 +1,4 @@
 import { range } from "es-toolkit";
-import { formatIsoInstant } from "../../text/instants";
 import type { ChartPoint, ProgressPoint } from "../../validators/progress";
 import { locationTypeSchema } from "../../validators/sessions";
 import type { Author, EntrySeries } from "./entrySeries";
@@ -61,7 +60,7 @@ function selectChartIndexes(series: EntrySeries): number[] {
 export function readPoint(series: EntrySeries, index: number): ProgressPoint {
   return {
     sessionId: series.getSessionId(index),
-    startedAt: formatIsoInstant(series.getTime(index)),
+    startedAt: new Date(series.getTime(index)).toISOString(),
     value: series.getValue(index),
   };
 }
