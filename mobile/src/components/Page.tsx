@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
+import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, RefreshControl, StyleSheet, type FlatListProps, type ScrollViewProps } from "react-native";
 import { t } from "../i18n";
 import { SPACE } from "../theme";
@@ -95,8 +95,6 @@ interface ListPageProps<Item> extends PageProps {
   /** Shown after the last item. */
   closingContent?: ReactElement;
   pager?: Pager;
-  /** For `children` that fill the viewport: the page opens without the list, which follows in a background render. */
-  isListDeferred?: boolean;
   /** For items that are expensive to render. */
   virtualization?: Pick<FlatListProps<Item>, "initialNumToRender" | "maxToRenderPerBatch" | "windowSize">;
 }
@@ -112,12 +110,10 @@ const MemoizedListItem = memo(ListItem) as typeof ListItem;
 
 /** A screen with a virtualised list. `children` appear above the items. */
 export function ListPage<Item extends { id: string | number }>(props: ListPageProps<Item>): ReactNode {
-  const { items, renderItem, emptyContent, isListDeferred, children } = props;
+  const { items, renderItem, emptyContent, pager, children } = props;
   const { frameProps, intro } = usePageLayout(props);
   const scrollProps = useScrollProps(props);
   const columnCount = useIsWideLayout() && props.hasColumns ? 2 : 1;
-  const showsList = useDeferredValue(true, isListDeferred ? false : undefined);
-  const pager = showsList ? props.pager : undefined;
 
   function loadNextPage(): void {
     if (pager?.hasNextPage && !pager.isFetching && !pager.isFetchNextPageError) pager.fetchNextPage();
@@ -130,7 +126,7 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
         key={columnCount}
         {...scrollProps}
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.listContent]}
-        data={showsList ? items : []}
+        data={items}
         keyExtractor={(item) => String(item.id)}
         numColumns={columnCount}
         renderItem={({ item, index }) => {
@@ -149,7 +145,7 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
           </>
         }
         ListHeaderComponentStyle={styles.listHeader}
-        ListEmptyComponent={showsList ? emptyContent : null}
+        ListEmptyComponent={emptyContent}
         ListFooterComponent={
           pager?.hasNextPage ? (
             <ActionButton

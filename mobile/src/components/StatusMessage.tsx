@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
-import { t } from "../i18n";
-import { SPACE, usePalette, type IconName, type ToneName } from "../theme";
+import { StyleSheet } from "react-native";
+import { SPACE, type IconName, type ToneName } from "../theme";
 import { AppText } from "./AppText";
 import { IconTile } from "./Icon";
 import { Column } from "./Layout";
@@ -30,20 +29,6 @@ export function StatusMessage({ icon, title, message, tone, children }: StatusMe
         {children}
       </Column>
     </Column>
-  );
-}
-
-export function Spinner(): ReactNode {
-  const palette = usePalette();
-  return (
-    <ActivityIndicator
-      // ActivityIndicator does not map `aria-label` to its native view.
-      accessible
-      accessibilityLabel={t("common.loading")}
-      size="large"
-      color={palette.tones.accent.solid}
-      style={styles.container}
-    />
   );
 }
 

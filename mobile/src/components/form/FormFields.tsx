@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { t } from "../../i18n";
 import { ChipGroup, type ChipOption } from "../Chips";
@@ -15,7 +15,7 @@ interface BoundFieldProps<Values extends FieldValues, Output> extends FieldProps
   name: FieldPath<Values>;
 }
 
-function BoundInput<Values extends FieldValues, Output>({
+export function FormInput<Values extends FieldValues, Output>({
   control,
   name,
   ...props
@@ -35,9 +35,6 @@ function BoundInput<Values extends FieldValues, Output>({
     />
   );
 }
-
-/** Memoized, because `useForm` renders its component a second time before the first frame. */
-export const FormInput = memo(BoundInput) as typeof BoundInput;
 
 export function FormPassword<Values extends FieldValues, Output>(
   props: BoundFieldProps<Values, Output> & InputProps,
@@ -62,7 +59,7 @@ export function FormPassword<Values extends FieldValues, Output>(
   );
 }
 
-function BoundChips<Values extends FieldValues, Output>({
+export function FormChips<Values extends FieldValues, Output>({
   control,
   name,
   options,
@@ -85,8 +82,6 @@ function BoundChips<Values extends FieldValues, Output>({
     </Field>
   );
 }
-
-export const FormChips = memo(BoundChips) as typeof BoundChips;
 
 export function FormCheckbox<Values extends FieldValues, Output>({
   control,
