@@ -110,10 +110,10 @@ describeWithEachStore("changing a post", (server) => {
   test("at the pin limit, a new pin is refused and a repeated one succeeds", async () => {
     const { owner, post, child, path } = await createMemberPost();
     await pinPost(owner, post.id);
-    const { posts } = server.context.store;
-    const pinned = await posts.findPost(post.id);
+    const posts = server.context.store.getModel("posts");
+    const pinned = await posts.findRecord(post.id);
     for (let sequenceNumber = 2; sequenceNumber <= LIMITS.pinsPerBoard; sequenceNumber += 1)
-      await posts.insertPost({ ...pinned!, id: crypto.randomUUID(), sequenceNumber });
+      await posts.insertRecord({ ...pinned!, id: crypto.randomUUID(), sequenceNumber });
     const extraPost = await createPost(owner, child.id);
 
     const { body } = await owner.patch(`/posts/${extraPost.id}`, { pinned: true }).expect(409);
