@@ -19,7 +19,6 @@ export * from "./rules/sessionStart";
 export * from "./rules/sessionVisibility";
 export * from "./rules/trials";
 export * from "./text/codes";
-export * from "./text/instants";
 export * from "./text/numbers";
 export * from "./text/search";
 export * from "./validators/accessLog";
