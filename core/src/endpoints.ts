@@ -1,18 +1,29 @@
+import { aboutMeEndpoints } from "./validators/aboutMe";
 import { accessLogEndpoints } from "./validators/accessLog";
+import { accessRequestEndpoints } from "./validators/accessRequests";
 import { accountDeletionEndpoints } from "./validators/accountDeletion";
 import { accountEndpoints } from "./validators/accounts";
+import { activityEndpoints } from "./validators/activity";
+import { allowanceEndpoints } from "./validators/allowances";
 import { careAreaEndpoints } from "./validators/careAreas";
 import { childEndpoints } from "./validators/children";
 import { exportEndpoints } from "./validators/exports";
+import { fileEndpoints } from "./validators/files";
 import { goalEndpoints } from "./validators/goals";
 import { holdEndpoints } from "./validators/holds";
 import { homeEndpoints } from "./validators/home";
+import { importEndpoints } from "./validators/imports";
 import { inviteEndpoints } from "./validators/invites";
 import { membershipEndpoints } from "./validators/memberships";
+import { noteEndpoints } from "./validators/notes";
 import { orgEndpoints } from "./validators/orgs";
 import { postEndpoints } from "./validators/posts";
+import { practiceEndpoints } from "./validators/practices";
 import { progressEndpoints } from "./validators/progress";
 import { reminderEndpoints } from "./validators/reminders";
+import { reviewEndpoints } from "./validators/reviews";
+import { scheduleEndpoints } from "./validators/schedule";
+import { securityEndpoints } from "./validators/security";
 import { sessionEndpoints } from "./validators/sessions";
 
 export const endpoints = {
@@ -32,6 +43,17 @@ export const endpoints = {
   ...reminderEndpoints,
   ...exportEndpoints,
   ...accessLogEndpoints,
+  ...noteEndpoints,
+  ...aboutMeEndpoints,
+  ...activityEndpoints,
+  ...practiceEndpoints,
+  ...scheduleEndpoints,
+  ...allowanceEndpoints,
+  ...importEndpoints,
+  ...securityEndpoints,
+  ...accessRequestEndpoints,
+  ...fileEndpoints,
+  ...reviewEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

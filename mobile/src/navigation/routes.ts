@@ -38,6 +38,17 @@ export type ChildrenRoutes = {
   LinkOrg: ChildParams;
   AccessHistory: ChildParams;
   Export: ChildParams;
+  AboutMe: ChildParams;
+  AboutMeEditor: ChildParams;
+  Notes: ChildParams & { noteId?: string };
+  NoteEditor: ChildParams & { noteId?: string };
+  Schedule: ChildParams;
+  AppointmentEditor: ChildParams & { appointmentId?: string };
+  AllowanceEditor: ChildParams & { allowanceId?: string };
+  Import: ChildParams;
+  Reviews: ChildParams;
+  Review: ChildParams & { reviewId: string };
+  Documents: ChildParams;
 };
 
 export type AccountRoutes = {
