@@ -1,5 +1,5 @@
-import { MINUTE_MS } from "@inchstones/core";
 import type { Locator, Page } from "@playwright/test";
+import { DateTime } from "luxon";
 import {
   addMember,
   buildEntry,
@@ -272,21 +272,20 @@ test("a full device keeps the form open, and Save works once storage is availabl
   await expectStoredSessions(owner, child.id, [{ whatHappened: "Built a tower" }]);
 });
 
-/** Makes a reminder fall due, in a stand-in for the browser's Notification that clicks itself. */
+/** Replaces the browser's Notification with one that is allowed, and clicks itself. */
+function installClickedNotification() {
+  globalThis.Notification = class {
+    static permission = "granted";
+    close() {}
+    addEventListener(_type, listener) {
+      listener();
+    }
+  };
+}
+
 async function tapReminder(page: Page) {
-  const dueTimeMs = Date.now() + 2 * MINUTE_MS;
-  await page.evaluate((timeMs) => {
-    const due = new Date(timeMs);
-    const schedule = [{ weekday: due.getDay() || 7, hour: due.getHours(), minute: due.getMinutes() }];
-    localStorage.setItem("notifications", JSON.stringify(schedule));
-    globalThis.Notification = class {
-      close() {}
-      addEventListener(_type, listener) {
-        listener();
-      }
-    };
-  }, dueTimeMs);
-  await page.clock.setSystemTime(dueTimeMs);
+  await page.waitForFunction(() => JSON.parse(localStorage.getItem("notifications") ?? "[]").length === 7);
+  await page.clock.setSystemTime(DateTime.utc().plus({ days: 1 }).set({ hour: 18, minute: 0 }).toJSDate());
 }
 
 test("a form lower in the stack does not keep a draft that was saved above it", async ({
@@ -295,7 +294,11 @@ test("a form lower in the stack does not keep a draft that was saved above it", 
 }) => {
   const { owner } = await createFamily(server);
   await createChild(owner, { firstName: "Sam" });
-  const page = await openApp(owner);
+  const reminder = { type: "sessionLog", enabled: true, weekdays: [1, 2, 3, 4, 5, 6, 7], time: "18:00" };
+  await readSuccessBody(owner.put("/reminders", { reminders: [reminder] }));
+  const page = await openApp();
+  await page.evaluate(installClickedNotification);
+  await signIn(page, owner);
   await openChild(page, "Robin", "Log session");
   await getInput(page, /^What happened/).fill("Built a tower");
   await tapReminder(page);

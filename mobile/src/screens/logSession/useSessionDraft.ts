@@ -84,6 +84,12 @@ export function useSessionDraft({
     if (changedDraft) void persistDraft(changedDraft);
   }, [changedDraft]);
 
+  // A change in the same task as leaving the form is never rendered.
+  const persistUnrenderedChange = useEffectEvent(() => {
+    if (latestChangedDraft.current !== changedDraft) void persistDraft(getLatestDraft());
+  });
+  useEffect(() => () => persistUnrenderedChange(), []);
+
   async function closeDraft(): Promise<void> {
     isClosed.current = true;
     try {
