@@ -11,7 +11,16 @@ export interface SessionSetup {
   durationMin: number;
 }
 
-export type SessionPreset = Partial<Pick<SessionSetup, "goalIds" | "locationType">>;
+/** A visit of the timetable that is being logged. */
+export interface VisitPreset {
+  durationMin: number;
+  /** Only for a visit that is over. */
+  startedAt?: string;
+  /** Several children make a group. A null `orgId` means that the visit is private. */
+  children: { childId: string; orgId: string | null }[];
+}
+
+export type SessionPreset = Partial<Pick<SessionSetup, "goalIds" | "locationType">> & { visit?: VisitPreset };
 
 /** The active goals among `goalIds`, in the order of `goalIds`. */
 export function selectActiveGoals(goals: Goal[], goalIds: string[] = []): Goal[] {
