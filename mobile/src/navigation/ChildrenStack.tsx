@@ -21,6 +21,7 @@ import { ChildMoreScreen } from "../screens/home/ChildMoreScreen";
 import { LogSessionScreen } from "../screens/logSession/LogSessionScreen";
 import { GoalProgressScreen } from "../screens/progress/GoalProgressScreen";
 import { ProgressScreen } from "../screens/progress/ProgressScreen";
+import { RemindersScreen } from "../screens/reminders/RemindersScreen";
 import { ReviewPackScreen } from "../screens/review/ReviewPackScreen";
 import { AddendumScreen } from "../screens/sessions/AddendumScreen";
 import { SessionDetailScreen } from "../screens/sessions/SessionDetailScreen";
@@ -38,12 +39,17 @@ function getChildId(route: { params?: object }): string | undefined {
   return (route.params as { childId?: string } | undefined)?.childId;
 }
 
-export function ChildrenStack(): ReactNode {
+export function ChildrenStack({
+  initialRouteName = "Children",
+}: {
+  initialRouteName?: "Children" | "Today";
+}): ReactNode {
   const stackOptions = useStackOptions();
   const { data } = useChildren();
 
   return (
     <Stack.Navigator
+      initialRouteName={initialRouteName}
       screenOptions={stackOptions}
       layout={({ state, children }) => {
         const openChildId = state.routes.map(getChildId).filter(Boolean).at(-1);
@@ -83,6 +89,7 @@ export function ChildrenStack(): ReactNode {
       <Stack.Screen name="LinkOrg" component={LinkOrgScreen} />
       <Stack.Screen name="AccessHistory" component={AccessHistoryScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
     </Stack.Navigator>
   );
 }

@@ -31,13 +31,16 @@ export type ChildrenRoutes = {
   Progress: ChildParams;
   ReviewPack: ChildParams;
   /** `draftText` begins a post, unless one is already being written. */
-  Board: ChildParams & { draftText?: string };
+  Board: ChildParams & { draftText?: string; postId?: string };
   Circle: ChildParams;
   Invite: ChildParams;
   Member: ChildParams & { membershipId: string };
   LinkOrg: ChildParams;
   AccessHistory: ChildParams;
   Export: ChildParams;
+  Today: undefined;
+  Reminders: undefined;
+  PracticeEditor: ChildParams & { goalId: string; practiceId?: string };
   AboutMe: ChildParams;
   AboutMeEditor: ChildParams;
   Notes: ChildParams & { noteId?: string };
@@ -61,6 +64,7 @@ export type AccountRoutes = {
 
 export type TabRoutes = {
   ChildrenTab: NavigatorScreenParams<ChildrenRoutes> | undefined;
+  TodayTab: NavigatorScreenParams<ChildrenRoutes> | undefined;
   RemindersTab: undefined;
   OrgTab: { orgId: string } | undefined;
   AccountTab: NavigatorScreenParams<AccountRoutes> | undefined;
