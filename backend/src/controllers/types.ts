@@ -1,4 +1,10 @@
-import type { Endpoint, EndpointOutput, EndpointParams, EndpointResponse } from "@inchstones/core";
+import type {
+  Endpoint,
+  EndpointOutput,
+  EndpointParams,
+  EndpointRawBody,
+  EndpointResponse,
+} from "@inchstones/core";
 import type { Caller } from "../services/authorization";
 import type { ServiceContext } from "../services/context";
 
@@ -23,6 +29,6 @@ type EndpointResult<E extends Endpoint> = E extends { download: string } ? Downl
 export type Controller<Endpoints extends Record<string, Endpoint>> = {
   [Name in keyof Endpoints]: (
     context: ServiceContext,
-    request: EndpointRequest<Endpoints[Name]>,
+    request: EndpointRequest<Endpoints[Name]> & EndpointRawBody<Endpoints[Name]>,
   ) => Promise<EndpointResult<Endpoints[Name]>>;
 };

@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import type { Permission } from "../rules/access";
 
 /** How the phone keeps the response of a GET. When its storage is short, it keeps higher priorities; the default is 0. */
 export type CachePolicy =
@@ -13,10 +14,23 @@ export type CachePolicy =
       isNeededToLog?: true;
     };
 
+/** A body with a limit of its own, on a path under `/children/:id`. It is read only once the caller is authorized. */
+export interface Upload {
+  maxBytes: number;
+  permission: Permission;
+  /** If set, the body is a `RawBody` of one of these types. Otherwise it is JSON. */
+  mediaTypes?: readonly string[];
+}
+
+export interface RawBody {
+  bytes: Uint8Array;
+  mediaType: string;
+}
+
 /** One HTTP route. The server's router, the app's client and the API reference are all derived from these. */
 export interface Endpoint {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
-  /** Express path. Every parameter is a UUID. */
+  /** Express path. Every parameter is a UUID, except `:date`. */
   path: string;
   summary: string;
   /** Set on routes that need no bearer token. */
@@ -25,6 +39,7 @@ export interface Endpoint {
   cache?: CachePolicy;
   query?: z.ZodType;
   body?: z.ZodType;
+  upload?: Upload;
   response?: z.ZodType;
   /** Success status of a response with a body. Defaults to 200. */
   status?: number;
@@ -43,6 +58,11 @@ type PathParameterName<Path extends string> = Path extends `${string}:${infer Na
 export type EndpointParams<E extends Endpoint> = Record<PathParameterName<E["path"]>, string>;
 
 type SchemaKey = "query" | "body" | "response";
+
+/** The `rawBody` field of a request to an endpoint that takes bytes. */
+export type EndpointRawBody<E extends Endpoint> = E extends { upload: { mediaTypes: readonly string[] } }
+  ? { rawBody: RawBody }
+  : unknown;
 
 /** What a client sends for `Key`. */
 export type EndpointInput<E extends Endpoint, Key extends SchemaKey> =
