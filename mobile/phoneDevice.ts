@@ -9,6 +9,7 @@ import { QrScanner } from "./src/components/phone/QrScanner";
 import { subscribeToConnectivity } from "./src/device/phone/connectivity";
 import { deviceCrypto } from "./src/device/phone/crypto";
 import { createDocumentOutput } from "./src/device/phone/documents";
+import { keepScreenAwake } from "./src/device/phone/keepAwake";
 import { subscribeToLinks } from "./src/device/phone/links";
 import { createLocalNotifications } from "./src/device/phone/notifications";
 import { secrets } from "./src/device/phone/secrets";
@@ -40,6 +41,7 @@ export function createPhoneDevice(apiUrl: string): Device {
     announceMessage: (message) =>
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
     copyText: setStringAsync,
+    keepScreenAwake,
     playTapFeedback: () => void selectionAsync(),
     openSystemSettings: () => void Linking.openSettings(),
     DateTimePicker,

@@ -1,6 +1,7 @@
-import type { GoalStatus, LocationType } from "@inchstones/core";
+import type { GoalStatus } from "@inchstones/core";
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { SessionPreset } from "../features/sessionDraft/sessionSetup";
 
 /** A route with `childId` is wrapped in ChildBoundary, so its screen can call `useCurrentChild`. */
 type ChildParams = { childId: string };
@@ -23,8 +24,8 @@ export type ChildrenRoutes = {
   Goals: ChildParams & { status?: GoalStatus };
   GoalEditor: ChildParams & { goalId?: string };
   GoalDetail: ChildParams & { goalId: string };
-  /** `sessionId` edits that session. `goalIds` and `locationType` preset a new one. */
-  LogSession: ChildParams & { sessionId?: string; goalIds?: string[]; locationType?: LocationType };
+  /** `sessionId` edits that session. The preset fills in a new one. */
+  LogSession: ChildParams & SessionPreset & { sessionId?: string };
   Sessions: ChildParams & { goalId?: string };
   SessionDetail: ChildParams & { sessionId: string };
   Addendum: ChildParams & { sessionId: string };

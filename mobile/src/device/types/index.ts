@@ -46,6 +46,8 @@ export interface Device {
   subscribeToLinks(listener: (url: string) => void): Unsubscribe;
   announceMessage(message: string): void;
   copyText(text: string): Promise<unknown>;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake(): Unsubscribe;
   playTapFeedback(): void;
   openSystemSettings(): void;
   /** Open while it is mounted. */
