@@ -29,6 +29,7 @@ export function serializeUser(user: UserRecord): User {
     id: user.id,
     email: user.email,
     displayName: user.displayName,
+    profession: user.profession,
     emailConfirmed: user.emailConfirmedAt !== null,
     hasPassword: user.passwordHash !== null,
     locale: getUserLanguage(user),
@@ -88,8 +89,9 @@ export async function updateAccount(
     const {
       email = user.email,
       displayName = user.displayName,
+      profession = user.profession,
       locale = user.locale,
-    } = extractCheckedChanges(serializeUser(user), changes);
+    } = extractCheckedChanges({ ...serializeUser(user), profession: user.profession ?? "" }, changes);
     if (email !== user.email) {
       if (user.emailConfirmedAt) throw createFieldError("email", "errors.emailFixed");
       await sendEmailCode(transaction, email, "confirm");
@@ -99,6 +101,7 @@ export async function updateAccount(
       email,
       emailHash: hashEmail(context, email),
       displayName,
+      profession: profession || undefined,
       locale,
     });
   });

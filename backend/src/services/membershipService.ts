@@ -7,14 +7,13 @@ import {
   type MemberChanges,
   type MemberList,
 } from "@inchstones/core";
-import { union, uniq } from "es-toolkit";
+import { keyBy, union, uniq } from "es-toolkit";
 import type { MembershipRecord } from "../models/tables/memberships";
 import type { AssignmentRecord } from "../models/tables/orgs";
 import { recordAccessChange } from "./accessChanges";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
 import { validateAreaScope } from "./careAreaService";
 import type { ServiceContext } from "./context";
-import { loadDisplayNames } from "./displayNames";
 import { extractCheckedChanges } from "./editConflicts";
 import { endMembership } from "./membershipRemoval";
 import { acceptRepeatedWrite } from "./repeatedWrites";
@@ -49,14 +48,16 @@ async function loadMemberSerializer(
   assignments: AssignmentRecord[],
 ): Promise<(membership: MembershipRecord) => Member> {
   const userIds = memberships.map((membership) => membership.userId);
-  const [getDisplayName, orgs] = await Promise.all([
-    loadDisplayNames(context, userIds),
+  const [users, orgs] = await Promise.all([
+    context.store.users.listUsers(userIds),
     context.store.orgs.listOrgs(uniq(assignments.map((assignment) => assignment.orgId))),
   ]);
+  const usersById = keyBy(users, ({ id }) => id);
 
   return (membership) => ({
     ...membershipSchema.parse(membership),
-    displayName: getDisplayName(membership.userId),
+    displayName: usersById[membership.userId]?.displayName ?? context.t("labels.formerMember"),
+    profession: usersById[membership.userId]?.profession,
     source: membership.source,
     orgs: orgs
       .filter((org) =>

@@ -6,6 +6,7 @@ import type { Endpoint } from "./endpoint";
 import {
   codeField,
   countCodePoints,
+  createLineField,
   createNameField,
   emailField,
   encodeFieldMessage,
@@ -26,6 +27,7 @@ export const userSchema = z.object({
   id: idField,
   email: z.string(),
   displayName: z.string(),
+  profession: z.string().optional(),
   emailConfirmed: z.boolean(),
   hasPassword: z.boolean(),
   locale: localeField.describe("The language of the user's mail."),
@@ -93,9 +95,13 @@ export const addressSchema = emailLinkSchema.pick({ email: true });
 
 export const codeBodySchema = z.object({ code: codeField });
 
+export const profileSchema = z.object({
+  displayName: newProfileSchema.shape.displayName,
+  profession: createLineField("account.profession.label", { max: LIMITS.name }).describe("Empty for none."),
+});
+
 const accountChangesSchema = createChangesSchema(
-  z.object({
-    displayName: newProfileSchema.shape.displayName,
+  profileSchema.extend({
     email: emailField.describe("Only while the current address is unconfirmed."),
     locale: localeField,
   }),
@@ -199,7 +205,7 @@ export const accountEndpoints = {
   updateAccount: {
     method: "PATCH",
     path: "/account",
-    summary: "Changes the display name or the language of mail, or corrects an unconfirmed address.",
+    summary: "Changes the name, the profession or the language of mail, or corrects an unconfirmed address.",
     body: accountChangesSchema,
     response: userResponseSchema,
   },

@@ -47,6 +47,7 @@ export type AssignmentPeriod = z.infer<typeof assignmentPeriodSchema>;
 
 export const memberSchema = membershipSchema.extend({
   displayName: z.string(),
+  profession: z.string().optional(),
   source: z.enum(["direct", "org"]).describe("Whether the owner or an organisation made the membership."),
   orgs: z.array(orgReferenceSchema).describe("Organisations that assign this member to the child."),
 });

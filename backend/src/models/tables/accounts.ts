@@ -14,6 +14,7 @@ export const users = pgTable("users", {
 export interface UserContent {
   email: string;
   displayName: string;
+  profession?: string;
   /** The language of mail. Absent means the default one. */
   locale?: Language;
   /** The `requestId` of the sign-up, by which its retry is recognised. */

@@ -1,4 +1,4 @@
-import { newProfileSchema } from "@inchstones/core";
+import { profileSchema } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useAccount, useCredentials } from "../../auth/AccountProvider";
 import { FormInput } from "../../components/form/FormFields";
@@ -12,14 +12,16 @@ import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 
-const nameSchema = newProfileSchema.pick({ displayName: true });
-
 export function EditProfileScreen({ navigation }: ScreenProps<"Profile">): ReactNode {
   const { updateUser } = useAccount();
-  const [original] = useState({ displayName: useCredentials().user.displayName });
-  const saveChanges = useSaveChanges<typeof original>({ displayName: { label: t("auth.fields.name") } });
+  const { displayName, profession = "" } = useCredentials().user;
+  const [original] = useState({ displayName, profession });
+  const saveChanges = useSaveChanges<typeof original>({
+    displayName: { label: t("auth.fields.name") },
+    profession: { label: t("account.profession.label") },
+  });
   const updateAccount = useEndpointMutation(null, "updateAccount");
-  const { form, submission } = useSchemaForm(nameSchema, original, saveProfile);
+  const { form, submission } = useSchemaForm(profileSchema, original, saveProfile);
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
   async function saveProfile(values: typeof original): Promise<void> {
@@ -35,10 +37,12 @@ export function EditProfileScreen({ navigation }: ScreenProps<"Profile">): React
 
   return (
     <Page title={t("account.editProfile")}>
+      <FormInput control={form.control} name="displayName" {...getDisplayNameProps()} />
       <FormInput
         control={form.control}
-        name="displayName"
-        {...getDisplayNameProps()}
+        name="profession"
+        label={t("account.profession.label")}
+        hint={t("account.profession.hint")}
         onSubmitEditing={submission.submit}
       />
       <SubmitButton label={t("common.saveChanges")} submission={submission} />
