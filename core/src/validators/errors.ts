@@ -13,6 +13,7 @@ export const ERROR_STATUSES = {
   "https-required": 403,
   "email-unconfirmed": 403,
   "deletion-pending": 403,
+  "second-factor-required": 403,
   "circle-held": 403,
   "invite-wrong-address": 403,
   "not-found": 404,

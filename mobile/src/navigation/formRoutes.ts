@@ -10,6 +10,8 @@ const FORM_ROUTES: ReadonlySet<string | undefined> = new Set<keyof AppRoutes | k
   "AcceptInvite",
   "GoalEditor",
   "LogSession",
+  "SecondFactor",
+  "ChangeEmail",
   "PracticeEditor",
   "NoteEditor",
   "AboutMeEditor",

@@ -59,6 +59,10 @@ export type AccountRoutes = {
   Account: undefined;
   Profile: undefined;
   Password: undefined;
+  Security: undefined;
+  SignIns: undefined;
+  SecondFactor: undefined;
+  ChangeEmail: undefined;
   CreateOrg: undefined;
   DeleteAccount: undefined;
 };
