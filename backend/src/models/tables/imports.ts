@@ -4,7 +4,7 @@ import {
   foreignKey,
   index,
   integer,
-  pgTable,
+  pgTable, smallint,
   timestamp,
   uuid,
 } from "drizzle-orm/pg-core";
@@ -75,6 +75,8 @@ export const importedEntries = pgTable(
     /** An instant within `date`, which only orders the entry among logged ones. */
     startedAt: timestamp(INSTANT).notNull(),
     value: doublePrecision().notNull(),
+    /** 60 for a value that was imported as a rate per hour. */
+    observedMinutes: smallint(),
   },
   (table) => [
     foreignKey({
