@@ -10,8 +10,10 @@ export type CachePolicy =
       mode: "prefetched";
       priority: number;
       query?: object;
-      /** Fetched first, and at every launch. */
+      /** Fetched before everything else. */
       isNeededToLog?: true;
+      /** An account-level response is fetched again when a revision changes and, unless this is set, on a new date. */
+      isDateIndependent?: true;
     };
 
 /** A body with a limit of its own, on a path under `/children/:id`. It is read only once the caller is authorized. */
@@ -20,6 +22,10 @@ export interface Upload {
   permission: Permission;
   /** If set, the body is a `RawBody` of one of these types. Otherwise it is JSON. */
   mediaTypes?: readonly string[];
+}
+
+export function convertToMegabytes(byteCount: number): number {
+  return byteCount / 1024 ** 2;
 }
 
 export interface RawBody {
