@@ -1,0 +1,17 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import type { PickFile } from "../types/filePicker";
+
+export const pickFile: PickFile = async ({ mediaTypes, maxBytes }) => {
+  const { assets } = await getDocumentAsync({ type: [...mediaTypes], copyToCacheDirectory: true });
+  const asset = assets?.[0];
+  if (!asset) return { status: "cancelled" };
+
+  const copy = new File(asset.uri);
+  try {
+    if (copy.size > maxBytes) return { status: "too-large" };
+    return { status: "picked", fileName: asset.name, mediaType: asset.mimeType, bytes: await copy.bytes() };
+  } finally {
+    copy.delete();
+  }
+};
