@@ -92,6 +92,7 @@ function renderEndpoint({
   isPublic,
   query,
   body,
+  upload,
   response,
   status = 200,
   emptyStatus = 204,
@@ -99,6 +100,8 @@ function renderEndpoint({
 }: Endpoint): string {
   const parts = [
     query && `- Query\n${renderFields(convertSchema(query, "input"), "  ")}`,
+    upload &&
+      `- Takes up to ${core.convertToMegabytes(upload.maxBytes)} MB of ${upload.mediaTypes?.map((type) => `\`${type}\``).join(", ") ?? "JSON"}`,
     body && `- Body\n${renderFields(convertSchema(body, "input"), "  ")}`,
     response && `- Answers ${status}\n${renderFields(convertSchema(response, "output"), "  ")}`,
     !response &&

@@ -1,26 +1,41 @@
-import { endpoints, idField, type Endpoint, type EndpointName, type Language } from "@inchstones/core";
-import { Router, type Request, type Response } from "express";
+import {
+  dateSchema,
+  endpoints,
+  idField,
+  LIMITS,
+  type Endpoint,
+  type EndpointName,
+  type Language,
+} from "@inchstones/core";
+import express, { Router, type Request, type Response } from "express";
 import { controllers } from "../controllers";
 import { createRepeatedDeletionResponder } from "../controllers/accountDeletionRetry";
 import type { Download } from "../controllers/types";
 import { readBearerToken } from "../middleware/bearerToken";
 import { getRequestLanguage } from "../middleware/requestLanguage";
 import { getAddressKey } from "../middleware/requestLimit";
-import { createForbiddenError, type Caller } from "../services/authorization";
+import { authorize, createForbiddenError, type Caller } from "../services/authorization";
 import { bindLanguage, type ServiceContext } from "../services/context";
 import { stringifyInLanguage } from "../services/placeholderText";
 import { parseInput } from "../services/serviceError";
 import { authenticateToken } from "../services/tokenService";
 import { createDownloadLimiter, streamDownload } from "./downloads";
 import { listRequestedChildIds } from "./requestedChildren";
+import { createUploadQueue, readUpload } from "./uploads";
 
-type ParsedRequest = Record<string, unknown> & { caller: Caller | undefined };
+/** Everything in a request but its body. */
+interface RequestHead {
+  caller: Caller | undefined;
+  params: Record<string, string>;
+  query: unknown;
+  ipAddress: string;
+}
 
 /** A malformed id gets the same answer as an unknown one. */
 function parseParams(params: Request["params"]): Record<string, string> {
   return Object.fromEntries(
     Object.entries(params).map(([name, value]) => {
-      const result = idField.safeParse(value);
+      const result = (name === "date" ? dateSchema : idField).safeParse(value);
       if (!result.success) throw createForbiddenError();
       return [name, result.data];
     }),
@@ -32,20 +47,23 @@ function omitEmptyValues(query: Request["query"]): Request["query"] {
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
 }
 
-async function parseRequest(
+async function parseRequestHead(
   context: ServiceContext,
   endpoint: Endpoint,
   request: Request,
-): Promise<ParsedRequest> {
+): Promise<RequestHead> {
   return {
     caller: endpoint.isPublic
       ? undefined
       : await authenticateToken(context, readBearerToken(request), listRequestedChildIds(endpoint, request)),
     params: parseParams(request.params),
     query: endpoint.query && parseInput(endpoint.query, omitEmptyValues(request.query)),
-    body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
     ipAddress: getAddressKey(request),
   };
+}
+
+function parseBody(endpoint: Endpoint, request: Request): unknown {
+  return endpoint.body && parseInput(endpoint.body, request.body ?? {});
 }
 
 function sendResult(endpoint: Endpoint, result: unknown, language: Language, response: Response): void {
@@ -62,6 +80,8 @@ function sendResult(endpoint: Endpoint, result: unknown, language: Language, res
 export function createApiRoutes(serverContext: ServiceContext): Router {
   const router = Router();
   const limitDownloads = createDownloadLimiter();
+  const queueUpload = createUploadQueue();
+  const readJson = express.json({ limit: LIMITS.requestBodyBytes });
   for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
     // The Controller type has already matched each handler to its endpoint's schemas.
     const handleRequest = controllers[name as EndpointName] as (
@@ -69,9 +89,32 @@ export function createApiRoutes(serverContext: ServiceContext): Router {
       request: object,
     ) => Promise<unknown>;
     const method = endpoint.method.toLowerCase() as Lowercase<Endpoint["method"]>;
-    router[method](endpoint.path, async (request, response) => {
+    const { upload } = endpoint;
+
+    if (upload) {
+      router[method](endpoint.path, async (request, response) => {
+        // Closing the connection on a client that is still sending would hide an early refusal from it.
+        response.setHeader("Connection", "keep-alive");
+        const context = bindLanguage(serverContext, getRequestLanguage(request));
+        const head = await parseRequestHead(context, endpoint, request);
+        const { userId } = authorize(context, head.caller!, head.params.id!, upload.permission);
+        await queueUpload(userId, async () => {
+          const rawBody = await readUpload(upload, request, response);
+          const result = await handleRequest(context, {
+            ...head,
+            rawBody,
+            body: parseBody(endpoint, request),
+          });
+          sendResult(endpoint, result, context.language, response);
+        });
+      });
+      continue;
+    }
+
+    router[method](endpoint.path, readJson, async (request, response) => {
       const context = bindLanguage(serverContext, getRequestLanguage(request));
-      const parsed = await parseRequest(context, endpoint, request);
+      const head = await parseRequestHead(context, endpoint, request);
+      const parsed = { ...head, body: parseBody(endpoint, request) };
       const mediaType = endpoint.download;
       if (!mediaType)
         return sendResult(endpoint, await handleRequest(context, parsed), context.language, response);

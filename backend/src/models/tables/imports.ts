@@ -4,7 +4,8 @@ import {
   foreignKey,
   index,
   integer,
-  pgTable, smallint,
+  pgTable,
+  smallint,
   timestamp,
   uuid,
 } from "drizzle-orm/pg-core";

@@ -1,0 +1,1 @@
+ALTER TABLE "imported_entries" ADD COLUMN "observed_minutes" smallint;
