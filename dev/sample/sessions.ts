@@ -5,7 +5,7 @@ import { SAMPLE_WEEK_COUNT, type SampleGoal, type WeeklySlot } from "./content";
 
 export type CreatedGoal = SampleGoal & { id: string };
 
-const NOISE_AMPLITUDES = { rating: 0.6, percent: 12, count: 1.3 };
+const NOISE_AMPLITUDES = { rating: 0.6, percent: 12, count: 1.3, duration: 20, steps: 8, attainment: 0.5 };
 const TRIAL_COUNT = 10;
 
 /** A repeatable number from -1 to 1. */

@@ -47,14 +47,28 @@ function buildGoalUsageSql(goalIds: string[], latestBefore: Date): SQL {
     ) as latest on true`;
 }
 
+/** A ciphertext that 1.0.2 wrote lacks these fields. */
+function addContentDefaults(goal: GoalRecord): GoalRecord {
+  const { allowedHelp = "", steps = [] } = goal;
+  return { ...goal, allowedHelp, steps };
+}
+
 export function createGoalModel(database: Database): GoalModel {
   const { orm } = database;
   const table = createEncryptedTable<GoalRecord>(database, goals);
   return {
-    findGoal: (id) => table.findRecord(eq(goals.id, id)),
-    listGoals: (childId) =>
-      table.listRecords(eq(goals.childId, childId), { orderBy: [goals.createdAt, goals.id] }),
-    lockGoal: (id) => table.lockRecord(eq(goals.id, id), "update"),
+    async findGoal(id) {
+      const goal = await table.findRecord(eq(goals.id, id));
+      return goal && addContentDefaults(goal);
+    },
+    async listGoals(childId) {
+      const orderBy = [goals.createdAt, goals.id];
+      return (await table.listRecords(eq(goals.childId, childId), { orderBy })).map(addContentDefaults);
+    },
+    async lockGoal(id) {
+      const goal = await table.lockRecord(eq(goals.id, id), "update");
+      return goal && addContentDefaults(goal);
+    },
     insertGoal: table.insertRecord,
     saveGoal: table.saveRecord,
     countGoals: async (childId) => orm.$count(goals, eq(goals.childId, childId)),

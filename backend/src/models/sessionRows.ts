@@ -1,4 +1,10 @@
-import { DEFAULT_LANGUAGE, getTranslator, type EntrySummary, type Trials } from "@inchstones/core";
+import {
+  DEFAULT_LANGUAGE,
+  getTranslator,
+  type EntrySummary,
+  type StepResult,
+  type Trials,
+} from "@inchstones/core";
 import { sql } from "drizzle-orm";
 import type { RecordCipher } from "./recordCipher";
 import { users, type UserContent } from "./tables/accounts";
@@ -25,7 +31,15 @@ export interface AuthorColumns {
   authorCiphertext: Buffer | null;
 }
 
-type EntryTuple = [id: string, goalId: string, value: number, trials: Trials | null, voided: boolean];
+type EntryTuple = [
+  id: string,
+  goalId: string,
+  value: number,
+  trials: Trials | null,
+  voided: boolean,
+  stepResults: StepResult[] | null,
+  observedMinutes: number | null,
+];
 
 export interface SessionRow
   extends AuthorColumns, Omit<StoredSession, keyof SessionContent | "authorName" | "entries"> {
@@ -48,9 +62,10 @@ const INSTANT_COLUMNS = sql.raw(`
 /** The select list of a SessionRow, for a relation named `s`. */
 export const SESSION_COLUMNS = sql`
   s.id, s.child_id as "childId", s.org_id as "orgId", s.ciphertext, cardinality(s.revision_hashes) - 1 as "editCount",
+  s.group_id as "groupId",
   s.duration_min as "durationMin", s.location_type as "locationType", s.rating, s.voided, ${INSTANT_COLUMNS},
   to_json(array(
-    select json_build_array(id, goal_id, value, trials, voided) from goal_entries
+    select json_build_array(id, goal_id, value, trials, voided, step_results, observed_minutes) from goal_entries
     where session_id = s.id order by position
   )) as entries, ${AUTHOR_COLUMNS}`;
 
@@ -77,6 +92,7 @@ export function createSessionRowReader(cipher: RecordCipher): (row: SessionRow) 
       authorId: row.authorId,
       authorName: readAuthorName(row),
       orgId: row.orgId,
+      groupId: row.groupId,
       startedAt: row.startedAt,
       durationMin: row.durationMin,
       locationType: row.locationType,
@@ -90,12 +106,14 @@ export function createSessionRowReader(cipher: RecordCipher): (row: SessionRow) 
       whatHappened: content.whatHappened,
       nextSteps: content.nextSteps,
       entryNotesByGoalId: content.entryNotesByGoalId,
-      entries: row.entries.map(([id, goalId, value, trials, voided]) => ({
+      entries: row.entries.map(([id, goalId, value, trials, voided, stepResults, observedMinutes]) => ({
         id,
         sessionId: row.id,
         goalId,
         value,
         trials,
+        stepResults: stepResults ?? undefined,
+        observedMinutes: observedMinutes ?? undefined,
         voided,
       })),
     };

@@ -1,3 +1,4 @@
+import type { EntryScale } from "@inchstones/core";
 import { sql, type SQL } from "drizzle-orm";
 import { DatabaseError } from "pg";
 import { batchConcurrentCallsByKey } from "./batching";
@@ -11,7 +12,7 @@ import { children, type ChildContent } from "./tables/children";
 import type { GoalRecord } from "./tables/goals";
 import { sessionVersions, type SessionTombstoneRecord, type SessionVersionRecord } from "./tables/sessions";
 
-export type SyncGoal = Pick<GoalRecord, "id" | "areaKey" | "measureType">;
+export type SyncGoal = Pick<GoalRecord, "id" | "areaKey"> & EntryScale;
 
 /** What a session of one child is validated against. */
 export interface SyncChild {
@@ -30,7 +31,7 @@ export interface SyncState {
 
 /**
  * Each write is one atomic statement. It changes nothing and returns false if the session, the child's
- * fingerprint, or the child, area or measure type of one of its goals, is not as the caller expects.
+ * fingerprint, or the child, area or scale of one of its goals, is not as the caller expects.
  */
 export interface SessionSyncModel {
   /** Undefined if there is no such child. */
@@ -52,7 +53,8 @@ function buildSyncStateSql(childId: string, sessionId: string): SQL {
   return sql`
   select ciphertext, ${FINGERPRINT_SQL} as fingerprint,
     to_json(array(
-      select json_build_object('id', id, 'areaKey', area_key, 'measureType', measure_type)
+      select json_build_object('id', id, 'areaKey', area_key, 'measureType', measure_type,
+        'allowsHelp', allows_help, 'stepCount', step_count)
       from goals where child_id = ${childId}
     )) as goals,
     exists(select from sessions where id = ${sessionId}) as "hasSession",
@@ -61,26 +63,31 @@ function buildSyncStateSql(childId: string, sessionId: string): SQL {
   from children where id = ${childId}`;
 }
 
-/** Checks the child's fingerprint, and the child and area of each goal. The foreign key checks the measure type. */
+/**
+ * Checks the child's fingerprint, and each goal but for its measure type, which the foreign key checks.
+ * The row lock waits for a concurrent edit of the goal, and then reads its result.
+ */
 const CHILD_CHECK_SQL = sql`
   (select ${FINGERPRINT_SQL} from children where id = sent."childId") = sent."childFingerprint"
   and not exists(select from entries e where e."sessionId" = sent.id and (
-    select area_key <> e."areaKey" or child_id <> sent."childId" from goals where id = e."goalId"))`;
+    select area_key <> e."areaKey" or child_id <> sent."childId"
+      or allows_help <> e."allowsHelp" or step_count <> e."stepCount"
+    from goals where id = e."goalId" for key share))`;
 
 const INSERT_ENTRIES_SQL = sql`
   insert into goal_entries (id, session_id, goal_id, measure_type, value, position, voided, trials,
-    author_id, started_at, location_type, session_voided)
+    step_results, observed_minutes, sample_size, author_id, started_at, location_type, session_voided)
   select e.id, s.id, e."goalId", e."measureType", e.value, e.position, e.voided, e.trials,
-    s.author_id, s.started_at, s.location_type, s.voided
+    e."stepResults", e."observedMinutes", e."sampleSize", s.author_id, s.started_at, s.location_type, s.voided
   from written s join entries e on e."sessionId" = s.id`;
 
 function buildInsertSql(inputSql: SQL): SQL {
   return sql`
   with ${inputSql}, written as (
     insert into sessions (id, child_id, author_id, org_id, started_at, duration_min, location_type, rating,
-      has_next_steps, revision_hashes, locked_at, created_at, updated_at, ciphertext, voided)
+      has_next_steps, revision_hashes, locked_at, created_at, updated_at, group_id, ciphertext, voided)
     select id, "childId", "authorId", "orgId", "startedAt", "durationMin", "locationType", rating,
-      "hasNextSteps", "revisionHashes", "lockedAt", "createdAt", "updatedAt", ciphertext, false
+      "hasNextSteps", "revisionHashes", "lockedAt", "createdAt", "updatedAt", "groupId", ciphertext, false
     from sent where claim_session_id(id) and ${CHILD_CHECK_SQL}
     returning id, author_id, started_at, location_type, voided
   ), inserted_entries as (${INSERT_ENTRIES_SQL})
@@ -92,7 +99,8 @@ function buildUpdateSql(inputSql: SQL, replaced: EncryptedRow & { versionNumber:
   with ${inputSql}, written as (
     update sessions set started_at = "startedAt", duration_min = "durationMin", location_type = "locationType",
       rating = sent.rating, has_next_steps = "hasNextSteps", revision_hashes = "revisionHashes",
-      locked_at = "lockedAt", updated_at = "updatedAt", ciphertext = sent.ciphertext, org_id = "orgId"
+      locked_at = "lockedAt", updated_at = "updatedAt", ciphertext = sent.ciphertext, org_id = "orgId",
+      group_id = "groupId"
     from (select * from sent limit 1) as sent
     where sessions.id = sent.id and child_id = "childId"
       and cardinality(revision_hashes) = cardinality("revisionHashes") - 1 and ${CHILD_CHECK_SQL}
@@ -107,7 +115,8 @@ function buildUpdateSql(inputSql: SQL, replaced: EncryptedRow & { versionNumber:
     ${INSERT_ENTRIES_SQL}
     on conflict (session_id, goal_id) do update set id = excluded.id, value = excluded.value,
       position = excluded.position, trials = excluded.trials, started_at = excluded.started_at,
-      location_type = excluded.location_type
+      location_type = excluded.location_type, step_results = excluded.step_results,
+      observed_minutes = excluded.observed_minutes, sample_size = excluded.sample_size
   )
   select from written`;
 }

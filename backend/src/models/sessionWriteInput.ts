@@ -1,14 +1,15 @@
-import type { EntrySummary } from "@inchstones/core";
+import type { EntryScale, EntrySummary } from "@inchstones/core";
 import { sql, type SQL } from "drizzle-orm";
 import type { RecordCipher } from "./recordCipher";
 import type { VersionedSession } from "./sessionModel";
 import type { GoalRecord } from "./tables/goals";
 import { sessions, type GoalEntryRecord, type SessionContent } from "./tables/sessions";
 
-/** An entry with the area and measure type of its goal, as they were when it was validated. */
+/** An entry with the area and scale of its goal, as they were when it was validated. */
 type EntryWrite = EntrySummary &
-  Pick<GoalRecord, "areaKey" | "measureType"> &
-  Pick<GoalEntryRecord, "position">;
+  EntryScale &
+  Pick<GoalRecord, "areaKey"> &
+  Pick<GoalEntryRecord, "position" | "sampleSize">;
 
 export interface SessionWrite extends VersionedSession {
   entries: EntryWrite[];
@@ -38,9 +39,10 @@ export function buildWriteInputSql(cipher: RecordCipher, writes: readonly Sessio
     from json_to_recordset(${sentJson}) as (id uuid, "childId" uuid, "childFingerprint" text, "authorId" uuid,
       "orgId" uuid, "startedAt" timestamptz, "durationMin" smallint, "locationType" location_type,
       rating smallint, "hasNextSteps" boolean, "revisionHashes" text[], "lockedAt" timestamptz,
-      "createdAt" timestamptz, "updatedAt" timestamptz, "ciphertextBase64" text)
+      "createdAt" timestamptz, "updatedAt" timestamptz, "groupId" uuid, "ciphertextBase64" text)
   ), entries as (
     select * from json_to_recordset(${entriesJson}) as (id uuid, "sessionId" uuid, "goalId" uuid, "areaKey" text,
-      "measureType" measure_type, value float8, position smallint, voided boolean, trials jsonb)
+      "measureType" measure_type, value float8, position smallint, voided boolean, trials jsonb,
+      "allowsHelp" boolean, "stepCount" smallint, "stepResults" jsonb, "observedMinutes" smallint, "sampleSize" smallint)
   )`;
 }

@@ -1,20 +1,26 @@
 import {
   buildTargetChange,
+  getEntryScale,
   goalScaleSchema,
+  MEASURES,
   replayStatusHistory,
   resolveStaysAtOrBelow,
   type NewGoal,
 } from "@inchstones/core";
-import { isEqual } from "es-toolkit";
+import { isEqual, omit } from "es-toolkit";
 import type { GoalRecord } from "../models/tables/goals";
 import { requireBelowLimit } from "./growthLimits";
 import { omitEditedFields } from "./repeatedCreation";
-import { parseInput } from "./serviceError";
+import { createFieldError, parseInput } from "./serviceError";
 
 const SCALE_FIELDS: (keyof NewGoal)[] = [
   "measureType",
   "unit",
   "ratingLabels",
+  "allowedHelp",
+  "countBasis",
+  "steps",
+  "successRule",
   "baseline",
   "target",
   "staysAtOrBelow",
@@ -29,12 +35,69 @@ export function selectRepeatedFields({ editedFields }: GoalRecord, fields: NewGo
   );
 }
 
-/** Validates the scale that results from `changes`, and appends to the goal's histories. */
-export function applyGoalChanges(stored: GoalRecord, changes: Partial<GoalRecord>, now: Date): GoalRecord {
-  const goal: GoalRecord = { ...stored, ...changes };
+/** A step can be reworded, but wording that moves to another index would take over that step's results. */
+function keepsStepOrder({ steps: storedSteps, stepCount }: GoalRecord, steps: string[]): boolean {
+  return (
+    steps.length === stepCount &&
+    steps.every((step, index) => step === storedSteps[index] || !storedSteps.includes(step))
+  );
+}
+
+/** Throws 409 if `changes` would alter the meaning of the entries of `stored`. */
+export function requireSameEntryScale(
+  stored: GoalRecord,
+  { measureType, allowedHelp, steps }: Partial<GoalRecord>,
+): void {
+  if (measureType && measureType !== stored.measureType)
+    throw createFieldError("measureType", "errors.goalMeasureFixed", "conflict");
+  if (allowedHelp !== undefined && Boolean(allowedHelp) !== stored.allowsHelp)
+    throw createFieldError("allowedHelp", "validation.allowedHelpFixed", "conflict");
+  if (steps && !keepsStepOrder(stored, steps))
+    throw createFieldError("steps", "validation.stepsFixed", "conflict");
+}
+
+/** `goal` with a new `measureType`, and without the options that this measure does not take. */
+function changeMeasure(goal: GoalRecord, measureType: GoalRecord["measureType"]): GoalRecord {
+  const { takesLabels, takesHelp, takesBasis, takesSteps } = MEASURES[measureType];
+  return {
+    ...goal,
+    measureType,
+    ...(!takesLabels && { ratingLabels: [] }),
+    ...(!takesHelp && {
+      allowedHelp: "",
+      successRule: goal.successRule && omit(goal.successRule, ["minTrials"]),
+    }),
+    ...(!takesBasis && { countBasis: "session" }),
+    ...(!takesSteps && { steps: [] }),
+  };
+}
+
+function mergeGoalChanges(stored: GoalRecord, changes: Partial<GoalRecord>): GoalRecord {
+  const { measureType = stored.measureType, countBasis = stored.countBasis } = changes;
+  const missingLevel = (["baseline", "target"] as const).find((field) => changes[field] === undefined);
+  if (countBasis !== stored.countBasis && missingLevel)
+    throw createFieldError(missingLevel, "validation.basisNeedsLevels");
+
+  const goal = {
+    ...(measureType === stored.measureType ? stored : changeMeasure(stored, measureType)),
+    ...changes,
+  };
+  if (!SCALE_FIELDS.some((name) => name in changes)) return goal;
   // A stored `staysAtOrBelow` that no longer applies is dropped, not refused.
   parseInput(goalScaleSchema, { ...goal, staysAtOrBelow: changes.staysAtOrBelow ?? false });
-  goal.staysAtOrBelow = resolveStaysAtOrBelow(goal);
+  const { allowsHelp, stepCount } = getEntryScale(goal);
+  return {
+    ...goal,
+    // A damaged goal has lost the wording of its help, but not the meaning of its entries.
+    allowsHelp: goal.allowedHelp === stored.allowedHelp ? stored.allowsHelp : allowsHelp,
+    stepCount,
+    staysAtOrBelow: resolveStaysAtOrBelow(goal),
+  };
+}
+
+/** Validates the scale that results from `changes`, and appends to the goal's histories. */
+export function applyGoalChanges(stored: GoalRecord, changes: Partial<GoalRecord>, now: Date): GoalRecord {
+  const goal = mergeGoalChanges(stored, changes);
   if (isEqual(goal, stored)) return stored;
 
   goal.updatedAt = now;

@@ -2,14 +2,15 @@ import { randomUUID } from "node:crypto";
 import {
   canChangeGoalArea,
   canManageGoalsInArea,
+  getEntryScale,
   getFutureThreshold,
   isAreaInScope,
   resolveStaysAtOrBelow,
   type Goal,
   type GoalChanges,
+  type GoalCreation,
   type GoalStatus,
   type Membership,
-  type NewGoal,
   type Permission,
 } from "@inchstones/core";
 import { omit } from "es-toolkit";
@@ -18,14 +19,14 @@ import type { GoalRecord } from "../models/tables/goals";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
-import { applyGoalChanges, selectRepeatedFields } from "./goalChanges";
+import { applyGoalChanges, requireSameEntryScale, selectRepeatedFields } from "./goalChanges";
 import { requireBelowLimit } from "./growthLimits";
 import { mergeEditedFields } from "./repeatedCreation";
 import { createFieldError, ServiceError } from "./serviceError";
 
 function serializeGoal(goal: GoalRecord, usage?: GoalUsage): Goal {
   return {
-    ...omit(goal, ["editedFields"]),
+    ...omit(goal, ["editedFields", "achievedBy", "allowsHelp", "stepCount"]),
     achievedAt: goal.achievedAt?.toISOString() ?? null,
     createdAt: goal.createdAt.toISOString(),
     updatedAt: goal.updatedAt.toISOString(),
@@ -102,21 +103,37 @@ async function validateGoalArea(
     throw createFieldError("areaKey", "errors.unknownArea");
 }
 
+async function validatePreviousGoal(
+  { store }: ServiceContext,
+  membership: Membership,
+  goalId: string,
+): Promise<void> {
+  const goal = await store.goals.findGoal(goalId);
+  const isVisible = goal?.childId === membership.childId && isAreaInScope(membership, goal.areaKey);
+  // The lock waits for a concurrent deletion, and blocks a later one.
+  if (!isVisible || !(await store.goals.lockGoal(goalId)))
+    throw createFieldError("previousGoalId", "validation.previousGoal");
+}
+
 export async function createGoal(
   context: ServiceContext,
   caller: Caller,
   childId: string,
-  { id = randomUUID(), ...fields }: NewGoal & { id?: string },
+  { id = randomUUID(), previousGoalId = null, ...fields }: GoalCreation,
 ): Promise<Goal> {
-  await validateGoalArea(context, authorize(context, caller, childId, "manageGoals"), fields.areaKey);
+  const membership = authorize(context, caller, childId, "manageGoals");
+  await validateGoalArea(context, membership, fields.areaKey);
   const now = context.clock.now();
   const goal: GoalRecord = {
     ...fields,
+    ...getEntryScale(fields),
     id,
     childId,
+    previousGoalId,
     staysAtOrBelow: resolveStaysAtOrBelow(fields),
     status: "active",
     achievedAt: null,
+    achievedBy: null,
     history: [],
     statusHistory: [],
     editedFields: [],
@@ -124,7 +141,9 @@ export async function createGoal(
     createdAt: now,
     updatedAt: now,
   };
-  const isInserted = await runWithCircleLock(context, caller, childId, "manageGoals", async ({ store }) => {
+  const isInserted = await runWithCircleLock(context, caller, childId, "manageGoals", async (transaction) => {
+    const { store } = transaction;
+    if (previousGoalId) await validatePreviousGoal(transaction, membership, previousGoalId);
     const goalCount = await store.goals.countGoals(childId);
     if (!(await store.goals.insertGoal(goal))) return false;
     // Read after the insert, which waits for a concurrent deletion of that id.
@@ -156,9 +175,7 @@ async function changeGoal(
     if (!stored || !usage || !canManageGoalsInArea(membership, stored.areaKey)) throw createForbiddenError();
     const changes = selectChanges(stored);
 
-    if (usage.hasEntries && changes.measureType && changes.measureType !== stored.measureType) {
-      throw createFieldError("measureType", "errors.goalMeasureFixed", "conflict");
-    }
+    if (usage.hasEntries) requireSameEntryScale(stored, changes);
     if (changes.areaKey && changes.areaKey !== stored.areaKey) {
       if (!canChangeGoalArea(membership, usage)) {
         throw createFieldError("areaKey", "errors.goalMoveOwnerOnly", "forbidden");
@@ -186,7 +203,12 @@ export function updateGoal(
 ): Promise<Goal> {
   return changeGoal(context, caller, goalId, (stored) => {
     const changes = extractCheckedChanges(stored, input);
-    return { ...changes, editedFields: mergeEditedFields(stored, changes) };
+    const isNewlyAchieved = changes.status === "achieved" && !stored.achievedAt;
+    return {
+      ...changes,
+      ...(isNewlyAchieved && { achievedBy: caller.userId }),
+      editedFields: mergeEditedFields(stored, changes),
+    };
   });
 }
 

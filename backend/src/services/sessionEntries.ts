@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 import {
+  calculateEntryValue,
+  calculateSampleSize,
   findEntryError,
-  getExactValue,
+  getEntryTrials,
   idField,
   isGoalVisible,
   sessionUpsertSchema,
@@ -30,8 +32,10 @@ export function listHiddenEntries(reader: SessionReader, session: StoredSession)
 function hasSameContent(a: EntryInput, b: EntryInput): boolean {
   return (
     a.goalId === b.goalId &&
-    getExactValue(a) === getExactValue(b) &&
+    (a.value === b.value || getEntryTrials(a) !== null) &&
     a.note === b.note &&
+    a.observedMinutes === b.observedMinutes &&
+    isDeepStrictEqual(a.stepResults, b.stepResults) &&
     isDeepStrictEqual(a.trials, b.trials)
   );
 }
@@ -88,7 +92,7 @@ export function buildEntryWrites(
   const entries = inputs.map((entry, index) => {
     const goal = child.goals.find(({ id }) => id === entry.goalId);
     if (!goal) throw createGoalError(index);
-    const error = findEntryError(entry, goal.measureType);
+    const error = findEntryError(entry, goal);
     if (error) throw createFieldError(`entries.${index}.${error.field}`, error.message, error.code);
     return {
       id: entry.id,
@@ -96,9 +100,14 @@ export function buildEntryWrites(
       goalId: goal.id,
       areaKey: goal.areaKey,
       measureType: goal.measureType,
-      value: getExactValue(entry),
+      allowsHelp: goal.allowsHelp,
+      stepCount: goal.stepCount,
+      value: calculateEntryValue(entry, goal),
+      sampleSize: calculateSampleSize(entry, goal.measureType, revision.durationMin),
       position: index + 1,
       trials: entry.trials,
+      stepResults: entry.stepResults,
+      observedMinutes: entry.observedMinutes,
       voided: false,
     };
   });

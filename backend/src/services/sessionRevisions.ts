@@ -88,6 +88,7 @@ function buildSessionWrite(
     authorId: membership.userId,
     authorName: target.authorName,
     orgId: chooseOrgId(revision, target),
+    groupId: revision.groupId ?? stored?.groupId ?? null,
     startedAt: revision.startedAt,
     durationMin: revision.durationMin,
     locationType: revision.locationType,

@@ -38,6 +38,7 @@ function buildSummary(
     createdAt: session.createdAt,
     updatedAt: session.updatedAt,
     entries,
+    groupId: isAuthor ? (session.groupId ?? undefined) : undefined,
     editCount: isAuthor && session.editCount > 0 ? session.editCount : undefined,
     hasHiddenEntries: isAuthor && entries.length < session.entries.length ? true : undefined,
     unreadable: session.unreadable,
@@ -68,6 +69,8 @@ export function serializeSession(
     goalId: entry.goalId,
     value: entry.value,
     trials: entry.trials,
+    stepResults: entry.stepResults,
+    observedMinutes: entry.observedMinutes,
     voided: entry.voided,
     note: visibility.entryNotesShared ? (session.entryNotesByGoalId[entry.goalId] ?? "") : "",
   }));

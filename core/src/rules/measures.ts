@@ -9,8 +9,8 @@ export interface MeasureDefinition {
   isInteger: boolean;
   /** The message for a value outside the scale. */
   rangeMessageKey: MessageKey;
-  /** How a value is written: "3 of 5", "62.5%" or "12 words". */
-  format: "out-of-max" | "percent" | "with-unit";
+  /** How a value is written: "3 of 5", "62.5%", "12 words", "1 min 30 s" or "+1". */
+  format: "out-of-max" | "percent" | "with-unit" | "duration" | "signed";
   /** The decimals shown for a value that was calculated, such as a share of trials. Null if values are only typed. */
   calculatedDecimals: number | null;
   /** Whether a chart's value axis runs to `max`, or only as far as the goal's own values. */
@@ -21,54 +21,80 @@ export interface MeasureDefinition {
   takesUnit: boolean;
   /** Whether each whole value from `min` to `max` can have words, in `ratingLabels`. */
   takesLabels: boolean;
+  needsLabels: boolean;
   takesStayAtOrBelow: boolean;
+  /** Whether a value is a share of tries or steps, so that prompted ones can count. */
+  takesHelp: boolean;
+  takesBasis: boolean;
+  takesSteps: boolean;
 }
+
+const NO_OPTIONS = {
+  takesTrials: false,
+  takesUnit: false,
+  takesLabels: false,
+  needsLabels: false,
+  takesStayAtOrBelow: false,
+  takesHelp: false,
+  takesBasis: false,
+  takesSteps: false,
+};
+
+const LEVEL_SCALE = {
+  ...NO_OPTIONS,
+  isInteger: true,
+  rangeMessageKey: "validation.integerRange",
+  calculatedDecimals: null,
+  axis: "full-range",
+  csvUnit: null,
+  takesLabels: true,
+} as const;
+
+const PERCENT_SCALE = {
+  ...NO_OPTIONS,
+  min: 0,
+  max: 100,
+  isInteger: false,
+  rangeMessageKey: "validation.percentRange",
+  format: "percent",
+  calculatedDecimals: 1,
+  axis: "full-range",
+  csvUnit: "%",
+  takesHelp: true,
+} as const;
+
+const AMOUNT_SCALE = {
+  ...NO_OPTIONS,
+  min: 0,
+  // An amount can be a mean of several observations, or of a unit such as miles.
+  isInteger: false,
+  rangeMessageKey: "validation.numberRange",
+  calculatedDecimals: null,
+  axis: "fit-values",
+  takesStayAtOrBelow: true,
+} as const;
 
 /** Everything that differs between measures, except their controls in the app. */
 export const MEASURES: Record<MeasureType, MeasureDefinition> = {
-  rating: {
-    min: 1,
-    max: 5,
-    isInteger: true,
-    rangeMessageKey: "validation.integerRange",
-    format: "out-of-max",
-    calculatedDecimals: null,
-    axis: "full-range",
-    csvUnit: null,
-    takesTrials: false,
-    takesUnit: false,
-    takesLabels: true,
-    takesStayAtOrBelow: false,
-  },
-  percent: {
-    min: 0,
-    max: 100,
-    isInteger: false,
-    rangeMessageKey: "validation.percentRange",
-    format: "percent",
-    calculatedDecimals: 1,
-    axis: "full-range",
-    csvUnit: "%",
-    takesTrials: true,
-    takesUnit: false,
-    takesLabels: false,
-    takesStayAtOrBelow: false,
-  },
+  rating: { ...LEVEL_SCALE, min: 1, max: 5, format: "out-of-max" },
+  percent: { ...PERCENT_SCALE, takesTrials: true },
   count: {
-    min: 0,
+    ...AMOUNT_SCALE,
     max: 100_000,
-    // A count can be a mean of several observations, or of a unit such as minutes.
-    isInteger: false,
-    rangeMessageKey: "validation.numberRange",
     format: "with-unit",
-    calculatedDecimals: null,
-    axis: "fit-values",
     csvUnit: null,
-    takesTrials: false,
     takesUnit: true,
-    takesLabels: false,
-    takesStayAtOrBelow: true,
+    takesBasis: true,
   },
+  duration: {
+    ...AMOUNT_SCALE,
+    max: 24 * 60 * 60,
+    rangeMessageKey: "validation.durationRange",
+    format: "duration",
+    csvUnit: "s",
+  },
+  steps: { ...PERCENT_SCALE, takesSteps: true },
+  attainment: { ...LEVEL_SCALE, min: -2, max: 2, format: "signed", needsLabels: true },
 };
 
 /** Returns the message for a `value` outside the scale of `measureType`, or null if it is valid. */

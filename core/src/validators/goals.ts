@@ -1,12 +1,13 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { encodeMessage } from "../locales";
-import { findMeasureRangeError, MEASURES } from "../rules/measures";
+import { listScaleErrors, type GoalScale } from "../rules/goalScale";
 import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
   areaKeyField,
   createDateField,
+  createIntegerField,
   createLineField,
   createNumberField,
   createTextField,
@@ -19,7 +20,7 @@ import {
 } from "./fields";
 
 export const measureTypeSchema = z.enum(
-  ["rating", "percent", "count"],
+  ["rating", "percent", "count", "duration", "steps", "attainment"],
   encodeMessage("validation.chooseMeasure"),
 );
 export type MeasureType = z.infer<typeof measureTypeSchema>;
@@ -30,13 +31,59 @@ export const goalStatusSchema = z.enum(
 );
 export type GoalStatus = z.infer<typeof goalStatusSchema>;
 
+export const countBasisSchema = z.enum(
+  ["session", "hour", "day", "total"],
+  encodeMessage("validation.chooseCountBasis"),
+);
+export type CountBasis = z.infer<typeof countBasisSchema>;
+
+export const SUCCESS_RULE_LIMITS = {
+  sessions: 30,
+  outOf: 30,
+  minTrials: 100,
+  people: 10,
+  places: 4,
+} as const;
+
+const successRuleSchema = z.object({
+  sessions: z.int().describe("Sessions at target; days, for a count per day."),
+  outOf: z.int().optional().describe("Among this many latest sessions. Absent means in a row."),
+  minTrials: z.int().optional().describe("The fewest tries, or observed steps, for a session to count."),
+  people: z.int().optional().describe("The fewest different authors of those sessions."),
+  places: z.int().optional().describe("The fewest different locations of those sessions."),
+});
+export type SuccessRule = z.infer<typeof successRuleSchema>;
+
+function createRuleField(name: keyof SuccessRule): z.ZodType<number, number | string> {
+  return createIntegerField(`fields.successRule.${name}`, 1, SUCCESS_RULE_LIMITS[name]);
+}
+
+const successRuleField = z
+  .object(
+    {
+      sessions: createRuleField("sessions"),
+      outOf: createRuleField("outOf").optional(),
+      minTrials: createRuleField("minTrials").optional(),
+      people: createRuleField("people").optional(),
+      places: createRuleField("places").optional(),
+    },
+    encodeMessage("validation.successRule"),
+  )
+  .refine(
+    ({ sessions, outOf = Infinity, people = 1, places = 1 }) => Math.max(sessions, people, places) <= outOf,
+    encodeMessage("validation.successRuleOutOf"),
+  );
+
 const targetChangeSchema = z.object({
   changedAt: instantSchema,
   previousBaseline: z.number(),
   previousTarget: z.number(),
   previousStaysAtOrBelow: z.boolean().optional(),
+  previousCountBasis: countBasisSchema.optional().describe("Present if the basis changed."),
+  previousSuccessRule: successRuleSchema.nullish().describe("Present if the success rule changed."),
   baseline: z.number(),
   target: z.number(),
+  countBasis: countBasisSchema.optional(),
 });
 export type TargetChange = z.infer<typeof targetChangeSchema>;
 
@@ -51,14 +98,29 @@ export const goalSchema = z.object({
   description: z.string(),
   measureType: measureTypeSchema,
   unit: z.string().describe("What a count goal counts; empty if not set."),
-  ratingLabels: z.array(z.string()).describe("Words for ratings 1 to 5; empty if not set."),
+  ratingLabels: z
+    .array(z.string())
+    .describe("Words for ratings 1 to 5, or levels -2 to 2; empty if not set."),
+  allowedHelp: z.string().default("").describe("If not empty, prompted tries and steps count as correct."),
+  countBasis: countBasisSchema
+    .default("session")
+    .describe(
+      "The basis of a count's baseline, target, points and latest entry. A total starts at the baseline.",
+    ),
+  steps: z.array(z.string()).default([]),
+  successRule: successRuleSchema.nullable().default(null),
+  previousGoalId: idField.nullable().default(null).describe("The stage that this goal follows."),
   baseline: z.number(),
   target: z.number(),
-  staysAtOrBelow: z.boolean().describe("For a count whose target equals its baseline: lower is better."),
+  staysAtOrBelow: z
+    .boolean()
+    .describe("For a count or duration whose target equals its baseline: lower is better."),
   targetDate: dateSchema.nullable(),
   status: goalStatusSchema,
   achievedAt: instantSchema.nullable(),
-  history: z.array(targetChangeSchema).describe("Changes of baseline or target, oldest first."),
+  history: z
+    .array(targetChangeSchema)
+    .describe("Changes of baseline, target, basis or success rule, oldest first."),
   statusHistory: z
     .array(statusChangeSchema)
     .describe("Changes of status, oldest first. A goal starts active."),
@@ -72,6 +134,7 @@ export const goalSchema = z.object({
 export type Goal = z.infer<typeof goalSchema>;
 
 const RATING_LABELS_MESSAGE = encodeMessage("validation.ratingLabels");
+const STEPS_MESSAGE = encodeMessage("validation.steps", { max: LIMITS.stepsPerGoal });
 
 const goalFieldsSchema = z.object({
   areaKey: areaKeyField,
@@ -80,34 +143,44 @@ const goalFieldsSchema = z.object({
   measureType: measureTypeSchema,
   unit: createLineField("fields.unit", { max: LIMITS.goalUnit }),
   ratingLabels: z
-    .array(createLineField("fields.ratingLabel", { max: LIMITS.name }), RATING_LABELS_MESSAGE)
+    .array(createLineField("fields.ratingLabel", { max: LIMITS.attainmentLevelText }), RATING_LABELS_MESSAGE)
     .max(5, { error: RATING_LABELS_MESSAGE, abort: true })
     .refine((labels) => labels.length === 0 || labels.length === 5, RATING_LABELS_MESSAGE),
+  allowedHelp: replaceBlank(createLineField("fields.allowedHelp", { max: LIMITS.name }), ""),
+  countBasis: replaceBlank(countBasisSchema, "session"),
+  steps: z
+    .array(createLineField("fields.step", { min: 1, max: LIMITS.goalTitleMax }), STEPS_MESSAGE)
+    .max(LIMITS.stepsPerGoal, STEPS_MESSAGE),
+  successRule: successRuleField.nullable(),
   baseline: createNumberField("fields.baseline"),
   target: createNumberField("fields.target"),
   staysAtOrBelow: z
     .boolean(encodeMessage("validation.chooseDirection"))
-    .describe("Only for a count, and only read when its target equals its baseline. Always true for 0 to 0."),
+    .describe(
+      "Only for a count or duration, and only read when its target equals its baseline. Always true for 0 to 0.",
+    ),
   targetDate: replaceBlank(createDateField("fields.targetDate").nullable(), null),
 });
 
-type GoalScale = Pick<Goal, "measureType" | "baseline" | "target" | "staysAtOrBelow">;
-
 function checkGoalScale(goal: GoalScale, context: z.RefinementCtx): void {
-  for (const field of ["baseline", "target"] as const) {
-    const error = findMeasureRangeError(`fields.${field}`, goal.measureType, goal[field]);
-    if (error)
-      context.addIssue({ code: "custom", path: [field], message: encodeMessage(error.key, error.params) });
-  }
-  if (goal.staysAtOrBelow && !MEASURES[goal.measureType].takesStayAtOrBelow) {
-    const message = encodeMessage("validation.staysAtOrBelow");
-    context.addIssue({ code: "custom", path: ["staysAtOrBelow"], message });
+  for (const { path, message } of listScaleErrors(goal)) {
+    context.addIssue({ code: "custom", path, message: encodeMessage(message.key, message.params) });
   }
 }
 
 /** Validates a stored goal with changes applied, since a partial update can change any one of these fields. */
 export const goalScaleSchema = goalSchema
-  .pick({ measureType: true, baseline: true, target: true, staysAtOrBelow: true })
+  .pick({
+    measureType: true,
+    ratingLabels: true,
+    allowedHelp: true,
+    countBasis: true,
+    steps: true,
+    successRule: true,
+    baseline: true,
+    target: true,
+    staysAtOrBelow: true,
+  })
   .superRefine(checkGoalScale);
 
 export const newGoalSchema = goalFieldsSchema
@@ -115,11 +188,21 @@ export const newGoalSchema = goalFieldsSchema
     description: goalFieldsSchema.shape.description.default(""),
     unit: goalFieldsSchema.shape.unit.default(""),
     ratingLabels: goalFieldsSchema.shape.ratingLabels.default([]),
+    allowedHelp: goalFieldsSchema.shape.allowedHelp.default(""),
+    countBasis: goalFieldsSchema.shape.countBasis.default("session"),
+    steps: goalFieldsSchema.shape.steps.default([]),
+    successRule: goalFieldsSchema.shape.successRule.default(null),
     staysAtOrBelow: goalFieldsSchema.shape.staysAtOrBelow.default(false),
     targetDate: goalFieldsSchema.shape.targetDate.default(null),
   })
   .superRefine(checkGoalScale);
 export type NewGoal = z.output<typeof newGoalSchema>;
+
+const goalCreationSchema = newGoalSchema.safeExtend({
+  id: optionalIdField,
+  previousGoalId: idField.nullish().describe("A goal of the same child, of which this is the next stage."),
+});
+export type GoalCreation = z.output<typeof goalCreationSchema>;
 
 const goalChangesSchema = createChangesSchema(goalFieldsSchema.extend({ status: goalStatusSchema }));
 export type GoalChanges = z.output<typeof goalChangesSchema>;
@@ -138,7 +221,7 @@ export const goalEndpoints = {
     method: "POST",
     path: "/children/:id/goals",
     summary: "Adds a goal. Needs full access to its area.",
-    body: newGoalSchema.safeExtend({ id: optionalIdField }),
+    body: goalCreationSchema,
     response: goalResponseSchema,
     status: 201,
   },
@@ -147,7 +230,7 @@ export const goalEndpoints = {
     method: "PATCH",
     path: "/goals/:id",
     summary:
-      "Edits a goal or changes its status. Once it has entries, its measure type is fixed and only the owner moves it to another area.",
+      "Edits a goal or changes its status. Once it has entries, its measure type, whether help is allowed, and the number and order of its steps are fixed, and only the owner moves it to another area. A new `countBasis` needs `baseline` and `target` with it.",
     body: goalChangesSchema,
     response: goalResponseSchema,
   },

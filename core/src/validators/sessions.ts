@@ -32,6 +32,19 @@ export const trialsSchema = z.object({
 });
 export type Trials = z.output<typeof trialsSchema>;
 
+const STEP_RESULTS_MESSAGE = encodeMessage("validation.stepResults");
+
+/** Null for a step that was not observed. */
+export const stepResultSchema = z
+  .enum(["independent", "prompted", "missed"], STEP_RESULTS_MESSAGE)
+  .nullable();
+export type StepResult = z.infer<typeof stepResultSchema>;
+
+const stepResultsField = z
+  .array(stepResultSchema, STEP_RESULTS_MESSAGE)
+  .max(LIMITS.stepsPerGoal, encodeMessage("validation.steps", { max: LIMITS.stepsPerGoal }))
+  .refine((results) => results.some(Boolean), encodeMessage("validation.noStepObserved"));
+
 export const entryInputSchema = z
   .object({
     id: idField,
@@ -42,12 +55,19 @@ export const entryInputSchema = z
       "The entry is refused if the goal's type differs.",
     ),
     trials: trialsSchema.nullable().default(null),
+    stepResults: replaceBlank(stepResultsField.optional(), undefined).describe(
+      "One for each step of the goal; null if not observed. The stored value is the percent of the observed steps.",
+    ),
+    observedMinutes: replaceBlank(
+      createIntegerField("fields.observedMinutes", 1, LIMITS.durationMinutes).optional(),
+      undefined,
+    ).describe("For a count that does not cover the whole session."),
   })
   .superRefine(({ trials, value }, context) => {
     if (!trials) return;
     if (countTrials(trials) === 0) {
       context.addIssue({ code: "custom", path: ["trials"], message: encodeMessage("validation.emptyTally") });
-    } else if (!matchesTrials(value, trials)) {
+    } else if (!matchesTrials(value, trials) && !matchesTrials(value, trials, true)) {
       context.addIssue({
         code: "custom",
         path: ["value"],
@@ -85,6 +105,9 @@ export const sessionUpsertSchema = revisionKeySchema.extend({
   isPrivate: replaceBlank(z.boolean(encodeMessage("validation.private")).optional(), undefined).describe(
     "Credits no organisation, whatever `orgId` is.",
   ),
+  groupId: replaceBlank(idField.optional(), undefined).describe(
+    "Shared by the sessions of children who were seen together. An edit without it keeps the stored one.",
+  ),
   entries: z
     .array(entryInputSchema, encodeMessage("validation.entryList"))
     .max(
@@ -120,6 +143,8 @@ const entrySummarySchema = z.object({
   goalId: idField,
   value: z.number(),
   trials: z.object({ independent: z.int(), prompted: z.int(), missed: z.int() }).nullable(),
+  stepResults: z.array(stepResultSchema).optional(),
+  observedMinutes: z.int().optional(),
   voided: z.boolean().describe("Marked as entered in error."),
 });
 export type EntrySummary = z.infer<typeof entrySummarySchema>;
@@ -161,6 +186,7 @@ export const sessionSummarySchema = z.object({
   createdAt: instantSchema,
   updatedAt: instantSchema,
   entries: z.array(entrySummarySchema),
+  groupId: idField.optional().describe("For the author only."),
   editCount: z.int().optional().describe("How often it was edited, if at all. For the author only."),
   hasHiddenEntries: z
     .boolean()

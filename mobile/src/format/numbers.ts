@@ -1,10 +1,4 @@
-import {
-  MEASURES,
-  roundValueForDisplay,
-  type Goal,
-  type MeasureDefinition,
-  type MessageKey,
-} from "@inchstones/core";
+import { MEASURES, roundValueForDisplay, type Goal } from "@inchstones/core";
 import { Settings } from "luxon";
 import { t } from "../i18n";
 
@@ -31,18 +25,31 @@ export function formatMinutes(totalMinutes: number): string {
   return t(minutes === 0 ? "measures.duration.hours" : "measures.duration.hoursAndMinutes", params);
 }
 
-type Measure = Pick<Goal, "measureType" | "unit">;
+/** "45 s", "1 min 30 s" or "9 h 15 min". */
+export function formatSeconds(totalSeconds: number): string {
+  const minutes = Math.floor(totalSeconds / 60);
+  const seconds = formatNumber(totalSeconds % 60, { maximumFractionDigits: 2 });
+  if (minutes === 0) return t("measures.duration.seconds", { seconds });
+  if (totalSeconds % 60 === 0) return formatMinutes(minutes);
+  return t("measures.duration.andSeconds", { time: formatMinutes(minutes), seconds });
+}
 
-const VALUE_MESSAGES: Record<MeasureDefinition["format"], MessageKey> = {
-  "out-of-max": "measures.value.outOfMax",
-  percent: "measures.value.percent",
-  "with-unit": "measures.value.withUnit",
-};
+type Measure = Pick<Goal, "measureType" | "unit"> & Partial<Pick<Goal, "countBasis">>;
+
+function formatCountUnit({ unit, countBasis = "session" }: Measure): string {
+  return countBasis === "session" ? unit : t(`measures.unit.${countBasis}`, { unit }).trim();
+}
 
 /** The text after the number in an input. */
-export function getUnitLabel({ measureType, unit }: Measure): string {
-  const { format, max } = MEASURES[measureType];
-  return { "out-of-max": t("measures.unit.outOfMax", { max }), percent: "%", "with-unit": unit }[format];
+export function getUnitLabel(measure: Measure): string {
+  const { format, max } = MEASURES[measure.measureType];
+  return {
+    "out-of-max": t("measures.unit.outOfMax", { max }),
+    percent: "%",
+    "with-unit": formatCountUnit(measure),
+    duration: t("measures.unit.seconds"),
+    signed: "",
+  }[format];
 }
 
 function formatBareValue({ measureType }: Measure, value: number): string {
@@ -51,18 +58,32 @@ function formatBareValue({ measureType }: Measure, value: number): string {
   });
 }
 
-/** A value and its goal's unit, both as they were typed: "3 of 5", "62.5%" or "12 words". */
+/** A value in its goal's unit and basis: "3 of 5", "62.5%", "12 words", "3 hits an hour", "45 s" or "+1". */
 export function formatGoalValue(measure: Measure, value: number): string {
   const { format, max } = MEASURES[measure.measureType];
-  return t(VALUE_MESSAGES[format], {
-    value: formatBareValue(measure, value),
-    max,
-    unit: measure.unit,
-  }).trim();
+  const text = formatBareValue(measure, Math.abs(value));
+  switch (format) {
+    case "out-of-max":
+      return t("measures.value.outOfMax", { value: text, max });
+    case "percent":
+      return t("measures.value.percent", { value: text });
+    case "with-unit":
+      return t("measures.value.withUnit", { value: text, unit: formatCountUnit(measure) }).trim();
+    case "duration":
+      return formatSeconds(value);
+    case "signed":
+      return value === 0 ? text : `${value > 0 ? "+" : "−"}${text}`;
+  }
+}
+
+/** What one session observed, which for a count is a plain count whatever the goal's basis. */
+export function formatEntryValue({ measureType, unit }: Measure, value: number): string {
+  return formatGoalValue({ measureType, unit }, value);
 }
 
 /** The first of two values, where the second carries the unit: the "3" of "3 to 12 words". */
 export function formatLeadingValue(measure: Measure, value: number): string {
-  const isPercent = MEASURES[measure.measureType].format === "percent";
-  return isPercent ? formatGoalValue(measure, value) : formatBareValue(measure, value);
+  const { format } = MEASURES[measure.measureType];
+  const sharesUnit = format === "out-of-max" || format === "with-unit";
+  return sharesUnit ? formatBareValue(measure, value) : formatGoalValue(measure, value);
 }

@@ -24,12 +24,14 @@ export function joinSession(
     authorName: tables.users.find((user) => user.id === session.authorId)?.displayName ?? FORMER_MEMBER_NAME,
     entries: tables.goalEntries
       .filter((entry) => entry.sessionId === session.id)
-      .map(({ id, sessionId, goalId, value, trials, voided }) => ({
+      .map(({ id, sessionId, goalId, value, trials, stepResults, observedMinutes, voided }) => ({
         id,
         sessionId,
         goalId,
         value,
         trials,
+        stepResults: stepResults ?? undefined,
+        observedMinutes: observedMinutes ?? undefined,
         voided,
       })),
   };

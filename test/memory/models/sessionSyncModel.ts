@@ -15,13 +15,15 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
   function isChildUnchanged({ childId, childFingerprint, entries }: SessionWrite): boolean {
     if (!tables.children.some(({ id, dob }) => id === childId && String(dob) === childFingerprint))
       return false;
-    return entries.every(({ goalId, areaKey, measureType }) =>
+    return entries.every(({ goalId, areaKey, measureType, allowsHelp, stepCount }) =>
       tables.goals.some(
         (goal) =>
           goal.id === goalId &&
           goal.childId === childId &&
           goal.areaKey === areaKey &&
-          goal.measureType === measureType,
+          goal.measureType === measureType &&
+          goal.allowsHelp === allowsHelp &&
+          goal.stepCount === stepCount,
       ),
     );
   }
@@ -45,8 +47,23 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
     const { authorId, startedAt, locationType, voided: sessionVoided } = row;
     upsertRow(tables.sessions, row, ["id"]);
     tables.goalEntries = tables.goalEntries.filter((entry) => entry.sessionId !== session.id);
-    for (const { areaKey, ...entry } of entries) {
-      tables.goalEntries.push({ ...entry, authorId, startedAt, locationType, sessionVoided });
+    for (const {
+      areaKey,
+      allowsHelp,
+      stepCount,
+      stepResults = null,
+      observedMinutes = null,
+      ...entry
+    } of entries) {
+      tables.goalEntries.push({
+        ...entry,
+        stepResults,
+        observedMinutes,
+        authorId,
+        startedAt,
+        locationType,
+        sessionVoided,
+      });
     }
   }
 

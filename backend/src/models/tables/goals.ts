@@ -1,8 +1,10 @@
 import {
+  countBasisSchema,
   goalStatusSchema,
   measureTypeSchema,
   type Goal,
   type StatusChange,
+  type SuccessRule,
   type TargetChange,
 } from "@inchstones/core";
 import {
@@ -10,13 +12,16 @@ import {
   date,
   doublePrecision,
   index,
+  json,
   jsonb,
   pgEnum,
   pgTable,
+  smallint,
   text,
   timestamp,
   unique,
   uuid,
+  type AnyPgColumn,
 } from "drizzle-orm/pg-core";
 import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
@@ -25,6 +30,7 @@ import { children } from "./children";
 import { bytea, INSTANT, NOT_IN_CHILD_RECORD, UNREADABLE_TEXT, type DecryptedRow } from "./columns";
 
 export const measureType = pgEnum("measure_type", measureTypeSchema.enum);
+export const countBasis = pgEnum("count_basis", countBasisSchema.enum);
 export const goalStatus = pgEnum("goal_status", goalStatusSchema.enum);
 
 export const goals = pgTable(
@@ -38,12 +44,20 @@ export const goals = pgTable(
       .notNull()
       .references(() => careAreas.key),
     measureType: measureType().notNull(),
+    /** These two are derived from the encrypted text, so that a session is validated without decrypting goals. */
+    allowsHelp: boolean().notNull().default(false),
+    stepCount: smallint().notNull().default(0),
+    countBasis: countBasis().notNull().default("session"),
+    /** Unlike jsonb, json keeps the order of keys, on which a form's check for changes relies. */
+    successRule: json().$type<SuccessRule>(),
+    previousGoalId: uuid().references((): AnyPgColumn => goals.id, { onDelete: "set null" }),
     baseline: doublePrecision().notNull(),
     target: doublePrecision().notNull(),
     staysAtOrBelow: boolean().notNull().default(false),
     targetDate: date({ mode: "string" }),
     status: goalStatus().notNull(),
     achievedAt: timestamp(INSTANT),
+    achievedBy: uuid().references(() => users.id, { onDelete: "set null" }),
     history: jsonb().$type<TargetChange[]>().notNull(),
     statusHistory: jsonb().$type<StatusChange[]>().notNull().default([]),
     /** The names of the fields that a PATCH has set. */
@@ -55,10 +69,14 @@ export const goals = pgTable(
   },
   (table) => [
     index().on(table.childId),
+    index().on(table.previousGoalId),
     unique("goals_id_measure_type_unique").on(table.id, table.measureType),
   ],
 );
-export type GoalContent = Pick<Goal, "title" | "description" | "unit" | "ratingLabels">;
+export type GoalContent = Pick<
+  Goal,
+  "title" | "description" | "unit" | "ratingLabels" | "allowedHelp" | "steps"
+>;
 export type GoalRecord = DecryptedRow<typeof goals, GoalContent>;
 
 /** What is left of a deleted goal. A repeated deletion then succeeds, and a repeated creation does not. */
@@ -80,7 +98,14 @@ export const goalsDeclaration: TableDeclaration<typeof goals, GoalContent> = {
   scope: ["area"],
   export: { within: "goals" },
   onAuthorPurge: "foreignKeys",
-  placeholder: { title: UNREADABLE_TEXT, description: "", unit: "", ratingLabels: [] },
+  placeholder: {
+    title: UNREADABLE_TEXT,
+    description: "",
+    unit: "",
+    ratingLabels: [],
+    allowedHelp: "",
+    steps: [],
+  },
 };
 
 export const goalTombstonesDeclaration: TableDeclaration<typeof goalTombstones> = NOT_IN_CHILD_RECORD;

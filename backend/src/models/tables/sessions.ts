@@ -1,4 +1,4 @@
-import { locationTypeSchema, type SessionVersion, type Trials } from "@inchstones/core";
+import { locationTypeSchema, type SessionVersion, type StepResult, type Trials } from "@inchstones/core";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -36,6 +36,8 @@ export const sessions = pgTable(
     /** Random, and the same for all sessions of one purged author, so that their work is not merged with another's. */
     formerAuthorKey: uuid(),
     orgId: uuid().references(() => orgs.id, { onDelete: "set null" }),
+    /** Client-made, so it identifies a group only together with the author. */
+    groupId: uuid(),
     startedAt: timestamp(INSTANT).notNull(),
     durationMin: smallint().notNull(),
     locationType: locationType().notNull(),
@@ -52,6 +54,7 @@ export const sessions = pgTable(
   },
   (table) => [
     index().on(table.childId, table.startedAt, table.id),
+    index().on(table.childId, table.createdAt),
     index().on(table.authorId, table.childId, table.startedAt, table.id),
     index()
       .on(table.orgId, table.startedAt, table.id)
@@ -111,6 +114,10 @@ export const goalEntries = pgTable(
     position: smallint().notNull(),
     voided: boolean().notNull(),
     trials: jsonb().$type<Trials>(),
+    stepResults: jsonb().$type<StepResult[]>(),
+    observedMinutes: smallint(),
+    /** See `calculateSampleSize` in core. */
+    sampleSize: smallint().notNull().default(0),
     /**
      * These four are copies from the session, so that progress and filters each read one index alone.
      * The session's foreign key checks the author. When the author is purged, the trigger

@@ -1,7 +1,8 @@
+import { isEqual } from "es-toolkit";
 import type { Goal, StatusChange, TargetChange } from "../../validators/goals";
 import { resolveStaysAtOrBelow } from "../percentOfTarget";
 
-type GoalScale = Pick<Goal, "baseline" | "target" | "staysAtOrBelow">;
+type GoalScale = Pick<Goal, "baseline" | "target" | "staysAtOrBelow" | "countBasis" | "successRule">;
 
 /** The state after `statusHistory`. Archiving keeps `achievedAt`, and making the goal active again clears it. */
 export function replayStatusHistory(statusHistory: StatusChange[]): Pick<Goal, "status" | "achievedAt"> {
@@ -19,11 +20,15 @@ export function buildTargetChange(
   current: GoalScale,
   changedAt: string,
 ): TargetChange | null {
-  const { baseline, target, staysAtOrBelow } = current;
+  const { baseline, target, staysAtOrBelow, countBasis } = current;
+  const isSameBasis = countBasis === previous.countBasis;
+  const isSameRule = isEqual(current.successRule, previous.successRule);
   if (
     baseline === previous.baseline &&
     target === previous.target &&
-    staysAtOrBelow === previous.staysAtOrBelow
+    staysAtOrBelow === previous.staysAtOrBelow &&
+    isSameBasis &&
+    isSameRule
   )
     return null;
   return {
@@ -33,21 +38,28 @@ export function buildTargetChange(
     baseline,
     target,
     ...(previous.staysAtOrBelow && { previousStaysAtOrBelow: true }),
+    ...(!isSameBasis && { previousCountBasis: previous.countBasis, countBasis }),
+    ...(!isSameRule && { previousSuccessRule: previous.successRule }),
   };
 }
 
-/** `goal` with the status, baseline, target and histories that it had just before `instant`. */
+/** `goal` with the status, baseline, target, basis, success rule and histories that it had just before `instant`. */
 export function getGoalAt(goal: Goal, instant: Date): Goal {
   const isEarlier = ({ changedAt }: { changedAt: string }): boolean => new Date(changedAt) < instant;
   const statusHistory = goal.statusHistory.filter(isEarlier);
+  const laterChanges = goal.history.filter((change) => !isEarlier(change));
+  const basisChange = laterChanges.find((change) => change.previousCountBasis);
+  const ruleChange = laterChanges.find((change) => change.previousSuccessRule !== undefined);
   const pastGoal = {
     ...goal,
+    countBasis: basisChange?.previousCountBasis ?? goal.countBasis,
+    successRule: ruleChange ? (ruleChange.previousSuccessRule ?? null) : goal.successRule,
     ...replayStatusHistory(statusHistory),
     statusHistory,
     history: goal.history.filter(isEarlier),
   };
 
-  const nextChange = goal.history.find((change) => !isEarlier(change));
+  const [nextChange] = laterChanges;
   if (!nextChange) return pastGoal;
   const scale = {
     measureType: goal.measureType,

@@ -1,11 +1,16 @@
 import type { Goal, NewGoal } from "@inchstones/core";
 import { formatDate } from "../../format/dates";
+import { describeSuccessRule } from "../../format/goalTerms";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { t } from "../../i18n";
 
 type GoalValues = NewGoal & Pick<Goal, "status">;
+
+function formatNumberedLines(lines: string[]): string {
+  return lines.map((line, index) => `${index + 1}: ${line}`).join("\n");
+}
 
 /** Returns a function that saves `changes` to the goal that the user saw as `original`. */
 export function useSaveGoal(
@@ -24,7 +29,14 @@ export function useSaveGoal(
     unit: { label: t("goals.fields.unit") },
     ratingLabels: {
       label: t("goals.fields.ratingLabels"),
-      formatValue: (labels) => labels.map((label, index) => `${index + 1}: ${label}`).join("\n"),
+      formatValue: formatNumberedLines,
+    },
+    allowedHelp: { label: t("fields.allowedHelp") },
+    countBasis: { label: t("goals.basis.label"), formatValue: (basis) => t(`goals.basis.${basis}.name`) },
+    steps: { label: t("measures.type.steps.name"), formatValue: formatNumberedLines },
+    successRule: {
+      label: t("goals.rule.title"),
+      formatValue: (rule) => describeSuccessRule({ measureType: "percent", countBasis: "session" }, rule),
     },
     baseline: { label: t("goals.fields.baseline") },
     target: { label: t("goals.fields.target") },

@@ -14,7 +14,7 @@ export function GoalHeadline({ tags, headline }: GoalSummary): ReactNode {
           ))}
         </Row>
       )}
-      {headline ? <AppText variant="heading">{headline}</AppText> : null}
+      {headline ? <AppText variant="subheading">{headline}</AppText> : null}
     </Column>
   );
 }

@@ -3,6 +3,7 @@ import {
   entryInputSchema,
   findChosenStartError,
   findEntryError,
+  getEntryScale,
   LIMITS,
   resolveSessionCredit,
   sessionUpsertSchema,
@@ -55,7 +56,7 @@ function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryIn
   if (!result.success)
     return { message: result.error.issues.map((issue) => translateIssue(issue, t)).join(" ") };
 
-  const error = goal && findEntryError(result.data, goal.measureType);
+  const error = goal && findEntryError(result.data, getEntryScale(goal));
   return error ? { message: translateMessage(error.message, t) } : { input: result.data };
 }
 

@@ -24,4 +24,7 @@ export const MEASURE_CONTROLS: Record<MeasureType, MeasureControls> = {
   rating: { Control: GoalRating, hasTextInput: false },
   percent: { Control: TrialTally, hasTextInput: true },
   count: { Control: CountTally, hasTextInput: true },
+  duration: { Control: () => null, hasTextInput: true },
+  steps: { Control: () => null, hasTextInput: true },
+  attainment: { Control: () => null, hasTextInput: true },
 };

@@ -81,13 +81,11 @@ function ProgressList({ childId, areaTable }: { childId: string; areaTable: Tabl
           </Section>
         </Column>
       }
-      footer={
-        <ActionButton
-          label={t("progress.makePack")}
-          icon="print-outline"
-          onPress={() => navigation.navigate("ReviewPack", { childId })}
-        />
-      }
+      addAction={{
+        label: t("progress.makePack"),
+        icon: "print-outline",
+        onPress: () => navigation.navigate("ReviewPack", { childId }),
+      }}
     >
       {hasUnsentWork && <UnsentEntriesNotice />}
       <WindowControl value={window} onChange={chooseWindow} />
