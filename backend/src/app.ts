@@ -2,6 +2,7 @@ import { APP_SCHEME, LIMITS, SERVER_TIME_HEADER } from "@inchstones/core";
 import cors from "cors";
 import express, { type Express } from "express";
 import helmet from "helmet";
+import { createCompression } from "./middleware/compression";
 import { createErrorResponder } from "./middleware/errorResponder";
 import { createHttpsOnly, type TransportPolicy } from "./middleware/httpsOnly";
 import { createRequestLimit } from "./middleware/requestLimit";
@@ -46,7 +47,7 @@ export function buildApp(
   app.get("/health", createHealthHandler(context));
   app.use(createHttpsOnly(transportPolicy), express.json({ limit: LIMITS.requestBodyBytes }));
 
-  app.use(createApiRoutes(context));
+  app.use(createCompression(), createApiRoutes(context));
   app.use(createAppLinkRoutes(browserOrigin ? `${browserOrigin}/` : `${APP_SCHEME}://`));
   app.use((_request, _response, next) => next(new ServiceError("not-found", "errors.notFound")));
   app.use(createErrorResponder(context.logger));

@@ -90,6 +90,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     async stop() {
       await Promise.all([drainHttpServer(httpServer), boardSockets.close(), jobRunner.stop()]);
       await context.readRecorder.waitForPendingWrites();
+      await context.downloadRecorder.waitForPendingWrites();
       await Promise.all([passwordHasher.close(), pool.end(), jobPool.end()]);
     },
   };

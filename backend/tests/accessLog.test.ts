@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@inchstones/core";
+import { DAY_MS, HOUR_MS } from "@inchstones/core";
 import { addMember, createChild, createFamily, signUp } from "../../test/support/api";
 import { createAssignedFamily } from "../../test/support/orgs";
 import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
@@ -25,6 +25,63 @@ describeWithEachStore("the access log", (server) => {
       { type: "opened", displayName: owner.displayName, date: "2026-03-11" },
       { type: "opened", displayName: owner.displayName, date: "2026-03-10" },
     ]);
+  });
+
+  async function setUpMember() {
+    const { owner, child } = await createFamily(server);
+    const member = await addMember(server, owner, child.id);
+    return {
+      child,
+      member,
+      reportOpening(ageMs, user = member) {
+        const openedAt = new Date(server.clock.now().getTime() - ageMs).toISOString();
+        return user.post("/openings", { openings: [{ childId: child.id, openedAt }] }).expect(204);
+      },
+      async listReads(user = member) {
+        const events = await listEvents(owner, child.id);
+        return events.filter(({ actorId, type }) => actorId === user.id && type !== "member-joined");
+      },
+    };
+  }
+
+  test("a batched read is listed as a download, once a day, and not as a visit", async () => {
+    const { child, member, listReads } = await setUpMember();
+    const reads = [{ route: "/children/:id/goals", params: { id: child.id } }];
+
+    await member.post("/batch", { reads }).expect(200);
+    await member.post("/batch", { reads }).expect(200);
+
+    expect(await listReads()).toMatchObject([{ type: "downloaded" }]);
+  });
+
+  test("openings that are reported late are listed once, in the order of their days", async () => {
+    server.clock.setTime("2026-03-10T12:00:00Z");
+    const { reportOpening, listReads } = await setUpMember();
+
+    for (const ageDays of [1, 3, 3]) await reportOpening(ageDays * DAY_MS);
+
+    expect(await listReads()).toMatchObject([
+      { type: "opened", date: "2026-03-09" },
+      { type: "opened", date: "2026-03-07" },
+    ]);
+  });
+
+  test("an opening in the future counts as today's, and one long ago is ignored", async () => {
+    server.clock.setTime("2026-03-10T12:00:00Z");
+    const { reportOpening, listReads } = await setUpMember();
+
+    for (const ageDays of [-5, 91]) await reportOpening(ageDays * DAY_MS);
+
+    expect(await listReads()).toMatchObject([{ type: "opened", date: "2026-03-10" }]);
+  });
+
+  test("a non-member's opening is not recorded", async () => {
+    const { reportOpening, listReads } = await setUpMember();
+    const nonMember = await signUp(server);
+
+    await reportOpening(0, nonMember);
+
+    expect(await listReads(nonMember)).toEqual([]);
   });
 
   test("a refused request is not recorded as a read", async () => {

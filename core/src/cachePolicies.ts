@@ -11,9 +11,9 @@ const CACHE_POLICIES: Partial<Record<EndpointName, CachePolicy>> = {
   listChildren: { mode: "stored", priority: 100 },
   listCareAreas: { mode: "prefetched", priority: 90, isNeededToLog: true },
   listGoals: { mode: "prefetched", priority: 80, isNeededToLog: true },
+  getHome: { mode: "prefetched", priority: 75 },
   listOrgs: { mode: "stored", priority: 70 },
   listReminders: { mode: "stored", priority: 60 },
-  getHome: { mode: "prefetched", priority: 50 },
   listSessionDetails: { mode: "prefetched", priority: 40 },
   getProgress: { mode: "prefetched", priority: 30, query: { window: DEFAULT_PROGRESS_WINDOW } },
 

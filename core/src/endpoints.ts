@@ -5,6 +5,7 @@ import { accountDeletionEndpoints } from "./validators/accountDeletion";
 import { accountEndpoints } from "./validators/accounts";
 import { activityEndpoints } from "./validators/activity";
 import { allowanceEndpoints } from "./validators/allowances";
+import { batchEndpoints } from "./validators/batch";
 import { careAreaEndpoints } from "./validators/careAreas";
 import { childEndpoints } from "./validators/children";
 import { exportEndpoints } from "./validators/exports";
@@ -43,6 +44,7 @@ export const endpoints = {
   ...reminderEndpoints,
   ...exportEndpoints,
   ...accessLogEndpoints,
+  ...batchEndpoints,
   ...noteEndpoints,
   ...aboutMeEndpoints,
   ...activityEndpoints,

@@ -39,6 +39,7 @@ export * from "./validators/accountDeletion";
 export * from "./validators/accounts";
 export * from "./validators/activity";
 export * from "./validators/allowances";
+export * from "./validators/batch";
 export * from "./validators/careAreas";
 export * from "./validators/changes";
 export * from "./validators/children";

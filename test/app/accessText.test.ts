@@ -18,8 +18,8 @@ function buildEvent(overrides): AccessEvent {
 }
 
 test.each([
-  ["Pat's app loaded the record", { type: "opened" }],
-  ["Your app loaded the record", { type: "opened", actorId: READER_ID }],
+  ["Pat opened the record", { type: "opened" }],
+  ["You opened the record", { type: "opened", actorId: READER_ID }],
   ["You exported the record", { type: "exported", actorId: READER_ID }],
   ["Pat joined as a caregiver", { type: "member-joined", details: { role: "caregiver" } }],
   ["Pat removed a former member", { type: "member-removed", subjectName: null }],

@@ -6,6 +6,7 @@ import { accountDeletionController } from "./accountDeletionController";
 import { accountController } from "./accountController";
 import { activityController } from "./activityController";
 import { allowanceController } from "./allowanceController";
+import { createBatchController } from "./batchController";
 import { careAreaController } from "./careAreaController";
 import { childController } from "./childController";
 import { exportController } from "./exportController";
@@ -45,6 +46,7 @@ export const controllers: Controller<Endpoints> = {
   ...reminderController,
   ...exportController,
   ...accessLogController,
+  ...createBatchController(() => controllers),
   ...noteController,
   ...aboutMeController,
   ...activityController,

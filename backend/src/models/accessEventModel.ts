@@ -1,12 +1,12 @@
 import type { AccessEventType } from "@inchstones/core";
-import { and, desc, eq, lt, max } from "drizzle-orm";
+import { and, desc, eq, max, sql, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
 import { accessEvents, type AccessEventRecord, type NewAccessEvent } from "./tables/accessEvents";
 
 export interface AccessEventModel {
-  /** Ignores a second "opened" event with the same child, actor and local date. */
+  /** Ignores a second event with the same type, child, actor and local date. */
   insertAccessEvent(event: NewAccessEvent): Promise<void>;
-  /** Newest first. */
+  /** Newest first by `occurredAt`, because an opening may be reported days later. */
   listAccessEvents(childId: string, page: { beforeId?: number; limit: number }): Promise<AccessEventRecord[]>;
   /** The time of the latest "member-removed" event about `subjectId`. */
   findLastRemovalTime(childId: string, subjectId: string): Promise<Date | null>;
@@ -15,6 +15,10 @@ export interface AccessEventModel {
     type: AccessEventType,
     orgId?: string,
   ): Promise<AccessEventRecord | undefined>;
+}
+
+function buildBeforeEventSql(childId: string, eventId: number): SQL {
+  return sql`(occurred_at, id) < (select occurred_at, id from access_events where id = ${eventId} and child_id = ${childId})`;
 }
 
 export function createAccessEventModel({ orm }: Database): AccessEventModel {
@@ -27,8 +31,13 @@ export function createAccessEventModel({ orm }: Database): AccessEventModel {
       orm
         .select()
         .from(accessEvents)
-        .where(and(eq(accessEvents.childId, childId), beforeId ? lt(accessEvents.id, beforeId) : undefined))
-        .orderBy(desc(accessEvents.id))
+        .where(
+          and(
+            eq(accessEvents.childId, childId),
+            beforeId ? buildBeforeEventSql(childId, beforeId) : undefined,
+          ),
+        )
+        .orderBy(desc(accessEvents.occurredAt), desc(accessEvents.id))
         .limit(limit),
 
     async findLastAccessEvent(childId, type, orgId) {

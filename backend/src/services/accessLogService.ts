@@ -1,10 +1,15 @@
-import type { AccessEvent, PageQuery } from "@inchstones/core";
+import { DAY_MS, type AccessEvent, type Opening, type PageQuery } from "@inchstones/core";
 import { DateTime } from "luxon";
 import { z } from "zod";
-import { authorize, type Caller } from "./authorization";
+import { authorize, findAuthorizedMembership, type Caller } from "./authorization";
+import { resolveClientInstant } from "./clientInstants";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { buildPage, parseCursor } from "./pagination";
+import { buildReadEvent } from "./readRecorder";
+
+/** Bounds the events that a member can add to the past. */
+const MAX_OPENING_AGE_MS = 90 * DAY_MS;
 
 const cursorSchema = z.tuple([z.coerce.number().int().positive()]);
 
@@ -14,11 +19,11 @@ export async function listAccessEvents(
   childId: string,
   { limit, cursor }: PageQuery,
 ): Promise<{ events: AccessEvent[]; nextCursor: string | null }> {
-  const { store, readRecorder } = context;
+  const { store, readRecorder, downloadRecorder } = context;
   const { childTimeZone } = authorize(context, caller, childId, "manageCircle");
   const [beforeId] = parseCursor(cursorSchema, cursor) ?? [];
 
-  await readRecorder.waitForPendingWrites();
+  await Promise.all([readRecorder.waitForPendingWrites(), downloadRecorder.waitForPendingWrites()]);
   const rows = await store.accessEvents.listAccessEvents(childId, { beforeId, limit: limit + 1 });
   const { items, nextCursor } = buildPage(rows, limit, (event) => [event.id]);
   const userIds = items.flatMap((event) => [event.actorId, event.subjectId]);
@@ -39,4 +44,18 @@ export async function listAccessEvents(
     details: event.details ?? {},
   }));
   return { events, nextCursor };
+}
+
+export async function recordOpenings(
+  { store, clock }: ServiceContext,
+  caller: Caller,
+  openings: Opening[],
+): Promise<void> {
+  const now = clock.now();
+  for (const { childId, openedAt } of openings) {
+    const membership = findAuthorizedMembership(caller, childId, "read");
+    const occurredAt = resolveClientInstant(openedAt, now);
+    if (membership && now.getTime() - occurredAt.getTime() <= MAX_OPENING_AGE_MS)
+      await store.accessEvents.insertAccessEvent(buildReadEvent("opened", membership, occurredAt));
+  }
 }

@@ -25,6 +25,8 @@ export interface ServiceDependencies {
 /** The first argument of every service function. */
 export interface ServiceContext extends ServiceDependencies {
   readRecorder: ReadRecorder;
+  /** Takes the place of `readRecorder` in a batch, so that background reads are neither visits nor hidden. */
+  downloadRecorder: ReadRecorder;
   /** The language of the request, or the default one in a job. */
   language: Language;
   t: Translate;
@@ -33,7 +35,8 @@ export interface ServiceContext extends ServiceDependencies {
 export function createServiceContext(dependencies: ServiceDependencies): ServiceContext {
   return {
     ...dependencies,
-    readRecorder: createReadRecorder(dependencies),
+    readRecorder: createReadRecorder(dependencies, "opened"),
+    downloadRecorder: createReadRecorder(dependencies, "downloaded"),
     language: DEFAULT_LANGUAGE,
     t: getTranslator(DEFAULT_LANGUAGE),
   };

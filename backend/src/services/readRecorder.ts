@@ -1,9 +1,10 @@
 import { LRUCache } from "lru-cache";
 import { DateTime } from "luxon";
 import type { CallerMembership } from "../models/authTokenModel";
+import type { NewAccessEvent } from "../models/tables/accessEvents";
 import type { ServiceDependencies } from "./context";
 
-/** Writes the "opened" events of the access history without delaying the request. */
+/** Writes one access event for each member and day, without delaying the request. */
 export interface ReadRecorder {
   recordRead(membership: CallerMembership): void;
   waitForPendingWrites(): Promise<void>;
@@ -11,26 +12,35 @@ export interface ReadRecorder {
 
 const MAX_CACHED_MEMBERSHIPS = 50_000;
 
-export function createReadRecorder({ store, clock, logger }: ServiceDependencies): ReadRecorder {
+type ReadType = "opened" | "downloaded";
+
+export function buildReadEvent(
+  type: ReadType,
+  { childId, userId, childTimeZone }: CallerMembership,
+  occurredAt: Date,
+): NewAccessEvent {
+  const localDate = DateTime.fromJSDate(occurredAt, { zone: childTimeZone }).toISODate();
+  return { type, childId, actorId: userId, localDate, occurredAt };
+}
+
+export function createReadRecorder(
+  { store, clock, logger }: ServiceDependencies,
+  type: ReadType,
+): ReadRecorder {
   /** Membership id to the end of the local day that is already recorded, in epoch milliseconds. */
   const recordedUntil = new LRUCache<string, number>({ max: MAX_CACHED_MEMBERSHIPS });
   const pendingWrites = new Set<Promise<void>>();
 
   return {
-    recordRead({ id, childId, userId, childTimeZone }) {
+    recordRead(membership) {
+      const { id, childTimeZone } = membership;
       const occurredAt = clock.now();
       if (occurredAt.getTime() <= (recordedUntil.get(id) ?? 0)) return;
 
       const localTime = DateTime.fromJSDate(occurredAt, { zone: childTimeZone });
       recordedUntil.set(id, localTime.endOf("day").toMillis());
       const write = store.accessEvents
-        .insertAccessEvent({
-          type: "opened",
-          childId,
-          actorId: userId,
-          localDate: localTime.toISODate(),
-          occurredAt,
-        })
+        .insertAccessEvent(buildReadEvent(type, membership, occurredAt))
         .catch((error: unknown) => {
           // The member's next request retries the write.
           recordedUntil.delete(id);

@@ -1,10 +1,13 @@
 import { isDeepStrictEqual } from "node:util";
 import type { TestServer } from "../../../test/memory/server";
 
-/** Omits "opened" events, which a member's refused write also records. */
+/** Omits the daily "opened" and "downloaded" events, which reads and a member's refused writes record. */
 async function readSnapshot(server: TestServer) {
   const tables = await server.readTables();
-  return { ...tables, accessEvents: tables.accessEvents.filter(({ type }) => type !== "opened") };
+  return {
+    ...tables,
+    accessEvents: tables.accessEvents.filter(({ type }) => !["opened", "downloaded"].includes(type)),
+  };
 }
 
 export async function listChangedTables(server: TestServer, action: () => Promise<unknown>) {

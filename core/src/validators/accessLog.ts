@@ -1,6 +1,13 @@
 import { z } from "zod";
 import type { Endpoint } from "./endpoint";
-import { dateSchema, idField, instantSchema, nextCursorSchema, pageQuerySchema } from "./fields";
+import {
+  createInstantField,
+  dateSchema,
+  idField,
+  instantSchema,
+  nextCursorSchema,
+  pageQuerySchema,
+} from "./fields";
 import { membershipSchema } from "./memberships";
 
 export const accessEventTypeSchema = z.enum([
@@ -19,12 +26,14 @@ export const accessEventTypeSchema = z.enum([
   "member-suspended",
   "member-resumed",
   "member-confirmed",
+  "downloaded",
 ]);
 export type AccessEventType = z.infer<typeof accessEventTypeSchema>;
 
-/** The role, access and areas after the change. */
+/** The role, access, areas and end date after the change. */
 const accessEventDetailsSchema = membershipSchema
   .pick({ role: true, access: true, areaScope: true })
+  .extend({ endsOn: dateSchema.nullable() })
   .partial();
 export type AccessEventDetails = z.infer<typeof accessEventDetailsSchema>;
 
@@ -41,13 +50,25 @@ const accessEventSchema = z.object({
 });
 export type AccessEvent = z.infer<typeof accessEventSchema>;
 
+export const MAX_OPENINGS_PER_REQUEST = 50;
+
+const openingSchema = z.object({ childId: idField, openedAt: createInstantField("fields.changedAt") });
+export type Opening = z.output<typeof openingSchema>;
+
 export const accessLogEndpoints = {
   listAccessEvents: {
     method: "GET",
     path: "/children/:id/access-log",
     summary:
-      "Lists who loaded or exported a child's record and every change of access, newest first. Owner only.",
+      "Lists who opened, downloaded or exported a child's record and every change of access, newest first. Owner only.",
     query: pageQuerySchema,
     response: z.object({ events: z.array(accessEventSchema), nextCursor: nextCursorSchema }),
+  },
+  recordOpenings: {
+    method: "POST",
+    path: "/openings",
+    summary:
+      "Adds the days on which the caller opened children's records on their device to each access history. A child outside the caller's circles, or a time over 90 days ago, is ignored.",
+    body: z.object({ openings: z.array(openingSchema).max(MAX_OPENINGS_PER_REQUEST) }),
   },
 } as const satisfies Record<string, Endpoint>;

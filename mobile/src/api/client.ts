@@ -1,14 +1,17 @@
 import {
   buildEndpointPath,
   endpoints,
+  MINUTE_MS,
   SECOND_MS,
   SERVER_TIME_HEADER,
   type Endpoint,
   type EndpointInput,
   type EndpointName,
   type EndpointParams,
+  type EndpointRawBody,
   type EndpointResponse,
   type Endpoints,
+  type RawBody,
 } from "@inchstones/core";
 import axios from "axios";
 import type { Device, Unsubscribe } from "../device/types";
@@ -19,6 +22,7 @@ import { buildRequestHeaders } from "./requestHeaders";
 import type { ServerClock } from "./serverClock";
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Dates are shown in the time zones of these responses, which may have been chosen on another phone. */
 const TIME_ZONE_ENDPOINTS: EndpointName[] = ["listChildren", "listOrgs"];
 
@@ -27,7 +31,8 @@ export type ApiInput<Name extends EndpointName> = {
 } & (keyof EndpointParams<Endpoints[Name]> extends never
   ? unknown
   : { params: EndpointParams<Endpoints[Name]> }) &
-  ("body" extends keyof Endpoints[Name] ? { body: EndpointInput<Endpoints[Name], "body"> } : unknown);
+  ("body" extends keyof Endpoints[Name] ? { body: EndpointInput<Endpoints[Name], "body"> } : unknown) &
+  EndpointRawBody<Endpoints[Name]>;
 
 export type ApiResponse<Name extends EndpointName> = EndpointResponse<Endpoints[Name]>;
 
@@ -57,6 +62,10 @@ function reviveTimeZone(key: string, value: unknown): unknown {
   return key === "timeZone" ? resolveTimeZone(String(value)) : value;
 }
 
+export function resolveTimeZones<Response>(name: EndpointName, response: Response): Response {
+  return TIME_ZONE_ENDPOINTS.includes(name) ? JSON.parse(JSON.stringify(response), reviveTimeZone) : response;
+}
+
 /** A client is bound to one token, so a request can never go out under a later account. */
 export function createServerClient({
   apiUrl,
@@ -72,23 +81,24 @@ export function createServerClient({
   });
 
   return {
-    async callEndpoint(name, input, { timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
+    async callEndpoint(name, input, { timeoutMs } = {}) {
       const endpoint: Endpoint = endpoints[name];
-      const { params, query, body } = input as {
+      const { params, query, body, rawBody } = input as {
         params?: Record<string, string>;
         query?: unknown;
         body?: unknown;
+        rawBody?: RawBody;
       };
       const recordServerTime = clock?.startMeasurement();
       const response = await http
         .request({
           method: endpoint.method,
           url: buildEndpointPath(endpoint, params),
-          headers: buildRequestHeaders(token),
+          headers: { ...buildRequestHeaders(token), ...(rawBody && { "Content-Type": rawBody.mediaType }) },
           params: query,
-          data: body,
-          timeout: timeoutMs,
-          parseReviver: TIME_ZONE_ENDPOINTS.includes(name) ? reviveTimeZone : undefined,
+          // axios sends the whole buffer behind a view, so the bytes get one of their own.
+          data: rawBody ? new Uint8Array(rawBody.bytes).buffer : body,
+          timeout: timeoutMs ?? (endpoint.upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
         })
         .catch((cause: unknown) => {
           const error = convertToRequestError(cause);
@@ -100,7 +110,7 @@ export function createServerClient({
 
       const serverTimeMs = Date.parse(response.headers[SERVER_TIME_HEADER]);
       if (!Number.isNaN(serverTimeMs)) recordServerTime?.(serverTimeMs);
-      return response.data || undefined;
+      return response.data ? resolveTimeZones(name, response.data) : undefined;
     },
   };
 }

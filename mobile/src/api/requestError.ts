@@ -43,9 +43,12 @@ export function createNetworkError(): RequestError {
 export function convertToRequestError(error: unknown): RequestError {
   if (!isAxiosError<{ error?: unknown }>(error)) return createNetworkError();
   if (error.code === AxiosError.ETIMEDOUT) return new RequestError("timeout", t("unsent.request.timeout"));
+  return convertErrorBody(error.response?.data?.error);
+}
 
+export function convertErrorBody(errorBody: unknown): RequestError {
   // A response without our error body comes from a proxy or a Wi-Fi sign-in page, whatever its status.
-  const body = receivedErrorSchema.safeParse(error.response?.data?.error).data;
+  const body = receivedErrorSchema.safeParse(errorBody).data;
   if (!body) return createNetworkError();
   const { code, message, details, reason } = body;
   if (!isKnownErrorCode(code)) return new RequestError("unknown-code", t("common.updateApp"));

@@ -1,3 +1,4 @@
+import type { Post } from "@inchstones/core";
 import { useQueryClient } from "@tanstack/react-query";
 import { createContext, useEffect, useEffectEvent, useState } from "react";
 import { createBoardCache } from "../api/boardCache";
@@ -17,7 +18,8 @@ export const IsChildOfflineContext = createContext(false);
 /** Applies a child's live events to the cache while the app is online and in the foreground. */
 export function useChildConnection(childId: string | undefined): { isOffline: boolean } {
   const { apiUrl, openSocket } = useDevice();
-  const { token } = useCredentials();
+  const { token, user } = useCredentials();
+  const userId = user.id;
   const { client, subscribeToRequests, hasUnknownEvent } = useOfflineStore();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
@@ -38,6 +40,12 @@ export function useChildConnection(childId: string | undefined): { isOffline: bo
       void queryClient.invalidateQueries({ queryKey: CHILDREN_KEY });
     };
 
+    const applyNewPost = async (post: Post): Promise<void> => {
+      await boardCache.applyNewPost(post);
+      // The list has the child's unread count.
+      if (post.authorId !== userId) void queryClient.invalidateQueries({ queryKey: CHILDREN_KEY });
+    };
+
     return connectToBoard({
       apiUrl,
       openSocket,
@@ -47,8 +55,7 @@ export function useChildConnection(childId: string | undefined): { isOffline: bo
       sendProbe: (timeoutMs) => void client.callEndpoint("getAccount", {}, { timeoutMs }).catch(() => {}),
       onEvent(event) {
         if (event.type === "access.changed") void refetchChild();
-        else if (event.type === "post.created" || event.type === "post.reply")
-          void boardCache.applyNewPost(event.post);
+        else if (event.type === "post.created" || event.type === "post.reply") void applyNewPost(event.post);
         else void boardCache.applyPostChange(event.post);
       },
       onUnknownEvent() {
@@ -77,6 +84,7 @@ export function useChildConnection(childId: string | undefined): { isOffline: bo
     openSocket,
     childId,
     token,
+    userId,
     client,
     subscribeToRequests,
     hasUnknownEvent,

@@ -1,12 +1,13 @@
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import { observeRequests, type ServerClient, type SubscribeToRequests } from "../api/client";
+import { createRequestScheduler } from "../api/requestScheduler";
 import type { ServerClock } from "../api/serverClock";
 import type { Unsubscribe } from "../device/types";
 import { createObservable, type MutableObservable, type Observable } from "../utils/observable";
 import { watchAccessRevocation } from "./cache/accessRevocation";
 import { startCachePersistence } from "./cache/cachePersistence";
 import { trimClosedLists } from "./cache/pages";
-import { startPrefetching } from "./cache/prefetch";
+import { startPrefetching, type Prefetcher } from "./cache/prefetch";
 import { createQueryClient } from "./cache/queryClient";
 import { watchReachability } from "./cache/reachability";
 import { openDraftStore, type Draft } from "./drafts";
@@ -25,6 +26,7 @@ export interface OfflineStore {
   queryClient: QueryClient;
   outbox: Outbox;
   sessionQueue: SessionQueue;
+  waitForPrefetch: Prefetcher["waitForPrefetch"];
   drafts: RecordStore<Draft>;
   clock: ServerClock;
   /** False while requests fail although the device may report a connection. */
@@ -35,6 +37,11 @@ export interface OfflineStore {
   close(): Promise<void>;
 }
 
+interface CacheWatchers {
+  revocationSubscriptions: Unsubscribe[];
+  prefetcher: Prefetcher;
+}
+
 export async function openOfflineStore(
   storage: AccountStorage,
   serverClient: ServerClient,
@@ -43,20 +50,26 @@ export async function openOfflineStore(
   const queryClient = createQueryClient(clock);
   const { client, subscribeToRequests } = observeRequests({
     callEndpoint: (name, input, options) =>
-      serverClient.callEndpoint(name, input, options).finally(() => cacheSubscriptions),
+      serverClient.callEndpoint(name, input, options).finally(() => cacheWatchers),
   });
+  const scheduler = createRequestScheduler(client);
   const [outbox, drafts] = await Promise.all([
-    openOutbox({ storage, client, queryClient, isOnline: () => onlineManager.isOnline() }),
+    openOutbox({
+      storage,
+      client: scheduler.outboxClient,
+      queryClient,
+      isOnline: () => onlineManager.isOnline(),
+    }),
     openDraftStore(storage),
   ]);
   const cachePersistence = await startCachePersistence(queryClient, storage, clock);
 
   // These compare each response with the cache, so they need all of it.
-  const cacheSubscriptions: Promise<Unsubscribe[]> = cachePersistence.childrenRestored.then(() => [
+  const cacheWatchers: Promise<CacheWatchers> = cachePersistence.childrenRestored.then(() => ({
     // Revoked data is dropped before the prefetcher decides what is missing.
-    ...watchAccessRevocation(queryClient),
-    startPrefetching(queryClient, client, clock),
-  ]);
+    revocationSubscriptions: watchAccessRevocation(queryClient),
+    prefetcher: startPrefetching(queryClient, scheduler, clock),
+  }));
   const isServerReachable = createObservable(true);
   const subscriptions = [
     trimClosedLists(queryClient),
@@ -65,19 +78,23 @@ export async function openOfflineStore(
   ];
 
   return {
-    client,
+    client: scheduler.screenClient,
     subscribeToRequests,
-    cacheRestored: cacheSubscriptions,
+    cacheRestored: cacheWatchers,
     queryClient,
     outbox,
     sessionQueue: createSessionQueue(outbox, queryClient, clock),
+    waitForPrefetch: async () => (await cacheWatchers).prefetcher.waitForPrefetch(),
     drafts,
     clock,
     isServerReachable,
     hasUnknownEvent: createObservable(false),
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      void cacheSubscriptions.then((started) => started.forEach((unsubscribe) => unsubscribe()));
+      void cacheWatchers.then(({ revocationSubscriptions, prefetcher }) => {
+        for (const unsubscribe of revocationSubscriptions) unsubscribe();
+        prefetcher.stopPrefetching();
+      });
       await Promise.all([outbox.stopSyncing(), cachePersistence.deleteCache()]);
     },
   };

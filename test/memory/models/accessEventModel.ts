@@ -1,3 +1,4 @@
+import { orderBy } from "es-toolkit";
 import type { AccessEventModel } from "../../../backend/src/models/accessEventModel";
 import type { MemoryDatabase } from "../database";
 
@@ -5,10 +6,10 @@ export function createAccessEventModel({ tables }: MemoryDatabase): AccessEventM
   return {
     async insertAccessEvent(event) {
       const isDuplicate =
-        event.type === "opened" &&
+        event.localDate &&
         tables.accessEvents.some(
           (row) =>
-            row.type === "opened" &&
+            row.type === event.type &&
             row.childId === event.childId &&
             row.actorId === event.actorId &&
             row.localDate === event.localDate,
@@ -26,11 +27,12 @@ export function createAccessEventModel({ tables }: MemoryDatabase): AccessEventM
       });
     },
 
-    listAccessEvents: async (childId, { beforeId = Infinity, limit }) =>
-      tables.accessEvents
-        .filter((row) => row.childId === childId && row.id < beforeId)
-        .reverse()
-        .slice(0, limit),
+    async listAccessEvents(childId, { beforeId, limit }) {
+      const childEvents = tables.accessEvents.filter((row) => row.childId === childId);
+      const events = orderBy(childEvents, ["occurredAt", "id"], ["desc", "desc"]);
+      const startIndex = events.findIndex(({ id }) => id === beforeId) + 1;
+      return beforeId && startIndex === 0 ? [] : events.slice(startIndex, startIndex + limit);
+    },
 
     findLastAccessEvent: async (childId, type, orgId) =>
       tables.accessEvents

@@ -33,20 +33,20 @@ export const accessEvents = pgTable(
     subjectId: uuid().references(() => users.id, { onDelete: "set null" }),
     orgId: uuid().references(() => orgs.id, { onDelete: "set null" }),
     details: jsonb().$type<AccessEventDetails>(),
-    /** The day in the child's time zone. Set on "opened" events only. */
+    /** The day in the child's time zone. Set on "opened" and "downloaded" events only. */
     localDate: date({ mode: "string" }),
     occurredAt: timestamp(INSTANT).notNull(),
   },
   (table) => [
-    index().on(table.childId, table.id),
+    index().on(table.childId, table.occurredAt, table.id),
     // For the foreign key actions of an account purge.
     index().on(table.actorId),
     index()
       .on(table.subjectId)
       .where(sql`subject_id is not null`),
-    uniqueIndex("access_events_one_open_per_day")
-      .on(table.childId, table.actorId, table.localDate)
-      .where(sql`type = 'opened'`),
+    uniqueIndex("access_events_one_per_day")
+      .on(table.childId, table.actorId, table.localDate, table.type)
+      .where(sql`local_date is not null`),
   ],
 );
 export type AccessEventRecord = typeof accessEvents.$inferSelect;

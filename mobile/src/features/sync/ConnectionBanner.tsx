@@ -7,12 +7,14 @@ import { formatDayAndTime } from "../../format/dates";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { CARE_AREAS_QUERY_NAME, parseQueryKey } from "../../offline/cache/cachedQueries";
+import { getConfirmationTime, getRevisionMarks } from "../../offline/cache/revisionMarks";
 import type { IconName } from "../../theme";
 import type { ConnectionSummary } from "./useConnectionSummary";
 
 /** States when the oldest data on any open screen was fetched. */
 function CacheAgeNote(): ReactNode {
-  const queryCache = useQueryClient().getQueryCache();
+  const queryClient = useQueryClient();
+  const queryCache = queryClient.getQueryCache();
   const subscribe = useCallback(
     (listener: () => void) => queryCache.subscribe(notifyManager.batchCalls(listener)),
     [queryCache],
@@ -23,7 +25,8 @@ function CacheAgeNote(): ReactNode {
       predicate: ({ queryKey, state }) =>
         Boolean(state.data) && parseQueryKey(queryKey).name !== CARE_AREAS_QUERY_NAME,
     });
-    return Math.min(...shownQueries.map(({ state }) => state.dataUpdatedAt));
+    const marks = getRevisionMarks(queryClient);
+    return Math.min(...shownQueries.map((query) => getConfirmationTime(query, marks)));
   });
 
   if (!Number.isFinite(oldestFetchTimeMs)) return null;

@@ -9,6 +9,7 @@ import {
   findCachedChild,
   getCachedChildren,
   getCachedGoals,
+  getQueryCachePolicy,
   parseQueryKey,
   RECENT_SESSIONS_QUERY_NAME,
 } from "./cachedQueries";
@@ -16,11 +17,24 @@ import { subscribeToChildList, subscribeToQueryData } from "./queryEvents";
 
 /** Every member may read these, so a 403 means that the membership has ended. */
 const MEMBER_QUERY_NAMES = ["listGoals", "getHome", RECENT_SESSIONS_QUERY_NAME];
+const CHILD_LIST_QUERY_NAMES = ["listChildren", "listDeletedChildren"];
 
 function hasAccessNarrowed(previous: Membership, current: Membership): boolean {
   if (previous.role === "owner" && current.role !== "owner") return true;
   if (!isScoped(previous)) return isScoped(current);
   return previous.areaScope.some((areaKey) => !isAreaInScope(current, areaKey));
+}
+
+/** Resets the stored account-level responses that mention the child, such as the news and the timetable. */
+function resetAccountQueries(queryClient: QueryClient, revokedChildId: string): void {
+  const queries = queryClient.getQueryCache().findAll({
+    queryKey: buildScopeKey(null),
+    predicate: ({ queryKey, state }) =>
+      !CHILD_LIST_QUERY_NAMES.includes(parseQueryKey(queryKey).name ?? "") &&
+      getQueryCachePolicy(queryKey).mode !== "notStored" &&
+      JSON.stringify(state.data ?? null).includes(revokedChildId),
+  });
+  for (const { queryKey } of queries) void queryClient.resetQueries({ queryKey, exact: true });
 }
 
 function watchChildList(queryClient: QueryClient): Unsubscribe {
@@ -38,8 +52,9 @@ function watchChildList(queryClient: QueryClient): Unsubscribe {
     });
     for (const previous of previousChildren) {
       const current = childrenById.get(previous.id);
-      if (current && hasAccessNarrowed(previous.membership, current.membership))
-        void queryClient.resetQueries({ queryKey: buildScopeKey(current.id) });
+      if (current && !hasAccessNarrowed(previous.membership, current.membership)) continue;
+      void queryClient.resetQueries({ queryKey: buildScopeKey(previous.id) });
+      resetAccountQueries(queryClient, previous.id);
     }
     previousChildren = [...childrenById.values()];
   });
@@ -70,6 +85,7 @@ function watchGoalLists(queryClient: QueryClient): Unsubscribe {
       queryKey: buildScopeKey(childId),
       predicate: (query) => query !== goalsQuery,
     });
+    resetAccountQueries(queryClient, childId);
   });
 }
 
@@ -102,7 +118,8 @@ export function watchAccessRevocation(queryClient: QueryClient): Unsubscribe[] {
     watchGoalLists(queryClient),
     queryClient.getQueryCache().subscribe((event) => {
       const error = event.type === "updated" && event.action.type === "error" && event.action.error;
-      if (hasErrorCode(error, "forbidden", "circle-held")) dropForbiddenData(queryClient, event.query);
+      if (hasErrorCode(error, "forbidden", "circle-held", "second-factor-required"))
+        dropForbiddenData(queryClient, event.query);
     }),
   ];
 }

@@ -5,6 +5,7 @@ import type { ServerClock } from "../../api/serverClock";
 import type { KeyValueStorage } from "../../device/types/storage";
 import { CARE_AREAS_QUERY_NAME, getCachedChildren, hasData, parseQueryKey } from "./cachedQueries";
 import { ACCOUNT_ROW_ID, createCacheRows } from "./cacheRows";
+import { getConfirmationTime, getRevisionMarks, type RevisionMarks } from "./revisionMarks";
 
 const MAX_CACHE_AGE_MS = 14 * DAY_MS;
 /** Lets the screen render first, and related changes be stored together. */
@@ -19,9 +20,9 @@ export interface CachePersistence {
   deleteCache(): Promise<void>;
 }
 
-function isExpired(query: Query, now: Date): boolean {
+function isExpired(query: Query, marks: RevisionMarks, now: Date): boolean {
   if (!hasData(query) || parseQueryKey(query.queryKey).name === CARE_AREAS_QUERY_NAME) return false;
-  return now.getTime() - query.state.dataUpdatedAt > MAX_CACHE_AGE_MS;
+  return now.getTime() - getConfirmationTime(query, marks) > MAX_CACHE_AGE_MS;
 }
 
 /**
@@ -87,9 +88,10 @@ export async function startCachePersistence(
 
   function resetExpiredQueries(): void {
     const now = clock.getTime();
+    const marks = getRevisionMarks(queryClient);
     const expiredQueries = queryClient
       .getQueryCache()
-      .findAll({ predicate: (query) => isExpired(query, now) });
+      .findAll({ predicate: (query) => isExpired(query, marks, now) });
     for (const { queryKey } of expiredQueries) void queryClient.resetQueries({ queryKey, exact: true });
   }
 

@@ -86,9 +86,11 @@ function upgradeQueryData({ queryKey, state: { data } }: PersistedQuery): unknow
   const name = findEndpointName(queryKey);
   if (!name) return undefined;
   const storedResponses = isPagedData(data) ? data.pages : [data];
-  const responses = storedResponses.map((stored) => RESPONSE_UPGRADES[name]?.(stored as never) ?? stored);
   const { response: schema }: Endpoint = endpoints[name];
-  if (!responses.every((response) => schema?.safeParse(response).success)) return undefined;
+  const responses = storedResponses.map(
+    (stored) => schema?.safeParse(RESPONSE_UPGRADES[name]?.(stored as never) ?? stored).data,
+  );
+  if (responses.includes(undefined)) return undefined;
   return isPagedData(data) ? { ...data, pages: responses } : responses[0];
 }
 

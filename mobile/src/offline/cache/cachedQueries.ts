@@ -9,7 +9,7 @@ import {
   type EndpointName,
   type Goal,
 } from "@inchstones/core";
-import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
+import { hashKey, type Query, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import type { ApiResponse, ServerClient } from "../../api/client";
 import { buildQueryKey, buildScopeKey, type EndpointQuery } from "../../api/queries";
 
@@ -39,6 +39,14 @@ export function findEndpointName(queryKey: QueryKey): EndpointName | undefined {
 export function getQueryCachePolicy(queryKey: QueryKey): CachePolicy {
   const name = findEndpointName(queryKey);
   return name ? getCachePolicy(name) : { mode: "stored" };
+}
+
+/** True for an account-level query that the prefetcher refreshes when a child's revision changes. */
+export function followsRevisions(queryKey: QueryKey): boolean {
+  const name = findEndpointName(queryKey);
+  const policy = getQueryCachePolicy(queryKey);
+  if (!name || policy.mode !== "prefetched") return false;
+  return hashKey(queryKey) === hashKey([...buildScopeKey(null), name, { query: policy.query }]);
 }
 
 export function hasData({ state }: Query): boolean {

@@ -1,125 +1,98 @@
-import {
-  endpoints,
-  getCachePolicy,
-  HOUR_MS,
-  MINUTE_MS,
-  type Child,
-  type EndpointName,
-} from "@inchstones/core";
+import { MINUTE_MS } from "@inchstones/core";
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
-import type { ApiInput, ServerClient } from "../../api/client";
-import { buildEndpointQuery, buildScopeKey, type EndpointQuery } from "../../api/queries";
+import { DateTime } from "luxon";
+import type { RequestScheduler } from "../../api/requestScheduler";
 import type { ServerClock } from "../../api/serverClock";
-import type { Unsubscribe } from "../../device/types";
-import { buildCareAreasQuery, buildRecentSessionsQuery, getCachedChildren } from "./cachedQueries";
+import { getCachedChildren } from "./cachedQueries";
+import { rollCachedDates } from "./dateRollover";
+import { listPrefetchTasks, type PrefetchTask } from "./prefetchTasks";
 import { subscribeToChildList } from "./queryEvents";
+import { startRevisionTracker } from "./revisionTracker";
 
-/** Leaves connections free for the screen that the user is looking at. */
-const MAX_CONCURRENT_REQUESTS = 2;
-const LOGGING_DATA_MAX_AGE_MS = 5 * MINUTE_MS;
-const HISTORY_MAX_AGE_MS = 6 * HOUR_MS;
+/** One batch downloads while the other makes its round trip. */
+const MAX_CONCURRENT_BATCHES = 2;
+/** About a second on a weak signal, which is as long as a screen's request may have to share it. */
+const READS_PER_BATCH = 24;
+const CARE_AREAS_MAX_AGE_MS = 5 * MINUTE_MS;
 
-interface PrefetchTask {
-  query: EndpointQuery<unknown>;
-  /** Data fetched at or after this time is not fetched again, unless it has been invalidated. */
-  minUpdatedAtMs: number;
+export interface Prefetcher {
+  /** Resolves once nothing more is being fetched in the background. */
+  waitForPrefetch(): Promise<void>;
+  stopPrefetching(): void;
 }
 
-/** Highest priority first. */
-const PREFETCHED_ENDPOINTS = (Object.keys(endpoints) as EndpointName[])
-  .flatMap((name) => {
-    const policy = getCachePolicy(name);
-    const isPerChild = endpoints[name].path.startsWith("/children/:id");
-    return policy.mode === "prefetched" ? { ...policy, name, isPerChild } : [];
-  })
-  .sort((a, b) => b.priority - a.priority);
-
-type PrefetchedEndpoint = (typeof PREFETCHED_ENDPOINTS)[number];
-
-/** Each time the list of children arrives, fetches what every child's screens need offline. */
+/** Each time the list of children arrives, fetches what has changed of all that the screens need offline. */
 export function startPrefetching(
   queryClient: QueryClient,
-  client: ServerClient,
+  scheduler: RequestScheduler,
   clock: ServerClock,
-): Unsubscribe {
+): Prefetcher {
+  const queryCache = queryClient.getQueryCache();
+  const revisions = startRevisionTracker(queryClient);
+  const workers = new Set<Promise<unknown>>();
   let launchedAtMs = clock.getTime().getTime();
-  let previousChildren = getCachedChildren(queryClient);
+  let allTasks: PrefetchTask[] = [];
   let pendingTasks: PrefetchTask[] = [];
-  let workerCount = 0;
 
-  function buildQuery({ name, query }: PrefetchedEndpoint, childId: string | null): EndpointQuery<unknown> {
-    if (name === "listCareAreas") return buildCareAreasQuery(client, queryClient);
-    if (name === "listSessionDetails" && childId)
-      return buildRecentSessionsQuery(client, queryClient, childId);
-    const input = { params: childId ? { id: childId } : undefined, query } as ApiInput<EndpointName>;
-    return buildEndpointQuery(client, childId, name, input);
+  function needsFetch(task: PrefetchTask): boolean {
+    const { name, isPerChild } = task.endpoint;
+    const { isInvalidated, dataUpdatedAt = 0 } = queryCache.get(task.queryHash)?.state ?? {};
+    const now = DateTime.fromJSDate(clock.getTime());
+    // Care areas have no revision.
+    if (name === "listCareAreas")
+      return dataUpdatedAt < Math.max(launchedAtMs, now.toMillis() - CARE_AREAS_MAX_AGE_MS);
+    if (isInvalidated || !revisions.isCurrent(task)) return true;
+    return !isPerChild && !now.hasSame(DateTime.fromMillis(dataUpdatedAt), "day");
   }
 
-  function buildQueries(selected: PrefetchedEndpoint[], children: Child[]): EndpointQuery<unknown>[] {
-    const childEndpoints = selected.filter(({ isPerChild }) => isPerChild);
-    const accountEndpoints = selected.filter(({ isPerChild }) => !isPerChild);
-    return [
-      ...children.flatMap(({ id }) => childEndpoints.map((endpoint) => buildQuery(endpoint, id))),
-      ...accountEndpoints.map((endpoint) => buildQuery(endpoint, null)),
-    ];
+  async function runTask(task: PrefetchTask): Promise<void> {
+    const query = queryCache.get(task.queryHash);
+    // A fetch in flight may have started before the change.
+    if (query?.state.fetchStatus === "fetching") await query.fetch();
+    if (!needsFetch(task)) return;
+    // What is on a screen is fetched as that screen does, ahead of the batch.
+    await (query?.isActive() ? query.fetch() : queryClient.query(task.options));
   }
 
-  function buildTasks(children: Child[]): PrefetchTask[] {
-    const loggingEndpoints = PREFETCHED_ENDPOINTS.filter(({ isNeededToLog }) => isNeededToLog);
-    const historyEndpoints = PREFETCHED_ENDPOINTS.filter(({ isNeededToLog }) => !isNeededToLog);
-    const nowMs = clock.getTime().getTime();
-    // The first response may have set the clock back.
-    launchedAtMs = Math.min(launchedAtMs, nowMs);
-    const loggingMinUpdatedAtMs = Math.max(launchedAtMs, nowMs - LOGGING_DATA_MAX_AGE_MS);
-    return [
-      ...buildQueries(loggingEndpoints, children).map((query) => ({
-        query,
-        minUpdatedAtMs: loggingMinUpdatedAtMs,
-      })),
-      ...buildQueries(historyEndpoints, children).map((query) => ({
-        query,
-        minUpdatedAtMs: nowMs - HISTORY_MAX_AGE_MS,
-      })),
-    ];
+  function updateMarks(): void {
+    if (allTasks.length > 0)
+      revisions.updateMarks(allTasks.filter(({ endpoint }) => endpoint.name !== "listCareAreas"));
   }
 
-  function needsFetch({ query, minUpdatedAtMs }: PrefetchTask): boolean {
-    const state = queryClient.getQueryState(query.queryKey);
-    if (!state) return true;
-    return state.fetchStatus === "idle" && (state.isInvalidated || state.dataUpdatedAt < minUpdatedAtMs);
-  }
-
-  async function runWorker(): Promise<void> {
-    workerCount += 1;
-    for (let task = pendingTasks.shift(); task; task = pendingTasks.shift()) {
-      // A failed prefetch is attempted again when the list of children next arrives.
-      if (onlineManager.isOnline() && needsFetch(task)) await queryClient.query(task.query).catch(() => {});
+  async function runBatches(): Promise<void> {
+    while (pendingTasks.length > 0) {
+      await scheduler.waitForIdle();
+      if (!onlineManager.isOnline()) return;
+      // A task that fails is attempted again when the list of children next arrives.
+      await Promise.allSettled(pendingTasks.splice(0, READS_PER_BATCH).map(runTask));
+      updateMarks();
     }
-    workerCount -= 1;
-  }
-
-  function invalidateChildrenWithNewSessions(children: Child[]): void {
-    for (const { id, lastSessionAt } of children) {
-      const previous = previousChildren.find((child) => child.id === id);
-      if (previous && previous.lastSessionAt !== lastSessionAt)
-        void queryClient.invalidateQueries({
-          queryKey: buildScopeKey(id),
-          type: "inactive",
-          refetchType: "none",
-        });
-    }
-    previousChildren = children;
   }
 
   const unsubscribe = subscribeToChildList(queryClient, () => {
     const children = getCachedChildren(queryClient);
-    invalidateChildrenWithNewSessions(children);
-    pendingTasks = buildTasks(children);
-    while (pendingTasks.length > 0 && workerCount < MAX_CONCURRENT_REQUESTS) void runWorker();
+    // The first response may have set the clock back.
+    launchedAtMs = Math.min(launchedAtMs, clock.getTime().getTime());
+    allTasks = listPrefetchTasks(queryClient, scheduler.backgroundClient, children);
+    updateMarks();
+    rollCachedDates(queryClient, children);
+    pendingTasks = allTasks.filter(needsFetch);
+    while (workers.size < MAX_CONCURRENT_BATCHES) {
+      const worker: Promise<unknown> = runBatches().finally(() => workers.delete(worker));
+      workers.add(worker);
+    }
   });
 
-  return () => {
-    unsubscribe();
-    pendingTasks = [];
+  return {
+    async waitForPrefetch() {
+      while (workers.size > 0) await Promise.all(workers);
+    },
+
+    stopPrefetching() {
+      unsubscribe();
+      revisions.stopTracking();
+      allTasks = [];
+      pendingTasks = [];
+    },
   };
 }

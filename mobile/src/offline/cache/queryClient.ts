@@ -1,11 +1,20 @@
 import { SECOND_MS } from "@inchstones/core";
 import { QueryClient, type Query } from "@tanstack/react-query";
 import type { ServerClock } from "../../api/serverClock";
+import { followsRevisions } from "./cachedQueries";
 
 const SHARED_QUERY_MAX_AGE_MS = 10 * SECOND_MS;
 
+type QueryInfo = Pick<Query, "queryKey" | "state">;
+
+function isLeftToPrefetcher({ queryKey, state }: QueryInfo): boolean {
+  return state.status === "success" && !state.isInvalidated && followsRevisions(queryKey);
+}
+
 /** True if a query that is already on a screen is due for a refetch. */
-export function isRefetchDue({ state }: Pick<Query, "state">, clock: ServerClock): boolean {
+export function isRefetchDue(query: QueryInfo, clock: ServerClock): boolean {
+  if (isLeftToPrefetcher(query)) return false;
+  const { state } = query;
   const ageMs = clock.getTime().getTime() - state.dataUpdatedAt;
   return state.isInvalidated || Math.abs(ageMs) > SHARED_QUERY_MAX_AGE_MS;
 }
@@ -24,7 +33,10 @@ export function createQueryClient(clock: ServerClock): QueryClient {
         gcTime: Infinity,
         // The first component to show a query refreshes it. List rows that share it do not, each in turn.
         // The observer count cannot decide this: it changes between render and mount, which forces a second render.
-        refetchOnMount: (query) => !refreshedQueries.has(query) || isRefetchDue(query, clock),
+        refetchOnMount: (query) =>
+          refreshedQueries.has(query) ? isRefetchDue(query, clock) : !isLeftToPrefetcher(query),
+        refetchOnWindowFocus: (query) => !isLeftToPrefetcher(query),
+        refetchOnReconnect: (query) => !isLeftToPrefetcher(query),
       },
       mutations: { networkMode: "always", gcTime: 0 },
     },

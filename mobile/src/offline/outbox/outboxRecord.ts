@@ -72,7 +72,8 @@ export function isSendable({ failure }: DeliveryState): boolean {
 /** False if sending the record again would get the same answer. */
 export function isRetryable({ failure }: DeliveryState): boolean {
   return (
-    failure?.kind !== "superseded" && !["session-locked", "session-deleted"].includes(failure?.code ?? "")
+    failure?.kind !== "superseded" &&
+    !["session-locked", "session-deleted", "edit-conflict"].includes(failure?.code ?? "")
   );
 }
 

@@ -12,6 +12,8 @@ import type { SyncFailure } from "./outboxRecord";
 
 /** The errors below status 500 that say nothing about the record that was sent. */
 const TRANSIENT_CODES: ErrorCode[] = ["unauthenticated", "https-required", "rate-limited"];
+/** These end when the owner confirms the member after a restore, or the member adds a second factor. */
+const HOLD_CODES: string[] = ["circle-held", "second-factor-required"] satisfies ErrorCode[];
 
 export function createFailure(kind: SyncFailure["kind"], key: MessageKey): SyncFailure {
   return { kind, key, message: t(key) };
@@ -27,8 +29,7 @@ export function describeTransientFailure(error?: unknown): SyncFailure {
 
 /** In a sync result, `code` may be unknown to this version of the app, which makes it a refusal. */
 export function describeServerError({ code, message, key, params }: ErrorBody): SyncFailure {
-  // The hold after a restore from backup ends when the owner confirms the member.
-  if (code === "circle-held") return { kind: "transient", code, message, key, params };
+  if (HOLD_CODES.includes(code)) return { kind: "transient", code, message, key, params };
   if (ERROR_STATUSES[code] >= 500 || TRANSIENT_CODES.includes(code)) return describeTransientFailure();
   return { kind: "refused", code, message, key, params };
 }
@@ -43,5 +44,5 @@ export function describeRequestFailure(error: unknown): SyncFailure {
 export function getFailureMessage({ code, message, key, params }: SyncFailure): string {
   if (code && !isKnownErrorCode(code)) return t("unsent.failure.updateApp");
   const reason = key && i18n.exists(key, params) ? translateMessage({ key, params } as Message, t) : message;
-  return code === "circle-held" ? t("unsent.failure.held", { reason }) : reason;
+  return code && HOLD_CODES.includes(code) ? t("unsent.failure.held", { reason }) : reason;
 }

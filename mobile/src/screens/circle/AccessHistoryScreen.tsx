@@ -1,5 +1,6 @@
 import type { AccessEvent, AccessEventType } from "@inchstones/core";
 import { memo, useMemo, type ReactNode } from "react";
+import { AppText } from "../../components/AppText";
 import { ItemRow } from "../../components/ItemRow";
 import { ListPage } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
@@ -16,7 +17,8 @@ import { t } from "../../i18n";
 import type { IconName, ToneName } from "../../theme";
 
 const EVENT_STYLES: Record<AccessEventType, { icon: IconName; tone: ToneName }> = {
-  opened: { icon: "phone-portrait-outline", tone: "neutral" },
+  opened: { icon: "eye-outline", tone: "neutral" },
+  downloaded: { icon: "phone-portrait-outline", tone: "neutral" },
   exported: { icon: "download-outline", tone: "warning" },
   "member-joined": { icon: "person-add-outline", tone: "success" },
   "member-changed": { icon: "options-outline", tone: "blue" },
@@ -49,23 +51,40 @@ function groupEventsByDay(events: AccessEvent[]): DayGroup[] {
   return [...groups.values()];
 }
 
+/** A download says nothing new about someone who opened the record on the same day. */
+function listDownloaderNames(events: AccessEvent[]): string[] {
+  const visitorIds = events.filter(({ type }) => type === "opened").map(({ actorId }) => actorId);
+  return events
+    .filter(({ type, actorId }) => type === "downloaded" && !visitorIds.includes(actorId))
+    .map(({ displayName }) => displayName);
+}
+
 const DaySection = memo(function DaySection({ day }: { day: DayGroup }): ReactNode {
   const { timeZone, membership } = useCurrentChild();
   const areas = useCareAreas();
+  const listedEvents = day.events.filter(({ type }) => type !== "downloaded");
+  const downloaderNames = listDownloaderNames(day.events);
   return (
     <Section title={formatDay(day.id, timeZone)}>
-      <RowGroup>
-        {day.events.map((event) => (
-          <ItemRow
-            key={event.id}
-            {...EVENT_STYLES[event.type]}
-            title={forceLeftToRight(describeAccessEvent(event, membership.userId))}
-            subtitle={[formatTime(event.occurredAt, timeZone), describeAccessEventDetails(event, areas)]
-              .filter(Boolean)
-              .join(" · ")}
-          />
-        ))}
-      </RowGroup>
+      {listedEvents.length > 0 && (
+        <RowGroup>
+          {listedEvents.map((event) => (
+            <ItemRow
+              key={event.id}
+              {...EVENT_STYLES[event.type]}
+              title={forceLeftToRight(describeAccessEvent(event, membership.userId))}
+              subtitle={[formatTime(event.occurredAt, timeZone), describeAccessEventDetails(event, areas)]
+                .filter(Boolean)
+                .join(" · ")}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {downloaderNames.length > 0 && (
+        <AppText variant="small" tone="neutral">
+          {forceLeftToRight(t("circle.history.downloads", { names: downloaderNames.join(", ") }))}
+        </AppText>
+      )}
     </Section>
   );
 });

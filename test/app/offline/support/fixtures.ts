@@ -78,7 +78,17 @@ export function saveReminder(phone: Phone, time: string) {
 export async function loadChildren(phone: Phone) {
   const { queryClient } = phone.getStore();
   await queryClient.query(buildEndpointQuery(phone.getAccount().client, null, "listChildren", {}));
+  await phone.getStore().waitForPrefetch();
   await waitUntil(() => queryClient.isFetching() === 0);
+}
+
+/** The reads of every batch that the phone has sent. */
+export function listBatchedReads({ network }) {
+  return network.requests.flatMap(({ url, data }) => (url === "/batch" ? JSON.parse(data).reads : []));
+}
+
+export function listReadRoutes(phone): string[] {
+  return listBatchedReads(phone).map(({ route }) => route);
 }
 
 /** Writes are deferred, so this adds a marker to the row that is written last, and waits until the marker is stored. */

@@ -1,0 +1,36 @@
+import { endpoints, type BatchRead, type Endpoint } from "@inchstones/core";
+import compression from "compression";
+import type { Request, RequestHandler } from "express";
+import { z } from "zod";
+
+/** A property of a JSON Schema, such as `token`, `linkCode` or `recoveryCodes`. A URI can embed one of the others. */
+const SECRET_PROPERTY_PATTERN = /"\w*(token|secret|code|password|uri|url)s?":/i;
+
+function declaresSecret({ response }: Endpoint): boolean {
+  const schema = response && z.toJSONSchema(response, { unrepresentable: "any" });
+  return SECRET_PROPERTY_PATTERN.test(JSON.stringify(schema));
+}
+
+/** The routes whose responses make up the response to `request`, such as "GET /children". */
+function listAnsweredRoutes({ method, route, body }: Request): string[] {
+  if (route?.path !== "/batch") return [`${method} ${route?.path}`];
+  return (body.reads as BatchRead[]).map((read) => `GET ${read.route}`);
+}
+
+/**
+ * Compresses successful API responses, except those whose declared schema has a secret: the compressed length
+ * would reveal it to someone who can put guesses into the same response.
+ */
+export function createCompression(): RequestHandler {
+  const compressibleRoutes = new Set(
+    Object.values<Endpoint>(endpoints)
+      .filter((endpoint) => !declaresSecret(endpoint))
+      .map(({ method, path }) => `${method} ${path}`),
+  );
+  return compression({
+    filter: (request, response) =>
+      response.statusCode < 300 &&
+      listAnsweredRoutes(request).every((route) => compressibleRoutes.has(route)) &&
+      compression.filter(request, response),
+  });
+}

@@ -1,0 +1,86 @@
+import {
+  DEFAULT_PROGRESS_WINDOW,
+  getStartOfDate,
+  getWeekBounds,
+  getWindowPeriod,
+  MIN_TREND_ENTRIES,
+  type ChartPoint,
+  type Child,
+  type GoalProgress,
+  type Home,
+  type Progress,
+  type TrendResult,
+} from "@inchstones/core";
+import type { QueryClient } from "@tanstack/react-query";
+import { buildQueryKey } from "../../api/queries";
+import { getRevisionMarks } from "./revisionMarks";
+
+const NO_TREND: TrendResult = {
+  trend: "not-enough-data",
+  certainty: null,
+  slopePerWeek: null,
+  slopeInterval: null,
+};
+
+function summarizePoints(points: ChartPoint[]): { entryCount: number; averageValue: number } | undefined {
+  if (points.length === 0) return undefined;
+  const sum = points.reduce((total, { value }) => total + value, 0);
+  return { entryCount: points.length, averageValue: sum / points.length };
+}
+
+/** `goal.points` must not be thinned. */
+function dropPointsBefore(goal: GoalProgress, start: Date): GoalProgress {
+  const points = goal.points.filter(({ startedAt }) => new Date(startedAt) >= start);
+  if (points.length === goal.points.length) return goal;
+  return {
+    ...goal,
+    // Only the server tests a trend, so one that has lost entries no longer counts as clear.
+    ...(points.length < MIN_TREND_ENTRIES ? NO_TREND : { certainty: goal.certainty && "unclear" }),
+    points,
+    entryCount: points.length,
+    locationAverages: goal.locationAverages.map(({ locationType }) => ({
+      locationType,
+      entryCount: 0,
+      averageValue: null,
+      ...summarizePoints(points.filter((point) => point.locationType === locationType)),
+    })),
+    authorAverages: goal.authorAverages.flatMap((author) => {
+      const summary = summarizePoints(points.filter(({ authorKey }) => authorKey === author.authorKey));
+      return summary ? { ...author, ...summary } : [];
+    }),
+  };
+}
+
+function rollProgress(queryClient: QueryClient, { id, timeZone }: Child, now: Date): void {
+  const window = DEFAULT_PROGRESS_WINDOW;
+  const queryKey = buildQueryKey(id, "getProgress", { params: { id }, query: { window } });
+  const query = queryClient.getQueryCache().find<Progress>({ queryKey });
+  const progress = query?.state.data;
+  const period = getWindowPeriod(window, timeZone, now);
+  if (!progress || !period.from || period.to <= progress.period.to) return;
+  if (progress.goals.some(({ points, entryCount }) => points.length < entryCount)) return query.invalidate();
+
+  const start = getStartOfDate(period.from, timeZone);
+  const goals = progress.goals.map((goal) => dropPointsBefore(goal, start));
+  query.setState({ data: { ...progress, period, goals } });
+}
+
+function rollHome(queryClient: QueryClient, child: Child, now: Date): void {
+  const queryKey = buildQueryKey(child.id, "getHome", { params: { id: child.id } });
+  const query = queryClient.getQueryCache().find<Home>({ queryKey });
+  const home = query?.state.data;
+  if (!home || now < new Date(home.weekEndsAt)) return;
+  const weekEndsAt = getWeekBounds(child, now).to.toISOString();
+  query.setState({ data: { ...home, sessionsThisWeek: 0, weekEndsAt } });
+}
+
+/** Moves each child's week and progress window on to the last time at which the child was known to be unchanged. */
+export function rollCachedDates(queryClient: QueryClient, children: Child[]): void {
+  const marks = getRevisionMarks(queryClient);
+  for (const child of children) {
+    const mark = marks[child.id];
+    if (mark?.revision !== child.revision) continue;
+    rollHome(queryClient, child, new Date(mark.confirmedAtMs));
+    rollProgress(queryClient, child, new Date(mark.confirmedAtMs));
+  }
+}
