@@ -2,6 +2,7 @@ import { createRecordModels } from "../../backend/src/models/recordModel";
 import type { Models, Store } from "../../backend/src/models/store";
 import { copyTables, type MemoryDatabase } from "./database";
 import { createAccessEventModel } from "./models/accessEventModel";
+import { createActivityModel } from "./models/activityModel";
 import { createAddendumModel } from "./models/addendumModel";
 import { createAssignmentModel } from "./models/assignmentModel";
 import { createAuthTokenModel } from "./models/authTokenModel";
@@ -32,6 +33,7 @@ function createModels(database: MemoryDatabase): Models {
   return {
     ...createRecordModels((tableName) => createRecordModel(database, tableName)),
     accessEvents: createAccessEventModel(database),
+    activity: createActivityModel(database),
     addenda: createAddendumModel(database),
     assignments: createAssignmentModel(database),
     authTokens: createAuthTokenModel(database),

@@ -1,7 +1,6 @@
 import type { postEndpoints } from "@inchstones/core";
 import * as postChangeService from "../services/postChangeService";
 import * as postService from "../services/postService";
-import { markSeen } from "../services/seenService";
 import type { Controller } from "./types";
 
 export const postController: Controller<typeof postEndpoints> = {
@@ -16,6 +15,4 @@ export const postController: Controller<typeof postEndpoints> = {
   }),
 
   deletePost: (context, { caller, params }) => postChangeService.deletePost(context, caller, params.id),
-
-  markSeen: (context, { caller, params, body }) => markSeen(context, caller, params.id, body.through),
 };

@@ -1,20 +1,19 @@
-import { and, desc, eq, inArray, lt, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { buildUnreadSql } from "./activityModel";
 import type { Database } from "./database";
 import { runPreparedQuery } from "./preparedQuery";
 import {
   digestDeliveries,
   pushDevices,
   reminders,
-  seenMarks,
   type DigestDeliveryRecord,
   type PushDeviceRecord,
   type ReminderRecord,
-  type SeenMarkRecord,
 } from "./tables/reminders";
 
 export interface DueDigest extends Pick<ReminderRecord, "userId" | "weekdays" | "time" | "timeZone"> {
   dueAt: Date;
-  /** Unseen posts by others in the user's circles since `digestedUntil`; 0 while the account awaits deletion. */
+  /** Unread posts by others in the user's circles since `digestedUntil`; 0 while the account awaits deletion. */
   newPostCount: number;
 }
 
@@ -33,8 +32,6 @@ export interface ReminderModel {
   /** Most recently registered first. */
   listPushDeviceIds(userId: string): Promise<string[]>;
   deletePushDevices(deviceIds: string[]): Promise<void>;
-  /** Stores `mark`, unless the stored one is later. */
-  advanceSeenMark(mark: SeenMarkRecord): Promise<void>;
   listDueDigests(now: Date): Promise<DueDigest[]>;
   /** Updates each digest that is still scheduled for its `dueAt`, and returns how many were. */
   rescheduleDigests(changes: DigestReschedule[]): Promise<number>;
@@ -50,10 +47,10 @@ function buildDueDigestsSql(now: Date): SQL {
       from memberships m
       join users u on u.id = m.user_id and u.deletion_requested_at is null
       join children c on c.id = m.child_id and c.deleted_at is null
-      left join seen_marks s on s.user_id = m.user_id and s.child_id = m.child_id
-      join posts p on p.child_id = m.child_id and p.author_id <> m.user_id and p.deleted_at is null
-      where m.user_id = r.user_id and m.status = 'active'
-        and p.created_at > greatest(r.digested_until, s.seen_through) and p.created_at <= ${now}) as "newPostCount"
+      join posts changed on changed.child_id = m.child_id and changed.author_id <> m.user_id
+      where m.user_id = r.user_id and m.status = 'active' and changed.deleted_at is null
+        and changed.created_at > r.digested_until and changed.created_at <= ${now}
+        and ${sql.raw(buildUnreadSql("post"))}) as "newPostCount"
   from reminders r
   where r.next_digest_at <= ${now}`;
 }
@@ -104,17 +101,6 @@ export function createReminderModel({ orm, client }: Database): ReminderModel {
 
     async deletePushDevices(deviceIds) {
       await orm.delete(pushDevices).where(inArray(pushDevices.deviceId, deviceIds));
-    },
-
-    async advanceSeenMark(mark) {
-      await orm
-        .insert(seenMarks)
-        .values(mark)
-        .onConflictDoUpdate({
-          target: [seenMarks.userId, seenMarks.childId],
-          set: { seenThrough: mark.seenThrough },
-          setWhere: lt(seenMarks.seenThrough, mark.seenThrough),
-        });
     },
 
     listDueDigests: (now) => runPreparedQuery({ client }, buildDueDigestsSql(now)),

@@ -1,6 +1,7 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import type { Pool } from "pg";
 import { createAccessEventModel, type AccessEventModel } from "./accessEventModel";
+import { createActivityModel, type ActivityModel } from "./activityModel";
 import { createAddendumModel, type AddendumModel } from "./addendumModel";
 import { createAssignmentModel, type AssignmentModel } from "./assignmentModel";
 import { createAuthTokenModel, type AuthTokenModel } from "./authTokenModel";
@@ -33,6 +34,7 @@ import { runPoolTransaction } from "./transaction";
 
 export interface Models extends RecordModels {
   accessEvents: AccessEventModel;
+  activity: ActivityModel;
   addenda: AddendumModel;
   assignments: AssignmentModel;
   authTokens: AuthTokenModel;
@@ -73,6 +75,7 @@ function createModels(database: Database): Models {
   return {
     ...createRecordModels((tableName) => createRecordModel(database, tableName)),
     accessEvents: createAccessEventModel(database),
+    activity: createActivityModel(database),
     addenda: createAddendumModel(database),
     assignments: createAssignmentModel(database),
     authTokens: createAuthTokenModel(database),

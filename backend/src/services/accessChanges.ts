@@ -1,14 +1,16 @@
 import type { NewAccessEvent } from "../models/tables/accessEvents";
 import type { ServiceContext } from "./context";
+import { closeObsoleteAccessRequests } from "./obsoleteAccessRequests";
 
 /**
  * Appends a change of membership, access, link or ownership to the access history, and makes every server
- * check the child's open sockets again. Call it in the transaction that makes the change.
+ * check the child's open sockets again. Call it after the change, in the same transaction.
  */
 export async function recordAccessChange(
   { store, clock }: ServiceContext,
   event: Omit<NewAccessEvent, "occurredAt" | "localDate">,
 ): Promise<void> {
   await store.accessEvents.insertAccessEvent({ ...event, occurredAt: clock.now() });
+  await closeObsoleteAccessRequests(store, event.childId);
   await store.clusterEvents.publishEvent({ type: "access.changed", childId: event.childId });
 }

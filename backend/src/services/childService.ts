@@ -11,6 +11,7 @@ import type { CallerMembership } from "../models/authTokenModel";
 import { DEFAULT_WEEK_START_DAY, type ChildRecord } from "../models/tables/children";
 import type { MembershipRecord } from "../models/tables/memberships";
 import { lockCallerUser } from "./accountService";
+import { loadUnreadCounts } from "./activityService";
 import {
   authorize,
   createForbiddenError,
@@ -86,10 +87,13 @@ function validateBirthDate({ clock }: ServiceContext, { dob, timeZone }: ChildRe
 }
 
 export async function listChildren(context: ServiceContext, caller: Caller): Promise<Child[]> {
-  const children = await loadChildren(context, caller.userId, caller.memberships);
-  return children.sort(
-    (a, b) => a.firstName.localeCompare(b.firstName) || a.createdAt.localeCompare(b.createdAt),
-  );
+  const [children, getUnreadCounts] = await Promise.all([
+    loadChildren(context, caller.userId, caller.memberships),
+    loadUnreadCounts(context, caller.memberships),
+  ]);
+  return children
+    .map((child) => ({ ...child, ...getUnreadCounts(child.id) }))
+    .sort((a, b) => a.firstName.localeCompare(b.firstName) || a.createdAt.localeCompare(b.createdAt));
 }
 
 export async function getChild(context: ServiceContext, caller: Caller, childId: string): Promise<Child> {

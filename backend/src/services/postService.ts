@@ -7,21 +7,11 @@ import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { buildPage, parseCursor } from "./pagination";
 import { createFieldError, ServiceError } from "./serviceError";
-
-/** In UTF-16 code units. */
-const MAX_EXCERPT_LENGTH = 120;
+import { buildExcerpt } from "./textExcerpt";
 
 const NEWEST_FIRST = { orderBy: ["sequenceNumber"], direction: "desc" } as const;
 
 const cursorKeySchema = z.tuple([z.coerce.number().pipe(z.int32())]);
-const graphemeSegmenter = new Intl.Segmenter();
-
-/** The start of `body` on one line, truncated at a grapheme boundary. */
-function buildExcerpt(body: string): string {
-  const line = body.replace(/\s+/g, " ");
-  const firstOmitted = graphemeSegmenter.segment(line).containing(MAX_EXCERPT_LENGTH);
-  return firstOmitted ? `${line.slice(0, firstOmitted.index).trimEnd()}…` : line;
-}
 
 /** Loads the parents and author names that `records` refer to, in at most two queries. */
 export async function loadPostSerializer(

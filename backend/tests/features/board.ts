@@ -1,12 +1,8 @@
-import { readSuccessBody } from "../../../test/support/api";
 import { createPost } from "../../../test/support/posts";
 import { BOARD_CASES } from "../support/accessTable/boardCases";
 import type { Feature } from "../support/features";
 
 export const feature: Feature = {
-  async addRecords({ owner, child }) {
-    await readSuccessBody(owner.post(`/children/${child.id}/seen`, {}));
-  },
   accessCases: BOARD_CASES,
   patchCases: {
     updatePost: async ({ users, child }) => ({

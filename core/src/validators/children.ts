@@ -33,6 +33,11 @@ export const childSchema = z.object({
     .describe(
       "Opaque. Changes whenever what the caller may read of the child does, the access history aside.",
     ),
+  unreadCount: z
+    .int()
+    .optional()
+    .describe("Unread items of `GET /activity`, up to 100. Only in `GET /children`."),
+  unreadPostCount: z.int().optional().describe("The posts among them."),
   membership: membershipSchema,
   assignedOrgs: z.array(orgReferenceSchema).describe("Organisations that assign the caller to this child."),
   assignmentPeriods: z

@@ -4,7 +4,6 @@ import { encodeMessage } from "../locales";
 import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
-  createInstantField,
   createTextField,
   idField,
   instantSchema,
@@ -111,12 +110,5 @@ export const postEndpoints = {
     method: "DELETE",
     path: "/posts/:id",
     summary: "Erases a post, for its author or the owner. Replies to it stay. A retry succeeds.",
-  },
-  markSeen: {
-    method: "POST",
-    path: "/children/:id/seen",
-    summary:
-      "Records that the caller has seen what was created up to `through` (by default, everything), so that digests leave it out. The mark never moves back.",
-    body: z.object({ through: replaceBlank(createInstantField("fields.through").optional(), undefined) }),
   },
 } as const satisfies Record<string, Endpoint>;

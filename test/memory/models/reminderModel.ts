@@ -1,6 +1,7 @@
 import type { ReminderModel } from "../../../backend/src/models/reminderModel";
 import type { ReminderRecord } from "../../../backend/src/models/tables/reminders";
 import { upsertRow, type MemoryDatabase } from "../database";
+import { listSourceArrivals } from "./activityModel";
 
 export function createReminderModel({ tables }: MemoryDatabase): ReminderModel {
   const listReminders: ReminderModel["listReminders"] = async (userId) =>
@@ -14,23 +15,14 @@ export function createReminderModel({ tables }: MemoryDatabase): ReminderModel {
     return tables.reminders.find((reminder) => reminder.userId === userId && reminder.type === "boardDigest");
   }
 
-  function isSeen(userId: string, childId: string, instant: Date): boolean {
-    return tables.seenMarks.some(
-      (mark) => mark.userId === userId && mark.childId === childId && mark.seenThrough >= instant,
-    );
-  }
-
   function countNewPosts({ userId, digestedUntil }: ReminderRecord, now: Date): number {
     if (!digestedUntil || tables.users.some((user) => user.id === userId && user.deletionRequestedAt))
       return 0;
-    const childIds = tables.memberships
+    return tables.memberships
       .filter((membership) => membership.userId === userId && membership.status === "active")
-      .map((membership) => membership.childId)
-      .filter((childId) => tables.children.some((child) => child.id === childId && !child.deletedAt));
-    return tables.posts
-      .filter((post) => childIds.includes(post.childId) && post.authorId && post.authorId !== userId)
-      .filter((post) => !post.deletedAt && !isSeen(userId, post.childId, post.createdAt))
-      .filter((post) => post.createdAt > digestedUntil && post.createdAt <= now).length;
+      .filter(({ childId }) => tables.children.some((child) => child.id === childId && !child.deletedAt))
+      .flatMap((membership) => listSourceArrivals(tables, membership, "post", digestedUntil))
+      .filter(({ isUnread, arrivedAt }) => isUnread && arrivedAt > digestedUntil && arrivedAt <= now).length;
   }
 
   return {
@@ -45,10 +37,6 @@ export function createReminderModel({ tables }: MemoryDatabase): ReminderModel {
         .map((device) => device.deviceId),
     async deletePushDevices(deviceIds) {
       tables.pushDevices = tables.pushDevices.filter((device) => !deviceIds.includes(device.deviceId));
-    },
-    async advanceSeenMark(mark) {
-      if (!isSeen(mark.userId, mark.childId, mark.seenThrough))
-        upsertRow(tables.seenMarks, mark, ["userId", "childId"]);
     },
     listDueDigests: async (now) =>
       tables.reminders.flatMap((reminder) => {

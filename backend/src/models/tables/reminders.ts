@@ -12,7 +12,6 @@ import {
 } from "drizzle-orm/pg-core";
 import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
-import { children } from "./children";
 import { INSTANT, NOT_IN_CHILD_RECORD } from "./columns";
 
 export const reminderType = pgEnum("reminder_type", ["sessionLog", "boardDigest"]);
@@ -69,23 +68,6 @@ export const digestDeliveries = pgTable(
 );
 export type DigestDeliveryRecord = typeof digestDeliveries.$inferSelect;
 
-/** What was created for the child up to `seenThrough` is not new to the user. */
-export const seenMarks = pgTable(
-  "seen_marks",
-  {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
-    childId: uuid()
-      .notNull()
-      .references(() => children.id, { onDelete: "cascade" }),
-    seenThrough: timestamp(INSTANT).notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.userId, table.childId] }), index().on(table.childId)],
-);
-export type SeenMarkRecord = typeof seenMarks.$inferSelect;
-
 export const remindersDeclaration: TableDeclaration<typeof reminders> = NOT_IN_CHILD_RECORD;
 export const pushDevicesDeclaration: TableDeclaration<typeof pushDevices> = NOT_IN_CHILD_RECORD;
 export const digestDeliveriesDeclaration: TableDeclaration<typeof digestDeliveries> = NOT_IN_CHILD_RECORD;
-export const seenMarksDeclaration: TableDeclaration<typeof seenMarks> = NOT_IN_CHILD_RECORD;

@@ -33,5 +33,4 @@ export const BOARD_CASES: AccessCase[] = [
     buildCall: targetPost({ pinned: true }),
   },
   { endpoint: "deletePost", allowed: [...OWNER, ...AUTHOR], changes: "posts", buildCall: targetPost() },
-  { endpoint: "markSeen", allowed: MEMBERS, changes: "seenMarks", buildCall: targetChild({}) },
 ];

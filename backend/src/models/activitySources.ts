@@ -1,0 +1,63 @@
+import { isScoped, type ActivityKind } from "@inchstones/core";
+import { defineActivitySource, type ActivitySource } from "./activitySource";
+
+/** News is read from the records themselves, so it follows their edits, deletions and readers. */
+export const ACTIVITY_SOURCES: Record<ActivityKind, ActivitySource> = {
+  session: defineActivitySource({
+    tableName: "sessions",
+    arrivalColumn: "createdAt",
+    actorColumn: "authorId",
+    where: { voided: false },
+    goalIdsSql: "select goal_id from goal_entries where session_id = changed.id",
+    // Whether a scoped member may read the text depends on every entry, so their item has none.
+    describeRecord: (session, reader) => ({ text: isScoped(reader) ? "" : session.whatHappened }),
+  }),
+
+  post: defineActivitySource({
+    tableName: "posts",
+    arrivalColumn: "createdAt",
+    actorColumn: "authorId",
+    where: { deletedAt: null },
+    describeRecord: (post) => ({ text: post.body }),
+  }),
+
+  "goal-set": defineActivitySource({
+    tableName: "goals",
+    arrivalColumn: "createdAt",
+    actorColumn: "createdBy",
+    where: {},
+    describeRecord: (goal) => ({ text: goal.title }),
+  }),
+
+  "goal-achieved": defineActivitySource({
+    tableName: "goals",
+    arrivalColumn: "achievedAt",
+    actorColumn: "achievedBy",
+    where: {},
+    describeRecord: (goal) => ({ text: goal.title }),
+  }),
+
+  note: defineActivitySource({
+    tableName: "notes",
+    arrivalColumn: "createdAt",
+    actorColumn: "authorId",
+    where: { deletedAt: null },
+    describeRecord: (note) => ({ text: note.body, variant: note.kind }),
+  }),
+
+  import: defineActivitySource({
+    tableName: "importedGoals",
+    itemIdColumn: "importId",
+    arrivalColumn: "createdAt",
+    actorColumn: "authorId",
+    where: {},
+  }),
+
+  "access-request": defineActivitySource({
+    tableName: "accessRequests",
+    arrivalColumn: "createdAt",
+    actorColumn: "authorId",
+    where: { status: "waiting" },
+    awaitsAnswer: true,
+  }),
+};
