@@ -1,4 +1,4 @@
-import { APP_SCHEME, LIMITS, SERVER_TIME_HEADER } from "@inchstones/core";
+import { APP_SCHEME, SERVER_TIME_HEADER } from "@inchstones/core";
 import cors from "cors";
 import express, { type Express } from "express";
 import helmet from "helmet";
@@ -45,7 +45,7 @@ export function buildApp(
   app.use(createRequestLimit(rateLimitScale));
   // Load balancers check health over plain HTTP.
   app.get("/health", createHealthHandler(context));
-  app.use(createHttpsOnly(transportPolicy), express.json({ limit: LIMITS.requestBodyBytes }));
+  app.use(createHttpsOnly(transportPolicy));
 
   app.use(createCompression(), createApiRoutes(context));
   app.use(createAppLinkRoutes(browserOrigin ? `${browserOrigin}/` : `${APP_SCHEME}://`));

@@ -35,14 +35,14 @@ export function startPrefetching(
   let pendingTasks: PrefetchTask[] = [];
 
   function needsFetch(task: PrefetchTask): boolean {
-    const { name, isPerChild } = task.endpoint;
+    const { name, isPerChild, isDateIndependent } = task.endpoint;
     const { isInvalidated, dataUpdatedAt = 0 } = queryCache.get(task.queryHash)?.state ?? {};
     const now = DateTime.fromJSDate(clock.getTime());
     // Care areas have no revision.
     if (name === "listCareAreas")
       return dataUpdatedAt < Math.max(launchedAtMs, now.toMillis() - CARE_AREAS_MAX_AGE_MS);
     if (isInvalidated || !revisions.isCurrent(task)) return true;
-    return !isPerChild && !now.hasSame(DateTime.fromMillis(dataUpdatedAt), "day");
+    return !isPerChild && !isDateIndependent && !now.hasSame(DateTime.fromMillis(dataUpdatedAt), "day");
   }
 
   async function runTask(task: PrefetchTask): Promise<void> {
