@@ -1,3 +1,4 @@
+import { pickFile } from "./src/device/phone/filePicker";
 import "./src/device/phone/intlPolyfills";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { setStringAsync } from "expo-clipboard";
@@ -42,6 +43,7 @@ export function createPhoneDevice(apiUrl: string): Device {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
     copyText: setStringAsync,
     keepScreenAwake,
+    pickFile,
     playTapFeedback: () => void selectionAsync(),
     openSystemSettings: () => void Linking.openSettings(),
     DateTimePicker,

@@ -54,6 +54,7 @@ test("the digest, purge and queue maintenance jobs are registered with cron", as
     "maintainJobQueue",
     "purgeExpiredData",
     "sendDueDigests",
+    "settlePendingCircles",
   ]);
 });
 

@@ -5,6 +5,7 @@ import type { Device, Unsubscribe } from "../../../mobile/src/device/types";
 import type { SecretStorage } from "../../../mobile/src/device/types/storage";
 import { DateTimePicker } from "./DateTimePicker";
 import { documents } from "./documents";
+import { pickFile } from "./filePicker";
 import { keepScreenAwake } from "./keepAwake";
 import { createLocalNotifications } from "./notifications";
 import { QrScanner } from "./QrScanner";
@@ -65,6 +66,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     announceMessage: createAnnouncer(),
     copyText: (text) => navigator.clipboard.writeText(text),
     keepScreenAwake,
+    pickFile,
     playTapFeedback: () => void navigator.vibrate?.(10),
     openSystemSettings: () =>
       window.alert("Use the site settings beside the address bar to change this permission."),

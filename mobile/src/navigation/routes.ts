@@ -22,7 +22,7 @@ export type ChildrenRoutes = {
   ChildHome: ChildParams;
   ChildMore: ChildParams;
   Goals: ChildParams & { status?: GoalStatus };
-  GoalEditor: ChildParams & { goalId?: string };
+  GoalEditor: ChildParams & { goalId?: string; previousGoalId?: string };
   GoalDetail: ChildParams & { goalId: string };
   /** `sessionId` edits that session. The preset fills in a new one. */
   LogSession: ChildParams & SessionPreset & { sessionId?: string };

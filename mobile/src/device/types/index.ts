@@ -1,6 +1,7 @@
 import type { AxiosRequestConfig } from "axios";
 import type { ComponentType } from "react";
 import type { DocumentOutput } from "./documents";
+import type { PickFile } from "./filePicker";
 import type { LocalNotifications } from "./notifications";
 import type { OpenSocket } from "./socket";
 import type { DeviceCrypto, KeyValueStorage, SecretStorage } from "./storage";
@@ -48,6 +49,7 @@ export interface Device {
   copyText(text: string): Promise<unknown>;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): Unsubscribe;
+  pickFile: PickFile;
   playTapFeedback(): void;
   openSystemSettings(): void;
   /** Open while it is mounted. */

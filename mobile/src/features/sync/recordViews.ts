@@ -88,12 +88,22 @@ function buildReminderView(): RecordView {
   };
 }
 
+function buildOpeningView(): RecordView {
+  return {
+    title: t("circle.history.title"),
+    subtitle: t("circle.events.own.opened"),
+    text: "",
+    discardMessage: t("unsent.record.creation.discard"),
+  };
+}
+
 const VIEW_BUILDERS: {
   [Name in OutboxKindName]: (record: OutboxRecord<Name>, context: ViewContext) => RecordView;
 } = {
   session: buildSessionView,
   addendum: buildAddendumView,
   reminder: buildReminderView,
+  opening: buildOpeningView,
 };
 
 export function buildRecordView<Name extends OutboxKindName>(

@@ -1,11 +1,17 @@
 import { z } from "zod";
 import { deliveryStateSchema, type OutboxKind } from "../outboxRecord";
 import { addendumKind } from "./addendum";
+import { openingKind } from "./opening";
 import { reminderKind } from "./reminder";
 import { sessionKind } from "./session";
 
 /** Each key is the `kind` of its records, and the prefix of their storage keys. */
-export const OUTBOX_KINDS = { session: sessionKind, addendum: addendumKind, reminder: reminderKind };
+export const OUTBOX_KINDS = {
+  session: sessionKind,
+  addendum: addendumKind,
+  reminder: reminderKind,
+  opening: openingKind,
+};
 export type OutboxKindName = keyof typeof OUTBOX_KINDS;
 
 const outboxChangeSchema = z.union(Object.values(OUTBOX_KINDS).map(({ schema }) => schema));
