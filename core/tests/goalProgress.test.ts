@@ -115,7 +115,13 @@ describe("thinning", () => {
 describe("queued revisions", () => {
   const stored = calculateProgress(goal, buildPoints([30, 50]));
   const periodStart = new Date("2026-03-01T00:00:00Z");
-  const applyRevision = (revision) => applyQueuedRevisions(goal, stored, [revision], periodStart, "user-1");
+  const applyRevision = (revision) =>
+    applyQueuedRevisions(
+      goal,
+      stored,
+      { revisions: [revision], userId: "user-1", timeZone: "UTC" },
+      periodStart,
+    );
   const buildUpsert = (id, date, value) => ({
     id,
     startedAt: `${date}T10:00:00.000Z`,

@@ -1,25 +1,32 @@
-import { locationTypeSchema, type EntrySeries, type LocationType } from "@inchstones/core";
+import {
+  createEntrySeries,
+  locationTypeSchema,
+  NO_LOCATION_INDEX,
+  type EntrySeries,
+  type LocationType,
+} from "@inchstones/core";
 
-interface SeriesEntry {
+export interface TestEntry {
   sessionId: string;
   startedAt: Date | string;
   value: number;
-  locationType?: LocationType;
+  locationType?: LocationType | null;
   authorKey?: string;
+  sampleSize?: number;
 }
 
 /** Each author's tag is their whole key. */
-export function buildEntrySeries(entries: SeriesEntry[]): EntrySeries {
-  const times = entries.map(({ startedAt }) => new Date(startedAt).getTime());
-  const authorTags = [...new Set(entries.map(({ authorKey }) => authorKey ?? ""))];
-  return {
-    entryCount: entries.length,
-    authorTags,
-    getTime: (index) => times[index]!,
-    getValue: (index) => entries[index]!.value,
-    getAuthorIndex: (index) => authorTags.indexOf(entries[index]!.authorKey ?? ""),
-    getLocationIndex: (index) => locationTypeSchema.options.indexOf(entries[index]!.locationType ?? "home"),
-    getSessionId: (index) => entries[index]!.sessionId,
-    slice: (startIndex) => buildEntrySeries(entries.slice(startIndex)),
-  };
+export function buildEntrySeries(entries: TestEntry[]): EntrySeries {
+  return createEntrySeries(
+    entries.map(
+      ({ sessionId, startedAt, value, locationType = "home", authorKey = "author-1", sampleSize = 0 }) => ({
+        sessionId,
+        time: new Date(startedAt).getTime(),
+        value,
+        authorTag: authorKey,
+        locationIndex: locationType ? locationTypeSchema.options.indexOf(locationType) : NO_LOCATION_INDEX,
+        sampleSize,
+      }),
+    ),
+  );
 }

@@ -1,4 +1,5 @@
-import { calculateGoalProgress, DAY_MS, RECENT_ENTRY_COUNT } from "@inchstones/core";
+import { buildEntryData, calculateGoalProgress, DAY_MS } from "@inchstones/core";
+import { sumBy } from "es-toolkit";
 import { getTrendDependencies } from "../../backend/src/services/trendDependencies";
 import { buildEntry, logSession, type TestUser } from "./api";
 import { buildEntrySeries } from "./entrySeries";
@@ -13,6 +14,11 @@ export function buildGoal(overrides = {}) {
     title: "Stack five blocks",
     measureType: "percent",
     unit: "",
+    ratingLabels: [],
+    allowedHelp: "",
+    countBasis: "session",
+    steps: [],
+    successRule: null,
     baseline: 20,
     target: 80,
     targetDate: null,
@@ -41,10 +47,14 @@ export function buildPoints(values: number[], days = values.map((_, index) => 7 
 export function calculateProgress(goal, points, timeZone = "UTC") {
   const series = buildEntrySeries(points);
   const firstEntryAt = points.length > 0 ? new Date(points[0].startedAt) : null;
+  const total = sumBy(points, ({ value }) => value);
+  const stored = { series, latestSeries: series, total, latestTotal: total, firstEntryAt };
+  const dependencies = getTrendDependencies(timeZone, new Date(points.at(-1)?.startedAt ?? FIRST_DAY_MS));
+  const data = buildEntryData(goal, stored, dependencies);
   return calculateGoalProgress(
     { ...goal, createdAt: new Date(goal.createdAt) },
-    { series, overallSeries: series, recentPoints: points.slice(-RECENT_ENTRY_COUNT), firstEntryAt },
-    getTrendDependencies(timeZone, new Date(points.at(-1)?.startedAt ?? FIRST_DAY_MS)),
+    { ...data, overallSeries: data.series },
+    dependencies,
     (authorKey) => ({ authorKey, authorName: `Name of ${authorKey}` }),
   );
 }

@@ -3,6 +3,7 @@ import { eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
 import { runPreparedQuery } from "./preparedQuery";
+import { IMPORTED_ENTRIES, LOGGED_ENTRIES } from "./progressModel";
 import { goals, goalTombstones, type GoalRecord, type GoalTombstoneRecord } from "./tables/goals";
 
 /** `hasEntries` counts voided entries too; `latestEntry` skips them. */
@@ -37,13 +38,18 @@ interface GoalUsageRow {
 }
 
 function buildGoalUsageSql(goalIds: string[], latestBefore: Date): SQL {
+  const latestOnlySql = sql`order by "startedAt" desc, "sessionId" desc limit 1`;
   return sql`
-    select goal.id as "goalId", exists(select from goal_entries where goal_id = goal.id) as "hasEntries", latest.*
+    select goal.id as "goalId", latest.*,
+      exists(select from goal_entries where goal_id = goal.id) or exists(select from ${IMPORTED_ENTRIES}) as "hasEntries"
     from unnest(${sql.param(goalIds)}::uuid[]) as goal(id)
     left join lateral (
-      select session_id as "sessionId", started_at as "startedAt", value from goal_entries
-      where goal_id = goal.id and not voided and not session_voided and started_at < ${latestBefore}
-      order by started_at desc, session_id desc limit 1
+      (select session_id as "sessionId", started_at as "startedAt", value from ${LOGGED_ENTRIES}
+        and started_at < ${latestBefore} ${latestOnlySql})
+      union all
+      (select id as "sessionId", started_at as "startedAt", value from ${IMPORTED_ENTRIES}
+        and started_at < ${latestBefore} ${latestOnlySql})
+      ${latestOnlySql}
     ) as latest on true`;
 }
 

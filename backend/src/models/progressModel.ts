@@ -1,7 +1,7 @@
-import type { AuthorLookup, EntrySeries, MeasuredGoal } from "@inchstones/core";
+import type { AuthorLookup, MeasuredGoal, StoredEntries } from "@inchstones/core";
 import { sql, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
-import { PackedSeries } from "./packedSeries";
+import { PACKED_IMPORTED_ENTRY_SQL, PackedSeries } from "./packedSeries";
 import { runPreparedQuery } from "./preparedQuery";
 import { createAuthorNameReader, formatInstantSql, type AuthorColumns } from "./sessionRows";
 
@@ -14,13 +14,8 @@ export interface EntryQuery {
   latestBefore: Date;
   /** The most entries in `latestSeries`. */
   latestCount: number;
-}
-
-/** One goal's entries, except those that are voided or in a voided session. */
-export interface StoredEntries {
-  series: EntrySeries;
-  latestSeries: EntrySeries;
-  firstEntryAt: Date | null;
+  /** The goals that need `total` and `latestTotal`. */
+  summedGoalIds?: string[];
 }
 
 export type MeasuredGoalRecord = MeasuredGoal & { createdAt: Date };
@@ -34,40 +29,54 @@ export interface ProgressModel {
   loadAuthorLookup(childId: string): Promise<AuthorLookup>;
 }
 
-interface EntriesRow {
-  entries: string | null;
-  authorTags: string | null;
-  latestEntries: string | null;
-  latestAuthorTags: string | null;
-  firstEntryAt: Date | null;
+type SeriesColumn = `${"logged" | "imported"}${"Entries" | "LatestEntries"}`;
+type EntriesRow = Record<SeriesColumn, string | null> &
+  Pick<StoredEntries, "total" | "latestTotal" | "firstEntryAt">;
+
+/** The entries of the relation `goal` that count, for a `from` clause. */
+export const LOGGED_ENTRIES = sql`goal_entries where goal_id = goal.id and not voided and not session_voided`;
+export const IMPORTED_ENTRIES = sql`imported_entries where goal_id = goal.id`;
+
+const PACKED_ROWS = {
+  logged: sql`select packed_entry, started_at, session_id from ${LOGGED_ENTRIES}`,
+  imported: sql`select ${sql.raw(PACKED_IMPORTED_ENTRY_SQL)} as packed_entry, started_at, id as session_id from ${IMPORTED_ENTRIES}`,
+};
+
+function buildSeriesColumns(
+  source: keyof typeof PACKED_ROWS,
+  { from, to, latestBefore, latestCount }: EntryQuery,
+): SQL {
+  return sql`
+    (select string_agg(packed_entry, null) from (
+      ${PACKED_ROWS[source]} and started_at >= ${from ?? "-infinity"} and started_at < ${to}
+      order by started_at, session_id
+    ) as entry) as ${sql.identifier(`${source}Entries`)},
+    (select string_agg(packed_entry, null) from (
+      select * from (
+        ${PACKED_ROWS[source]} and started_at < ${latestBefore}
+        order by started_at desc, session_id desc limit (select ${latestCount}::int)
+      ) as newest_first
+      order by started_at, session_id
+    ) as entry) as ${sql.identifier(`${source}LatestEntries`)}`;
 }
 
-const COUNTED_ENTRIES = sql`goal_entries where goal_id = goal.id and not voided and not session_voided`;
+function buildTotalSql(summedGoalIds: string[], before: Date): SQL {
+  if (summedGoalIds.length === 0) return sql`0`;
+  const [logged, imported] = [LOGGED_ENTRIES, IMPORTED_ENTRIES].map(
+    (entries) => sql`(select coalesce(sum(value), 0) from ${entries} and started_at < ${before})`,
+  );
+  return sql`case when goal.id = any(${sql.param(summedGoalIds)}::uuid[]) then ${logged} + ${imported} else 0 end`;
+}
 
-/** Every scan is a range of the index `goal_entries_progress`. `(select value)` keeps one plan for all values. */
-function buildEntriesQuery(goalIds: string[], { from, to, latestBefore, latestCount }: EntryQuery): SQL {
+/** Every scan is a range of its table's `progress` index. `(select value)` keeps one plan for all values. */
+function buildEntriesQuery(goalIds: string[], query: EntryQuery): SQL {
+  const { to, latestBefore, summedGoalIds = [] } = query;
   return sql`
-    select series.*, latest.*, (select min(started_at) from ${COUNTED_ENTRIES}) as "firstEntryAt"
-    from unnest((select ${sql.param(goalIds)}::uuid[])) with ordinality as goal(id, position),
-    lateral (
-      select string_agg(packed_entry, null) as entries, string_agg(author_tag, null) as "authorTags"
-      from (
-        select packed_entry, author_tag from ${COUNTED_ENTRIES}
-          and started_at >= ${from ?? "-infinity"} and started_at < ${to}
-        order by started_at, session_id
-      ) as entry
-    ) as series,
-    lateral (
-      select string_agg(packed_entry, null) as "latestEntries", string_agg(author_tag, null) as "latestAuthorTags"
-      from (
-        select * from (
-          select packed_entry, author_tag, started_at, session_id from ${COUNTED_ENTRIES}
-            and started_at < ${latestBefore}
-          order by started_at desc, session_id desc limit (select ${latestCount}::int)
-        ) as newest_first
-        order by started_at, session_id
-      ) as entry
-    ) as latest
+    select ${buildSeriesColumns("logged", query)}, ${buildSeriesColumns("imported", query)},
+      ${buildTotalSql(summedGoalIds, to)} as total, ${buildTotalSql(summedGoalIds, latestBefore)} as "latestTotal",
+      least((select min(started_at) from ${LOGGED_ENTRIES}), (select min(started_at) from ${IMPORTED_ENTRIES}))
+        as "firstEntryAt"
+    from unnest((select ${sql.param(goalIds)}::uuid[])) with ordinality as goal(id, position)
     order by goal.position`;
 }
 
@@ -79,7 +88,7 @@ export function createProgressModel(database: Database): ProgressModel {
         sql`
           select id, area_key as "areaKey", status, ${sql.raw(formatInstantSql("achieved_at"))} as "achievedAt",
             measure_type as "measureType", baseline, target, stays_at_or_below as "staysAtOrBelow",
-            created_at as "createdAt"
+            count_basis as "countBasis", success_rule as "successRule", created_at as "createdAt"
           from goals where child_id = ${childId} order by created_at, id`,
       ),
 
@@ -87,8 +96,10 @@ export function createProgressModel(database: Database): ProgressModel {
       const rows = await runPreparedQuery<EntriesRow>(database, buildEntriesQuery(goalIds, query));
       // Empties `rows`, which under load can stay in V8's old generation and keep the large strings alive.
       return rows.splice(0).map((row) => ({
-        series: PackedSeries.parse(row.entries, row.authorTags),
-        latestSeries: PackedSeries.parse(row.latestEntries, row.latestAuthorTags),
+        series: PackedSeries.parse(row.loggedEntries).merge(row.importedEntries),
+        latestSeries: PackedSeries.parse(row.loggedLatestEntries).merge(row.importedLatestEntries),
+        total: row.total,
+        latestTotal: row.latestTotal,
         firstEntryAt: row.firstEntryAt,
       }));
     },

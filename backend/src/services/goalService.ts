@@ -13,27 +13,17 @@ import {
   type Membership,
   type Permission,
 } from "@inchstones/core";
-import { omit } from "es-toolkit";
+import type { CallerMembership } from "../models/authTokenModel";
 import type { GoalUsage } from "../models/goalModel";
 import type { GoalRecord } from "../models/tables/goals";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
 import { applyGoalChanges, requireSameEntryScale, selectRepeatedFields } from "./goalChanges";
+import { convertLatestEntries, serializeGoal } from "./goalSerializer";
 import { requireBelowLimit } from "./growthLimits";
 import { mergeEditedFields } from "./repeatedCreation";
 import { createFieldError, ServiceError } from "./serviceError";
-
-function serializeGoal(goal: GoalRecord, usage?: GoalUsage): Goal {
-  return {
-    ...omit(goal, ["editedFields", "achievedBy", "allowsHelp", "stepCount"]),
-    achievedAt: goal.achievedAt?.toISOString() ?? null,
-    createdAt: goal.createdAt.toISOString(),
-    updatedAt: goal.updatedAt.toISOString(),
-    hasEntries: usage?.hasEntries ?? false,
-    latestEntry: usage?.latestEntry ?? null,
-  };
-}
 
 function listGoalUsage({ store, clock }: ServiceContext, goalIds: string[]): Promise<GoalUsage[]> {
   return store.goals.listGoalUsage(goalIds, getFutureThreshold(clock.now()));
@@ -54,14 +44,16 @@ export async function listGoals(
   childId: string,
   status?: GoalStatus,
 ): Promise<Goal[]> {
-  const goalsInScope = await listGoalsInScope(context, authorize(context, caller, childId, "read"));
+  const membership = authorize(context, caller, childId, "read");
+  const goalsInScope = await listGoalsInScope(context, membership);
   const goals = goalsInScope.filter((goal) => !status || goal.status === status);
   const usages = await listGoalUsage(
     context,
     goals.map((goal) => goal.id),
   );
   const usagesByGoalId = new Map(usages.map((usage) => [usage.goalId, usage]));
-  return goals.map((goal) => serializeGoal(goal, usagesByGoalId.get(goal.id)));
+  const serializedGoals = goals.map((goal) => serializeGoal(goal, usagesByGoalId.get(goal.id)));
+  return convertLatestEntries(context, membership, serializedGoals);
 }
 
 function authorizeGoalArea(
@@ -69,7 +61,7 @@ function authorizeGoalArea(
   caller: Caller,
   { childId, areaKey }: Pick<GoalRecord, "childId" | "areaKey">,
   permission: Permission,
-): Membership {
+): CallerMembership {
   const membership = authorize(context, caller, childId, permission);
   if (!isAreaInScope(membership, areaKey)) throw createForbiddenError();
   return membership;
@@ -80,16 +72,16 @@ async function authorizeGoal(
   caller: Caller,
   goalId: string,
   permission: Permission,
-): Promise<{ goal: GoalRecord; membership: Membership }> {
+): Promise<{ goal: GoalRecord; membership: CallerMembership }> {
   const goal = await context.store.goals.findGoal(goalId);
   if (!goal) throw createForbiddenError();
   return { goal, membership: authorizeGoalArea(context, caller, goal, permission) };
 }
 
 export async function getGoal(context: ServiceContext, caller: Caller, goalId: string): Promise<Goal> {
-  const { goal } = await authorizeGoal(context, caller, goalId, "read");
+  const { goal, membership } = await authorizeGoal(context, caller, goalId, "read");
   const [usage] = await listGoalUsage(context, [goalId]);
-  return serializeGoal(goal, usage);
+  return (await convertLatestEntries(context, membership, [serializeGoal(goal, usage)]))[0]!;
 }
 
 async function validateGoalArea(
@@ -191,7 +183,7 @@ async function changeGoal(
 
     const goal = applyGoalChanges(stored, changes, context.clock.now());
     await store.goals.saveGoal(goal);
-    return serializeGoal(goal, usage);
+    return (await convertLatestEntries(transaction, membership, [serializeGoal(goal, usage)]))[0]!;
   });
 }
 

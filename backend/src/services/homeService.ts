@@ -1,4 +1,5 @@
 import { getWeekBounds, type Home, type Membership, type NextSteps } from "@inchstones/core";
+import { findAboutMe } from "./aboutMeService";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { findLatestPost } from "./postService";
@@ -23,12 +24,13 @@ export async function getHome(context: ServiceContext, caller: Caller, childId: 
   const week = getWeekBounds({ timeZone: membership.childTimeZone, weekStartDay }, context.clock.now());
   const activeGoals = goals.filter((goal) => goal.status === "active");
 
-  const [weekTotals, latestPost, trends, nextSteps, lastOwnSession] = await Promise.all([
+  const [weekTotals, latestPost, trends, nextSteps, lastOwnSession, aboutMe] = await Promise.all([
     sumSessionTime(context, membership, week),
     findLatestPost(context, childId),
     listGoalTrends(context, membership, activeGoals),
     listTherapistNextSteps(context, membership),
     findLastOwnSession(context, membership),
+    findAboutMe(context, childId),
   ]);
   return {
     activeGoals: activeGoals.length,
@@ -38,5 +40,6 @@ export async function getHome(context: ServiceContext, caller: Caller, childId: 
     trends,
     nextSteps,
     lastOwnSession,
+    aboutMe,
   };
 }

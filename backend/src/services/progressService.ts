@@ -1,4 +1,5 @@
 import {
+  buildEntryData,
   buildSparkline,
   calculateGoalProgress,
   calculateGoalTrend,
@@ -8,14 +9,12 @@ import {
   getStartOfDate,
   getWindowPeriod,
   isAreaInScope,
-  listRecentPoints,
   MAX_SAMPLE_ENTRIES,
-  RECENT_ENTRY_COUNT,
-  selectOverallEntries,
   summarizeAreas,
   type GoalEntryData,
   type GoalProgress,
   type HomeTrend,
+  type MeasuredGoal,
   type Period,
   type Progress,
   type ProgressQuery,
@@ -23,7 +22,9 @@ import {
 import type { CallerMembership } from "../models/authTokenModel";
 import type { MeasuredGoalRecord } from "../models/progressModel";
 import { authorize, type Caller } from "./authorization";
+import { loadChartChanges, type ChartChanges } from "./chartNotes";
 import type { ServiceContext } from "./context";
+import { serializeNotes } from "./noteReadService";
 import { getTrendDependencies } from "./trendDependencies";
 
 interface EntryBounds {
@@ -58,27 +59,35 @@ export async function listMeasuredGoalsInScope(
 }
 
 /** Leaves out the entries of sessions that have not happened yet. */
-async function listEntryData(
+export async function listEntryData(
   { store, clock }: ServiceContext,
   { childTimeZone }: CallerMembership,
-  goals: MeasuredGoalRecord[],
+  goals: MeasuredGoal[],
   { from, to, isReviewPeriod }: EntryBounds,
 ): Promise<GoalEntryData[]> {
   const threshold = getFutureThreshold(clock.now());
   const end = to && to < threshold ? to : threshold;
   // An all-time series already ends with the latest entries.
   const isAllTime = !from && !to;
-  const latestQuery = isReviewPeriod
-    ? { latestBefore: end, latestCount: RECENT_ENTRY_COUNT }
-    : { latestBefore: threshold, latestCount: isAllTime ? 0 : MAX_SAMPLE_ENTRIES };
-  const goalIds = goals.map((goal) => goal.id);
-  const results = await store.progress.listEntries(goalIds, { from, to: end, ...latestQuery });
+  const results = await store.progress.listEntries(
+    goals.map(({ id }) => id),
+    {
+      from,
+      to: end,
+      latestBefore: isReviewPeriod ? end : threshold,
+      latestCount: isAllTime ? 0 : MAX_SAMPLE_ENTRIES,
+      summedGoalIds: goals.filter(({ countBasis }) => countBasis === "total").map(({ id }) => id),
+    },
+  );
 
   const dependencies = getTrendDependencies(childTimeZone, clock.now());
-  return results.map(({ series, latestSeries, firstEntryAt }) => {
-    const latest = isAllTime ? series : latestSeries;
-    const overallSeries = isReviewPeriod ? series : selectOverallEntries(latest, dependencies);
-    return { series, overallSeries, recentPoints: listRecentPoints(latest), firstEntryAt };
+  return results.map((stored, index) => {
+    const { series } = stored;
+    const latestSeries = isAllTime
+      ? series.slice(Math.max(0, series.entryCount - MAX_SAMPLE_ENTRIES))
+      : stored.latestSeries;
+    const data = buildEntryData(goals[index]!, { ...stored, latestSeries }, dependencies);
+    return isReviewPeriod ? { ...data, overallSeries: data.series } : data;
   });
 }
 
@@ -88,13 +97,17 @@ export async function listGoalProgress(
   membership: CallerMembership,
   goals: MeasuredGoalRecord[],
   bounds: EntryBounds,
+  changes: ChartChanges,
 ): Promise<GoalProgress[]> {
   const [entryData, getAuthor] = await Promise.all([
     listEntryData(context, membership, goals, bounds),
     context.store.progress.loadAuthorLookup(membership.childId),
   ]);
   const dependencies = getTrendDependencies(membership.childTimeZone, context.clock.now());
-  return goals.map((goal, index) => calculateGoalProgress(goal, entryData[index]!, dependencies, getAuthor));
+  return goals.map((goal, index) => ({
+    ...calculateGoalProgress(goal, entryData[index]!, dependencies, getAuthor),
+    changeMarks: changes.listMarks(entryData[index]!),
+  }));
 }
 
 /** Trends over the default window. `goals` must already be limited to the areas of `membership`. */
@@ -120,7 +133,15 @@ export async function getProgress(
 ): Promise<Progress> {
   const membership = authorize(context, caller, childId, "read");
   const { period, bounds } = resolveQuery(query, membership.childTimeZone, context.clock.now());
-  const goalsInScope = await listMeasuredGoalsInScope(context, membership);
-  const goals = await listGoalProgress(context, membership, goalsInScope, bounds);
-  return { period, goals, areas: summarizeAreas(goals) };
+  const [goalsInScope, changes] = await Promise.all([
+    listMeasuredGoalsInScope(context, membership),
+    loadChartChanges(context, membership, bounds),
+  ]);
+  const goals = await listGoalProgress(context, membership, goalsInScope, bounds, changes);
+  return {
+    period,
+    goals,
+    areas: summarizeAreas(goals),
+    changes: await serializeNotes(context, changes.records),
+  };
 }

@@ -9,8 +9,10 @@ import {
 } from "@inchstones/core";
 import type { CallerMembership } from "../models/authTokenModel";
 import { authorize, type Caller } from "./authorization";
+import { buildPackFilters, listPackWins, loadChartChanges, type ChartChanges } from "./chartNotes";
 import type { ServiceContext } from "./context";
 import { listGoals } from "./goalService";
+import { serializeNotes } from "./noteReadService";
 import { listGoalProgress } from "./progressService";
 import { listLatestNextSteps, sumSessionTime } from "./sessionAggregates";
 
@@ -20,14 +22,12 @@ async function listGoalsAtPeriodEnd(
   membership: CallerMembership,
   goals: Goal[],
   { from, to }: { from: Date; to: Date },
+  changes: ChartChanges,
 ): Promise<TrackedGoal[]> {
   const pastGoals = goals.map((goal) => getGoalAt(goal, to));
   const measuredGoals = pastGoals.map((goal) => ({ ...goal, createdAt: new Date(goal.createdAt) }));
-  const results = await listGoalProgress(context, membership, measuredGoals, {
-    from,
-    to,
-    isReviewPeriod: true,
-  });
+  const bounds = { from, to, isReviewPeriod: true };
+  const results = await listGoalProgress(context, membership, measuredGoals, bounds, changes);
   return results
     .map((progress, index) => ({
       goal: { ...pastGoals[index]!, latestEntry: progress.recentPoints.at(-1) ?? null },
@@ -40,7 +40,7 @@ export async function getReview(
   context: ServiceContext,
   caller: Caller,
   childId: string,
-  { areaKeys, ...period }: ReviewRequest,
+  { areaKeys, parentNoteIds = [], ...period }: ReviewRequest,
 ): Promise<Review> {
   const membership = authorize(context, caller, childId, "read");
   const from = getStartOfDate(period.from, membership.childTimeZone);
@@ -50,10 +50,20 @@ export async function getReview(
     (goal) => areaKeys.length === 0 || areaKeys.includes(goal.areaKey),
   );
 
-  const [goals, sessionTime, nextSteps] = await Promise.all([
-    listGoalsAtPeriodEnd(context, membership, selectedGoals, { from, to }),
+  const noteFilters = buildPackFilters(membership, { areaKeys, parentNoteIds });
+  const changes = await loadChartChanges(context, membership, { from, to }, noteFilters);
+  const [goals, sessionTime, nextSteps, wins] = await Promise.all([
+    listGoalsAtPeriodEnd(context, membership, selectedGoals, { from, to }, changes),
     sumSessionTime(context, membership, { from, to, areaKeys }),
     listLatestNextSteps(context, membership, { from, to, areaKeys }),
+    listPackWins(context, membership, { from, to }, noteFilters),
   ]);
-  return { period, goals, sessionTime, nextSteps };
+  return {
+    period,
+    goals,
+    sessionTime,
+    nextSteps,
+    changes: await serializeNotes(context, changes.records),
+    wins: await serializeNotes(context, wins),
+  };
 }

@@ -1,7 +1,7 @@
 import { round } from "es-toolkit";
 import type { Message, MessageKey } from "../locales";
 import { parseTypedNumber, suggestPercentForFraction } from "../text/numbers";
-import type { Goal, MeasureType } from "../validators/goals";
+import type { CountBasis, Goal, MeasureType } from "../validators/goals";
 
 export interface MeasureDefinition {
   min: number;
@@ -109,7 +109,12 @@ export function findMeasureRangeError(
 }
 
 /** A value with more than three decimals is taken for a calculated one. Any other is shown as it was typed. */
-export function roundValueForDisplay(measureType: MeasureType | undefined, value: number): number {
+export function roundValueForDisplay(
+  measureType: MeasureType | undefined,
+  value: number,
+  countBasis?: CountBasis,
+): number {
+  if (countBasis === "hour") return round(value, value < 1 || round(value, 2) === value ? 2 : 1);
   const decimals = measureType ? MEASURES[measureType].calculatedDecimals : null;
   return decimals === null || Math.round(value * 1000) / 1000 === value ? value : round(value, decimals);
 }

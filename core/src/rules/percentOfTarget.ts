@@ -2,7 +2,7 @@ import type { Goal } from "../validators/goals";
 import { MEASURES, roundValueForDisplay } from "./measures";
 
 export type GoalRange = Pick<Goal, "baseline" | "target"> &
-  Partial<Pick<Goal, "measureType" | "staysAtOrBelow">>;
+  Partial<Pick<Goal, "measureType" | "staysAtOrBelow" | "countBasis">>;
 
 export type GoalDirection = "higher" | "lower" | "at-or-above" | "at-or-below";
 
@@ -27,7 +27,7 @@ export function isLowerBetter(goal: GoalRange): boolean {
 
 /** A `value` that is displayed as `threshold` meets it: 2 of 3 trials meets 66.7%. */
 function meetsThreshold(goal: GoalRange, value: number, threshold: number): boolean {
-  const displayedValue = roundValueForDisplay(goal.measureType, value);
+  const displayedValue = roundValueForDisplay(goal.measureType, value, goal.countBasis);
   return isLowerBetter(goal)
     ? Math.min(value, displayedValue) <= threshold
     : Math.max(value, displayedValue) >= threshold;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { aboutMeSchema } from "./aboutMe";
 import type { Endpoint } from "./endpoint";
 import { idField, instantSchema } from "./fields";
 import { postSchema } from "./posts";
@@ -14,6 +15,7 @@ const homeSchema = z.object({
   activeGoals: z.int(),
   sessionsThisWeek: z.int().describe("From the child's `weekStartDay`, in the child's time zone."),
   weekEndsAt: instantSchema.describe("When `sessionsThisWeek` goes out of date."),
+  aboutMe: aboutMeSchema.nullable().default(null).describe("Null until a parent has written it."),
   latestPost: postSchema.nullable(),
   trends: z.array(homeTrendSchema).describe("The active goals over the last 4 weeks."),
   nextSteps: z

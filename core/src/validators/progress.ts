@@ -11,6 +11,7 @@ import {
   instantSchema,
 } from "./fields";
 import { goalSchema, goalStatusSchema } from "./goals";
+import { changeMarkSchema, noteSchema } from "./notes";
 import { locationTypeSchema, nextStepsSchema } from "./sessions";
 
 const progressWindowSchema = z.enum(["4w", "3m", "all"], encodeMessage("validation.window"));
@@ -78,17 +79,28 @@ const overallReadingSchema = z.object({
 export type OverallReading = z.infer<typeof overallReadingSchema>;
 export type Verdict = OverallReading["verdict"];
 
+const successSchema = z.object({
+  met: z.boolean(),
+  sessionsAtTarget: z.int().describe("How many count toward the rule now, up to its `sessions`."),
+});
+export type Success = z.infer<typeof successSchema>;
+
 export const goalTrendSchema = z.object({
   goalId: idField,
   areaKey: z.string(),
   status: goalStatusSchema,
   achievedAt: goalSchema.shape.achievedAt,
-  entryCount: z.int().describe("Entries in the period."),
+  entryCount: z.int().describe("Entries in the period; days, for a count per day."),
   ...latestResultSchema.shape,
   ...trendResultSchema.shape,
   overall: overallReadingSchema.describe(
     "Over the latest 200 entries of the last 12 months, whatever the window. In a review pack, over its period.",
   ),
+  success: successSchema.nullable().default(null).describe("Null without a success rule."),
+  followsSessionLength: z
+    .boolean()
+    .optional()
+    .describe("True if a count per session changed, but the length of the sessions explains it."),
   suggestedWindow: progressWindowSchema.describe("The shortest window that shows what `overall` reports."),
   suggestPlanReview: z
     .boolean()
@@ -102,8 +114,10 @@ export type ProgressPoint = z.infer<typeof progressPointSchema>;
 const authorKeySchema = z.string().describe("Tells authors apart, also after their accounts are purged.");
 
 const chartPointSchema = progressPointSchema.extend({
-  authorKey: authorKeySchema,
-  locationType: locationTypeSchema,
+  authorKey: authorKeySchema.describe("Empty for an imported entry, and for a day with several authors."),
+  locationType: locationTypeSchema
+    .nullable()
+    .describe("Null for an imported entry, and for a day with several locations."),
 });
 export type ChartPoint = z.infer<typeof chartPointSchema>;
 
@@ -130,6 +144,10 @@ export const goalProgressSchema = goalTrendSchema.extend({
   authorAverages: z
     .array(authorAverageSchema)
     .describe("Everyone with an entry in the period, by first entry."),
+  changeMarks: z
+    .array(changeMarkSchema)
+    .optional()
+    .describe("One for each of `changes`, if the goal has entries in the period."),
 });
 export type GoalProgress = z.infer<typeof goalProgressSchema>;
 
@@ -145,6 +163,10 @@ export const progressSchema = z.object({
   period: periodSchema,
   goals: z.array(goalProgressSchema),
   areas: z.array(areaSummarySchema),
+  changes: z
+    .array(noteSchema)
+    .default([])
+    .describe("The period's latest 50 notes of the kind `change`, oldest first."),
 });
 export type Progress = z.infer<typeof progressSchema>;
 
@@ -156,6 +178,11 @@ export const reviewRequestSchema = z
     from: startDateField,
     to: endDateField,
     areaKeys: areaScopeField.default([]).describe("Empty means all of the caller's areas."),
+    parentNoteIds: z
+      .array(idField)
+      .max(LIMITS.maxPageSize)
+      .optional()
+      .describe("The parents-only notes to include."),
   })
   .refine(({ from, to }) => from <= to, DATE_ORDER_ISSUE);
 export type ReviewRequest = z.output<typeof reviewRequestSchema>;
@@ -176,6 +203,8 @@ export const reviewSchema = z.object({
     .describe("Status, baseline, target and latest entries are as at the end of the period."),
   sessionTime: z.array(sessionTimeSchema),
   nextSteps: z.array(nextStepsSchema),
+  changes: progressSchema.shape.changes,
+  wins: z.array(noteSchema).default([]).describe("The period's latest 200 wins, oldest first."),
 });
 export type Review = z.infer<typeof reviewSchema>;
 

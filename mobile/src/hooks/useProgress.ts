@@ -4,7 +4,7 @@ import {
   type Goal,
   type Progress,
   type ProgressWindow,
-  type SessionRevision,
+  type QueuedWork,
 } from "@inchstones/core";
 import { useMemo } from "react";
 import { useCredentials } from "../auth/AccountProvider";
@@ -15,20 +15,15 @@ import { useEndpointQuery } from "./useEndpoint";
 import { useGoals } from "./useGoals";
 import { useQueuedRevisions } from "./useSessionQueue";
 
-function buildChartData(
-  goals: Goal[],
-  { period, goals: results }: Progress,
-  revisions: SessionRevision[],
-  timeZone: string,
-  userId: string,
-): ChartData[] {
+function buildChartData(goals: Goal[], { period, goals: results }: Progress, work: QueuedWork): ChartData[] {
+  const { timeZone } = work;
   const periodStart = period.from ? getStartOfDate(period.from, timeZone) : null;
   return goals.flatMap((goal) => {
     const stored = results.find(({ goalId }) => goalId === goal.id);
     if (!stored) return [];
     return {
       goal,
-      progress: applyQueuedRevisions(goal, stored, revisions, periodStart, userId),
+      progress: applyQueuedRevisions(goal, stored, work, periodStart),
       period,
       timeZone,
     };
@@ -46,7 +41,7 @@ export function useProgress(window: ProgressWindow): QueryState<ChartData[]> {
   const goals = goalsQuery.data?.goals;
   const progress = progressQuery.data;
   const data = useMemo(
-    () => goals && progress && buildChartData(goals, progress, revisions, timeZone, userId),
+    () => goals && progress && buildChartData(goals, progress, { revisions, userId, timeZone }),
     [goals, progress, revisions, timeZone, userId],
   );
   return {

@@ -1,5 +1,6 @@
 import type { GoalModel } from "../../../backend/src/models/goalModel";
 import { insertRow, upsertRow, type MemoryDatabase } from "../database";
+import { listCountedEntries } from "./progressModel";
 
 export function createGoalModel({ tables }: MemoryDatabase): GoalModel {
   const findGoal: GoalModel["findGoal"] = async (id) => tables.goals.find((goal) => goal.id === id);
@@ -18,16 +19,16 @@ export function createGoalModel({ tables }: MemoryDatabase): GoalModel {
     },
     listGoalUsage: async (goalIds, latestBefore) =>
       goalIds.map((goalId) => {
-        const entries = tables.goalEntries.filter((entry) => entry.goalId === goalId);
-        const [latest] = entries
-          .filter((entry) => !entry.voided && !entry.sessionVoided && entry.startedAt < latestBefore)
-          .sort(
-            (a, b) => b.startedAt.getTime() - a.startedAt.getTime() || b.sessionId.localeCompare(a.sessionId),
-          );
+        const hasEntries = [...tables.goalEntries, ...tables.importedEntries].some(
+          (entry) => entry.goalId === goalId,
+        );
+        const latest = listCountedEntries(tables, goalId).findLast(
+          ({ startedAt }) => startedAt < latestBefore,
+        );
         const latestEntry = latest
           ? { sessionId: latest.sessionId, startedAt: latest.startedAt.toISOString(), value: latest.value }
           : null;
-        return { goalId, hasEntries: entries.length > 0, latestEntry };
+        return { goalId, hasEntries, latestEntry };
       }),
   };
 }

@@ -1,22 +1,43 @@
-import { takeRight } from "es-toolkit";
-import type { EntryQuery, ProgressModel, StoredEntries } from "../../../backend/src/models/progressModel";
+import { NO_AUTHOR_TAG, type StoredEntries } from "@inchstones/core";
+import { sumBy, takeRight } from "es-toolkit";
+import type { EntryQuery, ProgressModel } from "../../../backend/src/models/progressModel";
 import { FORMER_MEMBER_NAME } from "../../../backend/src/models/sessionRows";
-import { buildEntrySeries } from "../../support/entrySeries";
-import type { MemoryDatabase } from "../database";
+import { buildEntrySeries, type TestEntry } from "../../support/entrySeries";
+import type { MemoryDatabase, MemoryTables } from "../database";
+
+/** The goal's logged and imported entries that count, oldest first. */
+export function listCountedEntries(
+  tables: MemoryTables,
+  goalId: string,
+): (TestEntry & { startedAt: Date })[] {
+  const logged = tables.goalEntries
+    .filter((entry) => entry.goalId === goalId && !entry.voided && !entry.sessionVoided)
+    .map((entry) => ({ ...entry, authorKey: entry.authorId ?? "00000000" }));
+  const imported = tables.importedEntries
+    .filter((entry) => entry.goalId === goalId)
+    .map((entry) => ({
+      ...entry,
+      sessionId: entry.id,
+      authorKey: NO_AUTHOR_TAG,
+      locationType: null,
+      sampleSize: entry.observedMinutes ?? 0,
+    }));
+  return [...logged, ...imported].sort(
+    (a, b) => a.startedAt.getTime() - b.startedAt.getTime() || (a.sessionId < b.sessionId ? -1 : 1),
+  );
+}
 
 export function createProgressModel(database: MemoryDatabase): ProgressModel {
   function getEntries(goalId: string, { from, to, latestBefore, latestCount }: EntryQuery): StoredEntries {
-    const entries = database.tables.goalEntries
-      .filter((entry) => entry.goalId === goalId && !entry.voided && !entry.sessionVoided)
-      .sort((a, b) => a.startedAt.getTime() - b.startedAt.getTime() || (a.sessionId < b.sessionId ? -1 : 1))
-      .map((entry) => ({ ...entry, authorKey: entry.authorId ?? "" }));
-    const earlierEntries = entries.filter(({ startedAt }) => startedAt < latestBefore);
+    const entries = listCountedEntries(database.tables, goalId);
+    const entriesUntilEnd = entries.filter(({ startedAt }) => startedAt < to);
+    const entriesUntilLatest = entries.filter(({ startedAt }) => startedAt < latestBefore);
 
     return {
-      series: buildEntrySeries(
-        entries.filter(({ startedAt }) => (!from || startedAt >= from) && startedAt < to),
-      ),
-      latestSeries: buildEntrySeries(takeRight(earlierEntries, latestCount)),
+      series: buildEntrySeries(entriesUntilEnd.filter(({ startedAt }) => !from || startedAt >= from)),
+      latestSeries: buildEntrySeries(takeRight(entriesUntilLatest, latestCount)),
+      total: sumBy(entriesUntilEnd, ({ value }) => value),
+      latestTotal: sumBy(entriesUntilLatest, ({ value }) => value),
       firstEntryAt: entries[0]?.startedAt ?? null,
     };
   }

@@ -16,7 +16,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { AUTHOR_TAG_SQL, PACKED_ENTRY_SQL } from "../packedSeries";
+import { PACKED_ENTRY_SQL } from "../packedSeries";
 import { users } from "./accounts";
 import { children } from "./children";
 import { bytea, INSTANT, type DecryptedRow } from "./columns";
@@ -128,7 +128,6 @@ export const goalEntries = pgTable(
     locationType: locationType().notNull(),
     sessionVoided: boolean().notNull(),
     packedEntry: text().notNull().generatedAlwaysAs(sql.raw(PACKED_ENTRY_SQL)),
-    authorTag: text().notNull().generatedAlwaysAs(sql.raw(AUTHOR_TAG_SQL)),
   },
   (table) => [
     primaryKey({ columns: [table.sessionId, table.goalId] }),
@@ -146,12 +145,11 @@ export const goalEntries = pgTable(
       table.voided,
       table.sessionVoided,
       table.packedEntry,
-      table.authorTag,
     ),
     index("goal_entries_by_author").on(table.authorId, table.goalId, table.startedAt, table.sessionId),
   ],
 );
-export type GoalEntryRecord = Omit<typeof goalEntries.$inferSelect, "packedEntry" | "authorTag">;
+export type GoalEntryRecord = Omit<typeof goalEntries.$inferSelect, "packedEntry">;
 
 export const addenda = pgTable(
   "addenda",

@@ -1,6 +1,7 @@
-import { range } from "es-toolkit";
+import { groupBy, range } from "es-toolkit";
 import type { ChartPoint, ProgressPoint } from "../../validators/progress";
 import { locationTypeSchema } from "../../validators/sessions";
+import type { EntryGroup } from "./entryGroups";
 import type { Author, EntrySeries } from "./entrySeries";
 
 export const MAX_CHART_POINTS = 60;
@@ -34,21 +35,23 @@ function findExtremeIndexes(series: EntrySeries, indexes: number[]): number[] {
   return [minIndex, maxIndex];
 }
 
-function groupIndexesByAuthorAndLocation(series: EntrySeries): number[][] {
-  const groups = series.authorTags.map(() => LOCATION_TYPES.map((): number[] => []));
-  for (let index = 0; index < series.entryCount; index++) {
-    groups[series.getAuthorIndex(index)]![series.getLocationIndex(index)]!.push(index);
-  }
-  return groups.flat().filter((indexes) => indexes.length > 0);
+/** The first and last index of each line of a chart that is split by `field`. */
+function listLineEnds(groups: EntryGroup[], field: "authorIndex" | "locationIndex"): number[] {
+  return Object.values(groupBy(groups, (group) => group[field])).flatMap((line) => [
+    Math.min(...line.map(({ indexes }) => indexes[0]!)),
+    Math.max(...line.map(({ indexes }) => indexes.at(-1)!)),
+  ]);
 }
 
-/** Thins each author's entries at each location separately, so that a split chart loses no line. */
-function selectChartIndexes(series: EntrySeries): number[] {
+/** Thins each of `groups` separately, so that a split chart loses no line. */
+function selectChartIndexes(series: EntrySeries, groups: EntryGroup[]): number[] {
   if (series.entryCount <= MAX_CHART_POINTS) return range(series.entryCount);
 
-  const selected = new Set<number>();
-  for (const indexes of groupIndexesByAuthorAndLocation(series)) {
-    selected.add(indexes[0]!).add(indexes.at(-1)!);
+  const selected = new Set([
+    ...listLineEnds(groups, "authorIndex"),
+    ...listLineEnds(groups, "locationIndex"),
+  ]);
+  for (const { indexes } of groups) {
     const runCount = Math.max(1, Math.floor((THINNING_RUN_COUNT * indexes.length) / series.entryCount));
     for (const run of splitIntoRuns(indexes, runCount)) {
       for (const index of findExtremeIndexes(series, run)) selected.add(index);
@@ -66,8 +69,12 @@ export function readPoint(series: EntrySeries, index: number): ProgressPoint {
 }
 
 /** `authors` has one item for each of `series.authorTags`. */
-export function selectChartPoints(series: EntrySeries, authors: Author[]): ChartPoint[] {
-  return selectChartIndexes(series).map((index) => {
+export function selectChartPoints(
+  series: EntrySeries,
+  groups: EntryGroup[],
+  authors: Author[],
+): ChartPoint[] {
+  return selectChartIndexes(series, groups).map((index) => {
     const { sessionId, startedAt, value } = readPoint(series, index);
     const { authorKey } = authors[series.getAuthorIndex(index)]!;
     return {
@@ -75,7 +82,7 @@ export function selectChartPoints(series: EntrySeries, authors: Author[]): Chart
       startedAt,
       value,
       authorKey,
-      locationType: LOCATION_TYPES[series.getLocationIndex(index)]!,
+      locationType: LOCATION_TYPES[series.getLocationIndex(index)] ?? null,
     };
   });
 }

@@ -1,5 +1,10 @@
-import type { AuthorAverage, LocationAverage } from "../../validators/progress";
+import { range, uniq } from "es-toolkit";
+import type { AuthorAverage } from "../../validators/progress";
 import { locationTypeSchema } from "../../validators/sessions";
+
+/** These two mark an imported entry, and a day's sum of the entries of several authors or locations. */
+export const NO_AUTHOR_TAG = "";
+export const NO_LOCATION_INDEX = locationTypeSchema.options.length;
 
 /** One goal's entries, ordered by start time and then by session id, without an object for each. */
 export interface EntrySeries {
@@ -13,6 +18,8 @@ export interface EntrySeries {
   getAuthorIndex(index: number): number;
   /** An index into `locationTypeSchema.options`. */
   getLocationIndex(index: number): number;
+  /** See `calculateSampleSize`. */
+  getSampleSize(index: number): number;
   getSessionId(index: number): string;
   /** The entries from `startIndex` on. */
   slice(startIndex: number): EntrySeries;
@@ -21,35 +28,37 @@ export interface EntrySeries {
 export type Author = Pick<AuthorAverage, "authorKey" | "authorName">;
 export type AuthorLookup = (authorTag: string) => Author;
 
-function addToTotals(
-  series: EntrySeries,
-  getTotal: (index: number) => { entryCount: number; sum: number },
-): void {
-  for (let index = 0; index < series.entryCount; index++) {
-    const total = getTotal(index);
-    total.entryCount += 1;
-    total.sum += series.getValue(index);
-  }
+export interface SeriesEntry {
+  time: number;
+  value: number;
+  authorTag: string;
+  locationIndex: number;
+  sampleSize: number;
+  sessionId: string;
 }
 
-/** The mean value at each location, in the goal's own unit. */
-export function calculateLocationAverages(series: EntrySeries): LocationAverage[] {
-  const totals = locationTypeSchema.options.map((locationType) => ({ locationType, entryCount: 0, sum: 0 }));
-  addToTotals(series, (index) => totals[series.getLocationIndex(index)]!);
-  return totals.map(({ locationType, entryCount, sum }) => ({
-    locationType,
-    entryCount,
-    averageValue: entryCount > 0 ? sum / entryCount : null,
+export function listSeriesEntries(series: EntrySeries): SeriesEntry[] {
+  return range(series.entryCount).map((index) => ({
+    time: series.getTime(index),
+    value: series.getValue(index),
+    authorTag: series.authorTags[series.getAuthorIndex(index)]!,
+    locationIndex: series.getLocationIndex(index),
+    sampleSize: series.getSampleSize(index),
+    sessionId: series.getSessionId(index),
   }));
 }
 
-/** `authors` has one item for each of `series.authorTags`. */
-export function calculateAuthorAverages(series: EntrySeries, authors: Author[]): AuthorAverage[] {
-  const totals = authors.map((author) => ({ author, entryCount: 0, sum: 0 }));
-  addToTotals(series, (index) => totals[series.getAuthorIndex(index)]!);
-  return totals.map(({ author, entryCount, sum }) => ({
-    entryCount,
-    averageValue: sum / entryCount,
-    ...author,
-  }));
+export function createEntrySeries(entries: SeriesEntry[]): EntrySeries {
+  const authorTags = uniq(entries.map(({ authorTag }) => authorTag));
+  return {
+    entryCount: entries.length,
+    authorTags,
+    getTime: (index) => entries[index]!.time,
+    getValue: (index) => entries[index]!.value,
+    getAuthorIndex: (index) => authorTags.indexOf(entries[index]!.authorTag),
+    getLocationIndex: (index) => entries[index]!.locationIndex,
+    getSampleSize: (index) => entries[index]!.sampleSize,
+    getSessionId: (index) => entries[index]!.sessionId,
+    slice: (startIndex) => createEntrySeries(entries.slice(startIndex)),
+  };
 }

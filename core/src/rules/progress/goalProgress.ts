@@ -1,25 +1,36 @@
-import { range } from "es-toolkit";
 import type { Goal } from "../../validators/goals";
-import type { GoalProgress, GoalTrend, LatestResult, ProgressPoint } from "../../validators/progress";
+import type {
+  GoalProgress,
+  GoalTrend,
+  LatestResult,
+  ProgressPoint,
+  Success,
+} from "../../validators/progress";
 import { calculatePercentOfTarget, isWorseThanBaseline } from "../percentOfTarget";
-import { readPoint, selectChartPoints } from "./chartPoints";
-import {
-  calculateAuthorAverages,
-  calculateLocationAverages,
-  type AuthorLookup,
-  type EntrySeries,
-} from "./entrySeries";
+import { selectChartPoints } from "./chartPoints";
+import { calculateAuthorAverages, calculateLocationAverages, groupEntries } from "./entryGroups";
+import { NO_AUTHOR_TAG, type AuthorLookup, type EntrySeries } from "./entrySeries";
 import { calculateOverall } from "./overallReading";
 import { calculateTrend, type TrendDependencies } from "./trend";
 
 export const RECENT_ENTRY_COUNT = 3;
+const NO_AUTHOR = { authorKey: NO_AUTHOR_TAG, authorName: "" };
 
 export type MeasuredGoal = Pick<
   Goal,
-  "id" | "areaKey" | "status" | "achievedAt" | "measureType" | "baseline" | "target" | "staysAtOrBelow"
+  | "id"
+  | "areaKey"
+  | "status"
+  | "achievedAt"
+  | "measureType"
+  | "baseline"
+  | "target"
+  | "staysAtOrBelow"
+  | "countBasis"
+  | "successRule"
 >;
 
-/** What the rules need of one goal's entries. Voided entries and sessions are left out. */
+/** What the rules need of one goal's entries, in its basis. */
 export interface GoalEntryData {
   /** The entries of the period. */
   series: EntrySeries;
@@ -27,12 +38,8 @@ export interface GoalEntryData {
   overallSeries: EntrySeries;
   /** The last RECENT_ENTRY_COUNT entries, oldest first. They may lie outside the period. */
   recentPoints: ProgressPoint[];
+  success: Success | null;
   firstEntryAt: Date | null;
-}
-
-export function listRecentPoints(series: EntrySeries): ProgressPoint[] {
-  const startIndex = Math.max(0, series.entryCount - RECENT_ENTRY_COUNT);
-  return range(startIndex, series.entryCount).map((index) => readPoint(series, index));
 }
 
 export function calculateLatestResult(goal: MeasuredGoal, recentPoints: ProgressPoint[]): LatestResult {
@@ -49,7 +56,7 @@ export function calculateLatestResult(goal: MeasuredGoal, recentPoints: Progress
 
 export function calculateGoalTrend(
   goal: MeasuredGoal,
-  { series, overallSeries, recentPoints }: GoalEntryData,
+  { series, overallSeries, recentPoints, success }: GoalEntryData,
   dependencies: TrendDependencies,
 ): GoalTrend {
   return {
@@ -58,6 +65,7 @@ export function calculateGoalTrend(
     status: goal.status,
     achievedAt: goal.achievedAt,
     entryCount: series.entryCount,
+    success,
     ...calculateLatestResult(goal, recentPoints),
     ...calculateTrend(goal, series, dependencies),
     ...calculateOverall(goal, overallSeries, dependencies),
@@ -71,14 +79,17 @@ export function calculateGoalProgress(
   getAuthor: AuthorLookup,
 ): GoalProgress {
   const { series, recentPoints, firstEntryAt } = entryData;
-  const authors = series.authorTags.map(getAuthor);
+  const authors = series.authorTags.map((tag) => (tag === NO_AUTHOR_TAG ? NO_AUTHOR : getAuthor(tag)));
+  const groups = groupEntries(series);
+  // The mean of a running total says nothing about an author or a location.
+  const averagedGroups = goal.countBasis === "total" ? [] : groups;
   const trackedSince = firstEntryAt && firstEntryAt < goal.createdAt ? firstEntryAt : goal.createdAt;
   return {
     trackedSince: trackedSince.toISOString(),
     ...calculateGoalTrend(goal, entryData, dependencies),
-    points: selectChartPoints(series, authors),
+    points: selectChartPoints(series, groups, authors),
     recentPoints,
-    locationAverages: calculateLocationAverages(series),
-    authorAverages: calculateAuthorAverages(series, authors),
+    locationAverages: calculateLocationAverages(averagedGroups),
+    authorAverages: calculateAuthorAverages(averagedGroups, authors),
   };
 }

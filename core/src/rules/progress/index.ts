@@ -1,6 +1,8 @@
 export * from "./areaSummary";
 export * from "./calendarDays";
 export * from "./chartPoints";
+export * from "./countBasis";
+export * from "./entryData";
 export * from "./entrySeries";
 export * from "./goalHistory";
 export * from "./goalProgress";
@@ -8,5 +10,6 @@ export * from "./overallReading";
 export * from "./period";
 export * from "./queuedEntries";
 export * from "./sample";
+export * from "./success";
 export * from "./trend";
 export * from "./verdict";

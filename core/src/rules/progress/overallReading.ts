@@ -47,13 +47,15 @@ export function calculateOverall(
   goal: ReadGoal,
   series: EntrySeries,
   dependencies: TrendDependencies,
-): Pick<GoalTrend, "overall" | "suggestedWindow" | "suggestPlanReview"> {
+): Pick<GoalTrend, "overall" | "suggestedWindow" | "suggestPlanReview" | "followsSessionLength"> {
   const { getDayNumber, getTQuantile, today } = dependencies;
   const sample = readSample(series, getDayNumber);
+  const isTotal = goal.countBasis === "total";
+  const judgement = isTotal ? null : judgeChange(goal, sample, getTQuantile);
   const overall = {
     trend: calculateSlopeLabel(goal, series, dependencies).trend,
-    verdict: judgeChange(goal, sample, getTQuantile),
-    recentDrop: hasRecentDrop(goal, sample, getTQuantile),
+    verdict: judgement?.verdict ?? "too-early",
+    recentDrop: !isTotal && hasRecentDrop(goal, sample, getTQuantile),
     ...(series.entryCount >= MIN_TREND_ENTRIES
       ? calculateTypicalValues(sample.values)
       : { startValue: null, currentValue: null }),
@@ -63,6 +65,7 @@ export function calculateOverall(
     overall,
     suggestedWindow: chooseWindow(overall, sample, today),
     suggestPlanReview: needsPlanReview(goal, overall, sample),
+    followsSessionLength: judgement?.followsSessionLength,
   };
 }
 

@@ -1,60 +1,114 @@
+import { sortBy } from "es-toolkit";
 import type { ChartPoint, GoalProgress, ProgressPoint } from "../../validators/progress";
-import type { SessionRevision } from "../../validators/sessions";
+import { locationTypeSchema, type SessionRevision } from "../../validators/sessions";
+import { calculateSampleSize } from "../entries";
+import { createDayNumberLookup } from "./calendarDays";
+import { listResults, type Result } from "./countBasis";
+import { NO_AUTHOR_TAG, NO_LOCATION_INDEX, type SeriesEntry } from "./entrySeries";
 import { calculateLatestResult, RECENT_ENTRY_COUNT, type MeasuredGoal } from "./goalProgress";
 
-type QueuedPoint = Omit<ChartPoint, "authorKey">;
-
-/** The entries for `goalId` in revisions that the server has not acknowledged. */
-export function listQueuedPoints(goalId: string, revisions: SessionRevision[]): QueuedPoint[] {
-  return revisions.flatMap((revision) => {
-    if (revision.deleted) return [];
-    const entry = revision.entries.find((candidate) => candidate.goalId === goalId);
-    return entry
-      ? [
-          {
-            sessionId: revision.id,
-            startedAt: revision.startedAt,
-            value: entry.value,
-            locationType: revision.locationType,
-          },
-        ]
-      : [];
-  });
+/** The revisions of one child's sessions that the server has not acknowledged. */
+export interface QueuedWork {
+  revisions: SessionRevision[];
+  userId: string;
+  timeZone: string;
 }
 
-/** Each revision replaces or removes its session's point. The result is in the server's order. */
-export function mergeQueuedPoints<Point extends ProgressPoint>(
-  goalId: string,
+/** Oldest first. */
+export function listQueuedEntries(goal: MeasuredGoal, { revisions, userId }: QueuedWork): SeriesEntry[] {
+  const entries = revisions.flatMap((revision) => {
+    if (revision.deleted) return [];
+    const entry = revision.entries.find(({ goalId }) => goalId === goal.id);
+    if (!entry) return [];
+    return {
+      time: Date.parse(revision.startedAt),
+      value: entry.value,
+      authorTag: userId,
+      locationIndex: locationTypeSchema.options.indexOf(revision.locationType),
+      sampleSize: calculateSampleSize(entry, goal.measureType, revision.durationMin),
+      sessionId: revision.id,
+    };
+  });
+  return sortBy(entries, ["time"]);
+}
+
+/**
+ * A stored sum does not say what each session added to it, so only the sessions after `latest` are added to
+ * a day or a running total. Other revisions count once the server has them.
+ */
+function convertQueuedWork(
+  goal: MeasuredGoal,
+  work: QueuedWork,
+  latest: ProgressPoint | undefined,
+): { results: Result[]; replacedIds: string[] } {
+  const { countBasis, baseline } = goal;
+  const entries = listQueuedEntries(goal, work);
+  const options = {
+    getDayNumber: createDayNumberLookup(work.timeZone),
+    initialTotal: latest?.value ?? baseline,
+  };
+  if (!latest || countBasis === "session" || countBasis === "hour")
+    return {
+      results: listResults(entries, countBasis, options),
+      replacedIds: work.revisions.map(({ id }) => id),
+    };
+
+  const latestTime = Date.parse(latest.startedAt);
+  const laterEntries = entries.filter(
+    ({ time, sessionId }) => time > latestTime && sessionId !== latest.sessionId,
+  );
+  const extendsLatestDay =
+    countBasis === "day" &&
+    laterEntries.some(({ time }) => options.getDayNumber(time) === options.getDayNumber(latestTime));
+  if (!extendsLatestDay) return { results: listResults(laterEntries, countBasis, options), replacedIds: [] };
+
+  const latestDay = {
+    ...latest,
+    time: latestTime,
+    authorTag: NO_AUTHOR_TAG,
+    locationIndex: NO_LOCATION_INDEX,
+    sampleSize: 0,
+  };
+  return {
+    results: listResults([latestDay, ...laterEntries], countBasis, options),
+    replacedIds: [latest.sessionId],
+  };
+}
+
+/** Each revision replaces or removes its session's point. `latest` is the goal's latest stored point. */
+export function mergeQueuedWork<Point extends ProgressPoint>(
+  goal: MeasuredGoal,
   points: Point[],
-  revisions: SessionRevision[],
-): (Point | QueuedPoint)[] {
-  if (revisions.length === 0) return points;
-  const revisedSessionIds = new Set(revisions.map(({ id }) => id));
-  const keptPoints = points.filter(({ sessionId }) => !revisedSessionIds.has(sessionId));
-  return [...keptPoints, ...listQueuedPoints(goalId, revisions)].sort(
+  work: QueuedWork,
+  latest: ProgressPoint | undefined = points.at(-1),
+): (Point | ChartPoint)[] {
+  if (work.revisions.length === 0) return points;
+  const { results, replacedIds } = convertQueuedWork(goal, work, latest);
+  const queuedPoints = results.map(({ sessionId, time, value, authorTag, locationIndex }) => ({
+    sessionId,
+    startedAt: new Date(time).toISOString(),
+    value,
+    authorKey: authorTag,
+    locationType: locationTypeSchema.options[locationIndex] ?? null,
+  }));
+  return [...points.filter(({ sessionId }) => !replacedIds.includes(sessionId)), ...queuedPoints].sort(
     (a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt) || (a.sessionId < b.sessionId ? -1 : 1),
   );
 }
 
 /**
- * Applies the `revisions` of `userId` to the points and the latest result. Trends, readings and averages stay as
+ * Applies `work` to the points and the latest result. Trends, readings, success and averages stay as
  * the server computed them, because they need every entry and `points` may be thinned.
  */
 export function applyQueuedRevisions(
   goal: MeasuredGoal,
   progress: GoalProgress,
-  revisions: SessionRevision[],
+  work: QueuedWork,
   periodStart: Date | null,
-  userId: string,
 ): GoalProgress {
-  const mergedPoints = mergeQueuedPoints(goal.id, progress.points, revisions).map((point) => ({
-    authorKey: userId,
-    ...point,
-  }));
+  const mergedPoints = mergeQueuedWork(goal, progress.points, work, progress.recentPoints.at(-1));
   const points = mergedPoints.filter(({ startedAt }) => !periodStart || new Date(startedAt) >= periodStart);
-  const recentPoints = mergeQueuedPoints(goal.id, progress.recentPoints, revisions).slice(
-    -RECENT_ENTRY_COUNT,
-  );
+  const recentPoints = mergeQueuedWork(goal, progress.recentPoints, work).slice(-RECENT_ENTRY_COUNT);
   const firstPointAt = mergedPoints[0]?.startedAt ?? progress.trackedSince;
   return {
     ...progress,
@@ -66,4 +120,14 @@ export function applyQueuedRevisions(
     points,
     recentPoints,
   };
+}
+
+/** @deprecated It ignores a count's basis. Use `mergeQueuedWork`. */
+export function mergeQueuedPoints(
+  goalId: string,
+  points: ProgressPoint[],
+  revisions: SessionRevision[],
+): ProgressPoint[] {
+  const goal = { id: goalId, measureType: "count", countBasis: "session" } as MeasuredGoal;
+  return mergeQueuedWork(goal, points, { revisions, userId: "", timeZone: "UTC" });
 }

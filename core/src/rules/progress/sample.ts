@@ -11,6 +11,8 @@ export interface Sample {
   days: number[];
   values: number[];
   authors: number[];
+  /** See `calculateSampleSize`. */
+  sizes: number[];
 }
 
 /** Every index or, of a longer series, both ends in full and evenly spaced ones between them. */
@@ -28,6 +30,7 @@ export function readSample(series: EntrySeries, getDayNumber: DayNumberLookup): 
     days: indexes.map((index) => getDayNumber(series.getTime(index))),
     values: indexes.map((index) => series.getValue(index)),
     authors: indexes.map((index) => series.getAuthorIndex(index)),
+    sizes: indexes.map((index) => series.getSampleSize(index)),
   };
 }
 

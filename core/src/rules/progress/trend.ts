@@ -78,7 +78,8 @@ export function calculateSlopeLabel(
   { getDayNumber, getTQuantile }: TrendDependencies,
 ): SlopeLabel {
   const entryCount = series.entryCount;
-  if (entryCount < MIN_TREND_ENTRIES) return NOT_ENOUGH_DATA;
+  // A running total can only rise, so its slope says nothing.
+  if (entryCount < MIN_TREND_ENTRIES || goal.countBasis === "total") return NOT_ENOUGH_DATA;
   const estimate = estimateSlope(goal, series, getDayNumber);
   if (!estimate) return NOT_ENOUGH_DATA;
 
@@ -101,7 +102,11 @@ export function calculateTrend(
   const label = calculateSlopeLabel(goal, series, dependencies);
   if (label.trend !== "improving" && label.trend !== "declining") return { ...label, certainty: null };
 
-  const verdict = judgeChange(goal, readSample(series, dependencies.getDayNumber), dependencies.getTQuantile);
+  const { verdict } = judgeChange(
+    goal,
+    readSample(series, dependencies.getDayNumber),
+    dependencies.getTQuantile,
+  );
   const expectedVerdict = label.trend === "improving" ? "better" : "worse";
   return { ...label, certainty: verdict === expectedVerdict ? "clear" : "unclear" };
 }

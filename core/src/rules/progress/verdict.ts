@@ -1,10 +1,11 @@
-import { clamp, mean, median, range } from "es-toolkit";
+import { clamp, mapValues, mean, median, range } from "es-toolkit";
 import type { Goal } from "../../validators/goals";
 import type { Verdict } from "../../validators/progress";
 import { MEASURES } from "../measures";
 import { isLowerBetter, type GoalRange } from "../percentOfTarget";
 import { buildStepPredictor, findBestStepIndex, fitSlope, type Fit } from "./regression";
 import { calculateTypicalValues, END_ENTRY_COUNT, type Sample } from "./sample";
+import { adjustForSessionLength } from "./sessionLength";
 
 export type MeasuredRange = GoalRange & Pick<Goal, "measureType">;
 
@@ -41,7 +42,7 @@ function getAdjustedStandardError({ standardError, serialCorrelation }: Fit): nu
 }
 
 /** Tests the real values for a change, along a line or in one step, that also holds within authors. */
-export function judgeChange(
+function judgeValues(
   goal: MeasuredRange,
   { days, values, authors }: Sample,
   getTQuantile: TQuantileLookup,
@@ -79,6 +80,19 @@ export function judgeChange(
   return direction === getBetterDirection(goal) ? "better" : "worse";
 }
 
+/** A change in a count per session must also hold once the length of the sessions is allowed for. */
+export function judgeChange(
+  goal: MeasuredRange,
+  sample: Sample,
+  getTQuantile: TQuantileLookup,
+): { verdict: Verdict; followsSessionLength?: true } {
+  const verdict = judgeValues(goal, sample, getTQuantile);
+  if (verdict !== "better" && verdict !== "worse") return { verdict };
+  const adjusted = adjustForSessionLength(goal, sample, sample.days);
+  if (!adjusted || judgeValues(goal, adjusted, getTQuantile) === verdict) return { verdict };
+  return { verdict: "no-clear-change", followsSessionLength: true };
+}
+
 function getBetterDirection(goal: GoalRange): number {
   return isLowerBetter(goal) ? -1 : 1;
 }
@@ -91,10 +105,12 @@ function carryGainsForward(goal: GoalRange, values: number[], authors: number[])
 }
 
 /** Whether the last four entries are clearly worse than the level reached before them, within authors. */
-export function hasRecentDrop(goal: MeasuredRange, sample: Sample, getTQuantile: TQuantileLookup): boolean {
-  const values = sample.values.slice(-END_ENTRY_COUNT);
-  const authors = sample.authors.slice(-END_ENTRY_COUNT);
-  const isSingleDay = sample.days.at(-DROP_ENTRY_COUNT) === sample.days.at(-1);
+function endsWithDrop(
+  goal: MeasuredRange,
+  { days, values, authors }: Sample,
+  getTQuantile: TQuantileLookup,
+): boolean {
+  const isSingleDay = days.at(-DROP_ENTRY_COUNT) === days.at(-1);
   if (values.length < MIN_DROP_SAMPLE_ENTRIES || isSingleDay) return false;
 
   const dropIndex = values.length - DROP_ENTRY_COUNT;
@@ -111,4 +127,13 @@ export function hasRecentDrop(goal: MeasuredRange, sample: Sample, getTQuantile:
   return (
     size !== null && drop > getTQuantile(1 - DROP_LEVELS[size], fit.degreesOfFreedom) * fit.standardError
   );
+}
+
+/** As for a verdict, a drop that the length of the sessions explains is none. */
+export function hasRecentDrop(goal: MeasuredRange, sample: Sample, getTQuantile: TQuantileLookup): boolean {
+  const recent = mapValues(sample, (column) => column.slice(-END_ENTRY_COUNT));
+  if (!endsWithDrop(goal, recent, getTQuantile)) return false;
+  const step = buildStepPredictor(recent.values, recent.values.length - DROP_ENTRY_COUNT);
+  const adjusted = adjustForSessionLength(goal, recent, step);
+  return !adjusted || endsWithDrop(goal, adjusted, getTQuantile);
 }

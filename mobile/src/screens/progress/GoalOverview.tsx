@@ -1,6 +1,7 @@
-import { calculateLatestResult, listQueuedPoints, mergeQueuedPoints, type Goal } from "@inchstones/core";
+import { calculateLatestResult, listQueuedEntries, mergeQueuedWork, type Goal } from "@inchstones/core";
 import { useNavigationState } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
+import { useCredentials } from "../../auth/AccountProvider";
 import type { ChartData } from "../../components/charts/chartAxes";
 import { listBaselineTags } from "../../components/charts/trendTagList";
 import { Grid } from "../../components/Grid";
@@ -27,7 +28,7 @@ export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal })
   const { window, chooseWindow, query, defaultQuery } = useWindowedProgress(
     isAboveProgress ? undefined : goal.id,
   );
-  const revisions = useQueuedRevisions(goal.childId);
+  const work = { revisions: useQueuedRevisions(goal.childId), userId: useCredentials().user.id, timeZone };
   const canManageGoals = usePermission("manageGoals");
 
   const findChart = (charts?: ChartData[]): ChartData | undefined =>
@@ -35,10 +36,10 @@ export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal })
   const chart = findChart(query.data);
   const anyWindowChart = chart ?? findChart(defaultQuery.data);
   const progress = anyWindowChart?.progress;
-  const hasUnsentEntries = listQueuedPoints(goal.id, revisions).length > 0;
+  const hasUnsentEntries = listQueuedEntries(goal, work).length > 0;
   // The goal carries its own latest entry, so its result also shows when no window is cached.
   const storedPoints = goal.latestEntry ? [goal.latestEntry] : [];
-  const latest = progress ?? calculateLatestResult(goal, mergeQueuedPoints(goal.id, storedPoints, revisions));
+  const latest = progress ?? calculateLatestResult(goal, mergeQueuedWork(goal, storedPoints, work));
   const summary = anyWindowChart
     ? summarizeGoal(anyWindowChart)
     : { tags: [...listBaselineTags(latest.worseThanBaseline), ...listStatusTags(goal)], headline: "" };

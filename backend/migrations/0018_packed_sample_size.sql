@@ -1,0 +1,5 @@
+DROP INDEX "goal_entries_progress";--> statement-breakpoint
+ALTER TABLE "goal_entries" drop column "packed_entry";--> statement-breakpoint
+ALTER TABLE "goal_entries" ADD COLUMN "packed_entry" text GENERATED ALWAYS AS (encode(timestamptz_send(started_at) || float8send(value) || case location_type when 'clinic' then '\x00'::bytea when 'home' then '\x01'::bytea when 'school' then '\x02'::bytea when 'online' then '\x03'::bytea end || uuid_send(session_id) || coalesce(substr(uuid_send(author_id), 1, 4), int4send(0)) || int2send(sample_size), 'base64')) STORED NOT NULL;--> statement-breakpoint
+CREATE INDEX "goal_entries_progress" ON "goal_entries" USING btree ("goal_id","started_at","session_id","value","voided","session_voided","packed_entry");--> statement-breakpoint
+ALTER TABLE "goal_entries" DROP COLUMN "author_tag";

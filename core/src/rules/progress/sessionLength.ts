@@ -1,0 +1,29 @@
+import { mean, sum } from "es-toolkit";
+import { MEASURES } from "../measures";
+import type { GoalRange } from "../percentOfTarget";
+import { fitSlope } from "./regression";
+import type { Sample } from "./sample";
+
+/** The share of a change in counts that the change in minutes must predict, for it to be a possible cause. */
+const MIN_PREDICTED_SHARE = 0.25;
+
+/**
+ * For a count per session whose minutes changed along `predictor` as its values did, returns `sample` with
+ * each count scaled to a session of the mean length. Otherwise null.
+ */
+export function adjustForSessionLength(
+  { measureType, countBasis }: GoalRange,
+  sample: Sample,
+  predictor: number[],
+): Sample | null {
+  if (!measureType || !MEASURES[measureType].takesBasis || countBasis !== "session") return null;
+  const knownMinutes = sample.sizes.filter((size) => size > 0);
+  if (knownMinutes.every((size) => size === knownMinutes[0])) return null;
+
+  const meanMinutes = mean(knownMinutes);
+  const minutes = sample.sizes.map((size) => size || meanMinutes);
+  const predictedSlope = ((fitSlope(predictor, minutes)?.slope ?? 0) * sum(sample.values)) / sum(minutes);
+  const slope = fitSlope(predictor, sample.values)?.slope;
+  if (!slope || predictedSlope / slope < MIN_PREDICTED_SHARE) return null;
+  return { ...sample, values: sample.values.map((value, index) => (value * meanMinutes) / minutes[index]!) };
+}
