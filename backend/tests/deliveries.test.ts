@@ -273,7 +273,7 @@ describeWithEachStore("delivered sessions", (server) => {
       const { id } = await logDelivery("2026-02-01T02:50:00Z");
 
       expect((await readCsvLines("2026-01"))[1]).toBe(
-        `"2026-01-31","21:50","America/New_York","Test Therapist","Robin","Test Parent","Home",30,0,"No","${therapist.id}","${child.id}","${id}"`,
+        `"2026-01-31","21:50","America/New_York","Test Therapist","Robin","Test Parent","Home",30,0,"No","${therapist.id}","${child.id}","${id}","Delivered, not scheduled",0.5,30,0,,`,
       );
     });
 

@@ -74,8 +74,9 @@ function buildDeleteSessionsSql(childId: string, limit: number): SQL {
     with deleted as (
       delete from sessions where id in (select id from sessions where child_id = ${childId} limit ${limit}) returning *
     ), retained as (
-      insert into retained_deliveries (id, org_id, therapist_id, therapist_key, started_at, duration_min, location_type)
-      select gen_random_uuid(), org_id, author_id, former_author_key, started_at, duration_min, location_type
+      insert into retained_deliveries
+        (id, org_id, therapist_id, therapist_key, group_id, started_at, duration_min, location_type)
+      select gen_random_uuid(), org_id, author_id, former_author_key, group_id, started_at, duration_min, location_type
       from deleted where org_id is not null and not voided
     )
     select id from deleted`;

@@ -1,9 +1,22 @@
-import { buildDeliveryFileName, type Delivery, type DeliveryFilter, type Translate } from "@inchstones/core";
+import {
+  buildDeliveryFileName,
+  compareVisits,
+  isMissedVisit,
+  needsNote,
+  type Delivery,
+  type DeliveryFilter,
+  type Translate,
+  type Visit,
+} from "@inchstones/core";
+import { chunk, round } from "es-toolkit";
 import { DateTime } from "luxon";
 import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { generateCsv, type CsvRow } from "./csv";
+import { loadDeliveryNames, type NameLookup } from "./deliveryNames";
+import { DELIVERY_BATCH_SIZE } from "./deliveryRecords";
 import { generateDeliveryBatches, resolveMonth } from "./deliveryService";
+import { loadMonthDetails, type DeliveryMonth } from "./deliveryTotals";
 import { guardDownload } from "./downloadGuard";
 import { authorizeOrgAdmin } from "./orgAuthorization";
 import { translatePlaceholders } from "./placeholderText";
@@ -24,24 +37,104 @@ const COLUMNS = [
   "sessionId",
 ] as const;
 
+const ATTENDANCE_COLUMNS = [
+  "attendance",
+  "hours",
+  "workedMinutes",
+  "missedMinutes",
+  "hoursLeft",
+  "groupId",
+] as const;
+
+/** A session, or a visit that has none. */
+interface RecordLine extends Omit<Delivery, "id"> {
+  id: string | null;
+  attendance: Exclude<Visit["status"], "planned"> | "needs-note" | "unscheduled" | null;
+  sharedMinutes: number;
+  missedMinutes: number;
+  leftMinutes: number | undefined;
+}
+
+function toHours(minutes: number): number {
+  return round(minutes / 60, 4);
+}
+
 /** A voided session's duration has its own column, so that the sum of Minutes equals the month's total. */
-function buildCsvRow(delivery: Delivery, timeZone: string, t: Translate): CsvRow {
-  const start = DateTime.fromISO(delivery.startedAt, { zone: timeZone });
+function buildCsvRow(line: RecordLine, timeZone: string, t: Translate): CsvRow {
+  const start = DateTime.fromISO(line.startedAt, { zone: timeZone });
+  const minutes = line.voided ? 0 : line.durationMin;
   return [
     start.toISODate(),
     start.toFormat("HH:mm"),
     timeZone,
-    delivery.therapistName,
-    delivery.childFirstName,
-    delivery.ownerName,
-    t(`labels.location.${delivery.locationType}`),
-    delivery.voided ? 0 : delivery.durationMin,
-    delivery.voided ? delivery.durationMin : 0,
-    t(delivery.overlaps ? "csv.yes" : "csv.no"),
-    delivery.formerTherapistKey ?? delivery.therapistId,
-    delivery.childId,
-    delivery.id,
+    line.therapistName,
+    line.childFirstName,
+    line.ownerName,
+    t(`labels.location.${line.locationType}`),
+    minutes,
+    line.voided ? line.durationMin : 0,
+    t(line.overlaps ? "csv.yes" : "csv.no"),
+    line.formerTherapistKey ?? line.therapistId,
+    line.childId,
+    line.id,
+    line.attendance && t(`schedule.status.${line.attendance}`),
+    toHours(minutes),
+    minutes - line.sharedMinutes,
+    line.missedMinutes,
+    line.leftMinutes === undefined ? null : toHours(line.leftMinutes),
+    line.groupId ?? null,
   ];
+}
+
+function buildVisitLine(visit: Visit, names: NameLookup): Omit<RecordLine, "leftMinutes"> {
+  return {
+    id: null,
+    ...names.getTherapist({ therapistId: visit.therapistId, therapistKey: null }),
+    ...names.getChild(visit),
+    startedAt: visit.startsAt,
+    durationMin: 0,
+    locationType: visit.locationType,
+    voided: false,
+    overlaps: false,
+    attendance: visit.status === "planned" ? "needs-note" : visit.status,
+    sharedMinutes: 0,
+    missedMinutes: isMissedVisit(visit) ? visit.durationMin : 0,
+  };
+}
+
+/** Yields the month's sessions, and then its visits that were missed or need a note. */
+async function* generateLineBatches(
+  context: ServiceContext,
+  deliveryMonth: DeliveryMonth,
+): AsyncGenerator<RecordLine[]> {
+  const { visits, groupSessions, leftMinutesByChildId } = await loadMonthDetails(context, deliveryMonth);
+  const scheduledIds = new Set(visits.map(({ sessionId }) => sessionId));
+  const sharedMinutesById = new Map(groupSessions.map(({ id, sharedMinutes }) => [id, sharedMinutes]));
+
+  for await (const deliveries of generateDeliveryBatches(context, deliveryMonth.range)) {
+    yield deliveries.map((delivery) => {
+      const attendance = scheduledIds.has(delivery.id) ? "delivered" : "unscheduled";
+      return {
+        ...delivery,
+        attendance: delivery.voided ? null : attendance,
+        sharedMinutes: sharedMinutesById.get(delivery.id) ?? 0,
+        missedMinutes: 0,
+        leftMinutes: leftMinutesByChildId.get(delivery.childId),
+      };
+    });
+  }
+
+  const now = context.clock.now();
+  const undeliveredVisits = visits
+    .filter((visit) => isMissedVisit(visit) || needsNote(visit, now))
+    .sort(compareVisits);
+  for (const batch of chunk(undeliveredVisits, DELIVERY_BATCH_SIZE)) {
+    const names = await loadDeliveryNames(context, deliveryMonth.org.id, batch);
+    yield batch.map((visit) => ({
+      ...buildVisitLine(visit, names),
+      leftMinutes: leftMinutesByChildId.get(visit.childId),
+    }));
+  }
 }
 
 export async function exportDeliveries(
@@ -51,18 +144,20 @@ export async function exportDeliveries(
   filter: DeliveryFilter,
 ): Promise<{ fileName: string; chunks: AsyncIterable<string> }> {
   const org = await authorizeOrgAdmin(context, caller, orgId);
+  const deliveryMonth = resolveMonth(context, org, filter);
   const { language, t } = context;
-  const header = COLUMNS.map((column) => t(`csv.deliveries.${column}`));
+  const header = [
+    ...COLUMNS.map((column) => t(`csv.deliveries.${column}`)),
+    ...ATTENDANCE_COLUMNS.map((column) => t(`org.columns.${column}`)),
+  ];
 
   async function* generateRowBatches(): AsyncGenerator<CsvRow[]> {
-    for await (const deliveries of generateDeliveryBatches(context, org, filter))
-      yield translatePlaceholders(deliveries, language).map((delivery) =>
-        buildCsvRow(delivery, org.timeZone, t),
-      );
+    for await (const lines of generateLineBatches(context, deliveryMonth))
+      yield translatePlaceholders(lines, language).map((line) => buildCsvRow(line, org.timeZone, t));
   }
 
   return {
-    fileName: buildDeliveryFileName(resolveMonth(context, org, filter)),
+    fileName: buildDeliveryFileName(deliveryMonth.month),
     chunks: guardDownload(context, caller, generateCsv(header, generateRowBatches()), (currentCaller) =>
       authorizeOrgAdmin(context, currentCaller, orgId),
     ),

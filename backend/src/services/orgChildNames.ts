@@ -1,15 +1,12 @@
 import { randomUUID } from "node:crypto";
 import type { LinkedChild, Translate } from "@inchstones/core";
-import { chunk } from "es-toolkit";
+import { groupBy, uniq } from "es-toolkit";
 import type { LinkKey } from "../models/orgLinkModel";
 import type { NameSnapshotRecord } from "../models/tables/orgs";
 import { runInTransaction, type ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 
 export type ChildNames = Pick<LinkedChild, "firstName" | "ownerName">;
-
-/** A child's ciphertext also holds their notes, so a whole caseload would not fit in memory. */
-const CHILDREN_PER_BATCH = 100;
 
 function readSnapshotNames(snapshots: NameSnapshotRecord[], t: Translate): ChildNames | undefined {
   const childSnapshot = snapshots.find(({ ownerId }) => ownerId === null);
@@ -32,25 +29,26 @@ export async function loadChildNames(
   childIds: string[],
 ): Promise<Map<string, ChildNames>> {
   const { store } = context;
-  const namesByChildId = new Map<string, ChildNames>();
-  for (const ids of chunk([...new Set(childIds)], CHILDREN_PER_BATCH)) {
-    const [children, snapshots] = await Promise.all([
-      store.children.listChildren(ids),
-      store.orgLinks.listNameSnapshots(orgId, ids),
-    ]);
-    const getDisplayName = await loadDisplayNames(
-      context,
-      children.map((child) => child.ownerId),
-    );
-    for (const { id, firstName, ownerId } of children.filter((child) => !child.deletedAt)) {
-      const snapshotNames = readSnapshotNames(
-        snapshots.filter(({ childId }) => childId === id),
-        context.t,
-      );
-      namesByChildId.set(id, snapshotNames ?? { firstName, ownerName: getDisplayName(ownerId) });
-    }
-  }
-  return namesByChildId;
+  const ids = uniq(childIds);
+  if (ids.length === 0) return new Map();
+  const [children, snapshots] = await Promise.all([
+    store.deliveries.listChildHeadings(ids),
+    store.orgLinks.listNameSnapshots(orgId, ids),
+  ]);
+  const getDisplayName = await loadDisplayNames(
+    context,
+    children.map((child) => child.ownerId),
+  );
+  const snapshotsByChildId = groupBy(snapshots, ({ childId }) => childId);
+  return new Map(
+    children.map(({ id, firstName, ownerId }) => [
+      id,
+      readSnapshotNames(snapshotsByChildId[id] ?? [], context.t) ?? {
+        firstName,
+        ownerName: getDisplayName(ownerId),
+      },
+    ]),
+  );
 }
 
 export async function saveNameSnapshots(

@@ -69,6 +69,7 @@ export interface DeliveryInterval {
   id: string;
   /** The therapist's id, or the random key that replaced it at their purge. Null if they were purged without one. */
   therapistKey: string | null;
+  groupId?: string | null;
   startedAt: Date;
   durationMin: number;
   voided: boolean;
@@ -78,23 +79,47 @@ export function computeDeliveryEndMs({ startedAt, durationMin }: DeliveryInterva
   return startedAt.getTime() + durationMin * MINUTE_MS;
 }
 
+function listCountedByStart(deliveries: DeliveryInterval[]): DeliveryInterval[] {
+  return deliveries
+    .filter(({ voided, therapistKey }) => !voided && therapistKey !== null)
+    .sort((a, b) => a.startedAt.getTime() - b.startedAt.getTime());
+}
+
 /**
- * The ids of the deliveries that share time with another by the same therapist. Voided deliveries are skipped,
- * as are those without a `therapistKey`.
+ * The ids of the deliveries that share time with another by the same therapist, outside their own group. Voided
+ * deliveries are skipped, as are those without a `therapistKey`.
  */
 export function findOverlappingIds(deliveries: DeliveryInterval[]): Set<string> {
   const overlappingIds = new Set<string>();
-  const lastEndingByTherapist = new Map<string, DeliveryInterval>();
+  const runningByTherapist = new Map<string | null, DeliveryInterval[]>();
 
-  for (const delivery of [...deliveries].sort((a, b) => a.startedAt.getTime() - b.startedAt.getTime())) {
-    if (delivery.voided || delivery.therapistKey === null) continue;
-    const lastEnding = lastEndingByTherapist.get(delivery.therapistKey);
-    if (lastEnding && delivery.startedAt.getTime() < computeDeliveryEndMs(lastEnding))
-      overlappingIds.add(lastEnding.id).add(delivery.id);
-    if (!lastEnding || computeDeliveryEndMs(delivery) > computeDeliveryEndMs(lastEnding))
-      lastEndingByTherapist.set(delivery.therapistKey, delivery);
+  for (const delivery of listCountedByStart(deliveries)) {
+    const running = (runningByTherapist.get(delivery.therapistKey) ?? []).filter(
+      (other) => computeDeliveryEndMs(other) > delivery.startedAt.getTime(),
+    );
+    for (const other of running) {
+      if (!delivery.groupId || delivery.groupId !== other.groupId)
+        overlappingIds.add(other.id).add(delivery.id);
+    }
+    runningByTherapist.set(delivery.therapistKey, [...running, delivery]);
   }
   return overlappingIds;
+}
+
+/** Each counted delivery of a group, with the minutes of it that earlier ones of its therapist and group cover. */
+export function computeSharedMinutes(
+  deliveries: DeliveryInterval[],
+): (DeliveryInterval & { sharedMinutes: number })[] {
+  const endMsByGroup = new Map<string, number>();
+  return listCountedByStart(deliveries.filter(({ groupId }) => groupId)).map((delivery) => {
+    const groupKey = `${delivery.therapistKey} ${delivery.groupId}`;
+    const startMs = delivery.startedAt.getTime();
+    const endMs = computeDeliveryEndMs(delivery);
+    const coveredUntilMs = endMsByGroup.get(groupKey) ?? startMs;
+    endMsByGroup.set(groupKey, Math.max(coveredUntilMs, endMs));
+    const sharedMs = Math.max(0, Math.min(coveredUntilMs, endMs) - startMs);
+    return { ...delivery, sharedMinutes: Math.round(sharedMs / MINUTE_MS) };
+  });
 }
 
 /** Formats as YYYY-MM. `toFormat` would use the digits and calendar of the phone's locale. */

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { encodeMessage } from "../locales";
 import { idField, instantSchema, nextCursorSchema, pageQuerySchema } from "./fields";
+import { attendanceSchema } from "./schedule";
 import { locationTypeSchema } from "./sessions";
 
 const therapistSchema = z.object({
@@ -26,16 +27,38 @@ const deliverySchema = z.object({
   durationMin: z.number(),
   locationType: locationTypeSchema,
   voided: z.boolean(),
-  overlaps: z.boolean().describe("The therapist has another session for this organisation at the same time."),
+  groupId: idField.optional().describe("Shared by the sessions that the therapist logged together."),
+  overlaps: z
+    .boolean()
+    .describe(
+      "The therapist has another session for this organisation at the same time, outside this one's group.",
+    ),
 });
 export type Delivery = z.infer<typeof deliverySchema>;
 
-const totalSchema = z.object({ sessions: z.number(), minutes: z.number() });
+const totalSchema = z.object({
+  sessions: z.number(),
+  minutes: z.number(),
+  attendance: attendanceSchema.optional().describe("Absent if the month has no visits."),
+});
 export type DeliveryTotal = z.infer<typeof totalSchema>;
 
 const totalsSchema = totalSchema.extend({
-  byTherapist: z.array(totalSchema.extend(therapistSchema.shape)),
-  byChild: z.array(totalSchema.extend(childSchema.shape)),
+  byTherapist: z.array(
+    totalSchema.extend({
+      ...therapistSchema.shape,
+      workedMinutes: z.number().optional().describe("`minutes`, with a group's time counted once."),
+    }),
+  ),
+  byChild: z.array(
+    totalSchema.extend({
+      ...childSchema.shape,
+      leftMinutes: z
+        .number()
+        .optional()
+        .describe("Left in the organisation's allowances that were running at the month's end, or today."),
+    }),
+  ),
 });
 export type DeliveryTotals = z.infer<typeof totalsSchema>;
 

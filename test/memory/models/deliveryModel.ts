@@ -11,7 +11,7 @@ function compareKeys(a: DeliveryKey, b: DeliveryKey) {
 }
 
 export function createDeliveryModel({ tables }: MemoryDatabase): DeliveryModel {
-  function listInRange({ orgId, therapistId, from, to }: DeliveryRange) {
+  function listInRange({ orgId, therapistId, from, to, isGroupsOnly }: DeliveryRange) {
     return [
       ...tables.sessions.map((row) => ({
         ...row,
@@ -27,7 +27,8 @@ export function createDeliveryModel({ tables }: MemoryDatabase): DeliveryModel {
     ]
       .map((row) => ({ ...row, therapistKey: row.therapistId ?? row.therapistKey ?? null }))
       .filter((row) => row.orgId === orgId && row.startedAt >= from && row.startedAt < to)
-      .filter((row) => therapistId === null || row.therapistId === therapistId);
+      .filter((row) => therapistId === null || row.therapistId === therapistId)
+      .filter((row) => !isGroupsOnly || row.groupId);
   }
 
   return {
@@ -55,7 +56,26 @@ export function createDeliveryModel({ tables }: MemoryDatabase): DeliveryModel {
       return [...sums.values()];
     },
 
+    listSessionTimes: async (childIds, { from, to }) =>
+      tables.sessions
+        .filter(
+          (row) =>
+            childIds.includes(row.childId) && row.startedAt >= from && row.startedAt < to && !row.voided,
+        )
+        .map((row) => ({ ...row, therapistId: row.authorId })),
+
+    listChildHeadings: async (ids) =>
+      tables.children.filter(({ id, deletedAt }) => ids.includes(id) && !deletedAt),
+
+    listPastAssignments: async (childId, therapistId) =>
+      tables.pastAssignments.filter((row) => row.childId === childId && row.therapistId === therapistId),
+
     async anonymizeTherapist(userId, therapistKey) {
+      tables.allowances = tables.allowances.map((row) =>
+        row.therapistIds.includes(userId)
+          ? { ...row, therapistIds: row.therapistIds.map((id) => (id === userId ? therapistKey : id)) }
+          : row,
+      );
       tables.retainedDeliveries = tables.retainedDeliveries.map((row) =>
         row.therapistId === userId ? { ...row, therapistKey } : row,
       );

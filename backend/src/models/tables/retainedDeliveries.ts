@@ -16,6 +16,8 @@ export const retainedDeliveries = pgTable(
     therapistId: uuid().references(() => users.id, { onDelete: "set null" }),
     /** Tells purged therapists apart, and identifies nobody. */
     therapistKey: uuid(),
+    /** Random, and shared by the sessions of one group, so that its time still counts once. */
+    groupId: uuid(),
     startedAt: timestamp(INSTANT).notNull(),
     durationMin: smallint().notNull(),
     locationType: locationType().notNull(),

@@ -1,0 +1,84 @@
+import { addAllowanceUsage, getZonedDate, type Allowance, type AllowanceUsage } from "@inchstones/core";
+import { chunk, groupBy, uniq } from "es-toolkit";
+import type { AllowanceRecord } from "../models/tables/allowances";
+import type { ServiceContext } from "./context";
+import { loadDisplayNames } from "./displayNames";
+import { buildVisitScope } from "./scheduleAccess";
+import { loadSessionTimes, loadVisits } from "./visitService";
+
+/** Bounds the visits and sessions that are in memory at once. */
+const CHILDREN_PER_BATCH = 25;
+
+export type MeasuredAllowance = AllowanceRecord & AllowanceUsage;
+
+interface UsageOptions {
+  /** Reads only this organisation's sessions and visits. */
+  orgId?: string;
+  /** Leaves out the sessions after this day. */
+  throughDate?: string;
+}
+
+async function measureBatch(
+  context: ServiceContext,
+  records: AllowanceRecord[],
+  { orgId, throughDate }: UsageOptions,
+): Promise<MeasuredAllowance[]> {
+  const getChildId = ({ childId }: { childId: string }): string => childId;
+  const recordsByChildId = groupBy(records, getChildId);
+  const childIds = Object.keys(recordsByChildId);
+  const dates = records.flatMap(({ from, to }) => [from, to]).sort();
+  const span = { from: dates[0]!, to: dates.at(-1)! };
+  const scope = buildVisitScope({ childId: { in: childIds }, orgId });
+
+  const children = await context.store.deliveries.listChildHeadings(childIds);
+  const sessions = await loadSessionTimes(context, children, scope.sessionFilters, {
+    ...span,
+    to: throughDate ?? span.to,
+  });
+  const sessionsByChildId = groupBy(
+    // A purge gives the therapist's sessions and allowances the same key in place of their id.
+    sessions.map((session) => ({ ...session, therapistId: session.therapistId ?? session.formerAuthorKey })),
+    getChildId,
+  );
+  const visitsByChildId = groupBy(await loadVisits(context, scope, span), getChildId);
+  return children.flatMap(({ id, timeZone }) =>
+    addAllowanceUsage(recordsByChildId[id]!, {
+      sessions: sessionsByChildId[id] ?? [],
+      visits: visitsByChildId[id] ?? [],
+      today: getZonedDate(context.clock.now(), timeZone),
+    }),
+  );
+}
+
+/** `records` must hold every allowance that could take a session from one whose usage is needed. */
+export async function measureAllowances(
+  context: ServiceContext,
+  records: AllowanceRecord[],
+  options: UsageOptions = {},
+): Promise<MeasuredAllowance[]> {
+  const measured: MeasuredAllowance[] = [];
+  for (const batch of chunk(Object.values(groupBy(records, ({ childId }) => childId)), CHILDREN_PER_BATCH))
+    measured.push(...(await measureBatch(context, batch.flat(), options)));
+  return measured;
+}
+
+export async function serializeAllowances(
+  context: ServiceContext,
+  allowances: MeasuredAllowance[],
+): Promise<Allowance[]> {
+  const getDisplayName = await loadDisplayNames(
+    context,
+    allowances.flatMap(({ therapistIds }) => therapistIds),
+  );
+  const orgIds = uniq(allowances.flatMap(({ orgId }) => orgId ?? []));
+  const orgs = await context.store.getModel("orgs").listRecords({ where: { id: { in: orgIds } } });
+  return allowances.map(
+    ({ authorId: _authorId, createdAt: _createdAt, deletedAt: _deletedAt, ...allowance }) => ({
+      ...allowance,
+      providerNames: [
+        ...orgs.filter(({ id }) => id === allowance.orgId).map(({ name }) => name),
+        ...allowance.therapistIds.map(getDisplayName),
+      ],
+    }),
+  );
+}

@@ -1,0 +1,57 @@
+import { getZonedDate, shiftDate } from "@inchstones/core";
+import type { Filter } from "../models/recordFilter";
+import type { AppointmentRecord } from "../models/tables/schedule";
+import type { ServiceContext } from "./context";
+
+const LAST_SUPPORTED_DATE = "2199-12-31";
+
+/** Adds the column by which queries skip the appointments that are over. */
+export function addActiveThrough(appointment: Omit<AppointmentRecord, "activeThrough">): AppointmentRecord {
+  const { date, repeatWeeks, lastDate, pastPatterns, endedAt } = appointment;
+  const patternEnd = repeatWeeks ? (lastDate ?? LAST_SUPPORTED_DATE) : date;
+  const seriesEnd = [patternEnd, ...pastPatterns.map(({ throughDate }) => throughDate)].sort().at(-1)!;
+  // No zone is a whole day ahead of UTC.
+  const cutoffDate = endedAt ? shiftDate(getZonedDate(endedAt, "UTC"), 1) : LAST_SUPPORTED_DATE;
+  return { ...appointment, activeThrough: seriesEnd < cutoffDate ? seriesEnd : cutoffDate };
+}
+
+async function updateAppointments(
+  { store }: ServiceContext,
+  where: Filter<AppointmentRecord>,
+  changes: Partial<AppointmentRecord>,
+): Promise<void> {
+  const model = store.getModel("appointments");
+  for (const { id } of await model.listRecords({ where, orderBy: ["id"] })) {
+    const appointment = await model.lockRecord(id);
+    if (appointment) await model.saveRecord(addActiveThrough({ ...appointment, ...changes }));
+  }
+}
+
+/** Ends the future visits that an assignment stood behind. They stay ended if the therapist is assigned again. */
+export function endAssignedVisits(
+  transaction: ServiceContext,
+  assignment: { childId: string; therapistId: string; orgId: string; revokedAt: Date | null },
+): Promise<void> {
+  const { childId, therapistId, orgId, revokedAt } = assignment;
+  const endedAt = revokedAt ?? transaction.clock.now();
+  return updateAppointments(transaction, { childId, therapistId, orgId, endedAt: null }, { endedAt });
+}
+
+/** Ends all future visits of a member who leaves, and their view of other people's. */
+export async function endMemberVisits(
+  transaction: ServiceContext,
+  { childId, userId }: { childId: string; userId: string },
+  endedAt: Date = transaction.clock.now(),
+): Promise<void> {
+  await updateAppointments(transaction, { childId, therapistId: userId, endedAt: null }, { endedAt });
+  await transaction.store.getModel("timetableShares").deleteRecords({ where: { childId, userId } });
+}
+
+/** Hides the user's visits after `suspendedAt` in every circle. Null brings them back. */
+export function suspendUserVisits(
+  transaction: ServiceContext,
+  userId: string,
+  suspendedAt: Date | null,
+): Promise<void> {
+  return updateAppointments(transaction, { therapistId: userId, endedAt: null }, { suspendedAt });
+}

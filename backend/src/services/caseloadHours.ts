@@ -1,0 +1,111 @@
+import {
+  ALLOWANCE_WARNING_DAYS,
+  getZonedDate,
+  shiftDate,
+  type CaseloadAllowance,
+  type DateSpan,
+  type Visit,
+} from "@inchstones/core";
+import { chunk, groupBy, sortBy, uniq } from "es-toolkit";
+import type { AllowanceRecord } from "../models/tables/allowances";
+import { measureAllowances, serializeAllowances, type MeasuredAllowance } from "./allowanceUsage";
+import type { Caller } from "./authorization";
+import type { ServiceContext } from "./context";
+import { authorizeOrgAdmin } from "./orgAuthorization";
+import { loadChildNames } from "./orgChildNames";
+import { buildVisitScope } from "./scheduleAccess";
+import { loadVisits } from "./visitService";
+
+const CHILDREN_PER_BATCH = 200;
+
+function isOverlapping(first: DateSpan, second: DateSpan): boolean {
+  return first.from <= second.to && second.from <= first.to;
+}
+
+/** Measures those of the organisation's own allowances that `isSelected` accepts. */
+async function measureOrgAllowances(
+  context: ServiceContext,
+  options: { orgId: string; throughDate?: string },
+  isSelected: (allowance: AllowanceRecord) => boolean,
+): Promise<MeasuredAllowance[]> {
+  const records = await context.store
+    .getModel("allowances")
+    .listRecords({ where: { orgId: options.orgId, isOrgOwned: true, deletedAt: null } });
+  const selectedByChildId = groupBy(records.filter(isSelected), ({ childId }) => childId);
+  const competingRecords = records.filter((record) =>
+    selectedByChildId[record.childId]?.some((selected) => isOverlapping(selected, record)),
+  );
+  return (await measureAllowances(context, competingRecords, options)).filter(isSelected);
+}
+
+export async function listCaseloadAllowances(
+  context: ServiceContext,
+  caller: Caller,
+  orgId: string,
+): Promise<CaseloadAllowance[]> {
+  const org = await authorizeOrgAdmin(context, caller, orgId);
+  const today = getZonedDate(context.clock.now(), org.timeZone);
+  const warningDate = shiftDate(today, ALLOWANCE_WARNING_DAYS);
+  const linkedChildIds = new Set(
+    (await context.store.orgLinks.listOrgLinks(orgId)).map(({ childId }) => childId),
+  );
+  const measured = await measureOrgAllowances(
+    context,
+    { orgId },
+    ({ childId, to }) => to >= today && linkedChildIds.has(childId),
+  );
+  const namesByChildId = await loadChildNames(
+    context,
+    orgId,
+    measured.map(({ childId }) => childId),
+  );
+
+  const allowances = (await serializeAllowances(context, measured)).flatMap((allowance) => {
+    const names = namesByChildId.get(allowance.childId);
+    if (!names) return [];
+    return {
+      ...allowance,
+      childFirstName: names.firstName,
+      ownerName: names.ownerName,
+      runsOutSoon: allowance.runsOutOn !== null && allowance.runsOutOn <= warningDate,
+      endsSoon: allowance.to <= warningDate,
+    };
+  });
+  return sortBy(allowances, [({ runsOutOn, to }) => runsOutOn ?? to, "id"]);
+}
+
+/** For each child, the minutes left in the organisation's allowances that were running on `date`. */
+export async function loadLeftMinutes(
+  context: ServiceContext,
+  orgId: string,
+  date: string,
+): Promise<Map<string, number>> {
+  const leftMinutesByChildId = new Map<string, number>();
+  const allowances = await measureOrgAllowances(
+    context,
+    { orgId, throughDate: date },
+    ({ from, to }) => from <= date && date <= to,
+  );
+  for (const { childId, leftMinutes } of allowances)
+    leftMinutesByChildId.set(childId, (leftMinutesByChildId.get(childId) ?? 0) + leftMinutes);
+  return leftMinutesByChildId;
+}
+
+/** Every visit of the organisation within `span`, loaded in batches so that other requests run in between. */
+export async function loadCaseloadVisits(
+  context: ServiceContext,
+  filter: { orgId: string; therapistId?: string },
+  span: DateSpan,
+): Promise<Visit[]> {
+  const { store } = context;
+  const rows = await Promise.all([
+    store.getModel("appointments").listRecords({ where: { ...filter, activeThrough: { gte: span.from } } }),
+    store
+      .getModel("visitOverrides")
+      .listRecords({ where: { ...filter, movedDate: { gte: span.from, lte: span.to } } }),
+  ]);
+  const batches: Visit[][] = [];
+  for (const childIds of chunk(uniq(rows.flat().map(({ childId }) => childId)), CHILDREN_PER_BATCH))
+    batches.push(await loadVisits(context, buildVisitScope({ ...filter, childId: { in: childIds } }), span));
+  return batches.flat();
+}

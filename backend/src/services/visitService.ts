@@ -1,0 +1,224 @@
+import {
+  applySessions,
+  compareVisits,
+  countDaysApart,
+  getVisitKey,
+  getZonedDate,
+  isInSpan,
+  listOccurrences,
+  resolveSlotStart,
+  shiftDate,
+  TIMETABLE_DAYS,
+  type DateSpan,
+  type Occurrence,
+  type Schedule,
+  type ScheduleQuery,
+  type SessionTime,
+  type Visit,
+  type VisitSlot,
+} from "@inchstones/core";
+import { groupBy, keyBy, uniq, uniqBy } from "es-toolkit";
+import { LRUCache } from "lru-cache";
+import type { ChildHeading } from "../models/childHeadings";
+import type { SessionTimeRecord } from "../models/deliveryModel";
+import { matchesFilter } from "../models/recordFilter";
+import type { AppointmentRecord, VisitOverrideRecord } from "../models/tables/schedule";
+import type { Caller } from "./authorization";
+import type { ServiceContext } from "./context";
+import { loadDisplayNames } from "./displayNames";
+import { authorizeOrgAdmin } from "./orgAuthorization";
+import { loadChildNames } from "./orgChildNames";
+import {
+  authorizeSchedule,
+  buildVisitScope,
+  listAdminOrgIds,
+  loadMemberScope,
+  type ProviderFilter,
+  type VisitScope,
+} from "./scheduleAccess";
+import { createFieldError } from "./serviceError";
+
+const MAX_SCHEDULE_DAYS = 731;
+const MAX_VISITS = 50_000;
+
+/** A zone lookup is the costliest step, and a clinic's visits share few slots. */
+const cachedStarts = new LRUCache<string, Date>({ max: 20_000 });
+
+function getSlotStart(slot: VisitSlot, timeZone: string): Date {
+  const key = `${slot.date} ${slot.time} ${timeZone}`;
+  const start = cachedStarts.get(key) ?? resolveSlotStart(slot, timeZone);
+  cachedStarts.set(key, start);
+  return start;
+}
+
+/** The sessions of `children` on the days of `span` that match any of `filters`. */
+export async function loadSessionTimes(
+  { store }: ServiceContext,
+  children: Pick<ChildHeading, "id" | "timeZone">[],
+  filters: ProviderFilter[],
+  span: DateSpan,
+): Promise<(SessionTime & SessionTimeRecord)[]> {
+  const childrenById = keyBy(children, ({ id }) => id);
+  // No zone is a whole day from UTC.
+  const range = { from: new Date(shiftDate(span.from, -1)), to: new Date(shiftDate(span.to, 2)) };
+  return (await store.deliveries.listSessionTimes(Object.keys(childrenById), range))
+    .filter((session) => filters.some((filter) => matchesFilter(session, filter)))
+    .map((session) => ({
+      ...session,
+      localDate: getZonedDate(session.startedAt, childrenById[session.childId]!.timeZone),
+    }))
+    .filter(({ localDate }) => isInSpan(localDate, span));
+}
+
+async function loadSeries(
+  { store }: ServiceContext,
+  filters: ProviderFilter[],
+  span: DateSpan,
+): Promise<{ appointments: AppointmentRecord[]; overrides: VisitOverrideRecord[] }> {
+  const withinSpan = { gte: span.from, lte: span.to };
+  const overrides = await store.getModel("visitOverrides").listRecords({
+    where: {},
+    anyOf: filters.flatMap((filter) => [
+      { ...filter, date: withinSpan },
+      { ...filter, movedDate: withinSpan },
+    ]),
+  });
+  const movedIds = uniq(
+    overrides.filter(({ movedDate }) => movedDate).map(({ appointmentId }) => appointmentId),
+  );
+  const appointments = await store.getModel("appointments").listRecords({
+    where: { deletedAt: null },
+    anyOf: [
+      ...filters.map((filter) => ({ ...filter, activeThrough: { gte: span.from } })),
+      { id: { in: movedIds } },
+    ],
+  });
+  return { appointments, overrides };
+}
+
+function isBeforeEnd({ endedAt, suspendedAt }: AppointmentRecord, start: Date): boolean {
+  return [endedAt, suspendedAt].every((end) => end === null || start <= end);
+}
+
+function buildVisit(
+  { id, childId, therapistId, orgId }: AppointmentRecord,
+  { date, slot, pattern, status, isMoved }: Occurrence,
+  { timeZone, firstName }: ChildHeading,
+  therapistName: string,
+): Visit {
+  return {
+    appointmentId: id,
+    childId,
+    childFirstName: firstName,
+    therapistId,
+    therapistName,
+    orgId,
+    date,
+    localDate: slot.date,
+    startsAt: getSlotStart(slot, timeZone).toISOString(),
+    timeZone,
+    durationMin: pattern.durationMin,
+    locationType: pattern.locationType,
+    repeatWeeks: pattern.repeatWeeks,
+    status,
+    sessionId: null,
+    isMoved,
+  };
+}
+
+/** The visits in `scope` on the days of `span`, by start. A deleted child has none. */
+export async function loadVisits(
+  context: ServiceContext,
+  scope: VisitScope,
+  span: DateSpan,
+): Promise<Visit[]> {
+  const { appointments, overrides } = await loadSeries(context, scope.appointmentFilters, span);
+  if (appointments.length === 0) return [];
+  const childIds = uniq(appointments.map(({ childId }) => childId));
+  const [children, getDisplayName] = await Promise.all([
+    context.store.deliveries.listChildHeadings(childIds),
+    loadDisplayNames(
+      context,
+      appointments.map(({ therapistId }) => therapistId),
+    ),
+  ]);
+  const childrenById = keyBy(children, ({ id }) => id);
+  const overridesById = groupBy(overrides, ({ appointmentId }) => appointmentId);
+
+  const visits: Visit[] = [];
+  for (const appointment of appointments) {
+    const child = childrenById[appointment.childId];
+    if (!child) continue;
+    for (const occurrence of listOccurrences(appointment, overridesById[appointment.id] ?? [], span)) {
+      const visit = buildVisit(appointment, occurrence, child, getDisplayName(appointment.therapistId));
+      if (isBeforeEnd(appointment, new Date(visit.startsAt))) visits.push(visit);
+    }
+    if (visits.length > MAX_VISITS)
+      throw createFieldError("to", { key: "schedule.errors.tooManyVisits", params: { max: MAX_VISITS } });
+  }
+  const sessions = await loadSessionTimes(context, children, scope.sessionFilters, span);
+  return applySessions(visits.sort(compareVisits), sessions);
+}
+
+/** The visits that are credited to `orgId`, under the names by which it knows the children. */
+export async function loadOrgVisits(
+  context: ServiceContext,
+  filter: ProviderFilter & { orgId: string },
+  span: DateSpan,
+): Promise<Visit[]> {
+  const visits = await loadVisits(context, buildVisitScope(filter), span);
+  const namesByChildId = await loadChildNames(
+    context,
+    filter.orgId,
+    visits.map(({ childId }) => childId),
+  );
+  return visits.flatMap((visit) => {
+    const names = namesByChildId.get(visit.childId);
+    return names ? { ...visit, childFirstName: names.firstName } : [];
+  });
+}
+
+/** The earliest of the dates that it now is for the caller's children. */
+function getCallerDate({ clock }: ServiceContext, { memberships }: Caller): string {
+  const timeZones =
+    memberships.length > 0 ? uniq(memberships.map(({ childTimeZone }) => childTimeZone)) : ["UTC"];
+  return timeZones.map((timeZone) => getZonedDate(clock.now(), timeZone)).sort()[0]!;
+}
+
+function resolveSpan(context: ServiceContext, caller: Caller, query: ScheduleQuery): DateSpan {
+  const { from = getCallerDate(context, caller), to = shiftDate(from, 6) } = query;
+  if (to < from) throw createFieldError("to", "schedule.errors.endBeforeStart");
+  if (countDaysApart(from, to) >= MAX_SCHEDULE_DAYS)
+    throw createFieldError("to", {
+      key: "schedule.errors.periodTooLong",
+      params: { max: MAX_SCHEDULE_DAYS },
+    });
+  return { from, to };
+}
+
+export async function getSchedule(
+  context: ServiceContext,
+  caller: Caller,
+  query: ScheduleQuery,
+): Promise<Schedule> {
+  const { childId, orgId } = query;
+  if (orgId) await authorizeOrgAdmin(context, caller, orgId);
+  if (childId) await authorizeSchedule(context, caller, childId);
+  const span = resolveSpan(context, caller, query);
+  if (orgId) return { ...span, visits: await loadOrgVisits(context, { orgId, childId }, span) };
+
+  const memberships = caller.memberships.filter((membership) => !childId || membership.childId === childId);
+  const visitLists = [
+    await loadVisits(context, await loadMemberScope(context, caller.userId, memberships), span),
+  ];
+  for (const adminOrgId of await listAdminOrgIds(context, caller))
+    visitLists.push(await loadOrgVisits(context, { orgId: adminOrgId, childId }, span));
+  return { ...span, visits: uniqBy(visitLists.flat(), getVisitKey).sort(compareVisits) };
+}
+
+export async function getTimetable(context: ServiceContext, caller: Caller): Promise<Schedule> {
+  const today = getCallerDate(context, caller);
+  const span = { from: shiftDate(today, -TIMETABLE_DAYS.past), to: shiftDate(today, TIMETABLE_DAYS.future) };
+  const scope = await loadMemberScope(context, caller.userId, caller.memberships);
+  return { ...span, visits: await loadVisits(context, scope, span) };
+}

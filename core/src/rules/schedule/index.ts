@@ -1,0 +1,4 @@
+export * from "./dates";
+export * from "./permissions";
+export * from "./series";
+export * from "./visits";

@@ -1,0 +1,97 @@
+import { MINUTE_MS } from "../../durations";
+import { MISSED_STATUSES, type Attendance, type Visit } from "../../validators/schedule";
+
+/** What the timetable and allowances need of a session. */
+export interface SessionTime {
+  id: string;
+  childId: string;
+  therapistId: string | null;
+  orgId: string | null;
+  startedAt: Date;
+  /** The day of `startedAt` in the child's time zone. */
+  localDate: string;
+  durationMin: number;
+}
+
+export function isMissedVisit({ status }: Pick<Visit, "status">): boolean {
+  return MISSED_STATUSES.some((missedStatus) => missedStatus === status);
+}
+
+export function isVisitOver({ startsAt, durationMin }: Visit, now: Date): boolean {
+  return Date.parse(startsAt) + durationMin * MINUTE_MS <= now.getTime();
+}
+
+export function needsNote(visit: Visit, now: Date): boolean {
+  return visit.status === "planned" && isVisitOver(visit, now);
+}
+
+export function getVisitKey({ appointmentId, date }: Pick<Visit, "appointmentId" | "date">): string {
+  return `${appointmentId}/${date}`;
+}
+
+export function compareVisits(first: Visit, second: Visit): number {
+  if (first.startsAt !== second.startsAt) return first.startsAt < second.startsAt ? -1 : 1;
+  return getVisitKey(first) < getVisitKey(second) ? -1 : 1;
+}
+
+function getMatchKey({ childId, therapistId, localDate }: Visit | SessionTime): string {
+  return `${childId} ${therapistId} ${localDate}`;
+}
+
+interface Candidate {
+  visit: Visit;
+  session: SessionTime;
+}
+
+/** Prefers the same organisation, then a visit that is not marked as missed, then the nearest start. */
+function compareCandidates(first: Candidate, second: Candidate): number {
+  const compareBy = (getCost: (candidate: Candidate) => number): number => getCost(first) - getCost(second);
+  return (
+    compareBy(({ visit, session }) => Number(visit.orgId !== session.orgId)) ||
+    compareBy(({ visit }) => Number(isMissedVisit(visit))) ||
+    compareBy(({ visit, session }) => Math.abs(Date.parse(visit.startsAt) - session.startedAt.getTime())) ||
+    (first.visit === second.visit
+      ? first.session.id.localeCompare(second.session.id)
+      : compareVisits(first.visit, second.visit))
+  );
+}
+
+/** Marks visits as delivered by the sessions of the same therapist, child and day, one session to one visit. */
+export function applySessions(visits: Visit[], sessions: SessionTime[]): Visit[] {
+  const sessionsByKey = new Map<string, SessionTime[]>();
+  for (const session of sessions) {
+    const key = getMatchKey(session);
+    sessionsByKey.set(key, [...(sessionsByKey.get(key) ?? []), session]);
+  }
+  const candidates = visits
+    .filter(({ sessionId }) => sessionId === null)
+    .flatMap((visit) => (sessionsByKey.get(getMatchKey(visit)) ?? []).map((session) => ({ visit, session })));
+
+  const usedSessionIds = new Set(visits.map(({ sessionId }) => sessionId));
+  const deliveredVisits = new Map<Visit, Visit>();
+  for (const { visit, session } of candidates.sort(compareCandidates)) {
+    if (deliveredVisits.has(visit) || usedSessionIds.has(session.id)) continue;
+    usedSessionIds.add(session.id);
+    deliveredVisits.set(visit, { ...visit, status: "delivered", sessionId: session.id });
+  }
+  return visits.map((visit) => deliveredVisits.get(visit) ?? visit);
+}
+
+export function sumDurations(items: { durationMin: number }[]): number {
+  return items.reduce((total, { durationMin }) => total + durationMin, 0);
+}
+
+export function countAttendance(visits: Visit[], now: Date): Attendance {
+  const countStatus = (status: Visit["status"]): number =>
+    visits.filter((visit) => visit.status === status).length;
+  const needsNoteCount = visits.filter((visit) => needsNote(visit, now)).length;
+  return {
+    delivered: countStatus("delivered"),
+    cancelledByFamily: countStatus("cancelled-by-family"),
+    cancelledByProvider: countStatus("cancelled-by-provider"),
+    noShow: countStatus("no-show"),
+    needsNote: needsNoteCount,
+    planned: countStatus("planned") - needsNoteCount,
+    missedMinutes: sumDurations(visits.filter(isMissedVisit)),
+  };
+}

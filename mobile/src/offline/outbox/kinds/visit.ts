@@ -1,0 +1,41 @@
+import { endpoints, getVisitKey, type Visit } from "@inchstones/core";
+import { z } from "zod";
+import { buildScopeKey } from "../../../api/queries";
+import { applyVisitRevisions, type VisitRevision } from "../../visits/localVisits";
+import { updateCachedVisits } from "../../visits/visitCache";
+import { createRevisionSchema, type OutboxKind } from "../outboxRecord";
+
+const visitChangeSchema = z.object({
+  kind: z.literal("visit"),
+  revision: createRevisionSchema<VisitRevision>(z.object({ appointmentId: z.string(), date: z.string() })),
+  /** What is needed to show the change after the cache is gone. */
+  labels: z.object({ childName: z.string(), startsAt: z.string(), timeZone: z.string() }),
+});
+export type VisitChange = z.infer<typeof visitChangeSchema>;
+
+export const visitKind: OutboxKind<VisitChange, Visit> = {
+  schema: visitChangeSchema,
+  getId: getVisitKey,
+
+  mergeChanges: (queued, { kind, revision, labels }) => ({
+    kind,
+    revision: { ...queued.revision, ...revision },
+    labels,
+  }),
+
+  async sendRevisions(client, [{ appointmentId, date, status, moveTo, updatedAt }]) {
+    const response = await client.callEndpoint("updateVisit", {
+      params: { id: appointmentId, date },
+      body: { status, moveTo, updatedAt },
+    });
+    return [endpoints.updateVisit.response.parse(response).visit];
+  },
+
+  async updateCache(queryClient, outcomes) {
+    const revisions = outcomes.map(({ revision }) => revision);
+    await updateCachedVisits(queryClient, (visits) => applyVisitRevisions(visits, revisions));
+    // Funded hours and the month's record count visits too.
+    for (const childId of new Set([null, ...revisions.map((revision) => revision.childId)]))
+      void queryClient.invalidateQueries({ queryKey: buildScopeKey(childId) }, { cancelRefetch: false });
+  },
+};
