@@ -11,6 +11,7 @@ import { startPrefetching, type Prefetcher } from "./cache/prefetch";
 import { createQueryClient } from "./cache/queryClient";
 import { watchReachability } from "./cache/reachability";
 import { openDraftStore, type Draft } from "./drafts";
+import { createOpeningRecorder, type OpeningRecorder } from "./openings";
 import { openOutbox, type Outbox } from "./outbox/outbox";
 import { startSyncScheduler } from "./outbox/syncScheduler";
 import { createSessionQueue, type SessionQueue } from "./sessions/sessionQueue";
@@ -26,6 +27,7 @@ export interface OfflineStore {
   queryClient: QueryClient;
   outbox: Outbox;
   sessionQueue: SessionQueue;
+  recordOpening: OpeningRecorder;
   waitForPrefetch: Prefetcher["waitForPrefetch"];
   drafts: RecordStore<Draft>;
   clock: ServerClock;
@@ -84,6 +86,7 @@ export async function openOfflineStore(
     queryClient,
     outbox,
     sessionQueue: createSessionQueue(outbox, queryClient, clock),
+    recordOpening: createOpeningRecorder(outbox, clock),
     waitForPrefetch: async () => (await cacheWatchers).prefetcher.waitForPrefetch(),
     drafts,
     clock,

@@ -1,0 +1,122 @@
+import { DAY_MS } from "@inchstones/core";
+import { onlineManager } from "@tanstack/react-query";
+import { buildQueryKey } from "../../../mobile/src/api/queries";
+import { getCachedGoals } from "../../../mobile/src/offline/cache/cachedQueries";
+import { findCachedSession } from "../../../mobile/src/offline/cache/sessionCache";
+import { addMember, buildEntry, createChild, createFamily, logSession } from "../../support/api";
+import {
+  listBatchedReads,
+  loadChildren,
+  loseRequest,
+  reconnectAndSync,
+  restartAfterCacheWrite,
+  sendOverHttp,
+  setUpPhones,
+} from "./support/fixtures";
+
+const { server, signInOnNewPhone } = setUpPhones();
+
+async function setUpCachedSiblings() {
+  const { owner, child, goal } = await createFamily(server);
+  await createChild(owner);
+  await logSession(owner, child.id, { entries: [buildEntry(goal.id, 50)] });
+  const phone = await signInOnNewPhone(owner);
+  await loadChildren(phone);
+  await restartAfterCacheWrite(phone);
+  phone.network.requests = [];
+  return { owner, child, phone };
+}
+
+function listFetchedChildIds(phone) {
+  return [...new Set(listBatchedReads(phone).flatMap(({ params }) => params?.id ?? []))];
+}
+
+async function relaunchAfterDays(phone, dayCount) {
+  server.clock.advanceTime(dayCount * DAY_MS);
+  phone.hardware.clockSkewMs += dayCount * DAY_MS;
+  await restartAfterCacheWrite(phone);
+}
+
+test("a launch a day later fetches no unchanged child", async () => {
+  const { phone } = await setUpCachedSiblings();
+  await relaunchAfterDays(phone, 1);
+
+  await loadChildren(phone);
+
+  expect(listFetchedChildIds(phone)).toEqual([]);
+});
+
+test("only the child with a new session is fetched", async () => {
+  const { owner, child, phone } = await setUpCachedSiblings();
+  await logSession(owner, child.id);
+
+  await loadChildren(phone);
+
+  expect(listFetchedChildIds(phone)).toEqual([child.id]);
+});
+
+test("a change whose fetch failed is fetched after a restart", async () => {
+  const { owner, child, phone } = await setUpCachedSiblings();
+  const session = await logSession(owner, child.id);
+  phone.network.transport = (request) => (request.url === "/batch" ? loseRequest : sendOverHttp)(request);
+  await loadChildren(phone);
+  phone.network.transport = sendOverHttp;
+
+  await restartAfterCacheWrite(phone);
+  await loadChildren(phone);
+
+  expect(findCachedSession(phone.getStore().queryClient, child.id, session.id)).toEqual(session);
+});
+
+test.each([
+  { dayCount: 13, expectedGoalCount: 1 },
+  { dayCount: 15, expectedGoalCount: 0 },
+])(
+  "$expectedGoalCount goals are kept $dayCount days after their revision was confirmed",
+  async ({ dayCount, expectedGoalCount }) => {
+    const { child, phone } = await setUpCachedSiblings();
+    await relaunchAfterDays(phone, 10);
+    await loadChildren(phone);
+
+    await relaunchAfterDays(phone, dayCount);
+
+    expect(getCachedGoals(phone.getStore().queryClient, child.id)).toHaveLength(expectedGoalCount);
+  },
+);
+
+test("the week and the progress window of an unchanged child move on as the server's do", async () => {
+  const { owner, child, phone } = await setUpCachedSiblings();
+  for (const dayCount of [10, 10, 9]) {
+    await relaunchAfterDays(phone, dayCount);
+    await loadChildren(phone);
+  }
+
+  const getCached = (name, query?) =>
+    phone
+      .getStore()
+      .queryClient.getQueryData(buildQueryKey(child.id, name, { params: { id: child.id }, query }));
+  const { sessionsThisWeek, weekEndsAt } = (await owner.get(`/children/${child.id}/home`)).body;
+  expect(getCached("getHome")).toMatchObject({ sessionsThisWeek, weekEndsAt });
+  expect(getCached("getProgress", { window: "4w" })).toEqual(
+    (await owner.get(`/children/${child.id}/progress`)).body,
+  );
+  expect(listFetchedChildIds(phone)).toEqual([]);
+});
+
+test("a child opened offline is in the access history under that day, and prefetching is no visit", async () => {
+  const { owner, child } = await createFamily(server);
+  const member = await addMember(server, owner, child.id);
+  const phone = await signInOnNewPhone(member);
+  await loadChildren(phone);
+  await relaunchAfterDays(phone, 2);
+  onlineManager.setOnline(false);
+  await phone.getStore().recordOpening(child);
+  const [{ revision }] = phone.getQueuedRecords();
+  await relaunchAfterDays(phone, 2);
+
+  await reconnectAndSync(phone);
+
+  const { events } = (await owner.get(`/children/${child.id}/access-log`)).body;
+  const visits = events.filter(({ type, actorId }) => type === "opened" && actorId === member.id);
+  expect(visits).toMatchObject([{ date: revision.date }]);
+});
