@@ -1,6 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { ConfirmProvider } from "../src/components/ConfirmProvider";
 import { DeviceContext } from "../src/device/DeviceContext";
 import { addGoals } from "../src/features/sessionDraft/entries";
@@ -8,22 +7,42 @@ import { CurrentChildContext } from "../src/hooks/useChildren";
 import { EntryCard } from "../src/screens/logSession/EntryCard";
 
 jest.mock("../src/hooks/useSessionQueue", () => ({ useQueuedRevisions: () => [] }));
+jest.mock("../src/hooks/useServerClock", () => {
+  const getTime = () => new Date();
+  return { useServerClock: () => getTime };
+});
 
 const TITLE = "Stack five blocks";
 
 function StatefulCard({ goal }) {
   const [draft, updateDraft] = useState(() => addGoals({ entries: [] }, [goal], () => "entry"));
-  return <EntryCard goal={goal} entry={draft.entries[0]} error={undefined} updateDraft={updateDraft} />;
+  return (
+    <EntryCard
+      goal={goal}
+      entry={draft.entries[0]}
+      error={undefined}
+      isExpandedByDefault
+      updateDraft={updateDraft}
+    />
+  );
 }
 
 async function renderCard(measureType: string) {
   const device = { announceMessage: jest.fn(), playTapFeedback: jest.fn() };
-  const goal = { id: "goal", title: TITLE, areaKey: "motor", measureType, unit: "blocks", ratingLabels: [] };
+  const goal = {
+    id: "goal",
+    title: TITLE,
+    areaKey: "motor",
+    measureType,
+    unit: "blocks",
+    ratingLabels: [],
+    allowedHelp: "",
+    steps: ["Pick one up"],
+  };
   render(
     <DeviceContext value={device}>
       <CurrentChildContext value={{ timeZone: "UTC" }}>
         <ConfirmProvider>
-          {" "}
           <StatefulCard goal={goal} />
         </ConfirmProvider>
       </CurrentChildContext>
@@ -38,7 +57,8 @@ const pressText = (text: string) => act(async () => fireEvent.press(screen.getBy
 test("each change of a tally is announced, and opening it is not", async () => {
   const { getAnnouncements } = await renderCard("percent");
 
-  for (const text of ["Independent", "Missed", "Undo"]) await pressText(text);
+  for (const text of ["Independent", "Missed"]) await pressText(text);
+  await act(async () => fireEvent.press(screen.getByLabelText(/^Undo/)));
 
   expect(getAnnouncements()).toEqual([
     "1 of 1, 100% independent",
@@ -52,28 +72,31 @@ test("each change of a count is announced", async () => {
 
   for (const text of ["Add one", "Add one"]) await pressText(text);
 
-  expect(getAnnouncements()).toEqual(["1, blocks", "2, blocks"]);
+  expect(getAnnouncements()).toEqual(["1 blocks", "2 blocks"]);
 });
 
 test.each([
   ["percent", ["Independent", "Adjust"]],
   ["count", ["Add one"]],
   ["rating", ["3"]],
+  ["duration", ["Start timing"]],
+  ["steps", ["Prompted"]],
+  ["attainment", ["+1"]],
 ])("every control of a %s goal names the goal", async (measureType, pressedTexts) => {
   await renderCard(measureType);
   for (const text of pressedTexts) await pressText(text);
 
-  for (const control of screen.getAllByRole(/button|radio/))
+  for (const control of screen.getAllByRole(/button|radio|checkbox/))
     expect(control).toHaveAccessibleName(new RegExp(TITLE));
 });
 
 test.each(["No tries yet", "Tap once for each try"])(
-  "%j shrinks to fit without a fixed line height",
+  "%j keeps to one line without shrinking, which can make it 4 points on iOS",
   async (text) => {
     await renderCard("percent");
 
-    const { adjustsFontSizeToFit, style } = screen.getByText(text).props;
+    const { adjustsFontSizeToFit, numberOfLines } = screen.getByText(text).props;
 
-    expect([adjustsFontSizeToFit, StyleSheet.flatten(style).lineHeight]).toEqual([true, undefined]);
+    expect([adjustsFontSizeToFit, numberOfLines]).toEqual([undefined, 1]);
   },
 );

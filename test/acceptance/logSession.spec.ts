@@ -24,6 +24,7 @@ import {
   chooseRating,
   expectSessionDetail,
   expectStoredSessions,
+  finishSession,
   getGoalCard,
   saveSessionForm,
   tallyTrials,
@@ -61,6 +62,32 @@ test("a repeat session with three rating goals takes six taps and no typing", as
     { ...setup, entries: expect.arrayContaining(entries) },
     { startedAt },
   ]);
+});
+
+test("a parent's log of five goals takes one tap for each, and three more", async ({ server, openApp }) => {
+  const owner = await signUp(server);
+  const child = await createChild(owner);
+  const titles = ["Ask for help", "Take turns", "Put on a coat", "Thread beads", "Wave goodbye"];
+  for (const title of titles) await createGoal(owner, child.id, { title });
+  const page = await openApp(owner);
+  await openChild(page, "Robin");
+  const taps = await page.evaluateHandle(() => {
+    const counter = { count: 0 };
+    addEventListener("pointerdown", () => counter.count++, { capture: true });
+    return counter;
+  });
+
+  await pressButton(page, "Log session");
+  await pressButton(page, `Type a value: ${titles[0]}`);
+  await page.keyboard.type("60");
+  for (const title of titles.slice(1)) await pressButton(getGoalCard(page, title), /Independent/);
+  await chooseRating(page, "Overall", 4);
+  await pressButton(page, "Save session");
+
+  await expectStoredSessions(owner, child.id, [
+    { entries: [60, 100, 100, 100, 100].map((value) => ({ value })) },
+  ]);
+  expect(await taps.jsonValue()).toEqual({ count: titles.length + 3 });
 });
 
 test("at 320 points wide, the tally buttons are at least 56 high and never move", async ({
@@ -185,6 +212,7 @@ test("a therapist assigned by two organisations is asked which one", async ({ se
   const page = await openApp(therapist);
   await openChild(page, "Robin", "Log session");
 
+  await finishSession(page);
   await chooseRating(page, "Overall", 3);
   await pressButton(page, "Save session");
   await expect(page.getByRole("radiogroup", { name: "Organisation" })).toBeInViewport();

@@ -124,6 +124,7 @@ test("the form names the credited organisation, and an edit can choose none", as
   const { owner, child, org, therapist } = await createAssignedFamily(server);
   const page = await openApp(therapist);
   await openChild(page, "Robin", "Log session");
+  await pressButton(page, "Finish");
   await expect(page.getByRole("radio", { name: org.name })).toBeChecked();
   await page.context().setOffline(true);
   await saveSessionForm(page);

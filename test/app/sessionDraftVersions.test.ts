@@ -157,7 +157,7 @@ describe("restoring a version", () => {
 describe("moving a session", () => {
   const siblingId = randomUUID();
   const source = { ...session, orgId: randomUUID() };
-  const draft = createMoveDraft(source, siblingId, randomUUID);
+  const draft = createMoveDraft(source, [], siblingId, randomUUID);
 
   test("carries its time and text over, with the entry notes", () => {
     const { startedAt, durationMin, locationType, rating, nextSteps } = source;

@@ -40,8 +40,22 @@ export async function openSession(page: Page, text: RegExp) {
   await expectSessionDetail(page);
 }
 
+/** Opens the write-up of a live session. A quick log has it under the goals, and needs no tap. */
+export async function finishSession(page: Page) {
+  await expect(getButton(page, /^(Finish|Save session)$/)).toBeVisible();
+  if (await getButton(page, "Finish").isVisible()) await pressButton(page, "Finish");
+}
+
+/** Types a value, in a compact row too. */
+export async function typeGoalValue(page: Page, goalTitle: string, value: string) {
+  const typeButton = getButton(page, `Type a value: ${goalTitle}`);
+  if (await typeButton.isVisible()) await typeButton.click();
+  await getInput(page, `Value for ${goalTitle}`).fill(value);
+}
+
 /** Rates the session, saves it and waits for Session Detail. */
 export async function saveSessionForm(page: Page) {
+  await finishSession(page);
   await chooseRating(page, "Overall", 4);
   await pressButton(page, "Save session");
   await expectSessionDetail(page);
@@ -59,13 +73,14 @@ export async function logSessionThroughForm(
   { values = {}, whatHappened }: { values?: Record<string, string>; whatHappened?: string },
 ) {
   await pressButton(page, "Log session");
-  await expect(getInput(page, "Duration")).toBeVisible();
+  await expect(page.getByRole("timer")).toBeVisible();
   for (const [goalTitle, value] of Object.entries(values)) {
     const card = getGoalCard(page, goalTitle);
     if (!(await card.isVisible())) await addGoalToForm(page, goalTitle);
     if (await card.getByRole("radiogroup").isVisible()) await chooseRating(page, goalTitle, value);
-    else await getInput(card, `Value for ${goalTitle}`).fill(value);
+    else await typeGoalValue(page, goalTitle, value);
   }
+  await finishSession(page);
   if (whatHappened) await getInput(page, /^What happened/).fill(whatHappened);
   await saveSessionForm(page);
 }

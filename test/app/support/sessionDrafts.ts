@@ -12,6 +12,9 @@ export function buildGoal(overrides = {}) {
     measureType: "percent",
     unit: "",
     ratingLabels: [],
+    allowedHelp: "",
+    countBasis: "session",
+    steps: [],
     status: "active",
     ...overrides,
   };

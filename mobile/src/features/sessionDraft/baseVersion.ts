@@ -33,8 +33,9 @@ function serializePart(draft: SessionDraft, part: string): string {
   const entry = findEntry(draft, part);
   if (!entry || isEntryBlank(entry)) return "";
   return JSON.stringify([
-    entry.trialOutcomes.length > 0 ? sumTrials(entry) : String(entry.value),
+    entry.trialOutcomes.length > 0 ? sumTrials(entry) : (entry.stepResults ?? String(entry.value)),
     entry.note,
+    ...(entry.observedMinutes ? [entry.observedMinutes] : []),
   ]);
 }
 

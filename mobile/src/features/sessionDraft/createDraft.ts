@@ -4,7 +4,8 @@ import type { LocalSession } from "../../hooks/useSessions";
 import { serializeVersion } from "./baseVersion";
 import type { DraftEntry, SessionDraft, TrialOutcome } from "./draftSchema";
 import { addGoals } from "./entries";
-import { selectActiveGoals, type SessionSetup } from "./sessionSetup";
+import { selectActiveGoals, type SessionSetup, type VisitPreset } from "./sessionSetup";
+import { setStart } from "./startTime";
 import { IDLE_TIMER } from "./timer";
 
 interface BlankDraftOptions {
@@ -43,6 +44,13 @@ export function createBlankDraft({
   return addGoals(draft, selectActiveGoals(goals, setup.goalIds), generateId);
 }
 
+/** Gives a blank `draft` the start and the credit of the visit that it logs. */
+export function applyVisit(draft: SessionDraft, visit: VisitPreset | undefined): SessionDraft {
+  const credit = visit?.children.find(({ childId }) => childId === draft.childId);
+  const credited = credit ? { ...draft, orgId: credit.orgId, isOrgChosen: true } : draft;
+  return visit?.startedAt ? setStart(credited, visit.startedAt) : credited;
+}
+
 function expandTrials({ independent, prompted, missed }: Trials): TrialOutcome[] {
   return [
     ...Array<TrialOutcome>(independent).fill("independent"),
@@ -52,11 +60,12 @@ function expandTrials({ independent, prompted, missed }: Trials): TrialOutcome[]
 }
 
 function createDraftEntry(entry: LocalSession["entries"][number], goals: Goal[]): DraftEntry {
-  const { id, goalId, value, trials, note } = entry;
+  const { id, goalId, value, trials, stepResults, note } = entry;
+  const observedMinutes = entry.observedMinutes?.toString();
   const measureType = entry.measureType ?? goals.find((goal) => goal.id === goalId)?.measureType;
   const measurement = trials
     ? { value: "", trialOutcomes: expandTrials(trials), savedTrialCount: countTrials(trials) }
-    : { value, trialOutcomes: [], savedTrialCount: 0 };
+    : { value, trialOutcomes: [], savedTrialCount: 0, stepResults, observedMinutes };
   if (!measureType || isKnownMeasure(measureType)) return { id, goalId, measureType, note, ...measurement };
 
   const { sessionId, voided, ...savedEntry } = entry;
@@ -68,6 +77,7 @@ export function createDraftFromSession(session: LocalSession, goals: Goal[]): Se
   const draft: SessionDraft = {
     id: session.id,
     childId: session.childId,
+    groupId: session.groupId,
     startedAt: session.startedAt,
     isStartChosen: true,
     durationMin: String(session.durationMin),

@@ -1,10 +1,16 @@
 import type { Goal } from "@inchstones/core";
 import { getUnitLabel } from "../../format/numbers";
 import { t } from "../../i18n";
-import { describeTrials, findEntryMeasure, getGoalTitle } from "../sessions/sessionLabels";
+import {
+  describeEntry,
+  describeSteps,
+  describeTrials,
+  findEntryMeasure,
+  getGoalTitle,
+} from "../sessions/sessionLabels";
 import { formatSessionText, type EntryText } from "../sessions/sessionText";
 import type { DraftEntry, SessionDraft } from "./draftSchema";
-import { hasValue, isEntryBlank, sumTrials } from "./entries";
+import { hasValue, isEntryBlank, parseNumber, sumTrials } from "./entries";
 
 /** The value as it was entered, in the measure type that it was entered in. */
 export function describeValue(entry: DraftEntry, goal: Goal | undefined): string {
@@ -12,7 +18,11 @@ export function describeValue(entry: DraftEntry, goal: Goal | undefined): string
   const measure = findEntryMeasure(goal, entry);
   if (!measure) return t("common.updateApp");
   if (entry.trialOutcomes.length > 0) return describeTrials(sumTrials(entry));
-  return `${entry.value} ${getUnitLabel(measure)}`.trim();
+  if (entry.stepResults) return describeSteps(entry.stepResults);
+  const { value, observedMinutes } = entry;
+  if (typeof value === "number")
+    return describeEntry(measure, { value, trials: null, observedMinutes: parseNumber(observedMinutes) });
+  return `${value} ${getUnitLabel({ ...measure, countBasis: "session" })}`.trim();
 }
 
 /** The start, duration and location, on one line. `startText` is the formatted start. */

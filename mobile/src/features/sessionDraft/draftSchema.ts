@@ -26,6 +26,14 @@ const draftEntrySchema = z.object({
   trialOutcomes: z.array(trialOutcomeSchema),
   /** How many of the first `trialOutcomes` came from a saved session, which keeps their counts but not their order. */
   savedTrialCount: z.number().default(0),
+  /** One for each of the goal's steps; null if the step was not observed. */
+  stepResults: z.array(trialOutcomeSchema.nullable()).optional(),
+  /** As typed. */
+  observedMinutes: z.string().optional(),
+  /** The stopwatch's finished episodes, which `value` includes. */
+  episodeSeconds: z.array(z.number()).optional(),
+  /** Present while the stopwatch runs. */
+  episodeStartMs: z.number().optional(),
   note: z.string(),
 });
 export type DraftEntry = z.infer<typeof draftEntrySchema>;
@@ -68,6 +76,11 @@ export const sessionDraftSchema = z.object({
   hasMergedChanges: z.boolean().default(false),
   /** Another child's session that this new one replaces. */
   moveSource: moveSourceSchema.optional(),
+  groupId: idField.optional(),
+  /** The child's position in a group that is being logged. Absent once the child has been taken out. */
+  groupIndex: z.number().optional(),
+  /** True until the first change to a child who was added to a group, whose goals may not have loaded yet. */
+  needsDefaultGoals: z.boolean().optional(),
 });
 export type SessionDraft = z.infer<typeof sessionDraftSchema>;
 

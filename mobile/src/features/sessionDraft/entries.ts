@@ -1,36 +1,66 @@
 import {
+  calculateEntryValue,
   findFractionReadings,
   findMeasureRangeError,
+  getEntryScale,
   LIMITS,
   MEASURES,
   parseTypedNumber,
   type Goal,
   type Trials,
 } from "@inchstones/core";
+import type { Measurement } from "../sessions/sessionLabels";
 import type { DraftEntry, SessionDraft, TrialOutcome } from "./draftSchema";
+import { isStopwatchRunning } from "./stopwatch";
 
 export function hasValue(entry: DraftEntry): boolean {
-  if (entry.trialOutcomes.length > 0 || typeof entry.value === "number") return true;
+  if (entry.trialOutcomes.length > 0 || entry.stepResults || typeof entry.value === "number") return true;
   return parseTypedNumber(entry.value).status !== "blank";
 }
 
 export function isEntryBlank(entry: DraftEntry): boolean {
-  return !hasValue(entry) && entry.note.trim() === "";
+  return !hasValue(entry) && !isStopwatchRunning(entry) && entry.note.trim() === "";
 }
 
-/** True if the goal's measure type changed after the value was entered. */
+/** True if anything about the child has been entered. */
+export function hasResults({ entries, rating, whatHappened, nextSteps }: SessionDraft): boolean {
+  return rating !== null || (whatHappened + nextSteps).trim() !== "" || !entries.every(isEntryBlank);
+}
+
+/** True if the goal's measure type or number of steps changed after the value was entered. */
 export function hasStaleMeasure(entry: DraftEntry, goal: Goal): boolean {
-  return hasValue(entry) && entry.measureType !== undefined && entry.measureType !== goal.measureType;
+  if (entry.stepResults && entry.stepResults.length !== goal.steps.length) return true;
+  const isEntered = hasValue(entry) || isStopwatchRunning(entry);
+  return isEntered && entry.measureType !== undefined && entry.measureType !== goal.measureType;
 }
 
 export function setValue(entry: DraftEntry, value: string | number): DraftEntry {
-  return { ...entry, value, trialOutcomes: [], savedTrialCount: 0 };
+  const { stepResults, episodeSeconds, episodeStartMs, ...kept } = entry;
+  return { ...kept, value, trialOutcomes: [], savedTrialCount: 0 };
+}
+
+/** An entry without any observed step is blank. */
+export function setStepResult(
+  entry: DraftEntry,
+  { steps }: Pick<Goal, "steps">,
+  stepIndex: number,
+  result: TrialOutcome | null,
+): DraftEntry {
+  const stepResults = steps.map((_step, index) =>
+    index === stepIndex ? result : (entry.stepResults?.[index] ?? null),
+  );
+  const blankEntry = setValue(entry, "");
+  return stepResults.some(Boolean) ? { ...blankEntry, stepResults } : blankEntry;
 }
 
 export function sumTrials({ trialOutcomes }: DraftEntry): Trials {
   const trials = { independent: 0, prompted: 0, missed: 0 };
   for (const outcome of trialOutcomes) trials[outcome] += 1;
   return trials;
+}
+
+export function findTrials(entry: DraftEntry): Trials | null {
+  return entry.trialOutcomes.length > 0 ? sumTrials(entry) : null;
 }
 
 export function addTrial(entry: DraftEntry, outcome: TrialOutcome): DraftEntry {
@@ -58,13 +88,26 @@ export function removeTrial(entry: DraftEntry, outcome: TrialOutcome): DraftEntr
   };
 }
 
+export function parseNumber(input: string | number = ""): number | undefined {
+  if (typeof input === "number") return input;
+  const result = parseTypedNumber(input);
+  return result.status === "ok" ? result.value : undefined;
+}
+
+/** What has been entered so far, or null if that is not a number. It is not checked against the goal's range. */
+export function findMeasurement(entry: DraftEntry, goal: Goal): Measurement | null {
+  const { stepResults } = entry;
+  const trials = findTrials(entry);
+  const typedValue = trials || stepResults ? 0 : parseNumber(entry.value);
+  if (typedValue === undefined) return null;
+  const value = calculateEntryValue({ value: typedValue, trials, stepResults }, getEntryScale(goal));
+  return { value, trials, stepResults, observedMinutes: parseNumber(entry.observedMinutes) };
+}
+
 /** The entry's value as a valid count, or null if it is blank or invalid. */
 export function parseCount({ value }: DraftEntry): number | null {
-  if (typeof value === "number") return value;
-  const result = parseTypedNumber(value);
-  return result.status === "ok" && !findMeasureRangeError("fields.value", "count", result.value)
-    ? result.value
-    : null;
+  const count = parseNumber(value);
+  return count === undefined || findMeasureRangeError("fields.value", "count", count) ? null : count;
 }
 
 /** Rounds away the floating-point error of a fractional `count`: 2.2 - 1 is 1.2000000000000002. */

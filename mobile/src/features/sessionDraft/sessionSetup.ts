@@ -1,4 +1,4 @@
-import type { Goal, LocationType, Role } from "@inchstones/core";
+import { LIMITS, type Goal, type LocationType, type Role } from "@inchstones/core";
 import type { LocalSessionSummary } from "../../hooks/useSessions";
 
 const DEFAULT_DURATION_MIN = 30;
@@ -52,12 +52,14 @@ export function chooseSetup({ goals, role, preset, lastSetup }: SetupSources): S
   const goalCandidates = [
     selectActiveGoals(goals, preset.goalIds),
     selectActiveGoals(goals, lastSetup?.goalIds),
-    activeGoals.length <= MAX_PRESELECTED_GOALS ? activeGoals : [],
+    activeGoals.length <= (preset.visit ? LIMITS.entriesPerSession : MAX_PRESELECTED_GOALS)
+      ? activeGoals
+      : [],
   ];
   return {
     goalIds: goalCandidates.find((candidate) => candidate.length > 0)?.map((goal) => goal.id) ?? [],
     locationType:
       preset.locationType ?? lastSetup?.locationType ?? (role === "therapist" ? "clinic" : "home"),
-    durationMin: lastSetup?.durationMin ?? DEFAULT_DURATION_MIN,
+    durationMin: preset.visit?.durationMin ?? lastSetup?.durationMin ?? DEFAULT_DURATION_MIN,
   };
 }

@@ -1,6 +1,6 @@
 import { DateTime } from "luxon";
 import type { SessionDraft } from "./draftSchema";
-import { isEntryBlank } from "./entries";
+import { hasResults } from "./entries";
 
 // `zone` is the child's time zone. DateTime.set keeps the current UTC offset wherever that offset is valid,
 // so an edit within an hour that happens twice stays in the same occurrence of that hour.
@@ -24,9 +24,8 @@ export function setStart(draft: SessionDraft, startedAt: string): SessionDraft {
 }
 
 /** Choosing the goals, the place or the duration only prepares a session, and says nothing of when it began. */
-function hasSessionBegun({ timer, entries, rating, whatHappened, nextSteps }: SessionDraft): boolean {
-  const hasText = (whatHappened + nextSteps).trim() !== "";
-  return timer.status !== "idle" || rating !== null || hasText || !entries.every(isEntryBlank);
+export function hasSessionBegun(draft: SessionDraft): boolean {
+  return draft.timer.status !== "idle" || hasResults(draft);
 }
 
 /** Takes the start of `blankDraft`, unless the author chose it or has begun the session. */

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@inchstones/core";
 import type { SessionDraft, SessionTimer } from "./draftSchema";
+import { stopEpisode } from "./stopwatch";
 
 // The timer stores timestamps and counts no ticks, so it keeps time while the app is suspended or killed.
 
@@ -41,6 +42,12 @@ export function pauseTimer(draft: SessionDraft, nowMs: number): SessionDraft {
 
 export function stopTimer(draft: SessionDraft, nowMs: number): SessionDraft {
   return haltTimer(draft, nowMs, "stopped");
+}
+
+/** Stops the timer and every stopwatch, so that the write-up is not counted as part of the session. */
+export function stopTiming(draft: SessionDraft, deviceTimeMs: number, serverTimeMs: number): SessionDraft {
+  const stopped = { ...draft, entries: draft.entries.map((entry) => stopEpisode(entry, serverTimeMs)) };
+  return draft.timer.status === "running" ? stopTimer(stopped, deviceTimeMs) : stopped;
 }
 
 /** Sets a typed duration. A running timer is stopped, because it would overwrite `durationMin`. */

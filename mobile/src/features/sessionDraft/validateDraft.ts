@@ -4,6 +4,7 @@ import {
   findChosenStartError,
   findEntryError,
   getEntryScale,
+  getEntryTrials,
   LIMITS,
   resolveSessionCredit,
   sessionUpsertSchema,
@@ -19,7 +20,8 @@ import type { SessionContent } from "../../hooks/useSessionQueue";
 import { t } from "../../i18n";
 import { buildCreditRequest, type StoredSession } from "./credit";
 import type { DraftEntry, SessionDraft } from "./draftSchema";
-import { findUnconfirmedFraction, hasStaleMeasure, hasValue, isEntryBlank, sumTrials } from "./entries";
+import { findTrials, findUnconfirmedFraction, hasStaleMeasure, hasValue, isEntryBlank } from "./entries";
+import { isStopwatchRunning } from "./stopwatch";
 import { getTimedMinutes } from "./timer";
 
 /** Entries are parsed one by one, so that an entry of an unknown measure keeps all of its fields. */
@@ -47,12 +49,16 @@ function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryIn
   if (goal && !hasKnownMeasure(goal)) return { message: t("logSession.errors.unknownMeasure") };
   if (!goal && entry.measureType) return { message: t("logSession.errors.goalHidden") };
   if (goal && hasStaleMeasure(entry, goal)) return { message: t("logSession.errors.measureChanged") };
+  if (isStopwatchRunning(entry)) return { message: t("logSession.errors.stopwatchRunning") };
   if (!hasValue(entry)) return { message: t("logSession.errors.valueMissing") };
   if (findUnconfirmedFraction(entry)) return { message: t("logSession.errors.fraction") };
 
-  const trials = entry.trialOutcomes.length > 0 ? sumTrials(entry) : null;
-  const value = trials ? calculateTrialPercent(trials) : entry.value;
-  const result = entryInputSchema.safeParse({ ...entry, trials, value });
+  const trials = findTrials(entry);
+  const tally = getEntryTrials({ ...entry, trials });
+  const value = tally ? calculateTrialPercent(tally, Boolean(goal?.allowedHelp)) : entry.value;
+  // Minutes that were typed before the goal stopped being a count are no longer shown.
+  const observedMinutes = goal && goal.measureType !== "count" ? undefined : entry.observedMinutes;
+  const result = entryInputSchema.safeParse({ ...entry, trials, value, observedMinutes });
   if (!result.success)
     return { message: result.error.issues.map((issue) => translateIssue(issue, t)).join(" ") };
 
@@ -99,4 +105,8 @@ export function validateDraft(
   for (const issue of result.error?.issues ?? []) addError(String(issue.path[0]), translateIssue(issue, t));
 
   return { content: result.success && errors.length === 0 ? { ...result.data, entries } : null, errors };
+}
+
+export function hasEntryError({ entries }: SessionDraft, errors: DraftError[]): boolean {
+  return errors.some(({ field }) => entries.some(({ id }) => id === field));
 }

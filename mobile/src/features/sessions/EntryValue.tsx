@@ -3,28 +3,29 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Column, Row } from "../../components/Layout";
-import { formatGoalValue } from "../../format/numbers";
+import { formatEntryValue } from "../../format/numbers";
 import { t } from "../../i18n";
-import { describeTrials, findEntryMeasure, type Measure } from "./sessionLabels";
+import { describeObservation, findEntryMeasure, type Measure, type Measurement } from "./sessionLabels";
 import { VOIDED_TEXT_STYLE, VoidedTag } from "./VoidedTag";
 
 interface EntryValueProps {
   goal: Measure | undefined;
-  entry: Pick<EntrySummary, "value" | "trials" | "voided"> & { note?: string; measureType?: MeasureType };
+  entry: Measurement & Pick<EntrySummary, "voided"> & { note?: string; measureType?: MeasureType };
 }
 
-/** An entry's value in its goal's unit, with its rating words, trials and note. */
+/** An entry's value in its goal's unit, with its rating words, what it rests on and its note. */
 export function EntryValue({ goal, entry }: EntryValueProps): ReactNode {
   const textStyle = entry.voided && VOIDED_TEXT_STYLE;
   const measure = findEntryMeasure(goal, entry);
   const ratingLabel = measure && findValueLabel(measure, entry.value);
+  const observationText = measure && describeObservation(entry);
 
   return (
     <Column gap="xs">
       <Row wrap>
         {measure ? (
           <AppText variant="subheading" style={[styles.value, textStyle]}>
-            {formatGoalValue(measure, entry.value)}
+            {formatEntryValue(measure, entry.value)}
             {ratingLabel ? <AppText> · {ratingLabel}</AppText> : null}
           </AppText>
         ) : (
@@ -34,9 +35,9 @@ export function EntryValue({ goal, entry }: EntryValueProps): ReactNode {
         )}
         {entry.voided && <VoidedTag />}
       </Row>
-      {measure && entry.trials && (
+      {observationText !== undefined && (
         <AppText variant="small" tone="neutral" style={textStyle}>
-          {describeTrials(entry.trials)}
+          {observationText}
         </AppText>
       )}
       {entry.note ? <AppText style={textStyle}>{entry.note}</AppText> : null}

@@ -1,6 +1,15 @@
-import { countTrials, type Child, type Goal, type Trials } from "@inchstones/core";
+import {
+  countTrials,
+  tallySteps,
+  type Child,
+  type EntrySummary,
+  type Goal,
+  type StepResult,
+  type Trials,
+} from "@inchstones/core";
 import { isKnownMeasure } from "../../api/knownMeasures";
 import { formatDate, formatTime } from "../../format/dates";
+import { formatEntryValue, formatMinutes } from "../../format/numbers";
 import { t } from "../../i18n";
 
 /** Words for a session's overall rating of 1 to 5. They describe the session, never the child. */
@@ -37,11 +46,44 @@ export function findEntryMeasure(
   return isKnownMeasure(measureType) ? { unit: "", ratingLabels: [], ...goal, measureType } : undefined;
 }
 
-/** The independent trials out of all trials: "7 of 10". */
-export function formatTally(trials: Trials): string {
-  return t("sessions.tally", { ...trials, total: countTrials(trials) });
+/** The trials that count for `goal` out of all trials: "7 of 10". */
+export function formatTally(trials: Trials, goal?: Pick<Goal, "allowedHelp">): string {
+  const correct = trials.independent + (goal?.allowedHelp ? trials.prompted : 0);
+  return t("sessions.tally", { correct, total: countTrials(trials) });
 }
 
 export function describeTrials(trials: Trials): string {
   return t("sessions.trials", { ...trials, total: countTrials(trials) });
+}
+
+export function formatStep(steps: string[], stepIndex: number): string {
+  return t("sessions.steps.numbered", { number: stepIndex + 1, step: steps[stepIndex] ?? "" });
+}
+
+export function describeSteps(stepResults: StepResult[]): string {
+  const tally = describeTrials(tallySteps(stepResults));
+  const unobserved = stepResults.filter((result) => result === null).length;
+  return unobserved > 0 ? t("sessions.steps.withUnobserved", { tally, unobserved }) : tally;
+}
+
+export type Measurement = Pick<EntrySummary, "value" | "trials" | "stepResults" | "observedMinutes">;
+
+/** What a value rests on: its tries, its steps or the time observed. */
+export function describeObservation({
+  trials,
+  stepResults,
+  observedMinutes,
+}: Measurement): string | undefined {
+  if (trials) return describeTrials(trials);
+  if (stepResults) return describeSteps(stepResults);
+  return observedMinutes
+    ? t("sessions.observedFor", { duration: formatMinutes(observedMinutes) })
+    : undefined;
+}
+
+/** A value and what it rests on, on one line. */
+export function describeEntry(measure: Measure, measurement: Measurement): string {
+  const valueText = formatEntryValue(measure, measurement.value);
+  const observationText = describeObservation(measurement);
+  return observationText ? `${valueText} (${observationText})` : valueText;
 }

@@ -1,8 +1,8 @@
 import type { SessionUpsert } from "@inchstones/core";
-import { formatGoalValue, formatMinutes } from "../../format/numbers";
+import { formatMinutes } from "../../format/numbers";
 import { t } from "../../i18n";
 import type { SessionLabels } from "../../offline/outbox/kinds/session";
-import { describeTrials, formatDateAndTime, findEntryMeasure, getGoalTitle } from "../sessions/sessionLabels";
+import { describeEntry, formatDateAndTime, findEntryMeasure, getGoalTitle } from "../sessions/sessionLabels";
 import { formatSessionText } from "../sessions/sessionText";
 
 /** Everything that the user entered for a session, as plain text. */
@@ -16,10 +16,9 @@ export function formatRevisionText(revision: SessionUpsert, labels: SessionLabel
   const entries = revision.entries.map((entry) => {
     const goal = labels.goals.find(({ id }) => id === entry.goalId);
     const measure = findEntryMeasure(goal, entry);
-    const trialsText = entry.trials ? ` (${describeTrials(entry.trials)})` : "";
     return {
       goalTitle: getGoalTitle(goal),
-      valueText: measure ? formatGoalValue(measure, entry.value) + trialsText : t("common.updateApp"),
+      valueText: measure ? describeEntry(measure, entry) : t("common.updateApp"),
       note: entry.note,
     };
   });

@@ -34,6 +34,15 @@ type LocalEntry = GoalEntry & { measureType?: MeasureType };
 export type LocalSession = Omit<Session, "entries"> & { entries: LocalEntry[] } & QueueStatus;
 export type LocalSessionSummary = SessionSummary & QueueStatus;
 
+/** What the overlay needs of a listed session, full or compact. */
+export type ListedSession = Pick<SessionSummary, "id" | "authorId" | "startedAt"> & {
+  entries: { goalId: string }[];
+};
+
+function isSummary(session: ListedSession): session is SessionSummary {
+  return "lockedAt" in session;
+}
+
 export interface SessionFilter {
   goalId?: string;
   authorId?: string;
@@ -80,7 +89,7 @@ function getQueueStatus(record: QueuedSession): QueueStatus {
 }
 
 /** Lays `record` over the server's version of its session. Returns undefined for a deleted session. */
-export function overlaySession<Stored extends SessionSummary>(
+export function overlaySession<Stored extends ListedSession>(
   stored: Stored | undefined,
   record: QueuedSession | undefined,
   author: Author,
@@ -90,23 +99,26 @@ export function overlaySession<Stored extends SessionSummary>(
   const status = getQueueStatus(record);
   if (record.revision.deleted) return stored && !isSendable(record) ? { ...stored, ...status } : undefined;
   if (stored && status.needsResolution) return { ...stored, ...status };
-  return { ...predictSession(record.revision, author, stored), ...status };
+  return {
+    ...predictSession(record.revision, author, stored && isSummary(stored) ? stored : undefined),
+    ...status,
+  };
 }
 
-function matchesFilter(session: SessionSummary, { goalId, authorId }: SessionFilter): boolean {
+function matchesFilter(session: ListedSession, { goalId, authorId }: SessionFilter): boolean {
   if (authorId && session.authorId !== authorId) return false;
   return !goalId || session.entries.some((entry) => entry.goalId === goalId);
 }
 
 /** The server's list order: by start and then by id, both descending. */
-export function compareNewestFirst(a: SessionSummary, b: SessionSummary): number {
+export function compareNewestFirst(a: ListedSession, b: ListedSession): number {
   if (a.startedAt !== b.startedAt) return a.startedAt < b.startedAt ? 1 : -1;
   if (a.id !== b.id) return a.id < b.id ? 1 : -1;
   return 0;
 }
 
 /** Lays one child's queued `records` over that child's `storedSessions`, newest first. */
-export function overlaySessionList<Stored extends SessionSummary>(
+export function overlaySessionList<Stored extends ListedSession>(
   storedSessions: Stored[],
   records: QueuedSession[],
   author: Author,

@@ -15,6 +15,8 @@ type SessionKey = Pick<SessionDeletion, "id" | "childId">;
 
 /** Puts changes to sessions in the outbox. Each resolves once it is on the device, and rejects if it could not be stored. */
 export interface SessionQueue {
+  /** True if the session is waiting in the outbox or is in the cache. */
+  hasSession(session: SessionKey): boolean;
   saveSession(content: SessionContent): Promise<void>;
   deleteSession(session: SessionKey): Promise<void>;
   /** Saves `content` as a new session, and deletes `source` once the server has acknowledged that. */
@@ -60,6 +62,8 @@ export function createSessionQueue(
   }
 
   return {
+    hasSession: ({ id, childId }) =>
+      Boolean(findQueuedSession(id) ?? findCachedSession(queryClient, childId, id)),
     saveSession: (content) => outbox.enqueueRecord(buildChange(content)),
     // Deleting the unsent copy of a moved session cancels the deletion of its source.
     deleteSession: (session) => outbox.enqueueRecord(buildDeletion(session), []),

@@ -1,42 +1,77 @@
-import type { Goal } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
 import { useConfirm } from "../../components/ConfirmProvider";
-import { InputBox, LabeledInput } from "../../components/form/LabeledInput";
+import { FieldMessage } from "../../components/form/Field";
+import { LabeledInput } from "../../components/form/LabeledInput";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
-import type { DraftEntry, UpdateEntry } from "../../features/sessionDraft/draftSchema";
 import { findUnconfirmedFraction, hasValue, setValue } from "../../features/sessionDraft/entries";
-import { formatGoalValue, getUnitLabel } from "../../format/numbers";
+import { formatGoalValue } from "../../format/numbers";
 import { t } from "../../i18n";
 import { SPACE } from "../../theme";
-import { MEASURE_CONTROLS } from "./measureControls";
+import { TrialCorrections } from "./controls/TrialTally";
+import { MEASURE_CONTROLS, type EntryProps, type ValueInputProps } from "./measureControls";
 
-/** At the default text size. In a narrower row, t("logSession.entry.addNote") wraps under the input. */
-const MIN_INPUT_WIDTH = 130;
+function FractionQuestion({ goal, entry, updateEntry }: EntryProps): ReactNode {
+  const fraction = findUnconfirmedFraction(entry);
+  if (!fraction) return null;
+  const suggestedPercent = formatGoalValue(goal, fraction.suggested);
 
-interface EntryFieldsProps {
-  goal: Goal;
-  entry: DraftEntry;
-  error: string | undefined;
-  updateEntry: UpdateEntry;
+  return (
+    <Notice
+      tone="warning"
+      icon="help-circle-outline"
+      message={t("logSession.fraction.question", { percent: suggestedPercent })}
+    >
+      <Row wrap>
+        <ActionButton
+          label={t("logSession.fraction.use", { percent: suggestedPercent })}
+          tone="warning"
+          onPress={() => updateEntry((current) => setValue(current, fraction.suggested))}
+        />
+        <ActionButton
+          label={t("logSession.fraction.keep", { percent: formatGoalValue(goal, fraction.typed) })}
+          tone="warning"
+          variant="plain"
+          onPress={() => updateEntry((current) => setValue(current, fraction.typed))}
+        />
+      </Row>
+    </Notice>
+  );
 }
 
-/** The controls for one goal's value and note. Whatever changes height comes after the tap targets. */
-export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProps): ReactNode {
+/** What a count's basis needs, or means for what is entered here. */
+function CountBasisField({ goal: { countBasis, title }, entry, updateEntry }: EntryProps): ReactNode {
+  if (countBasis === "hour" || entry.observedMinutes !== undefined) {
+    return (
+      <LabeledInput
+        label={t("logSession.count.observed")}
+        aria-label={t("logSession.count.observedFor", { goal: title })}
+        hint={t("logSession.count.observedHint")}
+        unit={t("logSession.setting.minuteUnit")}
+        inputMode="numeric"
+        returnKeyType="done"
+        value={entry.observedMinutes ?? ""}
+        onChangeText={(observedMinutes) => updateEntry((current) => ({ ...current, observedMinutes }))}
+      />
+    );
+  }
+  if (countBasis !== "day" && countBasis !== "total") return null;
+  return <FieldMessage hint={t(`logSession.count.basisHint.${countBasis}`)} />;
+}
+
+/** The expanded part of a goal's row, below its tap targets. `children` end its row of actions. */
+export function EntryFields({ children, ...props }: ValueInputProps & { children: ReactNode }): ReactNode {
+  const { goal, entry, updateEntry } = props;
   const requestConfirmation = useConfirm();
   const { fontScale } = useWindowDimensions();
   const [isNoteOpen, setIsNoteOpen] = useState(entry.note !== "");
   const [isCorrecting, setIsCorrecting] = useState(entry.savedTrialCount > 0);
   const trialCount = entry.trialOutcomes.length;
-  const { Control, hasTextInput } = MEASURE_CONTROLS[goal.measureType];
-  const isTypeable = hasTextInput && trialCount === 0;
-  const fraction = findUnconfirmedFraction(entry);
-
-  function changeValue(value: string | number): void {
-    updateEntry((current) => setValue(current, value));
-  }
+  const { ValueInput, inputWidth = 0 } = MEASURE_CONTROLS[goal.measureType];
+  const isTypeable = ValueInput && trialCount === 0;
 
   async function clearValue(): Promise<void> {
     const canClear =
@@ -47,81 +82,59 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
         confirmLabel: t("logSession.trials.clear.confirm"),
         isDestructive: true,
       }));
-    if (canClear) changeValue("");
+    if (canClear) updateEntry((current) => setValue(current, ""));
   }
 
   return (
-    <>
-      <Control goal={goal} entry={entry} isCorrecting={isCorrecting} updateEntry={updateEntry} />
-      <Row wrap>
-        <Column style={{ flexGrow: 1, flexBasis: MIN_INPUT_WIDTH * fontScale }}>
-          {isTypeable && (
-            <InputBox
-              label={t("logSession.entry.valueFor", { goal: goal.title })}
-              placeholder={t("logSession.entry.placeholder")}
-              inputMode="decimal"
-              returnKeyType="done"
-              unit={getUnitLabel(goal)}
-              value={String(entry.value)}
-              onChangeText={changeValue}
-              error={error}
-            />
-          )}
-          {!isTypeable && hasValue(entry) && (
-            <Row wrap gap="none">
-              <ActionButton
-                label={t("logSession.entry.clear")}
-                accessibilityLabel={t("logSession.entry.clearFor", { goal: goal.title })}
-                variant="plain"
-                tone="neutral"
-                onPress={clearValue}
-                style={styles.action}
-              />
-              {trialCount > 0 && !isCorrecting && (
-                <ActionButton
-                  label={t("logSession.entry.adjust")}
-                  accessibilityLabel={t("logSession.entry.adjustFor", { goal: goal.title })}
-                  variant="plain"
-                  tone="neutral"
-                  onPress={() => setIsCorrecting(true)}
-                  style={styles.action}
-                />
-              )}
-            </Row>
-          )}
-        </Column>
-        {!isNoteOpen && (
+    <Column gap="sm" style={styles.fields}>
+      {isCorrecting && trialCount > 0 && <TrialCorrections {...props} />}
+      {goal.description ? (
+        <AppText variant="small" tone="neutral" style={styles.description}>
+          {goal.description}
+        </AppText>
+      ) : null}
+      <Row wrap gap="xs">
+        {isTypeable && (
+          <Column style={[styles.input, { flexBasis: inputWidth * fontScale }]}>
+            <ValueInput {...props} />
+          </Column>
+        )}
+        {!isTypeable && hasValue(entry) && !entry.stepResults && (
           <ActionButton
-            label={t("logSession.entry.addNote")}
-            accessibilityLabel={t("logSession.entry.addNoteFor", { goal: goal.title })}
-            icon="create-outline"
+            label={t("logSession.entry.clear")}
+            accessibilityLabel={t("logSession.entry.clearFor", { goal: goal.title })}
             variant="plain"
-            onPress={() => setIsNoteOpen(true)}
+            tone="neutral"
+            onPress={clearValue}
             style={styles.action}
           />
         )}
-      </Row>
-      {fraction && (
-        <Notice
-          tone="warning"
-          icon="help-circle-outline"
-          message={t("logSession.fraction.question", { percent: formatGoalValue(goal, fraction.suggested) })}
-        >
-          <Row wrap>
+        {trialCount > 0 && !isCorrecting && (
+          <ActionButton
+            label={t("logSession.entry.adjust")}
+            accessibilityLabel={t("logSession.entry.adjustFor", { goal: goal.title })}
+            variant="plain"
+            tone="neutral"
+            onPress={() => setIsCorrecting(true)}
+            style={styles.action}
+          />
+        )}
+        <Row gap="none" style={styles.endActions}>
+          {!isNoteOpen && (
             <ActionButton
-              label={t("logSession.fraction.use", { percent: formatGoalValue(goal, fraction.suggested) })}
-              tone="warning"
-              onPress={() => changeValue(fraction.suggested)}
-            />
-            <ActionButton
-              label={t("logSession.fraction.keep", { percent: formatGoalValue(goal, fraction.typed) })}
-              tone="warning"
+              label={t("logSession.entry.addNote")}
+              accessibilityLabel={t("logSession.entry.addNoteFor", { goal: goal.title })}
+              icon="create-outline"
               variant="plain"
-              onPress={() => changeValue(fraction.typed)}
+              onPress={() => setIsNoteOpen(true)}
+              style={styles.action}
             />
-          </Row>
-        </Notice>
-      )}
+          )}
+          {children}
+        </Row>
+      </Row>
+      <FractionQuestion {...props} />
+      {goal.measureType === "count" && <CountBasisField {...props} />}
       {isNoteOpen && (
         <LabeledInput
           label={t("sessions.fields.note")}
@@ -132,8 +145,14 @@ export function EntryFields({ goal, entry, error, updateEntry }: EntryFieldsProp
           onChangeText={(note) => updateEntry((current) => ({ ...current, note }))}
         />
       )}
-    </>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ action: { alignSelf: "flex-start", paddingHorizontal: SPACE.sm } });
+const styles = StyleSheet.create({
+  fields: { marginTop: SPACE.xs },
+  description: { paddingHorizontal: SPACE.xs },
+  input: { flexGrow: 1, flexShrink: 1 },
+  action: { paddingHorizontal: SPACE.sm },
+  endActions: { marginLeft: "auto" },
+});

@@ -1,12 +1,16 @@
 import { LIMITS, type Goal } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
-import { Section } from "../../components/Section";
+import { FieldMessage } from "../../components/form/Field";
+import { Column } from "../../components/Layout";
 import type { DraftEntry, UpdateDraft } from "../../features/sessionDraft/draftSchema";
 import { isEntryBlank } from "../../features/sessionDraft/entries";
 import { t } from "../../i18n";
 import { AddGoalsSheet } from "./AddGoalsSheet";
 import { EntryCard } from "./EntryCard";
+
+/** With more goals than this, each starts as a compact row. */
+export const MAX_EXPANDED_GOALS = 3;
 
 interface GoalsSectionProps {
   goals: Goal[];
@@ -15,7 +19,7 @@ interface GoalsSectionProps {
   updateDraft: UpdateDraft;
 }
 
-function getDescription(entryCount: number, hasActiveGoalToAdd: boolean): string {
+function getHint(entryCount: number, hasActiveGoalToAdd: boolean): string {
   if (entryCount > 0) return t("logSession.goals.skipHint");
   if (hasActiveGoalToAdd) return t("logSession.goals.addHint");
   return t("logSession.goals.emptyHint");
@@ -31,19 +35,18 @@ export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSec
     .filter(({ entry, goal }) => goal !== undefined || !isEntryBlank(entry));
 
   return (
-    <Section
-      title={t("sessions.fields.goals")}
-      description={getDescription(cards.length, hasActiveGoalToAdd)}
-    >
+    <Column gap="sm">
       {cards.map(({ entry, goal }) => (
         <EntryCard
           key={entry.goalId}
           goal={goal}
           entry={entry}
           error={getError(entry.id)}
+          isExpandedByDefault={cards.length <= MAX_EXPANDED_GOALS}
           updateDraft={updateDraft}
         />
       ))}
+      <FieldMessage hint={getHint(cards.length, hasActiveGoalToAdd)} />
       {addableGoals.length > 0 && entries.length < LIMITS.entriesPerSession && (
         <ActionButton
           label={t("logSession.goals.add")}
@@ -59,6 +62,6 @@ export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSec
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Section>
+    </Column>
   );
 }

@@ -8,6 +8,7 @@ import { usePermission } from "../../hooks/useChildren";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { EditSessionForm } from "./EditSessionForm";
+import { GroupSavedPage, type SavedSession } from "./group/GroupSavedPage";
 import { NewSessionForm } from "./NewSessionForm";
 
 export function LogSessionScreen({ route }: ScreenProps<"LogSession">): ReactNode {
@@ -18,6 +19,9 @@ export function LogSessionScreen({ route }: ScreenProps<"LogSession">): ReactNod
     routes.slice(0, -1).some(({ key }) => key === route.key),
   );
   const [discardCount, setDiscardCount] = useState(0);
+  const [savedGroup, setSavedGroup] = useState<SavedSession[]>();
+
+  if (savedGroup) return <GroupSavedPage sessions={savedGroup} />;
 
   // A screen above this one can save or discard the draft, so the form unmounts and later reads it again.
   if (hasScreenAbove) return <Page />;
@@ -49,5 +53,5 @@ export function LogSessionScreen({ route }: ScreenProps<"LogSession">): ReactNod
     onDiscarded: (): void => setDiscardCount(discardCount + 1),
   };
   if (sessionId) return <EditSessionForm key={formKey} {...formProps} sessionId={sessionId} />;
-  return <NewSessionForm key={formKey} {...formProps} preset={route.params} />;
+  return <NewSessionForm key={formKey} {...formProps} preset={route.params} onGroupSaved={setSavedGroup} />;
 }

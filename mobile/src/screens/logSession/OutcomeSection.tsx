@@ -12,6 +12,8 @@ interface OutcomeSectionProps extends Pick<SessionDraft, "rating" | "whatHappene
   ratingError: string | undefined;
   whatHappenedError: string | undefined;
   nextStepsError: string | undefined;
+  /** Offered under "What happened". */
+  summary: ReactNode;
   updateDraft: UpdateDraft;
 }
 
@@ -36,6 +38,7 @@ export const OutcomeSection = memo(function OutcomeSection(props: OutcomeSection
         onChangeText={(whatHappened) => updateDraft((draft) => ({ ...draft, whatHappened }))}
         error={props.whatHappenedError}
       />
+      {props.summary}
       <LabeledInput
         label={t("logSession.outcome.nextSteps")}
         hint={isTherapist ? t("logSession.outcome.nextStepsHint") : undefined}

@@ -36,12 +36,14 @@ interface RestoredDraftNoticeProps {
   content: DraftNoticeContent | undefined;
   /** The draft's start, or undefined if the draft edits a saved session. */
   newSessionStart: string | undefined;
+  discardMessage?: string;
   discardDraft(): Promise<void>;
 }
 
 export function RestoredDraftNotice({
   content,
   newSessionStart,
+  discardMessage = t("logSession.draft.discardMessage"),
   discardDraft,
 }: RestoredDraftNoticeProps): ReactNode {
   const { timeZone } = useCurrentChild();
@@ -56,7 +58,7 @@ export function RestoredDraftNotice({
   const discarding = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t("logSession.draft.discardTitle"),
-      message: t("logSession.draft.discardMessage"),
+      message: discardMessage,
       confirmLabel: t("common.discard"),
       cancelLabel: t("logSession.draft.keep"),
       isDestructive: true,

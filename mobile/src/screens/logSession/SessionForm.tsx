@@ -1,89 +1,79 @@
-import { memo, type ReactNode } from "react";
-import { SubmitButton } from "../../components/form/SubmitButton";
-import { Column } from "../../components/Layout";
+import { memo, useState, type ReactNode } from "react";
 import { Notice } from "../../components/Notice";
-import { Page } from "../../components/Page";
 import { hasNewerVersion } from "../../features/sessionDraft/baseVersion";
-import { describeSetting } from "../../features/sessionDraft/describeDraft";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
+import { stopTiming } from "../../features/sessionDraft/timer";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
-import { GoalsSection } from "./GoalsSection";
-import { OutcomeSection } from "./OutcomeSection";
+import { GroupButton } from "./group/GroupButton";
 import { RestoredDraftNotice, type DraftNoticeContent } from "./RestoredDraftNotice";
-import { SettingSection } from "./SettingSection";
-import { TimerCard } from "./TimerCard";
+import { SessionPage } from "./SessionPage";
 import { useSessionDraft, type SessionDraftOptions } from "./useSessionDraft";
 import { useSessionSubmission, type SubmissionOptions } from "./useSessionSubmission";
 
 export interface SessionFormProps extends SessionDraftOptions, SubmissionOptions {
   draftNotice?: DraftNoticeContent;
   onDiscarded(): void;
+  /** Makes `draft` the first of a group with `childIds`. Absent for a session that is being edited or moved. */
+  startGroup?(draft: SessionDraft, childIds: string[]): void;
 }
 
 /** Memoized, because its parent renders again whenever the session list or the queue changes. */
 export const SessionForm = memo(function SessionForm(props: SessionFormProps): ReactNode {
-  const { goals, baseDraft, restoredDraft, sessionId, storedSession, onDiscarded } = props;
-  const isOnline = useIsOnline();
+  const { goals, baseDraft, restoredDraft, sessionId, storedSession, onDiscarded, startGroup } = props;
+  const { role } = useCurrentChild().membership;
+  const getServerTime = useServerClock();
+  const [isFinishing, setIsFinishing] = useState(false);
+  const showGoals = (): void => setIsFinishing(false);
   const draftState = useSessionDraft(props);
-  const { draft, startText, updateDraft, closeDraft } = draftState;
-  const { getError, ...submission } = useSessionSubmission(draftState, props);
+  const { draft, startText, updateDraft, getLatestDraft, closeDraft } = draftState;
+  const submission = useSessionSubmission(draftState, props, showGoals);
+  const newSessionLayout = role === "therapist" && goals.length > 0 ? "live" : "quick";
 
-  // The connection banner is omitted, because its appearance would move the tally buttons.
+  function finishSession(): void {
+    updateDraft((current) => stopTiming(current, Date.now(), getServerTime().getTime()));
+    setIsFinishing(true);
+  }
+
   return (
-    <Page
+    <SessionPage
       title={sessionId ? t("logSession.edit.title") : t("common.logSession")}
-      subtitle={describeSetting(draft, startText)}
-      banner={null}
-      footer={<SubmitButton label={t("logSession.save")} submission={submission} />}
+      layout={sessionId || draft.moveSource ? "correction" : newSessionLayout}
+      draft={draft}
+      startText={startText}
+      goals={goals}
+      storedSession={storedSession}
+      updateDraft={updateDraft}
+      submission={submission}
+      submitLabel={t("logSession.save")}
+      isFinishing={isFinishing}
+      onFinish={finishSession}
+      onResume={showGoals}
+      groupAction={
+        startGroup && (
+          <GroupButton
+            memberIds={[draft.childId]}
+            addChildren={(childIds) => startGroup(getLatestDraft(), childIds)}
+          />
+        )
+      }
     >
-      <Column>
-        {restoredDraft && (
-          <RestoredDraftNotice
-            content={props.draftNotice}
-            newSessionStart={sessionId ? undefined : draft.startedAt}
-            discardDraft={() => closeDraft().then(onDiscarded)}
-          />
-        )}
-        {hasNewerVersion(draft, baseDraft) && !submission.isSubmitting && (
-          <Notice
-            tone="warning"
-            icon="git-compare-outline"
-            title={t("logSession.edit.newerTitle")}
-            message={t("logSession.edit.newerMessage")}
-          />
-        )}
-        {!sessionId && !draft.moveSource && <TimerCard timer={draft.timer} updateDraft={updateDraft} />}
-        <GoalsSection
-          goals={goals}
-          entries={draft.entries}
-
-          getError={getError}
-          updateDraft={updateDraft}
+      {restoredDraft && (
+        <RestoredDraftNotice
+          content={props.draftNotice}
+          newSessionStart={sessionId ? undefined : draft.startedAt}
+          discardDraft={() => closeDraft().then(onDiscarded)}
         />
-        <OutcomeSection
-          rating={draft.rating}
-          whatHappened={draft.whatHappened}
-          nextSteps={draft.nextSteps}
-          ratingError={getError("rating")}
-          whatHappenedError={getError("whatHappened")}
-          nextStepsError={getError("nextSteps")}
-          updateDraft={updateDraft}
+      )}
+      {hasNewerVersion(draft, baseDraft) && !submission.isSubmitting && (
+        <Notice
+          tone="warning"
+          icon="git-compare-outline"
+          title={t("logSession.edit.newerTitle")}
+          message={t("logSession.edit.newerMessage")}
         />
-        <SettingSection
-          startedAt={draft.startedAt}
-          durationMin={draft.durationMin}
-          locationType={draft.locationType}
-          orgId={draft.orgId}
-          isTimerRunning={draft.timer.status === "running"}
-          isOrgChosen={draft.isOrgChosen}
-          storedSession={storedSession}
-          startError={getError("startedAt")}
-          durationError={getError("durationMin")}
-          orgError={getError("orgId")}
-          updateDraft={updateDraft}
-        />
-        {!isOnline && <Notice icon="cloud-offline-outline" message={t("logSession.offline")} />}
-      </Column>
-    </Page>
+      )}
+    </SessionPage>
   );
 });

@@ -9,13 +9,15 @@ import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draf
 import { setDuration } from "../../features/sessionDraft/timer";
 import { t } from "../../i18n";
 import { OrgField } from "./OrgField";
+import { StopTimerButton } from "./SessionTimer";
 import { StartFields } from "./StartFields";
 
 interface SettingSectionProps extends Pick<
   SessionDraft,
-  "startedAt" | "durationMin" | "locationType" | "orgId" | "isOrgChosen"
+  "startedAt" | "durationMin" | "locationType" | "orgId" | "isOrgChosen" | "timer"
 > {
-  isTimerRunning: boolean;
+  /** True in a group, whose children have one time and place. */
+  isShared: boolean;
   storedSession: StoredSession | undefined;
   startError: string | undefined;
   durationError: string | undefined;
@@ -24,7 +26,8 @@ interface SettingSectionProps extends Pick<
 }
 
 export const SettingSection = memo(function SettingSection(props: SettingSectionProps): ReactNode {
-  const { isTimerRunning, updateDraft } = props;
+  const { timer, updateDraft } = props;
+  const isTimerRunning = timer.status === "running";
 
   function changeDuration(durationMin: string): void {
     const nowMs = Date.now();
@@ -32,7 +35,10 @@ export const SettingSection = memo(function SettingSection(props: SettingSection
   }
 
   return (
-    <Section title={t("logSession.setting.title")}>
+    <Section
+      title={t("logSession.setting.title")}
+      description={props.isShared ? t("logSession.group.sharedSetting") : undefined}
+    >
       <StartFields startedAt={props.startedAt} error={props.startError} updateDraft={updateDraft} />
       <LabeledInput
         label={t("sessions.fields.duration")}
@@ -46,6 +52,7 @@ export const SettingSection = memo(function SettingSection(props: SettingSection
         onChangeText={changeDuration}
         error={props.durationError}
       />
+      <StopTimerButton timer={timer} updateDraft={updateDraft} />
       <Field label={t("sessions.fields.place")}>
         <ChipGroup
           label={t("sessions.fields.place")}

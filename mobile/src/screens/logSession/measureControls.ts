@@ -1,30 +1,43 @@
 import type { Goal, MeasureType } from "@inchstones/core";
 import type { ComponentType } from "react";
 import type { DraftEntry, UpdateEntry } from "../../features/sessionDraft/draftSchema";
-import { CountTally } from "./CountTally";
-import { GoalRating } from "./GoalRating";
-import { TrialTally } from "./TrialTally";
+import { CountTally } from "./controls/CountTally";
+import { GoalRating } from "./controls/GoalRating";
+import { StepChecklist } from "./controls/StepChecklist";
+import { Stopwatch } from "./controls/Stopwatch";
+import { TrialTally } from "./controls/TrialTally";
+import { DurationInput, NumberInput } from "./controls/ValueInputs";
 
-export interface MeasureControlProps {
+export interface EntryProps {
   goal: Goal;
   entry: DraftEntry;
-  /** True once the author has asked to adjust what was counted. */
-  isCorrecting: boolean;
   updateEntry: UpdateEntry;
+}
+
+export interface MeasureControlProps extends EntryProps {
+  /** False while the goal is a compact row. */
+  isExpanded: boolean;
+}
+
+export interface ValueInputProps extends EntryProps {
+  error: string | undefined;
+  autoFocus: boolean;
 }
 
 interface MeasureControls {
   /** Enters the value by tapping. */
   Control: ComponentType<MeasureControlProps>;
-  /** Whether the value can also be typed. */
-  hasTextInput: boolean;
+  /** Enters it by typing. */
+  ValueInput?: ComponentType<ValueInputProps>;
+  /** At the default text size. In a narrower row, the buttons beside `ValueInput` wrap under it. */
+  inputWidth?: number;
 }
 
 export const MEASURE_CONTROLS: Record<MeasureType, MeasureControls> = {
-  rating: { Control: GoalRating, hasTextInput: false },
-  percent: { Control: TrialTally, hasTextInput: true },
-  count: { Control: CountTally, hasTextInput: true },
-  duration: { Control: () => null, hasTextInput: true },
-  steps: { Control: () => null, hasTextInput: true },
-  attainment: { Control: () => null, hasTextInput: true },
+  rating: { Control: GoalRating },
+  percent: { Control: TrialTally, ValueInput: NumberInput, inputWidth: 130 },
+  count: { Control: CountTally, ValueInput: NumberInput, inputWidth: 130 },
+  duration: { Control: Stopwatch, ValueInput: DurationInput, inputWidth: 260 },
+  steps: { Control: StepChecklist },
+  attainment: { Control: GoalRating },
 };

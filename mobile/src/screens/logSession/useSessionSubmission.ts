@@ -4,7 +4,7 @@ import { getErrorMessage } from "../../api/requestError";
 import type { Submission } from "../../components/form/SubmitButton";
 import type { StoredSession } from "../../features/sessionDraft/credit";
 import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
-import { validateDraft } from "../../features/sessionDraft/validateDraft";
+import { hasEntryError, validateDraft, type DraftError } from "../../features/sessionDraft/validateDraft";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useServerClock } from "../../hooks/useServerClock";
@@ -23,22 +23,46 @@ export interface SubmissionOptions {
   onSaved(sessionId: string): void;
 }
 
-interface SessionSubmission extends Submission {
+export interface SessionSubmission extends Submission {
   /** `field` is a key of the draft, or the id of one of its entries. */
   getError(field: string): string | undefined;
 }
 
-/** Validates and saves the draft. Errors are shown from the first attempt on, and follow each change. */
+export interface SaveAttempt {
+  isSaving: boolean;
+  errorMessage?: string;
+}
+
+export function buildSubmission(
+  attempt: SaveAttempt | undefined,
+  errors: DraftError[],
+  hasWriteFailed: boolean,
+): Omit<SessionSubmission, "submit"> {
+  return {
+    isSubmitting: attempt?.isSaving ?? false,
+    errorMessage:
+      errors[0]?.message ??
+      attempt?.errorMessage ??
+      (hasWriteFailed ? t("logSession.draft.writeFailed") : undefined),
+    getError: (field) => errors.find((error) => error.field === field)?.message,
+  };
+}
+
+/**
+ * Validates and saves the draft. Errors are shown from the first attempt on, and follow each change.
+ * `showGoals` is called if one of them is in an entry.
+ */
 export function useSessionSubmission(
   draftState: SessionDraftState,
   { goals, storedSession, confirmSave, saveSession, onSaved }: SubmissionOptions,
+  showGoals: () => void,
 ): SessionSubmission {
   const { draft, getLatestDraft, hasWriteFailed, closeDraft } = draftState;
   const child = useCurrentChild();
   const getServerTime = useServerClock();
   const resolveConflicts = useConflictResolution(draftState, goals);
   const disableGuard = useDiscardGuard(hasWriteFailed);
-  const [attempt, setAttempt] = useState<{ isSaving: boolean; errorMessage?: string }>();
+  const [attempt, setAttempt] = useState<SaveAttempt>();
   // A second tap can arrive before the render that disables the button.
   const isSaveStarted = useRef(false);
 
@@ -54,7 +78,8 @@ export function useSessionSubmission(
 
   /** Returns the draft's content, or shows its errors and returns null. */
   function validateLatestDraft(): SessionContent | null {
-    const { content } = validateForm(getLatestDraft());
+    const { content, errors } = validateForm(getLatestDraft());
+    if (hasEntryError(getLatestDraft(), errors)) showGoals();
     if (!content) setAttempt({ isSaving: false });
     return content;
   }
@@ -86,13 +111,5 @@ export function useSessionSubmission(
   }
 
   const errors = attempt && !attempt.isSaving ? validateForm(draft).errors : [];
-  return {
-    submit: submitForm,
-    isSubmitting: attempt?.isSaving ?? false,
-    errorMessage:
-      errors[0]?.message ??
-      attempt?.errorMessage ??
-      (hasWriteFailed ? t("logSession.draft.writeFailed") : undefined),
-    getError: (field) => errors.find((error) => error.field === field)?.message,
-  };
+  return { submit: submitForm, ...buildSubmission(attempt, errors, hasWriteFailed) };
 }

@@ -10,6 +10,7 @@ import { describeDraft } from "../../features/sessionDraft/describeDraft";
 import { createMoveDraft } from "../../features/sessionDraft/moveDraft";
 import { formatDateAndTime } from "../../features/sessions/sessionLabels";
 import { getDistinctChildName } from "../../format/childNames";
+import { useAllGoals } from "../../hooks/useAllGoals";
 import { useChildren } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
 import type { LocalSession } from "../../hooks/useSessions";
@@ -23,6 +24,7 @@ export function MoveSessionAction({ session }: { session: LocalSession }): React
   const requestConfirmation = useConfirm();
   const { readDraft, saveDraft } = useDraftStore();
   const children = useChildren().data?.children ?? [];
+  const goals = useAllGoals(session.childId).data?.goals ?? [];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -42,7 +44,7 @@ export function MoveSessionAction({ session }: { session: LocalSession }): React
 
   async function startMove(childId: string): Promise<void> {
     if (readDraft(childId)) return offerExistingDraft(childId);
-    const form = createMoveDraft(session, childId, generateUuid);
+    const form = createMoveDraft(session, goals, childId, generateUuid);
     try {
       await saveDraft({ childId, form, text: describeDraft(form, [], formatDateAndTime(form.startedAt)) });
       navigation.replace("LogSession", { childId });

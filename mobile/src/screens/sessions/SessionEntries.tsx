@@ -3,8 +3,9 @@ import {
   isWorseThanBaseline,
   roundPercentForDisplay,
   type Goal,
-  type GoalEntry,
+  type StepResult,
 } from "@inchstones/core";
+import { round } from "es-toolkit";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { ItemRow } from "../../components/ItemRow";
@@ -14,7 +15,7 @@ import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusTag } from "../../components/StatusTag";
 import { EntryValue } from "../../features/sessions/EntryValue";
-import { findEntryMeasure, getGoalTitle } from "../../features/sessions/sessionLabels";
+import { findEntryMeasure, formatStep, getGoalTitle } from "../../features/sessions/sessionLabels";
 import { formatGoalValue } from "../../format/numbers";
 import { hasKnownMeasure, useAllGoals } from "../../hooks/useAllGoals";
 import type { LocalSession } from "../../hooks/useSessions";
@@ -22,26 +23,44 @@ import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 
-function TargetLine({ goal, entry }: { goal: Goal; entry: GoalEntry }): ReactNode {
-  const isAtTarget = roundPercentForDisplay(calculatePercentOfTarget(goal, entry.value)) === 100;
+interface EntryRowProps {
+  goal: Goal | undefined;
+  entry: LocalSession["entries"][number];
+  durationMin: number;
+}
+
+/** A count per day or a running total is more than one entry, so one entry is not compared with its target. */
+function TargetLine({ goal, entry, durationMin }: EntryRowProps & { goal: Goal }): ReactNode {
+  const isRate = goal.countBasis === "hour";
+  const isComparable = isRate || goal.countBasis === "session";
+  const value = isRate ? round((entry.value * 60) / (entry.observedMinutes ?? durationMin), 1) : entry.value;
+  const isAtTarget = isComparable && roundPercentForDisplay(calculatePercentOfTarget(goal, value)) === 100;
   return (
     <Row wrap>
+      {isRate && <AppText variant="smallLabel">{formatGoalValue(goal, value)}</AppText>}
       <AppText variant="small" tone="neutral">
         {t("sessions.target.value", { value: formatGoalValue(goal, goal.target) })}
       </AppText>
       {isAtTarget && <StatusTag label={t("sessions.target.reached")} tone="success" icon="checkmark" />}
-      {isWorseThanBaseline(goal, entry.value) && <StatusTag label={t("sessions.target.worseThanBaseline")} />}
+      {isComparable && isWorseThanBaseline(goal, value) && (
+        <StatusTag label={t("sessions.target.worseThanBaseline")} />
+      )}
     </Row>
   );
 }
 
-function EntryRow({
-  goal,
-  entry,
-}: {
-  goal: Goal | undefined;
-  entry: LocalSession["entries"][number];
-}): ReactNode {
+function StepList({ steps, stepResults }: { steps: string[]; stepResults: StepResult[] }): ReactNode {
+  return stepResults.map((result, index) => (
+    <AppText key={index} variant="small" tone={result ? undefined : "neutral"}>
+      {t("common.labeledValue", {
+        label: formatStep(steps, index),
+        value: t(result ? `logSession.trials.${result}.label` : "sessions.steps.unobserved"),
+      })}
+    </AppText>
+  ));
+}
+
+function EntryRow({ goal, entry, durationMin }: EntryRowProps): ReactNode {
   const navigation = useAppNavigation();
   const isComparable = !entry.voided && findEntryMeasure(goal, entry)?.measureType === goal?.measureType;
 
@@ -56,7 +75,12 @@ function EntryRow({
       }
     >
       <EntryValue goal={goal} entry={entry} />
-      {goal && isComparable && <TargetLine goal={goal} entry={entry} />}
+      {goal && isComparable && (
+        <>
+          {entry.stepResults && <StepList steps={goal.steps} stepResults={entry.stepResults} />}
+          <TargetLine goal={goal} entry={entry} durationMin={durationMin} />
+        </>
+      )}
     </ItemRow>
   );
 }
@@ -75,6 +99,7 @@ export function SessionEntries({ session }: { session: LocalSession }): ReactNod
                 key={entry.id}
                 goal={goals.find(({ id }) => id === entry.goalId)}
                 entry={{ ...entry, voided: entry.voided || session.voided }}
+                durationMin={session.durationMin}
               />
             ))}
           </RowGroup>

@@ -1,0 +1,73 @@
+import { foldSearchText } from "@inchstones/core";
+import { escapeRegExp, isEqual, pick, sortBy } from "es-toolkit";
+import type { SessionDraft } from "./draftSchema";
+import { hasSessionBegun } from "./startTime";
+
+// A group is one ordinary draft for each child. They have only `groupId` and these fields in common, so no draft
+// holds anything of another child.
+const SHARED_FIELDS = [
+  "startedAt",
+  "isStartChosen",
+  "durationMin",
+  "untimedDurationMin",
+  "timer",
+  "locationType",
+] as const;
+
+/** Adds a blank draft for each of `childIds` to `drafts`, which become a group if they are not one. */
+export function addToGroup(
+  drafts: SessionDraft[],
+  childIds: string[],
+  generateId: () => string,
+): SessionDraft[] {
+  const [firstDraft] = drafts;
+  if (!firstDraft || childIds.length === 0) return drafts;
+  const groupId = firstDraft.groupId ?? generateId();
+  const addedDrafts = childIds.map((childId) => ({
+    ...pick(firstDraft, SHARED_FIELDS),
+    id: generateId(),
+    childId,
+    orgId: null,
+    isOrgChosen: false,
+    rating: null,
+    whatHappened: "",
+    nextSteps: "",
+    entries: [],
+    needsDefaultGoals: true,
+    baseVersion: {},
+    hasMergedChanges: false,
+  }));
+  return [...drafts, ...addedDrafts].map((draft, groupIndex) => ({ ...draft, groupId, groupIndex }));
+}
+
+/** Replaces the draft of `changed.childId`, and gives the others its time, place and timer. */
+export function replaceGroupDraft(drafts: SessionDraft[], changed: SessionDraft): SessionDraft[] {
+  const sharedFields = pick(changed, SHARED_FIELDS);
+  return drafts.map((draft) => {
+    if (draft.childId === changed.childId) return changed;
+    return isEqual(pick(draft, SHARED_FIELDS), sharedFields) ? draft : { ...draft, ...sharedFields };
+  });
+}
+
+/** Moves the start of a group that has only been prepared to `now`. */
+export function refreshGroupStart(drafts: SessionDraft[], now: Date): SessionDraft[] {
+  if (drafts.some((draft) => draft.isStartChosen || hasSessionBegun(draft))) return drafts;
+  return drafts.map((draft) => ({ ...draft, startedAt: now.toISOString() }));
+}
+
+/** The group that `childId` is in among `storedDrafts`, in its order. Empty if the child is alone. */
+export function findGroupDrafts(storedDrafts: SessionDraft[], childId: string): SessionDraft[] {
+  const members = storedDrafts.filter((draft) => draft.groupIndex !== undefined);
+  const groupId = members.find((draft) => draft.childId === childId)?.groupId;
+  const drafts = members.filter((draft) => groupId !== undefined && draft.groupId === groupId);
+  return drafts.length > 1 ? sortBy(drafts, ["groupIndex"]) : [];
+}
+
+/** The first of `names` that the text or a note of `draft` mentions, ignoring case and accents. */
+export function findMentionedName(draft: SessionDraft, names: string[]): string | undefined {
+  const texts = [draft.whatHappened, draft.nextSteps, ...draft.entries.map((entry) => entry.note)];
+  const foldedText = foldSearchText(texts.join("\n"));
+  return names.find((name) =>
+    new RegExp(`(^|[^a-z])${escapeRegExp(foldSearchText(name))}($|[^a-z])`).test(foldedText),
+  );
+}

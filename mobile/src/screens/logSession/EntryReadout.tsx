@@ -1,0 +1,86 @@
+import {
+  calculateTrialPercent,
+  findValueLabel,
+  getEntryTrials,
+  mergeQueuedPoints,
+  type Goal,
+} from "@inchstones/core";
+import { useEffect, useRef, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Row } from "../../components/Layout";
+import { useDevice } from "../../device/DeviceContext";
+import type { DraftEntry } from "../../features/sessionDraft/draftSchema";
+import { findMeasurement } from "../../features/sessionDraft/entries";
+import { formatTally } from "../../features/sessions/sessionLabels";
+import { formatDay } from "../../format/dates";
+import { formatEntryValue, formatGoalValue } from "../../format/numbers";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useQueuedRevisions } from "../../hooks/useSessionQueue";
+import { t } from "../../i18n";
+
+/** The running total of `entry`, or null while it has none. */
+function describeTotal(goal: Goal, entry: DraftEntry): { total: string; caption?: string } | null {
+  const measurement = findMeasurement(entry, goal);
+  if (!measurement) return null;
+  const trials = getEntryTrials(measurement);
+  if (trials) {
+    const percent = formatEntryValue({ measureType: "percent", unit: "" }, calculateTrialPercent(trials));
+    return { total: formatTally(trials, goal), caption: t("logSession.trials.share", { percent }) };
+  }
+  const episodeCount = entry.episodeSeconds?.length;
+  return {
+    total: formatEntryValue(goal, measurement.value),
+    caption: episodeCount
+      ? t("logSession.stopwatch.episodes", { count: episodeCount })
+      : findValueLabel(goal, measurement.value),
+  };
+}
+
+/** The goal's latest value, including the sessions that are still in the queue, or else how to score it. */
+function LastValue({ goal }: { goal: Goal }): ReactNode {
+  const { timeZone } = useCurrentChild();
+  const revisions = useQueuedRevisions(goal.childId);
+  const point = mergeQueuedPoints(goal.id, goal.latestEntry ? [goal.latestEntry] : [], revisions).at(-1);
+  if (point) {
+    const value = formatGoalValue(goal, point.value);
+    return t("logSession.entry.last", { value, day: formatDay(point.startedAt, timeZone) });
+  }
+  // If a queued change removes `latestEntry`, the entry before it is unknown until the next sync.
+  return t(goal.latestEntry ? "logSession.entry.lastUnknown" : `logSession.hint.${goal.measureType}`);
+}
+
+/** Skips the first `message`, or a form would announce each of its totals as it opens. */
+function useChangeAnnouncement(message: string): void {
+  const { announceMessage } = useDevice();
+  const previousMessage = useRef(message);
+  useEffect(() => {
+    if (message !== previousMessage.current) announceMessage(message);
+    previousMessage.current = message;
+  }, [announceMessage, message]);
+}
+
+/** Always one line, so that the buttons below it never move. */
+export function EntryReadout({ goal, entry }: { goal: Goal; entry: DraftEntry }): ReactNode {
+  const readout = describeTotal(goal, entry);
+  const total = readout?.total ?? t(`logSession.blank.${goal.measureType}`);
+  useChangeAnnouncement([total, readout?.caption].filter(Boolean).join(", "));
+
+  return (
+    <Row>
+      <AppText
+        variant="smallLabel"
+        tone={readout ? undefined : "neutral"}
+        numberOfLines={1}
+        style={styles.total}
+      >
+        {total}
+      </AppText>
+      <AppText variant="small" tone="neutral" numberOfLines={1} style={styles.caption}>
+        {readout ? readout.caption : <LastValue goal={goal} />}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ total: { flexShrink: 1 }, caption: { flex: 1 } });

@@ -1,0 +1,147 @@
+import type { Goal } from "@inchstones/core";
+import { use, useCallback, useEffect, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { Column, Row } from "../../components/Layout";
+import { Notice } from "../../components/Notice";
+import { Page } from "../../components/Page";
+import { PageRouteContext } from "../../components/PageHeader";
+import { useDevice } from "../../device/DeviceContext";
+import type { StoredSession } from "../../features/sessionDraft/credit";
+import { describeSetting } from "../../features/sessionDraft/describeDraft";
+import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draftSchema";
+import { syncSummary } from "../../features/sessionDraft/summary";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { t } from "../../i18n";
+import { RADII, SIZES } from "../../theme";
+import { GoalsSection, MAX_EXPANDED_GOALS } from "./GoalsSection";
+import { OutcomeSection } from "./OutcomeSection";
+import { SessionTimer } from "./SessionTimer";
+import { SettingSection } from "./SettingSection";
+import { SummaryCard } from "./SummaryCard";
+import type { SessionSubmission } from "./useSessionSubmission";
+
+/**
+ * "live" shows only the goals until Finish. "quick" also has the write-up under them, which saves that tap.
+ * "correction" is the same for a session that is over, without the timer.
+ */
+export type SessionLayout = "live" | "quick" | "correction";
+
+export interface SessionPageProps {
+  title: string;
+  layout: SessionLayout;
+  draft: SessionDraft;
+  startText: string;
+  goals: Goal[];
+  storedSession?: StoredSession;
+  updateDraft: UpdateDraft;
+  submission: SessionSubmission;
+  submitLabel: string;
+  /** True from Finish until the author goes back to the goals. */
+  isFinishing: boolean;
+  onFinish(): void;
+  onResume(): void;
+  /** Fixed under the header. */
+  tabs?: ReactNode;
+  /** Beside the time and place. */
+  groupAction?: ReactNode;
+  /** Notices about the draft, above the goals. */
+  children?: ReactNode;
+}
+
+function WriteUpFields(props: SessionPageProps): ReactNode {
+  const { draft, goals, updateDraft, isFinishing } = props;
+  const { getError } = props.submission;
+  const isOnline = useIsOnline();
+  return (
+    <>
+      <OutcomeSection
+        rating={draft.rating}
+        whatHappened={draft.whatHappened}
+        nextSteps={draft.nextSteps}
+        ratingError={getError("rating")}
+        whatHappenedError={getError("whatHappened")}
+        nextStepsError={getError("nextSteps")}
+        summary={isFinishing && <SummaryCard draft={draft} goals={goals} updateDraft={updateDraft} />}
+        updateDraft={updateDraft}
+      />
+      <SettingSection
+        startedAt={draft.startedAt}
+        durationMin={draft.durationMin}
+        locationType={draft.locationType}
+        orgId={draft.orgId}
+        timer={draft.timer}
+        isOrgChosen={draft.isOrgChosen}
+        isShared={Boolean(props.tabs)}
+        storedSession={props.storedSession}
+        startError={getError("startedAt")}
+        durationError={getError("durationMin")}
+        orgError={getError("orgId")}
+        updateDraft={updateDraft}
+      />
+      {!isOnline && <Notice icon="cloud-offline-outline" message={t("logSession.offline")} />}
+    </>
+  );
+}
+
+/** One child's session: the goals, and then the write-up. */
+export function SessionPage({ updateDraft: applyUpdate, ...props }: SessionPageProps): ReactNode {
+  const { layout, draft, goals, submission, isFinishing, onFinish, onResume } = props;
+  const pageRoute = use(PageRouteContext);
+  const { keepScreenAwake } = useDevice();
+  const updateDraft = useCallback<UpdateDraft>(
+    (update) => applyUpdate((current) => syncSummary(current, update(current), goals)),
+    [applyUpdate, goals],
+  );
+
+  const isScoring = layout !== "correction" && !isFinishing;
+  useEffect(() => (isScoring ? keepScreenAwake() : undefined), [isScoring, keepScreenAwake]);
+
+  const isWriteUpPending = draft.entries.length > MAX_EXPANDED_GOALS && draft.rating === null;
+  const offersFinish = isScoring && (layout === "live" || isWriteUpPending);
+
+  // The connection banner is replaced, because its appearance would move the tally buttons.
+  return (
+    <PageRouteContext value={isFinishing ? { ...pageRoute, goBack: onResume } : pageRoute}>
+      <Page
+        // Each step starts at its top.
+        key={String(isFinishing)}
+        title={isFinishing ? t("logSession.finishTitle") : props.title}
+        titleAction={isScoring && <SessionTimer timer={draft.timer} updateDraft={updateDraft} />}
+        banner={<>{props.tabs}</>}
+        footer={
+          <SubmitButton
+            label={offersFinish ? t("logSession.finish") : props.submitLabel}
+            submission={offersFinish ? { ...submission, submit: onFinish } : submission}
+            style={styles.mainButton}
+          />
+        }
+      >
+        {!isFinishing && (
+          <Column gap="sm">
+            <Row>
+              <AppText variant="small" tone="neutral" style={styles.setting}>
+                {describeSetting(draft, props.startText)}
+              </AppText>
+              {props.groupAction}
+            </Row>
+            {props.children}
+            <GoalsSection
+              goals={goals}
+              entries={draft.entries}
+              getError={submission.getError}
+              updateDraft={updateDraft}
+            />
+          </Column>
+        )}
+        {(isFinishing || layout !== "live") && <WriteUpFields {...props} updateDraft={updateDraft} />}
+      </Page>
+    </PageRouteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  setting: { flex: 1 },
+  mainButton: { minHeight: SIZES.largeControl, borderRadius: RADII.card },
+});

@@ -1,0 +1,131 @@
+import { useState, type ReactNode } from "react";
+import { useConfirm } from "../../../components/ConfirmProvider";
+import { Page } from "../../../components/Page";
+import { StatusMessage } from "../../../components/StatusMessage";
+import { useDevice } from "../../../device/DeviceContext";
+import { hasResults } from "../../../features/sessionDraft/entries";
+import { addToGroup } from "../../../features/sessionDraft/group";
+import type { VisitPreset } from "../../../features/sessionDraft/sessionSetup";
+import { stopTiming } from "../../../features/sessionDraft/timer";
+import { getDistinctChildName } from "../../../format/childNames";
+import { useCurrentChild } from "../../../hooks/useChildren";
+import { useServerClock } from "../../../hooks/useServerClock";
+import { t } from "../../../i18n";
+import { RestoredDraftNotice } from "../RestoredDraftNotice";
+import { GroupButton } from "./GroupButton";
+import { GroupMemberPage } from "./GroupMemberPage";
+import type { SavedSession } from "./GroupSavedPage";
+import { GroupTabs, type GroupMember } from "./GroupTabs";
+import { useGroupDrafts } from "./useGroupDrafts";
+import { useGroupSubmission } from "./useGroupSubmission";
+import type { InitialGroup } from "./useInitialGroup";
+import { useLoggableChildren } from "./useLoggableChildren";
+
+interface GroupFormProps {
+  initialGroup: InitialGroup;
+  visit: VisitPreset | undefined;
+  onSaved(sessions: SavedSession[]): void;
+  onDiscarded(): void;
+}
+
+/** Logs several children at once, and shows one of them at a time. */
+export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFormProps): ReactNode {
+  const children = useLoggableChildren();
+  const { generateUuid } = useDevice().crypto;
+  const getServerTime = useServerClock();
+  const requestConfirmation = useConfirm();
+  const group = useGroupDrafts(initialGroup);
+  const { drafts, updateDrafts, closeDraft } = group;
+  const [{ childId: chosenId, isFinishing }, setView] = useState({
+    childId: useCurrentChild().id,
+    isFinishing: false,
+  });
+
+  const members = drafts.flatMap((draft): GroupMember | [] => {
+    const child = children.find(({ id }) => id === draft.childId);
+    return child ? { draft, child, name: getDistinctChildName(children, child.id) ?? child.firstName } : [];
+  });
+  const member = members.find(({ child }) => child.id === chosenId) ?? members[0];
+
+  function showChild(childId: string, isWriteUp = isFinishing): void {
+    setView({ childId, isFinishing: isWriteUp });
+  }
+  const submission = useGroupSubmission(group, { shownChildId: member?.child.id, showChild, onSaved });
+
+  function finishSessions(): void {
+    const [deviceTimeMs, serverTimeMs] = [Date.now(), getServerTime().getTime()];
+    updateDrafts((current) => current.map((draft) => stopTiming(draft, deviceTimeMs, serverTimeMs)));
+    showChild(members[0]?.child.id ?? chosenId, true);
+  }
+
+  /** A child with results keeps them as a draft of their own, timed up to now. */
+  async function takeOutChild(childId: string): Promise<void> {
+    const { draft, name } = members.find(({ child }) => child.id === childId)!;
+    if (hasResults(draft)) {
+      const isConfirmed = await requestConfirmation({
+        title: t("logSession.group.takeOut.title", { name }),
+        message: t("logSession.group.takeOut.message", { name }),
+        confirmLabel: t("logSession.group.takeOut.confirm"),
+      });
+      if (!isConfirmed) return;
+      const ownDraft = { ...stopTiming(draft, Date.now(), getServerTime().getTime()), groupIndex: undefined };
+      updateDrafts((current) => current.map((other) => (other.id === draft.id ? ownDraft : other)));
+    } else {
+      await closeDraft(draft);
+    }
+    updateDrafts((current) => current.filter(({ id }) => id !== draft.id));
+  }
+
+  if (!member) {
+    return (
+      <Page>
+        <StatusMessage
+          icon="eye-outline"
+          tone="neutral"
+          title={t("logSession.viewOnly.title")}
+          message={t("logSession.viewOnly.message")}
+        />
+      </Page>
+    );
+  }
+
+  const nextMember = members.find((other) => other !== member && other.draft.rating === null);
+  return (
+    <GroupMemberPage
+      key={member.child.id}
+      member={member}
+      visit={visit}
+      updateDrafts={updateDrafts}
+      submission={nextMember ? { ...submission, submit: () => showChild(nextMember.child.id) } : submission}
+      submitLabel={
+        nextMember
+          ? t("logSession.group.next", { name: nextMember.name })
+          : t("logSession.group.save", { count: members.length })
+      }
+      isFinishing={isFinishing}
+      onFinish={finishSessions}
+      onResume={() => showChild(member.child.id, false)}
+      tabs={
+        members.length > 1 && (
+          <GroupTabs members={members} selected={member} marksRated={isFinishing} onSelect={showChild} />
+        )
+      }
+      groupAction={
+        <GroupButton
+          memberIds={members.map(({ child }) => child.id)}
+          addChildren={(childIds) => updateDrafts((current) => addToGroup(current, childIds, generateUuid))}
+          takeOutChild={takeOutChild}
+        />
+      }
+    >
+      {initialGroup.source === "storage" && (
+        <RestoredDraftNotice
+          content={undefined}
+          newSessionStart={member.draft.startedAt}
+          discardMessage={t("logSession.group.discardMessage")}
+          discardDraft={() => Promise.all(members.map(({ draft }) => closeDraft(draft))).then(onDiscarded)}
+        />
+      )}
+    </GroupMemberPage>
+  );
+}

@@ -1,0 +1,105 @@
+import { foldSearchText, type Child } from "@inchstones/core";
+import { useRef, useState } from "react";
+import { getErrorMessage } from "../../../api/requestError";
+import { useConfirm } from "../../../components/ConfirmProvider";
+import type { SessionDraft } from "../../../features/sessionDraft/draftSchema";
+import { findMentionedName } from "../../../features/sessionDraft/group";
+import { hasEntryError, validateDraft } from "../../../features/sessionDraft/validateDraft";
+import { useCachedChildData } from "../../../hooks/useCachedChildData";
+import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { useServerClock } from "../../../hooks/useServerClock";
+import { useSessionQueue } from "../../../hooks/useSessionQueue";
+import { t } from "../../../i18n";
+import { buildSubmission, type SaveAttempt, type SessionSubmission } from "../useSessionSubmission";
+import type { SavedSession } from "./GroupSavedPage";
+import type { GroupDraftsState } from "./useGroupDrafts";
+
+type ValidatedMember = ReturnType<typeof validateDraft> & { draft: SessionDraft; child: Child };
+
+interface GroupSubmissionOptions {
+  /** The child whose errors are shown. */
+  shownChildId: string | undefined;
+  showChild(childId: string, isFinishing: boolean): void;
+  onSaved(sessions: SavedSession[]): void;
+}
+
+/** Saves one session for each child. The draft of a child for whom the author can no longer log is left as it is. */
+export function useGroupSubmission(
+  { drafts, getLatestDrafts, updateDrafts, closeDraft, hasWriteFailed }: GroupDraftsState,
+  { shownChildId, showChild, onSaved }: GroupSubmissionOptions,
+): SessionSubmission {
+  const findChildData = useCachedChildData();
+  const getServerTime = useServerClock();
+  const requestConfirmation = useConfirm();
+  const { saveSession } = useSessionQueue();
+  const disableGuard = useDiscardGuard(hasWriteFailed);
+  const [attempt, setAttempt] = useState<SaveAttempt>();
+  const isSaveStarted = useRef(false);
+  const savedSessions = useRef<SavedSession[]>([]);
+
+  function validateMembers(forms: SessionDraft[]): ValidatedMember[] {
+    const times = { serverTime: getServerTime(), deviceTimeMs: Date.now() };
+    return forms.flatMap((draft) => {
+      const data = findChildData(draft.childId);
+      return data ? { draft, child: data.child, ...validateDraft(draft, { ...data, ...times }) } : [];
+    });
+  }
+
+  /** Asks about each child's text that names another child of the group. */
+  async function confirmMentions(members: ValidatedMember[]): Promise<boolean> {
+    const names = members.map(({ child }) => child.firstName);
+    for (const { draft, child } of members) {
+      const otherNames = names.filter((name) => foldSearchText(name) !== foldSearchText(child.firstName));
+      const otherName = findMentionedName(draft, otherNames);
+      if (!otherName) continue;
+      showChild(child.id, true);
+      const isConfirmed = await requestConfirmation({
+        title: t("logSession.group.mention.title", { name: child.firstName, otherName }),
+        message: t("logSession.group.mention.message", { name: child.firstName, otherName }),
+        confirmLabel: t("logSession.group.mention.confirm"),
+        cancelLabel: t("logSession.edit.lockCancel"),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return false;
+    }
+    return true;
+  }
+
+  /** Resolves to true once every session is saved. */
+  async function attemptSave(): Promise<boolean> {
+    const members = validateMembers(getLatestDrafts());
+    const invalidMember = members.find(({ content }) => !content);
+    setAttempt({ isSaving: false });
+    if (invalidMember)
+      showChild(invalidMember.child.id, !hasEntryError(invalidMember.draft, invalidMember.errors));
+    if (invalidMember || !(await confirmMentions(members))) return false;
+
+    setAttempt({ isSaving: true });
+    try {
+      for (const { draft, content } of members) {
+        await saveSession(content!);
+        await closeDraft(draft);
+        savedSessions.current.push({ childId: draft.childId, sessionId: draft.id });
+      }
+      disableGuard();
+      onSaved(savedSessions.current);
+      return true;
+    } catch (error) {
+      const savedIds = savedSessions.current.map(({ sessionId }) => sessionId);
+      updateDrafts((current) => current.filter(({ id }) => !savedIds.includes(id)));
+      setAttempt({ isSaving: false, errorMessage: getErrorMessage(error) });
+      return false;
+    }
+  }
+
+  async function submit(): Promise<void> {
+    if (isSaveStarted.current) return;
+    isSaveStarted.current = true;
+    if (!(await attemptSave())) isSaveStarted.current = false;
+  }
+
+  const checkedDrafts =
+    attempt && !attempt.isSaving ? drafts.filter(({ childId }) => childId === shownChildId) : [];
+  const errors = validateMembers(checkedDrafts)[0]?.errors ?? [];
+  return { submit, ...buildSubmission(attempt, errors, hasWriteFailed) };
+}
