@@ -43,6 +43,7 @@ export const SUCCESS_RULE_LIMITS = {
   minTrials: 100,
   people: 10,
   places: 4,
+  weeks: 52,
 } as const;
 
 const successRuleSchema = z.object({
@@ -51,6 +52,7 @@ const successRuleSchema = z.object({
   minTrials: z.int().optional().describe("The fewest tries, or observed steps, for a session to count."),
   people: z.int().optional().describe("The fewest different authors of those sessions."),
   places: z.int().optional().describe("The fewest different locations of those sessions."),
+  weeks: z.int().optional().describe("For how many weeks running the sessions must have been at target."),
 });
 export type SuccessRule = z.infer<typeof successRuleSchema>;
 
@@ -66,6 +68,7 @@ const successRuleField = z
       minTrials: createRuleField("minTrials").optional(),
       people: createRuleField("people").optional(),
       places: createRuleField("places").optional(),
+      weeks: createRuleField("weeks").optional(),
     },
     encodeMessage("validation.successRule"),
   )

@@ -1,4 +1,4 @@
-import { MEASURES, type Goal, type SuccessRule } from "@inchstones/core";
+import { MEASURES, type Goal, type GoalTrend, type SuccessRule } from "@inchstones/core";
 import { t } from "../i18n";
 
 type RuleMeasure = Pick<Goal, "measureType" | "countBasis">;
@@ -10,11 +10,16 @@ export function getRuleUnit({ countBasis }: Pick<Goal, "countBasis">): "days" | 
 
 /** "At target for 3 sessions running, with at least 10 tries each time, in at least 2 places." */
 export function describeSuccessRule(measure: RuleMeasure, rule: SuccessRule): string {
-  const { sessions: count, outOf = count, minTrials = 1, people = 1, places = 1 } = rule;
+  const { sessions: count, outOf = count, minTrials = 1, people = 1, places = 1, weeks = 1 } = rule;
   const unit = getRuleUnit(measure);
-  const trialKind = MEASURES[measure.measureType].takesSteps ? "minSteps" : "minTrials";
-  let text = t(`goals.rule.${unit}.${outOf > count ? "outOf" : "running"}`, { count, outOf });
-  if (minTrials > 1) text = t(`goals.rule.${trialKind}`, { rule: text, count: minTrials });
+  const { takesHelp, takesSteps } = MEASURES[measure.measureType];
+  const trialKind = takesSteps ? "minSteps" : "minTrials";
+  const isEveryTime = weeks > 1 && outOf === 1;
+  let text = isEveryTime
+    ? t("goals.rule.everyTime")
+    : t(`goals.rule.${unit}.${outOf > count ? "outOf" : "running"}`, { count, outOf });
+  if (weeks > 1) text = t("goals.rule.weeks", { rule: text, count: weeks });
+  if (minTrials > 1 && takesHelp) text = t(`goals.rule.${trialKind}`, { rule: text, count: minTrials });
   if (people > 1) text = t("goals.rule.people", { rule: text, count: people });
   if (places > 1) text = t("goals.rule.places", { rule: text, count: places });
   return t("goals.rule.sentence", { rule: text });
@@ -26,4 +31,15 @@ export function describeGoalTerms(goal: Goal): string[] {
     ...(goal.allowedHelp ? [t("goals.help.summary", { help: goal.allowedHelp })] : []),
     ...(goal.successRule ? [describeSuccessRule(goal, goal.successRule)] : []),
   ];
+}
+
+/** "2 of 3 so far", or that the rule is met. Null without a rule. */
+export function describeSuccess(
+  { successRule }: Goal,
+  { success }: Pick<GoalTrend, "success">,
+): string | null {
+  if (!successRule || !success) return null;
+  if (success.met) return t("goals.success.met");
+  const counts = { current: success.sessionsAtTarget, total: successRule.sessions };
+  return t(counts.current < counts.total ? "goals.success.soFar" : "goals.success.restToGo", counts);
 }

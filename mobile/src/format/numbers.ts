@@ -52,8 +52,8 @@ export function getUnitLabel(measure: Measure): string {
   }[format];
 }
 
-function formatBareValue({ measureType }: Measure, value: number): string {
-  return formatNumber(roundValueForDisplay(measureType, value), {
+function formatBareValue({ measureType, countBasis }: Measure, value: number): string {
+  return formatNumber(roundValueForDisplay(measureType, value, countBasis), {
     maximumFractionDigits: MAX_TYPED_DECIMALS,
   });
 }

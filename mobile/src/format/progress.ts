@@ -1,6 +1,8 @@
 import {
   isLowerBetter,
   roundPercentForDisplay,
+  roundValueForDisplay,
+  type CountBasis,
   type Goal,
   type GoalProgress,
   type LocationAverage,
@@ -8,6 +10,7 @@ import {
 } from "@inchstones/core";
 import { t } from "../i18n";
 import { formatDate } from "./dates";
+import { describeSuccessRule } from "./goalTerms";
 import { formatGoalValue, formatLeadingValue, formatNumber } from "./numbers";
 
 export function formatPercent(percent: number): string {
@@ -21,8 +24,8 @@ export function formatPercentOfTarget(percent: number | null): string {
 }
 
 /** Leaves out a count's unit, which can be 30 characters long. */
-export function formatShortValue({ measureType }: Goal, value: number): string {
-  return formatGoalValue({ measureType, unit: "" }, value);
+export function formatShortValue({ measureType, countBasis }: Goal, value: number): string {
+  return formatGoalValue({ measureType, unit: "" }, roundValueForDisplay(measureType, value, countBasis));
 }
 
 export function describeGoalRange(goal: Goal): string {
@@ -37,24 +40,48 @@ export function describeGoalRange(goal: Goal): string {
 }
 
 /** For a goal whose latest entry is at target. */
-export function describeRecentAtTarget({ recentAtTarget, recentPoints }: GoalProgress): string {
+export function describeRecentAtTarget(
+  { recentAtTarget, recentPoints }: GoalProgress,
+  countBasis?: CountBasis,
+): string {
+  if (countBasis === "day")
+    return t("progress.atTarget.recentDays", { current: recentAtTarget, total: recentPoints.length });
   if (recentPoints.length === 1) return t("progress.atTarget.onlySession");
   return t("progress.atTarget.recent", { count: recentAtTarget, total: recentPoints.length });
 }
 
-export function describeTargetChange(goal: Goal, change: TargetChange): string {
+function describeRuleChange(goal: Goal, { previousSuccessRule: rule }: TargetChange): string[] {
+  if (rule === undefined) return [];
+  return [
+    rule
+      ? t("progress.history.ruleChanged", { rule: describeSuccessRule(goal, rule) })
+      : t("progress.history.ruleAdded"),
+  ];
+}
+
+function describeLevelChanges(goal: Goal, change: TargetChange): string[] {
+  const formatLevel = (value: number, countBasis?: CountBasis): string =>
+    countBasis
+      ? t(`progress.history.basis.${countBasis}`, {
+          value: formatGoalValue({ measureType: "count", unit: "" }, value),
+        })
+      : formatShortValue(goal, value);
   const levels = [
     { name: "target", previous: change.previousTarget, current: change.target },
     { name: "baseline", previous: change.previousBaseline, current: change.baseline },
   ] as const;
-  const sentences = levels
-    .filter(({ previous, current }) => previous !== current)
+  return levels
+    .filter(({ previous, current }) => previous !== current || change.countBasis)
     .map(({ name, previous, current }) =>
       t(`progress.history.${name}`, {
-        previous: formatShortValue(goal, previous),
-        current: formatShortValue(goal, current),
+        previous: formatLevel(previous, change.previousCountBasis),
+        current: formatLevel(current, change.countBasis),
       }),
     );
+}
+
+export function describeTargetChange(goal: Goal, change: TargetChange): string {
+  const sentences = [...describeLevelChanges(goal, change), ...describeRuleChange(goal, change)];
   if (sentences.length > 0) return sentences.join(" ");
   return t(change.previousStaysAtOrBelow ? "progress.history.atOrAbove" : "progress.history.atOrBelow", {
     target: formatShortValue(goal, change.target),
@@ -63,7 +90,7 @@ export function describeTargetChange(goal: Goal, change: TargetChange): string {
 
 /** One decimal, or two significant digits for a mean below 1. */
 export function formatAverage(goal: Goal, average: number): string {
-  return formatShortValue(goal, Number(average < 1 ? average.toPrecision(2) : average.toFixed(1)));
+  return formatShortValue(goal, Number(Math.abs(average) < 1 ? average.toPrecision(2) : average.toFixed(1)));
 }
 
 /** Empty without entries. */

@@ -10,6 +10,8 @@ export * from "./overallReading";
 export * from "./period";
 export * from "./queuedEntries";
 export * from "./sample";
+export * from "./stages";
+export * from "./steps";
 export * from "./success";
 export * from "./trend";
 export * from "./verdict";

@@ -1,29 +1,60 @@
 import { takeRightWhile } from "es-toolkit";
+import { DAY_MS } from "../../durations";
 import type { SuccessRule } from "../../validators/goals";
 import type { Success } from "../../validators/progress";
 import { calculatePercentOfTarget, type GoalRange } from "../percentOfTarget";
 import type { Result } from "./countBasis";
 import { NO_AUTHOR_TAG, NO_LOCATION_INDEX } from "./entrySeries";
 
+const DAYS_PER_WEEK = 7;
+
+function countDaysBetween(earlier: Result, later: Result): number {
+  return Math.round((later.time - earlier.time) / DAY_MS);
+}
+
+/** The weeks that `results` reach into, since the last gap of two weeks. Four weekly results make four. */
+function countWeeks(results: Result[]): number {
+  const first = results.findLast(
+    (result, index) => index === 0 || countDaysBetween(results[index - 1]!, result) >= 2 * DAYS_PER_WEEK,
+  )!;
+  return Math.floor(countDaysBetween(first, results.at(-1)!) / DAYS_PER_WEEK) + 1;
+}
+
+/** An imported entry names no author or location, but it had one. */
+function countDistinct<Value>(values: Value[], unknownValue: Value): number {
+  return Math.max(1, new Set(values.filter((value) => value !== unknownValue)).size);
+}
+
 /**
  * Applies `rule` to `results`, oldest first. A result at target with too few tries, or an unknown number,
  * neither counts nor ends a run. A result short of the target always ends it.
  */
 export function evaluateSuccessRule(goal: GoalRange, rule: SuccessRule, results: Result[]): Success {
-  const { sessions, outOf, minTrials = 0, people = 1, places = 1 } = rule;
+  const { sessions, outOf = sessions, minTrials = 0, people = 1, places = 1, weeks = 1 } = rule;
   const isAtTarget = ({ value }: Result): boolean => calculatePercentOfTarget(goal, value) === 100;
   const eligible = results.filter((result) => result.sampleSize >= minTrials || !isAtTarget(result));
-  const counted = outOf ? eligible.slice(-outOf).filter(isAtTarget) : takeRightWhile(eligible, isAtTarget);
+  const countInWindow = (end: number): number =>
+    eligible.slice(Math.max(0, end - outOf), end).filter(isAtTarget).length;
 
+  const count =
+    outOf > sessions ? countInWindow(eligible.length) : takeRightWhile(eligible, isAtTarget).length;
+  if (count < sessions) return { met: false, sessionsAtTarget: count };
+
+  let firstWindowEnd = eligible.length;
+  while (countInWindow(firstWindowEnd - 1) >= sessions) firstWindowEnd--;
+  const run = eligible.slice(Math.max(0, firstWindowEnd - outOf)).filter(isAtTarget);
+  const counted = outOf > sessions ? eligible.slice(-outOf).filter(isAtTarget) : run;
   const entries = counted.flatMap((result) => result.entries);
-  const authors = new Set(entries.map(({ authorTag }) => authorTag).filter((tag) => tag !== NO_AUTHOR_TAG));
-  const locations = new Set(
-    entries.map(({ locationIndex }) => locationIndex).filter((index) => index !== NO_LOCATION_INDEX),
+  const authorCount = countDistinct(
+    entries.map(({ authorTag }) => authorTag),
+    NO_AUTHOR_TAG,
   );
-  // Imported entries name no author or location, but they had one.
-  const isGeneralized = Math.max(1, authors.size) >= people && Math.max(1, locations.size) >= places;
+  const locationCount = countDistinct(
+    entries.map(({ locationIndex }) => locationIndex),
+    NO_LOCATION_INDEX,
+  );
   return {
-    met: counted.length >= sessions && isGeneralized,
-    sessionsAtTarget: Math.min(counted.length, sessions),
+    met: authorCount >= people && locationCount >= places && countWeeks(run) >= weeks,
+    sessionsAtTarget: sessions,
   };
 }

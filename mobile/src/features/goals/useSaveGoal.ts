@@ -48,10 +48,18 @@ export function useSaveGoal(
     status: { label: t("goals.fields.status"), formatValue: (status) => t(`goals.status.${status}`) },
   });
 
-  return (original, changes) =>
-    saveChanges({
+  return (original, changes) => {
+    const values = { ...original, ...changes };
+    // A new basis needs both levels, even one whose number is unchanged.
+    const levels = { baseline: values.baseline, target: values.target };
+    return saveChanges({
       original,
-      values: { ...original, ...changes },
-      sendChanges: (body) => updateGoal.mutateAsync({ params: { id: original.id }, body }),
+      values,
+      sendChanges: (body) =>
+        updateGoal.mutateAsync({
+          params: { id: original.id },
+          body: body.countBasis ? { ...levels, ...body } : body,
+        }),
     });
+  };
 }

@@ -2,7 +2,7 @@ import type { Goal, GoalStatus } from "@inchstones/core";
 import type { ChartData } from "../../components/charts/chartAxes";
 import { listBaselineTags, type TrendTag } from "../../components/charts/trendTagList";
 import { t } from "../../i18n";
-import { describeReading, listReadingTags } from "./reading/readingText";
+import { describeReading, listGoalTags, listReadingTags } from "./reading/readingText";
 
 /** What leads a goal's chart, on screen and in packs. */
 export interface GoalSummary {
@@ -30,7 +30,7 @@ export function summarizeGoal({ goal, progress, timeZone }: ChartData): GoalSumm
   // Unlike `goal.latestEntry`, `recentPoints` includes unsent entries.
   const latestEntry = recentPoints.at(-1) ?? null;
   return {
-    tags: [...readingTags, ...listStatusTags(goal)],
+    tags: [...listGoalTags(goal, progress, readingTags), ...listStatusTags(goal)],
     headline: describeReading({ ...goal, latestEntry }, overall, timeZone),
   };
 }

@@ -1,9 +1,10 @@
-import { canChangeGoalArea, isAreaInScope, newGoalSchema, type Goal, type NewGoal } from "@inchstones/core";
+import { canChangeGoalArea, isAreaInScope, type Goal, type NewGoal } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { FormChips, FormDate, FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
+import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
 import { UnavailableGoalPage } from "../../features/goals/UnavailableGoalPage";
@@ -20,11 +21,14 @@ import { getAreaStyle } from "../../theme";
 import { ExamplePicker } from "./ExamplePicker";
 import {
   buildDefaultValues,
-  clearHiddenFields,
+  buildNextStageValues,
+  goalFormSchema,
   isDirectionAmbiguous,
   listSaveConfirmations,
 } from "./goalForm";
+import { LevelFields } from "./LevelFields";
 import { MeasureFields } from "./MeasureFields";
+import { SuccessRuleField } from "./SuccessRuleField";
 
 function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): string {
   if (goal?.hasEntries) return t("goals.editor.fixedAreaHint");
@@ -33,7 +37,7 @@ function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): 
     : t("goals.editor.areaHint");
 }
 
-function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
+function GoalEditor({ goal, previousGoal }: { goal?: Goal; previousGoal?: Goal }): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, membership } = useCurrentChild();
   const { crypto } = useDevice();
@@ -51,14 +55,15 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
     .map(({ key, plainName }) => ({ value: key, label: plainName, icon: getAreaStyle(key).icon }));
   const onlyAreaOption = areaOptions.length === 1 ? areaOptions[0] : undefined;
   const { form, submission } = useSchemaForm(
-    newGoalSchema,
-    buildDefaultValues(original, onlyAreaOption?.value ?? ""),
+    goalFormSchema,
+    previousGoal
+      ? buildNextStageValues(previousGoal)
+      : buildDefaultValues(original, onlyAreaOption?.value ?? ""),
     saveGoal,
   );
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
-  async function saveGoal(formValues: NewGoal): Promise<void> {
-    const values = clearHiddenFields(formValues);
+  async function saveGoal(values: NewGoal): Promise<void> {
     if (isDirectionAmbiguous(values) && form.getValues("staysAtOrBelow") === undefined) {
       form.setError("staysAtOrBelow", { message: t("goals.editor.directionRequired") });
       return;
@@ -68,7 +73,10 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
     }
     const response = original
       ? await updateGoal(original, values)
-      : await createGoal.mutateAsync({ params: { id: childId }, body: { ...values, id: newGoalId } });
+      : await createGoal.mutateAsync({
+          params: { id: childId },
+          body: { ...values, id: newGoalId, previousGoalId: previousGoal?.id },
+        });
     disableGuard();
     navigation.popTo("Goals", { childId, status: response.goal.status });
   }
@@ -82,6 +90,13 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
       title={original ? t("goals.editor.editTitle") : t("goals.editor.newTitle")}
       footer={<SubmitButton label={t("goals.editor.save")} submission={submission} />}
     >
+      {previousGoal && (
+        <Notice
+          icon="trending-up"
+          title={t("goals.stages.editorTitle")}
+          message={t("goals.stages.editorMessage", { title: previousGoal.title })}
+        />
+      )}
       <FormChips
         control={form.control}
         name="areaKey"
@@ -90,8 +105,13 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
         disabled={isAreaFixed}
         hint={getAreaHint(original, clinicalTerm)}
       />
-      {!original && <ExamplePicker form={form} />}
-      <FormInput control={form.control} name="title" label={t("goals.fields.title")} />
+      {!original && !previousGoal && <ExamplePicker form={form} />}
+      <FormInput
+        control={form.control}
+        name="title"
+        label={t("goals.fields.title")}
+        hint={t("goals.editor.titleHint")}
+      />
       <FormInput
         control={form.control}
         name="description"
@@ -100,15 +120,22 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactNode {
         multiline
       />
 
-      <MeasureFields form={form} isMeasureFixed={original?.hasEntries ?? false} />
+      <MeasureFields form={form} original={original} />
+      <LevelFields form={form} />
+      <SuccessRuleField form={form} />
       <FormDate control={form.control} name="targetDate" label={t("goals.editor.targetDate")} />
     </Page>
   );
 }
 
 export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactNode {
-  const { childId, goalId } = route.params;
+  const { childId, goalId, previousGoalId } = route.params;
   const query = useGoals(childId);
   const goal = query.data?.goals.find(({ id }) => id === goalId);
-  return goal || !goalId ? <GoalEditor goal={goal} /> : <UnavailableGoalPage goalsQuery={query} />;
+  const previousGoal = query.data?.goals.find(({ id }) => id === previousGoalId);
+  return goal || !goalId ? (
+    <GoalEditor goal={goal} previousGoal={previousGoal} />
+  ) : (
+    <UnavailableGoalPage goalsQuery={query} />
+  );
 }

@@ -1,144 +1,146 @@
-import { findFractionReadings, MEASURES, measureTypeSchema } from "@inchstones/core";
-import { useState, type ReactNode } from "react";
-import { useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
-import { ActionButton } from "../../components/ActionButton";
-import { FormChips, FormInput } from "../../components/form/FormFields";
-import { Column, Row } from "../../components/Layout";
-import { Notice } from "../../components/Notice";
-import { formatGoalValue, getUnitLabel } from "../../format/numbers";
-import { t } from "../../i18n";
 import {
-  describeDirection,
-  EMPTY_RATING_LABELS,
-  isDirectionAmbiguous,
-  parseScale,
-  type GoalForm,
-} from "./goalForm";
+  countBasisSchema,
+  MEASURES,
+  measureTypeSchema,
+  type CountBasis,
+  type Goal,
+  type MeasureType,
+} from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { ActionButton } from "../../components/ActionButton";
+import { ChipGroup } from "../../components/Chips";
+import { Field } from "../../components/form/Field";
+import { FormChips, FormInput } from "../../components/form/FormFields";
+import { Column } from "../../components/Layout";
+import { t } from "../../i18n";
+import { FoldedFields } from "./FoldedFields";
+import type { GoalForm } from "./goalForm";
+import { StepsField } from "./StepsField";
 
-function PercentSuggestion({ form, name }: { form: GoalForm; name: "baseline" | "target" }): ReactNode {
-  const [measureType, input] = useWatch({ control: form.control, name: ["measureType", name] });
-  const readings = findFractionReadings(measureType, input);
-  if (!readings) return null;
+const BASIC_MEASURE_TYPES: MeasureType[] = ["rating", "percent", "count"];
+const LABEL_INDEXES = [0, 1, 2, 3, 4] as const;
 
-  const value = formatGoalValue({ measureType, unit: "" }, readings.suggested);
-  return (
-    <Notice
-      tone="warning"
-      icon="help-circle-outline"
-      message={t(`goals.fraction.${name}Suggestion`, { value })}
-    >
-      <ActionButton
-        label={t("goals.fraction.use", { value })}
-        tone="warning"
-        onPress={() => form.setValue(name, readings.suggested, { shouldDirty: true })}
-      />
-    </Notice>
-  );
+interface MeasureFieldsProps {
+  form: GoalForm;
+  /** The goal that is being edited. */
+  original: Goal | undefined;
 }
 
-export function MeasureFields({
-  form,
-  isMeasureFixed,
-}: {
-  form: GoalForm;
-  isMeasureFixed: boolean;
-}): ReactNode {
-  const { control } = form;
-  const [measureType, unit = "", ratingLabels, baseline, target, staysAtOrBelow] = useWatch({
-    control,
-    name: ["measureType", "unit", "ratingLabels", "baseline", "target", "staysAtOrBelow"],
-  });
-  const [areLabelsOpen, setAreLabelsOpen] = useState(false);
-  // Stored or example labels open the fields, which then stay open even if they are emptied.
-  if (!areLabelsOpen && ratingLabels?.some(Boolean)) setAreLabelsOpen(true);
-
-  const { isInteger, takesUnit, takesLabels } = MEASURES[measureType];
-  const scale = parseScale({ measureType, unit, baseline, target, staysAtOrBelow });
-  const asksDirection = scale !== null && isDirectionAmbiguous(scale);
-  const numberProps = {
-    control,
-    unit: getUnitLabel({ measureType, unit }),
-    inputMode: isInteger ? "numeric" : "decimal",
-  } as const;
+function MeasureTypeField({ form: { control }, original }: MeasureFieldsProps): ReactNode {
+  const measureType = useWatch({ control, name: "measureType" });
+  const [showsAll, setShowsAll] = useState(false);
+  if (!showsAll && !BASIC_MEASURE_TYPES.includes(measureType)) setShowsAll(true);
+  const measureTypes = showsAll ? measureTypeSchema.options : BASIC_MEASURE_TYPES;
+  const isFixed = original?.hasEntries;
 
   return (
-    <>
+    <Column gap="none">
       <FormChips
         control={control}
         name="measureType"
         label={t("goals.fields.measure")}
-        options={measureTypeSchema.options.map((value) => ({
-          value,
-          label: t(`measures.type.${value}.name`),
-        }))}
-        disabled={isMeasureFixed}
-        hint={isMeasureFixed ? t("goals.editor.fixedMeasureHint") : t(`measures.type.${measureType}.hint`)}
+        options={measureTypes.map((value) => ({ value, label: t(`measures.type.${value}.name`) }))}
+        disabled={isFixed}
+        hint={isFixed ? t("goals.editor.fixedMeasureHint") : t(`measures.type.${measureType}.hint`)}
       />
-      {takesUnit && (
+      {!showsAll && !isFixed && (
+        <ActionButton
+          label={t("goals.editor.moreMeasures")}
+          icon="chevron-down"
+          variant="plain"
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </Column>
+  );
+}
+
+function CountBasisField({ form, original }: MeasureFieldsProps): ReactNode {
+  const { field } = useController({ control: form.control, name: "countBasis" });
+
+  function changeBasis(basis: CountBasis): void {
+    if (basis === field.value) return;
+    field.onChange(basis);
+    if (!original) return;
+    // The stored levels mean nothing in another basis.
+    for (const name of ["baseline", "target"] as const)
+      form.setValue(name, basis === original.countBasis ? original[name] : "", { shouldDirty: true });
+  }
+
+  const label = t("goals.basis.label");
+  const options = countBasisSchema.options.map((value) => ({ value, label: t(`goals.basis.${value}.name`) }));
+  return (
+    <Field label={label} hint={t(`goals.basis.${field.value ?? "session"}.hint`)}>
+      <ChipGroup label={label} options={options} value={field.value} onChange={changeBasis} />
+    </Field>
+  );
+}
+
+function LabelFields({ form: { control } }: { form: GoalForm }): ReactNode {
+  const [measureType, ratingLabels = []] = useWatch({ control, name: ["measureType", "ratingLabels"] });
+  const { needsLabels } = MEASURES[measureType];
+  return (
+    <FoldedFields
+      label={t("goals.editor.addRatingLabels")}
+      hasValue={needsLabels || ratingLabels.some(Boolean)}
+    >
+      <Column gap="sm">
+        {LABEL_INDEXES.map((index) => (
+          <FormInput
+            key={index}
+            control={control}
+            name={`ratingLabels.${index}`}
+            label={
+              needsLabels
+                ? t(`goals.attainment.level${index}`)
+                : t("goals.editor.ratingLabel", { rating: index + 1 })
+            }
+            multiline={needsLabels}
+          />
+        ))}
+      </Column>
+    </FoldedFields>
+  );
+}
+
+function AllowedHelpField({ form: { control }, original }: MeasureFieldsProps): ReactNode {
+  const allowedHelp = useWatch({ control, name: "allowedHelp" });
+  if (original?.hasEntries && !original.allowedHelp) return null;
+  return (
+    <FoldedFields label={t("goals.help.add")} hasValue={Boolean(allowedHelp)}>
+      <FormInput
+        control={control}
+        name="allowedHelp"
+        label={t("fields.allowedHelp")}
+        placeholder={t("goals.help.placeholder")}
+        hint={t(original?.hasEntries ? "goals.help.fixedHint" : "goals.help.hint")}
+        autoCapitalize="none"
+      />
+    </FoldedFields>
+  );
+}
+
+/** The measure, and the options that it takes. */
+export function MeasureFields(props: MeasureFieldsProps): ReactNode {
+  const { form, original } = props;
+  const measure = MEASURES[useWatch({ control: form.control, name: "measureType" })];
+  return (
+    <>
+      <MeasureTypeField {...props} />
+      {measure.takesUnit && (
         <FormInput
-          control={control}
+          control={form.control}
           name="unit"
           label={t("goals.editor.unit")}
           placeholder={t("goals.editor.unitPlaceholder")}
           autoCapitalize="none"
         />
       )}
-      {takesLabels && !areLabelsOpen && (
-        <ActionButton
-          label={t("goals.editor.addRatingLabels")}
-          variant="tinted"
-          tone="neutral"
-          onPress={() => setAreLabelsOpen(true)}
-        />
-      )}
-      {takesLabels && areLabelsOpen && (
-        <Column gap="sm">
-          {EMPTY_RATING_LABELS.map((_label, index) => (
-            <FormInput
-              key={index}
-              control={control}
-              name={`ratingLabels.${index}`}
-              label={t("goals.editor.ratingLabel", { rating: index + 1 })}
-            />
-          ))}
-        </Column>
-      )}
-      <Row gap="md" style={styles.pair}>
-        <Column fill>
-          <FormInput
-            {...numberProps}
-            name="baseline"
-            label={t("goals.fields.baseline")}
-            hint={t("goals.editor.baselineHint")}
-          />
-        </Column>
-        <Column fill>
-          <FormInput
-            {...numberProps}
-            name="target"
-            label={t("goals.fields.target")}
-            hint={t("goals.editor.targetHint")}
-          />
-        </Column>
-      </Row>
-      <PercentSuggestion form={form} name="baseline" />
-      <PercentSuggestion form={form} name="target" />
-      {asksDirection && (
-        <FormChips
-          control={control}
-          name="staysAtOrBelow"
-          label={t("goals.aim.label")}
-          hint={t("goals.aim.hint")}
-          options={[
-            { value: false, label: t("goals.aim.atOrAbove") },
-            { value: true, label: t("goals.aim.atOrBelow") },
-          ]}
-        />
-      )}
-      {scale && !asksDirection && <Notice tone="accent" message={describeDirection(scale)} />}
+      {measure.takesBasis && <CountBasisField {...props} />}
+      {measure.takesLabels && <LabelFields form={form} />}
+      {measure.takesSteps && <StepsField form={form} isFixed={original?.hasEntries ?? false} />}
+      {measure.takesHelp && <AllowedHelpField {...props} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ pair: { alignItems: "flex-start" } });

@@ -3,10 +3,7 @@ import { t } from "../../i18n";
 import { EMPTY_RATING_LABELS } from "./goalForm";
 
 /** An example has no baseline or target: those are particular to each child. */
-export type ExampleGoal = Pick<
-  NewGoal,
-  "areaKey" | "title" | "description" | "measureType" | "unit" | "ratingLabels"
->;
+export type ExampleGoal = Omit<NewGoal, "baseline" | "target" | "staysAtOrBelow" | "targetDate">;
 
 const RATINGS = [1, 2, 3, 4, 5] as const;
 
@@ -14,21 +11,48 @@ const RATINGS = [1, 2, 3, 4, 5] as const;
 const EXAMPLES = [
   { name: "requests", areaKey: "communication", measureType: "count", unit: "examples.goals.requests.unit" },
   { name: "twoStepInstruction", areaKey: "communication", measureType: "percent" },
+  {
+    name: "sound",
+    areaKey: "communication",
+    measureType: "percent",
+    help: "examples.goals.sound.help",
+    successRule: { sessions: 3, minTrials: 10 },
+  },
   { name: "takingTurns", areaKey: "communication", measureType: "rating", scale: "help" },
   { name: "sorting", areaKey: "cognitive", measureType: "percent" },
-  { name: "attention", areaKey: "cognitive", measureType: "count", unit: "examples.goals.attention.unit" },
+  { name: "attention", areaKey: "cognitive", measureType: "duration" },
   { name: "pictureSchedule", areaKey: "cognitive", measureType: "rating", scale: "help" },
   { name: "coat", areaKey: "daily-living", measureType: "rating", scale: "help" },
-  { name: "handWashing", areaKey: "daily-living", measureType: "percent" },
+  {
+    name: "handWashing",
+    areaKey: "daily-living",
+    measureType: "steps",
+    steps: "examples.goals.handWashing.steps",
+  },
   { name: "spoon", areaKey: "daily-living", measureType: "count", unit: "examples.goals.spoon.unit" },
   { name: "askingForBreak", areaKey: "behavioural", measureType: "percent" },
   { name: "transitions", areaKey: "behavioural", measureType: "rating", scale: "comfort" },
   { name: "overwhelm", areaKey: "behavioural", measureType: "count", unit: "examples.goals.overwhelm.unit" },
+  {
+    name: "hitting",
+    areaKey: "behavioural",
+    measureType: "count",
+    unit: "examples.goals.hitting.unit",
+    countBasis: "hour",
+  },
+  {
+    name: "newFoods",
+    areaKey: "sensory",
+    measureType: "count",
+    unit: "examples.goals.newFoods.unit",
+    countBasis: "total",
+  },
   { name: "toothBrushing", areaKey: "sensory", measureType: "rating", scale: "comfort" },
   { name: "textures", areaKey: "sensory", measureType: "count", unit: "examples.goals.textures.unit" },
   { name: "calming", areaKey: "sensory", measureType: "rating", scale: "help" },
   { name: "ball", areaKey: "motor", measureType: "percent" },
   { name: "beads", areaKey: "motor", measureType: "count", unit: "examples.goals.beads.unit" },
+  { name: "tricycle", areaKey: "motor", measureType: "attainment", scale: "tricycle" },
   { name: "stairs", areaKey: "motor", measureType: "rating", scale: "help" },
 ] as const;
 
@@ -39,6 +63,10 @@ export function listExampleGoals(): ExampleGoal[] {
     title: t(`examples.goals.${example.name}.title`),
     description: t(`examples.goals.${example.name}.description`),
     unit: "unit" in example ? t(example.unit) : "",
+    allowedHelp: "help" in example ? t(example.help) : "",
+    countBasis: "countBasis" in example ? example.countBasis : "session",
+    steps: "steps" in example ? t(example.steps).split("\n") : [],
+    successRule: "successRule" in example ? example.successRule : null,
     ratingLabels:
       "scale" in example
         ? RATINGS.map((rating) => t(`examples.scales.${example.scale}.level${rating}`))

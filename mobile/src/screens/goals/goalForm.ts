@@ -3,14 +3,15 @@ import {
   findFractionReadings,
   getGoalDirection,
   MEASURES,
+  newGoalSchema,
   parseTypedNumber,
   resolveStaysAtOrBelow,
   type Goal,
   type NewGoal,
-  type newGoalSchema,
 } from "@inchstones/core";
+import { omit } from "es-toolkit";
 import type { DefaultValues, UseFormReturn } from "react-hook-form";
-import type { z } from "zod";
+import { z } from "zod";
 import type { ConfirmOptions } from "../../components/ConfirmProvider";
 import { formatGoalValue } from "../../format/numbers";
 import { t } from "../../i18n";
@@ -31,6 +32,10 @@ export function buildDefaultValues(
     measureType: goal?.measureType ?? "rating",
     unit: goal?.unit ?? "",
     ratingLabels: goal?.ratingLabels.length ? goal.ratingLabels : EMPTY_RATING_LABELS,
+    allowedHelp: goal?.allowedHelp ?? "",
+    countBasis: goal?.countBasis ?? "session",
+    steps: goal?.steps ?? [],
+    successRule: goal?.successRule ?? null,
     baseline: goal?.baseline ?? "",
     target: goal?.target ?? "",
     // Undefined until the user has answered.
@@ -39,32 +44,54 @@ export function buildDefaultValues(
   };
 }
 
+/** A next stage is measured like `previous` until the user changes that, but it starts from its own baseline. */
+export function buildNextStageValues(previous: Goal): DefaultValues<GoalFormValues> {
+  return {
+    ...buildDefaultValues(previous, previous.areaKey),
+    title: "",
+    description: "",
+    baseline: "",
+    staysAtOrBelow: undefined,
+    targetDate: null,
+  };
+}
+
 /** Clears the fields that belong to another measure type, which the form keeps but does not show. */
-export function clearHiddenFields(values: NewGoal): NewGoal {
-  const { takesLabels, takesUnit } = MEASURES[values.measureType];
-  const hasRatingLabels = takesLabels && values.ratingLabels.some(Boolean);
+function clearHiddenFields(values: GoalFormValues): GoalFormValues {
+  const { takesLabels, needsLabels, takesUnit, takesHelp, takesBasis, takesSteps } =
+    MEASURES[values.measureType];
+  const hasRatingLabels = needsLabels || (takesLabels && values.ratingLabels?.some((label) => label.trim()));
+  const countBasis = takesBasis ? values.countBasis : "session";
+  const rule = countBasis === "total" ? null : values.successRule;
   return {
     ...values,
     unit: takesUnit ? values.unit : "",
     ratingLabels: hasRatingLabels ? values.ratingLabels : [],
-    staysAtOrBelow: resolveStaysAtOrBelow(values),
+    allowedHelp: takesHelp ? values.allowedHelp : "",
+    countBasis,
+    steps: takesSteps ? values.steps : [],
+    successRule: rule && !takesHelp ? omit(rule, ["minTrials"]) : rule,
   };
 }
 
-type GoalScale = Pick<Goal, "measureType" | "unit" | "baseline" | "target" | "staysAtOrBelow">;
+export const goalFormSchema = z
+  .preprocess(clearHiddenFields, newGoalSchema)
+  .transform((goal): NewGoal => ({ ...goal, staysAtOrBelow: resolveStaysAtOrBelow(goal) }));
+
+type GoalScale = Pick<Goal, "measureType" | "unit" | "countBasis" | "baseline" | "target" | "staysAtOrBelow">;
 
 /** Returns null until `baseline` and `target` both parse. */
 export function parseScale(values: Pick<GoalFormValues, keyof GoalScale>): GoalScale | null {
-  const { measureType, unit = "", staysAtOrBelow = false } = values;
+  const { measureType, unit = "", countBasis = "session", staysAtOrBelow = false } = values;
   const baseline = parseTypedNumber(String(values.baseline));
   const target = parseTypedNumber(String(values.target));
   if (baseline.status !== "ok" || target.status !== "ok") return null;
-  return { measureType, unit, baseline: baseline.value, target: target.value, staysAtOrBelow };
+  return { measureType, unit, countBasis, baseline: baseline.value, target: target.value, staysAtOrBelow };
 }
 
 /** True if `scale` can mean both "stay at or above this" and "stay at or below this". */
 export function isDirectionAmbiguous(scale: GoalScale): boolean {
-  return canStayAtOrBelow(scale) && scale.target > 0;
+  return canStayAtOrBelow(scale) && scale.target > 0 && scale.countBasis !== "total";
 }
 
 export function describeDirection(scale: GoalScale): string {
@@ -93,13 +120,14 @@ export function listSaveConfirmations(values: NewGoal, original: Goal | undefine
     });
   }
 
+  const isBasisChanged = values.countBasis !== original?.countBasis;
   if (
     original?.hasEntries &&
-    (changedFields.length > 0 || values.staysAtOrBelow !== original.staysAtOrBelow)
+    (isBasisChanged || changedFields.length > 0 || values.staysAtOrBelow !== original.staysAtOrBelow)
   ) {
     const subject = changedFields.length > 1 ? "both" : (changedFields[0] ?? "aim");
     confirmations.push({
-      title: t(`goals.scaleChange.${subject}Title`),
+      title: t(`goals.scaleChange.${isBasisChanged ? "basis" : subject}Title`),
       message: t("goals.scaleChange.message"),
       confirmLabel: t("goals.scaleChange.confirm"),
     });

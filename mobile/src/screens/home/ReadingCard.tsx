@@ -8,7 +8,13 @@ import { Touchable } from "../../components/Touchable";
 import { AskTeamButton } from "../../features/progress/reading/AskTeamButton";
 import { CONCERN_TONES } from "../../features/progress/reading/ConcernNotice";
 import { ReadingTags } from "../../features/progress/reading/ReadingTags";
-import { describeReading, findConcern, type Concern } from "../../features/progress/reading/readingText";
+import {
+  describeReading,
+  findConcern,
+  listGoalTags,
+  type Concern,
+} from "../../features/progress/reading/readingText";
+import { SuccessCount } from "../../features/progress/SuccessCount";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
@@ -32,6 +38,7 @@ export function ReadingCard({ goal, trend }: { goal: Goal; trend: HomeTrend }): 
   const navigation = useAppNavigation();
   const { id: childId, timeZone } = useCurrentChild();
   const concern = findConcern(trend);
+  const isUnderway = trend.success && !trend.success.met && trend.success.sessionsAtTarget > 0;
 
   return (
     <Panel style={styles.card}>
@@ -43,13 +50,14 @@ export function ReadingCard({ goal, trend }: { goal: Goal; trend: HomeTrend }): 
         <Row>
           <Column fill gap="xs">
             <AppText variant="label">{goal.title}</AppText>
-            <ReadingTags progress={trend} />
+            <ReadingTags tags={listGoalTags(goal, trend)} />
           </Column>
           <Sparkline goal={goal} values={trend.sparkline} />
         </Row>
         <AppText variant="small" tone="neutral">
           {describeReading(goal, trend.overall, timeZone)}
         </AppText>
+        {isUnderway && <SuccessCount goal={goal} progress={trend} />}
       </Touchable>
       {concern === "planReview" && <ConcernStrip concern={concern} />}
     </Panel>

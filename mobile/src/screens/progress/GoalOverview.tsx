@@ -9,12 +9,16 @@ import { Column } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { listStatusTags, summarizeGoal } from "../../features/progress/goalSummary";
+import { findCelebration } from "../../features/progress/reading/readingText";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
 import { GoalHistory } from "./GoalHistory";
 import { GoalResults } from "./GoalResults";
 import { AchievementSuggestion, GoalStatusActions } from "./GoalStatusActions";
+import { GoalTerms } from "./GoalTerms";
 import { LocationAverages } from "./LocationAverages";
+import { NextStageOffer, StageLadder } from "./StageLadder";
+import { StepGrid } from "./StepGrid";
 import { UnsentEntriesNotice } from "./UnsentEntriesNotice";
 import { useWindowedProgress } from "./useWindowedProgress";
 import { WindowChart } from "./WindowChart";
@@ -43,6 +47,9 @@ export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal })
   const summary = anyWindowChart
     ? summarizeGoal(anyWindowChart)
     : { tags: [...listBaselineTags(latest.worseThanBaseline), ...listStatusTags(goal)], headline: "" };
+  const isSuggestionShown = Boolean(
+    progress && (progress.suggestAchieved || findCelebration(goal, progress)),
+  );
 
   return (
     <Grid>
@@ -54,13 +61,17 @@ export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal })
         {hasUnsentEntries && <UnsentEntriesNotice />}
       </Panel>
       <Column gap="md">
-        {progress?.suggestAchieved && <AchievementSuggestion goal={goal} progress={progress} />}
+        <GoalTerms goal={goal} progress={progress} />
+        {progress && isSuggestionShown && <AchievementSuggestion goal={goal} progress={progress} />}
+        <NextStageOffer goal={goal} />
+        {goal.steps.length > 0 && <StepGrid goal={goal} />}
+        <StageLadder goal={goal} />
         {chart && <LocationAverages goal={goal} progress={chart.progress} />}
         <GoalHistory goal={goal} timeZone={timeZone} />
         {canManageGoals && (
           <GoalStatusActions
             goal={goal}
-            isSuggestionShown={progress?.suggestAchieved ?? false}
+            isSuggestionShown={isSuggestionShown}
             hasUnsentEntries={hasUnsentEntries}
           />
         )}

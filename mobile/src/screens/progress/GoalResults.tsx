@@ -1,8 +1,10 @@
 import type { Goal, GoalProgress } from "@inchstones/core";
 import type { ReactNode } from "react";
+import { Notice } from "../../components/Notice";
 import { GoalHeadline } from "../../features/progress/GoalHeadline";
 import type { GoalSummary } from "../../features/progress/goalSummary";
 import { ConcernNotice } from "../../features/progress/reading/ConcernNotice";
+import { t } from "../../i18n";
 import { TargetProgress } from "./TargetProgress";
 
 interface GoalResultsProps {
@@ -29,6 +31,9 @@ export function GoalResults({
       {hasRecentDrop && concernNotice}
       <GoalHeadline {...summary} />
       {children}
+      {progress?.followsSessionLength && (
+        <Notice icon="time-outline" message={t("home.reading.followsLengthDetail")} />
+      )}
       <TargetProgress goal={goal} latestPercent={latestPercent} />
       {!hasRecentDrop && concernNotice}
     </>

@@ -7,9 +7,10 @@ import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { useSaveGoal } from "../../features/goals/useSaveGoal";
 import { GOAL_STATUS_STYLES } from "../../features/progress/goalSummary";
+import { findCelebration } from "../../features/progress/reading/readingText";
 import { describeRecentAtTarget } from "../../format/progress";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { usePermission } from "../../hooks/useChildren";
+import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
@@ -68,19 +69,24 @@ function DeleteButton({ goal }: { goal: Goal }): ReactNode {
   );
 }
 
+/** Quiet for a result at target, which may be one good day. */
 export function AchievementSuggestion({ goal, progress }: TrackedGoal): ReactNode {
   const canManageGoals = usePermission("manageGoals");
-  const recentResultsText = describeRecentAtTarget(progress);
+  const { firstName } = useCurrentChild();
+  const celebration = findCelebration(goal, progress);
+  const message = celebration
+    ? t("goals.success.celebration", { name: firstName })
+    : describeRecentAtTarget(progress, goal.countBasis);
   return (
     <Notice
-      tone="success"
-      icon="sparkles-outline"
-      title={t("progress.atTarget.title")}
-      message={
-        canManageGoals ? recentResultsText : `${recentResultsText} ${t("progress.atTarget.needsFullAccess")}`
-      }
+      tone={celebration ? "success" : "neutral"}
+      icon={celebration ? "sparkles-outline" : "flag-outline"}
+      title={celebration ?? t("progress.atTarget.title")}
+      message={canManageGoals ? message : `${message} ${t("progress.atTarget.needsFullAccess")}`}
     >
-      {canManageGoals && <StatusButton goal={goal} status="achieved" variant="solid" />}
+      {canManageGoals && (
+        <StatusButton goal={goal} status="achieved" variant={celebration ? "solid" : "plain"} />
+      )}
     </Notice>
   );
 }

@@ -20,7 +20,9 @@ export function TargetProgress({ goal, latestPercent }: TargetProgressProps): Re
       {latestPercent !== null && (
         <>
           <Row wrap style={styles.figures}>
-            <AppText variant="smallLabel">{t("progress.latestEntry")}</AppText>
+            <AppText variant="smallLabel">
+              {t(goal.countBasis === "total" ? "goals.basis.total.name" : "progress.latestEntry")}
+            </AppText>
             <AppText variant="smallLabel">{formatPercentOfTarget(latestPercent)}</AppText>
           </Row>
           <ProgressBar percent={latestPercent} tone={getAreaStyle(goal.areaKey).tone} />

@@ -23,14 +23,22 @@ export const WindowChart = memo(function WindowChart({
   const trendTag = buildTrendTag(progress);
   const contradictsDrop = progress.overall.recentDrop && progress.trend === "improving";
 
+  function openPoint(sessionId: string): void {
+    // A point with neither an author nor a location is no single session.
+    const point = progress.points.find((candidate) => candidate.sessionId === sessionId);
+    if (point?.authorKey || point?.locationType) openSession(sessionId);
+  }
+
   return (
     <>
-      <GoalChart data={chart} onPressPoint={openSession} />
+      <GoalChart data={chart} onPressPoint={openPoint} />
       <Column gap="xs">
-        <Row wrap>
-          <AppText variant="smallLabel">{t(`progress.windowTrend.${window}`)}</AppText>
-          <StatusTag {...trendTag} tone={contradictsDrop ? "neutral" : trendTag.tone} />
-        </Row>
+        {goal.countBasis !== "total" && (
+          <Row wrap>
+            <AppText variant="smallLabel">{t(`progress.windowTrend.${window}`)}</AppText>
+            <StatusTag {...trendTag} tone={contradictsDrop ? "neutral" : trendTag.tone} />
+          </Row>
+        )}
         <AppText variant="small" tone="neutral">
           {describeChart(goal, progress, timeZone)}
         </AppText>

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
+import type { TrendTag } from "../../../components/charts/trendTagList";
 import { Row } from "../../../components/Layout";
 import { StatusTag } from "../../../components/StatusTag";
-import { listReadingTags, type TaggedReading } from "./readingText";
 
-export function ReadingTags({ progress }: { progress: TaggedReading }): ReactNode {
+export function ReadingTags({ tags }: { tags: TrendTag[] }): ReactNode {
+  if (tags.length === 0) return null;
   return (
     <Row wrap gap="xs">
-      {listReadingTags(progress).map((tag) => (
+      {tags.map((tag) => (
         <StatusTag key={tag.label} {...tag} />
       ))}
     </Row>

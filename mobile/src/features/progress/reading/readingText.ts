@@ -1,7 +1,7 @@
 import type { Goal, GoalTrend, OverallReading } from "@inchstones/core";
 import { buildTrendTag, listBaselineTags, type TrendTag } from "../../../components/charts/trendTagList";
 import { formatPastMonth } from "../../../format/dates";
-import { formatGoalValue, formatLeadingValue } from "../../../format/numbers";
+import { formatEntryValue, formatGoalValue, formatLeadingValue } from "../../../format/numbers";
 import { t } from "../../../i18n";
 
 /** Rounding to whole numbers would distort a smaller change. */
@@ -12,7 +12,7 @@ const SURE_VERDICTS = {
   worse: { trend: "declining", tone: "warning", icon: "trending-down", message: "home.reading.worseOverall" },
 } as const;
 
-export type TaggedReading = Pick<GoalTrend, "overall" | "worseThanBaseline">;
+export type TaggedReading = Pick<GoalTrend, "overall" | "worseThanBaseline" | "followsSessionLength">;
 
 function buildOverallTag({ trend, verdict, recentDrop }: OverallReading): TrendTag {
   const tag = buildTrendTag({ trend, certainty: null });
@@ -25,12 +25,46 @@ function buildOverallTag({ trend, verdict, recentDrop }: OverallReading): TrendT
 }
 
 /** "Worse than baseline" if it applies, then `overall.trend`, which has colour only when the verdict is sure. */
-export function listReadingTags({ overall, worseThanBaseline }: TaggedReading): TrendTag[] {
-  return [...listBaselineTags(worseThanBaseline), buildOverallTag(overall)];
+export function listReadingTags({
+  overall,
+  worseThanBaseline,
+  followsSessionLength,
+}: TaggedReading): TrendTag[] {
+  const overallTag: TrendTag = followsSessionLength
+    ? { label: t("home.reading.followsLength"), tone: "neutral", icon: "time-outline" }
+    : buildOverallTag(overall);
+  return [...listBaselineTags(worseThanBaseline), overallTag];
+}
+
+/** A met success rule is celebrated, and so is a running total at its target, which cannot fall back. */
+export function findCelebration(
+  goal: Goal,
+  { success, latestPercent }: Pick<GoalTrend, "success" | "latestPercent">,
+): string | null {
+  if (goal.status !== "active") return null;
+  if (success?.met) return t("goals.success.met");
+  return goal.countBasis === "total" && latestPercent === 100 ? t("goals.success.totalReached") : null;
+}
+
+/** The celebration, if any, and then `readingTags`, except for a running total, which has no trend. */
+export function listGoalTags(
+  goal: Goal,
+  progress: GoalTrend,
+  readingTags = listReadingTags(progress),
+): TrendTag[] {
+  const label = findCelebration(goal, progress);
+  const celebrationTags: TrendTag[] = label ? [{ label, tone: "success", icon: "sparkles-outline" }] : [];
+  return goal.countBasis === "total" ? celebrationTags : [...celebrationTags, ...readingTags];
+}
+
+function describeTotal(goal: Goal): string {
+  const current = formatLeadingValue(goal, goal.latestEntry?.value ?? goal.baseline);
+  return t("home.reading.total", { current, target: formatEntryValue(goal, goal.target) });
 }
 
 /** One sentence without a full stop. It gives a start and an end only for a change that is sure. */
 export function describeReading(goal: Goal, overall: OverallReading, timeZone: string): string {
+  if (goal.countBasis === "total") return describeTotal(goal);
   const { verdict, recentDrop, startValue, currentValue, since } = overall;
   if (since === null || startValue === null || currentValue === null) {
     if (!goal.latestEntry) return t("home.reading.noEntries");

@@ -1,0 +1,18 @@
+import type { Goal } from "../../validators/goals";
+
+/** The ladder of `goal` among `goals`, first stage first. Of several goals that follow one, it takes the first. */
+export function listStages<Stage extends Pick<Goal, "id" | "previousGoalId">>(
+  goals: Stage[],
+  goal: Stage,
+): Stage[] {
+  const findPrevious = (stage: Stage): Stage | undefined =>
+    goals.find(({ id }) => id === stage.previousGoalId);
+  const findNext = (stage: Stage): Stage | undefined =>
+    goals.find(({ previousGoalId }) => previousGoalId === stage.id);
+
+  // A link is only made to an older goal, so there is no cycle.
+  const stages = [goal];
+  for (let stage = findPrevious(goal); stage; stage = findPrevious(stage)) stages.unshift(stage);
+  for (let stage = findNext(goal); stage; stage = findNext(stage)) stages.push(stage);
+  return stages;
+}

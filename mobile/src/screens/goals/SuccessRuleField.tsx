@@ -1,0 +1,48 @@
+import { MEASURES, type SuccessRule } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { ActionButton } from "../../components/ActionButton";
+import { PickerTile } from "../../components/form/PickerTile";
+import { describeSuccessRule } from "../../format/goalTerms";
+import { t } from "../../i18n";
+import type { GoalForm } from "./goalForm";
+import { SuccessRuleSheet } from "./SuccessRuleSheet";
+
+const USUAL_RULE: SuccessRule = { sessions: 3 };
+
+export function SuccessRuleField({ form: { control } }: { form: GoalForm }): ReactNode {
+  const [measureType, countBasis] = useWatch({ control, name: ["measureType", "countBasis"] });
+  const { field, fieldState } = useController({ control, name: "successRule" });
+  const [isOpen, setIsOpen] = useState(false);
+  // Only the sheet sets the rule, so it holds no typed text.
+  const rule = field.value as SuccessRule | null;
+  const measure = { measureType, countBasis: (MEASURES[measureType].takesBasis && countBasis) || "session" };
+  if (measure.countBasis === "total") return null;
+
+  function addRule(): void {
+    field.onChange(USUAL_RULE);
+    setIsOpen(true);
+  }
+
+  if (!rule) return <ActionButton label={t("goals.rule.add")} icon="add" variant="plain" onPress={addRule} />;
+  return (
+    <>
+      <PickerTile
+        label={t("goals.rule.title")}
+        error={fieldState.error?.message}
+        icon="flag-outline"
+        valueText={describeSuccessRule(measure, rule)}
+        onPress={() => setIsOpen(true)}
+        onClear={() => field.onChange(null)}
+      />
+      {isOpen && (
+        <SuccessRuleSheet
+          measure={measure}
+          rule={rule}
+          onChange={field.onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

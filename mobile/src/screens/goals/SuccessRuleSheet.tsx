@@ -1,0 +1,117 @@
+import { MEASURES, SUCCESS_RULE_LIMITS, type Goal, type SuccessRule } from "@inchstones/core";
+import { range } from "es-toolkit";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { IconButton } from "../../components/IconButton";
+import { Column, Row } from "../../components/Layout";
+import { ModalSheet } from "../../components/ModalSheet";
+import { Notice } from "../../components/Notice";
+import { useAnnouncement } from "../../components/useAnnouncement";
+import { describeSuccessRule, getRuleUnit } from "../../format/goalTerms";
+import { formatNumber } from "../../format/numbers";
+import { t } from "../../i18n";
+
+const TRIAL_COUNTS = [1, 3, 4, 5, 6, 8, 10, 12, 15, 20, 25, 30, 40, 50, SUCCESS_RULE_LIMITS.minTrials];
+
+interface StepperProps {
+  label: string;
+  value: number;
+  /** Ascending. */
+  options: number[];
+  /** Shown for the first option. */
+  lowestText?: string;
+  onChange(value: number): void;
+}
+
+function Stepper({ label, value, options, lowestText, onChange }: StepperProps): ReactNode {
+  const lower = options.findLast((option) => option < value);
+  const higher = options.find((option) => option > value);
+  return (
+    <Row gap="none">
+      <AppText style={styles.label}>{label}</AppText>
+      <IconButton
+        label={t("goals.rule.fewer", { label })}
+        icon="remove-circle-outline"
+        disabled={!lower}
+        onPress={() => onChange(lower!)}
+      />
+      <AppText variant="label" tone={!lower && lowestText ? "neutral" : undefined} style={styles.value}>
+        {(!lower && lowestText) || formatNumber(value)}
+      </AppText>
+      <IconButton
+        label={t("goals.rule.more", { label })}
+        icon="add-circle-outline"
+        disabled={!higher}
+        onPress={() => onChange(higher!)}
+      />
+    </Row>
+  );
+}
+
+/** Leaves out each term that asks for nothing. */
+function buildRule({
+  sessions,
+  outOf,
+  minTrials,
+  people,
+  places,
+  weeks,
+}: Required<SuccessRule>): SuccessRule {
+  return {
+    sessions,
+    ...(outOf > sessions && { outOf }),
+    ...(minTrials > 1 && { minTrials }),
+    ...(people > 1 && { people }),
+    ...(places > 1 && { places }),
+    ...(weeks > 1 && { weeks }),
+  };
+}
+
+interface SuccessRuleSheetProps {
+  measure: Pick<Goal, "measureType" | "countBasis">;
+  rule: SuccessRule;
+  onChange(rule: SuccessRule): void;
+  onClose(): void;
+}
+
+export function SuccessRuleSheet({ measure, rule, onChange, onClose }: SuccessRuleSheetProps): ReactNode {
+  const { sessions, outOf = 1, minTrials = 1, people = 1, places = 1, weeks = 1 } = rule;
+  const terms = { sessions, outOf, minTrials, people, places, weeks };
+  const { takesHelp, takesSteps } = MEASURES[measure.measureType];
+  const sentence = describeSuccessRule(measure, rule);
+  useAnnouncement(sentence);
+
+  function bindTerm(name: keyof SuccessRule, min = 1): Omit<StepperProps, "label"> {
+    return {
+      value: Math.max(min, terms[name]),
+      options: range(min, SUCCESS_RULE_LIMITS[name] + 1),
+      lowestText: name === "sessions" ? undefined : "–",
+      onChange: (value) => onChange(buildRule({ ...terms, [name]: value })),
+    };
+  }
+
+  return (
+    <ModalSheet title={t("goals.rule.title")} onClose={onClose}>
+      <Notice tone="accent" icon="flag-outline" message={sentence} />
+      <Column gap="none">
+        <Stepper {...bindTerm("sessions")} label={t(`goals.rule.${getRuleUnit(measure)}.label`)} />
+        <Stepper {...bindTerm("outOf", sessions)} label={t("goals.rule.labels.outOf")} />
+        {takesHelp && (
+          <Stepper
+            {...bindTerm("minTrials")}
+            options={TRIAL_COUNTS}
+            label={t(takesSteps ? "goals.rule.labels.minSteps" : "goals.rule.labels.minTrials")}
+          />
+        )}
+        <Stepper {...bindTerm("people")} label={t("goals.rule.labels.people")} />
+        <Stepper {...bindTerm("places")} label={t("goals.rule.labels.places")} />
+        <Stepper {...bindTerm("weeks")} label={t("goals.rule.labels.weeks")} />
+      </Column>
+      <ActionButton label={t("goals.rule.done")} onPress={onClose} />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flex: 1 }, value: { minWidth: 32, textAlign: "center" } });

@@ -1,0 +1,51 @@
+import { countTrials, getEntryTrials, type Goal, type GoalProgress } from "@inchstones/core";
+import { sumBy } from "es-toolkit";
+import type { ReactNode } from "react";
+import { ItemRow } from "../../components/ItemRow";
+import { RowGroup } from "../../components/Panel";
+import { SuccessCount } from "../../features/progress/SuccessCount";
+import { describeSuccessRule } from "../../format/goalTerms";
+import { formatPercent } from "../../format/progress";
+import { t } from "../../i18n";
+import { useRecentEntries } from "./useRecentEntries";
+
+const SHARE_SESSION_COUNT = 3;
+
+function HelpRow({ goal }: { goal: Goal }): ReactNode {
+  const tallies = useRecentEntries(goal)
+    .flatMap((entry) => getEntryTrials(entry) ?? [])
+    .slice(-SHARE_SESSION_COUNT);
+  const share = (100 * sumBy(tallies, ({ independent }) => independent)) / sumBy(tallies, countTrials);
+  return (
+    <ItemRow
+      icon="hand-left-outline"
+      tone="neutral"
+      title={t("goals.help.summary", { help: goal.allowedHelp })}
+      subtitle={
+        tallies.length > 0
+          ? t("goals.help.independentShare", { count: tallies.length, percent: formatPercent(share) })
+          : undefined
+      }
+    />
+  );
+}
+
+/** The goal's success rule and allowed help, each with how it stands. */
+export function GoalTerms({ goal, progress }: { goal: Goal; progress: GoalProgress | undefined }): ReactNode {
+  if (!goal.successRule && !goal.allowedHelp) return null;
+  return (
+    <RowGroup>
+      {goal.successRule && (
+        <ItemRow
+          icon="flag-outline"
+          tone="neutral"
+          title={t("goals.rule.title")}
+          subtitle={describeSuccessRule(goal, goal.successRule)}
+        >
+          {progress && <SuccessCount goal={goal} progress={progress} />}
+        </ItemRow>
+      )}
+      {goal.allowedHelp !== "" && <HelpRow goal={goal} />}
+    </RowGroup>
+  );
+}
