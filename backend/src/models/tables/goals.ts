@@ -71,6 +71,7 @@ export const goals = pgTable(
     index().on(table.childId),
     index().on(table.previousGoalId),
     unique("goals_id_measure_type_unique").on(table.id, table.measureType),
+    unique("goals_id_scale_unique").on(table.id, table.measureType, table.allowsHelp, table.stepCount),
   ],
 );
 export type GoalContent = Pick<

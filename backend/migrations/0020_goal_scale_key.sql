@@ -1,0 +1,1 @@
+ALTER TABLE "goals" ADD CONSTRAINT "goals_id_scale_unique" UNIQUE("id","measure_type","allows_help","step_count");
