@@ -1,4 +1,4 @@
-import type { GoalStatus } from "@inchstones/core";
+import type { Goal, GoalStatus } from "@inchstones/core";
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { SessionPreset } from "../features/sessionDraft/sessionSetup";
@@ -22,7 +22,12 @@ export type ChildrenRoutes = {
   ChildHome: ChildParams;
   ChildMore: ChildParams;
   Goals: ChildParams & { status?: GoalStatus };
-  GoalEditor: ChildParams & { goalId?: string; previousGoalId?: string };
+  /** `preset` starts a new goal for the screen that opened the editor, to which saving returns. */
+  GoalEditor: ChildParams & {
+    goalId?: string;
+    previousGoalId?: string;
+    preset?: Pick<Goal, "id" | "title" | "measureType" | "baseline">;
+  };
   GoalDetail: ChildParams & { goalId: string };
   /** `sessionId` edits that session. The preset fills in a new one. */
   LogSession: ChildParams & SessionPreset & { sessionId?: string };
@@ -39,6 +44,7 @@ export type ChildrenRoutes = {
   LinkOrg: ChildParams;
   AccessHistory: ChildParams;
   Export: ChildParams;
+  Week: undefined;
   Today: undefined;
   Reminders: undefined;
   PracticeEditor: ChildParams & { goalId: string; practiceId?: string };

@@ -3,6 +3,9 @@ import { formatDayAndTime } from "../../format/dates";
 import { t } from "../../i18n";
 import type { OutboxKindName, OutboxRecord } from "../../offline/outbox/kinds";
 import type { SessionLabels } from "../../offline/outbox/kinds/session";
+import { buildSeenMarkView } from "../activity/seenMarkView";
+import { buildCheckInView } from "../practices/checkInView";
+import { buildVisitView } from "../schedule/visitRecordView";
 import { formatRevisionText } from "./revisionText";
 
 /** How Unsent work shows a record of the outbox. */
@@ -103,6 +106,9 @@ const VIEW_BUILDERS: {
   session: buildSessionView,
   addendum: buildAddendumView,
   reminder: buildReminderView,
+  visit: buildVisitView,
+  seenMark: buildSeenMarkView,
+  checkIn: buildCheckInView,
   opening: buildOpeningView,
 };
 

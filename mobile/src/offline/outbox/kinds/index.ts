@@ -1,15 +1,21 @@
 import { z } from "zod";
 import { deliveryStateSchema, type OutboxKind } from "../outboxRecord";
 import { addendumKind } from "./addendum";
+import { checkInKind } from "./checkIn";
 import { openingKind } from "./opening";
 import { reminderKind } from "./reminder";
+import { seenMarkKind } from "./seenMark";
 import { sessionKind } from "./session";
+import { visitKind } from "./visit";
 
 /** Each key is the `kind` of its records, and the prefix of their storage keys. */
 export const OUTBOX_KINDS = {
   session: sessionKind,
   addendum: addendumKind,
   reminder: reminderKind,
+  visit: visitKind,
+  seenMark: seenMarkKind,
+  checkIn: checkInKind,
   opening: openingKind,
 };
 export type OutboxKindName = keyof typeof OUTBOX_KINDS;
