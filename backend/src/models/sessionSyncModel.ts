@@ -63,22 +63,19 @@ function buildSyncStateSql(childId: string, sessionId: string): SQL {
   from children where id = ${childId}`;
 }
 
-/**
- * Checks the child's fingerprint, and each goal but for its measure type, which the foreign key checks.
- * The row lock waits for a concurrent edit of the goal, and then reads its result.
- */
+/** Checks the child's fingerprint, and the child and area of each goal. The foreign key checks the goal's scale. */
 const CHILD_CHECK_SQL = sql`
   (select ${FINGERPRINT_SQL} from children where id = sent."childId") = sent."childFingerprint"
   and not exists(select from entries e where e."sessionId" = sent.id and (
-    select area_key <> e."areaKey" or child_id <> sent."childId"
-      or allows_help <> e."allowsHelp" or step_count <> e."stepCount"
-    from goals where id = e."goalId" for key share))`;
+    select area_key <> e."areaKey" or child_id <> sent."childId" from goals where id = e."goalId"))`;
 
 const INSERT_ENTRIES_SQL = sql`
   insert into goal_entries (id, session_id, goal_id, measure_type, value, position, voided, trials,
-    step_results, observed_minutes, sample_size, author_id, started_at, location_type, session_voided)
+    allows_help, step_count, step_results, observed_minutes, sample_size,
+    author_id, started_at, location_type, session_voided)
   select e.id, s.id, e."goalId", e."measureType", e.value, e.position, e.voided, e.trials,
-    e."stepResults", e."observedMinutes", e."sampleSize", s.author_id, s.started_at, s.location_type, s.voided
+    e."allowsHelp", e."stepCount", e."stepResults", e."observedMinutes", e."sampleSize",
+    s.author_id, s.started_at, s.location_type, s.voided
   from written s join entries e on e."sessionId" = s.id`;
 
 function buildInsertSql(inputSql: SQL): SQL {

@@ -47,14 +47,7 @@ export function createSessionSyncModel({ tables }: MemoryDatabase): SessionSyncM
     const { authorId, startedAt, locationType, voided: sessionVoided } = row;
     upsertRow(tables.sessions, row, ["id"]);
     tables.goalEntries = tables.goalEntries.filter((entry) => entry.sessionId !== session.id);
-    for (const {
-      areaKey,
-      allowsHelp,
-      stepCount,
-      stepResults = null,
-      observedMinutes = null,
-      ...entry
-    } of entries) {
+    for (const { areaKey, stepResults = null, observedMinutes = null, ...entry } of entries) {
       tables.goalEntries.push({
         ...entry,
         stepResults,

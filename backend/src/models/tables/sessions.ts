@@ -110,6 +110,8 @@ export const goalEntries = pgTable(
       .references(() => sessions.id, { onDelete: "cascade" }),
     goalId: uuid().notNull(),
     measureType: measureType().notNull(),
+    allowsHelp: boolean().notNull().default(false),
+    stepCount: smallint().notNull().default(0),
     value: doublePrecision().notNull(),
     position: smallint().notNull(),
     voided: boolean().notNull(),
@@ -131,11 +133,11 @@ export const goalEntries = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.sessionId, table.goalId] }),
-    // Including the measure type makes a type change and a concurrent first entry exclude each other.
+    // Including the scale makes a change of it and a concurrent first entry exclude each other.
     foreignKey({
       name: "goal_entries_goal_fk",
-      columns: [table.goalId, table.measureType],
-      foreignColumns: [goals.id, goals.measureType],
+      columns: [table.goalId, table.measureType, table.allowsHelp, table.stepCount],
+      foreignColumns: [goals.id, goals.measureType, goals.allowsHelp, goals.stepCount],
     }).onDelete("cascade"),
     index("goal_entries_progress").on(
       table.goalId,
