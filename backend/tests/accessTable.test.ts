@@ -77,7 +77,7 @@ describeWithEachStore("the access table", (server) => {
 
   for (const accessCase of ACCESS_TABLE) {
     const { endpoint, variant, allowed, changes, altersScenario } = accessCase;
-    const buildCall = async () => (await accessCase.buildCall?.(scenario)) ?? {};
+    const buildCall = async (actor?: ActorName) => (await accessCase.buildCall?.(scenario, actor)) ?? {};
     const refused = ALL_ACTORS.filter((actor) => !allowed.includes(actor));
 
     test(variant ? `${endpoint} (${variant})` : endpoint, async () => {
@@ -93,7 +93,7 @@ describeWithEachStore("the access table", (server) => {
       expect(tablesChangedWithoutWrites).toEqual([]);
 
       for (const actor of writers) {
-        const writeCall = await buildCall();
+        const writeCall = await buildCall(actor);
         expect(await listChangedTables(server, () => expectAllowed(actor, accessCase, writeCall))).toContain(
           changes,
         );

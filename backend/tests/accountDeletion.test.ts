@@ -163,6 +163,19 @@ describeWithEachStore("account deletion", (server) => {
       expect(await readLastMail(owner)).toContain("will be erased in 14 days");
     });
 
+    test("someone who becomes the owner meanwhile is told, with the days that are left", async () => {
+      const { owner, therapist, child } = await createRecordWithPin();
+      const parent = await addMember(server, owner, child.id, { role: "parent" });
+      await requestDeletion(therapist);
+      server.clock.advanceTime(8.5 * DAY_MS);
+
+      await owner.post(`/children/${child.id}/owner`, { membershipId: parent.membershipId }).expect(204);
+
+      expect(JSON.stringify(await server.readMail(parent.email))).toContain(
+        "(1 in all, 1 pinned) will be erased in 5 days",
+      );
+    });
+
     test("the members of an owned child are told", async () => {
       const { owner, child } = await createFamily(server);
       const member = await addMember(server, owner, child.id);

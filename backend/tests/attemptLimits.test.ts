@@ -1,5 +1,6 @@
 import { startTestServer, createMemoryStorage, type TestServer } from "../../test/memory/server";
 import { createClient, generateEmail, signUp, signUpUnconfirmed } from "../../test/support/api";
+import { enableSecondFactor } from "../../test/support/secondFactor";
 import { countAttempt, limitFailedAttempts } from "../src/services/attemptLimits";
 import { postEmailLink, signIn, signInByEmailLink, WRONG_CODE } from "./support/accounts";
 
@@ -81,7 +82,7 @@ test("a password set by email link works at once after ten wrong ones", async ()
 
 test("refused sign-ups with an address do not block its email link", async () => {
   const { email } = await signUpUnconfirmed(server);
-  await Promise.allSettled(Array.from({ length: 8 }, () => signUpUnconfirmed(server, { email })));
+  await Promise.allSettled(Array.from({ length: 12 }, () => signUpUnconfirmed(server, { email })));
 
   expect((await signInByEmailLink(server, email)).user.email).toBe(email);
 });
@@ -120,4 +121,47 @@ test("retries on a locked account do not block its IP address", async () => {
   for (let index = 0; index < 160; index++) await countPasswordAttempt("locked", "192.0.2.1").catch(() => {});
 
   await expect(countPasswordAttempt("colleague", "192.0.2.1")).resolves.toBeUndefined();
+});
+
+test("an address allows 10 sign-ups, which leave its owner's sign-in open", async () => {
+  const { email, password } = await signUp(server);
+  const input = { email, password: "a stranger's guess", displayName: "Sam", isAdult: true };
+
+  expect(await countStatuses(12, () => createClient(server).post("/auth/signup", input))).toEqual({
+    201: 9,
+    429: 3,
+  });
+  await signIn(server, email, password).expect(200);
+});
+
+test("a duplicate's password change does not clear the address's wrong passwords", async () => {
+  const { email } = await signUp(server);
+  const duplicate = await signUpUnconfirmed(server, { email });
+  await countStatuses(10, () => signIn(server, email, "a wrong guess"));
+
+  await duplicate
+    .put("/account/password", { currentPassword: duplicate.password, newPassword: "another long one" })
+    .expect(200);
+
+  await signIn(server, email, "a wrong guess").expect(429);
+});
+
+test("of 8 and then 8 second-factor guesses, 10 are checked", async () => {
+  const user = await signUp(server);
+  await enableSecondFactor(user);
+  const sendGuess = () => signIn(server, user.email, user.password, { secondFactorCode: "0".repeat(24) });
+  await countStatuses(8, sendGuess);
+
+  expect(await countStatuses(8, sendGuess)).toEqual({ 400: 2, 429: 6 });
+});
+
+test("someone without the first factor cannot use up the second factor's tries", async () => {
+  const user = await signUp(server);
+  const { recoveryCodes } = await enableSecondFactor(user);
+
+  await countStatuses(12, () =>
+    postEmailLink(server, { email: user.email, code: WRONG_CODE, secondFactorCode: "000000" }),
+  );
+
+  await signIn(server, user.email, user.password, { secondFactorCode: recoveryCodes[0] }).expect(200);
 });

@@ -23,6 +23,15 @@ test("a password that differs only in character 128 does not match", async () =>
   expect(await hasher.verifyPassword(`${"x".repeat(127)}b`, passwordHash)).toBe(false);
 });
 
+test("a given salt makes the hash repeatable, at cost 12", async () => {
+  const salt = Buffer.alloc(32, 7);
+
+  const [first, second] = await Promise.all([1, 2].map(() => hasher.hashPassword(LONG_PASSWORD, salt)));
+
+  expect(first).toBe(second);
+  expect(first).toMatch(/^\$2b\$12\$/);
+});
+
 test("no password matches a missing hash", async () => {
   expect(await hasher.verifyPassword(LONG_PASSWORD, null)).toBe(false);
 });

@@ -259,7 +259,7 @@ describeWithEachStore("emailed codes", (server) => {
       const other = await signUpUnconfirmed(server);
       const code = await readMailedCode(server, other.email);
 
-      await user.patch("/account", { email: other.email }).expect(409);
+      await user.patch("/account", { email: other.email }).expect(200);
 
       await other.post("/auth/confirm-email", { code }).expect(200);
     });

@@ -41,6 +41,7 @@ describeWithEachStore("responding to invites", (server) => {
     expect(body.invite).toEqual({
       childFirstName: child.firstName,
       orgName: null,
+      endsOn: null,
       inviterName: owner.displayName,
       inviterRole: "owner",
       role: "caregiver",

@@ -13,15 +13,21 @@ const TABLES_CHANGED_BY_REPEAT = {
   saveReminders: ["reminders"],
   // Only the hash of a token or code is stored, so a repeat has to issue another.
   signUp: ["authTokens"],
-  signIn: ["authTokens"],
+  signIn: ["authTokens", "outgoingMail"],
   signInWithEmailLink: ["emailCodes", "outgoingMail"],
   sendEmailLink: ["emailCodes", "outgoingMail"],
   createInvite: ["invites"],
+  requestAddressChange: ["emailCodes", "outgoingMail"],
+  startSecondFactor: ["secondFactors"],
+  confirmSecondFactor: ["secondFactors"],
 };
 
 // A repeated sign-out gets 401, and tokenRevocation.ts in the app reads that as done.
+// New recovery codes need an unused second-factor code each time.
+const UNREPEATABLE_ENDPOINTS = ["signOut", "replaceRecoveryCodes"];
 const WRITE_CASES = ACCESS_TABLE.filter(
-  ({ endpoint, changes }) => changes && endpoints[endpoint].method !== "GET" && endpoint !== "signOut",
+  ({ endpoint, changes }) =>
+    changes && endpoints[endpoint].method !== "GET" && !UNREPEATABLE_ENDPOINTS.includes(endpoint),
 );
 
 describeWithEachStore("a write that is repeated after a lost reply", (server) => {

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { join } from "node:path";
 import { DateTime } from "luxon";
-import { postEmailLink } from "../../backend/tests/support/accounts";
+import { postEmailLink, signIn } from "../../backend/tests/support/accounts";
 import { createTemporaryDatabase } from "../../dev/postgres";
 import {
   addMember,
@@ -15,6 +15,7 @@ import {
 import { createQrInvite } from "../support/invites";
 import { addOrgMember, createClinic } from "../support/orgs";
 import { signInAgain } from "../support/restore";
+import { enableSecondFactor, generateAuthenticatorCode, TOTP_PERIOD_MS } from "../support/secondFactor";
 import { generateKey, setUpDeployment } from "./support/deployment";
 
 const original = setUpDeployment();
@@ -22,6 +23,7 @@ const restored = setUpDeployment();
 const queuedMailAddress = generateEmail();
 let archivePath, backupDates, restoreResult, server;
 let family, session, removedMember, invite, signInCode, clinic, removedAdmin, leaver, oldTokens;
+let guardedUser, factor;
 
 beforeAll(async () => {
   server = await original.startServer();
@@ -31,6 +33,8 @@ beforeAll(async () => {
   invite = await createQrInvite(family.owner, family.child.id);
   clinic = await createClinic(server);
   removedAdmin = await addOrgMember(server, clinic.admin, clinic.org.id, { role: "admin" });
+  guardedUser = await signUp(server);
+  factor = await enableSecondFactor(guardedUser);
   leaver = await signUp(server);
   await leaver.delete("/account", { confirmation: "DELETE" }).expect(200);
   await original.pool.query(
@@ -87,14 +91,47 @@ test("each user is told the date of the backup, once", async () => {
     .map((date) => date.setLocale("en-GB").toLocaleString(DateTime.DATE_FULL))
     .join("|");
 
-  for (const { email } of [family.owner, removedMember, clinic.therapist, leaver])
-    expect(await server.readMail(email)).toMatchObject([{ text: expect.stringMatching(datePattern) }]);
+  for (const { email } of [family.owner, removedMember, clinic.therapist, leaver]) {
+    const messages = (await server.readMail(email)).filter(
+      ({ subject }) => !subject.startsWith("New sign-in"),
+    );
+    expect(messages).toMatchObject([{ text: expect.stringMatching(datePattern) }]);
+  }
 });
 
-test("a pending deletion, which may have been cancelled since, waits its whole delay again", async () => {
+test("a pending deletion keeps its date, and its user is told what time is left", async () => {
   expect(
-    await restored.countRows("select from users where deletion_requested_at > now() - interval '1 day'"),
+    await restored.countRows("select from users where deletion_requested_at < now() - interval '13 days'"),
   ).toBe(1);
+  expect((await server.readMail(leaver.email))[0].text).toContain("erased in a day or less");
+});
+
+test("a second factor stays, without its recovery codes", async () => {
+  const { email, password } = guardedUser;
+  const secondFactorCode = generateAuthenticatorCode(factor.secret, new Date(Date.now() + TOTP_PERIOD_MS));
+
+  await signIn(server, email, password).expect(403);
+  await signIn(server, email, password, { secondFactorCode: factor.recoveryCodes[0] }).expect(400);
+  await signIn(server, email, password, { secondFactorCode }).expect(200);
+});
+
+test("the operator resets the second factor of someone who lost it", async () => {
+  const user = await signUp(server);
+  await enableSecondFactor(user);
+
+  await restored.runAdmin(["reset-second-factor", user.email.toUpperCase()]);
+
+  await user.get("/account").expect(401);
+  await signIn(server, user.email, user.password).expect(200);
+});
+
+test("the operator ends one account's sign-ins", async () => {
+  const user = await signUp(server);
+
+  await restored.runAdmin(["end-sign-ins", user.email]);
+
+  await user.get("/account").expect(401);
+  await family.owner.get("/account").expect(200);
 });
 
 test("the operator lets one of several admins back in, and not the others", async () => {
@@ -141,4 +178,10 @@ test("finish-restore ends the tokens of a database that was restored in another 
   await original.runAdmin(["finish-restore", "2030-01-07"]);
 
   expect(await original.countRows("select from auth_tokens")).toBe(0);
+});
+
+test("the operator ends every sign-in", async () => {
+  await restored.runAdmin(["end-all-sign-ins"]);
+
+  await family.owner.get("/account").expect(401);
 });

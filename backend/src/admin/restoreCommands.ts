@@ -49,11 +49,7 @@ async function finishRestore(context: CommandContext, backupDate: string): Promi
     const userIds = await listConfirmedUserIds(client);
     for (const ids of chunk(userIds, USERS_PER_QUERY)) {
       for (const user of await store.users.listUsers(ids)) {
-        const mail = buildRestoreMail({
-          to: user,
-          backupDate,
-          isDeletionPending: user.deletionRequestedAt !== null,
-        });
+        const mail = buildRestoreMail(user, backupDate, systemClock.now());
         await enqueueMail({ store, clock: systemClock }, mail);
       }
     }

@@ -1,9 +1,10 @@
+import { accountCommands } from "./accountCommands";
 import { careAreaCommands } from "./careAreaCommands";
 import type { Command, CommandContext } from "./command";
 import { keyCommands } from "./keyCommands";
 import { restoreCommands } from "./restoreCommands";
 
-const COMMANDS = [...keyCommands, ...careAreaCommands, ...restoreCommands];
+const COMMANDS = [...keyCommands, ...careAreaCommands, ...restoreCommands, ...accountCommands];
 const HELP_NAMES = ["help", "--help", "-h"];
 
 function formatSignature({ name, parameters }: Command): string {

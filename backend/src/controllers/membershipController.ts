@@ -1,10 +1,11 @@
 import type { membershipEndpoints } from "@inchstones/core";
+import { listMembers } from "../services/memberListService";
 import * as membershipService from "../services/membershipService";
 import { transferOwnership } from "../services/ownershipService";
 import type { Controller } from "./types";
 
 export const membershipController: Controller<typeof membershipEndpoints> = {
-  listMembers: (context, { caller, params }) => membershipService.listMembers(context, caller, params.id),
+  listMembers: (context, { caller, params }) => listMembers(context, caller, params.id),
 
   updateMember: async (context, { caller, params: { id: childId, membershipId }, body }) => ({
     member: await membershipService.updateMember(context, caller, { childId, membershipId }, body),

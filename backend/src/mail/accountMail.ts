@@ -1,30 +1,21 @@
-import { formatCode, PURGE_DELAY_DAYS, type MessageKey } from "@inchstones/core";
+import { EMAIL_CODE_LIFETIME_MINUTES, formatCode, PURGE_DELAY_DAYS, type MessageKey } from "@inchstones/core";
 import type { MailMessage } from "../ports/mailer";
 import { buildMailLink, composeMail, type Recipient } from "./formatting";
 
-interface CodeMailFields {
-  to: Recipient;
-  code: string;
-  lifetimeMinutes: number;
-}
-
-export function buildSignInMail(
-  { to, code, lifetimeMinutes }: CodeMailFields,
-  publicUrl: string,
-): MailMessage {
+export function buildSignInMail(to: Recipient, code: string, publicUrl: string): MailMessage {
   return composeMail(to, "mail.signIn.subject", (t) => [
     t("mail.signIn.instruction"),
     formatCode(code),
     t("mail.openLink", { link: buildMailLink(publicUrl, "sign-in", code) }),
-    t("mail.signIn.expiry", { minutes: lifetimeMinutes }),
+    t("mail.signIn.expiry", { minutes: EMAIL_CODE_LIFETIME_MINUTES }),
   ]);
 }
 
-export function buildConfirmationMail({ to, code, lifetimeMinutes }: CodeMailFields): MailMessage {
+export function buildConfirmationMail(to: Recipient, code: string): MailMessage {
   return composeMail(to, "mail.confirmation.subject", (t) => [
     t("mail.confirmation.instruction"),
     formatCode(code),
-    t("mail.confirmation.expiry", { minutes: lifetimeMinutes }),
+    t("mail.confirmation.expiry", { minutes: EMAIL_CODE_LIFETIME_MINUTES }),
   ]);
 }
 
@@ -40,6 +31,8 @@ interface LeavingMember {
   keepPosts: boolean;
   postCount: number;
   pinnedPostCount: number;
+  /** Whole days until the purge. */
+  remainingDays: number;
 }
 
 function getLeavingContentKey({ keepPosts, postCount, pinnedPostCount }: LeavingMember): MessageKey {
@@ -49,12 +42,11 @@ function getLeavingContentKey({ keepPosts, postCount, pinnedPostCount }: Leaving
 }
 
 export function buildMemberLeavingMail(to: Recipient, member: LeavingMember): MailMessage {
-  const { displayName, postCount, pinnedPostCount } = member;
-  const days = PURGE_DELAY_DAYS;
+  const { displayName, postCount, pinnedPostCount, remainingDays: count } = member;
   return composeMail(to, "mail.memberLeaving.subject", (t) => [
     t("mail.memberLeaving.notice", { name: displayName }),
-    t(getLeavingContentKey(member), { author: t("labels.formerMember"), postCount, pinnedPostCount, days }),
-    t("mail.memberLeaving.advice", { days }),
+    t(getLeavingContentKey(member), { author: t("labels.formerMember"), postCount, pinnedPostCount, count }),
+    t("mail.memberLeaving.advice", { count }),
   ]);
 }
 

@@ -1,23 +1,19 @@
-import { PURGE_DELAY_DAYS } from "@inchstones/core";
+import { countDaysUntilPurge } from "@inchstones/core";
 import { DateTime } from "luxon";
+import type { UserRecord } from "../models/tables/accounts";
 import type { MailMessage } from "../ports/mailer";
-import { composeMail, type Recipient } from "./formatting";
+import { composeMail } from "./formatting";
 
-interface RestoreMailFields {
-  to: Recipient;
-  /** YYYY-MM-DD. */
-  backupDate: string;
-  isDeletionPending: boolean;
-}
-
-export function buildRestoreMail({ to, backupDate, isDeletionPending }: RestoreMailFields): MailMessage {
-  return composeMail(to, "mail.restore.subject", (t) => [
+/** `backupDate` is YYYY-MM-DD. */
+export function buildRestoreMail(user: UserRecord, backupDate: string, now: Date): MailMessage {
+  return composeMail(user, "mail.restore.subject", (t) => [
     t("mail.restore.notice", {
       date: DateTime.fromISO(backupDate, { locale: t("mail.dateLocale") }).toLocaleString(DateTime.DATE_FULL),
     }),
-    isDeletionPending
-      ? t("mail.restore.deletionPending", { days: PURGE_DELAY_DAYS })
+    user.deletionRequestedAt
+      ? t("mail.restore.deletionPending", { count: countDaysUntilPurge(user.deletionRequestedAt, now) })
       : t("mail.restore.signInAgain"),
+    ...(user.hasSecondFactor ? [t("mail.restore.secondFactor")] : []),
     t("mail.restore.advice"),
   ]);
 }

@@ -1,8 +1,8 @@
 import {
   computeAssignedGrant,
+  type AssignedGrant,
   type AssignedMembership,
   type AssignmentPeriod,
-  type LinkScopeChange,
   type Membership,
 } from "@inchstones/core";
 import { and, desc, eq, inArray, ne, sql, type SQL } from "drizzle-orm";
@@ -29,13 +29,22 @@ export interface CallerMembership extends Membership {
 
 /** A token with its user and that user's active memberships in children that are not deleted. */
 export interface CallerRecord {
-  token: AuthTokenRecord;
+  token: Omit<AuthTokenRecord, "signInId" | "deviceName">;
   userId: string;
   displayName: string;
   emailConfirmed: boolean;
+  hasSecondFactor: boolean;
   memberships: CallerMembership[];
   /** The children whose owners have yet to confirm this user after a backup was restored. */
   heldChildIds: string[];
+  /** The children whom an organisation holds back until this user has a second factor. */
+  withheldChildIds: string[];
+}
+
+/** Selects one of a user's tokens, all but one, or by default all. */
+export interface TokenFilter {
+  signInId?: string;
+  exceptTokenHash?: Buffer;
 }
 
 export interface AuthTokenModel {
@@ -44,13 +53,17 @@ export interface AuthTokenModel {
   insertToken(token: AuthTokenRecord): Promise<void>;
   updateLastUsed(tokenHash: Buffer, lastUsedAt: Date): Promise<void>;
   deleteToken(tokenHash: Buffer): Promise<void>;
-  /** Resolves to the hashes of the deleted tokens. */
-  deleteUserTokens(userId: string, exceptTokenHash?: Buffer): Promise<Buffer[]>;
+  listUserTokens(userId: string): Promise<AuthTokenRecord[]>;
+  /** Resolves to the deleted tokens. */
+  deleteUserTokens(userId: string, filter: TokenFilter): Promise<AuthTokenRecord[]>;
+  /** Resolves to the number deleted. */
+  deleteAllTokens(): Promise<number>;
   /** Keeps the user's `keepCount` most recently used tokens. Resolves to the number deleted. */
   deleteLeastRecentlyUsedTokens(userId: string, keepCount: number): Promise<number>;
   /** Replaces the user's revoked tokens, which bounds their number. */
   replaceRevokedTokens(userId: string, tokens: RevokedTokenRecord[]): Promise<void>;
   findRevokedToken(tokenHash: Buffer): Promise<RevokedTokenRecord | undefined>;
+  listRevokedTokens(userId: string): Promise<RevokedTokenRecord[]>;
 }
 
 interface CallerLookup {
@@ -58,22 +71,38 @@ interface CallerLookup {
   childIds?: string[];
 }
 
+/** The area scopes of the links that assign a member: all of them, those not revoked, and those that give access. */
+export interface AssignmentRestriction extends Pick<AssignedMembership, "ownerAccess" | "ownerAreaScope"> {
+  storedScopes: string[][];
+  unrevokedScopes: string[][];
+  effectiveScopes: string[][];
+}
+
 export interface StoredMembership extends CallerMembership {
-  /** Set while a revoked assignment has yet to be applied to the membership's row. */
-  pendingRevocation: (LinkScopeChange & Pick<AssignedMembership, "ownerAccess" | "ownerAreaScope">) | null;
+  /** Set while an assignment's revocation is pending, or its organisation requires a missing second factor. */
+  restriction: AssignmentRestriction | null;
 }
 
-/** The active ones of `memberships`, as they will be stored once their pending revocations are applied. */
-export function listEffectiveMemberships(memberships: StoredMembership[]): CallerMembership[] {
-  return memberships.flatMap(({ pendingRevocation, ...membership }) => {
-    if (membership.status !== "active") return [];
-    if (!pendingRevocation) return membership;
-    const grant = computeAssignedGrant({ ...membership, ...pendingRevocation }, pendingRevocation);
-    return grant ? { ...membership, ...grant } : [];
-  });
+type CallerAccess = Pick<CallerRecord, "memberships" | "heldChildIds" | "withheldChildIds">;
+
+/** Applies the restriction of each active membership, and sorts out those that give no access. */
+export function computeCallerAccess(storedMemberships: StoredMembership[]): CallerAccess {
+  const access: CallerAccess = { memberships: [], heldChildIds: [], withheldChildIds: [] };
+  for (const { restriction, ...membership } of storedMemberships) {
+    if (membership.status === "held") access.heldChildIds.push(membership.childId);
+    else if (!restriction) access.memberships.push(membership);
+    else {
+      const computeGrant = (after: string[][]): AssignedGrant | null =>
+        computeAssignedGrant({ ...membership, ...restriction }, { before: restriction.storedScopes, after });
+      const grant = computeGrant(restriction.effectiveScopes);
+      if (grant) access.memberships.push({ ...membership, ...grant });
+      else if (computeGrant(restriction.unrevokedScopes)) access.withheldChildIds.push(membership.childId);
+    }
+  }
+  return access;
 }
 
-interface CallerRow extends Pick<CallerRecord, "userId" | "emailConfirmed"> {
+interface CallerRow extends Pick<CallerRecord, "userId" | "emailConfirmed" | "hasSecondFactor"> {
   /** Active and held. */
   memberships: StoredMembership[];
   method: AuthTokenRecord["method"];
@@ -91,9 +120,11 @@ function buildCallersSql(lookups: readonly CallerLookup[]): SQL {
   select json_agg((select caller from (
     select t.user_id as "userId", t.method, t.created_at as "createdAt", t.last_used_at as "lastUsedAt",
       encode(u.ciphertext, 'hex') as "ciphertextHex", u.email_confirmed_at is not null as "emailConfirmed",
+      u.has_second_factor as "hasSecondFactor",
       (select coalesce(json_agg(membership), '[]') from (
         select m.id, m.child_id as "childId", m.user_id as "userId", m.role, m.access,
-          m.area_scope as "areaScope", m.status, m.added_by as "addedBy", c.time_zone as "childTimeZone",
+          m.area_scope as "areaScope", m.status, m.added_by as "addedBy", m.ends_on as "endsOn",
+          c.time_zone as "childTimeZone",
           array(
             select a.org_id from assignments a
             where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active and a.revoked_at is null
@@ -113,12 +144,17 @@ function buildCallersSql(lookups: readonly CallerLookup[]): SQL {
           ) as "assignmentPeriods",
           case when m.source = 'org' then (
             select json_build_object('ownerAccess', m.owner_access, 'ownerAreaScope', m.owner_area_scope,
-              'before', json_agg(l.area_scope),
-              'after', coalesce(json_agg(l.area_scope) filter (where a.revoked_at is null), '[]'))
-            from assignments a join org_child_links l using (org_id, child_id)
-            where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active
-            having bool_or(a.revoked_at is not null)
-          ) end as "pendingRevocation"
+              'storedScopes', json_agg(area_scope),
+              'unrevokedScopes', coalesce(json_agg(area_scope) filter (where not is_revoked), '[]'),
+              'effectiveScopes', coalesce(json_agg(area_scope) filter (where not (is_revoked or is_withheld)), '[]'))
+            from (
+              select l.area_scope, a.revoked_at is not null as is_revoked,
+                o.requires_second_factor and not u.has_second_factor as is_withheld
+              from assignments a join org_child_links l using (org_id, child_id) join orgs o on o.id = a.org_id
+              where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active
+            ) as assignment
+            having bool_or(is_revoked or is_withheld)
+          ) end as restriction
         from memberships m join children c on c.id = m.child_id
         where m.user_id = t.user_id and m.status in ('active', 'held') and c.deleted_at is null
           and (lookup."childIds" is null or m.child_id = any(lookup."childIds"))
@@ -148,7 +184,7 @@ export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTok
     async findCaller(tokenHash, childIds) {
       const row = await findCallerRow({ tokenHashHex: tokenHash.toString("hex"), childIds });
       if (!row) return undefined;
-      const { userId, method, createdAt, lastUsedAt, emailConfirmed, memberships } = row;
+      const { userId, method, createdAt, lastUsedAt, emailConfirmed, hasSecondFactor, memberships } = row;
       return {
         token: {
           tokenHash,
@@ -160,8 +196,8 @@ export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTok
         userId,
         displayName: decryptDisplayName(row),
         emailConfirmed,
-        memberships: listEffectiveMemberships(memberships),
-        heldChildIds: memberships.filter(({ status }) => status === "held").map(({ childId }) => childId),
+        hasSecondFactor,
+        ...computeCallerAccess(memberships),
       };
     },
 
@@ -177,15 +213,21 @@ export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTok
       await orm.delete(authTokens).where(eq(authTokens.tokenHash, tokenHash));
     },
 
-    async deleteUserTokens(userId, exceptTokenHash) {
-      const rows = await orm
+    listUserTokens: async (userId) => orm.select().from(authTokens).where(eq(authTokens.userId, userId)),
+
+    deleteUserTokens: async (userId, { signInId, exceptTokenHash }) =>
+      orm
         .delete(authTokens)
         .where(
-          and(eq(authTokens.userId, userId), exceptTokenHash && ne(authTokens.tokenHash, exceptTokenHash)),
+          and(
+            eq(authTokens.userId, userId),
+            signInId ? eq(authTokens.signInId, signInId) : undefined,
+            exceptTokenHash && ne(authTokens.tokenHash, exceptTokenHash),
+          ),
         )
-        .returning({ tokenHash: authTokens.tokenHash });
-      return rows.map((row) => row.tokenHash);
-    },
+        .returning(),
+
+    deleteAllTokens: async () => (await orm.delete(authTokens)).rowCount ?? 0,
 
     async deleteLeastRecentlyUsedTokens(userId, keepCount) {
       const excessTokens = orm
@@ -202,6 +244,9 @@ export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTok
       await orm.delete(revokedTokens).where(eq(revokedTokens.userId, userId));
       if (tokens.length > 0) await orm.insert(revokedTokens).values(tokens);
     },
+
+    listRevokedTokens: async (userId) =>
+      orm.select().from(revokedTokens).where(eq(revokedTokens.userId, userId)),
 
     async findRevokedToken(tokenHash) {
       const [row] = await orm.select().from(revokedTokens).where(eq(revokedTokens.tokenHash, tokenHash));

@@ -1,8 +1,12 @@
 import type { MemberStatus } from "@inchstones/core";
-import { and, count, eq, isNull, ne } from "drizzle-orm";
+import { and, count, eq, isNull, lte, ne, not } from "drizzle-orm";
 import type { Database } from "./database";
 import { children } from "./tables/children";
 import { memberships, type MembershipRecord } from "./tables/memberships";
+
+export interface PendingEnd extends Pick<MembershipRecord, "childId" | "endsOn"> {
+  timeZone: string;
+}
 
 /** The queries include memberships of every status. */
 export interface MembershipModel {
@@ -17,6 +21,8 @@ export interface MembershipModel {
   changeUserStatus(userId: string, change: { from: MemberStatus; to: MemberStatus }): Promise<string[]>;
   /** Skips removed memberships and deleted children. */
   countUserCircles(userId: string): Promise<number>;
+  /** The end dates up to `date` that have not been applied, with their children's time zones. */
+  listPendingEnds(date: string): Promise<PendingEnd[]>;
 }
 
 export function createMembershipModel({ orm }: Database): MembershipModel {
@@ -57,6 +63,13 @@ export function createMembershipModel({ orm }: Database): MembershipModel {
         .returning({ childId: memberships.childId });
       return rows.map((row) => row.childId);
     },
+
+    listPendingEnds: async (date) =>
+      orm
+        .select({ childId: memberships.childId, endsOn: memberships.endsOn, timeZone: children.timeZone })
+        .from(memberships)
+        .innerJoin(children, eq(children.id, memberships.childId))
+        .where(and(lte(memberships.endsOn, date), not(memberships.removedByOwner))),
 
     async countUserCircles(userId) {
       const [row] = await orm

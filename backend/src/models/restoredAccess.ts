@@ -12,14 +12,13 @@ const REVOKE_CREDENTIALS_SQL = `
   update invites set status = 'revoked' where status = 'pending'`;
 
 /**
- * A deletion may have been cancelled after the backup, so its delay starts again. A child hidden by an account's
- * deletion is recognised by having the same timestamp, so a child deleted by itself gets a different one.
+ * A second factor stays, or a mailbox alone would open the account. Any recovery code, and any authenticator code up
+ * to the present 30-second step, may have been used after the backup was made.
  */
-const RESTART_DELETION_DELAYS_SQL = `
-  update children set deleted_at =
-    case when deleted_at = deletion_requested_at then now() else now() - interval '1 second' end
-  from users where users.id = owner_id and deleted_at is not null;
-  update users set deletion_requested_at = now() where deletion_requested_at is not null`;
+const RESET_SECOND_FACTORS_SQL = `
+  delete from second_factors using users where users.id = second_factors.id and not has_second_factor;
+  update second_factors
+  set recovery_code_hashes = '{}', last_counter = greatest(last_counter, floor(extract(epoch from now()) / 30))`;
 
 /**
  * A suspended member would become active by cancelling their account's deletion, so they are held too.
@@ -56,7 +55,7 @@ const HELD_ADMINS_SQL = `
 /** `client` must be inside a transaction. `backupDate` is YYYY-MM-DD. */
 export async function holdRestoredAccess(client: Client, backupDate: string): Promise<void> {
   await client.query(REVOKE_CREDENTIALS_SQL);
-  await client.query(RESTART_DELETION_DELAYS_SQL);
+  await client.query(RESET_SECOND_FACTORS_SQL);
   await client.query(HOLD_MEMBERS_SQL);
   await client.query(INSERT_HOLDS_SQL, [backupDate]);
   await client.query(RESET_REVISIONS_SQL);

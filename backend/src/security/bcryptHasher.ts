@@ -26,8 +26,8 @@ export function createBcryptHasher(workerPath: string): PasswordHasher & { close
     return pool.run(task, { name });
   }
 
-  function hashPassword(password: string): Promise<string> {
-    return runTask("hashDigest", { digest: digestPassword(password), cost: BCRYPT_COST });
+  function hashPassword(password: string, salt?: Uint8Array): Promise<string> {
+    return runTask("hashDigest", { digest: digestPassword(password), cost: BCRYPT_COST, salt });
   }
 
   return {

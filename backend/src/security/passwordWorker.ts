@@ -1,7 +1,18 @@
-import { compareSync, hashSync } from "bcryptjs";
+import { compareSync, encodeBase64, hashSync } from "bcryptjs";
 
-export function hashDigest({ digest, cost }: { digest: string; cost: number }): string {
-  return hashSync(digest, cost);
+const SALT_BYTES = 16;
+
+export function hashDigest({
+  digest,
+  cost,
+  salt,
+}: {
+  digest: string;
+  cost: number;
+  salt?: Uint8Array;
+}): string {
+  if (!salt) return hashSync(digest, cost);
+  return hashSync(digest, `$2b$${String(cost).padStart(2, "0")}$${encodeBase64(salt, SALT_BYTES)}`);
 }
 
 export function compareDigest({ digest, passwordHash }: { digest: string; passwordHash: string }): boolean {

@@ -2,14 +2,24 @@ import { createHmac, hash, randomBytes, randomInt, type KeyObject } from "node:c
 import { CODE_ALPHABET, CODE_LENGTH } from "@inchstones/core";
 
 /** Separates the uses of the index key, so that equal values give unrelated hashes in different columns. */
-export type HashDomain = "email" | "email-code" | "invite-code" | "link-code" | "attempt" | "revision";
+export type HashDomain =
+  | "email"
+  | "email-code"
+  | "invite-code"
+  | "link-code"
+  | "attempt"
+  | "revision"
+  | "password-salt"
+  | "sign-in-key"
+  | "sign-up"
+  | "recovery-code";
 
 export function computeKeyedHash(indexKey: KeyObject, domain: HashDomain, value: string): Buffer {
   return createHmac("sha256", indexKey).update(`${domain}:${value}`).digest();
 }
 
-export function generateCode(): string {
-  return Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("");
+export function generateCode(length: number = CODE_LENGTH): string {
+  return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("");
 }
 
 export function generateToken(): string {

@@ -1,4 +1,9 @@
-import type { AccountDeletionInput, User } from "@inchstones/core";
+import {
+  countDaysUntilPurge,
+  PURGE_DELAY_DAYS,
+  type AccountDeletionInput,
+  type User,
+} from "@inchstones/core";
 import { buildDeletionMail, buildMemberLeavingMail, buildMemberStayingMail } from "../mail/accountMail";
 import type { Recipient } from "../mail/formatting";
 import type { PostCounts } from "../models/purgeModel";
@@ -44,6 +49,30 @@ async function notifyOwners(
   }
 }
 
+/** Tells a circle's new owner what its previous one was told about each pending deletion. */
+export async function notifyOfLeavingMembers(
+  transaction: ServiceContext,
+  childId: string,
+  owner: Recipient,
+): Promise<void> {
+  const { store, clock } = transaction;
+  const posts = store.getModel("posts");
+  const memberships = await store.memberships.listMemberships(childId);
+  for (const user of await store.users.listUsers(memberships.map(({ userId }) => userId))) {
+    const { id: authorId, displayName, deletionRequestedAt, keepPosts = false } = user;
+    if (!deletionRequestedAt) continue;
+    const where = { childId, authorId, deletedAt: null };
+    const postCount = await posts.countRecords({ where });
+    const canReturn = memberships.some(({ userId, status }) => userId === authorId && status !== "removed");
+    if (postCount === 0 && !canReturn) continue;
+
+    const pinnedPostCount = await posts.countRecords({ where: { ...where, pinned: true } });
+    const remainingDays = countDaysUntilPurge(deletionRequestedAt, clock.now());
+    const member = { displayName, keepPosts, postCount, pinnedPostCount, remainingDays };
+    await enqueueMail(transaction, buildMemberLeavingMail(owner, member));
+  }
+}
+
 export async function requestAccountDeletion(
   context: ServiceContext,
   caller: Caller,
@@ -53,7 +82,7 @@ export async function requestAccountDeletion(
   const outcome = await runInTransaction(context, async (transaction) => {
     const { store, clock } = transaction;
     // Redeeming a code locks the code and then the user, so the same order here avoids a deadlock.
-    await store.emailCodes.deleteAddressCodes(emailHash);
+    if (caller.emailConfirmed) await store.emailCodes.deleteAddressCodes(emailHash);
     const user = await lockCallerUser(transaction, caller);
     const deletionRequestedAt = clock.now();
 
@@ -74,7 +103,12 @@ export async function requestAccountDeletion(
       await enqueueMail(transaction, buildDeletionMail(user));
     }
     await notifyOwners(transaction, user.id, (to, counts) =>
-      buildMemberLeavingMail(to, { displayName: user.displayName, keepPosts, ...counts }),
+      buildMemberLeavingMail(to, {
+        displayName: user.displayName,
+        keepPosts,
+        remainingDays: PURGE_DELAY_DAYS,
+        ...counts,
+      }),
     );
     return {
       user: await saveAccount(transaction, { ...user, deletionRequestedAt, keepPosts }),

@@ -10,17 +10,18 @@ import {
 import { getUserLanguage } from "../mail/formatting";
 import type { UserRecord } from "../models/tables/accounts";
 import { DuplicateEmailError } from "../models/userModel";
+import { generateToken } from "../security/secrets";
 import { countAttempt, tryCountAttempt } from "./attemptLimits";
 import type { Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
 import {
   createInvalidCodeError,
-  hashEmail,
   hasUsableCode,
   redeemEmailCode,
-  sendEmailCode,
+  sendConfirmationCode,
 } from "./emailCodeService";
+import { addLookupKeys } from "./passwordLookup";
 import { createFieldError, ServiceError } from "./serviceError";
 import { createUnauthenticatedError, reloadCaller } from "./tokenService";
 
@@ -32,18 +33,24 @@ export function serializeUser(user: UserRecord): User {
     profession: user.profession,
     emailConfirmed: user.emailConfirmedAt !== null,
     hasPassword: user.passwordHash !== null,
+    hasSecondFactor: user.hasSecondFactor,
     locale: getUserLanguage(user),
     createdAt: user.createdAt.toISOString(),
     deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
   };
 }
 
-export async function saveAccount({ store }: ServiceContext, user: UserRecord): Promise<User> {
+/** Only for someone who has given a code that was mailed to the address. */
+export function createAccountExistsError(): ServiceError {
+  return createFieldError("code", "security.errors.accountExists", "invalid-code");
+}
+
+export async function saveAccount(context: ServiceContext, user: UserRecord): Promise<User> {
   try {
-    await store.users.saveUser(user);
+    // A damaged row has a placeholder for its address, so it keeps its keys.
+    await context.store.users.saveUser(user.unreadable ? user : addLookupKeys(context, user));
   } catch (error) {
-    if (!(error instanceof DuplicateEmailError)) throw error;
-    throw createFieldError("email", "errors.emailTaken", "email-taken");
+    throw error instanceof DuplicateEmailError ? createAccountExistsError() : error;
   }
   return serializeUser(user);
 }
@@ -82,6 +89,7 @@ export async function updateAccount(
   ipAddress: string,
 ): Promise<User> {
   if (changes.email && !caller.emailConfirmed) {
+    await countAttempt(context, { kind: "unconfirmedPassword", account: changes.email, ipAddress });
     await countAttempt(context, { kind: "confirmationMail", account: changes.email, ipAddress });
   }
   return runInTransaction(context, async (transaction) => {
@@ -92,18 +100,14 @@ export async function updateAccount(
       profession = user.profession,
       locale = user.locale,
     } = extractCheckedChanges({ ...serializeUser(user), profession: user.profession ?? "" }, changes);
+    const changedUser = { ...user, email, displayName, profession: profession || undefined, locale };
     if (email !== user.email) {
-      if (user.emailConfirmedAt) throw createFieldError("email", "errors.emailFixed");
-      await sendEmailCode(transaction, email, "confirm");
+      if (user.emailConfirmedAt) throw createFieldError("email", "security.errors.addressNeedsProof");
+      // Without a fingerprint, the password would open this account only if the new address were free.
+      changedUser.passwordFingerprint ??= generateToken();
+      await sendConfirmationCode(transaction, changedUser);
     }
-    return saveAccount(transaction, {
-      ...user,
-      email,
-      emailHash: hashEmail(context, email),
-      displayName,
-      profession: profession || undefined,
-      locale,
-    });
+    return saveAccount(transaction, changedUser);
   });
 }
 
@@ -114,11 +118,12 @@ export async function resendConfirmation(
   ipAddress: string,
 ): Promise<SendOutcome> {
   if (caller.emailConfirmed) return "not-needed";
-  const { email } = await loadCallerUser(context, caller);
-  if (onlyIfExpired && (await hasUsableCode(context, email, "confirm"))) return "not-needed";
+  const user = await loadCallerUser(context, caller);
+  const { id: userId, email } = user;
+  if (onlyIfExpired && (await hasUsableCode(context, { email, userId }))) return "not-needed";
   if (!(await tryCountAttempt(context, { kind: "confirmationMail", account: email, ipAddress })))
     throw new ServiceError("rate-limited", "errors.codeLimit", { minutes: ATTEMPT_WINDOW_MINUTES });
-  await sendEmailCode(context, email, "confirm");
+  await sendConfirmationCode(context, user);
   return "sent";
 }
 
@@ -130,8 +135,8 @@ export async function confirmEmail(
 ): Promise<User> {
   const account = await loadCallerUser(context, caller);
   if (account.emailConfirmedAt) return serializeUser(account);
-  const { email } = account;
-  return redeemEmailCode(context, { email, purpose: "confirm", code, ipAddress }, async (transaction) => {
+  const { id: userId, email } = account;
+  return redeemEmailCode(context, { email, userId, code, ipAddress }, async (transaction) => {
     const user = await lockCallerUser(transaction, caller);
     // The code proves only the address that it was mailed to, which a concurrent request may have changed.
     if (user.email !== email) throw createInvalidCodeError();

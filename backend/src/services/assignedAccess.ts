@@ -3,7 +3,9 @@ import type { LinkKey } from "../models/orgLinkModel";
 import type { MembershipRecord } from "../models/tables/memberships";
 import type { AssignmentRecord, OrgChildLinkRecord } from "../models/tables/orgs";
 import { recordAccessChange } from "./accessChanges";
+import { endAssignedVisits, endMemberVisits } from "./appointmentLifecycle";
 import type { ServiceContext } from "./context";
+import { closeObsoleteAccessRequests } from "./obsoleteAccessRequests";
 
 // These functions keep memberships consistent with links and assignments. Writing requires the child's row lock.
 
@@ -47,6 +49,7 @@ async function deactivateAssignment(
 ): Promise<void> {
   const { childId, orgId, therapistId: subjectId } = assignment;
   await transaction.store.assignments.endAssignment(assignment, transaction.clock.now());
+  await endAssignedVisits(transaction, assignment);
   await recordAccessChange(transaction, { type: "therapist-unassigned", childId, orgId, subjectId, actorId });
 }
 
@@ -68,6 +71,8 @@ async function updateAssignedMembership(
   });
   if (!grant) {
     await store.memberships.updateMembership(membership.id, { status: "removed" });
+    await endMemberVisits(transaction, membership);
+    await closeObsoleteAccessRequests(store, childId);
     // An assignment can remain whose link shares no area that the owner allows this therapist.
     for (const remaining of await listAssignments(transaction, { childId, therapistId }))
       await deactivateAssignment(transaction, remaining, actorId);

@@ -73,6 +73,7 @@ async function buildAssignedMembership(
     ownerAccess: existing?.ownerAccess ?? null,
     ownerAreaScope: existing?.ownerAreaScope ?? null,
     removedByOwner: false,
+    endsOn: existing?.endsOn ?? null,
     addedBy: adminId,
     createdAt: transaction.clock.now(),
   };

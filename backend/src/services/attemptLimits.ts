@@ -7,9 +7,12 @@ import { ServiceError } from "./serviceError";
 /** Attempts per window. The limits per IP address leave room for a whole clinic behind one router. */
 const ATTEMPT_LIMITS = {
   password: { perAccount: 10, perIpAddress: 150 },
+  /** Signing in with such a password is no failure, yet also tries it on the address's confirmed account. */
+  unconfirmedPassword: { perAccount: 10, perIpAddress: 150 },
   signInMail: { perAccount: 6, perIpAddress: 150 },
   confirmationMail: { perAccount: 6, perIpAddress: 150 },
   emailCode: { perAccount: 15, perIpAddress: 150 },
+  secondFactor: { perAccount: 10, perIpAddress: 150 },
   /** Invite codes and organisation link codes. */
   sharedCode: { perAccount: 10, perIpAddress: 100 },
   inviteMail: { perAccount: 120, perIpAddress: 600 },

@@ -1,4 +1,4 @@
-import { hasPermission, type Permission } from "@inchstones/core";
+import { hasPermission, isAreaInScope, isScoped, type Permission } from "@inchstones/core";
 import type { CallerMembership, CallerRecord } from "../models/authTokenModel";
 import type { ChildRecord } from "../models/tables/children";
 import type { MembershipRecord } from "../models/tables/memberships";
@@ -12,8 +12,15 @@ export function createForbiddenError(): ServiceError {
   return new ServiceError("forbidden", "errors.forbidden");
 }
 
-function createHeldError(): ServiceError {
-  return new ServiceError("circle-held", "errors.circleHeld");
+export function createSecondFactorRequiredError(): ServiceError {
+  return new ServiceError("second-factor-required", "security.errors.orgRequires");
+}
+
+function createRefusal(caller: Caller, childId: string): ServiceError {
+  if (caller.heldChildIds.includes(childId)) return new ServiceError("circle-held", "errors.circleHeld");
+  return caller.withheldChildIds.includes(childId)
+    ? createSecondFactorRequiredError()
+    : createForbiddenError();
 }
 
 export function findAuthorizedMembership(
@@ -33,7 +40,7 @@ export function authorize(
   permission: Permission,
 ): CallerMembership {
   const membership = findAuthorizedMembership(caller, childId, permission);
-  if (!membership) throw caller.heldChildIds.includes(childId) ? createHeldError() : createForbiddenError();
+  if (!membership) throw createRefusal(caller, childId);
   context.readRecorder.recordRead(membership);
   return membership;
 }
@@ -42,6 +49,14 @@ export interface LockedCircle {
   child: ChildRecord;
   /** The caller's membership, read after the lock was taken. */
   membership: MembershipRecord;
+}
+
+/** The row of a membership also holds the areas that an organisation has revoked or withholds. */
+function limitToAuthorizedAreas(stored: MembershipRecord, authorized: CallerMembership): MembershipRecord {
+  if (!isScoped(authorized)) return stored;
+  const areaScope = authorized.areaScope.filter((areaKey) => isAreaInScope(stored, areaKey));
+  if (areaScope.length === 0) throw createForbiddenError();
+  return { ...stored, areaScope };
 }
 
 /**
@@ -55,13 +70,13 @@ export async function runWithCircleLock<Result>(
   permission: Permission,
   work: (transaction: ServiceContext, circle: LockedCircle) => Promise<Result>,
 ): Promise<Result> {
-  authorize(context, caller, childId, permission);
+  const authorized = authorize(context, caller, childId, permission);
   return runInTransaction(context, async (transaction) => {
     const child = await transaction.store.children.lockChild(childId);
     const membership = await transaction.store.memberships.findMembership(childId, caller.userId);
     if (!child || child.deletedAt || !membership || !hasPermission(membership, permission))
       throw createForbiddenError();
-    return work(transaction, { child, membership });
+    return work(transaction, { child, membership: limitToAuthorizedAreas(membership, authorized) });
   });
 }
 

@@ -11,7 +11,7 @@ export async function listHolds(context: ServiceContext, caller: Caller): Promis
   ]);
   return {
     circles,
-    rosters: await listRosterHolds(context, orgMemberships),
+    rosters: await listRosterHolds(context, caller, orgMemberships),
     isCallerHeld: caller.heldChildIds.length > 0 || orgMemberships.some(({ status }) => status === "held"),
   };
 }

@@ -1,8 +1,14 @@
-import { INVITE_LIFETIME_DAYS, type Invite, type InvitePreview, type Message } from "@inchstones/core";
+import {
+  DAY_MS,
+  INVITE_LIFETIME_DAYS,
+  type Invite,
+  type InvitePreview,
+  type Message,
+} from "@inchstones/core";
 import type { UserRecord } from "../models/tables/accounts";
 import type { InviteRecord } from "../models/tables/invites";
 import { computeKeyedHash } from "../security/secrets";
-import { lockCallerUser } from "./accountService";
+import { createAccountExistsError, lockCallerUser, saveAccount } from "./accountService";
 import { limitFailedAttempts } from "./attemptLimits";
 import { requireConfirmedEmail, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
@@ -20,6 +26,14 @@ const REFUSAL_MESSAGES = {
 
 function createRefusal(code: keyof typeof REFUSAL_MESSAGES): ServiceError {
   return createFieldError("code", REFUSAL_MESSAGES[code], code);
+}
+
+/** An invite expires early if the access that it offers ends sooner. */
+function createExpiryRefusal({ endsOn, createdAt, expiresAt }: InviteRecord): ServiceError {
+  const isEarly = endsOn && expiresAt.getTime() - createdAt.getTime() < INVITE_LIFETIME_DAYS * DAY_MS;
+  return isEarly
+    ? createFieldError("code", "security.errors.inviteEnded", "invite-expired")
+    : createRefusal("invite-expired");
 }
 
 export interface InviteCodeSubmission {
@@ -55,6 +69,8 @@ async function lockUsableInvite(
   const { emailHash } = unlockedInvite;
   if (!emailHash) requireConfirmedEmail(caller);
   else if (!emailHash.equals(user.emailHash)) throw createRefusal("invite-wrong-address");
+  if (!user.emailConfirmedAt && (await store.users.findUserByEmailHash(user.emailHash)))
+    throw createAccountExistsError();
 
   const target = await lockInviteTarget(transaction, unlockedInvite, user);
   const invite = await store.invites.lockInvite(unlockedInvite.id);
@@ -70,7 +86,7 @@ async function lockUsableInvite(
     throw createFieldError("code", message, "already-member");
   }
   if (invite.status === "revoked") throw createRefusal("invite-revoked");
-  if (invite.status === "expired" || invite.expiresAt <= clock.now()) throw createRefusal("invite-expired");
+  if (invite.status === "expired" || invite.expiresAt <= clock.now()) throw createExpiryRefusal(invite);
   return { invite, target, user };
 }
 
@@ -94,8 +110,15 @@ export function previewInvite(
 ): Promise<InvitePreview> {
   return runWithUsableInvite(context, caller, submission, async (transaction, { invite, target }) => {
     const getDisplayName = await loadDisplayNames(transaction, [invite.invitedBy]);
-    const { role, access, areaScope } = invite;
-    return { ...target.preview, inviterName: getDisplayName(invite.invitedBy), role, access, areaScope };
+    const { role, access, areaScope, endsOn } = invite;
+    return {
+      ...target.preview,
+      inviterName: getDisplayName(invite.invitedBy),
+      role,
+      access,
+      areaScope,
+      endsOn,
+    };
   });
 }
 
@@ -108,10 +131,12 @@ export function acceptInvite(
     context,
     caller,
     { ...submission, answer: "accepted" },
-    async ({ store, clock }, { invite, target, user }) => {
+    async (transaction, { invite, target, user }) => {
+      const { store, clock } = transaction;
       if (invite.status === "pending") {
         // An unconfirmed user gets here only with a code that was mailed to their address.
-        if (!user.emailConfirmedAt) await store.users.saveUser({ ...user, emailConfirmedAt: clock.now() });
+        if (!user.emailConfirmedAt)
+          await saveAccount(transaction, { ...user, emailConfirmedAt: clock.now() });
         await store.invites.saveInvite({ ...invite, status: "accepted", respondedBy: user.id });
         await target.addMember();
       }

@@ -1,5 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { DAY_MS, INVITE_LIFETIME_DAYS, LIMITS, type Invite, type NewInvite } from "@inchstones/core";
+import {
+  DAY_MS,
+  getAccessEndTime,
+  INVITE_LIFETIME_DAYS,
+  LIMITS,
+  type Invite,
+  type NewInvite,
+} from "@inchstones/core";
 import { isEqual, pick } from "es-toolkit";
 import { buildInviteMail } from "../mail/circleMail";
 import type { InviteFilter } from "../models/inviteModel";
@@ -12,6 +19,7 @@ import type { ServiceContext } from "./context";
 import { hashEmail } from "./emailCodeService";
 import { enqueueMail, loadRecipient } from "./mailService";
 import { authorizeOrgAdmin, runWithOrgLock } from "./orgAuthorization";
+import { settleLockedCircle } from "./revocationService";
 import { createFieldError, ServiceError } from "./serviceError";
 
 function serializeInvite(invite: InviteRecord): Invite {
@@ -23,6 +31,7 @@ function serializeInvite(invite: InviteRecord): Invite {
     role: invite.role,
     access: invite.access,
     areaScope: invite.areaScope,
+    endsOn: invite.endsOn,
     status: invite.status,
     undeliverable: invite.undeliverable,
     createdAt: invite.createdAt.toISOString(),
@@ -34,11 +43,14 @@ function createAlreadyAcceptedError(): ServiceError {
   return new ServiceError("invite-used", "errors.inviteAccepted");
 }
 
-type InviteTerms = Pick<InviteRecord, "childId" | "orgId" | "email" | "role" | "access" | "areaScope">;
+type InviteTerms = Pick<
+  InviteRecord,
+  "childId" | "orgId" | "email" | "role" | "access" | "areaScope" | "endsOn"
+>;
 
 function extractTerms(source: NewInvite | InviteRecord): InviteTerms {
-  const terms = { childId: null, orgId: null, access: null, areaScope: [], ...source };
-  return pick(terms, ["childId", "orgId", "email", "role", "access", "areaScope"]);
+  const terms = { childId: null, orgId: null, access: null, areaScope: [], endsOn: null, ...source };
+  return pick(terms, ["childId", "orgId", "email", "role", "access", "areaScope", "endsOn"]);
 }
 
 /** The invite that an earlier try of this request created. Throws 403 if `input.id` belongs to another invite. */
@@ -56,12 +68,13 @@ async function findEarlierTry(
 
 async function requireNonMember(context: ServiceContext, input: NewInvite): Promise<void> {
   const { store } = context;
-  const user = input.email && (await store.users.findUserByEmailHash(hashEmail(context, input.email)));
-  if (!user) return;
+  if (!input.email) return;
+  // A stranger's address costs the same queries as an account's, so that the time reveals nothing.
+  const userId = (await store.users.findUserByEmailHash(hashEmail(context, input.email)))?.id ?? randomUUID();
   if ("childId" in input) {
-    if ((await store.memberships.findMembership(input.childId, user.id))?.status === "active")
+    if ((await store.memberships.findMembership(input.childId, userId))?.status === "active")
       throw createFieldError("email", "errors.inviteeInCircle", "already-member");
-  } else if ((await store.orgMembers.findOrgMember(input.orgId, user.id))?.status === "active") {
+  } else if ((await store.orgMembers.findOrgMember(input.orgId, userId))?.status === "active") {
     throw createFieldError("email", "errors.inviteeInOrg", "already-member");
   }
 }
@@ -82,7 +95,7 @@ async function issueInvite(
   transaction: ServiceContext,
   caller: Caller,
   input: NewInvite,
-  orgName: string | null,
+  { orgName = null, accessEndsAt }: { orgName?: string | null; accessEndsAt?: Date },
 ): Promise<Invite> {
   const { store, clock, indexKey, publicUrl } = transaction;
   const terms = extractTerms(input);
@@ -108,7 +121,9 @@ async function issueInvite(
     respondedBy: null,
     undeliverable: false,
     createdAt,
-    expiresAt: new Date(createdAt.getTime() + INVITE_LIFETIME_DAYS * DAY_MS),
+    expiresAt: new Date(
+      Math.min(createdAt.getTime() + INVITE_LIFETIME_DAYS * DAY_MS, accessEndsAt?.getTime() ?? Infinity),
+    ),
   };
   if (earlierTry) await store.invites.saveInvite(invite);
   else if (!(await store.invites.insertInvite(invite))) throw createForbiddenError();
@@ -138,12 +153,16 @@ export async function createInvite(
   if (input.email) await countAttempt(context, { kind: "inviteMail", account: caller.userId, ipAddress });
   if ("orgId" in input) {
     return runWithOrgLock(context, caller, input.orgId, (transaction, org) =>
-      issueInvite(transaction, caller, input, org.name),
+      issueInvite(transaction, caller, input, { orgName: org.name }),
     );
   }
-  return runWithCircleLock(context, caller, input.childId, "manageCircle", async (transaction) => {
+  return runWithCircleLock(context, caller, input.childId, "manageCircle", async (transaction, { child }) => {
     await validateAreaScope(transaction, input.areaScope);
-    return issueInvite(transaction, caller, input, null);
+    const accessEndsAt = input.endsOn ? getAccessEndTime(input.endsOn, child.timeZone) : undefined;
+    if (accessEndsAt && accessEndsAt <= context.clock.now())
+      throw createFieldError("endsOn", "security.errors.pastEndDate");
+    await settleLockedCircle(transaction, child.id);
+    return issueInvite(transaction, caller, input, { accessEndsAt });
   });
 }
 

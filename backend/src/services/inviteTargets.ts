@@ -7,6 +7,7 @@ import { recordAccessChange } from "./accessChanges";
 import type { ServiceContext } from "./context";
 import { enqueueMail } from "./mailService";
 import { requireRoomInCircle, requireRoomOnRoster } from "./membershipLimits";
+import { settleLockedCircle } from "./revocationService";
 
 /** The circle or organisation of an invite, in relation to the user who presents its code. */
 export interface InviteTarget {
@@ -22,9 +23,10 @@ async function lockCircleTarget(
   user: UserRecord,
 ): Promise<InviteTarget | null> {
   const { store, clock } = transaction;
-  const { childId, role, access, areaScope } = newCircleInviteSchema.parse(invite);
+  const { childId, role, access, areaScope, endsOn } = newCircleInviteSchema.parse(invite);
   const child = await store.children.lockChild(childId);
   if (!child || child.deletedAt) return null;
+  await settleLockedCircle(transaction, childId);
 
   // Removal cannot revoke a QR invite by address, so an invite from before the removal is refused here.
   const removedAt = await store.accessEvents.findLastRemovalTime(childId, user.id);
@@ -49,6 +51,8 @@ async function lockCircleTarget(
         ownerAccess: access,
         ownerAreaScope: areaScope,
         removedByOwner: false,
+        endsOn,
+        expiredOrgIds: null,
         addedBy: invite.invitedBy,
         createdAt: clock.now(),
       });
@@ -58,7 +62,7 @@ async function lockCircleTarget(
         childId,
         actorId: user.id,
         subjectId: user.id,
-        details: { role, access, areaScope },
+        details: { role, access, areaScope, ...(endsOn && { endsOn }) },
       });
       const owner = await store.users.findUser(child.ownerId);
       if (owner) await enqueueMail(transaction, buildMemberJoinedMail(owner, { ...user, role }));

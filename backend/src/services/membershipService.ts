@@ -1,24 +1,20 @@
-import {
-  computeAssignedGrant,
-  hasPermission,
-  isSameAreaScope,
-  membershipSchema,
-  type Member,
-  type MemberChanges,
-  type MemberList,
-} from "@inchstones/core";
-import { keyBy, union, uniq } from "es-toolkit";
+import { hasAccessEnded, isSameAreaScope, type Member, type MemberChanges } from "@inchstones/core";
+import { union } from "es-toolkit";
+import type { ChildRecord } from "../models/tables/children";
 import type { MembershipRecord } from "../models/tables/memberships";
-import type { AssignmentRecord } from "../models/tables/orgs";
 import { recordAccessChange } from "./accessChanges";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
 import { validateAreaScope } from "./careAreaService";
-import type { ServiceContext } from "./context";
+import { runInTransaction, type ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
-import { endMembership } from "./membershipRemoval";
+import { loadMemberSerializer } from "./memberListService";
+import { endExpiredMemberships, endMembership } from "./membershipRemoval";
+import { lockForRenewal, renewMembership } from "./membershipRenewal";
 import { acceptRepeatedWrite } from "./repeatedWrites";
-import { settleCircle, settleLockedCircle } from "./revocationService";
+import { settleLockedCircle } from "./revocationService";
 import { ServiceError } from "./serviceError";
+
+export { listMembers } from "./memberListService";
 
 export interface MembershipKey {
   childId: string;
@@ -35,106 +31,42 @@ export async function loadMembership(
   return membership;
 }
 
-async function loadActiveMembership(context: ServiceContext, key: MembershipKey): Promise<MembershipRecord> {
-  const membership = await loadMembership(context, key);
-  if (membership.status !== "active") throw new ServiceError("conflict", "errors.memberGone");
-  return membership;
-}
+async function applyMemberChanges(
+  transaction: ServiceContext,
+  child: ChildRecord,
+  stored: MembershipRecord,
+  changes: MemberChanges,
+): Promise<void> {
+  if (stored.role === "owner") throw new ServiceError("conflict", "errors.ownerAccessFixed");
+  const isExtension = Boolean(stored.expiredOrgIds) && changes.endsOn !== undefined;
+  if (stored.status !== "active" && !isExtension) throw new ServiceError("conflict", "errors.memberGone");
+  const storedEndDate = stored.endsOn ?? null;
+  const { endsOn = storedEndDate } = extractCheckedChanges({ ...stored, endsOn: storedEndDate }, changes);
+  if (isExtension && hasAccessEnded({ endsOn }, child.timeZone, transaction.clock.now())) return;
 
-/** Loads the names and organisations of `memberships`, and returns a function that serializes any of them. */
-async function loadMemberSerializer(
-  context: ServiceContext,
-  memberships: MembershipRecord[],
-  assignments: AssignmentRecord[],
-): Promise<(membership: MembershipRecord) => Member> {
-  const userIds = memberships.map((membership) => membership.userId);
-  const [users, orgs] = await Promise.all([
-    context.store.users.listUsers(userIds),
-    context.store.orgs.listOrgs(uniq(assignments.map((assignment) => assignment.orgId))),
-  ]);
-  const usersById = keyBy(users, ({ id }) => id);
+  const current = isExtension ? await renewMembership(transaction, stored) : stored;
+  const { access = current.access, areaScope = current.areaScope } = changes;
+  await validateAreaScope(transaction, areaScope);
+  await transaction.store.memberships.updateMembership(current.id, {
+    access,
+    areaScope,
+    endsOn,
+    ownerAccess: changes.access ?? current.ownerAccess,
+    ownerAreaScope: changes.areaScope ?? current.ownerAreaScope,
+  });
 
-  return (membership) => ({
-    ...membershipSchema.parse(membership),
-    displayName: usersById[membership.userId]?.displayName ?? context.t("labels.formerMember"),
-    profession: usersById[membership.userId]?.profession,
-    source: membership.source,
-    orgs: orgs
-      .filter((org) =>
-        assignments.some(({ orgId, therapistId }) => orgId === org.id && therapistId === membership.userId),
-      )
-      .map(({ id, name }) => ({ id, name })),
+  const isEndDateChanged = endsOn !== storedEndDate;
+  if (access === current.access && isSameAreaScope(areaScope, current.areaScope) && !isEndDateChanged) return;
+  await recordAccessChange(transaction, {
+    type: "member-changed",
+    childId: child.id,
+    actorId: child.ownerId,
+    subjectId: current.userId,
+    details: { access, areaScope, ...(isEndDateChanged && { endsOn }) },
   });
 }
 
-/** The former members among `memberships` whom a linked organisation could assign if the owner allowed it. */
-async function listBlockedMemberships(
-  { store }: ServiceContext,
-  childId: string,
-  memberships: MembershipRecord[],
-): Promise<(MembershipRecord & { missingAreas?: string[] })[]> {
-  const formerMemberships = memberships.filter(({ status }) => status === "removed");
-  if (formerMemberships.length === 0) return [];
-  const links = await store.orgLinks.listChildLinks(childId);
-  const rosterMembers = await store.orgMembers.listMembersAmong(
-    links.map(({ orgId }) => orgId),
-    formerMemberships.map(({ userId }) => userId),
-  );
-
-  return formerMemberships.flatMap((membership) => {
-    const ownLinks = links.filter((link) =>
-      rosterMembers.some(
-        ({ orgId, userId, status }) =>
-          orgId === link.orgId && userId === membership.userId && status === "active",
-      ),
-    );
-    const missingAreas = ownLinks
-      .filter(({ areaScope }) => !computeAssignedGrant(membership, { before: [], after: [areaScope] }))
-      .flatMap(({ areaScope }) => areaScope);
-    if (missingAreas.length > 0) return { ...membership, missingAreas: uniq(missingAreas) };
-    const isAssignable = membership.role === "therapist" || ownLinks.length > 0;
-    return membership.removedByOwner && isAssignable ? membership : [];
-  });
-}
-
-/** Settles the circle first if needed, so that nobody is listed whose access has ended. */
-async function listSettledAssignments(context: ServiceContext, childId: string): Promise<AssignmentRecord[]> {
-  const assignments = await context.store.assignments.listChildAssignments(childId);
-  if (!assignments.some(({ revokedAt }) => revokedAt)) return assignments;
-  await settleCircle(context, childId);
-  return context.store.assignments.listChildAssignments(childId);
-}
-
-export async function listMembers(
-  context: ServiceContext,
-  caller: Caller,
-  childId: string,
-): Promise<MemberList> {
-  const canManageCircle = hasPermission(authorize(context, caller, childId, "read"), "manageCircle");
-  const assignments = await listSettledAssignments(context, childId);
-  const memberships = await context.store.memberships.listMemberships(childId);
-  const serializeMember = await loadMemberSerializer(context, memberships, assignments);
-  const members = memberships
-    .filter(({ status }) => status === "active")
-    .sort((a, b) => Number(b.role === "owner") - Number(a.role === "owner"))
-    .map(serializeMember);
-  if (!canManageCircle) return { members, removedTherapists: [] };
-
-  const blockedMemberships = await listBlockedMemberships(context, childId, memberships);
-  return {
-    members,
-    removedTherapists: blockedMemberships.map((blocked) => ({
-      ...serializeMember(blocked),
-      missingAreas: blocked.missingAreas,
-    })),
-    leavingMembers: memberships.filter(({ status }) => status === "suspended").map(serializeMember),
-  };
-}
-
-function hasSameAccess(a: MembershipRecord, b: MembershipRecord): boolean {
-  return a.access === b.access && isSameAreaScope(a.areaScope, b.areaScope);
-}
-
+/** An `endsOn` that has passed ends the membership at once, and a later one renews a membership that has ended. */
 export async function updateMember(
   context: ServiceContext,
   caller: Caller,
@@ -142,41 +74,23 @@ export async function updateMember(
   changes: MemberChanges,
 ): Promise<Member> {
   const { childId } = key;
-  const membership = await runWithCircleLock(
-    context,
-    caller,
-    childId,
-    "manageCircle",
-    async (transaction) => {
-      await settleLockedCircle(transaction, childId);
-      const current = await loadActiveMembership(transaction, key);
-      if (current.role === "owner") throw new ServiceError("conflict", "errors.ownerAccessFixed");
-      const { access = current.access, areaScope = current.areaScope } = extractCheckedChanges(
-        current,
-        changes,
-      );
-      await validateAreaScope(transaction, areaScope);
-
-      const grant = {
-        access,
-        areaScope,
-        ownerAccess: changes.access ?? current.ownerAccess,
-        ownerAreaScope: changes.areaScope ?? current.ownerAreaScope,
-      };
-      await transaction.store.memberships.updateMembership(current.id, grant);
-      const updated = { ...current, ...grant };
-      if (!hasSameAccess(current, updated)) {
-        await recordAccessChange(transaction, {
-          type: "member-changed",
-          childId,
-          actorId: caller.userId,
-          subjectId: current.userId,
-          details: { access, areaScope },
-        });
-      }
-      return updated;
-    },
-  );
+  authorize(context, caller, childId, "manageCircle");
+  const membership = await runInTransaction(context, async (transaction) => {
+    if (changes.endsOn !== undefined)
+      await lockForRenewal(transaction, await loadMembership(transaction, key));
+    return runWithCircleLock(
+      transaction,
+      caller,
+      childId,
+      "manageCircle",
+      async (_transaction, { child }) => {
+        await settleLockedCircle(transaction, childId);
+        await applyMemberChanges(transaction, child, await loadMembership(transaction, key), changes);
+        if (changes.endsOn) await endExpiredMemberships(transaction, childId);
+        return loadMembership(transaction, key);
+      },
+    );
+  });
   const assignments = await context.store.assignments.listChildAssignments(childId);
   const serializeMember = await loadMemberSerializer(context, [membership], assignments);
   return serializeMember(membership);
@@ -191,7 +105,7 @@ async function endCircleMembership(
   const permission = isLeaving ? "read" : "manageCircle";
   await runWithCircleLock(context, caller, key.childId, permission, async (transaction) => {
     const membership = await loadMembership(transaction, key);
-    if (membership.removedByOwner) return;
+    if (membership.removedByOwner && !membership.expiredOrgIds) return;
     if (membership.role === "owner") {
       throw new ServiceError("conflict", "errors.ownerRequired");
     }
@@ -227,6 +141,8 @@ export function allowReassignment(
     const ownerAreaScope = isWidened ? union(chosenAreas, addedAreas) : membership.ownerAreaScope;
     await transaction.store.memberships.updateMembership(membership.id, {
       removedByOwner: false,
+      endsOn: membership.expiredOrgIds ? null : membership.endsOn,
+      expiredOrgIds: null,
       ownerAreaScope,
     });
     await recordAccessChange(transaction, {

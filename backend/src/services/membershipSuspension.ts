@@ -1,4 +1,5 @@
 import { recordAccessChange } from "./accessChanges";
+import { suspendUserVisits } from "./appointmentLifecycle";
 import type { ServiceContext } from "./context";
 import { isLastAdmin } from "./orgRosterService";
 import { closeLockedOrg } from "./orgService";
@@ -31,6 +32,7 @@ export async function suspendUserMemberships(transaction: ServiceContext, userId
       actorId: userId,
       subjectId: userId,
     });
+  await suspendUserVisits(transaction, userId, transaction.clock.now());
   return unsettledChildIds.flat();
 }
 
@@ -45,4 +47,5 @@ export async function resumeUserMemberships(transaction: ServiceContext, userId:
       actorId: userId,
       subjectId: userId,
     });
+  await suspendUserVisits(transaction, userId, null);
 }

@@ -1,5 +1,6 @@
+import { isSecondFactorMissing } from "@inchstones/core";
 import type { OrgRecord } from "../models/tables/orgs";
-import { createForbiddenError, type Caller } from "./authorization";
+import { createForbiddenError, createSecondFactorRequiredError, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 
 /** Returns the organisation if it is open and the caller is one of its active admins. Throws 403 otherwise. */
@@ -12,6 +13,7 @@ export async function authorizeOrgAdmin(
   if (member?.status !== "active" || member.role !== "admin") throw createForbiddenError();
   const org = await store.orgs.findOrg(orgId);
   if (!org || org.closedAt) throw createForbiddenError();
+  if (isSecondFactorMissing(org, caller)) throw createSecondFactorRequiredError();
   return org;
 }
 

@@ -1,4 +1,11 @@
-import type { Changes, MemberStatus, OrgMember, Roster, RosterRole } from "@inchstones/core";
+import {
+  isSecondFactorMissing,
+  type Changes,
+  type MemberStatus,
+  type OrgMember,
+  type Roster,
+  type RosterRole,
+} from "@inchstones/core";
 import type { OrgMemberRecord } from "../models/tables/orgs";
 import { createForbiddenError, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
@@ -34,7 +41,7 @@ export async function listOrgMembers(
   caller: Caller,
   orgId: string,
 ): Promise<Roster> {
-  await authorizeOrgAdmin(context, caller, orgId);
+  const org = await authorizeOrgAdmin(context, caller, orgId);
   const { store } = context;
   const members = (await store.orgMembers.listOrgMembers(orgId)).filter(({ status }) => status !== "removed");
   const users = await store.users.listUsers(members.map((member) => member.userId));
@@ -45,7 +52,9 @@ export async function listOrgMembers(
       .filter((member) => member.status === status)
       .flatMap(({ userId, role }) => {
         const user = usersById.get(userId);
-        return user ? { userId, role, displayName: user.displayName, email: user.email } : [];
+        if (!user) return [];
+        const lacksSecondFactor = isSecondFactorMissing(org, user) || undefined;
+        return { userId, role, displayName: user.displayName, email: user.email, lacksSecondFactor };
       })
       .sort((a, b) => a.displayName.localeCompare(b.displayName) || a.email.localeCompare(b.email));
   }

@@ -1,5 +1,11 @@
 import { randomUUID } from "node:crypto";
-import type { Changes, NewOrg, Org, RosterRole } from "@inchstones/core";
+import {
+  isSecondFactorMissing,
+  type NewOrg,
+  type Org,
+  type OrgChanges,
+  type RosterRole,
+} from "@inchstones/core";
 import type { OrgRecord } from "../models/tables/orgs";
 import { computeKeyedHash, generateCode } from "../security/secrets";
 import { lockCallerUser } from "./accountService";
@@ -11,9 +17,12 @@ import { runWithOrgLock } from "./orgAuthorization";
 import { mergeEditedFields, omitEditedFields } from "./repeatedCreation";
 import { acceptRepeatedWrite } from "./repeatedWrites";
 import { revokeAssignments, settleFirstCircles } from "./revocationService";
+import { ServiceError } from "./serviceError";
 
-function serializeOrg({ id, name, timeZone, createdBy, linkCode }: OrgRecord, role: RosterRole): Org {
-  return { id, name, timeZone, createdBy, role, linkCode: role === "admin" ? linkCode : undefined };
+function serializeOrg(org: OrgRecord, caller: Caller, role: RosterRole): Org {
+  const { id, name, timeZone, createdBy, requiresSecondFactor } = org;
+  const linkCode = role === "admin" && !isSecondFactorMissing(org, caller) ? org.linkCode : undefined;
+  return { id, name, timeZone, createdBy, role, requiresSecondFactor, linkCode };
 }
 
 function generateLinkCode({ indexKey }: ServiceContext): Pick<OrgRecord, "linkCode" | "linkCodeHash"> {
@@ -28,8 +37,14 @@ export async function listOrgs({ store }: ServiceContext, caller: Caller): Promi
   );
   if (rolesByOrgId.size === 0) return [];
   return (await store.orgs.listOrgs([...rolesByOrgId.keys()]))
-    .map((org) => serializeOrg(org, rolesByOrgId.get(org.id) ?? "therapist"))
+    .map((org) => serializeOrg(org, caller, rolesByOrgId.get(org.id) ?? "therapist"))
     .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id));
+}
+
+async function recheckRosterSockets({ store }: ServiceContext, orgId: string): Promise<void> {
+  for (const { userId, status } of await store.orgMembers.listOrgMembers(orgId)) {
+    if (status === "active") await store.clusterEvents.publishEvent({ type: "user-access.changed", userId });
+  }
 }
 
 function changeOrg(
@@ -38,10 +53,12 @@ function changeOrg(
   orgId: string,
   buildChanges: (org: OrgRecord) => Partial<OrgRecord>,
 ): Promise<Org> {
-  return runWithOrgLock(context, caller, orgId, async ({ store }, org) => {
+  return runWithOrgLock(context, caller, orgId, async (transaction, org) => {
     const updatedOrg = { ...org, ...buildChanges(org) };
-    await store.orgs.saveOrg(updatedOrg);
-    return serializeOrg(updatedOrg, "admin");
+    await transaction.store.orgs.saveOrg(updatedOrg);
+    if (updatedOrg.requiresSecondFactor && !org.requiresSecondFactor)
+      await recheckRosterSockets(transaction, orgId);
+    return serializeOrg(updatedOrg, caller, "admin");
   });
 }
 
@@ -58,6 +75,7 @@ export async function createOrg(
     ...fields,
     ...generateLinkCode(context),
     id,
+    requiresSecondFactor: false,
     createdBy: userId,
     createdAt,
     closedAt: null,
@@ -79,7 +97,7 @@ export async function createOrg(
     });
     return true;
   });
-  if (isInserted) return serializeOrg(org, "admin");
+  if (isInserted) return serializeOrg(org, caller, "admin");
   return changeOrg(context, caller, id, ({ editedFields = [] }) =>
     omitEditedFields({ editedFields }, fields),
   );
@@ -89,10 +107,13 @@ export function updateOrg(
   context: ServiceContext,
   caller: Caller,
   orgId: string,
-  changes: Changes<NewOrg>,
+  changes: OrgChanges,
 ): Promise<Org> {
   return changeOrg(context, caller, orgId, ({ editedFields = [], ...org }) => {
     const fields = extractCheckedChanges(org, changes);
+    // An admin without one could not turn the requirement off again.
+    if (fields.requiresSecondFactor && !caller.hasSecondFactor)
+      throw new ServiceError("conflict", "security.errors.adminFirst");
     return { ...fields, editedFields: mergeEditedFields({ editedFields }, fields) };
   });
 }

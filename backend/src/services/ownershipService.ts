@@ -2,11 +2,13 @@ import { canBecomeOwner } from "@inchstones/core";
 import { buildNewOwnerMail } from "../mail/circleMail";
 import type { MembershipRecord } from "../models/tables/memberships";
 import { recordAccessChange } from "./accessChanges";
+import { notifyOfLeavingMembers } from "./accountDeletionService";
 import { authorize, runWithCircleLock, type Caller } from "./authorization";
 import { runInTransaction, type ServiceContext } from "./context";
 import { enqueueMail } from "./mailService";
 import { loadMembership, type MembershipKey } from "./membershipService";
 import { acceptRepeatedWrite } from "./repeatedWrites";
+import { settleLockedCircle } from "./revocationService";
 import { ServiceError } from "./serviceError";
 
 /** What the previous and the new owner both hold after a transfer. */
@@ -16,6 +18,7 @@ const UNRESTRICTED_DIRECT_GRANT = {
   source: "direct",
   ownerAccess: null,
   ownerAreaScope: null,
+  endsOn: null,
 } satisfies Partial<MembershipRecord>;
 
 async function changeOwner(context: ServiceContext, caller: Caller, key: MembershipKey): Promise<void> {
@@ -28,6 +31,7 @@ async function changeOwner(context: ServiceContext, caller: Caller, key: Members
     for (const id of [caller.userId, userId].sort()) await transaction.store.users.lockUser(id);
     const newOwner = await transaction.store.users.findUser(userId);
     await runWithCircleLock(transaction, caller, childId, "manageCircle", async ({ store }, circle) => {
+      await settleLockedCircle(transaction, childId);
       const membership = await loadMembership(transaction, key);
       if (!canBecomeOwner(membership)) {
         throw new ServiceError("conflict", "errors.ownerMustBeParent");
@@ -52,6 +56,7 @@ async function changeOwner(context: ServiceContext, caller: Caller, key: Members
         subjectId: userId,
       });
       await enqueueMail(transaction, buildNewOwnerMail(newOwner, caller.displayName));
+      await notifyOfLeavingMembers(transaction, childId, newOwner);
     });
   });
 }

@@ -1,37 +1,19 @@
-import { PASSWORD_RESET_MINUTES, type Message, type PasswordChangeInput, type User } from "@inchstones/core";
+import type { PasswordChangeInput, User } from "@inchstones/core";
 import type { UserRecord } from "../models/tables/accounts";
-import {
-  getPasswordResetDeadline,
-  loadCallerUser,
-  lockCallerUser,
-  saveAccount,
-  serializeUser,
-} from "./accountService";
-import { limitFailedAttempts, resetAccountAttempts, type Attempt } from "./attemptLimits";
+import { isCommonPassword } from "../security/commonPasswords";
+import { buildPasswordAttempt, verifyAccountProof } from "./accountProof";
+import { loadCallerUser, saveAccount, serializeUser } from "./accountService";
+import { countAttempt, resetAccountAttempts } from "./attemptLimits";
 import type { Caller } from "./authorization";
-import { runInTransaction, type ServiceContext } from "./context";
-import { redeemEmailCode } from "./emailCodeService";
+import type { ServiceContext } from "./context";
+import { computePasswordFingerprint } from "./passwordLookup";
+import { sendSecurityNotice } from "./securityNotices";
 import { createFieldError, ServiceError } from "./serviceError";
 import { revokeUserTokens } from "./tokenService";
 
-const WRONG_PASSWORD_MESSAGE: Message = { key: "errors.wrongPassword" };
-const STALE_LINK_MESSAGE: Message = { key: "errors.staleLink", params: { minutes: PASSWORD_RESET_MINUTES } };
-
-/** Throws unless the account has no password, the caller's email link is fresh, or `currentPassword` matches. */
-async function verifyCurrentPassword(
-  context: ServiceContext,
-  caller: Caller,
-  { passwordHash, currentPassword }: { passwordHash: string | null; currentPassword?: string },
-  attempt: Attempt,
-): Promise<void> {
-  const resetDeadline = getPasswordResetDeadline(caller);
-  if (passwordHash === null || (resetDeadline && context.clock.now() < resetDeadline)) return;
-
-  await limitFailedAttempts(context, attempt, async () => {
-    if (await context.passwordHasher.verifyPassword(currentPassword ?? "", passwordHash)) return;
-    const message = resetDeadline && !currentPassword ? STALE_LINK_MESSAGE : WRONG_PASSWORD_MESSAGE;
-    throw createFieldError("currentPassword", message, "wrong-password");
-  });
+export async function requireUncommonPassword(field: string, password: string, email: string): Promise<void> {
+  if (await isCommonPassword(password, email))
+    throw createFieldError(field, "security.errors.commonPassword");
 }
 
 /** A change ends every other token, so a valid token from before the last change is the one that made it. */
@@ -45,46 +27,54 @@ async function isRepeatedChange(
   return passwordHasher.verifyPassword(newPassword, passwordHash);
 }
 
-async function savePassword(
-  transaction: ServiceContext,
-  caller: Caller,
-  passwordHash: string,
-): Promise<User> {
-  const user = await lockCallerUser(transaction, caller);
-  await revokeUserTokens(transaction, user.id, {
-    getReason: () => "password-changed",
-    exceptTokenHash: caller.token.tokenHash,
-  });
-  const passwordChangedAt = transaction.clock.now().toISOString();
-  return saveAccount(transaction, { ...user, passwordHash, passwordChangedAt });
-}
-
-export async function changePassword(
+async function replacePassword(
   context: ServiceContext,
   caller: Caller,
   { currentPassword, code, newPassword }: PasswordChangeInput,
   ipAddress: string,
 ): Promise<User> {
-  const user = await loadCallerUser(context, caller);
-  const { email, passwordHash } = user;
-  const attempt: Attempt = { kind: "password", account: email, ipAddress };
+  const runChange = await verifyAccountProof(context, caller, {
+    password: currentPassword,
+    emailCode: code,
+    ipAddress,
+    fieldNames: { password: "currentPassword", emailCode: "code" },
+  });
+  const passwordHash = await context.passwordHasher.hashPassword(newPassword);
+  const passwordFingerprint = caller.emailConfirmed
+    ? undefined
+    : await computePasswordFingerprint(context, newPassword);
 
+  return runChange(async (transaction, user) => {
+    await revokeUserTokens(transaction, user.id, {
+      getReason: () => "password-changed",
+      exceptTokenHash: caller.token.tokenHash,
+    });
+    await sendSecurityNotice(transaction, user, { type: "passwordChanged" });
+    const passwordChangedAt = transaction.clock.now().toISOString();
+    return saveAccount(transaction, { ...user, passwordHash, passwordFingerprint, passwordChangedAt });
+  });
+}
+
+export async function changePassword(
+  context: ServiceContext,
+  caller: Caller,
+  input: PasswordChangeInput,
+  ipAddress: string,
+): Promise<User> {
+  const user = await loadCallerUser(context, caller);
+  await requireUncommonPassword("newPassword", input.newPassword, user.email);
+  if (!user.emailConfirmedAt)
+    await countAttempt(context, { kind: "unconfirmedPassword", account: user.email, ipAddress });
   try {
-    if (!code) await verifyCurrentPassword(context, caller, { passwordHash, currentPassword }, attempt);
-    const newHash = await context.passwordHasher.hashPassword(newPassword);
-    const saveChange = (transaction: ServiceContext): Promise<User> =>
-      savePassword(transaction, caller, newHash);
-    const changedUser = await (code
-      ? redeemEmailCode(context, { email, purpose: "sign-in", code, ipAddress }, saveChange)
-      : runInTransaction(context, saveChange));
+    const changedUser = await replacePassword(context, caller, input, ipAddress);
     // Guesses at the old password must not lock the new one.
-    await resetAccountAttempts(context, attempt);
+    await resetAccountAttempts(context, buildPasswordAttempt(user, ipAddress));
     return changedUser;
   } catch (error) {
     // A retry's proof was used up by the first request. Only counted refusals qualify, which limits guessing.
     const isProofRefused =
       error instanceof ServiceError && ["wrong-password", "invalid-code"].includes(error.code);
-    if (isProofRefused && (await isRepeatedChange(context, caller, user, newPassword)))
+    if (isProofRefused && (await isRepeatedChange(context, caller, user, input.newPassword)))
       return serializeUser(user);
     throw error;
   }

@@ -1,6 +1,7 @@
 import { uniq } from "es-toolkit";
 import { endAssignments, endLink, listAssignments } from "./assignedAccess";
 import { runInTransaction, type ServiceContext } from "./context";
+import { endExpiredMemberships, listChildIdsWithDueExpiry } from "./membershipRemoval";
 
 // Closing an organisation or leaving its roster can affect thousands of circles. One statement revokes the
 // assignments, which ends their access at once. Each circle is then settled in a transaction of its own.
@@ -24,7 +25,10 @@ export async function revokeAssignments(
   return uniq(revoked.map(({ childId }) => childId));
 }
 
-/** Ends the child's revoked assignments and its links to closed organisations. Requires the child's row lock. */
+/**
+ * Ends the child's revoked assignments, its links to closed organisations and the memberships past their end date.
+ * Requires the child's row lock.
+ */
 export async function settleLockedCircle(transaction: ServiceContext, childId: string): Promise<void> {
   const { store } = transaction;
   for (const assignment of await listAssignments(transaction, { childId })) {
@@ -34,6 +38,7 @@ export async function settleLockedCircle(transaction: ServiceContext, childId: s
     const org = await store.orgs.findOrg(link.orgId);
     if (org?.closedAt) await endLink(transaction, link, org.closedBy);
   }
+  await endExpiredMemberships(transaction, childId);
 }
 
 export function settleCircle(context: ServiceContext, childId: string): Promise<void> {
@@ -59,6 +64,7 @@ export async function settlePendingCircles(context: ServiceContext): Promise<voi
   const childIds = new Set([
     ...(await store.assignments.listChildIdsWithPendingRevocation()),
     ...(await store.orgLinks.listChildIdsLinkedToClosedOrgs()),
+    ...(await listChildIdsWithDueExpiry(context)),
   ]);
   for (const childId of childIds) {
     if (clock.now().getTime() > deadlineMs) return;

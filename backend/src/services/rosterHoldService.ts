@@ -1,4 +1,4 @@
-import type { RosterHold } from "@inchstones/core";
+import { isSecondFactorMissing, type RosterHold } from "@inchstones/core";
 import type { OrgMemberRecord } from "../models/tables/orgs";
 import type { Caller } from "./authorization";
 import { activateConfirmedMemberships, loadConfirmedStatus } from "./circleHoldService";
@@ -13,6 +13,7 @@ async function listHeldMembers({ store }: ServiceContext, orgId: string): Promis
 /** The held rosters among those of which `ownMemberships` make their user an admin. */
 export async function listRosterHolds(
   context: ServiceContext,
+  caller: Caller,
   ownMemberships: OrgMemberRecord[],
 ): Promise<RosterHold[]> {
   const { store } = context;
@@ -23,6 +24,8 @@ export async function listRosterHolds(
 
   const holds: RosterHold[] = [];
   for (const hold of await store.holds.listRosterHolds(orgIds)) {
+    const org = await store.orgs.findOrg(hold.orgId);
+    if (!org || isSecondFactorMissing(org, caller)) continue;
     const rolesByUserId = new Map(
       (await listHeldMembers(context, hold.orgId)).map(({ userId, role }) => [userId, role]),
     );

@@ -1,11 +1,14 @@
+import { randomUUID } from "node:crypto";
 import {
   DAY_MS,
+  hasAccessEnded,
   HOUR_MS,
   LIMITS,
   type ErrorBody,
   type RevocationReason,
   type Translate,
 } from "@inchstones/core";
+import type { TokenFilter } from "../models/authTokenModel";
 import type { AuthTokenRecord, RevokedTokenRecord } from "../models/tables/accounts";
 import { generateToken, hashToken } from "../security/secrets";
 import type { Caller } from "./authorization";
@@ -36,15 +39,26 @@ async function loadTokenError({ store }: ServiceContext, tokenHash: Buffer): Pro
   return revokedToken ? new RevokedTokenError(revokedToken) : createUnauthenticatedError();
 }
 
-/** Returns undefined if the token is unknown or has expired. `childIds`, if set, limits the memberships. */
+export function isTokenExpired({ lastUsedAt }: Pick<AuthTokenRecord, "lastUsedAt">, now: Date): boolean {
+  return now.getTime() - lastUsedAt.getTime() >= TOKEN_IDLE_TIMEOUT_MS;
+}
+
+/**
+ * Returns undefined if the token is unknown or has expired. `childIds`, if set, limits the memberships.
+ * Those past their end date are left out, whether or not their rows say so yet.
+ */
 export async function findValidCaller(
   { store, clock }: ServiceContext,
   tokenHash: Buffer,
   childIds?: string[],
 ): Promise<Caller | undefined> {
   const caller = await store.authTokens.findCaller(tokenHash, childIds);
-  const oldestValidMs = clock.now().getTime() - TOKEN_IDLE_TIMEOUT_MS;
-  return caller && caller.token.lastUsedAt.getTime() > oldestValidMs ? caller : undefined;
+  const now = clock.now();
+  if (!caller || isTokenExpired(caller.token, now)) return undefined;
+  const memberships = caller.memberships.filter(
+    (membership) => !hasAccessEnded(membership, membership.childTimeZone, now),
+  );
+  return { ...caller, memberships };
 }
 
 /** Returns `caller` with their current memberships, or throws 401 if their token was revoked since it was loaded. */
@@ -71,11 +85,16 @@ export async function authenticateToken(
   return caller;
 }
 
+export interface TokenOrigin {
+  method: AuthTokenRecord["method"];
+  deviceName: string | undefined;
+}
+
 /** At the limit of sign-ins, ends the least recently used one. Requires the user's row lock. */
 export async function issueToken(
   { store, clock }: ServiceContext,
   userId: string,
-  method: AuthTokenRecord["method"],
+  { method, deviceName }: TokenOrigin,
 ): Promise<string> {
   const deletedCount = await store.authTokens.deleteLeastRecentlyUsedTokens(
     userId,
@@ -88,7 +107,9 @@ export async function issueToken(
   await store.authTokens.insertToken({
     tokenHash: hashToken(token),
     userId,
+    signInId: randomUUID(),
     method,
+    deviceName: deviceName || null,
     createdAt: now,
     lastUsedAt: now,
   });
@@ -100,21 +121,20 @@ export async function revokeCallerToken({ store }: ServiceContext, caller: Calle
   await store.clusterEvents.publishEvent({ type: "tokens.revoked", userId: caller.userId });
 }
 
-interface Revocation {
+interface Revocation extends TokenFilter {
   getReason(tokenHash: Buffer): RevocationReason;
-  exceptTokenHash?: Buffer;
 }
 
 export async function revokeUserTokens(
-  { store }: ServiceContext,
+  { store }: Pick<ServiceContext, "store">,
   userId: string,
-  { getReason, exceptTokenHash }: Revocation,
+  { getReason, ...filter }: Revocation,
 ): Promise<void> {
-  const tokenHashes = await store.authTokens.deleteUserTokens(userId, exceptTokenHash);
-  if (tokenHashes.length === 0) return;
+  const tokens = await store.authTokens.deleteUserTokens(userId, filter);
+  if (tokens.length === 0) return;
   await store.authTokens.replaceRevokedTokens(
     userId,
-    tokenHashes.map((tokenHash) => ({ tokenHash, userId, reason: getReason(tokenHash) })),
+    tokens.map(({ tokenHash, signInId }) => ({ tokenHash, userId, signInId, reason: getReason(tokenHash) })),
   );
   await store.clusterEvents.publishEvent({ type: "tokens.revoked", userId });
 }

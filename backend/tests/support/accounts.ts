@@ -8,8 +8,8 @@ import {
 
 export const WRONG_CODE = "0000-0000";
 
-export function signIn(server: ApiServer, email: string, password: string) {
-  return createClient(server).post("/auth/signin", { email, password });
+export function signIn(server: ApiServer, email: string, password: string, fields = {}) {
+  return createClient(server).post("/auth/signin", { email, password, ...fields });
 }
 
 /** Signs in again, as on a second phone, and returns an API client for the new token. */

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { DAY_MS } from "../durations";
 import { encodeMessage, listTranslations } from "../locales";
 import { userSchema } from "./accounts";
 import type { Endpoint } from "./endpoint";
@@ -6,6 +7,11 @@ import { idField } from "./fields";
 
 /** Days between the deletion of an account or a child and its purge. */
 export const PURGE_DELAY_DAYS = 14;
+
+/** Whole days, rounded down. 1 stands for anything under two days. */
+export function countDaysUntilPurge(deletedAt: Date, now: Date): number {
+  return Math.max(1, Math.floor(PURGE_DELAY_DAYS - (now.getTime() - deletedAt.getTime()) / DAY_MS));
+}
 
 const CONFIRMATION_WORDS = listTranslations("labels.deletionWord");
 const CONFIRMATION_MESSAGE = encodeMessage("validation.confirmDeletion", {

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { encodeMessage, LANGUAGE_CODES } from "../locales";
+import { AUTHENTICATOR_CODE_LENGTH, RECOVERY_CODE_LENGTH } from "../rules/security";
+import { normalizeCode } from "../text/codes";
 import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
 import {
@@ -30,6 +32,7 @@ export const userSchema = z.object({
   profession: z.string().optional(),
   emailConfirmed: z.boolean(),
   hasPassword: z.boolean(),
+  hasSecondFactor: z.boolean().default(false),
   locale: localeField.describe("The language of the user's mail."),
   createdAt: instantSchema,
   deletionRequestedAt: instantSchema.nullable(),
@@ -42,13 +45,15 @@ export const revocationReasonSchema = z.enum([
   "password-removed",
   "deleted-here",
   "deleted-elsewhere",
+  "ended-elsewhere",
+  "second-factor-changed",
 ]);
 export type RevocationReason = z.infer<typeof revocationReasonSchema>;
 
 const PASSWORD_REQUIRED_MESSAGE = encodeFieldMessage("validation.required", "fields.password");
 
 /** Not trimmed: every character counts. NFC makes keyboards that compose accents differently agree. */
-const passwordField = z
+export const passwordField = z
   .string(PASSWORD_REQUIRED_MESSAGE)
   .normalize("NFC")
   .min(1, { error: PASSWORD_REQUIRED_MESSAGE, abort: true })
@@ -64,6 +69,28 @@ const newPasswordField = passwordField
   )
   .meta({ minLength: LIMITS.passwordMin, maxLength: LIMITS.passwordMax });
 
+const SECOND_FACTOR_MESSAGE = encodeMessage("security.errors.codeFormat");
+
+export const secondFactorCodeField = z
+  .string(SECOND_FACTOR_MESSAGE)
+  .overwrite(normalizeCode)
+  .refine(
+    (code) => [AUTHENTICATOR_CODE_LENGTH, RECOVERY_CODE_LENGTH].includes(code.length),
+    SECOND_FACTOR_MESSAGE,
+  )
+  .describe("An authenticator code or a recovery code.");
+
+const deviceNameField = createLineField("fields.name", { max: LIMITS.name })
+  .optional()
+  .describe("The phone's model, for the list of sign-ins.");
+
+const signInOptionFields = {
+  secondFactorCode: replaceBlank(secondFactorCodeField.optional(), undefined).describe(
+    "An authenticator or recovery code. Without it, an account with a second factor gets 403 `second-factor-required`.",
+  ),
+  deviceName: deviceNameField,
+};
+
 const ADULT_MESSAGE = encodeMessage("validation.confirmAdult");
 
 /** What every new account must provide, whichever way it signs up. */
@@ -76,10 +103,11 @@ export const signUpSchema = newProfileSchema.extend({
   email: emailField,
   password: newPasswordField,
   requestId: idField.optional().describe("Client-made. A retry with the same id and password signs in."),
+  deviceName: deviceNameField,
 });
 export type SignUpInput = z.output<typeof signUpSchema>;
 
-export const signInSchema = z.object({ email: emailField, password: passwordField });
+export const signInSchema = z.object({ email: emailField, password: passwordField, ...signInOptionFields });
 export type SignInInput = z.output<typeof signInSchema>;
 
 export const emailLinkSchema = z.object({
@@ -88,6 +116,7 @@ export const emailLinkSchema = z.object({
   displayName: replaceBlank(newProfileSchema.shape.displayName.optional(), undefined),
   isAdult: z.boolean(ADULT_MESSAGE).nullish(),
   cancelDeletion: z.boolean().optional().describe("Cancels a pending deletion request and signs in."),
+  ...signInOptionFields,
 });
 export type EmailLinkInput = z.output<typeof emailLinkSchema>;
 
@@ -128,9 +157,7 @@ const userResponseSchema = z.object({ user: userSchema });
 const accountStatusSchema = userResponseSchema.extend({
   passwordResetUntil: instantSchema
     .nullable()
-    .describe(
-      "Until then, this token sets a password without the current one. Null unless it is from a link.",
-    ),
+    .describe("Until then, this token proves the account without a password. Null unless it is from a link."),
 });
 export type AccountStatus = z.infer<typeof accountStatusSchema>;
 
@@ -145,7 +172,7 @@ export const accountEndpoints = {
   signUp: {
     method: "POST",
     path: "/auth/signup",
-    summary: "Creates an account and mails a confirmation code.",
+    summary: "Creates an unconfirmed account and mails a code, whether or not the address has an account.",
     isPublic: true,
     body: signUpSchema,
     response: credentialsSchema,

@@ -3,7 +3,7 @@ import { encodeMessage } from "../locales";
 import { codeBodySchema } from "./accounts";
 import type { Endpoint } from "./endpoint";
 import { areaScopeField, emailField, idField, instantSchema } from "./fields";
-import { accessSchema } from "./memberships";
+import { accessSchema, endDateField, membershipSchema } from "./memberships";
 import { rosterRoleSchema } from "./orgs";
 
 const circleRoleSchema = z.enum(
@@ -23,6 +23,7 @@ export const inviteSchema = z.object({
   role: inviteRoleSchema,
   access: accessSchema.nullable().describe("Null for an organisation invite."),
   areaScope: z.array(z.string()),
+  endsOn: membershipSchema.shape.endsOn,
   status: z.enum(["pending", "accepted", "declined", "expired", "revoked"]),
   undeliverable: z.boolean().describe("The mail server permanently rejected the address."),
   createdAt: instantSchema,
@@ -31,12 +32,14 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
-const invitePreviewSchema = inviteSchema.pick({ role: true, access: true, areaScope: true }).extend({
-  childFirstName: z.string().nullable(),
-  orgName: z.string().nullable(),
-  inviterName: z.string(),
-  inviterRole: z.enum(["owner", "admin"]),
-});
+const invitePreviewSchema = inviteSchema
+  .pick({ role: true, access: true, areaScope: true, endsOn: true })
+  .extend({
+    childFirstName: z.string().nullable(),
+    orgName: z.string().nullable(),
+    inviterName: z.string(),
+    inviterRole: z.enum(["owner", "admin"]),
+  });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
 const inviteIdField = idField.optional().describe("Client-made, so that a retry creates no second invite.");
@@ -47,6 +50,7 @@ export const newCircleInviteSchema = z.object({
   role: circleRoleSchema,
   access: accessSchema,
   areaScope: areaScopeField,
+  endsOn: endDateField.default(null),
   email: emailField.nullable().default(null),
 });
 export type NewCircleInvite = z.output<typeof newCircleInviteSchema>;
@@ -68,11 +72,16 @@ const newInviteSchema = z
     role: inviteRoleSchema,
     access: accessSchema.nullish().describe("Required with childId."),
     areaScope: areaScopeField.nullish().describe("Required with childId."),
+    endsOn: endDateField.optional(),
     email: emailField.nullish().describe("Required with orgId."),
   })
   .refine(({ childId, orgId }) => Boolean(childId) !== Boolean(orgId), {
     path: ["childId"],
     error: encodeMessage("validation.inviteTarget"),
+  })
+  .refine(({ orgId, endsOn }) => !(orgId && endsOn), {
+    path: ["endsOn"],
+    error: encodeMessage("security.errors.rosterEndDate"),
   })
   .transform((input, context) => {
     const result = (input.childId ? newCircleInviteSchema : newOrgInviteSchema).safeParse(input);

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { encodeMessage } from "../locales";
 import { createChangesSchema } from "./changes";
 import type { Endpoint } from "./endpoint";
-import { areaScopeField, idField, instantSchema } from "./fields";
+import { areaScopeField, createDateField, dateSchema, idField, instantSchema } from "./fields";
 
 export const roleSchema = z.enum(
   ["owner", "parent", "caregiver", "therapist"],
@@ -23,6 +23,10 @@ export type Access = z.infer<typeof accessSchema>;
 export const memberStatusSchema = z.enum(["active", "removed", "held", "suspended"]);
 export type MemberStatus = z.infer<typeof memberStatusSchema>;
 
+export const endDateField = createDateField("security.endDate.label")
+  .nullable()
+  .describe("The last day of access, in the child's time zone. Null for no end.");
+
 export const membershipSchema = z.object({
   id: idField,
   childId: idField,
@@ -32,6 +36,7 @@ export const membershipSchema = z.object({
   areaScope: z.array(z.string()),
   status: memberStatusSchema,
   addedBy: idField.nullable(),
+  endsOn: dateSchema.nullish().describe("The last day of access, if it ends."),
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
@@ -54,7 +59,7 @@ export const memberSchema = membershipSchema.extend({
 export type Member = z.infer<typeof memberSchema>;
 
 const memberChangesSchema = createChangesSchema(
-  z.object({ access: accessSchema, areaScope: areaScopeField }),
+  z.object({ access: accessSchema, areaScope: areaScopeField, endsOn: endDateField }),
 );
 export type MemberChanges = z.output<typeof memberChangesSchema>;
 
@@ -77,6 +82,7 @@ const memberListSchema = z.object({
     .array(memberSchema)
     .optional()
     .describe("Members who return if they cancel their account's deletion, unless removed. Owner only."),
+  endedMembers: z.array(memberSchema).optional().describe("Members whose end date has passed. Owner only."),
 });
 export type MemberList = z.infer<typeof memberListSchema>;
 
@@ -90,7 +96,7 @@ export const membershipEndpoints = {
   updateMember: {
     method: "PATCH",
     path: "/children/:id/members/:membershipId",
-    summary: "Changes a member's access or areas. Owner only.",
+    summary: "Changes a member's access, areas or end date, also after that date has passed. Owner only.",
     body: memberChangesSchema,
     response: z.object({ member: memberSchema }),
   },

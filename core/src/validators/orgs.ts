@@ -21,6 +21,7 @@ export const orgSchema = orgReferenceSchema.extend({
   timeZone: z.string(),
   createdBy: idField.nullable(),
   role: rosterRoleSchema.describe("The caller's role."),
+  requiresSecondFactor: z.boolean().default(false),
   linkCode: z.string().optional().describe("Sent to admins only."),
 });
 export type Org = z.infer<typeof orgSchema>;
@@ -28,11 +29,21 @@ export type Org = z.infer<typeof orgSchema>;
 export const newOrgSchema = z.object({ name: createNameField("fields.name"), timeZone: timeZoneField });
 export type NewOrg = z.output<typeof newOrgSchema>;
 
+const orgChangesSchema = createChangesSchema(
+  newOrgSchema.extend({
+    requiresSecondFactor: z
+      .boolean()
+      .describe("Holds back the access that the organisation gave from each member without a second factor."),
+  }),
+);
+export type OrgChanges = z.output<typeof orgChangesSchema>;
+
 const orgMemberSchema = z.object({
   userId: idField,
   displayName: z.string(),
   email: z.string(),
   role: rosterRoleSchema,
+  lacksSecondFactor: z.literal(true).optional().describe("Set while the organisation requires one."),
 });
 export type OrgMember = z.infer<typeof orgMemberSchema>;
 
@@ -117,8 +128,8 @@ export const orgEndpoints = {
   updateOrg: {
     method: "PATCH",
     path: "/orgs/:id",
-    summary: "Changes an organisation's name or time zone. Admins only.",
-    body: createChangesSchema(newOrgSchema),
+    summary: "Changes an organisation's name, time zone or second-factor requirement. Admins only.",
+    body: orgChangesSchema,
     response: orgResponseSchema,
   },
   closeOrg: {

@@ -5,6 +5,7 @@ import { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
 import { EditProfileScreen } from "../screens/account/EditProfileScreen";
 import { PasswordScreen } from "../screens/account/PasswordScreen";
 import { CreateOrgScreen } from "../screens/org/CreateOrgScreen";
+import { RemindersScreen } from "../screens/reminders/RemindersScreen";
 import type { AppRoutes } from "./routes";
 import { renderScreenLayout } from "./ScreenLayout";
 import { useStackOptions } from "./useStackOptions";
@@ -17,6 +18,7 @@ export function AccountStack(): ReactNode {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Profile" component={EditProfileScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="CreateOrg" component={CreateOrgScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>

@@ -4,4 +4,4 @@ const { compareDigest, hashDigest } = require("../../../dev/passwordWorker.cjs")
 const MIN_BCRYPT_COST = 4;
 
 exports.compareDigest = compareDigest;
-exports.hashDigest = ({ digest }) => hashDigest({ digest, cost: MIN_BCRYPT_COST });
+exports.hashDigest = (task) => hashDigest({ ...task, cost: MIN_BCRYPT_COST });

@@ -1,10 +1,12 @@
-import { membershipSchema, type AssignmentPeriod, type MemberStatus } from "@inchstones/core";
+import { membershipSchema, type AssignmentPeriod } from "@inchstones/core";
 import {
-  listEffectiveMemberships,
+  computeCallerAccess,
   MAX_PAST_ASSIGNMENTS,
+  type AssignmentRestriction,
   type AuthTokenModel,
   type StoredMembership,
 } from "../../../backend/src/models/authTokenModel";
+import type { UserRecord } from "../../../backend/src/models/tables/accounts";
 import type { MembershipRecord } from "../../../backend/src/models/tables/memberships";
 import type { MemoryDatabase } from "../database";
 
@@ -24,24 +26,32 @@ export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel
     return [...pastPeriods, ...currentPeriods].sort((a, b) => a.from.localeCompare(b.from));
   }
 
-  function findPendingRevocation({ childId, userId, source, ownerAccess, ownerAreaScope }: MembershipRecord) {
-    const assignments = tables.assignments.filter(
-      (row) => row.active && row.childId === childId && row.therapistId === userId,
+  function findRestriction(membership: MembershipRecord, user: UserRecord): AssignmentRestriction | null {
+    const { childId, source, ownerAccess, ownerAreaScope } = membership;
+    const stored = tables.assignments.filter(
+      (row) => row.active && row.childId === childId && row.therapistId === user.id,
     );
-    if (source !== "org" || !assignments.some((row) => row.revokedAt)) return null;
+    const unrevoked = stored.filter((row) => !row.revokedAt);
+    const effective = unrevoked.filter(
+      ({ orgId }) =>
+        user.hasSecondFactor || !tables.orgs.find(({ id }) => id === orgId)!.requiresSecondFactor,
+    );
+    if (source !== "org" || effective.length === stored.length) return null;
     const getLinkScope = ({ orgId }: { orgId: string }) =>
       tables.orgChildLinks.find((link) => link.orgId === orgId && link.childId === childId)!.areaScope;
     return {
       ownerAccess,
       ownerAreaScope,
-      before: assignments.map(getLinkScope),
-      after: assignments.filter((row) => !row.revokedAt).map(getLinkScope),
+      storedScopes: stored.map(getLinkScope),
+      unrevokedScopes: unrevoked.map(getLinkScope),
+      effectiveScopes: effective.map(getLinkScope),
     };
   }
 
-  function listMemberships(userId: string, status: MemberStatus, childIds?: string[]): StoredMembership[] {
+  function listMemberships(user: UserRecord, childIds?: string[]): StoredMembership[] {
+    const userId = user.id;
     return tables.memberships
-      .filter((membership) => membership.userId === userId && membership.status === status)
+      .filter((membership) => membership.userId === userId && ["active", "held"].includes(membership.status))
       .filter(({ childId }) => childIds?.includes(childId) ?? true)
       .flatMap((membership) => {
         const child = tables.children.find(({ id }) => id === membership.childId);
@@ -56,7 +66,7 @@ export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel
           childTimeZone: child.timeZone,
           assignedOrgIds,
           assignmentPeriods: listAssignmentPeriods(child.id, userId),
-          pendingRevocation: findPendingRevocation(membership),
+          restriction: findRestriction(membership, user),
         };
       });
   }
@@ -71,8 +81,8 @@ export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel
         userId: user.id,
         displayName: user.displayName,
         emailConfirmed: user.emailConfirmedAt !== null,
-        memberships: listEffectiveMemberships(listMemberships(user.id, "active", childIds)),
-        heldChildIds: listMemberships(user.id, "held", childIds).map(({ childId }) => childId),
+        hasSecondFactor: user.hasSecondFactor,
+        ...computeCallerAccess(listMemberships(user, childIds)),
       };
     },
     async insertToken(token) {
@@ -86,13 +96,15 @@ export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel
     async deleteToken(tokenHash) {
       tables.authTokens = tables.authTokens.filter((token) => !token.tokenHash.equals(tokenHash));
     },
-    async deleteUserTokens(userId, exceptTokenHash) {
-      const tokens = tables.authTokens.filter(
-        (token) => token.userId === userId && !exceptTokenHash?.equals(token.tokenHash),
-      );
+    listUserTokens: async (userId) => tables.authTokens.filter((token) => token.userId === userId),
+    async deleteUserTokens(userId, { signInId, exceptTokenHash }) {
+      const tokens = tables.authTokens
+        .filter((token) => token.userId === userId && !exceptTokenHash?.equals(token.tokenHash))
+        .filter((token) => !signInId || token.signInId === signInId);
       tables.authTokens = tables.authTokens.filter((token) => !tokens.includes(token));
-      return tokens.map((token) => token.tokenHash);
+      return tokens;
     },
+    deleteAllTokens: async () => tables.authTokens.splice(0).length,
     async deleteLeastRecentlyUsedTokens(userId, keepCount) {
       const tokens = tables.authTokens
         .filter((token) => token.userId === userId)
@@ -105,6 +117,7 @@ export function createAuthTokenModel({ tables }: MemoryDatabase): AuthTokenModel
     async replaceRevokedTokens(userId, tokens) {
       tables.revokedTokens = [...tables.revokedTokens.filter((token) => token.userId !== userId), ...tokens];
     },
+    listRevokedTokens: async (userId) => tables.revokedTokens.filter((token) => token.userId === userId),
     findRevokedToken: async (tokenHash) =>
       tables.revokedTokens.find((token) => token.tokenHash.equals(tokenHash)),
   };

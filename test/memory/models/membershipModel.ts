@@ -17,6 +17,10 @@ export function createMembershipModel({ tables }: MemoryDatabase): MembershipMod
       for (const row of rows) upsertRow(tables.memberships, { ...row, status: to }, ["id"]);
       return rows.map((row) => row.childId);
     },
+    listPendingEnds: async (date) =>
+      tables.memberships
+        .filter(({ endsOn, removedByOwner }) => endsOn && endsOn <= date && !removedByOwner)
+        .map((row) => ({ ...row, timeZone: tables.children.find(({ id }) => id === row.childId)!.timeZone })),
     countUserCircles: async (userId) =>
       tables.memberships
         .filter((row) => row.userId === userId && row.status !== "removed")

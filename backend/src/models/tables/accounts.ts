@@ -1,24 +1,51 @@
 import { revocationReasonSchema, type Language } from "@inchstones/core";
-import { index, integer, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { bytea, INSTANT, type DecryptedRow } from "./columns";
 
-export const users = pgTable("users", {
-  id: uuid().primaryKey(),
-  emailHash: bytea().notNull().unique("users_email_hash_unique"),
-  passwordHash: text(),
-  emailConfirmedAt: timestamp(INSTANT),
-  createdAt: timestamp(INSTANT).notNull(),
-  deletionRequestedAt: timestamp(INSTANT),
-  ciphertext: bytea().notNull(),
-});
+/** An address has at most one confirmed account, and any number of unconfirmed ones. */
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().primaryKey(),
+    emailHash: bytea().notNull(),
+    passwordHash: text(),
+    /** A keyed hash of the address and `passwordFingerprint`, by which sign-in finds an unconfirmed account. */
+    signInKey: bytea(),
+    hasSecondFactor: boolean().notNull().default(false),
+    emailConfirmedAt: timestamp(INSTANT),
+    createdAt: timestamp(INSTANT).notNull(),
+    deletionRequestedAt: timestamp(INSTANT),
+    ciphertext: bytea().notNull(),
+  },
+  (table) => [
+    uniqueIndex("users_confirmed_email")
+      .on(table.emailHash)
+      .where(sql`email_confirmed_at is not null`),
+    index().on(table.emailHash, table.signInKey),
+  ],
+);
 export interface UserContent {
   email: string;
   displayName: string;
   profession?: string;
   /** The language of mail. Absent means the default one. */
   locale?: Language;
-  /** The `requestId` of the sign-up, by which its retry is recognised. */
-  signUpRequestId?: string;
+  /** Set only while the address is unconfirmed. See `passwordLookup.ts`. */
+  passwordFingerprint?: string;
+  /** The address of the latest change request. It equals `email` once that change is made. */
+  requestedEmail?: string;
   /** The ISO instant at which the password was last replaced or removed. */
   passwordChangedAt?: string;
   /** Whether the purge leaves the user's posts in other families' circles. Set with a deletion request. */
@@ -35,7 +62,9 @@ export const authTokens = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
+    signInId: uuid().notNull().defaultRandom(),
     method: signInMethod().notNull(),
+    deviceName: text(),
     createdAt: timestamp(INSTANT).notNull(),
     lastUsedAt: timestamp(INSTANT).notNull(),
   },
@@ -53,6 +82,7 @@ export const revokedTokens = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
+    signInId: uuid(),
     reason: revocationReason().notNull(),
   },
   (table) => [index().on(table.userId)],
@@ -64,6 +94,7 @@ export const emailCodePurpose = pgEnum("email_code_purpose", ["sign-in", "confir
 export const emailCodes = pgTable(
   "email_codes",
   {
+    /** For a confirmation code, this also covers the id of the account that asked for it. */
     emailHash: bytea().notNull(),
     purpose: emailCodePurpose().notNull(),
     codeHash: bytea().notNull(),

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { boolean, check, index, pgEnum, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
+import { boolean, check, date, index, pgEnum, pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
 import { children } from "./children";
@@ -30,6 +30,7 @@ export const invites = pgTable(
     /** Null for an organisation invite. */
     access: memberAccess(),
     areaScope: text().array().notNull(),
+    endsOn: date({ mode: "string" }),
     status: inviteStatus().notNull(),
     invitedBy: uuid()
       .notNull()

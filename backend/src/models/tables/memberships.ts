@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm";
 import {
   boolean,
   check,
+  date,
   index,
   pgEnum,
   pgTable,
@@ -42,6 +43,10 @@ export const memberships = pgTable(
     ownerAreaScope: text().array(),
     /** Blocks reassignment by an organisation until the owner allows it. */
     removedByOwner: boolean().notNull(),
+    /** The last day of access, in the child's time zone. */
+    endsOn: date({ mode: "string" }),
+    /** Set once `endsOn` has ended the membership: the organisations whose assignments an extension restores. */
+    expiredOrgIds: uuid().array(),
     addedBy: uuid().references(() => users.id, { onDelete: "set null" }),
     createdAt: timestamp(INSTANT).notNull(),
   },
@@ -51,13 +56,19 @@ export const memberships = pgTable(
       .on(table.childId)
       .where(sql`role = 'owner'`),
     index().on(table.userId),
+    index("memberships_pending_end")
+      .on(table.endsOn)
+      .where(sql`ends_on is not null and not removed_by_owner`),
+    check("memberships_owner_never_ends", sql`role <> 'owner' or ends_on is null`),
     check(
       "memberships_owner_unrestricted",
       sql`role <> 'owner' or (access = 'full' and area_scope = '{}' and status = 'active')`,
     ),
   ],
 );
-export type MembershipRecord = typeof memberships.$inferSelect;
+type EndDateColumn = "endsOn" | "expiredOrgIds";
+export type MembershipRecord = Omit<typeof memberships.$inferSelect, EndDateColumn> &
+  Pick<typeof memberships.$inferInsert, EndDateColumn>;
 
 export const membershipsDeclaration: TableDeclaration<typeof memberships> = {
   scope: ["circle"],

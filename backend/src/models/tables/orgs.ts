@@ -10,6 +10,7 @@ export const orgs = pgTable("orgs", {
   id: uuid().primaryKey(),
   timeZone: text().notNull(),
   linkCodeHash: bytea().notNull().unique("orgs_link_code_hash_unique"),
+  requiresSecondFactor: boolean().notNull().default(false),
   createdBy: uuid().references(() => users.id, { onDelete: "set null" }),
   createdAt: timestamp(INSTANT).notNull(),
   closedAt: timestamp(INSTANT),

@@ -17,7 +17,8 @@ export interface AccessCase {
   variant?: string;
   /** Every other actor must get 403, or 401 if signed out. */
   allowed: ActorName[];
-  buildCall?(scenario: AccessScenario): EndpointCall | Promise<EndpointCall>;
+  /** `actor` is set for each allowed write. */
+  buildCall?(scenario: AccessScenario, actor?: ActorName): EndpointCall | Promise<EndpointCall>;
   /** A table that each allowed request must change. Without it, no table may change. */
   changes?: keyof MemoryTables;
   /** Overrides the endpoint's success status. */

@@ -84,7 +84,7 @@ export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode
           icon="notifications-outline"
           tone="orange"
           title={t("reminders.title")}
-          onPress={() => navigation.navigate("RemindersTab")}
+          onPress={() => navigation.navigate("Reminders")}
         />
         <LanguageRow />
         <AppearanceRow />
