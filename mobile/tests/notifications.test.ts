@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { createLocalNotifications } from "../src/device/phone/notifications";
 import { setLocale } from "../src/i18n";
 import { buildReminderSchedule } from "../src/notifications/reminderSchedule";
+import { buildVisitReminders } from "../src/notifications/visitReminders";
 import { createNotificationScheduler } from "./support/notificationScheduler";
 
 // The mock has no push token function, so a call to one would fail these tests.
@@ -171,16 +172,20 @@ test("after one refusal the permission is denied, although Android would ask aga
   expect(await notifications.getPermission()).toBe("denied");
 });
 
+function buildResponse(identifier: string) {
+  return { notification: { request: { identifier } } };
+}
+
 test("a tap while the app is running is reported", () => {
   const listener = jest.fn();
   createLocalNotifications().subscribeToTaps(listener);
   const [emitResponse] = mocks.addNotificationResponseReceivedListener.mock.lastCall;
-  emitResponse({});
+  emitResponse(buildResponse("[]"));
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test("the tap that launched the app is reported to the first subscriber only", () => {
-  mocks.getLastNotificationResponse.mockReturnValue({});
+  mocks.getLastNotificationResponse.mockReturnValue(buildResponse("[]"));
   mocks.clearLastNotificationResponse.mockImplementation(() =>
     mocks.getLastNotificationResponse.mockReturnValue(null),
   );
@@ -202,4 +207,56 @@ test("a change of language replaces the scheduled text and renames the channel",
     "session-reminders",
     expect.objectContaining({ name: "Recordatorios de sesión" }),
   );
+});
+
+describe("visit reminders", () => {
+  function buildReminders(...statusesByTime: [time: string, status: string][]) {
+    const visits = statusesByTime.map(([time, status]) => ({
+      startsAt: `2030-01-07T${time}:00.000Z`,
+      status,
+      childFirstName: "Robin",
+    }));
+    return buildVisitReminders(visits as never, 30, new Date());
+  }
+
+  test("there is one for each planned start whose reminder is ahead, and it names no child", async () => {
+    const reminders = buildReminders(
+      ["06:10", "planned"],
+      ["09:00", "planned"],
+      ["09:00", "planned"],
+      ["11:00", "no-show"],
+    );
+    await createLocalNotifications().replaceSchedule([], reminders);
+
+    expect(await scheduler.listRequests()).toEqual([
+      {
+        identifier: expect.not.stringContaining("Robin"),
+        content: {
+          title: "A visit is coming up",
+          body: expect.stringMatching(/^It starts at 9:00\sAM$/),
+          sound: true,
+        },
+        trigger: { type: "date", channelId: "visit-reminders", date: Date.parse("2030-01-07T08:30:00Z") },
+      },
+    ]);
+  });
+
+  test("an empty schedule cancels them", async () => {
+    const notifications = createLocalNotifications();
+    await notifications.replaceSchedule([], buildReminders(["09:00", "planned"]));
+    await notifications.replaceSchedule([]);
+
+    expect(await scheduler.listRequests()).toEqual([]);
+  });
+
+  test("a tap on one is reported as a visit's", async () => {
+    const notifications = createLocalNotifications();
+    await notifications.replaceSchedule([], buildReminders(["09:00", "planned"]));
+    const [{ identifier }] = await scheduler.listRequests();
+    mocks.getLastNotificationResponse.mockReturnValue(buildResponse(identifier));
+    const listener = jest.fn();
+    notifications.subscribeToTaps(listener);
+
+    expect(listener).toHaveBeenCalledWith("visit");
+  });
 });

@@ -95,6 +95,8 @@ interface ListPageProps<Item> extends PageProps {
   /** Shown after the last item. */
   closingContent?: ReactElement;
   pager?: Pager;
+  /** Keeps one column on a page that `hasColumns` widens, for a table. */
+  hasFullWidthItems?: boolean;
   /** For items that are expensive to render. */
   virtualization?: Pick<FlatListProps<Item>, "initialNumToRender" | "maxToRenderPerBatch" | "windowSize">;
 }
@@ -113,7 +115,7 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
   const { items, renderItem, emptyContent, pager, children } = props;
   const { frameProps, intro } = usePageLayout(props);
   const scrollProps = useScrollProps(props);
-  const columnCount = useIsWideLayout() && props.hasColumns ? 2 : 1;
+  const columnCount = useIsWideLayout() && props.hasColumns && !props.hasFullWidthItems ? 2 : 1;
 
   function loadNextPage(): void {
     if (pager?.hasNextPage && !pager.isFetching && !pager.isFetchNextPageError) pager.fetchNextPage();

@@ -1,23 +1,52 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect, type ReactNode } from "react";
-import { CurrentOrgContext, useAdminOrgs, useOrgRefetchOnForbidden } from "../hooks/useOrgs";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import {
+  CurrentOrgContext,
+  useAdminOrgs,
+  useCaseload,
+  useCurrentOrg,
+  useOrgRefetchOnForbidden,
+} from "../hooks/useOrgs";
 import { AssignmentsScreen } from "../screens/org/AssignmentsScreen";
 import { ChildAssignmentsScreen } from "../screens/org/ChildAssignmentsScreen";
+import { ChooseLinkedChildScreen } from "../screens/org/ChooseLinkedChildScreen";
 import { DeliveriesScreen } from "../screens/org/DeliveriesScreen";
 import { LinkCodeScreen } from "../screens/org/LinkCodeScreen";
 import { OrgHomeScreen } from "../screens/org/OrgHomeScreen";
+import { OrgHoursScreen } from "../screens/org/OrgHoursScreen";
 import { OrgSettingsScreen } from "../screens/org/OrgSettingsScreen";
+import { OrgVisitsScreen } from "../screens/org/OrgVisitsScreen";
 import { RosterInviteScreen } from "../screens/org/RosterInviteScreen";
 import { RosterMemberScreen } from "../screens/org/RosterMemberScreen";
 import { RosterScreen } from "../screens/org/RosterScreen";
 import { TherapistAssignmentsScreen } from "../screens/org/TherapistAssignmentsScreen";
+import { AllowanceEditorScreen } from "../screens/schedule/AllowanceEditorScreen";
+import { AppointmentEditorScreen } from "../screens/schedule/AppointmentEditorScreen";
+import { ScheduleScreen } from "../screens/schedule/ScheduleScreen";
 import type { OrgRoutes } from "./orgRoutes";
 import type { TabRoutes } from "./routes";
 import { ScreenLayout } from "./ScreenLayout";
 import { useStackOptions } from "./useStackOptions";
 
 const Stack = createNativeStackNavigator<OrgRoutes>();
+
+function LinkedChildLayout({ childId, children }: { childId: string; children: ReactNode }): ReactNode {
+  const org = useCurrentOrg();
+  const child = useCaseload(org.id).data?.children.find(({ id }) => id === childId);
+  return <ScreenLayout subjectName={child?.firstName ?? org.name}>{children}</ScreenLayout>;
+}
+
+/** The `layout` of a screen that is shared with members, whose header names the child. */
+function renderChildLayout({
+  route,
+  children,
+}: {
+  route: { params: { childId: string } };
+  children: ReactNode;
+}): ReactElement {
+  return <LinkedChildLayout childId={route.params.childId}>{children}</LinkedChildLayout>;
+}
 
 export function OrgStack({ navigation, route }: BottomTabScreenProps<TabRoutes, "OrgTab">): ReactNode {
   const stackOptions = useStackOptions();
@@ -49,6 +78,16 @@ export function OrgStack({ navigation, route }: BottomTabScreenProps<TabRoutes, 
           <Stack.Screen name="TherapistAssignments" component={TherapistAssignmentsScreen} />
           <Stack.Screen name="LinkCode" component={LinkCodeScreen} />
           <Stack.Screen name="Deliveries" component={DeliveriesScreen} />
+          <Stack.Screen name="OrgVisits" component={OrgVisitsScreen} />
+          <Stack.Screen name="OrgHours" component={OrgHoursScreen} />
+          <Stack.Screen name="ChooseLinkedChild" component={ChooseLinkedChildScreen} />
+          <Stack.Screen name="Schedule" component={ScheduleScreen} layout={renderChildLayout} />
+          <Stack.Screen
+            name="AppointmentEditor"
+            component={AppointmentEditorScreen}
+            layout={renderChildLayout}
+          />
+          <Stack.Screen name="AllowanceEditor" component={AllowanceEditorScreen} layout={renderChildLayout} />
           <Stack.Screen name="OrgSettings" component={OrgSettingsScreen} />
         </Stack.Group>
       </Stack.Navigator>

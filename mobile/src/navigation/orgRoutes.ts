@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ChildrenRoutes } from "./routes";
 
-export type OrgRoutes = {
+export type OrgRoutes = Pick<ChildrenRoutes, "Schedule" | "AppointmentEditor" | "AllowanceEditor"> & {
   OrgHome: undefined;
   Roster: undefined;
   RosterInvite: undefined;
@@ -10,6 +11,9 @@ export type OrgRoutes = {
   TherapistAssignments: { userId: string };
   LinkCode: undefined;
   Deliveries: undefined;
+  OrgVisits: undefined;
+  OrgHours: undefined;
+  ChooseLinkedChild: { next: "AppointmentEditor" | "AllowanceEditor" };
   OrgSettings: undefined;
 };
 

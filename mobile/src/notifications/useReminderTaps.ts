@@ -1,6 +1,7 @@
 import { hasPermission, type Child } from "@inchstones/core";
 import { useEffect, useState } from "react";
 import { useDevice } from "../device/DeviceContext";
+import type { NotificationKind } from "../device/types/notifications";
 import { useChildren } from "../hooks/useChildren";
 import { useAppNavigation } from "../navigation/routes";
 
@@ -8,19 +9,23 @@ export function filterLoggableChildren(children: Child[] = []): Child[] {
   return children.filter((child) => hasPermission(child.membership, "logSession"));
 }
 
-/** Opens Log Session when a reminder is tapped, by way of ChooseChild unless there is exactly one child. */
+/**
+ * Opens Today when a visit's reminder is tapped, and otherwise Log Session, by way of ChooseChild unless there is
+ * exactly one child.
+ */
 export function useReminderTaps(): void {
   const { notifications } = useDevice();
   const navigation = useAppNavigation();
   const { data, isLoading } = useChildren();
-  const [hasPendingTap, setHasPendingTap] = useState(false);
+  const [pendingTap, setPendingTap] = useState<NotificationKind | null>(null);
 
-  useEffect(() => notifications.subscribeToTaps(() => setHasPendingTap(true)), [notifications]);
+  useEffect(() => notifications.subscribeToTaps(setPendingTap), [notifications]);
 
   useEffect(() => {
     // After a cold start, the tap arrives before the children do.
-    if (!hasPendingTap || isLoading) return;
-    setHasPendingTap(false);
+    if (pendingTap === null || isLoading) return;
+    setPendingTap(null);
+    if (pendingTap === "visit") return navigation.navigate("TodayTab");
     const [child, ...otherChildren] = filterLoggableChildren(data?.children);
     // `initial: false` keeps Children under the new screen, and `merge` keeps the parameters of an open form.
     navigation.navigate(
@@ -29,5 +34,5 @@ export function useReminderTaps(): void {
         ? { screen: "LogSession", params: { childId: child.id }, initial: false, merge: true }
         : { screen: "ChooseChild", initial: false },
     );
-  }, [hasPendingTap, isLoading, data, navigation]);
+  }, [pendingTap, isLoading, data, navigation]);
 }

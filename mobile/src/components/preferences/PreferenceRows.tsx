@@ -8,7 +8,9 @@ import { OptionSheet } from "../OptionSheet";
 import { usePreferences } from "./PreferencesProvider";
 import type { Preferences } from "./preferenceStore";
 
-interface PreferenceRowProps<Name extends keyof Preferences> {
+type SystemPreference = "language" | "appearance";
+
+interface PreferenceRowProps<Name extends SystemPreference> {
   name: Name;
   title: string;
   icon: IconName;
@@ -17,7 +19,7 @@ interface PreferenceRowProps<Name extends keyof Preferences> {
   overrides: ChipOption<Preferences[Name]>[];
 }
 
-function PreferenceRow<Name extends keyof Preferences>({
+function PreferenceRow<Name extends SystemPreference>({
   name,
   title,
   icon,

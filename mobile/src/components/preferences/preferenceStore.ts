@@ -8,6 +8,8 @@ const PREFERENCES_KEY = "preferences";
 const preferencesSchema = z.object({
   language: z.enum(["system", ...LANGUAGE_CODES]).catch("system"),
   appearance: z.enum(["system", "light", "dark"]).catch("system"),
+  /** How long before a visit this phone reminds. Absent while visit reminders are off. */
+  visitLeadMinutes: z.int().positive().optional().catch(undefined),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -2,20 +2,25 @@ import { HOUR_MS } from "@inchstones/core";
 import * as Notifications from "expo-notifications";
 import { DateTime } from "luxon";
 import { t } from "../../i18n";
-import type { WeeklyNotification } from "../types/notifications";
+import type { NotificationKind, VisitNotification, WeeklyNotification } from "../types/notifications";
 
 const CHANNEL_ID = "session-reminders";
+const VISIT_CHANNEL_ID = "visit-reminders";
+const VISIT_ID_PREFIX = "visit";
 /** Android 12 may fire an alarm an hour late, and later still while the phone dozes. */
 const MAX_DELIVERY_DELAY_MS = 2 * HOUR_MS;
-/** With six weekly requests, this stays under the 64 that iOS keeps. */
+/** With six weekly requests and the visits', this stays under the 64 that iOS keeps. */
 const DATED_WEEK_COUNT = 26;
 
 type Request = Notifications.NotificationRequestInput & { identifier: string };
 
 /** Also renames an existing channel. Android 13 prompts for permission only once one exists. Does nothing on iOS. */
-export async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t("reminders.session.title"),
+export async function createChannel(
+  id: string = CHANNEL_ID,
+  name: string = t("reminders.session.title"),
+): Promise<void> {
+  await Notifications.setNotificationChannelAsync(id, {
+    name,
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }
@@ -70,9 +75,26 @@ function buildRequests(notification: WeeklyNotification, now: DateTime): Request
   });
 }
 
+function buildVisitRequest({ timeMs, title, body }: VisitNotification): Request {
+  return {
+    identifier: VISIT_ID_PREFIX + JSON.stringify([timeMs, title, body]),
+    content: { title, body, sound: true },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      channelId: VISIT_CHANNEL_ID,
+      date: timeMs,
+    },
+  };
+}
+
+export function getNotificationKind({ request }: Notifications.Notification): NotificationKind {
+  return request.identifier.startsWith(VISIT_ID_PREFIX) ? "visit" : "weekly";
+}
+
 /** Changes only what differs from the system's schedule. With `shouldRenew`, unchanged requests are made again. */
 export async function applySchedule(
   notifications: WeeklyNotification[],
+  visitNotifications: VisitNotification[],
   shouldRenew: boolean,
 ): Promise<void> {
   // Alarms follow the device's clock, while `DateTime.now` is corrected by the server's.
@@ -96,9 +118,18 @@ export async function applySchedule(
     newRequests.push(...requests.filter(({ identifier }) => shouldRenew || !ownIds.includes(identifier)));
   }
 
+  for (const notification of visitNotifications) {
+    const request = buildVisitRequest(notification);
+    // One whose time has passed is not made again, but an alarm that is only late is left to fire.
+    keptIds.push(request.identifier);
+    if (notification.timeMs > now.toMillis() && (shouldRenew || !scheduledIds.includes(request.identifier)))
+      newRequests.push(request);
+  }
+
   for (const id of scheduledIds) {
     if (!keptIds.includes(id)) await Notifications.cancelScheduledNotificationAsync(id);
   }
   if (newRequests.length > 0) await createChannel();
+  if (visitNotifications.length > 0) await createChannel(VISIT_CHANNEL_ID, t("reminders.visit.title"));
   for (const request of newRequests) await Notifications.scheduleNotificationAsync(request);
 }

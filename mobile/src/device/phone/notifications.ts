@@ -2,7 +2,7 @@ import * as Notifications from "expo-notifications";
 import pLimit from "p-limit";
 import { Platform } from "react-native";
 import type { LocalNotifications } from "../types/notifications";
-import { applySchedule, createChannel } from "./notificationSchedule";
+import { applySchedule, createChannel, getNotificationKind } from "./notificationSchedule";
 
 export function createLocalNotifications(): LocalNotifications {
   let wasPermissionRefused = false;
@@ -36,20 +36,21 @@ export function createLocalNotifications(): LocalNotifications {
     },
 
     // One change at a time, or an earlier one could add notifications after a later one has cancelled them.
-    replaceSchedule: (notifications) =>
+    replaceSchedule: (notifications, visitNotifications = []) =>
       runExclusive(async () => {
-        await applySchedule(notifications, mayHaveLostAlarms);
+        await applySchedule(notifications, visitNotifications, mayHaveLostAlarms);
         mayHaveLostAlarms = false;
       }),
 
     subscribeToTaps(listener) {
-      function handleTap(): void {
+      function handleTap({ notification }: Notifications.NotificationResponse): void {
         // Otherwise the next subscriber would take this tap for the one that launched the app.
         Notifications.clearLastNotificationResponse();
-        listener();
+        listener(getNotificationKind(notification));
       }
       const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
-      if (Notifications.getLastNotificationResponse()) handleTap();
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleTap(launchResponse);
       return () => subscription.remove();
     },
   };

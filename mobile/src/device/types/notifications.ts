@@ -13,11 +13,26 @@ export interface WeeklyNotification {
   skippedDate?: string;
 }
 
+/** Shown once, at an instant. */
+export interface VisitNotification {
+  timeMs: number;
+  title: string;
+  body: string;
+}
+
+/** With the weekly ones, this stays under the 64 requests that iOS keeps. */
+export const MAX_VISIT_NOTIFICATIONS = 30;
+
+export type NotificationKind = "weekly" | "visit";
+
 export interface LocalNotifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Makes `notifications` the only scheduled ones. */
-  replaceSchedule(notifications: WeeklyNotification[]): Promise<void>;
+  /** Makes these the only scheduled ones. */
+  replaceSchedule(
+    notifications: WeeklyNotification[],
+    visitNotifications?: VisitNotification[],
+  ): Promise<void>;
   /** Calls `listener` when a notification is tapped, including the tap that launched the app. */
-  subscribeToTaps(listener: () => void): () => void;
+  subscribeToTaps(listener: (kind: NotificationKind) => void): () => void;
 }

@@ -5,7 +5,8 @@ import { AppText } from "../../components/AppText";
 import { ItemRow } from "../../components/ItemRow";
 import { Column, Row } from "../../components/Layout";
 import { Panel, RowGroup } from "../../components/Panel";
-import { StatusTag } from "../../components/StatusTag";
+import { StatusTag, type StatusTagProps } from "../../components/StatusTag";
+import { describeAttendance } from "../../features/schedule/visitText";
 import { VOIDED_TEXT_STYLE } from "../../features/sessions/VoidedTag";
 import { describeFamily } from "../../format/childNames";
 import { formatDayAndTime } from "../../format/dates";
@@ -14,6 +15,19 @@ import { formatMinutes } from "../../format/numbers";
 import { useCurrentOrg } from "../../hooks/useOrgs";
 import { t } from "../../i18n";
 import { SPACE } from "../../theme";
+
+export function listDeliveryTags({ groupId, overlaps, voided }: Delivery): StatusTagProps[] {
+  const tags: StatusTagProps[] = [];
+  if (groupId) tags.push({ icon: "people-outline", label: t("org.deliveries.group") });
+  if (overlaps) tags.push({ tone: "warning", icon: "warning-outline", label: t("org.deliveries.overlaps") });
+  if (voided) tags.push({ tone: "warning", icon: "ban-outline", label: t("org.deliveries.voided") });
+  return tags;
+}
+
+export function formatLeftMinutes(leftMinutes: number): string {
+  const time = formatMinutes(Math.abs(leftMinutes));
+  return leftMinutes < 0 ? t("org.deliveries.overBy", { time }) : time;
+}
 
 export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactNode {
   const { timeZone } = useCurrentOrg();
@@ -36,12 +50,9 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactNode {
       <Row wrap gap="xs">
         <StatusTag icon="person-outline" label={delivery.therapistName} />
         <StatusTag icon="location-outline" label={t(`labels.location.${delivery.locationType}`)} />
-        {delivery.overlaps && (
-          <StatusTag tone="warning" icon="warning-outline" label={t("org.deliveries.overlaps")} />
-        )}
-        {delivery.voided && (
-          <StatusTag tone="warning" icon="ban-outline" label={t("org.deliveries.voided")} />
-        )}
+        {listDeliveryTags(delivery).map((tag) => (
+          <StatusTag key={tag.label} {...tag} />
+        ))}
       </Row>
     </Panel>
   );
@@ -51,6 +62,8 @@ export interface NamedTotal extends DeliveryTotal {
   id: string;
   title: string;
   subtitle?: string;
+  workedMinutes?: number;
+  leftMinutes?: number;
 }
 
 export function listNamedTotals(totals: DeliveryTotals, grouping: "therapists" | "children"): NamedTotal[] {
@@ -70,6 +83,13 @@ export function listNamedTotals(totals: DeliveryTotals, grouping: "therapists" |
 }
 
 export function TotalCard({ total }: { total: NamedTotal }): ReactNode {
+  const { attendance, minutes, workedMinutes = minutes, leftMinutes } = total;
+  const details = [
+    workedMinutes < minutes && t("org.deliveries.worked", { time: formatMinutes(workedMinutes) }),
+    attendance && describeAttendance(attendance),
+    leftMinutes !== undefined &&
+      t("common.labeledValue", { label: t("org.columns.hoursLeft"), value: formatLeftMinutes(leftMinutes) }),
+  ].filter(Boolean);
   return (
     <RowGroup>
       <ItemRow
@@ -83,7 +103,9 @@ export function TotalCard({ total }: { total: NamedTotal }): ReactNode {
             </AppText>
           </Column>
         }
-      />
+      >
+        {details.length > 0 && <AppText variant="small">{details.join("\n")}</AppText>}
+      </ItemRow>
     </RowGroup>
   );
 }

@@ -95,6 +95,20 @@ export function OrgHomeScreen({ navigation }: OrgScreenProps<"OrgHome">): ReactN
             subtitle={totals?.sessions ? describeTotal(totals) : t("org.home.deliveriesHint")}
             onPress={() => navigation.navigate("Deliveries")}
           />
+          <ItemRow
+            icon="time-outline"
+            tone="orange"
+            title={t("schedule.visits")}
+            subtitle={t("org.home.visitsHint")}
+            onPress={() => navigation.navigate("OrgVisits")}
+          />
+          <ItemRow
+            icon="hourglass-outline"
+            tone="olive"
+            title={t("allowances.title")}
+            subtitle={t("org.home.hoursHint")}
+            onPress={() => navigation.navigate("OrgHours")}
+          />
         </RowGroup>
       </Section>
       <Section title={t("org.home.organisation")}>

@@ -7,6 +7,7 @@ import { ItemRow } from "../../components/ItemRow";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
+import { MissingItemPage } from "../../features/members/MissingItemPage";
 import { describeAssignedChildren } from "../../features/members/orgText";
 import { useLeaveOrg } from "../../features/members/useLeaveOrg";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
@@ -15,7 +16,6 @@ import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { t } from "../../i18n";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
-import { MissingItemPage } from "./MissingItemPage";
 
 function ChangeRoleButton({ member }: { member: OrgMember }): ReactNode {
   const { id } = useCurrentOrg();

@@ -2,13 +2,13 @@ import { matchesSearch } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { ListPage } from "../../components/Page";
 import { SegmentedControl } from "../../components/SegmentedControl";
+import { MissingItemPage } from "../../features/members/MissingItemPage";
 import { describeAssignedChildren } from "../../features/members/orgText";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import { t } from "../../i18n";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { AssignmentCard } from "./AssignmentCard";
-import { MissingItemPage } from "./MissingItemPage";
 import { NameSearch, NoMatchesMessage } from "./NameSearch";
 import { NoChildrenMessage } from "./NoChildrenMessage";
 

@@ -10,38 +10,47 @@ import { useNotificationPermission } from "../../hooks/useNotificationPermission
 import { useReminderEditor, useReminders } from "../../hooks/useReminders";
 import { t } from "../../i18n";
 import { ReminderCard } from "./ReminderCard";
+import { VisitReminderCard } from "./VisitReminderCard";
 
-function SessionReminderCard({ stored }: { stored: Reminder }): ReactNode {
+/** The reminders that this phone shows itself, which share one permission. */
+function LocalReminderCards({ stored }: { stored: Reminder }): ReactNode {
   const { openSystemSettings, announceMessage } = useDevice();
   const { permission, requestPermission } = useNotificationPermission();
   const editor = useReminderEditor(stored);
 
+  async function ensurePermission(): Promise<boolean> {
+    const isGranted = (await requestPermission()) === "granted";
+    if (!isGranted) announceMessage(t("reminders.permissionDenied"));
+    return isGranted;
+  }
+
   async function toggleReminder(enabled: boolean): Promise<void> {
-    if (enabled && (await requestPermission()) !== "granted")
-      announceMessage(t("reminders.permissionDenied"));
-    else editor.updateReminder({ enabled });
+    if (!enabled || (await ensurePermission())) editor.updateReminder({ enabled });
   }
 
   return (
-    <ReminderCard
-      title={t("reminders.session.title")}
-      description={t("reminders.session.description")}
-      icon="create-outline"
-      tone="orange"
-      editor={editor}
-      onToggle={toggleReminder}
-    >
-      {permission === "denied" && (
-        <Notice tone="warning" icon="notifications-off-outline" message={t("reminders.permissionDenied")}>
-          <ActionButton
-            label={t("common.openSettings")}
-            icon="settings-outline"
-            tone="warning"
-            onPress={openSystemSettings}
-          />
-        </Notice>
-      )}
-    </ReminderCard>
+    <>
+      <ReminderCard
+        title={t("reminders.session.title")}
+        description={t("reminders.session.description")}
+        icon="create-outline"
+        tone="orange"
+        editor={editor}
+        onToggle={toggleReminder}
+      >
+        {permission === "denied" && (
+          <Notice tone="warning" icon="notifications-off-outline" message={t("reminders.permissionDenied")}>
+            <ActionButton
+              label={t("common.openSettings")}
+              icon="settings-outline"
+              tone="warning"
+              onPress={openSystemSettings}
+            />
+          </Notice>
+        )}
+      </ReminderCard>
+      <VisitReminderCard ensurePermission={ensurePermission} />
+    </>
   );
 }
 
@@ -68,7 +77,7 @@ export function RemindersScreen(): ReactNode {
         {(reminders) =>
           reminders.map((reminder) =>
             reminder.type === "sessionLog" ? (
-              <SessionReminderCard key={reminder.type} stored={reminder} />
+              <LocalReminderCards key={reminder.type} stored={reminder} />
             ) : (
               <BoardDigestCard key={reminder.type} stored={reminder} />
             ),

@@ -1,0 +1,113 @@
+import { isMissedVisit, visitMarkSchema, type Visit, type VisitMark, type VisitSlot } from "@inchstones/core";
+import { useMutation } from "@tanstack/react-query";
+import { DateTime } from "luxon";
+import { useState, type ReactNode } from "react";
+import { getErrorMessage } from "../../api/requestError";
+import { ActionButton } from "../../components/ActionButton";
+import { AppText } from "../../components/AppText";
+import { DateTimeField } from "../../components/form/DateTimeField";
+import { OptionRow } from "../../components/form/OptionRow";
+import { Column } from "../../components/Layout";
+import { ModalSheet } from "../../components/ModalSheet";
+import { ErrorNotice } from "../../components/Notice";
+import { formatDate, formatDayAndTime } from "../../format/dates";
+import { useVisitUpdate } from "../../hooks/useSchedule";
+import { t } from "../../i18n";
+import { useAppNavigation } from "../../navigation/routes";
+import type { VisitActions } from "./useVisitActions";
+import { describeSetting } from "./visitText";
+
+function MoveFields({ visit, onMove }: { visit: Visit; onMove(slot: VisitSlot): void }): ReactNode {
+  const [date, setDate] = useState(visit.localDate);
+  const [time, setTime] = useState(() =>
+    DateTime.fromISO(visit.startsAt, { zone: visit.timeZone }).toISOTime()!.slice(0, 5),
+  );
+  return (
+    <>
+      <DateTimeField label={t("schedule.fields.date")} mode="date" value={date} onChange={setDate} />
+      <DateTimeField label={t("schedule.fields.time")} mode="time" value={time} onChange={setTime} />
+      <ActionButton label={t("schedule.actions.confirmMove")} onPress={() => onMove({ date, time })} />
+    </>
+  );
+}
+
+interface VisitSheetProps {
+  visit: Visit;
+  actions: VisitActions;
+  onClose(): void;
+}
+
+export function VisitSheet({ visit, actions, onClose }: VisitSheetProps): ReactNode {
+  const { childId, appointmentId, sessionId } = visit;
+  const navigation = useAppNavigation();
+  const updateVisit = useVisitUpdate();
+  const [isMoving, setIsMoving] = useState(false);
+  const update = useMutation({
+    mutationFn: (changes: { status: VisitMark; moveTo?: VisitSlot }) => updateVisit(visit, changes),
+    onSuccess: onClose,
+  });
+  const canChange = actions.canChange(visit) && !sessionId;
+
+  function openSession(): void {
+    onClose();
+    navigation.navigate("SessionDetail", { childId, sessionId: sessionId! });
+  }
+
+  function openAppointment(): void {
+    onClose();
+    navigation.navigate("AppointmentEditor", { childId, appointmentId });
+  }
+
+  return (
+    <ModalSheet
+      title={t("schedule.childWithTherapist", {
+        child: actions.getChildName(visit),
+        therapist: visit.therapistName,
+      })}
+      onClose={onClose}
+    >
+      <Column gap="none">
+        <AppText>{`${formatDayAndTime(visit.startsAt, visit.timeZone)} · ${describeSetting(visit)}`}</AppText>
+        {visit.localDate !== visit.date && (
+          <AppText tone="neutral">{t("schedule.movedFrom", { date: formatDate(visit.date) })}</AppText>
+        )}
+        {!canChange && <AppText tone="neutral">{t(`schedule.status.${actions.getState(visit)}`)}</AppText>}
+        {isMissedVisit(visit) && <AppText tone="neutral">{t("schedule.missedHint")}</AppText>}
+      </Column>
+      <ErrorNotice message={update.error ? getErrorMessage(update.error) : undefined} />
+      {isMoving ? (
+        <MoveFields visit={visit} onMove={(moveTo) => update.mutate({ status: "planned", moveTo })} />
+      ) : (
+        <>
+          {canChange && (
+            <>
+              <Column role="radiogroup" aria-label={t("org.columns.attendance")} gap="none">
+                {visitMarkSchema.options.map((status) => (
+                  <OptionRow
+                    key={status}
+                    role="radio"
+                    label={t(`schedule.status.${status}`)}
+                    isChecked={status === visit.status}
+                    onPress={() => update.mutate({ status })}
+                  />
+                ))}
+              </Column>
+              <ActionButton
+                label={t("schedule.actions.move")}
+                icon="swap-horizontal"
+                variant="tinted"
+                onPress={() => setIsMoving(true)}
+              />
+            </>
+          )}
+          {actions.canOpenSession(visit) && (
+            <ActionButton label={t("schedule.actions.openSession")} variant="tinted" onPress={openSession} />
+          )}
+          {actions.canEditAppointment(visit) && (
+            <ActionButton label={t("schedule.editor.editTitle")} variant="plain" onPress={openAppointment} />
+          )}
+        </>
+      )}
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  canChangeVisit,
+  canSetAppointment,
+  getZonedDate,
+  hasPermission,
+  isScoped,
+  isVisitOver,
+  type Membership,
+  type Visit,
+} from "@inchstones/core";
+import { uniqBy } from "es-toolkit";
+import { use } from "react";
+import { useCredentials } from "../../auth/AccountProvider";
+import { getDistinctChildName } from "../../format/childNames";
+import { useChildren } from "../../hooks/useChildren";
+import { CurrentOrgContext } from "../../hooks/useOrgs";
+import { useTickingTime } from "../../hooks/useSchedule";
+import { useAppNavigation } from "../../navigation/routes";
+import { getVisitState, type VisitState } from "./visitText";
+
+/** What the user sees of a visit and may do with it: as an admin in the Organisation tab, and elsewhere as a member. */
+export interface VisitActions {
+  now: Date;
+  getState(visit: Visit): VisitState;
+  getChildName(visit: Visit): string;
+  isOwn(visit: Visit): boolean;
+  canStart(visit: Visit): boolean;
+  canChange(visit: Visit): boolean;
+  canEditAppointment(visit: Visit): boolean;
+  canOpenSession(visit: Visit): boolean;
+  /** Opens Log Session for `visits`, which share a start. */
+  startVisits(visits: Visit[]): void;
+}
+
+export function useVisitActions(): VisitActions {
+  const navigation = useAppNavigation();
+  const userId = useCredentials().user.id;
+  const children = useChildren().data?.children ?? [];
+  const isAdmin = use(CurrentOrgContext) !== null;
+  const now = useTickingTime();
+
+  function checkMembership({ childId }: Visit, predicate: (membership: Membership) => boolean): boolean {
+    return !isAdmin && children.some(({ id, membership }) => id === childId && predicate(membership));
+  }
+
+  function isOwn({ therapistId }: Visit): boolean {
+    return !isAdmin && therapistId === userId;
+  }
+
+  return {
+    now,
+    isOwn,
+    // A member who sees only some areas is not told whether someone else logged a session.
+    getState: (visit) =>
+      !isOwn(visit) && checkMembership(visit, isScoped) ? visit.status : getVisitState(visit, now),
+    getChildName: (visit) => getDistinctChildName(children, visit.childId) ?? visit.childFirstName,
+    canStart: (visit) =>
+      isOwn(visit) &&
+      visit.status === "planned" &&
+      checkMembership(visit, (membership) => hasPermission(membership, "logSession")) &&
+      visit.localDate <= getZonedDate(now, visit.timeZone),
+    canChange: (visit) =>
+      isAdmin || checkMembership(visit, (membership) => canChangeVisit(membership, visit.therapistId)),
+    canEditAppointment: (visit) =>
+      isAdmin || checkMembership(visit, (membership) => canSetAppointment(membership, visit.therapistId)),
+    canOpenSession: ({ sessionId }) => !isAdmin && sessionId !== null,
+
+    startVisits(visits) {
+      const [visit] = visits;
+      if (!visit) return;
+      navigation.navigate("LogSession", {
+        childId: visit.childId,
+        locationType: visit.locationType,
+        visit: {
+          durationMin: visit.durationMin,
+          startedAt: isVisitOver(visit, now) ? visit.startsAt : undefined,
+          children: uniqBy(visits, ({ childId }) => childId).map(({ childId, orgId }) => ({
+            childId,
+            orgId,
+          })),
+        },
+      });
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { matchesSearch } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { ItemRow } from "../../components/ItemRow";
+import { ListPage } from "../../components/Page";
+import { RowGroup } from "../../components/Panel";
+import { QueryContent } from "../../components/QueryContent";
+import { describeFamily } from "../../format/childNames";
+import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
+import { t } from "../../i18n";
+import type { OrgScreenProps } from "../../navigation/orgRoutes";
+import { NameSearch, NoMatchesMessage } from "./NameSearch";
+import { NoChildrenMessage } from "./NoChildrenMessage";
+
+export function ChooseLinkedChildScreen({
+  navigation,
+  route,
+}: OrgScreenProps<"ChooseLinkedChild">): ReactNode {
+  const caseload = useCaseload(useCurrentOrg().id);
+  const [searchText, setSearchText] = useState("");
+  const children = caseload.data?.children ?? [];
+  return (
+    <ListPage
+      title={t("schedule.week.chooseChild")}
+      items={children.filter(({ firstName, ownerName }) =>
+        matchesSearch(`${firstName} ${ownerName}`, searchText),
+      )}
+      renderItem={({ id, firstName, ownerName }) => (
+        <RowGroup>
+          <ItemRow
+            title={firstName}
+            subtitle={describeFamily(ownerName)}
+            onPress={() => navigation.replace(route.params.next, { childId: id })}
+          />
+        </RowGroup>
+      )}
+      emptyContent={
+        <QueryContent query={caseload}>
+          {() =>
+            children.length > 0 ? (
+              <NoMatchesMessage />
+            ) : (
+              <NoChildrenMessage onShowCode={() => navigation.navigate("LinkCode")} />
+            )
+          }
+        </QueryContent>
+      }
+    >
+      <NameSearch itemCount={children.length} value={searchText} onChange={setSearchText} />
+    </ListPage>
+  );
+}

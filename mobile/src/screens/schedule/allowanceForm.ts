@@ -1,0 +1,36 @@
+import {
+  allowanceFieldsSchema,
+  createNumberField,
+  encodeMessage,
+  MAX_ALLOWANCE_HOURS,
+  type AllowanceFields,
+} from "@inchstones/core";
+import { round } from "es-toolkit";
+import type { z } from "zod";
+
+/** `minutes` is typed as hours. */
+export const allowanceFormSchema = allowanceFieldsSchema.extend({
+  minutes: createNumberField("allowances.fields.hours")
+    .transform((hours) => Math.round(hours * 60))
+    .refine(
+      (minutes) => minutes > 0 && minutes <= MAX_ALLOWANCE_HOURS * 60,
+      encodeMessage("allowances.errors.hours", { max: MAX_ALLOWANCE_HOURS }),
+    ),
+});
+export type AllowanceFormInput = z.input<typeof allowanceFormSchema>;
+
+export function extractAllowanceFields({
+  name,
+  from,
+  to,
+  minutes,
+  therapistIds,
+  orgId,
+}: AllowanceFields): AllowanceFields {
+  return { name, from, to, minutes, therapistIds, orgId };
+}
+
+export function buildStoredValues(allowance: AllowanceFields): AllowanceFormInput {
+  // Two decimals of an hour convert back to the same minute.
+  return { ...extractAllowanceFields(allowance), minutes: String(round(allowance.minutes / 60, 2)) };
+}

@@ -1,0 +1,45 @@
+import { appointmentFieldsSchema, encodeMessage, type Appointment } from "@inchstones/core";
+import { z } from "zod";
+import type { Provider } from "./useScheduleSubject";
+
+/** The value of `credit` for no organisation. The empty string leaves the choice to the server. */
+export const PRIVATE_CREDIT = "private";
+
+export const appointmentFormSchema = appointmentFieldsSchema.extend({
+  therapistId: z.string().min(1, encodeMessage("schedule.errors.therapist")),
+  credit: z.string(),
+});
+export type AppointmentFormInput = z.input<typeof appointmentFormSchema>;
+export type AppointmentFormOutput = z.output<typeof appointmentFormSchema>;
+
+export function getDefaultCredit(provider: Provider | undefined): string {
+  return provider?.orgs.length === 1 ? provider.orgs[0]!.id : "";
+}
+
+export function buildNewValues(providers: Provider[], today: string): AppointmentFormInput {
+  const onlyProvider = providers.length === 1 ? providers[0] : undefined;
+  return {
+    therapistId: onlyProvider?.userId ?? "",
+    credit: getDefaultCredit(onlyProvider),
+    date: today,
+    time: "",
+    durationMin: "45",
+    locationType: "clinic",
+    repeatWeeks: "1",
+    lastDate: null,
+  };
+}
+
+export function buildStoredValues(appointment: Appointment): AppointmentFormInput {
+  const { therapistId, date, time, durationMin, locationType, repeatWeeks, lastDate } = appointment;
+  return {
+    therapistId: therapistId ?? "",
+    credit: "",
+    date,
+    time,
+    durationMin: String(durationMin),
+    locationType,
+    repeatWeeks: String(repeatWeeks ?? ""),
+    lastDate,
+  };
+}
