@@ -11,6 +11,7 @@ import { startServer, type ServerOptions } from "../backend/src/server";
 import { BROWSER_TARGET, EXPO_CLI_PATH, PHONE_TARGET, type ExpoTarget } from "./expo";
 import { loadDevKeys } from "./keys";
 import { startMailbox } from "./mailbox";
+import { startPdfRenderer } from "./pdfRenderer";
 import { createDatabaseIfMissing, getDevDatabaseUrl } from "./postgres";
 import { createLoggingPushSender } from "./pushSender";
 import { createSampleDataIfMissing, describeSampleLogins } from "./sample";
@@ -84,6 +85,7 @@ ${describeSampleLogins()}
 Press Ctrl-C to stop.
 `);
 
+  if (!networkAddress) process.env.EXPO_PUBLIC_PDF_RENDERER_URL = await startPdfRenderer(BROWSER_APP_URL);
   const exitCode = await runExpo(networkAddress ? PHONE_TARGET : BROWSER_TARGET, settings.PUBLIC_URL);
   await server.stop();
   await mailbox.stop();

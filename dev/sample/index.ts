@@ -7,6 +7,7 @@ import { findMailedCode } from "../mailedCode";
 import { createCircles } from "./circles";
 import { PEOPLE, SAMPLE_PASSWORD, SAMPLE_WEEK_COUNT } from "./content";
 import { createPosts, logSessions, updateGoals } from "./history";
+import { createNotes } from "./notes";
 import { getSampleEmail, signUpPeople } from "./people";
 
 /** Keeps the sample accounts' mail out of the mailbox and hands their codes to the caller. */
@@ -50,6 +51,7 @@ export async function createSampleData({
     await logSessions(people, maya, week);
     await updateGoals(people, maya, week);
     await createPosts(people, maya, week);
+    await createNotes(people, maya, week);
     // Keeps every token from expiring as the clock advances.
     for (const person of Object.values(people)) await person.callEndpoint("getAccount");
   }

@@ -1,11 +1,12 @@
-import { printAsync } from "expo-print";
+import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { createDocumentOutput } from "../src/device/phone/documents";
 
 /** File contents by URI. */
 const mockFiles = new Map<string, string>();
 
-jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+jest.mock("expo-localization", () => ({ getLocales: () => [{ regionCode: "GB" }] }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-file-system", () => {
@@ -13,7 +14,7 @@ jest.mock("expo-file-system", () => {
     uri: string;
 
     constructor(parent, name) {
-      this.uri = `${parent.uri}/${name}`;
+      this.uri = name ? `${parent.uri}/${name}` : parent;
     }
 
     get exists() {
@@ -24,6 +25,10 @@ jest.mock("expo-file-system", () => {
 
     write(text) {
       mockFiles.set(this.uri, text);
+    }
+
+    copy(target) {
+      target.write(mockFiles.get(this.uri));
     }
 
     delete() {
@@ -82,10 +87,34 @@ test("a failed share leaves no file", async () => {
   expect(mockFiles.size).toBe(0);
 });
 
-test("a file left by a crash is deleted at the next launch", () => {
-  mockFiles.set("cache/shared/earlier/review.txt", "Review");
+describe("a PDF", () => {
+  beforeEach(() => {
+    jest.mocked(printToFileAsync).mockImplementation(async () => {
+      mockFiles.set("cache/Print/random.pdf", "PDF");
+      return { uri: "cache/Print/random.pdf", numberOfPages: 1 };
+    });
+    return createDocumentOutput().sharePdf("about-me.pdf", "<p>About me</p>");
+  });
 
-  createDocumentOutput();
+  test("is rendered on the region's paper", () => {
+    expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+  });
 
-  expect(mockFiles.size).toBe(0);
+  test("exists only under its own name, until the delayed deletion", () => {
+    expect([...mockFiles]).toEqual([[expect.stringMatching(/about-me\.pdf$/), "PDF"]]);
+
+    jest.runOnlyPendingTimers();
+    expect(mockFiles.size).toBe(0);
+  });
 });
+
+test.each(["cache/shared/earlier/review.txt", "cache/Print/earlier.pdf"])(
+  "%s, left by a crash, is deleted at the next launch",
+  (uri) => {
+    mockFiles.set(uri, "Review");
+
+    createDocumentOutput();
+
+    expect(mockFiles.size).toBe(0);
+  },
+);

@@ -16,7 +16,7 @@ function buildTrackedGoal(overrides = {}, values = [30, 40, 65]) {
 function buildPack(reviewOverrides, firstName = "Robin") {
   const period = { from: "2026-03-01", to: "2026-03-31" };
   return buildReviewPack({
-    review: { period, goals: [], sessionTime: [], nextSteps: [], ...reviewOverrides },
+    review: { period, goals: [], sessionTime: [], nextSteps: [], wins: [], changes: [], ...reviewOverrides },
     child: { firstName, timeZone: "UTC" },
     areas: BUNDLED_CARE_AREAS,
     areasLabel: "All areas",

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { getDistinctChildName } from "../format/childNames";
 import { useChildren } from "../hooks/useChildren";
+import { AboutMeEditorScreen } from "../screens/aboutMe/AboutMeEditorScreen";
+import { AboutMeScreen } from "../screens/aboutMe/AboutMeScreen";
 import { BoardScreen } from "../screens/board/BoardScreen";
 import { AddChildScreen } from "../screens/children/AddChildScreen";
 import { ChildrenScreen } from "../screens/children/ChildrenScreen";
@@ -19,6 +21,8 @@ import { GoalsScreen } from "../screens/goals/GoalsScreen";
 import { ChildHomeScreen } from "../screens/home/ChildHomeScreen";
 import { ChildMoreScreen } from "../screens/home/ChildMoreScreen";
 import { LogSessionScreen } from "../screens/logSession/LogSessionScreen";
+import { NoteEditorScreen } from "../screens/notes/NoteEditorScreen";
+import { NotesScreen } from "../screens/notes/NotesScreen";
 import { GoalProgressScreen } from "../screens/progress/GoalProgressScreen";
 import { ProgressScreen } from "../screens/progress/ProgressScreen";
 import { RemindersScreen } from "../screens/reminders/RemindersScreen";
@@ -83,6 +87,10 @@ export function ChildrenStack({
       <Stack.Screen name="Progress" component={ProgressScreen} />
       <Stack.Screen name="ReviewPack" component={ReviewPackScreen} />
       <Stack.Screen name="Board" component={BoardScreen} />
+      <Stack.Screen name="AboutMe" component={AboutMeScreen} />
+      <Stack.Screen name="AboutMeEditor" component={AboutMeEditorScreen} />
+      <Stack.Screen name="Notes" component={NotesScreen} />
+      <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
       <Stack.Screen name="Circle" component={CircleScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Member" component={MemberScreen} />

@@ -1,4 +1,4 @@
-import type { Goal, GoalStatus } from "@inchstones/core";
+import type { Goal, GoalStatus, NoteKind } from "@inchstones/core";
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { SessionPreset } from "../features/sessionDraft/sessionSetup";
@@ -50,8 +50,9 @@ export type ChildrenRoutes = {
   PracticeEditor: ChildParams & { goalId: string; practiceId?: string };
   AboutMe: ChildParams;
   AboutMeEditor: ChildParams;
-  Notes: ChildParams & { noteId?: string };
-  NoteEditor: ChildParams & { noteId?: string };
+  /** `kind` filters the list, and `noteId` opens that note over it. */
+  Notes: ChildParams & { noteId?: string; kind?: NoteKind };
+  NoteEditor: ChildParams & { noteId?: string; kind?: NoteKind };
   Schedule: ChildParams;
   AppointmentEditor: ChildParams & { appointmentId?: string };
   AllowanceEditor: ChildParams & { allowanceId?: string };

@@ -29,6 +29,8 @@ export function ChartTouchLayer({ points, tone, onPressPoint }: ChartTouchLayerP
   }
 
   function releasePoint(event: GestureResponderEvent): void {
+    // Otherwise the touch can also click whatever the next screen has at this position.
+    event.preventDefault();
     const point = findNearestPoint(event);
     setPressedPoint(undefined);
     if (point) onPressPoint(point.sessionId);

@@ -7,8 +7,9 @@ import { AppText } from "../AppText";
 import { useIsWideLayout } from "../Grid";
 import { Column } from "../Layout";
 import { SegmentedControl } from "../SegmentedControl";
+import { ChangeCaptions } from "./ChangeCaptions";
 import type { ChartData } from "./chartAxes";
-import { buildChartGeometry } from "./chartGeometry";
+import { buildChartGeometry, type PlottedPoint } from "./chartGeometry";
 import { ChartGuides } from "./ChartGuides";
 import { ChartLegend } from "./ChartLegend";
 import { ChartSeries } from "./ChartSeries";
@@ -25,6 +26,15 @@ interface GoalChartProps {
   data: ChartData;
   canChooseSplit?: boolean;
   onPressPoint(sessionId: string): void;
+}
+
+/** An imported entry has no session to open. */
+function omitImportedPoints(points: PlottedPoint[], { progress }: ChartData): PlottedPoint[] {
+  const imported = progress.points.filter(
+    ({ authorKey, locationType }) => !authorKey && locationType === null,
+  );
+  const importedIds = new Set(imported.map(({ sessionId }) => sessionId));
+  return points.filter(({ sessionId }) => !importedIds.has(sessionId));
 }
 
 /** Renders nothing for a period without entries. Show `describeChart` with it, for those who cannot see it. */
@@ -67,7 +77,11 @@ export function GoalChart({ data, canChooseSplit = true, onPressPoint }: GoalCha
           <ChartGuides geometry={geometry} />
           <ChartSeries geometry={geometry} tone={tone} />
         </View>
-        <ChartTouchLayer points={geometry.points} tone={tone} onPressPoint={onPressPoint} />
+        <ChartTouchLayer
+          points={omitImportedPoints(geometry.points, data)}
+          tone={tone}
+          onPressPoint={onPressPoint}
+        />
       </View>
       {split !== "none" && <ChartLegend series={geometry.series} />}
       {canChooseSplit && splits.length > 1 && (
@@ -78,6 +92,7 @@ export function GoalChart({ data, canChooseSplit = true, onPressPoint }: GoalCha
           onChange={setChosenSplit}
         />
       )}
+      <ChangeCaptions data={data} />
     </Column>
   );
 }

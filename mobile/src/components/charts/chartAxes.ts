@@ -19,6 +19,8 @@ export interface Axis {
 
 /** d3 takes this as a hint, and returns the nearest count that gives round values. */
 const TICK_COUNT = 4;
+/** In seconds. Ticks of a long duration fall on whole hours or minutes. */
+const DURATION_UNITS = [3600, 60];
 const MIN_SPAN_DAYS = 6;
 const MAX_DAYS_WITHOUT_YEAR = 330;
 /** How far the date axis may extend towards the target date, as a share of the period's length. */
@@ -28,13 +30,16 @@ export function buildValueAxis({ goal, progress }: ChartData): Axis {
   const measure = MEASURES[goal.measureType];
   const values = [measure.min + 1, goal.baseline, goal.target, ...progress.points.map(({ value }) => value)];
   const highest = measure.axis === "full-range" ? measure.max : Math.ceil(Math.max(...values));
-  // No more ticks than whole numbers, so that no tick is a fraction.
-  const tickCount = Math.min(TICK_COUNT, highest - measure.min);
-  const scale = scaleLinear().domain([measure.min, highest]).nice(tickCount);
-  const [min, max] = scale.domain() as [number, number];
+  const unit =
+    (measure.format === "duration" && DURATION_UNITS.find((seconds) => highest >= 2 * seconds)) || 1;
+  const highestInUnits = Math.ceil(highest / unit);
+  // No more ticks than whole units, so that no tick is a fraction.
+  const tickCount = Math.min(TICK_COUNT, highestInUnits - measure.min);
+  const scale = scaleLinear().domain([measure.min, highestInUnits]).nice(tickCount);
+  const [min, max] = scale.domain().map((bound) => bound * unit) as [number, number];
   const ticks = scale
     .ticks(tickCount)
-    .map((position) => ({ position, text: formatLeadingValue(goal, position) }));
+    .map((tick) => ({ position: tick * unit, text: formatLeadingValue(goal, tick * unit) }));
   return { min, max, ticks };
 }
 

@@ -28,16 +28,24 @@ function groupByAuthor({ points, authorAverages }: GoalProgress): PointGroup[] {
       average,
     })),
     // Only unsent entries can have an author that the server did not list.
-    { label: t("charts.split.you"), points: points.filter(({ authorKey }) => !authorKeys.has(authorKey)) },
+    {
+      label: t("charts.split.you"),
+      points: points.filter(({ authorKey }) => authorKey && !authorKeys.has(authorKey)),
+    },
+    { label: t("charts.split.unattributed"), points: points.filter(({ authorKey }) => !authorKey) },
   ];
 }
 
 function groupByLocation({ points, locationAverages }: GoalProgress): PointGroup[] {
-  return locationAverages.map((average) => ({
+  const groups = locationAverages.map((average) => ({
     label: t(`labels.location.${average.locationType}`),
     points: points.filter(({ locationType }) => locationType === average.locationType),
     average,
   }));
+  return [
+    ...groups,
+    { label: t("charts.split.unattributed"), points: points.filter(({ locationType }) => !locationType) },
+  ];
 }
 
 function listGroups(progress: GoalProgress, split: Split): PointGroup[] {

@@ -4,7 +4,7 @@ import { formatShortValue } from "../../format/progress";
 import { t } from "../../i18n";
 import { getAimInterval, type Axis, type ChartData } from "./chartAxes";
 import type { ChartChange } from "./chartChanges";
-import type { LabelCandidates, LineSegment } from "./chartLabels";
+import { estimateTextWidth, type LabelCandidates, type LineSegment } from "./chartLabels";
 
 /** Each reference line has its own dash pattern, so that none depends on colour. */
 export const LINE_STYLES = {
@@ -116,11 +116,17 @@ export function buildAimGuides(plot: Plot, data: ChartData, dateAxis: Axis): Gui
 }
 
 export function buildChangeGuides(plot: Plot, changes: ChartChange[]): Guide[] {
-  return changes.map(({ epochMs, text }) => {
+  return changes.map(({ epochMs, text, shortText = text }, index) => {
     const x = plot.getX(epochMs);
+    const isCrowded = changes.some(
+      (other, otherIndex) =>
+        otherIndex !== index &&
+        Math.abs(plot.getX(other.epochMs) - x) < estimateTextWidth(text, plot.fontSize),
+    );
+    const texts = isCrowded ? [shortText] : [text, shortText];
     return {
       line: { kind: "change", x1: x, y1: plot.fontSize + LABEL_GAP, x2: x, y2: plot.bottom },
-      label: [{ text, x, y: plot.fontSize, anchor: "middle" }],
+      label: texts.map((candidate) => ({ text: candidate, x, y: plot.fontSize, anchor: "middle" })),
     };
   });
 }

@@ -1,8 +1,10 @@
 import { MINUTE_MS } from "@inchstones/core";
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
-import { printAsync } from "expo-print";
+import { getLocales } from "expo-localization";
+import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { getPaperFormat, PAPER_SIZES } from "../paperSize";
 import { runWithStallTimeout } from "../stallTimeout";
 import type { DocumentOutput, SharedFile } from "../types/documents";
 
@@ -15,12 +17,25 @@ const PRINT_CANCELLED_CODE = "ERR_PRINT_INCOMPLETE";
  * activity is cancelled and the sheet stays open.
  */
 const DELETE_DELAY_MS = 5 * MINUTE_MS;
+/** Where `printToFileAsync` writes, within the cache directory, on both platforms. */
+const PRINT_DIRECTORY_NAME = "Print";
 
 async function printHtml(html: string): Promise<void> {
   try {
     await printAsync({ html, margins: IOS_PAGE_MARGINS });
   } catch (error) {
     if ((error as { code?: string }).code !== PRINT_CANCELLED_CODE) throw error;
+  }
+}
+
+async function writePdf(html: string, target: File): Promise<void> {
+  const paperSize = PAPER_SIZES[getPaperFormat(getLocales()[0].regionCode)];
+  const { uri } = await printToFileAsync({ html, ...paperSize, margins: IOS_PAGE_MARGINS });
+  const rendered = new File(uri);
+  try {
+    await rendered.copy(target);
+  } finally {
+    rendered.delete();
   }
 }
 
@@ -32,6 +47,7 @@ export function createDocumentOutput(): DocumentOutput {
   const rootDirectory = new Directory(Paths.cache, "shared");
   // Removes the files of a previous run that ended before it could delete them.
   deleteDirectory(rootDirectory);
+  deleteDirectory(new Directory(Paths.cache, PRINT_DIRECTORY_NAME));
 
   async function shareFile(
     { fileName, mimeType }: SharedFile,
@@ -53,6 +69,8 @@ export function createDocumentOutput(): DocumentOutput {
 
   return {
     printHtml,
+    sharePdf: (fileName, html) =>
+      shareFile({ fileName, mimeType: "application/pdf" }, (target) => writePdf(html, target)),
     shareText: (file, text) => shareFile(file, (target) => target.write(text)),
     shareDownload: (file, url, headers) =>
       shareFile(file, (target) =>

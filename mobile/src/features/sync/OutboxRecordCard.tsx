@@ -52,6 +52,10 @@ function useRecordActions(record: OutboxRecord, hasAccess: boolean): CardAction[
   const actions: CardAction[] = [];
   if (record.failure && isRetryable(record))
     actions.push({ label: t("common.retry"), icon: "refresh", run: () => retryRecord(getRecordKey(record)) });
+  if (record.kind === "note" && record.failure?.code === "edit-conflict") {
+    const openNotes = (): void => navigation.navigate("Notes", { childId: record.revision.childId });
+    return [{ label: t("notes.unsent.open"), icon: "reader-outline", run: openNotes }];
+  }
   if (record.kind !== "session") return actions;
 
   const { id, childId, deleted } = record.revision;

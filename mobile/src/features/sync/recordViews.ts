@@ -4,6 +4,7 @@ import { t } from "../../i18n";
 import type { OutboxKindName, OutboxRecord } from "../../offline/outbox/kinds";
 import type { SessionLabels } from "../../offline/outbox/kinds/session";
 import { buildSeenMarkView } from "../activity/seenMarkView";
+import { buildNoteView } from "../notes/noteRecordView";
 import { buildCheckInView } from "../practices/checkInView";
 import { buildVisitView } from "../schedule/visitRecordView";
 import { formatRevisionText } from "./revisionText";
@@ -106,6 +107,7 @@ const VIEW_BUILDERS: {
   session: buildSessionView,
   addendum: buildAddendumView,
   reminder: buildReminderView,
+  note: buildNoteView,
   visit: buildVisitView,
   seenMark: buildSeenMarkView,
   checkIn: buildCheckInView,

@@ -7,6 +7,7 @@ import { Page } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
 import { ShortcutGrid } from "../../components/Tiles";
 import { UnreadableNotice } from "../../components/UnreadableNotice";
+import { SafetyAlerts } from "../../features/aboutMe/SafetyAlerts";
 import { GettingStarted } from "../../features/goals/GettingStarted";
 import { CircleHoldNotice } from "../../features/members/HoldNotices";
 import { DraftTag } from "../../features/sessions/DraftTag";
@@ -68,8 +69,12 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
       addAction={
         canLog && { label: t("common.logSession"), onPress: () => navigation.navigate("LogSession", params) }
       }
+      secondaryAction={
+        canLog && { label: t("notes.add"), onPress: () => navigation.navigate("NoteEditor", params) }
+      }
       onRefresh={refreshData}
     >
+      <SafetyAlerts />
       <CircleHoldNotice />
       {child.unreadable && <UnreadableNotice message={t("home.unreadable")} />}
       <DraftTag childId={child.id} />

@@ -9,7 +9,6 @@ import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
 import { useAppNavigation, type ChildrenRoutes } from "../../navigation/routes";
 import type { IconName } from "../../theme";
-import { NotesSection } from "./NotesSection";
 
 interface Destination {
   route: keyof ChildrenRoutes;
@@ -19,6 +18,8 @@ interface Destination {
 }
 
 const DESTINATIONS = [
+  { route: "AboutMe", title: "aboutMe.title", icon: "happy-outline", permission: "read" },
+  { route: "Notes", title: "notes.menuTitle", icon: "star-outline", permission: "read" },
   { route: "ReviewPack", title: "home.more.reviewPack", icon: "print-outline", permission: "read" },
   { route: "Export", title: "home.more.export", icon: "download-outline", permission: "read" },
   {
@@ -38,7 +39,6 @@ export function ChildMoreScreen(): ReactNode {
 
   return (
     <Page title={t("home.more.title")}>
-      <NotesSection />
       <RowGroup>
         {destinations.map(({ route, title, icon }) => (
           <ItemRow

@@ -9,10 +9,11 @@ import type { PackGoal } from "./packGoals";
 
 /** A goal as it will be printed, so its chart offers no choice of lines. */
 export const PackGoalCard = memo(function PackGoalCard({ packGoal }: { packGoal: PackGoal }): ReactNode {
-  const { chart, concern, tags, headline, range, sentence, notes } = packGoal;
+  const { chart, wording, concern, tags, headline, range, sentence, notes } = packGoal;
   const openSession = useOpenSession(chart.goal.childId);
   return (
     <GoalProgressCard item={packGoal}>
+      {wording.length > 0 && <AppText variant="small">{wording.join("\n")}</AppText>}
       {concern ? <Notice tone="warning" icon="chatbubbles-outline" message={concern} /> : null}
       <GoalHeadline tags={tags} headline={headline} />
       <AppText variant="small" tone="neutral">

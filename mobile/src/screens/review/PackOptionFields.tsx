@@ -11,12 +11,15 @@ import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
 import type { PackOptions, ParsedPackOptions } from "./packOptions";
+import { ParentNotesField } from "./ParentNotesField";
 
 const PERIOD_PRESETS = [
   { labelKey: "review.options.monthCount", unit: "months", count: 3 },
   { labelKey: "review.options.monthCount", unit: "months", count: 6 },
   { labelKey: "review.options.yearCount", unit: "years", count: 1 },
 ] as const;
+
+const PACK_NOTE_KINDS = ["change", "win"] as const;
 
 interface PackOptionFieldsProps {
   options: PackOptions;
@@ -71,6 +74,16 @@ export function PackOptionFields({ options, errors, onChange }: PackOptionFields
         onChange={(areaChoice) => onChange({ areaChoice })}
         error={errors.areaChoice}
       />
+      {!errors.dates &&
+        PACK_NOTE_KINDS.map((kind) => (
+          <ParentNotesField
+            key={kind}
+            kind={kind}
+            period={options}
+            value={options.parentNoteIds ?? []}
+            onChange={(parentNoteIds) => onChange({ parentNoteIds })}
+          />
+        ))}
       <LabeledInput
         label={t("review.options.statement")}
         hint={t("review.options.statementHint")}

@@ -1,4 +1,5 @@
 import type { ChartData } from "../../components/charts/chartAxes";
+import { describeChangeCaveat, listChangeCaptions } from "../../components/charts/chartChanges";
 import {
   buildChartGeometry,
   type ChartGeometry,
@@ -8,8 +9,8 @@ import type { ChartLabel } from "../../components/charts/chartLabels";
 import { suggestSplit } from "../../components/charts/chartSplit";
 import { LINE_STYLES, type ChartLine } from "../../components/charts/guideGeometry";
 import { LEGEND_SAMPLE, type SeriesStyle } from "../../components/charts/seriesStyles";
+import { markup, type Markup } from "../../format/markup";
 import { t } from "../../i18n";
-import { markup, type Markup } from "./markup";
 
 const CHART_SIZE = { width: 640, height: 170, fontSize: 11 };
 
@@ -51,7 +52,7 @@ function renderLegendItem({ label, detail, style }: PlottedSeries): Markup {
   </span>`;
 }
 
-/** The screen's chart as inline SVG in black and grey, with a legend if it has several lines. */
+/** The screen's chart as inline SVG in black and grey, with its legend and the captions of its changes. */
 export function renderChartSvg(data: ChartData): Markup {
   const geometry = buildChartGeometry(data, CHART_SIZE, suggestSplit(data.progress));
   const { width, height, fontSize, lines, labels, series } = geometry;
@@ -62,5 +63,7 @@ export function renderChartSvg(data: ChartData): Markup {
       ${labels.map(renderLabel)}
       ${series.map((line) => renderSeries(line, geometry))}
     </svg>
-    ${series.length > 1 && markup`<p class="legend">${series.map(renderLegendItem)}</p>`}`;
+    ${series.length > 1 && markup`<p class="legend">${series.map(renderLegendItem)}</p>`}
+    ${listChangeCaptions(data).map(({ heading, text }) => markup`<p><strong><bdi>${heading}</bdi></strong> ${text}</p>`)}
+    <p class="detail">${describeChangeCaveat(data)}</p>`;
 }

@@ -5,6 +5,7 @@ import { buildGoalListItems, type GoalListItem } from "../../features/progress/g
 import { summarizeGoal, type GoalSummary } from "../../features/progress/goalSummary";
 import { describeChart } from "../../format/chartText";
 import { formatDate } from "../../format/dates";
+import { describeGoalTerms, describeSuccess } from "../../format/goalTerms";
 import { formatGoalValue } from "../../format/numbers";
 import {
   describeGoalRange,
@@ -17,6 +18,8 @@ import { t } from "../../i18n";
 
 export interface PackGoal extends GoalListItem, GoalSummary {
   title: string;
+  /** The goal's description, the help that is allowed and its success rule. */
+  wording: string[];
   /** Said before the headline. */
   concern: string | undefined;
   range: string;
@@ -40,7 +43,11 @@ function listGoalNotes({ goal, progress, timeZone }: ChartData, periodStart: Dat
   const notes: string[] = [];
   if (latestPercent !== null)
     notes.push(t("review.goals.latestPercent", { percent: formatPercent(latestPercent) }));
-  if (latestPercent === 100) notes.push(describeRecentAtTarget(progress));
+  const success = describeSuccess(goal, progress);
+  if (progress.success?.met) notes.push(t("review.goals.ruleMet"));
+  else if (success) notes.push(t("review.goals.ruleProgress", { status: success }));
+  else if (latestPercent === 100 && goal.countBasis !== "total") notes.push(describeRecentAtTarget(progress));
+  if (progress.followsSessionLength) notes.push(t("home.reading.followsLengthDetail"));
 
   const averages = locationAverages
     .filter(({ entryCount }) => entryCount > 0)
@@ -64,10 +71,14 @@ function buildPackGoal(item: GoalListItem, periodStart: Date): PackGoal {
   return {
     ...item,
     title: goal.title,
+    wording: [goal.description, ...describeGoalTerms(goal)].filter(Boolean),
     concern: progress.overall.recentDrop ? t("review.goals.recentDrop") : undefined,
     headline: progress.entryCount > 0 ? headline : t("review.goals.noEntries"),
     // An early reading has no tag, and a pack shows the period's trend nowhere else.
-    tags: progress.overall.verdict === "too-early" ? [...tags, buildTrendTag(progress)] : tags,
+    tags:
+      progress.overall.verdict === "too-early" && goal.countBasis !== "total"
+        ? [...tags, buildTrendTag(progress)]
+        : tags,
     range: describeGoalRange(goal),
     sentence: [describeStartAndEnd(item.chart), describeChart(goal, progress, timeZone)]
       .filter(Boolean)

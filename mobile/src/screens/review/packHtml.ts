@@ -1,9 +1,9 @@
 import type { Table, TableRow } from "../../components/charts/table";
 import type { Paragraph } from "../../features/progress/ParagraphList";
 import { describeChartScale } from "../../format/chartText";
-import { getLanguage, t } from "../../i18n";
+import { markup, renderDocument, type Markup } from "../../format/markup";
+import { t } from "../../i18n";
 import { renderChartSvg } from "./chartSvg";
-import { markup, type Markup } from "./markup";
 import type { PackGoal } from "./packGoals";
 import type { PackSection, ReviewPack } from "./reviewPack";
 
@@ -34,7 +34,7 @@ const STYLESHEET = markup`
   .tags { flex: none; max-width: 55%; display: flex; flex-wrap: wrap; justify-content: flex-end; gap: 2pt 4pt; }
   .tag { padding: 0.5pt 5pt; border: 0.75pt solid #000; border-radius: 8pt; font-size: 9pt; }
   .paragraph { margin-top: 6pt; }
-  .paragraph p { white-space: pre-wrap; unicode-bidi: plaintext; }
+  .wording, .paragraph p { white-space: pre-wrap; unicode-bidi: plaintext; }
 `;
 
 /** Keeping a longer section on one page would leave a large gap before it. */
@@ -68,7 +68,7 @@ function renderSection({ title, description, tables = [], paragraphs = [] }: Pac
 
 /** The first goal holds the section's heading, so that a page never ends between them. */
 function renderGoal(packGoal: PackGoal, index: number): Markup {
-  const { chart, title, areaHeading, concern, range, headline, tags, sentence, notes } = packGoal;
+  const { chart, title, wording, areaHeading, concern, range, headline, tags, sentence, notes } = packGoal;
   const detailText = [areaHeading, range, describeChartScale(chart.goal, chart.progress)]
     .filter(Boolean)
     .join(" · ");
@@ -79,6 +79,7 @@ function renderGoal(packGoal: PackGoal, index: number): Markup {
       <p class="tags">${tags.map(({ label }) => markup`<span class="tag">${label}</span>`)}</p>
     </div>
     <p class="detail">${detailText}</p>
+    ${wording.map((text) => markup`<p class="wording">${text}</p>`)}
     ${concern && markup`<p class="concern">${concern}</p>`}
     <p class="headline">${headline}</p>
     ${chart.progress.points.length > 0 && renderChartSvg(chart)}
@@ -87,22 +88,15 @@ function renderGoal(packGoal: PackGoal, index: number): Markup {
   </article>`;
 }
 
-/** The document's title becomes the PDF's file name, so it holds nothing about the child. */
 export function renderPackHtml(pack: ReviewPack): string {
-  return markup`<!doctype html>
-    <html lang="${getLanguage()}">
-      <head>
-        <meta charset="utf-8">
-        <meta name="viewport" content="width=device-width, initial-scale=1">
-        <title>${t("review.pack.documentTitle")}</title>
-        <style>${STYLESHEET}</style>
-      </head>
-      <body>
-        <h1>${pack.title}</h1>
-        <p>${pack.subtitle}</p>
-        ${pack.openingSections.map(renderSection)}
-        ${pack.goals.map(renderGoal)}
-        ${pack.closingSections.map(renderSection)}
-      </body>
-    </html>`.source;
+  return renderDocument({
+    title: t("review.pack.documentTitle"),
+    stylesheet: STYLESHEET,
+    body: markup`
+      <h1>${pack.title}</h1>
+      <p>${pack.subtitle}</p>
+      ${pack.openingSections.map(renderSection)}
+      ${pack.goals.map(renderGoal)}
+      ${pack.closingSections.map(renderSection)}`,
+  });
 }

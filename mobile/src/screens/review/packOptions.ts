@@ -14,6 +14,8 @@ export interface PackOptions {
   to: string;
   areaChoice: AreaChoice;
   statement: string;
+  /** The parents-only notes that are ticked. */
+  parentNoteIds?: string[];
 }
 
 export interface ParsedPackOptions {
@@ -29,9 +31,15 @@ function translateFirstIssue(error: ZodError | undefined): string | undefined {
   return issue && translateIssue(issue, t);
 }
 
-export function parsePackOptions({ from, to, areaChoice, statement }: PackOptions): ParsedPackOptions {
+export function parsePackOptions({
+  from,
+  to,
+  areaChoice,
+  statement,
+  parentNoteIds,
+}: PackOptions): ParsedPackOptions {
   const areaResult = areaChoiceSchema.safeParse(areaChoice);
-  const requestResult = reviewRequestSchema.safeParse({ from, to, areaKeys: areaResult.data });
+  const requestResult = reviewRequestSchema.safeParse({ from, to, areaKeys: areaResult.data, parentNoteIds });
   const statementResult = familyStatementField.safeParse(statement);
   return {
     request: areaResult.success ? requestResult.data : undefined,

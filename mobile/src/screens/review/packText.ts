@@ -1,3 +1,4 @@
+import { describeChangeCaveat, listChangeCaptions } from "../../components/charts/chartChanges";
 import { splitPoints, suggestSplit } from "../../components/charts/chartSplit";
 import { describeTableRow, type Table } from "../../components/charts/table";
 import { describeAverage } from "../../format/progress";
@@ -31,6 +32,7 @@ function listLegendLines({ goal, progress }: PackGoal["chart"]): string[] {
 function renderGoal({
   chart,
   title,
+  wording,
   areaHeading,
   concern,
   range,
@@ -41,10 +43,13 @@ function renderGoal({
 }: PackGoal): string {
   return joinLines([
     `${title} (${areaHeading})`,
+    ...wording,
     concern,
     `${[headline, ...tags.map(({ label }) => label)].join(". ")}.`,
     range,
     ...listLegendLines(chart),
+    ...listChangeCaptions(chart).flatMap(({ heading, text }) => [heading, text]),
+    describeChangeCaveat(chart),
     sentence,
     ...notes,
   ]);

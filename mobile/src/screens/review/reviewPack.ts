@@ -1,4 +1,11 @@
-import { getEndOfDate, getStartOfDate, type CareArea, type Child, type Review } from "@inchstones/core";
+import {
+  getEndOfDate,
+  getStartOfDate,
+  type CareArea,
+  type Child,
+  type Note,
+  type Review,
+} from "@inchstones/core";
 import type { Table } from "../../components/charts/table";
 import { buildAreaTable } from "../../features/progress/areaTable";
 import type { Paragraph } from "../../features/progress/ParagraphList";
@@ -65,6 +72,15 @@ function buildNextStepsSection(review: Review, timeZone: string): PackSection {
   return buildListSection(t("review.nextSteps.title"), paragraphs, t("review.nextSteps.empty"));
 }
 
+/** Gives no section if there are no `notes`. */
+function buildNoteSections(title: string, notes: Note[], timeZone: string): PackSection[] {
+  const paragraphs = notes.map(({ authorName, occurredAt, body }) => ({
+    heading: `${authorName}, ${formatDate(occurredAt, timeZone)}`,
+    text: body,
+  }));
+  return paragraphs.length > 0 ? [{ title, paragraphs }] : [];
+}
+
 export function buildReviewPack({ review, child, areas, areasLabel }: ReviewPackSource): ReviewPack {
   const results = review.goals.map(({ progress }) => progress);
   const areaTable = buildAreaTable(results, areas);
@@ -82,6 +98,8 @@ export function buildReviewPack({ review, child, areas, areasLabel }: ReviewPack
         ? { title: t("progress.areas.title"), description: t("progress.areas.note"), tables: [areaTable] }
         : { title: t("progress.areas.title"), paragraphs: [{ text: t("review.pack.noGoals") }] },
       buildAchievedSection(review, child.timeZone),
+      ...buildNoteSections(t("review.pack.wins"), review.wins, child.timeZone),
+      ...buildNoteSections(t("review.pack.changes"), review.changes, child.timeZone),
       buildTimeSection(review),
       buildNextStepsSection(review, child.timeZone),
       { title: t("progress.guide.title"), paragraphs: buildReadingGuide() },

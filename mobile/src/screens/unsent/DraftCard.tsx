@@ -31,6 +31,11 @@ const DRAFT_EDITORS: Record<DraftKind, DraftEditor> = {
     openEditor: (navigation, { childId, sessionId }) =>
       sessionId && navigation.navigate("Addendum", { childId, sessionId }),
   },
+  note: {
+    permission: "logSession",
+    openEditor: (navigation, { childId, sessionId: noteId }) =>
+      navigation.navigate("NoteEditor", { childId, noteId }),
+  },
   post: {
     permission: "writeBoard",
     openEditor: (navigation, { childId }) => navigation.navigate("Board", { childId }),
@@ -93,6 +98,7 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
 
   if (!hasPermission(membership, permission))
     return <DraftCardView draft={draft} blockedMessage={t(`unsent.draft.forbidden.${draft.kind}`)} />;
-  if (draft.sessionId) return <SessionDraftCard draft={draft} sessionId={draft.sessionId} />;
+  if (draft.sessionId && draft.kind !== "note")
+    return <SessionDraftCard draft={draft} sessionId={draft.sessionId} />;
   return <DraftCardView draft={draft} />;
 }

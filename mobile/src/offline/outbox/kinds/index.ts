@@ -2,6 +2,7 @@ import { z } from "zod";
 import { deliveryStateSchema, type OutboxKind } from "../outboxRecord";
 import { addendumKind } from "./addendum";
 import { checkInKind } from "./checkIn";
+import { noteKind } from "./note";
 import { openingKind } from "./opening";
 import { reminderKind } from "./reminder";
 import { seenMarkKind } from "./seenMark";
@@ -13,6 +14,7 @@ export const OUTBOX_KINDS = {
   session: sessionKind,
   addendum: addendumKind,
   reminder: reminderKind,
+  note: noteKind,
   visit: visitKind,
   seenMark: seenMarkKind,
   checkIn: checkInKind,

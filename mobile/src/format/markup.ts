@@ -1,3 +1,5 @@
+import { getLanguage } from "../i18n";
+
 /** Markup whose interpolated text is already escaped. */
 export interface Markup {
   source: string;
@@ -15,4 +17,26 @@ function serializeValue(value: MarkupValue): string {
 /** A template tag that escapes every interpolated string, and omits `undefined` and `false`. */
 export function markup(literals: TemplateStringsArray, ...values: MarkupValue[]): Markup {
   return { source: literals.map((literal, index) => literal + serializeValue(values[index])).join("") };
+}
+
+/** `title` can become a print job's name or a file name, so it must hold nothing about a child. */
+export function renderDocument({
+  title,
+  stylesheet,
+  body,
+}: {
+  title: string;
+  stylesheet: Markup;
+  body: Markup;
+}): string {
+  return markup`<!doctype html>
+    <html lang="${getLanguage()}">
+      <head>
+        <meta charset="utf-8">
+        <meta name="viewport" content="width=device-width, initial-scale=1">
+        <title>${title}</title>
+        <style>${stylesheet}</style>
+      </head>
+      <body>${body}</body>
+    </html>`.source;
 }

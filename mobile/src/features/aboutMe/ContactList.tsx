@@ -1,0 +1,29 @@
+import { buildDialUrl, type Contact } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { Linking } from "react-native";
+import { ItemRow } from "../../components/ItemRow";
+import { ErrorNotice } from "../../components/Notice";
+import { RowGroup } from "../../components/Panel";
+import { Section } from "../../components/Section";
+import { t } from "../../i18n";
+
+export function ContactList({ contacts }: { contacts: Contact[] }): ReactNode {
+  const [hasFailed, setHasFailed] = useState(false);
+  if (contacts.length === 0) return null;
+  return (
+    <Section title={t("aboutMe.fields.contacts")}>
+      <RowGroup>
+        {contacts.map(({ name, phone }, index) => (
+          <ItemRow
+            key={index}
+            icon="call-outline"
+            title={name}
+            subtitle={phone}
+            onPress={() => Linking.openURL(buildDialUrl(phone)).catch(() => setHasFailed(true))}
+          />
+        ))}
+      </RowGroup>
+      <ErrorNotice message={hasFailed ? t("aboutMe.callFailed") : undefined} />
+    </Section>
+  );
+}

@@ -1,0 +1,76 @@
+import { EMPTY_ABOUT_ME, type AlertField } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Icon } from "../../components/Icon";
+import { Column } from "../../components/Layout";
+import { ModalSheet } from "../../components/ModalSheet";
+import { Touchable } from "../../components/Touchable";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useHome } from "../../hooks/useHome";
+import { t } from "../../i18n";
+import { RADII, SPACE, usePalette } from "../../theme";
+import { joinLines, listAlerts, type AboutMeItem } from "./aboutMeText";
+import { AlertList } from "./AlertList";
+import { ContactList } from "./ContactList";
+
+function formatAlert({ label, value }: AboutMeItem<AlertField>): string {
+  return t("common.labeledValue", { label, value: joinLines(value) });
+}
+
+/** At most two lines, which between them name every alert. */
+function listStripLines(alerts: AboutMeItem<AlertField>[]): string[] {
+  const [first, ...others] = alerts;
+  if (!first || others.length < 2) return alerts.map(formatAlert);
+  return [formatAlert(first), others.map(({ label }) => label).join(" · ")];
+}
+
+/** The current child's safety alerts, if any. A tap shows them whole, without leaving the screen. */
+export function SafetyAlerts({ isBanner }: { isBanner?: boolean }): ReactNode {
+  const { id, firstName } = useCurrentChild();
+  const backgroundColor = usePalette().tones.danger.tint;
+  const page = useHome(id).data?.aboutMe ?? EMPTY_ABOUT_ME;
+  const [isOpen, setIsOpen] = useState(false);
+  const alerts = listAlerts(page);
+  if (alerts.length === 0) return null;
+
+  const title = t("aboutMe.safety.title", { name: firstName });
+  const lines = listStripLines(alerts);
+  return (
+    <>
+      <Touchable
+        aria-label={[title, ...alerts.map(formatAlert)].join(". ")}
+        onPress={() => setIsOpen(true)}
+        style={[styles.strip, isBanner && styles.banner, { backgroundColor }]}
+      >
+        <Icon name="warning-outline" tone="danger" />
+        <Column fill gap="none">
+          {lines.map((line) => (
+            <AppText key={line} variant="smallLabel" tone="danger" numberOfLines={lines.length > 1 ? 1 : 2}>
+              {line}
+            </AppText>
+          ))}
+        </Column>
+        <Icon name="chevron-forward" tone="danger" size={18} />
+      </Touchable>
+      {isOpen && (
+        <ModalSheet title={title} onClose={() => setIsOpen(false)}>
+          <AlertList page={page} />
+          <ContactList contacts={page.contacts} />
+        </ModalSheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADII.control,
+  },
+  banner: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
+});

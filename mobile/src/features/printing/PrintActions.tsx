@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { Row } from "../../components/Layout";
+import { ErrorNotice } from "../../components/Notice";
+import { useDevice } from "../../device/DeviceContext";
+import { buildChildFileName } from "../../format/fileNames";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { t } from "../../i18n";
+
+interface PrintActionsProps {
+  /** Follows the child's name in the PDF's file name. */
+  fileSuffix: `${string}.pdf`;
+  renderHtml(): string;
+}
+
+/** Prints a document about the current child, or shares it as a PDF. */
+export function PrintActions({ fileSuffix, renderHtml }: PrintActionsProps): ReactNode {
+  const { documents } = useDevice();
+  const fileName = buildChildFileName(useCurrentChild().firstName, fileSuffix);
+  const printing = useAsyncAction(() => documents.printHtml(renderHtml()));
+  const sharing = useAsyncAction(() => documents.sharePdf(fileName, renderHtml()));
+  return (
+    <>
+      <ErrorNotice message={printing.errorMessage ?? sharing.errorMessage} />
+      <Row wrap>
+        <ActionButton
+          label={t("review.print")}
+          icon="print-outline"
+          variant="tinted"
+          isBusy={printing.isSubmitting}
+          onPress={printing.submit}
+          style={styles.button}
+        />
+        <ActionButton
+          label={t("review.sharePdf")}
+          icon="share-outline"
+          isBusy={sharing.isSubmitting}
+          onPress={sharing.submit}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

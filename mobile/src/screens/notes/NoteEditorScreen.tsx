@@ -1,0 +1,107 @@
+import { noteKindSchema, type NoteFields } from "@inchstones/core";
+import { useRef, type ReactNode } from "react";
+import type { TextInput } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
+import { ChipGroup } from "../../components/Chips";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { LabeledInput } from "../../components/form/LabeledInput";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { Notice } from "../../components/Notice";
+import { Page } from "../../components/Page";
+import { AudiencePicker } from "../../features/notes/AudiencePicker";
+import { NOTE_STYLES } from "../../features/notes/noteStyles";
+import { t } from "../../i18n";
+import type { ScreenProps } from "../../navigation/routes";
+import { IncidentFields } from "./IncidentFields";
+import { MissingNote } from "./MissingNote";
+import { OccurredAtField } from "./OccurredAtField";
+import { useNote } from "./useNote";
+import { useNoteForm, type NoteFormOptions } from "./useNoteForm";
+
+function NoteForm(options: NoteFormOptions): ReactNode {
+  const requestConfirmation = useConfirm();
+  const { fields, errors, isRestored, changeFields, discardDraft, submission } = useNoteForm(options);
+  const bodyInput = useRef<TextInput>(null);
+
+  function chooseKind(kind: NoteFields["kind"]): void {
+    changeFields({ kind });
+    // A hard moment starts with chips, which the keyboard would cover.
+    if (kind === "incident") bodyInput.current?.blur();
+    else bodyInput.current?.focus();
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("notes.editor.discardTitle"),
+      message: t("unsent.draft.discard"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true,
+    });
+    if (isConfirmed) discardDraft();
+  }
+
+  return (
+    <Page
+      title={t(options.note ? "notes.editor.editTitle" : "notes.add")}
+      footer={
+        <>
+          <AudiencePicker value={fields} onChange={changeFields} />
+          <SubmitButton label={t("notes.editor.save")} submission={submission} />
+        </>
+      }
+    >
+      {isRestored && (
+        <Notice tone="neutral" icon="document-text-outline" message={t("notes.editor.restored")}>
+          <ActionButton label={t("notes.editor.discard")} variant="plain" onPress={confirmDiscard} />
+        </Notice>
+      )}
+      <ChipGroup
+        label={t("notes.fields.kind")}
+        options={noteKindSchema.options.map((value) => ({
+          value,
+          label: t(`notes.editor.kind.${value}`),
+          icon: NOTE_STYLES[value].icon,
+        }))}
+        value={fields.kind}
+        onChange={chooseKind}
+      />
+      {fields.kind === "incident" && (
+        <IncidentFields value={fields.incident} onChange={(incident) => changeFields({ incident })} />
+      )}
+      <LabeledInput
+        ref={bodyInput}
+        multiline
+        label={t(`notes.editor.prompt.${fields.kind}`)}
+        hint={t(`notes.editor.hint.${fields.kind}`)}
+        value={fields.body}
+        onChangeText={(body) => changeFields({ body })}
+        error={errors.body}
+      />
+      <OccurredAtField
+        value={fields.occurredAt}
+        error={errors.occurredAt}
+        onChange={(occurredAt) => changeFields({ occurredAt })}
+      />
+    </Page>
+  );
+}
+
+function SavedNoteForm({ noteId, ...options }: NoteFormOptions & { noteId: string }): ReactNode {
+  const query = useNote(noteId, options.initialKind);
+  if (query.data) return <NoteForm {...options} note={query.data} />;
+  return (
+    <Page title={t("notes.editor.editTitle")}>
+      <MissingNote query={query} />
+    </Page>
+  );
+}
+
+export function NoteEditorScreen({ navigation, route }: ScreenProps<"NoteEditor">): ReactNode {
+  const { childId, noteId, kind } = route.params;
+  const options: NoteFormOptions = {
+    initialKind: kind,
+    // A filter that would hide the saved note is cleared.
+    onSaved: (saved) => navigation.popTo("Notes", { childId, kind: saved.kind === kind ? kind : undefined }),
+  };
+  return noteId ? <SavedNoteForm {...options} noteId={noteId} /> : <NoteForm {...options} />;
+}
