@@ -1,6 +1,7 @@
 import { BOARD_SOCKET, boardEventSchema, SECOND_MS, type BoardEvent } from "@inchstones/core";
 import type { Device } from "../device/types";
-import type { SocketConnection } from "../device/types/socket";
+import type { SocketConnection, SocketHandlers } from "../device/types/socket";
+import { getLanguage } from "../i18n";
 import type { SubscribeToRequests } from "./client";
 import { isOutage } from "./requestError";
 
@@ -95,7 +96,7 @@ export function connectToBoard(options: BoardConnectionOptions): () => void {
   function startAttempt(attemptPhase: "connecting" | "connectingEarly"): void {
     phase = attemptPhase;
     setTimer(handleFailure, HANDSHAKE_TIMEOUT_MS);
-    const socket: SocketConnection = openSocket(url, token, {
+    const handlers: SocketHandlers = {
       onOpen() {
         // Android ignores a close during the handshake, and the socket then opens after all.
         if (socket !== currentSocket) return socket.close();
@@ -116,7 +117,8 @@ export function connectToBoard(options: BoardConnectionOptions): () => void {
       onClose() {
         if (socket === currentSocket) handleFailure();
       },
-    });
+    };
+    const socket = openSocket(url, token, handlers, getLanguage());
     currentSocket = socket;
   }
 

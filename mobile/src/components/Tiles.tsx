@@ -6,6 +6,7 @@ import { AppText } from "./AppText";
 import { IconTile } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Panel } from "./Panel";
+import { UnreadBadge } from "./UnreadBadge";
 
 const MIN_TILE_WIDTH = 88;
 /** The width of a shortcut and its gap. */
@@ -45,16 +46,18 @@ export interface Shortcut {
   label: string;
   icon: IconName;
   tone: ToneName;
+  unreadCount?: number;
   onPress(): void;
 }
 
-function ShortcutTile({ label, icon, tone, onPress }: Shortcut): ReactNode {
+function ShortcutTile({ label, icon, tone, unreadCount = 0, onPress }: Shortcut): ReactNode {
   return (
     <Panel onPress={onPress} style={styles.shortcut}>
       <IconTile name={icon} tone={tone} size={36} />
       <AppText variant="small" style={styles.shortcutLabel}>
         {label}
       </AppText>
+      <UnreadBadge count={unreadCount} style={styles.badge} />
     </Panel>
   );
 }
@@ -82,5 +85,6 @@ const styles = StyleSheet.create({
   metric: { gap: 0, padding: SPACE.md },
   shortcutGap: { gap: 6 },
   shortcut: { flex: 1, alignItems: "center", gap: SPACE.xs, paddingVertical: SPACE.sm, paddingHorizontal: 0 },
+  badge: { position: "absolute", top: SPACE.xs, right: SPACE.xs },
   shortcutLabel: { textAlign: "center" },
 });

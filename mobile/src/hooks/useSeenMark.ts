@@ -1,23 +1,29 @@
+import type { SeenMark } from "@inchstones/core";
 import { useIsFocused } from "@react-navigation/native";
-import { use, useEffect, useRef } from "react";
-import { useAccount } from "../auth/AccountProvider";
-import { IsChildOfflineContext } from "./useChildConnection";
+import { useCallback, useEffect, useRef } from "react";
 import { useIsForeground } from "./useIsForeground";
+import { useOutbox } from "./useOutbox";
 
-/** While the calling screen is in view, tells the server that the user has seen the child's news up to `through`. */
-export function useSeenMark(childId: string, through: string | undefined): void {
-  const { client } = useAccount();
+/** Returns a stable function that marks news as read, offline too. */
+export function useMarkSeen(): (mark: SeenMark) => void {
+  const { enqueueRecord } = useOutbox();
+  // On a full device the news only stays unread.
+  return useCallback(
+    (revision) => void enqueueRecord({ kind: "seenMark", revision }).catch(() => {}),
+    [enqueueRecord],
+  );
+}
+
+/** While the calling screen is in view, marks the child's news on `topic` as read up to `through`. */
+export function useSeenMark(childId: string, topic: string, through: string | undefined): void {
+  const markSeen = useMarkSeen();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const isOffline = use(IsChildOfflineContext);
-  const sentThrough = useRef<string>(undefined);
+  const markedThrough = useRef<string>(undefined);
 
-  // A failed request is sent again when `isOffline` changes, or when the screen is next in view.
   useEffect(() => {
-    if (!through || through === sentThrough.current || !isFocused || !isForeground) return;
-    client.callEndpoint("markSeen", { params: { id: childId }, body: { through } }).then(
-      () => (sentThrough.current = through),
-      () => {},
-    );
-  }, [client, childId, through, isFocused, isForeground, isOffline]);
+    if (!through || through === markedThrough.current || !isFocused || !isForeground) return;
+    markedThrough.current = through;
+    markSeen({ childId, topic, through });
+  }, [markSeen, childId, topic, through, isFocused, isForeground]);
 }

@@ -7,9 +7,9 @@ type NativeWebSocket = new (
   options: { headers: Record<string, string> },
 ) => WebSocket;
 
-export const openSocket: OpenSocket = (url, token, handlers) => {
+export const openSocket: OpenSocket = (url, token, handlers, language) => {
   const socket = new (WebSocket as unknown as NativeWebSocket)(url, null, {
-    headers: { Authorization: `Bearer ${token}` },
+    headers: { Authorization: `Bearer ${token}`, "Accept-Language": language },
   });
   socket.onopen = () => handlers.onOpen();
   socket.onmessage = (event) => handlers.onMessage(String(event.data));

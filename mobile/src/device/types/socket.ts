@@ -10,4 +10,9 @@ export interface SocketConnection {
   close(): void;
 }
 
-export type OpenSocket = (url: string, token: string, handlers: SocketHandlers) => SocketConnection;
+export type OpenSocket = (
+  url: string,
+  token: string,
+  handlers: SocketHandlers,
+  language: string,
+) => SocketConnection;

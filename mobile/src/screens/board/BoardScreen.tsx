@@ -105,7 +105,13 @@ export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
         )}
       </Column>
       {timeline.posts.length > 0 ? (
-        <PostTimeline {...timeline} actions={actions} listRef={listRef} onScrollToNewest={scrollToNewest} />
+        <PostTimeline
+          {...timeline}
+          actions={actions}
+          listRef={listRef}
+          targetPostId={route.params.postId}
+          onScrollToNewest={scrollToNewest}
+        />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
           <QueryContent query={timeline.query}>

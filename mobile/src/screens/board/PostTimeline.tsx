@@ -12,6 +12,7 @@ import { useSeenMark } from "../../hooks/useSeenMark";
 import { t } from "../../i18n";
 import { RADII, SIZES, SPACE } from "../../theme";
 import { PostBubble, type PostActions } from "./PostBubble";
+import { useScrollToPost } from "./useScrollToPost";
 
 /** Within this distance of the newest post, the list follows new posts. Further up, it stays where it is. */
 const FOLLOW_THRESHOLD = 120;
@@ -42,6 +43,8 @@ const TimelineRow = memo(function TimelineRow({ post, olderPost, actions }: Time
 interface PostTimelineProps extends PostList {
   actions: PostActions | undefined;
   listRef: RefObject<FlatList<Post> | null>;
+  /** A post to bring into view. */
+  targetPostId: string | undefined;
   onScrollToNewest(): void;
 }
 
@@ -51,6 +54,7 @@ export function PostTimeline({
   query,
   actions,
   listRef,
+  targetPostId,
   onScrollToNewest,
 }: PostTimelineProps): ReactNode {
   const newestSequenceNumber = posts[0]?.sequenceNumber ?? 0;
@@ -60,7 +64,8 @@ export function PostTimeline({
   const newestSeenPost = posts.find(
     (post) => post.authorId !== user.id && post.sequenceNumber <= (seenSequenceNumber ?? Infinity),
   );
-  useSeenMark(useCurrentChild().id, newestSeenPost?.createdAt);
+  useSeenMark(useCurrentChild().id, "post", newestSeenPost?.createdAt);
+  const scrollProps = useScrollToPost(listRef, posts, targetPostId);
 
   function trackScroll({ contentOffset }: NativeScrollEvent): void {
     const isFollowing = contentOffset.y <= FOLLOW_THRESHOLD;
@@ -74,6 +79,7 @@ export function PostTimeline({
   return (
     <Column fill gap="none">
       <FlatList
+        {...scrollProps}
         ref={listRef}
         inverted
         data={posts}

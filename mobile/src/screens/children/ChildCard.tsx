@@ -5,13 +5,20 @@ import { Icon } from "../../components/Icon";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
+import { UnreadBadge } from "../../components/UnreadBadge";
 import { DraftTag } from "../../features/sessions/DraftTag";
 import { describeFamily } from "../../format/childNames";
 import { formatDay } from "../../format/dates";
 import { useLastSessionAt } from "../../hooks/useLastSessionAt";
 import { t } from "../../i18n";
 
-export function ChildCard({ child, onPress }: { child: Child; onPress(): void }): ReactNode {
+interface ChildCardProps {
+  child: Child;
+  unreadCount?: number;
+  onPress(): void;
+}
+
+export function ChildCard({ child, unreadCount = 0, onPress }: ChildCardProps): ReactNode {
   const lastSessionAt = useLastSessionAt(child);
   return (
     <Panel onPress={onPress}>
@@ -31,6 +38,7 @@ export function ChildCard({ child, onPress }: { child: Child; onPress(): void })
           </AppText>
           <DraftTag childId={child.id} />
         </Column>
+        <UnreadBadge count={unreadCount} />
         <Icon name="chevron-forward" size={18} />
       </Row>
     </Panel>

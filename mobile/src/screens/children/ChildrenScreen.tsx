@@ -7,6 +7,7 @@ import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { HeldMemberNotice } from "../../features/members/HoldNotices";
+import { useUnreadCounts } from "../../hooks/useActivity";
 import { useChildren } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useWeekStartSync } from "../../hooks/useWeekStartSync";
@@ -19,6 +20,7 @@ const MIN_CHILDREN_FOR_SEARCH = 6;
 
 export function ChildrenScreen({ navigation }: ScreenProps<"Children">): ReactNode {
   const query = useChildren();
+  const getUnreadCounts = useUnreadCounts();
   const refreshData = useRefresh(null);
   const { codes, clearCode } = usePendingLinks();
   const [searchText, setSearchText] = useState("");
@@ -70,7 +72,11 @@ export function ChildrenScreen({ navigation }: ScreenProps<"Children">): ReactNo
           : children
       }
       renderItem={(child) => (
-        <ChildCard child={child} onPress={() => navigation.navigate("ChildHome", { childId: child.id })} />
+        <ChildCard
+          child={child}
+          unreadCount={getUnreadCounts(child).unreadCount}
+          onPress={() => navigation.navigate("ChildHome", { childId: child.id })}
+        />
       )}
       emptyContent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
       closingContent={<DeletedChildrenSection />}

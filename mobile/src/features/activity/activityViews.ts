@@ -1,0 +1,79 @@
+import type { ActivityItem, ActivityKind, MessageKey } from "@inchstones/core";
+import type { ChildrenRoutes } from "../../navigation/routes";
+import type { IconName, ToneName } from "../../theme";
+
+type ItemRoute = {
+  [Name in keyof ChildrenRoutes]: { name: Name; params: ChildrenRoutes[Name] };
+}[keyof ChildrenRoutes];
+
+interface ItemAppearance {
+  /** Takes the actor's `name`. */
+  title: MessageKey;
+  icon: IconName;
+  tone: ToneName;
+}
+
+interface ActivityView extends ItemAppearance {
+  /** The screen that shows the item. Opening it, from anywhere, marks the item read. */
+  getRoute(item: ActivityItem): ItemRoute;
+}
+
+const getGoalRoute: ActivityView["getRoute"] = ({ childId, id }) => ({
+  name: "GoalDetail",
+  params: { childId, goalId: id },
+});
+
+const ACTIVITY_VIEWS: Record<ActivityKind, ActivityView> = {
+  session: {
+    title: "activity.kinds.session",
+    icon: "document-text-outline",
+    tone: "blue",
+    getRoute: ({ childId, id }) => ({ name: "SessionDetail", params: { childId, sessionId: id } }),
+  },
+  post: {
+    title: "activity.kinds.post",
+    icon: "chatbubbles-outline",
+    tone: "violet",
+    getRoute: ({ childId, id }) => ({ name: "Board", params: { childId, postId: id } }),
+  },
+  "goal-set": {
+    title: "activity.kinds.goalSet",
+    icon: "flag-outline",
+    tone: "orange",
+    getRoute: getGoalRoute,
+  },
+  "goal-achieved": {
+    title: "activity.kinds.goalAchieved",
+    icon: "trophy-outline",
+    tone: "success",
+    getRoute: getGoalRoute,
+  },
+  note: {
+    title: "activity.kinds.note",
+    icon: "create-outline",
+    tone: "olive",
+    getRoute: ({ childId, id }) => ({ name: "Notes", params: { childId, noteId: id } }),
+  },
+  import: {
+    title: "activity.kinds.import",
+    icon: "trending-up-outline",
+    tone: "teal",
+    getRoute: ({ childId }) => ({ name: "Progress", params: { childId } }),
+  },
+  "access-request": {
+    title: "activity.kinds.accessRequest",
+    icon: "key-outline",
+    tone: "pink",
+    getRoute: ({ childId }) => ({ name: "Circle", params: { childId } }),
+  },
+};
+
+const VARIANT_APPEARANCES: Record<string, ItemAppearance> = {
+  win: { title: "activity.kinds.win", icon: "star-outline", tone: "orange" },
+  change: { title: "activity.kinds.change", icon: "swap-horizontal-outline", tone: "teal" },
+  incident: { title: "activity.kinds.incident", icon: "rainy-outline", tone: "violet" },
+};
+
+export function getActivityView({ kind, variant = "" }: ActivityItem): ActivityView {
+  return { ...ACTIVITY_VIEWS[kind], ...VARIANT_APPEARANCES[variant] };
+}

@@ -1,0 +1,77 @@
+import { hasPermission } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
+import { Linking, StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Icon, IconTile } from "../../components/Icon";
+import { Column, Row } from "../../components/Layout";
+import { ErrorNotice } from "../../components/Notice";
+import { Panel } from "../../components/Panel";
+import { Touchable } from "../../components/Touchable";
+import { formatDate } from "../../format/dates";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { t } from "../../i18n";
+import { SPACE } from "../../theme";
+import { CheckInControls } from "./CheckInControls";
+import { PracticeDetails } from "./PracticeDetails";
+import type { PracticeProps } from "./practiceProps";
+import { describeWeek } from "./practiceText";
+
+/** Names the host, so that the user knows where they are going. */
+function PracticeLink({ link }: { link: string }): ReactNode {
+  const opening = useAsyncAction(() => Linking.openURL(link));
+  return (
+    <>
+      <Touchable role="link" onPress={opening.submit} style={styles.link}>
+        <Icon name="open-outline" tone="accent" />
+        <AppText variant="label" tone="accent" style={styles.linkText}>
+          {t("practices.openLink", { host: new URL(link).hostname })}
+        </AppText>
+      </Touchable>
+      <ErrorNotice message={opening.errorMessage && t("practices.linkFailed")} />
+    </>
+  );
+}
+
+export function PracticeCard({ childLabel, ...props }: PracticeProps & { childLabel?: string }): ReactNode {
+  const { child, practice, calendar } = props;
+  const { title, instructions, link, endedAt } = practice;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const status = endedAt
+    ? t("practices.endedOn", { date: formatDate(endedAt, child.timeZone) })
+    : describeWeek(practice, calendar);
+  const canCheckIn =
+    !endedAt && child.membership.role !== "therapist" && hasPermission(child.membership, "logSession");
+
+  return (
+    <Panel>
+      <Column gap="none">
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.summary}
+        >
+          <Row gap="md">
+            <IconTile name="home-outline" tone={endedAt ? "neutral" : "teal"} size={36} />
+            <Column fill gap="none">
+              <AppText variant="label">{title}</AppText>
+              <AppText variant="small" tone="neutral">
+                {childLabel ? `${childLabel} · ${status}` : status}
+              </AppText>
+            </Column>
+            <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />
+          </Row>
+          {instructions ? <AppText numberOfLines={isExpanded ? undefined : 2}>{instructions}</AppText> : null}
+        </Touchable>
+        {link ? <PracticeLink link={link} /> : null}
+      </Column>
+      {isExpanded && <PracticeDetails {...props} />}
+      {canCheckIn && <CheckInControls {...props} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACE.sm },
+  link: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  linkText: { flexShrink: 1 },
+});

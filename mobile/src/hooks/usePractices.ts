@@ -1,0 +1,70 @@
+import {
+  getPracticeCalendar,
+  MINUTE_MS,
+  type CheckIn,
+  type Child,
+  type Practice,
+  type PracticeCalendar,
+} from "@inchstones/core";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useEffect, useMemo, useState } from "react";
+import { applyCheckIn } from "../offline/cache/localCheckIns";
+import { isSendable } from "../offline/outbox/outboxRecord";
+import { useEndpointQuery } from "./useEndpoint";
+import { useIsForeground } from "./useIsForeground";
+import { useOutbox, useOutboxRecords } from "./useOutbox";
+import { useServerClock } from "./useServerClock";
+
+/** Lays the unsent check-ins over `practices`, except those that the server has refused. */
+export function useLocalPractices(practices: Practice[] | undefined): Practice[] {
+  const records = useOutboxRecords("checkIn");
+  return useMemo(
+    () =>
+      records
+        .filter(isSendable)
+        .reduce((result, { revision }) => applyCheckIn(result, revision), practices ?? []),
+    [practices, records],
+  );
+}
+
+export function usePracticesQuery(childId: string): UseQueryResult<{ practices: Practice[] }> {
+  return useEndpointQuery(childId, "listPractices", { params: { id: childId } });
+}
+
+/** The child's practices, ended ones included. Empty until they have loaded. */
+export function usePractices(childId: string): Practice[] {
+  return useLocalPractices(usePracticesQuery(childId).data?.practices);
+}
+
+/** The server-corrected time, renewed each minute and on returning to the app, so that an open screen rolls over. */
+export function useCurrentTime(): Date {
+  const getTime = useServerClock();
+  const isForeground = useIsForeground();
+  const [now, setNow] = useState(getTime);
+  useEffect(() => {
+    if (!isForeground) return;
+    setNow(getTime());
+    const timer = setInterval(() => setNow(getTime()), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [getTime, isForeground]);
+  return now;
+}
+
+export function usePracticeCalendar({ timeZone, weekStartDay }: Child): PracticeCalendar {
+  const now = useCurrentTime();
+  return useMemo(() => getPracticeCalendar({ timeZone, weekStartDay }, now), [timeZone, weekStartDay, now]);
+}
+
+/** Returns a function that queues a check-in, a change to its comment, or its deletion. */
+export function useSaveCheckIn(
+  child: Child,
+  practice: Practice,
+): (checkIn: CheckIn, options?: { isDeleted: boolean }) => Promise<void> {
+  const { enqueueRecord } = useOutbox();
+  return (checkIn, { isDeleted } = { isDeleted: false }) =>
+    enqueueRecord({
+      kind: "checkIn",
+      revision: { childId: child.id, practiceId: practice.id, checkIn, isDeleted },
+      labels: { childName: child.firstName, timeZone: child.timeZone, practiceTitle: practice.title },
+    });
+}

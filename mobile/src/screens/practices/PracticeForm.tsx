@@ -1,0 +1,122 @@
+import { hasPermission, practiceFieldsSchema, type Practice, type PracticeFields } from "@inchstones/core";
+import { pick } from "es-toolkit";
+import { useState, type ReactNode } from "react";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { FormInput } from "../../components/form/FormFields";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { Page } from "../../components/Page";
+import { useDevice } from "../../device/DeviceContext";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { useGoals } from "../../hooks/useGoals";
+import { useSaveChanges } from "../../hooks/useSaveChanges";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
+import { useAppNavigation } from "../../navigation/routes";
+
+const NEW_PRACTICE: PracticeFields = { title: "", instructions: "", link: "", timesPerWeek: 5 };
+
+/** Edits `practice`, or adds one to the goal. */
+export function PracticeForm({ goalId, practice }: { goalId: string; practice?: Practice }): ReactNode {
+  const navigation = useAppNavigation();
+  const { id: childId, membership } = useCurrentChild();
+  const { crypto } = useDevice();
+  const [id] = useState(() => practice?.id ?? crypto.generateUuid());
+  // Edits are compared with the practice as the form first showed it, not with a later refetch.
+  const [original] = useState(() => pick(practice ?? NEW_PRACTICE, practiceFieldsSchema.keyof().options));
+  const goal = useGoals(childId).data?.goals.find((candidate) => candidate.id === goalId);
+  const requestConfirmation = useConfirm();
+  const createPractice = useEndpointMutation(childId, "createPractice");
+  const updatePractice = useEndpointMutation(childId, "updatePractice");
+  const deletePractice = useEndpointMutation(childId, "deletePractice");
+  const saveChanges = useSaveChanges<PracticeFields>({
+    title: { label: t("practices.editor.title") },
+    instructions: { label: t("practices.editor.instructions"), isMultiline: true },
+    link: { label: t("practices.editor.link") },
+    timesPerWeek: { label: t("practices.editor.timesPerWeek") },
+  });
+  const { form, submission } = useSchemaForm(practiceFieldsSchema, original, savePractice);
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
+
+  async function savePractice(values: PracticeFields): Promise<void> {
+    if (practice)
+      await saveChanges({
+        original,
+        values,
+        sendChanges: (body) => updatePractice.mutateAsync({ params: { id }, body }),
+      });
+    else await createPractice.mutateAsync({ params: { id: childId }, body: { ...values, id, goalId } });
+    disableGuard();
+    navigation.goBack();
+  }
+
+  const statusChange = useAsyncAction(async () => {
+    await updatePractice.mutateAsync({ params: { id }, body: { isEnded: !practice?.endedAt } });
+    navigation.goBack();
+  });
+
+  const deletion = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t("practices.editor.deleteTitle"),
+      message: t("practices.editor.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deletePractice.mutateAsync({ params: { id } });
+    disableGuard();
+    navigation.goBack();
+  });
+
+  return (
+    <Page
+      title={t(practice ? "practices.editor.editTitle" : "practices.editor.newTitle")}
+      subtitle={goal && t("practices.editor.goal", { title: goal.title })}
+      footer={<SubmitButton label={t("practices.editor.save")} submission={submission} />}
+    >
+      <FormInput control={form.control} name="title" label={t("practices.editor.title")} />
+      <FormInput
+        control={form.control}
+        name="instructions"
+        label={t("practices.editor.instructions")}
+        hint={t("practices.editor.instructionsHint")}
+        multiline
+      />
+      <FormInput
+        control={form.control}
+        name="timesPerWeek"
+        label={t("practices.editor.timesPerWeek")}
+        hint={t("practices.editor.timesPerWeekHint")}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      <FormInput
+        control={form.control}
+        name="link"
+        label={t("practices.editor.link")}
+        hint={t("practices.editor.linkHint")}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {practice && (
+        <SubmitButton
+          label={t(practice.endedAt ? "practices.editor.resume" : "practices.editor.end")}
+          variant="tinted"
+          submission={statusChange}
+        />
+      )}
+      {practice && (practice.authorId === membership.userId || hasPermission(membership, "manageCircle")) && (
+        <SubmitButton
+          label={t("practices.editor.delete")}
+          icon="trash-outline"
+          variant="plain"
+          tone="danger"
+          submission={deletion}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,82 @@
+import { DateTime } from "luxon";
+import type { ReactNode } from "react";
+import { Grid } from "../../components/Grid";
+import { IconButton } from "../../components/IconButton";
+import { Page } from "../../components/Page";
+import { QueryStatus } from "../../components/QueryContent";
+import { Section } from "../../components/Section";
+import { StatusMessage } from "../../components/StatusMessage";
+import { PracticeCard } from "../../features/practices/PracticeCard";
+import { useActivity } from "../../hooks/useActivity";
+import { useChildren } from "../../hooks/useChildren";
+import { useRefresh } from "../../hooks/useEndpoint";
+import { useCurrentTime } from "../../hooks/usePractices";
+import { t } from "../../i18n";
+import type { ScreenProps } from "../../navigation/routes";
+import { getChildLabel } from "./childLabel";
+import { NewsSections } from "./NewsSections";
+import { useDuePractices } from "./useDuePractices";
+
+export function TodayScreen({ navigation }: ScreenProps<"Today">): ReactNode {
+  const childrenQuery = useChildren();
+  const activityQuery = useActivity();
+  const refreshData = useRefresh(null);
+  const now = useCurrentTime();
+  const childList = childrenQuery.data?.children ?? [];
+  const activity = childrenQuery.data && activityQuery.data;
+  const duePractices = useDuePractices(childList, activity?.practices);
+  const hasPlans = duePractices.length > 0;
+
+  function renderNews(): ReactNode {
+    if (!activity) return <QueryStatus query={childrenQuery.data ? activityQuery : childrenQuery} />;
+    return (
+      <>
+        <NewsSections activity={activity} childList={childList} />
+        {activity.items.length === 0 && !hasPlans && (
+          <StatusMessage
+            icon="sunny-outline"
+            title={t("activity.empty.title")}
+            message={t("activity.empty.message")}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Page
+      hasColumns={hasPlans}
+      title={t("navigation.today")}
+      caption={DateTime.fromJSDate(now).toLocaleString({ weekday: "long", day: "numeric", month: "long" })}
+      titleAction={
+        <IconButton
+          label={t("navigation.reminders")}
+          icon="notifications-outline"
+          onPress={() => navigation.navigate("Reminders")}
+        />
+      }
+      onRefresh={refreshData}
+    >
+      {hasPlans ? (
+        <Grid>
+          <>
+            {duePractices.length > 0 && (
+              <Section title={t("practices.todayTitle")}>
+                {duePractices.map((due) => (
+                  <PracticeCard
+                    key={due.practice.id}
+                    {...due}
+                    childLabel={getChildLabel(childList, due.child.id)}
+                  />
+                ))}
+              </Section>
+            )}
+          </>
+          {renderNews()}
+        </Grid>
+      ) : (
+        renderNews()
+      )}
+    </Page>
+  );
+}
