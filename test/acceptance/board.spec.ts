@@ -269,3 +269,17 @@ test("a viewer reads an old pin and older pages, and is offered no way to write"
   await pressButton(page, "New posts");
   await expect(getPost(page, "Just in")).toBeInViewport();
 });
+
+test("an older post opens from Today in view", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const member = await addMember(server, owner, child.id);
+  await createPost(member, child.id, "Please reply today");
+  for (let index = 0; index < 25; index += 1) await createPost(owner, child.id, `Later post ${index}`);
+  const page = await openApp(owner);
+
+  await openTab(page, "Today");
+  await pressButton(page, /Please reply today/);
+
+  await expect(page.getByRole("heading", { name: "Board" })).toBeVisible();
+  await expect(getText(page, "Please reply today")).toBeInViewport();
+});

@@ -58,6 +58,11 @@ function saveDailyReminder(user) {
   return user.put("/reminders", { reminders: [reminder] }).expect(200);
 }
 
+async function openReminders(page: Page, tabName = "Today") {
+  await openTab(page, tabName);
+  await pressButton(page, /^Reminders/);
+}
+
 async function tapNextReminder(page: Page) {
   await expect.poll(() => readSchedule(page)).toHaveLength(7);
   await page.clock.setSystemTime(DateTime.utc().plus({ days: 1 }).set({ hour: 18, minute: 0 }).toJSDate());
@@ -70,7 +75,7 @@ test("reminders start off, ask for permission at the first toggle, and follow th
   openApp,
 }) => {
   const page = await openPhone(openApp, await signUp(server));
-  await openTab(page, "Reminders");
+  await openReminders(page, "Account");
   await expect(getSwitch(page, "Session reminders")).not.toBeChecked();
   await expect(getSwitch(page, "Board digest")).not.toBeChecked();
   expect(await page.evaluate(() => Notification.permission)).toBe("default");
@@ -98,7 +103,7 @@ test("a denied permission shows the settings link until the app returns with it 
   openApp,
 }) => {
   const page = await openPhone(openApp, await signUp(server), "denied");
-  await openTab(page, "Reminders");
+  await openReminders(page);
 
   await getSwitch(page, "Session reminders").click();
   await expect(getButton(page, "Open settings")).toBeVisible();
@@ -119,7 +124,7 @@ test("a permission that is granted at a second prompt schedules the reminders", 
   await saveDailyReminder(user);
   const page = await openPhone(openApp, user, "denied");
   await page.waitForFunction(() => Notification.permission === "denied");
-  await openTab(page, "Reminders");
+  await openReminders(page);
   await getSwitch(page, "Session reminders").click();
   await expect(getSwitch(page, "Session reminders")).not.toBeChecked();
 
@@ -136,7 +141,7 @@ test("changes made offline apply at once, and are sent with the phone's zone and
   const user = await signUp(server);
   await saveDailyReminder(user);
   const page = await openPhone(() => openApp(undefined, { timezoneId: "Pacific/Auckland" }), user);
-  await openTab(page, "Reminders");
+  await openReminders(page);
   await expect.poll(() => readSchedule(page)).toHaveLength(7);
 
   await page.context().setOffline(true);
@@ -197,7 +202,7 @@ test("with one child to log for, a tapped reminder opens Log Session", async ({ 
   await createChild(user, { firstName: "Wren" });
   await saveDailyReminder(user);
   const page = await openPhone(openApp, user);
-  await openTab(page, "Reminders");
+  await openReminders(page);
 
   await tapNextReminder(page);
 
