@@ -1,6 +1,7 @@
 import { activityKindSchema, ALL_TOPICS, type ActivityKind, type Membership } from "@inchstones/core";
 import { and, desc, eq, inArray, lt, notInArray, sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
+import { partition } from "es-toolkit";
 import { escapeLiteral } from "pg";
 import type { ActivitySource } from "./activitySource";
 import { ACTIVITY_SOURCES } from "./activitySources";
@@ -74,35 +75,42 @@ function buildReadableSql({ tableName, goalIdsSql }: ActivitySource): string {
     or array(select 'area:' || area_key from goals where id = any(array(${goalIdsSql}))) && reader."audienceKeys")`;
 }
 
-/** One index scan for each source, which stops at the limit, so the cost does not grow with history. */
-function buildScansSql({ isUnreadOnly }: { isUnreadOnly: boolean }): string {
-  const scans = activityKindSchema.options.map((kind) => {
-    const source = ACTIVITY_SOURCES[kind];
-    const actorId = getColumnSql(source.actorColumn);
-    const arrivedAt = getColumnSql(source.arrivalColumn);
-    const conditions = [
-      "changed.child_id = m.child_id",
-      `${actorId} <> m.user_id`,
-      buildReadableSql(source),
-      ...Object.entries(source.where).map(
-        ([column, value]) =>
-          `${getColumnSql(column)} ${value === null ? "is null" : `= ${escapeLiteral(String(value))}`}`,
-      ),
-    ];
-    if (!source.awaitsAnswer) conditions.push(`${arrivedAt} >= bounds.since`);
-    if (isUnreadOnly) conditions.push(buildUnreadSql(kind));
-    return `(
-      select ${source.itemIdColumn ? "distinct" : ""} '${kind}' as kind, ${getColumnSql(source.itemIdColumn ?? "id")} as id,
-        ${actorId} as "actorId", ${arrivedAt} as "arrivedAt",
-        ${isUnreadOnly ? "true" : buildUnreadSql(kind)} as "isUnread", ${source.awaitsAnswer ?? false} as "awaitsAnswer"
-      from ${toSnakeCase(source.tableName)} as changed where ${conditions.join(" and ")}
-      order by ${arrivedAt} desc limit bounds.row_limit)`;
-  });
-  return `(${scans.join(" union all ")})`;
+/** An index scan that stops at the limit, so that its cost does not grow with history. */
+function buildScanSql(kind: ActivityKind, isUnread: boolean): string {
+  const source = ACTIVITY_SOURCES[kind];
+  const { tableName, itemIdColumn, where, awaitsAnswer = false } = source;
+  const actorId = getColumnSql(source.actorColumn);
+  const arrivedAt = getColumnSql(source.arrivalColumn);
+  const conditions = [
+    "changed.child_id = m.child_id",
+    `${actorId} <> m.user_id`,
+    isUnread ? buildUnreadSql(kind) : `not (${buildUnreadSql(kind)})`,
+    buildReadableSql(source),
+    ...Object.entries(where).map(
+      ([column, value]) =>
+        `${getColumnSql(column)} ${value === null ? "is null" : `= ${escapeLiteral(String(value))}`}`,
+    ),
+  ];
+  if (!awaitsAnswer) conditions.push(`${arrivedAt} >= bounds.since`);
+  return `(
+    select ${itemIdColumn ? `distinct ${getColumnSql(itemIdColumn)}` : "changed.id"} as id, m.child_id as "childId",
+      '${kind}' as kind, ${actorId} as "actorId", ${arrivedAt} as "arrivedAt",
+      ${isUnread} as "isUnread", ${awaitsAnswer} as "awaitsAnswer"
+    from ${toSnakeCase(tableName)} as changed where ${conditions.join(" and ")}
+    order by ${arrivedAt} desc limit bounds.row_limit)`;
 }
 
-const UNREAD_SCANS_SQL = sql.raw(buildScansSql({ isUnreadOnly: true }));
-const RECENT_SCANS_SQL = sql.raw(buildScansSql({ isUnreadOnly: false }));
+function buildScansSql(kinds: ActivityKind[], { isUnread }: { isUnread: boolean }): SQL {
+  return sql.raw(kinds.map((kind) => buildScanSql(kind, isUnread)).join(" union all "));
+}
+
+const [REQUEST_KINDS, NEWS_KINDS] = partition(
+  activityKindSchema.options,
+  (kind) => ACTIVITY_SOURCES[kind].awaitsAnswer === true,
+);
+const UNREAD_SQL = buildScansSql(activityKindSchema.options, { isUnread: true });
+const READ_REQUESTS_SQL = buildScansSql(REQUEST_KINDS, { isUnread: false });
+const READ_NEWS_SQL = buildScansSql(NEWS_KINDS, { isUnread: false });
 
 function buildReadersSql({ memberships, since, limit }: ActivityQuery): SQL {
   const readers = memberships.map((membership) => ({
@@ -118,19 +126,23 @@ function buildReadersSql({ memberships, since, limit }: ActivityQuery): SQL {
 export function createActivityModel(database: Database): ActivityModel {
   const { orm } = database;
   return {
-    listArrivals: (query) =>
-      runPreparedQuery(
+    listArrivals(query) {
+      const buildNewestSql = (scansSql: SQL): SQL => sql`(
+        select item.* from ${buildReadersSql(query)}, lateral (${scansSql}) as item
+        order by "awaitsAnswer" desc, "arrivedAt" desc, kind, item.id limit ${query.limit})`;
+      // Branches that have a limit run in order, so what is read is scanned only if there is room for it.
+      return runPreparedQuery(
         database,
-        sql`select m.child_id as "childId", item.*
-        from ${buildReadersSql(query)}, lateral (${UNREAD_SCANS_SQL} union ${RECENT_SCANS_SQL}) as item
-        order by "awaitsAnswer" desc, "isUnread" desc, "arrivedAt" desc, kind, item.id limit ${query.limit}`,
-      ),
+        sql`${buildNewestSql(sql`${UNREAD_SQL} union all ${READ_REQUESTS_SQL}`)}
+        union all ${buildNewestSql(READ_NEWS_SQL)} limit ${query.limit}`,
+      );
+    },
 
     countUnread: (query) =>
       runPreparedQuery(
         database,
-        sql`select m.child_id as "childId", kind, count(*)::int
-        from ${buildReadersSql(query)}, lateral ${UNREAD_SCANS_SQL} as item group by m.child_id, kind`,
+        sql`select "childId", kind, count(*)::int
+        from ${buildReadersSql(query)}, lateral (${UNREAD_SQL}) as item group by "childId", kind`,
       ),
 
     async advanceSeenMark(mark) {
