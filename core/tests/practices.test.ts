@@ -12,15 +12,24 @@ test.each([
   expect(linkField.parse(typed)).toBe(expected);
 });
 
-test.each(["javascript:alert(1)", "java\nscript:alert(1)", "tel:123", "file:///notes.txt", "inchstones://invite", "see the handout", "handout"])(
-  "the link %j is refused",
-  (typed) => {
-    expect(linkField.safeParse(typed).success).toBe(false);
-  },
-);
+test.each([
+  "javascript:alert(1)",
+  "java\nscript:alert(1)",
+  "tel:123",
+  "file:///notes.txt",
+  "inchstones://invite",
+  "see the handout",
+  "handout",
+])("the link %j is refused", (typed) => {
+  expect(linkField.safeParse(typed).success).toBe(false);
+});
 
 test("every accepted link is an http or https address", () => {
-  const typedLink = fc.tuple(fc.constantFrom("", "Http://", "https:", "ftp://", "data:", "//"), fc.domain(), fc.string());
+  const typedLink = fc.tuple(
+    fc.constantFrom("", "Http://", "https:", "ftp://", "data:", "//"),
+    fc.domain(),
+    fc.string(),
+  );
   fc.assert(
     fc.property(typedLink, (parts) => {
       const { data } = linkField.safeParse(parts.join(""));
@@ -51,7 +60,15 @@ describe("on Wednesday 9 January, a practice", () => {
 
   test.each([
     ["is due after last week's were all done", 1, [["06", "done"]], true],
-    ["is not due once the week's are done", 2, [["07", "done"], ["08", "done"]], false],
+    [
+      "is not due once the week's are done",
+      2,
+      [
+        ["07", "done"],
+        ["08", "done"],
+      ],
+      false,
+    ],
     ["is due again after being too hard yesterday", 1, [["08", "too-hard"]], true],
     ["rests for the day after being too hard", 5, [["09", "too-hard"]], false],
     ["does not make up for missed days", 7, [["09", "done"]], false],

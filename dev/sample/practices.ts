@@ -15,7 +15,8 @@ const PRACTICES: Record<string, SamplePractice> = {
   "Uses two-word phrases": {
     author: "speech",
     title: "Bubbles, then wait",
-    instructions: "Blow a few bubbles, close the pot and wait. If she says “more”, say “more bubbles” and blow again.",
+    instructions:
+      "Blow a few bubbles, close the pot and wait. If she says “more”, say “more bubbles” and blow again.",
     timesPerWeek: 7,
     checkIns: [
       { daysAgo: 4, author: "parent", outcome: "done" },
@@ -25,9 +26,12 @@ const PRACTICES: Record<string, SamplePractice> = {
   "Puts on her coat": {
     author: "parent",
     title: "The coat flip",
-    instructions: "Lay the coat on the floor with the hood at her feet. Hands in the sleeves, then over her head.",
+    instructions:
+      "Lay the coat on the floor with the hood at her feet. Hands in the sleeves, then over her head.",
     timesPerWeek: 3,
-    checkIns: [{ daysAgo: 2, author: "coparent", outcome: "too-hard", comment: "The winter coat is too heavy." }],
+    checkIns: [
+      { daysAgo: 2, author: "coparent", outcome: "too-hard", comment: "The winter coat is too heavy." },
+    ],
   },
 };
 

@@ -21,16 +21,25 @@ function getTab(page: Page, name: string) {
   return page.getByRole("tab", { name, exact: true });
 }
 
-test("a parent who was away for three days sees all that is new from one tap", async ({ server, openApp }) => {
+test("a parent who was away for three days sees all that is new from one tap", async ({
+  server,
+  openApp,
+}) => {
   server.clock.advanceTime(-3 * DAY_MS);
   const { owner, child, goal } = await createFamily(server);
   const sibling = await createChild(owner, { firstName: "Ada" });
   const speech = await addMember(server, owner, child.id, { displayName: "Priya Nair", access: "full" });
-  const occupational = await addMember(server, owner, sibling.id, { displayName: "Tom Okafor", access: "full" });
+  const occupational = await addMember(server, owner, sibling.id, {
+    displayName: "Tom Okafor",
+    access: "full",
+  });
   const page = await openApp(owner);
   await createGoal(occupational, sibling.id, { title: "Puts on her coat" });
   server.clock.advanceTime(2 * DAY_MS);
-  await logSession(speech, child.id, { startedAt: server.clock.now().toISOString(), entries: [buildEntry(goal.id, 80)] });
+  await logSession(speech, child.id, {
+    startedAt: server.clock.now().toISOString(),
+    entries: [buildEntry(goal.id, 80)],
+  });
   await speech.patch(`/goals/${goal.id}`, { status: "achieved" }).expect(200);
   server.clock.resetTime();
   await createPost(speech, child.id, "Please reply today: can we move Friday?");
@@ -40,7 +49,12 @@ test("a parent who was away for three days sees all that is new from one tap", a
   await expectAccessible(page, "children-unread");
   await getTab(page, "Today, 4 unread").click();
 
-  for (const text of ["Please reply today", "marked a goal as achieved", "Practised at the table", "Puts on her coat"])
+  for (const text of [
+    "Please reply today",
+    "marked a goal as achieved",
+    "Practised at the table",
+    "Puts on her coat",
+  ])
     await expect(getText(page, text)).toBeInViewport();
   expect(await readTapCount()).toBe(1);
   await expectAccessible(page, "today-news");
@@ -54,12 +68,21 @@ test("a parent who was away for three days sees all that is new from one tap", a
 
   await pressButton(page, "Mark all read");
   await expect(getTab(page, "Today")).toBeVisible();
-  await expect.poll(async () => (await owner.get("/children")).body.children).toMatchObject([{ unreadCount: 0 }, { unreadCount: 0 }]);
+  await expect
+    .poll(async () => (await owner.get("/children")).body.children)
+    .toMatchObject([{ unreadCount: 0 }, { unreadCount: 0 }]);
 });
 
-test("a grandparent records a practice in two taps from launch, and corrects it offline", async ({ server, openApp }) => {
+test("a grandparent records a practice in two taps from launch, and corrects it offline", async ({
+  server,
+  openApp,
+}) => {
   const { owner, child, goal } = await createFamily(server);
-  await createPractice(owner, child.id, goal.id, { title: "Apilar vasos", instructions: "Empieza con tres.", link: "example.com/vasos" });
+  await createPractice(owner, child.id, goal.id, {
+    title: "Apilar vasos",
+    instructions: "Empieza con tres.",
+    link: "example.com/vasos",
+  });
   const grandparent = await addMember(server, owner, child.id, { role: "caregiver" });
   await createPost(owner, child.id, "Hoy durmió bien.");
   const page = await openApp(grandparent, { locale: "es-MX", viewport: { width: 320, height: 640 } });
@@ -95,7 +118,9 @@ test("a therapist sets a practice, sees its week when logging, and ends it", asy
   await pressButton(page, /Stack five blocks/);
   await pressButton(page, "Add a home practice");
   await getInput(page, "What to practise").fill("Stack cups");
-  await getInput(page, "How to do it").fill("Start with three cups at bath time, and let Robin knock them down.");
+  await getInput(page, "How to do it").fill(
+    "Start with three cups at bath time, and let Robin knock them down.",
+  );
   await expectAccessible(page, "practice-editor");
   await pressButton(page, "Save practice");
   await expect(getButton(page, /Stack cups.*5 times a week/)).toBeVisible();

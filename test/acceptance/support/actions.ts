@@ -10,8 +10,10 @@ function matchMessage(key: MessageKey) {
   return new RegExp(`^(${messages.join("|")})$`);
 }
 
+/** The Board's shortcut also says how many posts are unread. */
 export function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole("button", { name, exact: true });
+  const isBoard = matchMessage("home.shortcuts.board").test(String(name));
+  return scope.getByRole("button", { name: isBoard ? new RegExp(`^${name}( \\d|$)`) : name, exact: true });
 }
 
 export function getInput(scope: Page | Locator, name: string | RegExp) {

@@ -48,7 +48,9 @@ describe("a seen mark made offline", () => {
     await loadChildren(phone);
     onlineManager.setOnline(false);
     for (const through of [post.createdAt, child.createdAt])
-      await phone.getOutbox().enqueueRecord({ kind: "seenMark", revision: { childId: child.id, topic: "post", through } });
+      await phone
+        .getOutbox()
+        .enqueueRecord({ kind: "seenMark", revision: { childId: child.id, topic: "post", through } });
     return { owner, child, member, phone };
   }
 
