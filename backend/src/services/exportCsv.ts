@@ -1,4 +1,5 @@
 import {
+  calculateHourlyRate,
   calculatePercentOfTarget,
   formatCareArea,
   getTranslator,
@@ -15,8 +16,14 @@ import {
   type Translate,
 } from "@inchstones/core";
 import { DateTime } from "luxon";
+import type { ImportedEntryRecord } from "../models/tables/imports";
 import { generateCsv, type CsvRow } from "./csv";
 import { translatePlaceholders } from "./placeholderText";
+
+export type ExportedImportEntry = Pick<
+  ImportedEntryRecord,
+  "goalId" | "date" | "value" | "observedMinutes"
+> & { authorName: string };
 
 export interface ExportSource {
   child: Child;
@@ -55,6 +62,11 @@ export const SESSION_COLUMNS = [
   "addedNote",
   "addedBy",
   "addedOn",
+  "countBasis",
+  "observedMinutes",
+  "allowedHelp",
+  "stepResults",
+  "importedBy",
 ] as const;
 
 type Cells = Partial<Record<(typeof SESSION_COLUMNS)[number], CsvRow[number]>>;
@@ -82,30 +94,70 @@ function buildSessionCells({ firstName, timeZone }: Child, session: Session, t: 
   };
 }
 
-function buildEntryCells({ goals, careAreas }: ExportSource, entry: GoalEntry, t: Translate): Cells {
-  const cells: Cells = {
-    value: entry.value,
+/** Null for a count per day or a running total, whose target no single entry can be compared with. */
+function calculateEntryPercent(goal: Goal, value: number, observedMinutes: number | null): number | null {
+  if (goal.countBasis === "session") return roundPercentForDisplay(calculatePercentOfTarget(goal, value));
+  if (goal.countBasis !== "hour" || !observedMinutes) return null;
+  return roundPercentForDisplay(calculatePercentOfTarget(goal, calculateHourlyRate(value, observedMinutes)));
+}
+
+function buildResultCells(
+  { goals, careAreas }: ExportSource,
+  {
+    goalId,
+    value,
+    observedMinutes,
+    stepResults,
+  }: Pick<ExportedImportEntry, "goalId" | "value" | "observedMinutes"> & Pick<GoalEntry, "stepResults">,
+  t: Translate,
+): Cells {
+  const goal = goals.find(({ id }) => id === goalId);
+  // The goal was created after the export began.
+  if (!goal) return { value };
+
+  const area = careAreas.find(({ key }) => key === goal.areaKey);
+  const { csvUnit, takesBasis } = MEASURES[goal.measureType];
+  return {
+    value,
+    careArea: area ? formatCareArea(area) : goal.areaKey,
+    goal: goal.title,
+    measure: t(`csv.measure.${goal.measureType}`),
+    unit: csvUnit ?? goal.unit,
+    baseline: goal.baseline,
+    target: goal.target,
+    percentOfTarget: calculateEntryPercent(goal, value, observedMinutes),
+    ...(takesBasis && { countBasis: t(`csv.countBasis.${goal.countBasis}`), observedMinutes }),
+    allowedHelp: goal.allowedHelp || null,
+    stepResults: stepResults
+      ?.flatMap((result, index) => (result ? `${goal.steps[index]}: ${t(`csv.stepResult.${result}`)}` : []))
+      .join("; "),
+  };
+}
+
+function buildEntryCells(source: ExportSource, session: Session, entry: GoalEntry, t: Translate): Cells {
+  return {
+    ...buildResultCells(
+      source,
+      { ...entry, observedMinutes: entry.observedMinutes ?? session.durationMin },
+      t,
+    ),
     independentTrials: entry.trials?.independent,
     promptedTrials: entry.trials?.prompted,
     missedTrials: entry.trials?.missed,
     note: entry.note,
     ...(entry.voided && { enteredInError: t("csv.yes") }),
   };
-  const goal = goals.find(({ id }) => id === entry.goalId);
-  // The goal was created after the export began.
-  if (!goal) return cells;
+}
 
-  const area = careAreas.find(({ key }) => key === goal.areaKey);
-  return {
-    ...cells,
-    careArea: area ? formatCareArea(area) : goal.areaKey,
-    goal: goal.title,
-    measure: t(`csv.measure.${goal.measureType}`),
-    unit: MEASURES[goal.measureType].csvUnit ?? goal.unit,
-    baseline: goal.baseline,
-    target: goal.target,
-    percentOfTarget: roundPercentForDisplay(calculatePercentOfTarget(goal, entry.value)),
+function buildImportedRow(source: ExportSource, entry: ExportedImportEntry, t: Translate): CsvRow {
+  const cells: Cells = {
+    ...buildResultCells(source, entry, t),
+    date: entry.date,
+    enteredInError: t("csv.no"),
+    child: source.child.firstName,
+    importedBy: entry.authorName,
   };
+  return SESSION_COLUMNS.map((column) => cells[column] ?? null);
 }
 
 function buildAddendumCells({ timeZone }: Child, { body, authorName, createdAt }: Addendum): Cells {
@@ -115,7 +167,9 @@ function buildAddendumCells({ timeZone }: Child, { body, authorName, createdAt }
 
 function buildSessionRows(source: ExportSource, session: Session, t: Translate): CsvRow[] {
   const sessionCells = buildSessionCells(source.child, session, t);
-  const [firstEntry, ...otherEntries] = session.entries.map((entry) => buildEntryCells(source, entry, t));
+  const [firstEntry, ...otherEntries] = session.entries.map((entry) =>
+    buildEntryCells(source, session, entry, t),
+  );
   const rows: Cells[] = [
     {
       ...firstEntry,
@@ -131,6 +185,7 @@ function buildSessionRows(source: ExportSource, session: Session, t: Translate):
 
 async function* generateRowBatches(
   { sessionPages, child, goals, careAreas }: ExportSource,
+  importedPages: AsyncIterable<ExportedImportEntry[]>,
   language: Language,
 ): AsyncGenerator<CsvRow[]> {
   const t = getTranslator(language);
@@ -144,13 +199,19 @@ async function* generateRowBatches(
       buildSessionRows(source, session, t),
     );
   }
+  for await (const entries of importedPages)
+    yield translatePlaceholders(entries, language).map((entry) => buildImportedRow(source, entry, t));
 }
 
 /**
  * A row for each goal entry and each addendum, and at least one for each session. A session's text is only in
- * its first row, because repeating it for every entry would multiply the file.
+ * its first row, because repeating it for every entry would multiply the file. Imported entries come last.
  */
-export function generateSessionCsv(source: ExportSource, language: Language): AsyncGenerator<string> {
+export function generateSessionCsv(
+  source: ExportSource,
+  importedPages: AsyncIterable<ExportedImportEntry[]>,
+  language: Language,
+): AsyncGenerator<string> {
   const header = SESSION_COLUMNS.map((column) => getTranslator(language)(`csv.sessions.${column}`));
-  return generateCsv(header, generateRowBatches(source, language));
+  return generateCsv(header, generateRowBatches(source, importedPages, language));
 }

@@ -16,7 +16,7 @@ import { authorize, createForbiddenError, type Caller } from "./authorization";
 import { getChild } from "./childService";
 import type { ServiceContext } from "./context";
 import { guardDownload } from "./downloadGuard";
-import { generateSessionCsv, type ExportSource } from "./exportCsv";
+import { generateSessionCsv, type ExportedImportEntry, type ExportSource } from "./exportCsv";
 import { EXPORT_PAGE_SIZE, generateExportedLists, generateRecordPages } from "./exportLists";
 import { listGoals } from "./goalService";
 import { listMembers } from "./membershipService";
@@ -140,5 +140,8 @@ export async function exportCsv(
   childId: string,
 ): Promise<AsyncIterable<string>> {
   const source = await startExport(context, caller, childId);
-  return guardExport(context, caller, source, generateSessionCsv(source, context.language));
+  const importedPages = generateExportedLists(context, source.reader).importedEntries as AsyncIterable<
+    ExportedImportEntry[]
+  >;
+  return guardExport(context, caller, source, generateSessionCsv(source, importedPages, context.language));
 }

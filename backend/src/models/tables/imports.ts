@@ -112,6 +112,9 @@ export const importedGoalsDeclaration: TableDeclaration<typeof importedGoals> = 
 
 export const importedEntriesDeclaration: TableDeclaration<typeof importedEntries> = {
   scope: ["goal"],
-  export: { fields: ["id", "importId", "goalId", "date", "value", "authorId"], orderBy: "startedAt" },
+  export: {
+    fields: ["id", "importId", "goalId", "date", "value", "observedMinutes", "authorId"],
+    orderBy: "startedAt",
+  },
   onAuthorPurge: "keep",
 };
