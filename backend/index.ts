@@ -19,6 +19,7 @@ async function main(): Promise<void> {
     createPushSender: (store) => createEmailPushSender(store, systemClock),
     migrationsDirectory: join(__dirname, "migrations"),
     passwordWorkerPath: join(__dirname, "passwordWorker.js"),
+    sheetWorkerPath: join(__dirname, "sheetWorker.js"),
   });
 
   // The listeners stay, because npm forwards a terminal's SIGINT and so delivers it twice.

@@ -4,4 +4,5 @@ import { join } from "node:path";
 export const SOURCE_PATHS = {
   migrationsDirectory: join(__dirname, "../backend/migrations"),
   passwordWorkerPath: join(__dirname, "passwordWorker.cjs"),
+  sheetWorkerPath: join(__dirname, "sheetWorker.cjs"),
 };

@@ -19,6 +19,7 @@ import { createAttemptLimiter } from "./security/attemptLimiter";
 import { createBcryptHasher } from "./security/bcryptHasher";
 import { createServiceContext, type ServiceContext } from "./services/context";
 import { saveMissingNameSnapshots } from "./services/orgChildNames";
+import { createThreadedSheetReader } from "./sheets/threadedSheetReader";
 
 export interface ServerOptions {
   settings: Settings;
@@ -28,6 +29,7 @@ export interface ServerOptions {
   createPushSender(store: Store): PushSender;
   migrationsDirectory: string;
   passwordWorkerPath: string;
+  sheetWorkerPath: string;
   browserOrigin?: string;
   /** Accepts plain HTTP beyond loopback. It is not a setting, so that a deployment cannot turn it on. */
   allowPlainHttp?: boolean;
@@ -50,12 +52,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const store = createPostgresStore(pool, cipher);
   const passwordHasher = createBcryptHasher(options.passwordWorkerPath);
+  const sheetReader = createThreadedSheetReader(options.sheetWorkerPath);
   const context = createServiceContext({
     store,
     clock,
     logger,
     mailer,
     passwordHasher,
+    sheetReader,
     pushSender: options.createPushSender(store),
     attemptLimiter: createAttemptLimiter(
       (limits) => createAttemptCounter(pool, limits),
@@ -91,7 +95,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       await Promise.all([drainHttpServer(httpServer), boardSockets.close(), jobRunner.stop()]);
       await context.readRecorder.waitForPendingWrites();
       await context.downloadRecorder.waitForPendingWrites();
-      await Promise.all([passwordHasher.close(), pool.end(), jobPool.end()]);
+      await Promise.all([passwordHasher.close(), sheetReader.close(), pool.end(), jobPool.end()]);
     },
   };
 }

@@ -83,6 +83,10 @@ export async function startTestServer(
     pushSender,
     logger: createLogger({ write: (line) => logLines.push(line) }),
     passwordHasher: fastPasswordHasher,
+    // Loaded on first use, because ExcelJS would slow the start of every test file.
+    sheetReader: {
+      readSheet: async (request) => (await import("../../backend/src/sheets/readSheet")).readSheet(request),
+    },
     attemptLimiter: createAttemptLimiter((limits) => new RateLimiterMemory(limits), rateLimitScale),
     indexKey: createSecretKey(randomBytes(32)),
     publicUrl: "https://inchstones.example",

@@ -13,6 +13,7 @@ import { createDeliveryModel } from "./models/deliveryModel";
 import { createEmailCodeModel } from "./models/emailCodeModel";
 import { createGoalModel } from "./models/goalModel";
 import { createHoldModel } from "./models/holdModel";
+import { createImportModel } from "./models/importModel";
 import { createInviteModel } from "./models/inviteModel";
 import { createLastSessionModel } from "./models/lastSessionModel";
 import { createMembershipModel } from "./models/membershipModel";
@@ -44,6 +45,7 @@ function createModels(database: MemoryDatabase): Models {
     emailCodes: createEmailCodeModel(database),
     goals: createGoalModel(database),
     holds: createHoldModel(database),
+    imports: createImportModel(database),
     invites: createInviteModel(database),
     lastSessions: createLastSessionModel(database),
     memberships: createMembershipModel(database),

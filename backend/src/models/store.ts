@@ -12,6 +12,7 @@ import { createDeliveryModel, type DeliveryModel } from "./deliveryModel";
 import { createEmailCodeModel, type EmailCodeModel } from "./emailCodeModel";
 import { createGoalModel, type GoalModel } from "./goalModel";
 import { createHoldModel, type HoldModel } from "./holdModel";
+import { createImportModel, type ImportModel } from "./importModel";
 import { createInviteModel, type InviteModel } from "./inviteModel";
 import { createLastSessionModel, type LastSessionModel } from "./lastSessionModel";
 import { createMembershipModel, type MembershipModel } from "./membershipModel";
@@ -45,6 +46,7 @@ export interface Models extends RecordModels {
   emailCodes: EmailCodeModel;
   goals: GoalModel;
   holds: HoldModel;
+  imports: ImportModel;
   invites: InviteModel;
   lastSessions: LastSessionModel;
   memberships: MembershipModel;
@@ -86,6 +88,7 @@ function createModels(database: Database): Models {
     emailCodes: createEmailCodeModel(database),
     goals: createGoalModel(database),
     holds: createHoldModel(database),
+    imports: createImportModel(database),
     invites: createInviteModel(database),
     lastSessions: createLastSessionModel(database),
     memberships: createMembershipModel(database),

@@ -7,6 +7,7 @@ import type { Clock } from "../ports/clock";
 import type { Mailer } from "../ports/mailer";
 import type { PasswordHasher } from "../ports/passwordHasher";
 import type { PushSender } from "../ports/pushSender";
+import type { SheetReader } from "../ports/sheetReader";
 import { createReadRecorder, type ReadRecorder } from "./readRecorder";
 
 export interface ServiceDependencies {
@@ -16,6 +17,7 @@ export interface ServiceDependencies {
   mailer: Mailer;
   pushSender: PushSender;
   passwordHasher: PasswordHasher;
+  sheetReader: SheetReader;
   attemptLimiter: AttemptLimiter;
   indexKey: KeyObject;
   /** The server's public address, without a trailing slash. */

@@ -1,4 +1,11 @@
-import { buildEndpointPath, DAY_MS, endpoints, type Endpoint, type EndpointName } from "@inchstones/core";
+import {
+  buildEndpointPath,
+  DAY_MS,
+  endpoints,
+  type Endpoint,
+  type EndpointName,
+  type RawBody,
+} from "@inchstones/core";
 import type { TestServer } from "../../../test/memory/server";
 import { addMember, buildEntry, createFamily, logSession, signUp } from "../../../test/support/api";
 import { createAssignedFamily, createOrg } from "../../../test/support/orgs";
@@ -47,9 +54,17 @@ export interface EndpointCall {
   params?: Record<string, string>;
   query?: object;
   body?: object;
+  rawBody?: RawBody;
 }
 
-export function callEndpoint(client, name: EndpointName, { params, query = {}, body }: EndpointCall) {
+export function callEndpoint(
+  client,
+  name: EndpointName,
+  { params, query = {}, body, rawBody }: EndpointCall,
+) {
   const endpoint: Endpoint = endpoints[name];
-  return client[endpoint.method.toLowerCase()](buildEndpointPath(endpoint, params), body).query(query);
+  const request = client[endpoint.method.toLowerCase()](buildEndpointPath(endpoint, params), body).query(
+    query,
+  );
+  return rawBody ? request.type(rawBody.mediaType).send(Buffer.from(rawBody.bytes)) : request;
 }

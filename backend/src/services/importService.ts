@@ -1,0 +1,267 @@
+import { randomUUID } from "node:crypto";
+import {
+  findDuplicateIndexes,
+  findImportDateError,
+  findMeasureRangeError,
+  getWindowPeriod,
+  hasPermission,
+  isAreaInScope,
+  isGoalVisible,
+  LIMITS,
+  type Import,
+  type ImportEntry,
+  type ImportResult,
+  type Membership,
+  type NewImport,
+  type SessionReader,
+  type SheetAnswers,
+  type SheetPreview,
+} from "@inchstones/core";
+import { difference, groupBy, pick, uniq } from "es-toolkit";
+import type { NewImportedEntry } from "../models/importModel";
+import type { ChildRecord } from "../models/tables/children";
+import type { GoalRecord } from "../models/tables/goals";
+import type { ImportedGoalRecord, ImportRecord } from "../models/tables/imports";
+import {
+  authorize,
+  createForbiddenError,
+  runWithCircleLock,
+  type Caller,
+  type LockedCircle,
+} from "./authorization";
+import type { ServiceContext } from "./context";
+import { loadDisplayNames } from "./displayNames";
+import { requireBelowLimit } from "./growthLimits";
+import { createFieldError, ServiceError } from "./serviceError";
+import { loadSessionReader } from "./sessionReadService";
+
+const MINUTES_PER_HOUR = 60;
+
+function getToday({ clock }: ServiceContext, timeZone: string): string {
+  return getWindowPeriod("all", timeZone, clock.now()).to;
+}
+
+export function previewImport(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  sheet: { bytes: Uint8Array; answers: SheetAnswers },
+): Promise<SheetPreview> {
+  const { childTimeZone } = authorize(context, caller, childId, "logSession");
+  return context.sheetReader.readSheet({
+    ...sheet,
+    today: getToday(context, childTimeZone),
+    language: context.language,
+  });
+}
+
+/** An author who no longer sees all of an import's goals cannot delete their entries. */
+function canUndoImport(
+  membership: Membership,
+  reader: SessionReader,
+  authorId: string | null,
+  parts: ImportedGoalRecord[],
+): boolean {
+  return (
+    hasPermission(membership, authorId === membership.userId ? "logSession" : "manageCircle") &&
+    parts.every(({ goalId }) => isGoalVisible(reader, goalId))
+  );
+}
+
+function summarizeParts(parts: ImportedGoalRecord[]): Pick<Import, "entryCount" | "goals"> {
+  return {
+    entryCount: parts.reduce((total, { entryCount }) => total + entryCount, 0),
+    goals: parts.map((part) => pick(part, ["goalId", "entryCount", "firstDate", "lastDate"])),
+  };
+}
+
+function listParts(
+  { store }: ServiceContext,
+  where: { childId: string } | { importId: string },
+): Promise<ImportedGoalRecord[]> {
+  return store
+    .getModel("importedGoals")
+    .listRecords({ where, orderBy: ["createdAt", "id"], direction: "desc" });
+}
+
+export async function listImports(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+): Promise<Import[]> {
+  const membership = authorize(context, caller, childId, "read");
+  const [allParts, reader] = await Promise.all([
+    listParts(context, { childId }),
+    loadSessionReader(context, membership),
+  ]);
+  const getDisplayName = await loadDisplayNames(
+    context,
+    allParts.map(({ authorId }) => authorId),
+  );
+  return Object.values(groupBy(allParts, ({ importId }) => importId)).flatMap((parts) => {
+    const visibleParts = parts.filter(({ goalId }) => isGoalVisible(reader, goalId));
+    if (!visibleParts[0]) return [];
+    const { importId, authorId, createdAt } = visibleParts[0];
+    return {
+      id: importId,
+      authorName: getDisplayName(authorId),
+      createdAt: createdAt.toISOString(),
+      ...summarizeParts(visibleParts),
+      canUndo: canUndoImport(membership, reader, authorId, parts),
+    };
+  });
+}
+
+/** Locks the goals of `entries`, so that their measures cannot change before the entries are stored. */
+async function lockGoals(
+  { store }: ServiceContext,
+  membership: Membership,
+  entries: ImportEntry[],
+): Promise<Map<string, GoalRecord>> {
+  const goals = new Map<string, GoalRecord>();
+  for (const goalId of uniq(entries.map((entry) => entry.goalId)).sort()) {
+    const goal = await store.goals.lockGoal(goalId);
+    if (goal?.childId !== membership.childId || !isAreaInScope(membership, goal.areaKey))
+      throw createForbiddenError();
+    goals.set(goalId, goal);
+  }
+  return goals;
+}
+
+function validateEntries(
+  context: ServiceContext,
+  { dob, timeZone }: ChildRecord,
+  goals: Map<string, GoalRecord>,
+  entries: ImportEntry[],
+): void {
+  const today = getToday(context, timeZone);
+  entries.forEach(({ date, goalId, value }, index) => {
+    const dateError = findImportDateError(date, { today, dob });
+    if (dateError) throw createFieldError(`entries.${index}.date`, dateError);
+    const valueError = findMeasureRangeError("fields.value", goals.get(goalId)!.measureType, value);
+    if (valueError) throw createFieldError(`entries.${index}.value`, valueError);
+  });
+}
+
+function buildEntry(
+  { observedMinutes, ...entry }: ImportEntry,
+  { measureType, countBasis }: GoalRecord,
+): NewImportedEntry {
+  // Without its minutes, the value of a goal that is counted per hour is already a rate.
+  const defaultMinutes = countBasis === "hour" ? MINUTES_PER_HOUR : null;
+  return {
+    ...entry,
+    measureType,
+    observedMinutes: measureType === "count" ? (observedMinutes ?? defaultMinutes) : null,
+  };
+}
+
+function buildParts(
+  { id: importId, childId, authorId, createdAt }: ImportRecord,
+  entries: NewImportedEntry[],
+): ImportedGoalRecord[] {
+  return Object.entries(groupBy(entries, ({ goalId }) => goalId)).map(([goalId, goalEntries]) => {
+    const dates = goalEntries.map(({ date }) => date).sort();
+    const totals = { entryCount: dates.length, firstDate: dates[0]!, lastDate: dates.at(-1)! };
+    return { id: randomUUID(), importId, childId, goalId, authorId, createdAt, ...totals };
+  });
+}
+
+/** Imports without entries are kept only to answer retries, which concern the latest ones. */
+async function deleteExpiredImports(
+  { store }: ServiceContext,
+  childId: string,
+  listedIds: string[],
+): Promise<void> {
+  const model = store.getModel("imports");
+  const records = await model.listRecords({ where: { childId }, orderBy: ["createdAt"], direction: "desc" });
+  const emptyIds = difference(
+    records.map(({ id }) => id),
+    listedIds,
+  );
+  await model.deleteRecords({ where: { id: { in: emptyIds.slice(LIMITS.importsPerChild) } } });
+}
+
+async function insertImport(
+  transaction: ServiceContext,
+  { child, membership }: LockedCircle,
+  { id, entries }: NewImport,
+): Promise<ImportRecord> {
+  const { store, clock } = transaction;
+  const goals = await lockGoals(transaction, membership, entries);
+  validateEntries(transaction, child, goals, entries);
+
+  const storedEntries = await store.imports.listCountedEntries([...goals.keys()], child.timeZone);
+  const skippedIndexes = findDuplicateIndexes(
+    entries,
+    storedEntries,
+    (goalId) => goals.get(goalId)!.measureType,
+  );
+  const record = {
+    id,
+    childId: child.id,
+    authorId: membership.userId,
+    skippedIndexes,
+    createdAt: clock.now(),
+    undoneAt: null,
+  };
+  const skipped = new Set(skippedIndexes);
+  const newEntries = entries
+    .filter((_, index) => !skipped.has(index))
+    .map((entry) => buildEntry(entry, goals.get(entry.goalId)!));
+
+  const listedIds = uniq(
+    (await listParts(transaction, { childId: child.id })).map(({ importId }) => importId),
+  );
+  requireBelowLimit("importsPerChild", listedIds.length);
+  await deleteExpiredImports(transaction, child.id, listedIds);
+  if (!(await store.getModel("imports").insertRecord(record))) throw createForbiddenError();
+  await store.imports.insertEntries(record, newEntries, child.timeZone);
+  for (const part of buildParts(record, newEntries)) await store.getModel("importedGoals").insertRecord(part);
+  return record;
+}
+
+export function createImport(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  input: NewImport,
+): Promise<ImportResult> {
+  return runWithCircleLock(context, caller, childId, "logSession", async (transaction, circle) => {
+    const record =
+      (await transaction.store.getModel("imports").findRecord(input.id)) ??
+      (await insertImport(transaction, circle, input));
+    if (record.childId !== childId || record.authorId !== caller.userId) throw createForbiddenError();
+    if (record.undoneAt) throw new ServiceError("conflict", "imports.errors.undone");
+
+    const summary = summarizeParts(await listParts(transaction, { importId: record.id }));
+    if (summary.entryCount + record.skippedIndexes.length !== input.entries.length)
+      throw new ServiceError("conflict", "imports.errors.repeated");
+    return {
+      id: record.id,
+      authorName: caller.displayName,
+      createdAt: record.createdAt.toISOString(),
+      ...summary,
+      canUndo: true,
+      skipped: record.skippedIndexes.map((index) => pick(input.entries[index]!, ["date", "goalId", "value"])),
+    };
+  });
+}
+
+export async function undoImport(context: ServiceContext, caller: Caller, importId: string): Promise<void> {
+  const record = await context.store.getModel("imports").findRecord(importId);
+  if (!record) throw createForbiddenError();
+  const { childId, authorId } = record;
+
+  await runWithCircleLock(context, caller, childId, "logSession", async (transaction, { membership }) => {
+    const { store, clock } = transaction;
+    const reader = await loadSessionReader(transaction, membership);
+    if (!canUndoImport(membership, reader, authorId, await listParts(transaction, { importId })))
+      throw createForbiddenError();
+    if (record.undoneAt) return;
+
+    await store.getModel("importedEntries").deleteRecords({ where: { importId } });
+    await store.getModel("importedGoals").deleteRecords({ where: { importId } });
+    await store.getModel("imports").saveRecord({ ...record, skippedIndexes: [], undoneAt: clock.now() });
+  });
+}

@@ -1,0 +1,46 @@
+import { LIMITS, SECOND_MS } from "@inchstones/core";
+import pLimit from "p-limit";
+import { Piscina } from "piscina";
+import type { SheetReader, SheetRequest } from "../ports/sheetReader";
+import { ServiceError } from "../services/serviceError";
+import type { SheetTaskResult } from "./sheetWorker";
+
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 8 };
+const TASK_TIMEOUT_MS = 60 * SECOND_MS;
+/** Long enough to answer a question. The thread then ends, which frees its memory. */
+const IDLE_TIMEOUT_MS = 20 * SECOND_MS;
+
+/** Reads one sheet at a time on a worker thread with a bounded heap, so that other requests are not delayed. */
+export function createThreadedSheetReader(workerPath: string): SheetReader & { close(): Promise<void> } {
+  const pool = new Piscina({
+    filename: workerPath,
+    name: "runSheetTask",
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: RESOURCE_LIMITS,
+  });
+  // Tasks wait here and not in the pool, so that the timeout covers only their own work.
+  const runExclusively = pLimit(1);
+
+  async function runTask(request: SheetRequest): Promise<SheetTaskResult> {
+    const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
+    try {
+      return await pool.run(request, { signal });
+    } catch (error) {
+      if (!signal.aborted && (error as { code?: string }).code !== "ERR_WORKER_OUT_OF_MEMORY") throw error;
+      throw new ServiceError("payload-too-large", "imports.errors.tooComplex", {
+        max: LIMITS.entriesPerImport,
+      });
+    }
+  }
+
+  return {
+    async readSheet(request) {
+      const result = await runExclusively(runTask, request);
+      if ("preview" in result) return result.preview;
+      throw new ServiceError(result.refusal.code, result.refusal.key, result.refusal.params);
+    },
+    close: () => pool.destroy(),
+  };
+}
