@@ -9,6 +9,7 @@ import { PEOPLE, SAMPLE_PASSWORD, SAMPLE_WEEK_COUNT } from "./content";
 import { createPosts, logSessions, updateGoals } from "./history";
 import { createNotes } from "./notes";
 import { getSampleEmail, signUpPeople } from "./people";
+import { createPracticesAndSeenMarks } from "./practices";
 
 /** Keeps the sample accounts' mail out of the mailbox and hands their codes to the caller. */
 function interceptSampleMail(mailer: Mailer): Mailer & { takeMailedCode(email: string): Promise<string> } {
@@ -55,6 +56,8 @@ export async function createSampleData({
     // Keeps every token from expiring as the clock advances.
     for (const person of Object.values(people)) await person.callEndpoint("getAccount");
   }
+  setServerTime(DateTime.now());
+  await createPracticesAndSeenMarks(people, maya);
 }
 
 /** Uses a temporary server, whose clock can be set. */

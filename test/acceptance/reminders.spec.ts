@@ -14,7 +14,7 @@ import {
 } from "./support/actions";
 import { setVisibilityState } from "./support/appState";
 import { expect, test } from "./support/fixtures";
-import { saveSessionForm } from "./support/logSession";
+import { finishSession, saveSessionForm } from "./support/logSession";
 
 /** Replaces the browser's Notification, whose prompt and banners a test cannot reach. */
 function installFakeNotification(promptAnswer: string) {
@@ -173,6 +173,7 @@ test("only the user's own session of today skips today's reminder", async ({ ser
 
   await expect.poll(() => readSkippedDates(ownerPage)).toEqual([now.toISODate()]);
   await openChild(memberPage, "Robin", "Log session");
+  await finishSession(memberPage);
   await getInput(memberPage, /^What happened/).fill("Practised stairs");
   expect(await readSkippedDates(memberPage)).toEqual([]);
 

@@ -23,6 +23,7 @@ import { ChildMoreScreen } from "../screens/home/ChildMoreScreen";
 import { LogSessionScreen } from "../screens/logSession/LogSessionScreen";
 import { NoteEditorScreen } from "../screens/notes/NoteEditorScreen";
 import { NotesScreen } from "../screens/notes/NotesScreen";
+import { PracticeEditorScreen } from "../screens/practices/PracticeEditorScreen";
 import { GoalProgressScreen } from "../screens/progress/GoalProgressScreen";
 import { ProgressScreen } from "../screens/progress/ProgressScreen";
 import { RemindersScreen } from "../screens/reminders/RemindersScreen";
@@ -30,6 +31,7 @@ import { ReviewPackScreen } from "../screens/review/ReviewPackScreen";
 import { AddendumScreen } from "../screens/sessions/AddendumScreen";
 import { SessionDetailScreen } from "../screens/sessions/SessionDetailScreen";
 import { SessionsScreen } from "../screens/sessions/SessionsScreen";
+import { TodayScreen } from "../screens/today/TodayScreen";
 import { UnsentScreen } from "../screens/unsent/UnsentScreen";
 import { ChildBoundary } from "./ChildBoundary";
 import { ChildConnection } from "./ChildConnection";
@@ -70,6 +72,7 @@ export function ChildrenStack({
       }}
     >
       <Stack.Screen name="Children" component={ChildrenScreen} />
+      <Stack.Screen name="Today" component={TodayScreen} />
       <Stack.Screen name="AddChild" component={AddChildScreen} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
       <Stack.Screen name="ChooseChild" component={ChooseChildScreen} />
@@ -80,6 +83,7 @@ export function ChildrenStack({
       <Stack.Screen name="Goals" component={GoalsScreen} />
       <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
       <Stack.Screen name="GoalDetail" component={GoalProgressScreen} />
+      <Stack.Screen name="PracticeEditor" component={PracticeEditorScreen} />
       <Stack.Screen name="LogSession" component={LogSessionScreen} />
       <Stack.Screen name="Sessions" component={SessionsScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />

@@ -1,21 +1,24 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
+import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { renderInErrorBoundary } from "../components/ErrorBoundary";
 import { Icon } from "../components/Icon";
+import { formatUnreadCount } from "../components/UnreadBadge";
+import { OpenedItemMarker } from "../features/activity/OpenedItemMarker";
+import { useUnreadCounts } from "../hooks/useActivity";
+import { useChildren } from "../hooks/useChildren";
 import { useIsOrgAdmin } from "../hooks/useOrgs";
 import { ReminderScheduler } from "../notifications/ReminderScheduler";
-import { RemindersScreen } from "../screens/reminders/RemindersScreen";
 import { FONT_FAMILIES, SIZES, usePalette, type IconName } from "../theme";
 import { AccountStack } from "./AccountStack";
 import { ChildrenStack } from "./ChildrenStack";
 import { isFormRoute } from "./formRoutes";
 import { OrgStack } from "./OrgStack";
 import type { TabRoutes } from "./routes";
-import { renderScreenLayout } from "./ScreenLayout";
 
 const LABEL_LINE_HEIGHT = 16;
 
@@ -36,11 +39,35 @@ function buildTabOptions(
   };
 }
 
+/** It holds every screen of a child too, so that going back from an item returns to Today. */
+function TodayStack(): ReactNode {
+  return <ChildrenStack initialRouteName="Today" />;
+}
+
+function useUnreadOptions(): BottomTabNavigationOptions {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const getUnreadCounts = useUnreadCounts();
+  const count = sumBy(useChildren().data?.children ?? [], (child) => getUnreadCounts(child).unreadCount);
+  if (count === 0) return {};
+  const unread = formatUnreadCount(count);
+  return {
+    tabBarBadge: unread,
+    tabBarBadgeStyle: {
+      backgroundColor: palette.tones.accent.solid,
+      color: palette.onSolid,
+      fontFamily: FONT_FAMILIES.semiBold,
+    },
+    tabBarAccessibilityLabel: t("navigation.todayWithUnread", { unread }),
+  };
+}
+
 export function SignedInTabs(): ReactNode {
   const { t, i18n } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isOrgAdmin = useIsOrgAdmin();
+  const unreadOptions = useUnreadOptions();
   // iOS does not scale tab labels; it magnifies them on a long press.
   const { fontScale } = useWindowDimensions();
   const extraLabelHeight = Platform.OS === "ios" ? 0 : LABEL_LINE_HEIGHT * (fontScale - 1);
@@ -63,6 +90,12 @@ export function SignedInTabs(): ReactNode {
   return (
     <>
       <Tabs.Navigator
+        layout={({ state, children }) => (
+          <>
+            {children}
+            <OpenedItemMarker state={state} />
+          </>
+        )}
         screenLayout={renderInErrorBoundary}
         screenOptions={({ route }) => ({
           ...screenOptions,
@@ -75,10 +108,9 @@ export function SignedInTabs(): ReactNode {
           options={buildTabOptions(t("navigation.children"), "people", "people-outline")}
         />
         <Tabs.Screen
-          name="RemindersTab"
-          component={RemindersScreen}
-          layout={renderScreenLayout}
-          options={buildTabOptions(t("navigation.reminders"), "notifications", "notifications-outline")}
+          name="TodayTab"
+          component={TodayStack}
+          options={{ ...buildTabOptions(t("navigation.today"), "sunny", "sunny-outline"), ...unreadOptions }}
         />
         {isOrgAdmin && (
           <Tabs.Screen

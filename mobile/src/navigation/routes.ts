@@ -77,7 +77,6 @@ export type AccountRoutes = {
 export type TabRoutes = {
   ChildrenTab: NavigatorScreenParams<ChildrenRoutes> | undefined;
   TodayTab: NavigatorScreenParams<ChildrenRoutes> | undefined;
-  RemindersTab: undefined;
   OrgTab: { orgId: string } | undefined;
   AccountTab: NavigatorScreenParams<AccountRoutes> | undefined;
 };

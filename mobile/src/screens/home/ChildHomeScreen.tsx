@@ -10,10 +10,12 @@ import { UnreadableNotice } from "../../components/UnreadableNotice";
 import { SafetyAlerts } from "../../features/aboutMe/SafetyAlerts";
 import { GettingStarted } from "../../features/goals/GettingStarted";
 import { CircleHoldNotice } from "../../features/members/HoldNotices";
+import { WeekPractices } from "../../features/practices/WeekPractices";
 import { DraftTag } from "../../features/sessions/DraftTag";
 import { UnknownGoalRows } from "../../features/sync/UnknownGoalRows";
 import { describeFamily } from "../../format/childNames";
 import { formatAge } from "../../format/dates";
+import { useUnreadCounts } from "../../hooks/useActivity";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
@@ -47,9 +49,11 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
   const goalsQuery = useGoals(child.id);
   const home = homeQuery.data;
   const goals = goalsQuery.data?.goals;
+  const { unreadPostCount } = useUnreadCounts()(child);
   const shortcuts = SHORTCUTS.map(({ route, label, ...tile }) => ({
     ...tile,
     label: t(label),
+    unreadCount: route === "Board" ? unreadPostCount : 0,
     onPress: (): void => navigation.navigate(route, params),
   }));
 
@@ -92,6 +96,7 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
             </>
           )}
           <>
+            <WeekPractices />
             <NextStepsSection nextSteps={home.nextSteps} goals={goals} />
             <LatestPostSection post={home.latestPost} onPress={() => navigation.navigate("Board", params)} />
           </>
