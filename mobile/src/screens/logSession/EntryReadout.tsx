@@ -12,6 +12,7 @@ import { Row } from "../../components/Layout";
 import { useDevice } from "../../device/DeviceContext";
 import type { DraftEntry } from "../../features/sessionDraft/draftSchema";
 import { findMeasurement } from "../../features/sessionDraft/entries";
+import { isStopwatchRunning } from "../../features/sessionDraft/stopwatch";
 import { formatTally } from "../../features/sessions/sessionLabels";
 import { formatDay } from "../../format/dates";
 import { formatEntryValue, formatGoalValue } from "../../format/numbers";
@@ -22,7 +23,7 @@ import { t } from "../../i18n";
 /** The running total of `entry`, or null while it has none. */
 function describeTotal(goal: Goal, entry: DraftEntry): { total: string; caption?: string } | null {
   const measurement = findMeasurement(entry, goal);
-  if (!measurement) return null;
+  if (!measurement) return isStopwatchRunning(entry) ? { total: t("logSession.timer.timing") } : null;
   const trials = getEntryTrials(measurement);
   if (trials) {
     const percent = formatEntryValue({ measureType: "percent", unit: "" }, calculateTrialPercent(trials));

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
 import { Row } from "../../../components/Layout";
 import { Touchable } from "../../../components/Touchable";
-import { useIsStackedLayout } from "../../../components/useIsStackedLayout";
 import { useDevice } from "../../../device/DeviceContext";
 import { formatNumber } from "../../../format/numbers";
 import { t } from "../../../i18n";
@@ -13,7 +12,7 @@ import { RADII, SIZES, SPACE, usePalette, type ToneName } from "../../../theme";
 /** A goal's buttons, which share one line unless the text is enlarged. */
 export function CounterRow({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Row gap="xs" wrap={useIsStackedLayout()} style={styles.row}>
+    <Row gap="xs" wrap={useWindowDimensions().fontScale > 1} style={styles.row}>
       {children}
     </Row>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { ActionButton } from "../../../components/ActionButton";
 import { Row } from "../../../components/Layout";
 import {
@@ -16,7 +16,11 @@ import type { EntryProps, MeasureControlProps } from "../measureControls";
 import { CounterRow, UndoButton } from "./CounterControls";
 import { OUTCOME_TONES, OutcomeButton, OUTCOMES } from "./OutcomeButton";
 
+/** In a narrower window, the hints would push Undo out of the card. */
+const MIN_WIDTH_FOR_HINTS = 350;
+
 export function TrialTally({ goal, entry, isExpanded, updateEntry }: MeasureControlProps): ReactNode {
+  const { width } = useWindowDimensions();
   const trials = sumTrials(entry);
   return (
     <CounterRow>
@@ -27,7 +31,7 @@ export function TrialTally({ goal, entry, isExpanded, updateEntry }: MeasureCont
           outcome={outcome}
           subject={goal.title}
           figure={formatNumber(trials[outcome])}
-          showsHint={isExpanded}
+          showsHint={isExpanded && width >= MIN_WIDTH_FOR_HINTS}
           onPress={() => updateEntry((current) => addTrial(current, outcome))}
         />
       ))}

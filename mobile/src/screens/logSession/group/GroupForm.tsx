@@ -67,7 +67,8 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
         message: t("logSession.group.takeOut.message", { name }),
         confirmLabel: t("logSession.group.takeOut.confirm"),
       });
-      if (!isConfirmed) return;
+      // On a full device, this form holds the only copy.
+      if (!isConfirmed || group.hasWriteFailed) return;
       const ownDraft = { ...stopTiming(draft, Date.now(), getServerTime().getTime()), groupIndex: undefined };
       updateDrafts((current) => current.map((other) => (other.id === draft.id ? ownDraft : other)));
     } else {
@@ -89,7 +90,7 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
     );
   }
 
-  const nextMember = members.find((other) => other !== member && other.draft.rating === null);
+  const nextMember = members.slice(members.indexOf(member) + 1).find(({ draft }) => draft.rating === null);
   return (
     <GroupMemberPage
       key={member.child.id}
