@@ -7,6 +7,7 @@ import { CurrentChildContext } from "../src/hooks/useChildren";
 import { EntryCard } from "../src/screens/logSession/EntryCard";
 
 jest.mock("../src/hooks/useSessionQueue", () => ({ useQueuedRevisions: () => [] }));
+jest.mock("../src/hooks/usePractices", () => ({ usePractices: () => [], usePracticeCalendar: () => ({}) }));
 jest.mock("../src/hooks/useServerClock", () => {
   const getTime = () => new Date();
   return { useServerClock: () => getTime };
@@ -41,7 +42,7 @@ async function renderCard(measureType: string) {
   };
   render(
     <DeviceContext value={device}>
-      <CurrentChildContext value={{ timeZone: "UTC" }}>
+      <CurrentChildContext value={{ timeZone: "UTC", membership: {} }}>
         <ConfirmProvider>
           <StatefulCard goal={goal} />
         </ConfirmProvider>

@@ -91,7 +91,7 @@ function ScorableEntry(props: EntryCardProps & { goal: Goal }): ReactNode {
             <AppText variant="label" numberOfLines={isExpanded ? undefined : 2}>
               {goal.title}
             </AppText>
-            <EntryReadout goal={goal} entry={entry} />
+            <EntryReadout goal={goal} entry={entry} isExpanded={isExpanded} />
           </Column>
           <Column gap="none">
             {!isExpanded && entry.note !== "" && <Icon name="create-outline" size={18} />}

@@ -7,6 +7,7 @@ import { FieldMessage } from "../../components/form/Field";
 import { LabeledInput } from "../../components/form/LabeledInput";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
+import { GoalPracticeWeek } from "../../features/practices/GoalPracticeWeek";
 import { findUnconfirmedFraction, hasValue, setValue } from "../../features/sessionDraft/entries";
 import { formatGoalValue } from "../../format/numbers";
 import { t } from "../../i18n";
@@ -93,6 +94,7 @@ export function EntryFields({ children, ...props }: ValueInputProps & { children
           {goal.description}
         </AppText>
       ) : null}
+      <GoalPracticeWeek goalId={goal.id} />
       <Row wrap gap="xs">
         {isTypeable && (
           <Column style={[styles.input, { flexBasis: inputWidth * fontScale }]}>

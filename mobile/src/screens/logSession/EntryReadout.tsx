@@ -2,14 +2,17 @@ import {
   calculateTrialPercent,
   findValueLabel,
   getEntryTrials,
-  mergeQueuedPoints,
+  listCheckInsSince,
+  mergeQueuedWork,
   type Goal,
 } from "@inchstones/core";
 import { useEffect, useRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
+import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Layout";
 import { useDevice } from "../../device/DeviceContext";
+import { describeRecentOutcomes } from "../../features/practices/practiceText";
 import type { DraftEntry } from "../../features/sessionDraft/draftSchema";
 import { findMeasurement } from "../../features/sessionDraft/entries";
 import { isStopwatchRunning } from "../../features/sessionDraft/stopwatch";
@@ -17,8 +20,10 @@ import { formatTally } from "../../features/sessions/sessionLabels";
 import { formatDay } from "../../format/dates";
 import { formatEntryValue, formatGoalValue } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { usePracticeCalendar, usePractices } from "../../hooks/usePractices";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
 import { t } from "../../i18n";
+import type { MeasureControlProps } from "./measureControls";
 
 /** The running total of `entry`, or null while it has none. */
 function describeTotal(goal: Goal, entry: DraftEntry): { total: string; caption?: string } | null {
@@ -40,15 +45,29 @@ function describeTotal(goal: Goal, entry: DraftEntry): { total: string; caption?
 
 /** The goal's latest value, including the sessions that are still in the queue, or else how to score it. */
 function LastValue({ goal }: { goal: Goal }): ReactNode {
-  const { timeZone } = useCurrentChild();
-  const revisions = useQueuedRevisions(goal.childId);
-  const point = mergeQueuedPoints(goal.id, goal.latestEntry ? [goal.latestEntry] : [], revisions).at(-1);
+  const { timeZone, membership } = useCurrentChild();
+  const work = { revisions: useQueuedRevisions(goal.childId), userId: membership.userId, timeZone };
+  const point = mergeQueuedWork(goal, goal.latestEntry ? [goal.latestEntry] : [], work).at(-1);
   if (point) {
     const value = formatGoalValue(goal, point.value);
     return t("logSession.entry.last", { value, day: formatDay(point.startedAt, timeZone) });
   }
   // If a queued change removes `latestEntry`, the entry before it is unknown until the next sync.
   return t(goal.latestEntry ? "logSession.entry.lastUnknown" : `logSession.hint.${goal.measureType}`);
+}
+
+/** How the goal's home practice went in the past week, or undefined if it has none. */
+function usePracticeOutcomes(goal: Goal): string | undefined {
+  const calendar = usePracticeCalendar(useCurrentChild());
+  const practices = usePractices(goal.childId).filter(
+    ({ goalId, endedAt }) => goalId === goal.id && !endedAt,
+  );
+  const checkIns = practices.flatMap((practice) =>
+    listCheckInsSince(practice.checkIns, calendar.recentStart),
+  );
+  return practices[0] && checkIns.length > 0
+    ? describeRecentOutcomes({ ...practices[0], checkIns }, calendar)
+    : undefined;
 }
 
 /** Skips the first `message`, or a form would announce each of its totals as it opens. */
@@ -61,21 +80,28 @@ function useChangeAnnouncement(message: string): void {
   }, [announceMessage, message]);
 }
 
-/** Always one line, so that the buttons below it never move. */
-export function EntryReadout({ goal, entry }: { goal: Goal; entry: DraftEntry }): ReactNode {
+/** Always one line, so that the buttons below it never move. Until it is scored, a compact row shows home practice here. */
+export function EntryReadout({
+  goal,
+  entry,
+  isExpanded,
+}: Omit<MeasureControlProps, "updateEntry">): ReactNode {
   const readout = describeTotal(goal, entry);
   const total = readout?.total ?? t(`logSession.blank.${goal.measureType}`);
   useChangeAnnouncement([total, readout?.caption].filter(Boolean).join(", "));
+  const practiceOutcomes = usePracticeOutcomes(goal);
+  const showsPractice = !readout && !isExpanded && practiceOutcomes !== undefined;
 
   return (
     <Row>
+      {showsPractice && <Icon name="home-outline" tone="teal" size={14} />}
       <AppText
         variant="smallLabel"
         tone={readout ? undefined : "neutral"}
         numberOfLines={1}
         style={styles.total}
       >
-        {total}
+        {showsPractice ? practiceOutcomes : total}
       </AppText>
       <AppText variant="small" tone="neutral" numberOfLines={1} style={styles.caption}>
         {readout ? readout.caption : <LastValue goal={goal} />}

@@ -60,7 +60,10 @@ export function NewSessionForm({ goals, preset, onDiscarded, onGroupSaved }: New
   );
   const startGroup = useCallback(
     (draft: SessionDraft, childIds: string[]) =>
-      setGroup({ source: "form", drafts: addToGroup([{ ...draft, groupId: undefined }], childIds, generateUuid) }),
+      setGroup({
+        source: "form",
+        drafts: addToGroup([{ ...draft, groupId: undefined }], childIds, generateUuid),
+      }),
     [setGroup, generateUuid],
   );
 

@@ -8,6 +8,7 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { PageRouteContext } from "../../components/PageHeader";
 import { useDevice } from "../../device/DeviceContext";
+import { SafetyAlerts } from "../../features/aboutMe/SafetyAlerts";
 import type { StoredSession } from "../../features/sessionDraft/credit";
 import { describeSetting } from "../../features/sessionDraft/describeDraft";
 import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draftSchema";
@@ -109,7 +110,12 @@ export function SessionPage({ updateDraft: applyUpdate, ...props }: SessionPageP
         key={String(isFinishing)}
         title={isFinishing ? t("logSession.finishTitle") : props.title}
         titleAction={isScoring && <SessionTimer timer={draft.timer} updateDraft={updateDraft} />}
-        banner={<>{props.tabs}</>}
+        banner={
+          <>
+            {props.tabs}
+            <SafetyAlerts isBanner />
+          </>
+        }
         footer={
           <SubmitButton
             label={offersFinish ? t("logSession.finish") : props.submitLabel}

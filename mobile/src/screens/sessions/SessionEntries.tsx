@@ -1,11 +1,11 @@
 import {
+  calculateHourlyRate,
   calculatePercentOfTarget,
   isWorseThanBaseline,
   roundPercentForDisplay,
   type Goal,
   type StepResult,
 } from "@inchstones/core";
-import { round } from "es-toolkit";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { ItemRow } from "../../components/ItemRow";
@@ -33,7 +33,7 @@ interface EntryRowProps {
 function TargetLine({ goal, entry, durationMin }: EntryRowProps & { goal: Goal }): ReactNode {
   const isRate = goal.countBasis === "hour";
   const isComparable = isRate || goal.countBasis === "session";
-  const value = isRate ? round((entry.value * 60) / (entry.observedMinutes ?? durationMin), 1) : entry.value;
+  const value = isRate ? calculateHourlyRate(entry.value, entry.observedMinutes ?? durationMin) : entry.value;
   const isAtTarget = isComparable && roundPercentForDisplay(calculatePercentOfTarget(goal, value)) === 100;
   return (
     <Row wrap>

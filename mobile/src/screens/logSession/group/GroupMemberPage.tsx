@@ -9,6 +9,7 @@ import type { VisitPreset } from "../../../features/sessionDraft/sessionSetup";
 import { formatDateAndTime } from "../../../features/sessions/sessionLabels";
 import { useAllGoals } from "../../../hooks/useAllGoals";
 import { CurrentChildContext } from "../../../hooks/useChildren";
+import { useRecordOpening } from "../../../hooks/useRecordOpening";
 import { useServerClock } from "../../../hooks/useServerClock";
 import { t } from "../../../i18n";
 import { SessionPage, type SessionPageProps } from "../SessionPage";
@@ -66,6 +67,7 @@ export function GroupMemberPage(props: GroupMemberPageProps): ReactNode {
   const { child, name } = props.member;
   const pageRoute = use(PageRouteContext);
   const goalsQuery = useAllGoals(child.id);
+  useRecordOpening(child);
 
   return (
     <CurrentChildContext value={child}>
