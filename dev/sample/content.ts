@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { LocationType, newGoalSchema } from "@inchstones/core";
 import { DateTime } from "luxon";
 import type { z } from "zod";
@@ -19,6 +20,8 @@ export const PEOPLE = {
 export type PersonKey = keyof typeof PEOPLE;
 
 export interface SampleGoal extends z.input<typeof newGoalSchema> {
+  id?: string;
+  previousGoalId?: string;
   baseline: number;
   /** The value that the first entries are around, if not the baseline. */
   firstValue?: number;
@@ -32,6 +35,7 @@ export interface SampleGoal extends z.input<typeof newGoalSchema> {
   newTarget?: { week: number; target: number };
 }
 
+const FIRST_STAGE_ID = randomUUID();
 const HELP_LEVELS = ["Full help", "A lot of help", "Some help", "A reminder", "On her own"];
 
 export const MAYA_GOALS: SampleGoal[] = [
@@ -81,6 +85,16 @@ export const MAYA_GOALS: SampleGoal[] = [
     loggedBy: ["occupational", "parent"],
   },
   {
+    areaKey: "daily-living",
+    title: "Washes her hands",
+    measureType: "steps",
+    steps: ["Turns on the water", "Wets her hands", "Gets soap", "Rubs and rinses", "Dries her hands"],
+    baseline: 20,
+    target: 100,
+    finalValue: 75,
+    loggedBy: ["occupational"],
+  },
+  {
     areaKey: "behavioural",
     title: "Has fewer hard moments at changeovers",
     measureType: "count",
@@ -113,6 +127,33 @@ export const MAYA_GOALS: SampleGoal[] = [
     finalValue: 35,
     loggedBy: ["occupational"],
   },
+  {
+    id: FIRST_STAGE_ID,
+    areaKey: "motor",
+    title: "Copies a circle",
+    measureType: "percent",
+    baseline: 20,
+    target: 80,
+    firstValue: 85,
+    finalValue: 100,
+    loggedBy: ["occupational"],
+    achievedInWeek: 7,
+  },
+  {
+    areaKey: "motor",
+    title: "Copies a square",
+    description: "Maya will copy a square with four clear corners, in 8 of 10 tries with minimal cues.",
+    measureType: "percent",
+    allowedHelp: "minimal cues",
+    successRule: { sessions: 3, minTrials: 10 },
+    baseline: 30,
+    target: 80,
+    firstValue: 10,
+    finalValue: 85,
+    loggedBy: ["occupational"],
+    firstEntryWeek: 8,
+    previousGoalId: FIRST_STAGE_ID,
+  },
 ];
 
 export const LEO_GOALS: SampleGoal[] = [
@@ -123,6 +164,48 @@ export const LEO_GOALS: SampleGoal[] = [
     baseline: 1,
     target: 4,
     finalValue: 3,
+    loggedBy: ["occupational"],
+  },
+  {
+    areaKey: "sensory",
+    title: "Tries new foods",
+    measureType: "count",
+    countBasis: "total",
+    unit: "new foods",
+    baseline: 0,
+    target: 12,
+    finalValue: 0,
+    loggedBy: ["occupational"],
+  },
+  {
+    areaKey: "sensory",
+    title: "Covers his ears less often",
+    measureType: "count",
+    countBasis: "hour",
+    unit: "times",
+    baseline: 9,
+    target: 2,
+    firstValue: 7,
+    finalValue: 2,
+    loggedBy: ["occupational"],
+  },
+  {
+    areaKey: "sensory",
+    title: "Stays in messy play",
+    measureType: "duration",
+    baseline: 30,
+    target: 300,
+    finalValue: 220,
+    loggedBy: ["occupational"],
+  },
+  {
+    areaKey: "sensory",
+    title: "Enjoys the swing",
+    measureType: "attainment",
+    ratingLabels: ["Watches from the side", "Sits on it while it is still", "Swings gently for a minute", "Asks to be pushed", "Swings by himself"],
+    baseline: -2,
+    target: 0,
+    finalValue: 0,
     loggedBy: ["occupational"],
   },
 ];

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from "node:crypto";
-import { calculateTrialPercent, MEASURES, type EntryInput, type SessionUpsert } from "@inchstones/core";
+import { calculateTrialPercent, MEASURES, type EntryInput, type SessionUpsert, type StepResult, type Trials } from "@inchstones/core";
 import type { DateTime } from "luxon";
 import { SAMPLE_WEEK_COUNT, type SampleGoal, type WeeklySlot } from "./content";
 
@@ -19,18 +19,30 @@ function calculateExpectedValue(goal: SampleGoal, week: number): number {
   return firstValue + ((finalValue - firstValue) * week) / (SAMPLE_WEEK_COUNT - 1);
 }
 
+function buildStepResults(stepCount: number, percent: number): StepResult[] {
+  const independentCount = Math.round((percent / 100) * stepCount);
+  return Array<StepResult>(stepCount).fill("missed").fill("prompted", 0, independentCount + 2).fill("independent", 0, independentCount);
+}
+
+function buildTrials(percent: number, allowsHelp: boolean): Trials {
+  const correct = Math.round((percent / 100) * TRIAL_COUNT);
+  const prompted = Math.ceil((allowsHelp ? correct : TRIAL_COUNT - correct) / 2);
+  const independent = allowsHelp ? correct - prompted : correct;
+  return { independent, prompted, missed: TRIAL_COUNT - independent - prompted };
+}
+
 function buildEntry(goal: CreatedGoal, week: number, slot: WeeklySlot): EntryInput {
   const { min, max, takesTrials } = MEASURES[goal.measureType];
   const expected = calculateExpectedValue(goal, week);
   const noise = computeNoise(`${goal.title}:${slot.author}:${week}`) * NOISE_AMPLITUDES[goal.measureType];
   const value = Math.min(max, Math.max(min, Math.round(expected + noise)));
   const entry = { id: randomUUID(), goalId: goal.id, value, note: "", trials: null };
+  if (goal.steps) return { ...entry, stepResults: buildStepResults(goal.steps.length, value) };
   if (!takesTrials) return entry;
 
-  const independent = Math.round((value / 100) * TRIAL_COUNT);
-  const prompted = Math.ceil((TRIAL_COUNT - independent) / 2);
-  const trials = { independent, prompted, missed: TRIAL_COUNT - independent - prompted };
-  return { ...entry, trials, value: calculateTrialPercent(trials) };
+  const allowsHelp = Boolean(goal.allowedHelp);
+  const trials = buildTrials(value, allowsHelp);
+  return { ...entry, trials, value: calculateTrialPercent(trials, allowsHelp) };
 }
 
 export function buildSession(

@@ -37,7 +37,12 @@ function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): 
     : t("goals.editor.areaHint");
 }
 
-function GoalEditor({ goal, previousGoal }: { goal?: Goal; previousGoal?: Goal }): ReactNode {
+interface GoalEditorProps extends Pick<ScreenProps<"GoalEditor">["route"]["params"], "preset"> {
+  goal?: Goal;
+  previousGoal?: Goal;
+}
+
+function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, membership } = useCurrentChild();
   const { crypto } = useDevice();
@@ -47,7 +52,7 @@ function GoalEditor({ goal, previousGoal }: { goal?: Goal; previousGoal?: Goal }
   // Edits are compared with the goal as the form first showed it, not with a later refetch.
   const [original] = useState(goal);
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
-  const [newGoalId] = useState(() => crypto.generateUuid());
+  const [newGoalId] = useState(() => preset?.id ?? crypto.generateUuid());
 
   const areas = useCareAreas();
   const areaOptions = areas
@@ -56,9 +61,7 @@ function GoalEditor({ goal, previousGoal }: { goal?: Goal; previousGoal?: Goal }
   const onlyAreaOption = areaOptions.length === 1 ? areaOptions[0] : undefined;
   const { form, submission } = useSchemaForm(
     goalFormSchema,
-    previousGoal
-      ? buildNextStageValues(previousGoal)
-      : buildDefaultValues(original, onlyAreaOption?.value ?? ""),
+    previousGoal ? buildNextStageValues(previousGoal) : { ...buildDefaultValues(original, onlyAreaOption?.value ?? ""), ...preset },
     saveGoal,
   );
   const disableGuard = useDiscardGuard(form.formState.isDirty);
@@ -78,7 +81,8 @@ function GoalEditor({ goal, previousGoal }: { goal?: Goal; previousGoal?: Goal }
           body: { ...values, id: newGoalId, previousGoalId: previousGoal?.id },
         });
     disableGuard();
-    navigation.popTo("Goals", { childId, status: response.goal.status });
+    if (preset) navigation.goBack();
+    else navigation.popTo("Goals", { childId, status: response.goal.status });
   }
 
   const areaKey = useWatch({ control: form.control, name: "areaKey" });
@@ -129,12 +133,12 @@ function GoalEditor({ goal, previousGoal }: { goal?: Goal; previousGoal?: Goal }
 }
 
 export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactNode {
-  const { childId, goalId, previousGoalId } = route.params;
+  const { childId, goalId, previousGoalId, preset } = route.params;
   const query = useGoals(childId);
   const goal = query.data?.goals.find(({ id }) => id === goalId);
   const previousGoal = query.data?.goals.find(({ id }) => id === previousGoalId);
   return goal || !goalId ? (
-    <GoalEditor goal={goal} previousGoal={previousGoal} />
+    <GoalEditor goal={goal} previousGoal={previousGoal} preset={preset} />
   ) : (
     <UnavailableGoalPage goalsQuery={query} />
   );

@@ -1,0 +1,171 @@
+import { randomUUID } from "node:crypto";
+import { addMember, buildEntry, buildSession, createFamily, createGoal, logSession, readSuccessBody, syncSession } from "../../test/support/api";
+import { getInstantDaysAgo, logGoalValue } from "../../test/support/progress";
+import { describeWithEachStore } from "./support/servers";
+import { buildEdit, readSession } from "./support/sessions";
+
+const STEPS = { measureType: "steps", steps: ["Water", "Soap", "Dry"] };
+const COUNT = { measureType: "count", baseline: 10, target: 2 };
+const ATTAINMENT = { measureType: "attainment", ratingLabels: Array(5).fill("a".repeat(500)), baseline: -2, target: 0 };
+const CUED_TRIALS = { independent: 0, prompted: 9, missed: 1 };
+
+const getDateDaysAgo = (dayCount: number) => getInstantDaysAgo(dayCount).slice(0, 10);
+
+describeWithEachStore("measures", (server) => {
+  let owner, child;
+  beforeAll(async () => {
+    ({ owner, child } = await createFamily(server));
+    await readSuccessBody(owner.patch(`/children/${child.id}`, { timeZone: "Asia/Tokyo" }));
+  });
+
+  const addGoal = (fields) => createGoal(owner, child.id, fields);
+  const syncEntry = (goal, value, fields = {}, session = {}) =>
+    syncSession(owner, buildSession(child.id, { entries: [buildEntry(goal.id, value, fields)], ...session }));
+
+  async function readProgress(goal, window = "4w") {
+    const { goals } = await readSuccessBody(owner.get(`/children/${child.id}/progress?window=${window}`));
+    return goals.find(({ goalId }) => goalId === goal.id);
+  }
+  const readValues = async (goal, window?) => (await readProgress(goal, window)).points.map(({ value }) => value);
+
+  test.each([
+    ["allowed help counts prompted tries", { allowedHelp: "minimal cues" }, 90, { trials: CUED_TRIALS }, 90],
+    ["an older app's independent share is recounted", { allowedHelp: "minimal cues" }, 0, { trials: CUED_TRIALS }, 90],
+    ["an unobserved step is no miss", STEPS, 0, { stepResults: ["independent", null, "prompted"] }, 50],
+    ["an hourly count stays a plain count", { ...COUNT, countBasis: "hour" }, 3, { observedMinutes: 10 }, 3],
+    ["a night's sleep is a duration", { measureType: "duration" }, 36_000, {}, 36_000],
+    ["an attainment level can be negative", ATTAINMENT, -1, {}, -1],
+  ])("%s", async (_name, goalFields, value, fields, expected) => {
+    const { id } = await syncEntry(await addGoal(goalFields), value, fields);
+
+    expect((await readSession(owner, id)).entries).toMatchObject([{ ...fields, value: expected }]);
+  });
+
+  test.each([
+    ["The value does not match the tally.", {}, 90, { trials: CUED_TRIALS }],
+    ["Mark at least one step.", STEPS, 0, { stepResults: [null, null, null] }],
+    ["These marks don't match the goal's steps. Please mark the steps again.", STEPS, 0, { stepResults: ["missed"] }],
+    ["Only a count can have minutes observed.", {}, 50, { observedMinutes: 10 }],
+    ["Value must be a whole number from -2 to 2.", ATTAINMENT, 3, {}],
+  ])("refuses an entry: %s", async (message, goalFields, value, fields) => {
+    expect((await syncEntry(await addGoal(goalFields), value, fields)).error.message).toBe(message);
+  });
+
+  test.each([
+    ["steps", { measureType: "steps" }],
+    ["steps", { measureType: "steps", steps: Array(31).fill("Step") }],
+    ["ratingLabels", { ...ATTAINMENT, ratingLabels: [] }],
+    ["allowedHelp", { ...COUNT, allowedHelp: "cues" }],
+    ["countBasis", { countBasis: "hour" }],
+    ["target", { ...COUNT, countBasis: "total" }],
+    ["successRule", { successRule: { sessions: 4, outOf: 3 } }],
+    ["previousGoalId", { previousGoalId: randomUUID() }],
+  ])("refuses a goal because of its %s", async (field, fields) => {
+    const body = { areaKey: "motor", title: "A goal", measureType: "percent", baseline: 0, target: 80, ...fields };
+
+    const response = await owner.post(`/children/${child.id}/goals`, body).expect(400);
+
+    expect(response.body.error.details).toMatchObject([{ field }]);
+  });
+
+  test("a next stage cannot follow another child's goal", async () => {
+    const { goal } = await createFamily(server);
+
+    await expect(addGoal({ previousGoalId: goal.id })).rejects.toThrow(/no longer available/);
+  });
+
+  test.each([
+    [{}, { allowedHelp: "cues" }, 409],
+    [{ allowedHelp: "cues" }, { allowedHelp: "" }, 409],
+    [{ allowedHelp: "cuse" }, { allowedHelp: "cues" }, 200],
+    [STEPS, { steps: ["Water", "Soap"] }, 409],
+    [STEPS, { steps: ["Soap", "Water", "Dry"] }, 409],
+    [STEPS, { steps: ["Water", "Liquid soap", "Dry"] }, 200],
+  ])("with an entry, a goal of %j answers %j with %i", async (fields, changes, status) => {
+    const goal = await addGoal(fields);
+    await syncEntry(goal, 50);
+
+    await owner.patch(`/goals/${goal.id}`, changes).expect(status);
+  });
+
+  test("help that was allowed just before the first entry counts", async () => {
+    const goal = await addGoal({});
+    await syncEntry(await addGoal({}), 50);
+    await owner.patch(`/goals/${goal.id}`, { allowedHelp: "cues" }).expect(200);
+
+    expect((await syncEntry(goal, 0, { trials: CUED_TRIALS })).session.entries[0].value).toBe(90);
+  });
+
+  test("a rate uses the minutes observed, else the session's length", async () => {
+    const goal = await addGoal({ ...COUNT, countBasis: "hour" });
+    await syncEntry(goal, 3, { observedMinutes: 15 }, { startedAt: getInstantDaysAgo(2) });
+    await syncEntry(goal, 3, {}, { durationMin: 30 });
+
+    expect(await readProgress(goal)).toMatchObject({ points: [{ value: 12 }, { value: 6 }], latestPercent: 50 });
+  });
+
+  test("a corrected session length corrects the rate", async () => {
+    const goal = await addGoal({ ...COUNT, countBasis: "hour" });
+    const session = buildSession(child.id, { updatedAt: getInstantDaysAgo(1), entries: [buildEntry(goal.id, 3)] });
+    await syncSession(owner, session);
+
+    await syncSession(owner, buildEdit(session, { durationMin: 90 }));
+
+    expect((await owner.get(`/goals/${goal.id}`)).body.goal.latestEntry.value).toBe(2);
+  });
+
+  test("a day ends at midnight in the child's zone", async () => {
+    const goal = await addGoal({ ...COUNT, countBasis: "day" });
+    for (const [value, time] of [[1, "08:00"], [2, "14:59"], [4, "15:00"]])
+      await logGoalValue(owner, goal, value, `${getDateDaysAgo(3)}T${time}:00Z`);
+
+    expect(await readValues(goal)).toEqual([3, 4]);
+  });
+
+  test("a running total includes the baseline and the entries before the window", async () => {
+    const goal = await addGoal({ ...COUNT, countBasis: "total", target: 15 });
+    await logGoalValue(owner, goal, 2, getInstantDaysAgo(60));
+    await logGoalValue(owner, goal, 1, getInstantDaysAgo(1));
+
+    expect([await readValues(goal), await readValues(goal, "all")]).toEqual([[13], [12, 13]]);
+  });
+
+  test("a new basis needs the baseline and the target", async () => {
+    const goal = await addGoal(COUNT);
+
+    await owner.patch(`/goals/${goal.id}`, { countBasis: "hour", baseline: 20 }).expect(400);
+  });
+
+  test("a pack keeps the basis and the rule of its period", async () => {
+    const goal = await addGoal({ ...COUNT, successRule: { sessions: 1 } });
+    await logGoalValue(owner, goal, 2, getInstantDaysAgo(10));
+    const changes = { countBasis: "hour", baseline: 20, target: 1, successRule: { sessions: 3 } };
+    await owner.patch(`/goals/${goal.id}`, changes).expect(200);
+
+    const period = { from: getDateDaysAgo(20), to: getDateDaysAgo(5) };
+    const { goals } = await readSuccessBody(owner.post(`/children/${child.id}/review`, period));
+
+    expect(goals.find((tracked) => tracked.goal.id === goal.id)).toMatchObject({
+      goal: { countBasis: "session", target: 2 },
+      progress: { points: [{ value: 2 }], success: { met: true } },
+    });
+  });
+
+  test("home counts the sessions with enough tries toward the rule", async () => {
+    const goal = await addGoal({ successRule: { sessions: 3, minTrials: 5 } });
+    for (const independent of [5, 1, 8])
+      await syncEntry(goal, 100, { trials: { independent, prompted: 0, missed: 0 } });
+
+    const { trends } = await readSuccessBody(owner.get(`/children/${child.id}/home`));
+
+    expect(trends.find(({ goalId }) => goalId === goal.id).success).toEqual({ met: false, sessionsAtTarget: 2 });
+  });
+
+  test("only its author reads a session's group", async () => {
+    const therapist = await addMember(server, owner, child.id, { role: "therapist" });
+    const groupId = randomUUID();
+    const { id } = await logSession(therapist, child.id, { groupId });
+
+    expect([(await readSession(therapist, id)).groupId, (await readSession(owner, id)).groupId]).toEqual([groupId, undefined]);
+  });
+});

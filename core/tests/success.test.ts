@@ -1,0 +1,94 @@
+import fc from "fast-check";
+import { buildGoal, buildPoints, calculateProgress } from "../../test/support/progress";
+
+const HIT = 80;
+const MISS = 70;
+
+function readSuccess(successRule, values: number[], fields = [], days?: number[]) {
+  const points = buildPoints(values, days).map((point, index) => ({ ...point, ...fields[index] }));
+  return calculateProgress(buildGoal({ successRule }), points).success;
+}
+
+test("a goal without a rule has no success", () => {
+  expect(readSuccess(null, [HIT])).toBeNull();
+});
+
+test.each([
+  [{ sessions: 3 }, [], false, 0],
+  [{ sessions: 3 }, [HIT, MISS, HIT, HIT], false, 2],
+  [{ sessions: 3 }, [MISS, HIT, HIT, HIT, HIT], true, 3],
+  [{ sessions: 3 }, [HIT, HIT, HIT, MISS], false, 0],
+  [{ sessions: 3, outOf: 4 }, [HIT, HIT, HIT, MISS], true, 3],
+  [{ sessions: 3, outOf: 4 }, [HIT, HIT, MISS, MISS, HIT], false, 2],
+])("%j over %j is met: %s, with %i at target", (rule, values, met, sessionsAtTarget) => {
+  expect(readSuccess(rule, values)).toEqual({ met, sessionsAtTarget });
+});
+
+describe("with a minimum of tries", () => {
+  const rule = { sessions: 3, minTrials: 10 };
+  const sizes = [10, 1, 10].map((sampleSize) => ({ sampleSize }));
+
+  test("one correct try neither counts nor ends the run", () => {
+    expect(readSuccess(rule, [HIT, 100, HIT], sizes).sessionsAtTarget).toBe(2);
+  });
+
+  test("a short session below the target ends the run", () => {
+    expect(readSuccess(rule, [HIT, 0, HIT], sizes).sessionsAtTarget).toBe(1);
+  });
+});
+
+describe.each([
+  [{ people: 2 }, { authorKey: "author-2" }],
+  [{ places: 2 }, { locationType: "school" }],
+])("with %j", (term, other) => {
+  const rule = { sessions: 2, ...term };
+
+  test("a second one at target meets the rule", () => {
+    expect(readSuccess(rule, [HIT, HIT], [other]).met).toBe(true);
+  });
+
+  test("a second one below the target does not", () => {
+    expect(readSuccess(rule, [MISS, HIT, HIT], [other]).met).toBe(false);
+  });
+
+  test("an imported entry is no second one", () => {
+    expect(readSuccess(rule, [HIT, HIT], [{ authorKey: "", locationType: null }]).met).toBe(false);
+  });
+});
+
+test.each([
+  [[0, 7, 14, 21], true],
+  [[0, 1, 2, 3], false],
+  [[0, 7, 30, 37], false],
+])("four weeks running, at target on days %j, is met: %s", (days, met) => {
+  expect(readSuccess({ sessions: 1, weeks: 4 }, [HIT, HIT, HIT, HIT], [], days).met).toBe(met);
+});
+
+describe("for any rule and results", () => {
+  const rules = fc
+    .tuple(fc.integer({ min: 1, max: 4 }), fc.nat(3))
+    .map(([sessions, slack]) => ({ sessions, outOf: slack ? sessions + slack : undefined }));
+  const results = fc.array(fc.constantFrom(HIT, HIT, MISS), { maxLength: 12 });
+  const checkProperty = (predicate) => fc.assert(fc.property(rules, results, predicate), { seed: 7, numRuns: 200 });
+
+  test("it is met exactly when its window holds enough sessions at target", () => {
+    checkProperty((rule, values) => {
+      const hits = values.slice(-(rule.outOf ?? rule.sessions)).filter((value) => value === HIT);
+      expect(readSuccess(rule, values).met).toBe(hits.length >= rule.sessions);
+    });
+  });
+
+  test("another session at target never lowers the count", () => {
+    checkProperty((rule, values) => {
+      const { sessionsAtTarget } = readSuccess(rule, values);
+      expect(readSuccess(rule, [...values, HIT]).sessionsAtTarget).toBeGreaterThanOrEqual(sessionsAtTarget);
+    });
+  });
+
+  test("a rule that is met with a number of weeks is also met without it", () => {
+    checkProperty((rule, values) => {
+      fc.pre(readSuccess({ ...rule, weeks: 3 }, values).met);
+      expect(readSuccess(rule, values).met).toBe(true);
+    });
+  });
+});
