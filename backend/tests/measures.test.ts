@@ -1,12 +1,26 @@
 import { randomUUID } from "node:crypto";
-import { addMember, buildEntry, buildSession, createFamily, createGoal, logSession, readSuccessBody, syncSession } from "../../test/support/api";
+import {
+  addMember,
+  buildEntry,
+  buildSession,
+  createFamily,
+  createGoal,
+  logSession,
+  readSuccessBody,
+  syncSession,
+} from "../../test/support/api";
 import { getInstantDaysAgo, logGoalValue } from "../../test/support/progress";
 import { describeWithEachStore } from "./support/servers";
 import { buildEdit, readSession } from "./support/sessions";
 
 const STEPS = { measureType: "steps", steps: ["Water", "Soap", "Dry"] };
 const COUNT = { measureType: "count", baseline: 10, target: 2 };
-const ATTAINMENT = { measureType: "attainment", ratingLabels: Array(5).fill("a".repeat(500)), baseline: -2, target: 0 };
+const ATTAINMENT = {
+  measureType: "attainment",
+  ratingLabels: Array(5).fill("a".repeat(500)),
+  baseline: -2,
+  target: 0,
+};
 const CUED_TRIALS = { independent: 0, prompted: 9, missed: 1 };
 
 const getDateDaysAgo = (dayCount: number) => getInstantDaysAgo(dayCount).slice(0, 10);
@@ -26,11 +40,18 @@ describeWithEachStore("measures", (server) => {
     const { goals } = await readSuccessBody(owner.get(`/children/${child.id}/progress?window=${window}`));
     return goals.find(({ goalId }) => goalId === goal.id);
   }
-  const readValues = async (goal, window?) => (await readProgress(goal, window)).points.map(({ value }) => value);
+  const readValues = async (goal, window?) =>
+    (await readProgress(goal, window)).points.map(({ value }) => value);
 
   test.each([
     ["allowed help counts prompted tries", { allowedHelp: "minimal cues" }, 90, { trials: CUED_TRIALS }, 90],
-    ["an older app's independent share is recounted", { allowedHelp: "minimal cues" }, 0, { trials: CUED_TRIALS }, 90],
+    [
+      "an older app's independent share is recounted",
+      { allowedHelp: "minimal cues" },
+      0,
+      { trials: CUED_TRIALS },
+      90,
+    ],
     ["an unobserved step is no miss", STEPS, 0, { stepResults: ["independent", null, "prompted"] }, 50],
     ["an hourly count stays a plain count", { ...COUNT, countBasis: "hour" }, 3, { observedMinutes: 10 }, 3],
     ["a night's sleep is a duration", { measureType: "duration" }, 36_000, {}, 36_000],
@@ -44,7 +65,12 @@ describeWithEachStore("measures", (server) => {
   test.each([
     ["The value does not match the tally.", {}, 90, { trials: CUED_TRIALS }],
     ["Mark at least one step.", STEPS, 0, { stepResults: [null, null, null] }],
-    ["These marks don't match the goal's steps. Please mark the steps again.", STEPS, 0, { stepResults: ["missed"] }],
+    [
+      "These marks don't match the goal's steps. Please mark the steps again.",
+      STEPS,
+      0,
+      { stepResults: ["missed"] },
+    ],
     ["Only a count can have minutes observed.", {}, 50, { observedMinutes: 10 }],
     ["Value must be a whole number from -2 to 2.", ATTAINMENT, 3, {}],
   ])("refuses an entry: %s", async (message, goalFields, value, fields) => {
@@ -61,7 +87,14 @@ describeWithEachStore("measures", (server) => {
     ["successRule", { successRule: { sessions: 4, outOf: 3 } }],
     ["previousGoalId", { previousGoalId: randomUUID() }],
   ])("refuses a goal because of its %s", async (field, fields) => {
-    const body = { areaKey: "motor", title: "A goal", measureType: "percent", baseline: 0, target: 80, ...fields };
+    const body = {
+      areaKey: "motor",
+      title: "A goal",
+      measureType: "percent",
+      baseline: 0,
+      target: 80,
+      ...fields,
+    };
 
     const response = await owner.post(`/children/${child.id}/goals`, body).expect(400);
 
@@ -101,12 +134,18 @@ describeWithEachStore("measures", (server) => {
     await syncEntry(goal, 3, { observedMinutes: 15 }, { startedAt: getInstantDaysAgo(2) });
     await syncEntry(goal, 3, {}, { durationMin: 30 });
 
-    expect(await readProgress(goal)).toMatchObject({ points: [{ value: 12 }, { value: 6 }], latestPercent: 50 });
+    expect(await readProgress(goal)).toMatchObject({
+      points: [{ value: 12 }, { value: 6 }],
+      latestPercent: 50,
+    });
   });
 
   test("a corrected session length corrects the rate", async () => {
     const goal = await addGoal({ ...COUNT, countBasis: "hour" });
-    const session = buildSession(child.id, { updatedAt: getInstantDaysAgo(1), entries: [buildEntry(goal.id, 3)] });
+    const session = buildSession(child.id, {
+      updatedAt: getInstantDaysAgo(1),
+      entries: [buildEntry(goal.id, 3)],
+    });
     await syncSession(owner, session);
 
     await syncSession(owner, buildEdit(session, { durationMin: 90 }));
@@ -116,7 +155,11 @@ describeWithEachStore("measures", (server) => {
 
   test("a day ends at midnight in the child's zone", async () => {
     const goal = await addGoal({ ...COUNT, countBasis: "day" });
-    for (const [value, time] of [[1, "08:00"], [2, "14:59"], [4, "15:00"]])
+    for (const [value, time] of [
+      [1, "08:00"],
+      [2, "14:59"],
+      [4, "15:00"],
+    ])
       await logGoalValue(owner, goal, value, `${getDateDaysAgo(3)}T${time}:00Z`);
 
     expect(await readValues(goal)).toEqual([3, 4]);
@@ -158,7 +201,10 @@ describeWithEachStore("measures", (server) => {
 
     const { trends } = await readSuccessBody(owner.get(`/children/${child.id}/home`));
 
-    expect(trends.find(({ goalId }) => goalId === goal.id).success).toEqual({ met: false, sessionsAtTarget: 2 });
+    expect(trends.find(({ goalId }) => goalId === goal.id).success).toEqual({
+      met: false,
+      sessionsAtTarget: 2,
+    });
   });
 
   test("only its author reads a session's group", async () => {
@@ -166,6 +212,9 @@ describeWithEachStore("measures", (server) => {
     const groupId = randomUUID();
     const { id } = await logSession(therapist, child.id, { groupId });
 
-    expect([(await readSession(therapist, id)).groupId, (await readSession(owner, id)).groupId]).toEqual([groupId, undefined]);
+    expect([(await readSession(therapist, id)).groupId, (await readSession(owner, id)).groupId]).toEqual([
+      groupId,
+      undefined,
+    ]);
   });
 });

@@ -3,7 +3,8 @@ import fc from "fast-check";
 import { buildGoal, buildPoints, calculateProgress } from "../../test/support/progress";
 import { applyQueuedRevisions } from "../src";
 
-const buildCountGoal = (countBasis) => buildGoal({ measureType: "count", countBasis, baseline: 6, target: 1 });
+const buildCountGoal = (countBasis) =>
+  buildGoal({ measureType: "count", countBasis, baseline: 6, target: 1 });
 const listValues = ({ points }) => points.map(({ value }) => value);
 
 function readCounts(countBasis, counts: number[], minutes: number[], days?: number[]) {
@@ -35,12 +36,15 @@ describe("a count per session", () => {
   test.each([
     [30, true],
     [120, false],
-  ])("that jumps in four sessions of %i minutes, after sessions of 30, has a recent drop: %s", (lastMinutes, recentDrop) => {
-    const counts = [2, 3, 2, 2, 3, 2, 2, 2, 9, 8, 9, 10];
-    const minutes = counts.map((_count, index) => (index < 8 ? 30 : lastMinutes));
+  ])(
+    "that jumps in four sessions of %i minutes, after sessions of 30, has a recent drop: %s",
+    (lastMinutes, recentDrop) => {
+      const counts = [2, 3, 2, 2, 3, 2, 2, 2, 9, 8, 9, 10];
+      const minutes = counts.map((_count, index) => (index < 8 ? 30 : lastMinutes));
 
-    expect(readCounts("session", counts, minutes).overall.recentDrop).toBe(recentDrop);
-  });
+      expect(readCounts("session", counts, minutes).overall.recentDrop).toBe(recentDrop);
+    },
+  );
 });
 
 test("a count without minutes has no hourly rate", () => {
@@ -73,8 +77,15 @@ test.each([
   ["total", [8, 11]],
 ])("an unsent count is charted in the basis %s", (countBasis, expected) => {
   const goal = buildCountGoal(countBasis);
-  const revision = { id: "new", startedAt: "2026-03-02T15:00:00.000Z", durationMin: 20, entries: [{ goalId: goal.id, value: 3 }] };
+  const revision = {
+    id: "new",
+    startedAt: "2026-03-02T15:00:00.000Z",
+    durationMin: 20,
+    entries: [{ goalId: goal.id, value: 3 }],
+  };
   const work = { revisions: [revision], userId: "user-1", timeZone: "UTC" };
 
-  expect(listValues(applyQueuedRevisions(goal, readCounts(countBasis, [2], [30]), work, null))).toEqual(expected);
+  expect(listValues(applyQueuedRevisions(goal, readCounts(countBasis, [2], [30]), work, null))).toEqual(
+    expected,
+  );
 });

@@ -69,7 +69,8 @@ describe("for any rule and results", () => {
     .tuple(fc.integer({ min: 1, max: 4 }), fc.nat(3))
     .map(([sessions, slack]) => ({ sessions, outOf: slack ? sessions + slack : undefined }));
   const results = fc.array(fc.constantFrom(HIT, HIT, MISS), { maxLength: 12 });
-  const checkProperty = (predicate) => fc.assert(fc.property(rules, results, predicate), { seed: 7, numRuns: 200 });
+  const checkProperty = (predicate) =>
+    fc.assert(fc.property(rules, results, predicate), { seed: 7, numRuns: 200 });
 
   test("it is met exactly when its window holds enough sessions at target", () => {
     checkProperty((rule, values) => {

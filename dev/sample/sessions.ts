@@ -1,5 +1,12 @@
 import { createHash, randomUUID } from "node:crypto";
-import { calculateTrialPercent, MEASURES, type EntryInput, type SessionUpsert, type StepResult, type Trials } from "@inchstones/core";
+import {
+  calculateTrialPercent,
+  MEASURES,
+  type EntryInput,
+  type SessionUpsert,
+  type StepResult,
+  type Trials,
+} from "@inchstones/core";
 import type { DateTime } from "luxon";
 import { SAMPLE_WEEK_COUNT, type SampleGoal, type WeeklySlot } from "./content";
 
@@ -21,7 +28,10 @@ function calculateExpectedValue(goal: SampleGoal, week: number): number {
 
 function buildStepResults(stepCount: number, percent: number): StepResult[] {
   const independentCount = Math.round((percent / 100) * stepCount);
-  return Array<StepResult>(stepCount).fill("missed").fill("prompted", 0, independentCount + 2).fill("independent", 0, independentCount);
+  return Array<StepResult>(stepCount)
+    .fill("missed")
+    .fill("prompted", 0, independentCount + 2)
+    .fill("independent", 0, independentCount);
 }
 
 function buildTrials(percent: number, allowsHelp: boolean): Trials {

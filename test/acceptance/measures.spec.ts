@@ -11,7 +11,10 @@ async function logEntries(owner, goal, entries: object[]) {
   }
 }
 
-test("a goal with cues and a success rule is met, achieved and followed by its next stage", async ({ server, openApp }) => {
+test("a goal with cues and a success rule is met, achieved and followed by its next stage", async ({
+  server,
+  openApp,
+}) => {
   const owner = await signUp(server);
   const child = await createChild(owner);
   const page = await openApp(owner);
@@ -33,11 +36,17 @@ test("a goal with cues and a success rule is met, achieved and followed by its n
   await expect(getButton(page, /Copies a circle/)).toBeVisible();
 
   const { goals } = await readSuccessBody(owner.get(`/children/${child.id}/goals`));
-  await logEntries(owner, goals[0], Array(3).fill({ value: 90, trials: { independent: 2, prompted: 7, missed: 1 } }));
+  await logEntries(
+    owner,
+    goals[0],
+    Array(3).fill({ value: 90, trials: { independent: 2, prompted: 7, missed: 1 } }),
+  );
   const laterPage = await openApp(owner);
   await openChild(laterPage, "Robin");
   await pressButton(laterPage, /Copies a circle.*Success rule met/);
-  await expect(getText(laterPage, "At target in 3 of the last 4 sessions, with at least 3 tries each time.")).toBeVisible();
+  await expect(
+    getText(laterPage, "At target in 3 of the last 4 sessions, with at least 3 tries each time."),
+  ).toBeVisible();
   await getText(laterPage, "20% with no help at all in the last 3 sessions").scrollIntoViewIfNeeded();
   await expectAccessible(laterPage, "goal-rule-met");
   await pressButton(laterPage, "Mark as achieved");
@@ -52,14 +61,34 @@ test("a goal with cues and a success rule is met, achieved and followed by its n
   await expectAccessible(laterPage, "goal-stages");
 });
 
-test("in Spanish on a small phone, the grid shows the stuck step, and a duration goal is added", async ({ server, openApp }) => {
+test("in Spanish on a small phone, the grid shows the stuck step, and a duration goal is added", async ({
+  server,
+  openApp,
+}) => {
   const owner = await signUp(server);
   const child = await createChild(owner);
   const steps = ["Abre la llave", "Se pone jabón y se frota las manos", "Se seca"];
-  const goal = await createGoal(owner, child.id, { title: "Se lava las manos", measureType: "steps", steps, target: 60, successRule: { sessions: 3 } });
+  const goal = await createGoal(owner, child.id, {
+    title: "Se lava las manos",
+    measureType: "steps",
+    steps,
+    target: 60,
+    successRule: { sessions: 3 },
+  });
   const lastSteps = ["missed", null, "prompted", "prompted", null, "independent", "independent"];
-  await logEntries(owner, goal, lastSteps.map((result) => ({ stepResults: ["independent", "prompted", result] })));
-  const total = { title: "Prueba alimentos", measureType: "count", countBasis: "total", unit: "alimentos", baseline: 0, target: 5 };
+  await logEntries(
+    owner,
+    goal,
+    lastSteps.map((result) => ({ stepResults: ["independent", "prompted", result] })),
+  );
+  const total = {
+    title: "Prueba alimentos",
+    measureType: "count",
+    countBasis: "total",
+    unit: "alimentos",
+    baseline: 0,
+    target: 5,
+  };
   await logEntries(owner, await createGoal(owner, child.id, total), [{ value: 1 }, { value: 2 }]);
   const page = await openApp(owner, { locale: "es-MX", viewport: { width: 320, height: 640 } });
 

@@ -61,7 +61,9 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
   const onlyAreaOption = areaOptions.length === 1 ? areaOptions[0] : undefined;
   const { form, submission } = useSchemaForm(
     goalFormSchema,
-    previousGoal ? buildNextStageValues(previousGoal) : { ...buildDefaultValues(original, onlyAreaOption?.value ?? ""), ...preset },
+    previousGoal
+      ? buildNextStageValues(previousGoal)
+      : { ...buildDefaultValues(original, onlyAreaOption?.value ?? ""), ...preset },
     saveGoal,
   );
   const disableGuard = useDiscardGuard(form.formState.isDirty);

@@ -13,6 +13,7 @@ import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { StatusMessage } from "../../components/StatusMessage";
+import { GoalAccessRequest } from "../../features/accessRequests/GoalAccessRequest";
 import { GettingStarted } from "../../features/goals/GettingStarted";
 import { UnknownGoalRows } from "../../features/sync/UnknownGoalRows";
 import { useUnknownGoals } from "../../hooks/useAllGoals";
@@ -94,6 +95,7 @@ export function GoalsScreen({ navigation, route }: ScreenProps<"Goals">): ReactN
       }
     >
       {status === "active" && goals.length > 0 && <GettingStarted goals={goals} />}
+      <GoalAccessRequest />
       <SegmentedControl
         label={t("goals.list.filterLabel")}
         options={goalStatusSchema.options.map((value) => ({ value, label: t(`goals.list.${value}.filter`) }))}

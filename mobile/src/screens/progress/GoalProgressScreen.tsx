@@ -7,6 +7,8 @@ import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { UnreadableNotice } from "../../components/UnreadableNotice";
 import { UnavailableGoalPage } from "../../features/goals/UnavailableGoalPage";
+import { ImportedHistory } from "../../features/imports/ImportedHistory";
+import { GoalPractices } from "../../features/practices/GoalPractices";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
@@ -59,7 +61,9 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
       {goal.unreadable && <UnreadableNotice message={t("progress.goal.unreadable")} />}
       {goal.description ? <AppText>{goal.description}</AppText> : null}
       <GoalOverview goal={goal} />
+      <GoalPractices goal={goal} />
       <Section title={t("progress.goal.entries")} />
+      <ImportedHistory childId={childId} goalId={goalId} />
     </ListPage>
   );
 }

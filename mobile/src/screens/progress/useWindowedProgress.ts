@@ -1,9 +1,9 @@
 import { DEFAULT_PROGRESS_WINDOW, type ProgressWindow } from "@inchstones/core";
 import type { ChartData } from "../../components/charts/chartAxes";
 import type { QueryState } from "../../components/QueryContent";
+import { useChosenWindow } from "../../features/progress/useChosenWindow";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useProgress } from "../../hooks/useProgress";
-import { useChosenWindow } from "./useChosenWindow";
 
 /** Shortest first. */
 export const WINDOWS: ProgressWindow[] = ["4w", "3m", "all"];
