@@ -1,5 +1,6 @@
 import { describeAreaScope, type Member, type MemberList } from "@inchstones/core";
 import type { QueryState } from "../components/QueryContent";
+import { formatDate } from "../format/dates";
 import { t } from "../i18n";
 import { useCareAreas } from "./useCareAreas";
 import { useEndpointMutation, useEndpointQuery } from "./useEndpoint";
@@ -9,7 +10,7 @@ export function useMembers(childId: string): QueryState<MemberList> {
   return useEndpointQuery(childId, "listMembers", { params: { id: childId } });
 }
 
-export type MemberAccess = Pick<Member, "access" | "areaScope">;
+export type MemberAccess = Pick<Member, "access" | "areaScope" | "endsOn">;
 
 /** Returns a function that saves the fields of `values` that differ from `original`. */
 export function useMemberUpdate({
@@ -20,6 +21,7 @@ export function useMemberUpdate({
   const updateMember = useEndpointMutation(childId, "updateMember");
   const saveChanges = useSaveChanges<MemberAccess>({
     access: { label: t("circle.access.label"), formatValue: (access) => t(`labels.access.${access}`) },
+    endsOn: { label: t("security.endDate.label"), formatValue: formatDate },
     areaScope: {
       label: t("common.areaScope.label"),
       formatValue: (areaScope) => describeAreaScope(areaScope, areas, t),

@@ -17,6 +17,7 @@ import { useMembers } from "../../hooks/useMembers";
 import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { CircleHoldSection } from "./CircleHoldSection";
+import { EndedMembersSection } from "./EndedMembersSection";
 import { LinkedOrgsSection } from "./LinkedOrgsSection";
 import { MemberRow } from "./MemberRow";
 import { RemovedTherapistsSection } from "./RemovedTherapistsSection";
@@ -80,7 +81,7 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
     >
       <CircleHoldSection />
       <QueryContent query={query}>
-        {({ members, removedTherapists, leavingMembers = [] }) => (
+        {({ members, removedTherapists, leavingMembers = [], endedMembers = [] }) => (
           <>
             <RowGroup>
               {members.map((member) => (
@@ -99,6 +100,7 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
               members={leavingMembers}
               onRemove={({ id }) => removeMember.mutateAsync({ params: { id: childId, membershipId: id } })}
             />
+            <EndedMembersSection members={endedMembers} />
             {isOwner && <CircleInvites />}
             <LinkedOrgsSection />
             <RemovedTherapistsSection therapists={removedTherapists} />

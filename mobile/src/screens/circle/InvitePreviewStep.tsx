@@ -7,6 +7,7 @@ import { ItemRow } from "../../components/ItemRow";
 import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { StatusMessage } from "../../components/StatusMessage";
+import { describeEndDate } from "../../features/members/accessText";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
@@ -92,6 +93,9 @@ export function InvitePreviewStep({ invite }: { invite: PreviewedInvite }): Reac
             subtitle={describeAreaScope(invite.areaScope, areas, t)}
           />
         )}
+        {invite.endsOn ? (
+          <ItemRow icon="calendar-outline" tone="orange" title={describeEndDate(invite.endsOn)} />
+        ) : null}
       </RowGroup>
       <SubmitButton
         label={t("circle.accept.submit")}

@@ -14,22 +14,23 @@ import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { AccessFields, accessFormSchema } from "./AccessFields";
+import { EndDateField, useEndDateSchema } from "./EndDateField";
 import { IssuedInvitePage } from "./IssuedInvitePage";
 
 const roleField = newCircleInviteSchema.shape.role;
-
-const inviteFormSchema = z.discriminatedUnion("method", [
-  accessFormSchema.extend({ method: z.literal("email"), role: roleField, email: emailField }),
-  accessFormSchema.extend({ method: z.literal("qr"), role: roleField }),
-]);
 
 function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode {
   const { id: childId } = useCurrentChild();
   const [id] = useState(useDevice().crypto.generateUuid);
   const createInvite = useEndpointMutation(childId, "createInvite");
+  const grantSchema = accessFormSchema.extend({ role: roleField, endsOn: useEndDateSchema() });
+  const inviteFormSchema = z.discriminatedUnion("method", [
+    grantSchema.extend({ method: z.literal("email"), email: emailField }),
+    grantSchema.extend({ method: z.literal("qr") }),
+  ]);
   const { form, submission } = useSchemaForm(
     inviteFormSchema,
-    { method: "email", email: "", role: undefined, access: "contributor", areaScope: [] },
+    { method: "email", email: "", role: undefined, access: "contributor", areaScope: [], endsOn: null },
     async ({ method, ...fields }) => {
       const { invite } = await createInvite.mutateAsync({ body: { ...fields, id, childId } });
       onIssued(invite);
@@ -76,6 +77,7 @@ function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode
       />
       <FormProvider {...form}>
         <AccessFields />
+        <EndDateField />
       </FormProvider>
     </Page>
   );

@@ -7,7 +7,7 @@ import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { ItemRow } from "../../components/ItemRow";
 import { Row } from "../../components/Layout";
 import { StatusTag } from "../../components/StatusTag";
-import { describeAccess } from "../../features/members/accessText";
+import { describeAccess, describeEndDate } from "../../features/members/accessText";
 import { forceLeftToRight } from "../../format/names";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
@@ -58,7 +58,9 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
             ? forceLeftToRight(t("circle.member.self", { name: member.displayName }))
             : member.displayName
         }
-        subtitle={isOwner ? roleLabel : [roleLabel, t(`labels.access.${member.access}`)].join(" · ")}
+        subtitle={[roleLabel, member.profession, !isOwner && t(`labels.access.${member.access}`)]
+          .filter(Boolean)
+          .join(" · ")}
         onPress={isEditable ? openMember : undefined}
       >
         {member.orgs.length > 0 && (
@@ -76,6 +78,9 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
         <AppText variant="small" tone="neutral">
           {isOwner ? t("circle.member.ownerAccess") : describeAccess(member.access, member.areaScope, areas)}
         </AppText>
+        {member.endsOn ? (
+          <StatusTag label={describeEndDate(member.endsOn)} tone="warning" icon="calendar-outline" />
+        ) : null}
       </ItemRow>
       {isEditable && member.role === "therapist" && member.access === "contributor" && (
         <GrantGoalsButton member={member} />

@@ -7,6 +7,7 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
+import { TimetableShareRow } from "../../features/schedule/TimetableShareRow";
 import { usePermission } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useMembers, useMemberUpdate, type MemberAccess } from "../../hooks/useMembers";
@@ -14,17 +15,24 @@ import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { AccessFields, accessFormSchema, type AccessFormValues } from "./AccessFields";
+import { EndDateField, useEndDateSchema } from "./EndDateField";
 import { MemberActions } from "./MemberActions";
 
-function buildFormValues({ access, areaScope }: MemberAccess): AccessFormValues {
-  return { access, areaScope: convertToAreaChoice(areaScope) };
+function buildFormValues({
+  access,
+  areaScope,
+  endsOn = null,
+}: MemberAccess): AccessFormValues & { endsOn: string | null } {
+  return { access, areaScope: convertToAreaChoice(areaScope), endsOn };
 }
 
 function MemberForm({ member }: { member: Member }): ReactNode {
   const navigation = useAppNavigation();
   const updateMember = useMemberUpdate(member);
-  const { form, submission } = useSchemaForm(accessFormSchema, buildFormValues(member), saveMember);
+  const schema = accessFormSchema.extend({ endsOn: useEndDateSchema() });
+  const { form, submission } = useSchemaForm(schema, buildFormValues(member), saveMember);
   const { isDirty, defaultValues } = form.formState;
+  const hasEnded = member.status === "removed";
   const disableGuard = useDiscardGuard(isDirty);
 
   // The form may have opened from the cache, so it follows a refetch until it is edited.
@@ -37,11 +45,15 @@ function MemberForm({ member }: { member: Member }): ReactNode {
     navigation.popTo("Circle", { childId: member.childId });
   }
 
-  async function saveMember({ access, areaScope }: MemberAccess): Promise<void> {
-    const original = accessFormSchema.parse(defaultValues);
+  async function saveMember({ access, areaScope, endsOn }: MemberAccess): Promise<void> {
+    const original = { ...accessFormSchema.parse(defaultValues), endsOn: defaultValues?.endsOn };
     // The server records each field that it receives as the owner's own choice, so a mere reordering is not sent.
     const hasSameAreas = isSameAreaScope(areaScope, original.areaScope);
-    await updateMember(original, { access, areaScope: hasSameAreas ? original.areaScope : areaScope });
+    await updateMember(original, {
+      access,
+      areaScope: hasSameAreas ? original.areaScope : areaScope,
+      endsOn,
+    });
     closeScreen();
   }
 
@@ -51,16 +63,22 @@ function MemberForm({ member }: { member: Member }): ReactNode {
       subtitle={t(`labels.role.${member.role}`)}
       footer={<SubmitButton label={t("common.saveChanges")} submission={submission} />}
     >
-      {member.source === "org" && (
+      {member.source === "org" && !hasEnded && (
         <Notice
           tone="teal"
           icon="business-outline"
-          message={t("circle.member.assignedBy", { orgs: member.orgs.map((org) => org.name).join(" and ") })}
+          message={t("circle.member.assignedBy", { orgs: member.orgs.map((org) => org.name).join(", ") })}
         />
       )}
       <FormProvider {...form}>
-        <AccessFields />
+        {hasEnded ? (
+          <Notice tone="warning" icon="calendar-outline" message={t("security.endDate.extendMessage")} />
+        ) : (
+          <AccessFields />
+        )}
+        <EndDateField />
       </FormProvider>
+      {!hasEnded && <TimetableShareRow member={member} />}
       <MemberActions member={member} onDone={closeScreen} />
     </Page>
   );
@@ -69,7 +87,8 @@ function MemberForm({ member }: { member: Member }): ReactNode {
 export function MemberScreen({ navigation, route }: ScreenProps<"Member">): ReactNode {
   const isOwner = usePermission("manageCircle");
   const query = useMembers(route.params.childId);
-  const member = query.data?.members.find(({ id }) => id === route.params.membershipId);
+  const { members = [], endedMembers = [] } = query.data ?? {};
+  const member = [...members, ...endedMembers].find(({ id }) => id === route.params.membershipId);
   if (isOwner && member) return <MemberForm member={member} />;
 
   return (
