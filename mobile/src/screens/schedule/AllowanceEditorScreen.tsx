@@ -32,9 +32,9 @@ function describeFields(providers: Provider[]): FieldDescriptions<AllowanceField
   const getOrgName = (orgId: string): string =>
     providers.flatMap(({ orgs }) => orgs).find(({ id }) => id === orgId)?.name ?? t("org.home.organisation");
   return {
-    name: { label: t("fields.name") },
-    from: { label: t("fields.startDate"), formatValue: formatDate },
-    to: { label: t("fields.endDate"), formatValue: formatDate },
+    name: { label: t("allowances.fields.name") },
+    from: { label: t("schedule.fields.firstDay"), formatValue: formatDate },
+    to: { label: t("schedule.fields.lastDay"), formatValue: formatDate },
     minutes: { label: t("allowances.fields.hours"), formatValue: formatMinutes },
     therapistIds: {
       label: t("allowances.fields.paysFor"),
@@ -103,7 +103,7 @@ function AllowanceForm({ subject, providers, allowance }: AllowanceFormProps): R
       <FormInput
         control={control}
         name="name"
-        label={t("fields.name")}
+        label={t("allowances.fields.name")}
         hint={t("allowances.fields.nameHint")}
       />
       <FormInput
@@ -113,8 +113,8 @@ function AllowanceForm({ subject, providers, allowance }: AllowanceFormProps): R
         hint={t("allowances.fields.hoursHint")}
         inputMode="decimal"
       />
-      <FormDate control={control} name="from" label={t("fields.startDate")} />
-      <FormDate control={control} name="to" label={t("fields.endDate")} />
+      <FormDate control={control} name="from" label={t("schedule.fields.firstDay")} />
+      <FormDate control={control} name="to" label={t("schedule.fields.lastDay")} />
       <PayeeField control={control} providers={providers} isOrgOwned={isOrgOwned} />
       {original && (
         <DeleteButton

@@ -53,13 +53,13 @@ function AppointmentForm({ subject, providers, timeZone, appointment }: Appointm
   const saveChanges = useSaveChanges<AppointmentPattern>({
     date: { label: t("schedule.fields.date"), formatValue: formatDate },
     time: { label: t("schedule.fields.time"), formatValue: formatTime },
-    durationMin: { label: t("fields.duration"), formatValue: formatMinutes },
+    durationMin: { label: t("schedule.fields.duration"), formatValue: formatMinutes },
     locationType: {
       label: t("schedule.fields.location"),
       formatValue: (value) => t(`labels.location.${value}`),
     },
     repeatWeeks: { label: t("schedule.fields.repeat"), formatValue: describeRepeat },
-    lastDate: { label: t("fields.endDate"), formatValue: formatDate },
+    lastDate: { label: t("schedule.fields.lastDay"), formatValue: formatDate },
   });
   const defaultValues = original ? buildStoredValues(original) : buildNewValues(providers, today);
   const { form, submission } = useSchemaForm(appointmentFormSchema, defaultValues, saveAppointment);
