@@ -4,7 +4,17 @@ import { addMember, createChild, createFamily, createGoal, logSession, signUp } 
 import { assignTherapist, createAssignedFamily, createClinic, linkOrg } from "../support/orgs";
 import { createAllowance, createAppointment, getRelativeDate, listVisits } from "../support/schedule";
 import { expectAccessible } from "./support/accessibility";
-import { chooseOption, getButton, getInput, getText, goBack, openChild, openTab, pickDateTime, pressButton } from "./support/actions";
+import {
+  chooseOption,
+  getButton,
+  getInput,
+  getText,
+  goBack,
+  openChild,
+  openTab,
+  pickDateTime,
+  pressButton,
+} from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { chooseRating, finishSession, tallyTrials } from "./support/logSession";
 
@@ -42,7 +52,10 @@ function getCells(page: Page, rowName: string) {
   return page.getByRole("row", { name: rowName }).getByRole("cell");
 }
 
-test("a day of eight visits, with a pair and a no-show, adds up at month's end", async ({ server, openApp }) => {
+test("a day of eight visits, with a pair and a no-show, adds up at month's end", async ({
+  server,
+  openApp,
+}) => {
   test.slow();
   const today = getRelativeDate(0);
   const setTime = (time: string) => server.clock.setTime(`${today}T${time}:00Z`);
@@ -96,10 +109,37 @@ test("a day of eight visits, with a pair and a no-show, adds up at month's end",
   await expect(getText(desk, /^In a group$/)).toHaveCount(2);
   await expectAccessible(desk, "deliveries-table");
   await chooseOption(desk, "By therapist");
-  await expect(getCells(desk, "Test Therapist")).toHaveText(["Test Therapist", "7", "4 h 45 min", "4 h 15 min", "0", "0", "1", "0"]);
+  await expect(getCells(desk, "Test Therapist")).toHaveText([
+    "Test Therapist",
+    "7",
+    "4 h 45 min",
+    "4 h 15 min",
+    "0",
+    "0",
+    "1",
+    "0",
+  ]);
   await chooseOption(desk, "By child");
-  await expect(getCells(desk, "Child: Ada")).toHaveText([/^Ada/, "1", "45 min", "9 h 15 min", "0", "0", "0", "0"]);
-  await expect(getCells(desk, "Child: Cal")).toHaveText([/^Cal/, "1", "30 min", "9 h 30 min", "0", "0", "0", "0"]);
+  await expect(getCells(desk, "Child: Ada")).toHaveText([
+    /^Ada/,
+    "1",
+    "45 min",
+    "9 h 15 min",
+    "0",
+    "0",
+    "0",
+    "0",
+  ]);
+  await expect(getCells(desk, "Child: Cal")).toHaveText([
+    /^Cal/,
+    "1",
+    "30 min",
+    "9 h 30 min",
+    "0",
+    "0",
+    "0",
+    "0",
+  ]);
   await expect(getCells(desk, "Child: Dev")).toHaveText([/^Dev/, "0", "0 min", "10 h", "0", "0", "1", "0"]);
   await expectAccessible(desk, "deliveries-by-child");
 
@@ -126,7 +166,10 @@ test("a day of eight visits, with a pair and a no-show, adds up at month's end",
   await expectAccessible(desk, "org-visits");
 });
 
-test("a parent sets up a timetable and funded hours in Spanish on a small phone", async ({ server, openApp }) => {
+test("a parent sets up a timetable and funded hours in Spanish on a small phone", async ({
+  server,
+  openApp,
+}) => {
   test.slow();
   const today = getRelativeDate(0);
   server.clock.setTime(`${today}T08:00:00Z`);
@@ -146,12 +189,16 @@ test("a parent sets up a timetable and funded hours in Spanish on a small phone"
   await pickDateTime(page, "Hora", "17:15");
   await pressButton(page, "Mover visita");
   await expect
-    .poll(async () => (await listVisits(therapist, today, getRelativeDate(7))).map(({ startsAt }) => startsAt.slice(11, 16)))
+    .poll(async () =>
+      (await listVisits(therapist, today, getRelativeDate(7))).map(({ startsAt }) => startsAt.slice(11, 16)),
+    )
     .toEqual(["17:15", "16:30"]);
   await expectAccessible(page, "schedule-es");
   await pressButton(page, "Ir a una fecha");
   await expectAccessible(page, "calendar-es");
-  await getButton(page, /con visitas$/).first().click();
+  await getButton(page, /con visitas$/)
+    .first()
+    .click();
 
   await chooseOption(page, "Horas autorizadas");
   await pressButton(page, "Añadir horas");
@@ -162,7 +209,9 @@ test("a parent sets up a timetable and funded hours in Spanish on a small phone"
   await expectAccessible(page, "allowance-editor-es");
   await pressButton(page, "Guardar horas");
 
-  await expect(getButton(page, /^Plan escolar.*Previstas 3 h.*Restantes 2 h 30 min.*se agotan el/)).toBeVisible();
+  await expect(
+    getButton(page, /^Plan escolar.*Previstas 3 h.*Restantes 2 h 30 min.*se agotan el/),
+  ).toBeVisible();
   await expectAccessible(page, "hours-es");
 });
 

@@ -96,6 +96,22 @@ async function loadSeries(
   return { appointments, overrides };
 }
 
+/** Returns a predicate that is true for a visit after its therapist's last day in the circle. */
+async function loadEndDateCheck(
+  { store }: ServiceContext,
+  childIds: string[],
+  span: DateSpan,
+): Promise<(visit: Visit) => boolean> {
+  const endingMemberships = await store
+    .getModel("memberships")
+    .listRecords({ where: { childId: { in: childIds }, endsOn: { lt: span.to } } });
+  const endDates = new Map(
+    endingMemberships.map(({ childId, userId, endsOn }) => [`${childId} ${userId}`, endsOn]),
+  );
+  return ({ childId, therapistId, localDate }) =>
+    localDate > (endDates.get(`${childId} ${therapistId}`) ?? span.to);
+}
+
 function isBeforeEnd({ endedAt, suspendedAt }: AppointmentRecord, start: Date): boolean {
   return [endedAt, suspendedAt].every((end) => end === null || start <= end);
 }
@@ -135,12 +151,13 @@ export async function loadVisits(
   const { appointments, overrides } = await loadSeries(context, scope.appointmentFilters, span);
   if (appointments.length === 0) return [];
   const childIds = uniq(appointments.map(({ childId }) => childId));
-  const [children, getDisplayName] = await Promise.all([
+  const [children, getDisplayName, isAfterEndDate] = await Promise.all([
     context.store.deliveries.listChildHeadings(childIds),
     loadDisplayNames(
       context,
       appointments.map(({ therapistId }) => therapistId),
     ),
+    loadEndDateCheck(context, childIds, span),
   ]);
   const childrenById = keyBy(children, ({ id }) => id);
   const overridesById = groupBy(overrides, ({ appointmentId }) => appointmentId);
@@ -151,7 +168,7 @@ export async function loadVisits(
     if (!child) continue;
     for (const occurrence of listOccurrences(appointment, overridesById[appointment.id] ?? [], span)) {
       const visit = buildVisit(appointment, occurrence, child, getDisplayName(appointment.therapistId));
-      if (isBeforeEnd(appointment, new Date(visit.startsAt))) visits.push(visit);
+      if (isBeforeEnd(appointment, new Date(visit.startsAt)) && !isAfterEndDate(visit)) visits.push(visit);
     }
     if (visits.length > MAX_VISITS)
       throw createFieldError("to", { key: "schedule.errors.tooManyVisits", params: { max: MAX_VISITS } });

@@ -31,7 +31,8 @@ export function getVisitKey({ appointmentId, date }: Pick<Visit, "appointmentId"
 
 export function compareVisits(first: Visit, second: Visit): number {
   if (first.startsAt !== second.startsAt) return first.startsAt < second.startsAt ? -1 : 1;
-  if (first.childFirstName !== second.childFirstName) return first.childFirstName < second.childFirstName ? -1 : 1;
+  if (first.childFirstName !== second.childFirstName)
+    return first.childFirstName < second.childFirstName ? -1 : 1;
   return getVisitKey(first) < getVisitKey(second) ? -1 : 1;
 }
 

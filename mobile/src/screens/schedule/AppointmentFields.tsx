@@ -87,7 +87,12 @@ export function PatternFields({ control, timeZone }: FieldsProps & { timeZone: s
         value={time.field.value || null}
         onChange={time.field.onChange}
       />
-      <FormInput control={control} name="durationMin" label={t("schedule.fields.duration")} inputMode="numeric" />
+      <FormInput
+        control={control}
+        name="durationMin"
+        label={t("schedule.fields.duration")}
+        inputMode="numeric"
+      />
       <FormChips
         control={control}
         name="locationType"
