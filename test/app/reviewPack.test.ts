@@ -159,3 +159,33 @@ test("a goal that was achieved and then archived is counted as achieved", () => 
 
   expect(areaTable.rows).toMatchObject([{ values: ["0", "1", "75%"] }]);
 });
+
+describe("a noted change", () => {
+  function buildPackWithChange(occurredAt: string, goalOverrides = {}) {
+    const { goal, progress } = buildTrackedGoal(goalOverrides);
+    const comparison = { before: { value: 30, entryCount: 3 }, after: { value: 60, entryCount: 4 } };
+    const changeMarks = [{ noteId: "note-1", occurredAt, label: "New <school>", comparison }];
+    return buildPack({ goals: [{ goal, progress: { ...progress, changeMarks } }] });
+  }
+
+  test("labels a line of the printed chart, as text", () => {
+    expect(renderPackHtml(buildPackWithChange("2026-03-10T12:00:00Z"))).toContain(
+      ">New &#60;school&#62;</text>",
+    );
+  });
+
+  test.each([renderPackHtml, renderPackText])("is compared without claiming a cause by %p", (renderPack) => {
+    expect(renderPack(buildPackWithChange("2026-03-10T12:00:00Z"))).toMatch(
+      /Typically 30% in the 3 entries before, and 60% in the 4 after[^]*not a cause/,
+    );
+  });
+
+  test("has no caption if it lies outside the chart", () => {
+    expect(renderPackText(buildPackWithChange("2025-03-10T12:00:00Z"))).not.toContain("New <school>");
+  });
+
+  test("is not compared for a running total", () => {
+    const pack = buildPackWithChange("2026-03-10T12:00:00Z", { measureType: "count", countBasis: "total" });
+    expect(renderPackText(pack)).not.toContain("entries before");
+  });
+});

@@ -5,8 +5,8 @@ import { createForbiddenError, runWithCircleLock, type Caller } from "./authoriz
 import type { ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
 
-function serializeAboutMe(record: AboutMeRecord): AboutMe {
-  return { ...record, updatedAt: record.updatedAt.toISOString() };
+function serializeAboutMe({ id, childId, ...page }: AboutMeRecord): AboutMe {
+  return { ...page, updatedAt: page.updatedAt.toISOString() };
 }
 
 /** Null until a parent has written the page. Does not check access. */

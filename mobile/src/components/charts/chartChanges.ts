@@ -4,7 +4,7 @@ import { formatGoalValue, formatNumber } from "../../format/numbers";
 import { formatShortValue } from "../../format/progress";
 import { truncateText } from "../../format/truncateText";
 import { t } from "../../i18n";
-import type { ChartData } from "./chartAxes";
+import { buildDateAxis, type ChartData } from "./chartAxes";
 
 export interface ChartChange {
   epochMs: number;
@@ -35,8 +35,20 @@ function describePreviousLevel(
   return t("charts.baselineWas", { value: formatShortValue(goal, previousBaseline) });
 }
 
+/** An all-time chart begins with its goal, which may be later than some changes. */
+function listVisibleMarks(data: ChartData): ChangeMark[] {
+  const { changeMarks = [] } = data.progress;
+  if (changeMarks.length === 0) return [];
+  const { min, max } = buildDateAxis(data);
+  return changeMarks.filter(
+    ({ occurredAt }) => Date.parse(occurredAt) >= min && Date.parse(occurredAt) <= max,
+  );
+}
+
 /** Everything that is drawn as a labelled vertical line, on screen and in print. */
-export function listChartChanges({ goal, progress: { changeMarks = [] } }: ChartData): ChartChange[] {
+export function listChartChanges(data: ChartData): ChartChange[] {
+  const { goal } = data;
+  const changeMarks = listVisibleMarks(data);
   return [
     ...changeMarks.map(({ occurredAt, label }, index) => ({
       epochMs: Date.parse(occurredAt),
@@ -68,11 +80,9 @@ function describeComparison(goal: Goal, comparison: ChangeMark["comparison"]): s
 }
 
 /** What is said under a chart about each noted change. */
-export function listChangeCaptions({
-  goal,
-  progress: { changeMarks = [] },
-  timeZone,
-}: ChartData): ChangeCaption[] {
+export function listChangeCaptions(data: ChartData): ChangeCaption[] {
+  const { goal, timeZone } = data;
+  const changeMarks = listVisibleMarks(data);
   return changeMarks.map(({ occurredAt, label, comparison }, index) => ({
     heading: addPosition(
       t("charts.changes.heading", { label, date: formatDate(occurredAt, timeZone) }),
@@ -84,7 +94,7 @@ export function listChangeCaptions({
 }
 
 /** Follows the captions, if any of them compares values. */
-export function describeChangeCaveat({ goal, progress }: ChartData): string | undefined {
-  if (isRunningTotal(goal)) return undefined;
-  return progress.changeMarks?.some(({ comparison }) => comparison) ? t("charts.changes.caveat") : undefined;
+export function describeChangeCaveat(data: ChartData): string | undefined {
+  if (isRunningTotal(data.goal)) return undefined;
+  return listVisibleMarks(data).some(({ comparison }) => comparison) ? t("charts.changes.caveat") : undefined;
 }

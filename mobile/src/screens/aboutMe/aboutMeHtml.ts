@@ -9,6 +9,7 @@ import { t } from "../../i18n";
 const TYPE_SIZES = [
   { maxWidth: 900, points: 12 },
   { maxWidth: 1900, points: 11 },
+  { maxWidth: 2500, points: 10 },
   { maxWidth: 3300, points: 9 },
 ];
 const SMALLEST_TYPE_POINTS = 8;
