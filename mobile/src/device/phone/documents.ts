@@ -6,6 +6,7 @@ import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { getPaperFormat, PAPER_SIZES } from "../paperSize";
 import { runWithStallTimeout } from "../stallTimeout";
+import { runWithSystemUi } from "../systemUi";
 import type { DocumentOutput, SharedFile } from "../types/documents";
 
 /** In points. iOS takes its page margins from this option, and Android from the HTML's `@page` rule. */
@@ -22,7 +23,7 @@ const PRINT_DIRECTORY_NAME = "Print";
 
 async function printHtml(html: string): Promise<void> {
   try {
-    await printAsync({ html, margins: IOS_PAGE_MARGINS });
+    await runWithSystemUi(() => printAsync({ html, margins: IOS_PAGE_MARGINS }));
   } catch (error) {
     if ((error as { code?: string }).code !== PRINT_CANCELLED_CODE) throw error;
   }
@@ -59,7 +60,7 @@ export function createDocumentOutput(): DocumentOutput {
     try {
       const file = new File(directory, fileName);
       await writeFile(file);
-      await shareAsync(file.uri, { mimeType });
+      await runWithSystemUi(() => shareAsync(file.uri, { mimeType }));
     } catch (error) {
       deleteDirectory(directory);
       throw error;
