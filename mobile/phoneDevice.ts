@@ -1,3 +1,4 @@
+import { modelName } from "expo-device";
 import { pickFile } from "./src/device/phone/filePicker";
 import "./src/device/phone/intlPolyfills";
 import AsyncStorage from "@react-native-async-storage/async-storage";
@@ -13,6 +14,7 @@ import { createDocumentOutput } from "./src/device/phone/documents";
 import { keepScreenAwake } from "./src/device/phone/keepAwake";
 import { subscribeToLinks } from "./src/device/phone/links";
 import { createLocalNotifications } from "./src/device/phone/notifications";
+import { screenLock } from "./src/device/phone/screenLock";
 import { secrets } from "./src/device/phone/secrets";
 import { openSocket } from "./src/device/phone/socket";
 import type { Device } from "./src/device/types";
@@ -44,6 +46,9 @@ export function createPhoneDevice(apiUrl: string): Device {
     copyText: setStringAsync,
     keepScreenAwake,
     pickFile,
+    modelName: modelName ?? undefined,
+    screenLock,
+    openUrl: (url) => Linking.openURL(url),
     playTapFeedback: () => void selectionAsync(),
     openSystemSettings: () => void Linking.openSettings(),
     DateTimePicker,

@@ -10,6 +10,7 @@ import { createPosts, logSessions, updateGoals } from "./history";
 import { createNotes } from "./notes";
 import { getSampleEmail, signUpPeople } from "./people";
 import { createPracticesAndSeenMarks } from "./practices";
+import { createSchedule } from "./schedule";
 
 /** Keeps the sample accounts' mail out of the mailbox and hands their codes to the caller. */
 function interceptSampleMail(mailer: Mailer): Mailer & { takeMailedCode(email: string): Promise<string> } {
@@ -58,6 +59,7 @@ export async function createSampleData({
   }
   setServerTime(DateTime.now());
   await createPracticesAndSeenMarks(people, maya);
+  await createSchedule(people, { maya, leo }, firstDay);
 }
 
 /** Uses a temporary server, whose clock can be set. */

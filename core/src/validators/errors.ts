@@ -20,7 +20,6 @@ export const ERROR_STATUSES = {
   conflict: 409,
   "edit-conflict": 409,
   "limit-reached": 409,
-  "email-taken": 409,
   "already-member": 409,
   "invite-limit": 409,
   "session-locked": 409,

@@ -9,6 +9,7 @@ import { pickFile } from "./filePicker";
 import { keepScreenAwake } from "./keepAwake";
 import { createLocalNotifications } from "./notifications";
 import { QrScanner } from "./QrScanner";
+import { screenLock } from "./screenLock";
 import { openSocket } from "./socket";
 
 /** A browser has no keychain, so these values are not protected. */
@@ -67,6 +68,9 @@ export function createBrowserDevice(apiUrl: string): Device {
     copyText: (text) => navigator.clipboard.writeText(text),
     keepScreenAwake,
     pickFile,
+    modelName: "Browser",
+    screenLock,
+    openUrl: async (url) => window.open(url, "_blank", "noopener"),
     playTapFeedback: () => void navigator.vibrate?.(10),
     openSystemSettings: () =>
       window.alert("Use the site settings beside the address bar to change this permission."),

@@ -28,6 +28,10 @@ import { GoalProgressScreen } from "../screens/progress/GoalProgressScreen";
 import { ProgressScreen } from "../screens/progress/ProgressScreen";
 import { RemindersScreen } from "../screens/reminders/RemindersScreen";
 import { ReviewPackScreen } from "../screens/review/ReviewPackScreen";
+import { AllowanceEditorScreen } from "../screens/schedule/AllowanceEditorScreen";
+import { AppointmentEditorScreen } from "../screens/schedule/AppointmentEditorScreen";
+import { ScheduleScreen } from "../screens/schedule/ScheduleScreen";
+import { WeekScreen } from "../screens/schedule/WeekScreen";
 import { AddendumScreen } from "../screens/sessions/AddendumScreen";
 import { SessionDetailScreen } from "../screens/sessions/SessionDetailScreen";
 import { SessionsScreen } from "../screens/sessions/SessionsScreen";
@@ -102,6 +106,10 @@ export function ChildrenStack({
       <Stack.Screen name="AccessHistory" component={AccessHistoryScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
+      <Stack.Screen name="Schedule" component={ScheduleScreen} />
+      <Stack.Screen name="AppointmentEditor" component={AppointmentEditorScreen} />
+      <Stack.Screen name="AllowanceEditor" component={AllowanceEditorScreen} />
+      <Stack.Screen name="Week" component={WeekScreen} />
     </Stack.Navigator>
   );
 }

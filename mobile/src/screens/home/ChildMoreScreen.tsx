@@ -20,6 +20,7 @@ interface Destination {
 const DESTINATIONS = [
   { route: "AboutMe", title: "aboutMe.title", icon: "happy-outline", permission: "read" },
   { route: "Notes", title: "notes.menuTitle", icon: "star-outline", permission: "read" },
+  { route: "Schedule", title: "schedule.title", icon: "calendar-outline", permission: "read" },
   { route: "ReviewPack", title: "home.more.reviewPack", icon: "print-outline", permission: "read" },
   { route: "Export", title: "home.more.export", icon: "download-outline", permission: "read" },
   {
