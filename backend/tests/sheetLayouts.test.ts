@@ -21,6 +21,8 @@ test.each([
   ],
   ["the date in a later column", ",Session,Words,Date,Steps\n,1,3,2026-03-04,7\n,2,5,2026-03-15,absent"],
   ["the newest first", "Date,Words,Steps\n3/15/26,5,N/A\n3/4/26,3,7"],
+  ["a row of units", "Date,Words,Steps\n,count,count\n2026-03-04,3,7\n2026-03-15,5"],
+  ["a remark between rows", "Date,Words,Steps\n2026-03-04,3,7\nPlay date\0\n2026-03-15,5"],
   ["semicolons", "Fecha;Words;Steps\n04.03.2026;3,0;7,0\n15.03.2026;5,0;-"],
   ["pasted cells", "Date\tWords\tSteps\r\nMarch 4, 2026\t3\t7\r\nMarch 15, 2026\t5\t\r\n"],
   ["a repeated header in another order", "Date,Words,Steps\n2026-03-04,3,7\nDate,Steps,Words\n2026-03-15,,5"],
@@ -80,6 +82,12 @@ test("names the columns that hold no results", async () => {
   const { omissions } = await readContent("Date,Therapist,Words,Notes\n2026-03-04,Jo,3,Tired");
 
   expect(omissions).toEqual(["These columns aren't imported: Therapist, Notes."]);
+});
+
+test("a column that describes the day does not name the goals", async () => {
+  const text = "Date,Words,Behaviour\n2026-03-04,3,Calm\n2026-03-15,5,Upset";
+
+  expect(await summarizeContent(text)).toEqual([...WORDS, "problem 2 Behaviour"]);
 });
 
 test("a sheet without dates is a problem", async () => {

@@ -10,6 +10,8 @@ import { createGrid, normalizeCellText, requireGridSize, type Cell, type Grid } 
 /** A tie goes to the earlier one, because commas also occur inside numbers and titles. */
 const DELIMITERS = ["\t", ";", "|", ","];
 const SAMPLE_LENGTH = 50_000;
+/** With more, the file is binary. */
+const MAX_STRAY_NULS = 4;
 const THREE_DECIMALS = /^\d{1,3}\.\d{3}$/;
 
 /** Papa Parse's own guess expects rows of equal length, which a title or short rows defeat. */
@@ -26,7 +28,8 @@ export function readCsvGrid(bytes: Uint8Array): Grid {
     ? "utf8"
     : detect(bytes.subarray(0, SAMPLE_LENGTH))!.replace("ASCII", "windows-1252");
   const text = iconv.decode(Buffer.from(bytes), encoding).replace(/\r\n?/g, "\n");
-  if (text.includes("\0")) throw new ServiceError("invalid-input", "imports.errors.notSpreadsheet");
+  if (text.slice(0, SAMPLE_LENGTH).split("\0").length > MAX_STRAY_NULS)
+    throw new ServiceError("invalid-input", "imports.errors.notSpreadsheet");
 
   const delimiter = chooseDelimiter(text);
   // Where commas separate cells, a point is the decimal mark.

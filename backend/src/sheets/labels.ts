@@ -10,7 +10,7 @@ const LABEL_PATTERNS = {
   session: /^(session|sesion|day|dia|week|semana|visit|visita|probe|observation|occasion|sessionnum(ber)?)$/,
   childId: /^(case|caso|participante?|(child|student|client|patient|subject) id)$/,
   child:
-    /^(child|student|client|learner|kid|patient|pupil|subject|(first |full )?name|nin[oa]( a)?|alumn[oa]|nombre|estudiante|paciente)$/,
+    /^(child|student|client|learner|kid|who|patient|pupil|subject|(first |full )?name|nin[oa]( a)?|alumn[oa]|nombre|estudiante|paciente)$/,
   goal: /^(iep |target )?(goal|objective|target|skill|behaviou?r|program(me|a)?|objetivo|meta|habilidad|conducta)s?( title| description)?$/,
   area: /^((care|goal) )?(area|domain|dominio)$/,
   value:
@@ -22,7 +22,7 @@ const LABEL_PATTERNS = {
   voided: /^(entered in error|registrado por error)$/,
   timeOfDay: /^((start|end) )?(time|hora)( in| out| inicio| fin)?$|^(start|end)$/,
   detail:
-    /^(session )?(notes?|comments?)$|^(remarks|therapist|staff|teacher|initials|observer|scorer|who|logged by|location|setting|place|phase|condition|weekday|day week|timestamp|notas?|comentarios?|observaciones|terapeuta|lugar|fase)$/,
+    /^(session )?(notes?|comments?)$|^(remarks|therapist|staff|teacher|initials|observer|scorer|logged by|location|setting|place|phase|condition|weekday|day week|timestamp|notas?|comentarios?|observaciones|terapeuta|lugar|fase)$/,
 };
 export type LabelRole = keyof typeof LABEL_PATTERNS;
 

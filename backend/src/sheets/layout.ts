@@ -69,7 +69,10 @@ function listResultCandidates(columns: ProfiledColumn[]): ProfiledColumn[] {
 
 function findGoalColumn(columns: ProfiledColumn[], candidates: ProfiledColumn[]): ProfiledColumn | undefined {
   const labelledColumn = columns.find(({ role, isMostlyText }) => role === "goal" && isMostlyText);
-  if (labelledColumn && candidates.length > 0) return labelledColumn;
+  // A "Behaviour" column after columns that are named for goals describes the day.
+  const hasGenericResults = candidates.some(({ role }) => role === "value" || role === "correct");
+  if (labelledColumn && (hasGenericResults || labelledColumn.index < (candidates[0]?.index ?? 0)))
+    return labelledColumn;
 
   // "Score" names no goal, so a column before it does.
   const valueColumn = candidates.find(

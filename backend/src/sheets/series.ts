@@ -126,9 +126,9 @@ function buildColumnKeys(rows: DataRow[]): Map<ProfiledColumn, string> {
 export function listSeries(rows: DataRow[], report: Report): Series[] {
   const decimalMark = inferDecimalMark(rows);
   const columnKeys = buildColumnKeys(rows);
-  const getNotation = memoize(({ header }: ProfiledColumn) => ({
+  const getNotation = memoize(({ header, subheader }: ProfiledColumn) => ({
     decimalMark,
-    clock: findHeaderClock(header),
+    clock: findHeaderClock(`${header} ${subheader}`),
   }));
   const foldKey = memoize(foldSearchText);
   const getColumnSeries = memoize((_columnKey: string) => new Map<string, UnnamedSeries>());

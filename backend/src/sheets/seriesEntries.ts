@@ -81,7 +81,8 @@ function createWordCheck({ name, readings }: Series): SeriesContext["isCountedWo
 function describeSeries(series: Series, report: Report): SeriesContext {
   const [{ row, column }] = series.readings as [Reading];
   const headerUnit =
-    findHeaderUnit(column.header) ?? (row.layout.unitColumn ? undefined : findHeaderUnit(row.goal));
+    findHeaderUnit(`${column.header} (${column.subheader})`) ??
+    (row.layout.unitColumn ? undefined : findHeaderUnit(row.goal));
   const writtenUnits = uniq(
     series.readings.flatMap(({ result }) => (result.kind === "time" ? [result.writtenUnit] : [])),
   );

@@ -8,6 +8,8 @@ export interface Column {
   index: number;
   /** Empty for an unnamed column. */
   header: string;
+  /** The cell of a second header row, which often gives the unit. */
+  subheader: string;
   /** A heading above the header, which can span several columns. */
   group: string;
 }
@@ -44,7 +46,7 @@ function listHeaderIndexes(axis: Axis): number[] {
   } = axis;
   const hasSeveralCells = (row: Cell[]): boolean => listFilledCells(row).length > 1;
   const isHeader = (row: Cell[]): boolean =>
-    isAxisLabel(row[columnIndex]!) && !row.some((cell) => parseCellDate(cell));
+    isAxisLabel(row[columnIndex]!) && hasSeveralCells(row) && !row.some((cell) => parseCellDate(cell));
   const labelledIndexes = range(rows.length).filter((index) => isHeader(rows[index]!));
   const firstDataIndex = rows.findIndex(
     (row) => isAxisValue(axis, row[columnIndex]!) && hasSeveralCells(row),
@@ -66,13 +68,18 @@ function fillRight(cells: Cell[]): string[] {
 
 function buildColumns({ rows, columnCount }: Grid, headerIndex: number, hasSubheader: boolean): Column[] {
   const header = rows[headerIndex] ?? [];
+  const subheaders = hasSubheader ? rows[headerIndex + 1]! : [];
   const filledHeader = fillRight(header);
   const groups = fillRight(rows[headerIndex - 1] ?? []);
   return range(columnCount).map((index) => {
-    const subheader = hasSubheader ? rows[headerIndex + 1]![index] : "";
+    const subheader = String(subheaders[index] ?? "");
+    const sharesHeader = [index, index + 1].some(
+      (position) => header[position] === "" && subheaders[position],
+    );
     return {
       index,
-      header: subheader ? `${filledHeader[index]} ${subheader}`.trim() : String(header[index] ?? ""),
+      subheader,
+      header: sharesHeader ? `${filledHeader[index]} ${subheader}`.trim() : String(header[index] ?? ""),
       group: groups[index] ?? "",
     };
   });
