@@ -74,6 +74,21 @@ test("reads a workbook with a named range over a whole sheet", async () => {
   expect(await summarizeContent(bytes)).toEqual([ENTRY]);
 });
 
+test("reads a sheet whose elements have a namespace prefix", async () => {
+  const bytes = await editPart("xl/worksheets/sheet1.xml", (xml) => xml.replace(/<(\/?)(?=\w)/g, "<$1x:"));
+
+  expect(await summarizeContent(bytes)).toEqual([ENTRY]);
+});
+
+test("refuses more filled cells than the limit, and names it", async () => {
+  const bytes = zipSync(
+    { "xl/worksheets/sheet1.xml": strToU8("<c><v>1</v></c>".repeat(200_001)) },
+    { level: 0 },
+  );
+
+  await expect(readContent(bytes)).rejects.toThrow("200,000 filled cells");
+});
+
 test("refuses an archive that expands beyond the limit, and names it", async () => {
   const bytes = zipSync(
     { "xl/worksheets/sheet1.xml": new Uint8Array(LIMITS.importExpandedBytes + 1) },

@@ -19,7 +19,7 @@ import { guardDownload } from "./downloadGuard";
 import { generateSessionCsv, type ExportedImportEntry, type ExportSource } from "./exportCsv";
 import { EXPORT_PAGE_SIZE, generateExportedLists, generateRecordPages } from "./exportLists";
 import { listGoals } from "./goalService";
-import { listMembers } from "./membershipService";
+import { listMembers } from "./memberListService";
 import { stringifyInLanguage } from "./placeholderText";
 import { loadPostSerializer } from "./postService";
 import { loadSessionDetails, loadSessionReader, selectVisibleSessions } from "./sessionReadService";

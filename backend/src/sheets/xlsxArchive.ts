@@ -7,12 +7,15 @@ const CHUNK_BYTES = 4096;
 /** ExcelJS fails on the charts, comments and tables of many programs, and none of them holds a result. */
 const CELL_PARTS =
   /^\/?xl\/(workbook|sharedStrings|styles|worksheets\/sheet\d+|_rels\/workbook)\.xml(\.rels)?$/;
-/** ExcelJS makes an object for each cell of a named range, and knows elements only without the prefix that .NET writes. */
-const UNSUPPORTED_XML = /<(?:x:)?definedNames>[^]*?definedNames>|(?<=<\/?)x:/g;
+/** ExcelJS knows elements only without the prefix that .NET programs write. */
+const ELEMENT_PREFIX = /(<\/?)x:/g;
+/** ExcelJS would make an object for each cell of a named range, and for each cell that has only a format. */
+const EMPTY_CELLS = /<definedNames>[^]*?(<\/definedNames>|$)|<c [^<>]*\/>/g;
+/** ExcelJS needs about half a kilobyte for each. */
+const MAX_FILLED_CELLS = 200_000;
 
-function simplifyPart(xml: Buffer): Buffer {
-  if (!xml.includes("<x:") && !xml.includes("<definedNames>")) return xml;
-  return Buffer.from(xml.toString("latin1").replace(UNSUPPORTED_XML, ""), "latin1");
+function simplifyPart(chunks: Uint8Array[]): string {
+  return Buffer.concat(chunks).toString("latin1").replace(ELEMENT_PREFIX, "$1").replace(EMPTY_CELLS, "");
 }
 
 /** An uncompressed archive of only the parts that hold cells. Bytes are counted, because declared sizes can be false. */
@@ -39,9 +42,18 @@ export function extractCellParts(bytes: Uint8Array): ArrayBuffer {
       });
   }
   if (chunksByName.size === 0) throw new Error("The archive has no workbook parts");
-  const parts = [...chunksByName].map(([name, chunks]) => [
-    name,
-    simplifyPart(Buffer.concat(chunks.splice(0))),
-  ]);
-  return zipSync(Object.fromEntries(parts), { level: 0 }).buffer as ArrayBuffer;
+
+  const parts: Record<string, Uint8Array> = {};
+  let cellCount = 0;
+  for (const [name, chunks] of chunksByName) {
+    const xml = simplifyPart(chunks.splice(0));
+    cellCount += xml.split("</c>", MAX_FILLED_CELLS + 2).length - 1;
+    if (cellCount > MAX_FILLED_CELLS)
+      throw new ServiceError("payload-too-large", "imports.errors.workbookTooLarge", {
+        max: MAX_FILLED_CELLS,
+        maxEntries: LIMITS.entriesPerImport,
+      });
+    parts[name] = Buffer.from(xml, "latin1");
+  }
+  return zipSync(parts, { level: 0 }).buffer as ArrayBuffer;
 }

@@ -1,9 +1,12 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
+import { runWithSystemUi } from "../systemUi";
 import type { PickFile } from "../types/filePicker";
 
 export const pickFile: PickFile = async ({ mediaTypes, maxBytes }) => {
-  const { assets } = await getDocumentAsync({ type: [...mediaTypes], copyToCacheDirectory: true });
+  const { assets } = await runWithSystemUi(() =>
+    getDocumentAsync({ type: [...mediaTypes], copyToCacheDirectory: true }),
+  );
   const asset = assets?.[0];
   if (!asset) return { status: "cancelled" };
 
