@@ -7,6 +7,7 @@ import { findMailedCode } from "../mailedCode";
 import { createCircles } from "./circles";
 import { PEOPLE, SAMPLE_PASSWORD, SAMPLE_WEEK_COUNT } from "./content";
 import { createPosts, logSessions, updateGoals } from "./history";
+import { importEarlierResults } from "./imports";
 import { createNotes } from "./notes";
 import { getSampleEmail, signUpPeople } from "./people";
 import { createPracticesAndSeenMarks } from "./practices";
@@ -47,6 +48,7 @@ export async function createSampleData({
   setServerTime(firstDay);
   const people = await signUpPeople(apiUrl, takeMailedCode);
   const { maya, leo } = await createCircles(people, firstDay.zoneName);
+  await importEarlierResults(people.neighbour, leo, firstDay);
   for (let index = 0; index < SAMPLE_WEEK_COUNT; index++) {
     const week = { index, start: firstDay.plus({ weeks: index }), setServerTime };
     await logSessions(people, leo, week);

@@ -20,6 +20,7 @@ import { GoalEditorScreen } from "../screens/goals/GoalEditorScreen";
 import { GoalsScreen } from "../screens/goals/GoalsScreen";
 import { ChildHomeScreen } from "../screens/home/ChildHomeScreen";
 import { ChildMoreScreen } from "../screens/home/ChildMoreScreen";
+import { ImportScreen } from "../screens/imports/ImportScreen";
 import { LogSessionScreen } from "../screens/logSession/LogSessionScreen";
 import { NoteEditorScreen } from "../screens/notes/NoteEditorScreen";
 import { NotesScreen } from "../screens/notes/NotesScreen";
@@ -110,6 +111,7 @@ export function ChildrenStack({
       <Stack.Screen name="AppointmentEditor" component={AppointmentEditorScreen} />
       <Stack.Screen name="AllowanceEditor" component={AllowanceEditorScreen} />
       <Stack.Screen name="Week" component={WeekScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
     </Stack.Navigator>
   );
 }

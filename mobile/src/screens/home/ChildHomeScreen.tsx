@@ -9,6 +9,7 @@ import { ShortcutGrid } from "../../components/Tiles";
 import { UnreadableNotice } from "../../components/UnreadableNotice";
 import { SafetyAlerts } from "../../features/aboutMe/SafetyAlerts";
 import { GettingStarted } from "../../features/goals/GettingStarted";
+import { AccessEndNotice } from "../../features/members/AccessEndNotice";
 import { CircleHoldNotice } from "../../features/members/HoldNotices";
 import { WeekPractices } from "../../features/practices/WeekPractices";
 import { DraftTag } from "../../features/sessions/DraftTag";
@@ -80,6 +81,7 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
     >
       <SafetyAlerts />
       <CircleHoldNotice />
+      <AccessEndNotice />
       {child.unreadable && <UnreadableNotice message={t("home.unreadable")} />}
       <DraftTag childId={child.id} />
       <Grid>
