@@ -158,7 +158,7 @@ describe("new sessions that share a statement", () => {
     expect(await countTransactions(revisions)).toBe(1);
   });
 
-  test("two children's sessions never do", async () => {
+  test("two families' sessions are one transaction", async () => {
     const otherFamily = await createActiveFamily();
     const revisions = [buildFamilySession(first), buildFamilySession(otherFamily)];
 
@@ -167,7 +167,7 @@ describe("new sessions that share a statement", () => {
       [otherFamily, revisions[1]],
     ]);
 
-    expect(await countTransactions(revisions)).toBe(2);
+    expect(await countTransactions(revisions)).toBe(1);
   });
 
   test("each member's session keeps its own author, text and entries", async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { HOUR_MS, sessionSummarySchema } from "@inchstones/core";
-import { addMember, buildEntry, createFamily, logSession } from "../../test/support/api";
+import { addMember, buildEntry, createFamily, createGoal, logSession } from "../../test/support/api";
 import { describeWithEachStore } from "./support/servers";
 import { buildInstant, createCircle, listSessionIds, readSession } from "./support/sessions";
 
@@ -29,6 +29,36 @@ describeWithEachStore("session lists", (server) => {
   });
 
   const getIds = (...names) => names.map((name) => sessions[name].id);
+
+  describe("the compact view", () => {
+    async function listRows(user, childId, query = "") {
+      return (await user.get(`/children/${childId}/sessions?view=compact${query}`).expect(200)).body.sessions;
+    }
+
+    test("gives a scoped member nothing that the full list withholds", async () => {
+      const { body } = await therapist.get(`/children/${child.id}/sessions`);
+
+      const rows = await listRows(therapist, child.id);
+
+      expect(body.sessions.map((session) => ({ ...session, entryCount: session.entries.length }))).toMatchObject(rows);
+    });
+
+    test("cuts the text between characters", async () => {
+      const family = await createFamily(server);
+      await logSession(family.owner, family.child.id, { whatHappened: `a${"🙂".repeat(200)}` });
+
+      expect(await listRows(family.owner, family.child.id)).toMatchObject([{ whatHappened: `a${"🙂".repeat(79)}...` }]);
+    });
+
+    test("has the first three entries, or that of the filtered goal", async () => {
+      const family = await createFamily(server);
+      const goals = await Promise.all([1, 2, 3, 4].map(() => createGoal(family.owner, family.child.id)));
+      await logSession(family.owner, family.child.id, { entries: goals.map(({ id }, index) => buildEntry(id, index)) });
+
+      expect(await listRows(family.owner, family.child.id)).toMatchObject([{ entryCount: 4, entries: [{ value: 0 }, { value: 1 }, { value: 2 }] }]);
+      expect(await listRows(family.owner, family.child.id, `&goalId=${goals[3].id}`)).toMatchObject([{ entryCount: 4, entries: [{ value: 3 }] }]);
+    });
+  });
 
   describe("without a scope", () => {
     test("every session is listed, newest start first", async () => {

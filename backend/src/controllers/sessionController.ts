@@ -11,7 +11,9 @@ export const sessionController: Controller<typeof sessionEndpoints> = {
   }),
 
   listSessions: (context, { caller, params, query }) =>
-    sessionReadService.listSessions(context, caller, params.id, query),
+    query.view === "compact"
+      ? sessionReadService.listCompactSessions(context, caller, params.id, query)
+      : sessionReadService.listSessions(context, caller, params.id, query),
 
   listSessionDetails: (context, { caller, params, query }) =>
     sessionReadService.listSessionDetails(context, caller, params.id, query),

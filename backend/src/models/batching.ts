@@ -15,22 +15,3 @@ export function batchConcurrentCalls<Input, Result>(
   });
   return (input) => loader.load(input);
 }
-
-/** As `batchConcurrentCalls`, but only inputs with the same key share a batch, and so wait for each other. */
-export function batchConcurrentCallsByKey<Input, Result>(
-  getKey: (input: Input) => string,
-  runBatch: DataLoader.BatchLoadFn<Input, Result>,
-): (input: Input) => Promise<Result> {
-  const pendingBatches = new Map<string, (input: Input) => Promise<Result>>();
-  return (input) => {
-    const key = getKey(input);
-    const joinBatch =
-      pendingBatches.get(key) ??
-      batchConcurrentCalls((inputs: readonly Input[]) => {
-        pendingBatches.delete(key);
-        return runBatch(inputs);
-      });
-    pendingBatches.set(key, joinBatch);
-    return joinBatch(input);
-  };
-}

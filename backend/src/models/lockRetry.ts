@@ -12,6 +12,9 @@ const LOCK_WAIT_TIMEOUT_MS = 10 * SECOND_MS;
 /** Runs `attempt`, which must be atomic, and runs it again while it fails with a lock timeout. */
 export type LockRetrier = <Result>(attempt: () => Promise<Result>) => Promise<Result>;
 
+/** `skipsLockRetry` is for a statement that requests share: it fails at once, so that each can wait alone. */
+export type RetriedQuery = QueryConfig & { skipsLockRetry?: boolean };
+
 /** Waiters queue in this process, without a connection, so one locked row cannot exhaust the pool. */
 export function createLockRetrier(): LockRetrier {
   const limitConcurrency = pLimit(CONCURRENT_RETRIES);
@@ -43,7 +46,9 @@ async function runPoolQuery(pool: Pool, query: QueryConfig, values?: unknown[]):
 }
 
 export function createRetryingClient(pool: Pool, retryOnLock: LockRetrier): Database["client"] {
-  const runQuery = (query: QueryConfig, values?: unknown[]): Promise<unknown> =>
-    retryOnLock(() => runPoolQuery(pool, query, values));
+  function runQuery(query: RetriedQuery, values?: unknown[]): Promise<unknown> {
+    const attempt = (): Promise<unknown> => runPoolQuery(pool, query, values);
+    return query.skipsLockRetry ? attempt() : retryOnLock(attempt);
+  }
   return { query: runQuery as Pool["query"] };
 }

@@ -4,6 +4,7 @@ import { PgDialect } from "drizzle-orm/pg-core";
 import { memoize } from "es-toolkit";
 import type { QueryResultRow } from "pg";
 import type { Database } from "./database";
+import type { RetriedQuery } from "./lockRetry";
 
 const dialect = new PgDialect({ casing: "snake_case" });
 
@@ -16,7 +17,8 @@ const getStatementName = memoize((text: string) => hash("sha256", text, "base64u
 export async function runPreparedQuery<Row extends QueryResultRow>(
   { client }: Pick<Database, "client">,
   query: SQL,
+  options?: Pick<RetriedQuery, "skipsLockRetry">,
 ): Promise<Row[]> {
   const { sql: text, params: values } = dialect.sqlToQuery(query);
-  return (await client.query<Row>({ name: getStatementName(text), text, values })).rows;
+  return (await client.query<Row>({ name: getStatementName(text), text, values, ...options })).rows;
 }

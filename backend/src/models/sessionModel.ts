@@ -7,6 +7,12 @@ import {
   type BoundedRow,
   type PageBounds,
 } from "./boundedPage";
+import {
+  COMPACT_SESSION_COLUMNS,
+  createCompactRowReader,
+  type CompactSessionRow,
+  type StoredCompactSession,
+} from "./compactSessionRows";
 import type { Database } from "./database";
 import { runPreparedQuery } from "./preparedQuery";
 import { createSessionAggregateModel, type SessionAggregateModel } from "./sessionAggregateModel";
@@ -37,6 +43,10 @@ export interface SessionModel extends SessionAggregateModel, SessionVersionModel
   findSession(id: string): Promise<VersionedSession | undefined>;
   /** Newest first, voided sessions included. */
   listSessions(selection: SessionSelection, page: SessionPageRequest): Promise<BoundedPage<StoredSession>>;
+  listCompactSessions(
+    selection: SessionSelection,
+    page: SessionPageRequest,
+  ): Promise<BoundedPage<StoredCompactSession>>;
   /** The authors of the selected sessions, except purged ones, in no particular order. */
   listAuthors(selection: SessionSelection): Promise<SessionAuthor[]>;
   /** Replaces `userId` with `formerAuthorKey` in all of that user's sessions and their entries. */
@@ -45,7 +55,7 @@ export interface SessionModel extends SessionAggregateModel, SessionVersionModel
 
 const PAGE_ORDER_SQL = sql`order by started_at desc, id desc`;
 
-function buildPageSql(selection: SessionSelection, page: SessionPageRequest): SQL {
+function buildPageSql(columnsSql: SQL, selection: SessionSelection, page: SessionPageRequest): SQL {
   const { authorId, before, limit, countsAddenda } = page;
   const search = { authorId, to: before?.startedAt, beforeId: before?.id, limit: limit + 1 };
   const addendumBytesSql = sql`+ (select coalesce(sum(octet_length(ciphertext)), 0) from addenda where session_id = sessions.id)`;
@@ -53,7 +63,7 @@ function buildPageSql(selection: SessionSelection, page: SessionPageRequest): SQ
     select *, octet_length(ciphertext) ${addendumBytesSql.if(countsAddenda)} as byte_count from sessions
     where id = any(array(select id from ${buildSelectedSessionsSql(selection, search)} as selected))`;
   return sql`
-    select ${SESSION_COLUMNS}, "hasNext"
+    select ${columnsSql}, "hasNext"
     from ${buildBoundedPageSql(candidatesSql, PAGE_ORDER_SQL, page)} as s ${PAGE_ORDER_SQL}`;
 }
 
@@ -73,8 +83,17 @@ export function createSessionModel(database: Database): SessionModel {
     },
 
     async listSessions(selection, page) {
-      const rows = await runPreparedQuery<SessionRow & BoundedRow>(database, buildPageSql(selection, page));
+      const rows = await runPreparedQuery<SessionRow & BoundedRow>(
+        database,
+        buildPageSql(SESSION_COLUMNS, selection, page),
+      );
       return readBoundedPage(rows, createSessionRowReader(cipher));
+    },
+
+    async listCompactSessions(selection, page) {
+      const query = buildPageSql(COMPACT_SESSION_COLUMNS, selection, page);
+      const rows = await runPreparedQuery<CompactSessionRow & BoundedRow>(database, query);
+      return readBoundedPage(rows, createCompactRowReader(cipher));
     },
 
     async listAuthors(selection) {

@@ -1,9 +1,9 @@
 import type { EntryScale } from "@inchstones/core";
 import { sql, type SQL } from "drizzle-orm";
 import { DatabaseError } from "pg";
-import { batchConcurrentCallsByKey } from "./batching";
+import { batchConcurrentCalls } from "./batching";
 import type { Database } from "./database";
-import { isDatabaseUnavailable } from "./databaseErrors";
+import { isDatabaseUnavailable, isLockTimeout } from "./databaseErrors";
 import { runPreparedQuery } from "./preparedQuery";
 import type { EncryptedRow } from "./recordCipher";
 import type { VersionedSession } from "./sessionModel";
@@ -36,7 +36,7 @@ export interface SyncState {
 export interface SessionSyncModel {
   /** Undefined if there is no such child. */
   readSyncState(childId: string, sessionId: string): Promise<SyncState | undefined>;
-  /** Concurrent calls for one child share one statement, but each succeeds or fails by itself. */
+  /** Concurrent calls share one statement, but each succeeds or fails by itself. */
   insertSession(session: SessionWrite): Promise<boolean>;
   /** `session.revisionHashes` must be the stored hashes followed by one new hash. */
   updateSession(session: SessionWrite, replaced: SessionVersionRecord): Promise<boolean>;
@@ -146,11 +146,11 @@ export function createSessionSyncModel(database: Database): SessionSyncModel {
     const hasRepeatedId = new Set(writes.map((write) => write.id)).size < writes.length;
     if (writes.length === 1 || hasRepeatedId) return insertSeparately(writes);
     try {
-      const rows = await runPreparedQuery<{ id: string }>(database, buildInsertQuery(writes));
+      const rows = await runPreparedQuery<{ id: string }>(database, buildInsertQuery(writes), { skipsLockRetry: true });
       return writes.map((write) => rows.some((row) => row.id === write.id));
     } catch (error) {
       // PostgreSQL rolled the statement back, perhaps because of only one of the sessions.
-      if (error instanceof DatabaseError && !isDatabaseUnavailable(error)) return insertSeparately(writes);
+      if (isLockTimeout(error) || (error instanceof DatabaseError && !isDatabaseUnavailable(error))) return insertSeparately(writes);
       throw error;
     }
   }
@@ -164,8 +164,8 @@ export function createSessionSyncModel(database: Database): SessionSyncModel {
       return { child: { goals, dob, fingerprint }, hasSession, tombstone };
     },
 
-    // A statement waits for every row that it references, so children never share one.
-    insertSession: batchConcurrentCallsByKey((session) => session.childId, insertSessions),
+    // One family's locked row delays the others in its statement by a single lock timeout.
+    insertSession: batchConcurrentCalls(insertSessions),
 
     updateSession(session, { id, sessionId, versionNumber, ...content }) {
       const ciphertext = cipher.encryptContent(sessionVersions, id, content);

@@ -5,6 +5,7 @@ import {
   isAreaInScope,
   isScoped,
   LIMITS,
+  type CompactSession,
   type Membership,
   type Session,
   type SessionAuthor,
@@ -13,9 +14,12 @@ import {
   type SessionSummary,
 } from "@inchstones/core";
 import { z } from "zod";
+import type { BoundedPage } from "../models/boundedPage";
+import type { SessionPageRequest } from "../models/sessionModel";
 import type { StoredSession } from "../models/sessionRows";
 import type { SessionSelection } from "../models/sessionSelection";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
+import { serializeCompactSession } from "./compactSessions";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { addNextCursor, parseCursor, type Page } from "./pagination";
@@ -72,18 +76,19 @@ async function selectGoalSessions(
   return { childId: membership.childId, goalIds: isVisible ? [goalId] : [] };
 }
 
-async function loadSessionPage(
+async function loadSessionPage<Item extends Pick<StoredSession, "id" | "startedAt">>(
   context: ServiceContext,
   membership: Membership,
   { goalId, authorId, cursor, limit, countsAddenda }: SessionListQuery & { countsAddenda?: boolean },
-): Promise<{ reader: SessionReader; page: Page<StoredSession> }> {
+  listPage: (selection: SessionSelection, request: SessionPageRequest) => Promise<BoundedPage<Item>>,
+): Promise<{ reader: SessionReader; page: Page<Item> }> {
   const before = parseCursor(cursorSchema, cursor);
   const reader = await loadSessionReader(context, membership);
   const selection = goalId
     ? await selectGoalSessions(context, membership, goalId)
     : selectVisibleSessions(membership.childId, reader);
   const request = { authorId, before, limit, maxBytes: LIMITS.pageBytes, countsAddenda };
-  const page = await context.store.sessions.listSessions(selection, request);
+  const page = await listPage(selection, request);
   return { reader, page: addNextCursor(page, (session) => [session.startedAt, session.id]) };
 }
 
@@ -93,8 +98,33 @@ export async function listSessions(
   childId: string,
   query: SessionListQuery,
 ): Promise<{ sessions: SessionSummary[]; nextCursor: string | null }> {
-  const { reader, page } = await loadSessionPage(context, authorize(context, caller, childId, "read"), query);
+  const membership = authorize(context, caller, childId, "read");
+  const { reader, page } = await loadSessionPage(
+    context,
+    membership,
+    query,
+    context.store.sessions.listSessions,
+  );
   const sessions = page.items.flatMap((session) => serializeSessionSummary(reader, session) ?? []);
+  return { sessions, nextCursor: page.nextCursor };
+}
+
+export async function listCompactSessions(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  query: SessionListQuery,
+): Promise<{ sessions: CompactSession[]; nextCursor: string | null }> {
+  const membership = authorize(context, caller, childId, "read");
+  const { reader, page } = await loadSessionPage(
+    context,
+    membership,
+    query,
+    context.store.sessions.listCompactSessions,
+  );
+  const sessions = page.items.flatMap(
+    (session) => serializeCompactSession(reader, session, query.goalId) ?? [],
+  );
   return { sessions, nextCursor: page.nextCursor };
 }
 
@@ -105,7 +135,12 @@ export async function listSessionDetails(
   query: SessionListQuery,
 ): Promise<{ sessions: Session[]; nextCursor: string | null }> {
   const membership = authorize(context, caller, childId, "read");
-  const { reader, page } = await loadSessionPage(context, membership, { ...query, countsAddenda: true });
+  const { reader, page } = await loadSessionPage(
+    context,
+    membership,
+    { ...query, countsAddenda: true },
+    context.store.sessions.listSessions,
+  );
   return { sessions: await loadSessionDetails(context, reader, page.items), nextCursor: page.nextCursor };
 }
 

@@ -1,4 +1,4 @@
-import type { Session, SessionSummary } from "@inchstones/core";
+import type { CompactSession, Session } from "@inchstones/core";
 import {
   useQuery,
   useQueryClient,
@@ -18,6 +18,7 @@ import {
   overlaySession,
   overlaySessionList,
   type Author,
+  type ListedSession,
   type LocalSession,
   type LocalSessionSummary,
   type SessionFilter,
@@ -30,6 +31,8 @@ import { useOutboxRecords } from "./useOutbox";
 import { useStructuralSharing } from "./useStructuralSharing";
 
 export type { LocalSession, LocalSessionSummary, SessionFilter };
+
+export type LocalSessionRow = (CompactSession & QueueStatus) | LocalSessionSummary;
 
 export interface SessionState<Data> extends QueryState<Data> {
   refetch(): Promise<unknown>;
@@ -82,7 +85,7 @@ export function useSession(childId: string, sessionId: string): SessionState<Loc
   return { data, ...getQueryStatus(query, data), refetch };
 }
 
-function useOverlaidList<Item extends SessionSummary>(
+function useOverlaidList<Item extends ListedSession>(
   childId: string,
   { goalId, authorId }: SessionFilter,
   query: UseInfiniteQueryResult<InfiniteData<{ sessions: Item[] }>>,
@@ -123,16 +126,27 @@ function useOverlaidList<Item extends SessionSummary>(
   };
 }
 
-/** The child's sessions, newest first, with unsent work laid over them. */
-export function useSessionList(
+/** The child's cached recent sessions, newest first, with unsent work laid over them. Makes no request. */
+export function useSessionList(childId: string): { data: LocalSession[] } {
+  const author = useAuthor(childId);
+  const records = useOutboxRecords("session");
+  const recent = useRecentSessions(childId);
+  return useMemo(() => {
+    const childRecords = records.filter(({ revision }) => revision.childId === childId);
+    return { data: overlaySessionList(recent?.sessions ?? [], childRecords, author, {}) };
+  }, [recent, records, childId, author]);
+}
+
+/** The rows of the child's list of sessions, newest first, with unsent work laid over them. */
+export function useSessionRows(
   childId: string,
   filter: SessionFilter = {},
-): SessionListState<LocalSessionSummary> {
-  const input = { params: { id: childId }, query: filter };
+): SessionListState<LocalSessionRow> {
+  const input = { params: { id: childId }, query: { ...filter, view: "compact" as const } };
   return useOverlaidList(childId, filter, useEndpointPages(childId, "listSessions", input));
 }
 
-/** As `useSessionList`, with entry notes and addenda. */
+/** As `useSessionRows`, with all text, entries, entry notes and addenda. */
 export function useSessionDetailList(
   childId: string,
   filter: SessionFilter = {},

@@ -8,6 +8,20 @@ import { createSessionVersionModel } from "./sessionVersionModel";
 
 export function createSessionModel(database: MemoryDatabase): SessionModel {
   const { tables } = database;
+
+  const listSessions: SessionModel["listSessions"] = async (
+    selection,
+    { authorId, before, countsAddenda, ...bounds },
+  ) => {
+    const sessions = selectSessions(tables, selection)
+      .filter((session) => !authorId || session.authorId === authorId)
+      .filter((session) => !before || compareNewestFirst(before, session) < 0);
+    return takeBoundedPage(sessions, bounds, ({ id, whatHappened, nextSteps, entryNotesByGoalId }) => [
+      { whatHappened, nextSteps, entryNotesByGoalId },
+      tables.addenda.filter(({ sessionId }) => countsAddenda && sessionId === id).map(({ body }) => body),
+    ]);
+  };
+
   return {
     ...createSessionAggregateModel(database),
     ...createSessionVersionModel(database),
@@ -17,15 +31,8 @@ export function createSessionModel(database: MemoryDatabase): SessionModel {
       return session && joinSession(tables, session);
     },
 
-    async listSessions(selection, { authorId, before, countsAddenda, ...bounds }) {
-      const sessions = selectSessions(tables, selection)
-        .filter((session) => !authorId || session.authorId === authorId)
-        .filter((session) => !before || compareNewestFirst(before, session) < 0);
-      return takeBoundedPage(sessions, bounds, ({ id, whatHappened, nextSteps, entryNotesByGoalId }) => [
-        { whatHappened, nextSteps, entryNotesByGoalId },
-        tables.addenda.filter(({ sessionId }) => countsAddenda && sessionId === id).map(({ body }) => body),
-      ]);
-    },
+    listSessions,
+    listCompactSessions: listSessions,
 
     async listAuthors(selection) {
       const authorsById = new Map<string, SessionAuthor>();

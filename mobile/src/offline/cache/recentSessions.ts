@@ -1,5 +1,4 @@
-import type { SessionSummary } from "@inchstones/core";
-import { compareNewestFirst } from "../sessions/localSessions";
+import { compareNewestFirst, type ListedSession } from "../sessions/localSessions";
 
 /** The newest sessions of one query, as of `fetchedAtMs`. */
 export interface SessionSnapshot<Item> {
@@ -10,7 +9,7 @@ export interface SessionSnapshot<Item> {
 }
 
 /** Brings a list that is missing or older up to date with the child's unfiltered `recent` sessions. */
-export function mergeRecentSessions<Item extends SessionSummary>(
+export function mergeRecentSessions<Item extends ListedSession>(
   listed: SessionSnapshot<Item> | undefined,
   recent: SessionSnapshot<Item> | undefined,
 ): Item[] | undefined {

@@ -1,4 +1,4 @@
-import type { EntrySummary, Goal } from "@inchstones/core";
+import { getEntryTrials, selectPreviewedEntries, type CompactSession, type Goal } from "@inchstones/core";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
@@ -11,29 +11,24 @@ import { SyncStateTag } from "../../features/sessions/SyncStateTag";
 import { useOpenSession } from "../../features/sessions/useOpenSession";
 import { VOIDED_TEXT_STYLE, VoidedTag } from "../../features/sessions/VoidedTag";
 import { formatDayAndTime } from "../../format/dates";
-import { formatGoalValue, formatMinutes } from "../../format/numbers";
+import { formatEntryValue, formatMinutes } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
-import type { LocalSessionSummary } from "../../hooks/useSessions";
+import type { LocalSessionRow } from "../../hooks/useSessions";
 import { t } from "../../i18n";
 import { getAreaStyle, SPACE } from "../../theme";
 
-const MAX_PREVIEWED_ENTRIES = 3;
+type PreviewedEntry = CompactSession["entries"][number];
 
-function listPreviewedEntries(session: LocalSessionSummary, goalId: string | undefined): EntrySummary[] {
-  return session.entries
-    .filter((entry) => !goalId || entry.goalId === goalId)
-    .slice(0, MAX_PREVIEWED_ENTRIES);
-}
-
-function formatEntryPreview(goal: Goal, entry: EntrySummary): string {
+function formatEntryPreview(goal: Goal, entry: PreviewedEntry): string {
   if (entry.voided) return t("sessions.voided.tag");
   const measure = findEntryMeasure(goal, entry);
   if (!measure) return t("common.updateApp");
-  const valueText = formatGoalValue(measure, entry.value);
-  return entry.trials ? `${valueText} (${formatTally(entry.trials)})` : valueText;
+  const valueText = formatEntryValue(measure, entry.value);
+  const trials = getEntryTrials(entry);
+  return trials ? `${valueText} (${formatTally(trials, goal)})` : valueText;
 }
 
-function EntryPreview({ goal, entry }: { goal: Goal; entry: EntrySummary }): ReactNode {
+function EntryPreview({ goal, entry }: { goal: Goal; entry: PreviewedEntry }): ReactNode {
   const { icon, tone } = getAreaStyle(goal.areaKey);
   return (
     <Row>
@@ -53,15 +48,16 @@ function EntryPreview({ goal, entry }: { goal: Goal; entry: EntrySummary }): Rea
 }
 
 interface SessionCardProps {
-  session: LocalSessionSummary;
+  session: LocalSessionRow;
   goals: Goal[];
   /** If set, only this goal's entry is previewed. */
   goalId: string | undefined;
 }
 
 function SessionPreview({ session, goals, goalId }: SessionCardProps): ReactNode {
-  const previewedEntries = listPreviewedEntries(session, goalId);
-  const remainingCount = session.entries.length - previewedEntries.length;
+  const previewedEntries = selectPreviewedEntries<PreviewedEntry>(session.entries, goalId);
+  const entryCount = "entryCount" in session ? session.entryCount : session.entries.length;
+  const remainingCount = entryCount - previewedEntries.length;
 
   return (
     <>

@@ -9,14 +9,14 @@ import { StatusMessage } from "../../components/StatusMessage";
 import { useAllGoals } from "../../hooks/useAllGoals";
 import { usePermission } from "../../hooks/useChildren";
 import { useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
-import { useSessionList, type SessionFilter } from "../../hooks/useSessions";
+import { useSessionRows, type SessionFilter } from "../../hooks/useSessions";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { SessionCard } from "./SessionCard";
 
 /** Includes the authors of the cached sessions, so that the filter has options while offline. */
 function useAuthorNamesById(childId: string): Map<string, string> {
-  const sessions = useSessionList(childId).data ?? [];
+  const sessions = useSessionRows(childId).data ?? [];
   const authors =
     useEndpointQuery(childId, "listSessionAuthors", { params: { id: childId } }).data?.authors ?? [];
   const namesById = new Map(authors.map(({ id, displayName }) => [id, displayName]));
@@ -29,7 +29,7 @@ export function SessionsScreen({ navigation, route }: ScreenProps<"Sessions">): 
   const canLog = usePermission("logSession");
   const refreshData = useRefresh(childId);
   const [filter, setFilter] = useState<SessionFilter>({ goalId: route.params.goalId });
-  const list = useSessionList(childId, filter);
+  const list = useSessionRows(childId, filter);
   const goals = useAllGoals(childId).data?.goals ?? [];
   const authorNamesById = useAuthorNamesById(childId);
 
