@@ -1,6 +1,5 @@
-import { MINUTE_MS } from "@inchstones/core";
+import { DAY_MS, MINUTE_MS } from "@inchstones/core";
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
-import { DateTime } from "luxon";
 import type { RequestScheduler } from "../../api/requestScheduler";
 import type { ServerClock } from "../../api/serverClock";
 import { getCachedChildren } from "./cachedQueries";
@@ -14,6 +13,8 @@ const MAX_CONCURRENT_BATCHES = 2;
 /** About a second on a weak signal, which is as long as a screen's request may have to share it. */
 const READS_PER_BATCH = 24;
 const CARE_AREAS_MAX_AGE_MS = 5 * MINUTE_MS;
+/** The timetable reaches four weeks ahead, which covers this and then 14 days offline. */
+const DATED_RESPONSE_MAX_AGE_MS = 7 * DAY_MS;
 
 export interface Prefetcher {
   /** Resolves once nothing more is being fetched in the background. */
@@ -37,12 +38,12 @@ export function startPrefetching(
   function needsFetch(task: PrefetchTask): boolean {
     const { name, isPerChild, isDateIndependent } = task.endpoint;
     const { isInvalidated, dataUpdatedAt = 0 } = queryCache.get(task.queryHash)?.state ?? {};
-    const now = DateTime.fromJSDate(clock.getTime());
+    const nowMs = clock.getTime().getTime();
     // Care areas have no revision.
     if (name === "listCareAreas")
-      return dataUpdatedAt < Math.max(launchedAtMs, now.toMillis() - CARE_AREAS_MAX_AGE_MS);
+      return dataUpdatedAt < Math.max(launchedAtMs, nowMs - CARE_AREAS_MAX_AGE_MS);
     if (isInvalidated || !revisions.isCurrent(task)) return true;
-    return !isPerChild && !isDateIndependent && !now.hasSame(DateTime.fromMillis(dataUpdatedAt), "day");
+    return !isPerChild && !isDateIndependent && nowMs - dataUpdatedAt > DATED_RESPONSE_MAX_AGE_MS;
   }
 
   async function runTask(task: PrefetchTask): Promise<void> {

@@ -16,7 +16,8 @@ export interface RevisionTracker {
 
 function getScopeRevision(children: Child[], scopeId: string): string {
   if (scopeId !== ACCOUNT_SCOPE_ID) return children.find(({ id }) => id === scopeId)?.revision ?? "";
-  return children.map(({ revision }) => revision).join();
+  // Reading the news on another phone changes no revision.
+  return children.map(({ revision, unreadCount }) => `${revision}:${unreadCount}`).join();
 }
 
 export function startRevisionTracker(queryClient: QueryClient): RevisionTracker {

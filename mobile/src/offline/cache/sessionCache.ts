@@ -2,6 +2,7 @@ import type { Addendum, Session, SessionRevision, SessionSummary, SyncResult } f
 import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 import { buildQueryKey, buildScopeKey } from "../../api/queries";
 import type { SendOutcome } from "../outbox/outboxRecord";
+import { storeDeliveredVisits } from "../visits/visitCache";
 import { findCachedChild, parseQueryKey, RECENT_SESSIONS_QUERY_NAME } from "./cachedQueries";
 import { isPagedData } from "./pages";
 
@@ -96,6 +97,7 @@ export async function applySyncOutcomes(queryClient: QueryClient, outcomes: Sync
     const sessions = storedOutcomes.flatMap(({ result }) => result?.session ?? []);
     await updateChildCache(queryClient, childId, () => storeSessions(queryClient, childId, ids, sessions));
   }
+  await storeDeliveredVisits(queryClient, outcomes);
   void queryClient.invalidateQueries({ queryKey: buildScopeKey(null) });
 }
 
