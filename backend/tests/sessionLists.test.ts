@@ -40,23 +40,33 @@ describeWithEachStore("session lists", (server) => {
 
       const rows = await listRows(therapist, child.id);
 
-      expect(body.sessions.map((session) => ({ ...session, entryCount: session.entries.length }))).toMatchObject(rows);
+      expect(
+        body.sessions.map((session) => ({ ...session, entryCount: session.entries.length })),
+      ).toMatchObject(rows);
     });
 
     test("cuts the text between characters", async () => {
       const family = await createFamily(server);
       await logSession(family.owner, family.child.id, { whatHappened: `a${"🙂".repeat(200)}` });
 
-      expect(await listRows(family.owner, family.child.id)).toMatchObject([{ whatHappened: `a${"🙂".repeat(79)}...` }]);
+      expect(await listRows(family.owner, family.child.id)).toMatchObject([
+        { whatHappened: `a${"🙂".repeat(79)}...` },
+      ]);
     });
 
     test("has the first three entries, or that of the filtered goal", async () => {
       const family = await createFamily(server);
       const goals = await Promise.all([1, 2, 3, 4].map(() => createGoal(family.owner, family.child.id)));
-      await logSession(family.owner, family.child.id, { entries: goals.map(({ id }, index) => buildEntry(id, index)) });
+      await logSession(family.owner, family.child.id, {
+        entries: goals.map(({ id }, index) => buildEntry(id, index)),
+      });
 
-      expect(await listRows(family.owner, family.child.id)).toMatchObject([{ entryCount: 4, entries: [{ value: 0 }, { value: 1 }, { value: 2 }] }]);
-      expect(await listRows(family.owner, family.child.id, `&goalId=${goals[3].id}`)).toMatchObject([{ entryCount: 4, entries: [{ value: 3 }] }]);
+      expect(await listRows(family.owner, family.child.id)).toMatchObject([
+        { entryCount: 4, entries: [{ value: 0 }, { value: 1 }, { value: 2 }] },
+      ]);
+      expect(await listRows(family.owner, family.child.id, `&goalId=${goals[3].id}`)).toMatchObject([
+        { entryCount: 4, entries: [{ value: 3 }] },
+      ]);
     });
   });
 

@@ -9,7 +9,12 @@ async function waitUntilDrawn(): Promise<number> {
   let hasChanged = false;
   const observer = new MutationObserver(() => (hasChanged = true));
   // `d` is the line of a chart, which is drawn after its axes.
-  observer.observe(document, { subtree: true, childList: true, characterData: true, attributeFilter: ["d", "aria-hidden"] });
+  observer.observe(document, {
+    subtree: true,
+    childList: true,
+    characterData: true,
+    attributeFilter: ["d", "aria-hidden"],
+  });
   do {
     await new Promise(requestAnimationFrame);
     if (!hasChanged && !document.querySelector(SPINNER_SELECTOR)) continue;
@@ -24,7 +29,10 @@ async function waitUntilDrawn(): Promise<number> {
 /** Resolves with the milliseconds from the release of the next tap until the page is fully drawn. */
 function measureTap(): Promise<number> {
   return new Promise((resolve) =>
-    addEventListener("pointerup", async ({ timeStamp }) => resolve((await waitUntilDrawn()) - timeStamp), { capture: true, once: true }),
+    addEventListener("pointerup", async ({ timeStamp }) => resolve((await waitUntilDrawn()) - timeStamp), {
+      capture: true,
+      once: true,
+    }),
   );
 }
 

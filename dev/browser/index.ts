@@ -15,4 +15,6 @@ const apiUrl = globalThis.inchstonesApiUrl ?? process.env.EXPO_PUBLIC_API_URL ??
 
 // On by default on a phone. It keeps keyboard focus out of the inactive tabs.
 enableScreens();
-registerRootComponent(globalThis.inchstonesShowsReference ? ReferenceApp : createApp(createBrowserDevice(apiUrl)));
+registerRootComponent(
+  globalThis.inchstonesShowsReference ? ReferenceApp : createApp(createBrowserDevice(apiUrl)),
+);

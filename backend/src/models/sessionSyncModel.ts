@@ -146,11 +146,14 @@ export function createSessionSyncModel(database: Database): SessionSyncModel {
     const hasRepeatedId = new Set(writes.map((write) => write.id)).size < writes.length;
     if (writes.length === 1 || hasRepeatedId) return insertSeparately(writes);
     try {
-      const rows = await runPreparedQuery<{ id: string }>(database, buildInsertQuery(writes), { skipsLockRetry: true });
+      const rows = await runPreparedQuery<{ id: string }>(database, buildInsertQuery(writes), {
+        skipsLockRetry: true,
+      });
       return writes.map((write) => rows.some((row) => row.id === write.id));
     } catch (error) {
       // PostgreSQL rolled the statement back, perhaps because of only one of the sessions.
-      if (isLockTimeout(error) || (error instanceof DatabaseError && !isDatabaseUnavailable(error))) return insertSeparately(writes);
+      if (isLockTimeout(error) || (error instanceof DatabaseError && !isDatabaseUnavailable(error)))
+        return insertSeparately(writes);
       throw error;
     }
   }

@@ -199,13 +199,28 @@ export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 const MAX_PREVIEWED_ENTRIES = 3;
 
 /** The entries that a row of the list shows. `goalId` is the list's filter. */
-export function selectPreviewedEntries<Entry extends { goalId: string }>(entries: Entry[], goalId?: string): Entry[] {
-  return goalId ? entries.filter((entry) => entry.goalId === goalId) : entries.slice(0, MAX_PREVIEWED_ENTRIES);
+export function selectPreviewedEntries<Entry extends { goalId: string }>(
+  entries: Entry[],
+  goalId?: string,
+): Entry[] {
+  return goalId
+    ? entries.filter((entry) => entry.goalId === goalId)
+    : entries.slice(0, MAX_PREVIEWED_ENTRIES);
 }
 
 /** What a row of the list shows of a session. */
 const compactSessionSchema = sessionSummarySchema
-  .pick({ id: true, authorId: true, authorName: true, startedAt: true, durationMin: true, locationType: true, whatHappened: true, voided: true, unreadable: true })
+  .pick({
+    id: true,
+    authorId: true,
+    authorName: true,
+    startedAt: true,
+    durationMin: true,
+    locationType: true,
+    whatHappened: true,
+    voided: true,
+    unreadable: true,
+  })
   .extend({
     entries: z.array(entrySummarySchema.pick({ goalId: true, value: true, trials: true, voided: true })),
     entryCount: z.int(),
@@ -300,7 +315,10 @@ export const sessionEndpoints = {
     summary:
       "Lists the sessions that the caller may see, newest first, without entry notes and addenda. A page of long sessions can be shorter than `limit`. With `view=compact` each has only what a row of the list shows: the start of `whatHappened`, and the first three of its `entryCount` entries, or the one for `goalId`.",
     query: sessionListQuerySchema.extend({ view: z.enum(["full", "compact"]).optional() }),
-    response: z.object({ sessions: z.array(z.union([sessionSummarySchema, compactSessionSchema])), nextCursor: nextCursorSchema }),
+    response: z.object({
+      sessions: z.array(z.union([sessionSummarySchema, compactSessionSchema])),
+      nextCursor: nextCursorSchema,
+    }),
   },
   listSessionDetails: {
     method: "GET",

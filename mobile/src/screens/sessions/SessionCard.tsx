@@ -68,7 +68,7 @@ function SessionPreview({ session, goals, goalId }: SessionCardProps): ReactNode
         <Column gap="xs">
           {previewedEntries.map((entry) => {
             const goal = goals.find(({ id }) => id === entry.goalId);
-            return goal && <EntryPreview key={entry.id} goal={goal} entry={entry} />;
+            return goal && <EntryPreview key={entry.goalId} goal={goal} entry={entry} />;
           })}
           {remainingCount > 0 && (
             <AppText variant="small" tone="neutral">
@@ -84,8 +84,8 @@ function SessionPreview({ session, goals, goalId }: SessionCardProps): ReactNode
 
 export const SessionCard = memo(function SessionCard(props: SessionCardProps): ReactNode {
   const { session } = props;
-  const openSession = useOpenSession(session.childId);
-  const { timeZone } = useCurrentChild();
+  const { id: childId, timeZone } = useCurrentChild();
+  const openSession = useOpenSession(childId);
 
   return (
     <Panel onPress={() => openSession(session.id)} style={styles.card}>
