@@ -30,6 +30,9 @@ describeWithEachStore("the access log", (server) => {
   async function setUpMember() {
     const { owner, child } = await createFamily(server);
     const member = await addMember(server, owner, child.id);
+    // Accepting the invite counts as that day's visit.
+    server.clock.advanceTime(5 * DAY_MS);
+    const earlierIds = (await listEvents(owner, child.id)).map(({ id }) => id);
     return {
       child,
       member,
@@ -39,7 +42,7 @@ describeWithEachStore("the access log", (server) => {
       },
       async listReads(user = member) {
         const events = await listEvents(owner, child.id);
-        return events.filter(({ actorId, type }) => actorId === user.id && type !== "member-joined");
+        return events.filter(({ id, actorId }) => actorId === user.id && !earlierIds.includes(id));
       },
     };
   }
@@ -55,7 +58,7 @@ describeWithEachStore("the access log", (server) => {
   });
 
   test("openings that are reported late are listed once, in the order of their days", async () => {
-    server.clock.setTime("2026-03-10T12:00:00Z");
+    server.clock.setTime("2026-03-05T12:00:00Z");
     const { reportOpening, listReads } = await setUpMember();
 
     for (const ageDays of [1, 3, 3]) await reportOpening(ageDays * DAY_MS);
@@ -67,7 +70,7 @@ describeWithEachStore("the access log", (server) => {
   });
 
   test("an opening in the future counts as today's, and one long ago is ignored", async () => {
-    server.clock.setTime("2026-03-10T12:00:00Z");
+    server.clock.setTime("2026-03-05T12:00:00Z");
     const { reportOpening, listReads } = await setUpMember();
 
     for (const ageDays of [-5, 91]) await reportOpening(ageDays * DAY_MS);

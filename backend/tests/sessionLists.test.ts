@@ -45,6 +45,29 @@ describeWithEachStore("session lists", (server) => {
       ).toMatchObject(rows);
     });
 
+    test("pages as the full list does, the same when it is read again", async () => {
+      const path = `/children/${child.id}/sessions?limit=4`;
+      const { body } = await owner.get(`${path}&view=compact`);
+
+      expect(body.nextCursor).toBe((await owner.get(path)).body.nextCursor);
+      await owner.get(`${path}&view=compact`).expect(200, body);
+      expect((await owner.get(`${path}&view=compact&cursor=${body.nextCursor}`)).body.nextCursor).toBeNull();
+    });
+
+    test("shows an edit of a text that it has listed", async () => {
+      const family = await createFamily(server);
+      const { id } = await logSession(family.owner, family.child.id, { whatHappened: "Before" });
+      await listRows(family.owner, family.child.id);
+
+      await logSession(family.owner, family.child.id, {
+        id,
+        whatHappened: "After",
+        updatedAt: new Date(Date.now() + HOUR_MS).toISOString(),
+      });
+
+      expect(await listRows(family.owner, family.child.id)).toMatchObject([{ whatHappened: "After" }]);
+    });
+
     test("cuts the text between characters", async () => {
       const family = await createFamily(server);
       await logSession(family.owner, family.child.id, { whatHappened: `a${"🙂".repeat(200)}` });

@@ -4,7 +4,10 @@ import { getText, goBack, openChild } from "./support/actions";
 import { waitForCachedText } from "./support/deviceStorage";
 import { expect, test } from "./support/fixtures";
 
-test("the access history tells a visit made offline from a background download", async ({ server, openApp }) => {
+test("the access history tells a visit made offline from a background download", async ({
+  server,
+  openApp,
+}) => {
   const { owner, child, goal } = await createFamily(server);
   const therapist = await addMember(server, owner, child.id, { displayName: "Theo" });
   await createChild(therapist, { firstName: "Other" });
@@ -19,7 +22,10 @@ test("the access history tells a visit made offline from a background download",
   await therapistPage.context().setOffline(true);
   await openChild(therapistPage, child.firstName);
   await goBack(therapistPage);
-  await Promise.all([therapistPage.waitForResponse("**/openings"), therapistPage.context().setOffline(false)]);
+  await Promise.all([
+    therapistPage.waitForResponse("**/openings"),
+    therapistPage.context().setOffline(false),
+  ]);
 
   await ownerPage.reload();
   await openChild(ownerPage, child.firstName, "Historial de accesos");

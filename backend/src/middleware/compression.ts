@@ -13,7 +13,7 @@ function declaresSecret({ response }: Endpoint): boolean {
 
 /** The routes whose responses make up the response to `request`, such as "GET /children". */
 function listAnsweredRoutes({ method, route, body }: Request): string[] {
-  if (route?.path !== "/batch") return [`${method} ${route?.path}`];
+  if (route?.path !== endpoints.readBatch.path) return [`${method} ${route?.path}`];
   return (body.reads as BatchRead[]).map((read) => `GET ${read.route}`);
 }
 
@@ -27,10 +27,13 @@ export function createCompression(): RequestHandler {
       .filter((endpoint) => !declaresSecret(endpoint))
       .map(({ method, path }) => `${method} ${path}`),
   );
-  return compression({
+  const compressResponse = compression({
     filter: (request, response) =>
       response.statusCode < 300 &&
       listAnsweredRoutes(request).every((route) => compressibleRoutes.has(route)) &&
       compression.filter(request, response),
   });
+  // A sync result has an error `code`, so it is never compressed, and saving need not pay for the middleware.
+  return (request, response, next) =>
+    request.path === endpoints.syncSessions.path ? next() : compressResponse(request, response, next);
 }

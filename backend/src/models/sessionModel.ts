@@ -7,12 +7,7 @@ import {
   type BoundedRow,
   type PageBounds,
 } from "./boundedPage";
-import {
-  COMPACT_SESSION_COLUMNS,
-  createCompactRowReader,
-  type CompactSessionRow,
-  type StoredCompactSession,
-} from "./compactSessionRows";
+import { loadCompactPage, type StoredCompactSession } from "./compactSessionPage";
 import type { Database } from "./database";
 import { runPreparedQuery } from "./preparedQuery";
 import { createSessionAggregateModel, type SessionAggregateModel } from "./sessionAggregateModel";
@@ -55,16 +50,14 @@ export interface SessionModel extends SessionAggregateModel, SessionVersionModel
 
 const PAGE_ORDER_SQL = sql`order by started_at desc, id desc`;
 
-function buildPageSql(columnsSql: SQL, selection: SessionSelection, page: SessionPageRequest): SQL {
+function buildPageSql(selection: SessionSelection, page: SessionPageRequest): SQL {
   const { authorId, before, limit, countsAddenda } = page;
   const search = { authorId, to: before?.startedAt, beforeId: before?.id, limit: limit + 1 };
   const addendumBytesSql = sql`+ (select coalesce(sum(octet_length(ciphertext)), 0) from addenda where session_id = sessions.id)`;
   const candidatesSql = sql`
     select *, octet_length(ciphertext) ${addendumBytesSql.if(countsAddenda)} as byte_count from sessions
     where id = any(array(select id from ${buildSelectedSessionsSql(selection, search)} as selected))`;
-  return sql`
-    select ${columnsSql}, "hasNext"
-    from ${buildBoundedPageSql(candidatesSql, PAGE_ORDER_SQL, page)} as s ${PAGE_ORDER_SQL}`;
+  return buildBoundedPageSql(candidatesSql, PAGE_ORDER_SQL, page);
 }
 
 export function createSessionModel(database: Database): SessionModel {
@@ -83,18 +76,12 @@ export function createSessionModel(database: Database): SessionModel {
     },
 
     async listSessions(selection, page) {
-      const rows = await runPreparedQuery<SessionRow & BoundedRow>(
-        database,
-        buildPageSql(SESSION_COLUMNS, selection, page),
-      );
+      const query = sql`select ${SESSION_COLUMNS}, "hasNext" from ${buildPageSql(selection, page)} as s ${PAGE_ORDER_SQL}`;
+      const rows = await runPreparedQuery<SessionRow & BoundedRow>(database, query);
       return readBoundedPage(rows, createSessionRowReader(cipher));
     },
 
-    async listCompactSessions(selection, page) {
-      const query = buildPageSql(COMPACT_SESSION_COLUMNS, selection, page);
-      const rows = await runPreparedQuery<CompactSessionRow & BoundedRow>(database, query);
-      return readBoundedPage(rows, createCompactRowReader(cipher));
-    },
+    listCompactSessions: (selection, page) => loadCompactPage(database, buildPageSql(selection, page)),
 
     async listAuthors(selection) {
       const latestSessionSql = buildSelectedSessionsSql(selection, { authorId: sql`m.user_id`, limit: 1 });

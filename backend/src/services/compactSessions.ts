@@ -5,16 +5,7 @@ import {
   type CompactSession,
   type SessionReader,
 } from "@inchstones/core";
-import type { StoredCompactSession } from "../models/compactSessionRows";
-
-/** In UTF-16 code units. A row shows two lines, which hold fewer. */
-const MAX_PREVIEW_LENGTH = 160;
-const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
-
-function buildPreview(text: string): string {
-  if (text.length <= MAX_PREVIEW_LENGTH) return text;
-  return `${text.slice(0, MAX_PREVIEW_LENGTH).replace(TRAILING_HIGH_SURROGATE, "")}...`;
-}
+import type { StoredCompactSession } from "../models/compactSessionPage";
 
 /** What `reader` may see of `session` in a row of the list, or undefined if it is hidden. */
 export function serializeCompactSession(
@@ -34,7 +25,7 @@ export function serializeCompactSession(
     locationType: session.locationType,
     voided: session.voided,
     unreadable: session.unreadable,
-    whatHappened: visibility.textShared ? buildPreview(session.whatHappened) : null,
+    whatHappened: visibility.textShared ? session.whatHappened : null,
     entries: entries.map((entry) => ({
       goalId: entry.goalId,
       value: entry.value,

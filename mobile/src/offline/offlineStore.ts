@@ -4,6 +4,7 @@ import { createRequestScheduler } from "../api/requestScheduler";
 import type { ServerClock } from "../api/serverClock";
 import type { Unsubscribe } from "../device/types";
 import { createObservable, type MutableObservable, type Observable } from "../utils/observable";
+import { watchAccessPeriods } from "./cache/accessPeriods";
 import { watchAccessRevocation } from "./cache/accessRevocation";
 import { startCachePersistence } from "./cache/cachePersistence";
 import { trimClosedLists } from "./cache/pages";
@@ -69,7 +70,10 @@ export async function openOfflineStore(
   // These compare each response with the cache, so they need all of it.
   const cacheWatchers: Promise<CacheWatchers> = cachePersistence.childrenRestored.then(() => ({
     // Revoked data is dropped before the prefetcher decides what is missing.
-    revocationSubscriptions: watchAccessRevocation(queryClient),
+    revocationSubscriptions: [
+      ...watchAccessRevocation(queryClient),
+      ...watchAccessPeriods(queryClient, outbox, clock),
+    ],
     prefetcher: startPrefetching(queryClient, scheduler, clock),
   }));
   const isServerReachable = createObservable(true);

@@ -1,4 +1,5 @@
 import type { SessionAuthor } from "@inchstones/core";
+import { buildPreviewText } from "../../../backend/src/models/compactSessionPage";
 import type { SessionModel } from "../../../backend/src/models/sessionModel";
 import type { MemoryDatabase } from "../database";
 import { takeBoundedPage } from "./boundedPage";
@@ -32,7 +33,14 @@ export function createSessionModel(database: MemoryDatabase): SessionModel {
     },
 
     listSessions,
-    listCompactSessions: listSessions,
+
+    async listCompactSessions(selection, page) {
+      const { items, hasMore } = await listSessions(selection, page);
+      return {
+        items: items.map((item) => ({ ...item, whatHappened: buildPreviewText(item.whatHappened) })),
+        hasMore,
+      };
+    },
 
     async listAuthors(selection) {
       const authorsById = new Map<string, SessionAuthor>();
