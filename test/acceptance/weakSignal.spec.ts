@@ -1,3 +1,4 @@
+import { DAY_MS } from "@inchstones/core";
 import { addMember, createChild, createFamily } from "../support/api";
 import { expectAccessible } from "./support/accessibility";
 import { getText, goBack, openChild } from "./support/actions";
@@ -8,9 +9,12 @@ test("the access history tells a visit made offline from a background download",
   server,
   openApp,
 }) => {
+  // Accepting the invite counts as a visit, so it happens on an earlier day.
+  server.clock.advanceTime(-2 * DAY_MS);
   const { owner, child, goal } = await createFamily(server);
   const therapist = await addMember(server, owner, child.id, { displayName: "Theo" });
   await createChild(therapist, { firstName: "Other" });
+  server.clock.resetTime();
   const therapistPage = await openApp(therapist);
   await waitForCachedText(therapistPage, therapist.id, goal.title);
   const ownerPage = await openApp(owner, { locale: "es-MX", viewport: { width: 320, height: 640 } });

@@ -1,10 +1,12 @@
 import { DAY_MS } from "@inchstones/core";
-import { onlineManager } from "@tanstack/react-query";
-import { buildQueryKey } from "../../../mobile/src/api/queries";
+import { onlineManager, QueryObserver } from "@tanstack/react-query";
+import { buildEndpointQuery, buildQueryKey } from "../../../mobile/src/api/queries";
 import { getCachedGoals } from "../../../mobile/src/offline/cache/cachedQueries";
 import { findCachedSession } from "../../../mobile/src/offline/cache/sessionCache";
 import { addMember, buildEntry, createChild, createFamily, logSession } from "../../support/api";
+import { waitUntil } from "../../support/wait";
 import {
+  createDelayedTransport,
   listBatchedReads,
   loadChildren,
   loseRequest,
@@ -53,6 +55,27 @@ test("only the child with a new session is fetched", async () => {
   await loadChildren(phone);
 
   expect(listFetchedChildIds(phone)).toEqual([child.id]);
+});
+
+test("a screen that opens gets its data ahead of the batch in flight", async () => {
+  const { owner, child, goal } = await createFamily(server);
+  const phone = await signInOnNewPhone(owner);
+  const { client, queryClient } = phone.getStore();
+  const { transport, waitForHeldResponse } = createDelayedTransport();
+  phone.network.transport = (request) => (request.url === "/batch" ? transport : sendOverHttp)(request);
+  void loadChildren(phone);
+  await waitForHeldResponse();
+
+  const observer = new QueryObserver(
+    queryClient,
+    buildEndpointQuery(client, child.id, "listGoals", { params: { id: child.id } }),
+  );
+  const statuses = [];
+  observer.subscribe(({ status }) => statuses.push(status));
+
+  await waitUntil(() => statuses.includes("success"));
+  expect(getCachedGoals(queryClient, child.id)).toMatchObject([{ id: goal.id }]);
+  expect(statuses).not.toContain("error");
 });
 
 test("a change whose fetch failed is fetched after a restart", async () => {

@@ -31,6 +31,7 @@ export function startPrefetching(
   const queryCache = queryClient.getQueryCache();
   const revisions = startRevisionTracker(queryClient);
   const workers = new Set<Promise<unknown>>();
+  const batchedQueryHashes = new Set<string>();
   let launchedAtMs = clock.getTime().getTime();
   let allTasks: PrefetchTask[] = [];
   let pendingTasks: PrefetchTask[] = [];
@@ -46,13 +47,15 @@ export function startPrefetching(
     return !isPerChild && !isDateIndependent && nowMs - dataUpdatedAt > DATED_RESPONSE_MAX_AGE_MS;
   }
 
-  async function runTask(task: PrefetchTask): Promise<void> {
+  async function runTask(task: PrefetchTask): Promise<unknown> {
     const query = queryCache.get(task.queryHash);
     // A fetch in flight may have started before the change.
     if (query?.state.fetchStatus === "fetching") await query.fetch();
     if (!needsFetch(task)) return;
     // What is on a screen is fetched as that screen does, ahead of the batch.
-    await (query?.isActive() ? query.fetch() : queryClient.query(task.options));
+    if (query?.isActive()) return query.fetch();
+    batchedQueryHashes.add(task.queryHash);
+    return queryClient.query(task.options).finally(() => batchedQueryHashes.delete(task.queryHash));
   }
 
   function updateMarks(): void {
@@ -70,7 +73,15 @@ export function startPrefetching(
     }
   }
 
-  const unsubscribe = subscribeToChildList(queryClient, () => {
+  // A screen that opens does not wait for a batch that has its data.
+  const unsubscribeFromScreens = queryCache.subscribe((event) => {
+    if (event.type !== "observerAdded") return;
+    const { query, observer } = event;
+    if (query.isActive() && batchedQueryHashes.delete(query.queryHash))
+      void query.cancel({ revert: true }).then(() => observer.refetch({ cancelRefetch: false }));
+  });
+
+  const unsubscribeFromList = subscribeToChildList(queryClient, () => {
     const children = getCachedChildren(queryClient);
     // The first response may have set the clock back.
     launchedAtMs = Math.min(launchedAtMs, clock.getTime().getTime());
@@ -90,7 +101,8 @@ export function startPrefetching(
     },
 
     stopPrefetching() {
-      unsubscribe();
+      unsubscribeFromScreens();
+      unsubscribeFromList();
       revisions.stopTracking();
       allTasks = [];
       pendingTasks = [];
