@@ -1,6 +1,7 @@
 import type { ActivityItem, ActivityKind, MessageKey } from "@inchstones/core";
 import type { ChildrenRoutes } from "../../navigation/routes";
 import type { IconName, ToneName } from "../../theme";
+import { NOTE_STYLES } from "../notes/noteStyles";
 
 type ItemRoute = {
   [Name in keyof ChildrenRoutes]: { name: Name; params: ChildrenRoutes[Name] };
@@ -50,8 +51,7 @@ const ACTIVITY_VIEWS: Record<ActivityKind, ActivityView> = {
   },
   note: {
     title: "activity.kinds.note",
-    icon: "create-outline",
-    tone: "olive",
+    ...NOTE_STYLES.general,
     getRoute: ({ childId, id }) => ({ name: "Notes", params: { childId, noteId: id } }),
   },
   import: {
@@ -69,9 +69,9 @@ const ACTIVITY_VIEWS: Record<ActivityKind, ActivityView> = {
 };
 
 const VARIANT_APPEARANCES: Record<string, ItemAppearance> = {
-  win: { title: "activity.kinds.win", icon: "star-outline", tone: "orange" },
-  change: { title: "activity.kinds.change", icon: "swap-horizontal-outline", tone: "teal" },
-  incident: { title: "activity.kinds.incident", icon: "rainy-outline", tone: "violet" },
+  win: { title: "activity.kinds.win", ...NOTE_STYLES.win },
+  change: { title: "activity.kinds.change", ...NOTE_STYLES.change },
+  incident: { title: "activity.kinds.incident", ...NOTE_STYLES.incident },
 };
 
 export function getActivityView({ kind, variant = "" }: ActivityItem): ActivityView {

@@ -6,6 +6,7 @@ import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { UnreadBadge } from "../../components/UnreadBadge";
+import { NextVisitLine } from "../../features/schedule/NextVisitLine";
 import { DraftTag } from "../../features/sessions/DraftTag";
 import { describeFamily } from "../../format/childNames";
 import { formatDay } from "../../format/dates";
@@ -36,6 +37,7 @@ export function ChildCard({ child, unreadCount = 0, onPress }: ChildCardProps): 
               ? t("children.lastSession", { day: formatDay(lastSessionAt, child.timeZone) })
               : t("children.noSessions")}
           </AppText>
+          <NextVisitLine childId={child.id} />
           <DraftTag childId={child.id} />
         </Column>
         <UnreadBadge count={unreadCount} />

@@ -7,10 +7,12 @@ import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusMessage } from "../../components/StatusMessage";
 import { PracticeCard } from "../../features/practices/PracticeCard";
+import { TodayVisits } from "../../features/schedule/TodayVisits";
 import { useActivity } from "../../hooks/useActivity";
 import { useChildren } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCurrentTime } from "../../hooks/usePractices";
+import { useHasVisits } from "../../hooks/useSchedule";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { getChildLabel } from "./childLabel";
@@ -25,7 +27,7 @@ export function TodayScreen({ navigation }: ScreenProps<"Today">): ReactNode {
   const childList = childrenQuery.data?.children ?? [];
   const activity = childrenQuery.data && activityQuery.data;
   const duePractices = useDuePractices(childList, activity?.practices);
-  const hasPlans = duePractices.length > 0;
+  const hasPlans = useHasVisits() || duePractices.length > 0;
 
   function renderNews(): ReactNode {
     if (!activity) return <QueryStatus query={childrenQuery.data ? activityQuery : childrenQuery} />;
@@ -60,6 +62,7 @@ export function TodayScreen({ navigation }: ScreenProps<"Today">): ReactNode {
       {hasPlans ? (
         <Grid>
           <>
+            <TodayVisits />
             {duePractices.length > 0 && (
               <Section title={t("practices.todayTitle")}>
                 {duePractices.map((due) => (
