@@ -7,13 +7,12 @@ import {
   type PracticeCalendar,
 } from "@inchstones/core";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { applyCheckIn } from "../offline/cache/localCheckIns";
 import { isSendable } from "../offline/outbox/outboxRecord";
 import { useEndpointQuery } from "./useEndpoint";
-import { useIsForeground } from "./useIsForeground";
 import { useOutbox, useOutboxRecords } from "./useOutbox";
-import { useServerClock } from "./useServerClock";
+import { useTickingTime } from "./useSchedule";
 
 /** Lays the unsent check-ins over `practices`, except those that the server has refused. */
 export function useLocalPractices(practices: Practice[] | undefined): Practice[] {
@@ -36,23 +35,12 @@ export function usePractices(childId: string): Practice[] {
   return useLocalPractices(usePracticesQuery(childId).data?.practices);
 }
 
-/** The server-corrected time, renewed each minute and on returning to the app, so that an open screen rolls over. */
-export function useCurrentTime(): Date {
-  const getTime = useServerClock();
-  const isForeground = useIsForeground();
-  const [now, setNow] = useState(getTime);
-  useEffect(() => {
-    if (!isForeground) return;
-    setNow(getTime());
-    const timer = setInterval(() => setNow(getTime()), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, [getTime, isForeground]);
-  return now;
-}
-
 export function usePracticeCalendar({ timeZone, weekStartDay }: Child): PracticeCalendar {
-  const now = useCurrentTime();
-  return useMemo(() => getPracticeCalendar({ timeZone, weekStartDay }, now), [timeZone, weekStartDay, now]);
+  const epochMinute = Math.floor(useTickingTime().getTime() / MINUTE_MS);
+  return useMemo(
+    () => getPracticeCalendar({ timeZone, weekStartDay }, new Date(epochMinute * MINUTE_MS)),
+    [timeZone, weekStartDay, epochMinute],
+  );
 }
 
 /** Returns a function that queues a check-in, a change to its comment, or its deletion. */

@@ -52,12 +52,9 @@ function useUnreadOptions(): BottomTabNavigationOptions {
   if (count === 0) return {};
   const unread = formatUnreadCount(count);
   return {
-    tabBarBadge: unread,
-    tabBarBadgeStyle: {
-      backgroundColor: palette.tones.accent.solid,
-      color: palette.onSolid,
-      fontFamily: FONT_FAMILIES.semiBold,
-    },
+    // A dot. The children's cards have the numbers.
+    tabBarBadge: "",
+    tabBarBadgeStyle: { backgroundColor: palette.tones.accent.solid, minWidth: 10, height: 10, top: 0 },
     tabBarAccessibilityLabel: t("navigation.todayWithUnread", { unread }),
   };
 }

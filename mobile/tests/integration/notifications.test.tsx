@@ -28,7 +28,10 @@ test("reminders keep firing weeks after the app was closed", async () => {
 test("a tap on a reminder launches the closed app into Log Session", async () => {
   await openChildHome();
   await killApp();
-  nativeState.lastNotificationResponse = { actionIdentifier: "expo.modules.notifications.actions.DEFAULT" };
+  nativeState.lastNotificationResponse = {
+    actionIdentifier: "expo.modules.notifications.actions.DEFAULT",
+    notification: { request: { identifier: "[]" } },
+  };
 
   launchApp();
 

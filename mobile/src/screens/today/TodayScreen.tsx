@@ -11,8 +11,7 @@ import { TodayVisits } from "../../features/schedule/TodayVisits";
 import { useActivity } from "../../hooks/useActivity";
 import { useChildren } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
-import { useCurrentTime } from "../../hooks/usePractices";
-import { useHasVisits } from "../../hooks/useSchedule";
+import { useHasVisits, useTickingTime } from "../../hooks/useSchedule";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { getChildLabel } from "./childLabel";
@@ -23,7 +22,7 @@ export function TodayScreen({ navigation }: ScreenProps<"Today">): ReactNode {
   const childrenQuery = useChildren();
   const activityQuery = useActivity();
   const refreshData = useRefresh(null);
-  const now = useCurrentTime();
+  const now = useTickingTime();
   const childList = childrenQuery.data?.children ?? [];
   const activity = childrenQuery.data && activityQuery.data;
   const duePractices = useDuePractices(childList, activity?.practices);

@@ -7,13 +7,14 @@ import {
 } from "@inchstones/core";
 import { useCredentials } from "../../auth/AccountProvider";
 import type { PracticeProps } from "../../features/practices/practiceProps";
-import { useCurrentTime, useLocalPractices } from "../../hooks/usePractices";
+import { useLocalPractices } from "../../hooks/usePractices";
+import { useTickingTime } from "../../hooks/useSchedule";
 
 /** What is due, and what the user has checked off today, which stays so that they can undo it or add a word. */
 export function useDuePractices(children: Child[], storedPractices: Practice[] | undefined): PracticeProps[] {
   const userId = useCredentials().user.id;
   const practices = useLocalPractices(storedPractices);
-  const now = useCurrentTime();
+  const now = useTickingTime();
 
   return children.flatMap((child) => {
     const childPractices = practices.filter(({ childId }) => childId === child.id);
