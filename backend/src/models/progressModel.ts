@@ -27,6 +27,8 @@ export interface ProgressModel {
   listEntries(goalIds: string[], query: EntryQuery): Promise<StoredEntries[]>;
   /** Looks among the child's present and past members. A purged author's tag is their key. */
   loadAuthorLookup(childId: string): Promise<AuthorLookup>;
+  /** Whatever their audience. It costs far less than building the query of those that a member may read. */
+  hasChangeNotes(childId: string): Promise<boolean>;
 }
 
 type SeriesColumn = `${"logged" | "imported"}${"Entries" | "LatestEntries"}`;
@@ -46,18 +48,19 @@ function buildSeriesColumns(
   source: keyof typeof PACKED_ROWS,
   { from, to, latestBefore, latestCount }: EntryQuery,
 ): SQL {
-  return sql`
-    (select string_agg(packed_entry, null) from (
-      ${PACKED_ROWS[source]} and started_at >= ${from ?? "-infinity"} and started_at < ${to}
-      order by started_at, session_id
-    ) as entry) as ${sql.identifier(`${source}Entries`)},
-    (select string_agg(packed_entry, null) from (
-      select * from (
-        ${PACKED_ROWS[source]} and started_at < ${latestBefore}
-        order by started_at desc, session_id desc limit (select ${latestCount}::int)
-      ) as newest_first
-      order by started_at, session_id
-    ) as entry) as ${sql.identifier(`${source}LatestEntries`)}`;
+  const periodSql = sql`select string_agg(packed_entry, null) from (
+    ${PACKED_ROWS[source]} and started_at >= ${from ?? "-infinity"} and started_at < ${to}
+    order by started_at, session_id
+  ) as entry`;
+  const latestSql = sql`select string_agg(packed_entry, null) from (
+    select * from (
+      ${PACKED_ROWS[source]} and started_at < ${latestBefore}
+      order by started_at desc, session_id desc limit (select ${latestCount}::int)
+    ) as newest_first
+    order by started_at, session_id
+  ) as entry`;
+  return sql`(${periodSql}) as ${sql.identifier(`${source}Entries`)},
+    (${latestCount > 0 ? latestSql : sql`null`}) as ${sql.identifier(`${source}LatestEntries`)}`;
 }
 
 function buildTotalSql(summedGoalIds: string[], before: Date): SQL {
@@ -102,6 +105,11 @@ export function createProgressModel(database: Database): ProgressModel {
         latestTotal: row.latestTotal,
         firstEntryAt: row.firstEntryAt,
       }));
+    },
+
+    async hasChangeNotes(childId) {
+      const query = sql`select from notes where child_id = ${childId} and kind = 'change' order by occurred_at limit 1`;
+      return (await runPreparedQuery(database, query)).length > 0;
     },
 
     async loadAuthorLookup(childId) {

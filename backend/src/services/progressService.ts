@@ -27,6 +27,8 @@ import type { ServiceContext } from "./context";
 import { serializeNotes } from "./noteReadService";
 import { getTrendDependencies } from "./trendDependencies";
 
+const NO_CHANGES: ChartChanges = { records: [], listMarks: () => [] };
+
 interface EntryBounds {
   /** Inclusive. Omitted means all time. */
   from?: Date;
@@ -133,10 +135,11 @@ export async function getProgress(
 ): Promise<Progress> {
   const membership = authorize(context, caller, childId, "read");
   const { period, bounds } = resolveQuery(query, membership.childTimeZone, context.clock.now());
-  const [goalsInScope, changes] = await Promise.all([
+  const [goalsInScope, hasChanges] = await Promise.all([
     listMeasuredGoalsInScope(context, membership),
-    loadChartChanges(context, membership, bounds),
+    context.store.progress.hasChangeNotes(childId),
   ]);
+  const changes = hasChanges ? await loadChartChanges(context, membership, bounds) : NO_CHANGES;
   const goals = await listGoalProgress(context, membership, goalsInScope, bounds, changes);
   return {
     period,

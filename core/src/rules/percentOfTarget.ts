@@ -4,6 +4,8 @@ import { MEASURES, roundValueForDisplay } from "./measures";
 export type GoalRange = Pick<Goal, "baseline" | "target"> &
   Partial<Pick<Goal, "measureType" | "staysAtOrBelow" | "countBasis">>;
 
+const LARGEST_ROUNDING_STEP = 0.1;
+
 export type GoalDirection = "higher" | "lower" | "at-or-above" | "at-or-below";
 
 /** Only a goal whose target equals its baseline can mean "stay at or below this". */
@@ -27,10 +29,11 @@ export function isLowerBetter(goal: GoalRange): boolean {
 
 /** A `value` that is displayed as `threshold` meets it: 2 of 3 trials meets 66.7%. */
 function meetsThreshold(goal: GoalRange, value: number, threshold: number): boolean {
-  const displayedValue = roundValueForDisplay(goal.measureType, value, goal.countBasis);
-  return isLowerBetter(goal)
-    ? Math.min(value, displayedValue) <= threshold
-    : Math.max(value, displayedValue) >= threshold;
+  const direction = isLowerBetter(goal) ? -1 : 1;
+  const shortfall = direction * (threshold - value);
+  if (shortfall <= 0) return true;
+  if (shortfall >= LARGEST_ROUNDING_STEP) return false;
+  return direction * (threshold - roundValueForDisplay(goal.measureType, value, goal.countBasis)) <= 0;
 }
 
 /** How far `value` is from baseline to target, clamped to 0..100. */

@@ -48,6 +48,8 @@ export function createProgressModel(database: MemoryDatabase): ProgressModel {
         .filter((goal) => goal.childId === childId)
         .map((goal) => ({ ...goal, achievedAt: goal.achievedAt?.toISOString() ?? null })),
     listEntries: async (goalIds, query) => goalIds.map((goalId) => getEntries(goalId, query)),
+    hasChangeNotes: async (childId) =>
+      database.tables.notes.some((note) => note.childId === childId && note.kind === "change"),
     loadAuthorLookup: async () => (authorKey) => ({
       authorKey,
       authorName: database.tables.users.find(({ id }) => id === authorKey)?.displayName ?? FORMER_MEMBER_NAME,

@@ -5,7 +5,7 @@ import type { EntryGroup } from "./entryGroups";
 import type { Author, EntrySeries } from "./entrySeries";
 
 export const MAX_CHART_POINTS = 60;
-const THINNING_RUN_COUNT = 16;
+const THINNING_RUN_COUNT = 10;
 const LOCATION_TYPES = locationTypeSchema.options;
 
 /** Splits `items` into `runCount` consecutive runs whose lengths differ by at most one. */

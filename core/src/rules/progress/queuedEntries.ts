@@ -121,13 +121,3 @@ export function applyQueuedRevisions(
     recentPoints,
   };
 }
-
-/** @deprecated It ignores a count's basis. Use `mergeQueuedWork`. */
-export function mergeQueuedPoints(
-  goalId: string,
-  points: ProgressPoint[],
-  revisions: SessionRevision[],
-): ProgressPoint[] {
-  const goal = { id: goalId, measureType: "count", countBasis: "session" } as MeasuredGoal;
-  return mergeQueuedWork(goal, points, { revisions, userId: "", timeZone: "UTC" });
-}

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
   },
   value: { flexShrink: 1 },
 });
