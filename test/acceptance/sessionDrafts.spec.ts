@@ -272,20 +272,24 @@ test("a full device keeps the form open, and Save works once storage is availabl
   await expectStoredSessions(owner, child.id, [{ whatHappened: "Built a tower" }]);
 });
 
-/** Replaces the browser's Notification with one that is allowed, and clicks itself. */
-function installClickedNotification() {
-  globalThis.Notification = class {
+/** Replaces the browser's Notification, whose banner a test cannot reach. */
+function installFakeNotification() {
+  class FakeNotification extends EventTarget {
     static permission = "granted";
-    close() {}
-    addEventListener(_type, listener) {
-      listener();
+    constructor() {
+      super();
+      globalThis.shownNotification = this;
     }
-  };
+    close() {}
+  }
+  Object.assign(globalThis, { Notification: FakeNotification });
 }
 
 async function tapReminder(page: Page) {
   await page.waitForFunction(() => JSON.parse(localStorage.getItem("notifications") ?? "[]").length === 7);
   await page.clock.setSystemTime(DateTime.utc().plus({ days: 1 }).set({ hour: 18, minute: 0 }).toJSDate());
+  await page.waitForFunction(() => globalThis.shownNotification);
+  await page.evaluate(() => globalThis.shownNotification.dispatchEvent(new Event("click")));
 }
 
 test("a form lower in the stack does not keep a draft that was saved above it", async ({
@@ -297,7 +301,7 @@ test("a form lower in the stack does not keep a draft that was saved above it", 
   const reminder = { type: "sessionLog", enabled: true, weekdays: [1, 2, 3, 4, 5, 6, 7], time: "18:00" };
   await readSuccessBody(owner.put("/reminders", { reminders: [reminder] }));
   const page = await openApp();
-  await page.evaluate(installClickedNotification);
+  await page.evaluate(installFakeNotification);
   await signIn(page, owner);
   await openChild(page, "Robin", "Log session");
   await getInput(page, /^What happened/).fill("Built a tower");

@@ -6,6 +6,7 @@ import {
   findGroupDrafts,
   findMentionedName,
   refreshGroupStart,
+  removeFromGroup,
   replaceGroupDraft,
 } from "../../mobile/src/features/sessionDraft/group";
 import { startTimer } from "../../mobile/src/features/sessionDraft/timer";
@@ -47,6 +48,12 @@ test("each session is saved with its own id and the group's", () => {
   const contents = buildGroup(buildDraft()).map((draft) => runValidation({ ...draft, rating: 3 }).content);
   expect(new Set(contents.map(({ id }) => id)).size).toBe(3);
   expect([...new Set(contents.map(({ groupId }) => groupId))]).toEqual([expect.any(String)]);
+});
+
+test("a child whose only partner took no part is not saved as a group", () => {
+  const pair = buildGroup(buildDraft()).slice(0, 2);
+  const [draft] = removeFromGroup(pair, pair[1].childId);
+  expect(runValidation(draft).content).not.toHaveProperty("groupId", expect.anything());
 });
 
 describe("after a restart", () => {

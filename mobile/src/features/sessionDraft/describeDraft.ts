@@ -22,7 +22,7 @@ export function describeValue(entry: DraftEntry, goal: Goal | undefined): string
   const { value, observedMinutes } = entry;
   if (typeof value === "number")
     return describeEntry(measure, { value, trials: null, observedMinutes: parseNumber(observedMinutes) });
-  return `${value} ${getUnitLabel({ ...measure, countBasis: "session" })}`.trim();
+  return `${value} ${getUnitLabel(measure)}`.trim();
 }
 
 /** The start, duration and location, on one line. `startText` is the formatted start. */

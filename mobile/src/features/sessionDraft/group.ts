@@ -49,6 +49,12 @@ export function replaceGroupDraft(drafts: SessionDraft[], changed: SessionDraft)
   });
 }
 
+/** Drops a child who took no part. A child who is left alone was never in a group. */
+export function removeFromGroup(drafts: SessionDraft[], childId: string): SessionDraft[] {
+  const others = drafts.filter((draft) => draft.childId !== childId);
+  return others.length > 1 ? others : others.map(({ groupId, groupIndex, ...draft }) => draft);
+}
+
 /** Moves the start of a group that has only been prepared to `now`. */
 export function refreshGroupStart(drafts: SessionDraft[], now: Date): SessionDraft[] {
   if (drafts.some((draft) => draft.isStartChosen || hasSessionBegun(draft))) return drafts;

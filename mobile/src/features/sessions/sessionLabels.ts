@@ -36,14 +36,16 @@ export type Measure = Pick<Goal, "measureType" | "unit" | "ratingLabels">;
 
 /**
  * Undefined if this version of the app does not know the measure. An unsent entry keeps the measure type that it was
- * entered in, even if its goal has since changed.
+ * entered in, even if its goal has since changed. A count's basis is left out, because an entry is a plain count.
  */
 export function findEntryMeasure(
   goal: { measureType: string; unit: string; ratingLabels?: string[] } | undefined,
   entry: { value: unknown; measureType?: string },
 ): Measure | undefined {
   const measureType = entry.measureType ?? goal?.measureType ?? "count";
-  return isKnownMeasure(measureType) ? { unit: "", ratingLabels: [], ...goal, measureType } : undefined;
+  return isKnownMeasure(measureType)
+    ? { measureType, unit: goal?.unit ?? "", ratingLabels: goal?.ratingLabels ?? [] }
+    : undefined;
 }
 
 /** The trials that count for `goal` out of all trials: "7 of 10". */

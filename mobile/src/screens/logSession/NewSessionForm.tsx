@@ -7,7 +7,6 @@ import { addToGroup } from "../../features/sessionDraft/group";
 import { selectActiveGoals, type SessionPreset } from "../../features/sessionDraft/sessionSetup";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
-import { useSessionList } from "../../hooks/useSessions";
 import { useAppNavigation } from "../../navigation/routes";
 import { GroupForm } from "./group/GroupForm";
 import type { SavedSession } from "./group/GroupSavedPage";
@@ -28,11 +27,10 @@ export function NewSessionForm({ goals, preset, onDiscarded, onGroupSaved }: New
   const navigation = useAppNavigation();
   const { generateUuid } = useDevice().crypto;
   const { readDraft, removeDraft } = useDraftStore();
-  const { saveSession } = useSessionQueue();
+  const { hasSession, saveSession } = useSessionQueue();
   const baseDraft = useBlankDraft(goals, preset);
   const { childId } = baseDraft;
   const { visit } = preset;
-  const sessions = useSessionList(childId).data;
   const [group, setGroup] = useInitialGroup(baseDraft, visit);
 
   const [storedDraft] = useState(() => {
@@ -48,7 +46,7 @@ export function NewSessionForm({ goals, preset, onDiscarded, onGroupSaved }: New
   });
 
   // If the app was killed between saving a session and removing its draft, that draft would overwrite the session.
-  const [isAlreadySaved] = useState(() => sessions?.some(({ id }) => id === storedDraft?.id));
+  const [isAlreadySaved] = useState(() => storedDraft !== undefined && hasSession(storedDraft));
   useEffect(() => {
     if (isAlreadySaved) void removeDraft(childId);
   }, [isAlreadySaved, removeDraft, childId]);

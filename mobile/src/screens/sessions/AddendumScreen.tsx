@@ -10,7 +10,7 @@ import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { formatDate } from "../../format/dates";
-import { formatGoalValue } from "../../format/numbers";
+import { formatEntryValue } from "../../format/numbers";
 import { hasKnownMeasure, useAllGoals } from "../../hooks/useAllGoals";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useSession } from "../../hooks/useSessions";
@@ -59,7 +59,7 @@ function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): 
                   key={entry.id}
                   role="checkbox"
                   label={goal.title}
-                  hint={hasKnownMeasure(goal) ? formatGoalValue(goal, entry.value) : t("common.updateApp")}
+                  hint={hasKnownMeasure(goal) ? formatEntryValue(goal, entry.value) : t("common.updateApp")}
                   isChecked={isVoidingSession || checkedIds.includes(entry.id)}
                   disabled={isVoidingSession}
                   onPress={() => toggleEntry(entry.id)}

@@ -4,7 +4,7 @@ import { Page } from "../../../components/Page";
 import { StatusMessage } from "../../../components/StatusMessage";
 import { useDevice } from "../../../device/DeviceContext";
 import { hasResults } from "../../../features/sessionDraft/entries";
-import { addToGroup } from "../../../features/sessionDraft/group";
+import { addToGroup, removeFromGroup } from "../../../features/sessionDraft/group";
 import type { VisitPreset } from "../../../features/sessionDraft/sessionSetup";
 import { stopTiming } from "../../../features/sessionDraft/timer";
 import { getDistinctChildName } from "../../../format/childNames";
@@ -61,19 +61,19 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
   /** A child with results keeps them as a draft of their own, timed up to now. */
   async function takeOutChild(childId: string): Promise<void> {
     const { draft, name } = members.find(({ child }) => child.id === childId)!;
-    if (hasResults(draft)) {
-      const isConfirmed = await requestConfirmation({
-        title: t("logSession.group.takeOut.title", { name }),
-        message: t("logSession.group.takeOut.message", { name }),
-        confirmLabel: t("logSession.group.takeOut.confirm"),
-      });
-      // On a full device, this form holds the only copy.
-      if (!isConfirmed || group.hasWriteFailed) return;
-      const ownDraft = { ...stopTiming(draft, Date.now(), getServerTime().getTime()), groupIndex: undefined };
-      updateDrafts((current) => current.map((other) => (other.id === draft.id ? ownDraft : other)));
-    } else {
+    if (!hasResults(draft)) {
       await closeDraft(draft);
+      return updateDrafts((current) => removeFromGroup(current, childId));
     }
+    const isConfirmed = await requestConfirmation({
+      title: t("logSession.group.takeOut.title", { name }),
+      message: t("logSession.group.takeOut.message", { name }),
+      confirmLabel: t("logSession.group.takeOut.confirm"),
+    });
+    // On a full device, this form holds the only copy.
+    if (!isConfirmed || group.hasWriteFailed) return;
+    const ownDraft = { ...stopTiming(draft, Date.now(), getServerTime().getTime()), groupIndex: undefined };
+    updateDrafts((current) => current.map((other) => (other.id === draft.id ? ownDraft : other)));
     updateDrafts((current) => current.filter(({ id }) => id !== draft.id));
   }
 

@@ -1,12 +1,8 @@
-import { hasPermission, type Child } from "@inchstones/core";
-import { useMemo } from "react";
+import type { Child } from "@inchstones/core";
 import { useChildren } from "../../../hooks/useChildren";
+import { filterLoggableChildren } from "../../../notifications/useReminderTaps";
 
 /** The children for whom the user may log a session now. */
 export function useLoggableChildren(): Child[] {
-  const children = useChildren().data?.children;
-  return useMemo(
-    () => children?.filter(({ membership }) => hasPermission(membership, "logSession")) ?? [],
-    [children],
-  );
+  return filterLoggableChildren(useChildren().data?.children);
 }
