@@ -1,4 +1,5 @@
 import { addMember, createChild, createFamily } from "../../test/support/api";
+import { createAssignedFamily } from "../../test/support/orgs";
 import { createPost } from "../../test/support/posts";
 import { createEmailPushSender } from "../emailPushSender";
 import { sendDueDigests } from "../src/services/digestService";
@@ -166,6 +167,22 @@ describeWithEachStore("board digests", (server) => {
     await applyChange(subscriber);
     expect(await runJobAt(`${MONDAY}T18:00Z`, subscriber.member)).toEqual([]);
   });
+
+  test.each([
+    [false, 1],
+    [true, 0],
+  ])(
+    "if their clinic requires a second factor (%s), a therapist without one gets %i",
+    async (requiresSecondFactor, expectedCount) => {
+      server.clock.setTime(`${MONDAY}T09:00Z`);
+      const { owner, child, org, therapist } = await createAssignedFamily(server);
+      await saveDigest(therapist);
+      await createPost(owner, child.id);
+      const orgs = server.context.store.getModel("orgs");
+      await orgs.saveRecord({ ...(await orgs.findRecord(org.id)), requiresSecondFactor });
+      expect(await runJobAt(`${MONDAY}T18:00Z`, therapist)).toHaveLength(expectedCount);
+    },
+  );
 
   test("a failed send is repeated by the next run", async () => {
     const { member } = await createSubscriber();

@@ -49,6 +49,10 @@ function buildDueDigestsSql(now: Date): SQL {
       join children c on c.id = m.child_id and c.deleted_at is null
       join posts changed on changed.child_id = m.child_id and changed.author_id <> m.user_id
       where m.user_id = r.user_id and m.status = 'active' and changed.deleted_at is null
+        and (m.source <> 'org' or exists (
+          select from assignments a join orgs o on o.id = a.org_id
+          where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active and a.revoked_at is null
+            and (u.has_second_factor or not o.requires_second_factor)))
         and changed.created_at > r.digested_until and changed.created_at <= ${now}
         and ${sql.raw(buildUnreadSql("post"))}) as "newPostCount"
   from reminders r

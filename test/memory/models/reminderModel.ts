@@ -15,12 +15,24 @@ export function createReminderModel({ tables }: MemoryDatabase): ReminderModel {
     return tables.reminders.find((reminder) => reminder.userId === userId && reminder.type === "boardDigest");
   }
 
+  /** False if every assignment is revoked, or withheld for want of a second factor. */
+  function hasEffectiveAssignment(userId: string, childId: string): boolean {
+    const hasSecondFactor = tables.users.some((user) => user.id === userId && user.hasSecondFactor);
+    return tables.assignments
+      .filter((row) => row.childId === childId && row.therapistId === userId && row.active && !row.revokedAt)
+      .some(
+        ({ orgId }) =>
+          hasSecondFactor || tables.orgs.some((org) => org.id === orgId && !org.requiresSecondFactor),
+      );
+  }
+
   function countNewPosts({ userId, digestedUntil }: ReminderRecord, now: Date): number {
     if (!digestedUntil || tables.users.some((user) => user.id === userId && user.deletionRequestedAt))
       return 0;
     return tables.memberships
       .filter((membership) => membership.userId === userId && membership.status === "active")
       .filter(({ childId }) => tables.children.some((child) => child.id === childId && !child.deletedAt))
+      .filter(({ source, childId }) => source !== "org" || hasEffectiveAssignment(userId, childId))
       .flatMap((membership) => listSourceArrivals(tables, membership, "post", digestedUntil))
       .filter(({ isUnread, arrivedAt }) => isUnread && arrivedAt > digestedUntil && arrivedAt <= now).length;
   }
