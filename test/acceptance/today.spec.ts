@@ -112,8 +112,10 @@ test("a grandparent records a practice in two taps from launch, and corrects it 
 });
 
 test("a therapist sets a practice, sees its week when logging, and ends it", async ({ server, openApp }) => {
-  const { owner, child } = await createFamily(server);
-  const page = await openApp(await addMember(server, owner, child.id));
+  const { owner, child, goal } = await createFamily(server);
+  const therapist = await addMember(server, owner, child.id);
+  await logSession(therapist, child.id, { entries: [buildEntry(goal.id, 40)] });
+  const page = await openApp(therapist);
   await openChild(page, "Robin", "Goals");
   await pressButton(page, /Stack five blocks/);
   await pressButton(page, "Add a home practice");
