@@ -14,6 +14,8 @@ import { buildExcerpt } from "./textExcerpt";
 // The notes that charts and review packs show.
 
 const MAX_CHANGES = 50;
+/** A chart has room for no more lines. */
+const MAX_MARKS = 12;
 const MAX_WINS = 200;
 
 interface Bounds {
@@ -79,7 +81,9 @@ export async function loadChartChanges(
       // Entries from before the window count too, so that a change reads the same in every window.
       const reachesFurtherBack = overallSeries.entryCount > 0 && overallSeries.getTime(0) < series.getTime(0);
       const entries = reachesFurtherBack ? overallSeries : series;
-      return changes.map((change) => ({ ...change.mark, comparison: compareAroundChange(entries, change) }));
+      return changes
+        .slice(-MAX_MARKS)
+        .map((change) => ({ ...change.mark, comparison: compareAroundChange(entries, change) }));
     },
   };
 }

@@ -8,14 +8,14 @@ import {
 } from "@inchstones/core";
 import { t } from "../i18n";
 import { formatDate } from "./dates";
-import { formatGoalValue, formatLeadingValue } from "./numbers";
+import { formatGoalValue, formatLeadingValue, getUnitLabel } from "./numbers";
 import { formatShortValue } from "./progress";
 
 /** What the axis cannot say: the goal's unit, the direction, and that points are thinned. Empty if none applies. */
 export function describeChartScale(goal: Goal, { points, entryCount }: GoalProgress): string {
   if (points.length === 0) return "";
   return [
-    MEASURES[goal.measureType].takesUnit && goal.unit && t("charts.scale.unit", { unit: goal.unit }),
+    MEASURES[goal.measureType].takesUnit && goal.unit && t("charts.scale.unit", { unit: getUnitLabel(goal) }),
     isLowerBetter(goal) && t("charts.scale.lowerIsBetter"),
     points.length < entryCount && t("charts.scale.thinned"),
   ]
@@ -74,7 +74,10 @@ function describeLatestEntry(goal: Goal, progress: GoalProgress, timeZone: strin
 export function describeChart(goal: Goal, progress: GoalProgress, timeZone: string): string {
   const periodSentences =
     progress.points.length > 0
-      ? [describeValueRange(goal, progress), describeMovement(goal, progress)]
+      ? [
+          describeValueRange(goal, progress),
+          ...(goal.countBasis === "total" ? [] : [describeMovement(goal, progress)]),
+        ]
       : [t("charts.summary.empty")];
   return [describeLatestEntry(goal, progress, timeZone), ...periodSentences].filter(Boolean).join(" ");
 }

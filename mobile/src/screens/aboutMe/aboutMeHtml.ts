@@ -8,9 +8,9 @@ import { t } from "../../i18n";
 /** The largest type at which text of a given width, from `estimateWidth`, fits one sheet of A4 or Letter. */
 const TYPE_SIZES = [
   { maxWidth: 900, points: 12 },
-  { maxWidth: 1900, points: 11 },
-  { maxWidth: 2500, points: 10 },
-  { maxWidth: 3300, points: 9 },
+  { maxWidth: 1700, points: 11 },
+  { maxWidth: 2100, points: 10 },
+  { maxWidth: 2600, points: 9 },
 ];
 const SMALLEST_TYPE_POINTS = 8;
 

@@ -29,6 +29,7 @@ export interface PackGoal extends GoalListItem, GoalSummary {
 
 /** The headline gives both values only for a clear change. */
 function describeStartAndEnd({ goal, progress }: ChartData): string | null {
+  if (goal.countBasis === "total") return null;
   const { verdict, startValue, currentValue } = progress.overall;
   if (verdict === "better" || verdict === "worse" || startValue === null || currentValue === null)
     return null;
@@ -46,7 +47,8 @@ function listGoalNotes({ goal, progress, timeZone }: ChartData, periodStart: Dat
   const success = describeSuccess(goal, progress);
   if (progress.success?.met) notes.push(t("review.goals.ruleMet"));
   else if (success) notes.push(t("review.goals.ruleProgress", { status: success }));
-  else if (latestPercent === 100 && goal.countBasis !== "total") notes.push(describeRecentAtTarget(progress));
+  else if (latestPercent === 100 && goal.countBasis !== "total")
+    notes.push(describeRecentAtTarget(progress, goal.countBasis));
   if (progress.followsSessionLength) notes.push(t("home.reading.followsLengthDetail"));
 
   const averages = locationAverages
