@@ -1,5 +1,6 @@
 import { endpoints, ERROR_STATUSES, getTranslator, SERVER_TIME_HEADER } from "@inchstones/core";
 import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from "axios";
+import pLimit from "p-limit";
 import { controllers } from "../../../../backend/src/controllers";
 import type { ServiceContext } from "../../../../backend/src/services/context";
 import { ServiceError } from "../../../../backend/src/services/serviceError";
@@ -26,7 +27,11 @@ export function createSimulatedNetwork(context: ServiceContext) {
   /** The text of each revision that the server has applied. */
   const appliedTexts = new Set<string>();
 
-  async function callServer(request: Request, path = request.url) {
+  /** The in-memory store has no locks. Over sockets, its requests never interleave. */
+  const runExclusive = pLimit(1);
+  const callServer = (request: Request, path = request.url) => runExclusive(callController, request, path);
+
+  async function callController(request: Request, path: string) {
     const id = /[\da-f-]{36}/.exec(path)?.[0];
     const route = id ? path.replace(id, ":id") : path;
     const [name, endpoint] = Object.entries(endpoints).find(
