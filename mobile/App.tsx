@@ -8,6 +8,8 @@ import { ErrorBoundary } from "./src/components/ErrorBoundary";
 import { PreferencesProvider } from "./src/components/preferences/PreferencesProvider";
 import { DeviceContext } from "./src/device/DeviceContext";
 import type { Device } from "./src/device/types";
+import { createAppLock } from "./src/features/security/appLock";
+import { AppLockProvider } from "./src/features/security/AppLockProvider";
 import { AppNavigation } from "./src/navigation/AppNavigation";
 import { connectQueryManagers } from "./src/offline/connectivity";
 import { FONT_ASSETS } from "./src/theme/fonts";
@@ -15,6 +17,7 @@ import { FONT_ASSETS } from "./src/theme/fonts";
 /** Builds the root component. The entry point decides which `device` the app runs on. */
 export function createApp(device: Device): ComponentType {
   connectQueryManagers(device);
+  const appLock = createAppLock(device);
 
   return function App(): ReactNode {
     const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
@@ -26,11 +29,13 @@ export function createApp(device: Device): ComponentType {
         <PreferencesProvider>
           <AccountProvider>
             <PendingLinkProvider>
-              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <ErrorBoundary>
-                  <AppNavigation />
-                </ErrorBoundary>
-              </SafeAreaProvider>
+              <AppLockProvider appLock={appLock}>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                  <ErrorBoundary>
+                    <AppNavigation />
+                  </ErrorBoundary>
+                </SafeAreaProvider>
+              </AppLockProvider>
             </PendingLinkProvider>
           </AccountProvider>
         </PreferencesProvider>

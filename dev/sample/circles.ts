@@ -67,6 +67,9 @@ export async function createCircles(
     await acceptInvite(person);
   }
 
+  await people.speech.callEndpoint("updateAccount", {}, { profession: "Speech and language therapist" });
+  await occupational.callEndpoint("updateAccount", {}, { profession: "Occupational therapist" });
+
   const { org } = await admin.callEndpoint("createOrg", {}, { name: "Sample Street Clinic", timeZone });
   await admin.callEndpoint(
     "createInvite",

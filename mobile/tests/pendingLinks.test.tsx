@@ -8,7 +8,9 @@ jest.mock("../src/auth/AccountProvider", () => ({ useAccount: jest.fn() }));
 const CODE = "ABCD2345";
 
 async function openLink(kind: string, { isSignedIn }) {
-  jest.mocked(useAccount).mockReturnValue({ credentials: isSignedIn ? { token: "token" } : null });
+  jest
+    .mocked(useAccount)
+    .mockReturnValue({ credentials: isSignedIn ? { token: "token", user: { emailConfirmed: true } } : null });
   const device = {
     secrets: { getItem: async () => null, setItem: jest.fn(async () => {}) },
     subscribeToLinks: jest.fn(() => () => {}),

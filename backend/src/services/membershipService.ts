@@ -14,8 +14,6 @@ import { acceptRepeatedWrite } from "./repeatedWrites";
 import { settleLockedCircle } from "./revocationService";
 import { ServiceError } from "./serviceError";
 
-export { listMembers } from "./memberListService";
-
 export interface MembershipKey {
   childId: string;
   membershipId: string;

@@ -124,6 +124,10 @@ export const addressSchema = emailLinkSchema.pick({ email: true });
 
 export const codeBodySchema = z.object({ code: codeField });
 
+export const linkCodesSchema = codeBodySchema.extend({
+  secondFactorCode: signInOptionFields.secondFactorCode,
+});
+
 export const profileSchema = z.object({
   displayName: newProfileSchema.shape.displayName,
   profession: createLineField("account.profession.label", { max: LIMITS.name }).describe("Empty for none."),

@@ -38,8 +38,9 @@ export function PendingLinkProvider({ children }: { children: ReactNode }): Reac
 
   const handleLink = useEffectEvent((url: string) => {
     const link = parseAppLink(url);
-    // A sign-in code that was kept until sign-out would then sign the user back in.
-    if (!link || (link.kind === "sign-in" && credentials)) return;
+    // A sign-in code that was kept until sign-out would then sign the user back in. For an unconfirmed account,
+    // ExistingAccountLink takes it at once.
+    if (!link || (link.kind === "sign-in" && credentials?.user.emailConfirmed)) return;
     if (link.kind === "invite" && !credentials) secrets.setItem(INVITE_CODE_KEY, link.code).catch(noop);
     setCodes((current) => ({ ...current, [link.kind]: link.code }));
   });

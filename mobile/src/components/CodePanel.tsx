@@ -1,19 +1,19 @@
 import { formatCode } from "@inchstones/core";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import { useDevice } from "../device/DeviceContext";
 import { t } from "../i18n";
 import { RADII, SPACE } from "../theme";
-import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
-import { FieldMessage } from "./form/Field";
+import { CopyButton } from "./CopyButton";
 import { Panel } from "./Panel";
 
 const QR_CODE_SIZE = 240;
 
 interface CodePanelProps {
   code: string;
+  /** Defaults to `formatCode`. */
+  formatText?(code: string): string;
   /** The text that the QR code encodes. */
   qrValue: string;
   /** Names the QR code for screen readers. */
@@ -21,17 +21,7 @@ interface CodePanelProps {
 }
 
 /** A code to hand to someone else: as a QR code, as text and on the clipboard. */
-export function CodePanel({ code, qrValue, qrLabel }: CodePanelProps): ReactNode {
-  const { copyText } = useDevice();
-  const [copyStatus, setCopyStatus] = useState<"copied" | "failed">();
-
-  function copyCode(): void {
-    copyText(formatCode(code)).then(
-      () => setCopyStatus("copied"),
-      () => setCopyStatus("failed"),
-    );
-  }
-
+export function CodePanel({ code, formatText = formatCode, qrValue, qrLabel }: CodePanelProps): ReactNode {
   return (
     <Panel style={styles.panel}>
       {/* Black on white in both themes, because many scanners cannot read an inverted code. */}
@@ -39,15 +29,9 @@ export function CodePanel({ code, qrValue, qrLabel }: CodePanelProps): ReactNode
         <QRCode value={qrValue} size={QR_CODE_SIZE} quietZone={SPACE.xxl} />
       </View>
       <AppText selectable variant="heading" style={styles.code}>
-        {formatCode(code)}
+        {formatText(code)}
       </AppText>
-      <ActionButton
-        label={copyStatus === "copied" ? t("common.code.copied") : t("common.code.copy")}
-        icon={copyStatus === "copied" ? "checkmark" : "copy-outline"}
-        variant="tinted"
-        onPress={copyCode}
-      />
-      {copyStatus === "failed" && <FieldMessage error={t("common.code.copyFailed")} />}
+      <CopyButton label={t("common.code.copy")} text={formatText(code)} />
     </Panel>
   );
 }
@@ -55,5 +39,5 @@ export function CodePanel({ code, qrValue, qrLabel }: CodePanelProps): ReactNode
 const styles = StyleSheet.create({
   panel: { alignItems: "center" },
   qrCode: { borderRadius: RADII.control, overflow: "hidden" },
-  code: { letterSpacing: 2 },
+  code: { letterSpacing: 2, textAlign: "center" },
 });

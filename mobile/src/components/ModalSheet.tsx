@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { use, useEffect, useState, type ReactNode } from "react";
 import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../i18n";
 import { RADII, SIZES, SPACE, usePalette } from "../theme";
+import { IsAppCoveredContext } from "./AppCover";
 import { AppText } from "./AppText";
 import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
@@ -39,10 +40,15 @@ function Backdrop({ onPress }: { onPress(): void }): ReactNode {
 export function ModalSheet({ title, onClose, children }: ModalSheetProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  // A sheet that opens while the app is covered would appear above the cover, so it waits.
+  const isAppCovered = use(IsAppCoveredContext);
+  const [isWaiting, setIsWaiting] = useState(isAppCovered);
+  if (isWaiting && !isAppCovered) setIsWaiting(false);
 
   return (
     <Modal
       aria-label={title}
+      visible={!isWaiting}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

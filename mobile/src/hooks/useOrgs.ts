@@ -32,7 +32,7 @@ export function useOrgRefetchOnForbidden(): void {
   useEffect(() => {
     function handleCacheEvent(event: QueryCacheNotifyEvent | MutationCacheNotifyEvent): void {
       const error = event.type === "updated" && event.action.type === "error" && event.action.error;
-      if (hasErrorCode(error, "forbidden"))
+      if (hasErrorCode(error, "forbidden", "second-factor-required"))
         void queryClient.invalidateQueries(
           { queryKey: buildQueryKey(null, "listOrgs", {}) },
           { cancelRefetch: false },

@@ -6,6 +6,10 @@ import { EditProfileScreen } from "../screens/account/EditProfileScreen";
 import { PasswordScreen } from "../screens/account/PasswordScreen";
 import { CreateOrgScreen } from "../screens/org/CreateOrgScreen";
 import { RemindersScreen } from "../screens/reminders/RemindersScreen";
+import { ChangeEmailScreen } from "../screens/security/ChangeEmailScreen";
+import { SecondFactorScreen } from "../screens/security/SecondFactorScreen";
+import { SecurityScreen } from "../screens/security/SecurityScreen";
+import { SignInsScreen } from "../screens/security/SignInsScreen";
 import type { AppRoutes } from "./routes";
 import { renderScreenLayout } from "./ScreenLayout";
 import { useStackOptions } from "./useStackOptions";
@@ -17,6 +21,10 @@ export function AccountStack(): ReactNode {
     <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={useStackOptions()}>
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Profile" component={EditProfileScreen} />
+      <Stack.Screen name="Security" component={SecurityScreen} />
+      <Stack.Screen name="SignIns" component={SignInsScreen} />
+      <Stack.Screen name="SecondFactor" component={SecondFactorScreen} />
+      <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="CreateOrg" component={CreateOrgScreen} />

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useAccount } from "../auth/AccountProvider";
 import { ConfirmProvider } from "../components/ConfirmProvider";
 import { ConflictProvider } from "../components/ConflictProvider";
+import { ExistingAccountLink } from "../features/auth/ConfirmEmailSheet";
 import { OfflineProvider } from "../features/sync/OfflineProvider";
 import { usePalette, type Palette } from "../theme";
 import { SignedInTabs } from "./SignedInTabs";
@@ -42,6 +43,7 @@ export function AppNavigation(): ReactNode {
           <OfflineProvider>
             <ConflictProvider>
               <SignedInTabs />
+              <ExistingAccountLink />
             </ConflictProvider>
           </OfflineProvider>
         ) : (

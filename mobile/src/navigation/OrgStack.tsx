@@ -20,6 +20,7 @@ import { OrgVisitsScreen } from "../screens/org/OrgVisitsScreen";
 import { RosterInviteScreen } from "../screens/org/RosterInviteScreen";
 import { RosterMemberScreen } from "../screens/org/RosterMemberScreen";
 import { RosterScreen } from "../screens/org/RosterScreen";
+import { SecondFactorBoundary } from "../screens/org/SecondFactorBoundary";
 import { TherapistAssignmentsScreen } from "../screens/org/TherapistAssignmentsScreen";
 import { AllowanceEditorScreen } from "../screens/schedule/AllowanceEditorScreen";
 import { AppointmentEditorScreen } from "../screens/schedule/AppointmentEditorScreen";
@@ -64,7 +65,11 @@ export function OrgStack({ navigation, route }: BottomTabScreenProps<TabRoutes, 
   return (
     <CurrentOrgContext value={org}>
       <Stack.Navigator
-        screenLayout={({ children }) => <ScreenLayout subjectName={org.name}>{children}</ScreenLayout>}
+        screenLayout={({ children }) => (
+          <ScreenLayout subjectName={org.name}>
+            <SecondFactorBoundary>{children}</SecondFactorBoundary>
+          </ScreenLayout>
+        )}
         screenOptions={stackOptions}
       >
         <Stack.Screen name="OrgHome" component={OrgHomeScreen} />

@@ -1,14 +1,16 @@
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { runWithSystemUi } from "../../device/systemUi";
 import type { QrScannerProps } from "../../device/types";
 import { t } from "../../i18n";
 import { RADII } from "../../theme";
 
 export function QrScanner({ onScan, onPermissionDenied }: QrScannerProps): ReactNode {
-  const [permission] = useCameraPermissions({ request: true });
+  const [permission, requestPermission] = useCameraPermissions({ get: false });
   const isDenied = permission?.granted === false;
 
+  useEffect(() => void runWithSystemUi(requestPermission), [requestPermission]);
   useEffect(() => {
     if (isDenied) onPermissionDenied();
   }, [isDenied, onPermissionDenied]);

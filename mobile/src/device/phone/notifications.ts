@@ -1,6 +1,7 @@
 import * as Notifications from "expo-notifications";
 import pLimit from "p-limit";
 import { Platform } from "react-native";
+import { runWithSystemUi } from "../systemUi";
 import type { LocalNotifications } from "../types/notifications";
 import { applySchedule, createChannel, getNotificationKind } from "./notificationSchedule";
 
@@ -30,7 +31,7 @@ export function createLocalNotifications(): LocalNotifications {
 
     async requestPermission() {
       await createChannel();
-      const { status } = await Notifications.requestPermissionsAsync();
+      const { status } = await runWithSystemUi(() => Notifications.requestPermissionsAsync());
       wasPermissionRefused = status !== "granted";
       return wasPermissionRefused ? "denied" : "granted";
     },

@@ -1,15 +1,25 @@
-import { addressSchema, codeBodySchema, type SendOutcome } from "@inchstones/core";
+import {
+  addressSchema,
+  formatCode,
+  linkCodesSchema,
+  type MessageKey,
+  type SendOutcome,
+} from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { hasErrorCode } from "../../api/requestError";
+import type { z } from "zod";
+import { DisplayableError, hasErrorCode, RequestError } from "../../api/requestError";
 import { useAccount, useCredentials } from "../../auth/AccountProvider";
+import { usePendingLinks } from "../../auth/PendingLinkProvider";
 import { AppText } from "../../components/AppText";
 import { FormInput } from "../../components/form/FormFields";
 import { CODE_INPUT, EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { ModalSheet } from "../../components/ModalSheet";
+import { useDevice } from "../../device/DeviceContext";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { ResendActions } from "./ResendActions";
+import { SecondFactorInput } from "./SecondFactorInput";
 
 function AddressForm({ onDone }: { onDone(): void }): ReactNode {
   const { client, updateUser } = useAccount();
@@ -38,18 +48,48 @@ export function isEmailUnconfirmedError(error: unknown): boolean {
   return hasErrorCode(error, "email-unconfirmed");
 }
 
+function hasErrorKey(error: unknown, key: MessageKey): boolean {
+  return error instanceof RequestError && error.body?.key === key;
+}
+
 interface ConfirmEmailSheetProps {
   /** Continues the action that needed a confirmed address. */
   onConfirmed?(): void;
+  /** The code of an opened link. */
+  linkCode?: string;
   onClose(): void;
 }
 
-export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetProps): ReactNode {
-  const { client, updateUser } = useAccount();
+export function ConfirmEmailSheet({ onConfirmed, linkCode, onClose }: ConfirmEmailSheetProps): ReactNode {
+  const { client, updateUser, signIn } = useAccount();
   const { email } = useCredentials().user;
+  const deviceName = useDevice().modelName;
   const [isChangingAddress, setIsChangingAddress] = useState(false);
-  const { form, submission } = useSchemaForm(codeBodySchema, { code: "" }, async (body) => {
-    await updateUser((await client.callEndpoint("confirmEmail", { body })).user);
+  const [needsSecondFactor, setNeedsSecondFactor] = useState(false);
+
+  async function openExistingAccount(codes: z.output<typeof linkCodesSchema>): Promise<void> {
+    try {
+      const linkSignIn = await client.callEndpoint("signInWithEmailLink", {
+        body: { ...codes, email, deviceName },
+      });
+      onClose();
+      if (linkSignIn) await signIn({ token: linkSignIn.token, user: linkSignIn.user });
+    } catch (error) {
+      if (hasErrorCode(error, "deletion-pending") || hasErrorKey(error, "errors.invalidCode"))
+        throw new DisplayableError(t("security.errors.accountExists"));
+      if (needsSecondFactor || !hasErrorCode(error, "second-factor-required")) throw error;
+      setNeedsSecondFactor(true);
+    }
+  }
+
+  const defaultValues = { code: linkCode ? formatCode(linkCode) : "", secondFactorCode: "" };
+  const { form, submission } = useSchemaForm(linkCodesSchema, defaultValues, async (codes) => {
+    try {
+      await updateUser((await client.callEndpoint("confirmEmail", { body: { code: codes.code } })).user);
+    } catch (error) {
+      if (hasErrorKey(error, "security.errors.accountExists")) return openExistingAccount(codes);
+      throw error;
+    }
     onClose();
     onConfirmed?.();
   });
@@ -72,6 +112,9 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
             {...CODE_INPUT}
             onSubmitEditing={submission.submit}
           />
+          {needsSecondFactor && (
+            <SecondFactorInput control={form.control} name="secondFactorCode" autoFocus />
+          )}
           <SubmitButton label={t("auth.confirmEmail.submit")} submission={submission} />
           <ResendActions
             onRenew={() => resendCode(true)}
@@ -82,4 +125,13 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
       )}
     </ModalSheet>
   );
+}
+
+/** Takes the link that is mailed to someone who signed up with an address that already has an account. */
+export function ExistingAccountLink(): ReactNode {
+  const { codes, clearCode } = usePendingLinks();
+  const linkCode = codes["sign-in"];
+  return linkCode ? (
+    <ConfirmEmailSheet key={linkCode} linkCode={linkCode} onClose={() => clearCode("sign-in")} />
+  ) : null;
 }

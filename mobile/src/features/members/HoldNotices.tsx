@@ -6,6 +6,7 @@ import { useCurrentChild } from "../../hooks/useChildren";
 import { useCircleHold, useHolds } from "../../hooks/useHolds";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
+import { SecondFactorNotice, useRequiringOrg } from "../security/SecondFactorRequirement";
 
 export function RestoreNotice({
   backupDate,
@@ -44,7 +45,8 @@ export function CircleHoldNotice(): ReactNode {
 
 /** Tells a held member why a child or an organisation is missing. */
 export function HeldMemberNotice(): ReactNode {
-  if (!useHolds()?.isCallerHeld) return null;
+  const requiringOrg = useRequiringOrg();
+  if (!useHolds()?.isCallerHeld) return <SecondFactorNotice org={requiringOrg} />;
   return (
     <Notice
       tone="warning"

@@ -75,8 +75,8 @@ export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode
         <ItemRow
           icon="key-outline"
           tone="violet"
-          title={user.hasPassword ? t("account.changePassword") : t("account.setPassword")}
-          onPress={() => navigation.navigate("Password")}
+          title={t("security.title")}
+          onPress={() => navigation.navigate("Security")}
         />
       </RowGroup>
       <RowGroup>

@@ -1,7 +1,7 @@
 import {
-  codeBodySchema,
   EMAIL_CODE_LIFETIME_MINUTES,
   formatCode,
+  linkCodesSchema,
   newProfileSchema,
   type EmailLinkInput,
   type EmailLinkSignIn,
@@ -16,14 +16,16 @@ import { CODE_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
+import { useDevice } from "../../device/DeviceContext";
 import { getDisplayNameProps } from "../../features/auth/fieldProps";
 import { ResendActions } from "../../features/auth/ResendActions";
+import { SecondFactorInput } from "../../features/auth/SecondFactorInput";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 
 type CodeFields = Omit<EmailLinkInput, "email">;
 
-const newAccountSchema = codeBodySchema.extend(newProfileSchema.shape);
+const newAccountSchema = linkCodesSchema.extend(newProfileSchema.shape);
 
 interface EmailLinkCodeStepProps {
   email: string;
@@ -45,24 +47,29 @@ export function EmailLinkCodeStep({
   onChangeAddress,
 }: EmailLinkCodeStepProps): ReactNode {
   const { client } = useAccount();
+  const deviceName = useDevice().modelName;
   // Only a valid code reveals whether the address is new or its account is waiting to be deleted.
   const [accountState, setAccountState] = useState<"profile-required" | "deletion-pending">();
+  const [needsSecondFactor, setNeedsSecondFactor] = useState(false);
   const [unansweredCode, setUnansweredCode] = useState<string>();
   const schema: z.ZodType<CodeFields, CodeFields> =
-    accountState === "profile-required" ? newAccountSchema : codeBodySchema;
+    accountState === "profile-required" ? newAccountSchema : linkCodesSchema;
 
   const { form, submission } = useSchemaForm(
     schema,
-    { code: linkCode ? formatCode(linkCode) : "", displayName: "", isAdult: false },
+    { code: linkCode ? formatCode(linkCode) : "", displayName: "", isAdult: false, secondFactorCode: "" },
     async (fields) => {
       try {
-        const body = { ...fields, email, cancelDeletion: accountState === "deletion-pending" };
+        const body = { ...fields, email, deviceName, cancelDeletion: accountState === "deletion-pending" };
         const linkSignIn = await client.callEndpoint("signInWithEmailLink", { body });
         if (linkSignIn) await onVerified(linkSignIn);
       } catch (error) {
-        const code = error instanceof RequestError && error.code;
+        if (!(error instanceof RequestError)) throw error;
+        const { code } = error;
+        if (code === "second-factor-required" && !needsSecondFactor) return setNeedsSecondFactor(true);
         if (hasErrorCode(error, "network", "timeout")) setUnansweredCode(fields.code);
-        if (code === "invalid-code" && fields.code === unansweredCode)
+        const isMailedCodeInvalid = code === "invalid-code" && error.details[0]?.field === "code";
+        if (isMailedCodeInvalid && fields.code === unansweredCode)
           throw new DisplayableError(t("auth.code.lostReply"));
         if (code !== "profile-required" && code !== "deletion-pending") throw error;
         setAccountState(code);
@@ -93,6 +100,7 @@ export function EmailLinkCodeStep({
         {...CODE_INPUT}
         onSubmitEditing={submission.submit}
       />
+      {needsSecondFactor && <SecondFactorInput control={form.control} name="secondFactorCode" autoFocus />}
       {accountState === "profile-required" && (
         <>
           <Notice tone="accent" icon="sparkles-outline" message={t("auth.code.welcome")} />

@@ -1,6 +1,7 @@
 import { signInSchema } from "@inchstones/core";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { hasErrorCode } from "../../api/requestError";
 import { useAccount } from "../../auth/AccountProvider";
 import { usePendingLinks } from "../../auth/PendingLinkProvider";
 import { ActionButton } from "../../components/ActionButton";
@@ -13,6 +14,8 @@ import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { Panel } from "../../components/Panel";
+import { useDevice } from "../../device/DeviceContext";
+import { SecondFactorInput } from "../../features/auth/SecondFactorInput";
 import { useEmailLink } from "../../hooks/useEmailLink";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
@@ -26,13 +29,20 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
   const { readAddress, clearAddress } = useEmailLink();
   const [linkAddress, setLinkAddress] = useState<string | null>(null);
   const { codes, clearCode } = usePendingLinks();
+  const deviceName = useDevice().modelName;
+  const [needsSecondFactor, setNeedsSecondFactor] = useState(false);
   const { form, submission } = useSchemaForm(
     signInSchema,
-    { email: endedSignIn?.email ?? "", password: "" },
-    async (body) => {
-      const credentials = await client.callEndpoint("signIn", { body });
-      await clearAddress();
-      await signIn(credentials);
+    { email: endedSignIn?.email ?? "", password: "", secondFactorCode: "" },
+    async (fields) => {
+      try {
+        const credentials = await client.callEndpoint("signIn", { body: { ...fields, deviceName } });
+        await clearAddress();
+        await signIn(credentials);
+      } catch (error) {
+        if (needsSecondFactor || !hasErrorCode(error, "second-factor-required")) throw error;
+        setNeedsSecondFactor(true);
+      }
     },
   );
 
@@ -82,6 +92,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
           returnKeyType="go"
           onSubmitEditing={submission.submit}
         />
+        {needsSecondFactor && <SecondFactorInput control={form.control} name="secondFactorCode" autoFocus />}
         <Column gap="sm">
           <SubmitButton label={t("auth.signIn.submit")} submission={submission} />
           <ActionButton

@@ -16,9 +16,10 @@ const DEFAULT_VALUES = { displayName: "", email: "", password: "", isAdult: fals
 
 export function SignUpScreen({ navigation }: ScreenProps<"SignUp">): ReactNode {
   const { client, signIn } = useAccount();
-  const [requestId] = useState(useDevice().crypto.generateUuid);
+  const { crypto, modelName: deviceName } = useDevice();
+  const [requestId] = useState(crypto.generateUuid);
   const { form, submission } = useSchemaForm(signUpSchema, DEFAULT_VALUES, async (values) =>
-    signIn(await client.callEndpoint("signUp", { body: { ...values, requestId } })),
+    signIn(await client.callEndpoint("signUp", { body: { ...values, requestId, deviceName } })),
   );
 
   return (

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
+import { SecondFactorOption } from "../../features/security/SecondFactorRequirement";
 import { formatZoneName } from "../../format/timeZones";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
@@ -53,6 +54,7 @@ export function OrgSettingsScreen({ navigation }: OrgScreenProps<"OrgSettings">)
       footer={<SubmitButton label={t("common.saveChanges")} submission={submission} />}
     >
       <OrgFields control={form.control} />
+      <SecondFactorOption />
       <SubmitButton
         label={t("org.settings.close")}
         icon="trash-outline"

@@ -24,6 +24,7 @@ export function RosterRow({ member, linkedChildren, onPress }: RosterRowProps): 
       <Row wrap gap="xs">
         {member.role === "admin" && <StatusTag tone="violet" label={t("labels.role.admin")} />}
         <StatusTag label={describeAssignedChildren(linkedChildren, member.userId)} />
+        {member.lacksSecondFactor && <StatusTag tone="warning" label={t("security.org.missing")} />}
       </Row>
     </ItemRow>
   );

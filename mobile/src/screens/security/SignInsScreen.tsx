@@ -1,0 +1,104 @@
+import type { ActiveSignIn } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { AppText } from "../../components/AppText";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { FieldMessage } from "../../components/form/Field";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { IconButton } from "../../components/IconButton";
+import { ItemRow } from "../../components/ItemRow";
+import { Page } from "../../components/Page";
+import { RowGroup } from "../../components/Panel";
+import { QueryContent } from "../../components/QueryContent";
+import { formatDate, formatDayAndTime } from "../../format/dates";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useEndpointMutation, useEndpointQuery } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
+
+function SignInRow({ signIn }: { signIn: ActiveSignIn }): ReactNode {
+  const requestConfirmation = useConfirm();
+  const endSignIn = useEndpointMutation(null, "endSignIn");
+  const device = signIn.deviceName ?? t("security.signIns.unknownDevice");
+
+  const ending = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t("security.signIns.endTitle", { device }),
+      message: t("security.signIns.endMessage"),
+      confirmLabel: t("account.signOut.action"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await endSignIn.mutateAsync({ params: { id: signIn.id } });
+  });
+
+  return (
+    <ItemRow
+      icon="phone-portrait-outline"
+      tone={signIn.isCurrent ? "success" : "neutral"}
+      title={device}
+      subtitle={
+        signIn.isCurrent
+          ? t("security.signIns.current")
+          : t("security.signIns.lastUsed", { time: formatDayAndTime(signIn.lastUsedAt) })
+      }
+      trailing={
+        !signIn.isCurrent && (
+          <IconButton
+            label={t("security.signIns.end", { device })}
+            icon="log-out-outline"
+            tone="danger"
+            disabled={ending.isSubmitting}
+            onPress={ending.submit}
+          />
+        )
+      }
+    >
+      <AppText variant="small" tone="neutral">
+        {t("security.signIns.since", { date: formatDate(signIn.createdAt) })}
+      </AppText>
+      <FieldMessage error={ending.errorMessage} />
+    </ItemRow>
+  );
+}
+
+export function SignInsScreen(): ReactNode {
+  const requestConfirmation = useConfirm();
+  const query = useEndpointQuery(null, "listSignIns", {});
+  const endOtherSignIns = useEndpointMutation(null, "endOtherSignIns");
+
+  const ending = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t("security.signIns.endOthersTitle"),
+      message: t("security.signIns.endMessage"),
+      confirmLabel: t("account.signOut.action"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await endOtherSignIns.mutateAsync({});
+  });
+
+  return (
+    <Page
+      title={t("security.signIns.title")}
+      subtitle={t("security.signIns.subtitle")}
+      onRefresh={query.refetch}
+    >
+      <QueryContent query={query}>
+        {({ signIns }) => (
+          <>
+            <RowGroup>
+              {signIns.map((signIn) => (
+                <SignInRow key={signIn.id} signIn={signIn} />
+              ))}
+            </RowGroup>
+            {signIns.length > 1 && (
+              <SubmitButton
+                label={t("security.signIns.endOthers")}
+                variant="tinted"
+                tone="danger"
+                submission={ending}
+              />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Page>
+  );
+}
