@@ -8,7 +8,7 @@ import { usePracticeCalendar, usePractices } from "../../hooks/usePractices";
 import { t } from "../../i18n";
 import { describeRecentOutcomes } from "./practiceText";
 
-function PracticeLine({ practice, isCompact }: { practice: Practice; isCompact?: boolean }): ReactNode {
+function PracticeLine({ practice }: { practice: Practice }): ReactNode {
   const calendar = usePracticeCalendar(useCurrentChild());
   const commented = listCheckInsSince(practice.checkIns, calendar.recentStart)
     .filter(({ comment }) => comment)
@@ -17,13 +17,13 @@ function PracticeLine({ practice, isCompact }: { practice: Practice; isCompact?:
     <Row>
       <Icon name="home-outline" tone="teal" size={16} />
       <Column fill gap="none">
-        <AppText variant="small" tone="neutral" numberOfLines={isCompact ? 1 : 2}>
+        <AppText variant="small" tone="neutral" numberOfLines={2}>
           {t("practices.recent.summary", {
             outcomes: describeRecentOutcomes(practice, calendar),
             title: practice.title,
           })}
         </AppText>
-        {commented && !isCompact && (
+        {commented && (
           <AppText variant="small" numberOfLines={2}>
             {t("common.labeledValue", { label: commented.authorName, value: commented.comment })}
           </AppText>
@@ -34,8 +34,8 @@ function PracticeLine({ practice, isCompact }: { practice: Practice; isCompact?:
 }
 
 /** How the past week's home practice went for a goal of the current child. Renders nothing without any. */
-export function GoalPracticeWeek({ goalId, isCompact }: { goalId: string; isCompact?: boolean }): ReactNode {
+export function GoalPracticeWeek({ goalId }: { goalId: string }): ReactNode {
   return usePractices(useCurrentChild().id)
     .filter((practice) => practice.goalId === goalId && !practice.endedAt)
-    .map((practice) => <PracticeLine key={practice.id} practice={practice} isCompact={isCompact} />);
+    .map((practice) => <PracticeLine key={practice.id} practice={practice} />);
 }
