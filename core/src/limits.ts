@@ -42,7 +42,7 @@ export const LIMITS = {
   checkInComment: 280,
   link: 2_000,
   unreadPerChild: 100,
-  uploadsPerAccount: 12,
+  uploadsPerAccount: 30,
   importExpandedBytes: 25 * 1024 * 1024,
   importCells: 2_000_000,
   problemsPerPreview: 1_000,
