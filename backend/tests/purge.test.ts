@@ -140,6 +140,7 @@ describeWithEachStore("purge", (server) => {
           orgId: record.org.id,
           therapistId: record.therapist.id,
           therapistKey: null,
+          groupId: null,
           startedAt: new Date(record.session.startedAt),
           durationMin: record.session.durationMin,
           locationType: record.session.locationType,

@@ -1,4 +1,4 @@
-import { addMember, createChild, logSession, syncSession } from "../../test/support/api";
+import { addMember, createChild, logSession, readSuccessBody, syncSession } from "../../test/support/api";
 import {
   assignTherapist,
   buildMemberPath,
@@ -164,7 +164,10 @@ describeWithEachStore("Schedule", (server) => {
         "leaving the roster",
         ({ admin, org, therapist }) => admin.delete(`/orgs/${org.id}/members/${therapist.id}`).expect(204),
       ],
-      ["an account's deletion", ({ therapist }) => therapist.delete("/account", {})],
+      [
+        "an account's deletion",
+        ({ therapist }) => readSuccessBody(therapist.delete("/account", { confirmation: "DELETE" })),
+      ],
       [
         "an end date",
         async (series) =>

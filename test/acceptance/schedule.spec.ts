@@ -86,7 +86,7 @@ test("a day of eight visits, with a pair and a no-show, adds up at month's end",
   await chooseRating(page, "Overall", 3);
   await pressButton(page, "Save 2 sessions");
   await expect(getButton(page, /Delivered$/)).toHaveCount(3);
-  await pressButton(page, /^Dev/);
+  await pressButton(page, /^Dev 45 min/);
   await expectAccessible(page, "visit-sheet");
   await chooseOption(page, "No-show");
   await expect(getButton(page, /^Dev.*No-show$/)).toBeVisible();

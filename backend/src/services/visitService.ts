@@ -151,14 +151,12 @@ export async function loadVisits(
   const { appointments, overrides } = await loadSeries(context, scope.appointmentFilters, span);
   if (appointments.length === 0) return [];
   const childIds = uniq(appointments.map(({ childId }) => childId));
-  const [children, getDisplayName, isAfterEndDate] = await Promise.all([
-    context.store.deliveries.listChildHeadings(childIds),
-    loadDisplayNames(
-      context,
-      appointments.map(({ therapistId }) => therapistId),
-    ),
-    loadEndDateCheck(context, childIds, span),
-  ]);
+  const children = await context.store.deliveries.listChildHeadings(childIds);
+  const getDisplayName = await loadDisplayNames(
+    context,
+    appointments.map(({ therapistId }) => therapistId),
+  );
+  const isAfterEndDate = await loadEndDateCheck(context, childIds, span);
   const childrenById = keyBy(children, ({ id }) => id);
   const overridesById = groupBy(overrides, ({ appointmentId }) => appointmentId);
 

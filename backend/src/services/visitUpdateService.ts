@@ -6,6 +6,7 @@ import {
   type Visit,
   type VisitUpdate,
 } from "@inchstones/core";
+import { isEqual } from "es-toolkit";
 import type { VisitOverrideRecord } from "../models/tables/schedule";
 import { runWithLockedAppointment } from "./appointmentService";
 import type { Caller } from "./authorization";
@@ -22,7 +23,8 @@ function applyUpdate(
   if (override.updatedAt > updatedAt) return override;
   const move =
     moveTo === undefined ? {} : { movedDate: moveTo?.date ?? null, movedTime: moveTo?.time ?? null };
-  return { ...override, ...move, status: status ?? override.status, updatedAt };
+  const updated = { ...override, ...move, status: status ?? override.status };
+  return isEqual(updated, override) ? override : { ...updated, updatedAt };
 }
 
 export function updateVisit(

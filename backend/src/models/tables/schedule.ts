@@ -127,7 +127,7 @@ export const appointmentsDeclaration: TableDeclaration<typeof appointments> = {
 
 export const visitOverridesDeclaration: TableDeclaration<typeof visitOverrides> = {
   scope: ["parents", { user: "therapistId" }],
-  export: { fields: ["appointmentId", "date", "status", "movedDate", "movedTime"], orderBy: "date" },
+  export: { fields: ["id", "appointmentId", "date", "status", "movedDate", "movedTime"], orderBy: "date" },
   onAuthorPurge: "foreignKeys",
 };
 
