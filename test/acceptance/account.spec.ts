@@ -160,7 +160,7 @@ test("Change password asks for proof only once the link is stale, and takes a ma
   await expect(getInput(page, "Current password")).toBeVisible();
   await expect(getText(page, /15 minutes since your email link/)).toBeVisible();
   await expectAccessible(page, "password-stale-link");
-  await pressButton(page, "Forgotten it? Email me a code");
+  await pressButton(page, "Forgotten your password? Email me a code");
   await expect(getInput(page, "Code")).toBeVisible();
   await getInput(page, "Code").fill(await readMailedCode(server, email));
   await expectAccessible(page, "password-code");

@@ -34,10 +34,7 @@ function SecretStep({
   );
 
   return (
-    <Page
-      title={t("security.factor.title")}
-      footer={<SubmitButton label={t("security.setup.confirm")} submission={submission} />}
-    >
+    <Page title={t("security.factor.title")}>
       <Section title={t("security.setup.addTitle")} description={t("security.setup.addMessage")}>
         <SubmitButton
           label={t("security.setup.open")}
@@ -61,6 +58,7 @@ function SecretStep({
           {...AUTHENTICATOR_INPUT}
         />
       </Section>
+      <SubmitButton label={t("security.setup.confirm")} submission={submission} />
     </Page>
   );
 }
