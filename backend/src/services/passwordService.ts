@@ -11,9 +11,8 @@ import { sendSecurityNotice } from "./securityNotices";
 import { createFieldError, ServiceError } from "./serviceError";
 import { revokeUserTokens } from "./tokenService";
 
-export async function requireUncommonPassword(field: string, password: string, email: string): Promise<void> {
-  if (await isCommonPassword(password, email))
-    throw createFieldError(field, "security.errors.commonPassword");
+export function requireUncommonPassword(field: string, password: string, email: string): void {
+  if (isCommonPassword(password, email)) throw createFieldError(field, "security.errors.commonPassword");
 }
 
 /** A change ends every other token, so a valid token from before the last change is the one that made it. */
@@ -62,7 +61,7 @@ export async function changePassword(
   ipAddress: string,
 ): Promise<User> {
   const user = await loadCallerUser(context, caller);
-  await requireUncommonPassword("newPassword", input.newPassword, user.email);
+  requireUncommonPassword("newPassword", input.newPassword, user.email);
   if (!user.emailConfirmedAt)
     await countAttempt(context, { kind: "unconfirmedPassword", account: user.email, ipAddress });
   try {

@@ -61,7 +61,7 @@ export async function signUp(
   ipAddress: string,
 ): Promise<Credentials> {
   const { email, password, displayName, deviceName, requestId = randomUUID() } = input;
-  await requireUncommonPassword("password", password, email);
+  requireUncommonPassword("password", password, email);
   await countAttempt(context, { kind: "unconfirmedPassword", account: email, ipAddress });
   const canMail = await tryCountAttempt(context, { kind: "confirmationMail", account: email, ipAddress });
   const [passwordHash, passwordFingerprint] = await Promise.all([
