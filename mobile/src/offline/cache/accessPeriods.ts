@@ -1,12 +1,13 @@
 import { hasAccessEnded, SECOND_MS, type Child } from "@inchstones/core";
 import { focusManager, type QueryClient } from "@tanstack/react-query";
-import { isEqual } from "es-toolkit";
+import { difference, isEqual, omit } from "es-toolkit";
 import type { ServerClock } from "../../api/serverClock";
 import type { Unsubscribe } from "../../device/types";
 import { getRecordKey } from "../outbox/kinds";
 import type { Outbox } from "../outbox/outbox";
 import { CHILDREN_KEY, getCachedChildren } from "./cachedQueries";
 import { subscribeToChildList } from "./queryEvents";
+import { getRevisionMarks, setRevisionMarks } from "./revisionMarks";
 
 /** Polling also follows a corrected clock, which one long timer would miss. */
 const CHECK_INTERVAL_MS = 5 * SECOND_MS;
@@ -24,6 +25,9 @@ function watchEndDates(queryClient: QueryClient, clock: ServerClock): Unsubscrib
     if (children.some(({ membership }) => membership.endsOn))
       timer = setTimeout(dropEndedChildren, CHECK_INTERVAL_MS);
     if (children.length === cachedChildren.length) return;
+    // At launch the prefetcher, which otherwise removes these marks, has yet to start.
+    const endedChildIds = difference(cachedChildren, children).map(({ id }) => id);
+    setRevisionMarks(queryClient, omit(getRevisionMarks(queryClient), endedChildIds));
     const updatedAt = queryClient.getQueryState(CHILDREN_KEY)?.dataUpdatedAt;
     queryClient.setQueryData(CHILDREN_KEY, { children }, { updatedAt });
   }
