@@ -285,9 +285,12 @@ function installFakeNotification() {
   Object.assign(globalThis, { Notification: FakeNotification });
 }
 
-async function tapReminder(page: Page) {
+async function tapReminder(page: Page, server) {
   await page.waitForFunction(() => JSON.parse(localStorage.getItem("notifications") ?? "[]").length === 7);
-  await page.clock.setSystemTime(DateTime.utc().plus({ days: 1 }).set({ hour: 18, minute: 0 }).toJSDate());
+  const dueTime = DateTime.utc().plus({ days: 1 }).set({ hour: 18, minute: 1 }).toJSDate();
+  // The app corrects the device's time by the server's, so both must move.
+  server.clock.setTime(dueTime);
+  await page.clock.setSystemTime(dueTime);
   await page.waitForFunction(() => globalThis.shownNotification);
   await page.evaluate(() => globalThis.shownNotification.dispatchEvent(new Event("click")));
 }
@@ -305,7 +308,7 @@ test("a form lower in the stack does not keep a draft that was saved above it", 
   await signIn(page, owner);
   await openChild(page, "Robin", "Log session");
   await getInput(page, /^What happened/).fill("Built a tower");
-  await tapReminder(page);
+  await tapReminder(page, server);
   await pressButton(page, /Robin/);
   await expect(getInput(page, /^What happened/)).toHaveValue("Built a tower");
   await saveSessionForm(page);
