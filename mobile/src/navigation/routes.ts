@@ -59,7 +59,11 @@ export type ChildrenRoutes = {
   Import: ChildParams;
   Reviews: ChildParams;
   Review: ChildParams & { reviewId: string };
+  ReviewEditor: ChildParams & { reviewId: string };
+  NewReview: ChildParams;
+  ReviewComments: ChildParams & { reviewId: string };
   Documents: ChildParams;
+  DocumentEditor: ChildParams & { documentId?: string };
 };
 
 export type AccountRoutes = {
