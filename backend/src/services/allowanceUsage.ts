@@ -11,17 +11,19 @@ const CHILDREN_PER_BATCH = 25;
 
 export type MeasuredAllowance = AllowanceRecord & AllowanceUsage;
 
-interface UsageOptions {
+export interface UsageOptions {
   /** Reads only this organisation's sessions and visits. */
   orgId?: string;
   /** Leaves out the sessions after this day. */
   throughDate?: string;
+  /** For a caller that reads only the used and left minutes. */
+  skipsVisits?: true;
 }
 
 async function measureBatch(
   context: ServiceContext,
   records: AllowanceRecord[],
-  { orgId, throughDate }: UsageOptions,
+  { orgId, throughDate, skipsVisits }: UsageOptions,
 ): Promise<MeasuredAllowance[]> {
   const getChildId = ({ childId }: { childId: string }): string => childId;
   const recordsByChildId = groupBy(records, getChildId);
@@ -40,7 +42,7 @@ async function measureBatch(
     sessions.map((session) => ({ ...session, therapistId: session.therapistId ?? session.formerAuthorKey })),
     getChildId,
   );
-  const visitsByChildId = groupBy(await loadVisits(context, scope, span), getChildId);
+  const visitsByChildId = groupBy(skipsVisits ? [] : await loadVisits(context, scope, span), getChildId);
   return children.flatMap(({ id, timeZone }) =>
     addAllowanceUsage(recordsByChildId[id]!, {
       sessions: sessionsByChildId[id] ?? [],

@@ -8,7 +8,12 @@ import {
 } from "@inchstones/core";
 import { chunk, groupBy, sortBy, uniq } from "es-toolkit";
 import type { AllowanceRecord } from "../models/tables/allowances";
-import { measureAllowances, serializeAllowances, type MeasuredAllowance } from "./allowanceUsage";
+import {
+  measureAllowances,
+  serializeAllowances,
+  type MeasuredAllowance,
+  type UsageOptions,
+} from "./allowanceUsage";
 import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { authorizeOrgAdmin } from "./orgAuthorization";
@@ -25,7 +30,7 @@ function isOverlapping(first: DateSpan, second: DateSpan): boolean {
 /** Measures those of the organisation's own allowances that `isSelected` accepts. */
 async function measureOrgAllowances(
   context: ServiceContext,
-  options: { orgId: string; throughDate?: string },
+  options: UsageOptions & { orgId: string },
   isSelected: (allowance: AllowanceRecord) => boolean,
 ): Promise<MeasuredAllowance[]> {
   const records = await context.store
@@ -83,7 +88,7 @@ export async function loadLeftMinutes(
   const leftMinutesByChildId = new Map<string, number>();
   const allowances = await measureOrgAllowances(
     context,
-    { orgId, throughDate: date },
+    { orgId, throughDate: date, skipsVisits: true },
     ({ from, to }) => from <= date && date <= to,
   );
   for (const { childId, leftMinutes } of allowances)

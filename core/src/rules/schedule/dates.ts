@@ -9,7 +9,7 @@ export interface DateSpan {
 }
 
 export function shiftDate(date: string, dayCount: number): string {
-  return DateTime.fromMillis(Date.parse(date) + dayCount * DAY_MS, { zone: "UTC" }).toISODate()!;
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, "YYYY-MM-DD".length);
 }
 
 /** Negative if `to` is before `from`. */
