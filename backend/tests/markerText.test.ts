@@ -146,7 +146,7 @@ describeWithEachStore("marker text", (server) => {
   async function searchResponses(user, pattern: RegExp) {
     const endpointsByMatch = {};
     for (const call of [...listScenarioGetCalls(scenario), ...listPostCalls(scenario)]) {
-      const { status, text } = await callEndpoint(user, call.name, call);
+      const { status, text = "" } = await callEndpoint(user, call.name, call);
       expect(status).toBeLessThan(500);
       for (const match of text.match(pattern) ?? []) endpointsByMatch[match] = call.name;
     }

@@ -11,6 +11,7 @@ import { createChildModel } from "./models/childModel";
 import { createClusterEventModel } from "./models/clusterEventModel";
 import { createDeliveryModel } from "./models/deliveryModel";
 import { createEmailCodeModel } from "./models/emailCodeModel";
+import { createFileModel } from "./models/fileModel";
 import { createGoalModel } from "./models/goalModel";
 import { createHoldModel } from "./models/holdModel";
 import { createImportModel } from "./models/importModel";
@@ -43,6 +44,7 @@ function createModels(database: MemoryDatabase): Models {
     clusterEvents: createClusterEventModel(database),
     deliveries: createDeliveryModel(database),
     emailCodes: createEmailCodeModel(database),
+    files: createFileModel(database),
     goals: createGoalModel(database),
     holds: createHoldModel(database),
     imports: createImportModel(database),

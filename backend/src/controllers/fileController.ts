@@ -1,4 +1,38 @@
-import type { fileEndpoints } from "@inchstones/core";
+import { FILE_EXTENSIONS, type fileEndpoints } from "@inchstones/core";
+import * as documentService from "../services/documentService";
+import { exportZip } from "../services/exportArchive";
+import * as fileService from "../services/fileService";
 import type { Controller } from "./types";
 
-export const fileController: Controller<typeof fileEndpoints> = {};
+export const fileController: Controller<typeof fileEndpoints> = {
+  uploadFile: async (context, { caller, params, query, rawBody }) => ({
+    file: await fileService.uploadFile(context, caller, params.id, { ...query, bytes: rawBody.bytes }),
+  }),
+
+  async getFile(context, { caller, params }) {
+    const download = await fileService.downloadFile(context, caller, params.id);
+    return { ...download, fileName: `inchstones-file.${FILE_EXTENSIONS[download.mediaType]}` };
+  },
+
+  getFilePreview: (context, { caller, params }) => fileService.getFilePreview(context, caller, params.id),
+
+  deleteFile: (context, { caller, params }) => fileService.deleteFile(context, caller, params.id),
+
+  exportZip: async (context, { caller, params }) => ({
+    fileName: "inchstones-record.zip",
+    chunks: await exportZip(context, caller, params.id),
+  }),
+
+  listDocuments: (context, { caller, params, query }) =>
+    documentService.listDocuments(context, caller, params.id, query),
+
+  createDocument: async (context, { caller, params, body }) => ({
+    document: await documentService.createDocument(context, caller, params.id, body),
+  }),
+
+  updateDocument: async (context, { caller, params, body }) => ({
+    document: await documentService.updateDocument(context, caller, params.id, body),
+  }),
+
+  deleteDocument: (context, { caller, params }) => documentService.deleteDocument(context, caller, params.id),
+};

@@ -20,7 +20,9 @@ export interface EndpointRequest<E extends Endpoint> {
 export interface Download {
   /** Must hold nothing about a child. */
   fileName: string;
-  chunks: AsyncIterable<string>;
+  /** Replaces the endpoint's `download`. */
+  mediaType?: string;
+  chunks: AsyncIterable<string | Uint8Array>;
 }
 
 type EndpointResult<E extends Endpoint> = E extends { download: string } ? Download : EndpointResponse<E>;

@@ -5,7 +5,8 @@ import type { TableWithCiphertext } from "./encryptedTable";
 import type { EncryptedRow } from "./recordCipher";
 import * as schema from "./schema";
 
-const BATCH_SIZE = 500;
+/** A batch of the largest rows, the chunks of files, is 12 MB. */
+const BATCH_SIZE = 100;
 
 /** Derived from the schema, so that a new table cannot be left out. */
 export const ENCRYPTED_TABLES = Object.values<unknown>(schema).filter(

@@ -24,6 +24,7 @@ export interface StoredSession
   authorName: string;
   editCount: number;
   entries: EntrySummary[];
+  fileIds: string[];
 }
 
 export interface AuthorColumns {
@@ -67,7 +68,9 @@ export const SESSION_COLUMNS = sql`
   to_json(array(
     select json_build_array(id, goal_id, value, trials, voided, step_results, observed_minutes) from goal_entries
     where session_id = s.id order by position
-  )) as entries, ${AUTHOR_COLUMNS}`;
+  )) as entries,
+  array(select id from files where session_id = s.id and deleted_at is null order by position) as "fileIds",
+  ${AUTHOR_COLUMNS}`;
 
 /** Returns a function that decrypts the name of each distinct author once. */
 export function createAuthorNameReader(cipher: RecordCipher): (row: AuthorColumns) => string {
@@ -102,6 +105,7 @@ export function createSessionRowReader(cipher: RecordCipher): (row: SessionRow) 
       createdAt: row.createdAt,
       updatedAt: row.updatedAt,
       editCount: row.editCount,
+      fileIds: row.fileIds,
       unreadable: content.unreadable,
       whatHappened: content.whatHappened,
       nextSteps: content.nextSteps,

@@ -10,6 +10,7 @@ import { createChildModel, type ChildModel } from "./childModel";
 import { createClusterEventModel, type ClusterEventModel } from "./clusterEventModel";
 import { createDeliveryModel, type DeliveryModel } from "./deliveryModel";
 import { createEmailCodeModel, type EmailCodeModel } from "./emailCodeModel";
+import { createFileModel, type FileModel } from "./fileModel";
 import { createGoalModel, type GoalModel } from "./goalModel";
 import { createHoldModel, type HoldModel } from "./holdModel";
 import { createImportModel, type ImportModel } from "./importModel";
@@ -44,6 +45,7 @@ export interface Models extends RecordModels {
   clusterEvents: ClusterEventModel;
   deliveries: DeliveryModel;
   emailCodes: EmailCodeModel;
+  files: FileModel;
   goals: GoalModel;
   holds: HoldModel;
   imports: ImportModel;
@@ -86,6 +88,7 @@ function createModels(database: Database): Models {
     clusterEvents: createClusterEventModel(database),
     deliveries: createDeliveryModel(database),
     emailCodes: createEmailCodeModel(database),
+    files: createFileModel(database),
     goals: createGoalModel(database),
     holds: createHoldModel(database),
     imports: createImportModel(database),

@@ -19,7 +19,7 @@ import { bindLanguage, type ServiceContext } from "../services/context";
 import { stringifyInLanguage } from "../services/placeholderText";
 import { parseInput } from "../services/serviceError";
 import { authenticateToken } from "../services/tokenService";
-import { createDownloadLimiter, streamDownload } from "./downloads";
+import { createDownloadLimiter, EXPORT_LIMITS, FILE_LIMITS, streamDownload } from "./downloads";
 import { listRequestedChildIds } from "./requestedChildren";
 import { createUploadQueue, readUpload } from "./uploads";
 
@@ -79,7 +79,8 @@ function sendResult(endpoint: Endpoint, result: unknown, language: Language, res
 /** Routes each endpoint of the core package to the controller of the same name. */
 export function createApiRoutes(serverContext: ServiceContext): Router {
   const router = Router();
-  const limitDownloads = createDownloadLimiter();
+  const limitExports = createDownloadLimiter(EXPORT_LIMITS);
+  const limitFiles = createDownloadLimiter(FILE_LIMITS);
   const queueUpload = createUploadQueue();
   const readJson = express.json({ limit: LIMITS.requestBodyBytes });
   for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
@@ -118,9 +119,10 @@ export function createApiRoutes(serverContext: ServiceContext): Router {
       const mediaType = endpoint.download;
       if (!mediaType)
         return sendResult(endpoint, await handleRequest(context, parsed), context.language, response);
+      const limitDownloads = endpoint === endpoints.getFile ? limitFiles : limitExports;
       await limitDownloads(parsed.caller?.userId, async () => {
         const download = (await handleRequest(context, parsed)) as Download;
-        await streamDownload(download, mediaType, response, context.logger);
+        await streamDownload(download, download.mediaType ?? mediaType, response, context.logger);
       });
     });
   }

@@ -14,13 +14,17 @@ export type DownloadLimiter = (
   sendDownload: () => Promise<void>,
 ) => Promise<void>;
 
-/** Each open download holds a page of records in memory. */
-export function createDownloadLimiter(): DownloadLimiter {
+/** Each open export holds a page of records in memory. */
+export const EXPORT_LIMITS = { perAccount: LIMITS.downloadsPerAccount, perServer: LIMITS.downloadsPerServer };
+/** Each open file holds only one small chunk. */
+export const FILE_LIMITS = { perAccount: 30, perServer: 150 };
+
+export function createDownloadLimiter(limits: { perAccount: number; perServer: number }): DownloadLimiter {
   const activeUserIds: (string | undefined)[] = [];
   return async (userId, sendDownload) => {
-    if (activeUserIds.filter((id) => id === userId).length >= LIMITS.downloadsPerAccount)
+    if (activeUserIds.filter((id) => id === userId).length >= limits.perAccount)
       throw new ServiceError("rate-limited", "errors.ownDownloadsRunning");
-    if (activeUserIds.length >= LIMITS.downloadsPerServer)
+    if (activeUserIds.length >= limits.perServer)
       throw new ServiceError("unavailable", "errors.downloadsBusy");
 
     activeUserIds.push(userId);
@@ -43,5 +47,7 @@ export function streamDownload(
     logger.warn("download stalled");
     response.destroy();
   });
+  // A browser that displays the file in spite of `attachment` must run nothing in it.
+  response.setHeader("Content-Security-Policy", "default-src 'none'; sandbox");
   return pipeline(chunks, response.attachment(fileName).type(mediaType));
 }

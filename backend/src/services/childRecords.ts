@@ -38,6 +38,17 @@ async function loadReadFilters(
   return buildReadFilters(tableName, { ...reader, membership });
 }
 
+/** `record` must be of the member's child. */
+export async function isRecordReadable(
+  context: ServiceContext,
+  membership: Membership,
+  tableName: TableName,
+  record: object,
+): Promise<boolean> {
+  const filters = await loadReadFilters(context, membership, tableName);
+  return filters.some((filter) => matchesFilter(record, filter));
+}
+
 /** Lists those of the child's records that match `query` and that the caller may read. */
 export async function listReadableRecords<Name extends ChildTableName>(
   context: ServiceContext,
@@ -63,8 +74,8 @@ export async function runWithLockedRecord<Name extends ChildTableName, Result>(
   if (!childId) throw createForbiddenError();
   return runWithCircleLock(context, caller, childId, permission, async (transaction, circle) => {
     const record = await transaction.store.getModel(tableName).lockRecord(id);
-    const filters = await loadReadFilters(transaction, circle.membership, tableName);
-    if (!record || !filters.some((filter) => matchesFilter(record, filter))) throw createForbiddenError();
+    if (!record || !(await isRecordReadable(transaction, circle.membership, tableName, record)))
+      throw createForbiddenError();
     return work(transaction, record, circle);
   });
 }

@@ -12,6 +12,7 @@ import { DEFAULT_WEEK_START_DAY, type ChildRecord } from "../models/tables/child
 import type { MembershipRecord } from "../models/tables/memberships";
 import { lockCallerUser } from "./accountService";
 import { loadUnreadCounts } from "./activityService";
+import { loadFileIds } from "./attachments";
 import {
   authorize,
   createForbiddenError,
@@ -35,11 +36,16 @@ async function loadChildren(
 ): Promise<Child[]> {
   const { store, clock } = context;
   const orgIds = memberships.flatMap((membership) => membership.assignmentPeriods.map(({ orgId }) => orgId));
-  const [children, lastSessionTimes, orgs, revisions] = await Promise.all([
+  const [children, lastSessionTimes, orgs, revisions, getFileIds] = await Promise.all([
     store.children.listChildren(memberships.map((membership) => membership.childId)),
     store.lastSessions.findLastSessionTimes(userId, memberships, getFutureThreshold(clock.now())),
     orgIds.length > 0 ? store.orgs.listOrgs(orgIds) : [],
     store.revisions.listRevisions(memberships),
+    loadFileIds(
+      context,
+      "child",
+      memberships.map(({ childId }) => ({ id: childId })),
+    ),
   ]);
   const getDisplayName = await loadDisplayNames(
     context,
@@ -54,6 +60,7 @@ async function loadChildren(
       firstName: child.firstName,
       dob: child.dob,
       notes: child.notes,
+      photoId: getFileIds(child.id)?.[0],
       timeZone: child.timeZone,
       weekStartDay: child.weekStartDay,
       ownerId: child.ownerId,

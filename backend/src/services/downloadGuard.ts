@@ -6,12 +6,12 @@ import { reloadCaller } from "./tokenService";
  * Checks the token and calls `checkAccess` before each of `chunks`. The client controls how long a download
  * takes, so a single check at the start would let a removed member receive what was written after their removal.
  */
-export async function* guardDownload(
+export async function* guardDownload<Chunk>(
   context: ServiceContext,
   caller: Caller,
-  chunks: AsyncIterable<string>,
+  chunks: AsyncIterable<Chunk>,
   checkAccess: (currentCaller: Caller) => unknown,
-): AsyncGenerator<string> {
+): AsyncGenerator<Chunk> {
   for await (const chunk of chunks) {
     await checkAccess(await reloadCaller(context, caller));
     yield chunk;

@@ -21,6 +21,7 @@ import { buildReadFilters } from "../models/readScope";
 import { matchesFilter, type Comparison, type Filter } from "../models/recordFilter";
 import type { ListQuery } from "../models/recordModel";
 import type { NoteRecord } from "../models/tables/notes";
+import { loadFileIds } from "./attachments";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
@@ -63,8 +64,10 @@ export async function serializeNotes(context: ServiceContext, records: NoteRecor
     context,
     records.map(({ authorId }) => authorId),
   );
+  const getFileIds = await loadFileIds(context, "note", records);
   return records.map((record) => ({
     ...record,
+    fileIds: getFileIds(record.id),
     authorName: getDisplayName(record.authorId),
     occurredAt: record.occurredAt.toISOString(),
     createdAt: record.createdAt.toISOString(),

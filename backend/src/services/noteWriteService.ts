@@ -6,6 +6,7 @@ import {
   isAreaInScope,
   NOTE_FIELD_NAMES,
   noteFieldsSchema,
+  type FileHolder,
   type Membership,
   type NewNote,
   type Note,
@@ -14,6 +15,7 @@ import {
 } from "@inchstones/core";
 import { pick } from "es-toolkit";
 import type { NoteRecord } from "../models/tables/notes";
+import { addFiles, eraseHeldFiles, listFileIds, replaceFiles } from "./attachments";
 import { createForbiddenError, runWithCircleLock, type Caller, type LockedCircle } from "./authorization";
 import { runWithLockedRecord } from "./childRecords";
 import type { ServiceContext } from "./context";
@@ -70,7 +72,7 @@ export async function createNote(
   context: ServiceContext,
   caller: Caller,
   childId: string,
-  { id, ...fields }: NewNote,
+  { id, fileIds, ...fields }: NewNote,
 ): Promise<Note> {
   const saved = await runWithCircleLock(
     context,
@@ -83,8 +85,7 @@ export async function createNote(
       if (stored && (stored.childId !== childId || stored.authorId !== caller.userId))
         throw createForbiddenError();
       const previous = stored && getFields(stored);
-      if (stored && (stored.editedAt || stored.deletedAt || isDeepStrictEqual(previous, fields)))
-        return stored;
+      if (stored?.editedAt || stored?.deletedAt) return stored;
       await validateFields(transaction, circle, fields, previous);
 
       const record: NoteRecord = {
@@ -98,7 +99,9 @@ export async function createNote(
         deletedAt: null,
       };
       // A retry differs from `stored` if the author corrected the note after the first response was lost.
-      await (stored ? model.saveRecord(record) : insertNote(transaction, record));
+      if (!stored) await insertNote(transaction, record);
+      else if (!isDeepStrictEqual(previous, fields)) await model.saveRecord(record);
+      await addFiles(transaction, caller.userId, { type: "note", id, childId }, fileIds);
       return record;
     },
   );
@@ -116,7 +119,13 @@ export async function updateNote(
     if (!canEditNote(circle.membership, stored)) throw createForbiddenError();
     if (stored.deletedAt) throw new ServiceError("conflict", "notes.errors.deleted");
     const previous = getFields(stored);
-    const fields = parseInput(noteFieldsSchema, { ...previous, ...extractCheckedChanges(previous, changes) });
+    const holder: FileHolder = { type: "note", id: noteId, childId: stored.childId };
+    const { fileIds, ...changedFields } = extractCheckedChanges(
+      { ...previous, fileIds: await listFileIds(transaction, holder) },
+      changes,
+    );
+    const fields = parseInput(noteFieldsSchema, { ...previous, ...changedFields });
+    await replaceFiles(transaction, caller.userId, holder, fileIds);
     if (isDeepStrictEqual(fields, previous)) return stored;
     await validateFields(transaction, circle, fields, previous);
 
@@ -154,9 +163,11 @@ export async function deleteNote(
 ): Promise<void> {
   if (childId) await reserveNoteId(context, caller, noteId, childId);
   const target = { tableName: "notes", id: noteId, permission: "logSession" } as const;
-  await runWithLockedRecord(context, caller, target, async ({ store, clock }, stored, { membership }) => {
+  await runWithLockedRecord(context, caller, target, async (transaction, stored, { membership }) => {
+    const { store, clock } = transaction;
     if (!canDeleteNote(membership, stored)) throw createForbiddenError();
     if (stored.deletedAt) return;
+    await eraseHeldFiles(transaction, "note", noteId);
     await store
       .getModel("notes")
       .saveRecord({ ...stored, ...buildErasedFields(clock.now()), unreadable: undefined });

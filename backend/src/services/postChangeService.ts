@@ -1,5 +1,6 @@
-import { hasPermission, type Post, type PostChanges } from "@inchstones/core";
+import { hasPermission, type FileHolder, type Post, type PostChanges } from "@inchstones/core";
 import type { PostRecord } from "../models/tables/posts";
+import { eraseHeldFiles, listFileIds, replaceFiles } from "./attachments";
 import { createForbiddenError, type Caller } from "./authorization";
 import { runWithLockedRecord } from "./childRecords";
 import type { ServiceContext } from "./context";
@@ -38,9 +39,18 @@ export async function updatePost(
 ): Promise<Post> {
   const target = { tableName: "posts", id: postId, permission: "writeBoard" } as const;
   const updated = await runWithLockedRecord(context, caller, target, async (transaction, stored) => {
-    if (changes.body !== undefined && stored.authorId !== caller.userId) throw createForbiddenError();
+    const isEdit = changes.body !== undefined || changes.fileIds !== undefined;
+    if (isEdit && stored.authorId !== caller.userId) throw createForbiddenError();
     if (stored.deletedAt) throw new ServiceError("conflict", "errors.postDeleted");
-    const { body = stored.body, pinned = stored.pinned } = extractCheckedChanges(stored, changes);
+    const { childId } = stored;
+    const holder: FileHolder = { type: "post", id: postId, childId };
+    const {
+      body = stored.body,
+      pinned = stored.pinned,
+      fileIds,
+    } = extractCheckedChanges({ ...stored, fileIds: await listFileIds(transaction, holder) }, changes);
+    if (await replaceFiles(transaction, caller.userId, holder, fileIds))
+      await transaction.store.clusterEvents.publishEvent({ type: "post.edited", childId, postId });
     const edited = await saveBody(transaction, stored, body);
     return savePinned(transaction, edited, pinned);
   });
@@ -49,10 +59,12 @@ export async function updatePost(
 
 export function deletePost(context: ServiceContext, caller: Caller, postId: string): Promise<void> {
   const target = { tableName: "posts", id: postId, permission: "writeBoard" } as const;
-  return runWithLockedRecord(context, caller, target, async ({ store, clock }, stored, { membership }) => {
+  return runWithLockedRecord(context, caller, target, async (transaction, stored, { membership }) => {
+    const { store, clock } = transaction;
     if (stored.authorId !== caller.userId && !hasPermission(membership, "manageCircle"))
       throw createForbiddenError();
     if (stored.deletedAt) return;
+    await eraseHeldFiles(transaction, "post", postId);
     await store.getModel("posts").saveRecord({
       ...stored,
       body: "",

@@ -1,6 +1,7 @@
 import type { NewPost, Post, PostListQuery, PostPage } from "@inchstones/core";
 import { z } from "zod";
 import type { PostRecord } from "../models/tables/posts";
+import { addFiles, loadFileIds } from "./attachments";
 import { runWithCircleLock, type Caller } from "./authorization";
 import { insertUnlessRetried, listReadableRecords } from "./childRecords";
 import type { ServiceContext } from "./context";
@@ -13,7 +14,7 @@ const NEWEST_FIRST = { orderBy: ["sequenceNumber"], direction: "desc" } as const
 
 const cursorKeySchema = z.tuple([z.coerce.number().pipe(z.int32())]);
 
-/** Loads the parents and author names that `records` refer to, in at most two queries. */
+/** Loads the parents, files and author names that `records` refer to, in at most three queries. */
 export async function loadPostSerializer(
   context: ServiceContext,
   records: PostRecord[],
@@ -30,12 +31,14 @@ export async function loadPostSerializer(
     context,
     [...records, ...parents].map((record) => record.authorId),
   );
+  const getFileIds = await loadFileIds(context, "post", records);
 
   return (record) => {
     const parent = parentsById.get(record.parentId);
     return {
       ...record,
       authorName: getDisplayName(record.authorId),
+      fileIds: getFileIds(record.id),
       parentQuote: parent
         ? { authorName: getDisplayName(parent.authorId), excerpt: buildExcerpt(parent.body) }
         : null,
@@ -105,7 +108,7 @@ export async function createPost(
   context: ServiceContext,
   caller: Caller,
   childId: string,
-  input: NewPost,
+  { fileIds, ...input }: NewPost,
 ): Promise<Post> {
   const stored = await runWithCircleLock(context, caller, childId, "writeBoard", async (transaction) => {
     const { store, clock } = transaction;
@@ -123,6 +126,7 @@ export async function createPost(
     const earlier = await insertUnlessRetried(transaction, "posts", record);
     if (earlier) return resolveRetry(earlier, record);
 
+    await addFiles(transaction, caller.userId, { type: "post", id: record.id, childId }, fileIds);
     const type = record.parentId ? "post.reply" : "post.created";
     await store.clusterEvents.publishEvent({ type, childId, postId: record.id });
     return record;

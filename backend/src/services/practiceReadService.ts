@@ -2,6 +2,7 @@ import { countOutcomesSince, getPracticeCalendar, type Membership, type Practice
 import { groupBy, uniq } from "es-toolkit";
 import { buildReadFilters } from "../models/readScope";
 import type { PracticeRecord } from "../models/tables/practices";
+import { loadFileIds } from "./attachments";
 import { createForbiddenError, type Caller } from "./authorization";
 import { listReadableRecords } from "./childRecords";
 import type { ServiceContext } from "./context";
@@ -10,7 +11,7 @@ import { loadSessionReader } from "./sessionReadService";
 
 const OLDEST_FIRST = { orderBy: ["createdAt", "id"] } as const;
 
-/** Adds the recent check-ins and the names, in three queries however many children `records` belong to. */
+/** Adds the recent check-ins, the files and the names, in four queries however many children `records` belong to. */
 async function serializePractices(context: ServiceContext, records: PracticeRecord[]): Promise<Practice[]> {
   if (records.length === 0) return [];
   const { store, clock } = context;
@@ -29,6 +30,7 @@ async function serializePractices(context: ServiceContext, records: PracticeReco
     context,
     [...records, ...checkInRecords].map(({ authorId }) => authorId),
   );
+  const getFileIds = await loadFileIds(context, "practice", records);
 
   return records.flatMap(({ editedFields, deletedAt, ...practice }) => {
     const calendar = calendars.get(practice.childId);
@@ -46,6 +48,7 @@ async function serializePractices(context: ServiceContext, records: PracticeReco
     );
     return {
       ...practice,
+      fileIds: getFileIds(practice.id),
       authorName: getDisplayName(practice.authorId),
       createdAt: practice.createdAt.toISOString(),
       endedAt: practice.endedAt?.toISOString() ?? null,

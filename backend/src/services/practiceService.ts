@@ -2,12 +2,14 @@ import {
   canManagePractices,
   hasPermission,
   isAreaInScope,
+  type FileHolder,
   type NewPractice,
   type Practice,
   type PracticeChanges,
 } from "@inchstones/core";
 import { isEqual } from "es-toolkit";
 import type { PracticeRecord } from "../models/tables/practices";
+import { addFiles, eraseHeldFiles, listFileIds, replaceFiles } from "./attachments";
 import { createForbiddenError, runWithCircleLock, type Caller, type LockedCircle } from "./authorization";
 import { insertUnlessRetried, runWithLockedRecord } from "./childRecords";
 import type { ServiceContext } from "./context";
@@ -35,7 +37,7 @@ export async function createPractice(
   context: ServiceContext,
   caller: Caller,
   childId: string,
-  { id, goalId, ...fields }: NewPractice,
+  { id, goalId, fileIds, ...fields }: NewPractice,
 ): Promise<Practice> {
   const saved = await runWithCircleLock(
     context,
@@ -67,13 +69,12 @@ export async function createPractice(
       };
       const practiceCount = await model.countRecords({ where: { childId } });
       const stored = await insertUnlessRetried(transaction, "practices", record);
-      if (!stored) {
-        requireBelowLimit("practicesPerChild", practiceCount);
-        return record;
-      }
+      if (stored && stored.goalId !== goalId) throw createForbiddenError();
+      if (stored) requireNotDeleted(stored);
+      else requireBelowLimit("practicesPerChild", practiceCount);
+      await addFiles(transaction, caller.userId, { type: "practice", id, childId }, fileIds);
+      if (!stored) return record;
 
-      if (stored.goalId !== goalId) throw createForbiddenError();
-      requireNotDeleted(stored);
       const corrected = { ...stored, ...omitEditedFields(stored, fields) };
       if (!isEqual(corrected, stored)) await model.saveRecord(corrected);
       return corrected;
@@ -92,14 +93,21 @@ export async function updatePractice(
     context,
     caller,
     practiceId,
-    async ({ store, clock }, stored, { membership }) => {
+    async (transaction, stored, { membership }) => {
+      const { store, clock } = transaction;
       if (!canManagePractices(membership)) throw createForbiddenError();
       requireNotDeleted(stored);
       const wasEnded = stored.endedAt !== null;
-      const { isEnded = wasEnded, ...changes } = extractCheckedChanges(
-        { ...stored, isEnded: wasEnded },
+      const holder: FileHolder = { type: "practice", id: practiceId, childId: stored.childId };
+      const {
+        isEnded = wasEnded,
+        fileIds,
+        ...changes
+      } = extractCheckedChanges(
+        { ...stored, isEnded: wasEnded, fileIds: await listFileIds(transaction, holder) },
         input,
       );
+      await replaceFiles(transaction, caller.userId, holder, fileIds);
       const updated = {
         ...stored,
         ...changes,
@@ -114,23 +122,20 @@ export async function updatePractice(
 }
 
 export function deletePractice(context: ServiceContext, caller: Caller, practiceId: string): Promise<void> {
-  return runWithLockedPractice(
-    context,
-    caller,
-    practiceId,
-    async ({ store, clock }, stored, { membership }) => {
-      if (stored.authorId !== caller.userId && !hasPermission(membership, "manageCircle"))
-        throw createForbiddenError();
-      if (stored.deletedAt) return;
-      await store.getModel("checkIns").deleteRecords({ where: { practiceId } });
-      await store.getModel("practices").saveRecord({
-        ...stored,
-        title: "",
-        instructions: "",
-        link: "",
-        unreadable: undefined,
-        deletedAt: clock.now(),
-      });
-    },
-  );
+  return runWithLockedPractice(context, caller, practiceId, async (transaction, stored, { membership }) => {
+    const { store, clock } = transaction;
+    if (stored.authorId !== caller.userId && !hasPermission(membership, "manageCircle"))
+      throw createForbiddenError();
+    if (stored.deletedAt) return;
+    await eraseHeldFiles(transaction, "practice", practiceId);
+    await store.getModel("checkIns").deleteRecords({ where: { practiceId } });
+    await store.getModel("practices").saveRecord({
+      ...stored,
+      title: "",
+      instructions: "",
+      link: "",
+      unreadable: undefined,
+      deletedAt: clock.now(),
+    });
+  });
 }

@@ -14,6 +14,11 @@ const UNSENT_MAIL_RETENTION_MS = 5 * DAY_MS;
 const DIGEST_DELIVERY_RETENTION_MS = 7 * DAY_MS;
 /** A goal is created only online, so a repeated request follows the first within minutes. */
 const GOAL_TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
+const UNATTACHED_FILE_RETENTION_MS = DAY_MS;
+/** An upload whose response was lost is repeated when the phone is next online. */
+const FILE_TOMBSTONE_RETENTION_MS = 90 * DAY_MS;
+/** A file takes up to 10 MB of chunks with it. */
+const FILE_BATCH_SIZE = 10;
 
 /** The most rows of one kind that a transaction erases, so that no lock is held for long. */
 export const PURGE_BATCH_SIZE = 200;
@@ -31,6 +36,8 @@ async function purgeChildBatch({ store }: ServiceContext, childId: string, cutof
   // Since the ids were listed, the deletion may have been cancelled or another server may have purged the child.
   if (!child?.deletedAt || child.deletedAt > cutoff) return false;
 
+  if ((await store.getModel("files").deleteRecords({ where: { childId }, limit: FILE_BATCH_SIZE })) > 0)
+    return true;
   if ((await store.purge.deleteChildSessions(childId, PURGE_BATCH_SIZE)) > 0) return true;
   const batch = { where: { childId }, limit: PURGE_BATCH_SIZE };
   // Newest first, so that none cascades to replies.
@@ -59,6 +66,8 @@ async function purgeAuthoredRows(
   const { erase, unlessUserChose } = onAuthorPurge;
   if (unlessUserChose && user[unlessUserChose]) return 0;
   const records = await model.listRecords(batch);
+  if (name === "posts")
+    await store.getModel("files").deleteRecords({ where: { postId: { in: records.map(({ id }) => id) } } });
   for (const record of records) await model.saveRecord({ ...record, ...erase, authorId: null });
   return records.length;
 }
@@ -97,7 +106,7 @@ async function runPurgeSteps(context: ServiceContext, step: PurgeStep): Promise<
   }
 }
 
-/** Erases the accounts and children deleted PURGE_DELAY_DAYS ago, and expired codes, tokens, invites and mail. */
+/** Erases the accounts and children deleted PURGE_DELAY_DAYS ago, and expired codes, tokens, invites, mail and files. */
 export async function purgeExpiredData(context: ServiceContext): Promise<void> {
   const { purge, sessions } = context.store;
   const now = context.clock.now();
@@ -121,6 +130,18 @@ export async function purgeExpiredData(context: ServiceContext): Promise<void> {
   await runPurgeSteps(
     context,
     async ({ store }) => (await store.purge.deleteExpiredRows(expiryCutoffs, PURGE_BATCH_SIZE)) > 0,
+  );
+  const expiredFiles = {
+    where: {},
+    anyOf: [
+      { holderType: null, createdAt: { lt: subtractFromNow(UNATTACHED_FILE_RETENTION_MS) } },
+      { deletedAt: { lt: subtractFromNow(FILE_TOMBSTONE_RETENTION_MS) } },
+    ],
+    limit: FILE_BATCH_SIZE,
+  };
+  await runPurgeSteps(
+    context,
+    async ({ store }) => (await store.getModel("files").deleteRecords(expiredFiles)) > 0,
   );
   await sessions.deleteLockedVersions(now);
   // The name of a one-person practice often is that person's name.

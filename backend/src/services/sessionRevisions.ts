@@ -101,6 +101,7 @@ function buildSessionWrite(
     nextSteps: revision.nextSteps,
     entryNotesByGoalId,
     entries,
+    fileIds: stored?.fileIds ?? [],
     editCount: stored ? stored.editCount + 1 : 0,
     revisionHashes: [...(stored?.revisionHashes ?? []), revisionHash],
   };
@@ -118,7 +119,7 @@ async function reportStoredSession(
 }
 
 /** Identifies a revision by its content and its `updatedAt` as sent. Validation has fixed the order of its keys. */
-function hashRevision({ indexKey }: ServiceContext, revision: SessionUpsert): string {
+export function hashRevision({ indexKey }: ServiceContext, revision: SessionUpsert): string {
   // A flag that is off is left out, so that a revision has the same hash with and without it.
   const content = { ...revision, deleted: undefined, isPrivate: revision.isPrivate || undefined };
   return computeKeyedHash(indexKey, "revision", JSON.stringify(content)).toString("base64url");

@@ -78,5 +78,10 @@ export function serializeSession(
   const visibleAddenda = addenda.filter(
     ({ authorId }) => visibility.textShared || (session.voided && authorId === reader.userId),
   );
-  return Object.assign(buildSummary(reader, session, visibility), { entries, addenda: visibleAddenda });
+  const fileIds = visibility.textShared && session.fileIds.length > 0 ? session.fileIds : undefined;
+  return Object.assign(buildSummary(reader, session, visibility), {
+    entries,
+    fileIds,
+    addenda: visibleAddenda,
+  });
 }

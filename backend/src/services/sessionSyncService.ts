@@ -15,7 +15,8 @@ import { authorize, createForbiddenError, findAuthorizedMembership, type Caller 
 import type { ServiceContext } from "./context";
 import { parseInput, ServiceError } from "./serviceError";
 import { findOmittedNotes } from "./sessionEntries";
-import { applyDeletion, applyUpsert, type RevisionOutcome, type RevisionTarget } from "./sessionRevisions";
+import { applyUpsertWithFiles } from "./sessionFiles";
+import { applyDeletion, type RevisionOutcome, type RevisionTarget } from "./sessionRevisions";
 
 /** Every conflict means that another write succeeded, so this many writers of one session can all finish. */
 const MAX_WRITE_ATTEMPTS = 20;
@@ -72,7 +73,12 @@ async function insertWithCachedChild(
   if (!child) return "conflict";
   try {
     const membership = authorize(context, caller, revision.childId, "read");
-    return await applyUpsert(context, revision, buildTarget(context, caller, membership, child));
+    return await applyUpsertWithFiles(
+      context,
+      caller,
+      revision,
+      buildTarget(context, caller, membership, child),
+    );
   } catch (error) {
     return error instanceof ServiceError ? "conflict" : buildRefusal(context, revision, error);
   }
@@ -125,7 +131,7 @@ async function applyRevision(
 
   const target = { ...buildTarget(context, caller, membership, child), stored, isResponseFull };
   if (revision.deleted) return applyDeletion(context, revision, target);
-  return applyUpsert(context, revision, {
+  return applyUpsertWithFiles(context, caller, revision, {
     ...target,
     omittedNotes: stored && findOmittedNotes(item, stored),
   });

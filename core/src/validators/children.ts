@@ -22,6 +22,7 @@ export const childSchema = z.object({
   firstName: z.string(),
   dob: dateSchema.nullable(),
   notes: z.string(),
+  photoId: idField.optional().describe("The id of a file. Absent if the child has no photo."),
   timeZone: z.string(),
   weekStartDay: z.int().describe("1 is Monday and 7 is Sunday."),
   ownerId: idField,

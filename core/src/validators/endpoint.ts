@@ -12,7 +12,7 @@ export type CachePolicy =
       query?: object;
       /** Fetched before everything else. */
       isNeededToLog?: true;
-      /** An account-level response is fetched again when a revision changes and, unless this is set, on a new date. */
+      /** An account-level response is fetched again when a revision changes and, unless this is set, after a week. */
       isDateIndependent?: true;
     };
 
@@ -51,8 +51,8 @@ export interface Endpoint {
   status?: number;
   /** Success status of a response without a body. Defaults to 204. */
   emptyStatus?: number;
-  /** Media type of a streamed download. */
-  download?: "text/csv" | "application/json";
+  /** Media type of a streamed download. "application/octet-stream" stands for that of a stored file. */
+  download?: "text/csv" | "application/json" | "application/zip" | "application/octet-stream";
 }
 
 type PathParameterName<Path extends string> = Path extends `${string}:${infer Name}/${infer Rest}`

@@ -17,6 +17,7 @@ import {
   replaceBlank,
   unreadableSchema,
 } from "./fields";
+import { fileIdsField, fileIdsSchema } from "./fileIds";
 
 export const noteKindSchema = z.enum(
   ["win", "change", "incident", "general"],
@@ -119,12 +120,13 @@ const newNoteSchema = z
     body: editableFieldsSchema.shape.body.default("").describe("May be empty only with `incident`."),
     areaKey: editableFieldsSchema.shape.areaKey.default(null),
     incident: editableFieldsSchema.shape.incident.default(null),
+    fileIds: fileIdsField,
   })
   .superRefine(checkNoteFields)
   .overwrite(clearUnusedFields);
 export type NewNote = z.output<typeof newNoteSchema>;
 
-const noteChangesSchema = createChangesSchema(editableFieldsSchema);
+const noteChangesSchema = createChangesSchema(editableFieldsSchema.extend({ fileIds: fileIdsField }));
 export type NoteChanges = z.output<typeof noteChangesSchema>;
 
 export const noteSchema = z.object({
@@ -138,6 +140,7 @@ export const noteSchema = z.object({
   audience: audienceSchema,
   areaKey: z.string().nullable(),
   incident: incidentSchema.extend({ durationMin: z.int().nullable() }).nullable(),
+  fileIds: fileIdsSchema,
   createdAt: instantSchema,
   editedAt: instantSchema.nullable(),
   deletedAt: instantSchema.nullable().describe("Null in lists. A deleted note has no content."),

@@ -11,6 +11,7 @@ import {
   pageQuerySchema,
   replaceBlank,
 } from "./fields";
+import { fileIdsField, fileIdsSchema } from "./fileIds";
 
 const postQuoteSchema = z.object({ authorName: z.string(), excerpt: z.string() });
 
@@ -29,6 +30,7 @@ export const postSchema = z.object({
     .nullable()
     .describe("The start of the post that this one replies to, unless that was deleted."),
   body: z.string(),
+  fileIds: fileIdsSchema,
   pinned: z.boolean(),
   createdAt: instantSchema,
   editedAt: instantSchema.nullable(),
@@ -41,13 +43,14 @@ export const newPostSchema = z.object({
   id: idField,
   body: createTextField("fields.postBody", { min: 1, max: LIMITS.shortText }),
   parentId: replaceBlank(idField.nullable(), null).default(null),
+  fileIds: fileIdsField,
 });
 export type NewPost = z.output<typeof newPostSchema>;
 
 export const postTextSchema = newPostSchema.pick({ body: true });
 
 const postChangesSchema = createChangesSchema(
-  postTextSchema.extend({ pinned: z.boolean(encodeMessage("validation.pinned")) }),
+  postTextSchema.extend({ pinned: z.boolean(encodeMessage("validation.pinned")), fileIds: fileIdsField }),
 );
 export type PostChanges = z.output<typeof postChangesSchema>;
 

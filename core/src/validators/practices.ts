@@ -13,6 +13,7 @@ import {
   replaceBlank,
   unreadableSchema,
 } from "./fields";
+import { fileIdsField, fileIdsSchema } from "./fileIds";
 
 export const checkInOutcomeSchema = z.enum(["done", "too-hard"], encodeMessage("practices.errors.outcome"));
 export type CheckInOutcome = z.infer<typeof checkInOutcomeSchema>;
@@ -37,6 +38,7 @@ export const practiceSchema = z.object({
   title: z.string(),
   instructions: z.string(),
   link: z.string().describe("An http or https address, or empty."),
+  fileIds: fileIdsSchema,
   timesPerWeek: z.int(),
   createdAt: instantSchema,
   endedAt: instantSchema.nullable(),
@@ -77,11 +79,15 @@ const newPracticeSchema = practiceFieldsSchema.extend({
   goalId: idField,
   instructions: practiceFieldsSchema.shape.instructions.default(""),
   link: practiceFieldsSchema.shape.link.default(""),
+  fileIds: fileIdsField,
 });
 export type NewPractice = z.output<typeof newPracticeSchema>;
 
 const practiceChangesSchema = createChangesSchema(
-  practiceFieldsSchema.extend({ isEnded: z.boolean(encodeMessage("practices.errors.isEnded")) }),
+  practiceFieldsSchema.extend({
+    isEnded: z.boolean(encodeMessage("practices.errors.isEnded")),
+    fileIds: fileIdsField,
+  }),
 );
 export type PracticeChanges = z.output<typeof practiceChangesSchema>;
 

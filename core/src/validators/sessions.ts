@@ -17,6 +17,7 @@ import {
   replaceBlank,
   unreadableSchema,
 } from "./fields";
+import { fileIdsField, fileIdsSchema } from "./fileIds";
 import { measureTypeSchema } from "./goals";
 
 export const locationTypeSchema = z.enum(
@@ -108,6 +109,7 @@ export const sessionUpsertSchema = revisionKeySchema.extend({
   groupId: replaceBlank(idField.optional(), undefined).describe(
     "Shared by the sessions of children who were seen together. An edit without it keeps the stored one.",
   ),
+  fileIds: fileIdsField,
   entries: z
     .array(entryInputSchema, encodeMessage("validation.entryList"))
     .max(
@@ -230,6 +232,7 @@ export type CompactSession = z.infer<typeof compactSessionSchema>;
 export const sessionSchema = sessionSummarySchema.extend({
   entries: z.array(goalEntrySchema),
   addenda: z.array(addendumSchema),
+  fileIds: fileIdsSchema,
 });
 export type Session = z.infer<typeof sessionSchema>;
 

@@ -22,6 +22,10 @@ export function joinSession(
     updatedAt: session.updatedAt.toISOString(),
     editCount: session.revisionHashes.length - 1,
     authorName: tables.users.find((user) => user.id === session.authorId)?.displayName ?? FORMER_MEMBER_NAME,
+    fileIds: tables.files
+      .filter((file) => file.sessionId === session.id && !file.deletedAt)
+      .sort((a, b) => a.position - b.position)
+      .map(({ id }) => id),
     entries: tables.goalEntries
       .filter((entry) => entry.sessionId === session.id)
       .map(({ id, sessionId, goalId, value, trials, stepResults, observedMinutes, voided }) => ({

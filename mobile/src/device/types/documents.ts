@@ -1,6 +1,6 @@
 export interface SharedFile {
   fileName: string;
-  mimeType: "text/plain" | "text/csv" | "application/json" | "application/pdf";
+  mimeType: string;
 }
 
 export interface DocumentOutput {

@@ -1,0 +1,141 @@
+import { randomUUID } from "node:crypto";
+import {
+  convertToMegabytes,
+  hasPermission,
+  LIMITS,
+  type FileHolder,
+  type FileMediaType,
+  type FilePreview,
+  type FileSummary,
+  type UploadQuery,
+} from "@inchstones/core";
+import type { FileRecord } from "../models/tables/files";
+import { changeHeldFiles, eraseFiles, getHolder } from "./attachments";
+import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
+import type { ServiceContext } from "./context";
+import { guardDownload } from "./downloadGuard";
+import { loadFileAccess, loadHolderAccess } from "./fileAccess";
+import { countChunks, generateContent, insertContent, readThumbnail } from "./fileContent";
+import { convertUpload } from "./fileConversion";
+import { requireBelowLimit } from "./growthLimits";
+import { ServiceError } from "./serviceError";
+
+const UNATTACHED = {
+  holderType: null,
+  postId: null,
+  noteId: null,
+  practiceId: null,
+  sessionId: null,
+  documentId: null,
+  position: 0,
+};
+
+function serializeFile({ id, mediaType, byteCount }: FileRecord): FileSummary {
+  return { id, mediaType, byteCount };
+}
+
+async function requireQuota({ store }: ServiceContext, { childId, byteCount }: FileRecord): Promise<void> {
+  const usage = await store.files.getUsage(childId);
+  requireBelowLimit("filesPerChild", usage.fileCount);
+  if (usage.byteCount + byteCount <= LIMITS.fileBytesPerChild) return;
+  const max = convertToMegabytes(LIMITS.fileBytesPerChild);
+  throw new ServiceError("limit-reached", "files.errors.quota", { max });
+}
+
+async function publishChange({ store }: ServiceContext, { type, id, childId }: FileHolder): Promise<void> {
+  if (type === "post") await store.clusterEvents.publishEvent({ type: "post.edited", childId, postId: id });
+}
+
+/** A child has one photo, which the next replaces. */
+async function attachFile(context: ServiceContext, holder: FileHolder, file: FileRecord): Promise<void> {
+  if (holder.type === "child" && file.mediaType === "application/pdf")
+    throw new ServiceError("invalid-input", "files.errors.badPhoto");
+  await changeHeldFiles(context, holder, (held) => (holder.type === "child" ? [file] : [...held, file]));
+  await publishChange(context, holder);
+}
+
+export async function uploadFile(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  { id = randomUUID(), holderType, holderId, bytes }: UploadQuery & { bytes: Uint8Array },
+): Promise<FileSummary> {
+  const content = await convertUpload(bytes);
+  const holder = holderType && holderId ? { type: holderType, id: holderId, childId } : undefined;
+  const file: FileRecord = {
+    ...UNATTACHED,
+    id,
+    childId,
+    authorId: caller.userId,
+    mediaType: content.mediaType,
+    byteCount: content.bytes.length,
+    chunkCount: countChunks(content.bytes),
+    createdAt: context.clock.now(),
+    deletedAt: null,
+  };
+
+  return runWithCircleLock(context, caller, childId, "logSession", async (transaction, { membership }) => {
+    const model = transaction.store.getModel("files");
+    const stored = await model.findRecord(id);
+    if (stored?.childId === childId && stored.authorId === caller.userId) return serializeFile(stored);
+    if (holder && (await loadHolderAccess(transaction, membership, holder)) !== "write")
+      throw new ServiceError("forbidden", "files.errors.holderUnavailable");
+    await requireQuota(transaction, file);
+    if (!(await model.insertRecord(file))) throw createForbiddenError();
+    await insertContent(transaction, id, content);
+    if (holder) await attachFile(transaction, holder, file);
+    return serializeFile(file);
+  });
+}
+
+async function loadReadableFile(
+  context: ServiceContext,
+  caller: Caller,
+  fileId: string,
+): Promise<FileRecord> {
+  const file = await context.store.getModel("files").findRecord(fileId);
+  if (!file || file.deletedAt) throw createForbiddenError();
+  const membership = authorize(context, caller, file.childId, "read");
+  if ((await loadFileAccess(context, membership, file)) === "none") throw createForbiddenError();
+  return file;
+}
+
+export async function downloadFile(
+  context: ServiceContext,
+  caller: Caller,
+  fileId: string,
+): Promise<{ mediaType: FileMediaType; chunks: AsyncIterable<Uint8Array> }> {
+  const file = await loadReadableFile(context, caller, fileId);
+  const chunks = guardDownload(context, caller, generateContent(context, file), (currentCaller) =>
+    loadReadableFile(context, currentCaller, fileId),
+  );
+  return { mediaType: file.mediaType, chunks };
+}
+
+export async function getFilePreview(
+  context: ServiceContext,
+  caller: Caller,
+  fileId: string,
+): Promise<FilePreview> {
+  const file = await loadReadableFile(context, caller, fileId);
+  return { file: serializeFile(file), thumbnail: await readThumbnail(context, fileId) };
+}
+
+export async function deleteFile(context: ServiceContext, caller: Caller, fileId: string): Promise<void> {
+  const childId = (await context.store.getModel("files").findRecord(fileId))?.childId;
+  if (!childId) throw createForbiddenError();
+  await runWithCircleLock(context, caller, childId, "logSession", async (transaction, { membership }) => {
+    const file = await transaction.store.getModel("files").lockRecord(fileId);
+    if (!file) throw createForbiddenError();
+    const access = await loadFileAccess(transaction, membership, file);
+    const isUploaderOrOwner = file.authorId === caller.userId || hasPermission(membership, "manageCircle");
+    if (access === "none" || (access === "read" && !isUploaderOrOwner)) throw createForbiddenError();
+    if (file.deletedAt) return;
+
+    const holder = getHolder(file);
+    await eraseFiles(transaction, [file]);
+    if (!holder) return;
+    await transaction.store.files.touchHolder(holder);
+    await publishChange(transaction, holder);
+  });
+}
