@@ -1,9 +1,9 @@
 import { BUNDLED_CARE_AREAS } from "@inchstones/core";
 import fc from "fast-check";
 import { Settings } from "luxon";
-import { renderPackHtml } from "../../mobile/src/screens/review/packHtml";
-import { renderPackText } from "../../mobile/src/screens/review/packText";
-import { addFamilyStatement, buildReviewPack } from "../../mobile/src/screens/review/reviewPack";
+import { renderPackHtml } from "../../mobile/src/features/pack/packHtml";
+import { renderPackText } from "../../mobile/src/features/pack/packText";
+import { addFamilyStatement, buildReviewPack } from "../../mobile/src/features/pack/reviewPack";
 import { buildGoal, buildPoints, calculateProgress } from "../support/progress";
 
 Settings.defaultLocale = "en-GB";

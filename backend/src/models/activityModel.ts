@@ -91,6 +91,7 @@ function buildScanSql(kind: ActivityKind, isUnread: boolean): string {
         `${getColumnSql(column)} ${value === null ? "is null" : `= ${escapeLiteral(String(value))}`}`,
     ),
   ];
+  if (source.conditionSql) conditions.push(source.conditionSql);
   if (!awaitsAnswer) conditions.push(`${arrivedAt} >= bounds.since`);
   return `(
     select ${itemIdColumn ? `distinct ${getColumnSql(itemIdColumn)}` : "changed.id"} as id, m.child_id as "childId",
@@ -120,7 +121,7 @@ function buildReadersSql({ memberships, since, limit }: ActivityQuery): SQL {
   return sql`
     (select ${since}::timestamptz as since, ${limit}::int as row_limit) as bounds,
     json_to_recordset(${JSON.stringify(readers)}) as reader(id uuid, "audienceKeys" text[]),
-    lateral (select user_id, child_id, created_at from memberships where id = reader.id limit 1) as m`;
+    lateral (select user_id, child_id, access, created_at from memberships where id = reader.id limit 1) as m`;
 }
 
 export function createActivityModel(database: Database): ActivityModel {

@@ -19,6 +19,8 @@ interface SourceDefinition<Name, Row, Fields> {
    * able to see. The in-memory model needs a case for it.
    */
   goalIdsSql?: string;
+  /** A further condition on the row `changed` and the membership `m`. The in-memory model needs a case for it. */
+  conditionSql?: string;
   /** The item is listed first, however old it is. */
   awaitsAnswer?: true;
   describeRecord?(record: Fields, reader: Membership): { text: string; variant?: string };

@@ -60,4 +60,15 @@ export const ACTIVITY_SOURCES: Record<ActivityKind, ActivitySource> = {
     where: { status: "waiting" },
     awaitsAnswer: true,
   }),
+
+  "review-request": defineActivitySource({
+    tableName: "reviewAreas",
+    itemIdColumn: "reviewId",
+    arrivalColumn: "createdAt",
+    actorColumn: "authorId",
+    where: { isDraft: true },
+    conditionSql: `m.access <> 'viewer'
+      and not exists (select from review_comments where review_id = changed.review_id and author_id = m.user_id)`,
+    awaitsAnswer: true,
+  }),
 };

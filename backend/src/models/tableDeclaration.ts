@@ -28,7 +28,7 @@ export interface JoinedScope {
 }
 
 /** The parts of the JSON export that `exportService.ts` builds by hand. */
-export type ExportSection = "child" | "members" | "careAreas" | "goals" | "sessions" | "posts";
+export type ExportSection = "child" | "members" | "careAreas" | "goals" | "sessions" | "posts" | "reviews";
 
 /** An array under the table's name, of the rows that the caller may read. `authorId` also gives `authorName`. */
 export interface ExportedList<Row, Fields> {

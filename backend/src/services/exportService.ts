@@ -22,6 +22,7 @@ import { listGoals } from "./goalService";
 import { listMembers } from "./memberListService";
 import { stringifyInLanguage } from "./placeholderText";
 import { loadPostSerializer } from "./postService";
+import { generateReviewPages } from "./reviewReadService";
 import { loadSessionDetails, loadSessionReader, selectVisibleSessions } from "./sessionReadService";
 
 /** Less than a list's page, because many exports can wait for their clients at once. */
@@ -118,17 +119,18 @@ export async function exportJson(
   const { members } = await listMembers(context, caller, childId);
   const source = await startExport(context, caller, childId);
   const { child, careAreas, goals, reader, sessionPages } = source;
-  const { sessions, posts, ...unpagedSections } = {
+  const { sessions, posts, reviews, ...unpagedSections } = {
     child: omit(child, ["revision"]),
     members,
     careAreas,
     goals,
     sessions: sessionPages,
     posts: generatePostPages(context, childId),
+    reviews: generateReviewPages(context, caller, childId),
   } satisfies Record<ExportSection, object>;
   const chunks = generateJsonObject(
     { exportedAt: context.clock.now().toISOString(), ...unpagedSections },
-    { sessions, posts, ...generateExportedLists(context, reader) },
+    { sessions, posts, reviews, ...generateExportedLists(context, reader) },
     context.language,
   );
   return guardExport(context, caller, source, chunks);

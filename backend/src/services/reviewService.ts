@@ -17,7 +17,7 @@ import { listGoalProgress } from "./progressService";
 import { listLatestNextSteps, sumSessionTime } from "./sessionAggregates";
 
 /** Returns `goals` as they stood at `to`, so that nothing later is presented as the period's result. */
-async function listGoalsAtPeriodEnd(
+export async function listGoalsAtPeriodEnd(
   context: ServiceContext,
   membership: CallerMembership,
   goals: Goal[],

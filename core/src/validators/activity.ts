@@ -12,6 +12,7 @@ export const activityKindSchema = z.enum([
   "note",
   "import",
   "access-request",
+  "review-request",
 ]);
 export type ActivityKind = z.infer<typeof activityKindSchema>;
 

@@ -4,9 +4,9 @@ import { openRecordStore, type RecordStore } from "./storage/recordStore";
 
 /** A stored format: a new field must be optional, so that the drafts of earlier releases still open. */
 const draftSchema = z.object({
-  kind: z.enum(["session", "addendum", "post", "note"]).default("session"),
+  kind: z.enum(["session", "addendum", "post", "note", "review"]).default("session"),
   childId: z.string(),
-  /** The session that is being edited or added to, or the note that is being edited. */
+  /** The session that is being edited or added to, the note that is being edited, or the review. */
   sessionId: z.string().optional(),
   /** A readable copy of `form`, which can be shown without access to the child. */
   text: z.string(),

@@ -21,6 +21,15 @@ const GOAL_ID_SELECTORS: Partial<Record<ActivityKind, (tables: MemoryTables, id:
     goalEntries.filter(({ sessionId }) => sessionId === id).map(({ goalId }) => goalId),
 };
 
+/** The twin of each source's `conditionSql`. */
+const CONDITIONS: Partial<
+  Record<ActivityKind, (tables: MemoryTables, membership: Membership, row: UntypedRecord) => boolean>
+> = {
+  "review-request": ({ reviewComments }, { access, userId }, { reviewId }) =>
+    access !== "viewer" &&
+    !reviewComments.some((comment) => matchesFilter(comment, { reviewId, authorId: userId })),
+};
+
 function isReadable(
   tables: MemoryTables,
   membership: Membership,
@@ -59,6 +68,7 @@ export function listSourceArrivals(
   const arrivals = (tables[tableName] as unknown as UntypedRecord[])
     .filter((row) => matchesFilter(row, filter) && row[actorColumn] && row[actorColumn] !== userId)
     .filter((row) => isReadable(tables, membership, kind, row))
+    .filter((row) => CONDITIONS[kind]?.(tables, membership, row) ?? true)
     .map((row) => {
       const arrivedAt = row[arrivalColumn] as Date;
       const item = { kind, id: row[itemIdColumn] as string, childId, arrivedAt: arrivedAt.toISOString() };

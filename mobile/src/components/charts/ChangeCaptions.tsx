@@ -1,14 +1,17 @@
+import type { Language } from "@inchstones/core";
 import type { ReactNode } from "react";
+import { runInLanguage } from "../../i18n";
 import { AppText } from "../AppText";
 import { Column } from "../Layout";
 import type { ChartData } from "./chartAxes";
 import { describeChangeCaveat, listChangeCaptions } from "./chartChanges";
 
-export function ChangeCaptions({ data }: { data: ChartData }): ReactNode {
-  const caveat = describeChangeCaveat(data);
+export function ChangeCaptions({ data, language }: { data: ChartData; language: Language }): ReactNode {
+  const captions = runInLanguage(language, () => listChangeCaptions(data));
+  const caveat = runInLanguage(language, () => describeChangeCaveat(data));
   return (
     <>
-      {listChangeCaptions(data).map(({ heading, text }) => (
+      {captions.map(({ heading, text }) => (
         <Column key={heading} accessible gap="none">
           <AppText variant="smallLabel">{heading}</AppText>
           {text ? <AppText variant="small">{text}</AppText> : null}

@@ -1,7 +1,8 @@
+import type { Language } from "@inchstones/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { describeChartScale } from "../../format/chartText";
-import { t } from "../../i18n";
+import { getLanguage, runInLanguage, t } from "../../i18n";
 import { getAreaStyle, SIZES, SPACE } from "../../theme";
 import { AppText } from "../AppText";
 import { useIsWideLayout } from "../Grid";
@@ -25,6 +26,8 @@ const ESTIMATED_INSET = 2 * SPACE.lg + 1;
 interface GoalChartProps {
   data: ChartData;
   canChooseSplit?: boolean;
+  /** For the preview of a document that is not in the app's language. */
+  language?: Language;
   onPressPoint(sessionId: string): void;
 }
 
@@ -38,7 +41,12 @@ function omitImportedPoints(points: PlottedPoint[], { progress }: ChartData): Pl
 }
 
 /** Renders nothing for a period without entries. Show `describeChart` with it, for those who cannot see it. */
-export function GoalChart({ data, canChooseSplit = true, onPressPoint }: GoalChartProps): ReactNode {
+export function GoalChart({
+  data,
+  canChooseSplit = true,
+  language = getLanguage(),
+  onPressPoint,
+}: GoalChartProps): ReactNode {
   const window = useWindowDimensions();
   const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
   const height = CHART_HEIGHT * fontScale;
@@ -50,13 +58,16 @@ export function GoalChart({ data, canChooseSplit = true, onPressPoint }: GoalCha
   // Another window may not offer the chosen split.
   const split = chosenSplit && splits.includes(chosenSplit) ? chosenSplit : suggestSplit(data.progress);
   const geometry = useMemo(
-    () => buildChartGeometry(data, { width, height, fontSize: FONT_SIZE * fontScale }, split),
-    [data, width, height, fontScale, split],
+    () =>
+      runInLanguage(language, () =>
+        buildChartGeometry(data, { width, height, fontSize: FONT_SIZE * fontScale }, split),
+      ),
+    [data, width, height, fontScale, split, language],
   );
   if (geometry.points.length === 0) return null;
 
   const { tone } = getAreaStyle(data.goal.areaKey);
-  const scaleText = describeChartScale(data.goal, data.progress);
+  const scaleText = runInLanguage(language, () => describeChartScale(data.goal, data.progress));
 
   return (
     <Column gap="sm">
@@ -92,7 +103,7 @@ export function GoalChart({ data, canChooseSplit = true, onPressPoint }: GoalCha
           onChange={setChosenSplit}
         />
       )}
-      <ChangeCaptions data={data} />
+      <ChangeCaptions data={data} language={language} />
     </Column>
   );
 }

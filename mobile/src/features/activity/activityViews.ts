@@ -66,6 +66,12 @@ const ACTIVITY_VIEWS: Record<ActivityKind, ActivityView> = {
     tone: "pink",
     getRoute: ({ childId }) => ({ name: "Circle", params: { childId } }),
   },
+  "review-request": {
+    title: "reviews.request",
+    icon: "create-outline",
+    tone: "teal",
+    getRoute: ({ childId, id }) => ({ name: "Review", params: { childId, reviewId: id } }),
+  },
 };
 
 const VARIANT_APPEARANCES: Record<string, ItemAppearance> = {

@@ -4,23 +4,18 @@ import { ActionButton } from "../../components/ActionButton";
 import { Row } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
 import { useDevice } from "../../device/DeviceContext";
-import { buildChildFileName } from "../../format/fileNames";
+import { renderPackHtml } from "../../features/pack/packHtml";
+import { renderPackText } from "../../features/pack/packText";
+import type { ReviewPack } from "../../features/pack/reviewPack";
+import { useTextSharing } from "../../features/pack/useTextSharing";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
-import { renderPackHtml } from "./packHtml";
-import { renderPackText } from "./packText";
-import type { ReviewPack } from "./reviewPack";
 
 /** The buttons are disabled while there is no `pack`. */
 export function PackActions({ pack }: { pack: ReviewPack | undefined }): ReactNode {
   const { documents } = useDevice();
-  const textFile = {
-    fileName: buildChildFileName(useCurrentChild().firstName, "review.txt"),
-    mimeType: "text/plain",
-  } as const;
   const printing = useAsyncAction(async () => pack && documents.printHtml(renderPackHtml(pack)));
-  const sharing = useAsyncAction(async () => pack && documents.shareText(textFile, renderPackText(pack)));
+  const sharing = useTextSharing(() => renderPackText(pack!));
 
   return (
     <>

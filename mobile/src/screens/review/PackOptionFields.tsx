@@ -1,23 +1,13 @@
-import { getTrailingPeriod, isAreaInScope } from "@inchstones/core";
+import { isAreaInScope } from "@inchstones/core";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { ChipGroup } from "../../components/Chips";
 import { AreaScopeField } from "../../components/form/AreaScopeField";
-import { DateTimeField } from "../../components/form/DateTimeField";
-import { FieldMessage } from "../../components/form/Field";
 import { LabeledInput } from "../../components/form/LabeledInput";
-import { Column, Row } from "../../components/Layout";
+import type { PackOptions, ParsedPackOptions } from "../../features/pack/packOptions";
+import { ParentNotesField } from "../../features/pack/ParentNotesField";
+import { PeriodFields } from "../../features/pack/PeriodFields";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
-import type { PackOptions, ParsedPackOptions } from "./packOptions";
-import { ParentNotesField } from "./ParentNotesField";
-
-const PERIOD_PRESETS = [
-  { labelKey: "review.options.monthCount", unit: "months", count: 3 },
-  { labelKey: "review.options.monthCount", unit: "months", count: 6 },
-  { labelKey: "review.options.yearCount", unit: "years", count: 1 },
-] as const;
 
 const PACK_NOTE_KINDS = ["change", "win"] as const;
 
@@ -28,44 +18,12 @@ interface PackOptionFieldsProps {
 }
 
 export function PackOptionFields({ options, errors, onChange }: PackOptionFieldsProps): ReactNode {
-  const { timeZone, membership } = useCurrentChild();
+  const { membership } = useCurrentChild();
   const areas = useCareAreas().filter(({ key }) => isAreaInScope(membership, key));
-  const presetPeriods = PERIOD_PRESETS.map(({ unit, count }) =>
-    getTrailingPeriod({ [unit]: count }, timeZone, new Date()),
-  );
 
   return (
     <>
-      <ChipGroup
-        label={t("progress.window.label")}
-        options={PERIOD_PRESETS.map(({ labelKey, count }, index) => ({
-          label: t(labelKey, { count }),
-          value: index,
-        }))}
-        value={presetPeriods.findIndex(({ from, to }) => from === options.from && to === options.to)}
-        onChange={(index) => onChange(presetPeriods[index]!)}
-      />
-      <Column gap="xs">
-        <Row wrap gap="md">
-          <View style={styles.date}>
-            <DateTimeField
-              mode="date"
-              label={t("review.options.from")}
-              value={options.from}
-              onChange={(from) => onChange({ from })}
-            />
-          </View>
-          <View style={styles.date}>
-            <DateTimeField
-              mode="date"
-              label={t("review.options.to")}
-              value={options.to}
-              onChange={(to) => onChange({ to })}
-            />
-          </View>
-        </Row>
-        <FieldMessage error={errors.dates} />
-      </Column>
+      <PeriodFields period={options} error={errors.dates} onChange={onChange} />
       <AreaScopeField
         label={t("review.options.areas")}
         scopedHint={t("review.options.areasHint")}
@@ -96,5 +54,3 @@ export function PackOptionFields({ options, errors, onChange }: PackOptionFields
     </>
   );
 }
-
-const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 150 } });

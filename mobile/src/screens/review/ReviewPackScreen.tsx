@@ -1,53 +1,20 @@
 import { getTrailingPeriod } from "@inchstones/core";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
-import { CHART_LIST_VIRTUALIZATION } from "../../features/progress/goalListItems";
+import { parsePackOptions, type PackOptions } from "../../features/pack/packOptions";
+import { listPreviewItems, PREVIEW_VIRTUALIZATION } from "../../features/pack/previewItems";
+import { addFamilyStatement } from "../../features/pack/reviewPack";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
 import { t } from "../../i18n";
 import { PackActions } from "./PackActions";
-import { PackGoalCard } from "./PackGoalCard";
 import { PackOptionFields } from "./PackOptionFields";
-import { parsePackOptions, type PackOptions } from "./packOptions";
-import { PackSectionView } from "./PackSectionView";
-import { addFamilyStatement, type PackSection, type ReviewPack } from "./reviewPack";
 import { useReviewPack } from "./useReviewPack";
-
-/** The title and the first section can both be in the viewport. */
-const PREVIEW_VIRTUALIZATION = { ...CHART_LIST_VIRTUALIZATION, initialNumToRender: 2 };
-
-interface PreviewItem {
-  id: string;
-  element: ReactElement;
-}
-
-function buildSectionItem(section: PackSection): PreviewItem {
-  return { id: section.title, element: <PackSectionView section={section} /> };
-}
-
-function listPreviewItems({
-  title,
-  subtitle,
-  openingSections,
-  goals,
-  closingSections,
-}: ReviewPack): PreviewItem[] {
-  return [
-    {
-      id: "title",
-      element: <Notice tone="neutral" icon="document-text-outline" title={title} message={subtitle} />,
-    },
-    ...openingSections.map(buildSectionItem),
-    ...(goals.length > 0 ? [buildSectionItem({ title: t("review.goals.title") })] : []),
-    ...goals.map((goal) => ({ id: goal.id, element: <PackGoalCard packGoal={goal} /> })),
-    ...closingSections.map(buildSectionItem),
-  ];
-}
 
 export function ReviewPackScreen(): ReactNode {
   const child = useCurrentChild();

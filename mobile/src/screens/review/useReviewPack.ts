@@ -2,12 +2,12 @@ import { describeAreaScope, type ReviewRequest } from "@inchstones/core";
 import { useMemo } from "react";
 import { DisplayableError } from "../../api/requestError";
 import { getQueryStatus, type QueryState } from "../../components/QueryContent";
+import { buildReviewPack, type ReviewPack } from "../../features/pack/reviewPack";
 import { hasKnownMeasure } from "../../hooks/useAllGoals";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointQuery } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
-import { buildReviewPack, type ReviewPack } from "./reviewPack";
 
 /** Only the key of the disabled query; it is never sent. */
 const EMPTY_REQUEST: ReviewRequest = { from: "", to: "", areaKeys: [] };

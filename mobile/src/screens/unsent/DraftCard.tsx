@@ -1,7 +1,8 @@
-import { hasPermission, type Permission } from "@inchstones/core";
+import { hasPermission, type MessageKey, type Permission } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { StatusTag } from "../../components/StatusTag";
+import { useReview } from "../../features/reviews/useReview";
 import { isLocalSessionLocked } from "../../features/sessions/sessionAccess";
 import { getDraftLabel } from "../../features/sync/draftLabels";
 import { UnsentCard, type CardAction } from "../../features/sync/UnsentCard";
@@ -17,26 +18,37 @@ import type { DraftKind } from "../../offline/drafts";
 
 interface DraftEditor {
   permission: Permission;
+  forbiddenMessage: MessageKey;
   openEditor(navigation: ReturnType<typeof useAppNavigation>, draft: Draft): void;
 }
 
 const DRAFT_EDITORS: Record<DraftKind, DraftEditor> = {
   session: {
+    forbiddenMessage: "unsent.draft.forbidden.session",
     permission: "logSession",
     openEditor: (navigation, { childId, sessionId }) =>
       navigation.navigate("LogSession", { childId, sessionId }),
   },
   addendum: {
+    forbiddenMessage: "unsent.draft.forbidden.addendum",
     permission: "logSession",
     openEditor: (navigation, { childId, sessionId }) =>
       sessionId && navigation.navigate("Addendum", { childId, sessionId }),
   },
   note: {
+    forbiddenMessage: "unsent.draft.forbidden.note",
     permission: "logSession",
     openEditor: (navigation, { childId, sessionId: noteId }) =>
       navigation.navigate("NoteEditor", { childId, noteId }),
   },
+  review: {
+    forbiddenMessage: "reviews.draft.closed",
+    permission: "logSession",
+    openEditor: (navigation, { childId, sessionId: reviewId }) =>
+      reviewId && navigation.navigate("ReviewComments", { childId, reviewId }),
+  },
   post: {
+    forbiddenMessage: "unsent.draft.forbidden.post",
     permission: "writeBoard",
     openEditor: (navigation, { childId }) => navigation.navigate("Board", { childId }),
   },
@@ -92,12 +104,21 @@ function SessionDraftCard({ draft, sessionId }: { draft: Draft; sessionId: strin
   return <DraftCardView draft={draft} blockedMessage={findBlockedMessage()} />;
 }
 
+/** The card of comments for a review, which may have been issued or withdrawn since. */
+function ReviewDraftCard({ draft, reviewId }: { draft: Draft; reviewId: string }): ReactNode {
+  const { data: review, isUnavailable } = useReview(draft.childId, reviewId);
+  const isClosed = isUnavailable || (review && review.status !== "draft");
+  return <DraftCardView draft={draft} blockedMessage={isClosed ? t("reviews.draft.closed") : undefined} />;
+}
+
 export function DraftCard({ draft }: { draft: Draft }): ReactNode {
   const membership = useMembership(draft.childId);
-  const { permission } = DRAFT_EDITORS[draft.kind];
+  const { permission, forbiddenMessage } = DRAFT_EDITORS[draft.kind];
 
   if (!hasPermission(membership, permission))
-    return <DraftCardView draft={draft} blockedMessage={t(`unsent.draft.forbidden.${draft.kind}`)} />;
+    return <DraftCardView draft={draft} blockedMessage={t(forbiddenMessage)} />;
+  if (draft.sessionId && draft.kind === "review")
+    return <ReviewDraftCard draft={draft} reviewId={draft.sessionId} />;
   if (draft.sessionId && draft.kind !== "note")
     return <SessionDraftCard draft={draft} sessionId={draft.sessionId} />;
   return <DraftCardView draft={draft} />;

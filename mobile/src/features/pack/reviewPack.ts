@@ -7,12 +7,12 @@ import {
   type Review,
 } from "@inchstones/core";
 import type { Table } from "../../components/charts/table";
-import { buildAreaTable } from "../../features/progress/areaTable";
-import type { Paragraph } from "../../features/progress/ParagraphList";
-import { buildReadingGuide } from "../../features/progress/readingGuide";
 import { formatDate } from "../../format/dates";
 import { t } from "../../i18n";
-import { buildPackGoals, type PackGoal } from "./packGoals";
+import { buildPackGoals, type PackGoal } from "../pack/packGoals";
+import { buildAreaTable } from "../progress/areaTable";
+import type { Paragraph } from "../progress/ParagraphList";
+import { buildReadingGuide } from "../progress/readingGuide";
 import { buildAuthorTimeTable, buildLocationTimeTable } from "./timeTables";
 
 export interface PackSection {
@@ -26,6 +26,11 @@ export interface PackSection {
 export interface ReviewPack {
   title: string;
   subtitle: string;
+  /** Shown under the subtitle. */
+  facts?: string[];
+  warnings?: string[];
+  /** Printed on a page of their own. */
+  summarySections?: PackSection[];
   openingSections: PackSection[];
   goals: PackGoal[];
   closingSections: PackSection[];
@@ -73,7 +78,7 @@ function buildNextStepsSection(review: Review, timeZone: string): PackSection {
 }
 
 /** Gives no section if there are no `notes`. */
-function buildNoteSections(title: string, notes: Note[], timeZone: string): PackSection[] {
+export function buildNoteSections(title: string, notes: Note[], timeZone: string): PackSection[] {
   const paragraphs = notes.map(({ authorName, occurredAt, body }) => ({
     heading: `${authorName}, ${formatDate(occurredAt, timeZone)}`,
     text: body,

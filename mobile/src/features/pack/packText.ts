@@ -3,7 +3,8 @@ import { splitPoints, suggestSplit } from "../../components/charts/chartSplit";
 import { describeTableRow, type Table } from "../../components/charts/table";
 import { describeAverage } from "../../format/progress";
 import { t } from "../../i18n";
-import type { PackGoal } from "./packGoals";
+import type { PackGoal } from "../pack/packGoals";
+import type { Paragraph } from "../progress/ParagraphList";
 import type { PackSection, ReviewPack } from "./reviewPack";
 
 function joinLines(lines: (string | undefined)[]): string {
@@ -14,11 +15,15 @@ function renderTable({ rows, valueHeadings }: Table): string {
   return joinLines(rows.map((row) => `- ${describeTableRow(row, valueHeadings)}`));
 }
 
+function renderParagraph({ heading, text }: Paragraph): string {
+  return joinLines([heading, text]);
+}
+
 function renderSection({ title, description, tables = [], paragraphs = [] }: PackSection): string[] {
   return [
     joinLines([title.toUpperCase(), description]),
     ...tables.map(renderTable),
-    ...paragraphs.map(({ heading, text }) => joinLines([heading, text])),
+    ...paragraphs.map(renderParagraph),
   ];
 }
 
@@ -40,6 +45,7 @@ function renderGoal({
   tags,
   sentence,
   notes,
+  comments = [],
 }: PackGoal): string {
   return joinLines([
     `${title} (${areaHeading})`,
@@ -52,13 +58,15 @@ function renderGoal({
     describeChangeCaveat(chart),
     sentence,
     ...notes,
+    ...comments.map(renderParagraph),
   ]);
 }
 
 export function renderPackText(pack: ReviewPack): string {
+  const { facts = [], warnings = [], summarySections = [] } = pack;
   const blocks = [
-    joinLines([pack.title, pack.subtitle]),
-    ...pack.openingSections.flatMap(renderSection),
+    joinLines([pack.title, pack.subtitle, ...facts, ...warnings]),
+    ...[...summarySections, ...pack.openingSections].flatMap(renderSection),
     ...(pack.goals.length > 0 ? renderSection({ title: t("review.goals.title") }) : []),
     ...pack.goals.map(renderGoal),
     ...pack.closingSections.flatMap(renderSection),

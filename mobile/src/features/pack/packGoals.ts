@@ -1,8 +1,6 @@
-import { getStartOfDate, type CareArea, type Review } from "@inchstones/core";
+import { getStartOfDate, type CareArea, type Review, type TrackedGoal } from "@inchstones/core";
 import type { ChartData } from "../../components/charts/chartAxes";
 import { buildTrendTag } from "../../components/charts/trendTagList";
-import { buildGoalListItems, type GoalListItem } from "../../features/progress/goalListItems";
-import { summarizeGoal, type GoalSummary } from "../../features/progress/goalSummary";
 import { describeChart } from "../../format/chartText";
 import { formatDate } from "../../format/dates";
 import { describeGoalTerms, describeSuccess } from "../../format/goalTerms";
@@ -15,6 +13,9 @@ import {
   formatPercent,
 } from "../../format/progress";
 import { t } from "../../i18n";
+import { buildGoalListItems, type GoalListItem } from "../progress/goalListItems";
+import { summarizeGoal, type GoalSummary } from "../progress/goalSummary";
+import type { Paragraph } from "../progress/ParagraphList";
 
 export interface PackGoal extends GoalListItem, GoalSummary {
   title: string;
@@ -25,6 +26,8 @@ export interface PackGoal extends GoalListItem, GoalSummary {
   range: string;
   sentence: string;
   notes: string[];
+  /** Only a saved review has any. */
+  comments?: Paragraph[];
 }
 
 /** The headline gives both values only for a clear change. */
@@ -89,11 +92,17 @@ function buildPackGoal(item: GoalListItem, periodStart: Date): PackGoal {
   };
 }
 
+export function isShownInPack({ progress }: TrackedGoal): boolean {
+  return progress.status === "active" || progress.entryCount > 0;
+}
+
 /** The server works out each goal's `overall` reading over the review's own period. */
-export function buildPackGoals({ goals, period }: Review, areas: CareArea[], timeZone: string): PackGoal[] {
+export function buildPackGoals(
+  { goals, period }: Pick<Review, "goals" | "period">,
+  areas: CareArea[],
+  timeZone: string,
+): PackGoal[] {
   const periodStart = getStartOfDate(period.from, timeZone);
-  const charts = goals
-    .filter(({ progress }) => progress.status === "active" || progress.entryCount > 0)
-    .map((trackedGoal) => ({ ...trackedGoal, period, timeZone }));
+  const charts = goals.filter(isShownInPack).map((trackedGoal) => ({ ...trackedGoal, period, timeZone }));
   return buildGoalListItems(charts, areas).map((item) => buildPackGoal(item, periodStart));
 }

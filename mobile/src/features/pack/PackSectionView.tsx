@@ -2,7 +2,7 @@ import { memo, type ReactNode } from "react";
 import { SummaryTable } from "../../components/charts/SummaryTable";
 import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
-import { ParagraphList } from "../../features/progress/ParagraphList";
+import { ParagraphList } from "../progress/ParagraphList";
 import type { PackSection } from "./reviewPack";
 
 export const PackSectionView = memo(function PackSectionView({

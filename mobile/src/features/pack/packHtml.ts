@@ -1,10 +1,10 @@
 import type { Table, TableRow } from "../../components/charts/table";
-import type { Paragraph } from "../../features/progress/ParagraphList";
 import { describeChartScale } from "../../format/chartText";
 import { markup, renderDocument, type Markup } from "../../format/markup";
 import { t } from "../../i18n";
-import { renderChartSvg } from "./chartSvg";
-import type { PackGoal } from "./packGoals";
+import { renderChartSvg } from "../pack/chartSvg";
+import type { PackGoal } from "../pack/packGoals";
+import type { Paragraph } from "../progress/ParagraphList";
 import type { PackSection, ReviewPack } from "./reviewPack";
 
 // `@page` names no size, so the layout follows the paper that the print dialog chooses.
@@ -34,6 +34,13 @@ const STYLESHEET = markup`
   .tags { flex: none; max-width: 55%; display: flex; flex-wrap: wrap; justify-content: flex-end; gap: 2pt 4pt; }
   .tag { padding: 0.5pt 5pt; border: 0.75pt solid #000; border-radius: 8pt; font-size: 9pt; }
   .paragraph { margin-top: 6pt; }
+  .comments { padding-left: 8pt; border-left: 0.75pt solid #999; break-before: avoid; }
+  .summary { break-after: page; font-size: 9.5pt; }
+  .summary section { break-inside: auto; }
+  .summary h2 { margin-top: 10pt; }
+  .summary table { margin: 0; }
+  .summary th, .summary td { padding: 2pt 0; }
+  .summary td { padding-left: 8pt; }
   .wording, .paragraph p { white-space: pre-wrap; unicode-bidi: plaintext; }
 `;
 
@@ -85,6 +92,7 @@ function renderGoal(packGoal: PackGoal, index: number): Markup {
     ${chart.progress.points.length > 0 && renderChartSvg(chart)}
     <p>${sentence}</p>
     <p class="detail">${notes.join(" ")}</p>
+    ${packGoal.comments && markup`<div class="comments">${packGoal.comments.map(renderParagraph)}</div>`}
   </article>`;
 }
 
@@ -95,6 +103,9 @@ export function renderPackHtml(pack: ReviewPack): string {
     body: markup`
       <h1>${pack.title}</h1>
       <p>${pack.subtitle}</p>
+      ${pack.facts?.map((text) => markup`<p>${text}</p>`)}
+      ${pack.warnings?.map((text) => markup`<p class="concern">${text}</p>`)}
+      ${pack.summarySections && markup`<div class="summary">${pack.summarySections.map(renderSection)}</div>`}
       ${pack.openingSections.map(renderSection)}
       ${pack.goals.map(renderGoal)}
       ${pack.closingSections.map(renderSection)}`,

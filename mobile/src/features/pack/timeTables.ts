@@ -1,9 +1,9 @@
-import { locationTypeSchema, type Review } from "@inchstones/core";
-import type { Table } from "../../components/charts/table";
+import { locationTypeSchema, type SavedReview } from "@inchstones/core";
+import type { Table, TableRow } from "../../components/charts/table";
 import { formatMinutes, formatNumber } from "../../format/numbers";
 import { t } from "../../i18n";
 
-type TimeTotals = Review["sessionTime"];
+type TimeTotals = SavedReview["sessionTime"];
 
 function listValueHeadings(): string[] {
   return [t("review.time.sessions"), t("review.time.time")];
@@ -14,6 +14,10 @@ function formatSums(totals: TimeTotals): string[] {
     formatNumber(totals.reduce((sum, { sessionCount }) => sum + sessionCount, 0)),
     formatMinutes(totals.reduce((sum, { minutes }) => sum + minutes, 0)),
   ];
+}
+
+export function buildTotalRow(totals: TimeTotals): TableRow {
+  return { label: t("review.time.total"), values: formatSums(totals) };
 }
 
 export function buildAuthorTimeTable(totals: TimeTotals): Table {
@@ -37,6 +41,6 @@ export function buildLocationTimeTable(totals: TimeTotals): Table {
   return {
     labelHeading: t("review.time.place"),
     valueHeadings: listValueHeadings(),
-    rows: [...rows, { label: t("review.time.total"), values: formatSums(totals) }],
+    rows: [...rows, buildTotalRow(totals)],
   };
 }

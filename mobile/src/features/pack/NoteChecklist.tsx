@@ -1,5 +1,4 @@
-import type { Note, NoteKind } from "@inchstones/core";
-import { xor } from "es-toolkit";
+import type { Note, NoteListQuery } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { Field } from "../../components/form/Field";
@@ -12,39 +11,39 @@ import { t } from "../../i18n";
 
 const MAX_LABEL_LENGTH = 100;
 
-interface ParentNotesFieldProps {
-  kind: Extract<NoteKind, "change" | "win">;
-  period: { from: string; to: string };
-  /** The ids of the ticked notes, of any kind. */
-  value: string[];
-  onChange(value: string[]): void;
+interface NoteChecklistProps {
+  label: string;
+  hint?: string;
+  filter: Pick<NoteListQuery, "kind" | "audience" | "from" | "to">;
+  isOffered?(note: Note): boolean;
+  isChecked(noteId: string): boolean;
+  onToggle(noteId: string): void;
 }
 
-/** Offers the period's parents-only notes of one kind, if there are any. */
-export function ParentNotesField({
-  kind,
-  period: { from, to },
-  value,
-  onChange,
-}: ParentNotesFieldProps): ReactNode {
+/** Renders nothing if there is no note to offer. */
+export function NoteChecklist({
+  label,
+  hint,
+  filter,
+  isOffered = () => true,
+  isChecked,
+  onToggle,
+}: NoteChecklistProps): ReactNode {
   const { id, timeZone } = useCurrentChild();
-  const query = useEndpointPages(id, "listNotes", {
-    params: { id },
-    query: { kind, audience: "parents", from, to },
-  });
-  const notes: Note[] = query.data?.pages.flatMap((page) => page.notes) ?? [];
-  if (notes.length === 0) return null;
+  const query = useEndpointPages(id, "listNotes", { params: { id }, query: filter });
+  const notes: Note[] = query.data?.pages.flatMap((page) => page.notes).filter(isOffered) ?? [];
+  if (notes.length === 0 && !query.hasNextPage) return null;
 
   return (
-    <Field label={t(`review.options.parentNotes.${kind}`)} hint={t("review.options.parentNotes.hint")}>
+    <Field label={label} hint={hint}>
       {notes.map((note) => (
         <OptionRow
           key={note.id}
           role="checkbox"
           label={truncateText(note.body, MAX_LABEL_LENGTH)}
           hint={formatDate(note.occurredAt, timeZone)}
-          isChecked={value.includes(note.id)}
-          onPress={() => onChange(xor(value, [note.id]))}
+          isChecked={isChecked(note.id)}
+          onPress={() => onToggle(note.id)}
         />
       ))}
       {query.hasNextPage && (

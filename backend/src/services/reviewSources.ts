@@ -1,0 +1,83 @@
+import { REVIEW_LIMITS, type TrackedGoal } from "@inchstones/core";
+import { groupBy, uniq } from "es-toolkit";
+import type { ReviewRecord, ReviewSources } from "../models/tables/reviews";
+import type { ServiceContext } from "./context";
+import { getReviewBounds } from "./reviewFigures";
+import { ServiceError } from "./serviceError";
+
+export function createReviewTooLargeError(): ServiceError {
+  return new ServiceError("limit-reached", "reviews.errors.tooLarge", {
+    entries: REVIEW_LIMITS.entries,
+    megabytes: REVIEW_LIMITS.snapshotBytes / 1024 ** 2,
+  });
+}
+
+export async function loadReviewSources(
+  { store }: ServiceContext,
+  review: ReviewRecord,
+  goals: TrackedGoal[],
+  timeZone: string,
+): Promise<ReviewSources> {
+  const { childId, areaKeys } = review;
+  const bounds = getReviewBounds(review, timeZone);
+  // A running total also holds everything from before the period.
+  const goalRanges = goals.map(({ goal }) => ({ goalId: goal.id, isTotal: goal.countBasis === "total" }));
+  const entrySelection = {
+    where: { voided: false, sessionVoided: false, startedAt: { lt: bounds.to } },
+    anyOf: goalRanges.map(({ goalId, isTotal }) =>
+      isTotal ? { goalId } : { goalId, startedAt: { gte: bounds.from } },
+    ),
+  };
+  const entryModel = store.getModel("goalEntries");
+  if ((await entryModel.countRecords(entrySelection)) > REVIEW_LIMITS.entries)
+    throw createReviewTooLargeError();
+  const entries = await entryModel.listRecords(entrySelection);
+  const importedGoals = await store.getModel("importedGoals").listRecords({
+    where: { childId, firstDate: { lte: review.to } },
+    anyOf: goalRanges.map(({ goalId, isTotal }) =>
+      isTotal ? { goalId } : { goalId, lastDate: { gte: review.from } },
+    ),
+  });
+  // The hours of a review of all areas also count sessions without entries.
+  const sessions = areaKeys.length === 0 ? await store.deliveries.listSessionTimes([childId], bounds) : [];
+
+  const entriesByGoalId = groupBy(entries, ({ goalId }) => goalId);
+  const listSourceIds = ({ goal, progress }: TrackedGoal): string[] =>
+    uniq([
+      ...[...(entriesByGoalId[goal.id] ?? []), ...progress.recentPoints].map(({ sessionId }) => sessionId),
+      ...importedGoals.filter(({ goalId }) => goalId === goal.id).map(({ importId }) => importId),
+    ]);
+  return {
+    sessionIds: uniq([...sessions.map(({ id }) => id), ...entries.map(({ sessionId }) => sessionId)]),
+    idsByGoalId: Object.fromEntries(goals.map((tracked) => [tracked.goal.id, listSourceIds(tracked)])),
+  };
+}
+
+/** Which figures rest on something that has since been marked as an error, deleted or undone. */
+export async function findRetractions(
+  { store }: ServiceContext,
+  { childId, status }: ReviewRecord,
+  { sessionIds, idsByGoalId }: ReviewSources,
+): Promise<{ goalIds: string[]; affectsHours: boolean }> {
+  if (status !== "issued") return { goalIds: [], affectsHours: false };
+  const [tombstones, voidedSessions, imports, voidedEntries] = await Promise.all([
+    store.getModel("sessionTombstones").listRecords({ where: { childId } }),
+    store.getModel("sessions").listRecords({ where: { childId, voided: true } }),
+    store.getModel("imports").listRecords({ where: { childId } }),
+    store
+      .getModel("goalEntries")
+      .listRecords({ where: { goalId: { in: Object.keys(idsByGoalId) }, voided: true } }),
+  ]);
+  const retractedIds = new Set(
+    [...tombstones, ...voidedSessions, ...imports.filter(({ undoneAt }) => undoneAt)].map(({ id }) => id),
+  );
+  const voidedEntryKeys = new Set(voidedEntries.map(({ goalId, sessionId }) => `${goalId} ${sessionId}`));
+  return {
+    goalIds: Object.entries(idsByGoalId)
+      .filter(([goalId, ids]) =>
+        ids.some((id) => retractedIds.has(id) || voidedEntryKeys.has(`${goalId} ${id}`)),
+      )
+      .map(([goalId]) => goalId),
+    affectsHours: sessionIds.some((id) => retractedIds.has(id)),
+  };
+}

@@ -1,0 +1,36 @@
+import { canWithdrawReview, type SavedReview } from "@inchstones/core";
+import type { ReactNode } from "react";
+import { useConfirm } from "../../components/ConfirmProvider";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { t } from "../../i18n";
+
+/** Discards a draft or withdraws an issued review. Renders nothing for a member who may not. */
+export function WithdrawButton({ review }: { review: SavedReview }): ReactNode {
+  const { membership } = useCurrentChild();
+  const requestConfirmation = useConfirm();
+  const mutation = useEndpointMutation(review.childId, "withdrawReview");
+  const action = review.issuedAt ? "withdraw" : "discard";
+
+  const submission = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t(`reviews.screen.${action}.title`),
+      message: t(`reviews.screen.${action}.message`),
+      confirmLabel: t(`reviews.screen.${action}.confirm`),
+      isDestructive: true,
+    });
+    if (isConfirmed) await mutation.mutateAsync({ params: { id: review.id } });
+  });
+
+  if (!canWithdrawReview(membership, review)) return null;
+  return (
+    <SubmitButton
+      label={t(`reviews.screen.${action}.action`)}
+      variant="plain"
+      tone="danger"
+      submission={submission}
+    />
+  );
+}
