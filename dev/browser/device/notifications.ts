@@ -12,10 +12,15 @@ const SCHEDULE_KEY = "notifications";
 const VISITS_KEY = "visit-notifications";
 const POLL_INTERVAL_MS = SECOND_MS;
 
+/** The system fires notifications by its own clock, while `DateTime.now()` is corrected by the server's. */
+function getDeviceTime(): DateTime {
+  return DateTime.fromMillis(Date.now());
+}
+
 /** A browser cannot schedule notifications, so they are shown by a timer while the page is open. */
 export function createLocalNotifications(): LocalNotifications {
   const tapListeners = new Set<(kind: NotificationKind) => void>();
-  let lastPollTime = DateTime.now();
+  let lastPollTime = getDeviceTime();
 
   function showNotification(
     kind: NotificationKind,
@@ -33,7 +38,7 @@ export function createLocalNotifications(): LocalNotifications {
   }
 
   function showDueNotifications(): void {
-    const now = DateTime.now();
+    const now = getDeviceTime();
     const schedule: WeeklyNotification[] = JSON.parse(localStorage.getItem(SCHEDULE_KEY) ?? "[]");
     for (const entry of schedule.filter(({ weekday }) => weekday === now.weekday)) {
       const dueTime = now.set({ hour: entry.hour, minute: entry.minute }).startOf("minute");
