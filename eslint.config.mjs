@@ -20,7 +20,7 @@ const NO_HTTP = {
   message: "This layer knows no HTTP.",
 };
 const NO_NATIVE_MODULES = {
-  regex: "^expo-(?!font|status-bar)|^@react-native-(async-storage|community)/|/phone/",
+  regex: "^expo-(?!font|image$|status-bar)|^@react-native-(async-storage|community)/|/phone/",
   message: "Use the Device that the entry point hands in.",
 };
 

@@ -10,7 +10,7 @@ import {
 export type CallEndpoint = <Name extends EndpointName>(
   name: Name,
   params?: Record<string, string>,
-  body?: EndpointInput<Endpoints[Name], "body">,
+  body?: EndpointInput<Endpoints[Name], "body"> | Blob,
 ) => Promise<EndpointResponse<Endpoints[Name]>>;
 
 export type DurationListener = (name: EndpointName, durationMs: number) => void;
@@ -30,8 +30,8 @@ export function createApiClient(
     const startTime = performance.now();
     const response = await fetch(serverUrl + buildEndpointPath(endpoint, params), {
       method: endpoint.method,
-      headers: buildHeaders(token),
-      body: JSON.stringify(body),
+      headers: { ...buildHeaders(token), ...(body instanceof Blob && { "content-type": body.type }) },
+      body: body instanceof Blob ? body : JSON.stringify(body),
     });
     const text = await response.text();
     if (!response.ok) throw new Error(`${name} returned ${response.status}: ${text}`);

@@ -1,8 +1,7 @@
-import { modelName } from "expo-device";
-import { pickFile } from "./src/device/phone/filePicker";
 import "./src/device/phone/intlPolyfills";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { setStringAsync } from "expo-clipboard";
+import { modelName } from "expo-device";
 import { selectionAsync } from "expo-haptics";
 import { getCalendars, getLocales, Weekday } from "expo-localization";
 import { AccessibilityInfo, Appearance, Linking } from "react-native";
@@ -11,9 +10,11 @@ import { QrScanner } from "./src/components/phone/QrScanner";
 import { subscribeToConnectivity } from "./src/device/phone/connectivity";
 import { deviceCrypto } from "./src/device/phone/crypto";
 import { createDocumentOutput } from "./src/device/phone/documents";
+import { pickFile } from "./src/device/phone/filePicker";
 import { keepScreenAwake } from "./src/device/phone/keepAwake";
 import { subscribeToLinks } from "./src/device/phone/links";
 import { createLocalNotifications } from "./src/device/phone/notifications";
+import { createPhotoPicker } from "./src/device/phone/photoPicker";
 import { screenLock } from "./src/device/phone/screenLock";
 import { secrets } from "./src/device/phone/secrets";
 import { openSocket } from "./src/device/phone/socket";
@@ -46,6 +47,7 @@ export function createPhoneDevice(apiUrl: string): Device {
     copyText: setStringAsync,
     keepScreenAwake,
     pickFile,
+    pickPhoto: createPhotoPicker(),
     modelName: modelName ?? undefined,
     screenLock,
     openUrl: (url) => Linking.openURL(url),

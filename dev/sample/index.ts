@@ -6,6 +6,7 @@ import { hashEmail } from "../../backend/src/services/emailCodeService";
 import { findMailedCode } from "../mailedCode";
 import { createCircles } from "./circles";
 import { PEOPLE, SAMPLE_PASSWORD, SAMPLE_WEEK_COUNT } from "./content";
+import { createFiles } from "./files";
 import { createPosts, logSessions, updateGoals } from "./history";
 import { importEarlierResults } from "./imports";
 import { createNotes } from "./notes";
@@ -62,6 +63,7 @@ export async function createSampleData({
   setServerTime(DateTime.now());
   await createPracticesAndSeenMarks(people, maya);
   await createSchedule(people, { maya, leo }, firstDay);
+  await createFiles(people, maya);
 }
 
 /** Uses a temporary server, whose clock can be set. */

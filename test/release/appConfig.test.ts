@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { join } from "node:path";
 import { APP_SCHEME } from "@inchstones/core";
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "../../dev/expo";
+import appConfig from "../../mobile/app.json";
 
 let manifest, gradleProperties, infoPlist, entitlements;
 
@@ -16,6 +17,12 @@ beforeAll(() => {
   gradleProperties = android.gradleProperties;
   ({ infoPlist, entitlements } = ios);
 });
+
+function listUsageDescriptionKeys() {
+  return Object.keys(infoPlist)
+    .filter((key) => key.endsWith("UsageDescription"))
+    .sort();
+}
 
 describe("the resolved Android manifest", () => {
   test("turns backup off", () => {
@@ -34,6 +41,8 @@ describe("the resolved Android manifest", () => {
     expect(requested.sort()).toEqual([
       "android.permission.CAMERA",
       "android.permission.INTERNET",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
       "android.permission.VIBRATE",
     ]);
   });
@@ -54,10 +63,12 @@ test("Android's AsyncStorage has room for unsent work beside a full cache", () =
 });
 
 describe("the resolved iOS configuration", () => {
-  test("has a usage description for the camera only", () => {
-    expect(Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription"))).toEqual([
-      "NSCameraUsageDescription",
-    ]);
+  test("has a usage description for the camera and Face ID only", () => {
+    expect(listUsageDescriptionKeys()).toEqual(["NSCameraUsageDescription", "NSFaceIDUsageDescription"]);
+  });
+
+  test("has each usage description in Spanish", () => {
+    expect(Object.keys(appConfig.expo.locales.es.ios).sort()).toEqual(listUsageDescriptionKeys());
   });
 
   test("has no transport security exception", () => {

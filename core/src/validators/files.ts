@@ -47,21 +47,18 @@ const filePreviewSchema = z.object({
 });
 export type FilePreview = z.infer<typeof filePreviewSchema>;
 
-export const documentFieldsSchema = z.object({
+export const editableDocumentSchema = z.object({
   title: createLineField("files.fields.title", { min: 1, max: LIMITS.goalTitleMax }),
   audience: audienceSchema,
   areaKey: replaceBlank(areaKeyField.nullable(), null).describe("Kept only if `audience` is `area`."),
-});
-export type DocumentFields = z.output<typeof documentFieldsSchema>;
-
-const editableDocumentSchema = documentFieldsSchema.extend({
   fileIds: fileIdListField.min(1, encodeMessage("files.errors.noFile")),
 });
+export type DocumentFields = z.output<typeof editableDocumentSchema>;
 
 const newDocumentSchema = editableDocumentSchema.extend({
   id: idField,
   audience: audienceSchema.default("parents"),
-  areaKey: documentFieldsSchema.shape.areaKey.default(null),
+  areaKey: editableDocumentSchema.shape.areaKey.default(null),
 });
 export type NewDocument = z.output<typeof newDocumentSchema>;
 

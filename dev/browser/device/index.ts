@@ -8,6 +8,7 @@ import { documents } from "./documents";
 import { pickFile } from "./filePicker";
 import { keepScreenAwake } from "./keepAwake";
 import { createLocalNotifications } from "./notifications";
+import { pickPhoto } from "./photoPicker";
 import { QrScanner } from "./QrScanner";
 import { screenLock } from "./screenLock";
 import { openSocket } from "./socket";
@@ -68,6 +69,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     copyText: (text) => navigator.clipboard.writeText(text),
     keepScreenAwake,
     pickFile,
+    pickPhoto,
     modelName: "Browser",
     screenLock,
     openUrl: async (url) => window.open(url, "_blank", "noopener"),

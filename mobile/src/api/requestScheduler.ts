@@ -5,6 +5,8 @@ import { createReadBatcher } from "./readBatcher";
 /** An upload that hangs must not hold up the screens. */
 const MAX_READ_DELAY_MS = 2 * SECOND_MS;
 const BACKGROUND_TIMEOUT_MS = MINUTE_MS;
+/** Screens wait for neither: an opening is sent just as one loads, and a photo takes too long. */
+const UNTRACKED_WRITES: EndpointName[] = ["recordOpenings", "uploadFile"];
 
 /** Shares a weak connection: unsent work goes first, then what the screens read, then background reads. */
 export interface RequestScheduler {
@@ -55,8 +57,7 @@ export function createRequestScheduler(client: ServerClient): RequestScheduler {
     outboxClient: {
       callEndpoint(name, input, options) {
         const request = client.callEndpoint(name, input, options);
-        // An opening is sent just as the child's screen loads, and is not the user's work.
-        return name === "recordOpenings" ? request : trackRequest(uploads, request);
+        return UNTRACKED_WRITES.includes(name) ? request : trackRequest(uploads, request);
       },
     },
     screenClient: {

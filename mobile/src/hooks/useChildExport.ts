@@ -6,7 +6,7 @@ import { useAsyncAction } from "./useAsyncAction";
 import { useChildren } from "./useChildren";
 import { useDownload } from "./useDownload";
 
-const EXPORT_ENDPOINTS = { json: "exportJson", csv: "exportCsv" } as const;
+const EXPORT_ENDPOINTS = { json: "exportJson", csv: "exportCsv", zip: "exportZip" } as const;
 
 export type ExportFormat = keyof typeof EXPORT_ENDPOINTS;
 

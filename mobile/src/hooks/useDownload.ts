@@ -16,6 +16,8 @@ type ShareDownload = <Name extends DownloadName>(
   name: Name,
   input: ApiInput<Name>,
   fileName: string,
+  /** Replaces the endpoint's `download`. */
+  mediaType?: string,
 ) => Promise<void>;
 
 /** Returns a function that streams an endpoint's file to the share sheet. */
@@ -24,7 +26,7 @@ export function useDownload(): ShareDownload {
   const { client } = useAccount();
   const { token } = useCredentials();
 
-  return async (name, input, fileName) => {
+  return async (name, input, fileName, mediaType) => {
     // A native download reports no status, so an ordinary request first detects a lost connection or a 401.
     await client.callEndpoint("getAccount", {});
 
@@ -33,7 +35,7 @@ export function useDownload(): ShareDownload {
     const url = axios.getUri({ baseURL: apiUrl, url: buildEndpointPath(endpoint, params), params: query });
     try {
       await documents.shareDownload(
-        { fileName, mimeType: endpoint.download },
+        { fileName, mimeType: mediaType ?? endpoint.download },
         url,
         buildRequestHeaders(token),
       );

@@ -16,6 +16,8 @@ import { CircleScreen } from "../screens/circle/CircleScreen";
 import { InviteScreen } from "../screens/circle/InviteScreen";
 import { LinkOrgScreen } from "../screens/circle/LinkOrgScreen";
 import { MemberScreen } from "../screens/circle/MemberScreen";
+import { DocumentEditorScreen } from "../screens/documents/DocumentEditorScreen";
+import { DocumentsScreen } from "../screens/documents/DocumentsScreen";
 import { GoalEditorScreen } from "../screens/goals/GoalEditorScreen";
 import { GoalsScreen } from "../screens/goals/GoalsScreen";
 import { ChildHomeScreen } from "../screens/home/ChildHomeScreen";
@@ -112,6 +114,8 @@ export function ChildrenStack({
       <Stack.Screen name="AllowanceEditor" component={AllowanceEditorScreen} />
       <Stack.Screen name="Week" component={WeekScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Documents" component={DocumentsScreen} />
+      <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
     </Stack.Navigator>
   );
 }

@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { DocumentOutput } from "./documents";
 import type { PickFile } from "./filePicker";
 import type { LocalNotifications } from "./notifications";
+import type { PickPhoto } from "./photoPicker";
 import type { ScreenLock } from "./screenLock";
 import type { OpenSocket } from "./socket";
 import type { DeviceCrypto, KeyValueStorage, SecretStorage } from "./storage";
@@ -51,6 +52,7 @@ export interface Device {
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): Unsubscribe;
   pickFile: PickFile;
+  pickPhoto: PickPhoto;
   /** Such as "Pixel 9". Never the name that its owner gave it. */
   modelName: string | undefined;
   screenLock: ScreenLock;

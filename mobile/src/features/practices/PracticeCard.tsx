@@ -11,6 +11,7 @@ import { formatDate } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { t } from "../../i18n";
 import { SPACE } from "../../theme";
+import { HeldFiles } from "../files/HeldFiles";
 import { CheckInControls } from "./CheckInControls";
 import { PracticeDetails } from "./PracticeDetails";
 import type { PracticeProps } from "./practiceProps";
@@ -64,6 +65,7 @@ export function PracticeCard({ childLabel, ...props }: PracticeProps & { childLa
         </Touchable>
         {link ? <PracticeLink link={link} /> : null}
       </Column>
+      <HeldFiles type="practice" record={practice} title={title} size={88} />
       {isExpanded && <PracticeDetails {...props} />}
       {canCheckIn && <CheckInControls {...props} />}
     </Panel>

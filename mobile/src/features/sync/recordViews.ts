@@ -4,6 +4,7 @@ import { t } from "../../i18n";
 import type { OutboxKindName, OutboxRecord } from "../../offline/outbox/kinds";
 import type { SessionLabels } from "../../offline/outbox/kinds/session";
 import { buildSeenMarkView } from "../activity/seenMarkView";
+import { buildPhotoView } from "../files/photoRecordView";
 import { buildNoteView } from "../notes/noteRecordView";
 import { buildCheckInView } from "../practices/checkInView";
 import { buildVisitView } from "../schedule/visitRecordView";
@@ -112,6 +113,7 @@ const VIEW_BUILDERS: {
   seenMark: buildSeenMarkView,
   checkIn: buildCheckInView,
   opening: buildOpeningView,
+  photo: buildPhotoView,
 };
 
 export function buildRecordView<Name extends OutboxKindName>(

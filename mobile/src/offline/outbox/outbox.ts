@@ -6,6 +6,7 @@ import type { Batch } from "./batches";
 import { getKind, type OutboxChange } from "./kinds";
 import type { SyncFailure } from "./outboxRecord";
 import { openOutboxStore, type OutboxStore } from "./outboxStore";
+import type { Lane } from "./recordLists";
 import { describeRequestFailure, describeTransientFailure } from "./syncFailures";
 
 interface OutboxOptions {
@@ -32,8 +33,6 @@ export interface Outbox extends Pick<OutboxStore, "records" | "unreadableIds" | 
 
 export async function openOutbox({ storage, client, queryClient, isOnline }: OutboxOptions): Promise<Outbox> {
   const store = await openOutboxStore(storage);
-  const runSync = pLimit(1);
-  let waitingSync: Promise<void> | undefined;
   let isStopped = false;
 
   /** Returns the failure of each record, or null for one that was acknowledged. */
@@ -50,10 +49,10 @@ export async function openOutbox({ storage, client, queryClient, isOnline }: Out
     }
   }
 
-  async function sendAllBatches(): Promise<void> {
+  async function sendAllBatches(lane: Lane): Promise<void> {
     const attemptedRevisions = new Set<unknown>();
     while (!isStopped && isOnline()) {
-      const batch = await store.beginBatch(attemptedRevisions);
+      const batch = await store.beginBatch(lane, attemptedRevisions);
       if (!batch || isStopped) return;
       const failures = await sendBatch(batch);
       for (const [index, record] of batch.entries()) {
@@ -63,13 +62,23 @@ export async function openOutbox({ storage, client, queryClient, isOnline }: Out
     }
   }
 
-  /** One sync runs at a time. All the calls made during it share the one that follows. */
+  /** One sync of `lane` runs at a time. All the calls made during it share the one that follows. */
+  function createLaneSync(lane: Lane): () => Promise<void> {
+    const runSync = pLimit(1);
+    let waitingSync: Promise<void> | undefined;
+    return () => {
+      waitingSync ??= runSync(() => {
+        waitingSync = undefined;
+        return sendAllBatches(lane);
+      });
+      return waitingSync;
+    };
+  }
+  const syncText = createLaneSync("text");
+  const syncAttachments = createLaneSync("attachments");
+
   function syncRecords(): Promise<void> {
-    waitingSync ??= runSync(() => {
-      waitingSync = undefined;
-      return sendAllBatches();
-    });
-    return waitingSync;
+    return syncText().then(syncAttachments);
   }
 
   return {

@@ -45,6 +45,8 @@ export interface OutboxKind<Change extends { kind: string; revision: unknown }, 
   isSilent?: boolean;
   /** The outbox holds the latest change for each id. */
   getId(revision: Change["revision"]): string;
+  /** Makes the kind an attachment, which waits while the record with the returned key is queued and delays no other. */
+  getHolderKey?(revision: Change["revision"]): string;
   /** Without this, each request carries one revision, and a refusal of the request is a refusal of that revision. */
   batching?: {
     maxSize: number;

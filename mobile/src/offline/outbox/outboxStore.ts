@@ -3,6 +3,7 @@ import type { KeyValueStorage } from "../../device/types/storage";
 import { openRecordStore, type RecordStore } from "../storage/recordStore";
 import { selectFirstBatch, type Batch } from "./batches";
 import {
+  getHolderKey,
   getKind,
   getRecordKey,
   OUTBOX_KINDS,
@@ -11,7 +12,7 @@ import {
   type OutboxRecord,
 } from "./kinds";
 import { isSendable, mayBeDelivered, type SyncFailure } from "./outboxRecord";
-import { omitHeldRecords } from "./recordLists";
+import { listLaneRecords, type Lane } from "./recordLists";
 import { describeTransientFailure } from "./syncFailures";
 
 type DiscardResult = "discarded" | "already-sent";
@@ -21,13 +22,14 @@ export interface OutboxStore extends Pick<RecordStore<OutboxRecord>, "records" |
   /** Replaces the queued change with the same id. Without `dependents`, it keeps those of that change. */
   saveChange(change: OutboxChange, dependents?: OutboxChange[]): Promise<void>;
   /**
-   * Removes the record and its dependents. If it may have been delivered, its withdrawal takes its place.
+   * Removes the record, its dependents and the attachments that wait for it. If it may have been delivered, its
+   * withdrawal takes its place.
    * `shown` is the record that the user was asked about, which may have been acknowledged since.
    */
   discardRecord(key: string, shown?: OutboxRecord): Promise<DiscardResult>;
   clearFailure(key: string): Promise<void>;
   /** Picks the next records to send, and stores that they may be delivered. Returns them as they were before. */
-  beginBatch(skippedRevisions: ReadonlySet<unknown>): Promise<Batch | undefined>;
+  beginBatch(lane: Lane, skippedRevisions: ReadonlySet<unknown>): Promise<Batch | undefined>;
   /** Applies the answer to a record from `beginBatch`. A null `failure` is an acknowledgement. */
   settleRecord(sent: OutboxRecord, failure: SyncFailure | null): Promise<void>;
   /** Resolves after every write that has been requested. */
@@ -68,6 +70,12 @@ export async function openOutboxStore(storage: KeyValueStorage): Promise<OutboxS
     if (!withdrawal || record.dependents?.length) return "already-sent";
     await writeChange(withdrawal);
     return "discarded";
+  }
+
+  async function removeAttachments(holderKey: string): Promise<void> {
+    for (const record of store.records.getValue())
+      if (record.isUndelivered && getHolderKey(record) === holderKey)
+        await store.removeRecord(getRecordKey(record));
   }
 
   async function markAsSent(record: OutboxRecord): Promise<void> {
@@ -120,6 +128,7 @@ export async function openOutboxStore(storage: KeyValueStorage): Promise<OutboxS
         if (shown && !queued) return withdrawAcknowledged(shown);
         const withdrawal = queued && mayBeDelivered(queued) && getKind(queued).buildWithdrawal?.(queued);
         await (withdrawal ? writeChange(withdrawal, []) : store.removeRecord(key));
+        await removeAttachments(key);
         return "discarded";
       }),
 
@@ -129,9 +138,9 @@ export async function openOutboxStore(storage: KeyValueStorage): Promise<OutboxS
         if (record) await store.saveRecord(key, { ...record, failure: null });
       }),
 
-    beginBatch: (skippedRevisions) =>
+    beginBatch: (lane, skippedRevisions) =>
       runWrite(async () => {
-        const candidates = omitHeldRecords(store.records.getValue()).filter(
+        const candidates = listLaneRecords(store.records.getValue(), lane).filter(
           (record) => isSendable(record) && !skippedRevisions.has(record.revision),
         );
         const batch = selectFirstBatch(candidates);

@@ -1,4 +1,4 @@
-import { getKind, getRecordKey, type OutboxKindName, type OutboxRecord } from "./kinds";
+import { getHolderKey, getKind, getRecordKey, type OutboxKindName, type OutboxRecord } from "./kinds";
 import { isSendable } from "./outboxRecord";
 
 export function filterByKind<Name extends OutboxKindName>(
@@ -25,6 +25,18 @@ function omitReplacedRecords(records: OutboxRecord[], dependents: OutboxRecord[]
 /** A record that a dependent will replace is held, so that a session on its way to the wrong child is never sent. */
 export function omitHeldRecords(records: OutboxRecord[]): OutboxRecord[] {
   return omitReplacedRecords(records, listDependents(records));
+}
+
+/** Each lane has one request in flight, so that text never waits for an upload. */
+export type Lane = "text" | "attachments";
+
+/** The records that `lane` may send now. */
+export function listLaneRecords(records: OutboxRecord[], lane: Lane): OutboxRecord[] {
+  const queuedKeys = new Set(records.map(getRecordKey));
+  return omitHeldRecords(records).filter((record) => {
+    const holderKey = getHolderKey(record);
+    return holderKey === undefined ? lane === "text" : lane === "attachments" && !queuedKeys.has(holderKey);
+  });
 }
 
 /** The records that the banner counts and Unsent work lists. */

@@ -57,7 +57,7 @@ export interface Author extends Pick<User, "id" | "displayName"> {
 function predictSession(
   revision: SessionUpsert,
   author: Author,
-  stored: (SessionSummary & Partial<Pick<Session, "addenda">>) | undefined,
+  stored: (SessionSummary & Partial<Pick<Session, "addenda" | "fileIds">>) | undefined,
 ): Session {
   const { deleted, isPrivate, entries, ...fields } = revision;
   const storedLockTime = stored && new Date(stored.lockedAt);
@@ -76,6 +76,7 @@ function predictSession(
     createdAt: stored?.createdAt ?? fields.updatedAt,
     entries: entries.map((entry) => ({ ...entry, sessionId: fields.id, voided: false })),
     addenda: stored?.addenda ?? [],
+    fileIds: stored?.fileIds,
   };
 }
 

@@ -37,7 +37,7 @@ export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
   const userId = useCredentials().user.id;
   const board = useBoard(child.id);
   const { timeline, pins, isOffline, updatePost, deletePost } = board;
-  const { draft, dispatch, sendDraft } = usePostDraft(board, route.params.draftText);
+  const { draft, dispatch, newPhotos, sendDraft } = usePostDraft(board, route.params.draftText);
   const [menuPostId, setMenuPostId] = useState<string | null>(null);
   const [editedPost, setEditedPost] = useState<Post>();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -78,7 +78,15 @@ export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
     // Text typed before the member was made a viewer stays on the screen.
     if (canWrite || draft.text.trim() !== "") {
       const parent = findLoadedPost(board, draft.parentId);
-      return <PostComposer draft={draft} dispatch={dispatch} parent={parent} sendDraft={submitDraft} />;
+      return (
+        <PostComposer
+          draft={draft}
+          dispatch={dispatch}
+          newPhotos={newPhotos}
+          parent={parent}
+          sendDraft={submitDraft}
+        />
+      );
     }
     return (
       <AppText variant="small" tone="neutral" style={styles.readOnlyNote}>

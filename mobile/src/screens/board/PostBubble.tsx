@@ -11,6 +11,7 @@ import { Column, Row } from "../../components/Layout";
 import { StatusTag } from "../../components/StatusTag";
 import { Touchable } from "../../components/Touchable";
 import { QuotedPost } from "../../features/board/QuotedPost";
+import { HeldFiles } from "../../features/files/HeldFiles";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { t } from "../../i18n";
 import { RADII, SPACE, usePalette, type IconName } from "../../theme";
@@ -132,6 +133,7 @@ export function PostBubble({ post, timeText, actions }: PostBubbleProps): ReactN
         <AppText selectable tone={post.body && !post.unreadable ? undefined : "neutral"}>
           {post.unreadable ? t("board.post.unreadable") : post.body || t("board.post.removed")}
         </AppText>
+        <HeldFiles type="post" record={post} size={88} canRemove={actions?.hasMenu(post)} />
         {actions && <PostActionRow post={post} actions={actions} />}
       </Column>
     </Row>

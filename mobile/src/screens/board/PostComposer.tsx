@@ -4,6 +4,8 @@ import type { TextInput } from "react-native";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { useAnnouncement } from "../../components/useAnnouncement";
+import { AddPhotoButton } from "../../features/files/AddPhotoButton";
+import { FileRow } from "../../features/files/FileRow";
 import { t } from "../../i18n";
 import { PostInput, PostInputHeader } from "./PostInput";
 import type { PostDraftControls } from "./usePostDraft";
@@ -13,9 +15,16 @@ interface PostComposerProps extends PostDraftControls {
   parent: Post | undefined;
 }
 
-export function PostComposer({ draft, dispatch, sendDraft, parent }: PostComposerProps): ReactNode {
+export function PostComposer({
+  draft,
+  dispatch,
+  sendDraft,
+  newPhotos,
+  parent,
+}: PostComposerProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const { text, parentId, status, errorMessage } = draft;
+  const promptKey = parentId ? "board.composer.writeReply" : "board.composer.writePost";
   useAnnouncement(status === "diverged" ? t("board.composer.diverged") : undefined);
 
   useEffect(() => {
@@ -37,10 +46,17 @@ export function PostComposer({ draft, dispatch, sendDraft, parent }: PostCompose
           onCancel={() => dispatch({ type: "parentChanged", parentId: null })}
         />
       )}
+      <FileRow
+        childId={newPhotos.holder.childId}
+        files={newPhotos.photos}
+        size={48}
+        onRemove={newPhotos.removePhoto}
+      />
       <PostInput
+        leading={<AddPhotoButton isIconOnly onPicked={newPhotos.addPhoto} />}
         ref={inputRef}
         label={t("board.composer.writePost")}
-        placeholder={parentId ? t("board.composer.writeReply") : t("board.composer.writePost")}
+        placeholder={t(newPhotos.isDirty ? "files.captionPrompt" : promptKey)}
         value={text}
         onChangeText={(nextText) => dispatch({ type: "textChanged", text: nextText })}
         submitLabel={t("board.composer.submit")}

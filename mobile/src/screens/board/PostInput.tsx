@@ -42,11 +42,13 @@ interface PostInputProps {
   autoFocus?: boolean;
   value: string;
   onChangeText(text: string): void;
+  /** A control before the input. */
+  leading?: ReactNode;
   submitLabel: string;
   submission: Submission;
 }
 
-export function PostInput({ submitLabel, submission, ...inputProps }: PostInputProps): ReactNode {
+export function PostInput({ leading, submitLabel, submission, ...inputProps }: PostInputProps): ReactNode {
   const { submit, isSubmitting, errorMessage } = submission;
   const canWrite = usePermission("writeBoard");
   const hint = canWrite ? t("board.composer.audience") : t("board.composer.readOnly");
@@ -58,6 +60,7 @@ export function PostInput({ submitLabel, submission, ...inputProps }: PostInputP
   return (
     <>
       <Row style={styles.inputRow}>
+        {canWrite && leading}
         <Column fill>
           <InputBox {...inputProps} hint={hint} error={error} multiline style={styles.input} />
         </Column>

@@ -1,6 +1,7 @@
-import { useEffect, useReducer, useState, type Dispatch } from "react";
+import { useEffect, useEffectEvent, useReducer, useState, type Dispatch } from "react";
 import { getErrorMessage, RequestError } from "../../api/requestError";
 import { useDevice } from "../../device/DeviceContext";
+import { useNewPhotos, type NewPhotos } from "../../features/files/useNewPhotos";
 import type { Board } from "../../hooks/useBoard";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
@@ -11,6 +12,7 @@ import { reducePostDraft, restorePostDraft, type PostDraft, type PostDraftAction
 export interface PostDraftControls {
   draft: PostDraft;
   dispatch: Dispatch<PostDraftAction>;
+  newPhotos: NewPhotos;
   sendDraft(): Promise<void>;
 }
 
@@ -25,7 +27,8 @@ export function usePostDraft({ timeline, sendPost }: Board, suggestedText?: stri
   const { id, text, parentId } = draft;
   const isUntouched = text === suggestedText && draft.status === "editing" && !draft.errorMessage;
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
-  useDiscardGuard(hasWriteFailed);
+  const newPhotos = useNewPhotos({ type: "post", id, childId });
+  useDiscardGuard(hasWriteFailed || newPhotos.isDirty);
 
   useEffect(() => {
     // An untouched suggestion is not the user's work, so it is not listed as a draft.
@@ -37,18 +40,34 @@ export function usePostDraft({ timeline, sendPost }: Board, suggestedText?: stri
     );
   }, [saveDraft, removeDraft, childId, id, text, parentId, isUntouched]);
 
+  /** A photo that cannot be stored stays in the composer. */
+  function savePhotos(nextId: string): void {
+    newPhotos
+      .savePhotos()
+      .catch((error: unknown) =>
+        dispatch({ type: "sendFailed", id: nextId, errorMessage: getErrorMessage(error) }),
+      );
+  }
+
+  function finishPost(body: string): void {
+    const nextId = crypto.generateUuid();
+    dispatch({ type: "postStored", id, body, nextId });
+    savePhotos(nextId);
+  }
+  const onPostListed = useEffectEvent(finishPost);
+
   // A post can reach the board although its response was lost.
   const storedBody = timeline.posts.find((post) => post.id === id)?.body;
   useEffect(() => {
-    if (storedBody) dispatch({ type: "postStored", id, body: storedBody, nextId: crypto.generateUuid() });
-  }, [crypto, id, storedBody]);
+    if (storedBody) onPostListed(storedBody);
+  }, [id, storedBody]);
 
   async function sendDraft(): Promise<void> {
     dispatch({ type: "sendStarted" });
     try {
       const { body, deletedAt } = await sendPost({ id, body: text, parentId });
       if (deletedAt) return dispatch({ type: "postDeleted", id, nextId: crypto.generateUuid() });
-      dispatch({ type: "postStored", id, body, nextId: crypto.generateUuid() });
+      finishPost(body);
       // The screen may have closed meanwhile, and its effect with it.
       if (readDraft(childId)?.text.trim() === body) await removeDraft(childId);
     } catch (error) {
@@ -65,5 +84,5 @@ export function usePostDraft({ timeline, sendPost }: Board, suggestedText?: stri
     }
   }
 
-  return { draft, dispatch, sendDraft };
+  return { draft, dispatch, newPhotos, sendDraft };
 }

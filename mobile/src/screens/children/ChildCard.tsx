@@ -2,10 +2,10 @@ import type { Child } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
-import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { UnreadBadge } from "../../components/UnreadBadge";
+import { ChildAvatar } from "../../features/files/ChildPhoto";
 import { NextVisitLine } from "../../features/schedule/NextVisitLine";
 import { DraftTag } from "../../features/sessions/DraftTag";
 import { describeFamily } from "../../format/childNames";
@@ -24,7 +24,7 @@ export function ChildCard({ child, unreadCount = 0, onPress }: ChildCardProps): 
   return (
     <Panel onPress={onPress}>
       <Row gap="md">
-        <InitialsAvatar id={child.id} name={child.firstName} size={52} />
+        <ChildAvatar child={child} size={52} />
         <Column fill gap="none">
           <AppText variant="subheading">{child.firstName}</AppText>
           {child.membership.role !== "owner" && (

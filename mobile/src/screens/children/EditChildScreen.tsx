@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { Page } from "../../components/Page";
+import { ChildPhotoField } from "../../features/files/ChildPhoto";
 import { formatDate } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -17,7 +18,8 @@ import { ChildFields } from "./ChildFields";
 type ChildDetails = Omit<NewChild, "weekStartDay">;
 
 export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): ReactNode {
-  const { id, firstName, dob, notes, timeZone } = useCurrentChild();
+  const child = useCurrentChild();
+  const { id, firstName, dob, notes, timeZone } = child;
   // Edits are compared with the child as the form first showed it, not with a later refetch.
   const [original] = useState({ firstName, dob, notes, timeZone });
   const saveChanges = useSaveChanges<ChildDetails>({
@@ -61,6 +63,7 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
       footer={<SubmitButton label={t("common.saveChanges")} submission={submission} />}
     >
       <ChildFields control={form.control} />
+      <ChildPhotoField child={child} />
       <SubmitButton
         label={t("children.delete.action")}
         icon="trash-outline"

@@ -52,6 +52,7 @@ export function ExportScreen(): ReactNode {
         title={t("children.export.jsonTitle")}
         description={t("children.export.jsonDescription")}
       />
+      <ExportCard format="zip" title={t("files.export.title")} description={t("files.export.description")} />
       <Notice icon="lock-open-outline" message={t("children.export.warning")} />
     </Page>
   );

@@ -2,12 +2,12 @@ import type { Child } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { Grid } from "../../components/Grid";
-import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { Page } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
 import { ShortcutGrid } from "../../components/Tiles";
 import { UnreadableNotice } from "../../components/UnreadableNotice";
 import { SafetyAlerts } from "../../features/aboutMe/SafetyAlerts";
+import { ChildAvatar } from "../../features/files/ChildPhoto";
 import { GettingStarted } from "../../features/goals/GettingStarted";
 import { AccessEndNotice } from "../../features/members/AccessEndNotice";
 import { CircleHoldNotice } from "../../features/members/HoldNotices";
@@ -62,7 +62,7 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
     <Page
       hasColumns
       title={child.firstName}
-      titleIcon={<InitialsAvatar id={child.id} name={child.firstName} size={40} />}
+      titleIcon={<ChildAvatar child={child} size={40} />}
       caption={describeChild(child)}
       titleAction={
         <ActionButton

@@ -91,6 +91,7 @@ export function EditSessionForm({ sessionId, goals, onDiscarded }: EditSessionFo
       baseDraft={baseDraft}
       restoredDraft={restoredDraft}
       storedSession={session.isNew ? undefined : session}
+      fileIds={session.fileIds}
       confirmSave={confirmEarlierLock}
       saveSession={saveSession}
       onSaved={() => navigation.popTo("SessionDetail", { childId, sessionId })}

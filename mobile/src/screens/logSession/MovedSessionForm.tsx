@@ -7,6 +7,7 @@ import { canDeleteLocalSession } from "../../features/sessions/sessionAccess";
 import { getDistinctChildName } from "../../format/childNames";
 import { useAllGoals } from "../../hooks/useAllGoals";
 import { useChildren } from "../../hooks/useChildren";
+import { useHeldFiles } from "../../hooks/useFiles";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { useSession } from "../../hooks/useSessions";
@@ -23,6 +24,7 @@ export function MovedSessionForm({
   const { moveSession } = useSessionQueue();
   const children = useChildren().data?.children ?? [];
   const source = useSession(childId, id).data;
+  const hasPhotos = useHeldFiles({ type: "session", id, childId }, source?.fileIds).length > 0;
   const sourceGoals = useAllGoals(childId).data?.goals ?? [];
   const membership = children.find((child) => child.id === childId)?.membership;
   const sourceName = getDistinctChildName(children, childId) ?? t("logSession.move.anotherChild");
@@ -49,6 +51,7 @@ export function MovedSessionForm({
   );
   const message = [
     t("logSession.move.message"),
+    ...(hasPhotos ? [t("files.notMoved")] : []),
     ...(valueLines.length > 0 ? ["", t("logSession.move.values"), ...valueLines] : []),
   ].join("\n");
 

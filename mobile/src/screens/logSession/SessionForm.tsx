@@ -1,5 +1,7 @@
 import { memo, useState, type ReactNode } from "react";
 import { Notice } from "../../components/Notice";
+import { PhotoField } from "../../features/files/PhotoField";
+import { useNewPhotos } from "../../features/files/useNewPhotos";
 import { hasNewerVersion } from "../../features/sessionDraft/baseVersion";
 import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
 import { stopTiming } from "../../features/sessionDraft/timer";
@@ -14,6 +16,8 @@ import { useSessionSubmission, type SubmissionOptions } from "./useSessionSubmis
 
 export interface SessionFormProps extends SessionDraftOptions, SubmissionOptions {
   draftNotice?: DraftNoticeContent;
+  /** Those of the session that is being edited. */
+  fileIds?: string[];
   onDiscarded(): void;
   /** Makes `draft` the first of a group with `childIds`. Absent for a session that is being edited or moved. */
   startGroup?(draft: SessionDraft, childIds: string[]): void;
@@ -28,7 +32,8 @@ export const SessionForm = memo(function SessionForm(props: SessionFormProps): R
   const showGoals = (): void => setIsFinishing(false);
   const draftState = useSessionDraft(props);
   const { draft, startText, updateDraft, getLatestDraft, closeDraft } = draftState;
-  const submission = useSessionSubmission(draftState, props, showGoals);
+  const newPhotos = useNewPhotos({ type: "session", id: draft.id, childId: draft.childId }, props.fileIds);
+  const submission = useSessionSubmission(draftState, props, showGoals, newPhotos);
   const newSessionLayout = role === "therapist" && goals.length > 0 ? "live" : "quick";
 
   function finishSession(): void {
@@ -50,8 +55,10 @@ export const SessionForm = memo(function SessionForm(props: SessionFormProps): R
       isFinishing={isFinishing}
       onFinish={finishSession}
       onResume={showGoals}
+      photoField={<PhotoField {...newPhotos} />}
       groupAction={
-        startGroup && (
+        startGroup &&
+        !newPhotos.isDirty && (
           <GroupButton
             memberIds={[draft.childId]}
             addChildren={(childIds) => startGroup(getLatestDraft(), childIds)}

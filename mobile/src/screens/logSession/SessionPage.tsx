@@ -47,6 +47,8 @@ export interface SessionPageProps {
   tabs?: ReactNode;
   /** Beside the time and place. */
   groupAction?: ReactNode;
+  /** Under the write-up. */
+  photoField?: ReactNode;
   /** Notices about the draft, above the goals. */
   children?: ReactNode;
 }
@@ -67,6 +69,7 @@ function WriteUpFields(props: SessionPageProps): ReactNode {
         summary={isFinishing && <SummaryCard draft={draft} goals={goals} updateDraft={updateDraft} />}
         updateDraft={updateDraft}
       />
+      {props.photoField}
       <SettingSection
         startedAt={draft.startedAt}
         durationMin={draft.durationMin}

@@ -2,6 +2,7 @@ import type { Goal } from "@inchstones/core";
 import { useRef, useState } from "react";
 import { getErrorMessage } from "../../api/requestError";
 import type { Submission } from "../../components/form/SubmitButton";
+import type { NewPhotos } from "../../features/files/useNewPhotos";
 import type { StoredSession } from "../../features/sessionDraft/credit";
 import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
 import { hasEntryError, validateDraft, type DraftError } from "../../features/sessionDraft/validateDraft";
@@ -56,12 +57,13 @@ export function useSessionSubmission(
   draftState: SessionDraftState,
   { goals, storedSession, confirmSave, saveSession, onSaved }: SubmissionOptions,
   showGoals: () => void,
+  newPhotos: NewPhotos,
 ): SessionSubmission {
   const { draft, getLatestDraft, hasWriteFailed, closeDraft } = draftState;
   const child = useCurrentChild();
   const getServerTime = useServerClock();
   const resolveConflicts = useConflictResolution(draftState, goals);
-  const disableGuard = useDiscardGuard(hasWriteFailed);
+  const disableGuard = useDiscardGuard(hasWriteFailed || newPhotos.isDirty);
   const [attempt, setAttempt] = useState<SaveAttempt>();
   // A second tap can arrive before the render that disables the button.
   const isSaveStarted = useRef(false);
@@ -94,6 +96,7 @@ export function useSessionSubmission(
     setAttempt({ isSaving: true });
     try {
       await saveSession(content);
+      await newPhotos.savePhotos();
       await closeDraft();
       disableGuard();
       onSaved(content.id);

@@ -1,7 +1,9 @@
+import { canDeleteNote } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { Column, Row } from "../../components/Layout";
 import { StatusTag } from "../../components/StatusTag";
+import { HeldFiles } from "../../features/files/HeldFiles";
 import { AUDIENCE_ICONS } from "../../features/notes/noteStyles";
 import { formatAudience, listIncidentDetails } from "../../features/notes/noteText";
 import { SyncStateTag } from "../../features/sessions/SyncStateTag";
@@ -15,7 +17,7 @@ const MAX_PREVIEW_LINES = 6;
 
 /** A preview shortens the text, and names the audience only if it is not the whole circle. */
 export function NoteContent({ note, isPreview }: { note: LocalNote; isPreview?: boolean }): ReactNode {
-  const { timeZone } = useCurrentChild();
+  const { timeZone, membership } = useCurrentChild();
   const areas = useCareAreas();
   const formatWhen = isPreview && note.kind !== "incident" ? formatDay : formatDayAndTime;
   const byline = [formatWhen(note.occurredAt, timeZone), note.authorName, note.editedAt && t("notes.edited")];
@@ -41,6 +43,7 @@ export function NoteContent({ note, isPreview }: { note: LocalNote; isPreview?: 
           ))}
         </Column>
       )}
+      <HeldFiles type="note" record={note} isStatic={isPreview} canRemove={canDeleteNote(membership, note)} />
       <AppText variant="small" tone="neutral">
         {byline.filter(Boolean).join(" · ")}
       </AppText>

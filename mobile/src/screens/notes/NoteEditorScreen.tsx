@@ -8,6 +8,7 @@ import { LabeledInput } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
+import { PhotoField } from "../../features/files/PhotoField";
 import { AudiencePicker } from "../../features/notes/AudiencePicker";
 import { NOTE_STYLES } from "../../features/notes/noteStyles";
 import { t } from "../../i18n";
@@ -20,7 +21,8 @@ import { useNoteForm, type NoteFormOptions } from "./useNoteForm";
 
 function NoteForm(options: NoteFormOptions): ReactNode {
   const requestConfirmation = useConfirm();
-  const { fields, errors, isRestored, changeFields, discardDraft, submission } = useNoteForm(options);
+  const { fields, errors, isRestored, newPhotos, changeFields, discardDraft, submission } =
+    useNoteForm(options);
   const bodyInput = useRef<TextInput>(null);
 
   function chooseKind(kind: NoteFields["kind"]): void {
@@ -77,6 +79,7 @@ function NoteForm(options: NoteFormOptions): ReactNode {
         onChangeText={(body) => changeFields({ body })}
         error={errors.body}
       />
+      <PhotoField {...newPhotos} />
       <OccurredAtField
         value={fields.occurredAt}
         error={errors.occurredAt}

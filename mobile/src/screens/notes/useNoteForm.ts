@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { getErrorMessage } from "../../api/requestError";
 import type { Submission } from "../../components/form/SubmitButton";
 import { useDevice } from "../../device/DeviceContext";
+import { useNewPhotos, type NewPhotos } from "../../features/files/useNewPhotos";
 import { formatNoteText } from "../../features/notes/noteText";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -33,6 +34,7 @@ interface NoteFormState {
   fields: NoteFields;
   errors: DraftValidation["errors"];
   isRestored: boolean;
+  newPhotos: NewPhotos;
   changeFields(changes: Partial<NoteFields>): void;
   discardDraft(): void;
   submission: Submission;
@@ -57,7 +59,8 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
   const [draft, setDraft] = useState(() => restored ?? createDraft());
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [draftErrorMessage, setDraftErrorMessage] = useState<string>();
-  const disableGuard = useDiscardGuard(draftErrorMessage !== undefined);
+  const newPhotos = useNewPhotos({ type: "note", id: draft.id, childId: child.id }, note?.fileIds);
+  const disableGuard = useDiscardGuard(draftErrorMessage !== undefined || newPhotos.isDirty);
   const isSaved = useRef(false);
   const errors = hasTriedToSave ? validateDraft(draft, getContext()).errors : {};
 
@@ -84,6 +87,7 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
     const { fields } = validateDraft(draft, getContext());
     if (!fields) return;
     if (hasUnsavedWork(draft)) await saveNote(draft.id, fields, draft.original);
+    await newPhotos.savePhotos();
     // A second tap has queued the same note again, which changes nothing.
     if (isSaved.current) return;
     isSaved.current = true;
@@ -96,6 +100,7 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
   return {
     fields: draft.fields,
     errors,
+    newPhotos,
     isRestored: restored !== undefined,
     changeFields: (changes) => void replaceDraft(applyDraftChanges(draft, changes, getContext())),
     discardDraft() {

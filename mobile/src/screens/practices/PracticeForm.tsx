@@ -6,6 +6,8 @@ import { FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
+import { PhotoField } from "../../features/files/PhotoField";
+import { useNewPhotos } from "../../features/files/useNewPhotos";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
@@ -38,7 +40,8 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
     timesPerWeek: { label: t("practices.editor.timesPerWeek") },
   });
   const { form, submission } = useSchemaForm(practiceFieldsSchema, original, savePractice);
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const newPhotos = useNewPhotos({ type: "practice", id, childId }, practice?.fileIds);
+  const disableGuard = useDiscardGuard(form.formState.isDirty || newPhotos.isDirty);
 
   async function savePractice(values: PracticeFields): Promise<void> {
     if (practice)
@@ -48,6 +51,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
         sendChanges: (body) => updatePractice.mutateAsync({ params: { id }, body }),
       });
     else await createPractice.mutateAsync({ params: { id: childId }, body: { ...values, id, goalId } });
+    await newPhotos.savePhotos();
     disableGuard();
     navigation.goBack();
   }
@@ -84,6 +88,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
         hint={t("practices.editor.instructionsHint")}
         multiline
       />
+      <PhotoField {...newPhotos} />
       <FormInput
         control={form.control}
         name="timesPerWeek"

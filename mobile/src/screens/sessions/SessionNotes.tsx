@@ -1,4 +1,4 @@
-import type { Addendum, Session } from "@inchstones/core";
+import { canDeleteNote, type Addendum, type Session } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
@@ -6,6 +6,7 @@ import { Notice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
 import { StatusTag } from "../../components/StatusTag";
+import { HeldFiles } from "../../features/files/HeldFiles";
 import { formatDateAndTime } from "../../features/sessions/sessionLabels";
 import { VOIDED_TEXT_STYLE } from "../../features/sessions/VoidedTag";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -89,9 +90,11 @@ function SessionText({ session }: { session: Session }): ReactNode {
 
 /** The server returns the addenda that the reader may see, which can include their own on a hidden session. */
 export function SessionNotes({ session }: { session: Session }): ReactNode {
+  const { membership } = useCurrentChild();
   return (
     <>
       <SessionText session={session} />
+      <HeldFiles type="session" record={session} size={88} canRemove={canDeleteNote(membership, session)} />
       {session.addenda.length > 0 && (
         <Section title={t("sessions.notes.addedLater")}>
           {session.addenda.map((addendum) => (

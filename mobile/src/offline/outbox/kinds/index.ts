@@ -4,6 +4,7 @@ import { addendumKind } from "./addendum";
 import { checkInKind } from "./checkIn";
 import { noteKind } from "./note";
 import { openingKind } from "./opening";
+import { photoKind } from "./photo";
 import { reminderKind } from "./reminder";
 import { seenMarkKind } from "./seenMark";
 import { sessionKind } from "./session";
@@ -19,6 +20,7 @@ export const OUTBOX_KINDS = {
   seenMark: seenMarkKind,
   checkIn: checkInKind,
   opening: openingKind,
+  photo: photoKind,
 };
 export type OutboxKindName = keyof typeof OUTBOX_KINDS;
 
@@ -47,4 +49,9 @@ export function buildRecordKey(name: OutboxKindName, id: string): string {
 
 export function getRecordKey(change: OutboxChange): string {
   return buildRecordKey(change.kind, getKind(change).getId(change.revision));
+}
+
+/** Undefined unless `change` is an attachment. */
+export function getHolderKey(change: OutboxChange): string | undefined {
+  return getKind(change).getHolderKey?.(change.revision);
 }

@@ -1,0 +1,12 @@
+import { t } from "../../i18n";
+import type { PhotoChange } from "../../offline/outbox/kinds/photo";
+import type { RecordView } from "../sync/recordViews";
+
+export function buildPhotoView({ revision, labels }: PhotoChange): RecordView {
+  return {
+    title: labels.childName,
+    subtitle: revision.base64 ? t(`files.unsent.${revision.holder.type}`) : t("files.unsent.removal"),
+    text: "",
+    discardMessage: t(revision.base64 ? "files.unsent.discard" : "files.unsent.discardRemoval"),
+  };
+}

@@ -1,0 +1,128 @@
+import { editableDocumentSchema, type ChildDocument, type DocumentFields } from "@inchstones/core";
+import { pick } from "es-toolkit";
+import { useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { FormInput } from "../../components/form/FormFields";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { Page } from "../../components/Page";
+import { QueryContent } from "../../components/QueryContent";
+import { Notice } from "../../components/Notice";
+import { useDevice } from "../../device/DeviceContext";
+import { AudiencePicker } from "../../features/notes/AudiencePicker";
+import { formatAudience } from "../../features/notes/noteText";
+import { useCareAreas } from "../../hooks/useCareAreas";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { useSaveChanges } from "../../hooks/useSaveChanges";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
+import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
+import { DocumentFilesField } from "./DocumentFilesField";
+import { useDocuments } from "./useDocuments";
+
+const NEW_DOCUMENT: DocumentFields = { title: "", audience: "parents", areaKey: null, fileIds: [] };
+const AS_EDIT = { shouldDirty: true, shouldValidate: true };
+
+function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
+  const navigation = useAppNavigation();
+  const childId = useCurrentChild().id;
+  const areas = useCareAreas();
+  const { crypto } = useDevice();
+  const [id] = useState(() => document?.id ?? crypto.generateUuid());
+  // Edits are compared with the document as the form first showed it, not with a later refetch.
+  const [original] = useState(() => pick(document ?? NEW_DOCUMENT, editableDocumentSchema.keyof().options));
+  const createDocument = useEndpointMutation(childId, "createDocument");
+  const updateDocument = useEndpointMutation(childId, "updateDocument");
+  const saveChanges = useSaveChanges<DocumentFields>({
+    title: { label: t("files.documents.titleLabel") },
+    audience: {
+      label: t("notes.audience.title"),
+      formatValue: (value) =>
+        value === "area"
+          ? t("common.areaScope.some")
+          : formatAudience({ audience: value, areaKey: null }, areas),
+    },
+    areaKey: {
+      label: t("notes.audience.title"),
+      formatValue: (value) => formatAudience({ audience: "area", areaKey: value }, areas),
+    },
+    fileIds: {
+      label: t("files.documents.files"),
+      formatValue: ({ length }) => t("files.fileCount", { count: length }),
+    },
+  });
+  const { form, submission } = useSchemaForm(editableDocumentSchema, original, saveDocument);
+  const { audience, areaKey, fileIds } = useWatch({ control: form.control }) as DocumentFields;
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
+
+  async function saveDocument(values: DocumentFields): Promise<void> {
+    if (document)
+      await saveChanges({
+        original,
+        values,
+        sendChanges: (body) => updateDocument.mutateAsync({ params: { id }, body }),
+      });
+    else await createDocument.mutateAsync({ params: { id: childId }, body: { ...values, id } });
+    disableGuard();
+    navigation.goBack();
+  }
+
+  function addFile(fileId: string, fileName?: string): void {
+    form.setValue("fileIds", [...form.getValues("fileIds"), fileId], AS_EDIT);
+    if (fileName && !form.getValues("title"))
+      form.setValue("title", fileName.replace(/\.pdf$/i, ""), AS_EDIT);
+  }
+
+  return (
+    <Page
+      title={t(document ? "files.documents.edit" : "files.documents.add")}
+      footer={
+        <>
+          <AudiencePicker
+            value={{ audience, areaKey }}
+            onChange={(choice) => {
+              form.setValue("audience", choice.audience, AS_EDIT);
+              form.setValue("areaKey", choice.areaKey, AS_EDIT);
+            }}
+          />
+          <SubmitButton label={t("files.documents.save")} submission={submission} />
+        </>
+      }
+    >
+      <DocumentFilesField
+        fileIds={fileIds}
+        error={form.formState.errors.fileIds?.message}
+        onAdd={addFile}
+        onRemove={(removedId) =>
+          form.setValue(
+            "fileIds",
+            fileIds.filter((fileId) => fileId !== removedId),
+            AS_EDIT,
+          )
+        }
+      />
+      <FormInput
+        control={form.control}
+        name="title"
+        label={t("files.documents.titleLabel")}
+        hint={t("files.documents.titleHint")}
+      />
+    </Page>
+  );
+}
+
+export function DocumentEditorScreen({ route }: ScreenProps<"DocumentEditor">): ReactNode {
+  const { documentId } = route.params;
+  const { documents, query } = useDocuments();
+  const document = documents.find(({ id }) => id === documentId);
+  if (!documentId || document) return <DocumentForm document={document} />;
+
+  return (
+    <Page title={t("files.documents.edit")}>
+      <QueryContent query={query}>
+        {() => <Notice message={t("files.errors.documentDeleted")} />}
+      </QueryContent>
+    </Page>
+  );
+}

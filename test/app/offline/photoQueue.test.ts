@@ -1,0 +1,82 @@
+import { randomUUID } from "node:crypto";
+import { buildSession, createFamily, readSuccessBody } from "../../support/api";
+import { drawImage } from "../../support/files";
+import { waitUntil } from "../../support/wait";
+import { loseRequest, loseResponse, reconnectAndSync, sendOverHttp, setUpPhones } from "./support/fixtures";
+
+const { server, signInOnNewPhone } = setUpPhones();
+
+/** A phone without a connection, which holds a session and its photo. */
+async function queueSessionWithPhoto(base64?: string) {
+  const { owner, child } = await createFamily(server);
+  const phone = await signInOnNewPhone(owner);
+  const session = buildSession(child.id);
+  const revision = {
+    id: randomUUID(),
+    holder: { type: "session", id: session.id, childId: child.id },
+    base64: base64 ?? (await drawImage().jpeg().toBuffer()).toString("base64"),
+  };
+  phone.network.transport = loseRequest;
+  await phone.getQueue().saveSession(session);
+  await phone.getOutbox().enqueueRecord({ kind: "photo", revision, labels: { childName: "Robin" } });
+  await phone.getOutbox().syncRecords();
+  return {
+    phone,
+    session,
+    photoId: revision.id,
+    readSession: async () => (await readSuccessBody(owner.get(`/sessions/${session.id}`))).session,
+  };
+}
+
+function applyToUploads(transport) {
+  return (request) => (request.url.endsWith("/files") ? transport : sendOverHttp)(request);
+}
+
+test("a queued photo outlives a restart and follows its session", async () => {
+  const { phone, photoId, readSession } = await queueSessionWithPhoto();
+
+  await phone.restartApp();
+  await reconnectAndSync(phone);
+
+  expect((await readSession()).fileIds).toEqual([photoId]);
+});
+
+test("a photo whose response was lost arrives once", async () => {
+  const { phone, photoId, readSession } = await queueSessionWithPhoto();
+  phone.network.transport = applyToUploads(loseResponse);
+  await phone.getOutbox().syncRecords();
+
+  await reconnectAndSync(phone);
+
+  expect((await readSession()).fileIds).toEqual([photoId]);
+});
+
+test("a later session is sent while a photo's upload hangs", async () => {
+  const { phone, session } = await queueSessionWithPhoto();
+  const hangForever = jest.fn(() => new Promise(() => {}));
+  phone.network.transport = applyToUploads(hangForever);
+  void phone.getOutbox().syncRecords();
+  await waitUntil(() => hangForever.mock.calls.length > 0);
+
+  await phone.getQueue().saveSession(buildSession(session.childId));
+  await waitUntil(() => phone.getQueuedSessions().length === 0);
+
+  expect(phone.getQueuedRecords()).toMatchObject([{ kind: "photo" }]);
+});
+
+test("a refused photo stays on the phone, and its text is saved", async () => {
+  const { phone, session, readSession } = await queueSessionWithPhoto("AAAA");
+
+  await reconnectAndSync(phone);
+
+  expect(phone.getQueuedRecords()).toMatchObject([{ kind: "photo", failure: { kind: "refused" } }]);
+  expect((await readSession()).whatHappened).toBe(session.whatHappened);
+});
+
+test("discarding a session discards the photo that waits for it", async () => {
+  const { phone, session } = await queueSessionWithPhoto();
+
+  await phone.getOutbox().discardRecord(`session/${session.id}`);
+
+  expect(phone.getQueuedRecords().map(({ kind }) => kind)).not.toContain("photo");
+});
