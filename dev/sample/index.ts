@@ -12,6 +12,7 @@ import { importEarlierResults } from "./imports";
 import { createNotes } from "./notes";
 import { getSampleEmail, signUpPeople } from "./people";
 import { createPracticesAndSeenMarks } from "./practices";
+import { createReviews } from "./reviews";
 import { createSchedule } from "./schedule";
 
 /** Keeps the sample accounts' mail out of the mailbox and hands their codes to the caller. */
@@ -64,6 +65,7 @@ export async function createSampleData({
   await createPracticesAndSeenMarks(people, maya);
   await createSchedule(people, { maya, leo }, firstDay);
   await createFiles(people, maya);
+  await createReviews(people, maya);
 }
 
 /** Uses a temporary server, whose clock can be set. */

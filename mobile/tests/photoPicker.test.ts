@@ -2,14 +2,21 @@ import { Directory, File, Paths } from "expo-file-system";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { createPhotoPicker } from "../src/device/phone/photoPicker";
 
-jest.mock("expo-image-picker", () => ({ launchCameraAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
 
 const mockEncodeImage = jest.fn();
 jest.mock("expo-image-manipulator", () => {
   const createContext = (size) => ({
     resize: createContext,
     release() {},
-    renderAsync: async () => ({ ...size, release() {}, saveAsync: async () => ({ base64: mockEncodeImage(size) }) }),
+    renderAsync: async () => ({
+      ...size,
+      release() {},
+      saveAsync: async () => ({ base64: mockEncodeImage(size) }),
+    }),
   });
   return {
     SaveFormat: { JPEG: "jpeg" },

@@ -31,6 +31,11 @@ import { GoalProgressScreen } from "../screens/progress/GoalProgressScreen";
 import { ProgressScreen } from "../screens/progress/ProgressScreen";
 import { RemindersScreen } from "../screens/reminders/RemindersScreen";
 import { ReviewPackScreen } from "../screens/review/ReviewPackScreen";
+import { NewReviewScreen } from "../screens/savedReviews/NewReviewScreen";
+import { ReviewCommentsScreen } from "../screens/savedReviews/ReviewCommentsScreen";
+import { ReviewEditorScreen } from "../screens/savedReviews/ReviewEditorScreen";
+import { ReviewScreen } from "../screens/savedReviews/ReviewScreen";
+import { ReviewsScreen } from "../screens/savedReviews/ReviewsScreen";
 import { AllowanceEditorScreen } from "../screens/schedule/AllowanceEditorScreen";
 import { AppointmentEditorScreen } from "../screens/schedule/AppointmentEditorScreen";
 import { ScheduleScreen } from "../screens/schedule/ScheduleScreen";
@@ -116,6 +121,11 @@ export function ChildrenStack({
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Documents" component={DocumentsScreen} />
       <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
+      <Stack.Screen name="Reviews" component={ReviewsScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="NewReview" component={NewReviewScreen} />
+      <Stack.Screen name="ReviewEditor" component={ReviewEditorScreen} />
+      <Stack.Screen name="ReviewComments" component={ReviewCommentsScreen} />
     </Stack.Navigator>
   );
 }

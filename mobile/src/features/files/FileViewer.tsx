@@ -38,17 +38,24 @@ function FullPhoto({ file, localUri }: { file: ShownFile; localUri: string | und
 
   return (
     <>
-      <View accessible role="img" aria-label={t("files.photo")} style={[styles.frame, { aspectRatio, maxWidth: maxHeight * aspectRatio }]}>
-        <View aria-hidden style={StyleSheet.absoluteFill}><Image
-          source={source}
-          placeholder={isLocal ? undefined : { uri: localUri }}
-          placeholderContentFit="cover"
-          contentFit="contain"
-          cachePolicy="none"
-          onLoad={({ source: { width, height } }) => setAspectRatio(width / height)}
-          onError={() => setHasFailed(true)}
-          style={StyleSheet.absoluteFill}
-        /></View>
+      <View
+        accessible
+        role="img"
+        aria-label={t("files.photo")}
+        style={[styles.frame, { aspectRatio, maxWidth: maxHeight * aspectRatio }]}
+      >
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Image
+            source={source}
+            placeholder={isLocal ? undefined : { uri: localUri }}
+            placeholderContentFit="cover"
+            contentFit="contain"
+            cachePolicy="none"
+            onLoad={({ source: { width, height } }) => setAspectRatio(width / height)}
+            onError={() => setHasFailed(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
       </View>
       {hasFailed && (
         <Notice icon="cloud-offline-outline" message={t("files.viewer.failed")}>
