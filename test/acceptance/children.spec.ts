@@ -61,6 +61,7 @@ test("renaming a child keeps the notes that were saved on another device", async
   await pressButton(page, "Save changes");
 
   await expect(page.getByRole("heading", { name: "Robyn" })).toBeVisible();
+  await pressButton(page, "About me");
   await expect(getText(page, "Allergy: peanuts")).toBeVisible();
 });
 

@@ -18,7 +18,7 @@ export type AboutMeRecord = DecryptedRow<typeof aboutMe, AboutMeFields>;
 
 export const aboutMeDeclaration: TableDeclaration<typeof aboutMe, AboutMeFields> = {
   scope: ["circle"],
-  export: { fields: [...aboutMeFieldsSchema.keyof().options, "updatedAt"], orderBy: "updatedAt" },
+  export: { fields: ["id", ...aboutMeFieldsSchema.keyof().options, "updatedAt"], orderBy: "updatedAt" },
   onAuthorPurge: "foreignKeys",
   // Shown as an alert, so that a damaged page is not taken for a child without any.
   placeholder: { ...EMPTY_ABOUT_ME, otherSafety: UNREADABLE_TEXT },
