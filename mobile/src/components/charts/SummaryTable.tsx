@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACE, usePalette } from "../../theme";
@@ -7,6 +8,8 @@ import { Panel } from "../Panel";
 import { useIsStackedLayout } from "../useIsStackedLayout";
 import { describeTableRow, type Table } from "./table";
 
+/** Keeps short values in neighbouring columns apart. */
+const MIN_COLUMN_CHARACTERS = 6;
 /** Longer text wraps. */
 const MAX_COLUMN_CHARACTERS = 14;
 /** With less of the window for each column, words would break. */
@@ -17,7 +20,7 @@ function listColumnStyles({ labelHeading, valueHeadings, rows }: Table): { flex:
   const cellRows = rows.map(({ label, detail = "", values }) => [label + detail, ...values]);
   return [labelHeading, ...valueHeadings].map((heading, columnIndex) => {
     const characterCount = Math.max(heading.length, ...cellRows.map((cells) => cells[columnIndex]!.length));
-    return { flex: Math.min(characterCount, MAX_COLUMN_CHARACTERS) };
+    return { flex: clamp(characterCount, MIN_COLUMN_CHARACTERS, MAX_COLUMN_CHARACTERS) };
   });
 }
 

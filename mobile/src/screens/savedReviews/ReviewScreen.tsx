@@ -11,6 +11,7 @@ import { useMemo, useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { Field } from "../../components/form/Field";
 import { SubmitButton } from "../../components/form/SubmitButton";
+import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { Section } from "../../components/Section";
@@ -37,12 +38,13 @@ function DraftNotice({ review }: { review: SavedReview }): ReactNode {
   const names = uniq(review.comments.map(({ authorName }) => authorName)).join(", ");
   const sentences = [t("reviews.screen.draftHint"), names && t("reviews.screen.written", { names })];
   return (
-    <Notice
-      tone="neutral"
-      icon="create-outline"
-      title={t("reviews.status.draft")}
-      message={sentences.filter(Boolean).join(" ")}
-    >
+    <>
+      <Notice
+        tone="neutral"
+        icon="create-outline"
+        title={t("reviews.status.draft")}
+        message={sentences.filter(Boolean).join(" ")}
+      />
       {canManageReview(membership, review) && (
         <ActionButton
           label={t(isParent(membership) ? "reviews.editor.datesAndWins" : "reviews.editor.dates")}
@@ -51,7 +53,7 @@ function DraftNotice({ review }: { review: SavedReview }): ReactNode {
           onPress={() => navigation.navigate("ReviewEditor", { childId, reviewId: review.id })}
         />
       )}
-    </Notice>
+    </>
   );
 }
 
@@ -81,7 +83,12 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
       virtualization={PREVIEW_VIRTUALIZATION}
       renderItem={({ element }) => element}
       emptyContent={<></>}
-      closingContent={<WithdrawButton review={review} />}
+      closingContent={
+        <Column>
+          {canWrite && printActions}
+          <WithdrawButton review={review} />
+        </Column>
+      }
       onRefresh={refreshData}
       footer={canWrite ? <DraftActions review={review} /> : printActions}
     >
@@ -98,7 +105,6 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
           onChange={setLanguage}
         />
       </Field>
-      {canWrite && printActions}
       <Section
         title={t("review.preview")}
         action={<SubmitButton label={t("reviews.screen.shareText")} variant="plain" submission={sharing} />}

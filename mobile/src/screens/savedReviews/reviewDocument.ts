@@ -18,6 +18,7 @@ import { formatDate } from "../../format/dates";
 import { formatGoalValue, formatNumber } from "../../format/numbers";
 import { getLanguage, t } from "../../i18n";
 import { buildSummarySections } from "./summarySections";
+import { listReviewTags } from "./verdictTags";
 
 export function formatSignature({ authorName, profession }: Signature): string {
   return [authorName, profession].filter(Boolean).join(", ");
@@ -101,6 +102,7 @@ export function buildReviewDocument(
   const goals = buildPackGoals({ goals: review.goals, period: { from, to } }, areas, timeZone).map(
     (goal) => ({
       ...goal,
+      tags: listReviewTags(goal.chart, review.flaggedGoalIds.includes(goal.id)),
       wording: [...goal.wording, ...describeStepsAndLevels(goal.chart.goal)],
       comments: comments.filter(({ goalId }) => goalId === goal.id).map(buildCommentParagraph),
     }),

@@ -5,11 +5,9 @@ import type { TableRow } from "../../components/charts/table";
 import type { PackGoal } from "../../features/pack/packGoals";
 import type { PackSection } from "../../features/pack/reviewPack";
 import { buildAuthorTimeTable, buildTotalRow } from "../../features/pack/timeTables";
-import { listStatusTags } from "../../features/progress/goalSummary";
-import { findCelebration } from "../../features/progress/reading/readingText";
 import { describeAttendance } from "../../features/schedule/visitText";
 import { formatDate } from "../../format/dates";
-import { formatGoalValue, formatMinutes } from "../../format/numbers";
+import { formatMinutes, getUnitLabel } from "../../format/numbers";
 import { formatShortValue } from "../../format/progress";
 import { t } from "../../i18n";
 
@@ -20,48 +18,39 @@ function buildTeamSection({ team }: SavedReview): PackSection {
     const roleLabel = t(`labels.role.${role === "owner" ? "parent" : role}`);
     return `${authorName} (${(role === "therapist" && profession) || roleLabel})`;
   });
-  return { title: t("reviews.document.team"), paragraphs: [{ text: names.join(" · ") }] };
+  return { title: t("reviews.document.team"), paragraphs: [{ text: names.join("\n") }] };
 }
 
-/** Uses the verdict, because on paper no colour tells an unclear trend from a clear one. */
-function describeVerdict({ goal, progress }: ChartData): string {
-  if (progress.entryCount === 0) return t("review.goals.noEntries");
-  if (progress.followsSessionLength) return t("home.reading.followsLength");
-  return t(`reviews.document.reading.${goal.countBasis === "total" ? "total" : progress.overall.verdict}`);
+/** With too few entries for typical values, or for a running total, these are the first and last entries. */
+function getStartAndEndValues({
+  goal,
+  progress: { overall, points },
+}: ChartData): (number | null | undefined)[] {
+  if (goal.countBasis !== "total" && overall.startValue !== null)
+    return [overall.startValue, overall.currentValue];
+  return [points.length > 1 ? points[0]?.value : null, points.at(-1)?.value];
 }
 
-function buildGoalRow(chart: ChartData, isFlagged: boolean): TableRow {
-  const { goal, progress } = chart;
-  const { overall, points } = progress;
-  const isTotal = goal.countBasis === "total";
-  const values =
-    isTotal || overall.startValue === null
-      ? [points[0]?.value, points.at(-1)?.value]
-      : [overall.startValue, overall.currentValue];
-  const readings = [
-    describeVerdict(chart),
-    !isTotal && overall.recentDrop && t("reviews.document.reading.recentDrop"),
-    findCelebration(goal, progress),
-    ...listStatusTags(goal).map(({ label }) => label),
-    isFlagged && t("reviews.document.reading.flagged"),
-  ];
+function buildGoalRow({ chart, title, tags, concern }: PackGoal): TableRow {
+  const { goal } = chart;
+  const unit = goal.measureType === "count" && getUnitLabel(goal);
+  const readings = [...tags.map(({ label }) => label), concern && t("reviews.document.reading.recentDrop")];
   return {
-    label: goal.title,
+    label: unit && !title.includes(unit) ? `${title} (${unit})` : title,
     detail: readings.filter(Boolean).join(" · "),
-    values: [
-      ...values.map((value) => (typeof value === "number" ? formatShortValue(goal, value) : NO_VALUE)),
-      formatGoalValue(goal, goal.target),
-    ],
+    values: [...getStartAndEndValues(chart), goal.target].map((value) =>
+      typeof value === "number" ? formatShortValue(goal, value) : NO_VALUE,
+    ),
   };
 }
 
-function buildGoalsSection({ flaggedGoalIds }: SavedReview, goals: PackGoal[]): PackSection {
+function buildGoalsSection(goals: PackGoal[]): PackSection {
   const title = t("reviews.document.goals");
   if (goals.length === 0) return { title, paragraphs: [{ text: t("review.pack.noGoals") }] };
   const table = {
     labelHeading: t("reviews.document.goal"),
     valueHeadings: [t("reviews.document.start"), t("reviews.document.now"), t("reviews.document.target")],
-    rows: goals.map(({ id, chart }) => buildGoalRow(chart, flaggedGoalIds.includes(id))),
+    rows: goals.map(buildGoalRow),
   };
   return { title, description: t("reviews.document.goalsNote"), tables: [table] };
 }
@@ -91,6 +80,6 @@ function buildHoursSection({ sessionTime, attendance, allowances }: SavedReview)
 /** The sections of page one. */
 export function buildSummarySections(review: SavedReview, goals: PackGoal[]): PackSection[] {
   if (review.unreadable) return [];
-  const sections = [buildTeamSection(review), buildGoalsSection(review, goals)];
+  const sections = [buildTeamSection(review), buildGoalsSection(goals)];
   return review.isPartial ? sections : [...sections, buildHoursSection(review)];
 }
