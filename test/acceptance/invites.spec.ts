@@ -63,8 +63,9 @@ test("Acceptance check 5, invite: a viewer sees the child but has no Log session
 
   await expect(caregiverPage.getByRole("heading", { name: "Robin", exact: true })).toBeVisible();
   await expect(getButton(caregiverPage, /log session/i)).toHaveCount(0);
-  await expect(getButton(caregiverPage, /Your access/)).toContainText("Can only read.");
   await expectAccessible(caregiverPage, "child-home-viewer");
+  await pressButton(caregiverPage, "More");
+  await expect(getButton(caregiverPage, /Your access/)).toContainText("Can only read.");
 });
 
 test("the mail's link survives signing up, and needs no confirmation code", async ({ server, openApp }) => {
