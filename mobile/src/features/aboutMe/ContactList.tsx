@@ -1,13 +1,14 @@
 import { buildDialUrl, type Contact } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { Linking } from "react-native";
 import { ItemRow } from "../../components/ItemRow";
 import { ErrorNotice } from "../../components/Notice";
 import { RowGroup } from "../../components/Panel";
 import { Section } from "../../components/Section";
+import { useDevice } from "../../device/DeviceContext";
 import { t } from "../../i18n";
 
 export function ContactList({ contacts }: { contacts: Contact[] }): ReactNode {
+  const { openUrl } = useDevice();
   const [hasFailed, setHasFailed] = useState(false);
   if (contacts.length === 0) return null;
   return (
@@ -19,7 +20,7 @@ export function ContactList({ contacts }: { contacts: Contact[] }): ReactNode {
             icon="call-outline"
             title={name}
             subtitle={phone}
-            onPress={() => Linking.openURL(buildDialUrl(phone)).catch(() => setHasFailed(true))}
+            onPress={() => openUrl(buildDialUrl(phone)).catch(() => setHasFailed(true))}
           />
         ))}
       </RowGroup>

@@ -1,12 +1,13 @@
 import { hasPermission } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { Linking, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Icon, IconTile } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
 import { Touchable } from "../../components/Touchable";
+import { useDevice } from "../../device/DeviceContext";
 import { formatDate } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { t } from "../../i18n";
@@ -19,7 +20,8 @@ import { describeWeek } from "./practiceText";
 
 /** Names the host, so that the user knows where they are going. */
 function PracticeLink({ link }: { link: string }): ReactNode {
-  const opening = useAsyncAction(() => Linking.openURL(link));
+  const { openUrl } = useDevice();
+  const opening = useAsyncAction(() => openUrl(link));
   return (
     <>
       <Touchable role="link" onPress={opening.submit} style={styles.link}>
