@@ -56,6 +56,15 @@ describeWithEachStore("notes", (server) => {
     expect(await listBodies()).toEqual(["Edited"]);
   });
 
+  test("a delayed creation does not undo a correction that a repeated creation saved", async () => {
+    const { owner, child } = await createCircle();
+    const note = buildNote();
+    const correction = { audience: "parents", body: "Corrected" };
+    await createNote(owner, child.id, { ...note, ...correction });
+    await owner.patch(`/notes/${note.id}`, correction).expect(200);
+    expect(await createNote(owner, child.id, note)).toMatchObject(correction);
+  });
+
   test("a replayed creation does not undo a deletion", async () => {
     const { owner, child, listBodies } = await createCircle();
     const { id } = await createNote(owner, child.id);

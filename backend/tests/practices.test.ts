@@ -55,6 +55,15 @@ describeWithEachStore("home practice", (server) => {
     expect(responses.map(({ status }) => status)).toEqual([201, 403, 403]);
   });
 
+  test("a delayed creation does not undo a PATCH that changed no value", async () => {
+    const { owner, child, goal, practice, path, readPractice } = await createProgramme();
+    await owner.patch(path, { title: practice.title }).expect(200);
+
+    await createPractice(owner, child.id, goal.id, { id: practice.id, title: "Outdated" });
+
+    expect((await readPractice()).title).toBe(practice.title);
+  });
+
   test("a replayed check-in keeps the comment that was added since", async () => {
     const { owner, practice, readPractice } = await createProgramme();
     const checkIn = await createCheckIn(owner, practice.id);

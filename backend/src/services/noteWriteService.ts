@@ -126,7 +126,9 @@ export async function updateNote(
     );
     const fields = parseInput(noteFieldsSchema, { ...previous, ...changedFields });
     await replaceFiles(transaction, caller.userId, holder, fileIds);
-    if (isDeepStrictEqual(fields, previous)) return stored;
+    // A repeated POST may have saved these values already. Only `editedAt` stops a delayed POST from undoing them.
+    const isFirstEdit = !stored.editedAt && Object.keys(changedFields).length > 0;
+    if (!isFirstEdit && isDeepStrictEqual(fields, previous)) return stored;
     await validateFields(transaction, circle, fields, previous);
 
     const editedAt = transaction.clock.now();
