@@ -37,6 +37,19 @@ describeWithEachStore("access that ends", (server) => {
     return (await admin.get(`/orgs/${org.id}/children`)).body.children[0].therapistIds;
   }
 
+  test("an invited member's date survives leaving and a later assignment", async () => {
+    const family = await createAssignedFamily(server);
+    const { owner, admin, org, therapist, child } = family;
+    await unassignTherapist(admin, org.id, therapist.id, child.id);
+    const { code } = await createQrInvite(owner, child.id, { endsOn: LAST_DAY });
+    await therapist.post("/invites/accept", { code }).expect(200);
+    await therapist.delete(await buildMemberPath(family)).expect(204);
+
+    await requestAssignment(family);
+
+    expect((await findMembership(therapist, child.id)).endsOn).toBe(LAST_DAY);
+  });
+
   test("the member sees the invite's date", async () => {
     const { helper, child } = await createHelper();
 

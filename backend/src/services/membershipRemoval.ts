@@ -25,7 +25,7 @@ export async function endMembership(
   const { childId, userId, endsOn } = membership;
   const assignments = await listAssignments(transaction, { childId, therapistId: userId });
   // Leaving and being assigned again must not lift the owner's end date.
-  const keepsEndDate = expiredAt || (!removedByOwner && membership.source === "org");
+  const keepsEndDate = expiredAt || !removedByOwner;
   await store.memberships.saveMembership({
     ...membership,
     status: "removed",
