@@ -8,7 +8,9 @@ import {
   logSession,
   syncSession,
 } from "../../test/support/api";
+import { createCheckIn, createPractice } from "../../test/support/practices";
 import { logGoalValue } from "../../test/support/progress";
+import { createReview, saveComment } from "../../test/support/reviews";
 import { describeWithEachStore } from "./support/servers";
 
 describeWithEachStore("correcting goals", (server) => {
@@ -22,6 +24,43 @@ describeWithEachStore("correcting goals", (server) => {
     await owner.delete(`/goals/${goal.id}`).expect(204);
 
     expect((await owner.get(`/children/${child.id}/goals`)).body.goals).toEqual([]);
+  });
+
+  describe.each([
+    ["moves", (user, goal) => user.patch(`/goals/${goal.id}`, { areaKey: "communication" }), 200],
+    ["deletes", (user, goal) => user.delete(`/goals/${goal.id}`), 204],
+  ])("who %s a goal with a member's practice", (_action, sendRequest, successStatus) => {
+    let owner, child, goal, member, practice;
+
+    beforeEach(async () => {
+      ({ owner, child, goal } = await createFamily(server));
+      member = await addMember(server, owner, child.id, { access: "full" });
+      practice = await createPractice(member, child.id, goal.id);
+    });
+
+    async function createComment() {
+      const review = await createReview(owner, child.id);
+      const therapist = await addMember(server, owner, child.id, { role: "therapist" });
+      await saveComment(therapist, review.id, { goalId: goal.id, body: "Not started" });
+    }
+
+    test("the owner may", async () => {
+      await sendRequest(owner, goal).expect(successStatus);
+    });
+
+    test("that member may", async () => {
+      await sendRequest(member, goal).expect(successStatus);
+    });
+
+    test.each([
+      ["practice", () => createPractice(owner, child.id, goal.id)],
+      ["check-in", () => createCheckIn(owner, practice.id)],
+      ["review comment", createComment],
+    ])("that member may not after another author's %s", async (_kind, createRecord) => {
+      await createRecord();
+
+      await sendRequest(member, goal).expect(403, /Only the circle owner/);
+    });
   });
 
   test("a goal with an entry is not deleted", async () => {

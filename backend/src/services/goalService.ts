@@ -4,6 +4,7 @@ import {
   canManageGoalsInArea,
   getEntryScale,
   getFutureThreshold,
+  hasPermission,
   isAreaInScope,
   resolveStaysAtOrBelow,
   type Goal,
@@ -153,6 +154,24 @@ export async function createGoal(
   });
 }
 
+/** Moving a goal changes who reads its records, and deleting it erases them. Only the owner does so to others'. */
+async function canChangeGoalRecords(
+  { store }: ServiceContext,
+  membership: Membership,
+  goalId: string,
+): Promise<boolean> {
+  if (hasPermission(membership, "manageCircle")) return true;
+  async function countGoalRecords(authorId?: string): Promise<number> {
+    const where = { childId: membership.childId, goalId, authorId };
+    return (
+      (await store.getModel("practices").countRecords({ where: { ...where, deletedAt: null } })) +
+      (await store.getModel("checkIns").countRecords({ where: { ...where, deletedAt: null } })) +
+      (await store.getModel("reviewComments").countRecords({ where }))
+    );
+  }
+  return (await countGoalRecords(membership.userId)) === (await countGoalRecords());
+}
+
 async function changeGoal(
   context: ServiceContext,
   caller: Caller,
@@ -172,6 +191,8 @@ async function changeGoal(
       if (!canChangeGoalArea(membership, usage)) {
         throw createFieldError("areaKey", "errors.goalMoveOwnerOnly", "forbidden");
       }
+      if (!(await canChangeGoalRecords(transaction, membership, goalId)))
+        throw createFieldError("areaKey", "goals.errors.moveOwnerOnly", "forbidden");
       await validateGoalArea(transaction, membership, changes.areaKey);
       await store.clusterEvents.publishEvent({
         type: "goal.moved",
@@ -220,6 +241,8 @@ export async function deleteGoal(context: ServiceContext, caller: Caller, goalId
     if (usage?.hasEntries) {
       throw new ServiceError("conflict", "errors.goalHasEntries");
     }
+    if (!(await canChangeGoalRecords(transaction, membership, goalId)))
+      throw new ServiceError("forbidden", "goals.errors.deleteOwnerOnly");
     await transaction.store.goals.replaceWithTombstone(goal);
   });
 }

@@ -240,6 +240,7 @@ export const goalEndpoints = {
   deleteGoal: {
     method: "DELETE",
     path: "/goals/:id",
-    summary: "Deletes a goal, or answers 409 if it has entries. Needs full access to its area.",
+    summary:
+      "Deletes a goal, or answers 409 if it has entries. Needs full access to its area. Only the owner deletes or moves a goal that has another author's practices, check-ins or review comments.",
   },
 } as const satisfies Record<string, Endpoint>;
