@@ -8,6 +8,12 @@ import {
 } from "../../test/support/api";
 import { addOrgMember, createAssignedFamily, createClinic, linkOrg } from "../../test/support/orgs";
 import { signInAgain } from "../../test/support/restore";
+import {
+  buildAllowance,
+  buildAppointment,
+  createAllowance,
+  createAppointment,
+} from "../../test/support/schedule";
 import { holdRestoredAccess } from "../src/models/restoredAccess";
 import { runPoolTransaction } from "../src/models/transaction";
 import { setUpPostgresServer } from "./support/servers";
@@ -119,6 +125,40 @@ test("a circle of only its owner needs no confirmation", async () => {
   await simulateRestore(owner);
 
   expect((await owner.get("/holds")).body.circles).toEqual([]);
+});
+
+describe("an admin's access to a held circle's schedule", () => {
+  let owner, child, admin, org, therapist;
+
+  beforeEach(async () => {
+    ({ owner, child, admin, org, therapist } = await createAssignedFamily(server));
+    await createAppointment(admin, child.id, therapist.id);
+    await createAllowance(admin, child.id);
+    await simulateRestore(owner, admin);
+  });
+
+  async function countListedRecords() {
+    return {
+      visits: (await admin.get(`/schedule?orgId=${org.id}`)).body.visits.length,
+      allowances: (await admin.get(`/orgs/${org.id}/allowances`)).body.allowances.length,
+    };
+  }
+
+  test("is refused", async () => {
+    const path = `/children/${child.id}`;
+
+    await admin.get(`${path}/allowances`).expect(403, /circle-held/);
+    await admin.post(`${path}/allowances`, buildAllowance()).expect(403, /circle-held/);
+    await admin.post(`${path}/appointments`, buildAppointment(therapist.id)).expect(403, /circle-held/);
+  });
+
+  test("returns to the organisation's lists once the owner confirms", async () => {
+    expect(await countListedRecords()).toEqual({ visits: 0, allowances: 0 });
+
+    await confirmMembers(owner, `/children/${child.id}`, [therapist]);
+
+    expect(await countListedRecords()).toEqual({ visits: 1, allowances: 1 });
+  });
 });
 
 describe("a therapist assigned by an organisation", () => {

@@ -251,6 +251,17 @@ describeWithEachStore("Schedule", (server) => {
       await admin.post(`/children/${child.id}/appointments`, buildAppointment(other.id)).expect(403);
     });
 
+    test("an unlinked organisation's visits ignore the child's new time zone", async () => {
+      const { owner, admin, org, child, listMarch } = await createWeeklySeries();
+      await owner.delete(`/children/${child.id}/org-links/${org.id}`).expect(204);
+      await owner.patch(`/children/${child.id}`, { timeZone: "America/New_York" }).expect(200);
+
+      expect(await listMarch(admin)).toMatchObject([
+        { startsAt: "2026-03-02T10:00:00.000Z", timeZone: child.timeZone },
+        { startsAt: "2026-03-09T10:00:00.000Z", timeZone: child.timeZone },
+      ]);
+    });
+
     test("an unlinked organisation keeps the name that it knew", async () => {
       const { owner, admin, org, child, listMarch } = await createWeeklySeries();
       await owner.delete(`/children/${child.id}/org-links/${org.id}`).expect(204);

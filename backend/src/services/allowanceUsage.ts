@@ -3,6 +3,7 @@ import { chunk, groupBy, uniq } from "es-toolkit";
 import type { AllowanceRecord } from "../models/tables/allowances";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
+import { loadChildHeadings } from "./orgChildNames";
 import { buildVisitScope } from "./scheduleAccess";
 import { loadSessionTimes, loadVisits } from "./visitService";
 
@@ -30,9 +31,9 @@ async function measureBatch(
   const childIds = Object.keys(recordsByChildId);
   const dates = records.flatMap(({ from, to }) => [from, to]).sort();
   const span = { from: dates[0]!, to: dates.at(-1)! };
-  const scope = buildVisitScope({ childId: { in: childIds }, orgId });
+  const scope = buildVisitScope({ childId: { in: childIds }, orgId }, orgId);
 
-  const children = await context.store.deliveries.listChildHeadings(childIds);
+  const children = await loadChildHeadings(context, childIds, orgId);
   const sessions = await loadSessionTimes(context, children, scope.sessionFilters, {
     ...span,
     to: throughDate ?? span.to,

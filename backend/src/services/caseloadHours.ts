@@ -54,10 +54,11 @@ export async function listCaseloadAllowances(
   const linkedChildIds = new Set(
     (await context.store.orgLinks.listOrgLinks(orgId)).map(({ childId }) => childId),
   );
+  const heldChildIds = new Set(await context.store.holds.listHeldChildIds(orgId));
   const measured = await measureOrgAllowances(
     context,
     { orgId },
-    ({ childId, to }) => to >= today && linkedChildIds.has(childId),
+    ({ childId, to }) => to >= today && linkedChildIds.has(childId) && !heldChildIds.has(childId),
   );
   const namesByChildId = await loadChildNames(
     context,
@@ -111,6 +112,12 @@ export async function loadCaseloadVisits(
   ]);
   const batches: Visit[][] = [];
   for (const childIds of chunk(uniq(rows.flat().map(({ childId }) => childId)), CHILDREN_PER_BATCH))
-    batches.push(await loadVisits(context, buildVisitScope({ ...filter, childId: { in: childIds } }), span));
+    batches.push(
+      await loadVisits(
+        context,
+        buildVisitScope({ ...filter, childId: { in: childIds } }, filter.orgId),
+        span,
+      ),
+    );
   return batches.flat();
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { LinkedChild, Translate } from "@inchstones/core";
 import { groupBy, uniq } from "es-toolkit";
+import type { ChildHeading } from "../models/childHeadings";
 import type { LinkKey } from "../models/orgLinkModel";
 import type { NameSnapshotRecord } from "../models/tables/orgs";
 import { runInTransaction, type ServiceContext } from "./context";
@@ -51,13 +52,31 @@ export async function loadChildNames(
   );
 }
 
+/** With `orgId`, a child who is unlinked from that organisation has the time zone of the unlink. */
+export async function loadChildHeadings(
+  { store }: ServiceContext,
+  childIds: string[],
+  orgId?: string,
+): Promise<ChildHeading[]> {
+  const children = await store.deliveries.listChildHeadings(childIds);
+  if (!orgId) return children;
+  const snapshots = await store.orgLinks.listNameSnapshots(orgId, childIds);
+  const timeZonesByChildId = new Map(
+    snapshots.filter(({ ownerId }) => ownerId === null).map(({ childId, timeZone }) => [childId, timeZone]),
+  );
+  return children.map((child) => ({
+    ...child,
+    timeZone: timeZonesByChildId.get(child.id) ?? child.timeZone,
+  }));
+}
+
 export async function saveNameSnapshots(
   { store }: ServiceContext,
   { orgId, childId }: LinkKey,
-  { firstName, ownerId }: { firstName: string; ownerId: string | null },
+  { firstName, timeZone, ownerId }: { firstName: string; timeZone: string; ownerId: string | null },
 ): Promise<void> {
   const snapshots: NameSnapshotRecord[] = [
-    { id: randomUUID(), orgId, childId, ownerId: null, name: firstName },
+    { id: randomUUID(), orgId, childId, ownerId: null, name: firstName, timeZone },
   ];
   const owner = ownerId && (await store.users.findUser(ownerId));
   if (owner) snapshots.push({ id: randomUUID(), orgId, childId, ownerId, name: owner.displayName });
@@ -76,6 +95,7 @@ export async function saveMissingNameSnapshots(context: ServiceContext): Promise
       const unlinkEvent = await store.accessEvents.findLastAccessEvent(childId, "org-unlinked", orgId);
       await saveNameSnapshots(transaction, link, {
         firstName: child.firstName,
+        timeZone: child.timeZone,
         ownerId: unlinkEvent?.actorId ?? null,
       });
     });

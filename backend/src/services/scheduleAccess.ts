@@ -22,6 +22,8 @@ export interface VisitScope {
   appointmentFilters: ProviderFilter[];
   /** Only these sessions deliver a visit, so that a status reveals no session that the reader may not see. */
   sessionFilters: ProviderFilter[];
+  /** Set if the reader is an organisation, which keeps an unlinked child's time zone as it was at the unlink. */
+  orgId?: string;
 }
 
 /** The organisations for which `authorizeOrgAdmin` accepts the caller. */
@@ -55,6 +57,9 @@ export async function authorizeSchedule(
 ): Promise<ScheduleAccess> {
   const adminOrgIds = await listLinkedAdminOrgIds(context, caller, childId);
   const isAdminOnly = adminOrgIds.length > 0 && !findAuthorizedMembership(caller, childId, "read");
+  // The owner may have ended the link after the restored backup was made.
+  if (isAdminOnly && (await context.store.holds.hasCircleHold(childId)))
+    throw new ServiceError("circle-held", "errors.circleHeld");
   const membership = isAdminOnly ? undefined : authorize(context, caller, childId, "read");
   const [child] = await context.store.deliveries.listChildHeadings([childId]);
   if (!child) throw createForbiddenError();
@@ -86,8 +91,8 @@ export async function runWithScheduleLock<Result>(
   });
 }
 
-export function buildVisitScope(filter: ProviderFilter): VisitScope {
-  return { appointmentFilters: [filter], sessionFilters: [filter] };
+export function buildVisitScope(filter: ProviderFilter, orgId?: string): VisitScope {
+  return { appointmentFilters: [filter], sessionFilters: [filter], orgId };
 }
 
 /** What one user sees through their `memberships`. */

@@ -27,7 +27,7 @@ import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { authorizeOrgAdmin } from "./orgAuthorization";
-import { loadChildNames } from "./orgChildNames";
+import { loadChildHeadings, loadChildNames } from "./orgChildNames";
 import {
   authorizeSchedule,
   buildVisitScope,
@@ -151,7 +151,7 @@ export async function loadVisits(
   const { appointments, overrides } = await loadSeries(context, scope.appointmentFilters, span);
   if (appointments.length === 0) return [];
   const childIds = uniq(appointments.map(({ childId }) => childId));
-  const children = await context.store.deliveries.listChildHeadings(childIds);
+  const children = await loadChildHeadings(context, childIds, scope.orgId);
   const getDisplayName = await loadDisplayNames(
     context,
     appointments.map(({ therapistId }) => therapistId),
@@ -175,13 +175,14 @@ export async function loadVisits(
   return applySessions(visits.sort(compareVisits), sessions);
 }
 
-/** The visits that are credited to `orgId`, under the names by which it knows the children. */
+/** The visits that are credited to `orgId`, under the names by which it knows the children. A held circle has none. */
 export async function loadOrgVisits(
   context: ServiceContext,
   filter: ProviderFilter & { orgId: string },
   span: DateSpan,
 ): Promise<Visit[]> {
-  const visits = await loadVisits(context, buildVisitScope(filter), span);
+  const visits = await loadVisits(context, buildVisitScope(filter, filter.orgId), span);
+  const heldChildIds = new Set(await context.store.holds.listHeldChildIds(filter.orgId));
   const namesByChildId = await loadChildNames(
     context,
     filter.orgId,
@@ -189,7 +190,7 @@ export async function loadOrgVisits(
   );
   return visits.flatMap((visit) => {
     const names = namesByChildId.get(visit.childId);
-    return names ? { ...visit, childFirstName: names.firstName } : [];
+    return names && !heldChildIds.has(visit.childId) ? { ...visit, childFirstName: names.firstName } : [];
   });
 }
 

@@ -84,7 +84,12 @@ export const nameSnapshots = pgTable(
   },
   (table) => [index().on(table.childId, table.orgId), index().on(table.ownerId)],
 );
-export type NameSnapshotRecord = DecryptedRow<typeof nameSnapshots, { name: string }>;
+interface NameSnapshotContent {
+  name: string;
+  /** Set only in the child's row. */
+  timeZone?: string;
+}
+export type NameSnapshotRecord = DecryptedRow<typeof nameSnapshots, NameSnapshotContent>;
 
 const assignmentKeyColumns = {
   orgId: uuid()
@@ -154,7 +159,7 @@ export const orgChildLinksDeclaration: TableDeclaration<typeof orgChildLinks> = 
   onAuthorPurge: "foreignKeys",
 };
 
-export const nameSnapshotsDeclaration: TableDeclaration<typeof nameSnapshots, { name: string }> = {
+export const nameSnapshotsDeclaration: TableDeclaration<typeof nameSnapshots, NameSnapshotContent> = {
   ...NOT_IN_CHILD_RECORD,
   placeholder: { name: UNREADABLE_TEXT },
 };
