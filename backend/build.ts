@@ -14,6 +14,7 @@ buildSync({
     admin: "admin.ts",
     healthCheck: "healthCheck.ts",
     passwordWorker: "src/security/passwordWorker.ts",
+    photoProcess: "src/services/photoProcess.js",
     sheetWorker: "src/sheets/sheetWorker.ts",
   },
   outdir: outputDirectory,

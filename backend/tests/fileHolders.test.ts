@@ -15,7 +15,9 @@ import { createDocument, downloadBytes, sendFile, buildPdf, uploadFile } from ".
 import { createNote } from "../../test/support/notes";
 import { createPost } from "../../test/support/posts";
 import { createPractice, listPractices } from "../../test/support/practices";
+import { exportZip } from "../src/services/exportArchive";
 import { purgeExpiredData } from "../src/services/purgeService";
+import { authenticateToken } from "../src/services/tokenService";
 import { requestDeletion } from "./support/accounts";
 import { describeWithEachStore } from "./support/servers";
 
@@ -123,6 +125,37 @@ describeWithEachStore("an attached file", (server) => {
     await therapist.get(`/files/${fileIds[0]}`).expect(403);
   });
 
+  test("of a document is not shared more widely by a delayed creation", async () => {
+    const { id, title, fileIds } = await createDocument(owner, child.id);
+
+    await owner
+      .post(`/children/${child.id}/documents`, { id, title, fileIds, audience: "circle" })
+      .expect(201);
+
+    await therapist.get(`/files/${fileIds[0]}`).expect(403);
+  });
+
+  test("stops in the middle of a zip when the reader is removed", async () => {
+    const family = await createFamily(server);
+    const childId = family.child.id;
+    const member = await addMember(server, family.owner, childId);
+    const bytes = buildPdf("padding ".repeat(50_000));
+    await createPost(family.owner, childId, "Plan", {
+      fileIds: [await uploadFile(family.owner, childId, { bytes })],
+    });
+    const chunks = await exportZip(
+      server.context,
+      await authenticateToken(server.context, member.token),
+      childId,
+    );
+    let chunk = Buffer.of();
+    while (!chunk.includes("%PDF")) chunk = Buffer.from((await chunks.next()).value);
+
+    await family.owner.delete(`/children/${childId}/members/${member.membershipId}`).expect(204);
+
+    await expect(chunks.next()).rejects.toMatchObject({ code: "forbidden" });
+  });
+
   test("replaces the child's earlier photo", async () => {
     const holder = { holderType: "child", holderId: child.id };
     const earlierId = await uploadFile(owner, child.id, holder);
@@ -211,6 +244,16 @@ describeWithEachStore("an attached file", (server) => {
       const laterId = await uploadFile(therapist, child.id, { holderType: "session", holderId: revision.id });
 
       expect((await syncSession(therapist, revision)).session.fileIds).toEqual([fileId, laterId]);
+    });
+
+    test("is erased by the replay of an edit whose file step failed", async () => {
+      const edit = buildEdit(await logSession(therapist, child.id, { fileIds: [fileId] }), { fileIds: [] });
+      jest.spyOn(server.context.store, "runTransaction").mockRejectedValueOnce(new Error("Interrupted"));
+      expect((await syncSession(therapist, edit)).error.code).toBe("internal");
+
+      await syncSession(therapist, edit);
+
+      expect(await isContentStored(fileId)).toBe(false);
     });
 
     test("is erased with the session", async () => {

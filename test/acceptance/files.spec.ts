@@ -132,13 +132,13 @@ test("a parent keeps a PDF for the parents only, opens it and deletes it", async
   await expect(getInput(page, "Título")).toHaveValue("Plan escolar");
   await expectAccessible(page, "document-editor-es");
   await pressButton(page, "Guardar documento");
-  await expect(getButton(page, "Ver: Plan escolar")).toBeVisible();
+  await expect(getButton(page, "Ver PDF: Plan escolar")).toBeVisible();
   await expectAccessible(page, "documents-es");
   expect((await owner.get(`/children/${child.id}/documents`)).body.documents).toMatchObject([
     { audience: "parents" },
   ]);
 
-  await pressButton(page, "Ver: Plan escolar");
+  await pressButton(page, "Ver PDF: Plan escolar");
   const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, "Abrir el PDF")]);
   expect(readFileSync(await download.path())).toEqual(buildPdf());
 

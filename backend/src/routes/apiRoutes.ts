@@ -21,7 +21,7 @@ import { parseInput } from "../services/serviceError";
 import { authenticateToken } from "../services/tokenService";
 import { createDownloadLimiter, EXPORT_LIMITS, FILE_LIMITS, streamDownload } from "./downloads";
 import { listRequestedChildIds } from "./requestedChildren";
-import { createUploadQueue, readUpload } from "./uploads";
+import { createUploadQueue, runWithUpload } from "./uploads";
 
 /** Everything in a request but its body. */
 interface RequestHead {
@@ -99,15 +99,16 @@ export function createApiRoutes(serverContext: ServiceContext): Router {
         const context = bindLanguage(serverContext, getRequestLanguage(request));
         const head = await parseRequestHead(context, endpoint, request);
         const { userId } = authorize(context, head.caller!, head.params.id!, upload.permission);
-        await queueUpload(userId, async () => {
-          const rawBody = await readUpload(upload, request, response);
-          const result = await handleRequest(context, {
-            ...head,
-            rawBody,
-            body: parseBody(endpoint, request),
-          });
-          sendResult(endpoint, result, context.language, response);
-        });
+        await queueUpload(userId, () =>
+          runWithUpload(upload, request, response, async (rawBody) => {
+            const result = await handleRequest(context, {
+              ...head,
+              rawBody,
+              body: parseBody(endpoint, request),
+            });
+            sendResult(endpoint, result, context.language, response);
+          }),
+        );
       });
       continue;
     }

@@ -1,3 +1,4 @@
+/// <reference lib="es2024.arraybuffer" />
 import { promisify } from "node:util";
 import { convertToMegabytes, LIMITS, SECOND_MS, type RawBody, type Upload } from "@inchstones/core";
 import express, { type Request, type Response } from "express";
@@ -5,7 +6,7 @@ import pLimit, { type Limit } from "p-limit";
 import { ServiceError } from "../services/serviceError";
 
 const CONCURRENCY_PER_ACCOUNT = 2;
-const CONCURRENCY_PER_SERVER = 6;
+const CONCURRENCY_PER_SERVER = 5;
 const STALL_TIMEOUT_MS = 15 * SECOND_MS;
 
 export type UploadQueue = (userId: string, handleUpload: () => Promise<void>) => Promise<void>;
@@ -37,31 +38,56 @@ function createTooLargeError({ maxBytes }: Upload): ServiceError {
   });
 }
 
-/** Resolves to the bytes if `upload` has media types, and otherwise parses JSON into `request.body`. */
-export async function readUpload(
+/** Reads the body into `buffer`, which grows up to its `maxByteLength`. The rest of a longer body is discarded. */
+async function readBytes(upload: Upload, request: Request, buffer: ArrayBuffer): Promise<void> {
+  let byteCount = 0;
+  try {
+    for await (const chunk of request as AsyncIterable<Buffer>) {
+      byteCount += chunk.length;
+      if (byteCount > buffer.maxByteLength) continue;
+      buffer.resize(byteCount);
+      new Uint8Array(buffer).set(chunk, byteCount - chunk.length);
+    }
+  } catch {
+    // The client went away, which is no fault of the server.
+    byteCount = 0;
+  }
+  if (byteCount === 0) throw new ServiceError("invalid-input", "imports.upload.empty");
+  if (byteCount > buffer.maxByteLength) throw createTooLargeError(upload);
+}
+
+/**
+ * Calls `handleBody` with the bytes if `upload` has media types, and otherwise parses JSON into `request.body` first.
+ * The bytes are freed once it settles, because the garbage collector would let many bodies pile up.
+ */
+export async function runWithUpload(
   upload: Upload,
   request: Request,
   response: Response,
-): Promise<RawBody | undefined> {
+  handleBody: (rawBody: RawBody | undefined) => Promise<void>,
+): Promise<void> {
   const { maxBytes: limit, mediaTypes } = upload;
   if (Number(request.headers["content-length"]) > limit) throw createTooLargeError(upload);
   const mediaType = mediaTypes?.find((candidate) => request.is(candidate));
   if (mediaTypes && !mediaType)
     throw new ServiceError("invalid-input", "imports.upload.wrongType", { types: mediaTypes.join(", ") });
 
-  const parseBody = mediaType ? express.raw({ limit, type: mediaType }) : express.json({ limit });
-  const inactivityTimeoutMs = request.socket.timeout ?? 0;
+  const buffer = new ArrayBuffer(0, { maxByteLength: limit });
+  const { socket } = request;
+  const inactivityTimeoutMs = socket.timeout ?? 0;
   // The HTTP server destroys a socket that times out.
-  request.socket.setTimeout(STALL_TIMEOUT_MS);
+  socket.setTimeout(STALL_TIMEOUT_MS);
   try {
-    await promisify(parseBody)(request, response);
+    await (mediaType
+      ? readBytes(upload, request, buffer)
+      : promisify(express.json({ limit }))(request, response));
   } catch (error) {
     throw (error as { status?: number }).status === 413 ? createTooLargeError(upload) : error;
   } finally {
-    request.socket.setTimeout(inactivityTimeoutMs);
+    socket.setTimeout(inactivityTimeoutMs);
   }
 
-  if (!mediaType) return undefined;
-  if (!request.body?.length) throw new ServiceError("invalid-input", "imports.upload.empty");
-  return { bytes: request.body, mediaType };
+  await handleBody(mediaType ? { bytes: new Uint8Array(buffer), mediaType } : undefined).finally(() =>
+    buffer.resize(0),
+  );
 }

@@ -111,15 +111,15 @@ export function createDocument(
     };
     const documentCount = await model.countRecords({ where: { childId } });
     const stored = await insertUnlessRetried(transaction, "documents", record);
-    if (stored) requireNotDeleted(stored);
-    else requireBelowLimit("filesPerChild", documentCount);
-    if (stored?.editedAt) return serializeDocument(transaction, stored);
+    if (stored) {
+      // A repeat changes nothing, because it may be a delayed request with an audience that was since narrowed.
+      requireNotDeleted(stored);
+      return serializeDocument(transaction, stored);
+    }
 
-    // A retry differs from `stored` if the author corrected the form after the first response was lost.
-    const saved = { ...record, createdAt: (stored ?? record).createdAt };
-    if (stored && !isEqual(saved, stored)) await model.saveRecord(saved);
-    await replaceFiles(transaction, caller.userId, { type: "document", id: saved.id, childId }, fileIds);
-    return serializeDocument(transaction, saved);
+    requireBelowLimit("filesPerChild", documentCount);
+    await replaceFiles(transaction, caller.userId, { type: "document", id: record.id, childId }, fileIds);
+    return serializeDocument(transaction, record);
   });
 }
 

@@ -6,7 +6,8 @@ import type { ServiceContext } from "./context";
 import { generateRecordPages } from "./exportLists";
 import { exportJson } from "./exportService";
 import { loadHolderAccess } from "./fileAccess";
-import { DAMAGED_FILE_ERROR, generateContent } from "./fileContent";
+import { DAMAGED_FILE_ERROR } from "./fileContent";
+import { streamFile } from "./fileService";
 import { reloadCaller } from "./tokenService";
 
 interface ArchiveEntry {
@@ -59,7 +60,10 @@ async function* generateFileEntries(
       const membership = authorize(context, await reloadCaller(context, caller), childId, "read");
       if (!holder || (await loadHolderAccess(context, membership, holder)) === "none") continue;
       const path = `files/${holder.type}/${holder.id}/${file.id}.${FILE_EXTENSIONS[file.mediaType]}`;
-      yield { stream: new ZipPassThrough(path), chunks: catchDamage(path, generateContent(context, file)) };
+      yield {
+        stream: new ZipPassThrough(path),
+        chunks: catchDamage(path, streamFile(context, caller, file)),
+      };
     }
   }
   if (damagedPaths.length > 0)

@@ -1,18 +1,18 @@
-import { detectMediaType, LIMITS, type FileMediaType } from "@inchstones/core";
+import { fork } from "node:child_process";
+import { join } from "node:path";
+import { detectMediaType, LIMITS, MINUTE_MS, type FileMediaType } from "@inchstones/core";
 import pLimit from "p-limit";
-import sharp, { type Metadata, type ResizeOptions } from "sharp";
 import { ServiceError } from "./serviceError";
 
-const PHOTO_SIZE: ResizeOptions = { width: 2560, height: 2560, fit: "inside", withoutEnlargement: true };
-const THUMBNAIL_SIZE: ResizeOptions = { width: 256, height: 256, fit: "cover", withoutEnlargement: true };
-const THUMBNAIL_QUALITY = 70;
-/** WebP, progressive JPEG and interlaced PNG are decoded whole, where the others stream. */
-const MAX_BUFFERED_PIXELS = LIMITS.photoPixels / 4;
+/** Plain JavaScript, so that it runs from beside this file in the source and in the build. */
+const PHOTO_PROCESS_PATH = join(__dirname, "photoProcess.js");
 
-// One image at a time, on one thread and without a cache, bounds the memory that decoding takes.
 const runConversion = pLimit(1);
-sharp.concurrency(1);
-sharp.cache(false);
+
+export type PhotoResult =
+  | { status: "converted"; bytes: Uint8Array; thumbnail: Uint8Array }
+  | { status: "too-large"; maxPixels: number }
+  | { status: "unreadable" };
 
 export interface ConvertedFile {
   mediaType: FileMediaType;
@@ -20,29 +20,21 @@ export interface ConvertedFile {
   thumbnail?: Uint8Array;
 }
 
-function validatePixelCount({ width, height, format, isProgressive }: Metadata): void {
-  const maxPixels = isProgressive || format === "webp" ? MAX_BUFFERED_PIXELS : LIMITS.photoPixels;
-  if (width * height > maxPixels)
-    throw new ServiceError("payload-too-large", "files.errors.tooManyPixels", { max: maxPixels / 1e6 });
-}
-
-/** sharp writes no metadata unless asked to, so the orientation has to be applied to the pixels. */
-async function convertPhoto(
-  input: Uint8Array,
-  mediaType: FileMediaType,
-): Promise<ConvertedFile> {
-  try {
-    const image = sharp(input, { autoOrient: true, failOn: "error", limitInputPixels: false });
-    validatePixelCount(await image.metadata());
-    const bytes = await image.resize(PHOTO_SIZE).toBuffer();
-    const thumbnail = await sharp(bytes)
-      .resize(THUMBNAIL_SIZE)
-      .webp({ quality: THUMBNAIL_QUALITY })
-      .toBuffer();
-    return { mediaType, bytes, thumbnail };
-  } catch (error) {
-    throw error instanceof ServiceError ? error : new ServiceError("invalid-input", "files.errors.badPhoto");
-  }
+/** Each photo gets a process, because glibc keeps hundreds of megabytes of what sharp's threads have freed. */
+function runPhotoProcess(input: Uint8Array): Promise<PhotoResult> {
+  return new Promise((resolve, reject) => {
+    const child = fork(PHOTO_PROCESS_PATH, [String(LIMITS.photoPixels)], {
+      execArgv: [],
+      stdio: ["pipe", "ignore", "ignore", "ipc"],
+      serialization: "advanced",
+      timeout: MINUTE_MS,
+    });
+    child.on("message", (result) => resolve(result as PhotoResult)).on("error", reject);
+    child.on("close", (exitCode, signal) =>
+      reject(new Error(`Photo process ended with ${signal ?? exitCode} and no result`)),
+    );
+    child.stdin!.on("error", reject).end(input);
+  });
 }
 
 /** Turns uploaded bytes into what is stored. Their declared media type plays no part. */
@@ -50,5 +42,12 @@ export async function convertUpload(bytes: Uint8Array): Promise<ConvertedFile> {
   const mediaType = detectMediaType(bytes);
   if (!mediaType) throw new ServiceError("invalid-input", "files.errors.wrongType");
   if (mediaType === "application/pdf") return { mediaType, bytes };
-  return runConversion(() => convertPhoto(bytes, mediaType));
+
+  const result = await runConversion(() => runPhotoProcess(bytes));
+  if (result.status === "unreadable") throw new ServiceError("invalid-input", "files.errors.badPhoto");
+  if (result.status === "too-large")
+    throw new ServiceError("payload-too-large", "files.errors.tooManyPixels", {
+      max: result.maxPixels / 1e6,
+    });
+  return { mediaType, bytes: result.bytes, thumbnail: result.thumbnail };
 }

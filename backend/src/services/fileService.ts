@@ -100,16 +100,24 @@ async function loadReadableFile(
   return file;
 }
 
+/** Throws 403 at the first chunk that the caller may no longer read. */
+export function streamFile(
+  context: ServiceContext,
+  caller: Caller,
+  file: FileRecord,
+): AsyncIterable<Uint8Array> {
+  return guardDownload(context, caller, generateContent(context, file), (currentCaller) =>
+    loadReadableFile(context, currentCaller, file.id),
+  );
+}
+
 export async function downloadFile(
   context: ServiceContext,
   caller: Caller,
   fileId: string,
 ): Promise<{ mediaType: FileMediaType; chunks: AsyncIterable<Uint8Array> }> {
   const file = await loadReadableFile(context, caller, fileId);
-  const chunks = guardDownload(context, caller, generateContent(context, file), (currentCaller) =>
-    loadReadableFile(context, currentCaller, fileId),
-  );
-  return { mediaType: file.mediaType, chunks };
+  return { mediaType: file.mediaType, chunks: streamFile(context, caller, file) };
 }
 
 export async function getFilePreview(

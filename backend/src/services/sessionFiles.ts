@@ -1,5 +1,6 @@
 import type { FileHolder, SessionUpsert } from "@inchstones/core";
-import { addFiles, loadAttachableFiles, loadFileIds, replaceFiles } from "./attachments";
+import type { FileRecord } from "../models/tables/files";
+import { changeHeldFiles, loadAttachableFiles, loadFileIds } from "./attachments";
 import { runWithCircleLock, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { applyUpsert, hashRevision, type RevisionOutcome, type RevisionTarget } from "./sessionRevisions";
@@ -19,9 +20,13 @@ export async function applyUpsertWithFiles(
   const outcome = await applyUpsert(context, revision, target);
   if (outcome === "conflict" || outcome.status !== "synced") return outcome;
 
-  const isReplay = target.stored?.revisionHashes.includes(hashRevision(context, revision));
+  const { stored } = target;
+  const isReplay = stored !== undefined && stored.revisionHashes.includes(hashRevision(context, revision));
+  const wasAddedLater = (file: FileRecord): boolean =>
+    isReplay && !fileIds.includes(file.id) && file.createdAt >= new Date(stored.updatedAt);
   await runWithCircleLock(context, caller, childId, "read", async (transaction) => {
-    await (isReplay ? addFiles : replaceFiles)(transaction, caller.userId, holder, fileIds);
+    const files = await loadAttachableFiles(transaction, caller.userId, holder, fileIds);
+    await changeHeldFiles(transaction, holder, (held) => [...files, ...held.filter(wasAddedLater)]);
   });
   const getFileIds = await loadFileIds(context, "session", [holder]);
   return { ...outcome, session: outcome.session && { ...outcome.session, fileIds: getFileIds(id) } };

@@ -138,7 +138,7 @@ export const fileEndpoints = {
     method: "POST",
     path: "/children/:id/documents",
     summary:
-      "Adds a document made of uploaded files. A retry with the same `id` replaces it, unless it has since been edited.",
+      "Adds a document made of uploaded files. A retry with the same `id` changes nothing, and returns the document as it is now.",
     body: newDocumentSchema,
     response: documentResponseSchema,
     status: 201,

@@ -34,6 +34,7 @@ export function spawnScript(scriptPath: string, args: string[], settings: object
   const exit = once(child, "close").then(([exitCode]) => ({ exitCode, output }));
 
   return {
+    pid: child.pid!,
     sendSignal: (signal: NodeJS.Signals) => child.kill(signal),
     isRunning: () => child.exitCode === null && child.signalCode === null,
     readOutput: () => output,

@@ -1,10 +1,23 @@
 import { useState, type ReactNode } from "react";
 import { Row } from "../../components/Layout";
 import { Touchable } from "../../components/Touchable";
-import type { ShownFile } from "../../hooks/useFiles";
+import { useFilePreview, type ShownFile } from "../../hooks/useFiles";
 import { t } from "../../i18n";
 import { FileViewer } from "./FileViewer";
-import { Thumbnail } from "./Thumbnail";
+import { Thumbnail, type ThumbnailProps } from "./Thumbnail";
+
+function ThumbnailButton({
+  name,
+  onPress,
+  ...props
+}: ThumbnailProps & { name: string; onPress(): void }): ReactNode {
+  const isPdf = useFilePreview(props.childId, props.file).data?.file.mediaType === "application/pdf";
+  return (
+    <Touchable aria-label={t(isPdf ? "files.openPdf" : "files.open", { name })} onPress={onPress}>
+      <Thumbnail {...props} />
+    </Touchable>
+  );
+}
 
 export interface FileRowProps {
   childId: string;
@@ -40,19 +53,20 @@ export function FileRow({
       wrap
       {...(isStatic && { role: "img", "aria-label": t("files.photoCount", { count: files.length }) })}
     >
-      {files.map((file) => {
-        const thumbnail = <Thumbnail key={file.id} childId={childId} file={file} size={size} />;
-        if (isStatic) return thumbnail;
-        return (
-          <Touchable
+      {files.map((file) =>
+        isStatic ? (
+          <Thumbnail key={file.id} childId={childId} file={file} size={size} />
+        ) : (
+          <ThumbnailButton
             key={file.id}
-            aria-label={t("files.open", { name: getLabel(file) })}
+            childId={childId}
+            file={file}
+            size={size}
+            name={getLabel(file)}
             onPress={() => setOpenId(file.id)}
-          >
-            {thumbnail}
-          </Touchable>
-        );
-      })}
+          />
+        ),
+      )}
       {openFile && (
         <FileViewer
           childId={childId}

@@ -2,8 +2,10 @@ import type { FilePreview } from "@inchstones/core";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "../../components/AppText";
 import { Icon, IconTile } from "../../components/Icon";
 import { useFilePreview, type ShownFile } from "../../hooks/useFiles";
+import { t } from "../../i18n";
 import { RADII, SPACE, usePalette } from "../../theme";
 
 /** The best picture of `file` that is on the phone. */
@@ -12,7 +14,18 @@ export function getLocalUri({ base64 }: ShownFile, preview: FilePreview | undefi
   return preview?.thumbnail ? `data:image/webp;base64,${preview.thumbnail}` : undefined;
 }
 
-interface ThumbnailProps {
+function PdfIcon(): ReactNode {
+  return (
+    <>
+      <Icon name="document-text-outline" tone="accent" size={28} />
+      <AppText variant="smallLabel" tone="accent" allowFontScaling={false}>
+        {t("files.pdf")}
+      </AppText>
+    </>
+  );
+}
+
+export interface ThumbnailProps {
   childId: string;
   file: ShownFile;
   size?: number;
@@ -32,7 +45,8 @@ export function Thumbnail({
   const backgroundColor = usePalette().tones.neutral.tint;
   const preview = useFilePreview(childId, file).data;
   const uri = getLocalUri(file, preview);
-  const icon = preview?.file.mediaType === "application/pdf" ? "document-text-outline" : "image-outline";
+  const icon =
+    preview?.file.mediaType === "application/pdf" ? <PdfIcon /> : <Icon name="image-outline" size={24} />;
   const isRefused = file.syncState === "refused";
 
   return (
@@ -40,7 +54,7 @@ export function Thumbnail({
       {uri ? (
         <Image source={{ uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
       ) : (
-        (fallback ?? <Icon name={icon} size={24} />)
+        (fallback ?? icon)
       )}
       {file.syncState && (
         <View style={styles.badge}>

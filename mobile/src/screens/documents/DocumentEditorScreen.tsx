@@ -1,12 +1,12 @@
 import { editableDocumentSchema, type ChildDocument, type DocumentFields } from "@inchstones/core";
-import { pick } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
+import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
-import { Notice } from "../../components/Notice";
 import { useDevice } from "../../device/DeviceContext";
 import { AudiencePicker } from "../../features/notes/AudiencePicker";
 import { formatAudience } from "../../features/notes/noteText";
@@ -24,6 +24,10 @@ import { useDocuments } from "./useDocuments";
 const NEW_DOCUMENT: DocumentFields = { title: "", audience: "parents", areaKey: null, fileIds: [] };
 const AS_EDIT = { shouldDirty: true, shouldValidate: true };
 
+function getFields(document: DocumentFields): DocumentFields {
+  return pick(document, editableDocumentSchema.keyof().options);
+}
+
 function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
   const navigation = useAppNavigation();
   const childId = useCurrentChild().id;
@@ -31,7 +35,7 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
   const { crypto } = useDevice();
   const [id] = useState(() => document?.id ?? crypto.generateUuid());
   // Edits are compared with the document as the form first showed it, not with a later refetch.
-  const [original] = useState(() => pick(document ?? NEW_DOCUMENT, editableDocumentSchema.keyof().options));
+  const [original] = useState(() => getFields(document ?? NEW_DOCUMENT));
   const createDocument = useEndpointMutation(childId, "createDocument");
   const updateDocument = useEndpointMutation(childId, "updateDocument");
   const saveChanges = useSaveChanges<DocumentFields>({
@@ -57,13 +61,18 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
   async function saveDocument(values: DocumentFields): Promise<void> {
-    if (document)
+    // After a lost response, the server returns the first attempt's values, which `values` may have corrected.
+    const stored = document
+      ? original
+      : getFields(
+          (await createDocument.mutateAsync({ params: { id: childId }, body: { ...values, id } })).document,
+        );
+    if (!isEqual(stored, values))
       await saveChanges({
-        original,
+        original: stored,
         values,
         sendChanges: (body) => updateDocument.mutateAsync({ params: { id }, body }),
       });
-    else await createDocument.mutateAsync({ params: { id: childId }, body: { ...values, id } });
     disableGuard();
     navigation.goBack();
   }

@@ -1,6 +1,7 @@
 import { convertToMegabytes, LIMITS } from "@inchstones/core";
 import { toByteArray } from "base64-js";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { DisplayableError } from "../../api/requestError";
 import { useAccount } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
@@ -15,6 +16,7 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { t } from "../../i18n";
+import { SPACE } from "../../theme";
 
 const MAX_FILE_MEGABYTES = convertToMegabytes(LIMITS.fileBytes);
 const QUOTA_MEGABYTES = convertToMegabytes(LIMITS.fileBytesPerChild);
@@ -63,12 +65,13 @@ export function DocumentFilesField({ fileIds, error, onAdd, onRemove }: Document
         onRemove={onRemove}
       />
       {isOnline ? (
-        <Row wrap>
+        <Row wrap style={styles.buttons}>
           <AddPhotoButton onPicked={({ base64 }) => uploadFile(toByteArray(base64))} />
           <ActionButton
             label={t("files.documents.addPdf")}
             icon="document-attach-outline"
             variant="plain"
+            style={styles.pdfButton}
             isBusy={pdfUpload.isSubmitting}
             onPress={pdfUpload.submit}
           />
@@ -79,3 +82,8 @@ export function DocumentFilesField({ fileIds, error, onAdd, onRemove }: Document
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { columnGap: SPACE.xl, rowGap: 0 },
+  pdfButton: { paddingHorizontal: 0 },
+});
