@@ -7,6 +7,7 @@ import {
   logSession,
   readSuccessBody,
 } from "../../support/api";
+import { createNote } from "../../support/notes";
 import {
   buildSessionContent,
   loadChildren,
@@ -114,4 +115,24 @@ test("unsent work for a lost child keeps its text, the child's name and its goal
   expect(phone.getQueuedSessions()).toMatchObject([
     { revision: content, labels: { childName: child.firstName, goals: [{ title: goal.title }] } },
   ]);
+});
+
+test("a parent who loses full access loses the cached notes for parents", async () => {
+  const { owner, child } = await createFamily(server);
+  const parent = await addMember(server, owner, child.id, { role: "parent", access: "full" });
+  await createNote(owner, child.id, { body: "For parents only", audience: "parents" });
+  const phone = await signInOnNewPhone(parent);
+  const { queryClient } = phone.getStore();
+  const { client } = phone.getAccount();
+  const dumpCache = () => JSON.stringify(queryClient.getQueriesData({}));
+  await loadChildren(phone);
+  await queryClient.query(buildEndpointQuery(client, child.id, "listNotes", { params: { id: child.id } }));
+  expect(dumpCache()).toContain("For parents only");
+  await readSuccessBody(
+    owner.patch(`/children/${child.id}/members/${parent.membershipId}`, { access: "contributor" }),
+  );
+
+  await queryClient.query(buildEndpointQuery(client, null, "listChildren", {}));
+
+  expect(dumpCache()).not.toContain("For parents only");
 });

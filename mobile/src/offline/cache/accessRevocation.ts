@@ -1,4 +1,4 @@
-import { isAreaInScope, isScoped, type Child, type Membership } from "@inchstones/core";
+import { isAreaInScope, isParent, isScoped, type Child, type Membership } from "@inchstones/core";
 import { matchQuery, type Query, type QueryClient } from "@tanstack/react-query";
 import { buildScopeKey } from "../../api/queries";
 import { hasErrorCode } from "../../api/requestError";
@@ -21,6 +21,7 @@ const CHILD_LIST_QUERY_NAMES = ["listChildren", "listDeletedChildren"];
 
 function hasAccessNarrowed(previous: Membership, current: Membership): boolean {
   if (previous.role === "owner" && current.role !== "owner") return true;
+  if (isParent(previous) && !isParent(current)) return true;
   if (!isScoped(previous)) return isScoped(current);
   return previous.areaScope.some((areaKey) => !isAreaInScope(current, areaKey));
 }
