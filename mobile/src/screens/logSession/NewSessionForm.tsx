@@ -5,6 +5,7 @@ import { sessionDraftSchema, type SessionDraft } from "../../features/sessionDra
 import { addGoals } from "../../features/sessionDraft/entries";
 import { addToGroup } from "../../features/sessionDraft/group";
 import { selectActiveGoals, type SessionPreset } from "../../features/sessionDraft/sessionSetup";
+import { applyVisitIfPrepared } from "../../features/sessionDraft/visitDrafts";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { useAppNavigation } from "../../navigation/routes";
@@ -39,7 +40,7 @@ export function NewSessionForm({ goals, preset, onDiscarded, onGroupSaved }: New
     const needsGoals = draft.needsDefaultGoals || (draft.moveSource && draft.entries.length === 0);
     const goalIds = needsGoals ? baseDraft.entries.map(({ goalId }) => goalId) : preset.goalIds;
     return addGoals(
-      { ...draft, needsDefaultGoals: undefined },
+      { ...applyVisitIfPrepared(draft, visit), needsDefaultGoals: undefined },
       selectActiveGoals(goals, goalIds),
       generateUuid,
     );

@@ -1,10 +1,9 @@
-import { LIMITS } from "@inchstones/core";
 import { useState } from "react";
 import { useDevice } from "../../../device/DeviceContext";
-import { applyVisit } from "../../../features/sessionDraft/createDraft";
 import { sessionDraftSchema, type SessionDraft } from "../../../features/sessionDraft/draftSchema";
-import { addToGroup, findGroupDrafts, refreshGroupStart } from "../../../features/sessionDraft/group";
+import { findGroupDrafts, refreshGroupStart } from "../../../features/sessionDraft/group";
 import type { VisitPreset } from "../../../features/sessionDraft/sessionSetup";
+import { applyVisitIfPrepared, createVisitGroup } from "../../../features/sessionDraft/visitDrafts";
 import { useDraftStore } from "../../../hooks/useDrafts";
 import { useSessionQueue } from "../../../hooks/useSessionQueue";
 import { useLoggableChildren } from "./useLoggableChildren";
@@ -29,18 +28,20 @@ export function useInitialGroup(
     const storedDrafts = children
       .flatMap(({ id }) => sessionDraftSchema.safeParse(readDraft(id)?.form).data ?? [])
       .filter((draft) => !hasSession(draft));
-    const drafts = findGroupDrafts(storedDrafts, blankDraft.childId);
-    if (drafts.length > 0)
+    const group = findGroupDrafts(storedDrafts, blankDraft.childId);
+    if (group.length > 0) {
+      const drafts = group.map((draft) => applyVisitIfPrepared(draft, visit, group));
       return { source: "storage", drafts: refreshGroupStart(drafts, new Date(blankDraft.startedAt)) };
+    }
 
-    const canJoin = (id: string): boolean =>
-      children.some((child) => child.id === id) && !storedDrafts.some(({ childId }) => childId === id);
-    const otherIds = (visit?.children ?? [])
-      .map(({ childId }) => childId)
-      .filter((id) => id !== blankDraft.childId && canJoin(id))
-      .slice(0, LIMITS.childrenPerGroup - 1);
-    if (otherIds.length === 0 || !canJoin(blankDraft.childId)) return undefined;
-    const visitDrafts = addToGroup([blankDraft], otherIds, generateUuid);
-    return { source: "visit", drafts: visitDrafts.map((draft) => applyVisit(draft, visit)) };
+    if (!visit) return undefined;
+    const drafts = createVisitGroup({
+      blankDraft,
+      visit,
+      storedDrafts,
+      loggableChildIds: children.map(({ id }) => id),
+      generateId: generateUuid,
+    });
+    return drafts.length > 0 ? { source: "visit", drafts } : undefined;
   });
 }
