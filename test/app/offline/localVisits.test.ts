@@ -1,4 +1,5 @@
 import type { Visit } from "@inchstones/core";
+import { visitKind } from "../../../mobile/src/offline/outbox/kinds/visit";
 import { applySessionRevisions, applyVisitRevisions } from "../../../mobile/src/offline/visits/localVisits";
 
 const KEY = { appointmentId: "appointment", childId: "child", date: "2026-03-09" };
@@ -42,4 +43,17 @@ test("an unsent mark leaves a delivered visit delivered", () => {
   const revision = { ...KEY, status: "no-show" as const, updatedAt: "" };
 
   expect(applyVisitRevisions([DELIVERED_VISIT], [revision])[0].status).toBe("delivered");
+});
+
+test.each([
+  { failureKind: "transient", keepsMove: true },
+  { failureKind: "refused", keepsMove: false },
+])("a mark after a $failureKind failure carries the move: $keepsMove", ({ failureKind, keepsMove }) => {
+  const moveTo = { date: "2026-03-11", time: "09:00" };
+  const queued = { revision: { ...KEY, moveTo }, failure: { kind: failureKind } };
+  const mark = { ...KEY, status: "no-show" };
+
+  const { revision } = visitKind.mergeChanges!(queued as never, { revision: mark } as never);
+
+  expect(revision).toEqual(keepsMove ? { ...mark, moveTo } : mark);
 });

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { buildScopeKey } from "../../../api/queries";
 import { applyVisitRevisions, type VisitRevision } from "../../visits/localVisits";
 import { updateCachedVisits } from "../../visits/visitCache";
-import { createRevisionSchema, type OutboxKind } from "../outboxRecord";
+import { createRevisionSchema, isSendable, type OutboxKind } from "../outboxRecord";
 
 const visitChangeSchema = z.object({
   kind: z.literal("visit"),
@@ -19,7 +19,8 @@ export const visitKind: OutboxKind<VisitChange, Visit> = {
 
   mergeChanges: (queued, { kind, revision, labels }) => ({
     kind,
-    revision: { ...queued.revision, ...revision },
+    // A refused move or mark would have the new change refused with it.
+    revision: isSendable(queued) ? { ...queued.revision, ...revision } : revision,
     labels,
   }),
 
