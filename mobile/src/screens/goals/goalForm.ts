@@ -80,12 +80,14 @@ export const goalFormSchema = z
 
 type GoalScale = Pick<Goal, "measureType" | "unit" | "countBasis" | "baseline" | "target" | "staysAtOrBelow">;
 
-/** Returns null until `baseline` and `target` both parse. */
+/** Returns null until `baseline` and `target` both parse, and are within the measure's range. */
 export function parseScale(values: Pick<GoalFormValues, keyof GoalScale>): GoalScale | null {
   const { measureType, unit = "", countBasis = "session", staysAtOrBelow = false } = values;
   const baseline = parseTypedNumber(String(values.baseline));
   const target = parseTypedNumber(String(values.target));
   if (baseline.status !== "ok" || target.status !== "ok") return null;
+  const { min, max } = MEASURES[measureType];
+  if ([baseline, target].some(({ value }) => value < min || value > max)) return null;
   return { measureType, unit, countBasis, baseline: baseline.value, target: target.value, staysAtOrBelow };
 }
 
