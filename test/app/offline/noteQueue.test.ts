@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { isRetryable } from "../../../mobile/src/offline/outbox/outboxRecord";
 import { createFamily, readSuccessBody } from "../../support/api";
 import { createNote } from "../../support/notes";
 import { loseRequest, loseResponse, reconnectAndSync, setUpPhones } from "./support/fixtures";
@@ -25,6 +26,7 @@ async function setUpNote() {
     id,
     createOnServer: () => createNote(owner, child.id, { id, ...FIRST }),
     editElsewhere: (changes) => owner.patch(`/notes/${id}`, changes).expect(200),
+    deleteElsewhere: () => readSuccessBody(owner.delete(`/notes/${id}`)),
     listNotes: async () => (await readSuccessBody(owner.get(`/children/${child.id}/notes`))).notes,
     async saveOnPhone(fields, original?) {
       const revision = {
@@ -96,4 +98,13 @@ test("a stale edit of the same field is refused, and both texts survive", async 
   expect(phone.getQueuedRecords()).toMatchObject([
     { revision: { fields: SECOND }, failure: { code: "edit-conflict" } },
   ]);
+});
+
+test("an edit of a deleted note keeps its text, and cannot be retried", async () => {
+  const { phone, createOnServer, deleteElsewhere, saveOnPhone } = await setUpNote();
+  await createOnServer();
+  await deleteElsewhere();
+  await saveOnPhone(SECOND, FIRST);
+  expect(phone.getQueuedRecords()).toMatchObject([{ revision: { fields: SECOND } }]);
+  expect(isRetryable(phone.getQueuedRecords()[0])).toBe(false);
 });

@@ -61,7 +61,7 @@ export interface OutboxKind<Change extends { kind: string; revision: unknown }, 
   /** Awaited before acknowledged records leave the outbox, so that screens never lack them. */
   updateCache(queryClient: QueryClient, outcomes: SendOutcome<Change["revision"], Result>[]): Promise<void>;
   /** Returns what is stored when `change` replaces `queued`. The default is `change`. */
-  mergeChanges?(queued: Change, change: Change): Change;
+  mergeChanges?(queued: Change & DeliveryState, change: Change): Change;
   /** Returns the change that undoes `change` on the server, if there is one. */
   buildWithdrawal?(change: Change): Change | undefined;
 }
@@ -75,6 +75,7 @@ export function isSendable({ failure }: DeliveryState): boolean {
 export function isRetryable({ failure }: DeliveryState): boolean {
   return (
     failure?.kind !== "superseded" &&
+    failure?.key !== "notes.errors.deleted" &&
     !["session-locked", "session-deleted", "edit-conflict"].includes(failure?.code ?? "")
   );
 }
