@@ -10,6 +10,7 @@ import {
   readSuccessBody,
   signUp,
 } from "../support/api";
+import { createAppointment, getRelativeDate } from "../support/schedule";
 import { expectAccessible } from "./support/accessibility";
 import {
   getBackButton,
@@ -18,6 +19,7 @@ import {
   getText,
   goBack,
   openChild,
+  openTab,
   pressButton,
   signIn,
 } from "./support/actions";
@@ -26,6 +28,7 @@ import {
   chooseRating,
   expectSessionDetail,
   expectStoredSessions,
+  finishSession,
   getGoalCard,
   logSessionThroughForm,
   saveSessionForm,
@@ -314,6 +317,35 @@ test("a form lower in the stack does not keep a draft that was saved above it", 
   await saveSessionForm(page);
 
   await goBack(page);
+
+  await expect(getInput(page, /^What happened/)).toHaveValue("");
+});
+
+test("a form in another tab does not keep a draft that was saved", async ({ server, openApp }) => {
+  const date = getRelativeDate(0);
+  server.clock.setTime(`${date}T10:00:00Z`);
+  const { owner, child } = await createFamily(server);
+  const therapist = await addMember(server, owner, child.id);
+  await createAppointment(therapist, child.id, therapist.id, { date });
+  const reminder = { type: "sessionLog", enabled: true, weekdays: [1, 2, 3, 4, 5, 6, 7], time: "18:00" };
+  await readSuccessBody(therapist.put("/reminders", { reminders: [reminder] }));
+  const page = await openApp();
+  await page.evaluate(installFakeNotification);
+  await signIn(page, therapist);
+  await openTab(page, "Today");
+  await pressButton(page, "Start: Robin");
+  await tallyTrials(page, { Independent: 1 });
+  await finishSession(page);
+  await getInput(page, /^What happened/).fill("Built a tower");
+  await tapReminder(page, server);
+  await finishSession(page);
+  await expect(getInput(page, /^What happened/)).toHaveValue("Built a tower");
+  await chooseRating(page, "Overall", 4);
+  await pressButton(page, "Save session");
+  await expectSessionDetail(page);
+
+  await openTab(page, "Today");
+  await finishSession(page);
 
   await expect(getInput(page, /^What happened/)).toHaveValue("");
 });

@@ -1,4 +1,5 @@
-import { useMemo } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { getDistinctChildName } from "../format/childNames";
 import { getCachedChildren } from "../offline/cache/cachedQueries";
 import { buildDraftId, type Draft, type DraftKind } from "../offline/drafts";
@@ -31,4 +32,20 @@ export function useDraftStore(kind: DraftKind = "session"): DraftStore {
     }),
     [drafts, queryClient, clock, kind],
   );
+}
+
+/** How many times the screen has regained focus after a draft changed. */
+export function useDraftReloadCount(): number {
+  const { records } = useOfflineStore().drafts;
+  const draftsAtBlur = useRef(records.getValue());
+  const [reloadCount, setReloadCount] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      if (draftsAtBlur.current !== records.getValue()) setReloadCount((count) => count + 1);
+      return () => {
+        draftsAtBlur.current = records.getValue();
+      };
+    }, [records]),
+  );
+  return reloadCount;
 }

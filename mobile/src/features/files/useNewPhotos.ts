@@ -1,5 +1,5 @@
 import { LIMITS, type FileHolder } from "@inchstones/core";
-import { useRef, useState } from "react";
+import { createContext, use, useRef, useState, type Dispatch, type SetStateAction } from "react";
 import { DisplayableError } from "../../api/requestError";
 import { useHeldFiles, usePhotoQueue, type NewPhoto } from "../../hooks/useFiles";
 import { t } from "../../i18n";
@@ -15,6 +15,11 @@ export interface NewPhotos {
   savePhotos(): Promise<void>;
 }
 
+type PhotosState = readonly [NewPhoto[], Dispatch<SetStateAction<NewPhoto[]>>];
+
+/** Replaces a form's own state, so that its photos outlive a remount. */
+export const PickedPhotosContext = createContext<PhotosState | null>(null);
+
 export function requireFileSlot(fileCount: number): void {
   if (fileCount >= LIMITS.filesPerRecord)
     throw new DisplayableError(t("files.errors.tooMany", { max: LIMITS.filesPerRecord }));
@@ -24,7 +29,8 @@ export function requireFileSlot(fileCount: number): void {
 export function useNewPhotos(holder: FileHolder, savedFileIds?: string[]): NewPhotos {
   const { requireRoom, savePhoto } = usePhotoQueue();
   const heldCount = useHeldFiles(holder, savedFileIds).length;
-  const [photos, setPhotos] = useState<NewPhoto[]>([]);
+  const localState = useState<NewPhoto[]>([]);
+  const [photos, setPhotos] = use(PickedPhotosContext) ?? localState;
   // A second tap, or a post's live event, can call `savePhotos` again before the next render.
   const queuedIds = useRef(new Set<string>());
   const removePhoto = (id: string): void =>

@@ -1,8 +1,8 @@
-import { useNavigationState } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { Page } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
+import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { useAllGoals } from "../../hooks/useAllGoals";
 import { usePermission } from "../../hooks/useChildren";
 import { t } from "../../i18n";
@@ -15,16 +15,10 @@ export function LogSessionScreen({ route }: ScreenProps<"LogSession">): ReactNod
   const { childId, sessionId } = route.params;
   const canLog = usePermission("logSession");
   const goalsQuery = useAllGoals(childId);
-  const hasScreenAbove = useNavigationState(({ routes }) =>
-    routes.slice(0, -1).some(({ key }) => key === route.key),
-  );
   const [discardCount, setDiscardCount] = useState(0);
   const [savedGroup, setSavedGroup] = useState<SavedSession[]>();
 
   if (savedGroup) return <GroupSavedPage sessions={savedGroup} />;
-
-  // A screen above this one can save or discard the draft, so the form unmounts and later reads it again.
-  if (hasScreenAbove) return <Page />;
 
   if (!canLog) {
     return (
@@ -52,6 +46,13 @@ export function LogSessionScreen({ route }: ScreenProps<"LogSession">): ReactNod
     goals: goalsQuery.data.goals,
     onDiscarded: (): void => setDiscardCount(discardCount + 1),
   };
-  if (sessionId) return <EditSessionForm key={formKey} {...formProps} sessionId={sessionId} />;
-  return <NewSessionForm key={formKey} {...formProps} preset={route.params} onGroupSaved={setSavedGroup} />;
+  return (
+    <DraftFormBoundary key={formKey}>
+      {sessionId ? (
+        <EditSessionForm {...formProps} sessionId={sessionId} />
+      ) : (
+        <NewSessionForm {...formProps} preset={route.params} onGroupSaved={setSavedGroup} />
+      )}
+    </DraftFormBoundary>
+  );
 }

@@ -23,8 +23,7 @@ export interface SessionFormProps extends SessionDraftOptions, SubmissionOptions
   startGroup?(draft: SessionDraft, childIds: string[]): void;
 }
 
-/** Memoized, because its parent renders again whenever the session list or the queue changes. */
-export const SessionForm = memo(function SessionForm(props: SessionFormProps): ReactNode {
+function SessionFormContent(props: SessionFormProps): ReactNode {
   const { goals, baseDraft, restoredDraft, sessionId, storedSession, onDiscarded, startGroup } = props;
   const { role } = useCurrentChild().membership;
   const getServerTime = useServerClock();
@@ -83,4 +82,12 @@ export const SessionForm = memo(function SessionForm(props: SessionFormProps): R
       )}
     </SessionPage>
   );
+}
+
+/**
+ * Memoized, because its parent renders again whenever the session list or the queue changes. The hooks are in a
+ * child, because React 19.2 never updates a `useEffectEvent` callback of a `memo` component.
+ */
+export const SessionForm = memo(function SessionForm(props: SessionFormProps): ReactNode {
+  return <SessionFormContent {...props} />;
 });

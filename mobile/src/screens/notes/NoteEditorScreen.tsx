@@ -11,6 +11,7 @@ import { Page } from "../../components/Page";
 import { PhotoField } from "../../features/files/PhotoField";
 import { AudiencePicker } from "../../features/notes/AudiencePicker";
 import { NOTE_STYLES } from "../../features/notes/noteStyles";
+import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { IncidentFields } from "./IncidentFields";
@@ -106,5 +107,9 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<"NoteEditor"
     // A filter that would hide the saved note is cleared.
     onSaved: (saved) => navigation.popTo("Notes", { childId, kind: saved.kind === kind ? kind : undefined }),
   };
-  return noteId ? <SavedNoteForm {...options} noteId={noteId} /> : <NoteForm {...options} />;
+  return (
+    <DraftFormBoundary key={`${childId}/${noteId}`}>
+      {noteId ? <SavedNoteForm {...options} noteId={noteId} /> : <NoteForm {...options} />}
+    </DraftFormBoundary>
+  );
 }
