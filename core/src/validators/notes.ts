@@ -53,6 +53,7 @@ export type TimeOfDay = z.infer<typeof timeOfDaySchema>;
 function createChoicesField<Schema extends z.ZodEnum>(schema: Schema): z.ZodDefault<z.ZodArray<Schema>> {
   return z
     .array(schema, CHOICE_MESSAGE)
+    .max(schema.options.length, CHOICE_MESSAGE)
     .overwrite((choices) => (schema.options as typeof choices).filter((option) => choices.includes(option)))
     .default([]);
 }
