@@ -65,7 +65,7 @@ export function DocumentFilesField({ fileIds, error, onAdd, onRemove }: Document
         onRemove={onRemove}
       />
       {isOnline ? (
-        <Row wrap style={styles.buttons}>
+        <Row wrap gap="none" style={styles.buttons}>
           <AddPhotoButton onPicked={({ base64 }) => uploadFile(toByteArray(base64))} />
           <ActionButton
             label={t("files.documents.addPdf")}
@@ -84,6 +84,6 @@ export function DocumentFilesField({ fileIds, error, onAdd, onRemove }: Document
 }
 
 const styles = StyleSheet.create({
-  buttons: { columnGap: SPACE.xl, rowGap: 0 },
+  buttons: { columnGap: SPACE.xl },
   pdfButton: { paddingHorizontal: 0 },
 });
