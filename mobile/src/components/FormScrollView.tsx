@@ -18,6 +18,8 @@ import { useReducedMotion } from "./useReducedMotion";
 /** Leaves the hint or error under an input visible. */
 const BOTTOM_MARGIN = SPACE.xxl;
 const ERROR_MARGIN = SPACE.lg;
+/** A failed submission adds a notice to the footer, and the smaller viewport is reported only later. */
+const FOOTER_NOTICE_HEIGHT = 96;
 
 type MeasurableView = Pick<View, "measureLayout">;
 
@@ -113,7 +115,8 @@ export function FormScrollView({ ref, renderFrame, ...props }: FormScrollViewPro
         if (!content) return;
         const bounds = await Promise.all([...errorViews.current].map((view) => measureBounds(view, content)));
         const [first] = bounds.sort((a, b) => a.top - b.top);
-        const { offsetY, height } = viewport.current;
+        const { offsetY } = viewport.current;
+        const height = viewport.current.height - FOOTER_NOTICE_HEIGHT;
         if (!first || (first.top >= offsetY && first.bottom <= offsetY + height)) return;
         // In a field that is taller than the viewport, the message at its end matters more than its label.
         const y = Math.max(0, first.top - ERROR_MARGIN, first.bottom + ERROR_MARGIN - height);
