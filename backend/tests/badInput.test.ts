@@ -73,6 +73,8 @@ function buildValidParams(endpoint) {
     orgId: org.id,
     userId: therapist.id,
     therapistId: therapist.id,
+    checkInId: UNKNOWN_ID,
+    date: "2027-01-04",
   };
 }
 

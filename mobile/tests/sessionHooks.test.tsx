@@ -2,7 +2,7 @@ import { onlineManager, QueryClientProvider } from "@tanstack/react-query";
 import { renderHook } from "@testing-library/react-native";
 import { buildScopeKey } from "../src/api/queries";
 import { useUnsentSessions } from "../src/hooks/useSessionQueue";
-import { useSessionList } from "../src/hooks/useSessions";
+import { useSessionRows } from "../src/hooks/useSessions";
 import { RECENT_SESSIONS_QUERY_NAME } from "../src/offline/cache/cachedQueries";
 import { createQueryClient } from "../src/offline/cache/queryClient";
 import { createObservable } from "../src/utils/observable";
@@ -47,7 +47,7 @@ test.each([
 ])("offline with $cachedPart cached, needsConnectionForOlder is $expected", ({ nextCursor, expected }) => {
   cacheRecentSessions(nextCursor);
 
-  const list = readHook(() => useSessionList(CHILD_ID, { goalId: "goal" }));
+  const list = readHook(() => useSessionRows(CHILD_ID, { goalId: "goal" }));
 
   expect(list).toMatchObject({ data: [CACHED_SESSION], needsConnectionForOlder: expected });
 });
