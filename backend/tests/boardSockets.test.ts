@@ -136,13 +136,15 @@ describeWithEachStore("board sockets", (server) => {
 
     test("closes the socket if a post cannot be loaded, so that the client fetches it", async () => {
       const { owner, child, board } = await createConnectedMember();
+      const post = await createPost(owner, child.id, "Hello");
+      await board.waitForEvents(1);
       const { store } = server.context;
       const failingModel = {
         ...store.getModel("posts"),
         findRecord: () => Promise.reject(new Error("Query failed")),
       };
       const getModel = jest.spyOn(store, "getModel").mockReturnValue(failingModel);
-      await createPost(owner, child.id, "After");
+      await store.clusterEvents.publishEvent({ type: "post.created", childId: child.id, postId: post.id });
       expect(await board.closeCode.finally(() => getModel.mockRestore())).toBe(1013);
     });
   });

@@ -42,6 +42,7 @@ export const LIGHT_PALETTE: Palette = {
   text: "#2A2324",
   onSolid: "#FFFFFF",
   backdrop: "rgba(37, 26, 28, 0.45)",
+  // eslint-disable-next-line no-restricted-syntax -- A box-shadow value, not text.
   cardShadow: "0 2px 10px rgba(58, 47, 43, 0.06)",
   tones: {
     neutral: { solid: "#64585A", tint: "#F1E9E5" },
