@@ -12,39 +12,37 @@ import { BROWSER_TARGET, EXPO_CLI_PATH, PHONE_TARGET, type ExpoTarget } from "./
 import { loadDevKeys } from "./keys";
 import { startMailbox } from "./mailbox";
 import { startPdfRenderer } from "./pdfRenderer";
+import { loadDevPorts } from "./ports";
 import { createDatabaseIfMissing, getDevDatabaseUrl } from "./postgres";
 import { createLoggingPushSender } from "./pushSender";
 import { createSampleDataIfMissing, describeSampleLogins } from "./sample";
 import { SOURCE_PATHS } from "./sourcePaths";
 
 const STATE_DIRECTORY = join(__dirname, "../.dev");
-const API_PORT = 4000;
-const APP_PORT = 8081;
-const BROWSER_APP_URL = `http://localhost:${APP_PORT}`;
 
-function buildSettings(smtpUrl: string, networkAddress: string | undefined): Settings {
+function buildSettings(apiPort: number, smtpUrl: string, networkAddress: string | undefined): Settings {
   return parseSettings({
     ...loadDevKeys(join(STATE_DIRECTORY, "keys.json")),
     DATABASE_URL: getDevDatabaseUrl(),
     SMTP_URL: smtpUrl,
     MAIL_FROM: "Inchstones <hello@inchstones.example>",
-    PUBLIC_URL: `http://${networkAddress ?? "localhost"}:${API_PORT}`,
+    PUBLIC_URL: `http://${networkAddress ?? "localhost"}:${apiPort}`,
     HOST: networkAddress ?? "127.0.0.1",
-    PORT: String(API_PORT),
+    PORT: String(apiPort),
     RATE_LIMIT_SCALE: process.env.RATE_LIMIT_SCALE,
   });
 }
 
 /** Runs the Expo dev server until it exits or this process is told to stop. Resolves to its exit code. */
-async function runExpo({ startArguments, environment }: ExpoTarget, apiUrl: string): Promise<number> {
-  const expo = spawn(
-    process.execPath,
-    [EXPO_CLI_PATH, "start", ...startArguments, "--port", String(APP_PORT)],
-    {
-      env: { ...process.env, ...environment, EXPO_PUBLIC_API_URL: apiUrl },
-      stdio: ["ignore", "pipe", "inherit"],
-    },
-  );
+async function runExpo(
+  { startArguments, environment }: ExpoTarget,
+  port: number,
+  apiUrl: string,
+): Promise<number> {
+  const expo = spawn(process.execPath, [EXPO_CLI_PATH, "start", ...startArguments, "--port", String(port)], {
+    env: { ...process.env, ...environment, EXPO_PUBLIC_API_URL: apiUrl },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
   // Piped so that Expo does not take over the terminal, where mailed codes are printed.
   expo.stdout.pipe(process.stdout);
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => expo.kill());
@@ -56,10 +54,13 @@ async function main(): Promise<void> {
   // `--phone <address>` names this computer's address on the local network.
   const { phone: networkAddress } = parseArgs({ options: { phone: { type: "string" } } }).values;
 
+  const ports = await loadDevPorts(process.env);
+  const browserAppUrl = `http://localhost:${ports.APP_PORT}`;
+
   await createDatabaseIfMissing(getDevDatabaseUrl());
   mkdirSync(STATE_DIRECTORY, { recursive: true });
-  const mailbox = await startMailbox(join(STATE_DIRECTORY, "mail"));
-  const settings = buildSettings(mailbox.smtpUrl, networkAddress);
+  const mailbox = await startMailbox(join(STATE_DIRECTORY, "mail"), ports);
+  const settings = buildSettings(ports.API_PORT, mailbox.smtpUrl, networkAddress);
   const options: ServerOptions = {
     ...SOURCE_PATHS,
     settings,
@@ -73,10 +74,10 @@ async function main(): Promise<void> {
   await createSampleDataIfMissing(options);
   const server = await startServer({
     ...options,
-    browserOrigin: networkAddress ? undefined : BROWSER_APP_URL,
+    browserOrigin: networkAddress ? undefined : browserAppUrl,
   });
   console.log(`
-App      ${networkAddress ? `exp://${networkAddress}:${APP_PORT} (open it in Expo Go; an iPhone needs "npx expo login" first)` : BROWSER_APP_URL}
+App      ${networkAddress ? `exp://${networkAddress}:${ports.APP_PORT} (open it in Expo Go; an iPhone needs "npx expo login" first)` : browserAppUrl}
 API      ${settings.PUBLIC_URL}
 Mailbox  ${mailbox.webUrl} (codes are also printed here)
 
@@ -85,8 +86,12 @@ ${describeSampleLogins()}
 Press Ctrl-C to stop.
 `);
 
-  if (!networkAddress) process.env.EXPO_PUBLIC_PDF_RENDERER_URL = await startPdfRenderer(BROWSER_APP_URL);
-  const exitCode = await runExpo(networkAddress ? PHONE_TARGET : BROWSER_TARGET, settings.PUBLIC_URL);
+  if (!networkAddress) process.env.EXPO_PUBLIC_PDF_RENDERER_URL = await startPdfRenderer(browserAppUrl);
+  const exitCode = await runExpo(
+    networkAddress ? PHONE_TARGET : BROWSER_TARGET,
+    ports.APP_PORT,
+    settings.PUBLIC_URL,
+  );
   await server.stop();
   await mailbox.stop();
   process.exit(exitCode);

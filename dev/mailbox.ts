@@ -1,8 +1,7 @@
 import { findMailedCode } from "./mailedCode";
+import type { DevPorts } from "./ports";
 
 const LOOPBACK_ADDRESS = "127.0.0.1";
-const SMTP_PORT = 1025;
-const WEB_PORT = 1080;
 
 export interface Mailbox {
   smtpUrl: string;
@@ -11,14 +10,17 @@ export interface Mailbox {
 }
 
 /** Starts a local SMTP server with a web inbox, and prints the code of each mail that has one. */
-export async function startMailbox(mailDirectory: string): Promise<Mailbox> {
+export async function startMailbox(
+  mailDirectory: string,
+  { SMTP_PORT, MAILBOX_PORT }: DevPorts,
+): Promise<Mailbox> {
   // maildev is published only as an ES module.
   const { MailDev } = await import("maildev");
   const maildev = new MailDev({
     ip: LOOPBACK_ADDRESS,
     smtp: SMTP_PORT,
     webIp: LOOPBACK_ADDRESS,
-    web: WEB_PORT,
+    web: MAILBOX_PORT,
     mailDirectory,
     silent: true,
   });
@@ -30,7 +32,7 @@ export async function startMailbox(mailDirectory: string): Promise<Mailbox> {
   });
   return {
     smtpUrl: `smtp://${LOOPBACK_ADDRESS}:${SMTP_PORT}`,
-    webUrl: `http://localhost:${WEB_PORT}`,
+    webUrl: `http://localhost:${MAILBOX_PORT}`,
     stop: () => maildev.stop(),
   };
 }
