@@ -87,7 +87,14 @@ describeWithEachStore("review", (server) => {
 
     const review = await getReview(therapist, child.id, { areaKeys: ["motor"] });
 
-    expect(review).toEqual({ period: MARCH, goals: [], sessionTime: [], nextSteps: [] });
+    expect(review).toEqual({
+      period: MARCH,
+      goals: [],
+      sessionTime: [],
+      nextSteps: [],
+      wins: [],
+      changes: [],
+    });
   });
 
   test("a review of chosen areas omits even the caller's own text about other areas", async () => {

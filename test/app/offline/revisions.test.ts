@@ -130,6 +130,9 @@ test("a child opened offline is in the access history under that day, and prefet
   const { owner, child } = await createFamily(server);
   const member = await addMember(server, owner, child.id);
   const phone = await signInOnNewPhone(member);
+  // Joining reads the child, so only the later days are compared.
+  await relaunchAfterDays(phone, 1);
+  const prefetchedAt = server.clock.now();
   await loadChildren(phone);
   await relaunchAfterDays(phone, 2);
   onlineManager.setOnline(false);
@@ -140,6 +143,9 @@ test("a child opened offline is in the access history under that day, and prefet
   await reconnectAndSync(phone);
 
   const { events } = (await owner.get(`/children/${child.id}/access-log`)).body;
-  const visits = events.filter(({ type, actorId }) => type === "opened" && actorId === member.id);
+  const visits = events.filter(
+    ({ type, actorId, occurredAt }) =>
+      type === "opened" && actorId === member.id && new Date(occurredAt) >= prefetchedAt,
+  );
   expect(visits).toMatchObject([{ date: revision.date }]);
 });

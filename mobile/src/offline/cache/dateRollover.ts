@@ -32,10 +32,12 @@ function summarizePoints(points: ChartPoint[]): { entryCount: number; averageVal
 function dropPointsBefore(goal: GoalProgress, start: Date): GoalProgress {
   const points = goal.points.filter(({ startedAt }) => new Date(startedAt) >= start);
   if (points.length === goal.points.length) return goal;
+  const needsLongerWindow = goal.suggestedWindow === "4w" && !goal.overall.recentDrop;
   return {
     ...goal,
     // Only the server tests a trend, so one that has lost entries no longer counts as clear.
     ...(points.length < MIN_TREND_ENTRIES ? NO_TREND : { certainty: goal.certainty && "unclear" }),
+    suggestedWindow: needsLongerWindow ? "3m" : goal.suggestedWindow,
     points,
     entryCount: points.length,
     locationAverages: goal.locationAverages.map(({ locationType }) => ({
