@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { join } from "node:path";
 import { Pool } from "pg";
+import { systemClock } from "../../../backend/src/ports/clock";
 import { createTemporaryDatabase } from "../../../dev/postgres";
 import { startSmtpInbox } from "../../support/smtpInbox";
 import { waitUntil } from "../../support/wait";
@@ -46,7 +47,7 @@ async function createDeployment() {
   async function startServer(overrides = {}) {
     const child = spawnEntry("index.js", [], overrides);
     const port = Number((await child.waitForOutput(/"port":(\d+),"msg":"listening"/))[1]);
-    return { ...child, port, url: `http://127.0.0.1:${port}`, readMail };
+    return { ...child, port, url: `http://127.0.0.1:${port}`, readMail, clock: systemClock };
   }
 
   async function killProcesses() {
