@@ -7,8 +7,8 @@ import { buildRamp, createRandom, repeatValue } from "../../test/support/simulat
 const RUN_COUNT = 500;
 const { getTQuantile } = getTrendDependencies("UTC", new Date());
 
-const isBetter = (goal, sample) => judgeChange(goal, sample, getTQuantile) === "better";
-const hasDirection = (goal, sample) => judgeChange(goal, sample, getTQuantile) !== "no-clear-change";
+const isBetter = (goal, sample) => judgeChange(goal, sample, getTQuantile).verdict === "better";
+const hasDirection = (goal, sample) => judgeChange(goal, sample, getTQuantile).verdict !== "no-clear-change";
 const hasDrop = (goal, sample) => hasRecentDrop(goal, sample, getTQuantile);
 
 const fromPercents = (means) => (random) => means.map(random.drawPercent);
@@ -25,6 +25,7 @@ function measureRate({ drawValues, goal = {}, isSecondAuthor = () => false }, pr
       values,
       days: indexes.map((index) => 7 * index),
       authors: indexes.map((index) => (isSecondAuthor(index) ? 1 : 0)),
+      sizes: indexes.map(() => 0),
     };
   });
   const fullGoal = buildGoal(goal);
