@@ -81,7 +81,11 @@ test("a placeholder whose text is retyped is stored as readable content", () => 
   });
 });
 
-test.each(ENCRYPTED_TABLES.map((table) => [getTableName(table), table]))(
+/** These hold no text to show. Their readers check the `unreadable` flag or a null. */
+const TABLES_WITHOUT_TEXT = ["file_chunks", "review_snapshots", "second_factors"];
+const TEXT_TABLES = ENCRYPTED_TABLES.filter((table) => !TABLES_WITHOUT_TEXT.includes(getTableName(table)));
+
+test.each(TEXT_TABLES.map((table) => [getTableName(table), table]))(
   "%s has a placeholder",
   (_name, table) => {
     expect(Object.values(buildPlaceholderContent(table))).toContain(UNREADABLE_TEXT);

@@ -24,8 +24,8 @@ afterEach(() => deployment.inbox.setRecipientCheck());
 /** Asks for a code while the relay refuses every recipient with `reply`, and returns after the refusal. */
 async function requestRefusedCode(email: string, reply = "451 4.3.0 Try again later") {
   const refusal = new Promise<void>((resolve) =>
-    deployment.inbox.setRecipientCheck(() => {
-      resolve();
+    deployment.inbox.setRecipientCheck((address) => {
+      if (address === email) resolve();
       return reply;
     }),
   );
