@@ -136,15 +136,10 @@ export function createSessionSyncModel(database: Database): SessionSyncModel {
     return buildInsertSql(buildWriteInputSql(cipher, sortedWrites));
   }
 
-  function insertSeparately(writes: readonly SessionWrite[]): Promise<(boolean | Error)[]> {
-    return Promise.all(
-      writes.map((write) => runWrite(buildInsertQuery([write])).catch((error: Error) => error)),
-    );
-  }
-
-  async function insertSessions(writes: readonly SessionWrite[]): Promise<(boolean | Error)[]> {
+  /** Resolves to null for each session that must be inserted alone. */
+  async function insertSessions(writes: readonly SessionWrite[]): Promise<(boolean | null)[]> {
     const hasRepeatedId = new Set(writes.map((write) => write.id)).size < writes.length;
-    if (writes.length === 1 || hasRepeatedId) return insertSeparately(writes);
+    if (writes.length === 1 || hasRepeatedId) return writes.map(() => null);
     try {
       const rows = await runPreparedQuery<{ id: string }>(database, buildInsertQuery(writes), {
         skipsLockRetry: true,
@@ -153,10 +148,11 @@ export function createSessionSyncModel(database: Database): SessionSyncModel {
     } catch (error) {
       // PostgreSQL rolled the statement back, perhaps because of only one of the sessions.
       if (isLockTimeout(error) || (error instanceof DatabaseError && !isDatabaseUnavailable(error)))
-        return insertSeparately(writes);
+        return writes.map(() => null);
       throw error;
     }
   }
+  const insertInBatch = batchConcurrentCalls(insertSessions);
 
   return {
     async readSyncState(childId, sessionId) {
@@ -168,7 +164,7 @@ export function createSessionSyncModel(database: Database): SessionSyncModel {
     },
 
     // One family's locked row delays the others in its statement by a single lock timeout.
-    insertSession: batchConcurrentCalls(insertSessions),
+    insertSession: async (write) => (await insertInBatch(write)) ?? runWrite(buildInsertQuery([write])),
 
     updateSession(session, { id, sessionId, versionNumber, ...content }) {
       const ciphertext = cipher.encryptContent(sessionVersions, id, content);
