@@ -179,6 +179,14 @@ export default defineConfig(
   restrictImports(["mobile/{index,phoneDevice}.ts"], MOBILE),
   restrictImports(["mobile/App.tsx"], APP),
   APP_LAYERS.map((layer) => restrictImports([`mobile/src/${layer}/**`], [...APP, forbidLayersAbove(layer)])),
+  restrictImports(
+    ["mobile/src/components/**"],
+    [
+      ...APP,
+      forbidLayersAbove("components"),
+      { regex: "^(axios|@tanstack/)", allowTypeImports: true, message: "Components do not fetch." },
+    ],
+  ),
   ["device", "components"].map((layer) =>
     restrictImports([`mobile/src/${layer}/phone/**`], [...MOBILE, forbidLayersAbove(layer)]),
   ),
