@@ -7,8 +7,8 @@ import type { SheetTaskResult } from "./sheetWorker";
 
 const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 8 };
 const TASK_TIMEOUT_MS = 60 * SECOND_MS;
-/** Long enough to answer a question. The thread then ends, which frees its memory. */
-const IDLE_TIMEOUT_MS = 20 * SECOND_MS;
+/** The thread ends at once, so that its memory is free for the import that follows a preview. */
+const IDLE_TIMEOUT_MS = 0;
 
 /** Reads one sheet at a time on a worker thread with a bounded heap, so that other requests are not delayed. */
 export function createThreadedSheetReader(workerPath: string): SheetReader & { close(): Promise<void> } {
