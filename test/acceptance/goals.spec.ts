@@ -175,6 +175,30 @@ test("saving again after a lost response adds one goal", async ({ server, openAp
   await expect(getButton(page, /Hop on one foot/)).toHaveCount(1);
 });
 
+test("a first save that arrives late does not undo a corrected area", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const goalsPath = `/children/${child.id}/goals`;
+  const page = await openApp(owner);
+  await dropNextPostResponse(page, server.url + goalsPath);
+  await openChild(page, "Robin", "Goals");
+  await pressButton(page, "Add goal");
+  await chooseOption(page, "Moving and using hands");
+  await getInput(page, "Title").fill("Sort shapes");
+  await getInput(page, "Baseline").fill("1");
+  await getInput(page, "Target").fill("4");
+  const firstSave = page.waitForRequest(
+    (request) => request.method() === "POST" && request.url().endsWith(goalsPath),
+  );
+  await pressButton(page, "Save goal");
+  await chooseOption(page, "Thinking and learning");
+  await pressButton(page, "Save goal");
+  await expect(getButton(page, /Sort shapes/)).toBeVisible();
+
+  const { goal } = await readSuccessBody(owner.post(goalsPath, (await firstSave).postDataJSON()));
+
+  expect(goal.areaKey).toBe("cognitive");
+});
+
 test("the second member to edit a description sees both texts, and other fields merge", async ({
   server,
   openApp,

@@ -1,4 +1,5 @@
 import { canChangeGoalArea, isAreaInScope, type Goal, type NewGoal } from "@inchstones/core";
+import { pick } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useConfirm } from "../../components/ConfirmProvider";
@@ -48,6 +49,7 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
   const { crypto } = useDevice();
   const requestConfirmation = useConfirm();
   const createGoal = useEndpointMutation(childId, "createGoal");
+  const patchGoal = useEndpointMutation(childId, "updateGoal");
   const updateGoal = useSaveGoal(childId);
   // Edits are compared with the goal as the form first showed it, not with a later refetch.
   const [original] = useState(goal);
@@ -68,6 +70,18 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
   );
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
+  async function addGoal(values: NewGoal): Promise<{ goal: Goal }> {
+    const isRetry = !createGoal.isIdle;
+    const response = await createGoal.mutateAsync({
+      params: { id: childId },
+      body: { ...values, id: newGoalId, previousGoalId: previousGoal?.id },
+    });
+    if (!isRetry) return response;
+    // An earlier POST may still arrive, and it cannot change a field that a PATCH has set.
+    const body = pick(response.goal, Object.keys(values) as (keyof NewGoal)[]);
+    return patchGoal.mutateAsync({ params: { id: newGoalId }, body });
+  }
+
   async function saveGoal(values: NewGoal): Promise<void> {
     if (isDirectionAmbiguous(values) && form.getValues("staysAtOrBelow") === undefined) {
       form.setError("staysAtOrBelow", { message: t("goals.editor.directionRequired") });
@@ -76,12 +90,7 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
     for (const confirmation of listSaveConfirmations(values, original)) {
       if (!(await requestConfirmation(confirmation))) return;
     }
-    const response = original
-      ? await updateGoal(original, values)
-      : await createGoal.mutateAsync({
-          params: { id: childId },
-          body: { ...values, id: newGoalId, previousGoalId: previousGoal?.id },
-        });
+    const response = original ? await updateGoal(original, values) : await addGoal(values);
     disableGuard();
     if (preset) navigation.goBack();
     else navigation.popTo("Goals", { childId, status: response.goal.status });

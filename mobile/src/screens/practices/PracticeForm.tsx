@@ -43,6 +43,18 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
   const newPhotos = useNewPhotos({ type: "practice", id, childId }, practice?.fileIds);
   const disableGuard = useDiscardGuard(form.formState.isDirty || newPhotos.isDirty);
 
+  async function addPractice(values: PracticeFields): Promise<void> {
+    const isRetry = !createPractice.isIdle;
+    const response = await createPractice.mutateAsync({
+      params: { id: childId },
+      body: { ...values, id, goalId },
+    });
+    if (!isRetry) return;
+    // An earlier POST may still arrive, and it cannot change a field that a PATCH has set.
+    const body = pick(response.practice, practiceFieldsSchema.keyof().options);
+    await updatePractice.mutateAsync({ params: { id }, body });
+  }
+
   async function savePractice(values: PracticeFields): Promise<void> {
     if (practice)
       await saveChanges({
@@ -50,7 +62,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
         values,
         sendChanges: (body) => updatePractice.mutateAsync({ params: { id }, body }),
       });
-    else await createPractice.mutateAsync({ params: { id: childId }, body: { ...values, id, goalId } });
+    else await addPractice(values);
     await newPhotos.savePhotos();
     disableGuard();
     navigation.goBack();
