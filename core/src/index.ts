@@ -64,4 +64,5 @@ export * from "./validators/reminders";
 export * from "./validators/reviews";
 export * from "./validators/schedule";
 export * from "./validators/security";
+export * from "./validators/sessionInput";
 export * from "./validators/sessions";

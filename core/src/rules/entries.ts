@@ -1,7 +1,7 @@
 import type { Message, MessageKey } from "../locales";
 import type { ErrorCode } from "../validators/errors";
 import type { Goal, MeasureType } from "../validators/goals";
-import type { EntryInput, Trials } from "../validators/sessions";
+import type { EntryInput, Trials } from "../validators/sessionInput";
 import { findMeasureRangeError, MEASURES } from "./measures";
 import { calculateTrialPercent, countTrials, matchesTrials, tallySteps } from "./trials";
 

@@ -1,6 +1,6 @@
 import { DateTime } from "luxon";
 import type { MessageKey } from "../locales";
-import type { SessionUpsert } from "../validators/sessions";
+import type { SessionUpsert } from "../validators/sessionInput";
 
 /** When organisations have assigned one author to one child, and that child's time zone. */
 export interface AssignmentHistory {

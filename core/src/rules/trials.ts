@@ -1,4 +1,4 @@
-import type { StepResult, Trials } from "../validators/sessions";
+import type { StepResult, Trials } from "../validators/sessionInput";
 
 /** The largest error of rounding to one decimal, plus a margin for floating-point error. */
 const ROUNDING_TOLERANCE = 0.0501;

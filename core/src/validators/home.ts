@@ -4,7 +4,8 @@ import type { Endpoint } from "./endpoint";
 import { idField, instantSchema } from "./fields";
 import { postSchema } from "./posts";
 import { goalTrendSchema } from "./progress";
-import { locationTypeSchema, nextStepsSchema } from "./sessions";
+import { locationTypeSchema } from "./sessionInput";
+import { nextStepsSchema } from "./sessions";
 
 const homeTrendSchema = goalTrendSchema.extend({
   sparkline: z.array(z.number()).describe("Up to 12 values over the span of `overall`, oldest first."),

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { encodeMessage } from "../locales";
 import { idField, instantSchema, nextCursorSchema, pageQuerySchema } from "./fields";
 import { attendanceSchema } from "./schedule";
-import { locationTypeSchema } from "./sessions";
+import { locationTypeSchema } from "./sessionInput";
 
 const therapistSchema = z.object({
   therapistId: idField.nullable().describe("Null once the therapist's account is purged."),

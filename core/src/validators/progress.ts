@@ -12,7 +12,8 @@ import {
 } from "./fields";
 import { goalSchema, goalStatusSchema } from "./goals";
 import { changeMarkSchema, noteSchema } from "./notes";
-import { locationTypeSchema, nextStepsSchema } from "./sessions";
+import { locationTypeSchema } from "./sessionInput";
+import { nextStepsSchema } from "./sessions";
 
 const progressWindowSchema = z.enum(["4w", "3m", "all"], encodeMessage("validation.window"));
 export type ProgressWindow = z.infer<typeof progressWindowSchema>;

@@ -12,7 +12,7 @@ import {
   instantSchema,
   replaceBlank,
 } from "./fields";
-import { locationTypeSchema } from "./sessions";
+import { locationTypeSchema } from "./sessionInput";
 
 export const MAX_REPEAT_WEEKS = 4;
 

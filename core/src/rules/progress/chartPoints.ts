@@ -1,6 +1,6 @@
 import { groupBy, range } from "es-toolkit";
 import type { ChartPoint, ProgressPoint } from "../../validators/progress";
-import { locationTypeSchema } from "../../validators/sessions";
+import { locationTypeSchema } from "../../validators/sessionInput";
 import type { EntryGroup } from "./entryGroups";
 import type { Author, EntrySeries } from "./entrySeries";
 

@@ -1,6 +1,6 @@
 import { range, sumBy } from "es-toolkit";
 import type { AuthorAverage, LocationAverage } from "../../validators/progress";
-import { locationTypeSchema } from "../../validators/sessions";
+import { locationTypeSchema } from "../../validators/sessionInput";
 import { NO_AUTHOR_TAG, NO_LOCATION_INDEX, type Author, type EntrySeries } from "./entrySeries";
 
 /** One author's entries at one location. */

@@ -1,6 +1,6 @@
 import { range, uniq } from "es-toolkit";
 import type { AuthorAverage } from "../../validators/progress";
-import { locationTypeSchema } from "../../validators/sessions";
+import { locationTypeSchema } from "../../validators/sessionInput";
 
 /** These two mark an imported entry, and a day's sum of the entries of several authors or locations. */
 export const NO_AUTHOR_TAG = "";

@@ -1,6 +1,6 @@
 import { sortBy } from "es-toolkit";
 import type { ChartPoint, GoalProgress, ProgressPoint } from "../../validators/progress";
-import { locationTypeSchema, type SessionRevision } from "../../validators/sessions";
+import { locationTypeSchema, type SessionRevision } from "../../validators/sessionInput";
 import { calculateSampleSize } from "../entries";
 import { createDayNumberLookup } from "./calendarDays";
 import { listResults, type Result } from "./countBasis";

@@ -1,4 +1,4 @@
-import type { StepResult } from "../../validators/sessions";
+import type { StepResult } from "../../validators/sessionInput";
 
 const STUCK_OBSERVATION_COUNT = 3;
 
