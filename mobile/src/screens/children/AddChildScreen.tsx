@@ -8,6 +8,7 @@ import { ConfirmEmailSheet, isEmailUnconfirmedError } from "../../features/auth/
 import { findPossibleDuplicate } from "../../format/childNames";
 import { formatDate, getDeviceTimeZone } from "../../format/dates";
 import { useChildren } from "../../hooks/useChildren";
+import { useCreateRecord } from "../../hooks/useCreateRecord";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
@@ -32,6 +33,8 @@ export function AddChildScreen({ navigation }: ScreenProps<"AddChild">): ReactNo
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
   const [childId] = useState(() => crypto.generateUuid());
   const createChild = useEndpointMutation(null, "createChild");
+  const updateChild = useEndpointMutation(null, "updateChild");
+  const createRecord = useCreateRecord();
   const otherChildren = useChildren().data?.children.filter(({ id }) => id !== childId) ?? [];
   const requestConfirmation = useConfirm();
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
@@ -46,7 +49,12 @@ export function AddChildScreen({ navigation }: ScreenProps<"AddChild">): ReactNo
     const duplicate = findPossibleDuplicate(otherChildren, values);
     if (duplicate && !(await requestConfirmation(buildDuplicateConfirmation(duplicate)))) return;
     try {
-      const { child } = await createChild.mutateAsync({ body: { ...values, weekStartDay, id: childId } });
+      const creation = { body: { ...values, weekStartDay, id: childId } };
+      const child = await createRecord({
+        values,
+        sendCreation: async () => (await createChild.mutateAsync(creation)).child,
+        sendChanges: (body) => updateChild.mutateAsync({ params: { id: childId }, body }),
+      });
       disableGuard();
       navigation.replace("ChildHome", { childId: child.id });
     } catch (error) {

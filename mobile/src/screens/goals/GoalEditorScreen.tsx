@@ -1,5 +1,4 @@
 import { canChangeGoalArea, isAreaInScope, type Goal, type NewGoal } from "@inchstones/core";
-import { pick } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useConfirm } from "../../components/ConfirmProvider";
@@ -12,6 +11,7 @@ import { UnavailableGoalPage } from "../../features/goals/UnavailableGoalPage";
 import { useSaveGoal } from "../../features/goals/useSaveGoal";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useCreateRecord } from "../../hooks/useCreateRecord";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
@@ -49,6 +49,7 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
   const { crypto } = useDevice();
   const requestConfirmation = useConfirm();
   const createGoal = useEndpointMutation(childId, "createGoal");
+  const createRecord = useCreateRecord();
   const patchGoal = useEndpointMutation(childId, "updateGoal");
   const updateGoal = useSaveGoal(childId);
   // Edits are compared with the goal as the form first showed it, not with a later refetch.
@@ -70,16 +71,16 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
   );
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
-  async function addGoal(values: NewGoal): Promise<{ goal: Goal }> {
-    const isRetry = !createGoal.isIdle;
-    const response = await createGoal.mutateAsync({
+  function addGoal(values: NewGoal): Promise<Goal> {
+    const creation = {
       params: { id: childId },
       body: { ...values, id: newGoalId, previousGoalId: previousGoal?.id },
+    };
+    return createRecord({
+      values,
+      sendCreation: async () => (await createGoal.mutateAsync(creation)).goal,
+      sendChanges: (body) => patchGoal.mutateAsync({ params: { id: newGoalId }, body }),
     });
-    if (!isRetry) return response;
-    // An earlier POST may still arrive, and it cannot change a field that a PATCH has set.
-    const body = pick(response.goal, Object.keys(values) as (keyof NewGoal)[]);
-    return patchGoal.mutateAsync({ params: { id: newGoalId }, body });
   }
 
   async function saveGoal(values: NewGoal): Promise<void> {
@@ -90,10 +91,10 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
     for (const confirmation of listSaveConfirmations(values, original)) {
       if (!(await requestConfirmation(confirmation))) return;
     }
-    const response = original ? await updateGoal(original, values) : await addGoal(values);
+    const saved = original ? (await updateGoal(original, values)).goal : await addGoal(values);
     disableGuard();
     if (preset) navigation.goBack();
-    else navigation.popTo("Goals", { childId, status: response.goal.status });
+    else navigation.popTo("Goals", { childId, status: saved.status });
   }
 
   const areaKey = useWatch({ control: form.control, name: "areaKey" });

@@ -7,6 +7,7 @@ import { StatusMessage } from "../../components/StatusMessage";
 import { useDevice } from "../../device/DeviceContext";
 import { ConfirmEmailSheet, isEmailUnconfirmedError } from "../../features/auth/ConfirmEmailSheet";
 import { getDeviceTimeZone } from "../../format/dates";
+import { useCreateRecord } from "../../hooks/useCreateRecord";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
@@ -19,6 +20,8 @@ export function CreateOrgScreen({ navigation }: ScreenProps<"CreateOrg">): React
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
   const [id] = useState(generateUuid);
   const createOrg = useEndpointMutation(null, "createOrg");
+  const updateOrg = useEndpointMutation(null, "updateOrg");
+  const createRecord = useCreateRecord();
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
   const { form, submission } = useSchemaForm(
     newOrgSchema,
@@ -30,7 +33,11 @@ export function CreateOrgScreen({ navigation }: ScreenProps<"CreateOrg">): React
 
   async function saveOrg(values: NewOrg): Promise<void> {
     try {
-      await createOrg.mutateAsync({ body: { ...values, id } });
+      await createRecord({
+        values,
+        sendCreation: async () => (await createOrg.mutateAsync({ body: { ...values, id } })).org,
+        sendChanges: (body) => updateOrg.mutateAsync({ params: { id }, body }),
+      });
     } catch (error) {
       if (!isEmailUnconfirmedError(error)) throw error;
       setIsConfirmingEmail(true);

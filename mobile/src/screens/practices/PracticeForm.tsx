@@ -10,6 +10,7 @@ import { PhotoField } from "../../features/files/PhotoField";
 import { useNewPhotos } from "../../features/files/useNewPhotos";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useCreateRecord } from "../../hooks/useCreateRecord";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
@@ -31,6 +32,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
   const goal = useGoals(childId).data?.goals.find((candidate) => candidate.id === goalId);
   const requestConfirmation = useConfirm();
   const createPractice = useEndpointMutation(childId, "createPractice");
+  const createRecord = useCreateRecord();
   const updatePractice = useEndpointMutation(childId, "updatePractice");
   const deletePractice = useEndpointMutation(childId, "deletePractice");
   const saveChanges = useSaveChanges<PracticeFields>({
@@ -43,16 +45,13 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
   const newPhotos = useNewPhotos({ type: "practice", id, childId }, practice?.fileIds);
   const disableGuard = useDiscardGuard(form.formState.isDirty || newPhotos.isDirty);
 
-  async function addPractice(values: PracticeFields): Promise<void> {
-    const isRetry = !createPractice.isIdle;
-    const response = await createPractice.mutateAsync({
-      params: { id: childId },
-      body: { ...values, id, goalId },
+  function addPractice(values: PracticeFields): Promise<Practice> {
+    const creation = { params: { id: childId }, body: { ...values, id, goalId } };
+    return createRecord({
+      values,
+      sendCreation: async () => (await createPractice.mutateAsync(creation)).practice,
+      sendChanges: (body) => updatePractice.mutateAsync({ params: { id }, body }),
     });
-    if (!isRetry) return;
-    // An earlier POST may still arrive, and it cannot change a field that a PATCH has set.
-    const body = pick(response.practice, practiceFieldsSchema.keyof().options);
-    await updatePractice.mutateAsync({ params: { id }, body });
   }
 
   async function savePractice(values: PracticeFields): Promise<void> {
