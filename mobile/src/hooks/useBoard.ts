@@ -22,6 +22,10 @@ export interface Board {
   deletePost(post: Post): Promise<void>;
 }
 
+export function findLoadedPost({ timeline, pins }: Board, postId: string | null): Post | undefined {
+  return postId ? [...timeline.posts, ...pins.posts].find(({ id }) => id === postId) : undefined;
+}
+
 function usePostList(childId: string, input: ApiInput<"listPosts">): PostList {
   const query = useEndpointPages(childId, "listPosts", input);
   return { query, posts: useMemo(() => flattenPosts(query.data), [query.data]) };

@@ -3,45 +3,40 @@ import { useMemo, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, type FlatList } from "react-native";
 import { useCredentials } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
-import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
 import { ErrorNotice, Notice } from "../../components/Notice";
 import { PageFrame } from "../../components/PageFrame";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useAnnouncement } from "../../components/useAnnouncement";
+import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { UnknownEventBanner } from "../../features/sync/UnknownEventBanner";
-import { useBoard, type Board } from "../../hooks/useBoard";
+import { findLoadedPost, useBoard } from "../../hooks/useBoard";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { SIZES, SPACE } from "../../theme";
 import { PinnedPosts } from "./PinnedPosts";
 import type { PostActions } from "./PostBubble";
-import { PostComposer } from "./PostComposer";
+import { PostComposer, type PostComposerHandle } from "./PostComposer";
 import { PostEditor } from "./PostEditor";
 import { PostMenuSheet } from "./PostMenuSheet";
 import { PostTimeline } from "./PostTimeline";
 import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 import { useNewPostAnnouncement } from "./useNewPostAnnouncement";
-import { usePostDraft } from "./usePostDraft";
 
-function findLoadedPost({ timeline, pins }: Board, postId: string | null): Post | undefined {
-  return postId ? [...timeline.posts, ...pins.posts].find(({ id }) => id === postId) : undefined;
-}
-
-export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
+export function BoardScreen({ navigation, route }: ScreenProps<"Board">): ReactNode {
   const child = useCurrentChild();
   const canWrite = usePermission("writeBoard");
   const isOwner = usePermission("manageCircle");
   const userId = useCredentials().user.id;
   const board = useBoard(child.id);
   const { timeline, pins, isOffline, updatePost, deletePost } = board;
-  const { draft, dispatch, newPhotos, sendDraft } = usePostDraft(board, route.params.draftText);
   const [menuPostId, setMenuPostId] = useState<string | null>(null);
   const [editedPost, setEditedPost] = useState<Post>();
   const isKeyboardVisible = useIsKeyboardVisible();
   const listRef = useRef<FlatList<Post>>(null);
+  const composerRef = useRef<PostComposerHandle>(null);
   const menuPost = canWrite && findLoadedPost(board, menuPostId);
   useNewPostAnnouncement(timeline);
   useAnnouncement(isOffline ? t("board.offline") : undefined);
@@ -49,12 +44,12 @@ export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
   const actions = useMemo((): PostActions | undefined => {
     if (!canWrite || editedPost) return undefined;
     return {
-      startReply: ({ id }) => dispatch({ type: "parentChanged", parentId: id }),
+      startReply: ({ id }) => composerRef.current?.startReply(id),
       togglePin: ({ id, pinned }) => updatePost(id, { pinned: !pinned }),
       hasMenu: ({ authorId }) => isOwner || authorId === userId,
       openMenu: ({ id }) => setMenuPostId(id),
     };
-  }, [canWrite, isOwner, userId, editedPost, updatePost, dispatch]);
+  }, [canWrite, isOwner, userId, editedPost, updatePost]);
 
   function startEditing(post: Post): void {
     setMenuPostId(null);
@@ -65,38 +60,31 @@ export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  function submitDraft(): Promise<void> {
+  function handleSend(): void {
     scrollToNewest();
-    return sendDraft();
+    // Otherwise a remounted composer would suggest the posted text again.
+    navigation.setParams({ draftText: undefined });
   }
 
-  function renderFooter(): ReactNode {
-    if (editedPost)
-      return (
+  const footer = (
+    <>
+      {editedPost && (
         <PostEditor post={editedPost} updatePost={updatePost} onClose={() => setEditedPost(undefined)} />
-      );
-    // Text typed before the member was made a viewer stays on the screen.
-    if (canWrite || draft.text.trim() !== "") {
-      const parent = findLoadedPost(board, draft.parentId);
-      return (
+      )}
+      <DraftFormBoundary>
         <PostComposer
-          draft={draft}
-          dispatch={dispatch}
-          newPhotos={newPhotos}
-          parent={parent}
-          sendDraft={submitDraft}
+          ref={composerRef}
+          board={board}
+          suggestedText={route.params.draftText}
+          isHidden={editedPost !== undefined}
+          onSend={handleSend}
         />
-      );
-    }
-    return (
-      <AppText variant="small" tone="neutral" style={styles.readOnlyNote}>
-        {t("board.readOnly", { owner: child.ownerName })}
-      </AppText>
-    );
-  }
+      </DraftFormBoundary>
+    </>
+  );
 
   return (
-    <PageFrame title={t("board.title")} footer={renderFooter()} banner={<UnknownEventBanner />}>
+    <PageFrame title={t("board.title")} footer={footer} banner={<UnknownEventBanner />}>
       <Column gap="sm" style={styles.header}>
         {!isKeyboardVisible && pins.posts.length > 0 && <PinnedPosts {...pins} actions={actions} />}
         {isOffline && <Notice tone="warning" icon="cloud-offline-outline" message={t("board.offline")} />}
@@ -154,5 +142,4 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.sm,
   },
   emptyContent: { flexGrow: 1, justifyContent: "center", paddingHorizontal: SPACE.lg },
-  readOnlyNote: { textAlign: "center", paddingVertical: SPACE.xs },
 });

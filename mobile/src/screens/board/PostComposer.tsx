@@ -1,35 +1,59 @@
-import type { Post } from "@inchstones/core";
-import { useEffect, useRef, type ReactNode } from "react";
-import type { TextInput } from "react-native";
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
+import { StyleSheet, type TextInput } from "react-native";
+import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { AddPhotoButton } from "../../features/files/AddPhotoButton";
 import { FileRow } from "../../features/files/FileRow";
+import { findLoadedPost, type Board } from "../../hooks/useBoard";
+import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { t } from "../../i18n";
+import { SPACE } from "../../theme";
 import { PostInput, PostInputHeader } from "./PostInput";
-import type { PostDraftControls } from "./usePostDraft";
+import { usePostDraft } from "./usePostDraft";
 
-interface PostComposerProps extends PostDraftControls {
-  /** Undefined for a reply too, if its parent has been deleted or is not loaded. */
-  parent: Post | undefined;
+export interface PostComposerHandle {
+  startReply(parentId: string): void;
 }
 
-export function PostComposer({
-  draft,
-  dispatch,
-  sendDraft,
-  newPhotos,
-  parent,
-}: PostComposerProps): ReactNode {
+interface PostComposerProps {
+  ref: Ref<PostComposerHandle>;
+  board: Board;
+  suggestedText: string | undefined;
+  /** A hidden composer keeps its state. */
+  isHidden: boolean;
+  onSend(): void;
+}
+
+export function PostComposer({ ref, board, suggestedText, isHidden, onSend }: PostComposerProps): ReactNode {
+  const { ownerName } = useCurrentChild();
+  const canWrite = usePermission("writeBoard");
+  const { draft, dispatch, newPhotos, sendDraft } = usePostDraft(board, suggestedText);
   const inputRef = useRef<TextInput>(null);
   const { text, parentId, status, errorMessage } = draft;
+  const parent = findLoadedPost(board, parentId);
   const promptKey = parentId ? "board.composer.writeReply" : "board.composer.writePost";
   useAnnouncement(status === "diverged" ? t("board.composer.diverged") : undefined);
 
   useEffect(() => {
     if (parentId) inputRef.current?.focus();
   }, [parentId]);
+  useImperativeHandle(ref, () => ({ startReply: (id) => dispatch({ type: "parentChanged", parentId: id }) }));
+
+  function submitDraft(): Promise<void> {
+    onSend();
+    return sendDraft();
+  }
+
+  if (isHidden) return null;
+  // Text typed before the member was made a viewer stays on the screen.
+  if (!canWrite && text.trim() === "")
+    return (
+      <AppText variant="small" tone="neutral" style={styles.readOnlyNote}>
+        {t("board.readOnly", { owner: ownerName })}
+      </AppText>
+    );
 
   return (
     <Column gap="xs">
@@ -60,8 +84,10 @@ export function PostComposer({
         value={text}
         onChangeText={(nextText) => dispatch({ type: "textChanged", text: nextText })}
         submitLabel={t("board.composer.submit")}
-        submission={{ submit: sendDraft, isSubmitting: status === "sending", errorMessage }}
+        submission={{ submit: submitDraft, isSubmitting: status === "sending", errorMessage }}
       />
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ readOnlyNote: { textAlign: "center", paddingVertical: SPACE.xs } });

@@ -7,9 +7,10 @@ import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { t } from "../../i18n";
+import { useAppNavigation } from "../../navigation/routes";
 import { reducePostDraft, restorePostDraft, type PostDraft, type PostDraftAction } from "./postDraft";
 
-export interface PostDraftControls {
+interface PostDraftControls {
   draft: PostDraft;
   dispatch: Dispatch<PostDraftAction>;
   newPhotos: NewPhotos;
@@ -19,6 +20,7 @@ export interface PostDraftControls {
 /** `suggestedText` fills the composer unless a draft is stored. */
 export function usePostDraft({ timeline, sendPost }: Board, suggestedText?: string): PostDraftControls {
   const { crypto } = useDevice();
+  const navigation = useAppNavigation();
   const childId = useCurrentChild().id;
   const { readDraft, saveDraft, removeDraft } = useDraftStore("post");
   const [draft, dispatch] = useReducer(reducePostDraft, undefined, () =>
@@ -54,7 +56,10 @@ export function usePostDraft({ timeline, sendPost }: Board, suggestedText?: stri
     dispatch({ type: "postStored", id, body, nextId });
     savePhotos(nextId);
   }
-  const onPostListed = useEffectEvent(finishPost);
+  const onPostListed = useEffectEvent((body: string) => {
+    // A composer on another screen may have changed and sent this draft. This one then holds outdated text.
+    if (navigation.isFocused() || readDraft(childId)?.text === text) finishPost(body);
+  });
 
   // A post can reach the board although its response was lost.
   const storedBody = timeline.posts.find((post) => post.id === id)?.body;
