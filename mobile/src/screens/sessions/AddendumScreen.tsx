@@ -9,6 +9,7 @@ import { Page } from "../../components/Page";
 import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
+import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { formatDate } from "../../format/dates";
 import { formatEntryValue } from "../../format/numbers";
 import { hasKnownMeasure, useAllGoals } from "../../hooks/useAllGoals";
@@ -88,7 +89,11 @@ export function AddendumScreen({ route }: ScreenProps<"Addendum">): ReactNode {
   const goalsQuery = useAllGoals(childId);
 
   if (sessionQuery.data && goalsQuery.data)
-    return <AddendumForm session={sessionQuery.data} goals={goalsQuery.data.goals} />;
+    return (
+      <DraftFormBoundary>
+        <AddendumForm session={sessionQuery.data} goals={goalsQuery.data.goals} />
+      </DraftFormBoundary>
+    );
   return (
     <Page title={t("sessions.addendum.title")}>
       <QueryStatus query={sessionQuery.data ? goalsQuery : sessionQuery} />
