@@ -61,6 +61,8 @@ export const sessionDraftSchema = z.object({
   durationMin: z.string(),
   /** What `durationMin` was before the timer replaced it; null if the timer has not. */
   untimedDurationMin: z.string().nullable().default(null),
+  /** The planned length of the visit that the session logs, if any. */
+  visitDurationMin: z.number().optional(),
   timer: timerSchema,
   locationType: locationTypeSchema,
   orgId: idField.nullable(),
