@@ -195,6 +195,23 @@ describeWithEachStore("creating and revoking invites", (server) => {
       await (await signUp(server)).post("/invites/accept", { code }).expect(200);
     });
 
+    test("a first attempt that arrives late does not widen a corrected invite", async () => {
+      const email = generateEmail();
+      await owner.post("/invites", { ...input, email, access: "viewer", attempt: 2 }).expect(201);
+
+      await owner.post("/invites", { ...input, email, access: "full", attempt: 1 }).expect(201);
+
+      expect(await listPendingInvites()).toMatchObject([{ access: "viewer" }]);
+    });
+
+    test("a first attempt that arrives late leaves the QR code on screen valid", async () => {
+      const { code } = await createQrInvite(owner, child.id, { ...input, attempt: 2 });
+
+      await createQrInvite(owner, child.id, { ...input, attempt: 1 });
+
+      await (await signUp(server)).post("/invites/accept", { code }).expect(200);
+    });
+
     test("another family's id gets 403 and changes nothing", async () => {
       const { code, ...invite } = await createQrInvite(owner, child.id, input);
       const other = await createFamily(server);

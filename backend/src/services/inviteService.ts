@@ -54,12 +54,12 @@ function extractTerms(source: NewInvite | InviteRecord): InviteTerms {
 }
 
 /** The invite that an earlier try of this request created. Throws 403 if `input.id` belongs to another invite. */
-async function findEarlierTry(
+async function lockEarlierTry(
   { store }: ServiceContext,
   caller: Caller,
   input: NewInvite,
 ): Promise<InviteRecord | undefined> {
-  const invite = input.id ? await store.invites.findInvite(input.id) : undefined;
+  const invite = input.id ? await store.invites.lockInvite(input.id) : undefined;
   const { childId, orgId } = extractTerms(input);
   if (invite && (invite.invitedBy !== caller.userId || invite.childId !== childId || invite.orgId !== orgId))
     throw createForbiddenError();
@@ -99,8 +99,13 @@ async function issueInvite(
 ): Promise<Invite> {
   const { store, clock, indexKey, publicUrl } = transaction;
   const terms = extractTerms(input);
-  const earlierTry = await findEarlierTry(transaction, caller, input);
-  if (earlierTry?.email && isEqual(extractTerms(earlierTry), terms)) return serializeInvite(earlierTry);
+  const earlierTry = await lockEarlierTry(transaction, caller, input);
+  const { attempt = 0 } = input;
+  if (earlierTry && attempt < (earlierTry.attempt ?? 0)) return serializeInvite(earlierTry);
+  if (earlierTry?.email && isEqual(extractTerms(earlierTry), terms)) {
+    await store.invites.saveInvite({ ...earlierTry, attempt });
+    return serializeInvite(earlierTry);
+  }
   if (earlierTry?.status === "accepted") throw createAlreadyAcceptedError();
   await requireNonMember(transaction, input);
 
@@ -114,6 +119,7 @@ async function issueInvite(
   const invite: InviteRecord = {
     ...terms,
     id: input.id ?? randomUUID(),
+    attempt,
     codeHash: computeKeyedHash(indexKey, "invite-code", code),
     emailHash,
     status: "pending",

@@ -42,10 +42,16 @@ const invitePreviewSchema = inviteSchema
   });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
-const inviteIdField = idField.optional().describe("Client-made, so that a retry creates no second invite.");
+const retryFields = {
+  id: idField.optional().describe("Client-made, so that a retry creates no second invite."),
+  attempt: z
+    .int()
+    .optional()
+    .describe("Counts the requests for this `id`. One that arrives after a later one changes nothing."),
+};
 
 export const newCircleInviteSchema = z.object({
-  id: inviteIdField,
+  ...retryFields,
   childId: idField,
   role: circleRoleSchema,
   access: accessSchema,
@@ -56,7 +62,7 @@ export const newCircleInviteSchema = z.object({
 export type NewCircleInvite = z.output<typeof newCircleInviteSchema>;
 
 export const newOrgInviteSchema = z.object({
-  id: inviteIdField,
+  ...retryFields,
   orgId: idField,
   role: rosterRoleSchema,
   email: emailField,
@@ -66,7 +72,7 @@ export type NewOrgInvite = z.output<typeof newOrgInviteSchema>;
 /** Selects the schema by target, because a zod union would report its errors without their fields. */
 const newInviteSchema = z
   .object({
-    id: inviteIdField,
+    ...retryFields,
     childId: idField.nullish(),
     orgId: idField.nullish(),
     role: inviteRoleSchema,

@@ -54,6 +54,8 @@ export const invites = pgTable(
 );
 export interface InviteContent {
   email: string | null;
+  /** The `attempt` of the request that last saved the invite. */
+  attempt?: number;
 }
 export type InviteRecord = DecryptedRow<typeof invites, InviteContent>;
 

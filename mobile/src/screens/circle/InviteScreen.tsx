@@ -6,10 +6,10 @@ import { FormChips, FormInput } from "../../components/form/FormFields";
 import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
-import { useDevice } from "../../device/DeviceContext";
+import { useCreateInvite } from "../../features/members/useCreateInvite";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { useEndpointMutation, useRefresh } from "../../hooks/useEndpoint";
+import { useRefresh } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
@@ -21,8 +21,7 @@ const roleField = newCircleInviteSchema.shape.role;
 
 function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode {
   const { id: childId } = useCurrentChild();
-  const [id] = useState(useDevice().crypto.generateUuid);
-  const createInvite = useEndpointMutation(childId, "createInvite");
+  const createInvite = useCreateInvite(childId);
   const grantSchema = accessFormSchema.extend({ role: roleField, endsOn: useEndDateSchema() });
   const inviteFormSchema = z.discriminatedUnion("method", [
     grantSchema.extend({ method: z.literal("email"), email: emailField }),
@@ -31,10 +30,7 @@ function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode
   const { form, submission } = useSchemaForm(
     inviteFormSchema,
     { method: "email", email: "", role: undefined, access: "contributor", areaScope: [], endsOn: null },
-    async ({ method, ...fields }) => {
-      const { invite } = await createInvite.mutateAsync({ body: { ...fields, id, childId } });
-      onIssued(invite);
-    },
+    async ({ method, ...fields }) => onIssued(await createInvite({ email: null, ...fields, childId })),
   );
   const isEmailInvite = useWatch({ control: form.control, name: "method" }) === "email";
   useDiscardGuard(form.formState.isDirty);

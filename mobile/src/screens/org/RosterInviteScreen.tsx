@@ -1,13 +1,12 @@
 import { INVITE_LIFETIME_DAYS, newOrgInviteSchema, type NewOrgInvite } from "@inchstones/core";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { FormChips, FormInput } from "../../components/form/FormFields";
 import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
-import { useDevice } from "../../device/DeviceContext";
+import { useCreateInvite } from "../../features/members/useCreateInvite";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCurrentOrg } from "../../hooks/useOrgs";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
@@ -15,8 +14,7 @@ import type { OrgScreenProps } from "../../navigation/orgRoutes";
 
 export function RosterInviteScreen({ navigation }: OrgScreenProps<"RosterInvite">): ReactNode {
   const { id: orgId } = useCurrentOrg();
-  const [id] = useState(useDevice().crypto.generateUuid);
-  const createInvite = useEndpointMutation(null, "createInvite");
+  const createInvite = useCreateInvite(null);
   const { form, submission } = useSchemaForm(
     newOrgInviteSchema,
     { orgId, email: "", role: "therapist" },
@@ -26,7 +24,7 @@ export function RosterInviteScreen({ navigation }: OrgScreenProps<"RosterInvite"
   const disableGuard = useDiscardGuard(form.formState.isDirty);
 
   async function sendInvite(values: NewOrgInvite): Promise<void> {
-    await createInvite.mutateAsync({ body: { ...values, id } });
+    await createInvite(values);
     disableGuard();
     navigation.goBack();
   }
