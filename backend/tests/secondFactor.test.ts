@@ -62,6 +62,14 @@ describeWithEachStore("the second factor", (server) => {
       await signInWithCode(user).expect(200);
     });
 
+    test("a confirmation that arrives late leaves the saved recovery codes valid", async () => {
+      const user = await createGuardedUser();
+
+      await user.post("/account/second-factor/confirm", { code: user.code }).expect(200);
+
+      await signInWithCode(user, user.recoveryCodes[0]).expect(200);
+    });
+
     test("it ends the other sign-ins", async () => {
       const user = await signUp(server);
       const otherDevice = await signInOnAnotherDevice(server, user);

@@ -12,14 +12,21 @@ export type HashDomain =
   | "password-salt"
   | "sign-in-key"
   | "sign-up"
-  | "recovery-code";
+  | "recovery-code"
+  | "derived-code";
 
 export function computeKeyedHash(indexKey: KeyObject, domain: HashDomain, value: string): Buffer {
   return createHmac("sha256", indexKey).update(`${domain}:${value}`).digest();
 }
 
-export function generateCode(length: number = CODE_LENGTH): string {
-  return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("");
+export function generateCode(): string {
+  return Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("");
+}
+
+/** A code of up to 32 characters that is always the same for `seed`, which must be random and secret. */
+export function deriveCode(indexKey: KeyObject, seed: string, length: number): string {
+  const bytes = computeKeyedHash(indexKey, "derived-code", seed).subarray(0, length);
+  return Array.from(bytes, (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length]).join("");
 }
 
 export function generateToken(): string {

@@ -7,9 +7,10 @@ import {
   type SecondFactorSetup,
   type SecondFactorStatus,
 } from "@inchstones/core";
+import { range } from "es-toolkit";
 import type { UserRecord } from "../models/tables/accounts";
 import type { SecondFactorRecord } from "../models/tables/security";
-import { generateCode } from "../security/secrets";
+import { deriveCode, generateToken } from "../security/secrets";
 import { findTotpCounter, generateTotpSetup, getTotpStepTime } from "../security/totp";
 import { verifyAccountProof, type ProofSubmission } from "./accountProof";
 import { lockCallerUser } from "./accountService";
@@ -60,15 +61,17 @@ export async function startSecondFactor(
   });
 }
 
-/** Saves `factor` with new recovery codes, and returns them. */
-async function issueRecoveryCodes(
-  transaction: ServiceContext,
-  factor: SecondFactorRecord,
-): Promise<string[]> {
-  const codes = Array.from({ length: RECOVERY_CODE_COUNT }, () => generateCode(RECOVERY_CODE_LENGTH));
-  const recoveryCodeHashes = codes.map((code) => hashRecoveryCode(transaction, code));
-  await transaction.store.getModel("secondFactors").saveRecord({ ...factor, recoveryCodeHashes });
-  return codes.map((code) => formatInGroups(code, "-"));
+function deriveRecoveryCodes(
+  context: ServiceContext,
+  seed: string,
+): { recoveryCodes: string[]; recoveryCodeHashes: string[] } {
+  const codes = range(RECOVERY_CODE_COUNT).map((index) =>
+    deriveCode(context.indexKey, `${seed}:${index}`, RECOVERY_CODE_LENGTH),
+  );
+  return {
+    recoveryCodes: codes.map((code) => formatInGroups(code, "-")),
+    recoveryCodeHashes: codes.map((code) => hashRecoveryCode(context, code)),
+  };
 }
 
 function isRepeatedConfirmation(
@@ -91,9 +94,10 @@ async function enableSecondFactor(
   const { tokenHash } = caller.token;
   const user = await lockCallerUser(transaction, caller);
   const factor = await store.getModel("secondFactors").findRecord(user.id);
-  if (!factor?.setupTokenHash.equals(tokenHash))
+  if (!factor?.secret || !factor.setupTokenHash.equals(tokenHash))
     throw new ServiceError("conflict", "security.errors.noSetup");
-  if (isRepeatedConfirmation(factor, code, clock.now())) return issueRecoveryCodes(transaction, factor);
+  const { recoveryCodes, recoveryCodeHashes } = deriveRecoveryCodes(transaction, factor.secret);
+  if (isRepeatedConfirmation(factor, code, clock.now())) return recoveryCodes;
   const counter = findTotpCounter(factor.secret, code, clock.now());
   if (counter === null || user.hasSecondFactor) throw createWrongFactorError("code");
 
@@ -104,10 +108,13 @@ async function enableSecondFactor(
     exceptTokenHash: tokenHash,
   });
   await sendSecurityNotice(transaction, user, { type: "secondFactorOn" });
-  return issueRecoveryCodes(transaction, { ...factor, setupCounter: counter, lastCounter: counter });
+  await store
+    .getModel("secondFactors")
+    .saveRecord({ ...factor, setupCounter: counter, lastCounter: counter, recoveryCodeHashes });
+  return recoveryCodes;
 }
 
-/** A retry gets new recovery codes, because only the hashes of those in the lost reply are stored. */
+/** A retry gets the same recovery codes, so a first request that arrives late cannot replace those that were saved. */
 export function confirmSecondFactor(
   context: ServiceContext,
   caller: Caller,
@@ -145,7 +152,11 @@ export function replaceRecoveryCodes(
     const factor = await transaction.store.getModel("secondFactors").findRecord(user.id);
     if (!factor || !user.hasSecondFactor) throw new ServiceError("conflict", "security.errors.notOn");
     await sendSecurityNotice(transaction, user, { type: "recoveryCodesReplaced" });
-    return issueRecoveryCodes(transaction, factor);
+    const { recoveryCodes, recoveryCodeHashes } = deriveRecoveryCodes(transaction, generateToken());
+    await transaction.store
+      .getModel("secondFactors")
+      .saveRecord({ ...factor, setupCounter: null, recoveryCodeHashes });
+    return recoveryCodes;
   });
 }
 
