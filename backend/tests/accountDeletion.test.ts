@@ -3,6 +3,7 @@ import {
   addMember,
   createChild,
   createFamily,
+  logSession,
   readMailedCode,
   signUp,
   signUpUnconfirmed,
@@ -387,6 +388,26 @@ describeWithEachStore("account deletion", (server) => {
 
       expect((await restoredUser.get("/orgs")).body.orgs).toEqual([]);
       await restoredUser.get(`/children/${child.id}`).expect(403);
+    });
+
+    test("cancelling gives the last admin their organisation's record, as it was when it closed", async () => {
+      const { admin, org, owner, therapist, child } = await createAssignedFamily(server);
+      await logSession(therapist, child.id, { startedAt: server.clock.now().toISOString() });
+      await requestDeletion(admin);
+      await owner.patch(`/children/${child.id}`, { firstName: "Renamed" }).expect(200);
+
+      const { body } = await (await cancelDeletion(admin)).get(`/orgs/${org.id}/sessions`).expect(200);
+
+      expect(body.sessions).toMatchObject([{ childFirstName: child.firstName }]);
+    });
+
+    test("cancelling does not reopen an organisation that another admin closed", async () => {
+      const { admin, org } = await createClinic(server);
+      const leaver = await addOrgMember(server, admin, org.id, { role: "admin" });
+      await requestDeletion(leaver);
+      await admin.delete(`/orgs/${org.id}`).expect(204);
+
+      await (await cancelDeletion(leaver)).get("/orgs").expect({ orgs: [] });
     });
 
     test("a deletion cannot be cancelled once its purge is due", async () => {

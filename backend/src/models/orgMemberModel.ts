@@ -11,8 +11,6 @@ export interface OrgMemberModel {
   /** Inserts or replaces the member. */
   saveOrgMember(member: OrgMemberRecord): Promise<void>;
   removeAllOrgMembers(orgId: string): Promise<void>;
-  /** Makes the user active on each roster where they are suspended. */
-  resumeOrgMemberships(userId: string): Promise<void>;
 }
 
 export function createOrgMemberModel({ orm }: Database): OrgMemberModel {
@@ -38,13 +36,6 @@ export function createOrgMemberModel({ orm }: Database): OrgMemberModel {
 
     async removeAllOrgMembers(orgId) {
       await orm.update(orgMembers).set({ status: "removed" }).where(eq(orgMembers.orgId, orgId));
-    },
-
-    async resumeOrgMemberships(userId) {
-      await orm
-        .update(orgMembers)
-        .set({ status: "active" })
-        .where(and(eq(orgMembers.userId, userId), eq(orgMembers.status, "suspended")));
     },
 
     async saveOrgMember(member) {

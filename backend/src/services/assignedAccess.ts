@@ -6,6 +6,7 @@ import { recordAccessChange } from "./accessChanges";
 import { endAssignedVisits, endMemberVisits } from "./appointmentLifecycle";
 import type { ServiceContext } from "./context";
 import { closeObsoleteAccessRequests } from "./obsoleteAccessRequests";
+import { saveNameSnapshots } from "./orgChildNames";
 
 // These functions keep memberships consistent with links and assignments. Writing requires the child's row lock.
 
@@ -152,12 +153,15 @@ export async function applyLink(
     await updateAssignedMembership(transaction, assignment, scopes, actorId);
 }
 
+/** Ends the link with its assignments, and fixes the names in the organisation's record. */
 export async function endLink(
   transaction: ServiceContext,
   link: OrgChildLinkRecord,
   actorId: string | null,
 ): Promise<void> {
   const { childId, orgId } = link;
+  const child = await transaction.store.children.lockChild(childId);
+  if (child) await saveNameSnapshots(transaction, link, child);
   await endAssignments(transaction, { childId, orgId }, actorId);
   await transaction.store.orgLinks.saveLink({ ...link, status: "revoked" });
   await recordAccessChange(transaction, { type: "org-unlinked", childId, orgId, actorId });

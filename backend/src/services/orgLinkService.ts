@@ -7,7 +7,6 @@ import {
   type ScopeChange,
 } from "@inchstones/core";
 import type { LinkKey } from "../models/orgLinkModel";
-import type { ChildRecord } from "../models/tables/children";
 import type { OrgChildLinkRecord, OrgRecord } from "../models/tables/orgs";
 import { computeKeyedHash } from "../security/secrets";
 import { applyLink, endLink, listScopeChanges } from "./assignedAccess";
@@ -18,7 +17,6 @@ import { runInTransaction, type ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { extractCheckedChanges } from "./editConflicts";
 import { requireBelowLimit } from "./growthLimits";
-import { saveNameSnapshots } from "./orgChildNames";
 import { settleLockedCircle } from "./revocationService";
 import { createFieldError, ServiceError } from "./serviceError";
 
@@ -44,22 +42,16 @@ function runWithLinkLocks<Result>(
   context: ServiceContext,
   caller: Caller,
   { orgId, childId }: LinkKey,
-  work: (transaction: ServiceContext, org: OrgRecord, child: ChildRecord) => Promise<Result>,
+  work: (transaction: ServiceContext, org: OrgRecord) => Promise<Result>,
 ): Promise<Result> {
   authorize(context, caller, childId, "manageCircle");
   return runInTransaction(context, async (transaction) => {
     const org = await transaction.store.orgs.lockOrg(orgId);
     if (!org) throw createForbiddenError();
-    return runWithCircleLock(
-      transaction,
-      caller,
-      childId,
-      "manageCircle",
-      async (_transaction, { child }) => {
-        await settleLockedCircle(transaction, childId);
-        return work(transaction, org, child);
-      },
-    );
+    return runWithCircleLock(transaction, caller, childId, "manageCircle", async () => {
+      await settleLockedCircle(transaction, childId);
+      return work(transaction, org);
+    });
   });
 }
 
@@ -182,11 +174,10 @@ export function changeLinkAreas(
 }
 
 export function unlinkOrg(context: ServiceContext, caller: Caller, key: LinkKey): Promise<void> {
-  return runWithLinkLocks(context, caller, key, async (transaction, _org, child) => {
+  return runWithLinkLocks(context, caller, key, async (transaction) => {
     const link = await transaction.store.orgLinks.findLink(key.orgId, key.childId);
     if (!link) throw createForbiddenError();
     if (link.status === "revoked") return;
     await endLink(transaction, link, caller.userId);
-    await saveNameSnapshots(transaction, key, child);
   });
 }

@@ -14,11 +14,6 @@ export function createOrgMemberModel({ tables }: MemoryDatabase): OrgMemberModel
         row.orgId === orgId ? { ...row, status: "removed" } : row,
       );
     },
-    async resumeOrgMemberships(userId) {
-      tables.orgMembers = tables.orgMembers.map((row) =>
-        row.userId === userId && row.status === "suspended" ? { ...row, status: "active" } : row,
-      );
-    },
     saveOrgMember: async (member) => upsertRow(tables.orgMembers, member, ["orgId", "userId"]),
   };
 }
