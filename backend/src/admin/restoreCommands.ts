@@ -3,7 +3,12 @@ import { chunk } from "es-toolkit";
 import { z } from "zod";
 import { buildRestoreMail } from "../mail/restoreMail";
 import { connectPool, type PooledDatabase } from "../models/openDatabase";
-import { holdRestoredAccess, listConfirmedUserIds, listHeldAdmins } from "../models/restoredAccess";
+import {
+  findChildDeletionTimes,
+  holdRestoredAccess,
+  listConfirmedUserIds,
+  listHeldAdmins,
+} from "../models/restoredAccess";
 import { deleteRestoreMarker } from "../models/restoreMarker";
 import { createPostgresStore, createTransactionStore } from "../models/store";
 import { runPoolTransaction } from "../models/transaction";
@@ -47,9 +52,14 @@ async function finishRestore(context: CommandContext, backupDate: string): Promi
     const store = createTransactionStore(client, cipher);
     await holdRestoredAccess(client, backupDate);
     const userIds = await listConfirmedUserIds(client);
+    const childDeletionTimes = await findChildDeletionTimes(client);
     for (const ids of chunk(userIds, USERS_PER_QUERY)) {
       for (const user of await store.users.listUsers(ids)) {
-        const mail = buildRestoreMail(user, backupDate, systemClock.now());
+        const mail = buildRestoreMail(
+          user,
+          { backupDate, childDeletedAt: childDeletionTimes.get(user.id) },
+          systemClock.now(),
+        );
         await enqueueMail({ store, clock: systemClock }, mail);
       }
     }

@@ -1,3 +1,4 @@
+import { PURGE_DELAY_DAYS } from "@inchstones/core";
 import type { Database } from "./database";
 
 type Client = Database["client"];
@@ -48,6 +49,17 @@ const RESET_REVISIONS_SQL = `
   delete from revision_counters;
   insert into revision_counters (child_id, audience_key) select id, 'circle' from children`;
 
+/**
+ * A deletion may have been cancelled after the backup was made, so its owner gets 7 days to cancel it again: fewer if
+ * the purge would then fall over 29 days after the request, but at least 1. Moving by whole days keeps the timestamps of an
+ * account and of the children that it hid equal, and all others distinct.
+ */
+function buildPostponementSql(table: string, column: string): string {
+  const overdueDays = `ceil(extract(epoch from now() - ${column}) / 86400) - ${PURGE_DELAY_DAYS}`;
+  const addedDays = `greatest(least(${overdueDays} + 7, 29 - ${PURGE_DELAY_DAYS}), ${overdueDays} + 1, 0)`;
+  return `update ${table} set ${column} = ${column} + ${addedDays} * interval '24 hours' where ${column} is not null`;
+}
+
 const HELD_ADMINS_SQL = `
   select org_id as "orgId", array_agg(user_id) as "userIds" from org_members
   where role = 'admin' and status in ('active', 'held') group by org_id having every(status = 'held')`;
@@ -59,6 +71,8 @@ export async function holdRestoredAccess(client: Client, backupDate: string): Pr
   await client.query(HOLD_MEMBERS_SQL);
   await client.query(INSERT_HOLDS_SQL, [backupDate]);
   await client.query(RESET_REVISIONS_SQL);
+  await client.query(buildPostponementSql("users", "deletion_requested_at"));
+  await client.query(buildPostponementSql("children", "deleted_at"));
 }
 
 /** An unconfirmed address may be someone else's mailbox. */
@@ -67,6 +81,14 @@ export async function listConfirmedUserIds(client: Client): Promise<string[]> {
     "select id from users where email_confirmed_at is not null",
   );
   return rows.map(({ id }) => id);
+}
+
+/** For each owner of a deleted child, the earliest of those deletions. */
+export async function findChildDeletionTimes(client: Client): Promise<Map<string, Date>> {
+  const { rows } = await client.query<{ ownerId: string; deletedAt: Date }>(
+    `select owner_id as "ownerId", min(deleted_at) as "deletedAt" from children where deleted_at is not null group by 1`,
+  );
+  return new Map(rows.map(({ ownerId, deletedAt }) => [ownerId, deletedAt]));
 }
 
 /** The admins of each organisation whose admins are all held. */
