@@ -55,17 +55,18 @@ export interface PurgeModel {
 
 const MAIL_PAGE_SIZE = 500;
 
+// A post's author keeps a membership row after leaving. Starting from those rows reads no post in the user's own
+// circles, and `offset 0` stops the planner from scanning all children for the join.
 function buildAffectedOwnersSql(userId: string): SQL {
+  const ownPosts = sql`posts where author_id = m.user_id and child_id = m.child_id and deleted_at is null`;
   return sql`
-    with own_posts as (select child_id, pinned from posts where author_id = ${userId} and deleted_at is null)
-    select c.owner_id as "ownerId", count(p.child_id)::int as "postCount",
-      count(*) filter (where p.pinned)::int as "pinnedPostCount"
-    from children c left join own_posts p on p.child_id = c.id
-    where c.owner_id <> ${userId} and c.id in (
-      select child_id from own_posts
-      union select child_id from memberships where user_id = ${userId} and status <> 'removed'
-    )
-    group by c.owner_id`;
+    select owner_id as "ownerId", sum(post_count)::int as "postCount", sum(pinned_count)::int as "pinnedPostCount"
+    from memberships m,
+      lateral (select owner_id from children where id = m.child_id offset 0) as child,
+      lateral (select count(*) as post_count from ${ownPosts}) as all_posts,
+      lateral (select count(*) as pinned_count from ${ownPosts} and pinned) as pinned_posts
+    where m.user_id = ${userId} and m.role <> 'owner' and (m.status <> 'removed' or post_count > 0)
+    group by owner_id`;
 }
 
 // A retained delivery gets a new id, because the session's id also appears in the family's exports.
