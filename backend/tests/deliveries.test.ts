@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, PURGE_DELAY_DAYS } from "@inchstones/core";
+import { sortBy } from "es-toolkit";
 import { buildEntry, createChild, logSession, readSuccessBody } from "../../test/support/api";
 import {
   addOrgMember,
@@ -8,6 +9,7 @@ import {
   joinRoster,
   linkOrg,
 } from "../../test/support/orgs";
+import { createAppointment, updateVisit } from "../../test/support/schedule";
 import { purgeExpiredData } from "../src/services/purgeService";
 import { requestDeletion } from "./support/accounts";
 import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
@@ -225,6 +227,24 @@ describeWithEachStore("delivered sessions", (server) => {
 
     const row = { therapistId: null, therapistName: "Former member", sessions: 1 };
     expect((await readMonth(startedAt.slice(0, 7))).totals.byTherapist).toMatchObject([row, row]);
+  });
+
+  test("purged therapists keep their own visits", async () => {
+    const { logDelivery, readMonth, admin, org, therapist, child } = await createNewYorkClinic();
+    const absentTherapist = await addOrgMember(server, admin, org.id);
+    await assignTherapist(admin, org.id, absentTherapist.id, child.id);
+    const { id } = await createAppointment(admin, child.id, absentTherapist.id, { date: "2026-03-01" });
+    await updateVisit(admin, id, "2026-03-01", { status: "cancelled-by-provider" });
+    await logDelivery("2026-03-01T10:00:00Z");
+
+    for (const user of [therapist, absentTherapist]) await requestDeletion(user);
+    server.clock.advanceTime(PURGE_DELAY_DAYS * DAY_MS);
+    await purgeExpiredData(server.context);
+
+    expect(sortBy((await readMonth("2026-03")).totals.byTherapist, ["sessions"])).toMatchObject([
+      { sessions: 0, attendance: { cancelledByProvider: 1 }, formerTherapistKey: expect.any(String) },
+      { sessions: 1 },
+    ]);
   });
 
   test("a session in the future is delivered only once it has started", async () => {

@@ -1,5 +1,12 @@
 import { BOARD_SOCKET } from "@inchstones/core";
-import { addMember, buildSession, createChild, signUp, syncSession } from "../../test/support/api";
+import {
+  addMember,
+  buildSession,
+  createChild,
+  logSession,
+  signUp,
+  syncSession,
+} from "../../test/support/api";
 import { buildInvite, createQrInvite, sendEmailInvite } from "../../test/support/invites";
 import {
   buildMemberPath,
@@ -8,6 +15,7 @@ import {
   requestAssignment,
   unassignTherapist,
 } from "../../test/support/orgs";
+import { createAppointment, listVisits } from "../../test/support/schedule";
 import { settlePendingCircles } from "../src/services/revocationService";
 import { openBoard } from "./support/boardClient";
 import { describeWithEachStore } from "./support/servers";
@@ -208,6 +216,58 @@ describeWithEachStore("access that ends", (server) => {
       await locum.owner.patch(locum.path, { endsOn: LATER_DAY }).expect(200);
 
       expect(await listAssignedIds(locum)).toEqual([locum.therapist.id]);
+    });
+
+    async function createLocumWithWeeklyVisits() {
+      const locum = await createLocum();
+      const weekly = { date: "2031-08-29", repeatWeeks: 1 };
+      return {
+        ...locum,
+        appointment: await createAppointment(locum.admin, locum.child.id, locum.therapist.id, weekly),
+      };
+    }
+
+    test("an extension brings back the visits that the date ended", async () => {
+      const { owner, admin, path } = await createLocumWithWeeklyVisits();
+      server.clock.setTime(NEXT_NOON);
+      await settlePendingCircles(server.context);
+      expect(await listVisits(admin, "2031-09-05")).toEqual([]);
+
+      await owner.patch(path, { endsOn: LATER_DAY }).expect(200);
+
+      expect(await listVisits(admin, "2031-09-05")).toHaveLength(1);
+    });
+
+    test("an extension does not bring back an appointment that was removed", async () => {
+      const { owner, admin, path, appointment } = await createLocumWithWeeklyVisits();
+      await admin.delete(`/appointments/${appointment.id}`).expect(204);
+      server.clock.setTime(NEXT_NOON);
+
+      await owner.patch(path, { endsOn: LATER_DAY }).expect(200);
+
+      expect(await listVisits(admin, "2031-09-05")).toEqual([]);
+    });
+
+    test("a session between the end and the extension is credited to the organisation", async () => {
+      const { owner, therapist, child, org, path } = await createLocum();
+      server.clock.setTime(NEXT_NOON);
+      await settlePendingCircles(server.context);
+      server.clock.setTime("2031-09-04T12:00:00Z");
+
+      await owner.patch(path, { endsOn: LATER_DAY }).expect(200);
+
+      expect((await logSession(therapist, child.id, { startedAt: "2031-09-03T10:00:00Z" })).orgId).toBe(
+        org.id,
+      );
+    });
+
+    test("a backdated end keeps the visits since that day", async () => {
+      const { owner, admin, path } = await createLocumWithWeeklyVisits();
+      server.clock.setTime("2031-08-30T12:00:00Z");
+
+      await owner.patch(path, { endsOn: "2031-08-28" }).expect(200);
+
+      expect(await listVisits(admin, "2031-08-29", "2031-09-05")).toMatchObject([{ date: "2031-08-29" }]);
     });
 
     test("an extension is refused once they have left the roster", async () => {

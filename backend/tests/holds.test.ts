@@ -1,6 +1,8 @@
+import { DAY_MS } from "@inchstones/core";
 import {
   addMember,
   buildSession,
+  createChild,
   createClient,
   createFamily,
   readMailedCode,
@@ -13,9 +15,12 @@ import {
   buildAppointment,
   createAllowance,
   createAppointment,
+  getRelativeDate,
 } from "../../test/support/schedule";
 import { holdRestoredAccess } from "../src/models/restoredAccess";
 import { runPoolTransaction } from "../src/models/transaction";
+import { purgeExpiredData } from "../src/services/purgeService";
+import { requestDeletion, signInByEmailLink } from "./support/accounts";
 import { setUpPostgresServer } from "./support/servers";
 
 const BACKUP_DATE = "2030-01-07";
@@ -152,6 +157,22 @@ describe("an admin's access to a held circle's schedule", () => {
     await admin.post(`${path}/appointments`, buildAppointment(therapist.id)).expect(403, /circle-held/);
   });
 
+  test("is missing from the month's record, after the day of the backup", async () => {
+    await server.pool.query("update circle_holds set backup_date = $1", [getRelativeDate(0)]);
+    const month = getRelativeDate(1).slice(0, 7);
+
+    expect((await admin.get(`/orgs/${org.id}/sessions?month=${month}`)).body.totals.byChild).toEqual([]);
+  });
+
+  test("stays in the month's record, up to the day of the backup", async () => {
+    await server.pool.query("update circle_holds set backup_date = $1", [getRelativeDate(1)]);
+    const month = getRelativeDate(1).slice(0, 7);
+
+    expect((await admin.get(`/orgs/${org.id}/sessions?month=${month}`)).body.totals.attendance.planned).toBe(
+      1,
+    );
+  });
+
   test("returns to the organisation's lists once the owner confirms", async () => {
     expect(await countListedRecords()).toEqual({ visits: 0, allowances: 0 });
 
@@ -220,6 +241,52 @@ test("an organisation cannot assign anyone to a held circle", async () => {
   await simulateRestore(admin);
 
   await admin.post(`/orgs/${org.id}/assignments`, { therapistId: admin.id, childId: child.id }).expect(403);
+});
+
+describe("a deletion that was pending at the backup", () => {
+  async function backdateDeletions(ownerId: string, ageDays: number) {
+    const values = [ownerId, `${ageDays * 24} hours`];
+    await server.pool.query(
+      "update children set deleted_at = deleted_at - $2::interval where owner_id = $1",
+      values,
+    );
+    await server.pool.query(
+      "update users set deletion_requested_at = deletion_requested_at - $2::interval where id = $1",
+      values,
+    );
+  }
+
+  test.each([
+    [2.5, 11.5],
+    [13.5, 7.5],
+    [20.5, 7.5],
+    [25.5, 3.5],
+    [28.5, 1.5],
+    [90.5, 1.5],
+  ])("is %d days old at the restore, and is purged %d days later", async (ageDays, remainingDays) => {
+    const { owner, child } = await createFamily(server);
+    await owner.delete(`/children/${child.id}`).expect(204);
+    await backdateDeletions(owner.id, ageDays);
+
+    await simulateRestore(owner);
+
+    const [{ purgeAt }] = (await owner.get("/deleted-children")).body.children;
+    expect((Date.parse(purgeAt) - Date.now()) / DAY_MS).toBeCloseTo(remainingDays, 1);
+  });
+
+  test("can be cancelled again although it fell due, which restores only the children that it hid", async () => {
+    const { owner, child } = await createFamily(server);
+    await owner.delete(`/children/${(await createChild(owner)).id}`).expect(204);
+    await backdateDeletions(owner.id, 1);
+    await requestDeletion(owner);
+    await backdateDeletions(owner.id, 15);
+
+    await simulateRestore();
+    await purgeExpiredData(server.context);
+
+    const restoredUser = await signInByEmailLink(server, owner.email, { cancelDeletion: true });
+    expect((await restoredUser.get("/children")).body.children).toMatchObject([{ id: child.id }]);
+  });
 });
 
 test("of several admins, none can open the organisation", async () => {

@@ -47,7 +47,7 @@ export interface DeliveryModel {
   /** Skips deleted children. */
   listChildHeadings(ids: string[]): Promise<ChildHeading[]>;
   listPastAssignments(childId: string, therapistId: string): Promise<PastAssignmentRecord[]>;
-  /** Gives the user's retained deliveries, and the allowances that name them, the random `key`, which outlasts their id. */
+  /** Gives the user's retained deliveries, appointments and allowances the random `key`, which outlasts their id. */
   anonymizeTherapist(userId: string, key: string): Promise<void>;
 }
 
@@ -109,6 +109,9 @@ export function createDeliveryModel(database: Database): DeliveryModel {
       );
       await database.orm.execute(
         sql`update retained_deliveries set therapist_key = ${key} where therapist_id = ${userId}`,
+      );
+      await database.orm.execute(
+        sql`update appointments set former_therapist_key = ${key} where therapist_id = ${userId}`,
       );
     },
   };

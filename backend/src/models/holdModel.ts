@@ -7,8 +7,8 @@ import { orgChildLinks } from "./tables/orgs";
 
 export interface HoldModel {
   hasCircleHold(childId: string): Promise<boolean>;
-  /** The children ever linked to the organisation whose circle is held. */
-  listHeldChildIds(orgId: string): Promise<string[]>;
+  /** The holds of the children ever linked to the organisation. */
+  listLinkedCircleHolds(orgId: string): Promise<CircleHoldRecord[]>;
   /** Leaves out deleted children. */
   listOwnedCircleHolds(ownerId: string): Promise<CircleHoldRecord[]>;
   deleteCircleHold(childId: string): Promise<void>;
@@ -22,14 +22,12 @@ export function createHoldModel({ orm }: Database): HoldModel {
   return {
     hasCircleHold: async (childId) => (await orm.$count(circleHolds, eq(circleHolds.childId, childId))) > 0,
 
-    async listHeldChildIds(orgId) {
-      const rows = await orm
-        .select({ childId: circleHolds.childId })
+    listLinkedCircleHolds: async (orgId) =>
+      orm
+        .select(getTableColumns(circleHolds))
         .from(circleHolds)
         .innerJoin(orgChildLinks, eq(orgChildLinks.childId, circleHolds.childId))
-        .where(eq(orgChildLinks.orgId, orgId));
-      return rows.map(({ childId }) => childId);
-    },
+        .where(eq(orgChildLinks.orgId, orgId)),
 
     listOwnedCircleHolds: async (ownerId) =>
       orm

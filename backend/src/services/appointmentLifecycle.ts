@@ -6,13 +6,19 @@ import type { ServiceContext } from "./context";
 const LAST_SUPPORTED_DATE = "2199-12-31";
 
 /** Adds the column by which queries skip the appointments that are over. */
-export function addActiveThrough(appointment: Omit<AppointmentRecord, "activeThrough">): AppointmentRecord {
+export function addActiveThrough(
+  appointment: Omit<AppointmentRecord, "activeThrough" | "formerTherapistKey">,
+): AppointmentRecord {
   const { date, repeatWeeks, lastDate, pastPatterns, endedAt } = appointment;
   const patternEnd = repeatWeeks ? (lastDate ?? LAST_SUPPORTED_DATE) : date;
   const seriesEnd = [patternEnd, ...pastPatterns.map(({ throughDate }) => throughDate)].sort().at(-1)!;
   // No zone is a whole day ahead of UTC.
   const cutoffDate = endedAt ? shiftDate(getZonedDate(endedAt, "UTC"), 1) : LAST_SUPPORTED_DATE;
-  return { ...appointment, activeThrough: seriesEnd < cutoffDate ? seriesEnd : cutoffDate };
+  return {
+    formerTherapistKey: null,
+    ...appointment,
+    activeThrough: seriesEnd < cutoffDate ? seriesEnd : cutoffDate,
+  };
 }
 
 async function updateAppointments(
@@ -45,6 +51,17 @@ export async function endMemberVisits(
 ): Promise<void> {
   await updateAppointments(transaction, { childId, therapistId: userId, endedAt: null }, { endedAt });
   await transaction.store.getModel("timetableShares").deleteRecords({ where: { childId, userId } });
+}
+
+/** Brings back the visits that ended at `endedAt`: the private ones, and those of `orgIds`. */
+export async function resumeMemberVisits(
+  transaction: ServiceContext,
+  { childId, userId: therapistId }: { childId: string; userId: string },
+  endedAt: Date,
+  orgIds: string[],
+): Promise<void> {
+  for (const orgId of [null, ...orgIds])
+    await updateAppointments(transaction, { childId, therapistId, orgId, endedAt }, { endedAt: null });
 }
 
 /** Hides the user's visits after `suspendedAt` in every circle. Null brings them back. */

@@ -19,7 +19,7 @@ import type { ServiceContext } from "./context";
 import { authorizeOrgAdmin } from "./orgAuthorization";
 import { loadChildNames } from "./orgChildNames";
 import { buildVisitScope } from "./scheduleAccess";
-import { loadVisits } from "./visitService";
+import { loadHeldChildIds, loadVisits } from "./visitService";
 
 const CHILDREN_PER_BATCH = 200;
 
@@ -54,7 +54,7 @@ export async function listCaseloadAllowances(
   const linkedChildIds = new Set(
     (await context.store.orgLinks.listOrgLinks(orgId)).map(({ childId }) => childId),
   );
-  const heldChildIds = new Set(await context.store.holds.listHeldChildIds(orgId));
+  const heldChildIds = await loadHeldChildIds(context, orgId);
   const measured = await measureOrgAllowances(
     context,
     { orgId },

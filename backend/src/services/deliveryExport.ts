@@ -13,7 +13,7 @@ import { DateTime } from "luxon";
 import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { generateCsv, type CsvRow } from "./csv";
-import { loadDeliveryNames, type NameLookup } from "./deliveryNames";
+import { extractTherapistKeys, loadDeliveryNames, type NameLookup } from "./deliveryNames";
 import { DELIVERY_BATCH_SIZE } from "./deliveryRecords";
 import { generateDeliveryBatches, resolveMonth } from "./deliveryService";
 import { loadMonthDetails, type DeliveryMonth } from "./deliveryTotals";
@@ -89,7 +89,7 @@ function buildCsvRow(line: RecordLine, timeZone: string, t: Translate): CsvRow {
 function buildVisitLine(visit: Visit, names: NameLookup): Omit<RecordLine, "leftMinutes"> {
   return {
     id: null,
-    ...names.getTherapist({ therapistId: visit.therapistId, therapistKey: null }),
+    ...names.getTherapist(extractTherapistKeys(visit)),
     ...names.getChild(visit),
     startedAt: visit.startsAt,
     durationMin: 0,
@@ -116,7 +116,8 @@ async function* generateLineBatches(
       const attendance = scheduledIds.has(delivery.id) ? "delivered" : "unscheduled";
       return {
         ...delivery,
-        attendance: delivery.voided ? null : attendance,
+        // A deleted child's visits are gone, so it is unknown whether the session was scheduled.
+        attendance: delivery.voided || !delivery.childId ? null : attendance,
         sharedMinutes: sharedMinutesById.get(delivery.id) ?? 0,
         missedMinutes: 0,
         leftMinutes: leftMinutesByChildId.get(delivery.childId),

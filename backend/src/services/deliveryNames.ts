@@ -1,10 +1,14 @@
-import type { DeliveryChild, DeliveryTherapist } from "@inchstones/core";
+import type { DeliveryChild, DeliveryTherapist, Visit } from "@inchstones/core";
 import type { DeliveryRecord } from "../models/deliveryModel";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { loadChildNames } from "./orgChildNames";
 
 type TherapistKeys = Pick<DeliveryRecord, "therapistId" | "therapistKey">;
+
+export function extractTherapistKeys({ therapistId, formerTherapistKey }: Visit): TherapistKeys {
+  return { therapistId, therapistKey: therapistId ?? formerTherapistKey ?? null };
+}
 
 export interface NameLookup {
   getTherapist(row: TherapistKeys): DeliveryTherapist;

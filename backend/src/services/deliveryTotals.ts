@@ -13,7 +13,7 @@ import type { DeliveryRange, DeliverySum } from "../models/deliveryModel";
 import type { OrgRecord } from "../models/tables/orgs";
 import { loadCaseloadVisits, loadLeftMinutes } from "./caseloadHours";
 import type { ServiceContext } from "./context";
-import { loadDeliveryNames } from "./deliveryNames";
+import { extractTherapistKeys, loadDeliveryNames } from "./deliveryNames";
 import { excludeFuture, generateRecordBatches } from "./deliveryRecords";
 
 export interface DeliveryMonth {
@@ -51,12 +51,16 @@ export async function loadMonthDetails(
     isGroupsOnly: true,
   }))
     groupedBatches.push(batch);
+  const leftMinutes = await loadLeftMinutes(context, org.id, today < lastDate ? today : lastDate);
+  // The owner of a held circle may have ended the link after the backup was made.
+  const holds = await context.store.holds.listLinkedCircleHolds(org.id);
+  const backupDates = new Map(holds.map(({ childId, backupDate }) => [childId, backupDate]));
   return {
-    visits: nearbyVisits.filter(
-      ({ startsAt }) => new Date(startsAt) >= range.from && new Date(startsAt) < range.to,
-    ),
+    visits: nearbyVisits
+      .filter(({ startsAt }) => new Date(startsAt) >= range.from && new Date(startsAt) < range.to)
+      .filter(({ childId, localDate }) => localDate <= (backupDates.get(childId) ?? localDate)),
     groupSessions: computeSharedMinutes(groupedBatches.flat()),
-    leftMinutesByChildId: await loadLeftMinutes(context, org.id, today < lastDate ? today : lastDate),
+    leftMinutesByChildId: new Map([...leftMinutes].filter(([childId]) => !backupDates.has(childId))),
   };
 }
 
@@ -80,10 +84,13 @@ export async function loadDeliveryTotals(
     context.store.deliveries.sumDeliveries(excludeFuture(context, deliveryMonth.range)),
     loadMonthDetails(context, deliveryMonth),
   ]);
-  const visitItems = visits.map((visit) => {
-    const { therapistId, childId } = visit;
-    return { therapistId, therapistKey: therapistId, childId, sessions: 0, minutes: 0, visit };
-  });
+  const visitItems = visits.map((visit) => ({
+    ...extractTherapistKeys(visit),
+    childId: visit.childId,
+    sessions: 0,
+    minutes: 0,
+    visit,
+  }));
   const items: TotalItem[] = [...sums, ...visitItems];
   const { getTherapist, getChild } = await loadDeliveryNames(context, deliveryMonth.org.id, items);
   const groupSessionsByTherapist = groupBy(groupSessions, ({ therapistKey }) => String(therapistKey));

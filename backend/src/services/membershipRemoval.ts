@@ -55,8 +55,15 @@ export function isExpiryDue(membership: MembershipRecord, timeZone: string, now:
   return !membership.removedByOwner && hasAccessEnded(membership, timeZone, now);
 }
 
-/** Removes each member whose end date has passed, as the owner would. Requires the child's row lock. */
-export async function endExpiredMemberships(transaction: ServiceContext, childId: string): Promise<void> {
+/**
+ * Removes each member whose end date has passed, as the owner would. `expiredAt` defaults to the end of that day.
+ * Requires the child's row lock.
+ */
+export async function endExpiredMemberships(
+  transaction: ServiceContext,
+  childId: string,
+  expiredAt?: Date,
+): Promise<void> {
   const { store, clock } = transaction;
   const memberships = (await store.memberships.listMemberships(childId)).filter(({ endsOn }) => endsOn);
   const child = memberships.length > 0 && (await store.children.lockChild(childId));
@@ -70,7 +77,7 @@ export async function endExpiredMemberships(transaction: ServiceContext, childId
       await endMembership(transaction, membership, {
         actorId: child.ownerId,
         removedByOwner: true,
-        expiredAt: getAccessEndTime(membership.endsOn!, child.timeZone),
+        expiredAt: expiredAt ?? getAccessEndTime(membership.endsOn!, child.timeZone),
       });
   }
 }

@@ -1,5 +1,7 @@
-import { computeAssignedGrant } from "@inchstones/core";
+import { computeAssignedGrant, getAccessEndTime } from "@inchstones/core";
 import type { MembershipRecord } from "../models/tables/memberships";
+import type { OrgChildLinkRecord } from "../models/tables/orgs";
+import { resumeMemberVisits } from "./appointmentLifecycle";
 import type { ServiceContext } from "./context";
 import { loadConfirmedStatus } from "./circleHoldService";
 import { requireRoomInCircle } from "./membershipLimits";
@@ -19,13 +21,15 @@ export async function lockForRenewal(
   for (const orgId of rosterMembers.map((member) => member.orgId).sort()) await store.orgs.lockOrg(orgId);
 }
 
-/** Restores each assignment that the end date ended and that its organisation could still make. Returns their scopes. */
+/** Restores each assignment that the end date ended and that its organisation could still make. Returns their links. */
 async function restoreAssignments(
-  { store, clock }: ServiceContext,
+  { store }: ServiceContext,
   { childId, userId: therapistId, expiredOrgIds }: MembershipRecord,
-): Promise<string[][]> {
-  const scopes = [];
-  for (const { orgId, areaScope } of await store.orgLinks.listChildLinks(childId)) {
+  expiredAt: Date,
+): Promise<OrgChildLinkRecord[]> {
+  const links = [];
+  for (const link of await store.orgLinks.listChildLinks(childId)) {
+    const { orgId } = link;
     if (!expiredOrgIds?.includes(orgId)) continue;
     if ((await store.orgMembers.findOrgMember(orgId, therapistId))?.status !== "active") continue;
     await store.assignments.saveAssignment({
@@ -33,22 +37,26 @@ async function restoreAssignments(
       childId,
       therapistId,
       active: true,
-      createdAt: clock.now(),
+      // Work done before the renewal is credited to the organisation too.
+      createdAt: expiredAt,
       revokedAt: null,
       revokedBy: null,
     });
-    scopes.push(areaScope);
+    links.push(link);
   }
-  return scopes;
+  return links;
 }
 
 /** Gives back a membership that its end date ended, and returns it. Requires `lockForRenewal` and the child's lock. */
 export async function renewMembership(
   transaction: ServiceContext,
   expired: MembershipRecord,
+  timeZone: string,
 ): Promise<MembershipRecord> {
   await requireRoomInCircle(transaction, expired.childId, expired.userId);
-  const scopes = await restoreAssignments(transaction, expired);
+  const expiredAt = getAccessEndTime(expired.endsOn!, timeZone);
+  const links = await restoreAssignments(transaction, expired, expiredAt);
+  const scopes = links.map(({ areaScope }) => areaScope);
   const grant =
     expired.source === "org" ? computeAssignedGrant(expired, { before: [], after: scopes }) : expired;
   if (!grant) throw new ServiceError("conflict", "security.errors.noLongerAssignable");
@@ -61,5 +69,11 @@ export async function renewMembership(
     expiredOrgIds: null,
   };
   await transaction.store.memberships.saveMembership(membership);
+  await resumeMemberVisits(
+    transaction,
+    membership,
+    expiredAt,
+    links.map(({ orgId }) => orgId),
+  );
   return membership;
 }

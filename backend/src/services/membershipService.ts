@@ -42,7 +42,7 @@ async function applyMemberChanges(
   const { endsOn = storedEndDate } = extractCheckedChanges({ ...stored, endsOn: storedEndDate }, changes);
   if (isExtension && hasAccessEnded({ endsOn }, child.timeZone, transaction.clock.now())) return;
 
-  const current = isExtension ? await renewMembership(transaction, stored) : stored;
+  const current = isExtension ? await renewMembership(transaction, stored, child.timeZone) : stored;
   const { access = current.access, areaScope = current.areaScope } = changes;
   await validateAreaScope(transaction, areaScope);
   await transaction.store.memberships.updateMembership(current.id, {
@@ -84,7 +84,8 @@ export async function updateMember(
       async (_transaction, { child }) => {
         await settleLockedCircle(transaction, childId);
         await applyMemberChanges(transaction, child, await loadMembership(transaction, key), changes);
-        if (changes.endsOn) await endExpiredMemberships(transaction, childId);
+        // A backdated end takes effect now, so that the visits since that day stay in the record.
+        if (changes.endsOn) await endExpiredMemberships(transaction, childId, context.clock.now());
         return loadMembership(transaction, key);
       },
     );

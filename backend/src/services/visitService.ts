@@ -106,7 +106,10 @@ async function loadEndDateCheck(
     .getModel("memberships")
     .listRecords({ where: { childId: { in: childIds }, endsOn: { lt: span.to } } });
   const endDates = new Map(
-    endingMemberships.map(({ childId, userId, endsOn }) => [`${childId} ${userId}`, endsOn]),
+    // The visits of a member who has left were ended then.
+    endingMemberships
+      .filter(({ status }) => status !== "removed")
+      .map(({ childId, userId, endsOn }) => [`${childId} ${userId}`, endsOn]),
   );
   return ({ childId, therapistId, localDate }) =>
     localDate > (endDates.get(`${childId} ${therapistId}`) ?? span.to);
@@ -117,7 +120,7 @@ function isBeforeEnd({ endedAt, suspendedAt }: AppointmentRecord, start: Date): 
 }
 
 function buildVisit(
-  { id, childId, therapistId, orgId }: AppointmentRecord,
+  { id, childId, therapistId, formerTherapistKey, orgId }: AppointmentRecord,
   { date, slot, pattern, status, isMoved }: Occurrence,
   { timeZone, firstName }: ChildHeading,
   therapistName: string,
@@ -127,6 +130,7 @@ function buildVisit(
     childId,
     childFirstName: firstName,
     therapistId,
+    formerTherapistKey: formerTherapistKey ?? undefined,
     therapistName,
     orgId,
     date,
@@ -175,6 +179,10 @@ export async function loadVisits(
   return applySessions(visits.sort(compareVisits), sessions);
 }
 
+export async function loadHeldChildIds({ store }: ServiceContext, orgId: string): Promise<Set<string>> {
+  return new Set((await store.holds.listLinkedCircleHolds(orgId)).map(({ childId }) => childId));
+}
+
 /** The visits that are credited to `orgId`, under the names by which it knows the children. A held circle has none. */
 export async function loadOrgVisits(
   context: ServiceContext,
@@ -182,7 +190,7 @@ export async function loadOrgVisits(
   span: DateSpan,
 ): Promise<Visit[]> {
   const visits = await loadVisits(context, buildVisitScope(filter, filter.orgId), span);
-  const heldChildIds = new Set(await context.store.holds.listHeldChildIds(filter.orgId));
+  const heldChildIds = await loadHeldChildIds(context, filter.orgId);
   const namesByChildId = await loadChildNames(
     context,
     filter.orgId,

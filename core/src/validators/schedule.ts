@@ -99,6 +99,7 @@ const visitSchema = providerSchema.extend({
   status: visitStatusSchema,
   sessionId: idField.nullable().describe("The session that delivered it."),
   isMoved: z.boolean(),
+  formerTherapistKey: idField.optional().describe("Tells purged therapists apart, and identifies nobody."),
 });
 export type Visit = z.infer<typeof visitSchema>;
 

@@ -76,6 +76,9 @@ export function createDeliveryModel({ tables }: MemoryDatabase): DeliveryModel {
           ? { ...row, therapistIds: row.therapistIds.map((id) => (id === userId ? therapistKey : id)) }
           : row,
       );
+      tables.appointments = tables.appointments.map((row) =>
+        row.therapistId === userId ? { ...row, formerTherapistKey: therapistKey } : row,
+      );
       tables.retainedDeliveries = tables.retainedDeliveries.map((row) =>
         row.therapistId === userId ? { ...row, therapistKey } : row,
       );

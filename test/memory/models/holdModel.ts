@@ -9,10 +9,10 @@ export function createHoldModel({ tables }: MemoryDatabase): HoldModel {
 
   return {
     hasCircleHold: async (childId) => hasCircleHold(childId),
-    listHeldChildIds: async (orgId) =>
-      tables.orgChildLinks
-        .filter((link) => link.orgId === orgId && hasCircleHold(link.childId))
-        .map(({ childId }) => childId),
+    listLinkedCircleHolds: async (orgId) =>
+      tables.circleHolds.filter(({ childId }) =>
+        tables.orgChildLinks.some((link) => link.orgId === orgId && link.childId === childId),
+      ),
     listOwnedCircleHolds: async (ownerId) =>
       tables.circleHolds.filter(({ childId }) =>
         tables.children.some(

@@ -40,7 +40,7 @@ export const posts = pgTable(
       .where(sql`pinned`),
     index().on(table.childId, table.createdAt),
     index().on(table.parentId),
-    index().on(table.authorId),
+    index().on(table.authorId, table.childId, table.deletedAt),
   ],
 );
 export interface PostContent {

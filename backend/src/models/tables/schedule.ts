@@ -33,6 +33,8 @@ export const appointments = pgTable(
   {
     id: uuid().primaryKey(),
     ...providerColumns,
+    /** Once the therapist is purged, the random key that their sessions have too. */
+    formerTherapistKey: uuid(),
     authorId: uuid().references(() => users.id, { onDelete: "set null" }),
     date: date({ mode: "string" }).notNull(),
     time: text().notNull(),

@@ -6,6 +6,7 @@ export interface SessionTime {
   id: string;
   childId: string;
   therapistId: string | null;
+  formerAuthorKey?: string | null;
   orgId: string | null;
   startedAt: Date;
   /** The day of `startedAt` in the child's time zone. */
@@ -67,7 +68,11 @@ export function applySessions(visits: Visit[], sessions: SessionTime[]): Visit[]
   }
   const candidates = visits
     .filter(({ sessionId }) => sessionId === null)
-    .flatMap((visit) => (sessionsByKey.get(getMatchKey(visit)) ?? []).map((session) => ({ visit, session })));
+    .flatMap((visit) => (sessionsByKey.get(getMatchKey(visit)) ?? []).map((session) => ({ visit, session })))
+    .filter(
+      ({ visit, session }) =>
+        !visit.formerTherapistKey || visit.formerTherapistKey === session.formerAuthorKey,
+    );
 
   const usedSessionIds = new Set(visits.map(({ sessionId }) => sessionId));
   const deliveredVisits = new Map<Visit, Visit>();
