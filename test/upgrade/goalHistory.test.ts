@@ -1,7 +1,7 @@
 import { replayStatusHistory } from "@inchstones/core";
-import { captured, setUpUpgradedServer } from "./support/releasedServer";
+import { setUpUpgradedServer } from "./support/releasedServer";
 
-const { getClient } = setUpUpgradedServer();
+const { captured, getClient } = setUpUpgradedServer("format1");
 
 async function listGoals() {
   return (await getClient("owner").get(`/children/${captured.childId}/goals`).expect(200)).body.goals;

@@ -1,7 +1,7 @@
 import { readSuccessBody } from "../support/api";
 import { setUpUpgradedServer } from "./support/releasedServer";
 
-const { server, getClient } = setUpUpgradedServer();
+const { server, getClient } = setUpUpgradedServer("format1");
 
 test("an assignment that had ended has its dates from the access history", async () => {
   const { rows } = await server.pool.query("select started_at, ended_at from past_assignments");
