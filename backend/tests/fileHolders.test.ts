@@ -265,6 +265,55 @@ describeWithEachStore("an attached file", (server) => {
     });
   });
 
+  describe("on a session that is moved", () => {
+    let fileId, source;
+    beforeEach(async () => {
+      fileId = await uploadFile(owner, child.id);
+      source = await logSession(owner, child.id, { fileIds: [fileId] });
+    });
+
+    function moveSession({ id, childId }) {
+      return syncSession(owner, buildEdit(source, { deleted: true, movedTo: { id, childId } }));
+    }
+
+    test("goes to the other child's session", async () => {
+      const target = await logSession(owner, (await createChild(owner)).id);
+
+      await moveSession(target);
+
+      expect((await owner.get(`/sessions/${target.id}`)).body.session.fileIds).toEqual([fileId]);
+      await owner.get(`/files/${fileId}`).expect(200);
+    });
+
+    test("is no longer for the first child's circle", async () => {
+      await moveSession(await logSession(owner, (await createChild(owner)).id));
+
+      await therapist.get(`/files/${fileId}`).expect(403);
+    });
+
+    test("stays, with its session, if the other session is someone else's", async () => {
+      const result = await moveSession(await logSession(therapist, child.id));
+
+      expect(result.status).toBe("refused");
+      expect((await owner.get(`/sessions/${source.id}`)).body.session.fileIds).toEqual([fileId]);
+    });
+
+    test("stays, with its session, if its author has been removed from the other circle", async () => {
+      const family = await createFamily(server);
+      const author = await addMember(server, family.owner, family.child.id);
+      const { id: childId } = await createChild(author);
+      const photoId = await uploadFile(author, childId);
+      const session = await logSession(author, childId, { fileIds: [photoId] });
+      const movedTo = await logSession(author, family.child.id);
+      await family.owner.delete(`/children/${family.child.id}/members/${author.membershipId}`).expect(204);
+
+      const result = await syncSession(author, buildEdit(session, { childId, deleted: true, movedTo }));
+
+      expect(result.status).toBe("refused");
+      await author.get(`/files/${photoId}`).expect(200);
+    });
+  });
+
   describe("after the purge", () => {
     async function runPurge() {
       server.clock.advanceTime((PURGE_DELAY_DAYS + 1) * DAY_MS);

@@ -11,7 +11,7 @@ export function getHolder(file: FileRecord): FileHolder | undefined {
   return type ? { type, id: file[`${type}Id`]!, childId: file.childId } : undefined;
 }
 
-async function listHeldFiles(
+export async function listHeldFiles(
   { store }: ServiceContext,
   type: HolderType,
   ids: string[],

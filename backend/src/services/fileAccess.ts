@@ -11,6 +11,7 @@ import type { FileRecord } from "../models/tables/files";
 import { getHolder } from "./attachments";
 import { isRecordReadable } from "./childRecords";
 import type { ServiceContext } from "./context";
+import { ServiceError } from "./serviceError";
 import { loadSessionReader } from "./sessionReadService";
 
 export type FileAccess = "none" | "read" | "write";
@@ -47,6 +48,15 @@ export async function loadHolderAccess(
   const record = await findReadableHolder(context, membership, holder);
   if (record?.childId !== membership.childId) return "none";
   return canEditHolder(membership, holder, record.authorId) ? "write" : "read";
+}
+
+export async function requireWritableHolder(
+  context: ServiceContext,
+  membership: Membership,
+  holder: FileHolder,
+): Promise<void> {
+  if ((await loadHolderAccess(context, membership, holder)) !== "write")
+    throw new ServiceError("forbidden", "files.errors.holderUnavailable");
 }
 
 /** `membership` must be of the file's child. */

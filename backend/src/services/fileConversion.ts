@@ -1,13 +1,11 @@
 import { fork } from "node:child_process";
 import { join } from "node:path";
 import { detectMediaType, LIMITS, MINUTE_MS, type FileMediaType } from "@inchstones/core";
-import pLimit from "p-limit";
+import { runMemoryIntensiveTask } from "./memoryIntensiveTasks";
 import { ServiceError } from "./serviceError";
 
 /** Plain JavaScript, so that it runs from beside this file in the source and in the build. */
 const PHOTO_PROCESS_PATH = join(__dirname, "photoProcess.js");
-
-const runConversion = pLimit(1);
 
 export type PhotoResult =
   | { status: "converted"; bytes: Uint8Array; thumbnail: Uint8Array }
@@ -43,7 +41,7 @@ export async function convertUpload(bytes: Uint8Array): Promise<ConvertedFile> {
   if (!mediaType) throw new ServiceError("invalid-input", "files.errors.wrongType");
   if (mediaType === "application/pdf") return { mediaType, bytes };
 
-  const result = await runConversion(() => runPhotoProcess(bytes));
+  const result = await runMemoryIntensiveTask(() => runPhotoProcess(bytes));
   if (result.status === "unreadable") throw new ServiceError("invalid-input", "files.errors.badPhoto");
   if (result.status === "too-large")
     throw new ServiceError("payload-too-large", "files.errors.tooManyPixels", {

@@ -1,8 +1,6 @@
 import { randomUUID } from "node:crypto";
 import {
-  convertToMegabytes,
   hasPermission,
-  LIMITS,
   type FileHolder,
   type FileMediaType,
   type FilePreview,
@@ -14,10 +12,10 @@ import { changeHeldFiles, eraseFiles, getHolder } from "./attachments";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { guardDownload } from "./downloadGuard";
-import { loadFileAccess, loadHolderAccess } from "./fileAccess";
+import { loadFileAccess, requireWritableHolder } from "./fileAccess";
 import { countChunks, generateContent, insertContent, readThumbnail } from "./fileContent";
 import { convertUpload } from "./fileConversion";
-import { requireBelowLimit } from "./growthLimits";
+import { requireQuota } from "./fileQuota";
 import { ServiceError } from "./serviceError";
 
 const UNATTACHED = {
@@ -32,14 +30,6 @@ const UNATTACHED = {
 
 function serializeFile({ id, mediaType, byteCount }: FileRecord): FileSummary {
   return { id, mediaType, byteCount };
-}
-
-async function requireQuota({ store }: ServiceContext, { childId, byteCount }: FileRecord): Promise<void> {
-  const usage = await store.files.getUsage(childId);
-  requireBelowLimit("filesPerChild", usage.fileCount);
-  if (usage.byteCount + byteCount <= LIMITS.fileBytesPerChild) return;
-  const max = convertToMegabytes(LIMITS.fileBytesPerChild);
-  throw new ServiceError("limit-reached", "files.errors.quota", { max });
 }
 
 async function publishChange({ store }: ServiceContext, { type, id, childId }: FileHolder): Promise<void> {
@@ -78,9 +68,8 @@ export async function uploadFile(
     const model = transaction.store.getModel("files");
     const stored = await model.findRecord(id);
     if (stored?.childId === childId && stored.authorId === caller.userId) return serializeFile(stored);
-    if (holder && (await loadHolderAccess(transaction, membership, holder)) !== "write")
-      throw new ServiceError("forbidden", "files.errors.holderUnavailable");
-    await requireQuota(transaction, file);
+    if (holder) await requireWritableHolder(transaction, membership, holder);
+    await requireQuota(transaction, childId, [file]);
     if (!(await model.insertRecord(file))) throw createForbiddenError();
     await insertContent(transaction, id, content);
     if (holder) await attachFile(transaction, holder, file);

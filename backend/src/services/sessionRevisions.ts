@@ -14,6 +14,7 @@ import type { VersionedSession } from "../models/sessionModel";
 import type { SessionWrite } from "../models/sessionWriteInput";
 import { computeKeyedHash } from "../security/secrets";
 import type { ServiceContext } from "./context";
+import { moveSessionFiles } from "./fileMoves";
 import { requireBelowLimit } from "./growthLimits";
 import { createFieldError, ServiceError } from "./serviceError";
 import { buildEntryWrites, listHiddenEntries, type EntryTarget } from "./sessionEntries";
@@ -179,6 +180,7 @@ export async function applyDeletion(
   if (stored && listHiddenEntries(reader, stored).length > 0) {
     throw new ServiceError("forbidden", "errors.deleteHiddenEntries");
   }
+  if (stored && revision.movedTo) await moveSessionFiles(context, reader.userId, stored, revision.movedTo);
 
   const { sessionSync } = context.store;
   const isWritten = await (stored

@@ -121,7 +121,13 @@ export const sessionUpsertSchema = revisionKeySchema.extend({
 });
 export type SessionUpsert = z.output<typeof sessionUpsertSchema>;
 
-const sessionDeletionSchema = revisionKeySchema.extend({ deleted: z.literal(true) });
+const sessionDeletionSchema = revisionKeySchema.extend({
+  deleted: z.literal(true),
+  movedTo: z
+    .object({ id: idField, childId: idField }, encodeMessage("validation.session"))
+    .optional()
+    .describe("Another session of the caller's, which receives this one's files."),
+});
 export type SessionDeletion = z.output<typeof sessionDeletionSchema>;
 
 /** One item of a sync batch. */

@@ -5,13 +5,15 @@ import { getCachedChildren } from "../offline/cache/cachedQueries";
 import { buildDraftId, type Draft, type DraftKind } from "../offline/drafts";
 import { useOfflineStore } from "./useOfflineStore";
 
-export type { Draft };
+export { buildDraftId, type Draft };
 
 /** The drafts of one kind: one for each child, and one for each `sessionId`. Writes apply in call order. */
 export interface DraftStore {
   readDraft(childId: string, sessionId?: string): Draft | undefined;
+  hasPhotos(childId: string, sessionId?: string): boolean;
   /** Rejects if the device is full. */
   saveDraft(draft: Pick<Draft, "childId" | "sessionId" | "text" | "form">): Promise<void>;
+  /** Also removes the draft's photos. */
   removeDraft(childId: string, sessionId?: string): Promise<void>;
 }
 
@@ -21,6 +23,8 @@ export function useDraftStore(kind: DraftKind = "session"): DraftStore {
   return useMemo(
     () => ({
       readDraft: (childId, sessionId) => drafts.getRecord(buildDraftId(childId, sessionId, kind)),
+      hasPhotos: (childId, sessionId) =>
+        drafts.photos.listPhotos(buildDraftId(childId, sessionId, kind)).length > 0,
       removeDraft: (childId, sessionId) => drafts.removeRecord(buildDraftId(childId, sessionId, kind)),
       saveDraft(draft) {
         const id = buildDraftId(draft.childId, draft.sessionId, kind);

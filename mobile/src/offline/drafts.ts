@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { KeyValueStorage } from "../device/types/storage";
+import { openDraftPhotoStore, type DraftPhotoStore } from "./draftPhotos";
 import { openRecordStore, type RecordStore } from "./storage/recordStore";
 
 /** A stored format: a new field must be optional, so that the drafts of earlier releases still open. */
@@ -23,6 +24,22 @@ export function buildDraftId(childId: string, sessionId = "new", kind: DraftKind
   return kind === "session" ? id : `${id}/${kind}`;
 }
 
-export function openDraftStore(storage: KeyValueStorage): Promise<RecordStore<Draft>> {
-  return openRecordStore(storage, "draft/", draftSchema);
+/** Removing a draft also removes its photos. */
+export interface Drafts extends RecordStore<Draft> {
+  photos: DraftPhotoStore;
+}
+
+export async function openDraftStore(storage: KeyValueStorage): Promise<Drafts> {
+  const [drafts, photos] = await Promise.all([
+    openRecordStore(storage, "draft/", draftSchema),
+    openDraftPhotoStore(storage),
+  ]);
+  return {
+    ...drafts,
+    photos,
+    async removeRecord(draftId) {
+      const photoRemovals = photos.listPhotos(draftId).map(({ id }) => photos.removePhoto(id));
+      await Promise.all([...photoRemovals, drafts.removeRecord(draftId)]);
+    },
+  };
 }

@@ -11,13 +11,12 @@ import { trimClosedLists } from "./cache/pages";
 import { startPrefetching, type Prefetcher } from "./cache/prefetch";
 import { createQueryClient } from "./cache/queryClient";
 import { watchReachability } from "./cache/reachability";
-import { openDraftStore, type Draft } from "./drafts";
+import { openDraftStore, type Drafts } from "./drafts";
 import { createOpeningRecorder, type OpeningRecorder } from "./openings";
 import { openOutbox, type Outbox } from "./outbox/outbox";
 import { startSyncScheduler } from "./outbox/syncScheduler";
 import { createSessionQueue, type SessionQueue } from "./sessions/sessionQueue";
 import type { AccountStorage } from "./storage/accountStorage";
-import type { RecordStore } from "./storage/recordStore";
 
 /** Everything that the device holds for the signed-in account. */
 export interface OfflineStore {
@@ -30,7 +29,7 @@ export interface OfflineStore {
   sessionQueue: SessionQueue;
   recordOpening: OpeningRecorder;
   waitForPrefetch: Prefetcher["waitForPrefetch"];
-  drafts: RecordStore<Draft>;
+  drafts: Drafts;
   clock: ServerClock;
   /** False while requests fail although the device may report a connection. */
   isServerReachable: Observable<boolean>;

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { buildSession, createFamily, readSuccessBody } from "../../support/api";
+import { buildSession, createChild, createFamily, readSuccessBody } from "../../support/api";
 import { drawImage } from "../../support/files";
 import { waitUntil } from "../../support/wait";
 import { loseRequest, loseResponse, reconnectAndSync, sendOverHttp, setUpPhones } from "./support/fixtures";
@@ -24,7 +24,8 @@ async function queueSessionWithPhoto(base64?: string) {
     phone,
     session,
     photoId: revision.id,
-    readSession: async () => (await readSuccessBody(owner.get(`/sessions/${session.id}`))).session,
+    buildSiblingSession: async () => buildSession((await createChild(owner)).id),
+    readSession: async ({ id } = session) => (await readSuccessBody(owner.get(`/sessions/${id}`))).session,
   };
 }
 
@@ -79,4 +80,76 @@ test("discarding a session discards the photo that waits for it", async () => {
   await phone.getOutbox().discardRecord(`session/${session.id}`);
 
   expect(phone.getQueuedRecords().map(({ kind }) => kind)).not.toContain("photo");
+});
+
+describe("when its session is moved to another child", () => {
+  test.each([
+    ["is waiting", loseRequest],
+    ["was sent without a response", applyToUploads(loseResponse)],
+    ["is on the server", sendOverHttp],
+  ])("a photo that %s follows it", async (_, transport) => {
+    const { phone, session, photoId, buildSiblingSession, readSession } = await queueSessionWithPhoto();
+    phone.network.transport = transport;
+    await phone.getOutbox().syncRecords();
+    phone.network.transport = loseRequest;
+    const copy = await buildSiblingSession();
+
+    await phone.getQueue().moveSession(copy, session);
+    await phone.restartApp();
+    await reconnectAndSync(phone);
+
+    expect((await readSession(copy)).fileIds).toEqual([photoId]);
+    expect(phone.getQueuedRecords()).toEqual([]);
+  });
+
+  test("twice, a waiting photo reaches the last child", async () => {
+    const { phone, session, photoId, buildSiblingSession, readSession } = await queueSessionWithPhoto();
+    const [copy, secondCopy] = [await buildSiblingSession(), await buildSiblingSession()];
+
+    await phone.getQueue().moveSession(copy, session);
+    await phone.getQueue().moveSession(secondCopy, copy);
+    await reconnectAndSync(phone);
+
+    expect((await readSession(secondCopy)).fileIds).toEqual([photoId]);
+  });
+
+  test("and the move is discarded, a waiting photo stays with the first child", async () => {
+    const { phone, session, photoId, buildSiblingSession, readSession } = await queueSessionWithPhoto();
+    const copy = await buildSiblingSession();
+    await phone.getQueue().moveSession(copy, session);
+
+    await phone.getOutbox().discardRecord(`session/${copy.id}`);
+    await reconnectAndSync(phone);
+
+    expect((await readSession()).fileIds).toEqual([photoId]);
+  });
+});
+
+describe("a draft's photos", () => {
+  const photos = ["b", "c", "a"].map((id) => ({ id, base64: "AAAA" }));
+  let phone;
+  beforeEach(async () => {
+    phone = await signInOnNewPhone((await createFamily(server)).owner);
+    for (const photo of photos) await phone.getStore().drafts.photos.addPhoto("first", photo);
+  });
+  const listPhotos = () => phone.getStore().drafts.photos.listPhotos("first");
+
+  test("outlive a restart, in their order", async () => {
+    await phone.restartApp();
+
+    expect(listPhotos()).toMatchObject(photos);
+  });
+
+  test("are removed with their draft", async () => {
+    await phone.getStore().drafts.removeRecord("first");
+    await phone.restartApp();
+
+    expect(listPhotos()).toEqual([]);
+  });
+
+  test("stay when another draft is removed", async () => {
+    await phone.getStore().drafts.removeRecord("second");
+
+    expect(listPhotos()).toMatchObject(photos);
+  });
 });

@@ -97,6 +97,11 @@ export async function applySyncOutcomes(queryClient: QueryClient, outcomes: Sync
     const sessions = storedOutcomes.flatMap(({ result }) => result?.session ?? []);
     await updateChildCache(queryClient, childId, () => storeSessions(queryClient, childId, ids, sessions));
   }
+  for (const { revision } of outcomes) {
+    // The deletion has moved the session's photos.
+    if (revision.deleted && revision.movedTo)
+      void queryClient.invalidateQueries({ queryKey: buildScopeKey(revision.movedTo.childId) });
+  }
   await storeDeliveredVisits(queryClient, outcomes);
   void queryClient.invalidateQueries({ queryKey: buildScopeKey(null) });
 }

@@ -6,6 +6,7 @@ import { findCachedChild, getCachedChildren, getCachedGoals } from "../cache/cac
 import { findCachedSession } from "../cache/sessionCache";
 import type { OutboxRecord } from "../outbox/kinds";
 import type { AddendumRevision } from "../outbox/kinds/addendum";
+import { buildPhotoMove, type PhotoChange } from "../outbox/kinds/photo";
 import { advanceUpdatedAt, type SessionChange, type SessionLabels } from "../outbox/kinds/session";
 import type { Outbox } from "../outbox/outbox";
 import { filterByKind } from "../outbox/recordLists";
@@ -19,7 +20,7 @@ export interface SessionQueue {
   hasSession(session: SessionKey): boolean;
   saveSession(content: SessionContent): Promise<void>;
   deleteSession(session: SessionKey): Promise<void>;
-  /** Saves `content` as a new session, and deletes `source` once the server has acknowledged that. */
+  /** Saves `content` as a new session, and deletes `source` once the server has acknowledged that. Photos follow. */
   moveSession(content: SessionContent, source: SessionKey): Promise<void>;
   /** Sends a superseded revision as a new one, which replaces the server's version. */
   overwriteSession(id: string): Promise<void>;
@@ -57,8 +58,16 @@ export function createSessionQueue(
     };
   }
 
-  function buildDeletion({ id, childId }: SessionKey): SessionChange {
-    return buildChange({ id, childId, deleted: true });
+  function buildDeletion({ id, childId }: SessionKey, movedTo?: SessionKey): SessionChange {
+    return buildChange({ id, childId, deleted: true, movedTo });
+  }
+
+  /** The server moves the photos that it has. These changes move the ones that are still waiting. */
+  function buildPhotoMoves(sources: SessionKey[], target: SessionKey): PhotoChange[] {
+    const { childName = "" } = buildLabels(target);
+    return filterByKind(outbox.records.getValue(), "photo")
+      .filter(({ revision }) => sources.some(({ id }) => id === revision.holder.id))
+      .map(({ revision }) => buildPhotoMove(revision.id, { type: "session", ...target }, childName));
   }
 
   return {
@@ -70,8 +79,15 @@ export function createSessionQueue(
 
     moveSession(content, source) {
       // `source` may itself be the unsent copy of a moved session.
-      const earlierDeletions = findQueuedSession(source.id)?.dependents ?? [];
-      return outbox.enqueueRecord(buildChange(content), [buildDeletion(source), ...earlierDeletions]);
+      const earlierSources = (findQueuedSession(source.id)?.dependents ?? []).flatMap((change) =>
+        change.kind === "session" ? change.revision : [],
+      );
+      const sources = [source, ...earlierSources];
+      const target = { id: content.id, childId: content.childId };
+      return outbox.enqueueRecord(buildChange(content), [
+        ...sources.map((session) => buildDeletion(session, target)),
+        ...buildPhotoMoves(sources, target),
+      ]);
     },
 
     async overwriteSession(id) {

@@ -51,7 +51,7 @@ export function MovedSessionForm({
   );
   const message = [
     t("logSession.move.message"),
-    ...(hasPhotos ? [t("files.notMoved")] : []),
+    ...(hasPhotos ? [t("files.moved")] : []),
     ...(valueLines.length > 0 ? ["", t("logSession.move.values"), ...valueLines] : []),
   ].join("\n");
 

@@ -1,12 +1,13 @@
 import type { Goal } from "@inchstones/core";
-import { useCallback, useEffect, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useDevice } from "../../device/DeviceContext";
 import { sessionDraftSchema, type SessionDraft } from "../../features/sessionDraft/draftSchema";
 import { addGoals } from "../../features/sessionDraft/entries";
 import { addToGroup } from "../../features/sessionDraft/group";
 import { selectActiveGoals, type SessionPreset } from "../../features/sessionDraft/sessionSetup";
 import { applyVisitIfPrepared } from "../../features/sessionDraft/visitDrafts";
-import { useDraftStore } from "../../hooks/useDrafts";
+import { buildDraftId, useDraftStore } from "../../hooks/useDrafts";
+import { usePhotoQueue } from "../../hooks/useFiles";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { useAppNavigation } from "../../navigation/routes";
 import { GroupForm } from "./group/GroupForm";
@@ -29,6 +30,7 @@ export function NewSessionForm({ goals, preset, onDiscarded, onGroupSaved }: New
   const { generateUuid } = useDevice().crypto;
   const { readDraft, removeDraft } = useDraftStore();
   const { hasSession, saveSession } = useSessionQueue();
+  const { saveDraftPhotos } = usePhotoQueue();
   const baseDraft = useBlankDraft(goals, preset);
   const { childId } = baseDraft;
   const { visit } = preset;
@@ -48,9 +50,13 @@ export function NewSessionForm({ goals, preset, onDiscarded, onGroupSaved }: New
 
   // If the app was killed between saving a session and removing its draft, that draft would overwrite the session.
   const [isAlreadySaved] = useState(() => storedDraft !== undefined && hasSession(storedDraft));
+  const finishSave = useEffectEvent(async ({ id }: SessionDraft) => {
+    await saveDraftPhotos({ type: "session", id, childId }, buildDraftId(childId));
+    await removeDraft(childId);
+  });
   useEffect(() => {
-    if (isAlreadySaved) void removeDraft(childId);
-  }, [isAlreadySaved, removeDraft, childId]);
+    if (storedDraft && isAlreadySaved) void finishSave(storedDraft);
+  }, [storedDraft, isAlreadySaved]);
 
   const leaveForm = useCallback(
     (sessionId: string) =>

@@ -1,7 +1,5 @@
 import { memo, useState, type ReactNode } from "react";
 import { Notice } from "../../components/Notice";
-import { PhotoField } from "../../features/files/PhotoField";
-import { useNewPhotos } from "../../features/files/useNewPhotos";
 import { hasNewerVersion } from "../../features/sessionDraft/baseVersion";
 import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
 import { stopTiming } from "../../features/sessionDraft/timer";
@@ -11,6 +9,7 @@ import { t } from "../../i18n";
 import { GroupButton } from "./group/GroupButton";
 import { RestoredDraftNotice, type DraftNoticeContent } from "./RestoredDraftNotice";
 import { SessionPage } from "./SessionPage";
+import { SessionPhotos } from "./SessionPhotos";
 import { useSessionDraft, type SessionDraftOptions } from "./useSessionDraft";
 import { useSessionSubmission, type SubmissionOptions } from "./useSessionSubmission";
 
@@ -31,8 +30,7 @@ function SessionFormContent(props: SessionFormProps): ReactNode {
   const showGoals = (): void => setIsFinishing(false);
   const draftState = useSessionDraft(props);
   const { draft, startText, updateDraft, getLatestDraft, closeDraft } = draftState;
-  const newPhotos = useNewPhotos({ type: "session", id: draft.id, childId: draft.childId }, props.fileIds);
-  const submission = useSessionSubmission(draftState, props, showGoals, newPhotos);
+  const submission = useSessionSubmission(draftState, props, showGoals);
   const newSessionLayout = role === "therapist" && goals.length > 0 ? "live" : "quick";
 
   function finishSession(): void {
@@ -54,10 +52,16 @@ function SessionFormContent(props: SessionFormProps): ReactNode {
       isFinishing={isFinishing}
       onFinish={finishSession}
       onResume={showGoals}
-      photoField={<PhotoField {...newPhotos} />}
+      photoField={
+        <SessionPhotos
+          draft={draft}
+          sessionId={sessionId}
+          fileIds={props.fileIds}
+          updateDraft={updateDraft}
+        />
+      }
       groupAction={
-        startGroup &&
-        !newPhotos.isDirty && (
+        startGroup && (
           <GroupButton
             memberIds={[draft.childId]}
             addChildren={(childIds) => startGroup(getLatestDraft(), childIds)}

@@ -6,7 +6,8 @@ import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draf
 import { refreshDefaultStart } from "../../features/sessionDraft/startTime";
 import { formatDateAndTime } from "../../features/sessions/sessionLabels";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { useDraftStore } from "../../hooks/useDrafts";
+import { buildDraftId, useDraftStore } from "../../hooks/useDrafts";
+import { usePhotoQueue } from "../../hooks/useFiles";
 
 export interface SessionDraftOptions {
   /** What the form shows until it is changed. It may be replaced when fresher data arrives. */
@@ -26,6 +27,8 @@ export interface SessionDraftState {
   getBaseDraft(): SessionDraft;
   /** True while the latest change is not on the device. */
   hasWriteFailed: boolean;
+  /** Queues the draft's photos for the session that was saved as `savedId`. */
+  savePhotos(savedId: string): Promise<void>;
   /** Removes the stored draft and stores no further change. */
   closeDraft(): Promise<void>;
 }
@@ -38,7 +41,8 @@ export function useSessionDraft({
   goals,
 }: SessionDraftOptions): SessionDraftState {
   const { id: childId, timeZone } = useCurrentChild();
-  const { saveDraft, removeDraft } = useDraftStore();
+  const { hasPhotos, saveDraft, removeDraft } = useDraftStore();
+  const { saveDraftPhotos } = usePhotoQueue();
   const [changedDraft, setChangedDraft] = useState(restoredDraft);
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const isClosed = useRef(false);
@@ -71,8 +75,9 @@ export function useSessionDraft({
 
   const persistDraft = useEffectEvent(async (form: SessionDraft) => {
     if (isClosed.current || form === restoredDraft) return;
+    const isUnchanged = JSON.stringify(form) === JSON.stringify(baseDraft) && !hasPhotos(childId, sessionId);
     try {
-      if (JSON.stringify(form) === JSON.stringify(baseDraft)) await removeDraft(childId, sessionId);
+      if (isUnchanged) await removeDraft(childId, sessionId);
       else await saveDraft({ childId, sessionId, form, text: describeDraft(form, goals, startText) });
       setHasWriteFailed(false);
     } catch {
@@ -108,6 +113,7 @@ export function useSessionDraft({
     getLatestDraft,
     getBaseDraft: () => latestBaseDraft.current,
     hasWriteFailed,
+    savePhotos: (id) => saveDraftPhotos({ type: "session", id, childId }, buildDraftId(childId, sessionId)),
     closeDraft,
   };
 }

@@ -2,7 +2,6 @@ import type { Goal } from "@inchstones/core";
 import { useRef, useState } from "react";
 import { getErrorMessage } from "../../api/requestError";
 import type { Submission } from "../../components/form/SubmitButton";
-import type { NewPhotos } from "../../features/files/useNewPhotos";
 import type { StoredSession } from "../../features/sessionDraft/credit";
 import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
 import { hasEntryError, validateDraft, type DraftError } from "../../features/sessionDraft/validateDraft";
@@ -57,13 +56,12 @@ export function useSessionSubmission(
   draftState: SessionDraftState,
   { goals, storedSession, confirmSave, saveSession, onSaved }: SubmissionOptions,
   showGoals: () => void,
-  newPhotos: NewPhotos,
 ): SessionSubmission {
-  const { draft, getLatestDraft, hasWriteFailed, closeDraft } = draftState;
+  const { draft, getLatestDraft, hasWriteFailed, savePhotos, closeDraft } = draftState;
   const child = useCurrentChild();
   const getServerTime = useServerClock();
   const resolveConflicts = useConflictResolution(draftState, goals);
-  const disableGuard = useDiscardGuard(hasWriteFailed || newPhotos.isDirty);
+  const disableGuard = useDiscardGuard(hasWriteFailed);
   const [attempt, setAttempt] = useState<SaveAttempt>();
   // A second tap can arrive before the render that disables the button.
   const isSaveStarted = useRef(false);
@@ -96,7 +94,7 @@ export function useSessionSubmission(
     setAttempt({ isSaving: true });
     try {
       await saveSession(content);
-      await newPhotos.savePhotos();
+      await savePhotos(content.id);
       await closeDraft();
       disableGuard();
       onSaved(content.id);

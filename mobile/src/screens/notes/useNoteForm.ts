@@ -3,12 +3,12 @@ import { useRef, useState } from "react";
 import { getErrorMessage } from "../../api/requestError";
 import type { Submission } from "../../components/form/SubmitButton";
 import { useDevice } from "../../device/DeviceContext";
-import { useNewPhotos, type NewPhotos } from "../../features/files/useNewPhotos";
+import { useDraftPhotos, type NewPhotos } from "../../features/files/useNewPhotos";
 import { formatNoteText } from "../../features/notes/noteText";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { useDraftStore } from "../../hooks/useDrafts";
+import { buildDraftId, useDraftStore } from "../../hooks/useDrafts";
 import { getNoteFields, useNoteQueue } from "../../hooks/useNotes";
 import { useServerClock } from "../../hooks/useServerClock";
 import {
@@ -46,7 +46,7 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
   const getServerTime = useServerClock();
   const { generateUuid } = useDevice().crypto;
   const { saveNote } = useNoteQueue();
-  const { readDraft, saveDraft, removeDraft } = useDraftStore("note");
+  const { readDraft, hasPhotos, saveDraft, removeDraft } = useDraftStore("note");
   const getContext = (): DraftContext => ({ child, now: getServerTime() });
   const createDraft = (): NoteDraft =>
     note
@@ -59,16 +59,21 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
   const [draft, setDraft] = useState(() => restored ?? createDraft());
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [draftErrorMessage, setDraftErrorMessage] = useState<string>();
-  const newPhotos = useNewPhotos({ type: "note", id: draft.id, childId: child.id }, note?.fileIds);
-  const disableGuard = useDiscardGuard(draftErrorMessage !== undefined || newPhotos.isDirty);
+  const newPhotos = useDraftPhotos({
+    draftId: buildDraftId(child.id, note?.id, "note"),
+    holder: { type: "note", id: draft.id, childId: child.id },
+    savedFileIds: note?.fileIds,
+    onChange: () => changeFields({}),
+  });
+  const disableGuard = useDiscardGuard(draftErrorMessage !== undefined);
   const isSaved = useRef(false);
   const errors = hasTriedToSave ? validateDraft(draft, getContext()).errors : {};
 
-  async function replaceDraft(next: NoteDraft): Promise<void> {
+  async function replaceDraft(next: NoteDraft, keepsPhotos: boolean): Promise<void> {
     if (isSaved.current) return;
     setDraft(next);
     try {
-      if (hasUnsavedWork(next))
+      if (hasUnsavedWork(next) || keepsPhotos)
         await saveDraft({
           childId: child.id,
           sessionId: note?.id,
@@ -80,6 +85,10 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
     } catch (error) {
       setDraftErrorMessage(getErrorMessage(error));
     }
+  }
+
+  function changeFields(changes: Partial<NoteFields>): void {
+    void replaceDraft(applyDraftChanges(draft, changes, getContext()), hasPhotos(child.id, note?.id));
   }
 
   const saving = useAsyncAction(async () => {
@@ -102,11 +111,11 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
     errors,
     newPhotos,
     isRestored: restored !== undefined,
-    changeFields: (changes) => void replaceDraft(applyDraftChanges(draft, changes, getContext())),
+    changeFields,
     discardDraft() {
       setRestored(undefined);
       setHasTriedToSave(false);
-      void replaceDraft(createDraft());
+      void replaceDraft(createDraft(), false);
     },
     submission: {
       ...saving,

@@ -62,8 +62,13 @@ interface DraftCardViewProps {
 
 function DraftCardView({ draft, blockedMessage }: DraftCardViewProps): ReactNode {
   const navigation = useAppNavigation();
-  const { removeDraft } = useDraftStore(draft.kind);
+  const { hasPhotos, removeDraft } = useDraftStore(draft.kind);
   const text = useDraftText(draft);
+  const details = [
+    getDraftLabel(draft),
+    formatDayAndTime(draft.savedAt),
+    ...(hasPhotos(draft.childId, draft.sessionId) ? [t("files.hasPhotos")] : []),
+  ];
   const continueAction: CardAction = {
     label: t("common.continue"),
     icon: "create-outline",
@@ -73,7 +78,7 @@ function DraftCardView({ draft, blockedMessage }: DraftCardViewProps): ReactNode
   return (
     <UnsentCard
       title={draft.childName ?? t("unsent.draft.tag")}
-      subtitle={`${getDraftLabel(draft)} · ${formatDayAndTime(draft.savedAt)}`}
+      subtitle={details.join(" · ")}
       tag={<StatusTag label={t("unsent.draft.tag")} icon="document-text-outline" />}
       reason={
         <AppText variant="small" tone="neutral">

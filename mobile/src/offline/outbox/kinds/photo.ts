@@ -13,6 +13,8 @@ export interface PhotoRevision {
   base64: string | null;
   /** Set on the deletion of a photo that may never have arrived. */
   isWithdrawal?: true;
+  /** Set on a revision that only gives the queued one a new `holder`. Alone, it does nothing. */
+  isMove?: true;
 }
 
 const photoChangeSchema = z.object({
@@ -24,10 +26,16 @@ const photoChangeSchema = z.object({
 });
 export type PhotoChange = z.infer<typeof photoChangeSchema>;
 
+/** Holds no content, so that it fits among the dependents of another record. */
+export function buildPhotoMove(id: string, holder: FileHolder, childName: string): PhotoChange {
+  return { kind: "photo", revision: { id, holder, base64: null, isMove: true }, labels: { childName } };
+}
+
 async function sendRevision(
   client: ServerClient,
-  { id, holder, base64, isWithdrawal }: PhotoRevision,
+  { id, holder, base64, isWithdrawal, isMove }: PhotoRevision,
 ): Promise<void> {
+  if (isMove) return;
   if (base64) {
     await client.callEndpoint("uploadFile", {
       params: { id: holder.childId },
@@ -53,6 +61,11 @@ export const photoKind: OutboxKind<PhotoChange, void> = {
     const scopeIds = [...outcomes.map(({ revision }) => revision.holder.childId), null];
     await Promise.all(scopeIds.map((id) => queryClient.invalidateQueries({ queryKey: buildScopeKey(id) })));
   },
+
+  mergeChanges: (queued, change) =>
+    change.revision.isMove
+      ? { ...change, revision: { ...queued.revision, holder: change.revision.holder } }
+      : change,
 
   buildWithdrawal: (change) =>
     change.revision.base64

@@ -13,6 +13,7 @@ import { useRecordOpening } from "../../../hooks/useRecordOpening";
 import { useServerClock } from "../../../hooks/useServerClock";
 import { t } from "../../../i18n";
 import { SessionPage, type SessionPageProps } from "../SessionPage";
+import { SessionPhotos } from "../SessionPhotos";
 import { useBlankDraft } from "../useBlankDraft";
 import type { GroupMember } from "./GroupTabs";
 import type { GroupDraftsState } from "./useGroupDrafts";
@@ -58,6 +59,13 @@ function MemberSession({
       draft={applyDefaultGoals(member.draft, blankDraft)}
       startText={startText}
       updateDraft={updateDraft}
+      photoField={
+        <SessionPhotos
+          draft={member.draft}
+          updateDraft={updateDraft}
+          hint={t("files.groupHint", { name: member.name })}
+        />
+      }
     />
   );
 }

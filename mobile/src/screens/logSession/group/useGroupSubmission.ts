@@ -7,6 +7,8 @@ import { findMentionedName } from "../../../features/sessionDraft/group";
 import { hasEntryError, validateDraft } from "../../../features/sessionDraft/validateDraft";
 import { useCachedChildData } from "../../../hooks/useCachedChildData";
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { buildDraftId } from "../../../hooks/useDrafts";
+import { usePhotoQueue } from "../../../hooks/useFiles";
 import { useServerClock } from "../../../hooks/useServerClock";
 import { useSessionQueue } from "../../../hooks/useSessionQueue";
 import { t } from "../../../i18n";
@@ -32,6 +34,7 @@ export function useGroupSubmission(
   const getServerTime = useServerClock();
   const requestConfirmation = useConfirm();
   const { saveSession } = useSessionQueue();
+  const { saveDraftPhotos } = usePhotoQueue();
   const disableGuard = useDiscardGuard(hasWriteFailed);
   const [attempt, setAttempt] = useState<SaveAttempt>();
   const isSaveStarted = useRef(false);
@@ -78,8 +81,10 @@ export function useGroupSubmission(
     try {
       for (const { draft, content } of members) {
         await saveSession(content!);
+        const { id, childId } = draft;
+        await saveDraftPhotos({ type: "session", id, childId }, buildDraftId(childId));
         await closeDraft(draft);
-        savedSessions.current.push({ childId: draft.childId, sessionId: draft.id });
+        savedSessions.current.push({ childId, sessionId: id });
       }
       disableGuard();
       onSaved(savedSessions.current);
