@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS, LIMITS, SECOND_MS } from "@inchstones/core";
+import { range } from "es-toolkit";
 import {
   addMember,
   buildEntry,
@@ -143,6 +144,25 @@ describeWithEachStore("news", (server) => {
       items: [{ isUnread: true }],
       hasMore: true,
     });
+  });
+
+  test("one of many children can fill most of the page", async () => {
+    const { owner, member, child } = await createCircle();
+    const siblings = await Promise.all(range(5).map(() => createChild(owner)));
+    const siblingMember = await addMember(server, owner, siblings[0].id);
+    const writers = { busy: [member, child.id], quiet: [siblingMember, siblings[0].id] };
+    for (const [index, name] of ["quiet", "busy", "busy", "quiet", "busy", "busy"].entries()) {
+      server.clock.advanceTime(SECOND_MS);
+      await createPost(...writers[name], `Post ${index}`);
+    }
+
+    expect((await listItems(owner, "?limit=5")).map(({ excerpt }) => excerpt)).toEqual([
+      "Post 5",
+      "Post 4",
+      "Post 3",
+      "Post 2",
+      "Post 1",
+    ]);
   });
 
   test("the unread count is capped", async () => {

@@ -1,7 +1,7 @@
 import { activityKindSchema, ALL_TOPICS, type ActivityKind, type Membership } from "@inchstones/core";
 import { and, desc, eq, inArray, lt, notInArray, sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
-import { partition } from "es-toolkit";
+import { countBy, orderBy, partition } from "es-toolkit";
 import { escapeLiteral } from "pg";
 import type { ActivitySource } from "./activitySource";
 import { ACTIVITY_SOURCES } from "./activitySources";
@@ -72,7 +72,8 @@ function buildReadableSql({ tableName, goalIdsSql }: ActivitySource): string {
   }
   if (!goalIdsSql) throw new Error(`Table "${tableName}" has a joined scope, so its source needs goalIdsSql`);
   return `('allAreas' = any(reader."audienceKeys")
-    or array(select 'area:' || area_key from goals where id = any(array(${goalIdsSql}))) && reader."audienceKeys")`;
+    or array(${goalIdsSql}) && array(
+      select id from goals where child_id = m.child_id and 'area:' || area_key = any(reader."audienceKeys")))`;
 }
 
 /** An index scan that stops at the limit, so that its cost does not grow with history. */
@@ -118,25 +119,60 @@ function buildReadersSql({ memberships, since, limit }: ActivityQuery): SQL {
     id: membership.id,
     audienceKeys: listAudienceKeys(membership),
   }));
+  // `offset 0` hides the bounds from the planner. Otherwise, on large tables, it plans every execution anew, which
+  // takes several times as long as the scans.
   return sql`
-    (select ${since}::timestamptz as since, ${limit}::int as row_limit) as bounds,
+    (select ${since}::timestamptz as since, ${limit}::int as row_limit offset 0) as bounds,
     json_to_recordset(${JSON.stringify(readers)}) as reader(id uuid, "audienceKeys" text[]),
     lateral (select user_id, child_id, access, created_at from memberships where id = reader.id limit 1) as m`;
 }
 
+/** A scan first reads this many times a child's even share of the page. */
+const SCAN_MARGIN = 3;
+
+/** The children that have a scan whose `scanLimit` rows are all in `arrivals`, so its next row may belong there too. */
+function findTruncatedChildIds(arrivals: Arrival[], scanLimit: number): Set<string> {
+  const getScanKey = ({ childId, kind, isUnread }: Arrival): string => `${childId}/${kind}/${isUnread}`;
+  const rowCounts = countBy(arrivals, getScanKey);
+  return new Set(
+    arrivals.filter((arrival) => rowCounts[getScanKey(arrival)] === scanLimit).map(({ childId }) => childId),
+  );
+}
+
 export function createActivityModel(database: Database): ActivityModel {
   const { orm } = database;
+
+  /** Like `listArrivals`, but reads at most `scanLimit` rows in each scan. */
+  function listScannedArrivals(query: ActivityQuery, scanLimit: number): Promise<Arrival[]> {
+    // A subquery, for the reason given in `buildReadersSql`.
+    const limitSql = sql`(select ${query.limit}::int)`;
+    const buildNewestSql = (scansSql: SQL): SQL => sql`(
+      select item.* from ${buildReadersSql({ ...query, limit: scanLimit })}, lateral (${scansSql}) as item
+      order by "awaitsAnswer" desc, "arrivedAt" desc, kind, item.id limit ${limitSql})`;
+    // Branches that have a limit run in order, so what is read is scanned only if there is room for it.
+    return runPreparedQuery(
+      database,
+      sql`${buildNewestSql(sql`${UNREAD_SQL} union all ${READ_REQUESTS_SQL}`)}
+      union all ${buildNewestSql(READ_NEWS_SQL)} limit ${limitSql}`,
+    );
+  }
+
   return {
-    listArrivals(query) {
-      const buildNewestSql = (scansSql: SQL): SQL => sql`(
-        select item.* from ${buildReadersSql(query)}, lateral (${scansSql}) as item
-        order by "awaitsAnswer" desc, "arrivedAt" desc, kind, item.id limit ${query.limit})`;
-      // Branches that have a limit run in order, so what is read is scanned only if there is room for it.
-      return runPreparedQuery(
-        database,
-        sql`${buildNewestSql(sql`${UNREAD_SQL} union all ${READ_REQUESTS_SQL}`)}
-        union all ${buildNewestSql(READ_NEWS_SQL)} limit ${query.limit}`,
+    // A full page from every child would be mostly discarded, so each starts with a share of one.
+    async listArrivals(query) {
+      const { memberships, limit } = query;
+      const scanLimit = Math.min(limit, Math.ceil((SCAN_MARGIN * limit) / memberships.length));
+      const arrivals = await listScannedArrivals(query, scanLimit);
+      const truncatedIds = findTruncatedChildIds(arrivals, scanLimit);
+      if (scanLimit === limit || truncatedIds.size === 0) return arrivals;
+
+      const isTruncated = ({ childId }: { childId: string }): boolean => truncatedIds.has(childId);
+      const rescanned = await listScannedArrivals(
+        { ...query, memberships: memberships.filter(isTruncated) },
+        limit,
       );
+      const candidates = [...rescanned, ...arrivals.filter((arrival) => !isTruncated(arrival))];
+      return orderBy(candidates, ["awaitsAnswer", "isUnread", "arrivedAt"], ["desc"]).slice(0, limit);
     },
 
     countUnread: (query) =>
