@@ -35,7 +35,7 @@ describe("the resolved Android manifest", () => {
 
   test("requests only the permissions that the app uses", () => {
     const requested = manifest["uses-permission"]
-      .filter(({ $ }) => $["tools:node"] !== "remove")
+      .filter(({ $ }) => $["tools:node"] !== "remove" && !$["android:maxSdkVersion"])
       .map(({ $ }) => $["android:name"]);
 
     expect(requested.sort()).toEqual([
@@ -44,6 +44,16 @@ describe("the resolved Android manifest", () => {
       "android.permission.USE_BIOMETRIC",
       "android.permission.USE_FINGERPRINT",
       "android.permission.VIBRATE",
+    ]);
+  });
+
+  test("requests storage only up to Android 9, where taking a photo needs it", () => {
+    const limited = manifest["uses-permission"].filter(
+      ({ $ }) => $["tools:node"] !== "remove" && $["android:maxSdkVersion"],
+    );
+
+    expect(limited).toMatchObject([
+      { $: { "android:name": "android.permission.WRITE_EXTERNAL_STORAGE", "android:maxSdkVersion": "28" } },
     ]);
   });
 
@@ -63,8 +73,13 @@ test("Android's AsyncStorage has room for unsent work beside a full cache", () =
 });
 
 describe("the resolved iOS configuration", () => {
-  test("has a usage description for the camera and Face ID only", () => {
-    expect(listUsageDescriptionKeys()).toEqual(["NSCameraUsageDescription", "NSFaceIDUsageDescription"]);
+  // The App Store refuses a build that links the photo library's API without its description.
+  test("has a usage description for the camera, Face ID and the photo library only", () => {
+    expect(listUsageDescriptionKeys()).toEqual([
+      "NSCameraUsageDescription",
+      "NSFaceIDUsageDescription",
+      "NSPhotoLibraryUsageDescription",
+    ]);
   });
 
   test("has each usage description in Spanish", () => {
