@@ -10,7 +10,7 @@ import { QrScanner } from "./src/components/phone/QrScanner";
 import { subscribeToConnectivity } from "./src/device/phone/connectivity";
 import { deviceCrypto } from "./src/device/phone/crypto";
 import { createDocumentOutput } from "./src/device/phone/documents";
-import { pickFile } from "./src/device/phone/filePicker";
+import { createFilePicker } from "./src/device/phone/filePicker";
 import { keepScreenAwake } from "./src/device/phone/keepAwake";
 import { subscribeToLinks } from "./src/device/phone/links";
 import { createLocalNotifications } from "./src/device/phone/notifications";
@@ -46,8 +46,8 @@ export function createPhoneDevice(apiUrl: string): Device {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
     copyText: setStringAsync,
     keepScreenAwake,
-    pickFile,
-    pickPhoto: createPhotoPicker(),
+    pickFile: createFilePicker(),
+    ...createPhotoPicker(),
     modelName: modelName ?? undefined,
     screenLock,
     openUrl: (url) => Linking.openURL(url),

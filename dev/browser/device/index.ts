@@ -70,6 +70,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     keepScreenAwake,
     pickFile,
     pickPhoto,
+    takeInterruptedPhoto: async () => undefined,
     modelName: "Browser",
     screenLock,
     openUrl: async (url) => window.open(url, "_blank", "noopener"),

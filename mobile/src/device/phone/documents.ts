@@ -8,6 +8,7 @@ import { getPaperFormat, PAPER_SIZES } from "../paperSize";
 import { runWithStallTimeout } from "../stallTimeout";
 import { runWithSystemUi } from "../systemUi";
 import type { DocumentOutput, SharedFile } from "../types/documents";
+import { deleteCacheDirectory } from "./cacheDirectories";
 
 /** In points. iOS takes its page margins from this option, and Android from the HTML's `@page` rule. */
 const IOS_PAGE_MARGINS = { top: 45, right: 45, bottom: 45, left: 45 };
@@ -20,6 +21,7 @@ const PRINT_CANCELLED_CODE = "ERR_PRINT_INCOMPLETE";
 const DELETE_DELAY_MS = 5 * MINUTE_MS;
 /** Where `printToFileAsync` writes, within the cache directory, on both platforms. */
 const PRINT_DIRECTORY_NAME = "Print";
+const SHARE_DIRECTORY_NAME = "shared";
 
 async function printHtml(html: string): Promise<void> {
   try {
@@ -40,32 +42,28 @@ async function writePdf(html: string, target: File): Promise<void> {
   }
 }
 
-function deleteDirectory(directory: Directory): void {
-  if (directory.exists) directory.delete();
-}
-
 export function createDocumentOutput(): DocumentOutput {
-  const rootDirectory = new Directory(Paths.cache, "shared");
   // Removes the files of a previous run that ended before it could delete them.
-  deleteDirectory(rootDirectory);
-  deleteDirectory(new Directory(Paths.cache, PRINT_DIRECTORY_NAME));
+  deleteCacheDirectory(SHARE_DIRECTORY_NAME);
+  deleteCacheDirectory(PRINT_DIRECTORY_NAME);
 
   async function shareFile(
     { fileName, mimeType }: SharedFile,
     writeFile: (file: File) => unknown,
   ): Promise<void> {
     // One directory per share, so that a delayed deletion cannot remove a later file of the same name.
-    const directory = new Directory(rootDirectory, randomUUID());
+    const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME, randomUUID());
+    const deleteDirectory = (): void => deleteCacheDirectory(SHARE_DIRECTORY_NAME, directory.name);
     directory.create({ intermediates: true });
     try {
       const file = new File(directory, fileName);
       await writeFile(file);
       await runWithSystemUi(() => shareAsync(file.uri, { mimeType }));
     } catch (error) {
-      deleteDirectory(directory);
+      deleteDirectory();
       throw error;
     }
-    setTimeout(() => deleteDirectory(directory), DELETE_DELAY_MS);
+    setTimeout(deleteDirectory, DELETE_DELAY_MS);
   }
 
   return {

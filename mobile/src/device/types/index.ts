@@ -53,6 +53,8 @@ export interface Device {
   keepScreenAwake(): Unsubscribe;
   pickFile: PickFile;
   pickPhoto: PickPhoto;
+  /** If the app was killed during `pickPhoto`, the first call of the next run gives the `base64` of that photo. */
+  takeInterruptedPhoto(): Promise<string | undefined>;
   /** Such as "Pixel 9". Never the name that its owner gave it. */
   modelName: string | undefined;
   screenLock: ScreenLock;
