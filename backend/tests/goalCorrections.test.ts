@@ -63,6 +63,16 @@ describeWithEachStore("correcting goals", (server) => {
     });
   });
 
+  test("the list marks a goal with another author's practice, except for the owner", async () => {
+    const { owner, child, goal } = await createFamily(server);
+    const member = await addMember(server, owner, child.id, { access: "full" });
+    await createPractice(owner, child.id, goal.id);
+    const readMark = async (user) =>
+      (await user.get(`/children/${child.id}/goals`)).body.goals[0].hasOthersRecords;
+
+    expect([await readMark(member), await readMark(owner)]).toEqual([true, undefined]);
+  });
+
   test("a goal with an entry is not deleted", async () => {
     const { owner, child, goal } = await createFamily(server);
     await logSession(owner, child.id, { entries: [buildEntry(goal.id, 50)] });

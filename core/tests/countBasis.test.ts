@@ -1,7 +1,7 @@
 import { range, sum } from "es-toolkit";
 import fc from "fast-check";
 import { buildGoal, buildPoints, calculateProgress } from "../../test/support/progress";
-import { applyQueuedRevisions } from "../src";
+import { applyQueuedRevisions, calculateOpenWeekSum } from "../src";
 
 const buildCountGoal = (countBasis) =>
   buildGoal({ measureType: "count", countBasis, baseline: 6, target: 1 });
@@ -86,6 +86,23 @@ test.each([
   const work = { revisions: [revision], userId: "user-1", timeZone: "UTC" };
 
   expect(listValues(applyQueuedRevisions(goal, readCounts(countBasis, [2], [30]), work, null))).toEqual(
+    expected,
+  );
+});
+
+test.each([
+  ["this week's stored sum", "2026-03-02T10:00:00.000Z", 5],
+  ["nothing, once the stored sum's week has ended", "2026-03-01T10:00:00.000Z", 3],
+])("an unsent count is added to %s", (_title, startedAt, expected) => {
+  const goal = { ...buildCountGoal("week"), openWeek: { sessionId: "stored", startedAt, value: 2 } };
+  const revision = {
+    id: "new",
+    startedAt: "2026-03-03T10:00:00.000Z",
+    entries: [{ goalId: goal.id, value: 3 }],
+  };
+  const week = { from: new Date("2026-03-02"), to: new Date("2026-03-09") };
+
+  expect(calculateOpenWeekSum(goal, { revisions: [revision], userId: "user-1", timeZone: "UTC" }, week)).toBe(
     expected,
   );
 });

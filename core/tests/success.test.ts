@@ -93,3 +93,35 @@ describe("for any rule and results", () => {
     });
   });
 });
+
+test.each([
+  [[0, 0, 1], false],
+  [[0, 1, 2], true],
+])("three sessions on the days %j meet a rule of three days: %s", (days, expected) => {
+  expect(readSuccess({ sessions: 3, days: 3 }, [HIT, HIT, HIT], [], days).met).toBe(expected);
+});
+
+describe("today's sum", () => {
+  function readDays(levels, values: number[]) {
+    const goal = buildGoal({
+      measureType: "count",
+      countBasis: "day",
+      successRule: { sessions: 3 },
+      ...levels,
+    });
+    return calculateProgress(goal, buildPoints(values, [0, 1, 2]));
+  }
+
+  test.each([
+    ["does not count while it can still pass a limit", { baseline: 5, target: 1 }, [1, 1, 0], 2],
+    ["ends the run once it has passed a limit", { baseline: 5, target: 1 }, [1, 1, 2], 0],
+    ["does not end the run while it can still reach the target", { baseline: 2, target: 5 }, [5, 5, 1], 2],
+    ["counts once it has reached the target", { baseline: 2, target: 5 }, [5, 5, 5], 3],
+  ])("%s", (_title, levels, values, expected) => {
+    expect(readDays(levels, values).success.sessionsAtTarget).toBe(expected);
+  });
+
+  test("is not worse than the baseline while it can still reach it", () => {
+    expect(readDays({ baseline: 2, target: 5 }, [5, 5, 1]).worseThanBaseline).toBe(false);
+  });
+});

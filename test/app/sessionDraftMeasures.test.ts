@@ -46,6 +46,33 @@ describe("stopwatch", () => {
     );
   });
 
+  describe.each([
+    ["longest", 120, 90],
+    ["average", 80, 60],
+  ])("for the %s episode", (episodeSummary, expected, expectedAfterUndo) => {
+    const timeEpisodes = (entry, episodes) =>
+      episodes.reduce(
+        (current, seconds) => stopEpisode(startEpisode(current, 0, episodeSummary), seconds * SECOND_MS),
+        entry,
+      );
+
+    test("episodes do not add up", () => {
+      expect(timeEpisodes(blankEntry, [90, 30, 120]).value).toBe(expected);
+    });
+
+    test("a typed time is one episode", () => {
+      expect(timeEpisodes(setValue(blankEntry, 90), [30, 120]).value).toBe(expected);
+    });
+
+    test("undo removes the last episode", () => {
+      expect(undoEpisode(timeEpisodes(blankEntry, [90, 30, 120])).value).toBe(expectedAfterUndo);
+    });
+
+    test("undoing the only episode leaves a blank", () => {
+      expect(undoEpisode(timeEpisodes(blankEntry, [90])).value).toBe("");
+    });
+  });
+
   test("an episode adds to a typed time", () => {
     expect(timeEpisode(setValue(blankEntry, 90), 30).value).toBe(120);
   });

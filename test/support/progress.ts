@@ -17,6 +17,8 @@ export function buildGoal(overrides = {}) {
     ratingLabels: [],
     allowedHelp: "",
     countBasis: "session",
+    countsDistinct: false,
+    episodeSummary: "total",
     steps: [],
     successRule: null,
     baseline: 20,

@@ -1,4 +1,4 @@
-import type { Goal } from "@inchstones/core";
+import type { Goal, Membership } from "@inchstones/core";
 import { eq, sql, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
@@ -23,6 +23,11 @@ export interface GoalModel {
   saveGoal(goal: GoalRecord): Promise<void>;
   /** `latestEntry` is the last one that starts before `latestBefore`. */
   listGoalUsage(goalIds: string[], latestBefore: Date): Promise<GoalUsage[]>;
+  /** Those of `goalIds` that have a practice, check-in or review comment by anyone but `member`. */
+  listGoalIdsWithOthersRecords(
+    member: Pick<Membership, "childId" | "userId">,
+    goalIds: string[],
+  ): Promise<string[]>;
   countGoals(childId: string): Promise<number>;
   findTombstone(id: string): Promise<GoalTombstoneRecord | undefined>;
   /** Call it in a transaction. It also deletes the goal's entries. */
@@ -84,6 +89,19 @@ export function createGoalModel(database: Database): GoalModel {
     async replaceWithTombstone({ id, childId, areaKey }) {
       await orm.delete(goals).where(eq(goals.id, id));
       await orm.insert(goalTombstones).values({ id, childId, areaKey });
+    },
+
+    async listGoalIdsWithOthersRecords({ childId, userId }, goalIds) {
+      const byOthersSql = sql`child_id = ${childId} and goal_id = goal.id and author_id is distinct from ${userId}`;
+      const rows = await runPreparedQuery<{ id: string }>(
+        database,
+        sql`
+          select goal.id from unnest(${sql.param(goalIds)}::uuid[]) as goal(id)
+          where exists(select from practices where ${byOthersSql} and deleted_at is null)
+            or exists(select from check_ins where ${byOthersSql} and deleted_at is null)
+            or exists(select from review_comments where ${byOthersSql})`,
+      );
+      return rows.map(({ id }) => id);
     },
 
     async listGoalUsage(goalIds, latestBefore) {

@@ -94,7 +94,12 @@ function buildSessionCells({ firstName, timeZone }: Child, session: Session, t: 
   };
 }
 
-/** Null for a count per day or a running total, whose target no single entry can be compared with. */
+function describeBasis({ measureType, countBasis, episodeSummary }: Goal, t: Translate): string | null {
+  if (episodeSummary !== "total") return t(`csv.episodeSummary.${episodeSummary}`);
+  return MEASURES[measureType].bases.length > 1 ? t(`csv.countBasis.${countBasis}`) : null;
+}
+
+/** Null for a sum over several sessions, whose target no single entry can be compared with. */
 function calculateEntryPercent(goal: Goal, value: number, observedMinutes: number | null): number | null {
   if (goal.countBasis === "session") return roundPercentForDisplay(calculatePercentOfTarget(goal, value));
   if (goal.countBasis !== "hour" || !observedMinutes) return null;
@@ -116,17 +121,18 @@ function buildResultCells(
   if (!goal) return { value };
 
   const area = careAreas.find(({ key }) => key === goal.areaKey);
-  const { csvUnit, takesBasis } = MEASURES[goal.measureType];
+  const { csvUnit, takesObservedMinutes } = MEASURES[goal.measureType];
   return {
     value,
     careArea: area ? formatCareArea(area) : goal.areaKey,
     goal: goal.title,
-    measure: t(`csv.measure.${goal.measureType}`),
+    measure: t(`csv.measure.${goal.countsDistinct ? "distinctCount" : goal.measureType}`),
     unit: csvUnit ?? goal.unit,
     baseline: goal.baseline,
     target: goal.target,
     percentOfTarget: calculateEntryPercent(goal, value, observedMinutes),
-    ...(takesBasis && { countBasis: t(`csv.countBasis.${goal.countBasis}`), observedMinutes }),
+    countBasis: describeBasis(goal, t),
+    ...(takesObservedMinutes && { observedMinutes }),
     allowedHelp: goal.allowedHelp || null,
     stepResults: stepResults
       ?.flatMap((result, index) => (result ? `${goal.steps[index]}: ${t(`csv.stepResult.${result}`)}` : []))

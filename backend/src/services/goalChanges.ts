@@ -1,13 +1,13 @@
 import {
   buildTargetChange,
+  clearUnsupportedOptions,
   getEntryScale,
   goalScaleSchema,
-  MEASURES,
   replayStatusHistory,
   resolveStaysAtOrBelow,
   type NewGoal,
 } from "@inchstones/core";
-import { isEqual, omit } from "es-toolkit";
+import { isEqual } from "es-toolkit";
 import type { GoalRecord } from "../models/tables/goals";
 import { requireBelowLimit } from "./growthLimits";
 import { omitEditedFields } from "./repeatedCreation";
@@ -19,6 +19,8 @@ const SCALE_FIELDS: (keyof NewGoal)[] = [
   "ratingLabels",
   "allowedHelp",
   "countBasis",
+  "countsDistinct",
+  "episodeSummary",
   "steps",
   "successRule",
   "baseline",
@@ -44,32 +46,16 @@ function keepsStepOrder({ steps: storedSteps, stepCount }: GoalRecord, steps: st
 }
 
 /** Throws 409 if `changes` would alter the meaning of the entries of `stored`. */
-export function requireSameEntryScale(
-  stored: GoalRecord,
-  { measureType, allowedHelp, steps }: Partial<GoalRecord>,
-): void {
-  if (measureType && measureType !== stored.measureType)
-    throw createFieldError("measureType", "errors.goalMeasureFixed", "conflict");
+export function requireSameEntryScale(stored: GoalRecord, changes: Partial<GoalRecord>): void {
+  const { allowedHelp, steps } = changes;
+  for (const field of ["measureType", "countsDistinct", "episodeSummary"] as const) {
+    if ((changes[field] ?? stored[field]) !== stored[field])
+      throw createFieldError(field, "errors.goalMeasureFixed", "conflict");
+  }
   if (allowedHelp !== undefined && Boolean(allowedHelp) !== stored.allowsHelp)
     throw createFieldError("allowedHelp", "validation.allowedHelpFixed", "conflict");
   if (steps && !keepsStepOrder(stored, steps))
     throw createFieldError("steps", "validation.stepsFixed", "conflict");
-}
-
-/** `goal` with a new `measureType`, and without the options that this measure does not take. */
-function changeMeasure(goal: GoalRecord, measureType: GoalRecord["measureType"]): GoalRecord {
-  const { takesLabels, takesHelp, takesBasis, takesSteps } = MEASURES[measureType];
-  return {
-    ...goal,
-    measureType,
-    ...(!takesLabels && { ratingLabels: [] }),
-    ...(!takesHelp && {
-      allowedHelp: "",
-      successRule: goal.successRule && omit(goal.successRule, ["minTrials"]),
-    }),
-    ...(!takesBasis && { countBasis: "session" }),
-    ...(!takesSteps && { steps: [] }),
-  };
 }
 
 function mergeGoalChanges(stored: GoalRecord, changes: Partial<GoalRecord>): GoalRecord {
@@ -79,7 +65,7 @@ function mergeGoalChanges(stored: GoalRecord, changes: Partial<GoalRecord>): Goa
     throw createFieldError(missingLevel, "validation.basisNeedsLevels");
 
   const goal = {
-    ...(measureType === stored.measureType ? stored : changeMeasure(stored, measureType)),
+    ...(measureType === stored.measureType ? stored : clearUnsupportedOptions({ ...stored, measureType })),
     ...changes,
   };
   if (!SCALE_FIELDS.some((name) => name in changes)) return goal;

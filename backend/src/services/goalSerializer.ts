@@ -17,7 +17,7 @@ export function serializeGoal(goal: GoalRecord, usage?: GoalUsage): Goal {
   };
 }
 
-/** `goals` with the `latestEntry` of each count in its basis. */
+/** `goals` with the `latestEntry` of each in its basis. */
 export async function convertLatestEntries(
   context: ServiceContext,
   membership: CallerMembership,
@@ -28,6 +28,8 @@ export async function convertLatestEntries(
   const entryData = await listEntryData(context, membership, counts, { from: context.clock.now() });
   return goals.map((goal) => {
     const data = entryData[counts.indexOf(goal)];
-    return data ? { ...goal, latestEntry: data.recentPoints.at(-1) ?? null } : goal;
+    if (!data) return goal;
+    const { recentPoints, openWeek, countedItems } = data;
+    return { ...goal, latestEntry: recentPoints.at(-1) ?? null, openWeek, countedItems };
   });
 }

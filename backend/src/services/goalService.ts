@@ -18,7 +18,7 @@ import type { CallerMembership } from "../models/authTokenModel";
 import type { GoalUsage } from "../models/goalModel";
 import type { GoalRecord } from "../models/tables/goals";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
-import { runInTransaction, type ServiceContext } from "./context";
+import type { ServiceContext } from "./context";
 import { extractCheckedChanges } from "./editConflicts";
 import { applyGoalChanges, requireSameEntryScale, selectRepeatedFields } from "./goalChanges";
 import { convertLatestEntries, serializeGoal } from "./goalSerializer";
@@ -39,6 +39,18 @@ export async function listGoalsInScope(
   return goals.filter((goal) => isAreaInScope(membership, goal.areaKey));
 }
 
+/** Moving a goal changes who reads its records, and deleting it erases them. Only the owner does so to others'. */
+async function listOwnerOnlyGoalIds(
+  { store }: ServiceContext,
+  membership: Membership,
+  goalIds: string[],
+): Promise<string[]> {
+  const isRestricted = hasPermission(membership, "manageGoals") && !hasPermission(membership, "manageCircle");
+  return isRestricted && goalIds.length > 0
+    ? store.goals.listGoalIdsWithOthersRecords(membership, goalIds)
+    : [];
+}
+
 export async function listGoals(
   context: ServiceContext,
   caller: Caller,
@@ -53,7 +65,12 @@ export async function listGoals(
     goals.map((goal) => goal.id),
   );
   const usagesByGoalId = new Map(usages.map((usage) => [usage.goalId, usage]));
-  const serializedGoals = goals.map((goal) => serializeGoal(goal, usagesByGoalId.get(goal.id)));
+  const unusedGoalIds = usages.filter(({ hasEntries }) => !hasEntries).map(({ goalId }) => goalId);
+  const ownerOnlyIds = await listOwnerOnlyGoalIds(context, membership, unusedGoalIds);
+  const serializedGoals = goals.map((goal) => ({
+    ...serializeGoal(goal, usagesByGoalId.get(goal.id)),
+    ...(ownerOnlyIds.includes(goal.id) && { hasOthersRecords: true }),
+  }));
   return convertLatestEntries(context, membership, serializedGoals);
 }
 
@@ -154,58 +171,48 @@ export async function createGoal(
   });
 }
 
-/** Moving a goal changes who reads its records, and deleting it erases them. Only the owner does so to others'. */
-async function canChangeGoalRecords(
-  { store }: ServiceContext,
-  membership: Membership,
-  goalId: string,
-): Promise<boolean> {
-  if (hasPermission(membership, "manageCircle")) return true;
-  async function countGoalRecords(authorId?: string): Promise<number> {
-    const where = { childId: membership.childId, goalId, authorId };
-    return (
-      (await store.getModel("practices").countRecords({ where: { ...where, deletedAt: null } })) +
-      (await store.getModel("checkIns").countRecords({ where: { ...where, deletedAt: null } })) +
-      (await store.getModel("reviewComments").countRecords({ where }))
-    );
-  }
-  return (await countGoalRecords(membership.userId)) === (await countGoalRecords());
-}
-
 async function changeGoal(
   context: ServiceContext,
   caller: Caller,
   goalId: string,
   selectChanges: (stored: GoalRecord) => Partial<GoalRecord>,
 ): Promise<Goal> {
-  const { membership } = await authorizeGoal(context, caller, goalId, "manageGoals");
-  return runInTransaction(context, async (transaction) => {
-    const { store } = transaction;
-    const stored = await store.goals.lockGoal(goalId);
-    const [usage] = await listGoalUsage(transaction, [goalId]);
-    if (!stored || !usage || !canManageGoalsInArea(membership, stored.areaKey)) throw createForbiddenError();
-    const changes = selectChanges(stored);
+  const { membership: authorized } = await authorizeGoal(context, caller, goalId, "manageGoals");
+  // Practices, check-ins and review comments are written under the circle's lock, and entries under the goal's.
+  return runWithCircleLock(
+    context,
+    caller,
+    authorized.childId,
+    "manageGoals",
+    async (transaction, { membership }) => {
+      const { store } = transaction;
+      const stored = await store.goals.lockGoal(goalId);
+      const [usage] = await listGoalUsage(transaction, [goalId]);
+      if (!stored || !usage || !canManageGoalsInArea(membership, stored.areaKey))
+        throw createForbiddenError();
+      const changes = selectChanges(stored);
 
-    if (usage.hasEntries) requireSameEntryScale(stored, changes);
-    if (changes.areaKey && changes.areaKey !== stored.areaKey) {
-      if (!canChangeGoalArea(membership, usage)) {
-        throw createFieldError("areaKey", "errors.goalMoveOwnerOnly", "forbidden");
+      if (usage.hasEntries) requireSameEntryScale(stored, changes);
+      if (changes.areaKey && changes.areaKey !== stored.areaKey) {
+        if (!canChangeGoalArea(membership, usage)) {
+          throw createFieldError("areaKey", "errors.goalMoveOwnerOnly", "forbidden");
+        }
+        if ((await listOwnerOnlyGoalIds(transaction, membership, [goalId])).length > 0)
+          throw createFieldError("areaKey", "goals.errors.moveOwnerOnly", "forbidden");
+        await validateGoalArea(transaction, membership, changes.areaKey);
+        await store.clusterEvents.publishEvent({
+          type: "goal.moved",
+          childId: stored.childId,
+          fromAreaKey: stored.areaKey,
+          toAreaKey: changes.areaKey,
+        });
       }
-      if (!(await canChangeGoalRecords(transaction, membership, goalId)))
-        throw createFieldError("areaKey", "goals.errors.moveOwnerOnly", "forbidden");
-      await validateGoalArea(transaction, membership, changes.areaKey);
-      await store.clusterEvents.publishEvent({
-        type: "goal.moved",
-        childId: stored.childId,
-        fromAreaKey: stored.areaKey,
-        toAreaKey: changes.areaKey,
-      });
-    }
 
-    const goal = applyGoalChanges(stored, changes, context.clock.now());
-    await store.goals.saveGoal(goal);
-    return (await convertLatestEntries(transaction, membership, [serializeGoal(goal, usage)]))[0]!;
-  });
+      const goal = applyGoalChanges(stored, changes, context.clock.now());
+      await store.goals.saveGoal(goal);
+      return (await convertLatestEntries(transaction, authorized, [serializeGoal(goal, usage)]))[0]!;
+    },
+  );
 }
 
 export function updateGoal(
@@ -230,9 +237,9 @@ export async function deleteGoal(context: ServiceContext, caller: Caller, goalId
   const { goals } = context.store;
   const goalOrTombstone = (await goals.findGoal(goalId)) ?? (await goals.findTombstone(goalId));
   if (!goalOrTombstone) throw createForbiddenError();
-  const membership = authorizeGoalArea(context, caller, goalOrTombstone, "manageGoals");
+  const { childId } = authorizeGoalArea(context, caller, goalOrTombstone, "manageGoals");
 
-  await runInTransaction(context, async (transaction) => {
+  await runWithCircleLock(context, caller, childId, "manageGoals", async (transaction, { membership }) => {
     // The lock waits for a concurrent first entry, and blocks later ones.
     const goal = await transaction.store.goals.lockGoal(goalId);
     if (!goal) return;
@@ -241,7 +248,7 @@ export async function deleteGoal(context: ServiceContext, caller: Caller, goalId
     if (usage?.hasEntries) {
       throw new ServiceError("conflict", "errors.goalHasEntries");
     }
-    if (!(await canChangeGoalRecords(transaction, membership, goalId)))
+    if ((await listOwnerOnlyGoalIds(transaction, membership, [goalId])).length > 0)
       throw new ServiceError("forbidden", "goals.errors.deleteOwnerOnly");
     await transaction.store.goals.replaceWithTombstone(goal);
   });

@@ -22,6 +22,7 @@ import {
 import type { CallerMembership } from "../models/authTokenModel";
 import type { MeasuredGoalRecord } from "../models/progressModel";
 import { authorize, type Caller } from "./authorization";
+import { loadBasisInputs } from "./basisInputs";
 import { loadChartChanges, type ChartChanges } from "./chartNotes";
 import type { ServiceContext } from "./context";
 import { serializeNotes } from "./noteReadService";
@@ -63,7 +64,7 @@ export async function listMeasuredGoalsInScope(
 /** Leaves out the entries of sessions that have not happened yet. */
 export async function listEntryData(
   { store, clock }: ServiceContext,
-  { childTimeZone }: CallerMembership,
+  { childId, childTimeZone }: CallerMembership,
   goals: MeasuredGoal[],
   { from, to, isReviewPeriod }: EntryBounds,
 ): Promise<GoalEntryData[]> {
@@ -71,26 +72,31 @@ export async function listEntryData(
   const end = to && to < threshold ? to : threshold;
   // An all-time series already ends with the latest entries.
   const isAllTime = !from && !to;
+  const query = {
+    from,
+    to: end,
+    latestBefore: isReviewPeriod ? end : threshold,
+    latestCount: isAllTime ? 0 : MAX_SAMPLE_ENTRIES,
+    summedGoalIds: goals.filter(({ countBasis }) => countBasis === "total").map(({ id }) => id),
+  };
   const results = await store.progress.listEntries(
     goals.map(({ id }) => id),
-    {
-      from,
-      to: end,
-      latestBefore: isReviewPeriod ? end : threshold,
-      latestCount: isAllTime ? 0 : MAX_SAMPLE_ENTRIES,
-      summedGoalIds: goals.filter(({ countBasis }) => countBasis === "total").map(({ id }) => id),
-    },
+    query,
   );
 
   const dependencies = getTrendDependencies(childTimeZone, clock.now());
-  return results.map((stored, index) => {
+  const entryData: GoalEntryData[] = [];
+  for (const [index, goal] of goals.entries()) {
+    const stored = results[index]!;
     const { series } = stored;
     const latestSeries = isAllTime
       ? series.slice(Math.max(0, series.entryCount - MAX_SAMPLE_ENTRIES))
       : stored.latestSeries;
-    const data = buildEntryData(goals[index]!, { ...stored, latestSeries }, dependencies);
-    return isReviewPeriod ? { ...data, overallSeries: data.series } : data;
-  });
+    const inputs = await loadBasisInputs(store, childId, goal, { ...stored, latestSeries }, query);
+    const data = buildEntryData(goal, inputs, dependencies);
+    entryData.push(isReviewPeriod ? { ...data, overallSeries: data.series } : data);
+  }
+  return entryData;
 }
 
 /** `goals` must already be limited to the areas of `membership`. */

@@ -51,7 +51,7 @@ export function calculateSampleSize(
   measureType: MeasureType,
   durationMin: number,
 ): number {
-  if (MEASURES[measureType].takesBasis) return entry.observedMinutes ?? durationMin;
+  if (MEASURES[measureType].takesObservedMinutes) return entry.observedMinutes ?? durationMin;
   const trials = getEntryTrials(entry);
   return trials ? countTrials(trials) : 0;
 }
@@ -63,7 +63,7 @@ function createInputError(field: EntryError["field"], key: MessageKey): EntryErr
 /** Checks `entry` against its goal's `scale`, for the form and the server alike. */
 export function findEntryError(entry: EntryInput, scale: EntryScale): EntryError | null {
   const { measureType, allowsHelp, stepCount } = scale;
-  const { takesTrials, takesSteps, takesBasis } = MEASURES[measureType];
+  const { takesTrials, takesSteps, takesObservedMinutes } = MEASURES[measureType];
   const { value, trials, stepResults, observedMinutes } = entry;
   if (entry.measureType && entry.measureType !== measureType)
     return { field: "value", code: "measure-type-changed", message: { key: "errors.measureChanged" } };
@@ -73,7 +73,7 @@ export function findEntryError(entry: EntryInput, scale: EntryScale): EntryError
   if (stepResults && !takesSteps) return createInputError("stepResults", "validation.stepsNotAllowed");
   if (stepResults && stepResults.length !== stepCount)
     return createInputError("stepResults", "validation.stepsChanged");
-  if (observedMinutes && !takesBasis)
+  if (observedMinutes && !takesObservedMinutes)
     return createInputError("observedMinutes", "validation.observedMinutes");
   const message = findMeasureRangeError("fields.value", measureType, calculateEntryValue(entry, scale));
   return message && { field: "value", code: "invalid-input", message };

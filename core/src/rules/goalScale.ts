@@ -2,21 +2,16 @@ import { LIMITS } from "../limits";
 import type { Message, MessageKey } from "../locales";
 import { countCodePoints } from "../validators/fields";
 import type { Goal } from "../validators/goals";
-import { findMeasureRangeError, MEASURES } from "./measures";
+import {
+  canCountDistinct,
+  findMeasureRangeError,
+  listBases,
+  MEASURES,
+  type MeasureOptions,
+} from "./measures";
 
 /** The fields of a goal that are only valid together. */
-export type GoalScale = Pick<
-  Goal,
-  | "measureType"
-  | "ratingLabels"
-  | "allowedHelp"
-  | "countBasis"
-  | "steps"
-  | "successRule"
-  | "baseline"
-  | "target"
-  | "staysAtOrBelow"
->;
+export type GoalScale = MeasureOptions & Pick<Goal, "baseline" | "target" | "staysAtOrBelow">;
 
 interface ScaleError {
   path: [field: keyof GoalScale] | [field: keyof GoalScale, index: number];
@@ -53,8 +48,14 @@ function listOptionErrors(goal: GoalScale): ScaleError[] {
     ["staysAtOrBelow", goal.staysAtOrBelow && !measure.takesStayAtOrBelow, "validation.staysAtOrBelow"],
     ["ratingLabels", goal.ratingLabels.length === 0 && measure.needsLabels, "validation.attainmentLevels"],
     ["allowedHelp", goal.allowedHelp !== "" && !measure.takesHelp, "validation.allowedHelp"],
-    ["successRule", Boolean(goal.successRule?.minTrials) && !measure.takesHelp, "validation.minTrials"],
-    ["countBasis", goal.countBasis !== "session" && !measure.takesBasis, "validation.countBasis"],
+    ["successRule", Boolean(goal.successRule?.minTrials) && !measure.isShare, "validation.minTrials"],
+    ["countBasis", !listBases(goal).includes(goal.countBasis), "validation.countBasis"],
+    ["countsDistinct", goal.countsDistinct && !canCountDistinct(goal), "goals.errors.countsDistinct"],
+    [
+      "episodeSummary",
+      goal.episodeSummary !== "total" && !measure.takesEpisodes,
+      "goals.errors.episodeSummary",
+    ],
     ["target", goal.countBasis === "total" && goal.target <= goal.baseline, "validation.totalTarget"],
     ["steps", goal.steps.length > 0 && !measure.takesSteps, "validation.stepsNotAllowed"],
     ["steps", goal.steps.length === 0 && measure.takesSteps, "validation.noSteps"],

@@ -1,4 +1,4 @@
-import { round } from "es-toolkit";
+import { omit, round } from "es-toolkit";
 import type { Message, MessageKey } from "../locales";
 import { parseTypedNumber, suggestPercentForFraction } from "../text/numbers";
 import type { CountBasis, Goal, MeasureType } from "../validators/goals";
@@ -23,9 +23,13 @@ export interface MeasureDefinition {
   takesLabels: boolean;
   needsLabels: boolean;
   takesStayAtOrBelow: boolean;
-  /** Whether a value is a share of tries or steps, so that prompted ones can count. */
   takesHelp: boolean;
-  takesBasis: boolean;
+  /** Whether a value is a share of tries or steps. */
+  isShare: boolean;
+  bases: readonly CountBasis[];
+  takesObservedMinutes: boolean;
+  takesItems: boolean;
+  takesEpisodes: boolean;
   takesSteps: boolean;
 }
 
@@ -36,9 +40,13 @@ const NO_OPTIONS = {
   needsLabels: false,
   takesStayAtOrBelow: false,
   takesHelp: false,
-  takesBasis: false,
+  isShare: false,
+  bases: ["session"],
+  takesObservedMinutes: false,
+  takesItems: false,
+  takesEpisodes: false,
   takesSteps: false,
-};
+} as const;
 
 const LEVEL_SCALE = {
   ...NO_OPTIONS,
@@ -61,6 +69,7 @@ const PERCENT_SCALE = {
   axis: "full-range",
   csvUnit: "%",
   takesHelp: true,
+  isShare: true,
 } as const;
 
 const AMOUNT_SCALE = {
@@ -72,6 +81,7 @@ const AMOUNT_SCALE = {
   calculatedDecimals: null,
   axis: "fit-values",
   takesStayAtOrBelow: true,
+  takesHelp: true,
 } as const;
 
 /** Everything that differs between measures, except their controls in the app. */
@@ -84,7 +94,9 @@ export const MEASURES: Record<MeasureType, MeasureDefinition> = {
     format: "with-unit",
     csvUnit: null,
     takesUnit: true,
-    takesBasis: true,
+    bases: ["session", "hour", "day", "week", "total"],
+    takesObservedMinutes: true,
+    takesItems: true,
   },
   duration: {
     ...AMOUNT_SCALE,
@@ -92,10 +104,56 @@ export const MEASURES: Record<MeasureType, MeasureDefinition> = {
     rangeMessageKey: "validation.durationRange",
     format: "duration",
     csvUnit: "s",
+    bases: ["session", "day", "week"],
+    takesEpisodes: true,
   },
   steps: { ...PERCENT_SCALE, takesSteps: true },
   attainment: { ...LEVEL_SCALE, min: -2, max: 2, format: "signed", needsLabels: true },
 };
+
+export type MeasureOptions = Pick<
+  Goal,
+  | "measureType"
+  | "ratingLabels"
+  | "allowedHelp"
+  | "countBasis"
+  | "countsDistinct"
+  | "episodeSummary"
+  | "steps"
+  | "successRule"
+>;
+
+/** The longest or average episodes of several sessions cannot be added up. */
+export function listBases({
+  measureType,
+  episodeSummary,
+}: Pick<Goal, "measureType" | "episodeSummary">): readonly CountBasis[] {
+  const { bases, takesEpisodes } = MEASURES[measureType];
+  return takesEpisodes && episodeSummary !== "total" ? ["session"] : bases;
+}
+
+export function canCountDistinct({
+  measureType,
+  countBasis,
+}: Pick<Goal, "measureType" | "countBasis">): boolean {
+  return MEASURES[measureType].takesItems && (countBasis === "session" || countBasis === "total");
+}
+
+/** `goal` with the default of each option that its measure does not take. */
+export function clearUnsupportedOptions<Options extends MeasureOptions>(goal: Options): Options {
+  const { takesLabels, takesHelp, isShare, takesEpisodes, takesSteps } = MEASURES[goal.measureType];
+  const countBasis = listBases(goal).includes(goal.countBasis) ? goal.countBasis : "session";
+  return {
+    ...goal,
+    countBasis,
+    ...(!takesLabels && { ratingLabels: [] }),
+    ...(!takesHelp && { allowedHelp: "" }),
+    ...(!isShare && { successRule: goal.successRule && omit(goal.successRule, ["minTrials"]) }),
+    ...(!canCountDistinct({ ...goal, countBasis }) && { countsDistinct: false }),
+    ...(!takesEpisodes && { episodeSummary: "total" }),
+    ...(!takesSteps && { steps: [] }),
+  };
+}
 
 /** Returns the message for a `value` outside the scale of `measureType`, or null if it is valid. */
 export function findMeasureRangeError(

@@ -48,6 +48,19 @@ export function isWorseThanBaseline(goal: GoalRange, value: number): boolean {
   return !meetsThreshold(goal, value, goal.baseline);
 }
 
+/** A sum that can still grow has not yet fallen short of the baseline. */
+export function isResultWorseThanBaseline(
+  goal: GoalRange,
+  { value, isOpen }: { value: number; isOpen?: boolean },
+): boolean {
+  return (!isOpen || isLowerBetter(goal)) && isWorseThanBaseline(goal, value);
+}
+
+/** A percent that should fall tallies when something happened, not when the child succeeded. */
+export function talliesOccurrences({ measureType, baseline = 0, target = 0 }: Partial<GoalRange>): boolean {
+  return measureType === "percent" && target < baseline;
+}
+
 /** Rounds to a whole percent, but never up to 100. */
 export function roundPercentForDisplay(percent: number): number {
   return percent >= 100 ? 100 : Math.min(99, Math.round(percent));

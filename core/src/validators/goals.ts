@@ -32,10 +32,16 @@ export const goalStatusSchema = z.enum(
 export type GoalStatus = z.infer<typeof goalStatusSchema>;
 
 export const countBasisSchema = z.enum(
-  ["session", "hour", "day", "total"],
+  ["session", "hour", "day", "week", "total"],
   encodeMessage("validation.chooseCountBasis"),
 );
 export type CountBasis = z.infer<typeof countBasisSchema>;
+
+export const episodeSummarySchema = z.enum(
+  ["total", "longest", "average"],
+  encodeMessage("goals.errors.chooseEpisodeSummary"),
+);
+export type EpisodeSummary = z.infer<typeof episodeSummarySchema>;
 
 export const SUCCESS_RULE_LIMITS = {
   sessions: 30,
@@ -43,20 +49,22 @@ export const SUCCESS_RULE_LIMITS = {
   minTrials: 100,
   people: 10,
   places: 4,
+  days: 30,
   weeks: 52,
 } as const;
 
 const successRuleSchema = z.object({
-  sessions: z.int().describe("Sessions at target; days, for a count per day."),
+  sessions: z.int().describe("Sessions at target; days or weeks, for a goal with that basis."),
   outOf: z.int().optional().describe("Among this many latest sessions. Absent means in a row."),
   minTrials: z.int().optional().describe("The fewest tries, or observed steps, for a session to count."),
   people: z.int().optional().describe("The fewest different authors of those sessions."),
   places: z.int().optional().describe("The fewest different locations of those sessions."),
+  days: z.int().optional().describe("The fewest different days of those sessions."),
   weeks: z.int().optional().describe("For how many weeks running the sessions must have been at target."),
 });
 export type SuccessRule = z.infer<typeof successRuleSchema>;
 
-function createRuleField(name: keyof SuccessRule): z.ZodType<number, number | string> {
+function createRuleField(name: Exclude<keyof SuccessRule, "days">): z.ZodType<number, number | string> {
   return createIntegerField(`fields.successRule.${name}`, 1, SUCCESS_RULE_LIMITS[name]);
 }
 
@@ -68,12 +76,14 @@ const successRuleField = z
       minTrials: createRuleField("minTrials").optional(),
       people: createRuleField("people").optional(),
       places: createRuleField("places").optional(),
+      days: createIntegerField("goals.rule.labels.days", 1, SUCCESS_RULE_LIMITS.days).optional(),
       weeks: createRuleField("weeks").optional(),
     },
     encodeMessage("validation.successRule"),
   )
   .refine(
-    ({ sessions, outOf = Infinity, people = 1, places = 1 }) => Math.max(sessions, people, places) <= outOf,
+    ({ sessions, outOf = Infinity, people = 1, places = 1, days = 1 }) =>
+      Math.max(sessions, people, places, days) <= outOf,
     encodeMessage("validation.successRuleOutOf"),
   );
 
@@ -93,6 +103,16 @@ export type TargetChange = z.infer<typeof targetChangeSchema>;
 const statusChangeSchema = z.object({ changedAt: instantSchema, status: goalStatusSchema });
 export type StatusChange = z.infer<typeof statusChangeSchema>;
 
+export const progressPointSchema = z.object({
+  sessionId: idField,
+  startedAt: instantSchema,
+  value: z.number(),
+  isOpen: z
+    .boolean()
+    .optional()
+    .describe("Marks today's sum, which can still grow, among the latest entries."),
+});
+
 export const goalSchema = z.object({
   id: idField,
   childId: idField,
@@ -108,8 +128,17 @@ export const goalSchema = z.object({
   countBasis: countBasisSchema
     .default("session")
     .describe(
-      "The basis of a count's baseline, target, points and latest entry. A total starts at the baseline.",
+      "The basis of the baseline, target, points and latest entry. A total starts at the baseline. A duration can be per `day` or `week`.",
     ),
+  countsDistinct: z
+    .boolean()
+    .default(false)
+    .describe(
+      "A count of different items. An entry's `note` lists them, and a running total adds each only once.",
+    ),
+  episodeSummary: episodeSummarySchema
+    .default("total")
+    .describe("What a duration's `value` is, when a session has several episodes."),
   steps: z.array(z.string()).default([]),
   successRule: successRuleSchema.nullable().default(null),
   previousGoalId: idField.nullable().default(null).describe("The stage that this goal follows."),
@@ -128,7 +157,18 @@ export const goalSchema = z.object({
     .array(statusChangeSchema)
     .describe("Changes of status, oldest first. A goal starts active."),
   hasEntries: z.boolean(),
-  latestEntry: z.object({ sessionId: idField, startedAt: instantSchema, value: z.number() }).nullable(),
+  hasOthersRecords: z
+    .boolean()
+    .optional()
+    .describe(
+      "In the list of goals, true if only other authors' records stop the caller from moving or deleting the goal.",
+    ),
+  latestEntry: progressPointSchema.nullable(),
+  openWeek: progressPointSchema.optional().describe("This week's sum so far, for a goal per week."),
+  countedItems: z
+    .array(z.string())
+    .optional()
+    .describe("The latest items of a running total of different items."),
   createdBy: idField.nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
@@ -151,6 +191,8 @@ const goalFieldsSchema = z.object({
     .refine((labels) => labels.length === 0 || labels.length === 5, RATING_LABELS_MESSAGE),
   allowedHelp: replaceBlank(createLineField("fields.allowedHelp", { max: LIMITS.name }), ""),
   countBasis: replaceBlank(countBasisSchema, "session"),
+  countsDistinct: z.boolean(encodeMessage("goals.errors.countsDistinct")),
+  episodeSummary: episodeSummarySchema,
   steps: z
     .array(createLineField("fields.step", { min: 1, max: LIMITS.goalTitleMax }), STEPS_MESSAGE)
     .max(LIMITS.stepsPerGoal, STEPS_MESSAGE),
@@ -178,6 +220,8 @@ export const goalScaleSchema = goalSchema
     ratingLabels: true,
     allowedHelp: true,
     countBasis: true,
+    countsDistinct: true,
+    episodeSummary: true,
     steps: true,
     successRule: true,
     baseline: true,
@@ -193,6 +237,8 @@ export const newGoalSchema = goalFieldsSchema
     ratingLabels: goalFieldsSchema.shape.ratingLabels.default([]),
     allowedHelp: goalFieldsSchema.shape.allowedHelp.default(""),
     countBasis: goalFieldsSchema.shape.countBasis.default("session"),
+    countsDistinct: goalFieldsSchema.shape.countsDistinct.default(false),
+    episodeSummary: goalFieldsSchema.shape.episodeSummary.default("total"),
     steps: goalFieldsSchema.shape.steps.default([]),
     successRule: goalFieldsSchema.shape.successRule.default(null),
     staysAtOrBelow: goalFieldsSchema.shape.staysAtOrBelow.default(false),
@@ -233,7 +279,7 @@ export const goalEndpoints = {
     method: "PATCH",
     path: "/goals/:id",
     summary:
-      "Edits a goal or changes its status. Once it has entries, its measure type, whether help is allowed, and the number and order of its steps are fixed, and only the owner moves it to another area. A new `countBasis` needs `baseline` and `target` with it.",
+      "Edits a goal or changes its status. Once it has entries, its measure type, `countsDistinct`, `episodeSummary`, whether help is allowed, and the number and order of its steps are fixed, and only the owner moves it to another area. A new `countBasis` needs `baseline` and `target` with it.",
     body: goalChangesSchema,
     response: goalResponseSchema,
   },

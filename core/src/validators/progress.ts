@@ -10,7 +10,7 @@ import {
   idField,
   instantSchema,
 } from "./fields";
-import { goalSchema, goalStatusSchema } from "./goals";
+import { goalSchema, goalStatusSchema, progressPointSchema } from "./goals";
 import { changeMarkSchema, noteSchema } from "./notes";
 import { locationTypeSchema } from "./sessionInput";
 import { nextStepsSchema } from "./sessions";
@@ -109,7 +109,6 @@ export const goalTrendSchema = z.object({
 });
 export type GoalTrend = z.infer<typeof goalTrendSchema>;
 
-const progressPointSchema = z.object({ sessionId: idField, startedAt: instantSchema, value: z.number() });
 export type ProgressPoint = z.infer<typeof progressPointSchema>;
 
 const authorKeySchema = z.string().describe("Tells authors apart, also after their accounts are purged.");

@@ -78,6 +78,6 @@ export function describeChart(goal: Goal, progress: GoalProgress, timeZone: stri
           describeValueRange(goal, progress),
           ...(goal.countBasis === "total" ? [] : [describeMovement(goal, progress)]),
         ]
-      : [t("charts.summary.empty")];
+      : [t(goal.countBasis === "week" ? "progress.week.empty" : "charts.summary.empty")];
   return [describeLatestEntry(goal, progress, timeZone), ...periodSentences].filter(Boolean).join(" ");
 }

@@ -3,23 +3,25 @@ import { t } from "../i18n";
 
 type RuleMeasure = Pick<Goal, "measureType" | "countBasis">;
 
-/** A rule for a count per day counts days. */
-export function getRuleUnit({ countBasis }: Pick<Goal, "countBasis">): "days" | "sessions" {
+/** A rule for a goal per day or week counts days or weeks. */
+export function getRuleUnit({ countBasis }: Pick<Goal, "countBasis">): "days" | "wholeWeeks" | "sessions" {
+  if (countBasis === "week") return "wholeWeeks";
   return countBasis === "day" ? "days" : "sessions";
 }
 
 /** "At target for 3 sessions running, with at least 10 tries each time, in at least 2 places." */
 export function describeSuccessRule(measure: RuleMeasure, rule: SuccessRule): string {
-  const { sessions: count, outOf = count, minTrials = 1, people = 1, places = 1, weeks = 1 } = rule;
+  const { sessions: count, outOf = count, minTrials = 1, people = 1, places = 1, days = 1, weeks = 1 } = rule;
   const unit = getRuleUnit(measure);
-  const { takesHelp, takesSteps } = MEASURES[measure.measureType];
+  const { isShare, takesSteps } = MEASURES[measure.measureType];
   const trialKind = takesSteps ? "minSteps" : "minTrials";
   const isEveryTime = weeks > 1 && outOf === 1;
   let text = isEveryTime
     ? t("goals.rule.everyTime")
     : t(`goals.rule.${unit}.${outOf > count ? "outOf" : "running"}`, { count, outOf });
+  if (days > 1) text = t("goals.rule.differentDays", { rule: text, count: days });
   if (weeks > 1) text = t("goals.rule.weeks", { rule: text, count: weeks });
-  if (minTrials > 1 && takesHelp) text = t(`goals.rule.${trialKind}`, { rule: text, count: minTrials });
+  if (minTrials > 1 && isShare) text = t(`goals.rule.${trialKind}`, { rule: text, count: minTrials });
   if (people > 1) text = t("goals.rule.people", { rule: text, count: people });
   if (places > 1) text = t("goals.rule.places", { rule: text, count: places });
   return t("goals.rule.sentence", { rule: text });
@@ -28,6 +30,10 @@ export function describeSuccessRule(measure: RuleMeasure, rule: SuccessRule): st
 /** What counts as correct and what counts as success, as sentences. Empty for a goal without such terms. */
 export function describeGoalTerms(goal: Goal): string[] {
   return [
+    ...(goal.countsDistinct ? [t("goals.distinct.summary")] : []),
+    ...(goal.episodeSummary === "longest" || goal.episodeSummary === "average"
+      ? [t(`goals.episodes.${goal.episodeSummary}.summary`)]
+      : []),
     ...(goal.allowedHelp ? [t("goals.help.summary", { help: goal.allowedHelp })] : []),
     ...(goal.successRule ? [describeSuccessRule(goal, goal.successRule)] : []),
   ];

@@ -70,7 +70,10 @@ export function formatGoalValue(measure: Measure, value: number): string {
     case "with-unit":
       return t("measures.value.withUnit", { value: text, unit: formatCountUnit(measure) }).trim();
     case "duration":
-      return formatSeconds(value);
+      return t("measures.value.withUnit", {
+        value: formatSeconds(value),
+        unit: formatCountUnit({ ...measure, unit: "" }),
+      }).trim();
     case "signed":
       return value === 0 ? text : `${value > 0 ? "+" : "−"}${text}`;
   }

@@ -44,8 +44,9 @@ export function describeRecentAtTarget(
   { recentAtTarget, recentPoints }: GoalProgress,
   countBasis?: CountBasis,
 ): string {
-  if (countBasis === "day")
-    return t("progress.atTarget.recentDays", { current: recentAtTarget, total: recentPoints.length });
+  const counts = { current: recentAtTarget, total: recentPoints.length };
+  if (countBasis === "day") return t("progress.atTarget.recentDays", counts);
+  if (countBasis === "week") return t("progress.atTarget.recentWeeks", counts);
   if (recentPoints.length === 1) return t("progress.atTarget.onlySession");
   return t("progress.atTarget.recent", { count: recentAtTarget, total: recentPoints.length });
 }
@@ -63,7 +64,7 @@ function describeLevelChanges(goal: Goal, change: TargetChange): string[] {
   const formatLevel = (value: number, countBasis?: CountBasis): string =>
     countBasis
       ? t(`progress.history.basis.${countBasis}`, {
-          value: formatGoalValue({ measureType: "count", unit: "" }, value),
+          value: formatGoalValue({ measureType: goal.measureType, unit: "" }, value),
         })
       : formatShortValue(goal, value);
   const levels = [

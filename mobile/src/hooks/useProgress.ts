@@ -7,13 +7,12 @@ import {
   type QueuedWork,
 } from "@inchstones/core";
 import { useMemo } from "react";
-import { useCredentials } from "../auth/AccountProvider";
 import type { ChartData } from "../components/charts/chartAxes";
 import { getQueryStatus, type QueryState } from "../components/QueryContent";
 import { useCurrentChild } from "./useChildren";
 import { useEndpointQuery } from "./useEndpoint";
 import { useGoals } from "./useGoals";
-import { useQueuedRevisions } from "./useSessionQueue";
+import { useQueuedWork } from "./useQueuedWork";
 
 function buildChartData(goals: Goal[], { period, goals: results }: Progress, work: QueuedWork): ChartData[] {
   const { timeZone } = work;
@@ -32,17 +31,16 @@ function buildChartData(goals: Goal[], { period, goals: results }: Progress, wor
 
 /** Each goal of the current child with its progress over `window`, unsent sessions included. */
 export function useProgress(window: ProgressWindow): QueryState<ChartData[]> {
-  const { id, timeZone } = useCurrentChild();
-  const userId = useCredentials().user.id;
+  const { id } = useCurrentChild();
   const goalsQuery = useGoals(id);
   const progressQuery = useEndpointQuery(id, "getProgress", { params: { id }, query: { window } });
-  const revisions = useQueuedRevisions(id);
+  const work = useQueuedWork();
 
   const goals = goalsQuery.data?.goals;
   const progress = progressQuery.data;
   const data = useMemo(
-    () => goals && progress && buildChartData(goals, progress, { revisions, userId, timeZone }),
-    [goals, progress, revisions, timeZone, userId],
+    () => goals && progress && buildChartData(goals, progress, work),
+    [goals, progress, work],
   );
   return {
     data,

@@ -17,6 +17,15 @@ export function createGoalModel({ tables }: MemoryDatabase): GoalModel {
       tables.goals = tables.goals.filter((goal) => goal.id !== id);
       tables.goalTombstones.push({ id, childId, areaKey, deletedAt: new Date() });
     },
+    async listGoalIdsWithOthersRecords({ userId }, goalIds) {
+      const records = [
+        ...[...tables.practices, ...tables.checkIns].filter(({ deletedAt }) => !deletedAt),
+        ...tables.reviewComments,
+      ];
+      return goalIds.filter((id) =>
+        records.some(({ goalId, authorId }) => goalId === id && authorId !== userId),
+      );
+    },
     listGoalUsage: async (goalIds, latestBefore) =>
       goalIds.map((goalId) => {
         const hasEntries = [...tables.goalEntries, ...tables.importedEntries].some(

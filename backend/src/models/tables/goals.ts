@@ -1,5 +1,6 @@
 import {
   countBasisSchema,
+  episodeSummarySchema,
   goalStatusSchema,
   measureTypeSchema,
   type Goal,
@@ -31,6 +32,7 @@ import { bytea, INSTANT, NOT_IN_CHILD_RECORD, UNREADABLE_TEXT, type DecryptedRow
 
 export const measureType = pgEnum("measure_type", measureTypeSchema.enum);
 export const countBasis = pgEnum("count_basis", countBasisSchema.enum);
+export const episodeSummary = pgEnum("episode_summary", episodeSummarySchema.enum);
 export const goalStatus = pgEnum("goal_status", goalStatusSchema.enum);
 
 export const goals = pgTable(
@@ -48,6 +50,8 @@ export const goals = pgTable(
     allowsHelp: boolean().notNull().default(false),
     stepCount: smallint().notNull().default(0),
     countBasis: countBasis().notNull().default("session"),
+    countsDistinct: boolean().notNull().default(false),
+    episodeSummary: episodeSummary().notNull().default("total"),
     /** Unlike jsonb, json keeps the order of keys, on which a form's check for changes relies. */
     successRule: json().$type<SuccessRule>(),
     previousGoalId: uuid().references((): AnyPgColumn => goals.id, { onDelete: "set null" }),

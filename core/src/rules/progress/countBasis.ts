@@ -5,14 +5,21 @@ import { NO_AUTHOR_TAG, NO_LOCATION_INDEX, type SeriesEntry } from "./entrySerie
 
 /** Hides the floating-point error of a sum, so that 0.1 and 0.7 reach a target of 0.8. */
 const SUM_DECIMALS = 6;
+/** 1970-01-01 was a Thursday. */
+const EPOCH_WEEKDAY = 4;
 
-/** A value in its goal's basis, with the entries of its session or day. */
+/** A value in its goal's basis, with the entries of its session, day or week. */
 export interface Result extends SeriesEntry {
   entries: SeriesEntry[];
 }
 
-export interface BasisOptions {
+export interface Calendar {
   getDayNumber: DayNumberLookup;
+  /** 1 for Monday and 7 for Sunday. */
+  weekStartDay?: number;
+}
+
+export interface BasisOptions extends Calendar {
   /** A running total's amount before the first entry. */
   initialTotal: number;
 }
@@ -21,7 +28,12 @@ export function calculateHourlyRate(count: number, minutes: number): number {
   return (count * 60) / minutes;
 }
 
-function sumDay(entries: SeriesEntry[]): Result {
+/** Consecutive weeks have consecutive numbers. */
+export function getWeekNumber(epochMs: number, { getDayNumber, weekStartDay = 1 }: Calendar): number {
+  return Math.floor((getDayNumber(epochMs) + EPOCH_WEEKDAY - weekStartDay) / 7);
+}
+
+function sumEntries(entries: SeriesEntry[]): Result {
   const last = entries.at(-1)!;
   return {
     ...last,
@@ -38,13 +50,9 @@ function sumDay(entries: SeriesEntry[]): Result {
 }
 
 /** Converts `entries`, oldest first, to `basis`. A count without minutes has no hourly rate. */
-export function listResults(
-  entries: SeriesEntry[],
-  basis: CountBasis,
-  { getDayNumber, initialTotal }: BasisOptions,
-): Result[] {
+export function listResults(entries: SeriesEntry[], basis: CountBasis, options: BasisOptions): Result[] {
   const createResult = (entry: SeriesEntry, value: number): Result => ({ ...entry, value, entries: [entry] });
-  let total = initialTotal;
+  let total = options.initialTotal;
   switch (basis) {
     case "session":
       return entries.map((entry) => createResult(entry, entry.value));
@@ -53,7 +61,9 @@ export function listResults(
         .filter(({ sampleSize }) => sampleSize > 0)
         .map((entry) => createResult(entry, calculateHourlyRate(entry.value, entry.sampleSize)));
     case "day":
-      return Object.values(groupBy(entries, ({ time }) => getDayNumber(time))).map(sumDay);
+      return Object.values(groupBy(entries, ({ time }) => options.getDayNumber(time))).map(sumEntries);
+    case "week":
+      return Object.values(groupBy(entries, ({ time }) => getWeekNumber(time, options))).map(sumEntries);
     case "total":
       return entries.map((entry) => {
         total += entry.value;

@@ -1,11 +1,10 @@
-import { range, sumBy } from "es-toolkit";
+import { range } from "es-toolkit";
 import type { ProgressPoint } from "../../validators/progress";
+import { listLatestResults, listPeriodResults, markOpenDay, type WeekBounds } from "./basisConversion";
 import { readPoint } from "./chartPoints";
-import { listResults, type Result } from "./countBasis";
-import { createEntrySeries, listSeriesEntries, type EntrySeries } from "./entrySeries";
+import { createEntrySeries, type EntrySeries } from "./entrySeries";
 import { RECENT_ENTRY_COUNT, type GoalEntryData, type MeasuredGoal } from "./goalProgress";
 import { selectOverallEntries } from "./overallReading";
-import { MAX_SAMPLE_ENTRIES } from "./sample";
 import { evaluateSuccessRule } from "./success";
 import type { TrendDependencies } from "./trend";
 
@@ -19,6 +18,10 @@ export interface StoredEntries {
   total: number;
   latestTotal: number;
   firstEntryAt: Date | null;
+  /** Only for a goal per week. */
+  weekBounds?: WeekBounds;
+  /** Only for a running total of different items, whose series and totals leave repeats out. */
+  countedItems?: string[];
 }
 
 function listRecentPoints(series: EntrySeries): ProgressPoint[] {
@@ -33,27 +36,17 @@ export function buildEntryData(
   dependencies: TrendDependencies,
 ): GoalEntryData {
   const { countBasis, successRule } = goal;
-
-  function convertSeries(series: EntrySeries, total: number): Result[] {
-    const entries = listSeriesEntries(series);
-    const initialTotal = goal.baseline + total - sumBy(entries, ({ value }) => value);
-    return listResults(entries, countBasis, { getDayNumber: dependencies.getDayNumber, initialTotal });
-  }
-
-  function convertLatestSeries(): Result[] {
-    const results = convertSeries(stored.latestSeries, stored.latestTotal);
-    const mayStartMidDay = countBasis === "day" && stored.latestSeries.entryCount === MAX_SAMPLE_ENTRIES;
-    return mayStartMidDay && results.length > 1 ? results.slice(1) : results;
-  }
-
   const isPerSession = countBasis === "session";
-  const latestResults = isPerSession && !successRule ? [] : convertLatestSeries();
-  const latestSeries = isPerSession ? stored.latestSeries : createEntrySeries(latestResults);
+  const latest =
+    isPerSession && !successRule ? { results: [] } : listLatestResults(goal, stored, dependencies);
+  const latestSeries = isPerSession ? stored.latestSeries : createEntrySeries(latest.results);
   return {
-    series: isPerSession ? stored.series : createEntrySeries(convertSeries(stored.series, stored.total)),
+    series: isPerSession ? stored.series : createEntrySeries(listPeriodResults(goal, stored, dependencies)),
     overallSeries: selectOverallEntries(latestSeries, dependencies),
-    recentPoints: listRecentPoints(latestSeries),
-    success: successRule && evaluateSuccessRule(goal, successRule, latestResults),
+    recentPoints: markOpenDay(goal, listRecentPoints(latestSeries), dependencies),
+    success: successRule && evaluateSuccessRule(goal, successRule, latest.results, dependencies),
     firstEntryAt: stored.firstEntryAt,
+    openWeek: latest.openWeek,
+    countedItems: stored.countedItems,
   };
 }

@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { isEqual, omit } from "es-toolkit";
 import type { Goal, StatusChange, TargetChange } from "../../validators/goals";
 import { resolveStaysAtOrBelow } from "../percentOfTarget";
 
@@ -51,7 +51,7 @@ export function getGoalAt(goal: Goal, instant: Date): Goal {
   const basisChange = laterChanges.find((change) => change.previousCountBasis);
   const ruleChange = laterChanges.find((change) => change.previousSuccessRule !== undefined);
   const pastGoal = {
-    ...goal,
+    ...omit(goal, ["openWeek", "countedItems", "hasOthersRecords"]),
     countBasis: basisChange?.previousCountBasis ?? goal.countBasis,
     successRule: ruleChange ? (ruleChange.previousSuccessRule ?? null) : goal.successRule,
     ...replayStatusHistory(statusHistory),

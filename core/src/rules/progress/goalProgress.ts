@@ -6,7 +6,7 @@ import type {
   ProgressPoint,
   Success,
 } from "../../validators/progress";
-import { calculatePercentOfTarget, isWorseThanBaseline } from "../percentOfTarget";
+import { calculatePercentOfTarget, isResultWorseThanBaseline } from "../percentOfTarget";
 import { selectChartPoints } from "./chartPoints";
 import { calculateAuthorAverages, calculateLocationAverages, groupEntries } from "./entryGroups";
 import { NO_AUTHOR_TAG, type AuthorLookup, type EntrySeries } from "./entrySeries";
@@ -27,11 +27,12 @@ export type MeasuredGoal = Pick<
   | "target"
   | "staysAtOrBelow"
   | "countBasis"
+  | "countsDistinct"
   | "successRule"
 >;
 
 /** What the rules need of one goal's entries, in its basis. */
-export interface GoalEntryData {
+export interface GoalEntryData extends Pick<Goal, "openWeek" | "countedItems"> {
   /** The entries of the period. */
   series: EntrySeries;
   /** The entries of the overall reading. */
@@ -48,7 +49,7 @@ export function calculateLatestResult(goal: MeasuredGoal, recentPoints: Progress
   const latestPercent = percents.at(-1) ?? null;
   return {
     latestPercent,
-    worseThanBaseline: latest !== undefined && isWorseThanBaseline(goal, latest.value),
+    worseThanBaseline: latest !== undefined && isResultWorseThanBaseline(goal, latest),
     suggestAchieved: goal.status === "active" && latestPercent === 100,
     recentAtTarget: percents.filter((percent) => percent === 100).length,
   };

@@ -2,6 +2,7 @@ export * from "./areaSummary";
 export * from "./calendarDays";
 export * from "./chartPoints";
 export * from "./countBasis";
+export * from "./distinctItems";
 export * from "./entryData";
 export * from "./entrySeries";
 export * from "./goalHistory";

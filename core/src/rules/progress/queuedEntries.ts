@@ -1,9 +1,11 @@
-import { sortBy } from "es-toolkit";
+import { compact, sortBy, sumBy } from "es-toolkit";
+import type { Goal } from "../../validators/goals";
 import type { ChartPoint, GoalProgress, ProgressPoint } from "../../validators/progress";
 import { locationTypeSchema, type SessionRevision } from "../../validators/sessionInput";
 import { calculateSampleSize } from "../entries";
 import { createDayNumberLookup } from "./calendarDays";
 import { listResults, type Result } from "./countBasis";
+import { countRepeatedItems, isDistinctTotal } from "./distinctItems";
 import { NO_AUTHOR_TAG, NO_LOCATION_INDEX, type SeriesEntry } from "./entrySeries";
 import { calculateLatestResult, RECENT_ENTRY_COUNT, type MeasuredGoal } from "./goalProgress";
 
@@ -14,8 +16,11 @@ export interface QueuedWork {
   timeZone: string;
 }
 
-/** Oldest first. */
-export function listQueuedEntries(goal: MeasuredGoal, { revisions, userId }: QueuedWork): SeriesEntry[] {
+/** Oldest first. For a running total of different items, without the items that are already counted. */
+export function listQueuedEntries(
+  goal: MeasuredGoal & Pick<Goal, "countedItems">,
+  { revisions, userId }: QueuedWork,
+): SeriesEntry[] {
   const entries = revisions.flatMap((revision) => {
     if (revision.deleted) return [];
     const entry = revision.entries.find(({ goalId }) => goalId === goal.id);
@@ -23,13 +28,17 @@ export function listQueuedEntries(goal: MeasuredGoal, { revisions, userId }: Que
     return {
       time: Date.parse(revision.startedAt),
       value: entry.value,
+      note: entry.note,
       authorTag: userId,
       locationIndex: locationTypeSchema.options.indexOf(revision.locationType),
       sampleSize: calculateSampleSize(entry, goal.measureType, revision.durationMin),
       sessionId: revision.id,
     };
   });
-  return sortBy(entries, ["time"]);
+  const sortedEntries = sortBy(entries, ["time"]);
+  if (!isDistinctTotal(goal)) return sortedEntries;
+  const { repeatCounts } = countRepeatedItems(sortedEntries, goal.countedItems);
+  return sortedEntries.map((entry, index) => ({ ...entry, value: entry.value - repeatCounts[index]! }));
 }
 
 /**
@@ -42,6 +51,7 @@ function convertQueuedWork(
   latest: ProgressPoint | undefined,
 ): { results: Result[]; replacedIds: string[] } {
   const { countBasis, baseline } = goal;
+  if (countBasis === "week") return { results: [], replacedIds: [] };
   const entries = listQueuedEntries(goal, work);
   const options = {
     getDayNumber: createDayNumberLookup(work.timeZone),
@@ -90,10 +100,29 @@ export function mergeQueuedWork<Point extends ProgressPoint>(
     value,
     authorKey: authorTag,
     locationType: locationTypeSchema.options[locationIndex] ?? null,
+    // Other people may have entries for that day which this phone has not seen.
+    ...(goal.countBasis === "day" && { isOpen: true }),
   }));
   return [...points.filter(({ sessionId }) => !replacedIds.includes(sessionId)), ...queuedPoints].sort(
     (a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt) || (a.sessionId < b.sessionId ? -1 : 1),
   );
+}
+
+/** The sum of the stored and queued entries of the current `week`, or null if it has none. */
+export function calculateOpenWeekSum(
+  goal: Goal,
+  work: QueuedWork,
+  week: { from: Date; to: Date },
+): number | null {
+  const { openWeek } = goal;
+  const stored = openWeek && { ...openWeek, time: Date.parse(openWeek.startedAt) };
+  const queued = listQueuedEntries(goal, work).filter(
+    ({ time, sessionId }) => !stored || (time > stored.time && sessionId !== stored.sessionId),
+  );
+  const entries = compact([stored, ...queued]).filter(
+    ({ time }) => time >= week.from.getTime() && time < week.to.getTime(),
+  );
+  return entries.length > 0 ? sumBy(entries, ({ value }) => value) : null;
 }
 
 /**

@@ -16,7 +16,7 @@ export function adjustForSessionLength(
   sample: Sample,
   predictor: number[],
 ): Sample | null {
-  if (!measureType || !MEASURES[measureType].takesBasis || countBasis !== "session") return null;
+  if (!measureType || !MEASURES[measureType].takesObservedMinutes || countBasis !== "session") return null;
   const knownMinutes = sample.sizes.filter((size) => size > 0);
   if (knownMinutes.every((size) => size === knownMinutes[0])) return null;
 

@@ -2,9 +2,10 @@ import { takeRightWhile } from "es-toolkit";
 import { DAY_MS } from "../../durations";
 import type { SuccessRule } from "../../validators/goals";
 import type { Success } from "../../validators/progress";
-import { calculatePercentOfTarget, type GoalRange } from "../percentOfTarget";
+import { calculatePercentOfTarget, isLowerBetter, type GoalRange } from "../percentOfTarget";
 import type { Result } from "./countBasis";
 import { NO_AUTHOR_TAG, NO_LOCATION_INDEX } from "./entrySeries";
+import type { TrendDependencies } from "./trend";
 
 const DAYS_PER_WEEK = 7;
 
@@ -27,12 +28,24 @@ function countDistinct<Value>(values: Value[], unknownValue: Value): number {
 
 /**
  * Applies `rule` to `results`, oldest first. A result at target with too few tries, or an unknown number,
- * neither counts nor ends a run. A result short of the target always ends it.
+ * neither counts nor ends a run. A result short of the target always ends it. Today's sum counts only once
+ * later entries cannot change whether it is at target.
  */
-export function evaluateSuccessRule(goal: GoalRange, rule: SuccessRule, results: Result[]): Success {
-  const { sessions, outOf = sessions, minTrials = 0, people = 1, places = 1, weeks = 1 } = rule;
+export function evaluateSuccessRule(
+  goal: GoalRange,
+  rule: SuccessRule,
+  results: Result[],
+  { getDayNumber, today }: TrendDependencies,
+): Success {
+  const { sessions, outOf = sessions, minTrials = 0, people = 1, places = 1, days = 1, weeks = 1 } = rule;
   const isAtTarget = ({ value }: Result): boolean => calculatePercentOfTarget(goal, value) === 100;
-  const eligible = results.filter((result) => result.sampleSize >= minTrials || !isAtTarget(result));
+  const isUndecided = (result: Result): boolean =>
+    goal.countBasis === "day" &&
+    getDayNumber(result.time) >= today &&
+    isAtTarget(result) === isLowerBetter(goal);
+  const eligible = results.filter(
+    (result) => !isUndecided(result) && (result.sampleSize >= minTrials || !isAtTarget(result)),
+  );
   const countInWindow = (end: number): number =>
     eligible.slice(Math.max(0, end - outOf), end).filter(isAtTarget).length;
 
@@ -53,8 +66,9 @@ export function evaluateSuccessRule(goal: GoalRange, rule: SuccessRule, results:
     entries.map(({ locationIndex }) => locationIndex),
     NO_LOCATION_INDEX,
   );
+  const dayCount = new Set(entries.map(({ time }) => getDayNumber(time))).size;
   return {
-    met: authorCount >= people && locationCount >= places && countWeeks(run) >= weeks,
+    met: authorCount >= people && locationCount >= places && dayCount >= days && countWeeks(run) >= weeks,
     sessionsAtTarget: sessions,
   };
 }

@@ -33,6 +33,14 @@ export function useSaveGoal(
     },
     allowedHelp: { label: t("fields.allowedHelp") },
     countBasis: { label: t("goals.basis.label"), formatValue: (basis) => t(`goals.basis.${basis}.name`) },
+    countsDistinct: {
+      label: t("goals.distinct.label"),
+      formatValue: (value) => t(value ? "csv.yes" : "csv.no"),
+    },
+    episodeSummary: {
+      label: t("goals.episodes.label"),
+      formatValue: (summary) => t(`goals.episodes.${summary}.name`),
+    },
     steps: { label: t("measures.type.steps.name"), formatValue: formatNumberedLines },
     successRule: {
       label: t("goals.rule.title"),

@@ -1,4 +1,5 @@
 import {
+  episodeSummarySchema,
   idField,
   instantSchema,
   locationTypeSchema,
@@ -32,6 +33,8 @@ const draftEntrySchema = z.object({
   observedMinutes: z.string().optional(),
   /** The stopwatch's finished episodes, which `value` includes. */
   episodeSeconds: z.array(z.number()).optional(),
+  /** The goal's when the stopwatch started. Absent means the total. */
+  episodeSummary: episodeSummarySchema.optional(),
   /** Present while the stopwatch runs. */
   episodeStartMs: z.number().optional(),
   note: z.string(),

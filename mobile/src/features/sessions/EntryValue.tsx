@@ -18,7 +18,7 @@ export function EntryValue({ goal, entry }: EntryValueProps): ReactNode {
   const textStyle = entry.voided && VOIDED_TEXT_STYLE;
   const measure = findEntryMeasure(goal, entry);
   const ratingLabel = measure && findValueLabel(measure, entry.value);
-  const observationText = measure && describeObservation(entry);
+  const observationText = measure && describeObservation(entry, measure);
 
   return (
     <Column gap="xs">

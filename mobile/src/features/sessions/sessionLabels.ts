@@ -1,5 +1,6 @@
 import {
   countTrials,
+  talliesOccurrences,
   tallySteps,
   type Child,
   type EntrySummary,
@@ -32,19 +33,26 @@ export function getOrgName({ assignmentPeriods }: Child, orgId: string | null): 
   return assignmentPeriods.find((period) => period.orgId === orgId)?.orgName ?? t("sessions.org.former");
 }
 
-export type Measure = Pick<Goal, "measureType" | "unit" | "ratingLabels">;
+type Levels = Partial<Pick<Goal, "baseline" | "target">>;
+export type Measure = Pick<Goal, "measureType" | "unit" | "ratingLabels"> & Levels;
 
 /**
  * Undefined if this version of the app does not know the measure. An unsent entry keeps the measure type that it was
  * entered in, even if its goal has since changed. A count's basis is left out, because an entry is a plain count.
  */
 export function findEntryMeasure(
-  goal: { measureType: string; unit: string; ratingLabels?: string[] } | undefined,
+  goal: ({ measureType: string; unit: string; ratingLabels?: string[] } & Levels) | undefined,
   entry: { value: unknown; measureType?: string },
 ): Measure | undefined {
   const measureType = entry.measureType ?? goal?.measureType ?? "count";
   return isKnownMeasure(measureType)
-    ? { measureType, unit: goal?.unit ?? "", ratingLabels: goal?.ratingLabels ?? [] }
+    ? {
+        measureType,
+        unit: goal?.unit ?? "",
+        ratingLabels: goal?.ratingLabels ?? [],
+        baseline: goal?.baseline,
+        target: goal?.target,
+      }
     : undefined;
 }
 
@@ -71,11 +79,12 @@ export function describeSteps(stepResults: StepResult[]): string {
 export type Measurement = Pick<EntrySummary, "value" | "trials" | "stepResults" | "observedMinutes">;
 
 /** What a value rests on: its tries, its steps or the time observed. */
-export function describeObservation({
-  trials,
-  stepResults,
-  observedMinutes,
-}: Measurement): string | undefined {
+export function describeObservation(
+  { trials, stepResults, observedMinutes }: Measurement,
+  measure?: Measure,
+): string | undefined {
+  if (trials && measure && talliesOccurrences(measure) && trials.prompted === 0)
+    return t("measures.occurrence.tally", { current: trials.independent, total: countTrials(trials) });
   if (trials) return describeTrials(trials);
   if (stepResults) return describeSteps(stepResults);
   return observedMinutes
@@ -86,6 +95,6 @@ export function describeObservation({
 /** A value and what it rests on, on one line. */
 export function describeEntry(measure: Measure, measurement: Measurement): string {
   const valueText = formatEntryValue(measure, measurement.value);
-  const observationText = describeObservation(measurement);
+  const observationText = describeObservation(measurement, measure);
   return observationText ? `${valueText} (${observationText})` : valueText;
 }

@@ -1,4 +1,9 @@
-import { calculatePercentOfTarget, isWorseThanBaseline, type Goal } from "@inchstones/core";
+import {
+  calculatePercentOfTarget,
+  isResultWorseThanBaseline,
+  type Goal,
+  type ProgressPoint,
+} from "@inchstones/core";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
@@ -7,12 +12,14 @@ import { listBaselineTags } from "../../components/charts/trendTagList";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
+import { describeMissingResult } from "../../features/progress/reading/readingText";
 import { formatGoalValue } from "../../format/numbers";
 import { describeGoalRange, formatPercentOfTarget } from "../../format/progress";
 import { t } from "../../i18n";
 import { getAreaStyle } from "../../theme";
 
-function LatestResult({ goal, value }: { goal: Goal; value: number }): ReactNode {
+function LatestResult({ goal, result }: { goal: Goal; result: ProgressPoint }): ReactNode {
+  const { value } = result;
   const percent = calculatePercentOfTarget(goal, value);
 
   return (
@@ -26,7 +33,7 @@ function LatestResult({ goal, value }: { goal: Goal; value: number }): ReactNode
         </AppText>
       </Row>
       <ProgressBar percent={percent} tone={getAreaStyle(goal.areaKey).tone} />
-      {listBaselineTags(isWorseThanBaseline(goal, value)).map((tag) => (
+      {listBaselineTags(isResultWorseThanBaseline(goal, result)).map((tag) => (
         <StatusTag key={tag.label} {...tag} />
       ))}
     </Column>
@@ -43,9 +50,9 @@ export function GoalCard({ goal, onPress }: { goal: Goal; onPress(): void }): Re
         </AppText>
       </Column>
       {goal.latestEntry ? (
-        <LatestResult goal={goal} value={goal.latestEntry.value} />
+        <LatestResult goal={goal} result={goal.latestEntry} />
       ) : (
-        <StatusTag label={t("home.reading.noEntries")} />
+        <StatusTag label={describeMissingResult(goal)} />
       )}
     </Panel>
   );

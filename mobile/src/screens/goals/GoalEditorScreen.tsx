@@ -33,6 +33,7 @@ import { SuccessRuleField } from "./SuccessRuleField";
 
 function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): string {
   if (goal?.hasEntries) return t("goals.editor.fixedAreaHint");
+  if (goal?.hasOthersRecords) return t("goals.errors.moveOwnerOnly");
   return clinicalTerm
     ? t("goals.editor.clinicalTermHint", { term: clinicalTerm })
     : t("goals.editor.areaHint");
@@ -99,7 +100,7 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
 
   const areaKey = useWatch({ control: form.control, name: "areaKey" });
   const clinicalTerm = areas.find((area) => area.key === areaKey)?.clinicalTerm;
-  const isAreaFixed = original !== undefined && !canChangeGoalArea(membership, original);
+  const isAreaFixed = goal && (goal.hasOthersRecords || !canChangeGoalArea(membership, goal));
 
   return (
     <Page
@@ -119,7 +120,7 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
         label={t("goals.fields.area")}
         options={areaOptions}
         disabled={isAreaFixed}
-        hint={getAreaHint(original, clinicalTerm)}
+        hint={getAreaHint(goal, clinicalTerm)}
       />
       {!original && !previousGoal && <ExamplePicker form={form} />}
       <FormInput

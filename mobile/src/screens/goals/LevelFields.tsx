@@ -12,7 +12,13 @@ import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { formatGoalValue, getUnitLabel } from "../../format/numbers";
 import { t } from "../../i18n";
-import { describeDirection, isDirectionAmbiguous, parseScale, type GoalForm } from "./goalForm";
+import {
+  describeDirection,
+  isDirectionAmbiguous,
+  parseScale,
+  useMeasureOptions,
+  type GoalForm,
+} from "./goalForm";
 
 const LEVEL_NAMES = ["baseline", "target"] as const;
 
@@ -85,12 +91,12 @@ function LevelField({ form: { control }, name, measure }: LevelFieldProps): Reac
 /** The baseline and the target, and which way is better. */
 export function LevelFields({ form }: { form: GoalForm }): ReactNode {
   const { control } = form;
-  const [measureType, unit = "", countBasis, baseline, target, staysAtOrBelow] = useWatch({
+  const [unit = "", baseline, target, staysAtOrBelow] = useWatch({
     control,
-    name: ["measureType", "unit", "countBasis", "baseline", "target", "staysAtOrBelow"],
+    name: ["unit", "baseline", "target", "staysAtOrBelow"],
   });
-  const { format, takesBasis } = MEASURES[measureType];
-  const measure = { measureType, unit, countBasis: (takesBasis && countBasis) || "session" };
+  const measure = { ...useMeasureOptions(form), unit };
+  const { format } = MEASURES[measure.measureType];
   const scale = parseScale({ ...measure, baseline, target, staysAtOrBelow });
   const asksDirection = scale !== null && isDirectionAmbiguous(scale);
   const fields = LEVEL_NAMES.map((name) => (

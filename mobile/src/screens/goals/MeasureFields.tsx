@@ -1,19 +1,11 @@
-import {
-  countBasisSchema,
-  MEASURES,
-  measureTypeSchema,
-  type CountBasis,
-  type Goal,
-  type MeasureType,
-} from "@inchstones/core";
+import { MEASURES, measureTypeSchema, type Goal, type MeasureType } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { ActionButton } from "../../components/ActionButton";
-import { ChipGroup } from "../../components/Chips";
-import { Field } from "../../components/form/Field";
 import { FormChips, FormInput } from "../../components/form/FormFields";
 import { Column } from "../../components/Layout";
 import { t } from "../../i18n";
+import { CountingFields, DistinctItemsField } from "./CountingFields";
 import { FoldedFields } from "./FoldedFields";
 import type { GoalForm } from "./goalForm";
 import { StepsField } from "./StepsField";
@@ -21,7 +13,7 @@ import { StepsField } from "./StepsField";
 const BASIC_MEASURE_TYPES: MeasureType[] = ["rating", "percent", "count"];
 const LABEL_INDEXES = [0, 1, 2, 3, 4] as const;
 
-interface MeasureFieldsProps {
+export interface MeasureFieldsProps {
   form: GoalForm;
   /** The goal that is being edited. */
   original: Goal | undefined;
@@ -56,27 +48,6 @@ function MeasureTypeField({ form: { control }, original }: MeasureFieldsProps): 
   );
 }
 
-function CountBasisField({ form, original }: MeasureFieldsProps): ReactNode {
-  const { field } = useController({ control: form.control, name: "countBasis" });
-
-  function changeBasis(basis: CountBasis): void {
-    if (basis === field.value) return;
-    field.onChange(basis);
-    if (!original) return;
-    // The stored levels mean nothing in another basis.
-    for (const name of ["baseline", "target"] as const)
-      form.setValue(name, basis === original.countBasis ? original[name] : "", { shouldDirty: true });
-  }
-
-  const label = t("goals.basis.label");
-  const options = countBasisSchema.options.map((value) => ({ value, label: t(`goals.basis.${value}.name`) }));
-  return (
-    <Field label={label} hint={t(`goals.basis.${field.value ?? "session"}.hint`)}>
-      <ChipGroup label={label} options={options} value={field.value} onChange={changeBasis} />
-    </Field>
-  );
-}
-
 function LabelFields({ form: { control } }: { form: GoalForm }): ReactNode {
   const [measureType, ratingLabels = []] = useWatch({ control, name: ["measureType", "ratingLabels"] });
   const { needsLabels } = MEASURES[measureType];
@@ -104,17 +75,31 @@ function LabelFields({ form: { control } }: { form: GoalForm }): ReactNode {
   );
 }
 
-function AllowedHelpField({ form: { control }, original }: MeasureFieldsProps): ReactNode {
-  const allowedHelp = useWatch({ control, name: "allowedHelp" });
+/** Allowed help and, for a count, different items, behind one button. */
+function OptionFields(props: MeasureFieldsProps): ReactNode {
+  const {
+    form: { control },
+    original,
+  } = props;
+  const [measureType, allowedHelp, countsDistinct] = useWatch({
+    control,
+    name: ["measureType", "allowedHelp", "countsDistinct"],
+  });
+  const { isShare, takesItems } = MEASURES[measureType];
+  const hintKey = isShare ? "goals.help.hint" : "goals.help.amountHint";
   if (original?.hasEntries && !original.allowedHelp) return null;
   return (
-    <FoldedFields label={t("goals.help.add")} hasValue={Boolean(allowedHelp)}>
+    <FoldedFields
+      label={t(takesItems ? "goals.editor.countOptions" : "goals.help.add")}
+      hasValue={Boolean(allowedHelp || countsDistinct)}
+    >
+      <DistinctItemsField {...props} />
       <FormInput
         control={control}
         name="allowedHelp"
         label={t("fields.allowedHelp")}
         placeholder={t("goals.help.placeholder")}
-        hint={t(original?.hasEntries ? "goals.help.fixedHint" : "goals.help.hint")}
+        hint={t(original?.hasEntries ? "goals.help.fixedHint" : hintKey)}
         autoCapitalize="none"
       />
     </FoldedFields>
@@ -137,10 +122,10 @@ export function MeasureFields(props: MeasureFieldsProps): ReactNode {
           autoCapitalize="none"
         />
       )}
-      {measure.takesBasis && <CountBasisField {...props} />}
+      <CountingFields {...props} />
       {measure.takesLabels && <LabelFields form={form} />}
       {measure.takesSteps && <StepsField form={form} isFixed={original?.hasEntries ?? false} />}
-      {measure.takesHelp && <AllowedHelpField {...props} />}
+      {measure.takesHelp && <OptionFields {...props} />}
     </>
   );
 }

@@ -1,22 +1,21 @@
-import { MEASURES, type SuccessRule } from "@inchstones/core";
+import type { SuccessRule } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { ActionButton } from "../../components/ActionButton";
 import { PickerTile } from "../../components/form/PickerTile";
 import { describeSuccessRule } from "../../format/goalTerms";
 import { t } from "../../i18n";
-import type { GoalForm } from "./goalForm";
+import { useMeasureOptions, type GoalForm } from "./goalForm";
 import { SuccessRuleSheet } from "./SuccessRuleSheet";
 
 const USUAL_RULE: SuccessRule = { sessions: 3 };
 
-export function SuccessRuleField({ form: { control } }: { form: GoalForm }): ReactNode {
-  const [measureType, countBasis] = useWatch({ control, name: ["measureType", "countBasis"] });
-  const { field, fieldState } = useController({ control, name: "successRule" });
+export function SuccessRuleField({ form }: { form: GoalForm }): ReactNode {
+  const measure = useMeasureOptions(form);
+  const { field, fieldState } = useController({ control: form.control, name: "successRule" });
   const [isOpen, setIsOpen] = useState(false);
   // Only the sheet sets the rule, so it holds no typed text.
   const rule = field.value as SuccessRule | null;
-  const measure = { measureType, countBasis: (MEASURES[measureType].takesBasis && countBasis) || "session" };
   if (measure.countBasis === "total") return null;
 
   function addRule(): void {

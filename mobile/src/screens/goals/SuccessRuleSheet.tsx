@@ -57,6 +57,7 @@ function buildRule({
   minTrials,
   people,
   places,
+  days,
   weeks,
 }: Required<SuccessRule>): SuccessRule {
   return {
@@ -65,6 +66,7 @@ function buildRule({
     ...(minTrials > 1 && { minTrials }),
     ...(people > 1 && { people }),
     ...(places > 1 && { places }),
+    ...(days > 1 && { days }),
     ...(weeks > 1 && { weeks }),
   };
 }
@@ -77,9 +79,10 @@ interface SuccessRuleSheetProps {
 }
 
 export function SuccessRuleSheet({ measure, rule, onChange, onClose }: SuccessRuleSheetProps): ReactNode {
-  const { sessions, outOf = 1, minTrials = 1, people = 1, places = 1, weeks = 1 } = rule;
-  const terms = { sessions, outOf, minTrials, people, places, weeks };
-  const { takesHelp, takesSteps } = MEASURES[measure.measureType];
+  const { sessions, outOf = 1, minTrials = 1, people = 1, places = 1, days = 1, weeks = 1 } = rule;
+  const terms = { sessions, outOf, minTrials, people, places, days, weeks };
+  const { isShare, takesSteps } = MEASURES[measure.measureType];
+  const unit = getRuleUnit(measure);
   const sentence = describeSuccessRule(measure, rule);
   useAnnouncement(sentence);
 
@@ -96,9 +99,9 @@ export function SuccessRuleSheet({ measure, rule, onChange, onClose }: SuccessRu
     <ModalSheet title={t("goals.rule.title")} onClose={onClose}>
       <Notice tone="accent" icon="flag-outline" message={sentence} />
       <Column gap="none">
-        <Stepper {...bindTerm("sessions")} label={t(`goals.rule.${getRuleUnit(measure)}.label`)} />
+        <Stepper {...bindTerm("sessions")} label={t(`goals.rule.${unit}.label`)} />
         <Stepper {...bindTerm("outOf", sessions)} label={t("goals.rule.labels.outOf")} />
-        {takesHelp && (
+        {isShare && (
           <Stepper
             {...bindTerm("minTrials")}
             options={TRIAL_COUNTS}
@@ -107,7 +110,12 @@ export function SuccessRuleSheet({ measure, rule, onChange, onClose }: SuccessRu
         )}
         <Stepper {...bindTerm("people")} label={t("goals.rule.labels.people")} />
         <Stepper {...bindTerm("places")} label={t("goals.rule.labels.places")} />
-        <Stepper {...bindTerm("weeks")} label={t("goals.rule.labels.weeks")} />
+        {(unit === "sessions" || days > 1) && (
+          <Stepper {...bindTerm("days")} label={t("goals.rule.labels.days")} />
+        )}
+        {(unit !== "wholeWeeks" || weeks > 1) && (
+          <Stepper {...bindTerm("weeks")} label={t("goals.rule.labels.weeks")} />
+        )}
       </Column>
       <ActionButton label={t("goals.rule.done")} onPress={onClose} />
     </ModalSheet>

@@ -20,7 +20,7 @@ const EXAMPLES = [
   },
   { name: "takingTurns", areaKey: "communication", measureType: "rating", scale: "help" },
   { name: "sorting", areaKey: "cognitive", measureType: "percent" },
-  { name: "attention", areaKey: "cognitive", measureType: "duration" },
+  { name: "attention", areaKey: "cognitive", measureType: "duration", episodeSummary: "longest" },
   { name: "pictureSchedule", areaKey: "cognitive", measureType: "rating", scale: "help" },
   { name: "coat", areaKey: "daily-living", measureType: "rating", scale: "help" },
   {
@@ -32,7 +32,13 @@ const EXAMPLES = [
   { name: "spoon", areaKey: "daily-living", measureType: "count", unit: "examples.goals.spoon.unit" },
   { name: "askingForBreak", areaKey: "behavioural", measureType: "percent" },
   { name: "transitions", areaKey: "behavioural", measureType: "rating", scale: "comfort" },
-  { name: "overwhelm", areaKey: "behavioural", measureType: "count", unit: "examples.goals.overwhelm.unit" },
+  {
+    name: "overwhelm",
+    areaKey: "behavioural",
+    measureType: "count",
+    unit: "examples.goals.overwhelm.unit",
+    countBasis: "week",
+  },
   {
     name: "hitting",
     areaKey: "behavioural",
@@ -46,6 +52,7 @@ const EXAMPLES = [
     measureType: "count",
     unit: "examples.goals.newFoods.unit",
     countBasis: "total",
+    countsDistinct: true,
   },
   { name: "toothBrushing", areaKey: "sensory", measureType: "rating", scale: "comfort" },
   { name: "textures", areaKey: "sensory", measureType: "count", unit: "examples.goals.textures.unit" },
@@ -65,6 +72,8 @@ export function listExampleGoals(): ExampleGoal[] {
     unit: "unit" in example ? t(example.unit) : "",
     allowedHelp: "help" in example ? t(example.help) : "",
     countBasis: "countBasis" in example ? example.countBasis : "session",
+    countsDistinct: "countsDistinct" in example,
+    episodeSummary: "episodeSummary" in example ? example.episodeSummary : "total",
     steps: "steps" in example ? t(example.steps).split("\n") : [],
     successRule: "successRule" in example ? example.successRule : null,
     ratingLabels:

@@ -1,5 +1,6 @@
 import {
   canStayAtOrBelow,
+  clearUnsupportedOptions,
   findFractionReadings,
   getGoalDirection,
   MEASURES,
@@ -7,10 +8,11 @@ import {
   parseTypedNumber,
   resolveStaysAtOrBelow,
   type Goal,
+  type MeasureOptions,
   type NewGoal,
 } from "@inchstones/core";
-import { omit } from "es-toolkit";
-import type { DefaultValues, UseFormReturn } from "react-hook-form";
+import { pick } from "es-toolkit";
+import { useWatch, type DefaultValues, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
 import type { ConfirmOptions } from "../../components/ConfirmProvider";
 import { formatGoalValue } from "../../format/numbers";
@@ -34,6 +36,8 @@ export function buildDefaultValues(
     ratingLabels: goal?.ratingLabels.length ? goal.ratingLabels : EMPTY_RATING_LABELS,
     allowedHelp: goal?.allowedHelp ?? "",
     countBasis: goal?.countBasis ?? "session",
+    countsDistinct: goal?.countsDistinct ?? false,
+    episodeSummary: goal?.episodeSummary ?? "total",
     steps: goal?.steps ?? [],
     successRule: goal?.successRule ?? null,
     baseline: goal?.baseline ?? "",
@@ -57,21 +61,26 @@ export function buildNextStageValues(previous: Goal): DefaultValues<GoalFormValu
 }
 
 /** Clears the fields that belong to another measure type, which the form keeps but does not show. */
-function clearHiddenFields(values: GoalFormValues): GoalFormValues {
-  const { takesLabels, needsLabels, takesUnit, takesHelp, takesBasis, takesSteps } =
-    MEASURES[values.measureType];
-  const hasRatingLabels = needsLabels || (takesLabels && values.ratingLabels?.some((label) => label.trim()));
-  const countBasis = takesBasis ? values.countBasis : "session";
-  const rule = countBasis === "total" ? null : values.successRule;
+function clearHiddenFields(formValues: GoalFormValues): GoalFormValues & MeasureOptions {
+  // `buildDefaultValues` gives each option a value, and none of them holds a typed number.
+  const values = clearUnsupportedOptions(formValues as GoalFormValues & MeasureOptions);
+  const { needsLabels, takesUnit } = MEASURES[values.measureType];
   return {
     ...values,
-    unit: takesUnit ? values.unit : "",
-    ratingLabels: hasRatingLabels ? values.ratingLabels : [],
-    allowedHelp: takesHelp ? values.allowedHelp : "",
-    countBasis,
-    steps: takesSteps ? values.steps : [],
-    successRule: rule && !takesHelp ? omit(rule, ["minTrials"]) : rule,
+    ...(!takesUnit && { unit: "" }),
+    ...(!needsLabels && values.ratingLabels.every((label) => !label.trim()) && { ratingLabels: [] }),
+    ...(values.countBasis === "total" && { successRule: null }),
   };
+}
+
+/** The measure and its options as they would be saved. */
+export function useMeasureOptions({
+  control,
+}: GoalForm): Pick<MeasureOptions, "measureType" | "countBasis" | "episodeSummary"> {
+  return useWatch({
+    control,
+    compute: (values) => pick(clearHiddenFields(values), ["measureType", "countBasis", "episodeSummary"]),
+  });
 }
 
 export const goalFormSchema = z

@@ -1,4 +1,4 @@
-import type { Goal } from "@inchstones/core";
+import { MEASURES, type Goal } from "@inchstones/core";
 import { memo, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
@@ -27,7 +27,7 @@ import { t } from "../../i18n";
 import { getAreaStyle, SPACE } from "../../theme";
 import { EntryFields } from "./EntryFields";
 import { EntryReadout } from "./EntryReadout";
-import { MEASURE_CONTROLS } from "./measureControls";
+import { getMeasureControls } from "./measureControls";
 
 interface EntryCardProps {
   /** Undefined if the goal has left the author's areas. */
@@ -72,7 +72,7 @@ function ScorableEntry(props: EntryCardProps & { goal: Goal }): ReactNode {
   // The row stays expanded once its error is corrected, which can happen in the middle of typing.
   if (error && !isExpanded) setView("expanded");
 
-  const { Control, ValueInput } = MEASURE_CONTROLS[goal.measureType];
+  const { Control, ValueInput } = getMeasureControls(goal);
   const { icon, tone } = getAreaStyle(goal.areaKey);
   const updateEntry: UpdateEntry = (update) => updateDraft((draft) => updateGoalEntry(draft, goal, update));
   const entryProps = { goal, entry, updateEntry };
@@ -107,6 +107,9 @@ function ScorableEntry(props: EntryCardProps & { goal: Goal }): ReactNode {
           />
         )}
       </Row>
+      {goal.allowedHelp !== "" && !MEASURES[goal.measureType].isShare && (
+        <FieldMessage hint={t("goals.help.summary", { help: goal.allowedHelp })} />
+      )}
       <Control {...entryProps} isExpanded={isExpanded} />
       {isExpanded && (
         <EntryFields {...entryProps} error={error} autoFocus={view === "typing"}>

@@ -13,7 +13,7 @@ import { formatGoalValue } from "../../format/numbers";
 import { t } from "../../i18n";
 import { SPACE } from "../../theme";
 import { TrialCorrections } from "./controls/TrialTally";
-import { MEASURE_CONTROLS, type EntryProps, type ValueInputProps } from "./measureControls";
+import { getMeasureControls, type EntryProps, type ValueInputProps } from "./measureControls";
 
 function FractionQuestion({ goal, entry, updateEntry }: EntryProps): ReactNode {
   const fraction = findUnconfirmedFraction(entry);
@@ -43,9 +43,13 @@ function FractionQuestion({ goal, entry, updateEntry }: EntryProps): ReactNode {
   );
 }
 
-/** What a count's basis needs, or means for what is entered here. */
-function CountBasisField({ goal: { countBasis, title }, entry, updateEntry }: EntryProps): ReactNode {
-  if (countBasis === "hour" || entry.observedMinutes !== undefined) {
+/** What the goal's basis needs, or means for what is entered here. */
+function CountBasisField({
+  goal: { measureType, countBasis, title },
+  entry,
+  updateEntry,
+}: EntryProps): ReactNode {
+  if (countBasis === "hour" || (measureType === "count" && entry.observedMinutes !== undefined)) {
     return (
       <LabeledInput
         label={t("logSession.count.observed")}
@@ -59,8 +63,8 @@ function CountBasisField({ goal: { countBasis, title }, entry, updateEntry }: En
       />
     );
   }
-  if (countBasis !== "day" && countBasis !== "total") return null;
-  return <FieldMessage hint={t(`logSession.count.basisHint.${countBasis}`)} />;
+  if (countBasis === "session") return null;
+  return <FieldMessage hint={t(`goals.basis.${countBasis}.entryHint`)} />;
 }
 
 /** The expanded part of a goal's row, below its tap targets. `children` end its row of actions. */
@@ -68,10 +72,12 @@ export function EntryFields({ children, ...props }: ValueInputProps & { children
   const { goal, entry, updateEntry } = props;
   const requestConfirmation = useConfirm();
   const { fontScale } = useWindowDimensions();
-  const [isNoteOpen, setIsNoteOpen] = useState(entry.note !== "");
+  // The note of a count of different items is its list, which the control edits.
+  const takesNote = !goal.countsDistinct;
+  const [isNoteOpen, setIsNoteOpen] = useState(takesNote && entry.note !== "");
   const [isCorrecting, setIsCorrecting] = useState(entry.savedTrialCount > 0);
   const trialCount = entry.trialOutcomes.length;
-  const { ValueInput, inputWidth = 0 } = MEASURE_CONTROLS[goal.measureType];
+  const { ValueInput, inputWidth = 0 } = getMeasureControls(goal);
   const isTypeable = ValueInput && trialCount === 0;
 
   async function clearValue(): Promise<void> {
@@ -101,7 +107,7 @@ export function EntryFields({ children, ...props }: ValueInputProps & { children
             <ValueInput {...props} />
           </Column>
         )}
-        {!isTypeable && hasValue(entry) && !entry.stepResults && (
+        {!isTypeable && takesNote && hasValue(entry) && !entry.stepResults && (
           <ActionButton
             label={t("logSession.entry.clear")}
             accessibilityLabel={t("logSession.entry.clearFor", { goal: goal.title })}
@@ -122,7 +128,7 @@ export function EntryFields({ children, ...props }: ValueInputProps & { children
           />
         )}
         <Row gap="none" style={styles.endActions}>
-          {!isNoteOpen && (
+          {takesNote && !isNoteOpen && (
             <ActionButton
               label={t("logSession.entry.addNote")}
               accessibilityLabel={t("logSession.entry.addNoteFor", { goal: goal.title })}
@@ -136,7 +142,7 @@ export function EntryFields({ children, ...props }: ValueInputProps & { children
         </Row>
       </Row>
       <FractionQuestion {...props} />
-      {goal.measureType === "count" && <CountBasisField {...props} />}
+      {!goal.countsDistinct && <CountBasisField {...props} />}
       {isNoteOpen && (
         <LabeledInput
           label={t("sessions.fields.note")}

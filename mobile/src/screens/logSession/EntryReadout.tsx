@@ -4,6 +4,7 @@ import {
   getEntryTrials,
   listCheckInsSince,
   mergeQueuedWork,
+  talliesOccurrences,
   type Goal,
 } from "@inchstones/core";
 import { useEffect, useRef, type ReactNode } from "react";
@@ -13,6 +14,7 @@ import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Layout";
 import { useDevice } from "../../device/DeviceContext";
 import { describeRecentOutcomes } from "../../features/practices/practiceText";
+import { useOpenWeekText } from "../../features/progress/useOpenWeekText";
 import type { DraftEntry } from "../../features/sessionDraft/draftSchema";
 import { findMeasurement } from "../../features/sessionDraft/entries";
 import { isStopwatchRunning } from "../../features/sessionDraft/stopwatch";
@@ -21,7 +23,7 @@ import { formatDay } from "../../format/dates";
 import { formatEntryValue, formatGoalValue } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { usePracticeCalendar, usePractices } from "../../hooks/usePractices";
-import { useQueuedRevisions } from "../../hooks/useSessionQueue";
+import { useQueuedWork } from "../../hooks/useQueuedWork";
 import { t } from "../../i18n";
 import type { MeasureControlProps } from "./measureControls";
 
@@ -32,28 +34,40 @@ function describeTotal(goal: Goal, entry: DraftEntry): { total: string; caption?
   const trials = getEntryTrials(measurement);
   if (trials) {
     const percent = formatEntryValue({ measureType: "percent", unit: "" }, calculateTrialPercent(trials));
-    return { total: formatTally(trials, goal), caption: t("logSession.trials.share", { percent }) };
+    return {
+      total: formatTally(trials, goal),
+      caption: talliesOccurrences(goal) ? percent : t("logSession.trials.share", { percent }),
+    };
   }
   const episodeCount = entry.episodeSeconds?.length;
   return {
     total: formatEntryValue(goal, measurement.value),
     caption: episodeCount
-      ? t("logSession.stopwatch.episodes", { count: episodeCount })
+      ? t(`goals.episodes.${goal.episodeSummary}.count`, { count: episodeCount })
       : findValueLabel(goal, measurement.value),
   };
 }
 
+function getScoringHint({ measureType, countsDistinct, episodeSummary }: Goal): string {
+  if (countsDistinct) return t("goals.distinct.scoringHint");
+  return t(
+    episodeSummary === "total" ? `logSession.hint.${measureType}` : `goals.episodes.${episodeSummary}.name`,
+  );
+}
+
 /** The goal's latest value, including the sessions that are still in the queue, or else how to score it. */
 function LastValue({ goal }: { goal: Goal }): ReactNode {
-  const { timeZone, membership } = useCurrentChild();
-  const work = { revisions: useQueuedRevisions(goal.childId), userId: membership.userId, timeZone };
+  const { timeZone } = useCurrentChild();
+  const work = useQueuedWork();
+  const openWeekText = useOpenWeekText(goal);
+  if (openWeekText) return openWeekText;
   const point = mergeQueuedWork(goal, goal.latestEntry ? [goal.latestEntry] : [], work).at(-1);
   if (point) {
     const value = formatGoalValue(goal, point.value);
     return t("logSession.entry.last", { value, day: formatDay(point.startedAt, timeZone) });
   }
   // If a queued change removes `latestEntry`, the entry before it is unknown until the next sync.
-  return t(goal.latestEntry ? "logSession.entry.lastUnknown" : `logSession.hint.${goal.measureType}`);
+  return goal.latestEntry ? t("logSession.entry.lastUnknown") : getScoringHint(goal);
 }
 
 /** How the goal's home practice went in the past week, or undefined if it has none. */

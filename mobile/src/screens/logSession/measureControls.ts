@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { DraftEntry, UpdateEntry } from "../../features/sessionDraft/draftSchema";
 import { CountTally } from "./controls/CountTally";
 import { GoalRating } from "./controls/GoalRating";
+import { ItemList } from "./controls/ItemList";
 import { StepChecklist } from "./controls/StepChecklist";
 import { Stopwatch } from "./controls/Stopwatch";
 import { TrialTally } from "./controls/TrialTally";
@@ -33,7 +34,7 @@ interface MeasureControls {
   inputWidth?: number;
 }
 
-export const MEASURE_CONTROLS: Record<MeasureType, MeasureControls> = {
+const MEASURE_CONTROLS: Record<MeasureType, MeasureControls> = {
   rating: { Control: GoalRating },
   percent: { Control: TrialTally, ValueInput: NumberInput, inputWidth: 130 },
   count: { Control: CountTally, ValueInput: NumberInput, inputWidth: 130 },
@@ -41,3 +42,7 @@ export const MEASURE_CONTROLS: Record<MeasureType, MeasureControls> = {
   steps: { Control: StepChecklist },
   attainment: { Control: GoalRating },
 };
+
+export function getMeasureControls({ measureType, countsDistinct }: Goal): MeasureControls {
+  return countsDistinct ? { Control: ItemList } : MEASURE_CONTROLS[measureType];
+}

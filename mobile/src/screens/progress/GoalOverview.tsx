@@ -1,7 +1,6 @@
 import { calculateLatestResult, listQueuedEntries, mergeQueuedWork, type Goal } from "@inchstones/core";
 import { useNavigationState } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
-import { useCredentials } from "../../auth/AccountProvider";
 import type { ChartData } from "../../components/charts/chartAxes";
 import { listBaselineTags } from "../../components/charts/trendTagList";
 import { Grid } from "../../components/Grid";
@@ -11,7 +10,7 @@ import { QueryStatus } from "../../components/QueryContent";
 import { listStatusTags, summarizeGoal } from "../../features/progress/goalSummary";
 import { findCelebration } from "../../features/progress/reading/readingText";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
-import { useQueuedRevisions } from "../../hooks/useSessionQueue";
+import { useQueuedWork } from "../../hooks/useQueuedWork";
 import { GoalHistory } from "./GoalHistory";
 import { GoalResults } from "./GoalResults";
 import { AchievementSuggestion, GoalStatusActions } from "./GoalStatusActions";
@@ -32,7 +31,7 @@ export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal })
   const { window, chooseWindow, query, defaultQuery } = useWindowedProgress(
     isAboveProgress ? undefined : goal.id,
   );
-  const work = { revisions: useQueuedRevisions(goal.childId), userId: useCredentials().user.id, timeZone };
+  const work = useQueuedWork();
   const canManageGoals = usePermission("manageGoals");
 
   const findChart = (charts?: ChartData[]): ChartData | undefined =>

@@ -50,6 +50,7 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
       onRefresh={refreshData}
       items={sessionsQuery.data ?? []}
       hasColumns
+      virtualization={{ initialNumToRender: 2, maxToRenderPerBatch: 4, windowSize: 3 }}
       pager={sessionsQuery}
       renderItem={(session) => <GoalEntryCard goal={goal} session={session} />}
       emptyContent={

@@ -93,7 +93,7 @@ export function AchievementSuggestion({ goal, progress }: TrackedGoal): ReactNod
 
 interface GoalStatusActionsProps {
   goal: Goal;
-  /** AchievementSuggestion already offers t("progress.actions.achieved"). */
+  /** AchievementSuggestion already offers to mark the goal as achieved. */
   isSuggestionShown: boolean;
   hasUnsentEntries: boolean;
 }
@@ -108,7 +108,7 @@ export function GoalStatusActions({
       {goal.status === "active" && !isSuggestionShown && <StatusButton goal={goal} status="achieved" />}
       {goal.status !== "active" && <StatusButton goal={goal} status="active" />}
       {goal.status !== "archived" && <StatusButton goal={goal} status="archived" />}
-      {!goal.hasEntries && !hasUnsentEntries && <DeleteButton goal={goal} />}
+      {!goal.hasEntries && !goal.hasOthersRecords && !hasUnsentEntries && <DeleteButton goal={goal} />}
     </Column>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { ItemRow } from "../../components/ItemRow";
 import { RowGroup } from "../../components/Panel";
 import { SuccessCount } from "../../features/progress/SuccessCount";
-import { describeSuccessRule } from "../../format/goalTerms";
+import { describeGoalTerms, describeSuccessRule } from "../../format/goalTerms";
 import { formatPercent } from "../../format/progress";
 import { t } from "../../i18n";
 import { useRecentEntries } from "./useRecentEntries";
@@ -30,9 +30,9 @@ function HelpRow({ goal }: { goal: Goal }): ReactNode {
   );
 }
 
-/** The goal's success rule and allowed help, each with how it stands. */
+/** The goal's success rule and what counts towards it, each with how it stands. */
 export function GoalTerms({ goal, progress }: { goal: Goal; progress: GoalProgress | undefined }): ReactNode {
-  if (!goal.successRule && !goal.allowedHelp) return null;
+  if (describeGoalTerms(goal).length === 0) return null;
   return (
     <RowGroup>
       {goal.successRule && (
@@ -46,6 +46,21 @@ export function GoalTerms({ goal, progress }: { goal: Goal; progress: GoalProgre
         </ItemRow>
       )}
       {goal.allowedHelp !== "" && <HelpRow goal={goal} />}
+      {goal.countsDistinct && (
+        <ItemRow
+          icon="list-outline"
+          tone="neutral"
+          title={t("goals.distinct.summary")}
+          subtitle={goal.countedItems?.join(", ")}
+        />
+      )}
+      {goal.episodeSummary !== "total" && (
+        <ItemRow
+          icon="stopwatch-outline"
+          tone="neutral"
+          title={t(`goals.episodes.${goal.episodeSummary}.summary`)}
+        />
+      )}
     </RowGroup>
   );
 }

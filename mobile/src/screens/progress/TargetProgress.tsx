@@ -1,12 +1,18 @@
-import type { Goal } from "@inchstones/core";
+import type { CountBasis, Goal, MessageKey } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { ProgressBar } from "../../components/charts/ProgressBar";
 import { Column, Row } from "../../components/Layout";
+import { useOpenWeekText } from "../../features/progress/useOpenWeekText";
 import { describeGoalRange, formatPercentOfTarget } from "../../format/progress";
 import { t } from "../../i18n";
 import { getAreaStyle } from "../../theme";
+
+const LATEST_LABELS: Partial<Record<CountBasis, MessageKey>> = {
+  total: "goals.basis.total.name",
+  week: "progress.week.latest",
+};
 
 interface TargetProgressProps {
   goal: Goal;
@@ -15,13 +21,14 @@ interface TargetProgressProps {
 
 /** The baseline and target, and where the latest entry lies between them. */
 export function TargetProgress({ goal, latestPercent }: TargetProgressProps): ReactNode {
+  const openWeekText = useOpenWeekText(goal);
   return (
     <Column gap="xs">
       {latestPercent !== null && (
         <>
           <Row wrap style={styles.figures}>
             <AppText variant="smallLabel">
-              {t(goal.countBasis === "total" ? "goals.basis.total.name" : "progress.latestEntry")}
+              {t(LATEST_LABELS[goal.countBasis] ?? "progress.latestEntry")}
             </AppText>
             <AppText variant="smallLabel">{formatPercentOfTarget(latestPercent)}</AppText>
           </Row>
@@ -31,6 +38,7 @@ export function TargetProgress({ goal, latestPercent }: TargetProgressProps): Re
       <AppText variant="small" tone="neutral">
         {describeGoalRange(goal)}
       </AppText>
+      {openWeekText !== null && <AppText variant="smallLabel">{openWeekText}</AppText>}
     </Column>
   );
 }

@@ -62,12 +62,18 @@ function describeTotal(goal: Goal): string {
   return t("home.reading.total", { current, target: formatEntryValue(goal, goal.target) });
 }
 
+/** For a goal without a result. A goal per week has none until its first week ends. */
+export function describeMissingResult(goal: Goal): string {
+  if (goal.openWeek) return t("progress.week.first", { value: formatEntryValue(goal, goal.openWeek.value) });
+  return t("home.reading.noEntries");
+}
+
 /** One sentence without a full stop. It gives a start and an end only for a change that is sure. */
 export function describeReading(goal: Goal, overall: OverallReading, timeZone: string): string {
   if (goal.countBasis === "total") return describeTotal(goal);
   const { verdict, recentDrop, startValue, currentValue, since } = overall;
   if (since === null || startValue === null || currentValue === null) {
-    if (!goal.latestEntry) return t("home.reading.noEntries");
+    if (!goal.latestEntry) return describeMissingResult(goal);
     if (since === null) return t("home.reading.noRecentEntries");
     return t("home.reading.latestOnly", { current: formatGoalValue(goal, goal.latestEntry.value) });
   }

@@ -29,7 +29,11 @@ export function Stopwatch({ goal, entry, updateEntry }: MeasureControlProps): Re
         tone="accent"
         isFilled={isRunning}
         onPress={() =>
-          updateEntry((current) => (isRunning ? stopEpisode : startEpisode)(current, getTimeMs()))
+          updateEntry((current) =>
+            isRunning
+              ? stopEpisode(current, getTimeMs())
+              : startEpisode(current, getTimeMs(), goal.episodeSummary),
+          )
         }
       />
       <ZeroButton

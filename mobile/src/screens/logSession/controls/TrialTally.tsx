@@ -1,7 +1,9 @@
+import { talliesOccurrences, type Goal, type Trials } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { ActionButton } from "../../../components/ActionButton";
 import { Row } from "../../../components/Layout";
+import type { TrialOutcome } from "../../../features/sessionDraft/draftSchema";
 import {
   addTrial,
   canUndoTrial,
@@ -19,12 +21,16 @@ import { OUTCOME_TONES, OutcomeButton, OUTCOMES } from "./OutcomeButton";
 /** In a narrower window, the hints would push Undo out of the card. */
 const MIN_WIDTH_FOR_HINTS = 350;
 
+function listOutcomes(goal: Goal, { prompted }: Trials): readonly TrialOutcome[] {
+  return talliesOccurrences(goal) && prompted === 0 ? ["independent", "missed"] : OUTCOMES;
+}
+
 export function TrialTally({ goal, entry, isExpanded, updateEntry }: MeasureControlProps): ReactNode {
   const { width } = useWindowDimensions();
   const trials = sumTrials(entry);
   return (
     <CounterRow>
-      {OUTCOMES.map((outcome) => (
+      {listOutcomes(goal, trials).map((outcome) => (
         <OutcomeButton
           key={outcome}
           goal={goal}
@@ -49,11 +55,16 @@ export function TrialCorrections({ goal, entry, updateEntry }: EntryProps): Reac
   const trials = sumTrials(entry);
   return (
     <Row gap="xs" style={styles.corrections}>
-      {OUTCOMES.map((outcome) => (
+      {listOutcomes(goal, trials).map((outcome) => (
         <ActionButton
           key={outcome}
           label={`−${formatNumber(1)}`}
-          accessibilityLabel={t(`logSession.trials.${outcome}.removeOne`, { goal: goal.title })}
+          accessibilityLabel={t(
+            talliesOccurrences(goal) && outcome !== "prompted"
+              ? `measures.occurrence.removeOne.${outcome}`
+              : `logSession.trials.${outcome}.removeOne`,
+            { goal: goal.title },
+          )}
           variant="tinted"
           tone={OUTCOME_TONES[outcome]}
           disabled={trials[outcome] === 0}

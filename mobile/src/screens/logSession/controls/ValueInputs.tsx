@@ -22,10 +22,10 @@ export function NumberInput({ goal, entry, error, autoFocus, updateEntry }: Valu
   );
 }
 
-export function DurationInput({ entry, updateEntry }: ValueInputProps): ReactNode {
+export function DurationInput({ goal, entry, updateEntry }: ValueInputProps): ReactNode {
   return (
     <DurationField
-      label={t("logSession.stopwatch.total")}
+      label={t(`goals.episodes.${goal.episodeSummary}.name`)}
       value={entry.value}
       onChange={(value) =>
         updateEntry((current) => ({ ...setValue(current, value), episodeStartMs: current.episodeStartMs }))

@@ -1,0 +1,86 @@
+import {
+  countRepeatedItems,
+  createEntrySeries,
+  isDistinctTotal,
+  LIMITS,
+  listSeriesEntries,
+  type EntrySeries,
+  type MeasuredGoal,
+  type StoredEntries,
+} from "@inchstones/core";
+import { chunk, sum } from "es-toolkit";
+import type { EntryQuery } from "../models/progressModel";
+import type { ServiceContext } from "./context";
+
+const MAX_LISTED_ITEMS = 500;
+/** Bounds memory, since a note is decrypted with all the text of its session. */
+const SESSION_BATCH_SIZE = 50;
+
+type Store = ServiceContext["store"];
+
+async function loadNotesBySessionId(
+  store: Store,
+  goalId: string,
+  sessionIds: string[],
+): Promise<Map<string, string | undefined>> {
+  const notes = new Map<string, string | undefined>();
+  for (const ids of chunk(sessionIds, SESSION_BATCH_SIZE)) {
+    const sessions = await store.getModel("sessions").listRecords({ where: { id: { in: ids } } });
+    for (const { id, entryNotesByGoalId } of sessions) notes.set(id, entryNotesByGoalId[goalId]);
+  }
+  return notes;
+}
+
+/** Subtracts from each entry the items that an earlier entry lists. */
+async function subtractRepeatedItems(
+  store: Store,
+  goalId: string,
+  stored: StoredEntries,
+  { to, latestBefore }: EntryQuery,
+): Promise<StoredEntries> {
+  const records = await store.getModel("goalEntries").listRecords({
+    where: { goalId, voided: false, sessionVoided: false, startedAt: { lt: latestBefore }, value: { gt: 0 } },
+    orderBy: ["startedAt", "sessionId"],
+  });
+  const notes = await loadNotesBySessionId(
+    store,
+    goalId,
+    records.map(({ sessionId }) => sessionId),
+  );
+  const { repeatCounts, items } = countRepeatedItems(
+    records.map(({ sessionId, value }) => ({ value, note: notes.get(sessionId) ?? "" })),
+  );
+  const repeatCountsBySessionId = new Map(
+    records.map(({ sessionId }, index) => [sessionId, repeatCounts[index]]),
+  );
+  const subtractFromSeries = (series: EntrySeries): EntrySeries =>
+    createEntrySeries(
+      listSeriesEntries(series).map((entry) => ({
+        ...entry,
+        value: entry.value - (repeatCountsBySessionId.get(entry.sessionId) ?? 0),
+      })),
+    );
+  return {
+    ...stored,
+    series: subtractFromSeries(stored.series),
+    latestSeries: subtractFromSeries(stored.latestSeries),
+    total: stored.total - sum(repeatCounts.filter((_count, index) => records[index]!.startedAt < to)),
+    latestTotal: stored.latestTotal - sum(repeatCounts),
+    countedItems: items.filter((item) => item.length <= LIMITS.name).slice(-MAX_LISTED_ITEMS),
+  };
+}
+
+/** Adds what a goal per week or a running total of different items needs. Any other goal costs no query. */
+export async function loadBasisInputs(
+  store: Store,
+  childId: string,
+  goal: MeasuredGoal,
+  stored: StoredEntries,
+  query: EntryQuery,
+): Promise<StoredEntries> {
+  if (isDistinctTotal(goal)) return subtractRepeatedItems(store, goal.id, stored, query);
+  if (goal.countBasis !== "week") return stored;
+  const { from, to, latestBefore } = query;
+  const weekStartDay = await store.children.findWeekStartDay(childId);
+  return { ...stored, weekBounds: { weekStartDay, from, to, latestBefore } };
+}
