@@ -1,4 +1,5 @@
 import type { NewChild } from "@inchstones/core";
+import { DateTime } from "luxon";
 import { LEO_GOALS, LEO_SLOTS, MAYA_GOALS, MAYA_SLOTS, type SampleGoal, type WeeklySlot } from "./content";
 import type { SamplePeople, SamplePerson } from "./people";
 import type { CreatedGoal } from "./sessions";
@@ -28,6 +29,26 @@ async function acceptInvite(person: SamplePerson): Promise<void> {
   await person.callEndpoint("acceptInvite", {}, { code: await person.takeMailedCode() });
 }
 
+/** What waits for an answer: a nursery worker's invite, and a therapist's request. The server's clock must be current. */
+export async function createRequests(
+  { parent, occupational }: SamplePeople,
+  child: SampleChild,
+): Promise<void> {
+  await occupational.callEndpoint("createAccessRequest", { id: child.id });
+  await parent.callEndpoint(
+    "createInvite",
+    {},
+    {
+      childId: child.id,
+      email: "nursery@example.com",
+      role: "caregiver",
+      access: "viewer",
+      areaScope: ["communication", "daily-living"],
+      endsOn: DateTime.now().plus({ months: 6 }).toISODate(),
+    },
+  );
+}
+
 export async function createCircles(
   people: SamplePeople,
   timeZone: string,
@@ -49,7 +70,7 @@ export async function createCircles(
 
   const members = [
     { person: people.coparent, role: "parent", access: "full", areaScope: [] },
-    { person: people.grandparent, role: "caregiver", access: "viewer", areaScope: [] },
+    { person: people.grandparent, role: "caregiver", access: "contributor", areaScope: [] },
     { person: people.speech, role: "therapist", access: "full", areaScope: ["communication"] },
   ] as const;
   for (const { person, role, access, areaScope } of members) {

@@ -11,7 +11,7 @@ export const SAMPLE_WEEK_COUNT = 22;
 export const PEOPLE = {
   parent: { displayName: "Alex Rivera", description: "owns Maya's circle" },
   coparent: { displayName: "Sam Rivera", description: "parent, full access" },
-  grandparent: { displayName: "June Rivera", description: "caregiver, reads only" },
+  grandparent: { displayName: "June Rivera", description: "caregiver, does the home practice" },
   speech: { displayName: "Priya Nair", description: "therapist, communication only" },
   occupational: { displayName: "Tom Okafor", description: "therapist, assigned by the clinic" },
   admin: { displayName: "Dana Weiss", description: "clinic admin" },
@@ -262,7 +262,8 @@ export const MAYA_SLOTS: WeeklySlot[] = [
         nextSteps: "Leave two extra minutes before going out, so that she can try the coat herself.",
       },
       {
-        whatHappened: "Tired after nursery, so we kept it short and playful, with a balloon before the ball.",
+        whatHappened:
+          "Tired after a short night, so we kept it short and playful, with a balloon before the ball.",
         nextSteps: "Five minutes of balloon catch, whenever she is in the mood.",
       },
     ],
@@ -317,7 +318,27 @@ export const MAYA_POSTS: {
   },
   { week: 14, author: "speech", body: "Phrases are coming so well that we've raised the target to 15." },
   { week: 17, author: "parent", body: "Maya has had a heavy cold, and keeps rubbing her ears." },
+  {
+    week: 19,
+    author: "speech",
+    body: "She has been missing instructions since that cold. Could her hearing be checked?",
+  },
+  {
+    week: 19,
+    author: "parent",
+    body: "Good idea. I've booked a hearing test for next month.",
+    isReply: true,
+  },
   { week: 20, author: "coparent", body: "She put her coat on at nursery with only a reminder today!" },
   { week: 20, author: "occupational", body: "Wonderful. Let's start on the zip next.", isReply: true },
-  { week: 21, author: "parent", body: "The school review is in three weeks. I'll bring the review pack." },
+  {
+    week: 21,
+    author: "grandparent",
+    body: "We did the bubbles in the garden, and she asked for “more bubbles” twice.",
+  },
+  {
+    week: 21,
+    author: "parent",
+    body: "The school review is in three weeks. I'll bring the progress summary.",
+  },
 ];

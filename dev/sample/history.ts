@@ -41,7 +41,9 @@ export async function updateGoals(
 
 export async function createPosts(people: SamplePeople, child: SampleChild, week: SampleWeek): Promise<void> {
   let previousPostId: string | null = null;
-  for (const { author, body, isPinned, isReply } of MAYA_POSTS.filter((post) => post.week === week.index)) {
+  const posts = MAYA_POSTS.filter((post) => post.week === week.index);
+  for (const [index, { author, body, isPinned, isReply }] of posts.entries()) {
+    week.setServerTime(week.start.plus({ days: 6, hours: 12, minutes: 50 * index }));
     const id = randomUUID();
     await people[author].callEndpoint(
       "createPost",

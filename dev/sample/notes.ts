@@ -16,6 +16,14 @@ const NOTES: SampleNote[] = [
   { ...WIN, author: "coparent", weeksAgo: 9, body: "Tried a strawberry, and asked for another" },
   { ...WIN, author: "speech", weeksAgo: 4, body: "Put two words together: “more bubbles”" },
   { ...WIN, author: "parent", weeksAgo: 1, body: "Said her brother's name" },
+  {
+    kind: "general",
+    audience: "circle",
+    author: "grandparent",
+    weeksAgo: 2,
+    hour: 10,
+    body: "Stayed at mine and slept through, for the first time.",
+  },
   { kind: "change", audience: "circle", author: "parent", weeksAgo: 11, hour: 9, body: "Started nursery" },
   {
     kind: "change",

@@ -20,6 +20,7 @@ const PRACTICES: Record<string, SamplePractice> = {
     timesPerWeek: 7,
     checkIns: [
       { daysAgo: 4, author: "parent", outcome: "done" },
+      { daysAgo: 2, author: "grandparent", outcome: "done" },
       { daysAgo: 1, author: "coparent", outcome: "done", comment: "She said “big bubble” by herself." },
     ],
   },

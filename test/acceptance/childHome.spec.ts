@@ -82,5 +82,5 @@ test("a behaviour to reduce is not offered as home practice", async ({ server, o
   await openChild(page, "Robin");
 
   await expect(getText(page, "Offer a break early.")).toBeVisible();
-  await expect(getButton(page, /Log home practice/)).toBeHidden();
+  await expect(getButton(page, /Log a home session/)).toBeHidden();
 });

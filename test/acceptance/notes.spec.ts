@@ -92,7 +92,7 @@ test("a change is for the named parents, marks the chart, and is in a pack only 
   await expect(getText(page, "Typically 30% in the 3 entries before, and 60% in the 3 after.")).toBeVisible();
   await expectAccessible(page, "progress-changes");
 
-  await pressButton(page, "Make a review pack");
+  await pressButton(page, "Make a summary");
   await expect(getText(page, /^Started nursery \(/)).toBeVisible();
   await expect(getText(page, /New medicine \(/)).toBeHidden();
   await page.getByRole("checkbox", { name: "New medicine" }).click();

@@ -1,5 +1,5 @@
-import type { Post } from "@inchstones/core";
-import { memo, useState, type ReactNode, type RefObject } from "react";
+import { ACTIVITY_WINDOW_DAYS, DAY_MS, type Post } from "@inchstones/core";
+import { memo, useEffect, useState, type ReactNode, type RefObject } from "react";
 import { FlatList, StyleSheet, type NativeScrollEvent } from "react-native";
 import { useCredentials } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
@@ -9,6 +9,7 @@ import { formatDay, formatTime } from "../../format/dates";
 import type { PostList } from "../../hooks/useBoard";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useSeenMark } from "../../hooks/useSeenMark";
+import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import { RADII, SIZES, SPACE } from "../../theme";
 import { PostBubble, type PostActions } from "./PostBubble";
@@ -60,6 +61,7 @@ export function PostTimeline({
   const newestSequenceNumber = posts[0]?.sequenceNumber ?? 0;
   /** The newest sequence number at the time when the user scrolled up, or null while the list follows. */
   const [seenSequenceNumber, setSeenSequenceNumber] = useState<number | null>(null);
+  const getServerTime = useServerClock();
   const { user } = useCredentials();
   const newestSeenPost = posts.find(
     (post) => post.authorId !== user.id && post.sequenceNumber <= (seenSequenceNumber ?? Infinity),
@@ -72,9 +74,17 @@ export function PostTimeline({
     setSeenSequenceNumber((seen) => (isFollowing ? null : (seen ?? newestSequenceNumber)));
   }
 
-  function loadOlderPosts(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) void query.fetchNextPage();
-  }
+  // A deleted target is never found, so the search stops where posts are too old to be news.
+  const oldestAgeMs = getServerTime().getTime() - Date.parse(posts.at(-1)!.createdAt);
+  const mayTargetBeOlder =
+    targetPostId !== undefined &&
+    !posts.some(({ id }) => id === targetPostId) &&
+    oldestAgeMs < ACTIVITY_WINDOW_DAYS * DAY_MS;
+  const canLoadOlder = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+  const { fetchNextPage } = query;
+  useEffect(() => {
+    if (mayTargetBeOlder && canLoadOlder) void fetchNextPage();
+  }, [mayTargetBeOlder, canLoadOlder, fetchNextPage]);
 
   return (
     <Column fill gap="none">
@@ -82,6 +92,9 @@ export function PostTimeline({
         {...scrollProps}
         ref={listRef}
         inverted
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         data={posts}
         renderItem={({ item, index }) => (
           <TimelineRow post={item} olderPost={posts[index + 1]} actions={actions} />
@@ -90,7 +103,7 @@ export function PostTimeline({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
-        onEndReached={loadOlderPosts}
+        onEndReached={() => canLoadOlder && fetchNextPage()}
         contentContainerStyle={styles.content}
         ListFooterComponent={
           query.hasNextPage ? (

@@ -2,7 +2,7 @@ import type { NewChild, newChildSchema } from "@inchstones/core";
 import type { ReactNode } from "react";
 import type { Control } from "react-hook-form";
 import type { z } from "zod";
-import { FormDate, FormInput, FormTimeZone } from "../../components/form/FormFields";
+import { FormDate, FormInput } from "../../components/form/FormFields";
 import { t } from "../../i18n";
 
 export function ChildFields({
@@ -27,12 +27,6 @@ export function ChildFields({
         label={t("children.fields.optionalNotes")}
         hint={t("children.fields.notesHint")}
         multiline
-      />
-      <FormTimeZone
-        control={control}
-        name="timeZone"
-        label={t("children.fields.timeZone")}
-        hint={t("children.fields.timeZoneHint")}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { newChildSchema, PURGE_DELAY_DAYS, type NewChild } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
+import { FormTimeZone } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { Page } from "../../components/Page";
@@ -63,6 +64,12 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
       footer={<SubmitButton label={t("common.saveChanges")} submission={submission} />}
     >
       <ChildFields control={form.control} />
+      <FormTimeZone
+        control={form.control}
+        name="timeZone"
+        label={t("children.fields.timeZone")}
+        hint={t("children.fields.timeZoneHint")}
+      />
       <ChildPhotoField child={child} />
       <SubmitButton
         label={t("children.delete.action")}

@@ -19,10 +19,9 @@ interface Destination {
 
 const DESTINATIONS = [
   { route: "AboutMe", title: "aboutMe.title", icon: "happy-outline", permission: "read" },
-  { route: "Notes", title: "notes.menuTitle", icon: "star-outline", permission: "read" },
+  { route: "Notes", title: "notes.title", icon: "star-outline", permission: "read" },
   { route: "Schedule", title: "schedule.title", icon: "calendar-outline", permission: "read" },
   { route: "Reviews", title: "reviews.title", icon: "document-text-outline", permission: "read" },
-  { route: "ReviewPack", title: "home.more.reviewPack", icon: "print-outline", permission: "read" },
   { route: "Documents", title: "files.documents.title", icon: "folder-open-outline", permission: "read" },
   { route: "Import", title: "imports.title", icon: "grid-outline", permission: "logSession" },
   { route: "Export", title: "home.more.export", icon: "download-outline", permission: "read" },

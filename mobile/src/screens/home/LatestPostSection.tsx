@@ -7,14 +7,15 @@ import { t } from "../../i18n";
 import { AuthorLine } from "./AuthorLine";
 
 export function LatestPostSection({ post, onPress }: { post: Post | null; onPress(): void }): ReactNode {
+  if (!post) return null;
   return (
     <Section title={t("home.latestPost.title")}>
       <Panel onPress={onPress}>
-        {post && <AuthorLine authorId={post.authorId} authorName={post.authorName} time={post.createdAt} />}
-        {post?.body ? (
+        <AuthorLine authorId={post.authorId} authorName={post.authorName} time={post.createdAt} />
+        {post.body ? (
           <AppText numberOfLines={3}>{post.body}</AppText>
         ) : (
-          <AppText tone="neutral">{post ? t("board.post.removed") : t("home.latestPost.empty")}</AppText>
+          <AppText tone="neutral">{t("board.post.removed")}</AppText>
         )}
       </Panel>
     </Section>

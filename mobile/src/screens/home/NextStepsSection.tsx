@@ -34,8 +34,8 @@ function NextStepsCard({ steps, goals }: { steps: NextSteps; goals: Goal[] }): R
       )}
       {canLog && !hasOnlyReductionGoals && (
         <ActionButton
-          label={t("home.nextSteps.logPractice")}
-          accessibilityLabel={t("home.nextSteps.logPracticeFrom", { name: steps.authorName })}
+          label={t("home.nextSteps.logSession")}
+          accessibilityLabel={t("home.nextSteps.logSessionFrom", { name: steps.authorName })}
           icon="home-outline"
           variant="tinted"
           onPress={() =>

@@ -1,5 +1,5 @@
 import type { Goal, HomeTrend } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Column, Row } from "../../components/Layout";
@@ -34,7 +34,13 @@ function ConcernStrip({ concern }: { concern: Concern }): ReactNode {
 }
 
 /** How one goal is going. A recent drop comes first. */
-export function ReadingCard({ goal, trend }: { goal: Goal; trend: HomeTrend }): ReactNode {
+export const ReadingCard = memo(function ReadingCard({
+  goal,
+  trend,
+}: {
+  goal: Goal;
+  trend: HomeTrend;
+}): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, timeZone } = useCurrentChild();
   const concern = findConcern(trend);
@@ -62,7 +68,7 @@ export function ReadingCard({ goal, trend }: { goal: Goal; trend: HomeTrend }): 
       {concern === "planReview" && <ConcernStrip concern={concern} />}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.xs, gap: 0 },

@@ -18,11 +18,12 @@ interface SummaryFigureProps {
 }
 
 function SummaryFigure({ name, count }: SummaryFigureProps): ReactNode {
+  const isStacked = useIsStackedLayout();
   const value = count === undefined ? "–" : formatNumber(count);
   return (
-    <Column accessible gap="none" style={styles.figure}>
-      <AppText variant="subheading">{value}</AppText>
-      <AppText variant="small" tone="neutral" style={styles.caption}>
+    <Column accessible gap="none" style={isStacked ? styles.line : styles.figure}>
+      <AppText variant={isStacked ? "smallLabel" : "subheading"}>{value}</AppText>
+      <AppText variant="small" tone="neutral" style={isStacked ? styles.lineCaption : styles.caption}>
         {t(`home.summary.${name}`, { count: count ?? 0 })}
       </AppText>
     </Column>
@@ -46,17 +47,19 @@ export function SummaryRow({ home, goals }: { home?: Home; goals?: Goal[] }): Re
   const sessionCount = useWeekSessionCount(home);
   const achievedCount = goals?.filter(isGoalAchieved).length;
   return (
-    <Panel style={[styles.panel, !isStacked && styles.row]}>
+    <Panel style={isStacked ? styles.lines : styles.row}>
       <SummaryFigure name="activeGoals" count={home?.activeGoals} />
       <SummaryFigure name="weekSessions" count={sessionCount} />
-      <SummaryFigure name="achievedGoals" count={achievedCount} />
+      {achievedCount ? <SummaryFigure name="achievedGoals" count={achievedCount} /> : null}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, alignItems: "center", padding: SPACE.sm, gap: SPACE.sm },
-  row: { flexDirection: "row" },
+  row: { flexGrow: 1, flexDirection: "row", alignItems: "center", padding: SPACE.sm, gap: SPACE.sm },
   figure: { flexGrow: 1, flexShrink: 1, alignItems: "center" },
   caption: { textAlign: "center" },
+  lines: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: 0 },
+  line: { flexDirection: "row", alignItems: "baseline", gap: SPACE.sm },
+  lineCaption: { flexShrink: 1 },
 });

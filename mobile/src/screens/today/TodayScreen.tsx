@@ -51,7 +51,7 @@ export function TodayScreen({ navigation }: ScreenProps<"Today">): ReactNode {
       caption={DateTime.fromJSDate(now).toLocaleString({ weekday: "long", day: "numeric", month: "long" })}
       titleAction={
         <IconButton
-          label={t("navigation.reminders")}
+          label={t("reminders.title")}
           icon="notifications-outline"
           onPress={() => navigation.navigate("Reminders")}
         />
