@@ -72,3 +72,13 @@ test("a user's text in a placeholder is never interpreted", () => {
     { seed: 1 },
   );
 });
+
+test("messages with different numbers share one Intl.NumberFormat", () => {
+  const translate = getTranslator("en");
+  translate("common.sessionCount", { count: 2 });
+  const constructorSpy = jest.spyOn(Intl, "NumberFormat");
+
+  translate("common.sessionCount", { count: 3 });
+
+  expect(constructorSpy).not.toHaveBeenCalled();
+});

@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit";
 import { createInstance, type i18n, type ParseKeys } from "i18next";
 import { en } from "./en";
 import { es } from "./es";
@@ -29,6 +30,8 @@ export type MessageParams = Record<string, string | number>;
 
 export type Translate = (key: MessageKey, params?: MessageParams) => string;
 
+const getNumberFormat = memoize((locale?: string) => new Intl.NumberFormat(locale));
+
 export function createI18n(): i18n {
   const instance = createInstance();
   void instance.init({
@@ -39,6 +42,10 @@ export function createI18n(): i18n {
     // Messages are plain text. Whatever writes HTML or CSV escapes the whole message.
     interpolation: { escapeValue: false },
   });
+  // The built-in formatter creates an Intl.NumberFormat for each distinct set of parameters, and never frees one.
+  instance.services.formatter!.add("number", (value: number, locale) =>
+    getNumberFormat(locale).format(value),
+  );
   return instance;
 }
 
