@@ -1,4 +1,13 @@
-import { createContext, useCallback, useState, type ReactNode } from "react";
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from "react";
 import { t } from "../i18n";
 import { useRequiredContext } from "../utils/useRequiredContext";
 import { ActionButton } from "./ActionButton";
@@ -19,11 +28,27 @@ type ConflictChoice = "own" | "current" | "both" | undefined;
 
 type RequestChoice = (conflict: Conflict) => Promise<ConflictChoice>;
 
-const ConflictContext = createContext<RequestChoice | null>(null);
+type ConflictRequest = Conflict & { resolve(choice: ConflictChoice): void };
+
+const ConflictContext = createContext<Dispatch<SetStateAction<ConflictRequest | undefined>> | null>(null);
 
 /** Returns a function that shows both values in a sheet and resolves to the user's choice. */
 export function useConflictChoice(): RequestChoice {
-  return useRequiredContext(ConflictContext, "ConflictProvider");
+  const setRequest = useRequiredContext(ConflictContext, "ConflictProvider");
+  const ownRequest = useRef<ConflictRequest>(undefined);
+  // The sheet shows a record's text, so it closes with its form, as when the user loses access.
+  useEffect(
+    () => () => setRequest((request) => (request === ownRequest.current ? undefined : request)),
+    [setRequest],
+  );
+  return useCallback<RequestChoice>(
+    (conflict) =>
+      new Promise((resolve) => {
+        ownRequest.current = { ...conflict, resolve };
+        setRequest(ownRequest.current);
+      }),
+    [setRequest],
+  );
 }
 
 function VersionPanel({ heading, text }: { heading: string; text: string }): ReactNode {
@@ -38,11 +63,7 @@ function VersionPanel({ heading, text }: { heading: string; text: string }): Rea
 }
 
 export function ConflictProvider({ children }: { children: ReactNode }): ReactNode {
-  const [request, setRequest] = useState<Conflict & { resolve(choice: ConflictChoice): void }>();
-  const requestChoice = useCallback<RequestChoice>(
-    (conflict) => new Promise((resolve) => setRequest({ ...conflict, resolve })),
-    [],
-  );
+  const [request, setRequest] = useState<ConflictRequest>();
 
   function closeSheet(choice: ConflictChoice): void {
     request?.resolve(choice);
@@ -50,7 +71,7 @@ export function ConflictProvider({ children }: { children: ReactNode }): ReactNo
   }
 
   return (
-    <ConflictContext value={requestChoice}>
+    <ConflictContext value={setRequest}>
       {children}
       {request && (
         <ModalSheet
