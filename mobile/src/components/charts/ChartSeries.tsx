@@ -25,6 +25,7 @@ export const ChartSeries = memo(function ChartSeries({ geometry, tone }: ChartSe
       color,
       thickness: seriesWidth,
       strokeDashArray: style.dashes,
+      hideDataPoints: pointRadius === 0,
       dataPointsShape: style.shape,
       dataPointsColor: color,
       dataPointsRadius: pointRadius,

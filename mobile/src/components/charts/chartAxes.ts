@@ -76,7 +76,7 @@ function listDateTicks(startMs: number, endMs: number, zone: string): Axis["tick
   });
 }
 
-export function buildDateAxis(data: ChartData): Axis {
+export function getDateRange(data: ChartData): Pick<Axis, "min" | "max"> {
   const { progress, period, timeZone } = data;
   const parseDay = (iso: string): DateTime => DateTime.fromISO(iso, { zone: timeZone }).startOf("day");
   const lastDay = DateTime.max(parseDay(period.to), parseDay(progress.points.at(-1)?.startedAt ?? period.to));
@@ -88,6 +88,10 @@ export function buildDateAxis(data: ChartData): Axis {
   const endMs = lastDay.endOf("day").toMillis();
   const maxEndMs = endMs + (endMs - startMs) * (period.from ? AIM_EXTENSION.bounded : AIM_EXTENSION.allTime);
   const aimEndMs = getAimInterval(data)?.endMs ?? endMs;
-  const max = Math.max(endMs, Math.min(aimEndMs, maxEndMs));
-  return { min: startMs, max, ticks: listDateTicks(startMs, max, timeZone) };
+  return { min: startMs, max: Math.max(endMs, Math.min(aimEndMs, maxEndMs)) };
+}
+
+export function buildDateAxis(data: ChartData): Axis {
+  const { min, max } = getDateRange(data);
+  return { min, max, ticks: listDateTicks(min, max, data.timeZone) };
 }

@@ -4,7 +4,7 @@ import { formatGoalValue, formatNumber } from "../../format/numbers";
 import { formatShortValue } from "../../format/progress";
 import { truncateText } from "../../format/truncateText";
 import { t } from "../../i18n";
-import { buildDateAxis, type ChartData } from "./chartAxes";
+import { getDateRange, type ChartData } from "./chartAxes";
 
 export interface ChartChange {
   epochMs: number;
@@ -39,7 +39,7 @@ function describePreviousLevel(
 function listVisibleMarks(data: ChartData): ChangeMark[] {
   const { changeMarks = [] } = data.progress;
   if (changeMarks.length === 0) return [];
-  const { min, max } = buildDateAxis(data);
+  const { min, max } = getDateRange(data);
   return changeMarks.filter(
     ({ occurredAt }) => Date.parse(occurredAt) >= min && Date.parse(occurredAt) <= max,
   );

@@ -116,6 +116,8 @@ export function buildAimGuides(plot: Plot, data: ChartData, dateAxis: Axis): Gui
 }
 
 export function buildChangeGuides(plot: Plot, changes: ChartChange[]): Guide[] {
+  // Above its line or, if another label is there, under it.
+  const labelYs = [plot.fontSize, plot.bottom + plot.fontSize + LABEL_GAP / 2];
   return changes.map(({ epochMs, text, shortText = text }, index) => {
     const x = plot.getX(epochMs);
     const isCrowded = changes.some(
@@ -126,7 +128,7 @@ export function buildChangeGuides(plot: Plot, changes: ChartChange[]): Guide[] {
     const texts = isCrowded ? [shortText] : [text, shortText];
     return {
       line: { kind: "change", x1: x, y1: plot.fontSize + LABEL_GAP, x2: x, y2: plot.bottom },
-      label: texts.map((candidate) => ({ text: candidate, x, y: plot.fontSize, anchor: "middle" })),
+      label: labelYs.flatMap((y) => texts.map((candidate) => ({ text: candidate, x, y, anchor: "middle" }))),
     };
   });
 }
