@@ -8,7 +8,8 @@ import { Touchable } from "./Touchable";
 export interface ActionButtonProps {
   label: string;
   onPress(): void;
-  variant?: "solid" | "tinted" | "plain";
+  /** "inline" lines up with the fields of a form, for a button that reveals or adds an optional one. */
+  variant?: "solid" | "tinted" | "plain" | "inline";
   tone?: ToneName;
   icon?: IconName;
   isBusy?: boolean;
@@ -31,7 +32,7 @@ export function ActionButton({
 }: ActionButtonProps): ReactNode {
   const palette = usePalette();
   const { solid, tint } = palette.tones[tone];
-  const backgroundColor = { solid, tinted: tint, plain: "transparent" }[variant];
+  const backgroundColor = { solid, tinted: tint, plain: "transparent", inline: "transparent" }[variant];
   const color = variant === "solid" ? palette.onSolid : solid;
 
   return (
@@ -40,7 +41,7 @@ export function ActionButton({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor }, style]}
+      style={[styles.button, variant === "inline" && styles.inline, { backgroundColor }, style]}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}
       <AppText variant="label" style={[styles.label, { color }]}>
@@ -61,5 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: RADII.control,
   },
+  inline: { alignSelf: "flex-start", maxWidth: "100%", paddingHorizontal: 0 },
   label: { flexShrink: 1, textAlign: "center" },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { RADII, SIZES } from "../theme";
+import { MAX_BAR_FONT_SCALE, SIZES, SPACE } from "../theme";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
+import { MaxFontScaleContext } from "./AppText";
 import { Row } from "./Layout";
 
 const MAX_DOCK_WIDTH = 480;
@@ -17,22 +18,24 @@ export interface ActionDockProps {
 
 export function ActionDock({ addAction, secondaryAction }: ActionDockProps): ReactNode {
   return (
-    <Row style={styles.dock}>
-      {addAction && <ActionButton icon="add" {...addAction} style={[styles.button, styles.main]} />}
-      {secondaryAction && (
-        <ActionButton
-          {...secondaryAction}
-          variant="tinted"
-          style={[styles.button, addAction ? styles.secondary : styles.main]}
-        />
-      )}
-    </Row>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <Row style={styles.dock}>
+        {addAction && <ActionButton icon="add" {...addAction} style={[styles.button, styles.main]} />}
+        {secondaryAction && (
+          <ActionButton
+            {...secondaryAction}
+            variant="tinted"
+            style={[styles.button, addAction ? styles.secondary : styles.main]}
+          />
+        )}
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 
 const styles = StyleSheet.create({
   dock: { alignItems: "stretch", alignSelf: "center", width: "100%", maxWidth: MAX_DOCK_WIDTH },
-  button: { minHeight: SIZES.largeControl, borderRadius: RADII.card },
+  button: { minHeight: SIZES.largeControl, paddingHorizontal: SPACE.md },
   main: { flex: 1 },
-  secondary: { maxWidth: "42%" },
+  secondary: { maxWidth: "45%" },
 });

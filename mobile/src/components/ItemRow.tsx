@@ -46,7 +46,7 @@ export function ItemRow({
           </AppText>
         ) : null}
         {children}
-        {isStacked && trailing ? <Row>{trailing}</Row> : null}
+        {isStacked && trailing ? <Row style={styles.stackedTrailing}>{trailing}</Row> : null}
       </Column>
       {!isStacked && trailing}
     </>
@@ -70,4 +70,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   text: { gap: 2 },
+  stackedTrailing: { marginTop: SPACE.sm },
 });

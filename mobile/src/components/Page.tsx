@@ -6,9 +6,8 @@ import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { FormScrollView } from "./FormScrollView";
 import { GridCell, useIsWideLayout } from "./Grid";
-import { Column, Row } from "./Layout";
+import { Column } from "./Layout";
 import { getPageWidthStyle, PageFrame, type PageFrameProps } from "./PageFrame";
-import { useIsStackedLayout } from "./useIsStackedLayout";
 
 const MAX_HEADER_TITLE_LENGTH = 44;
 /** The default of 21 mounts so many rows that the next screen is slow to open. */
@@ -21,18 +20,13 @@ interface PageProps extends PageFrameProps {
   onRefresh?(): Promise<unknown>;
 }
 
-/** Moves whatever does not fit in the fixed header to an `intro` that scrolls with the content. */
-function usePageLayout({ subtitle, ...props }: PageProps): { frameProps: PageFrameProps; intro: ReactNode } {
-  const { title = "", titleAction } = props;
-  const isActionMoved = useIsStackedLayout() && Boolean(titleAction);
+/** Moves a title that is too long for the fixed header to an `intro` that scrolls with the content. */
+function getPageLayout({ subtitle, ...props }: PageProps): { frameProps: PageFrameProps; intro: ReactNode } {
+  const { title = "" } = props;
   const isTitleMoved = title.length > MAX_HEADER_TITLE_LENGTH;
   return {
-    frameProps: {
-      ...props,
-      title: isTitleMoved ? undefined : props.title,
-      titleAction: isActionMoved ? undefined : titleAction,
-    },
-    intro: (isTitleMoved || isActionMoved || Boolean(subtitle)) && (
+    frameProps: isTitleMoved ? { ...props, title: undefined } : props,
+    intro: (isTitleMoved || Boolean(subtitle)) && (
       <Column gap="xs">
         {isTitleMoved && (
           <AppText role="heading" variant="heading">
@@ -40,7 +34,6 @@ function usePageLayout({ subtitle, ...props }: PageProps): { frameProps: PageFra
           </AppText>
         )}
         {subtitle ? <AppText tone="neutral">{subtitle}</AppText> : null}
-        {isActionMoved && <Row>{titleAction}</Row>}
       </Column>
     ),
   };
@@ -67,7 +60,7 @@ function useScrollProps({ onRefresh, hasColumns }: PageProps): ScrollViewProps {
 
 /** A scrolling screen. */
 export function Page(props: PageProps): ReactNode {
-  const { frameProps, intro } = usePageLayout(props);
+  const { frameProps, intro } = getPageLayout(props);
   return (
     <FormScrollView
       {...useScrollProps(props)}
@@ -113,7 +106,7 @@ const MemoizedListItem = memo(ListItem) as typeof ListItem;
 /** A screen with a virtualised list. `children` appear above the items. */
 export function ListPage<Item extends { id: string | number }>(props: ListPageProps<Item>): ReactNode {
   const { items, renderItem, emptyContent, pager, children } = props;
-  const { frameProps, intro } = usePageLayout(props);
+  const { frameProps, intro } = getPageLayout(props);
   const scrollProps = useScrollProps(props);
   const columnCount = useIsWideLayout() && props.hasColumns && !props.hasFullWidthItems ? 2 : 1;
 

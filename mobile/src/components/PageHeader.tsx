@@ -1,13 +1,12 @@
 import { createContext, use, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { t } from "../i18n";
-import { SIZES, SPACE } from "../theme";
-import { AppText } from "./AppText";
+import { MAX_BAR_FONT_SCALE, SIZES, SPACE } from "../theme";
+import { AppText, MaxFontScaleContext } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
+import { useIsStackedLayout } from "./useIsStackedLayout";
 
-/** The header does not scroll, so larger text would crowd out the page. */
-const MAX_FONT_SCALE = 1.4;
 const MAX_SHORT_TITLE_LENGTH = 20;
 
 interface PageRoute {
@@ -36,39 +35,42 @@ export function PageHeader({ title, caption, titleIcon, titleAction }: PageHeade
   const heading = title ?? subjectName;
   const secondLine = caption ?? (heading === subjectName ? undefined : subjectName);
   const shortTitleVariant = goBack ? "heading" : "title";
+  const isCrowded = useIsStackedLayout() && Boolean(goBack && titleAction);
   if (!heading && !goBack) return null;
 
   return (
-    <Row gap="none" style={[styles.header, goBack ? styles.innerHeader : styles.rootHeader]}>
-      {goBack && <IconButton label={t("navigation.goBack")} icon="chevron-back" onPress={goBack} />}
-      <Row fill gap="md">
-        {titleIcon}
-        <Column fill gap="none">
-          {heading ? (
-            <AppText
-              role="heading"
-              variant={heading.length > MAX_SHORT_TITLE_LENGTH ? "subheading" : shortTitleVariant}
-              numberOfLines={3}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {heading}
-            </AppText>
-          ) : null}
-          {secondLine ? (
-            <AppText
-              role={caption ? undefined : "heading"}
-              variant="small"
-              tone="neutral"
-              numberOfLines={caption ? 2 : 1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {secondLine}
-            </AppText>
-          ) : null}
-        </Column>
-        {titleAction}
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <Row gap="none" style={[styles.header, goBack ? styles.innerHeader : styles.rootHeader]}>
+        {goBack && <IconButton label={t("navigation.goBack")} icon="chevron-back" onPress={goBack} />}
+        <Row fill gap="md">
+          {titleIcon}
+          <Column fill gap="none">
+            {heading ? (
+              <AppText
+                role="heading"
+                variant={
+                  isCrowded || heading.length > MAX_SHORT_TITLE_LENGTH ? "subheading" : shortTitleVariant
+                }
+                numberOfLines={3}
+              >
+                {heading}
+              </AppText>
+            ) : null}
+            {secondLine ? (
+              <AppText
+                role={caption ? undefined : "heading"}
+                variant="small"
+                tone="neutral"
+                numberOfLines={caption ? 2 : 1}
+              >
+                {secondLine}
+              </AppText>
+            ) : null}
+          </Column>
+          {titleAction}
+        </Row>
       </Row>
-    </Row>
+    </MaxFontScaleContext>
   );
 }
 

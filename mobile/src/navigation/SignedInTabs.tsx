@@ -1,9 +1,9 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
-import { sumBy } from "es-toolkit";
+import { clamp, sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { renderInErrorBoundary } from "../components/ErrorBoundary";
 import { Icon } from "../components/Icon";
@@ -13,14 +13,17 @@ import { useUnreadCounts } from "../hooks/useActivity";
 import { useChildren } from "../hooks/useChildren";
 import { useIsOrgAdmin } from "../hooks/useOrgs";
 import { ReminderScheduler } from "../notifications/ReminderScheduler";
-import { FONT_FAMILIES, SIZES, usePalette, type IconName } from "../theme";
+import { FONT_FAMILIES, MAX_BAR_FONT_SCALE, SIZES, usePalette, type IconName } from "../theme";
 import { AccountStack } from "./AccountStack";
 import { ChildrenStack } from "./ChildrenStack";
 import { isFormRoute } from "./formRoutes";
 import { OrgStack } from "./OrgStack";
 import type { TabRoutes } from "./routes";
 
+const LABEL_FONT_SIZE = 12;
 const LABEL_LINE_HEIGHT = 16;
+/** Fits the longest label at LABEL_FONT_SIZE. */
+const MIN_TAB_WIDTH = 80;
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -65,24 +68,26 @@ export function SignedInTabs(): ReactNode {
   const insets = useSafeAreaInsets();
   const isOrgAdmin = useIsOrgAdmin();
   const unreadOptions = useUnreadOptions();
-  // iOS does not scale tab labels; it magnifies them on a long press.
-  const { fontScale } = useWindowDimensions();
-  const extraLabelHeight = Platform.OS === "ios" ? 0 : LABEL_LINE_HEIGHT * (fontScale - 1);
+  const { width, fontScale } = useWindowDimensions();
+  const tabWidth = width / (isOrgAdmin ? 4 : 3);
+  // Labels follow the system text size only as far as they fit.
+  const labelScale = clamp(Math.min(fontScale, tabWidth / MIN_TAB_WIDTH), 1, MAX_BAR_FONT_SCALE);
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
     tabBarInactiveTintColor: palette.tones.neutral.solid,
     tabBarLabelPosition: "below-icon",
+    tabBarAllowFontScaling: false,
     tabBarLabelStyle: {
       fontFamily: FONT_FAMILIES.semiBold,
       fontWeight: "normal",
-      fontSize: 12,
-      lineHeight: LABEL_LINE_HEIGHT,
+      fontSize: LABEL_FONT_SIZE * labelScale,
+      lineHeight: LABEL_LINE_HEIGHT * labelScale,
       // Uses the tab's padding, so that "Organisation" fits on a narrow phone.
       marginHorizontal: -4,
       maxWidth: "120%",
     },
   };
-  const height = SIZES.largeControl + extraLabelHeight + insets.bottom;
+  const height = SIZES.largeControl + LABEL_LINE_HEIGHT * (labelScale - 1) + insets.bottom;
 
   return (
     <>

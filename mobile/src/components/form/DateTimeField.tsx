@@ -41,14 +41,14 @@ export function DateTimeField({ mode, value, onChange, ...tileProps }: DateTimeF
       <PickerTile
         {...tileProps}
         icon={icon}
-        valueText={value && formatValue(value)}
+        valueText={value ? formatValue(value) : null}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <DateTimePicker
           mode={mode}
           label={tileProps.label}
-          initialValue={value ?? getCurrentValue()}
+          initialValue={value || getCurrentValue()}
           onConfirm={confirmValue}
           onCancel={() => setIsOpen(false)}
         />
