@@ -28,6 +28,8 @@ export interface SampleGoal extends z.input<typeof newGoalSchema> {
   /** The value that the entries tend toward by the last week. */
   finalValue: number;
   loggedBy: PersonKey[];
+  /** For a count of different items. They arrive one by one, and each is repeated until the next. */
+  items?: string[];
   firstEntryWeek?: number;
   /** From `week` on, the entries are around `value` instead. */
   setback?: { week: number; value: number };
@@ -171,6 +173,8 @@ export const LEO_GOALS: SampleGoal[] = [
     title: "Tries new foods",
     measureType: "count",
     countBasis: "total",
+    countsDistinct: true,
+    items: ["pear", "rice cake", "cucumber", "yoghurt", "peas", "omelette", "melon", "lentils"],
     unit: "new foods",
     baseline: 0,
     target: 12,
@@ -191,8 +195,22 @@ export const LEO_GOALS: SampleGoal[] = [
   },
   {
     areaKey: "sensory",
+    title: "Needs to leave the lunch hall less often",
+    description: "From the school's diary, at each visit.",
+    measureType: "count",
+    countBasis: "week",
+    unit: "times",
+    baseline: 5,
+    target: 1,
+    finalValue: 1,
+    loggedBy: ["occupational"],
+  },
+  {
+    areaKey: "sensory",
     title: "Stays in messy play",
     measureType: "duration",
+    episodeSummary: "longest",
+    allowedHelp: "up to two reminders",
     baseline: 30,
     target: 300,
     finalValue: 220,
