@@ -47,7 +47,12 @@ function buildEntry(goal: CreatedGoal, week: number, slot: WeeklySlot): EntryInp
   const noise = computeNoise(`${goal.title}:${slot.author}:${week}`) * NOISE_AMPLITUDES[goal.measureType];
   const value = Math.min(max, Math.max(min, Math.round(expected + noise)));
   const entry = { id: randomUUID(), goalId: goal.id, value, note: "", trials: null };
-  if (goal.items) return { ...entry, value: 1, note: goal.items[Math.floor((week / SAMPLE_WEEK_COUNT) * (goal.items.length - 1))]! };
+  if (goal.items)
+    return {
+      ...entry,
+      value: 1,
+      note: goal.items[Math.floor((week / SAMPLE_WEEK_COUNT) * (goal.items.length - 1))]!,
+    };
   if (goal.steps) return { ...entry, stepResults: buildStepResults(goal.steps.length, value) };
   if (!takesTrials) return entry;
 

@@ -64,7 +64,7 @@ const successRuleSchema = z.object({
 });
 export type SuccessRule = z.infer<typeof successRuleSchema>;
 
-function createRuleField(name: Exclude<keyof SuccessRule, "days">): z.ZodType<number, number | string> {
+function createRuleField(name: keyof SuccessRule): z.ZodType<number, number | string> {
   return createIntegerField(`fields.successRule.${name}`, 1, SUCCESS_RULE_LIMITS[name]);
 }
 
@@ -76,7 +76,7 @@ const successRuleField = z
       minTrials: createRuleField("minTrials").optional(),
       people: createRuleField("people").optional(),
       places: createRuleField("places").optional(),
-      days: createIntegerField("goals.rule.labels.days", 1, SUCCESS_RULE_LIMITS.days).optional(),
+      days: createRuleField("days").optional(),
       weeks: createRuleField("weeks").optional(),
     },
     encodeMessage("validation.successRule"),
