@@ -1,4 +1,4 @@
-import { convertToMegabytes, LIMITS } from "@inchstones/core";
+import { FILE_QUOTA_GIGABYTES, LIMITS } from "@inchstones/core";
 import { sumBy } from "es-toolkit";
 import type { FileRecord } from "../models/tables/files";
 import type { ServiceContext } from "./context";
@@ -13,7 +13,6 @@ export async function requireQuota(
 ): Promise<void> {
   const usage = await store.files.getUsage(childId);
   requireBelowLimit("filesPerChild", usage.fileCount + newFiles.length - 1);
-  if (usage.byteCount + sumBy(newFiles, ({ byteCount }) => byteCount) <= LIMITS.fileBytesPerChild) return;
-  const max = convertToMegabytes(LIMITS.fileBytesPerChild);
-  throw new ServiceError("limit-reached", "files.errors.quota", { max });
+  if (usage.byteCount + sumBy(newFiles, ({ byteCount }) => byteCount) > LIMITS.fileBytesPerChild)
+    throw new ServiceError("limit-reached", "files.errors.quota", { max: FILE_QUOTA_GIGABYTES });
 }

@@ -3,7 +3,7 @@ import {
   hasPermission,
   type FileHolder,
   type FileMediaType,
-  type FilePreview,
+  type ThumbnailResponse,
   type FileSummary,
   type UploadQuery,
 } from "@inchstones/core";
@@ -113,7 +113,7 @@ export async function getFilePreview(
   context: ServiceContext,
   caller: Caller,
   fileId: string,
-): Promise<FilePreview> {
+): Promise<ThumbnailResponse> {
   const file = await loadReadableFile(context, caller, fileId);
   return { file: serializeFile(file), thumbnail: await readThumbnail(context, fileId) };
 }

@@ -1,3 +1,5 @@
+import { LIMITS } from "../limits";
+
 export const FILE_EXTENSIONS = {
   "image/jpeg": "jpg",
   "image/png": "png",
@@ -21,3 +23,5 @@ export function detectMediaType(bytes: Uint8Array): FileMediaType | undefined {
     Object.entries(SIGNATURES[mediaType]).every(([offset, text]) => header.startsWith(text, Number(offset))),
   );
 }
+
+export const FILE_QUOTA_GIGABYTES = LIMITS.fileBytesPerChild / 1024 ** 3;

@@ -19,7 +19,7 @@ const contactSchema = z.object({
     encodeMessage("aboutMe.validation.phone"),
   ),
 });
-export type Contact = z.output<typeof contactSchema>;
+export type CallContact = z.output<typeof contactSchema>;
 
 const CONTACTS_MESSAGE = encodeMessage("aboutMe.validation.contacts", { max: ABOUT_ME_LIMITS.contacts });
 

@@ -41,17 +41,17 @@ const uploadQuerySchema = z
   });
 export type UploadQuery = z.output<typeof uploadQuerySchema>;
 
-const filePreviewSchema = z.object({
+const thumbnailResponseSchema = z.object({
   file: fileSchema,
   thumbnail: z.string().nullable().describe("A small WebP image in base64. Null for a PDF."),
 });
-export type FilePreview = z.infer<typeof filePreviewSchema>;
+export type ThumbnailResponse = z.infer<typeof thumbnailResponseSchema>;
 
 export const editableDocumentSchema = z.object({
   title: createLineField("files.fields.title", { min: 1, max: LIMITS.goalTitleMax }),
   audience: audienceSchema,
   areaKey: replaceBlank(areaKeyField.nullable(), null).describe("Kept only if `audience` is `area`."),
-  fileIds: fileIdListField.min(1, encodeMessage("files.errors.noFile")),
+  fileIds: fileIdListField,
 });
 export type DocumentFields = z.output<typeof editableDocumentSchema>;
 
@@ -111,7 +111,7 @@ export const fileEndpoints = {
     path: "/files/:id/preview",
     summary: "Returns a file's type, size and thumbnail.",
     cache: { mode: "stored", priority: -1 },
-    response: filePreviewSchema,
+    response: thumbnailResponseSchema,
   },
   deleteFile: {
     method: "DELETE",
@@ -138,7 +138,7 @@ export const fileEndpoints = {
     method: "POST",
     path: "/children/:id/documents",
     summary:
-      "Adds a document made of uploaded files. A retry with the same `id` changes nothing, and returns the document as it is now.",
+      "Adds a document with uploaded files, to which later uploads can add. A retry with the same `id` changes nothing, and returns the document as it is now.",
     body: newDocumentSchema,
     response: documentResponseSchema,
     status: 201,

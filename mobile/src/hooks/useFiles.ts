@@ -1,12 +1,15 @@
-import type { FileHolder, FilePreview } from "@inchstones/core";
+import type { FileHolder, ThumbnailResponse } from "@inchstones/core";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { sumBy, uniqBy } from "es-toolkit";
+import { useEffect } from "react";
 import { buildEndpointQuery } from "../api/queries";
 import { DisplayableError } from "../api/requestError";
+import { useDevice } from "../device/DeviceContext";
 import { getDistinctChildName } from "../format/childNames";
 import { t } from "../i18n";
 import { getCachedChildren } from "../offline/cache/cachedQueries";
 import type { NewPhoto } from "../offline/draftPhotos";
+import type { DocumentRevision } from "../offline/outbox/kinds/document";
 import { isSendable } from "../offline/outbox/outboxRecord";
 import { filterByKind } from "../offline/outbox/recordLists";
 import { useObservable } from "../utils/useObservable";
@@ -24,7 +27,7 @@ export interface ShownFile extends Partial<NewPhoto> {
   syncState?: "pending" | "refused";
 }
 
-export function useFilePreview(childId: string, file: ShownFile): UseQueryResult<FilePreview> {
+export function useFilePreview(childId: string, file: ShownFile): UseQueryResult<ThumbnailResponse> {
   const { client } = useOfflineStore();
   return useQuery({
     ...buildEndpointQuery(client, childId, "getFilePreview", { params: { id: file.id } }),
@@ -49,6 +52,24 @@ export function useHeldFiles(holder: FileHolder, fileIds: string[] = []): ShownF
   });
   const savedFiles = fileIds.filter((id) => !removedIds.includes(id)).map((id) => ({ id }));
   return uniqBy([...savedFiles, ...unsentPhotos], ({ id }) => id);
+}
+
+export interface UnsentDocument extends DocumentRevision {
+  syncState: "local" | "failed";
+}
+
+export function useUnsentDocuments(childId: string): UnsentDocument[] {
+  return useOutboxRecords("document")
+    .filter(({ revision }) => revision.childId === childId && !revision.isWithdrawal)
+    .map((record) => ({ ...record.revision, syncState: isSendable(record) ? "local" : "failed" }));
+}
+
+/** Recovers the photo of a camera that outlived the app. Call it once, after sign-in. */
+export function useInterruptedPhoto(): void {
+  const device = useDevice();
+  const { recoverInterruptedPhoto } = useOfflineStore().drafts.photos;
+  // A full device has nowhere to keep it.
+  useEffect(() => void recoverInterruptedPhoto(device).catch(() => {}), [recoverInterruptedPhoto, device]);
 }
 
 interface PhotoQueue {

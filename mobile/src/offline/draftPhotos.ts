@@ -1,8 +1,11 @@
 import { sortBy } from "es-toolkit";
 import { z } from "zod";
+import type { Device } from "../device/types";
 import type { KeyValueStorage } from "../device/types/storage";
 import type { Observable } from "../utils/observable";
 import { openRecordStore } from "./storage/recordStore";
+
+const CAMERA_DRAFT_KEY = "cameraDraftId";
 
 export interface NewPhoto {
   id: string;
@@ -27,6 +30,10 @@ export interface DraftPhotoStore {
   /** Rejects if the device is full. */
   addPhoto(draftId: string, photo: NewPhoto): Promise<void>;
   removePhoto(id: string): Promise<void>;
+  /** Stores `draftId` while `openCamera` runs, because Android may kill the app behind the camera. */
+  runWithCamera<Result>(draftId: string, openCamera: () => Promise<Result>): Promise<Result>;
+  /** After such a kill, adds the photo that was taken to its draft. */
+  recoverInterruptedPhoto(device: Pick<Device, "takeInterruptedPhoto" | "crypto">): Promise<void>;
 }
 
 export async function openDraftPhotoStore(storage: KeyValueStorage): Promise<DraftPhotoStore> {
@@ -41,13 +48,28 @@ export async function openDraftPhotoStore(storage: KeyValueStorage): Promise<Dra
     return sortBy(photos, ["position"]);
   }
 
+  function addPhoto(draftId: string, { id, base64 }: NewPhoto): Promise<void> {
+    const position = (listPhotos(draftId).at(-1)?.position ?? 0) + 1;
+    return saveRecord(id, { id, base64, draftId, position });
+  }
+
   return {
     records,
     listPhotos,
+    addPhoto,
     removePhoto: removeRecord,
-    addPhoto(draftId, { id, base64 }) {
-      const position = (listPhotos(draftId).at(-1)?.position ?? 0) + 1;
-      return saveRecord(id, { id, base64, draftId, position });
+
+    async runWithCamera(draftId, openCamera) {
+      // A full device is reported when the photo is added.
+      await storage.setItem(CAMERA_DRAFT_KEY, draftId).catch(() => {});
+      return openCamera().finally(() => storage.removeItem(CAMERA_DRAFT_KEY));
+    },
+
+    async recoverInterruptedPhoto({ takeInterruptedPhoto, crypto }) {
+      const base64 = await takeInterruptedPhoto();
+      const draftId = base64 && (await storage.getItem(CAMERA_DRAFT_KEY));
+      await storage.removeItem(CAMERA_DRAFT_KEY);
+      if (draftId) await addPhoto(draftId, { id: crypto.generateUuid(), base64 });
     },
   };
 }

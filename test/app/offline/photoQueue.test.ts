@@ -153,3 +153,65 @@ describe("a draft's photos", () => {
     expect(listPhotos()).toMatchObject(photos);
   });
 });
+
+describe("a photo that the camera took after the app was killed", () => {
+  const device = { takeInterruptedPhoto: async () => "AAAA", crypto: { generateUuid: randomUUID } };
+
+  test("joins the draft that opened the camera", async () => {
+    const phone = await signInOnNewPhone((await createFamily(server)).owner);
+    const hangForever = jest.fn(() => new Promise(() => {}));
+    void phone.getStore().drafts.photos.runWithCamera("first", hangForever);
+    await waitUntil(() => hangForever.mock.calls.length > 0);
+    await phone.restartApp();
+
+    await phone.getStore().drafts.photos.recoverInterruptedPhoto(device);
+
+    expect(phone.getStore().drafts.photos.listPhotos("first")).toMatchObject([{ base64: "AAAA" }]);
+  });
+});
+
+describe("a document that was photographed offline", () => {
+  let phone, documentId, photoId, listDocuments;
+  beforeEach(async () => {
+    const { owner, child } = await createFamily(server);
+    [phone, documentId, photoId] = [await signInOnNewPhone(owner), randomUUID(), randomUUID()];
+    listDocuments = async () =>
+      (await readSuccessBody(owner.get(`/children/${child.id}/documents`))).documents;
+    const key = { id: documentId, childId: child.id };
+    const labels = { childName: "Robin" };
+    const base64 = (await drawImage().jpeg().toBuffer()).toString("base64");
+    phone.network.transport = loseRequest;
+    await phone
+      .getOutbox()
+      .enqueueRecord({ kind: "document", revision: { ...key, title: "Plan", fileIds: [] }, labels });
+    await phone
+      .getOutbox()
+      .enqueueRecord({
+        kind: "photo",
+        revision: { id: photoId, holder: { type: "document", ...key }, base64 },
+        labels,
+      });
+    await phone.getOutbox().syncRecords();
+  });
+
+  test("outlives a restart and arrives with its photo", async () => {
+    await phone.restartApp();
+    await reconnectAndSync(phone);
+
+    expect(await listDocuments()).toMatchObject([{ title: "Plan", fileIds: [photoId] }]);
+  });
+
+  test.each([
+    ["request", loseRequest],
+    ["response", loseResponse],
+  ])("leaves nothing behind if it is discarded after a lost %s", async (_, transport) => {
+    phone.network.transport = transport;
+    await phone.getOutbox().syncRecords();
+
+    await phone.getOutbox().discardRecord(`document/${documentId}`);
+    await reconnectAndSync(phone);
+
+    expect(await listDocuments()).toEqual([]);
+    expect(phone.getQueuedRecords()).toEqual([]);
+  });
+});

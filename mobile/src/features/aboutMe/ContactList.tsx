@@ -1,4 +1,4 @@
-import { buildDialUrl, type Contact } from "@inchstones/core";
+import { buildDialUrl, type CallContact } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { ItemRow } from "../../components/ItemRow";
 import { ErrorNotice } from "../../components/Notice";
@@ -7,7 +7,7 @@ import { Section } from "../../components/Section";
 import { useDevice } from "../../device/DeviceContext";
 import { t } from "../../i18n";
 
-export function ContactList({ contacts }: { contacts: Contact[] }): ReactNode {
+export function ContactList({ contacts }: { contacts: CallContact[] }): ReactNode {
   const { openUrl } = useDevice();
   const [hasFailed, setHasFailed] = useState(false);
   if (contacts.length === 0) return null;

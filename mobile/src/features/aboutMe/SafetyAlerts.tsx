@@ -6,6 +6,7 @@ import { Icon } from "../../components/Icon";
 import { Column } from "../../components/Layout";
 import { ModalSheet } from "../../components/ModalSheet";
 import { Touchable } from "../../components/Touchable";
+import { useIsStackedLayout } from "../../components/useIsStackedLayout";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useHome } from "../../hooks/useHome";
 import { t } from "../../i18n";
@@ -18,8 +19,8 @@ function formatAlert({ label, value }: AboutMeItem<AlertField>): string {
   return t("common.labeledValue", { label, value: joinLines(value) });
 }
 
-/** At most two lines, which between them name every alert. */
-function listStripLines(alerts: AboutMeItem<AlertField>[]): string[] {
+/** At most two paragraphs, which between them name every alert. */
+function listStripTexts(alerts: AboutMeItem<AlertField>[]): string[] {
   const [first, ...others] = alerts;
   if (!first || others.length < 2) return alerts.map(formatAlert);
   return [formatAlert(first), others.map(({ label }) => label).join(" · ")];
@@ -29,25 +30,36 @@ function listStripLines(alerts: AboutMeItem<AlertField>[]): string[] {
 export function SafetyAlerts({ isBanner }: { isBanner?: boolean }): ReactNode {
   const { id, firstName } = useCurrentChild();
   const backgroundColor = usePalette().tones.danger.tint;
-  const page = useHome(id).data?.aboutMe ?? EMPTY_ABOUT_ME;
+  const { data: home, isPaused, isError } = useHome(id);
+  const page = home?.aboutMe ?? EMPTY_ABOUT_ME;
+  const isTextLarge = useIsStackedLayout();
   const [isOpen, setIsOpen] = useState(false);
   const alerts = listAlerts(page);
+  // Showing nothing would read as "no alerts".
+  if (isBanner && !home && (isPaused || isError))
+    return (
+      <AppText variant="small" tone="neutral" style={styles.banner}>
+        {t("aboutMe.safety.unavailable")}
+      </AppText>
+    );
   if (alerts.length === 0) return null;
 
   const title = t("aboutMe.safety.title", { name: firstName });
-  const lines = listStripLines(alerts);
+  const texts = listStripTexts(alerts);
+  // A banner does not scroll, so it takes half the room.
+  const lineCount = (isBanner ? 2 : 4) * (isTextLarge ? 2 : 1);
   return (
     <>
       <Touchable
-        aria-label={[title, ...alerts.map(formatAlert)].join(". ")}
+        aria-label={[title, ...alerts.map(formatAlert)].join("\n")}
         onPress={() => setIsOpen(true)}
         style={[styles.strip, isBanner && styles.banner, { backgroundColor }]}
       >
         <Icon name="warning-outline" tone="danger" />
         <Column fill gap="none">
-          {lines.map((line) => (
-            <AppText key={line} variant="smallLabel" tone="danger" numberOfLines={lines.length > 1 ? 1 : 2}>
-              {line}
+          {texts.map((text) => (
+            <AppText key={text} variant="smallLabel" tone="danger" numberOfLines={lineCount / texts.length}>
+              {text}
             </AppText>
           ))}
         </Column>

@@ -2,20 +2,18 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { IconButton } from "../../components/IconButton";
-import type { NewPhoto } from "../../hooks/useFiles";
 import { t } from "../../i18n";
-import { PhotoSourceSheet } from "./PhotoSourceSheet";
+import { PhotoSourceSheet, type PhotoSourceSheetProps } from "./PhotoSourceSheet";
 
-interface AddPhotoButtonProps {
+interface AddPhotoButtonProps extends Omit<PhotoSourceSheetProps, "onClose"> {
   label?: string;
   isIconOnly?: boolean;
-  onPicked(photo: NewPhoto): unknown;
 }
 
 export function AddPhotoButton({
   label = t("files.addPhoto"),
   isIconOnly,
-  onPicked,
+  ...sheetProps
 }: AddPhotoButtonProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const buttonProps = { label, icon: "camera-outline", onPress: () => setIsOpen(true) } as const;
@@ -26,7 +24,7 @@ export function AddPhotoButton({
       ) : (
         <ActionButton {...buttonProps} variant="plain" style={styles.button} />
       )}
-      {isOpen && <PhotoSourceSheet onPicked={onPicked} onClose={() => setIsOpen(false)} />}
+      {isOpen && <PhotoSourceSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,9 +1,5 @@
-import { buildEndpointPath, endpoints, FILE_EXTENSIONS, type FileSummary } from "@inchstones/core";
-import { Image } from "expo-image";
-import { useMemo, useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { buildRequestHeaders } from "../../api/requestHeaders";
-import { useCredentials } from "../../auth/AccountProvider";
+import { FILE_EXTENSIONS, type FileSummary } from "@inchstones/core";
+import { useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { SubmitButton } from "../../components/form/SubmitButton";
@@ -11,60 +7,13 @@ import { ModalSheet } from "../../components/ModalSheet";
 import { Notice } from "../../components/Notice";
 import { QueryStatus } from "../../components/QueryContent";
 import { useAnnouncement } from "../../components/useAnnouncement";
-import { useDevice } from "../../device/DeviceContext";
 import { buildChildFileName } from "../../format/fileNames";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDownload } from "../../hooks/useDownload";
 import { useFilePreview, type ShownFile } from "../../hooks/useFiles";
 import { t } from "../../i18n";
-import { RADII } from "../../theme";
+import { FullPhoto } from "./FullPhoto";
 import { getLocalUri } from "./Thumbnail";
-
-const MAX_HEIGHT_FRACTION = 0.62;
-
-/** Shows `localUri` until the full photo has loaded. Image caches are off, so no readable copy outlives the sheet. */
-function FullPhoto({ file, localUri }: { file: ShownFile; localUri: string | undefined }): ReactNode {
-  const { apiUrl } = useDevice();
-  const { token } = useCredentials();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
-  const [aspectRatio, setAspectRatio] = useState(1);
-  const [hasFailed, setHasFailed] = useState(false);
-  const isLocal = Boolean(file.base64) || hasFailed;
-  const uri = isLocal ? localUri : apiUrl + buildEndpointPath(endpoints.getFile, { id: file.id });
-  const source = useMemo(
-    () => ({ uri, headers: isLocal ? undefined : buildRequestHeaders(token) }),
-    [uri, isLocal, token],
-  );
-
-  return (
-    <>
-      <View
-        accessible
-        role="img"
-        aria-label={t("files.photo")}
-        style={[styles.frame, { aspectRatio, maxWidth: maxHeight * aspectRatio }]}
-      >
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Image
-            source={source}
-            placeholder={isLocal ? undefined : { uri: localUri }}
-            placeholderContentFit="cover"
-            contentFit="contain"
-            cachePolicy="none"
-            onLoad={({ source: { width, height } }) => setAspectRatio(width / height)}
-            onError={() => setHasFailed(true)}
-            style={StyleSheet.absoluteFill}
-          />
-        </View>
-      </View>
-      {hasFailed && (
-        <Notice icon="cloud-offline-outline" message={t("files.viewer.failed")}>
-          <ActionButton label={t("common.retry")} variant="plain" onPress={() => setHasFailed(false)} />
-        </Notice>
-      )}
-    </>
-  );
-}
 
 function ShareButton({ file: { id, mediaType }, name }: { file: FileSummary; name: string }): ReactNode {
   const shareDownload = useDownload();
@@ -155,7 +104,3 @@ export function FileViewer({ childId, file, title, onRemove, onClose }: FileView
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { width: "100%", alignSelf: "center", borderRadius: RADII.control, overflow: "hidden" },
-});

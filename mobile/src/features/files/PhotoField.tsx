@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
-import { useHeldFiles, usePhotoQueue } from "../../hooks/useFiles";
 import { AddPhotoButton } from "./AddPhotoButton";
 import { FileRow } from "./FileRow";
 import type { NewPhotos } from "./useNewPhotos";
@@ -14,29 +13,22 @@ interface PhotoFieldProps extends NewPhotos {
 /** A form's photos, saved and new, and the button that adds one. */
 export function PhotoField({
   holder,
-  savedFileIds,
-  photos,
+  draftId,
+  files,
+  isDirty,
   addPhoto,
-  removePhoto,
+  removeFile,
   hint,
 }: PhotoFieldProps): ReactNode {
-  const heldFiles = useHeldFiles(holder, savedFileIds);
-  const { removeFile } = usePhotoQueue();
-  const isHeld = (fileId: string): boolean => heldFiles.some(({ id }) => id === fileId);
-
   return (
     <Column gap="xs">
-      <FileRow
-        childId={holder.childId}
-        files={[...heldFiles, ...photos.filter(({ id }) => !isHeld(id))]}
-        onRemove={(id) => (isHeld(id) ? removeFile(holder, id) : removePhoto(id))}
-      />
-      {hint && photos.length > 0 && (
+      <FileRow childId={holder.childId} files={files} onRemove={removeFile} />
+      {hint && isDirty && (
         <AppText variant="small" tone="neutral">
           {hint}
         </AppText>
       )}
-      <AddPhotoButton onPicked={addPhoto} />
+      <AddPhotoButton draftId={draftId} onPicked={addPhoto} />
     </Column>
   );
 }

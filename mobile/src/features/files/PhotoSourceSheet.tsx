@@ -9,21 +9,26 @@ import { useDevice } from "../../device/DeviceContext";
 import type { PhotoSource } from "../../device/types/photoPicker";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import type { NewPhoto } from "../../hooks/useFiles";
+import { useOfflineStore } from "../../hooks/useOfflineStore";
 import { t } from "../../i18n";
 
-interface PhotoSourceSheetProps {
+export interface PhotoSourceSheetProps {
+  /** The draft that the photo is for, if its form has one. */
+  draftId?: string;
   /** If it throws, the sheet stays open and shows the error. */
   onPicked(photo: NewPhoto): unknown;
   onClose(): void;
 }
 
 /** Stays open under the picker, because iOS drops a presentation that starts during another's dismissal. */
-export function PhotoSourceSheet({ onPicked, onClose }: PhotoSourceSheetProps): ReactNode {
+export function PhotoSourceSheet({ draftId, onPicked, onClose }: PhotoSourceSheetProps): ReactNode {
   const { pickPhoto, crypto, openSystemSettings } = useDevice();
+  const { runWithCamera } = useOfflineStore().drafts.photos;
   const [isDenied, setIsDenied] = useState(false);
 
   async function pickFromSource(source: PhotoSource): Promise<void> {
-    const result = await pickPhoto(source).catch((cause: unknown) => {
+    const picking = draftId ? runWithCamera(draftId, () => pickPhoto(source)) : pickPhoto(source);
+    const result = await picking.catch((cause: unknown) => {
       throw new DisplayableError(t("files.errors.badPhoto"), { cause });
     });
     setIsDenied(result.status === "denied");

@@ -1,5 +1,4 @@
-import type { FilePreview } from "@inchstones/core";
-import { Image } from "expo-image";
+import type { ThumbnailResponse } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
@@ -7,9 +6,13 @@ import { Icon, IconTile } from "../../components/Icon";
 import { useFilePreview, type ShownFile } from "../../hooks/useFiles";
 import { t } from "../../i18n";
 import { RADII, SPACE, usePalette } from "../../theme";
+import { PrivateImage } from "./PrivateImage";
 
 /** The best picture of `file` that is on the phone. */
-export function getLocalUri({ base64 }: ShownFile, preview: FilePreview | undefined): string | undefined {
+export function getLocalUri(
+  { base64 }: ShownFile,
+  preview: ThumbnailResponse | undefined,
+): string | undefined {
   if (base64) return `data:image/jpeg;base64,${base64}`;
   return preview?.thumbnail ? `data:image/webp;base64,${preview.thumbnail}` : undefined;
 }
@@ -51,11 +54,7 @@ export function Thumbnail({
 
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor }]}>
-      {uri ? (
-        <Image source={{ uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
-      ) : (
-        (fallback ?? icon)
-      )}
+      {uri ? <PrivateImage source={{ uri }} /> : (fallback ?? icon)}
       {file.syncState && (
         <View style={styles.badge}>
           <IconTile

@@ -1,7 +1,8 @@
 import { LIMITS, type FileHolder } from "@inchstones/core";
+import { uniqBy } from "es-toolkit";
 import { useState } from "react";
 import { DisplayableError } from "../../api/requestError";
-import { useHeldFiles, usePhotoQueue, type NewPhoto } from "../../hooks/useFiles";
+import { useHeldFiles, usePhotoQueue, type NewPhoto, type ShownFile } from "../../hooks/useFiles";
 import { useOfflineStore } from "../../hooks/useOfflineStore";
 import { t } from "../../i18n";
 import { useObservable } from "../../utils/useObservable";
@@ -15,8 +16,12 @@ interface PhotoList {
 /** The photos that were added in the form of `holder`. */
 export interface NewPhotos extends PhotoList {
   holder: FileHolder;
-  savedFileIds: string[] | undefined;
+  draftId?: string;
+  /** The holder's files, and then `photos`. */
+  files: ShownFile[];
   isDirty: boolean;
+  /** Removes one of `files` at once. */
+  removeFile(id: string): Promise<unknown>;
   /** Queues the photos. Call it once the text is saved or queued, so that they follow it. */
   savePhotos(): Promise<void>;
 }
@@ -26,21 +31,28 @@ export function requireFileSlot(fileCount: number): void {
     throw new DisplayableError(t("files.errors.tooMany", { max: LIMITS.filesPerRecord }));
 }
 
-function usePhotoList(holder: FileHolder, savedFileIds: string[] | undefined, list: PhotoList): NewPhotos {
+function usePhotoList(
+  holder: FileHolder,
+  savedFileIds: string[] | undefined,
+  list: PhotoList,
+  onChange?: () => void,
+): NewPhotos {
   const { photos, removePhoto } = list;
-  const { requireRoom, savePhotos } = usePhotoQueue();
-  const heldCount = useHeldFiles(holder, savedFileIds).length;
+  const { requireRoom, savePhotos, removeFile } = usePhotoQueue();
+  const files = uniqBy([...useHeldFiles(holder, savedFileIds), ...photos], ({ id }) => id);
 
   return {
     ...list,
     holder,
-    savedFileIds,
+    files,
     isDirty: photos.length > 0,
+    removeFile: (id) =>
+      photos.some((photo) => photo.id === id) ? removePhoto(id).then(onChange) : removeFile(holder, id),
     savePhotos: () => savePhotos(holder, photos, removePhoto),
     async addPhoto(photo) {
-      requireFileSlot(heldCount + photos.length);
+      requireFileSlot(files.length);
       requireRoom([...photos, photo]);
-      await list.addPhoto(photo);
+      await list.addPhoto(photo).then(onChange);
     },
   };
 }
@@ -67,10 +79,10 @@ interface DraftPhotoOptions {
 export function useDraftPhotos({ draftId, holder, savedFileIds, onChange }: DraftPhotoOptions): NewPhotos {
   const store = useOfflineStore().drafts.photos;
   useObservable(store.records);
-  const newPhotos = usePhotoList(holder, savedFileIds, {
+  const list: PhotoList = {
     photos: store.listPhotos(draftId),
-    addPhoto: (photo) => store.addPhoto(draftId, photo).then(onChange),
+    addPhoto: (photo) => store.addPhoto(draftId, photo),
     removePhoto: store.removePhoto,
-  });
-  return { ...newPhotos, removePhoto: (id) => store.removePhoto(id).then(onChange) };
+  };
+  return { ...usePhotoList(holder, savedFileIds, list, onChange), draftId };
 }

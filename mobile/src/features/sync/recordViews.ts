@@ -4,7 +4,7 @@ import { t } from "../../i18n";
 import type { OutboxKindName, OutboxRecord } from "../../offline/outbox/kinds";
 import type { SessionLabels } from "../../offline/outbox/kinds/session";
 import { buildSeenMarkView } from "../activity/seenMarkView";
-import { buildPhotoView } from "../files/photoRecordView";
+import { buildDocumentView, buildPhotoView } from "../files/fileRecordViews";
 import { buildNoteView } from "../notes/noteRecordView";
 import { buildCheckInView } from "../practices/checkInView";
 import { buildVisitView } from "../schedule/visitRecordView";
@@ -108,6 +108,7 @@ const VIEW_BUILDERS: {
   session: buildSessionView,
   addendum: buildAddendumView,
   reminder: buildReminderView,
+  document: buildDocumentView,
   note: buildNoteView,
   visit: buildVisitView,
   seenMark: buildSeenMarkView,

@@ -7,7 +7,7 @@ import {
   TOPIC_FIELDS,
   type AboutMeFields,
   type AlertField,
-  type Contact,
+  type CallContact,
   type TopicField,
 } from "@inchstones/core";
 import { pick } from "es-toolkit";
@@ -41,7 +41,7 @@ function describeFields(): FieldDescriptions<AboutMeFields> {
     field,
     { label: t(`aboutMe.fields.${field}`), isMultiline: true },
   ]);
-  const formatContacts = (contacts: Contact[]): string =>
+  const formatContacts = (contacts: CallContact[]): string =>
     contacts.map(({ name, phone }) => t("common.labeledValue", { label: name, value: phone })).join("\n");
   return {
     ...Object.fromEntries(textEntries),

@@ -10,6 +10,7 @@ import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { OptionRow } from "../../components/form/OptionRow";
 import { IconTile } from "../../components/Icon";
+import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Layout";
 import { Page } from "../../components/Page";
 import { Panel } from "../../components/Panel";
@@ -72,12 +73,16 @@ function PageSections({ page }: { page: AboutMe }): ReactNode {
   );
 }
 
-function ChildNotesSection(): ReactNode {
+function ChildNotesSection({ children }: { children: ReactNode }): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, notes } = useCurrentChild();
   const editButton = usePermission("manageCircle") && (
     <ActionButton
-      label={t("aboutMe.notes.edit")}
+      label={t("common.edit")}
+      accessibilityLabel={t("common.labeledValue", {
+        label: t("common.edit"),
+        value: t("aboutMe.notes.title"),
+      })}
       variant="plain"
       onPress={() => navigation.navigate("EditChild", { childId })}
     />
@@ -87,56 +92,53 @@ function ChildNotesSection(): ReactNode {
       <Panel>
         <AppText>{notes}</AppText>
       </Panel>
+      {children}
     </Section>
   );
 }
 
-function PageOutput({ page }: { page: AboutMeFields }): ReactNode {
-  const child = useCurrentChild();
-  const [notesChoice, setNotesChoice] = useState<boolean>();
-  const hasRoom = hasRoomForNotes({ child, page, notes: child.notes });
-  const includesNotes = notesChoice ?? hasRoom;
-  return (
-    <>
-      {child.notes ? (
-        <OptionRow
-          role="checkbox"
-          label={t("aboutMe.notes.include")}
-          hint={hasRoom ? undefined : t("aboutMe.notes.tooLong")}
-          isChecked={includesNotes}
-          onPress={() => setNotesChoice(!includesNotes)}
-        />
-      ) : null}
-      <PrintActions
-        fileSuffix="about-me.pdf"
-        renderHtml={() => renderAboutMeHtml({ child, page, notes: includesNotes ? child.notes : "" })}
-      />
-    </>
-  );
-}
-
 export function AboutMeScreen({ navigation }: ScreenProps<"AboutMe">): ReactNode {
-  const { id: childId, firstName, notes, membership } = useCurrentChild();
+  const child = useCurrentChild();
+  const { id: childId, firstName, notes, membership } = child;
   const refreshData = useRefresh(childId);
   const query = useHome(childId);
   const isLoaded = query.data !== undefined;
   const stored = query.data?.aboutMe;
   const page = stored && hasContent(stored) ? stored : undefined;
   const canEdit = isParent(membership);
+  const [notesChoice, setNotesChoice] = useState<boolean>();
+  const printedPage = { child, page: page ?? EMPTY_ABOUT_ME, notes };
+  const hasRoom = hasRoomForNotes(printedPage);
+  const includesNotes = notesChoice ?? hasRoom;
+  const renderHtml = (): string => renderAboutMeHtml({ ...printedPage, notes: includesNotes ? notes : "" });
   const openEditor = (): void => navigation.navigate("AboutMeEditor", { childId });
 
   return (
     <Page
       title={t("aboutMe.title")}
       titleAction={
-        canEdit && page && <ActionButton label={t("common.edit")} variant="plain" onPress={openEditor} />
+        canEdit && page && <IconButton label={t("common.edit")} icon="create-outline" onPress={openEditor} />
       }
-      footer={isLoaded && (page || notes) ? <PageOutput page={page ?? EMPTY_ABOUT_ME} /> : undefined}
+      footer={
+        isLoaded && (page || notes) ? (
+          <PrintActions fileSuffix="about-me.pdf" renderHtml={renderHtml} />
+        ) : undefined
+      }
       onRefresh={refreshData}
     >
       {!isLoaded && <QueryStatus query={query} />}
       {page && <PageSections page={page} />}
-      {notes ? <ChildNotesSection /> : null}
+      {notes ? (
+        <ChildNotesSection>
+          <OptionRow
+            role="checkbox"
+            label={t("aboutMe.notes.include")}
+            hint={hasRoom ? undefined : t("aboutMe.notes.tooLong")}
+            isChecked={includesNotes}
+            onPress={() => setNotesChoice(!includesNotes)}
+          />
+        </ChildNotesSection>
+      ) : null}
       {isLoaded && !page && (
         <StatusMessage
           icon="happy-outline"

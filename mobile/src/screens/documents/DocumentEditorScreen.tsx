@@ -1,5 +1,5 @@
 import { editableDocumentSchema, type ChildDocument, type DocumentFields } from "@inchstones/core";
-import { isEqual, pick } from "es-toolkit";
+import { pick } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { FormInput } from "../../components/form/FormFields";
@@ -8,12 +8,14 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { useDevice } from "../../device/DeviceContext";
+import { useNewPhotos } from "../../features/files/useNewPhotos";
 import { AudiencePicker } from "../../features/notes/AudiencePicker";
 import { formatAudience } from "../../features/notes/noteText";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { useOutbox } from "../../hooks/useOutbox";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
@@ -30,13 +32,13 @@ function getFields(document: DocumentFields): DocumentFields {
 
 function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
   const navigation = useAppNavigation();
-  const childId = useCurrentChild().id;
+  const { id: childId, firstName: childName } = useCurrentChild();
   const areas = useCareAreas();
   const { crypto } = useDevice();
   const [id] = useState(() => document?.id ?? crypto.generateUuid());
   // Edits are compared with the document as the form first showed it, not with a later refetch.
   const [original] = useState(() => getFields(document ?? NEW_DOCUMENT));
-  const createDocument = useEndpointMutation(childId, "createDocument");
+  const { enqueueRecord } = useOutbox();
   const updateDocument = useEndpointMutation(childId, "updateDocument");
   const saveChanges = useSaveChanges<DocumentFields>({
     title: { label: t("files.documents.titleLabel") },
@@ -58,29 +60,28 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
   });
   const { form, submission } = useSchemaForm(editableDocumentSchema, original, saveDocument);
   const { audience, areaKey, fileIds } = useWatch({ control: form.control }) as DocumentFields;
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const newPhotos = useNewPhotos({ type: "document", id, childId }, fileIds);
+  const disableGuard = useDiscardGuard(form.formState.isDirty || newPhotos.isDirty);
+  const hasNoFile = newPhotos.files.length === 0;
 
   async function saveDocument(values: DocumentFields): Promise<void> {
-    // After a lost response, the server returns the first attempt's values, which `values` may have corrected.
-    const stored = document
-      ? original
-      : getFields(
-          (await createDocument.mutateAsync({ params: { id: childId }, body: { ...values, id } })).document,
-        );
-    if (!isEqual(stored, values))
+    if (hasNoFile) return;
+    if (document)
       await saveChanges({
-        original: stored,
+        original,
         values,
         sendChanges: (body) => updateDocument.mutateAsync({ params: { id }, body }),
       });
+    else
+      await enqueueRecord({ kind: "document", revision: { ...values, id, childId }, labels: { childName } });
+    await newPhotos.savePhotos();
     disableGuard();
     navigation.goBack();
   }
 
-  function addFile(fileId: string, fileName?: string): void {
+  function addFile(fileId: string, fileName: string): void {
     form.setValue("fileIds", [...form.getValues("fileIds"), fileId], AS_EDIT);
-    if (fileName && !form.getValues("title"))
-      form.setValue("title", fileName.replace(/\.pdf$/i, ""), AS_EDIT);
+    if (!form.getValues("title")) form.setValue("title", fileName.replace(/\.pdf$/i, ""), AS_EDIT);
   }
 
   return (
@@ -101,8 +102,13 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
     >
       <DocumentFilesField
         fileIds={fileIds}
-        error={form.formState.errors.fileIds?.message}
-        onAdd={addFile}
+        newPhotos={newPhotos}
+        error={
+          form.formState.isSubmitted && hasNoFile
+            ? t("files.errors.noFile")
+            : form.formState.errors.fileIds?.message
+        }
+        onUpload={addFile}
         onRemove={(removedId) =>
           form.setValue(
             "fileIds",

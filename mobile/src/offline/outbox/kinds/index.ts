@@ -2,6 +2,7 @@ import { z } from "zod";
 import { deliveryStateSchema, type OutboxKind } from "../outboxRecord";
 import { addendumKind } from "./addendum";
 import { checkInKind } from "./checkIn";
+import { documentKind } from "./document";
 import { noteKind } from "./note";
 import { openingKind } from "./opening";
 import { photoKind } from "./photo";
@@ -15,6 +16,7 @@ export const OUTBOX_KINDS = {
   session: sessionKind,
   addendum: addendumKind,
   reminder: reminderKind,
+  document: documentKind,
   note: noteKind,
   visit: visitKind,
   seenMark: seenMarkKind,
