@@ -25,7 +25,6 @@ export const ChartSeries = memo(function ChartSeries({ geometry, tone }: ChartSe
       color,
       thickness: seriesWidth,
       strokeDashArray: style.dashes,
-      hideDataPoints: pointRadius === 0,
       dataPointsShape: style.shape,
       dataPointsColor: color,
       dataPointsRadius: pointRadius,

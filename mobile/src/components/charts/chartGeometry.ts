@@ -43,7 +43,6 @@ export interface ChartGeometry extends ChartSize {
   series: PlottedSeries[];
   /** The points of every series. */
   points: PlottedPoint[];
-  /** Zero for a line without markers. */
   pointRadius: number;
   seriesWidth: number;
 }
@@ -51,8 +50,6 @@ export interface ChartGeometry extends ChartSize {
 const MAX_SPARSE_POINTS = 24;
 const SPARSE_SERIES_SIZES = { pointRadius: 4, seriesWidth: 2 };
 const DENSE_SERIES_SIZES = { pointRadius: 2.5, seriesWidth: 1.25 };
-/** Markers would suggest that a thinned line shows every entry, and each is a native view. */
-const THINNED_SERIES_SIZES = { pointRadius: 0, seriesWidth: 1.5 };
 
 function listSeriesSegments({ points }: PlottedSeries): LineSegment[] {
   return points.map((point, index) => {
@@ -110,9 +107,6 @@ export function buildChartGeometry(
     [...lines.filter(({ kind }) => kind !== "grid"), ...series.flatMap(listSeriesSegments)],
     size,
   );
-  // Several lines keep their markers, whose shapes tell them apart.
-  const isThinnedLine = series.length === 1 && points.length < progress.entryCount;
-  const denseSizes = isThinnedLine ? THINNED_SERIES_SIZES : DENSE_SERIES_SIZES;
-  const seriesSizes = points.length <= MAX_SPARSE_POINTS ? SPARSE_SERIES_SIZES : denseSizes;
+  const seriesSizes = points.length <= MAX_SPARSE_POINTS ? SPARSE_SERIES_SIZES : DENSE_SERIES_SIZES;
   return { ...size, ...seriesSizes, lines, labels, series, points };
 }

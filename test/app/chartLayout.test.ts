@@ -1,0 +1,24 @@
+import { buildChartGeometry } from "../../mobile/src/components/charts/chartGeometry";
+import { buildGoal, buildPoints, calculateProgress } from "../support/progress";
+
+function buildGeometry(goal, points) {
+  const period = { from: null, to: "2026-03-31" };
+  return buildChartGeometry(
+    { goal, progress: calculateProgress(goal, points), period, timeZone: "UTC" },
+    { width: 320, height: 210, fontSize: 12 },
+  );
+}
+
+test("two changes of target a day apart are both labelled", () => {
+  const levels = { baseline: 20, previousBaseline: 20 };
+  const history = [
+    { ...levels, changedAt: "2026-03-10T10:00:00.000Z", previousTarget: 60, target: 70 },
+    { ...levels, changedAt: "2026-03-11T10:00:00.000Z", previousTarget: 70, target: 80 },
+  ];
+
+  const { labels } = buildGeometry(buildGoal({ history }), buildPoints([30, 40, 60]));
+
+  expect(labels.map(({ text }) => text)).toEqual(
+    expect.arrayContaining(["Target was 60%", "Target was 70%"]),
+  );
+});
