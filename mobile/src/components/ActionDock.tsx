@@ -4,6 +4,7 @@ import { MAX_BAR_FONT_SCALE, SIZES, SPACE } from "../theme";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
 import { MaxFontScaleContext } from "./AppText";
 import { Row } from "./Layout";
+import { useIsStackedLayout } from "./useIsStackedLayout";
 
 const MAX_DOCK_WIDTH = 480;
 
@@ -17,10 +18,18 @@ export interface ActionDockProps {
 }
 
 export function ActionDock({ addAction, secondaryAction }: ActionDockProps): ReactNode {
+  // Beside a second action, large text needs the icon's room.
+  const isIconHidden = useIsStackedLayout() && Boolean(secondaryAction);
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <Row style={styles.dock}>
-        {addAction && <ActionButton icon="add" {...addAction} style={[styles.button, styles.main]} />}
+        {addAction && (
+          <ActionButton
+            {...addAction}
+            icon={isIconHidden ? undefined : (addAction.icon ?? "add")}
+            style={[styles.button, styles.main]}
+          />
+        )}
         {secondaryAction && (
           <ActionButton
             {...secondaryAction}

@@ -7,6 +7,7 @@ import { IconTile } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Panel } from "./Panel";
 import { UnreadBadge } from "./UnreadBadge";
+import { useIsStackedLayout } from "./useIsStackedLayout";
 
 const MIN_TILE_WIDTH = 88;
 /** The width of a shortcut and its gap. */
@@ -51,13 +52,15 @@ export interface Shortcut {
 }
 
 function ShortcutTile({ label, icon, tone, unreadCount = 0, onPress }: Shortcut): ReactNode {
+  // With large text the tiles take several rows, so each is kept to one line.
+  const isCompact = useIsStackedLayout();
   return (
-    <Panel onPress={onPress} style={styles.shortcut}>
-      <IconTile name={icon} tone={tone} size={36} />
+    <Panel onPress={onPress} style={[styles.shortcut, isCompact && styles.compactShortcut]}>
+      {!isCompact && <IconTile name={icon} tone={tone} size={36} />}
       <AppText variant="small" style={styles.shortcutLabel}>
         {label}
       </AppText>
-      <UnreadBadge count={unreadCount} style={styles.badge} />
+      <UnreadBadge count={unreadCount} style={!isCompact && styles.badge} />
     </Panel>
   );
 }
@@ -85,6 +88,12 @@ const styles = StyleSheet.create({
   metric: { gap: 0, padding: SPACE.md },
   shortcutGap: { gap: 6 },
   shortcut: { flex: 1, alignItems: "center", gap: SPACE.xs, paddingVertical: SPACE.sm, paddingHorizontal: 0 },
+  compactShortcut: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "center",
+  },
   badge: { position: "absolute", top: SPACE.xs, right: SPACE.xs },
   shortcutLabel: { textAlign: "center" },
 });

@@ -100,12 +100,13 @@ export function FormCheckbox<Values extends FieldValues, Output>({
   );
 }
 
-/** An optional plain date. */
+/** A plain date, which can be cleared unless it `isRequired`. */
 export function FormDate<Values extends FieldValues, Output>({
   control,
   name,
+  isRequired,
   ...props
-}: BoundFieldProps<Values, Output>): ReactNode {
+}: BoundFieldProps<Values, Output> & { isRequired?: boolean }): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <DateTimeField
@@ -113,7 +114,7 @@ export function FormDate<Values extends FieldValues, Output>({
       mode="date"
       value={field.value ?? null}
       onChange={field.onChange}
-      onClear={() => field.onChange(null)}
+      onClear={isRequired ? undefined : () => field.onChange(null)}
       error={fieldState.error?.message}
     />
   );

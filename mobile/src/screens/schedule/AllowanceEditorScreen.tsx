@@ -113,8 +113,8 @@ function AllowanceForm({ subject, providers, allowance }: AllowanceFormProps): R
         hint={t("allowances.fields.hoursHint")}
         inputMode="decimal"
       />
-      <FormDate control={control} name="from" label={t("schedule.fields.firstDay")} />
-      <FormDate control={control} name="to" label={t("schedule.fields.lastDay")} />
+      <FormDate isRequired control={control} name="from" label={t("schedule.fields.firstDay")} />
+      <FormDate isRequired control={control} name="to" label={t("schedule.fields.lastDay")} />
       <PayeeField control={control} providers={providers} isOrgOwned={isOrgOwned} />
       {original && (
         <DeleteButton
