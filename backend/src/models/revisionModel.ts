@@ -14,7 +14,9 @@ function buildRevisionsSql(readers: { childId: string; audienceKeys: string[] }[
   return sql`
     select left(encode(sha256(convert_to(reader::text || array(
       select (id, write_count) from revision_counters
-      where child_id = (reader->>'childId')::uuid and reader->'audienceKeys' ? audience_key order by id
+      where child_id = (reader->>'childId')::uuid 
+        and reader->'audienceKeys' ?| string_to_array(audience_key, chr(10))
+      order by id
     )::text, 'utf8')), 'hex'), 20) as revision
     from jsonb_array_elements(${JSON.stringify(readers)}) with ordinality as readers (reader, index) order by index`;
 }

@@ -17,15 +17,26 @@ export interface SessionWrite extends VersionedSession {
   childFingerprint: string;
 }
 
-function buildSentRow(
-  cipher: RecordCipher,
-  { whatHappened, nextSteps, entryNotesByGoalId, authorName, entries, ...columns }: SessionWrite,
-): object {
+function buildSentRow(cipher: RecordCipher, write: SessionWrite): object {
+  const { id, whatHappened, nextSteps, entryNotesByGoalId } = write;
   const content: SessionContent = { whatHappened, nextSteps, entryNotesByGoalId };
   return {
-    ...columns,
+    id,
+    childId: write.childId,
+    childFingerprint: write.childFingerprint,
+    authorId: write.authorId,
+    orgId: write.orgId,
+    groupId: write.groupId,
+    startedAt: write.startedAt,
+    durationMin: write.durationMin,
+    locationType: write.locationType,
+    rating: write.rating,
+    revisionHashes: write.revisionHashes,
+    lockedAt: write.lockedAt,
+    createdAt: write.createdAt,
+    updatedAt: write.updatedAt,
     hasNextSteps: nextSteps !== "",
-    ciphertextBase64: cipher.encryptContent(sessions, columns.id, content).toString("base64"),
+    ciphertextBase64: cipher.encryptContent(sessions, id, content).toString("base64"),
   };
 }
 

@@ -14,6 +14,7 @@ export const revisionCounters = pgTable(
     childId: uuid()
       .notNull()
       .references(() => children.id, { onDelete: "cascade" }),
+    /** A session's audiences share one counter, with a key on each line, so that a save updates one row. */
     audienceKey: text().notNull(),
     writeCount: bigint({ mode: "number" }).notNull().default(1),
   },

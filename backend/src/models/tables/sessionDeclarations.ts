@@ -13,10 +13,11 @@ import type {
 
 const EPOCH = new Date(0).toISOString();
 
-/** The child and each audience of the session `s`: its author, and those who can see an area of its entries. */
+/** The child and the audiences of the session `s`: its author, and those who can see an area of its entries. */
 const SESSION_AUDIENCES_SQL = `
-  select s.child_id, unnest(array['allAreas', 'user:' || s.author_id] || array(
-    select (select 'area:' || area_key from goals where id = goal_id) from goal_entries where session_id = s.id))`;
+  select s.child_id, array_to_string(array['allAreas', 'user:' || s.author_id] || array(
+    select distinct (select 'area:' || area_key from goals where id = goal_id) from goal_entries
+    where session_id = s.id order by 1), chr(10))`;
 
 export const sessionsDeclaration: TableDeclaration<typeof sessions, SessionContent> = {
   scope: { audiencesSql: `${SESSION_AUDIENCES_SQL} from changed s` },
