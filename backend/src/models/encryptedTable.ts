@@ -1,7 +1,10 @@
-import { eq, getTableColumns, type SQL } from "drizzle-orm";
+import { eq, getTableColumns, getTableName, sql, type SQL } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
 import type { LockStrength, PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { memoize } from "es-toolkit";
 import type { Database } from "./database";
 import { isPlaceholderContent } from "./placeholderContent";
+import type { EncryptedRow } from "./recordCipher";
 
 export type TableWithId = PgTable & { id: PgColumn };
 export type TableWithCiphertext = TableWithId & { ciphertext: PgColumn };
@@ -23,16 +26,34 @@ export interface EncryptedTable<Row> {
   saveRecord(record: Row): Promise<void>;
 }
 
+/** Drizzle's select builder works the column list out for each query, which costs more than the query. */
+const getSelectSql = memoize((table: TableWithId): SQL => {
+  const columns = Object.entries(getTableColumns(table)).map(
+    ([name, column]) => `"${toSnakeCase(column.name)}" as "${name}"`,
+  );
+  return sql.raw(`select ${columns.join(", ")} from "${getTableName(table)}"`);
+});
+
 export function createEncryptedTable<Row extends { id: string }>(
   { orm, cipher }: Database,
   table: TableWithId,
 ): EncryptedTable<Row> {
   const isEncrypted = "ciphertext" in table;
 
-  function decryptRow(row: object): Row {
-    if (!isEncrypted) return row as Row;
-    const { ciphertext, ...columns } = row as { id: string; ciphertext: Buffer };
-    return { ...columns, ...cipher.decryptContent<Row>(table, { id: columns.id, ciphertext }) };
+  function readRow(row: Record<string, unknown> & EncryptedRow): Row {
+    const record: Record<string, unknown> = {};
+    for (const [name, column] of Object.entries(getTableColumns(table))) {
+      if (name !== "ciphertext")
+        record[name] = row[name] === null ? null : column.mapFromDriverValue(row[name]);
+    }
+    return Object.assign(record, isEncrypted && cipher.decryptContent<Row>(table, row)) as Row;
+  }
+
+  async function selectRecords(condition: SQL | undefined, clausesSql: SQL): Promise<Row[]> {
+    const { rows } = await orm.execute<Record<string, unknown> & EncryptedRow>(
+      sql`${getSelectSql(table)} where ${condition ?? sql`true`} ${clausesSql}`,
+    );
+    return rows.map(readRow);
   }
 
   function splitFields(fields: object): { columns: Record<string, unknown>; content: object } {
@@ -48,16 +69,12 @@ export function createEncryptedTable<Row extends { id: string }>(
     return isEncrypted ? { ...columns, ciphertext: cipher.encryptContent(table, id, content) } : columns;
   }
 
-  async function listRecords(
+  function listRecords(
     condition: SQL | undefined,
     { orderBy = [], limit }: ListOptions = {},
   ): Promise<Row[]> {
-    const query = orm
-      .select()
-      .from(table)
-      .where(condition)
-      .orderBy(...orderBy);
-    return (await (limit === undefined ? query : query.limit(limit))).map(decryptRow);
+    const orderSql = sql`order by ${sql.join(orderBy, sql`, `)}`.if(orderBy.length > 0);
+    return selectRecords(condition, sql`${orderSql} limit ${limit ?? null}`);
   }
 
   return {
@@ -66,8 +83,7 @@ export function createEncryptedTable<Row extends { id: string }>(
     findRecord: async (condition) => (await listRecords(condition))[0],
 
     async lockRecord(condition, strength = "no key update") {
-      const [row] = await orm.select().from(table).where(condition).for(strength);
-      return row && decryptRow(row);
+      return (await selectRecords(condition, sql.raw(`for ${strength}`)))[0];
     },
 
     async insertRecord(record) {
