@@ -68,6 +68,24 @@ describeWithEachStore("session lists", (server) => {
       expect(await listRows(family.owner, family.child.id)).toMatchObject([{ whatHappened: "After" }]);
     });
 
+    test.each([
+      ["an entry", ({ entries }) => ({ voidEntryIds: [entries[0].id] }), { entries: [{ voided: true }] }],
+      ["a session", () => ({ voidSession: true }), { voided: true }],
+    ])("shows that %s that it has listed was voided", async (_name, buildVoidFields, expectedRow) => {
+      const family = await createFamily(server);
+      const session = await logSession(family.owner, family.child.id, {
+        startedAt: buildInstant(-200 * HOUR_MS),
+        entries: [buildEntry(family.goal.id, 50)],
+      });
+      await listRows(family.owner, family.child.id);
+
+      await family.owner
+        .post(`/sessions/${session.id}/addenda`, { body: "A correction", ...buildVoidFields(session) })
+        .expect(201);
+
+      expect(await listRows(family.owner, family.child.id)).toMatchObject([expectedRow]);
+    });
+
     test("cuts the text between characters", async () => {
       const family = await createFamily(server);
       await logSession(family.owner, family.child.id, { whatHappened: `a${"🙂".repeat(200)}` });

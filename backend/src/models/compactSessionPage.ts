@@ -1,88 +1,88 @@
-import type { EntrySummary, LocationType, StepResult, Trials } from "@inchstones/core";
+import { getEntryTrials, type CompactSession } from "@inchstones/core";
 import { sql, type SQL } from "drizzle-orm";
 import { mapValues } from "es-toolkit";
 import { LRUCache } from "lru-cache";
 import type { BoundedPage } from "./boundedPage";
 import type { Database } from "./database";
 import { runPreparedQuery } from "./preparedQuery";
-import type { RecordCipher } from "./recordCipher";
-import { createAuthorNameReader, formatInstantSql, type StoredSession } from "./sessionRows";
-import { sessions, type SessionContent } from "./tables/sessions";
+import {
+  createAuthorNameReader,
+  createSessionRowReader,
+  SESSION_COLUMNS,
+  type SessionRow,
+  type StoredSession,
+} from "./sessionRows";
 
 /** In UTF-16 code units. A row shows two lines, which hold fewer. */
 const MAX_PREVIEW_LENGTH = 160;
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
-const MAX_CACHED_PREVIEWS = 20_000;
 
-type Preview = Pick<StoredSession, "whatHappened" | "unreadable">;
+const MAX_CACHE_BYTES = 20_000_000;
+const ESTIMATED_SESSION_BYTES = 700;
+const ESTIMATED_ENTRY_BYTES = 130;
 
 /** The part of a StoredSession that a row of the list needs, with only the start of `whatHappened`. */
 export interface StoredCompactSession
   extends
-    Preview,
-    Pick<
-      StoredSession,
-      "id" | "authorId" | "authorName" | "startedAt" | "durationMin" | "locationType" | "voided"
-    > {
-  entries: Pick<EntrySummary, "goalId" | "value" | "trials" | "voided" | "stepResults">[];
+    Pick<StoredSession, "whatHappened">,
+    Omit<CompactSession, "whatHappened" | "authorName" | "entryCount"> {}
+
+export interface CompactPage extends BoundedPage<StoredCompactSession> {
+  /** Has no purged author. */
+  authorNamesById: Record<string, string>;
 }
 
-type SessionTuple = [
-  authenticationTag: string,
-  ciphertextHex: string | null,
-  id: string,
-  authorId: string | null,
-  startedAt: string,
-  durationMin: number,
-  locationType: LocationType,
-  voided: boolean,
-  entries: [
-    goalId: string,
-    value: number,
-    trials: Trials | null,
-    voided: boolean,
-    stepResults: StepResult[] | null,
-  ][],
-];
-
 interface PageRow {
-  tuples: SessionTuple[];
+  versions: [id: string, version: string][];
   authorCiphertextsHex: Record<string, string>;
   hasMore: boolean;
 }
 
 /**
- * Decryption is the largest cost of a page. The key is the ciphertext's authentication tag, which every edit
- * replaces, so no value can be stale.
+ * Changes whenever the StoredCompactSession of the relation `s` does. An edit replaces the ciphertext's
+ * authentication tag. A purged author, a voided session or entry, and a deleted goal leave the ciphertext as it is.
  */
-const previewsByTag = new LRUCache<string, Preview>({ max: MAX_CACHED_PREVIEWS });
+const VERSION_SQL = sql.raw(`concat(
+  encode(substr(s.ciphertext, length(s.ciphertext) - 15), 'base64'), s.author_id is null, s.voided,
+  (select (count(*), count(*) filter (where voided)) from goal_entries where session_id = s.id))`);
 
-export function buildPreviewText(text: string): string {
+/** Decryption and the entries are most of a page's cost, and a new session leaves its other rows as they were. */
+const sessionsByVersion = new LRUCache<string, StoredCompactSession>({
+  maxSize: MAX_CACHE_BYTES,
+  sizeCalculation: ({ entries }) => ESTIMATED_SESSION_BYTES + entries.length * ESTIMATED_ENTRY_BYTES,
+});
+
+function buildPreviewText(text: string): string {
   if (text.length <= MAX_PREVIEW_LENGTH) return text;
   // Unlike concatenation, `join` copies the slice, so the cache does not keep the whole text in memory.
   return [text.slice(0, MAX_PREVIEW_LENGTH).replace(TRAILING_HIGH_SURROGATE, ""), "..."].join("");
 }
 
-function decryptPreview(cipher: RecordCipher, [tag, ciphertextHex, id]: SessionTuple): Preview {
-  const ciphertext = Buffer.from(ciphertextHex ?? "", "hex");
-  const { whatHappened, unreadable } = cipher.decryptContent<SessionContent>(sessions, { id, ciphertext });
-  const preview = { whatHappened: buildPreviewText(whatHappened), unreadable };
-  if (!unreadable) previewsByTag.set(tag, preview);
-  return preview;
+export function buildCompactSession(session: StoredSession): StoredCompactSession {
+  return {
+    id: session.id,
+    authorId: session.authorId,
+    startedAt: session.startedAt,
+    durationMin: session.durationMin,
+    locationType: session.locationType,
+    voided: session.voided,
+    unreadable: session.unreadable,
+    whatHappened: buildPreviewText(session.whatHappened),
+    entries: session.entries.map((entry) => ({
+      goalId: entry.goalId,
+      value: entry.value,
+      trials: getEntryTrials(entry),
+      voided: entry.voided,
+    })),
+  };
 }
 
 // One JSON value, which pg parses faster than rows and columns.
-async function queryPage(database: Database, pageSql: SQL, ciphertextSql: SQL): Promise<PageRow> {
+async function queryPage(database: Database, pageSql: SQL): Promise<PageRow> {
   const [row] = await runPreparedQuery<PageRow>(
     database,
-    sql`with s as ${pageSql}
-    select coalesce(json_agg(json_build_array(
-        encode(substr(ciphertext, length(ciphertext) - 15), 'base64'), ${ciphertextSql}, id, author_id,
-        ${sql.raw(formatInstantSql("started_at"))}, duration_min, location_type, voided,
-        array(
-          select json_build_array(goal_id, value, trials, voided, step_results) from goal_entries
-          where session_id = s.id order by position)
-      ) order by row_number), '[]') as tuples,
+    sql`with s as (select id, author_id, row_number, "hasNext", ${VERSION_SQL} as version from ${pageSql} as s)
+    select coalesce(json_agg(array[id::text, version] order by row_number), '[]') as versions,
       (select coalesce(json_object_agg(id, encode(ciphertext, 'hex')), '{}') from users
         where id = any(array(select distinct author_id from s))) as "authorCiphertextsHex",
       coalesce(bool_and("hasNext"), false) as "hasMore"
@@ -91,50 +91,43 @@ async function queryPage(database: Database, pageSql: SQL, ciphertextSql: SQL): 
   return row!;
 }
 
-function readPage(
-  cipher: RecordCipher,
-  { tuples, authorCiphertextsHex, hasMore }: PageRow,
-  previews: Preview[],
-): BoundedPage<StoredCompactSession> {
-  const readAuthorName = createAuthorNameReader(cipher);
-  const authorCiphertexts = mapValues(authorCiphertextsHex, (hex) => Buffer.from(hex, "hex"));
-  const items = tuples.map(
-    ([, , id, authorId, startedAt, durationMin, locationType, voided, entries], index) => ({
-      id,
-      authorId,
-      authorName: readAuthorName({ authorId, authorCiphertext: authorCiphertexts[authorId ?? ""] ?? null }),
-      startedAt,
-      durationMin,
-      locationType,
-      voided,
-      whatHappened: previews[index]!.whatHappened,
-      unreadable: previews[index]!.unreadable,
-      entries: entries.map(([goalId, value, trials, voided, stepResults]) => ({
-        goalId,
-        value,
-        trials,
-        voided,
-        stepResults: stepResults ?? undefined,
-      })),
-    }),
+/** Reads the version again, because the session may have changed since its page was read. */
+async function loadAndCacheSessions(database: Database, ids: string[]): Promise<StoredCompactSession[]> {
+  if (ids.length === 0) return [];
+  const rows = await runPreparedQuery<SessionRow & { version: string }>(
+    database,
+    sql`select ${SESSION_COLUMNS}, ${VERSION_SQL} as version from sessions s
+      where s.id = any((select ${sql.param(ids)}::uuid[])::uuid[])`,
   );
-  return { items, hasMore };
+  const readSessionRow = createSessionRowReader(database.cipher);
+  return rows.map((row) => {
+    const session = buildCompactSession(readSessionRow(row));
+    if (!session.unreadable) sessionsByVersion.set(row.version, session);
+    return session;
+  });
 }
 
 /** `pageSql` is a bounded page of sessions. */
-export async function loadCompactPage(
-  database: Database,
-  pageSql: SQL,
-): Promise<BoundedPage<StoredCompactSession>> {
-  const { cipher } = database;
-  const page = await queryPage(database, pageSql, sql`null`);
-  const cachedPreviews = page.tuples.map(([tag]) => previewsByTag.get(tag));
-  if (cachedPreviews.every((preview) => preview !== undefined)) return readPage(cipher, page, cachedPreviews);
+export async function loadCompactPage(database: Database, pageSql: SQL): Promise<CompactPage> {
+  const { versions, authorCiphertextsHex, hasMore } = await queryPage(database, pageSql);
+  const cachedSessions = versions.map(([id, version]) => {
+    const session = sessionsByVersion.get(version);
+    // A ciphertext that was copied to another row has the same tag.
+    return session?.id === id ? session : undefined;
+  });
+  const missingIds = versions.filter((_version, index) => !cachedSessions[index]).map(([id]) => id);
+  const loadedSessions = await loadAndCacheSessions(database, missingIds);
+  // A session was deleted meanwhile.
+  if (loadedSessions.length < missingIds.length) return loadCompactPage(database, pageSql);
 
-  // The whole page is read again, because a session's entries decide who may see that version of its text.
-  const fullPage = await queryPage(database, pageSql, sql`encode(ciphertext, 'hex')`);
-  const previews = fullPage.tuples.map(
-    (tuple) => previewsByTag.get(tuple[0]) ?? decryptPreview(cipher, tuple),
-  );
-  return readPage(cipher, fullPage, previews);
+  const readAuthorName = createAuthorNameReader(database.cipher);
+  return {
+    items: versions.map(
+      ([id], index) => cachedSessions[index] ?? loadedSessions.find((session) => session.id === id)!,
+    ),
+    hasMore,
+    authorNamesById: mapValues(authorCiphertextsHex, (hex, authorId) =>
+      readAuthorName({ authorId, authorCiphertext: Buffer.from(hex, "hex") }),
+    ),
+  };
 }

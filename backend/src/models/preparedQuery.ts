@@ -20,5 +20,7 @@ export async function runPreparedQuery<Row extends QueryResultRow>(
   options?: Pick<RetriedQuery, "skipsLockRetry">,
 ): Promise<Row[]> {
   const { sql: text, params: values } = dialect.sqlToQuery(query);
-  return (await client.query<Row>({ name: getStatementName(text), text, values, ...options })).rows;
+  const { rows } = await client.query<Row>({ name: getStatementName(text), text, values, ...options });
+  // Under load, V8 allocates pg's array in its old generation, where it would keep the rows alive long after use.
+  return rows.splice(0);
 }

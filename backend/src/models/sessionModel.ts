@@ -7,7 +7,7 @@ import {
   type BoundedRow,
   type PageBounds,
 } from "./boundedPage";
-import { loadCompactPage, type StoredCompactSession } from "./compactSessionPage";
+import { loadCompactPage, type CompactPage } from "./compactSessionPage";
 import type { Database } from "./database";
 import { runPreparedQuery } from "./preparedQuery";
 import { createSessionAggregateModel, type SessionAggregateModel } from "./sessionAggregateModel";
@@ -38,10 +38,7 @@ export interface SessionModel extends SessionAggregateModel, SessionVersionModel
   findSession(id: string): Promise<VersionedSession | undefined>;
   /** Newest first, voided sessions included. */
   listSessions(selection: SessionSelection, page: SessionPageRequest): Promise<BoundedPage<StoredSession>>;
-  listCompactSessions(
-    selection: SessionSelection,
-    page: SessionPageRequest,
-  ): Promise<BoundedPage<StoredCompactSession>>;
+  listCompactSessions(selection: SessionSelection, page: SessionPageRequest): Promise<CompactPage>;
   /** The authors of the selected sessions, except purged ones, in no particular order. */
   listAuthors(selection: SessionSelection): Promise<SessionAuthor[]>;
   /** Replaces `userId` with `formerAuthorKey` in all of that user's sessions and their entries. */

@@ -30,23 +30,21 @@ const NIL_UUID = "00000000-0000-0000-0000-000000000000";
 const SESSION_TABLE = { id: sql`id`, voided: sql`voided` };
 const ENTRY_TABLE = { id: sql`session_id`, voided: sql`session_voided` };
 
+/** With a plain parameter, PostgreSQL plans the statement again for each request. */
+function buildLimitSql(limit: number | undefined): SQL {
+  return sql`limit (select ${limit ?? null}::int)`;
+}
+
 /** The last conditions, the order and the limit of one index scan. */
 function buildScanSql({ id, voided }: typeof SESSION_TABLE, search: SessionSearch): SQL {
-  const {
-    authorId,
-    from = "-infinity",
-    to = "infinity",
-    beforeId = NIL_UUID,
-    skipsVoided,
-    limit = null,
-  } = search;
+  const { authorId, from = "-infinity", to = "infinity", beforeId = NIL_UUID, skipsVoided, limit } = search;
   // With a plain `=`, PostgreSQL may filter the whole history in date order. It does not treat `= any` as a
   // constant, so only an index that starts with the author can give this order.
   const authorOrderSql = authorId
     ? sql`and author_id = any(array[${authorId}::uuid]) order by author_id desc,`
     : sql`order by`;
   return sql`and started_at >= ${from} and (started_at, ${id}) < (${to}, ${beforeId})
-    ${sql`and not ${voided}`.if(skipsVoided)} ${authorOrderSql} started_at desc, ${id} desc limit ${limit}::int`;
+    ${sql`and not ${voided}`.if(skipsVoided)} ${authorOrderSql} started_at desc, ${id} desc ${buildLimitSql(limit)}`;
 }
 
 function buildGoalIdsSql(goalIds: string[] | SQL): SQL {
@@ -73,7 +71,7 @@ export function buildSelectedSessionsSql(
       select started_at, session_id as id from goal_entries where goal_id = goal.id ${buildScanSql(ENTRY_TABLE, search)}
     ) as entry
     ${exemptSessionsSql.if(exemptAuthorId)}
-    order by started_at desc, id desc limit ${search.limit ?? null}::int)`;
+    order by started_at desc, id desc ${buildLimitSql(search.limit)})`;
 }
 
 /** The condition that the text of the session in the relation `s` is shared with the selection's reader. */

@@ -1,5 +1,4 @@
 import {
-  getEntryTrials,
   getSessionVisibility,
   selectPreviewedEntries,
   type CompactSession,
@@ -11,27 +10,22 @@ import type { StoredCompactSession } from "../models/compactSessionPage";
 export function serializeCompactSession(
   reader: SessionReader,
   session: StoredCompactSession,
+  authorName: string,
   goalId: string | undefined,
 ): CompactSession | undefined {
   const visibility = getSessionVisibility(reader, session);
   if (!visibility) return undefined;
-  const entries = selectPreviewedEntries(visibility.entries, goalId);
   return {
     id: session.id,
     authorId: session.authorId,
-    authorName: session.authorName,
+    authorName,
     startedAt: session.startedAt,
     durationMin: session.durationMin,
     locationType: session.locationType,
     voided: session.voided,
     unreadable: session.unreadable,
     whatHappened: visibility.textShared ? session.whatHappened : null,
-    entries: entries.map((entry) => ({
-      goalId: entry.goalId,
-      value: entry.value,
-      trials: getEntryTrials(entry),
-      voided: entry.voided,
-    })),
+    entries: selectPreviewedEntries(visibility.entries, goalId),
     entryCount: visibility.entries.length,
   };
 }

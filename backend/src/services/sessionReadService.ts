@@ -22,7 +22,7 @@ import { authorize, createForbiddenError, type Caller } from "./authorization";
 import { serializeCompactSession } from "./compactSessions";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
-import { addNextCursor, parseCursor, type Page } from "./pagination";
+import { addNextCursor, parseCursor } from "./pagination";
 import { serializeAddendum, serializeSession, serializeSessionSummary } from "./sessionSerializer";
 
 const cursorSchema = z
@@ -76,20 +76,21 @@ async function selectGoalSessions(
   return { childId: membership.childId, goalIds: isVisible ? [goalId] : [] };
 }
 
-async function loadSessionPage<Item extends Pick<StoredSession, "id" | "startedAt">>(
+async function buildPageQuery(
   context: ServiceContext,
   membership: Membership,
-  { goalId, authorId, cursor, limit, countsAddenda }: SessionListQuery & { countsAddenda?: boolean },
-  listPage: (selection: SessionSelection, request: SessionPageRequest) => Promise<BoundedPage<Item>>,
-): Promise<{ reader: SessionReader; page: Page<Item> }> {
+  { goalId, authorId, cursor, limit }: SessionListQuery,
+): Promise<{ reader: SessionReader; selection: SessionSelection; request: SessionPageRequest }> {
   const before = parseCursor(cursorSchema, cursor);
   const reader = await loadSessionReader(context, membership);
   const selection = goalId
     ? await selectGoalSessions(context, membership, goalId)
     : selectVisibleSessions(membership.childId, reader);
-  const request = { authorId, before, limit, maxBytes: LIMITS.pageBytes, countsAddenda };
-  const page = await listPage(selection, request);
-  return { reader, page: addNextCursor(page, (session) => [session.startedAt, session.id]) };
+  return { reader, selection, request: { authorId, before, limit, maxBytes: LIMITS.pageBytes } };
+}
+
+function buildNextCursor(page: BoundedPage<Pick<StoredSession, "id" | "startedAt">>): string | null {
+  return addNextCursor(page, (session) => [session.startedAt, session.id]).nextCursor;
 }
 
 export async function listSessions(
@@ -99,14 +100,10 @@ export async function listSessions(
   query: SessionListQuery,
 ): Promise<{ sessions: SessionSummary[]; nextCursor: string | null }> {
   const membership = authorize(context, caller, childId, "read");
-  const { reader, page } = await loadSessionPage(
-    context,
-    membership,
-    query,
-    context.store.sessions.listSessions,
-  );
+  const { reader, selection, request } = await buildPageQuery(context, membership, query);
+  const page = await context.store.sessions.listSessions(selection, request);
   const sessions = page.items.flatMap((session) => serializeSessionSummary(reader, session) ?? []);
-  return { sessions, nextCursor: page.nextCursor };
+  return { sessions, nextCursor: buildNextCursor(page) };
 }
 
 export async function listCompactSessions(
@@ -116,16 +113,13 @@ export async function listCompactSessions(
   query: SessionListQuery,
 ): Promise<{ sessions: CompactSession[]; nextCursor: string | null }> {
   const membership = authorize(context, caller, childId, "read");
-  const { reader, page } = await loadSessionPage(
-    context,
-    membership,
-    query,
-    context.store.sessions.listCompactSessions,
-  );
-  const sessions = page.items.flatMap(
-    (session) => serializeCompactSession(reader, session, query.goalId) ?? [],
-  );
-  return { sessions, nextCursor: page.nextCursor };
+  const { reader, selection, request } = await buildPageQuery(context, membership, query);
+  const page = await context.store.sessions.listCompactSessions(selection, request);
+  const sessions = page.items.map((session) => {
+    const authorName = page.authorNamesById[session.authorId ?? ""] ?? context.t("labels.formerMember");
+    return serializeCompactSession(reader, session, authorName, query.goalId);
+  });
+  return { sessions: sessions.filter((session) => session !== undefined), nextCursor: buildNextCursor(page) };
 }
 
 export async function listSessionDetails(
@@ -135,13 +129,12 @@ export async function listSessionDetails(
   query: SessionListQuery,
 ): Promise<{ sessions: Session[]; nextCursor: string | null }> {
   const membership = authorize(context, caller, childId, "read");
-  const { reader, page } = await loadSessionPage(
-    context,
-    membership,
-    { ...query, countsAddenda: true },
-    context.store.sessions.listSessions,
-  );
-  return { sessions: await loadSessionDetails(context, reader, page.items), nextCursor: page.nextCursor };
+  const { reader, selection, request } = await buildPageQuery(context, membership, query);
+  const page = await context.store.sessions.listSessions(selection, { ...request, countsAddenda: true });
+  return {
+    sessions: await loadSessionDetails(context, reader, page.items),
+    nextCursor: buildNextCursor(page),
+  };
 }
 
 export async function listSessionAuthors(

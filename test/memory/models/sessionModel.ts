@@ -1,5 +1,5 @@
 import type { SessionAuthor } from "@inchstones/core";
-import { buildPreviewText } from "../../../backend/src/models/compactSessionPage";
+import { buildCompactSession } from "../../../backend/src/models/compactSessionPage";
 import type { SessionModel } from "../../../backend/src/models/sessionModel";
 import type { MemoryDatabase } from "../database";
 import { takeBoundedPage } from "./boundedPage";
@@ -37,7 +37,10 @@ export function createSessionModel(database: MemoryDatabase): SessionModel {
     async listCompactSessions(selection, page) {
       const { items, hasMore } = await listSessions(selection, page);
       return {
-        items: items.map((item) => ({ ...item, whatHappened: buildPreviewText(item.whatHappened) })),
+        items: items.map(buildCompactSession),
+        authorNamesById: Object.fromEntries(
+          items.flatMap(({ authorId, authorName }) => (authorId ? [[authorId, authorName]] : [])),
+        ),
         hasMore,
       };
     },
