@@ -9,9 +9,10 @@ function buildGeometry(goal, points) {
   );
 }
 
-test("two changes of target a day apart are both labelled", () => {
+test("changes of target on successive days are all labelled", () => {
   const levels = { baseline: 20, previousBaseline: 20 };
   const history = [
+    { ...levels, changedAt: "2026-03-09T10:00:00.000Z", previousTarget: 50, target: 60 },
     { ...levels, changedAt: "2026-03-10T10:00:00.000Z", previousTarget: 60, target: 70 },
     { ...levels, changedAt: "2026-03-11T10:00:00.000Z", previousTarget: 70, target: 80 },
   ];
@@ -19,6 +20,6 @@ test("two changes of target a day apart are both labelled", () => {
   const { labels } = buildGeometry(buildGoal({ history }), buildPoints([30, 40, 60]));
 
   expect(labels.map(({ text }) => text)).toEqual(
-    expect.arrayContaining(["Target was 60%", "Target was 70%"]),
+    expect.arrayContaining(["Target was 50%", "Target was 60%", "Target was 70%"]),
   );
 });

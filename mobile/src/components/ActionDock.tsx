@@ -4,7 +4,7 @@ import { MAX_BAR_FONT_SCALE, SIZES, SPACE } from "../theme";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
 import { MaxFontScaleContext } from "./AppText";
 import { Row } from "./Layout";
-import { useIsStackedLayout } from "./useIsStackedLayout";
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
 
 const MAX_DOCK_WIDTH = 480;
 
@@ -18,8 +18,8 @@ export interface ActionDockProps {
 }
 
 export function ActionDock({ addAction, secondaryAction }: ActionDockProps): ReactNode {
-  // Beside a second action, large text needs the icon's room.
-  const isIconHidden = useIsStackedLayout() && Boolean(secondaryAction);
+  // Beside a second action, the label needs the icon's room.
+  const isIconHidden = useIsNarrowLayout() && Boolean(secondaryAction);
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <Row style={styles.dock}>

@@ -29,7 +29,7 @@ export function Notice({
         <Icon name={icon} tone={tone} />
         <Column fill gap="none">
           {title ? (
-            <AppText variant="label" tone={tone}>
+            <AppText variant="label" tone={tone === "neutral" ? undefined : tone}>
               {title}
             </AppText>
           ) : null}

@@ -5,7 +5,7 @@ import { MAX_BAR_FONT_SCALE, SIZES, SPACE } from "../theme";
 import { AppText, MaxFontScaleContext } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
-import { useIsStackedLayout } from "./useIsStackedLayout";
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
 
 const MAX_SHORT_TITLE_LENGTH = 20;
 
@@ -35,7 +35,7 @@ export function PageHeader({ title, caption, titleIcon, titleAction }: PageHeade
   const heading = title ?? subjectName;
   const secondLine = caption ?? (heading === subjectName ? undefined : subjectName);
   const shortTitleVariant = goBack ? "heading" : "title";
-  const isCrowded = useIsStackedLayout() && Boolean(goBack && titleAction);
+  const isCrowded = useIsNarrowLayout() && Boolean(goBack && titleAction);
   if (!heading && !goBack) return null;
 
   return (

@@ -11,6 +11,7 @@ import { formatUnreadCount } from "../components/UnreadBadge";
 import { OpenedItemMarker } from "../features/activity/OpenedItemMarker";
 import { useUnreadCounts } from "../hooks/useActivity";
 import { useChildren } from "../hooks/useChildren";
+import { useInterruptedPhoto } from "../hooks/useFiles";
 import { useIsOrgAdmin } from "../hooks/useOrgs";
 import { ReminderScheduler } from "../notifications/ReminderScheduler";
 import { FONT_FAMILIES, MAX_BAR_FONT_SCALE, SIZES, usePalette, type IconName } from "../theme";
@@ -68,6 +69,7 @@ export function SignedInTabs(): ReactNode {
   const insets = useSafeAreaInsets();
   const isOrgAdmin = useIsOrgAdmin();
   const unreadOptions = useUnreadOptions();
+  useInterruptedPhoto();
   const { width, fontScale } = useWindowDimensions();
   const tabWidth = width / (isOrgAdmin ? 4 : 3);
   // Labels follow the system text size only as far as they fit.

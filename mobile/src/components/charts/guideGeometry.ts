@@ -1,10 +1,11 @@
 import { getGoalDirection, type Goal } from "@inchstones/core";
 import { scaleLinear } from "d3-scale";
+import { range } from "es-toolkit";
 import { formatShortValue } from "../../format/progress";
 import { t } from "../../i18n";
 import { getAimInterval, type Axis, type ChartData } from "./chartAxes";
 import type { ChartChange } from "./chartChanges";
-import { estimateTextWidth, type LabelCandidates, type LineSegment } from "./chartLabels";
+import { estimateTextWidth, type ChartLabel, type LabelCandidates, type LineSegment } from "./chartLabels";
 
 /** Each reference line has its own dash pattern, so that none depends on colour. */
 export const LINE_STYLES = {
@@ -115,9 +116,19 @@ export function buildAimGuides(plot: Plot, data: ChartData, dateAxis: Axis): Gui
   return [{ line, label }];
 }
 
+/** Above the line at `x` or, where other labels are in the way, under it or beside it. */
+function listChangeLabelPositions({ fontSize, bottom }: Plot, x: number): Omit<ChartLabel, "text">[] {
+  return [
+    { x, y: fontSize, anchor: "middle" },
+    { x, y: bottom + fontSize + LABEL_GAP / 2, anchor: "middle" },
+    ...range(4 * fontSize, bottom, fontSize).flatMap((y) => [
+      { x: x - LABEL_GAP, y, anchor: "end" as const },
+      { x: x + LABEL_GAP, y, anchor: "start" as const },
+    ]),
+  ];
+}
+
 export function buildChangeGuides(plot: Plot, changes: ChartChange[]): Guide[] {
-  // Above its line or, if another label is there, under it.
-  const labelYs = [plot.fontSize, plot.bottom + plot.fontSize + LABEL_GAP / 2];
   return changes.map(({ epochMs, text, shortText = text }, index) => {
     const x = plot.getX(epochMs);
     const isCrowded = changes.some(
@@ -128,7 +139,9 @@ export function buildChangeGuides(plot: Plot, changes: ChartChange[]): Guide[] {
     const texts = isCrowded ? [shortText] : [text, shortText];
     return {
       line: { kind: "change", x1: x, y1: plot.fontSize + LABEL_GAP, x2: x, y2: plot.bottom },
-      label: labelYs.flatMap((y) => texts.map((candidate) => ({ text: candidate, x, y, anchor: "middle" }))),
+      label: listChangeLabelPositions(plot, x).flatMap((position) =>
+        texts.map((candidate) => ({ ...position, text: candidate })),
+      ),
     };
   });
 }
