@@ -25,8 +25,10 @@ export function createThreadedSheetReader(workerPath: string): SheetReader & { c
 
   async function runTask(request: SheetRequest): Promise<SheetTaskResult> {
     const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
+    // A copy is transferred, because the buffer of a request body is resizable and belongs to its request.
+    const bytes = new Uint8Array(request.bytes);
     try {
-      return await pool.run(request, { signal });
+      return await pool.run({ ...request, bytes }, { signal, transferList: [bytes.buffer] });
     } catch (error) {
       if (!signal.aborted && (error as { code?: string }).code !== "ERR_WORKER_OUT_OF_MEMORY") throw error;
       throw new ServiceError("payload-too-large", "imports.errors.tooComplex", {

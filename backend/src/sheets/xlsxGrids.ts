@@ -2,22 +2,11 @@ import { convertRatioToPercent } from "@inchstones/core";
 import ExcelJS from "exceljs";
 import { Duration } from "luxon";
 import { createGrid, normalizeCellText, requireGridSize, type Cell, type Grid } from "./grid";
-import { extractCellParts } from "./xlsxArchive";
+import { createArchiveStream, extractCellParts, listSheetPartNames } from "./xlsxArchive";
 
-/** ExcelJS expands some of these cell by cell, and the others refer to parts that `extractCellParts` leaves out. */
-const IGNORED_NODES = [
-  "autoFilter",
-  "cols",
-  "conditionalFormatting",
-  "dataValidations",
-  "drawing",
-  "extLst",
-  "hyperlinks",
-  "mergeCells",
-  "picture",
-  "rowBreaks",
-  "tableParts",
-];
+/** ExcelJS's declarations leave out the name. */
+type WorksheetReader = ExcelJS.stream.xlsx.WorksheetReader & { name: string };
+
 const FORMAT_LITERALS = /"[^"]*"|\[(?![hms]+\])[^\]]*\]/gi;
 const EPOCH_1900_MS = Date.UTC(1899, 11, 30);
 const EPOCH_1904_MS = Date.UTC(1904, 0, 1);
@@ -32,8 +21,9 @@ function convertNumber(value: number, format: string): Cell {
 }
 
 /** A time or duration is stored as an instant just after the workbook's epoch. */
-function convertDate(date: Date, format: string, epochMs: number): Cell {
+function convertDate(date: Date, format: string): Cell {
   if (Number.isNaN(date.getTime())) return "#NUM!";
+  const epochMs = date.getTime() < EPOCH_1904_MS ? EPOCH_1900_MS : EPOCH_1904_MS;
   const duration = Duration.fromMillis(date.getTime() - epochMs);
   if (duration.as("days") > MAX_DURATION_DAYS) return date.toISOString().slice(0, 10);
   const symbols = format.replace(FORMAT_LITERALS, "");
@@ -43,42 +33,46 @@ function convertDate(date: Date, format: string, epochMs: number): Cell {
 }
 
 function convertCell(cell: ExcelJS.Cell): Cell {
-  const value = cell.type === ExcelJS.ValueType.Formula ? (cell.result as ExcelJS.CellValue) : cell.value;
+  const { value, numFmt: format = "" } = cell;
+  if (typeof value === "number") return Number.isFinite(value) ? convertNumber(value, format) : "";
+  if (value instanceof Date) return convertDate(value, format);
+  if (!value || typeof value !== "object") return normalizeCellText(String(value ?? ""));
+  if ("error" in value) return value.error;
   // A formula has no stored result if it gives "", or if the program that wrote the file does not calculate.
-  if (value === undefined && cell.formula && !cell.formula.includes('""')) return `=${cell.formula}`;
-  const format = cell.numFmt ?? "";
-  if (typeof value === "number" && Number.isFinite(value)) return convertNumber(value, format);
-  if (value instanceof Date)
-    return convertDate(value, format, cell.workbook.properties.date1904 ? EPOCH_1904_MS : EPOCH_1900_MS);
-  if (value && typeof value === "object")
-    return "error" in value ? value.error : normalizeCellText(cell.text);
-  return normalizeCellText(String(value ?? ""));
+  if ("formula" in value) return value.formula && !value.formula.includes('""') ? `=${value.formula}` : "";
+  return normalizeCellText(cell.text);
 }
 
 /** Keeps only the rows and columns that hold a cell, so memory does not depend on how far apart they are. */
-function convertSheet(sheet: ExcelJS.Worksheet): Grid {
+async function readGrid(sheet: WorksheetReader): Promise<Grid> {
   const usedColumns = new Set<number>();
   const rows = new Map<number, Record<number, Cell>>();
-  sheet.eachRow((row, rowNumber) => {
+  for await (const row of sheet) {
     const cells: Record<number, Cell> = {};
     row.eachCell((source, columnNumber) => {
       const cell = convertCell(source);
       if (cell === "") return;
       cells[columnNumber - 1] = cell;
       usedColumns.add(columnNumber - 1);
-      rows.set(rowNumber - 1, cells);
+      rows.set(row.number - 1, cells);
     });
-  });
-  requireGridSize(rows.size, usedColumns.size);
+    requireGridSize(rows.size, usedColumns.size);
+  }
 
   const columnIndexes = [...usedColumns].sort((a, b) => a - b);
   const denseRows = [...rows.values()].map((cells) => columnIndexes.map((index) => cells[index] ?? ""));
   return createGrid(sheet.name, denseRows, [...rows.keys()], columnIndexes);
 }
 
+/** Reads row by row, because ExcelJS's model of a whole workbook takes half a kilobyte for each cell. */
 export async function readXlsxGrids(bytes: Uint8Array): Promise<Grid[]> {
-  const workbook = await new ExcelJS.Workbook().xlsx.load(extractCellParts(bytes), {
-    ignoreNodes: IGNORED_NODES,
-  });
-  return workbook.worksheets.map(convertSheet);
+  const parts = extractCellParts(bytes);
+  const sheetCount = listSheetPartNames(parts).length;
+  const workbook = new ExcelJS.stream.xlsx.WorkbookReader(createArchiveStream(parts), { styles: "cache" });
+  const grids: Grid[] = [];
+  for await (const sheet of workbook) {
+    grids.push(await readGrid(sheet as WorksheetReader));
+    if (grids.length === sheetCount) break;
+  }
+  return grids;
 }
