@@ -10,7 +10,7 @@ import {
   LIMITS,
   type Import,
   type ImportEntry,
-  type ImportResult,
+  type ImportOutcome,
   type Membership,
   type NewImport,
   type SessionReader,
@@ -226,7 +226,7 @@ export function createImport(
   caller: Caller,
   childId: string,
   input: NewImport,
-): Promise<ImportResult> {
+): Promise<ImportOutcome> {
   return runWithCircleLock(context, caller, childId, "logSession", async (transaction, circle) => {
     const record =
       (await transaction.store.getModel("imports").findRecord(input.id)) ??

@@ -10,10 +10,13 @@ export interface Axis {
   kind: "date" | "session";
 }
 
-type Candidate = Axis & { score: number };
+interface Candidate extends Omit<Axis, "grid"> {
+  isTransposed: boolean;
+  score: number;
+}
 
-const SAMPLE_ROW_COUNT = 200;
-const SAMPLE_COLUMN_COUNT = 100;
+const SAMPLE_CELL_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 100;
 /** A label outweighs the gaps in its column, when another column has dates too. */
 const LABEL_WEIGHT = 3;
 
@@ -45,19 +48,17 @@ function scoreSessionNumbers(cells: Cell[]): number {
 }
 
 function findBestCandidate(
-  grids: Grid[],
+  { rows, columnCount }: Grid,
   kind: Axis["kind"],
   scoreCells: (cells: Cell[]) => number,
 ): Candidate | undefined {
-  const candidates = grids.flatMap((grid) => {
-    const rows = grid.rows.slice(0, SAMPLE_ROW_COUNT);
-    return range(Math.min(grid.columnCount, SAMPLE_COLUMN_COUNT)).map((columnIndex) => ({
-      grid,
-      columnIndex,
-      kind,
-      score: scoreCells(rows.map((row) => row[columnIndex]!)),
-    }));
-  });
+  const columnSamples = range(Math.min(columnCount, MAX_CANDIDATE_COUNT)).map((columnIndex) =>
+    rows.slice(0, SAMPLE_CELL_COUNT).map((row) => row[columnIndex]!),
+  );
+  const rowSamples = rows.slice(0, MAX_CANDIDATE_COUNT).map((row) => row.slice(0, SAMPLE_CELL_COUNT));
+  const listCandidates = (samples: Cell[][], isTransposed: boolean): Candidate[] =>
+    samples.map((cells, columnIndex) => ({ columnIndex, kind, isTransposed, score: scoreCells(cells) }));
+  const candidates = [...listCandidates(columnSamples, false), ...listCandidates(rowSamples, true)];
   return maxBy(
     candidates.filter(({ score }) => score > 0),
     ({ score }) => score,
@@ -65,9 +66,9 @@ function findBestCandidate(
 }
 
 export function findAxis(grid: Grid): Axis | undefined {
-  const orientations = [grid, transposeGrid(grid)];
-  const dateAxis = findBestCandidate(orientations, "date", scoreDates);
+  let best = findBestCandidate(grid, "date", scoreDates);
   // One date without a label may only be part of a title.
-  if (dateAxis && dateAxis.score > 1) return dateAxis;
-  return findBestCandidate(orientations, "session", scoreSessionNumbers) ?? dateAxis;
+  if (!best || best.score === 1) best = findBestCandidate(grid, "session", scoreSessionNumbers) ?? best;
+  if (!best) return undefined;
+  return { grid: best.isTransposed ? transposeGrid(grid) : grid, columnIndex: best.columnIndex, kind: best.kind };
 }

@@ -5,13 +5,15 @@ import iconv from "iconv-lite";
 import Papa from "papaparse";
 import { ServiceError } from "../services/serviceError";
 import { parseCellDate } from "./cellDates";
-import { createGrid, normalizeCellText, requireGridSize, type Cell, type Grid } from "./grid";
+import { createGrid, createGridSizeError, normalizeCellText, requireGridSize, type Cell, type Grid } from "./grid";
 
 /** A tie goes to the earlier one, because commas also occur inside numbers and titles. */
 const DELIMITERS = ["\t", ";", "|", ","];
 const SAMPLE_LENGTH = 50_000;
 /** With more, the file is binary. */
 const MAX_STRAY_NULS = 4;
+/** Papa Parse holds a whole row in memory before its cells can be counted. */
+const OVERLONG_LINE = /^.{1000000}/m;
 const THREE_DECIMALS = /^\d{1,3}\.\d{3}$/;
 
 /** Papa Parse's own guess expects rows of equal length, which a title or short rows defeat. */
@@ -19,7 +21,7 @@ function chooseDelimiter(text: string): string {
   const scoreRow = (cells: string[]): number =>
     cells.length < 2 ? 0 : 1 + Number(cells.some((cell) => parseCellDate(cell)?.hasYear));
   return maxBy(DELIMITERS, (delimiter) =>
-    sumBy(Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), { delimiter }).data, scoreRow),
+    sumBy(Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), { delimiter, newline: "\n" }).data, scoreRow),
   )!;
 }
 
@@ -27,9 +29,11 @@ export function readCsvGrid(bytes: Uint8Array): Grid {
   const encoding = isUtf8(bytes)
     ? "utf8"
     : detect(bytes.subarray(0, SAMPLE_LENGTH))!.replace("ASCII", "windows-1252");
-  const text = iconv.decode(Buffer.from(bytes), encoding).replace(/\r\n?/g, "\n");
+  // The CR of a CRLF is trimmed with its cell. Replacing a million of them would fill the heap.
+  const text = iconv.decode(bytes, encoding).replace(/\r(?!\n)/g, "\n");
   if (text.slice(0, SAMPLE_LENGTH).split("\0").length > MAX_STRAY_NULS)
     throw new ServiceError("invalid-input", "imports.errors.notSpreadsheet");
+  if (OVERLONG_LINE.test(text)) throw createGridSizeError();
 
   const delimiter = chooseDelimiter(text);
   // Where commas separate cells, a point is the decimal mark.
@@ -41,6 +45,7 @@ export function readCsvGrid(bytes: Uint8Array): Grid {
   let columnCount = 0;
   Papa.parse<string[]>(text, {
     delimiter,
+    newline: "\n",
     // The fast mode splits the whole text into lines before the first step.
     fastMode: false,
     step({ data, errors }) {
@@ -59,6 +64,7 @@ export function readCsvGrid(bytes: Uint8Array): Grid {
   });
 
   const columnIndexes = range(columnCount);
-  const paddedRows = rows.map((row) => columnIndexes.map((index) => row[index] ?? ""));
-  return createGrid("", paddedRows, rowIndexes, columnIndexes);
+  // Padded in place, so that the largest sheet is never in memory twice.
+  for (const [index, row] of rows.entries()) rows[index] = columnIndexes.map((column) => row[column] ?? "");
+  return createGrid("", rows, rowIndexes, columnIndexes);
 }

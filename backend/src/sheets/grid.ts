@@ -33,18 +33,18 @@ export function normalizeCellText(text: string): string {
     .normalize("NFC");
 }
 
-export function requireGridSize(rowCount: number, columnCount: number): void {
-  if (
-    rowCount * Math.max(columnCount, MIN_ROW_WIDTH) <= LIMITS.importCells &&
-    columnCount <= MAX_COLUMN_COUNT
-  )
-    return;
-  throw new ServiceError("payload-too-large", "imports.errors.tooManyCells", {
+export function createGridSizeError(): ServiceError {
+  return new ServiceError("payload-too-large", "imports.errors.tooManyCells", {
     maxRows: LIMITS.importCells / MIN_ROW_WIDTH,
     maxColumns: MAX_COLUMN_COUNT,
     maxCells: LIMITS.importCells,
     maxEntries: LIMITS.entriesPerImport,
   });
+}
+
+export function requireGridSize(rowCount: number, columnCount: number): void {
+  const cellCount = rowCount * Math.max(columnCount, MIN_ROW_WIDTH);
+  if (cellCount > LIMITS.importCells || columnCount > MAX_COLUMN_COUNT) throw createGridSizeError();
 }
 
 const ALPHABET = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";

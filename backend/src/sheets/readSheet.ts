@@ -13,7 +13,6 @@ import { getCell, getLocation, getPartName, listDataRows, selectByName } from ".
 import { listSeries } from "./series";
 import { listSeriesEntries } from "./seriesEntries";
 import { listTables } from "./tables";
-import { readXlsxGrids } from "./xlsxGrids";
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const MAX_LIST_LENGTH = 600;
@@ -21,7 +20,10 @@ const MAX_LIST_LENGTH = 600;
 async function readGrids(bytes: Uint8Array): Promise<Grid[]> {
   try {
     const isZip = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-    return (isZip ? await readXlsxGrids(bytes) : [readCsvGrid(bytes)]).filter(({ rows }) => rows.length > 0);
+    if (!isZip) return [readCsvGrid(bytes)];
+    // ExcelJS takes 25 MB and half a second to load.
+    const { readXlsxGrids } = await import("./xlsxGrids");
+    return await readXlsxGrids(bytes);
   } catch (error) {
     throw error instanceof ServiceError
       ? error
@@ -72,7 +74,7 @@ function reportDetailColumns(layouts: Layout[], report: Report): void {
 
 /** Reads a file in stages: grids, tables and their layouts, rows, dates, series, entries. */
 export async function readSheet({ bytes, answers, today, language }: SheetRequest): Promise<SheetPreview> {
-  const grids = await readGrids(bytes);
+  const grids = (await readGrids(bytes)).filter(({ rows }) => rows.length > 0);
   if (grids.length === 0) throw new ServiceError("invalid-input", "imports.upload.empty");
 
   const report = createReport(answers, getTranslator(language));

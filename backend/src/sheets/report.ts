@@ -10,7 +10,7 @@ import {
 } from "@inchstones/core";
 import type { Address, Cell } from "./grid";
 
-export interface Location extends Address {
+export interface CellLocation extends Address {
   /** The column's name. */
   column: string;
 }
@@ -18,7 +18,7 @@ export interface Location extends Address {
 /** Collects what the user must see or decide, while a sheet is read. */
 export interface Report {
   t: Translate;
-  addProblem(location: Location, message: Message): void;
+  addProblem(location: CellLocation, message: Message): void;
   addOmission(message: Message): void;
   /** Records the question the first time that it arises, and returns its answer if there is one. */
   askQuestion<Code extends keyof SheetAnswers>(
@@ -40,7 +40,7 @@ export function truncateText(cell: Cell, maxLength = MAX_EXCERPT_LENGTH): string
 }
 
 export function createReport(answers: SheetAnswers, t: Translate): Report {
-  const problems: [Location, Message][] = [];
+  const problems: [CellLocation, Message][] = [];
   const omissions = new Set<string>();
   const questions = new Map<keyof SheetAnswers, SheetQuestion>();
   let problemCount = 0;
@@ -52,7 +52,7 @@ export function createReport(answers: SheetAnswers, t: Translate): Report {
       : options.some(({ value }) => value === answers[code]);
   }
 
-  function formatProblem([location, message]: [Location, Message], index: number): SheetProblem {
+  function formatProblem([location, message]: [CellLocation, Message], index: number): SheetProblem {
     return {
       row: location.row,
       column: truncateText(location.column, LIMITS.goalTitleMax),

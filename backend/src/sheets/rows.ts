@@ -3,7 +3,7 @@ import { uniq, uniqBy } from "es-toolkit";
 import { parseCellValue } from "./cellValues";
 import type { Cell } from "./grid";
 import type { Layout } from "./layout";
-import { truncateText, type Location, type Report } from "./report";
+import { truncateText, type CellLocation, type Report } from "./report";
 import type { Column, Table } from "./tables";
 
 /** A row that has something in a column of results. */
@@ -27,7 +27,7 @@ export function getLocation(
   rowIndex: number,
   { index, header }: Column,
   { t }: Report,
-): Location {
+): CellLocation {
   const address = grid.getAddress(rowIndex, index);
   return {
     ...address,
@@ -80,7 +80,7 @@ export function selectByName<Item>(
   return items.filter((item) => foldSearchText(getName(item)) === foldedName);
 }
 
-function askAboutBlanks(location: Location, report: Report): boolean {
+function askAboutBlanks(location: CellLocation, report: Report): boolean {
   const { t } = report;
   const answer = report.askQuestion("blanks", () => ({
     message: t("imports.questions.blanks", { column: truncateText(location.column) }),
@@ -116,7 +116,8 @@ export function listDataRows(layout: Layout, report: Report): DataRow[] {
       return [];
     }
     return {
-      ...row,
+      layout,
+      rowIndex,
       axisCell: latestCells.get(table.axisColumn)!,
       child: String(latestCells.get(childColumn) ?? ""),
       goal: String(latestCells.get(goalColumn) ?? "").replace(FORMULA_ESCAPE, ""),

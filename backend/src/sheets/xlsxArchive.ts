@@ -1,22 +1,14 @@
 import { PassThrough, Readable } from "node:stream";
-import { convertToMegabytes, LIMITS } from "@inchstones/core";
-import { strToU8, Unzip, UnzipInflate, Zip, ZipPassThrough } from "fflate";
-import { ServiceError } from "../services/serviceError";
+import { buffer } from "node:stream/consumers";
+import { strToU8, Zip, ZipPassThrough } from "fflate";
+import { createEntryStream, type ZipEntry } from "./zipEntries";
 
-/** The inflated chunks of each part of a workbook, by the part's name. */
-export type WorkbookParts = Map<string, Uint8Array[]>;
-
-/** Deflate expands at most about a thousandfold, so one chunk overshoots the limit by a few megabytes. */
-const CHUNK_BYTES = 4096;
 const RELATIONSHIPS_PART = "xl/_rels/workbook.xml.rels";
 /** The reader needs these before any sheet, and writes sheets to temporary files until it has them. */
-const SHARED_PARTS = [
-  RELATIONSHIPS_PART,
-  "xl/workbook.xml",
-  "xl/styles.xml",
-  "xl/sharedStrings.xml",
-];
+const SHARED_PARTS = [RELATIONSHIPS_PART, "xl/workbook.xml", "xl/styles.xml", "xl/sharedStrings.xml"];
 const SHEET_PART = /^xl\/worksheets\/sheet\d+\.xml$/;
+/** Several times the longest cell that Excel allows. */
+const MAX_FRAGMENT_LENGTH = 200_000;
 
 /** Rewrites the valid XML that ExcelJS's streaming reader misreads. */
 const XML_REWRITES: [RegExp, string][] = [
@@ -31,57 +23,30 @@ const XML_REWRITES: [RegExp, string][] = [
   [/<\/t>\s*<\/r>\s*<r>(?:\s*<(?!\/?t\b)[^<>]*>)*\s*<t\b[^<>/]*>/g, ""],
 ];
 
-/** Only the parts that hold cells. Bytes are counted, because declared sizes can be false. */
-export function extractCellParts(bytes: Uint8Array): WorkbookParts {
-  const parts: WorkbookParts = new Map();
-  let expandedBytes = 0;
-  const archive = new Unzip((file) => {
-    const name = file.name.replace(/^\//, "");
-    if (SHARED_PARTS.includes(name) || SHEET_PART.test(name)) parts.set(name, []);
-    file.ondata = (error, chunk) => {
-      if (error) throw error;
-      expandedBytes += chunk.length;
-      parts.get(name)?.push(chunk);
-    };
-    file.start();
-  });
-  archive.register(UnzipInflate);
-
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    const end = offset + CHUNK_BYTES;
-    archive.push(bytes.subarray(offset, end), end >= bytes.length);
-    if (expandedBytes > LIMITS.importExpandedBytes)
-      throw new ServiceError("payload-too-large", "imports.errors.expandsTooFar", {
-        max: convertToMegabytes(LIMITS.importExpandedBytes),
-      });
-  }
-  const hasRelationships = Buffer.concat(parts.get(RELATIONSHIPS_PART) ?? []).includes("<Relationships");
-  if (!hasRelationships || listSheetPartNames(parts).length === 0)
-    throw new Error(`The archive lacks ${RELATIONSHIPS_PART} or a worksheet`);
-  return parts;
-}
-
-export function listSheetPartNames(parts: WorkbookParts): string[] {
-  return [...parts.keys()]
+export function listSheetPartNames(entries: ZipEntry[]): string[] {
+  return entries
+    .map(({ name }) => name)
     .filter((name) => SHEET_PART.test(name))
-    .sort((a, b) => a.localeCompare(b, "en", { numeric: true }));
+    .sort((a, b) => a.length - b.length || a.localeCompare(b));
 }
 
-/** Consumes `chunks`, and splits their text only between rows or shared strings. */
-function* generateXmlFragments(chunks: Uint8Array[]): Generator<string> {
-  const decoder = new TextDecoder();
-  let pendingXml = "";
-  while (chunks.length > 0) {
-    const xml = decoder.decode(chunks.shift(), { stream: true });
-    const splitIndex = Math.max(xml.lastIndexOf("row>"), xml.lastIndexOf("si>"));
-    if (splitIndex === -1) {
-      pendingXml += xml;
-    } else {
-      yield pendingXml + xml.slice(0, splitIndex);
-      pendingXml = xml.slice(splitIndex);
-    }
+export async function isWorkbook(entries: ZipEntry[]): Promise<boolean> {
+  const relationships = entries.findLast(({ name }) => name === RELATIONSHIPS_PART);
+  if (!relationships || listSheetPartNames(entries).length === 0) return false;
+  return (await buffer(createEntryStream(relationships))).includes("<Relationships");
+}
+
+/** Splits the text of `entry` between cells or shared strings, so that no rewrite spans two fragments. */
+async function* generateXmlFragments(entry: ZipEntry): AsyncGenerator<string> {
+  let xml = "";
+  for await (const chunk of createEntryStream(entry).setEncoding("utf8") as AsyncIterable<string>) {
+    xml += chunk;
+    const splitIndex =
+      xml.length > MAX_FRAGMENT_LENGTH ? xml.length : Math.max(xml.lastIndexOf("c>"), xml.lastIndexOf("si>"), 0);
+    yield xml.slice(0, splitIndex);
+    xml = xml.slice(splitIndex);
   }
-  yield pendingXml;
+  yield xml;
 }
 
 /** The result is ASCII, because the reader corrupts a character whose bytes are in two chunks. */
@@ -92,16 +57,18 @@ function normalizeXml(xml: string): string {
   );
 }
 
-function* generateArchiveChunks(parts: WorkbookParts): Generator<Uint8Array> {
+async function* generateArchiveChunks(entries: ZipEntry[]): AsyncGenerator<Uint8Array> {
+  const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
   const outputChunks: Uint8Array[] = [];
   const archive = new Zip((error, chunk) => {
     if (error) throw error;
     outputChunks.push(chunk);
   });
-  for (const name of [...SHARED_PARTS, ...listSheetPartNames(parts)]) {
+  for (const name of [...SHARED_PARTS, ...listSheetPartNames(entries)]) {
+    const entry = entriesByName.get(name);
     const file = new ZipPassThrough(name);
     archive.add(file);
-    for (const xml of generateXmlFragments(parts.get(name) ?? [])) {
+    for await (const xml of entry ? generateXmlFragments(entry) : []) {
       file.push(strToU8(normalizeXml(xml)));
       yield* outputChunks.splice(0);
     }
@@ -111,9 +78,10 @@ function* generateArchiveChunks(parts: WorkbookParts): Generator<Uint8Array> {
 }
 
 /**
- * An uncompressed archive of `parts`, in the order and form that ExcelJS's streaming reader needs.
- * The stream never ends, because at its end the reader drops the sheets that it has not yet emitted.
+ * An uncompressed archive of the `entries` that hold cells, in the order and form that ExcelJS's streaming reader
+ * needs. The stream never ends, because at its end the reader drops the sheets that it has not yet emitted.
  */
-export function createArchiveStream(parts: WorkbookParts): Readable {
-  return Readable.from(generateArchiveChunks(parts), { objectMode: false }).pipe(new PassThrough(), { end: false });
+export function createArchiveStream(entries: ZipEntry[]): Readable {
+  const chunks = Readable.from(generateArchiveChunks(entries), { objectMode: false });
+  return chunks.pipe(new PassThrough(), { end: false });
 }

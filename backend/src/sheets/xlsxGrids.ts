@@ -2,7 +2,8 @@ import { convertRatioToPercent } from "@inchstones/core";
 import ExcelJS from "exceljs";
 import { Duration } from "luxon";
 import { createGrid, normalizeCellText, requireGridSize, type Cell, type Grid } from "./grid";
-import { createArchiveStream, extractCellParts, listSheetPartNames } from "./xlsxArchive";
+import { createArchiveStream, isWorkbook, listSheetPartNames } from "./xlsxArchive";
+import { listZipEntries, requireExpandedSize } from "./zipEntries";
 
 /** ExcelJS's declarations leave out the name. */
 type WorksheetReader = ExcelJS.stream.xlsx.WorksheetReader & { name: string };
@@ -66,9 +67,12 @@ async function readGrid(sheet: WorksheetReader): Promise<Grid> {
 
 /** Reads row by row, because ExcelJS's model of a whole workbook takes half a kilobyte for each cell. */
 export async function readXlsxGrids(bytes: Uint8Array): Promise<Grid[]> {
-  const parts = extractCellParts(bytes);
-  const sheetCount = listSheetPartNames(parts).length;
-  const workbook = new ExcelJS.stream.xlsx.WorkbookReader(createArchiveStream(parts), { styles: "cache" });
+  const entries = listZipEntries(bytes);
+  await requireExpandedSize(entries);
+  if (!(await isWorkbook(entries))) throw new Error("The archive has no workbook parts");
+
+  const sheetCount = listSheetPartNames(entries).length;
+  const workbook = new ExcelJS.stream.xlsx.WorkbookReader(createArchiveStream(entries), { styles: "cache" });
   const grids: Grid[] = [];
   for await (const sheet of workbook) {
     grids.push(await readGrid(sheet as WorksheetReader));

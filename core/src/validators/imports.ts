@@ -124,10 +124,10 @@ const importSchema = z.object({
 });
 export type Import = z.infer<typeof importSchema>;
 
-const importResultSchema = importSchema.extend({
+const importOutcomeSchema = importSchema.extend({
   skipped: z.array(z.object({ date: dateSchema, goalId: idField, value: z.number() })),
 });
-export type ImportResult = z.infer<typeof importResultSchema>;
+export type ImportOutcome = z.infer<typeof importOutcomeSchema>;
 
 export const importEndpoints = {
   previewImport: {
@@ -147,7 +147,7 @@ export const importEndpoints = {
     body: newImportSchema,
     upload: { maxBytes: LIMITS.importBytes, permission: "logSession" },
     status: 201,
-    response: z.object({ import: importResultSchema }),
+    response: z.object({ import: importOutcomeSchema }),
   },
   listImports: {
     method: "GET",

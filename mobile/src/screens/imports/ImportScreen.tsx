@@ -1,4 +1,4 @@
-import type { ImportResult } from "@inchstones/core";
+import type { ImportOutcome } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
@@ -11,7 +11,7 @@ export function ImportScreen(): ReactNode {
   const reading = useSheetPreview(useCurrentChild().id);
   // Kept here, so that pasted cells can be corrected after a look at the preview.
   const [pastedText, setPastedText] = useState<string>();
-  const [result, setResult] = useState<ImportResult>();
+  const [result, setResult] = useState<ImportOutcome>();
   useDiscardGuard(!result && Boolean(reading.preview || pastedText));
 
   if (result) return <ResultStep result={result} />;

@@ -1,4 +1,4 @@
-import type { ImportResult } from "@inchstones/core";
+import type { ImportOutcome } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
@@ -15,7 +15,7 @@ import { useAppNavigation } from "../../navigation/routes";
 import { DetailLine } from "./DetailLine";
 import { ExpandableList } from "./ExpandableList";
 
-export function ResultStep({ result: { entryCount, skipped } }: { result: ImportResult }): ReactNode {
+export function ResultStep({ result: { entryCount, skipped } }: { result: ImportOutcome }): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, firstName: name } = useCurrentChild();
   const goals = useGoals(childId).data?.goals;
@@ -26,7 +26,7 @@ export function ResultStep({ result: { entryCount, skipped } }: { result: Import
     navigation.replace("Progress", { childId });
   }
 
-  function renderSkippedEntry({ goalId, date, value }: ImportResult["skipped"][number]): ReactNode {
+  function renderSkippedEntry({ goalId, date, value }: ImportOutcome["skipped"][number]): ReactNode {
     const goal = goals?.find(({ id }) => id === goalId);
     if (!goal) return null;
     return (

@@ -1,4 +1,4 @@
-import type { ImportResult } from "@inchstones/core";
+import type { ImportOutcome } from "@inchstones/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { getErrorMessage, hasErrorCode } from "../../api/requestError";
 import { ActionButton } from "../../components/ActionButton";
@@ -29,7 +29,7 @@ import { SheetQuestions } from "./SheetQuestions";
 interface ReviewStepProps {
   sheet: Sheet;
   reading: SheetReading;
-  onImported(result: ImportResult): void;
+  onImported(result: ImportOutcome): void;
 }
 
 const INITIAL_COLUMN_COUNT = 12;
