@@ -25,6 +25,8 @@ test.each([
   ["a remark between rows", "Date,Words,Steps\n2026-03-04,3,7\nPlay date\0\n2026-03-15,5"],
   ["semicolons", "Fecha;Words;Steps\n04.03.2026;3,0;7,0\n15.03.2026;5,0;-"],
   ["pasted cells", "Date\tWords\tSteps\r\nMarch 4, 2026\t3\t7\r\nMarch 15, 2026\t5\t\r\n"],
+  ["pasted notes that start with a quotation", 'Date\tWords\tSteps\tNotes\n2026-03-04\t3\t7\t"more" twice\n2026-03-15\t5\t\t"up"'],
+  ["mixed line endings", 'Date,Words,Steps\r2026-03-04,3,"7"\r\n2026-03-15,5\n'],
   ["a repeated header in another order", "Date,Words,Steps\n2026-03-04,3,7\nDate,Steps,Words\n2026-03-15,,5"],
   ["tables side by side", "Date,Words,,Date,Steps\n2026-03-04,3,,2026-03-04,7\n2026-03-15,5"],
   [
@@ -116,6 +118,11 @@ test("a word after a number must fit its column", async () => {
 });
 
 describe.each([
+  {
+    text: "Date,Asks %\n2026-03-04,0.8\n2026-03-15,70",
+    answers: { fractions: "percent" },
+    expected: ["2026-03-04 Asks % 80", "2026-03-15 Asks % 70"],
+  },
   { text: "Date,Words\n03/04/26,3", answers: { dateOrder: "mdy" }, expected: [WORDS[0]] },
   {
     text: "Date,Words\n15/03/26,5\n03/16/26,9",
@@ -171,6 +178,40 @@ describe.each([
 
 test.each(["03/04/26", "22-Feb", "Session 1"])("invents no date for %s", async (date) => {
   expect((await readContent(`Date,Words\n${date},3`)).entries).toEqual([]);
+});
+
+test.each([
+  ["across the top", "Robin\nGoal,3/4,3/15\nWords,3,5"],
+  ["under an unfamiliar header", "When,Words\n3/4,3\n3/15,5"],
+])("finds dates without a year %s", async (_, text) => {
+  expect(await summarizeContent(text, { year: "2026" })).toEqual(WORDS);
+});
+
+test("does not take results such as 8/10 for dates", async () => {
+  expect(await summarizeContent("Words,Steps\n8/10,3/10\n7/10,4/10")).toEqual(["problem 1 Column A"]);
+});
+
+test.each(["March 9-13", "9-13 March", "Mar 9th - 13th"])("the range %s is not a date in 2013", async (text) => {
+  expect(await summarizeContent(`Date,Words\n2026-03-04,3\n${text},4`)).toEqual([WORDS[0], "problem 3 Date"]);
+});
+
+test.each([
+  ["Week of,Mon,Tue,Wed", "2026-03-02"],
+  ["Week of,M,T,W", "2026-03-01"],
+  ["Week ending,Monday,Tuesday,Wednesday", "2026-03-08"],
+  ["Semana,Lun.,Mar.,Mié.", "2026-03-02"],
+])("under %s, each result of the week %s has its own day", async (header, date) => {
+  const { entries } = await readContent(`${header}\n${date},3,,5`);
+
+  expect(entries.map((entry) => entry.date)).toEqual(["2026-03-02", "2026-03-04"]);
+});
+
+test.each([
+  ["Asks (out of 10)", { count: 8, outOf: 10 }],
+  ["Asks /10", { count: 8, outOf: 10 }],
+  ["Asks in 8 out of 10 tries", undefined],
+])("under %s, 8 has the ratio %j", async (header, ratio) => {
+  expect((await readContent(`Date,${header}\n2026-03-04,8`)).entries[0].ratio).toEqual(ratio);
 });
 
 test("refuses an open quotation mark, which would hide the rows after it", async () => {

@@ -32,6 +32,12 @@ test("each result that does not fit the goal is listed by its cell", () => {
   expect(rejections.map(({ cell }) => cell)).toEqual(["B3", "B4", "B5"]);
 });
 
+test("a bare number among ratios is not taken for a percent", () => {
+  const { rejections } = planColumn([{ value: 8, ratio: { count: 8, outOf: 10 } }, { value: 7 }, { value: 70 }]);
+
+  expect(rejections.map(({ cell }) => cell)).toEqual(["B3"]);
+});
+
 test("bare numbers wait for their unit before they become durations", () => {
   expect(planColumn([{}], "duration")).toMatchObject({ needsTimeUnit: true, entries: [] });
   expect(planColumn([{}], "duration", { timeUnit: "minutes" }).entries).toMatchObject([{ value: 300 }]);

@@ -1,5 +1,6 @@
 import { maxBy, range, uniq } from "es-toolkit";
 import { parseCellDate, parseSessionNumber } from "./cellDates";
+import { parseCellValue } from "./cellValues";
 import { transposeGrid, type Cell, type Grid } from "./grid";
 import { findLabelRole } from "./labels";
 
@@ -19,6 +20,7 @@ const SAMPLE_CELL_COUNT = 200;
 const MAX_CANDIDATE_COUNT = 100;
 /** A label outweighs the gaps in its column, when another column has dates too. */
 const LABEL_WEIGHT = 3;
+const SHORT_DATE = /^\d\d?\/\d\d?$/;
 
 export function isAxisLabel(cell: Cell): boolean {
   const role = findLabelRole(cell);
@@ -65,10 +67,28 @@ function findBestCandidate(
   );
 }
 
+/** True for dates such as "9/1" and "9/8", but not for results such as "8/10" and "7/10". */
+function hasShortDates(cells: Cell[]): boolean {
+  const dates = cells.slice(0, SAMPLE_CELL_COUNT).filter((cell) => SHORT_DATE.test(String(cell)) && parseCellDate(cell, true));
+  const totals = dates.map((cell) => {
+    const value = parseCellValue(cell);
+    return value.kind === "percent" ? value.ratio?.outOf : undefined;
+  });
+  return dates.length > 1 && totals.some((total) => total === undefined || total !== totals[0]);
+}
+
+/** Without a label or a year, dates are known only in the first column, or above every result. */
+function findShortDateCandidate({ rows }: Grid): Candidate | undefined {
+  const candidate = { kind: "date", score: 1 } as const;
+  if (hasShortDates(rows.map((row) => row[0]!))) return { ...candidate, columnIndex: 0, isTransposed: false };
+  const rowIndex = rows.findIndex((row) => row.some((cell) => SHORT_DATE.test(String(cell))));
+  return hasShortDates(rows[rowIndex] ?? []) ? { ...candidate, columnIndex: rowIndex, isTransposed: true } : undefined;
+}
+
 export function findAxis(grid: Grid): Axis | undefined {
   let best = findBestCandidate(grid, "date", scoreDates);
   // One date without a label may only be part of a title.
-  if (!best || best.score === 1) best = findBestCandidate(grid, "session", scoreSessionNumbers) ?? best;
+  if (!best || best.score === 1) best = findBestCandidate(grid, "session", scoreSessionNumbers) ?? findShortDateCandidate(grid) ?? best;
   if (!best) return undefined;
   return { grid: best.isTransposed ? transposeGrid(grid) : grid, columnIndex: best.columnIndex, kind: best.kind };
 }

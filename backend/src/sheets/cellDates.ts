@@ -23,11 +23,14 @@ const LOCALES = ["en", "es"];
 const MONTH_NAMES = LOCALES.map((locale) =>
   range(12).map((month) => new Date(2000, month).toLocaleString(locale, { month: "long" }).toLowerCase()),
 );
-const WEEKDAY_NAMES = LOCALES.flatMap((locale) =>
-  range(7).map((day) => foldCellText(new Date(2000, 0, day).toLocaleString(locale, { weekday: "long" }))!),
+/** For each locale, from Monday. */
+export const WEEKDAY_NAMES = LOCALES.map((locale) =>
+  range(7).map((day) => foldCellText(new Date(2001, 0, 1 + day).toLocaleString(locale, { weekday: "long" }))!),
 );
 const FILLER_WORDS = /^(st|nd|rd|th|of|de|del|o)$/;
 const TIME_OF_DAY = /(t|,? (at )?)\d{1,2}:\d\d.*$/;
+/** The "9-13" of "March 9-13", whose second number is not a year. */
+const DAY_RANGE = /(^| )\d\d?[a-z]{0,2} ?[/-] ?\d\d?[a-z]{0,2}( |$)/;
 const MIN_YEAR = 1950;
 const LEAP_YEAR = 2000;
 /** Excel counts days from here. The range covers 1982 to 2064. */
@@ -85,7 +88,7 @@ function parseDateNumber(value: number): CellDate | undefined {
 }
 
 function isWeekday(word: string): boolean {
-  return word.length >= 2 && WEEKDAY_NAMES.some((name) => name.startsWith(word));
+  return word.length >= 2 && WEEKDAY_NAMES.flat().some((name) => name.startsWith(word));
 }
 
 /** `isUnderDateLabel` also admits the forms that are otherwise results, such as "8/10" and 46085. */
@@ -99,6 +102,7 @@ export function parseCellDate(cell: Cell, isUnderDateLabel = false): CellDate | 
   const words = (text.match(/[a-z]+/g) ?? []).filter((word) => !FILLER_WORDS.test(word));
   if (numbers.length === 3 ? words.every(isWeekday) : words.length === 0 && isUnderDateLabel)
     return parseNumericDate(numbers);
+  if (DAY_RANGE.test(text)) return undefined;
 
   // "mar" is both March and the Spanish Tuesday, so a weekday is dropped only beside another word.
   const monthWords = words.length === 2 && isWeekday(words[0]!) ? words.slice(1) : words;

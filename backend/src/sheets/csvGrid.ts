@@ -25,6 +25,12 @@ function chooseDelimiter(text: string): string {
   )!;
 }
 
+/** Copied cells do not escape a note such as `"more" twice`. A leading space keeps it from opening a quoted cell. */
+function indentUnescapedQuotes(text: string, delimiter: string): string {
+  const separators = `${delimiter}\\n`;
+  return text.replace(new RegExp(`(?<=^|[${separators}])"(?=[^"${separators}]*" *[^"\\s${separators}])`, "g"), ' "');
+}
+
 export function readCsvGrid(bytes: Uint8Array): Grid {
   const encoding = isUtf8(bytes)
     ? "utf8"
@@ -43,7 +49,7 @@ export function readCsvGrid(bytes: Uint8Array): Grid {
   const rowIndexes: number[] = [];
   let rowIndex = 0;
   let columnCount = 0;
-  Papa.parse<string[]>(text, {
+  Papa.parse<string[]>(indentUnescapedQuotes(text, delimiter), {
     delimiter,
     newline: "\n",
     // The fast mode splits the whole text into lines before the first step.

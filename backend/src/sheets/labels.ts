@@ -1,4 +1,4 @@
-import { foldSearchText, parseUnit, type SheetAnswers, type SheetEntry } from "@inchstones/core";
+import { foldSearchText, LIMITS, parseUnit, type SheetAnswers, type SheetEntry } from "@inchstones/core";
 import { foldCellText } from "./cellText";
 import type { Cell } from "./grid";
 
@@ -67,6 +67,12 @@ export function findHeaderUnit(header: string): SheetEntry["unit"] {
     .filter((word) => !/^(second|segundo)$/.test(word))
     .map(parseUnit)
     .find(Boolean);
+}
+
+/** The 10 of "Asks (out of 10)" or "Asks /10", but not of "Asks in 8 out of 10". */
+export function findHeaderTotal(header: string): number | undefined {
+  const total = /(?<!\d.*)(?:\bout of|\bsobre|\(de|\/) ?(\d{1,3})(?: trials| tries| intentos)?\)? ?$/i.exec(header.slice(-LIMITS.goalTitleMax))?.[1];
+  return total ? Number(total) : undefined;
 }
 
 /** What the number before the colon counts, if the header says so, as in "Sitting (mm:ss)". */

@@ -1,6 +1,7 @@
 import { isResultCell, isTextCell } from "./cellValues";
 import { findLabelRole, type LabelRole } from "./labels";
 import { listColumnCells, type Column, type Table } from "./tables";
+import { findWeekdayColumns } from "./weekdayColumns";
 
 export interface ProfiledColumn extends Column {
   role: LabelRole | undefined;
@@ -21,6 +22,8 @@ export interface Layout {
   unitColumn?: Column;
   minutesColumn?: Column;
   voidedColumn?: Column;
+  /** Has entries if a row is a week. See `findWeekdayColumns`. */
+  weekdaysByColumnIndex: Map<number, number>;
   /** Known to hold something other than results, such as notes. */
   detailColumns: Column[];
   /** They have no number in them, and no header that explains it. */
@@ -116,6 +119,7 @@ export function describeLayout(table: Table): Layout {
     resultColumns,
     areaColumns,
     ...keyColumns,
+    weekdaysByColumnIndex: findWeekdayColumns(table),
     detailColumns: unusedColumns.filter(isDetail),
     unreadableColumns: unusedColumns.filter((column) => !isDetail(column)),
   };

@@ -13,6 +13,7 @@ import { getCell, getLocation, getPartName, listDataRows, selectByName } from ".
 import { listSeries } from "./series";
 import { listSeriesEntries } from "./seriesEntries";
 import { listTables } from "./tables";
+import { readXlsxGrids } from "./xlsxGrids";
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const MAX_LIST_LENGTH = 600;
@@ -20,10 +21,7 @@ const MAX_LIST_LENGTH = 600;
 async function readGrids(bytes: Uint8Array): Promise<Grid[]> {
   try {
     const isZip = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-    if (!isZip) return [readCsvGrid(bytes)];
-    // ExcelJS takes 25 MB and half a second to load.
-    const { readXlsxGrids } = await import("./xlsxGrids");
-    return await readXlsxGrids(bytes);
+    return isZip ? await readXlsxGrids(bytes) : [readCsvGrid(bytes)];
   } catch (error) {
     throw error instanceof ServiceError
       ? error

@@ -8,11 +8,12 @@ import {
 } from "@inchstones/core";
 import { round, uniq } from "es-toolkit";
 import { parseCellValue } from "./cellValues";
-import { findHeaderUnit } from "./labels";
+import { findHeaderTotal, findHeaderUnit } from "./labels";
 import { formatCellName, truncateText, type Report } from "./report";
 import { getCell, getLocation, type DataRow } from "./rows";
 import type { Reading, Series } from "./series";
 import type { Column } from "./tables";
+import { getWeekdayDate } from "./weekdayColumns";
 
 type Measurement = Pick<SheetEntry, "value" | "unit" | "ratio">;
 
@@ -22,7 +23,10 @@ interface SeriesContext {
   hasTimes: boolean;
   /** The unit in which all of the series' times are written, if there is one. */
   writtenUnit: SheetEntry["unit"];
-  areFractionsPercents: boolean;
+  /** The 10 of a header such as "Asks (out of 10)". */
+  headerTotal: number | undefined;
+  /** True for a number that is a share of 1, as 0.8 is of 80%. */
+  isFraction(value: number): boolean;
   isCountedWord(word: string): boolean;
 }
 
@@ -31,22 +35,23 @@ function readNumber(row: DataRow, column: Column | undefined): number | undefine
   return value.kind === "number" ? value.value : undefined;
 }
 
-/** Asks whether 0.8 is 80%, if no number of the series is above 1. */
+/** Asks whether 0.8 is 80%, if no number of the series is above 1 or it is known to hold percents. */
 function askAboutFractions(
   { name, readings }: Series,
   headerUnit: SheetEntry["unit"],
   report: Report,
-): boolean {
+): SeriesContext["isFraction"] {
   const values = readings.flatMap(({ row, result }) =>
     result.kind === "number" && !result.word && getCell(row, row.layout.unitColumn) === ""
       ? result.value
       : [],
   );
+  const areAllFractions = values.every((value) => value >= 0 && value <= 1);
+  const holdsPercents = headerUnit === "percent" || readings.some(({ result }) => result.kind === "percent" && !result.ratio);
   const example =
-    values.find((value) => value > 0 && value < 1) ?? (headerUnit && values.find((value) => value === 1));
-  const canBePercents =
-    (headerUnit ?? "percent") === "percent" && values.every((value) => value >= 0 && value <= 1);
-  if (!example || !canBePercents) return false;
+    values.find((value) => value > 0 && value < 1) ??
+    (holdsPercents && areAllFractions && values.find((value) => value === 1));
+  if (!example || !(holdsPercents || (areAllFractions && !headerUnit))) return () => false;
 
   const { t } = report;
   const params = {
@@ -61,7 +66,7 @@ function askAboutFractions(
       { value: "as-written", label: t("imports.options.asWritten", params) },
     ],
   }));
-  return answer === "percent";
+  return (value) => answer === "percent" && (areAllFractions || value < 1);
 }
 
 /** "12 words" is a count if the header or most of the series has that word. A lone "3 prompted" is not. */
@@ -90,18 +95,18 @@ function describeSeries(series: Series, report: Report): SeriesContext {
     headerUnit,
     hasTimes: writtenUnits.length > 0,
     writtenUnit: writtenUnits.length === 1 ? writtenUnits[0] : undefined,
-    areFractionsPercents: askAboutFractions(series, headerUnit, report),
+    headerTotal: findHeaderTotal(`${column.header} ${column.subheader}`),
+    isFraction: askAboutFractions(series, headerUnit, report),
     isCountedWord: createWordCheck(series),
   };
 }
 
-/** The share that a "Correct" column makes of the "Total" column beside it. */
-function findRatio({ row, column, result }: Reading): SheetEntry["ratio"] {
+/** For a "Correct" column, the number in the "Total" column beside it. */
+function findRowTotal({ row, column }: Reading): number | undefined {
   if (column.role !== "correct") return undefined;
   const totalColumns = row.layout.resultColumns.filter(({ role }) => role === "total");
   const position = row.layout.resultColumns.filter(({ role }) => role === "correct").indexOf(column);
-  const outOf = readNumber(row, totalColumns[position]);
-  return outOf ? { count: result.value, outOf } : undefined;
+  return readNumber(row, totalColumns[position]);
 }
 
 /** Undefined if the unit of the reading is unclear. */
@@ -118,7 +123,10 @@ function measureReading(reading: Reading, context: SeriesContext): Measurement |
     if (!timeUnit || timeUnit === "percent") return undefined;
     return { value: round(value * SECONDS_PER_UNIT[timeUnit], 3), unit: "seconds" };
   }
-  if (!context.areFractionsPercents) return { value, unit, ratio: unit ? undefined : findRatio(reading) };
+  if (!context.isFraction(value)) {
+    const outOf = unit ? undefined : (findRowTotal(reading) ?? context.headerTotal);
+    return { value, unit, ratio: outOf ? { count: value, outOf } : undefined };
+  }
   const ratio = { count: value, outOf: 1 };
   return { value: convertRatioToPercent(ratio), unit: "percent", ratio };
 }
@@ -142,8 +150,9 @@ export function listSeriesEntries(series: Series, dates: Map<DataRow, string>, r
       });
     const date = dates.get(row);
     if (!measurement || !date) return [];
+    const weekday = row.layout.weekdaysByColumnIndex.get(column.index);
     return {
-      date,
+      date: weekday === undefined ? date : getWeekdayDate(row.layout.table, date, weekday),
       column: series.name,
       ...measurement,
       cell: formatCellName(location),

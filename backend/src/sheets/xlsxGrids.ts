@@ -1,5 +1,5 @@
 import { convertRatioToPercent } from "@inchstones/core";
-import ExcelJS from "exceljs";
+import type ExcelJS from "exceljs";
 import { Duration } from "luxon";
 import { createGrid, normalizeCellText, requireGridSize, type Cell, type Grid } from "./grid";
 import { createArchiveStream, isWorkbook, listSheetPartNames } from "./xlsxArchive";
@@ -71,8 +71,10 @@ export async function readXlsxGrids(bytes: Uint8Array): Promise<Grid[]> {
   await requireExpandedSize(entries);
   if (!(await isWorkbook(entries))) throw new Error("The archive has no workbook parts");
 
+  // Loading ExcelJS takes 25 MB and half a second, which a CSV file does not need.
+  const { stream } = (await import("exceljs")).default;
   const sheetCount = listSheetPartNames(entries).length;
-  const workbook = new ExcelJS.stream.xlsx.WorkbookReader(createArchiveStream(entries), { styles: "cache" });
+  const workbook = new stream.xlsx.WorkbookReader(createArchiveStream(entries), { styles: "cache" });
   const grids: Grid[] = [];
   for await (const sheet of workbook) {
     grids.push(await readGrid(sheet as WorksheetReader));

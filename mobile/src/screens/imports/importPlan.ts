@@ -52,8 +52,17 @@ function planColumn(
   const plan: ColumnPlan = { column, sheetEntries, goal, needsTimeUnit, entries: [], rejections: [] };
   if (!goal || (needsTimeUnit && !timeUnit)) return plan;
 
+  const largestTotal = sheetEntries.reduce((total, { ratio }) => Math.max(total, ratio?.outOf ?? 0), 0);
+  // Among results such as 8/10, a bare 7 can be 7 tries or 7%.
+  const isAmbiguous = ({ value, unit, ratio }: SheetEntry): boolean =>
+    goal.measureType === "percent" && !unit && !ratio && value > 0 && value <= largestTotal;
+
   for (const entry of sheetEntries) {
     const { date, cell, observedMinutes } = entry;
+    if (isAmbiguous(entry)) {
+      plan.rejections.push({ cell, message: { key: "imports.problems.unit", params: { text: entry.value } } });
+      continue;
+    }
     const value = convertSheetValue(needsTimeUnit ? { ...entry, unit: entry.unit ?? timeUnit } : entry, goal);
     if (value === null) {
       plan.rejections.push({ cell, message: { key: "imports.problems.mismatch" } });
