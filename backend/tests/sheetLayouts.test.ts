@@ -25,7 +25,10 @@ test.each([
   ["a remark between rows", "Date,Words,Steps\n2026-03-04,3,7\nPlay date\0\n2026-03-15,5"],
   ["semicolons", "Fecha;Words;Steps\n04.03.2026;3,0;7,0\n15.03.2026;5,0;-"],
   ["pasted cells", "Date\tWords\tSteps\r\nMarch 4, 2026\t3\t7\r\nMarch 15, 2026\t5\t\r\n"],
-  ["pasted notes that start with a quotation", 'Date\tWords\tSteps\tNotes\n2026-03-04\t3\t7\t"more" twice\n2026-03-15\t5\t\t"up"'],
+  [
+    "pasted notes that start with a quotation",
+    'Date\tWords\tSteps\tNotes\n2026-03-04\t3\t7\t"more" twice\n2026-03-15\t5\t\t"up"',
+  ],
   ["mixed line endings", 'Date,Words,Steps\r2026-03-04,3,"7"\r\n2026-03-15,5\n'],
   ["a repeated header in another order", "Date,Words,Steps\n2026-03-04,3,7\nDate,Steps,Words\n2026-03-15,,5"],
   ["tables side by side", "Date,Words,,Date,Steps\n2026-03-04,3,,2026-03-04,7\n2026-03-15,5"],
@@ -191,9 +194,15 @@ test("does not take results such as 8/10 for dates", async () => {
   expect(await summarizeContent("Words,Steps\n8/10,3/10\n7/10,4/10")).toEqual(["problem 1 Column A"]);
 });
 
-test.each(["March 9-13", "9-13 March", "Mar 9th - 13th"])("the range %s is not a date in 2013", async (text) => {
-  expect(await summarizeContent(`Date,Words\n2026-03-04,3\n${text},4`)).toEqual([WORDS[0], "problem 3 Date"]);
-});
+test.each(["March 9-13", "9-13 March", "Mar 9th - 13th"])(
+  "the range %s is not a date in 2013",
+  async (text) => {
+    expect(await summarizeContent(`Date,Words\n2026-03-04,3\n${text},4`)).toEqual([
+      WORDS[0],
+      "problem 3 Date",
+    ]);
+  },
+);
 
 test.each([
   ["Week of,Mon,Tue,Wed", "2026-03-02"],

@@ -16,7 +16,11 @@ function buildRows(cell: unknown = 3) {
   ];
 }
 
-async function editPart(name: string, editXml: (xml: string) => string, tabs: Record<string, unknown[][]> = { Data: buildRows() }) {
+async function editPart(
+  name: string,
+  editXml: (xml: string) => string,
+  tabs: Record<string, unknown[][]> = { Data: buildRows() },
+) {
   const parts = unzipSync(await buildWorkbook(tabs));
   return zipSync({ ...parts, [name]: strToU8(editXml(strFromU8(parts[name]))) });
 }
@@ -88,7 +92,9 @@ test.each([
   ["a phonetic hint", '<c r="B2" t="inlineStr"><is><t>12</t><rPh sb="0" eb="1"><t>3</t></rPh></is></c>'],
   ["a shared formula", '<c r="B2"><f t="shared" si="0"/><v>12</v></c>'],
 ])("reads a cell with %s", async (_, cellXml) => {
-  const bytes = await editPart("xl/worksheets/sheet1.xml", (xml) => xml.replace(/<c r="B2".*?<\/c>/, cellXml));
+  const bytes = await editPart("xl/worksheets/sheet1.xml", (xml) =>
+    xml.replace(/<c r="B2".*?<\/c>/, cellXml),
+  );
 
   expect(await summarizeContent(bytes)).toEqual(["2026-03-04 Words 12"]);
 });

@@ -33,7 +33,11 @@ test("each result that does not fit the goal is listed by its cell", () => {
 });
 
 test("a bare number among ratios is not taken for a percent", () => {
-  const { rejections } = planColumn([{ value: 8, ratio: { count: 8, outOf: 10 } }, { value: 7 }, { value: 70 }]);
+  const { rejections } = planColumn([
+    { value: 8, ratio: { count: 8, outOf: 10 } },
+    { value: 7 },
+    { value: 70 },
+  ]);
 
   expect(rejections.map(({ cell }) => cell)).toEqual(["B3"]);
 });

@@ -69,7 +69,9 @@ function findBestCandidate(
 
 /** True for dates such as "9/1" and "9/8", but not for results such as "8/10" and "7/10". */
 function hasShortDates(cells: Cell[]): boolean {
-  const dates = cells.slice(0, SAMPLE_CELL_COUNT).filter((cell) => SHORT_DATE.test(String(cell)) && parseCellDate(cell, true));
+  const dates = cells
+    .slice(0, SAMPLE_CELL_COUNT)
+    .filter((cell) => SHORT_DATE.test(String(cell)) && parseCellDate(cell, true));
   const totals = dates.map((cell) => {
     const value = parseCellValue(cell);
     return value.kind === "percent" ? value.ratio?.outOf : undefined;
@@ -82,13 +84,20 @@ function findShortDateCandidate({ rows }: Grid): Candidate | undefined {
   const candidate = { kind: "date", score: 1 } as const;
   if (hasShortDates(rows.map((row) => row[0]!))) return { ...candidate, columnIndex: 0, isTransposed: false };
   const rowIndex = rows.findIndex((row) => row.some((cell) => SHORT_DATE.test(String(cell))));
-  return hasShortDates(rows[rowIndex] ?? []) ? { ...candidate, columnIndex: rowIndex, isTransposed: true } : undefined;
+  return hasShortDates(rows[rowIndex] ?? [])
+    ? { ...candidate, columnIndex: rowIndex, isTransposed: true }
+    : undefined;
 }
 
 export function findAxis(grid: Grid): Axis | undefined {
   let best = findBestCandidate(grid, "date", scoreDates);
   // One date without a label may only be part of a title.
-  if (!best || best.score === 1) best = findBestCandidate(grid, "session", scoreSessionNumbers) ?? findShortDateCandidate(grid) ?? best;
+  if (!best || best.score === 1)
+    best = findBestCandidate(grid, "session", scoreSessionNumbers) ?? findShortDateCandidate(grid) ?? best;
   if (!best) return undefined;
-  return { grid: best.isTransposed ? transposeGrid(grid) : grid, columnIndex: best.columnIndex, kind: best.kind };
+  return {
+    grid: best.isTransposed ? transposeGrid(grid) : grid,
+    columnIndex: best.columnIndex,
+    kind: best.kind,
+  };
 }

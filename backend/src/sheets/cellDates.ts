@@ -25,7 +25,9 @@ const MONTH_NAMES = LOCALES.map((locale) =>
 );
 /** For each locale, from Monday. */
 export const WEEKDAY_NAMES = LOCALES.map((locale) =>
-  range(7).map((day) => foldCellText(new Date(2001, 0, 1 + day).toLocaleString(locale, { weekday: "long" }))!),
+  range(7).map((day) =>
+    foldCellText(new Date(2001, 0, 1 + day).toLocaleString(locale, { weekday: "long" }))!,
+  ),
 );
 const FILLER_WORDS = /^(st|nd|rd|th|of|de|del|o)$/;
 const TIME_OF_DAY = /(t|,? (at )?)\d{1,2}:\d\d.*$/;

@@ -5,7 +5,14 @@ import iconv from "iconv-lite";
 import Papa from "papaparse";
 import { ServiceError } from "../services/serviceError";
 import { parseCellDate } from "./cellDates";
-import { createGrid, createGridSizeError, normalizeCellText, requireGridSize, type Cell, type Grid } from "./grid";
+import {
+  createGrid,
+  createGridSizeError,
+  normalizeCellText,
+  requireGridSize,
+  type Cell,
+  type Grid,
+} from "./grid";
 
 /** A tie goes to the earlier one, because commas also occur inside numbers and titles. */
 const DELIMITERS = ["\t", ";", "|", ","];
@@ -28,7 +35,10 @@ function chooseDelimiter(text: string): string {
 /** Copied cells do not escape a note such as `"more" twice`. A leading space keeps it from opening a quoted cell. */
 function indentUnescapedQuotes(text: string, delimiter: string): string {
   const separators = `${delimiter}\\n`;
-  return text.replace(new RegExp(`(?<=^|[${separators}])"(?=[^"${separators}]*" *[^"\\s${separators}])`, "g"), ' "');
+  return text.replace(
+    new RegExp(`(?<=^|[${separators}])"(?=[^"${separators}]*" *[^"\\s${separators}])`, "g"),
+    ' "',
+  );
 }
 
 export function readCsvGrid(bytes: Uint8Array): Grid {

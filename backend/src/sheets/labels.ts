@@ -71,7 +71,9 @@ export function findHeaderUnit(header: string): SheetEntry["unit"] {
 
 /** The 10 of "Asks (out of 10)" or "Asks /10", but not of "Asks in 8 out of 10". */
 export function findHeaderTotal(header: string): number | undefined {
-  const total = /(?<!\d.*)(?:\bout of|\bsobre|\(de|\/) ?(\d{1,3})(?: trials| tries| intentos)?\)? ?$/i.exec(header.slice(-LIMITS.goalTitleMax))?.[1];
+  const total = /(?<!\d.*)(?:\bout of|\bsobre|\(de|\/) ?(\d{1,3})(?: trials| tries| intentos)?\)? ?$/i.exec(
+    header.slice(-LIMITS.goalTitleMax),
+  )?.[1];
   return total ? Number(total) : undefined;
 }
 

@@ -47,7 +47,8 @@ function askAboutFractions(
       : [],
   );
   const areAllFractions = values.every((value) => value >= 0 && value <= 1);
-  const holdsPercents = headerUnit === "percent" || readings.some(({ result }) => result.kind === "percent" && !result.ratio);
+  const holdsPercents =
+    headerUnit === "percent" || readings.some(({ result }) => result.kind === "percent" && !result.ratio);
   const example =
     values.find((value) => value > 0 && value < 1) ??
     (holdsPercents && areAllFractions && values.find((value) => value === 1));

@@ -18,7 +18,9 @@ export function findWeekdayColumns({ columns }: Table): Map<number, number> {
     }).map((offset) => [columns[firstPosition + offset]!.index, (firstWeekday + offset) % DAYS_PER_WEEK]);
 
   for (const position of columns.keys()) {
-    const runs = WEEKDAY_NAMES.flatMap((names) => names.map((_, weekday) => listRun(names, position, weekday)));
+    const runs = WEEKDAY_NAMES.flatMap((names) =>
+      names.map((_, weekday) => listRun(names, position, weekday)),
+    );
     const longestRun = maxBy(runs, (run) => run.length)!;
     if (longestRun.length >= MIN_COLUMN_COUNT) return new Map(longestRun);
   }

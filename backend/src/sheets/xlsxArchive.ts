@@ -42,7 +42,9 @@ async function* generateXmlFragments(entry: ZipEntry): AsyncGenerator<string> {
   for await (const chunk of createEntryStream(entry).setEncoding("utf8") as AsyncIterable<string>) {
     xml += chunk;
     const splitIndex =
-      xml.length > MAX_FRAGMENT_LENGTH ? xml.length : Math.max(xml.lastIndexOf("c>"), xml.lastIndexOf("si>"), 0);
+      xml.length > MAX_FRAGMENT_LENGTH
+        ? xml.length
+        : Math.max(xml.lastIndexOf("c>"), xml.lastIndexOf("si>"), 0);
     yield xml.slice(0, splitIndex);
     xml = xml.slice(splitIndex);
   }
@@ -51,10 +53,10 @@ async function* generateXmlFragments(entry: ZipEntry): AsyncGenerator<string> {
 
 /** The result is ASCII, because the reader corrupts a character whose bytes are in two chunks. */
 function normalizeXml(xml: string): string {
-  return XML_REWRITES.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), xml).replace(
-    /[^\t\n\r -~]/gu,
-    (character) => `&#${character.codePointAt(0)};`,
-  );
+  return XML_REWRITES.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    xml,
+  ).replace(/[^\t\n\r -~]/gu, (character) => `&#${character.codePointAt(0)};`);
 }
 
 async function* generateArchiveChunks(entries: ZipEntry[]): AsyncGenerator<Uint8Array> {

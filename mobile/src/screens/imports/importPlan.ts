@@ -60,7 +60,10 @@ function planColumn(
   for (const entry of sheetEntries) {
     const { date, cell, observedMinutes } = entry;
     if (isAmbiguous(entry)) {
-      plan.rejections.push({ cell, message: { key: "imports.problems.unit", params: { text: entry.value } } });
+      plan.rejections.push({
+        cell,
+        message: { key: "imports.problems.unit", params: { text: entry.value } },
+      });
       continue;
     }
     const value = convertSheetValue(needsTimeUnit ? { ...entry, unit: entry.unit ?? timeUnit } : entry, goal);
