@@ -1,6 +1,6 @@
 import { join } from "node:path";
 import { createTemporaryDatabase } from "../../dev/postgres";
-import { dumpSql } from "../../test/upgrade/support/releasedServer";
+import { readFixture } from "../../test/upgrade/support/releasedServer";
 import { createLogger } from "../src/config/logger";
 import { migrateDatabase } from "../src/models/migrate";
 import { createPool } from "../src/models/pool";
@@ -24,7 +24,7 @@ afterAll(async () => {
 });
 
 test("the upgrade withdraws the older of two invites to one address, and no QR invite", async () => {
-  await pool.query(`${dumpSql} ${OLDER_INVITES_SQL} reset all`);
+  await pool.query(`${readFixture("format1", "database.sql")} ${OLDER_INVITES_SQL} reset all`);
 
   await migrateDatabase(pool, join(__dirname, "../migrations"));
 

@@ -15,8 +15,6 @@ export function readFixture(format: string, fileName: string) {
   return readFileSync(join(__dirname, "../fixtures", format, fileName), "utf8");
 }
 
-export const dumpSql = readFixture("format1", "database.sql");
-
 /** Runs today's server on the released database, at the time of its capture, for the enclosing suite. */
 export function setUpUpgradedServer(format: string) {
   const server = {} as AcceptanceServer;
