@@ -16,6 +16,7 @@ import { loadDevPorts } from "./ports";
 import { createDatabaseIfMissing, getDevDatabaseUrl } from "./postgres";
 import { createLoggingPushSender } from "./pushSender";
 import { createSampleDataIfMissing, describeSampleLogins } from "./sample";
+import { runSeeding } from "./seeding";
 import { SOURCE_PATHS } from "./sourcePaths";
 
 const STATE_DIRECTORY = join(__dirname, "../.dev");
@@ -71,7 +72,7 @@ async function main(): Promise<void> {
     createPushSender: () => createLoggingPushSender(join(STATE_DIRECTORY, "push.jsonl")),
   };
 
-  await createSampleDataIfMissing(options);
+  await runSeeding(settings.DATABASE_URL, () => createSampleDataIfMissing(options));
   const server = await startServer({
     ...options,
     browserOrigin: networkAddress ? undefined : browserAppUrl,
