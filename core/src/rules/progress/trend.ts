@@ -1,4 +1,4 @@
-import type { TrendResult } from "../../validators/progress";
+import type { ProgressPoint, TrendResult } from "../../validators/progress";
 import { calculatePercentOfTarget, type GoalRange } from "../percentOfTarget";
 import type { DayNumberLookup } from "./calendarDays";
 import type { EntrySeries } from "./entrySeries";
@@ -33,14 +33,16 @@ interface SlopeEstimate {
   standardError: number;
 }
 
-/** Least squares of percent of target on day number. Returns null if every entry is on the same day. */
+/** Least squares of percent of target on day number. Returns null if the entries are too few or all on one day. */
 function estimateSlope(
-  { measureType, baseline, target, staysAtOrBelow }: GoalRange,
-  series: EntrySeries,
+  { measureType, baseline, target, staysAtOrBelow, countBasis }: GoalRange,
+  series: Pick<EntrySeries, "entryCount" | "getTime" | "getValue">,
   getDayNumber: DayNumberLookup,
 ): SlopeEstimate | null {
   const range = { measureType, baseline, target, staysAtOrBelow };
   const count = series.entryCount;
+  // A running total can only rise, so its slope says nothing.
+  if (count < MIN_TREND_ENTRIES || countBasis === "total") return null;
   // Measuring from the first entry keeps the sums small, which limits cancellation error.
   const firstDay = getDayNumber(series.getTime(0));
   const firstPercent = calculatePercentOfTarget(range, series.getValue(0));
@@ -71,6 +73,11 @@ function estimateSlope(
   return { slope, standardError: Math.sqrt(residualSumOfSquares / (count - 2) / centeredXX) };
 }
 
+function classifySlope(slopePerWeek: number): TrendResult["trend"] {
+  if (Math.abs(Number(slopePerWeek.toFixed(COMPARISON_DECIMALS))) <= STEADY_SLOPE_PER_WEEK) return "steady";
+  return slopePerWeek > 0 ? "improving" : "declining";
+}
+
 /** Regresses percent of target on calendar days, and classifies the slope. */
 export function calculateSlopeLabel(
   goal: GoalRange,
@@ -78,19 +85,32 @@ export function calculateSlopeLabel(
   { getDayNumber, getTQuantile }: TrendDependencies,
 ): SlopeLabel {
   const entryCount = series.entryCount;
-  // A running total can only rise, so its slope says nothing.
-  if (entryCount < MIN_TREND_ENTRIES || goal.countBasis === "total") return NOT_ENOUGH_DATA;
   const estimate = estimateSlope(goal, series, getDayNumber);
   if (!estimate) return NOT_ENOUGH_DATA;
 
   const slopePerWeek = estimate.slope * DAYS_PER_WEEK;
   const margin = getTQuantile(INTERVAL_PROBABILITY, entryCount - 2) * estimate.standardError * DAYS_PER_WEEK;
   const slopeInterval = { low: slopePerWeek - margin, high: slopePerWeek + margin };
+  return { trend: classifySlope(slopePerWeek), slopePerWeek, slopeInterval };
+}
 
-  if (Math.abs(Number(slopePerWeek.toFixed(COMPARISON_DECIMALS))) <= STEADY_SLOPE_PER_WEEK) {
-    return { trend: "steady", slopePerWeek, slopeInterval };
-  }
-  return { trend: slopePerWeek > 0 ? "improving" : "declining", slopePerWeek, slopeInterval };
+/** The label of a chart's points. They have no sample sizes to test it with, so it is never clear. */
+export function calculateUntestedTrend(
+  goal: GoalRange,
+  points: ProgressPoint[],
+  getDayNumber: DayNumberLookup,
+): TrendResult {
+  const series = {
+    entryCount: points.length,
+    getTime: (index: number): number => Date.parse(points[index]!.startedAt),
+    getValue: (index: number): number => points[index]!.value,
+  };
+  const estimate = estimateSlope(goal, series, getDayNumber);
+  if (!estimate) return { ...NOT_ENOUGH_DATA, certainty: null };
+
+  const slopePerWeek = estimate.slope * DAYS_PER_WEEK;
+  const trend = classifySlope(slopePerWeek);
+  return { trend, slopePerWeek, slopeInterval: null, certainty: trend === "steady" ? null : "unclear" };
 }
 
 /** The label of `series`, which is clear when the verdict on its real values agrees with it. */

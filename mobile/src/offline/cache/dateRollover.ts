@@ -1,26 +1,23 @@
 import {
+  calculateUntestedTrend,
+  createDayNumberLookup,
   DEFAULT_PROGRESS_WINDOW,
   getStartOfDate,
   getWeekBounds,
   getWindowPeriod,
-  MIN_TREND_ENTRIES,
   type ChartPoint,
   type Child,
+  type DayNumberLookup,
   type GoalProgress,
+  type GoalRange,
   type Home,
   type Progress,
-  type TrendResult,
 } from "@inchstones/core";
 import type { QueryClient } from "@tanstack/react-query";
+import { keyBy } from "es-toolkit";
 import { buildQueryKey } from "../../api/queries";
+import { getCachedGoals } from "./cachedQueries";
 import { getRevisionMarks } from "./revisionMarks";
-
-const NO_TREND: TrendResult = {
-  trend: "not-enough-data",
-  certainty: null,
-  slopePerWeek: null,
-  slopeInterval: null,
-};
 
 function summarizePoints(points: ChartPoint[]): { entryCount: number; averageValue: number } | undefined {
   if (points.length === 0) return undefined;
@@ -29,14 +26,18 @@ function summarizePoints(points: ChartPoint[]): { entryCount: number; averageVal
 }
 
 /** `goal.points` must not be thinned. */
-function dropPointsBefore(goal: GoalProgress, start: Date): GoalProgress {
+function dropPointsBefore(
+  start: Date,
+  goal: GoalProgress,
+  range: GoalRange,
+  getDayNumber: DayNumberLookup,
+): GoalProgress {
   const points = goal.points.filter(({ startedAt }) => new Date(startedAt) >= start);
   if (points.length === goal.points.length) return goal;
   const needsLongerWindow = goal.suggestedWindow === "4w" && !goal.overall.recentDrop;
   return {
     ...goal,
-    // Only the server tests a trend, so one that has lost entries no longer counts as clear.
-    ...(points.length < MIN_TREND_ENTRIES ? NO_TREND : { certainty: goal.certainty && "unclear" }),
+    ...calculateUntestedTrend(range, points, getDayNumber),
     suggestedWindow: needsLongerWindow ? "3m" : goal.suggestedWindow,
     points,
     entryCount: points.length,
@@ -60,10 +61,16 @@ function rollProgress(queryClient: QueryClient, { id, timeZone }: Child, now: Da
   const progress = query?.state.data;
   const period = getWindowPeriod(window, timeZone, now);
   if (!progress || !period.from || period.to <= progress.period.to) return;
-  if (progress.goals.some(({ points, entryCount }) => points.length < entryCount)) return query.invalidate();
+  const rangesByGoalId = keyBy(getCachedGoals(queryClient, id), (goal) => goal.id);
+  const isComplete = ({ goalId, points, entryCount }: GoalProgress): boolean =>
+    goalId in rangesByGoalId && points.length >= entryCount;
+  if (!progress.goals.every(isComplete)) return query.invalidate();
 
   const start = getStartOfDate(period.from, timeZone);
-  const goals = progress.goals.map((goal) => dropPointsBefore(goal, start));
+  const getDayNumber = createDayNumberLookup(timeZone);
+  const goals = progress.goals.map((goal) =>
+    dropPointsBefore(start, goal, rangesByGoalId[goal.goalId]!, getDayNumber),
+  );
   query.setState({ data: { ...progress, period, goals } });
 }
 
