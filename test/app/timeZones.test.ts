@@ -1,6 +1,12 @@
 import { IANAZone } from "luxon";
 import { formatTime } from "../../mobile/src/format/dates";
-import { resolveTimeZone, searchTimeZones } from "../../mobile/src/format/timeZones";
+import {
+  describeZone,
+  formatZoneName,
+  resolveTimeZone,
+  searchTimeZones,
+} from "../../mobile/src/format/timeZones";
+import { runInLanguage } from "../../mobile/src/i18n";
 import { getCachedChildren } from "../../mobile/src/offline/cache/cachedQueries";
 import { createChild, signUp } from "../support/api";
 import { loadChildren, setUpPhones } from "./offline/support/fixtures";
@@ -59,4 +65,26 @@ test.each([
   ["America/New_York", "America/New_York"],
 ])("a search for %j lists %s first", (query, zoneName) => {
   expect(searchTimeZones(query)[0].name).toBe(zoneName);
+});
+
+describe("in Spanish", () => {
+  test.each([
+    ["America/Mexico_City", "América/Ciudad de México"],
+    ["Europe/Madrid", "Europa/Madrid"],
+    ["UTC", "UTC"],
+  ])("the zone %s is named %s", (zoneName, expected) => {
+    expect(runInLanguage("es", () => formatZoneName(zoneName))).toBe(expected);
+  });
+
+  test("a time in another zone names its city", () => {
+    expect(runInLanguage("es", () => formatTime("2025-01-15T05:00:00Z", "Pacific/Easter"))).toMatch(
+      /, hora de Isla de Pascua$/,
+    );
+  });
+
+  test("a city is found, and described by its country", () => {
+    expect(runInLanguage("es", () => searchTimeZones("nueva york").map(describeZone))).toEqual([
+      "Estados Unidos",
+    ]);
+  });
 });

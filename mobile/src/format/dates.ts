@@ -1,6 +1,7 @@
 import { DAY_MS } from "@inchstones/core";
 import { DateTime, type DurationUnit } from "luxon";
 import { t } from "../i18n";
+import { formatZoneName } from "./timeZones";
 
 // `zone` is the child's or organisation's IANA zone, so that everyone sees an event on the same day.
 // A plain date (YYYY-MM-DD) is read in that zone too, and so never shifts.
@@ -32,7 +33,7 @@ export function formatTime(iso: string, zone?: string): string {
   const time = dateTime.toLocaleString(DateTime.TIME_SIMPLE);
   if (!zone || dateTime.offset === dateTime.toLocal().offset) return time;
 
-  const [region, ...locations] = zone.replaceAll("_", " ").split("/");
+  const [region, ...locations] = formatZoneName(zone).split("/");
   const city = locations.at(-1);
   // The sign in a name such as Etc/GMT+5 is the reverse of the usual one, so its last part would mislead.
   return city && region !== "Etc"

@@ -1,6 +1,11 @@
-import { foldSearchText, matchesSearch } from "@inchstones/core";
+import { foldSearchText, matchesSearch, type Language } from "@inchstones/core";
 import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
 import { IANAZone } from "luxon";
+import { getLanguage } from "../i18n";
+import spanishPlaceNames from "./placeNames/es.json";
+
+/** The countries and parts of zone names that differ from English. Hermes has no Intl.DisplayNames. */
+const PLACE_NAMES: Partial<Record<Language, Record<string, string>>> = { es: spanishPlaceNames };
 
 function isSupportedZone(zoneName: string): boolean {
   return IANAZone.create(zoneName).isValid;
@@ -15,8 +20,21 @@ export function resolveTimeZone(zoneName: string): string {
   return rawTimeZones.find(({ group }) => group.includes(zoneName))?.group.find(isSupportedZone) ?? zoneName;
 }
 
+function splitZoneName(zoneName: string): string[] {
+  return zoneName.replaceAll("_", " ").split("/");
+}
+
+function translatePlace(englishName: string): string {
+  return PLACE_NAMES[getLanguage()]?.[englishName] ?? englishName;
+}
+
 export function formatZoneName(zoneName: string): string {
-  return zoneName.replaceAll("_", " ");
+  return splitZoneName(zoneName).map(translatePlace).join("/");
+}
+
+/** `alternativeName`, such as "Eastern Time", exists only in English. */
+export function describeZone({ countryName, alternativeName }: RawTimeZone): string {
+  return getLanguage() === "en" ? `${countryName} · ${alternativeName}` : translatePlace(countryName);
 }
 
 /* eslint-disable no-restricted-syntax -- Search terms, which match in every language and are never shown. */
@@ -26,28 +44,6 @@ const COUNTRY_ALIASES: Record<string, string[]> = {
   GB: ["uk", "britain", "great britain", "england", "scotland", "wales", "northern ireland"],
   NL: ["holland"],
   US: ["usa", "eeuu", "ee uu", "eua"],
-};
-
-/** Where Spanish speakers mostly live, if the name differs by more than accents. Hermes has no Intl.DisplayNames. */
-const SPANISH_COUNTRY_NAMES: Record<string, string> = {
-  BE: "bélgica",
-  BR: "brasil",
-  BZ: "belice",
-  CH: "suiza",
-  DE: "alemania",
-  DO: "república dominicana",
-  ES: "españa",
-  FR: "francia",
-  GB: "reino unido",
-  GQ: "guinea ecuatorial",
-  IE: "irlanda",
-  IT: "italia",
-  JP: "japón",
-  MA: "marruecos",
-  NL: "países bajos",
-  PH: "filipinas",
-  SE: "suecia",
-  US: "estados unidos",
 };
 /* eslint-enable no-restricted-syntax */
 
@@ -61,13 +57,13 @@ export function searchTimeZones(query: string): RawTimeZone[] {
   const abbreviatedZones = rawTimeZones.filter(
     ({ abbreviation }) => abbreviation.toLowerCase() === shortName,
   );
-  const namedZones = rawTimeZones.filter(({ name, countryCode, countryName, alternativeName, mainCities }) =>
-    matchesSearch(
-      formatZoneName(
-        [name, countryName, SPANISH_COUNTRY_NAMES[countryCode], alternativeName, ...mainCities].join(" "),
-      ),
-      formatZoneName(query),
-    ),
-  );
+  const namedZones = rawTimeZones.filter(({ name, countryName, alternativeName, mainCities }) => {
+    const places = [...splitZoneName(name), countryName];
+    const translations = Object.values(PLACE_NAMES).flatMap((names) => places.map((place) => names[place]));
+    return matchesSearch(
+      [...places, ...translations, alternativeName, ...mainCities].join(" "),
+      splitZoneName(query).join(" "),
+    );
+  });
   return [...new Set([...countryZones, ...abbreviatedZones, ...namedZones])];
 }

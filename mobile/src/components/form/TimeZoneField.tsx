@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { formatZoneName, resolveTimeZone, searchTimeZones } from "../../format/timeZones";
+import { describeZone, formatZoneName, resolveTimeZone, searchTimeZones } from "../../format/timeZones";
 import { t } from "../../i18n";
 import { AppText } from "../AppText";
 import { ItemRow } from "../ItemRow";
@@ -53,7 +53,7 @@ export function TimeZoneField({ value, onChange, ...fieldProps }: TimeZoneFieldP
                 <ItemRow
                   key={zone.name}
                   title={formatZoneName(zone.name)}
-                  subtitle={`${zone.countryName} · ${zone.alternativeName}`}
+                  subtitle={describeZone(zone)}
                   onPress={() => selectZone(zone.name)}
                 />
               ))}
