@@ -1,7 +1,9 @@
 import { DAY_MS } from "@inchstones/core";
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { addMember, createClient, createFamily } from "../../support/api";
+import { buildQueryKey } from "../../../mobile/src/api/queries";
+import { addMember, createChild, createClient, createFamily } from "../../support/api";
 import { createAssignedFamily } from "../../support/orgs";
+import { createAppointment } from "../../support/schedule";
 import { enableSecondFactor, requireSecondFactor } from "../../support/secondFactor";
 import { waitUntil } from "../../support/wait";
 import {
@@ -13,7 +15,7 @@ import {
   waitForCacheWrite,
 } from "./support/fixtures";
 
-const { server, signInOnNewPhone } = setUpPhones();
+const { server, signInOnNewPhone, relaunchAfterDays } = setUpPhones();
 
 function getDateAfter(dayCount: number) {
   return new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10);
@@ -53,6 +55,19 @@ test("an offline phone that returns to the foreground after the last day drops t
   focusManager.setFocused(true);
 
   expect(dumpCache(phone)).not.toContain(child.id);
+});
+
+test("another child's visits stay on an offline phone after the last day", async () => {
+  const { child, helper, phone } = await setUpHelperPhone();
+  const ownChild = await createChild(helper);
+  for (const { id } of [child, ownChild]) await createAppointment(helper, id, helper.id);
+  await loadChildren(phone);
+  onlineManager.setOnline(false);
+
+  await relaunchAfterDays(phone, 3);
+
+  const { visits } = phone.getStore().queryClient.getQueryData(buildQueryKey(null, "getTimetable", {}));
+  expect(visits).toMatchObject([{ childId: ownChild.id }]);
 });
 
 test("an extension sends refused work without the user's action", async () => {

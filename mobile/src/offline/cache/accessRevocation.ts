@@ -1,5 +1,6 @@
 import { isAreaInScope, isParent, isScoped, type Child, type Membership } from "@inchstones/core";
 import { matchQuery, type Query, type QueryClient } from "@tanstack/react-query";
+import { mapValues } from "es-toolkit";
 import { buildScopeKey } from "../../api/queries";
 import { hasErrorCode } from "../../api/requestError";
 import type { Unsubscribe } from "../../device/types";
@@ -7,9 +8,11 @@ import {
   buildGoalsKey,
   CHILDREN_KEY,
   findCachedChild,
+  followsRevisions,
   getCachedChildren,
   getCachedGoals,
   getQueryCachePolicy,
+  hasData,
   parseQueryKey,
   RECENT_SESSIONS_QUERY_NAME,
 } from "./cachedQueries";
@@ -38,6 +41,22 @@ function resetAccountQueries(queryClient: QueryClient, revokedChildId: string): 
   for (const { queryKey } of queries) void queryClient.resetQueries({ queryKey, exact: true });
 }
 
+/** Takes the child's rows out of the timetable and the news, so that the other children's stay readable offline. */
+function removeChildRows(queryClient: QueryClient, lostChildId: string): void {
+  const isKept = ({ childId }: { childId?: string }): boolean => childId !== lostChildId;
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ predicate: (query) => hasData(query) && followsRevisions(query.queryKey) });
+  for (const { queryKey, state } of queries) {
+    const data = mapValues(state.data as Record<string, unknown>, (value) =>
+      Array.isArray(value) ? value.filter(isKept) : value,
+    );
+    queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
+    // A response that is on its way may still have the rows.
+    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+  }
+}
+
 function watchChildList(queryClient: QueryClient): Unsubscribe {
   let previousChildren = getCachedChildren(queryClient);
 
@@ -55,6 +74,7 @@ function watchChildList(queryClient: QueryClient): Unsubscribe {
       const current = childrenById.get(previous.id);
       if (current && !hasAccessNarrowed(previous.membership, current.membership)) continue;
       void queryClient.resetQueries({ queryKey: buildScopeKey(previous.id) });
+      if (!current) removeChildRows(queryClient, previous.id);
       resetAccountQueries(queryClient, previous.id);
     }
     previousChildren = [...childrenById.values()];
