@@ -2,7 +2,7 @@ import { onlineManager, QueryObserver } from "@tanstack/react-query";
 import { buildEndpointQuery, buildQueryKey } from "../../../mobile/src/api/queries";
 import { getCachedGoals } from "../../../mobile/src/offline/cache/cachedQueries";
 import { findCachedSession } from "../../../mobile/src/offline/cache/sessionCache";
-import { addMember, buildEntry, createChild, createFamily, logSession } from "../../support/api";
+import { addMember, buildEntry, createChild, createFamily, createGoal, logSession } from "../../support/api";
 import { getInstantDaysAgo, logGoalValue } from "../../support/progress";
 import { waitUntil } from "../../support/wait";
 import {
@@ -104,6 +104,24 @@ test("the week and the progress window of an unchanged child move on as the serv
     (await owner.get(`/children/${child.id}/progress`)).body,
   );
   expect(listFetchedChildIds(phone)).toEqual([]);
+});
+
+test("an unchanged child is fetched once a week with entries of a goal per week has ended", async () => {
+  const { owner, child, phone } = await setUpCachedSiblings();
+  const goal = await createGoal(owner, child.id, {
+    measureType: "count",
+    countBasis: "week",
+    baseline: 1,
+    target: 5,
+  });
+  await logSession(owner, child.id, { entries: [buildEntry(goal.id, 3)] });
+  await loadChildren(phone);
+  await relaunchAfterDays(phone, 7);
+  phone.network.requests = [];
+
+  await loadChildren(phone);
+
+  expect(listFetchedChildIds(phone)).toEqual([child.id]);
 });
 
 test("a window that loses an entry has the trend of those that remain", async () => {

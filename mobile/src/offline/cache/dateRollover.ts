@@ -15,7 +15,7 @@ import {
 } from "@inchstones/core";
 import type { QueryClient } from "@tanstack/react-query";
 import { keyBy } from "es-toolkit";
-import { buildQueryKey } from "../../api/queries";
+import { buildQueryKey, buildScopeKey } from "../../api/queries";
 import { getCachedGoals } from "./cachedQueries";
 import { getRevisionMarks } from "./revisionMarks";
 
@@ -74,13 +74,16 @@ function rollProgress(queryClient: QueryClient, { id, timeZone }: Child, now: Da
   query.setState({ data: { ...progress, period, goals } });
 }
 
-function rollHome(queryClient: QueryClient, child: Child, now: Date): void {
+function rollWeek(queryClient: QueryClient, child: Child, now: Date): void {
   const queryKey = buildQueryKey(child.id, "getHome", { params: { id: child.id } });
   const query = queryClient.getQueryCache().find<Home>({ queryKey });
   const home = query?.state.data;
   if (!home || now < new Date(home.weekEndsAt)) return;
   const weekEndsAt = getWeekBounds(child, now).to.toISOString();
   query.setState({ data: { ...home, sessionsThisWeek: 0, weekEndsAt } });
+  // The week that has ended is a new result of a goal per week, which changes its reading.
+  if (getCachedGoals(queryClient, child.id).some(({ openWeek }) => openWeek))
+    void queryClient.invalidateQueries({ queryKey: buildScopeKey(child.id), refetchType: "none" });
 }
 
 /** Moves each child's week and progress window on to the last time at which the child was known to be unchanged. */
@@ -89,7 +92,7 @@ export function rollCachedDates(queryClient: QueryClient, children: Child[]): vo
   for (const child of children) {
     const mark = marks[child.id];
     if (mark?.revision !== child.revision) continue;
-    rollHome(queryClient, child, new Date(mark.confirmedAtMs));
+    rollWeek(queryClient, child, new Date(mark.confirmedAtMs));
     rollProgress(queryClient, child, new Date(mark.confirmedAtMs));
   }
 }
