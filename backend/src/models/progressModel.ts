@@ -98,8 +98,7 @@ export function createProgressModel(database: Database): ProgressModel {
 
     async listEntries(goalIds, query) {
       const rows = await runPreparedQuery<EntriesRow>(database, buildEntriesQuery(goalIds, query));
-      // Empties `rows`, which under load can stay in V8's old generation and keep the large strings alive.
-      return rows.splice(0).map((row) => ({
+      return rows.map((row) => ({
         series: PackedSeries.parse(row.loggedEntries).merge(row.importedEntries),
         latestSeries: PackedSeries.parse(row.loggedLatestEntries).merge(row.importedLatestEntries),
         total: row.total,

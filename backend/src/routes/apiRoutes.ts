@@ -116,7 +116,7 @@ export function createApiRoutes(serverContext: ServiceContext): Router {
     router[method](endpoint.path, readJson, async (request, response) => {
       const context = bindLanguage(serverContext, getRequestLanguage(request));
       const head = await parseRequestHead(context, endpoint, request);
-      const parsed = { ...head, body: parseBody(endpoint, request) };
+      const parsed = { body: parseBody(endpoint, request), ...head };
       const mediaType = endpoint.download;
       if (!mediaType)
         return sendResult(endpoint, await handleRequest(context, parsed), context.language, response);

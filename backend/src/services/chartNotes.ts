@@ -63,11 +63,8 @@ export async function loadChartChanges(
     .filter(({ occurredAt }, index) => index < MAX_CHANGES && (!from || occurredAt >= from))
     .map((record, index) => ({
       record,
-      mark: {
-        noteId: record.id,
-        occurredAt: record.occurredAt.toISOString(),
-        label: buildExcerpt(record.body),
-      },
+      occurredAt: record.occurredAt.toISOString(),
+      label: buildExcerpt(record.body),
       previousMs: latestFirst[index + 1]?.occurredAt.getTime() ?? -Infinity,
       changeMs: record.occurredAt.getTime(),
       nextMs: (latestFirst[index - 1]?.occurredAt ?? to)?.getTime() ?? Infinity,
@@ -83,7 +80,12 @@ export async function loadChartChanges(
       const entries = reachesFurtherBack ? overallSeries : series;
       return changes
         .slice(-MAX_MARKS)
-        .map((change) => ({ ...change.mark, comparison: compareAroundChange(entries, change) }));
+        .map((change) => ({
+          noteId: change.record.id,
+          occurredAt: change.occurredAt,
+          label: change.label,
+          comparison: compareAroundChange(entries, change),
+        }));
     },
   };
 }

@@ -113,8 +113,8 @@ export async function listGoalProgress(
   ]);
   const dependencies = getTrendDependencies(membership.childTimeZone, context.clock.now());
   return goals.map((goal, index) => ({
-    ...calculateGoalProgress(goal, entryData[index]!, dependencies, getAuthor),
     changeMarks: changes.listMarks(entryData[index]!),
+    ...calculateGoalProgress(goal, entryData[index]!, dependencies, getAuthor),
   }));
 }
 
@@ -128,8 +128,8 @@ export async function listGoalTrends(
   const entryData = await listEntryData(context, membership, goals, bounds);
   const dependencies = getTrendDependencies(membership.childTimeZone, context.clock.now());
   return entryData.map((data, index) => ({
-    ...calculateGoalTrend(goals[index]!, data, dependencies),
     sparkline: buildSparkline(data.overallSeries),
+    ...calculateGoalTrend(goals[index]!, data, dependencies),
   }));
 }
 
@@ -146,11 +146,8 @@ export async function getProgress(
     context.store.progress.hasChangeNotes(childId),
   ]);
   const changes = hasChanges ? await loadChartChanges(context, membership, bounds) : NO_CHANGES;
+  const changeNotes = await serializeNotes(context, changes.records);
+  // Last, so that its many objects need not outlive a garbage collection while another query runs.
   const goals = await listGoalProgress(context, membership, goalsInScope, bounds, changes);
-  return {
-    period,
-    goals,
-    areas: summarizeAreas(goals),
-    changes: await serializeNotes(context, changes.records),
-  };
+  return { period, goals, areas: summarizeAreas(goals), changes: changeNotes };
 }

@@ -36,8 +36,8 @@ export function getWeekNumber(epochMs: number, { getDayNumber, weekStartDay = 1 
 function sumEntries(entries: SeriesEntry[]): Result {
   const last = entries.at(-1)!;
   return {
-    ...last,
     entries,
+    ...last,
     value: round(
       sumBy(entries, ({ value }) => value),
       SUM_DECIMALS,
@@ -51,7 +51,7 @@ function sumEntries(entries: SeriesEntry[]): Result {
 
 /** Converts `entries`, oldest first, to `basis`. A count without minutes has no hourly rate. */
 export function listResults(entries: SeriesEntry[], basis: CountBasis, options: BasisOptions): Result[] {
-  const createResult = (entry: SeriesEntry, value: number): Result => ({ ...entry, value, entries: [entry] });
+  const createResult = (entry: SeriesEntry, value: number): Result => ({ entries: [entry], ...entry, value });
   let total = options.initialTotal;
   switch (basis) {
     case "session":
