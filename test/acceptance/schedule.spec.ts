@@ -72,7 +72,7 @@ test("a day of eight visits, with a pair and a no-show, adds up at month's end",
   await chooseRating(page, "Overall", 4);
   await pressButton(page, "Save session");
   await expect(getButton(page, /^Ada.*Delivered$/)).toBeVisible();
-  await expect(getText(page, /10:00.*Together · Up next/)).toBeVisible();
+  await expect(getText(page, /10:00.*Group · Up next/)).toBeVisible();
 
   setTime("10:00");
   await page.reload();

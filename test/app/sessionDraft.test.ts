@@ -28,6 +28,12 @@ describe("the setup of a new session", () => {
     expect(chooseSetup({ ...sources, preset })).toEqual({ ...preset, durationMin: 50 });
   });
 
+  test("for a visit, also lists the other active goals of the last session's areas", () => {
+    const allGoals = [...goals, buildGoal({ areaKey: "sensory" })];
+    const { goalIds } = chooseSetup({ ...sources, goals: allGoals, preset: { visit: {} } });
+    expect(goalIds).toEqual([secondGoal.id, firstGoal.id]);
+  });
+
   test("lists the active goals for an author's first session", () => {
     expect(chooseSetup({ ...sources, lastSetup: null }).goalIds).toEqual([firstGoal.id, secondGoal.id]);
   });

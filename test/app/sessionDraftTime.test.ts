@@ -16,6 +16,7 @@ import {
   setDuration,
   startTimer,
   stopTimer,
+  stopTiming,
 } from "../../mobile/src/features/sessionDraft/timer";
 import { buildDraft, buildGoal, NOW, runValidation } from "./support/sessionDrafts";
 
@@ -116,6 +117,19 @@ describe("timer", () => {
       SEED,
     );
   });
+});
+
+test.each([
+  ["five minutes", 300, [expect.stringContaining("left running")]],
+  ["a night's sleep", 36_000, []],
+])("a stopwatch that ran for nine hours, on a goal of %s", (_name, target, expectedMessages) => {
+  const goal = buildGoal({ measureType: "duration", baseline: 60, target });
+  const draft = updateGoalEntry(buildDraft([goal]), goal, (entry) => ({
+    ...entry,
+    episodeStartMs: getTimeMs(0),
+  }));
+  const { errors } = runValidation(stopTiming(draft, getTimeMs(540), getTimeMs(540)), [goal]);
+  expect(errors.map(({ message }) => message)).toEqual(expectedMessages);
 });
 
 describe("the default start of a draft that is opened again six hours later", () => {

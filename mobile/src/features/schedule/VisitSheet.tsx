@@ -1,6 +1,5 @@
 import { isMissedVisit, visitMarkSchema, type Visit, type VisitMark, type VisitSlot } from "@inchstones/core";
 import { useMutation } from "@tanstack/react-query";
-import { DateTime } from "luxon";
 import { useState, type ReactNode } from "react";
 import { getErrorMessage } from "../../api/requestError";
 import { ActionButton } from "../../components/ActionButton";
@@ -14,14 +13,14 @@ import { formatDate, formatDayAndTime } from "../../format/dates";
 import { useVisitUpdate } from "../../hooks/useSchedule";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
+import { getWallClock } from "../sessionDraft/startTime";
 import type { VisitActions } from "./useVisitActions";
+import type { VisitDrafts } from "./useVisitDrafts";
 import { describeSetting } from "./visitText";
 
 function MoveFields({ visit, onMove }: { visit: Visit; onMove(slot: VisitSlot): void }): ReactNode {
   const [date, setDate] = useState(visit.localDate);
-  const [time, setTime] = useState(() =>
-    DateTime.fromISO(visit.startsAt, { zone: visit.timeZone }).toISOTime()!.slice(0, 5),
-  );
+  const [time, setTime] = useState(() => getWallClock(visit.startsAt, visit.timeZone).time);
   return (
     <>
       <DateTimeField label={t("schedule.fields.date")} mode="date" value={date} onChange={setDate} />
@@ -34,16 +33,21 @@ function MoveFields({ visit, onMove }: { visit: Visit; onMove(slot: VisitSlot): 
 interface VisitSheetProps {
   visit: Visit;
   actions: VisitActions;
+  drafts: VisitDrafts;
   onClose(): void;
 }
 
-export function VisitSheet({ visit, actions, onClose }: VisitSheetProps): ReactNode {
+export function VisitSheet({ visit, actions, drafts, onClose }: VisitSheetProps): ReactNode {
   const { childId, appointmentId, sessionId } = visit;
   const navigation = useAppNavigation();
   const updateVisit = useVisitUpdate();
   const [isMoving, setIsMoving] = useState(false);
   const update = useMutation({
-    mutationFn: (changes: { status: VisitMark; moveTo?: VisitSlot }) => updateVisit(visit, changes),
+    async mutationFn(changes: { status: VisitMark; moveTo?: VisitSlot }) {
+      await updateVisit(visit, changes);
+      if (actions.isOwn(visit) && (isMissedVisit(changes) || changes.moveTo))
+        await drafts.removeBlankDraft(visit);
+    },
     onSuccess: onClose,
   });
   const canChange = actions.canChange(visit) && !sessionId;

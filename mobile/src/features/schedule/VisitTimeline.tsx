@@ -1,4 +1,5 @@
 import { getVisitKey, isVisitOver, type Visit } from "@inchstones/core";
+import { uniqBy } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
@@ -11,7 +12,9 @@ import { useIsStackedLayout } from "../../components/useIsStackedLayout";
 import { formatDayAndTime, formatTime } from "../../format/dates";
 import { t } from "../../i18n";
 import { SIZES, SPACE, usePalette } from "../../theme";
+import { getDraftLabel } from "../sync/draftLabels";
 import { useVisitActions, type VisitActions } from "./useVisitActions";
+import { useVisitDrafts, type VisitDrafts } from "./useVisitDrafts";
 import { groupVisits, type VisitGroup } from "./visitGroups";
 import { VisitSheet } from "./VisitSheet";
 import { describeSetting, VISIT_STYLES } from "./visitText";
@@ -28,41 +31,60 @@ interface TimelineOptions {
 interface TimelineEntryProps extends TimelineOptions {
   group: VisitGroup;
   actions: VisitActions;
+  drafts: VisitDrafts;
   isNext: boolean;
   isLast: boolean;
   onOpen(visit: Visit): void;
 }
 
-function StartButton({
-  group,
-  actions,
-  isNext,
-}: Pick<TimelineEntryProps, "group" | "actions" | "isNext">): ReactNode {
-  const visits = group.filter(actions.canStart);
-  if (visits.length === 0) return null;
-  const action = isVisitOver(group[0], actions.now) ? "writeUp" : "start";
+function StartButton({ group, actions, drafts, isNext }: TimelineEntryProps): ReactNode {
+  const [firstVisit, ...otherVisits] = uniqBy(group.filter(actions.canStart), ({ childId }) => childId);
+  if (!firstVisit) return null;
+  const visits: VisitGroup = [firstVisit, ...otherVisits];
+  const startKey = visits.some(drafts.hasBegun) ? "common.continue" : "schedule.actions.start";
+  const label = t(isVisitOver(firstVisit, actions.now) ? "schedule.actions.writeUp" : startKey);
   return (
     <ActionButton
-      label={t(`schedule.actions.${action}`)}
+      label={label}
       accessibilityLabel={t("common.labeledValue", {
-        label: t(`schedule.actions.${action}`),
+        label,
         value: visits.map(actions.getChildName).join(", "),
       })}
       variant={isNext ? "solid" : "tinted"}
-      onPress={() => actions.startVisits(visits)}
+      onPress={() => void drafts.startVisits(visits)}
     />
   );
 }
 
-function TimelineEntry({
-  group,
+function VisitRow({
+  visit,
   actions,
-  isNext,
-  isLast,
-  showsDay,
+  drafts,
   hidesTherapist,
   onOpen,
-}: TimelineEntryProps): ReactNode {
+}: TimelineEntryProps & { visit: Visit }): ReactNode {
+  const state = actions.getState(visit);
+  const names = { child: actions.getChildName(visit), therapist: visit.therapistName };
+  const isUnfinished = actions.canStart(visit) && drafts.hasBegun(visit);
+  return (
+    <Touchable onPress={() => onOpen(visit)} style={styles.visit}>
+      <AppText variant="label">
+        {hidesTherapist || actions.isOwn(visit) ? names.child : t("schedule.childWithTherapist", names)}
+      </AppText>
+      <AppText variant="small" tone="neutral">
+        {describeSetting(visit)}
+      </AppText>
+      {(isUnfinished || state !== "planned") && (
+        <AppText variant="smallLabel" tone={isUnfinished ? "warning" : VISIT_STYLES[state].tone}>
+          {isUnfinished ? getDraftLabel({ kind: "session" }) : t(`schedule.status.${state}`)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+function TimelineEntry(props: TimelineEntryProps): ReactNode {
+  const { group, actions, isNext, isLast, showsDay } = props;
   const palette = usePalette();
   const Body = useIsStackedLayout() ? Column : Row;
   const leadVisit =
@@ -82,29 +104,11 @@ function TimelineEntry({
           <AppText variant="smallLabel" tone={isNext ? "accent" : "neutral"} style={styles.time}>
             {captions.filter(Boolean).join(" · ")}
           </AppText>
-          {group.map((visit) => {
-            const state = actions.getState(visit);
-            const names = { child: actions.getChildName(visit), therapist: visit.therapistName };
-            return (
-              <Touchable key={getVisitKey(visit)} onPress={() => onOpen(visit)} style={styles.visit}>
-                <AppText variant="label">
-                  {hidesTherapist || actions.isOwn(visit)
-                    ? names.child
-                    : t("schedule.childWithTherapist", names)}
-                </AppText>
-                <AppText variant="small" tone="neutral">
-                  {describeSetting(visit)}
-                </AppText>
-                {state !== "planned" && (
-                  <AppText variant="smallLabel" tone={VISIT_STYLES[state].tone}>
-                    {t(`schedule.status.${state}`)}
-                  </AppText>
-                )}
-              </Touchable>
-            );
-          })}
+          {group.map((visit) => (
+            <VisitRow key={getVisitKey(visit)} {...props} visit={visit} />
+          ))}
         </Column>
-        <StartButton group={group} actions={actions} isNext={isNext} />
+        <StartButton {...props} />
       </Body>
     </Row>
   );
@@ -113,6 +117,7 @@ function TimelineEntry({
 /** Visits on a rail, in order. Each opens a sheet of what can be done with it. */
 export function VisitTimeline({ visits, ...options }: TimelineOptions & { visits: Visit[] }): ReactNode {
   const actions = useVisitActions();
+  const drafts = useVisitDrafts(visits);
   const [openKey, setOpenKey] = useState<string>();
   const openVisit = visits.find((visit) => getVisitKey(visit) === openKey);
   const groups = groupVisits(visits);
@@ -127,13 +132,21 @@ export function VisitTimeline({ visits, ...options }: TimelineOptions & { visits
           key={getVisitKey(group[0])}
           group={group}
           actions={actions}
+          drafts={drafts}
           isNext={group === nextGroup}
           isLast={index === groups.length - 1}
           {...options}
           onOpen={(visit) => setOpenKey(getVisitKey(visit))}
         />
       ))}
-      {openVisit && <VisitSheet visit={openVisit} actions={actions} onClose={() => setOpenKey(undefined)} />}
+      {openVisit && (
+        <VisitSheet
+          visit={openVisit}
+          actions={actions}
+          drafts={drafts}
+          onClose={() => setOpenKey(undefined)}
+        />
+      )}
     </Panel>
   );
 }

@@ -4,18 +4,15 @@ import {
   getZonedDate,
   hasPermission,
   isScoped,
-  isVisitOver,
   type Membership,
   type Visit,
 } from "@inchstones/core";
-import { uniqBy } from "es-toolkit";
 import { use } from "react";
 import { useCredentials } from "../../auth/AccountProvider";
 import { getDistinctChildName } from "../../format/childNames";
 import { useChildren } from "../../hooks/useChildren";
 import { CurrentOrgContext } from "../../hooks/useOrgs";
 import { useTickingTime } from "../../hooks/useSchedule";
-import { useAppNavigation } from "../../navigation/routes";
 import { getVisitState, type VisitState } from "./visitText";
 
 /** What the user sees of a visit and may do with it: as an admin in the Organisation tab, and elsewhere as a member. */
@@ -28,12 +25,9 @@ export interface VisitActions {
   canChange(visit: Visit): boolean;
   canEditAppointment(visit: Visit): boolean;
   canOpenSession(visit: Visit): boolean;
-  /** Opens Log Session for `visits`, which share a start. */
-  startVisits(visits: Visit[]): void;
 }
 
 export function useVisitActions(): VisitActions {
-  const navigation = useAppNavigation();
   const userId = useCredentials().user.id;
   const children = useChildren().data?.children ?? [];
   const isAdmin = use(CurrentOrgContext) !== null;
@@ -64,22 +58,5 @@ export function useVisitActions(): VisitActions {
     canEditAppointment: (visit) =>
       isAdmin || checkMembership(visit, (membership) => canSetAppointment(membership, visit.therapistId)),
     canOpenSession: ({ sessionId }) => !isAdmin && sessionId !== null,
-
-    startVisits(visits) {
-      const [visit] = visits;
-      if (!visit) return;
-      navigation.navigate("LogSession", {
-        childId: visit.childId,
-        locationType: visit.locationType,
-        visit: {
-          durationMin: visit.durationMin,
-          startedAt: isVisitOver(visit, now) ? visit.startsAt : undefined,
-          children: uniqBy(visits, ({ childId }) => childId).map(({ childId, orgId }) => ({
-            childId,
-            orgId,
-          })),
-        },
-      });
-    },
   };
 }

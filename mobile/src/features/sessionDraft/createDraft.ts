@@ -4,8 +4,7 @@ import type { LocalSession } from "../../hooks/useSessions";
 import { serializeVersion } from "./baseVersion";
 import type { DraftEntry, SessionDraft, TrialOutcome } from "./draftSchema";
 import { addGoals } from "./entries";
-import { selectActiveGoals, type SessionSetup, type VisitPreset } from "./sessionSetup";
-import { setStart } from "./startTime";
+import { selectActiveGoals, type SessionSetup } from "./sessionSetup";
 import { IDLE_TIMER } from "./timer";
 
 interface BlankDraftOptions {
@@ -42,13 +41,6 @@ export function createBlankDraft({
     hasMergedChanges: false,
   };
   return addGoals(draft, selectActiveGoals(goals, setup.goalIds), generateId);
-}
-
-/** Gives a blank `draft` the start and the credit of the visit that it logs. */
-export function applyVisit(draft: SessionDraft, visit: VisitPreset | undefined): SessionDraft {
-  const credit = visit?.children.find(({ childId }) => childId === draft.childId);
-  const credited = credit ? { ...draft, orgId: credit.orgId, isOrgChosen: true } : draft;
-  return visit?.startedAt ? setStart(credited, visit.startedAt) : credited;
 }
 
 function expandTrials({ independent, prompted, missed }: Trials): TrialOutcome[] {

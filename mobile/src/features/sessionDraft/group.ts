@@ -10,6 +10,7 @@ const SHARED_FIELDS = [
   "isStartChosen",
   "durationMin",
   "untimedDurationMin",
+  "visitDurationMin",
   "timer",
   "locationType",
 ] as const;
@@ -40,12 +41,13 @@ export function addToGroup(
   return [...drafts, ...addedDrafts].map((draft, groupIndex) => ({ ...draft, groupId, groupIndex }));
 }
 
-/** Replaces the draft of `changed.childId`, and gives the others its time, place and timer. */
+/** Replaces the draft of `changed.childId`, and repeats any change of its time, place or timer in the others. */
 export function replaceGroupDraft(drafts: SessionDraft[], changed: SessionDraft): SessionDraft[] {
-  const sharedFields = pick(changed, SHARED_FIELDS);
+  const previous = drafts.find(({ childId }) => childId === changed.childId);
+  const changedFields = SHARED_FIELDS.filter((field) => !isEqual(changed[field], previous?.[field]));
   return drafts.map((draft) => {
     if (draft.childId === changed.childId) return changed;
-    return isEqual(pick(draft, SHARED_FIELDS), sharedFields) ? draft : { ...draft, ...sharedFields };
+    return changedFields.length === 0 ? draft : { ...draft, ...pick(changed, changedFields) };
   });
 }
 

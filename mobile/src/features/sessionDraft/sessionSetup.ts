@@ -1,4 +1,5 @@
-import { LIMITS, type Goal, type LocationType, type Role } from "@inchstones/core";
+import { LIMITS, type Goal, type LocationType, type Role, type Visit } from "@inchstones/core";
+import { union } from "es-toolkit";
 import type { LocalSessionSummary } from "../../hooks/useSessions";
 
 const DEFAULT_DURATION_MIN = 30;
@@ -11,13 +12,17 @@ export interface SessionSetup {
   durationMin: number;
 }
 
+export interface VisitChild extends Pick<Visit, "childId" | "orgId" | "durationMin" | "locationType"> {
+  /** The child's unfinished session that is not of this visit. */
+  otherDraftId?: string;
+}
+
 /** A visit of the timetable that is being logged. */
 export interface VisitPreset {
-  durationMin: number;
-  /** Only for a visit that is over. */
-  startedAt?: string;
-  /** Several children make a group. A null `orgId` means that the visit is private. */
-  children: { childId: string; orgId: string | null }[];
+  startsAt: string;
+  isOver: boolean;
+  /** Several children make a group. */
+  children: VisitChild[];
 }
 
 export type SessionPreset = Partial<Pick<SessionSetup, "goalIds" | "locationType">> & { visit?: VisitPreset };
@@ -46,20 +51,33 @@ interface SetupSources {
   lastSetup: SessionSetup | null;
 }
 
-/** Each value comes from the preset, else from the author's last session, else from a default. */
-export function chooseSetup({ goals, role, preset, lastSetup }: SetupSources): SessionSetup {
+function chooseGoals({ goals, preset, lastSetup }: SetupSources): Goal[] {
+  const presetGoals = selectActiveGoals(goals, preset.goalIds);
+  if (presetGoals.length > 0) return presetGoals;
+
   const activeGoals = goals.filter((goal) => goal.status === "active");
-  const goalCandidates = [
-    selectActiveGoals(goals, preset.goalIds),
-    selectActiveGoals(goals, lastSetup?.goalIds),
-    activeGoals.length <= (preset.visit ? LIMITS.entriesPerSession : MAX_PRESELECTED_GOALS)
-      ? activeGoals
-      : [],
-  ];
+  const lastGoals = selectActiveGoals(goals, lastSetup?.goalIds);
+  if (lastGoals.length === 0)
+    return preset.visit || activeGoals.length <= MAX_PRESELECTED_GOALS ? activeGoals : [];
+  if (!preset.visit) return lastGoals;
+
+  // A visit also lists the goals of the same areas that were skipped last time or are new.
+  const areaKeys = lastGoals.map(({ areaKey }) => areaKey);
+  return union(
+    lastGoals,
+    activeGoals.filter(({ areaKey }) => areaKeys.includes(areaKey)),
+  );
+}
+
+/** Each value comes from the preset, else from the author's last session, else from a default. */
+export function chooseSetup(sources: SetupSources): SessionSetup {
+  const { role, preset, lastSetup } = sources;
   return {
-    goalIds: goalCandidates.find((candidate) => candidate.length > 0)?.map((goal) => goal.id) ?? [],
+    goalIds: chooseGoals(sources)
+      .slice(0, LIMITS.entriesPerSession)
+      .map(({ id }) => id),
     locationType:
       preset.locationType ?? lastSetup?.locationType ?? (role === "therapist" ? "clinic" : "home"),
-    durationMin: preset.visit?.durationMin ?? lastSetup?.durationMin ?? DEFAULT_DURATION_MIN,
+    durationMin: lastSetup?.durationMin ?? DEFAULT_DURATION_MIN,
   };
 }

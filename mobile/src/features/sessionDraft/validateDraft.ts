@@ -29,6 +29,12 @@ const sessionContentSchema = sessionUpsertSchema.omit({ updatedAt: true, deleted
 
 /** A timer that ran for more than this many minutes was probably left on after the session. */
 const MAX_TIMED_MINUTES = 240;
+/** So was one that ran this much longer than the session's visit. */
+const MAX_OVERRUN_MINUTES = 15;
+
+function getMaxTimedMinutes({ visitDurationMin }: SessionDraft): number {
+  return visitDurationMin ? visitDurationMin + MAX_OVERRUN_MINUTES : MAX_TIMED_MINUTES;
+}
 
 export interface DraftError {
   /** A key of the draft, or the id of one of its entries. */
@@ -42,6 +48,16 @@ export interface ValidationContext {
   storedSession?: StoredSession;
   serverTime: Date;
   deviceTimeMs: number;
+}
+
+/** An episode may outlast the session if its goal is of that scale, as sleep is. */
+function wasStopwatchLeftOn(
+  { episodeSeconds = [] }: DraftEntry,
+  goal: Goal,
+  maxTimedMinutes: number,
+): boolean {
+  const maxSeconds = Math.max(maxTimedMinutes * 60, 2 * goal.baseline, 2 * goal.target);
+  return episodeSeconds.some((seconds) => seconds > maxSeconds);
 }
 
 function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryInput } | { message: string } {
@@ -76,10 +92,13 @@ export function validateDraft(
     if (!errors.some((error) => error.field === field)) errors.push({ field, message });
   }
 
+  const maxTimedMinutes = getMaxTimedMinutes(draft);
   const entries: EntryInput[] = [];
   for (const entry of draft.entries) {
     if (isEntryBlank(entry)) continue;
     const goal = goals.find(({ id }) => id === entry.goalId);
+    if (goal && wasStopwatchLeftOn(entry, goal, maxTimedMinutes))
+      addError(entry.id, t("logSession.errors.stopwatchTooLong"));
     const result = parseEntry(entry, goal);
     if ("input" in result) entries.push(result.input);
     else addError(entry.id, result.message);
@@ -93,7 +112,7 @@ export function validateDraft(
   if (startError && draft.startedAt !== storedSession?.startedAt) addError("startedAt", t(startError));
 
   const timedMinutes = getTimedMinutes(draft, deviceTimeMs);
-  if (timedMinutes !== null && timedMinutes > MAX_TIMED_MINUTES)
+  if (timedMinutes !== null && timedMinutes > maxTimedMinutes)
     addError("durationMin", t("logSession.errors.timerTooLong", { duration: formatMinutes(timedMinutes) }));
 
   const creditRequest = buildCreditRequest(draft, child);

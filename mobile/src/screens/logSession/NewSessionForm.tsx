@@ -81,5 +81,5 @@ export function NewSessionForm({ goals, preset, onDiscarded, onGroupSaved }: New
   const formProps = { goals, baseDraft, restoredDraft, saveSession, onSaved: leaveForm, onDiscarded };
   if (restoredDraft?.moveSource)
     return <MovedSessionForm {...formProps} moveSource={restoredDraft.moveSource} />;
-  return <SessionForm {...formProps} startGroup={startGroup} />;
+  return <SessionForm {...formProps} visit={visit} startGroup={startGroup} />;
 }

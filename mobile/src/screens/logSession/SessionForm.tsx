@@ -2,11 +2,13 @@ import { memo, useState, type ReactNode } from "react";
 import { Notice } from "../../components/Notice";
 import { hasNewerVersion } from "../../features/sessionDraft/baseVersion";
 import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
+import type { VisitPreset } from "../../features/sessionDraft/sessionSetup";
 import { stopTiming } from "../../features/sessionDraft/timer";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import { GroupButton } from "./group/GroupButton";
+import { LeftOutNotice } from "./group/LeftOutNotice";
 import { RestoredDraftNotice, type DraftNoticeContent } from "./RestoredDraftNotice";
 import { SessionPage } from "./SessionPage";
 import { SessionPhotos } from "./SessionPhotos";
@@ -15,6 +17,7 @@ import { useSessionSubmission, type SubmissionOptions } from "./useSessionSubmis
 
 export interface SessionFormProps extends SessionDraftOptions, SubmissionOptions {
   draftNotice?: DraftNoticeContent;
+  visit?: VisitPreset;
   /** Those of the session that is being edited. */
   fileIds?: string[];
   onDiscarded(): void;
@@ -69,6 +72,7 @@ function SessionFormContent(props: SessionFormProps): ReactNode {
         )
       }
     >
+      {props.visit && <LeftOutNotice visit={props.visit} childId={draft.childId} />}
       {restoredDraft && (
         <RestoredDraftNotice
           content={props.draftNotice}

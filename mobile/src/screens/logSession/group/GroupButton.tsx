@@ -7,11 +7,11 @@ import { AppText } from "../../../components/AppText";
 import { OptionRow } from "../../../components/form/OptionRow";
 import { Column } from "../../../components/Layout";
 import { ModalSheet } from "../../../components/ModalSheet";
+import { useLoggableChildren } from "../../../features/sessions/useLoggableChildren";
 import { getDistinctChildName } from "../../../format/childNames";
 import { useDraftStore } from "../../../hooks/useDrafts";
 import { t } from "../../../i18n";
 import { SPACE } from "../../../theme";
-import { useLoggableChildren } from "./useLoggableChildren";
 
 interface GroupButtonProps {
   memberIds: string[];

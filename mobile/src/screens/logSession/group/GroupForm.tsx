@@ -7,8 +7,10 @@ import { hasResults } from "../../../features/sessionDraft/entries";
 import { addToGroup, removeFromGroup } from "../../../features/sessionDraft/group";
 import type { VisitPreset } from "../../../features/sessionDraft/sessionSetup";
 import { stopTiming } from "../../../features/sessionDraft/timer";
+import { useLoggableChildren } from "../../../features/sessions/useLoggableChildren";
 import { getDistinctChildName } from "../../../format/childNames";
 import { useCurrentChild } from "../../../hooks/useChildren";
+import { useDraftStore } from "../../../hooks/useDrafts";
 import { useServerClock } from "../../../hooks/useServerClock";
 import { t } from "../../../i18n";
 import { RestoredDraftNotice } from "../RestoredDraftNotice";
@@ -16,10 +18,10 @@ import { GroupButton } from "./GroupButton";
 import { GroupMemberPage } from "./GroupMemberPage";
 import type { SavedSession } from "./GroupSavedPage";
 import { GroupTabs, type GroupMember } from "./GroupTabs";
+import { LeftOutNotice } from "./LeftOutNotice";
 import { useGroupDrafts } from "./useGroupDrafts";
 import { useGroupSubmission } from "./useGroupSubmission";
 import type { InitialGroup } from "./useInitialGroup";
-import { useLoggableChildren } from "./useLoggableChildren";
 
 interface GroupFormProps {
   initialGroup: InitialGroup;
@@ -34,6 +36,7 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
   const { generateUuid } = useDevice().crypto;
   const getServerTime = useServerClock();
   const requestConfirmation = useConfirm();
+  const { hasPhotos } = useDraftStore();
   const group = useGroupDrafts(initialGroup);
   const { drafts, updateDrafts, closeDraft } = group;
   const [{ childId: chosenId, isFinishing }, setView] = useState({
@@ -61,7 +64,7 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
   /** A child with results keeps them as a draft of their own, timed up to now. */
   async function takeOutChild(childId: string): Promise<void> {
     const { draft, name } = members.find(({ child }) => child.id === childId)!;
-    if (!hasResults(draft)) {
+    if (!hasResults(draft) && !hasPhotos(childId)) {
       await closeDraft(draft);
       return updateDrafts((current) => removeFromGroup(current, childId));
     }
@@ -119,6 +122,7 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
         />
       }
     >
+      {visit && <LeftOutNotice visit={visit} childId={member.child.id} />}
       {initialGroup.source === "storage" && (
         <RestoredDraftNotice
           content={undefined}

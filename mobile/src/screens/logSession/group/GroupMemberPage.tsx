@@ -10,7 +10,6 @@ import { formatDateAndTime } from "../../../features/sessions/sessionLabels";
 import { useAllGoals } from "../../../hooks/useAllGoals";
 import { CurrentChildContext } from "../../../hooks/useChildren";
 import { useRecordOpening } from "../../../hooks/useRecordOpening";
-import { useServerClock } from "../../../hooks/useServerClock";
 import { t } from "../../../i18n";
 import { SessionPage, type SessionPageProps } from "../SessionPage";
 import { SessionPhotos } from "../SessionPhotos";
@@ -38,17 +37,16 @@ function MemberSession({
 }: GroupMemberPageProps & { goals: Goal[] }): ReactNode {
   const { id: childId, timeZone } = member.child;
   const { startedAt } = member.draft;
-  const getServerTime = useServerClock();
   const blankDraft = useBlankDraft(pageProps.goals, { visit });
   const startText = useMemo(() => formatDateAndTime(startedAt, timeZone), [startedAt, timeZone]);
   const updateDraft = useCallback<UpdateDraft>(
     (update) =>
       updateDrafts((current) => {
-        const drafts = refreshGroupStart(current, getServerTime());
+        const drafts = refreshGroupStart(current, new Date(blankDraft.startedAt));
         const draft = drafts.find((candidate) => candidate.childId === childId);
         return draft ? replaceGroupDraft(drafts, update(applyDefaultGoals(draft, blankDraft))) : current;
       }),
-    [updateDrafts, getServerTime, childId, blankDraft],
+    [updateDrafts, childId, blankDraft],
   );
 
   return (

@@ -1,47 +1,33 @@
 import { useState } from "react";
 import { useDevice } from "../../../device/DeviceContext";
-import { sessionDraftSchema, type SessionDraft } from "../../../features/sessionDraft/draftSchema";
+import type { SessionDraft } from "../../../features/sessionDraft/draftSchema";
 import { findGroupDrafts, refreshGroupStart } from "../../../features/sessionDraft/group";
 import type { VisitPreset } from "../../../features/sessionDraft/sessionSetup";
-import { applyVisitIfPrepared, createVisitGroup } from "../../../features/sessionDraft/visitDrafts";
-import { useDraftStore } from "../../../hooks/useDrafts";
-import { useSessionQueue } from "../../../hooks/useSessionQueue";
-import { useLoggableChildren } from "./useLoggableChildren";
+import { useStoredDrafts } from "../../../features/sessionDraft/useStoredDrafts";
+import { createVisitGroup } from "../../../features/sessionDraft/visitDrafts";
+import { useLoggableChildren } from "../../../features/sessions/useLoggableChildren";
 
 export interface InitialGroup {
   source: "storage" | "visit" | "form";
   drafts: SessionDraft[];
 }
 
-/** State that starts as the stored group of the child of `blankDraft`, else as the group of `visit`, if any. */
+/** State that starts as the group of `visit`, or without one as the stored group of the child of `blankDraft`. */
 export function useInitialGroup(
   blankDraft: SessionDraft,
   visit: VisitPreset | undefined,
 ): [InitialGroup | undefined, (group: InitialGroup) => void] {
-  const children = useLoggableChildren();
-  const { generateUuid } = useDevice().crypto;
-  const { readDraft } = useDraftStore();
-  const { hasSession } = useSessionQueue();
+  const loggableChildIds = useLoggableChildren().map(({ id }) => id);
+  const { generateUuid: generateId } = useDevice().crypto;
+  const readStoredDrafts = useStoredDrafts();
 
   return useState((): InitialGroup | undefined => {
-    // A draft outlives its session if the app is killed just after saving.
-    const storedDrafts = children
-      .flatMap(({ id }) => sessionDraftSchema.safeParse(readDraft(id)?.form).data ?? [])
-      .filter((draft) => !hasSession(draft));
-    const group = findGroupDrafts(storedDrafts, blankDraft.childId);
-    if (group.length > 0) {
-      const drafts = group.map((draft) => applyVisitIfPrepared(draft, visit, group));
-      return { source: "storage", drafts: refreshGroupStart(drafts, new Date(blankDraft.startedAt)) };
-    }
-
-    if (!visit) return undefined;
-    const drafts = createVisitGroup({
-      blankDraft,
-      visit,
-      storedDrafts,
-      loggableChildIds: children.map(({ id }) => id),
-      generateId: generateUuid,
-    });
-    return drafts.length > 0 ? { source: "visit", drafts } : undefined;
+    const storedDrafts = readStoredDrafts();
+    const drafts = visit
+      ? createVisitGroup({ blankDraft, visit, storedDrafts, loggableChildIds, generateId })
+      : refreshGroupStart(findGroupDrafts(storedDrafts, blankDraft.childId), new Date(blankDraft.startedAt));
+    if (drafts.length === 0) return undefined;
+    const isRestored = drafts.some((draft) => storedDrafts.some(({ id }) => id === draft.id));
+    return { source: isRestored ? "storage" : "visit", drafts };
   });
 }
