@@ -4,7 +4,6 @@ import { useState, type ReactNode } from "react";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { useDevice } from "../../device/DeviceContext";
 import { MissingItemPage } from "../../features/members/MissingItemPage";
 import { describeAppointment, describeRepeat } from "../../features/schedule/visitText";
 import { formatDate, formatTime } from "../../format/dates";
@@ -21,10 +20,10 @@ import {
   appointmentFormSchema,
   buildNewValues,
   buildStoredValues,
-  PRIVATE_CREDIT,
   type AppointmentFormOutput,
 } from "./appointmentForm";
 import { DeleteButton } from "./DeleteButton";
+import { useCreateAppointment } from "./useCreateAppointment";
 import {
   useAppointments,
   useProviders,
@@ -41,21 +40,20 @@ interface AppointmentFormProps {
 }
 
 function AppointmentForm({ subject, providers, timeZone, appointment }: AppointmentFormProps): ReactNode {
-  const { childId, cacheScope } = subject;
+  const { cacheScope } = subject;
   const navigation = useAppNavigation();
-  const [newId] = useState(useDevice().crypto.generateUuid);
   // Edits are compared with the appointment as the form first showed it, not with a later refetch.
   const [original] = useState(appointment);
   const today = getZonedDate(useServerClock()(), timeZone);
-  const createAppointment = useEndpointMutation(cacheScope, "createAppointment");
+  const createAppointment = useCreateAppointment(subject);
   const updateAppointment = useEndpointMutation(cacheScope, "updateAppointment");
   const deleteAppointment = useEndpointMutation(cacheScope, "deleteAppointment");
   const saveChanges = useSaveChanges<AppointmentPattern>({
     date: { label: t("schedule.fields.date"), formatValue: formatDate },
     time: { label: t("schedule.fields.time"), formatValue: formatTime },
-    durationMin: { label: t("schedule.fields.duration"), formatValue: formatMinutes },
+    durationMin: { label: t("sessions.fields.duration"), formatValue: formatMinutes },
     locationType: {
-      label: t("schedule.fields.location"),
+      label: t("sessions.fields.place"),
       formatValue: (value) => t(`labels.location.${value}`),
     },
     repeatWeeks: { label: t("schedule.fields.repeat"), formatValue: describeRepeat },
@@ -73,11 +71,8 @@ function AppointmentForm({ subject, providers, timeZone, appointment }: Appointm
 
   async function saveAppointment({ therapistId, credit, ...fields }: AppointmentFormOutput): Promise<void> {
     const values = { ...fields, lastDate: fields.repeatWeeks ? fields.lastDate : null };
-    const creditFields = credit === PRIVATE_CREDIT ? { isPrivate: true } : { orgId: credit };
-    const body = { ...values, ...creditFields, id: newId, therapistId };
     // After a lost reply, the server returns the first attempt, and any correction since then follows as an edit.
-    const stored =
-      original ?? (await createAppointment.mutateAsync({ params: { id: childId }, body })).appointment;
+    const stored = original ?? (await createAppointment({ ...values, therapistId, credit }));
     if (!isEqual(extractPattern(stored), values)) {
       await saveChanges({
         original: extractPattern(stored),

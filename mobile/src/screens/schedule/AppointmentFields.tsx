@@ -2,6 +2,7 @@ import { locationTypeSchema, MAX_REPEAT_WEEKS } from "@inchstones/core";
 import { range } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useController, useWatch, type Control } from "react-hook-form";
+import { useCredentials } from "../../auth/AccountProvider";
 import { ChipGroup } from "../../components/Chips";
 import { DateTimeField } from "../../components/form/DateTimeField";
 import { Field } from "../../components/form/Field";
@@ -30,6 +31,8 @@ export function ProviderFields({
   const { field: credit } = useController({ control, name: "credit" });
   const findProvider = (id: string): Provider | undefined => providers.find(({ userId }) => userId === id);
   const orgs = findProvider(therapist.value)?.orgs ?? [];
+  const { user } = useCredentials();
+  const isOwnOnly = providers.length === 1 && therapist.value === user.id;
 
   function chooseTherapist(therapistId: string): void {
     therapist.onChange(therapistId);
@@ -38,23 +41,25 @@ export function ProviderFields({
 
   return (
     <>
-      <Field label={t("schedule.fields.therapist")} error={fieldState.error?.message}>
-        <ChipGroup
-          label={t("schedule.fields.therapist")}
-          options={providers.map(({ userId, displayName }) => ({ value: userId, label: displayName }))}
-          value={therapist.value}
-          onChange={chooseTherapist}
-        />
-      </Field>
+      {!isOwnOnly && (
+        <Field label={t("schedule.fields.therapist")} error={fieldState.error?.message}>
+          <ChipGroup
+            label={t("schedule.fields.therapist")}
+            options={providers.map(({ userId, displayName }) => ({ value: userId, label: displayName }))}
+            value={therapist.value}
+            onChange={chooseTherapist}
+          />
+        </Field>
+      )}
       {canChooseCredit && orgs.length > 0 && (
         <FormChips
           control={control}
           name="credit"
-          label={t("schedule.fields.credit")}
+          label={t("sessions.fields.org")}
           hint={t("schedule.fields.creditHint")}
           options={[
             ...orgs.map(({ id, name }) => ({ value: id, label: name })),
-            { value: PRIVATE_CREDIT, label: t("schedule.fields.private") },
+            { value: PRIVATE_CREDIT, label: t("sessions.org.none") },
           ]}
         />
       )}
@@ -90,13 +95,14 @@ export function PatternFields({ control, timeZone }: FieldsProps & { timeZone: s
       <FormInput
         control={control}
         name="durationMin"
-        label={t("schedule.fields.duration")}
+        label={t("sessions.fields.duration")}
+        unit={t("logSession.setting.minuteUnit")}
         inputMode="numeric"
       />
       <FormChips
         control={control}
         name="locationType"
-        label={t("schedule.fields.location")}
+        label={t("sessions.fields.place")}
         options={locationTypeSchema.options.map((value) => ({ value, label: t(`labels.location.${value}`) }))}
       />
       <FormChips

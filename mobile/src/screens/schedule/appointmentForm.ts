@@ -16,6 +16,14 @@ export function getDefaultCredit(provider: Provider | undefined): string {
   return provider?.orgs.length === 1 ? provider.orgs[0]!.id : "";
 }
 
+export function hasProvider(
+  appointment: Appointment,
+  { therapistId, credit }: AppointmentFormOutput,
+): boolean {
+  const hasCredit = credit === "" || credit === (appointment.orgId ?? PRIVATE_CREDIT);
+  return appointment.therapistId === therapistId && hasCredit;
+}
+
 export function buildNewValues(providers: Provider[], today: string): AppointmentFormInput {
   const onlyProvider = providers.length === 1 ? providers[0] : undefined;
   return {
