@@ -105,7 +105,7 @@ test("a day of eight visits, with a pair and a no-show, adds up at month's end",
   await pressButton(desk, /^Delivered sessions/);
   // 45 + 30 + 30 + 60 + 45 + 30 + 45 = 285 minutes, of which the pair shares 30.
   await expect(getText(desk, "7 sessions · 4 h 45 min")).toBeVisible();
-  await expect(getText(desk, "7 visits attended · 1 no-show")).toBeVisible();
+  await expect(getText(desk, "7 visits delivered · 1 no-show")).toBeVisible();
   await expect(getText(desk, /^In a group$/)).toHaveCount(2);
   await expectAccessible(desk, "deliveries-table");
   await chooseOption(desk, "By therapist");

@@ -32,6 +32,8 @@ import { useStructuralSharing } from "./useStructuralSharing";
 
 export type { LocalSession, LocalSessionSummary, SessionFilter };
 
+const DETAIL_PAGE_SIZE = 20;
+
 export type LocalSessionRow = (CompactSession & QueueStatus) | LocalSessionSummary;
 
 export interface SessionState<Data> extends QueryState<Data> {
@@ -151,6 +153,6 @@ export function useSessionDetailList(
   childId: string,
   filter: SessionFilter = {},
 ): SessionListState<LocalSession> {
-  const input = { params: { id: childId }, query: filter };
+  const input = { params: { id: childId }, query: { ...filter, limit: DETAIL_PAGE_SIZE } };
   return useOverlaidList(childId, filter, useEndpointPages(childId, "listSessionDetails", input));
 }

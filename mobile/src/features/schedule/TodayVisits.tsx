@@ -1,7 +1,7 @@
 import { getZonedDate, type Visit } from "@inchstones/core";
-import { memoize } from "es-toolkit";
+import { difference, memoize } from "es-toolkit";
 import { useState, type ReactNode } from "react";
-import { ActionButton } from "../../components/ActionButton";
+import { ActionButton, type ActionButtonProps } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { Section } from "../../components/Section";
 import { formatDayAndTime } from "../../format/dates";
@@ -9,21 +9,23 @@ import { useTimetable } from "../../hooks/useSchedule";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { useVisitActions } from "./useVisitActions";
-import { findNextVisit } from "./visitGroups";
+import { findNextVisit, listSettledVisits } from "./visitGroups";
 import { VisitTimeline } from "./VisitTimeline";
 
-function OverdueVisits({ visits }: { visits: Visit[] }): ReactNode {
+function FoldedVisits({
+  children,
+  ...buttonProps
+}: Pick<ActionButtonProps, "label" | "tone"> & { children: ReactNode }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
       <ActionButton
-        label={t("schedule.today.overdue", { count: visits.length })}
+        {...buttonProps}
         icon={isExpanded ? "chevron-up" : "chevron-down"}
         variant="tinted"
-        tone="warning"
         onPress={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && <VisitTimeline visits={visits} showsDay />}
+      {isExpanded && children}
     </>
   );
 }
@@ -36,6 +38,7 @@ function VisitsSection({ visits }: { visits: Visit[] }): ReactNode {
   const overdueVisits = visits.filter(
     (visit) => visit.localDate < getToday(visit.timeZone) && canStart(visit),
   );
+  const settledVisits = listSettledVisits(todayVisits, now);
   const nextVisit = findNextVisit(visits, now);
 
   return (
@@ -50,8 +53,13 @@ function VisitsSection({ visits }: { visits: Visit[] }): ReactNode {
         />
       }
     >
+      {settledVisits.length > 0 && (
+        <FoldedVisits label={t("schedule.today.settled", { count: settledVisits.length })} tone="neutral">
+          <VisitTimeline visits={settledVisits} />
+        </FoldedVisits>
+      )}
       {todayVisits.length > 0 ? (
-        <VisitTimeline visits={todayVisits} />
+        <VisitTimeline visits={difference(todayVisits, settledVisits)} />
       ) : (
         <AppText tone="neutral">
           {nextVisit
@@ -61,7 +69,11 @@ function VisitsSection({ visits }: { visits: Visit[] }): ReactNode {
             : t("schedule.today.none")}
         </AppText>
       )}
-      {overdueVisits.length > 0 && <OverdueVisits visits={overdueVisits} />}
+      {overdueVisits.length > 0 && (
+        <FoldedVisits label={t("schedule.today.overdue", { count: overdueVisits.length })} tone="warning">
+          <VisitTimeline visits={overdueVisits} showsDay />
+        </FoldedVisits>
+      )}
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { calculateLockTime, isSessionLocked } from "@inchstones/core";
 import { DateTime } from "luxon";
 import type { SessionDraft } from "./draftSchema";
 import { hasResults } from "./entries";
@@ -13,6 +14,10 @@ export function getWallClock(startedAt: string, zone: string): { date: string; t
 
 export function isOnEarlierDay(startedAt: string, now: Date, zone: string): boolean {
   return getWallClock(startedAt, zone).date < getWallClock(now.toISOString(), zone).date;
+}
+
+export function willLockOnSave(startedAt: string, now: Date): boolean {
+  return isSessionLocked({ lockedAt: calculateLockTime(new Date(startedAt), now) }, now);
 }
 
 function convertToInstant(time: DateTime): string {

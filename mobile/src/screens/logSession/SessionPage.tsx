@@ -7,13 +7,16 @@ import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { PageRouteContext } from "../../components/PageHeader";
+import { StatusTag } from "../../components/StatusTag";
 import { useDevice } from "../../device/DeviceContext";
 import { SafetyAlerts } from "../../features/aboutMe/SafetyAlerts";
 import type { StoredSession } from "../../features/sessionDraft/credit";
 import { describeSetting } from "../../features/sessionDraft/describeDraft";
 import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draftSchema";
+import { willLockOnSave } from "../../features/sessionDraft/startTime";
 import { syncSummary } from "../../features/sessionDraft/summary";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import { RADII, SIZES } from "../../theme";
 import { GoalsSection, MAX_EXPANDED_GOALS } from "./GoalsSection";
@@ -51,6 +54,29 @@ export interface SessionPageProps {
   photoField?: ReactNode;
   /** Notices about the draft, above the goals. */
   children?: ReactNode;
+}
+
+/** What will be saved as the time and place, whose fields are out of view when Save is tapped. */
+function SettingLine({
+  draft,
+  startText,
+  isFinishing,
+  groupAction,
+}: Omit<SessionPageProps, "updateDraft">): ReactNode {
+  const getServerTime = useServerClock();
+  return (
+    <Row>
+      <Column fill gap="xs">
+        <AppText variant="small" tone="neutral">
+          {describeSetting(draft, startText)}
+        </AppText>
+        {willLockOnSave(draft.startedAt, getServerTime()) && (
+          <StatusTag label={t("logSession.start.lockTag")} tone="warning" icon="lock-closed-outline" />
+        )}
+      </Column>
+      {!isFinishing && groupAction}
+    </Row>
+  );
 }
 
 function WriteUpFields(props: SessionPageProps): ReactNode {
@@ -127,23 +153,20 @@ export function SessionPage({ updateDraft: applyUpdate, ...props }: SessionPageP
           />
         }
       >
-        {!isFinishing && (
-          <Column gap="sm">
-            <Row>
-              <AppText variant="small" tone="neutral" style={styles.setting}>
-                {describeSetting(draft, props.startText)}
-              </AppText>
-              {props.groupAction}
-            </Row>
-            {props.children}
-            <GoalsSection
-              goals={goals}
-              entries={draft.entries}
-              getError={submission.getError}
-              updateDraft={updateDraft}
-            />
-          </Column>
-        )}
+        <Column gap="sm">
+          <SettingLine {...props} />
+          {!isFinishing && (
+            <>
+              {props.children}
+              <GoalsSection
+                goals={goals}
+                entries={draft.entries}
+                getError={submission.getError}
+                updateDraft={updateDraft}
+              />
+            </>
+          )}
+        </Column>
         {(isFinishing || layout !== "live") && <WriteUpFields {...props} updateDraft={updateDraft} />}
       </Page>
     </PageRouteContext>
@@ -151,6 +174,5 @@ export function SessionPage({ updateDraft: applyUpdate, ...props }: SessionPageP
 }
 
 const styles = StyleSheet.create({
-  setting: { flex: 1 },
   mainButton: { minHeight: SIZES.largeControl, borderRadius: RADII.card },
 });

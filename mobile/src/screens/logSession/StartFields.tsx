@@ -1,4 +1,3 @@
-import { calculateLockTime, isSessionLocked } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ChipGroup } from "../../components/Chips";
@@ -14,6 +13,7 @@ import {
   setStart,
   setStartDate,
   setStartTime,
+  willLockOnSave,
 } from "../../features/sessionDraft/startTime";
 import { formatTime } from "../../format/dates";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -29,10 +29,9 @@ interface StartFieldsProps {
 export function StartFields({ startedAt, error, updateDraft }: StartFieldsProps): ReactNode {
   const { firstName, timeZone } = useCurrentChild();
   const getServerTime = useServerClock();
-  const now = getServerTime();
   const wallClock = getWallClock(startedAt, timeZone);
   const occurrences = listStartOccurrences(startedAt, timeZone);
-  const locksOnSave = isSessionLocked({ lockedAt: calculateLockTime(new Date(startedAt), now) }, now);
+  const locksOnSave = willLockOnSave(startedAt, getServerTime());
   const zoneHint = differsFromDeviceZone(startedAt, timeZone)
     ? t("logSession.start.zoneHint", {
         name: firstName,

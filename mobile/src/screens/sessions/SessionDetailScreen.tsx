@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ActionButton } from "../../components/ActionButton";
+import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { MetricTile, TileRow } from "../../components/Tiles";
@@ -45,10 +45,9 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<"SessionD
   const now = getServerTime();
   const canEdit = canEditLocalSession(membership, session, now);
   const editButton = (
-    <ActionButton
-      label={t("common.edit")}
-      accessibilityLabel={t("logSession.edit.title")}
-      variant="plain"
+    <IconButton
+      label={t("logSession.edit.title")}
+      icon="create-outline"
       onPress={() => navigation.navigate("LogSession", { childId, sessionId })}
     />
   );

@@ -17,7 +17,7 @@ import { RestoredDraftNotice } from "../RestoredDraftNotice";
 import { GroupButton } from "./GroupButton";
 import { GroupMemberPage } from "./GroupMemberPage";
 import type { SavedSession } from "./GroupSavedPage";
-import { GroupTabs, type GroupMember } from "./GroupTabs";
+import { GroupTabs, type GroupChild } from "./GroupTabs";
 import { LeftOutNotice } from "./LeftOutNotice";
 import { useGroupDrafts } from "./useGroupDrafts";
 import { useGroupSubmission } from "./useGroupSubmission";
@@ -44,7 +44,7 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
     isFinishing: false,
   });
 
-  const members = drafts.flatMap((draft): GroupMember | [] => {
+  const members = drafts.flatMap((draft): GroupChild | [] => {
     const child = children.find(({ id }) => id === draft.childId);
     return child ? { draft, child, name: getDistinctChildName(children, child.id) ?? child.firstName } : [];
   });

@@ -14,14 +14,14 @@ import { t } from "../../../i18n";
 import { SessionPage, type SessionPageProps } from "../SessionPage";
 import { SessionPhotos } from "../SessionPhotos";
 import { useBlankDraft } from "../useBlankDraft";
-import type { GroupMember } from "./GroupTabs";
+import type { GroupChild } from "./GroupTabs";
 import type { GroupDraftsState } from "./useGroupDrafts";
 
 interface GroupMemberPageProps
   extends
     Omit<SessionPageProps, "title" | "layout" | "draft" | "startText" | "goals" | "updateDraft">,
     Pick<GroupDraftsState, "updateDrafts"> {
-  member: GroupMember;
+  member: GroupChild;
   visit: VisitPreset | undefined;
 }
 

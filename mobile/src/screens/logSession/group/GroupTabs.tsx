@@ -13,7 +13,7 @@ import { RADII, SIZES, SPACE, usePalette } from "../../../theme";
 const MAX_FONT_SCALE = 1.4;
 const MAX_TABS_IN_ONE_ROW = 4;
 
-export interface GroupMember {
+export interface GroupChild {
   child: Child;
   /** Tells namesakes apart. */
   name: string;
@@ -21,8 +21,8 @@ export interface GroupMember {
 }
 
 interface GroupTabsProps {
-  members: GroupMember[];
-  selected: GroupMember;
+  members: GroupChild[];
+  selected: GroupChild;
   /** Ticks the children whose session has its rating. */
   marksRated: boolean;
   onSelect(childId: string): void;
