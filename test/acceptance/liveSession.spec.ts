@@ -105,7 +105,7 @@ test("every further measure is logged offline, in Spanish on a narrow phone", as
   await chooseRating(page, "En general", 4);
   await pressButton(page, "Guardar sesión");
 
-  await expect(getText(page, "2. Usar jabón: Sin observar")).toBeVisible();
+  await expect(getText(page, "2. Usar jabón: No observado")).toBeVisible();
   await getText(page, /^6\sgolpes por hora/).scrollIntoViewIfNeeded();
   await expectAccessible(page, "es-session-measures");
   await page.context().setOffline(false);

@@ -138,6 +138,7 @@ test("Save scrolls to each invalid field until the session is valid", async ({ s
   await getInput(page, `Value for ${goal.title}`).fill("0,8");
   await pressButton(countCard, /^Add note/);
   await getInput(countCard, /^Note/).fill("Sat all through lunch");
+  await pressButton(page, "Change the date, time or place");
   await chooseOption(page, "School");
 
   await pressButton(page, "Save session");
@@ -162,6 +163,7 @@ test("01:06 on 1 November 2026 in Chicago saves and reads back", async ({ server
   const page = await openApp(owner);
   await openChild(page, "Robin", "Log session");
 
+  await pressButton(page, "Change the date, time or place");
   await pickDateTime(page, "Date", "2026-11-01");
   await pickDateTime(page, "Start time", "01:06");
   await chooseOption(page, "Before the change");
@@ -185,10 +187,11 @@ test("home practice opens at home with the therapist's goals, and takes more", a
     entries: [buildEntry(goal.id, 40)],
   });
   const page = await openApp(owner);
-  await openChild(page, "Robin", `Log home practice from ${therapist.displayName}`);
+  await openChild(page, "Robin", `Log a home session from ${therapist.displayName}'s next steps`);
 
   await expect(getGoalCard(page, goal.title)).toBeVisible();
   await expect(getGoalCard(page, otherGoal.title)).toBeHidden();
+  await pressButton(page, "Change the date, time or place");
   await expect(page.getByRole("radio", { name: "Home" })).toBeChecked();
   await pressButton(page, "Add goals");
   await expectAccessible(page, "log-session-add-goals");
@@ -232,6 +235,7 @@ test("a start in the future or before the child's birth is refused with the reas
   await openChild(page, "Robin", "Log session");
   await chooseRating(page, "Overall", 4);
 
+  await pressButton(page, "Change the date, time or place");
   await pickDateTime(page, "Date", "2099-11-02");
   await pressButton(page, "Save session");
   await expect(getText(page, "The start can't be in the future.").first()).toBeInViewport();

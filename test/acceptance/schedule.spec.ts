@@ -16,7 +16,7 @@ import {
   pressButton,
 } from "./support/actions";
 import { expect, test } from "./support/fixtures";
-import { chooseRating, finishSession, tallyTrials } from "./support/logSession";
+import { chooseRating, finishSession, saveSessionForm, tallyTrials } from "./support/logSession";
 
 const DAY = [
   { firstName: "Ada", time: "09:00", durationMin: 45 },
@@ -164,6 +164,53 @@ test("a day of eight visits, with a pair and a no-show, adds up at month's end",
   await pressButton(desk, /^Visits/);
   await expect(getButton(desk, /^Dev.*No-show$/)).toBeVisible();
   await expectAccessible(desk, "org-visits");
+});
+
+test("a group visit gains a child once last week's session is saved, and loses a no-show", async ({
+  server,
+  openApp,
+}) => {
+  const [lastWeek, today] = [getRelativeDate(-7), getRelativeDate(0)];
+  server.clock.setTime(`${today}T10:05:00Z`);
+  const owner = await signUp(server);
+  for (const [firstName, date] of [
+    ["Ada", lastWeek],
+    ["Ben", today],
+    ["Cal", today],
+  ]) {
+    const child = await createChild(owner, { firstName });
+    await createGoal(owner, child.id);
+    await createAppointment(owner, child.id, owner.id, { date, repeatWeeks: 1 });
+  }
+  const page = await openApp(owner);
+  await openTab(page, "Today");
+  await pressButton(page, "1 earlier visit needs a note");
+  await pressButton(page, "Write up: Ada");
+  await tallyTrials(page, { Independent: 1 });
+  await goBack(page);
+  await expect(getButton(page, /^Ada.*Unfinished session$/)).toBeVisible();
+
+  await pressButton(page, "Start: Ada, Ben, Cal");
+  await tallyTrials(page, { Independent: 1 });
+  await expectAccessible(page, "group-left-out");
+  await pressButton(page, "Open Ada's session");
+  await saveSessionForm(page);
+  await goBack(page);
+  await expect(page.getByRole("tab", { name: "Ada" })).toBeVisible();
+
+  await goBack(page);
+  await pressButton(page, /^Cal 45 min/);
+  await chooseOption(page, "No-show");
+  await pressButton(page, "Continue: Ada, Ben");
+  await finishSession(page);
+  await chooseRating(page, "Overall", 4);
+  await pressButton(page, "Next: Ben");
+  await chooseRating(page, "Overall", 4);
+  await pressButton(page, "Save 2 sessions");
+
+  await expect
+    .poll(async () => (await listVisits(owner, lastWeek, today)).map(({ status }) => status))
+    .toEqual(["delivered", "delivered", "delivered", "no-show"]);
 });
 
 test("a parent sets up a timetable and funded hours in Spanish on a small phone", async ({

@@ -50,6 +50,7 @@ function switchConnection(type: "wifi" | "cellular" | "none") {
 
 test("a date from the native picker becomes the session's date", async () => {
   const family = await openSessionForm();
+  await pressText("Change the date, time or place");
 
   await pickDate(new Date(2026, 2, 8, 23, 30));
   await saveSession();
@@ -59,6 +60,7 @@ test("a date from the native picker becomes the session's date", async () => {
 
 test("cancelling the native picker keeps the date", async () => {
   await openSessionForm();
+  await pressText("Change the date, time or place");
   const { accessibilityLabel } = (await screen.findByRole("button", { name: /^Date: / })).props;
 
   await pickDate(null);

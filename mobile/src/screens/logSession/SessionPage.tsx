@@ -104,6 +104,7 @@ function WriteUpFields(props: SessionPageProps): ReactNode {
         timer={draft.timer}
         isOrgChosen={draft.isOrgChosen}
         isShared={Boolean(props.tabs)}
+        startsFolded={props.layout === "quick" && !draft.isStartChosen}
         storedSession={props.storedSession}
         startError={getError("startedAt")}
         durationError={getError("durationMin")}

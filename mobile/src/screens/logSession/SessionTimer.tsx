@@ -63,7 +63,7 @@ export function StopTimerButton({ timer: { status }, updateDraft }: TimerProps):
     <ActionButton
       label={t(status === "stopped" ? "logSession.timer.reset" : "logSession.timer.stop")}
       icon={status === "stopped" ? "refresh" : "stop"}
-      variant="plain"
+      variant="inline"
       onPress={stopOrReset}
       style={styles.stopButton}
     />
@@ -73,5 +73,5 @@ export function StopTimerButton({ timer: { status }, updateDraft }: TimerProps):
 const styles = StyleSheet.create({
   pill: { borderRadius: RADII.pill, paddingLeft: SPACE.md },
   digits: { fontVariant: ["tabular-nums"] },
-  stopButton: { alignSelf: "flex-start", paddingHorizontal: 0, marginVertical: -SPACE.sm },
+  stopButton: { marginVertical: -SPACE.sm },
 });

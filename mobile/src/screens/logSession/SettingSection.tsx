@@ -1,5 +1,6 @@
 import { locationTypeSchema } from "@inchstones/core";
-import { memo, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
 import { ChipGroup } from "../../components/Chips";
 import { Field } from "../../components/form/Field";
 import { LabeledInput } from "../../components/form/LabeledInput";
@@ -16,8 +17,10 @@ interface SettingSectionProps extends Pick<
   SessionDraft,
   "startedAt" | "durationMin" | "locationType" | "orgId" | "isOrgChosen" | "timer"
 > {
-  /** True in a group, whose children have one time and place. */
+  /** True in a group, where a change applies to every child. */
   isShared: boolean;
+  /** Hides the start and the place until they are asked for, or the start is refused. */
+  startsFolded: boolean;
   storedSession: StoredSession | undefined;
   startError: string | undefined;
   durationError: string | undefined;
@@ -28,6 +31,8 @@ interface SettingSectionProps extends Pick<
 export const SettingSection = memo(function SettingSection(props: SettingSectionProps): ReactNode {
   const { timer, updateDraft } = props;
   const isTimerRunning = timer.status === "running";
+  const [isFolded, setIsFolded] = useState(props.startsFolded);
+  if (isFolded && props.startError) setIsFolded(false);
 
   function changeDuration(durationMin: string): void {
     const nowMs = Date.now();
@@ -39,7 +44,9 @@ export const SettingSection = memo(function SettingSection(props: SettingSection
       title={t("logSession.setting.title")}
       description={props.isShared ? t("logSession.group.sharedSetting") : undefined}
     >
-      <StartFields startedAt={props.startedAt} error={props.startError} updateDraft={updateDraft} />
+      {!isFolded && (
+        <StartFields startedAt={props.startedAt} error={props.startError} updateDraft={updateDraft} />
+      )}
       <LabeledInput
         label={t("sessions.fields.duration")}
         unit={t("logSession.setting.minuteUnit")}
@@ -53,17 +60,26 @@ export const SettingSection = memo(function SettingSection(props: SettingSection
         error={props.durationError}
       />
       <StopTimerButton timer={timer} updateDraft={updateDraft} />
-      <Field label={t("sessions.fields.place")}>
-        <ChipGroup
-          label={t("sessions.fields.place")}
-          options={locationTypeSchema.options.map((value) => ({
-            value,
-            label: t(`labels.location.${value}`),
-          }))}
-          value={props.locationType}
-          onChange={(locationType) => updateDraft((draft) => ({ ...draft, locationType }))}
+      {isFolded ? (
+        <ActionButton
+          label={t("logSession.setting.change")}
+          icon="calendar-outline"
+          variant="inline"
+          onPress={() => setIsFolded(false)}
         />
-      </Field>
+      ) : (
+        <Field label={t("sessions.fields.place")}>
+          <ChipGroup
+            label={t("sessions.fields.place")}
+            options={locationTypeSchema.options.map((value) => ({
+              value,
+              label: t(`labels.location.${value}`),
+            }))}
+            value={props.locationType}
+            onChange={(locationType) => updateDraft((draft) => ({ ...draft, locationType }))}
+          />
+        </Field>
+      )}
       <OrgField
         startedAt={props.startedAt}
         orgId={props.orgId}

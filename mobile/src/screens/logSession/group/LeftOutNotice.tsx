@@ -30,7 +30,8 @@ export function LeftOutNotice({ visit, childId }: { visit: VisitPreset; childId:
     >
       <ActionButton
         label={t("logSession.group.openDraft", { name: names[0]! })}
-        variant="plain"
+        icon="arrow-forward"
+        variant="inline"
         onPress={() => navigation.push("LogSession", { childId: firstId })}
       />
     </Notice>
