@@ -321,6 +321,17 @@ export const LEO_SLOTS: WeeklySlot[] = [
   },
 ];
 
+export const GROUP_SLOT: WeeklySlot = {
+  author: "occupational",
+  dayOffset: 0,
+  hour: 16,
+  durationMin: 30,
+  locations: ["clinic"],
+  notes: [
+    { whatHappened: "A first session as a pair. They took turns on the scooter board.", nextSteps: "" },
+  ],
+};
+
 export const MAYA_POSTS: {
   week: number;
   author: PersonKey;

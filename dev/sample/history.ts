@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { DateTime } from "luxon";
 import type { SampleChild } from "./circles";
-import { MAYA_POSTS } from "./content";
+import { GROUP_SLOT, MAYA_POSTS, type WeeklySlot } from "./content";
 import type { SamplePeople } from "./people";
 import { buildSession } from "./sessions";
 
@@ -11,18 +11,40 @@ export interface SampleWeek {
   setServerTime(time: DateTime): void;
 }
 
+/** Resolves to the session's id. */
+async function logSession(
+  people: SamplePeople,
+  child: SampleChild,
+  week: SampleWeek,
+  slot: WeeklySlot,
+  groupId?: string,
+): Promise<string> {
+  const start = week.start.plus({ days: slot.dayOffset }).set({ hour: slot.hour });
+  week.setServerTime(start.plus({ minutes: slot.durationMin }));
+  const session = { ...buildSession(child, slot, week.index, start), groupId };
+  const { results } = await people[slot.author].callEndpoint("syncSessions", {}, { sessions: [session] });
+  if (results[0]?.error) throw new Error(`Sample data: session refused: ${results[0].error.message}`);
+  return session.id;
+}
+
 export async function logSessions(people: SamplePeople, child: SampleChild, week: SampleWeek): Promise<void> {
-  for (const slot of child.slots) {
-    const start = week.start.plus({ days: slot.dayOffset }).set({ hour: slot.hour });
-    week.setServerTime(start.plus({ minutes: slot.durationMin }));
-    const { results } = await people[slot.author].callEndpoint(
-      "syncSessions",
-      {},
-      {
-        sessions: [buildSession(child, slot, week.index, start)],
-      },
+  for (const slot of child.slots) await logSession(people, child, week, slot);
+}
+
+/** The first meeting of a pair, in which no goal is measured. Each child's session gets an added note. */
+export async function logGroupSession(
+  people: SamplePeople,
+  children: SampleChild[],
+  week: SampleWeek,
+): Promise<void> {
+  const groupId = randomUUID();
+  for (const child of children) {
+    const id = await logSession(people, { ...child, goals: [] }, week, GROUP_SLOT, groupId);
+    await people[GROUP_SLOT.author].callEndpoint(
+      "createAddendum",
+      { id },
+      { body: "From now on we will meet in the quiet room." },
     );
-    if (results[0]?.error) throw new Error(`Sample data: session refused: ${results[0].error.message}`);
   }
 }
 

@@ -4,10 +4,10 @@ import type { Mailer } from "../../backend/src/ports/mailer";
 import { startServer, type ServerOptions } from "../../backend/src/server";
 import { hashEmail } from "../../backend/src/services/emailCodeService";
 import { findMailedCode } from "../mailedCode";
-import { createCircles } from "./circles";
+import { createCircles, createRequests } from "./circles";
 import { PEOPLE, SAMPLE_PASSWORD, SAMPLE_WEEK_COUNT } from "./content";
 import { createFiles } from "./files";
-import { createPosts, logSessions, updateGoals } from "./history";
+import { createPosts, logGroupSession, logSessions, updateGoals } from "./history";
 import { importEarlierResults } from "./imports";
 import { createNotes } from "./notes";
 import { getSampleEmail, signUpPeople } from "./people";
@@ -53,6 +53,7 @@ export async function createSampleData({
   await importEarlierResults(people.neighbour, leo, firstDay);
   for (let index = 0; index < SAMPLE_WEEK_COUNT; index++) {
     const week = { index, start: firstDay.plus({ weeks: index }), setServerTime };
+    if (index === SAMPLE_WEEK_COUNT - 2) await logGroupSession(people, [maya, leo], week);
     await logSessions(people, leo, week);
     await logSessions(people, maya, week);
     await updateGoals(people, maya, week);
@@ -66,6 +67,7 @@ export async function createSampleData({
   await createSchedule(people, { maya, leo }, firstDay);
   await createFiles(people, maya);
   await createReviews(people, maya);
+  await createRequests(people, maya);
 }
 
 /** Uses a temporary server, whose clock can be set. */

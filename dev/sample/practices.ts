@@ -6,6 +6,7 @@ import type { PersonKey } from "./content";
 import type { SamplePeople } from "./people";
 
 interface SamplePractice extends Omit<PracticeFields, "link"> {
+  link?: string;
   author: PersonKey;
   checkIns: { daysAgo: number; author: PersonKey; outcome: CheckInOutcome; comment?: string }[];
 }
@@ -29,6 +30,7 @@ const PRACTICES: Record<string, SamplePractice> = {
     title: "The coat flip",
     instructions:
       "Lay the coat on the floor with the hood at her feet. Hands in the sleeves, then over her head.",
+    link: "https://example.com/coat-flip",
     timesPerWeek: 3,
     checkIns: [
       { daysAgo: 2, author: "coparent", outcome: "too-hard", comment: "The winter coat is too heavy." },

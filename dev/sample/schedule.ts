@@ -45,14 +45,18 @@ export async function createSchedule(
       });
     }
 
-    const date = shiftDate(today, -7);
+    const date = shiftDate(today, -14);
     const id = await createWeeklyAppointment(occupational, child, {
       date,
       time: "16:00",
       durationMin: 30,
       locationType: "clinic",
     });
-    await occupational.callEndpoint("updateVisit", { id, date }, { status: "cancelled-by-provider" });
+    await occupational.callEndpoint(
+      "updateVisit",
+      { id, date: shiftDate(date, 7) },
+      { status: "cancelled-by-provider" },
+    );
 
     await admin.callEndpoint(
       "createAllowance",
