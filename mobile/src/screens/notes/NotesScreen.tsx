@@ -8,6 +8,7 @@ import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useNotes } from "../../hooks/useNotes";
+import { useRevisionPolling } from "../../hooks/useRevisionPolling";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { IncidentSummaryCard } from "./IncidentSummaryCard";
@@ -22,6 +23,7 @@ export function NotesScreen({ navigation, route }: ScreenProps<"Notes">): ReactN
   const { firstName, timeZone } = useCurrentChild();
   const canWrite = usePermission("logSession");
   const refreshData = useRefresh(childId);
+  useRevisionPolling(childId);
   const { notes, query } = useNotes(kind);
   const goals = useGoals(childId).data?.goals;
   const hasOlderNotes = query.hasNextPage;

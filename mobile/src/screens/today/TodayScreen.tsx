@@ -11,6 +11,7 @@ import { TodayVisits } from "../../features/schedule/TodayVisits";
 import { useActivity } from "../../hooks/useActivity";
 import { useChildren } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
+import { useRevisionPolling } from "../../hooks/useRevisionPolling";
 import { useHasVisits, useTickingTime } from "../../hooks/useSchedule";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
@@ -22,6 +23,7 @@ export function TodayScreen({ navigation }: ScreenProps<"Today">): ReactNode {
   const childrenQuery = useChildren();
   const activityQuery = useActivity();
   const refreshData = useRefresh(null);
+  useRevisionPolling(null);
   const now = useTickingTime();
   const childList = childrenQuery.data?.children ?? [];
   const activity = childrenQuery.data && activityQuery.data;
