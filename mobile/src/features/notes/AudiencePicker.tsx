@@ -6,6 +6,7 @@ import { Icon } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { ModalSheet } from "../../components/ModalSheet";
 import { Touchable } from "../../components/Touchable";
+import { useIsStackedLayout } from "../../components/useIsStackedLayout";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useMembers } from "../../hooks/useMembers";
@@ -23,6 +24,7 @@ export function AudiencePicker({ value, onChange }: AudiencePickerProps): ReactN
   const { id: childId, firstName, ownerName, membership } = useCurrentChild();
   const areas = useCareAreas();
   const members = useMembers(childId).data?.members;
+  const isStacked = useIsStackedLayout();
   const [isOpen, setIsOpen] = useState(false);
   const choices: AudienceChoice[] = [
     { audience: "circle", areaKey: null },
@@ -56,12 +58,14 @@ export function AudiencePicker({ value, onChange }: AudiencePickerProps): ReactN
         <Row gap="md">
           <Icon name={AUDIENCE_ICONS[value.audience]} tone="accent" />
           <Column fill gap="none">
-            <AppText variant="label">
+            <AppText variant={isStacked ? "smallLabel" : "label"}>
               {t("notes.audience.chosen", { audience: formatAudience(value, areas) })}
             </AppText>
-            <AppText variant="small" tone="neutral" numberOfLines={2}>
-              {describeReaders(value)}
-            </AppText>
+            {value.audience !== "circle" && (
+              <AppText variant="small" tone="neutral" numberOfLines={2}>
+                {describeReaders(value)}
+              </AppText>
+            )}
           </Column>
           <Icon name="chevron-forward" size={18} />
         </Row>

@@ -7,6 +7,7 @@ import { Column, Row } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
 import { Touchable } from "../../components/Touchable";
+import { useIsStackedLayout } from "../../components/useIsStackedLayout";
 import { useDevice } from "../../device/DeviceContext";
 import { formatDate } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
@@ -38,6 +39,7 @@ function PracticeLink({ link }: { link: string }): ReactNode {
 export function PracticeCard({ childLabel, ...props }: PracticeProps & { childLabel?: string }): ReactNode {
   const { child, practice, calendar } = props;
   const { title, instructions, link, endedAt } = practice;
+  const isStacked = useIsStackedLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const status = endedAt
     ? t("practices.endedOn", { date: formatDate(endedAt, child.timeZone) })
@@ -54,7 +56,7 @@ export function PracticeCard({ childLabel, ...props }: PracticeProps & { childLa
           style={styles.summary}
         >
           <Row gap="md">
-            <IconTile name="home-outline" tone={endedAt ? "neutral" : "teal"} size={36} />
+            {!isStacked && <IconTile name="home-outline" tone={endedAt ? "neutral" : "teal"} size={36} />}
             <Column fill gap="none">
               <AppText variant="label">{title}</AppText>
               <AppText variant="small" tone="neutral">

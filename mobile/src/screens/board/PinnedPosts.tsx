@@ -6,6 +6,7 @@ import { Icon, IconTile } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { ModalSheet } from "../../components/ModalSheet";
 import { Panel } from "../../components/Panel";
+import { useIsStackedLayout } from "../../components/useIsStackedLayout";
 import { formatDayAndTime } from "../../format/dates";
 import type { PostList } from "../../hooks/useBoard";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -20,6 +21,7 @@ interface PinnedPostsProps extends PostList {
 /** A bar with the newest pinned post, which opens a sheet with all of them. */
 export function PinnedPosts({ posts, query, actions }: PinnedPostsProps): ReactNode {
   const { timeZone } = useCurrentChild();
+  const isStacked = useIsStackedLayout();
   const [isOpen, setIsOpen] = useState(false);
   const sheetActions: PostActions | undefined = actions && {
     ...actions,
@@ -37,7 +39,7 @@ export function PinnedPosts({ posts, query, actions }: PinnedPostsProps): ReactN
     <>
       <Panel onPress={() => setIsOpen(true)} style={styles.bar}>
         <Row gap="md">
-          <IconTile name="pin" tone="warning" size={36} />
+          {!isStacked && <IconTile name="pin" tone="warning" size={36} />}
           <Column fill gap="none">
             <AppText variant="smallLabel">
               {t(query.hasNextPage ? "board.pins.partialCount" : "board.pins.count", { count: posts.length })}

@@ -8,6 +8,7 @@ import { InputBox } from "../../components/form/LabeledInput";
 import type { Submission } from "../../components/form/SubmitButton";
 import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Layout";
+import { useIsStackedLayout } from "../../components/useIsStackedLayout";
 import { QuotedPost } from "../../features/board/QuotedPost";
 import { usePermission } from "../../hooks/useChildren";
 import { t } from "../../i18n";
@@ -56,6 +57,12 @@ export function PostInput({ leading, submitLabel, submission, ...inputProps }: P
   const isTooLong = length > MAX_LENGTH;
   const isValid = postTextSchema.safeParse({ body: inputProps.value }).success;
   const error = isTooLong ? t("board.composer.tooLong", { max: MAX_LENGTH }) : errorMessage;
+  const submitProps = { label: submitLabel, disabled: !isValid || isSubmitting, onPress: submit };
+  const submitButton = useIsStackedLayout() ? (
+    <IconButton {...submitProps} icon="send" />
+  ) : (
+    <ActionButton {...submitProps} isBusy={isSubmitting} />
+  );
 
   return (
     <>
@@ -64,14 +71,7 @@ export function PostInput({ leading, submitLabel, submission, ...inputProps }: P
         <Column fill>
           <InputBox {...inputProps} hint={hint} error={error} multiline style={styles.input} />
         </Column>
-        {canWrite && (
-          <ActionButton
-            label={submitLabel}
-            disabled={!isValid || isSubmitting}
-            isBusy={isSubmitting}
-            onPress={submit}
-          />
-        )}
+        {canWrite && submitButton}
       </Row>
       <Row>
         <Column fill>

@@ -1,4 +1,5 @@
 import { hasPermission, type MessageKey, type Permission } from "@inchstones/core";
+import { CommonActions } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ItemRow } from "../../components/ItemRow";
 import { Page } from "../../components/Page";
@@ -8,23 +9,27 @@ import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
 import { useAppNavigation, type ChildrenRoutes } from "../../navigation/routes";
-import type { IconName } from "../../theme";
+import type { IconName, ToneName } from "../../theme";
 
 interface Destination {
   route: keyof ChildrenRoutes;
   title: MessageKey;
   icon: IconName;
-  permission: Permission;
+  tone?: ToneName;
+  permission?: Permission;
 }
 
-const DESTINATIONS = [
-  { route: "AboutMe", title: "aboutMe.title", icon: "happy-outline", permission: "read" },
-  { route: "Notes", title: "notes.title", icon: "star-outline", permission: "read" },
-  { route: "Schedule", title: "schedule.title", icon: "calendar-outline", permission: "read" },
-  { route: "Reviews", title: "reviews.title", icon: "document-text-outline", permission: "read" },
-  { route: "Documents", title: "files.documents.title", icon: "folder-open-outline", permission: "read" },
+const CARE_DESTINATIONS: Destination[] = [
+  { route: "AboutMe", title: "aboutMe.title", icon: "happy-outline", tone: "pink" },
+  { route: "Notes", title: "notes.title", icon: "star-outline", tone: "orange" },
+  { route: "Schedule", title: "schedule.title", icon: "calendar-outline", tone: "teal" },
+  { route: "Reviews", title: "reviews.title", icon: "document-text-outline", tone: "blue" },
+  { route: "Documents", title: "files.documents.title", icon: "folder-open-outline", tone: "violet" },
+];
+
+const RECORD_DESTINATIONS: Destination[] = [
   { route: "Import", title: "imports.title", icon: "grid-outline", permission: "logSession" },
-  { route: "Export", title: "home.more.export", icon: "download-outline", permission: "read" },
+  { route: "Export", title: "home.more.export", icon: "download-outline" },
   {
     route: "AccessHistory",
     title: "home.more.accessHistory",
@@ -32,28 +37,35 @@ const DESTINATIONS = [
     permission: "manageCircle",
   },
   { route: "EditChild", title: "home.more.editDetails", icon: "create-outline", permission: "manageCircle" },
-] as const satisfies Destination[];
+];
 
 export function ChildMoreScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, membership } = useCurrentChild();
   const areas = useCareAreas();
-  const destinations = DESTINATIONS.filter(({ permission }) => hasPermission(membership, permission));
+
+  function renderRow({ route, title, icon, tone = "neutral", permission = "read" }: Destination): ReactNode {
+    if (!hasPermission(membership, permission)) return null;
+    return (
+      <ItemRow
+        key={route}
+        icon={icon}
+        tone={tone}
+        title={t(title)}
+        onPress={() => navigation.dispatch(CommonActions.navigate(route, { childId }))}
+      />
+    );
+  }
 
   return (
     <Page title={t("home.more.title")}>
+      <RowGroup>{CARE_DESTINATIONS.map(renderRow)}</RowGroup>
       <RowGroup>
-        {destinations.map(({ route, title, icon }) => (
-          <ItemRow
-            key={route}
-            icon={icon}
-            title={t(title)}
-            onPress={() => navigation.navigate(route, { childId })}
-          />
-        ))}
+        {RECORD_DESTINATIONS.map(renderRow)}
         {membership.role !== "owner" && (
           <ItemRow
             icon="key-outline"
+            tone="neutral"
             title={t("home.more.yourAccess")}
             subtitle={describeAccess(membership.access, membership.areaScope, areas)}
             onPress={() => navigation.navigate("Circle", { childId })}

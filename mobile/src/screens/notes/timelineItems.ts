@@ -1,6 +1,7 @@
-import type { Child, Goal } from "@inchstones/core";
+import { getMonthInZone, type Child, type Goal } from "@inchstones/core";
 import { orderBy } from "es-toolkit";
 import { DateTime } from "luxon";
+import { formatMonth } from "../../features/members/orgText";
 import type { LocalNote } from "../../hooks/useNotes";
 import { t } from "../../i18n";
 
@@ -40,9 +41,7 @@ export function buildTimelineItems({
     ["occurredAt"],
     ["desc"],
   );
-  const months = events.map(({ occurredAt }) =>
-    DateTime.fromISO(occurredAt, { zone: timeZone }).toLocaleString({ month: "long", year: "numeric" }),
-  );
+  const months = events.map(({ occurredAt }) => formatMonth(getMonthInZone(new Date(occurredAt), timeZone)));
   return events.map((event, index) => ({
     ...event,
     monthHeading: months[index] === months[index - 1] ? undefined : months[index],

@@ -128,7 +128,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
         <SubmitButton
           label={t("practices.editor.delete")}
           icon="trash-outline"
-          variant="plain"
+          variant="tinted"
           tone="danger"
           submission={deletion}
         />

@@ -39,11 +39,11 @@ function LocalReminderCards({ stored }: { stored: Reminder }): ReactNode {
         onToggle={toggleReminder}
       >
         {permission === "denied" && (
-          <Notice tone="warning" icon="notifications-off-outline" message={t("reminders.permissionDenied")}>
+          <Notice tone="neutral" icon="notifications-off-outline" message={t("reminders.permissionDenied")}>
             <ActionButton
               label={t("common.openSettings")}
               icon="settings-outline"
-              tone="warning"
+              variant="plain"
               onPress={openSystemSettings}
             />
           </Notice>

@@ -2,13 +2,13 @@ import { ALL_TOPICS, LIMITS, type Activity, type ActivityItem, type Child } from
 import { useFocusEffect } from "@react-navigation/native";
 import { partition } from "es-toolkit";
 import { useCallback, useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { Column } from "../../components/Layout";
 import { SuccessNotice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
+import { useIsStackedLayout } from "../../components/useIsStackedLayout";
 import { AnswerButtons } from "../../features/accessRequests/AnswerButtons";
 import { formatDayAndTime } from "../../format/dates";
 import { useActivity } from "../../hooks/useActivity";
@@ -71,6 +71,7 @@ function RequestsSection({ items, childList }: ItemListProps): ReactNode {
 /** Requests that wait, then what is unread, then what has been read. */
 export function NewsSections({ activity, childList }: { activity: Activity; childList: Child[] }): ReactNode {
   const markSeen = useMarkSeen();
+  const isStacked = useIsStackedLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const query = useActivity(isExpanded && activity.hasMore ? LIMITS.maxPageSize : undefined);
   const items = (query.data ?? activity).items.filter((item) =>
@@ -92,24 +93,19 @@ export function NewsSections({ activity, childList }: { activity: Activity; chil
     }
   }
 
+  const markAllButton = (
+    <ActionButton label={t("activity.markAllRead")} variant="inline" onPress={markAllRead} />
+  );
+
   return (
     <>
       <RequestsSection items={requests} childList={childList} />
       {unreadItems.length > 0 && (
-        <Section
-          title={t("activity.title")}
-          action={
-            <ActionButton
-              label={t("activity.markAllRead")}
-              variant="plain"
-              onPress={markAllRead}
-              style={styles.sectionAction}
-            />
-          }
-        >
+        <Section title={t("activity.title")} action={!isStacked && markAllButton}>
           <Panel>
             <ItemList items={unreadItems} childList={childList} />
           </Panel>
+          {isStacked && markAllButton}
         </Section>
       )}
       {readItems.length > 0 && (
@@ -132,5 +128,3 @@ export function NewsSections({ activity, childList }: { activity: Activity; chil
     </>
   );
 }
-
-const styles = StyleSheet.create({ sectionAction: { maxWidth: "55%", paddingHorizontal: 0 } });
