@@ -31,7 +31,7 @@ export async function logSessions(people: SamplePeople, child: SampleChild, week
   for (const slot of child.slots) await logSession(people, child, week, slot);
 }
 
-/** The first meeting of a pair, in which no goal is measured. Each child's session gets an added note. */
+/** The first meeting of a pair, in which no goal is measured. Each session gets an added note once it has locked. */
 export async function logGroupSession(
   people: SamplePeople,
   children: SampleChild[],
@@ -40,10 +40,11 @@ export async function logGroupSession(
   const groupId = randomUUID();
   for (const child of children) {
     const id = await logSession(people, { ...child, goals: [] }, week, GROUP_SLOT, groupId);
+    week.setServerTime(week.start.plus({ days: 8, hours: 9 }));
     await people[GROUP_SLOT.author].callEndpoint(
       "createAddendum",
       { id },
-      { body: "From now on we will meet in the quiet room." },
+      { body: "I left out that we used the quiet room, which helped." },
     );
   }
 }
