@@ -77,7 +77,7 @@ export function PostComposer({ ref, board, suggestedText, isHidden, onSend }: Po
         onRemove={newPhotos.removePhoto}
       />
       <PostInput
-        leading={<AddPhotoButton isIconOnly onPicked={newPhotos.addPhoto} />}
+        leading={<AddPhotoButton isIconOnly draftId={newPhotos.draftId} onPicked={newPhotos.addPhoto} />}
         ref={inputRef}
         label={t("board.composer.writePost")}
         placeholder={t(newPhotos.isDirty ? "files.captionPrompt" : promptKey)}
