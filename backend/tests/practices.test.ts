@@ -7,7 +7,8 @@ import {
   createPractice,
   listPractices,
 } from "../../test/support/practices";
-import { describeWithEachStore } from "./support/servers";
+import { raceRequests } from "./support/races";
+import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
 import { listChangedTables } from "./support/tableChanges";
 
 describeWithEachStore("home practice", (server) => {
@@ -133,5 +134,25 @@ describeWithEachStore("home practice", (server) => {
     const member = await addMember(server, owner, child.id, grant);
 
     expect((await member.get("/activity")).body.practices).toHaveLength(expectedCount);
+  });
+});
+
+describe("while another member's first check-in is being saved", () => {
+  const server = setUpPostgresServer();
+
+  test.each([
+    ["move", (user, path) => user.patch(path, { areaKey: "sensory" })],
+    ["delete", (user, path) => user.delete(path)],
+  ])("a therapist cannot %s its goal", async (_action, changeGoal) => {
+    const { owner, child, goal } = await createFamily(server);
+    const therapist = await addMember(server, owner, child.id, { access: "full" });
+    const practice = await createPractice(therapist, child.id, goal.id);
+
+    const statuses = await raceRequests(server.pool, "check_ins", [
+      owner.post(`/practices/${practice.id}/check-ins`, buildCheckIn()),
+      changeGoal(therapist, `/goals/${goal.id}`),
+    ]);
+
+    expect(statuses).toEqual([201, 403]);
   });
 });

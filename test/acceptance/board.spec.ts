@@ -174,6 +174,25 @@ test("a post counts as seen on the Board, and not while another tab is in front"
   await expect.poll(() => marks).toEqual([first.createdAt, second.createdAt]);
 });
 
+test("a Board in another tab does not keep a draft that was posted", async ({ server, openApp }) => {
+  const { owner, child } = await createFamily(server);
+  const member = await addMember(server, owner, child.id);
+  await createPost(owner, child.id, "Who can come?");
+  const page = await openApp(member);
+  await openChild(page, "Robin", "Board");
+  await getComposer(page).fill("I can");
+  await openTab(page, "Today");
+  await pressButton(page, /Who can come/);
+  await expect(getComposer(page)).toHaveValue("I can");
+  await submitPost(page, "I cannot, sorry");
+  await expect(getPost(page, "I cannot, sorry")).toBeVisible();
+
+  await openTab(page, "Children");
+
+  await expect(getComposer(page)).toHaveValue("");
+  await expect.poll(() => countStoredDrafts(page)).toBe(0);
+});
+
 test("the socket closes in the background and opens again in the foreground", async ({ server, openApp }) => {
   const page = await openApp((await createFamily(server)).owner);
   const [socket] = await Promise.all([page.waitForEvent("websocket"), openChild(page, "Robin", "Board")]);
