@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { endpoints, getCachePolicy } from "@inchstones/core";
+import { filterAsync, keyBy } from "es-toolkit";
 import {
   buildEntry,
   createClient,
@@ -21,8 +22,8 @@ async function readRevision(user, childId: string) {
   return body.children?.find(({ id }) => id === childId)?.revision;
 }
 
-/** Each member's revision, and their responses to the stored GETs of the child and of `target`. */
-function readMemberViews({ users, child, goal, lockedSession }: AccessScenario, target = {}) {
+/** The revision of each of `members`, and their responses to the stored GETs of the child and of `target`. */
+function readMemberViews({ users, child, goal, lockedSession }: AccessScenario, target, members) {
   const calls = listGetCalls({
     ...target,
     orgs: [],
@@ -31,7 +32,7 @@ function readMemberViews({ users, child, goal, lockedSession }: AccessScenario, 
     sessions: [lockedSession],
   }).filter(({ name, params }) => params.id && getCachePolicy(name).mode !== "notStored");
   return Promise.all(
-    MEMBERS.map(async (member) => {
+    members.map(async (member) => {
       const responses = {};
       for (const call of calls)
         responses[call.name] = (await callEndpoint(users[member], call.name, call)).body;
@@ -51,7 +52,7 @@ describeWithEachStore("a child's revision", (server) => {
         scenario = altersScenario ? undefined : current;
         const call = (await buildCall?.(current)) ?? {};
         const target = { [endpoints[endpoint].path.split("/")[1]]: [{ id: call.params?.id }] };
-        const viewsBefore = await readMemberViews(current, target);
+        const viewsBefore = keyBy(await readMemberViews(current, target, MEMBERS), ({ member }) => member);
 
         const { ok } = await callEndpoint(
           createClient(server, current.users[allowed[0]]?.token),
@@ -59,14 +60,16 @@ describeWithEachStore("a child's revision", (server) => {
           call,
         );
 
-        const missedChanges = (await readMemberViews(current, target)).flatMap(
-          ({ member, responses, revision }, index) => {
-            const before = viewsBefore[index];
-            if (revision !== before.revision) return [];
-            return Object.keys(responses)
-              .filter((name) => !isDeepStrictEqual(responses[name], before.responses[name]))
-              .map((name) => `${member} ${name}`);
-          },
+        const unmovedMembers = await filterAsync(
+          MEMBERS,
+          async (member) =>
+            (await readRevision(current.users[member], current.child.id)) === viewsBefore[member].revision,
+        );
+        const missedChanges = (await readMemberViews(current, target, unmovedMembers)).flatMap(
+          ({ member, responses }) =>
+            Object.keys(responses)
+              .filter((name) => !isDeepStrictEqual(responses[name], viewsBefore[member].responses[name]))
+              .map((name) => `${member} ${name}`),
         );
         expect({ ok, missedChanges }).toEqual({ ok: true, missedChanges: [] });
       });
