@@ -190,7 +190,7 @@ describeWithEachStore("session input", (server) => {
 
     test.each([
       ["The value does not match the tally.", "percent", 80, { independent: 7, prompted: 2, missed: 1 }],
-      ["A tally needs at least one trial.", "percent", 0, { independent: 0, prompted: 0, missed: 0 }],
+      ["A tally needs at least one try.", "percent", 0, { independent: 0, prompted: 0, missed: 0 }],
       ["Only a percent goal can have a tally.", "count", 70, { independent: 7, prompted: 2, missed: 1 }],
     ])("refusal: %s", async (expectedMessage, measureType, value, trials) => {
       expect((await syncEntry(goals[measureType], value, { trials })).error.message).toBe(expectedMessage);
