@@ -12,6 +12,7 @@ import {
   signUp,
 } from "../../test/support/api";
 import { buildImport, createImport, previewSheet } from "../../test/support/imports";
+import { getInstantDaysAgo } from "../../test/support/progress";
 import { describeWithEachStore } from "./support/servers";
 
 const DATE = "2025-03-04";
@@ -112,6 +113,68 @@ describeWithEachStore("imports", (server) => {
 
     await postImport(input).expect(201, body);
     expect(await listValues()).toEqual([40]);
+  });
+
+  test("a retry with other values is refused, so that it is not taken for saved", async () => {
+    const body = buildImport(goal.id, [[DATE, 40]]);
+    await postImport(body).expect(201);
+
+    await postImport({ ...buildImport(goal.id, [[DATE, 50]]), id: body.id }).expect(409);
+  });
+
+  test("an undo restores the goal's reading and success rule, and the news", async () => {
+    const reader = await addMember(server, owner, child.id);
+    await owner.patch(`/goals/${goal.id}`, { successRule: { sessions: 3 } }).expect(200);
+    await logValue(30, getInstantDaysAgo(100));
+    const readState = async () => ({
+      trends: (await readChildPath("home", reader)).trends,
+      goals: (await readChildPath("goals", reader)).goals,
+      progress: (await readChildPath("progress?window=all", reader)).goals,
+      news: (await readSuccessBody(reader.get("/activity"))).items,
+      unreadCount: (await readSuccessBody(reader.get("/children"))).children[0].unreadCount,
+    });
+    const before = await readState();
+    const values = [20, 25, 30, 40, 45, 55, 60, 70, 75, 85, 90, 95];
+    const { id } = await createImport(
+      owner,
+      child.id,
+      buildImport(
+        goal.id,
+        values.map((value, week) => [getInstantDaysAgo(84 - 7 * week).slice(0, 10), value]),
+      ),
+    );
+    expect(await readState()).toMatchObject({
+      trends: [{ overall: { verdict: "better" }, success: { met: true } }],
+      unreadCount: before.unreadCount + 1,
+    });
+
+    await owner.delete(`/imports/${id}`).expect(204);
+
+    expect(await readState()).toEqual(before);
+  });
+
+  test("undoing another member's import passes to the new owner", async () => {
+    const parent = await addMember(server, owner, child.id, { role: "parent", access: "full" });
+    const { id } = await createImport(
+      await addMember(server, owner, child.id),
+      child.id,
+      buildImport(goal.id),
+    );
+
+    await readSuccessBody(owner.post(`/children/${child.id}/owner`, { membershipId: parent.membershipId }));
+
+    await owner.delete(`/imports/${id}`).expect(403);
+    await parent.delete(`/imports/${id}`).expect(204);
+  });
+
+  test("an import follows its goal to another area", async () => {
+    const therapist = await addMember(server, owner, child.id, { areaScope: [goal.areaKey] });
+    const { id } = await createImport(therapist, child.id, buildImport(goal.id));
+
+    await owner.patch(`/goals/${goal.id}`, { areaKey: "behavioural" }).expect(200);
+
+    expect((await readChildPath("imports", therapist)).imports).toEqual([]);
+    await therapist.delete(`/imports/${id}`).expect(403);
   });
 
   test("an undo removes only that import, and can be repeated", async () => {

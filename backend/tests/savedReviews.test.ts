@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { DAY_MS } from "@inchstones/core";
+import { DAY_MS, REVIEW_LIMITS } from "@inchstones/core";
 import {
   addMember,
   buildEntry,
@@ -75,6 +75,52 @@ describeWithEachStore("a saved review", (server) => {
     await saveComment(owner, id, { body: "Our words" });
 
     await therapist.delete(`/reviews/${id}`).expect(409);
+  });
+
+  describe("at its limits", () => {
+    afterEach(() => jest.restoreAllMocks());
+
+    test("refuses another comment, but not a change to one", async () => {
+      jest.replaceProperty(REVIEW_LIMITS, "comments", 1);
+      await saveComment(owner, review.id, { body: "First" });
+
+      const { body } = await therapist.patch(`/reviews/${review.id}/comments`, { body: "Second" });
+      await saveComment(owner, review.id, { body: "Changed" });
+
+      expect(body.error).toMatchObject({ code: "limit-reached", params: { max: 1 } });
+      expect(await listCommentBodies(owner)).toEqual(["Changed"]);
+    });
+
+    test.each(["entries", "snapshotBytes"])("stays a draft with too many %s", async (limitName) => {
+      jest.replaceProperty(REVIEW_LIMITS, limitName, 1);
+      await logValue(40, 3);
+      await logValue(50, 2);
+
+      const { body } = await owner.post(`/reviews/${review.id}/issue`);
+
+      expect(body.error).toMatchObject({ code: "limit-reached", key: "reviews.errors.tooLarge" });
+      expect((await readReview(owner, review.id)).status).toBe("draft");
+    });
+  });
+
+  test("leaves a member whose access has ended out of its team", async () => {
+    const endsOn = server.clock.now().toISOString().slice(0, 10);
+    await owner.patch(`/children/${child.id}/members/${therapist.membershipId}`, { endsOn }).expect(200);
+
+    server.clock.advanceTime(2 * DAY_MS);
+
+    expect((await readReview(owner, review.id)).team).toMatchObject([{ role: "owner" }]);
+  });
+
+  test("does not name a former member to a reader who sees only a part of it", async () => {
+    const reader = await addMember(server, owner, child.id, { access: "viewer", areaScope: ["sensory"] });
+    await logValue(40, 3);
+    await issueReview(owner, review.id);
+
+    await readSuccessBody(owner.delete(`/children/${child.id}/members/${therapist.membershipId}`));
+
+    expect((await readReview(owner, review.id)).team).toHaveLength(2);
+    expect((await readReview(reader, review.id)).team).toMatchObject([{ role: "owner" }]);
   });
 
   describe("asks for comments", () => {

@@ -10,8 +10,9 @@ export type NewImportedEntry = Pick<
 >;
 
 export interface ImportModel {
-  /** The goals' imported and logged entries, except voided ones, with their dates in `timeZone`. */
-  listCountedEntries(goalIds: string[], timeZone: string): Promise<ImportEntry[]>;
+  /** The goals' imported and logged entries on `dates` in `timeZone`, except voided ones. */
+  listCountedEntries(goalIds: string[], dates: string[], timeZone: string): Promise<ImportEntry[]>;
+  listImportedEntries(importId: string): Promise<ImportEntry[]>;
   /**
    * Each entry starts at noon in `timeZone`, or at the time of the import if that is earlier, less a millisecond
    * for each entry after it. Noon keeps its date if the child's time zone changes.
@@ -21,15 +22,25 @@ export interface ImportModel {
 
 export function createImportModel(database: Database): ImportModel {
   return {
-    listCountedEntries: (goalIds, timeZone) =>
+    listCountedEntries: (goalIds, dates, timeZone) =>
       runPreparedQuery<ImportEntry>(
         database,
         sql`
           select goal_id as "goalId", to_char(started_at at time zone ${timeZone}, 'YYYY-MM-DD') as date, value
           from goal_entries where goal_id = any(${sql.param(goalIds)}::uuid[]) and not voided and not session_voided
+            and (started_at at time zone ${timeZone})::date in (select unnest(${sql.param(dates)}::date[]))
           union all
           select goal_id, to_char(date, 'YYYY-MM-DD'), value
-          from imported_entries where goal_id = any(${sql.param(goalIds)}::uuid[])`,
+          from imported_entries
+          where goal_id = any(${sql.param(goalIds)}::uuid[]) and date in (select unnest(${sql.param(dates)}::date[]))`,
+      ),
+
+    listImportedEntries: (importId) =>
+      runPreparedQuery<ImportEntry>(
+        database,
+        sql`
+          select goal_id as "goalId", to_char(date, 'YYYY-MM-DD') as date, value
+          from imported_entries where import_id = ${importId}`,
       ),
 
     async insertEntries({ id, childId, authorId, createdAt }, entries, timeZone) {

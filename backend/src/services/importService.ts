@@ -3,6 +3,7 @@ import {
   findDuplicateIndexes,
   findImportDateError,
   findMeasureRangeError,
+  getImportedMinutes,
   getWindowPeriod,
   hasPermission,
   isAreaInScope,
@@ -17,7 +18,7 @@ import {
   type SheetAnswers,
   type SheetPreview,
 } from "@inchstones/core";
-import { difference, groupBy, pick, uniq } from "es-toolkit";
+import { difference, groupBy, isEqual, pick, uniq } from "es-toolkit";
 import type { NewImportedEntry } from "../models/importModel";
 import type { ChildRecord } from "../models/tables/children";
 import type { GoalRecord } from "../models/tables/goals";
@@ -34,8 +35,6 @@ import { loadDisplayNames } from "./displayNames";
 import { requireBelowLimit } from "./growthLimits";
 import { createFieldError, ServiceError } from "./serviceError";
 import { loadSessionReader } from "./sessionReadService";
-
-const MINUTES_PER_HOUR = 60;
 
 function getToday({ clock }: ServiceContext, timeZone: string): string {
   return getWindowPeriod("all", timeZone, clock.now()).to;
@@ -143,17 +142,13 @@ function validateEntries(
   });
 }
 
-function buildEntry(
-  { observedMinutes, ...entry }: ImportEntry,
-  { measureType, countBasis }: GoalRecord,
-): NewImportedEntry {
-  // Without its minutes, the value of a goal that is counted per hour is already a rate.
-  const defaultMinutes = countBasis === "hour" ? MINUTES_PER_HOUR : null;
-  return {
-    ...entry,
-    measureType,
-    observedMinutes: measureType === "count" ? (observedMinutes ?? defaultMinutes) : null,
-  };
+function buildEntry(entry: ImportEntry, goal: GoalRecord): NewImportedEntry {
+  return { ...entry, measureType: goal.measureType, observedMinutes: getImportedMinutes(entry, goal) };
+}
+
+function omitSkippedEntries(entries: ImportEntry[], { skippedIndexes }: ImportRecord): ImportEntry[] {
+  const skipped = new Set(skippedIndexes);
+  return entries.filter((_, index) => !skipped.has(index));
 }
 
 function buildParts(
@@ -191,7 +186,11 @@ async function insertImport(
   const goals = await lockGoals(transaction, membership, entries);
   validateEntries(transaction, child, goals, entries);
 
-  const storedEntries = await store.imports.listCountedEntries([...goals.keys()], child.timeZone);
+  const storedEntries = await store.imports.listCountedEntries(
+    [...goals.keys()],
+    uniq(entries.map(({ date }) => date)),
+    child.timeZone,
+  );
   const skippedIndexes = findDuplicateIndexes(
     entries,
     storedEntries,
@@ -205,10 +204,9 @@ async function insertImport(
     createdAt: clock.now(),
     undoneAt: null,
   };
-  const skipped = new Set(skippedIndexes);
-  const newEntries = entries
-    .filter((_, index) => !skipped.has(index))
-    .map((entry) => buildEntry(entry, goals.get(entry.goalId)!));
+  const newEntries = omitSkippedEntries(entries, record).map((entry) =>
+    buildEntry(entry, goals.get(entry.goalId)!),
+  );
 
   const listedIds = uniq(
     (await listParts(transaction, { childId: child.id })).map(({ importId }) => importId),
@@ -221,6 +219,26 @@ async function insertImport(
   return record;
 }
 
+/** Throws unless `entries` repeat the request that stored `record`. */
+async function requireRetry(
+  { store }: ServiceContext,
+  { child, membership }: LockedCircle,
+  record: ImportRecord,
+  { entries }: NewImport,
+): Promise<void> {
+  if (record.childId !== child.id || record.authorId !== membership.userId) throw createForbiddenError();
+  if (record.undoneAt) throw new ServiceError("conflict", "imports.errors.undone");
+
+  const listKeys = (items: ImportEntry[]): string[] =>
+    items.map(({ goalId, date, value }) => `${goalId} ${date} ${value}`).sort();
+  const storedEntries = await store.imports.listImportedEntries(record.id);
+  if (
+    storedEntries.length + record.skippedIndexes.length !== entries.length ||
+    !isEqual(listKeys(storedEntries), listKeys(omitSkippedEntries(entries, record)))
+  )
+    throw new ServiceError("conflict", "imports.errors.repeated");
+}
+
 export function createImport(
   context: ServiceContext,
   caller: Caller,
@@ -228,20 +246,14 @@ export function createImport(
   input: NewImport,
 ): Promise<ImportOutcome> {
   return runWithCircleLock(context, caller, childId, "logSession", async (transaction, circle) => {
-    const record =
-      (await transaction.store.getModel("imports").findRecord(input.id)) ??
-      (await insertImport(transaction, circle, input));
-    if (record.childId !== childId || record.authorId !== caller.userId) throw createForbiddenError();
-    if (record.undoneAt) throw new ServiceError("conflict", "imports.errors.undone");
-
-    const summary = summarizeParts(await listParts(transaction, { importId: record.id }));
-    if (summary.entryCount + record.skippedIndexes.length !== input.entries.length)
-      throw new ServiceError("conflict", "imports.errors.repeated");
+    const stored = await transaction.store.getModel("imports").findRecord(input.id);
+    if (stored) await requireRetry(transaction, circle, stored, input);
+    const record = stored ?? (await insertImport(transaction, circle, input));
     return {
       id: record.id,
       authorName: caller.displayName,
       createdAt: record.createdAt.toISOString(),
-      ...summary,
+      ...summarizeParts(await listParts(transaction, { importId: record.id })),
       canUndo: true,
       skipped: record.skippedIndexes.map((index) => pick(input.entries[index]!, ["date", "goalId", "value"])),
     };

@@ -4,6 +4,7 @@ import {
   getEndOfDate,
   getStartOfDate,
   getZonedDate,
+  hasAccessEnded,
   hasPermission,
   isParent,
   isScoped,
@@ -94,8 +95,7 @@ async function loadScheduleFigures(
 }
 
 /** A therapist who sees every area is in a review of some areas only if she has worked in them. */
-function isTeamMember(member: Membership, review: ReviewRecord, sessionAuthorIds: string[]): boolean {
-  if (sessionAuthorIds.includes(member.userId)) return true;
+function coversReviewAreas(member: Membership, review: ReviewRecord): boolean {
   if (!hasPermission(member, "logSession") || !canSeeReview(member, review)) return false;
   return review.areaKeys.length === 0 || member.role !== "therapist" || isScoped(member);
 }
@@ -140,7 +140,12 @@ export async function calculateReviewFigures(
   const getMemberKey = (authorKey: string): string =>
     members.find(({ userId }) => userId === authorKey)?.id ?? authorKey;
   const sessionAuthorIds = sessionTime.map(({ authorKey }) => authorKey);
-  const team = members.filter((member) => isTeamMember(member, review, sessionAuthorIds));
+  const team = members.filter(
+    (member) =>
+      sessionAuthorIds.includes(member.userId) ||
+      (coversReviewAreas(member, review) &&
+        !hasAccessEnded(member, membership.childTimeZone, context.clock.now())),
+  );
   const teamUserIds = team.map(({ userId }) => userId);
 
   return {

@@ -53,8 +53,7 @@ async function loadSnapshot(
   return (await context.store.getModel("reviewSnapshots").findRecord(review.id)) ?? EMPTY_SNAPSHOT;
 }
 
-async function loadSignatures({ store, t }: ServiceContext, childId: string): Promise<SignatureLookup> {
-  const members = await store.memberships.listMemberships(childId);
+async function loadSignatures({ store, t }: ServiceContext, members: Membership[]): Promise<SignatureLookup> {
   const users = await store.users.listUsers(members.map(({ userId }) => userId));
   return (key) => {
     const userId = members.find(({ id }) => id === key)?.userId ?? key;
@@ -135,9 +134,10 @@ export async function getSavedReview(
   if (!canSeeReview(membership, review)) throw createForbiddenError();
 
   const { figures, sources, unreadable } = await loadSnapshot(context, caller, review);
+  const members = await store.memberships.listMemberships(review.childId);
   const [child, getSignature, notes, comments, existingGoals, parentParts, retractions] = await Promise.all([
     store.getModel("children").findRecord(review.childId),
-    loadSignatures(context, review.childId),
+    loadSignatures(context, members),
     listReadableNotes(context, membership, review, figures.noteIds),
     store.getModel("reviewComments").listRecords({ where: { reviewId }, orderBy: ["createdAt", "id"] }),
     applyCurrentAreas(context, review.childId, figures.goals),
@@ -152,13 +152,18 @@ export async function getSavedReview(
   const goalIds = new Set(goals.map(({ goal }) => goal.id));
   const isPartial = hiddenGoals.length > 0 || !canSeeAllReviewAreas(membership, review);
   const flaggedGoalIds = retractions.goalIds.filter((id) => goalIds.has(id));
+  // A former member is in the team for sessions that the caller may not see. The circle shows the others anyway.
+  const team = figures.team.filter(
+    ({ authorKey }) =>
+      !isPartial || members.some(({ id, status }) => id === authorKey && status === "active"),
+  );
   const changes = notes.filter(({ kind }) => kind === "change");
   return {
     ...serializeSummary(membership, review),
     ...parentParts,
     child: pick(child, ["firstName", "dob"]),
     issuerName: review.issuedAt && getSignature(review.issuedBy).authorName,
-    team: figures.team.map(({ authorKey, role }) => ({ ...getSignature(authorKey), role })),
+    team: team.map(({ authorKey, role }) => ({ ...getSignature(authorKey), role })),
     goals: goals.map((goal) => resolveReferences(goal, changes, getSignature)),
     comments: comments
       .filter(({ goalId, authorId }) =>

@@ -8,6 +8,7 @@ import { MEASURES } from "./measures";
 export const SECONDS_PER_UNIT = { seconds: 1, minutes: 60, hours: 3600 } as const;
 export type TimeUnit = keyof typeof SECONDS_PER_UNIT;
 
+const MINUTES_PER_HOUR = 60;
 const UNIT_PATTERNS: [NonNullable<SheetEntry["unit"]>, RegExp][] = [
   ["percent", /^(%|percent(age)?|pct|porcentaje)$/],
   ["seconds", /^(s|se[cg]s?|seconds?|segundos?)$/],
@@ -33,6 +34,15 @@ export function convertSheetValue(
   if (!unit || unit === goalUnit) return value;
   if (!goalUnit || unit === "percent" || goalUnit === "percent") return null;
   return round((value * SECONDS_PER_UNIT[unit]) / SECONDS_PER_UNIT[goalUnit], 3);
+}
+
+/** Without its minutes, the value of a goal that is counted per hour is already a rate. */
+export function getImportedMinutes(
+  { observedMinutes }: ImportEntry,
+  { measureType, countBasis }: Pick<Goal, "measureType" | "countBasis">,
+): number | null {
+  if (measureType !== "count") return null;
+  return observedMinutes ?? (countBasis === "hour" ? MINUTES_PER_HOUR : null);
 }
 
 export function convertRatioToPercent({ count, outOf }: NonNullable<SheetEntry["ratio"]>): number {
