@@ -125,7 +125,7 @@ test("an app in Spanish gives the review in either language", async ({ server, o
   await issueReview(owner, (await createReview(owner, child.id, { from: "2025-01-01" })).id);
   const page = await openApp(owner, { locale: "es-MX", viewport: { width: 320, height: 640 } });
   await openChild(page, child.firstName, "Más");
-  await pressButton(page, "Informes del equipo");
+  await pressButton(page, "Informes");
   await pressButton(page, /Emitido/);
   expect(await readSharedText(page, "Compartir texto")).toMatch(/Del 1 ene\.? 2025/);
   await expectAccessible(page, "review-spanish");

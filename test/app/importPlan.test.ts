@@ -1,5 +1,6 @@
 import type { Goal, SheetEntry, SheetPreview } from "@inchstones/core";
 import { planImport, suggestGoal, type ColumnChoice } from "../../mobile/src/screens/imports/importPlan";
+import { listPreviewPoints } from "../../mobile/src/screens/imports/previewPoints";
 
 function planColumn(entries: Partial<SheetEntry>[], measureType = "percent", choice: ColumnChoice = {}) {
   const preview = {
@@ -45,6 +46,24 @@ test("a bare number among ratios is not taken for a percent", () => {
 test("bare numbers wait for their unit before they become durations", () => {
   expect(planColumn([{}], "duration")).toMatchObject({ needsTimeUnit: true, entries: [] });
   expect(planColumn([{}], "duration", { timeUnit: "minutes" }).entries).toMatchObject([{ value: 300 }]);
+});
+
+test.each([
+  ["session", [1, 2, 4]],
+  ["hour", [2, 2, 4]],
+  ["day", [3, 4]],
+  ["week", [7]],
+  ["total", [11, 13, 17]],
+])("the preview of a goal counted by %s charts %j", (countBasis, expected) => {
+  const entries = [
+    { goalId: "goal", date: "2026-03-03", value: 1, observedMinutes: 30 },
+    { goalId: "goal", date: "2026-03-03", value: 2 },
+    { goalId: "goal", date: "2026-03-04", value: 4 },
+  ];
+
+  const points = listPreviewPoints({ measureType: "count", countBasis, baseline: 10 } as Goal, entries, 1);
+
+  expect(points.map(({ value }) => value)).toEqual(expected);
 });
 
 test("a new goal starts from the median of the column's first results", () => {

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { Settings } from "luxon";
 import { renderPackHtml } from "../../mobile/src/features/pack/packHtml";
 import { renderPackText } from "../../mobile/src/features/pack/packText";
-import { addFamilyStatement, buildReviewPack } from "../../mobile/src/features/pack/reviewPack";
+import { buildReviewPack } from "../../mobile/src/features/pack/reviewPack";
 import { buildGoal, buildPoints, calculateProgress } from "../support/progress";
 
 Settings.defaultLocale = "en-GB";
@@ -124,7 +124,7 @@ test("no typed text changes the markup of the printed page", () => {
       sessionTime: [{ ...SESSION_TIME[0], authorName: text }],
       nextSteps: [{ authorName: text, startedAt: "2026-03-02T10:00:00.000Z", nextSteps: text }],
     };
-    return renderPackHtml(addFamilyStatement(buildPack(review, text), text)).match(/[<>"']|&(?!#\d+;)/g);
+    return renderPackHtml(buildPack(review, text)).match(/[<>"']|&(?!#\d+;)/g);
   }
   const markupText = fc.string({
     unit: fc.constantFrom("<b>", "</svg>", '"', "'", "&amp;", "x"),

@@ -13,7 +13,7 @@ afterEach(() => {
 async function openReviewPack() {
   await openChildHome();
   await pressText("Progress");
-  await pressText("Make a review pack");
+  await pressText("Make a summary");
 }
 
 test("a shared pack is still readable after an activity of the share sheet is cancelled", async () => {

@@ -2,7 +2,7 @@ import type { NoteKind } from "@inchstones/core";
 import { xor } from "es-toolkit";
 import type { ReactNode } from "react";
 import { t } from "../../i18n";
-import { NoteChecklist } from "../pack/NoteChecklist";
+import { NoteChecklist } from "./NoteChecklist";
 
 interface ParentNotesFieldProps {
   kind: Extract<NoteKind, "change" | "win">;

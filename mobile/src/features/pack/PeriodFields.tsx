@@ -6,6 +6,7 @@ import { DateTimeField } from "../../components/form/DateTimeField";
 import { FieldMessage } from "../../components/form/Field";
 import { Column, Row } from "../../components/Layout";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 
 const PERIOD_PRESETS = [
@@ -22,8 +23,9 @@ interface PeriodFieldsProps {
 
 export function PeriodFields({ period, error, onChange }: PeriodFieldsProps): ReactNode {
   const { timeZone } = useCurrentChild();
+  const getServerTime = useServerClock();
   const presetPeriods = PERIOD_PRESETS.map(({ unit, count }) =>
-    getTrailingPeriod({ [unit]: count }, timeZone, new Date()),
+    getTrailingPeriod({ [unit]: count }, timeZone, getServerTime()),
   );
 
   return (

@@ -1,4 +1,4 @@
-import { getStartOfDate, type CareArea, type Review, type TrackedGoal } from "@inchstones/core";
+import { getStartOfDate, type CareArea, type Goal, type Review, type TrackedGoal } from "@inchstones/core";
 import type { ChartData } from "../../components/charts/chartAxes";
 import { buildTrendTag } from "../../components/charts/trendTagList";
 import { describeChart } from "../../format/chartText";
@@ -70,6 +70,11 @@ function listGoalNotes({ goal, progress, timeZone }: ChartData, periodStart: Dat
   return notes;
 }
 
+/** A period can hold entries of a weekly goal, but no whole week. */
+export function describeNoResults({ countBasis }: Goal): string {
+  return t(countBasis === "week" ? "progress.week.none" : "review.goals.noEntries");
+}
+
 function buildPackGoal(item: GoalListItem, periodStart: Date): PackGoal {
   const { goal, progress, timeZone } = item.chart;
   const { tags, headline } = summarizeGoal(item.chart);
@@ -78,7 +83,7 @@ function buildPackGoal(item: GoalListItem, periodStart: Date): PackGoal {
     title: goal.title,
     wording: [goal.description, ...describeGoalTerms(goal)].filter(Boolean),
     concern: progress.overall.recentDrop ? t("review.goals.recentDrop") : undefined,
-    headline: progress.entryCount > 0 ? headline : t("review.goals.noEntries"),
+    headline: progress.entryCount > 0 ? headline : describeNoResults(goal),
     // An early reading has no tag, and a pack shows the period's trend nowhere else.
     tags:
       progress.overall.verdict === "too-early" && goal.countBasis !== "total"

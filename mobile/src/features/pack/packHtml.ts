@@ -2,8 +2,8 @@ import type { Table, TableRow } from "../../components/charts/table";
 import { describeChartScale } from "../../format/chartText";
 import { markup, renderDocument, type Markup } from "../../format/markup";
 import { t } from "../../i18n";
-import { renderChartSvg } from "../pack/chartSvg";
-import type { PackGoal } from "../pack/packGoals";
+import { renderChartSvg } from "./chartSvg";
+import type { PackGoal } from "./packGoals";
 import type { Paragraph } from "../progress/ParagraphList";
 import type { PackSection, ReviewPack } from "./reviewPack";
 
@@ -98,7 +98,7 @@ function renderGoal(packGoal: PackGoal, index: number): Markup {
 
 export function renderPackHtml(pack: ReviewPack): string {
   return renderDocument({
-    title: t("review.pack.documentTitle"),
+    title: pack.documentName,
     stylesheet: STYLESHEET,
     body: markup`
       <h1>${pack.title}</h1>

@@ -1,6 +1,5 @@
 import {
   areaChoiceSchema,
-  familyStatementField,
   reviewRequestSchema,
   translateIssue,
   type AreaChoice,
@@ -13,7 +12,6 @@ export interface PackOptions {
   from: string;
   to: string;
   areaChoice: AreaChoice;
-  statement: string;
   /** The parents-only notes that are ticked. */
   parentNoteIds?: string[];
 }
@@ -21,9 +19,7 @@ export interface PackOptions {
 export interface ParsedPackOptions {
   /** Undefined while the dates or areas are invalid. */
   request: ReviewRequest | undefined;
-  /** Undefined while the statement is invalid. */
-  statement: string | undefined;
-  errors: { dates?: string; areaChoice?: string; statement?: string };
+  errors: { dates?: string; areaChoice?: string };
 }
 
 function translateFirstIssue(error: ZodError | undefined): string | undefined {
@@ -31,23 +27,14 @@ function translateFirstIssue(error: ZodError | undefined): string | undefined {
   return issue && translateIssue(issue, t);
 }
 
-export function parsePackOptions({
-  from,
-  to,
-  areaChoice,
-  statement,
-  parentNoteIds,
-}: PackOptions): ParsedPackOptions {
+export function parsePackOptions({ from, to, areaChoice, parentNoteIds }: PackOptions): ParsedPackOptions {
   const areaResult = areaChoiceSchema.safeParse(areaChoice);
   const requestResult = reviewRequestSchema.safeParse({ from, to, areaKeys: areaResult.data, parentNoteIds });
-  const statementResult = familyStatementField.safeParse(statement);
   return {
     request: areaResult.success ? requestResult.data : undefined,
-    statement: statementResult.data,
     errors: {
       dates: translateFirstIssue(requestResult.error),
       areaChoice: translateFirstIssue(areaResult.error),
-      statement: translateFirstIssue(statementResult.error),
     },
   };
 }

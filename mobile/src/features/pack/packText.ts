@@ -3,7 +3,7 @@ import { splitPoints, suggestSplit } from "../../components/charts/chartSplit";
 import { describeTableRow, type Table } from "../../components/charts/table";
 import { describeAverage } from "../../format/progress";
 import { t } from "../../i18n";
-import type { PackGoal } from "../pack/packGoals";
+import type { PackGoal } from "./packGoals";
 import type { Paragraph } from "../progress/ParagraphList";
 import type { PackSection, ReviewPack } from "./reviewPack";
 

@@ -1,36 +1,51 @@
 import type { Language } from "@inchstones/core";
 import type { ReactElement } from "react";
+import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { t } from "../../i18n";
-import { PackGoalCard } from "../pack/PackGoalCard";
-import { PackSectionView } from "../pack/PackSectionView";
-import { CHART_LIST_VIRTUALIZATION } from "../progress/goalListItems";
+import { PackGoalCard } from "./PackGoalCard";
+import { PackSectionView } from "./PackSectionView";
 import type { PackSection, ReviewPack } from "./reviewPack";
 
-/** The title and the first section can both be in the viewport. */
-export const PREVIEW_VIRTUALIZATION = { ...CHART_LIST_VIRTUALIZATION, initialNumToRender: 2 };
+/** A chart is slow to draw, so each is drawn only as it nears the viewport. */
+export const PREVIEW_VIRTUALIZATION = { initialNumToRender: 1, maxToRenderPerBatch: 1, windowSize: 3 };
 
 interface PreviewItem {
   id: string;
   element: ReactElement;
 }
 
-function buildSectionItem(section: PackSection): PreviewItem {
-  return { id: section.title, element: <PackSectionView section={section} /> };
+function renderSection(section: PackSection): ReactElement {
+  return <PackSectionView key={section.title} section={section} />;
+}
+
+/** One tall item, because the list estimates the height of the items that it has not drawn from those that it has. */
+function renderOpening(pack: ReviewPack): ReactElement {
+  const { title, subtitle, facts = [], warnings = [], summarySections = [] } = pack;
+  return (
+    <Column>
+      <Notice
+        tone="neutral"
+        icon="document-text-outline"
+        title={title}
+        message={[subtitle, ...facts].join("\n")}
+      />
+      {warnings.map((text) => (
+        <Notice key={text} tone="warning" message={text} />
+      ))}
+      {[...summarySections, ...pack.openingSections].map(renderSection)}
+      {pack.goals.length > 0 && renderSection({ title: t("review.goals.title") })}
+    </Column>
+  );
 }
 
 export function listPreviewItems(pack: ReviewPack, language?: Language): PreviewItem[] {
-  const { title, subtitle, facts = [], warnings = [], summarySections = [], goals } = pack;
-  const message = [subtitle, ...facts].join("\n");
   return [
-    {
-      id: "title",
-      element: <Notice tone="neutral" icon="document-text-outline" title={title} message={message} />,
-    },
-    ...warnings.map((text) => ({ id: text, element: <Notice tone="warning" message={text} /> })),
-    ...[...summarySections, ...pack.openingSections].map(buildSectionItem),
-    ...(goals.length > 0 ? [buildSectionItem({ title: t("review.goals.title") })] : []),
-    ...goals.map((goal) => ({ id: goal.id, element: <PackGoalCard packGoal={goal} language={language} /> })),
-    ...pack.closingSections.map(buildSectionItem),
+    { id: "opening", element: renderOpening(pack) },
+    ...pack.goals.map((goal) => ({
+      id: goal.id,
+      element: <PackGoalCard packGoal={goal} language={language} />,
+    })),
+    ...pack.closingSections.map((section) => ({ id: section.title, element: renderSection(section) })),
   ];
 }

@@ -9,7 +9,7 @@ import {
 import type { Table } from "../../components/charts/table";
 import { formatDate } from "../../format/dates";
 import { t } from "../../i18n";
-import { buildPackGoals, type PackGoal } from "../pack/packGoals";
+import { buildPackGoals, type PackGoal } from "./packGoals";
 import { buildAreaTable } from "../progress/areaTable";
 import type { Paragraph } from "../progress/ParagraphList";
 import { buildReadingGuide } from "../progress/readingGuide";
@@ -22,8 +22,10 @@ export interface PackSection {
   paragraphs?: Paragraph[];
 }
 
-/** The one view model behind the screen, the printed page and the shared text. */
+/** A progress summary or a review: the one view model behind its screen, printed pages and shared text. */
 export interface ReviewPack {
+  /** Names the print job, so it does not name the child. */
+  documentName: string;
   title: string;
   subtitle: string;
   /** Shown under the subtitle. */
@@ -90,19 +92,21 @@ export function buildReviewPack({ review, child, areas, areasLabel }: ReviewPack
   const results = review.goals.map(({ progress }) => progress);
   const areaTable = buildAreaTable(results, areas);
   return {
+    documentName: t("review.title"),
     title: t("review.pack.title", { name: child.firstName }),
     subtitle: t("review.pack.subtitle", {
       from: formatDate(review.period.from),
       to: formatDate(review.period.to),
       areas: areasLabel,
     }),
-    openingSections: [],
-    goals: buildPackGoals(review, areas, child.timeZone),
-    closingSections: [
+    openingSections: [
       areaTable.rows.length > 0
         ? { title: t("progress.areas.title"), description: t("progress.areas.note"), tables: [areaTable] }
         : { title: t("progress.areas.title"), paragraphs: [{ text: t("review.pack.noGoals") }] },
       buildAchievedSection(review, child.timeZone),
+    ],
+    goals: buildPackGoals(review, areas, child.timeZone),
+    closingSections: [
       ...buildNoteSections(t("review.pack.wins"), review.wins, child.timeZone),
       ...buildNoteSections(t("review.pack.changes"), review.changes, child.timeZone),
       buildTimeSection(review),
@@ -110,11 +114,4 @@ export function buildReviewPack({ review, child, areas, areasLabel }: ReviewPack
       { title: t("progress.guide.title"), paragraphs: buildReadingGuide() },
     ],
   };
-}
-
-/** Separate from `buildReviewPack`, so that typing does not rebuild the charts. */
-export function addFamilyStatement(pack: ReviewPack, statement: string): ReviewPack {
-  if (!statement) return pack;
-  const section: PackSection = { title: t("review.pack.statement"), paragraphs: [{ text: statement }] };
-  return { ...pack, openingSections: [section, ...pack.openingSections] };
 }

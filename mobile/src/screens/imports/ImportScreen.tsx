@@ -3,8 +3,8 @@ import { useState, type ReactNode } from "react";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useSheetPreview } from "../../hooks/useSheetPreview";
+import { PreviewStep } from "./PreviewStep";
 import { ResultStep } from "./ResultStep";
-import { ReviewStep } from "./ReviewStep";
 import { SourceStep } from "./SourceStep";
 
 export function ImportScreen(): ReactNode {
@@ -15,7 +15,7 @@ export function ImportScreen(): ReactNode {
   useDiscardGuard(!result && Boolean(reading.preview || pastedText));
 
   if (result) return <ResultStep result={result} />;
-  if (reading.sheet) return <ReviewStep sheet={reading.sheet} reading={reading} onImported={setResult} />;
+  if (reading.sheet) return <PreviewStep sheet={reading.sheet} reading={reading} onImported={setResult} />;
   return (
     <SourceStep
       pastedText={pastedText}

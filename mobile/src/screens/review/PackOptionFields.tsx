@@ -1,7 +1,6 @@
 import { isAreaInScope } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AreaScopeField } from "../../components/form/AreaScopeField";
-import { LabeledInput } from "../../components/form/LabeledInput";
 import type { PackOptions, ParsedPackOptions } from "../../features/pack/packOptions";
 import { ParentNotesField } from "../../features/pack/ParentNotesField";
 import { PeriodFields } from "../../features/pack/PeriodFields";
@@ -42,15 +41,6 @@ export function PackOptionFields({ options, errors, onChange }: PackOptionFields
             onChange={(parentNoteIds) => onChange({ parentNoteIds })}
           />
         ))}
-      <LabeledInput
-        label={t("review.options.statement")}
-        hint={t("review.options.statementHint")}
-        placeholder={t("review.options.statementPlaceholder")}
-        multiline
-        value={options.statement}
-        onChangeText={(statement) => onChange({ statement })}
-        error={errors.statement}
-      />
     </>
   );
 }

@@ -4,32 +4,30 @@ import { AppText } from "../../components/AppText";
 import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
-import { Section } from "../../components/Section";
+import { renderPackHtml } from "../../features/pack/packHtml";
 import { parsePackOptions, type PackOptions } from "../../features/pack/packOptions";
+import { renderPackText } from "../../features/pack/packText";
+import { PreviewHeading } from "../../features/pack/PreviewHeading";
 import { listPreviewItems, PREVIEW_VIRTUALIZATION } from "../../features/pack/previewItems";
-import { addFamilyStatement } from "../../features/pack/reviewPack";
+import { PrintActions } from "../../features/printing/PrintActions";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useServerClock } from "../../hooks/useServerClock";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
 import { t } from "../../i18n";
-import { PackActions } from "./PackActions";
 import { PackOptionFields } from "./PackOptionFields";
 import { useReviewPack } from "./useReviewPack";
 
 export function ReviewPackScreen(): ReactNode {
   const child = useCurrentChild();
+  const getServerTime = useServerClock();
   const [options, setOptions] = useState<PackOptions>(() => ({
-    ...getTrailingPeriod({ months: 3 }, child.timeZone, new Date()),
+    ...getTrailingPeriod({ months: 3 }, child.timeZone, getServerTime()),
     areaChoice: "all",
-    statement: "",
   }));
-  const { request, statement, errors } = parsePackOptions(options);
+  const { request, errors } = parsePackOptions(options);
   const query = useReviewPack(request);
   const hasUnsentWork = useQueuedRevisions(child.id).length > 0;
-  useDiscardGuard(options.statement.trim() !== "");
-
   const pack = query.data;
-  const completePack = pack && statement !== undefined ? addFamilyStatement(pack, statement) : undefined;
 
   return (
     <ListPage
@@ -41,7 +39,7 @@ export function ReviewPackScreen(): ReactNode {
       emptyContent={
         request ? <QueryStatus query={query} /> : <AppText tone="neutral">{t("review.checkOptions")}</AppText>
       }
-      footer={<PackActions pack={completePack} />}
+      footer={pack && <PrintActions fileSuffix="summary.pdf" renderHtml={() => renderPackHtml(pack)} />}
     >
       <PackOptionFields
         options={options}
@@ -51,7 +49,7 @@ export function ReviewPackScreen(): ReactNode {
       {hasUnsentWork && (
         <Notice tone="warning" icon="cloud-upload-outline" message={t("review.unsentWork")} />
       )}
-      <Section title={t("review.preview")} />
+      <PreviewHeading fileSuffix="summary.txt" renderText={pack && (() => renderPackText(pack))} />
     </ListPage>
   );
 }

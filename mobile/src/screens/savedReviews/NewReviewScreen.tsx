@@ -4,8 +4,11 @@ import {
   isAreaInScope,
   type AreaChoice,
   type DateSpan,
+  type NewReview,
 } from "@inchstones/core";
-import { useState, type ReactNode } from "react";
+import { isEqual } from "es-toolkit";
+import { useRef, useState, type ReactNode } from "react";
+import { hasErrorCode } from "../../api/requestError";
 import { AppText } from "../../components/AppText";
 import { AreaScopeField } from "../../components/form/AreaScopeField";
 import { SubmitButton } from "../../components/form/SubmitButton";
@@ -22,13 +25,38 @@ import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 
+type NewReviewFields = Omit<NewReview, "id">;
+
+/**
+ * Returns a function that resolves to the review's id. An attempt that failed may have been stored, and its areas
+ * cannot change, so a retry with other fields discards it first.
+ */
+function useCreateReview(childId: string): (fields: NewReviewFields) => Promise<string> {
+  const { crypto } = useDevice();
+  const creation = useEndpointMutation(childId, "createReview");
+  const withdrawal = useEndpointMutation(childId, "withdrawReview");
+  const attempt = useRef<{ id: string; fields: NewReviewFields }>(undefined);
+
+  return async (fields) => {
+    if (attempt.current && !isEqual(attempt.current.fields, fields)) {
+      await withdrawal.mutateAsync({ params: { id: attempt.current.id } }).catch((error: unknown) => {
+        // The server answers 403 for a review that it does not have.
+        if (!hasErrorCode(error, "forbidden")) throw error;
+      });
+      attempt.current = undefined;
+    }
+    const { id } = (attempt.current ??= { id: crypto.generateUuid(), fields });
+    await creation.mutateAsync({ params: { id: childId }, body: { ...fields, id } });
+    return id;
+  };
+}
+
 export function NewReviewScreen({ navigation }: ScreenProps<"NewReview">): ReactNode {
   const { id: childId, timeZone, membership } = useCurrentChild();
   const areas = useCareAreas().filter(({ key }) => isAreaInScope(membership, key));
   const getServerTime = useServerClock();
   const query = useEndpointQuery(childId, "listReviews", { params: { id: childId } });
-  const creation = useEndpointMutation(childId, "createReview");
-  const [id] = useState(useDevice().crypto.generateUuid);
+  const createReview = useCreateReview(childId);
   const [areaChoice, setAreaChoice] = useState<AreaChoice>("all");
   const [chosenPeriod, setChosenPeriod] = useState<DateSpan>();
 
@@ -36,15 +64,12 @@ export function NewReviewScreen({ navigation }: ScreenProps<"NewReview">): React
   const areaKeys = areaChoice === "all" ? membership.areaScope : areaChoice;
   const nextPeriod = findNextReviewPeriod(query.data?.reviews ?? [], areaKeys, trailingPeriod.to);
   const period = chosenPeriod ?? nextPeriod ?? trailingPeriod;
-  const { request, errors } = parsePackOptions({ ...period, areaChoice, statement: "" });
+  const { request, errors } = parsePackOptions({ ...period, areaChoice });
 
   const submission = useAsyncAction(async () => {
     if (!request) return;
-    await creation.mutateAsync({
-      params: { id: childId },
-      body: { ...period, id, areaKeys: request.areaKeys },
-    });
-    navigation.replace("Review", { childId, reviewId: id });
+    const reviewId = await createReview({ ...period, areaKeys: request.areaKeys });
+    navigation.replace("Review", { childId, reviewId });
   });
 
   if (!query.data) {

@@ -7,6 +7,7 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { Section } from "../../components/Section";
 import { isShownInPack } from "../../features/pack/packGoals";
+import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
@@ -34,7 +35,7 @@ function CommentsForm({ review }: { review: SavedReview }): ReactNode {
   const overallTopics = kinds.flatMap((kind) =>
     kind === "goal" ? [] : { kind, goalId: null, label: t(`reviews.comments.kind.${kind}`) },
   );
-  const { getInputProps, submission } = useCommentForm(
+  const { getInputProps, hasUnlistedEdits, submission } = useCommentForm(
     review,
     [...goalTopics, ...overallTopics],
     navigation.goBack,
@@ -65,6 +66,7 @@ function CommentsForm({ review }: { review: SavedReview }): ReactNode {
       title={t("reviews.comments.title")}
       footer={<SubmitButton label={t("reviews.comments.save")} submission={submission} />}
     >
+      {hasUnlistedEdits && <UnsavedTextNotice reviewId={review.id} canSave={false} />}
       {isTherapist && <SignatureNotice />}
       {goalTopics.length > 0 && (
         <Section title={t("reviews.comments.goals")} description={t("reviews.comments.goalsHint")}>
@@ -81,7 +83,11 @@ function CommentsForm({ review }: { review: SavedReview }): ReactNode {
 export function ReviewCommentsScreen({ route }: ScreenProps<"ReviewComments">): ReactNode {
   return (
     <ReviewLoader reviewId={route.params.reviewId}>
-      {(review) => <CommentsForm review={review} />}
+      {(review) => (
+        <DraftFormBoundary key={review.id}>
+          <CommentsForm review={review} />
+        </DraftFormBoundary>
+      )}
     </ReviewLoader>
   );
 }

@@ -40,7 +40,7 @@ function ReviewForm({ review }: { review: SavedReview }): ReactNode {
   });
 
   const { from, to, omittedWinIds, parentNoteIds } = values;
-  const dateError = parsePackOptions({ from, to, areaChoice: "all", statement: "" }).errors.dates;
+  const dateError = parsePackOptions({ from, to, areaChoice: "all" }).errors.dates;
   const isSharedInReview = ({ audience, areaKey }: Note): boolean =>
     areaKey ? areaKeys.length === 0 || areaKeys.includes(areaKey) : audience === "circle";
 

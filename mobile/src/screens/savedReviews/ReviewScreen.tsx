@@ -10,16 +10,14 @@ import { uniq } from "es-toolkit";
 import { useMemo, useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { Field } from "../../components/form/Field";
-import { SubmitButton } from "../../components/form/SubmitButton";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
-import { Section } from "../../components/Section";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { renderPackHtml } from "../../features/pack/packHtml";
 import { renderPackText } from "../../features/pack/packText";
+import { PreviewHeading } from "../../features/pack/PreviewHeading";
 import { listPreviewItems, PREVIEW_VIRTUALIZATION } from "../../features/pack/previewItems";
-import { useTextSharing } from "../../features/pack/useTextSharing";
 import { PrintActions } from "../../features/printing/PrintActions";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -66,7 +64,6 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
     () => runInLanguage(language, () => buildReviewDocument(review, areas, timeZone)),
     [language, review, areas, timeZone],
   );
-  const sharing = useTextSharing(() => runInLanguage(language, () => renderPackText(pack)));
   const isDraft = review.status === "draft";
   const canWrite = isDraft && hasPermission(membership, "logSession");
   const printActions = (
@@ -105,9 +102,9 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
           onChange={setLanguage}
         />
       </Field>
-      <Section
-        title={t("review.preview")}
-        action={<SubmitButton label={t("reviews.screen.shareText")} variant="plain" submission={sharing} />}
+      <PreviewHeading
+        fileSuffix="review.txt"
+        renderText={() => runInLanguage(language, () => renderPackText(pack))}
       />
     </ListPage>
   );

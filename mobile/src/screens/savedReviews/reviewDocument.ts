@@ -109,7 +109,8 @@ export function buildReviewDocument(
   );
 
   return {
-    title: t("review.pack.title", { name: review.child.firstName }),
+    documentName: t("reviews.screen.title"),
+    title: t("reviews.document.title", { name: review.child.firstName }),
     subtitle: t("review.pack.subtitle", {
       from: formatDate(from),
       to: formatDate(to),

@@ -1,5 +1,5 @@
 import { reviewCommentField, translateIssue, type ReviewComment, type SavedReview } from "@inchstones/core";
-import { omit } from "es-toolkit";
+import { isSubset, omit } from "es-toolkit";
 import { useRef, useState } from "react";
 import { z } from "zod";
 import { getErrorMessage } from "../../api/requestError";
@@ -31,6 +31,8 @@ interface CommentForm {
     error?: string;
     onChangeText(body: string): void;
   };
+  /** True if the draft has text for a topic that the form lacks, such as a goal that was moved or deleted. */
+  hasUnlistedEdits: boolean;
   submission: Submission;
 }
 
@@ -130,6 +132,7 @@ export function useCommentForm(
         onChangeText: (body) => void storeEdit(key, { label, original, body }),
       };
     },
+    hasUnlistedEdits: !isSubset(topics.map(getTopicKey), Object.keys(edits)),
     submission: { ...saving, hasFieldErrors, errorMessage: saving.errorMessage ?? draftErrorMessage },
   };
 }

@@ -1,6 +1,7 @@
 import type { Verdict } from "@inchstones/core";
 import type { ChartData } from "../../components/charts/chartAxes";
 import { listBaselineTags, type TrendTag } from "../../components/charts/trendTagList";
+import { describeNoResults } from "../../features/pack/packGoals";
 import { listStatusTags } from "../../features/progress/goalSummary";
 import { listGoalTags, listReadingTags } from "../../features/progress/reading/readingText";
 import { t } from "../../i18n";
@@ -12,9 +13,8 @@ const VERDICT_STYLES: Record<Verdict, Omit<TrendTag, "label">> = {
   "too-early": { tone: "neutral", icon: "hourglass-outline" },
 };
 
-function listVerdictTags({ progress }: ChartData): TrendTag[] {
-  if (progress.entryCount === 0)
-    return [{ ...VERDICT_STYLES["too-early"], label: t("review.goals.noEntries") }];
+function listVerdictTags({ goal, progress }: ChartData): TrendTag[] {
+  if (progress.entryCount === 0) return [{ ...VERDICT_STYLES["too-early"], label: describeNoResults(goal) }];
   if (progress.followsSessionLength) return listReadingTags(progress);
   const { verdict } = progress.overall;
   const verdictTag = { ...VERDICT_STYLES[verdict], label: t(`reviews.document.reading.${verdict}`) };

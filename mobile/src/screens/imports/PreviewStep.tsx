@@ -26,7 +26,7 @@ import { getSpan, planImport, type ColumnChoice } from "./importPlan";
 import { SheetProblems } from "./SheetProblems";
 import { SheetQuestions } from "./SheetQuestions";
 
-interface ReviewStepProps {
+interface PreviewStepProps {
   sheet: Sheet;
   reading: SheetReading;
   onImported(result: ImportOutcome): void;
@@ -44,7 +44,7 @@ function describeReading({ isPending, error, preview }: SheetReading): string | 
     : t("imports.review.noResults");
 }
 
-export function ReviewStep({ sheet, reading, onImported }: ReviewStepProps): ReactNode {
+export function PreviewStep({ sheet, reading, onImported }: PreviewStepProps): ReactNode {
   const { preview, answers, isPending, error, readSheet, clearSheet } = reading;
   const { id: childId, dob } = useCurrentChild();
   const { crypto } = useDevice();
