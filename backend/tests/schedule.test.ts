@@ -262,6 +262,19 @@ describeWithEachStore("Schedule", (server) => {
       ]);
     });
 
+    test("an unlinked organisation's visits are locked", async () => {
+      const { owner, admin, org, child, id, listMarch } = await createWeeklySeries();
+      await owner.delete(`/children/${child.id}/org-links/${org.id}`).expect(204);
+
+      await owner
+        .put(`/appointments/${id}/visits/2026-03-02`, { status: "cancelled-by-provider" })
+        .expect(409);
+      await owner.delete(`/appointments/${id}`).expect(409);
+
+      expect(await listMarch(admin)).toMatchObject([{ status: "planned" }, { status: "planned" }]);
+      expect(await listMarch(owner)).toMatchObject([{ isLocked: true }, { isLocked: true }]);
+    });
+
     test("an unlinked organisation keeps the name that it knew", async () => {
       const { owner, admin, org, child, listMarch } = await createWeeklySeries();
       await owner.delete(`/children/${child.id}/org-links/${org.id}`).expect(204);

@@ -21,6 +21,15 @@ export function addActiveThrough(
   };
 }
 
+/** True once the appointment's organisation is unlinked, because its record stays as it was then. */
+export async function isAppointmentLocked(
+  { store }: ServiceContext,
+  { orgId, childId, endedAt }: AppointmentRecord,
+): Promise<boolean> {
+  if (!orgId || !endedAt) return false;
+  return (await store.orgLinks.findLink(orgId, childId))?.status !== "active";
+}
+
 async function updateAppointments(
   { store }: ServiceContext,
   where: Filter<AppointmentRecord>,

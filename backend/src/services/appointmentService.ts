@@ -21,7 +21,7 @@ import {
 import { isEqual } from "es-toolkit";
 import type { AppointmentRecord } from "../models/tables/schedule";
 import { resolveAppointmentCredit } from "./appointmentCredit";
-import { addActiveThrough } from "./appointmentLifecycle";
+import { addActiveThrough, isAppointmentLocked } from "./appointmentLifecycle";
 import { createForbiddenError, type Caller } from "./authorization";
 import { insertUnlessRetried } from "./childRecords";
 import type { ServiceContext } from "./context";
@@ -59,6 +59,8 @@ export async function runWithLockedAppointment<Result>(
       const { therapistId, orgId } = appointment;
       const isAllowedAsMember = membership && isAllowed(membership, therapistId);
       if (!isAllowedAsMember && !(orgId && adminOrgIds.includes(orgId))) throw createForbiddenError();
+      if (await isAppointmentLocked(transaction, appointment))
+        throw new ServiceError("conflict", "schedule.errors.locked");
 
       const scope = buildVisitScope({ childId, therapistId, orgId: isAllowedAsMember ? undefined : orgId });
       await bumpShareRevisions(transaction, childId);

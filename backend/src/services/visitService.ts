@@ -23,6 +23,7 @@ import type { ChildHeading } from "../models/childHeadings";
 import type { SessionTimeRecord } from "../models/deliveryModel";
 import { matchesFilter } from "../models/recordFilter";
 import type { AppointmentRecord, VisitOverrideRecord } from "../models/tables/schedule";
+import { isAppointmentLocked } from "./appointmentLifecycle";
 import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
@@ -168,9 +169,12 @@ export async function loadVisits(
   for (const appointment of appointments) {
     const child = childrenById[appointment.childId];
     if (!child) continue;
+    // An organisation's own lists skip this, since they can hold thousands of ended appointments.
+    const isLocked = !scope.orgId && (await isAppointmentLocked(context, appointment));
     for (const occurrence of listOccurrences(appointment, overridesById[appointment.id] ?? [], span)) {
       const visit = buildVisit(appointment, occurrence, child, getDisplayName(appointment.therapistId));
-      if (isBeforeEnd(appointment, new Date(visit.startsAt)) && !isAfterEndDate(visit)) visits.push(visit);
+      if (isBeforeEnd(appointment, new Date(visit.startsAt)) && !isAfterEndDate(visit))
+        visits.push(isLocked ? { ...visit, isLocked } : visit);
     }
     if (visits.length > MAX_VISITS)
       throw createFieldError("to", { key: "schedule.errors.tooManyVisits", params: { max: MAX_VISITS } });

@@ -37,6 +37,11 @@ export function useVisitActions(): VisitActions {
     return !isAdmin && children.some(({ id, membership }) => id === childId && predicate(membership));
   }
 
+  function canUpdate(visit: Visit, isAllowed: typeof canChangeVisit): boolean {
+    if (visit.isLocked) return false;
+    return isAdmin || checkMembership(visit, (membership) => isAllowed(membership, visit.therapistId));
+  }
+
   function isOwn({ therapistId }: Visit): boolean {
     return !isAdmin && therapistId === userId;
   }
@@ -53,10 +58,8 @@ export function useVisitActions(): VisitActions {
       visit.status === "planned" &&
       checkMembership(visit, (membership) => hasPermission(membership, "logSession")) &&
       visit.localDate <= getZonedDate(now, visit.timeZone),
-    canChange: (visit) =>
-      isAdmin || checkMembership(visit, (membership) => canChangeVisit(membership, visit.therapistId)),
-    canEditAppointment: (visit) =>
-      isAdmin || checkMembership(visit, (membership) => canSetAppointment(membership, visit.therapistId)),
+    canChange: (visit) => canUpdate(visit, canChangeVisit),
+    canEditAppointment: (visit) => canUpdate(visit, canSetAppointment),
     canOpenSession: ({ sessionId }) => !isAdmin && sessionId !== null,
   };
 }

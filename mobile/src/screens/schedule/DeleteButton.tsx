@@ -16,7 +16,7 @@ export function DeleteButton({ group, onDelete }: DeleteButtonProps): ReactNode 
     const isConfirmed = await requestConfirmation({
       title: t(`${group}.remove.title`),
       message: t(`${group}.remove.message`),
-      confirmLabel: t("common.remove"),
+      confirmLabel: t("common.delete"),
       isDestructive: true,
     });
     if (isConfirmed) await onDelete();
