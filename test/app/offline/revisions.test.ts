@@ -106,23 +106,29 @@ test("the week and the progress window of an unchanged child move on as the serv
   expect(listFetchedChildIds(phone)).toEqual([]);
 });
 
-test("an unchanged child is fetched once a week with entries of a goal per week has ended", async () => {
-  const { owner, child, phone } = await setUpCachedSiblings();
-  const goal = await createGoal(owner, child.id, {
-    measureType: "count",
-    countBasis: "week",
-    baseline: 1,
-    target: 5,
-  });
-  await logSession(owner, child.id, { entries: [buildEntry(goal.id, 3)] });
-  await loadChildren(phone);
-  await relaunchAfterDays(phone, 7);
-  phone.network.requests = [];
+test.each([
+  { countBasis: "day", dayCount: 1 },
+  { countBasis: "week", dayCount: 7 },
+])(
+  "an unchanged child is fetched once the sum of a $countBasis is final",
+  async ({ countBasis, dayCount }) => {
+    const { owner, child, phone } = await setUpCachedSiblings();
+    const goal = await createGoal(owner, child.id, {
+      measureType: "count",
+      countBasis,
+      baseline: 1,
+      target: 5,
+    });
+    await logSession(owner, child.id, { entries: [buildEntry(goal.id, 3)] });
+    await loadChildren(phone);
+    await relaunchAfterDays(phone, dayCount);
+    phone.network.requests = [];
 
-  await loadChildren(phone);
+    await loadChildren(phone);
 
-  expect(listFetchedChildIds(phone)).toEqual([child.id]);
-});
+    expect(listFetchedChildIds(phone)).toEqual([child.id]);
+  },
+);
 
 test("a window that loses an entry has the trend of those that remain", async () => {
   const { owner, child, goal } = await createFamily(server);

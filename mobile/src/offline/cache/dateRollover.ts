@@ -54,6 +54,11 @@ function dropPointsBefore(
   };
 }
 
+/** For a child whose sum of a day or week has become final, which can change a reading. The prefetcher then fetches it. */
+function invalidateChild(queryClient: QueryClient, childId: string): void {
+  void queryClient.invalidateQueries({ queryKey: buildScopeKey(childId), refetchType: "none" });
+}
+
 function rollProgress(queryClient: QueryClient, { id, timeZone }: Child, now: Date): void {
   const window = DEFAULT_PROGRESS_WINDOW;
   const queryKey = buildQueryKey(id, "getProgress", { params: { id }, query: { window } });
@@ -61,6 +66,8 @@ function rollProgress(queryClient: QueryClient, { id, timeZone }: Child, now: Da
   const progress = query?.state.data;
   const period = getWindowPeriod(window, timeZone, now);
   if (!progress || !period.from || period.to <= progress.period.to) return;
+  if (progress.goals.some(({ recentPoints }) => recentPoints.at(-1)?.isOpen))
+    return invalidateChild(queryClient, id);
   const rangesByGoalId = keyBy(getCachedGoals(queryClient, id), (goal) => goal.id);
   const isComplete = ({ goalId, points, entryCount }: GoalProgress): boolean =>
     goalId in rangesByGoalId && points.length >= entryCount;
@@ -81,9 +88,8 @@ function rollWeek(queryClient: QueryClient, child: Child, now: Date): void {
   if (!home || now < new Date(home.weekEndsAt)) return;
   const weekEndsAt = getWeekBounds(child, now).to.toISOString();
   query.setState({ data: { ...home, sessionsThisWeek: 0, weekEndsAt } });
-  // The week that has ended is a new result of a goal per week, which changes its reading.
   if (getCachedGoals(queryClient, child.id).some(({ openWeek }) => openWeek))
-    void queryClient.invalidateQueries({ queryKey: buildScopeKey(child.id), refetchType: "none" });
+    invalidateChild(queryClient, child.id);
 }
 
 /** Moves each child's week and progress window on to the last time at which the child was known to be unchanged. */
