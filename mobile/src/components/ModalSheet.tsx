@@ -1,5 +1,5 @@
 import { use, useEffect, useState, type ReactNode } from "react";
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "../i18n";
 import { RADII, SIZES, SPACE, usePalette } from "../theme";
@@ -8,6 +8,7 @@ import { AppText } from "./AppText";
 import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { Row } from "./Layout";
+import { SheetWindow } from "./SheetWindow";
 import { useReducedMotion } from "./useReducedMotion";
 
 const FADE_DURATION_MS = 200;
@@ -33,10 +34,7 @@ function Backdrop({ onPress }: { onPress(): void }): ReactNode {
   );
 }
 
-/**
- * A bottom sheet, open while it is mounted. iOS presents a second sheet only from inside the first.
- * It also drops a presentation that starts during another's dismissal, so the Modal itself is not animated.
- */
+/** A bottom sheet, open while it is mounted. */
 export function ModalSheet({ title, onClose, children }: ModalSheetProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -44,18 +42,10 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
   const isAppCovered = use(IsAppCoveredContext);
   const [isWaiting, setIsWaiting] = useState(isAppCovered);
   if (isWaiting && !isAppCovered) setIsWaiting(false);
+  if (isWaiting) return null;
 
   return (
-    <Modal
-      aria-label={title}
-      visible={!isWaiting}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
+    <SheetWindow title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + SPACE.xl }]}
@@ -80,7 +70,7 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
           </FormScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetWindow>
   );
 }
 
