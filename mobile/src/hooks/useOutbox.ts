@@ -1,9 +1,9 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { useMemo, useSyncExternalStore } from "react";
 import type { OutboxKindName, OutboxRecord } from "../offline/outbox/kinds";
 import type { Outbox } from "../offline/outbox/outbox";
 import { filterByKind, listEffectiveRecords } from "../offline/outbox/recordLists";
-import { useObservable } from "../utils/useObservable";
 import { useOfflineStore } from "./useOfflineStore";
-import { useStructuralSharing } from "./useStructuralSharing";
 
 export { buildRecordKey, getRecordKey } from "../offline/outbox/kinds";
 export { isRetryable, mayBeDelivered } from "../offline/outbox/outboxRecord";
@@ -12,9 +12,23 @@ export function useOutbox(): Pick<Outbox, "enqueueRecord" | "retryRecord" | "dis
   return useOfflineStore().outbox;
 }
 
+/** The returned function gives the same array until a record of the kind `name` changes. */
+function createKindSelector<Name extends OutboxKindName>(
+  name: Name,
+): (records: OutboxRecord[]) => OutboxRecord<Name>[] {
+  let previousRecords: OutboxRecord[] | undefined;
+  let selection: OutboxRecord<Name>[] = [];
+  return (records) => {
+    if (records !== previousRecords)
+      selection = replaceEqualDeep(selection, filterByKind(listEffectiveRecords(records), name));
+    previousRecords = records;
+    return selection;
+  };
+}
+
 /** The unsent records of one kind, refused ones included, for laying over the server's data. */
 export function useOutboxRecords<Name extends OutboxKindName>(name: Name): OutboxRecord<Name>[] {
-  const records = useObservable(useOfflineStore().outbox.records);
-  // The array keeps its identity while records of other kinds change, so what is derived from it is not rebuilt.
-  return useStructuralSharing(filterByKind(listEffectiveRecords(records), name));
+  const { records } = useOfflineStore().outbox;
+  const selectRecords = useMemo(() => createKindSelector(name), [name]);
+  return useSyncExternalStore(records.subscribe, () => selectRecords(records.getValue()));
 }
