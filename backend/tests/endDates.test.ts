@@ -189,7 +189,15 @@ describeWithEachStore("access that ends", (server) => {
       await settlePendingCircles(server.context);
 
       expect(await listAssignedIds(locum)).toEqual([]);
-      await requestAssignment(locum).expect(403);
+      await requestAssignment(locum).expect(403, /can extend it/);
+    });
+
+    test("the admin sees the date coming", async () => {
+      const { admin, org } = await createLocum();
+
+      const [child] = (await admin.get(`/orgs/${org.id}/children`)).body.children;
+
+      expect(child.accessExceptions).toMatchObject([{ endsOn: LAST_DAY }]);
     });
 
     test("reassignment keeps the date", async () => {

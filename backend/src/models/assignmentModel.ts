@@ -7,7 +7,7 @@ import { assignments, orgMembers, pastAssignments, type AssignmentRecord } from 
 export interface AssigneeRecord
   extends
     Pick<Assignment, "childId" | "therapistId">,
-    Pick<MembershipRecord, "role" | "access" | "source" | "status"> {
+    Pick<MembershipRecord, "role" | "access" | "source" | "status" | "endsOn"> {
   isAssigned: boolean;
 }
 
@@ -56,7 +56,7 @@ export function createAssignmentModel({ orm }: Database): AssignmentModel {
         .where(and(assignments.active, eq(assignments.childId, childId))),
 
     async listAssignees(orgId) {
-      const { role, access, source, status } = memberships;
+      const { role, access, source, status, endsOn } = memberships;
       // Whom the family invites after an assignment has ended is not the organisation's to know.
       const hasKeptMembership = and(
         eq(source, "direct"),
@@ -64,7 +64,7 @@ export function createAssignmentModel({ orm }: Database): AssignmentModel {
         lte(memberships.createdAt, assignments.createdAt),
       );
       return orm
-        .select({ ...PAIR_COLUMNS, isAssigned: assignments.active, role, access, source, status })
+        .select({ ...PAIR_COLUMNS, isAssigned: assignments.active, role, access, source, status, endsOn })
         .from(assignments)
         .innerJoin(
           orgMembers,

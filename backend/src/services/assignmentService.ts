@@ -50,9 +50,8 @@ async function buildAssignedMembership(
   const existing = await transaction.store.memberships.findMembership(childId, therapistId);
   const isMember = existing !== undefined && existing.status !== "removed";
   if (isMember && existing.source === "direct") return existing;
-  if (existing?.removedByOwner) {
-    throw new ServiceError("forbidden", "errors.therapistRemoved");
-  }
+  if (existing?.expiredOrgIds) throw new ServiceError("forbidden", "security.errors.accessEnded");
+  if (existing?.removedByOwner) throw new ServiceError("forbidden", "errors.therapistRemoved");
 
   const scopes = await listLinkScopes(transaction, assignment);
   const grant = computeAssignedGrant(existing, { before: scopes, after: [...scopes, link.areaScope] });
@@ -92,15 +91,18 @@ async function notifyOwner(
   );
 }
 
-/** Tells the organisation whether its people can work, but not their access level or areas. */
+/** Tells the organisation whether and until when its people can work, but not their access level or areas. */
 function listAccessExceptions(assignees: AssigneeRecord[]): TherapistAccess[] | undefined {
   const exceptions = assignees
     .map((assignee) => ({
       therapistId: assignee.therapistId,
       canLogSessions: hasPermission(assignee, "logSession"),
       isInvitedByFamily: assignee.source === "direct",
+      endsOn: (assignee.isAssigned && assignee.endsOn) || undefined,
     }))
-    .filter(({ canLogSessions, isInvitedByFamily }) => !canLogSessions || isInvitedByFamily);
+    .filter(
+      ({ canLogSessions, isInvitedByFamily, endsOn }) => !canLogSessions || isInvitedByFamily || endsOn,
+    );
   return exceptions.length > 0 ? exceptions : undefined;
 }
 

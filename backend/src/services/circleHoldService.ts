@@ -28,11 +28,12 @@ export async function listCircleHolds(context: ServiceContext, caller: Caller): 
     const orgs = await store.orgs.listOrgs(await listLinkedOrgIds(context, hold.childId));
     holds.push({
       ...hold,
-      members: memberships.map(({ userId, role, access, areaScope }) => ({
+      members: memberships.map(({ userId, role, access, areaScope, endsOn }) => ({
         userId,
         role,
         access,
         areaScope,
+        endsOn: endsOn ?? undefined,
         displayName: getDisplayName(userId),
       })),
       orgNames: orgs.map(({ name }) => name),

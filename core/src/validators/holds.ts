@@ -12,7 +12,7 @@ const circleHoldSchema = z.object({
   backupDate: backupDateSchema,
   members: z.array(
     membershipSchema
-      .pick({ userId: true, role: true, access: true, areaScope: true })
+      .pick({ userId: true, role: true, access: true, areaScope: true, endsOn: true })
       .extend({ displayName: z.string() }),
   ),
   orgNames: z.array(z.string()).describe("Linked organisations. They can assign nobody during the hold."),

@@ -60,6 +60,7 @@ const therapistAccessSchema = z.object({
   therapistId: idField,
   canLogSessions: z.boolean(),
   isInvitedByFamily: z.boolean().describe("Their access does not end with the assignment."),
+  endsOn: z.iso.date().optional().describe("The assignment's last day, if the family has set one."),
 });
 export type TherapistAccess = z.infer<typeof therapistAccessSchema>;
 

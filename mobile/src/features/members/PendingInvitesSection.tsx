@@ -8,13 +8,13 @@ import { ItemRow } from "../../components/ItemRow";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent, type QueryState } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
-import { StatusTag } from "../../components/StatusTag";
 import { formatDate } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
-import { describeAccess, describeEndDate } from "./accessText";
+import { describeAccess } from "./accessText";
+import { EndDateTag } from "./EndDateTag";
 
 function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
   const areas = useCareAreas();
@@ -53,9 +53,7 @@ function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
           {describeAccess(invite.access, invite.areaScope, areas)}
         </AppText>
       )}
-      {invite.endsOn ? (
-        <StatusTag label={describeEndDate(invite.endsOn)} tone="warning" icon="calendar-outline" />
-      ) : null}
+      <EndDateTag endsOn={invite.endsOn} />
       {invite.undeliverable && (
         <AppText variant="smallLabel" tone="danger">
           {t("circle.pending.undeliverable")}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { describeAccess } from "../../features/members/accessText";
+import { describeAccess, describeEndDate } from "../../features/members/accessText";
 import { HeldMembersForm } from "../../features/members/HeldMembersForm";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -20,7 +20,13 @@ export function CircleHoldSection(): ReactNode {
       title={t("circle.hold.question")}
       members={hold.members.map((member) => ({
         ...member,
-        description: `${t(`labels.role.${member.role}`)}. ${describeAccess(member.access, member.areaScope, areas)}`,
+        description: [
+          t(`labels.role.${member.role}`),
+          member.endsOn && describeEndDate(member.endsOn),
+          describeAccess(member.access, member.areaScope, areas),
+        ]
+          .filter(Boolean)
+          .join(". "),
       }))}
       footnote={
         hold.orgNames.length > 0 ? t("circle.hold.linkedOrgs", { orgs: hold.orgNames.join(", ") }) : undefined

@@ -28,7 +28,7 @@ export function EndDateField(): ReactNode {
       <ActionButton
         label={t("security.endDate.add")}
         icon="calendar-outline"
-        variant="plain"
+        variant="inline"
         onPress={() => setIsOpen(true)}
       />
     );

@@ -1,13 +1,14 @@
 import { type Member } from "@inchstones/core";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { ItemRow } from "../../components/ItemRow";
 import { Row } from "../../components/Layout";
 import { StatusTag } from "../../components/StatusTag";
-import { describeAccess, describeEndDate } from "../../features/members/accessText";
+import { describeAccess } from "../../features/members/accessText";
+import { EndDateTag } from "../../features/members/EndDateTag";
 import { forceLeftToRight } from "../../format/names";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
@@ -15,7 +16,6 @@ import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useMemberUpdate } from "../../hooks/useMembers";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
-import { SPACE } from "../../theme";
 
 function GrantGoalsButton({ member }: { member: Member }): ReactNode {
   const updateMember = useMemberUpdate(member);
@@ -25,15 +25,13 @@ function GrantGoalsButton({ member }: { member: Member }): ReactNode {
   const label =
     member.areaScope.length > 0 ? t("circle.member.grantAreaGoals") : t("circle.member.grantGoals");
   return (
-    <View style={styles.action}>
-      <SubmitButton
-        label={label}
-        accessibilityLabel={t("common.labeledValue", { label: member.displayName, value: label })}
-        icon="flag-outline"
-        variant="tinted"
-        submission={submission}
-      />
-    </View>
+    <SubmitButton
+      label={label}
+      accessibilityLabel={t("common.labeledValue", { label: member.displayName, value: label })}
+      icon="flag-outline"
+      variant="plain"
+      submission={submission}
+    />
   );
 }
 
@@ -43,7 +41,8 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
   const isSelf = useCurrentChild().membership.id === member.id;
   const isEditable = usePermission("manageCircle") && !isSelf;
   const isOwner = member.role === "owner";
-  const roleLabel = t(`labels.role.${member.role}`);
+  // A therapist's profession already gives their role.
+  const roleLabel = member.role === "therapist" && member.profession ? null : t(`labels.role.${member.role}`);
 
   function openMember(): void {
     navigation.navigate("Member", { childId: member.childId, membershipId: member.id });
@@ -58,9 +57,7 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
             ? forceLeftToRight(t("circle.member.self", { name: member.displayName }))
             : member.displayName
         }
-        subtitle={[roleLabel, member.profession, !isOwner && t(`labels.access.${member.access}`)]
-          .filter(Boolean)
-          .join(" · ")}
+        subtitle={[roleLabel, member.profession].filter(Boolean).join(" · ")}
         onPress={isEditable ? openMember : undefined}
       >
         {member.orgs.length > 0 && (
@@ -78,9 +75,7 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
         <AppText variant="small" tone="neutral">
           {isOwner ? t("circle.member.ownerAccess") : describeAccess(member.access, member.areaScope, areas)}
         </AppText>
-        {member.endsOn ? (
-          <StatusTag label={describeEndDate(member.endsOn)} tone="warning" icon="calendar-outline" />
-        ) : null}
+        <EndDateTag endsOn={member.endsOn} />
       </ItemRow>
       {isEditable && member.role === "therapist" && member.access === "contributor" && (
         <GrantGoalsButton member={member} />
@@ -91,5 +86,4 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
 
 const styles = StyleSheet.create({
   tags: { marginVertical: 2 },
-  action: { paddingBottom: SPACE.md },
 });

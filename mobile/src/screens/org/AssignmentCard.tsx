@@ -7,6 +7,7 @@ import { FieldMessage } from "../../components/form/Field";
 import { ItemRow } from "../../components/ItemRow";
 import { RowGroup } from "../../components/Panel";
 import { StatusTag } from "../../components/StatusTag";
+import { EndDateTag } from "../../features/members/EndDateTag";
 import { findTherapistAccess } from "../../features/members/orgText";
 import { describeFamily } from "../../format/childNames";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
@@ -86,6 +87,7 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
         {!isAssigned && isInvitedByFamily && (
           <StatusTag icon="people-outline" label={t("org.assignments.stillInCircle")} />
         )}
+        <EndDateTag endsOn={access.endsOn} />
         {accessNote && (
           <AppText variant="small" tone="neutral">
             {accessNote}

@@ -1,5 +1,6 @@
 import { matchesSearch } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
+import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { ItemRow } from "../../components/ItemRow";
 import { ListPage } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
@@ -27,6 +28,7 @@ export function ChooseLinkedChildScreen({
       renderItem={({ id, firstName, ownerName }) => (
         <RowGroup>
           <ItemRow
+            leading={<InitialsAvatar name={firstName} id={id} />}
             title={firstName}
             subtitle={describeFamily(ownerName)}
             onPress={() => navigation.replace(route.params.next, { childId: id })}

@@ -19,6 +19,7 @@ import { MetricTile, TileRow } from "../../components/Tiles";
 import { describeTotal, formatMonth } from "../../features/members/orgText";
 import { PeriodStepper } from "../../features/schedule/PeriodStepper";
 import { describeAttendance } from "../../features/schedule/visitText";
+import { buildChildFileName } from "../../format/fileNames";
 import { formatMinutes, formatNumber } from "../../format/numbers";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDownload } from "../../hooks/useDownload";
@@ -69,7 +70,7 @@ function listTables({ deliveries, totals, timeZone }: MonthRecord, view: Deliver
 }
 
 export function DeliveriesScreen(): ReactNode {
-  const { id, timeZone } = useCurrentOrg();
+  const { id, name, timeZone } = useCurrentOrg();
   const isWide = useIsWideLayout();
   const getServerTime = useServerClock();
   const refreshData = useRefresh(null);
@@ -83,8 +84,9 @@ export function DeliveriesScreen(): ReactNode {
   const deliveries = query.data?.pages.flatMap((page) => page.sessions) ?? [];
   const monthTotals = query.data?.pages[0]?.totals;
   const totals = deliveries.length > 0 || monthTotals?.attendance ? monthTotals : undefined;
+  const fileName = buildChildFileName(therapist?.label ?? name, buildDeliveryFileName(month));
   const download = useAsyncAction(() =>
-    shareDownload("exportDeliveries", { params: { id }, query: filter }, buildDeliveryFileName(month)),
+    shareDownload("exportDeliveries", { params: { id }, query: filter }, fileName),
   );
 
   const monthStepper = (

@@ -25,7 +25,7 @@ export function listDeliveryColumns(timeZone: string): TableColumn<Delivery>[] {
       flex: 4,
       formatCell: ({ startedAt }) => formatDayAndTime(startedAt, timeZone),
     },
-    { heading: t("csv.deliveries.therapist"), flex: 3, formatCell: ({ therapistName }) => therapistName },
+    { heading: t("csv.deliveries.therapist"), flex: 4, formatCell: ({ therapistName }) => therapistName },
     { heading: t("csv.deliveries.child"), flex: 2.5, formatCell: ({ childFirstName }) => childFirstName },
     { heading: t("csv.deliveries.circleOwner"), flex: 3, formatCell: ({ ownerName }) => ownerName },
     {
@@ -35,7 +35,7 @@ export function listDeliveryColumns(timeZone: string): TableColumn<Delivery>[] {
     },
     {
       heading: t("org.columns.remarks"),
-      flex: 4,
+      flex: 3,
       formatCell: (delivery) =>
         listDeliveryTags(delivery)
           .map(({ label }) => label)

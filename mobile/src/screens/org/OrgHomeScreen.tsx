@@ -13,6 +13,7 @@ import { describeTotal, formatMonth } from "../../features/members/orgText";
 import { formatNumber } from "../../format/numbers";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg, useDeliveries } from "../../hooks/useOrgs";
+import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import type { OrgScreenProps } from "../../navigation/orgRoutes";
 import { OrgSwitcher } from "./OrgSwitcher";
@@ -22,7 +23,7 @@ export function OrgHomeScreen({ navigation }: OrgScreenProps<"OrgHome">): ReactN
   const org = useCurrentOrg();
   const refreshData = useRefresh(null);
   const caseload = useCaseload(org.id);
-  const month = getMonthInZone(new Date(), org.timeZone);
+  const month = getMonthInZone(useServerClock()(), org.timeZone);
   const totals = useDeliveries(org.id, { month }).data?.pages[0]?.totals;
   const unassignedCount =
     caseload.data?.children.filter((child) => child.therapistIds.length === 0).length ?? 0;
@@ -44,8 +45,8 @@ export function OrgHomeScreen({ navigation }: OrgScreenProps<"OrgHome">): ReactN
               onPress={() => navigation.navigate("Assignments")}
             />
             <MetricTile
-              value={totals ? formatNumber(totals.minutes / 60) : "–"}
-              caption={t("org.home.hoursCaption")}
+              value={totals ? formatNumber(totals.sessions) : "–"}
+              caption={t("org.home.sessionCaption", { count: totals?.sessions ?? 0 })}
               onPress={() => navigation.navigate("Deliveries")}
             />
           </TileRow>

@@ -6,10 +6,14 @@ import {
   type AllowanceFields,
 } from "@inchstones/core";
 import { round } from "es-toolkit";
-import type { z } from "zod";
+import { z } from "zod";
+
+const pickedDateField = z.iso.date(encodeMessage("allowances.errors.chooseDay"));
 
 /** `minutes` is typed as hours. */
 export const allowanceFormSchema = allowanceFieldsSchema.extend({
+  from: pickedDateField,
+  to: pickedDateField,
   minutes: createNumberField("allowances.fields.hours")
     .transform((hours) => Math.round(hours * 60))
     .refine(
