@@ -12,6 +12,7 @@ interface SecondFactorInputProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
   autoFocus?: boolean;
+  onSubmitEditing?(): void;
 }
 
 export function SecondFactorInput<Values extends FieldValues, Output>(

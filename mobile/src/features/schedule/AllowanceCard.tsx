@@ -62,9 +62,9 @@ export function AllowanceCard({ allowance, title, subtitle, today, onPress }: Al
         percent={Math.min(100, (100 * usedMinutes) / minutes)}
         tone={leftMinutes > 0 ? "blue" : "warning"}
       />
-      <Row wrap gap="md" style={styles.amounts}>
+      <Row wrap>
         {amounts.map(([name, amount]) => (
-          <Column key={name} accessible gap="none">
+          <Column key={name} accessible gap="none" style={styles.amount}>
             <AppText variant="small" tone="neutral">
               {t(`allowances.amounts.${name}`)}
             </AppText>
@@ -79,4 +79,4 @@ export function AllowanceCard({ allowance, title, subtitle, today, onPress }: Al
   );
 }
 
-const styles = StyleSheet.create({ amounts: { justifyContent: "space-between" } });
+const styles = StyleSheet.create({ amount: { flexBasis: "40%", flexGrow: 1 } });

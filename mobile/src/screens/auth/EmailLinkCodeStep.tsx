@@ -100,7 +100,14 @@ export function EmailLinkCodeStep({
         {...CODE_INPUT}
         onSubmitEditing={submission.submit}
       />
-      {needsSecondFactor && <SecondFactorInput control={form.control} name="secondFactorCode" autoFocus />}
+      {needsSecondFactor && (
+        <SecondFactorInput
+          control={form.control}
+          name="secondFactorCode"
+          autoFocus
+          onSubmitEditing={submission.submit}
+        />
+      )}
       {accountState === "profile-required" && (
         <>
           <Notice tone="accent" icon="sparkles-outline" message={t("auth.code.welcome")} />

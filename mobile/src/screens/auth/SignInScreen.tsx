@@ -92,7 +92,14 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
           returnKeyType="go"
           onSubmitEditing={submission.submit}
         />
-        {needsSecondFactor && <SecondFactorInput control={form.control} name="secondFactorCode" autoFocus />}
+        {needsSecondFactor && (
+          <SecondFactorInput
+            control={form.control}
+            name="secondFactorCode"
+            autoFocus
+            onSubmitEditing={submission.submit}
+          />
+        )}
         <Column gap="sm">
           <SubmitButton label={t("auth.signIn.submit")} submission={submission} />
           <ActionButton

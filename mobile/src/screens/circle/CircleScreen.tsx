@@ -72,7 +72,8 @@ export function CircleScreen({ navigation }: ScreenProps<"Circle">): ReactNode {
         isOwner ? t("circle.ownSubtitle") : forceLeftToRight(t("circle.subtitle", { owner: ownerName }))
       }
       addAction={
-        isOwner && {
+        isOwner &&
+        !hold && {
           label: t("circle.inviteAction"),
           onPress: () => navigation.navigate("Invite", { childId }),
         }
