@@ -8,35 +8,10 @@ import {
   joinRoster,
   linkOrg,
 } from "../../test/support/orgs";
-import { waitUntil } from "../../test/support/wait";
+import { raceRequests } from "./support/races";
 import { setUpPostgresServer } from "./support/servers";
 
 const server = setUpPostgresServer();
-
-const COUNT_BLOCKED_SQL = `
-  select count(*)::int from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-
-/**
- * Starts `requests` in order while writes to `tableName` are blocked, so that none commits before all have
- * begun. Returns their statuses.
- */
-async function raceRequests(tableName: string, requests: PromiseLike<{ status: number }>[]) {
-  const blocker = await server.pool.connect();
-  const statuses: PromiseLike<number>[] = [];
-  try {
-    await blocker.query(`begin; lock table ${tableName} in share mode`);
-    for (const request of requests) {
-      statuses.push(request.then(({ status }) => status));
-      await waitUntil(
-        async () => (await server.pool.query(COUNT_BLOCKED_SQL)).rows[0].count === statuses.length,
-      );
-    }
-  } finally {
-    await blocker.query("rollback");
-    blocker.release();
-  }
-  return Promise.all(statuses);
-}
 
 /** A linked family and an assignment request that has not been sent yet. */
 async function prepareAssignment() {
@@ -54,7 +29,7 @@ test("an unlink ends an assignment that began just before it", async () => {
   const { owner, child, org, therapist, assignment } = await prepareAssignment();
   const unlink = owner.delete(`/children/${child.id}/org-links/${org.id}`);
 
-  expect(await raceRequests("assignments", [assignment, unlink])).toEqual([201, 204]);
+  expect(await raceRequests(server.pool, "assignments", [assignment, unlink])).toEqual([201, 204]);
 
   await therapist.get(`/children/${child.id}`).expect(403);
 });
@@ -63,14 +38,14 @@ test("an assignment that begins just after an unlink is refused", async () => {
   const { owner, child, org, assignment } = await prepareAssignment();
   const unlink = owner.delete(`/children/${child.id}/org-links/${org.id}`);
 
-  expect(await raceRequests("org_child_links", [unlink, assignment])).toEqual([204, 403]);
+  expect(await raceRequests(server.pool, "org_child_links", [unlink, assignment])).toEqual([204, 403]);
 });
 
 test("a therapist who is leaving the roster cannot be assigned", async () => {
   const { org, therapist, assignment } = await prepareAssignment();
   const departure = therapist.delete(`/orgs/${org.id}/members/${therapist.id}`);
 
-  expect(await raceRequests("org_members", [departure, assignment])).toEqual([204, 403]);
+  expect(await raceRequests(server.pool, "org_members", [departure, assignment])).toEqual([204, 403]);
 });
 
 test("of the last two admins leaving at once, one stays", async () => {
@@ -78,7 +53,7 @@ test("of the last two admins leaving at once, one stays", async () => {
   const secondAdmin = await addOrgMember(server, admin, org.id, { role: "admin" });
   const departures = [admin, secondAdmin].map((user) => user.delete(`/orgs/${org.id}/members/${user.id}`));
 
-  expect(await raceRequests("org_members", departures)).toEqual([204, 409]);
+  expect(await raceRequests(server.pool, "org_members", departures)).toEqual([204, 409]);
 });
 
 test("two organisations unassigning the same therapist at once leave no access", async () => {
@@ -91,7 +66,7 @@ test("two organisations unassigning the same therapist at once leave no access",
     admin.delete(`/orgs/${id}/assignments/${therapist.id}/${child.id}`),
   );
 
-  await raceRequests("assignments", requests);
+  await raceRequests(server.pool, "assignments", requests);
 
   await therapist.get(`/children/${child.id}`).expect(403);
 });
@@ -106,5 +81,5 @@ test("two admins who are in the circles linked to each other's organisation can 
     deletions.push(admin.delete("/account", { confirmation: "DELETE" }));
   }
 
-  expect(await raceRequests("assignments", deletions)).toEqual([200, 200]);
+  expect(await raceRequests(server.pool, "assignments", deletions)).toEqual([200, 200]);
 });
