@@ -33,6 +33,7 @@ function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode
     async ({ method, ...fields }) => onIssued(await createInvite({ email: null, ...fields, childId })),
   );
   const isEmailInvite = useWatch({ control: form.control, name: "method" }) === "email";
+  const hasRole = useWatch({ control: form.control, name: "role" }) !== undefined;
   useDiscardGuard(form.formState.isDirty);
 
   return (
@@ -73,7 +74,7 @@ function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode
       />
       <FormProvider {...form}>
         <AccessFields />
-        <EndDateField />
+        {hasRole && <EndDateField />}
       </FormProvider>
     </Page>
   );
