@@ -47,12 +47,12 @@ export function usePracticeCalendar({ timeZone, weekStartDay }: Child): Practice
 export function useSaveCheckIn(
   child: Child,
   practice: Practice,
-): (checkIn: CheckIn, options?: { isDeleted: boolean }) => Promise<void> {
+): (checkIn: CheckIn, options?: { isDeleted?: boolean; clearsComment?: boolean }) => Promise<void> {
   const { enqueueRecord } = useOutbox();
-  return (checkIn, { isDeleted } = { isDeleted: false }) =>
+  return (checkIn, options) =>
     enqueueRecord({
       kind: "checkIn",
-      revision: { childId: child.id, practiceId: practice.id, checkIn, isDeleted },
+      revision: { childId: child.id, practiceId: practice.id, checkIn, isDeleted: false, ...options },
       labels: { childName: child.firstName, timeZone: child.timeZone, practiceTitle: practice.title },
     });
 }

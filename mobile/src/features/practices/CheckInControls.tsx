@@ -114,7 +114,9 @@ export function CheckInControls({ child, practice, calendar }: PracticeProps): R
         <CommentSheet
           title={practice.title}
           comment={commentedCheckIn.comment}
-          onSave={(comment) => saveCheckIn({ ...commentedCheckIn, comment })}
+          onSave={(comment) =>
+            saveCheckIn({ ...commentedCheckIn, comment }, { clearsComment: comment === "" })
+          }
           onClose={() => setCommentedCheckIn(undefined)}
         />
       )}

@@ -6,6 +6,8 @@ export interface CheckInRevision {
   practiceId: string;
   checkIn: CheckIn;
   isDeleted: boolean;
+  /** Set if the comment is empty because the user has erased it. */
+  clearsComment?: boolean;
 }
 
 export function applyCheckIn(

@@ -21,8 +21,10 @@ export const checkInKind: OutboxKind<CheckInChange, unknown> = {
   buildWithdrawal: ({ kind, revision, labels }) =>
     revision.isDeleted ? undefined : { kind, revision: { ...revision, isDeleted: true }, labels },
 
-  async sendRevisions(client, [{ practiceId, checkIn, isDeleted }]) {
-    const { id, occurredAt, outcome, comment } = checkIn;
+  async sendRevisions(client, [{ practiceId, checkIn, isDeleted, clearsComment }]) {
+    const { id, occurredAt, outcome } = checkIn;
+    // The first request can time out and arrive after a later one, whose comment it must not erase.
+    const comment = clearsComment ? "" : checkIn.comment || undefined;
     const request = isDeleted
       ? client.callEndpoint("deleteCheckIn", { params: { id: practiceId, checkInId: id } })
       : client.callEndpoint("createCheckIn", {
