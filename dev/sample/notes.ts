@@ -71,8 +71,8 @@ const NOTES: SampleNote[] = [
 
 /** The phone numbers are from a range that is reserved for fiction. */
 const ABOUT_ME: Partial<AboutMeFields> = {
-  allergies: "Peanuts. Her auto-injector is in the front pocket of her red bag.",
-  runningOff: "She bolts at sudden noise. Hold hands near roads.",
+  allergies: "Peanuts. Pen in red bag.",
+  runningOff: "Bolts at loud noise.",
   communication:
     "I use single words and some signs. Say my name first, keep it short, and give me time to answer.",
   upsets:

@@ -38,7 +38,7 @@ const PRACTICES: Record<string, SamplePractice> = {
   },
 };
 
-const UNREAD_DAY_COUNT = 3;
+const UNREAD_DAY_COUNT = 5;
 
 /** Gives `child` a home programme, and leaves everyone a few days of unread news. The server's clock must be current. */
 export async function createPracticesAndSeenMarks(people: SamplePeople, child: SampleChild): Promise<void> {

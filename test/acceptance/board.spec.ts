@@ -289,11 +289,11 @@ test("a viewer reads an old pin and older pages, and is offered no way to write"
   await expect(getPost(page, "Just in")).toBeInViewport();
 });
 
-test("an older post opens from Today in view", async ({ server, openApp }) => {
+test("a post beyond the first page opens from Today in view", async ({ server, openApp }) => {
   const { owner, child } = await createFamily(server);
   const member = await addMember(server, owner, child.id);
   await createPost(member, child.id, "Please reply today");
-  for (let index = 0; index < 25; index += 1) await createPost(owner, child.id, `Later post ${index}`);
+  for (let index = 0; index < 55; index += 1) await createPost(owner, child.id, `Later post ${index}`);
   const page = await openApp(owner);
 
   await openTab(page, "Today");

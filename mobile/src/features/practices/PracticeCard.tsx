@@ -36,11 +36,18 @@ function PracticeLink({ link }: { link: string }): ReactNode {
   );
 }
 
-export function PracticeCard({ childLabel, ...props }: PracticeProps & { childLabel?: string }): ReactNode {
+interface PracticeCardProps extends PracticeProps {
+  childLabel?: string;
+  /** Folds away the instructions, link and photos too. */
+  isCompact?: boolean;
+}
+
+export function PracticeCard({ childLabel, isCompact, ...props }: PracticeCardProps): ReactNode {
   const { child, practice, calendar } = props;
   const { title, instructions, link, endedAt } = practice;
   const isStacked = useIsStackedLayout();
   const [isExpanded, setIsExpanded] = useState(false);
+  const showsInstructions = isExpanded || !isCompact;
   const status = endedAt
     ? t("practices.endedOn", { date: formatDate(endedAt, child.timeZone) })
     : describeWeek(practice, calendar);
@@ -65,11 +72,13 @@ export function PracticeCard({ childLabel, ...props }: PracticeProps & { childLa
             </Column>
             <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />
           </Row>
-          {instructions ? <AppText numberOfLines={isExpanded ? undefined : 2}>{instructions}</AppText> : null}
+          {showsInstructions && instructions ? (
+            <AppText numberOfLines={isExpanded ? undefined : 2}>{instructions}</AppText>
+          ) : null}
         </Touchable>
-        {link ? <PracticeLink link={link} /> : null}
+        {showsInstructions && link ? <PracticeLink link={link} /> : null}
       </Column>
-      <HeldFiles type="practice" record={practice} title={title} size={88} />
+      {showsInstructions && <HeldFiles type="practice" record={practice} title={title} size={88} />}
       {isExpanded && <PracticeDetails {...props} />}
       {canCheckIn && <CheckInControls {...props} />}
     </Panel>

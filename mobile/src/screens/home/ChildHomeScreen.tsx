@@ -6,6 +6,7 @@ import { Page } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
 import { ShortcutGrid } from "../../components/Tiles";
 import { UnreadableNotice } from "../../components/UnreadableNotice";
+import { useIsStackedLayout } from "../../components/useIsStackedLayout";
 import { SafetyAlerts } from "../../features/aboutMe/SafetyAlerts";
 import { ChildAvatar } from "../../features/files/ChildPhoto";
 import { GettingStarted } from "../../features/goals/GettingStarted";
@@ -17,7 +18,7 @@ import { UnknownGoalRows } from "../../features/sync/UnknownGoalRows";
 import { describeFamily } from "../../format/childNames";
 import { formatAge } from "../../format/dates";
 import { useUnreadCounts } from "../../hooks/useActivity";
-import { useCurrentChild, usePermission } from "../../hooks/useChildren";
+import { useChildren, useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useHome } from "../../hooks/useHome";
@@ -36,8 +37,9 @@ const SHORTCUTS = [
   { route: "Circle", label: "home.shortcuts.circle", icon: "people-outline", tone: "pink" },
 ] as const;
 
-function describeChild({ dob, timeZone, membership, ownerName }: Child): string {
-  const parts = [dob && formatAge(dob, timeZone), membership.role !== "owner" && describeFamily(ownerName)];
+function describeChild({ dob, timeZone, membership, ownerName }: Child, isOnlyChild: boolean): string {
+  const needsFamilyName = !isOnlyChild && membership.role !== "owner";
+  const parts = [dob && formatAge(dob, timeZone), needsFamilyName && describeFamily(ownerName)];
   return parts.filter(Boolean).join(" · ");
 }
 
@@ -46,6 +48,8 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
   const params = { childId: child.id };
   const canLog = usePermission("logSession");
   const refreshData = useRefresh(child.id);
+  const isStacked = useIsStackedLayout();
+  const isOnlyChild = useChildren().data?.children.length === 1;
   const homeQuery = useHome(child.id);
   const goalsQuery = useGoals(child.id);
   const home = homeQuery.data;
@@ -63,7 +67,7 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
       hasColumns
       title={child.firstName}
       titleIcon={<ChildAvatar child={child} size={40} />}
-      caption={describeChild(child)}
+      caption={describeChild(child, isOnlyChild)}
       titleAction={
         <ActionButton
           label={t("home.more.title")}
@@ -85,8 +89,9 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
       {child.unreadable && <UnreadableNotice message={t("home.unreadable")} />}
       <DraftTag childId={child.id} />
       <Grid>
+        {isStacked && <ShortcutGrid shortcuts={shortcuts} />}
         <SummaryRow home={home} goals={goals} />
-        <ShortcutGrid shortcuts={shortcuts} />
+        {!isStacked && <ShortcutGrid shortcuts={shortcuts} />}
       </Grid>
       {goals && <GettingStarted goals={goals} />}
       {home && goals ? (

@@ -70,6 +70,8 @@ export function TodayScreen({ navigation }: ScreenProps<"Today">): ReactNode {
                   <PracticeCard
                     key={due.practice.id}
                     {...due}
+                    // Several whole cards would push the news off the screen.
+                    isCompact={duePractices.length > 1}
                     childLabel={getChildLabel(childList, due.child.id)}
                   />
                 ))}
