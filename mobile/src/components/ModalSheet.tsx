@@ -16,6 +16,8 @@ const FADE_DURATION_MS = 200;
 interface ModalSheetProps {
   title: string;
   onClose(): void;
+  /** Fixed under the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -35,7 +37,7 @@ function Backdrop({ onPress }: { onPress(): void }): ReactNode {
 }
 
 /** A bottom sheet, open while it is mounted. */
-export function ModalSheet({ title, onClose, children }: ModalSheetProps): ReactNode {
+export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   // A sheet that opens while the app is covered would appear above the cover, so it waits.
@@ -68,6 +70,7 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
           >
             {children}
           </FormScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </SheetWindow>
@@ -86,4 +89,5 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACE.md, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
   title: { flex: 1 },
   content: { padding: SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.md },
+  footer: { padding: SPACE.lg, paddingTop: SPACE.sm },
 });

@@ -3,6 +3,7 @@ import type { ChipOption } from "./Chips";
 import { OptionRow } from "./form/OptionRow";
 import { Column } from "./Layout";
 import { ModalSheet } from "./ModalSheet";
+import { useOptionSearch } from "./useOptionSearch";
 
 interface OptionSheetProps<Value> {
   title: string;
@@ -20,6 +21,8 @@ export function OptionSheet<Value extends string | undefined>({
   onChange,
   onClose,
 }: OptionSheetProps<Value>): ReactNode {
+  const { searchField, matchingOptions } = useOptionSearch(options);
+
   function chooseValue(chosenValue: Value): void {
     onClose();
     onChange(chosenValue);
@@ -27,8 +30,9 @@ export function OptionSheet<Value extends string | undefined>({
 
   return (
     <ModalSheet title={title} onClose={onClose}>
+      {searchField}
       <Column role="radiogroup" aria-label={title} gap="xs">
-        {options.map((option) => (
+        {matchingOptions.map((option) => (
           <OptionRow
             key={String(option.value)}
             role="radio"

@@ -1,5 +1,5 @@
 import { LIMITS } from "@inchstones/core";
-import { difference, xor } from "es-toolkit";
+import { difference, sortBy, xor } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../../components/ActionButton";
@@ -8,6 +8,7 @@ import { OptionRow } from "../../../components/form/OptionRow";
 import { Column } from "../../../components/Layout";
 import { ModalSheet } from "../../../components/ModalSheet";
 import { useLoggableChildren } from "../../../features/sessions/useLoggableChildren";
+import { useOptionSearch } from "../../../components/useOptionSearch";
 import { getDistinctChildName } from "../../../format/childNames";
 import { useDraftStore } from "../../../hooks/useDrafts";
 import { t } from "../../../i18n";
@@ -29,6 +30,12 @@ function GroupSheet({
   const children = useLoggableChildren();
   const { readDraft } = useDraftStore();
   const [chosenIds, setChosenIds] = useState(memberIds);
+  const { searchField, matchingOptions } = useOptionSearch(
+    sortBy(children, [({ id }) => !memberIds.includes(id)]).map(({ id, firstName }) => ({
+      id,
+      label: getDistinctChildName(children, id) ?? firstName,
+    })),
+  );
 
   async function applyChoice(): Promise<void> {
     onClose();
@@ -38,10 +45,15 @@ function GroupSheet({
   }
 
   return (
-    <ModalSheet title={t("logSession.group.choose")} onClose={onClose}>
+    <ModalSheet
+      title={t("logSession.group.choose")}
+      onClose={onClose}
+      footer={<ActionButton label={t("common.done")} onPress={applyChoice} />}
+    >
       <AppText tone="neutral">{t("logSession.group.hint", { max: LIMITS.childrenPerGroup })}</AppText>
+      {searchField}
       <Column gap="none">
-        {children.map(({ id, firstName }) => {
+        {matchingOptions.map(({ id, label }) => {
           const isChecked = chosenIds.includes(id);
           const isMember = memberIds.includes(id);
           const hasOtherDraft = !isMember && readDraft(id) !== undefined;
@@ -51,7 +63,7 @@ function GroupSheet({
             <OptionRow
               key={id}
               role="checkbox"
-              label={getDistinctChildName(children, id) ?? firstName}
+              label={label}
               hint={hasOtherDraft ? t("logSession.group.hasDraft") : undefined}
               isChecked={isChecked}
               disabled={isChecked ? isRequired : hasOtherDraft || isFull}
@@ -60,7 +72,6 @@ function GroupSheet({
           );
         })}
       </Column>
-      <ActionButton label={t("common.done")} onPress={applyChoice} />
     </ModalSheet>
   );
 }
