@@ -7,6 +7,17 @@ import { addGoals } from "./entries";
 import { selectActiveGoals, type SessionSetup } from "./sessionSetup";
 import { IDLE_TIMER } from "./timer";
 
+export const BLANK_CONTENT = {
+  orgId: null,
+  isOrgChosen: false,
+  rating: null,
+  whatHappened: "",
+  nextSteps: "",
+  entries: [],
+  baseVersion: {},
+  hasMergedChanges: false,
+} satisfies Partial<SessionDraft>;
+
 interface BlankDraftOptions {
   childId: string;
   goals: Goal[];
@@ -31,14 +42,7 @@ export function createBlankDraft({
     untimedDurationMin: null,
     timer: IDLE_TIMER,
     locationType: setup.locationType,
-    orgId: null,
-    isOrgChosen: false,
-    rating: null,
-    whatHappened: "",
-    nextSteps: "",
-    entries: [],
-    baseVersion: {},
-    hasMergedChanges: false,
+    ...BLANK_CONTENT,
   };
   return addGoals(draft, selectActiveGoals(goals, setup.goalIds), generateId);
 }

@@ -1,5 +1,6 @@
 import { foldSearchText } from "@inchstones/core";
 import { escapeRegExp, isEqual, pick, sortBy } from "es-toolkit";
+import { BLANK_CONTENT } from "./createDraft";
 import type { SessionDraft } from "./draftSchema";
 import { hasSessionBegun } from "./startTime";
 
@@ -28,15 +29,8 @@ export function addToGroup(
     ...pick(firstDraft, SHARED_FIELDS),
     id: generateId(),
     childId,
-    orgId: null,
-    isOrgChosen: false,
-    rating: null,
-    whatHappened: "",
-    nextSteps: "",
-    entries: [],
+    ...BLANK_CONTENT,
     needsDefaultGoals: true,
-    baseVersion: {},
-    hasMergedChanges: false,
   }));
   return [...drafts, ...addedDrafts].map((draft, groupIndex) => ({ ...draft, groupId, groupIndex }));
 }

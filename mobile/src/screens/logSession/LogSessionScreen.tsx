@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from "react";
 import { Page } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
-import { StatusMessage } from "../../components/StatusMessage";
 import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { useAllGoals } from "../../hooks/useAllGoals";
 import { usePermission } from "../../hooks/useChildren";
-import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { EditSessionForm } from "./EditSessionForm";
 import { GroupSavedPage, type SavedSession } from "./group/GroupSavedPage";
 import { NewSessionForm } from "./NewSessionForm";
+import { ViewOnlyPage } from "./ViewOnlyPage";
 
 export function LogSessionScreen({ route }: ScreenProps<"LogSession">): ReactNode {
   const { childId, sessionId } = route.params;
@@ -20,18 +19,7 @@ export function LogSessionScreen({ route }: ScreenProps<"LogSession">): ReactNod
 
   if (savedGroup) return <GroupSavedPage sessions={savedGroup} />;
 
-  if (!canLog) {
-    return (
-      <Page>
-        <StatusMessage
-          icon="eye-outline"
-          tone="neutral"
-          title={t("logSession.viewOnly.title")}
-          message={t("logSession.viewOnly.message")}
-        />
-      </Page>
-    );
-  }
+  if (!canLog) return <ViewOnlyPage />;
 
   if (!goalsQuery.data) {
     return (

@@ -1,7 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { useConfirm } from "../../../components/ConfirmProvider";
-import { Page } from "../../../components/Page";
-import { StatusMessage } from "../../../components/StatusMessage";
 import { useDevice } from "../../../device/DeviceContext";
 import { hasResults } from "../../../features/sessionDraft/entries";
 import { addToGroup, removeFromGroup } from "../../../features/sessionDraft/group";
@@ -14,6 +12,7 @@ import { useDraftStore } from "../../../hooks/useDrafts";
 import { useServerClock } from "../../../hooks/useServerClock";
 import { t } from "../../../i18n";
 import { RestoredDraftNotice } from "../RestoredDraftNotice";
+import { ViewOnlyPage } from "../ViewOnlyPage";
 import { GroupButton } from "./GroupButton";
 import { GroupMemberPage } from "./GroupMemberPage";
 import type { SavedSession } from "./GroupSavedPage";
@@ -80,18 +79,7 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
     updateDrafts((current) => current.filter(({ id }) => id !== draft.id));
   }
 
-  if (!member) {
-    return (
-      <Page>
-        <StatusMessage
-          icon="eye-outline"
-          tone="neutral"
-          title={t("logSession.viewOnly.title")}
-          message={t("logSession.viewOnly.message")}
-        />
-      </Page>
-    );
-  }
+  if (!member) return <ViewOnlyPage />;
 
   const nextMember = members.slice(members.indexOf(member) + 1).find(({ draft }) => draft.rating === null);
   return (
