@@ -18,6 +18,8 @@ export const LINE_STYLES = {
 } as const;
 
 export const LABEL_GAP = 5;
+/** In lines of text from the chart's top. The rows before it are above the plot. */
+const FIRST_SIDE_LABEL_ROW = 4;
 
 export interface ChartLine extends LineSegment {
   kind: keyof typeof LINE_STYLES;
@@ -118,10 +120,11 @@ export function buildAimGuides(plot: Plot, data: ChartData, dateAxis: Axis): Gui
 
 /** Above the line at `x` or, where other labels are in the way, under it or beside it. */
 function listChangeLabelPositions({ fontSize, bottom }: Plot, x: number): Omit<ChartLabel, "text">[] {
+  const sideYs = range(FIRST_SIDE_LABEL_ROW, Math.floor(bottom / fontSize)).map((row) => row * fontSize);
   return [
     { x, y: fontSize, anchor: "middle" },
     { x, y: bottom + fontSize + LABEL_GAP / 2, anchor: "middle" },
-    ...range(4 * fontSize, bottom, fontSize).flatMap((y) => [
+    ...sideYs.flatMap((y) => [
       { x: x - LABEL_GAP, y, anchor: "end" as const },
       { x: x + LABEL_GAP, y, anchor: "start" as const },
     ]),
