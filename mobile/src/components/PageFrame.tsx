@@ -1,8 +1,9 @@
 import { createContext, use, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SIZES, SPACE, usePalette } from "../theme";
+import { MAX_BAR_FONT_SCALE, SIZES, SPACE, usePalette } from "../theme";
 import { ActionDock, type ActionDockProps } from "./ActionDock";
+import { MaxFontScaleContext } from "./AppText";
 import { PageHeader, PageRouteContext, type PageHeaderProps } from "./PageHeader";
 
 /** A banner that every page shows above its content. */
@@ -45,8 +46,10 @@ export function PageFrame(props: PageFrameProps): ReactNode {
       style={[styles.fill, safeAreaPadding, { backgroundColor: palette.page }]}
     >
       <View style={widthStyle}>
-        <PageHeader {...props} />
-        {banner === undefined ? defaultBanner : banner}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <PageHeader {...props} />
+          {banner === undefined ? defaultBanner : banner}
+        </MaxFontScaleContext>
       </View>
       <View style={styles.fill}>{children}</View>
       <View style={[{ paddingBottom: bottomInset }, hasFooter && footerSurface]}>

@@ -1,8 +1,8 @@
 import { createContext, use, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { t } from "../i18n";
-import { MAX_BAR_FONT_SCALE, SIZES, SPACE } from "../theme";
-import { AppText, MaxFontScaleContext } from "./AppText";
+import { SIZES, SPACE } from "../theme";
+import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { useIsNarrowLayout } from "./useIsNarrowLayout";
@@ -39,38 +39,36 @@ export function PageHeader({ title, caption, titleIcon, titleAction }: PageHeade
   if (!heading && !goBack) return null;
 
   return (
-    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-      <Row gap="none" style={[styles.header, goBack ? styles.innerHeader : styles.rootHeader]}>
-        {goBack && <IconButton label={t("navigation.goBack")} icon="chevron-back" onPress={goBack} />}
-        <Row fill gap="md">
-          {titleIcon}
-          <Column fill gap="none">
-            {heading ? (
-              <AppText
-                role="heading"
-                variant={
-                  isCrowded || heading.length > MAX_SHORT_TITLE_LENGTH ? "subheading" : shortTitleVariant
-                }
-                numberOfLines={3}
-              >
-                {heading}
-              </AppText>
-            ) : null}
-            {secondLine ? (
-              <AppText
-                role={caption ? undefined : "heading"}
-                variant="small"
-                tone="neutral"
-                numberOfLines={caption ? 2 : 1}
-              >
-                {secondLine}
-              </AppText>
-            ) : null}
-          </Column>
-          {titleAction}
-        </Row>
+    <Row gap="none" style={[styles.header, goBack ? styles.innerHeader : styles.rootHeader]}>
+      {goBack && <IconButton label={t("navigation.goBack")} icon="chevron-back" onPress={goBack} />}
+      <Row fill gap="md">
+        {titleIcon}
+        <Column fill gap="none">
+          {heading ? (
+            <AppText
+              role="heading"
+              variant={
+                isCrowded || heading.length > MAX_SHORT_TITLE_LENGTH ? "subheading" : shortTitleVariant
+              }
+              numberOfLines={3}
+            >
+              {heading}
+            </AppText>
+          ) : null}
+          {secondLine ? (
+            <AppText
+              role={caption ? undefined : "heading"}
+              variant="small"
+              tone="neutral"
+              numberOfLines={caption ? 2 : 1}
+            >
+              {secondLine}
+            </AppText>
+          ) : null}
+        </Column>
+        {titleAction}
       </Row>
-    </MaxFontScaleContext>
+    </Row>
   );
 }
 

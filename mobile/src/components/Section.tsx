@@ -16,9 +16,9 @@ interface SectionProps {
 export function Section({ title, description, leading, action, children }: SectionProps): ReactNode {
   return (
     <Column style={styles.section}>
-      <Row>
+      <Row wrap style={styles.header}>
         {leading}
-        <Column fill gap="none">
+        <Column fill gap="none" style={styles.titles}>
           <AppText role="heading" variant="subheading">
             {title}
           </AppText>
@@ -35,4 +35,9 @@ export function Section({ title, description, leading, action, children }: Secti
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: SPACE.sm } });
+const styles = StyleSheet.create({
+  section: { marginTop: SPACE.sm },
+  header: { rowGap: 0 },
+  // An action that would leave the title less than this goes under it.
+  titles: { minWidth: "40%" },
+});

@@ -11,7 +11,7 @@ export const SIZES = {
   maxTwoColumnWidth: 1040,
 } as const;
 
-/** The largest multiple of their size that text takes in the header, the dock and the tab bar. */
+/** The largest multiple of their size that text takes in the header, its banner, the dock and the tab bar. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 
 export const PRESSED_OPACITY = 0.7;
