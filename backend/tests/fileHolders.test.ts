@@ -9,6 +9,7 @@ import {
   createFamily,
   createGoal,
   logSession,
+  readSuccessBody,
   syncSession,
 } from "../../test/support/api";
 import { createDocument, downloadBytes, sendFile, buildPdf, uploadFile } from "../../test/support/files";
@@ -117,6 +118,28 @@ describeWithEachStore("an attached file", (server) => {
     await owner.patch(`/notes/${note.id}`, { audience: "parents" }).expect(200);
 
     await grandparent.get(`/files/${fileId}`).expect(403);
+  });
+
+  test("follows its practice's goal to another area", async () => {
+    const { id: goalId } = await createGoal(owner, child.id, { areaKey: "communication" });
+    const fileId = await uploadFile(owner, child.id);
+    await createPractice(owner, child.id, goalId, { fileIds: [fileId] });
+    await speechTherapist.get(`/files/${fileId}`).expect(200);
+
+    await owner.patch(`/goals/${goalId}`, { areaKey: "motor" }).expect(200);
+
+    await speechTherapist.get(`/files/${fileId}`).expect(403);
+  });
+
+  test("is hidden while its child is deleted, and returns with the child", async () => {
+    const { id: childId } = await createChild(owner);
+    const { fileIds } = await createDocument(owner, childId);
+    await owner.delete(`/children/${childId}`).expect(204);
+    await owner.get(`/files/${fileIds[0]}`).expect(403);
+
+    await readSuccessBody(owner.post(`/children/${childId}/restore`));
+
+    await owner.get(`/files/${fileIds[0]}`).expect(200);
   });
 
   test("of a new document is for the parents only", async () => {
@@ -328,6 +351,17 @@ describeWithEachStore("an attached file", (server) => {
       await runPurge();
 
       expect(await isContentStored(fileId)).toBe(false);
+    });
+
+    test("of its session's author stays with the text", async () => {
+      const author = await addMember(server, owner, child.id);
+      const fileId = await uploadFile(author, child.id);
+      await logSession(author, child.id, { fileIds: [fileId] });
+      await requestDeletion(author);
+
+      await runPurge();
+
+      await owner.get(`/files/${fileId}`).expect(200);
     });
 
     test("of its child is gone", async () => {

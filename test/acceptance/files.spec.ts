@@ -55,20 +55,27 @@ test("a therapist's picture of a pencil grip reaches a grandparent's practice ca
     "naturalWidth",
     800,
   );
+  await pressButton(grandparentPage, "Zoom in");
   await expectAccessible(grandparentPage, "photo-viewer");
 });
 
-test("a note's photo waits offline, encrypted, and is then sent and removed", async ({ server, openApp }) => {
+test("a note's photo outlives a restart, waits offline, encrypted, and is then sent and removed", async ({
+  server,
+  openApp,
+}) => {
   const { owner, child } = await createFamily(server);
   const countFiles = async () =>
     (await readSuccessBody(owner.get(`/children/${child.id}/notes`))).notes[0]?.fileIds?.length ?? 0;
   const page = await openApp(owner);
   await openChild(page, "Robin");
   await pressButton(page, "Add a note");
-  await page.context().setOffline(true);
-
-  await page.getByRole("textbox").fill("Five blocks high");
   await addPhoto(page, "tower");
+
+  await page.reload();
+  await openChild(page, "Robin", "Add a note");
+  await expect(getButton(page, "View: Photo")).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByRole("textbox").fill("Five blocks high");
   await pressButton(page, "Save note");
   await expect(getButton(page, /Five blocks high.*1 photo/)).toBeVisible();
   await expectAccessible(page, "photo-pending");

@@ -1,16 +1,17 @@
 import { randomUUID } from "node:crypto";
-import { buildSession, createChild, createFamily, readSuccessBody } from "../../support/api";
-import { drawImage } from "../../support/files";
+import { DAY_MS, LIMITS } from "@inchstones/core";
+import { buildSession, createChild, createFamily, logSession, readSuccessBody } from "../../support/api";
+import { drawImage, uploadFile } from "../../support/files";
 import { waitUntil } from "../../support/wait";
 import { loseRequest, loseResponse, reconnectAndSync, sendOverHttp, setUpPhones } from "./support/fixtures";
 
 const { server, signInOnNewPhone } = setUpPhones();
 
 /** A phone without a connection, which holds a session and its photo. */
-async function queueSessionWithPhoto(base64?: string) {
+async function queueSessionWithPhoto({ base64 = undefined, ...sessionFields } = {}) {
   const { owner, child } = await createFamily(server);
   const phone = await signInOnNewPhone(owner);
-  const session = buildSession(child.id);
+  const session = buildSession(child.id, sessionFields);
   const revision = {
     id: randomUUID(),
     holder: { type: "session", id: session.id, childId: child.id },
@@ -21,6 +22,7 @@ async function queueSessionWithPhoto(base64?: string) {
   await phone.getOutbox().enqueueRecord({ kind: "photo", revision, labels: { childName: "Robin" } });
   await phone.getOutbox().syncRecords();
   return {
+    owner,
     phone,
     session,
     photoId: revision.id,
@@ -66,12 +68,37 @@ test("a later session is sent while a photo's upload hangs", async () => {
 });
 
 test("a refused photo stays on the phone, and its text is saved", async () => {
-  const { phone, session, readSession } = await queueSessionWithPhoto("AAAA");
+  const { phone, session, readSession } = await queueSessionWithPhoto({ base64: "AAAA" });
 
   await reconnectAndSync(phone);
 
   expect(phone.getQueuedRecords()).toMatchObject([{ kind: "photo", failure: { kind: "refused" } }]);
   expect((await readSession()).whatHappened).toBe(session.whatHappened);
+});
+
+test("a photo over the quota waits until room has been made", async () => {
+  const { owner, phone, session, photoId, readSession } = await queueSessionWithPhoto();
+  const model = server.context.store.getModel("files");
+  const file = await model.findRecord(await uploadFile(owner, session.childId));
+  await model.saveRecord({ ...file, byteCount: LIMITS.fileBytesPerChild });
+  await reconnectAndSync(phone);
+  expect(phone.getQueuedRecords()).toMatchObject([{ failure: { key: "files.errors.quota" } }]);
+
+  await owner.delete(`/files/${file.id}`).expect(204);
+  await phone.getOutbox().retryRecord(`photo/${photoId}`);
+
+  expect((await readSession()).fileIds).toEqual([photoId]);
+});
+
+test("a photo arrives although the edit that it came with was refused by the lock", async () => {
+  const startedAt = new Date(Date.now() - 10 * DAY_MS).toISOString();
+  const { owner, phone, session, photoId, readSession } = await queueSessionWithPhoto({ startedAt });
+  await logSession(owner, session.childId, { id: session.id, startedAt, updatedAt: startedAt });
+
+  await reconnectAndSync(phone);
+
+  expect(phone.getQueuedRecords()).toMatchObject([{ failure: { code: "session-locked" } }]);
+  expect((await readSession()).fileIds).toEqual([photoId]);
 });
 
 test("discarding a session discards the photo that waits for it", async () => {
@@ -184,13 +211,11 @@ describe("a document that was photographed offline", () => {
     await phone
       .getOutbox()
       .enqueueRecord({ kind: "document", revision: { ...key, title: "Plan", fileIds: [] }, labels });
-    await phone
-      .getOutbox()
-      .enqueueRecord({
-        kind: "photo",
-        revision: { id: photoId, holder: { type: "document", ...key }, base64 },
-        labels,
-      });
+    await phone.getOutbox().enqueueRecord({
+      kind: "photo",
+      revision: { id: photoId, holder: { type: "document", ...key }, base64 },
+      labels,
+    });
     await phone.getOutbox().syncRecords();
   });
 

@@ -63,7 +63,7 @@ export function SafetyAlerts({ isBanner }: { isBanner?: boolean }): ReactNode {
             </AppText>
           ))}
         </Column>
-        <Icon name="chevron-forward" tone="danger" size={18} />
+        {!isTextLarge && <Icon name="chevron-forward" tone="danger" size={18} />}
       </Touchable>
       {isOpen && (
         <ModalSheet title={title} onClose={() => setIsOpen(false)}>

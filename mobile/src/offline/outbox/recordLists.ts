@@ -32,7 +32,10 @@ export type Lane = "text" | "attachments";
 
 /** The records that `lane` may send now. */
 export function listLaneRecords(records: OutboxRecord[], lane: Lane): OutboxRecord[] {
-  const queuedKeys = new Set(records.map(getRecordKey));
+  // A locked session refuses an edit for good, but still takes photos.
+  const queuedKeys = new Set(
+    records.filter(({ failure }) => failure?.code !== "session-locked").map(getRecordKey),
+  );
   return omitHeldRecords(records).filter((record) => {
     const holderKey = getHolderKey(record);
     return holderKey === undefined ? lane === "text" : lane === "attachments" && !queuedKeys.has(holderKey);

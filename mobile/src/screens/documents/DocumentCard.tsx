@@ -45,7 +45,9 @@ function DocumentPanel({ document, byline, errorMessage, children }: DocumentPan
       </Column>
       <HeldFiles type="document" record={document} title={document.title} />
       <Row wrap style={styles.footer}>
-        <StatusTag icon={AUDIENCE_ICONS[document.audience]} label={formatAudience(document, areas)} />
+        <Row wrap style={styles.audience}>
+          <StatusTag icon={AUDIENCE_ICONS[document.audience]} label={formatAudience(document, areas)} />
+        </Row>
         <Row gap="none">{children}</Row>
       </Row>
       <ErrorNotice message={errorMessage} />
@@ -104,4 +106,7 @@ export function DocumentCard({ document }: { document: ChildDocument }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ footer: { justifyContent: "space-between" } });
+const styles = StyleSheet.create({
+  footer: { justifyContent: "space-between" },
+  audience: { flexShrink: 1 },
+});
