@@ -14,7 +14,6 @@ buildSync({
     admin: "admin.ts",
     healthCheck: "healthCheck.ts",
     passwordWorker: "src/security/passwordWorker.ts",
-    photoProcess: "src/services/photoProcess.js",
     sheetWorker: "src/sheets/sheetWorker.ts",
   },
   outdir: outputDirectory,

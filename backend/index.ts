@@ -1,5 +1,6 @@
 import { join } from "node:path";
 import { createEmailPushSender } from "./emailPushSender";
+import { configureAllocator } from "./src/config/allocator";
 import { createLogger } from "./src/config/logger";
 import { parseSettings } from "./src/config/settings";
 import { createSmtpMailer } from "./src/mail/smtpMailer";
@@ -9,6 +10,7 @@ import { startServer } from "./src/server";
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function main(): Promise<void> {
+  configureAllocator();
   const settings = parseSettings(process.env);
   const logger = createLogger();
   const server = await startServer({

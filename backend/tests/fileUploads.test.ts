@@ -84,6 +84,17 @@ describeWithEachStore("an upload", (server) => {
     expect(body.error.message).toContain("50 megapixels");
   });
 
+  test.each([
+    ["progressive JPEG", () => drawImage(2600, 2000).jpeg({ progressive: true }), "4 megapixels"],
+    ["WebP", () => drawImage(2600, 2000).webp({ effort: 0 }), "4 megapixels"],
+    ["PNG", () => drawImage(4000, 3200).png(), "12.5 megapixels"],
+    ["strip", () => drawImage(20_000, 1).png(), "16,384 pixels"],
+  ])("of a %s that would take too much memory is refused", async (_label, drawPhoto, limit) => {
+    const { body } = await sendFile(owner, child.id, await drawPhoto().toBuffer()).expect(413);
+
+    expect(body.error.message).toContain(`up to ${limit}`);
+  });
+
   test("over the child's quota is refused", async () => {
     const family = await createFamily(server);
     const model = server.context.store.getModel("files");

@@ -6,7 +6,7 @@ import pLimit, { type Limit } from "p-limit";
 import { ServiceError } from "../services/serviceError";
 
 const CONCURRENCY_PER_ACCOUNT = 2;
-const CONCURRENCY_PER_SERVER = 5;
+const CONCURRENCY_PER_SERVER = 3;
 const STALL_TIMEOUT_MS = 15 * SECOND_MS;
 
 export type UploadQueue = (userId: string, handleUpload: () => Promise<void>) => Promise<void>;

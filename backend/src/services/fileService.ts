@@ -14,7 +14,7 @@ import type { ServiceContext } from "./context";
 import { guardDownload } from "./downloadGuard";
 import { loadFileAccess, requireWritableHolder } from "./fileAccess";
 import { countChunks, generateContent, insertContent, readThumbnail } from "./fileContent";
-import { convertUpload } from "./fileConversion";
+import { runWithConvertedFile, type ConvertedFile } from "./fileConversion";
 import { requireQuota } from "./fileQuota";
 import { ServiceError } from "./serviceError";
 
@@ -44,13 +44,13 @@ async function attachFile(context: ServiceContext, holder: FileHolder, file: Fil
   await publishChange(context, holder);
 }
 
-export async function uploadFile(
+function storeFile(
   context: ServiceContext,
   caller: Caller,
   childId: string,
-  { id = randomUUID(), holderType, holderId, bytes }: UploadQuery & { bytes: Uint8Array },
+  { id = randomUUID(), holderType, holderId }: UploadQuery,
+  content: ConvertedFile,
 ): Promise<FileSummary> {
-  const content = await convertUpload(bytes);
   const holder = holderType && holderId ? { type: holderType, id: holderId, childId } : undefined;
   const file: FileRecord = {
     ...UNATTACHED,
@@ -75,6 +75,15 @@ export async function uploadFile(
     if (holder) await attachFile(transaction, holder, file);
     return serializeFile(file);
   });
+}
+
+export function uploadFile(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  { bytes, ...query }: UploadQuery & { bytes: Uint8Array },
+): Promise<FileSummary> {
+  return runWithConvertedFile(bytes, (content) => storeFile(context, caller, childId, query, content));
 }
 
 async function loadReadableFile(

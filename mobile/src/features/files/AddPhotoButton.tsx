@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { IconButton } from "../../components/IconButton";
 import { t } from "../../i18n";
@@ -19,14 +18,8 @@ export function AddPhotoButton({
   const buttonProps = { label, icon: "camera-outline", onPress: () => setIsOpen(true) } as const;
   return (
     <>
-      {isIconOnly ? (
-        <IconButton {...buttonProps} />
-      ) : (
-        <ActionButton {...buttonProps} variant="plain" style={styles.button} />
-      )}
+      {isIconOnly ? <IconButton {...buttonProps} /> : <ActionButton {...buttonProps} variant="inline" />}
       {isOpen && <PhotoSourceSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { alignSelf: "flex-start", paddingHorizontal: 0 } });

@@ -1,5 +1,5 @@
 import { editableDocumentSchema, type ChildDocument, type DocumentFields } from "@inchstones/core";
-import { pick } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { FormInput } from "../../components/form/FormFields";
@@ -66,14 +66,15 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
 
   async function saveDocument(values: DocumentFields): Promise<void> {
     if (hasNoFile) return;
-    if (document)
+    if (!document)
+      await enqueueRecord({ kind: "document", revision: { ...values, id, childId }, labels: { childName } });
+    // An edit that only adds photos needs no connection.
+    else if (!isEqual(original, values))
       await saveChanges({
         original,
         values,
         sendChanges: (body) => updateDocument.mutateAsync({ params: { id }, body }),
       });
-    else
-      await enqueueRecord({ kind: "document", revision: { ...values, id, childId }, labels: { childName } });
     await newPhotos.savePhotos();
     disableGuard();
     navigation.goBack();

@@ -71,8 +71,8 @@ export function DocumentFilesField({
         <ActionButton
           label={t("files.documents.addPdf")}
           icon="document-attach-outline"
-          variant="plain"
-          style={styles.pdfButton}
+          variant="inline"
+
           isBusy={pdfUpload.isSubmitting}
           onPress={pdfUpload.submit}
         />
@@ -83,5 +83,4 @@ export function DocumentFilesField({
 
 const styles = StyleSheet.create({
   buttons: { columnGap: SPACE.xl },
-  pdfButton: { paddingHorizontal: 0 },
 });
