@@ -4,7 +4,7 @@ import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
 import { createLogger } from "../backend/src/config/logger";
-import { parseSettings, type Settings } from "../backend/src/config/settings";
+import { parseSettings, SettingsError, type Settings } from "../backend/src/config/settings";
 import { createSmtpMailer } from "../backend/src/mail/smtpMailer";
 import { systemClock } from "../backend/src/ports/clock";
 import { startServer, type ServerOptions } from "../backend/src/server";
@@ -100,5 +100,9 @@ Press Ctrl-C to stop.
 
 main().catch((error: Error) => {
   console.error(error.message);
+  if (error instanceof SettingsError && /DATA_KEYS|INDEX_KEY/.test(error.message))
+    console.error(
+      "Copy .dev/keys.json from the checkout that made this database, drop the database, or set DATABASE_URL to a new one.",
+    );
   process.exit(1);
 });
