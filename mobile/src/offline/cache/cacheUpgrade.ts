@@ -10,14 +10,17 @@ import {
   type Post,
 } from "@inchstones/core";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
+import { isEqual } from "es-toolkit";
+import appConfig from "../../../app.json";
 import type { ApiResponse } from "../../api/client";
 import type { ServerClock } from "../../api/serverClock";
 import { findEndpointName } from "./cachedQueries";
 import type { PersistedQuery } from "./cacheSerializer";
 import { isPagedData } from "./pages";
+import { REVISION_MARKS_KEY } from "./revisionMarks";
 
-/** Increase this when a response changes shape, and add the defaults that offline logging needs below. */
-export const CACHE_VERSION = "2";
+/** Each release parses the rows of earlier ones, which gives them the defaults of its schemas. */
+export const CACHE_VERSION = appConfig.expo.version;
 /** The rows of this version have their fetch times on the device's clock. */
 const DEVICE_TIME_CACHE_VERSION = "1";
 
@@ -84,7 +87,8 @@ const RESPONSE_UPGRADES: Record<string, (stored: never) => object> = {
 /** Returns undefined if the query's data, with its defaults, is still not a valid response. */
 function upgradeQueryData({ queryKey, state: { data } }: PersistedQuery): unknown {
   const name = findEndpointName(queryKey);
-  if (!name) return undefined;
+  // The marks say when the responses were last confirmed. Without them, these would expire early.
+  if (!name) return isEqual(queryKey, REVISION_MARKS_KEY) ? data : undefined;
   const storedResponses = isPagedData(data) ? data.pages : [data];
   const { response: schema }: Endpoint = endpoints[name];
   const responses = storedResponses.map(

@@ -2,7 +2,7 @@ import type { Query, QueryClient } from "@tanstack/react-query";
 import { followsRevisions, parseQueryKey } from "./cachedQueries";
 
 /** Stored in the account's row, which is written after the children's rows that it describes. */
-const REVISION_MARKS_KEY = ["revisionMarks"];
+export const REVISION_MARKS_KEY = ["revisionMarks"];
 
 /** The scope of account-level responses. Any other scope is a child, and has the child's id. */
 export const ACCOUNT_SCOPE_ID = "account";
