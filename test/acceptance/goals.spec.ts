@@ -257,7 +257,7 @@ test("a count whose target equals its baseline asks which way is better", async 
 
 test("saving a form scrolls back to its first error", async ({ server, openApp }) => {
   const page = await openFirstGoalForm({ server, openApp });
-  await pressButton(page, "Add words for each rating");
+  await pressButton(page, "More measures and options");
   await getButton(page, /^Target date/).scrollIntoViewIfNeeded();
   await expect(page.getByRole("radiogroup", { name: "Care area" })).not.toBeInViewport();
 

@@ -22,8 +22,8 @@ test("a goal with cues and a success rule is met, achieved and followed by its n
   await chooseOption(page, "Moving and using hands");
   await getInput(page, "Title").fill("Copies a circle");
   await chooseOption(page, "Percent");
-  await pressButton(page, "Allow some help");
-  await getInput(page, "Help allowed").fill("minimal cues");
+  await pressButton(page, "More measures and options");
+  await getInput(page, "Help allowed (optional)").fill("minimal cues");
   await getInput(page, "Baseline").fill("20");
   await getInput(page, "Target").fill("80");
   await pressButton(page, "Add a success rule");

@@ -38,9 +38,17 @@ function describeSteadyMovement(goal: Goal, { points, slopeInterval, overall }: 
 
 function describeMovement(goal: Goal, progress: GoalProgress): string {
   const { trend, certainty } = progress;
-  if (trend === "not-enough-data") return t("charts.movement.needsEntries", { minimum: MIN_TREND_ENTRIES });
+  if (trend === "not-enough-data")
+    return t(goal.countBasis === "week" ? "progress.week.needsWeeks" : "charts.movement.needsEntries", {
+      minimum: MIN_TREND_ENTRIES,
+    });
   if (trend === "steady") return describeSteadyMovement(goal, progress);
   return t(`charts.movement.${trend}.${certainty ?? "unclear"}`);
+}
+
+/** The points of a goal per week are whole weeks, not entries. */
+function getSummaryGroup({ countBasis }: Goal): "progress.week.summary" | "charts.summary" {
+  return countBasis === "week" ? "progress.week.summary" : "charts.summary";
 }
 
 function describeValueRange(goal: Goal, { points, entryCount: count }: GoalProgress): string {
@@ -48,8 +56,8 @@ function describeValueRange(goal: Goal, { points, entryCount: count }: GoalProgr
   const lowest = Math.min(...values);
   const highest = Math.max(...values);
   if (lowest === highest)
-    return t("charts.summary.oneValue", { count, value: formatShortValue(goal, lowest) });
-  return t("charts.summary.range", {
+    return t(`${getSummaryGroup(goal)}.oneValue`, { count, value: formatShortValue(goal, lowest) });
+  return t(`${getSummaryGroup(goal)}.range`, {
     count,
     lowest: formatLeadingValue(goal, lowest),
     highest: formatShortValue(goal, highest),
@@ -64,10 +72,10 @@ function describeLatestEntry(goal: Goal, progress: GoalProgress, timeZone: strin
     date: formatDate(latest.startedAt, timeZone),
     baseline: formatShortValue(goal, goal.baseline),
   };
-  if (!progress.worseThanBaseline) return t("charts.summary.latest", params);
+  if (!progress.worseThanBaseline) return t(`${getSummaryGroup(goal)}.latest`, params);
   return latest.value < goal.baseline
-    ? t("charts.summary.latestBelowBaseline", params)
-    : t("charts.summary.latestAboveBaseline", params);
+    ? t(`${getSummaryGroup(goal)}.latestBelowBaseline`, params)
+    : t(`${getSummaryGroup(goal)}.latestAboveBaseline`, params);
 }
 
 /** The chart in words. */
@@ -78,6 +86,6 @@ export function describeChart(goal: Goal, progress: GoalProgress, timeZone: stri
           describeValueRange(goal, progress),
           ...(goal.countBasis === "total" ? [] : [describeMovement(goal, progress)]),
         ]
-      : [t(goal.countBasis === "week" ? "progress.week.empty" : "charts.summary.empty")];
+      : [t(`${getSummaryGroup(goal)}.empty`)];
   return [describeLatestEntry(goal, progress, timeZone), ...periodSentences].filter(Boolean).join(" ");
 }

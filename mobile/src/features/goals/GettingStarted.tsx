@@ -43,6 +43,7 @@ export function GettingStarted({ goals }: { goals: Goal[] }): ReactNode {
     >
       <ActionButton
         label={t("goals.firstSession.action")}
+        variant="plain"
         onPress={() => navigation.navigate("LogSession", { childId })}
       />
     </Notice>

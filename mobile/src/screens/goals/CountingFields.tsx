@@ -5,20 +5,25 @@ import {
   MEASURES,
   type CountBasis,
 } from "@inchstones/core";
-import type { ReactNode } from "react";
-import { useController } from "react-hook-form";
-import { ChipGroup } from "../../components/Chips";
-import { Field } from "../../components/form/Field";
+import { useState, type ReactNode } from "react";
+import { useController, useWatch } from "react-hook-form";
 import { FormCheckbox, FormChips } from "../../components/form/FormFields";
+import { OptionRow } from "../../components/form/OptionRow";
+import { PickerTile } from "../../components/form/PickerTile";
+import { Column } from "../../components/Layout";
+import { ModalSheet } from "../../components/ModalSheet";
 import { t } from "../../i18n";
+import { FoldedFields } from "./FoldedFields";
 import { useMeasureOptions } from "./goalForm";
 import type { MeasureFieldsProps } from "./MeasureFields";
 
-function CountBasisField({ form, original }: MeasureFieldsProps): ReactNode {
+function CountBasisField({ form, original, showsAllOptions }: MeasureFieldsProps): ReactNode {
   const measure = useMeasureOptions(form);
   const { field } = useController({ control: form.control, name: "countBasis" });
+  const [isOpen, setIsOpen] = useState(false);
 
   function changeBasis(basis: CountBasis): void {
+    setIsOpen(false);
     if (basis === measure.countBasis) return;
     field.onChange(basis);
     if (!original) return;
@@ -28,28 +33,55 @@ function CountBasisField({ form, original }: MeasureFieldsProps): ReactNode {
   }
 
   const staysDistinct = original?.hasEntries && original.countsDistinct;
-  const options = listBases(measure)
-    .filter((countBasis) => !staysDistinct || canCountDistinct({ ...measure, countBasis }))
-    .map((value) => ({ value, label: t(`goals.basis.${value}.name`) }));
-  if (options.length === 1) return null;
+  const bases = listBases(measure).filter(
+    (countBasis) => !staysDistinct || canCountDistinct({ ...measure, countBasis }),
+  );
+  if (bases.length === 1) return null;
 
   const label = t("goals.basis.label");
   return (
-    <Field label={label} hint={t(`goals.basis.${measure.countBasis}.hint`)}>
-      <ChipGroup label={label} options={options} value={measure.countBasis} onChange={changeBasis} />
-    </Field>
+    <FoldedFields
+      isOpen={showsAllOptions || measure.measureType === "count" || measure.countBasis !== "session"}
+    >
+      <PickerTile
+        label={label}
+        hint={t(`goals.basis.${measure.countBasis}.hint`)}
+        icon="calculator-outline"
+        valueText={t(`goals.basis.${measure.countBasis}.name`)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ModalSheet title={label} onClose={() => setIsOpen(false)}>
+          <Column role="radiogroup" aria-label={label} gap="xs">
+            {bases.map((basis) => (
+              <OptionRow
+                key={basis}
+                role="radio"
+                label={t(`goals.basis.${basis}.name`)}
+                hint={t(`goals.basis.${basis}.hint`)}
+                isChecked={basis === measure.countBasis}
+                onPress={() => changeBasis(basis)}
+              />
+            ))}
+          </Column>
+        </ModalSheet>
+      )}
+    </FoldedFields>
   );
 }
 
-export function DistinctItemsField({ form, original }: MeasureFieldsProps): ReactNode {
+function DistinctItemsField({ form, original, showsAllOptions }: MeasureFieldsProps): ReactNode {
+  const countsDistinct = useWatch({ control: form.control, name: "countsDistinct" });
   if (!canCountDistinct(useMeasureOptions(form)) || original?.hasEntries) return null;
   return (
-    <FormCheckbox
-      control={form.control}
-      name="countsDistinct"
-      label={t("goals.distinct.label")}
-      hint={t("goals.distinct.hint")}
-    />
+    <FoldedFields isOpen={showsAllOptions || Boolean(countsDistinct)}>
+      <FormCheckbox
+        control={form.control}
+        name="countsDistinct"
+        label={t("goals.distinct.label")}
+        hint={t("goals.distinct.hint")}
+      />
+    </FoldedFields>
   );
 }
 
@@ -75,6 +107,7 @@ export function CountingFields(props: MeasureFieldsProps): ReactNode {
         />
       )}
       <CountBasisField {...props} />
+      <DistinctItemsField {...props} />
     </>
   );
 }

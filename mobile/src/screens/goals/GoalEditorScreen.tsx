@@ -20,6 +20,7 @@ import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 import { ExamplePicker } from "./ExamplePicker";
+import { FoldedFields } from "./FoldedFields";
 import {
   buildDefaultValues,
   buildNextStageValues,
@@ -57,6 +58,7 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
   const [original] = useState(goal);
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
   const [newGoalId] = useState(() => preset?.id ?? crypto.generateUuid());
+  const [showsAllOptions, setShowsAllOptions] = useState(false);
 
   const areas = useCareAreas();
   const areaOptions = areas
@@ -98,7 +100,10 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
     else navigation.popTo("Goals", { childId, status: saved.status });
   }
 
-  const areaKey = useWatch({ control: form.control, name: "areaKey" });
+  const [areaKey, successRule, targetDate] = useWatch({
+    control: form.control,
+    name: ["areaKey", "successRule", "targetDate"],
+  });
   const clinicalTerm = areas.find((area) => area.key === areaKey)?.clinicalTerm;
   const isAreaFixed = goal && (goal.hasOthersRecords || !canChangeGoalArea(membership, goal));
 
@@ -137,10 +142,19 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
         multiline
       />
 
-      <MeasureFields form={form} original={original} />
+      <MeasureFields
+        form={form}
+        original={original}
+        showsAllOptions={showsAllOptions}
+        onShowAllOptions={() => setShowsAllOptions(true)}
+      />
       <LevelFields form={form} />
-      <SuccessRuleField form={form} />
-      <FormDate control={form.control} name="targetDate" label={t("goals.editor.targetDate")} />
+      <FoldedFields isOpen={showsAllOptions || Boolean(successRule)}>
+        <SuccessRuleField form={form} />
+      </FoldedFields>
+      <FoldedFields isOpen={showsAllOptions || Boolean(targetDate)}>
+        <FormDate control={form.control} name="targetDate" label={t("goals.editor.targetDate")} />
+      </FoldedFields>
     </Page>
   );
 }

@@ -1,11 +1,12 @@
 import { MEASURES, measureTypeSchema, type Goal, type MeasureType } from "@inchstones/core";
-import { useState, type ReactNode } from "react";
+import { union } from "es-toolkit";
+import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { ActionButton } from "../../components/ActionButton";
 import { FormChips, FormInput } from "../../components/form/FormFields";
 import { Column } from "../../components/Layout";
 import { t } from "../../i18n";
-import { CountingFields, DistinctItemsField } from "./CountingFields";
+import { CountingFields } from "./CountingFields";
 import { FoldedFields } from "./FoldedFields";
 import type { GoalForm } from "./goalForm";
 import { StepsField } from "./StepsField";
@@ -17,13 +18,21 @@ export interface MeasureFieldsProps {
   form: GoalForm;
   /** The goal that is being edited. */
   original: Goal | undefined;
+  /** Until this is true, an optional field shows only if it has a value. */
+  showsAllOptions: boolean;
+  onShowAllOptions(): void;
 }
 
-function MeasureTypeField({ form: { control }, original }: MeasureFieldsProps): ReactNode {
+function MeasureTypeField({
+  form: { control },
+  original,
+  showsAllOptions,
+  onShowAllOptions,
+}: MeasureFieldsProps): ReactNode {
   const measureType = useWatch({ control, name: "measureType" });
-  const [showsAll, setShowsAll] = useState(false);
-  if (!showsAll && !BASIC_MEASURE_TYPES.includes(measureType)) setShowsAll(true);
-  const measureTypes = showsAll ? measureTypeSchema.options : BASIC_MEASURE_TYPES;
+  const measureTypes = showsAllOptions
+    ? measureTypeSchema.options
+    : union(BASIC_MEASURE_TYPES, [measureType]);
   const isFixed = original?.hasEntries;
 
   return (
@@ -36,26 +45,23 @@ function MeasureTypeField({ form: { control }, original }: MeasureFieldsProps): 
         disabled={isFixed}
         hint={isFixed ? t("goals.editor.fixedMeasureHint") : t(`measures.type.${measureType}.hint`)}
       />
-      {!showsAll && !isFixed && (
+      {!showsAllOptions && (
         <ActionButton
-          label={t("goals.editor.moreMeasures")}
+          label={t("goals.editor.moreOptions")}
           icon="chevron-down"
-          variant="plain"
-          onPress={() => setShowsAll(true)}
+          variant="inline"
+          onPress={onShowAllOptions}
         />
       )}
     </Column>
   );
 }
 
-function LabelFields({ form: { control } }: { form: GoalForm }): ReactNode {
+function LabelFields({ form: { control }, showsAllOptions }: MeasureFieldsProps): ReactNode {
   const [measureType, ratingLabels = []] = useWatch({ control, name: ["measureType", "ratingLabels"] });
   const { needsLabels } = MEASURES[measureType];
   return (
-    <FoldedFields
-      label={t("goals.editor.addRatingLabels")}
-      hasValue={needsLabels || ratingLabels.some(Boolean)}
-    >
+    <FoldedFields isOpen={showsAllOptions || needsLabels || ratingLabels.some(Boolean)}>
       <Column gap="sm">
         {LABEL_INDEXES.map((index) => (
           <FormInput
@@ -75,29 +81,16 @@ function LabelFields({ form: { control } }: { form: GoalForm }): ReactNode {
   );
 }
 
-/** Allowed help and, for a count, different items, behind one button. */
-function OptionFields(props: MeasureFieldsProps): ReactNode {
-  const {
-    form: { control },
-    original,
-  } = props;
-  const [measureType, allowedHelp, countsDistinct] = useWatch({
-    control,
-    name: ["measureType", "allowedHelp", "countsDistinct"],
-  });
-  const { isShare, takesItems } = MEASURES[measureType];
-  const hintKey = isShare ? "goals.help.hint" : "goals.help.amountHint";
+function AllowedHelpField({ form: { control }, original, showsAllOptions }: MeasureFieldsProps): ReactNode {
+  const [measureType, allowedHelp] = useWatch({ control, name: ["measureType", "allowedHelp"] });
+  const hintKey = MEASURES[measureType].isShare ? "goals.help.hint" : "goals.help.amountHint";
   if (original?.hasEntries && !original.allowedHelp) return null;
   return (
-    <FoldedFields
-      label={t(takesItems ? "goals.editor.countOptions" : "goals.help.add")}
-      hasValue={Boolean(allowedHelp || countsDistinct)}
-    >
-      <DistinctItemsField {...props} />
+    <FoldedFields isOpen={showsAllOptions || Boolean(allowedHelp)}>
       <FormInput
         control={control}
         name="allowedHelp"
-        label={t("fields.allowedHelp")}
+        label={t("goals.help.label")}
         placeholder={t("goals.help.placeholder")}
         hint={t(original?.hasEntries ? "goals.help.fixedHint" : hintKey)}
         autoCapitalize="none"
@@ -123,9 +116,9 @@ export function MeasureFields(props: MeasureFieldsProps): ReactNode {
         />
       )}
       <CountingFields {...props} />
-      {measure.takesLabels && <LabelFields form={form} />}
+      {measure.takesLabels && <LabelFields {...props} />}
       {measure.takesSteps && <StepsField form={form} isFixed={original?.hasEntries ?? false} />}
-      {measure.takesHelp && <OptionFields {...props} />}
+      {measure.takesHelp && <AllowedHelpField {...props} />}
     </>
   );
 }

@@ -23,7 +23,8 @@ export function SuccessRuleField({ form }: { form: GoalForm }): ReactNode {
     setIsOpen(true);
   }
 
-  if (!rule) return <ActionButton label={t("goals.rule.add")} icon="add" variant="plain" onPress={addRule} />;
+  if (!rule)
+    return <ActionButton label={t("goals.rule.add")} icon="add" variant="inline" onPress={addRule} />;
   return (
     <>
       <PickerTile

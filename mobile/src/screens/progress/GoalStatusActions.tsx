@@ -1,9 +1,10 @@
 import type { Goal, GoalStatus, TrackedGoal } from "@inchstones/core";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import type { ActionButtonProps } from "../../components/ActionButton";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
-import { Column } from "../../components/Layout";
+import { Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { useSaveGoal } from "../../features/goals/useSaveGoal";
 import { GOAL_STATUS_STYLES } from "../../features/progress/goalSummary";
@@ -14,6 +15,7 @@ import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
+import { SPACE } from "../../theme";
 
 interface StatusButtonProps {
   goal: Goal;
@@ -21,7 +23,7 @@ interface StatusButtonProps {
   variant?: ActionButtonProps["variant"];
 }
 
-function StatusButton({ goal, status, variant = "tinted" }: StatusButtonProps): ReactNode {
+function StatusButton({ goal, status, variant = "inline" }: StatusButtonProps): ReactNode {
   const requestConfirmation = useConfirm();
   const saveGoal = useSaveGoal(goal.childId);
   const archiveConfirmation = {
@@ -35,9 +37,10 @@ function StatusButton({ goal, status, variant = "tinted" }: StatusButtonProps): 
   });
   return (
     <SubmitButton
-      {...GOAL_STATUS_STYLES[status]}
+      icon={GOAL_STATUS_STYLES[status].icon}
       label={t(`progress.actions.${status}`)}
       variant={variant}
+      tone={variant === "solid" ? "success" : "accent"}
       submission={submission}
     />
   );
@@ -62,7 +65,7 @@ function DeleteButton({ goal }: { goal: Goal }): ReactNode {
     <SubmitButton
       label={t("progress.actions.delete")}
       icon="trash-outline"
-      variant="tinted"
+      variant="inline"
       tone="danger"
       submission={submission}
     />
@@ -104,11 +107,13 @@ export function GoalStatusActions({
   hasUnsentEntries,
 }: GoalStatusActionsProps): ReactNode {
   return (
-    <Column gap="sm">
+    <Row wrap gap="none" style={styles.actions}>
       {goal.status === "active" && !isSuggestionShown && <StatusButton goal={goal} status="achieved" />}
       {goal.status !== "active" && <StatusButton goal={goal} status="active" />}
       {goal.status !== "archived" && <StatusButton goal={goal} status="archived" />}
       {!goal.hasEntries && !goal.hasOthersRecords && !hasUnsentEntries && <DeleteButton goal={goal} />}
-    </Column>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ actions: { columnGap: SPACE.xl } });

@@ -18,7 +18,7 @@ const MAX_COLUMN_COUNT = 7;
 
 const MARKS = {
   independent: { icon: "checkmark", tone: "success" },
-  prompted: { icon: "hand-left-outline", tone: "warning" },
+  prompted: { icon: "hand-left-outline", tone: "blue" },
   missed: { icon: "close", tone: "neutral" },
 } as const;
 
@@ -33,19 +33,18 @@ function StepCell({ result }: { result: StepResult }): ReactNode {
   );
 }
 
-function StepRow({
-  step,
-  index,
-  entries,
-}: {
+interface StepRowProps {
   step: string;
   index: number;
   entries: DatedEntry[];
-}): ReactNode {
+  isStuck: boolean;
+}
+
+function StepRow({ step, index, entries, isStuck }: StepRowProps): ReactNode {
   const { timeZone } = useCurrentChild();
   const results = entries.map(({ stepResults }) => stepResults?.[index] ?? null);
   const title = t("goals.steps.numbered", { number: index + 1, step });
-  const stuckText = isStepStuck(results) ? t("goals.steps.stuck") : "";
+  const stuckText = isStuck ? t("goals.steps.stuck") : "";
   const spokenResults = entries.map(({ startedAt }, column) =>
     t("common.labeledValue", {
       label: formatDate(startedAt, timeZone),
@@ -83,9 +82,8 @@ function StepRow({
 export function StepGrid({ goal }: { goal: Goal }): ReactNode {
   const { timeZone } = useCurrentChild();
   const columnCount = Math.floor(MAX_COLUMN_COUNT / Math.max(1, useWindowDimensions().fontScale));
-  const entries = useRecentEntries(goal)
-    .filter(({ stepResults }) => stepResults)
-    .slice(-columnCount);
+  const recentEntries = useRecentEntries(goal).filter(({ stepResults }) => stepResults);
+  const entries = recentEntries.slice(-columnCount);
   const dates = entries.map(({ startedAt }) => DateTime.fromISO(startedAt, { zone: timeZone }));
 
   return (
@@ -107,7 +105,13 @@ export function StepGrid({ goal }: { goal: Goal }): ReactNode {
           </Row>
         )}
         {goal.steps.map((step, index) => (
-          <StepRow key={index} step={step} index={index} entries={entries} />
+          <StepRow
+            key={index}
+            step={step}
+            index={index}
+            entries={entries}
+            isStuck={isStepStuck(recentEntries.map(({ stepResults }) => stepResults?.[index] ?? null))}
+          />
         ))}
         {entries.length > 0 && (
           <Row aria-hidden wrap gap="xs">
