@@ -251,6 +251,18 @@ describeWithEachStore("measures", (server) => {
     });
   });
 
+  test.each([
+    [{ ...COUNT, countBasis: "week" }, "per week"],
+    [{ ...COUNT, countsDistinct: true }, "count of different items"],
+    [{ measureType: "duration", episodeSummary: "longest" }, "longest time in the session"],
+  ])("the spreadsheet describes an entry for %j as %j", async (fields, expected) => {
+    const session = await logGoalValue(owner, await addGoal(fields), 3, getInstantDaysAgo(1));
+
+    const { text } = await owner.get(`/children/${child.id}/export.csv`).expect(200);
+
+    expect(text.split("\n").find((line) => line.includes(session.id))).toContain(expected);
+  });
+
   test("a new basis needs the baseline and the target", async () => {
     const goal = await addGoal(COUNT);
 

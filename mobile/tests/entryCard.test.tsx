@@ -28,7 +28,7 @@ function StatefulCard({ goal }) {
   );
 }
 
-async function renderCard(measureType: string) {
+async function renderCard(measureType: string, overrides = {}) {
   const device = { announceMessage: jest.fn(), playTapFeedback: jest.fn() };
   const goal = {
     id: "goal",
@@ -38,7 +38,10 @@ async function renderCard(measureType: string) {
     unit: "blocks",
     ratingLabels: [],
     allowedHelp: "",
+    countBasis: "session",
+    episodeSummary: "total",
     steps: ["Pick one up"],
+    ...overrides,
   };
   render(
     <DeviceContext value={device}>
@@ -101,3 +104,19 @@ test.each(["No tries yet", "Tap once for each try"])(
     expect([adjustsFontSizeToFit, numberOfLines]).toEqual([undefined, 1]);
   },
 );
+
+test("a count of different items counts each typed name once", async () => {
+  const { getAnnouncements } = await renderCard("count", { countsDistinct: true });
+
+  await act(async () => fireEvent.changeText(screen.getByLabelText(/^Which ones/), "red, blue, Red"));
+
+  expect(getAnnouncements()).toEqual(["2 blocks"]);
+});
+
+test("a percent that should fall tallies what happened", async () => {
+  const { getAnnouncements } = await renderCard("percent", { baseline: 60, target: 20 });
+
+  for (const text of ["Didn't happen", "Happened"]) await pressText(text);
+
+  expect(getAnnouncements()).toEqual(["0 of 1, 0%", "1 of 2, 50%"]);
+});

@@ -1,8 +1,35 @@
-import { parseScale } from "../../mobile/src/screens/goals/goalForm";
+import { countBasisSchema, episodeSummarySchema, measureTypeSchema } from "@inchstones/core";
+import { listExampleGoals } from "../../mobile/src/screens/goals/exampleGoals";
+import { buildDefaultValues, goalFormSchema, parseScale } from "../../mobile/src/screens/goals/goalForm";
 
 test("a target outside its measure's range gives no scale to describe", () => {
   const values = { measureType: "percent", baseline: "20" } as const;
 
   expect(parseScale({ ...values, target: "100" })).toMatchObject({ baseline: 20, target: 100 });
   expect(parseScale({ ...values, target: "180" })).toBeNull();
+});
+
+const LEVELS = { baseline: "1", target: "2" };
+
+test("every example saves once it has a baseline and a target", () => {
+  for (const example of listExampleGoals())
+    expect(goalFormSchema.safeParse({ ...example, ...LEVELS }).error).toBeUndefined();
+});
+
+test.each(measureTypeSchema.options)("no option that a %s goal hides stops it from saving", (measureType) => {
+  const values = {
+    ...buildDefaultValues(undefined, "motor"),
+    ...LEVELS,
+    measureType,
+    title: "Stack five blocks",
+    ratingLabels: ["a", "b", "c", "d", "e"],
+    allowedHelp: "cues",
+    countsDistinct: true,
+    steps: ["Pick one up"],
+    successRule: { sessions: 3, minTrials: 10 },
+  };
+  for (const countBasis of countBasisSchema.options) {
+    for (const episodeSummary of episodeSummarySchema.options)
+      expect(goalFormSchema.safeParse({ ...values, countBasis, episodeSummary }).error).toBeUndefined();
+  }
 });

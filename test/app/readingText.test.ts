@@ -84,3 +84,12 @@ test.each([
     expected,
   );
 });
+
+test.each([
+  [2472, 672, "From about 41 min to 11 min a day since August"],
+  [20, 672, "From about 20 s to 11 min a day since August"],
+])("a duration from %i to %i seconds reads %j", (startValue, currentValue, expected) => {
+  const goal = buildGoal({ measureType: "duration", countBasis: "day" });
+  const text = describeReading(goal, buildReading({ startValue, currentValue }), "UTC");
+  expect(text.replaceAll("\u00a0", " ")).toBe(expected);
+});

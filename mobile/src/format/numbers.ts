@@ -88,5 +88,5 @@ export function formatEntryValue({ measureType, unit }: Measure, value: number):
 export function formatLeadingValue(measure: Measure, value: number): string {
   const { format } = MEASURES[measure.measureType];
   const sharesUnit = format === "out-of-max" || format === "with-unit";
-  return sharesUnit ? formatBareValue(measure, value) : formatGoalValue(measure, value);
+  return sharesUnit ? formatBareValue(measure, value) : formatEntryValue(measure, value);
 }

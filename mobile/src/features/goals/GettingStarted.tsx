@@ -7,6 +7,7 @@ import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useLastSessionAt } from "../../hooks/useLastSessionAt";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
+import { GoalAccessRequest } from "../accessRequests/GoalAccessRequest";
 
 /** Leads a new circle to its first goal and its first session. */
 export function GettingStarted({ goals }: { goals: Goal[] }): ReactNode {
@@ -17,7 +18,8 @@ export function GettingStarted({ goals }: { goals: Goal[] }): ReactNode {
   const canManageGoals = usePermission("manageGoals");
   const unknownGoals = useUnknownGoals(childId);
 
-  if (!canManageGoals || unknownGoals.length > 0) return null;
+  if (unknownGoals.length > 0) return null;
+  if (!canManageGoals) return goals.length === 0 && <GoalAccessRequest />;
   if (goals.length === 0) {
     return (
       <Notice

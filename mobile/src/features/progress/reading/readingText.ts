@@ -7,6 +7,8 @@ import { t } from "../../../i18n";
 /** Rounding to whole numbers would distort a smaller change. */
 const MIN_CHANGE_FOR_ROUNDING = 3;
 
+const SECONDS_PER_MINUTE = 60;
+
 const SURE_VERDICTS = {
   better: { trend: "improving", tone: "success", icon: "trending-up", message: "home.reading.betterOverall" },
   worse: { trend: "declining", tone: "warning", icon: "trending-down", message: "home.reading.worseOverall" },
@@ -62,6 +64,14 @@ function describeTotal(goal: Goal): string {
   return t("home.reading.total", { current, target: formatEntryValue(goal, goal.target) });
 }
 
+/** Rounds one end of `change` to whole minutes or to a whole number, unless that would distort it. */
+function roundTypicalValue({ measureType }: Goal, value: number, change: number): number {
+  const isInMinutes =
+    measureType === "duration" && Math.min(value, change) >= MIN_CHANGE_FOR_ROUNDING * SECONDS_PER_MINUTE;
+  if (isInMinutes) return Math.round(value / SECONDS_PER_MINUTE) * SECONDS_PER_MINUTE;
+  return change >= MIN_CHANGE_FOR_ROUNDING ? Math.round(value) : value;
+}
+
 /** For a goal without a result. A goal per week has none until its first week ends. */
 export function describeMissingResult(goal: Goal): string {
   if (goal.openWeek) return t("progress.week.first", { value: formatEntryValue(goal, goal.openWeek.value) });
@@ -80,10 +90,10 @@ export function describeReading(goal: Goal, overall: OverallReading, timeZone: s
 
   const month = formatPastMonth(since, timeZone);
   if (verdict in SURE_VERDICTS && startValue !== currentValue) {
-    const isRounded = Math.abs(currentValue - startValue) >= MIN_CHANGE_FOR_ROUNDING;
+    const change = Math.abs(currentValue - startValue);
     return t("home.reading.change", {
-      start: formatLeadingValue(goal, isRounded ? Math.round(startValue) : startValue),
-      current: formatGoalValue(goal, isRounded ? Math.round(currentValue) : currentValue),
+      start: formatLeadingValue(goal, roundTypicalValue(goal, startValue, change)),
+      current: formatGoalValue(goal, roundTypicalValue(goal, currentValue, change)),
       month,
     });
   }
