@@ -208,6 +208,14 @@ describeWithEachStore("measures", (server) => {
     expect(await readProgress(goal)).toMatchObject({ suggestAchieved: false, success: { met: false } });
   });
 
+  test("the current week ends a run once it has passed the limit", async () => {
+    const goal = await addGoal({ ...COUNT, countBasis: "week", successRule: { sessions: 1 } });
+    await logGoalValue(owner, goal, 0, getInstantDaysAgo(7));
+    await logGoalValue(owner, goal, 3, new Date().toISOString());
+
+    expect((await readProgress(goal)).success).toEqual({ met: false, sessionsAtTarget: 0 });
+  });
+
   describe("a running total of different items", () => {
     const fields = {
       measureType: "count",

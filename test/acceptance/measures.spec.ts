@@ -104,11 +104,15 @@ test("in Spanish on a small phone, the grid shows the stuck step, and a duration
   await pressButton(page, "Marcar como logrado");
   await pressButton(page, "Añadir la próxima etapa");
   await getInput(page, "Título").fill("Se lava sin prisa");
+  await pressButton(page, "Más medidas y opciones");
   await chooseOption(page, "Duración");
+  await pressButton(page, /^Se cuenta/);
+  await expectAccessible(page, "goal-basis-es");
+  await chooseOption(page, /^Por día/);
   await getInput(page, "Punto de partida, segundos").fill("20");
   await getInput(page, "Meta, minutos").fill("1,5");
   await expectAccessible(page, "goal-editor-duration-es");
   await pressButton(page, "Guardar objetivo");
 
-  await expect(getButton(page, /Se lava sin prisa.*20 s.*1 min 30 s/)).toBeVisible();
+  await expect(getButton(page, /Se lava sin prisa.*20 s.*1 min 30 s al día/)).toBeVisible();
 });

@@ -1,9 +1,7 @@
 import { sumBy } from "es-toolkit";
-import type { ProgressPoint } from "../../validators/progress";
-import { readPoint } from "./chartPoints";
 import { getWeekNumber, listResults, type Calendar, type Result } from "./countBasis";
 import type { StoredEntries } from "./entryData";
-import { createEntrySeries, listSeriesEntries, type EntrySeries } from "./entrySeries";
+import { listSeriesEntries, type EntrySeries } from "./entrySeries";
 import type { MeasuredGoal } from "./goalProgress";
 import { MAX_SAMPLE_ENTRIES } from "./sample";
 import type { TrendDependencies } from "./trend";
@@ -45,28 +43,18 @@ export function listPeriodResults(
 export function listLatestResults(
   goal: MeasuredGoal,
   { latestSeries, latestTotal, weekBounds }: StoredEntries,
-  { getDayNumber }: TrendDependencies,
-): { results: Result[]; openWeek?: ProgressPoint } {
+  { getDayNumber, today }: TrendDependencies,
+): Result[] {
   const calendar = { getDayNumber, weekStartDay: weekBounds?.weekStartDay };
   const results = convertSeries(goal, latestSeries, latestTotal, calendar);
-  const isSummed = goal.countBasis === "day" || goal.countBasis === "week";
+  if (goal.countBasis !== "day" && goal.countBasis !== "week") return results;
+
   // The first sum may lack entries that are older than `latestSeries`.
-  if (isSummed && latestSeries.entryCount === MAX_SAMPLE_ENTRIES && results.length > 1) results.shift();
+  if (latestSeries.entryCount === MAX_SAMPLE_ENTRIES && results.length > 1) results.shift();
 
-  const last = results.at(-1);
-  if (!weekBounds || !last) return { results };
-  if (getWeekNumber(last.time, calendar) < getWeekNumber(weekBounds.latestBefore.getTime(), calendar))
-    return { results };
-  return { results: results.slice(0, -1), openWeek: readPoint(createEntrySeries([last]), 0) };
-}
-
-export function markOpenDay(
-  { countBasis }: MeasuredGoal,
-  points: ProgressPoint[],
-  { getDayNumber, today }: TrendDependencies,
-): ProgressPoint[] {
-  if (countBasis !== "day") return points;
-  return points.map((point) =>
-    getDayNumber(Date.parse(point.startedAt)) >= today ? { ...point, isOpen: true } : point,
-  );
+  const isOpen = ({ time }: Result): boolean =>
+    weekBounds
+      ? getWeekNumber(time, calendar) >= getWeekNumber(weekBounds.latestBefore.getTime(), calendar)
+      : getDayNumber(time) >= today;
+  return results.map((result) => ({ ...result, isOpen: isOpen(result) }));
 }

@@ -11,6 +11,8 @@ const EPOCH_WEEKDAY = 4;
 /** A value in its goal's basis, with the entries of its session, day or week. */
 export interface Result extends SeriesEntry {
   entries: SeriesEntry[];
+  /** True for the sum of a day or week that has not ended. */
+  isOpen?: boolean;
 }
 
 export interface Calendar {

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 import type { ProgressPoint } from "../../validators/progress";
-import { listLatestResults, listPeriodResults, markOpenDay, type WeekBounds } from "./basisConversion";
+import { listLatestResults, listPeriodResults, type WeekBounds } from "./basisConversion";
 import { readPoint } from "./chartPoints";
 import { createEntrySeries, type EntrySeries } from "./entrySeries";
 import { RECENT_ENTRY_COUNT, type GoalEntryData, type MeasuredGoal } from "./goalProgress";
@@ -37,16 +37,22 @@ export function buildEntryData(
 ): GoalEntryData {
   const { countBasis, successRule } = goal;
   const isPerSession = countBasis === "session";
-  const latest =
-    isPerSession && !successRule ? { results: [] } : listLatestResults(goal, stored, dependencies);
-  const latestSeries = isPerSession ? stored.latestSeries : createEntrySeries(latest.results);
+  const results = isPerSession && !successRule ? [] : listLatestResults(goal, stored, dependencies);
+  const openResult = results.findLast(({ isOpen }) => isOpen);
+  // Today's sum is a point, but a part of a week would read as a sudden change.
+  const openWeek = countBasis === "week" ? openResult : undefined;
+  const latestSeries = isPerSession
+    ? stored.latestSeries
+    : createEntrySeries(results.filter((result) => result !== openWeek));
   return {
     series: isPerSession ? stored.series : createEntrySeries(listPeriodResults(goal, stored, dependencies)),
     overallSeries: selectOverallEntries(latestSeries, dependencies),
-    recentPoints: markOpenDay(goal, listRecentPoints(latestSeries), dependencies),
-    success: successRule && evaluateSuccessRule(goal, successRule, latest.results, dependencies),
+    recentPoints: listRecentPoints(latestSeries).map((point) =>
+      point.sessionId === openResult?.sessionId ? { ...point, isOpen: true } : point,
+    ),
+    success: successRule && evaluateSuccessRule(goal, successRule, results, dependencies),
     firstEntryAt: stored.firstEntryAt,
-    openWeek: latest.openWeek,
+    openWeek: openWeek && readPoint(createEntrySeries([openWeek]), 0),
     countedItems: stored.countedItems,
   };
 }

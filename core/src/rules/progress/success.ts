@@ -28,21 +28,19 @@ function countDistinct<Value>(values: Value[], unknownValue: Value): number {
 
 /**
  * Applies `rule` to `results`, oldest first. A result at target with too few tries, or an unknown number,
- * neither counts nor ends a run. A result short of the target always ends it. Today's sum counts only once
+ * neither counts nor ends a run. A result short of the target always ends it. An open sum counts only once
  * later entries cannot change whether it is at target.
  */
 export function evaluateSuccessRule(
   goal: GoalRange,
   rule: SuccessRule,
   results: Result[],
-  { getDayNumber, today }: TrendDependencies,
+  { getDayNumber }: TrendDependencies,
 ): Success {
   const { sessions, outOf = sessions, minTrials = 0, people = 1, places = 1, days = 1, weeks = 1 } = rule;
   const isAtTarget = ({ value }: Result): boolean => calculatePercentOfTarget(goal, value) === 100;
   const isUndecided = (result: Result): boolean =>
-    goal.countBasis === "day" &&
-    getDayNumber(result.time) >= today &&
-    isAtTarget(result) === isLowerBetter(goal);
+    result.isOpen === true && isAtTarget(result) === isLowerBetter(goal);
   const eligible = results.filter(
     (result) => !isUndecided(result) && (result.sampleSize >= minTrials || !isAtTarget(result)),
   );

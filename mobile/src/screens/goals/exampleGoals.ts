@@ -32,11 +32,12 @@ const EXAMPLES = [
   { name: "spoon", areaKey: "daily-living", measureType: "count", unit: "examples.goals.spoon.unit" },
   { name: "askingForBreak", areaKey: "behavioural", measureType: "percent" },
   { name: "transitions", areaKey: "behavioural", measureType: "rating", scale: "comfort" },
+  { name: "overwhelm", areaKey: "behavioural", measureType: "count", unit: "examples.goals.overwhelm.unit" },
   {
-    name: "overwhelm",
+    name: "runningOff",
     areaKey: "behavioural",
     measureType: "count",
-    unit: "examples.goals.overwhelm.unit",
+    unit: "examples.goals.runningOff.unit",
     countBasis: "week",
   },
   {

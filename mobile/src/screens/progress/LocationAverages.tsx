@@ -41,8 +41,9 @@ function LocationColumn({ goal, average }: { goal: Goal; average: LocationAverag
   );
 }
 
+/** Shown once there are two places to compare. */
 export function LocationAverages({ goal, progress }: TrackedGoal): ReactNode {
-  if (progress.locationAverages.every(({ entryCount }) => entryCount === 0)) return null;
+  if (progress.locationAverages.filter(({ entryCount }) => entryCount > 0).length < 2) return null;
   return (
     <Section title={t("progress.places.title")} description={t("progress.places.description")}>
       <Panel>
