@@ -17,7 +17,7 @@ import { InviteScreen } from "../screens/circle/InviteScreen";
 import { LinkOrgScreen } from "../screens/circle/LinkOrgScreen";
 import { MemberScreen } from "../screens/circle/MemberScreen";
 import { DocumentEditorScreen } from "../screens/documents/DocumentEditorScreen";
-import { DocumentsScreen } from "../screens/documents/DocumentsScreen";
+import { DocumentListScreen } from "../screens/documents/DocumentListScreen";
 import { GoalEditorScreen } from "../screens/goals/GoalEditorScreen";
 import { GoalsScreen } from "../screens/goals/GoalsScreen";
 import { ChildHomeScreen } from "../screens/home/ChildHomeScreen";
@@ -119,7 +119,7 @@ export function ChildrenStack({
       <Stack.Screen name="AllowanceEditor" component={AllowanceEditorScreen} />
       <Stack.Screen name="Week" component={WeekScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
-      <Stack.Screen name="Documents" component={DocumentsScreen} />
+      <Stack.Screen name="Documents" component={DocumentListScreen} />
       <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
       <Stack.Screen name="Reviews" component={ReviewsScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />

@@ -10,7 +10,7 @@ import type { ScreenProps } from "../../navigation/routes";
 import { DocumentCard, UnsentDocumentCard } from "./DocumentCard";
 import { useDocuments } from "./useDocuments";
 
-export function DocumentsScreen({ navigation, route }: ScreenProps<"Documents">): ReactNode {
+export function DocumentListScreen({ navigation, route }: ScreenProps<"Documents">): ReactNode {
   const { childId } = route.params;
   const { documents, query } = useDocuments();
   const refreshData = useRefresh(childId);
