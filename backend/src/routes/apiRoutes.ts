@@ -3,6 +3,7 @@ import {
   endpoints,
   idField,
   LIMITS,
+  MINUTE_MS,
   type Endpoint,
   type EndpointName,
   type Language,
@@ -22,6 +23,9 @@ import { authenticateToken } from "../services/tokenService";
 import { createDownloadLimiter, EXPORT_LIMITS, FILE_LIMITS, streamDownload } from "./downloads";
 import { listRequestedChildIds } from "./requestedChildren";
 import { createUploadQueue, runWithUpload } from "./uploads";
+
+/** A queued upload is not read, so it can be silent for longer than the server's inactivity timeout. */
+const UPLOAD_QUEUE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Everything in a request but its body. */
 interface RequestHead {
@@ -99,6 +103,7 @@ export function createApiRoutes(serverContext: ServiceContext): Router {
         const context = bindLanguage(serverContext, getRequestLanguage(request));
         const head = await parseRequestHead(context, endpoint, request);
         const { userId } = authorize(context, head.caller!, head.params.id!, upload.permission);
+        request.socket.setTimeout(UPLOAD_QUEUE_TIMEOUT_MS);
         await queueUpload(userId, () =>
           runWithUpload(upload, request, response, async (rawBody) => {
             const result = await handleRequest(context, {
