@@ -1,5 +1,5 @@
 import { hasPermission, practiceFieldsSchema, type Practice, type PracticeFields } from "@inchstones/core";
-import { pick } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { FormInput } from "../../components/form/FormFields";
@@ -55,13 +55,14 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
   }
 
   async function savePractice(values: PracticeFields): Promise<void> {
-    if (practice)
+    if (!practice) await addPractice(values);
+    // An edit that only adds photos needs no connection.
+    else if (!isEqual(original, values))
       await saveChanges({
         original,
         values,
         sendChanges: (body) => updatePractice.mutateAsync({ params: { id }, body }),
       });
-    else await addPractice(values);
     await newPhotos.savePhotos();
     disableGuard();
     navigation.goBack();
