@@ -50,6 +50,7 @@ test("a parent who was away for three days sees all that is new from one tap", a
   await getTab(page, "Today, 4 unread").click();
 
   for (const text of [
+    "4 unread",
     "Please reply today",
     "marked a goal as achieved",
     "Practised at the table",

@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { DateTime } from "luxon";
 import type { ReactNode } from "react";
 import { Grid } from "../../components/Grid";
@@ -6,9 +7,10 @@ import { Page } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusMessage } from "../../components/StatusMessage";
+import { formatUnreadCount } from "../../components/UnreadBadge";
 import { PracticeCard } from "../../features/practices/PracticeCard";
 import { TodayVisits } from "../../features/schedule/TodayVisits";
-import { useActivity } from "../../hooks/useActivity";
+import { useActivity, useUnreadCounts } from "../../hooks/useActivity";
 import { useChildren } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useRevisionPolling } from "../../hooks/useRevisionPolling";
@@ -19,6 +21,13 @@ import { getChildLabel } from "./childLabel";
 import { NewsSections } from "./NewsSections";
 import { useDuePractices } from "./useDuePractices";
 
+/** Says how much is unread, because visits and practices can push the news below the first screen. */
+function formatCaption(now: Date, unreadCount: number): string {
+  const date = DateTime.fromJSDate(now).toLocaleString({ weekday: "long", day: "numeric", month: "long" });
+  if (unreadCount === 0) return date;
+  return `${date} · ${t("activity.unreadCount", { unread: formatUnreadCount(unreadCount) })}`;
+}
+
 export function TodayScreen({ navigation }: ScreenProps<"Today">): ReactNode {
   const childrenQuery = useChildren();
   const activityQuery = useActivity();
@@ -26,6 +35,8 @@ export function TodayScreen({ navigation }: ScreenProps<"Today">): ReactNode {
   useRevisionPolling(null);
   const now = useTickingTime();
   const childList = childrenQuery.data?.children ?? [];
+  const getUnreadCounts = useUnreadCounts();
+  const unreadCount = sumBy(childList, (child) => getUnreadCounts(child).unreadCount);
   const activity = childrenQuery.data && activityQuery.data;
   const duePractices = useDuePractices(childList, activity?.practices);
   const hasPlans = useHasVisits() || duePractices.length > 0;
@@ -50,7 +61,7 @@ export function TodayScreen({ navigation }: ScreenProps<"Today">): ReactNode {
     <Page
       hasColumns={hasPlans}
       title={t("navigation.today")}
-      caption={DateTime.fromJSDate(now).toLocaleString({ weekday: "long", day: "numeric", month: "long" })}
+      caption={formatCaption(now, unreadCount)}
       titleAction={
         <IconButton
           label={t("reminders.title")}
