@@ -5,6 +5,7 @@ import {
   buildEntry,
   buildSession,
   createFamily,
+  createGoal,
   logSession,
   readSuccessBody,
   syncSession,
@@ -170,6 +171,38 @@ describeWithEachStore("a saved review", (server) => {
       await owner.patch(`/goals/${goal.id}`, { target: 99, title: "Renamed" }).expect(200);
 
       expect(await readReview(owner, review.id)).toEqual(issued);
+    });
+
+    test("gives defaults to the goal fields that a snapshot of 1.1.0 lacks", async () => {
+      const issued = await issueReview(owner, review.id);
+      const model = server.context.store.getModel("reviewSnapshots");
+      const snapshot = structuredClone(await model.findRecord(review.id));
+      delete snapshot.figures.goals[0].goal.episodeSummary;
+      await model.saveRecord(snapshot);
+
+      expect(await readReview(owner, review.id)).toEqual(issued);
+    });
+
+    test("keeps its figures when a goal's basis changes", async () => {
+      const countGoal = await createGoal(owner, child.id, { measureType: "count", baseline: 2, target: 20 });
+      await logSession(owner, child.id, { entries: [buildEntry(countGoal.id, 6)] });
+      const issued = await issueReview(owner, review.id);
+
+      await owner
+        .patch(`/goals/${countGoal.id}`, { countBasis: "hour", baseline: 4, target: 40 })
+        .expect(200);
+
+      expect(await readReview(owner, review.id)).toEqual(issued);
+    });
+
+    test("can be withdrawn only by the present owner", async () => {
+      const parent = await addMember(server, owner, child.id, { role: "parent", access: "full" });
+      await issueReview(owner, review.id);
+
+      await owner.post(`/children/${child.id}/owner`, { membershipId: parent.membershipId }).expect(204);
+
+      await owner.delete(`/reviews/${review.id}`).expect(403);
+      await parent.delete(`/reviews/${review.id}`).expect(204);
     });
 
     test("refuses a changed comment, but accepts the retry of a saved one", async () => {

@@ -1,6 +1,7 @@
 import {
   canSeeAllReviewAreas,
   canSeeReview,
+  goalSchema,
   isAreaInScope,
   isParent,
   isScoped,
@@ -101,7 +102,10 @@ async function applyCurrentAreas(
   const currentGoals = await store.progress.listMeasuredGoals(childId);
   return goals.flatMap(({ goal, progress }) => {
     const areaKey = currentGoals.find(({ id }) => id === goal.id)?.areaKey;
-    return areaKey ? { goal: { ...goal, areaKey }, progress: { ...progress, areaKey } } : [];
+    // Parsing gives a default to each field that an older snapshot lacks.
+    return areaKey
+      ? { goal: { ...goalSchema.parse(goal), areaKey }, progress: { ...progress, areaKey } }
+      : [];
   });
 }
 

@@ -1,5 +1,5 @@
 import { REVIEW_LIMITS, type TrackedGoal } from "@inchstones/core";
-import { groupBy, uniq } from "es-toolkit";
+import { uniq } from "es-toolkit";
 import type { ReviewRecord, ReviewSources } from "../models/tables/reviews";
 import type { ServiceContext } from "./context";
 import { getReviewBounds } from "./reviewFigures";
@@ -22,16 +22,23 @@ export async function loadReviewSources(
   const bounds = getReviewBounds(review, timeZone);
   // A running total also holds everything from before the period.
   const goalRanges = goals.map(({ goal }) => ({ goalId: goal.id, isTotal: goal.countBasis === "total" }));
-  const entrySelection = {
-    where: { voided: false, sessionVoided: false, startedAt: { lt: bounds.to } },
-    anyOf: goalRanges.map(({ goalId, isTotal }) =>
-      isTotal ? { goalId } : { goalId, startedAt: { gte: bounds.from } },
-    ),
-  };
+  const countedEntries = { voided: false, sessionVoided: false };
+  const entryFilters = goalRanges.map(({ goalId, isTotal }) => ({
+    goalId,
+    startedAt: isTotal ? { lt: bounds.to } : { gte: bounds.from, lt: bounds.to },
+  }));
   const entryModel = store.getModel("goalEntries");
-  if ((await entryModel.countRecords(entrySelection)) > REVIEW_LIMITS.entries)
+  if ((await entryModel.countRecords({ where: countedEntries, anyOf: entryFilters })) > REVIEW_LIMITS.entries)
     throw createReviewTooLargeError();
-  const entries = await entryModel.listRecords(entrySelection);
+  // One goal at a time, so that only ids stay in memory.
+  const sessionIdsByGoalId = new Map<string, string[]>();
+  for (const filter of entryFilters) {
+    const entries = await entryModel.listRecords({ where: { ...countedEntries, ...filter } });
+    sessionIdsByGoalId.set(
+      filter.goalId,
+      entries.map(({ sessionId }) => sessionId),
+    );
+  }
   const importedGoals = await store.getModel("importedGoals").listRecords({
     where: { childId, firstDate: { lte: review.to } },
     anyOf: goalRanges.map(({ goalId, isTotal }) =>
@@ -41,14 +48,14 @@ export async function loadReviewSources(
   // The hours of a review of all areas also count sessions without entries.
   const sessions = areaKeys.length === 0 ? await store.deliveries.listSessionTimes([childId], bounds) : [];
 
-  const entriesByGoalId = groupBy(entries, ({ goalId }) => goalId);
   const listSourceIds = ({ goal, progress }: TrackedGoal): string[] =>
     uniq([
-      ...[...(entriesByGoalId[goal.id] ?? []), ...progress.recentPoints].map(({ sessionId }) => sessionId),
+      ...sessionIdsByGoalId.get(goal.id)!,
+      ...progress.recentPoints.map(({ sessionId }) => sessionId),
       ...importedGoals.filter(({ goalId }) => goalId === goal.id).map(({ importId }) => importId),
     ]);
   return {
-    sessionIds: uniq([...sessions.map(({ id }) => id), ...entries.map(({ sessionId }) => sessionId)]),
+    sessionIds: uniq([...sessions.map(({ id }) => id), ...[...sessionIdsByGoalId.values()].flat()]),
     idsByGoalId: Object.fromEntries(goals.map((tracked) => [tracked.goal.id, listSourceIds(tracked)])),
   };
 }

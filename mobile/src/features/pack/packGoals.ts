@@ -3,7 +3,7 @@ import type { ChartData } from "../../components/charts/chartAxes";
 import { buildTrendTag } from "../../components/charts/trendTagList";
 import { describeChart } from "../../format/chartText";
 import { formatDate } from "../../format/dates";
-import { describeGoalTerms, describeSuccess } from "../../format/goalTerms";
+import { describeGoalTerms, describeSuccess, describeSuccessRule } from "../../format/goalTerms";
 import { formatGoalValue } from "../../format/numbers";
 import {
   describeGoalRange,
@@ -70,6 +70,16 @@ function listGoalNotes({ goal, progress, timeZone }: ChartData, periodStart: Dat
   return notes;
 }
 
+/** The success rule is labelled, because on its own it reads as a result. */
+function listWording(goal: Goal): string[] {
+  const { description, successRule } = goal;
+  return [
+    description,
+    ...describeGoalTerms({ ...goal, successRule: null }),
+    successRule ? t("review.goals.rule", { rule: describeSuccessRule(goal, successRule) }) : "",
+  ].filter(Boolean);
+}
+
 /** A period can hold entries of a weekly goal, but no whole week. */
 export function describeNoResults({ countBasis }: Goal): string {
   return t(countBasis === "week" ? "progress.week.none" : "review.goals.noEntries");
@@ -81,7 +91,7 @@ function buildPackGoal(item: GoalListItem, periodStart: Date): PackGoal {
   return {
     ...item,
     title: goal.title,
-    wording: [goal.description, ...describeGoalTerms(goal)].filter(Boolean),
+    wording: listWording(goal),
     concern: progress.overall.recentDrop ? t("review.goals.recentDrop") : undefined,
     headline: progress.entryCount > 0 ? headline : describeNoResults(goal),
     // An early reading has no tag, and a pack shows the period's trend nowhere else.

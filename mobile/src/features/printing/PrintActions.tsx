@@ -27,7 +27,6 @@ export function PrintActions({ fileSuffix, renderHtml }: PrintActionsProps): Rea
       <Row wrap>
         <ActionButton
           label={t("review.print")}
-          icon="print-outline"
           variant="tinted"
           isBusy={printing.isSubmitting}
           onPress={printing.submit}
@@ -35,7 +34,6 @@ export function PrintActions({ fileSuffix, renderHtml }: PrintActionsProps): Rea
         />
         <ActionButton
           label={t("review.sharePdf")}
-          icon="share-outline"
           isBusy={sharing.isSubmitting}
           onPress={sharing.submit}
           style={styles.button}

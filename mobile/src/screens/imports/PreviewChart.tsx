@@ -25,13 +25,14 @@ export const PreviewChart = memo(function PreviewChart({
     <View style={styles.chart}>
       <GoalChart
         data={{
-          goal,
+          goal: { ...goal, targetDate: null, history: [] },
           progress: {
             ...progress,
             points,
             entryCount: entries.length,
             trackedSince: points[0]!.startedAt,
             authorAverages: [],
+            changeMarks: [],
           },
           period: { from: null, to: entries.at(-1)!.date },
           timeZone: "UTC",
