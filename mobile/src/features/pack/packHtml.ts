@@ -40,7 +40,7 @@ const STYLESHEET = markup`
   .summary h2 { margin-top: 10pt; }
   .summary table { margin: 0; }
   .summary th, .summary td { padding: 2pt 0; }
-  .summary td { padding-left: 8pt; white-space: nowrap; }
+  .summary td { padding-left: 20pt; white-space: nowrap; }
   .summary th + th { width: 56pt; }
   .summary th .detail { float: right; padding-left: 8pt; }
   .wording, .paragraph p { white-space: pre-wrap; unicode-bidi: plaintext; }
