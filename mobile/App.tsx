@@ -1,12 +1,13 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
-import type { ComponentType, ReactNode } from "react";
+import { useEffect, type ComponentType, type ReactNode } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AccountProvider } from "./src/auth/AccountProvider";
 import { PendingLinkProvider } from "./src/auth/PendingLinkProvider";
 import { ErrorBoundary } from "./src/components/ErrorBoundary";
 import { PreferencesProvider } from "./src/components/preferences/PreferencesProvider";
 import { DeviceContext } from "./src/device/DeviceContext";
+import { clearSystemUiCalls } from "./src/device/systemUi";
 import type { Device } from "./src/device/types";
 import { createAppLock } from "./src/features/security/appLock";
 import { AppLockProvider } from "./src/features/security/AppLockProvider";
@@ -21,6 +22,8 @@ export function createApp(device: Device): ComponentType {
 
   return function App(): ReactNode {
     const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
+    // The root unmounts with its activity.
+    useEffect(() => clearSystemUiCalls, []);
     if (!areFontsLoaded && !fontError) return null;
 
     // The first native view hides the splash screen, so none is mounted above AccountProvider.

@@ -3,7 +3,7 @@ import { SECOND_MS } from "@inchstones/core";
 /** Android's print dialog appears just after its call has resolved. */
 const APPEARANCE_DELAY_MS = SECOND_MS;
 
-let openCount = 0;
+const openCalls = new Set<symbol>();
 let lastSettledAtMs = -Infinity;
 
 /**
@@ -11,15 +11,21 @@ let lastSettledAtMs = -Infinity;
  * app, which would trigger the app lock.
  */
 export async function runWithSystemUi<Result>(open: () => Promise<Result>): Promise<Result> {
-  openCount += 1;
+  const call = Symbol();
+  openCalls.add(call);
   try {
     return await open();
   } finally {
-    openCount -= 1;
+    openCalls.delete(call);
     lastSettledAtMs = performance.now();
   }
 }
 
 export function isSystemUiOpen(): boolean {
-  return openCount > 0 || performance.now() - lastSettledAtMs < APPEARANCE_DELAY_MS;
+  return openCalls.size > 0 || performance.now() - lastSettledAtMs < APPEARANCE_DELAY_MS;
+}
+
+/** A picker's call never settles once Android has destroyed the activity, and must not keep the app lock off. */
+export function clearSystemUiCalls(): void {
+  openCalls.clear();
 }

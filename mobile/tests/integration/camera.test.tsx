@@ -1,6 +1,7 @@
 import { launchApp, pressText, runServerCommand, signIn } from "../support/phoneApp";
 import { buildAppLink } from "@inchstones/core";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { isSystemUiOpen, runWithSystemUi } from "../../src/device/systemUi";
 import { nativeState } from "../support/nativeState";
 
 async function openScanner() {
@@ -44,4 +45,14 @@ test("a camera that fails to start offers to type the code", async () => {
   fireEvent(await screen.findByTestId("camera"), "mountError", { nativeEvent: { message: "Camera in use" } });
 
   expect(await screen.findByText("Type the code")).toBeOnTheScreen();
+});
+
+test("a camera whose activity was destroyed no longer counts as open", async () => {
+  launchApp();
+  await screen.findByLabelText("Email");
+  void runWithSystemUi(() => new Promise(() => {}));
+
+  screen.unmount();
+
+  await waitFor(() => expect(isSystemUiOpen()).toBe(false));
 });
