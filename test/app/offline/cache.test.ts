@@ -1,6 +1,7 @@
-import { onlineManager, QueryObserver } from "@tanstack/react-query";
+import { DAY_MS } from "@inchstones/core";
+import { focusManager, onlineManager, QueryObserver } from "@tanstack/react-query";
 import { buildEndpointQuery } from "../../../mobile/src/api/queries";
-import { getCachedGoals } from "../../../mobile/src/offline/cache/cachedQueries";
+import { getCachedChildren, getCachedGoals } from "../../../mobile/src/offline/cache/cachedQueries";
 import { findCachedSession } from "../../../mobile/src/offline/cache/sessionCache";
 import { createChild, createFamily, createGoal, logSession } from "../../support/api";
 import { waitUntil } from "../../support/wait";
@@ -136,6 +137,40 @@ describe("persistence", () => {
     await restartAfterCacheWrite(phone);
 
     expect(getCachedGoals(getQueryClient(), child.id)).toHaveLength(1);
+  });
+
+  test.each([
+    { ageDays: 13.9, expectedGoalCount: 1 },
+    { ageDays: 14.1, expectedGoalCount: 0 },
+  ])(
+    "$expectedGoalCount goals are restored from a response $ageDays days old",
+    async ({ ageDays, expectedGoalCount }) => {
+      const { child, goal, phone, goalsQuery, getQueryClient } = await setUpCachedFamily();
+      getQueryClient().setQueryData(
+        goalsQuery.queryKey,
+        { goals: [goal] },
+        { updatedAt: Date.now() - ageDays * DAY_MS },
+      );
+
+      await restartAfterCacheWrite(phone);
+
+      expect(getCachedGoals(getQueryClient(), child.id)).toHaveLength(expectedGoalCount);
+      expect(getCachedChildren(getQueryClient())).toHaveLength(1);
+    },
+  );
+
+  test("data also expires in an app that was never closed", async () => {
+    const { child, goal, goalsQuery, getQueryClient } = await setUpCachedFamily();
+    focusManager.setFocused(false);
+    getQueryClient().setQueryData(
+      goalsQuery.queryKey,
+      { goals: [goal] },
+      { updatedAt: Date.now() - 15 * DAY_MS },
+    );
+
+    focusManager.setFocused(true);
+
+    expect(getCachedGoals(getQueryClient(), child.id)).toEqual([]);
   });
 });
 

@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@inchstones/core";
 import { onlineManager } from "@tanstack/react-query";
 import { DateTime } from "luxon";
-import { buildEndpointQuery, buildQueryKey } from "../../../mobile/src/api/queries";
+import { buildEndpointQuery } from "../../../mobile/src/api/queries";
+import { getCachedGoals } from "../../../mobile/src/offline/cache/cachedQueries";
 import { findCachedSession } from "../../../mobile/src/offline/cache/sessionCache";
 import { createFamily, logSession, readSuccessBody } from "../../support/api";
 import {
@@ -136,7 +137,6 @@ describe("the cache", () => {
     setDeviceSkew(0);
     await phone.restartApp();
 
-    const homeKey = buildQueryKey(child.id, "getHome", { params: { id: child.id } });
-    expect(phone.getStore().queryClient.getQueryData(homeKey)).toBeDefined();
+    expect(getCachedGoals(phone.getStore().queryClient, child.id)).toHaveLength(1);
   });
 });

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@inchstones/core";
 import { onlineManager, QueryObserver } from "@tanstack/react-query";
 import { buildEndpointQuery, buildQueryKey } from "../../../mobile/src/api/queries";
 import { getCachedGoals } from "../../../mobile/src/offline/cache/cachedQueries";
@@ -16,7 +17,7 @@ import {
   setUpPhones,
 } from "./support/fixtures";
 
-const { server, signInOnNewPhone, relaunchAfterDays } = setUpPhones();
+const { server, signInOnNewPhone } = setUpPhones();
 
 async function setUpCachedSiblings() {
   const { owner, child, goal } = await createFamily(server);
@@ -33,10 +34,10 @@ function listFetchedChildIds(phone) {
   return [...new Set(listBatchedReads(phone).flatMap(({ params }) => params?.id ?? []))];
 }
 
-function getCachedResponse(phone, childId, name, query?) {
-  return phone
-    .getStore()
-    .queryClient.getQueryData(buildQueryKey(childId, name, { params: { id: childId }, query }));
+async function relaunchAfterDays(phone, dayCount) {
+  server.clock.advanceTime(dayCount * DAY_MS);
+  phone.hardware.clockSkewMs += dayCount * DAY_MS;
+  await restartAfterCacheWrite(phone);
 }
 
 test("a launch a day later fetches no unchanged child", async () => {
@@ -91,6 +92,22 @@ test("a change whose fetch failed is fetched after a restart", async () => {
   expect(findCachedSession(phone.getStore().queryClient, child.id, session.id)).toEqual(session);
 });
 
+test.each([
+  { dayCount: 13, expectedGoalCount: 1 },
+  { dayCount: 15, expectedGoalCount: 0 },
+])(
+  "$expectedGoalCount goals are kept $dayCount days after their revision was confirmed",
+  async ({ dayCount, expectedGoalCount }) => {
+    const { child, phone } = await setUpCachedSiblings();
+    await relaunchAfterDays(phone, 10);
+    await loadChildren(phone);
+
+    await relaunchAfterDays(phone, dayCount);
+
+    expect(getCachedGoals(phone.getStore().queryClient, child.id)).toHaveLength(expectedGoalCount);
+  },
+);
+
 test("the week and the progress window of an unchanged child move on as the server's do", async () => {
   const { owner, child, phone } = await setUpCachedSiblings();
   for (const dayCount of [10, 10, 9]) {
@@ -98,9 +115,13 @@ test("the week and the progress window of an unchanged child move on as the serv
     await loadChildren(phone);
   }
 
+  const getCached = (name, query?) =>
+    phone
+      .getStore()
+      .queryClient.getQueryData(buildQueryKey(child.id, name, { params: { id: child.id }, query }));
   const { sessionsThisWeek, weekEndsAt } = (await owner.get(`/children/${child.id}/home`)).body;
-  expect(getCachedResponse(phone, child.id, "getHome")).toMatchObject({ sessionsThisWeek, weekEndsAt });
-  expect(getCachedResponse(phone, child.id, "getProgress", { window: "4w" })).toEqual(
+  expect(getCached("getHome")).toMatchObject({ sessionsThisWeek, weekEndsAt });
+  expect(getCached("getProgress", { window: "4w" })).toEqual(
     (await owner.get(`/children/${child.id}/progress`)).body,
   );
   expect(listFetchedChildIds(phone)).toEqual([]);

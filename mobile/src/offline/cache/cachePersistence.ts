@@ -1,12 +1,13 @@
-import { HOUR_MS } from "@inchstones/core";
+import { DAY_MS, HOUR_MS } from "@inchstones/core";
 import { focusManager, type Query, type QueryClient } from "@tanstack/react-query";
 import pLimit from "p-limit";
 import type { ServerClock } from "../../api/serverClock";
 import type { KeyValueStorage } from "../../device/types/storage";
-import { getCachedChildren, parseQueryKey } from "./cachedQueries";
-import { dropExpiredData } from "./cacheExpiry";
+import { CARE_AREAS_QUERY_NAME, getCachedChildren, hasData, parseQueryKey } from "./cachedQueries";
 import { ACCOUNT_ROW_ID, createCacheRows } from "./cacheRows";
+import { getConfirmationTime, getRevisionMarks, type RevisionMarks } from "./revisionMarks";
 
+const MAX_CACHE_AGE_MS = 14 * DAY_MS;
 /** Lets the screen render first, and related changes be stored together. */
 const SAVE_DELAY_MS = 250;
 /** A refetch that returns the same data rewrites its row only to advance the fetch time by at least this. */
@@ -17,6 +18,11 @@ export interface CachePersistence {
   childrenRestored: Promise<void>;
   /** Deletes the stored cache. No write follows, not even one that was already scheduled. */
   deleteCache(): Promise<void>;
+}
+
+function isExpired(query: Query, marks: RevisionMarks, now: Date): boolean {
+  if (!hasData(query) || parseQueryKey(query.queryKey).name === CARE_AREAS_QUERY_NAME) return false;
+  return now.getTime() - getConfirmationTime(query, marks) > MAX_CACHE_AGE_MS;
 }
 
 /**
@@ -43,7 +49,7 @@ export async function startCachePersistence(
     for (const rowId of await rows.listChildRowIds()) {
       if (childIds.includes(rowId)) await rows.restoreRow(rowId);
       else await rows.removeRow(rowId);
-      checkExpiry();
+      resetExpiredQueries();
     }
   }
 
@@ -80,19 +86,24 @@ export async function startCachePersistence(
     }, SAVE_DELAY_MS);
   }
 
-  function checkExpiry(): void {
-    dropExpiredData(queryClient, clock.getTime());
+  function resetExpiredQueries(): void {
+    const now = clock.getTime();
+    const marks = getRevisionMarks(queryClient);
+    const expiredQueries = queryClient
+      .getQueryCache()
+      .findAll({ predicate: (query) => isExpired(query, marks, now) });
+    for (const { queryKey } of expiredQueries) void queryClient.resetQueries({ queryKey, exact: true });
   }
 
   const subscriptions = [
-    focusManager.subscribe(checkExpiry),
+    focusManager.subscribe(resetExpiredQueries),
     queryClient.getQueryCache().subscribe((event) => {
       const isDataUpdate = event.type === "updated" && ["success", "setState"].includes(event.action.type);
       if (event.type === "removed" || (isDataUpdate && !isAlreadySaved(event.query)))
         scheduleSave(event.query);
     }),
   ];
-  checkExpiry();
+  resetExpiredQueries();
 
   return {
     // The app works without the rows that a storage failure keeps from being restored.

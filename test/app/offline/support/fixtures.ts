@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { DAY_MS } from "@inchstones/core";
 import { onlineManager } from "@tanstack/react-query";
 import axios, { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
 import { buildEndpointQuery } from "../../../../mobile/src/api/queries";
@@ -131,11 +130,5 @@ export function setUpPhones() {
     return { ...phone, network };
   }
 
-  async function relaunchAfterDays(phone: Phone, dayCount: number) {
-    server.clock.advanceTime(dayCount * DAY_MS);
-    phone.hardware.clockSkewMs += dayCount * DAY_MS;
-    await restartAfterCacheWrite(phone);
-  }
-
-  return { server, signInOnNewPhone, relaunchAfterDays };
+  return { server, signInOnNewPhone };
 }
