@@ -5,6 +5,7 @@ import { foldCellText } from "./cellText";
 import type { Table } from "./tables";
 
 const DAYS_PER_WEEK = 7;
+const FRIDAY = 5;
 const MIN_COLUMN_COUNT = 3;
 const WEEK_ENDING_LABEL = /\b(end(ing|ed|s)?|w\/e|termina|fin)\b/i;
 
@@ -30,7 +31,8 @@ export function findWeekdayColumns({ columns }: Table): Map<number, number> {
 /** The date that is `weekday` days after Monday, in the week that `weekDate` names. */
 export function getWeekdayDate({ axisColumn }: Table, weekDate: string, weekday: number): string {
   const date = DateTime.fromISO(weekDate, { zone: "utc" });
-  let weekStart = date.weekday > 5 ? date : date.startOf("week");
+  // A weekend date starts its week. A working day is within a week that starts on Monday.
+  let weekStart = date.weekday > FRIDAY ? date : date.startOf("week");
   if (WEEK_ENDING_LABEL.test(axisColumn.header)) weekStart = date.minus({ days: DAYS_PER_WEEK - 1 });
   const days = (weekday + 1 - weekStart.weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return weekStart.plus({ days }).toISODate()!;

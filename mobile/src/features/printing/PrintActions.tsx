@@ -13,10 +13,12 @@ interface PrintActionsProps {
   /** Follows the child's name in the PDF's file name. */
   fileSuffix: `${string}.pdf`;
   renderHtml(): string;
+  /** True if the screen has another main action. */
+  isSecondary?: boolean;
 }
 
 /** Prints a document about the current child, or shares it as a PDF. */
-export function PrintActions({ fileSuffix, renderHtml }: PrintActionsProps): ReactNode {
+export function PrintActions({ fileSuffix, renderHtml, isSecondary }: PrintActionsProps): ReactNode {
   const { documents } = useDevice();
   const fileName = buildChildFileName(useCurrentChild().firstName, fileSuffix);
   const printing = useAsyncAction(() => documents.printHtml(renderHtml()));
@@ -34,6 +36,7 @@ export function PrintActions({ fileSuffix, renderHtml }: PrintActionsProps): Rea
         />
         <ActionButton
           label={t("review.sharePdf")}
+          variant={isSecondary ? "tinted" : "solid"}
           isBusy={sharing.isSubmitting}
           onPress={sharing.submit}
           style={styles.button}

@@ -10,8 +10,8 @@ import { uniq } from "es-toolkit";
 import { useMemo, useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { Field } from "../../components/form/Field";
-import { Column } from "../../components/Layout";
-import { Notice } from "../../components/Notice";
+import { IconButton } from "../../components/IconButton";
+import { ErrorNotice, Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { renderPackHtml } from "../../features/pack/packHtml";
@@ -28,7 +28,7 @@ import { DraftActions } from "./DraftActions";
 import { buildReviewDocument } from "./reviewDocument";
 import { ReviewLoader } from "./ReviewLoader";
 import { UnsavedTextNotice } from "./UnsavedTextNotice";
-import { WithdrawButton } from "./WithdrawButton";
+import { useWithdrawal } from "./useWithdrawal";
 
 function DraftNotice({ review }: { review: SavedReview }): ReactNode {
   const navigation = useAppNavigation();
@@ -64,10 +64,12 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
     () => runInLanguage(language, () => buildReviewDocument(review, areas, timeZone)),
     [language, review, areas, timeZone],
   );
+  const withdrawal = useWithdrawal(review);
   const isDraft = review.status === "draft";
   const canWrite = isDraft && hasPermission(membership, "logSession");
   const printActions = (
     <PrintActions
+      isSecondary={canWrite}
       fileSuffix="review.pdf"
       renderHtml={() => runInLanguage(language, () => renderPackHtml(pack))}
     />
@@ -80,15 +82,21 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
       virtualization={PREVIEW_VIRTUALIZATION}
       renderItem={({ element }) => element}
       emptyContent={<></>}
-      closingContent={
-        <Column>
-          {canWrite && printActions}
-          <WithdrawButton review={review} />
-        </Column>
+      titleAction={
+        withdrawal && (
+          <IconButton
+            label={withdrawal.label}
+            icon="trash-outline"
+            tone="neutral"
+            disabled={withdrawal.isSubmitting}
+            onPress={withdrawal.submit}
+          />
+        )
       }
       onRefresh={refreshData}
       footer={canWrite ? <DraftActions review={review} /> : printActions}
     >
+      <ErrorNotice message={withdrawal?.errorMessage} />
       <UnsavedTextNotice reviewId={review.id} canSave={canWrite} />
       {isDraft && <DraftNotice review={review} />}
       <Field
@@ -102,6 +110,7 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
           onChange={setLanguage}
         />
       </Field>
+      {canWrite && printActions}
       <PreviewHeading
         fileSuffix="review.txt"
         renderText={() => runInLanguage(language, () => renderPackText(pack))}

@@ -1,14 +1,13 @@
 import { canWithdrawReview, type SavedReview } from "@inchstones/core";
-import type { ReactNode } from "react";
 import { useConfirm } from "../../components/ConfirmProvider";
-import { SubmitButton } from "../../components/form/SubmitButton";
+import type { Submission } from "../../components/form/SubmitButton";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
 
-/** Discards a draft or withdraws an issued review. Renders nothing for a member who may not. */
-export function WithdrawButton({ review }: { review: SavedReview }): ReactNode {
+/** Discards a draft or withdraws an issued review. Undefined for a member who may not. */
+export function useWithdrawal(review: SavedReview): (Submission & { label: string }) | undefined {
   const { membership } = useCurrentChild();
   const requestConfirmation = useConfirm();
   const mutation = useEndpointMutation(review.childId, "withdrawReview");
@@ -24,13 +23,7 @@ export function WithdrawButton({ review }: { review: SavedReview }): ReactNode {
     if (isConfirmed) await mutation.mutateAsync({ params: { id: review.id } });
   });
 
-  if (!canWithdrawReview(membership, review)) return null;
-  return (
-    <SubmitButton
-      label={t(`reviews.screen.${action}.action`)}
-      variant="plain"
-      tone="danger"
-      submission={submission}
-    />
-  );
+  return canWithdrawReview(membership, review)
+    ? { ...submission, label: t(`reviews.screen.${action}.action`) }
+    : undefined;
 }
