@@ -29,6 +29,7 @@ test.each([
     "pasted notes that start with a quotation",
     'Date\tWords\tSteps\tNotes\n2026-03-04\t3\t7\t"more" twice\n2026-03-15\t5\t\t"up"',
   ],
+  ["a date in three columns", "Year,Month,Day,Words,Steps\n2026,3,4,3,7\n2026,March,15,5"],
   ["mixed line endings", 'Date,Words,Steps\r2026-03-04,3,"7"\r\n2026-03-15,5\n'],
   ["a repeated header in another order", "Date,Words,Steps\n2026-03-04,3,7\nDate,Steps,Words\n2026-03-15,,5"],
   ["tables side by side", "Date,Words,,Date,Steps\n2026-03-04,3,,2026-03-04,7\n2026-03-15,5"],

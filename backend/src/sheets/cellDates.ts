@@ -20,7 +20,7 @@ export interface CellDate {
 export const DATE_ORDERS: DateOrder[] = ["dmy", "mdy", "ymd"];
 
 const LOCALES = ["en", "es"];
-const MONTH_NAMES = LOCALES.map((locale) =>
+export const MONTH_NAMES = LOCALES.map((locale) =>
   range(12).map((month) => new Date(2000, month).toLocaleString(locale, { month: "long" }).toLowerCase()),
 );
 /** For each locale, from Monday. */

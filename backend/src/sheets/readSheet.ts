@@ -12,6 +12,7 @@ import { resolveRowDates } from "./rowDates";
 import { getCell, getLocation, getPartName, listDataRows, selectByName } from "./rows";
 import { listSeries } from "./series";
 import { listSeriesEntries } from "./seriesEntries";
+import { joinSplitDates } from "./splitDates";
 import { listTables } from "./tables";
 import { readXlsxGrids } from "./xlsxGrids";
 
@@ -30,7 +31,7 @@ async function readGrids(bytes: Uint8Array): Promise<Grid[]> {
 }
 
 function listLayouts(grid: Grid, report: Report): Layout[] {
-  const axis = findAxis(grid);
+  const axis = findAxis(joinSplitDates(grid));
   const layouts = axis ? listTables(axis).map(describeLayout) : [];
   if (
     layouts.every(
