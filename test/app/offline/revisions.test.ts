@@ -34,6 +34,12 @@ function listFetchedChildIds(phone) {
   return [...new Set(listBatchedReads(phone).flatMap(({ params }) => params?.id ?? []))];
 }
 
+function getCachedResponse(phone, childId, name, query?) {
+  return phone
+    .getStore()
+    .queryClient.getQueryData(buildQueryKey(childId, name, { params: { id: childId }, query }));
+}
+
 async function relaunchAfterDays(phone, dayCount) {
   server.clock.advanceTime(dayCount * DAY_MS);
   phone.hardware.clockSkewMs += dayCount * DAY_MS;
@@ -115,13 +121,9 @@ test("the week and the progress window of an unchanged child move on as the serv
     await loadChildren(phone);
   }
 
-  const getCached = (name, query?) =>
-    phone
-      .getStore()
-      .queryClient.getQueryData(buildQueryKey(child.id, name, { params: { id: child.id }, query }));
   const { sessionsThisWeek, weekEndsAt } = (await owner.get(`/children/${child.id}/home`)).body;
-  expect(getCached("getHome")).toMatchObject({ sessionsThisWeek, weekEndsAt });
-  expect(getCached("getProgress", { window: "4w" })).toEqual(
+  expect(getCachedResponse(phone, child.id, "getHome")).toMatchObject({ sessionsThisWeek, weekEndsAt });
+  expect(getCachedResponse(phone, child.id, "getProgress", { window: "4w" })).toEqual(
     (await owner.get(`/children/${child.id}/progress`)).body,
   );
   expect(listFetchedChildIds(phone)).toEqual([]);
