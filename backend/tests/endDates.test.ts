@@ -17,6 +17,7 @@ import {
 } from "../../test/support/orgs";
 import { createAppointment, listVisits } from "../../test/support/schedule";
 import { settlePendingCircles } from "../src/services/revocationService";
+import { requestDeletion, signInByEmailLink } from "./support/accounts";
 import { openBoard } from "./support/boardClient";
 import { describeWithEachStore } from "./support/servers";
 
@@ -181,6 +182,38 @@ describeWithEachStore("access that ends", (server) => {
     await owner.post(`/children/${child.id}/owner`, { membershipId: helper.membershipId }).expect(409);
   });
 
+  describe("for a member who asks to delete their account", () => {
+    async function createHelperWithWeeklyVisits() {
+      const family = await createHelper();
+      const { owner, child, helper } = family;
+      await createAppointment(owner, child.id, helper.id, { date: "2031-08-29", repeatWeeks: 1 });
+      return family;
+    }
+
+    test("an extension brings back no visits while the deletion is pending", async () => {
+      const { owner, helper, path } = await createHelperWithWeeklyVisits();
+      server.clock.setTime(NEXT_NOON);
+      await settlePendingCircles(server.context);
+      await requestDeletion(helper);
+
+      await owner.patch(path, { endsOn: LATER_DAY }).expect(200);
+
+      expect(await listVisits(owner, "2031-09-05")).toEqual([]);
+    });
+
+    test("an extension brings back the visits once the deletion is cancelled", async () => {
+      const { owner, helper, path } = await createHelperWithWeeklyVisits();
+      await requestDeletion(helper);
+      server.clock.setTime(NEXT_NOON);
+      await settlePendingCircles(server.context);
+      await signInByEmailLink(server, helper.email, { cancelDeletion: true });
+
+      await owner.patch(path, { endsOn: LATER_DAY }).expect(200);
+
+      expect(await listVisits(owner, "2031-09-05")).toHaveLength(1);
+    });
+  });
+
   describe("for an assigned therapist", () => {
     test("the assignment ends, and the organisation cannot make it again", async () => {
       const locum = await createLocum();
@@ -276,6 +309,27 @@ describeWithEachStore("access that ends", (server) => {
       await owner.patch(path, { endsOn: "2031-08-28" }).expect(200);
 
       expect(await listVisits(admin, "2031-08-29", "2031-09-05")).toMatchObject([{ date: "2031-08-29" }]);
+    });
+
+    test("correcting a backdated end brings back the visits", async () => {
+      const { owner, admin, path } = await createLocumWithWeeklyVisits();
+      server.clock.setTime("2031-08-30T12:00:00Z");
+      await owner.patch(path, { endsOn: "2031-08-28" }).expect(200);
+
+      await owner.patch(path, { endsOn: LATER_DAY }).expect(200);
+
+      expect(await listVisits(admin, "2031-09-05")).toHaveLength(1);
+    });
+
+    test("an extension brings back the visits after the child's time zone has changed", async () => {
+      const { owner, admin, child, path } = await createLocumWithWeeklyVisits();
+      server.clock.setTime(NEXT_NOON);
+      await settlePendingCircles(server.context);
+      await owner.patch(`/children/${child.id}`, { timeZone: "Europe/Madrid" }).expect(200);
+
+      await owner.patch(path, { endsOn: LATER_DAY }).expect(200);
+
+      expect(await listVisits(admin, "2031-09-05")).toHaveLength(1);
     });
 
     test("an extension is refused once they have left the roster", async () => {

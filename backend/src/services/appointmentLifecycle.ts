@@ -62,15 +62,21 @@ export async function endMemberVisits(
   await transaction.store.getModel("timetableShares").deleteRecords({ where: { childId, userId } });
 }
 
-/** Brings back the visits that ended at `endedAt`: the private ones, and those of `orgIds`. */
+/** Brings back the visits that ended at one of `endTimes`: the private ones, and those of `orgIds`. */
 export async function resumeMemberVisits(
   transaction: ServiceContext,
   { childId, userId: therapistId }: { childId: string; userId: string },
-  endedAt: Date,
+  endTimes: Date[],
   orgIds: string[],
 ): Promise<void> {
+  // `suspendUserVisits` skipped these appointments while they were ended.
+  const suspendedAt = (await transaction.store.users.findUser(therapistId))?.deletionRequestedAt ?? null;
   for (const orgId of [null, ...orgIds])
-    await updateAppointments(transaction, { childId, therapistId, orgId, endedAt }, { endedAt: null });
+    await updateAppointments(
+      transaction,
+      { childId, therapistId, orgId, endedAt: { in: endTimes } },
+      { endedAt: null, suspendedAt },
+    );
 }
 
 /** Hides the user's visits after `suspendedAt` in every circle. Null brings them back. */

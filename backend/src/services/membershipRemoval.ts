@@ -41,13 +41,17 @@ export async function endMembership(
   const user = await store.users.findUser(userId);
   if (user) await store.invites.revokePendingInvites({ childId, emailHash: user.emailHash });
 
-  await recordAccessChange(transaction, {
-    type: removedByOwner ? "member-removed" : "member-left",
-    childId,
-    actorId,
-    subjectId: userId,
-    details: expiredAt ? { endsOn } : null,
-  });
+  await recordAccessChange(
+    transaction,
+    {
+      type: removedByOwner ? "member-removed" : "member-left",
+      childId,
+      actorId,
+      subjectId: userId,
+      details: expiredAt ? { endsOn } : null,
+    },
+    expiredAt,
+  );
 }
 
 /** Whether the membership's end date has passed, and its row does not say so yet. */

@@ -1,4 +1,5 @@
 import { computeAssignedGrant, getAccessEndTime } from "@inchstones/core";
+import { compact } from "es-toolkit";
 import type { MembershipRecord } from "../models/tables/memberships";
 import type { OrgChildLinkRecord } from "../models/tables/orgs";
 import { resumeMemberVisits } from "./appointmentLifecycle";
@@ -69,10 +70,12 @@ export async function renewMembership(
     expiredOrgIds: null,
   };
   await transaction.store.memberships.saveMembership(membership);
+  // The two times differ if the end was backdated, or if the child's time zone has changed since.
+  const removedAt = await transaction.store.accessEvents.findLastRemovalTime(expired.childId, expired.userId);
   await resumeMemberVisits(
     transaction,
     membership,
-    expiredAt,
+    compact([expiredAt, removedAt]),
     links.map(({ orgId }) => orgId),
   );
   return membership;
