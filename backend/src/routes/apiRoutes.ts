@@ -104,7 +104,7 @@ export function createApiRoutes(serverContext: ServiceContext): Router {
         const head = await parseRequestHead(context, endpoint, request);
         const { userId } = authorize(context, head.caller!, head.params.id!, upload.permission);
         request.socket.setTimeout(UPLOAD_QUEUE_TIMEOUT_MS);
-        await queueUpload(userId, () =>
+        await queueUpload(userId, Number(request.headers["content-length"]), () =>
           runWithUpload(upload, request, response, async (rawBody) => {
             const result = await handleRequest(context, {
               ...head,

@@ -5,19 +5,28 @@ import express, { type Request, type Response } from "express";
 import pLimit, { type Limit } from "p-limit";
 import { ServiceError } from "../services/serviceError";
 
-const CONCURRENCY_PER_ACCOUNT = 2;
-const CONCURRENCY_PER_SERVER = 3;
+/** A photo that the app has reduced is usually smaller, and so does not wait behind a slow PDF. */
+const MAX_SMALL_UPLOAD_BYTES = 1_000_000;
+const SMALL_UPLOAD_CONCURRENCY = 12;
+const LARGE_UPLOAD_CONCURRENCY = 3;
 const STALL_TIMEOUT_MS = 15 * SECOND_MS;
 
-export type UploadQueue = (userId: string, handleUpload: () => Promise<void>) => Promise<void>;
+/** `declaredBytes` is NaN without a Content-Length. */
+export type UploadQueue = (
+  userId: string,
+  declaredBytes: number,
+  handleUpload: () => Promise<void>,
+) => Promise<void>;
 
 /** An upload in progress holds its body in memory. One that waits is unread, and holds only its socket. */
 export function createUploadQueue(): UploadQueue {
-  const serverLimit = pLimit(CONCURRENCY_PER_SERVER);
+  const limitSmallUploads = pLimit(SMALL_UPLOAD_CONCURRENCY);
+  const limitLargeUploads = pLimit(LARGE_UPLOAD_CONCURRENCY);
   const accounts = new Map<string, { limit: Limit; uploadCount: number }>();
 
-  return async (userId, handleUpload) => {
-    const account = accounts.get(userId) ?? { limit: pLimit(CONCURRENCY_PER_ACCOUNT), uploadCount: 0 };
+  return async (userId, declaredBytes, handleUpload) => {
+    const serverLimit = declaredBytes <= MAX_SMALL_UPLOAD_BYTES ? limitSmallUploads : limitLargeUploads;
+    const account = accounts.get(userId) ?? { limit: pLimit(1), uploadCount: 0 };
     if (account.uploadCount >= LIMITS.uploadsPerAccount)
       throw new ServiceError("rate-limited", "imports.upload.tooMany");
 
