@@ -225,6 +225,7 @@ test("a goal without entries can be deleted", async ({ server, openApp }) => {
   const page = await openApp((await createFamily(server)).owner);
   await openChild(page, "Robin", "Goals");
   await pressButton(page, /Stack five blocks/);
+  await pressButton(page, "Mark as achieved, archive or delete");
   await pressButton(page, "Mark as achieved");
   await expect(getText(page, "Marked as achieved.")).toBeVisible();
   await getButton(page, "Delete goal").scrollIntoViewIfNeeded();

@@ -40,9 +40,7 @@ function CountBasisField({ form, original, showsAllOptions }: MeasureFieldsProps
 
   const label = t("goals.basis.label");
   return (
-    <FoldedFields
-      isOpen={showsAllOptions || measure.measureType === "count" || measure.countBasis !== "session"}
-    >
+    <FoldedFields isOpen={showsAllOptions || measure.countBasis !== "session"}>
       <PickerTile
         label={label}
         hint={t(`goals.basis.${measure.countBasis}.hint`)}

@@ -1,7 +1,7 @@
 import type { Goal, GoalStatus, TrackedGoal } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import type { ActionButtonProps } from "../../components/ActionButton";
+import { ActionButton, type ActionButtonProps } from "../../components/ActionButton";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Row } from "../../components/Layout";
@@ -106,12 +106,25 @@ export function GoalStatusActions({
   isSuggestionShown,
   hasUnsentEntries,
 }: GoalStatusActionsProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const offersAchievement = goal.status === "active" && !isSuggestionShown;
+  const canDelete = !goal.hasEntries && !goal.hasOthersRecords && !hasUnsentEntries;
+
+  if (offersAchievement && !isOpen)
+    return (
+      <ActionButton
+        label={t(canDelete ? "progress.actions.unfoldWithDelete" : "progress.actions.unfold")}
+        icon="chevron-down"
+        variant="inline"
+        onPress={() => setIsOpen(true)}
+      />
+    );
   return (
     <Row wrap gap="none" style={styles.actions}>
-      {goal.status === "active" && !isSuggestionShown && <StatusButton goal={goal} status="achieved" />}
+      {offersAchievement && <StatusButton goal={goal} status="achieved" />}
       {goal.status !== "active" && <StatusButton goal={goal} status="active" />}
       {goal.status !== "archived" && <StatusButton goal={goal} status="archived" />}
-      {!goal.hasEntries && !goal.hasOthersRecords && !hasUnsentEntries && <DeleteButton goal={goal} />}
+      {canDelete && <DeleteButton goal={goal} />}
     </Row>
   );
 }
