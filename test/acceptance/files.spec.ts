@@ -98,8 +98,8 @@ test("a post, the child and a session each take a photo", async ({ server, openA
   const page = await openApp(owner);
 
   await openChild(page, "Robin", "Board");
-  await addPhoto(page, "tower");
   await page.getByRole("textbox").fill("Look at this");
+  await addPhoto(page, "tower");
   await pressButton(page, "Post");
   await expect.poll(readBody(`/children/${child.id}/posts`)).toMatchObject({ posts: [{ fileIds }] });
   await expect(getButton(page.getByRole("article"), "View: Photo")).toBeVisible();

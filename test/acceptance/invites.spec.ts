@@ -97,7 +97,7 @@ test("scanning the owner's QR code asks an unconfirmed user for their code, then
   const [ownerPage, therapistPage] = await Promise.all([openApp(owner), openApp(therapist)]);
   await openChild(ownerPage, "Robin", "Circle");
   await pressButton(ownerPage, "Invite");
-  await chooseOption(ownerPage, "By QR code");
+  await pressButton(ownerPage, "Use a QR code instead");
   await chooseOption(ownerPage, "Therapist");
   await ownerPage.getByRole("checkbox", { name: "Senses and comfort" }).click();
   await pressButton(ownerPage, "Show QR code");

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Column } from "../../components/Layout";
@@ -32,6 +32,8 @@ export function PostComposer({ ref, board, suggestedText, isHidden, onSend }: Po
   const { draft, dispatch, newPhotos, sendDraft } = usePostDraft(board, suggestedText);
   const inputRef = useRef<TextInput>(null);
   const { text, parentId, status, errorMessage } = draft;
+  const [wasFocused, setWasFocused] = useState(false);
+  const isComposing = wasFocused || text !== "" || newPhotos.isDirty;
   const parent = findLoadedPost(board, parentId);
   const promptKey = parentId ? "board.composer.writeReply" : "board.composer.writePost";
   useAnnouncement(status === "diverged" ? t("board.composer.diverged") : undefined);
@@ -77,12 +79,17 @@ export function PostComposer({ ref, board, suggestedText, isHidden, onSend }: Po
         onRemove={newPhotos.removePhoto}
       />
       <PostInput
-        leading={<AddPhotoButton isIconOnly draftId={newPhotos.draftId} onPicked={newPhotos.addPhoto} />}
+        accessory={
+          isComposing && (
+            <AddPhotoButton isIconOnly draftId={newPhotos.draftId} onPicked={newPhotos.addPhoto} />
+          )
+        }
         ref={inputRef}
         label={t("board.composer.writePost")}
         placeholder={t(newPhotos.isDirty ? "files.captionPrompt" : promptKey)}
         value={text}
         onChangeText={(nextText) => dispatch({ type: "textChanged", text: nextText })}
+        onFocus={() => setWasFocused(true)}
         submitLabel={t("board.composer.submit")}
         submission={{ submit: submitDraft, isSubmitting: status === "sending", errorMessage }}
       />

@@ -43,13 +43,14 @@ interface PostInputProps {
   autoFocus?: boolean;
   value: string;
   onChangeText(text: string): void;
-  /** A control before the input. */
-  leading?: ReactNode;
+  onFocus?(): void;
+  /** A control between the input and the submit button. */
+  accessory?: ReactNode;
   submitLabel: string;
   submission: Submission;
 }
 
-export function PostInput({ leading, submitLabel, submission, ...inputProps }: PostInputProps): ReactNode {
+export function PostInput({ accessory, submitLabel, submission, ...inputProps }: PostInputProps): ReactNode {
   const { submit, isSubmitting, errorMessage } = submission;
   const canWrite = usePermission("writeBoard");
   const hint = canWrite ? t("board.composer.audience") : t("board.composer.readOnly");
@@ -67,10 +68,10 @@ export function PostInput({ leading, submitLabel, submission, ...inputProps }: P
   return (
     <>
       <Row style={styles.inputRow}>
-        {canWrite && leading}
         <Column fill>
           <InputBox {...inputProps} hint={hint} error={error} multiline style={styles.input} />
         </Column>
+        {canWrite && accessory}
         {canWrite && submitButton}
       </Row>
       <Row>

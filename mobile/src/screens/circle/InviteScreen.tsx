@@ -2,9 +2,12 @@ import { emailField, newCircleInviteSchema, type Invite } from "@inchstones/core
 import { useState, type ReactNode } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { z } from "zod";
+import { ActionButton } from "../../components/ActionButton";
 import { FormChips, FormInput } from "../../components/form/FormFields";
 import { EMAIL_INPUT } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
+import { Column } from "../../components/Layout";
+import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { useCreateInvite } from "../../features/members/useCreateInvite";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -33,7 +36,6 @@ function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode
     async ({ method, ...fields }) => onIssued(await createInvite({ email: null, ...fields, childId })),
   );
   const isEmailInvite = useWatch({ control: form.control, name: "method" }) === "email";
-  const hasRole = useWatch({ control: form.control, name: "role" }) !== undefined;
   useDiscardGuard(form.formState.isDirty);
 
   return (
@@ -47,25 +49,25 @@ function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode
         />
       }
     >
-      <FormChips
-        control={form.control}
-        name="method"
-        label={t("circle.invite.method")}
-        hint={isEmailInvite ? undefined : t("circle.invite.qrHint")}
-        options={[
-          { value: "email", label: t("circle.invite.byEmail"), icon: "mail-outline" },
-          { value: "qr", label: t("circle.invite.byQr"), icon: "qr-code-outline" },
-        ]}
-      />
-      {isEmailInvite && (
-        <FormInput
-          control={form.control}
-          name="email"
-          label={t("circle.invite.email")}
-          {...EMAIL_INPUT}
-          autoComplete="off"
+      <Column gap="none">
+        {isEmailInvite ? (
+          <FormInput
+            control={form.control}
+            name="email"
+            label={t("circle.invite.email")}
+            {...EMAIL_INPUT}
+            autoComplete="off"
+          />
+        ) : (
+          <Notice icon="qr-code-outline" message={t("circle.invite.qrHint")} />
+        )}
+        <ActionButton
+          label={isEmailInvite ? t("circle.invite.byQr") : t("circle.invite.byEmail")}
+          icon={isEmailInvite ? "qr-code-outline" : "mail-outline"}
+          variant="inline"
+          onPress={() => form.setValue("method", isEmailInvite ? "qr" : "email")}
         />
-      )}
+      </Column>
       <FormChips
         control={form.control}
         name="role"
@@ -74,7 +76,7 @@ function InviteForm({ onIssued }: { onIssued(invite: Invite): void }): ReactNode
       />
       <FormProvider {...form}>
         <AccessFields />
-        {hasRole && <EndDateField />}
+        <EndDateField />
       </FormProvider>
     </Page>
   );
