@@ -150,6 +150,7 @@ test("Change password asks for proof only once the link is stale, and takes a ma
   await signInWithMailedCode(page, server, email);
   await pressButton(page, "Continue");
   await openTab(page, "Account");
+  await pressButton(page, /^Settings/);
   await pressButton(page, "Sign-in and security");
   await pressButton(page, "Change password");
   await getInput(page, "New password").fill(NEW_PASSWORD);
@@ -206,6 +207,7 @@ test("the password is changed from Account", async ({ server, openApp }) => {
   const page = await openApp(user);
   await openTab(page, "Account");
 
+  await pressButton(page, /^Settings/);
   await pressButton(page, "Sign-in and security");
   await pressButton(page, "Change password");
   await getInput(page, "Current password").fill(user.password);

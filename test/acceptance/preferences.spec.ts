@@ -13,6 +13,7 @@ test("a chosen language applies to the open screens and to later launches", asyn
   await openChild(page, "Robin");
   await openTab(page, "Account");
 
+  await pressButton(page, /^Settings/);
   await pressButton(page, /^Language/);
   await chooseOption(page, "Español");
 
@@ -30,6 +31,7 @@ test("a chosen appearance overrides the phone's until it is cleared", async ({ s
   const heading = page.getByRole("heading").first();
   await openTab(page, "Account");
 
+  await pressButton(page, /^Settings/);
   await pressButton(page, /^Appearance/);
   await chooseOption(page, "Dark");
   await expect(heading).toHaveCSS("color", LIGHT_TEXT_COLOR);
@@ -37,6 +39,7 @@ test("a chosen appearance overrides the phone's until it is cleared", async ({ s
   await expect(heading).toHaveCSS("color", LIGHT_TEXT_COLOR);
 
   await openTab(page, "Account");
+  await pressButton(page, /^Settings/);
   await pressButton(page, /^Appearance/);
   await chooseOption(page, "Same as the phone");
   await expect(heading).toHaveCSS("color", DARK_TEXT_COLOR);

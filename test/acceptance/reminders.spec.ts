@@ -60,6 +60,7 @@ function saveDailyReminder(user) {
 
 async function openReminders(page: Page, tabName = "Today") {
   await openTab(page, tabName);
+  if (tabName === "Account") await pressButton(page, /^Settings/);
   await pressButton(page, /^Reminders/);
 }
 

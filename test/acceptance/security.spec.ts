@@ -21,6 +21,7 @@ const SMALL_SPANISH_PHONE = { locale: "es-MX", viewport: { width: 320, height: 6
 
 async function openSecurity(page: Page) {
   await openTab(page, "Account");
+  await pressButton(page, /^Settings/);
   await pressButton(page, "Sign-in and security");
 }
 

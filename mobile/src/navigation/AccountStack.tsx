@@ -4,6 +4,7 @@ import { AccountScreen } from "../screens/account/AccountScreen";
 import { DeleteAccountScreen } from "../screens/account/DeleteAccountScreen";
 import { EditProfileScreen } from "../screens/account/EditProfileScreen";
 import { PasswordScreen } from "../screens/account/PasswordScreen";
+import { SettingsScreen } from "../screens/account/SettingsScreen";
 import { CreateOrgScreen } from "../screens/org/CreateOrgScreen";
 import { RemindersScreen } from "../screens/reminders/RemindersScreen";
 import { ChangeEmailScreen } from "../screens/security/ChangeEmailScreen";
@@ -21,6 +22,7 @@ export function AccountStack(): ReactNode {
     <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={useStackOptions()}>
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Profile" component={EditProfileScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
       <Stack.Screen name="SignIns" component={SignInsScreen} />
       <Stack.Screen name="SecondFactor" component={SecondFactorScreen} />

@@ -70,6 +70,7 @@ export type AccountRoutes = {
   Account: undefined;
   Profile: undefined;
   Password: undefined;
+  Settings: undefined;
   Security: undefined;
   SignIns: undefined;
   SecondFactor: undefined;

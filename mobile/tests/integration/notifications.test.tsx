@@ -7,6 +7,7 @@ import { nativeState } from "../support/nativeState";
 async function enableSessionReminders() {
   await openChildHome();
   await pressText("Account");
+  await pressText("Settings");
   await pressText("Reminders");
   await screen.findByText("Session reminders");
   fireEvent(screen.UNSAFE_getAllByType(Switch)[0], "valueChange", true);

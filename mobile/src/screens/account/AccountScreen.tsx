@@ -8,7 +8,6 @@ import { ItemRow } from "../../components/ItemRow";
 import { Column, Row } from "../../components/Layout";
 import { Page } from "../../components/Page";
 import { Panel, RowGroup } from "../../components/Panel";
-import { AppearanceRow, LanguageRow } from "../../components/preferences/PreferenceRows";
 import { ConfirmEmailSheet } from "../../features/auth/ConfirmEmailSheet";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useUnsentCount } from "../../hooks/useSessionQueue";
@@ -73,21 +72,12 @@ export function AccountScreen({ navigation }: ScreenProps<"Account">): ReactNode
           onPress={() => navigation.navigate("Profile")}
         />
         <ItemRow
-          icon="key-outline"
+          icon="settings-outline"
           tone="violet"
-          title={t("security.title")}
-          onPress={() => navigation.navigate("Security")}
+          title={t("account.settings.title")}
+          subtitle={t("account.settings.hint")}
+          onPress={() => navigation.navigate("Settings")}
         />
-      </RowGroup>
-      <RowGroup>
-        <ItemRow
-          icon="notifications-outline"
-          tone="orange"
-          title={t("reminders.title")}
-          onPress={() => navigation.navigate("Reminders")}
-        />
-        <LanguageRow />
-        <AppearanceRow />
       </RowGroup>
       <AccountOrgsSection />
       <SubmitButton
