@@ -1,14 +1,14 @@
 import type { scheduleEndpoints } from "@inchstones/core";
 import * as appointmentService from "../services/appointmentService";
+import { getSchedule, getTimetable } from "../services/scheduleService";
 import { shareTimetable } from "../services/timetableShareService";
-import * as visitService from "../services/visitService";
 import { updateVisit } from "../services/visitUpdateService";
 import type { Controller } from "./types";
 
 export const scheduleController: Controller<typeof scheduleEndpoints> = {
-  getSchedule: (context, { caller, query }) => visitService.getSchedule(context, caller, query),
+  getSchedule: (context, { caller, query }) => getSchedule(context, caller, query),
 
-  getTimetable: (context, { caller }) => visitService.getTimetable(context, caller),
+  getTimetable: (context, { caller }) => getTimetable(context, caller),
 
   listAppointments: (context, { caller, params }) =>
     appointmentService.listAppointments(context, caller, params.id),

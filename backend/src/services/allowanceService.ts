@@ -1,7 +1,7 @@
 import {
+  areSpansOverlapping,
   compareAllowances,
   countAttendance,
-  countDaysApart,
   isParent,
   type Allowance,
   type AllowanceChanges,
@@ -25,7 +25,7 @@ import {
   type ScheduleAccess,
 } from "./scheduleAccess";
 import { createFieldError, ServiceError } from "./serviceError";
-import { loadVisits } from "./visitService";
+import { loadVisits, validateSpan } from "./visitService";
 
 /** Five years. */
 const MAX_ALLOWANCE_DAYS = 1_827;
@@ -80,7 +80,7 @@ export async function loadHoursAndAttendance(
     attendance: countAttendance(visits, context.clock.now()),
     allowances: await serializeAllowances(
       context,
-      measured.filter(({ from, to }) => from <= span.to && to >= span.from),
+      measured.filter((allowance) => areSpansOverlapping(allowance, span)),
     ),
   };
 }
@@ -111,13 +111,8 @@ async function validateAllowance(
   record: AllowanceRecord,
   storedTherapistIds: string[],
 ): Promise<void> {
-  const { childId, from, to, orgId, therapistIds } = record;
-  if (to < from) throw createFieldError("to", "schedule.errors.endBeforeStart");
-  if (countDaysApart(from, to) >= MAX_ALLOWANCE_DAYS)
-    throw createFieldError("to", {
-      key: "schedule.errors.periodTooLong",
-      params: { max: MAX_ALLOWANCE_DAYS },
-    });
+  const { childId, orgId, therapistIds } = record;
+  validateSpan(record, MAX_ALLOWANCE_DAYS);
   if (orgId && !(await context.store.orgLinks.findLink(orgId, childId)))
     throw createFieldError("orgId", "allowances.errors.chooseProvider");
   const eligibleIds = [...storedTherapistIds, ...(await listEligibleTherapistIds(context, record))];

@@ -1,5 +1,6 @@
 import {
   ALLOWANCE_WARNING_DAYS,
+  areSpansOverlapping,
   getZonedDate,
   shiftDate,
   type CaseloadAllowance,
@@ -23,10 +24,6 @@ import { loadHeldChildIds, loadVisits } from "./visitService";
 
 const CHILDREN_PER_BATCH = 200;
 
-function isOverlapping(first: DateSpan, second: DateSpan): boolean {
-  return first.from <= second.to && second.from <= first.to;
-}
-
 /** Measures those of the organisation's own allowances that `isSelected` accepts. */
 async function measureOrgAllowances(
   context: ServiceContext,
@@ -38,7 +35,7 @@ async function measureOrgAllowances(
     .listRecords({ where: { orgId: options.orgId, isOrgOwned: true, deletedAt: null } });
   const selectedByChildId = groupBy(records.filter(isSelected), ({ childId }) => childId);
   const competingRecords = records.filter((record) =>
-    selectedByChildId[record.childId]?.some((selected) => isOverlapping(selected, record)),
+    selectedByChildId[record.childId]?.some((selected) => areSpansOverlapping(selected, record)),
   );
   return (await measureAllowances(context, competingRecords, options)).filter(isSelected);
 }

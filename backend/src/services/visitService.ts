@@ -2,44 +2,30 @@ import {
   applySessions,
   compareVisits,
   countDaysApart,
-  getVisitKey,
   getZonedDate,
   isInSpan,
   listOccurrences,
   resolveSlotStart,
   shiftDate,
-  TIMETABLE_DAYS,
   type DateSpan,
   type Occurrence,
-  type Schedule,
-  type ScheduleQuery,
   type SessionTime,
   type Visit,
   type VisitSlot,
 } from "@inchstones/core";
-import { groupBy, keyBy, uniq, uniqBy } from "es-toolkit";
+import { groupBy, keyBy, uniq } from "es-toolkit";
 import { LRUCache } from "lru-cache";
 import type { ChildHeading } from "../models/childHeadings";
 import type { SessionTimeRecord } from "../models/deliveryModel";
 import { matchesFilter } from "../models/recordFilter";
 import type { AppointmentRecord, VisitOverrideRecord } from "../models/tables/schedule";
 import { isAppointmentLocked } from "./appointmentLifecycle";
-import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
-import { authorizeOrgAdmin } from "./orgAuthorization";
-import { loadChildHeadings, loadChildNames } from "./orgChildNames";
-import {
-  authorizeSchedule,
-  buildVisitScope,
-  listAdminOrgIds,
-  loadMemberScope,
-  type ProviderFilter,
-  type VisitScope,
-} from "./scheduleAccess";
+import { loadChildHeadings } from "./orgChildNames";
+import type { ProviderFilter, VisitScope } from "./scheduleAccess";
 import { createFieldError } from "./serviceError";
 
-const MAX_SCHEDULE_DAYS = 731;
 const MAX_VISITS = 50_000;
 
 /** A zone lookup is the costliest step, and a clinic's visits share few slots. */
@@ -50,6 +36,12 @@ function getSlotStart(slot: VisitSlot, timeZone: string): Date {
   const start = cachedStarts.get(key) ?? resolveSlotStart(slot, timeZone);
   cachedStarts.set(key, start);
   return start;
+}
+
+export function validateSpan({ from, to }: DateSpan, maxDays: number): void {
+  if (to < from) throw createFieldError("to", "schedule.errors.endBeforeStart");
+  if (countDaysApart(from, to) >= maxDays)
+    throw createFieldError("to", { key: "schedule.errors.periodTooLong", params: { max: maxDays } });
 }
 
 /** The sessions of `children` on the days of `span` that match any of `filters`. */
@@ -179,74 +171,15 @@ export async function loadVisits(
     if (visits.length > MAX_VISITS)
       throw createFieldError("to", { key: "schedule.errors.tooManyVisits", params: { max: MAX_VISITS } });
   }
-  const sessions = await loadSessionTimes(context, children, scope.sessionFilters, span);
+  if (visits.length === 0) return [];
+
+  // `span` can reach back over years of sessions from before the first visit.
+  const dates = uniq(visits.map(({ localDate }) => localDate)).sort();
+  const visitSpan = { from: dates[0]!, to: dates.at(-1)! };
+  const sessions = await loadSessionTimes(context, children, scope.sessionFilters, visitSpan);
   return applySessions(visits.sort(compareVisits), sessions);
 }
 
 export async function loadHeldChildIds({ store }: ServiceContext, orgId: string): Promise<Set<string>> {
   return new Set((await store.holds.listLinkedCircleHolds(orgId)).map(({ childId }) => childId));
-}
-
-/** The visits that are credited to `orgId`, under the names by which it knows the children. A held circle has none. */
-export async function loadOrgVisits(
-  context: ServiceContext,
-  filter: ProviderFilter & { orgId: string },
-  span: DateSpan,
-): Promise<Visit[]> {
-  const visits = await loadVisits(context, buildVisitScope(filter, filter.orgId), span);
-  const heldChildIds = await loadHeldChildIds(context, filter.orgId);
-  const namesByChildId = await loadChildNames(
-    context,
-    filter.orgId,
-    visits.map(({ childId }) => childId),
-  );
-  return visits.flatMap((visit) => {
-    const names = namesByChildId.get(visit.childId);
-    return names && !heldChildIds.has(visit.childId) ? { ...visit, childFirstName: names.firstName } : [];
-  });
-}
-
-/** The earliest of the dates that it now is for the caller's children. */
-function getCallerDate({ clock }: ServiceContext, { memberships }: Caller): string {
-  const timeZones =
-    memberships.length > 0 ? uniq(memberships.map(({ childTimeZone }) => childTimeZone)) : ["UTC"];
-  return timeZones.map((timeZone) => getZonedDate(clock.now(), timeZone)).sort()[0]!;
-}
-
-function resolveSpan(context: ServiceContext, caller: Caller, query: ScheduleQuery): DateSpan {
-  const { from = getCallerDate(context, caller), to = shiftDate(from, 6) } = query;
-  if (to < from) throw createFieldError("to", "schedule.errors.endBeforeStart");
-  if (countDaysApart(from, to) >= MAX_SCHEDULE_DAYS)
-    throw createFieldError("to", {
-      key: "schedule.errors.periodTooLong",
-      params: { max: MAX_SCHEDULE_DAYS },
-    });
-  return { from, to };
-}
-
-export async function getSchedule(
-  context: ServiceContext,
-  caller: Caller,
-  query: ScheduleQuery,
-): Promise<Schedule> {
-  const { childId, orgId } = query;
-  if (orgId) await authorizeOrgAdmin(context, caller, orgId);
-  if (childId) await authorizeSchedule(context, caller, childId);
-  const span = resolveSpan(context, caller, query);
-  if (orgId) return { ...span, visits: await loadOrgVisits(context, { orgId, childId }, span) };
-
-  const memberships = caller.memberships.filter((membership) => !childId || membership.childId === childId);
-  const visitLists = [
-    await loadVisits(context, await loadMemberScope(context, caller.userId, memberships), span),
-  ];
-  for (const adminOrgId of await listAdminOrgIds(context, caller))
-    visitLists.push(await loadOrgVisits(context, { orgId: adminOrgId, childId }, span));
-  return { ...span, visits: uniqBy(visitLists.flat(), getVisitKey).sort(compareVisits) };
-}
-
-export async function getTimetable(context: ServiceContext, caller: Caller): Promise<Schedule> {
-  const today = getCallerDate(context, caller);
-  const span = { from: shiftDate(today, -TIMETABLE_DAYS.past), to: shiftDate(today, TIMETABLE_DAYS.future) };
-  const scope = await loadMemberScope(context, caller.userId, caller.memberships);
-  return { ...span, visits: await loadVisits(context, scope, span) };
 }

@@ -21,6 +21,10 @@ export function isInSpan(date: string, { from, to }: DateSpan): boolean {
   return date >= from && date <= to;
 }
 
+export function areSpansOverlapping(first: DateSpan, second: DateSpan): boolean {
+  return first.from <= second.to && second.from <= first.to;
+}
+
 export function getZonedDate(instant: Date, timeZone: string): string {
   return DateTime.fromJSDate(instant, { zone: timeZone }).toISODate()!;
 }
