@@ -1,5 +1,4 @@
-import { DAY_MS, type AccessEvent, type Opening, type PageQuery } from "@inchstones/core";
-import { DateTime } from "luxon";
+import { DAY_MS, getZonedDate, type AccessEvent, type Opening, type PageQuery } from "@inchstones/core";
 import { z } from "zod";
 import { authorize, findAuthorizedMembership, type Caller } from "./authorization";
 import { resolveClientInstant } from "./clientInstants";
@@ -36,7 +35,7 @@ export async function listAccessEvents(
     id: event.id,
     type: event.type,
     occurredAt: event.occurredAt.toISOString(),
-    date: DateTime.fromJSDate(event.occurredAt, { zone: childTimeZone }).toFormat("yyyy-MM-dd"),
+    date: getZonedDate(event.occurredAt, childTimeZone),
     actorId: event.actorId,
     displayName: getDisplayName(event.actorId),
     subjectName: event.subjectId && getDisplayName(event.subjectId),

@@ -1,5 +1,4 @@
-import { getTranslator, type Translate } from "@inchstones/core";
-import { DateTime } from "luxon";
+import { getTranslator, getZonedDate, type Translate } from "@inchstones/core";
 import { getUserLanguage } from "../mail/formatting";
 import type { DigestReschedule, DueDigest } from "../models/reminderModel";
 import type { PushPayload } from "../ports/pushSender";
@@ -26,7 +25,7 @@ function buildDigestPayload(newPostCount: number, t: Translate): PushPayload {
 /** Sends inside the transaction, so that a failed send leaves the digest due for the next run. */
 function sendDigest(context: ServiceContext, digest: PlannedDigest, now: Date): Promise<void> {
   const { userId, timeZone, newPostCount } = digest;
-  const localDate = DateTime.fromJSDate(now, { zone: timeZone }).toFormat("yyyy-MM-dd");
+  const localDate = getZonedDate(now, timeZone);
   return runInTransaction(context, async ({ store, pushSender }) => {
     // Another server has handled it, or the user has changed the setting.
     if ((await store.reminders.rescheduleDigests([digest])) === 0) return;

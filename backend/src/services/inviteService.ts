@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
   DAY_MS,
-  getAccessEndTime,
+  getEndOfDate,
   INVITE_LIFETIME_DAYS,
   LIMITS,
   type Invite,
@@ -164,7 +164,7 @@ export async function createInvite(
   }
   return runWithCircleLock(context, caller, input.childId, "manageCircle", async (transaction, { child }) => {
     await validateAreaScope(transaction, input.areaScope);
-    const accessEndsAt = input.endsOn ? getAccessEndTime(input.endsOn, child.timeZone) : undefined;
+    const accessEndsAt = input.endsOn ? getEndOfDate(input.endsOn, child.timeZone) : undefined;
     if (accessEndsAt && accessEndsAt <= context.clock.now())
       throw createFieldError("endsOn", "security.errors.pastEndDate");
     await settleLockedCircle(transaction, child.id);

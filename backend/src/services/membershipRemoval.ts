@@ -1,4 +1,4 @@
-import { getAccessEndTime, hasAccessEnded } from "@inchstones/core";
+import { getEndOfDate, getZonedDate, hasAccessEnded } from "@inchstones/core";
 import type { MembershipRecord } from "../models/tables/memberships";
 import { recordAccessChange } from "./accessChanges";
 import { endMemberVisits } from "./appointmentLifecycle";
@@ -81,7 +81,7 @@ export async function endExpiredMemberships(
       await endMembership(transaction, membership, {
         actorId: child.ownerId,
         removedByOwner: true,
-        expiredAt: expiredAt ?? getAccessEndTime(membership.endsOn!, child.timeZone),
+        expiredAt: expiredAt ?? getEndOfDate(membership.endsOn!, child.timeZone),
       });
   }
 }
@@ -89,7 +89,7 @@ export async function endExpiredMemberships(
 export async function listChildIdsWithDueExpiry({ store, clock }: ServiceContext): Promise<string[]> {
   const now = clock.now();
   // No time zone is a whole day ahead of UTC, so no later date can have passed.
-  return (await store.memberships.listPendingEnds(now.toISOString().slice(0, 10)))
+  return (await store.memberships.listPendingEnds(getZonedDate(now, "UTC")))
     .filter((pendingEnd) => hasAccessEnded(pendingEnd, pendingEnd.timeZone, now))
     .map(({ childId }) => childId);
 }

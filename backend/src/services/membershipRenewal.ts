@@ -1,4 +1,4 @@
-import { computeAssignedGrant, getAccessEndTime } from "@inchstones/core";
+import { computeAssignedGrant, getEndOfDate } from "@inchstones/core";
 import { compact } from "es-toolkit";
 import type { MembershipRecord } from "../models/tables/memberships";
 import type { OrgChildLinkRecord } from "../models/tables/orgs";
@@ -55,7 +55,7 @@ export async function renewMembership(
   timeZone: string,
 ): Promise<MembershipRecord> {
   await requireRoomInCircle(transaction, expired.childId, expired.userId);
-  const expiredAt = getAccessEndTime(expired.endsOn!, timeZone);
+  const expiredAt = getEndOfDate(expired.endsOn!, timeZone);
   const links = await restoreAssignments(transaction, expired, expiredAt);
   const scopes = links.map(({ areaScope }) => areaScope);
   const grant =

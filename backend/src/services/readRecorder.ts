@@ -1,3 +1,4 @@
+import { getZonedDate } from "@inchstones/core";
 import { LRUCache } from "lru-cache";
 import { DateTime } from "luxon";
 import type { CallerMembership } from "../models/authTokenModel";
@@ -19,8 +20,7 @@ export function buildReadEvent(
   { childId, userId, childTimeZone }: CallerMembership,
   occurredAt: Date,
 ): NewAccessEvent {
-  const localDate = DateTime.fromJSDate(occurredAt, { zone: childTimeZone }).toISODate();
-  return { type, childId, actorId: userId, localDate, occurredAt };
+  return { type, childId, actorId: userId, localDate: getZonedDate(occurredAt, childTimeZone), occurredAt };
 }
 
 export function createReadRecorder(

@@ -1,4 +1,4 @@
-import { DateTime } from "luxon";
+import { getEndOfDate } from "./progress/period";
 
 export const AUTHENTICATOR_CODE_LENGTH = 6;
 /** 120 bits, so that a fast hash is enough to store one. */
@@ -17,11 +17,7 @@ export function isSecondFactorMissing(
   return org.requiresSecondFactor && !user.hasSecondFactor;
 }
 
-/** The first instant without access, for a membership whose last day in `timeZone` is `endsOn`. */
-export function getAccessEndTime(endsOn: string, timeZone: string): Date {
-  return DateTime.fromISO(endsOn, { zone: timeZone }).plus({ days: 1 }).startOf("day").toJSDate();
-}
-
+/** `endsOn` is the last day of access, in `timeZone`. */
 export function hasAccessEnded({ endsOn }: { endsOn?: string | null }, timeZone: string, now: Date): boolean {
-  return endsOn ? getAccessEndTime(endsOn, timeZone) <= now : false;
+  return endsOn ? getEndOfDate(endsOn, timeZone) <= now : false;
 }
