@@ -1,5 +1,5 @@
-import { DAY_MS, LIMITS } from "@inchstones/core";
-import { chunk } from "es-toolkit";
+import { DAY_MS, LIMITS, MAX_SAMPLE_ENTRIES } from "@inchstones/core";
+import { chunk, range } from "es-toolkit";
 import {
   addMember,
   buildEntry,
@@ -8,6 +8,7 @@ import {
   createGoal,
   readSuccessBody,
 } from "../../test/support/api";
+import { buildImport, createImport } from "../../test/support/imports";
 import { getInstantDaysAgo } from "../../test/support/progress";
 import { buildRamp, repeatValue } from "../../test/support/simulation";
 import { purgeExpiredData } from "../src/services/purgeService";
@@ -33,6 +34,21 @@ async function getGoalProgress(user, goal, query = "window=all") {
 }
 
 describeWithEachStore("the overall reading", (server) => {
+  test("reads only the latest 200 entries when some are imported and some logged", async () => {
+    const { owner, child } = await createFamily(server);
+    const goal = await createGoal(owner, child.id, { measureType: "count", countBasis: "day" });
+    const imported = range(MAX_SAMPLE_ENTRIES).map((index): [string, number] => [
+      getInstantDaysAgo(100 - Math.floor(index / 10)).slice(0, 10),
+      1,
+    ]);
+    await createImport(owner, child.id, buildImport(goal.id, imported));
+    await logSeries(owner, goal, [10, 10, 10]);
+
+    const { overall } = await getGoalProgress(owner, goal, "window=4w");
+
+    expect(overall).toEqual((await getGoalProgress(owner, goal, "window=all")).overall);
+  });
+
   describe("of a rise over 25 weeks, after an entry that is over a year old", () => {
     let owner, goal, sessions, expectedOverall;
     beforeAll(async () => {

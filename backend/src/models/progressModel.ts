@@ -83,6 +83,12 @@ function buildEntriesQuery(goalIds: string[], query: EntryQuery): SQL {
     order by goal.position`;
 }
 
+/** Each source has up to `latestCount` entries. Before the latest `latestCount` of both, one source can have a gap. */
+function readLatestSeries(row: EntriesRow, latestCount: number): PackedSeries {
+  const series = PackedSeries.parse(row.loggedLatestEntries).merge(row.importedLatestEntries);
+  return series.slice(Math.max(0, series.entryCount - latestCount));
+}
+
 export function createProgressModel(database: Database): ProgressModel {
   return {
     listMeasuredGoals: (childId) =>
@@ -100,7 +106,7 @@ export function createProgressModel(database: Database): ProgressModel {
       const rows = await runPreparedQuery<EntriesRow>(database, buildEntriesQuery(goalIds, query));
       return rows.map((row) => ({
         series: PackedSeries.parse(row.loggedEntries).merge(row.importedEntries),
-        latestSeries: PackedSeries.parse(row.loggedLatestEntries).merge(row.importedLatestEntries),
+        latestSeries: readLatestSeries(row, query.latestCount),
         total: row.total,
         latestTotal: row.latestTotal,
         firstEntryAt: row.firstEntryAt,
