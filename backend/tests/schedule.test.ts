@@ -98,6 +98,12 @@ describeWithEachStore("Schedule", (server) => {
 
       await owner.put(`/appointments/${id}/visits/2026-03-10`, { status: "no-show" }).expect(404);
     });
+
+    test("cannot be set for a day in a year that PostgreSQL lacks", async () => {
+      const { id, owner } = await createWeeklySeries();
+
+      await owner.put(`/appointments/${id}/visits/0000-01-01`, { status: "no-show" }).expect(403);
+    });
   });
 
   describe("changes", () => {

@@ -1,5 +1,5 @@
 import {
-  dateSchema,
+  createDateField,
   endpoints,
   idField,
   LIMITS,
@@ -27,6 +27,8 @@ import { createUploadQueue, runWithUpload } from "./uploads";
 /** A queued upload is not read, so it can be silent for longer than the server's inactivity timeout. */
 const UPLOAD_QUEUE_TIMEOUT_MS = 5 * MINUTE_MS;
 
+const dateField = createDateField("schedule.fields.date");
+
 /** Everything in a request but its body. */
 interface RequestHead {
   caller: Caller | undefined;
@@ -39,7 +41,7 @@ interface RequestHead {
 function parseParams(params: Request["params"]): Record<string, string> {
   return Object.fromEntries(
     Object.entries(params).map(([name, value]) => {
-      const result = (name === "date" ? dateSchema : idField).safeParse(value);
+      const result = (name === "date" ? dateField : idField).safeParse(value);
       if (!result.success) throw createForbiddenError();
       return [name, result.data];
     }),
