@@ -4,7 +4,7 @@ import type { Child } from "../validators/children";
 import { getStartOfDate } from "./progress/period";
 
 /** Covers the error of a phone's estimate of the server's time. */
-const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
+export const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 type BirthDate = Pick<Child, "dob" | "timeZone">;
 

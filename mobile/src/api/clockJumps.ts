@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@inchstones/core";
 
 /** A smaller difference between the device's clock and the monotonic timer is drift. */
-const MIN_JUMP_MS = 5 * SECOND_MS;
+export const MIN_JUMP_MS = 5 * SECOND_MS;
 /** How far behind a clock that was set by hand may be, and still count as correct. */
 const MAX_SETTING_ERROR_MS = 2 * MINUTE_MS;
 const MAX_SLEEP_MS = 30 * DAY_MS;

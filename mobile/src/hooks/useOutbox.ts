@@ -8,7 +8,10 @@ import { useOfflineStore } from "./useOfflineStore";
 export { buildRecordKey, getRecordKey } from "../offline/outbox/kinds";
 export { isRetryable, mayBeDelivered } from "../offline/outbox/outboxRecord";
 
-export function useOutbox(): Pick<Outbox, "enqueueRecord" | "retryRecord" | "discardRecord"> {
+export function useOutbox(): Pick<
+  Outbox,
+  "enqueueRecord" | "retryRecord" | "discardRecord" | "completeRecord"
+> {
   return useOfflineStore().outbox;
 }
 

@@ -60,6 +60,7 @@ export async function openOfflineStore(
       storage,
       client: scheduler.outboxClient,
       queryClient,
+      clock,
       isOnline: () => onlineManager.isOnline(),
     }),
     openDraftStore(storage),

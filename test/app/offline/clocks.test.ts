@@ -10,6 +10,7 @@ import {
   listStoredSessions,
   loadChildren,
   loseRequest,
+  reconnectAndSync,
   saveAndSync,
   sendOverHttp,
   setUpPhones,
@@ -139,4 +140,108 @@ describe("the cache", () => {
 
     expect(getCachedGoals(phone.getStore().queryClient, child.id)).toHaveLength(1);
   });
+});
+
+describe("after a clock is set forward offline", () => {
+  /** Six hours is within the server's allowance, so it would store the wrong time. */
+  async function setUpWrongClock(skewMs = 6 * HOUR_MS) {
+    const { owner, child } = await createFamily(server);
+    const phone = await signInOnNewPhone(owner);
+    phone.network.transport = loseRequest;
+    phone.hardware.clockSkewMs = skewMs;
+    const content = buildSessionContent(child.id, {
+      startedAt: phone.getStore().clock.getTime().toISOString(),
+    });
+    return { phone, content, listSessions: () => listStoredSessions(owner, child.id) };
+  }
+
+  test("a session waits for its author, also after a restart", async () => {
+    const { phone, content, listSessions } = await setUpWrongClock();
+    await saveAndSync(phone, content);
+
+    await phone.restartApp();
+    await reconnectAndSync(phone);
+
+    expect(await listSessions()).toEqual([]);
+    expect(phone.getQueuedSessions()).toMatchObject([
+      { failure: { kind: "refused", key: "unsent.failure.clock" } },
+    ]);
+  });
+
+  test("a session waits although the clock was put right before reconnecting", async () => {
+    const { phone, content, listSessions } = await setUpWrongClock();
+    await saveAndSync(phone, content);
+
+    phone.hardware.clockSkewMs = 0;
+    await reconnectAndSync(phone);
+
+    expect(await listSessions()).toEqual([]);
+  });
+
+  test("a note waits for its author", async () => {
+    const {
+      phone,
+      content: { id, childId, startedAt },
+    } = await setUpWrongClock();
+    const fields = { kind: "win", body: "Waved", occurredAt: startedAt, audience: "circle" };
+    const revision = { id, childId, fields, isNew: true, replacedVersions: [] };
+    await phone
+      .getOutbox()
+      .enqueueRecord({ kind: "note", revision, labels: { childName: "Robin", timeZone: "UTC" } });
+
+    await reconnectAndSync(phone);
+
+    expect(phone.getQueuedRecords()).toMatchObject([{ failure: { key: "unsent.failure.clock" } }]);
+  });
+
+  test("the session is sent once its time is corrected", async () => {
+    const { phone, content, listSessions } = await setUpWrongClock();
+    await saveAndSync(phone, content);
+    await reconnectAndSync(phone);
+    const startedAt = server.clock.now().toISOString();
+
+    await saveAndSync(phone, { ...content, startedAt });
+
+    expect(await listSessions()).toMatchObject([{ startedAt }]);
+  });
+
+  test("a retry sends the session as it is", async () => {
+    const { phone, content, listSessions } = await setUpWrongClock();
+    await saveAndSync(phone, content);
+    await reconnectAndSync(phone);
+
+    await phone.getOutbox().retryRecord(`session/${content.id}`);
+
+    expect(await listSessions()).toMatchObject([{ startedAt: content.startedAt }]);
+  });
+
+  test("a session from before the change is sent", async () => {
+    const { phone, content, listSessions } = await setUpWrongClock(0);
+    await saveAndSync(phone, content);
+    phone.hardware.clockSkewMs = 6 * HOUR_MS;
+    await saveAndSync(phone, buildSessionContent(content.childId));
+
+    await reconnectAndSync(phone);
+
+    expect(await listSessions()).toMatchObject([{ id: content.id }]);
+  });
+
+  test("a session is sent if the phone had only slept", async () => {
+    const { phone, content, listSessions } = await setUpWrongClock();
+    server.clock.advanceTime(6 * HOUR_MS);
+    await saveAndSync(phone, content);
+
+    await reconnectAndSync(phone);
+
+    expect(await listSessions()).toMatchObject([{ id: content.id }]);
+  });
+});
+
+test("a session that a confirmed clock dated takes one request", async () => {
+  const { owner, child } = await createFamily(server);
+  const phone = await signInOnNewPhone(owner);
+
+  await saveAndSync(phone, buildSessionContent(child.id));
+
+  expect(phone.network.requests).toHaveLength(1);
 });

@@ -5,11 +5,13 @@ import { useConfirm, type ConfirmOptions } from "../../components/ConfirmProvide
 import { Notice } from "../../components/Notice";
 import { StatusTag } from "../../components/StatusTag";
 import { getRecordKey, isRetryable, mayBeDelivered, useOutbox } from "../../hooks/useOutbox";
+import { useReportedRecords } from "../../hooks/useReportedRecords";
 import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import type { OutboxRecord } from "../../offline/outbox/kinds";
+import { listWaitingAttachments } from "../../offline/outbox/recordLists";
 import { getFailureMessage } from "../../offline/outbox/syncFailures";
 import { SyncStateTag } from "../sessions/SyncStateTag";
 import { buildRecordView } from "./recordViews";
@@ -56,6 +58,11 @@ function useRecordActions(record: OutboxRecord, hasAccess: boolean): CardAction[
     const openNotes = (): void => navigation.navigate("Notes", { childId: record.revision.childId });
     return [{ label: t("notes.unsent.open"), icon: "reader-outline", run: openNotes }];
   }
+  if (record.kind === "note" && record.failure?.key === "unsent.failure.clock") {
+    const { id: noteId, childId } = record.revision;
+    const openEditor = (): void => navigation.navigate("NoteEditor", { childId, noteId });
+    actions.push({ label: t("common.edit"), icon: "create-outline", run: openEditor });
+  }
   if (record.kind !== "session") return actions;
 
   const { id, childId, deleted } = record.revision;
@@ -95,6 +102,8 @@ export function OutboxRecordCard({ record, heading }: OutboxRecordCardProps): Re
   const membership = useMembership(session?.childId);
   const hasAccess = !session || hasPermission(membership, "logSession");
   const actions = useRecordActions(record, hasAccess);
+  const photoCount = listWaitingAttachments(useReportedRecords(), getRecordKey(record)).length;
+  const photoWarning = photoCount > 0 ? ` ${t("unsent.record.discardPhotos", { count: photoCount })}` : "";
 
   async function discardShownRecord(): Promise<void> {
     const result = await discardRecord(getRecordKey(record), record);
@@ -121,6 +130,7 @@ export function OutboxRecordCard({ record, heading }: OutboxRecordCardProps): Re
       }
       reason={<UnsentReason record={record} hasAccess={hasAccess} />}
       actions={actions}
+      discardMessage={view.discardMessage + photoWarning}
       onDiscard={discardShownRecord}
     />
   );

@@ -1,23 +1,35 @@
 import type { QueryClient } from "@tanstack/react-query";
 import pLimit from "p-limit";
 import type { ServerClient } from "../../api/client";
+import type { ServerClock } from "../../api/serverClock";
 import type { KeyValueStorage } from "../../device/types/storage";
 import type { Batch } from "./batches";
-import { getKind, type OutboxChange } from "./kinds";
+import { getKind, type OutboxChange, type OutboxRecord } from "./kinds";
+import { listMisdatedRecords } from "./misdatedRecords";
 import type { SyncFailure } from "./outboxRecord";
 import { openOutboxStore, type OutboxStore } from "./outboxStore";
 import type { Lane } from "./recordLists";
-import { describeRequestFailure, describeTransientFailure } from "./syncFailures";
+import { createFailure, describeRequestFailure, describeTransientFailure } from "./syncFailures";
 
 interface OutboxOptions {
   storage: KeyValueStorage;
   client: ServerClient;
   queryClient: QueryClient;
+  clock: ServerClock;
   isOnline(): boolean;
 }
 
+interface Attempt {
+  record: OutboxRecord;
+  /** Null if the record was acknowledged. */
+  failure: SyncFailure | null;
+}
+
 /** Holds the latest unsent change to each record until the server acknowledges that very revision. */
-export interface Outbox extends Pick<OutboxStore, "records" | "unreadableIds" | "discardRecord"> {
+export interface Outbox extends Pick<
+  OutboxStore,
+  "records" | "unreadableIds" | "discardRecord" | "completeRecord"
+> {
   /**
    * Resolves once `change` is on the device, and rejects if it could not be stored.
    * `dependents` are sent only after the server has `change`, and never if it is discarded.
@@ -31,21 +43,38 @@ export interface Outbox extends Pick<OutboxStore, "records" | "unreadableIds" | 
   stopSyncing(): Promise<void>;
 }
 
-export async function openOutbox({ storage, client, queryClient, isOnline }: OutboxOptions): Promise<Outbox> {
-  const store = await openOutboxStore(storage);
+export async function openOutbox({
+  storage,
+  client,
+  queryClient,
+  clock,
+  isOnline,
+}: OutboxOptions): Promise<Outbox> {
+  const store = await openOutboxStore(storage, clock);
   let isStopped = false;
 
-  /** Returns the failure of each record, or null for one that was acknowledged. */
-  async function sendBatch(batch: Batch): Promise<(SyncFailure | null)[]> {
+  /** If any record is misdated, only those are settled, and the others join the next batch. */
+  async function sendBatch(batch: Batch): Promise<Attempt[]> {
     const [first, ...rest] = batch;
     const { sendRevisions, updateCache, batching } = getKind(first);
     try {
+      const misdatedRecords = await listMisdatedRecords(batch, client, clock);
+      if (misdatedRecords.length > 0 || isStopped)
+        return misdatedRecords.map((record) => ({
+          record,
+          failure: createFailure("refused", "unsent.failure.clock"),
+        }));
+
       const results = await sendRevisions(client, [first.revision, ...rest.map(({ revision }) => revision)]);
       const outcomes = batch.map(({ revision }, index) => ({ revision, result: results[index] }));
       if (!isStopped) await updateCache(queryClient, outcomes);
-      return outcomes.map(({ revision, result }) => batching?.findFailure(revision, result) ?? null);
+      return batch.map((record, index) => ({
+        record,
+        failure: batching?.findFailure(record.revision, results[index]) ?? null,
+      }));
     } catch (error) {
-      return batch.map(() => (batching ? describeTransientFailure(error) : describeRequestFailure(error)));
+      const failure = batching ? describeTransientFailure(error) : describeRequestFailure(error);
+      return batch.map((record) => ({ record, failure }));
     }
   }
 
@@ -54,10 +83,9 @@ export async function openOutbox({ storage, client, queryClient, isOnline }: Out
     while (!isStopped && isOnline()) {
       const batch = await store.beginBatch(lane, attemptedRevisions);
       if (!batch || isStopped) return;
-      const failures = await sendBatch(batch);
-      for (const [index, record] of batch.entries()) {
+      for (const { record, failure } of await sendBatch(batch)) {
         attemptedRevisions.add(record.revision);
-        if (!isStopped) await store.settleRecord(record, failures[index] ?? null);
+        if (!isStopped) await store.settleRecord(record, failure);
       }
     }
   }
@@ -95,6 +123,11 @@ export async function openOutbox({ storage, client, queryClient, isOnline }: Out
       const result = await store.discardRecord(key, shown);
       void syncRecords();
       return result;
+    },
+
+    async completeRecord(key) {
+      await store.completeRecord(key);
+      void syncRecords();
     },
 
     async retryRecord(key) {

@@ -24,6 +24,8 @@ export const deliveryStateSchema = z.object({
   isNew: z.boolean().optional(),
   /** True while every request that carried the change, if any, is known to have been refused. */
   isUndelivered: z.boolean().optional(),
+  /** Set if an unconfirmed clock dated the record: that clock's correction count at the time. */
+  clockCorrectionCount: z.number().optional(),
 });
 export type DeliveryState = z.infer<typeof deliveryStateSchema>;
 
@@ -45,6 +47,8 @@ export interface OutboxKind<Change extends { kind: string; revision: unknown }, 
   isSilent?: boolean;
   /** The outbox holds the latest change for each id. */
   getId(revision: Change["revision"]): string;
+  /** True if `change` creates a record whose time defaults to now, and which its author can edit. */
+  isDatedByClock?(change: Change): boolean;
   /** Makes the kind an attachment, which waits while the record with the returned key is queued and delays no other. */
   getHolderKey?(revision: Change["revision"]): string;
   /** Without this, each request carries one revision, and a refusal of the request is a refusal of that revision. */

@@ -1,9 +1,9 @@
 import pLimit from "p-limit";
+import type { ServerClock } from "../../api/serverClock";
 import type { KeyValueStorage } from "../../device/types/storage";
 import { openRecordStore, type RecordStore } from "../storage/recordStore";
 import { selectFirstBatch, type Batch } from "./batches";
 import {
-  getHolderKey,
   getKind,
   getRecordKey,
   OUTBOX_KINDS,
@@ -12,7 +12,7 @@ import {
   type OutboxRecord,
 } from "./kinds";
 import { isSendable, mayBeDelivered, type SyncFailure } from "./outboxRecord";
-import { listLaneRecords, type Lane } from "./recordLists";
+import { listLaneRecords, listWaitingAttachments, type Lane } from "./recordLists";
 import { describeTransientFailure } from "./syncFailures";
 
 type DiscardResult = "discarded" | "already-sent";
@@ -27,6 +27,8 @@ export interface OutboxStore extends Pick<RecordStore<OutboxRecord>, "records" |
    * `shown` is the record that the user was asked about, which may have been acknowledged since.
    */
   discardRecord(key: string, shown?: OutboxRecord): Promise<DiscardResult>;
+  /** Removes a record whose change has reached the server another way, so that its attachments can follow. */
+  completeRecord(key: string): Promise<void>;
   clearFailure(key: string): Promise<void>;
   /** Picks the next records to send, and stores that they may be delivered. Returns them as they were before. */
   beginBatch(lane: Lane, skippedRevisions: ReadonlySet<unknown>): Promise<Batch | undefined>;
@@ -36,21 +38,31 @@ export interface OutboxStore extends Pick<RecordStore<OutboxRecord>, "records" |
   waitForWrites(): Promise<void>;
 }
 
-export async function openOutboxStore(storage: KeyValueStorage): Promise<OutboxStore> {
+export async function openOutboxStore(storage: KeyValueStorage, clock: ServerClock): Promise<OutboxStore> {
   const idPrefixes = Object.keys(OUTBOX_KINDS).map((name) => `${name}/`);
   const store = await openRecordStore<OutboxRecord>(storage, "", outboxRecordSchema, idPrefixes);
   const runWrite = pLimit(1);
   let lastSequence = Math.max(0, ...store.records.getValue().map(({ sequence = 0 }) => sequence));
 
+  function getClockCorrectionCount(
+    change: OutboxChange,
+    queued: OutboxRecord | undefined,
+  ): number | undefined {
+    if (!getKind(change).isDatedByClock?.(change)) return undefined;
+    if (queued) return queued.clockCorrectionCount;
+    return clock.isConfirmed() ? undefined : clock.getCorrectionCount();
+  }
+
   function writeChange(change: OutboxChange, dependents?: OutboxChange[]): Promise<void> {
     const key = getRecordKey(change);
     const queued = store.getRecord(key);
-    const merged = queued && getKind(change).mergeChanges?.(queued, change);
+    const merged = (queued && getKind(change).mergeChanges?.(queued, change)) ?? change;
     return store.saveRecord(key, {
-      ...(merged ?? change),
+      ...merged,
       failure: null,
       sequence: ++lastSequence,
       isUndelivered: queued ? queued.isUndelivered : true,
+      clockCorrectionCount: getClockCorrectionCount(merged, queued),
       dependents: dependents ?? queued?.dependents,
     });
   }
@@ -73,9 +85,8 @@ export async function openOutboxStore(storage: KeyValueStorage): Promise<OutboxS
   }
 
   async function removeAttachments(holderKey: string): Promise<void> {
-    for (const record of store.records.getValue())
-      if (record.isUndelivered && getHolderKey(record) === holderKey)
-        await store.removeRecord(getRecordKey(record));
+    for (const record of listWaitingAttachments(store.records.getValue(), holderKey))
+      await store.removeRecord(getRecordKey(record));
   }
 
   async function markAsSent(record: OutboxRecord): Promise<void> {
@@ -103,8 +114,11 @@ export async function openOutboxStore(storage: KeyValueStorage): Promise<OutboxS
     const record = isReplaced ? queued : { ...queued, failure };
 
     if (failure?.kind === "transient") return store.setRecordInMemory(key, record);
-    if (failure?.kind === "refused")
-      return store.saveRecord(key, { ...record, isUndelivered: sent.isUndelivered });
+    if (failure?.kind === "refused") {
+      // The author reviews a refused record, so its time is not questioned again.
+      const clockCorrectionCount = isReplaced ? queued.clockCorrectionCount : undefined;
+      return store.saveRecord(key, { ...record, clockCorrectionCount, isUndelivered: sent.isUndelivered });
+    }
 
     if (queued.dependents?.length) await releaseDependents(queued);
     if (!failure && !isReplaced) return store.removeRecord(key);
@@ -131,6 +145,8 @@ export async function openOutboxStore(storage: KeyValueStorage): Promise<OutboxS
         await removeAttachments(key);
         return "discarded";
       }),
+
+    completeRecord: (key) => runWrite(() => store.removeRecord(key)),
 
     clearFailure: (key) =>
       runWrite(async () => {

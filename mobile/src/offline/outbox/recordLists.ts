@@ -52,3 +52,8 @@ export function listEffectiveRecords(records: OutboxRecord[]): OutboxRecord[] {
   const dependents = listDependents(omitHeldRecords(records).filter(isSendable));
   return [...omitReplacedRecords(records, dependents), ...dependents];
 }
+
+/** The attachments that wait for the record with `holderKey`, and are discarded with it. */
+export function listWaitingAttachments(records: OutboxRecord[], holderKey: string): OutboxRecord[] {
+  return records.filter((record) => record.isUndelivered && getHolderKey(record) === holderKey);
+}

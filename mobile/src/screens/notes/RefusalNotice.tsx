@@ -24,7 +24,7 @@ function ConflictNotice({
 }): ReactNode {
   const { timeZone } = useCurrentChild();
   const areas = useCareAreas();
-  const { discardRecord } = useOutbox();
+  const { completeRecord } = useOutbox();
   const updateNote = useEndpointMutation(note.childId, "updateNote");
   const saveChanges = useSaveChanges<NoteFields>({
     kind: { label: t("notes.fields.kind"), formatValue: (kind) => t(`notes.kind.${kind}`) },
@@ -47,7 +47,7 @@ function ConflictNotice({
       values,
       sendChanges: (body) => updateNote.mutateAsync({ params: { id: note.id }, body }),
     });
-    await discardRecord(buildRecordKey("note", note.id));
+    await completeRecord(buildRecordKey("note", note.id));
   });
 
   return (

@@ -35,7 +35,7 @@ export function createSimulatedNetwork(context: ServiceContext) {
     const id = /[\da-f-]{36}/.exec(path)?.[0];
     const route = id ? path.replace(id, ":id") : path;
     const [name, endpoint] = Object.entries(endpoints).find(
-      ([, candidate]) => candidate.path === route && candidate.method !== "GET",
+      ([, candidate]) => candidate.path === route && (candidate.method === "GET") === (route === "/account"),
     )!;
     const token = String(request.headers.Authorization).replace("Bearer ", "");
     const body = request.data && JSON.parse(request.data);

@@ -64,6 +64,7 @@ async function sendRevision(
 export const noteKind: OutboxKind<z.infer<typeof noteChangeSchema>, Note | null> = {
   schema: noteChangeSchema,
   getId: ({ id }) => id,
+  isDatedByClock: ({ revision }) => revision.isNew,
   sendRevisions: async (client, [revision]) => [await sendRevision(client, revision)],
 
   async updateCache(queryClient, outcomes) {

@@ -49,6 +49,7 @@ function findFailure(revision: SessionRevision, result: SyncResult | undefined):
 export const sessionKind: OutboxKind<SessionChange, SyncResult | undefined> = {
   schema: sessionChangeSchema,
   getId: ({ id }) => id,
+  isDatedByClock: ({ isNew, revision }) => isNew && !revision.deleted,
   batching: { maxSize: LIMITS.sessionsPerBatch, findFailure },
   updateCache: applySyncOutcomes,
 
