@@ -99,6 +99,17 @@ describeWithEachStore("exports", (server) => {
     ]);
   });
 
+  test("the CSV does not call the tally of a percent that should fall independent or missed", async () => {
+    const family = await createFamily(server);
+    const goal = await createGoal(family.owner, family.child.id, { baseline: 60, target: 10 });
+    const trials = { independent: 1, prompted: 0, missed: 3 };
+    await logSession(family.owner, family.child.id, { entries: [buildEntry(goal.id, 25, { trials })] });
+
+    expect(await readCsvRows(family.owner, family.child.id)).toMatchObject([
+      { "Times it happened": 1, "Times it didn't happen": 3, "Independent trials": null, "Missed trials": null },
+    ]);
+  });
+
   test("the CSV starts with its released columns", async () => {
     const [row] = await readCsvRows(owner, child.id);
 

@@ -6,6 +6,7 @@ import {
   localizeCareArea,
   MEASURES,
   roundPercentForDisplay,
+  talliesOccurrences,
   type Addendum,
   type CareArea,
   type Child,
@@ -67,6 +68,8 @@ export const SESSION_COLUMNS = [
   "allowedHelp",
   "stepResults",
   "importedBy",
+  "happened",
+  "didNotHappen",
 ] as const;
 
 type Cells = Partial<Record<(typeof SESSION_COLUMNS)[number], CsvRow[number]>>;
@@ -140,6 +143,15 @@ function buildResultCells(
   };
 }
 
+function buildTrialCells({ goals }: ExportSource, { goalId, trials }: GoalEntry): Cells {
+  if (!trials) return {};
+  const { independent, prompted, missed } = trials;
+  const goal = goals.find(({ id }) => id === goalId);
+  return goal && talliesOccurrences(goal)
+    ? { happened: independent, promptedTrials: prompted || null, didNotHappen: missed }
+    : { independentTrials: independent, promptedTrials: prompted, missedTrials: missed };
+}
+
 function buildEntryCells(source: ExportSource, session: Session, entry: GoalEntry, t: Translate): Cells {
   return {
     ...buildResultCells(
@@ -147,9 +159,7 @@ function buildEntryCells(source: ExportSource, session: Session, entry: GoalEntr
       { ...entry, observedMinutes: entry.observedMinutes ?? session.durationMin },
       t,
     ),
-    independentTrials: entry.trials?.independent,
-    promptedTrials: entry.trials?.prompted,
-    missedTrials: entry.trials?.missed,
+    ...buildTrialCells(source, entry),
     note: entry.note,
     ...(entry.voided && { enteredInError: t("csv.yes") }),
   };
