@@ -31,7 +31,7 @@ function describePreviousLevel(
 ): string {
   if (target !== previousTarget)
     return t("charts.targetWas", { value: formatShortValue(goal, previousTarget) });
-  if (baseline === previousBaseline) return t("charts.aimChanged");
+  if (baseline === previousBaseline) return t("charts.goalChanged");
   return t("charts.baselineWas", { value: formatShortValue(goal, previousBaseline) });
 }
 

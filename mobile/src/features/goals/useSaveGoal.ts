@@ -49,8 +49,8 @@ export function useSaveGoal(
     baseline: { label: t("goals.fields.baseline") },
     target: { label: t("goals.fields.target") },
     staysAtOrBelow: {
-      label: t("goals.fields.aim"),
-      formatValue: (value) => t(value ? "goals.aim.atOrBelow" : "goals.aim.atOrAbove"),
+      label: t("goals.fields.direction"),
+      formatValue: (value) => t(value ? "goals.directionChoice.atOrBelow" : "goals.directionChoice.atOrAbove"),
     },
     targetDate: { label: t("goals.fields.targetDate"), formatValue: formatDate },
     status: { label: t("goals.fields.status"), formatValue: (status) => t(`goals.status.${status}`) },

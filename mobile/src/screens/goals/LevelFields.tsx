@@ -118,11 +118,11 @@ export function LevelFields({ form }: { form: GoalForm }): ReactNode {
         <FormChips
           control={control}
           name="staysAtOrBelow"
-          label={t("goals.aim.label")}
-          hint={t("goals.aim.hint")}
+          label={t("goals.directionChoice.label")}
+          hint={t("goals.directionChoice.hint")}
           options={[
-            { value: false, label: t("goals.aim.atOrAbove") },
-            { value: true, label: t("goals.aim.atOrBelow") },
+            { value: false, label: t("goals.directionChoice.atOrAbove") },
+            { value: true, label: t("goals.directionChoice.atOrBelow") },
           ]}
         />
       )}

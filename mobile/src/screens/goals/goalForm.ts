@@ -136,7 +136,7 @@ export function listSaveConfirmations(values: NewGoal, original: Goal | undefine
     original?.hasEntries &&
     (isBasisChanged || changedFields.length > 0 || values.staysAtOrBelow !== original.staysAtOrBelow)
   ) {
-    const subject = changedFields.length > 1 ? "both" : (changedFields[0] ?? "aim");
+    const subject = changedFields.length > 1 ? "both" : (changedFields[0] ?? "direction");
     confirmations.push({
       title: t(`goals.scaleChange.${isBasisChanged ? "basis" : subject}Title`),
       message: t("goals.scaleChange.message"),
