@@ -106,7 +106,12 @@ describeWithEachStore("exports", (server) => {
     await logSession(family.owner, family.child.id, { entries: [buildEntry(goal.id, 25, { trials })] });
 
     expect(await readCsvRows(family.owner, family.child.id)).toMatchObject([
-      { "Times it happened": 1, "Times it didn't happen": 3, "Independent trials": null, "Missed trials": null },
+      {
+        "Times it happened": 1,
+        "Times it didn't happen": 3,
+        "Independent trials": null,
+        "Missed trials": null,
+      },
     ]);
   });
 

@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { MAX_SAMPLE_ENTRIES } from "@inchstones/core";
+import { chunk } from "es-toolkit";
 import {
   addMember,
   buildEntry,
@@ -182,8 +184,8 @@ describeWithEachStore("measures", (server) => {
   test("a pack has the whole weeks of the child's calendar", async () => {
     await readSuccessBody(owner.patch(`/children/${child.id}`, { weekStartDay: 7 }));
     const goal = await addGoal({ ...COUNT, countBasis: "week" });
-    // 1 and 8 March 2026 are Sundays.
-    const valuesByDate = { "02-28": 1, "03-01": 2, "03-07": 4, "03-08": 8 };
+    // 22 February, and 1 and 8 March 2026, are Sundays.
+    const valuesByDate = { "02-22": 0, "02-28": 1, "03-01": 2, "03-07": 4, "03-08": 8 };
     for (const [date, value] of Object.entries(valuesByDate))
       await logGoalValue(owner, goal, value, `2026-${date}T00:30:00+09:00`);
 
@@ -197,20 +199,69 @@ describeWithEachStore("measures", (server) => {
     });
   });
 
+  describe("a sum per week or month", () => {
+    async function logDates(fields, valuesByDate: Record<string, number>) {
+      await readSuccessBody(owner.patch(`/children/${child.id}`, { weekStartDay: 1 }));
+      const goal = await addGoal({ ...COUNT, successRule: { sessions: 2 }, ...fields });
+      for (const [date, value] of Object.entries(valuesByDate))
+        await logGoalValue(owner, goal, value, `2026-${date}T00:30:00+09:00`);
+      return readProgress(goal, "all");
+    }
+
+    // 2 and 9 March 2026 are Mondays.
+    test.each([
+      ["week", { "03-02": 1, "03-08": 1, "03-09": 0 }],
+      ["month", { "02-01": 1, "02-28": 1, "03-01": 0 }],
+    ])("counts a first %s that was logged from its first day", async (countBasis, valuesByDate) => {
+      expect(await logDates({ countBasis }, valuesByDate)).toMatchObject({
+        points: [{ value: 2 }, { value: 0 }],
+        success: { met: true },
+      });
+    });
+
+    test.each([
+      ["week", { "03-03": 1, "03-09": 0 }],
+      ["month", { "02-02": 1, "03-01": 0 }],
+    ])("leaves out a first %s in which logging began later", async (countBasis, valuesByDate) => {
+      expect(await logDates({ countBasis }, valuesByDate)).toMatchObject({
+        points: [{ value: 0 }],
+        recentPoints: [{ value: 0 }],
+        success: { met: false, sessionsAtTarget: 1 },
+      });
+    });
+
+    test("counts toward the rule an incomplete first week that already reached the target", async () => {
+      const fields = { countBasis: "week", baseline: 0, target: 3 };
+
+      expect((await logDates(fields, { "03-07": 3, "03-09": 3 })).success.met).toBe(true);
+    });
+
+    test("meets a rule whose months hold more than the latest entries", async () => {
+      const goal = await addGoal({ ...COUNT, countBasis: "month", successRule: { sessions: 3 } });
+      const sessions = [160, 128, 96, 64, ...Array(MAX_SAMPLE_ENTRIES).fill(1)].map((dayCount) =>
+        buildSession(child.id, { startedAt: getInstantDaysAgo(dayCount), entries: [buildEntry(goal.id, 0)] }),
+      );
+      for (const batch of chunk(sessions, 50))
+        await readSuccessBody(owner.post("/sessions/sync", { sessions: batch }));
+
+      expect((await readProgress(goal)).success.met).toBe(true);
+    });
+  });
+
   test("the current week is a sum so far, and no result", async () => {
     const goal = await addGoal({ ...COUNT, countBasis: "week", successRule: { sessions: 1 } });
     await logGoalValue(owner, goal, 1, new Date().toISOString());
 
     expect((await readSuccessBody(owner.get(`/goals/${goal.id}`))).goal).toMatchObject({
       latestEntry: null,
-      openWeek: { value: 1 },
+      openSpan: { value: 1 },
     });
     expect(await readProgress(goal)).toMatchObject({ suggestAchieved: false, success: { met: false } });
   });
 
   test("the current week ends a run once it has passed the limit", async () => {
     const goal = await addGoal({ ...COUNT, countBasis: "week", successRule: { sessions: 1 } });
-    await logGoalValue(owner, goal, 0, getInstantDaysAgo(7));
+    for (const dayCount of [14, 7]) await logGoalValue(owner, goal, 0, getInstantDaysAgo(dayCount));
     await logGoalValue(owner, goal, 3, new Date().toISOString());
 
     expect((await readProgress(goal)).success).toEqual({ met: false, sessionsAtTarget: 0 });

@@ -1,7 +1,7 @@
 import { range, sum } from "es-toolkit";
 import fc from "fast-check";
 import { buildGoal, buildPoints, calculateProgress } from "../../test/support/progress";
-import { applyQueuedRevisions, calculateOpenWeekSum } from "../src";
+import { applyQueuedRevisions, calculateOpenSpanSum } from "../src";
 
 const buildCountGoal = (countBasis) =>
   buildGoal({ measureType: "count", countBasis, baseline: 6, target: 1 });
@@ -94,7 +94,7 @@ test.each([
   ["this week's stored sum", "2026-03-02T10:00:00.000Z", 5],
   ["nothing, once the stored sum's week has ended", "2026-03-01T10:00:00.000Z", 3],
 ])("an unsent count is added to %s", (_title, startedAt, expected) => {
-  const goal = { ...buildCountGoal("week"), openWeek: { sessionId: "stored", startedAt, value: 2 } };
+  const goal = { ...buildCountGoal("week"), openSpan: { sessionId: "stored", startedAt, value: 2 } };
   const revision = {
     id: "new",
     startedAt: "2026-03-03T10:00:00.000Z",
@@ -102,7 +102,7 @@ test.each([
   };
   const week = { from: new Date("2026-03-02"), to: new Date("2026-03-09") };
 
-  expect(calculateOpenWeekSum(goal, { revisions: [revision], userId: "user-1", timeZone: "UTC" }, week)).toBe(
+  expect(calculateOpenSpanSum(goal, { revisions: [revision], userId: "user-1", timeZone: "UTC" }, week)).toBe(
     expected,
   );
 });

@@ -1,9 +1,12 @@
 import {
   countRepeatedItems,
   createEntrySeries,
+  DAY_MS,
   isDistinctTotal,
+  isSpan,
   LIMITS,
   listSeriesEntries,
+  MAX_SAMPLE_ENTRIES,
   type EntrySeries,
   type MeasuredGoal,
   type StoredEntries,
@@ -13,6 +16,8 @@ import type { EntryQuery } from "../models/progressModel";
 import type { ServiceContext } from "./context";
 
 const MAX_LISTED_ITEMS = 500;
+/** Twelve whole months, and an incomplete one at each end. */
+const SPAN_HISTORY_MS = 14 * 31 * DAY_MS;
 /** Bounds memory, since a note is decrypted with all the text of its session. */
 const SESSION_BATCH_SIZE = 50;
 
@@ -70,7 +75,21 @@ async function subtractRepeatedItems(
   };
 }
 
-/** Adds what a goal per week or a running total of different items needs. Any other goal costs no query. */
+/** The latest entries of a goal that is logged often cover too few weeks or months for its rule and reading. */
+async function extendLatestSeries(
+  store: Store,
+  goalId: string,
+  latestSeries: EntrySeries,
+  latestBefore: Date,
+): Promise<EntrySeries> {
+  const from = new Date(latestBefore.getTime() - SPAN_HISTORY_MS);
+  if (latestSeries.entryCount < MAX_SAMPLE_ENTRIES || latestSeries.getTime(0) <= from.getTime())
+    return latestSeries;
+  const query = { from, to: latestBefore, latestBefore, latestCount: 0 };
+  return (await store.progress.listEntries([goalId], query))[0]!.series;
+}
+
+/** Adds what a goal per week or month, or a running total of different items needs. Any other goal costs no query. */
 export async function loadBasisInputs(
   store: Store,
   childId: string,
@@ -79,8 +98,9 @@ export async function loadBasisInputs(
   query: EntryQuery,
 ): Promise<StoredEntries> {
   if (isDistinctTotal(goal)) return subtractRepeatedItems(store, goal.id, stored, query);
-  if (goal.countBasis !== "week") return stored;
+  if (!isSpan(goal.countBasis)) return stored;
   const { from, to, latestBefore } = query;
   const weekStartDay = await store.children.findWeekStartDay(childId);
-  return { ...stored, weekBounds: { weekStartDay, from, to, latestBefore } };
+  const latestSeries = await extendLatestSeries(store, goal.id, stored.latestSeries, latestBefore);
+  return { ...stored, latestSeries, spanBounds: { weekStartDay, from, to, latestBefore } };
 }

@@ -29,7 +29,7 @@ export async function convertLatestEntries(
   return goals.map((goal) => {
     const data = entryData[counts.indexOf(goal)];
     if (!data) return goal;
-    const { recentPoints, openWeek, countedItems } = data;
-    return { ...goal, latestEntry: recentPoints.at(-1) ?? null, openWeek, countedItems };
+    const { recentPoints, openSpan, countedItems } = data;
+    return { ...goal, latestEntry: recentPoints.at(-1) ?? null, openSpan, countedItems };
   });
 }

@@ -32,7 +32,7 @@ export const goalStatusSchema = z.enum(
 export type GoalStatus = z.infer<typeof goalStatusSchema>;
 
 export const countBasisSchema = z.enum(
-  ["session", "hour", "day", "week", "total"],
+  ["session", "hour", "day", "week", "month", "total"],
   encodeMessage("validation.chooseCountBasis"),
 );
 export type CountBasis = z.infer<typeof countBasisSchema>;
@@ -54,7 +54,7 @@ export const SUCCESS_RULE_LIMITS = {
 } as const;
 
 const successRuleSchema = z.object({
-  sessions: z.int().describe("Sessions at target; days or weeks, for a goal with that basis."),
+  sessions: z.int().describe("Sessions at target; days, weeks or months, for a goal with that basis."),
   outOf: z.int().optional().describe("Among this many latest sessions. Absent means in a row."),
   minTrials: z.int().optional().describe("The fewest tries, or observed steps, for a session to count."),
   people: z.int().optional().describe("The fewest different authors of those sessions."),
@@ -128,7 +128,7 @@ export const goalSchema = z.object({
   countBasis: countBasisSchema
     .default("session")
     .describe(
-      "The basis of the baseline, target, points and latest entry. A total starts at the baseline. A duration can be per `day` or `week`.",
+      "The basis of the baseline, target, points and latest entry. A total starts at the baseline. A duration can be per `day`, `week` or `month`.",
     ),
   countsDistinct: z
     .boolean()
@@ -164,7 +164,9 @@ export const goalSchema = z.object({
       "In the list of goals, true if only other authors' records stop the caller from moving or deleting the goal.",
     ),
   latestEntry: progressPointSchema.nullable(),
-  openWeek: progressPointSchema.optional().describe("This week's sum so far, for a goal per week."),
+  openSpan: progressPointSchema
+    .optional()
+    .describe("This week's or month's sum so far, for a goal with that basis."),
   countedItems: z
     .array(z.string())
     .optional()

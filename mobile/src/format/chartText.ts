@@ -1,10 +1,12 @@
 import {
   calculatePercentOfTarget,
   isLowerBetter,
+  isSpan,
   MEASURES,
   MIN_TREND_ENTRIES,
   type Goal,
   type GoalProgress,
+  type Span,
 } from "@inchstones/core";
 import { t } from "../i18n";
 import { formatDate } from "./dates";
@@ -39,16 +41,19 @@ function describeSteadyMovement(goal: Goal, { points, slopeInterval, overall }: 
 function describeMovement(goal: Goal, progress: GoalProgress): string {
   const { trend, certainty } = progress;
   if (trend === "not-enough-data")
-    return t(goal.countBasis === "week" ? "progress.week.needsWeeks" : "charts.movement.needsEntries", {
-      minimum: MIN_TREND_ENTRIES,
-    });
+    return t(
+      isSpan(goal.countBasis) ? `progress.${goal.countBasis}.needsMore` : "charts.movement.needsEntries",
+      {
+        minimum: MIN_TREND_ENTRIES,
+      },
+    );
   if (trend === "steady") return describeSteadyMovement(goal, progress);
   return t(`charts.movement.${trend}.${certainty ?? "unclear"}`);
 }
 
-/** The points of a goal per week are whole weeks, not entries. */
-function getSummaryGroup({ countBasis }: Goal): "progress.week.summary" | "charts.summary" {
-  return countBasis === "week" ? "progress.week.summary" : "charts.summary";
+/** The points of a goal per week or month are whole spans, not entries. */
+function getSummaryGroup({ countBasis }: Goal): `progress.${Span}.summary` | "charts.summary" {
+  return isSpan(countBasis) ? `progress.${countBasis}.summary` : "charts.summary";
 }
 
 function describeValueRange(goal: Goal, { points, entryCount: count }: GoalProgress): string {

@@ -3,16 +3,20 @@ import { t } from "../i18n";
 
 type RuleMeasure = Pick<Goal, "measureType" | "countBasis">;
 
-/** A rule for a goal per day or week counts days or weeks. */
-export function getRuleUnit({ countBasis }: Pick<Goal, "countBasis">): "days" | "wholeWeeks" | "sessions" {
-  if (countBasis === "week") return "wholeWeeks";
-  return countBasis === "day" ? "days" : "sessions";
-}
+/** What a success rule counts, for each basis. */
+export const RULE_UNITS = {
+  session: "sessions",
+  hour: "sessions",
+  total: "sessions",
+  day: "days",
+  week: "wholeWeeks",
+  month: "wholeMonths",
+} as const;
 
 /** "At target for 3 sessions running, with at least 10 tries each time, in at least 2 places." */
 export function describeSuccessRule(measure: RuleMeasure, rule: SuccessRule): string {
   const { sessions: count, outOf = count, minTrials = 1, people = 1, places = 1, days = 1, weeks = 1 } = rule;
-  const unit = getRuleUnit(measure);
+  const unit = RULE_UNITS[measure.countBasis];
   const { isShare, takesSteps } = MEASURES[measure.measureType];
   const trialKind = takesSteps ? "minSteps" : "minTrials";
   const isEveryTime = weeks > 1 && outOf === 1;

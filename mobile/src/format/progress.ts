@@ -47,15 +47,19 @@ export function describeRecentAtTarget(
   const counts = { current: recentAtTarget, total: recentPoints.length };
   if (countBasis === "day") return t("progress.atTarget.recentDays", counts);
   if (countBasis === "week") return t("progress.atTarget.recentWeeks", counts);
+  if (countBasis === "month") return t("progress.atTarget.recentMonths", counts);
   if (recentPoints.length === 1) return t("progress.atTarget.onlySession");
   return t("progress.atTarget.recent", { count: recentAtTarget, total: recentPoints.length });
 }
 
-function describeRuleChange(goal: Goal, { previousSuccessRule: rule }: TargetChange): string[] {
+function describeRuleChange(
+  goal: Goal,
+  { previousSuccessRule: rule, previousCountBasis: countBasis = goal.countBasis }: TargetChange,
+): string[] {
   if (rule === undefined) return [];
   return [
     rule
-      ? t("progress.history.ruleChanged", { rule: describeSuccessRule(goal, rule) })
+      ? t("progress.history.ruleChanged", { rule: describeSuccessRule({ ...goal, countBasis }, rule) })
       : t("progress.history.ruleAdded"),
   ];
 }

@@ -1,13 +1,12 @@
 import { sumBy } from "es-toolkit";
-import { getWeekNumber, listResults, type Calendar, type Result } from "./countBasis";
+import { getSpanStartDay, isSpan, listResults, type Calendar, type Result } from "./countBasis";
 import type { StoredEntries } from "./entryData";
-import { listSeriesEntries, type EntrySeries } from "./entrySeries";
+import { listSeriesEntries } from "./entrySeries";
 import type { MeasuredGoal } from "./goalProgress";
-import { MAX_SAMPLE_ENTRIES } from "./sample";
 import type { TrendDependencies } from "./trend";
 
-/** The bounds within which entries were read. A week that they cut through is no result. */
-export interface WeekBounds {
+/** The bounds within which entries were read. A span that they cut through is no result. */
+export interface SpanBounds {
   weekStartDay: number | undefined;
   /** Inclusive start of the period. Undefined means all time. */
   from: Date | undefined;
@@ -17,44 +16,59 @@ export interface WeekBounds {
   latestBefore: Date;
 }
 
-function convertSeries(goal: MeasuredGoal, series: EntrySeries, total: number, calendar: Calendar): Result[] {
+function convertSeries(
+  { baseline, countBasis }: MeasuredGoal,
+  { series, total, firstEntryAt }: Pick<StoredEntries, "series" | "total" | "firstEntryAt">,
+  calendar: Calendar,
+): Result[] {
   const entries = listSeriesEntries(series);
-  const initialTotal = goal.baseline + total - sumBy(entries, ({ value }) => value);
-  return listResults(entries, goal.countBasis, { ...calendar, initialTotal });
+  const initialTotal = baseline + total - sumBy(entries, ({ value }) => value);
+  const results = listResults(entries, countBasis, { ...calendar, initialTotal });
+  if (!isSpan(countBasis) || !firstEntryAt) return results;
+
+  const firstLoggedDay = calendar.getDayNumber(firstEntryAt.getTime());
+  return results.map((result) => ({
+    ...result,
+    lacksStart: getSpanStartDay(countBasis, result.time, calendar) < firstLoggedDay,
+  }));
 }
 
 export function listPeriodResults(
   goal: MeasuredGoal,
-  { series, total, weekBounds }: StoredEntries,
+  stored: StoredEntries,
   { getDayNumber }: TrendDependencies,
 ): Result[] {
-  const calendar = { getDayNumber, weekStartDay: weekBounds?.weekStartDay };
-  const results = convertSeries(goal, series, total, calendar);
-  if (!weekBounds) return results;
+  const { countBasis } = goal;
+  const { spanBounds } = stored;
+  const calendar = { getDayNumber, weekStartDay: spanBounds?.weekStartDay };
+  const results = convertSeries(goal, stored, calendar);
+  if (!isSpan(countBasis) || !spanBounds) return results;
 
-  const weekBefore = weekBounds.from ? getWeekNumber(weekBounds.from.getTime() - 1, calendar) : -Infinity;
-  const weekAfter = getWeekNumber(weekBounds.to.getTime(), calendar);
-  return results.filter(({ time }) => {
-    const week = getWeekNumber(time, calendar);
-    return week > weekBefore && week < weekAfter;
-  });
+  const getStartDay = (epochMs: number): number => getSpanStartDay(countBasis, epochMs, calendar);
+  const startBefore = spanBounds.from ? getStartDay(spanBounds.from.getTime() - 1) : -Infinity;
+  const startAfter = getStartDay(spanBounds.to.getTime());
+  return results.filter(
+    ({ time, lacksStart }) =>
+      !lacksStart && getStartDay(time) > startBefore && getStartDay(time) < startAfter,
+  );
 }
 
 export function listLatestResults(
   goal: MeasuredGoal,
-  { latestSeries, latestTotal, weekBounds }: StoredEntries,
+  { latestSeries: series, latestTotal: total, firstEntryAt, spanBounds }: StoredEntries,
   { getDayNumber, today }: TrendDependencies,
 ): Result[] {
-  const calendar = { getDayNumber, weekStartDay: weekBounds?.weekStartDay };
-  const results = convertSeries(goal, latestSeries, latestTotal, calendar);
-  if (goal.countBasis !== "day" && goal.countBasis !== "week") return results;
+  const { countBasis } = goal;
+  const calendar = { getDayNumber, weekStartDay: spanBounds?.weekStartDay };
+  const results = convertSeries(goal, { series, total, firstEntryAt }, calendar);
+  if (countBasis !== "day" && !isSpan(countBasis)) return results;
 
-  // The first sum may lack entries that are older than `latestSeries`.
-  if (latestSeries.entryCount === MAX_SAMPLE_ENTRIES && results.length > 1) results.shift();
+  // The first sum may lack entries that are older than `series`.
+  if (results.length > 1 && firstEntryAt && firstEntryAt.getTime() < series.getTime(0)) results.shift();
 
-  const isOpen = ({ time }: Result): boolean =>
-    weekBounds
-      ? getWeekNumber(time, calendar) >= getWeekNumber(weekBounds.latestBefore.getTime(), calendar)
-      : getDayNumber(time) >= today;
-  return results.map((result) => ({ ...result, isOpen: isOpen(result) }));
+  const firstOpenDay =
+    isSpan(countBasis) && spanBounds
+      ? getSpanStartDay(countBasis, spanBounds.latestBefore.getTime(), calendar)
+      : today;
+  return results.map((result) => ({ ...result, isOpen: getDayNumber(result.time) >= firstOpenDay }));
 }

@@ -1,18 +1,22 @@
 import { groupBy, round, sumBy } from "es-toolkit";
+import { DAY_MS } from "../../durations";
 import type { CountBasis } from "../../validators/goals";
 import type { DayNumberLookup } from "./calendarDays";
 import { NO_AUTHOR_TAG, NO_LOCATION_INDEX, type SeriesEntry } from "./entrySeries";
 
 /** Hides the floating-point error of a sum, so that 0.1 and 0.7 reach a target of 0.8. */
 const SUM_DECIMALS = 6;
-/** 1970-01-01 was a Thursday. */
-const EPOCH_WEEKDAY = 4;
 
-/** A value in its goal's basis, with the entries of its session, day or week. */
+/** A basis whose sum is a result only if it covers the whole week or month. */
+export type Span = Extract<CountBasis, "week" | "month">;
+
+/** A value in its goal's basis, with the entries of its session, day or span. */
 export interface Result extends SeriesEntry {
   entries: SeriesEntry[];
-  /** True for the sum of a day or week that has not ended. */
+  /** True for the sum of a day or span that has not ended. */
   isOpen?: boolean;
+  /** True for the sum of a span that began before logging did. */
+  lacksStart?: boolean;
 }
 
 export interface Calendar {
@@ -30,9 +34,19 @@ export function calculateHourlyRate(count: number, minutes: number): number {
   return (count * 60) / minutes;
 }
 
-/** Consecutive weeks have consecutive numbers. */
-export function getWeekNumber(epochMs: number, { getDayNumber, weekStartDay = 1 }: Calendar): number {
-  return Math.floor((getDayNumber(epochMs) + EPOCH_WEEKDAY - weekStartDay) / 7);
+export function isSpan(basis: CountBasis | undefined): basis is Span {
+  return basis === "week" || basis === "month";
+}
+
+/** The day number on which the week or month that contains `epochMs` starts. */
+export function getSpanStartDay(
+  span: Span,
+  epochMs: number,
+  { getDayNumber, weekStartDay = 1 }: Calendar,
+): number {
+  const day = getDayNumber(epochMs);
+  const date = new Date(day * DAY_MS);
+  return day - (span === "month" ? date.getUTCDate() - 1 : (date.getUTCDay() - weekStartDay + 7) % 7);
 }
 
 function sumEntries(entries: SeriesEntry[]): Result {
@@ -65,7 +79,10 @@ export function listResults(entries: SeriesEntry[], basis: CountBasis, options: 
     case "day":
       return Object.values(groupBy(entries, ({ time }) => options.getDayNumber(time))).map(sumEntries);
     case "week":
-      return Object.values(groupBy(entries, ({ time }) => getWeekNumber(time, options))).map(sumEntries);
+    case "month":
+      return Object.values(groupBy(entries, ({ time }) => getSpanStartDay(basis, time, options))).map(
+        sumEntries,
+      );
     case "total":
       return entries.map((entry) => {
         total += entry.value;

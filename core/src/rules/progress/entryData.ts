@@ -1,7 +1,8 @@
 import { range } from "es-toolkit";
 import type { ProgressPoint } from "../../validators/progress";
-import { listLatestResults, listPeriodResults, type WeekBounds } from "./basisConversion";
+import { listLatestResults, listPeriodResults, type SpanBounds } from "./basisConversion";
 import { readPoint } from "./chartPoints";
+import { isSpan } from "./countBasis";
 import { createEntrySeries, type EntrySeries } from "./entrySeries";
 import { RECENT_ENTRY_COUNT, type GoalEntryData, type MeasuredGoal } from "./goalProgress";
 import { selectOverallEntries } from "./overallReading";
@@ -18,8 +19,8 @@ export interface StoredEntries {
   total: number;
   latestTotal: number;
   firstEntryAt: Date | null;
-  /** Only for a goal per week. */
-  weekBounds?: WeekBounds;
+  /** Only for a goal per week or month. */
+  spanBounds?: SpanBounds;
   /** Only for a running total of different items, whose series and totals leave repeats out. */
   countedItems?: string[];
 }
@@ -39,11 +40,11 @@ export function buildEntryData(
   const isPerSession = countBasis === "session";
   const results = isPerSession && !successRule ? [] : listLatestResults(goal, stored, dependencies);
   const openResult = results.findLast(({ isOpen }) => isOpen);
-  // Today's sum is a point, but a part of a week would read as a sudden change.
-  const openWeek = countBasis === "week" ? openResult : undefined;
+  // Today's sum is a point, but a part of a span would read as a sudden change.
+  const openSpan = isSpan(countBasis) ? openResult : undefined;
   const latestSeries = isPerSession
     ? stored.latestSeries
-    : createEntrySeries(results.filter((result) => result !== openWeek));
+    : createEntrySeries(results.filter((result) => result !== openSpan && !result.lacksStart));
   return {
     series: isPerSession ? stored.series : createEntrySeries(listPeriodResults(goal, stored, dependencies)),
     overallSeries: selectOverallEntries(latestSeries, dependencies),
@@ -52,7 +53,7 @@ export function buildEntryData(
     ),
     success: successRule && evaluateSuccessRule(goal, successRule, results, dependencies),
     firstEntryAt: stored.firstEntryAt,
-    openWeek: openWeek && readPoint(createEntrySeries([openWeek]), 0),
+    openSpan: openSpan && readPoint(createEntrySeries([openSpan]), 0),
     countedItems: stored.countedItems,
   };
 }

@@ -51,7 +51,7 @@ export function getGoalAt(goal: Goal, instant: Date): Goal {
   const basisChange = laterChanges.find((change) => change.previousCountBasis);
   const ruleChange = laterChanges.find((change) => change.previousSuccessRule !== undefined);
   const pastGoal = {
-    ...omit(goal, ["openWeek", "countedItems", "hasOthersRecords"]),
+    ...omit(goal, ["openSpan", "countedItems", "hasOthersRecords"]),
     countBasis: basisChange?.previousCountBasis ?? goal.countBasis,
     successRule: ruleChange ? (ruleChange.previousSuccessRule ?? null) : goal.successRule,
     ...replayStatusHistory(statusHistory),

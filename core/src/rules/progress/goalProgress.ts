@@ -32,7 +32,7 @@ export type MeasuredGoal = Pick<
 >;
 
 /** What the rules need of one goal's entries, in its basis. */
-export interface GoalEntryData extends Pick<Goal, "openWeek" | "countedItems"> {
+export interface GoalEntryData extends Pick<Goal, "openSpan" | "countedItems"> {
   /** The entries of the period. */
   series: EntrySeries;
   /** The entries of the overall reading. */

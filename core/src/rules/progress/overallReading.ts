@@ -63,7 +63,8 @@ export function calculateOverall(
   };
   return {
     overall,
-    suggestedWindow: chooseWindow(overall, sample, today),
+    // The shorter windows hold at most two whole months.
+    suggestedWindow: goal.countBasis === "month" ? "all" : chooseWindow(overall, sample, today),
     suggestPlanReview: needsPlanReview(goal, overall, sample),
     followsSessionLength: judgement?.followsSessionLength,
   };

@@ -1,6 +1,8 @@
 import { DateTime, type DurationLike } from "luxon";
 import type { Child } from "../../validators/children";
 import type { Period, ProgressWindow } from "../../validators/progress";
+import { computeMonthRange, getMonthInZone } from "../orgs";
+import type { Span } from "./countBasis";
 
 const WINDOW_DURATIONS = { "4w": { weeks: 4 }, "3m": { months: 3 } } as const;
 
@@ -39,4 +41,16 @@ export function getWeekBounds(
     from: firstDay.startOf("day").toJSDate(),
     to: firstDay.plus({ weeks: 1 }).startOf("day").toJSDate(),
   };
+}
+
+/** The child's week or month that contains `now`, with an exclusive end. */
+export function getCurrentSpan(
+  span: Span,
+  child: Pick<Child, "timeZone" | "weekStartDay">,
+  now: Date,
+): { from: Date; to: Date } {
+  const { timeZone } = child;
+  return span === "week"
+    ? getWeekBounds(child, now)
+    : computeMonthRange(getMonthInZone(now, timeZone), timeZone);
 }

@@ -4,7 +4,7 @@ import type { ChartPoint, GoalProgress, ProgressPoint } from "../../validators/p
 import { locationTypeSchema, type SessionRevision } from "../../validators/sessionInput";
 import { calculateSampleSize } from "../entries";
 import { createDayNumberLookup } from "./calendarDays";
-import { listResults, type Result } from "./countBasis";
+import { isSpan, listResults, type Result } from "./countBasis";
 import { countRepeatedItems, isDistinctTotal } from "./distinctItems";
 import { NO_AUTHOR_TAG, NO_LOCATION_INDEX, type SeriesEntry } from "./entrySeries";
 import { calculateLatestResult, RECENT_ENTRY_COUNT, type MeasuredGoal } from "./goalProgress";
@@ -51,7 +51,7 @@ function convertQueuedWork(
   latest: ProgressPoint | undefined,
 ): { results: Result[]; replacedIds: string[] } {
   const { countBasis, baseline } = goal;
-  if (countBasis === "week") return { results: [], replacedIds: [] };
+  if (isSpan(countBasis)) return { results: [], replacedIds: [] };
   const entries = listQueuedEntries(goal, work);
   const options = {
     getDayNumber: createDayNumberLookup(work.timeZone),
@@ -108,19 +108,19 @@ export function mergeQueuedWork<Point extends ProgressPoint>(
   );
 }
 
-/** The sum of the stored and queued entries of the current `week`, or null if it has none. */
-export function calculateOpenWeekSum(
+/** The sum of the stored and queued entries of the current `span`, or null if it has none. */
+export function calculateOpenSpanSum(
   goal: Goal,
   work: QueuedWork,
-  week: { from: Date; to: Date },
+  span: { from: Date; to: Date },
 ): number | null {
-  const { openWeek } = goal;
-  const stored = openWeek && { ...openWeek, time: Date.parse(openWeek.startedAt) };
+  const { openSpan } = goal;
+  const stored = openSpan && { ...openSpan, time: Date.parse(openSpan.startedAt) };
   const queued = listQueuedEntries(goal, work).filter(
     ({ time, sessionId }) => !stored || (time > stored.time && sessionId !== stored.sessionId),
   );
   const entries = compact([stored, ...queued]).filter(
-    ({ time }) => time >= week.from.getTime() && time < week.to.getTime(),
+    ({ time }) => time >= span.from.getTime() && time < span.to.getTime(),
   );
   return entries.length > 0 ? sumBy(entries, ({ value }) => value) : null;
 }

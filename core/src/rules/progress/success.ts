@@ -28,8 +28,8 @@ function countDistinct<Value>(values: Value[], unknownValue: Value): number {
 
 /**
  * Applies `rule` to `results`, oldest first. A result at target with too few tries, or an unknown number,
- * neither counts nor ends a run. A result short of the target always ends it. An open sum counts only once
- * later entries cannot change whether it is at target.
+ * neither counts nor ends a run. A result short of the target always ends it. An incomplete sum counts only if
+ * more entries cannot change whether it is at target.
  */
 export function evaluateSuccessRule(
   goal: GoalRange,
@@ -40,7 +40,7 @@ export function evaluateSuccessRule(
   const { sessions, outOf = sessions, minTrials = 0, people = 1, places = 1, days = 1, weeks = 1 } = rule;
   const isAtTarget = ({ value }: Result): boolean => calculatePercentOfTarget(goal, value) === 100;
   const isUndecided = (result: Result): boolean =>
-    result.isOpen === true && isAtTarget(result) === isLowerBetter(goal);
+    Boolean(result.isOpen || result.lacksStart) && isAtTarget(result) === isLowerBetter(goal);
   const eligible = results.filter(
     (result) => !isUndecided(result) && (result.sampleSize >= minTrials || !isAtTarget(result)),
   );

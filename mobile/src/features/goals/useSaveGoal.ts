@@ -50,7 +50,8 @@ export function useSaveGoal(
     target: { label: t("goals.fields.target") },
     staysAtOrBelow: {
       label: t("goals.fields.direction"),
-      formatValue: (value) => t(value ? "goals.directionChoice.atOrBelow" : "goals.directionChoice.atOrAbove"),
+      formatValue: (value) =>
+        t(value ? "goals.directionChoice.atOrBelow" : "goals.directionChoice.atOrAbove"),
     },
     targetDate: { label: t("goals.fields.targetDate"), formatValue: formatDate },
     status: { label: t("goals.fields.status"), formatValue: (status) => t(`goals.status.${status}`) },

@@ -1,4 +1,11 @@
-import { getStartOfDate, type CareArea, type Goal, type Review, type TrackedGoal } from "@inchstones/core";
+import {
+  getStartOfDate,
+  isSpan,
+  type CareArea,
+  type Goal,
+  type Review,
+  type TrackedGoal,
+} from "@inchstones/core";
 import type { ChartData } from "../../components/charts/chartAxes";
 import { buildTrendTag } from "../../components/charts/trendTagList";
 import { describeChart } from "../../format/chartText";
@@ -80,9 +87,9 @@ function listWording(goal: Goal): string[] {
   ].filter(Boolean);
 }
 
-/** A period can hold entries of a weekly goal, but no whole week. */
+/** A period can hold entries of a goal per week or month, but no whole one. */
 export function describeNoResults({ countBasis }: Goal): string {
-  return t(countBasis === "week" ? "progress.week.none" : "review.goals.noEntries");
+  return t(isSpan(countBasis) ? `progress.${countBasis}.none` : "review.goals.noEntries");
 }
 
 function buildPackGoal(item: GoalListItem, periodStart: Date): PackGoal {

@@ -2,9 +2,11 @@ import {
   calculateUntestedTrend,
   createDayNumberLookup,
   DEFAULT_PROGRESS_WINDOW,
+  getCurrentSpan,
   getStartOfDate,
   getWeekBounds,
   getWindowPeriod,
+  isSpan,
   type ChartPoint,
   type Child,
   type DayNumberLookup,
@@ -54,7 +56,7 @@ function dropPointsBefore(
   };
 }
 
-/** For a child whose sum of a day or week has become final, which can change a reading. The prefetcher then fetches it. */
+/** For a child whose sum of a day, week or month has become final, which can change a reading. The prefetcher then fetches it. */
 function invalidateChild(queryClient: QueryClient, childId: string): void {
   void queryClient.invalidateQueries({ queryKey: buildScopeKey(childId), refetchType: "none" });
 }
@@ -88,8 +90,16 @@ function rollWeek(queryClient: QueryClient, child: Child, now: Date): void {
   if (!home || now < new Date(home.weekEndsAt)) return;
   const weekEndsAt = getWeekBounds(child, now).to.toISOString();
   query.setState({ data: { ...home, sessionsThisWeek: 0, weekEndsAt } });
-  if (getCachedGoals(queryClient, child.id).some(({ openWeek }) => openWeek))
-    invalidateChild(queryClient, child.id);
+}
+
+function closeEndedSpans(queryClient: QueryClient, child: Child, now: Date): void {
+  const hasEndedSpan = getCachedGoals(queryClient, child.id).some(
+    ({ countBasis, openSpan }) =>
+      openSpan &&
+      isSpan(countBasis) &&
+      new Date(openSpan.startedAt) < getCurrentSpan(countBasis, child, now).from,
+  );
+  if (hasEndedSpan) invalidateChild(queryClient, child.id);
 }
 
 /** Moves each child's week and progress window on to the last time at which the child was known to be unchanged. */
@@ -99,6 +109,7 @@ export function rollCachedDates(queryClient: QueryClient, children: Child[]): vo
     const mark = marks[child.id];
     if (mark?.revision !== child.revision) continue;
     rollWeek(queryClient, child, new Date(mark.confirmedAtMs));
+    closeEndedSpans(queryClient, child, new Date(mark.confirmedAtMs));
     rollProgress(queryClient, child, new Date(mark.confirmedAtMs));
   }
 }

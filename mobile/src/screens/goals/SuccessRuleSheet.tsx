@@ -1,4 +1,4 @@
-import { MEASURES, SUCCESS_RULE_LIMITS, type Goal, type SuccessRule } from "@inchstones/core";
+import { isSpan, MEASURES, SUCCESS_RULE_LIMITS, type Goal, type SuccessRule } from "@inchstones/core";
 import { range } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -9,7 +9,7 @@ import { Column, Row } from "../../components/Layout";
 import { ModalSheet } from "../../components/ModalSheet";
 import { Notice } from "../../components/Notice";
 import { useAnnouncement } from "../../components/useAnnouncement";
-import { describeSuccessRule, getRuleUnit } from "../../format/goalTerms";
+import { describeSuccessRule, RULE_UNITS } from "../../format/goalTerms";
 import { formatNumber } from "../../format/numbers";
 import { t } from "../../i18n";
 
@@ -82,7 +82,7 @@ export function SuccessRuleSheet({ measure, rule, onChange, onClose }: SuccessRu
   const { sessions, outOf = 1, minTrials = 1, people = 1, places = 1, days = 1, weeks = 1 } = rule;
   const terms = { sessions, outOf, minTrials, people, places, days, weeks };
   const { isShare, takesSteps } = MEASURES[measure.measureType];
-  const unit = getRuleUnit(measure);
+  const unit = RULE_UNITS[measure.countBasis];
   const sentence = describeSuccessRule(measure, rule);
   useAnnouncement(sentence);
 
@@ -113,7 +113,7 @@ export function SuccessRuleSheet({ measure, rule, onChange, onClose }: SuccessRu
         {(unit === "sessions" || days > 1) && (
           <Stepper {...bindTerm("days")} label={t("goals.rule.labels.days")} />
         )}
-        {(unit !== "wholeWeeks" || weeks > 1) && (
+        {(!isSpan(measure.countBasis) || weeks > 1) && (
           <Stepper {...bindTerm("weeks")} label={t("goals.rule.labels.weeks")} />
         )}
       </Column>

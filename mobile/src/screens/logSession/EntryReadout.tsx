@@ -14,7 +14,7 @@ import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Layout";
 import { useDevice } from "../../device/DeviceContext";
 import { describeRecentOutcomes } from "../../features/practices/practiceText";
-import { useOpenWeekText } from "../../features/progress/useOpenWeekText";
+import { useOpenSpanText } from "../../features/progress/useOpenSpanText";
 import type { DraftEntry } from "../../features/sessionDraft/draftSchema";
 import { findMeasurement } from "../../features/sessionDraft/entries";
 import { isStopwatchRunning } from "../../features/sessionDraft/stopwatch";
@@ -59,8 +59,8 @@ function getScoringHint({ measureType, countsDistinct, episodeSummary }: Goal): 
 function LastValue({ goal }: { goal: Goal }): ReactNode {
   const { timeZone } = useCurrentChild();
   const work = useQueuedWork();
-  const openWeekText = useOpenWeekText(goal);
-  if (openWeekText) return openWeekText;
+  const openSpanText = useOpenSpanText(goal);
+  if (openSpanText) return openSpanText;
   const point = mergeQueuedWork(goal, goal.latestEntry ? [goal.latestEntry] : [], work).at(-1);
   if (point) {
     const value = formatGoalValue(goal, point.value);

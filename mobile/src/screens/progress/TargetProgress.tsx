@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { ProgressBar } from "../../components/charts/ProgressBar";
 import { Column, Row } from "../../components/Layout";
-import { useOpenWeekText } from "../../features/progress/useOpenWeekText";
+import { useOpenSpanText } from "../../features/progress/useOpenSpanText";
 import { describeGoalRange, formatPercentOfTarget } from "../../format/progress";
 import { t } from "../../i18n";
 import { getAreaStyle } from "../../theme";
@@ -12,6 +12,7 @@ import { getAreaStyle } from "../../theme";
 const LATEST_LABELS: Partial<Record<CountBasis, MessageKey>> = {
   total: "goals.basis.total.name",
   week: "progress.week.latest",
+  month: "progress.month.latest",
 };
 
 interface TargetProgressProps {
@@ -21,7 +22,7 @@ interface TargetProgressProps {
 
 /** The baseline and target, and where the latest entry lies between them. */
 export function TargetProgress({ goal, latestPercent }: TargetProgressProps): ReactNode {
-  const openWeekText = useOpenWeekText(goal);
+  const openSpanText = useOpenSpanText(goal);
   return (
     <Column gap="xs">
       {latestPercent !== null && (
@@ -38,7 +39,7 @@ export function TargetProgress({ goal, latestPercent }: TargetProgressProps): Re
       <AppText variant="small" tone="neutral">
         {describeGoalRange(goal)}
       </AppText>
-      {openWeekText !== null && <AppText variant="smallLabel">{openWeekText}</AppText>}
+      {openSpanText !== null && <AppText variant="smallLabel">{openSpanText}</AppText>}
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { Goal, GoalTrend, OverallReading } from "@inchstones/core";
+import { isSpan, type Goal, type GoalTrend, type OverallReading } from "@inchstones/core";
 import { buildTrendTag, listBaselineTags, type TrendTag } from "../../../components/charts/trendTagList";
 import { formatPastMonth } from "../../../format/dates";
 import { formatEntryValue, formatGoalValue, formatLeadingValue } from "../../../format/numbers";
@@ -72,10 +72,12 @@ function roundTypicalValue({ measureType }: Goal, value: number, change: number)
   return change >= MIN_CHANGE_FOR_ROUNDING ? Math.round(value) : value;
 }
 
-/** For a goal without a result. A goal per week has none until its first week ends. */
+/** For a goal without a result. A goal per week or month has none until its first whole one ends. */
 export function describeMissingResult(goal: Goal): string {
-  if (goal.openWeek) return t("progress.week.first", { value: formatEntryValue(goal, goal.openWeek.value) });
-  return t("home.reading.noEntries");
+  const { countBasis, hasEntries, openSpan } = goal;
+  if (!isSpan(countBasis) || !hasEntries) return t("home.reading.noEntries");
+  if (!openSpan) return t(`progress.${countBasis}.noneYet`);
+  return t(`progress.${countBasis}.first`, { value: formatEntryValue(goal, openSpan.value) });
 }
 
 /** One sentence without a full stop. It gives a start and an end only for a change that is sure. */
