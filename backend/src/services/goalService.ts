@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import {
   canChangeGoalArea,
   canManageGoalsInArea,
+  findPairedGoal,
   getEntryScale,
   getFutureThreshold,
   hasPermission,
@@ -125,6 +126,14 @@ async function validatePreviousGoal(
     throw createFieldError("previousGoalId", "validation.previousGoal");
 }
 
+async function validatePairedGoal({ store }: ServiceContext, goal: GoalRecord): Promise<void> {
+  if (
+    goal.successRule?.pairedGoalId &&
+    !findPairedGoal(await store.progress.listMeasuredGoals(goal.childId), goal)
+  )
+    throw createFieldError("successRule", "goals.errors.pairedGoal");
+}
+
 export async function createGoal(
   context: ServiceContext,
   caller: Caller,
@@ -151,6 +160,7 @@ export async function createGoal(
     createdAt: now,
     updatedAt: now,
   };
+  await validatePairedGoal(context, goal);
   const isInserted = await runWithCircleLock(context, caller, childId, "manageGoals", async (transaction) => {
     const { store } = transaction;
     if (previousGoalId) await validatePreviousGoal(transaction, membership, previousGoalId);
@@ -209,6 +219,7 @@ async function changeGoal(
       }
 
       const goal = applyGoalChanges(stored, changes, context.clock.now());
+      if (changes.successRule) await validatePairedGoal(transaction, goal);
       await store.goals.saveGoal(goal);
       return (await convertLatestEntries(transaction, authorized, [serializeGoal(goal, usage)]))[0]!;
     },

@@ -27,7 +27,7 @@ export async function getHome(context: ServiceContext, caller: Caller, childId: 
   const [weekTotals, latestPost, trends, nextSteps, lastOwnSession, aboutMe] = await Promise.all([
     sumSessionTime(context, membership, week),
     findLatestPost(context, childId),
-    listGoalTrends(context, membership, activeGoals),
+    listGoalTrends(context, membership, goals),
     listTherapistNextSteps(context, membership),
     findLastOwnSession(context, membership),
     findAboutMe(context, childId),

@@ -4,6 +4,7 @@ import {
   calculateGoalProgress,
   calculateGoalTrend,
   DEFAULT_PROGRESS_WINDOW,
+  findPairedGoal,
   getEndOfDate,
   getFutureThreshold,
   getStartOfDate,
@@ -18,7 +19,9 @@ import {
   type Period,
   type Progress,
   type ProgressQuery,
+  type StoredEntries,
 } from "@inchstones/core";
+import { union } from "es-toolkit";
 import type { CallerMembership } from "../models/authTokenModel";
 import type { MeasuredGoalRecord } from "../models/progressModel";
 import { authorize, type Caller } from "./authorization";
@@ -84,8 +87,7 @@ export async function listEntryData(
     query,
   );
 
-  const dependencies = getTrendDependencies(childTimeZone, clock.now());
-  const entryData: GoalEntryData[] = [];
+  const inputsByGoalId = new Map<string, StoredEntries>();
   for (const [index, goal] of goals.entries()) {
     const stored = results[index]!;
     const { series } = stored;
@@ -93,10 +95,16 @@ export async function listEntryData(
       ? series.slice(Math.max(0, series.entryCount - MAX_SAMPLE_ENTRIES))
       : stored.latestSeries;
     const inputs = await loadBasisInputs(store, childId, goal, { ...stored, latestSeries }, query);
-    const data = buildEntryData(goal, inputs, dependencies);
-    entryData.push(isReviewPeriod ? { ...data, overallSeries: data.series } : data);
+    inputsByGoalId.set(goal.id, inputs);
   }
-  return entryData;
+
+  const dependencies = getTrendDependencies(childTimeZone, clock.now());
+  return goals.map((goal) => {
+    const pairedGoal = findPairedGoal(goals, goal);
+    const paired = pairedGoal && { goal: pairedGoal, stored: inputsByGoalId.get(pairedGoal.id)! };
+    const data = buildEntryData(goal, inputsByGoalId.get(goal.id)!, dependencies, paired);
+    return isReviewPeriod ? { ...data, overallSeries: data.series } : data;
+  });
 }
 
 /** `goals` must already be limited to the areas of `membership`. */
@@ -118,18 +126,20 @@ export async function listGoalProgress(
   }));
 }
 
-/** Trends over the default window. `goals` must already be limited to the areas of `membership`. */
+/** The active goals' trends over the default window. `goals` must already be limited to the areas of `membership`. */
 export async function listGoalTrends(
   context: ServiceContext,
   membership: CallerMembership,
   goals: MeasuredGoalRecord[],
 ): Promise<HomeTrend[]> {
   const { bounds } = resolveQuery({}, membership.childTimeZone, context.clock.now());
-  const entryData = await listEntryData(context, membership, goals, bounds);
+  const activeGoals = goals.filter(({ status }) => status === "active");
+  const pairedGoals = activeGoals.flatMap((goal) => findPairedGoal(goals, goal) ?? []);
+  const entryData = await listEntryData(context, membership, union(activeGoals, pairedGoals), bounds);
   const dependencies = getTrendDependencies(membership.childTimeZone, context.clock.now());
-  return entryData.map((data, index) => ({
-    sparkline: buildSparkline(data.overallSeries),
-    ...calculateGoalTrend(goals[index]!, data, dependencies),
+  return activeGoals.map((goal, index) => ({
+    sparkline: buildSparkline(entryData[index]!.overallSeries),
+    ...calculateGoalTrend(goal, entryData[index]!, dependencies),
   }));
 }
 

@@ -61,10 +61,11 @@ const successRuleSchema = z.object({
   places: z.int().optional().describe("The fewest different locations of those sessions."),
   days: z.int().optional().describe("The fewest different days of those sessions."),
   weeks: z.int().optional().describe("For how many weeks running the sessions must have been at target."),
+  pairedGoalId: idField.optional().describe("Another goal of the same area, which must be at target too."),
 });
 export type SuccessRule = z.infer<typeof successRuleSchema>;
 
-function createRuleField(name: keyof SuccessRule): z.ZodType<number, number | string> {
+function createRuleField(name: keyof typeof SUCCESS_RULE_LIMITS): z.ZodType<number, number | string> {
   return createIntegerField(`fields.successRule.${name}`, 1, SUCCESS_RULE_LIMITS[name]);
 }
 
@@ -78,6 +79,7 @@ const successRuleField = z
       places: createRuleField("places").optional(),
       days: createRuleField("days").optional(),
       weeks: createRuleField("weeks").optional(),
+      pairedGoalId: idField.optional(),
     },
     encodeMessage("validation.successRule"),
   )

@@ -13,8 +13,8 @@ export const RULE_UNITS = {
   month: "wholeMonths",
 } as const;
 
-/** "At target for 3 sessions running, with at least 10 tries each time, in at least 2 places." */
-export function describeSuccessRule(measure: RuleMeasure, rule: SuccessRule): string {
+/** "At target for 3 sessions running, with at least 10 tries each time, in 2 places." `goals` name a paired goal. */
+export function describeSuccessRule(measure: RuleMeasure, rule: SuccessRule, goals: Goal[] = []): string {
   const { sessions: count, outOf = count, minTrials = 1, people = 1, places = 1, days = 1, weeks = 1 } = rule;
   const unit = RULE_UNITS[measure.countBasis];
   const { isShare, takesSteps } = MEASURES[measure.measureType];
@@ -28,6 +28,10 @@ export function describeSuccessRule(measure: RuleMeasure, rule: SuccessRule): st
   if (minTrials > 1 && isShare) text = t(`goals.rule.${trialKind}`, { rule: text, count: minTrials });
   if (people > 1) text = t("goals.rule.people", { rule: text, count: people });
   if (places > 1) text = t("goals.rule.places", { rule: text, count: places });
+  if (rule.pairedGoalId) {
+    const title = goals.find(({ id }) => id === rule.pairedGoalId)?.title ?? "";
+    text = t(`goals.rule.paired.${title ? "named" : "unnamed"}`, { rule: text, title });
+  }
   return t("goals.rule.sentence", { rule: text });
 }
 

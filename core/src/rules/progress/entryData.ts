@@ -35,10 +35,15 @@ export function buildEntryData(
   goal: MeasuredGoal,
   stored: StoredEntries,
   dependencies: TrendDependencies,
+  paired?: { goal: MeasuredGoal; stored: StoredEntries },
 ): GoalEntryData {
   const { countBasis, successRule } = goal;
   const isPerSession = countBasis === "session";
   const results = isPerSession && !successRule ? [] : listLatestResults(goal, stored, dependencies);
+  const pairedResults = paired && {
+    goal: paired.goal,
+    results: listLatestResults(paired.goal, paired.stored, dependencies),
+  };
   const openResult = results.findLast(({ isOpen }) => isOpen);
   // Today's sum is a point, but a part of a span would read as a sudden change.
   const openSpan = isSpan(countBasis) ? openResult : undefined;
@@ -51,7 +56,7 @@ export function buildEntryData(
     recentPoints: listRecentPoints(latestSeries).map((point) =>
       point.sessionId === openResult?.sessionId ? { ...point, isOpen: true } : point,
     ),
-    success: successRule && evaluateSuccessRule(goal, successRule, results, dependencies),
+    success: successRule && evaluateSuccessRule(successRule, { goal, results }, pairedResults, dependencies),
     firstEntryAt: stored.firstEntryAt,
     openSpan: openSpan && readPoint(createEntrySeries([openSpan]), 0),
     countedItems: stored.countedItems,

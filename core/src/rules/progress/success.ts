@@ -1,6 +1,6 @@
 import { takeRightWhile } from "es-toolkit";
 import { DAY_MS } from "../../durations";
-import type { SuccessRule } from "../../validators/goals";
+import type { Goal, SuccessRule } from "../../validators/goals";
 import type { Success } from "../../validators/progress";
 import { calculatePercentOfTarget, isLowerBetter, type GoalRange } from "../percentOfTarget";
 import type { Result } from "./countBasis";
@@ -8,6 +8,40 @@ import { NO_AUTHOR_TAG, NO_LOCATION_INDEX } from "./entrySeries";
 import type { TrendDependencies } from "./trend";
 
 const DAYS_PER_WEEK = 7;
+
+type PairableGoal = Pick<Goal, "id" | "areaKey" | "successRule">;
+
+interface GoalResults {
+  goal: GoalRange;
+  /** Oldest first. */
+  results: Result[];
+}
+
+/** The goal that `goal`'s rule names. It must share the area, so that whoever reads one may read both. */
+export function findPairedGoal<Candidate extends PairableGoal>(
+  goals: Candidate[],
+  goal: PairableGoal,
+): Candidate | undefined {
+  const pairedGoalId = goal.successRule?.pairedGoalId;
+  if (!pairedGoalId || pairedGoalId === goal.id) return undefined;
+  return goals.find(({ id, areaKey }) => id === pairedGoalId && areaKey === goal.areaKey);
+}
+
+/** Undefined if `result`'s sessions have no entry for the paired goal. A running total is read as it stands. */
+function judgePairedResult({ goal, results }: GoalResults, result: Result): boolean | undefined {
+  const sessionIds = result.entries.map(({ sessionId }) => sessionId);
+  const pairedResult = results.findLast(
+    ({ entries }) =>
+      goal.countBasis === "total" || entries.some(({ sessionId }) => sessionIds.includes(sessionId)),
+  );
+  return pairedResult && judgeResult(goal, pairedResult);
+}
+
+/** Whether `result` is at target. Undefined for an incomplete sum, if more entries could change that. */
+function judgeResult(goal: GoalRange, { value, isOpen, lacksStart }: Result): boolean | undefined {
+  const isAtTarget = calculatePercentOfTarget(goal, value) === 100;
+  return (isOpen || lacksStart) && isAtTarget === isLowerBetter(goal) ? undefined : isAtTarget;
+}
 
 function countDaysBetween(earlier: Result, later: Result): number {
   return Math.round((later.time - earlier.time) / DAY_MS);
@@ -27,23 +61,27 @@ function countDistinct<Value>(values: Value[], unknownValue: Value): number {
 }
 
 /**
- * Applies `rule` to `results`, oldest first. A result at target with too few tries, or an unknown number,
- * neither counts nor ends a run. A result short of the target always ends it. An incomplete sum counts only if
- * more entries cannot change whether it is at target.
+ * A result short of either target always ends a run. One that is at target neither counts nor ends a run if it
+ * has too few tries or an unknown number, or if the `paired` goal was not measured with it.
  */
 export function evaluateSuccessRule(
-  goal: GoalRange,
   rule: SuccessRule,
-  results: Result[],
+  { goal, results }: GoalResults,
+  paired: GoalResults | undefined,
   { getDayNumber }: TrendDependencies,
 ): Success {
   const { sessions, outOf = sessions, minTrials = 0, people = 1, places = 1, days = 1, weeks = 1 } = rule;
-  const isAtTarget = ({ value }: Result): boolean => calculatePercentOfTarget(goal, value) === 100;
-  const isUndecided = (result: Result): boolean =>
-    Boolean(result.isOpen || result.lacksStart) && isAtTarget(result) === isLowerBetter(goal);
-  const eligible = results.filter(
-    (result) => !isUndecided(result) && (result.sampleSize >= minTrials || !isAtTarget(result)),
-  );
+  const eligible = results.flatMap((result) => {
+    const judgements = [
+      judgeResult(goal, result),
+      rule.pairedGoalId ? paired && judgePairedResult(paired, result) : true,
+    ];
+    if (judgements.includes(false)) return { ...result, isAtTarget: false };
+    return judgements.includes(undefined) || result.sampleSize < minTrials
+      ? []
+      : { ...result, isAtTarget: true };
+  });
+  const isAtTarget = (result: { isAtTarget: boolean }): boolean => result.isAtTarget;
   const countInWindow = (end: number): number =>
     eligible.slice(Math.max(0, end - outOf), end).filter(isAtTarget).length;
 

@@ -78,12 +78,12 @@ function listGoalNotes({ goal, progress, timeZone }: ChartData, periodStart: Dat
 }
 
 /** The success rule is labelled, because on its own it reads as a result. */
-function listWording(goal: Goal): string[] {
+function listWording(goal: Goal, allGoals: Goal[]): string[] {
   const { description, successRule } = goal;
   return [
     description,
     ...describeGoalTerms({ ...goal, successRule: null }),
-    successRule ? t("review.goals.rule", { rule: describeSuccessRule(goal, successRule) }) : "",
+    successRule ? t("review.goals.rule", { rule: describeSuccessRule(goal, successRule, allGoals) }) : "",
   ].filter(Boolean);
 }
 
@@ -92,13 +92,13 @@ export function describeNoResults({ countBasis }: Goal): string {
   return t(isSpan(countBasis) ? `progress.${countBasis}.none` : "review.goals.noEntries");
 }
 
-function buildPackGoal(item: GoalListItem, periodStart: Date): PackGoal {
+function buildPackGoal(item: GoalListItem, periodStart: Date, allGoals: Goal[]): PackGoal {
   const { goal, progress, timeZone } = item.chart;
   const { tags, headline } = summarizeGoal(item.chart);
   return {
     ...item,
     title: goal.title,
-    wording: listWording(goal),
+    wording: listWording(goal, allGoals),
     concern: progress.overall.recentDrop ? t("review.goals.recentDrop") : undefined,
     headline: progress.entryCount > 0 ? headline : describeNoResults(goal),
     // An early reading has no tag, and a pack shows the period's trend nowhere else.
@@ -125,6 +125,7 @@ export function buildPackGoals(
   timeZone: string,
 ): PackGoal[] {
   const periodStart = getStartOfDate(period.from, timeZone);
+  const allGoals = goals.map(({ goal }) => goal);
   const charts = goals.filter(isShownInPack).map((trackedGoal) => ({ ...trackedGoal, period, timeZone }));
-  return buildGoalListItems(charts, areas).map((item) => buildPackGoal(item, periodStart));
+  return buildGoalListItems(charts, areas).map((item) => buildPackGoal(item, periodStart, allGoals));
 }

@@ -150,7 +150,7 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
       />
       <LevelFields form={form} />
       <FoldedFields isOpen={showsAllOptions || Boolean(successRule)}>
-        <SuccessRuleField form={form} />
+        <SuccessRuleField form={form} goalId={original?.id} />
       </FoldedFields>
       <FoldedFields isOpen={showsAllOptions || Boolean(targetDate)}>
         <FormDate control={form.control} name="targetDate" label={t("goals.editor.targetDate")} />

@@ -1,18 +1,31 @@
 import type { SuccessRule } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { ActionButton } from "../../components/ActionButton";
 import { PickerTile } from "../../components/form/PickerTile";
 import { describeSuccessRule } from "../../format/goalTerms";
+import { useCurrentChild } from "../../hooks/useChildren";
+import { useGoals } from "../../hooks/useGoals";
 import { t } from "../../i18n";
 import { useMeasureOptions, type GoalForm } from "./goalForm";
 import { SuccessRuleSheet } from "./SuccessRuleSheet";
 
 const USUAL_RULE: SuccessRule = { sessions: 3 };
 
-export function SuccessRuleField({ form }: { form: GoalForm }): ReactNode {
+export function SuccessRuleField({
+  form,
+  goalId,
+}: {
+  form: GoalForm;
+  goalId: string | undefined;
+}): ReactNode {
   const measure = useMeasureOptions(form);
   const { field, fieldState } = useController({ control: form.control, name: "successRule" });
+  const areaKey = useWatch({ control: form.control, name: "areaKey" });
+  const goals = useGoals(useCurrentChild().id).data?.goals ?? [];
+  const pairableGoals = goals.filter(
+    (goal) => goal.areaKey === areaKey && goal.id !== goalId && goal.status !== "archived",
+  );
   const [isOpen, setIsOpen] = useState(false);
   // Only the sheet sets the rule, so it holds no typed text.
   const rule = field.value as SuccessRule | null;
@@ -31,7 +44,7 @@ export function SuccessRuleField({ form }: { form: GoalForm }): ReactNode {
         label={t("goals.rule.title")}
         error={fieldState.error?.message}
         icon="flag-outline"
-        valueText={describeSuccessRule(measure, rule)}
+        valueText={describeSuccessRule(measure, rule, pairableGoals)}
         onPress={() => setIsOpen(true)}
         onClear={() => field.onChange(null)}
       />
@@ -39,6 +52,7 @@ export function SuccessRuleField({ form }: { form: GoalForm }): ReactNode {
         <SuccessRuleSheet
           measure={measure}
           rule={rule}
+          pairableGoals={pairableGoals}
           onChange={field.onChange}
           onClose={() => setIsOpen(false)}
         />

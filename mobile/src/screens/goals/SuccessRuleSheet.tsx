@@ -1,5 +1,5 @@
 import { isSpan, MEASURES, SUCCESS_RULE_LIMITS, type Goal, type SuccessRule } from "@inchstones/core";
-import { range } from "es-toolkit";
+import { pick, range } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
@@ -12,8 +12,11 @@ import { useAnnouncement } from "../../components/useAnnouncement";
 import { describeSuccessRule, RULE_UNITS } from "../../format/goalTerms";
 import { formatNumber } from "../../format/numbers";
 import { t } from "../../i18n";
+import { PairedGoalField } from "./PairedGoalField";
 
 const TRIAL_COUNTS = [1, 3, 4, 5, 6, 8, 10, 12, 15, 20, 25, 30, 40, 50, SUCCESS_RULE_LIMITS.minTrials];
+
+type RuleTerm = keyof typeof SUCCESS_RULE_LIMITS;
 
 interface StepperProps {
   label: string;
@@ -59,7 +62,7 @@ function buildRule({
   places,
   days,
   weeks,
-}: Required<SuccessRule>): SuccessRule {
+}: Record<RuleTerm, number>): SuccessRule {
   return {
     sessions,
     ...(outOf > sessions && { outOf }),
@@ -74,24 +77,32 @@ function buildRule({
 interface SuccessRuleSheetProps {
   measure: Pick<Goal, "measureType" | "countBasis">;
   rule: SuccessRule;
+  pairableGoals: Goal[];
   onChange(rule: SuccessRule): void;
   onClose(): void;
 }
 
-export function SuccessRuleSheet({ measure, rule, onChange, onClose }: SuccessRuleSheetProps): ReactNode {
+export function SuccessRuleSheet({
+  measure,
+  rule,
+  pairableGoals,
+  onChange,
+  onClose,
+}: SuccessRuleSheetProps): ReactNode {
   const { sessions, outOf = 1, minTrials = 1, people = 1, places = 1, days = 1, weeks = 1 } = rule;
   const terms = { sessions, outOf, minTrials, people, places, days, weeks };
   const { isShare, takesSteps } = MEASURES[measure.measureType];
   const unit = RULE_UNITS[measure.countBasis];
-  const sentence = describeSuccessRule(measure, rule);
+  const sentence = describeSuccessRule(measure, rule, pairableGoals);
   useAnnouncement(sentence);
 
-  function bindTerm(name: keyof SuccessRule, min = 1): Omit<StepperProps, "label"> {
+  function bindTerm(name: RuleTerm, min = 1): Omit<StepperProps, "label"> {
     return {
       value: Math.max(min, terms[name]),
       options: range(min, SUCCESS_RULE_LIMITS[name] + 1),
       lowestText: name === "sessions" ? undefined : "–",
-      onChange: (value) => onChange(buildRule({ ...terms, [name]: value })),
+      onChange: (value) =>
+        onChange({ ...buildRule({ ...terms, [name]: value }), ...pick(rule, ["pairedGoalId"]) }),
     };
   }
 
@@ -116,6 +127,7 @@ export function SuccessRuleSheet({ measure, rule, onChange, onClose }: SuccessRu
         {(!isSpan(measure.countBasis) || weeks > 1) && (
           <Stepper {...bindTerm("weeks")} label={t("goals.rule.labels.weeks")} />
         )}
+        <PairedGoalField rule={rule} goals={pairableGoals} onChange={onChange} />
       </Column>
       <ActionButton label={t("goals.rule.done")} onPress={onClose} />
     </ModalSheet>

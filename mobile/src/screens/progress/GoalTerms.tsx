@@ -1,11 +1,13 @@
-import { countTrials, getEntryTrials, type Goal, type GoalProgress } from "@inchstones/core";
+import { countTrials, findPairedGoal, getEntryTrials, type Goal, type GoalProgress } from "@inchstones/core";
 import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
+import { FieldMessage } from "../../components/form/Field";
 import { ItemRow } from "../../components/ItemRow";
 import { RowGroup } from "../../components/Panel";
 import { SuccessCount } from "../../features/progress/SuccessCount";
 import { describeGoalTerms, describeSuccessRule } from "../../format/goalTerms";
 import { formatPercent } from "../../format/progress";
+import { useGoals } from "../../hooks/useGoals";
 import { t } from "../../i18n";
 import { useRecentEntries } from "./useRecentEntries";
 
@@ -32,7 +34,10 @@ function HelpRow({ goal }: { goal: Goal }): ReactNode {
 
 /** The goal's success rule and what counts towards it, each with how it stands. */
 export function GoalTerms({ goal, progress }: { goal: Goal; progress: GoalProgress | undefined }): ReactNode {
+  const goals = useGoals(goal.childId).data?.goals;
   if (describeGoalTerms(goal).length === 0) return null;
+  const lacksPairedGoal =
+    goal.successRule?.pairedGoalId !== undefined && goals && !findPairedGoal(goals, goal);
   return (
     <RowGroup>
       {goal.successRule && (
@@ -40,9 +45,10 @@ export function GoalTerms({ goal, progress }: { goal: Goal; progress: GoalProgre
           icon="flag-outline"
           tone="neutral"
           title={t("goals.rule.title")}
-          subtitle={describeSuccessRule(goal, goal.successRule)}
+          subtitle={describeSuccessRule(goal, goal.successRule, goals)}
         >
           {progress && <SuccessCount goal={goal} progress={progress} />}
+          {lacksPairedGoal && <FieldMessage error={t("goals.rule.paired.missing")} />}
         </ItemRow>
       )}
       {goal.allowedHelp !== "" && <HelpRow goal={goal} />}
