@@ -3,7 +3,8 @@ import { setValue, updateGoalEntry } from "../../mobile/src/features/sessionDraf
 import {
   addToGroup,
   findGroupDrafts,
-  findMentionedName,
+  joinDraftText,
+  listMentionedNames,
   refreshGroupStart,
   removeFromGroup,
   replaceGroupDraft,
@@ -84,5 +85,7 @@ test.each([
   ["和小明一起玩", "小明"],
   ["The same as last week", undefined],
 ])("%j mentions %j", (whatHappened, expectedName) => {
-  expect(findMentionedName(buildDraft([], { whatHappened }), ["Zoë", "Sam", "小明"])).toBe(expectedName);
+  const text = joinDraftText(buildDraft([], { whatHappened }));
+
+  expect(listMentionedNames(text, ["Zoë", "Sam", "小明"])[0]).toBe(expectedName);
 });

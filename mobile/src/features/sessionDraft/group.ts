@@ -65,11 +65,15 @@ export function findGroupDrafts(storedDrafts: SessionDraft[], childId: string): 
   return drafts.length > 1 ? sortBy(drafts, ["groupIndex"]) : [];
 }
 
-/** The first of `names` that the text or a note of `draft` mentions, ignoring case and accents. */
-export function findMentionedName(draft: SessionDraft, names: string[]): string | undefined {
-  const texts = [draft.whatHappened, draft.nextSteps, ...draft.entries.map((entry) => entry.note)];
-  const foldedText = foldSearchText(texts.join("\n"));
-  return names.find((name) =>
+/** All that the author wrote in `draft`. */
+export function joinDraftText({ whatHappened, nextSteps, entries }: SessionDraft): string {
+  return [whatHappened, nextSteps, ...entries.map(({ note }) => note)].join("\n");
+}
+
+/** Those of `names` that `text` mentions, ignoring case and accents. */
+export function listMentionedNames(text: string, names: string[]): string[] {
+  const foldedText = foldSearchText(text);
+  return names.filter((name) =>
     new RegExp(`(^|[^a-z])${escapeRegExp(foldSearchText(name))}($|[^a-z])`).test(foldedText),
   );
 }

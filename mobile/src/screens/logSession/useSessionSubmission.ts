@@ -4,6 +4,8 @@ import { getErrorMessage } from "../../api/requestError";
 import type { Submission } from "../../components/form/SubmitButton";
 import type { StoredSession } from "../../features/sessionDraft/credit";
 import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
+import { joinDraftText } from "../../features/sessionDraft/group";
+import { useMentionConfirmation } from "../../features/sessionDraft/useMentionConfirmation";
 import { hasEntryError, validateDraft, type DraftError } from "../../features/sessionDraft/validateDraft";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
@@ -15,6 +17,7 @@ import type { SessionDraftState } from "./useSessionDraft";
 
 export interface SubmissionOptions {
   goals: Goal[];
+  baseDraft: SessionDraft;
   /** Undefined until the server has the session. */
   storedSession?: StoredSession;
   /** Resolves to false if the author decides not to save `content`. */
@@ -54,13 +57,14 @@ export function buildSubmission(
  */
 export function useSessionSubmission(
   draftState: SessionDraftState,
-  { goals, storedSession, confirmSave, saveSession, onSaved }: SubmissionOptions,
+  { goals, baseDraft, storedSession, confirmSave, saveSession, onSaved }: SubmissionOptions,
   showGoals: () => void,
 ): SessionSubmission {
   const { draft, getLatestDraft, hasWriteFailed, savePhotos, closeDraft } = draftState;
   const child = useCurrentChild();
   const getServerTime = useServerClock();
   const resolveConflicts = useConflictResolution(draftState, goals);
+  const confirmMention = useMentionConfirmation();
   const disableGuard = useDiscardGuard(hasWriteFailed);
   const [attempt, setAttempt] = useState<SaveAttempt>();
   // A second tap can arrive before the render that disables the button.
@@ -90,6 +94,8 @@ export function useSessionSubmission(
     // Resolving a conflict changes the draft.
     const content = validateLatestDraft();
     if (!content || (confirmSave && !(await confirmSave(content)))) return false;
+    const texts = { text: joinDraftText(getLatestDraft()), savedText: joinDraftText(baseDraft) };
+    if (content.groupId && !(await confirmMention({ child, ...texts }))) return false;
 
     setAttempt({ isSaving: true });
     try {

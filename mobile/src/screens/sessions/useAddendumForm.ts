@@ -5,6 +5,8 @@ import { getErrorMessage } from "../../api/requestError";
 import { useCredentials } from "../../auth/AccountProvider";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { useDevice } from "../../device/DeviceContext";
+import { useMentionConfirmation } from "../../features/sessionDraft/useMentionConfirmation";
+import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { useSchemaForm, type SchemaForm } from "../../hooks/useSchemaForm";
@@ -35,6 +37,8 @@ export function useAddendumForm(session: Session): SchemaForm<AddendumInput, New
   const { user } = useCredentials();
   const { generateUuid } = useDevice().crypto;
   const requestConfirmation = useConfirm();
+  const child = useCurrentChild();
+  const confirmMention = useMentionConfirmation();
   const { saveAddendum } = useSessionQueue();
   const { readDraft, saveDraft, removeDraft } = useDraftStore("addendum");
   const [{ id, ...initialValues }] = useState(() => {
@@ -48,6 +52,7 @@ export function useAddendumForm(session: Session): SchemaForm<AddendumInput, New
 
   async function submitAddendum(values: NewAddendum): Promise<void> {
     if (isSaved.current) return;
+    if (session.groupId && !(await confirmMention({ child, text: values.body }))) return;
     const voidEntryIds = values.voidSession ? [] : values.voidEntryIds;
     if (values.voidSession || voidEntryIds.length > 0) {
       const isConfirmed = await requestConfirmation({

@@ -1,9 +1,10 @@
-import { foldSearchText, type Child } from "@inchstones/core";
+import type { Child } from "@inchstones/core";
 import { useRef, useState } from "react";
 import { getErrorMessage } from "../../../api/requestError";
-import { useConfirm } from "../../../components/ConfirmProvider";
 import type { SessionDraft } from "../../../features/sessionDraft/draftSchema";
-import { findMentionedName } from "../../../features/sessionDraft/group";
+import { joinDraftText } from "../../../features/sessionDraft/group";
+import { useMentionConfirmation } from "../../../features/sessionDraft/useMentionConfirmation";
+import { useStoredDrafts } from "../../../features/sessionDraft/useStoredDrafts";
 import { hasEntryError, validateDraft } from "../../../features/sessionDraft/validateDraft";
 import { useCachedChildData } from "../../../hooks/useCachedChildData";
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
@@ -11,7 +12,6 @@ import { buildDraftId } from "../../../hooks/useDrafts";
 import { usePhotoQueue } from "../../../hooks/useFiles";
 import { useServerClock } from "../../../hooks/useServerClock";
 import { useSessionQueue } from "../../../hooks/useSessionQueue";
-import { t } from "../../../i18n";
 import { buildSubmission, type SaveAttempt, type SessionSubmission } from "../useSessionSubmission";
 import type { SavedSession } from "./GroupSavedPage";
 import type { GroupDraftsState } from "./useGroupDrafts";
@@ -32,7 +32,8 @@ export function useGroupSubmission(
 ): SessionSubmission {
   const findChildData = useCachedChildData();
   const getServerTime = useServerClock();
-  const requestConfirmation = useConfirm();
+  const confirmMention = useMentionConfirmation();
+  const readStoredDrafts = useStoredDrafts();
   const { saveSession } = useSessionQueue();
   const { saveDraftPhotos } = usePhotoQueue();
   const disableGuard = useDiscardGuard(hasWriteFailed);
@@ -48,22 +49,15 @@ export function useGroupSubmission(
     });
   }
 
-  /** Asks about each child's text that names another child of the group. */
+  /** Asks about each child's text that names another child of the group, or one who was taken out of it. */
   async function confirmMentions(members: ValidatedMember[]): Promise<boolean> {
-    const names = members.map(({ child }) => child.firstName);
+    const groupChildIds = [...getLatestDrafts(), ...readStoredDrafts()]
+      .filter(({ groupId }) => groupId && groupId === members[0]?.draft.groupId)
+      .map(({ childId }) => childId);
     for (const { draft, child } of members) {
-      const otherNames = names.filter((name) => foldSearchText(name) !== foldSearchText(child.firstName));
-      const otherName = findMentionedName(draft, otherNames);
-      if (!otherName) continue;
-      showChild(child.id, true);
-      const isConfirmed = await requestConfirmation({
-        title: t("logSession.group.mention.title", { name: child.firstName, otherName }),
-        message: t("logSession.group.mention.message", { name: child.firstName, otherName }),
-        confirmLabel: t("logSession.group.mention.confirm"),
-        cancelLabel: t("logSession.edit.lockCancel"),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return false;
+      const onMention = (): void => showChild(child.id, true);
+      if (!(await confirmMention({ child, text: joinDraftText(draft), groupChildIds, onMention })))
+        return false;
     }
     return true;
   }
