@@ -7,7 +7,7 @@ import {
   talliesOccurrences,
   type Goal,
 } from "@inchstones/core";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
@@ -94,7 +94,10 @@ function useChangeAnnouncement(message: string): void {
   }, [announceMessage, message]);
 }
 
-/** Always one line, so that the buttons below it never move. Until it is scored, a compact row shows home practice here. */
+/**
+ * Until the goal is scored, this shows its last value and, in a compact row, home practice. The total then keeps
+ * their height, so that the buttons below it never move.
+ */
 export function EntryReadout({
   goal,
   entry,
@@ -104,24 +107,39 @@ export function EntryReadout({
   const total = readout?.total ?? t(`logSession.blank.${goal.measureType}`);
   useChangeAnnouncement([total, readout?.caption].filter(Boolean).join(", "));
   const practiceOutcomes = usePracticeOutcomes(goal);
-  const showsPractice = !readout && !isExpanded && practiceOutcomes !== undefined;
+  const showsPractice = !isExpanded && practiceOutcomes !== undefined;
 
+  const [minHeight, setMinHeight] = useState(0);
+
+  if (readout) {
+    return (
+      <Row style={{ minHeight }}>
+        <AppText variant="smallLabel" numberOfLines={1} style={styles.shrinkable}>
+          {total}
+        </AppText>
+        <AppText variant="small" tone="neutral" numberOfLines={1} style={styles.caption}>
+          {readout.caption}
+        </AppText>
+      </Row>
+    );
+  }
   return (
-    <Row>
-      {showsPractice && <Icon name="home-outline" tone="teal" size={14} />}
-      <AppText
-        variant="smallLabel"
-        tone={readout ? undefined : "neutral"}
-        numberOfLines={1}
-        style={styles.total}
-      >
-        {showsPractice ? practiceOutcomes : total}
-      </AppText>
-      <AppText variant="small" tone="neutral" numberOfLines={1} style={styles.caption}>
-        {readout ? readout.caption : <LastValue goal={goal} />}
+    <Row wrap style={styles.wrapped} onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}>
+      <Row style={styles.shrinkable}>
+        {showsPractice && <Icon name="home-outline" tone="teal" size={14} />}
+        <AppText variant="smallLabel" tone="neutral" style={styles.shrinkable}>
+          {showsPractice ? practiceOutcomes : total}
+        </AppText>
+      </Row>
+      <AppText variant="small" tone="neutral" style={styles.shrinkable}>
+        <LastValue goal={goal} />
       </AppText>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ total: { flexShrink: 1 }, caption: { flex: 1 } });
+const styles = StyleSheet.create({
+  shrinkable: { flexShrink: 1 },
+  caption: { flex: 1 },
+  wrapped: { rowGap: 0 },
+});
