@@ -1,0 +1,1 @@
+ALTER TYPE "public"."count_basis" ADD VALUE 'month' BEFORE 'total';
