@@ -114,6 +114,72 @@ describeWithEachStore("Funded hours", (server) => {
     ]);
   });
 
+  describe("an organisation's own", () => {
+    async function createOrgAllowance() {
+      const series = await createAttendedSeries();
+      const { owner, admin, child, org } = series;
+      const { id } = await createAllowance(admin, child.id, { ...SPRING, minutes: 180, orgId: org.id });
+      const unlinkOrg = () => owner.delete(`/children/${child.id}/org-links/${org.id}`).expect(204);
+      return { ...series, path: `/allowances/${id}`, unlinkOrg };
+    }
+
+    async function readMarchLeftMinutes({ admin, org }) {
+      const { body } = await admin.get(`/orgs/${org.id}/sessions?month=2026-03`).expect(200);
+      return body.totals.byChild[0].leftMinutes;
+    }
+
+    test("cannot be deleted by the family while it is linked", async () => {
+      const { owner, path } = await createOrgAllowance();
+
+      await owner.delete(path).expect(403);
+    });
+
+    test("are not forecast to run out after an unlink", async () => {
+      const { owner, child, unlinkOrg } = await createOrgAllowance();
+
+      await unlinkOrg();
+
+      expect(await listAllowances(owner, child.id)).toMatchObject([
+        { isOrgUnlinked: true, runsOutOn: null, unusedMinutes: 130 },
+      ]);
+    });
+
+    test("can be deleted by the family after an unlink", async () => {
+      const { owner, child, path, unlinkOrg } = await createOrgAllowance();
+      await unlinkOrg();
+
+      await owner.delete(path).expect(204);
+
+      expect(await listAllowances(owner, child.id)).toEqual([]);
+    });
+
+    test("cannot be edited by the family after an unlink", async () => {
+      const { owner, path, unlinkOrg } = await createOrgAllowance();
+      await unlinkOrg();
+
+      await owner.patch(path, { minutes: 60 }).expect(403);
+    });
+
+    test("stay in its earlier months when the family deletes them", async () => {
+      const series = await createOrgAllowance();
+      await series.unlinkOrg();
+      server.clock.setTime("2026-04-02T12:00:00Z");
+
+      await series.owner.delete(series.path).expect(204);
+
+      expect(await readMarchLeftMinutes(series)).toBe(130);
+    });
+
+    test("leave its earlier months when an admin deletes them", async () => {
+      const series = await createOrgAllowance();
+      server.clock.setTime("2026-04-02T12:00:00Z");
+
+      await series.admin.delete(series.path).expect(204);
+
+      expect(await readMarchLeftMinutes(series)).toBeUndefined();
+    });
+  });
+
   describe("the month's record", () => {
     async function createMonthWithPair() {
       const series = await createAttendedSeries();

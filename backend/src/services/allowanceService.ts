@@ -34,6 +34,19 @@ function isFamily({ membership }: Pick<ScheduleAccess, "membership">): boolean {
   return membership !== undefined && isParent(membership);
 }
 
+/** An allowance is kept by the parents, or by the admins of the organisation that owns it. */
+function isKeeper(access: ScheduleAccess, { isOrgOwned, orgId }: AllowanceRecord): boolean {
+  return isOrgOwned ? access.adminOrgIds.includes(orgId!) : isFamily(access);
+}
+
+function isOrgUnlinked({ orgId }: AllowanceRecord, linkedOrgIds: string[]): boolean {
+  return orgId !== null && !linkedOrgIds.includes(orgId);
+}
+
+async function listLinkedOrgIds({ store }: ServiceContext, childId: string): Promise<string[]> {
+  return (await store.orgLinks.listChildLinks(childId)).map(({ orgId }) => orgId);
+}
+
 /** All of the child's allowances, or with `orgId` only that organisation's own. */
 async function measureChildAllowances(
   context: ServiceContext,
@@ -44,7 +57,12 @@ async function measureChildAllowances(
   const records = await context.store
     .getModel("allowances")
     .listRecords({ where: { childId, deletedAt: null, ...ownerFilter } });
-  return measureAllowances(context, records, options);
+  const linkedOrgIds = await listLinkedOrgIds(context, childId);
+  return measureAllowances(
+    context,
+    records.map((record) => ({ ...record, isOrgUnlinked: isOrgUnlinked(record, linkedOrgIds) })),
+    options,
+  );
 }
 
 async function loadVisibleAllowances(context: ServiceContext, access: ScheduleAccess): Promise<Allowance[]> {
@@ -145,6 +163,7 @@ export function createAllowance(
       authorId: caller.userId,
       createdAt: transaction.clock.now(),
       deletedAt: null,
+      isRetainedByOrg: false,
     };
     await validateAllowance(transaction, record, []);
     const allowanceCount = await transaction.store
@@ -156,7 +175,7 @@ export function createAllowance(
   });
 }
 
-/** Runs `work` for those who keep the allowance: the parents, or the admins of the organisation that owns it. */
+/** Runs `work` for those who can read the allowance. `work` decides whether they can change it. */
 async function runWithLockedAllowance<Result>(
   context: ServiceContext,
   caller: Caller,
@@ -167,8 +186,7 @@ async function runWithLockedAllowance<Result>(
   if (!childId) throw createForbiddenError();
   return runWithScheduleLock(context, caller, childId, async (transaction, access) => {
     const stored = await transaction.store.getModel("allowances").lockRecord(id);
-    const isAllowed = stored?.isOrgOwned ? access.adminOrgIds.includes(stored.orgId!) : isFamily(access);
-    if (!stored || !isAllowed) throw createForbiddenError();
+    if (!stored || !(isFamily(access) || isKeeper(access, stored))) throw createForbiddenError();
     return work(transaction, stored, access);
   });
 }
@@ -180,6 +198,7 @@ export function updateAllowance(
   changes: AllowanceChanges,
 ): Promise<Allowance> {
   return runWithLockedAllowance(context, caller, id, async (transaction, stored, access) => {
+    if (!isKeeper(access, stored)) throw createForbiddenError();
     if (stored.deletedAt) throw new ServiceError("conflict", "allowances.errors.deleted");
     const updated = { ...stored, ...extractCheckedChanges(stored, changes) };
     if (stored.isOrgOwned && updated.orgId !== stored.orgId) throw createForbiddenError();
@@ -190,8 +209,13 @@ export function updateAllowance(
 }
 
 export function deleteAllowance(context: ServiceContext, caller: Caller, id: string): Promise<void> {
-  return runWithLockedAllowance(context, caller, id, async ({ store, clock }, stored) => {
-    if (!stored.deletedAt)
-      await store.getModel("allowances").saveRecord({ ...stored, name: "", deletedAt: clock.now() });
+  return runWithLockedAllowance(context, caller, id, async (transaction, stored, access) => {
+    if (stored.deletedAt) return;
+    const isRetainedByOrg = !isKeeper(access, stored);
+    if (isRetainedByOrg && !isOrgUnlinked(stored, await listLinkedOrgIds(transaction, stored.childId)))
+      throw createForbiddenError();
+    await transaction.store
+      .getModel("allowances")
+      .saveRecord({ ...stored, name: "", deletedAt: transaction.clock.now(), isRetainedByOrg });
   });
 }

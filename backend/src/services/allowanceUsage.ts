@@ -1,5 +1,11 @@
-import { addAllowanceUsage, getZonedDate, type Allowance, type AllowanceUsage } from "@inchstones/core";
-import { chunk, groupBy, uniq } from "es-toolkit";
+import {
+  addAllowanceUsage,
+  getZonedDate,
+  type Allowance,
+  type AllowanceTerms,
+  type AllowanceUsage,
+} from "@inchstones/core";
+import { chunk, groupBy, omit, uniq } from "es-toolkit";
 import type { AllowanceRecord } from "../models/tables/allowances";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
@@ -10,7 +16,8 @@ import { loadSessionTimes, loadVisits } from "./visitService";
 /** Bounds the visits and sessions that are in memory at once. */
 const CHILDREN_PER_BATCH = 25;
 
-export type MeasuredAllowance = AllowanceRecord & AllowanceUsage;
+type MeasurableAllowance = AllowanceRecord & AllowanceTerms;
+export type MeasuredAllowance = MeasurableAllowance & AllowanceUsage;
 
 export interface UsageOptions {
   /** Reads only this organisation's sessions and visits. */
@@ -23,7 +30,7 @@ export interface UsageOptions {
 
 async function measureBatch(
   context: ServiceContext,
-  records: AllowanceRecord[],
+  records: MeasurableAllowance[],
   { orgId, throughDate, skipsVisits }: UsageOptions,
 ): Promise<MeasuredAllowance[]> {
   const getChildId = ({ childId }: { childId: string }): string => childId;
@@ -56,7 +63,7 @@ async function measureBatch(
 /** `records` must hold every allowance that could take a session from one whose usage is needed. */
 export async function measureAllowances(
   context: ServiceContext,
-  records: AllowanceRecord[],
+  records: MeasurableAllowance[],
   options: UsageOptions = {},
 ): Promise<MeasuredAllowance[]> {
   const measured: MeasuredAllowance[] = [];
@@ -75,13 +82,11 @@ export async function serializeAllowances(
   );
   const orgIds = uniq(allowances.flatMap(({ orgId }) => orgId ?? []));
   const orgs = await context.store.getModel("orgs").listRecords({ where: { id: { in: orgIds } } });
-  return allowances.map(
-    ({ authorId: _authorId, createdAt: _createdAt, deletedAt: _deletedAt, ...allowance }) => ({
-      ...allowance,
-      providerNames: [
-        ...orgs.filter(({ id }) => id === allowance.orgId).map(({ name }) => name),
-        ...allowance.therapistIds.map(getDisplayName),
-      ],
-    }),
-  );
+  return allowances.map((allowance) => ({
+    ...omit(allowance, ["authorId", "createdAt", "deletedAt", "isRetainedByOrg"]),
+    providerNames: [
+      ...orgs.filter(({ id }) => id === allowance.orgId).map(({ name }) => name),
+      ...allowance.therapistIds.map(getDisplayName),
+    ],
+  }));
 }

@@ -24,15 +24,21 @@ import { loadHeldChildIds, loadVisits } from "./visitService";
 
 const CHILDREN_PER_BATCH = 200;
 
+/** False for a deleted allowance, unless the family deleted it on or after `date`. */
+function isInOrgRecord({ deletedAt, isRetainedByOrg }: AllowanceRecord, date: string | undefined): boolean {
+  return !deletedAt || (isRetainedByOrg && date !== undefined && date <= getZonedDate(deletedAt, "UTC"));
+}
+
 /** Measures those of the organisation's own allowances that `isSelected` accepts. */
 async function measureOrgAllowances(
   context: ServiceContext,
   options: UsageOptions & { orgId: string },
   isSelected: (allowance: AllowanceRecord) => boolean,
 ): Promise<MeasuredAllowance[]> {
-  const records = await context.store
+  const storedRecords = await context.store
     .getModel("allowances")
-    .listRecords({ where: { orgId: options.orgId, isOrgOwned: true, deletedAt: null } });
+    .listRecords({ where: { orgId: options.orgId, isOrgOwned: true } });
+  const records = storedRecords.filter((record) => isInOrgRecord(record, options.throughDate));
   const selectedByChildId = groupBy(records.filter(isSelected), ({ childId }) => childId);
   const competingRecords = records.filter((record) =>
     selectedByChildId[record.childId]?.some((selected) => areSpansOverlapping(selected, record)),

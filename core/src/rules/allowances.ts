@@ -13,7 +13,7 @@ export const ALLOWANCE_WARNING_DAYS = 30;
 
 export type AllowanceTerms = Pick<
   Allowance,
-  "id" | "from" | "to" | "minutes" | "therapistIds" | "orgId" | "isOrgOwned"
+  "id" | "from" | "to" | "minutes" | "therapistIds" | "orgId" | "isOrgOwned" | "isOrgUnlinked"
 >;
 
 /** A session or a visit. */
@@ -51,9 +51,9 @@ function findExhaustionDate(work: Work[], minutes: number): string | undefined {
   return undefined;
 }
 
-/** The pace is the timetable's, or the average so far if that is faster. */
+/** The pace is the timetable's, or the average so far if that is faster. An unlinked organisation has none. */
 function computeUsage(
-  { from, to, minutes }: AllowanceTerms,
+  { from, to, minutes, isOrgUnlinked }: AllowanceTerms,
   { sessions, visits, today }: AllowanceActivity,
 ): AllowanceUsage {
   const plannedVisits = visits.filter(({ status, localDate }) => status === "planned" && localDate >= today);
@@ -64,7 +64,9 @@ function computeUsage(
   // Whole weeks, because therapy is weekly: one session on the first day is not one a day.
   const elapsedDays = 7 * Math.max(1, Math.ceil((countDaysApart(from, today) + 1) / 7));
   const totalDays = countDaysApart(from, to) + 1;
-  const averageTotalMinutes = Math.floor((usedMinutes * totalDays) / elapsedDays);
+  const averageTotalMinutes = isOrgUnlinked
+    ? usedMinutes
+    : Math.floor((usedMinutes * totalDays) / elapsedDays);
   const averageDate =
     leftMinutes > 0 && averageTotalMinutes >= minutes
       ? shiftDate(from, Math.ceil((minutes * elapsedDays) / usedMinutes) - 1)

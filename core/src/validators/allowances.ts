@@ -66,6 +66,7 @@ export const allowanceSchema = allowanceUsageSchema.extend({
   orgId: idField.nullable(),
   providerNames: z.array(z.string()).describe("The organisation and the therapists that it pays for."),
   isOrgOwned: z.boolean().describe("True if the organisation keeps it, false if the family does."),
+  isOrgUnlinked: z.boolean().optional().describe("True if the link to `orgId` has ended."),
   unreadable: unreadableSchema,
 });
 export type Allowance = z.infer<typeof allowanceSchema>;
@@ -108,7 +109,8 @@ export const allowanceEndpoints = {
   deleteAllowance: {
     method: "DELETE",
     path: "/allowances/:id",
-    summary: "Deletes an allowance, for those who keep it. A retry succeeds.",
+    summary:
+      "Deletes an allowance, for those who keep it. Parents can also delete an unlinked organisation's. A retry succeeds.",
   },
   listCaseloadAllowances: {
     method: "GET",

@@ -23,6 +23,8 @@ export const allowances = pgTable(
     createdAt: timestamp(INSTANT).notNull(),
     /** Set on a tombstone: a row without a name, which stops a replayed request from creating it again. */
     deletedAt: timestamp(INSTANT),
+    /** True if the family deleted it after an unlink. The organisation's earlier months still count it. */
+    isRetainedByOrg: boolean().notNull().default(false),
     ciphertext: bytea().notNull(),
   },
   (table) => [

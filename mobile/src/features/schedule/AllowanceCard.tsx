@@ -35,9 +35,17 @@ interface AllowanceCardProps {
   subtitle: string;
   today: string;
   onPress?(): void;
+  children?: ReactNode;
 }
 
-export function AllowanceCard({ allowance, title, subtitle, today, onPress }: AllowanceCardProps): ReactNode {
+export function AllowanceCard({
+  allowance,
+  title,
+  subtitle,
+  today,
+  onPress,
+  children,
+}: AllowanceCardProps): ReactNode {
   const { minutes, usedMinutes, plannedMinutes, missedMinutes, leftMinutes } = allowance;
   const outlook = describeOutlook(allowance, today);
   const amounts = [
@@ -75,6 +83,7 @@ export function AllowanceCard({ allowance, title, subtitle, today, onPress }: Al
       <AppText variant="smallLabel" tone={outlook.tone}>
         {outlook.text}
       </AppText>
+      {children}
     </Panel>
   );
 }

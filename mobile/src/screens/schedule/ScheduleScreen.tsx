@@ -11,10 +11,11 @@ import { StatusMessage } from "../../components/StatusMessage";
 import { AllowanceCard } from "../../features/schedule/AllowanceCard";
 import { describeAppointment, describeSetting } from "../../features/schedule/visitText";
 import { WeekAgenda } from "../../features/schedule/WeekAgenda";
-import { useRefresh } from "../../hooks/useEndpoint";
+import { useEndpointMutation, useRefresh } from "../../hooks/useEndpoint";
 import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
+import { DeleteButton } from "./DeleteButton";
 import {
   useAllowances,
   useAppointments,
@@ -54,8 +55,9 @@ function AppointmentsSection({ subject }: { subject: ScheduleSubject }): ReactNo
 }
 
 function AllowanceList({ subject, today }: { subject: ScheduleSubject; today: string }): ReactNode {
-  const { childId, org, canEditAllowance } = subject;
+  const { childId, cacheScope, org, canEditAllowance } = subject;
   const navigation = useAppNavigation();
+  const deleteAllowance = useEndpointMutation(cacheScope, "deleteAllowance");
   return (
     <QueryContent query={useAllowances(subject)}>
       {(data) => {
@@ -85,7 +87,14 @@ function AllowanceList({ subject, today }: { subject: ScheduleSubject; today: st
                   ? () => navigation.navigate("AllowanceEditor", { childId, allowanceId: allowance.id })
                   : undefined
               }
-            />
+            >
+              {!isEditable && allowance.isOrgUnlinked && (
+                <DeleteButton
+                  group="allowances"
+                  onDelete={() => deleteAllowance.mutateAsync({ params: { id: allowance.id } })}
+                />
+              )}
+            </AllowanceCard>
           );
         });
       }}

@@ -1,0 +1,1 @@
+ALTER TABLE "allowances" ADD COLUMN "is_retained_by_org" boolean DEFAULT false NOT NULL;
