@@ -10,6 +10,7 @@ import {
   readSuccessBody,
   syncSession,
 } from "../../test/support/api";
+import { buildImport, createImport } from "../../test/support/imports";
 import { createNote } from "../../test/support/notes";
 import { getInstantDaysAgo } from "../../test/support/progress";
 import { buildReview, createReview, issueReview, readReview, saveComment } from "../../test/support/reviews";
@@ -227,6 +228,11 @@ describeWithEachStore("a saved review", (server) => {
         const { id, entries } = await logValue(40, 30);
         const addendum = { body: "Wrong", voidEntryIds: [entries[0].id] };
         return () => therapist.post(`/sessions/${id}/addenda`, addendum).expect(201);
+      },
+      async "an undone import from before its period, which gave the latest result"() {
+        const body = buildImport(goal.id, [[getInstantDaysAgo(120).slice(0, 10), 40]]);
+        await createImport(owner, child.id, body);
+        return () => readSuccessBody(owner.delete(`/imports/${body.id}`));
       },
       async "an undone import"() {
         const id = randomUUID();

@@ -1,4 +1,4 @@
-import { REVIEW_LIMITS, type TrackedGoal } from "@inchstones/core";
+import { getZonedDate, REVIEW_LIMITS, type TrackedGoal } from "@inchstones/core";
 import { uniq } from "es-toolkit";
 import type { ReviewRecord, ReviewSources } from "../models/tables/reviews";
 import type { ServiceContext } from "./context";
@@ -12,6 +12,19 @@ export function createReviewTooLargeError(): ServiceError {
   });
 }
 
+/** A goal's latest results can be older than `from`. Undefined for a running total, which rests on every date. */
+function findFirstShownDate(
+  { goal, progress }: TrackedGoal,
+  from: string,
+  timeZone: string,
+): string | undefined {
+  if (goal.countBasis === "total") return undefined;
+  const recentDates = progress.recentPoints.map(({ startedAt }) =>
+    getZonedDate(new Date(startedAt), timeZone),
+  );
+  return [from, ...recentDates].sort()[0];
+}
+
 export async function loadReviewSources(
   { store }: ServiceContext,
   review: ReviewRecord,
@@ -21,12 +34,11 @@ export async function loadReviewSources(
   const { childId, areaKeys } = review;
   const bounds = getReviewBounds(review, timeZone);
   // A running total also holds everything from before the period.
-  const goalRanges = goals.map(({ goal }) => ({ goalId: goal.id, isTotal: goal.countBasis === "total" }));
-  const countedEntries = { voided: false, sessionVoided: false };
-  const entryFilters = goalRanges.map(({ goalId, isTotal }) => ({
-    goalId,
-    startedAt: isTotal ? { lt: bounds.to } : { gte: bounds.from, lt: bounds.to },
+  const entryFilters = goals.map(({ goal }) => ({
+    goalId: goal.id,
+    startedAt: goal.countBasis === "total" ? { lt: bounds.to } : { gte: bounds.from, lt: bounds.to },
   }));
+  const countedEntries = { voided: false, sessionVoided: false };
   const entryModel = store.getModel("goalEntries");
   if ((await entryModel.countRecords({ where: countedEntries, anyOf: entryFilters })) > REVIEW_LIMITS.entries)
     throw createReviewTooLargeError();
@@ -41,9 +53,10 @@ export async function loadReviewSources(
   }
   const importedGoals = await store.getModel("importedGoals").listRecords({
     where: { childId, firstDate: { lte: review.to } },
-    anyOf: goalRanges.map(({ goalId, isTotal }) =>
-      isTotal ? { goalId } : { goalId, lastDate: { gte: review.from } },
-    ),
+    anyOf: goals.map((tracked) => ({
+      goalId: tracked.goal.id,
+      lastDate: { gte: findFirstShownDate(tracked, review.from, timeZone) },
+    })),
   });
   // The hours of a review of all areas also count sessions without entries.
   const sessions = areaKeys.length === 0 ? await store.deliveries.listSessionTimes([childId], bounds) : [];
