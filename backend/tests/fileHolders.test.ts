@@ -14,8 +14,10 @@ import {
 } from "../../test/support/api";
 import { createDocument, downloadBytes, sendFile, buildPdf, uploadFile } from "../../test/support/files";
 import { createNote } from "../../test/support/notes";
+import { createAssignedFamily } from "../../test/support/orgs";
 import { createPost } from "../../test/support/posts";
 import { createPractice, listPractices } from "../../test/support/practices";
+import { requireSecondFactor } from "../../test/support/secondFactor";
 import { exportZip } from "../src/services/exportArchive";
 import { purgeExpiredData } from "../src/services/purgeService";
 import { authenticateToken } from "../src/services/tokenService";
@@ -306,6 +308,28 @@ describeWithEachStore("an attached file", (server) => {
 
       expect((await owner.get(`/sessions/${target.id}`)).body.session.fileIds).toEqual([fileId]);
       await owner.get(`/files/${fileId}`).expect(200);
+    });
+
+    test("survives a replay of the other session", async () => {
+      const target = buildSession((await createChild(owner)).id, { fileIds: [] });
+      await syncSession(owner, target);
+      await moveSession(target);
+
+      await syncSession(owner, target);
+
+      await owner.get(`/files/${fileId}`).expect(200);
+    });
+
+    test("stays, with its session, if an organisation withholds the other child from its author", async () => {
+      const { therapist: author, child: withheldChild, admin, org } = await createAssignedFamily(server);
+      const { id: childId } = await createChild(author);
+      const session = await logSession(author, childId, { fileIds: [await uploadFile(author, childId)] });
+      const movedTo = await logSession(author, withheldChild.id);
+      await requireSecondFactor(admin, org.id, server.clock.now());
+
+      const result = await syncSession(author, buildEdit(session, { childId, deleted: true, movedTo }));
+
+      expect(result).toMatchObject({ status: "refused", error: { code: "second-factor-required" } });
     });
 
     test("is no longer for the first child's circle", async () => {

@@ -13,6 +13,7 @@ import type { CallerMembership } from "../models/authTokenModel";
 import type { VersionedSession } from "../models/sessionModel";
 import type { SessionWrite } from "../models/sessionWriteInput";
 import { computeKeyedHash } from "../security/secrets";
+import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { moveSessionFiles } from "./fileMoves";
 import { requireBelowLimit } from "./growthLimits";
@@ -168,6 +169,7 @@ export async function applyUpsert(
 
 export async function applyDeletion(
   context: ServiceContext,
+  caller: Caller,
   revision: SessionDeletion,
   target: RevisionTarget,
 ): Promise<RevisionOutcome> {
@@ -180,7 +182,7 @@ export async function applyDeletion(
   if (stored && listHiddenEntries(reader, stored).length > 0) {
     throw new ServiceError("forbidden", "errors.deleteHiddenEntries");
   }
-  if (stored && revision.movedTo) await moveSessionFiles(context, reader.userId, stored, revision.movedTo);
+  if (stored && revision.movedTo) await moveSessionFiles(context, caller, stored, revision.movedTo);
 
   const { sessionSync } = context.store;
   const isWritten = await (stored

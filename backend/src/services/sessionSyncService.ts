@@ -130,7 +130,7 @@ async function applyRevision(
   }
 
   const target = { ...buildTarget(context, caller, membership, child), stored, isResponseFull };
-  if (revision.deleted) return applyDeletion(context, revision, target);
+  if (revision.deleted) return applyDeletion(context, caller, revision, target);
   return applyUpsertWithFiles(context, caller, revision, {
     ...target,
     omittedNotes: stored && findOmittedNotes(item, stored),
