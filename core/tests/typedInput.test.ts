@@ -34,12 +34,19 @@ describe("typed numbers", () => {
     );
   });
 
-  test.each(["abc", "1e3", "0x10", "1,2,3", "7/10", "Infinity", "%", "1 2", "2²", "1½"])(
+  test.each(["abc", "1e3", "0x10", "1,2,3", "7/10", "Infinity", "%", "1 2", "2²", "1½", "+-1"])(
     "%j is not a number",
     (text) => {
       expect(parseTypedNumber(text)).toEqual({ status: "invalid" });
     },
   );
+
+  test.each([
+    ["+1", 1],
+    ["−1", -1],
+  ])("the attainment level %j is %i", (text, value) => {
+    expect(parseTypedNumber(text)).toEqual({ status: "ok", value });
+  });
 
   test("blank text is never zero", () => {
     expect(parseTypedNumber("  ")).toEqual({ status: "blank" });

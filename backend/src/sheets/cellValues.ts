@@ -37,7 +37,7 @@ function parseNumber(text: string, decimalMark: Notation["decimalMark"]): CellVa
   const grouped = GROUPED_DECIMAL.exec(text);
   if (grouped) return { kind: "number", value: Number(`${grouped[1]!.replace(/\D/g, "")}.${grouped[3]}`) };
 
-  const parsed = parseTypedNumber(text.replace(/^\+/, ""));
+  const parsed = parseTypedNumber(text);
   if (parsed.status === "ok") return { kind: "number", value: parsed.value };
   if (parsed.status !== "ambiguous") return UNREADABLE;
   if (!decimalMark) return { kind: "ambiguous", question: "decimalMark" };

@@ -21,6 +21,7 @@ export function convertDigitsToAscii(text: string): string {
 
 const BIDI_MARKS = /[\u061c\u200e\u200f]/g;
 const PERCENT_SIGN = /^[%٪]|[%٪]$/;
+const PLUS_SIGN = /^\+(?=[\d.,٫])/;
 const AMBIGUOUS_SEPARATOR = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED_INTEGER = /^-?[1-9]\d{0,2}([ '’٬.,])\d{3}(\1\d{3})*$/;
 const DECIMAL = /^-?(\d+[.,٫]?\d*|[.,٫]\d+)$/;
@@ -34,7 +35,7 @@ export function parseTypedNumber(input: string): NumberParseResult {
   const trimmed = convertDigitsToAscii(input).replace(BIDI_MARKS, "").trim();
   if (trimmed === "") return { status: "blank" };
 
-  const text = trimmed.replace(PERCENT_SIGN, "").replace("−", "-").trim();
+  const text = trimmed.replace(PERCENT_SIGN, "").replace(PLUS_SIGN, "").replace("−", "-").trim();
   const asInteger = Number(text.replace(/[^\d-]/g, ""));
   const asDecimal = Number(text.replace(/[,٫]/, "."));
   if (AMBIGUOUS_SEPARATOR.test(text)) return { status: "ambiguous", asInteger, asDecimal };
