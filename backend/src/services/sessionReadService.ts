@@ -19,11 +19,15 @@ import type { SessionPageRequest } from "../models/sessionModel";
 import type { StoredSession } from "../models/sessionRows";
 import type { SessionSelection } from "../models/sessionSelection";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
-import { serializeCompactSession } from "./compactSessions";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { addNextCursor, parseCursor } from "./pagination";
-import { serializeAddendum, serializeSession, serializeSessionSummary } from "./sessionSerializer";
+import {
+  serializeAddendum,
+  serializeCompactSession,
+  serializeSession,
+  serializeSessionSummary,
+} from "./sessionSerializer";
 
 const cursorSchema = z
   .tuple([createInstantField("fields.cursor"), idField])

@@ -43,3 +43,13 @@ export function canManageGoalsInArea(grant: AccessGrant, areaKey: string): boole
 export function canChangeGoalArea(grant: AccessGrant, goal: { hasEntries: boolean }): boolean {
   return hasPermission(grant, goal.hasEntries ? "manageCircle" : "manageGoals");
 }
+
+/** "Parents", as an audience or a permission: the owner, and each parent with full access to all areas. */
+export function isParent(grant: AccessGrant): boolean {
+  if (grant.status !== "active") return false;
+  return grant.role === "owner" || (grant.role === "parent" && grant.access === "full" && !isScoped(grant));
+}
+
+export function canRequestGoalAccess({ status, role, access }: AccessGrant): boolean {
+  return status === "active" && role === "therapist" && access === "contributor";
+}

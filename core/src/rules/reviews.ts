@@ -1,8 +1,7 @@
 import { isSubset } from "es-toolkit";
 import type { Membership } from "../validators/memberships";
 import type { ReviewCommentKind, ReviewSummary } from "../validators/reviews";
-import { hasPermission, isAreaInScope, isScoped, type AccessGrant } from "./access";
-import { isParent } from "./parents";
+import { hasPermission, isAreaInScope, isParent, isScoped, type AccessGrant } from "./access";
 import { shiftDate, type DateSpan } from "./schedule/dates";
 
 export const REVIEW_LIMITS = { comments: 200, entries: 50_000, snapshotBytes: 4 * 1024 * 1024 } as const;

@@ -12,7 +12,8 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { bytea, INSTANT, type DecryptedRow } from "./columns";
+import type { TableDeclaration } from "../tableDeclaration";
+import { bytea, INSTANT, NOT_IN_CHILD_RECORD, UNREADABLE_TEXT, type DecryptedRow } from "./columns";
 
 /** An address has at most one confirmed account, and any number of unconfirmed ones. */
 export const users = pgTable(
@@ -104,3 +105,18 @@ export const emailCodes = pgTable(
   (table) => [primaryKey({ columns: [table.emailHash, table.purpose] })],
 );
 export type EmailCodeRecord = typeof emailCodes.$inferSelect;
+
+export const usersDeclaration: TableDeclaration<typeof users, UserContent> = {
+  // Removed members count, because their name stays on their work.
+  scope: {
+    audiencesSql:
+      "select child_id, 'circle' from memberships where user_id = any(array(select id from changed))",
+  },
+  export: { within: "members" },
+  onAuthorPurge: "foreignKeys",
+  placeholder: { email: UNREADABLE_TEXT, displayName: UNREADABLE_TEXT },
+};
+
+export const authTokensDeclaration: TableDeclaration<typeof authTokens> = NOT_IN_CHILD_RECORD;
+export const revokedTokensDeclaration: TableDeclaration<typeof revokedTokens> = NOT_IN_CHILD_RECORD;
+export const emailCodesDeclaration: TableDeclaration<typeof emailCodes> = NOT_IN_CHILD_RECORD;

@@ -1,6 +1,5 @@
 import type { Membership } from "../../validators/memberships";
-import { hasPermission } from "../access";
-import { isParent } from "../parents";
+import { hasPermission, isParent } from "../access";
 
 /** Whether a member may mark or move a visit of `therapistId`. */
 export function canChangeVisit(membership: Membership, therapistId: string | null): boolean {
