@@ -1,10 +1,8 @@
 import {
   computeDeliveryEndMs,
   computeMonthRange,
-  createInstantField,
   findOverlappingIds,
   getMonthInZone,
-  idField,
   LIMITS,
   MINUTE_MS,
   type Delivery,
@@ -12,7 +10,6 @@ import {
   type DeliveryPage,
   type DeliveryQuery,
 } from "@inchstones/core";
-import { z } from "zod";
 import type { DeliveryKey, DeliveryRange, DeliveryRecord } from "../models/deliveryModel";
 import type { OrgRecord } from "../models/tables/orgs";
 import type { Caller } from "./authorization";
@@ -21,11 +18,12 @@ import { loadDeliveryNames, type NameLookup } from "./deliveryNames";
 import { excludeFuture, generateRecordBatches } from "./deliveryRecords";
 import { loadDeliveryTotals, type DeliveryMonth } from "./deliveryTotals";
 import { authorizeOrgAdmin } from "./orgAuthorization";
-import { buildPage, parseCursor } from "./pagination";
+import { buildPage, instantCursorSchema, parseCursor } from "./pagination";
 
-const cursorSchema = z
-  .tuple([createInstantField("fields.cursor"), idField])
-  .transform(([startedAt, id]): DeliveryKey => ({ startedAt: new Date(startedAt), id }));
+const cursorSchema = instantCursorSchema.transform(([startedAt, id]): DeliveryKey => ({
+  startedAt: new Date(startedAt),
+  id,
+}));
 
 /** Compares `records` with every delivery that could share time with them, also beyond their page and month. */
 async function loadOverlappingIds(

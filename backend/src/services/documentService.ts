@@ -1,8 +1,6 @@
 import {
   canDeleteNote,
   canEditNote,
-  createInstantField,
-  idField,
   type ChildDocument,
   type DocumentChanges,
   type DocumentPage,
@@ -11,7 +9,6 @@ import {
   type NewDocument,
 } from "@inchstones/core";
 import { isEqual } from "es-toolkit";
-import { z } from "zod";
 import type { DocumentRecord } from "../models/tables/files";
 import { eraseHeldFiles, listFileIds, loadFileIds, replaceFiles } from "./attachments";
 import { createForbiddenError, runWithCircleLock, type Caller } from "./authorization";
@@ -21,12 +18,13 @@ import { loadDisplayNames } from "./displayNames";
 import { extractCheckedChanges } from "./editConflicts";
 import { requireBelowLimit } from "./growthLimits";
 import { validateAudienceArea } from "./noteWriteService";
-import { buildPage, parseCursor } from "./pagination";
+import { buildPage, instantCursorSchema, parseCursor } from "./pagination";
 import { createFieldError, ServiceError } from "./serviceError";
 
-const cursorKeySchema = z
-  .tuple([createInstantField("fields.cursor"), idField])
-  .transform(([createdAt, id]) => ({ createdAt: new Date(createdAt), id }));
+const cursorKeySchema = instantCursorSchema.transform(([createdAt, id]) => ({
+  createdAt: new Date(createdAt),
+  id,
+}));
 
 async function serializeDocuments(
   context: ServiceContext,

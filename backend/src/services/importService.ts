@@ -4,7 +4,7 @@ import {
   findImportDateError,
   findMeasureRangeError,
   getImportedMinutes,
-  getWindowPeriod,
+  getZonedDate,
   hasPermission,
   isAreaInScope,
   isGoalVisible,
@@ -36,10 +36,6 @@ import { requireBelowLimit } from "./growthLimits";
 import { createFieldError, ServiceError } from "./serviceError";
 import { loadSessionReader } from "./sessionReadService";
 
-function getToday({ clock }: ServiceContext, timeZone: string): string {
-  return getWindowPeriod("all", timeZone, clock.now()).to;
-}
-
 export function previewImport(
   context: ServiceContext,
   caller: Caller,
@@ -49,7 +45,7 @@ export function previewImport(
   const { childTimeZone } = authorize(context, caller, childId, "logSession");
   return context.sheetReader.readSheet({
     ...sheet,
-    today: getToday(context, childTimeZone),
+    today: getZonedDate(context.clock.now(), childTimeZone),
     language: context.language,
   });
 }
@@ -133,7 +129,7 @@ function validateEntries(
   goals: Map<string, GoalRecord>,
   entries: ImportEntry[],
 ): void {
-  const today = getToday(context, timeZone);
+  const today = getZonedDate(context.clock.now(), timeZone);
   entries.forEach(({ date, goalId, value }, index) => {
     const dateError = findImportDateError(date, { today, dob });
     if (dateError) throw createFieldError(`entries.${index}.date`, dateError);

@@ -53,8 +53,8 @@ function extractTerms(source: NewInvite | InviteRecord): InviteTerms {
   return pick(terms, ["childId", "orgId", "email", "role", "access", "areaScope", "endsOn"]);
 }
 
-/** The invite that an earlier try of this request created. Throws 403 if `input.id` belongs to another invite. */
-async function lockEarlierTry(
+/** The invite that an earlier attempt of this request created. Throws 403 if `input.id` belongs to another invite. */
+async function lockRetriedInvite(
   { store }: ServiceContext,
   caller: Caller,
   input: NewInvite,
@@ -88,7 +88,7 @@ async function enforceInviteLimit({ store, clock }: ServiceContext, filter: Invi
 }
 
 /**
- * Saves the invite, and mails or returns its code. A retry replaces its earlier try, with a new code, if the form was
+ * Saves the invite, and mails or returns its code. A retry replaces the stored one, with a new code, if the form was
  * edited in between or the code was in the lost reply. `transaction` must hold the lock of the child or organisation.
  */
 async function issueInvite(
@@ -99,14 +99,14 @@ async function issueInvite(
 ): Promise<Invite> {
   const { store, clock, indexKey, publicUrl } = transaction;
   const terms = extractTerms(input);
-  const earlierTry = await lockEarlierTry(transaction, caller, input);
+  const stored = await lockRetriedInvite(transaction, caller, input);
   const { attempt = 0 } = input;
-  if (earlierTry && attempt < (earlierTry.attempt ?? 0)) return serializeInvite(earlierTry);
-  if (earlierTry?.email && isEqual(extractTerms(earlierTry), terms)) {
-    await store.invites.saveInvite({ ...earlierTry, attempt });
-    return serializeInvite(earlierTry);
+  if (stored && attempt < (stored.attempt ?? 0)) return serializeInvite(stored);
+  if (stored?.email && isEqual(extractTerms(stored), terms)) {
+    await store.invites.saveInvite({ ...stored, attempt });
+    return serializeInvite(stored);
   }
-  if (earlierTry?.status === "accepted") throw createAlreadyAcceptedError();
+  if (stored?.status === "accepted") throw createAlreadyAcceptedError();
   await requireNonMember(transaction, input);
 
   const target = "childId" in input ? { childId: input.childId } : { orgId: input.orgId };
@@ -131,7 +131,7 @@ async function issueInvite(
       Math.min(createdAt.getTime() + INVITE_LIFETIME_DAYS * DAY_MS, accessEndsAt?.getTime() ?? Infinity),
     ),
   };
-  if (earlierTry) await store.invites.saveInvite(invite);
+  if (stored) await store.invites.saveInvite(invite);
   else if (!(await store.invites.insertInvite(invite))) throw createForbiddenError();
   await enforceInviteLimit(transaction, target);
   if (!invite.email) return { ...serializeInvite(invite), code };

@@ -1,11 +1,9 @@
 import {
-  createInstantField,
   createSessionReader,
   getEndOfDate,
   getIncidentFacts,
   getStartOfDate,
   getWindowPeriod,
-  idField,
   summarizeIncidents,
   type IncidentFacts,
   type IncidentSummary,
@@ -15,24 +13,25 @@ import {
   type NoteListQuery,
   type NotePage,
 } from "@inchstones/core";
-import { z } from "zod";
 import type { RowOf } from "../models/declaredTables";
 import { buildReadFilters } from "../models/readScope";
-import { matchesFilter, type Comparison, type Filter } from "../models/recordFilter";
+import type { Comparison, Filter } from "../models/recordFilter";
 import type { ListQuery } from "../models/recordModel";
 import type { NoteRecord } from "../models/tables/notes";
 import { loadFileIds } from "./attachments";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
+import { isRecordReadable } from "./childRecords";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
 import { generateRecordPages } from "./exportLists";
-import { buildPage, parseCursor } from "./pagination";
+import { buildPage, instantCursorSchema, parseCursor } from "./pagination";
 
 export type NoteFilter = Filter<RowOf<"notes">>;
 
-const cursorKeySchema = z
-  .tuple([createInstantField("fields.cursor"), idField])
-  .transform(([occurredAt, id]) => ({ occurredAt: new Date(occurredAt), id }));
+const cursorKeySchema = instantCursorSchema.transform(([occurredAt, id]) => ({
+  occurredAt: new Date(occurredAt),
+  id,
+}));
 
 /** The member may read a note of their child that matches any of these. */
 export function buildAudienceFilters(membership: Membership): NoteFilter[] {
@@ -101,8 +100,8 @@ export async function listNotes(
 export async function getNote(context: ServiceContext, caller: Caller, noteId: string): Promise<Note> {
   const record = await context.store.getModel("notes").findRecord(noteId);
   if (!record || record.deletedAt) throw createForbiddenError();
-  const filters = buildAudienceFilters(authorize(context, caller, record.childId, "read"));
-  if (!filters.some((filter) => matchesFilter(record, filter))) throw createForbiddenError();
+  const membership = authorize(context, caller, record.childId, "read");
+  if (!(await isRecordReadable(context, membership, "notes", record))) throw createForbiddenError();
   return serializeNote(context, record);
 }
 

@@ -1,10 +1,14 @@
-import type { z } from "zod";
+import { createInstantField, idField } from "@inchstones/core";
+import { z } from "zod";
 import type { BoundedPage } from "../models/boundedPage";
 import { createFieldError } from "./serviceError";
 
 type CursorKey = (string | number)[];
 
 const SEPARATOR = "_";
+
+/** The key of a list that is ordered by an instant and then by id. */
+export const instantCursorSchema = z.tuple([createInstantField("fields.cursor"), idField]);
 
 export interface Page<Item> {
   items: Item[];

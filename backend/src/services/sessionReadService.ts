@@ -1,7 +1,5 @@
 import {
-  createInstantField,
   createSessionReader,
-  idField,
   isAreaInScope,
   isScoped,
   LIMITS,
@@ -13,7 +11,6 @@ import {
   type SessionReader,
   type SessionSummary,
 } from "@inchstones/core";
-import { z } from "zod";
 import type { BoundedPage } from "../models/boundedPage";
 import type { SessionPageRequest } from "../models/sessionModel";
 import type { StoredSession } from "../models/sessionRows";
@@ -21,7 +18,7 @@ import type { SessionSelection } from "../models/sessionSelection";
 import { authorize, createForbiddenError, type Caller } from "./authorization";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
-import { addNextCursor, parseCursor } from "./pagination";
+import { addNextCursor, instantCursorSchema, parseCursor } from "./pagination";
 import {
   serializeAddendum,
   serializeCompactSession,
@@ -29,9 +26,7 @@ import {
   serializeSessionSummary,
 } from "./sessionSerializer";
 
-const cursorSchema = z
-  .tuple([createInstantField("fields.cursor"), idField])
-  .transform(([startedAt, id]) => ({ startedAt, id }));
+const cursorSchema = instantCursorSchema.transform(([startedAt, id]) => ({ startedAt, id }));
 
 export async function loadSessionReader(
   context: ServiceContext,

@@ -1,4 +1,4 @@
-import { DAY_MS } from "@inchstones/core";
+import { countDaysApart, shiftDate } from "@inchstones/core";
 import { sumBy, uniq } from "es-toolkit";
 import { DATE_ORDERS, formatIsoDate, type CellDate, type DateOrder, type DateParts } from "./cellDates";
 
@@ -54,6 +54,5 @@ export function listYearOffsets(sequences: DateParts[][]): number[][] {
 
 /** The date that is `share` of the way from `firstDate` to `lastDate`. */
 export function interpolateDate(firstDate: string, lastDate: string, share: number): string {
-  const dayCount = Math.round(((Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS) * share);
-  return new Date(Date.parse(firstDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return shiftDate(firstDate, Math.round(countDaysApart(firstDate, lastDate) * share));
 }
