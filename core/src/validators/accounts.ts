@@ -110,7 +110,7 @@ export type SignUpInput = z.output<typeof signUpSchema>;
 export const signInSchema = z.object({ email: emailField, password: passwordField, ...signInOptionFields });
 export type SignInInput = z.output<typeof signInSchema>;
 
-export const emailLinkSchema = z.object({
+const emailLinkSchema = z.object({
   email: emailField,
   code: replaceBlank(codeField.optional(), undefined),
   displayName: replaceBlank(newProfileSchema.shape.displayName.optional(), undefined),

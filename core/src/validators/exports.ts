@@ -5,7 +5,7 @@ export const exportEndpoints = {
     method: "GET",
     path: "/children/:id/export.json",
     summary:
-      "Downloads all that the caller may see of a child's record: `child`, `members`, `careAreas`, `goals`, `sessions` and `posts`.",
+      "Downloads all that the caller may see of a child's record: `child`, `members`, `careAreas`, `goals`, `sessions`, `posts`, and a list for each other kind of record.",
     download: "application/json",
   },
   exportCsv: {

@@ -41,7 +41,6 @@ export const membershipSchema = z.object({
 export type Membership = z.infer<typeof membershipSchema>;
 
 export const orgReferenceSchema = z.object({ id: idField, name: z.string() });
-export type OrgReference = z.infer<typeof orgReferenceSchema>;
 
 export const assignmentPeriodSchema = z.object({
   orgId: idField,

@@ -39,7 +39,7 @@ export const postSchema = z.object({
 });
 export type Post = z.infer<typeof postSchema>;
 
-export const newPostSchema = z.object({
+const newPostSchema = z.object({
   id: idField,
   body: createTextField("fields.postBody", { min: 1, max: LIMITS.shortText }),
   parentId: replaceBlank(idField.nullable(), null).default(null),

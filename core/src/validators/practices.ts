@@ -18,7 +18,7 @@ import { fileIdsField, fileIdsSchema } from "./fileIds";
 export const checkInOutcomeSchema = z.enum(["done", "too-hard"], encodeMessage("practices.errors.outcome"));
 export type CheckInOutcome = z.infer<typeof checkInOutcomeSchema>;
 
-export const checkInSchema = z.object({
+const checkInSchema = z.object({
   id: idField,
   authorId: idField.nullable(),
   authorName: z.string(),

@@ -2,14 +2,7 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { encodeMessage } from "../locales";
 import type { Endpoint } from "./endpoint";
-import {
-  areaScopeField,
-  createDateField,
-  createTextField,
-  dateSchema,
-  idField,
-  instantSchema,
-} from "./fields";
+import { areaScopeField, createDateField, dateSchema, idField, instantSchema } from "./fields";
 import { goalSchema, goalStatusSchema, progressPointSchema } from "./goals";
 import { changeMarkSchema, noteSchema } from "./notes";
 import { locationTypeSchema } from "./sessionInput";
@@ -147,7 +140,7 @@ export const goalProgressSchema = goalTrendSchema.extend({
   changeMarks: z
     .array(changeMarkSchema)
     .optional()
-    .describe("One for each of `changes`, if the goal has entries in the period."),
+    .describe("One for each of the latest 12 `changes`, if the goal has entries in the period."),
 });
 export type GoalProgress = z.infer<typeof goalProgressSchema>;
 
@@ -207,9 +200,6 @@ export const reviewSchema = z.object({
   wins: z.array(noteSchema).default([]).describe("The period's latest 200 wins, oldest first."),
 });
 export type Review = z.infer<typeof reviewSchema>;
-
-/** Stays on the phone: it is printed or shared, and never sent to the server. */
-export const familyStatementField = createTextField("fields.statement", { max: LIMITS.longText });
 
 export const progressEndpoints = {
   getProgress: {

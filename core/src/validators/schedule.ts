@@ -33,7 +33,6 @@ export const visitMarkSchema = z.enum(
 export type VisitMark = z.infer<typeof visitMarkSchema>;
 
 const visitStatusSchema = z.enum([...visitMarkSchema.options, "delivered"]);
-export type VisitStatus = z.infer<typeof visitStatusSchema>;
 
 export const appointmentFieldsSchema = z.object({
   date: dateField.describe("The day of the first visit."),
@@ -107,7 +106,7 @@ const visitSchema = providerSchema.extend({
 });
 export type Visit = z.infer<typeof visitSchema>;
 
-export const visitSlotSchema = z.object({ date: dateField, time: timeField });
+const visitSlotSchema = z.object({ date: dateField, time: timeField });
 export type VisitSlot = z.output<typeof visitSlotSchema>;
 
 const visitUpdateSchema = z

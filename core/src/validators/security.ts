@@ -9,10 +9,10 @@ export const accountProofSchema = z.object({
 });
 export type AccountProof = z.output<typeof accountProofSchema>;
 
-export const fullProofSchema = accountProofSchema.extend({ secondFactorCode: secondFactorCodeField });
+const fullProofSchema = accountProofSchema.extend({ secondFactorCode: secondFactorCodeField });
 export type FullProof = z.output<typeof fullProofSchema>;
 
-export const addressChangeSchema = accountProofSchema.extend({ email: emailField });
+const addressChangeSchema = accountProofSchema.extend({ email: emailField });
 export type AddressChangeInput = z.output<typeof addressChangeSchema>;
 
 export const secondFactorConfirmationSchema = z.object({

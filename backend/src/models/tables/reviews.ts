@@ -4,7 +4,7 @@ import type { TableDeclaration } from "../tableDeclaration";
 import { users } from "./accounts";
 import { careAreas } from "./careAreas";
 import { children } from "./children";
-import { bytea, INSTANT, UNREADABLE_TEXT, type DecryptedRow } from "./columns";
+import { bytea, INSTANT, UNREADABLE_TEXT } from "./columns";
 import { goals } from "./goals";
 
 export const reviewStatus = pgEnum("review_status", reviewStatusSchema.enum);
@@ -81,8 +81,6 @@ export const reviewComments = pgTable(
 interface ReviewCommentContent {
   body: string;
 }
-export type ReviewCommentRecord = DecryptedRow<typeof reviewComments, ReviewCommentContent>;
-
 /**
  * Holds no user id, name or text of a note, so that their deletion wins: an `authorKey` is a membership's id, and
  * each `authorName` and change mark's `label` is empty.
