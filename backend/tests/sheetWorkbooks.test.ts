@@ -31,6 +31,9 @@ test.each([
   ["three decimals", 1.234, 1.234],
   ["minutes and seconds", [90 / 86_400, "mm:ss"], 90],
   ["a unit in its format", [5, '0" min"'], 300],
+  ["a unit after an escaped space", [5, '0\\ "min"'], 300],
+  ["a unit of escaped letters", [5, "0\\ \\m\\i\\n"], 300],
+  ["an escaped percent sign", [80, "0\\%"], 80],
   ["a formula that gives zero", { formula: "1-1", result: 0 }, 0],
   ["rich text", { richText: [{ text: "8" }, { text: "/10" }] }, 80],
 ])("reads a cell with %s as the sheet shows it", async (_, cell, value) => {
@@ -81,8 +84,10 @@ test("reads a workbook with a named range over a whole sheet", async () => {
   expect(await summarizeContent(bytes)).toEqual([ENTRY]);
 });
 
-test("reads a sheet whose elements have a namespace prefix", async () => {
-  const bytes = await editPart("xl/worksheets/sheet1.xml", (xml) => xml.replace(/<(\/?)(?=\w)/g, "<$1x:"));
+test.each(["x", "ns0"])("reads a sheet whose elements have the namespace prefix %s", async (prefix) => {
+  const bytes = await editPart("xl/worksheets/sheet1.xml", (xml) =>
+    xml.replace(/<(\/?)(?=\w)/g, `<$1${prefix}:`),
+  );
 
   expect(await summarizeContent(bytes)).toEqual([ENTRY]);
 });
@@ -90,6 +95,10 @@ test("reads a sheet whose elements have a namespace prefix", async () => {
 test.each([
   ["inline rich text", '<c r="B2" t="inlineStr"><is><r><t>1</t></r><r><rPr><b/></rPr><t>2</t></r></is></c>'],
   ["a phonetic hint", '<c r="B2" t="inlineStr"><is><t>12</t><rPh sb="0" eb="1"><t>3</t></rPh></is></c>'],
+  ["plain text before rich text", '<c r="B2" t="inlineStr"><is><t>1</t><r><t>2</t></r></is></c>'],
+  ["a CDATA section", '<c r="B2" t="inlineStr"><is><t><![CDATA[12]]></t></is></c>'],
+  ["an escaped line break", '<c r="B2" t="inlineStr"><is><t>12_x000D_</t></is></c>'],
+  ["a formula that gives padded text", '<c r="B2" t="str"><f>C2</f><v xml:space="preserve"> 12</v></c>'],
   ["a shared formula", '<c r="B2"><f t="shared" si="0"/><v>12</v></c>'],
 ])("reads a cell with %s", async (_, cellXml) => {
   const bytes = await editPart("xl/worksheets/sheet1.xml", (xml) =>
@@ -113,6 +122,55 @@ test("reads dates and durations that count from 1904", async () => {
   });
 
   expect(await summarizeContent(bytes)).toEqual(["2026-03-04 Words 90"]);
+});
+
+test("reads a 1904 epoch that is flagged with a word", async () => {
+  const bytes = await editPart("xl/workbook.xml", (xml) => xml.replace("<workbookPr", '$& date1904="true"'), {
+    Data: [
+      ["Date", "Words"],
+      [new Date("2022-03-03"), 3],
+    ],
+  });
+
+  expect(await summarizeContent(bytes)).toEqual([ENTRY]);
+});
+
+test("reads a date that is stored as ISO text", async () => {
+  const bytes = await editPart("xl/worksheets/sheet1.xml", (xml) =>
+    xml.replace(/(<c r="A2"[^>]*)><v>\d+/, '$1 t="d"><v>2026-03-04T00:00:00.000Z'),
+  );
+
+  expect(await summarizeContent(bytes)).toEqual([ENTRY]);
+});
+
+test("asks for the day of a date that shows only its month", async () => {
+  const bytes = await buildWorkbook({
+    Data: [
+      ["Date", "Words"],
+      [[new Date("2026-01-01"), "mmm-yy"], 3],
+    ],
+  });
+
+  expect(await summarizeContent(bytes)).toEqual(["problem 2 Date", "question months"]);
+});
+
+test("reads a sheet that starts with a byte order mark", async () => {
+  const bytes = await editPart("xl/worksheets/sheet1.xml", (xml) => `\ufeff${xml}`);
+
+  expect(await summarizeContent(bytes)).toEqual([ENTRY]);
+});
+
+test("reads a tab whose part has no number in its name", async () => {
+  const { "xl/worksheets/sheet1.xml": firstSheet, ...otherParts } = unzipSync(
+    await editPart("xl/_rels/workbook.xml.rels", (xml) => xml.replace("sheet1.xml", "sheet.xml"), {
+      Robin: buildRows(),
+      Sam: buildRows(),
+    }),
+  );
+
+  const { columns } = await readContent(zipSync({ "xl\\worksheets\\Sheet.xml": firstSheet, ...otherParts }));
+
+  expect(columns.map(({ name }) => name)).toEqual(["Robin · Words", "Sam · Words"]);
 });
 
 test("reads every one of many small tabs, in order", async () => {

@@ -1,14 +1,14 @@
-import { maxBy, range, uniq } from "es-toolkit";
-import { parseCellDate, parseSessionNumber } from "./cellDates";
+import { compact, maxBy, range, uniq } from "es-toolkit";
+import { parseCellDate, parseCellMonth, parseSessionNumber } from "./cellDates";
 import { parseCellValue } from "./cellValues";
-import { transposeGrid, type Cell, type Grid } from "./grid";
+import { listFilledCells, transposeGrid, type Cell, type Grid } from "./grid";
 import { findLabelRole } from "./labels";
 
 /** The column that says when each row happened. If the sheet's dates run across, `grid` is transposed. */
 export interface Axis {
   grid: Grid;
   columnIndex: number;
-  kind: "date" | "session";
+  kind: "date" | "month" | "session";
 }
 
 interface Candidate extends Omit<Axis, "grid"> {
@@ -37,6 +37,13 @@ function scoreDates(cells: Cell[]): number {
     return 0;
   const dateCount = uniq(cells.slice(labelIndex + 1)).filter((cell) => parseCellDate(cell, hasLabel)).length;
   return hasLabel ? dateCount * LABEL_WEIGHT : dateCount;
+}
+
+/** A few months among other cells are titles. */
+function scoreMonths(cells: Cell[]): number {
+  const monthCount = cells.filter(parseCellMonth).length;
+  const cellCount = listFilledCells(cells.slice(cells.findIndex(parseCellMonth))).length;
+  return monthCount > cellCount / 2 && (monthCount > 1 || cells.some(isAxisLabel)) ? monthCount : 0;
 }
 
 /** Without a label, numbers must name themselves, as in "Session 3", or count up from 1. */
@@ -89,11 +96,19 @@ function findShortDateCandidate({ rows }: Grid): Candidate | undefined {
     : undefined;
 }
 
+function findMonthOrSessionCandidate(grid: Grid): Candidate | undefined {
+  const candidates = [
+    findBestCandidate(grid, "month", scoreMonths),
+    findBestCandidate(grid, "session", scoreSessionNumbers),
+  ];
+  return maxBy(compact(candidates), ({ score }) => score);
+}
+
 export function findAxis(grid: Grid): Axis | undefined {
   let best = findBestCandidate(grid, "date", scoreDates);
   // One date without a label may only be part of a title.
   if (!best || best.score === 1)
-    best = findBestCandidate(grid, "session", scoreSessionNumbers) ?? findShortDateCandidate(grid) ?? best;
+    best = findMonthOrSessionCandidate(grid) ?? findShortDateCandidate(grid) ?? best;
   if (!best) return undefined;
   return {
     grid: best.isTransposed ? transposeGrid(grid) : grid,

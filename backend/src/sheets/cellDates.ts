@@ -33,6 +33,11 @@ const FILLER_WORDS = /^(st|nd|rd|th|of|de|del|o)$/;
 const TIME_OF_DAY = /(t|,? (at )?)\d{1,2}:\d\d.*$/;
 /** The "9-13" of "March 9-13", whose second number is not a year. */
 const DAY_RANGE = /(^| )\d\d?[a-z]{0,2} ?[/-] ?\d\d?[a-z]{0,2}( |$)/;
+const MONTH_PATTERNS = [
+  /^(?<month>[a-z]+)[ ,./'’-]*(?:del? )?(?<year>(?:19|20)?\d\d)$/,
+  /^(?<month>\d\d?)[/-](?<year>20\d\d)$/,
+  /^(?<year>20\d\d)[ /-](?<month>\d\d?|[a-z]+)$/,
+];
 const MIN_YEAR = 1950;
 const LEAP_YEAR = 2000;
 /** Excel counts days from here. The range covers 1982 to 2064. */
@@ -73,13 +78,17 @@ function parseNumericDate([first, second, third, ...rest]: string[]): CellDate |
   return dmy || mdy || ymd ? { readings: { dmy, mdy, ymd }, hasYear: third !== undefined } : undefined;
 }
 
+/** From 1, or undefined if `word` names no month. */
+function findMonth(word: string): number | undefined {
+  const index = Math.max(...MONTH_NAMES.map((names) => names.findIndex((name) => name.startsWith(word))));
+  return word.length < 3 || index === -1 ? undefined : index + 1;
+}
+
 function parseNamedDate(word: string, [first, second, ...rest]: string[]): CellDate | undefined {
-  const monthIndex = Math.max(
-    ...MONTH_NAMES.map((names) => names.findIndex((name) => name.startsWith(word))),
-  );
-  if (word.length < 3 || monthIndex === -1 || !first || rest.length > 0) return undefined;
+  const month = findMonth(word);
+  if (!month || !first || rest.length > 0) return undefined;
   const [day, year] = first.length === 4 ? [second, first] : [first, second];
-  return day ? buildUnambiguousDate(buildParts(day, monthIndex + 1, year)) : undefined;
+  return day ? buildUnambiguousDate(buildParts(day, month, year)) : undefined;
 }
 
 /** A date that lost its format, such as 46085, or one without separators, such as 20260304. */
@@ -109,6 +118,15 @@ export function parseCellDate(cell: Cell, isUnderDateLabel = false): CellDate | 
   // "mar" is both March and the Spanish Tuesday, so a weekday is dropped only beside another word.
   const monthWords = words.length === 2 && isWeekday(words[0]!) ? words.slice(1) : words;
   return monthWords.length === 1 ? parseNamedDate(monthWords[0]!, numbers) : undefined;
+}
+
+/** The ISO date of the first day of "Jan 2026" or "2026-01". "Jan-26" is such a month, and also a `CellDate`. */
+export function parseCellMonth(cell: Cell): string | undefined {
+  const text = typeof cell === "string" ? (foldCellText(cell) ?? "") : "";
+  const groups = MONTH_PATTERNS.map((pattern) => pattern.exec(text)?.groups).find(Boolean);
+  if (!groups) return undefined;
+  const month = findMonth(groups.month!) ?? Number(groups.month);
+  return formatIsoDate({ year: parseYear(groups.year!), month, day: 1 });
 }
 
 /** The 3 of "3", "Session 3" or "#3". */

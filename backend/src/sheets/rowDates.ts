@@ -4,6 +4,7 @@ import { DateTime } from "luxon";
 import {
   formatIsoDate,
   parseCellDate,
+  parseCellMonth,
   parseSessionNumber,
   type CellDate,
   type DateOrder,
@@ -11,6 +12,7 @@ import {
 } from "./cellDates";
 import { interpolateDate, listPossibleOrders, listYearOffsets } from "./dateRules";
 import type { Cell } from "./grid";
+import { listMonthCells } from "./monthCells";
 import { truncateText, type Report } from "./report";
 import { getLocation, getPartName, type DataRow } from "./rows";
 
@@ -33,13 +35,17 @@ interface RowParts {
 
 const OFFERED_YEAR_COUNT = 8;
 
+function isNumbered({ layout }: DataRow): boolean {
+  return layout.table.axisKind === "session";
+}
+
 function addRowProblem({ layout: { table }, rowIndex }: DataRow, message: Message, report: Report): [] {
   report.addProblem(getLocation(table, rowIndex, table.axisColumn, report), message);
   return [];
 }
 
 function addUnreadableDate(row: DataRow, report: Report): [] {
-  const key = `imports.problems.${row.layout.table.axisKind}` as const;
+  const key = isNumbered(row) ? "imports.problems.session" : "imports.problems.date";
   return addRowProblem(row, { key, params: { text: truncateText(row.axisCell) } }, report);
 }
 
@@ -96,7 +102,7 @@ function addYears(items: RowParts[], today: string, report: Report): RowParts[] 
   );
 }
 
-function resolveWrittenDates(rows: DataRow[], context: DateContext, report: Report): DatedRow[] {
+function resolveDays(rows: DataRow[], context: DateContext, report: Report): DatedRow[] {
   const parseDate = memoize((cell: Cell) => parseCellDate(cell, true));
   const items = rows.flatMap((row) => {
     const date = parseDate(row.axisCell);
@@ -114,6 +120,31 @@ function resolveWrittenDates(rows: DataRow[], context: DateContext, report: Repo
     const date = formatIsoDate(parts);
     return date ? { row, date } : addUnreadableDate(row, report);
   });
+}
+
+function resolveMonths(rows: DataRow[], report: Report): DatedRow[] {
+  if (rows.length === 0) return [];
+  const { t } = report;
+  const answer = report.askQuestion("months", () => ({
+    message: t("imports.questions.months", { text: rows[0]!.axisCell }),
+    options: [
+      { value: "first-day", label: t("imports.options.firstDay") },
+      { value: "skip", label: t("imports.options.skip") },
+    ],
+  }));
+  return rows.flatMap((row) =>
+    answer === "first-day"
+      ? { row, date: parseCellMonth(row.axisCell)! }
+      : addRowProblem(row, { key: "imports.problems.month", params: { text: row.axisCell } }, report),
+  );
+}
+
+function resolveWrittenDates(rows: DataRow[], context: DateContext, report: Report): DatedRow[] {
+  const monthCells = listMonthCells(uniq(rows.map(({ axisCell }) => axisCell)), context, report);
+  if (!monthCells) return [];
+  const monthCellSet = new Set(monthCells);
+  const [monthRows, dayRows] = partition(rows, ({ axisCell }) => monthCellSet.has(axisCell));
+  return [...resolveDays(dayRows, context, report), ...resolveMonths(monthRows, report)];
 }
 
 /** Spreads numbered sessions evenly between two dates that the user gives. */
@@ -144,7 +175,7 @@ function resolveSessionNumbers(rows: DataRow[], report: Report): DatedRow[] {
 
 /** The date of each row. A row without one is a problem, or waits for the answer to a question. */
 export function resolveRowDates(rows: DataRow[], context: DateContext, report: Report): Map<DataRow, string> {
-  const [writtenRows, numberedRows] = partition(rows, ({ layout }) => layout.table.axisKind === "date");
+  const [numberedRows, writtenRows] = partition(rows, isNumbered);
   const datedRows = [
     ...resolveWrittenDates(writtenRows, context, report),
     ...resolveSessionNumbers(numberedRows, report),

@@ -1,6 +1,6 @@
 import { maxBy, range, takeRightWhile } from "es-toolkit";
 import { isAxisLabel, type Axis } from "./axis";
-import { parseCellDate, parseSessionNumber } from "./cellDates";
+import { parseCellDate, parseCellMonth, parseSessionNumber } from "./cellDates";
 import { isResultCell, isTextCell } from "./cellValues";
 import { listFilledCells, type Cell, type Grid } from "./grid";
 
@@ -28,6 +28,7 @@ export interface Table {
 const MAX_TITLE_ROWS = 3;
 
 function isAxisValue({ kind }: Axis, cell: Cell): boolean {
+  if (kind === "month") return parseCellMonth(cell) !== undefined;
   return (kind === "date" ? parseCellDate(cell, true) : parseSessionNumber(cell)) !== undefined;
 }
 

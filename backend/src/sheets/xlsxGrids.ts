@@ -2,7 +2,8 @@ import { convertRatioToPercent } from "@inchstones/core";
 import type ExcelJS from "exceljs";
 import { Duration } from "luxon";
 import { createGrid, normalizeCellText, requireGridSize, type Cell, type Grid } from "./grid";
-import { createArchiveStream, isWorkbook, listSheetPartNames } from "./xlsxArchive";
+import { createArchiveStream } from "./xlsxArchive";
+import { findWorkbookParts } from "./xlsxParts";
 import { listZipEntries, requireExpandedSize } from "./zipEntries";
 
 /** ExcelJS's declarations leave out the name. */
@@ -12,12 +13,13 @@ const FORMAT_LITERALS = /"[^"]*"|\[(?![hms]+\])[^\]]*\]/gi;
 const EPOCH_1900_MS = Date.UTC(1899, 11, 30);
 const EPOCH_1904_MS = Date.UTC(1904, 0, 1);
 const MAX_DURATION_DAYS = 366;
+const MONTH_FORMAT = new Intl.DateTimeFormat("en", { month: "short", year: "numeric", timeZone: "UTC" });
 
 /** A number means what its format shows: 0.8 can be 80%, and 5 can be 5 min. */
 function convertNumber(value: number, format: string): Cell {
   if (/%|\?\//.test(format.replace(FORMAT_LITERALS, "")))
     return `${convertRatioToPercent({ count: value, outOf: 1 })}%`;
-  const unit = /[0#l] ?" ?([\p{L}%]+)"$/u.exec(format)?.[1];
+  const unit = /[0#l](?:\\? )?" ?([\p{L}%]+)"$/u.exec(format)?.[1];
   return unit ? `${value} ${unit}` : value;
 }
 
@@ -26,8 +28,12 @@ function convertDate(date: Date, format: string): Cell {
   if (Number.isNaN(date.getTime())) return "#NUM!";
   const epochMs = date.getTime() < EPOCH_1904_MS ? EPOCH_1900_MS : EPOCH_1904_MS;
   const duration = Duration.fromMillis(date.getTime() - epochMs);
-  if (duration.as("days") > MAX_DURATION_DAYS) return date.toISOString().slice(0, 10);
   const symbols = format.replace(FORMAT_LITERALS, "");
+  if (duration.as("days") > MAX_DURATION_DAYS) {
+    // Excel stores a typed "Jan 2026" as the first of that month.
+    const isMonth = date.getUTCDate() === 1 && /y/i.test(symbols) && !/d/i.test(symbols);
+    return isMonth ? MONTH_FORMAT.format(date) : date.toISOString().slice(0, 10);
+  }
   // A small number that was typed into a cell with a date format.
   if (/[dy]/i.test(symbols)) return duration.as("days");
   return duration.toFormat(/s/i.test(symbols) ? "h:mm:ss" : "h:mm");
@@ -69,16 +75,16 @@ async function readGrid(sheet: WorksheetReader): Promise<Grid> {
 export async function readXlsxGrids(bytes: Uint8Array): Promise<Grid[]> {
   const entries = listZipEntries(bytes);
   await requireExpandedSize(entries);
-  if (!(await isWorkbook(entries))) throw new Error("The archive has no workbook parts");
+  const { sharedParts, sheetParts } = await findWorkbookParts(entries);
 
   // Loading ExcelJS takes 25 MB and half a second, which a CSV file does not need.
   const { stream } = (await import("exceljs")).default;
-  const sheetCount = listSheetPartNames(entries).length;
-  const workbook = new stream.xlsx.WorkbookReader(createArchiveStream(entries), { styles: "cache" });
+  const archive = createArchiveStream([...sharedParts, ...sheetParts]);
+  const workbook = new stream.xlsx.WorkbookReader(archive, { styles: "cache" });
   const grids: Grid[] = [];
   for await (const sheet of workbook) {
     grids.push(await readGrid(sheet as WorksheetReader));
-    if (grids.length === sheetCount) break;
+    if (grids.length === sheetParts.length) break;
   }
   return grids;
 }

@@ -23,7 +23,7 @@ export function listZipEntries(bytes: Uint8Array): ZipEntry[] {
   const entries: ZipEntry[] = [];
   const archive = new Unzip((file) => {
     const compressedChunks: Uint8Array[] = [];
-    const name = file.name.replace(/^\//, "");
+    const name = file.name.replaceAll("\\", "/").replace(/^\//, "");
     entries.push({ name, isDeflated: file.compression === DEFLATE_METHOD, compressedChunks });
     file.ondata = (error, chunk) => {
       if (error) throw error;

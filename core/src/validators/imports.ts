@@ -34,6 +34,8 @@ const sheetAnswersSchema = z
     part: selectionSchema,
     child: selectionSchema,
     blanks: z.enum(["repeat", "skip"]),
+    monthNumber: z.enum(["day", "year"]),
+    months: z.enum(["first-day", "skip"]),
     dateOrder: z.enum(["dmy", "mdy", "ymd"]),
     year: z.string().regex(/^(19|20)\d\d$/),
     firstDate: createDateField("fields.startDate"),
