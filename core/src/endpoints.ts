@@ -8,6 +8,7 @@ import { allowanceEndpoints } from "./validators/allowances";
 import { batchEndpoints } from "./validators/batch";
 import { careAreaEndpoints } from "./validators/careAreas";
 import { childEndpoints } from "./validators/children";
+import type { CachePolicy, Endpoint } from "./validators/endpoint";
 import { exportEndpoints } from "./validators/exports";
 import { fileEndpoints } from "./validators/files";
 import { goalEndpoints } from "./validators/goals";
@@ -26,6 +27,9 @@ import { reviewEndpoints } from "./validators/reviews";
 import { scheduleEndpoints } from "./validators/schedule";
 import { securityEndpoints } from "./validators/security";
 import { sessionEndpoints } from "./validators/sessions";
+
+/** A compile error at `satisfies` names a GET that lacks its `cache`. */
+type CacheDeclaration = { cache: CachePolicy } | { method: Exclude<Endpoint["method"], "GET"> };
 
 export const endpoints = {
   ...accountEndpoints,
@@ -56,7 +60,13 @@ export const endpoints = {
   ...accessRequestEndpoints,
   ...fileEndpoints,
   ...reviewEndpoints,
-};
+} satisfies Record<string, CacheDeclaration>;
 
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;
+
+/** A POST that only reads, such as a review pack, needs no declaration and is stored. */
+export function getCachePolicy(name: EndpointName): CachePolicy {
+  const endpoint: Endpoint = endpoints[name];
+  return endpoint.cache ?? { mode: "stored" };
+}

@@ -1,4 +1,3 @@
-export * from "./cachePolicies";
 export * from "./durations";
 export * from "./endpoints";
 export * from "./limits";

@@ -61,6 +61,7 @@ export const accessLogEndpoints = {
     path: "/children/:id/access-log",
     summary:
       "Lists who opened, downloaded or exported a child's record and every change of access, newest first. Owner only.",
+    cache: { mode: "notStored" },
     query: pageQuerySchema,
     response: z.object({ events: z.array(accessEventSchema), nextCursor: nextCursorSchema }),
   },

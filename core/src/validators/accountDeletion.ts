@@ -61,6 +61,7 @@ export const accountDeletionEndpoints = {
     path: "/account/deletion-preview",
     summary:
       "Lists the children and organisations that would go with the account, and who could take them over.",
+    cache: { mode: "notStored" },
     response: accountDeletionPreviewSchema,
   },
   deleteAccount: {

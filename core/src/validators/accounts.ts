@@ -231,6 +231,7 @@ export const accountEndpoints = {
     method: "GET",
     path: "/account",
     summary: "Returns the signed-in user.",
+    cache: { mode: "stored" },
     response: accountStatusSchema,
   },
   updateAccount: {

@@ -25,6 +25,7 @@ export const careAreaEndpoints = {
     path: "/care-areas",
     summary:
       "Returns the care areas changed after version `since`, deactivated ones included, named in the language of `Accept-Language`.",
+    cache: { mode: "prefetched", priority: 90, isNeededToLog: true },
     isPublic: true,
     query: z.object({ since: createIntegerField("fields.version", 0, 2 ** 31 - 1).default(0) }),
     response: z.object({ areas: z.array(careAreaSchema), version: z.int() }),

@@ -84,6 +84,7 @@ export const childEndpoints = {
     method: "GET",
     path: "/children",
     summary: "Lists the children in the caller's circles.",
+    cache: { mode: "stored", priority: 100 },
     response: z.object({ children: z.array(childSchema) }),
   },
   createChild: {
@@ -98,6 +99,7 @@ export const childEndpoints = {
     method: "GET",
     path: "/children/:id",
     summary: "Returns one child.",
+    cache: { mode: "stored" },
     response: childResponseSchema,
   },
   updateChild: {
@@ -123,6 +125,7 @@ export const childEndpoints = {
     method: "GET",
     path: "/deleted-children",
     summary: "Lists the children in the caller's circles that were deleted less than 14 days ago.",
+    cache: { mode: "stored" },
     response: z.object({ children: z.array(deletedChildSchema) }),
   },
 } as const satisfies Record<string, Endpoint>;

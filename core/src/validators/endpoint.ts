@@ -41,7 +41,7 @@ export interface Endpoint {
   summary: string;
   /** Set on routes that need no bearer token. */
   isPublic?: true;
-  /** A GET declares it here or in `cachePolicies.ts`. */
+  /** Every GET declares it. */
   cache?: CachePolicy;
   query?: z.ZodType;
   body?: z.ZodType;

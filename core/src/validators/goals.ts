@@ -267,6 +267,7 @@ export const goalEndpoints = {
     method: "GET",
     path: "/children/:id/goals",
     summary: "Lists a child's goals within the caller's areas; every status unless `status` is given.",
+    cache: { mode: "prefetched", priority: 80, isNeededToLog: true },
     query: z.object({ status: goalStatusSchema.optional() }),
     response: z.object({ goals: z.array(goalSchema) }),
   },
@@ -278,7 +279,13 @@ export const goalEndpoints = {
     response: goalResponseSchema,
     status: 201,
   },
-  getGoal: { method: "GET", path: "/goals/:id", summary: "Returns one goal.", response: goalResponseSchema },
+  getGoal: {
+    method: "GET",
+    path: "/goals/:id",
+    summary: "Returns one goal.",
+    cache: { mode: "stored" },
+    response: goalResponseSchema,
+  },
   updateGoal: {
     method: "PATCH",
     path: "/goals/:id",

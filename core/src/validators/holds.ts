@@ -47,6 +47,7 @@ export const holdEndpoints = {
     method: "GET",
     path: "/holds",
     summary: "Lists the members who await the caller's confirmation since a backup was restored.",
+    cache: { mode: "stored" },
     response: holdListSchema,
   },
   releaseCircleHold: {

@@ -34,6 +34,7 @@ export const homeEndpoints = {
     method: "GET",
     path: "/children/:id/home",
     summary: "Summarises a child's record as the caller may see it.",
+    cache: { mode: "prefetched", priority: 75 },
     response: homeSchema,
   },
 } as const satisfies Record<string, Endpoint>;

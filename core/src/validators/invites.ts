@@ -114,12 +114,14 @@ export const inviteEndpoints = {
     method: "GET",
     path: "/children/:id/invites",
     summary: "Lists a circle's pending invites. Owner only.",
+    cache: { mode: "stored" },
     response: inviteListSchema,
   },
   listOrgInvites: {
     method: "GET",
     path: "/orgs/:id/invites",
     summary: "Lists an organisation's pending invites. Admins only.",
+    cache: { mode: "stored" },
     response: inviteListSchema,
   },
   revokeInvite: {

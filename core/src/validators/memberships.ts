@@ -90,6 +90,7 @@ export const membershipEndpoints = {
     method: "GET",
     path: "/children/:id/members",
     summary: "Lists the members of a child's circle.",
+    cache: { mode: "stored" },
     response: memberListSchema,
   },
   updateMember: {

@@ -116,6 +116,7 @@ export const orgEndpoints = {
     method: "GET",
     path: "/orgs",
     summary: "Lists the organisations whose roster the caller is on.",
+    cache: { mode: "stored", priority: 70 },
     response: z.object({ orgs: z.array(orgSchema) }),
   },
   createOrg: {
@@ -151,6 +152,7 @@ export const orgEndpoints = {
     method: "GET",
     path: "/orgs/:id/members",
     summary: "Lists the roster. Admins only.",
+    cache: { mode: "stored" },
     response: rosterSchema,
   },
   updateOrgMember: {
@@ -169,6 +171,7 @@ export const orgEndpoints = {
     method: "GET",
     path: "/orgs/:id/children",
     summary: "Lists the linked children and who is assigned to each. Admins only.",
+    cache: { mode: "stored" },
     response: z.object({ children: z.array(linkedChildSchema) }),
   },
   assignTherapist: {
@@ -188,6 +191,7 @@ export const orgEndpoints = {
     method: "GET",
     path: "/orgs/:id/sessions",
     summary: "Lists a month's delivered sessions, oldest first, with totals. Admins only.",
+    cache: { mode: "stored" },
     query: deliveryQuerySchema,
     response: deliveryPageSchema,
   },
@@ -195,6 +199,7 @@ export const orgEndpoints = {
     method: "GET",
     path: "/orgs/:id/sessions.csv",
     summary: "Downloads a month's delivered sessions. Admins only.",
+    cache: { mode: "notStored" },
     query: deliveryFilterSchema,
     download: "text/csv",
   },
@@ -202,6 +207,7 @@ export const orgEndpoints = {
     method: "GET",
     path: "/children/:id/org-links",
     summary: "Lists the organisations that a child is linked to. Owner only.",
+    cache: { mode: "stored" },
     response: z.object({ links: z.array(orgLinkSchema) }),
   },
   previewOrgLink: {

@@ -207,6 +207,7 @@ export const progressEndpoints = {
     path: "/children/:id/progress",
     summary:
       "Returns the trend and chart points of each goal in the caller's areas, and a summary per area, over `window` (4 weeks by default) or from `from` to `to`.",
+    cache: { mode: "prefetched", priority: 30, query: { window: DEFAULT_PROGRESS_WINDOW } },
     query: progressQuerySchema,
     response: progressSchema,
   },

@@ -64,6 +64,7 @@ export const reminderEndpoints = {
     method: "GET",
     path: "/reminders",
     summary: "Returns the caller's session-log reminder and board digest. Both are off by default.",
+    cache: { mode: "stored", priority: 60 },
     response: remindersResponseSchema,
   },
   saveReminders: {

@@ -195,6 +195,7 @@ export const sessionEndpoints = {
     path: "/children/:id/sessions",
     summary:
       "Lists the sessions that the caller may see, newest first, without entry notes and addenda. A page of long sessions can be shorter than `limit`. With `view=compact` each has only what a row of the list shows: the start of `whatHappened`, and the first three of its `entryCount` entries, or the one for `goalId`.",
+    cache: { mode: "stored" },
     query: sessionListQuerySchema.extend({ view: z.enum(["full", "compact"]).optional() }),
     response: z.object({
       sessions: z.array(z.union([sessionSummarySchema, compactSessionSchema])),
@@ -205,6 +206,7 @@ export const sessionEndpoints = {
     method: "GET",
     path: "/children/:id/session-details",
     summary: "Lists the same sessions with their entry notes and addenda.",
+    cache: { mode: "prefetched", priority: 40 },
     query: sessionListQuerySchema,
     response: z.object({ sessions: z.array(sessionSchema), nextCursor: nextCursorSchema }),
   },
@@ -212,12 +214,14 @@ export const sessionEndpoints = {
     method: "GET",
     path: "/children/:id/session-authors",
     summary: "Lists the authors of the sessions that the caller may see.",
+    cache: { mode: "stored" },
     response: z.object({ authors: z.array(sessionAuthorSchema) }),
   },
   getSession: {
     method: "GET",
     path: "/sessions/:id",
     summary: "Returns one session.",
+    cache: { mode: "stored" },
     response: z.object({ session: sessionSchema }),
   },
   listSessionVersions: {
@@ -225,6 +229,7 @@ export const sessionEndpoints = {
     path: "/sessions/:id/versions",
     summary:
       "Lists the versions of a session that edits replaced, newest first. For the author, and empty once the session has locked. To restore one, sync it as an edit.",
+    cache: { mode: "stored" },
     query: pageQuerySchema,
     response: z.object({ versions: z.array(sessionVersionSchema), nextCursor: nextCursorSchema }),
   },
