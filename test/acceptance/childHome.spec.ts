@@ -59,8 +59,9 @@ test.describe("the sample parent", () => {
     await pressButton(page, "Empezar con un ejemplo");
     await pressButton(page, /Pide lo que quiere/);
 
-    await expect(page.getByRole("textbox", { name: "Qué se cuenta" })).toHaveValue("peticiones");
     await expectAccessible(page, "goal-editor-es");
+    await pressButton(page, /Por sesión · peticiones/);
+    await expect(page.getByRole("textbox", { name: "Qué se cuenta" })).toHaveValue("peticiones");
   });
 });
 

@@ -7,7 +7,8 @@ import {
 } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { FormCheckbox, FormChips } from "../../components/form/FormFields";
+import { ActionButton } from "../../components/ActionButton";
+import { FormCheckbox, FormChips, FormInput } from "../../components/form/FormFields";
 import { OptionRow } from "../../components/form/OptionRow";
 import { PickerTile } from "../../components/form/PickerTile";
 import { Column } from "../../components/Layout";
@@ -17,13 +18,17 @@ import { FoldedFields } from "./FoldedFields";
 import { useMeasureOptions } from "./goalForm";
 import type { MeasureFieldsProps } from "./MeasureFields";
 
+/** The basis and, for a count, the optional unit. One sheet sets both. */
 function CountBasisField({ form, original, showsAllOptions }: MeasureFieldsProps): ReactNode {
   const measure = useMeasureOptions(form);
   const { field } = useController({ control: form.control, name: "countBasis" });
+  const unit = useController({ control: form.control, name: "unit" });
   const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  const { takesUnit } = MEASURES[measure.measureType];
 
   function changeBasis(basis: CountBasis): void {
-    setIsOpen(false);
+    closeSheet();
     if (basis === measure.countBasis) return;
     field.onChange(basis);
     if (!original) return;
@@ -36,20 +41,35 @@ function CountBasisField({ form, original, showsAllOptions }: MeasureFieldsProps
   const bases = listBases(measure).filter(
     (countBasis) => !staysDistinct || canCountDistinct({ ...measure, countBasis }),
   );
-  if (bases.length === 1) return null;
+  if (bases.length === 1 && !takesUnit) return null;
 
   const label = t("goals.basis.label");
+  const valueParts = [t(`goals.basis.${measure.countBasis}.name`), takesUnit && unit.field.value?.trim()];
   return (
-    <FoldedFields isOpen={showsAllOptions || measure.countBasis !== "session"}>
+    <FoldedFields isOpen={showsAllOptions || takesUnit || measure.countBasis !== "session"}>
       <PickerTile
         label={label}
         hint={t(`goals.basis.${measure.countBasis}.hint`)}
         icon="calculator-outline"
-        valueText={t(`goals.basis.${measure.countBasis}.name`)}
+        error={unit.fieldState.error?.message}
+        valueText={valueParts.filter(Boolean).join(" · ")}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ModalSheet title={label} onClose={() => setIsOpen(false)}>
+        <ModalSheet
+          title={label}
+          onClose={closeSheet}
+          footer={takesUnit && <ActionButton label={t("common.done")} onPress={closeSheet} />}
+        >
+          {takesUnit && (
+            <FormInput
+              control={form.control}
+              name="unit"
+              label={t("goals.editor.unit")}
+              placeholder={t("goals.editor.unitPlaceholder")}
+              autoCapitalize="none"
+            />
+          )}
           <Column role="radiogroup" aria-label={label} gap="xs">
             {bases.map((basis) => (
               <OptionRow

@@ -106,15 +106,6 @@ export function MeasureFields(props: MeasureFieldsProps): ReactNode {
   return (
     <>
       <MeasureTypeField {...props} />
-      {measure.takesUnit && (
-        <FormInput
-          control={form.control}
-          name="unit"
-          label={t("goals.editor.unit")}
-          placeholder={t("goals.editor.unitPlaceholder")}
-          autoCapitalize="none"
-        />
-      )}
       <CountingFields {...props} />
       {measure.takesLabels && <LabelFields {...props} />}
       {measure.takesSteps && <StepsField form={form} isFixed={original?.hasEntries ?? false} />}
