@@ -59,6 +59,15 @@ test("each kind of record is counted by its name, except a waiting reminder", ()
   expect(renderSummary().result.current.unsentMessage).toBe("1 session and 1 note waiting to send");
 });
 
+test("three kinds of record are listed with one conjunction", () => {
+  onlineManager.setOnline(false);
+  records.setValue(["session", "note", "checkIn"].map((kind) => ({ ...PENDING_RECORD, kind })));
+
+  expect(renderSummary().result.current.unsentMessage).toBe(
+    "1 session, 1 note and 1 practice waiting to send",
+  );
+});
+
 test("a refused reminder is reported", () => {
   records.setValue([{ ...PENDING_REMINDER, failure: { kind: "refused" } }]);
 

@@ -81,8 +81,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
     borderRadius: RADII.control,
   },
-  banner: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
+  banner: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm, paddingVertical: SPACE.xs },
 });

@@ -48,6 +48,7 @@ export function PracticeCard({ childLabel, isCompact, ...props }: PracticeCardPr
   const isStacked = useIsStackedLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const showsInstructions = isExpanded || !isCompact;
+  const foldedLineCount = isStacked ? 4 : 2;
   const status = endedAt
     ? t("practices.endedOn", { date: formatDate(endedAt, child.timeZone) })
     : describeWeek(practice, calendar);
@@ -73,7 +74,7 @@ export function PracticeCard({ childLabel, isCompact, ...props }: PracticeCardPr
             <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />
           </Row>
           {showsInstructions && instructions ? (
-            <AppText numberOfLines={isExpanded ? undefined : 2}>{instructions}</AppText>
+            <AppText numberOfLines={isExpanded ? undefined : foldedLineCount}>{instructions}</AppText>
           ) : null}
         </Touchable>
         {showsInstructions && link ? <PracticeLink link={link} /> : null}

@@ -44,13 +44,15 @@ function useConnectionMessage(): string | undefined {
   return isServerReachable ? undefined : t("unsent.banner.unreachable");
 }
 
-/** For example, "2 sessions and 1 note". `records` must not be empty. */
+/** For example, "2 sessions and 1 note". */
 function formatRecordCounts(records: OutboxRecord[]): string {
-  return (Object.keys(OUTBOX_KINDS) as OutboxKindName[])
+  const counts = (Object.keys(OUTBOX_KINDS) as OutboxKindName[])
     .map((name) => ({ name, count: filterByKind(records, name).length }))
     .filter(({ count }) => count > 0)
-    .map(({ name, count }) => t(`unsent.banner.count.${name}`, { count }))
-    .reduce((first, second) => t("unsent.banner.pair", { first, second }));
+    .map(({ name, count }) => t(`unsent.banner.count.${name}`, { count }));
+  const first = counts.slice(0, -1).join(", ");
+  const second = counts.at(-1) ?? "";
+  return first ? t("unsent.banner.pair", { first, second }) : second;
 }
 
 export function useConnectionSummary(): ConnectionSummary {

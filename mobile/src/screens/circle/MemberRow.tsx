@@ -16,6 +16,7 @@ import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useMemberUpdate } from "../../hooks/useMembers";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
+import { SPACE } from "../../theme";
 
 function GrantGoalsButton({ member }: { member: Member }): ReactNode {
   const updateMember = useMemberUpdate(member);
@@ -29,7 +30,8 @@ function GrantGoalsButton({ member }: { member: Member }): ReactNode {
       label={label}
       accessibilityLabel={t("common.labeledValue", { label: member.displayName, value: label })}
       icon="flag-outline"
-      variant="plain"
+      variant="inline"
+      style={styles.grantButton}
       submission={submission}
     />
   );
@@ -86,4 +88,5 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
 
 const styles = StyleSheet.create({
   tags: { marginVertical: 2 },
+  grantButton: { paddingHorizontal: SPACE.lg },
 });
