@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { ChipGroup } from "../../components/Chips";
 import { DurationField } from "../../components/form/DurationField";
-import { Field } from "../../components/form/Field";
+import { Field, FieldMessage } from "../../components/form/Field";
 import { FormChips, FormInput } from "../../components/form/FormFields";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
@@ -84,6 +84,8 @@ function LevelField({ form: { control }, name, measure }: LevelFieldProps): Reac
         unit={unit}
         inputMode={isInteger ? "numeric" : "decimal"}
       />
+      {/* The error replaces the hint, which is the only explanation of the label. */}
+      {fieldState.error && <FieldMessage hint={hint} />}
     </Column>
   );
 }
