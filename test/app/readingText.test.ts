@@ -39,6 +39,11 @@ test.each([
   [{}, "From about 3 to 12 phrases since August"],
   [{ startValue: 0.25, currentValue: 0.75 }, "From about 0.25 to 0.75 phrases since August"],
   [{ since: "2026-01-20T10:00:00Z" }, "From about 3 to 12 phrases since January 2026"],
+  [{ since: "2027-01-02T10:00:00Z" }, "From about 3 to 12 phrases since 2 January"],
+  [
+    { verdict: "no-clear-change", since: "2027-01-02T10:00:00Z" },
+    "About 12 phrases, with no clear change since 2 January",
+  ],
   [{ startValue: 12 }, "About 12 phrases in the last few sessions"],
   [{ verdict: "no-clear-change" }, "About 12 phrases, with no clear change since August"],
   [{ verdict: "no-clear-change", recentDrop: true }, "About 12 phrases in the last few sessions"],

@@ -10,6 +10,14 @@ export function formatDate(iso: string, zone?: string): string {
   return DateTime.fromISO(iso, { zone }).toLocaleString(DateTime.DATE_MED);
 }
 
+export function formatDayAndMonth(iso: string, zone?: string): string {
+  return DateTime.fromISO(iso, { zone }).toLocaleString({ day: "numeric", month: "long" });
+}
+
+export function isInCurrentMonth(iso: string, zone?: string): boolean {
+  return DateTime.fromISO(iso, { zone }).hasSame(DateTime.local({ zone }), "month");
+}
+
 /** The month's name, with its year once the name alone could mean two months. */
 export function formatPastMonth(iso: string, zone?: string): string {
   const time = DateTime.fromISO(iso, { zone });

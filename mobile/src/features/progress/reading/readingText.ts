@@ -1,6 +1,6 @@
 import { isSpan, type Goal, type GoalTrend, type OverallReading } from "@inchstones/core";
 import { buildTrendTag, listBaselineTags, type TrendTag } from "../../../components/charts/trendTagList";
-import { formatPastMonth } from "../../../format/dates";
+import { formatDayAndMonth, formatPastMonth, isInCurrentMonth } from "../../../format/dates";
 import { formatEntryValue, formatGoalValue, formatLeadingValue } from "../../../format/numbers";
 import { t } from "../../../i18n";
 
@@ -90,13 +90,16 @@ export function describeReading(goal: Goal, overall: OverallReading, timeZone: s
     return t("home.reading.latestOnly", { current: formatGoalValue(goal, goal.latestEntry.value) });
   }
 
-  const month = formatPastMonth(since, timeZone);
+  // "Since January" says nothing in January.
+  const sinceOptions: Record<string, string> = isInCurrentMonth(since, timeZone)
+    ? { context: "day", day: formatDayAndMonth(since, timeZone) }
+    : { month: formatPastMonth(since, timeZone) };
   if (verdict in SURE_VERDICTS && startValue !== currentValue) {
     const change = Math.abs(currentValue - startValue);
     return t("home.reading.change", {
       start: formatLeadingValue(goal, roundTypicalValue(goal, startValue, change)),
       current: formatGoalValue(goal, roundTypicalValue(goal, currentValue, change)),
-      month,
+      ...sinceOptions,
     });
   }
 
@@ -104,7 +107,7 @@ export function describeReading(goal: Goal, overall: OverallReading, timeZone: s
   if (recentDrop || verdict in SURE_VERDICTS) return t("home.reading.lately", { current });
   return t(verdict === "too-early" ? "home.reading.tooEarly" : "home.reading.noClearChange", {
     current,
-    month,
+    ...sinceOptions,
   });
 }
 
