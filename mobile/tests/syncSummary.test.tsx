@@ -56,7 +56,7 @@ test("each kind of record is counted by its name, except a waiting reminder", ()
   onlineManager.setOnline(false);
   records.setValue([PENDING_ADDENDUM, PENDING_REMINDER, PENDING_RECORD]);
 
-  expect(renderSummary().result.current.unsentMessage).toBe("1 session and 1 note waiting to send");
+  expect(renderSummary().result.current.unsentMessage).toBe("1 session and 1 added note waiting to send");
 });
 
 test("three kinds of record are listed with one conjunction", () => {

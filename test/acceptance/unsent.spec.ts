@@ -149,7 +149,7 @@ test("a note on a locked session survives restarts as a draft and offline, and i
   await expectAccessible(page, "addendum-pending");
 
   await page.reload();
-  await pressButton(page, /1 note waiting to send/);
+  await pressButton(page, /1 added note waiting to send/);
   await expect(getText(page, "Logged twice by mistake")).toHaveCount(1);
   await expectAccessible(page, "unsent-addendum");
   await page.context().setOffline(false);

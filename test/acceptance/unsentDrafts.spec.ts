@@ -57,7 +57,7 @@ test("a note that is sent while its discard is being confirmed says so", async (
   await page.context().setOffline(true);
   await pressButton(page, "Save note");
   await expectSessionDetail(page);
-  await pressButton(page, /1 note waiting to send/);
+  await pressButton(page, /1 added note waiting to send/);
   await pressButton(page, /^Discard: Robin/);
 
   await page.context().setOffline(false);
