@@ -4,6 +4,7 @@ import { getErrorMessage } from "../api/requestError";
 import { getQueryStatus, type QueryState } from "../components/QueryContent";
 import { getDeviceTimeZone } from "../format/dates";
 import { isSendable } from "../offline/outbox/outboxRecord";
+import { getFailureMessage } from "../offline/outbox/syncFailures";
 import { useEndpointQuery } from "./useEndpoint";
 import { useOutbox, useOutboxRecords } from "./useOutbox";
 import { useServerClock } from "./useServerClock";
@@ -32,6 +33,7 @@ export function useReminderEditor(stored: Reminder): ReminderEditor {
   const refusal = useOutboxRecords("reminder").find(
     (record) => record.revision.type === stored.type && !isSendable(record),
   )?.failure;
+  const refusalMessage = refusal ? getFailureMessage(refusal) : undefined;
   const { mutate, isPending, variables, error } = useMutation({
     // Mutations that share a scope run in order, so the last tap wins.
     scope: { id: "reminders" },
@@ -45,7 +47,7 @@ export function useReminderEditor(stored: Reminder): ReminderEditor {
   const reminder = isPending ? variables : stored;
   return {
     reminder,
-    errorMessage: error ? getErrorMessage(error) : refusal?.message,
+    errorMessage: error ? getErrorMessage(error) : refusalMessage,
     updateReminder: (changes) => mutate({ ...reminder, ...changes, timeZone: getDeviceTimeZone() }),
   };
 }

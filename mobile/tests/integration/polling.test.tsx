@@ -36,3 +36,31 @@ test("an open list of notes drops one that was deleted on another phone", async 
 
   await waitForRemoval("New dose");
 });
+
+test("an open list of documents drops one that was deleted on another phone", async () => {
+  const { owner, child } = await openChildHome();
+  const fileIds = [await runServerCommand("uploadFile", owner, child.id)];
+  const document = { id: randomUUID(), title: "Support plan", fileIds };
+  await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/documents`, document);
+  await pressButton("More");
+  await pressText("Documents");
+  await screen.findByText("Support plan");
+
+  await runServerCommand("sendRequest", owner, "delete", `/documents/${document.id}`);
+
+  await waitForRemoval("Support plan");
+});
+
+test("an open review follows its withdrawal on another phone", async () => {
+  const { owner, child } = await openChildHome();
+  const review = { id: randomUUID(), from: "2020-01-01", to: "2090-01-01" };
+  await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/reviews`, review);
+  await pressButton("More");
+  await pressText("Reviews");
+  await pressText(/2020/);
+  await screen.findByText("Write your part");
+
+  await runServerCommand("sendRequest", owner, "delete", `/reviews/${review.id}`);
+
+  await waitForRemoval("Write your part");
+});

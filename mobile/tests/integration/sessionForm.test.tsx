@@ -8,6 +8,7 @@ import {
   pressText,
   runServerCommand,
   sendToServer,
+  switchConnection,
 } from "../support/phoneApp";
 import { MINUTE_MS } from "@inchstones/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
@@ -15,8 +16,7 @@ import NativePicker from "@react-native-community/datetimepicker";
 import androidDateDialog from "@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AxiosError } from "axios";
-import { DeviceEventEmitter, Platform } from "react-native";
-import { nativeState } from "../support/nativeState";
+import { Platform } from "react-native";
 
 async function openSessionForm() {
   const family = await openChildHome();
@@ -40,12 +40,6 @@ async function pickDate(date: Date | null) {
   if (Platform.OS === "android") return act(async () => {});
   fireEvent(screen.UNSAFE_getByType(NativePicker), "valueChange", {}, date ?? new Date(2020, 0, 1));
   await pressButton(date ? "Done" : "Close");
-}
-
-function switchConnection(type: "wifi" | "cellular" | "none") {
-  const isConnected = type !== "none";
-  nativeState.connection = { type, isConnected, isInternetReachable: isConnected, details: {} };
-  act(() => DeviceEventEmitter.emit("netInfo.networkStatusDidChange", nativeState.connection));
 }
 
 test("a date from the native picker becomes the session's date", async () => {

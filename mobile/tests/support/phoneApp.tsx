@@ -2,8 +2,10 @@ import "./nativeModules";
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
 import { notifyManager } from "@tanstack/react-query";
 import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
 import * as accountManager from "../../src/auth/accountManager";
 import { createPhoneDevice } from "../../phoneDevice";
 import { sendToTestServer } from "./httpAdapter";
@@ -28,6 +30,8 @@ export const network = { transport: sendToServer };
 beforeAll(async () => {
   process.env.EXPO_PUBLIC_API_URL = "https://api.inchstones.example";
   notifyManager.setNotifyFunction(act);
+  // If its first use were within `jest.isolateModules`, NetInfo would listen to another DeviceEventEmitter.
+  await NetInfo.fetch();
   serverProcess = fork(require.resolve("./serverProcess"), { execArgv: ["--import", "tsx"] });
   serverProcess.once(
     "exit",
@@ -38,6 +42,7 @@ beforeAll(async () => {
 
 afterEach(async () => {
   await killApp();
+  switchConnection("wifi");
   resetNativeState();
   await AsyncStorage.clear();
   network.transport = sendToServer;
@@ -97,6 +102,12 @@ export async function killApp() {
 export async function relaunchApp() {
   await killApp();
   launchApp();
+}
+
+export function switchConnection(type: "wifi" | "cellular" | "none") {
+  const isConnected = type !== "none";
+  nativeState.connection = { type, isConnected, isInternetReachable: isConnected, details: {} };
+  act(() => DeviceEventEmitter.emit("netInfo.networkStatusDidChange", nativeState.connection));
 }
 
 export async function pressText(text: string | RegExp) {

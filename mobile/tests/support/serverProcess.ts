@@ -7,6 +7,7 @@ import {
   readSuccessBody,
   signUp,
 } from "../../../test/support/api";
+import { uploadFile } from "../../../test/support/files";
 import { createOrg } from "../../../test/support/orgs";
 import { createPost } from "../../../test/support/posts";
 
@@ -19,6 +20,7 @@ async function main() {
     signUp: () => signUp(server),
     sendRequest: ({ token }, method, path, body) =>
       readSuccessBody(createClient(server, token)[method](path, body)),
+    uploadFile: ({ token }, childId) => uploadFile(createClient(server, token), childId),
     async createFamily() {
       const { owner, child, goal } = await createFamily(server);
       await logSession(owner, child.id, { entries: [buildEntry(goal.id, 35)] });

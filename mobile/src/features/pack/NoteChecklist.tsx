@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { Field } from "../../components/form/Field";
 import { OptionRow } from "../../components/form/OptionRow";
+import { Notice } from "../../components/Notice";
+import { QueryStatus } from "../../components/QueryContent";
 import { formatDate } from "../../format/dates";
 import { truncateText } from "../../format/truncateText";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -32,6 +34,14 @@ export function NoteChecklist({
   const { id, timeZone } = useCurrentChild();
   const query = useEndpointPages(id, "listNotes", { params: { id }, query: filter });
   const notes: Note[] = query.data?.pages.flatMap((page) => page.notes).filter(isOffered) ?? [];
+  if (!query.data && query.isPaused)
+    return <Notice icon="cloud-offline-outline" title={label} message={t("common.query.offlineMessage")} />;
+  if (!query.data && query.isError)
+    return (
+      <Field label={label}>
+        <QueryStatus query={query} />
+      </Field>
+    );
   if (notes.length === 0 && !query.hasNextPage) return null;
 
   return (

@@ -6,6 +6,7 @@ import { useConfirm } from "../../components/ConfirmProvider";
 import { Page } from "../../components/Page";
 import { ChildPhotoField } from "../../features/files/ChildPhoto";
 import { formatDate } from "../../format/dates";
+import { formatZoneName } from "../../format/timeZones";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
@@ -27,7 +28,7 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
     firstName: { label: t("children.fields.firstName") },
     dob: { label: t("children.fields.dob"), formatValue: formatDate },
     notes: { label: t("children.fields.notes"), isMultiline: true },
-    timeZone: { label: t("children.fields.timeZone") },
+    timeZone: { label: t("children.fields.timeZone"), formatValue: formatZoneName },
   });
   const requestConfirmation = useConfirm();
   const updateChild = useEndpointMutation(id, "updateChild");

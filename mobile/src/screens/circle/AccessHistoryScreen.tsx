@@ -12,7 +12,7 @@ import { formatDay, formatTime } from "../../format/dates";
 import { forceLeftToRight } from "../../format/names";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { useEndpointPages } from "../../hooks/useEndpoint";
+import { useEndpointPages, useRefresh } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
 import type { IconName, ToneName } from "../../theme";
 
@@ -92,6 +92,7 @@ const DaySection = memo(function DaySection({ day }: { day: DayGroup }): ReactNo
 export function AccessHistoryScreen(): ReactNode {
   const { id } = useCurrentChild();
   const query = useEndpointPages(id, "listAccessEvents", { params: { id }, query: {} });
+  const refreshData = useRefresh(id);
   const pages = query.data?.pages;
   const days = useMemo(() => groupEventsByDay(pages?.flatMap((page) => page.events) ?? []), [pages]);
 
@@ -99,7 +100,7 @@ export function AccessHistoryScreen(): ReactNode {
     <ListPage
       title={t("circle.history.title")}
       subtitle={t("circle.history.subtitle")}
-      onRefresh={query.refetch}
+      onRefresh={refreshData}
       items={days}
       renderItem={(day) => <DaySection day={day} />}
       pager={query}

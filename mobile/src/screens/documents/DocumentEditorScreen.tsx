@@ -22,6 +22,7 @@ import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { DocumentFilesField } from "./DocumentFilesField";
 import { useDocuments } from "./useDocuments";
+import { usePdfUpload } from "./usePdfUpload";
 
 const NEW_DOCUMENT: DocumentFields = { title: "", audience: "parents", areaKey: null, fileIds: [] };
 const AS_EDIT = { shouldDirty: true, shouldValidate: true };
@@ -61,7 +62,8 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
   const { form, submission } = useSchemaForm(editableDocumentSchema, original, saveDocument);
   const { audience, areaKey, fileIds } = useWatch({ control: form.control }) as DocumentFields;
   const newPhotos = useNewPhotos({ type: "document", id, childId }, fileIds);
-  const disableGuard = useDiscardGuard(form.formState.isDirty || newPhotos.isDirty);
+  const pdfUpload = usePdfUpload(newPhotos, addFile);
+  const disableGuard = useDiscardGuard(form.formState.isDirty || newPhotos.isDirty || pdfUpload.isSubmitting);
   const hasNoFile = newPhotos.files.length === 0;
 
   async function saveDocument(values: DocumentFields): Promise<void> {
@@ -97,7 +99,11 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
               form.setValue("areaKey", choice.areaKey, AS_EDIT);
             }}
           />
-          <SubmitButton label={t("files.documents.save")} submission={submission} />
+          <SubmitButton
+            label={t("files.documents.save")}
+            disabled={pdfUpload.isSubmitting}
+            submission={submission}
+          />
         </>
       }
     >
@@ -109,7 +115,7 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
             ? t("files.errors.noFile")
             : form.formState.errors.fileIds?.message
         }
-        onUpload={addFile}
+        pdfUpload={pdfUpload}
         onRemove={(removedId) =>
           form.setValue(
             "fileIds",

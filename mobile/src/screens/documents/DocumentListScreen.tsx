@@ -5,6 +5,7 @@ import { StatusMessage } from "../../components/StatusMessage";
 import { usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useUnsentDocuments } from "../../hooks/useFiles";
+import { useRevisionPolling } from "../../hooks/useRevisionPolling";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { DocumentCard, UnsentDocumentCard } from "./DocumentCard";
@@ -14,6 +15,7 @@ export function DocumentListScreen({ navigation, route }: ScreenProps<"Documents
   const { childId } = route.params;
   const { documents, query } = useDocuments();
   const refreshData = useRefresh(childId);
+  useRevisionPolling(childId);
   const canAdd = usePermission("logSession");
   const unsentDocuments = useUnsentDocuments(childId).filter(
     ({ id }) => !documents.some((document) => document.id === id),
@@ -40,6 +42,8 @@ export function DocumentListScreen({ navigation, route }: ScreenProps<"Documents
           <QueryStatus query={query} />
         )
       }
+      // Unsent documents must not make a list that has not loaded look complete.
+      closingContent={!query.data && unsentDocuments.length > 0 ? <QueryStatus query={query} /> : undefined}
       addAction={
         canAdd && {
           label: t("files.documents.add"),

@@ -16,6 +16,7 @@ import {
   willLockOnSave,
 } from "../../features/sessionDraft/startTime";
 import { formatTime } from "../../format/dates";
+import { formatZoneName } from "../../format/timeZones";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
@@ -35,7 +36,7 @@ export function StartFields({ startedAt, error, updateDraft }: StartFieldsProps)
   const zoneHint = differsFromDeviceZone(startedAt, timeZone)
     ? t("logSession.start.zoneHint", {
         name: firstName,
-        zone: timeZone.replaceAll("_", " "),
+        zone: formatZoneName(timeZone),
         time: formatTime(startedAt),
       })
     : undefined;

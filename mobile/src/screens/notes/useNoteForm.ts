@@ -1,14 +1,13 @@
 import type { Note, NoteFields, NoteKind } from "@inchstones/core";
 import { useRef, useState } from "react";
-import { getErrorMessage } from "../../api/requestError";
 import type { Submission } from "../../components/form/SubmitButton";
 import { useDevice } from "../../device/DeviceContext";
 import { useDraftPhotos, type NewPhotos } from "../../features/files/useNewPhotos";
 import { formatNoteText } from "../../features/notes/noteText";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { buildDraftId, useDraftStore } from "../../hooks/useDrafts";
+import { useDraftWriter } from "../../hooks/useDraftWriter";
 import { getNoteFields, useNoteQueue } from "../../hooks/useNotes";
 import { useServerClock } from "../../hooks/useServerClock";
 import {
@@ -46,7 +45,8 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
   const getServerTime = useServerClock();
   const { generateUuid } = useDevice().crypto;
   const { saveNote } = useNoteQueue();
-  const { readDraft, hasPhotos, saveDraft, removeDraft } = useDraftStore("note");
+  const { readDraft, hasPhotos } = useDraftStore("note");
+  const writer = useDraftWriter("note", child.id, note?.id);
   const getContext = (): DraftContext => ({ child, now: getServerTime() });
   const createDraft = (): NoteDraft =>
     note
@@ -57,38 +57,31 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
     () => noteDraftSchema.safeParse(readDraft(child.id, note?.id)?.form).data,
   );
   const [draft, setDraft] = useState(() => restored ?? createDraft());
+  // Typing can go on while a photo is being added.
+  const latestDraft = useRef(draft);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const [draftErrorMessage, setDraftErrorMessage] = useState<string>();
   const newPhotos = useDraftPhotos({
     draftId: buildDraftId(child.id, note?.id, "note"),
     holder: { type: "note", id: draft.id, childId: child.id },
     savedFileIds: note?.fileIds,
     onChange: () => changeFields({}),
   });
-  const disableGuard = useDiscardGuard(draftErrorMessage !== undefined);
-  const isSaved = useRef(false);
   const errors = hasTriedToSave ? validateDraft(draft, getContext()).errors : {};
 
-  async function replaceDraft(next: NoteDraft, keepsPhotos: boolean): Promise<void> {
-    if (isSaved.current) return;
-    setDraft(next);
-    try {
-      if (hasUnsavedWork(next) || keepsPhotos)
-        await saveDraft({
-          childId: child.id,
-          sessionId: note?.id,
-          text: formatNoteText(next.fields),
-          form: next,
-        });
-      else await removeDraft(child.id, note?.id);
-      setDraftErrorMessage(undefined);
-    } catch (error) {
-      setDraftErrorMessage(getErrorMessage(error));
-    }
+  function replaceDraft(form: NoteDraft, keepsPhotos: boolean): void {
+    if (writer.isClosed()) return;
+    latestDraft.current = form;
+    setDraft(form);
+    void writer.writeDraft(
+      hasUnsavedWork(form) || keepsPhotos ? { text: formatNoteText(form.fields), form } : null,
+    );
   }
 
   function changeFields(changes: Partial<NoteFields>): void {
-    void replaceDraft(applyDraftChanges(draft, changes, getContext()), hasPhotos(child.id, note?.id));
+    replaceDraft(
+      applyDraftChanges(latestDraft.current, changes, getContext()),
+      hasPhotos(child.id, note?.id),
+    );
   }
 
   const saving = useAsyncAction(async () => {
@@ -98,11 +91,8 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
     if (hasUnsavedWork(draft)) await saveNote(draft.id, fields, draft.original);
     await newPhotos.savePhotos();
     // A second tap has queued the same note again, which changes nothing.
-    if (isSaved.current) return;
-    isSaved.current = true;
-    // The note is saved. A draft that remains can be discarded in Unsent work.
-    await removeDraft(child.id, note?.id).catch(() => {});
-    disableGuard();
+    if (writer.isClosed()) return;
+    await writer.closeDraft();
     onSaved(fields);
   });
 
@@ -115,12 +105,12 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
     discardDraft() {
       setRestored(undefined);
       setHasTriedToSave(false);
-      void replaceDraft(createDraft(), false);
+      replaceDraft(createDraft(), false);
     },
     submission: {
       ...saving,
       hasFieldErrors: Object.keys(errors).length > 0,
-      errorMessage: saving.errorMessage ?? draftErrorMessage,
+      errorMessage: saving.errorMessage ?? writer.errorMessage,
     },
   };
 }

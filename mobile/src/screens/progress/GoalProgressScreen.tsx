@@ -2,6 +2,7 @@ import { groupByCareArea, type Goal } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/IconButton";
+import { Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
@@ -64,6 +65,9 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
       <GoalOverview goal={goal} />
       <GoalPractices goal={goal} />
       <Section title={t("progress.goal.entries")} />
+      {sessionsQuery.needsConnectionForOlder && (
+        <Notice icon="cloud-offline-outline" message={t("sessions.olderNeedConnection")} />
+      )}
       <ImportedHistory childId={childId} goalId={goalId} />
     </ListPage>
   );

@@ -4,6 +4,7 @@ import { DateTimeField } from "../../components/form/DateTimeField";
 import { ErrorNotice } from "../../components/Notice";
 import { SwitchCard, type SwitchCardProps } from "../../components/SwitchCard";
 import { getDeviceTimeZone } from "../../format/dates";
+import { formatZoneName } from "../../format/timeZones";
 import type { ReminderEditor } from "../../hooks/useReminders";
 import { t } from "../../i18n";
 import { WeekdaysField } from "./WeekdaysField";
@@ -16,7 +17,7 @@ export function ReminderCard({ editor, children, ...cardProps }: ReminderCardPro
   const { reminder, errorMessage, updateReminder } = editor;
   const zoneHint =
     reminder.type === "boardDigest" && reminder.timeZone !== getDeviceTimeZone()
-      ? t("reminders.zoneHint", { zone: reminder.timeZone.replaceAll("_", " ") })
+      ? t("reminders.zoneHint", { zone: formatZoneName(reminder.timeZone) })
       : undefined;
 
   return (

@@ -22,6 +22,7 @@ import { PrintActions } from "../../features/printing/PrintActions";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
+import { useRevisionPolling } from "../../hooks/useRevisionPolling";
 import { getLanguage, runInLanguage, t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { DraftActions } from "./DraftActions";
@@ -59,6 +60,7 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
   const { timeZone, membership } = useCurrentChild();
   const areas = useCareAreas();
   const refreshData = useRefresh(review.childId);
+  useRevisionPolling(review.childId);
   const [language, setLanguage] = useState(getLanguage);
   const pack = useMemo(
     () => runInLanguage(language, () => buildReviewDocument(review, areas, timeZone)),

@@ -2,13 +2,12 @@ import { reviewCommentField, translateIssue, type ReviewComment, type SavedRevie
 import { isSubset, omit } from "es-toolkit";
 import { useRef, useState } from "react";
 import { z } from "zod";
-import { getErrorMessage } from "../../api/requestError";
 import { useAccount } from "../../auth/AccountProvider";
 import type { Submission } from "../../components/form/SubmitButton";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useDraftStore } from "../../hooks/useDrafts";
+import { useDraftWriter } from "../../hooks/useDraftWriter";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { t } from "../../i18n";
@@ -55,7 +54,8 @@ export function useCommentForm(
   const { userId } = useCurrentChild().membership;
   const { client } = useAccount();
   const refreshData = useRefresh(childId);
-  const { readDraft, saveDraft, removeDraft } = useDraftStore("review");
+  const { readDraft } = useDraftStore("review");
+  const writer = useDraftWriter("review", childId, id);
   const saveChanges = useSaveChanges<{ body: string }>({
     body: { label: t("reviews.fields.comment"), isMultiline: true },
   });
@@ -65,8 +65,6 @@ export function useCommentForm(
   );
   // Typing can go on while a save is under way.
   const latestEdits = useRef(edits);
-  const [draftErrorMessage, setDraftErrorMessage] = useState<string>();
-  const disableGuard = useDiscardGuard(draftErrorMessage !== undefined);
   const hasFieldErrors = topics.some((topic) => findError(edits[getTopicKey(topic)]?.body));
 
   async function storeEdit(key: string, edit: Edits[string]): Promise<void> {
@@ -74,14 +72,7 @@ export function useCommentForm(
     setEdits(latestEdits.current);
     const unsaved = Object.entries(latestEdits.current).filter(([, { body, original }]) => body !== original);
     const text = unsaved.map(([, { label, body }]) => `${label}\n${body}`).join("\n\n");
-    try {
-      if (unsaved.length > 0)
-        await saveDraft({ childId, sessionId: id, text, form: Object.fromEntries(unsaved) });
-      else await removeDraft(childId, id);
-      setDraftErrorMessage(undefined);
-    } catch (error) {
-      setDraftErrorMessage(getErrorMessage(error));
-    }
+    await writer.writeDraft(unsaved.length > 0 ? { text, form: Object.fromEntries(unsaved) } : null);
   }
 
   async function sendEdit(topic: CommentTopic): Promise<void> {
@@ -115,7 +106,7 @@ export function useCommentForm(
       throw error;
     }
     await refreshData();
-    disableGuard();
+    writer.disableGuard();
     onSaved();
   });
 
@@ -133,6 +124,6 @@ export function useCommentForm(
       };
     },
     hasUnlistedEdits: !isSubset(topics.map(getTopicKey), Object.keys(edits)),
-    submission: { ...saving, hasFieldErrors, errorMessage: saving.errorMessage ?? draftErrorMessage },
+    submission: { ...saving, hasFieldErrors, errorMessage: saving.errorMessage ?? writer.errorMessage },
   };
 }

@@ -9,6 +9,7 @@ import { Field } from "../../components/form/Field";
 import { FormChips, FormDate, FormInput } from "../../components/form/FormFields";
 import { describeRepeat } from "../../features/schedule/visitText";
 import { getDeviceTimeZone } from "../../format/dates";
+import { formatZoneName } from "../../format/timeZones";
 import { t } from "../../i18n";
 import {
   getDefaultCredit,
@@ -86,7 +87,7 @@ export function PatternFields({ control, timeZone }: FieldsProps & { timeZone: s
         hint={
           timeZone === getDeviceTimeZone()
             ? undefined
-            : t("schedule.fields.zoneHint", { zone: timeZone.replaceAll("_", " ") })
+            : t("schedule.fields.zoneHint", { zone: formatZoneName(timeZone) })
         }
         error={time.fieldState.error?.message}
         value={time.field.value || null}

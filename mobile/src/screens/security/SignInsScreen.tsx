@@ -11,7 +11,7 @@ import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { formatDate, formatDayAndTime } from "../../format/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { useEndpointMutation, useEndpointQuery } from "../../hooks/useEndpoint";
+import { useEndpointMutation, useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
 
 function SignInRow({ signIn }: { signIn: ActiveSignIn }): ReactNode {
@@ -62,6 +62,7 @@ function SignInRow({ signIn }: { signIn: ActiveSignIn }): ReactNode {
 export function SignInsScreen(): ReactNode {
   const requestConfirmation = useConfirm();
   const query = useEndpointQuery(null, "listSignIns", {});
+  const refreshData = useRefresh(null);
   const endOtherSignIns = useEndpointMutation(null, "endOtherSignIns");
 
   const ending = useAsyncAction(async () => {
@@ -78,7 +79,7 @@ export function SignInsScreen(): ReactNode {
     <Page
       title={t("security.signIns.title")}
       subtitle={t("security.signIns.subtitle")}
-      onRefresh={query.refetch}
+      onRefresh={refreshData}
     >
       <QueryContent query={query}>
         {({ signIns }) => (

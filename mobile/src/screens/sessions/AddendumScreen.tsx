@@ -7,8 +7,8 @@ import { OptionRow } from "../../components/form/OptionRow";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { Panel } from "../../components/Panel";
-import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
+import { SessionStatus } from "../../features/sessions/SessionStatus";
 import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { formatDate } from "../../format/dates";
 import { formatEntryValue } from "../../format/numbers";
@@ -96,7 +96,7 @@ export function AddendumScreen({ route }: ScreenProps<"Addendum">): ReactNode {
     );
   return (
     <Page title={t("sessions.addendum.title")}>
-      <QueryStatus query={sessionQuery.data ? goalsQuery : sessionQuery} />
+      <SessionStatus query={sessionQuery.data ? goalsQuery : sessionQuery} />
     </Page>
   );
 }
