@@ -34,6 +34,32 @@ async function getGoalProgress(user, goal, query = "window=all") {
 }
 
 describeWithEachStore("the overall reading", (server) => {
+  describe("of a running total", () => {
+    async function createTotal() {
+      const { owner, child } = await createFamily(server);
+      const fields = { measureType: "count", countBasis: "total", baseline: 0, target: 9 };
+      const goal = await createGoal(owner, child.id, fields);
+      await logSeries(owner, goal, [3, 0, 1, 1]);
+      return { owner, goal };
+    }
+
+    test("goes from the baseline to its amount", async () => {
+      const { owner, goal } = await createTotal();
+
+      expect((await getGoalProgress(owner, goal)).overall).toMatchObject({ startValue: 0, currentValue: 5 });
+    });
+
+    test("starts, in a pack, at its amount before the period", async () => {
+      const { owner, goal } = await createTotal();
+      const [from, to] = [10, 0].map((days) => getInstantDaysAgo(days).slice(0, 10));
+
+      const { goals } = await readSuccessBody(owner.post(`/children/${goal.childId}/review`, { from, to }));
+
+      const { overall } = goals.find((tracked) => tracked.goal.id === goal.id).progress;
+      expect(overall).toMatchObject({ startValue: 3, currentValue: 5 });
+    });
+  });
+
   test("reads only the latest 200 entries when some are imported and some logged", async () => {
     const { owner, child } = await createFamily(server);
     const goal = await createGoal(owner, child.id, { measureType: "count", countBasis: "day" });

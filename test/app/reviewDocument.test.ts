@@ -52,6 +52,26 @@ test.each([renderPackHtml, renderPackText])(
   },
 );
 
+describe("a running total", () => {
+  const totalGoal = buildGoal({ measureType: "count", countBasis: "total", baseline: 0, target: 9 });
+  const totalProgress = calculateProgress(totalGoal, buildPoints([3, 1, 1]));
+  const getRowValues = (overall) =>
+    getGoalRow(buildDocument({ goals: [{ goal: totalGoal, progress: { ...totalProgress, overall } }] }))
+      .values;
+
+  test("starts at its amount before the first entry", () => {
+    expect(getRowValues(totalProgress.overall)).toEqual(["0", "5", "9"]);
+  });
+
+  test("that was issued with medians keeps its first and last points", () => {
+    expect(getRowValues({ ...totalProgress.overall, startValue: 3.5, currentValue: 4.5 })).toEqual([
+      "3",
+      "5",
+      "9",
+    ]);
+  });
+});
+
 test("a rising trend that is not clear is not called progress", () => {
   const overall = { ...progress.overall, trend: "improving", verdict: "no-clear-change" };
 

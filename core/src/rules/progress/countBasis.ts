@@ -85,8 +85,9 @@ export function listResults(entries: SeriesEntry[], basis: CountBasis, options: 
       );
     case "total":
       return entries.map((entry) => {
+        const previousTotal = round(total, SUM_DECIMALS);
         total += entry.value;
-        return createResult(entry, round(total, SUM_DECIMALS));
+        return { ...createResult(entry, round(total, SUM_DECIMALS)), previousTotal };
       });
   }
 }

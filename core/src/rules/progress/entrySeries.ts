@@ -11,6 +11,8 @@ export interface EntrySeries {
   readonly entryCount: number;
   /** One for each author, purged or not, in the order of their first entries. */
   readonly authorTags: string[];
+  /** For a running total, its amount before the first entry. */
+  readonly initialTotal?: number;
   /** Epoch milliseconds. */
   getTime(index: number): number;
   getValue(index: number): number;
@@ -35,6 +37,8 @@ export interface SeriesEntry {
   locationIndex: number;
   sampleSize: number;
   sessionId: string;
+  /** For a running total, its amount before this entry. */
+  previousTotal?: number;
 }
 
 export function listSeriesEntries(series: EntrySeries): SeriesEntry[] {
@@ -53,6 +57,7 @@ export function createEntrySeries(entries: SeriesEntry[]): EntrySeries {
   return {
     entryCount: entries.length,
     authorTags,
+    initialTotal: entries[0]?.previousTotal,
     getTime: (index) => entries[index]!.time,
     getValue: (index) => entries[index]!.value,
     getAuthorIndex: (index) => authorTags.indexOf(entries[index]!.authorTag),

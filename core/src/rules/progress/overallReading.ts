@@ -43,6 +43,16 @@ function needsPlanReview(
   return days.at(-1)! - days[0]! >= PLAN_REVIEW_DAYS && calculatePercentOfTarget(goal, currentValue) < 100;
 }
 
+/** A running total has no noise for a median to remove. */
+function calculateStartAndCurrentValues(
+  { initialTotal }: EntrySeries,
+  { values }: Sample,
+): Pick<OverallReading, "startValue" | "currentValue"> {
+  if (initialTotal !== undefined) return { startValue: initialTotal, currentValue: values.at(-1)! };
+  if (values.length < MIN_TREND_ENTRIES) return { startValue: null, currentValue: null };
+  return calculateTypicalValues(values);
+}
+
 export function calculateOverall(
   goal: ReadGoal,
   series: EntrySeries,
@@ -56,9 +66,7 @@ export function calculateOverall(
     trend: calculateSlopeLabel(goal, series, dependencies).trend,
     verdict: judgement?.verdict ?? "too-early",
     recentDrop: !isTotal && hasRecentDrop(goal, sample, getTQuantile),
-    ...(series.entryCount >= MIN_TREND_ENTRIES
-      ? calculateTypicalValues(sample.values)
-      : { startValue: null, currentValue: null }),
+    ...calculateStartAndCurrentValues(series, sample),
     since: series.entryCount > 0 ? new Date(series.getTime(0)).toISOString() : null,
   };
   return {

@@ -21,14 +21,16 @@ function buildTeamSection({ team }: SavedReview): PackSection {
   return { title: t("reviews.document.team"), paragraphs: [{ text: names.join("\n") }] };
 }
 
-/** With too few entries for typical values, or for a running total, these are the first and last entries. */
+/** With too few entries for typical values, these are the first and last entries. */
 function getStartAndEndValues({
   goal,
   progress: { overall, points },
 }: ChartData): (number | null | undefined)[] {
-  if (goal.countBasis !== "total" && overall.startValue !== null)
-    return [overall.startValue, overall.currentValue];
-  return [points.length > 1 ? points[0]?.value : null, points.at(-1)?.value];
+  const values = points.map(({ value }) => value);
+  if (overall.startValue === null) return [values.length > 1 ? values[0] : null, values.at(-1)];
+  // A review that 1.1.0 issued holds medians for a running total, so its points bound both values.
+  if (goal.countBasis === "total") return [Math.min(overall.startValue, ...values), values.at(-1)];
+  return [overall.startValue, overall.currentValue];
 }
 
 function buildGoalRow({ chart, title, tags, concern }: PackGoal): TableRow {
