@@ -105,6 +105,14 @@ test.each(["No tries yet", "Tap once for each try"])(
   },
 );
 
+test("the last value wraps instead of being cut", async () => {
+  await renderCard("percent", {
+    latestEntry: { sessionId: "session", startedAt: "2026-03-02T10:00:00Z", value: 50 },
+  });
+
+  expect(screen.getByText(/^Last: 50%/).props.numberOfLines).toBeUndefined();
+});
+
 test("a count of different items counts each typed name once", async () => {
   const { getAnnouncements } = await renderCard("count", { countsDistinct: true });
 

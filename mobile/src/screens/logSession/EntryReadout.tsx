@@ -55,8 +55,8 @@ function getScoringHint({ measureType, countsDistinct, episodeSummary }: Goal): 
   );
 }
 
-/** The goal's latest value, including the sessions that are still in the queue, or else how to score it. */
-function LastValue({ goal }: { goal: Goal }): ReactNode {
+/** The goal's latest value, including the sessions that are still in the queue. Null if it has none. */
+function useLastValueText(goal: Goal): string | null {
   const { timeZone } = useCurrentChild();
   const work = useQueuedWork();
   const openSpanText = useOpenSpanText(goal);
@@ -67,7 +67,7 @@ function LastValue({ goal }: { goal: Goal }): ReactNode {
     return t("logSession.entry.last", { value, day: formatDay(point.startedAt, timeZone) });
   }
   // If a queued change removes `latestEntry`, the entry before it is unknown until the next sync.
-  return goal.latestEntry ? t("logSession.entry.lastUnknown") : getScoringHint(goal);
+  return goal.latestEntry ? t("logSession.entry.lastUnknown") : null;
 }
 
 /** How the goal's home practice went in the past week, or undefined if it has none. */
@@ -109,6 +109,7 @@ export function EntryReadout({
   const practiceOutcomes = usePracticeOutcomes(goal);
   const showsPractice = !isExpanded && practiceOutcomes !== undefined;
 
+  const lastValueText = useLastValueText(goal);
   const [minHeight, setMinHeight] = useState(0);
 
   if (readout) {
@@ -125,14 +126,21 @@ export function EntryReadout({
   }
   return (
     <Row wrap style={styles.wrapped} onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}>
-      <Row style={styles.shrinkable}>
-        {showsPractice && <Icon name="home-outline" tone="teal" size={14} />}
-        <AppText variant="smallLabel" tone="neutral" style={styles.shrinkable}>
-          {showsPractice ? practiceOutcomes : total}
-        </AppText>
-      </Row>
-      <AppText variant="small" tone="neutral" style={styles.shrinkable}>
-        <LastValue goal={goal} />
+      {(showsPractice || isExpanded || !lastValueText) && (
+        <Row style={styles.shrinkable}>
+          {showsPractice && <Icon name="home-outline" tone="teal" size={14} />}
+          <AppText variant="smallLabel" tone="neutral" numberOfLines={1} style={styles.shrinkable}>
+            {showsPractice ? practiceOutcomes : total}
+          </AppText>
+        </Row>
+      )}
+      <AppText
+        variant="small"
+        tone="neutral"
+        numberOfLines={lastValueText ? undefined : 1}
+        style={styles.shrinkable}
+      >
+        {lastValueText ?? getScoringHint(goal)}
       </AppText>
     </Row>
   );
