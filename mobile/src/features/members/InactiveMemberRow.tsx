@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
-import { useConfirm, type ConfirmOptions } from "../../components/ConfirmProvider";
+import { type ConfirmOptions } from "../../components/ConfirmProvider";
 import { FieldMessage } from "../../components/form/Field";
 import { InitialsAvatar } from "../../components/InitialsAvatar";
 import { ItemRow } from "../../components/ItemRow";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { SPACE, type ToneName } from "../../theme";
 
 interface InactiveMemberRowProps {
@@ -24,10 +24,7 @@ export function InactiveMemberRow({
   confirmation,
   onConfirmed,
 }: InactiveMemberRowProps): ReactNode {
-  const requestConfirmation = useConfirm();
-  const submission = useAsyncAction(async () => {
-    if (await requestConfirmation(confirmation)) await onConfirmed();
-  });
+  const submission = useConfirmedAction(confirmation, onConfirmed);
 
   return (
     <ItemRow leading={<InitialsAvatar name={name} id={null} />} title={name} subtitle={subtitle}>

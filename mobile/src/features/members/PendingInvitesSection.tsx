@@ -1,7 +1,6 @@
 import type { Invite } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { FieldMessage } from "../../components/form/Field";
 import { IconButton } from "../../components/IconButton";
 import { ItemRow } from "../../components/ItemRow";
@@ -9,8 +8,8 @@ import { RowGroup } from "../../components/Panel";
 import { QueryContent, type QueryState } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { formatDate } from "../../format/dates";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
 import { describeAccess } from "./accessText";
@@ -18,19 +17,18 @@ import { EndDateTag } from "./EndDateTag";
 
 function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
   const areas = useCareAreas();
-  const requestConfirmation = useConfirm();
   const revokeInvite = useEndpointMutation(invite.childId, "revokeInvite");
   const title = invite.email ?? t("circle.pending.qrInvite");
 
-  const revocation = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const revocation = useConfirmedAction(
+    {
       title: t("circle.pending.withdrawTitle"),
       message: t("circle.pending.withdrawMessage"),
       confirmLabel: t("circle.pending.withdrawConfirm"),
       isDestructive: true,
-    });
-    if (isConfirmed) await revokeInvite.mutateAsync({ params: { id: invite.id } });
-  });
+    },
+    () => revokeInvite.mutateAsync({ params: { id: invite.id } }),
+  );
 
   return (
     <ItemRow

@@ -2,12 +2,11 @@ import { canManagePractices, hasPermission, listCheckInsSince, type CheckIn } fr
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
 import { formatDay } from "../../format/dates";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useSaveCheckIn } from "../../hooks/usePractices";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
@@ -17,20 +16,19 @@ import { labelWithTitle } from "./practiceText";
 function CheckInRow({ child, practice, checkIn }: PracticeProps & { checkIn: CheckIn }): ReactNode {
   const { membership, timeZone } = child;
   const { outcome, occurredAt, authorId, authorName, comment } = checkIn;
-  const requestConfirmation = useConfirm();
   const saveCheckIn = useSaveCheckIn(child, practice);
   const summary = [t(`practices.outcomes.${outcome}`), formatDay(occurredAt, timeZone), authorName].join(
     " · ",
   );
-  const removal = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const removal = useConfirmedAction(
+    {
       title: t("practices.remove.title"),
       message: t("practices.remove.message"),
       confirmLabel: t("common.remove"),
       isDestructive: true,
-    });
-    if (isConfirmed) await saveCheckIn(checkIn, { isDeleted: true });
-  });
+    },
+    () => saveCheckIn(checkIn, { isDeleted: true }),
+  );
 
   return (
     <Row>

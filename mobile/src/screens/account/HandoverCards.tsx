@@ -1,12 +1,11 @@
 import type { AccountDeletionPreview } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Panel } from "../../components/Panel";
 import { forceLeftToRight } from "../../format/names";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useChildExport } from "../../hooks/useChildExport";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
 
@@ -17,17 +16,16 @@ interface TransferButtonProps {
 }
 
 function TransferButton({ recipientName, confirmationMessage, onTransfer }: TransferButtonProps): ReactNode {
-  const requestConfirmation = useConfirm();
   const label = t("account.handover.action", { name: recipientName });
-  const submission = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const submission = useConfirmedAction(
+    {
       title: t("account.handover.title", { name: recipientName }),
       message: confirmationMessage,
       confirmLabel: t("account.handover.confirm"),
       isDestructive: true,
-    });
-    if (isConfirmed) await onTransfer();
-  });
+    },
+    onTransfer,
+  );
   return <SubmitButton label={label} icon="key-outline" variant="tinted" submission={submission} />;
 }
 

@@ -2,13 +2,12 @@ import { newChildSchema, PURGE_DELAY_DAYS, type NewChild } from "@inchstones/cor
 import { useState, type ReactNode } from "react";
 import { FormTimeZone } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { Page } from "../../components/Page";
 import { ChildPhotoField } from "../../features/files/ChildPhoto";
 import { formatDate } from "../../format/dates";
 import { formatZoneName } from "../../format/timeZones";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
@@ -30,7 +29,6 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
     notes: { label: t("children.fields.notes"), isMultiline: true },
     timeZone: { label: t("children.fields.timeZone"), formatValue: formatZoneName },
   });
-  const requestConfirmation = useConfirm();
   const updateChild = useEndpointMutation(id, "updateChild");
   const deleteChild = useEndpointMutation(null, "deleteChild");
   const { form, submission } = useSchemaForm(newChildSchema, original, saveChild);
@@ -46,18 +44,19 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
     navigation.goBack();
   }
 
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const deletion = useConfirmedAction(
+    {
       title: t("children.delete.title", { name: firstName }),
       message: t("children.delete.message", { count: PURGE_DELAY_DAYS }),
       confirmLabel: t("children.delete.confirm"),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteChild.mutateAsync({ params: { id } });
-    disableGuard();
-    navigation.popToTop();
-  });
+    },
+    async () => {
+      await deleteChild.mutateAsync({ params: { id } });
+      disableGuard();
+      navigation.popToTop();
+    },
+  );
 
   return (
     <Page

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { ItemRow } from "../../components/ItemRow";
 import { Notice } from "../../components/Notice";
@@ -9,8 +8,8 @@ import { QueryContent } from "../../components/QueryContent";
 import { LeavingMembersSection } from "../../features/members/LeavingMembersSection";
 import { PendingInvitesSection } from "../../features/members/PendingInvitesSection";
 import { forceLeftToRight } from "../../format/names";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useEndpointMutation, useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { useCircleHold } from "../../hooks/useHolds";
 import { useMembers } from "../../hooks/useMembers";
@@ -31,20 +30,20 @@ function CircleInvites(): ReactNode {
 function LeaveCircleButton(): ReactNode {
   const navigation = useAppNavigation();
   const { id, firstName, membership } = useCurrentChild();
-  const requestConfirmation = useConfirm();
   const removeMember = useEndpointMutation(null, "removeMember");
 
-  const submission = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const submission = useConfirmedAction(
+    {
       title: t("circle.leave.title", { child: firstName }),
       message: t("circle.leave.message", { child: firstName }),
       confirmLabel: t("circle.leave.confirm"),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await removeMember.mutateAsync({ params: { id, membershipId: membership.id } });
-    navigation.popToTop();
-  });
+    },
+    async () => {
+      await removeMember.mutateAsync({ params: { id, membershipId: membership.id } });
+      navigation.popToTop();
+    },
+  );
 
   return (
     <SubmitButton

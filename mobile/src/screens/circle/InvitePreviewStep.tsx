@@ -1,7 +1,6 @@
 import { describeAreaScope, type InvitePreview } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { ItemRow } from "../../components/ItemRow";
 import { Page } from "../../components/Page";
@@ -10,6 +9,7 @@ import { StatusMessage } from "../../components/StatusMessage";
 import { describeEndDate } from "../../features/members/accessText";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
@@ -23,7 +23,6 @@ const INVITER_ROLE_KEYS = { owner: "labels.role.owner", admin: "circle.accept.or
 export function InvitePreviewStep({ invite }: { invite: PreviewedInvite }): ReactNode {
   const navigation = useAppNavigation();
   const areas = useCareAreas();
-  const requestConfirmation = useConfirm();
   const acceptInvite = useEndpointMutation(null, "acceptInvite");
   const declineInvite = useEndpointMutation(null, "declineInvite");
   const body = { code: invite.code };
@@ -34,17 +33,18 @@ export function InvitePreviewStep({ invite }: { invite: PreviewedInvite }): Reac
     if (childId) navigation.replace("ChildHome", { childId });
   });
 
-  const declineAction = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const declineAction = useConfirmedAction(
+    {
       title: t("circle.accept.declineTitle"),
       message: t("circle.accept.declineMessage", { name: invite.inviterName }),
       confirmLabel: t("circle.accept.declineConfirm"),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await declineInvite.mutateAsync({ body });
-    navigation.popToTop();
-  });
+    },
+    async () => {
+      await declineInvite.mutateAsync({ body });
+      navigation.popToTop();
+    },
+  );
 
   if (invite.orgName && acceptAction.hasSucceeded) {
     return (

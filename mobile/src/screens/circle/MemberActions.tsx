@@ -1,42 +1,42 @@
 import { canBecomeOwner, type Member } from "@inchstones/core";
 import type { ReactNode } from "react";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Section } from "../../components/Section";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
 
 export function MemberActions({ member, onDone }: { member: Member; onDone(): void }): ReactNode {
   const { id, firstName } = useCurrentChild();
-  const requestConfirmation = useConfirm();
   const transferOwnership = useEndpointMutation(id, "transferOwnership");
   const removeMember = useEndpointMutation(id, "removeMember");
 
-  const transfer = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const transfer = useConfirmedAction(
+    {
       title: t("circle.member.handOverTitle", { name: member.displayName }),
       message: t("circle.member.handOverMessage", { child: firstName }),
       confirmLabel: t("account.handover.confirm"),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await transferOwnership.mutateAsync({ params: { id }, body: { membershipId: member.id } });
-    onDone();
-  });
+    },
+    async () => {
+      await transferOwnership.mutateAsync({ params: { id }, body: { membershipId: member.id } });
+      onDone();
+    },
+  );
 
-  const removal = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const removal = useConfirmedAction(
+    {
       title: t("circle.member.removeTitle", { name: member.displayName }),
       message: t("circle.member.removeMessage", { child: firstName }),
       confirmLabel: t("common.remove"),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await removeMember.mutateAsync({ params: { id, membershipId: member.id } });
-    onDone();
-  });
+    },
+    async () => {
+      await removeMember.mutateAsync({ params: { id, membershipId: member.id } });
+      onDone();
+    },
+  );
 
   return (
     <Section title={t("circle.member.membership")}>

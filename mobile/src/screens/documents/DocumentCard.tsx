@@ -2,7 +2,6 @@ import { canDeleteNote, canEditNote, type ChildDocument } from "@inchstones/core
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
@@ -13,9 +12,9 @@ import { AUDIENCE_ICONS } from "../../features/notes/noteStyles";
 import { formatAudience } from "../../features/notes/noteText";
 import { SyncStateTag } from "../../features/sessions/SyncStateTag";
 import { formatDate } from "../../format/dates";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import type { UnsentDocument } from "../../hooks/useFiles";
 import { t } from "../../i18n";
@@ -68,17 +67,16 @@ export function DocumentCard({ document }: { document: ChildDocument }): ReactNo
   const { id, childId, title } = document;
   const navigation = useAppNavigation();
   const { membership, timeZone } = useCurrentChild();
-  const requestConfirmation = useConfirm();
   const deleteDocument = useEndpointMutation(childId, "deleteDocument");
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const deletion = useConfirmedAction(
+    {
       title: t("files.documents.deleteTitle"),
       message: t("files.documents.deleteMessage", { title }),
       confirmLabel: t("common.delete"),
       isDestructive: true,
-    });
-    if (isConfirmed) await deleteDocument.mutateAsync({ params: { id } });
-  });
+    },
+    () => deleteDocument.mutateAsync({ params: { id } }),
+  );
 
   return (
     <DocumentPanel

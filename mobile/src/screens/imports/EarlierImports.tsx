@@ -1,7 +1,6 @@
 import type { Import } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Column } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
@@ -9,8 +8,8 @@ import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { describeImporter, describeSpans } from "../../features/imports/importText";
 import { useImports } from "../../features/imports/useImports";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { t } from "../../i18n";
@@ -18,17 +17,16 @@ import { t } from "../../i18n";
 function ImportCard({ item }: { item: Import }): ReactNode {
   const { id: childId, timeZone } = useCurrentChild();
   const goals = useGoals(childId).data?.goals ?? [];
-  const requestConfirmation = useConfirm();
   const undoImport = useEndpointMutation(childId, "undoImport");
-  const submission = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const submission = useConfirmedAction(
+    {
       title: t("imports.history.undoTitle"),
       message: t("imports.history.undoMessage", { count: item.entryCount }),
       confirmLabel: t("imports.history.undo"),
       isDestructive: true,
-    });
-    if (isConfirmed) await undoImport.mutateAsync({ params: { id: item.id } });
-  });
+    },
+    () => undoImport.mutateAsync({ params: { id: item.id } }),
+  );
   const span = describeSpans(item.goals);
   const titles = goals
     .filter(({ id }) => item.goals.some(({ goalId }) => goalId === id))

@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
 import { isOnEarlierDay } from "../../features/sessionDraft/startTime";
 import { formatDate } from "../../format/dates";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import { SPACE, type ToneName } from "../../theme";
@@ -54,17 +53,16 @@ export function RestoredDraftNotice({
       ? formatDate(newSessionStart, timeZone)
       : undefined,
   );
-  const requestConfirmation = useConfirm();
-  const discarding = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const discarding = useConfirmedAction(
+    {
       title: t("logSession.draft.discardTitle"),
       message: discardMessage,
       confirmLabel: t("common.discard"),
       cancelLabel: t("logSession.draft.keep"),
       isDestructive: true,
-    });
-    if (isConfirmed) await discardDraft();
-  });
+    },
+    discardDraft,
+  );
 
   return (
     <Notice icon="document-text-outline" {...(content ?? describeRestoredDraft(earlierDate))}>

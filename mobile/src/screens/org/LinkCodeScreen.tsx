@@ -1,10 +1,9 @@
 import { formatCode } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { CodePanel } from "../../components/CodePanel";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useEndpointMutation, useRefresh } from "../../hooks/useEndpoint";
 import { useAdminOrgs, useCurrentOrg } from "../../hooks/useOrgs";
 import { t } from "../../i18n";
@@ -14,18 +13,17 @@ export function LinkCodeScreen(): ReactNode {
   // Read through the query, which refetches on mount, because another admin may have replaced the code.
   const linkCode = useAdminOrgs().find((org) => org.id === id)?.linkCode;
   const refreshData = useRefresh(null);
-  const requestConfirmation = useConfirm();
   const replaceLinkCode = useEndpointMutation(null, "replaceLinkCode");
 
-  const replacement = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const replacement = useConfirmedAction(
+    {
       title: t("org.linkCode.replaceTitle"),
       message: t("org.linkCode.replaceMessage"),
       confirmLabel: t("org.linkCode.replaceConfirm"),
       isDestructive: true,
-    });
-    if (isConfirmed) await replaceLinkCode.mutateAsync({ params: { id }, body: { replacedCode: linkCode } });
-  });
+    },
+    () => replaceLinkCode.mutateAsync({ params: { id }, body: { replacedCode: linkCode } }),
+  );
 
   return (
     <Page title={t("circle.link.code")} subtitle={t("org.linkCode.subtitle")} onRefresh={refreshData}>

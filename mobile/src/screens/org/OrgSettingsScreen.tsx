@@ -1,11 +1,10 @@
 import { newOrgSchema, type NewOrg } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { SecondFactorOption } from "../../features/security/SecondFactorRequirement";
 import { formatZoneName } from "../../format/timeZones";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCurrentOrg } from "../../hooks/useOrgs";
@@ -17,7 +16,6 @@ import { OrgFields } from "./OrgFields";
 
 export function OrgSettingsScreen({ navigation }: OrgScreenProps<"OrgSettings">): ReactNode {
   const { id, name, timeZone } = useCurrentOrg();
-  const requestConfirmation = useConfirm();
   const updateOrg = useEndpointMutation(null, "updateOrg");
   const closeOrg = useEndpointMutation(null, "closeOrg");
   const saveChanges = useSaveChanges<NewOrg>({
@@ -38,15 +36,15 @@ export function OrgSettingsScreen({ navigation }: OrgScreenProps<"OrgSettings">)
     navigation.goBack();
   }
 
-  const closure = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const closure = useConfirmedAction(
+    {
       title: t("org.settings.closeTitle", { org: name }),
       message: t("org.settings.closeMessage"),
       confirmLabel: t("org.settings.closeConfirm"),
       isDestructive: true,
-    });
-    if (isConfirmed) await closeOrg.mutateAsync({ params: { id } });
-  });
+    },
+    () => closeOrg.mutateAsync({ params: { id } }),
+  );
 
   return (
     <Page

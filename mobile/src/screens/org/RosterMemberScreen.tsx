@@ -11,6 +11,7 @@ import { MissingItemPage } from "../../features/members/MissingItemPage";
 import { describeAssignedChildren } from "../../features/members/orgText";
 import { useLeaveOrg } from "../../features/members/useLeaveOrg";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useCaseload, useCurrentOrg } from "../../hooks/useOrgs";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
@@ -19,26 +20,26 @@ import type { OrgScreenProps } from "../../navigation/orgRoutes";
 
 function ChangeRoleButton({ member }: { member: OrgMember }): ReactNode {
   const { id } = useCurrentOrg();
-  const requestConfirmation = useConfirm();
   const updateMember = useEndpointMutation(null, "updateOrgMember");
   const saveChanges = useSaveChanges<Pick<OrgMember, "role">>({
     role: { label: t("org.fields.role"), formatValue: (value) => t(`labels.role.${value}`) },
   });
   const role = member.role === "admin" ? "therapist" : "admin";
 
-  const submission = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const submission = useConfirmedAction(
+    {
       title: t(`org.roster.makeRoleTitle.${role}`, { name: member.displayName }),
       message: t("org.roster.changeRoleMessage", { roleDescription: t(`org.roleDescription.${role}`) }),
       confirmLabel: t("org.roster.changeRole"),
-    });
-    if (!isConfirmed) return;
-    await saveChanges({
-      original: member,
-      values: { role },
-      sendChanges: (body) => updateMember.mutateAsync({ params: { id, userId: member.userId }, body }),
-    });
-  });
+    },
+    async () => {
+      await saveChanges({
+        original: member,
+        values: { role },
+        sendChanges: (body) => updateMember.mutateAsync({ params: { id, userId: member.userId }, body }),
+      });
+    },
+  );
 
   return <SubmitButton label={t(`org.roster.makeRole.${role}`)} variant="tinted" submission={submission} />;
 }

@@ -1,7 +1,6 @@
 import { hasPermission, practiceFieldsSchema, type Practice, type PracticeFields } from "@inchstones/core";
 import { isEqual, pick } from "es-toolkit";
 import { useState, type ReactNode } from "react";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
@@ -10,6 +9,7 @@ import { PhotoField } from "../../features/files/PhotoField";
 import { useNewPhotos } from "../../features/files/useNewPhotos";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useCreateRecord } from "../../hooks/useCreateRecord";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
@@ -30,7 +30,6 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
   // Edits are compared with the practice as the form first showed it, not with a later refetch.
   const [original] = useState(() => pick(practice ?? NEW_PRACTICE, practiceFieldsSchema.keyof().options));
   const goal = useGoals(childId).data?.goals.find((candidate) => candidate.id === goalId);
-  const requestConfirmation = useConfirm();
   const createPractice = useEndpointMutation(childId, "createPractice");
   const createRecord = useCreateRecord();
   const updatePractice = useEndpointMutation(childId, "updatePractice");
@@ -73,18 +72,19 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
     navigation.goBack();
   });
 
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const deletion = useConfirmedAction(
+    {
       title: t("practices.editor.deleteTitle"),
       message: t("practices.editor.deleteMessage"),
       confirmLabel: t("common.delete"),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deletePractice.mutateAsync({ params: { id } });
-    disableGuard();
-    navigation.goBack();
-  });
+    },
+    async () => {
+      await deletePractice.mutateAsync({ params: { id } });
+      disableGuard();
+      navigation.goBack();
+    },
+  );
 
   return (
     <Page

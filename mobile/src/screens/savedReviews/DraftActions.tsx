@@ -1,10 +1,9 @@
 import { isParent, type SavedReview } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionDock } from "../../components/ActionDock";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { ErrorNotice } from "../../components/Notice";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useHasDraft } from "../../hooks/useHasDraft";
 import { useQueuedRevisions } from "../../hooks/useSessionQueue";
@@ -15,20 +14,19 @@ import { useAppNavigation } from "../../navigation/routes";
 export function DraftActions({ review: { id, childId, comments } }: { review: SavedReview }): ReactNode {
   const navigation = useAppNavigation();
   const { membership } = useCurrentChild();
-  const requestConfirmation = useConfirm();
   const mutation = useEndpointMutation(childId, "issueReview");
   const hasDraft = useHasDraft(childId, id, "review");
   const hasUnsentWork = useQueuedRevisions(childId).length > 0 || hasDraft;
   const hasWritten = hasDraft || comments.some(({ authorId }) => authorId === membership.userId);
 
-  const issuing = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const issuing = useConfirmedAction(
+    {
       title: t("reviews.screen.issueTitle"),
       message: t(hasUnsentWork ? "reviews.screen.issueUnsentMessage" : "reviews.screen.issueMessage"),
       confirmLabel: t("reviews.screen.issueConfirm"),
-    });
-    if (isConfirmed) await mutation.mutateAsync({ params: { id } });
-  });
+    },
+    () => mutation.mutateAsync({ params: { id } }),
+  );
 
   return (
     <>

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { t } from "../../i18n";
 
 interface DeleteButtonProps {
@@ -11,16 +10,15 @@ interface DeleteButtonProps {
 }
 
 export function DeleteButton({ group, onDelete }: DeleteButtonProps): ReactNode {
-  const requestConfirmation = useConfirm();
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const deletion = useConfirmedAction(
+    {
       title: t(`${group}.remove.title`),
       message: t(`${group}.remove.message`),
       confirmLabel: t("common.delete"),
       isDestructive: true,
-    });
-    if (isConfirmed) await onDelete();
-  });
+    },
+    onDelete,
+  );
   return (
     <SubmitButton
       label={t(`${group}.remove.action`)}

@@ -1,7 +1,6 @@
 import type { ActiveSignIn } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { FieldMessage } from "../../components/form/Field";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { IconButton } from "../../components/IconButton";
@@ -10,24 +9,23 @@ import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { formatDate, formatDayAndTime } from "../../format/dates";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useEndpointMutation, useEndpointQuery, useRefresh } from "../../hooks/useEndpoint";
 import { t } from "../../i18n";
 
 function SignInRow({ signIn }: { signIn: ActiveSignIn }): ReactNode {
-  const requestConfirmation = useConfirm();
   const endSignIn = useEndpointMutation(null, "endSignIn");
   const device = signIn.deviceName ?? t("security.signIns.unknownDevice");
 
-  const ending = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const ending = useConfirmedAction(
+    {
       title: t("security.signIns.endTitle", { device }),
       message: t("security.signIns.endMessage"),
       confirmLabel: t("account.signOut.action"),
       isDestructive: true,
-    });
-    if (isConfirmed) await endSignIn.mutateAsync({ params: { id: signIn.id } });
-  });
+    },
+    () => endSignIn.mutateAsync({ params: { id: signIn.id } }),
+  );
 
   return (
     <ItemRow
@@ -60,20 +58,19 @@ function SignInRow({ signIn }: { signIn: ActiveSignIn }): ReactNode {
 }
 
 export function SignInsScreen(): ReactNode {
-  const requestConfirmation = useConfirm();
   const query = useEndpointQuery(null, "listSignIns", {});
   const refreshData = useRefresh(null);
   const endOtherSignIns = useEndpointMutation(null, "endOtherSignIns");
 
-  const ending = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const ending = useConfirmedAction(
+    {
       title: t("security.signIns.endOthersTitle"),
       message: t("security.signIns.endMessage"),
       confirmLabel: t("account.signOut.action"),
       isDestructive: true,
-    });
-    if (isConfirmed) await endOtherSignIns.mutateAsync({});
-  });
+    },
+    () => endOtherSignIns.mutateAsync({}),
+  );
 
   return (
     <Page

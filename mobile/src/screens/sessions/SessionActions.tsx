@@ -2,13 +2,12 @@ import { canWriteAddendum } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Column } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { formatDateAndTime } from "../../features/sessions/sessionLabels";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { useMembers } from "../../hooks/useMembers";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
@@ -20,23 +19,23 @@ import { VersionsAction } from "./VersionsAction";
 
 function DeleteSessionAction({ session }: { session: LocalSession }): ReactNode {
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirm();
   const { deleteSession } = useSessionQueue();
   const { removeDraft } = useDraftStore();
   const { id, childId } = session;
 
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const deletion = useConfirmedAction(
+    {
       title: t("sessions.delete.title"),
       message: t("sessions.delete.message"),
       confirmLabel: t("common.delete"),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteSession({ id, childId });
-    navigation.goBack();
-    await removeDraft(childId, id);
-  });
+    },
+    async () => {
+      await deleteSession({ id, childId });
+      navigation.goBack();
+      await removeDraft(childId, id);
+    },
+  );
 
   return (
     <SubmitButton
