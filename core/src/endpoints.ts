@@ -65,7 +65,7 @@ export const endpoints = {
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;
 
-/** A POST that only reads, such as a review pack, needs no declaration and is stored. */
+/** A POST that only reads, such as a progress summary, needs no declaration and is stored. */
 export function getCachePolicy(name: EndpointName): CachePolicy {
   const endpoint: Endpoint = endpoints[name];
   return endpoint.cache ?? { mode: "stored" };

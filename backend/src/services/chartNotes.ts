@@ -11,7 +11,7 @@ import type { ServiceContext } from "./context";
 import { buildAudienceFilters, buildNoteQuery, type NoteFilter } from "./noteReadService";
 import { buildExcerpt } from "./textExcerpt";
 
-// The notes that charts and review packs show.
+// The notes that charts and progress summaries show.
 
 const MAX_CHANGES = 50;
 /** A chart has room for no more lines. */
@@ -78,14 +78,12 @@ export async function loadChartChanges(
       // Entries from before the window count too, so that a change reads the same in every window.
       const reachesFurtherBack = overallSeries.entryCount > 0 && overallSeries.getTime(0) < series.getTime(0);
       const entries = reachesFurtherBack ? overallSeries : series;
-      return changes
-        .slice(-MAX_MARKS)
-        .map((change) => ({
-          noteId: change.record.id,
-          occurredAt: change.occurredAt,
-          label: change.label,
-          comparison: compareAroundChange(entries, change),
-        }));
+      return changes.slice(-MAX_MARKS).map((change) => ({
+        noteId: change.record.id,
+        occurredAt: change.occurredAt,
+        label: change.label,
+        comparison: compareAroundChange(entries, change),
+      }));
     },
   };
 }

@@ -64,8 +64,18 @@ const overallReadingSchema = z.object({
   trend: trendResultSchema.shape.trend,
   verdict: z.enum(["better", "worse", "no-clear-change", "too-early"]),
   recentDrop: z.boolean().describe("The last four entries are clearly worse than those before them."),
-  startValue: z.number().nullable().describe("The median of the first few entries. Null with fewer than 3."),
-  currentValue: z.number().nullable().describe("The median of the last few entries. Null with fewer than 3."),
+  startValue: z
+    .number()
+    .nullable()
+    .describe(
+      "The median of the first few entries. Null with fewer than 3. For a running total, its amount before them.",
+    ),
+  currentValue: z
+    .number()
+    .nullable()
+    .describe(
+      "The median of the last few entries. Null with fewer than 3. For a running total, its latest amount.",
+    ),
   since: instantSchema
     .nullable()
     .describe("The start of the first entry that was read. Null without entries."),
@@ -88,7 +98,7 @@ export const goalTrendSchema = z.object({
   ...latestResultSchema.shape,
   ...trendResultSchema.shape,
   overall: overallReadingSchema.describe(
-    "Over the latest 200 entries of the last 12 months, whatever the window. In a review pack, over its period.",
+    "Over the latest 200 entries of the last 12 months, whatever the window. In a progress summary, over its period.",
   ),
   success: successSchema.nullable().default(null).describe("Null without a success rule."),
   followsSessionLength: z
@@ -215,7 +225,7 @@ export const progressEndpoints = {
     method: "POST",
     path: "/children/:id/review",
     summary:
-      "Returns the data of a review pack for the given dates and areas. It changes nothing; POST keeps the areas out of the URL.",
+      "Returns the data of a progress summary for the given dates and areas. It changes nothing; POST keeps the areas out of the URL.",
     body: reviewRequestSchema,
     response: reviewSchema,
   },
