@@ -290,6 +290,30 @@ describeWithEachStore("measures", (server) => {
       expect((await readProgress(goal)).points).toMatchObject([{ value: 3 }]);
     });
 
+    test("follows an edit of the items after they were read", async () => {
+      const goal = await addGoal(fields);
+      await logItems(goal, ["ball"], 3);
+      const { id, startedAt } = await logItems(goal, ["ball"], 2);
+      await readProgress(goal);
+
+      await logSession(owner, child.id, {
+        id,
+        startedAt,
+        entries: [buildEntry(goal.id, 1, { note: "car" })],
+      });
+
+      expect((await readProgress(goal)).points).toMatchObject([{ value: 1 }, { value: 2 }]);
+    });
+
+    test("keeps apart the items of two goals in one session", async () => {
+      const [words, foods] = [await addGoal(fields), await addGoal(fields)];
+      const entries = [buildEntry(words.id, 1, { note: "ball" }), buildEntry(foods.id, 1, { note: "pear" })];
+      await logSession(owner, child.id, { entries });
+      await owner.get(`/goals/${words.id}`).expect(200);
+
+      expect((await readSuccessBody(owner.get(`/goals/${foods.id}`))).goal.countedItems).toEqual(["pear"]);
+    });
+
     test("keeps a repeated item when its first entry is voided", async () => {
       const goal = await addGoal(fields);
       const session = await logItems(goal, ["ball", "juice"], 10);

@@ -1,6 +1,7 @@
 import type { AuthorLookup, MeasuredGoal, StoredEntries } from "@inchstones/core";
 import { sql, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
+import { listEntriesWithNotes, type EntryWithNote } from "./entryNotes";
 import { PACKED_IMPORTED_ENTRY_SQL, PackedSeries } from "./packedSeries";
 import { runPreparedQuery } from "./preparedQuery";
 import { createAuthorNameReader, formatInstantSql, type AuthorColumns } from "./sessionRows";
@@ -25,6 +26,8 @@ export interface ProgressModel {
   listMeasuredGoals(childId: string): Promise<MeasuredGoalRecord[]>;
   /** Returns one item for each of `goalIds`, in the same order. */
   listEntries(goalIds: string[], query: EntryQuery): Promise<StoredEntries[]>;
+  /** The goal's logged entries above 0 that start before `before`, except voided ones, oldest first. */
+  listEntriesWithNotes(goalId: string, before: Date): Promise<EntryWithNote[]>;
   /** Looks among the child's present and past members. A purged author's tag is their key. */
   loadAuthorLookup(childId: string): Promise<AuthorLookup>;
   /** Whatever their audience. It costs far less than building the query of those that a member may read. */
@@ -112,6 +115,8 @@ export function createProgressModel(database: Database): ProgressModel {
         firstEntryAt: row.firstEntryAt,
       }));
     },
+
+    listEntriesWithNotes: (goalId, before) => listEntriesWithNotes(database, goalId, before),
 
     async hasChangeNotes(childId) {
       const query = sql`select from notes where child_id = ${childId} and kind = 'change' order by occurred_at limit 1`;

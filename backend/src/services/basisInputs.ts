@@ -11,30 +11,15 @@ import {
   type MeasuredGoal,
   type StoredEntries,
 } from "@inchstones/core";
-import { chunk, sum } from "es-toolkit";
+import { sum } from "es-toolkit";
 import type { EntryQuery } from "../models/progressModel";
 import type { ServiceContext } from "./context";
 
 const MAX_LISTED_ITEMS = 500;
 /** Twelve whole months, and an incomplete one at each end. */
 const SPAN_HISTORY_MS = 14 * 31 * DAY_MS;
-/** Bounds memory, since a note is decrypted with all the text of its session. */
-const SESSION_BATCH_SIZE = 50;
 
 type Store = ServiceContext["store"];
-
-async function loadNotesBySessionId(
-  store: Store,
-  goalId: string,
-  sessionIds: string[],
-): Promise<Map<string, string | undefined>> {
-  const notes = new Map<string, string | undefined>();
-  for (const ids of chunk(sessionIds, SESSION_BATCH_SIZE)) {
-    const sessions = await store.getModel("sessions").listRecords({ where: { id: { in: ids } } });
-    for (const { id, entryNotesByGoalId } of sessions) notes.set(id, entryNotesByGoalId[goalId]);
-  }
-  return notes;
-}
 
 /** Subtracts from each entry the items that an earlier entry lists. */
 async function subtractRepeatedItems(
@@ -43,18 +28,8 @@ async function subtractRepeatedItems(
   stored: StoredEntries,
   { to, latestBefore }: EntryQuery,
 ): Promise<StoredEntries> {
-  const records = await store.getModel("goalEntries").listRecords({
-    where: { goalId, voided: false, sessionVoided: false, startedAt: { lt: latestBefore }, value: { gt: 0 } },
-    orderBy: ["startedAt", "sessionId"],
-  });
-  const notes = await loadNotesBySessionId(
-    store,
-    goalId,
-    records.map(({ sessionId }) => sessionId),
-  );
-  const { repeatCounts, items } = countRepeatedItems(
-    records.map(({ sessionId, value }) => ({ value, note: notes.get(sessionId) ?? "" })),
-  );
+  const records = await store.progress.listEntriesWithNotes(goalId, latestBefore);
+  const { repeatCounts, items } = countRepeatedItems(records);
   const repeatCountsBySessionId = new Map(
     records.map(({ sessionId }, index) => [sessionId, repeatCounts[index]]),
   );

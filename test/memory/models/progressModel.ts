@@ -48,6 +48,12 @@ export function createProgressModel(database: MemoryDatabase): ProgressModel {
         .filter((goal) => goal.childId === childId)
         .map((goal) => ({ ...goal, achievedAt: goal.achievedAt?.toISOString() ?? null })),
     listEntries: async (goalIds, query) => goalIds.map((goalId) => getEntries(goalId, query)),
+    listEntriesWithNotes: async (goalId, before) =>
+      listCountedEntries(database.tables, goalId).flatMap(({ sessionId, startedAt, value }) => {
+        const session = database.tables.sessions.find(({ id }) => id === sessionId);
+        if (!session || startedAt >= before || value <= 0) return [];
+        return { sessionId: session.id, startedAt, value, note: session.entryNotesByGoalId[goalId] ?? "" };
+      }),
     hasChangeNotes: async (childId) =>
       database.tables.notes.some((note) => note.childId === childId && note.kind === "change"),
     loadAuthorLookup: async () => (authorKey) => ({

@@ -1,4 +1,3 @@
-import { uniqBy } from "es-toolkit";
 import type { Goal } from "../../validators/goals";
 
 /** Commas, semicolons and line ends, in Latin, Arabic and CJK text. */
@@ -19,10 +18,18 @@ function getItemKey(item: string): string {
     .replace(/[\p{P}\s]/gu, "");
 }
 
+function parseItemsByKey(note: string): Map<string, string> {
+  const itemsByKey = new Map<string, string>();
+  for (const item of note.split(ITEM_SEPARATOR)) {
+    const key = getItemKey(item);
+    if (key && !itemsByKey.has(key)) itemsByKey.set(key, item.trim());
+  }
+  return itemsByKey;
+}
+
 /** The different items that `note` lists. Case, spaces and punctuation make no difference. */
 export function parseItems(note: string): string[] {
-  const items = note.split(ITEM_SEPARATOR).map((item) => item.trim());
-  return uniqBy(items.filter(getItemKey), getItemKey);
+  return [...parseItemsByKey(note).values()];
 }
 
 /**
@@ -35,11 +42,11 @@ export function countRepeatedItems(
 ): { repeatCounts: number[]; items: string[] } {
   const itemsByKey = new Map(knownItems.map((item) => [getItemKey(item), item]));
   const repeatCounts = entries.map(({ value, note }) => {
-    const items = parseItems(note);
-    if (items.length !== value) return 0;
-    const newItems = items.filter((item) => !itemsByKey.has(getItemKey(item)));
-    for (const item of newItems) itemsByKey.set(getItemKey(item), item);
-    return items.length - newItems.length;
+    const items = parseItemsByKey(note);
+    if (items.size !== value) return 0;
+    const newItems = [...items].filter(([key]) => !itemsByKey.has(key));
+    for (const [key, item] of newItems) itemsByKey.set(key, item);
+    return items.size - newItems.length;
   });
   return { repeatCounts, items: [...itemsByKey.values()] };
 }
