@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { request as httpRequest } from "node:http";
 import { once } from "node:events";
 import { LIMITS } from "@inchstones/core";
@@ -105,6 +106,75 @@ describeWithEachStore("imports", (server) => {
 
     expect(body.error.details).toMatchObject([{ field }]);
     expect(await listValues()).toEqual([]);
+  });
+
+  describe("with a new goal", () => {
+    function buildRequest(value = 3) {
+      const newGoal = {
+        id: randomUUID(),
+        areaKey: "behavioural",
+        title: "Meltdowns",
+        measureType: "count",
+        baseline: 0,
+        target: 0,
+      };
+      return { ...buildImport(newGoal.id, [[DATE, value]]), newGoals: [newGoal] };
+    }
+    const listNewGoals = async () => (await readChildPath("goals")).goals.filter(({ id }) => id !== goal.id);
+
+    test("adds the goal with its entries", async () => {
+      await postImport(buildRequest()).expect(201);
+
+      expect(await listNewGoals()).toMatchObject([{ title: "Meltdowns", latestEntry: { value: 3 } }]);
+    });
+
+    test("a refused entry leaves no goal", async () => {
+      await postImport(buildRequest(-1)).expect(400);
+
+      expect(await listNewGoals()).toEqual([]);
+    });
+
+    test("a retry gives the first answer, also after the goal was edited", async () => {
+      const request = buildRequest();
+      const result = await createImport(owner, child.id, request);
+      await owner.patch(`/goals/${request.newGoals[0].id}`, { title: "Hard moments" }).expect(200);
+
+      expect(await createImport(owner, child.id, request)).toEqual(result);
+    });
+
+    test("a retry with another area is refused", async () => {
+      const request = buildRequest();
+      await postImport(request).expect(201);
+
+      await postImport({ ...request, newGoals: [{ ...request.newGoals[0], areaKey: "sensory" }] }).expect(
+        409,
+      );
+    });
+
+    test("the id of a stored goal is refused", async () => {
+      const newGoals = [{ ...buildRequest().newGoals[0], id: goal.id }];
+
+      await postImport({ ...buildImport(goal.id), newGoals }).expect(403);
+    });
+
+    test.each([
+      { access: "contributor", areaScope: [] },
+      { access: "full", areaScope: ["motor"] },
+    ])("a member with %j is refused", async (terms) => {
+      const member = await addMember(server, owner, child.id, terms);
+
+      await member
+        .post(`/children/${child.id}/imports`, { ...buildImport(goal.id), newGoals: buildRequest().newGoals })
+        .expect(403);
+    });
+
+    test("undo leaves the goal without entries", async () => {
+      const { id } = await createImport(owner, child.id, buildRequest());
+
+      await owner.delete(`/imports/${id}`).expect(204);
+
+      expect(await listNewGoals()).toMatchObject([{ hasEntries: false }]);
+    });
   });
 
   test("a retry gives the first answer and adds nothing", async () => {

@@ -1,6 +1,6 @@
 import { countBasisSchema, episodeSummarySchema, measureTypeSchema } from "@inchstones/core";
+import { buildDefaultValues, goalFormSchema, parseScale } from "../../mobile/src/features/goals/goalForm";
 import { listExampleGoals } from "../../mobile/src/screens/goals/exampleGoals";
-import { buildDefaultValues, goalFormSchema, parseScale } from "../../mobile/src/screens/goals/goalForm";
 
 test("a target outside its measure's range gives no scale to describe", () => {
   const values = { measureType: "percent", baseline: "20" } as const;

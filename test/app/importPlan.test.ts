@@ -1,8 +1,8 @@
 import type { Goal, SheetEntry, SheetPreview } from "@inchstones/core";
-import { planImport, suggestGoal, type ColumnChoice } from "../../mobile/src/screens/imports/importPlan";
+import { planImport, type ColumnChoice } from "../../mobile/src/screens/imports/importPlan";
 import { listPreviewPoints } from "../../mobile/src/screens/imports/previewPoints";
 
-function planColumn(entries: Partial<SheetEntry>[], measureType = "percent", choice: ColumnChoice = {}) {
+function planColumn(entries: Partial<SheetEntry>[], measureType = "percent", choice?: ColumnChoice) {
   const preview = {
     columns: [{ name: "Sitting", goalTitle: "Sitting" }],
     entries: entries.map((entry, index) => ({
@@ -14,7 +14,7 @@ function planColumn(entries: Partial<SheetEntry>[], measureType = "percent", cho
     })),
   } as SheetPreview;
   const goals = [{ id: "goal", title: "sitting", measureType, unit: "" } as Goal];
-  return planImport(preview, new Map([["Sitting", choice]]), { goals, dob: "2020-01-01" })[0];
+  return planImport(preview, new Map(choice && [["Sitting", choice]]), { goals, dob: "2020-01-01" })[0];
 }
 
 test("a column that the user leaves out is not matched by its title", () => {
@@ -45,7 +45,9 @@ test("a bare number among ratios is not taken for a percent", () => {
 
 test("bare numbers wait for their unit before they become durations", () => {
   expect(planColumn([{}], "duration")).toMatchObject({ needsTimeUnit: true, entries: [] });
-  expect(planColumn([{}], "duration", { timeUnit: "minutes" }).entries).toMatchObject([{ value: 300 }]);
+  expect(planColumn([{}], "duration", { goalId: "goal", timeUnit: "minutes" }).entries).toMatchObject([
+    { value: 300 },
+  ]);
 });
 
 test.each([
@@ -64,10 +66,4 @@ test.each([
   const points = listPreviewPoints({ measureType: "count", countBasis, baseline: 10 } as Goal, entries, 1);
 
   expect(points.map(({ value }) => value)).toEqual(expected);
-});
-
-test("a new goal starts from the median of the column's first results", () => {
-  const plan = planColumn([1, 9, 2, 30].map((value) => ({ value, unit: "minutes" })));
-
-  expect(suggestGoal(plan)).toEqual({ title: "Sitting", measureType: "duration", baseline: 120 });
 });

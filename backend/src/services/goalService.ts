@@ -134,15 +134,16 @@ async function validatePairedGoal({ store }: ServiceContext, goal: GoalRecord): 
     throw createFieldError("successRule", "goals.errors.pairedGoal");
 }
 
-export async function createGoal(
-  context: ServiceContext,
-  caller: Caller,
-  childId: string,
-  { id = randomUUID(), previousGoalId = null, ...fields }: GoalCreation,
-): Promise<Goal> {
-  const membership = authorize(context, caller, childId, "manageGoals");
-  await validateGoalArea(context, membership, fields.areaKey);
-  const now = context.clock.now();
+/** Runs under the circle's lock. Resolves to undefined if a goal with that `id` is already stored. */
+export async function insertGoal(
+  transaction: ServiceContext,
+  membership: Membership,
+  { id, previousGoalId = null, ...fields }: GoalCreation & { id: string },
+): Promise<GoalRecord | undefined> {
+  const { store, clock } = transaction;
+  const { childId } = membership;
+  await validateGoalArea(transaction, membership, fields.areaKey);
+  const now = clock.now();
   const goal: GoalRecord = {
     ...fields,
     ...getEntryScale(fields),
@@ -156,24 +157,36 @@ export async function createGoal(
     history: [],
     statusHistory: [],
     editedFields: [],
-    createdBy: caller.userId,
+    createdBy: membership.userId,
     createdAt: now,
     updatedAt: now,
   };
-  await validatePairedGoal(context, goal);
-  const isInserted = await runWithCircleLock(context, caller, childId, "manageGoals", async (transaction) => {
-    const { store } = transaction;
-    if (previousGoalId) await validatePreviousGoal(transaction, membership, previousGoalId);
-    const goalCount = await store.goals.countGoals(childId);
-    if (!(await store.goals.insertGoal(goal))) return false;
-    // Read after the insert, which waits for a concurrent deletion of that id.
-    const tombstone = await store.goals.findTombstone(id);
-    if (tombstone?.childId === childId) throw new ServiceError("conflict", "errors.goalDeleted");
-    if (tombstone) throw createForbiddenError();
-    requireBelowLimit("goalsPerChild", goalCount);
-    return true;
-  });
-  if (isInserted) return serializeGoal(goal);
+  await validatePairedGoal(transaction, goal);
+  if (previousGoalId) await validatePreviousGoal(transaction, membership, previousGoalId);
+  const goalCount = await store.goals.countGoals(childId);
+  if (!(await store.goals.insertGoal(goal))) return undefined;
+  // Read after the insert, which waits for a concurrent deletion of that id.
+  const tombstone = await store.goals.findTombstone(id);
+  if (tombstone?.childId === childId) throw new ServiceError("conflict", "errors.goalDeleted");
+  if (tombstone) throw createForbiddenError();
+  requireBelowLimit("goalsPerChild", goalCount);
+  return goal;
+}
+
+export async function createGoal(
+  context: ServiceContext,
+  caller: Caller,
+  childId: string,
+  { id = randomUUID(), previousGoalId, ...fields }: GoalCreation,
+): Promise<Goal> {
+  const goal = await runWithCircleLock(
+    context,
+    caller,
+    childId,
+    "manageGoals",
+    (transaction, { membership }) => insertGoal(transaction, membership, { ...fields, id, previousGoalId }),
+  );
+  if (goal) return serializeGoal(goal);
 
   return changeGoal(context, caller, id, (stored) => {
     if (stored.childId !== childId || stored.createdBy !== caller.userId) throw createForbiddenError();

@@ -9,6 +9,7 @@ import {
   isAreaInScope,
   isGoalVisible,
   LIMITS,
+  resolveStaysAtOrBelow,
   type Import,
   type ImportEntry,
   type ImportOutcome,
@@ -32,6 +33,8 @@ import {
 } from "./authorization";
 import type { ServiceContext } from "./context";
 import { loadDisplayNames } from "./displayNames";
+import { selectRepeatedFields } from "./goalChanges";
+import { insertGoal } from "./goalService";
 import { requireBelowLimit } from "./growthLimits";
 import { createFieldError, ServiceError } from "./serviceError";
 import { loadSessionReader } from "./sessionReadService";
@@ -176,9 +179,11 @@ async function deleteExpiredImports(
 async function insertImport(
   transaction: ServiceContext,
   { child, membership }: LockedCircle,
-  { id, entries }: NewImport,
+  { id, entries, newGoals }: NewImport,
 ): Promise<ImportRecord> {
   const { store, clock } = transaction;
+  for (const goal of newGoals)
+    if (!(await insertGoal(transaction, membership, goal))) throw createForbiddenError();
   const goals = await lockGoals(transaction, membership, entries);
   validateEntries(transaction, child, goals, entries);
 
@@ -215,12 +220,21 @@ async function insertImport(
   return record;
 }
 
-/** Throws unless `entries` repeat the request that stored `record`. */
+/** Fields that were edited since the import are not compared. */
+function isGoalStored(storedGoals: GoalRecord[], { id, ...fields }: NewImport["newGoals"][number]): boolean {
+  const stored = storedGoals.find((goal) => goal.id === id);
+  const resolvedFields = { ...fields, staysAtOrBelow: resolveStaysAtOrBelow(fields) };
+  return (
+    stored !== undefined && isEqual(stored, { ...stored, ...selectRepeatedFields(stored, resolvedFields) })
+  );
+}
+
+/** Throws unless `entries` and `newGoals` repeat the request that stored `record`. */
 async function requireRetry(
   { store }: ServiceContext,
   { child, membership }: LockedCircle,
   record: ImportRecord,
-  { entries }: NewImport,
+  { entries, newGoals }: NewImport,
 ): Promise<void> {
   if (record.childId !== child.id || record.authorId !== membership.userId) throw createForbiddenError();
   if (record.undoneAt) throw new ServiceError("conflict", "imports.errors.undone");
@@ -228,7 +242,9 @@ async function requireRetry(
   const listKeys = (items: ImportEntry[]): string[] =>
     items.map(({ goalId, date, value }) => `${goalId} ${date} ${value}`).sort();
   const storedEntries = await store.imports.listImportedEntries(record.id);
+  const storedGoals = await store.goals.listGoals(child.id);
   if (
+    !newGoals.every((goal) => isGoalStored(storedGoals, goal)) ||
     storedEntries.length + record.skippedIndexes.length !== entries.length ||
     !isEqual(listKeys(storedEntries), listKeys(omitSkippedEntries(entries, record)))
   )

@@ -94,7 +94,7 @@ export async function readSheet({ bytes, answers, today, language }: SheetReques
     entries: sortBy(entries, ["date"]),
     columns: allSeries
       .filter(({ name }) => usedNames.has(name))
-      .map(({ name, goalTitle }) => ({ name, goalTitle })),
+      .map(({ name, goalTitle, holdsTotals }) => ({ name, goalTitle, holdsTotals })),
     ...report.summarize(),
   };
 }

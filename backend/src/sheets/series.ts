@@ -71,16 +71,20 @@ function listAreas(row: DataRow): string {
 }
 
 function createSeries(row: DataRow, column: ProfiledColumn, report: Report): UnnamedSeries {
-  const { table, resultColumns } = row.layout;
+  const { table, resultColumns, weekdaysByColumnIndex } = row.layout;
   const { column: header } = getLocation(table, row.rowIndex, column, report);
   const { column: position } = getLocation(table, row.rowIndex, { ...column, header: "" }, report);
   const name = row.goal && resultColumns.length > 1 ? `${row.goal} · ${header}` : row.goal || header;
-  // "Score" and "Correct" name no goal, so what is written above them does.
+  // "Score", "Correct" and "Mon" name no goal, so what is written above them does.
   const isGeneric =
-    column.role === "value" || (column.role === "correct" && Boolean(row.goal || column.group));
+    column.role === "value" ||
+    weekdaysByColumnIndex.has(column.index) ||
+    (column.role === "correct" && Boolean(row.goal || column.group));
   return {
     name,
     goalTitle: (isGeneric && (row.goal || column.group || table.title || table.grid.name)) || name,
+    ...(column.role === "total" &&
+      resultColumns.some(({ role }) => role === "correct") && { holdsTotals: true }),
     qualifiers: [row.child, table.grid.name, table.title, listAreas(row), column.group, position],
     readings: [],
   };
@@ -102,8 +106,9 @@ function assignUniqueNames(allSeries: UnnamedSeries[]): Series[] {
         : name,
     );
   }
-  return allSeries.map(({ goalTitle, readings }, index) => ({
+  return allSeries.map(({ goalTitle, holdsTotals, readings }, index) => ({
     name: names[index]!,
+    holdsTotals,
     goalTitle: truncateText(goalTitle, LIMITS.goalTitleMax),
     readings,
   }));

@@ -10,6 +10,7 @@ import {
   idField,
   instantSchema,
 } from "./fields";
+import { newGoalSchema } from "./goals";
 
 /** Phones label a CSV file with almost any of these. The server tells the formats apart by their content. */
 export const SHEET_MEDIA_TYPES = [
@@ -67,7 +68,11 @@ const sheetEntrySchema = z.object({
 });
 export type SheetEntry = z.infer<typeof sheetEntrySchema>;
 
-const sheetColumnSchema = z.object({ name: z.string(), goalTitle: z.string() });
+const sheetColumnSchema = z.object({
+  name: z.string(),
+  goalTitle: z.string(),
+  holdsTotals: z.boolean().optional(),
+});
 export type SheetColumn = z.infer<typeof sheetColumnSchema>;
 
 const sheetProblemSchema = z.object({
@@ -111,6 +116,12 @@ const newImportSchema = z.object({
       encodeMessage("imports.errors.tooManyEntries", { max: LIMITS.entriesPerImport }),
     )
     .pipe(z.array(importEntrySchema)),
+  newGoals: z
+    .array(z.unknown().meta({ title: "object" }))
+    .max(LIMITS.goalsPerChild, encodeMessage("imports.errors.tooManyGoals", { max: LIMITS.goalsPerChild }))
+    .pipe(z.array(newGoalSchema.safeExtend({ id: idField })))
+    .default([])
+    .describe("Goals to add with the entries, each as for `POST /children/:id/goals`, with its `id`."),
 });
 export type NewImport = z.output<typeof newImportSchema>;
 

@@ -1,4 +1,4 @@
-import type { Goal, GoalStatus, NoteKind } from "@inchstones/core";
+import type { GoalStatus, NoteKind } from "@inchstones/core";
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { SessionPreset } from "../features/sessionDraft/sessionSetup";
@@ -22,12 +22,7 @@ export type ChildrenRoutes = {
   ChildHome: ChildParams;
   ChildMore: ChildParams;
   Goals: ChildParams & { status?: GoalStatus };
-  /** `preset` starts a new goal for the screen that opened the editor, to which saving returns. */
-  GoalEditor: ChildParams & {
-    goalId?: string;
-    previousGoalId?: string;
-    preset?: Pick<Goal, "id" | "title" | "measureType" | "baseline">;
-  };
+  GoalEditor: ChildParams & { goalId?: string; previousGoalId?: string };
   GoalDetail: ChildParams & { goalId: string };
   /** `sessionId` edits that session. The preset fills in a new one. */
   LogSession: ChildParams & SessionPreset & { sessionId?: string };

@@ -8,6 +8,7 @@ import { useLastSessionAt } from "../../hooks/useLastSessionAt";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { GoalAccessRequest } from "../accessRequests/GoalAccessRequest";
+import { ImportButton } from "../imports/ImportButton";
 
 /** Leads a new circle to its first goal and its first session. */
 export function GettingStarted({ goals }: { goals: Goal[] }): ReactNode {
@@ -32,6 +33,7 @@ export function GettingStarted({ goals }: { goals: Goal[] }): ReactNode {
           label={t("goals.firstGoal.action")}
           onPress={() => navigation.navigate("GoalEditor", { childId })}
         />
+        <ImportButton />
       </Notice>
     );
   }

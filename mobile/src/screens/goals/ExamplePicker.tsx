@@ -5,9 +5,9 @@ import { AppText } from "../../components/AppText";
 import { ItemRow } from "../../components/ItemRow";
 import { ModalSheet } from "../../components/ModalSheet";
 import { RowGroup } from "../../components/Panel";
+import type { GoalForm } from "../../features/goals/goalForm";
 import { t } from "../../i18n";
 import { listExampleGoals, type ExampleGoal } from "./exampleGoals";
-import type { GoalForm } from "./goalForm";
 
 /** Offers the chosen area's examples, but only while there is no typed text that one would replace. */
 export function ExamplePicker({ form }: { form: GoalForm }): ReactNode {

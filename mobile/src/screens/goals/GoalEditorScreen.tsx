@@ -7,6 +7,16 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
+import { FoldedFields } from "../../features/goals/FoldedFields";
+import {
+  buildDefaultValues,
+  buildNextStageValues,
+  goalFormSchema,
+  isDirectionAmbiguous,
+  listSaveConfirmations,
+} from "../../features/goals/goalForm";
+import { LevelFields } from "../../features/goals/LevelFields";
+import { MeasureFields } from "../../features/goals/MeasureFields";
 import { UnavailableGoalPage } from "../../features/goals/UnavailableGoalPage";
 import { useSaveGoal } from "../../features/goals/useSaveGoal";
 import { useCareAreas } from "../../hooks/useCareAreas";
@@ -20,16 +30,6 @@ import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 import { ExamplePicker } from "./ExamplePicker";
-import { FoldedFields } from "./FoldedFields";
-import {
-  buildDefaultValues,
-  buildNextStageValues,
-  goalFormSchema,
-  isDirectionAmbiguous,
-  listSaveConfirmations,
-} from "./goalForm";
-import { LevelFields } from "./LevelFields";
-import { MeasureFields } from "./MeasureFields";
 import { SuccessRuleField } from "./SuccessRuleField";
 
 function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): string {
@@ -40,12 +40,12 @@ function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): 
     : t("goals.editor.areaHint");
 }
 
-interface GoalEditorProps extends Pick<ScreenProps<"GoalEditor">["route"]["params"], "preset"> {
+interface GoalEditorProps {
   goal?: Goal;
   previousGoal?: Goal;
 }
 
-function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode {
+function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, membership } = useCurrentChild();
   const { crypto } = useDevice();
@@ -57,7 +57,7 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
   // Edits are compared with the goal as the form first showed it, not with a later refetch.
   const [original] = useState(goal);
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
-  const [newGoalId] = useState(() => preset?.id ?? crypto.generateUuid());
+  const [newGoalId] = useState(() => crypto.generateUuid());
   const [showsAllOptions, setShowsAllOptions] = useState(false);
 
   const areas = useCareAreas();
@@ -69,7 +69,7 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
     goalFormSchema,
     previousGoal
       ? buildNextStageValues(previousGoal)
-      : { ...buildDefaultValues(original, onlyAreaOption?.value ?? ""), ...preset },
+      : buildDefaultValues(original, onlyAreaOption?.value ?? ""),
     saveGoal,
   );
   const disableGuard = useDiscardGuard(form.formState.isDirty);
@@ -96,8 +96,7 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
     }
     const saved = original ? (await updateGoal(original, values)).goal : await addGoal(values);
     disableGuard();
-    if (preset) navigation.goBack();
-    else navigation.popTo("Goals", { childId, status: saved.status });
+    navigation.popTo("Goals", { childId, status: saved.status });
   }
 
   const [areaKey, successRule, targetDate] = useWatch({
@@ -160,12 +159,12 @@ function GoalEditor({ goal, previousGoal, preset }: GoalEditorProps): ReactNode 
 }
 
 export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactNode {
-  const { childId, goalId, previousGoalId, preset } = route.params;
+  const { childId, goalId, previousGoalId } = route.params;
   const query = useGoals(childId);
   const goal = query.data?.goals.find(({ id }) => id === goalId);
   const previousGoal = query.data?.goals.find(({ id }) => id === previousGoalId);
   return goal || !goalId ? (
-    <GoalEditor goal={goal} previousGoal={previousGoal} preset={preset} />
+    <GoalEditor goal={goal} previousGoal={previousGoal} />
   ) : (
     <UnavailableGoalPage goalsQuery={query} />
   );

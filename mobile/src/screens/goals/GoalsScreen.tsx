@@ -15,6 +15,7 @@ import { SegmentedControl } from "../../components/SegmentedControl";
 import { StatusMessage } from "../../components/StatusMessage";
 import { GoalAccessRequest } from "../../features/accessRequests/GoalAccessRequest";
 import { GettingStarted } from "../../features/goals/GettingStarted";
+import { ImportButton } from "../../features/imports/ImportButton";
 import { UnknownGoalRows } from "../../features/sync/UnknownGoalRows";
 import { useUnknownGoals } from "../../hooks/useAllGoals";
 import { useCareAreas } from "../../hooks/useCareAreas";
@@ -37,16 +38,15 @@ type ListItem = Goal | (CareAreaGroup<Goal> & { id: string });
 function NoGoals({ status, canManage }: { status: GoalStatus; canManage: boolean }): ReactNode {
   const unknownGoals = useUnknownGoals(useCurrentChild().id);
   if (unknownGoals.some((goal) => goal.status === status)) return null;
+  const canStart = status === "active" && canManage;
   return (
     <StatusMessage
       icon={STATUS_ICONS[status]}
       title={t(`goals.list.${status}.emptyTitle`)}
-      message={t(
-        status === "active" && canManage
-          ? "goals.list.active.startMessage"
-          : `goals.list.${status}.emptyMessage`,
-      )}
-    />
+      message={t(canStart ? "goals.list.active.startMessage" : `goals.list.${status}.emptyMessage`)}
+    >
+      {canStart && <ImportButton />}
+    </StatusMessage>
   );
 }
 

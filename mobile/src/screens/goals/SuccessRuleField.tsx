@@ -3,11 +3,11 @@ import { useState, type ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { ActionButton } from "../../components/ActionButton";
 import { PickerTile } from "../../components/form/PickerTile";
+import { useMeasureOptions, type GoalForm } from "../../features/goals/goalForm";
 import { describeSuccessRule } from "../../format/goalTerms";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useGoals } from "../../hooks/useGoals";
 import { t } from "../../i18n";
-import { useMeasureOptions, type GoalForm } from "./goalForm";
 import { SuccessRuleSheet } from "./SuccessRuleSheet";
 
 const USUAL_RULE: SuccessRule = { sessions: 3 };

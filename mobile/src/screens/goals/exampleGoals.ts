@@ -1,6 +1,6 @@
 import type { NewGoal } from "@inchstones/core";
+import { EMPTY_RATING_LABELS } from "../../features/goals/goalForm";
 import { t } from "../../i18n";
-import { EMPTY_RATING_LABELS } from "./goalForm";
 
 /** An example has no baseline or target: those are particular to each child. */
 export type ExampleGoal = Omit<NewGoal, "baseline" | "target" | "staysAtOrBelow" | "targetDate">;

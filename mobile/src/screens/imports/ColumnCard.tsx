@@ -1,4 +1,5 @@
-import { SECONDS_PER_UNIT, translateMessage, type Goal, type TimeUnit } from "@inchstones/core";
+import { SECONDS_PER_UNIT, translateMessage, type TimeUnit } from "@inchstones/core";
+import { uniqBy } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { ChipGroup } from "../../components/Chips";
@@ -7,39 +8,45 @@ import { PickerTile } from "../../components/form/PickerTile";
 import { Notice } from "../../components/Notice";
 import { OptionSheet } from "../../components/OptionSheet";
 import { Panel } from "../../components/Panel";
-import { useDevice } from "../../device/DeviceContext";
 import { describeSpans } from "../../features/imports/importText";
-import { useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { t } from "../../i18n";
-import { useAppNavigation } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 import { DetailLine } from "./DetailLine";
 import { ExpandableList } from "./ExpandableList";
-import { getSpan, suggestGoal, type ColumnChoice, type ColumnPlan } from "./importPlan";
+import { getSpan, type ColumnChoice, type ColumnPlan } from "./importPlan";
+import { NewGoalFields } from "./NewGoalFields";
 import { PreviewChart } from "./PreviewChart";
+import type { ImportPlan } from "./useImportPlan";
 
-interface ColumnCardProps {
-  plan: ColumnPlan;
-  goals: Goal[];
-  choice: ColumnChoice | undefined;
-  onChange(choice: ColumnChoice): void;
+interface GoalOption {
+  /** The goal's id. */
+  value: string | undefined;
+  label: string;
+  choice: ColumnChoice;
 }
 
 const TIME_UNITS = Object.keys(SECONDS_PER_UNIT) as TimeUnit[];
 
-export function ColumnCard({ plan, goals, choice, onChange }: ColumnCardProps): ReactNode {
-  const { column, sheetEntries, goal, needsTimeUnit, entries, rejections } = plan;
-  const navigation = useAppNavigation();
-  const { id: childId } = useCurrentChild();
-  const { crypto } = useDevice();
-  const canAddGoals = usePermission("manageGoals");
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+function listGoalOptions({ goals, columns }: ImportPlan): GoalOption[] {
+  const newGoalOptions = columns.flatMap(({ goal, choice: { newGoalTitle } }) =>
+    goal && newGoalTitle
+      ? { value: goal.id, label: t("imports.newGoal.name", { title: goal.title }), choice: { newGoalTitle } }
+      : [],
+  );
+  return [
+    ...goals.map(({ id, title }) => ({ value: id, label: title, choice: { goalId: id } })),
+    ...uniqBy(newGoalOptions, ({ value }) => value),
+    { value: undefined, label: t("imports.column.skip"), choice: { goalId: null } },
+  ];
+}
 
-  function startNewGoal(): void {
-    const preset = { id: crypto.generateUuid(), ...suggestGoal(plan) };
-    onChange({ goalId: preset.id });
-    navigation.navigate("GoalEditor", { childId, preset });
-  }
+export function ColumnCard({ plan, importPlan }: { plan: ColumnPlan; importPlan: ImportPlan }): ReactNode {
+  const { column, sheetEntries, goal, choice, needsTimeUnit, entries, rejections } = plan;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const changeChoice = (changed: ColumnChoice): void => importPlan.chooseForColumn(column, changed);
+  const options = listGoalOptions(importPlan);
+  const getOption = (goalId: string | undefined): GoalOption =>
+    options.find(({ value }) => value === goalId)!;
 
   return (
     <Panel>
@@ -48,33 +55,27 @@ export function ColumnCard({ plan, goals, choice, onChange }: ColumnCardProps): 
         hint={describeSpans([getSpan(sheetEntries)])}
         icon={goal ? getAreaStyle(goal.areaKey).icon : "remove-circle-outline"}
         valueText={
-          goal?.title ?? t(choice?.goalId === null ? "imports.column.skip" : "imports.column.chooseGoal")
+          goal || choice.goalId === null ? getOption(goal?.id).label : t("imports.column.chooseGoal")
         }
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
         <OptionSheet
           title={t("imports.column.goalLabel", { column: column.name })}
-          options={[
-            ...goals.map(({ id, title, areaKey }) => ({
-              value: id,
-              label: title,
-              icon: getAreaStyle(areaKey).icon,
-            })),
-            { value: undefined, label: t("imports.column.skip") },
-          ]}
+          options={options}
           value={goal?.id}
-          onChange={(goalId) => onChange({ goalId: goalId ?? null })}
+          onChange={(goalId) => changeChoice(getOption(goalId).choice)}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-      {!goal && canAddGoals && (
+      {goal && choice.newGoalTitle && <NewGoalFields goal={goal} importPlan={importPlan} />}
+      {!goal && importPlan.areaOptions.length > 0 && (
         <ActionButton
           label={t("imports.column.newGoal")}
           accessibilityLabel={t("imports.column.newGoalLabel", { column: column.name })}
           icon="add"
           variant="tinted"
-          onPress={startNewGoal}
+          onPress={() => changeChoice({ newGoalTitle: column.goalTitle })}
         />
       )}
       {needsTimeUnit && (
@@ -82,8 +83,8 @@ export function ColumnCard({ plan, goals, choice, onChange }: ColumnCardProps): 
           <ChipGroup
             label={t("imports.column.timeUnit")}
             options={TIME_UNITS.map((value) => ({ value, label: t(`imports.column.${value}`) }))}
-            value={choice?.timeUnit}
-            onChange={(timeUnit) => onChange({ ...choice, timeUnit })}
+            value={choice.timeUnit}
+            onChange={(timeUnit) => changeChoice({ ...choice, timeUnit })}
           />
         </Field>
       )}

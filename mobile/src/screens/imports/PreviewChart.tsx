@@ -1,10 +1,32 @@
-import { DEFAULT_PROGRESS_WINDOW, type Goal, type ImportEntry } from "@inchstones/core";
+import type { Goal, GoalProgress, ImportEntry } from "@inchstones/core";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GoalChart } from "../../components/charts/GoalChart";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { useProgress } from "../../hooks/useProgress";
 import { listPreviewPoints } from "./previewPoints";
+
+/** A chart draws none of this. */
+const EMPTY_READING = {
+  trend: "not-enough-data",
+  certainty: null,
+  slopePerWeek: null,
+  slopeInterval: null,
+  overall: {
+    trend: "not-enough-data",
+    verdict: "too-early",
+    recentDrop: false,
+    startValue: null,
+    currentValue: null,
+    since: null,
+  },
+  latestPercent: null,
+  worseThanBaseline: false,
+  recentAtTarget: 0,
+  success: null,
+  suggestAchieved: false,
+  suggestPlanReview: false,
+  suggestedWindow: "all",
+} satisfies Partial<GoalProgress>;
 
 /** The goal's usual chart, with only `entries` on it. They must be oldest first, and at least one. */
 export const PreviewChart = memo(function PreviewChart({
@@ -15,11 +37,6 @@ export const PreviewChart = memo(function PreviewChart({
   entries: ImportEntry[];
 }): ReactNode {
   const { weekStartDay } = useCurrentChild();
-  const progress = useProgress(DEFAULT_PROGRESS_WINDOW).data?.find(
-    (chart) => chart.goal.id === goal.id,
-  )?.progress;
-  if (!progress) return null;
-
   const points = listPreviewPoints(goal, entries, weekStartDay);
   return (
     <View style={styles.chart}>
@@ -27,12 +44,17 @@ export const PreviewChart = memo(function PreviewChart({
         data={{
           goal: { ...goal, targetDate: null, history: [] },
           progress: {
-            ...progress,
+            ...EMPTY_READING,
+            goalId: goal.id,
+            areaKey: goal.areaKey,
+            status: goal.status,
+            achievedAt: null,
             points,
             entryCount: entries.length,
             trackedSince: points[0]!.startedAt,
             authorAverages: [],
-            changeMarks: [],
+            locationAverages: [],
+            recentPoints: [],
           },
           period: { from: null, to: entries.at(-1)!.date },
           timeZone: "UTC",

@@ -1,5 +1,5 @@
 import type { ImportOutcome } from "@inchstones/core";
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { getErrorMessage, hasErrorCode } from "../../api/requestError";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
@@ -22,17 +22,17 @@ import type { Sheet, SheetReading } from "../../hooks/useSheetPreview";
 import { t } from "../../i18n";
 import { ColumnCard } from "./ColumnCard";
 import { ExpandableList } from "./ExpandableList";
-import { getSpan, planImport, type ColumnChoice } from "./importPlan";
+import { getSpan, VISIBLE_COLUMN_COUNT } from "./importPlan";
+import { NewGoalsConfirmation } from "./NewGoalsConfirmation";
 import { SheetProblems } from "./SheetProblems";
 import { SheetQuestions } from "./SheetQuestions";
+import { useImportPlan } from "./useImportPlan";
 
 interface PreviewStepProps {
   sheet: Sheet;
   reading: SheetReading;
   onImported(result: ImportOutcome): void;
 }
-
-const INITIAL_COLUMN_COUNT = 12;
 
 function describeReading({ isPending, error, preview }: SheetReading): string | undefined {
   if (isPending) return t("imports.review.reading");
@@ -46,26 +46,24 @@ function describeReading({ isPending, error, preview }: SheetReading): string | 
 
 export function PreviewStep({ sheet, reading, onImported }: PreviewStepProps): ReactNode {
   const { preview, answers, isPending, error, readSheet, clearSheet } = reading;
-  const { id: childId, dob } = useCurrentChild();
+  const { id: childId } = useCurrentChild();
   const { crypto } = useDevice();
   const goalsQuery = useGoals(childId);
   const goals = goalsQuery.data?.goals;
   const createImport = useEndpointMutation(childId, "createImport");
-  const [choices, setChoices] = useState(new Map<string, ColumnChoice>());
+  const [isConfirming, setIsConfirming] = useState(false);
   // Every attempt sends the same id, so a retry after a lost response imports nothing twice.
   const [importId] = useState(() => crypto.generateUuid());
 
   const settledPreview = preview?.questions.length === 0 ? preview : undefined;
-  const plans = useMemo(
-    () => (settledPreview && goals ? planImport(settledPreview, choices, { goals, dob }) : []),
-    [settledPreview, choices, goals, dob],
-  );
+  const importPlan = useImportPlan(settledPreview, goals);
+  const { columns: plans, newGoals } = importPlan;
   const entries = plans.flatMap((plan) => plan.entries);
   const unusedCount = plans.filter((plan) => plan.entries.length === 0).length;
   const submission = useAsyncAction(async () => {
     const response = await createImport.mutateAsync({
       params: { id: childId },
-      body: { id: importId, entries },
+      body: { id: importId, entries, newGoals },
     });
     onImported(response.import);
   });
@@ -84,7 +82,7 @@ export function PreviewStep({ sheet, reading, onImported }: PreviewStepProps): R
             : t("imports.review.submitEmpty")
         }
         disabled={entries.length === 0 || isPending || error !== null}
-        submission={submission}
+        submission={newGoals.length > 0 ? { ...submission, submit: () => setIsConfirming(true) } : submission}
       />
     </Column>
   );
@@ -126,21 +124,21 @@ export function PreviewStep({ sheet, reading, onImported }: PreviewStepProps): R
       )}
       {settledPreview && <SheetProblems preview={settledPreview} />}
       {settledPreview && !goals && <QueryStatus query={goalsQuery} />}
-      {goals && plans.length > 0 && (
+      {plans.length > 0 && (
         <Section title={t("imports.review.matchTitle")} description={t("imports.review.matchDescription")}>
           <ExpandableList
             items={plans}
-            initialCount={INITIAL_COLUMN_COUNT}
-            renderItem={(plan) => (
-              <ColumnCard
-                plan={plan}
-                goals={goals}
-                choice={choices.get(plan.column.name)}
-                onChange={(choice) => setChoices(new Map(choices).set(plan.column.name, choice))}
-              />
-            )}
+            initialCount={VISIBLE_COLUMN_COUNT}
+            renderItem={(plan) => <ColumnCard plan={plan} importPlan={importPlan} />}
           />
         </Section>
+      )}
+      {isConfirming && (
+        <NewGoalsConfirmation
+          importPlan={importPlan}
+          onConfirm={submission.submit}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </Page>
   );

@@ -3,21 +3,23 @@ import {
   findGoalByTitle,
   findImportDateError,
   findMeasureRangeError,
+  foldSearchText,
   type Goal,
   type ImportEntry,
-  type MeasureType,
   type Message,
   type SheetColumn,
   type SheetEntry,
   type SheetPreview,
   type TimeUnit,
 } from "@inchstones/core";
-import { median, round } from "es-toolkit";
+import { memoize } from "es-toolkit";
 
-/** What the user has decided about a column. */
+/** Where a column's results go. */
 export interface ColumnChoice {
-  /** Null leaves the column out. Undefined matches it by title. */
+  /** Null leaves the column out. Undefined means that no goal is chosen yet. */
   goalId?: string | null;
+  /** Set in place of `goalId` for a goal that the import adds. Columns with the same title share one. */
+  newGoalTitle?: string;
   timeUnit?: TimeUnit;
 }
 
@@ -25,6 +27,7 @@ export interface ColumnPlan {
   column: SheetColumn;
   sheetEntries: SheetEntry[];
   goal: Goal | undefined;
+  choice: ColumnChoice;
   /** True if the goal is a duration, and some numbers do not say whether they are seconds or minutes. */
   needsTimeUnit: boolean;
   entries: ImportEntry[];
@@ -34,22 +37,23 @@ export interface ColumnPlan {
 export interface PlanContext {
   goals: Goal[];
   dob: string | null;
+  /** Undefined for a member who may not add goals. */
+  buildNewGoal?(title: string, entries: SheetEntry[]): Goal;
 }
 
-const BASELINE_ENTRY_COUNT = 3;
+/** More columns than this are neither shown at once, nor made new goals unless the user asks. */
+export const VISIBLE_COLUMN_COUNT = 12;
 
 function planColumn(
   column: SheetColumn,
   sheetEntries: SheetEntry[],
-  { goalId, timeUnit }: ColumnChoice,
-  { goals, dob }: PlanContext,
+  choice: ColumnChoice,
+  goal: Goal | undefined,
+  dob: string | null,
 ): ColumnPlan {
-  const goal =
-    goalId === undefined
-      ? (findGoalByTitle(goals, column.name) ?? findGoalByTitle(goals, column.goalTitle))
-      : goals.find(({ id }) => id === goalId);
+  const { timeUnit } = choice;
   const needsTimeUnit = goal?.measureType === "duration" && sheetEntries.some(({ unit }) => !unit);
-  const plan: ColumnPlan = { column, sheetEntries, goal, needsTimeUnit, entries: [], rejections: [] };
+  const plan: ColumnPlan = { column, sheetEntries, goal, choice, needsTimeUnit, entries: [], rejections: [] };
   if (!goal || (needsTimeUnit && !timeUnit)) return plan;
 
   const largestTotal = sheetEntries.reduce((total, { ratio }) => Math.max(total, ratio?.outOf ?? 0), 0);
@@ -79,36 +83,51 @@ function planColumn(
   return plan;
 }
 
-/** What importing each of the sheet's columns would add, and what it would leave out. */
-export function planImport(
-  { columns, entries }: SheetPreview,
-  choices: ReadonlyMap<string, ColumnChoice>,
-  context: PlanContext,
-): ColumnPlan[] {
-  const entriesByName = new Map<string, SheetEntry[]>(columns.map(({ name }) => [name, []]));
-  for (const entry of entries) entriesByName.get(entry.column)!.push(entry);
-  return columns.map((column) =>
-    planColumn(column, entriesByName.get(column.name)!, choices.get(column.name) ?? {}, context),
+/** Matches columns by title. The others become new goals, unless an active goal is left that one of them could be. */
+function listDefaultChoices(columns: SheetColumn[], { goals, buildNewGoal }: PlanContext): ColumnChoice[] {
+  const matches = columns.map(
+    ({ name, goalTitle }) => findGoalByTitle(goals, name) ?? findGoalByTitle(goals, goalTitle),
+  );
+  const proposesGoals =
+    buildNewGoal &&
+    new Set(columns.map(({ goalTitle }) => goalTitle)).size <= VISIBLE_COLUMN_COUNT &&
+    goals.every((goal) => goal.status !== "active" || matches.includes(goal));
+  return columns.map(({ goalTitle, holdsTotals }, index) =>
+    !matches[index] && proposesGoals && !holdsTotals
+      ? { newGoalTitle: goalTitle }
+      : { goalId: matches[index]?.id },
   );
 }
 
-function suggestMeasureType(entries: SheetEntry[]): MeasureType {
-  if (entries.some(({ unit, ratio }) => unit === "percent" || ratio)) return "percent";
-  return entries.some(({ unit }) => unit) ? "duration" : "count";
-}
+/** What importing each of the sheet's columns would add, and what it would leave out. */
+export function planImport(
+  { columns, entries }: SheetPreview,
+  userChoices: ReadonlyMap<string, ColumnChoice>,
+  context: PlanContext,
+): ColumnPlan[] {
+  const defaultChoices = listDefaultChoices(columns, context);
+  const choices = new Map(
+    columns.map(({ name }, index) => [name, userChoices.get(name) ?? defaultChoices[index]!]),
+  );
+  const entriesByName = new Map<string, SheetEntry[]>(columns.map(({ name }) => [name, []]));
+  for (const entry of entries) entriesByName.get(entry.column)!.push(entry);
 
-/** The start of a new goal for a column. Its area and target are for the user to choose. */
-export function suggestGoal({
-  column,
-  sheetEntries,
-}: ColumnPlan): Pick<Goal, "title" | "measureType" | "baseline"> {
-  const measureType = suggestMeasureType(sheetEntries);
-  const values = sheetEntries.flatMap((entry) => convertSheetValue(entry, { measureType, unit: "" }) ?? []);
-  return {
-    title: column.goalTitle,
-    measureType,
-    baseline: round(median(values.slice(0, BASELINE_ENTRY_COUNT)), 2),
-  };
+  const getTitleKey = memoize((name: string) => foldSearchText(choices.get(name)!.newGoalTitle ?? ""));
+  const getNewGoal = memoize(
+    (name: string) =>
+      context.buildNewGoal?.(
+        choices.get(name)!.newGoalTitle!,
+        entries.filter(({ column }) => getTitleKey(column) === getTitleKey(name)),
+      ),
+    { getCacheKey: getTitleKey },
+  );
+  return columns.map((column) => {
+    const choice = choices.get(column.name)!;
+    const goal = choice.newGoalTitle
+      ? getNewGoal(column.name)
+      : context.goals.find(({ id }) => id === choice.goalId);
+    return planColumn(column, entriesByName.get(column.name)!, choice, goal, context.dob);
+  });
 }
 
 /** `entries` must be oldest first, and at least one. */
