@@ -13,7 +13,7 @@ import {
   type Visit,
   type VisitSlot,
 } from "@inchstones/core";
-import { groupBy, keyBy, uniq } from "es-toolkit";
+import { chunk, groupBy, keyBy, uniq } from "es-toolkit";
 import { LRUCache } from "lru-cache";
 import type { ChildHeading } from "../models/childHeadings";
 import type { SessionTimeRecord } from "../models/deliveryModel";
@@ -27,6 +27,8 @@ import type { ProviderFilter, VisitScope } from "./scheduleAccess";
 import { createFieldError } from "./serviceError";
 
 const MAX_VISITS = 50_000;
+/** Bounds the sessions in memory, since a few visits can lie among years of them. */
+const CHILDREN_PER_BATCH = 200;
 
 /** A zone lookup is the costliest step, and a clinic's visits share few slots. */
 const cachedStarts = new LRUCache<string, Date>({ max: 20_000 });
@@ -139,6 +141,25 @@ function buildVisit(
   };
 }
 
+async function markDeliveredVisits(
+  context: ServiceContext,
+  { sessionFilters }: VisitScope,
+  children: ChildHeading[],
+  visits: Visit[],
+): Promise<Visit[]> {
+  const visitsByChildId = groupBy(visits, ({ childId }) => childId);
+  const visitedChildren = children.filter(({ id }) => visitsByChildId[id]);
+  const batches: Visit[][] = [];
+  for (const batchChildren of chunk(visitedChildren, CHILDREN_PER_BATCH)) {
+    const batchVisits = batchChildren.flatMap(({ id }) => visitsByChildId[id]!);
+    const dates = uniq(batchVisits.map(({ localDate }) => localDate)).sort();
+    const span = { from: dates[0]!, to: dates.at(-1)! };
+    const sessions = await loadSessionTimes(context, batchChildren, sessionFilters, span);
+    batches.push(applySessions(batchVisits, sessions));
+  }
+  return batches.flat();
+}
+
 /** The visits in `scope` on the days of `span`, by start. A deleted child has none. */
 export async function loadVisits(
   context: ServiceContext,
@@ -171,13 +192,7 @@ export async function loadVisits(
     if (visits.length > MAX_VISITS)
       throw createFieldError("to", { key: "schedule.errors.tooManyVisits", params: { max: MAX_VISITS } });
   }
-  if (visits.length === 0) return [];
-
-  // `span` can reach back over years of sessions from before the first visit.
-  const dates = uniq(visits.map(({ localDate }) => localDate)).sort();
-  const visitSpan = { from: dates[0]!, to: dates.at(-1)! };
-  const sessions = await loadSessionTimes(context, children, scope.sessionFilters, visitSpan);
-  return applySessions(visits.sort(compareVisits), sessions);
+  return (await markDeliveredVisits(context, scope, children, visits)).sort(compareVisits);
 }
 
 export async function loadHeldChildIds({ store }: ServiceContext, orgId: string): Promise<Set<string>> {
