@@ -11,6 +11,7 @@ jest.mock("../src/hooks/useOfflineStore", () => ({ useOfflineStore: () => mockOf
 
 const PENDING_RECORD = { kind: "session", revision: { id: "1" }, failure: null };
 const PENDING_ADDENDUM = { kind: "addendum", revision: { id: "2" }, failure: null };
+const PENDING_CHECK_IN = { kind: "checkIn", revision: { checkIn: { id: "3" } }, failure: null };
 const PENDING_REMINDER = { kind: "reminder", revision: { type: "sessionLog" }, failure: null };
 
 function renderSummary() {
@@ -61,10 +62,10 @@ test("each kind of record is counted by its name, except a waiting reminder", ()
 
 test("three kinds of record are listed with one conjunction", () => {
   onlineManager.setOnline(false);
-  records.setValue(["session", "note", "checkIn"].map((kind) => ({ ...PENDING_RECORD, kind })));
+  records.setValue([PENDING_RECORD, PENDING_ADDENDUM, PENDING_CHECK_IN]);
 
   expect(renderSummary().result.current.unsentMessage).toBe(
-    "1 session, 1 note and 1 practice waiting to send",
+    "1 session, 1 added note and 1 practice waiting to send",
   );
 });
 

@@ -44,7 +44,7 @@ export function ActionButton({
       style={[styles.button, variant === "inline" && styles.inline, { backgroundColor }, style]}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}
-      <AppText variant="label" style={[styles.label, { color }]}>
+      <AppText variant="label" style={[styles.label, variant === "inline" && styles.inlineLabel, { color }]}>
         {label}
       </AppText>
     </Touchable>
@@ -64,4 +64,5 @@ const styles = StyleSheet.create({
   },
   inline: { alignSelf: "flex-start", maxWidth: "100%", paddingHorizontal: 0 },
   label: { flexShrink: 1, textAlign: "center" },
+  inlineLabel: { textAlign: "left" },
 });

@@ -76,7 +76,7 @@ function LevelField({ form: { control }, name, measure }: LevelFieldProps): Reac
   // The box has room for the unit or the basis, but not both.
   const unit = getUnitLabel(measure.countBasis === "session" ? measure : { ...measure, unit: "" });
   return (
-    <Column fill>
+    <Column fill gap="xs">
       <FormInput
         {...fieldProps}
         control={control}
