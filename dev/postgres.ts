@@ -16,7 +16,7 @@ export function getDevDatabaseUrl(): string {
 }
 
 /** The address of the database `name` on the development server. */
-export function buildDatabaseUrl(name: string): string {
+function buildDatabaseUrl(name: string): string {
   return getDevDatabaseUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 

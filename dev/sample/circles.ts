@@ -1,6 +1,7 @@
 import type { NewChild } from "@inchstones/core";
 import { DateTime } from "luxon";
-import { LEO_GOALS, LEO_SLOTS, MAYA_GOALS, MAYA_SLOTS, type SampleGoal, type WeeklySlot } from "./content";
+import { LEO_SLOTS, MAYA_SLOTS, type WeeklySlot } from "./content";
+import { LEO_GOALS, MAYA_GOALS, type SampleGoal } from "./goals";
 import type { SamplePeople, SamplePerson } from "./people";
 import type { CreatedGoal } from "./sessions";
 

@@ -61,9 +61,6 @@ const COMMENTS: SampleComment[] = [
 
 /** An issued review, and the draft that follows it. */
 export async function createReviews(people: SamplePeople, child: SampleChild): Promise<void> {
-  await people.speech.callEndpoint("updateAccount", {}, { profession: "Speech and language therapist" });
-  await people.occupational.callEndpoint("updateAccount", {}, { profession: "Occupational therapist" });
-
   const today = DateTime.now().toISODate();
   const review = { id: randomUUID(), from: shiftDate(today, -140), to: shiftDate(today, -14) };
   await people.parent.callEndpoint("createReview", { id: child.id }, review);

@@ -8,7 +8,8 @@ import {
   type Trials,
 } from "@inchstones/core";
 import type { DateTime } from "luxon";
-import { SAMPLE_WEEK_COUNT, type SampleGoal, type WeeklySlot } from "./content";
+import { SAMPLE_WEEK_COUNT, type WeeklySlot } from "./content";
+import type { SampleGoal } from "./goals";
 
 export type CreatedGoal = SampleGoal & { id: string };
 

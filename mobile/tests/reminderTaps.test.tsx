@@ -7,7 +7,10 @@ import type { Device } from "../src/device/types";
 import { useChildren } from "../src/hooks/useChildren";
 import { useReminderTaps } from "../src/notifications/useReminderTaps";
 
-jest.mock("../src/hooks/useChildren", () => ({ useChildren: jest.fn() }));
+jest.mock("../src/hooks/useChildren", () => ({
+  ...jest.requireActual("../src/hooks/useChildren"),
+  useChildren: jest.fn(),
+}));
 jest.useFakeTimers();
 
 const Tabs = createBottomTabNavigator();

@@ -7,7 +7,7 @@ import {
   suggestSplit,
 } from "../../mobile/src/components/charts/chartSplit";
 import { SERIES_STYLES } from "../../mobile/src/components/charts/seriesStyles";
-import { listTrendTags } from "../../mobile/src/components/charts/trendTagList";
+import { buildTrendTag, listBaselineTags } from "../../mobile/src/components/charts/trendTagList";
 import { describeChart } from "../../mobile/src/format/chartText";
 import { buildGoal, buildPoints, calculateProgress } from "../support/progress";
 
@@ -201,7 +201,10 @@ describe("chart sentence", () => {
 });
 
 describe("trend tags", () => {
-  const listTags = (values) => listTrendTags(calculateProgress(buildGoal(), buildPoints(values)));
+  function listTags(values) {
+    const progress = calculateProgress(buildGoal(), buildPoints(values));
+    return [...listBaselineTags(progress.worseThanBaseline), buildTrendTag(progress)];
+  }
 
   test("a clear improvement has the success colour", () => {
     expect(listTags(CLEAR_RISE)).toMatchObject([{ label: "Improving", tone: "success" }]);
@@ -213,7 +216,7 @@ describe("trend tags", () => {
     ]);
   });
 
-  test("worse than baseline comes before the trend", () => {
+  test("worse than baseline is tagged beside the trend", () => {
     expect(listTags([20, 10, 0])).toMatchObject([{ label: "Worse than baseline" }, { label: "Steady" }]);
   });
 });

@@ -1,12 +1,11 @@
 import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, RefreshControl, StyleSheet, type FlatListProps, type ScrollViewProps } from "react-native";
-import { t } from "../i18n";
 import { SPACE } from "../theme";
-import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { FormScrollView } from "./FormScrollView";
 import { GridCell, useIsWideLayout } from "./Grid";
 import { Column } from "./Layout";
+import { NextPageButton } from "./NextPageButton";
 import { getPageWidthStyle, PageFrame, type PageFrameProps } from "./PageFrame";
 
 const MAX_HEADER_TITLE_LENGTH = 44;
@@ -141,18 +140,7 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
         }
         ListHeaderComponentStyle={styles.listHeader}
         ListEmptyComponent={emptyContent}
-        ListFooterComponent={
-          pager?.hasNextPage ? (
-            <ActionButton
-              label={t("common.showMore")}
-              variant="tinted"
-              isBusy={pager.isFetching}
-              onPress={pager.fetchNextPage}
-            />
-          ) : (
-            props.closingContent
-          )
-        }
+        ListFooterComponent={pager?.hasNextPage ? <NextPageButton pager={pager} /> : props.closingContent}
       />
     </PageFrame>
   );

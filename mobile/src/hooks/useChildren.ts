@@ -8,6 +8,10 @@ export function useChildren(): UseQueryResult<{ children: Child[] }> {
   return useEndpointQuery(null, "listChildren", {});
 }
 
+export function filterLoggableChildren(children: Child[] = []): Child[] {
+  return children.filter((child) => hasPermission(child.membership, "logSession"));
+}
+
 /** Refetched whenever a child joins or leaves `useChildren`, because it may have moved between the two lists. */
 export function useDeletedChildren(): UseQueryResult<{ children: DeletedChild[] }> {
   const childCount = useChildren().data?.children.length;

@@ -1,13 +1,8 @@
-import { hasPermission, type Child } from "@inchstones/core";
 import { useEffect, useState } from "react";
 import { useDevice } from "../device/DeviceContext";
 import type { NotificationKind } from "../device/types/notifications";
-import { useChildren } from "../hooks/useChildren";
+import { filterLoggableChildren, useChildren } from "../hooks/useChildren";
 import { useAppNavigation } from "../navigation/routes";
-
-export function filterLoggableChildren(children: Child[] = []): Child[] {
-  return children.filter((child) => hasPermission(child.membership, "logSession"));
-}
 
 /**
  * Opens Today when a visit's reminder is tapped, and otherwise Log Session, by way of ChooseChild unless there is

@@ -2,8 +2,6 @@ import type { GoalTrend } from "@inchstones/core";
 import { t } from "../../i18n";
 import type { IconName, ToneName } from "../../theme";
 
-export type TaggedTrend = Pick<GoalTrend, "trend" | "certainty" | "worseThanBaseline">;
-
 export interface TrendTag {
   label: string;
   tone: ToneName;
@@ -27,9 +25,4 @@ export function buildTrendTag({ trend, certainty }: Pick<GoalTrend, "trend" | "c
   const tag = { ...STYLES_BY_TREND[trend], label: t(`progress.trend.${trend}`) };
   if (certainty !== "unclear") return tag;
   return { ...tag, label: t("progress.trend.unclear", { trend: tag.label }), tone: "neutral" };
-}
-
-/** "Worse than baseline" comes first. */
-export function listTrendTags(progress: TaggedTrend): TrendTag[] {
-  return [...listBaselineTags(progress.worseThanBaseline), buildTrendTag(progress)];
 }

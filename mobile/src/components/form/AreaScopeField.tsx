@@ -1,4 +1,5 @@
 import type { AreaChoice, CareArea } from "@inchstones/core";
+import { xor } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { t } from "../../i18n";
 import { ChipGroup } from "../Chips";
@@ -31,14 +32,6 @@ export function AreaScopeField({
   const [initialKeys] = useState(selectedKeys);
   const offeredAreas = areas.filter((area) => area.active || initialKeys.includes(area.key));
 
-  function toggleArea(areaKey: string): void {
-    onChange(
-      selectedKeys.includes(areaKey)
-        ? selectedKeys.filter((key) => key !== areaKey)
-        : [...selectedKeys, areaKey],
-    );
-  }
-
   return (
     <Field label={label} hint={isAll ? undefined : scopedHint} error={error}>
       <Column>
@@ -59,7 +52,7 @@ export function AreaScopeField({
                 role="checkbox"
                 label={plainName}
                 isChecked={selectedKeys.includes(key)}
-                onPress={() => toggleArea(key)}
+                onPress={() => onChange(xor(selectedKeys, [key]))}
               />
             ))}
           </RowGroup>

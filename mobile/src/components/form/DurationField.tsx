@@ -1,4 +1,4 @@
-import { parseTypedNumber } from "@inchstones/core";
+import { parseTypedNumber, SECONDS_PER_UNIT } from "@inchstones/core";
 import { round } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { t } from "../../i18n";
@@ -7,7 +7,6 @@ import { Field, type FieldProps } from "./Field";
 import { InputBox } from "./LabeledInput";
 
 const UNITS = ["hours", "minutes", "seconds"] as const;
-const SECONDS_PER_UNIT = { hours: 3600, minutes: 60, seconds: 1 };
 
 type DurationParts = Record<(typeof UNITS)[number], string>;
 

@@ -56,7 +56,6 @@ export function CodeEntryPage({
     if (initialCode) submitInitialCode(initialCode);
   }, [initialCode]);
 
-  // Not a sheet: a scan can open ConfirmEmailSheet at once, and iOS presents one modal at a time.
   if (isScanning) {
     return (
       <Page title={scanner.title}>

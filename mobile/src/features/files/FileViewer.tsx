@@ -35,7 +35,7 @@ function ShareButton({ file: { id, mediaType }, name }: { file: FileSummary; nam
   );
 }
 
-/** Confirms in place, because iOS presents no dialog from outside an open sheet. */
+/** Confirms inside the viewer, so that the file stays visible. */
 function RemoveButton({ removeFile }: { removeFile(): Promise<unknown> }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const removal = useAsyncAction(removeFile);

@@ -1,8 +1,8 @@
 import type { Note, NoteListQuery } from "@inchstones/core";
 import type { ReactNode } from "react";
-import { ActionButton } from "../../components/ActionButton";
 import { Field } from "../../components/form/Field";
 import { OptionRow } from "../../components/form/OptionRow";
+import { NextPageButton } from "../../components/NextPageButton";
 import { Notice } from "../../components/Notice";
 import { QueryStatus } from "../../components/QueryContent";
 import { formatDate } from "../../format/dates";
@@ -56,14 +56,7 @@ export function NoteChecklist({
           onPress={() => onToggle(note.id)}
         />
       ))}
-      {query.hasNextPage && (
-        <ActionButton
-          label={t("common.showMore")}
-          variant="plain"
-          isBusy={query.isFetching}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton pager={query} />
     </Field>
   );
 }

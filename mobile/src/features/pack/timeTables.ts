@@ -1,4 +1,5 @@
 import { locationTypeSchema, type SavedReview } from "@inchstones/core";
+import { sumBy } from "es-toolkit";
 import type { Table, TableRow } from "../../components/charts/table";
 import { formatMinutes, formatNumber } from "../../format/numbers";
 import { t } from "../../i18n";
@@ -11,8 +12,8 @@ function listValueHeadings(): string[] {
 
 function formatSums(totals: TimeTotals): string[] {
   return [
-    formatNumber(totals.reduce((sum, { sessionCount }) => sum + sessionCount, 0)),
-    formatMinutes(totals.reduce((sum, { minutes }) => sum + minutes, 0)),
+    formatNumber(sumBy(totals, ({ sessionCount }) => sessionCount)),
+    formatMinutes(sumBy(totals, ({ minutes }) => minutes)),
   ];
 }
 

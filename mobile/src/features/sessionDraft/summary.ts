@@ -9,10 +9,7 @@ import { findMeasurement, hasStaleMeasure } from "./entries";
 // would therefore show that goal to people outside its area, so each line follows its entry.
 
 /** One line for each entry that has a value, by goal id. */
-export function buildSummaryLines(
-  { entries }: Pick<SessionDraft, "entries">,
-  goals: Goal[],
-): Map<string, string> {
+function buildSummaryLines({ entries }: Pick<SessionDraft, "entries">, goals: Goal[]): Map<string, string> {
   const lines = new Map<string, string>();
   for (const entry of entries) {
     const goal = goals.find(({ id }) => id === entry.goalId);

@@ -11,7 +11,7 @@ export function getElapsedMs(timer: SessionTimer, nowMs: number): number {
   return timer.accumulatedMs + Math.max(0, nowMs - timer.resumedAtMs);
 }
 
-export function getElapsedMinutes(timer: SessionTimer, nowMs: number): number {
+function getElapsedMinutes(timer: SessionTimer, nowMs: number): number {
   return Math.max(1, Math.round(getElapsedMs(timer, nowMs) / MINUTE_MS));
 }
 

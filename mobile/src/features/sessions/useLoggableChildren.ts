@@ -1,6 +1,5 @@
 import type { Child } from "@inchstones/core";
-import { useChildren } from "../../hooks/useChildren";
-import { filterLoggableChildren } from "../../notifications/useReminderTaps";
+import { filterLoggableChildren, useChildren } from "../../hooks/useChildren";
 
 /** The children for whom the user may log a session now. */
 export function useLoggableChildren(): Child[] {

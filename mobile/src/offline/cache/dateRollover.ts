@@ -16,15 +16,14 @@ import {
   type Progress,
 } from "@inchstones/core";
 import type { QueryClient } from "@tanstack/react-query";
-import { keyBy } from "es-toolkit";
+import { keyBy, meanBy } from "es-toolkit";
 import { buildQueryKey, buildScopeKey } from "../../api/queries";
 import { getCachedGoals } from "./cachedQueries";
 import { getRevisionMarks } from "./revisionMarks";
 
 function summarizePoints(points: ChartPoint[]): { entryCount: number; averageValue: number } | undefined {
   if (points.length === 0) return undefined;
-  const sum = points.reduce((total, { value }) => total + value, 0);
-  return { entryCount: points.length, averageValue: sum / points.length };
+  return { entryCount: points.length, averageValue: meanBy(points, ({ value }) => value) };
 }
 
 /** `goal.points` must not be thinned. */

@@ -23,7 +23,7 @@ function omitReplacedRecords(records: OutboxRecord[], dependents: OutboxRecord[]
 }
 
 /** A record that a dependent will replace is held, so that a session on its way to the wrong child is never sent. */
-export function omitHeldRecords(records: OutboxRecord[]): OutboxRecord[] {
+function omitHeldRecords(records: OutboxRecord[]): OutboxRecord[] {
   return omitReplacedRecords(records, listDependents(records));
 }
 

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { Icon, IconTile } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { ModalSheet } from "../../components/ModalSheet";
+import { NextPageButton } from "../../components/NextPageButton";
 import { Panel } from "../../components/Panel";
 import { useIsStackedLayout } from "../../components/useIsStackedLayout";
 import { formatDayAndTime } from "../../format/dates";
@@ -61,14 +61,7 @@ export function PinnedPosts({ posts, query, actions }: PinnedPostsProps): ReactN
               actions={sheetActions}
             />
           ))}
-          {query.hasNextPage && (
-            <ActionButton
-              label={t("common.showMore")}
-              variant="tinted"
-              isBusy={query.isFetching}
-              onPress={query.fetchNextPage}
-            />
-          )}
+          <NextPageButton pager={query} />
         </ModalSheet>
       )}
     </>

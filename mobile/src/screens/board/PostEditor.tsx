@@ -14,7 +14,7 @@ interface PostEditorProps extends Pick<Board, "updatePost"> {
   onClose(): void;
 }
 
-/** Takes the composer's place. It is not a sheet, because iOS could not present the conflict sheet over one. */
+/** Replaces the composer while a post is being edited. */
 export function PostEditor({ post, updatePost, onClose }: PostEditorProps): ReactNode {
   const [text, setText] = useState(post.body);
   const body = text.trim();

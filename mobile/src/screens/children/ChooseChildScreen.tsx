@@ -3,10 +3,9 @@ import { ActionButton } from "../../components/ActionButton";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
-import { useChildren } from "../../hooks/useChildren";
+import { filterLoggableChildren, useChildren } from "../../hooks/useChildren";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
-import { filterLoggableChildren } from "../../notifications/useReminderTaps";
 import { ChildCard } from "./ChildCard";
 
 /** Where a tapped reminder leads when the user can log sessions for several children, or for none. */

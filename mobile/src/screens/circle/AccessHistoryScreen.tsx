@@ -1,4 +1,5 @@
 import type { AccessEvent, AccessEventType } from "@inchstones/core";
+import { groupBy } from "es-toolkit";
 import { memo, useMemo, type ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { ItemRow } from "../../components/ItemRow";
@@ -42,13 +43,10 @@ interface DayGroup {
 }
 
 function groupEventsByDay(events: AccessEvent[]): DayGroup[] {
-  const groups = new Map<string, DayGroup>();
-  for (const event of events) {
-    const group = groups.get(event.date) ?? { id: event.date, events: [] };
-    group.events.push(event);
-    groups.set(event.date, group);
-  }
-  return [...groups.values()];
+  return Object.entries(groupBy(events, ({ date }) => date)).map(([id, dayEvents]) => ({
+    id,
+    events: dayEvents,
+  }));
 }
 
 /** A download says nothing new about someone who opened the record on the same day. */

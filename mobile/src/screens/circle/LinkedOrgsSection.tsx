@@ -26,7 +26,6 @@ function LinkCard({ link }: { link: OrgLink }): ReactNode {
   /** The link as it was when editing began. */
   const [editedLink, setEditedLink] = useState<OrgLink>();
 
-  // Not in a sheet, because iOS could not present the confirmation over it.
   if (editedLink) {
     return (
       <Panel>

@@ -45,7 +45,7 @@ export function useBlankDraft(goals: Goal[], preset: SessionPreset): SessionDraf
   const sessions = useSessionList(childId).data;
   const serverSetup = useHome(childId).data?.lastOwnSession;
 
-  const lastSetup = findLastSetup(sessions ?? [], userId, serverSetup ?? null);
+  const lastSetup = findLastSetup(sessions, userId, serverSetup ?? null);
   const setup = useStructuralSharing(chooseSetup({ goals, role, preset, lastSetup }));
   return useMemo(
     () => applyVisit(createBlankDraft({ childId, goals, setup, now, generateId }), preset.visit),

@@ -23,15 +23,9 @@ export const WindowChart = memo(function WindowChart({
   const trendTag = buildTrendTag(progress);
   const contradictsDrop = progress.overall.recentDrop && progress.trend === "improving";
 
-  function openPoint(sessionId: string): void {
-    // A point with neither an author nor a location is no single session.
-    const point = progress.points.find((candidate) => candidate.sessionId === sessionId);
-    if (point?.authorKey || point?.locationType) openSession(sessionId);
-  }
-
   return (
     <>
-      <GoalChart data={chart} onPressPoint={openPoint} />
+      <GoalChart data={chart} onPressPoint={openSession} />
       <Column gap="xs">
         {goal.countBasis !== "total" && (
           <Row wrap>

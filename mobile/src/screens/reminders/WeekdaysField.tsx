@@ -1,4 +1,5 @@
 import { WEEKDAYS } from "@inchstones/core";
+import { xor } from "es-toolkit";
 import { DateTime } from "luxon";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -28,7 +29,7 @@ export function WeekdaysField({ value, onChange }: WeekdaysFieldProps): ReactNod
   const [error, setError] = useState<string>();
 
   function toggleWeekday(weekday: number): void {
-    const weekdays = value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday];
+    const weekdays = xor(value, [weekday]);
     setError(weekdays.length === 0 ? t("reminders.lastDay") : undefined);
     if (weekdays.length > 0) onChange(weekdays);
   }

@@ -101,7 +101,7 @@ export function useCommentForm(
     try {
       for (const topic of topics) await sendEdit(topic);
     } catch (error) {
-      // Some comments may be saved, or the review issued. Offline, the refresh waits for a connection.
+      // Some comments may be saved, or the review issued.
       void refreshData();
       throw error;
     }

@@ -5,7 +5,7 @@ import {
   MAX_ALLOWANCE_HOURS,
   type AllowanceFields,
 } from "@inchstones/core";
-import { round } from "es-toolkit";
+import { pick, round } from "es-toolkit";
 import { z } from "zod";
 
 const pickedDateField = z.iso.date(encodeMessage("allowances.errors.chooseDay"));
@@ -23,15 +23,8 @@ export const allowanceFormSchema = allowanceFieldsSchema.extend({
 });
 export type AllowanceFormInput = z.input<typeof allowanceFormSchema>;
 
-export function extractAllowanceFields({
-  name,
-  from,
-  to,
-  minutes,
-  therapistIds,
-  orgId,
-}: AllowanceFields): AllowanceFields {
-  return { name, from, to, minutes, therapistIds, orgId };
+export function extractAllowanceFields(allowance: AllowanceFields): AllowanceFields {
+  return pick(allowance, allowanceFieldsSchema.keyof().options);
 }
 
 export function buildStoredValues(allowance: AllowanceFields): AllowanceFormInput {

@@ -1,4 +1,5 @@
 import type { Goal, Session } from "@inchstones/core";
+import { xor } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { FieldMessage } from "../../components/form/Field";
@@ -31,11 +32,6 @@ function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): 
   const isAuthor = session.authorId === membership.userId;
   const checkedIds = entryIdsField.value ?? [];
 
-  function toggleEntry(entryId: string): void {
-    const otherIds = checkedIds.filter((checkedId) => checkedId !== entryId);
-    entryIdsField.onChange(checkedIds.includes(entryId) ? otherIds : [...otherIds, entryId]);
-  }
-
   return (
     <Page
       title={t("sessions.addendum.title")}
@@ -63,7 +59,7 @@ function AddendumForm({ session, goals }: { session: Session; goals: Goal[] }): 
                   hint={hasKnownMeasure(goal) ? formatEntryValue(goal, entry.value) : t("common.updateApp")}
                   isChecked={isVoidingSession || checkedIds.includes(entry.id)}
                   disabled={isVoidingSession}
-                  onPress={() => toggleEntry(entry.id)}
+                  onPress={() => entryIdsField.onChange(xor(checkedIds, [entry.id]))}
                 />
               );
             })}

@@ -1,4 +1,3 @@
-import { hasPermission } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { getErrorMessage } from "../../api/requestError";
 import { ActionButton } from "../../components/ActionButton";
@@ -11,7 +10,7 @@ import { createMoveDraft } from "../../features/sessionDraft/moveDraft";
 import { formatDateAndTime } from "../../features/sessions/sessionLabels";
 import { getDistinctChildName } from "../../format/childNames";
 import { useAllGoals } from "../../hooks/useAllGoals";
-import { useChildren } from "../../hooks/useChildren";
+import { filterLoggableChildren, useChildren } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
 import type { LocalSession } from "../../hooks/useSessions";
 import { t } from "../../i18n";
@@ -28,8 +27,8 @@ export function MoveSessionAction({ session }: { session: LocalSession }): React
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
-  const options = children
-    .filter(({ id, membership }) => id !== session.childId && hasPermission(membership, "logSession"))
+  const options = filterLoggableChildren(children)
+    .filter(({ id }) => id !== session.childId)
     .map(({ id, firstName }) => ({ value: id, label: getDistinctChildName(children, id) ?? firstName }));
   if (options.length === 0) return null;
 

@@ -6,12 +6,12 @@ import { Notice } from "../../components/Notice";
 import { Panel } from "../../components/Panel";
 import { Section } from "../../components/Section";
 import { StatusTag } from "../../components/StatusTag";
+import { UnreadableNotice } from "../../components/UnreadableNotice";
 import { HeldFiles } from "../../features/files/HeldFiles";
 import { formatDateAndTime } from "../../features/sessions/sessionLabels";
 import { VOIDED_TEXT_STYLE } from "../../features/sessions/VoidedTag";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
-import { UnreadableNotice } from "./UnreadableNotice";
 
 function TextSection({
   title,
@@ -48,7 +48,10 @@ function AddendumCard({ addendum }: { addendum: Addendum }): ReactNode {
           {formatDateAndTime(createdAt, timeZone)} · {authorName}
         </AppText>
         {addendum.unreadable ? (
-          <UnreadableNotice title={t("sessions.unreadable.note")} />
+          <UnreadableNotice
+            title={t("sessions.unreadable.note")}
+            message={t("sessions.unreadable.message")}
+          />
         ) : (
           <AppText selectable>{body}</AppText>
         )}
@@ -70,7 +73,10 @@ function SessionText({ session }: { session: Session }): ReactNode {
     );
   }
 
-  if (session.unreadable) return <UnreadableNotice title={t("sessions.unreadable.session")} />;
+  if (session.unreadable)
+    return (
+      <UnreadableNotice title={t("sessions.unreadable.session")} message={t("sessions.unreadable.message")} />
+    );
 
   return (
     <>

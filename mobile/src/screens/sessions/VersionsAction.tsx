@@ -4,8 +4,10 @@ import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { ModalSheet } from "../../components/ModalSheet";
+import { NextPageButton } from "../../components/NextPageButton";
 import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
+import { UnreadableNotice } from "../../components/UnreadableNotice";
 import { createDraftFromSession } from "../../features/sessionDraft/createDraft";
 import { describeDraft } from "../../features/sessionDraft/describeDraft";
 import { formatDateAndTime, getOrgName } from "../../features/sessions/sessionLabels";
@@ -18,7 +20,6 @@ import { useSessionQueue } from "../../hooks/useSessionQueue";
 import type { LocalSession } from "../../hooks/useSessions";
 import { t } from "../../i18n";
 import { buildRestoredContent } from "./sessionVersions";
-import { UnreadableNotice } from "./UnreadableNotice";
 
 interface VersionListProps {
   session: LocalSession;
@@ -38,7 +39,12 @@ function VersionCard({
   );
   const { versionNumber } = version;
   if (version.unreadable)
-    return <UnreadableNotice title={t("sessions.versions.unreadable", { versionNumber })} />;
+    return (
+      <UnreadableNotice
+        title={t("sessions.versions.unreadable", { versionNumber })}
+        message={t("sessions.unreadable.message")}
+      />
+    );
 
   const draft = createDraftFromSession({ ...session, ...version }, goals);
   return (
@@ -84,14 +90,7 @@ function VersionList(props: VersionListProps): ReactNode {
         .map((version) => (
           <VersionCard key={version.versionNumber} {...props} version={version} goals={goals} />
         ))}
-      {query.hasNextPage && (
-        <ActionButton
-          label={t("common.showMore")}
-          variant="tinted"
-          isBusy={query.isFetching}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton pager={query} />
     </>
   );
 }

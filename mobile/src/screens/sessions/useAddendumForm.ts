@@ -1,14 +1,13 @@
 import { newAddendumSchema, type NewAddendum, type Session } from "@inchstones/core";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { z } from "zod";
-import { getErrorMessage } from "../../api/requestError";
 import { useCredentials } from "../../auth/AccountProvider";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { useDevice } from "../../device/DeviceContext";
 import { useMentionConfirmation } from "../../features/sessionDraft/useMentionConfirmation";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useDraftStore } from "../../hooks/useDrafts";
+import { useDraftWriter } from "../../hooks/useDraftWriter";
 import { useSchemaForm, type SchemaForm } from "../../hooks/useSchemaForm";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { t } from "../../i18n";
@@ -40,18 +39,16 @@ export function useAddendumForm(session: Session): SchemaForm<AddendumInput, New
   const child = useCurrentChild();
   const confirmMention = useMentionConfirmation();
   const { saveAddendum } = useSessionQueue();
-  const { readDraft, saveDraft, removeDraft } = useDraftStore("addendum");
+  const { readDraft } = useDraftStore("addendum");
+  const writer = useDraftWriter("addendum", childId, sessionId);
   const [{ id, ...initialValues }] = useState(() => {
     const restored = addendumDraftSchema.safeParse(readDraft(childId, sessionId)?.form).data;
     return restored ?? { id: generateUuid(), body: "", voidEntryIds: [], voidSession: false };
   });
-  const [draftErrorMessage, setDraftErrorMessage] = useState<string>();
-  const disableGuard = useDiscardGuard(draftErrorMessage !== undefined);
-  const isSaved = useRef(false);
   const { form, submission } = useSchemaForm(newAddendumSchema, initialValues, submitAddendum);
 
   async function submitAddendum(values: NewAddendum): Promise<void> {
-    if (isSaved.current) return;
+    if (writer.isClosed()) return;
     if (session.groupId && !(await confirmMention({ child, text: values.body }))) return;
     const voidEntryIds = values.voidSession ? [] : values.voidEntryIds;
     if (values.voidSession || voidEntryIds.length > 0) {
@@ -64,29 +61,21 @@ export function useAddendumForm(session: Session): SchemaForm<AddendumInput, New
       if (!isConfirmed) return;
     }
     await saveAddendum({ ...values, id, childId, sessionId, voidEntryIds });
-    isSaved.current = true;
-    // The addendum is saved. A draft that remains can be discarded in Unsent work.
-    await removeDraft(childId, sessionId).catch(() => {});
-    disableGuard();
+    await writer.closeDraft();
     navigation.goBack();
   }
 
-  const persistDraft = useEffectEvent(async (values: AddendumInput) => {
-    if (isSaved.current) return;
-    try {
-      const draft = addendumDraftSchema.parse({ ...values, id });
-      if (draft.body.trim()) await saveDraft({ childId, sessionId, text: draft.body, form: draft });
-      else await removeDraft(childId, sessionId);
-      setDraftErrorMessage(undefined);
-    } catch (error) {
-      setDraftErrorMessage(getErrorMessage(error));
-    }
-  });
+  const persistDraft = useEffectEvent((values: AddendumInput) =>
+    writer.writeDraft(values.body.trim() ? { text: values.body, form: { ...values, id } } : null),
+  );
   useEffect(
     () =>
       form.subscribe({ formState: { values: true }, callback: ({ values }) => void persistDraft(values) }),
     [form],
   );
 
-  return { form, submission: { ...submission, errorMessage: submission.errorMessage ?? draftErrorMessage } };
+  return {
+    form,
+    submission: { ...submission, errorMessage: submission.errorMessage ?? writer.errorMessage },
+  };
 }
