@@ -78,7 +78,7 @@ test("text that is typed while a photo is being prepared stays in the note", asy
   expect(screen.getByLabelText("Your note")).toHaveDisplayValue("Slept well");
 });
 
-test("the question before discarding an unsent note counts its photo", async () => {
+async function openUnsentNoteWithPhoto() {
   await openChildHome();
   await pressButton("Add a note");
   fireEvent.changeText(await screen.findByLabelText("Your note"), "Slept well");
@@ -88,6 +88,16 @@ test("the question before discarding an unsent note counts its photo", async () 
   await pressButton("Save note");
   await screen.findByText("Notes and wins");
   await pressText(/1 note and 1 photo/);
+}
+
+test("Unsent work shows a photo that is waiting", async () => {
+  await openUnsentNoteWithPhoto();
+
+  expect(await findThumbnail()).toBeOnTheScreen();
+});
+
+test("the question before discarding an unsent note counts its photo", async () => {
+  await openUnsentNoteWithPhoto();
 
   await pressButton(/^Discard: Robin, New note/);
 

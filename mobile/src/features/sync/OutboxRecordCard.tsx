@@ -13,6 +13,7 @@ import { useAppNavigation } from "../../navigation/routes";
 import type { OutboxRecord } from "../../offline/outbox/kinds";
 import { listWaitingAttachments } from "../../offline/outbox/recordLists";
 import { getFailureMessage } from "../../offline/outbox/syncFailures";
+import { FileRow } from "../files/FileRow";
 import { SyncStateTag } from "../sessions/SyncStateTag";
 import { buildRecordView } from "./recordViews";
 import { UnsentCard, type CardAction } from "./UnsentCard";
@@ -44,6 +45,11 @@ function UnsentReason({ record, hasAccess }: { record: OutboxRecord; hasAccess: 
       {t("unsent.pending")}
     </AppText>
   );
+}
+
+function UnsentPhoto({ record: { revision } }: { record: OutboxRecord<"photo"> }): ReactNode {
+  const { id, base64, holder } = revision;
+  return base64 ? <FileRow childId={holder.childId} files={[{ id, base64 }]} /> : null;
 }
 
 function useRecordActions(record: OutboxRecord, hasAccess: boolean): CardAction[] {
@@ -129,6 +135,7 @@ export function OutboxRecordCard({ record, heading }: OutboxRecordCardProps): Re
         )
       }
       reason={<UnsentReason record={record} hasAccess={hasAccess} />}
+      preview={record.kind === "photo" && <UnsentPhoto record={record} />}
       actions={actions}
       discardMessage={view.discardMessage + photoWarning}
       onDiscard={discardShownRecord}

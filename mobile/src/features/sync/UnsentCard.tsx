@@ -30,13 +30,15 @@ interface UnsentCardProps {
   /** Why the item has not been sent. */
   reason: ReactNode;
   text: string;
+  /** Content other than text. */
+  preview?: ReactNode;
   actions: CardAction[];
   discardMessage: string;
   onDiscard(): Promise<void>;
 }
 
 export function UnsentCard(props: UnsentCardProps): ReactNode {
-  const { title, subtitle, tag, reason, text, actions, discardMessage, onDiscard } = props;
+  const { title, subtitle, tag, reason, text, preview, actions, discardMessage, onDiscard } = props;
   const { copyText } = useDevice();
   const requestConfirmation = useConfirm();
   const [isCollapsed, setIsCollapsed] = useState(text.length > MAX_UNCOLLAPSED_LENGTH);
@@ -87,6 +89,7 @@ export function UnsentCard(props: UnsentCardProps): ReactNode {
         {tag}
       </Row>
       {reason}
+      {preview}
       {text ? (
         <AppText selectable numberOfLines={isCollapsed ? PREVIEW_LINE_COUNT : undefined}>
           {text}

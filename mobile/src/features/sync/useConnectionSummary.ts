@@ -1,8 +1,8 @@
 import { SECOND_MS } from "@inchstones/core";
-import { onlineManager } from "@tanstack/react-query";
-import { useEffect, useRef, useState, useSyncExternalStore } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDevice } from "../../device/DeviceContext";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { useOfflineStore } from "../../hooks/useOfflineStore";
 import { useReportedRecords } from "../../hooks/useReportedRecords";
 import { i18n, t } from "../../i18n";
@@ -38,7 +38,7 @@ function useDelayedCondition(condition: boolean, delayMs: number): boolean {
 }
 
 function useConnectionMessage(): string | undefined {
-  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isOnline = useIsOnline();
   const isServerReachable = useObservable(useOfflineStore().isServerReachable);
   if (!isOnline) return t("unsent.banner.offline");
   return isServerReachable ? undefined : t("unsent.banner.unreachable");
