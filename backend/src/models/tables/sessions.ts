@@ -55,6 +55,9 @@ export const sessions = pgTable(
   (table) => [
     index().on(table.childId, table.startedAt, table.id),
     index().on(table.childId, table.createdAt),
+    index("sessions_voided")
+      .on(table.childId)
+      .where(sql`voided`),
     index().on(table.authorId, table.childId, table.startedAt, table.id),
     index()
       .on(table.orgId, table.startedAt, table.id)
@@ -148,6 +151,9 @@ export const goalEntries = pgTable(
       table.sessionVoided,
       table.packedEntry,
     ),
+    index("goal_entries_voided")
+      .on(table.goalId)
+      .where(sql`voided`),
     index("goal_entries_by_author").on(table.authorId, table.goalId, table.startedAt, table.sessionId),
   ],
 );
