@@ -22,6 +22,15 @@ test("only changed fields are sent, with the values that they replace", async ()
   expect(sendChanges.mock.calls).toEqual([[{ name: "Rob", expected: { name: "Robin" } }]]);
 });
 
+test("a changed field is sent with the fields that it depends on", async () => {
+  const sendChanges = jest.fn();
+  const values = { ...original, name: "Rob" };
+
+  await sendChangedFields({ original, values, dependencies: { name: ["notes"] }, sendChanges }, jest.fn());
+
+  expect(sendChanges.mock.calls).toEqual([[{ ...values, expected: original }]]);
+});
+
 test("the chosen value replaces the one that the user was shown", async () => {
   const edit = createConflictingEdit();
 

@@ -11,6 +11,8 @@ export interface Edit<Values, Result> {
   /** The record as it was when the form opened. */
   original: NoInfer<Values>;
   values: Values;
+  /** For a field, those that give it its meaning. They are sent with it, so that a newer change of them conflicts. */
+  dependencies?: NoInfer<Partial<Record<keyof Values, readonly (keyof Values)[]>>>;
   sendChanges(changes: Changes<Values>): Promise<Result>;
 }
 
@@ -30,11 +32,12 @@ export async function sendChangedFields<Values extends object, Result>(
   const changedFields = (Object.keys(values) as (keyof Values)[]).filter(
     (field) => JSON.stringify(values[field]) !== JSON.stringify(original[field]),
   );
+  const sentFields = changedFields.flatMap((field) => [field, ...(edit.dependencies?.[field] ?? [])]);
 
   try {
     return await edit.sendChanges({
-      ...pickFields(values, changedFields),
-      expected: pickFields(original, changedFields),
+      ...pickFields(values, sentFields),
+      expected: pickFields(original, sentFields),
     });
   } catch (error) {
     if (!(error instanceof RequestError) || error.code !== "edit-conflict") throw error;

@@ -57,18 +57,11 @@ export function useSaveGoal(
     status: { label: t("goals.fields.status"), formatValue: (status) => t(`goals.status.${status}`) },
   });
 
-  return (original, changes) => {
-    const values = { ...original, ...changes };
-    // A new basis needs both levels, even one whose number is unchanged.
-    const levels = { baseline: values.baseline, target: values.target };
-    return saveChanges({
+  return (original, changes) =>
+    saveChanges({
       original,
-      values,
-      sendChanges: (body) =>
-        updateGoal.mutateAsync({
-          params: { id: original.id },
-          body: body.countBasis ? { ...levels, ...body } : body,
-        }),
+      values: { ...original, ...changes },
+      dependencies: { countBasis: ["baseline", "target"], baseline: ["countBasis"], target: ["countBasis"] },
+      sendChanges: (body) => updateGoal.mutateAsync({ params: { id: original.id }, body }),
     });
-  };
 }
