@@ -18,3 +18,11 @@ test("every stage has the same ladder", () => {
 
   for (const stage of ladder) expect(listStages(goals, stage)).toEqual(ladder);
 });
+
+test("a stage that was archived unachieved gives way to a later one", () => {
+  const sound = { id: "sound", previousGoalId: null, status: "achieved" };
+  const sentence = { id: "sentence", previousGoalId: "sound", status: "archived", achievedAt: null };
+  const word = { id: "word", previousGoalId: "sound", status: "active" };
+
+  expect(listStages([sound, sentence, word], sound)).toEqual([sound, word]);
+});
