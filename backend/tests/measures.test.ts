@@ -106,6 +106,12 @@ describeWithEachStore("measures", (server) => {
     expect(response.body.error.details).toMatchObject([{ field }]);
   });
 
+  test("a target per week can be longer than a day", async () => {
+    const sleep = { measureType: "duration", countBasis: "week", target: 60 * 60 * 60 };
+
+    expect(await addGoal(sleep)).toMatchObject(sleep);
+  });
+
   test("a next stage cannot follow another child's goal", async () => {
     const { goal } = await createFamily(server);
 

@@ -5,6 +5,7 @@ import type { Goal } from "../validators/goals";
 import {
   canCountDistinct,
   findMeasureRangeError,
+  getMaxLevel,
   listBases,
   MEASURES,
   type MeasureOptions,
@@ -20,7 +21,12 @@ interface ScaleError {
 
 function listRangeErrors(goal: GoalScale): ScaleError[] {
   return (["baseline", "target"] as const).flatMap((field) => {
-    const message = findMeasureRangeError(`fields.${field}`, goal.measureType, goal[field]);
+    const message = findMeasureRangeError(
+      `fields.${field}`,
+      goal.measureType,
+      goal[field],
+      getMaxLevel(goal),
+    );
     return message ? { path: [field], message } : [];
   });
 }

@@ -155,13 +155,22 @@ export function clearUnsupportedOptions<Options extends MeasureOptions>(goal: Op
   };
 }
 
+const MAX_DAYS_BY_BASIS: Partial<Record<CountBasis, number>> = { week: 7, month: 31 };
+
+/** The highest baseline or target. A duration's entry is at most a day, but its week or month holds more. */
+export function getMaxLevel({ measureType, countBasis }: Pick<Goal, "measureType" | "countBasis">): number {
+  const { max } = MEASURES[measureType];
+  return measureType === "duration" ? max * (MAX_DAYS_BY_BASIS[countBasis] ?? 1) : max;
+}
+
 /** Returns the message for a `value` outside the scale of `measureType`, or null if it is valid. */
 export function findMeasureRangeError(
   fieldKey: MessageKey,
   measureType: MeasureType,
   value: number,
+  max = MEASURES[measureType].max,
 ): Message | null {
-  const { min, max, isInteger, rangeMessageKey } = MEASURES[measureType];
+  const { min, isInteger, rangeMessageKey } = MEASURES[measureType];
   if (value >= min && value <= max && (!isInteger || Number.isInteger(value))) return null;
   return { key: rangeMessageKey, params: { field: { key: fieldKey }, min, max } };
 }

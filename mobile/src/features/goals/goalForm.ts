@@ -3,6 +3,7 @@ import {
   clearUnsupportedOptions,
   findFractionReadings,
   getGoalDirection,
+  getMaxLevel,
   MEASURES,
   newGoalSchema,
   parseTypedNumber,
@@ -95,7 +96,8 @@ export function parseScale(values: Pick<GoalFormValues, keyof GoalScale>): GoalS
   const baseline = parseTypedNumber(String(values.baseline));
   const target = parseTypedNumber(String(values.target));
   if (baseline.status !== "ok" || target.status !== "ok") return null;
-  const { min, max } = MEASURES[measureType];
+  const { min } = MEASURES[measureType];
+  const max = getMaxLevel({ measureType, countBasis });
   if ([baseline, target].some(({ value }) => value < min || value > max)) return null;
   return { measureType, unit, countBasis, baseline: baseline.value, target: target.value, staysAtOrBelow };
 }
