@@ -78,6 +78,8 @@ test("every further measure is logged offline, in Spanish on a narrow phone", as
     { title: "Lavarse las manos", measureType: "steps", steps: ["Abrir la llave", "Usar jabón", "Secarse"] },
     { title: "Golpes", measureType: "count", countBasis: "hour", unit: "golpes", baseline: 12, target: 6 },
     { title: "Comer en la mesa", measureType: "attainment", ratingLabels: levels, baseline: -2, target: 0 },
+    { title: "Palabras", measureType: "count", countsDistinct: true, baseline: 0, target: 10 },
+    { title: "Se levanta", baseline: 60, target: 10 },
   ])
     await createGoal(owner, child.id, goal);
   const page = await openApp(owner, { locale: "es-MX", viewport: { width: 320, height: 640 } });
@@ -102,6 +104,9 @@ test("every further measure is logged offline, in Spanish on a narrow phone", as
   await getInput(page, /^Minutos observados/).fill("20");
   await chooseRating(page, "Comer en la mesa", "−1");
   await expectAccessible(page, "es-live-count");
+  await getInput(page, /Palabras$/).fill("pan, agua, Pan");
+  await tallyTrials(page, { Ocurrió: 1, "No ocurrió": 3 });
+  await expectAccessible(page, "es-live-items-and-occurrences");
   await chooseRating(page, "En general", 4);
   await pressButton(page, "Guardar sesión");
 
@@ -116,6 +121,8 @@ test("every further measure is logged offline, in Spanish on a narrow phone", as
         { value: 50, stepResults: ["independent", null, "prompted"] },
         { value: 2, observedMinutes: 20 },
         { value: -1 },
+        { value: 2 },
+        { value: 25 },
       ],
     },
   ]);

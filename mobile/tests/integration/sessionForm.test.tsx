@@ -9,7 +9,9 @@ import {
   runServerCommand,
   sendToServer,
   switchConnection,
+  signIn,
 } from "../support/phoneApp";
+import { randomUUID } from "node:crypto";
 import { MINUTE_MS } from "@inchstones/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NativePicker from "@react-native-community/datetimepicker";
@@ -96,4 +98,33 @@ test("the timer includes the time for which the system had ended the app", async
 
   expect(screen.getByLabelText(/^Duration/)).toHaveDisplayValue(/^2[56]$/);
   getTime.mockRestore();
+});
+
+test("an edit of a group's session asks before it names another child", async () => {
+  const { owner, child } = await runServerCommand("createFamily");
+  const post = (path: string, body: object) => runServerCommand("sendRequest", owner, "post", path, body);
+  const now = new Date().toISOString();
+  const session = {
+    id: randomUUID(),
+    groupId: randomUUID(),
+    childId: child.id,
+    startedAt: now,
+    updatedAt: now,
+    durationMin: 30,
+    locationType: "home",
+    rating: 4,
+    whatHappened: "Took turns.",
+    entries: [],
+  };
+  await post("/children", { firstName: "Sam", timeZone: "UTC" });
+  await post("/sessions/sync", { sessions: [session] });
+  launchApp();
+  await signIn(owner);
+  for (const text of ["Robin", "Sessions", "Took turns."]) await pressText(text);
+  await pressButton(/^Edit/);
+
+  fireEvent.changeText(await screen.findByLabelText(/^What happened/), "Took turns with Sam.");
+  await pressText("Save session");
+
+  expect(await screen.findByText("Robin's notes mention Sam")).toBeOnTheScreen();
 });
