@@ -101,6 +101,15 @@ test.each([
   expect(readSuccess({ sessions: 3, days: 3 }, [HIT, HIT, HIT], [], days).met).toBe(expected);
 });
 
+test.each([
+  [29, true],
+  [30, false],
+])("two results at target %i days apart are within 30 days: %s", (lastDay, expected) => {
+  const rule = { sessions: 2, withinDays: 30 };
+
+  expect(readSuccess(rule, [HIT, MISS, MISS, HIT], [], [0, 1, 2, lastDay]).met).toBe(expected);
+});
+
 describe("today's sum", () => {
   function readDays(levels, values: number[]) {
     const goal = buildGoal({

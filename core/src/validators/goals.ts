@@ -51,6 +51,7 @@ export const SUCCESS_RULE_LIMITS = {
   places: 4,
   days: 30,
   weeks: 52,
+  withinDays: 90,
 } as const;
 
 const successRuleSchema = z.object({
@@ -61,6 +62,7 @@ const successRuleSchema = z.object({
   places: z.int().optional().describe("The fewest different locations of those sessions."),
   days: z.int().optional().describe("The fewest different days of those sessions."),
   weeks: z.int().optional().describe("For how many weeks running the sessions must have been at target."),
+  withinDays: z.int().optional().describe("Among the sessions of this many days, up to the latest."),
   pairedGoalId: idField.optional().describe("Another goal of the same area, which must be at target too."),
 });
 export type SuccessRule = z.infer<typeof successRuleSchema>;
@@ -79,6 +81,7 @@ const successRuleField = z
       places: createRuleField("places").optional(),
       days: createRuleField("days").optional(),
       weeks: createRuleField("weeks").optional(),
+      withinDays: createRuleField("withinDays").optional(),
       pairedGoalId: idField.optional(),
     },
     encodeMessage("validation.successRule"),
@@ -86,6 +89,10 @@ const successRuleField = z
   .refine(
     ({ sessions, outOf = Infinity, people = 1, places = 1, days = 1 }) =>
       Math.max(sessions, people, places, days) <= outOf,
+    encodeMessage("validation.successRuleOutOf"),
+  )
+  .refine(
+    ({ days = 1, withinDays = Infinity }) => days <= withinDays,
     encodeMessage("validation.successRuleOutOf"),
   );
 

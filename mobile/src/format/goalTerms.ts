@@ -13,16 +13,20 @@ export const RULE_UNITS = {
   month: "wholeMonths",
 } as const;
 
+function describeRequiredResults({ countBasis }: RuleMeasure, rule: SuccessRule): string {
+  const { sessions: count, outOf = count, weeks = 1 } = rule;
+  if (rule.withinDays && !rule.outOf) return t("goals.rule.times", { count });
+  if (weeks > 1 && outOf === 1) return t("goals.rule.everyTime");
+  return t(`goals.rule.${RULE_UNITS[countBasis]}.${outOf > count ? "outOf" : "running"}`, { count, outOf });
+}
+
 /** "At target for 3 sessions running, with at least 10 tries each time, in 2 places." `goals` name a paired goal. */
 export function describeSuccessRule(measure: RuleMeasure, rule: SuccessRule, goals: Goal[] = []): string {
-  const { sessions: count, outOf = count, minTrials = 1, people = 1, places = 1, days = 1, weeks = 1 } = rule;
-  const unit = RULE_UNITS[measure.countBasis];
+  const { withinDays, minTrials = 1, people = 1, places = 1, days = 1, weeks = 1 } = rule;
   const { isShare, takesSteps } = MEASURES[measure.measureType];
   const trialKind = takesSteps ? "minSteps" : "minTrials";
-  const isEveryTime = weeks > 1 && outOf === 1;
-  let text = isEveryTime
-    ? t("goals.rule.everyTime")
-    : t(`goals.rule.${unit}.${outOf > count ? "outOf" : "running"}`, { count, outOf });
+  let text = describeRequiredResults(measure, rule);
+  if (withinDays) text = t("goals.rule.withinDays", { rule: text, count: withinDays });
   if (days > 1) text = t("goals.rule.differentDays", { rule: text, count: days });
   if (weeks > 1) text = t("goals.rule.weeks", { rule: text, count: weeks });
   if (minTrials > 1 && isShare) text = t(`goals.rule.${trialKind}`, { rule: text, count: minTrials });

@@ -70,7 +70,16 @@ export function evaluateSuccessRule(
   paired: GoalResults | undefined,
   { getDayNumber }: TrendDependencies,
 ): Success {
-  const { sessions, outOf = sessions, minTrials = 0, people = 1, places = 1, days = 1, weeks = 1 } = rule;
+  const {
+    sessions,
+    withinDays = Infinity,
+    minTrials = 0,
+    people = 1,
+    places = 1,
+    days = 1,
+    weeks = 1,
+  } = rule;
+  const outOf = rule.outOf ?? (rule.withinDays ? Infinity : sessions);
   const eligible = results.flatMap((result) => {
     const judgements = [
       judgeResult(goal, result),
@@ -82,17 +91,23 @@ export function evaluateSuccessRule(
       : { ...result, isAtTarget: true };
   });
   const isAtTarget = (result: { isAtTarget: boolean }): boolean => result.isAtTarget;
-  const countInWindow = (end: number): number =>
-    eligible.slice(Math.max(0, end - outOf), end).filter(isAtTarget).length;
+  /** The results at target among those that the rule looks at, if the last of them is at index `end` − 1. */
+  const listWindowAtTarget = (end: number): Result[] =>
+    eligible
+      .slice(Math.max(0, end - outOf), end)
+      .filter(({ time }) => getDayNumber(eligible[end - 1]!.time) - getDayNumber(time) < withinDays)
+      .filter(isAtTarget);
 
   const count =
-    outOf > sessions ? countInWindow(eligible.length) : takeRightWhile(eligible, isAtTarget).length;
+    outOf > sessions
+      ? listWindowAtTarget(eligible.length).length
+      : takeRightWhile(eligible, isAtTarget).length;
   if (count < sessions) return { met: false, sessionsAtTarget: count };
 
   let firstWindowEnd = eligible.length;
-  while (countInWindow(firstWindowEnd - 1) >= sessions) firstWindowEnd--;
-  const run = eligible.slice(Math.max(0, firstWindowEnd - outOf)).filter(isAtTarget);
-  const counted = outOf > sessions ? eligible.slice(-outOf).filter(isAtTarget) : run;
+  while (listWindowAtTarget(firstWindowEnd - 1).length >= sessions) firstWindowEnd--;
+  const run = [...listWindowAtTarget(firstWindowEnd), ...eligible.slice(firstWindowEnd).filter(isAtTarget)];
+  const counted = outOf > sessions ? listWindowAtTarget(eligible.length) : run;
   const entries = counted.flatMap((result) => result.entries);
   const authorCount = countDistinct(
     entries.map(({ authorTag }) => authorTag),

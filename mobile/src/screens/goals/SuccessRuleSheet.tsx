@@ -15,6 +15,7 @@ import { t } from "../../i18n";
 import { PairedGoalField } from "./PairedGoalField";
 
 const TRIAL_COUNTS = [1, 3, 4, 5, 6, 8, 10, 12, 15, 20, 25, 30, 40, 50, SUCCESS_RULE_LIMITS.minTrials];
+const DAY_LIMITS = [1, 7, 14, 21, 30, 60, SUCCESS_RULE_LIMITS.withinDays];
 
 type RuleTerm = keyof typeof SUCCESS_RULE_LIMITS;
 
@@ -62,6 +63,7 @@ function buildRule({
   places,
   days,
   weeks,
+  withinDays,
 }: Record<RuleTerm, number>): SuccessRule {
   return {
     sessions,
@@ -71,6 +73,7 @@ function buildRule({
     ...(places > 1 && { places }),
     ...(days > 1 && { days }),
     ...(weeks > 1 && { weeks }),
+    ...(withinDays > 1 && { withinDays }),
   };
 }
 
@@ -89,8 +92,17 @@ export function SuccessRuleSheet({
   onChange,
   onClose,
 }: SuccessRuleSheetProps): ReactNode {
-  const { sessions, outOf = 1, minTrials = 1, people = 1, places = 1, days = 1, weeks = 1 } = rule;
-  const terms = { sessions, outOf, minTrials, people, places, days, weeks };
+  const {
+    sessions,
+    outOf = 1,
+    minTrials = 1,
+    people = 1,
+    places = 1,
+    days = 1,
+    weeks = 1,
+    withinDays = 1,
+  } = rule;
+  const terms = { sessions, outOf, minTrials, people, places, days, weeks, withinDays };
   const { isShare, takesSteps } = MEASURES[measure.measureType];
   const unit = RULE_UNITS[measure.countBasis];
   const sentence = describeSuccessRule(measure, rule, pairableGoals);
@@ -126,6 +138,13 @@ export function SuccessRuleSheet({
         )}
         {(!isSpan(measure.countBasis) || weeks > 1) && (
           <Stepper {...bindTerm("weeks")} label={t("goals.rule.labels.weeks")} />
+        )}
+        {(unit === "sessions" || withinDays > 1) && (
+          <Stepper
+            {...bindTerm("withinDays")}
+            options={DAY_LIMITS}
+            label={t("goals.rule.labels.withinDays")}
+          />
         )}
         <PairedGoalField rule={rule} goals={pairableGoals} onChange={onChange} />
       </Column>
