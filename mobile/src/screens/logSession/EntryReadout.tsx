@@ -25,6 +25,7 @@ import { useCurrentChild } from "../../hooks/useChildren";
 import { usePracticeCalendar, usePractices } from "../../hooks/usePractices";
 import { useQueuedWork } from "../../hooks/useQueuedWork";
 import { t } from "../../i18n";
+import { SPACE } from "../../theme";
 import type { MeasureControlProps } from "./measureControls";
 
 /** The running total of `entry`, or null while it has none. */
@@ -125,7 +126,12 @@ export function EntryReadout({
     );
   }
   return (
-    <Row wrap style={styles.wrapped} onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}>
+    <Row
+      wrap
+      gap="none"
+      style={styles.wrapped}
+      onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+    >
       {(showsPractice || isExpanded || !lastValueText) && (
         <Row style={styles.shrinkable}>
           {showsPractice && <Icon name="home-outline" tone="teal" size={14} />}
@@ -149,5 +155,5 @@ export function EntryReadout({
 const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
   caption: { flex: 1 },
-  wrapped: { rowGap: 0 },
+  wrapped: { columnGap: SPACE.sm },
 });
