@@ -43,12 +43,13 @@ function LocationColumn({ goal, average }: { goal: Goal; average: LocationAverag
 
 /** Shown once there are two places to compare. */
 export function LocationAverages({ goal, progress }: TrackedGoal): ReactNode {
-  if (progress.locationAverages.filter(({ entryCount }) => entryCount > 0).length < 2) return null;
+  const averages = progress.locationAverages.filter(({ entryCount }) => entryCount > 0);
+  if (averages.length < 2) return null;
   return (
     <Section title={t("progress.places.title")} description={t("progress.places.description")}>
       <Panel>
         <Row wrap style={styles.columns}>
-          {progress.locationAverages.map((average) => (
+          {averages.map((average) => (
             <LocationColumn key={average.locationType} goal={goal} average={average} />
           ))}
         </Row>
