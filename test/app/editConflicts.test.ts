@@ -1,5 +1,7 @@
 import { sendChangedFields } from "../../mobile/src/api/editConflicts";
 import { RequestError } from "../../mobile/src/api/requestError";
+import { GOAL_FIELD_DEPENDENCIES } from "../../mobile/src/features/goals/fieldDependencies";
+import { buildGoal } from "../support/progress";
 
 const original = { name: "Robin", notes: "" };
 const conflict = new RequestError("edit-conflict", "Changed", [
@@ -29,6 +31,24 @@ test("a changed field is sent with the fields that it depends on", async () => {
   await sendChangedFields({ original, values, dependencies: { name: ["notes"] }, sendChanges }, jest.fn());
 
   expect(sendChanges.mock.calls).toEqual([[{ ...values, expected: original }]]);
+});
+
+test.each([
+  [{ target: 90 }, "measureType"],
+  [{ baseline: 5 }, "measureType"],
+  [{ target: 90 }, "countBasis"],
+  [{ target: 90 }, "episodeSummary"],
+  [{ target: 90 }, "countsDistinct"],
+  [{ measureType: "count" }, "target"],
+])("a goal edit of %j expects an unchanged %s", async (changes, field) => {
+  const sendChanges = jest.fn();
+  const goal = buildGoal();
+  const edit = { original: goal, values: { ...goal, ...changes }, dependencies: GOAL_FIELD_DEPENDENCIES };
+
+  await sendChangedFields({ ...edit, sendChanges }, jest.fn());
+
+  const unchanged = { [field]: goal[field] };
+  expect(sendChanges.mock.calls).toMatchObject([[{ ...unchanged, expected: unchanged }]]);
 });
 
 test("the chosen value replaces the one that the user was shown", async () => {

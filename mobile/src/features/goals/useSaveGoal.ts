@@ -5,6 +5,7 @@ import { useCareAreas } from "../../hooks/useCareAreas";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { t } from "../../i18n";
+import { GOAL_FIELD_DEPENDENCIES } from "./fieldDependencies";
 
 type GoalValues = NewGoal & Pick<Goal, "status">;
 
@@ -61,7 +62,7 @@ export function useSaveGoal(
     saveChanges({
       original,
       values: { ...original, ...changes },
-      dependencies: { countBasis: ["baseline", "target"], baseline: ["countBasis"], target: ["countBasis"] },
+      dependencies: GOAL_FIELD_DEPENDENCIES,
       sendChanges: (body) => updateGoal.mutateAsync({ params: { id: original.id }, body }),
     });
 }
