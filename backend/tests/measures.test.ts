@@ -90,6 +90,7 @@ describeWithEachStore("measures", (server) => {
     ["countBasis", { countBasis: "hour" }],
     ["target", { ...COUNT, countBasis: "total" }],
     ["successRule", { successRule: { sessions: 4, outOf: 3 } }],
+    ["successRule", { successRule: { sessions: 3, outOf: 4, isAverage: true } }],
     ["previousGoalId", { previousGoalId: randomUUID() }],
   ])("refuses a goal because of its %s", async (field, fields) => {
     const body = {

@@ -24,6 +24,37 @@ test.each([
   expect(readSuccess(rule, values)).toEqual({ met, sessionsAtTarget });
 });
 
+describe("an averaged rule", () => {
+  const rule = { sessions: 3, isAverage: true };
+
+  test.each([
+    [[], false, 0],
+    [[90, 70], false, 2],
+    [[90, 80, 70], true, 3],
+    [[90, 80, 69], false, 0],
+    [[50, 90, 90], false, 2],
+    [[0, 70, 70, 100], true, 3],
+    [[79.1, 80.3, 80.6], true, 3],
+  ])("over %j is met: %s, with %i counted", (values, met, sessionsAtTarget) => {
+    expect(readSuccess(rule, values)).toEqual({ met, sessionsAtTarget });
+  });
+
+  test("leaves out a result with too few tries", () => {
+    const sizes = [10, 1, 10].map((sampleSize) => ({ sampleSize }));
+
+    expect(readSuccess({ ...rule, minTrials: 10 }, [100, MISS, 100], sizes).sessionsAtTarget).toBe(2);
+  });
+
+  test.each([
+    [[3, 0, 3], true],
+    [[3, 1, 3], false],
+  ])("with a lower target of 2, over %j, is met: %s", (values, expected) => {
+    const goal = buildGoal({ measureType: "count", baseline: 6, target: 2, successRule: rule });
+
+    expect(calculateProgress(goal, buildPoints(values)).success.met).toBe(expected);
+  });
+});
+
 describe("with a minimum of tries", () => {
   const rule = { sessions: 3, minTrials: 10 };
   const sizes = [10, 1, 10].map((sampleSize) => ({ sampleSize }));

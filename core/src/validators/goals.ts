@@ -57,6 +57,7 @@ export const SUCCESS_RULE_LIMITS = {
 const successRuleSchema = z.object({
   sessions: z.int().describe("Sessions at target; days, weeks or months, for a goal with that basis."),
   outOf: z.int().optional().describe("Among this many latest sessions. Absent means in a row."),
+  isAverage: z.boolean().optional().describe("Their mean must be at target, not each one. Excludes `outOf`."),
   minTrials: z.int().optional().describe("The fewest tries, or observed steps, for a session to count."),
   people: z.int().optional().describe("The fewest different authors of those sessions."),
   places: z.int().optional().describe("The fewest different locations of those sessions."),
@@ -76,6 +77,7 @@ const successRuleField = z
     {
       sessions: createRuleField("sessions"),
       outOf: createRuleField("outOf").optional(),
+      isAverage: z.boolean(encodeMessage("goals.errors.ruleAverage")).optional(),
       minTrials: createRuleField("minTrials").optional(),
       people: createRuleField("people").optional(),
       places: createRuleField("places").optional(),
@@ -94,7 +96,8 @@ const successRuleField = z
   .refine(
     ({ days = 1, withinDays = Infinity }) => days <= withinDays,
     encodeMessage("validation.successRuleOutOf"),
-  );
+  )
+  .refine(({ isAverage, outOf }) => !(isAverage && outOf), encodeMessage("goals.errors.ruleAverage"));
 
 const targetChangeSchema = z.object({
   changedAt: instantSchema,

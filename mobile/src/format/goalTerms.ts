@@ -15,6 +15,7 @@ export const RULE_UNITS = {
 
 function describeRequiredResults({ countBasis }: RuleMeasure, rule: SuccessRule): string {
   const { sessions: count, outOf = count, weeks = 1 } = rule;
+  if (rule.isAverage && count > 1) return t(`goals.rule.${RULE_UNITS[countBasis]}.average`, { count });
   if (rule.withinDays && !rule.outOf) return t("goals.rule.times", { count });
   if (weeks > 1 && outOf === 1) return t("goals.rule.everyTime");
   return t(`goals.rule.${RULE_UNITS[countBasis]}.${outOf > count ? "outOf" : "running"}`, { count, outOf });

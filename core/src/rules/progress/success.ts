@@ -1,4 +1,4 @@
-import { takeRightWhile } from "es-toolkit";
+import { dropWhile, meanBy, round, takeRightWhile } from "es-toolkit";
 import { DAY_MS } from "../../durations";
 import type { Goal, SuccessRule } from "../../validators/goals";
 import type { Success } from "../../validators/progress";
@@ -8,6 +8,8 @@ import { NO_AUTHOR_TAG, NO_LOCATION_INDEX } from "./entrySeries";
 import type { TrendDependencies } from "./trend";
 
 const DAYS_PER_WEEK = 7;
+/** Rounding removes the floating-point error of a mean that equals the target. */
+const MEAN_DECIMALS = 9;
 
 type PairableGoal = Pick<Goal, "id" | "areaKey" | "successRule">;
 
@@ -37,10 +39,22 @@ function judgePairedResult({ goal, results }: GoalResults, result: Result): bool
   return pairedResult && judgeResult(goal, pairedResult);
 }
 
+function isIncompleteSum({ isOpen, lacksStart }: Result): boolean {
+  return Boolean(isOpen || lacksStart);
+}
+
 /** Whether `result` is at target. Undefined for an incomplete sum, if more entries could change that. */
-function judgeResult(goal: GoalRange, { value, isOpen, lacksStart }: Result): boolean | undefined {
-  const isAtTarget = calculatePercentOfTarget(goal, value) === 100;
-  return (isOpen || lacksStart) && isAtTarget === isLowerBetter(goal) ? undefined : isAtTarget;
+function judgeResult(goal: GoalRange, result: Result): boolean | undefined {
+  const isAtTarget = calculatePercentOfTarget(goal, result.value) === 100;
+  return isIncompleteSum(result) && isAtTarget === isLowerBetter(goal) ? undefined : isAtTarget;
+}
+
+/** The longest suffix of `results` whose mean is at target. */
+function takeAveragedRun(goal: GoalRange, results: Result[]): Result[] {
+  return dropWhile(results, (_, index) => {
+    const mean = meanBy(results.slice(index), ({ value }) => value);
+    return calculatePercentOfTarget(goal, round(mean, MEAN_DECIMALS)) < 100;
+  });
 }
 
 function countDaysBetween(earlier: Result, later: Result): number {
@@ -62,7 +76,8 @@ function countDistinct<Value>(values: Value[], unknownValue: Value): number {
 
 /**
  * A result short of either target always ends a run. One that is at target neither counts nor ends a run if it
- * has too few tries or an unknown number, or if the `paired` goal was not measured with it.
+ * has too few tries or an unknown number, or if the `paired` goal was not measured with it. If
+ * `rule.isAverage`, the mean of a run is compared with the target, and no single result is.
  */
 export function evaluateSuccessRule(
   rule: SuccessRule,
@@ -72,6 +87,7 @@ export function evaluateSuccessRule(
 ): Success {
   const {
     sessions,
+    isAverage = false,
     withinDays = Infinity,
     minTrials = 0,
     people = 1,
@@ -79,10 +95,11 @@ export function evaluateSuccessRule(
     days = 1,
     weeks = 1,
   } = rule;
-  const outOf = rule.outOf ?? (rule.withinDays ? Infinity : sessions);
+  const outOf = rule.outOf ?? (rule.withinDays && !isAverage ? Infinity : sessions);
   const eligible = results.flatMap((result) => {
+    if (isAverage && isIncompleteSum(result)) return [];
     const judgements = [
-      judgeResult(goal, result),
+      isAverage || judgeResult(goal, result),
       rule.pairedGoalId ? paired && judgePairedResult(paired, result) : true,
     ];
     if (judgements.includes(false)) return { ...result, isAtTarget: false };
@@ -92,14 +109,17 @@ export function evaluateSuccessRule(
   });
   const isAtTarget = (result: { isAtTarget: boolean }): boolean => result.isAtTarget;
   /** The results at target among those that the rule looks at, if the last of them is at index `end` − 1. */
-  const listWindowAtTarget = (end: number): Result[] =>
-    eligible
+  const listWindowAtTarget = (end: number): Result[] => {
+    const windowResults = eligible
       .slice(Math.max(0, end - outOf), end)
-      .filter(({ time }) => getDayNumber(eligible[end - 1]!.time) - getDayNumber(time) < withinDays)
-      .filter(isAtTarget);
+      .filter(({ time }) => getDayNumber(eligible[end - 1]!.time) - getDayNumber(time) < withinDays);
+    return isAverage
+      ? takeAveragedRun(goal, takeRightWhile(windowResults, isAtTarget))
+      : windowResults.filter(isAtTarget);
+  };
 
   const count =
-    outOf > sessions
+    isAverage || outOf > sessions
       ? listWindowAtTarget(eligible.length).length
       : takeRightWhile(eligible, isAtTarget).length;
   if (count < sessions) return { met: false, sessionsAtTarget: count };

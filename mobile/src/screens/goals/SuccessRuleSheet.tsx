@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
+import { OptionRow } from "../../components/form/OptionRow";
 import { IconButton } from "../../components/IconButton";
 import { Column, Row } from "../../components/Layout";
 import { ModalSheet } from "../../components/ModalSheet";
@@ -18,6 +19,7 @@ const TRIAL_COUNTS = [1, 3, 4, 5, 6, 8, 10, 12, 15, 20, 25, 30, 40, 50, SUCCESS_
 const DAY_LIMITS = [1, 7, 14, 21, 30, 60, SUCCESS_RULE_LIMITS.withinDays];
 
 type RuleTerm = keyof typeof SUCCESS_RULE_LIMITS;
+type RuleTerms = Record<RuleTerm, number> & { isAverage: boolean };
 
 interface StepperProps {
   label: string;
@@ -64,10 +66,12 @@ function buildRule({
   days,
   weeks,
   withinDays,
-}: Record<RuleTerm, number>): SuccessRule {
+  isAverage,
+}: RuleTerms): SuccessRule {
   return {
     sessions,
-    ...(outOf > sessions && { outOf }),
+    ...(isAverage && sessions > 1 && { isAverage }),
+    ...(!isAverage && outOf > sessions && { outOf }),
     ...(minTrials > 1 && { minTrials }),
     ...(people > 1 && { people }),
     ...(places > 1 && { places }),
@@ -101,20 +105,24 @@ export function SuccessRuleSheet({
     days = 1,
     weeks = 1,
     withinDays = 1,
+    isAverage = false,
   } = rule;
-  const terms = { sessions, outOf, minTrials, people, places, days, weeks, withinDays };
+  const terms = { sessions, outOf, minTrials, people, places, days, weeks, withinDays, isAverage };
   const { isShare, takesSteps } = MEASURES[measure.measureType];
   const unit = RULE_UNITS[measure.countBasis];
   const sentence = describeSuccessRule(measure, rule, pairableGoals);
   useAnnouncement(sentence);
+
+  function changeTerms(changes: Partial<RuleTerms>): void {
+    onChange({ ...buildRule({ ...terms, ...changes }), ...pick(rule, ["pairedGoalId"]) });
+  }
 
   function bindTerm(name: RuleTerm, min = 1): Omit<StepperProps, "label"> {
     return {
       value: Math.max(min, terms[name]),
       options: range(min, SUCCESS_RULE_LIMITS[name] + 1),
       lowestText: name === "sessions" ? undefined : "–",
-      onChange: (value) =>
-        onChange({ ...buildRule({ ...terms, [name]: value }), ...pick(rule, ["pairedGoalId"]) }),
+      onChange: (value) => changeTerms({ [name]: value }),
     };
   }
 
@@ -123,7 +131,15 @@ export function SuccessRuleSheet({
       <Notice tone="accent" icon="flag-outline" message={sentence} />
       <Column gap="none">
         <Stepper {...bindTerm("sessions")} label={t(`goals.rule.${unit}.label`)} />
-        <Stepper {...bindTerm("outOf", sessions)} label={t("goals.rule.labels.outOf")} />
+        {sessions > 1 && (
+          <OptionRow
+            role="checkbox"
+            label={t("goals.rule.labels.isAverage")}
+            isChecked={isAverage}
+            onPress={() => changeTerms({ isAverage: !isAverage })}
+          />
+        )}
+        {!isAverage && <Stepper {...bindTerm("outOf", sessions)} label={t("goals.rule.labels.outOf")} />}
         {isShare && (
           <Stepper
             {...bindTerm("minTrials")}
