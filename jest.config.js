@@ -7,6 +7,8 @@ module.exports = {
       displayName: "node",
       roots: ["<rootDir>/core", "<rootDir>/backend", "<rootDir>/test", "<rootDir>/bench"],
       testMatch: ["**/*.test.ts"],
+      // A lookup of a global is slow in the sandbox, and Drizzle and zod make many.
+      sandboxInjectedGlobals: ["Array", "JSON", "Math", "Number", "Object", "String"],
       transform: { "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }] },
       // d3 ships only ES modules.
       transformIgnorePatterns: ["/node_modules/(?!d3-|internmap)"],
