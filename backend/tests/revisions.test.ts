@@ -23,7 +23,11 @@ async function readRevision(user, childId: string) {
 }
 
 /** The revision of each of `members`, and their responses to the stored GETs of the child and of `target`. */
-function readMemberViews({ users, child, goal, lockedSession }: AccessScenario, target, members) {
+function readMemberViews(
+  { users, child, goal, lockedSession }: AccessScenario,
+  target = {},
+  members = MEMBERS,
+) {
   const calls = listGetCalls({
     ...target,
     orgs: [],
@@ -52,7 +56,7 @@ describeWithEachStore("a child's revision", (server) => {
         scenario = altersScenario ? undefined : current;
         const call = (await buildCall?.(current)) ?? {};
         const target = { [endpoints[endpoint].path.split("/")[1]]: [{ id: call.params?.id }] };
-        const viewsBefore = keyBy(await readMemberViews(current, target, MEMBERS), ({ member }) => member);
+        const viewsBefore = keyBy(await readMemberViews(current, target), ({ member }) => member);
 
         const { ok } = await callEndpoint(
           createClient(server, current.users[allowed[0]]?.token),
