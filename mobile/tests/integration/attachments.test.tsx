@@ -37,7 +37,7 @@ function findThumbnail() {
   return screen.findByRole("button", { name: /^View: / });
 }
 
-test("a note's photo is sent after the note's conflict is resolved", async () => {
+async function saveConflictingEditWithPhoto() {
   const { owner, child } = await openChildHome();
   const note = {
     id: randomUUID(),
@@ -56,6 +56,19 @@ test("a note's photo is sent after the note's conflict is resolved", async () =>
   await findThumbnail();
   await runServerCommand("sendRequest", owner, "patch", `/notes/${note.id}`, { body: "Third" });
   await pressButton("Save note");
+}
+
+test("a photo says that it waits for its refused note", async () => {
+  await saveConflictingEditWithPhoto();
+  await screen.findByText("Compare and choose");
+
+  await pressText(/1 note couldn't be sent/);
+
+  expect(await screen.findByText(/It will follow once/)).toBeOnTheScreen();
+});
+
+test("a note's photo is sent after the note's conflict is resolved", async () => {
+  await saveConflictingEditWithPhoto();
 
   await pressButton("Compare and choose");
   await pressButton(/^Keep both/);

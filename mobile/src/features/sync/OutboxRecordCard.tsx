@@ -10,8 +10,9 @@ import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
-import type { OutboxRecord } from "../../offline/outbox/kinds";
-import { listWaitingAttachments } from "../../offline/outbox/recordLists";
+import { getHolderKey, type OutboxRecord } from "../../offline/outbox/kinds";
+import { isSendable } from "../../offline/outbox/outboxRecord";
+import { holdsAttachments, listWaitingAttachments } from "../../offline/outbox/recordLists";
 import { getFailureMessage } from "../../offline/outbox/syncFailures";
 import { FileRow } from "../files/FileRow";
 import { SyncStateTag } from "../sessions/SyncStateTag";
@@ -31,6 +32,10 @@ function buildOverwriteConfirmation(isDeletion: boolean): ConfirmOptions {
 
 function UnsentReason({ record, hasAccess }: { record: OutboxRecord; hasAccess: boolean }): ReactNode {
   const { failure } = record;
+  const isHolderRefused = useReportedRecords().some(
+    (holder) =>
+      getRecordKey(holder) === getHolderKey(record) && !isSendable(holder) && holdsAttachments(holder),
+  );
   if (failure?.kind === "refused" && isRetryable(record) && !hasAccess)
     return <Notice tone="danger" message={t("unsent.failure.accessLost")} />;
   if (failure)
@@ -42,7 +47,7 @@ function UnsentReason({ record, hasAccess }: { record: OutboxRecord; hasAccess: 
     );
   return (
     <AppText variant="small" tone="neutral">
-      {t("unsent.pending")}
+      {t(isHolderRefused ? "unsent.waitsForHolder" : "unsent.pending")}
     </AppText>
   );
 }

@@ -30,12 +30,14 @@ function omitHeldRecords(records: OutboxRecord[]): OutboxRecord[] {
 /** Each lane has one request in flight, so that text never waits for an upload. */
 export type Lane = "text" | "attachments";
 
+/** A locked session refuses an edit for good, but still takes photos. */
+export function holdsAttachments({ failure }: OutboxRecord): boolean {
+  return failure?.code !== "session-locked";
+}
+
 /** The records that `lane` may send now. */
 export function listLaneRecords(records: OutboxRecord[], lane: Lane): OutboxRecord[] {
-  // A locked session refuses an edit for good, but still takes photos.
-  const queuedKeys = new Set(
-    records.filter(({ failure }) => failure?.code !== "session-locked").map(getRecordKey),
-  );
+  const queuedKeys = new Set(records.filter(holdsAttachments).map(getRecordKey));
   return omitHeldRecords(records).filter((record) => {
     const holderKey = getHolderKey(record);
     return holderKey === undefined ? lane === "text" : lane === "attachments" && !queuedKeys.has(holderKey);
