@@ -15,7 +15,7 @@ import {
   waitForCacheWrite,
 } from "./support/fixtures";
 
-const { server, signInOnNewPhone, relaunchAfterDays } = setUpPhones();
+const { server, signInOnNewPhone } = setUpPhones();
 
 function getDateAfter(dayCount: number) {
   return new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10);
@@ -63,8 +63,11 @@ test("another child's visits stay on an offline phone after the last day", async
   for (const { id } of [child, ownChild]) await createAppointment(helper, id, helper.id);
   await loadChildren(phone);
   onlineManager.setOnline(false);
+  await waitForCacheWrite(phone);
+  phone.killApp();
 
-  await relaunchAfterDays(phone, 3);
+  phone.hardware.clockSkewMs = 3 * DAY_MS;
+  await phone.restartApp();
 
   const { visits } = phone.getStore().queryClient.getQueryData(buildQueryKey(null, "getTimetable", {}));
   expect(visits).toMatchObject([{ childId: ownChild.id }]);
