@@ -18,7 +18,7 @@ import { createPostgresEventSource } from "./realtime/postgresEventSource";
 import { createAttemptLimiter } from "./security/attemptLimiter";
 import { createBcryptHasher } from "./security/bcryptHasher";
 import { createServiceContext, type ServiceContext } from "./services/context";
-import { saveMissingNameSnapshots } from "./services/orgChildNames";
+import { saveMissingNameSnapshots } from "./services/orgs/orgChildNames";
 import { createThreadedSheetReader } from "./sheets/threadedSheetReader";
 
 export interface ServerOptions {

@@ -11,8 +11,8 @@ import {
   logSession,
 } from "../../test/support/api";
 import { batchConcurrentCalls } from "../src/models/batching";
-import { syncSessions } from "../src/services/sessionSyncService";
-import { authenticateToken } from "../src/services/tokenService";
+import { authenticateToken } from "../src/services/accounts/tokenService";
+import { syncSessions } from "../src/services/sessions/sessionSyncService";
 import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
 import { buildDeletion, buildEdit, listSessionIds, readSession, syncBatch } from "./support/sessions";
 

@@ -6,7 +6,7 @@ import { createPost } from "../../test/support/posts";
 import { waitUntil } from "../../test/support/wait";
 import { CLUSTER_EVENT_CHANNEL } from "../src/models/clusterEventModel";
 import { createPostgresEventSource, PROBE_INTERVAL_MS } from "../src/realtime/postgresEventSource";
-import { sendDueDigests } from "../src/services/digestService";
+import { sendDueDigests } from "../src/services/activity/digestService";
 import { createSocket, openBoard, readHandshakeStatus, useFakeIntervals } from "./support/boardClient";
 import { startSecondServer } from "./support/secondServer";
 import { setUpPostgresServer } from "./support/servers";

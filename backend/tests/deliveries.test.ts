@@ -10,7 +10,7 @@ import {
   linkOrg,
 } from "../../test/support/orgs";
 import { createAppointment, updateVisit } from "../../test/support/schedule";
-import { purgeExpiredData } from "../src/services/purgeService";
+import { purgeExpiredData } from "../src/services/deletion/purgeService";
 import { requestDeletion } from "./support/accounts";
 import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
 

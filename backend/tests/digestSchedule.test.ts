@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, WEEKDAYS } from "@inchstones/core";
 import fc from "fast-check";
 import { DateTime } from "luxon";
-import { computeNextDigestTime } from "../src/services/digestSchedule";
+import { computeNextDigestTime } from "../src/services/activity/digestSchedule";
 
 afterEach(() => jest.useRealTimers());
 

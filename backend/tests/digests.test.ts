@@ -2,7 +2,7 @@ import { addMember, createChild, createFamily } from "../../test/support/api";
 import { createAssignedFamily } from "../../test/support/orgs";
 import { createPost } from "../../test/support/posts";
 import { createEmailPushSender } from "../emailPushSender";
-import { sendDueDigests } from "../src/services/digestService";
+import { sendDueDigests } from "../src/services/activity/digestService";
 import { describeWithEachStore } from "./support/servers";
 
 const MONDAY = "2030-01-07";

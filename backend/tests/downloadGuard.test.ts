@@ -1,9 +1,9 @@
 import { text } from "node:stream/consumers";
 import { logSession } from "../../test/support/api";
 import { addOrgMember, createClinic } from "../../test/support/orgs";
-import { exportDeliveries } from "../src/services/deliveryExport";
-import { exportCsv, exportJson } from "../src/services/exportService";
-import { authenticateToken } from "../src/services/tokenService";
+import { authenticateToken } from "../src/services/accounts/tokenService";
+import { exportDeliveries } from "../src/services/deliveries/deliveryExport";
+import { exportCsv, exportJson } from "../src/services/exports/exportService";
 import { describeWithEachStore } from "./support/servers";
 import { createCircle } from "./support/sessions";
 

@@ -16,7 +16,7 @@ import {
   unassignTherapist,
 } from "../../test/support/orgs";
 import { createAppointment, listVisits } from "../../test/support/schedule";
-import { settlePendingCircles } from "../src/services/revocationService";
+import { settlePendingCircles } from "../src/services/circle/revocationService";
 import { requestDeletion, signInByEmailLink } from "./support/accounts";
 import { openBoard } from "./support/boardClient";
 import { describeWithEachStore } from "./support/servers";

@@ -9,13 +9,13 @@ import {
   signUp,
 } from "../../test/support/api";
 import { DECLARED_TABLES } from "../src/models/declaredTables";
-import { EXPORT_PAGE_SIZE } from "../src/services/exportLists";
-import { exportCsv, exportJson } from "../src/services/exportService";
-import { authenticateToken } from "../src/services/tokenService";
+import { authenticateToken } from "../src/services/accounts/tokenService";
+import { EXPORT_PAGE_SIZE } from "../src/services/exports/exportLists";
+import { exportCsv, exportJson } from "../src/services/exports/exportService";
 import { createFullRecord } from "./support/fullRecord";
 import { describeWithEachStore } from "./support/servers";
-import { listEmptyTables } from "./support/tableChanges";
 import { buildLockedStart, createCircle, readSession, syncBatch } from "./support/sessions";
+import { listEmptyTables } from "./support/tableChanges";
 
 /** Reads each row as a JSON array, which works for text without quotes, backslashes or line breaks. */
 function parseCsv(text: string) {

@@ -18,9 +18,9 @@ import { createAssignedFamily } from "../../test/support/orgs";
 import { createPost } from "../../test/support/posts";
 import { createPractice, listPractices } from "../../test/support/practices";
 import { requireSecondFactor } from "../../test/support/secondFactor";
-import { exportZip } from "../src/services/exportArchive";
-import { purgeExpiredData } from "../src/services/purgeService";
-import { authenticateToken } from "../src/services/tokenService";
+import { authenticateToken } from "../src/services/accounts/tokenService";
+import { purgeExpiredData } from "../src/services/deletion/purgeService";
+import { exportZip } from "../src/services/exports/exportArchive";
 import { requestDeletion } from "./support/accounts";
 import { describeWithEachStore } from "./support/servers";
 

@@ -4,7 +4,7 @@ import { HOUR_MS, LIMITS } from "@inchstones/core";
 import sharp from "sharp";
 import { createFamily } from "../../test/support/api";
 import { buildPdf, downloadBytes, drawImage, sendFile, uploadFile } from "../../test/support/files";
-import { purgeExpiredData } from "../src/services/purgeService";
+import { purgeExpiredData } from "../src/services/deletion/purgeService";
 import { describeWithEachStore, setUpPostgresServer } from "./support/servers";
 
 const EXIF = {

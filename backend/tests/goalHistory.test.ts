@@ -2,7 +2,7 @@ import { DAY_MS, getGoalAt, goalStatusSchema } from "@inchstones/core";
 import { pick } from "es-toolkit";
 import fc from "fast-check";
 import { buildGoal } from "../../test/support/progress";
-import { applyGoalChanges } from "../src/services/goalChanges";
+import { applyGoalChanges } from "../src/services/goals/goalChanges";
 
 const DATED_FIELDS = [
   "status",

@@ -19,7 +19,7 @@ import {
 } from "../../test/support/schedule";
 import { holdRestoredAccess } from "../src/models/restoredAccess";
 import { runPoolTransaction } from "../src/models/transaction";
-import { purgeExpiredData } from "../src/services/purgeService";
+import { purgeExpiredData } from "../src/services/deletion/purgeService";
 import { requestDeletion, signInByEmailLink } from "./support/accounts";
 import { setUpPostgresServer } from "./support/servers";
 

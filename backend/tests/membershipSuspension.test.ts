@@ -1,7 +1,7 @@
 import { addMember, readSuccessBody } from "../../test/support/api";
 import { buildMemberPath, createAssignedFamily, findMembership } from "../../test/support/orgs";
 import { runInTransaction } from "../src/services/context";
-import { resumeUserMemberships, suspendUserMemberships } from "../src/services/membershipSuspension";
+import { resumeUserMemberships, suspendUserMemberships } from "../src/services/deletion/membershipSuspension";
 import { describeWithEachStore } from "./support/servers";
 
 describeWithEachStore("a suspended therapist", (server) => {

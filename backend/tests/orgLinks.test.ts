@@ -6,7 +6,7 @@ import {
   findMembership,
   linkOrg,
 } from "../../test/support/orgs";
-import { purgeExpiredData } from "../src/services/purgeService";
+import { purgeExpiredData } from "../src/services/deletion/purgeService";
 import { requestDeletion } from "./support/accounts";
 import { describeWithEachStore } from "./support/servers";
 

@@ -8,7 +8,7 @@ import {
   linkOrg,
 } from "../../test/support/orgs";
 import { runInTransaction } from "../src/services/context";
-import { suspendUserMemberships } from "../src/services/membershipSuspension";
+import { suspendUserMemberships } from "../src/services/deletion/membershipSuspension";
 import { describeWithEachStore } from "./support/servers";
 
 describeWithEachStore("organisations", (server) => {

@@ -11,7 +11,7 @@ import {
 import { buildImport, createImport } from "../../test/support/imports";
 import { getInstantDaysAgo } from "../../test/support/progress";
 import { buildRamp, repeatValue } from "../../test/support/simulation";
-import { purgeExpiredData } from "../src/services/purgeService";
+import { purgeExpiredData } from "../src/services/deletion/purgeService";
 import { requestDeletion } from "./support/accounts";
 import { describeWithEachStore } from "./support/servers";
 

@@ -4,9 +4,9 @@ import { buildSession, createFamily, generateEmail, signUp, signUpUnconfirmed } 
 import { createAssignedFamily, createOrg } from "../../test/support/orgs";
 import { FORMER_MEMBER_NAME } from "../src/models/sessionRows";
 import { hashToken } from "../src/security/secrets";
-import { hashEmail } from "../src/services/emailCodeService";
+import { hashEmail } from "../src/services/accounts/emailCodeService";
+import { PURGE_BATCH_SIZE, purgeExpiredData } from "../src/services/deletion/purgeService";
 import { enqueueMail } from "../src/services/mailService";
-import { PURGE_BATCH_SIZE, purgeExpiredData } from "../src/services/purgeService";
 import { postEmailLink, requestDeletion, signInByEmailLink } from "./support/accounts";
 import { createFullRecord } from "./support/fullRecord";
 import { describeWithEachStore, setUpPostgresServer } from "./support/servers";

@@ -1,7 +1,7 @@
 import { DAY_MS } from "@inchstones/core";
 import { addMember, buildEntry, createFamily, logSession, readSuccessBody } from "../../test/support/api";
 import { FORMER_MEMBER_NAME } from "../src/models/sessionRows";
-import { purgeExpiredData } from "../src/services/purgeService";
+import { purgeExpiredData } from "../src/services/deletion/purgeService";
 import { requestDeletion } from "./support/accounts";
 import { describeWithEachStore } from "./support/servers";
 

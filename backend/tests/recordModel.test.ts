@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createSessionReader } from "@inchstones/core";
 import { createFamily, createGoal } from "../../test/support/api";
-import { generateListPages } from "../src/services/exportLists";
+import { generateListPages } from "../src/services/exports/exportLists";
 import { describeWithEachStore } from "./support/servers";
 
 describeWithEachStore("the generic model", (server) => {

@@ -9,7 +9,7 @@ import {
   logSession,
   signUp,
 } from "../../test/support/api";
-import { SESSION_COLUMNS } from "../src/services/exportCsv";
+import { SESSION_COLUMNS } from "../src/services/exports/exportCsv";
 import { createSocket } from "./support/boardClient";
 import { setUpPostgresServer } from "./support/servers";
 

@@ -5,9 +5,9 @@ import {
   findMembership,
   requestAssignment,
 } from "../../test/support/orgs";
+import { revokeAssignments, settlePendingCircles } from "../src/services/circle/revocationService";
 import { runInTransaction } from "../src/services/context";
-import { closeLockedOrg } from "../src/services/orgService";
-import { revokeAssignments, settlePendingCircles } from "../src/services/revocationService";
+import { closeLockedOrg } from "../src/services/orgs/orgService";
 import { describeWithEachStore } from "./support/servers";
 
 describeWithEachStore("a revocation whose circles are not settled yet", (server) => {

@@ -14,7 +14,7 @@ import { buildImport, createImport } from "../../test/support/imports";
 import { createNote } from "../../test/support/notes";
 import { getInstantDaysAgo } from "../../test/support/progress";
 import { buildReview, createReview, issueReview, readReview, saveComment } from "../../test/support/reviews";
-import { purgeExpiredData } from "../src/services/purgeService";
+import { purgeExpiredData } from "../src/services/deletion/purgeService";
 import { requestDeletion } from "./support/accounts";
 import { describeWithEachStore } from "./support/servers";
 

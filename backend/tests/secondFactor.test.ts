@@ -15,9 +15,9 @@ import {
   TOTP_PERIOD_MS,
 } from "../../test/support/secondFactor";
 import { findTotpCounter } from "../src/security/totp";
+import { authenticateToken } from "../src/services/accounts/tokenService";
 import { runWithCircleLock } from "../src/services/authorization";
-import { purgeExpiredData } from "../src/services/purgeService";
-import { authenticateToken } from "../src/services/tokenService";
+import { purgeExpiredData } from "../src/services/deletion/purgeService";
 import {
   postEmailLink,
   requestDeletion,

@@ -5,7 +5,7 @@ import {
   listLatestNextSteps,
   NEXT_STEPS_SEARCH_LIMIT,
   sumSessionTime,
-} from "../src/services/sessionAggregates";
+} from "../src/services/sessions/sessionAggregates";
 import { describeWithEachStore } from "./support/servers";
 import { buildInstant, createCircle, syncBatch } from "./support/sessions";
 

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { LIMITS } from "@inchstones/core";
 import { createFamily, logSession } from "../../test/support/api";
-import { exportCsv, exportJson } from "../src/services/exportService";
-import { authenticateToken } from "../src/services/tokenService";
+import { authenticateToken } from "../src/services/accounts/tokenService";
+import { exportCsv, exportJson } from "../src/services/exports/exportService";
 import { describeWithEachStore } from "./support/servers";
 import { defineSessionLimitTests } from "./support/sessionLimitCases";
 import { buildLockedStart, readSession } from "./support/sessions";

@@ -3,7 +3,7 @@ import { buildEntry, createFamily, logSession } from "../../test/support/api";
 import { createLastSessionModel } from "../src/models/lastSessionModel";
 import { createProgressModel } from "../src/models/progressModel";
 import { createSessionModel } from "../src/models/sessionModel";
-import { NEXT_STEPS_SEARCH_LIMIT } from "../src/services/sessionAggregates";
+import { NEXT_STEPS_SEARCH_LIMIT } from "../src/services/sessions/sessionAggregates";
 import { setUpPostgresServer } from "./support/servers";
 import { createCircle } from "./support/sessions";
 

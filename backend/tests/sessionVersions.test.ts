@@ -1,6 +1,6 @@
 import { EDIT_WINDOW_MS, HOUR_MS, sessionVersionSchema } from "@inchstones/core";
 import { buildEntry, buildSession, readSuccessBody, syncSession } from "../../test/support/api";
-import { purgeExpiredData } from "../src/services/purgeService";
+import { purgeExpiredData } from "../src/services/deletion/purgeService";
 import { describeWithEachStore } from "./support/servers";
 import { buildDeletion, buildEdit, buildInstant, createCircle, readSession } from "./support/sessions";
 

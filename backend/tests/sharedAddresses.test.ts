@@ -9,7 +9,7 @@ import {
 } from "../../test/support/api";
 import { buildInvite, sendEmailInvite } from "../../test/support/invites";
 import { enableSecondFactor } from "../../test/support/secondFactor";
-import { purgeExpiredData } from "../src/services/purgeService";
+import { purgeExpiredData } from "../src/services/deletion/purgeService";
 import {
   postEmailLink,
   requestDeletion,

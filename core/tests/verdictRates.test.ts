@@ -1,6 +1,6 @@
 import { hasRecentDrop, judgeChange } from "@inchstones/core";
 import { range } from "es-toolkit";
-import { getTrendDependencies } from "../../backend/src/services/trendDependencies";
+import { getTrendDependencies } from "../../backend/src/services/goals/trendDependencies";
 import { buildGoal } from "../../test/support/progress";
 import { buildRamp, createRandom, repeatValue } from "../../test/support/simulation";
 

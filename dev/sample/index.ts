@@ -2,7 +2,7 @@ import { EventEmitter, on } from "node:events";
 import { DateTime } from "luxon";
 import type { Mailer } from "../../backend/src/ports/mailer";
 import { startServer, type ServerOptions } from "../../backend/src/server";
-import { hashEmail } from "../../backend/src/services/emailCodeService";
+import { hashEmail } from "../../backend/src/services/accounts/emailCodeService";
 import { findMailedCode } from "../mailedCode";
 import { createCircles, createRequests } from "./circles";
 import { PEOPLE, SAMPLE_PASSWORD, SAMPLE_WEEK_COUNT } from "./content";

@@ -1,6 +1,6 @@
 import { buildEntryData, calculateGoalProgress, DAY_MS } from "@inchstones/core";
 import { sumBy } from "es-toolkit";
-import { getTrendDependencies } from "../../backend/src/services/trendDependencies";
+import { getTrendDependencies } from "../../backend/src/services/goals/trendDependencies";
 import { buildEntry, logSession, type TestUser } from "./api";
 import { buildEntrySeries } from "./entrySeries";
 

@@ -2,10 +2,10 @@ import { emailField } from "@inchstones/core";
 import { createPostgresStore } from "../models/store";
 import type { UserRecord } from "../models/tables/accounts";
 import { systemClock } from "../ports/clock";
+import { hashEmail } from "../services/accounts/emailCodeService";
+import { deleteSecondFactor } from "../services/accounts/secondFactorService";
+import { revokeUserTokens } from "../services/accounts/tokenService";
 import type { ServiceContext } from "../services/context";
-import { hashEmail } from "../services/emailCodeService";
-import { deleteSecondFactor } from "../services/secondFactorService";
-import { revokeUserTokens } from "../services/tokenService";
 import type { Command, CommandContext } from "./command";
 
 /** Runs `work` under the row lock of the account that has confirmed `typedEmail`. */

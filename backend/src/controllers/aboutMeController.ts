@@ -1,5 +1,5 @@
 import type { aboutMeEndpoints } from "@inchstones/core";
-import { updateAboutMe } from "../services/aboutMeService";
+import { updateAboutMe } from "../services/children/aboutMeService";
 import type { Controller } from "./types";
 
 export const aboutMeController: Controller<typeof aboutMeEndpoints> = {

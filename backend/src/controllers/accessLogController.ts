@@ -1,5 +1,5 @@
 import type { accessLogEndpoints } from "@inchstones/core";
-import * as accessLogService from "../services/accessLogService";
+import * as accessLogService from "../services/circle/accessLogService";
 import type { Controller } from "./types";
 
 export const accessLogController: Controller<typeof accessLogEndpoints> = {

@@ -1,5 +1,5 @@
 import type { accessRequestEndpoints } from "@inchstones/core";
-import * as accessRequestService from "../services/accessRequestService";
+import * as accessRequestService from "../services/circle/accessRequestService";
 import type { Controller } from "./types";
 
 export const accessRequestController: Controller<typeof accessRequestEndpoints> = {

@@ -1,8 +1,8 @@
 import type { accountEndpoints } from "@inchstones/core";
-import * as accountService from "../services/accountService";
-import { changePassword } from "../services/passwordService";
-import * as signInService from "../services/signInService";
-import { revokeCallerToken } from "../services/tokenService";
+import * as accountService from "../services/accounts/accountService";
+import { changePassword } from "../services/accounts/passwordService";
+import * as signInService from "../services/accounts/signInService";
+import { revokeCallerToken } from "../services/accounts/tokenService";
 import type { Controller } from "./types";
 
 export const accountController: Controller<typeof accountEndpoints> = {

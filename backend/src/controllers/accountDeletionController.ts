@@ -1,6 +1,6 @@
 import type { accountDeletionEndpoints } from "@inchstones/core";
-import { requestAccountDeletion } from "../services/accountDeletionService";
-import { previewAccountDeletion } from "../services/deletionPreviewService";
+import { requestAccountDeletion } from "../services/deletion/accountDeletionService";
+import { previewAccountDeletion } from "../services/deletion/deletionPreviewService";
 import type { Controller } from "./types";
 
 export const accountDeletionController: Controller<typeof accountDeletionEndpoints> = {

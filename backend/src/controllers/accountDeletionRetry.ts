@@ -1,7 +1,7 @@
 import { endpoints } from "@inchstones/core";
 import type { ErrorRequestHandler } from "express";
-import { findDeletedAccount } from "../services/accountDeletionService";
 import type { ServiceContext } from "../services/context";
+import { findDeletedAccount } from "../services/deletion/accountDeletionService";
 
 /** A deletion request ends its own token, so its retry arrives here as a 401. It gets the first answer again. */
 export function createRepeatedDeletionResponder(context: ServiceContext): ErrorRequestHandler {

@@ -1,6 +1,6 @@
 import type { activityEndpoints } from "@inchstones/core";
-import { listActivity } from "../services/activityService";
-import { markSeen } from "../services/seenService";
+import { listActivity } from "../services/activity/activityService";
+import { markSeen } from "../services/activity/seenService";
 import type { Controller } from "./types";
 
 export const activityController: Controller<typeof activityEndpoints> = {

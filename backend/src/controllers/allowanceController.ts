@@ -1,6 +1,6 @@
 import type { allowanceEndpoints } from "@inchstones/core";
-import * as allowanceService from "../services/allowanceService";
-import { listCaseloadAllowances } from "../services/caseloadHours";
+import * as allowanceService from "../services/schedule/allowanceService";
+import { listCaseloadAllowances } from "../services/schedule/caseloadHours";
 import type { Controller } from "./types";
 
 export const allowanceController: Controller<typeof allowanceEndpoints> = {

@@ -1,5 +1,5 @@
 import type { careAreaEndpoints } from "@inchstones/core";
-import { listCareAreaChanges } from "../services/careAreaService";
+import { listCareAreaChanges } from "../services/goals/careAreaService";
 import type { Controller } from "./types";
 
 export const careAreaController: Controller<typeof careAreaEndpoints> = {

@@ -1,6 +1,6 @@
 import type { childEndpoints } from "@inchstones/core";
-import * as childDeletionService from "../services/childDeletionService";
-import * as childService from "../services/childService";
+import * as childService from "../services/children/childService";
+import * as childDeletionService from "../services/deletion/childDeletionService";
 import type { Controller } from "./types";
 
 export const childController: Controller<typeof childEndpoints> = {

@@ -1,5 +1,5 @@
 import type { exportEndpoints } from "@inchstones/core";
-import * as exportService from "../services/exportService";
+import * as exportService from "../services/exports/exportService";
 import type { Controller } from "./types";
 
 export const exportController: Controller<typeof exportEndpoints> = {

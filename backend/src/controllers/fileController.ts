@@ -1,7 +1,7 @@
 import { FILE_EXTENSIONS, type fileEndpoints } from "@inchstones/core";
-import * as documentService from "../services/documentService";
-import { exportZip } from "../services/exportArchive";
-import * as fileService from "../services/fileService";
+import { exportZip } from "../services/exports/exportArchive";
+import * as documentService from "../services/files/documentService";
+import * as fileService from "../services/files/fileService";
 import type { Controller } from "./types";
 
 export const fileController: Controller<typeof fileEndpoints> = {

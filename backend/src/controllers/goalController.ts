@@ -1,5 +1,5 @@
 import type { goalEndpoints } from "@inchstones/core";
-import * as goalService from "../services/goalService";
+import * as goalService from "../services/goals/goalService";
 import type { Controller } from "./types";
 
 export const goalController: Controller<typeof goalEndpoints> = {

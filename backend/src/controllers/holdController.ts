@@ -1,7 +1,7 @@
 import type { holdEndpoints } from "@inchstones/core";
-import { releaseCircleHold } from "../services/circleHoldService";
-import { listHolds } from "../services/holdListService";
-import { releaseRosterHold } from "../services/rosterHoldService";
+import { releaseCircleHold } from "../services/holds/circleHoldService";
+import { listHolds } from "../services/holds/holdListService";
+import { releaseRosterHold } from "../services/holds/rosterHoldService";
 import type { Controller } from "./types";
 
 export const holdController: Controller<typeof holdEndpoints> = {

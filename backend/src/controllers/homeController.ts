@@ -1,5 +1,5 @@
 import type { homeEndpoints } from "@inchstones/core";
-import { getHome } from "../services/homeService";
+import { getHome } from "../services/children/homeService";
 import type { Controller } from "./types";
 
 export const homeController: Controller<typeof homeEndpoints> = {

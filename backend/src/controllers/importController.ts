@@ -1,5 +1,5 @@
 import type { importEndpoints } from "@inchstones/core";
-import * as importService from "../services/importService";
+import * as importService from "../services/goals/importService";
 import type { Controller } from "./types";
 
 export const importController: Controller<typeof importEndpoints> = {

@@ -1,6 +1,6 @@
 import type { inviteEndpoints } from "@inchstones/core";
-import * as inviteResponseService from "../services/inviteResponseService";
-import * as inviteService from "../services/inviteService";
+import * as inviteResponseService from "../services/circle/inviteResponseService";
+import * as inviteService from "../services/circle/inviteService";
 import type { Controller } from "./types";
 
 export const inviteController: Controller<typeof inviteEndpoints> = {

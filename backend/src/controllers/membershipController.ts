@@ -1,7 +1,7 @@
 import type { membershipEndpoints } from "@inchstones/core";
-import { listMembers } from "../services/memberListService";
-import * as membershipService from "../services/membershipService";
-import { transferOwnership } from "../services/ownershipService";
+import { listMembers } from "../services/circle/memberListService";
+import * as membershipService from "../services/circle/membershipService";
+import { transferOwnership } from "../services/circle/ownershipService";
 import type { Controller } from "./types";
 
 export const membershipController: Controller<typeof membershipEndpoints> = {

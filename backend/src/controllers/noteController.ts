@@ -1,6 +1,6 @@
 import type { noteEndpoints } from "@inchstones/core";
-import * as noteReadService from "../services/noteReadService";
-import * as noteWriteService from "../services/noteWriteService";
+import * as noteReadService from "../services/notes/noteReadService";
+import * as noteWriteService from "../services/notes/noteWriteService";
 import type { Controller } from "./types";
 
 export const noteController: Controller<typeof noteEndpoints> = {

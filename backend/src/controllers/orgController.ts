@@ -1,10 +1,10 @@
 import type { orgEndpoints } from "@inchstones/core";
-import * as assignmentService from "../services/assignmentService";
-import { exportDeliveries } from "../services/deliveryExport";
-import { listDeliveries } from "../services/deliveryService";
-import * as linkService from "../services/orgLinkService";
-import * as rosterService from "../services/orgRosterService";
-import * as orgService from "../services/orgService";
+import { exportDeliveries } from "../services/deliveries/deliveryExport";
+import { listDeliveries } from "../services/deliveries/deliveryService";
+import * as assignmentService from "../services/orgs/assignmentService";
+import * as linkService from "../services/orgs/orgLinkService";
+import * as rosterService from "../services/orgs/orgRosterService";
+import * as orgService from "../services/orgs/orgService";
 import type { Controller } from "./types";
 
 export const orgController: Controller<typeof orgEndpoints> = {

@@ -1,6 +1,6 @@
 import type { postEndpoints } from "@inchstones/core";
-import * as postChangeService from "../services/postChangeService";
-import * as postService from "../services/postService";
+import * as postChangeService from "../services/board/postChangeService";
+import * as postService from "../services/board/postService";
 import type { Controller } from "./types";
 
 export const postController: Controller<typeof postEndpoints> = {

@@ -1,7 +1,7 @@
 import type { practiceEndpoints } from "@inchstones/core";
-import * as checkInService from "../services/checkInService";
-import { listPractices } from "../services/practiceReadService";
-import * as practiceService from "../services/practiceService";
+import * as checkInService from "../services/practices/checkInService";
+import { listPractices } from "../services/practices/practiceReadService";
+import * as practiceService from "../services/practices/practiceService";
 import type { Controller } from "./types";
 
 export const practiceController: Controller<typeof practiceEndpoints> = {

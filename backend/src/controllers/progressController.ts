@@ -1,6 +1,6 @@
 import type { progressEndpoints } from "@inchstones/core";
-import { getProgress } from "../services/progressService";
-import { getReview } from "../services/reviewService";
+import { getProgress } from "../services/goals/progressService";
+import { getReview } from "../services/reviews/reviewService";
 import type { Controller } from "./types";
 
 export const progressController: Controller<typeof progressEndpoints> = {

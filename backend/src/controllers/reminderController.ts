@@ -1,5 +1,5 @@
 import type { reminderEndpoints } from "@inchstones/core";
-import * as reminderService from "../services/reminderService";
+import * as reminderService from "../services/activity/reminderService";
 import type { Controller } from "./types";
 
 export const reminderController: Controller<typeof reminderEndpoints> = {

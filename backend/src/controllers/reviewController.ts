@@ -1,6 +1,6 @@
 import type { reviewEndpoints } from "@inchstones/core";
-import { getSavedReview, listReviews } from "../services/reviewReadService";
-import * as reviewWriteService from "../services/reviewWriteService";
+import { getSavedReview, listReviews } from "../services/reviews/reviewReadService";
+import * as reviewWriteService from "../services/reviews/reviewWriteService";
 import type { Controller } from "./types";
 
 export const reviewController: Controller<typeof reviewEndpoints> = {

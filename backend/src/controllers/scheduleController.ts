@@ -1,8 +1,8 @@
 import type { scheduleEndpoints } from "@inchstones/core";
-import * as appointmentService from "../services/appointmentService";
-import { getSchedule, getTimetable } from "../services/scheduleService";
-import { shareTimetable } from "../services/timetableShareService";
-import { updateVisit } from "../services/visitUpdateService";
+import * as appointmentService from "../services/schedule/appointmentService";
+import { getSchedule, getTimetable } from "../services/schedule/scheduleService";
+import { shareTimetable } from "../services/schedule/timetableShareService";
+import { updateVisit } from "../services/schedule/visitUpdateService";
 import type { Controller } from "./types";
 
 export const scheduleController: Controller<typeof scheduleEndpoints> = {

@@ -1,7 +1,7 @@
 import type { securityEndpoints } from "@inchstones/core";
-import { confirmAddressChange, requestAddressChange } from "../services/addressChangeService";
-import * as secondFactorService from "../services/secondFactorService";
-import { endOtherSignIns, endSignIn, listSignIns } from "../services/signInListService";
+import { confirmAddressChange, requestAddressChange } from "../services/accounts/addressChangeService";
+import * as secondFactorService from "../services/accounts/secondFactorService";
+import { endOtherSignIns, endSignIn, listSignIns } from "../services/accounts/signInListService";
 import type { Controller } from "./types";
 
 export const securityController: Controller<typeof securityEndpoints> = {

@@ -1,8 +1,8 @@
 import type { sessionEndpoints } from "@inchstones/core";
-import { createAddendum } from "../services/addendumService";
-import * as sessionReadService from "../services/sessionReadService";
-import { syncSessions } from "../services/sessionSyncService";
-import { listSessionVersions } from "../services/sessionVersionService";
+import { createAddendum } from "../services/sessions/addendumService";
+import * as sessionReadService from "../services/sessions/sessionReadService";
+import { syncSessions } from "../services/sessions/sessionSyncService";
+import { listSessionVersions } from "../services/sessions/sessionVersionService";
 import type { Controller } from "./types";
 
 export const sessionController: Controller<typeof sessionEndpoints> = {

@@ -1,9 +1,9 @@
 import type { Pool } from "pg";
 import { deleteExhaustedJobs, unlockAbandonedJobs } from "../models/jobQueue";
+import { sendDueDigests } from "../services/activity/digestService";
+import { settlePendingCircles } from "../services/circle/revocationService";
 import type { ServiceContext } from "../services/context";
-import { sendDueDigests } from "../services/digestService";
-import { purgeExpiredData } from "../services/purgeService";
-import { settlePendingCircles } from "../services/revocationService";
+import { purgeExpiredData } from "../services/deletion/purgeService";
 
 /** Runs on one of the servers at each scheduled time. Runs may overlap, so `run` must be idempotent. */
 export interface ScheduledJob {

@@ -9,11 +9,11 @@ import {
 import { memoize } from "es-toolkit";
 import type { WebSocket } from "ws";
 import type { ClusterEvent } from "../ports/clusterEvents";
+import { findValidCaller } from "../services/accounts/tokenService";
 import { findAuthorizedMembership } from "../services/authorization";
+import { serializePost } from "../services/board/postService";
 import type { ServiceContext } from "../services/context";
 import { stringifyInLanguage } from "../services/placeholderText";
-import { serializePost } from "../services/postService";
-import { findValidCaller } from "../services/tokenService";
 import { sendSocketText } from "./sendSocketText";
 
 export interface BoardSubscription {

@@ -5,10 +5,10 @@ import type { Logger } from "pino";
 import { readBearerToken } from "../middleware/bearerToken";
 import { describeError } from "../middleware/errorResponder";
 import { getRequestLanguage } from "../middleware/requestLanguage";
+import { authenticateToken } from "../services/accounts/tokenService";
 import { authorize, createForbiddenError } from "../services/authorization";
 import type { ServiceContext } from "../services/context";
 import { ServiceError } from "../services/serviceError";
-import { authenticateToken } from "../services/tokenService";
 import type { BoardSubscription } from "./boardHub";
 
 function readSubprotocolToken(request: IncomingMessage): string | undefined {

@@ -17,7 +17,7 @@ import {
   type LockedCircle,
 } from "./authorization";
 import type { ServiceContext } from "./context";
-import { loadSessionReader } from "./sessionReadService";
+import { loadSessionReader } from "./sessions/sessionReadService";
 
 // The steps that the services of records about a child share.
 

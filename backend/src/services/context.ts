@@ -8,7 +8,7 @@ import type { Mailer } from "../ports/mailer";
 import type { PasswordHasher } from "../ports/passwordHasher";
 import type { PushSender } from "../ports/pushSender";
 import type { SheetReader } from "../ports/sheetReader";
-import { createReadRecorder, type ReadRecorder } from "./readRecorder";
+import { createReadRecorder, type ReadRecorder } from "./circle/readRecorder";
 
 export interface ServiceDependencies {
   store: Store;

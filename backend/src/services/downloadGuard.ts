@@ -1,6 +1,6 @@
+import { reloadCaller } from "./accounts/tokenService";
 import type { Caller } from "./authorization";
 import type { ServiceContext } from "./context";
-import { reloadCaller } from "./tokenService";
 
 /**
  * Checks the token and calls `checkAccess` before each of `chunks`. The client controls how long a download

@@ -2,9 +2,9 @@ import { endpoints, ERROR_STATUSES, getTranslator, SERVER_TIME_HEADER } from "@i
 import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from "axios";
 import pLimit from "p-limit";
 import { controllers } from "../../../../backend/src/controllers";
+import { authenticateToken } from "../../../../backend/src/services/accounts/tokenService";
 import type { ServiceContext } from "../../../../backend/src/services/context";
 import { ServiceError } from "../../../../backend/src/services/serviceError";
-import { authenticateToken } from "../../../../backend/src/services/tokenService";
 import { createHttpError, loseRequest } from "./fixtures";
 
 export const DELIVERY_OUTCOMES = [

@@ -1,0 +1,57 @@
+import { randomUUID } from "node:crypto";
+import { range } from "es-toolkit";
+import type { FileRecord } from "../../models/tables/files";
+import type { ServiceContext } from "../context";
+import { ServiceError } from "../serviceError";
+import type { ConvertedFile } from "./fileConversion";
+
+/** Its base64 stays under V8's 128 KB threshold for large objects, so each copy is collected cheaply. */
+const CHUNK_BYTES = 90 * 1024;
+
+export function countChunks(bytes: Uint8Array): number {
+  return Math.ceil(bytes.length / CHUNK_BYTES);
+}
+
+export async function insertContent(
+  { store }: ServiceContext,
+  fileId: string,
+  { bytes, thumbnail }: ConvertedFile,
+): Promise<void> {
+  async function insertChunk(chunk: Uint8Array, position: number, isThumbnail: boolean): Promise<void> {
+    const base64 = Buffer.from(chunk.buffer, chunk.byteOffset, chunk.length).toString("base64");
+    await store
+      .getModel("fileChunks")
+      .insertRecord({ id: randomUUID(), fileId, isThumbnail, position, base64 });
+  }
+
+  for (const position of range(countChunks(bytes)))
+    await insertChunk(bytes.subarray(position * CHUNK_BYTES, (position + 1) * CHUNK_BYTES), position, false);
+  if (thumbnail) await insertChunk(thumbnail, 0, true);
+}
+
+/** Resolves to base64, or to null if the chunk is missing or damaged. */
+async function readChunk(
+  { store }: ServiceContext,
+  where: { fileId: string; isThumbnail: boolean; position: number },
+): Promise<string | null> {
+  const [chunk] = await store.getModel("fileChunks").listRecords({ where });
+  return chunk && !chunk.unreadable ? chunk.base64 : null;
+}
+
+export function readThumbnail(context: ServiceContext, fileId: string): Promise<string | null> {
+  return readChunk(context, { fileId, isThumbnail: true, position: 0 });
+}
+
+export const DAMAGED_FILE_ERROR = new ServiceError("conflict", "files.errors.damaged");
+
+/** Throws DAMAGED_FILE_ERROR at a chunk that cannot be read. */
+export async function* generateContent(
+  context: ServiceContext,
+  file: FileRecord,
+): AsyncGenerator<Uint8Array> {
+  for (const position of range(file.chunkCount)) {
+    const base64 = await readChunk(context, { fileId: file.id, isThumbnail: false, position });
+    if (base64 === null) throw DAMAGED_FILE_ERROR;
+    yield Buffer.from(base64, "base64");
+  }
+}

@@ -1,0 +1,200 @@
+import {
+  applySessions,
+  compareVisits,
+  countDaysApart,
+  getZonedDate,
+  isInSpan,
+  listOccurrences,
+  resolveSlotStart,
+  shiftDate,
+  type DateSpan,
+  type Occurrence,
+  type SessionTime,
+  type Visit,
+  type VisitSlot,
+} from "@inchstones/core";
+import { chunk, groupBy, keyBy, uniq } from "es-toolkit";
+import { LRUCache } from "lru-cache";
+import type { ChildHeading } from "../../models/childHeadings";
+import type { SessionTimeRecord } from "../../models/deliveryModel";
+import { matchesFilter } from "../../models/recordFilter";
+import type { AppointmentRecord, VisitOverrideRecord } from "../../models/tables/schedule";
+import type { ServiceContext } from "../context";
+import { loadDisplayNames } from "../displayNames";
+import { loadChildHeadings } from "../orgs/orgChildNames";
+import { createFieldError } from "../serviceError";
+import { isAppointmentLocked } from "./appointmentLifecycle";
+import type { ProviderFilter, VisitScope } from "./scheduleAccess";
+
+const MAX_VISITS = 50_000;
+/** Bounds the sessions in memory, since a few visits can lie among years of them. */
+const CHILDREN_PER_BATCH = 200;
+
+/** A zone lookup is the costliest step, and a clinic's visits share few slots. */
+const cachedStarts = new LRUCache<string, Date>({ max: 20_000 });
+
+function getSlotStart(slot: VisitSlot, timeZone: string): Date {
+  const key = `${slot.date} ${slot.time} ${timeZone}`;
+  const start = cachedStarts.get(key) ?? resolveSlotStart(slot, timeZone);
+  cachedStarts.set(key, start);
+  return start;
+}
+
+export function validateSpan({ from, to }: DateSpan, maxDays: number): void {
+  if (to < from) throw createFieldError("to", "schedule.errors.endBeforeStart");
+  if (countDaysApart(from, to) >= maxDays)
+    throw createFieldError("to", { key: "schedule.errors.periodTooLong", params: { max: maxDays } });
+}
+
+/** The sessions of `children` on the days of `span` that match any of `filters`. */
+export async function loadSessionTimes(
+  { store }: ServiceContext,
+  children: Pick<ChildHeading, "id" | "timeZone">[],
+  filters: ProviderFilter[],
+  span: DateSpan,
+): Promise<(SessionTime & SessionTimeRecord)[]> {
+  const childrenById = keyBy(children, ({ id }) => id);
+  // No zone is a whole day from UTC.
+  const range = { from: new Date(shiftDate(span.from, -1)), to: new Date(shiftDate(span.to, 2)) };
+  return (await store.deliveries.listSessionTimes(Object.keys(childrenById), range))
+    .filter((session) => filters.some((filter) => matchesFilter(session, filter)))
+    .map((session) => ({
+      ...session,
+      localDate: getZonedDate(session.startedAt, childrenById[session.childId]!.timeZone),
+    }))
+    .filter(({ localDate }) => isInSpan(localDate, span));
+}
+
+async function loadSeries(
+  { store }: ServiceContext,
+  filters: ProviderFilter[],
+  span: DateSpan,
+): Promise<{ appointments: AppointmentRecord[]; overrides: VisitOverrideRecord[] }> {
+  const withinSpan = { gte: span.from, lte: span.to };
+  const overrides = await store.getModel("visitOverrides").listRecords({
+    where: {},
+    anyOf: filters.flatMap((filter) => [
+      { ...filter, date: withinSpan },
+      { ...filter, movedDate: withinSpan },
+    ]),
+  });
+  const movedIds = uniq(
+    overrides.filter(({ movedDate }) => movedDate).map(({ appointmentId }) => appointmentId),
+  );
+  const appointments = await store.getModel("appointments").listRecords({
+    where: { deletedAt: null },
+    anyOf: [
+      ...filters.map((filter) => ({ ...filter, activeThrough: { gte: span.from } })),
+      { id: { in: movedIds } },
+    ],
+  });
+  return { appointments, overrides };
+}
+
+/** Returns a predicate that is true for a visit after its therapist's last day in the circle. */
+async function loadEndDateCheck(
+  { store }: ServiceContext,
+  childIds: string[],
+  span: DateSpan,
+): Promise<(visit: Visit) => boolean> {
+  const endingMemberships = await store
+    .getModel("memberships")
+    .listRecords({ where: { childId: { in: childIds }, endsOn: { lt: span.to } } });
+  const endDates = new Map(
+    // The visits of a member who has left were ended then.
+    endingMemberships
+      .filter(({ status }) => status !== "removed")
+      .map(({ childId, userId, endsOn }) => [`${childId} ${userId}`, endsOn]),
+  );
+  return ({ childId, therapistId, localDate }) =>
+    localDate > (endDates.get(`${childId} ${therapistId}`) ?? span.to);
+}
+
+function isBeforeEnd({ endedAt, suspendedAt }: AppointmentRecord, start: Date): boolean {
+  return [endedAt, suspendedAt].every((end) => end === null || start <= end);
+}
+
+function buildVisit(
+  { id, childId, therapistId, formerTherapistKey, orgId }: AppointmentRecord,
+  { date, slot, pattern, status, isMoved }: Occurrence,
+  { timeZone, firstName }: ChildHeading,
+  therapistName: string,
+): Visit {
+  return {
+    appointmentId: id,
+    childId,
+    childFirstName: firstName,
+    therapistId,
+    formerTherapistKey: formerTherapistKey ?? undefined,
+    therapistName,
+    orgId,
+    date,
+    localDate: slot.date,
+    startsAt: getSlotStart(slot, timeZone).toISOString(),
+    timeZone,
+    durationMin: pattern.durationMin,
+    locationType: pattern.locationType,
+    repeatWeeks: pattern.repeatWeeks,
+    status,
+    sessionId: null,
+    isMoved,
+  };
+}
+
+async function markDeliveredVisits(
+  context: ServiceContext,
+  { sessionFilters }: VisitScope,
+  children: ChildHeading[],
+  visits: Visit[],
+): Promise<Visit[]> {
+  const visitsByChildId = groupBy(visits, ({ childId }) => childId);
+  const visitedChildren = children.filter(({ id }) => visitsByChildId[id]);
+  const batches: Visit[][] = [];
+  for (const batchChildren of chunk(visitedChildren, CHILDREN_PER_BATCH)) {
+    const batchVisits = batchChildren.flatMap(({ id }) => visitsByChildId[id]!);
+    const dates = uniq(batchVisits.map(({ localDate }) => localDate)).sort();
+    const span = { from: dates[0]!, to: dates.at(-1)! };
+    const sessions = await loadSessionTimes(context, batchChildren, sessionFilters, span);
+    batches.push(applySessions(batchVisits, sessions));
+  }
+  return batches.flat();
+}
+
+/** The visits in `scope` on the days of `span`, by start. A deleted child has none. */
+export async function loadVisits(
+  context: ServiceContext,
+  scope: VisitScope,
+  span: DateSpan,
+): Promise<Visit[]> {
+  const { appointments, overrides } = await loadSeries(context, scope.appointmentFilters, span);
+  if (appointments.length === 0) return [];
+  const childIds = uniq(appointments.map(({ childId }) => childId));
+  const children = await loadChildHeadings(context, childIds, scope.orgId);
+  const getDisplayName = await loadDisplayNames(
+    context,
+    appointments.map(({ therapistId }) => therapistId),
+  );
+  const isAfterEndDate = await loadEndDateCheck(context, childIds, span);
+  const childrenById = keyBy(children, ({ id }) => id);
+  const overridesById = groupBy(overrides, ({ appointmentId }) => appointmentId);
+
+  const visits: Visit[] = [];
+  for (const appointment of appointments) {
+    const child = childrenById[appointment.childId];
+    if (!child) continue;
+    // An organisation's own lists skip this, since they can hold thousands of ended appointments.
+    const isLocked = !scope.orgId && (await isAppointmentLocked(context, appointment));
+    for (const occurrence of listOccurrences(appointment, overridesById[appointment.id] ?? [], span)) {
+      const visit = buildVisit(appointment, occurrence, child, getDisplayName(appointment.therapistId));
+      if (isBeforeEnd(appointment, new Date(visit.startsAt)) && !isAfterEndDate(visit))
+        visits.push(isLocked ? { ...visit, isLocked } : visit);
+    }
+    if (visits.length > MAX_VISITS)
+      throw createFieldError("to", { key: "schedule.errors.tooManyVisits", params: { max: MAX_VISITS } });
+  }
+  return (await markDeliveredVisits(context, scope, children, visits)).sort(compareVisits);
+}
+
+export async function loadHeldChildIds({ store }: ServiceContext, orgId: string): Promise<Set<string>> {
+  return new Set((await store.holds.listLinkedCircleHolds(orgId)).map(({ childId }) => childId));
+}
