@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { buildChildFileName } from "../../mobile/src/format/fileNames";
+import { buildFileName } from "../../mobile/src/format/fileNames";
 
 test.each([
   ["Robin", "inchstones-Robin-2026-03-31.csv"],
@@ -8,13 +8,13 @@ test.each([
   ["🐣", "inchstones-🐣-2026-03-31.csv"],
   ["Sam/Sammy?", "inchstones-Sam-Sammy-2026-03-31.csv"],
 ])("the file of %s is %s", (childName, expected) => {
-  expect(buildChildFileName(childName, "2026-03-31.csv")).toBe(expected);
+  expect(buildFileName(childName, "2026-03-31.csv")).toBe(expected);
 });
 
 test("any child's name gives a valid file name", () => {
   const nameArbitrary = fc.oneof(fc.string(), fc.string({ unit: "grapheme", minLength: 80 }));
   const property = fc.property(nameArbitrary, (childName) => {
-    const fileName = buildChildFileName(childName, "2026-03-31.json");
+    const fileName = buildFileName(childName, "2026-03-31.json");
 
     expect(fileName).not.toMatch(/[\\/:*?"<>|#%\s\p{Cc}]/u);
     expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);

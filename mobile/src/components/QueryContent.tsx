@@ -2,7 +2,7 @@ import type { FetchStatus } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { t } from "../i18n";
 import { ActionButton } from "./ActionButton";
-import { Skeleton, type SkeletonShape } from "./Skeleton";
+import { SkeletonCards, type SkeletonShape } from "./SkeletonCards";
 import { StatusMessage } from "./StatusMessage";
 import { useAnnouncement } from "./useAnnouncement";
 
@@ -45,7 +45,7 @@ export function QueryStatus({ query, skeleton }: QueryStatusProps<unknown>): Rea
       />
     );
   }
-  if (!errorMessage) return <Skeleton shape={skeleton} />;
+  if (!errorMessage) return <SkeletonCards shape={skeleton} />;
   return (
     <StatusMessage
       icon="alert-circle-outline"

@@ -1,7 +1,7 @@
 import { DateTime } from "luxon";
 import type { Submission } from "../components/form/SubmitButton";
 import { getDistinctChildName } from "../format/childNames";
-import { buildChildFileName } from "../format/fileNames";
+import { buildFileName } from "../format/fileNames";
 import { useAsyncAction } from "./useAsyncAction";
 import { useChildren } from "./useChildren";
 import { useDownload } from "./useDownload";
@@ -17,7 +17,7 @@ export function useChildExport(childId: string, format: ExportFormat): Submissio
     shareDownload(
       EXPORT_ENDPOINTS[format],
       { params: { id: childId } },
-      buildChildFileName(childName, `${DateTime.now().toISODate()}.${format}`),
+      buildFileName(childName, `${DateTime.now().toISODate()}.${format}`),
     ),
   );
 }

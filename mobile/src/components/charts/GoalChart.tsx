@@ -7,7 +7,7 @@ import { getAreaStyle, SIZES, SPACE } from "../../theme";
 import { AppText } from "../AppText";
 import { useIsWideLayout } from "../Grid";
 import { Column } from "../Layout";
-import { SegmentedControl } from "../SegmentedControl";
+import { SegmentedPicker } from "../SegmentedPicker";
 import { ChangeCaptions } from "./ChangeCaptions";
 import type { ChartData } from "./chartAxes";
 import { buildChartGeometry, type PlottedPoint } from "./chartGeometry";
@@ -96,7 +96,7 @@ export function GoalChart({
       </View>
       {split !== "none" && <ChartLegend series={geometry.series} />}
       {canChooseSplit && splits.length > 1 && (
-        <SegmentedControl
+        <SegmentedPicker
           label={t("charts.split.label")}
           options={splits.map((value) => ({ value, label: t(`charts.split.${value}`) }))}
           value={split}

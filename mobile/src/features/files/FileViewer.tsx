@@ -7,7 +7,7 @@ import { ModalSheet } from "../../components/ModalSheet";
 import { Notice } from "../../components/Notice";
 import { QueryStatus } from "../../components/QueryContent";
 import { useAnnouncement } from "../../components/useAnnouncement";
-import { buildChildFileName } from "../../format/fileNames";
+import { buildFileName } from "../../format/fileNames";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDownload } from "../../hooks/useDownload";
 import { useFilePreview, type ShownFile } from "../../hooks/useFiles";
@@ -21,7 +21,7 @@ function ShareButton({ file: { id, mediaType }, name }: { file: FileSummary; nam
     shareDownload(
       "getFile",
       { params: { id } },
-      buildChildFileName(name, `${id.slice(0, 4)}.${FILE_EXTENSIONS[mediaType]}`),
+      buildFileName(name, `${id.slice(0, 4)}.${FILE_EXTENSIONS[mediaType]}`),
       mediaType,
     ),
   );

@@ -3,7 +3,7 @@ import { ActionButton } from "../../components/ActionButton";
 import { ErrorNotice } from "../../components/Notice";
 import { Section } from "../../components/Section";
 import { useDevice } from "../../device/DeviceContext";
-import { buildChildFileName } from "../../format/fileNames";
+import { buildFileName } from "../../format/fileNames";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
@@ -18,7 +18,7 @@ interface PreviewHeadingProps {
 /** Heads the preview of a document about the current child, and shares it as a text file. */
 export function PreviewHeading({ fileSuffix, renderText }: PreviewHeadingProps): ReactNode {
   const { documents } = useDevice();
-  const fileName = buildChildFileName(useCurrentChild().firstName, fileSuffix);
+  const fileName = buildFileName(useCurrentChild().firstName, fileSuffix);
   const sharing = useAsyncAction(() =>
     documents.shareText({ fileName, mimeType: "text/plain" }, renderText!()),
   );

@@ -4,7 +4,7 @@ import { ActionButton } from "../../components/ActionButton";
 import { Row } from "../../components/Layout";
 import { ErrorNotice } from "../../components/Notice";
 import { useDevice } from "../../device/DeviceContext";
-import { buildChildFileName } from "../../format/fileNames";
+import { buildFileName } from "../../format/fileNames";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
@@ -20,7 +20,7 @@ interface PrintActionsProps {
 /** Prints a document about the current child, or shares it as a PDF. */
 export function PrintActions({ fileSuffix, renderHtml, isSecondary }: PrintActionsProps): ReactNode {
   const { documents } = useDevice();
-  const fileName = buildChildFileName(useCurrentChild().firstName, fileSuffix);
+  const fileName = buildFileName(useCurrentChild().firstName, fileSuffix);
   const printing = useAsyncAction(() => documents.printHtml(renderHtml()));
   const sharing = useAsyncAction(() => documents.sharePdf(fileName, renderHtml()));
   return (

@@ -11,7 +11,7 @@ import { IconTile } from "../../components/Icon";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedPicker } from "../../components/SegmentedPicker";
 import { StatusMessage } from "../../components/StatusMessage";
 import { GoalAccessRequest } from "../../features/accessRequests/GoalAccessRequest";
 import { GettingStarted } from "../../features/goals/GettingStarted";
@@ -96,7 +96,7 @@ export function GoalsScreen({ navigation, route }: ScreenProps<"Goals">): ReactN
     >
       {status === "active" && goals.length > 0 && <GettingStarted goals={goals} />}
       <GoalAccessRequest />
-      <SegmentedControl
+      <SegmentedPicker
         label={t("goals.list.filterLabel")}
         options={goalStatusSchema.options.map((value) => ({ value, label: t(`goals.list.${value}.filter`) }))}
         value={status}

@@ -11,7 +11,7 @@ import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
-import { Skeleton } from "../../components/Skeleton";
+import { SkeletonCards } from "../../components/SkeletonCards";
 import { useDevice } from "../../device/DeviceContext";
 import { describeSpans } from "../../features/imports/importText";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
@@ -114,7 +114,7 @@ export function PreviewStep({ sheet, reading, onImported }: PreviewStepProps): R
           )}
         </ErrorNotice>
       )}
-      {!preview && isPending && <Skeleton shape="charts" />}
+      {!preview && isPending && <SkeletonCards shape="charts" />}
       {preview && (
         <SheetQuestions
           preview={preview}

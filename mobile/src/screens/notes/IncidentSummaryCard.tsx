@@ -6,7 +6,7 @@ import { ProgressBar } from "../../components/charts/ProgressBar";
 import { Column, Row } from "../../components/Layout";
 import { Panel } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedPicker } from "../../components/SegmentedPicker";
 import { NOTE_STYLES } from "../../features/notes/noteStyles";
 import { formatNumber } from "../../format/numbers";
 import { useCurrentChild } from "../../hooks/useChildren";
@@ -80,7 +80,7 @@ export function IncidentSummaryCard(): ReactNode {
   const query = useEndpointQuery(id, "getIncidentSummary", { params: { id }, query: { window } });
   return (
     <Panel>
-      <SegmentedControl
+      <SegmentedPicker
         label={t("progress.window.label")}
         options={incidentWindowSchema.options.map((value) => ({
           value,

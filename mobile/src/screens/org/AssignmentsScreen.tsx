@@ -6,7 +6,7 @@ import { Row } from "../../components/Layout";
 import { ListPage } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedPicker } from "../../components/SegmentedPicker";
 import { StatusMessage } from "../../components/StatusMessage";
 import { StatusTag } from "../../components/StatusTag";
 import { findTherapistAccess } from "../../features/members/orgText";
@@ -116,7 +116,7 @@ export function AssignmentsScreen({ navigation }: OrgScreenProps<"Assignments">)
       )}
       emptyContent={<QueryContent query={caseload}>{renderEmptyState}</QueryContent>}
     >
-      <SegmentedControl<AssignmentView>
+      <SegmentedPicker<AssignmentView>
         label={t("org.views.label")}
         options={VIEWS.map((value) => ({ value, label: t(`org.views.${value}`) }))}
         value={view}

@@ -13,13 +13,13 @@ import { useIsWideLayout } from "../../components/Grid";
 import { Column, Row } from "../../components/Layout";
 import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedPicker } from "../../components/SegmentedPicker";
 import { StatusMessage } from "../../components/StatusMessage";
 import { MetricTile, TileRow } from "../../components/Tiles";
 import { describeTotal, formatMonth } from "../../features/members/orgText";
 import { PeriodStepper } from "../../features/schedule/PeriodStepper";
 import { describeAttendance } from "../../features/schedule/visitText";
-import { buildChildFileName } from "../../format/fileNames";
+import { buildFileName } from "../../format/fileNames";
 import { formatMinutes, formatNumber } from "../../format/numbers";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useDownload } from "../../hooks/useDownload";
@@ -84,7 +84,7 @@ export function DeliveriesScreen(): ReactNode {
   const deliveries = query.data?.pages.flatMap((page) => page.sessions) ?? [];
   const monthTotals = query.data?.pages[0]?.totals;
   const totals = deliveries.length > 0 || monthTotals?.attendance ? monthTotals : undefined;
-  const fileName = buildChildFileName(therapist?.label ?? name, buildDeliveryFileName(month));
+  const fileName = buildFileName(therapist?.label ?? name, buildDeliveryFileName(month));
   const download = useAsyncAction(() =>
     shareDownload("exportDeliveries", { params: { id }, query: filter }, fileName),
   );
@@ -106,7 +106,7 @@ export function DeliveriesScreen(): ReactNode {
     </AppText>
   );
   const viewControl = totals && (
-    <SegmentedControl<DeliveryView>
+    <SegmentedPicker<DeliveryView>
       label={t("org.views.label")}
       options={VIEWS.map((value) => ({ value, label: t(`org.views.${value}`) }))}
       value={view}

@@ -1,7 +1,7 @@
 import { matchesSearch } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { ListPage } from "../../components/Page";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedPicker } from "../../components/SegmentedPicker";
 import { MissingItemPage } from "../../features/members/MissingItemPage";
 import { describeAssignedChildren } from "../../features/members/orgText";
 import { useRefresh } from "../../hooks/useEndpoint";
@@ -47,7 +47,7 @@ export function TherapistAssignmentsScreen({
       }
     >
       {children.length > 0 && (
-        <SegmentedControl<ChildFilter>
+        <SegmentedPicker<ChildFilter>
           label={t("org.views.label")}
           options={FILTERS.map((value) => ({ value, label: t(`org.views.${value}`) }))}
           value={filter}

@@ -1,6 +1,6 @@
 import type { ProgressWindow } from "@inchstones/core";
 import type { ReactNode } from "react";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedPicker } from "../../components/SegmentedPicker";
 import { t } from "../../i18n";
 import { WINDOWS } from "./useWindowedProgress";
 
@@ -11,5 +11,5 @@ interface WindowControlProps {
 
 export function WindowControl(props: WindowControlProps): ReactNode {
   const options = WINDOWS.map((value) => ({ value, label: t(`progress.window.${value}`) }));
-  return <SegmentedControl label={t("progress.window.label")} options={options} {...props} />;
+  return <SegmentedPicker label={t("progress.window.label")} options={options} {...props} />;
 }

@@ -13,7 +13,7 @@ import { Field } from "../../components/form/Field";
 import { IconButton } from "../../components/IconButton";
 import { ErrorNotice, Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedPicker } from "../../components/SegmentedPicker";
 import { renderPackHtml } from "../../features/pack/packHtml";
 import { renderPackText } from "../../features/pack/packText";
 import { PreviewHeading } from "../../features/pack/PreviewHeading";
@@ -105,7 +105,7 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
         label={t("reviews.screen.language")}
         hint={language === getLanguage() ? undefined : t("reviews.screen.languageHint")}
       >
-        <SegmentedControl
+        <SegmentedPicker
           label={t("reviews.screen.language")}
           options={LANGUAGE_CODES.map((value) => ({ value, label: LANGUAGES[value].name }))}
           value={language}

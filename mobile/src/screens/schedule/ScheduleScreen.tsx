@@ -6,7 +6,7 @@ import { Page } from "../../components/Page";
 import { RowGroup } from "../../components/Panel";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedPicker } from "../../components/SegmentedPicker";
 import { StatusMessage } from "../../components/StatusMessage";
 import { AllowanceCard } from "../../features/schedule/AllowanceCard";
 import { describeAppointment, describeSetting } from "../../features/schedule/visitText";
@@ -125,7 +125,7 @@ export function ScheduleScreen({ route }: { route: { params: { childId: string }
   return (
     <Page title={t("schedule.title")} onRefresh={refreshData} addAction={addAction}>
       {subject.canSeeHours && (
-        <SegmentedControl<typeof view>
+        <SegmentedPicker<typeof view>
           label={t("schedule.title")}
           options={[
             { value: "visits", label: t("schedule.visits") },

@@ -10,7 +10,7 @@ const CARD_OPACITIES = [1, 0.7, 0.4];
 export type SkeletonShape = "rows" | "charts";
 
 /** The outline of cards that are loading. */
-export function Skeleton({ shape = "rows" }: { shape?: SkeletonShape }): ReactNode {
+export function SkeletonCards({ shape = "rows" }: { shape?: SkeletonShape }): ReactNode {
   const fill = { backgroundColor: usePalette().tones.neutral.tint };
   return (
     <Column accessible role="progressbar" aria-label={t("common.loading")}>

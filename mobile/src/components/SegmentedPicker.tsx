@@ -10,7 +10,7 @@ import { Touchable } from "./Touchable";
 const TRACK_PADDING = 2;
 
 /** Switches between a few views of one screen. A choice in a form is a ChipGroup. */
-export function SegmentedControl<Value extends ChipValue>({
+export function SegmentedPicker<Value extends ChipValue>({
   label,
   options,
   value,
