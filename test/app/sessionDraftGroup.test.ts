@@ -30,7 +30,7 @@ test("a child who joins gets nothing of the first child", () => {
 test("the time, place and timer are shared, and the write-up is not", () => {
   const group = buildGroup(buildDraft());
   const changed = {
-    ...startTimer(group[1], 0, LATER.toISOString()),
+    ...startTimer(group[1], LATER.getTime()),
     locationType: "school",
     rating: 2,
     whatHappened: "Tired",

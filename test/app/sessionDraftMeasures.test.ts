@@ -100,7 +100,7 @@ describe("stopwatch", () => {
     );
     const restored = sessionDraftSchema.parse(JSON.parse(JSON.stringify(draft)));
 
-    expect(stopTiming(restored, 0, correctedClock.getTime().getTime()).entries[0].value).toBe(95);
+    expect(stopTiming(restored, correctedClock.getTime().getTime()).entries[0].value).toBe(95);
   });
 
   test("a running stopwatch is not saved", () => {

@@ -24,8 +24,7 @@ const SEED = { seed: 20261101, numRuns: 300 };
 
 const getTimeMs = (minute) => NOW.getTime() + minute * MINUTE_MS;
 const getInstant = (minute) => new Date(getTimeMs(minute)).toISOString();
-const startTimerAt = (minute, draft = buildDraft()) =>
-  startTimer(draft, getTimeMs(minute), getInstant(minute));
+const startTimerAt = (minute, draft = buildDraft()) => startTimer(draft, getTimeMs(minute));
 
 describe("timer", () => {
   test("ten minutes with the phone locked count as ten", () => {
@@ -34,9 +33,9 @@ describe("timer", () => {
   });
 
   test("saving while it runs uses the elapsed time", () => {
-    expect(runValidation(startTimerAt(0), [], { deviceTimeMs: getTimeMs(12.4) }).content.durationMin).toBe(
-      12,
-    );
+    expect(
+      runValidation(startTimerAt(0), [], { serverTime: new Date(getTimeMs(12.4)) }).content.durationMin,
+    ).toBe(12);
   });
 
   test("a few seconds count as one minute", () => {
@@ -55,7 +54,7 @@ describe("timer", () => {
   test.each([241, 18 * 60, 1441])(
     "a timer left running for %d minutes is an error on the duration",
     (minute) => {
-      expect(runValidation(startTimerAt(0), [], { deviceTimeMs: getTimeMs(minute) }).errors).toEqual([
+      expect(runValidation(startTimerAt(0), [], { serverTime: new Date(getTimeMs(minute)) }).errors).toEqual([
         { field: "durationMin", message: expect.stringContaining("The timer has run for") },
       ]);
     },
@@ -85,7 +84,7 @@ describe("timer", () => {
 
   test("a duration typed while it runs replaces the elapsed time", () => {
     const draft = setDuration(startTimerAt(0), "300", getTimeMs(1000));
-    expect(runValidation(draft, [], { deviceTimeMs: getTimeMs(1001) }).content.durationMin).toBe(300);
+    expect(runValidation(draft, [], { serverTime: new Date(getTimeMs(1001)) }).content.durationMin).toBe(300);
   });
 
   test("only the first start sets the session's start", () => {
@@ -128,7 +127,7 @@ test.each([
     ...entry,
     episodeStartMs: getTimeMs(0),
   }));
-  const { errors } = runValidation(stopTiming(draft, getTimeMs(540), getTimeMs(540)), [goal]);
+  const { errors } = runValidation(stopTiming(draft, getTimeMs(540)), [goal]);
   expect(errors.map(({ message }) => message)).toEqual(expectedMessages);
 });
 

@@ -67,12 +67,12 @@ describe("the start of a visit's session", () => {
 
   test("follows the timer while the visit is under way", () => {
     const draft = startVisit({ startsAt: getInstant(-10) });
-    expect(startTimer(draft, 0, getInstant(0)).startedAt).toBe(getInstant(0));
+    expect(startTimer(draft, Date.parse(getInstant(0))).startedAt).toBe(getInstant(0));
   });
 
   test("ignores the timer in a late write-up", () => {
     const draft = startVisit({ startsAt: getInstant(-DAY_MINUTES) });
-    expect(startTimer(draft, 0, getInstant(0)).startedAt).toBe(getInstant(-DAY_MINUTES));
+    expect(startTimer(draft, Date.parse(getInstant(0))).startedAt).toBe(getInstant(-DAY_MINUTES));
   });
 
   test("is not that of an abandoned write-up of another visit", () => {
@@ -89,9 +89,10 @@ test.each([
 ])(
   "a visit of %i minutes that is timed at %i has the errors %j",
   (durationMin, timedMinutes, expectedFields) => {
+    const startMs = Date.parse(getInstant(0));
     const draft = stopTimer(
-      startTimer(startVisit({ durationMin }), 0, getInstant(0)),
-      timedMinutes * MINUTE_MS,
+      startTimer(startVisit({ durationMin }), startMs),
+      startMs + timedMinutes * MINUTE_MS,
     );
     expect(runValidation({ ...draft, rating: 4 }).errors.map(({ field }) => field)).toEqual(expectedFields);
   },

@@ -32,7 +32,6 @@ export function runValidation(draft, goals = [], overrides = {}) {
     goals,
     child: CHILD,
     serverTime: NOW,
-    deviceTimeMs: NOW.getTime(),
     ...overrides,
   });
 }

@@ -3,6 +3,7 @@ import type { SessionDraft, SessionTimer } from "./draftSchema";
 import { stopEpisode } from "./stopwatch";
 
 // The timer stores timestamps and counts no ticks, so it keeps time while the app is suspended or killed.
+// `nowMs` is the server-corrected time, so that setting the device's clock does not change the duration.
 
 export const IDLE_TIMER: SessionTimer = { status: "idle", accumulatedMs: 0 };
 
@@ -15,11 +16,12 @@ function getElapsedMinutes(timer: SessionTimer, nowMs: number): number {
   return Math.max(1, Math.round(getElapsedMs(timer, nowMs) / MINUTE_MS));
 }
 
-/** Starts or resumes the timer. `startedAt` becomes the session's start unless one was already chosen. */
-export function startTimer(draft: SessionDraft, nowMs: number, startedAt: string): SessionDraft {
+/** Starts or resumes the timer. `nowMs` becomes the session's start unless one was already chosen. */
+export function startTimer(draft: SessionDraft, nowMs: number): SessionDraft {
   return {
     ...draft,
-    startedAt: draft.isStartChosen || draft.timer.status !== "idle" ? draft.startedAt : startedAt,
+    startedAt:
+      draft.isStartChosen || draft.timer.status !== "idle" ? draft.startedAt : new Date(nowMs).toISOString(),
     timer: { status: "running", accumulatedMs: getElapsedMs(draft.timer, nowMs), resumedAtMs: nowMs },
   };
 }
@@ -45,9 +47,9 @@ export function stopTimer(draft: SessionDraft, nowMs: number): SessionDraft {
 }
 
 /** Stops the timer and every stopwatch, so that the write-up is not counted as part of the session. */
-export function stopTiming(draft: SessionDraft, deviceTimeMs: number, serverTimeMs: number): SessionDraft {
-  const stopped = { ...draft, entries: draft.entries.map((entry) => stopEpisode(entry, serverTimeMs)) };
-  return draft.timer.status === "running" ? stopTimer(stopped, deviceTimeMs) : stopped;
+export function stopTiming(draft: SessionDraft, nowMs: number): SessionDraft {
+  const stopped = { ...draft, entries: draft.entries.map((entry) => stopEpisode(entry, nowMs)) };
+  return draft.timer.status === "running" ? stopTimer(stopped, nowMs) : stopped;
 }
 
 /** Sets a typed duration. A running timer is stopped, because it would overwrite `durationMin`. */

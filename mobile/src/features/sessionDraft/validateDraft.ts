@@ -47,7 +47,6 @@ export interface ValidationContext {
   child: Child;
   storedSession?: StoredSession;
   serverTime: Date;
-  deviceTimeMs: number;
 }
 
 /** An episode may outlast the session if its goal is of that scale, as sleep is. */
@@ -85,7 +84,7 @@ function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryIn
 /** Converts a draft to a session. `content` is null if there are `errors`, of which each field has at most one. */
 export function validateDraft(
   draft: SessionDraft,
-  { goals, child, storedSession, serverTime, deviceTimeMs }: ValidationContext,
+  { goals, child, storedSession, serverTime }: ValidationContext,
 ): { content: SessionContent | null; errors: DraftError[] } {
   const errors: DraftError[] = [];
   function addError(field: string, message: string): void {
@@ -111,7 +110,7 @@ export function validateDraft(
   const startError = findChosenStartError(new Date(draft.startedAt), serverTime, child);
   if (startError && draft.startedAt !== storedSession?.startedAt) addError("startedAt", t(startError));
 
-  const timedMinutes = getTimedMinutes(draft, deviceTimeMs);
+  const timedMinutes = getTimedMinutes(draft, serverTime.getTime());
   if (timedMinutes !== null && timedMinutes > maxTimedMinutes)
     addError("durationMin", t("logSession.errors.timerTooLong", { duration: formatMinutes(timedMinutes) }));
 

@@ -37,7 +37,7 @@ function SessionFormContent(props: SessionFormProps): ReactNode {
   const newSessionLayout = role === "therapist" && goals.length > 0 ? "live" : "quick";
 
   function finishSession(): void {
-    updateDraft((current) => stopTiming(current, Date.now(), getServerTime().getTime()));
+    updateDraft((current) => stopTiming(current, getServerTime().getTime()));
     setIsFinishing(true);
   }
 

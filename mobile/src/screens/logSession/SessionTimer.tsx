@@ -29,12 +29,11 @@ export const SessionTimer = memo(function SessionTimer({ timer, updateDraft }: T
   const isRunning = timer.status === "running";
   const tone = isRunning ? "accent" : "neutral";
   const backgroundColor = usePalette().tones[tone].tint;
-  const elapsedText = useElapsedText(isRunning, Date.now, (nowMs) => getElapsedMs(timer, nowMs));
+  const elapsedText = useElapsedText(isRunning, (nowMs) => getElapsedMs(timer, nowMs));
 
   function toggleTimer(): void {
-    const nowMs = Date.now();
-    const startedAt = getServerTime().toISOString();
-    updateDraft((draft) => (isRunning ? pauseTimer(draft, nowMs) : startTimer(draft, nowMs, startedAt)));
+    const nowMs = getServerTime().getTime();
+    updateDraft((draft) => (isRunning ? pauseTimer(draft, nowMs) : startTimer(draft, nowMs)));
   }
 
   return (
@@ -53,8 +52,10 @@ export const SessionTimer = memo(function SessionTimer({ timer, updateDraft }: T
 
 /** Stops the timer or, once it has stopped, resets it. Renders nothing if it was never started. */
 export function StopTimerButton({ timer: { status }, updateDraft }: TimerProps): ReactNode {
+  const getServerTime = useServerClock();
+
   function stopOrReset(): void {
-    const nowMs = Date.now();
+    const nowMs = getServerTime().getTime();
     updateDraft((draft) => (status === "stopped" ? resetTimer(draft) : stopTimer(draft, nowMs)));
   }
 

@@ -8,6 +8,7 @@ import { Section } from "../../components/Section";
 import type { StoredSession } from "../../features/sessionDraft/credit";
 import type { SessionDraft, UpdateDraft } from "../../features/sessionDraft/draftSchema";
 import { setDuration } from "../../features/sessionDraft/timer";
+import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import { OrgField } from "./OrgField";
 import { StopTimerButton } from "./SessionTimer";
@@ -30,12 +31,13 @@ interface SettingSectionProps extends Pick<
 
 export const SettingSection = memo(function SettingSection(props: SettingSectionProps): ReactNode {
   const { timer, updateDraft } = props;
+  const getServerTime = useServerClock();
   const isTimerRunning = timer.status === "running";
   const [isFolded, setIsFolded] = useState(props.startsFolded);
   if (isFolded && props.startError) setIsFolded(false);
 
   function changeDuration(durationMin: string): void {
-    const nowMs = Date.now();
+    const nowMs = getServerTime().getTime();
     updateDraft((draft) => setDuration(draft, durationMin, nowMs));
   }
 

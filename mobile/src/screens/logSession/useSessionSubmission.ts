@@ -76,7 +76,6 @@ export function useSessionSubmission(
       goals,
       storedSession,
       serverTime: getServerTime(),
-      deviceTimeMs: Date.now(),
     });
   }
 

@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { hasValue, setValue } from "../../../features/sessionDraft/entries";
 import {
   canUndoEpisode,
@@ -16,9 +16,8 @@ import { CounterButton, CounterRow, UndoButton, ZeroButton } from "./CounterCont
 
 export function Stopwatch({ goal, entry, updateEntry }: MeasureControlProps): ReactNode {
   const getServerTime = useServerClock();
-  const getTimeMs = useCallback(() => getServerTime().getTime(), [getServerTime]);
   const isRunning = isStopwatchRunning(entry);
-  const elapsedText = useElapsedText(isRunning, getTimeMs, (nowMs) => getEpisodeMs(entry, nowMs));
+  const elapsedText = useElapsedText(isRunning, (nowMs) => getEpisodeMs(entry, nowMs));
 
   return (
     <CounterRow>
@@ -31,8 +30,8 @@ export function Stopwatch({ goal, entry, updateEntry }: MeasureControlProps): Re
         onPress={() =>
           updateEntry((current) =>
             isRunning
-              ? stopEpisode(current, getTimeMs())
-              : startEpisode(current, getTimeMs(), goal.episodeSummary),
+              ? stopEpisode(current, getServerTime().getTime())
+              : startEpisode(current, getServerTime().getTime(), goal.episodeSummary),
           )
         }
       />

@@ -55,8 +55,8 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
   const submission = useGroupSubmission(group, { shownChildId: member?.child.id, showChild, onSaved });
 
   function finishSessions(): void {
-    const [deviceTimeMs, serverTimeMs] = [Date.now(), getServerTime().getTime()];
-    updateDrafts((current) => current.map((draft) => stopTiming(draft, deviceTimeMs, serverTimeMs)));
+    const nowMs = getServerTime().getTime();
+    updateDrafts((current) => current.map((draft) => stopTiming(draft, nowMs)));
     showChild(members[0]?.child.id ?? chosenId, true);
   }
 
@@ -74,7 +74,7 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
     });
     // On a full device, this form holds the only copy.
     if (!isConfirmed || group.hasWriteFailed) return;
-    const ownDraft = { ...stopTiming(draft, Date.now(), getServerTime().getTime()), groupIndex: undefined };
+    const ownDraft = { ...stopTiming(draft, getServerTime().getTime()), groupIndex: undefined };
     updateDrafts((current) => current.map((other) => (other.id === draft.id ? ownDraft : other)));
     updateDrafts((current) => current.filter(({ id }) => id !== draft.id));
   }

@@ -42,10 +42,10 @@ export function useGroupSubmission(
   const savedSessions = useRef<SavedSession[]>([]);
 
   function validateMembers(forms: SessionDraft[]): ValidatedMember[] {
-    const times = { serverTime: getServerTime(), deviceTimeMs: Date.now() };
+    const serverTime = getServerTime();
     return forms.flatMap((draft) => {
       const data = findChildData(draft.childId);
-      return data ? { draft, child: data.child, ...validateDraft(draft, { ...data, ...times }) } : [];
+      return data ? { draft, child: data.child, ...validateDraft(draft, { ...data, serverTime }) } : [];
     });
   }
 
