@@ -1,4 +1,5 @@
 import { addMember, createChild, createFamily, createGoal, readSuccessBody, signUp } from "../support/api";
+import { createCheckIn, createPractice } from "../support/practices";
 import { expectAccessible } from "./support/accessibility";
 import { getButton, getInput, getText, goBack, openChild, openTab, pressButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
@@ -25,8 +26,11 @@ test("a therapist scores four goals without scrolling, and finishes with their s
     allowedHelp: "minimal cues",
     description,
   });
-  for (const title of ["Thread beads", "Copy a circle", "Catch a ball"])
-    await createGoal(owner, child.id, { title });
+  for (const title of ["Thread beads", "Copy a circle", "Catch a ball"]) {
+    const { id } = await createGoal(owner, child.id, { title });
+    const practice = await createPractice(owner, child.id, id);
+    for (const outcome of ["done", "too-hard"]) await createCheckIn(owner, practice.id, { outcome });
+  }
   const therapist = await addMember(server, owner, child.id);
   const page = await openApp(therapist, { viewport: { width: 390, height: 844 - RESERVED_HEIGHT } });
   await openChild(page, "Robin", "Log session");

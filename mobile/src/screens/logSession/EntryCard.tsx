@@ -188,8 +188,14 @@ export const EntryCard = memo(function EntryCard(props: EntryCardProps): ReactNo
 });
 
 const styles = StyleSheet.create({
-  card: { padding: SPACE.sm, paddingTop: SPACE.xs },
-  heading: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.sm, paddingRight: SPACE.xs },
-  unscorable: { padding: SPACE.xs },
+  card: { padding: SPACE.xs },
+  heading: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+  },
+  unscorable: { padding: SPACE.sm },
   title: { flex: 1 },
 });

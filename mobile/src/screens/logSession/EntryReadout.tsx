@@ -96,8 +96,8 @@ function useChangeAnnouncement(message: string): void {
 }
 
 /**
- * Until the goal is scored, this shows its last value and, in a compact row, home practice. The total then keeps
- * their height, so that the buttons below it never move.
+ * Until the goal is scored, this shows its last value. A compact row shows home practice instead, so that four
+ * rows fit on screen. The total then keeps the height, so that the buttons below it never move.
  */
 export function EntryReadout({
   goal,
@@ -108,8 +108,6 @@ export function EntryReadout({
   const total = readout?.total ?? t(`logSession.blank.${goal.measureType}`);
   useChangeAnnouncement([total, readout?.caption].filter(Boolean).join(", "));
   const practiceOutcomes = usePracticeOutcomes(goal);
-  const showsPractice = !isExpanded && practiceOutcomes !== undefined;
-
   const lastValueText = useLastValueText(goal);
   const [minHeight, setMinHeight] = useState(0);
 
@@ -125,6 +123,16 @@ export function EntryReadout({
       </Row>
     );
   }
+  if (practiceOutcomes && !isExpanded) {
+    return (
+      <Row>
+        <Icon name="home-outline" tone="teal" size={14} />
+        <AppText variant="smallLabel" tone="neutral" numberOfLines={1} style={styles.shrinkable}>
+          {practiceOutcomes}
+        </AppText>
+      </Row>
+    );
+  }
   return (
     <Row
       wrap
@@ -132,13 +140,10 @@ export function EntryReadout({
       style={styles.wrapped}
       onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
     >
-      {(showsPractice || isExpanded || !lastValueText) && (
-        <Row style={styles.shrinkable}>
-          {showsPractice && <Icon name="home-outline" tone="teal" size={14} />}
-          <AppText variant="smallLabel" tone="neutral" numberOfLines={1} style={styles.shrinkable}>
-            {showsPractice ? practiceOutcomes : total}
-          </AppText>
-        </Row>
+      {(isExpanded || !lastValueText) && (
+        <AppText variant="smallLabel" tone="neutral" numberOfLines={1} style={styles.shrinkable}>
+          {total}
+        </AppText>
       )}
       <AppText
         variant="small"

@@ -36,16 +36,20 @@ export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSec
 
   return (
     <Column gap="sm">
-      {cards.map(({ entry, goal }) => (
-        <EntryCard
-          key={entry.goalId}
-          goal={goal}
-          entry={entry}
-          error={getError(entry.id)}
-          isExpandedByDefault={cards.length <= MAX_EXPANDED_GOALS}
-          updateDraft={updateDraft}
-        />
-      ))}
+      {cards.length > 0 && (
+        <Column gap="xs">
+          {cards.map(({ entry, goal }) => (
+            <EntryCard
+              key={entry.goalId}
+              goal={goal}
+              entry={entry}
+              error={getError(entry.id)}
+              isExpandedByDefault={cards.length <= MAX_EXPANDED_GOALS}
+              updateDraft={updateDraft}
+            />
+          ))}
+        </Column>
+      )}
       <FieldMessage hint={getHint(cards.length, hasActiveGoalToAdd)} />
       {addableGoals.length > 0 && entries.length < LIMITS.entriesPerSession && (
         <ActionButton
