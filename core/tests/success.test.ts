@@ -68,6 +68,18 @@ describe("with a minimum of tries", () => {
   });
 });
 
+test.each([
+  ["4 of 5 over two sessions", [100, 200 / 3], [2, 3], true],
+  ["4 of 4", [100, 100], [2, 2], false],
+  ["6 of 8, although the sessions average 83%", [200 / 3, 100], [6, 2], false],
+  ["4 of the last 5, after earlier misses", [0, 100, 0], [3, 4, 1], true],
+  ["4 of 5 around a typed result", [100, 0, 75], [1, 0, 4], false],
+])("with pooled tries, %s", (_name, values, sizes, expected) => {
+  const fields = sizes.map((sampleSize) => ({ sampleSize }));
+
+  expect(readSuccess({ sessions: 1, minTrials: 5, poolsTrials: true }, values, fields).met).toBe(expected);
+});
+
 describe.each([
   [{ people: 2 }, { authorKey: "author-2" }],
   [{ places: 2 }, { locationType: "school" }],

@@ -14,3 +14,13 @@ test.each([
     expected,
   );
 });
+
+test.each([
+  ["en", "with at least 5 tries each time, adding up sessions that have fewer."],
+  ["es", "con al menos 5 intentos cada vez, sumando las sesiones que tengan menos."],
+])("a rule with pooled tries in %s ends: %s", async (language, expected) => {
+  const rule = { sessions: 1, minTrials: 5, poolsTrials: true };
+  await i18n.changeLanguage(language);
+
+  expect(describeSuccessRule({ measureType: "percent", countBasis: "session" }, rule)).toContain(expected);
+});

@@ -148,7 +148,9 @@ export function clearUnsupportedOptions<Options extends MeasureOptions>(goal: Op
     countBasis,
     ...(!takesLabels && { ratingLabels: [] }),
     ...(!takesHelp && { allowedHelp: "" }),
-    ...(!isShare && { successRule: goal.successRule && omit(goal.successRule, ["minTrials"]) }),
+    ...(!isShare && {
+      successRule: goal.successRule && omit(goal.successRule, ["minTrials", "poolsTrials"]),
+    }),
     ...(!canCountDistinct({ ...goal, countBasis }) && { countsDistinct: false }),
     ...(!takesEpisodes && { episodeSummary: "total" }),
     ...(!takesSteps && { steps: [] }),

@@ -30,7 +30,10 @@ export function describeSuccessRule(measure: RuleMeasure, rule: SuccessRule, goa
   if (withinDays) text = t("goals.rule.withinDays", { rule: text, count: withinDays });
   if (days > 1) text = t("goals.rule.differentDays", { rule: text, count: days });
   if (weeks > 1) text = t("goals.rule.weeks", { rule: text, count: weeks });
-  if (minTrials > 1 && isShare) text = t(`goals.rule.${trialKind}`, { rule: text, count: minTrials });
+  if (minTrials > 1 && isShare) {
+    text = t(`goals.rule.${trialKind}`, { rule: text, count: minTrials });
+    if (rule.poolsTrials) text = t("goals.rule.poolsTrials", { rule: text });
+  }
   if (people > 1) text = t("goals.rule.people", { rule: text, count: people });
   if (places > 1) text = t("goals.rule.places", { rule: text, count: places });
   if (rule.pairedGoalId) {

@@ -1,4 +1,4 @@
-import { dropWhile, meanBy, round, takeRightWhile } from "es-toolkit";
+import { dropWhile, meanBy, sumBy, takeRightWhile } from "es-toolkit";
 import { DAY_MS } from "../../durations";
 import type { Goal, SuccessRule } from "../../validators/goals";
 import type { Success } from "../../validators/progress";
@@ -8,8 +8,6 @@ import { NO_AUTHOR_TAG, NO_LOCATION_INDEX } from "./entrySeries";
 import type { TrendDependencies } from "./trend";
 
 const DAYS_PER_WEEK = 7;
-/** Rounding removes the floating-point error of a mean that equals the target. */
-const MEAN_DECIMALS = 9;
 
 type PairableGoal = Pick<Goal, "id" | "areaKey" | "successRule">;
 
@@ -53,8 +51,27 @@ function judgeResult(goal: GoalRange, result: Result): boolean | undefined {
 function takeAveragedRun(goal: GoalRange, results: Result[]): Result[] {
   return dropWhile(results, (_, index) => {
     const mean = meanBy(results.slice(index), ({ value }) => value);
-    return calculatePercentOfTarget(goal, round(mean, MEAN_DECIMALS)) < 100;
+    return calculatePercentOfTarget(goal, mean) < 100;
   });
+}
+
+function mergeResults(earlier: Result, later: Result): Result {
+  const sampleSize = earlier.sampleSize + later.sampleSize;
+  const mean = sumBy([earlier, later], (result) => result.value * result.sampleSize) / sampleSize;
+  const entries = [...earlier.entries, ...later.entries];
+  return { ...later, value: mean, sampleSize, entries };
+}
+
+/** From the latest back, merges a result with earlier ones until it has `minTrials`. A typed one is never merged. */
+function poolTrials(results: Result[], minTrials: number): Result[] {
+  const pools: Result[] = [];
+  for (const result of [...results].reverse()) {
+    const [later] = pools;
+    const lacksTrials = later && later.sampleSize > 0 && later.sampleSize < minTrials;
+    if (lacksTrials && result.sampleSize > 0) pools[0] = mergeResults(result, later);
+    else pools.unshift(result);
+  }
+  return pools;
 }
 
 function countDaysBetween(earlier: Result, later: Result): number {
@@ -96,7 +113,8 @@ export function evaluateSuccessRule(
     weeks = 1,
   } = rule;
   const outOf = rule.outOf ?? (rule.withinDays && !isAverage ? Infinity : sessions);
-  const eligible = results.flatMap((result) => {
+  const candidates = rule.poolsTrials ? poolTrials(results, minTrials) : results;
+  const eligible = candidates.flatMap((result) => {
     if (isAverage && isIncompleteSum(result)) return [];
     const judgements = [
       isAverage || judgeResult(goal, result),

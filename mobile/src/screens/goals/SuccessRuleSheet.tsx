@@ -19,7 +19,7 @@ const TRIAL_COUNTS = [1, 3, 4, 5, 6, 8, 10, 12, 15, 20, 25, 30, 40, 50, SUCCESS_
 const DAY_LIMITS = [1, 7, 14, 21, 30, 60, SUCCESS_RULE_LIMITS.withinDays];
 
 type RuleTerm = keyof typeof SUCCESS_RULE_LIMITS;
-type RuleTerms = Record<RuleTerm, number> & { isAverage: boolean };
+type RuleTerms = Record<RuleTerm, number> & { isAverage: boolean; poolsTrials: boolean };
 
 interface StepperProps {
   label: string;
@@ -67,12 +67,14 @@ function buildRule({
   weeks,
   withinDays,
   isAverage,
+  poolsTrials,
 }: RuleTerms): SuccessRule {
   return {
     sessions,
     ...(isAverage && sessions > 1 && { isAverage }),
     ...(!isAverage && outOf > sessions && { outOf }),
     ...(minTrials > 1 && { minTrials }),
+    ...(minTrials > 1 && poolsTrials && { poolsTrials }),
     ...(people > 1 && { people }),
     ...(places > 1 && { places }),
     ...(days > 1 && { days }),
@@ -106,8 +108,20 @@ export function SuccessRuleSheet({
     weeks = 1,
     withinDays = 1,
     isAverage = false,
+    poolsTrials = false,
   } = rule;
-  const terms = { sessions, outOf, minTrials, people, places, days, weeks, withinDays, isAverage };
+  const terms = {
+    sessions,
+    outOf,
+    minTrials,
+    people,
+    places,
+    days,
+    weeks,
+    withinDays,
+    isAverage,
+    poolsTrials,
+  };
   const { isShare, takesSteps } = MEASURES[measure.measureType];
   const unit = RULE_UNITS[measure.countBasis];
   const sentence = describeSuccessRule(measure, rule, pairableGoals);
@@ -145,6 +159,14 @@ export function SuccessRuleSheet({
             {...bindTerm("minTrials")}
             options={TRIAL_COUNTS}
             label={t(takesSteps ? "goals.rule.labels.minSteps" : "goals.rule.labels.minTrials")}
+          />
+        )}
+        {isShare && minTrials > 1 && (
+          <OptionRow
+            role="checkbox"
+            label={t("goals.rule.labels.poolsTrials")}
+            isChecked={poolsTrials}
+            onPress={() => changeTerms({ poolsTrials: !poolsTrials })}
           />
         )}
         <Stepper {...bindTerm("people")} label={t("goals.rule.labels.people")} />
