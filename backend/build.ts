@@ -6,6 +6,14 @@ import { dependencies } from "./package.json";
 // Usage: tsx build.ts [parent directory of dist]
 const outputDirectory = resolve(process.argv[2] ?? __dirname, "dist");
 
+// The core package is TypeScript source. The others are hundreds of small modules, which take less memory as one file.
+const BUNDLED_DEPENDENCIES = [
+  "@inchstones/core",
+  "@stdlib/stats-base-dists-t-quantile",
+  "drizzle-orm",
+  "es-toolkit",
+];
+
 rmSync(outputDirectory, { recursive: true, force: true });
 buildSync({
   absWorkingDir: __dirname,
@@ -21,8 +29,7 @@ buildSync({
   platform: "node",
   target: "node20",
   sourcemap: true,
-  // The core package is TypeScript source, so it is the only dependency that is bundled.
-  external: Object.keys(dependencies).filter((name) => name !== "@inchstones/core"),
+  external: Object.keys(dependencies).filter((name) => !BUNDLED_DEPENDENCIES.includes(name)),
   logLevel: "warning",
 });
 cpSync(join(__dirname, "migrations"), join(outputDirectory, "migrations"), { recursive: true });
