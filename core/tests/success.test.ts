@@ -107,6 +107,24 @@ test.each([
   expect(readSuccess({ sessions: 1, weeks: 4 }, [HIT, HIT, HIT, HIT], [], days).met).toBe(met);
 });
 
+describe.each([
+  ["every day", [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13]],
+  ["on weekdays", [0, 1, 2, 3, 4, 7, 8, 9, 10, 11]],
+  ["twice a week", [0, 3, 7, 10]],
+  ["once a week", [0, 7]],
+])("two weeks running, logged %s", (_name, days) => {
+  const rule = { sessions: 1, weeks: 2 };
+  const values = days.map(() => HIT);
+
+  test("is met at the second week's last result", () => {
+    expect(readSuccess(rule, values, [], days).met).toBe(true);
+  });
+
+  test("is not met one result earlier", () => {
+    expect(readSuccess(rule, values.slice(0, -1), [], days.slice(0, -1)).met).toBe(false);
+  });
+});
+
 describe("for any rule and results", () => {
   const rules = fc
     .tuple(fc.integer({ min: 1, max: 4 }), fc.nat(3))

@@ -78,12 +78,18 @@ function countDaysBetween(earlier: Result, later: Result): number {
   return Math.round((later.time - earlier.time) / DAY_MS);
 }
 
-/** The weeks that `results` reach into, since the last gap of two weeks. Four weekly results make four. */
+/**
+ * The whole weeks that `results` cover, since the last gap of two weeks. The latest result covers as many days as
+ * the longest gap, up to a week, so four weekly results make four, and ten weekdays make two.
+ */
 function countWeeks(results: Result[]): number {
-  const first = results.findLast(
-    (result, index) => index === 0 || countDaysBetween(results[index - 1]!, result) >= 2 * DAYS_PER_WEEK,
-  )!;
-  return Math.floor(countDaysBetween(first, results.at(-1)!) / DAYS_PER_WEEK) + 1;
+  const gapsInDays = takeRightWhile(
+    results.slice(1).map((result, index) => countDaysBetween(results[index]!, result)),
+    (gap) => gap < 2 * DAYS_PER_WEEK,
+  );
+  const latestResultDays = Math.min(DAYS_PER_WEEK, Math.max(1, ...gapsInDays));
+  const spanDays = countDaysBetween(results.at(-1 - gapsInDays.length)!, results.at(-1)!);
+  return Math.max(1, Math.floor((spanDays + latestResultDays) / DAYS_PER_WEEK));
 }
 
 /** An imported entry names no author or location, but it had one. */
