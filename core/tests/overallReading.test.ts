@@ -148,3 +148,13 @@ test.each([
 ])("the sparkline of %s", (_name, values, expected) => {
   expect(buildSparkline(buildEntrySeries(buildPoints(values)))).toEqual(expected);
 });
+
+test.each([
+  ["single tries are pooled", 1, 75],
+  ["tallies of ten tries give their median", 10, 100],
+  ["typed percents give their median", 0, 100],
+])("for the current value, %s", (_name, sampleSize, expectedValue) => {
+  const points = buildPoints([0, 100, 0, 100, 100, 0, 100, 100]).map((point) => ({ ...point, sampleSize }));
+
+  expect(calculateProgress(buildGoal(), points).overall.currentValue).toBe(expectedValue);
+});

@@ -68,13 +68,13 @@ const overallReadingSchema = z.object({
     .number()
     .nullable()
     .describe(
-      "The median of the first few entries. Null with fewer than 3. For a running total, its amount before them.",
+      "The typical value of the first few entries. Null with fewer than 3. For a running total, its amount before them.",
     ),
   currentValue: z
     .number()
     .nullable()
     .describe(
-      "The median of the last few entries. Null with fewer than 3. For a running total, its latest amount.",
+      "The typical value of the last few entries. Null with fewer than 3. For a running total, its latest amount.",
     ),
   since: instantSchema
     .nullable()

@@ -45,12 +45,13 @@ function needsPlanReview(
 
 /** A running total has no noise for a median to remove. */
 function calculateStartAndCurrentValues(
+  { measureType }: ReadGoal,
   { initialTotal }: EntrySeries,
-  { values }: Sample,
+  sample: Sample,
 ): Pick<OverallReading, "startValue" | "currentValue"> {
-  if (initialTotal !== undefined) return { startValue: initialTotal, currentValue: values.at(-1)! };
-  if (values.length < MIN_TREND_ENTRIES) return { startValue: null, currentValue: null };
-  return calculateTypicalValues(values);
+  if (initialTotal !== undefined) return { startValue: initialTotal, currentValue: sample.values.at(-1)! };
+  if (sample.values.length < MIN_TREND_ENTRIES) return { startValue: null, currentValue: null };
+  return calculateTypicalValues(measureType, sample);
 }
 
 export function calculateOverall(
@@ -66,7 +67,7 @@ export function calculateOverall(
     trend: calculateSlopeLabel(goal, series, dependencies).trend,
     verdict: judgement?.verdict ?? "too-early",
     recentDrop: !isTotal && hasRecentDrop(goal, sample, getTQuantile),
-    ...calculateStartAndCurrentValues(series, sample),
+    ...calculateStartAndCurrentValues(goal, series, sample),
     since: series.entryCount > 0 ? new Date(series.getTime(0)).toISOString() : null,
   };
   return {

@@ -1,10 +1,12 @@
-import { median, range } from "es-toolkit";
+import { mean, median, range, sum } from "es-toolkit";
+import type { MeasureType } from "../../validators/goals";
 import type { DayNumberLookup } from "./calendarDays";
 import type { EntrySeries } from "./entrySeries";
 
 export const MAX_SAMPLE_ENTRIES = 200;
 /** Typical values and drops are read from this many entries at either end. */
 export const END_ENTRY_COUNT = 16;
+const MIN_TRIALS_FOR_MEDIAN = 4;
 
 /** The entries that a statistical test reads, as parallel arrays, oldest first. */
 export interface Sample {
@@ -40,8 +42,22 @@ function countTypicalEntries(entryCount: number): number {
   return entryCount >= 8 ? 4 : Math.min(3, entryCount - 1);
 }
 
-/** The medians of the first few and the last few of at least three `values`. */
-export function calculateTypicalValues(values: number[]): { startValue: number; currentValue: number } {
+/** The median or, for tallies of a few tries, their pooled percent: the median of single tries is 0% or 100%. */
+function calculateTypicalPercent(values: number[], trialCounts: number[]): number {
+  const isPooled = !trialCounts.includes(0) && mean(trialCounts) < MIN_TRIALS_FOR_MEDIAN;
+  if (!isPooled) return median(values);
+  return sum(values.map((value, index) => value * trialCounts[index]!)) / sum(trialCounts);
+}
+
+/** The typical values of the first few and the last few of at least three entries. */
+export function calculateTypicalValues(
+  measureType: MeasureType,
+  { values, sizes }: Sample,
+): { startValue: number; currentValue: number } {
   const count = countTypicalEntries(values.length);
-  return { startValue: median(values.slice(0, count)), currentValue: median(values.slice(-count)) };
+  const calculateForRange = (start: number, end?: number): number =>
+    measureType === "percent"
+      ? calculateTypicalPercent(values.slice(start, end), sizes.slice(start, end))
+      : median(values.slice(start, end));
+  return { startValue: calculateForRange(0, count), currentValue: calculateForRange(-count) };
 }

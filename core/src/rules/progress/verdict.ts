@@ -42,14 +42,11 @@ function getAdjustedStandardError({ standardError, serialCorrelation }: Fit): nu
 }
 
 /** Tests the real values for a change, along a line or in one step, that also holds within authors. */
-function judgeValues(
-  goal: MeasuredRange,
-  { days, values, authors }: Sample,
-  getTQuantile: TQuantileLookup,
-): Verdict {
+function judgeValues(goal: MeasuredRange, sample: Sample, getTQuantile: TQuantileLookup): Verdict {
+  const { days, values, authors } = sample;
   if (values.length < MIN_VERDICT_ENTRIES || days[0] === days.at(-1)) return "too-early";
   // Only this direction is tested, so a verdict never contradicts the values that are shown beside it.
-  const { startValue, currentValue } = calculateTypicalValues(values);
+  const { startValue, currentValue } = calculateTypicalValues(goal.measureType, sample);
   const direction = Math.sign(currentValue - startValue);
 
   function isSignificant(fit: Fit | null, level: number): boolean {
