@@ -41,6 +41,9 @@ test("seven trials and a running timer survive a reload, a clock change and a 40
 }) => {
   const { owner, child } = await createFamily(server);
   const page = await openApp(owner);
+  // The app takes its reference to `Date.now` at launch.
+  await page.clock.install();
+  await page.reload();
   await openChild(page, "Robin", "Log session");
   await pressButton(page, "Start timer");
   await tallyTrials(page, { Independent: 4, Prompted: 2, Missed: 1 });
