@@ -22,12 +22,15 @@ export interface ImportModel {
 
 export function createImportModel(database: Database): ImportModel {
   return {
+    // The bounds on `started_at` let the index skip the rest of the history, with a margin for any two time zones.
     listCountedEntries: (goalIds, dates, timeZone) =>
       runPreparedQuery<ImportEntry>(
         database,
         sql`
           select goal_id as "goalId", to_char(started_at at time zone ${timeZone}, 'YYYY-MM-DD') as date, value
           from goal_entries where goal_id = any(${sql.param(goalIds)}::uuid[]) and not voided and not session_voided
+            and started_at >= (select min(date) - 2 from unnest(${sql.param(dates)}::date[]) as date)
+            and started_at < (select max(date) + 3 from unnest(${sql.param(dates)}::date[]) as date)
             and (started_at at time zone ${timeZone})::date in (select unnest(${sql.param(dates)}::date[]))
           union all
           select goal_id, to_char(date, 'YYYY-MM-DD'), value
