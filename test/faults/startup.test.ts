@@ -28,7 +28,11 @@ async function expectStartFailure(overrides: object, expectedProblem: string) {
   expect(exitCode).toBe(1);
 }
 
-test("the server bundle holds only backend and core source", () => {
+const OWN_SOURCE_PATTERN = /^((core|backend)\/src\/|backend\/\w+\.ts$)/;
+/** Drizzle's own source maps put its files in node_modules/src. */
+const BUNDLED_LIBRARY_PATTERN = /^node_modules\/(@stdlib|es-toolkit|drizzle-orm|src)\//;
+
+test("the server bundle holds only backend and core source, and three named libraries", () => {
   const { buildDirectory } = deployment;
   const sourcePaths = readdirSync(buildDirectory)
     .filter((fileName) => fileName.endsWith(".js"))
@@ -36,7 +40,9 @@ test("the server bundle holds only backend and core source", () => {
     .map((source) => relative(ROOT_DIRECTORY, resolve(buildDirectory, source)));
 
   expect(sourcePaths).toContain("backend/src/server.ts");
-  expect(sourcePaths.filter((path) => !/^((core|backend)\/src\/|backend\/\w+\.ts$)/.test(path))).toEqual([]);
+  expect(
+    sourcePaths.filter((path) => !OWN_SOURCE_PATTERN.test(path) && !BUNDLED_LIBRARY_PATTERN.test(path)),
+  ).toEqual([]);
 });
 
 describe("the server exits with one short message", () => {
