@@ -107,7 +107,7 @@ describeWithEachStore("the overall reading", (server) => {
       },
     );
 
-    test("covers only its own period in a review pack", async () => {
+    test("covers only its own period in a progress summary", async () => {
       const period = { from: getInstantDaysAgo(137).slice(0, 10), to: getInstantDaysAgo(67).slice(0, 10) };
 
       const { goals } = await readSuccessBody(owner.post(`/children/${goal.childId}/review`, period));

@@ -63,3 +63,4 @@ export * from "./validators/schedule";
 export * from "./validators/security";
 export * from "./validators/sessionInput";
 export * from "./validators/sessions";
+export * from "./validators/successRule";

@@ -7,7 +7,6 @@ import type { Endpoint } from "./endpoint";
 import {
   areaKeyField,
   createDateField,
-  createIntegerField,
   createLineField,
   createNumberField,
   createTextField,
@@ -18,6 +17,7 @@ import {
   replaceBlank,
   unreadableSchema,
 } from "./fields";
+import { successRuleField, successRuleSchema } from "./successRule";
 
 export const measureTypeSchema = z.enum(
   ["rating", "percent", "count", "duration", "steps", "attainment"],
@@ -42,64 +42,6 @@ export const episodeSummarySchema = z.enum(
   encodeMessage("goals.errors.chooseEpisodeSummary"),
 );
 export type EpisodeSummary = z.infer<typeof episodeSummarySchema>;
-
-export const SUCCESS_RULE_LIMITS = {
-  sessions: 30,
-  outOf: 30,
-  minTrials: 100,
-  people: 10,
-  places: 4,
-  days: 30,
-  weeks: 52,
-  withinDays: 90,
-} as const;
-
-const successRuleSchema = z.object({
-  sessions: z.int().describe("Sessions at target; days, weeks or months, for a goal with that basis."),
-  outOf: z.int().optional().describe("Among this many latest sessions. Absent means in a row."),
-  isAverage: z.boolean().optional().describe("Their mean must be at target, not each one. Excludes `outOf`."),
-  minTrials: z.int().optional().describe("The fewest tries, or observed steps, for a session to count."),
-  poolsTrials: z.boolean().optional().describe("Sessions with fewer than `minTrials` are added up into one."),
-  people: z.int().optional().describe("The fewest different authors of those sessions."),
-  places: z.int().optional().describe("The fewest different locations of those sessions."),
-  days: z.int().optional().describe("The fewest different days of those sessions."),
-  weeks: z.int().optional().describe("For how many weeks running the sessions must have been at target."),
-  withinDays: z.int().optional().describe("Among the sessions of this many days, up to the latest."),
-  pairedGoalId: idField.optional().describe("Another goal of the same area, which must be at target too."),
-});
-export type SuccessRule = z.infer<typeof successRuleSchema>;
-
-function createRuleField(name: keyof typeof SUCCESS_RULE_LIMITS): z.ZodType<number, number | string> {
-  return createIntegerField(`fields.successRule.${name}`, 1, SUCCESS_RULE_LIMITS[name]);
-}
-
-const successRuleField = z
-  .object(
-    {
-      sessions: createRuleField("sessions"),
-      outOf: createRuleField("outOf").optional(),
-      isAverage: z.boolean(encodeMessage("goals.errors.ruleAverage")).optional(),
-      minTrials: createRuleField("minTrials").optional(),
-      poolsTrials: z.boolean(encodeMessage("goals.errors.rulePooling")).optional(),
-      people: createRuleField("people").optional(),
-      places: createRuleField("places").optional(),
-      days: createRuleField("days").optional(),
-      weeks: createRuleField("weeks").optional(),
-      withinDays: createRuleField("withinDays").optional(),
-      pairedGoalId: idField.optional(),
-    },
-    encodeMessage("validation.successRule"),
-  )
-  .refine(
-    ({ sessions, outOf = Infinity, people = 1, places = 1, days = 1 }) =>
-      Math.max(sessions, people, places, days) <= outOf,
-    encodeMessage("validation.successRuleOutOf"),
-  )
-  .refine(
-    ({ days = 1, withinDays = Infinity }) => days <= withinDays,
-    encodeMessage("validation.successRuleOutOf"),
-  )
-  .refine(({ isAverage, outOf }) => !(isAverage && outOf), encodeMessage("goals.errors.ruleAverage"));
 
 const targetChangeSchema = z.object({
   changedAt: instantSchema,

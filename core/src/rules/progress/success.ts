@@ -1,7 +1,8 @@
 import { dropWhile, meanBy, sumBy, takeRightWhile } from "es-toolkit";
 import { DAY_MS } from "../../durations";
-import type { Goal, SuccessRule } from "../../validators/goals";
+import type { Goal } from "../../validators/goals";
 import type { Success } from "../../validators/progress";
+import type { SuccessRule } from "../../validators/successRule";
 import { calculatePercentOfTarget, isLowerBetter, type GoalRange } from "../percentOfTarget";
 import type { Result } from "./countBasis";
 import { NO_AUTHOR_TAG, NO_LOCATION_INDEX } from "./entrySeries";
