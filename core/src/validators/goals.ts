@@ -205,6 +205,22 @@ export const newGoalSchema = goalFieldsSchema
   .superRefine(checkGoalScale);
 export type NewGoal = z.output<typeof newGoalSchema>;
 
+/** The fields that say how a goal is measured and judged, which only make sense together. */
+export const GOAL_SCALE_FIELDS: (keyof NewGoal)[] = [
+  "measureType",
+  "unit",
+  "ratingLabels",
+  "allowedHelp",
+  "countBasis",
+  "countsDistinct",
+  "episodeSummary",
+  "steps",
+  "successRule",
+  "baseline",
+  "target",
+  "staysAtOrBelow",
+];
+
 const goalCreationSchema = newGoalSchema.safeExtend({
   id: optionalIdField,
   previousGoalId: idField.nullish().describe("A goal of the same child, of which this is the next stage."),

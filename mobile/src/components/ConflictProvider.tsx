@@ -26,7 +26,7 @@ interface Conflict {
 /** Undefined if the sheet was closed without a choice. */
 type ConflictChoice = "own" | "current" | "both" | undefined;
 
-type RequestChoice = (conflict: Conflict) => Promise<ConflictChoice>;
+export type RequestChoice = (conflict: Conflict) => Promise<ConflictChoice>;
 
 type ConflictRequest = Conflict & { resolve(choice: ConflictChoice): void };
 

@@ -2,6 +2,7 @@ import {
   buildTargetChange,
   clearUnsupportedOptions,
   getEntryScale,
+  GOAL_SCALE_FIELDS,
   goalScaleSchema,
   replayStatusHistory,
   resolveStaysAtOrBelow,
@@ -13,26 +14,11 @@ import { requireBelowLimit } from "../growthLimits";
 import { omitEditedFields } from "../repeatedCreation";
 import { createFieldError, parseInput } from "../serviceError";
 
-const SCALE_FIELDS: (keyof NewGoal)[] = [
-  "measureType",
-  "unit",
-  "ratingLabels",
-  "allowedHelp",
-  "countBasis",
-  "countsDistinct",
-  "episodeSummary",
-  "steps",
-  "successRule",
-  "baseline",
-  "target",
-  "staysAtOrBelow",
-];
-
 /** The part of a repeated POST's `fields` that may be saved. The fields of the scale only make sense together. */
 export function selectRepeatedFields({ editedFields }: GoalRecord, fields: NewGoal): Partial<NewGoal> {
-  const isScaleEdited = SCALE_FIELDS.some((name) => editedFields.includes(name));
+  const isScaleEdited = GOAL_SCALE_FIELDS.some((name) => editedFields.includes(name));
   return omitEditedFields(
-    { editedFields: isScaleEdited ? [...editedFields, ...SCALE_FIELDS] : editedFields },
+    { editedFields: isScaleEdited ? [...editedFields, ...GOAL_SCALE_FIELDS] : editedFields },
     fields,
   );
 }
@@ -47,14 +33,14 @@ function keepsStepOrder({ steps: storedSteps, stepCount }: GoalRecord, steps: st
 
 /** Throws 409 if `changes` would alter the meaning of the entries of `stored`. */
 export function requireSameEntryScale(stored: GoalRecord, changes: Partial<GoalRecord>): void {
-  const { allowedHelp, steps } = changes;
+  const { allowedHelp = stored.allowedHelp, steps = stored.steps } = changes;
   for (const field of ["measureType", "countsDistinct", "episodeSummary"] as const) {
     if ((changes[field] ?? stored[field]) !== stored[field])
       throw createFieldError(field, "errors.goalMeasureFixed", "conflict");
   }
-  if (allowedHelp !== undefined && Boolean(allowedHelp) !== stored.allowsHelp)
+  if (allowedHelp !== stored.allowedHelp && Boolean(allowedHelp) !== stored.allowsHelp)
     throw createFieldError("allowedHelp", "validation.allowedHelpFixed", "conflict");
-  if (steps && !keepsStepOrder(stored, steps))
+  if (!isEqual(steps, stored.steps) && !keepsStepOrder(stored, steps))
     throw createFieldError("steps", "validation.stepsFixed", "conflict");
 }
 
@@ -68,7 +54,7 @@ function mergeGoalChanges(stored: GoalRecord, changes: Partial<GoalRecord>): Goa
     ...(measureType === stored.measureType ? stored : clearUnsupportedOptions({ ...stored, measureType })),
     ...changes,
   };
-  if (!SCALE_FIELDS.some((name) => name in changes)) return goal;
+  if (!GOAL_SCALE_FIELDS.some((name) => name in changes)) return goal;
   // A stored `staysAtOrBelow` that no longer applies is dropped, not refused.
   parseInput(goalScaleSchema, { ...goal, staysAtOrBelow: changes.staysAtOrBelow ?? false });
   const { allowsHelp, stepCount } = getEntryScale(goal);
