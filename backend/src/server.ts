@@ -51,8 +51,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const jobPool = createPool(settings.DATABASE_URL, logger, JOB_POOL_LIMITS);
 
   const store = createPostgresStore(pool, cipher);
-  const passwordHasher = createBcryptHasher(options.passwordWorkerPath);
+  // The reader sets a V8 flag, which must not change while the hasher's thread is starting.
   const sheetReader = createThreadedSheetReader(options.sheetWorkerPath);
+  const passwordHasher = createBcryptHasher(options.passwordWorkerPath);
   const context = createServiceContext({
     store,
     clock,

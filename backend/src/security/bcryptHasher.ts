@@ -7,8 +7,7 @@ import { ServiceError } from "../services/serviceError";
 const BCRYPT_COST = 12;
 const MAX_THREADS = 4;
 const MAX_QUEUED_TASKS = 48;
-/** An idle thread holds about 12 MB, and a new one starts in a fraction of the time of a hash. */
-const IDLE_TIMEOUT_MS = 1000;
+const IDLE_TIMEOUT_MS = 10_000;
 
 /** bcrypt reads only 72 bytes, so it is given a digest of the whole password. */
 function digestPassword(password: string): string {
@@ -18,7 +17,8 @@ function digestPassword(password: string): string {
 /** Runs bcrypt on worker threads, using at most half of the cores so that other requests are not delayed. */
 export function createBcryptHasher(workerPath: string): PasswordHasher & { close(): Promise<void> } {
   const maxThreads = Math.min(MAX_THREADS, Math.max(1, Math.floor(availableParallelism() / 2)));
-  const pool = new Piscina({ filename: workerPath, minThreads: 0, maxThreads, idleTimeout: IDLE_TIMEOUT_MS });
+  // One thread stays, because Node can crash when threads start and stop often (nodejs/node#56236, #54735).
+  const pool = new Piscina({ filename: workerPath, minThreads: 1, maxThreads, idleTimeout: IDLE_TIMEOUT_MS });
 
   async function runTask<Result>(name: string, task: object): Promise<Result> {
     if (pool.queueSize >= MAX_QUEUED_TASKS * maxThreads) {
