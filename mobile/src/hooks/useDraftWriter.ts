@@ -15,15 +15,34 @@ interface DraftWriter {
   errorMessage: string | undefined;
 }
 
-/** Keeps one form's draft on the device. `recordId` is the draft's `sessionId`. */
-export function useDraftWriter(kind: DraftKind, childId: string, recordId: string | undefined): DraftWriter {
+/**
+ * Keeps one form's draft on the device. `recordId` is the draft's `sessionId`.
+ * With `discardsOnLeave`, leaving the form needs confirmation and removes the draft.
+ */
+export function useDraftWriter(
+  kind: DraftKind,
+  childId: string,
+  recordId: string | undefined,
+  { discardsOnLeave = false } = {},
+): DraftWriter {
   const { saveDraft, removeDraft } = useDraftStore(kind);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const disableGuard = useDiscardGuard(errorMessage !== undefined);
+  const disableGuard = useDiscardGuard(
+    discardsOnLeave || errorMessage !== undefined,
+    discardsOnLeave ? closeDraft : undefined,
+  );
   const isClosed = useRef(false);
+
+  async function closeDraft(): Promise<void> {
+    isClosed.current = true;
+    // A draft that remains can be discarded in Unsent work.
+    await removeDraft(childId, recordId).catch(noop);
+    disableGuard();
+  }
 
   return {
     errorMessage,
+    closeDraft,
     disableGuard,
     isClosed: () => isClosed.current,
 
@@ -36,13 +55,6 @@ export function useDraftWriter(kind: DraftKind, childId: string, recordId: strin
       } catch (error) {
         setErrorMessage(getErrorMessage(error));
       }
-    },
-
-    async closeDraft() {
-      isClosed.current = true;
-      // A draft that remains can be discarded in Unsent work.
-      await removeDraft(childId, recordId).catch(noop);
-      disableGuard();
     },
   };
 }

@@ -42,7 +42,8 @@ export type ChildrenRoutes = {
   Week: undefined;
   Today: undefined;
   Reminders: undefined;
-  PracticeEditor: ChildParams & { goalId: string; practiceId?: string };
+  /** Adds a practice to `goalId`, or edits `practiceId`. */
+  PracticeEditor: ChildParams & { goalId?: string; practiceId?: string };
   AboutMe: ChildParams;
   AboutMeEditor: ChildParams;
   /** `kind` filters the list, and `noteId` opens that note over it. */

@@ -5,9 +5,27 @@ import { openRecordStore, type RecordStore } from "./storage/recordStore";
 
 /** A stored format: a new field must be optional, so that the drafts of earlier releases still open. */
 const draftSchema = z.object({
-  kind: z.enum(["session", "addendum", "post", "note", "review"]).default("session"),
+  kind: z
+    .enum([
+      "session",
+      "addendum",
+      "post",
+      "postEdit",
+      "note",
+      "review",
+      "goal",
+      "nextStage",
+      "newPractice",
+      "practiceEdit",
+      "document",
+      "aboutMe",
+      "newChild",
+      "childEdit",
+    ])
+    .default("session"),
+  /** "new" for a child who is being added. */
   childId: z.string(),
-  /** The session that is being edited or added to, the note that is being edited, or the review. */
+  /** The record, of any kind, that is being edited or added to. */
   sessionId: z.string().optional(),
   /** A readable copy of `form`, which can be shown without access to the child. */
   text: z.string(),

@@ -83,11 +83,7 @@ export function PracticeDetails(props: PracticeProps): ReactNode {
             accessibilityLabel={labelWithTitle(t("common.edit"), practice)}
             variant="plain"
             onPress={() =>
-              navigation.navigate("PracticeEditor", {
-                childId: child.id,
-                goalId: practice.goalId,
-                practiceId: practice.id,
-              })
+              navigation.navigate("PracticeEditor", { childId: child.id, practiceId: practice.id })
             }
           />
         )}

@@ -11,7 +11,7 @@ import {
   type TopicField,
 } from "@inchstones/core";
 import { pick } from "es-toolkit";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useFieldArray, useWatch, type Control } from "react-hook-form";
 import { ActionButton } from "../../components/ActionButton";
 import { FormInput } from "../../components/form/FormFields";
@@ -20,15 +20,17 @@ import { Page } from "../../components/Page";
 import { Panel } from "../../components/Panel";
 import { QueryStatus } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
+import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
+import { DraftNotice } from "../../features/sync/DraftNotice";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useDraftedForm } from "../../hooks/useDraftedForm";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useHome } from "../../hooks/useHome";
 import { useSaveChanges, type FieldDescriptions } from "../../hooks/useSaveChanges";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 
+const FIELD_NAMES = aboutMeFieldsSchema.keyof().options;
 /** The count of characters replaces the hint once a field is this full. */
 const COUNTER_THRESHOLD = 0.8;
 
@@ -106,12 +108,18 @@ function ContactFields({ control }: FormPartProps): ReactNode {
 function AboutMeForm({ page }: { page: AboutMeFields }): ReactNode {
   const navigation = useAppNavigation();
   const { id, firstName } = useCurrentChild();
-  const [original] = useState(() => pick(page, aboutMeFieldsSchema.keyof().options));
   const updateAboutMe = useEndpointMutation(id, "updateAboutMe");
   const saveChanges = useSaveChanges(describeFields());
-  const { form, submission } = useSchemaForm(aboutMeFieldsSchema, original, savePage);
+  const { form, submission, original, draft } = useDraftedForm({
+    kind: "aboutMe",
+    childId: id,
+    schema: aboutMeFieldsSchema,
+    saved: pick(page, FIELD_NAMES),
+    buildValues: (fields) => fields,
+    textFields: FIELD_NAMES,
+    onSubmit: savePage,
+  });
   const { control } = form;
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
 
   async function savePage(values: AboutMeFields): Promise<void> {
     await saveChanges({
@@ -119,7 +127,7 @@ function AboutMeForm({ page }: { page: AboutMeFields }): ReactNode {
       values,
       sendChanges: (body) => updateAboutMe.mutateAsync({ params: { id }, body }),
     });
-    disableGuard();
+    await draft.closeDraft();
     navigation.goBack();
   }
 
@@ -129,6 +137,7 @@ function AboutMeForm({ page }: { page: AboutMeFields }): ReactNode {
       subtitle={t("aboutMe.editor.subtitle", { name: firstName })}
       footer={<SubmitButton label={t("common.saveChanges")} submission={submission} />}
     >
+      <DraftNotice draft={draft} />
       <Section title={t("aboutMe.safety.heading")} description={t("aboutMe.editor.safetyHint")}>
         {ALERT_FIELDS.map((name) => (
           <TextField key={name} control={control} name={name} max={ABOUT_ME_LIMITS.alert} />
@@ -146,7 +155,12 @@ function AboutMeForm({ page }: { page: AboutMeFields }): ReactNode {
 
 export function AboutMeEditorScreen(): ReactNode {
   const query = useHome(useCurrentChild().id);
-  if (query.data) return <AboutMeForm page={query.data.aboutMe ?? EMPTY_ABOUT_ME} />;
+  if (query.data)
+    return (
+      <DraftFormBoundary>
+        <AboutMeForm page={query.data.aboutMe ?? EMPTY_ABOUT_ME} />
+      </DraftFormBoundary>
+    );
   return (
     <Page title={t("aboutMe.editor.title")}>
       <QueryStatus query={query} />

@@ -13,6 +13,7 @@ import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { UnknownEventBanner } from "../../features/sync/UnknownEventBanner";
 import { findLoadedPost, useBoard } from "../../hooks/useBoard";
 import { useCurrentChild, usePermission } from "../../hooks/useChildren";
+import { useHasDraft } from "../../hooks/useHasDraft";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { SIZES, SPACE } from "../../theme";
@@ -38,6 +39,9 @@ export function BoardScreen({ navigation, route }: ScreenProps<"Board">): ReactN
   const listRef = useRef<FlatList<Post>>(null);
   const composerRef = useRef<PostComposerHandle>(null);
   const menuPost = canWrite && findLoadedPost(board, menuPostId);
+  const targetPost = canWrite && findLoadedPost(board, route.params.postId ?? null);
+  const hasUnfinishedEdit = useHasDraft(child.id, route.params.postId, "postEdit");
+  if (targetPost && hasUnfinishedEdit && !editedPost) setEditedPost(targetPost);
   useNewPostAnnouncement(timeline);
   useAnnouncement(isOffline ? t("board.offline") : undefined);
 

@@ -5,15 +5,16 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
 import { ConfirmEmailSheet, isEmailUnconfirmedError } from "../../features/auth/ConfirmEmailSheet";
+import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
+import { DraftNotice } from "../../features/sync/DraftNotice";
 import { findPossibleDuplicate } from "../../format/childNames";
 import { formatDate, getDeviceTimeZone } from "../../format/dates";
 import { useChildren } from "../../hooks/useChildren";
 import { useCreateRecord } from "../../hooks/useCreateRecord";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useDraftedForm } from "../../hooks/useDraftedForm";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
-import type { ScreenProps } from "../../navigation/routes";
+import { useAppNavigation } from "../../navigation/routes";
 import { ChildFields } from "./ChildFields";
 
 function buildDuplicateConfirmation({ firstName, dob, membership, ownerName }: Child): ConfirmOptions {
@@ -28,7 +29,8 @@ function buildDuplicateConfirmation({ firstName, dob, membership, ownerName }: C
   };
 }
 
-export function AddChildScreen({ navigation }: ScreenProps<"AddChild">): ReactNode {
+function AddChildForm(): ReactNode {
+  const navigation = useAppNavigation();
   const { crypto, weekStartDay } = useDevice();
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
   const [childId] = useState(() => crypto.generateUuid());
@@ -38,12 +40,15 @@ export function AddChildScreen({ navigation }: ScreenProps<"AddChild">): ReactNo
   const otherChildren = useChildren().data?.children.filter(({ id }) => id !== childId) ?? [];
   const requestConfirmation = useConfirm();
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
-  const { form, submission } = useSchemaForm(
-    newChildSchema,
-    { firstName: "", dob: null, notes: "", timeZone: getDeviceTimeZone() },
-    saveChild,
-  );
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const { form, submission, draft } = useDraftedForm({
+    kind: "newChild",
+    childId: "new",
+    schema: newChildSchema,
+    saved: undefined,
+    buildValues: () => ({ firstName: "", dob: null, notes: "", timeZone: getDeviceTimeZone() }),
+    textFields: ["firstName", "notes"],
+    onSubmit: saveChild,
+  });
 
   async function saveChild(values: NewChild): Promise<void> {
     const duplicate = findPossibleDuplicate(otherChildren, values);
@@ -55,7 +60,7 @@ export function AddChildScreen({ navigation }: ScreenProps<"AddChild">): ReactNo
         sendCreation: async () => (await createChild.mutateAsync(creation)).child,
         sendChanges: (body) => updateChild.mutateAsync({ params: { id: childId }, body }),
       });
-      disableGuard();
+      await draft.closeDraft();
       navigation.replace("ChildHome", { childId: child.id });
     } catch (error) {
       if (!isEmailUnconfirmedError(error)) throw error;
@@ -69,10 +74,19 @@ export function AddChildScreen({ navigation }: ScreenProps<"AddChild">): ReactNo
       subtitle={t("children.add.subtitle")}
       footer={<SubmitButton label={t("children.add.save")} submission={submission} />}
     >
+      <DraftNotice draft={draft} />
       <ChildFields control={form.control} />
       {isConfirmingEmail && (
         <ConfirmEmailSheet onConfirmed={submission.submit} onClose={() => setIsConfirmingEmail(false)} />
       )}
     </Page>
+  );
+}
+
+export function AddChildScreen(): ReactNode {
+  return (
+    <DraftFormBoundary>
+      <AddChildForm />
+    </DraftFormBoundary>
   );
 }

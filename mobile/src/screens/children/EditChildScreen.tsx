@@ -1,28 +1,28 @@
 import { newChildSchema, PURGE_DELAY_DAYS, type NewChild } from "@inchstones/core";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { FormTimeZone } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { ChildPhotoField } from "../../features/files/ChildPhoto";
+import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
+import { DraftNotice } from "../../features/sync/DraftNotice";
 import { formatDate } from "../../format/dates";
 import { formatZoneName } from "../../format/timeZones";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useConfirmedAction } from "../../hooks/useConfirmedAction";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useDraftedForm } from "../../hooks/useDraftedForm";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
-import type { ScreenProps } from "../../navigation/routes";
+import { useAppNavigation } from "../../navigation/routes";
 import { ChildFields } from "./ChildFields";
 
 type ChildDetails = Omit<NewChild, "weekStartDay">;
 
-export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): ReactNode {
+function EditChildForm(): ReactNode {
+  const navigation = useAppNavigation();
   const child = useCurrentChild();
   const { id, firstName, dob, notes, timeZone } = child;
-  // Edits are compared with the child as the form first showed it, not with a later refetch.
-  const [original] = useState({ firstName, dob, notes, timeZone });
   const saveChanges = useSaveChanges<ChildDetails>({
     firstName: { label: t("children.fields.firstName") },
     dob: { label: t("children.fields.dob"), formatValue: formatDate },
@@ -31,8 +31,15 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
   });
   const updateChild = useEndpointMutation(id, "updateChild");
   const deleteChild = useEndpointMutation(null, "deleteChild");
-  const { form, submission } = useSchemaForm(newChildSchema, original, saveChild);
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const { form, submission, original, draft } = useDraftedForm({
+    kind: "childEdit",
+    childId: id,
+    schema: newChildSchema,
+    saved: { firstName, dob, notes, timeZone },
+    buildValues: (fields) => fields,
+    textFields: ["firstName", "notes"],
+    onSubmit: saveChild,
+  });
 
   async function saveChild(values: ChildDetails): Promise<void> {
     await saveChanges({
@@ -40,7 +47,7 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
       values,
       sendChanges: (body) => updateChild.mutateAsync({ params: { id }, body }),
     });
-    disableGuard();
+    await draft.closeDraft();
     navigation.goBack();
   }
 
@@ -53,7 +60,7 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
     },
     async () => {
       await deleteChild.mutateAsync({ params: { id } });
-      disableGuard();
+      await draft.closeDraft();
       navigation.popToTop();
     },
   );
@@ -63,6 +70,7 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
       title={t("home.more.editDetails")}
       footer={<SubmitButton label={t("common.saveChanges")} submission={submission} />}
     >
+      <DraftNotice draft={draft} />
       <ChildFields control={form.control} />
       <FormTimeZone
         control={form.control}
@@ -79,5 +87,13 @@ export function EditChildScreen({ navigation }: ScreenProps<"EditChild">): React
         submission={deletion}
       />
     </Page>
+  );
+}
+
+export function EditChildScreen(): ReactNode {
+  return (
+    <DraftFormBoundary>
+      <EditChildForm />
+    </DraftFormBoundary>
   );
 }

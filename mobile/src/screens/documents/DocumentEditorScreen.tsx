@@ -8,16 +8,18 @@ import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { useDevice } from "../../device/DeviceContext";
-import { useNewPhotos } from "../../features/files/useNewPhotos";
+import { useDraftPhotos } from "../../features/files/useNewPhotos";
 import { AudiencePicker } from "../../features/notes/AudiencePicker";
 import { formatAudience } from "../../features/notes/noteText";
+import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
+import { DraftNotice } from "../../features/sync/DraftNotice";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useDraftedForm } from "../../hooks/useDraftedForm";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { DocumentFilesField } from "./DocumentFilesField";
@@ -37,8 +39,6 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
   const areas = useCareAreas();
   const { crypto } = useDevice();
   const [id] = useState(() => document?.id ?? crypto.generateUuid());
-  // Edits are compared with the document as the form first showed it, not with a later refetch.
-  const [original] = useState(() => getFields(document ?? NEW_DOCUMENT));
   const { enqueueRecord } = useOutbox();
   const updateDocument = useEndpointMutation(childId, "updateDocument");
   const saveChanges = useSaveChanges<DocumentFields>({
@@ -59,11 +59,25 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
       formatValue: ({ length }) => t("files.fileCount", { count: length }),
     },
   });
-  const { form, submission } = useSchemaForm(editableDocumentSchema, original, saveDocument);
+  const { form, submission, original, draft } = useDraftedForm({
+    kind: "document",
+    childId,
+    recordId: document?.id,
+    schema: editableDocumentSchema,
+    saved: getFields(document ?? NEW_DOCUMENT),
+    buildValues: (fields) => fields,
+    textFields: ["title"],
+    onSubmit: saveDocument,
+  });
   const { audience, areaKey, fileIds } = useWatch({ control: form.control }) as DocumentFields;
-  const newPhotos = useNewPhotos({ type: "document", id, childId }, fileIds);
+  const newPhotos = useDraftPhotos({
+    draftId: draft.id,
+    holder: { type: "document", id, childId },
+    savedFileIds: fileIds,
+    onChange: draft.storeDraft,
+  });
   const pdfUpload = usePdfUpload(newPhotos, addFile);
-  const disableGuard = useDiscardGuard(form.formState.isDirty || newPhotos.isDirty || pdfUpload.isSubmitting);
+  useDiscardGuard(pdfUpload.isSubmitting && !draft.hasChanges);
   const hasNoFile = newPhotos.files.length === 0;
 
   async function saveDocument(values: DocumentFields): Promise<void> {
@@ -78,7 +92,7 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
         sendChanges: (body) => updateDocument.mutateAsync({ params: { id }, body }),
       });
     await newPhotos.savePhotos();
-    disableGuard();
+    await draft.closeDraft();
     navigation.goBack();
   }
 
@@ -107,6 +121,7 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
         </>
       }
     >
+      <DraftNotice draft={draft} />
       <DocumentFilesField
         fileIds={fileIds}
         newPhotos={newPhotos}
@@ -138,7 +153,12 @@ export function DocumentEditorScreen({ route }: ScreenProps<"DocumentEditor">): 
   const { documentId } = route.params;
   const { documents, query } = useDocuments();
   const document = documents.find(({ id }) => id === documentId);
-  if (!documentId || document) return <DocumentForm document={document} />;
+  if (!documentId || document)
+    return (
+      <DraftFormBoundary>
+        <DocumentForm document={document} />
+      </DraftFormBoundary>
+    );
 
   return (
     <Page title={t("files.documents.edit")}>

@@ -19,13 +19,14 @@ import { LevelFields } from "../../features/goals/LevelFields";
 import { MeasureFields } from "../../features/goals/MeasureFields";
 import { UnavailableGoalPage } from "../../features/goals/UnavailableGoalPage";
 import { useSaveGoal } from "../../features/goals/useSaveGoal";
+import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
+import { DraftNotice } from "../../features/sync/DraftNotice";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useCreateRecord } from "../../hooks/useCreateRecord";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useDraftedForm } from "../../hooks/useDraftedForm";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
@@ -54,25 +55,28 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
   const createRecord = useCreateRecord();
   const patchGoal = useEndpointMutation(childId, "updateGoal");
   const updateGoal = useSaveGoal(childId);
-  // Edits are compared with the goal as the form first showed it, not with a later refetch.
-  const [original] = useState(goal);
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
   const [newGoalId] = useState(() => crypto.generateUuid());
   const [showsAllOptions, setShowsAllOptions] = useState(false);
 
   const areas = useCareAreas();
   const areaOptions = areas
-    .filter(({ key, active }) => key === original?.areaKey || (active && isAreaInScope(membership, key)))
+    .filter(({ key, active }) => key === goal?.areaKey || (active && isAreaInScope(membership, key)))
     .map(({ key, plainName }) => ({ value: key, label: plainName, icon: getAreaStyle(key).icon }));
   const onlyAreaOption = areaOptions.length === 1 ? areaOptions[0] : undefined;
-  const { form, submission } = useSchemaForm(
-    goalFormSchema,
-    previousGoal
-      ? buildNextStageValues(previousGoal)
-      : buildDefaultValues(original, onlyAreaOption?.value ?? ""),
-    saveGoal,
-  );
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const { form, submission, original, draft } = useDraftedForm({
+    kind: previousGoal ? "nextStage" : "goal",
+    childId,
+    recordId: (previousGoal ?? goal)?.id,
+    schema: goalFormSchema,
+    saved: goal,
+    buildValues: (saved) =>
+      previousGoal
+        ? buildNextStageValues(previousGoal)
+        : buildDefaultValues(saved, onlyAreaOption?.value ?? ""),
+    textFields: ["title", "description", "ratingLabels", "steps"],
+    onSubmit: saveGoal,
+  });
 
   function addGoal(values: NewGoal): Promise<Goal> {
     const creation = {
@@ -95,7 +99,7 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
       if (!(await requestConfirmation(confirmation))) return;
     }
     const saved = original ? (await updateGoal(original, values)).goal : await addGoal(values);
-    disableGuard();
+    await draft.closeDraft();
     navigation.popTo("Goals", { childId, status: saved.status });
   }
 
@@ -111,6 +115,7 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
       title={original ? t("goals.editor.editTitle") : t("goals.editor.newTitle")}
       footer={<SubmitButton label={t("goals.editor.save")} submission={submission} />}
     >
+      <DraftNotice draft={draft} />
       {previousGoal && (
         <Notice
           icon="trending-up"
@@ -164,7 +169,9 @@ export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactNod
   const goal = query.data?.goals.find(({ id }) => id === goalId);
   const previousGoal = query.data?.goals.find(({ id }) => id === previousGoalId);
   return goal || !goalId ? (
-    <GoalEditor goal={goal} previousGoal={previousGoal} />
+    <DraftFormBoundary>
+      <GoalEditor goal={goal} previousGoal={previousGoal} />
+    </DraftFormBoundary>
   ) : (
     <UnavailableGoalPage goalsQuery={query} />
   );

@@ -1,17 +1,15 @@
 import { noteKindSchema, type NoteFields } from "@inchstones/core";
 import { useRef, type ReactNode } from "react";
 import type { TextInput } from "react-native";
-import { ActionButton } from "../../components/ActionButton";
 import { ChipGroup } from "../../components/Chips";
-import { useConfirm } from "../../components/ConfirmProvider";
 import { LabeledInput } from "../../components/form/LabeledInput";
 import { SubmitButton } from "../../components/form/SubmitButton";
-import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { PhotoField } from "../../features/files/PhotoField";
 import { AudiencePicker } from "../../features/notes/AudiencePicker";
 import { NOTE_STYLES } from "../../features/notes/noteStyles";
 import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
+import { DraftNotice } from "../../features/sync/DraftNotice";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { IncidentFields } from "./IncidentFields";
@@ -21,9 +19,7 @@ import { useNote } from "./useNote";
 import { useNoteForm, type NoteFormOptions } from "./useNoteForm";
 
 function NoteForm(options: NoteFormOptions): ReactNode {
-  const requestConfirmation = useConfirm();
-  const { fields, errors, isRestored, newPhotos, changeFields, discardDraft, submission } =
-    useNoteForm(options);
+  const { fields, errors, draft, newPhotos, changeFields, submission } = useNoteForm(options);
   const bodyInput = useRef<TextInput>(null);
 
   function chooseKind(kind: NoteFields["kind"]): void {
@@ -31,16 +27,6 @@ function NoteForm(options: NoteFormOptions): ReactNode {
     // A hard moment starts with chips, which the keyboard would cover.
     if (kind === "incident") bodyInput.current?.blur();
     else bodyInput.current?.focus();
-  }
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("notes.editor.discardTitle"),
-      message: t("unsent.draft.discard"),
-      confirmLabel: t("common.discard"),
-      isDestructive: true,
-    });
-    if (isConfirmed) discardDraft();
   }
 
   return (
@@ -53,11 +39,7 @@ function NoteForm(options: NoteFormOptions): ReactNode {
         </>
       }
     >
-      {isRestored && (
-        <Notice tone="neutral" icon="document-text-outline" message={t("notes.editor.restored")}>
-          <ActionButton label={t("notes.editor.discard")} variant="plain" onPress={confirmDiscard} />
-        </Notice>
-      )}
+      <DraftNotice draft={draft} />
       <ChipGroup
         label={t("notes.fields.kind")}
         options={noteKindSchema.options.map((value) => ({

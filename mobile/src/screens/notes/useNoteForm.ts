@@ -6,6 +6,7 @@ import { useDraftPhotos, type NewPhotos } from "../../features/files/useNewPhoto
 import { formatNoteText } from "../../features/notes/noteText";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import type { FormDraft } from "../../hooks/useDraftedForm";
 import { buildDraftId, useDraftStore } from "../../hooks/useDrafts";
 import { useDraftWriter } from "../../hooks/useDraftWriter";
 import { getNoteFields, useNoteQueue } from "../../hooks/useNotes";
@@ -32,10 +33,9 @@ export interface NoteFormOptions {
 interface NoteFormState {
   fields: NoteFields;
   errors: DraftValidation["errors"];
-  isRestored: boolean;
+  draft: Pick<FormDraft, "isRestored" | "closeDraft">;
   newPhotos: NewPhotos;
   changeFields(changes: Partial<NoteFields>): void;
-  discardDraft(): void;
   submission: Submission;
 }
 
@@ -53,9 +53,7 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
       ? createEditDraft(note.id, getNoteFields(note))
       : createNewDraft(generateUuid(), initialKind, getContext());
 
-  const [restored, setRestored] = useState(
-    () => noteDraftSchema.safeParse(readDraft(child.id, note?.id)?.form).data,
-  );
+  const [restored] = useState(() => noteDraftSchema.safeParse(readDraft(child.id, note?.id)?.form).data);
   const [draft, setDraft] = useState(() => restored ?? createDraft());
   // Typing can go on while a photo is being added.
   const latestDraft = useRef(draft);
@@ -68,19 +66,15 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
   });
   const errors = hasTriedToSave ? validateDraft(draft, getContext()).errors : {};
 
-  function replaceDraft(form: NoteDraft, keepsPhotos: boolean): void {
+  function changeFields(changes: Partial<NoteFields>): void {
     if (writer.isClosed()) return;
+    const form = applyDraftChanges(latestDraft.current, changes, getContext());
     latestDraft.current = form;
     setDraft(form);
     void writer.writeDraft(
-      hasUnsavedWork(form) || keepsPhotos ? { text: formatNoteText(form.fields), form } : null,
-    );
-  }
-
-  function changeFields(changes: Partial<NoteFields>): void {
-    replaceDraft(
-      applyDraftChanges(latestDraft.current, changes, getContext()),
-      hasPhotos(child.id, note?.id),
+      hasUnsavedWork(form) || hasPhotos(child.id, note?.id)
+        ? { text: formatNoteText(form.fields), form }
+        : null,
     );
   }
 
@@ -100,13 +94,8 @@ export function useNoteForm({ note, initialKind = "general", onSaved }: NoteForm
     fields: draft.fields,
     errors,
     newPhotos,
-    isRestored: restored !== undefined,
+    draft: { isRestored: restored !== undefined, closeDraft: writer.closeDraft },
     changeFields,
-    discardDraft() {
-      setRestored(undefined);
-      setHasTriedToSave(false);
-      replaceDraft(createDraft(), false);
-    },
     submission: {
       ...saving,
       hasFieldErrors: Object.keys(errors).length > 0,

@@ -2,16 +2,23 @@ import type { ReactNode } from "react";
 import { Page } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
+import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { usePracticesQuery } from "../../hooks/usePractices";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { PracticeForm } from "./PracticeForm";
 
 export function PracticeEditorScreen({ route }: ScreenProps<"PracticeEditor">): ReactNode {
-  const { childId, goalId, practiceId } = route.params;
+  const { childId, practiceId } = route.params;
   const query = usePracticesQuery(childId);
   const practice = query.data?.practices.find(({ id }) => id === practiceId);
-  if (!practiceId || practice) return <PracticeForm goalId={goalId} practice={practice} />;
+  const goalId = practice?.goalId ?? route.params.goalId;
+  if (goalId)
+    return (
+      <DraftFormBoundary key={practiceId ?? goalId}>
+        <PracticeForm goalId={goalId} practice={practice} />
+      </DraftFormBoundary>
+    );
 
   return (
     <Page title={t("practices.editor.editTitle")}>

@@ -6,16 +6,16 @@ import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
 import { useDevice } from "../../device/DeviceContext";
 import { PhotoField } from "../../features/files/PhotoField";
-import { useNewPhotos } from "../../features/files/useNewPhotos";
+import { useDraftPhotos } from "../../features/files/useNewPhotos";
+import { DraftNotice } from "../../features/sync/DraftNotice";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useCreateRecord } from "../../hooks/useCreateRecord";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useDraftedForm } from "../../hooks/useDraftedForm";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 
@@ -27,8 +27,6 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
   const { id: childId, membership } = useCurrentChild();
   const { crypto } = useDevice();
   const [id] = useState(() => practice?.id ?? crypto.generateUuid());
-  // Edits are compared with the practice as the form first showed it, not with a later refetch.
-  const [original] = useState(() => pick(practice ?? NEW_PRACTICE, practiceFieldsSchema.keyof().options));
   const goal = useGoals(childId).data?.goals.find((candidate) => candidate.id === goalId);
   const createPractice = useEndpointMutation(childId, "createPractice");
   const createRecord = useCreateRecord();
@@ -40,9 +38,22 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
     link: { label: t("practices.editor.link") },
     timesPerWeek: { label: t("practices.editor.timesPerWeek") },
   });
-  const { form, submission } = useSchemaForm(practiceFieldsSchema, original, savePractice);
-  const newPhotos = useNewPhotos({ type: "practice", id, childId }, practice?.fileIds);
-  const disableGuard = useDiscardGuard(form.formState.isDirty || newPhotos.isDirty);
+  const { form, submission, original, draft } = useDraftedForm({
+    kind: practice ? "practiceEdit" : "newPractice",
+    childId,
+    recordId: practice?.id ?? goalId,
+    schema: practiceFieldsSchema,
+    saved: pick(practice ?? NEW_PRACTICE, practiceFieldsSchema.keyof().options),
+    buildValues: (fields) => fields,
+    textFields: ["title", "instructions", "link"],
+    onSubmit: savePractice,
+  });
+  const newPhotos = useDraftPhotos({
+    draftId: draft.id,
+    holder: { type: "practice", id, childId },
+    savedFileIds: practice?.fileIds,
+    onChange: draft.storeDraft,
+  });
 
   function addPractice(values: PracticeFields): Promise<Practice> {
     const creation = { params: { id: childId }, body: { ...values, id, goalId } };
@@ -63,7 +74,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
         sendChanges: (body) => updatePractice.mutateAsync({ params: { id }, body }),
       });
     await newPhotos.savePhotos();
-    disableGuard();
+    await draft.closeDraft();
     navigation.goBack();
   }
 
@@ -81,7 +92,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
     },
     async () => {
       await deletePractice.mutateAsync({ params: { id } });
-      disableGuard();
+      await draft.closeDraft();
       navigation.goBack();
     },
   );
@@ -92,6 +103,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
       subtitle={goal && t("practices.editor.goal", { title: goal.title })}
       footer={<SubmitButton label={t("practices.editor.save")} submission={submission} />}
     >
+      <DraftNotice draft={draft} />
       <FormInput control={form.control} name="title" label={t("practices.editor.title")} />
       <FormInput
         control={form.control}

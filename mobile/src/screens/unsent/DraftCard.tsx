@@ -1,4 +1,3 @@
-import { hasPermission, type MessageKey, type Permission } from "@inchstones/core";
 import type { ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { StatusTag } from "../../components/StatusTag";
@@ -14,45 +13,7 @@ import { useServerClock } from "../../hooks/useServerClock";
 import { SessionUnavailableError, useSession } from "../../hooks/useSessions";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
-import type { DraftKind } from "../../offline/drafts";
-
-interface DraftEditor {
-  permission: Permission;
-  forbiddenMessage: MessageKey;
-  openEditor(navigation: ReturnType<typeof useAppNavigation>, draft: Draft): void;
-}
-
-const DRAFT_EDITORS: Record<DraftKind, DraftEditor> = {
-  session: {
-    forbiddenMessage: "unsent.draft.forbidden.session",
-    permission: "logSession",
-    openEditor: (navigation, { childId, sessionId }) =>
-      navigation.navigate("LogSession", { childId, sessionId }),
-  },
-  addendum: {
-    forbiddenMessage: "unsent.draft.forbidden.addendum",
-    permission: "logSession",
-    openEditor: (navigation, { childId, sessionId }) =>
-      sessionId && navigation.navigate("Addendum", { childId, sessionId }),
-  },
-  note: {
-    forbiddenMessage: "unsent.draft.forbidden.note",
-    permission: "logSession",
-    openEditor: (navigation, { childId, sessionId: noteId }) =>
-      navigation.navigate("NoteEditor", { childId, noteId }),
-  },
-  review: {
-    forbiddenMessage: "reviews.draft.closed",
-    permission: "logSession",
-    openEditor: (navigation, { childId, sessionId: reviewId }) =>
-      reviewId && navigation.navigate("ReviewComments", { childId, reviewId }),
-  },
-  post: {
-    forbiddenMessage: "unsent.draft.forbidden.post",
-    permission: "writeBoard",
-    openEditor: (navigation, { childId }) => navigation.navigate("Board", { childId }),
-  },
-};
+import { DRAFT_EDITORS } from "./draftEditors";
 
 interface DraftCardViewProps {
   draft: Draft;
@@ -118,13 +79,12 @@ function ReviewDraftCard({ draft, reviewId }: { draft: Draft; reviewId: string }
 
 export function DraftCard({ draft }: { draft: Draft }): ReactNode {
   const membership = useMembership(draft.childId);
-  const { permission, forbiddenMessage } = DRAFT_EDITORS[draft.kind];
+  const { isAllowed, forbiddenMessage = "unsent.draft.forbidden.form" } = DRAFT_EDITORS[draft.kind];
 
-  if (!hasPermission(membership, permission))
-    return <DraftCardView draft={draft} blockedMessage={t(forbiddenMessage)} />;
+  if (!isAllowed(membership)) return <DraftCardView draft={draft} blockedMessage={t(forbiddenMessage)} />;
   if (draft.sessionId && draft.kind === "review")
     return <ReviewDraftCard draft={draft} reviewId={draft.sessionId} />;
-  if (draft.sessionId && draft.kind !== "note")
+  if (draft.sessionId && (draft.kind === "session" || draft.kind === "addendum"))
     return <SessionDraftCard draft={draft} sessionId={draft.sessionId} />;
   return <DraftCardView draft={draft} />;
 }

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { SubmitButton } from "../../components/form/SubmitButton";
+import { Notice } from "../../components/Notice";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
+import type { FormDraft } from "../../hooks/useDraftedForm";
+import { t } from "../../i18n";
+import { useRequiredContext } from "../../utils/useRequiredContext";
+import { ReloadFormContext } from "./DraftFormBoundary";
+
+/** Says that the form shows a restored draft, and offers to start again. */
+export function DraftNotice({ draft }: { draft: Pick<FormDraft, "isRestored" | "closeDraft"> }): ReactNode {
+  const reloadForm = useRequiredContext(ReloadFormContext, "DraftFormBoundary");
+  const discarding = useConfirmedAction(
+    {
+      title: t("unsent.draft.discardTitle"),
+      message: t("unsent.draft.discard"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true,
+    },
+    () => draft.closeDraft().then(reloadForm),
+  );
+  if (!draft.isRestored) return null;
+
+  return (
+    <Notice tone="neutral" icon="document-text-outline" message={t("unsent.draft.restored")}>
+      <SubmitButton label={t("unsent.draft.discardAction")} variant="plain" submission={discarding} />
+    </Notice>
+  );
+}

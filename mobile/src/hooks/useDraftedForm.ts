@@ -1,0 +1,94 @@
+import { isEqual, pick, pickBy } from "es-toolkit";
+import { useEffect, useEffectEvent, useState } from "react";
+import type { DefaultValues, FieldValues } from "react-hook-form";
+import { z } from "zod";
+import type { DraftKind } from "../offline/drafts";
+import { buildDraftId, useDraftStore } from "./useDrafts";
+import { useDraftWriter } from "./useDraftWriter";
+import { useSchemaForm, type SchemaForm } from "./useSchemaForm";
+
+/** A stored format. It holds only the changed fields, so the others are restored from the latest saved record. */
+const storedFormSchema = z.object({
+  changes: z.record(z.string(), z.unknown()),
+  /** The saved values that `changes` replace. */
+  replacedValues: z.record(z.string(), z.unknown()),
+});
+
+interface DraftedFormOptions<Saved, Input extends FieldValues, Output> {
+  kind: DraftKind;
+  childId: string;
+  recordId?: string;
+  schema: z.ZodType<Output, Input>;
+  /** The record to edit. Its fields are named like the form's. */
+  saved: Saved;
+  buildValues(original: Saved): NoInfer<DefaultValues<Input>>;
+  /** The fields that Unsent work shows. */
+  textFields: NoInfer<keyof Input & string>[];
+  onSubmit(values: Output): Promise<unknown>;
+}
+
+export interface FormDraft {
+  id: string;
+  isRestored: boolean;
+  hasChanges: boolean;
+  /** Call it after a change to the draft's photos. */
+  storeDraft(): void;
+  /** Removes the draft, and lets the form be left without a question. */
+  closeDraft(): Promise<void>;
+}
+
+interface DraftedForm<Saved, Input extends FieldValues, Output> extends SchemaForm<Input, Output> {
+  /** `saved` as it was when each field was edited, not as a later refetch has it. */
+  original: Saved;
+  draft: FormDraft;
+}
+
+function listTexts(value: unknown): string[] {
+  if (typeof value === "string") return value.trim() ? [value] : [];
+  return Object.values(value ?? {}).flatMap(listTexts);
+}
+
+/** A `useSchemaForm` whose changes outlast a restart. Going back asks before it discards them. */
+export function useDraftedForm<
+  Saved extends object | undefined,
+  Input extends FieldValues,
+  Output extends FieldValues,
+>(options: DraftedFormOptions<Saved, Input, Output>): DraftedForm<Saved, Input, Output> {
+  const { kind, childId, recordId, schema, saved, buildValues, textFields, onSubmit } = options;
+  const { readDraft, hasPhotos } = useDraftStore(kind);
+  const [restored] = useState(() => storedFormSchema.safeParse(readDraft(childId, recordId)?.form).data);
+  const [original] = useState<Saved>(() => saved && { ...saved, ...restored?.replacedValues });
+  const [initialValues] = useState(() => buildValues(original));
+  const { form, submission } = useSchemaForm(schema, { ...initialValues, ...restored?.changes }, onSubmit);
+  const [hasChangedFields, setHasChangedFields] = useState(restored !== undefined);
+  const hasChanges = hasChangedFields || hasPhotos(childId, recordId);
+  const writer = useDraftWriter(kind, childId, recordId, { discardsOnLeave: hasChanges });
+
+  function storeDraft(): void {
+    const values: FieldValues = form.getValues();
+    const changes = pickBy(values, (value, name) => !isEqual(value, initialValues[name]));
+    const changedNames = Object.keys(changes);
+    const content = {
+      text: listTexts(pick(changes, textFields)).join("\n\n"),
+      form: { changes, replacedValues: pick<FieldValues, string>(original ?? {}, changedNames) },
+    };
+    setHasChangedFields(changedNames.length > 0);
+    void writer.writeDraft(changedNames.length > 0 || hasPhotos(childId, recordId) ? content : null);
+  }
+
+  const onValuesChange = useEffectEvent(storeDraft);
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: () => onValuesChange() }), [form]);
+
+  return {
+    form,
+    submission: { ...submission, errorMessage: submission.errorMessage ?? writer.errorMessage },
+    original,
+    draft: {
+      id: buildDraftId(childId, recordId, kind),
+      isRestored: restored !== undefined,
+      hasChanges,
+      storeDraft,
+      closeDraft: writer.closeDraft,
+    },
+  };
+}
