@@ -43,6 +43,39 @@ describeWithEachStore("Schedule", (server) => {
     ).toEqual(["2026-03-03T21:00:00.000Z", "2026-03-17T20:00:00.000Z", "2026-03-31T20:00:00.000Z"]);
   });
 
+  describe("a date before the child's birth", () => {
+    async function createSeriesWithBirthDate() {
+      const series = await createWeeklySeries();
+      await readSuccessBody(series.owner.patch(`/children/${series.child.id}`, { dob: "2022-05-10" }));
+      return series;
+    }
+
+    test("is refused for a new appointment, an edit and a move", async () => {
+      const { id, owner, therapist, child } = await createSeriesWithBirthDate();
+      const date = "2022-05-09";
+
+      const responses = [
+        await owner.post(`/children/${child.id}/appointments`, buildAppointment(therapist.id, { date })),
+        await owner.patch(`/appointments/${id}`, { date }),
+        await owner.put(`/appointments/${id}/visits/2026-03-16`, { moveTo: { date, time: "10:00" } }),
+      ];
+
+      for (const { body } of responses) expect(body.error.message).toContain("date of birth");
+    });
+
+    test("is refused to an admin like the day after it, so that they cannot find the birth date", async () => {
+      const { admin, therapist, child } = await createSeriesWithBirthDate();
+
+      for (const date of ["2022-05-09", "2022-05-11"]) {
+        const { body } = await admin.post(
+          `/children/${child.id}/appointments`,
+          buildAppointment(therapist.id, { date }),
+        );
+        expect(body.error.message).toBe("Choose a day that is at most 2 years ago.");
+      }
+    });
+  });
+
   describe("a visit's status", () => {
     test("is delivered once its therapist logs a session that day, even if it was marked", async () => {
       const { id, owner, logVisit, getStatus } = await createWeeklySeries();

@@ -29,12 +29,20 @@ import { requireBelowLimit } from "../growthLimits";
 import { createFieldError, ServiceError } from "../serviceError";
 import { resolveAppointmentCredit } from "./appointmentCredit";
 import { addActiveThrough, isAppointmentLocked } from "./appointmentLifecycle";
-import { authorizeSchedule, buildVisitScope, loadMemberScope, runWithScheduleLock } from "./scheduleAccess";
+import {
+  authorizeSchedule,
+  buildVisitScope,
+  loadMemberScope,
+  runWithScheduleLock,
+  type LockedScheduleAccess,
+} from "./scheduleAccess";
 import { bumpShareRevisions } from "./timetableShareService";
+import { validateVisitDate } from "./visitDates";
 import { loadVisits } from "./visitService";
 
 export interface LockedAppointment {
   appointment: AppointmentRecord;
+  access: LockedScheduleAccess;
   timeZone: string;
   /** The appointment's visits, as the caller sees them. */
   listVisits(span: DateSpan): Promise<Visit[]>;
@@ -49,29 +57,26 @@ export async function runWithLockedAppointment<Result>(
 ): Promise<Result> {
   const childId = (await context.store.getModel("appointments").findRecord(id))?.childId;
   if (!childId) throw createForbiddenError();
-  return runWithScheduleLock(
-    context,
-    caller,
-    childId,
-    async (transaction, { child, membership, adminOrgIds }) => {
-      const appointment = await transaction.store.getModel("appointments").lockRecord(id);
-      if (!appointment) throw createForbiddenError();
-      const { therapistId, orgId } = appointment;
-      const isAllowedAsMember = membership && isAllowed(membership, therapistId);
-      if (!isAllowedAsMember && !(orgId && adminOrgIds.includes(orgId))) throw createForbiddenError();
-      if (await isAppointmentLocked(transaction, appointment))
-        throw new ServiceError("conflict", "schedule.errors.locked");
+  return runWithScheduleLock(context, caller, childId, async (transaction, access) => {
+    const { child, membership, adminOrgIds } = access;
+    const appointment = await transaction.store.getModel("appointments").lockRecord(id);
+    if (!appointment) throw createForbiddenError();
+    const { therapistId, orgId } = appointment;
+    const isAllowedAsMember = membership && isAllowed(membership, therapistId);
+    if (!isAllowedAsMember && !(orgId && adminOrgIds.includes(orgId))) throw createForbiddenError();
+    if (await isAppointmentLocked(transaction, appointment))
+      throw new ServiceError("conflict", "schedule.errors.locked");
 
-      const scope = buildVisitScope({ childId, therapistId, orgId: isAllowedAsMember ? undefined : orgId });
-      await bumpShareRevisions(transaction, childId);
-      return work(transaction, {
-        appointment,
-        timeZone: child.timeZone,
-        listVisits: async (span) =>
-          (await loadVisits(transaction, scope, span)).filter(({ appointmentId }) => appointmentId === id),
-      });
-    },
-  );
+    const scope = buildVisitScope({ childId, therapistId, orgId: isAllowedAsMember ? undefined : orgId });
+    await bumpShareRevisions(transaction, childId);
+    return work(transaction, {
+      appointment,
+      access,
+      timeZone: child.timeZone,
+      listVisits: async (span) =>
+        (await loadVisits(transaction, scope, span)).filter(({ appointmentId }) => appointmentId === id),
+    });
+  });
 }
 
 async function loadSerializer(
@@ -153,6 +158,7 @@ export function createAppointment(
       createdAt: transaction.clock.now(),
       deletedAt: null,
     });
+    validateVisitDate(access, record.date, record.createdAt);
     requireOrderedDates(record);
     const appointmentCount = await transaction.store
       .getModel("appointments")
@@ -208,6 +214,7 @@ export function updateAppointment(
     if (stored.endedAt) throw new ServiceError("conflict", "schedule.errors.ended");
     const pattern = extractPattern({ ...stored, ...extractCheckedChanges(stored, changes) });
     if (isEqual(pattern, extractPattern(stored))) return serializeAppointment(transaction, stored, timeZone);
+    if (pattern.date !== stored.date) validateVisitDate(locked.access, pattern.date, transaction.clock.now());
     requireOrderedDates(pattern);
     requireBelowLimit("changesPerAppointment", stored.pastPatterns.length);
 

@@ -1,6 +1,7 @@
 import { hasPermission, isParent, isScoped, type Membership } from "@inchstones/core";
 import type { ChildHeading } from "../../models/childHeadings";
 import type { Filter } from "../../models/recordFilter";
+import type { ChildRecord } from "../../models/tables/children";
 import type { AppointmentRecord } from "../../models/tables/schedule";
 import { authorize, createForbiddenError, findAuthorizedMembership, type Caller } from "../authorization";
 import { runInTransaction, type ServiceContext } from "../context";
@@ -13,6 +14,10 @@ export interface ScheduleAccess {
   membership: Membership | undefined;
   /** The organisations that are linked to the child and that the caller runs. */
   adminOrgIds: string[];
+}
+
+export interface LockedScheduleAccess extends ScheduleAccess {
+  child: ChildRecord;
 }
 
 export type ProviderFilter = Filter<Pick<AppointmentRecord, "childId" | "therapistId" | "orgId">>;
@@ -74,7 +79,7 @@ export async function runWithScheduleLock<Result>(
   context: ServiceContext,
   caller: Caller,
   childId: string,
-  work: (transaction: ServiceContext, access: ScheduleAccess) => Promise<Result>,
+  work: (transaction: ServiceContext, access: LockedScheduleAccess) => Promise<Result>,
 ): Promise<Result> {
   const initialAccess = await authorizeSchedule(context, caller, childId);
   return runInTransaction(context, async (transaction) => {

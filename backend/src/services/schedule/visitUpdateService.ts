@@ -14,6 +14,7 @@ import type { ServiceContext } from "../context";
 import { requireBelowLimit } from "../growthLimits";
 import { createFieldError, ServiceError } from "../serviceError";
 import { runWithLockedAppointment } from "./appointmentService";
+import { validateVisitDate } from "./visitDates";
 
 function applyUpdate(
   override: VisitOverrideRecord,
@@ -38,7 +39,8 @@ export function updateVisit(
     context,
     caller,
     target,
-    async ({ store, clock }, { appointment, listVisits }) => {
+    async ({ store, clock }, { appointment, access, listVisits }) => {
+      if (update.moveTo) validateVisitDate(access, update.moveTo.date, clock.now());
       const model = store.getModel("visitOverrides");
       const [stored] = await model.listRecords({ where: { appointmentId, date } });
       if (!stored) {
