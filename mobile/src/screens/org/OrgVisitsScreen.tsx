@@ -5,6 +5,7 @@ import { ListPage } from "../../components/Page";
 import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusMessage } from "../../components/StatusMessage";
+import { useDevice } from "../../device/DeviceContext";
 import { CalendarButton } from "../../features/schedule/CalendarButton";
 import { PeriodStepper } from "../../features/schedule/PeriodStepper";
 import { formatLongDay } from "../../features/schedule/visitText";
@@ -20,6 +21,7 @@ import { NameSearch, NoMatchesMessage } from "./NameSearch";
 /** One day of the organisation's visits, with a timeline for each therapist. */
 export function OrgVisitsScreen({ navigation }: OrgScreenProps<"OrgVisits">): ReactNode {
   const { id: orgId, timeZone } = useCurrentOrg();
+  const { weekStartDay } = useDevice();
   const getServerTime = useServerClock();
   const refreshData = useRefresh(null);
   const [date, setDate] = useState(() => getZonedDate(getServerTime(), timeZone));
@@ -71,7 +73,7 @@ export function OrgVisitsScreen({ navigation }: OrgScreenProps<"OrgVisits">): Re
         title={formatLongDay(date)}
         onStep={(offset) => setDate(shiftDate(date, offset))}
       >
-        <CalendarButton date={date} filter={{ orgId }} weekStartDay={1} onChange={setDate} />
+        <CalendarButton date={date} filter={{ orgId }} weekStartDay={weekStartDay} onChange={setDate} />
       </PeriodStepper>
       <NameSearch itemCount={visits.length} value={searchText} onChange={setSearchText} />
     </ListPage>

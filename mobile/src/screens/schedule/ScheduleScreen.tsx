@@ -8,6 +8,7 @@ import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { SegmentedPicker } from "../../components/SegmentedPicker";
 import { StatusMessage } from "../../components/StatusMessage";
+import { useDevice } from "../../device/DeviceContext";
 import { AllowanceCard } from "../../features/schedule/AllowanceCard";
 import { describeAppointment, describeSetting } from "../../features/schedule/visitText";
 import { WeekAgenda } from "../../features/schedule/WeekAgenda";
@@ -105,6 +106,7 @@ function AllowanceList({ subject, today }: { subject: ScheduleSubject; today: st
 export function ScheduleScreen({ route }: { route: { params: { childId: string } } }): ReactNode {
   const { childId } = route.params;
   const navigation = useAppNavigation();
+  const device = useDevice();
   const getServerTime = useServerClock();
   const subject = useScheduleSubject(childId);
   const { child, org } = subject;
@@ -142,7 +144,7 @@ export function ScheduleScreen({ route }: { route: { params: { childId: string }
           <WeekAgenda
             filter={{ childId, orgId: org?.id }}
             timeZone={timeZone}
-            weekStartDay={child?.weekStartDay ?? 1}
+            weekStartDay={(child ?? device).weekStartDay}
           />
           <AppointmentsSection subject={subject} />
         </>

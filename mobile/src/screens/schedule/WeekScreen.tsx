@@ -2,6 +2,7 @@ import { canSetAppointment } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { OptionSheet } from "../../components/OptionSheet";
 import { Page } from "../../components/Page";
+import { useDevice } from "../../device/DeviceContext";
 import { WeekAgenda } from "../../features/schedule/WeekAgenda";
 import { getDistinctChildName } from "../../format/childNames";
 import { getDeviceTimeZone } from "../../format/dates";
@@ -12,9 +13,10 @@ import type { ScreenProps } from "../../navigation/routes";
 
 export function WeekScreen({ navigation }: ScreenProps<"Week">): ReactNode {
   const children = useChildren().data?.children ?? [];
+  const device = useDevice();
   const refreshData = useRefresh(null);
   const [isChoosingChild, setIsChoosingChild] = useState(false);
-  const { timeZone = getDeviceTimeZone(), weekStartDay = 1 } = children[0] ?? {};
+  const { timeZone = getDeviceTimeZone(), weekStartDay = device.weekStartDay } = children[0] ?? {};
   const options = children
     .filter(({ membership }) => canSetAppointment(membership, membership.userId))
     .map(({ id, firstName }) => ({ value: id, label: getDistinctChildName(children, id) ?? firstName }));
