@@ -1,4 +1,5 @@
 import { emailField } from "@inchstones/core";
+import { z } from "zod";
 import { createPostgresStore } from "../models/store";
 import type { UserRecord } from "../models/tables/accounts";
 import { systemClock } from "../ports/clock";
@@ -7,6 +8,7 @@ import { deleteSecondFactor } from "../services/accounts/secondFactorService";
 import { revokeUserTokens } from "../services/accounts/tokenService";
 import type { ServiceContext } from "../services/context";
 import type { Command, CommandContext } from "./command";
+import { repeatHandover } from "./handover";
 
 /** Runs `work` under the row lock of the account that has confirmed `typedEmail`. */
 async function changeAccount(
@@ -38,6 +40,23 @@ export const accountCommands: Command[] = [
         await revokeUserTokens(transaction, user.id, { getReason: () => "second-factor-changed" });
       });
       context.printLine("The second factor is off, and every sign-in of that account has ended.");
+    },
+  },
+  {
+    name: "repeat-handover",
+    parameters: ["circle-reference", "email"],
+    summary: "Make a parent the owner again, after a restore undid a handover. First check who is asking.",
+    async run(context, [reference, email]) {
+      await changeAccount(context, email, async ({ store }, user) => {
+        const childId = z.uuid().safeParse(reference).data;
+        const membership = childId && (await store.memberships.findMembership(childId, user.id));
+        if (!membership || membership.role !== "parent" || user.deletionRequestedAt)
+          throw new Error(
+            "That account is not a parent in that circle, already owns it, or is being deleted.",
+          );
+        await repeatHandover(store, membership.childId, user.id);
+      });
+      context.printLine("That account owns the circle, and the former owner is a parent in it.");
     },
   },
   {

@@ -14,6 +14,8 @@ export interface Command {
   name: string;
   /** The names of the arguments, all of them required. */
   parameters: string[];
+  /** The switches that it accepts, such as `--end-passwords`. */
+  flags?: string[];
   summary: string;
-  run(context: CommandContext, args: string[]): Promise<void>;
+  run(context: CommandContext, args: string[], flags: string[]): Promise<void>;
 }

@@ -1,23 +1,19 @@
 import { emailField } from "@inchstones/core";
-import { chunk } from "es-toolkit";
 import { z } from "zod";
-import { buildRestoreMail } from "../mail/restoreMail";
 import { connectPool, type PooledDatabase } from "../models/openDatabase";
-import {
-  findChildDeletionTimes,
-  holdRestoredAccess,
-  listConfirmedUserIds,
-  listHeldAdmins,
-} from "../models/restoredAccess";
+import { createPool } from "../models/pool";
+import { createRecordCipher } from "../models/recordCipher";
+import { endRestoredPasswords, holdRestoredAccess, listHeldAdmins } from "../models/restoredAccess";
 import { deleteRestoreMarker } from "../models/restoreMarker";
 import { createPostgresStore, createTransactionStore } from "../models/store";
 import { runPoolTransaction } from "../models/transaction";
-import { systemClock } from "../ports/clock";
-import { enqueueMail } from "../services/mailService";
 import { loadArchive, readArchiveDate } from "./backupArchive";
 import type { Command, CommandContext } from "./command";
+import type { Connection } from "./connection";
+import { copyCurrentAccess } from "./previousDatabase";
+import { enqueueRestoreMails } from "./restoreNotices";
 
-const USERS_PER_QUERY = 1000;
+const END_PASSWORDS_FLAG = "--end-passwords";
 
 interface HeldAdmin {
   orgId: string;
@@ -46,29 +42,43 @@ async function printHeldAdmins({ connectDatabase, printLine }: CommandContext): 
   for (const { orgId, email, orgName } of admins) printLine(`  ${orgId} ${email} ${JSON.stringify(orgName)}`);
 }
 
-async function finishRestore(context: CommandContext, backupDate: string): Promise<void> {
+/** Resolves to the ids of the accounts that were copied from PREVIOUS_DATABASE_URL: none, if it is not set. */
+async function copyFromPreviousDatabase(context: CommandContext, restored: Connection): Promise<Set<string>> {
+  const { PREVIOUS_DATABASE_URL, DATABASE_URL, DATA_KEYS } = context.readSettings();
+  if (!PREVIOUS_DATABASE_URL) return new Set();
+  if (PREVIOUS_DATABASE_URL === DATABASE_URL)
+    throw new Error("PREVIOUS_DATABASE_URL must name the database that the restored one replaces.");
+  const pool = createPool(PREVIOUS_DATABASE_URL, context.logger);
+  try {
+    const store = createPostgresStore(pool, createRecordCipher(DATA_KEYS, context.logger));
+    return await copyCurrentAccess({ client: pool, store }, restored);
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`Cannot copy from PREVIOUS_DATABASE_URL: ${message || code}`, { cause: error });
+  } finally {
+    await pool.end();
+  }
+}
+
+async function finishRestore(context: CommandContext, backupDate: string, flags: string[]): Promise<void> {
+  const endsPasswords = flags.includes(END_PASSWORDS_FLAG);
   const { client: pool, cipher } = await context.connectDatabase({ isRestoring: true });
-  const userCount = await runPoolTransaction(pool, async (client) => {
-    const store = createTransactionStore(client, cipher);
+  const { mailCount, copiedIds } = await runPoolTransaction(pool, async (client) => {
+    const restored = { client, store: createTransactionStore(client, cipher) };
+    const copiedIds = await copyFromPreviousDatabase(context, restored);
+    if (endsPasswords) await endRestoredPasswords(client, [...copiedIds]);
     await holdRestoredAccess(client, backupDate);
-    const userIds = await listConfirmedUserIds(client);
-    const childDeletionTimes = await findChildDeletionTimes(client);
-    for (const ids of chunk(userIds, USERS_PER_QUERY)) {
-      for (const user of await store.users.listUsers(ids)) {
-        const mail = buildRestoreMail(
-          user,
-          { backupDate, childDeletedAt: childDeletionTimes.get(user.id) },
-          systemClock.now(),
-        );
-        await enqueueMail({ store, clock: systemClock }, mail);
-      }
-    }
+    const uncopiedCredentials = endsPasswords ? "passwordEnded" : "restored";
+    const mailCount = await enqueueRestoreMails(restored, backupDate, (userId) =>
+      copiedIds.has(userId) ? "current" : uncopiedCredentials,
+    );
     await deleteRestoreMarker(client);
-    return userIds.length;
+    return { mailCount, copiedIds };
   });
   context.printLine(
-    `Restored the backup of ${backupDate}. Start the servers. Users to be mailed: ${userCount}.`,
+    `Restored the backup of ${backupDate}. Start the servers. Users to be mailed: ${mailCount}.`,
   );
+  context.printLine(`Accounts brought up to date from PREVIOUS_DATABASE_URL: ${copiedIds.size}.`);
   await printHeldAdmins(context);
 }
 
@@ -76,23 +86,25 @@ export const restoreCommands: Command[] = [
   {
     name: "restore-backup",
     parameters: ["file"],
+    flags: [END_PASSWORDS_FLAG],
     summary: "Load a pg_dump archive into an empty database, sign everyone out and hold circles and rosters.",
-    async run(context, [archivePath = ""]) {
+    async run(context, [archivePath = ""], flags) {
       const databaseUrl = context.readSettings().DATABASE_URL;
       const backupDate = await readArchiveDate(archivePath);
       const pool = await connectPool(databaseUrl, context.logger);
       await loadArchive(pool, databaseUrl, archivePath).finally(() => pool.end());
-      await finishRestore(context, backupDate);
+      await finishRestore(context, backupDate, flags);
     },
   },
   {
     name: "finish-restore",
     parameters: ["backup-date"],
+    flags: [END_PASSWORDS_FLAG],
     summary: "As restore-backup, for a database that was restored in another way, such as from a snapshot.",
-    async run(context, [backupDate = ""]) {
+    async run(context, [backupDate = ""], flags) {
       if (!z.iso.date().safeParse(backupDate).success)
         throw new Error("backup-date must be a date as YYYY-MM-DD.");
-      await finishRestore(context, backupDate);
+      await finishRestore(context, backupDate, flags);
     },
   },
   {

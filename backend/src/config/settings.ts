@@ -7,8 +7,12 @@ type Environment = Record<string, string | undefined>;
 const PORT_MESSAGE = "needs a whole number from 0 to 65535";
 const SCALE_MESSAGE = "needs a number above 0";
 
+const databaseUrlField = requiredText.regex(/^postgres(ql)?:\/\//, "needs a postgres:// URL");
+
 const databaseSettingsSchema = z.object({
-  DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, "needs a postgres:// URL"),
+  DATABASE_URL: databaseUrlField,
+  /** The database that a restore replaces. Only the restore commands read it. */
+  PREVIOUS_DATABASE_URL: databaseUrlField.optional(),
   DATA_KEYS: dataKeysField,
   INDEX_KEY: keyField,
 });

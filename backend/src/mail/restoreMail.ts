@@ -4,16 +4,22 @@ import type { UserRecord } from "../models/tables/accounts";
 import type { MailMessage } from "../ports/mailer";
 import { composeMail } from "./formatting";
 
+/** Whether an account signs in as it last did, as it did at the backup, or only through its mailbox. */
+export type RestoredCredentials = "current" | "restored" | "passwordEnded";
+
 interface RestoreDetails {
   /** YYYY-MM-DD. */
   backupDate: string;
   /** The earliest pending deletion among the user's own children. */
   childDeletedAt?: Date;
+  credentials: RestoredCredentials;
+  /** The circles in which the user is a parent, and so may have become the owner after the backup. */
+  parentCircles: { childId: string; ownerName: string }[];
 }
 
 export function buildRestoreMail(
   user: UserRecord,
-  { backupDate, childDeletedAt }: RestoreDetails,
+  { backupDate, childDeletedAt, credentials, parentCircles }: RestoreDetails,
   now: Date,
 ): MailMessage {
   return composeMail(user, "mail.restore.subject", (t) => [
@@ -22,11 +28,16 @@ export function buildRestoreMail(
     }),
     user.deletionRequestedAt
       ? t("mail.restore.deletionPending", { count: countDaysUntilPurge(user.deletionRequestedAt, now) })
-      : t("mail.restore.signInAgain"),
+      : t(`mail.restore.signIn.${credentials}`),
     ...(childDeletedAt && childDeletedAt.getTime() !== user.deletionRequestedAt?.getTime()
       ? [t("mail.restore.childDeletionPending", { count: countDaysUntilPurge(childDeletedAt, now) })]
       : []),
-    ...(user.hasSecondFactor ? [t("mail.restore.secondFactor")] : []),
+    ...(user.hasSecondFactor
+      ? [t(credentials === "current" ? "mail.restore.recoveryCodes" : "mail.restore.secondFactor")]
+      : []),
     t("mail.restore.advice"),
+    ...parentCircles.map(({ childId, ownerName }) =>
+      t("mail.restore.owner", { name: ownerName, reference: childId }),
+    ),
   ]);
 }

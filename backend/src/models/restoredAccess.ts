@@ -75,6 +75,14 @@ export async function holdRestoredAccess(client: Client, backupDate: string): Pr
   await client.query(buildPostponementSql("children", "deleted_at"));
 }
 
+/** Unconfirmed accounts keep theirs, since they hold no child's data and may have no mailbox to come back through. */
+export async function endRestoredPasswords(client: Client, exceptUserIds: string[]): Promise<void> {
+  await client.query(
+    "update users set password_hash = null where email_confirmed_at is not null and id <> all($1)",
+    [exceptUserIds],
+  );
+}
+
 /** An unconfirmed address may be someone else's mailbox. */
 export async function listConfirmedUserIds(client: Client): Promise<string[]> {
   const { rows } = await client.query<{ id: string }>(

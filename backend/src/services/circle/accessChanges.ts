@@ -7,7 +7,7 @@ import { closeObsoleteAccessRequests } from "./obsoleteAccessRequests";
  * obsolete, and makes every server check the child's open sockets again. Call it after the change, in its transaction.
  */
 export async function recordAccessChange(
-  { store, clock }: ServiceContext,
+  { store, clock }: Pick<ServiceContext, "store" | "clock">,
   event: Omit<NewAccessEvent, "occurredAt" | "localDate">,
   occurredAt: Date = clock.now(),
 ): Promise<void> {
