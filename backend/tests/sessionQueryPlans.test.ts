@@ -114,6 +114,12 @@ test("the query for the last own session of a member with none does not scan the
   );
 });
 
+test("the query for a child's state does not scan the history", async () => {
+  expect(await countScannedRows((model) => model.readChildState(childId, new Date()))).toBeLessThan(
+    MAX_SCANNED_ROWS,
+  );
+});
+
 test("the query for a week's progress does not scan the history when most goals have few entries", async () => {
   const { owner, child, goal } = otherFamily;
   const session = await logSession(owner, child.id);

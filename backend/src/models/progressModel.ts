@@ -4,6 +4,7 @@ import type { Database } from "./database";
 import { listEntriesWithNotes, type EntryWithNote } from "./entryNotes";
 import { PACKED_IMPORTED_ENTRY_SQL, PackedSeries } from "./packedSeries";
 import { runPreparedQuery } from "./preparedQuery";
+import { buildCountersSql } from "./revisionModel";
 import { createAuthorNameReader, formatInstantSql, type AuthorColumns } from "./sessionRows";
 
 export interface EntryQuery {
@@ -21,6 +22,13 @@ export interface EntryQuery {
 
 export type MeasuredGoalRecord = MeasuredGoal & { createdAt: Date };
 
+export interface ChildState {
+  /** Changes with the revision of any member, and when a future entry starts. It must not reach a member. */
+  version: string;
+  /** Whatever their audience. It costs far less than building the query of those that a member may read. */
+  hasChangeNotes: boolean;
+}
+
 export interface ProgressModel {
   /** The child's goals, oldest first, without the columns that need decryption. */
   listMeasuredGoals(childId: string): Promise<MeasuredGoalRecord[]>;
@@ -30,8 +38,8 @@ export interface ProgressModel {
   listEntriesWithNotes(goalId: string, before: Date): Promise<EntryWithNote[]>;
   /** Looks among the child's present and past members. A purged author's tag is their key. */
   loadAuthorLookup(childId: string): Promise<AuthorLookup>;
-  /** Whatever their audience. It costs far less than building the query of those that a member may read. */
-  hasChangeNotes(childId: string): Promise<boolean>;
+  /** Entries that start at or after `threshold` have not happened yet. */
+  readChildState(childId: string, threshold: Date): Promise<ChildState>;
 }
 
 type SeriesColumn = `${"logged" | "imported"}${"Entries" | "LatestEntries"}`;
@@ -92,6 +100,18 @@ function readLatestSeries(row: EntriesRow, latestCount: number): PackedSeries {
   return series.slice(Math.max(0, series.entryCount - latestCount));
 }
 
+function buildChildStateSql(childId: string, threshold: Date): SQL {
+  const [nextSessionStart, nextImportedStart] = [sql`sessions`, sql`imported_entries`].map(
+    (table) =>
+      sql`(select min(started_at) from ${table} where child_id = child.id and started_at >= threshold)`,
+  );
+  // `offset 0` hides the values from the planner, which then keeps one plan.
+  return sql`
+    select (${buildCountersSql(sql`child_id = child.id`)}, ${nextSessionStart}, ${nextImportedStart})::text as version,
+      (select min(occurred_at) from notes where child_id = child.id and kind = 'change') is not null as "hasChangeNotes"
+    from (select ${childId}::uuid as id, ${threshold}::timestamptz as threshold offset 0) as child`;
+}
+
 export function createProgressModel(database: Database): ProgressModel {
   return {
     listMeasuredGoals: (childId) =>
@@ -118,10 +138,8 @@ export function createProgressModel(database: Database): ProgressModel {
 
     listEntriesWithNotes: (goalId, before) => listEntriesWithNotes(database, goalId, before),
 
-    async hasChangeNotes(childId) {
-      const query = sql`select from notes where child_id = ${childId} and kind = 'change' order by occurred_at limit 1`;
-      return (await runPreparedQuery(database, query)).length > 0;
-    },
+    readChildState: async (childId, threshold) =>
+      (await runPreparedQuery<ChildState>(database, buildChildStateSql(childId, threshold)))[0]!,
 
     async loadAuthorLookup(childId) {
       const members = await runPreparedQuery<AuthorColumns>(

@@ -9,15 +9,18 @@ export interface RevisionModel {
   listRevisions(memberships: Membership[]): Promise<string[]>;
 }
 
-// Every commit changes a counter or adds one, whatever the order of commits. The random ids hide the counts.
+/** Every commit changes one of the selected counters or adds one, whatever the order of commits. */
+export function buildCountersSql(conditionSql: SQL): SQL {
+  return sql`array(select (id, write_count) from revision_counters where ${conditionSql} order by id)::text`;
+}
+
+const READER_COUNTERS_SQL = buildCountersSql(sql`
+  child_id = (reader->>'childId')::uuid and reader->'audienceKeys' ?| string_to_array(audience_key, chr(10))`);
+
+// The counters' random ids hide their counts.
 function buildRevisionsSql(readers: { childId: string; audienceKeys: string[] }[]): SQL {
   return sql`
-    select left(encode(sha256(convert_to(reader::text || array(
-      select (id, write_count) from revision_counters
-      where child_id = (reader->>'childId')::uuid 
-        and reader->'audienceKeys' ?| string_to_array(audience_key, chr(10))
-      order by id
-    )::text, 'utf8')), 'hex'), 20) as revision
+    select left(encode(sha256(convert_to(reader::text || ${READER_COUNTERS_SQL}, 'utf8')), 'hex'), 20) as revision
     from jsonb_array_elements(${JSON.stringify(readers)}) with ordinality as readers (reader, index) order by index`;
 }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { NO_AUTHOR_TAG, type StoredEntries } from "@inchstones/core";
 import { sumBy, takeRight } from "es-toolkit";
 import type { EntryQuery, ProgressModel } from "../../../backend/src/models/progressModel";
@@ -54,8 +55,13 @@ export function createProgressModel(database: MemoryDatabase): ProgressModel {
         if (!session || startedAt >= before || value <= 0) return [];
         return { sessionId: session.id, startedAt, value, note: session.entryNotesByGoalId[goalId] ?? "" };
       }),
-    hasChangeNotes: async (childId) =>
-      database.tables.notes.some((note) => note.childId === childId && note.kind === "change"),
+    // With a new version each time nothing is reused, so this store gives the answer that PostgreSQL's must equal.
+    readChildState: async (childId) => ({
+      version: randomUUID(),
+      hasChangeNotes: database.tables.notes.some(
+        (note) => note.childId === childId && note.kind === "change",
+      ),
+    }),
     loadAuthorLookup: async () => (authorKey) => ({
       authorKey,
       authorName: database.tables.users.find(({ id }) => id === authorKey)?.displayName ?? FORMER_MEMBER_NAME,

@@ -10,8 +10,10 @@ import {
   getStartOfDate,
   getWindowPeriod,
   isAreaInScope,
+  isScoped,
   MAX_SAMPLE_ENTRIES,
   summarizeAreas,
+  type AccessGrant,
   type GoalEntryData,
   type GoalProgress,
   type HomeTrend,
@@ -26,12 +28,16 @@ import type { CallerMembership } from "../../models/authTokenModel";
 import type { MeasuredGoalRecord } from "../../models/progressModel";
 import { authorize, type Caller } from "../authorization";
 import type { ServiceContext } from "../context";
-import { loadChartChanges, type ChartChanges } from "../notes/chartNotes";
+import { loadChartChanges, type ChartChanges, type LoadedChartChanges } from "../notes/chartNotes";
 import { serializeNotes } from "../notes/noteReadService";
 import { loadBasisInputs } from "./basisInputs";
+import { reuseProgress } from "./progressCache";
 import { getTrendDependencies } from "./trendDependencies";
 
-const NO_CHANGES: ChartChanges = { records: [], listMarks: () => [] };
+const NO_CHANGES: LoadedChartChanges = { records: [], noteIds: [], listMarks: () => [] };
+
+/** A membership without its user, since members with the same areas share results. */
+type ProgressScope = AccessGrant & Pick<CallerMembership, "childId" | "childTimeZone">;
 
 interface EntryBounds {
   /** Inclusive. Omitted means all time. */
@@ -42,11 +48,16 @@ interface EntryBounds {
   isReviewPeriod?: boolean;
 }
 
+interface ResolvedQuery {
+  period: Period;
+  bounds: EntryBounds;
+}
+
 function resolveQuery(
   { window = DEFAULT_PROGRESS_WINDOW, from, to }: ProgressQuery,
   timeZone: string,
   now: Date,
-): { period: Period; bounds: EntryBounds } {
+): ResolvedQuery {
   if (from && to) {
     const bounds = { from: getStartOfDate(from, timeZone), to: getEndOfDate(to, timeZone) };
     return { period: { from, to }, bounds };
@@ -58,7 +69,7 @@ function resolveQuery(
 /** The goals of `membership`'s child that are within its areas, without their text. */
 export async function listMeasuredGoalsInScope(
   { store }: ServiceContext,
-  membership: CallerMembership,
+  membership: ProgressScope,
 ): Promise<MeasuredGoalRecord[]> {
   const goals = await store.progress.listMeasuredGoals(membership.childId);
   return goals.filter((goal) => isAreaInScope(membership, goal.areaKey));
@@ -67,7 +78,7 @@ export async function listMeasuredGoalsInScope(
 /** Leaves out the entries of sessions that have not happened yet. */
 export async function listEntryData(
   { store, clock }: ServiceContext,
-  { childId, childTimeZone }: CallerMembership,
+  { childId, childTimeZone }: ProgressScope,
   goals: MeasuredGoal[],
   { from, to, isReviewPeriod }: EntryBounds,
 ): Promise<GoalEntryData[]> {
@@ -110,7 +121,7 @@ export async function listEntryData(
 /** `goals` must already be limited to the areas of `membership`. */
 export async function listGoalProgress(
   context: ServiceContext,
-  membership: CallerMembership,
+  membership: ProgressScope,
   goals: MeasuredGoalRecord[],
   bounds: EntryBounds,
   changes: ChartChanges,
@@ -143,6 +154,21 @@ export async function listGoalTrends(
   }));
 }
 
+async function calculateProgress(
+  context: ServiceContext,
+  scope: ProgressScope,
+  { period, bounds }: ResolvedQuery,
+  changes: ChartChanges,
+): Promise<Progress> {
+  const [goalsInScope, changeNotes] = await Promise.all([
+    listMeasuredGoalsInScope(context, scope),
+    serializeNotes(context, changes.records),
+  ]);
+  // Last, so that its many objects need not outlive a garbage collection while another query runs.
+  const goals = await listGoalProgress(context, scope, goalsInScope, bounds, changes);
+  return { period, goals, areas: summarizeAreas(goals), changes: changeNotes };
+}
+
 export async function getProgress(
   context: ServiceContext,
   caller: Caller,
@@ -150,14 +176,18 @@ export async function getProgress(
   query: ProgressQuery,
 ): Promise<Progress> {
   const membership = authorize(context, caller, childId, "read");
-  const { period, bounds } = resolveQuery(query, membership.childTimeZone, context.clock.now());
-  const [goalsInScope, hasChanges] = await Promise.all([
-    listMeasuredGoalsInScope(context, membership),
-    context.store.progress.hasChangeNotes(childId),
-  ]);
-  const changes = hasChanges ? await loadChartChanges(context, membership, bounds) : NO_CHANGES;
-  const changeNotes = await serializeNotes(context, changes.records);
-  // Last, so that its many objects need not outlive a garbage collection while another query runs.
-  const goals = await listGoalProgress(context, membership, goalsInScope, bounds, changes);
-  return { period, goals, areas: summarizeAreas(goals), changes: changeNotes };
+  const now = context.clock.now();
+  const threshold = getFutureThreshold(now);
+  const resolvedQuery = resolveQuery(query, membership.childTimeZone, now);
+  const { version, hasChangeNotes } = await context.store.progress.readChildState(childId, threshold);
+  const changes = hasChangeNotes
+    ? await loadChartChanges(context, membership, resolvedQuery.bounds)
+    : NO_CHANGES;
+
+  const { today, getDayNumber } = getTrendDependencies(membership.childTimeZone, now);
+  const calendar = [membership.childTimeZone, today, getDayNumber(threshold.getTime())];
+  const view = [isScoped(membership) && membership.areaScope, changes.noteIds, context.language];
+  return reuseProgress([childId, version, calendar, resolvedQuery, view], () =>
+    calculateProgress(context, membership, resolvedQuery, changes),
+  );
 }

@@ -31,6 +31,11 @@ export interface ChartChanges {
   listMarks(entryData: Pick<GoalEntryData, "series" | "overallSeries">): ChangeMark[];
 }
 
+export interface LoadedChartChanges extends ChartChanges {
+  /** Of every note that the marks depend on, also outside the bounds. */
+  noteIds: string[];
+}
+
 /** Of the notes that the member may read, those for a pack of `areaKeys` (empty for all), with `parentNoteIds` ticked. */
 export function buildPackFilters(
   membership: Membership,
@@ -55,7 +60,7 @@ export async function loadChartChanges(
   membership: Membership,
   { from, to }: Bounds,
   anyOf = buildAudienceFilters(membership),
-): Promise<ChartChanges> {
+): Promise<LoadedChartChanges> {
   const query = buildNoteQuery(membership, { kind: "change", occurredAt: { lt: to } });
   // The extra row, like any before `from`, only bounds its neighbour's comparison.
   const latestFirst = await store.getModel("notes").listRecords({ ...query, anyOf, limit: MAX_CHANGES + 1 });
@@ -73,6 +78,7 @@ export async function loadChartChanges(
 
   return {
     records: changes.map(({ record }) => record),
+    noteIds: latestFirst.map(({ id }) => id),
     listMarks({ series, overallSeries }) {
       if (series.entryCount === 0) return [];
       // Entries from before the window count too, so that a change reads the same in every window.
