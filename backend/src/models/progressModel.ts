@@ -1,7 +1,7 @@
 import type { AuthorLookup, MeasuredGoal, StoredEntries } from "@inchstones/core";
 import { sql, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
-import { listEntriesWithNotes, type EntryWithNote } from "./entryNotes";
+import { createEntryNoteModel, type EntryNoteModel } from "./entryNotes";
 import { PACKED_IMPORTED_ENTRY_SQL, PackedSeries } from "./packedSeries";
 import { runPreparedQuery } from "./preparedQuery";
 import { buildCountersSql } from "./revisionModel";
@@ -12,7 +12,7 @@ export interface EntryQuery {
   from?: Date;
   /** Exclusive end of `series`. */
   to: Date;
-  /** Exclusive end of `latestSeries`. */
+  /** Exclusive end of `latestSeries`, at or after `to`. */
   latestBefore: Date;
   /** The most entries in `latestSeries`. */
   latestCount: number;
@@ -29,13 +29,11 @@ export interface ChildState {
   hasChangeNotes: boolean;
 }
 
-export interface ProgressModel {
+export interface ProgressModel extends EntryNoteModel {
   /** The child's goals, oldest first, without the columns that need decryption. */
   listMeasuredGoals(childId: string): Promise<MeasuredGoalRecord[]>;
   /** Returns one item for each of `goalIds`, in the same order. */
   listEntries(goalIds: string[], query: EntryQuery): Promise<StoredEntries[]>;
-  /** The goal's logged entries above 0 that start before `before`, except voided ones, oldest first. */
-  listEntriesWithNotes(goalId: string, before: Date): Promise<EntryWithNote[]>;
   /** Looks among the child's present and past members. A purged author's tag is their key. */
   loadAuthorLookup(childId: string): Promise<AuthorLookup>;
   /** Entries that start at or after `threshold` have not happened yet. */
@@ -43,8 +41,12 @@ export interface ProgressModel {
 }
 
 type SeriesColumn = `${"logged" | "imported"}${"Entries" | "LatestEntries"}`;
-type EntriesRow = Record<SeriesColumn, string | null> &
-  Pick<StoredEntries, "total" | "latestTotal" | "firstEntryAt">;
+
+interface EntriesRow
+  extends Record<SeriesColumn, string | null>, Pick<StoredEntries, "total" | "firstEntryAt"> {
+  /** Null if it is the same sum as `total`. */
+  latestTotal: number | null;
+}
 
 /** The entries of the relation `goal` that count, for a `from` clause. */
 export const LOGGED_ENTRIES = sql`goal_entries where goal_id = goal.id and not voided and not session_voided`;
@@ -85,9 +87,10 @@ function buildTotalSql(summedGoalIds: string[], before: Date): SQL {
 /** Every scan is a range of its table's `progress` index. `(select value)` keeps one plan for all values. */
 function buildEntriesQuery(goalIds: string[], query: EntryQuery): SQL {
   const { to, latestBefore, summedGoalIds = [] } = query;
+  const latestTotalSql = latestBefore > to ? buildTotalSql(summedGoalIds, latestBefore) : sql`null`;
   return sql`
     select ${buildSeriesColumns("logged", query)}, ${buildSeriesColumns("imported", query)},
-      ${buildTotalSql(summedGoalIds, to)} as total, ${buildTotalSql(summedGoalIds, latestBefore)} as "latestTotal",
+      ${buildTotalSql(summedGoalIds, to)} as total, ${latestTotalSql} as "latestTotal",
       least((select min(started_at) from ${LOGGED_ENTRIES}), (select min(started_at) from ${IMPORTED_ENTRIES}))
         as "firstEntryAt"
     from unnest((select ${sql.param(goalIds)}::uuid[])) with ordinality as goal(id, position)
@@ -114,6 +117,8 @@ function buildChildStateSql(childId: string, threshold: Date): SQL {
 
 export function createProgressModel(database: Database): ProgressModel {
   return {
+    ...createEntryNoteModel(database),
+
     listMeasuredGoals: (childId) =>
       runPreparedQuery<MeasuredGoalRecord>(
         database,
@@ -131,12 +136,10 @@ export function createProgressModel(database: Database): ProgressModel {
         series: PackedSeries.parse(row.loggedEntries).merge(row.importedEntries),
         latestSeries: readLatestSeries(row, query.latestCount),
         total: row.total,
-        latestTotal: row.latestTotal,
+        latestTotal: row.latestTotal ?? row.total,
         firstEntryAt: row.firstEntryAt,
       }));
     },
-
-    listEntriesWithNotes: (goalId, before) => listEntriesWithNotes(database, goalId, before),
 
     readChildState: async (childId, threshold) =>
       (await runPreparedQuery<ChildState>(database, buildChildStateSql(childId, threshold)))[0]!,

@@ -49,13 +49,14 @@ export function createProgressModel(database: MemoryDatabase): ProgressModel {
         .filter((goal) => goal.childId === childId)
         .map((goal) => ({ ...goal, achievedAt: goal.achievedAt?.toISOString() ?? null })),
     listEntries: async (goalIds, query) => goalIds.map((goalId) => getEntries(goalId, query)),
-    listEntriesWithNotes: async (goalId, before) =>
+    listEntriesWithNotes: async (goalId, { from, to }) =>
       listCountedEntries(database.tables, goalId).flatMap(({ sessionId, startedAt, value }) => {
         const session = database.tables.sessions.find(({ id }) => id === sessionId);
-        if (!session || startedAt >= before || value <= 0) return [];
+        if (!session || (from && startedAt < from) || startedAt >= to || value <= 0) return [];
         return { sessionId: session.id, startedAt, value, note: session.entryNotesByGoalId[goalId] ?? "" };
       }),
-    // With a new version each time nothing is reused, so this store gives the answer that PostgreSQL's must equal.
+    // With random checksums and versions nothing is reused, so this store gives the answers that the caches must equal.
+    readEntryChecksum: async () => randomUUID(),
     readChildState: async (childId) => ({
       version: randomUUID(),
       hasChangeNotes: database.tables.notes.some(

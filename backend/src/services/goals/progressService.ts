@@ -77,11 +77,12 @@ export async function listMeasuredGoalsInScope(
 
 /** Leaves out the entries of sessions that have not happened yet. */
 export async function listEntryData(
-  { store, clock }: ServiceContext,
+  context: ServiceContext,
   { childId, childTimeZone }: ProgressScope,
   goals: MeasuredGoal[],
   { from, to, isReviewPeriod }: EntryBounds,
 ): Promise<GoalEntryData[]> {
+  const { store, clock } = context;
   const threshold = getFutureThreshold(clock.now());
   const end = to && to < threshold ? to : threshold;
   // An all-time series already ends with the latest entries.
@@ -105,7 +106,7 @@ export async function listEntryData(
     const latestSeries = isAllTime
       ? series.slice(Math.max(0, series.entryCount - MAX_SAMPLE_ENTRIES))
       : stored.latestSeries;
-    const inputs = await loadBasisInputs(store, childId, goal, { ...stored, latestSeries }, query);
+    const inputs = await loadBasisInputs(context, childId, goal, { ...stored, latestSeries }, query);
     inputsByGoalId.set(goal.id, inputs);
   }
 

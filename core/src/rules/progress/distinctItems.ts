@@ -1,5 +1,7 @@
 import type { Goal } from "../../validators/goals";
 
+type ItemEntry = { value: number; note: string };
+
 /** Commas, semicolons and line ends, in Latin, Arabic and CJK text. */
 const ITEM_SEPARATOR = /[,;\n،؛、，；]/;
 
@@ -33,20 +35,23 @@ export function parseItems(note: string): string[] {
 }
 
 /**
- * For each of `entries`, oldest first, how many of its items are in `knownItems` or an earlier entry.
+ * Adds an entry's new items to `itemsByKey`, and returns how many of its items were there already.
  * A note that does not list exactly `value` items is ordinary text, and repeats nothing.
  */
+export function addItems(itemsByKey: Map<string, string>, { value, note }: ItemEntry): number {
+  const items = parseItemsByKey(note);
+  if (items.size !== value) return 0;
+  const newItems = [...items].filter(([key]) => !itemsByKey.has(key));
+  for (const [key, item] of newItems) itemsByKey.set(key, item);
+  return items.size - newItems.length;
+}
+
+/** For each of `entries`, oldest first, how many of its items are in `knownItems` or an earlier entry. */
 export function countRepeatedItems(
-  entries: { value: number; note: string }[],
+  entries: ItemEntry[],
   knownItems: string[] = [],
 ): { repeatCounts: number[]; items: string[] } {
   const itemsByKey = new Map(knownItems.map((item) => [getItemKey(item), item]));
-  const repeatCounts = entries.map(({ value, note }) => {
-    const items = parseItemsByKey(note);
-    if (items.size !== value) return 0;
-    const newItems = [...items].filter(([key]) => !itemsByKey.has(key));
-    for (const [key, item] of newItems) itemsByKey.set(key, item);
-    return items.size - newItems.length;
-  });
+  const repeatCounts = entries.map((entry) => addItems(itemsByKey, entry));
   return { repeatCounts, items: [...itemsByKey.values()] };
 }
