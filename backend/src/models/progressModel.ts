@@ -125,7 +125,7 @@ export function createProgressModel(database: Database): ProgressModel {
         sql`
           select id, area_key as "areaKey", status, ${sql.raw(formatInstantSql("achieved_at"))} as "achievedAt",
             measure_type as "measureType", baseline, target, stays_at_or_below as "staysAtOrBelow",
-            count_basis as "countBasis", counts_distinct as "countsDistinct",
+            count_basis as "countBasis", counts_distinct as "countsDistinct", episode_summary as "episodeSummary",
             success_rule as "successRule", created_at as "createdAt"
           from goals where child_id = ${childId} order by created_at, id`,
       ),
