@@ -109,3 +109,14 @@ describe("a column that matches no goal", () => {
     expect(await listGoalIds(text)).toEqual(["new Words", "new Words", "new Words"]);
   });
 });
+
+test.each([
+  ["Aggression (per hour)", undefined, { countBasis: "hour" }],
+  ["Hits/hr", undefined, { countBasis: "hour" }],
+  ["Rabietas por día", undefined, { countBasis: "day" }],
+  ["On task per hour", "percent", { countBasis: "session" }],
+  ["Latency to start", "seconds", { episodeSummary: "average" }],
+  ["Average words", undefined, { episodeSummary: "total" }],
+] as const)("%s with the unit %s is counted as %j", (title, unit, expected) => {
+  expect(buildNewGoal(title, [{ value: 5, unit }])).toMatchObject(expected);
+});

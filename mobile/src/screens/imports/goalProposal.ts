@@ -1,4 +1,5 @@
 import {
+  clearUnsupportedOptions,
   convertSheetValue,
   findMeasureRangeError,
   MEASURES,
@@ -9,7 +10,7 @@ import {
 } from "@inchstones/core";
 import { scaleLinear } from "d3-scale";
 import { median, round } from "es-toolkit";
-import { suggestsLowerIsBetter } from "./titleHints";
+import { suggestCountBasis, suggestsAverageTime, suggestsLowerIsBetter } from "./titleHints";
 
 type Levels = Pick<Goal, "baseline" | "target" | "staysAtOrBelow">;
 
@@ -65,7 +66,7 @@ export function proposeGoal(
     .flatMap((entry) => convertSheetValue(entry, { measureType, unit: "" }) ?? [])
     .filter((value) => !findMeasureRangeError("fields.value", measureType, value));
   const baseline = values.length > 0 ? round(median(values.slice(0, BASELINE_ENTRY_COUNT)), 2) : 0;
-  return {
+  return clearUnsupportedOptions<Goal>({
     ...fields,
     ...suggestLevels({ measureType, baseline }, values, suggestsLowerIsBetter(fields.title)),
     measureType,
@@ -73,9 +74,9 @@ export function proposeGoal(
     unit: "",
     ratingLabels: [],
     allowedHelp: "",
-    countBasis: "session",
+    countBasis: suggestCountBasis(fields.title),
     countsDistinct: false,
-    episodeSummary: "total",
+    episodeSummary: suggestsAverageTime(fields.title) ? "average" : "total",
     steps: [],
     successRule: null,
     targetDate: null,
@@ -89,5 +90,5 @@ export function proposeGoal(
     createdBy: null,
     createdAt: "",
     updatedAt: "",
-  };
+  });
 }
