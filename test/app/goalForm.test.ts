@@ -33,3 +33,16 @@ test.each(measureTypeSchema.options)("no option that a %s goal hides stops it fr
       expect(goalFormSchema.safeParse({ ...values, countBasis, episodeSummary }).error).toBeUndefined();
   }
 });
+
+test("a rule asks for no more observed steps than the goal has", () => {
+  const values = {
+    ...buildDefaultValues(undefined, "motor"),
+    ...LEVELS,
+    title: "Washes hands",
+    measureType: "steps",
+    steps: ["Soap", "Rinse"],
+    successRule: { sessions: 3, minTrials: 5 },
+  };
+
+  expect(goalFormSchema.parse(values).successRule).toEqual({ sessions: 3, minTrials: 2 });
+});

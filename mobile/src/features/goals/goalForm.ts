@@ -11,6 +11,7 @@ import {
   type Goal,
   type MeasureOptions,
   type NewGoal,
+  type SuccessRule,
 } from "@inchstones/core";
 import { pick } from "es-toolkit";
 import { useWatch, type DefaultValues, type UseFormReturn } from "react-hook-form";
@@ -61,6 +62,12 @@ export function buildNextStageValues(previous: Goal): DefaultValues<GoalFormValu
   };
 }
 
+/** A rule that asks for more observed steps than the goal has could never be met. */
+function limitRuleToSteps({ successRule, steps }: MeasureOptions): SuccessRule | null {
+  if (!successRule?.minTrials || successRule.poolsTrials || steps.length === 0) return successRule;
+  return { ...successRule, minTrials: Math.min(successRule.minTrials, steps.length) };
+}
+
 /** Clears the fields that belong to another measure type, which the form keeps but does not show. */
 function clearHiddenFields(formValues: GoalFormValues): GoalFormValues & MeasureOptions {
   // `buildDefaultValues` gives each option a value, and none of them holds a typed number.
@@ -70,7 +77,7 @@ function clearHiddenFields(formValues: GoalFormValues): GoalFormValues & Measure
     ...values,
     ...(!takesUnit && { unit: "" }),
     ...(!needsLabels && values.ratingLabels.every((label) => !label.trim()) && { ratingLabels: [] }),
-    ...(values.countBasis === "total" && { successRule: null }),
+    successRule: values.countBasis === "total" ? null : limitRuleToSteps(values),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { SuccessRule } from "@inchstones/core";
+import { MEASURES, type SuccessRule } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { ActionButton } from "../../components/ActionButton";
@@ -21,7 +21,8 @@ export function SuccessRuleField({
 }): ReactNode {
   const measure = useMeasureOptions(form);
   const { field, fieldState } = useController({ control: form.control, name: "successRule" });
-  const areaKey = useWatch({ control: form.control, name: "areaKey" });
+  const [areaKey, steps = []] = useWatch({ control: form.control, name: ["areaKey", "steps"] });
+  const stepCount = MEASURES[measure.measureType].takesSteps ? steps.length : 0;
   const goals = useGoals(useCurrentChild().id).data?.goals ?? [];
   const pairableGoals = goals.filter(
     (goal) => goal.areaKey === areaKey && goal.id !== goalId && goal.status !== "archived",
@@ -32,7 +33,8 @@ export function SuccessRuleField({
   if (measure.countBasis === "total") return null;
 
   function addRule(): void {
-    field.onChange(USUAL_RULE);
+    // Unobserved steps are not misses, so without a minimum one step alone would be 100%.
+    field.onChange({ ...USUAL_RULE, ...(stepCount > 1 && { minTrials: stepCount }) });
     setIsOpen(true);
   }
 
@@ -51,6 +53,7 @@ export function SuccessRuleField({
       {isOpen && (
         <SuccessRuleSheet
           measure={measure}
+          stepCount={stepCount}
           rule={rule}
           pairableGoals={pairableGoals}
           onChange={field.onChange}

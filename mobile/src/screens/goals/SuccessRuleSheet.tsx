@@ -85,6 +85,7 @@ function buildRule({
 
 interface SuccessRuleSheetProps {
   measure: Pick<Goal, "measureType" | "countBasis">;
+  stepCount: number;
   rule: SuccessRule;
   pairableGoals: Goal[];
   onChange(rule: SuccessRule): void;
@@ -93,6 +94,7 @@ interface SuccessRuleSheetProps {
 
 export function SuccessRuleSheet({
   measure,
+  stepCount,
   rule,
   pairableGoals,
   onChange,
@@ -157,7 +159,7 @@ export function SuccessRuleSheet({
         {isShare && (
           <Stepper
             {...bindTerm("minTrials")}
-            options={TRIAL_COUNTS}
+            options={takesSteps ? range(1, stepCount + 1) : TRIAL_COUNTS}
             label={t(takesSteps ? "goals.rule.labels.minSteps" : "goals.rule.labels.minTrials")}
           />
         )}
