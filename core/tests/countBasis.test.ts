@@ -47,6 +47,32 @@ describe("a count per session", () => {
   );
 });
 
+test.each([
+  ["a total time", "total", 6, "no-clear-change"],
+  ["an average time", "average", 6, "better"],
+  ["a time far longer than its sessions", "total", 600, "better"],
+])(
+  "%s that falls as sessions get shorter (%s, %i s a minute) is %s",
+  (_name, episodeSummary, secondsPerMinute, expected) => {
+    const minutes = [120, 120, 100, 100, 80, 80, 60, 60, 40, 40];
+    const goal = buildGoal({ measureType: "duration", episodeSummary, baseline: 720, target: 0 });
+    const points = buildPoints(minutes).map((point) => ({
+      ...point,
+      value: point.value * secondsPerMinute,
+      sampleSize: point.value,
+    }));
+
+    expect(calculateProgress(goal, points).overall.verdict).toBe(expected);
+  },
+);
+
+test("today's unfinished sum does not make a count per day better", () => {
+  const counts = [12, 9, 12, 7, 11, 7, 9, 3];
+
+  expect(readCounts("day", counts, [], range(8)).overall.verdict).toBe("no-clear-change");
+  expect(readCounts("session", counts, [], range(8)).overall.verdict).toBe("better");
+});
+
 test("a count without minutes has no hourly rate", () => {
   expect(listValues(readCounts("hour", [4, 3], [0, 30]))).toEqual([6]);
 });

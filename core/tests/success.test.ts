@@ -90,6 +90,12 @@ describe.each([
     expect(readSuccess(rule, [HIT, HIT], [other]).met).toBe(true);
   });
 
+  test("the term is named while it is all that is unmet", () => {
+    const progress = calculateProgress(buildGoal({ successRule: rule }), buildPoints([HIT, HIT]));
+
+    expect([progress.unmetRuleTerm]).toEqual(Object.keys(term));
+  });
+
   test("a second one below the target does not", () => {
     expect(readSuccess(rule, [MISS, HIT, HIT], [other]).met).toBe(false);
   });

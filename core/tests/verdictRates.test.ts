@@ -15,15 +15,15 @@ const fromPercents = (means) => (random) => means.map(random.drawPercent);
 const fromRatings = (means) => (random) => means.map(random.drawRating);
 const fromCounts = (means) => (random) => means.map(random.drawCount);
 
-/** The share of simulated children, with one entry a week, who satisfy `predicate`. */
-function measureRate({ drawValues, goal = {}, isSecondAuthor = () => false }, predicate) {
+/** The share of simulated children, with an entry every `intervalDays`, who satisfy `predicate`. */
+function measureRate({ drawValues, goal = {}, isSecondAuthor = () => false, intervalDays = 7 }, predicate) {
   const random = createRandom(20_260_302);
   const samples = range(RUN_COUNT).map(() => {
     const values = drawValues(random);
     const indexes = range(values.length);
     return {
       values,
-      days: indexes.map((index) => 7 * index),
+      days: indexes.map((index) => intervalDays * index),
       authors: indexes.map((index) => (isSecondAuthor(index) ? 1 : 0)),
       sizes: indexes.map(() => 0),
     };
@@ -53,6 +53,12 @@ const RISING_CHILDREN = [
     drawValues: fromCounts(buildRamp(10, 2, 13)),
   },
   {
+    name: "a count that falls over 13 weeks, but for one extreme day",
+    minRate: 0.8,
+    goal: { measureType: "count", baseline: 10, target: 2 },
+    drawValues: fromCounts(buildRamp(10, 2, 13).with(9, 50)),
+  },
+  {
     name: "a count that gains a tenth of an ambitious target",
     minRate: 0.8,
     goal: { measureType: "count", baseline: 2, target: 100 },
@@ -80,6 +86,12 @@ const FLAT_CHILDREN = [
       drawValues: (random) => random.drawCorrelatedPercents(weekCount, correlation),
     })),
   ),
+  {
+    name: "a correlation of 0.5 over 52 daily sessions",
+    maxRate: 0.14,
+    intervalDays: 1,
+    drawValues: (random) => random.drawCorrelatedPercents(52, 0.5),
+  },
   {
     name: "a higher scorer who takes over",
     maxRate: 0.1,
@@ -124,3 +136,12 @@ test.each([
 
   expect(measureRate({ drawValues }, hasDrop)).toBeGreaterThanOrEqual(0.9);
 });
+
+test.each([7, 12, 25])(
+  "a drop that has lasted %i daily sessions is still recent at a rate of at least 0.85",
+  (sessionCount) => {
+    const drawValues = fromPercents([...repeatValue(80, 30), ...repeatValue(30, sessionCount)]);
+
+    expect(measureRate({ drawValues, intervalDays: 1 }, hasDrop)).toBeGreaterThanOrEqual(0.85);
+  },
+);

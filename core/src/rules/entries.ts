@@ -45,13 +45,14 @@ export function calculateEntryValue(
   return trials ? calculateTrialPercent(trials, allowsHelp) : entry.value;
 }
 
-/** How much was observed: minutes for a count, otherwise tries or steps. 0 if unknown. */
+/** How much was observed: minutes for a count or duration, otherwise tries or steps. 0 if unknown. */
 export function calculateSampleSize(
   entry: Observation,
   measureType: MeasureType,
   durationMin: number,
 ): number {
-  if (MEASURES[measureType].takesObservedMinutes) return entry.observedMinutes ?? durationMin;
+  const { takesObservedMinutes, takesEpisodes } = MEASURES[measureType];
+  if (takesObservedMinutes || takesEpisodes) return entry.observedMinutes ?? durationMin;
   const trials = getEntryTrials(entry);
   return trials ? countTrials(trials) : 0;
 }

@@ -2,7 +2,7 @@ import type { Goal } from "../validators/goals";
 import { MEASURES, roundValueForDisplay } from "./measures";
 
 export type GoalRange = Pick<Goal, "baseline" | "target"> &
-  Partial<Pick<Goal, "measureType" | "staysAtOrBelow" | "countBasis">>;
+  Partial<Pick<Goal, "measureType" | "staysAtOrBelow" | "countBasis" | "episodeSummary">>;
 
 const LARGEST_ROUNDING_STEP = 0.1;
 

@@ -101,10 +101,16 @@ export const goalTrendSchema = z.object({
     "Over the latest 200 entries of the last 12 months, whatever the window. In a progress summary, over its period.",
   ),
   success: successSchema.nullable().default(null).describe("Null without a success rule."),
+  unmetRuleTerm: z
+    .enum(["people", "places", "days", "weeks"])
+    .optional()
+    .describe("The first term of the success rule that is unmet although enough sessions are at target."),
   followsSessionLength: z
     .boolean()
     .optional()
-    .describe("True if a count per session changed, but the length of the sessions explains it."),
+    .describe(
+      "True if a count or total time per session changed, but the length of the sessions explains it.",
+    ),
   suggestedWindow: progressWindowSchema.describe("The shortest window that shows what `overall` reports."),
   suggestPlanReview: z
     .boolean()

@@ -58,10 +58,11 @@ export function describeGoalTerms(goal: Goal): string[] {
 /** "2 of 3 so far", or that the rule is met. Null without a rule. */
 export function describeSuccess(
   { successRule }: Goal,
-  { success }: Pick<GoalTrend, "success">,
+  { success, unmetRuleTerm }: Pick<GoalTrend, "success" | "unmetRuleTerm">,
 ): string | null {
   if (!successRule || !success) return null;
   if (success.met) return t("goals.success.met");
   const counts = { current: success.sessionsAtTarget, total: successRule.sessions };
+  if (unmetRuleTerm) return t(`goals.success.needs.${unmetRuleTerm}`, counts);
   return t(counts.current < counts.total ? "goals.success.soFar" : "goals.success.restToGo", counts);
 }

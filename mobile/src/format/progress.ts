@@ -40,16 +40,20 @@ export function describeGoalRange(goal: Goal): string {
 }
 
 /** For a goal whose latest entry is at target. */
-export function describeRecentAtTarget(
-  { recentAtTarget, recentPoints }: GoalProgress,
-  countBasis?: CountBasis,
-): string {
+export function describeRecentAtTarget(goal: Goal, { recentAtTarget, recentPoints }: GoalProgress): string {
+  if (isLowerBetter(goal) && recentPoints.at(-1)?.isOpen) return t("progress.atTarget.openDay");
+  const { countBasis } = goal;
   const counts = { current: recentAtTarget, total: recentPoints.length };
   if (countBasis === "day") return t("progress.atTarget.recentDays", counts);
   if (countBasis === "week") return t("progress.atTarget.recentWeeks", counts);
   if (countBasis === "month") return t("progress.atTarget.recentMonths", counts);
   if (recentPoints.length === 1) return t("progress.atTarget.onlySession");
   return t("progress.atTarget.recent", { count: recentAtTarget, total: recentPoints.length });
+}
+
+/** For a goal whose change follows the length of its sessions. */
+export function describeLengthEffect({ measureType }: Goal): string {
+  return t(measureType === "duration" ? "progress.followsLengthTime" : "home.reading.followsLengthDetail");
 }
 
 function describeRuleChange(

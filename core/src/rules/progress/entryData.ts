@@ -56,7 +56,8 @@ export function buildEntryData(
     recentPoints: listRecentPoints(latestSeries).map((point) =>
       point.sessionId === openResult?.sessionId ? { ...point, isOpen: true } : point,
     ),
-    success: successRule && evaluateSuccessRule(successRule, { goal, results }, pairedResults, dependencies),
+    ruleResult:
+      successRule && evaluateSuccessRule(successRule, { goal, results }, pairedResults, dependencies),
     firstEntryAt: stored.firstEntryAt,
     openSpan: openSpan && readPoint(createEntrySeries([openSpan]), 0),
     countedItems: stored.countedItems,

@@ -1,16 +1,11 @@
 import type { Goal } from "../../validators/goals";
-import type {
-  GoalProgress,
-  GoalTrend,
-  LatestResult,
-  ProgressPoint,
-  Success,
-} from "../../validators/progress";
+import type { GoalProgress, GoalTrend, LatestResult, ProgressPoint } from "../../validators/progress";
 import { calculatePercentOfTarget, isResultWorseThanBaseline } from "../percentOfTarget";
 import { selectChartPoints } from "./chartPoints";
 import { calculateAuthorAverages, calculateLocationAverages, groupEntries } from "./entryGroups";
 import { NO_AUTHOR_TAG, type AuthorLookup, type EntrySeries } from "./entrySeries";
 import { calculateOverall } from "./overallReading";
+import type { RuleResult } from "./success";
 import { calculateTrend, type TrendDependencies } from "./trend";
 
 export const RECENT_ENTRY_COUNT = 3;
@@ -28,6 +23,7 @@ export type MeasuredGoal = Pick<
   | "staysAtOrBelow"
   | "countBasis"
   | "countsDistinct"
+  | "episodeSummary"
   | "successRule"
 >;
 
@@ -39,7 +35,7 @@ export interface GoalEntryData extends Pick<Goal, "openSpan" | "countedItems"> {
   overallSeries: EntrySeries;
   /** The last RECENT_ENTRY_COUNT entries, oldest first. They may lie outside the period. */
   recentPoints: ProgressPoint[];
-  success: Success | null;
+  ruleResult: RuleResult | null;
   firstEntryAt: Date | null;
 }
 
@@ -57,7 +53,7 @@ export function calculateLatestResult(goal: MeasuredGoal, recentPoints: Progress
 
 export function calculateGoalTrend(
   goal: MeasuredGoal,
-  { series, overallSeries, recentPoints, success }: GoalEntryData,
+  { series, overallSeries, recentPoints, ruleResult }: GoalEntryData,
   dependencies: TrendDependencies,
 ): GoalTrend {
   return {
@@ -66,7 +62,8 @@ export function calculateGoalTrend(
     status: goal.status,
     achievedAt: goal.achievedAt,
     entryCount: series.entryCount,
-    success,
+    success: ruleResult?.success ?? null,
+    unmetRuleTerm: ruleResult?.unmetRuleTerm,
     ...calculateLatestResult(goal, recentPoints),
     ...calculateTrend(goal, series, dependencies),
     ...calculateOverall(goal, overallSeries, dependencies),

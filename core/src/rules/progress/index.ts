@@ -10,6 +10,7 @@ export * from "./goalProgress";
 export * from "./overallReading";
 export * from "./period";
 export * from "./queuedEntries";
+export * from "./recentDrop";
 export * from "./sample";
 export * from "./stages";
 export * from "./steps";

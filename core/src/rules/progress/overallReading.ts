@@ -3,9 +3,10 @@ import type { GoalTrend, OverallReading, ProgressWindow } from "../../validators
 import { calculatePercentOfTarget } from "../percentOfTarget";
 import { splitIntoRuns } from "./chartPoints";
 import type { EntrySeries } from "./entrySeries";
+import { hasRecentDrop, MIN_DROP_SAMPLE_ENTRIES } from "./recentDrop";
 import { calculateTypicalValues, MAX_SAMPLE_ENTRIES, readSample, type Sample } from "./sample";
 import { calculateSlopeLabel, MIN_TREND_ENTRIES, type TrendDependencies } from "./trend";
-import { hasRecentDrop, judgeChange, MIN_DROP_SAMPLE_ENTRIES, type MeasuredRange } from "./verdict";
+import { judgeChange, type MeasuredRange } from "./verdict";
 
 const OVERALL_DAYS = 365;
 const SPARKLINE_VALUE_COUNT = 12;
@@ -59,8 +60,8 @@ export function calculateOverall(
   series: EntrySeries,
   dependencies: TrendDependencies,
 ): Pick<GoalTrend, "overall" | "suggestedWindow" | "suggestPlanReview" | "followsSessionLength"> {
-  const { getDayNumber, getTQuantile, today } = dependencies;
-  const sample = readSample(series, getDayNumber);
+  const { getTQuantile, today } = dependencies;
+  const sample = readSample(goal, series, dependencies);
   const isTotal = goal.countBasis === "total";
   const judgement = isTotal ? null : judgeChange(goal, sample, getTQuantile);
   const overall = {

@@ -1,7 +1,8 @@
-import { mean, median, range, sum } from "es-toolkit";
+import { mapValues, mean, median, range, sum } from "es-toolkit";
 import type { MeasureType } from "../../validators/goals";
-import type { DayNumberLookup } from "./calendarDays";
+import type { GoalRange } from "../percentOfTarget";
 import type { EntrySeries } from "./entrySeries";
+import type { TrendDependencies } from "./trend";
 
 export const MAX_SAMPLE_ENTRIES = 200;
 /** Typical values and drops are read from this many entries at either end. */
@@ -26,14 +27,35 @@ function selectSampleIndexes(entryCount: number): number[] {
   return range(END_ENTRY_COUNT).concat(middle, range(entryCount - END_ENTRY_COUNT, entryCount));
 }
 
-export function readSample(series: EntrySeries, getDayNumber: DayNumberLookup): Sample {
-  const indexes = selectSampleIndexes(series.entryCount);
+/** Leaves out today's sum of a goal per day, which would read as a fall until the day is over. */
+export function readSample(
+  { countBasis }: GoalRange,
+  series: EntrySeries,
+  { getDayNumber, today }: TrendDependencies,
+): Sample {
+  const lastIndex = series.entryCount - 1;
+  const endsWithOpenDay =
+    countBasis === "day" && lastIndex >= 0 && getDayNumber(series.getTime(lastIndex)) >= today;
+  const indexes = selectSampleIndexes(endsWithOpenDay ? lastIndex : series.entryCount);
   return {
     days: indexes.map((index) => getDayNumber(series.getTime(index))),
     values: indexes.map((index) => series.getValue(index)),
     authors: indexes.map((index) => series.getAuthorIndex(index)),
     sizes: indexes.map((index) => series.getSampleSize(index)),
   };
+}
+
+/** Leaves out an entry that is further from all the others than their whole range, since it would decide a fit. */
+export function removeOutlier(sample: Sample): Sample {
+  const sorted = Float64Array.from(sample.values).sort();
+  const [lowest, highest] = [sorted[0]!, sorted.at(-1)!];
+  const midpoint = (lowest + highest) / 2;
+  const isHighestIsolated = sorted.at(-2)! < midpoint;
+  const isLowestIsolated = sorted[1]! > midpoint;
+  if (!isHighestIsolated && !isLowestIsolated) return sample;
+
+  const outlierIndex = sample.values.indexOf(isHighestIsolated ? highest : lowest);
+  return mapValues(sample, (column) => column.filter((_value, index) => index !== outlierIndex));
 }
 
 /** Even counts give two people who take turns equal weight. */

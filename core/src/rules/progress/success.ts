@@ -1,7 +1,7 @@
-import { dropWhile, meanBy, sumBy, takeRightWhile } from "es-toolkit";
+import { dropWhile, findKey, meanBy, sumBy, takeRightWhile } from "es-toolkit";
 import { DAY_MS } from "../../durations";
 import type { Goal } from "../../validators/goals";
-import type { Success } from "../../validators/progress";
+import type { GoalTrend, Success } from "../../validators/progress";
 import type { SuccessRule } from "../../validators/successRule";
 import { calculatePercentOfTarget, isLowerBetter, type GoalRange } from "../percentOfTarget";
 import type { Result } from "./countBasis";
@@ -11,6 +11,10 @@ import type { TrendDependencies } from "./trend";
 const DAYS_PER_WEEK = 7;
 
 type PairableGoal = Pick<Goal, "id" | "areaKey" | "successRule">;
+
+export interface RuleResult extends Pick<GoalTrend, "unmetRuleTerm"> {
+  success: Success;
+}
 
 interface GoalResults {
   goal: GoalRange;
@@ -108,17 +112,8 @@ export function evaluateSuccessRule(
   { goal, results }: GoalResults,
   paired: GoalResults | undefined,
   { getDayNumber }: TrendDependencies,
-): Success {
-  const {
-    sessions,
-    isAverage = false,
-    withinDays = Infinity,
-    minTrials = 0,
-    people = 1,
-    places = 1,
-    days = 1,
-    weeks = 1,
-  } = rule;
+): RuleResult {
+  const { sessions, isAverage = false, withinDays = Infinity, minTrials = 0 } = rule;
   const outOf = rule.outOf ?? (rule.withinDays && !isAverage ? Infinity : sessions);
   const candidates = rule.poolsTrials ? poolTrials(results, minTrials) : results;
   const eligible = candidates.flatMap((result) => {
@@ -147,7 +142,7 @@ export function evaluateSuccessRule(
     isAverage || outOf > sessions
       ? listWindowAtTarget(eligible.length).length
       : takeRightWhile(eligible, isAtTarget).length;
-  if (count < sessions) return { met: false, sessionsAtTarget: count };
+  if (count < sessions) return { success: { met: false, sessionsAtTarget: count } };
 
   let firstWindowEnd = eligible.length;
   while (listWindowAtTarget(firstWindowEnd - 1).length >= sessions) firstWindowEnd--;
@@ -163,8 +158,7 @@ export function evaluateSuccessRule(
     NO_LOCATION_INDEX,
   );
   const dayCount = new Set(entries.map(({ time }) => getDayNumber(time))).size;
-  return {
-    met: authorCount >= people && locationCount >= places && dayCount >= days && countWeeks(run) >= weeks,
-    sessionsAtTarget: sessions,
-  };
+  const counts = { people: authorCount, places: locationCount, days: dayCount, weeks: countWeeks(run) };
+  const unmetRuleTerm = findKey(counts, (termCount, term) => termCount < (rule[term] ?? 1));
+  return { success: { met: !unmetRuleTerm, sessionsAtTarget: sessions }, unmetRuleTerm };
 }

@@ -122,11 +122,7 @@ export function calculateTrend(
   const label = calculateSlopeLabel(goal, series, dependencies);
   if (label.trend !== "improving" && label.trend !== "declining") return { ...label, certainty: null };
 
-  const { verdict } = judgeChange(
-    goal,
-    readSample(series, dependencies.getDayNumber),
-    dependencies.getTQuantile,
-  );
+  const { verdict } = judgeChange(goal, readSample(goal, series, dependencies), dependencies.getTQuantile);
   const expectedVerdict = label.trend === "improving" ? "better" : "worse";
   return { ...label, certainty: verdict === expectedVerdict ? "clear" : "unclear" };
 }

@@ -17,6 +17,7 @@ export function GettingStarted({ goals }: { goals: Goal[] }): ReactNode {
   const { id: childId, firstName } = child;
   const lastSessionAt = useLastSessionAt(child);
   const canManageGoals = usePermission("manageGoals");
+  const canInvite = usePermission("manageCircle");
   const unknownGoals = useUnknownGoals(childId);
 
   if (unknownGoals.length > 0) return null;
@@ -27,7 +28,9 @@ export function GettingStarted({ goals }: { goals: Goal[] }): ReactNode {
         tone="accent"
         icon="flag-outline"
         title={t("goals.firstGoal.title")}
-        message={t("goals.firstGoal.message", { name: firstName })}
+        message={t(canInvite ? "goals.firstGoal.message" : "goals.firstGoal.memberMessage", {
+          name: firstName,
+        })}
       >
         <ActionButton
           label={t("goals.firstGoal.action")}
@@ -37,7 +40,8 @@ export function GettingStarted({ goals }: { goals: Goal[] }): ReactNode {
       </Notice>
     );
   }
-  if (lastSessionAt) return null;
+  const hasStarted = lastSessionAt || goals.some(({ hasEntries }) => hasEntries);
+  if (hasStarted || child.membership.role === "therapist") return null;
   return (
     <Notice
       tone="accent"

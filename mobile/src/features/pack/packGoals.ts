@@ -14,6 +14,7 @@ import { describeGoalTerms, describeSuccess, describeSuccessRule } from "../../f
 import { formatGoalValue } from "../../format/numbers";
 import {
   describeGoalRange,
+  describeLengthEffect,
   describeLocationAverage,
   describeRecentAtTarget,
   describeTargetChange,
@@ -58,8 +59,8 @@ function listGoalNotes({ goal, progress, timeZone }: ChartData, periodStart: Dat
   if (progress.success?.met) notes.push(t("review.goals.ruleMet"));
   else if (success) notes.push(t("review.goals.ruleProgress", { status: success }));
   else if (latestPercent === 100 && goal.countBasis !== "total")
-    notes.push(describeRecentAtTarget(progress, goal.countBasis));
-  if (progress.followsSessionLength) notes.push(t("home.reading.followsLengthDetail"));
+    notes.push(describeRecentAtTarget(goal, progress));
+  if (progress.followsSessionLength) notes.push(describeLengthEffect(goal));
 
   const averages = locationAverages
     .filter(({ entryCount }) => entryCount > 0)

@@ -4,7 +4,7 @@ import { Notice } from "../../components/Notice";
 import { GoalHeadline } from "../../features/progress/GoalHeadline";
 import type { GoalSummary } from "../../features/progress/goalSummary";
 import { ConcernNotice } from "../../features/progress/reading/ConcernNotice";
-import { t } from "../../i18n";
+import { describeLengthEffect } from "../../format/progress";
 import { TargetProgress } from "./TargetProgress";
 
 interface GoalResultsProps {
@@ -31,10 +31,12 @@ export function GoalResults({
       {hasRecentDrop && concernNotice}
       <GoalHeadline {...summary} />
       {children}
-      {progress?.followsSessionLength && (
-        <Notice icon="time-outline" message={t("home.reading.followsLengthDetail")} />
-      )}
-      <TargetProgress goal={goal} latestPercent={latestPercent} />
+      {progress?.followsSessionLength && <Notice icon="time-outline" message={describeLengthEffect(goal)} />}
+      <TargetProgress
+        goal={goal}
+        latestPercent={latestPercent}
+        isDayOpen={progress?.recentPoints.at(-1)?.isOpen}
+      />
       {!hasRecentDrop && concernNotice}
     </>
   );

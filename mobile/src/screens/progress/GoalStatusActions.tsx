@@ -79,7 +79,7 @@ export function AchievementSuggestion({ goal, progress }: TrackedGoal): ReactNod
   const celebration = findCelebration(goal, progress);
   const message = celebration
     ? t("goals.success.celebration", { name: firstName })
-    : describeRecentAtTarget(progress, goal.countBasis);
+    : describeRecentAtTarget(goal, progress);
   return (
     <Notice
       tone={celebration ? "success" : "neutral"}

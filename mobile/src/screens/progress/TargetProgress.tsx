@@ -18,10 +18,12 @@ const LATEST_LABELS: Partial<Record<CountBasis, MessageKey>> = {
 interface TargetProgressProps {
   goal: Goal;
   latestPercent: number | null;
+  /** The latest result is today's sum, which can still grow. */
+  isDayOpen?: boolean;
 }
 
 /** The baseline and target, and where the latest entry lies between them. */
-export function TargetProgress({ goal, latestPercent }: TargetProgressProps): ReactNode {
+export function TargetProgress({ goal, latestPercent, isDayOpen }: TargetProgressProps): ReactNode {
   const openSpanText = useOpenSpanText(goal);
   return (
     <Column gap="xs">
@@ -29,7 +31,11 @@ export function TargetProgress({ goal, latestPercent }: TargetProgressProps): Re
         <>
           <Row wrap style={styles.figures}>
             <AppText variant="smallLabel">
-              {t(LATEST_LABELS[goal.countBasis] ?? "progress.latestEntry")}
+              {t(
+                isDayOpen
+                  ? "progress.todaySoFar"
+                  : (LATEST_LABELS[goal.countBasis] ?? "progress.latestEntry"),
+              )}
             </AppText>
             <AppText variant="smallLabel">{formatPercentOfTarget(latestPercent)}</AppText>
           </Row>
