@@ -1,6 +1,12 @@
 import { countBasisSchema, episodeSummarySchema, measureTypeSchema } from "@inchstones/core";
-import { buildDefaultValues, goalFormSchema, parseScale } from "../../mobile/src/features/goals/goalForm";
+import {
+  buildDefaultValues,
+  goalFormSchema,
+  listSaveConfirmations,
+  parseScale,
+} from "../../mobile/src/features/goals/goalForm";
 import { listExampleGoals } from "../../mobile/src/screens/goals/exampleGoals";
+import { buildGoal } from "../support/progress";
 
 test("a target outside its measure's range gives no scale to describe", () => {
   const values = { measureType: "percent", baseline: "20" } as const;
@@ -46,3 +52,18 @@ test("a rule asks for no more observed steps than the goal has", () => {
 
   expect(goalFormSchema.parse(values).successRule).toEqual({ sessions: 3, minTrials: 2 });
 });
+
+test.each([
+  ["yesterday", "2026-03-01", null, 1],
+  ["today in the child's zone", "2026-03-02", null, 0],
+  ["a past one that is unchanged", "2026-03-01", "2026-03-01", 0],
+])(
+  "a target date of %s (%s, stored as %s) is questioned %i times",
+  (_name, targetDate, storedDate, expected) => {
+    const clock = { now: new Date("2026-03-03T02:00:00Z"), timeZone: "America/Chicago" };
+
+    expect(
+      listSaveConfirmations(buildGoal({ targetDate }), buildGoal({ targetDate: storedDate }), clock),
+    ).toHaveLength(expected);
+  },
+);

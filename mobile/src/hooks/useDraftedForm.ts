@@ -24,6 +24,8 @@ interface DraftedFormOptions<Saved, Input extends FieldValues, Output> {
   buildValues(original: Saved): NoInfer<DefaultValues<Input>>;
   /** The fields that Unsent work shows. */
   textFields: NoInfer<keyof Input & string>[];
+  /** Fields that only make sense together. If one is changed, the draft holds them all. */
+  linkedFields?: NoInfer<keyof Input & string>[];
   onSubmit(values: Output): Promise<unknown>;
 }
 
@@ -54,7 +56,17 @@ export function useDraftedForm<
   Input extends FieldValues,
   Output extends FieldValues,
 >(options: DraftedFormOptions<Saved, Input, Output>): DraftedForm<Saved, Input, Output> {
-  const { kind, childId, recordId, schema, saved, buildValues, textFields, onSubmit } = options;
+  const {
+    kind,
+    childId,
+    recordId,
+    schema,
+    saved,
+    buildValues,
+    textFields,
+    linkedFields = [],
+    onSubmit,
+  } = options;
   const { readDraft, hasPhotos } = useDraftStore(kind);
   const [restored] = useState(() => storedFormSchema.safeParse(readDraft(childId, recordId)?.form).data);
   const [original] = useState<Saved>(() => saved && { ...saved, ...restored?.replacedValues });
@@ -66,7 +78,12 @@ export function useDraftedForm<
 
   function storeDraft(): void {
     const values: FieldValues = form.getValues();
-    const changes = pickBy(values, (value, name) => !isEqual(value, initialValues[name]));
+    const editedValues = pickBy(values, (value, name) => !isEqual(value, initialValues[name]));
+    const hasLinkedEdit = linkedFields.some((name) => name in editedValues);
+    const changes = {
+      ...editedValues,
+      ...(hasLinkedEdit && pick<FieldValues, string>(values, linkedFields)),
+    };
     const changedNames = Object.keys(changes);
     const content = {
       text: listTexts(pick(changes, textFields)).join("\n\n"),

@@ -2,6 +2,7 @@ import {
   canStayAtOrBelow,
   clearUnsupportedOptions,
   findFractionReadings,
+  getEndOfDate,
   getGoalDirection,
   getMaxLevel,
   MEASURES,
@@ -17,6 +18,7 @@ import { pick } from "es-toolkit";
 import { useWatch, type DefaultValues, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
 import type { ConfirmOptions } from "../../components/ConfirmProvider";
+import { formatDate } from "../../format/dates";
 import { formatGoalValue } from "../../format/numbers";
 import { t } from "../../i18n";
 
@@ -122,7 +124,11 @@ export function describeDirection(scale: GoalScale): string {
 }
 
 /** The questions to ask, in order, before `values` replace `original` or make a new goal. */
-export function listSaveConfirmations(values: NewGoal, original: Goal | undefined): ConfirmOptions[] {
+export function listSaveConfirmations(
+  values: NewGoal,
+  original: Goal | undefined,
+  { now, timeZone }: { now: Date; timeZone: string },
+): ConfirmOptions[] {
   const confirmations: ConfirmOptions[] = [];
   const changedFields = (["baseline", "target"] as const).filter(
     (field) => values[field] !== original?.[field],
@@ -136,6 +142,16 @@ export function listSaveConfirmations(values: NewGoal, original: Goal | undefine
       title: t(`goals.fraction.${field}Question`, { value }),
       message: t("goals.fraction.message", { value: formatGoalValue(values, readings.suggested) }),
       confirmLabel: t("goals.fraction.keep", { value }),
+      cancelLabel: t("goals.fraction.goBack"),
+    });
+  }
+
+  const { targetDate } = values;
+  if (targetDate && targetDate !== original?.targetDate && getEndOfDate(targetDate, timeZone) <= now) {
+    confirmations.push({
+      title: t("goals.pastDate.title"),
+      message: t("goals.pastDate.message", { date: formatDate(targetDate) }),
+      confirmLabel: t("goals.pastDate.keep"),
       cancelLabel: t("goals.fraction.goBack"),
     });
   }

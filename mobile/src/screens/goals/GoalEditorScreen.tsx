@@ -1,4 +1,10 @@
-import { canChangeGoalArea, isAreaInScope, type Goal, type NewGoal } from "@inchstones/core";
+import {
+  canChangeGoalArea,
+  GOAL_SCALE_FIELDS,
+  isAreaInScope,
+  type Goal,
+  type NewGoal,
+} from "@inchstones/core";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useConfirm } from "../../components/ConfirmProvider";
@@ -27,6 +33,7 @@ import { useCreateRecord } from "../../hooks/useCreateRecord";
 import { useDraftedForm } from "../../hooks/useDraftedForm";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
+import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
@@ -48,7 +55,8 @@ interface GoalEditorProps {
 
 function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
   const navigation = useAppNavigation();
-  const { id: childId, membership } = useCurrentChild();
+  const { id: childId, membership, timeZone } = useCurrentChild();
+  const getServerTime = useServerClock();
   const { crypto } = useDevice();
   const requestConfirmation = useConfirm();
   const createGoal = useEndpointMutation(childId, "createGoal");
@@ -75,6 +83,7 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
         ? buildNextStageValues(previousGoal)
         : buildDefaultValues(saved, onlyAreaOption?.value ?? ""),
     textFields: ["title", "description", "ratingLabels", "steps"],
+    linkedFields: GOAL_SCALE_FIELDS,
     onSubmit: saveGoal,
   });
 
@@ -95,7 +104,7 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
       form.setError("staysAtOrBelow", { message: t("goals.editor.directionRequired") });
       return;
     }
-    for (const confirmation of listSaveConfirmations(values, original)) {
+    for (const confirmation of listSaveConfirmations(values, original, { now: getServerTime(), timeZone })) {
       if (!(await requestConfirmation(confirmation))) return;
     }
     const saved = original ? (await updateGoal(original, values)).goal : await addGoal(values);
