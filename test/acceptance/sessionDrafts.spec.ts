@@ -132,7 +132,7 @@ test("a timer left on overnight is flagged when saved, and takes a typed duratio
   await expect(getText(page, "This draft is for 2 Nov 2026")).toBeVisible();
   await pressButton(page, "Save session");
   await expect(getInput(page, "Duration")).toBeInViewport();
-  await expect(getText(page, "The timer has run for 18").first()).toBeInViewport();
+  await expect(getText(page, "The timer has run for 18")).toBeInViewport();
   await getInput(page, "Duration").fill("45");
   await pressButton(page, "Save session");
 

@@ -50,7 +50,7 @@ export function GoalsSection({ goals, entries, getError, updateDraft }: GoalsSec
           ))}
         </Column>
       )}
-      <FieldMessage hint={getHint(cards.length, hasActiveGoalToAdd)} />
+      <FieldMessage hint={getHint(cards.length, hasActiveGoalToAdd)} error={getError("entries")} />
       {addableGoals.length > 0 && entries.length < LIMITS.entriesPerSession && (
         <ActionButton
           label={t("logSession.goals.add")}

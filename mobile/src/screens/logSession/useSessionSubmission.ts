@@ -43,10 +43,8 @@ export function buildSubmission(
 ): Omit<SessionSubmission, "submit"> {
   return {
     isSubmitting: attempt?.isSaving ?? false,
-    errorMessage:
-      errors[0]?.message ??
-      attempt?.errorMessage ??
-      (hasWriteFailed ? t("logSession.draft.writeFailed") : undefined),
+    hasFieldErrors: errors.length > 0,
+    errorMessage: attempt?.errorMessage ?? (hasWriteFailed ? t("logSession.draft.writeFailed") : undefined),
     getError: (field) => errors.find((error) => error.field === field)?.message,
   };
 }
