@@ -1,6 +1,6 @@
 import { EMPTY_ABOUT_ME, type AlertField } from "@inchstones/core";
 import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { Column } from "../../components/Layout";
@@ -14,6 +14,8 @@ import { RADII, SPACE, usePalette } from "../../theme";
 import { joinLines, listAlerts, type AboutMeItem } from "./aboutMeText";
 import { AlertList } from "./AlertList";
 import { ContactList } from "./ContactList";
+
+const MIN_TALL_HEIGHT = 500;
 
 function formatAlert({ label, value }: AboutMeItem<AlertField>): string {
   return t("common.labeledValue", { label, value: joinLines(value) });
@@ -33,6 +35,7 @@ export function SafetyAlerts({ isBanner }: { isBanner?: boolean }): ReactNode {
   const { data: home, isPaused, isError } = useHome(id);
   const page = home?.aboutMe ?? EMPTY_ABOUT_ME;
   const isTextLarge = useIsStackedLayout();
+  const { height, fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const alerts = listAlerts(page);
   // Showing nothing would read as "no alerts".
@@ -46,8 +49,9 @@ export function SafetyAlerts({ isBanner }: { isBanner?: boolean }): ReactNode {
 
   const title = t("aboutMe.safety.title", { name: firstName });
   const texts = listStripTexts(alerts);
-  // A banner does not scroll, so it takes half the room.
-  const lineCount = (isBanner ? 2 : 4) * (isTextLarge ? 2 : 1);
+  // A banner does not scroll, and on a short screen the page's shortcuts must stay in view.
+  const isCompact = isBanner || (isTextLarge && height < MIN_TALL_HEIGHT * fontScale);
+  const lineCount = (isCompact ? 2 : 4) * (isTextLarge ? 2 : 1);
   return (
     <>
       <Touchable

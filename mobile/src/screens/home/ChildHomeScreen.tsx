@@ -84,12 +84,12 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
       onRefresh={refreshData}
     >
       <SafetyAlerts />
+      {isStacked && <ShortcutGrid shortcuts={shortcuts} />}
       <CircleHoldNotice />
       <AccessEndNotice />
       {child.unreadable && <UnreadableNotice message={t("home.unreadable")} />}
       <DraftTag childId={child.id} />
       <Grid>
-        {isStacked && <ShortcutGrid shortcuts={shortcuts} />}
         <SummaryRow home={home} goals={goals} />
         {!isStacked && <ShortcutGrid shortcuts={shortcuts} />}
       </Grid>
