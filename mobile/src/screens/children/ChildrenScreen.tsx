@@ -41,6 +41,11 @@ export function ChildrenScreen({ navigation }: ScreenProps<"Children">): ReactNo
     onPress: (): void => navigation.navigate("AcceptInvite"),
   };
 
+  function openChild(childId: string): void {
+    navigation.navigate("ChildHome", { childId });
+    setSearchText("");
+  }
+
   const emptyState = hasChildren ? (
     <StatusMessage
       icon="search"
@@ -75,7 +80,7 @@ export function ChildrenScreen({ navigation }: ScreenProps<"Children">): ReactNo
         <ChildCard
           child={child}
           unreadCount={getUnreadCounts(child).unreadCount}
-          onPress={() => navigation.navigate("ChildHome", { childId: child.id })}
+          onPress={() => openChild(child.id)}
         />
       )}
       emptyContent={<QueryContent query={query}>{() => emptyState}</QueryContent>}

@@ -14,8 +14,8 @@ import { AuthorLine } from "./AuthorLine";
 
 function NextStepsCard({ steps, goals }: { steps: NextSteps; goals: Goal[] }): ReactNode {
   const navigation = useAppNavigation();
-  const { id: childId } = useCurrentChild();
-  const canLog = usePermission("logSession");
+  const { id: childId, membership } = useCurrentChild();
+  const canLogAtHome = usePermission("logSession") && membership.role !== "therapist";
   const activeGoals = goals.filter((goal) => goal.status === "active" && steps.goalIds.includes(goal.id));
   // A behaviour to reduce is not something to practise.
   const practiceGoals = activeGoals.filter((goal) => !isLowerBetter(goal));
@@ -32,7 +32,7 @@ function NextStepsCard({ steps, goals }: { steps: NextSteps; goals: Goal[] }): R
           ))}
         </Row>
       )}
-      {canLog && !hasOnlyReductionGoals && (
+      {canLogAtHome && !hasOnlyReductionGoals && (
         <ActionButton
           label={t("home.nextSteps.logSession")}
           accessibilityLabel={t("home.nextSteps.logSessionFrom", { name: steps.authorName })}
