@@ -99,7 +99,7 @@ test("at 320 points wide, the tally buttons are at least 56 high and never move"
   await openChild(page, "Robin", "Log session");
   const buttons = getButton(getGoalCard(page, goal.title), /Independent|Prompted|Missed|Undo/);
   const measureButtons = async () => Promise.all((await buttons.all()).map((button) => button.boundingBox()));
-  await getButton(page, /^Add note/).scrollIntoViewIfNeeded();
+  await getButton(page, /^Add a goal note/).scrollIntoViewIfNeeded();
   const initialBoxes = await measureButtons();
 
   await tallyTrials(page, { Independent: 7, Prompted: 2 });
@@ -136,7 +136,7 @@ test("Save scrolls to each invalid field until the session is valid", async ({ s
   await openChild(page, "Robin", "Log session");
   const countCard = getGoalCard(page, countGoal.title);
   await getInput(page, `Value for ${goal.title}`).fill("0,8");
-  await pressButton(countCard, /^Add note/);
+  await pressButton(countCard, /^Add a goal note/);
   await getInput(countCard, /^Note/).fill("Sat all through lunch");
   await pressButton(page, "Change the date, time or place");
   await chooseOption(page, "School");
@@ -238,7 +238,7 @@ test("a start in the future or before the child's birth is refused with the reas
   await pressButton(page, "Change the date, time or place");
   await pickDateTime(page, "Date", "2099-11-02");
   await pressButton(page, "Save session");
-  await expect(getText(page, "The start can't be in the future.").first()).toBeInViewport();
+  await expect(getText(page, "The start can't be in the future.")).toBeInViewport();
   await pickDateTime(page, "Date", "2017-11-02");
-  await expect(getText(page, "before the child's date of birth").first()).toBeInViewport();
+  await expect(getText(page, "before the child's date of birth")).toBeInViewport();
 });

@@ -29,10 +29,14 @@ const draftEntrySchema = z.object({
   savedTrialCount: z.number().default(0),
   /** One for each of the goal's steps; null if the step was not observed. */
   stepResults: z.array(trialOutcomeSchema.nullable()).optional(),
+  /** The goal's steps when `stepResults` were marked. */
+  steps: z.array(z.string()).optional(),
   /** As typed. */
   observedMinutes: z.string().optional(),
   /** The stopwatch's finished episodes, which `value` includes. */
   episodeSeconds: z.array(z.number()).optional(),
+  /** The length of the episode that Finish stopped, if there is one. */
+  autoStoppedSeconds: z.number().optional(),
   /** The goal's when the stopwatch started. Absent means the total. */
   episodeSummary: episodeSummarySchema.optional(),
   /** Present while the stopwatch runs. */

@@ -44,6 +44,13 @@ export function stopEpisode(entry: DraftEntry, nowMs: number): DraftEntry {
   return setEpisodes(entry, [...listEpisodes(entry), seconds]);
 }
 
+/** Ends an episode that was still running when the session finished. */
+export function autoStopEpisode(entry: DraftEntry, nowMs: number): DraftEntry {
+  if (!isStopwatchRunning(entry)) return entry;
+  const stopped = stopEpisode(entry, nowMs);
+  return { ...stopped, autoStoppedSeconds: stopped.episodeSeconds?.at(-1) };
+}
+
 export function canUndoEpisode(entry: DraftEntry): boolean {
   return isStopwatchRunning(entry) || Boolean(entry.episodeSeconds?.length);
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@inchstones/core";
 import type { SessionDraft, SessionTimer } from "./draftSchema";
-import { stopEpisode } from "./stopwatch";
+import { autoStopEpisode } from "./stopwatch";
 
 // The timer stores timestamps and counts no ticks, so it keeps time while the app is suspended or killed.
 // `nowMs` is the server-corrected time, so that setting the device's clock does not change the duration.
@@ -46,9 +46,14 @@ export function stopTimer(draft: SessionDraft, nowMs: number): SessionDraft {
   return haltTimer(draft, nowMs, "stopped");
 }
 
+/** Restarts a stopped timer, unless a duration has been typed since. */
+export function resumeTimer(draft: SessionDraft, nowMs: number): SessionDraft {
+  return draft.untimedDurationMin === null ? draft : startTimer(draft, nowMs);
+}
+
 /** Stops the timer and every stopwatch, so that the write-up is not counted as part of the session. */
 export function stopTiming(draft: SessionDraft, nowMs: number): SessionDraft {
-  const stopped = { ...draft, entries: draft.entries.map((entry) => stopEpisode(entry, nowMs)) };
+  const stopped = { ...draft, entries: draft.entries.map((entry) => autoStopEpisode(entry, nowMs)) };
   return draft.timer.status === "running" ? stopTimer(stopped, nowMs) : stopped;
 }
 

@@ -49,14 +49,15 @@ export interface ValidationContext {
   serverTime: Date;
 }
 
-/** An episode may outlast the session if its goal is of that scale, as sleep is. */
+/** An episode of its goal's scale is never questioned, since one of sleep outlasts the session. */
 function wasStopwatchLeftOn(
-  { episodeSeconds = [] }: DraftEntry,
+  { episodeSeconds = [], autoStoppedSeconds }: DraftEntry,
   goal: Goal,
   maxTimedMinutes: number,
 ): boolean {
-  const maxSeconds = Math.max(maxTimedMinutes * 60, 2 * goal.baseline, 2 * goal.target);
-  return episodeSeconds.some((seconds) => seconds > maxSeconds);
+  return episodeSeconds
+    .filter((seconds) => seconds > 2 * Math.max(goal.baseline, goal.target))
+    .some((seconds) => seconds === autoStoppedSeconds || seconds > maxTimedMinutes * 60);
 }
 
 function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryInput } | { message: string } {

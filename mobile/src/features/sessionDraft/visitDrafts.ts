@@ -55,6 +55,11 @@ export function hasOtherDraft(storedDrafts: SessionDraft[], { otherDraftId }: Vi
   return storedDrafts.some(({ id }) => id === otherDraftId);
 }
 
+/** False if `visit` opened its child's unfinished session of another time. */
+export function isVisitDraft(draft: SessionDraft, visit: VisitPreset | undefined): boolean {
+  return visit !== undefined && !visit.children.some((child) => hasOtherDraft([draft], child));
+}
+
 interface VisitGroupSources {
   blankDraft: SessionDraft;
   visit: VisitPreset;

@@ -130,7 +130,7 @@ export function EntryFields({ children, ...props }: ValueInputProps & { children
         <Row gap="none" style={styles.endActions}>
           {takesNote && !isNoteOpen && (
             <ActionButton
-              label={t("logSession.entry.addNote")}
+              label={t("logSession.entry.note")}
               accessibilityLabel={t("logSession.entry.addNoteFor", { goal: goal.title })}
               icon="create-outline"
               variant="plain"
@@ -145,7 +145,7 @@ export function EntryFields({ children, ...props }: ValueInputProps & { children
       {!goal.countsDistinct && <CountBasisField {...props} />}
       {isNoteOpen && (
         <LabeledInput
-          label={t("sessions.fields.note")}
+          label={t("logSession.entry.note")}
           aria-label={t("logSession.entry.noteFor", { goal: goal.title })}
           multiline
           autoFocus={entry.note === ""}

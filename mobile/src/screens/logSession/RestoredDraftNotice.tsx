@@ -33,7 +33,7 @@ function describeRestoredDraft(earlierDate: string | undefined): DraftNoticeCont
 interface RestoredDraftNoticeProps {
   /** Replaces the usual wording. */
   content: DraftNoticeContent | undefined;
-  /** The draft's start, or undefined if the draft edits a saved session. */
+  /** The draft's start, or undefined if it edits a saved session or writes up the visit that was opened. */
   newSessionStart: string | undefined;
   discardMessage?: string;
   discardDraft(): Promise<void>;

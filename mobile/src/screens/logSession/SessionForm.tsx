@@ -1,17 +1,17 @@
-import { memo, useState, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Notice } from "../../components/Notice";
 import { hasNewerVersion } from "../../features/sessionDraft/baseVersion";
 import type { SessionDraft } from "../../features/sessionDraft/draftSchema";
 import type { VisitPreset } from "../../features/sessionDraft/sessionSetup";
-import { stopTiming } from "../../features/sessionDraft/timer";
+import { isVisitDraft } from "../../features/sessionDraft/visitDrafts";
 import { useCurrentChild } from "../../hooks/useChildren";
-import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import { GroupButton } from "./group/GroupButton";
 import { LeftOutNotice } from "./group/LeftOutNotice";
 import { RestoredDraftNotice, type DraftNoticeContent } from "./RestoredDraftNotice";
 import { SessionPage } from "./SessionPage";
 import { SessionPhotos } from "./SessionPhotos";
+import { useFinishStep } from "./useFinishStep";
 import { useSessionDraft, type SessionDraftOptions } from "./useSessionDraft";
 import { useSessionSubmission, type SubmissionOptions } from "./useSessionSubmission";
 
@@ -28,18 +28,11 @@ export interface SessionFormProps extends SessionDraftOptions, SubmissionOptions
 function SessionFormContent(props: SessionFormProps): ReactNode {
   const { goals, baseDraft, restoredDraft, sessionId, storedSession, onDiscarded, startGroup } = props;
   const { role } = useCurrentChild().membership;
-  const getServerTime = useServerClock();
-  const [isFinishing, setIsFinishing] = useState(false);
-  const showGoals = (): void => setIsFinishing(false);
   const draftState = useSessionDraft(props);
   const { draft, startText, updateDraft, getLatestDraft, closeDraft } = draftState;
-  const submission = useSessionSubmission(draftState, props, showGoals);
+  const finishStep = useFinishStep([draft], updateDraft);
+  const submission = useSessionSubmission(draftState, props, () => finishStep.setIsFinishing(false));
   const newSessionLayout = role === "therapist" && goals.length > 0 ? "live" : "quick";
-
-  function finishSession(): void {
-    updateDraft((current) => stopTiming(current, getServerTime().getTime()));
-    setIsFinishing(true);
-  }
 
   return (
     <SessionPage
@@ -52,9 +45,9 @@ function SessionFormContent(props: SessionFormProps): ReactNode {
       updateDraft={updateDraft}
       submission={submission}
       submitLabel={t("logSession.save")}
-      isFinishing={isFinishing}
-      onFinish={finishSession}
-      onResume={showGoals}
+      isFinishing={finishStep.isFinishing}
+      onFinish={finishStep.finishSession}
+      onResume={finishStep.returnToGoals}
       photoField={
         <SessionPhotos
           draft={draft}
@@ -76,7 +69,7 @@ function SessionFormContent(props: SessionFormProps): ReactNode {
       {restoredDraft && (
         <RestoredDraftNotice
           content={props.draftNotice}
-          newSessionStart={sessionId ? undefined : draft.startedAt}
+          newSessionStart={sessionId || isVisitDraft(draft, props.visit) ? undefined : draft.startedAt}
           discardDraft={() => closeDraft().then(onDiscarded)}
         />
       )}

@@ -1,6 +1,7 @@
 import type { Goal } from "@inchstones/core";
 import { use, useCallback, useEffect, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Column, Row } from "../../components/Layout";
@@ -18,6 +19,7 @@ import { syncSummary } from "../../features/sessionDraft/summary";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
+import { useAppNavigation } from "../../navigation/routes";
 import { RADII, SIZES } from "../../theme";
 import { GoalsSection, MAX_EXPANDED_GOALS } from "./GoalsSection";
 import { OutcomeSection } from "./OutcomeSection";
@@ -46,7 +48,7 @@ export interface SessionPageProps {
   isFinishing: boolean;
   onFinish(): void;
   onResume(): void;
-  /** Fixed under the header. */
+  /** A group's children, docked within reach of a thumb. */
   tabs?: ReactNode;
   /** Beside the time and place. */
   groupAction?: ReactNode;
@@ -61,6 +63,7 @@ function SettingLine({
   draft,
   startText,
   isFinishing,
+  tabs,
   groupAction,
 }: Omit<SessionPageProps, "updateDraft">): ReactNode {
   const getServerTime = useServerClock();
@@ -74,8 +77,20 @@ function SettingLine({
           <StatusTag label={t("logSession.start.lockTag")} tone="warning" icon="lock-closed-outline" />
         )}
       </Column>
-      {!isFinishing && groupAction}
+      {(!isFinishing || Boolean(tabs)) && groupAction}
     </Row>
+  );
+}
+
+/** Leaves the write-up for later. Going back would resume the timer. */
+function LaterButton(): ReactNode {
+  return (
+    <ActionButton
+      label={t("logSession.later")}
+      accessibilityLabel={t("logSession.laterHint")}
+      variant="plain"
+      onPress={useAppNavigation().goBack}
+    />
   );
 }
 
@@ -139,19 +154,23 @@ export function SessionPage({ updateDraft: applyUpdate, ...props }: SessionPageP
         // Each step starts at its top.
         key={String(isFinishing)}
         title={isFinishing ? t("logSession.finishTitle") : props.title}
-        titleAction={isScoring && <SessionTimer timer={draft.timer} updateDraft={updateDraft} />}
-        banner={
+        titleAction={
+          isScoring ? (
+            <SessionTimer timer={draft.timer} updateDraft={updateDraft} />
+          ) : (
+            isFinishing && <LaterButton />
+          )
+        }
+        banner={<SafetyAlerts isBanner />}
+        footer={
           <>
             {props.tabs}
-            <SafetyAlerts isBanner />
+            <SubmitButton
+              label={offersFinish ? t("logSession.finish") : props.submitLabel}
+              submission={offersFinish ? { ...submission, submit: onFinish } : submission}
+              style={styles.mainButton}
+            />
           </>
-        }
-        footer={
-          <SubmitButton
-            label={offersFinish ? t("logSession.finish") : props.submitLabel}
-            submission={offersFinish ? { ...submission, submit: onFinish } : submission}
-            style={styles.mainButton}
-          />
         }
       >
         <Column gap="sm">

@@ -35,11 +35,14 @@ export function Stopwatch({ goal, entry, updateEntry }: MeasureControlProps): Re
           )
         }
       />
-      <ZeroButton
-        goalTitle={goal.title}
-        disabled={isRunning || hasValue(entry)}
-        onPress={() => updateEntry((current) => setValue(current, 0))}
-      />
+      {/* No episodes have no average, and a zero would read as an instant response. */}
+      {goal.episodeSummary !== "average" && (
+        <ZeroButton
+          goalTitle={goal.title}
+          disabled={isRunning || hasValue(entry)}
+          onPress={() => updateEntry((current) => setValue(current, 0))}
+        />
+      )}
       <UndoButton
         goalTitle={goal.title}
         disabled={!canUndoEpisode(entry)}

@@ -5,13 +5,16 @@ import { hasResults } from "../../../features/sessionDraft/entries";
 import { addToGroup, removeFromGroup } from "../../../features/sessionDraft/group";
 import type { VisitPreset } from "../../../features/sessionDraft/sessionSetup";
 import { stopTiming } from "../../../features/sessionDraft/timer";
+import { isVisitDraft } from "../../../features/sessionDraft/visitDrafts";
 import { useLoggableChildren } from "../../../features/sessions/useLoggableChildren";
 import { getDistinctChildName } from "../../../format/childNames";
 import { useCurrentChild } from "../../../hooks/useChildren";
 import { useDraftStore } from "../../../hooks/useDrafts";
+import { useRevisionPolling } from "../../../hooks/useRevisionPolling";
 import { useServerClock } from "../../../hooks/useServerClock";
 import { t } from "../../../i18n";
 import { RestoredDraftNotice } from "../RestoredDraftNotice";
+import { useFinishStep } from "../useFinishStep";
 import { ViewOnlyPage } from "../ViewOnlyPage";
 import { GroupButton } from "./GroupButton";
 import { GroupMemberPage } from "./GroupMemberPage";
@@ -38,10 +41,12 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
   const { hasPhotos } = useDraftStore();
   const group = useGroupDrafts(initialGroup);
   const { drafts, updateDrafts, closeDraft } = group;
-  const [{ childId: chosenId, isFinishing }, setView] = useState({
-    childId: useCurrentChild().id,
-    isFinishing: false,
-  });
+  const [chosenId, setChosenId] = useState(useCurrentChild().id);
+  const { isFinishing, setIsFinishing, finishSession, returnToGoals } = useFinishStep(drafts, (update) =>
+    updateDrafts((current) => current.map(update)),
+  );
+  // The stack's socket reports changes of access only for the route's child.
+  useRevisionPolling(null);
 
   const members = drafts.flatMap((draft): GroupChild | [] => {
     const child = children.find(({ id }) => id === draft.childId);
@@ -50,14 +55,14 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
   const member = members.find(({ child }) => child.id === chosenId) ?? members[0];
 
   function showChild(childId: string, isWriteUp = isFinishing): void {
-    setView({ childId, isFinishing: isWriteUp });
+    setChosenId(childId);
+    setIsFinishing(isWriteUp);
   }
   const submission = useGroupSubmission(group, { shownChildId: member?.child.id, showChild, onSaved });
 
   function finishSessions(): void {
-    const nowMs = getServerTime().getTime();
-    updateDrafts((current) => current.map((draft) => stopTiming(draft, nowMs)));
-    showChild(members[0]?.child.id ?? chosenId, true);
+    finishSession();
+    setChosenId(members[0]?.child.id ?? chosenId);
   }
 
   /** A child with results keeps them as a draft of their own, timed up to now. */
@@ -96,7 +101,7 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
       }
       isFinishing={isFinishing}
       onFinish={finishSessions}
-      onResume={() => showChild(member.child.id, false)}
+      onResume={returnToGoals}
       tabs={
         members.length > 1 && (
           <GroupTabs members={members} selected={member} marksRated={isFinishing} onSelect={showChild} />
@@ -114,7 +119,7 @@ export function GroupForm({ initialGroup, visit, onSaved, onDiscarded }: GroupFo
       {initialGroup.source === "storage" && (
         <RestoredDraftNotice
           content={undefined}
-          newSessionStart={member.draft.startedAt}
+          newSessionStart={isVisitDraft(member.draft, visit) ? undefined : member.draft.startedAt}
           discardMessage={t("logSession.group.discardMessage")}
           discardDraft={() => Promise.all(members.map(({ draft }) => closeDraft(draft))).then(onDiscarded)}
         />

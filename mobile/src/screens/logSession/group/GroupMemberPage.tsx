@@ -81,7 +81,7 @@ export function GroupMemberPage(props: GroupMemberPageProps): ReactNode {
         {goalsQuery.data ? (
           <MemberSession {...props} goals={goalsQuery.data.goals} />
         ) : (
-          <Page title={t("logSession.group.title")} banner={props.tabs} titleAction={props.groupAction}>
+          <Page title={t("logSession.group.title")} footer={props.tabs} titleAction={props.groupAction}>
             <QueryStatus query={goalsQuery} />
           </Page>
         )}

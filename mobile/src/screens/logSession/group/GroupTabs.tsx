@@ -6,12 +6,14 @@ import { Icon } from "../../../components/Icon";
 import { Row } from "../../../components/Layout";
 import { Touchable } from "../../../components/Touchable";
 import type { SessionDraft } from "../../../features/sessionDraft/draftSchema";
+import { isStopwatchRunning } from "../../../features/sessionDraft/stopwatch";
 import { t } from "../../../i18n";
 import { RADII, SIZES, SPACE, usePalette } from "../../../theme";
 
 /** The tabs do not scroll, so larger text would crowd out the goals. */
 const MAX_FONT_SCALE = 1.4;
 const MAX_TABS_IN_ONE_ROW = 4;
+const MARK_ICONS = { timing: "stopwatch-outline", rated: "checkmark-circle" } as const;
 
 export interface GroupChild {
   child: Child;
@@ -28,6 +30,11 @@ interface GroupTabsProps {
   onSelect(childId: string): void;
 }
 
+function findMark({ entries, rating }: SessionDraft, marksRated: boolean): keyof typeof MARK_ICONS | null {
+  if (entries.some(isStopwatchRunning)) return "timing";
+  return marksRated && rating !== null ? "rated" : null;
+}
+
 /** Wraps instead of scrolling, so that every child is one tap away. */
 export function GroupTabs({ members, selected, marksRated, onSelect }: GroupTabsProps): ReactNode {
   const palette = usePalette();
@@ -38,14 +45,14 @@ export function GroupTabs({ members, selected, marksRated, onSelect }: GroupTabs
     <Row wrap gap="xs" role="tablist" style={styles.tabs}>
       {members.map(({ child, name, draft }) => {
         const isSelected = child === selected.child;
-        const isRated = marksRated && draft.rating !== null;
+        const mark = findMark(draft, marksRated);
         const color = isSelected ? palette.onSolid : palette.text;
         return (
           <Touchable
             key={child.id}
             role="tab"
             aria-selected={isSelected}
-            aria-label={isRated ? t("logSession.group.rated", { name }) : name}
+            aria-label={mark ? t(`logSession.group.${mark}`, { name }) : name}
             onPress={() => onSelect(child.id)}
             style={[
               styles.tab,
@@ -56,7 +63,7 @@ export function GroupTabs({ members, selected, marksRated, onSelect }: GroupTabs
               },
             ]}
           >
-            {isRated && <Icon name="checkmark-circle" color={color} size={16} />}
+            {mark && <Icon name={MARK_ICONS[mark]} color={color} size={16} />}
             <AppText
               variant="label"
               numberOfLines={2}
@@ -73,7 +80,7 @@ export function GroupTabs({ members, selected, marksRated, onSelect }: GroupTabs
 }
 
 const styles = StyleSheet.create({
-  tabs: { alignItems: "stretch", marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
+  tabs: { alignItems: "stretch" },
   tab: {
     flexGrow: 1,
     minHeight: SIZES.control,
