@@ -103,6 +103,24 @@ describe("stopwatch", () => {
     expect(stopTiming(restored, correctedClock.getTime().getTime()).entries[0].value).toBe(95);
   });
 
+  test("a total is asked for again if the goal now keeps the longest episode", () => {
+    const draft = buildScoredDraft(durationGoal, (entry) => timeEpisode(timeEpisode(entry, 20), 30));
+    expect(runValidation(draft, [{ ...durationGoal, episodeSummary: "longest" }]).errors).toHaveLength(1);
+  });
+
+  test.each([
+    [{ seconds: 2400, isStoppedByAuthor: false }, 1],
+    [{ seconds: 2400, isStoppedByAuthor: true }, 0],
+    [{ seconds: 400, isStoppedByAuthor: false }, 0],
+  ])("on a goal of five minutes, an episode with %j gives %i errors at Finish", (episode, errorCount) => {
+    const goal = { ...durationGoal, baseline: 30, target: 300 };
+    const draft = buildScoredDraft(goal, (entry) =>
+      episode.isStoppedByAuthor ? timeEpisode(entry, episode.seconds) : startEpisode(entry, 0),
+    );
+    const { errors } = runValidation(stopTiming(draft, episode.seconds * SECOND_MS), [goal]);
+    expect(errors).toHaveLength(errorCount);
+  });
+
   test("a running stopwatch is not saved", () => {
     const { errors } = validateEntry(durationGoal, (entry) => startEpisode(entry, 0));
     expect(errors).toMatchObject([{ message: "This is still being timed. Stop it, then save." }]);
@@ -122,8 +140,16 @@ describe("steps", () => {
     expect(validateEntry(stepsGoal, markAndUnmark).content.entries).toEqual([]);
   });
 
-  test("marks are asked for again if a step has been added since", () => {
-    const changedGoal = { ...stepsGoal, steps: ["Sleeves up", ...stepsGoal.steps] };
+  test("marks are kept if a step has been reworded since", () => {
+    const changedGoal = { ...stepsGoal, steps: stepsGoal.steps.with(0, "Water on") };
+    expect(runValidation(buildScoredDraft(stepsGoal, markTwoSteps), [changedGoal]).errors).toEqual([]);
+  });
+
+  test.each([
+    ["added", ["Sleeves up", ...stepsGoal.steps]],
+    ["moved", stepsGoal.steps.toReversed()],
+  ])("marks are asked for again if a step has been %s since", (_change, steps) => {
+    const changedGoal = { ...stepsGoal, steps };
     expect(runValidation(buildScoredDraft(stepsGoal, markTwoSteps), [changedGoal]).errors).toMatchObject([
       { message: "This goal is now measured differently. Enter its value again." },
     ]);

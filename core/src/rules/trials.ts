@@ -24,3 +24,8 @@ export function matchesTrials(value: number, trials: Trials, allowsHelp = false)
   const percent = calculateTrialPercent(trials, allowsHelp);
   return value === Math.round(percent) || Math.abs(value - percent) <= ROUNDING_TOLERANCE;
 }
+
+/** A step can be reworded, but wording that moves to another index would take over that step's results. */
+export function hasMovedStep(previousSteps: string[], steps: string[]): boolean {
+  return steps.some((step, index) => step !== previousSteps[index] && previousSteps.includes(step));
+}

@@ -14,6 +14,7 @@ export function buildGoal(overrides = {}) {
     ratingLabels: [],
     allowedHelp: "",
     countBasis: "session",
+    episodeSummary: "total",
     steps: [],
     status: "active",
     ...overrides,

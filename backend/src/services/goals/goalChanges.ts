@@ -4,6 +4,7 @@ import {
   getEntryScale,
   GOAL_SCALE_FIELDS,
   goalScaleSchema,
+  hasMovedStep,
   replayStatusHistory,
   resolveStaysAtOrBelow,
   type NewGoal,
@@ -23,14 +24,6 @@ export function selectRepeatedFields({ editedFields }: GoalRecord, fields: NewGo
   );
 }
 
-/** A step can be reworded, but wording that moves to another index would take over that step's results. */
-function keepsStepOrder({ steps: storedSteps, stepCount }: GoalRecord, steps: string[]): boolean {
-  return (
-    steps.length === stepCount &&
-    steps.every((step, index) => step === storedSteps[index] || !storedSteps.includes(step))
-  );
-}
-
 /** Throws 409 if `changes` would alter the meaning of the entries of `stored`. */
 export function requireSameEntryScale(stored: GoalRecord, changes: Partial<GoalRecord>): void {
   const { allowedHelp = stored.allowedHelp, steps = stored.steps } = changes;
@@ -40,7 +33,10 @@ export function requireSameEntryScale(stored: GoalRecord, changes: Partial<GoalR
   }
   if (allowedHelp !== stored.allowedHelp && Boolean(allowedHelp) !== stored.allowsHelp)
     throw createFieldError("allowedHelp", "validation.allowedHelpFixed", "conflict");
-  if (!isEqual(steps, stored.steps) && !keepsStepOrder(stored, steps))
+  if (
+    !isEqual(steps, stored.steps) &&
+    (steps.length !== stored.stepCount || hasMovedStep(stored.steps, steps))
+  )
     throw createFieldError("steps", "validation.stepsFixed", "conflict");
 }
 

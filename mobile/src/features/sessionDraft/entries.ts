@@ -3,6 +3,7 @@ import {
   findFractionReadings,
   findMeasureRangeError,
   getEntryScale,
+  hasMovedStep,
   LIMITS,
   MEASURES,
   parseTypedNumber,
@@ -27,15 +28,18 @@ export function hasResults({ entries, rating, whatHappened, nextSteps }: Session
   return rating !== null || (whatHappened + nextSteps).trim() !== "" || !entries.every(isEntryBlank);
 }
 
-/** True if the goal's measure type or number of steps changed after the value was entered. */
+/** True if the goal's measure type, steps or use of episodes changed after the value was entered. */
 export function hasStaleMeasure(entry: DraftEntry, goal: Goal): boolean {
-  if (entry.stepResults && entry.stepResults.length !== goal.steps.length) return true;
+  const { stepResults, steps = [], episodeSeconds = [], episodeSummary = "total" } = entry;
+  if (stepResults && (stepResults.length !== goal.steps.length || hasMovedStep(steps, goal.steps)))
+    return true;
+  if (episodeSeconds.length > 1 && episodeSummary !== goal.episodeSummary) return true;
   const isEntered = hasValue(entry) || isStopwatchRunning(entry);
   return isEntered && entry.measureType !== undefined && entry.measureType !== goal.measureType;
 }
 
 export function setValue(entry: DraftEntry, value: string | number): DraftEntry {
-  const { stepResults, episodeSeconds, episodeStartMs, ...kept } = entry;
+  const { stepResults, steps, episodeSeconds, episodeStartMs, autoStoppedSeconds, ...kept } = entry;
   return { ...kept, value, trialOutcomes: [], savedTrialCount: 0 };
 }
 
@@ -50,7 +54,7 @@ export function setStepResult(
     index === stepIndex ? result : (entry.stepResults?.[index] ?? null),
   );
   const blankEntry = setValue(entry, "");
-  return stepResults.some(Boolean) ? { ...blankEntry, stepResults } : blankEntry;
+  return stepResults.some(Boolean) ? { ...blankEntry, stepResults, steps } : blankEntry;
 }
 
 export function sumTrials({ trialOutcomes }: DraftEntry): Trials {
