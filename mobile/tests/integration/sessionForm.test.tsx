@@ -128,3 +128,27 @@ test("an edit of a group's session asks before it names another child", async ()
 
   expect(await screen.findByText("Robin's notes mention Sam")).toBeOnTheScreen();
 });
+
+test("a missing rating is reported once", async () => {
+  await openSessionForm();
+
+  await pressText("Save session");
+
+  expect(await screen.findAllByText("Choose how the session went overall.")).toHaveLength(1);
+});
+
+test("a group asks before it names a child who has since left the author's list", async () => {
+  const { owner } = await runServerCommand("createFamily");
+  const sibling = { firstName: "Sam", timeZone: "UTC" };
+  const { child } = await runServerCommand("sendRequest", owner, "post", "/children", sibling);
+  launchApp();
+  await signIn(owner);
+  for (const text of ["Robin", "Log session", "Group", "Sam", "Done", "Finish", "Good"])
+    await pressText(text);
+  fireEvent.changeText(screen.getByLabelText(/^What happened/), "Took turns with Sam.");
+
+  await runServerCommand("sendRequest", owner, "delete", `/children/${child.id}`);
+  await pressText("Save session");
+
+  expect(await screen.findByText("Robin's notes mention Sam")).toBeOnTheScreen();
+});

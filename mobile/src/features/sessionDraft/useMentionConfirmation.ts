@@ -1,7 +1,8 @@
 import { foldSearchText, type Child } from "@inchstones/core";
-import { difference } from "es-toolkit";
+import { difference, unionBy } from "es-toolkit";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { useChildren } from "../../hooks/useChildren";
+import { useOfflineStore } from "../../hooks/useOfflineStore";
 import { t } from "../../i18n";
 import { listMentionedNames } from "./group";
 
@@ -18,10 +19,15 @@ interface GroupSessionText {
 /** Returns a function that resolves to false if a text names another child, and the author decides not to save it. */
 export function useMentionConfirmation(): (sessionText: GroupSessionText) => Promise<boolean> {
   const children = useChildren().data?.children ?? [];
+  const { drafts } = useOfflineStore();
   const requestConfirmation = useConfirm();
 
   return async ({ child, text, savedText = "", groupChildIds, onMention }) => {
-    const otherNames = children
+    // A child whose circle the author has left is known only by their draft.
+    const draftChildren = drafts.records
+      .getValue()
+      .flatMap(({ childId, childName }) => (childName ? { id: childId, firstName: childName } : []));
+    const otherNames = unionBy(children, draftChildren, ({ id }) => id)
       .filter(({ id }) => !groupChildIds || groupChildIds.includes(id))
       .map(({ firstName }) => firstName)
       .filter((name) => foldSearchText(name) !== foldSearchText(child.firstName));
