@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { MINUTE_MS } from "@inchstones/core";
-import { buildVisitPreset, findVisitDraft } from "../../mobile/src/features/schedule/visitPreset";
+import {
+  buildVisitPreset,
+  findImpliedVisit,
+  findVisitDraft,
+} from "../../mobile/src/features/schedule/visitPreset";
 import { addToGroup, replaceGroupDraft } from "../../mobile/src/features/sessionDraft/group";
 import { refreshDefaultStart } from "../../mobile/src/features/sessionDraft/startTime";
 import { startTimer, stopTimer } from "../../mobile/src/features/sessionDraft/timer";
@@ -183,4 +187,31 @@ describe("in a group visit", () => {
     const takenOutDraft = buildBegunDraft(BEN, { groupId: group[0].groupId });
     expect(startGroupVisit(visits, [...group, takenOutDraft])).toEqual(group);
   });
+});
+
+describe("a session that is opened from the child's page", () => {
+  const openSession = (visits) =>
+    applyVisit(buildPreparedDraft(ADA), findImpliedVisit(visits, "therapist", NOW));
+
+  test("takes the length, place and credit of the author's nearest visit that day", () => {
+    const laterVisit = buildVisit(ADA, { startsAt: getInstant(120), durationMin: 60, orgId: randomUUID() });
+    expect(openSession([laterVisit, buildVisit(ADA, { startsAt: getInstant(-3) })])).toMatchObject({
+      durationMin: "30",
+      locationType: "school",
+      orgId: null,
+      isOrgChosen: true,
+    });
+  });
+
+  test("starts with its timer, even if that visit is over", () => {
+    const draft = openSession([buildVisit(ADA, { startsAt: getInstant(-240) })]);
+    expect(startTimer(draft, NOW.getTime()).startedAt).toBe(getInstant(0));
+  });
+
+  test.each([{ therapistId: "colleague" }, { status: "delivered" }, { startsAt: getInstant(-DAY_MINUTES) }])(
+    "takes nothing from a visit with %j",
+    (overrides) => {
+      expect(openSession([buildVisit(ADA, overrides)]).durationMin).toBe("45");
+    },
+  );
 });

@@ -1,4 +1,5 @@
 import { applySessions, getZonedDate, isVisitOver, type Visit } from "@inchstones/core";
+import { minBy } from "es-toolkit";
 import type { SessionDraft } from "../sessionDraft/draftSchema";
 import type { VisitPreset } from "../sessionDraft/sessionSetup";
 import { findBegunDraft } from "../sessionDraft/visitDrafts";
@@ -41,4 +42,17 @@ export function buildVisitPreset(visits: VisitGroup, context: VisitContext, now:
       return { childId, orgId, durationMin, locationType, otherDraftId: otherDraft?.id };
     }),
   };
+}
+
+/** The visit among one child's `timetable` that a session by `userId` would deliver if it started `now`. */
+export function findImpliedVisit(timetable: Visit[], userId: string, now: Date): VisitPreset | undefined {
+  const visit = minBy(
+    timetable.filter(
+      ({ therapistId, status, localDate, timeZone }) =>
+        therapistId === userId && status === "planned" && localDate === getZonedDate(now, timeZone),
+    ),
+    ({ startsAt }) => Math.abs(Date.parse(startsAt) - now.getTime()),
+  );
+  // The author did not choose this visit, so the timer may still replace its start.
+  return visit && { startsAt: visit.startsAt, isOver: false, children: [visit] };
 }

@@ -1,13 +1,21 @@
 import type { Goal } from "@inchstones/core";
 import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useDevice } from "../../device/DeviceContext";
+import { findImpliedVisit } from "../../features/schedule/visitPreset";
 import { sessionDraftSchema, type SessionDraft } from "../../features/sessionDraft/draftSchema";
 import { addGoals } from "../../features/sessionDraft/entries";
 import { addToGroup } from "../../features/sessionDraft/group";
-import { selectActiveGoals, type SessionPreset } from "../../features/sessionDraft/sessionSetup";
+import {
+  selectActiveGoals,
+  type SessionPreset,
+  type VisitPreset,
+} from "../../features/sessionDraft/sessionSetup";
 import { applyVisitIfPrepared } from "../../features/sessionDraft/visitDrafts";
+import { useCurrentChild } from "../../hooks/useChildren";
 import { buildDraftId, useDraftStore } from "../../hooks/useDrafts";
 import { usePhotoQueue } from "../../hooks/useFiles";
+import { useChildTimetable } from "../../hooks/useSchedule";
+import { useServerClock } from "../../hooks/useServerClock";
 import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { useAppNavigation } from "../../navigation/routes";
 import { GroupForm } from "./group/GroupForm";
@@ -24,6 +32,15 @@ interface NewSessionFormProps {
   onGroupSaved(sessions: SavedSession[]): void;
 }
 
+/** The author's visit of the day, as the timetable had it when the form opened. */
+function useImpliedVisit(): VisitPreset | undefined {
+  const { id, membership } = useCurrentChild();
+  const timetable = useChildTimetable(id);
+  const getServerTime = useServerClock();
+  const [visit] = useState(() => findImpliedVisit(timetable, membership.userId, getServerTime()));
+  return visit;
+}
+
 /** A visit returns to its timetable once it is saved, which leads with the next one. */
 export function NewSessionForm({ goals, preset, onDiscarded, onGroupSaved }: NewSessionFormProps): ReactNode {
   const navigation = useAppNavigation();
@@ -31,7 +48,11 @@ export function NewSessionForm({ goals, preset, onDiscarded, onGroupSaved }: New
   const { readDraft, removeDraft } = useDraftStore();
   const { hasSession, saveSession } = useSessionQueue();
   const { saveDraftPhotos } = usePhotoQueue();
-  const baseDraft = useBlankDraft(goals, preset);
+  const impliedVisit = useImpliedVisit();
+  const baseDraft = useBlankDraft(
+    goals,
+    preset.visit || preset.locationType ? preset : { ...preset, visit: impliedVisit },
+  );
   const { childId } = baseDraft;
   const { visit } = preset;
   const [group, setGroup] = useInitialGroup(baseDraft, visit);
