@@ -1,5 +1,9 @@
-import { listSettledVisits } from "../../mobile/src/features/schedule/visitGroups";
-import { hasProvider, PRIVATE_CREDIT } from "../../mobile/src/screens/schedule/appointmentForm";
+import { listEarlierVisits, listSettledVisits } from "../../mobile/src/features/schedule/visitGroups";
+import {
+  buildMakeUpValues,
+  hasProvider,
+  PRIVATE_CREDIT,
+} from "../../mobile/src/screens/schedule/appointmentForm";
 
 describe("the visits that Today folds away at 14:30", () => {
   const NOW = new Date("2026-11-02T14:30:00Z");
@@ -27,4 +31,40 @@ test.each([
   [{ therapistId: "ben", credit: "clinic" }, false],
 ])("a retry with %j matches Ana's stored appointment for the clinic: %p", (values, expected) => {
   expect(hasProvider({ therapistId: "ana", orgId: "clinic" }, values)).toBe(expected);
+});
+
+test.each([
+  ["2026-11-03", 0],
+  ["2026-11-06", 8],
+  ["2026-11-09", 0],
+])("on %s, a week of two visits each weekday folds away %i", (today, expectedCount) => {
+  const visits = [2, 2, 3, 3, 4, 4, 5, 5, 6, 6].map((day) => ({ localDate: `2026-11-0${day}` }));
+  expect(listEarlierVisits(visits, today)).toHaveLength(expectedCount);
+});
+
+describe("a make-up visit", () => {
+  const providers = [
+    { userId: "ana", orgs: [{ id: "clinic" }] },
+    { userId: "ben", orgs: [] },
+  ];
+  const missedVisit = { therapistId: "ana", orgId: "clinic", durationMin: 30, locationType: "school" };
+
+  test("happens once, with the missed visit's therapist, length and place", () => {
+    expect(buildMakeUpValues(missedVisit, providers, "2026-11-02")).toMatchObject({
+      repeatWeeks: "",
+      therapistId: "ana",
+      durationMin: "30",
+      locationType: "school",
+    });
+  });
+
+  test.each([
+    [{ orgId: "clinic" }, "clinic"],
+    [{ orgId: null }, PRIVATE_CREDIT],
+    [{ therapistId: "ben", orgId: "former clinic" }, ""],
+  ])("for a visit with %j has the credit %p", (overrides, expected) => {
+    expect(buildMakeUpValues({ ...missedVisit, ...overrides }, providers, "2026-11-02").credit).toBe(
+      expected,
+    );
+  });
 });

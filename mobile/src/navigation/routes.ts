@@ -1,4 +1,4 @@
-import type { GoalStatus, NoteKind } from "@inchstones/core";
+import type { GoalStatus, NoteKind, Visit } from "@inchstones/core";
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { SessionPreset } from "../features/sessionDraft/sessionSetup";
@@ -50,7 +50,7 @@ export type ChildrenRoutes = {
   Notes: ChildParams & { noteId?: string; kind?: NoteKind };
   NoteEditor: ChildParams & { noteId?: string; kind?: NoteKind };
   Schedule: ChildParams;
-  AppointmentEditor: ChildParams & { appointmentId?: string };
+  AppointmentEditor: ChildParams & { appointmentId?: string; missedVisit?: Visit };
   AllowanceEditor: ChildParams & { allowanceId?: string };
   Import: ChildParams;
   Reviews: ChildParams;

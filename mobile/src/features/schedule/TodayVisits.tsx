@@ -1,34 +1,17 @@
 import { getZonedDate, type Visit } from "@inchstones/core";
 import { difference, memoize } from "es-toolkit";
-import { useState, type ReactNode } from "react";
-import { ActionButton, type ActionButtonProps } from "../../components/ActionButton";
+import type { ReactNode } from "react";
+import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { Section } from "../../components/Section";
 import { formatDayAndTime } from "../../format/dates";
 import { useTimetable } from "../../hooks/useSchedule";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
+import { FoldedVisits } from "./FoldedVisits";
 import { useVisitActions } from "./useVisitActions";
 import { findNextVisit, listSettledVisits } from "./visitGroups";
 import { VisitTimeline } from "./VisitTimeline";
-
-function FoldedVisits({
-  children,
-  ...buttonProps
-}: Pick<ActionButtonProps, "label" | "tone"> & { children: ReactNode }): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
-  return (
-    <>
-      <ActionButton
-        {...buttonProps}
-        icon={isExpanded ? "chevron-up" : "chevron-down"}
-        variant="tinted"
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
-      {isExpanded && children}
-    </>
-  );
-}
 
 function VisitsSection({ visits }: { visits: Visit[] }): ReactNode {
   const navigation = useAppNavigation();

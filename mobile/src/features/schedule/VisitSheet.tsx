@@ -43,13 +43,14 @@ export function VisitSheet({ visit, actions, drafts, onClose }: VisitSheetProps)
   const updateVisit = useVisitUpdate();
   const [isMoving, setIsMoving] = useState(false);
   const update = useMutation({
-    async mutationFn(changes: { status: VisitMark; moveTo?: VisitSlot }) {
+    async mutationFn(changes: { status: VisitMark } | { moveTo: VisitSlot }) {
       await updateVisit(visit, changes);
-      if (actions.isOwn(visit) && (isMissedVisit(changes) || changes.moveTo))
+      if (actions.isOwn(visit) && ("moveTo" in changes || isMissedVisit(changes)))
         await drafts.removeBlankDraft(visit);
     },
     onSuccess: onClose,
   });
+  const names = { child: actions.getChildName(visit), therapist: visit.therapistName };
   const canChange = actions.canChange(visit) && !sessionId;
 
   function openSession(): void {
@@ -57,17 +58,19 @@ export function VisitSheet({ visit, actions, drafts, onClose }: VisitSheetProps)
     navigation.navigate("SessionDetail", { childId, sessionId: sessionId! });
   }
 
-  function openAppointment(): void {
+  function openChild(): void {
     onClose();
-    navigation.navigate("AppointmentEditor", { childId, appointmentId });
+    navigation.navigate("ChildHome", { childId });
+  }
+
+  function openEditor(params: { appointmentId: string } | { missedVisit: Visit }): void {
+    onClose();
+    navigation.navigate("AppointmentEditor", { childId, ...params });
   }
 
   return (
     <ModalSheet
-      title={t("schedule.childWithTherapist", {
-        child: actions.getChildName(visit),
-        therapist: visit.therapistName,
-      })}
+      title={actions.isOwn(visit) ? names.child : t("schedule.childWithTherapist", names)}
       onClose={onClose}
     >
       <Column gap="none">
@@ -80,35 +83,55 @@ export function VisitSheet({ visit, actions, drafts, onClose }: VisitSheetProps)
       </Column>
       <ErrorNotice message={update.error ? getErrorMessage(update.error) : undefined} />
       {isMoving ? (
-        <MoveFields visit={visit} onMove={(moveTo) => update.mutate({ status: "planned", moveTo })} />
+        <MoveFields visit={visit} onMove={(moveTo) => update.mutate({ moveTo })} />
       ) : (
         <>
           {canChange && (
-            <>
-              <Column role="radiogroup" aria-label={t("org.columns.attendance")} gap="none">
-                {visitMarkSchema.options.map((status) => (
-                  <OptionRow
-                    key={status}
-                    role="radio"
-                    label={t(`schedule.status.${status}`)}
-                    isChecked={status === visit.status}
-                    onPress={() => update.mutate({ status })}
-                  />
-                ))}
-              </Column>
-              <ActionButton
-                label={t("schedule.actions.move")}
-                icon="swap-horizontal"
-                variant="tinted"
-                onPress={() => setIsMoving(true)}
-              />
-            </>
+            <Column role="radiogroup" aria-label={t("org.columns.attendance")} gap="none">
+              {visitMarkSchema.options.map((status) => (
+                <OptionRow
+                  key={status}
+                  role="radio"
+                  label={t(`schedule.status.${status}`)}
+                  isChecked={status === visit.status}
+                  onPress={() => update.mutate({ status })}
+                />
+              ))}
+            </Column>
+          )}
+          {/* Moving a missed visit would erase its mark from the attendance record. */}
+          {canChange && !isMissedVisit(visit) && (
+            <ActionButton
+              label={t("schedule.actions.move")}
+              icon="swap-horizontal"
+              variant="tinted"
+              onPress={() => setIsMoving(true)}
+            />
+          )}
+          {isMissedVisit(visit) && actions.canEditAppointment(visit) && (
+            <ActionButton
+              label={t("schedule.actions.makeUp")}
+              icon="add"
+              variant="tinted"
+              onPress={() => openEditor({ missedVisit: visit })}
+            />
           )}
           {actions.canOpenSession(visit) && (
             <ActionButton label={t("schedule.actions.openSession")} variant="tinted" onPress={openSession} />
           )}
+          {actions.canOpenChild(visit) && (
+            <ActionButton
+              label={t("schedule.actions.openChild", { name: visit.childFirstName })}
+              variant="plain"
+              onPress={openChild}
+            />
+          )}
           {actions.canEditAppointment(visit) && (
-            <ActionButton label={t("schedule.editor.editTitle")} variant="plain" onPress={openAppointment} />
+            <ActionButton
+              label={t("schedule.editor.editTitle")}
+              variant="plain"
+              onPress={() => openEditor({ appointmentId })}
+            />
           )}
         </>
       )}

@@ -1,5 +1,5 @@
-import { getZonedDate, shiftDate, type Child } from "@inchstones/core";
-import { groupBy } from "es-toolkit";
+import { getZonedDate, shiftDate, type Child, type Visit } from "@inchstones/core";
+import { difference, groupBy } from "es-toolkit";
 import { DateTime } from "luxon";
 import { useState, type ReactNode } from "react";
 import { QueryContent } from "../../components/QueryContent";
@@ -9,12 +9,41 @@ import { useVisits, type VisitFilter } from "../../hooks/useSchedule";
 import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import { CalendarButton } from "./CalendarButton";
+import { FoldedVisits } from "./FoldedVisits";
 import { PeriodStepper } from "./PeriodStepper";
+import { listEarlierVisits } from "./visitGroups";
 import { formatDateSpan, formatLongDay } from "./visitText";
 import { VisitTimeline } from "./VisitTimeline";
 
 interface WeekAgendaProps extends Pick<Child, "timeZone" | "weekStartDay"> {
   filter: VisitFilter;
+}
+
+interface DaysProps {
+  visits: Visit[];
+  today: string;
+}
+
+function DayTimelines({ visits, today }: DaysProps): ReactNode {
+  return Object.entries(groupBy(visits, ({ localDate }) => localDate)).map(([day, dayVisits]) => (
+    <Section key={day} title={day === today ? t("measures.date.today") : formatLongDay(day)}>
+      <VisitTimeline visits={dayVisits} />
+    </Section>
+  ));
+}
+
+function WeekDays({ visits, today }: DaysProps): ReactNode {
+  const earlierVisits = listEarlierVisits(visits, today);
+  return (
+    <>
+      {earlierVisits.length > 0 && (
+        <FoldedVisits label={t("schedule.week.earlier", { count: earlierVisits.length })} tone="neutral">
+          <DayTimelines visits={earlierVisits} today={today} />
+        </FoldedVisits>
+      )}
+      <DayTimelines visits={difference(visits, earlierVisits)} today={today} />
+    </>
+  );
 }
 
 /** One week at a time, with a timeline for each day that has visits. */
@@ -44,11 +73,7 @@ export function WeekAgenda({ filter, timeZone, weekStartDay }: WeekAgendaProps):
               message={t("schedule.week.emptyMessage")}
             />
           ) : (
-            Object.entries(groupBy(visits, ({ localDate }) => localDate)).map(([day, dayVisits]) => (
-              <Section key={day} title={day === today ? t("measures.date.today") : formatLongDay(day)}>
-                <VisitTimeline visits={dayVisits} />
-              </Section>
-            ))
+            <WeekDays visits={visits} today={today} />
           )
         }
       </QueryContent>

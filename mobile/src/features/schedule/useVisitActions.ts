@@ -10,7 +10,7 @@ import {
 import { use } from "react";
 import { useCredentials } from "../../auth/AccountProvider";
 import { getDistinctChildName } from "../../format/childNames";
-import { useChildren } from "../../hooks/useChildren";
+import { CurrentChildContext, useChildren } from "../../hooks/useChildren";
 import { CurrentOrgContext } from "../../hooks/useOrgs";
 import { useTickingTime } from "../../hooks/useSchedule";
 import { getVisitState, type VisitState } from "./visitText";
@@ -24,6 +24,7 @@ export interface VisitActions {
   canStart(visit: Visit): boolean;
   canChange(visit: Visit): boolean;
   canEditAppointment(visit: Visit): boolean;
+  canOpenChild(visit: Visit): boolean;
   canOpenSession(visit: Visit): boolean;
 }
 
@@ -31,6 +32,7 @@ export function useVisitActions(): VisitActions {
   const userId = useCredentials().user.id;
   const children = useChildren().data?.children ?? [];
   const isAdmin = use(CurrentOrgContext) !== null;
+  const currentChild = use(CurrentChildContext);
   const now = useTickingTime();
 
   function checkMembership({ childId }: Visit, predicate: (membership: Membership) => boolean): boolean {
@@ -60,6 +62,7 @@ export function useVisitActions(): VisitActions {
       visit.localDate <= getZonedDate(now, visit.timeZone),
     canChange: (visit) => canUpdate(visit, canChangeVisit),
     canEditAppointment: (visit) => canUpdate(visit, canSetAppointment),
+    canOpenChild: (visit) => !currentChild && checkMembership(visit, () => true),
     canOpenSession: ({ sessionId }) => !isAdmin && sessionId !== null,
   };
 }

@@ -2,6 +2,7 @@ import { isVisitOver, LIMITS, type Visit } from "@inchstones/core";
 import { chunk, groupBy } from "es-toolkit";
 
 const MIN_FOLDED_GROUPS = 3;
+const MIN_FOLDED_WEEK_VISITS = 6;
 
 /** The visits that share a therapist and a start, and so are logged together. */
 export type VisitGroup = [Visit, ...Visit[]];
@@ -20,6 +21,12 @@ export function listSettledVisits(dayVisits: Visit[], now: Date): Visit[] {
     )
     .slice(0, -1);
   return groups.length >= MIN_FOLDED_GROUPS ? groups.flat() : [];
+}
+
+/** The visits before `today` in a long week that has more to come, which can be folded away. */
+export function listEarlierVisits(weekVisits: Visit[], today: string): Visit[] {
+  const visits = weekVisits.filter(({ localDate }) => localDate < today);
+  return visits.length >= MIN_FOLDED_WEEK_VISITS && visits.length < weekVisits.length ? visits : [];
 }
 
 /** `visits` are in order of their starts. */

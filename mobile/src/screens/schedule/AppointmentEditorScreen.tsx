@@ -1,4 +1,10 @@
-import { extractPattern, getZonedDate, type Appointment, type AppointmentPattern } from "@inchstones/core";
+import {
+  extractPattern,
+  getZonedDate,
+  type Appointment,
+  type AppointmentPattern,
+  type Visit,
+} from "@inchstones/core";
 import { isEqual } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { SubmitButton } from "../../components/form/SubmitButton";
@@ -18,6 +24,7 @@ import { useAppNavigation, type ChildrenRoutes } from "../../navigation/routes";
 import { PatternFields, ProviderFields } from "./AppointmentFields";
 import {
   appointmentFormSchema,
+  buildMakeUpValues,
   buildNewValues,
   buildStoredValues,
   type AppointmentFormOutput,
@@ -37,9 +44,17 @@ interface AppointmentFormProps {
   providers: Provider[];
   timeZone: string;
   appointment: Appointment | undefined;
+  /** The visit that a new appointment makes up for. */
+  missedVisit: Visit | undefined;
 }
 
-function AppointmentForm({ subject, providers, timeZone, appointment }: AppointmentFormProps): ReactNode {
+function AppointmentForm({
+  subject,
+  providers,
+  timeZone,
+  appointment,
+  missedVisit,
+}: AppointmentFormProps): ReactNode {
   const { cacheScope } = subject;
   const navigation = useAppNavigation();
   // Edits are compared with the appointment as the form first showed it, not with a later refetch.
@@ -59,7 +74,10 @@ function AppointmentForm({ subject, providers, timeZone, appointment }: Appointm
     repeatWeeks: { label: t("schedule.fields.repeat"), formatValue: describeRepeat },
     lastDate: { label: t("schedule.fields.lastDay"), formatValue: formatDate },
   });
-  const defaultValues = original ? buildStoredValues(original) : buildNewValues(providers, today);
+  const newValues = missedVisit
+    ? buildMakeUpValues(missedVisit, providers, today)
+    : buildNewValues(providers, today);
+  const defaultValues = original ? buildStoredValues(original) : newValues;
   const { form, submission } = useSchemaForm(appointmentFormSchema, defaultValues, saveAppointment);
   const disableGuard = useDiscardGuard(form.formState.isDirty);
   const isOver = original?.nextDate === null;
@@ -123,7 +141,7 @@ export function AppointmentEditorScreen({
 }: {
   route: { params: ChildrenRoutes["AppointmentEditor"] };
 }): ReactNode {
-  const { childId, appointmentId } = route.params;
+  const { childId, appointmentId, missedVisit } = route.params;
   const subject = useScheduleSubject(childId);
   const list = useAppointments(subject);
   const providers = useProviders(subject);
@@ -142,6 +160,7 @@ export function AppointmentEditorScreen({
       providers={providers.data}
       timeZone={list.data.timeZone}
       appointment={appointment}
+      missedVisit={missedVisit}
     />
   );
 }

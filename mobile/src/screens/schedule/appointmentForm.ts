@@ -1,4 +1,4 @@
-import { appointmentFieldsSchema, encodeMessage, type Appointment } from "@inchstones/core";
+import { appointmentFieldsSchema, encodeMessage, type Appointment, type Visit } from "@inchstones/core";
 import { z } from "zod";
 import type { Provider } from "./useScheduleSubject";
 
@@ -35,6 +35,25 @@ export function buildNewValues(providers: Provider[], today: string): Appointmen
     locationType: "clinic",
     repeatWeeks: "1",
     lastDate: null,
+  };
+}
+
+/** A single visit like `missedVisit`, with its therapist and organisation while they can still be chosen. */
+export function buildMakeUpValues(
+  missedVisit: Visit,
+  providers: Provider[],
+  today: string,
+): AppointmentFormInput {
+  const { therapistId, orgId, durationMin, locationType } = missedVisit;
+  const provider = providers.find(({ userId }) => userId === therapistId);
+  const values = buildNewValues(provider ? [provider] : providers, today);
+  const keepsCredit = provider?.orgs.some(({ id }) => orgId === null || id === orgId);
+  return {
+    ...values,
+    credit: keepsCredit ? (orgId ?? PRIVATE_CREDIT) : values.credit,
+    durationMin: String(durationMin),
+    locationType,
+    repeatWeeks: "",
   };
 }
 
