@@ -11,8 +11,12 @@ import {
 import { ACCESS_TABLE } from "./support/accessTable";
 import { ALL_ACTORS, MEMBERS, type AccessCase } from "./support/accessTable/accessCase";
 import { buildSocketUrl, readHandshakeStatus } from "./support/boardClient";
-import { describeWithEachStore } from "./support/servers";
+import { describeCasesWithEachStore, describeWithEachStore } from "./support/servers";
 import { listChangedTables } from "./support/tableChanges";
+
+function getToken({ users }: AccessScenario, actor: ActorName) {
+  return actor === "signedOut" ? undefined : users[actor].token;
+}
 
 function getRefusalStatus(actor: ActorName) {
   return actor === "signedOut" ? 401 : 403;
@@ -36,7 +40,7 @@ test("the access table covers every endpoint", () => {
   expect(Object.keys(endpoints).filter((name) => !coveredNames.includes(name))).toEqual([]);
 });
 
-describeWithEachStore("the access table", (server) => {
+describeCasesWithEachStore("the access table", ACCESS_TABLE, (server, cases) => {
   let scenario: AccessScenario;
   let isScenarioReusable = false;
 
@@ -45,12 +49,8 @@ describeWithEachStore("the access table", (server) => {
     isScenarioReusable = true;
   });
 
-  function getToken(actor: ActorName) {
-    return actor === "signedOut" ? undefined : scenario.users[actor].token;
-  }
-
   async function expectRefused(actor: ActorName, { endpoint }: AccessCase, call) {
-    const response = await callEndpoint(createClient(server, getToken(actor)), endpoint, call);
+    const response = await callEndpoint(createClient(server, getToken(scenario, actor)), endpoint, call);
     expect({ actor, ...unwrapSyncRefusal(response) }).toEqual({
       actor,
       status: getRefusalStatus(actor),
@@ -61,7 +61,7 @@ describeWithEachStore("the access table", (server) => {
   async function expectAllowed(actor: ActorName, { endpoint: name, allowedStatus }: AccessCase, call) {
     const endpoint: Endpoint = endpoints[name];
     const { status, body } = unwrapSyncRefusal(
-      await callEndpoint(createClient(server, getToken(actor)), name, call),
+      await callEndpoint(createClient(server, getToken(scenario, actor)), name, call),
     );
     expect({ actor, status }).toEqual({ actor, status: allowedStatus ?? getSuccessStatus(endpoint) });
     // Parsing drops undeclared fields, so equality also shows that the response has none.
@@ -75,7 +75,7 @@ describeWithEachStore("the access table", (server) => {
     await callEndpoint(nonMember, endpoint, { ...call, params }).expect(403, body);
   }
 
-  for (const accessCase of ACCESS_TABLE) {
+  for (const accessCase of cases) {
     const { endpoint, variant, allowed, changes, altersScenario } = accessCase;
     const buildCall = async (actor?: ActorName) => (await accessCase.buildCall?.(scenario, actor)) ?? {};
     const refused = ALL_ACTORS.filter((actor) => !allowed.includes(actor));
@@ -100,9 +100,14 @@ describeWithEachStore("the access table", (server) => {
       }
     });
   }
+});
 
-  test.each(ALL_ACTORS)("the board's WebSocket handshake as %s", async (actor) => {
-    const token = getToken(actor);
+describeWithEachStore("the board's WebSocket handshake", (server) => {
+  let scenario: AccessScenario;
+  beforeAll(async () => (scenario = await createAccessScenario(server)));
+
+  test.each(ALL_ACTORS)("as %s", async (actor) => {
+    const token = getToken(scenario, actor);
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
     const socket = new WebSocket(buildSocketUrl(server, scenario.child.id), { headers });
 

@@ -3,7 +3,7 @@ import { endpoints, MINUTE_MS } from "@inchstones/core";
 import { createServerClient } from "../../mobile/src/api/client";
 import { callEndpoint, createAccessScenario } from "./support/accessScenario";
 import { ACCESS_TABLE } from "./support/accessTable";
-import { describeWithEachStore } from "./support/servers";
+import { describeCasesWithEachStore } from "./support/servers";
 import { listChangedTables } from "./support/tableChanges";
 
 const TABLES_CHANGED_BY_REPEAT = {
@@ -29,10 +29,10 @@ const WRITE_CASES = ACCESS_TABLE.filter(
     changes && endpoints[endpoint].method !== "GET" && !UNREPEATABLE_ENDPOINTS.includes(endpoint),
 );
 
-describeWithEachStore("a write that is repeated after a lost reply", (server) => {
+describeCasesWithEachStore("a write that is repeated after a lost reply", WRITE_CASES, (server, cases) => {
   let scenario;
 
-  for (const { endpoint, variant = "", allowed, buildCall, altersScenario } of WRITE_CASES) {
+  for (const { endpoint, variant = "", allowed, buildCall, altersScenario } of cases) {
     test(`${endpoint} ${variant} succeeds in the app and happens once`, async () => {
       const currentScenario = scenario ?? (await createAccessScenario(server));
       scenario = altersScenario ? undefined : currentScenario;

@@ -45,41 +45,42 @@ function readMemberViews(
   );
 }
 
+describe("PostgreSQL's triggers move the revision of each member whose responses change after", () => {
+  const server = setUpPostgresServer();
+  let scenario: AccessScenario | undefined;
+
+  for (const { endpoint, variant, allowed, changes, buildCall, altersScenario } of ACCESS_TABLE) {
+    if (!changes) continue;
+    test(variant ? `${endpoint} (${variant})` : endpoint, async () => {
+      const current = scenario ?? (await createAccessScenario(server));
+      scenario = altersScenario ? undefined : current;
+      const call = (await buildCall?.(current)) ?? {};
+      const target = { [endpoints[endpoint].path.split("/")[1]]: [{ id: call.params?.id }] };
+      const viewsBefore = keyBy(await readMemberViews(current, target), ({ member }) => member);
+
+      const { ok } = await callEndpoint(
+        createClient(server, current.users[allowed[0]]?.token),
+        endpoint,
+        call,
+      );
+
+      const unmovedMembers = await filterAsync(
+        MEMBERS,
+        async (member) =>
+          (await readRevision(current.users[member], current.child.id)) === viewsBefore[member].revision,
+      );
+      const missedChanges = (await readMemberViews(current, target, unmovedMembers)).flatMap(
+        ({ member, responses }) =>
+          Object.keys(responses)
+            .filter((name) => !isDeepStrictEqual(responses[name], viewsBefore[member].responses[name]))
+            .map((name) => `${member} ${name}`),
+      );
+      expect({ ok, missedChanges }).toEqual({ ok: true, missedChanges: [] });
+    });
+  }
+});
+
 describeWithEachStore("a child's revision", (server) => {
-  describe("moves for each member whose responses change after", () => {
-    let scenario: AccessScenario | undefined;
-
-    for (const { endpoint, variant, allowed, changes, buildCall, altersScenario } of ACCESS_TABLE) {
-      if (!changes) continue;
-      test(variant ? `${endpoint} (${variant})` : endpoint, async () => {
-        const current = scenario ?? (await createAccessScenario(server));
-        scenario = altersScenario ? undefined : current;
-        const call = (await buildCall?.(current)) ?? {};
-        const target = { [endpoints[endpoint].path.split("/")[1]]: [{ id: call.params?.id }] };
-        const viewsBefore = keyBy(await readMemberViews(current, target), ({ member }) => member);
-
-        const { ok } = await callEndpoint(
-          createClient(server, current.users[allowed[0]]?.token),
-          endpoint,
-          call,
-        );
-
-        const unmovedMembers = await filterAsync(
-          MEMBERS,
-          async (member) =>
-            (await readRevision(current.users[member], current.child.id)) === viewsBefore[member].revision,
-        );
-        const missedChanges = (await readMemberViews(current, target, unmovedMembers)).flatMap(
-          ({ member, responses }) =>
-            Object.keys(responses)
-              .filter((name) => !isDeepStrictEqual(responses[name], viewsBefore[member].responses[name]))
-              .map((name) => `${member} ${name}`),
-        );
-        expect({ ok, missedChanges }).toEqual({ ok: true, missedChanges: [] });
-      });
-    }
-  });
-
   describe("moves only for the readers of", () => {
     let scenario: AccessScenario;
     beforeAll(async () => (scenario = await createAccessScenario(server)));

@@ -1,6 +1,7 @@
 import { createSecretKey, randomBytes } from "node:crypto";
 import { join } from "node:path";
 import { drizzle } from "drizzle-orm/node-postgres";
+import { chunk } from "es-toolkit";
 import { createTemporaryDatabase } from "../../../dev/postgres";
 import { createMemoryTables, type MemoryTables } from "../../../test/memory/database";
 import {
@@ -19,6 +20,7 @@ import { createPostgresStore } from "../../src/models/store";
 import { createPostgresEventSource } from "../../src/realtime/postgresEventSource";
 
 const MIGRATIONS_DIRECTORY = join(__dirname, "../../migrations");
+const CASES_PER_SERVER = 25;
 
 async function createPostgresStorage() {
   const database = await createTemporaryDatabase();
@@ -81,4 +83,14 @@ export function describeWithEachStore(
 ) {
   describe(`${name} (memory)`, () => defineTests(setUpServer(createMemoryStorage, options)));
   describe(`${name} (PostgreSQL)`, () => defineTests(setUpPostgresServer(options)));
+}
+
+/** For many cases that compare whole tables, which gets slower as the rows of earlier cases add up. */
+export function describeCasesWithEachStore<Case>(
+  name: string,
+  cases: Case[],
+  defineTests: (server: TestServer, cases: Case[]) => void,
+) {
+  for (const serverCases of chunk(cases, CASES_PER_SERVER))
+    describeWithEachStore(name, (server) => defineTests(server, serverCases));
 }
