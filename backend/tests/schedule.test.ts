@@ -3,6 +3,7 @@ import {
   assignTherapist,
   buildMemberPath,
   createAssignedFamily,
+  linkOrg,
   unassignTherapist,
 } from "../../test/support/orgs";
 import { buildAppointment, createAppointment, listVisits, updateVisit } from "../../test/support/schedule";
@@ -311,7 +312,16 @@ describeWithEachStore("Schedule", (server) => {
       await owner.delete(`/appointments/${id}`).expect(409);
 
       expect(await listMarch(admin)).toMatchObject([{ status: "planned" }, { status: "planned" }]);
-      expect(await listMarch(owner)).toMatchObject([{ isLocked: true }, { isLocked: true }]);
+      for (const user of [owner, admin])
+        expect(await listMarch(user)).toMatchObject([{ isLocked: true }, { isLocked: true }]);
+    });
+
+    test("a new link unlocks the organisation's visits", async () => {
+      const { owner, admin, org, child, listMarch } = await createWeeklySeries();
+      await owner.delete(`/children/${child.id}/org-links/${org.id}`).expect(204);
+      await linkOrg(owner, child.id, org);
+
+      expect((await listMarch(admin)).map(({ isLocked }) => isLocked)).toEqual([undefined, undefined]);
     });
 
     test("an unlinked organisation keeps the name that it knew", async () => {

@@ -98,10 +98,7 @@ const visitSchema = providerSchema.extend({
   status: visitStatusSchema,
   sessionId: idField.nullable().describe("The session that delivered it."),
   isMoved: z.boolean(),
-  isLocked: z
-    .boolean()
-    .optional()
-    .describe("For members: its organisation is unlinked, so it cannot change."),
+  isLocked: z.boolean().optional().describe("Its organisation is unlinked, so it cannot change."),
   formerTherapistKey: idField.optional().describe("Tells purged therapists apart, and identifies nobody."),
 });
 export type Visit = z.infer<typeof visitSchema>;

@@ -52,6 +52,15 @@ export async function loadChildNames(
   );
 }
 
+/** Those of `childIds` that were unlinked from the organisation. Only they have snapshots. */
+export async function loadUnlinkedChildIds(
+  { store }: ServiceContext,
+  orgId: string,
+  childIds: string[],
+): Promise<Set<string>> {
+  return new Set((await store.orgLinks.listNameSnapshots(orgId, childIds)).map(({ childId }) => childId));
+}
+
 /** With `orgId`, a child who is unlinked from that organisation has the time zone of the unlink. */
 export async function loadChildHeadings(
   { store }: ServiceContext,

@@ -13,7 +13,7 @@ import { uniq, uniqBy } from "es-toolkit";
 import type { Caller } from "../authorization";
 import type { ServiceContext } from "../context";
 import { authorizeOrgAdmin } from "../orgs/orgAuthorization";
-import { loadChildNames } from "../orgs/orgChildNames";
+import { loadChildNames, loadUnlinkedChildIds } from "../orgs/orgChildNames";
 import {
   authorizeSchedule,
   buildVisitScope,
@@ -33,14 +33,14 @@ async function loadOrgVisits(
 ): Promise<Visit[]> {
   const visits = await loadVisits(context, buildVisitScope(filter, filter.orgId), span);
   const heldChildIds = await loadHeldChildIds(context, filter.orgId);
-  const namesByChildId = await loadChildNames(
-    context,
-    filter.orgId,
-    visits.map(({ childId }) => childId),
-  );
+  const childIds = uniq(visits.map(({ childId }) => childId));
+  const namesByChildId = await loadChildNames(context, filter.orgId, childIds);
+  const unlinkedChildIds = await loadUnlinkedChildIds(context, filter.orgId, childIds);
   return visits.flatMap((visit) => {
     const names = namesByChildId.get(visit.childId);
-    return names && !heldChildIds.has(visit.childId) ? { ...visit, childFirstName: names.firstName } : [];
+    if (!names || heldChildIds.has(visit.childId)) return [];
+    const namedVisit = { ...visit, childFirstName: names.firstName };
+    return unlinkedChildIds.has(visit.childId) ? { isLocked: true, ...namedVisit } : namedVisit;
   });
 }
 
