@@ -1,5 +1,5 @@
 import { BUNDLED_CARE_AREAS } from "@inchstones/core";
-import { describeScopeChanges } from "../../mobile/src/features/members/orgText";
+import { describeScopeChanges, findTherapistAccess } from "../../mobile/src/features/members/orgText";
 
 test.each([
   [["motor"], null, "Theo leaves the circle."],
@@ -12,3 +12,20 @@ test.each([
     describeScopeChanges([{ userId: "", displayName: "Theo", before, after }], BUNDLED_CARE_AREAS),
   ).toContain(expected);
 });
+
+test.each([
+  [false, false],
+  [true, true],
+])(
+  "without a required second factor, an assignee with isInvitedByFamily %p has canLogSessions %p",
+  (isInvitedByFamily, expected) => {
+    const child = {
+      therapistIds: ["sam"],
+      accessExceptions: [{ therapistId: "sam", canLogSessions: true, isInvitedByFamily }],
+    };
+
+    expect(findTherapistAccess(child, { userId: "sam", lacksSecondFactor: true }).canLogSessions).toBe(
+      expected,
+    );
+  },
+);

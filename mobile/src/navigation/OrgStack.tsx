@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, type ReactElement, type ReactNode } from "react";
+import { getDistinctChildName } from "../format/childNames";
 import {
   CurrentOrgContext,
   useAdminOrgs,
@@ -34,8 +35,12 @@ const Stack = createNativeStackNavigator<OrgRoutes>();
 
 function LinkedChildLayout({ childId, children }: { childId: string; children: ReactNode }): ReactNode {
   const org = useCurrentOrg();
-  const child = useCaseload(org.id).data?.children.find(({ id }) => id === childId);
-  return <ScreenLayout subjectName={child?.firstName ?? org.name}>{children}</ScreenLayout>;
+  const childName = getDistinctChildName(useCaseload(org.id).data?.children ?? [], childId);
+  return (
+    <ScreenLayout subjectName={childName ?? org.name}>
+      <SecondFactorBoundary>{children}</SecondFactorBoundary>
+    </ScreenLayout>
+  );
 }
 
 /** The `layout` of a screen that is shared with members, whose header names the child. */

@@ -3,6 +3,7 @@ import {
   type CareArea,
   type DeliveryTotal,
   type LinkedChild,
+  type OrgMember,
   type ScopeChange,
   type TherapistAccess,
 } from "@inchstones/core";
@@ -27,15 +28,17 @@ export function describeTotal({ sessions, minutes }: DeliveryTotal): string {
   return `${t("common.sessionCount", { count: sessions })} · ${formatMinutes(minutes)}`;
 }
 
-export function findTherapistAccess(child: LinkedChild, therapistId: string): TherapistAccess {
-  const exception = child.accessExceptions?.find((access) => access.therapistId === therapistId);
-  return (
-    exception ?? {
-      therapistId,
-      canLogSessions: child.therapistIds.includes(therapistId),
-      isInvitedByFamily: false,
-    }
-  );
+/** A missing second factor holds back only the access that the organisation gave. */
+export function findTherapistAccess(
+  child: LinkedChild,
+  { userId: therapistId, lacksSecondFactor }: OrgMember,
+): TherapistAccess {
+  const access = child.accessExceptions?.find((exception) => exception.therapistId === therapistId) ?? {
+    therapistId,
+    canLogSessions: child.therapistIds.includes(therapistId),
+    isInvitedByFamily: false,
+  };
+  return lacksSecondFactor && !access.isInvitedByFamily ? { ...access, canLogSessions: false } : access;
 }
 
 function describeScopeChange({ displayName: name, before, after }: ScopeChange, areas: CareArea[]): string {

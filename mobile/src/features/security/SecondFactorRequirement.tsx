@@ -1,6 +1,5 @@
 import { isSecondFactorMissing, type Org } from "@inchstones/core";
-import type { ReactNode } from "react";
-import { DisplayableError } from "../../api/requestError";
+import { useState, type ReactNode } from "react";
 import { useCredentials } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
 import { useConfirm } from "../../components/ConfirmProvider";
@@ -18,9 +17,18 @@ export function useRequiringOrg(): Org | undefined {
   return useOrgs().data?.orgs.find(({ requiresSecondFactor }) => requiresSecondFactor);
 }
 
+function SetUpButton(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ActionButton
+      label={t("security.org.setUp")}
+      onPress={() => navigation.navigate("AccountTab", { screen: "SecondFactor", initial: false })}
+    />
+  );
+}
+
 /** Says why what `org` gave is missing. Renders nothing while the user meets its requirement. */
 export function SecondFactorNotice({ org }: { org: Org | undefined }): ReactNode {
-  const navigation = useAppNavigation();
   const { user } = useCredentials();
   if (!org || !isSecondFactorMissing(org, user)) return null;
   return (
@@ -30,10 +38,7 @@ export function SecondFactorNotice({ org }: { org: Org | undefined }): ReactNode
       title={t("security.org.title", { org: org.name })}
       message={t("security.org.message")}
     >
-      <ActionButton
-        label={t("security.org.setUp")}
-        onPress={() => navigation.navigate("AccountTab", { screen: "SecondFactor", initial: false })}
-      />
+      <SetUpButton />
     </Notice>
   );
 }
@@ -44,9 +49,10 @@ export function SecondFactorOption(): ReactNode {
   const requestConfirmation = useConfirm();
   const updateOrg = useEndpointMutation(null, "updateOrg");
   const { user } = useCredentials();
+  const [isSetupOffered, setIsSetupOffered] = useState(false);
 
   const change = useAsyncAction(async () => {
-    if (!user.hasSecondFactor) throw new DisplayableError(t("security.errors.adminFirst"));
+    if (!user.hasSecondFactor) return setIsSetupOffered(true);
     const direction = requiresSecondFactor ? "stop" : "start";
     const isConfirmed = await requestConfirmation({
       title: t(`security.org.${direction}.title`),
@@ -67,6 +73,12 @@ export function SecondFactorOption(): ReactNode {
       onToggle={() => change.submit()}
     >
       <FieldMessage error={change.errorMessage} />
+      {isSetupOffered && !user.hasSecondFactor && (
+        <>
+          <FieldMessage error={t("security.errors.adminFirst")} />
+          <SetUpButton />
+        </>
+      )}
     </SwitchCard>
   );
 }

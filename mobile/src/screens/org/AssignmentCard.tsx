@@ -22,7 +22,12 @@ interface AssignmentCardProps {
   subject: "child" | "member";
 }
 
-function describeAccessException(isAssigned: boolean, access: TherapistAccess): string | undefined {
+function describeAccessException(
+  isAssigned: boolean,
+  access: TherapistAccess,
+  member: OrgMember,
+): string | undefined {
+  if (isAssigned && member.lacksSecondFactor && !access.isInvitedByFamily) return t("security.org.missing");
   if (isAssigned && !access.canLogSessions) return t("org.assignments.limited");
   return access.isInvitedByFamily ? t("org.assignments.invitedByFamily") : undefined;
 }
@@ -34,7 +39,7 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
   const assignTherapist = useEndpointMutation(null, "assignTherapist");
   const unassignTherapist = useEndpointMutation(null, "unassignTherapist");
   const isAssigned = child.therapistIds.includes(member.userId);
-  const access = findTherapistAccess(child, member.userId);
+  const access = findTherapistAccess(child, member);
   const { canLogSessions, isInvitedByFamily } = access;
   const pair = { childId: child.id, therapistId: member.userId };
 
@@ -56,7 +61,7 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
 
   const title = subject === "child" ? child.firstName : member.displayName;
   const subtitle = subject === "child" ? describeFamily(child.ownerName) : member.email;
-  const accessNote = describeAccessException(isAssigned, access);
+  const accessNote = describeAccessException(isAssigned, access, member);
   const label = isAssigned ? t("org.assignments.unassign") : t("org.assignments.assign");
 
   return (
@@ -86,6 +91,9 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
         )}
         {!isAssigned && isInvitedByFamily && (
           <StatusTag icon="people-outline" label={t("org.assignments.stillInCircle")} />
+        )}
+        {subject === "child" && child.therapistIds.length === 0 && (
+          <StatusTag tone="warning" label={t("org.assignments.noTherapist")} />
         )}
         <EndDateTag endsOn={access.endsOn} />
         {accessNote && (

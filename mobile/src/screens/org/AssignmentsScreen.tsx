@@ -25,6 +25,14 @@ type AssignmentView = (typeof VIEWS)[number];
 
 const MAX_THERAPIST_TAGS = 3;
 
+function TherapistTag({ child, member }: { child: LinkedChild; member: OrgMember }): ReactNode {
+  const name = member.displayName;
+  if (findTherapistAccess(child, member).canLogSessions)
+    return <StatusTag icon="person-outline" label={name} />;
+  const label = forceLeftToRight(t("org.assignments.namedCannotLog", { name }));
+  return <StatusTag tone="warning" icon="warning-outline" label={label} />;
+}
+
 interface LinkedChildRowProps {
   child: LinkedChild;
   members: OrgMember[];
@@ -43,20 +51,9 @@ function LinkedChildRow({ child, members, onPress }: LinkedChildRowProps): React
     >
       <Row wrap gap="xs">
         {therapists.length === 0 && <StatusTag tone="warning" label={t("org.assignments.noTherapist")} />}
-        {therapists
-          .slice(0, MAX_THERAPIST_TAGS)
-          .map(({ userId, displayName }) =>
-            findTherapistAccess(child, userId).canLogSessions ? (
-              <StatusTag key={userId} icon="person-outline" label={displayName} />
-            ) : (
-              <StatusTag
-                key={userId}
-                tone="warning"
-                icon="warning-outline"
-                label={forceLeftToRight(t("org.assignments.namedCannotLog", { name: displayName }))}
-              />
-            ),
-          )}
+        {therapists.slice(0, MAX_THERAPIST_TAGS).map((member) => (
+          <TherapistTag key={member.userId} child={child} member={member} />
+        ))}
         {omittedCount > 0 && <StatusTag label={t("org.assignments.moreTherapists", { omittedCount })} />}
       </Row>
     </ItemRow>

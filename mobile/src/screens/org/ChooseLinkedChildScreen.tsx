@@ -22,6 +22,7 @@ export function ChooseLinkedChildScreen({
   return (
     <ListPage
       title={t("schedule.week.chooseChild")}
+      hasColumns
       items={children.filter(({ firstName, ownerName }) =>
         matchesSearch(`${firstName} ${ownerName}`, searchText),
       )}

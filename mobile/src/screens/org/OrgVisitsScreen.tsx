@@ -31,7 +31,9 @@ export function OrgVisitsScreen({ navigation }: OrgScreenProps<"OrgVisits">): Re
   const matchingVisits = visits.filter((visit) =>
     matchesSearch(`${visit.childFirstName} ${visit.therapistName}`, searchText),
   );
-  const therapistDays = Object.entries(groupBy(matchingVisits, ({ therapistId }) => String(therapistId)))
+  const therapistDays = Object.entries(
+    groupBy(matchingVisits, (visit) => String(visit.therapistId ?? visit.formerTherapistKey)),
+  )
     .map(([id, dayVisits]) => ({ id, name: dayVisits[0]!.therapistName, dayVisits }))
     .sort((a, b) => a.name.localeCompare(b.name));
 

@@ -34,6 +34,7 @@ export function TherapistAssignmentsScreen({
       title={member.displayName}
       subtitle={describeAssignedChildren(children, userId)}
       onRefresh={refreshData}
+      hasColumns
       items={children
         .filter((child) => filter === "all" || child.therapistIds.includes(userId))
         .filter((child) => matchesSearch(`${child.firstName} ${child.ownerName}`, searchText))}
