@@ -1,6 +1,9 @@
 import { execFileSync } from "node:child_process";
 import { randomBytes, randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { request as httpRequest } from "node:http";
 import { HOUR_MS, LIMITS } from "@inchstones/core";
+import { range } from "es-toolkit";
 import sharp from "sharp";
 import { createFamily } from "../../test/support/api";
 import { buildPdf, downloadBytes, drawImage, sendFile, uploadFile } from "../../test/support/files";
@@ -67,6 +70,51 @@ describeWithEachStore("an upload", (server) => {
     const request = owner.post(`/children/${child.id}/files`).type("image/jpeg");
 
     expect((await request.send(Buffer.from(text, "latin1")).expect(400)).body.error.key).toBe(key);
+  });
+
+  /** Sends the start of a PDF of unknown length. The returned function ends it, and resolves to the status. */
+  async function startSlowUpload({ owner, child }) {
+    const headers = {
+      Authorization: `Bearer ${owner.token}`,
+      "Content-Type": "application/pdf",
+      Expect: "100-continue",
+    };
+    const request = httpRequest(`${server.url}/children/${child.id}/files`, { method: "POST", headers });
+    const pendingResponse = once(request, "response");
+    await once(request, "continue");
+    request.write(buildPdf());
+    return async (lastChunk = Buffer.alloc(0)) => {
+      request.end(lastChunk);
+      const [response] = await pendingResponse;
+      request.destroy();
+      return response.statusCode;
+    };
+  }
+
+  test("does not wait for other families' slow uploads", async () => {
+    const families = await Promise.all(range(4).map(() => createFamily(server)));
+    const slowUploads = await Promise.all(families.map(startSlowUpload));
+
+    await sendFile(owner, child.id, Buffer.concat([buildPdf()], 2_000_000)).expect(201);
+
+    expect(await Promise.all(slowUploads.map((finishUpload) => finishUpload()))).toEqual([
+      201, 201, 201, 201,
+    ]);
+  });
+
+  test("is refused if its sign-in ends before its last byte", async () => {
+    const family = await createFamily(server);
+    const finishUpload = await startSlowUpload(family);
+
+    await family.owner.post("/auth/signout").expect(204);
+
+    expect(await finishUpload()).toBe(401);
+  });
+
+  test("of unknown length is refused over the size limit", async () => {
+    const finishUpload = await startSlowUpload({ owner, child });
+
+    expect(await finishUpload(Buffer.alloc(LIMITS.fileBytes))).toBe(413);
   });
 
   test("over the size limit is refused", async () => {

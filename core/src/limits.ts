@@ -43,6 +43,7 @@ export const LIMITS = {
   link: 2_000,
   unreadPerChild: 100,
   uploadsPerAccount: 30,
+  uploadsPerServer: 100,
   importExpandedBytes: 25 * 1024 * 1024,
   importCells: 2_000_000,
   problemsPerPreview: 1_000,

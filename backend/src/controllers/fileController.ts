@@ -6,7 +6,7 @@ import type { Controller } from "./types";
 
 export const fileController: Controller<typeof fileEndpoints> = {
   uploadFile: async (context, { caller, params, query, rawBody }) => ({
-    file: await fileService.uploadFile(context, caller, params.id, { ...query, bytes: rawBody.bytes }),
+    file: await fileService.uploadFile(context, caller, params.id, { ...query, rawBody }),
   }),
 
   async getFile(context, { caller, params }) {

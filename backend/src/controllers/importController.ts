@@ -4,7 +4,7 @@ import type { Controller } from "./types";
 
 export const importController: Controller<typeof importEndpoints> = {
   previewImport: (context, { caller, params, query, rawBody }) =>
-    importService.previewImport(context, caller, params.id, { bytes: rawBody.bytes, answers: query }),
+    importService.previewImport(context, caller, params.id, { rawBody, answers: query }),
 
   createImport: async (context, { caller, params, body }) => ({
     import: await importService.createImport(context, caller, params.id, body),

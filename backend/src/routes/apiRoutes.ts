@@ -22,7 +22,7 @@ import { stringifyInLanguage } from "../services/placeholderText";
 import { parseInput } from "../services/serviceError";
 import { createDownloadLimiter, EXPORT_LIMITS, FILE_LIMITS, streamDownload } from "./downloads";
 import { listRequestedChildIds } from "./requestedChildren";
-import { createUploadQueue, runWithUpload } from "./uploads";
+import { createUploadQueue, runWithUpload, validateUploadHeaders } from "./uploads";
 
 /** A queued upload is not read, so it can be silent for longer than the server's inactivity timeout. */
 const UPLOAD_QUEUE_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -103,11 +103,14 @@ export function createApiRoutes(serverContext: ServiceContext): Router {
         // Closing the connection on a client that is still sending would hide an early refusal from it.
         response.setHeader("Connection", "keep-alive");
         const context = bindLanguage(serverContext, getRequestLanguage(request));
-        const head = await parseRequestHead(context, endpoint, request);
-        const { userId } = authorize(context, head.caller!, head.params.id!, upload.permission);
+        const { caller, params } = await parseRequestHead(context, endpoint, request);
+        const { userId } = authorize(context, caller!, params.id!, upload.permission);
+        validateUploadHeaders(upload, request);
         request.socket.setTimeout(UPLOAD_QUEUE_TIMEOUT_MS);
-        await queueUpload(userId, Number(request.headers["content-length"]), () =>
-          runWithUpload(upload, request, response, async (rawBody) => {
+        await queueUpload(userId, () =>
+          runWithUpload(upload, request, async (rawBody) => {
+            // The body can take minutes, in which the token or the membership may have ended.
+            const head = await parseRequestHead(context, endpoint, request);
             const result = await handleRequest(context, {
               ...head,
               rawBody,

@@ -1,31 +1,24 @@
-/// <reference lib="es2024.arraybuffer" />
-import { promisify } from "node:util";
-import { convertToMegabytes, LIMITS, SECOND_MS, type RawBody, type Upload } from "@inchstones/core";
-import express, { type Request, type Response } from "express";
+import { text } from "node:stream/consumers";
+import { convertToMegabytes, LIMITS, SECOND_MS, type Upload } from "@inchstones/core";
+import type { Request } from "express";
 import pLimit, { type Limit } from "p-limit";
 import { ServiceError } from "../services/serviceError";
+import { runWithSpool, type Spool } from "../services/spool";
 
-/** A photo that the app has reduced is usually smaller, and so does not wait behind a slow PDF. */
-const MAX_SMALL_UPLOAD_BYTES = 1_000_000;
-const SMALL_UPLOAD_CONCURRENCY = 12;
-const LARGE_UPLOAD_CONCURRENCY = 3;
 const STALL_TIMEOUT_MS = 15 * SECOND_MS;
 
-/** `declaredBytes` is NaN without a Content-Length. */
-export type UploadQueue = (
-  userId: string,
-  declaredBytes: number,
-  handleUpload: () => Promise<void>,
-) => Promise<void>;
+/** A parsed body is in memory while it is handled. It has arrived by then, so no slow client holds a slot. */
+const limitJsonBodies = pLimit(3);
 
-/** An upload in progress holds its body in memory. One that waits is unread, and holds only its socket. */
+export type UploadQueue = (userId: string, handleUpload: () => Promise<void>) => Promise<void>;
+
+/** Runs one upload at a time for each account. One that waits is unread, and holds only its socket. */
 export function createUploadQueue(): UploadQueue {
-  const limitSmallUploads = pLimit(SMALL_UPLOAD_CONCURRENCY);
-  const limitLargeUploads = pLimit(LARGE_UPLOAD_CONCURRENCY);
   const accounts = new Map<string, { limit: Limit; uploadCount: number }>();
 
-  return async (userId, declaredBytes, handleUpload) => {
-    const serverLimit = declaredBytes <= MAX_SMALL_UPLOAD_BYTES ? limitSmallUploads : limitLargeUploads;
+  return async (userId, handleUpload) => {
+    if (!accounts.has(userId) && accounts.size >= LIMITS.uploadsPerServer)
+      throw new ServiceError("unavailable", "errors.unavailable");
     const account = accounts.get(userId) ?? { limit: pLimit(1), uploadCount: 0 };
     if (account.uploadCount >= LIMITS.uploadsPerAccount)
       throw new ServiceError("rate-limited", "imports.upload.tooMany");
@@ -33,7 +26,7 @@ export function createUploadQueue(): UploadQueue {
     accounts.set(userId, account);
     account.uploadCount += 1;
     try {
-      await account.limit(() => serverLimit(handleUpload));
+      await account.limit(handleUpload);
     } finally {
       account.uploadCount -= 1;
       if (account.uploadCount === 0) accounts.delete(userId);
@@ -47,56 +40,54 @@ function createTooLargeError({ maxBytes }: Upload): ServiceError {
   });
 }
 
-/** Reads the body into `buffer`, which grows up to its `maxByteLength`. The rest of a longer body is discarded. */
-async function readBytes(upload: Upload, request: Request, buffer: ArrayBuffer): Promise<void> {
-  let byteCount = 0;
-  try {
-    for await (const chunk of request as AsyncIterable<Buffer>) {
-      byteCount += chunk.length;
-      if (byteCount > buffer.maxByteLength) continue;
-      buffer.resize(byteCount);
-      new Uint8Array(buffer).set(chunk, byteCount - chunk.length);
-    }
-  } catch {
-    // The client went away, which is no fault of the server.
-    byteCount = 0;
-  }
-  if (byteCount === 0) throw new ServiceError("invalid-input", "imports.upload.empty");
-  if (byteCount > buffer.maxByteLength) throw createTooLargeError(upload);
+export function validateUploadHeaders(upload: Upload, request: Request): void {
+  const { maxBytes, mediaTypes } = upload;
+  if (Number(request.headers["content-length"]) > maxBytes) throw createTooLargeError(upload);
+  if (mediaTypes && !request.is([...mediaTypes]))
+    throw new ServiceError("invalid-input", "imports.upload.wrongType", { types: mediaTypes.join(", ") });
 }
 
-/**
- * Calls `handleBody` with the bytes if `upload` has media types, and otherwise parses JSON into `request.body` first.
- * The bytes are freed once it settles, because the garbage collector would let many bodies pile up.
- */
-export async function runWithUpload(
-  upload: Upload,
-  request: Request,
-  response: Response,
-  handleBody: (rawBody: RawBody | undefined) => Promise<void>,
-): Promise<void> {
-  const { maxBytes: limit, mediaTypes } = upload;
-  if (Number(request.headers["content-length"]) > limit) throw createTooLargeError(upload);
-  const mediaType = mediaTypes?.find((candidate) => request.is(candidate));
-  if (mediaTypes && !mediaType)
-    throw new ServiceError("invalid-input", "imports.upload.wrongType", { types: mediaTypes.join(", ") });
-
-  const buffer = new ArrayBuffer(0, { maxByteLength: limit });
+/** The rest of a body over `upload.maxBytes` is discarded, so that the client gets the refusal. */
+async function* generateBody(upload: Upload, request: Request): AsyncGenerator<Buffer> {
   const { socket } = request;
   const inactivityTimeoutMs = socket.timeout ?? 0;
+  let byteCount = 0;
   // The HTTP server destroys a socket that times out.
   socket.setTimeout(STALL_TIMEOUT_MS);
   try {
-    await (mediaType
-      ? readBytes(upload, request, buffer)
-      : promisify(express.json({ limit }))(request, response));
-  } catch (error) {
-    throw (error as { status?: number }).status === 413 ? createTooLargeError(upload) : error;
+    for await (const chunk of request as AsyncIterable<Buffer>) {
+      byteCount += chunk.length;
+      if (byteCount <= upload.maxBytes) yield chunk;
+    }
+  } catch {
+    // The client disconnected, which is no fault of the server.
+    throw new ServiceError("invalid-input", "errors.unreadableRequest");
   } finally {
     socket.setTimeout(inactivityTimeoutMs);
   }
+  if (byteCount === 0) throw new ServiceError("invalid-input", "imports.upload.empty");
+  if (byteCount > upload.maxBytes) throw createTooLargeError(upload);
+}
 
-  await handleBody(mediaType ? { bytes: new Uint8Array(buffer), mediaType } : undefined).finally(() =>
-    buffer.resize(0),
-  );
+function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new ServiceError("invalid-input", "errors.unreadableRequest");
+  }
+}
+
+/** Calls `handleBody` once the whole body has arrived. Unless `upload` has media types, `request.body` is set first. */
+export function runWithUpload(
+  upload: Upload,
+  request: Request,
+  handleBody: (rawBody: Spool) => Promise<void>,
+): Promise<void> {
+  return runWithSpool(generateBody(upload, request), (rawBody) => {
+    if (upload.mediaTypes) return handleBody(rawBody);
+    return limitJsonBodies(async () => {
+      request.body = parseJson(await text(rawBody.generateChunks()));
+      await handleBody(rawBody);
+    });
+  });
 }

@@ -2,7 +2,6 @@ import { setFlagsFromString } from "node:v8";
 import { LIMITS, SECOND_MS } from "@inchstones/core";
 import { Piscina } from "piscina";
 import type { SheetReader, SheetRequest } from "../ports/sheetReader";
-import { runMemoryIntensiveTask } from "../services/memoryIntensiveTasks";
 import { ServiceError } from "../services/serviceError";
 import type { SheetTaskResult } from "./sheetWorker";
 
@@ -26,7 +25,7 @@ export function createThreadedSheetReader(workerPath: string): SheetReader & { c
 
   async function runTask(request: SheetRequest): Promise<SheetTaskResult> {
     const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
-    // A copy is transferred, because the buffer of a request body is resizable and belongs to its request.
+    // A copy is transferred, because the caller reuses the buffer of `request.bytes`.
     const bytes = new Uint8Array(request.bytes);
     try {
       return await pool.run({ ...request, bytes }, { signal, transferList: [bytes.buffer] });
@@ -40,8 +39,7 @@ export function createThreadedSheetReader(workerPath: string): SheetReader & { c
 
   return {
     async readSheet(request) {
-      // Tasks wait here and not in the pool, so that the timeout covers only their own work.
-      const result = await runMemoryIntensiveTask(runTask, request);
+      const result = await runTask(request);
       if ("preview" in result) return result.preview;
       throw new ServiceError(result.refusal.code, result.refusal.key, result.refusal.params);
     },

@@ -8,24 +8,24 @@ import type { ConvertedFile } from "./fileConversion";
 /** Its base64 stays under V8's 128 KB threshold for large objects, so each copy is collected cheaply. */
 const CHUNK_BYTES = 90 * 1024;
 
-export function countChunks(bytes: Uint8Array): number {
-  return Math.ceil(bytes.length / CHUNK_BYTES);
+export function countChunks(byteCount: number): number {
+  return Math.ceil(byteCount / CHUNK_BYTES);
 }
 
 export async function insertContent(
   { store }: ServiceContext,
   fileId: string,
-  { bytes, thumbnail }: ConvertedFile,
+  { spool, thumbnail }: ConvertedFile,
 ): Promise<void> {
-  async function insertChunk(chunk: Uint8Array, position: number, isThumbnail: boolean): Promise<void> {
-    const base64 = Buffer.from(chunk.buffer, chunk.byteOffset, chunk.length).toString("base64");
+  async function insertChunk(chunk: Buffer, position: number, isThumbnail: boolean): Promise<void> {
+    const base64 = chunk.toString("base64");
     await store
       .getModel("fileChunks")
       .insertRecord({ id: randomUUID(), fileId, isThumbnail, position, base64 });
   }
 
-  for (const position of range(countChunks(bytes)))
-    await insertChunk(bytes.subarray(position * CHUNK_BYTES, (position + 1) * CHUNK_BYTES), position, false);
+  let position = 0;
+  for await (const chunk of spool.generateChunks(CHUNK_BYTES)) await insertChunk(chunk, position++, false);
   if (thumbnail) await insertChunk(thumbnail, 0, true);
 }
 

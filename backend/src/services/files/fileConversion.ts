@@ -2,6 +2,7 @@ import { detectMediaType, LIMITS, type FileMediaType } from "@inchstones/core";
 import sharp, { type Metadata } from "sharp";
 import { runMemoryIntensiveTask } from "../memoryIntensiveTasks";
 import { ServiceError } from "../serviceError";
+import { runWithSpool, type Spool } from "../spool";
 
 const PHOTO_SIZE = { width: 1800, height: 1800, fit: "inside", withoutEnlargement: true } as const;
 const THUMBNAIL_SIZE = { width: 256, height: 256, fit: "cover", withoutEnlargement: true } as const;
@@ -15,8 +16,8 @@ sharp.cache(false);
 
 export interface ConvertedFile {
   mediaType: FileMediaType;
-  bytes: Uint8Array;
-  thumbnail?: Uint8Array;
+  spool: Spool;
+  thumbnail?: Buffer;
 }
 
 /** A baseline JPEG shrinks as it loads, and a plain PNG streams. The others are decoded whole. */
@@ -34,39 +35,38 @@ function requireConvertibleSize(metadata: Metadata): void {
     throw new ServiceError("payload-too-large", "files.errors.tooWide", { max: MAX_WIDTH });
 }
 
-function rejectBadPhoto(): never {
-  throw new ServiceError("invalid-input", "files.errors.badPhoto");
+function rejectBadPhoto(error: unknown): never {
+  throw error instanceof ServiceError ? error : new ServiceError("invalid-input", "files.errors.badPhoto");
 }
 
 /** sharp writes no metadata unless asked to, so the orientation has to be applied to the pixels. */
-async function convertPhoto(input: Uint8Array): Promise<Omit<ConvertedFile, "mediaType">> {
-  const { data: bytes } = await sharp(input, { autoOrient: true, failOn: "error" })
+async function convertPhoto(input: Uint8Array): Promise<{ bytes: Buffer; thumbnail: Buffer }> {
+  requireConvertibleSize(await sharp(input, { limitInputPixels: false }).metadata());
+  const bytes = await sharp(input, { autoOrient: true, failOn: "error" })
     // Transparency would double the memory of resizing and encoding.
     .flatten({ background: "white" })
     .resize(PHOTO_SIZE)
     // The type stays as it is. The default options would hold more copies of the photo.
     .jpeg({ force: false, optimiseCoding: false })
     .webp({ force: false, effort: 0 })
-    .toUint8Array();
+    .toBuffer();
   const thumbnail = await sharp(bytes).resize(THUMBNAIL_SIZE).webp({ quality: THUMBNAIL_QUALITY }).toBuffer();
   return { bytes, thumbnail };
 }
 
-/** Moves the memory to a new object, which the next minor collection frees. A major one would wait for 64 MB. */
-function releaseBytes({ buffer }: Uint8Array): void {
-  structuredClone(buffer, { transfer: [buffer as ArrayBuffer] });
-}
-
-/** Calls `storeFile` with what is stored of uploaded `bytes`. Their declared media type plays no part. */
+/** Calls `storeFile` with what is stored of `upload`. Its declared media type plays no part. */
 export async function runWithConvertedFile<Result>(
-  bytes: Uint8Array,
+  upload: Spool,
   storeFile: (file: ConvertedFile) => Promise<Result>,
 ): Promise<Result> {
-  const mediaType = detectMediaType(bytes);
+  const { value: firstChunk } = await upload.generateChunks().next();
+  const mediaType = detectMediaType(firstChunk);
   if (!mediaType) throw new ServiceError("invalid-input", "files.errors.wrongType");
-  if (mediaType === "application/pdf") return storeFile({ mediaType, bytes });
+  if (mediaType === "application/pdf") return storeFile({ mediaType, spool: upload });
 
-  requireConvertibleSize(await sharp(bytes, { limitInputPixels: false }).metadata().catch(rejectBadPhoto));
-  const photo = await runMemoryIntensiveTask(() => convertPhoto(bytes).catch(rejectBadPhoto));
-  return storeFile({ mediaType, ...photo }).finally(() => releaseBytes(photo.bytes));
+  const { bytes, thumbnail } = await runMemoryIntensiveTask(upload, (input) =>
+    convertPhoto(input).catch(rejectBadPhoto),
+  );
+  // The photo may have to wait for the database.
+  return runWithSpool([bytes], (spool) => storeFile({ mediaType, spool, thumbnail }));
 }

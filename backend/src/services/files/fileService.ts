@@ -7,11 +7,13 @@ import {
   type FileSummary,
   type UploadQuery,
 } from "@inchstones/core";
+import pLimit from "p-limit";
 import type { FileRecord } from "../../models/tables/files";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "../authorization";
 import type { ServiceContext } from "../context";
 import { guardDownload } from "../downloadGuard";
 import { ServiceError } from "../serviceError";
+import type { Spool } from "../spool";
 import { changeHeldFiles, eraseFiles, getHolder } from "./attachments";
 import { loadFileAccess, requireWritableHolder } from "./fileAccess";
 import { countChunks, generateContent, insertContent, readThumbnail } from "./fileContent";
@@ -27,6 +29,9 @@ const UNATTACHED = {
   documentId: null,
   position: 0,
 };
+
+/** Storing a large file holds a database connection for about a second. */
+const limitStoring = pLimit(3);
 
 function serializeFile({ id, mediaType, byteCount }: FileRecord): FileSummary {
   return { id, mediaType, byteCount };
@@ -58,8 +63,8 @@ function storeFile(
     childId,
     authorId: caller.userId,
     mediaType: content.mediaType,
-    byteCount: content.bytes.length,
-    chunkCount: countChunks(content.bytes),
+    byteCount: content.spool.byteCount,
+    chunkCount: countChunks(content.spool.byteCount),
     createdAt: context.clock.now(),
     deletedAt: null,
   };
@@ -81,9 +86,11 @@ export function uploadFile(
   context: ServiceContext,
   caller: Caller,
   childId: string,
-  { bytes, ...query }: UploadQuery & { bytes: Uint8Array },
+  { rawBody, ...query }: UploadQuery & { rawBody: Spool },
 ): Promise<FileSummary> {
-  return runWithConvertedFile(bytes, (content) => storeFile(context, caller, childId, query, content));
+  return runWithConvertedFile(rawBody, (content) =>
+    limitStoring(() => storeFile(context, caller, childId, query, content)),
+  );
 }
 
 async function loadReadableFile(

@@ -34,8 +34,10 @@ import {
 import type { ServiceContext } from "../context";
 import { loadDisplayNames } from "../displayNames";
 import { requireBelowLimit } from "../growthLimits";
+import { runMemoryIntensiveTask } from "../memoryIntensiveTasks";
 import { createFieldError, ServiceError } from "../serviceError";
 import { loadSessionReader } from "../sessions/sessionReadService";
+import type { Spool } from "../spool";
 import { selectRepeatedFields } from "./goalChanges";
 import { insertGoal } from "./goalService";
 
@@ -43,14 +45,13 @@ export function previewImport(
   context: ServiceContext,
   caller: Caller,
   childId: string,
-  sheet: { bytes: Uint8Array; answers: SheetAnswers },
+  { rawBody, answers }: { rawBody: Spool; answers: SheetAnswers },
 ): Promise<SheetPreview> {
   const { childTimeZone } = authorize(context, caller, childId, "logSession");
-  return context.sheetReader.readSheet({
-    ...sheet,
-    today: getZonedDate(context.clock.now(), childTimeZone),
-    language: context.language,
-  });
+  const today = getZonedDate(context.clock.now(), childTimeZone);
+  return runMemoryIntensiveTask(rawBody, (bytes) =>
+    context.sheetReader.readSheet({ bytes, answers, today, language: context.language }),
+  );
 }
 
 /** An author who no longer sees all of an import's goals cannot delete their entries. */
