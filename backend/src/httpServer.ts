@@ -8,6 +8,8 @@ import { SettingsError, type Settings } from "./config/settings";
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 /** Frees the response of a client that has stopped reading. WebSockets are exempt. */
 const INACTIVITY_TIMEOUT_MS = 65_000;
+/** Enough for the largest upload at 50 kbit/s. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 const DRAIN_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -25,7 +27,11 @@ export function createMessageClasses(app: Express): ServerOptions {
 
 /** Serves HTTPS if `settings` has a certificate, and plain HTTP otherwise. */
 export function createHttpServer(settings: Settings, app: Express): Server {
-  const options = { ...createMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
+  const options = {
+    ...createMessageClasses(app),
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  };
   if (!settings.TLS_CERT_FILE) return http.createServer(options, app).setTimeout(INACTIVITY_TIMEOUT_MS);
   try {
     return https

@@ -14,6 +14,7 @@ import {
   type RawBody,
 } from "@inchstones/core";
 import axios from "axios";
+import { runWithStallTimeout } from "../device/stallTimeout";
 import type { Device, Unsubscribe } from "../device/types";
 import { resolveTimeZone } from "../format/timeZones";
 import { createObservable } from "../utils/observable";
@@ -22,7 +23,8 @@ import { buildRequestHeaders } from "./requestHeaders";
 import type { ServerClock } from "./serverClock";
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
-const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+/** Not a deadline, because a large file takes minutes on a weak signal. It also covers the server's work on the file. */
+const UPLOAD_STALL_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Dates are shown in the time zones of these responses, which may have been chosen on another phone. */
 const TIME_ZONE_ENDPOINTS: EndpointName[] = ["listChildren", "listOrgs"];
 
@@ -81,7 +83,7 @@ export function createServerClient({
   });
 
   return {
-    async callEndpoint(name, input, { timeoutMs } = {}) {
+    async callEndpoint(name, input, { timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
       const endpoint: Endpoint = endpoints[name];
       const { params, query, body, rawBody } = input as {
         params?: Record<string, string>;
@@ -90,21 +92,25 @@ export function createServerClient({
         rawBody?: RawBody;
       };
       const recordServerTime = clock?.startMeasurement();
-      const response = await http
-        .request({
-          method: endpoint.method,
-          url: buildEndpointPath(endpoint, params),
-          headers: { ...buildRequestHeaders(token), ...(rawBody && { "Content-Type": rawBody.mediaType }) },
-          params: query,
-          // axios sends the whole buffer behind a view, so the bytes get one of their own.
-          data: rawBody ? new Uint8Array(rawBody.bytes).buffer : body,
-          timeout: timeoutMs ?? (endpoint.upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
-        })
-        .catch((cause: unknown) => {
-          const error = convertToRequestError(cause);
-          if (error.code === "unauthenticated") onTokenRejected?.(error);
-          throw error;
-        });
+      const request = {
+        method: endpoint.method,
+        url: buildEndpointPath(endpoint, params),
+        headers: { ...buildRequestHeaders(token), ...(rawBody && { "Content-Type": rawBody.mediaType }) },
+        params: query,
+        // axios sends the whole buffer behind a view, so the bytes get one of their own.
+        data: rawBody ? new Uint8Array(rawBody.bytes).buffer : body,
+      };
+      const pendingResponse = endpoint.upload
+        ? runWithStallTimeout(
+            ({ signal, onProgress }) => http.request({ ...request, signal, onUploadProgress: onProgress }),
+            UPLOAD_STALL_TIMEOUT_MS,
+          )
+        : http.request({ ...request, timeout: timeoutMs });
+      const response = await pendingResponse.catch((cause: unknown) => {
+        const error = convertToRequestError(cause);
+        if (error.code === "unauthenticated") onTokenRejected?.(error);
+        throw error;
+      });
       // A Wi-Fi sign-in page answers 200 with HTML.
       if (response.status === 200 && typeof response.data !== "object") throw createNetworkError();
 

@@ -8,6 +8,7 @@ import {
 } from "@inchstones/core";
 import { AxiosError, isAxiosError } from "axios";
 import { z } from "zod";
+import { StalledTransferError } from "../device/stallTimeout";
 import { t } from "../i18n";
 
 /** Also accepts the codes and reasons of a newer server. */
@@ -41,8 +42,9 @@ export function createNetworkError(): RequestError {
 }
 
 export function convertToRequestError(error: unknown): RequestError {
+  if (error instanceof StalledTransferError || (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT))
+    return new RequestError("timeout", t("unsent.request.timeout"));
   if (!isAxiosError<{ error?: unknown }>(error)) return createNetworkError();
-  if (error.code === AxiosError.ETIMEDOUT) return new RequestError("timeout", t("unsent.request.timeout"));
   return convertErrorBody(error.response?.data?.error);
 }
 
