@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { DAY_MS, REVIEW_LIMITS } from "@inchstones/core";
+import { DAY_MS, LIMITS, REVIEW_LIMITS } from "@inchstones/core";
 import {
   addMember,
   buildEntry,
@@ -254,6 +254,22 @@ describeWithEachStore("a saved review", (server) => {
         isFlagged: true,
         flaggedGoalIds: [goal.id],
       });
+    });
+
+    test("stays flagged after more imports are undone than are kept for retries", async () => {
+      const undoImport = await RETRACTIONS["an undone import"]();
+      await issueReview(owner, review.id);
+      await undoImport();
+      const importLimit = jest.replaceProperty(LIMITS, "importsPerChild", 1);
+
+      for (let count = 0; count < 3; count++) {
+        server.clock.advanceTime(1000);
+        const { id } = await createImport(owner, child.id, buildImport(goal.id));
+        await owner.delete(`/imports/${id}`).expect(204);
+      }
+      importLimit.restore();
+
+      expect((await readReview(owner, review.id)).isFlagged).toBe(true);
     });
 
     test("is not flagged for a member who cannot see the deleted data", async () => {

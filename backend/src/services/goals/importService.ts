@@ -19,7 +19,7 @@ import {
   type SheetAnswers,
   type SheetPreview,
 } from "@inchstones/core";
-import { difference, groupBy, isEqual, pick, uniq } from "es-toolkit";
+import { groupBy, isEqual, pick, uniq } from "es-toolkit";
 import type { NewImportedEntry } from "../../models/importModel";
 import type { ChildRecord } from "../../models/tables/children";
 import type { GoalRecord } from "../../models/tables/goals";
@@ -162,7 +162,7 @@ function buildParts(
   });
 }
 
-/** Imports without entries are kept only to answer retries, which concern the latest ones. */
+/** Imports without entries are kept to answer retries, which concern the latest ones, and to flag issued reviews. */
 async function deleteExpiredImports(
   { store }: ServiceContext,
   childId: string,
@@ -170,10 +170,12 @@ async function deleteExpiredImports(
 ): Promise<void> {
   const model = store.getModel("imports");
   const records = await model.listRecords({ where: { childId }, orderBy: ["createdAt"], direction: "desc" });
-  const emptyIds = difference(
-    records.map(({ id }) => id),
-    listedIds,
-  );
+  const reviews = await store.getModel("reviews").listRecords({ where: { childId, status: "issued" } });
+  const isReviewSource = ({ createdAt, undoneAt }: ImportRecord): boolean =>
+    undoneAt !== null && reviews.some(({ issuedAt }) => createdAt <= issuedAt! && issuedAt! <= undoneAt);
+  const emptyIds = records
+    .filter((record) => !listedIds.includes(record.id) && !isReviewSource(record))
+    .map(({ id }) => id);
   await model.deleteRecords({ where: { id: { in: emptyIds.slice(LIMITS.importsPerChild) } } });
 }
 
