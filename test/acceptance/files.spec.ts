@@ -131,13 +131,15 @@ test("a parent keeps a PDF for the parents only, opens it and deletes it", async
   await pressButton(page, "Documentos");
   await pressButton(page, "Añadir un documento");
 
-  await chooseFile(page, "Añadir un PDF", {
-    name: "Plan escolar.pdf",
-    mimeType: "application/pdf",
-    buffer: buildPdf(),
-  });
+  const pdf = { name: "Plan escolar.pdf", mimeType: "application/pdf", buffer: buildPdf() };
+  await chooseFile(page, "Añadir un PDF", pdf);
   await expect(getInput(page, "Título")).toHaveValue("Plan escolar");
   await expectAccessible(page, "document-editor-es");
+  // The server sweeps the PDF while it is in the draft.
+  await server.context.store.getModel("files").deleteRecords({ where: { childId: child.id } });
+  await pressButton(page, "Guardar documento");
+  await expect(getText(page, /se conserva solo un día/)).toBeVisible();
+  await chooseFile(page, "Añadir un PDF", pdf);
   await pressButton(page, "Guardar documento");
   await expect(getButton(page, "Ver PDF: Plan escolar")).toBeVisible();
   await expectAccessible(page, "documents-es");

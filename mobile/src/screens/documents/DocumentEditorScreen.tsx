@@ -1,7 +1,9 @@
 import { editableDocumentSchema, type ChildDocument, type DocumentFields } from "@inchstones/core";
-import { isEqual, pick } from "es-toolkit";
+import { difference, isEqual, pick } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
+import { DisplayableError, hasErrorCode } from "../../api/requestError";
+import { useAccount } from "../../auth/AccountProvider";
 import { FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
@@ -37,6 +39,7 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, firstName: childName } = useCurrentChild();
   const areas = useCareAreas();
+  const { client } = useAccount();
   const { crypto } = useDevice();
   const [id] = useState(() => document?.id ?? crypto.generateUuid());
   const { enqueueRecord } = useOutbox();
@@ -82,6 +85,7 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
 
   async function saveDocument(values: DocumentFields): Promise<void> {
     if (hasNoFile) return;
+    for (const fileId of difference(values.fileIds, original.fileIds)) await requireUploadedFile(fileId);
     if (!document)
       await enqueueRecord({ kind: "document", revision: { ...values, id, childId }, labels: { childName } });
     // An edit that only adds photos needs no connection.
@@ -94,6 +98,21 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
     await newPhotos.savePhotos();
     await draft.closeDraft();
     navigation.goBack();
+  }
+
+  /** A draft can outlast the server's copy of a file that is not attached yet. */
+  async function requireUploadedFile(fileId: string): Promise<void> {
+    try {
+      await client.callEndpoint("getFilePreview", { params: { id: fileId } });
+    } catch (error) {
+      if (!hasErrorCode(error, "forbidden")) throw error;
+      removeFile(fileId);
+      throw new DisplayableError(t("files.documents.pdfExpired"));
+    }
+  }
+
+  function removeFile(fileId: string): void {
+    form.setValue("fileIds", difference(form.getValues("fileIds"), [fileId]), AS_EDIT);
   }
 
   function addFile(fileId: string, fileName: string): void {
@@ -131,13 +150,7 @@ function DocumentForm({ document }: { document?: ChildDocument }): ReactNode {
             : form.formState.errors.fileIds?.message
         }
         pdfUpload={pdfUpload}
-        onRemove={(removedId) =>
-          form.setValue(
-            "fileIds",
-            fileIds.filter((fileId) => fileId !== removedId),
-            AS_EDIT,
-          )
-        }
+        onRemove={removeFile}
       />
       <FormInput
         control={form.control}
