@@ -52,6 +52,12 @@ test.each([renderPackHtml, renderPackText])(
   },
 );
 
+test("a review that was issued before its period ended says where its figures stop", () => {
+  const { warnings } = buildDocument({ issuedAt: "2026-03-20T10:00:00Z" });
+
+  expect(warnings).toEqual([expect.stringContaining("up to 20 Mar 2026")]);
+});
+
 describe("a running total", () => {
   const totalGoal = buildGoal({ measureType: "count", countBasis: "total", baseline: 0, target: 9 });
   const totalProgress = calculateProgress(totalGoal, buildPoints([3, 1, 1]));

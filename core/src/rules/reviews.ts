@@ -2,7 +2,7 @@ import { isSubset } from "es-toolkit";
 import type { Membership } from "../validators/memberships";
 import type { ReviewCommentKind, ReviewSummary } from "../validators/reviews";
 import { hasPermission, isAreaInScope, isParent, isScoped, type AccessGrant } from "./access";
-import { shiftDate, type DateSpan } from "./schedule/dates";
+import { getZonedDate, shiftDate, type DateSpan } from "./schedule/dates";
 
 export const REVIEW_LIMITS = { comments: 200, entries: 50_000, snapshotBytes: 4 * 1024 * 1024 } as const;
 
@@ -37,17 +37,27 @@ export function canWithdrawReview(
   return review.issuedAt ? hasPermission(membership, "manageCircle") : canManageReview(membership, review);
 }
 
+/** A review that was issued before its period ended holds nothing of the remaining days. */
+export function getLastCoveredDate(
+  { to, issuedAt }: Pick<ReviewSummary, "to" | "issuedAt">,
+  timeZone: string,
+): string {
+  const issueDate = issuedAt ? getZonedDate(new Date(issuedAt), timeZone) : to;
+  return issueDate < to ? issueDate : to;
+}
+
 /** From the day after the last issued review that covered all of `areaKeys`, to `today`. Undefined without one. */
 export function findNextReviewPeriod(
-  reviews: Pick<ReviewSummary, "to" | "status" | "areaKeys">[],
+  reviews: Pick<ReviewSummary, "to" | "issuedAt" | "status" | "areaKeys">[],
   areaKeys: string[],
   today: string,
+  timeZone: string,
 ): DateSpan | undefined {
   const coversAreas = (review: ReviewAreas): boolean =>
     review.areaKeys.length === 0 || (areaKeys.length > 0 && isSubset(review.areaKeys, areaKeys));
   const lastDate = reviews
     .filter((review) => review.status === "issued" && coversAreas(review))
-    .map(({ to }) => to)
+    .map((review) => getLastCoveredDate(review, timeZone))
     .sort()
     .at(-1);
   if (!lastDate) return undefined;

@@ -62,7 +62,7 @@ export function NewReviewScreen({ navigation }: ScreenProps<"NewReview">): React
 
   const trailingPeriod = getTrailingPeriod({ months: 3 }, timeZone, getServerTime());
   const areaKeys = areaChoice === "all" ? membership.areaScope : areaChoice;
-  const nextPeriod = findNextReviewPeriod(query.data?.reviews ?? [], areaKeys, trailingPeriod.to);
+  const nextPeriod = findNextReviewPeriod(query.data?.reviews ?? [], areaKeys, trailingPeriod.to, timeZone);
   const period = chosenPeriod ?? nextPeriod ?? trailingPeriod;
   const { request, errors } = parsePackOptions({ ...period, areaChoice });
 

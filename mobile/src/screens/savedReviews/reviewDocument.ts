@@ -1,5 +1,6 @@
 import {
   describeAreaScope,
+  getLastCoveredDate,
   listTranslations,
   localizeCareArea,
   MEASURES,
@@ -82,8 +83,11 @@ function listFacts({ child, issuedAt, issuerName }: SavedReview, timeZone: strin
   return child.dob ? [t("reviews.document.born", { date: formatDate(child.dob) }), status] : [status];
 }
 
-function listWarnings({ unreadable, isFlagged, isPartial }: SavedReview): string[] {
+function listWarnings(review: SavedReview, timeZone: string): string[] {
+  const { to, unreadable, isFlagged, isPartial } = review;
+  const lastDate = getLastCoveredDate(review, timeZone);
   return [
+    ...(lastDate < to ? [t("reviews.document.issuedEarly", { date: formatDate(lastDate) })] : []),
     ...(unreadable ? [t("reviews.document.unreadable")] : []),
     ...(isFlagged ? [t("reviews.document.flagged")] : []),
     ...(isPartial ? [t("reviews.document.partial")] : []),
@@ -117,7 +121,7 @@ export function buildReviewDocument(
       areas: describeAreaScope(review.areaKeys, areas, t),
     }),
     facts: listFacts(review, timeZone),
-    warnings: listWarnings(review),
+    warnings: listWarnings(review, timeZone),
     summarySections: buildSummarySections(review, goals),
     openingSections: [
       ...buildCommentSections(review, "family"),
