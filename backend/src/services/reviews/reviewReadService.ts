@@ -184,7 +184,10 @@ export async function getSavedReview(
     changes,
     wins: notes.filter(({ kind }) => kind === "win"),
     isPartial,
-    isFlagged: flaggedGoalIds.length > 0 || (retractions.affectsHours && !isPartial),
+    // A whole copy stays flagged after an affected goal is deleted.
+    isFlagged: isPartial
+      ? flaggedGoalIds.length > 0
+      : retractions.goalIds.length > 0 || retractions.affectsHours,
     flaggedGoalIds,
     unreadable,
   };
