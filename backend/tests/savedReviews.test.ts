@@ -72,6 +72,17 @@ describeWithEachStore("a saved review", (server) => {
     expect(await listCommentBodies(owner)).toEqual([]);
   });
 
+  test("drops a former member's comment that the owner removes", async () => {
+    await saveComment(therapist, review.id, { goalId: goal.id, body: "About another child" });
+    const [comment] = (await readReview(owner, review.id)).comments;
+    await saveComment(owner, review.id, { body: "Mornings are calmer" });
+    await readSuccessBody(owner.delete(`/children/${child.id}/members/${therapist.membershipId}`));
+
+    await owner.delete(`/reviews/${review.id}/comments/${comment.id}`).expect(204);
+
+    expect(await listCommentBodies(owner)).toEqual(["Mornings are calmer"]);
+  });
+
   test("cannot be discarded by a therapist once others have written in it", async () => {
     const { id } = await createReview(therapist, child.id);
     await saveComment(owner, id, { body: "Our words" });
@@ -206,6 +217,13 @@ describeWithEachStore("a saved review", (server) => {
       await parent.delete(`/reviews/${review.id}`).expect(204);
     });
 
+    test("refuses the removal of a comment", async () => {
+      await saveComment(therapist, review.id, { body: "Weekly sessions" });
+      const { comments } = await issueReview(owner, review.id);
+
+      await owner.delete(`/reviews/${review.id}/comments/${comments[0].id}`).expect(409);
+    });
+
     test("refuses a changed comment, but accepts the retry of a saved one", async () => {
       await saveComment(therapist, review.id, { body: "In time" });
       await issueReview(owner, review.id);
@@ -268,6 +286,16 @@ describeWithEachStore("a saved review", (server) => {
         await owner.delete(`/imports/${id}`).expect(204);
       }
       importLimit.restore();
+
+      expect((await readReview(owner, review.id)).isFlagged).toBe(true);
+    });
+
+    test("stays flagged after the goal of an undone import is deleted", async () => {
+      const undoImport = await RETRACTIONS["an undone import"]();
+      await issueReview(owner, review.id);
+      await undoImport();
+
+      await owner.delete(`/goals/${goal.id}`).expect(204);
 
       expect((await readReview(owner, review.id)).isFlagged).toBe(true);
     });

@@ -26,6 +26,9 @@ export const reviewController: Controller<typeof reviewEndpoints> = {
     body: await reviewWriteService.saveReviewComment(context, caller, params.id, body),
   }),
 
+  deleteReviewComment: (context, { caller, params }) =>
+    reviewWriteService.deleteReviewComment(context, caller, params.id, params.commentId),
+
   async issueReview(context, { caller, params }) {
     await reviewWriteService.issueReview(context, caller, params.id);
     return { review: await getSavedReview(context, caller, params.id) };

@@ -1,5 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { buildReview, createReview, issueReview, saveComment } from "../../../test/support/reviews";
+import {
+  buildReview,
+  createReview,
+  issueReview,
+  readReview,
+  saveComment,
+} from "../../../test/support/reviews";
 import type { AccessScenario, ActorName } from "../support/accessScenario";
 import { AUTHOR, MEMBERS, OWNER, targetChild, WRITERS } from "../support/accessTable/accessCase";
 import type { Feature } from "../support/features";
@@ -71,6 +77,17 @@ export const feature: Feature = {
       allowed: AUTHOR,
       changes: "reviewComments",
       buildCall: (scenario) => targetDraft({}, { goalId: scenario.goal.id, body: randomUUID() })(scenario),
+    },
+    {
+      endpoint: "deleteReviewComment",
+      allowed: OWNER,
+      changes: "reviewComments",
+      async buildCall(scenario) {
+        const { id } = await createReview(scenario.users.owner, scenario.child.id);
+        await saveComment(scenario.users.contributor, id, { body: "Wrong child" });
+        const { comments } = await readReview(scenario.users.owner, id);
+        return { params: { id, commentId: comments[0].id } };
+      },
     },
     { endpoint: "issueReview", allowed: PARENTS, changes: "reviewSnapshots", buildCall: targetDraft() },
     {

@@ -150,6 +150,11 @@ export const reviewEndpoints = {
     body: commentChangesSchema,
     response: z.object({ body: z.string() }),
   },
+  deleteReviewComment: {
+    method: "DELETE",
+    path: "/reviews/:id/comments/:commentId",
+    summary: "Removes any member's comment from a draft. Owner only. A retry succeeds.",
+  },
   issueReview: {
     method: "POST",
     path: "/reviews/:id/issue",

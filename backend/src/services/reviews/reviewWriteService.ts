@@ -3,6 +3,7 @@ import {
   canManageReview,
   canSeeReview,
   canWithdrawReview,
+  hasPermission,
   isAreaInScope,
   isParent,
   isScoped,
@@ -156,6 +157,23 @@ export function saveReviewComment(
     await (body ? model.saveRecord({ ...key, id, createdAt, body }) : model.deleteRecords({ where: { id } }));
     if (!topic.goalId) await saveReview(transaction, review);
     return body;
+  });
+}
+
+export function deleteReviewComment(
+  context: ServiceContext,
+  caller: Caller,
+  reviewId: string,
+  commentId: string,
+): Promise<void> {
+  return runWithLockedReview(context, caller, reviewId, async (transaction, review, { membership }) => {
+    if (!hasPermission(membership, "manageCircle")) throw createForbiddenError();
+    const model = transaction.store.getModel("reviewComments");
+    const comment = await model.findRecord(commentId);
+    if (comment?.reviewId !== reviewId) return;
+    requireDraft(review);
+    await model.deleteRecords({ where: { id: commentId } });
+    if (!comment.goalId) await saveReview(transaction, review);
   });
 }
 

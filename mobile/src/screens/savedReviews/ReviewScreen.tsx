@@ -26,6 +26,7 @@ import { useRevisionPolling } from "../../hooks/useRevisionPolling";
 import { getLanguage, runInLanguage, t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { DraftActions } from "./DraftActions";
+import { RemoveCommentButton } from "./RemoveCommentButton";
 import { buildReviewDocument } from "./reviewDocument";
 import { ReviewLoader } from "./ReviewLoader";
 import { UnsavedTextNotice } from "./UnsavedTextNotice";
@@ -43,7 +44,9 @@ function DraftNotice({ review }: { review: SavedReview }): ReactNode {
         icon="create-outline"
         title={t("reviews.status.draft")}
         message={sentences.filter(Boolean).join(" ")}
-      />
+      >
+        <RemoveCommentButton review={review} />
+      </Notice>
       {canManageReview(membership, review) && (
         <ActionButton
           label={t(isParent(membership) ? "reviews.editor.datesAndWins" : "reviews.editor.dates")}

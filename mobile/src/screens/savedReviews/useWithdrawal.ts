@@ -1,4 +1,4 @@
-import { canWithdrawReview, type SavedReview } from "@inchstones/core";
+import { canWithdrawReview, isParent, type SavedReview } from "@inchstones/core";
 import type { Submission } from "../../components/form/SubmitButton";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useConfirmedAction } from "../../hooks/useConfirmedAction";
@@ -21,7 +21,9 @@ export function useWithdrawal(review: SavedReview): (Submission & { label: strin
     () => mutation.mutateAsync({ params: { id: review.id } }),
   );
 
-  return canWithdrawReview(membership, review)
+  const mayEraseComments =
+    isParent(membership) || review.comments.every(({ authorId }) => authorId === membership.userId);
+  return canWithdrawReview(membership, review) && mayEraseComments
     ? { ...submission, label: t(`reviews.screen.${action}.action`) }
     : undefined;
 }
