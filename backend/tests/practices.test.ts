@@ -93,6 +93,18 @@ describeWithEachStore("home practice", (server) => {
     expect((await owner.post(`${path}/check-ins`, buildCheckIn({ occurredAt }))).status).toBe(400);
   });
 
+  test("a check-in from before the child's birth is refused", async () => {
+    const { owner, practice, path } = await createProgramme();
+    await owner.patch(`/children/${practice.childId}`, { dob: "2022-03-01" }).expect(200);
+
+    const { body } = await owner.post(
+      `${path}/check-ins`,
+      buildCheckIn({ occurredAt: "2017-01-01T00:00:00Z" }),
+    );
+
+    expect(body.error).toMatchObject({ code: "invalid-input", details: [{ field: "occurredAt" }] });
+  });
+
   test("an ended practice still takes a check-in that was queued", async () => {
     const { owner, practice, path, readPractice } = await createProgramme();
     await owner.patch(path, { isEnded: true }).expect(200);

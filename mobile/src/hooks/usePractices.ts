@@ -47,7 +47,10 @@ export function usePracticeCalendar({ timeZone, weekStartDay }: Child): Practice
 export function useSaveCheckIn(
   child: Child,
   practice: Practice,
-): (checkIn: CheckIn, options?: { isDeleted?: boolean; clearsComment?: boolean }) => Promise<void> {
+): (
+  checkIn: CheckIn,
+  options?: { isNew?: boolean; isDeleted?: boolean; clearsComment?: boolean },
+) => Promise<void> {
   const { enqueueRecord } = useOutbox();
   return (checkIn, options) =>
     enqueueRecord({

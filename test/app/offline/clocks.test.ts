@@ -4,7 +4,10 @@ import { DateTime } from "luxon";
 import { buildEndpointQuery } from "../../../mobile/src/api/queries";
 import { getCachedGoals } from "../../../mobile/src/offline/cache/cachedQueries";
 import { findCachedSession } from "../../../mobile/src/offline/cache/sessionCache";
-import { createFamily, logSession, readSuccessBody } from "../../support/api";
+import { getRecordKey } from "../../../mobile/src/offline/outbox/kinds";
+import { addMember, createFamily, logSession, readSuccessBody } from "../../support/api";
+import { buildCheckIn, createPractice, listPractices } from "../../support/practices";
+import { createAppointment, updateVisit } from "../../support/schedule";
 import {
   buildSessionContent,
   listStoredSessions,
@@ -145,14 +148,14 @@ describe("the cache", () => {
 describe("after a clock is set forward offline", () => {
   /** Six hours is within the server's allowance, so it would store the wrong time. */
   async function setUpWrongClock(skewMs = 6 * HOUR_MS) {
-    const { owner, child } = await createFamily(server);
+    const { owner, child, goal } = await createFamily(server);
     const phone = await signInOnNewPhone(owner);
     phone.network.transport = loseRequest;
     phone.hardware.clockSkewMs = skewMs;
     const content = buildSessionContent(child.id, {
       startedAt: phone.getStore().clock.getTime().toISOString(),
     });
-    return { phone, content, listSessions: () => listStoredSessions(owner, child.id) };
+    return { owner, child, goal, phone, content, listSessions: () => listStoredSessions(owner, child.id) };
   }
 
   test("a session waits for its author, also after a restart", async () => {
@@ -192,6 +195,84 @@ describe("after a clock is set forward offline", () => {
     await reconnectAndSync(phone);
 
     expect(phone.getQueuedRecords()).toMatchObject([{ failure: { key: "unsent.failure.clock" } }]);
+  });
+
+  async function saveCommentedCheckIn() {
+    const { owner, child, goal, phone, content } = await setUpWrongClock();
+    const practice = await createPractice(owner, child.id, goal.id);
+    const checkIn = buildCheckIn({ occurredAt: content.startedAt });
+    const saveCheckIn = (changes, isNew?) =>
+      phone.getOutbox().enqueueRecord({
+        kind: "checkIn",
+        revision: {
+          childId: child.id,
+          practiceId: practice.id,
+          checkIn: { ...checkIn, ...changes },
+          isDeleted: false,
+          isNew,
+        },
+        labels: { childName: "Robin", timeZone: "UTC", practiceTitle: practice.title },
+      });
+    await saveCheckIn({}, true);
+    await saveCheckIn({ comment: "Loved it" });
+    return {
+      phone,
+      saveCheckIn,
+      listCheckIns: async () => (await listPractices(owner, child.id))[0].checkIns,
+    };
+  }
+
+  test("a check-in waits for its author, also after a comment is added", async () => {
+    const { phone, listCheckIns } = await saveCommentedCheckIn();
+
+    await reconnectAndSync(phone);
+
+    expect(await listCheckIns()).toEqual([]);
+    expect(phone.getQueuedRecords()).toMatchObject([{ failure: { key: "unsent.failure.clock" } }]);
+  });
+
+  test("the check-in is sent once its time is corrected", async () => {
+    const { phone, saveCheckIn, listCheckIns } = await saveCommentedCheckIn();
+    await reconnectAndSync(phone);
+    const occurredAt = new Date(server.clock.now().getTime() - DAY_MS).toISOString();
+
+    await saveCheckIn({ occurredAt });
+    await phone.getOutbox().syncRecords();
+
+    expect(await listCheckIns()).toMatchObject([{ occurredAt }]);
+  });
+
+  /** The mark is stamped before the server's latest change to the visit. */
+  async function markVisit() {
+    const { owner, child, phone } = await setUpWrongClock();
+    const therapist = await addMember(server, owner, child.id);
+    const { id: appointmentId, date } = await createAppointment(owner, child.id, therapist.id);
+    const visit = await updateVisit(owner, appointmentId, date, { status: "cancelled-by-family" });
+    const updatedAt = new Date(server.clock.now().getTime() - DAY_MS).toISOString();
+    await phone.getOutbox().enqueueRecord({
+      kind: "visit",
+      revision: { appointmentId, date, childId: child.id, status: "no-show", updatedAt },
+      labels: { childName: "Robin", startsAt: visit.startsAt, timeZone: "UTC" },
+    });
+    await reconnectAndSync(phone);
+    return {
+      phone,
+      listVisits: async () => (await owner.get(`/schedule?from=${date}&to=${date}`)).body.visits,
+    };
+  }
+
+  test("a visit's outcome waits for its author", async () => {
+    const { phone } = await markVisit();
+
+    expect(phone.getQueuedRecords()).toMatchObject([{ failure: { key: "unsent.failure.clock" } }]);
+  });
+
+  test("a visit's outcome that its author confirms does not lose by its wrong stamp", async () => {
+    const { phone, listVisits } = await markVisit();
+
+    await phone.getOutbox().retryRecord(getRecordKey(phone.getQueuedRecords()[0]));
+
+    expect(await listVisits()).toMatchObject([{ status: "no-show" }]);
   });
 
   test("the session is sent once its time is corrected", async () => {

@@ -1,4 +1,4 @@
-import { DAY_MS, hasPermission, type NewCheckIn, type Practice } from "@inchstones/core";
+import { findReceivedStartError, hasPermission, type NewCheckIn, type Practice } from "@inchstones/core";
 import { DateTime } from "luxon";
 import type { CheckInRecord, PracticeRecord } from "../../models/tables/practices";
 import { createForbiddenError, type Caller, type LockedCircle } from "../authorization";
@@ -46,8 +46,12 @@ export async function createCheckIn(
     practiceId,
     async (transaction, practice, circle) => {
       requireNotDeleted(practice);
-      if (Date.parse(occurredAt) > now.getTime() + DAY_MS)
-        throw createFieldError("occurredAt", "practices.errors.future");
+      const time = new Date(occurredAt);
+      if (findReceivedStartError(time, now, circle.child))
+        throw createFieldError(
+          "occurredAt",
+          time > now ? "practices.errors.future" : "practices.errors.beforeBirth",
+        );
 
       const stored = await insertCheckIn(transaction, practice, circle, {
         id,

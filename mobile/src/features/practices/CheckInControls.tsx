@@ -35,13 +35,13 @@ export function CheckInControls({ child, practice, calendar }: PracticeProps): R
   );
   const latest = ownCheckIns.at(-1);
 
-  async function saveOnce(checkIn: CheckIn, options?: { isDeleted: boolean }): Promise<void> {
+  async function saveOnce(checkIn: CheckIn, options: { isNew?: true; isDeleted?: true }): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
     try {
       await saveCheckIn(checkIn, options);
       setErrorMessage(undefined);
-      announceMessage(t(options?.isDeleted ? "practices.undone" : `practices.recorded.${checkIn.outcome}`));
+      announceMessage(t(options.isDeleted ? "practices.undone" : `practices.recorded.${checkIn.outcome}`));
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
     }
@@ -50,14 +50,15 @@ export function CheckInControls({ child, practice, calendar }: PracticeProps): R
 
   function recordOutcome(outcome: CheckInOutcome): void {
     playTapFeedback();
-    void saveOnce({
+    const checkIn = {
       id: crypto.generateUuid(),
       authorId: user.id,
       authorName: user.displayName,
       occurredAt: getTime().toISOString(),
       outcome,
       comment: "",
-    });
+    };
+    void saveOnce(checkIn, { isNew: true });
   }
 
   function renderButton(props: ActionButtonProps): ReactNode {

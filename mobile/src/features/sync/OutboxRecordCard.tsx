@@ -1,5 +1,5 @@
 import { hasPermission } from "@inchstones/core";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { AppText } from "../../components/AppText";
 import { useConfirm, type ConfirmOptions } from "../../components/ConfirmProvider";
 import { Notice } from "../../components/Notice";
@@ -11,10 +11,11 @@ import { useSessionQueue } from "../../hooks/useSessionQueue";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { getHolderKey, type OutboxRecord } from "../../offline/outbox/kinds";
-import { isSendable } from "../../offline/outbox/outboxRecord";
+import { isMisdated, isSendable } from "../../offline/outbox/outboxRecord";
 import { holdsAttachments, listWaitingAttachments } from "../../offline/outbox/recordLists";
 import { getFailureMessage } from "../../offline/outbox/syncFailures";
 import { FileRow } from "../files/FileRow";
+import { CheckInTimeSheet } from "../practices/CheckInTimeSheet";
 import { SyncStateTag } from "../sessions/SyncStateTag";
 import { buildRecordView } from "./recordViews";
 import { UnsentCard, type CardAction } from "./UnsentCard";
@@ -57,11 +58,12 @@ function UnsentPhoto({ record: { revision } }: { record: OutboxRecord<"photo"> }
   return base64 ? <FileRow childId={holder.childId} files={[{ id, base64 }]} /> : null;
 }
 
-function useRecordActions(record: OutboxRecord, hasAccess: boolean): CardAction[] {
+function useRecordActions(record: OutboxRecord, hasAccess: boolean, openTimeSheet: () => void): CardAction[] {
   const navigation = useAppNavigation();
   const { retryRecord } = useOutbox();
   const { overwriteSession } = useSessionQueue();
 
+  const needsCorrection = isMisdated(record) || record.failure?.code === "invalid-input";
   const actions: CardAction[] = [];
   if (record.failure && isRetryable(record))
     actions.push({ label: t("common.retry"), icon: "refresh", run: () => retryRecord(getRecordKey(record)) });
@@ -69,11 +71,13 @@ function useRecordActions(record: OutboxRecord, hasAccess: boolean): CardAction[
     const openNotes = (): void => navigation.navigate("Notes", { childId: record.revision.childId });
     return [{ label: t("notes.unsent.open"), icon: "reader-outline", run: openNotes }];
   }
-  if (record.kind === "note" && record.failure?.key === "unsent.failure.clock") {
+  if (record.kind === "note" && needsCorrection) {
     const { id: noteId, childId } = record.revision;
     const openEditor = (): void => navigation.navigate("NoteEditor", { childId, noteId });
     actions.push({ label: t("common.edit"), icon: "create-outline", run: openEditor });
   }
+  if (record.kind === "checkIn" && needsCorrection)
+    actions.push({ label: t("common.edit"), icon: "create-outline", run: openTimeSheet });
   if (record.kind !== "session") return actions;
 
   const { id, childId, deleted } = record.revision;
@@ -112,7 +116,8 @@ export function OutboxRecordCard({ record, heading }: OutboxRecordCardProps): Re
   });
   const membership = useMembership(session?.childId);
   const hasAccess = !session || hasPermission(membership, "logSession");
-  const actions = useRecordActions(record, hasAccess);
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
+  const actions = useRecordActions(record, hasAccess, () => setIsTimeSheetOpen(true));
   const photoCount = listWaitingAttachments(useReportedRecords(), getRecordKey(record)).length;
   const photoWarning = photoCount > 0 ? ` ${t("unsent.record.discardPhotos", { count: photoCount })}` : "";
 
@@ -129,21 +134,26 @@ export function OutboxRecordCard({ record, heading }: OutboxRecordCardProps): Re
   }
 
   return (
-    <UnsentCard
-      {...view}
-      {...heading}
-      tag={
-        record.failure ? (
-          <StatusTag label={t("unsent.notSent")} tone="danger" icon="alert-circle-outline" />
-        ) : (
-          <SyncStateTag syncState="local" />
-        )
-      }
-      reason={<UnsentReason record={record} hasAccess={hasAccess} />}
-      preview={record.kind === "photo" && <UnsentPhoto record={record} />}
-      actions={actions}
-      discardMessage={view.discardMessage + photoWarning}
-      onDiscard={discardShownRecord}
-    />
+    <>
+      <UnsentCard
+        {...view}
+        {...heading}
+        tag={
+          record.failure ? (
+            <StatusTag label={t("unsent.notSent")} tone="danger" icon="alert-circle-outline" />
+          ) : (
+            <SyncStateTag syncState="local" />
+          )
+        }
+        reason={<UnsentReason record={record} hasAccess={hasAccess} />}
+        preview={record.kind === "photo" && <UnsentPhoto record={record} />}
+        actions={actions}
+        discardMessage={view.discardMessage + photoWarning}
+        onDiscard={discardShownRecord}
+      />
+      {record.kind === "checkIn" && isTimeSheetOpen && (
+        <CheckInTimeSheet change={record} onClose={() => setIsTimeSheetOpen(false)} />
+      )}
+    </>
   );
 }

@@ -6,6 +6,8 @@ export interface CheckInRevision {
   practiceId: string;
   checkIn: CheckIn;
   isDeleted: boolean;
+  /** Set if the server may not have the check-in yet. */
+  isNew?: boolean;
   /** Set if the comment is empty because the user has erased it. */
   clearsComment?: boolean;
 }

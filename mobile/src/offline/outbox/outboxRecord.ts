@@ -47,8 +47,10 @@ export interface OutboxKind<Change extends { kind: string; revision: unknown }, 
   isSilent?: boolean;
   /** The outbox holds the latest change for each id. */
   getId(revision: Change["revision"]): string;
-  /** True if `change` creates a record whose time defaults to now, and which its author can edit. */
+  /** True if a wrong clock would put `change` on the wrong day. */
   isDatedByClock?(change: Change): boolean;
+  /** For a change that a wrong clock has stamped, once its author confirms it. */
+  restampRevision?(revision: Change["revision"], now: Date): Change["revision"];
   /** Makes the kind an attachment, which waits while the record with the returned key is queued and delays no other. */
   getHolderKey?(revision: Change["revision"]): string;
   /** Without this, each request carries one revision, and a refusal of the request is a refusal of that revision. */
@@ -79,9 +81,14 @@ export function isSendable({ failure }: DeliveryState): boolean {
 export function isRetryable({ failure }: DeliveryState): boolean {
   return (
     failure?.kind !== "superseded" &&
-    failure?.key !== "notes.errors.deleted" &&
+    !["notes.errors.deleted", "practices.errors.deleted"].includes(failure?.key ?? "") &&
     !["session-locked", "session-deleted", "edit-conflict"].includes(failure?.code ?? "")
   );
+}
+
+/** True if the record waits for its author, because the clock that dated it was wrong. */
+export function isMisdated({ failure }: DeliveryState): boolean {
+  return failure?.key === "unsent.failure.clock";
 }
 
 /** True if the server may have applied the change, because a request got no answer. */

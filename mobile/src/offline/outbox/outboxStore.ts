@@ -11,7 +11,7 @@ import {
   type OutboxChange,
   type OutboxRecord,
 } from "./kinds";
-import { isSendable, mayBeDelivered, type SyncFailure } from "./outboxRecord";
+import { isMisdated, isSendable, mayBeDelivered, type SyncFailure } from "./outboxRecord";
 import { listLaneRecords, listWaitingAttachments, type Lane } from "./recordLists";
 import { describeTransientFailure } from "./syncFailures";
 
@@ -151,7 +151,14 @@ export async function openOutboxStore(storage: KeyValueStorage, clock: ServerClo
     clearFailure: (key) =>
       runWrite(async () => {
         const record = store.getRecord(key);
-        if (record) await store.saveRecord(key, { ...record, failure: null });
+        if (!record) return;
+        const revision =
+          isMisdated(record) && getKind(record).restampRevision?.(record.revision, clock.getTime());
+        await store.saveRecord(key, {
+          ...record,
+          ...(revision && { revision }),
+          failure: null,
+        } as OutboxRecord);
       }),
 
     beginBatch: (lane, skippedRevisions) =>

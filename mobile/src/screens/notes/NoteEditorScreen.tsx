@@ -8,18 +8,20 @@ import { Page } from "../../components/Page";
 import { PhotoField } from "../../features/files/PhotoField";
 import { AudiencePicker } from "../../features/notes/AudiencePicker";
 import { NOTE_STYLES } from "../../features/notes/noteStyles";
+import { OccurredAtField } from "../../features/notes/OccurredAtField";
 import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { DraftNotice } from "../../features/sync/DraftNotice";
+import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { IncidentFields } from "./IncidentFields";
 import { MissingNote } from "./MissingNote";
-import { OccurredAtField } from "./OccurredAtField";
 import { useNote } from "./useNote";
 import { useNoteForm, type NoteFormOptions } from "./useNoteForm";
 
 function NoteForm(options: NoteFormOptions): ReactNode {
   const { fields, errors, draft, newPhotos, changeFields, submission } = useNoteForm(options);
+  const { timeZone } = useCurrentChild();
   const bodyInput = useRef<TextInput>(null);
 
   function chooseKind(kind: NoteFields["kind"]): void {
@@ -65,6 +67,7 @@ function NoteForm(options: NoteFormOptions): ReactNode {
       <PhotoField {...newPhotos} />
       <OccurredAtField
         value={fields.occurredAt}
+        timeZone={timeZone}
         error={errors.occurredAt}
         onChange={(occurredAt) => changeFields({ occurredAt })}
       />

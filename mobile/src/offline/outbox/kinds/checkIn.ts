@@ -18,6 +18,11 @@ export type CheckInChange = z.infer<typeof checkInChangeSchema>;
 export const checkInKind: OutboxKind<CheckInChange, unknown> = {
   schema: checkInChangeSchema,
   getId: ({ checkIn }) => checkIn.id,
+  isDatedByClock: ({ revision }) => Boolean(revision.isNew) && !revision.isDeleted,
+  mergeChanges: (queued, change) => ({
+    ...change,
+    revision: { ...change.revision, isNew: queued.revision.isNew },
+  }),
   buildWithdrawal: ({ kind, revision, labels }) =>
     revision.isDeleted ? undefined : { kind, revision: { ...revision, isDeleted: true }, labels },
 

@@ -16,6 +16,9 @@ export type VisitChange = z.infer<typeof visitChangeSchema>;
 export const visitKind: OutboxKind<VisitChange, Visit> = {
   schema: visitChangeSchema,
   getId: getVisitKey,
+  // The clock decides which visits are shown as today's.
+  isDatedByClock: () => true,
+  restampRevision: (revision, now) => ({ ...revision, updatedAt: now.toISOString() }),
 
   mergeChanges: (queued, { kind, revision, labels }) => ({
     kind,

@@ -4,21 +4,27 @@ import { ChoiceChip } from "../../components/Chips";
 import { DateTimeField } from "../../components/form/DateTimeField";
 import { FieldMessage } from "../../components/form/Field";
 import { Column, Row } from "../../components/Layout";
-import { differsFromDeviceZone, getWallClock } from "../../features/sessionDraft/startTime";
 import { formatDayAndTime } from "../../format/dates";
-import { useCurrentChild } from "../../hooks/useChildren";
 import { t } from "../../i18n";
+import { differsFromDeviceZone, getWallClock } from "../sessionDraft/startTime";
 
 interface OccurredAtFieldProps {
   value: string;
+  timeZone: string;
+  startsOpen?: boolean;
   error: string | undefined;
   onChange(value: string): void;
 }
 
 /** Most notes are about now, so the pickers stay folded into a chip. */
-export function OccurredAtField({ value, error, onChange }: OccurredAtFieldProps): ReactNode {
-  const { timeZone } = useCurrentChild();
-  const [isOpen, setIsOpen] = useState(false);
+export function OccurredAtField({
+  value,
+  timeZone,
+  startsOpen = false,
+  error,
+  onChange,
+}: OccurredAtFieldProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(startsOpen);
   const { date, time } = getWallClock(value, timeZone);
   const text = formatDayAndTime(value, timeZone);
 
