@@ -1,4 +1,12 @@
-import { openChildHome, pressButton, pressText, switchConnection } from "../support/phoneApp";
+import {
+  launchApp,
+  openChildHome,
+  pressButton,
+  pressText,
+  runServerCommand,
+  signIn,
+  switchConnection,
+} from "../support/phoneApp";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
@@ -28,4 +36,25 @@ test("a review's wins that have not loaded say that they need a connection", asy
   fireEvent.press(editButton);
 
   expect(await screen.findAllByText("This will load as soon as you're connected.")).not.toHaveLength(0);
+});
+
+test("a post that cannot be shown offline stays unread", async () => {
+  const { owner, child } = await runServerCommand("createFamily");
+  const member = await runServerCommand("signUp");
+  const grant = { childId: child.id, role: "caregiver", access: "viewer", areaScope: [] };
+  const { invite } = await runServerCommand("sendRequest", owner, "post", "/invites", grant);
+  await runServerCommand("sendRequest", member, "post", "/invites/accept", { code: invite.code });
+  await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/posts`, {
+    body: "Please reply",
+  });
+  launchApp();
+  await signIn(member);
+  await pressButton(/^Today/);
+  const item = await screen.findByText("Please reply");
+  switchConnection("none");
+
+  fireEvent.press(item);
+  await pressButton("Go back");
+
+  expect(await screen.findByRole("button", { name: "Mark all read" })).toBeOnTheScreen();
 });

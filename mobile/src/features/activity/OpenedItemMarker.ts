@@ -3,7 +3,10 @@ import { findFocusedRoute, type NavigationState } from "@react-navigation/native
 import { useEffect } from "react";
 import { useActivity } from "../../hooks/useActivity";
 import { useIsForeground } from "../../hooks/useIsForeground";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useOfflineStore } from "../../hooks/useOfflineStore";
 import { useMarkSeen } from "../../hooks/useSeenMark";
+import { useObservable } from "../../utils/useObservable";
 import { getActivityView } from "./activityViews";
 
 function isShownByRoute(item: ActivityItem, route: { name: string; params?: object }): boolean {
@@ -17,14 +20,19 @@ export function OpenedItemMarker({ state }: { state: NavigationState }): null {
   const route = findFocusedRoute(state);
   const items = useActivity().data?.items;
   const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+  const isConnected = useObservable(useOfflineStore().isServerReachable) && isOnline;
   const markSeen = useMarkSeen();
 
   useEffect(() => {
     if (!route || !items || !isForeground) return;
     for (const { childId, id, arrivedAt } of items.filter(
-      (item) => item.isUnread && isShownByRoute(item, route),
+      (item) =>
+        item.isUnread &&
+        isShownByRoute(item, route) &&
+        (isConnected || !getActivityView(item).needsConnection),
     ))
       markSeen({ childId, topic: id, through: arrivedAt });
-  }, [route, items, isForeground, markSeen]);
+  }, [route, items, isForeground, isConnected, markSeen]);
   return null;
 }

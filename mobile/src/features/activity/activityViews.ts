@@ -17,6 +17,8 @@ interface ItemAppearance {
 interface ActivityView extends ItemAppearance {
   /** The screen that shows the item. Opening it, from anywhere, marks the item read. */
   getRoute(item: ActivityItem): ItemRoute;
+  /** Set if the record is not prefetched, so that offline its screen may open without it. */
+  needsConnection?: true;
 }
 
 const getGoalRoute: ActivityView["getRoute"] = ({ childId, id }) => ({
@@ -36,6 +38,7 @@ const ACTIVITY_VIEWS: Record<ActivityKind, ActivityView> = {
     icon: "chatbubbles-outline",
     tone: "violet",
     getRoute: ({ childId, id }) => ({ name: "Board", params: { childId, postId: id } }),
+    needsConnection: true,
   },
   "goal-set": {
     title: "activity.kinds.goalSet",
@@ -53,6 +56,7 @@ const ACTIVITY_VIEWS: Record<ActivityKind, ActivityView> = {
     title: "activity.kinds.note",
     ...NOTE_STYLES.general,
     getRoute: ({ childId, id }) => ({ name: "Notes", params: { childId, noteId: id } }),
+    needsConnection: true,
   },
   import: {
     title: "activity.kinds.import",
@@ -71,6 +75,7 @@ const ACTIVITY_VIEWS: Record<ActivityKind, ActivityView> = {
     icon: "create-outline",
     tone: "teal",
     getRoute: ({ childId, id }) => ({ name: "Review", params: { childId, reviewId: id } }),
+    needsConnection: true,
   },
 };
 
