@@ -21,7 +21,8 @@ type ReadHandler = (context: ServiceContext, request: object) => Promise<unknown
 function isBatchable(name: EndpointName): boolean {
   const { method, path, response }: Endpoint = endpoints[name];
   if (method !== "GET" || !response) return false;
-  return !path.includes(":") || getCachePolicy(name).mode === "prefetched";
+  const policy = getCachePolicy(name);
+  return !path.includes(":") || policy.mode === "prefetched" || "isRefreshed" in policy;
 }
 
 const ENDPOINT_NAMES_BY_ROUTE = new Map<string, EndpointName>(

@@ -4,7 +4,12 @@ import type { Permission } from "../rules/access";
 /** How the phone keeps the response of a GET. When its storage is short, it keeps higher priorities; the default is 0. */
 export type CachePolicy =
   | { mode: "notStored"; priority?: never }
-  | { mode: "stored"; priority?: number }
+  | {
+      mode: "stored";
+      priority?: number;
+      /** Once stored, it is fetched in the background when the child's revision changes, so that withdrawn records go. */
+      isRefreshed?: true;
+    }
   | {
       /** Stored, and fetched in the background: for each child if the path starts with `/children/:id`, else once. */
       mode: "prefetched";

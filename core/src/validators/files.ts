@@ -130,7 +130,7 @@ export const fileEndpoints = {
     method: "GET",
     path: "/children/:id/documents",
     summary: "Lists the documents whose audience includes the caller, newest first.",
-    cache: { mode: "stored" },
+    cache: { mode: "stored", isRefreshed: true },
     query: pageQuerySchema,
     response: documentPageSchema,
   },

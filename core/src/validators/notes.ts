@@ -193,7 +193,7 @@ export const noteEndpoints = {
     method: "GET",
     path: "/children/:id/notes",
     summary: "Lists the notes whose audience includes the caller, latest `occurredAt` first.",
-    cache: { mode: "stored" },
+    cache: { mode: "stored", isRefreshed: true },
     query: noteListQuerySchema,
     response: notePageSchema,
   },
@@ -232,7 +232,7 @@ export const noteEndpoints = {
     path: "/children/:id/incident-summary",
     summary:
       "Counts the hard moments that the caller may read, by time of day in the child's zone, place and what came before.",
-    cache: { mode: "stored" },
+    cache: { mode: "stored", isRefreshed: true },
     query: z.object({ window: incidentWindowSchema.default("4w") }),
     response: incidentSummarySchema,
   },

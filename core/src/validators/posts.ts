@@ -90,7 +90,7 @@ export const postEndpoints = {
     method: "GET",
     path: "/children/:id/posts",
     summary: "Lists a board's posts and replies, newest first. `pinned=true` lists the pinned ones.",
-    cache: { mode: "stored" },
+    cache: { mode: "stored", isRefreshed: true },
     query: postListQuerySchema,
     response: postPageSchema,
   },

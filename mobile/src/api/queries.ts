@@ -20,6 +20,32 @@ export interface EndpointQuery<Data> {
   queryFn(): Promise<Data>;
 }
 
+export interface PagedQuery<Page> {
+  queryKey: QueryKey;
+  queryFn(context: { pageParam: string | null }): Promise<Page>;
+  initialPageParam: string | null;
+  getNextPageParam(page: Page): string | null;
+}
+
+/** For endpoints that take `cursor` and return `nextCursor`. */
+export function buildPagedQuery<Name extends EndpointName>(
+  client: ServerClient,
+  childId: string | null,
+  name: Name,
+  input: ApiInput<Name>,
+): PagedQuery<ApiResponse<Name>> {
+  return {
+    queryKey: [...buildQueryKey(childId, name, input), "pages"],
+    queryFn: ({ pageParam }) =>
+      client.callEndpoint(name, {
+        ...input,
+        query: { ...(input.query as object), cursor: pageParam ?? undefined },
+      }),
+    initialPageParam: null,
+    getNextPageParam: (page) => (page as { nextCursor: string | null }).nextCursor,
+  };
+}
+
 export function buildEndpointQuery<Name extends EndpointName>(
   client: ServerClient,
   childId: string | null,

@@ -14,7 +14,7 @@ import {
 } from "@tanstack/react-query";
 import { use, useEffect } from "react";
 import type { ApiInput, ApiResponse } from "../api/client";
-import { buildEndpointQuery, buildQueryKey, buildScopeKey } from "../api/queries";
+import { buildEndpointQuery, buildPagedQuery, buildScopeKey } from "../api/queries";
 import type { RequestError } from "../api/requestError";
 import { useAccount } from "../auth/AccountProvider";
 import { isRefetchDue } from "../offline/cache/queryClient";
@@ -62,15 +62,9 @@ export function useEndpointPages<Name extends EndpointName>(
   input: ApiInput<Name>,
 ): UseInfiniteQueryResult<InfiniteData<ApiResponse<Name>>, RequestError> {
   const { client } = useAccount();
-  const queryKey = [...buildQueryKey(childId, name, input), "pages"];
-  useRefetchOnScreenFocus(queryKey);
-  return useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) =>
-      client.callEndpoint(name, { ...input, query: { ...(input.query as object), cursor: pageParam } }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => (page as { nextCursor: string | null }).nextCursor,
-  });
+  const options = buildPagedQuery(client, childId, name, input);
+  useRefetchOnScreenFocus(options.queryKey);
+  return useInfiniteQuery(options);
 }
 
 /** Returns a function that refetches the child's data and the account-level data. */

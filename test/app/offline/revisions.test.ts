@@ -1,9 +1,11 @@
 import { DAY_MS } from "@inchstones/core";
 import { onlineManager, QueryObserver } from "@tanstack/react-query";
-import { buildEndpointQuery, buildQueryKey } from "../../../mobile/src/api/queries";
+import { buildEndpointQuery, buildPagedQuery, buildQueryKey } from "../../../mobile/src/api/queries";
 import { getCachedGoals } from "../../../mobile/src/offline/cache/cachedQueries";
 import { findCachedSession } from "../../../mobile/src/offline/cache/sessionCache";
 import { addMember, buildEntry, createChild, createFamily, createGoal, logSession } from "../../support/api";
+import { createNote } from "../../support/notes";
+import { createPost } from "../../support/posts";
 import { getInstantDaysAgo, logGoalValue } from "../../support/progress";
 import { waitUntil } from "../../support/wait";
 import {
@@ -173,6 +175,87 @@ test("a window that loses an entry has the trend of those that remain", async ()
 
   const [{ slopePerWeek }] = (await owner.get(`/children/${child.id}/progress`)).body.goals;
   expect(getCachedProgress()).toMatchObject({ trend: "declining", slopePerWeek });
+});
+
+test("the overall reading of an unchanged child loses an entry that has become a year old", async () => {
+  const { owner, child, goal } = await createFamily(server);
+  for (const dayCount of [363, 40, 35, 30])
+    await logGoalValue(
+      owner,
+      goal,
+      50,
+      new Date(server.clock.now().getTime() - dayCount * DAY_MS).toISOString(),
+    );
+  const phone = await signInOnNewPhone(owner);
+  await loadChildren(phone);
+  await relaunchAfterDays(phone, 5);
+
+  await loadChildren(phone);
+
+  const [{ overall }] = (await owner.get(`/children/${child.id}/progress`)).body.goals;
+  expect(getCachedResponse(phone, child.id, "getHome").trends).toMatchObject([{ overall }]);
+  expect(getCachedResponse(phone, child.id, "getProgress", { window: "4w" }).goals).toMatchObject([
+    { overall },
+  ]);
+});
+
+test("a change leaves the progress window of an unchanged child", async () => {
+  const { owner, child, phone } = await setUpCachedSiblings();
+  const occurredAt = new Date(server.clock.now().getTime() - 26 * DAY_MS).toISOString();
+  await createNote(owner, child.id, { kind: "change", occurredAt });
+  await loadChildren(phone);
+  await relaunchAfterDays(phone, 5);
+
+  await loadChildren(phone);
+
+  expect(getCachedResponse(phone, child.id, "getProgress", { window: "4w" })).toMatchObject({
+    changes: [],
+    goals: [{ changeMarks: [] }],
+  });
+});
+
+describe.each([
+  { name: "listNotes", query: {} },
+  { name: "listPosts", query: {} },
+  { name: "getProgress", query: { window: "all" } },
+])("a stored response of $name", ({ name, query }) => {
+  const WITHDRAWN_TEXT = "Started melatonin";
+
+  async function setUpStoredResponse() {
+    const { owner, child } = await createFamily(server);
+    const note = await createNote(owner, child.id, { kind: "change", body: WITHDRAWN_TEXT });
+    const post = await createPost(owner, child.id, WITHDRAWN_TEXT);
+    const phone = await signInOnNewPhone(await addMember(server, owner, child.id));
+    await loadChildren(phone);
+    const { client, queryClient } = phone.getStore();
+    const input = { params: { id: child.id }, query };
+    if (name === "getProgress") await queryClient.query(buildEndpointQuery(client, child.id, name, input));
+    else await queryClient.infiniteQuery(buildPagedQuery(client, child.id, name, input));
+    await restartAfterCacheWrite(phone);
+    return { owner, note, post, phone };
+  }
+
+  test("loses a withdrawn record without its screen being opened", async () => {
+    const { owner, note, post, phone } = await setUpStoredResponse();
+    const readCache = () =>
+      JSON.stringify(phone.getStore().queryClient.getQueriesData({ queryKey: ["child"] }));
+    await owner.patch(`/notes/${note.id}`, { audience: "parents" }).expect(200);
+    await owner.delete(`/posts/${post.id}`).expect(204);
+
+    await loadChildren(phone);
+
+    expect(readCache()).toContain(name);
+    expect(readCache()).not.toContain(WITHDRAWN_TEXT);
+  });
+
+  test("is not fetched while its child is unchanged", async () => {
+    const { phone } = await setUpStoredResponse();
+    phone.network.requests = [];
+
+    await loadChildren(phone);
+
+    expect(listFetchedChildIds(phone)).toEqual([]);
+  });
 });
 
 test("a child opened offline is in the access history under that day, and prefetching is no visit", async () => {

@@ -17,12 +17,24 @@ const SHORTEST_THREE_MONTH_DAYS = 89;
 
 type ReadGoal = MeasuredRange & Pick<GoalTrend, "status">;
 
+/** True if an entry of `day` is too old for the overall reading. Both are day numbers. */
+export function isBeforeOverallPeriod(day: number, today: number): boolean {
+  return today - day > OVERALL_DAYS;
+}
+
+/** The shortest window that reaches back to `firstDay`. */
+export function findShortestWindow(firstDay: number, today: number): ProgressWindow {
+  if (today - firstDay < FOUR_WEEK_DAYS) return "4w";
+  return today - firstDay < SHORTEST_THREE_MONTH_DAYS ? "3m" : "all";
+}
+
 /** The latest MAX_SAMPLE_ENTRIES entries of the last 12 months. */
 export function selectOverallEntries(
   series: EntrySeries,
   { getDayNumber, today }: TrendDependencies,
 ): EntrySeries {
-  const isTooOld = (index: number): boolean => today - getDayNumber(series.getTime(index)) > OVERALL_DAYS;
+  const isTooOld = (index: number): boolean =>
+    isBeforeOverallPeriod(getDayNumber(series.getTime(index)), today);
   let startIndex = Math.max(0, series.entryCount - MAX_SAMPLE_ENTRIES);
   while (startIndex < series.entryCount && isTooOld(startIndex)) startIndex++;
   return series.slice(startIndex);
@@ -30,9 +42,7 @@ export function selectOverallEntries(
 
 /** The shortest window that holds every entry or, after a drop, the drop and as many entries before it. */
 function chooseWindow({ recentDrop }: OverallReading, { days }: Sample, today: number): ProgressWindow {
-  const firstDay = days.at(recentDrop ? -MIN_DROP_SAMPLE_ENTRIES : 0) ?? today;
-  if (today - firstDay < FOUR_WEEK_DAYS) return "4w";
-  return today - firstDay < SHORTEST_THREE_MONTH_DAYS ? "3m" : "all";
+  return findShortestWindow(days.at(recentDrop ? -MIN_DROP_SAMPLE_ENTRIES : 0) ?? today, today);
 }
 
 function needsPlanReview(

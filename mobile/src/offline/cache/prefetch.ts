@@ -55,7 +55,7 @@ export function startPrefetching(
     // What is on a screen is fetched as that screen does, ahead of the batch.
     if (query?.isActive()) return query.fetch();
     batchedQueryHashes.add(task.queryHash);
-    return queryClient.query(task.options).finally(() => batchedQueryHashes.delete(task.queryHash));
+    return task.fetchResponse().finally(() => batchedQueryHashes.delete(task.queryHash));
   }
 
   function updateMarks(): void {

@@ -1,8 +1,16 @@
-import { endpoints, getCachePolicy, type Child, type EndpointName } from "@inchstones/core";
-import { hashKey, type QueryClient } from "@tanstack/react-query";
+import { endpoints, getCachePolicy, type Child, type EndpointName, type Progress } from "@inchstones/core";
+import { hashKey, type Query, type QueryClient } from "@tanstack/react-query";
+import { uniqBy } from "es-toolkit";
 import type { ApiInput, ServerClient } from "../../api/client";
-import { buildEndpointQuery, type EndpointQuery } from "../../api/queries";
-import { buildCareAreasQuery, buildRecentSessionsQuery } from "./cachedQueries";
+import { buildEndpointQuery, buildPagedQuery, type EndpointQuery } from "../../api/queries";
+import {
+  buildCareAreasQuery,
+  buildRecentSessionsQuery,
+  findEndpointName,
+  hasData,
+  parseQueryKey,
+} from "./cachedQueries";
+import { isPagedData } from "./pages";
 import { ACCOUNT_SCOPE_ID } from "./revisionMarks";
 
 /** Highest priority first. */
@@ -18,10 +26,39 @@ type PrefetchedEndpoint = (typeof PREFETCHED_ENDPOINTS)[number];
 
 /** One response that the phone keeps for offline use. */
 export interface PrefetchTask {
-  endpoint: PrefetchedEndpoint;
+  endpoint: Omit<PrefetchedEndpoint, "mode" | "priority">;
   scopeId: string;
-  options: EndpointQuery<unknown>;
   queryHash: string;
+  fetchResponse(): Promise<unknown>;
+}
+
+/** True if `query` holds records that someone may delete, or whose audience may narrow. */
+function isRefreshed(name: EndpointName, { state }: Query): boolean {
+  if (name === "getProgress") return (state.data as Progress).changes.length > 0;
+  return "isRefreshed" in getCachePolicy(name);
+}
+
+/** For the stored responses that are on no screen. A screen follows changes by itself. */
+function listRefreshTasks(queryClient: QueryClient, client: ServerClient): PrefetchTask[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ type: "inactive", predicate: hasData })
+    .flatMap((query) => {
+      const { queryKey, queryHash, state } = query;
+      const { childId } = parseQueryKey(queryKey);
+      const name = findEndpointName(queryKey);
+      if (!childId || !name || !isRefreshed(name, query)) return [];
+      const input = queryKey.find((part) => typeof part === "object") as ApiInput<EndpointName>;
+      return {
+        endpoint: { name, isPerChild: true },
+        scopeId: childId,
+        queryHash,
+        fetchResponse: () =>
+          isPagedData(state.data)
+            ? queryClient.infiniteQuery(buildPagedQuery(client, childId, name, input))
+            : queryClient.query(buildEndpointQuery(client, childId, name, input)),
+      };
+    });
 }
 
 /** In the order of fetching: the account's responses, what logging needs for every child, then each child's others. */
@@ -40,15 +77,22 @@ export function listPrefetchTasks(
 
   function buildTask(endpoint: PrefetchedEndpoint, childId: string | null): PrefetchTask {
     const options = buildOptions(endpoint, childId);
-    return { endpoint, scopeId: childId ?? ACCOUNT_SCOPE_ID, options, queryHash: hashKey(options.queryKey) };
+    return {
+      endpoint,
+      scopeId: childId ?? ACCOUNT_SCOPE_ID,
+      queryHash: hashKey(options.queryKey),
+      fetchResponse: () => queryClient.query(options),
+    };
   }
 
   const accountEndpoints = PREFETCHED_ENDPOINTS.filter(({ isPerChild }) => !isPerChild);
   const childEndpoints = PREFETCHED_ENDPOINTS.filter(({ isPerChild }) => isPerChild);
   const childTasks = children.flatMap(({ id }) => childEndpoints.map((endpoint) => buildTask(endpoint, id)));
-  return [
+  const tasks = [
     ...accountEndpoints.map((endpoint) => buildTask(endpoint, null)),
     ...childTasks.filter(({ endpoint }) => endpoint.isNeededToLog),
     ...childTasks.filter(({ endpoint }) => !endpoint.isNeededToLog),
+    ...listRefreshTasks(queryClient, client),
   ];
+  return uniqBy(tasks, ({ queryHash }) => queryHash);
 }
