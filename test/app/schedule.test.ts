@@ -1,6 +1,11 @@
-import { listEarlierVisits, listSettledVisits } from "../../mobile/src/features/schedule/visitGroups";
+import {
+  groupVisits,
+  listEarlierVisits,
+  listSettledVisits,
+} from "../../mobile/src/features/schedule/visitGroups";
 import {
   buildMakeUpValues,
+  findDuplicateAppointment,
   hasProvider,
   PRIVATE_CREDIT,
 } from "../../mobile/src/screens/schedule/appointmentForm";
@@ -66,5 +71,42 @@ describe("a make-up visit", () => {
     expect(buildMakeUpValues({ ...missedVisit, ...overrides }, providers, "2026-11-02").credit).toBe(
       expected,
     );
+  });
+});
+
+test("two purged therapists' visits at one time are no group", () => {
+  const visits = ["a", "b"].map((formerTherapistKey) => ({
+    startsAt: "2026-11-02T10:00:00Z",
+    therapistId: null,
+    formerTherapistKey,
+  }));
+
+  expect(groupVisits(visits)).toHaveLength(2);
+});
+
+describe("beside Ana's visit at 10:00 on every second Monday", () => {
+  const stored = {
+    therapistId: "ana",
+    date: "2026-11-02",
+    time: "10:00",
+    repeatWeeks: 2,
+    lastDate: null,
+    nextDate: "2026-11-16",
+  };
+
+  test.each([
+    [{}, true],
+    [{ date: "2026-11-09", repeatWeeks: 3 }, true],
+    [{ date: "2027-11-01", repeatWeeks: null }, true],
+    [{ date: "2026-11-09" }, false],
+    [{ date: "2026-11-03", repeatWeeks: 1 }, false],
+    [{ time: "14:00" }, false],
+    [{ therapistId: "ben" }, false],
+  ])("an appointment that differs by %j is a duplicate: %p", (changes, expected) => {
+    expect(findDuplicateAppointment([stored], { ...stored, ...changes }) === stored).toBe(expected);
+  });
+
+  test("nothing is a duplicate once that appointment has ended", () => {
+    expect(findDuplicateAppointment([{ ...stored, nextDate: null }], stored)).toBeUndefined();
   });
 });

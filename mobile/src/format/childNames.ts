@@ -1,4 +1,5 @@
 import { foldSearchText, type Child } from "@inchstones/core";
+import { groupBy } from "es-toolkit";
 import { t } from "../i18n";
 
 type NamedChild = Pick<Child, "id" | "firstName" | "ownerName">;
@@ -9,9 +10,16 @@ export function describeFamily(ownerName: string): string {
 }
 
 /** Ignores case, accents and spaces. */
+function foldName({ firstName }: Pick<Child, "firstName">): string {
+  return foldSearchText(firstName).replace(/\s/g, "");
+}
+
+function formatNameWithOwner({ firstName, ownerName }: NamedChild): string {
+  return `${firstName} (${ownerName})`;
+}
+
 function hasSameName(a: Pick<Child, "firstName">, b: Pick<Child, "firstName">): boolean {
-  const foldName = (name: string): string => foldSearchText(name).replace(/\s/g, "");
-  return foldName(a.firstName) === foldName(b.firstName);
+  return foldName(a) === foldName(b);
 }
 
 /** A child with the name of `candidate`, unless their dates of birth tell them apart. */
@@ -36,5 +44,13 @@ export function getDistinctChildName(
   const child = children.find(({ id }) => id === childId);
   if (!child) return undefined;
   const hasNamesake = children.some((other) => isNamesake(other, child));
-  return hasNamesake ? `${child.firstName} (${child.ownerName})` : child.firstName;
+  return hasNamesake ? formatNameWithOwner(child) : child.firstName;
+}
+
+/** By id, the distinct names of the children who have a namesake. It takes one pass, for a whole caseload. */
+export function buildNamesakeNames(children: NamedChild[]): Record<string, string> {
+  const namesakes = Object.values(groupBy(children, foldName))
+    .filter((group) => group.length > 1)
+    .flat();
+  return Object.fromEntries(namesakes.map((child) => [child.id, formatNameWithOwner(child)]));
 }

@@ -7,11 +7,12 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { createContext, useEffect } from "react";
+import { createContext, use, useEffect } from "react";
 import { buildQueryKey } from "../api/queries";
 import { hasErrorCode } from "../api/requestError";
 import type { QueryState } from "../components/QueryContent";
 import { useRequiredContext } from "../utils/useRequiredContext";
+import { buildNamesakeNames } from "../format/childNames";
 import { useEndpointPages, useEndpointQuery } from "./useEndpoint";
 
 export function useOrgs(): UseQueryResult<{ orgs: Org[] }> {
@@ -69,6 +70,18 @@ export function useCaseload(orgId: string): QueryState<Caseload> {
     fetchStatus,
     refetch: () => Promise.all([members.refetch(), children.refetch()]),
   };
+}
+
+function selectNamesakeNames({ children }: { children: LinkedChild[] }): Record<string, string> {
+  return buildNamesakeNames(children);
+}
+
+/** The distinct names of the linked children who share a first name. Empty outside the Organisation tab. */
+export function useLinkedNamesakeNames(): Record<string, string> {
+  const org = use(CurrentOrgContext);
+  // It only reads the cache, which the tab's first screen fills. Otherwise each timeline would fetch the caseload.
+  const options = { enabled: false, select: selectNamesakeNames };
+  return useEndpointQuery(null, "listLinkedChildren", { params: { id: org?.id ?? "" } }, options).data ?? {};
 }
 
 export function useDeliveries(

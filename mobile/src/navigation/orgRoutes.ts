@@ -13,7 +13,7 @@ export type OrgRoutes = Pick<ChildrenRoutes, "Schedule" | "AppointmentEditor" | 
   Deliveries: undefined;
   OrgVisits: undefined;
   OrgHours: undefined;
-  ChooseLinkedChild: { next: "AppointmentEditor" | "AllowanceEditor" };
+  ChooseLinkedChild: { next: "AppointmentEditor"; date: string } | { next: "AllowanceEditor" };
   OrgSettings: undefined;
 };
 

@@ -50,7 +50,7 @@ export type ChildrenRoutes = {
   Notes: ChildParams & { noteId?: string; kind?: NoteKind };
   NoteEditor: ChildParams & { noteId?: string; kind?: NoteKind };
   Schedule: ChildParams;
-  AppointmentEditor: ChildParams & { appointmentId?: string; missedVisit?: Visit };
+  AppointmentEditor: ChildParams & { appointmentId?: string; missedVisit?: Visit; date?: string };
   AllowanceEditor: ChildParams & { allowanceId?: string };
   Import: ChildParams;
   Reviews: ChildParams;

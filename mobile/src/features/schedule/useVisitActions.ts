@@ -11,7 +11,7 @@ import { use } from "react";
 import { useCredentials } from "../../auth/AccountProvider";
 import { getDistinctChildName } from "../../format/childNames";
 import { CurrentChildContext, useChildren } from "../../hooks/useChildren";
-import { CurrentOrgContext } from "../../hooks/useOrgs";
+import { CurrentOrgContext, useLinkedNamesakeNames } from "../../hooks/useOrgs";
 import { useTickingTime } from "../../hooks/useSchedule";
 import { getVisitState, type VisitState } from "./visitText";
 
@@ -33,6 +33,7 @@ export function useVisitActions(): VisitActions {
   const children = useChildren().data?.children ?? [];
   const isAdmin = use(CurrentOrgContext) !== null;
   const currentChild = use(CurrentChildContext);
+  const linkedNames = useLinkedNamesakeNames();
   const now = useTickingTime();
 
   function checkMembership({ childId }: Visit, predicate: (membership: Membership) => boolean): boolean {
@@ -54,7 +55,8 @@ export function useVisitActions(): VisitActions {
     // A member who sees only some areas is not told whether someone else logged a session.
     getState: (visit) =>
       !isOwn(visit) && checkMembership(visit, isScoped) ? visit.status : getVisitState(visit, now),
-    getChildName: (visit) => getDistinctChildName(children, visit.childId) ?? visit.childFirstName,
+    getChildName: ({ childId, childFirstName }) =>
+      linkedNames[childId] ?? getDistinctChildName(children, childId) ?? childFirstName,
     canStart: (visit) =>
       isOwn(visit) &&
       visit.status === "planned" &&

@@ -8,7 +8,9 @@ const MIN_FOLDED_WEEK_VISITS = 6;
 export type VisitGroup = [Visit, ...Visit[]];
 
 export function groupVisits(visits: Visit[]): VisitGroup[] {
-  return Object.values(groupBy(visits, ({ startsAt, therapistId }) => `${startsAt} ${therapistId}`)).flatMap(
+  const getGroupKey = (visit: Visit): string =>
+    `${visit.startsAt} ${visit.therapistId ?? visit.formerTherapistKey}`;
+  return Object.values(groupBy(visits, getGroupKey)).flatMap(
     (group) => chunk(group, LIMITS.childrenPerGroup) as VisitGroup[],
   );
 }

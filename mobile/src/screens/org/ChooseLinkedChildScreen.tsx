@@ -16,6 +16,7 @@ export function ChooseLinkedChildScreen({
   navigation,
   route,
 }: OrgScreenProps<"ChooseLinkedChild">): ReactNode {
+  const { next, ...nextParams } = route.params;
   const caseload = useCaseload(useCurrentOrg().id);
   const [searchText, setSearchText] = useState("");
   const children = caseload.data?.children ?? [];
@@ -32,7 +33,7 @@ export function ChooseLinkedChildScreen({
             leading={<InitialsAvatar name={firstName} id={id} />}
             title={firstName}
             subtitle={describeFamily(ownerName)}
-            onPress={() => navigation.replace(route.params.next, { childId: id })}
+            onPress={() => navigation.replace(next, { childId: id, ...nextParams })}
           />
         </RowGroup>
       )}

@@ -51,7 +51,7 @@ export function OrgVisitsScreen({ navigation }: OrgScreenProps<"OrgVisits">): Re
       )}
       addAction={{
         label: t("schedule.editor.addTitle"),
-        onPress: () => navigation.navigate("ChooseLinkedChild", { next: "AppointmentEditor" }),
+        onPress: () => navigation.navigate("ChooseLinkedChild", { next: "AppointmentEditor", date }),
       }}
       emptyContent={
         <QueryContent query={query}>

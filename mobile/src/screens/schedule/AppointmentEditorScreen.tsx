@@ -2,6 +2,7 @@ import {
   extractPattern,
   getZonedDate,
   type Appointment,
+  type AppointmentList,
   type AppointmentPattern,
   type Visit,
 } from "@inchstones/core";
@@ -29,6 +30,7 @@ import {
   buildStoredValues,
   type AppointmentFormOutput,
 } from "./appointmentForm";
+import { AssignTherapistButton } from "./AssignTherapistButton";
 import { DeleteButton } from "./DeleteButton";
 import { useCreateAppointment } from "./useCreateAppointment";
 import {
@@ -42,25 +44,29 @@ import {
 interface AppointmentFormProps {
   subject: ScheduleSubject;
   providers: Provider[];
-  timeZone: string;
+  list: AppointmentList;
   appointment: Appointment | undefined;
   /** The visit that a new appointment makes up for. */
   missedVisit: Visit | undefined;
+  /** The first day of a new appointment, if not today. */
+  date: string | undefined;
 }
 
 function AppointmentForm({
   subject,
   providers,
-  timeZone,
+  list,
   appointment,
   missedVisit,
+  date,
 }: AppointmentFormProps): ReactNode {
   const { cacheScope } = subject;
+  const { timeZone } = list;
   const navigation = useAppNavigation();
   // Edits are compared with the appointment as the form first showed it, not with a later refetch.
   const [original] = useState(appointment);
   const today = getZonedDate(useServerClock()(), timeZone);
-  const createAppointment = useCreateAppointment(subject);
+  const createAppointment = useCreateAppointment(subject, list);
   const updateAppointment = useEndpointMutation(cacheScope, "updateAppointment");
   const deleteAppointment = useEndpointMutation(cacheScope, "deleteAppointment");
   const saveChanges = useSaveChanges<AppointmentPattern>({
@@ -76,7 +82,7 @@ function AppointmentForm({
   });
   const newValues = missedVisit
     ? buildMakeUpValues(missedVisit, providers, today)
-    : buildNewValues(providers, today);
+    : buildNewValues(providers, date ?? today);
   const defaultValues = original ? buildStoredValues(original) : newValues;
   const { form, submission } = useSchemaForm(appointmentFormSchema, defaultValues, saveAppointment);
   const disableGuard = useDiscardGuard(form.formState.isDirty);
@@ -91,6 +97,7 @@ function AppointmentForm({
     const values = { ...fields, lastDate: fields.repeatWeeks ? fields.lastDate : null };
     // After a lost reply, the server returns the first attempt, and any correction since then follows as an edit.
     const stored = original ?? (await createAppointment({ ...values, therapistId, credit }));
+    if (!stored) return;
     if (!isEqual(extractPattern(stored), values)) {
       await saveChanges({
         original: extractPattern(stored),
@@ -125,6 +132,7 @@ function AppointmentForm({
       {!original && providers.length === 0 && (
         <Notice tone="warning" message={t("schedule.editor.noTherapists")} />
       )}
+      {!original && subject.org && <AssignTherapistButton childId={subject.childId} />}
       {!isOver && <PatternFields control={form.control} timeZone={timeZone} />}
       {original && (
         <DeleteButton
@@ -141,7 +149,7 @@ export function AppointmentEditorScreen({
 }: {
   route: { params: ChildrenRoutes["AppointmentEditor"] };
 }): ReactNode {
-  const { childId, appointmentId, missedVisit } = route.params;
+  const { childId, appointmentId, missedVisit, date } = route.params;
   const subject = useScheduleSubject(childId);
   const list = useAppointments(subject);
   const providers = useProviders(subject);
@@ -158,9 +166,10 @@ export function AppointmentEditorScreen({
     <AppointmentForm
       subject={subject}
       providers={providers.data}
-      timeZone={list.data.timeZone}
+      list={list.data}
       appointment={appointment}
       missedVisit={missedVisit}
+      date={date}
     />
   );
 }

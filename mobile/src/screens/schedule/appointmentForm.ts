@@ -1,4 +1,14 @@
-import { appointmentFieldsSchema, encodeMessage, type Appointment, type Visit } from "@inchstones/core";
+import {
+  appointmentFieldsSchema,
+  encodeMessage,
+  findNextPatternDate,
+  MAX_REPEAT_WEEKS,
+  shiftDate,
+  type Appointment,
+  type AppointmentPattern,
+  type Visit,
+} from "@inchstones/core";
+import { range } from "es-toolkit";
 import { z } from "zod";
 import type { Provider } from "./useScheduleSubject";
 
@@ -24,12 +34,31 @@ export function hasProvider(
   return appointment.therapistId === therapistId && hasCredit;
 }
 
-export function buildNewValues(providers: Provider[], today: string): AppointmentFormInput {
+function hasCommonDate(first: AppointmentPattern, second: AppointmentPattern, from: string): boolean {
+  // Two repeats that ever meet do so within this many weeks.
+  return range(MAX_REPEAT_WEEKS ** 2)
+    .map((weekCount) => findNextPatternDate(first, shiftDate(from, 7 * weekCount)))
+    .some((date) => date !== null && findNextPatternDate(second, date) === date);
+}
+
+/** A running appointment with the same therapist and time as `values`, on at least one of the same days. */
+export function findDuplicateAppointment(
+  appointments: Appointment[],
+  values: AppointmentFormOutput,
+): Appointment | undefined {
+  return appointments.find((appointment) => {
+    const { therapistId, time, nextDate } = appointment;
+    if (!nextDate || therapistId !== values.therapistId || time !== values.time) return false;
+    return hasCommonDate(values, appointment, nextDate > values.date ? nextDate : values.date);
+  });
+}
+
+export function buildNewValues(providers: Provider[], date: string): AppointmentFormInput {
   const onlyProvider = providers.length === 1 ? providers[0] : undefined;
   return {
     therapistId: onlyProvider?.userId ?? "",
     credit: getDefaultCredit(onlyProvider),
-    date: today,
+    date,
     time: "",
     durationMin: "45",
     locationType: "clinic",
