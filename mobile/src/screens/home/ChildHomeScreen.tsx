@@ -4,7 +4,6 @@ import { ActionButton } from "../../components/ActionButton";
 import { Grid } from "../../components/Grid";
 import { Page } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
-import { ShortcutGrid } from "../../components/Tiles";
 import { UnreadableNotice } from "../../components/UnreadableNotice";
 import { useIsStackedLayout } from "../../components/useIsStackedLayout";
 import { SafetyAlerts } from "../../features/aboutMe/SafetyAlerts";
@@ -17,25 +16,17 @@ import { DraftTag } from "../../features/sessions/DraftTag";
 import { UnknownGoalRows } from "../../features/sync/UnknownGoalRows";
 import { describeFamily } from "../../format/childNames";
 import { formatAge } from "../../format/dates";
-import { useUnreadCounts } from "../../hooks/useActivity";
 import { useChildren, useCurrentChild, usePermission } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
 import { useHome } from "../../hooks/useHome";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
+import { HomeShortcuts } from "./HomeShortcuts";
 import { LatestPostSection } from "./LatestPostSection";
 import { NextStepsSection } from "./NextStepsSection";
 import { SummaryRow } from "./SummaryRow";
 import { TrendsSection } from "./TrendsSection";
-
-const SHORTCUTS = [
-  { route: "Goals", label: "home.shortcuts.goals", icon: "flag-outline", tone: "orange" },
-  { route: "Sessions", label: "home.shortcuts.sessions", icon: "document-text-outline", tone: "blue" },
-  { route: "Progress", label: "home.shortcuts.progress", icon: "trending-up-outline", tone: "teal" },
-  { route: "Board", label: "home.shortcuts.board", icon: "chatbubbles-outline", tone: "violet" },
-  { route: "Circle", label: "home.shortcuts.circle", icon: "people-outline", tone: "pink" },
-] as const;
 
 function describeChild({ dob, timeZone, membership, ownerName }: Child, isOnlyChild: boolean): string {
   const needsFamilyName = !isOnlyChild && membership.role !== "owner";
@@ -54,13 +45,6 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
   const goalsQuery = useGoals(child.id);
   const home = homeQuery.data;
   const goals = goalsQuery.data?.goals;
-  const { unreadPostCount } = useUnreadCounts()(child);
-  const shortcuts = SHORTCUTS.map(({ route, label, ...tile }) => ({
-    ...tile,
-    label: t(label),
-    unreadCount: route === "Board" ? unreadPostCount : 0,
-    onPress: (): void => navigation.navigate(route, params),
-  }));
 
   return (
     <Page
@@ -84,14 +68,14 @@ export function ChildHomeScreen({ navigation }: ScreenProps<"ChildHome">): React
       onRefresh={refreshData}
     >
       <SafetyAlerts />
-      {isStacked && <ShortcutGrid shortcuts={shortcuts} />}
+      {isStacked && <HomeShortcuts />}
       <CircleHoldNotice />
       <AccessEndNotice />
       {child.unreadable && <UnreadableNotice message={t("home.unreadable")} />}
       <DraftTag childId={child.id} />
       <Grid>
         <SummaryRow home={home} goals={goals} />
-        {!isStacked && <ShortcutGrid shortcuts={shortcuts} />}
+        {!isStacked && <HomeShortcuts />}
       </Grid>
       {goals && <GettingStarted goals={goals} />}
       {home && goals ? (
