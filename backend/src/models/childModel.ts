@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, isNotNull, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
+import { buildListCondition } from "./listCondition";
 import { runPreparedQuery } from "./preparedQuery";
 import { children, type ChildRecord } from "./tables/children";
 import { memberships } from "./tables/memberships";
@@ -28,7 +29,7 @@ export function createChildModel(database: Database): ChildModel {
   const { orm } = database;
   const table = createEncryptedTable<ChildRecord>(database, children);
   return {
-    listChildren: (ids) => table.listRecords(inArray(children.id, ids)),
+    listChildren: (ids) => table.listRecords(buildListCondition(children.id, ids)),
     listOwnedChildren: (ownerId) => table.listRecords(eq(children.ownerId, ownerId)),
     lockChild: (id) => table.lockRecord(eq(children.id, id)),
     lockOwnedChild: (id, ownerId) =>

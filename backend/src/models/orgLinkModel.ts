@@ -1,6 +1,7 @@
-import { and, eq, inArray, isNotNull, isNull, notExists, type SQL } from "drizzle-orm";
+import { and, eq, isNotNull, isNull, notExists, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
+import { buildListCondition } from "./listCondition";
 import {
   nameSnapshots,
   orgChildLinks,
@@ -67,7 +68,7 @@ export function createOrgLinkModel(database: Database): OrgLinkModel {
 
     listNameSnapshots: (orgId, childIds) =>
       snapshotTable.listRecords(
-        and(eq(nameSnapshots.orgId, orgId), inArray(nameSnapshots.childId, childIds)),
+        and(eq(nameSnapshots.orgId, orgId), buildListCondition(nameSnapshots.childId, childIds)),
       ),
 
     async replaceNameSnapshots({ orgId, childId }, snapshots) {

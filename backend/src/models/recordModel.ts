@@ -24,6 +24,7 @@ import {
   type TableNameWith,
 } from "./declaredTables";
 import { createEncryptedTable, type TableWithId } from "./encryptedTable";
+import { buildListCondition } from "./listCondition";
 import {
   isComparison,
   type Filter,
@@ -83,7 +84,7 @@ function buildCondition(column: PgColumn, condition: UntypedFilter[string]): SQL
   if (condition === null) return isNull(column);
   if (!isComparison(condition)) return eq(column, condition);
   return and(
-    condition.in === undefined ? undefined : inArray(column, condition.in),
+    condition.in === undefined ? undefined : buildListCondition(column, condition.in),
     condition.gt === undefined ? undefined : gt(column, condition.gt),
     condition.gte === undefined ? undefined : gte(column, condition.gte),
     condition.lt === undefined ? undefined : lt(column, condition.lt),

@@ -1,7 +1,8 @@
-import { and, desc, eq, inArray, isNotNull, isNull, ne, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNotNull, isNull, ne, type SQL } from "drizzle-orm";
 import type { Database } from "./database";
 import { isUniqueViolation } from "./databaseErrors";
 import { createEncryptedTable } from "./encryptedTable";
+import { buildListCondition } from "./listCondition";
 import { users, type UserRecord } from "./tables/accounts";
 
 export class DuplicateEmailError extends Error {}
@@ -44,7 +45,7 @@ export function createUserModel(database: Database): UserModel {
     findUserByEmailHash: (emailHash) => findPreferredUser(emailHash, isNotNull(users.emailConfirmedAt)),
     findUserBySignInKey: (emailHash, signInKey) =>
       findPreferredUser(emailHash, signInKey ? eq(users.signInKey, signInKey) : isNull(users.signInKey)),
-    listUsers: (ids) => table.listRecords(inArray(users.id, ids)),
+    listUsers: (ids) => table.listRecords(buildListCondition(users.id, ids)),
     lockUser: (id) => table.lockRecord(eq(users.id, id)),
     async lockUserByEmailHash(emailHash) {
       const user = await findPreferredUser(emailHash);

@@ -115,12 +115,12 @@ async function* generateLineBatches(
     yield deliveries.map((delivery) => {
       const attendance = scheduledIds.has(delivery.id) ? "delivered" : "unscheduled";
       return {
-        ...delivery,
         // A deleted child's visits are gone, so it is unknown whether the session was scheduled.
         attendance: delivery.voided || !delivery.childId ? null : attendance,
         sharedMinutes: sharedMinutesById.get(delivery.id) ?? 0,
         missedMinutes: 0,
         leftMinutes: leftMinutesByChildId.get(delivery.childId),
+        ...delivery,
       };
     });
   }
@@ -132,8 +132,8 @@ async function* generateLineBatches(
   for (const batch of chunk(undeliveredVisits, DELIVERY_BATCH_SIZE)) {
     const names = await loadDeliveryNames(context, deliveryMonth.org.id, batch);
     yield batch.map((visit) => ({
-      ...buildVisitLine(visit, names),
       leftMinutes: leftMinutesByChildId.get(visit.childId),
+      ...buildVisitLine(visit, names),
     }));
   }
 }

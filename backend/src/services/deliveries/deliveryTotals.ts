@@ -85,8 +85,8 @@ export async function loadDeliveryTotals(
     loadMonthDetails(context, deliveryMonth),
   ]);
   const visitItems = visits.map((visit) => ({
-    ...extractTherapistKeys(visit),
     childId: visit.childId,
+    ...extractTherapistKeys(visit),
     sessions: 0,
     minutes: 0,
     visit,
@@ -110,9 +110,9 @@ export async function loadDeliveryTotals(
       .sort((a, b) => a.therapistName.localeCompare(b.therapistName)),
     byChild: Object.values(groupBy(items, (item) => String(getChild(item).childId)))
       .map((group) => ({
+        leftMinutes: leftMinutesByChildId.get(group[0]!.childId),
         ...getChild(group[0]!),
         ...addItems(group, now),
-        leftMinutes: leftMinutesByChildId.get(group[0]!.childId),
       }))
       .sort((a, b) => a.childFirstName.localeCompare(b.childFirstName)),
   };

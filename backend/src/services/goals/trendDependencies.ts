@@ -1,11 +1,7 @@
-import { createDayNumberLookup, type DayNumberLookup, type TrendDependencies } from "@inchstones/core";
+import type { TrendDependencies } from "@inchstones/core";
 import calculateTQuantile from "@stdlib/stats-base-dists-t-quantile";
 import { LRUCache } from "lru-cache";
-
-const dayNumberLookups = new LRUCache<string, DayNumberLookup>({
-  max: 100,
-  memoMethod: (timeZone) => createDayNumberLookup(timeZone),
-});
+import { getDayNumberLookup } from "../dayNumbers";
 
 /** Each quantile is found by iteration. */
 const tQuantiles = new LRUCache<string, number>({ max: 10_000 });
@@ -18,6 +14,6 @@ function getTQuantile(probability: number, degreesOfFreedom: number): number {
 }
 
 export function getTrendDependencies(timeZone: string, now: Date): TrendDependencies {
-  const getDayNumber = dayNumberLookups.memo(timeZone);
+  const getDayNumber = getDayNumberLookup(timeZone);
   return { getDayNumber, today: getDayNumber(now.getTime()), getTQuantile };
 }

@@ -1,17 +1,18 @@
 import {
   addAllowanceUsage,
-  getZonedDate,
   type Allowance,
   type AllowanceTerms,
   type AllowanceUsage,
 } from "@inchstones/core";
 import { chunk, groupBy, omit, uniq } from "es-toolkit";
+import type { ChildHeading } from "../../models/childHeadings";
 import type { AllowanceRecord } from "../../models/tables/allowances";
 import type { ServiceContext } from "../context";
+import { lookUpZonedDate } from "../dayNumbers";
 import { loadDisplayNames } from "../displayNames";
 import { loadChildHeadings } from "../orgs/orgChildNames";
 import { buildVisitScope } from "./scheduleAccess";
-import { loadSessionTimes, loadVisits } from "./visitService";
+import { loadSessionTimes, loadUnnamedVisits } from "./visitService";
 
 /** Bounds the visits and sessions that are in memory at once. */
 const CHILDREN_PER_BATCH = 25;
@@ -28,34 +29,34 @@ export interface UsageOptions {
   skipsVisits?: true;
 }
 
+function getChildId({ childId }: { childId: string }): string {
+  return childId;
+}
+
 async function measureBatch(
   context: ServiceContext,
-  records: MeasurableAllowance[],
+  children: ChildHeading[],
+  recordsByChildId: Record<string, MeasurableAllowance[]>,
   { orgId, throughDate, skipsVisits }: UsageOptions,
 ): Promise<MeasuredAllowance[]> {
-  const getChildId = ({ childId }: { childId: string }): string => childId;
-  const recordsByChildId = groupBy(records, getChildId);
-  const childIds = Object.keys(recordsByChildId);
-  const dates = records.flatMap(({ from, to }) => [from, to]).sort();
+  const childIds = children.map(({ id }) => id);
+  const dates = childIds.flatMap((id) => recordsByChildId[id]!.flatMap(({ from, to }) => [from, to])).sort();
   const span = { from: dates[0]!, to: dates.at(-1)! };
   const scope = buildVisitScope({ childId: { in: childIds }, orgId }, orgId);
 
-  const children = await loadChildHeadings(context, childIds, orgId);
-  const sessions = await loadSessionTimes(context, children, scope.sessionFilters, {
-    ...span,
-    to: throughDate ?? span.to,
-  });
-  const sessionsByChildId = groupBy(
+  const sessions = await loadSessionTimes(context, children, [{ orgId }], span);
+  const visits = skipsVisits ? [] : await loadUnnamedVisits(context, scope, span, { children, sessions });
+  const countedSessions = sessions
+    .filter(({ localDate }) => localDate <= (throughDate ?? localDate))
     // A purge gives the therapist's sessions and allowances the same key in place of their id.
-    sessions.map((session) => ({ ...session, therapistId: session.therapistId ?? session.formerAuthorKey })),
-    getChildId,
-  );
-  const visitsByChildId = groupBy(skipsVisits ? [] : await loadVisits(context, scope, span), getChildId);
+    .map((session) => ({ ...session, therapistId: session.therapistId ?? session.formerAuthorKey }));
+  const sessionsByChildId = groupBy(countedSessions, getChildId);
+  const visitsByChildId = groupBy(visits, getChildId);
   return children.flatMap(({ id, timeZone }) =>
     addAllowanceUsage(recordsByChildId[id]!, {
       sessions: sessionsByChildId[id] ?? [],
       visits: visitsByChildId[id] ?? [],
-      today: getZonedDate(context.clock.now(), timeZone),
+      today: lookUpZonedDate(context.clock.now(), timeZone),
     }),
   );
 }
@@ -66,9 +67,12 @@ export async function measureAllowances(
   records: MeasurableAllowance[],
   options: UsageOptions = {},
 ): Promise<MeasuredAllowance[]> {
+  if (records.length === 0) return [];
+  const recordsByChildId = groupBy(records, getChildId);
+  const children = await loadChildHeadings(context, Object.keys(recordsByChildId), options.orgId);
   const measured: MeasuredAllowance[] = [];
-  for (const batch of chunk(Object.values(groupBy(records, ({ childId }) => childId)), CHILDREN_PER_BATCH))
-    measured.push(...(await measureBatch(context, batch.flat(), options)));
+  for (const batch of chunk(children, CHILDREN_PER_BATCH))
+    measured.push(...(await measureBatch(context, batch, recordsByChildId, options)));
   return measured;
 }
 

@@ -2,7 +2,6 @@ import {
   applySessions,
   compareVisits,
   countDaysApart,
-  getZonedDate,
   isInSpan,
   listOccurrences,
   resolveSlotStart,
@@ -20,7 +19,8 @@ import type { SessionTimeRecord } from "../../models/deliveryModel";
 import { matchesFilter } from "../../models/recordFilter";
 import type { AppointmentRecord, VisitOverrideRecord } from "../../models/tables/schedule";
 import type { ServiceContext } from "../context";
-import { loadDisplayNames } from "../displayNames";
+import { lookUpZonedDate } from "../dayNumbers";
+import { loadDisplayNames, type DisplayNameLookup } from "../displayNames";
 import { loadChildHeadings } from "../orgs/orgChildNames";
 import { createFieldError } from "../serviceError";
 import { isAppointmentLocked } from "./appointmentLifecycle";
@@ -31,12 +31,16 @@ const MAX_VISITS = 50_000;
 const CHILDREN_PER_BATCH = 200;
 
 /** A zone lookup is the costliest step, and a clinic's visits share few slots. */
-const cachedStarts = new LRUCache<string, Date>({ max: 20_000 });
+const cachedStarts = new LRUCache<string, string>({ max: 20_000 });
 
-function getSlotStart(slot: VisitSlot, timeZone: string): Date {
+/** In ISO 8601. */
+function getSlotStart(slot: VisitSlot, timeZone: string): string {
   const key = `${slot.date} ${slot.time} ${timeZone}`;
-  const start = cachedStarts.get(key) ?? resolveSlotStart(slot, timeZone);
-  cachedStarts.set(key, start);
+  let start = cachedStarts.get(key);
+  if (!start) {
+    start = resolveSlotStart(slot, timeZone).toISOString();
+    cachedStarts.set(key, start);
+  }
   return start;
 }
 
@@ -59,17 +63,22 @@ export async function loadSessionTimes(
   return (await store.deliveries.listSessionTimes(Object.keys(childrenById), range))
     .filter((session) => filters.some((filter) => matchesFilter(session, filter)))
     .map((session) => ({
+      localDate: lookUpZonedDate(session.startedAt, childrenById[session.childId]!.timeZone),
       ...session,
-      localDate: getZonedDate(session.startedAt, childrenById[session.childId]!.timeZone),
     }))
     .filter(({ localDate }) => isInSpan(localDate, span));
+}
+
+interface StoredSeries {
+  appointments: AppointmentRecord[];
+  overrides: VisitOverrideRecord[];
 }
 
 async function loadSeries(
   { store }: ServiceContext,
   filters: ProviderFilter[],
   span: DateSpan,
-): Promise<{ appointments: AppointmentRecord[]; overrides: VisitOverrideRecord[] }> {
+): Promise<StoredSeries> {
   const withinSpan = { gte: span.from, lte: span.to };
   const overrides = await store.getModel("visitOverrides").listRecords({
     where: {},
@@ -91,12 +100,12 @@ async function loadSeries(
   return { appointments, overrides };
 }
 
-/** Returns a predicate that is true for a visit after its therapist's last day in the circle. */
-async function loadEndDateCheck(
+/** Returns a lookup of the last day of `span` on which an appointment's therapist is in the circle. */
+async function loadLastDates(
   { store }: ServiceContext,
   childIds: string[],
   span: DateSpan,
-): Promise<(visit: Visit) => boolean> {
+): Promise<(appointment: AppointmentRecord) => string> {
   const endingMemberships = await store
     .getModel("memberships")
     .listRecords({ where: { childId: { in: childIds }, endsOn: { lt: span.to } } });
@@ -106,12 +115,11 @@ async function loadEndDateCheck(
       .filter(({ status }) => status !== "removed")
       .map(({ childId, userId, endsOn }) => [`${childId} ${userId}`, endsOn]),
   );
-  return ({ childId, therapistId, localDate }) =>
-    localDate > (endDates.get(`${childId} ${therapistId}`) ?? span.to);
+  return ({ childId, therapistId }) => endDates.get(`${childId} ${therapistId}`) ?? span.to;
 }
 
-function isBeforeEnd({ endedAt, suspendedAt }: AppointmentRecord, start: Date): boolean {
-  return [endedAt, suspendedAt].every((end) => end === null || start <= end);
+function isBeforeEnd({ endedAt, suspendedAt }: AppointmentRecord, { startsAt }: Visit): boolean {
+  return [endedAt, suspendedAt].every((end) => end === null || new Date(startsAt) <= end);
 }
 
 function buildVisit(
@@ -130,7 +138,7 @@ function buildVisit(
     orgId,
     date,
     localDate: slot.date,
-    startsAt: getSlotStart(slot, timeZone).toISOString(),
+    startsAt: getSlotStart(slot, timeZone),
     timeZone,
     durationMin: pattern.durationMin,
     locationType: pattern.locationType,
@@ -160,6 +168,40 @@ async function markDeliveredVisits(
   return batches.flat();
 }
 
+interface VisitSources extends StoredSeries {
+  children: ChildHeading[];
+  getDisplayName: DisplayNameLookup;
+}
+
+/** The visits on the days of `span`, in no order, and with none marked as delivered. */
+async function expandSeries(
+  context: ServiceContext,
+  scope: VisitScope,
+  span: DateSpan,
+  { appointments, overrides, children, getDisplayName }: VisitSources,
+): Promise<Visit[]> {
+  const childrenById = keyBy(children, ({ id }) => id);
+  const getLastDate = await loadLastDates(context, Object.keys(childrenById), span);
+  const overridesById = groupBy(overrides, ({ appointmentId }) => appointmentId);
+
+  const visits: Visit[] = [];
+  for (const appointment of appointments) {
+    const child = childrenById[appointment.childId];
+    if (!child) continue;
+    // An organisation's own lists skip this, since they can hold thousands of ended appointments.
+    const isLocked = !scope.orgId && (await isAppointmentLocked(context, appointment));
+    const lastDate = getLastDate(appointment);
+    for (const occurrence of listOccurrences(appointment, overridesById[appointment.id] ?? [], span)) {
+      const visit = buildVisit(appointment, occurrence, child, getDisplayName(appointment.therapistId));
+      if (isBeforeEnd(appointment, visit) && visit.localDate <= lastDate)
+        visits.push(isLocked ? { ...visit, isLocked } : visit);
+    }
+    if (visits.length > MAX_VISITS)
+      throw createFieldError("to", { key: "schedule.errors.tooManyVisits", params: { max: MAX_VISITS } });
+  }
+  return visits;
+}
+
 /** The visits in `scope` on the days of `span`, by start. A deleted child has none. */
 export async function loadVisits(
   context: ServiceContext,
@@ -174,25 +216,25 @@ export async function loadVisits(
     context,
     appointments.map(({ therapistId }) => therapistId),
   );
-  const isAfterEndDate = await loadEndDateCheck(context, childIds, span);
-  const childrenById = keyBy(children, ({ id }) => id);
-  const overridesById = groupBy(overrides, ({ appointmentId }) => appointmentId);
-
-  const visits: Visit[] = [];
-  for (const appointment of appointments) {
-    const child = childrenById[appointment.childId];
-    if (!child) continue;
-    // An organisation's own lists skip this, since they can hold thousands of ended appointments.
-    const isLocked = !scope.orgId && (await isAppointmentLocked(context, appointment));
-    for (const occurrence of listOccurrences(appointment, overridesById[appointment.id] ?? [], span)) {
-      const visit = buildVisit(appointment, occurrence, child, getDisplayName(appointment.therapistId));
-      if (isBeforeEnd(appointment, new Date(visit.startsAt)) && !isAfterEndDate(visit))
-        visits.push(isLocked ? { ...visit, isLocked } : visit);
-    }
-    if (visits.length > MAX_VISITS)
-      throw createFieldError("to", { key: "schedule.errors.tooManyVisits", params: { max: MAX_VISITS } });
-  }
+  const visits = await expandSeries(context, scope, span, {
+    appointments,
+    overrides,
+    children,
+    getDisplayName,
+  });
   return (await markDeliveredVisits(context, scope, children, visits)).sort(compareVisits);
+}
+
+/** Like `loadVisits` without the order and therapists' names, for a caller that has the children and their sessions. */
+export async function loadUnnamedVisits(
+  context: ServiceContext,
+  scope: VisitScope,
+  span: DateSpan,
+  { children, sessions }: { children: ChildHeading[]; sessions: SessionTime[] },
+): Promise<Visit[]> {
+  const series = await loadSeries(context, scope.appointmentFilters, span);
+  const sources = { ...series, children, getDisplayName: () => "" };
+  return applySessions(await expandSeries(context, scope, span, sources), sessions);
 }
 
 export async function loadHeldChildIds({ store }: ServiceContext, orgId: string): Promise<Set<string>> {

@@ -8,8 +8,13 @@ export interface DateSpan {
   to: string;
 }
 
+/** `dayNumber` counts calendar days since 1970-01-01. */
+export function formatDayNumber(dayNumber: number): string {
+  return new Date(dayNumber * DAY_MS).toISOString().slice(0, "YYYY-MM-DD".length);
+}
+
 export function shiftDate(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, "YYYY-MM-DD".length);
+  return formatDayNumber(Date.parse(date) / DAY_MS + dayCount);
 }
 
 /** Negative if `to` is before `from`. */

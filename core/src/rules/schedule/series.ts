@@ -48,10 +48,11 @@ export function isSeriesDate(series: Series, date: string): boolean {
 function listSeriesDates(series: Series, span: DateSpan): string[] {
   const dates: string[] = [];
   for (const pattern of [...series.pastPatterns, series]) {
+    const { repeatWeeks, lastDate } = pattern;
     let date = findNextPatternDate(pattern, span.from);
-    while (date && date <= span.to) {
+    while (date && date <= span.to && date <= (lastDate ?? date)) {
       if (getGoverningPattern(series, date) === pattern) dates.push(date);
-      date = findNextPatternDate(pattern, shiftDate(date, 1));
+      date = repeatWeeks ? shiftDate(date, 7 * repeatWeeks) : null;
     }
   }
   return dates;

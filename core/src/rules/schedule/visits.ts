@@ -1,3 +1,4 @@
+import { groupBy, mapValues } from "es-toolkit";
 import { MINUTE_MS } from "../../durations";
 import { MISSED_STATUSES, type Attendance, type Visit } from "../../validators/schedule";
 
@@ -37,8 +38,11 @@ export function compareVisits(first: Visit, second: Visit): number {
   return getVisitKey(first) < getVisitKey(second) ? -1 : 1;
 }
 
-function getMatchKey({ childId, therapistId, localDate }: Visit | SessionTime): string {
-  return `${childId} ${therapistId} ${localDate}`;
+function isSameTherapist({ therapistId, formerTherapistKey }: Visit, session: SessionTime): boolean {
+  return (
+    therapistId === session.therapistId &&
+    (!formerTherapistKey || formerTherapistKey === session.formerAuthorKey)
+  );
 }
 
 interface Candidate {
@@ -61,18 +65,16 @@ function compareCandidates(first: Candidate, second: Candidate): number {
 
 /** Marks visits as delivered by the sessions of the same therapist, child and day, one session to one visit. */
 export function applySessions(visits: Visit[], sessions: SessionTime[]): Visit[] {
-  const sessionsByKey = new Map<string, SessionTime[]>();
-  for (const session of sessions) {
-    const key = getMatchKey(session);
-    sessionsByKey.set(key, [...(sessionsByKey.get(key) ?? []), session]);
+  const sessionsByChildAndDate = mapValues(
+    groupBy(sessions, ({ childId }) => childId),
+    (childSessions) => groupBy(childSessions, ({ localDate }) => localDate),
+  );
+  const candidates: Candidate[] = [];
+  for (const visit of visits) {
+    for (const session of sessionsByChildAndDate[visit.childId]?.[visit.localDate] ?? []) {
+      if (visit.sessionId === null && isSameTherapist(visit, session)) candidates.push({ visit, session });
+    }
   }
-  const candidates = visits
-    .filter(({ sessionId }) => sessionId === null)
-    .flatMap((visit) => (sessionsByKey.get(getMatchKey(visit)) ?? []).map((session) => ({ visit, session })))
-    .filter(
-      ({ visit, session }) =>
-        !visit.formerTherapistKey || visit.formerTherapistKey === session.formerAuthorKey,
-    );
 
   const usedSessionIds = new Set(visits.map(({ sessionId }) => sessionId));
   const deliveredVisits = new Map<Visit, Visit>();
