@@ -7,6 +7,7 @@ import {
   signIn,
   switchConnection,
 } from "../support/phoneApp";
+import { randomUUID } from "node:crypto";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
@@ -45,6 +46,7 @@ test("a post that cannot be shown offline stays unread", async () => {
   const { invite } = await runServerCommand("sendRequest", owner, "post", "/invites", grant);
   await runServerCommand("sendRequest", member, "post", "/invites/accept", { code: invite.code });
   await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/posts`, {
+    id: randomUUID(),
     body: "Please reply",
   });
   launchApp();

@@ -3,11 +3,8 @@ import { findFocusedRoute, type NavigationState } from "@react-navigation/native
 import { useEffect } from "react";
 import { useActivity } from "../../hooks/useActivity";
 import { useIsForeground } from "../../hooks/useIsForeground";
-import { useIsOnline } from "../../hooks/useIsOnline";
-import { useOfflineStore } from "../../hooks/useOfflineStore";
-import { useMarkSeen } from "../../hooks/useSeenMark";
-import { useObservable } from "../../utils/useObservable";
 import { getActivityView } from "./activityViews";
+import { useMarkOpened } from "./useMarkOpened";
 
 function isShownByRoute(item: ActivityItem, route: { name: string; params?: object }): boolean {
   const { name, params = {} } = getActivityView(item).getRoute(item);
@@ -20,19 +17,11 @@ export function OpenedItemMarker({ state }: { state: NavigationState }): null {
   const route = findFocusedRoute(state);
   const items = useActivity().data?.items;
   const isForeground = useIsForeground();
-  const isOnline = useIsOnline();
-  const isConnected = useObservable(useOfflineStore().isServerReachable) && isOnline;
-  const markSeen = useMarkSeen();
+  const markOpened = useMarkOpened();
 
   useEffect(() => {
     if (!route || !items || !isForeground) return;
-    for (const { childId, id, arrivedAt } of items.filter(
-      (item) =>
-        item.isUnread &&
-        isShownByRoute(item, route) &&
-        (isConnected || !getActivityView(item).needsConnection),
-    ))
-      markSeen({ childId, topic: id, through: arrivedAt });
-  }, [route, items, isForeground, isConnected, markSeen]);
+    for (const item of items) if (isShownByRoute(item, route)) markOpened(item);
+  }, [route, items, isForeground, markOpened]);
   return null;
 }

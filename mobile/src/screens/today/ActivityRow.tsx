@@ -7,7 +7,7 @@ import { IconTile } from "../../components/Icon";
 import { Column } from "../../components/Layout";
 import { Touchable } from "../../components/Touchable";
 import { getActivityView } from "../../features/activity/activityViews";
-import { useMarkSeen } from "../../hooks/useSeenMark";
+import { useMarkOpened } from "../../features/activity/useMarkOpened";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
 import { RADII, SIZES, SPACE, usePalette } from "../../theme";
@@ -23,13 +23,13 @@ interface ActivityRowProps {
 export function ActivityRow({ item, caption, hasNext }: ActivityRowProps): ReactNode {
   const palette = usePalette();
   const navigation = useAppNavigation();
-  const markSeen = useMarkSeen();
+  const markOpened = useMarkOpened();
   const { title, icon, tone, getRoute } = getActivityView(item);
 
   function openItem(): void {
     const { name, params } = getRoute(item);
     // OpenedItemMarker knows only the first page of the news.
-    if (item.isUnread) markSeen({ childId: item.childId, topic: item.id, through: item.arrivedAt });
+    markOpened(item);
     navigation.dispatch(CommonActions.navigate(name, params));
   }
 
