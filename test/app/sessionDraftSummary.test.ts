@@ -3,6 +3,7 @@ import { createDraftFromSession } from "../../mobile/src/features/sessionDraft/c
 import { removeGoal, setValue, updateGoalEntry } from "../../mobile/src/features/sessionDraft/entries";
 import { createMoveDraft } from "../../mobile/src/features/sessionDraft/moveDraft";
 import { appendSummary, syncSummary } from "../../mobile/src/features/sessionDraft/summary";
+import { findGoalThatHidText } from "../../mobile/src/features/sessionDraft/textSharing";
 import { buildDraft, buildGoal, runValidation } from "./support/sessionDrafts";
 
 const speechGoal = buildGoal({ title: "Says /s/" });
@@ -39,3 +40,32 @@ test("an edit that removes an entry removes its line, which members of other are
 test("a session that moves to another child leaves its summary behind", () => {
   expect(createMoveDraft(savedSession, goals, randomUUID(), randomUUID).whatHappened).toBe("Calm day.");
 });
+
+test.each([
+  { keptIds: ["sounds", "words"], whatHappened: "Hit twice", expectedId: "hitting" },
+  { keptIds: ["sounds", "hitting"], whatHappened: "Hit twice", expectedId: undefined },
+  { keptIds: ["sounds"], whatHappened: "", expectedId: undefined },
+  { keptIds: [], whatHappened: "Hit twice", expectedId: undefined },
+])(
+  "an edit that keeps $keptIds and $whatHappened asks about $expectedId",
+  ({ keptIds, whatHappened, expectedId }) => {
+    const areaGoals = [
+      buildGoal({ id: "sounds", areaKey: "communication" }),
+      buildGoal({ id: "words", areaKey: "communication" }),
+      buildGoal({ id: "hitting", areaKey: "behavioural" }),
+    ];
+    const buildSession = (goalIds) => ({
+      entries: goalIds.map((goalId) => ({ goalId })),
+      whatHappened,
+      nextSteps: "",
+    });
+
+    const goal = findGoalThatHidText(
+      buildSession(["sounds", "words", "hitting"]),
+      buildSession(keptIds),
+      areaGoals,
+    );
+
+    expect(goal?.id).toBe(expectedId);
+  },
+);

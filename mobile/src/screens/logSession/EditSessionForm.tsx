@@ -6,6 +6,7 @@ import { Page } from "../../components/Page";
 import { StatusMessage } from "../../components/StatusMessage";
 import { createDraftFromSession } from "../../features/sessionDraft/createDraft";
 import { sessionDraftSchema } from "../../features/sessionDraft/draftSchema";
+import { findGoalThatHidText } from "../../features/sessionDraft/textSharing";
 import { canEditLocalSession, findEarlierLockTime } from "../../features/sessions/sessionAccess";
 import { formatDateAndTime } from "../../features/sessions/sessionLabels";
 import { SessionStatus } from "../../features/sessions/SessionStatus";
@@ -55,6 +56,17 @@ export function EditSessionForm({ sessionId, goals, onDiscarded }: EditSessionFo
     });
   }
 
+  async function confirmWiderSharing(content: SessionContent): Promise<boolean> {
+    const goal = session && findGoalThatHidText(session, content, goals);
+    if (!goal) return true;
+    return requestConfirmation({
+      title: t("sessions.widerSharing.title"),
+      message: t("sessions.widerSharing.message", { goal: goal.title }),
+      confirmLabel: t("sessions.widerSharing.confirm"),
+      cancelLabel: t("logSession.edit.lockCancel"),
+    });
+  }
+
   if (!session || !baseDraft) {
     return (
       <Page title={t("logSession.edit.title")}>
@@ -92,7 +104,7 @@ export function EditSessionForm({ sessionId, goals, onDiscarded }: EditSessionFo
       restoredDraft={restoredDraft}
       storedSession={session.isNew ? undefined : session}
       fileIds={session.fileIds}
-      confirmSave={confirmEarlierLock}
+      confirmSave={async (content) => (await confirmWiderSharing(content)) && confirmEarlierLock(content)}
       saveSession={saveSession}
       onSaved={() => navigation.popTo("SessionDetail", { childId, sessionId })}
       onDiscarded={onDiscarded}
