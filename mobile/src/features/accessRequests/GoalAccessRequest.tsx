@@ -13,10 +13,12 @@ function RequestNotice(): ReactNode {
   const createRequest = useEndpointMutation(id, "createAccessRequest");
   const withdrawRequest = useEndpointMutation(id, "withdrawAccessRequest");
   const isWaiting = request?.status === "waiting";
-  const submission = useAsyncAction(() =>
-    isWaiting
-      ? withdrawRequest.mutateAsync({ params: { id: request.id } })
-      : createRequest.mutateAsync({ params: { id } }),
+  const submission = useAsyncAction(
+    () =>
+      isWaiting
+        ? withdrawRequest.mutateAsync({ params: { id: request.id } })
+        : createRequest.mutateAsync({ params: { id } }),
+    isWaiting,
   );
   const messageName =
     request?.status === "waiting" || request?.status === "declined" ? request.status : "askHint";

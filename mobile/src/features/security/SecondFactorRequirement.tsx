@@ -61,7 +61,7 @@ export function SecondFactorOption(): ReactNode {
     });
     if (isConfirmed)
       await updateOrg.mutateAsync({ params: { id }, body: { requiresSecondFactor: !requiresSecondFactor } });
-  });
+  }, requiresSecondFactor);
 
   return (
     <SwitchCard

@@ -55,7 +55,7 @@ function PostActionButton({
 }
 
 function PostActionRow({ post, actions }: { post: Post; actions: PostActions }): ReactNode {
-  const pinAction = useAsyncAction(() => actions.togglePin(post));
+  const pinAction = useAsyncAction(() => actions.togglePin(post), post.pinned);
   const pinLabel = post.pinned ? t("board.post.unpin") : t("board.post.pin");
   return (
     <>

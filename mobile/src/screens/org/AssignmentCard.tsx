@@ -55,8 +55,9 @@ export function AssignmentCard({ child, member, subject }: AssignmentCardProps):
     if (isConfirmed) await unassignTherapist.mutateAsync({ params: { id, ...pair } });
   }
 
-  const submission = useAsyncAction(() =>
-    isAssigned ? confirmUnassignment() : assignTherapist.mutateAsync({ params: { id }, body: pair }),
+  const submission = useAsyncAction(
+    () => (isAssigned ? confirmUnassignment() : assignTherapist.mutateAsync({ params: { id }, body: pair })),
+    isAssigned,
   );
 
   const title = subject === "child" ? child.firstName : member.displayName;

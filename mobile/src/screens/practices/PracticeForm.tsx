@@ -81,7 +81,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
   const statusChange = useAsyncAction(async () => {
     await updatePractice.mutateAsync({ params: { id }, body: { isEnded: !practice?.endedAt } });
     navigation.goBack();
-  });
+  }, Boolean(practice?.endedAt));
 
   const deletion = useConfirmedAction(
     {
