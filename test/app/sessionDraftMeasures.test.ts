@@ -8,6 +8,7 @@ import { sessionDraftSchema } from "../../mobile/src/features/sessionDraft/draft
 import { addTrial, setStepResult, setValue } from "../../mobile/src/features/sessionDraft/entries";
 import { startEpisode, stopEpisode, undoEpisode } from "../../mobile/src/features/sessionDraft/stopwatch";
 import { stopTiming } from "../../mobile/src/features/sessionDraft/timer";
+import { formatRevisionText } from "../../mobile/src/features/sync/revisionText";
 import { buildDraft, buildGoal, NOW, runValidation } from "./support/sessionDrafts";
 
 const durationGoal = buildGoal({ measureType: "duration" });
@@ -138,6 +139,17 @@ describe("steps", () => {
     const markAndUnmark = (entry) =>
       setStepResult(setStepResult(entry, stepsGoal, 1, "missed"), stepsGoal, 1, null);
     expect(validateEntry(stepsGoal, markAndUnmark).content.entries).toEqual([]);
+  });
+
+  test("a draft's text says which step had which outcome", () => {
+    expect(describeDraft(buildScoredDraft(stepsGoal, markTwoSteps), [stepsGoal], "")).toContain(
+      "3. Rinse: Missed",
+    );
+  });
+
+  test("an unsent session's text says which step had which outcome", () => {
+    const { content } = validateEntry(stepsGoal, markTwoSteps);
+    expect(formatRevisionText(content, { goals: [stepsGoal] })).toContain("3. Rinse: Missed");
   });
 
   test("marks are kept if a step has been reworded since", () => {

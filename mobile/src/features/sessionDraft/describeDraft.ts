@@ -3,10 +3,10 @@ import { getUnitLabel } from "../../format/numbers";
 import { t } from "../../i18n";
 import {
   describeEntry,
-  describeSteps,
   describeTrials,
   findEntryMeasure,
   getGoalTitle,
+  listStepLines,
 } from "../sessions/sessionLabels";
 import { formatSessionText, type EntryText } from "../sessions/sessionText";
 import type { DraftEntry, SessionDraft } from "./draftSchema";
@@ -18,7 +18,7 @@ export function describeValue(entry: DraftEntry, goal: Goal | undefined): string
   const measure = findEntryMeasure(goal, entry);
   if (!measure) return t("common.updateApp");
   if (entry.trialOutcomes.length > 0) return describeTrials(sumTrials(entry));
-  if (entry.stepResults) return describeSteps(entry.stepResults);
+  if (entry.stepResults) return listStepLines(entry.stepResults, entry.steps ?? goal?.steps).join(" · ");
   const { value, observedMinutes } = entry;
   if (typeof value === "number")
     return describeEntry(measure, { value, trials: null, observedMinutes: parseNumber(observedMinutes) });

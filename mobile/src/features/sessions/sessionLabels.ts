@@ -70,7 +70,17 @@ export function formatStep(steps: string[], stepIndex: number): string {
   return t("sessions.steps.numbered", { number: stepIndex + 1, step: steps[stepIndex] ?? "" });
 }
 
-export function describeSteps(stepResults: StepResult[]): string {
+/** A line for each step, with its outcome. */
+export function listStepLines(stepResults: StepResult[] = [], steps: string[] = []): string[] {
+  return stepResults.map((result, index) =>
+    t("common.labeledValue", {
+      label: formatStep(steps, index).trim(),
+      value: t(result ? `logSession.trials.${result}.label` : "sessions.steps.unobserved"),
+    }),
+  );
+}
+
+function describeSteps(stepResults: StepResult[]): string {
   const tally = describeTrials(tallySteps(stepResults));
   const unobserved = stepResults.filter((result) => result === null).length;
   return unobserved > 0 ? t("sessions.steps.withUnobserved", { tally, unobserved }) : tally;

@@ -2,7 +2,13 @@ import type { SessionUpsert } from "@inchstones/core";
 import { formatMinutes } from "../../format/numbers";
 import { t } from "../../i18n";
 import type { SessionLabels } from "../../offline/outbox/kinds/session";
-import { describeEntry, formatDateAndTime, findEntryMeasure, getGoalTitle } from "../sessions/sessionLabels";
+import {
+  describeEntry,
+  formatDateAndTime,
+  findEntryMeasure,
+  getGoalTitle,
+  listStepLines,
+} from "../sessions/sessionLabels";
 import { formatSessionText } from "../sessions/sessionText";
 
 /** Everything that the user entered for a session, as plain text. */
@@ -16,9 +22,10 @@ export function formatRevisionText(revision: SessionUpsert, labels: SessionLabel
   const entries = revision.entries.map((entry) => {
     const goal = labels.goals.find(({ id }) => id === entry.goalId);
     const measure = findEntryMeasure(goal, entry);
+    const valueText = measure ? describeEntry(measure, entry) : t("common.updateApp");
     return {
       goalTitle: getGoalTitle(goal),
-      valueText: measure ? describeEntry(measure, entry) : t("common.updateApp"),
+      valueText: [valueText, ...listStepLines(entry.stepResults, goal?.steps)].join("\n"),
       note: entry.note,
     };
   });

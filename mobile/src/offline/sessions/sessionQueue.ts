@@ -43,7 +43,13 @@ export function createSessionQueue(
       startedAt: findCachedSession(queryClient, childId, id)?.startedAt,
       goals: getCachedGoals(queryClient, childId)
         .filter((goal) => goalIds.includes(goal.id))
-        .map((goal) => ({ id: goal.id, title: goal.title, measureType: goal.measureType, unit: goal.unit })),
+        .map((goal) => ({
+          id: goal.id,
+          title: goal.title,
+          measureType: goal.measureType,
+          unit: goal.unit,
+          steps: goal.steps,
+        })),
     };
   }
 

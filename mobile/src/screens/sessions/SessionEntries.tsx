@@ -15,7 +15,7 @@ import { QueryContent } from "../../components/QueryContent";
 import { Section } from "../../components/Section";
 import { StatusTag } from "../../components/StatusTag";
 import { EntryValue } from "../../features/sessions/EntryValue";
-import { findEntryMeasure, formatStep, getGoalTitle } from "../../features/sessions/sessionLabels";
+import { findEntryMeasure, getGoalTitle, listStepLines } from "../../features/sessions/sessionLabels";
 import { formatGoalValue } from "../../format/numbers";
 import { hasKnownMeasure, useAllGoals } from "../../hooks/useAllGoals";
 import type { LocalSession } from "../../hooks/useSessions";
@@ -50,12 +50,9 @@ function TargetLine({ goal, entry, durationMin }: EntryRowProps & { goal: Goal }
 }
 
 function StepList({ steps, stepResults }: { steps: string[]; stepResults: StepResult[] }): ReactNode {
-  return stepResults.map((result, index) => (
-    <AppText key={index} variant="small" tone={result ? undefined : "neutral"}>
-      {t("common.labeledValue", {
-        label: formatStep(steps, index),
-        value: t(result ? `logSession.trials.${result}.label` : "sessions.steps.unobserved"),
-      })}
+  return listStepLines(stepResults, steps).map((line, index) => (
+    <AppText key={index} variant="small" tone={stepResults[index] ? undefined : "neutral"}>
+      {line}
     </AppText>
   ));
 }

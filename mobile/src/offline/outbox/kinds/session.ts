@@ -10,7 +10,15 @@ export const sessionLabelsSchema = z.object({
   timeZone: z.string().optional(),
   startedAt: z.string().optional(),
   /** A `measureType` may be one that this version of the app does not know. */
-  goals: z.array(z.object({ id: z.string(), title: z.string(), measureType: z.string(), unit: z.string() })),
+  goals: z.array(
+    z.object({
+      id: z.string(),
+      title: z.string(),
+      measureType: z.string(),
+      unit: z.string(),
+      steps: z.array(z.string()).optional(),
+    }),
+  ),
 });
 export type SessionLabels = z.infer<typeof sessionLabelsSchema>;
 
