@@ -6,7 +6,7 @@ import {
   findVisitDraft,
 } from "../../mobile/src/features/schedule/visitPreset";
 import { addToGroup, replaceGroupDraft } from "../../mobile/src/features/sessionDraft/group";
-import { refreshDefaultStart } from "../../mobile/src/features/sessionDraft/startTime";
+import { refreshDefaultStart, setStartDate } from "../../mobile/src/features/sessionDraft/startTime";
 import { startTimer, stopTimer } from "../../mobile/src/features/sessionDraft/timer";
 import {
   applyVisit,
@@ -201,6 +201,11 @@ describe("a session that is opened from the child's page", () => {
       orgId: null,
       isOrgChosen: true,
     });
+  });
+
+  test("loses that visit's organisation if it is dated another day", () => {
+    const draft = openSession([buildVisit(ADA, { orgId: randomUUID() })]);
+    expect(setStartDate(draft, "UTC", "2026-10-01")).toMatchObject({ orgId: null, isOrgChosen: false });
   });
 
   test("starts with its timer, even if that visit is over", () => {

@@ -32,7 +32,7 @@ function DayTimelines({ visits, today }: DaysProps): ReactNode {
   ));
 }
 
-function WeekDays({ visits, today }: DaysProps): ReactNode {
+function DaysFromToday({ visits, today }: DaysProps): ReactNode {
   const earlierVisits = listEarlierVisits(visits, today);
   return (
     <>
@@ -52,6 +52,7 @@ export function WeekAgenda({ filter, timeZone, weekStartDay }: WeekAgendaProps):
   const [date, setDate] = useState(today);
   const from = shiftDate(date, -((DateTime.fromISO(date).weekday - weekStartDay + 7) % 7));
   const week = { from, to: shiftDate(from, 6) };
+  const Days = date < today ? DayTimelines : DaysFromToday;
   const query = useVisits(week, filter);
 
   return (
@@ -73,7 +74,7 @@ export function WeekAgenda({ filter, timeZone, weekStartDay }: WeekAgendaProps):
               message={t("schedule.week.emptyMessage")}
             />
           ) : (
-            <WeekDays visits={visits} today={today} />
+            <Days visits={visits} today={today} />
           )
         }
       </QueryContent>

@@ -40,10 +40,16 @@ export function refreshDefaultStart(draft: SessionDraft, blankDraft: SessionDraf
     : { ...draft, startedAt: blankDraft.startedAt };
 }
 
+/** Drops the length and organisation of the draft's visit. A private session stays private. */
+function detachFromVisit({ visitDurationMin, ...draft }: SessionDraft): SessionDraft {
+  return visitDurationMin && draft.orgId ? { ...draft, orgId: null, isOrgChosen: false } : draft;
+}
+
 export function setStartDate(draft: SessionDraft, zone: string, date: string): SessionDraft {
   const { year, month, day } = DateTime.fromISO(date, { zone: "UTC" });
   const start = DateTime.fromISO(draft.startedAt, { zone }).set({ year, month, day });
-  return setStart(draft, convertToInstant(start));
+  const isSameDay = date === getWallClock(draft.startedAt, zone).date;
+  return setStart(isSameDay ? draft : detachFromVisit(draft), convertToInstant(start));
 }
 
 export function setStartTime(draft: SessionDraft, zone: string, time: string): SessionDraft {
