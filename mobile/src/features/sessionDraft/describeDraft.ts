@@ -3,6 +3,7 @@ import { getUnitLabel } from "../../format/numbers";
 import { t } from "../../i18n";
 import {
   describeEntry,
+  describeSteps,
   describeTrials,
   findEntryMeasure,
   getGoalTitle,
@@ -18,8 +19,8 @@ export function describeValue(entry: DraftEntry, goal: Goal | undefined): string
   const measure = findEntryMeasure(goal, entry);
   if (!measure) return t("common.updateApp");
   if (entry.trialOutcomes.length > 0) return describeTrials(sumTrials(entry));
-  if (entry.stepResults) return listStepLines(entry.stepResults, entry.steps ?? goal?.steps).join(" · ");
-  const { value, observedMinutes } = entry;
+  const { value, observedMinutes, stepResults, steps = goal?.steps } = entry;
+  if (stepResults) return [describeSteps(stepResults), ...listStepLines(stepResults, steps)].join("\n");
   if (typeof value === "number")
     return describeEntry(measure, { value, trials: null, observedMinutes: parseNumber(observedMinutes) });
   return `${value} ${getUnitLabel(measure)}`.trim();

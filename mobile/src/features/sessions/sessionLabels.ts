@@ -80,7 +80,7 @@ export function listStepLines(stepResults: StepResult[] = [], steps: string[] = 
   );
 }
 
-function describeSteps(stepResults: StepResult[]): string {
+export function describeSteps(stepResults: StepResult[]): string {
   const tally = describeTrials(tallySteps(stepResults));
   const unobserved = stepResults.filter((result) => result === null).length;
   return unobserved > 0 ? t("sessions.steps.withUnobserved", { tally, unobserved }) : tally;
