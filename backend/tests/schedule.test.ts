@@ -165,6 +165,50 @@ describeWithEachStore("Schedule", (server) => {
       expect(await listStarts()).toEqual(["02T10:00", "09T10:00", "11T15:00", "18T15:00", "25T15:00"]);
     });
 
+    test("changing the series keeps the length of a visit that was brought forward and is over", async () => {
+      const { id, owner } = await createWeeklySeries();
+      await updateVisit(owner, id, "2026-03-16", { moveTo: { date: "2026-03-10", time: "10:00" } });
+      server.clock.setTime("2026-03-11T12:00:00Z");
+
+      await owner.patch(`/appointments/${id}`, { durationMin: 90 }).expect(200);
+
+      expect(await listVisits(owner, "2026-03-10")).toMatchObject([{ durationMin: 45 }]);
+    });
+
+    describe("of the child's time zone, to one where the visits fell on the day before", () => {
+      async function createRelocatedSeries() {
+        const series = await createWeeklySeries();
+        await series.logVisit();
+        await series.owner
+          .patch(`/children/${series.child.id}`, { timeZone: "Pacific/Pago_Pago" })
+          .expect(200);
+        return series;
+      }
+
+      test("move only the visits that have not started", async () => {
+        const { listStarts } = await createRelocatedSeries();
+
+        expect(await listStarts()).toEqual(["02T10:00", "09T10:00", "16T21:00", "23T21:00", "30T21:00"]);
+      });
+
+      test("keep a past visit delivered", async () => {
+        const { admin } = await createRelocatedSeries();
+
+        expect(await listVisits(admin, "2026-03-08")).toMatchObject([
+          { date: "2026-03-09", status: "delivered" },
+        ]);
+        expect(await listVisits(admin, "2026-03-09")).toEqual([]);
+      });
+
+      test("leave a past visit open to a mark", async () => {
+        const { id, admin } = await createRelocatedSeries();
+
+        await updateVisit(admin, id, "2026-03-02", { status: "no-show" });
+
+        expect(await listVisits(admin, "2026-03-01")).toMatchObject([{ status: "no-show" }]);
+      });
+    });
+
     test("a single visit that is over cannot be rewritten", async () => {
       const { owner, child } = await createWeeklySeries();
       const { id } = await createAppointment(owner, child.id, owner.id, { date: "2026-03-05" });

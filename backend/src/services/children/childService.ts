@@ -26,6 +26,7 @@ import { extractCheckedChanges } from "../editConflicts";
 import { loadFileIds } from "../files/attachments";
 import { requireBelowLimit } from "../growthLimits";
 import { mergeEditedFields, omitEditedFields } from "../repeatedCreation";
+import { pinChildPastVisits } from "../schedule/appointmentLifecycle";
 import { createFieldError } from "../serviceError";
 
 /** Builds the caller's view of the child of each of `memberships`. */
@@ -113,10 +114,11 @@ async function changeChild(
   childId: string,
   selectChanges: (stored: ChildRecord) => Partial<ChildRecord>,
 ): Promise<Child> {
-  await runWithCircleLock(context, caller, childId, "manageCircle", async ({ store }, { child }) => {
+  await runWithCircleLock(context, caller, childId, "manageCircle", async (transaction, { child }) => {
     const updatedChild = { ...child, ...selectChanges(child) };
     validateBirthDate(context, updatedChild);
-    await store.children.saveChild(updatedChild);
+    if (updatedChild.timeZone !== child.timeZone) await pinChildPastVisits(transaction, child);
+    await transaction.store.children.saveChild(updatedChild);
   });
   return getChild(context, caller, childId);
 }

@@ -1,5 +1,6 @@
 import {
   addAllowanceUsage,
+  countDaysApart,
   type Allowance,
   type AllowanceTerms,
   type AllowanceUsage,
@@ -14,7 +15,7 @@ import { loadChildHeadings } from "../orgs/orgChildNames";
 import { buildVisitScope } from "./scheduleAccess";
 import { loadSessionTimes, loadUnnamedVisits } from "./visitService";
 
-/** Bounds the visits and sessions that are in memory at once. */
+/** Bounds the visits and sessions that are in memory at once, for allowances within a year of today. */
 const CHILDREN_PER_BATCH = 25;
 
 type MeasurableAllowance = AllowanceRecord & AllowanceTerms;
@@ -46,12 +47,15 @@ async function measureBatch(
 
   const sessions = await loadSessionTimes(context, children, [{ orgId }], span);
   const visits = skipsVisits ? [] : await loadUnnamedVisits(context, scope, span, { children, sessions });
+  // A purge gives the therapist's sessions, visits and allowances the same key in place of their id.
   const countedSessions = sessions
     .filter(({ localDate }) => localDate <= (throughDate ?? localDate))
-    // A purge gives the therapist's sessions and allowances the same key in place of their id.
     .map((session) => ({ ...session, therapistId: session.therapistId ?? session.formerAuthorKey }));
+  const countedVisits = visits.map((visit) =>
+    visit.formerTherapistKey ? { ...visit, therapistId: visit.formerTherapistKey } : visit,
+  );
   const sessionsByChildId = groupBy(countedSessions, getChildId);
-  const visitsByChildId = groupBy(visits, getChildId);
+  const visitsByChildId = groupBy(countedVisits, getChildId);
   return children.flatMap(({ id, timeZone }) =>
     addAllowanceUsage(recordsByChildId[id]!, {
       sessions: sessionsByChildId[id] ?? [],
@@ -59,6 +63,12 @@ async function measureBatch(
       today: lookUpZonedDate(context.clock.now(), timeZone),
     }),
   );
+}
+
+/** How many years from `date` the furthest day of `records` lies, rounded up. */
+function countYearsOfReach(records: MeasurableAllowance[], date: string): number {
+  const dayCounts = records.flatMap(({ from, to }) => [countDaysApart(from, date), countDaysApart(date, to)]);
+  return Math.ceil(Math.max(1, ...dayCounts) / 366);
 }
 
 /** `records` must hold every allowance that could take a session from one whose usage is needed. */
@@ -70,8 +80,13 @@ export async function measureAllowances(
   if (records.length === 0) return [];
   const recordsByChildId = groupBy(records, getChildId);
   const children = await loadChildHeadings(context, Object.keys(recordsByChildId), options.orgId);
+  const date = options.throughDate ?? lookUpZonedDate(context.clock.now(), "UTC");
+  // A batch expands every child's visits over the days of all its allowances.
+  const batches = Object.entries(
+    groupBy(children, ({ id }) => countYearsOfReach(recordsByChildId[id]!, date)),
+  ).flatMap(([yearCount, group]) => chunk(group, Math.ceil(CHILDREN_PER_BATCH / Number(yearCount))));
   const measured: MeasuredAllowance[] = [];
-  for (const batch of chunk(children, CHILDREN_PER_BATCH))
+  for (const batch of batches)
     measured.push(...(await measureBatch(context, batch, recordsByChildId, options)));
   return measured;
 }

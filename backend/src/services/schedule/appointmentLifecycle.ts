@@ -1,5 +1,6 @@
-import { getZonedDate, shiftDate } from "@inchstones/core";
+import { getZonedDate, pinPastVisits, resolveSlotStart, shiftDate } from "@inchstones/core";
 import type { Filter } from "../../models/recordFilter";
+import type { ChildRecord } from "../../models/tables/children";
 import type { AppointmentRecord } from "../../models/tables/schedule";
 import type { ServiceContext } from "../context";
 
@@ -86,4 +87,19 @@ export function suspendUserVisits(
   suspendedAt: Date | null,
 ): Promise<void> {
   return updateAppointments(transaction, { therapistId: userId, endedAt: null }, { suspendedAt });
+}
+
+/** Call it before `child` gets another time zone, so that only the visits that have not started follow it. */
+export async function pinChildPastVisits(
+  { store, clock }: ServiceContext,
+  { id: childId, timeZone }: ChildRecord,
+): Promise<void> {
+  const model = store.getModel("appointments");
+  const today = getZonedDate(clock.now(), timeZone);
+  for (const { id } of await model.listRecords({ where: { childId, deletedAt: null }, orderBy: ["id"] })) {
+    const appointment = (await model.lockRecord(id))!;
+    const hasStarted = resolveSlotStart({ date: today, time: appointment.time }, timeZone) <= clock.now();
+    const pastPatterns = pinPastVisits(appointment, timeZone, hasStarted ? today : shiftDate(today, -1));
+    await model.saveRecord({ ...appointment, pastPatterns });
+  }
 }

@@ -38,7 +38,7 @@ import {
 } from "./scheduleAccess";
 import { bumpShareRevisions } from "./timetableShareService";
 import { validateVisitDate } from "./visitDates";
-import { loadVisits } from "./visitService";
+import { addZoneMargin, loadVisits } from "./visitService";
 
 export interface LockedAppointment {
   appointment: AppointmentRecord;
@@ -241,8 +241,9 @@ export function deleteAppointment(context: ServiceContext, caller: Caller, id: s
       ...[appointment, ...appointment.pastPatterns].map(({ date }) => date),
       ...overrides.flatMap(({ movedDate }) => movedDate ?? []),
     ].sort();
-    const hasAttendance = (await listVisits({ from: from!, to: getZonedDate(now, timeZone) })).some(
-      ({ status }) => status !== "planned",
+    const today = getZonedDate(now, timeZone);
+    const hasAttendance = (await listVisits(addZoneMargin({ from: from!, to: today }))).some(
+      ({ status, localDate }) => status !== "planned" && localDate <= today,
     );
     await store.getModel("appointments").saveRecord(
       addActiveThrough({

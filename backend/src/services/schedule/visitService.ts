@@ -44,6 +44,11 @@ function getSlotStart(slot: VisitSlot, timeZone: string): string {
   return start;
 }
 
+/** Two zones can be 26 hours apart, so a visit from before a change of zone can be this far from its own day. */
+export function addZoneMargin({ from, to }: DateSpan): DateSpan {
+  return { from: shiftDate(from, -2), to: shiftDate(to, 2) };
+}
+
 export function validateSpan({ from, to }: DateSpan, maxDays: number): void {
   if (to < from) throw createFieldError("to", "schedule.errors.endBeforeStart");
   if (countDaysApart(from, to) >= maxDays)
@@ -79,7 +84,8 @@ async function loadSeries(
   filters: ProviderFilter[],
   span: DateSpan,
 ): Promise<StoredSeries> {
-  const withinSpan = { gte: span.from, lte: span.to };
+  const { from, to } = addZoneMargin(span);
+  const withinSpan = { gte: from, lte: to };
   const overrides = await store.getModel("visitOverrides").listRecords({
     where: {},
     anyOf: filters.flatMap((filter) => [
@@ -93,7 +99,7 @@ async function loadSeries(
   const appointments = await store.getModel("appointments").listRecords({
     where: { deletedAt: null },
     anyOf: [
-      ...filters.map((filter) => ({ ...filter, activeThrough: { gte: span.from } })),
+      ...filters.map((filter) => ({ ...filter, activeThrough: { gte: from } })),
       { id: { in: movedIds } },
     ],
   });
@@ -128,6 +134,7 @@ function buildVisit(
   { timeZone, firstName }: ChildHeading,
   therapistName: string,
 ): Visit {
+  const startsAt = getSlotStart(slot, pattern.timeZone ?? timeZone);
   return {
     appointmentId: id,
     childId,
@@ -137,8 +144,8 @@ function buildVisit(
     therapistName,
     orgId,
     date,
-    localDate: slot.date,
-    startsAt: getSlotStart(slot, timeZone),
+    localDate: pattern.timeZone ? lookUpZonedDate(new Date(startsAt), timeZone) : slot.date,
+    startsAt,
     timeZone,
     durationMin: pattern.durationMin,
     locationType: pattern.locationType,
@@ -190,10 +197,11 @@ async function expandSeries(
     if (!child) continue;
     // An organisation's own lists skip this, since they can hold thousands of ended appointments.
     const isLocked = !scope.orgId && (await isAppointmentLocked(context, appointment));
-    const lastDate = getLastDate(appointment);
-    for (const occurrence of listOccurrences(appointment, overridesById[appointment.id] ?? [], span)) {
+    const visibleSpan = { from: span.from, to: getLastDate(appointment) };
+    const slotSpan = appointment.pastPatterns.some(({ timeZone }) => timeZone) ? addZoneMargin(span) : span;
+    for (const occurrence of listOccurrences(appointment, overridesById[appointment.id] ?? [], slotSpan)) {
       const visit = buildVisit(appointment, occurrence, child, getDisplayName(appointment.therapistId));
-      if (isBeforeEnd(appointment, visit) && visit.localDate <= lastDate)
+      if (isBeforeEnd(appointment, visit) && isInSpan(visit.localDate, visibleSpan))
         visits.push(isLocked ? { ...visit, isLocked } : visit);
     }
     if (visits.length > MAX_VISITS)

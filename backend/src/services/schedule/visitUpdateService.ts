@@ -15,6 +15,7 @@ import { requireBelowLimit } from "../growthLimits";
 import { createFieldError, ServiceError } from "../serviceError";
 import { runWithLockedAppointment } from "./appointmentService";
 import { validateVisitDate } from "./visitDates";
+import { addZoneMargin } from "./visitService";
 
 function applyUpdate(
   override: VisitOverrideRecord,
@@ -59,7 +60,7 @@ export function updateVisit(
       await model.saveRecord(override);
 
       const { slot } = buildOccurrence(appointment, date, override);
-      const visit = (await listVisits({ from: slot.date, to: slot.date })).find(
+      const visit = (await listVisits(addZoneMargin({ from: slot.date, to: slot.date }))).find(
         (candidate) => candidate.date === date,
       );
       if (visit) return visit;

@@ -14,7 +14,11 @@ export function findNextPatternDate(pattern: AppointmentPattern, from: string): 
 /** A pattern that an edit replaced. It still governs the days up to `throughDate`. */
 export interface PastPattern extends AppointmentPattern {
   throughDate: string;
+  /** The zone that the child had then. Set once it has changed. */
+  timeZone?: string;
 }
+
+type GoverningPattern = Omit<PastPattern, "throughDate">;
 
 export interface Series extends AppointmentPattern {
   /** Oldest first. */
@@ -32,12 +36,12 @@ export interface VisitOverride {
 export interface Occurrence {
   date: string;
   slot: VisitSlot;
-  pattern: AppointmentPattern;
+  pattern: GoverningPattern;
   status: VisitMark;
   isMoved: boolean;
 }
 
-function getGoverningPattern(series: Series, date: string): AppointmentPattern {
+function getGoverningPattern(series: Series, date: string): GoverningPattern {
   return series.pastPatterns.find(({ throughDate }) => date <= throughDate) ?? series;
 }
 
@@ -59,10 +63,11 @@ function listSeriesDates(series: Series, span: DateSpan): string[] {
 }
 
 export function buildOccurrence(series: Series, date: string, override?: VisitOverride): Occurrence {
-  const pattern = getGoverningPattern(series, date);
+  const slotDate = override?.movedDate ?? date;
+  const pattern = getGoverningPattern(series, slotDate);
   return {
     date,
-    slot: { date: override?.movedDate ?? date, time: override?.movedTime ?? pattern.time },
+    slot: { date: slotDate, time: override?.movedTime ?? pattern.time },
     pattern,
     status: override?.status ?? "planned",
     isMoved: Boolean(override?.movedDate),
@@ -93,4 +98,9 @@ export function changeSeries(series: Series, pattern: AppointmentPattern, throug
   const isAlreadyKept = series.pastPatterns.some((past) => past.throughDate >= throughDate);
   const addedPatterns = isAlreadyKept ? [] : [{ ...extractPattern(series), throughDate }];
   return { ...pattern, pastPatterns: [...series.pastPatterns, ...addedPatterns] };
+}
+
+/** Keeps every visit up to `throughDate` at its instant in `timeZone`, which the child is about to leave. */
+export function pinPastVisits(series: Series, timeZone: string, throughDate: string): PastPattern[] {
+  return changeSeries(series, series, throughDate).pastPatterns.map((past) => ({ timeZone, ...past }));
 }
