@@ -8,7 +8,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { createContext, use, useEffect } from "react";
-import { buildQueryKey } from "../api/queries";
+import { buildScopeKey } from "../api/queries";
 import { hasErrorCode } from "../api/requestError";
 import type { QueryState } from "../components/QueryContent";
 import { useRequiredContext } from "../utils/useRequiredContext";
@@ -27,15 +27,18 @@ export function useIsOrgAdmin(): boolean {
   return useAdminOrgs().length > 0;
 }
 
-/** Reloads the user's organisations after any 403, so that one they no longer run leaves the screen. */
+/** Reloads the user's organisations and linked children after any 403, so that a lost one leaves the screen. */
 export function useOrgRefetchOnForbidden(): void {
   const queryClient = useQueryClient();
   useEffect(() => {
     function handleCacheEvent(event: QueryCacheNotifyEvent | MutationCacheNotifyEvent): void {
       const error = event.type === "updated" && event.action.type === "error" && event.action.error;
-      if (hasErrorCode(error, "forbidden", "second-factor-required"))
+      if (!hasErrorCode(error, "forbidden", "second-factor-required")) return;
+      // Refetching the refused query itself would never end.
+      const refusedQuery = "query" in event ? event.query : undefined;
+      for (const name of ["listOrgs", "listLinkedChildren"])
         void queryClient.invalidateQueries(
-          { queryKey: buildQueryKey(null, "listOrgs", {}) },
+          { queryKey: [...buildScopeKey(null), name], predicate: (query) => query !== refusedQuery },
           { cancelRefetch: false },
         );
     }

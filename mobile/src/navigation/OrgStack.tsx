@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, type ReactElement, type ReactNode } from "react";
+import { MissingItemPage } from "../features/members/MissingItemPage";
 import { getDistinctChildName } from "../format/childNames";
 import {
   CurrentOrgContext,
@@ -9,6 +10,7 @@ import {
   useCurrentOrg,
   useOrgRefetchOnForbidden,
 } from "../hooks/useOrgs";
+import { t } from "../i18n";
 import { AssignmentsScreen } from "../screens/org/AssignmentsScreen";
 import { ChildAssignmentsScreen } from "../screens/org/ChildAssignmentsScreen";
 import { ChooseLinkedChildScreen } from "../screens/org/ChooseLinkedChildScreen";
@@ -35,10 +37,17 @@ const Stack = createNativeStackNavigator<OrgRoutes>();
 
 function LinkedChildLayout({ childId, children }: { childId: string; children: ReactNode }): ReactNode {
   const org = useCurrentOrg();
-  const childName = getDistinctChildName(useCaseload(org.id).data?.children ?? [], childId);
+  const caseload = useCaseload(org.id);
+  const childName = getDistinctChildName(caseload.data?.children ?? [], childId);
   return (
     <ScreenLayout subjectName={childName ?? org.name}>
-      <SecondFactorBoundary>{children}</SecondFactorBoundary>
+      <SecondFactorBoundary>
+        {childName ? (
+          children
+        ) : (
+          <MissingItemPage query={caseload} title={t("org.assignments.missingChild")} />
+        )}
+      </SecondFactorBoundary>
     </ScreenLayout>
   );
 }

@@ -22,12 +22,12 @@ export function listDeliveryColumns(timeZone: string): TableColumn<Delivery>[] {
   return [
     {
       heading: t("csv.deliveries.date"),
-      flex: 4,
+      flex: 4.8,
       formatCell: ({ startedAt }) => formatDayAndTime(startedAt, timeZone),
     },
-    { heading: t("csv.deliveries.therapist"), flex: 4, formatCell: ({ therapistName }) => therapistName },
+    { heading: t("csv.deliveries.therapist"), flex: 3.3, formatCell: ({ therapistName }) => therapistName },
     { heading: t("csv.deliveries.child"), flex: 2.5, formatCell: ({ childFirstName }) => childFirstName },
-    { heading: t("csv.deliveries.circleOwner"), flex: 3, formatCell: ({ ownerName }) => ownerName },
+    { heading: t("csv.deliveries.circleOwner"), flex: 3.3, formatCell: ({ ownerName }) => ownerName },
     {
       heading: t("csv.deliveries.location"),
       flex: 2,
@@ -35,7 +35,7 @@ export function listDeliveryColumns(timeZone: string): TableColumn<Delivery>[] {
     },
     {
       heading: t("org.columns.remarks"),
-      flex: 3,
+      flex: 2.6,
       formatCell: (delivery) =>
         listDeliveryTags(delivery)
           .map(({ label }) => label)
@@ -50,6 +50,9 @@ export function listDeliveryColumns(timeZone: string): TableColumn<Delivery>[] {
   ];
 }
 
+/** Fits "120 h 45 min" on a tablet, where a count's column has 1. */
+const TIME_COLUMN_FLEX = 1.2;
+
 const COUNT_COLUMNS = [
   ["cancelledByFamily", "cancelled-by-family"],
   ["cancelledByProvider", "cancelled-by-provider"],
@@ -61,7 +64,8 @@ export function listTotalColumns(grouping: "therapists" | "children"): TableColu
   const buildNumericColumn = (
     heading: string,
     formatCell: TableColumn<NamedTotal>["formatCell"],
-  ): TableColumn<NamedTotal> => ({ heading, flex: 1, isNumeric: true, formatCell });
+    flex = 1,
+  ): TableColumn<NamedTotal> => ({ heading, flex, isNumeric: true, formatCell });
   return [
     {
       heading: t(grouping === "therapists" ? "csv.deliveries.therapist" : "csv.deliveries.child"),
@@ -69,13 +73,21 @@ export function listTotalColumns(grouping: "therapists" | "children"): TableColu
       formatCell: ({ title, subtitle }) => (subtitle ? `${title} · ${subtitle}` : title),
     },
     buildNumericColumn(t("org.views.sessions"), ({ sessions }) => formatNumber(sessions)),
-    buildNumericColumn(t("org.deliveries.totalTime"), ({ minutes }) => formatMinutes(minutes)),
+    buildNumericColumn(
+      t("org.deliveries.totalTime"),
+      ({ minutes }) => formatMinutes(minutes),
+      TIME_COLUMN_FLEX,
+    ),
     grouping === "therapists"
-      ? buildNumericColumn(t("org.columns.workedTime"), ({ workedMinutes, minutes }) =>
-          formatMinutes(workedMinutes ?? minutes),
+      ? buildNumericColumn(
+          t("org.columns.workedTime"),
+          ({ workedMinutes, minutes }) => formatMinutes(workedMinutes ?? minutes),
+          TIME_COLUMN_FLEX,
         )
-      : buildNumericColumn(t("org.columns.hoursLeft"), ({ leftMinutes }) =>
-          leftMinutes === undefined ? null : formatLeftMinutes(leftMinutes),
+      : buildNumericColumn(
+          t("org.columns.hoursLeft"),
+          ({ leftMinutes }) => (leftMinutes === undefined ? null : formatLeftMinutes(leftMinutes)),
+          TIME_COLUMN_FLEX,
         ),
     ...COUNT_COLUMNS.map(([name, state]) =>
       buildNumericColumn(
