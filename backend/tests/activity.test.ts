@@ -30,6 +30,13 @@ async function getUnreadCount(user) {
   return (await readSuccessBody(user.get("/children"))).children[0].unreadCount;
 }
 
+async function logSessionsPastCap(user, childId: string) {
+  for (let index = 0; index < 3; index += 1) {
+    const sessions = Array.from({ length: 35 }, () => buildSession(childId));
+    await user.post("/sessions/sync", { sessions }).expect(200);
+  }
+}
+
 describeWithEachStore("news", (server) => {
   async function createCircle(grant = {}) {
     const family = await createFamily(server);
@@ -168,12 +175,17 @@ describeWithEachStore("news", (server) => {
   test("the unread count is capped", async () => {
     const { owner, member, child } = await createCircle();
     await createPost(member, child.id);
-    for (let index = 0; index < 3; index += 1) {
-      const sessions = Array.from({ length: 35 }, () => buildSession(child.id));
-      await member.post("/sessions/sync", { sessions }).expect(200);
-    }
+    await logSessionsPastCap(member, child.id);
 
     expect(await getUnreadCount(owner)).toBe(LIMITS.unreadPerChild);
+  });
+
+  test("unread posts are counted in full when the unread count is capped", async () => {
+    const { owner, member, child } = await createCircle();
+    await createPost(member, child.id);
+    await logSessionsPastCap(member, child.id);
+
+    expect((await readSuccessBody(owner.get("/children"))).children[0].unreadPostCount).toBe(1);
   });
 
   test("a record stops being news after 30 days", async () => {

@@ -1,7 +1,7 @@
 import { activityKindSchema, ALL_TOPICS, type ActivityKind, type Membership } from "@inchstones/core";
 import { and, desc, eq, inArray, lt, notInArray, sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
-import { countBy, orderBy, partition } from "es-toolkit";
+import { countBy, orderBy, partition, union } from "es-toolkit";
 import { escapeLiteral } from "pg";
 import type { ActivitySource } from "./activitySource";
 import { ACTIVITY_SOURCES } from "./activitySources";
@@ -30,14 +30,14 @@ export interface Arrival {
 
 export interface UnreadCount {
   childId: string;
-  kind: ActivityKind;
   count: number;
+  postCount: number;
 }
 
 export interface ActivityModel {
   /** Requests, then what is unread, then the rest; each newest first. */
   listArrivals(query: ActivityQuery): Promise<Arrival[]>;
-  /** Each count stops at `limit`. Zeros are left out. */
+  /** One for each membership. Both counts stop at `limit`. */
   countUnread(query: ActivityQuery): Promise<UnreadCount[]>;
   /** Stores `mark`, unless the stored one is later. */
   advanceSeenMark(mark: SeenMarkRecord): Promise<void>;
@@ -59,21 +59,23 @@ export function buildUnreadSql(kind: ActivityKind): string {
   const { arrivalColumn, itemIdColumn = "id" } = ACTIVITY_SOURCES[kind];
   const arrivedAt = getColumnSql(arrivalColumn);
   const marksSql = "from seen_marks where user_id = m.user_id and child_id = m.child_id";
+  // Most unread rows arrived after the latest mark of any topic, and need no lookup of their own.
   return `${arrivedAt} >= m.created_at
     and ${arrivedAt} > (select coalesce(max(seen_through), '-infinity') ${marksSql} and topic in ('${ALL_TOPICS}', '${kind}'))
-    and ${arrivedAt} > coalesce((select seen_through ${marksSql} and topic = ${getColumnSql(itemIdColumn)}::text), '-infinity')`;
+    and (${arrivedAt} > (select coalesce(max(seen_through), '-infinity') ${marksSql})
+      or ${arrivedAt} > coalesce((select seen_through ${marksSql} and topic = ${getColumnSql(itemIdColumn)}::text), '-infinity'))`;
 }
 
-function buildReadableSql({ tableName, goalIdsSql }: ActivitySource): string {
+function buildReadableSql({ tableName, buildGoalMatchSql }: ActivitySource): string {
   const { scope } = getDeclaredTable(tableName);
   if (Array.isArray(scope)) {
     const keysSql = scope.flatMap((readers) => getReadRule(readers).audiencesSql);
     return `array[${keysSql.join(", ")}] && reader."audienceKeys"`;
   }
-  if (!goalIdsSql) throw new Error(`Table "${tableName}" has a joined scope, so its source needs goalIdsSql`);
-  return `('allAreas' = any(reader."audienceKeys")
-    or array(${goalIdsSql}) && array(
-      select id from goals where child_id = m.child_id and 'area:' || area_key = any(reader."audienceKeys")))`;
+  if (!buildGoalMatchSql)
+    throw new Error(`Table "${tableName}" has a joined scope, so its source needs buildGoalMatchSql`);
+  const goalIdsSql = `select id from goals where child_id = m.child_id and 'area:' || area_key = any(reader."audienceKeys")`;
+  return `('allAreas' = any(reader."audienceKeys") or (${buildGoalMatchSql(goalIdsSql)}))`;
 }
 
 /** An index scan that stops at the limit, so that its cost does not grow with history. */
@@ -85,7 +87,8 @@ function buildScanSql(kind: ActivityKind, isUnread: boolean): string {
   const conditions = [
     "changed.child_id = m.child_id",
     `${actorId} <> m.user_id`,
-    isUnread ? buildUnreadSql(kind) : `not (${buildUnreadSql(kind)})`,
+    // With `not`, PostgreSQL may merge one index range for each negated term, and sort all their rows.
+    isUnread ? buildUnreadSql(kind) : `(${buildUnreadSql(kind)}) is false`,
     buildReadableSql(source),
     ...Object.entries(where).map(
       ([column, value]) =>
@@ -110,7 +113,8 @@ const [REQUEST_KINDS, NEWS_KINDS] = partition(
   activityKindSchema.options,
   (kind) => ACTIVITY_SOURCES[kind].awaitsAnswer === true,
 );
-const UNREAD_SQL = buildScansSql(activityKindSchema.options, { isUnread: true });
+/** Posts come first, so that one limit serves both of a child's counts. */
+const UNREAD_SQL = buildScansSql(union(["post"], activityKindSchema.options), { isUnread: true });
 const READ_REQUESTS_SQL = buildScansSql(REQUEST_KINDS, { isUnread: false });
 const READ_NEWS_SQL = buildScansSql(NEWS_KINDS, { isUnread: false });
 
@@ -178,8 +182,10 @@ export function createActivityModel(database: Database): ActivityModel {
     countUnread: (query) =>
       runPreparedQuery(
         database,
-        sql`select "childId", kind, count(*)::int
-        from ${buildReadersSql(query)}, lateral (${UNREAD_SQL}) as item group by "childId", kind`,
+        sql`select m.child_id as "childId", counts.* from ${buildReadersSql(query)}, lateral (
+          select count(*)::int, count(*) filter (where kind = 'post')::int as "postCount"
+          from (${UNREAD_SQL} limit bounds.row_limit) as item
+        ) as counts`,
       ),
 
     async advanceSeenMark(mark) {

@@ -15,10 +15,10 @@ interface SourceDefinition<Name, Row, Fields> {
   actorColumn: ScalarColumn<Row>;
   where: Partial<Pick<Row, ScalarColumn<Row>>>;
   /**
-   * For a table with a joined scope: selects the goal ids of the row `changed`, one of which a scoped member must be
-   * able to see. The in-memory model needs a case for it.
+   * For a table with a joined scope: the condition that the row `changed` concerns one of the goals that `goalIdsSql`
+   * selects, which are those that a scoped member can see. The in-memory model needs a case for it.
    */
-  goalIdsSql?: string;
+  buildGoalMatchSql?: (goalIdsSql: string) => string;
   /** A further condition on the row `changed` and the membership `m`. The in-memory model needs a case for it. */
   conditionSql?: string;
   /** The item is listed first, however old it is. */

@@ -8,7 +8,11 @@ export const ACTIVITY_SOURCES: Record<ActivityKind, ActivitySource> = {
     arrivalColumn: "createdAt",
     actorColumn: "authorId",
     where: { voided: false },
-    goalIdsSql: "select goal_id from goal_entries where session_id = changed.id",
+    // The first condition saves reading the entries of every session since those goals were last worked on.
+    buildGoalMatchSql: (goalIdsSql) => `changed.started_at <= (
+        select coalesce(max((select max(started_at) from goal_entries where goal_id = goal.id)), '-infinity')
+        from (${goalIdsSql}) as goal)
+      and array(select goal_id from goal_entries where session_id = changed.id) && array(${goalIdsSql})`,
     // Whether a scoped member may read the text depends on every entry, so their item has none.
     describeRecord: (session, reader) => ({ text: isScoped(reader) ? "" : session.whatHappened }),
   }),

@@ -15,7 +15,7 @@ import { matchesFilter } from "../../../backend/src/models/recordFilter";
 import type { UntypedRecord } from "../../../backend/src/models/recordModel";
 import { upsertRow, type MemoryDatabase, type MemoryTables } from "../database";
 
-/** The twin of each source's `goalIdsSql`. */
+/** The twin of each source's `buildGoalMatchSql`. */
 const GOAL_ID_SELECTORS: Partial<Record<ActivityKind, (tables: MemoryTables, id: string) => string[]>> = {
   session: ({ goalEntries }, id) =>
     goalEntries.filter(({ sessionId }) => sessionId === id).map(({ goalId }) => goalId),
@@ -79,23 +79,26 @@ export function listSourceArrivals(
 }
 
 export function createActivityModel({ tables }: MemoryDatabase): ActivityModel {
-  const listScans = (memberships: Membership[], since: Date): Arrival[][] =>
+  const listAllArrivals = (memberships: Membership[], since: Date): Arrival[] =>
     memberships.flatMap((membership) =>
-      activityKindSchema.options.map((kind) => listSourceArrivals(tables, membership, kind, since)),
+      activityKindSchema.options.flatMap((kind) => listSourceArrivals(tables, membership, kind, since)),
     );
 
   return {
     listArrivals: async ({ memberships, since, limit }) =>
-      orderBy(
-        listScans(memberships, since).flat(),
-        ["awaitsAnswer", "isUnread", "arrivedAt"],
-        ["desc"],
-      ).slice(0, limit),
+      orderBy(listAllArrivals(memberships, since), ["awaitsAnswer", "isUnread", "arrivedAt"], ["desc"]).slice(
+        0,
+        limit,
+      ),
 
     countUnread: async ({ memberships, since, limit }) =>
-      listScans(memberships, since).flatMap((arrivals) => {
-        const unread = arrivals.filter(({ isUnread }) => isUnread).slice(0, limit);
-        return unread[0] ? { childId: unread[0].childId, kind: unread[0].kind, count: unread.length } : [];
+      memberships.map((membership) => {
+        const unread = listAllArrivals([membership], since).filter(({ isUnread }) => isUnread);
+        return {
+          childId: membership.childId,
+          count: Math.min(limit, unread.length),
+          postCount: Math.min(limit, unread.filter(({ kind }) => kind === "post").length),
+        };
       }),
 
     async advanceSeenMark(mark) {

@@ -19,7 +19,10 @@ export const seenMarks = pgTable(
     topic: text().notNull().default(ALL_TOPICS),
     seenThrough: timestamp(INSTANT).notNull(),
   },
-  (table) => [uniqueIndex().on(table.userId, table.childId, table.topic), index().on(table.childId)],
+  (table) => [
+    uniqueIndex().on(table.userId, table.childId, table.topic),
+    index().on(table.childId, table.userId, table.seenThrough),
+  ],
 );
 export type SeenMarkRecord = typeof seenMarks.$inferSelect;
 

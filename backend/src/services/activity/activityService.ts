@@ -8,8 +8,8 @@ import {
   type Child,
   type Membership,
 } from "@inchstones/core";
-import { groupBy, keyBy, orderBy, sumBy, uniq } from "es-toolkit";
-import type { Arrival, UnreadCount } from "../../models/activityModel";
+import { keyBy, orderBy, uniq } from "es-toolkit";
+import type { Arrival } from "../../models/activityModel";
 import { ACTIVITY_SOURCES } from "../../models/activitySources";
 import { findAuthorizedMembership, type Caller } from "../authorization";
 import type { ServiceContext } from "../context";
@@ -90,25 +90,15 @@ export async function listActivity(
   return { ...news, practices };
 }
 
-function sumCounts(counts: UnreadCount[]): number {
-  return Math.min(
-    LIMITS.unreadPerChild,
-    sumBy(counts, ({ count }) => count),
-  );
-}
-
 /** Counts for all of `memberships` in one query, and returns a lookup by child id. */
 export async function loadUnreadCounts(
   context: ServiceContext,
   memberships: Membership[],
 ): Promise<(childId: string) => Pick<Child, "unreadCount" | "unreadPostCount">> {
   const query = { memberships, since: getWindowStart(context), limit: LIMITS.unreadPerChild };
-  const countsByChildId = groupBy(await context.store.activity.countUnread(query), ({ childId }) => childId);
+  const countsByChildId = keyBy(await context.store.activity.countUnread(query), ({ childId }) => childId);
   return (childId) => {
-    const counts = countsByChildId[childId] ?? [];
-    return {
-      unreadCount: sumCounts(counts),
-      unreadPostCount: sumCounts(counts.filter(({ kind }) => kind === "post")),
-    };
+    const counts = countsByChildId[childId];
+    return { unreadCount: counts?.count ?? 0, unreadPostCount: counts?.postCount ?? 0 };
   };
 }
