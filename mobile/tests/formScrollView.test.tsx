@@ -10,6 +10,10 @@ const VIEWPORT_HEIGHT = 300;
 const INPUT_HEIGHT = 100;
 const { scrollTo } = ScrollView.prototype;
 
+function reportLayout() {
+  fireEvent(screen.getByTestId("form"), "layout", { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } });
+}
+
 function focusInputAt(top: number) {
   jest.mocked(scrollTo).mockClear();
   jest.mocked(ScrollView.prototype.getNativeScrollRef).mockReturnValue({});
@@ -24,7 +28,7 @@ function focusInputAt(top: number) {
   );
 
   fireEvent(screen.getByLabelText("Notes"), "focus");
-  fireEvent(screen.getByTestId("form"), "layout", { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } });
+  reportLayout();
   isKeyboardVisible.mockReturnValue(true);
   act(() => DeviceEventEmitter.emit("keyboardDidShow", {}));
 }
@@ -42,7 +46,7 @@ test("an input that stays visible is not scrolled", () => {
 });
 
 /** Renders two invalid fields, of which the first is measured at `firstTop`, and a button outside the scroll view. */
-function renderInvalidForm(firstTop: number) {
+function renderInvalidForm(firstTop: number, { isLaidOut = true } = {}) {
   jest.mocked(ScrollView.prototype.getInnerViewRef).mockReturnValue(null);
   const submission = { submit: () => {}, isSubmitting: false, errorMessage: undefined };
   render(
@@ -61,7 +65,7 @@ function renderInvalidForm(firstTop: number) {
       </FormScrollView>
     </DeviceContext>,
   );
-  fireEvent(screen.getByTestId("form"), "layout", { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } });
+  if (isLaidOut) reportLayout();
 
   jest.mocked(scrollTo).mockClear();
   jest.mocked(ScrollView.prototype.getInnerViewRef).mockReturnValue({});
@@ -90,4 +94,12 @@ test("a submission does not scroll while the first error is in view", async () =
   await pressSave();
 
   expect(scrollTo).not.toHaveBeenCalled();
+});
+
+test("a form that mounts with errors scrolls to the first once it is laid out", async () => {
+  renderInvalidForm(500, { isLaidOut: false });
+
+  await act(async () => reportLayout());
+
+  expect(jest.mocked(scrollTo).mock.calls).toMatchObject([[{ y: 484 }]]);
 });

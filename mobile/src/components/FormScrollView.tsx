@@ -112,7 +112,7 @@ export function FormScrollView({ ref, renderFrame, ...props }: FormScrollViewPro
 
       async scrollToFirstError() {
         const content = scrollRef.current?.getInnerViewRef();
-        if (!content) return;
+        if (!content || viewport.current.height === 0) return;
         const bounds = await Promise.all([...errorViews.current].map((view) => measureBounds(view, content)));
         const [first] = bounds.sort((a, b) => a.top - b.top);
         const { offsetY } = viewport.current;
@@ -126,11 +126,18 @@ export function FormScrollView({ ref, renderFrame, ...props }: FormScrollViewPro
     [animated],
   );
 
+  function setViewportHeight(height: number): void {
+    const isFirstLayout = viewport.current.height === 0;
+    viewport.current.height = height;
+    // A failed submission can mount another step of the form, which already has its errors.
+    if (isFirstLayout) void scroller.scrollToFirstError();
+  }
+
   const scrollView = (
     <ScrollView
       {...props}
       ref={scrollRef}
-      onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => (viewport.current.offsetY = nativeEvent.contentOffset.y)}
       // Unthrottled, because a stale `offsetY` would count a hidden error as visible.
       scrollEventThrottle={1}
