@@ -8,6 +8,7 @@ import { getDistinctChildName } from "../../format/childNames";
 import { getDeviceTimeZone } from "../../format/dates";
 import { useChildren } from "../../hooks/useChildren";
 import { useRefresh } from "../../hooks/useEndpoint";
+import { useRevisionPolling } from "../../hooks/useRevisionPolling";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 
@@ -15,6 +16,7 @@ export function WeekScreen({ navigation }: ScreenProps<"Week">): ReactNode {
   const children = useChildren().data?.children ?? [];
   const device = useDevice();
   const refreshData = useRefresh(null);
+  useRevisionPolling(null);
   const [isChoosingChild, setIsChoosingChild] = useState(false);
   const { timeZone = getDeviceTimeZone(), weekStartDay = device.weekStartDay } = children[0] ?? {};
   const options = children
