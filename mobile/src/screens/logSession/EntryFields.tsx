@@ -161,6 +161,6 @@ const styles = StyleSheet.create({
   fields: { marginTop: SPACE.xs },
   description: { paddingHorizontal: SPACE.xs },
   input: { flexGrow: 1, flexShrink: 1 },
-  action: { paddingHorizontal: SPACE.sm },
-  endActions: { marginLeft: "auto" },
+  action: { flexShrink: 1, paddingHorizontal: SPACE.sm },
+  endActions: { maxWidth: "100%", marginLeft: "auto" },
 });
