@@ -80,6 +80,7 @@ export function VisitSheet({ visit, actions, drafts, onClose }: VisitSheetProps)
         )}
         {!canChange && <AppText tone="neutral">{t(`schedule.status.${actions.getState(visit)}`)}</AppText>}
         {isMissedVisit(visit) && <AppText tone="neutral">{t("schedule.missedHint")}</AppText>}
+        {visit.isLocked && <AppText tone="neutral">{t("schedule.errors.locked")}</AppText>}
       </Column>
       <ErrorNotice message={update.error ? getErrorMessage(update.error) : undefined} />
       {isMoving ? (
