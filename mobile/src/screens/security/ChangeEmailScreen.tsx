@@ -12,7 +12,8 @@ import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 
-function CodeStep({ email, onRestart }: { email: string; onRestart(): void }): ReactNode {
+/** `email` is unknown if the app was restarted after the request. */
+function CodeStep({ email, onRestart }: { email: string | undefined; onRestart(): void }): ReactNode {
   const { updateUser } = useAccount();
   const confirmChange = useEndpointMutation(null, "confirmAddressChange");
   const { form, submission } = useSchemaForm(codeBodySchema, { code: "" }, async (body) =>
@@ -20,9 +21,17 @@ function CodeStep({ email, onRestart }: { email: string; onRestart(): void }): R
   );
 
   if (confirmChange.isSuccess)
-    return <OutcomePage title={t("security.email.title")} message={t("security.email.changed", { email })} />;
+    return (
+      <OutcomePage
+        title={t("security.email.title")}
+        message={t("security.email.changed", { email: confirmChange.data.user.email })}
+      />
+    );
   return (
-    <Page title={t("security.email.title")} subtitle={t("security.email.codeMessage", { email })}>
+    <Page
+      title={t("security.email.title")}
+      subtitle={email ? t("security.email.codeMessage", { email }) : t("security.email.earlierCodeMessage")}
+    >
       <FormInput
         control={form.control}
         name="code"
@@ -39,14 +48,15 @@ function CodeStep({ email, onRestart }: { email: string; onRestart(): void }): R
 export function ChangeEmailScreen(): ReactNode {
   const { client } = useAccount();
   const [requestedEmail, setRequestedEmail] = useState<string>();
+  const [isTypingCode, setIsTypingCode] = useState(false);
 
   async function requestChange(proof: AccountProof, email: string): Promise<void> {
     await client.callEndpoint("requestAddressChange", { body: { ...proof, email } });
     setRequestedEmail(email);
+    setIsTypingCode(true);
   }
 
-  if (requestedEmail)
-    return <CodeStep email={requestedEmail} onRestart={() => setRequestedEmail(undefined)} />;
+  if (isTypingCode) return <CodeStep email={requestedEmail} onRestart={() => setIsTypingCode(false)} />;
   return (
     <Page title={t("security.email.title")} subtitle={t("security.email.subtitle")}>
       <ProofForm
@@ -58,6 +68,7 @@ export function ChangeEmailScreen(): ReactNode {
         submitLabel={t("auth.confirmEmail.sendCode")}
         onSubmit={requestChange}
       />
+      <ActionButton label={t("auth.hasCode")} variant="plain" onPress={() => setIsTypingCode(true)} />
     </Page>
   );
 }
