@@ -61,7 +61,7 @@ export function DeliveryCard({ delivery }: { delivery: Delivery }): ReactNode {
 export interface NamedTotal extends DeliveryTotal {
   id: string;
   title: string;
-  subtitle?: string;
+  ownerName?: string | null;
   workedMinutes?: number;
   leftMinutes?: number;
 }
@@ -78,7 +78,6 @@ export function listNamedTotals(totals: DeliveryTotals, grouping: "therapists" |
     ...total,
     id: String(total.childId),
     title: total.childFirstName,
-    subtitle: total.ownerName ? describeFamily(total.ownerName) : undefined,
   }));
 }
 
@@ -94,7 +93,7 @@ export function TotalCard({ total }: { total: NamedTotal }): ReactNode {
     <RowGroup>
       <ItemRow
         title={total.title}
-        subtitle={total.subtitle}
+        subtitle={total.ownerName ? describeFamily(total.ownerName) : undefined}
         trailing={
           <Column gap="none" style={styles.amounts}>
             <AppText variant="label">{formatMinutes(total.minutes)}</AppText>

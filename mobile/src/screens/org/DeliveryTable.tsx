@@ -26,7 +26,7 @@ export function listDeliveryColumns(timeZone: string): TableColumn<Delivery>[] {
       formatCell: ({ startedAt }) => formatDayAndTime(startedAt, timeZone),
     },
     { heading: t("csv.deliveries.therapist"), flex: 3.3, formatCell: ({ therapistName }) => therapistName },
-    { heading: t("csv.deliveries.child"), flex: 2.5, formatCell: ({ childFirstName }) => childFirstName },
+    { heading: t("csv.deliveries.child"), flex: 2.2, formatCell: ({ childFirstName }) => childFirstName },
     { heading: t("csv.deliveries.circleOwner"), flex: 3.3, formatCell: ({ ownerName }) => ownerName },
     {
       heading: t("csv.deliveries.location"),
@@ -35,7 +35,7 @@ export function listDeliveryColumns(timeZone: string): TableColumn<Delivery>[] {
     },
     {
       heading: t("org.columns.remarks"),
-      flex: 2.6,
+      flex: 3,
       formatCell: (delivery) =>
         listDeliveryTags(delivery)
           .map(({ label }) => label)
@@ -70,7 +70,7 @@ export function listTotalColumns(grouping: "therapists" | "children"): TableColu
     {
       heading: t(grouping === "therapists" ? "csv.deliveries.therapist" : "csv.deliveries.child"),
       flex: 2,
-      formatCell: ({ title, subtitle }) => (subtitle ? `${title} · ${subtitle}` : title),
+      formatCell: ({ title, ownerName }) => (ownerName ? `${title} (${ownerName})` : title),
     },
     buildNumericColumn(t("org.views.sessions"), ({ sessions }) => formatNumber(sessions)),
     buildNumericColumn(
