@@ -1,5 +1,6 @@
-import { DAY_MS } from "@inchstones/core";
-import { addMember, createFamily } from "../../test/support/api";
+import { randomUUID } from "node:crypto";
+import { DAY_MS, LIMITS } from "@inchstones/core";
+import { addMember, createChild, createFamily, createGoal } from "../../test/support/api";
 import {
   buildCheckIn,
   buildPractice,
@@ -103,6 +104,18 @@ describeWithEachStore("home practice", (server) => {
     );
 
     expect(body.error).toMatchObject({ code: "invalid-input", details: [{ field: "occurredAt" }] });
+  });
+
+  test("Today's practices are bounded across children", async () => {
+    const { owner, practice } = await createProgramme();
+    const model = server.context.store.getModel("practices");
+    const record = await model.findRecord(practice.id);
+    for (let index = 1; index < LIMITS.practicesPerChild; index++)
+      await model.insertRecord({ ...record, id: randomUUID() });
+    const sibling = await createChild(owner);
+    await createPractice(owner, sibling.id, (await createGoal(owner, sibling.id)).id);
+
+    expect((await owner.get("/activity")).body.practices).toHaveLength(LIMITS.practicesPerChild);
   });
 
   test("an ended practice still takes a check-in that was queued", async () => {

@@ -1,4 +1,10 @@
-import { countOutcomesSince, getPracticeCalendar, type Membership, type Practice } from "@inchstones/core";
+import {
+  countOutcomesSince,
+  getPracticeCalendar,
+  LIMITS,
+  type Membership,
+  type Practice,
+} from "@inchstones/core";
 import { groupBy, uniq } from "es-toolkit";
 import { buildReadFilters } from "../../models/readScope";
 import type { PracticeRecord } from "../../models/tables/practices";
@@ -10,6 +16,8 @@ import { loadFileIds } from "../files/attachments";
 import { loadSessionReader } from "../sessions/sessionReadService";
 
 const OLDEST_FIRST = { orderBy: ["createdAt", "id"] } as const;
+/** Bounds Today, which spans children. It is above what one child can have. */
+const MAX_RECENT_CHECK_INS = 5_000;
 
 /** Adds the recent check-ins, the files and the names, in four queries however many children `records` belong to. */
 async function serializePractices(context: ServiceContext, records: PracticeRecord[]): Promise<Practice[]> {
@@ -17,14 +25,17 @@ async function serializePractices(context: ServiceContext, records: PracticeReco
   const { store, clock } = context;
   const children = await store.children.listChildren(uniq(records.map(({ childId }) => childId)));
   const calendars = new Map(children.map((child) => [child.id, getPracticeCalendar(child, clock.now())]));
-  const checkInRecords = await store.getModel("checkIns").listRecords({
+  const latestFirst = await store.getModel("checkIns").listRecords({
     where: { deletedAt: null },
     anyOf: [...calendars].map(([childId, { recentStart }]) => ({
       childId,
       occurredAt: { gte: recentStart },
     })),
     orderBy: ["occurredAt", "id"],
+    direction: "desc",
+    limit: MAX_RECENT_CHECK_INS,
   });
+  const checkInRecords = latestFirst.reverse();
   const checkInsByPracticeId = groupBy(checkInRecords, ({ practiceId }) => practiceId);
   const getDisplayName = await loadDisplayNames(
     context,
@@ -95,6 +106,11 @@ export async function listHomePractices(
   if (filters.length === 0) return [];
   const records = await context.store
     .getModel("practices")
-    .listRecords({ where: { deletedAt: null, endedAt: null }, anyOf: filters.flat(), ...OLDEST_FIRST });
+    .listRecords({
+      where: { deletedAt: null, endedAt: null },
+      anyOf: filters.flat(),
+      limit: LIMITS.practicesPerChild,
+      ...OLDEST_FIRST,
+    });
   return serializePractices(context, records);
 }
