@@ -201,3 +201,19 @@ describe("today's sum", () => {
     expect(readDays({ baseline: 2, target: 5 }, [5, 5, 1]).worseThanBaseline).toBe(false);
   });
 });
+
+test.each([
+  [[0, 6], true],
+  [[0, 7], false],
+])("tries on days %j add up within 7 days: %s", (days, expected) => {
+  const rule = { sessions: 1, minTrials: 5, poolsTrials: true, withinDays: 7 };
+
+  expect(readSuccess(rule, [100, 100], [{ sampleSize: 3 }, { sampleSize: 2 }], days).met).toBe(expected);
+});
+
+test.each([[[MISS, HIT, HIT, HIT]], [[HIT, HIT, HIT, MISS]]])(
+  "3 of 4 over four weeks is met by weekly results of %j",
+  (values) => {
+    expect(readSuccess({ sessions: 3, outOf: 4, weeks: 4 }, values).met).toBe(true);
+  },
+);

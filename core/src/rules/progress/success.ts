@@ -68,12 +68,17 @@ function mergeResults(earlier: Result, later: Result): Result {
 }
 
 /** From the latest back, merges a result with earlier ones until it has `minTrials`. A typed one is never merged. */
-function poolTrials(results: Result[], minTrials: number): Result[] {
+function poolTrials(
+  results: Result[],
+  minTrials: number,
+  canMerge: (earlier: Result, later: Result) => boolean,
+): Result[] {
   const pools: Result[] = [];
   for (const result of [...results].reverse()) {
     const [later] = pools;
     const lacksTrials = later && later.sampleSize > 0 && later.sampleSize < minTrials;
-    if (lacksTrials && result.sampleSize > 0) pools[0] = mergeResults(result, later);
+    if (lacksTrials && result.sampleSize > 0 && canMerge(result, later))
+      pools[0] = mergeResults(result, later);
     else pools.unshift(result);
   }
   return pools;
@@ -115,7 +120,9 @@ export function evaluateSuccessRule(
 ): RuleResult {
   const { sessions, isAverage = false, withinDays = Infinity, minTrials = 0 } = rule;
   const outOf = rule.outOf ?? (rule.withinDays && !isAverage ? Infinity : sessions);
-  const candidates = rule.poolsTrials ? poolTrials(results, minTrials) : results;
+  const isWithinDays = (earlier: Result, later: Result): boolean =>
+    getDayNumber(later.time) - getDayNumber(earlier.time) < withinDays;
+  const candidates = rule.poolsTrials ? poolTrials(results, minTrials, isWithinDays) : results;
   const eligible = candidates.flatMap((result) => {
     if (isAverage && isIncompleteSum(result)) return [];
     const judgements = [
@@ -132,7 +139,7 @@ export function evaluateSuccessRule(
   const listWindowAtTarget = (end: number): Result[] => {
     const windowResults = eligible
       .slice(Math.max(0, end - outOf), end)
-      .filter(({ time }) => getDayNumber(eligible[end - 1]!.time) - getDayNumber(time) < withinDays);
+      .filter((result) => isWithinDays(result, eligible[end - 1]!));
     return isAverage
       ? takeAveragedRun(goal, takeRightWhile(windowResults, isAtTarget))
       : windowResults.filter(isAtTarget);
@@ -158,7 +165,9 @@ export function evaluateSuccessRule(
     NO_LOCATION_INDEX,
   );
   const dayCount = new Set(entries.map(({ time }) => getDayNumber(time))).size;
-  const counts = { people: authorCount, places: locationCount, days: dayCount, weeks: countWeeks(run) };
+  // The misses that `outOf` allows are part of the weeks, wherever they fall.
+  const weekCount = countWeeks(rule.outOf ? eligible.slice(Math.max(0, firstWindowEnd - outOf)) : run);
+  const counts = { people: authorCount, places: locationCount, days: dayCount, weeks: weekCount };
   const unmetRuleTerm = findKey(counts, (termCount, term) => termCount < (rule[term] ?? 1));
   return { success: { met: !unmetRuleTerm, sessionsAtTarget: sessions }, unmetRuleTerm };
 }
