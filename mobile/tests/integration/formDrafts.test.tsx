@@ -7,6 +7,11 @@ async function openGoalForm() {
   await pressButton("Add goal");
 }
 
+async function openGoalEditor(title: string) {
+  await pressText(title);
+  await pressButton("Edit goal");
+}
+
 async function openDetailsForm() {
   await pressButton("More");
   await pressText("Edit details");
@@ -59,6 +64,32 @@ test("a restored edit asks before it replaces a newer text", async () => {
   await pressButton("Save changes");
 
   expect(await screen.findByText("Allergy: peanuts")).toBeOnTheScreen();
+});
+
+test("a restored target is not saved under a newer measure", async () => {
+  const { owner, child } = await openChildHome();
+  const { goal } = await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/goals`, {
+    areaKey: "motor",
+    title: "Towers",
+    measureType: "percent",
+    baseline: 20,
+    target: 80,
+  });
+  await relaunchApp();
+  await openGoalEditor(goal.title);
+  await typeDraft("Target", "90");
+  await runServerCommand("sendRequest", owner, "patch", `/goals/${goal.id}`, {
+    title: "Blocks",
+    measureType: "count",
+    baseline: 2,
+    target: 5,
+  });
+  await relaunchApp();
+  await openGoalEditor("Blocks");
+
+  await pressButton("Save goal");
+
+  expect(await screen.findByText(/Percent\sBaseline 20% · Target 90%/)).toBeOnTheScreen();
 });
 
 test("discarding the changes on the way back removes the draft", async () => {

@@ -37,7 +37,8 @@ export const GoalOverview = memo(function GoalOverview({ goal }: { goal: Goal })
   const findChart = (charts?: ChartData[]): ChartData | undefined =>
     charts?.find(({ progress }) => progress.goalId === goal.id);
   const chart = findChart(query.data);
-  const anyWindowChart = chart ?? findChart(defaultQuery.data);
+  // Only the default window is kept current in the cache. Offline, another may be weeks old.
+  const anyWindowChart = findChart(defaultQuery.data) ?? chart;
   const progress = anyWindowChart?.progress;
   const hasUnsentEntries = listQueuedEntries(goal, work).length > 0;
   // The goal carries its own latest entry, so its result also shows when no window is cached.

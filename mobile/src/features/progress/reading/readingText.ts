@@ -6,6 +6,7 @@ import { t } from "../../../i18n";
 
 /** Rounding to whole numbers would distort a smaller change. */
 const MIN_CHANGE_FOR_ROUNDING = 3;
+const MIN_SECONDS_FOR_ROUNDING = 10;
 
 const SECONDS_PER_MINUTE = 60;
 
@@ -103,7 +104,8 @@ export function describeReading(goal: Goal, overall: OverallReading, timeZone: s
     });
   }
 
-  const current = formatGoalValue(goal, currentValue);
+  const isInSeconds = goal.measureType === "duration" && currentValue >= MIN_SECONDS_FOR_ROUNDING;
+  const current = formatGoalValue(goal, isInSeconds ? Math.round(currentValue) : currentValue);
   if (recentDrop || verdict in SURE_VERDICTS) return t("home.reading.lately", { current });
   return t(verdict === "too-early" ? "home.reading.tooEarly" : "home.reading.noClearChange", {
     current,
