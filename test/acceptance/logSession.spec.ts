@@ -137,7 +137,7 @@ test("Save scrolls to each invalid field until the session is valid", async ({ s
   const countCard = getGoalCard(page, countGoal.title);
   await getInput(page, `Value for ${goal.title}`).fill("0,8");
   await pressButton(countCard, /^Add a goal note/);
-  await getInput(countCard, /^Note/).fill("Sat all through lunch");
+  await getInput(countCard, /^Goal note/).fill("Sat all through lunch");
   await pressButton(page, "Change the date, time or place");
   await chooseOption(page, "School");
 
