@@ -116,7 +116,7 @@ export const reviewEndpoints = {
     method: "GET",
     path: "/children/:id/reviews",
     summary: "Lists the reviews that cover any of the caller's areas, the latest period first.",
-    cache: { mode: "stored" },
+    cache: { mode: "stored", isRefreshed: true },
     response: z.object({ reviews: z.array(reviewSummarySchema) }),
   },
   createReview: {
@@ -132,7 +132,7 @@ export const reviewEndpoints = {
     method: "GET",
     path: "/reviews/:id",
     summary: "Returns those parts of a review that the caller may read now.",
-    cache: { mode: "stored" },
+    cache: { mode: "stored", isRefreshed: true },
     response: reviewResponseSchema,
   },
   updateReview: {

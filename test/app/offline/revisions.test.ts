@@ -7,6 +7,7 @@ import { addMember, buildEntry, createChild, createFamily, createGoal, logSessio
 import { createNote } from "../../support/notes";
 import { createPost } from "../../support/posts";
 import { getInstantDaysAgo, logGoalValue } from "../../support/progress";
+import { createReview, issueReview, saveComment } from "../../support/reviews";
 import { waitUntil } from "../../support/wait";
 import {
   createDelayedTransport,
@@ -255,6 +256,25 @@ describe.each([
     await loadChildren(phone);
 
     expect(listFetchedChildIds(phone)).toEqual([]);
+  });
+});
+
+test("a stored review loses its content once it is withdrawn, without its screen being opened", async () => {
+  const { owner, child } = await createFamily(server);
+  const { id } = await createReview(owner, child.id);
+  await saveComment(owner, id, { body: "Mornings are calmer" });
+  await issueReview(owner, id);
+  const phone = await signInOnNewPhone(await addMember(server, owner, child.id));
+  await loadChildren(phone);
+  const query = buildEndpointQuery(phone.getStore().client, child.id, "getSavedReview", { params: { id } });
+  await phone.getStore().queryClient.query(query);
+  await restartAfterCacheWrite(phone);
+  await owner.delete(`/reviews/${id}`).expect(204);
+
+  await loadChildren(phone);
+
+  expect(phone.getStore().queryClient.getQueryData(query.queryKey)).toMatchObject({
+    review: { status: "withdrawn", comments: [] },
   });
 });
 
