@@ -12,10 +12,13 @@ export function ImportScreen(): ReactNode {
   // Kept here, so that pasted cells can be corrected after a look at the preview.
   const [pastedText, setPastedText] = useState<string>();
   const [result, setResult] = useState<ImportOutcome>();
-  useDiscardGuard(!result && Boolean(reading.preview || pastedText));
+  const disableGuard = useDiscardGuard(!result && Boolean(reading.preview || pastedText));
 
   if (result) return <ResultStep result={result} />;
-  if (reading.sheet) return <PreviewStep sheet={reading.sheet} reading={reading} onImported={setResult} />;
+  if (reading.sheet)
+    return (
+      <PreviewStep sheet={reading.sheet} reading={reading} onSend={disableGuard} onImported={setResult} />
+    );
   return (
     <SourceStep
       pastedText={pastedText}

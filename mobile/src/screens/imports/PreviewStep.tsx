@@ -31,6 +31,8 @@ import { useImportPlan } from "./useImportPlan";
 interface PreviewStepProps {
   sheet: Sheet;
   reading: SheetReading;
+  /** From this call on, the server may have the import. */
+  onSend(): void;
   onImported(result: ImportOutcome): void;
 }
 
@@ -44,7 +46,7 @@ function describeReading({ isPending, error, preview }: SheetReading): string | 
     : t("imports.review.noResults");
 }
 
-export function PreviewStep({ sheet, reading, onImported }: PreviewStepProps): ReactNode {
+export function PreviewStep({ sheet, reading, onSend, onImported }: PreviewStepProps): ReactNode {
   const { preview, answers, isPending, error, readSheet, clearSheet } = reading;
   const { id: childId } = useCurrentChild();
   const { crypto } = useDevice();
@@ -60,13 +62,17 @@ export function PreviewStep({ sheet, reading, onImported }: PreviewStepProps): R
   const { columns: plans, newGoals } = importPlan;
   const entries = plans.flatMap((plan) => plan.entries);
   const unusedCount = plans.filter((plan) => plan.entries.length === 0).length;
-  const submission = useAsyncAction(async () => {
+  const importing = useAsyncAction(async () => {
+    onSend();
     const response = await createImport.mutateAsync({
       params: { id: childId },
       body: { id: importId, entries, newGoals },
     });
     onImported(response.import);
   });
+  const submission = importing.canRetry
+    ? { ...importing, errorMessage: t("imports.errors.unconfirmed") }
+    : importing;
 
   const footer = (
     <Column gap="sm">
