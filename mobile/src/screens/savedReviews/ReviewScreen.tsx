@@ -11,6 +11,7 @@ import { useMemo, useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { Field } from "../../components/form/Field";
 import { IconButton } from "../../components/IconButton";
+import { Column } from "../../components/Layout";
 import { ErrorNotice, Notice } from "../../components/Notice";
 import { ListPage } from "../../components/Page";
 import { SegmentedPicker } from "../../components/SegmentedPicker";
@@ -72,6 +73,19 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
   const withdrawal = useWithdrawal(review);
   const isDraft = review.status === "draft";
   const canWrite = isDraft && hasPermission(membership, "logSession");
+  const languageField = (
+    <Field
+      label={t("reviews.screen.language")}
+      hint={language === getLanguage() ? undefined : t("reviews.screen.languageHint")}
+    >
+      <SegmentedPicker
+        label={t("reviews.screen.language")}
+        options={LANGUAGE_CODES.map((value) => ({ value, label: LANGUAGES[value].name }))}
+        value={language}
+        onChange={setLanguage}
+      />
+    </Field>
+  );
   const printActions = (
     <PrintActions
       isSecondary={canWrite}
@@ -87,6 +101,14 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
       virtualization={PREVIEW_VIRTUALIZATION}
       renderItem={({ element }) => element}
       emptyContent={<></>}
+      closingContent={
+        canWrite ? (
+          <Column>
+            {languageField}
+            {printActions}
+          </Column>
+        ) : undefined
+      }
       titleAction={
         withdrawal && (
           <IconButton
@@ -104,18 +126,7 @@ function ReviewPreview({ review }: { review: SavedReview }): ReactNode {
       <ErrorNotice message={withdrawal?.errorMessage} />
       <UnsavedTextNotice reviewId={review.id} canSave={canWrite} />
       {isDraft && <DraftNotice review={review} />}
-      <Field
-        label={t("reviews.screen.language")}
-        hint={language === getLanguage() ? undefined : t("reviews.screen.languageHint")}
-      >
-        <SegmentedPicker
-          label={t("reviews.screen.language")}
-          options={LANGUAGE_CODES.map((value) => ({ value, label: LANGUAGES[value].name }))}
-          value={language}
-          onChange={setLanguage}
-        />
-      </Field>
-      {canWrite && printActions}
+      {!canWrite && languageField}
       <PreviewHeading
         fileSuffix="review.txt"
         renderText={() => runInLanguage(language, () => renderPackText(pack))}
