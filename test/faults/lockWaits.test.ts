@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { buildEntry, buildSession, createClient, createFamily, logSession } from "../support/api";
+import { addMember, buildEntry, buildSession, createClient, createFamily, logSession } from "../support/api";
+import { buildPdf, sendFile } from "../support/files";
 import { createOrg } from "../support/orgs";
 import { waitUntil } from "../support/wait";
 import { setUpDeployment } from "./support/deployment";
@@ -52,6 +53,24 @@ test.each([
   await lock.waitUntilBlocking();
 
   await expectOthersServed().finally(lock.commit);
+
+  expect(await outcomes).not.toContain(false);
+});
+
+test("uploads that wait for one circle stop no other family's", async () => {
+  const childId = family.child.id;
+  const members = await Promise.all(
+    Array.from({ length: 4 }, () => addMember(server, family.owner, childId)),
+  );
+  const lock = await deployment.holdLocks("select from children where id = $1 for update", [childId]);
+  const outcomes = Promise.all(
+    members.map(async (member) => (await sendFile(member, childId, buildPdf())).ok),
+  );
+  await lock.waitUntilBlocking();
+
+  await expectOthersServed()
+    .then(() => sendFile(otherFamily.owner, otherFamily.child.id, buildPdf()).expect(201))
+    .finally(lock.commit);
 
   expect(await outcomes).not.toContain(false);
 });

@@ -1,13 +1,15 @@
 import { randomUUID } from "node:crypto";
 import {
   hasPermission,
+  LIMITS,
   type FileHolder,
   type FileMediaType,
   type ThumbnailResponse,
   type FileSummary,
   type UploadQuery,
 } from "@inchstones/core";
-import pLimit from "p-limit";
+import { LRUCache } from "lru-cache";
+import pLimit, { type Limit } from "p-limit";
 import type { FileRecord } from "../../models/tables/files";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "../authorization";
 import type { ServiceContext } from "../context";
@@ -32,6 +34,11 @@ const UNATTACHED = {
 
 /** Storing a large file holds a database connection for about a second. */
 const limitStoring = pLimit(3);
+/** A child takes one of those slots at most, so that a locked circle delays no other. */
+const limitsByChildId = new LRUCache<string, Limit>({
+  max: LIMITS.uploadsPerServer,
+  memoMethod: () => pLimit(1),
+});
 
 function serializeFile({ id, mediaType, byteCount }: FileRecord): FileSummary {
   return { id, mediaType, byteCount };
@@ -88,8 +95,9 @@ export function uploadFile(
   childId: string,
   { rawBody, ...query }: UploadQuery & { rawBody: Spool },
 ): Promise<FileSummary> {
+  const limitChild = limitsByChildId.memo(childId);
   return runWithConvertedFile(rawBody, (content) =>
-    limitStoring(() => storeFile(context, caller, childId, query, content)),
+    limitChild(() => limitStoring(() => storeFile(context, caller, childId, query, content))),
   );
 }
 
