@@ -53,6 +53,26 @@ describeWithEachStore("an upload", (server) => {
     expect((await storeAndDownload(pdf)).body.equals(pdf)).toBe(true);
   });
 
+  test("of a PDF that starts with a byte order mark and a blank line is accepted", async () => {
+    const pdf = Buffer.concat([Buffer.from("\uFEFF\r\n"), buildPdf()]);
+
+    expect((await storeAndDownload(pdf)).type).toBe("application/pdf");
+  });
+
+  test("keeps its own pixels among other families' concurrent photos", async () => {
+    const widths = [300, 20, 200, 10];
+    const families = await Promise.all(widths.map(() => createFamily(server)));
+
+    const storedWidths = families.map(async ({ owner, child }, index) => {
+      const id = await uploadFile(owner, child.id, {
+        bytes: await drawImage(widths[index]).png().toBuffer(),
+      });
+      return (await sharp((await downloadBytes(owner, `/files/${id}`)).body).metadata()).width;
+    });
+
+    expect(await Promise.all(storedWidths)).toEqual(widths);
+  });
+
   test("is served so that nothing in it runs", async () => {
     expect((await storeAndDownload(buildPdf())).headers).toMatchObject({
       "content-disposition": "attachment; filename=inchstones-file.pdf",
@@ -64,6 +84,7 @@ describeWithEachStore("an upload", (server) => {
 
   test.each([
     ["HTML", "<html></html>", "files.errors.wrongType"],
+    ["HTML before a PDF", "<html>%PDF-1.4", "files.errors.wrongType"],
     ["SVG", '<svg xmlns="http://www.w3.org/2000/svg" width="1" height="1"/>', "files.errors.wrongType"],
     ["a damaged JPEG", "\xFF\xD8\xFF\xE0 and no more", "files.errors.badPhoto"],
   ])("of %s is refused although it is declared as a photo", async (_label, text, key) => {

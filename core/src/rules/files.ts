@@ -9,19 +9,19 @@ export const FILE_EXTENSIONS = {
 export type FileMediaType = keyof typeof FILE_EXTENSIONS;
 export const FILE_MEDIA_TYPES = Object.keys(FILE_EXTENSIONS) as FileMediaType[];
 
-/** The bytes that identify each type, by their offset. */
-const SIGNATURES: Record<FileMediaType, Record<number, string>> = {
-  "image/jpeg": { 0: "\xFF\xD8\xFF" },
-  "image/png": { 0: "\x89PNG\r\n\x1A\n" },
-  "image/webp": { 0: "RIFF", 8: "WEBP" },
-  "application/pdf": { 0: "%PDF-" },
+const SIGNATURE_BYTES = 1024;
+/** The first bytes of each type. */
+const SIGNATURES: Record<FileMediaType, RegExp> = {
+  "image/jpeg": /^\xFF\xD8\xFF/,
+  "image/png": /^\x89PNG\r\n\cZ\n/,
+  "image/webp": /^RIFF[^]{4}WEBP/,
+  // Some web portals write a byte order mark or blank lines first, which PDF readers skip.
+  "application/pdf": /^(\xEF\xBB\xBF)?\s*%PDF-/,
 };
 
 export function detectMediaType(bytes: Uint8Array): FileMediaType | undefined {
-  const header = String.fromCharCode(...bytes.subarray(0, 12));
-  return FILE_MEDIA_TYPES.find((mediaType) =>
-    Object.entries(SIGNATURES[mediaType]).every(([offset, text]) => header.startsWith(text, Number(offset))),
-  );
+  const header = String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTES));
+  return FILE_MEDIA_TYPES.find((mediaType) => SIGNATURES[mediaType].test(header));
 }
 
 export const FILE_QUOTA_GIGABYTES = LIMITS.fileBytesPerChild / 1024 ** 3;
