@@ -263,14 +263,17 @@ test("a parent sets up a timetable and funded hours in Spanish on a small phone"
 });
 
 test("an admin adds an appointment, and the owner shows it to a grandparent", async ({ server, openApp }) => {
-  const { admin, owner, child } = await createAssignedFamily(server);
+  const { admin, owner, child, org } = await createAssignedFamily(server);
   const grandparent = await addMember(server, owner, child.id, { role: "caregiver", access: "viewer" });
   await grandparent.patch("/account", { displayName: "Nana" }).expect(200);
   const today = getRelativeDate(0);
 
-  const adminPage = await openApp(admin);
+  const adminPage = await openApp(admin, { locale: "en-US" });
   await openTab(adminPage, "Organisation");
   await pressButton(adminPage, /^Visits/);
+  await pressButton(adminPage, "Go to a date");
+  await expect(adminPage.getByRole("dialog")).toContainText("SMTWTFS");
+  await pressButton(adminPage, "Close");
   await pressButton(adminPage, "Add appointment");
   await expectAccessible(adminPage, "choose-linked-child");
   await pressButton(adminPage, /^Robin/);
@@ -289,4 +292,9 @@ test("an admin adds an appointment, and the owner shows it to a grandparent", as
   await pressButton(grandparentPage, "Week");
   await expect(getButton(grandparentPage, /^Robin with Test Therapist/)).toBeVisible();
   await expectAccessible(grandparentPage, "week");
+
+  await pressButton(adminPage, /^Robin 45 min/);
+  await owner.delete(`/children/${child.id}/org-links/${org.id}`).expect(204);
+  await pressButton(adminPage, "Edit appointment");
+  await expect(getText(adminPage, "This child is no longer linked")).toBeVisible();
 });

@@ -89,6 +89,9 @@ test("a lost phone is signed out, and the address is changed", async ({ server, 
   await expectAccessible(page, "change-email");
   await pressButton(page, /^Send/);
   await expect(getInput(page, "Code")).toBeVisible();
+  await goBack(page);
+  await pressButton(page, /^Change email/);
+  await pressButton(page, "I already have a code");
   await getInput(page, "Code").fill(await readMailedCode(server, email));
   await pressButton(page, "Use this address");
   await lostPhone.reload();
