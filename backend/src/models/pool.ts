@@ -38,6 +38,8 @@ const MAINTENANCE_POOL_LIMITS: PoolLimits = {
 /** A stalled database cannot report its statement timeout, so the client gives up this much later. */
 const STALL_MARGIN_MS = 500;
 const CONNECTION_TIMEOUT_MS = 5000;
+/** After pg's default of 10 s, most requests to a quiet server would connect and plan their statements again. */
+const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
 /** The operating system's default is two hours, which is how long a query to an unreachable host would hang. */
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
@@ -60,6 +62,7 @@ export function createPool(databaseUrl: string, logger: Logger, limits = MAINTEN
     max: maxConnections,
     query_timeout: statementTimeoutMs && statementTimeoutMs + STALL_MARGIN_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: typeOverrides,
