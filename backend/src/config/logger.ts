@@ -12,7 +12,10 @@ function serializeError(error: unknown): object {
   return { type: name, code, frames, cause: cause === undefined ? undefined : serializeError(cause) };
 }
 
+/** A write for each request's line would take a twentieth of a short request's time. pino also flushes on exit. */
+const BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 100 };
+
 /** Log errors under the `error` key so that they pass through `serializeError`. */
-export function createLogger(stream: DestinationStream = destination({ sync: false })): Logger {
+export function createLogger(stream: DestinationStream = destination(BUFFER_OPTIONS)): Logger {
   return pino({ base: null, serializers: { error: serializeError } }, stream);
 }
