@@ -39,6 +39,18 @@ describe("batchConcurrentCalls", () => {
   });
 });
 
+describeWithEachStore("concurrent lookups of goal areas", (server) => {
+  test("each child gets its own goals", async () => {
+    const families = [await createFamily(server), await createFamily(server)];
+
+    const goalLists = await Promise.all(
+      families.map(({ child }) => server.context.store.goals.listGoalAreas(child.id)),
+    );
+
+    expect(goalLists).toMatchObject(families.map(({ goal }) => [{ id: goal.id, areaKey: "motor" }]));
+  });
+});
+
 describeWithEachStore("concurrent token lookups", (server) => {
   test("each token gets its own caller", async () => {
     const [first, second] = [await createFamily(server), await createFamily(server)];

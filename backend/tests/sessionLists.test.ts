@@ -54,6 +54,16 @@ describeWithEachStore("session lists", (server) => {
       expect((await owner.get(`${path}&view=compact&cursor=${body.nextCursor}`)).body.nextCursor).toBeNull();
     });
 
+    test("shows the new name of an author that it has listed", async () => {
+      const family = await createFamily(server);
+      await logSession(family.owner, family.child.id);
+      await listRows(family.owner, family.child.id);
+
+      await family.owner.patch("/account", { displayName: "Renamed" }).expect(200);
+
+      expect(await listRows(family.owner, family.child.id)).toMatchObject([{ authorName: "Renamed" }]);
+    });
+
     test("shows an edit of a text that it has listed", async () => {
       const family = await createFamily(server);
       const { id } = await logSession(family.owner, family.child.id, { whatHappened: "Before" });

@@ -1,6 +1,7 @@
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
+import { buildListCondition } from "./listCondition";
 import { addenda, goalEntries, sessions, type AddendumRecord } from "./tables/sessions";
 
 export interface AddendumModel {
@@ -22,9 +23,8 @@ export function createAddendumModel(database: Database): AddendumModel {
   return {
     findAddendum: (id) => table.findRecord(eq(addenda.id, id)),
 
-    // One array parameter, because drizzle is slow to build a parameter for each id of a page.
     listAddenda: (sessionIds) =>
-      table.listRecords(sql`${addenda.sessionId} = any(${sql.param(sessionIds)})`, {
+      table.listRecords(buildListCondition(addenda.sessionId, sessionIds), {
         orderBy: [addenda.createdAt, addenda.id],
       }),
 

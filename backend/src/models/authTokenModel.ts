@@ -10,14 +10,8 @@ import { batchConcurrentCalls } from "./batching";
 import type { Database } from "./database";
 import { runPreparedQuery } from "./preparedQuery";
 import { formatInstantSql } from "./sessionRows";
-import {
-  authTokens,
-  revokedTokens,
-  users,
-  type AuthTokenRecord,
-  type RevokedTokenRecord,
-  type UserContent,
-} from "./tables/accounts";
+import { authTokens, revokedTokens, type AuthTokenRecord, type RevokedTokenRecord } from "./tables/accounts";
+import { readDisplayName } from "./userNames";
 
 export interface CallerMembership extends Membership {
   childTimeZone: string;
@@ -175,11 +169,6 @@ export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTok
     return rows[0]!.callers;
   });
 
-  function decryptDisplayName({ userId: id, ciphertextHex }: CallerRow): string {
-    return cipher.decryptContent<UserContent>(users, { id, ciphertext: Buffer.from(ciphertextHex, "hex") })
-      .displayName;
-  }
-
   return {
     async findCaller(tokenHash, childIds) {
       const row = await findCallerRow({ tokenHashHex: tokenHash.toString("hex"), childIds });
@@ -194,7 +183,7 @@ export function createAuthTokenModel({ orm, client, cipher }: Database): AuthTok
           lastUsedAt: new Date(lastUsedAt),
         },
         userId,
-        displayName: decryptDisplayName(row),
+        displayName: readDisplayName(cipher, userId, row.ciphertextHex),
         emailConfirmed,
         hasSecondFactor,
         ...computeCallerAccess(memberships),

@@ -1,6 +1,7 @@
 import { and, inArray, isNull, sql } from "drizzle-orm";
 import { chunk } from "es-toolkit";
 import { LRUCache } from "lru-cache";
+import { buildCiphertextVersionSql } from "./ciphertextVersion";
 import type { Database } from "./database";
 import { children, type ChildContent, type ChildRecord } from "./tables/children";
 
@@ -9,8 +10,7 @@ export type ChildHeading = Pick<ChildRecord, "id" | "ownerId" | "timeZone" | "fi
 /** A child's ciphertext also holds their notes, so a whole caseload's would not fit in memory. */
 const CHILDREN_PER_BATCH = 100;
 
-/** The id and the start of the ciphertext, which holds its key id and random IV, and so changes with every write. */
-const VERSION_SQL = sql<string>`${children.id} || encode(substring(${children.ciphertext} for 48), 'hex')`;
+const VERSION_SQL = sql<string>`${children.id} || ${buildCiphertextVersionSql(children)}`;
 
 const cachedNamesByVersion = new LRUCache<string, string>({ max: 50_000 });
 

@@ -5,13 +5,8 @@ import { LRUCache } from "lru-cache";
 import type { BoundedPage } from "./boundedPage";
 import type { Database } from "./database";
 import { runPreparedQuery } from "./preparedQuery";
-import {
-  createAuthorNameReader,
-  createSessionRowReader,
-  SESSION_COLUMNS,
-  type SessionRow,
-  type StoredSession,
-} from "./sessionRows";
+import { readSessionRow, SESSION_COLUMNS, type SessionRow, type StoredSession } from "./sessionRows";
+import { readDisplayName } from "./userNames";
 
 /** In UTF-16 code units. A row shows two lines, which hold fewer. */
 const MAX_PREVIEW_LENGTH = 160;
@@ -40,11 +35,11 @@ interface PageRow {
 
 /**
  * Changes whenever the StoredCompactSession of the relation `s` does. An edit replaces the ciphertext's
- * authentication tag. A purged author, a voided session or entry, and a deleted goal leave the ciphertext as it is.
+ * authentication tag. A purged author leaves it as it is, and so does an addendum, which can void entries.
  */
 const VERSION_SQL = sql.raw(`concat(
   encode(substr(s.ciphertext, length(s.ciphertext) - 15), 'base64'), s.author_id is null, s.voided,
-  (select (count(*), count(*) filter (where voided)) from goal_entries where session_id = s.id))`);
+  (select count(*) from addenda where session_id = s.id))`);
 
 /** Decryption and the entries are most of a page's cost, and a new session leaves its other rows as they were. */
 const sessionsByVersion = new LRUCache<string, StoredCompactSession>({
@@ -99,9 +94,8 @@ async function loadAndCacheSessions(database: Database, ids: string[]): Promise<
     sql`select ${SESSION_COLUMNS}, ${VERSION_SQL} as version from sessions s
       where s.id = any((select ${sql.param(ids)}::uuid[])::uuid[])`,
   );
-  const readSessionRow = createSessionRowReader(database.cipher);
   return rows.map((row) => {
-    const session = buildCompactSession(readSessionRow(row));
+    const session = buildCompactSession(readSessionRow(database.cipher, row));
     if (!session.unreadable) sessionsByVersion.set(row.version, session);
     return session;
   });
@@ -120,14 +114,13 @@ export async function loadCompactPage(database: Database, pageSql: SQL): Promise
   // A session was deleted meanwhile.
   if (loadedSessions.length < missingIds.length) return loadCompactPage(database, pageSql);
 
-  const readAuthorName = createAuthorNameReader(database.cipher);
   return {
     items: versions.map(
       ([id], index) => cachedSessions[index] ?? loadedSessions.find((session) => session.id === id)!,
     ),
     hasMore,
     authorNamesById: mapValues(authorCiphertextsHex, (hex, authorId) =>
-      readAuthorName({ authorId, authorCiphertext: Buffer.from(hex, "hex") }),
+      readDisplayName(database.cipher, authorId, hex),
     ),
   };
 }

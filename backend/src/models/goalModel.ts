@@ -1,5 +1,6 @@
 import type { Goal, Membership } from "@inchstones/core";
 import { eq, sql, type SQL } from "drizzle-orm";
+import { batchConcurrentCalls } from "./batching";
 import type { Database } from "./database";
 import { createEncryptedTable } from "./encryptedTable";
 import { runPreparedQuery } from "./preparedQuery";
@@ -11,10 +12,14 @@ export interface GoalUsage extends Pick<Goal, "hasEntries" | "latestEntry"> {
   goalId: string;
 }
 
+type GoalArea = Pick<GoalRecord, "id" | "areaKey">;
+
 export interface GoalModel {
   findGoal(id: string): Promise<GoalRecord | undefined>;
   /** Oldest first. */
   listGoals(childId: string): Promise<GoalRecord[]>;
+  /** What `createSessionReader` needs of the child's goals. Concurrent calls share one statement. */
+  listGoalAreas(childId: string): Promise<GoalArea[]>;
   /** Reads the goal, and blocks changes to it and new entries for it until the transaction ends. */
   lockGoal(id: string): Promise<GoalRecord | undefined>;
   /** Resolves to false, and changes nothing, if a goal with that id exists. */
@@ -76,6 +81,14 @@ export function createGoalModel(database: Database): GoalModel {
       const orderBy = [goals.createdAt, goals.id];
       return (await table.listRecords(eq(goals.childId, childId), { orderBy })).map(addContentDefaults);
     },
+    listGoalAreas: batchConcurrentCalls(async (childIds: readonly string[]) => {
+      const rows = await runPreparedQuery<GoalArea & { childId: string }>(
+        database,
+        sql`select id, child_id as "childId", area_key as "areaKey" from goals
+          where child_id = any((select ${sql.param(childIds)}::uuid[])::uuid[])`,
+      );
+      return childIds.map((childId) => rows.filter((row) => row.childId === childId));
+    }),
     async lockGoal(id) {
       const goal = await table.lockRecord(eq(goals.id, id), "update");
       return goal && addContentDefaults(goal);

@@ -5,7 +5,7 @@ import { createEntryNoteModel, type EntryNoteModel } from "./entryNotes";
 import { PACKED_IMPORTED_ENTRY_SQL, PackedSeries } from "./packedSeries";
 import { runPreparedQuery } from "./preparedQuery";
 import { buildCountersSql } from "./revisionModel";
-import { createAuthorNameReader, formatInstantSql, type AuthorColumns } from "./sessionRows";
+import { readAuthorName, formatInstantSql, type AuthorColumns } from "./sessionRows";
 
 export interface EntryQuery {
   /** Inclusive start of `series`. Omitted means all time. */
@@ -151,13 +151,15 @@ export function createProgressModel(database: Database): ProgressModel {
           select user_id as "authorId", (select ciphertext from users where id = user_id) as "authorCiphertext"
           from memberships where child_id = ${childId}`,
       );
-      const readAuthorName = createAuthorNameReader(database.cipher);
       return (authorTag) => {
         const member = members.find(({ authorId }) => authorId?.startsWith(authorTag)) ?? {
           authorId: null,
           authorCiphertext: null,
         };
-        return { authorKey: member.authorId ?? authorTag, authorName: readAuthorName(member) };
+        return {
+          authorKey: member.authorId ?? authorTag,
+          authorName: readAuthorName(database.cipher, member),
+        };
       };
     },
   };

@@ -5,8 +5,8 @@ import type { Database } from "./database";
 import { runPreparedQuery } from "./preparedQuery";
 import {
   AUTHOR_COLUMNS,
-  createAuthorNameReader,
-  createSessionRowReader,
+  readAuthorName,
+  readSessionRow,
   SESSION_COLUMNS,
   type AuthorColumns,
   type SessionRow,
@@ -77,7 +77,9 @@ function buildLatestNextStepsSql(selection: SessionSelection, search: NextStepsS
 
 export function createSessionAggregateModel(database: Database): SessionAggregateModel {
   async function querySessions(query: SQL): Promise<StoredSession[]> {
-    return (await runPreparedQuery<SessionRow>(database, query)).map(createSessionRowReader(database.cipher));
+    return (await runPreparedQuery<SessionRow>(database, query)).map((row) =>
+      readSessionRow(database.cipher, row),
+    );
   }
 
   return {
@@ -91,8 +93,10 @@ export function createSessionAggregateModel(database: Database): SessionAggregat
         from sessions s where s.id = any(array(select id from ${selectedSql} as selected))
         group by s.author_id, s.former_author_key, s.location_type`,
       );
-      const readAuthorName = createAuthorNameReader(database.cipher);
-      return rows.map((row) => ({ ...omit(row, ["authorCiphertext"]), authorName: readAuthorName(row) }));
+      return rows.map((row) => ({
+        ...omit(row, ["authorCiphertext"]),
+        authorName: readAuthorName(database.cipher, row),
+      }));
     },
 
     listLatestWithNextSteps: (selection, search) => querySessions(buildLatestNextStepsSql(selection, search)),

@@ -13,8 +13,8 @@ import { runPreparedQuery } from "./preparedQuery";
 import { createSessionAggregateModel, type SessionAggregateModel } from "./sessionAggregateModel";
 import {
   AUTHOR_COLUMNS,
-  createAuthorNameReader,
-  createSessionRowReader,
+  readAuthorName,
+  readSessionRow,
   SESSION_COLUMNS,
   type AuthorColumns,
   type SessionRow,
@@ -68,14 +68,13 @@ export function createSessionModel(database: Database): SessionModel {
         database,
         sql`select ${SESSION_COLUMNS}, s.revision_hashes as "revisionHashes" from sessions s where s.id = ${id}`,
       );
-      const readSessionRow = createSessionRowReader(cipher);
-      return row && { ...readSessionRow(row), revisionHashes: row.revisionHashes };
+      return row && { ...readSessionRow(cipher, row), revisionHashes: row.revisionHashes };
     },
 
     async listSessions(selection, page) {
       const query = sql`select ${SESSION_COLUMNS}, "hasNext" from ${buildPageSql(selection, page)} as s ${PAGE_ORDER_SQL}`;
       const rows = await runPreparedQuery<SessionRow & BoundedRow>(database, query);
-      return readBoundedPage(rows, createSessionRowReader(cipher));
+      return readBoundedPage(rows, (row) => readSessionRow(cipher, row));
     },
 
     listCompactSessions: (selection, page) => loadCompactPage(database, buildPageSql(selection, page)),
@@ -90,8 +89,7 @@ export function createSessionModel(database: Database): SessionModel {
           where m.child_id = ${selection.childId}
         ) as s`,
       );
-      const readAuthorName = createAuthorNameReader(cipher);
-      return rows.map((row) => ({ id: row.authorId, displayName: readAuthorName(row) }));
+      return rows.map((row) => ({ id: row.authorId, displayName: readAuthorName(cipher, row) }));
     },
 
     async anonymizeAuthor(userId, formerAuthorKey) {

@@ -7,8 +7,8 @@ import {
 } from "@inchstones/core";
 import { sql } from "drizzle-orm";
 import type { RecordCipher } from "./recordCipher";
-import { users, type UserContent } from "./tables/accounts";
 import { sessions, type SessionContent, type SessionRecord } from "./tables/sessions";
+import { readDisplayName } from "./userNames";
 
 /** The name of an author whose account was purged. */
 export const FORMER_MEMBER_NAME = getTranslator(DEFAULT_LANGUAGE)("labels.formerMember");
@@ -72,54 +72,43 @@ export const SESSION_COLUMNS = sql`
   array(select id from files where session_id = s.id and deleted_at is null order by position) as "fileIds",
   ${AUTHOR_COLUMNS}`;
 
-/** Returns a function that decrypts the name of each distinct author once. */
-export function createAuthorNameReader(cipher: RecordCipher): (row: AuthorColumns) => string {
-  const namesById = new Map<string, string>();
-  return ({ authorId: id, authorCiphertext: ciphertext }) => {
-    if (!id || !ciphertext) return FORMER_MEMBER_NAME;
-    const name =
-      namesById.get(id) ?? cipher.decryptContent<UserContent>(users, { id, ciphertext }).displayName;
-    namesById.set(id, name);
-    return name;
-  };
+export function readAuthorName(cipher: RecordCipher, { authorId, authorCiphertext }: AuthorColumns): string {
+  if (!authorId || !authorCiphertext) return FORMER_MEMBER_NAME;
+  return readDisplayName(cipher, authorId, authorCiphertext.toString("hex"));
 }
 
-/** Returns a function that decrypts the rows of one result. */
-export function createSessionRowReader(cipher: RecordCipher): (row: SessionRow) => StoredSession {
-  const readAuthorName = createAuthorNameReader(cipher);
-  return (row) => {
-    const content = cipher.decryptContent<SessionContent>(sessions, row);
-    return {
-      id: row.id,
-      childId: row.childId,
-      authorId: row.authorId,
-      authorName: readAuthorName(row),
-      orgId: row.orgId,
-      groupId: row.groupId,
-      startedAt: row.startedAt,
-      durationMin: row.durationMin,
-      locationType: row.locationType,
-      rating: row.rating,
-      voided: row.voided,
-      lockedAt: row.lockedAt,
-      createdAt: row.createdAt,
-      updatedAt: row.updatedAt,
-      editCount: row.editCount,
-      fileIds: row.fileIds,
-      unreadable: content.unreadable,
-      whatHappened: content.whatHappened,
-      nextSteps: content.nextSteps,
-      entryNotesByGoalId: content.entryNotesByGoalId,
-      entries: row.entries.map(([id, goalId, value, trials, voided, stepResults, observedMinutes]) => ({
-        id,
-        sessionId: row.id,
-        goalId,
-        value,
-        trials,
-        stepResults: stepResults ?? undefined,
-        observedMinutes: observedMinutes ?? undefined,
-        voided,
-      })),
-    };
+export function readSessionRow(cipher: RecordCipher, row: SessionRow): StoredSession {
+  const content = cipher.decryptContent<SessionContent>(sessions, row);
+  return {
+    id: row.id,
+    childId: row.childId,
+    authorId: row.authorId,
+    authorName: readAuthorName(cipher, row),
+    orgId: row.orgId,
+    groupId: row.groupId,
+    startedAt: row.startedAt,
+    durationMin: row.durationMin,
+    locationType: row.locationType,
+    rating: row.rating,
+    voided: row.voided,
+    lockedAt: row.lockedAt,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+    editCount: row.editCount,
+    fileIds: row.fileIds,
+    unreadable: content.unreadable,
+    whatHappened: content.whatHappened,
+    nextSteps: content.nextSteps,
+    entryNotesByGoalId: content.entryNotesByGoalId,
+    entries: row.entries.map(([id, goalId, value, trials, voided, stepResults, observedMinutes]) => ({
+      id,
+      sessionId: row.id,
+      goalId,
+      value,
+      trials,
+      stepResults: stepResults ?? undefined,
+      observedMinutes: observedMinutes ?? undefined,
+      voided,
+    })),
   };
 }

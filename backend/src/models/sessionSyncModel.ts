@@ -2,6 +2,7 @@ import type { EntryScale } from "@inchstones/core";
 import { sql, type SQL } from "drizzle-orm";
 import { DatabaseError } from "pg";
 import { batchConcurrentCalls } from "./batching";
+import { buildCiphertextVersionSql } from "./ciphertextVersion";
 import type { Database } from "./database";
 import { isDatabaseUnavailable, isLockTimeout } from "./databaseErrors";
 import { runPreparedQuery } from "./preparedQuery";
@@ -47,7 +48,7 @@ export interface SessionSyncModel {
 
 type SyncStateRow = Omit<SyncState, "child"> & Omit<SyncChild, "dob"> & { ciphertext: Buffer };
 
-const FINGERPRINT_SQL = sql`encode(sha256(children.ciphertext), 'base64')`;
+const FINGERPRINT_SQL = buildCiphertextVersionSql(children);
 
 function buildSyncStateSql(childId: string, sessionId: string): SQL {
   return sql`

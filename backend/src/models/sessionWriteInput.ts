@@ -1,5 +1,6 @@
 import type { EntryScale, EntrySummary } from "@inchstones/core";
 import { sql, type SQL } from "drizzle-orm";
+import { sum } from "es-toolkit";
 import type { RecordCipher } from "./recordCipher";
 import type { VersionedSession } from "./sessionModel";
 import type { GoalRecord } from "./tables/goals";
@@ -17,11 +18,17 @@ export interface SessionWrite extends VersionedSession {
   childFingerprint: string;
 }
 
-function buildSentRow(cipher: RecordCipher, write: SessionWrite): object {
-  const { id, whatHappened, nextSteps, entryNotesByGoalId } = write;
+function encryptText(
+  cipher: RecordCipher,
+  { id, whatHappened, nextSteps, entryNotesByGoalId }: SessionWrite,
+): Buffer {
   const content: SessionContent = { whatHappened, nextSteps, entryNotesByGoalId };
+  return cipher.encryptContent(sessions, id, content);
+}
+
+function buildSentRow(write: SessionWrite, byteOffset: number, byteCount: number): object {
   return {
-    id,
+    id: write.id,
     childId: write.childId,
     childFingerprint: write.childFingerprint,
     authorId: write.authorId,
@@ -35,22 +42,27 @@ function buildSentRow(cipher: RecordCipher, write: SessionWrite): object {
     lockedAt: write.lockedAt,
     createdAt: write.createdAt,
     updatedAt: write.updatedAt,
-    hasNextSteps: nextSteps !== "",
-    ciphertextBase64: cipher.encryptContent(sessions, id, content).toString("base64"),
+    hasNextSteps: write.nextSteps !== "",
+    byteOffset,
+    byteCount,
   };
 }
 
-/** Defines the relations `sent` and `entries`. */
+/** Defines the relations `sent` and `entries`. The ciphertexts are one binary parameter, which needs no parsing. */
 export function buildWriteInputSql(cipher: RecordCipher, writes: readonly SessionWrite[]): SQL {
-  const sentJson = JSON.stringify(writes.map((write) => buildSentRow(cipher, write)));
+  const ciphertexts = writes.map((write) => encryptText(cipher, write));
+  const byteCounts = ciphertexts.map(({ length }) => length);
+  const sentJson = JSON.stringify(
+    writes.map((write, index) => buildSentRow(write, sum(byteCounts.slice(0, index)), byteCounts[index]!)),
+  );
   const entriesJson = JSON.stringify(writes.flatMap((write) => write.entries));
   return sql`
   sent as (
-    select *, decode("ciphertextBase64", 'base64') as ciphertext
+    select *, substr(${Buffer.concat(ciphertexts)}::bytea, "byteOffset" + 1, "byteCount") as ciphertext
     from json_to_recordset(${sentJson}) as (id uuid, "childId" uuid, "childFingerprint" text, "authorId" uuid,
       "orgId" uuid, "startedAt" timestamptz, "durationMin" smallint, "locationType" location_type,
       rating smallint, "hasNextSteps" boolean, "revisionHashes" text[], "lockedAt" timestamptz,
-      "createdAt" timestamptz, "updatedAt" timestamptz, "groupId" uuid, "ciphertextBase64" text)
+      "createdAt" timestamptz, "updatedAt" timestamptz, "groupId" uuid, "byteOffset" int, "byteCount" int)
   ), entries as (
     select * from json_to_recordset(${entriesJson}) as (id uuid, "sessionId" uuid, "goalId" uuid, "areaKey" text,
       "measureType" measure_type, value float8, position smallint, voided boolean, trials jsonb,

@@ -9,6 +9,7 @@ export function createGoalModel({ tables }: MemoryDatabase): GoalModel {
     findGoal,
     lockGoal: findGoal,
     listGoals: async (childId) => tables.goals.filter((goal) => goal.childId === childId),
+    listGoalAreas: async (childId) => tables.goals.filter((goal) => goal.childId === childId),
     insertGoal: async (goal) => insertRow(tables.goals, goal),
     saveGoal: async (goal) => upsertRow(tables.goals, goal, ["id"]),
     countGoals: async (childId) => tables.goals.filter((goal) => goal.childId === childId).length,

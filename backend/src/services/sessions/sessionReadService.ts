@@ -32,9 +32,7 @@ export async function loadSessionReader(
   context: ServiceContext,
   membership: Membership,
 ): Promise<SessionReader> {
-  const goals = isScoped(membership)
-    ? await context.store.progress.listMeasuredGoals(membership.childId)
-    : [];
+  const goals = isScoped(membership) ? await context.store.goals.listGoalAreas(membership.childId) : [];
   return createSessionReader(membership, goals);
 }
 
