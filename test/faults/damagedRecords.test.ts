@@ -121,6 +121,17 @@ describe("a damaged goal", () => {
   });
 });
 
+test("a damaged account's change of address is refused before a code is mailed", async () => {
+  const { id, password, post } = record.owner;
+  await toggleDamage("users", id);
+
+  const response = await post("/account/email", { email: "new@example.com", password });
+  await toggleDamage("users", id);
+
+  expect(response.status).toBe(409);
+  expect(await server.readMail("new@example.com")).toEqual([]);
+});
+
 test("a server starts although the first user's row is damaged", async () => {
   await toggleDamage("users", record.owner.id);
   await deployment.pool.query("update users set id = id where id <> $1", [record.owner.id]);

@@ -1,4 +1,5 @@
 import type { AddressChangeInput, User } from "@inchstones/core";
+import { UnreadableRecordError } from "../../models/placeholderContent";
 import { countAttempt } from "../attemptLimits";
 import type { Caller } from "../authorization";
 import type { ServiceContext } from "../context";
@@ -17,6 +18,8 @@ export async function requestAddressChange(
   const runChange = await verifyAccountProof(context, caller, { ...proof, ipAddress });
   await countAttempt(context, { kind: "confirmationMail", account: email, ipAddress });
   await runChange(async (transaction, user) => {
+    // A damaged row cannot store `requestedEmail`, so the mailed code would never work.
+    if (user.unreadable) throw new UnreadableRecordError();
     if (email === user.email) throw createFieldError("email", "security.errors.sameAddress");
     await saveAccount(transaction, { ...user, requestedEmail: email });
     await sendNewAddressCode(transaction, user.id, { email, locale: user.locale });
