@@ -80,6 +80,18 @@ describeWithEachStore("measures", (server) => {
   });
 
   test.each([
+    ["synced", "reworded", ["Tap on", "Soap", "Dry"]],
+    ["refused", "reordered", ["Soap", "Water", "Dry"]],
+  ])("queued marks are %s once their steps have been %s", async (expectedStatus, _change, steps) => {
+    const goal = await addGoal(STEPS);
+    await readSuccessBody(owner.patch(`/goals/${goal.id}`, { steps }));
+
+    const result = await syncEntry(goal, 0, { stepResults: ["missed", null, null], steps: STEPS.steps });
+
+    expect(result.status).toBe(expectedStatus);
+  });
+
+  test.each([
     ["steps", { measureType: "steps" }],
     ["steps", { measureType: "steps", steps: Array(31).fill("Step") }],
     ["ratingLabels", { ...ATTAINMENT, ratingLabels: [] }],

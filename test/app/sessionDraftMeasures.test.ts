@@ -152,6 +152,15 @@ describe("steps", () => {
     expect(formatRevisionText(content, { goals: [stepsGoal] })).toContain("3. Rinse: Missed");
   });
 
+  test.each([
+    [false, stepsGoal.steps],
+    [true, undefined],
+  ])("for a goal whose hasEntries is %p, the steps sent are %j", (hasEntries, expected) => {
+    expect(validateEntry({ ...stepsGoal, hasEntries }, markTwoSteps).content.entries[0].steps).toEqual(
+      expected,
+    );
+  });
+
   test("marks are kept if a step has been reworded since", () => {
     const changedGoal = { ...stepsGoal, steps: stepsGoal.steps.with(0, "Water on") };
     expect(runValidation(buildScoredDraft(stepsGoal, markTwoSteps), [changedGoal]).errors).toEqual([]);

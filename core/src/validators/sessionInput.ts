@@ -5,6 +5,7 @@ import { countTrials, matchesTrials } from "../rules/trials";
 import {
   createInstantField,
   createIntegerField,
+  createLineField,
   createNumberField,
   createTextField,
   idField,
@@ -26,6 +27,7 @@ export const trialsSchema = z.object({
 });
 export type Trials = z.output<typeof trialsSchema>;
 
+const STEPS_MESSAGE = encodeMessage("validation.steps", { max: LIMITS.stepsPerGoal });
 const STEP_RESULTS_MESSAGE = encodeMessage("validation.stepResults");
 
 /** Null for a step that was not observed. */
@@ -36,8 +38,12 @@ export type StepResult = z.infer<typeof stepResultSchema>;
 
 const stepResultsField = z
   .array(stepResultSchema, STEP_RESULTS_MESSAGE)
-  .max(LIMITS.stepsPerGoal, encodeMessage("validation.steps", { max: LIMITS.stepsPerGoal }))
+  .max(LIMITS.stepsPerGoal, STEPS_MESSAGE)
   .refine((results) => results.some(Boolean), encodeMessage("validation.noStepObserved"));
+
+const markedStepsField = z
+  .array(createLineField("fields.step", { max: LIMITS.goalTitleMax }), STEPS_MESSAGE)
+  .max(LIMITS.stepsPerGoal, STEPS_MESSAGE);
 
 export const entryInputSchema = z
   .object({
@@ -51,6 +57,9 @@ export const entryInputSchema = z
     trials: trialsSchema.nullable().default(null),
     stepResults: replaceBlank(stepResultsField.optional(), undefined).describe(
       "One for each step of the goal; null if not observed. The stored value is the percent of the observed steps.",
+    ),
+    steps: replaceBlank(markedStepsField.optional(), undefined).describe(
+      "The goal's steps as they were marked. The entry is refused if they have been reordered since, which only a goal without entries allows.",
     ),
     observedMinutes: replaceBlank(
       createIntegerField("fields.observedMinutes", 1, LIMITS.durationMinutes).optional(),

@@ -17,6 +17,7 @@ import { parseInput, ServiceError } from "../serviceError";
 import { findOmittedNotes } from "./sessionEntries";
 import { applyUpsertWithFiles } from "./sessionFiles";
 import { applyDeletion, type RevisionOutcome, type RevisionTarget } from "./sessionRevisions";
+import { hasNamedSteps, requireSameStepOrder } from "./stepOrder";
 
 /** Every conflict means that another write succeeded, so this many writers of one session can all finish. */
 const MAX_WRITE_ATTEMPTS = 20;
@@ -70,7 +71,7 @@ async function insertWithCachedChild(
   revision: SessionUpsert,
 ): Promise<RevisionOutcome> {
   const child = cachedChildrenById.get(revision.childId);
-  if (!child) return "conflict";
+  if (!child || hasNamedSteps(revision)) return "conflict";
   try {
     const membership = authorize(context, caller, revision.childId, "read");
     return await applyUpsertWithFiles(
@@ -131,6 +132,7 @@ async function applyRevision(
 
   const target = { ...buildTarget(context, caller, membership, child), stored, isResponseFull };
   if (revision.deleted) return applyDeletion(context, caller, revision, target);
+  await requireSameStepOrder(context, revision, target);
   return applyUpsertWithFiles(context, caller, revision, {
     ...target,
     omittedNotes: stored && findOmittedNotes(item, stored),

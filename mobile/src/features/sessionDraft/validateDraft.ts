@@ -74,7 +74,9 @@ function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryIn
   const value = tally ? calculateTrialPercent(tally, Boolean(goal?.allowedHelp)) : entry.value;
   // Minutes that were typed before the goal stopped being a count are no longer shown.
   const observedMinutes = goal && goal.measureType !== "count" ? undefined : entry.observedMinutes;
-  const result = entryInputSchema.safeParse({ ...entry, trials, value, observedMinutes });
+  // The order of a goal's steps is fixed once it has entries, which spares the server that check.
+  const steps = goal?.hasEntries ? undefined : entry.steps;
+  const result = entryInputSchema.safeParse({ ...entry, trials, value, observedMinutes, steps });
   if (!result.success)
     return { message: result.error.issues.map((issue) => translateIssue(issue, t)).join(" ") };
 

@@ -28,8 +28,8 @@ export interface QueueStatus {
   needsResolution?: boolean;
 }
 
-/** An unsent entry keeps the measure type that its value was entered in. */
-type LocalEntry = GoalEntry & { measureType?: MeasureType };
+/** An unsent entry keeps the measure type and steps that its value was entered in. */
+type LocalEntry = GoalEntry & { measureType?: MeasureType; steps?: string[] };
 
 export type LocalSession = Omit<Session, "entries"> & { entries: LocalEntry[] } & QueueStatus;
 export type LocalSessionSummary = SessionSummary & QueueStatus;
