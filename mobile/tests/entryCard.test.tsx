@@ -128,3 +128,12 @@ test("a percent that should fall tallies what happened", async () => {
 
   expect(getAnnouncements()).toEqual(["0 of 1, 0%", "1 of 2, 50%"]);
 });
+
+test.each([
+  ["total", 1],
+  ["average", 0],
+])("a duration that keeps the %s has %i None buttons", async (episodeSummary, expectedCount) => {
+  await renderCard("duration", { episodeSummary });
+
+  expect(screen.queryAllByText("None")).toHaveLength(expectedCount);
+});

@@ -73,6 +73,8 @@ function StepPager(props: MeasureControlProps): ReactNode {
 
 export function StepChecklist(props: MeasureControlProps): ReactNode {
   const { steps } = props.goal;
+  // A damaged goal has lost its steps.
+  if (steps.length === 0) return null;
   if (!props.isExpanded) return <StepPager {...props} />;
   return steps.map((_step, stepIndex) => (
     <Column key={stepIndex} gap="xs" style={styles.listedStep}>
