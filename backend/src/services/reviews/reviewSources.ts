@@ -38,14 +38,14 @@ export async function loadReviewSources(
     goalId: goal.id,
     startedAt: goal.countBasis === "total" ? { lt: bounds.to } : { gte: bounds.from, lt: bounds.to },
   }));
-  const countedEntries = { voided: false, sessionVoided: false };
-  const entryModel = store.getModel("goalEntries");
-  if ((await entryModel.countRecords({ where: countedEntries, anyOf: entryFilters })) > REVIEW_LIMITS.entries)
-    throw createReviewTooLargeError();
-  // One goal at a time, so that only ids stay in memory.
+  // One goal at a time, so that each query is one index range and only ids stay in memory.
   const sessionIdsByGoalId = new Map<string, string[]>();
+  let remainingCount = REVIEW_LIMITS.entries;
   for (const filter of entryFilters) {
-    const entries = await entryModel.listRecords({ where: { ...countedEntries, ...filter } });
+    const where = { voided: false, sessionVoided: false, ...filter };
+    const entries = await store.getModel("goalEntries").listRecords({ where, limit: remainingCount + 1 });
+    remainingCount -= entries.length;
+    if (remainingCount < 0) throw createReviewTooLargeError();
     sessionIdsByGoalId.set(
       filter.goalId,
       entries.map(({ sessionId }) => sessionId),
