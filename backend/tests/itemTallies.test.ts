@@ -1,5 +1,6 @@
 import { DAY_MS } from "@inchstones/core";
 import { buildEntry, createFamily, createGoal, logSession, readSuccessBody } from "../../test/support/api";
+import { buildImport, createImport } from "../../test/support/imports";
 import { getInstantDaysAgo } from "../../test/support/progress";
 import { setUpPostgresServer } from "./support/servers";
 
@@ -61,6 +62,12 @@ describe.each([0, 10])("%i days after a running total of different items was rea
     );
 
     expect(await readTally()).toEqual({ total: 4, countedItems: ["juice", "car", "ball", "dog"] });
+  });
+
+  test("an imported count is added whole", async () => {
+    await createImport(owner, child.id, buildImport(goal.id, [["2025-03-04", 3]]));
+
+    expect((await readTally()).total).toBe(7);
   });
 
   test("a past period ends with its own total", async () => {

@@ -1,5 +1,6 @@
 import type { AuthorLookup, MeasuredGoal, StoredEntries } from "@inchstones/core";
 import { sql, type SQL } from "drizzle-orm";
+import { difference } from "es-toolkit";
 import type { Database } from "./database";
 import { createEntryNoteModel, type EntryNoteModel } from "./entryNotes";
 import { PACKED_IMPORTED_ENTRY_SQL, PackedSeries } from "./packedSeries";
@@ -18,6 +19,8 @@ export interface EntryQuery {
   latestCount: number;
   /** The goals that need `total` and `latestTotal`. */
   summedGoalIds?: string[];
+  /** Those of them whose logged entries the caller adds up itself. */
+  talliedGoalIds?: string[];
 }
 
 export type MeasuredGoalRecord = MeasuredGoal & { createdAt: Date };
@@ -76,21 +79,22 @@ function buildSeriesColumns(
     (${latestCount > 0 ? latestSql : sql`null`}) as ${sql.identifier(`${source}LatestEntries`)}`;
 }
 
-function buildTotalSql(summedGoalIds: string[], before: Date): SQL {
+function buildTotalSql({ summedGoalIds = [], talliedGoalIds = [] }: EntryQuery, before: Date): SQL {
   if (summedGoalIds.length === 0) return sql`0`;
-  const [logged, imported] = [LOGGED_ENTRIES, IMPORTED_ENTRIES].map(
-    (entries) => sql`(select coalesce(sum(value), 0) from ${entries} and started_at < ${before})`,
-  );
-  return sql`case when goal.id = any(${sql.param(summedGoalIds)}::uuid[]) then ${logged} + ${imported} else 0 end`;
+  const buildSumSql = (entries: SQL, goalIds: string[]): SQL => sql`
+    case when goal.id = any(${sql.param(goalIds)}::uuid[])
+      then (select coalesce(sum(value), 0) from ${entries} and started_at < ${before}) else 0 end`;
+  return sql`${buildSumSql(LOGGED_ENTRIES, difference(summedGoalIds, talliedGoalIds))}
+    + ${buildSumSql(IMPORTED_ENTRIES, summedGoalIds)}`;
 }
 
 /** Every scan is a range of its table's `progress` index. `(select value)` keeps one plan for all values. */
 function buildEntriesQuery(goalIds: string[], query: EntryQuery): SQL {
-  const { to, latestBefore, summedGoalIds = [] } = query;
-  const latestTotalSql = latestBefore > to ? buildTotalSql(summedGoalIds, latestBefore) : sql`null`;
+  const { to, latestBefore } = query;
+  const latestTotalSql = latestBefore > to ? buildTotalSql(query, latestBefore) : sql`null`;
   return sql`
     select ${buildSeriesColumns("logged", query)}, ${buildSeriesColumns("imported", query)},
-      ${buildTotalSql(summedGoalIds, to)} as total, ${latestTotalSql} as "latestTotal",
+      ${buildTotalSql(query, to)} as total, ${latestTotalSql} as "latestTotal",
       least((select min(started_at) from ${LOGGED_ENTRIES}), (select min(started_at) from ${IMPORTED_ENTRIES}))
         as "firstEntryAt"
     from unnest((select ${sql.param(goalIds)}::uuid[])) with ordinality as goal(id, position)

@@ -29,16 +29,21 @@ export function listCountedEntries(
 }
 
 export function createProgressModel(database: MemoryDatabase): ProgressModel {
-  function getEntries(goalId: string, { from, to, latestBefore, latestCount }: EntryQuery): StoredEntries {
+  function getEntries(
+    goalId: string,
+    { from, to, latestBefore, latestCount, talliedGoalIds }: EntryQuery,
+  ): StoredEntries {
     const entries = listCountedEntries(database.tables, goalId);
     const entriesUntilEnd = entries.filter(({ startedAt }) => startedAt < to);
     const entriesUntilLatest = entries.filter(({ startedAt }) => startedAt < latestBefore);
+    const getSummedValue = ({ value, authorKey }: TestEntry): number =>
+      talliedGoalIds?.includes(goalId) && authorKey !== NO_AUTHOR_TAG ? 0 : value;
 
     return {
       series: buildEntrySeries(entriesUntilEnd.filter(({ startedAt }) => !from || startedAt >= from)),
       latestSeries: buildEntrySeries(takeRight(entriesUntilLatest, latestCount)),
-      total: sumBy(entriesUntilEnd, ({ value }) => value),
-      latestTotal: sumBy(entriesUntilLatest, ({ value }) => value),
+      total: sumBy(entriesUntilEnd, getSummedValue),
+      latestTotal: sumBy(entriesUntilLatest, getSummedValue),
       firstEntryAt: entries[0]?.startedAt ?? null,
     };
   }

@@ -19,37 +19,37 @@ const MAX_LISTED_ITEMS = 500;
 /** Twelve whole months, and an incomplete one at each end. */
 const SPAN_HISTORY_MS = 14 * 31 * DAY_MS;
 
-/** Subtracts from each entry the items that an earlier entry lists. */
-async function subtractRepeatedItems(
+/** Counts only the new items of each logged entry. The totals of `stored` are those of the imported entries. */
+async function countNewItems(
   context: ServiceContext,
   goalId: string,
   stored: StoredEntries,
   { to, latestBefore }: EntryQuery,
 ): Promise<StoredEntries> {
-  const { itemsByKey, repeats } = await loadItemTally(context, goalId);
-  const countRepeats = (endMs: number): number =>
-    sumBy(repeats, ({ time, count }) => (time < endMs ? count : 0));
+  const { itemsByKey, entries } = await loadItemTally(context, goalId);
+  const sumNewCounts = (endMs: number): number =>
+    sumBy(entries, ({ time, newCount }) => (time < endMs ? newCount : 0));
 
-  function subtractFromSeries(series: EntrySeries): EntrySeries {
-    const entries = listSeriesEntries(series);
-    const startMs = entries[0]?.time ?? Infinity;
-    const countsBySessionId = new Map(
-      repeats.filter(({ time }) => time >= startMs).map(({ sessionId, count }) => [sessionId, count]),
+  function convertSeries(series: EntrySeries): EntrySeries {
+    if (series.entryCount === 0) return series;
+    const startIndex = entries.findLastIndex(({ time }) => time < series.getTime(0)) + 1;
+    const newCounts = new Map(
+      entries.slice(startIndex).map(({ sessionId, newCount }) => [sessionId, newCount]),
     );
     return createEntrySeries(
-      entries.map((entry) => ({
+      listSeriesEntries(series).map((entry) => ({
         ...entry,
-        value: entry.value - (countsBySessionId.get(entry.sessionId) ?? 0),
+        value: newCounts.get(entry.sessionId) ?? entry.value,
       })),
     );
   }
 
   return {
     ...stored,
-    series: subtractFromSeries(stored.series),
-    latestSeries: subtractFromSeries(stored.latestSeries),
-    total: stored.total - countRepeats(to.getTime()),
-    latestTotal: stored.latestTotal - countRepeats(latestBefore.getTime()),
+    series: convertSeries(stored.series),
+    latestSeries: convertSeries(stored.latestSeries),
+    total: stored.total + sumNewCounts(to.getTime()),
+    latestTotal: stored.latestTotal + sumNewCounts(latestBefore.getTime()),
     countedItems: [...itemsByKey.values()]
       .filter((item) => item.length <= LIMITS.name)
       .slice(-MAX_LISTED_ITEMS),
@@ -78,7 +78,7 @@ export async function loadBasisInputs(
   stored: StoredEntries,
   query: EntryQuery,
 ): Promise<StoredEntries> {
-  if (isDistinctTotal(goal)) return subtractRepeatedItems(context, goal.id, stored, query);
+  if (isDistinctTotal(goal)) return countNewItems(context, goal.id, stored, query);
   if (!isSpan(goal.countBasis)) return stored;
   const { from, to, latestBefore } = query;
   const weekStartDay = await context.store.children.findWeekStartDay(childId);

@@ -4,18 +4,18 @@ import { LRUCache } from "lru-cache";
 import type { EntryWithNote } from "../../models/entryNotes";
 import type { ServiceContext } from "../context";
 
-/** How many of an entry's items an earlier entry lists. */
-interface Repeat {
+interface TalliedEntry {
   sessionId: string;
-  /** The entry's start, in epoch milliseconds. */
+  /** Its start, in epoch milliseconds. */
   time: number;
-  count: number;
+  /** Its value, less the items that an earlier entry lists. */
+  newCount: number;
 }
 
 /** The state of a running total of different items. Both collections are oldest first. */
 interface ItemTally {
   itemsByKey: ReadonlyMap<string, string>;
-  repeats: Repeat[];
+  entries: TalliedEntry[];
 }
 
 /** The tally of the entries that start before `before`, all of which are locked. */
@@ -24,7 +24,7 @@ interface LockedTally extends ItemTally {
   checksum: string;
 }
 
-const EMPTY_TALLY: ItemTally = { itemsByKey: new Map(), repeats: [] };
+const EMPTY_TALLY: ItemTally = { itemsByKey: new Map(), entries: [] };
 /** Allows for an edit in progress, and for another server's clock. */
 const LOCK_MARGIN_MS = DAY_MS;
 const MAX_CACHE_BYTES = 6_000_000;
@@ -33,22 +33,20 @@ const ESTIMATED_RECORD_BYTES = 150;
 
 const lockedTalliesByGoalId = new LRUCache<string, LockedTally>({
   maxSize: MAX_CACHE_BYTES,
-  sizeCalculation: ({ itemsByKey, repeats }) =>
+  sizeCalculation: ({ itemsByKey, entries }) =>
     ESTIMATED_TALLY_BYTES +
-    (itemsByKey.size + repeats.length) * ESTIMATED_RECORD_BYTES +
+    (itemsByKey.size + entries.length) * ESTIMATED_RECORD_BYTES +
     sumBy([...itemsByKey], ([key, item]) => 2 * (key.length + item.length)),
 });
 
-function extendTally(tally: ItemTally, entries: EntryWithNote[]): ItemTally {
+function extendTally(tally: ItemTally, laterEntries: EntryWithNote[]): ItemTally {
   const itemsByKey = new Map(tally.itemsByKey);
-  const repeats = entries
-    .map((entry) => ({
-      sessionId: entry.sessionId,
-      time: entry.startedAt.getTime(),
-      count: addItems(itemsByKey, entry),
-    }))
-    .filter(({ count }) => count > 0);
-  return { itemsByKey, repeats: tally.repeats.concat(repeats) };
+  const entries = laterEntries.map((entry) => ({
+    sessionId: entry.sessionId,
+    time: entry.startedAt.getTime(),
+    newCount: entry.value - addItems(itemsByKey, entry),
+  }));
+  return { itemsByKey, entries: tally.entries.concat(entries) };
 }
 
 /** A locked entry's note never changes, so it is decrypted again only if an old session is logged or voided. */

@@ -10,6 +10,7 @@ import {
   getStartOfDate,
   getWindowPeriod,
   isAreaInScope,
+  isDistinctTotal,
   isScoped,
   MAX_SAMPLE_ENTRIES,
   summarizeAreas,
@@ -93,6 +94,7 @@ export async function listEntryData(
     latestBefore: isReviewPeriod ? end : threshold,
     latestCount: isAllTime ? 0 : MAX_SAMPLE_ENTRIES,
     summedGoalIds: goals.filter(({ countBasis }) => countBasis === "total").map(({ id }) => id),
+    talliedGoalIds: goals.filter(isDistinctTotal).map(({ id }) => id),
   };
   const results = await store.progress.listEntries(
     goals.map(({ id }) => id),
