@@ -1,6 +1,8 @@
+import { unzipSync } from "fflate";
 import { createFullRecord } from "../../backend/tests/support/fullRecord";
 import { UNREADABLE_TEXT } from "../../backend/src/models/placeholderContent";
 import { createClient, createFamily, logSession } from "../support/api";
+import { buildPdf, createDocument, downloadBytes, uploadFile } from "../support/files";
 import { generateKey, setUpDeployment } from "./support/deployment";
 
 const CHILD_PATHS = [
@@ -118,6 +120,47 @@ describe("a damaged goal", () => {
     await owner.patch(`/goals/${goal.id}`, { title: "Retyped" }).expect(200);
 
     expect((await owner.get(`/children/${child.id}/goals`)).body.goals).toMatchObject([{ title: "Retyped" }]);
+  });
+});
+
+describe("a file with a damaged second chunk", () => {
+  let family, damagedId, intactId, chunkId;
+
+  beforeAll(async () => {
+    family = await createFamily(server);
+    const { owner, child } = family;
+    damagedId = await uploadFile(owner, child.id, { bytes: buildPdf("a".repeat(200_000)) });
+    intactId = await uploadFile(owner, child.id, { bytes: buildPdf() });
+    for (const id of [damagedId, intactId]) await createDocument(owner, child.id, { fileIds: [id] });
+    const { rows } = await deployment.pool.query(
+      "select id from file_chunks where file_id = $1 and position = 1",
+      [damagedId],
+    );
+    chunkId = rows[0].id;
+    await toggleDamage("file_chunks", chunkId);
+  });
+
+  test("is refused before its first byte, and the row is named in the log", async () => {
+    const { body } = await family.owner.get(`/files/${damagedId}`).expect(409);
+
+    expect(body.error.key).toBe("files.errors.damaged");
+    await server.waitForOutput(new RegExp(`"table":"file_chunks","rowId":"${chunkId}"`));
+  });
+
+  test("is the only one reported as damaged", async () => {
+    await family.owner.get(`/files/${damagedId}/integrity`).expect({ isDamaged: true });
+    await family.owner.get(`/files/${intactId}/integrity`).expect({ isDamaged: false });
+  });
+
+  test("is listed as incomplete in a zip export, which has the other file whole", async () => {
+    const entries = unzipSync(
+      (await downloadBytes(family.owner, `/children/${family.child.id}/export.zip`)).body,
+    );
+    const readEntry = (name: string) =>
+      Buffer.from(entries[Object.keys(entries).find((path) => path.includes(name))]);
+
+    expect(readEntry("incomplete-files.txt").toString()).toContain(damagedId);
+    expect(readEntry(intactId)).toEqual(buildPdf());
   });
 });
 

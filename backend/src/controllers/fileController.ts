@@ -16,6 +16,10 @@ export const fileController: Controller<typeof fileEndpoints> = {
 
   getFilePreview: (context, { caller, params }) => fileService.getFilePreview(context, caller, params.id),
 
+  getFileIntegrity: async (context, { caller, params }) => ({
+    isDamaged: await fileService.isFileDamaged(context, caller, params.id),
+  }),
+
   deleteFile: (context, { caller, params }) => fileService.deleteFile(context, caller, params.id),
 
   exportZip: async (context, { caller, params }) => ({

@@ -46,6 +46,7 @@ export const feature: Feature = {
       }),
     },
     { endpoint: "getFile", variant: "of a session", allowed: MOTOR_READERS, buildCall: targetSessionPhoto },
+    { endpoint: "getFileIntegrity", allowed: MOTOR_READERS, buildCall: targetSessionPhoto },
     { endpoint: "getFilePreview", allowed: MOTOR_READERS, buildCall: targetSessionPhoto },
     {
       endpoint: "deleteFile",

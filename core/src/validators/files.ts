@@ -102,7 +102,8 @@ export const fileEndpoints = {
   getFile: {
     method: "GET",
     path: "/files/:id",
-    summary: "Downloads a file, under its own media type. For those who can read the text of its record.",
+    summary:
+      "Downloads a file, under its own media type. For those who can read the text of its record. A damaged file gives 409.",
     cache: { mode: "notStored" },
     download: "application/octet-stream",
   },
@@ -112,6 +113,13 @@ export const fileEndpoints = {
     summary: "Returns a file's type, size and thumbnail.",
     cache: { mode: "stored", priority: -1 },
     response: thumbnailResponseSchema,
+  },
+  getFileIntegrity: {
+    method: "GET",
+    path: "/files/:id/integrity",
+    summary: "Says whether a file's stored content is damaged, without downloading it.",
+    cache: { mode: "notStored" },
+    response: z.object({ isDamaged: z.boolean() }),
   },
   deleteFile: {
     method: "DELETE",

@@ -42,6 +42,13 @@ export function readThumbnail(context: ServiceContext, fileId: string): Promise<
   return readChunk(context, { fileId, isThumbnail: true, position: 0 });
 }
 
+export async function isContentDamaged(context: ServiceContext, file: FileRecord): Promise<boolean> {
+  for (const position of range(file.chunkCount)) {
+    if ((await readChunk(context, { fileId: file.id, isThumbnail: false, position })) === null) return true;
+  }
+  return false;
+}
+
 export const DAMAGED_FILE_ERROR = new ServiceError("conflict", "files.errors.damaged");
 
 /** Throws DAMAGED_FILE_ERROR at a chunk that cannot be read. */

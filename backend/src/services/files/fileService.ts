@@ -18,7 +18,14 @@ import { ServiceError } from "../serviceError";
 import type { Spool } from "../spool";
 import { changeHeldFiles, eraseFiles, getHolder } from "./attachments";
 import { loadFileAccess, requireWritableHolder } from "./fileAccess";
-import { countChunks, generateContent, insertContent, readThumbnail } from "./fileContent";
+import {
+  countChunks,
+  DAMAGED_FILE_ERROR,
+  generateContent,
+  insertContent,
+  isContentDamaged,
+  readThumbnail,
+} from "./fileContent";
 import { runWithConvertedFile, type ConvertedFile } from "./fileConversion";
 import { requireQuota } from "./fileQuota";
 
@@ -130,7 +137,17 @@ export async function downloadFile(
   fileId: string,
 ): Promise<{ mediaType: FileMediaType; chunks: AsyncIterable<Uint8Array> }> {
   const file = await loadReadableFile(context, caller, fileId);
+  // After the first chunk is sent, an error can only drop the connection.
+  if (await isContentDamaged(context, file)) throw DAMAGED_FILE_ERROR;
   return { mediaType: file.mediaType, chunks: streamFile(context, caller, file) };
+}
+
+export async function isFileDamaged(
+  context: ServiceContext,
+  caller: Caller,
+  fileId: string,
+): Promise<boolean> {
+  return isContentDamaged(context, await loadReadableFile(context, caller, fileId));
 }
 
 export async function getFilePreview(

@@ -1,5 +1,8 @@
 import { FILE_EXTENSIONS, type FileSummary } from "@inchstones/core";
+import { noop } from "es-toolkit";
 import { useState, type ReactNode } from "react";
+import { hasErrorCode } from "../../api/requestError";
+import { useAccount } from "../../auth/AccountProvider";
 import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { SubmitButton } from "../../components/form/SubmitButton";
@@ -15,7 +18,13 @@ import { t } from "../../i18n";
 import { FullPhoto } from "./FullPhoto";
 import { getLocalUri } from "./Thumbnail";
 
-function ShareButton({ file: { id, mediaType }, name }: { file: FileSummary; name: string }): ReactNode {
+interface ShareButtonProps {
+  file: FileSummary;
+  name: string;
+  onDownloadError(): Promise<void>;
+}
+
+function ShareButton({ file: { id, mediaType }, name, onDownloadError }: ShareButtonProps): ReactNode {
   const shareDownload = useDownload();
   const sharing = useAsyncAction(() =>
     shareDownload(
@@ -23,7 +32,10 @@ function ShareButton({ file: { id, mediaType }, name }: { file: FileSummary; nam
       { params: { id } },
       buildFileName(name, `${id.slice(0, 4)}.${FILE_EXTENSIONS[mediaType]}`),
       mediaType,
-    ),
+    ).catch(async (error: unknown) => {
+      if (hasErrorCode(error, "network")) await onDownloadError();
+      throw error;
+    }),
   );
   return (
     <SubmitButton
@@ -77,6 +89,16 @@ interface FileViewerProps {
 export function FileViewer({ childId, file, title, onRemove, onClose }: FileViewerProps): ReactNode {
   const query = useFilePreview(childId, file);
   const preview = query.data;
+  const { client } = useAccount();
+  const [isDamaged, setIsDamaged] = useState(false);
+  useAnnouncement(isDamaged ? t("files.errors.damaged") : undefined);
+
+  /** A native download reports no status, so the server is asked whether the file is at fault. */
+  function detectDamage(): Promise<void> {
+    return client
+      .callEndpoint("getFileIntegrity", { params: { id: file.id } })
+      .then((integrity) => setIsDamaged(integrity.isDamaged), noop);
+  }
 
   async function removeFile(): Promise<void> {
     await onRemove?.(file.id);
@@ -86,8 +108,15 @@ export function FileViewer({ childId, file, title, onRemove, onClose }: FileView
   function renderContent(): ReactNode {
     if (!file.base64 && !preview) return <QueryStatus query={query} />;
     if (preview?.file.mediaType === "application/pdf")
-      return <AppText tone="neutral">{t("files.viewer.pdfHint")}</AppText>;
-    return <FullPhoto file={file} localUri={getLocalUri(file, preview)} />;
+      return !isDamaged && <AppText tone="neutral">{t("files.viewer.pdfHint")}</AppText>;
+    return (
+      <FullPhoto
+        file={file}
+        localUri={getLocalUri(file, preview)}
+        isDamaged={isDamaged}
+        onLoadError={detectDamage}
+      />
+    );
   }
 
   return (
@@ -99,7 +128,10 @@ export function FileViewer({ childId, file, title, onRemove, onClose }: FileView
           message={t(`files.viewer.${file.syncState}`)}
         />
       )}
-      {preview && <ShareButton file={preview.file} name={title} />}
+      {isDamaged && <Notice tone="danger" message={t("files.errors.damaged")} />}
+      {preview && !isDamaged && (
+        <ShareButton file={preview.file} name={title} onDownloadError={detectDamage} />
+      )}
       {onRemove && <RemoveButton removeFile={removeFile} />}
     </ModalSheet>
   );

@@ -17,8 +17,15 @@ const ZOOMED_WIDTH = 1000;
 /** Only iOS has a pinch gesture on a ScrollView. */
 const MAX_PINCH_SCALE = 4;
 
+interface FullPhotoProps {
+  file: ShownFile;
+  localUri: string | undefined;
+  isDamaged: boolean;
+  onLoadError(): void;
+}
+
 /** Shows `localUri` until the full photo has loaded. */
-export function FullPhoto({ file, localUri }: { file: ShownFile; localUri: string | undefined }): ReactNode {
+export function FullPhoto({ file, localUri, isDamaged, onLoadError }: FullPhotoProps): ReactNode {
   const { apiUrl } = useDevice();
   const { token } = useCredentials();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
@@ -38,6 +45,11 @@ export function FullPhoto({ file, localUri }: { file: ShownFile; localUri: strin
   );
   const aspectRatio = loadedAspectRatio ?? 1;
   const width = isZoomed ? ZOOMED_WIDTH : Math.min(frameWidth, maxHeight * aspectRatio);
+
+  function handleLoadError(): void {
+    setHasFailed(true);
+    onLoadError();
+  }
 
   return (
     <>
@@ -59,18 +71,19 @@ export function FullPhoto({ file, localUri }: { file: ShownFile; localUri: strin
                   source={source}
                   allowDownscaling={false}
                   onLoad={(event) => setLoadedAspectRatio(event.source.width / event.source.height)}
-                  onError={() => setHasFailed(true)}
+                  onError={handleLoadError}
                 />
               )}
             </View>
           </View>
         </ScrollView>
       </ScrollView>
-      {hasFailed ? (
+      {hasFailed && !isDamaged && (
         <Notice icon="cloud-offline-outline" message={t("files.viewer.failed")}>
           <ActionButton label={t("common.retry")} variant="plain" onPress={() => setHasFailed(false)} />
         </Notice>
-      ) : (
+      )}
+      {!hasFailed && (
         <ActionButton
           label={t(isZoomed ? "files.viewer.zoomOut" : "files.viewer.zoomIn")}
           icon={isZoomed ? "contract-outline" : "expand-outline"}
