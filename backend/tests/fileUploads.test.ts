@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { randomBytes, randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { request as httpRequest } from "node:http";
+import { gzipSync } from "node:zlib";
 import { HOUR_MS, LIMITS } from "@inchstones/core";
 import { range } from "es-toolkit";
 import sharp from "sharp";
@@ -91,6 +92,21 @@ describeWithEachStore("an upload", (server) => {
     const request = owner.post(`/children/${child.id}/files`).type("image/jpeg");
 
     expect((await request.send(Buffer.from(text, "latin1")).expect(400)).body.error.key).toBe(key);
+  });
+
+  test.each([
+    ["files", "application/pdf"],
+    ["imports", "application/json"],
+    ["imports/preview", "text/csv"],
+  ])("to %s is refused if it is compressed", async (path, mediaType) => {
+    const request = owner
+      .post(`/children/${child.id}/${path}`)
+      .type(mediaType)
+      .set("Content-Encoding", "gzip");
+
+    const { body } = await request.send(gzipSync(buildPdf())).expect(400);
+
+    expect(body.error.key).toBe("imports.upload.compressed");
   });
 
   /** Sends the start of a PDF of unknown length. The returned function ends it, and resolves to the status. */

@@ -43,6 +43,8 @@ function createTooLargeError({ maxBytes }: Upload): ServiceError {
 export function validateUploadHeaders(upload: Upload, request: Request): void {
   const { maxBytes, mediaTypes } = upload;
   if (Number(request.headers["content-length"]) > maxBytes) throw createTooLargeError(upload);
+  if ((request.headers["content-encoding"] || "identity").toLowerCase() !== "identity")
+    throw new ServiceError("invalid-input", "imports.upload.compressed");
   if (mediaTypes && !request.is([...mediaTypes]))
     throw new ServiceError("invalid-input", "imports.upload.wrongType", { types: mediaTypes.join(", ") });
 }
