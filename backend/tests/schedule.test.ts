@@ -264,6 +264,28 @@ describeWithEachStore("Schedule", (server) => {
       expect(await series.listStarts()).toEqual(["02T10:00", "09T10:00"]);
     });
 
+    test("stay if they were delivered ahead of their hour", async () => {
+      const { admin, org, therapist, child, logVisit, listMarch } = await createWeeklySeries();
+      server.clock.setTime("2026-03-16T09:00:00Z");
+      await logVisit({ startedAt: "2026-03-16T08:00:00Z" });
+
+      await unassignTherapist(admin, org.id, therapist.id, child.id);
+
+      expect((await listMarch()).at(-1)).toMatchObject({ date: "2026-03-16", status: "delivered" });
+    });
+
+    test("are not brought back by a later session on the same day", async () => {
+      const { admin, org, therapist, child, logVisit, listStarts } = await createWeeklySeries();
+      server.clock.setTime("2026-03-16T09:00:00Z");
+      await unassignTherapist(admin, org.id, therapist.id, child.id);
+      await assignTherapist(admin, org.id, therapist.id, child.id);
+      server.clock.setTime("2026-03-16T11:00:00Z");
+
+      await logVisit({ startedAt: "2026-03-16T10:00:00Z" });
+
+      expect(await listStarts()).toEqual(["02T10:00", "09T10:00"]);
+    });
+
     test("stay ended after a reassignment", async () => {
       const { admin, org, therapist, child, listStarts } = await createWeeklySeries();
       await unassignTherapist(admin, org.id, therapist.id, child.id);

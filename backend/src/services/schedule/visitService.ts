@@ -2,17 +2,19 @@ import {
   applySessions,
   compareVisits,
   countDaysApart,
+  DAY_MS,
   isInSpan,
   listOccurrences,
   resolveSlotStart,
   shiftDate,
   type DateSpan,
   type Occurrence,
+  type PossibleVisit,
   type SessionTime,
   type Visit,
   type VisitSlot,
 } from "@inchstones/core";
-import { chunk, groupBy, keyBy, uniq } from "es-toolkit";
+import { chunk, compact, groupBy, keyBy, minBy, uniq } from "es-toolkit";
 import { LRUCache } from "lru-cache";
 import type { ChildHeading } from "../../models/childHeadings";
 import type { SessionTimeRecord } from "../../models/deliveryModel";
@@ -124,8 +126,12 @@ async function loadLastDates(
   return ({ childId, therapistId }) => endDates.get(`${childId} ${therapistId}`) ?? span.to;
 }
 
-function isBeforeEnd({ endedAt, suspendedAt }: AppointmentRecord, { startsAt }: Visit): boolean {
-  return [endedAt, suspendedAt].every((end) => end === null || new Date(startsAt) <= end);
+/** Returns null if `visit` is over a day after the appointment's end. A closer one may have been delivered early. */
+function applyAppointmentEnd(appointment: AppointmentRecord, visit: Visit): PossibleVisit | null {
+  const endedAt = minBy(compact([appointment.endedAt, appointment.suspendedAt]), Number);
+  const msAfterEnd = endedAt ? Date.parse(visit.startsAt) - endedAt.getTime() : 0;
+  if (msAfterEnd <= 0) return visit;
+  return msAfterEnd > DAY_MS ? null : { endedAt, ...visit };
 }
 
 function buildVisit(
@@ -160,7 +166,7 @@ async function markDeliveredVisits(
   context: ServiceContext,
   { sessionFilters }: VisitScope,
   children: ChildHeading[],
-  visits: Visit[],
+  visits: PossibleVisit[],
 ): Promise<Visit[]> {
   const visitsByChildId = groupBy(visits, ({ childId }) => childId);
   const visitedChildren = children.filter(({ id }) => visitsByChildId[id]);
@@ -186,12 +192,12 @@ async function expandSeries(
   scope: VisitScope,
   span: DateSpan,
   { appointments, overrides, children, getDisplayName }: VisitSources,
-): Promise<Visit[]> {
+): Promise<PossibleVisit[]> {
   const childrenById = keyBy(children, ({ id }) => id);
   const getLastDate = await loadLastDates(context, Object.keys(childrenById), span);
   const overridesById = groupBy(overrides, ({ appointmentId }) => appointmentId);
 
-  const visits: Visit[] = [];
+  const visits: PossibleVisit[] = [];
   for (const appointment of appointments) {
     const child = childrenById[appointment.childId];
     if (!child) continue;
@@ -200,8 +206,11 @@ async function expandSeries(
     const visibleSpan = { from: span.from, to: getLastDate(appointment) };
     const slotSpan = appointment.pastPatterns.some(({ timeZone }) => timeZone) ? addZoneMargin(span) : span;
     for (const occurrence of listOccurrences(appointment, overridesById[appointment.id] ?? [], slotSpan)) {
-      const visit = buildVisit(appointment, occurrence, child, getDisplayName(appointment.therapistId));
-      if (isBeforeEnd(appointment, visit) && isInSpan(visit.localDate, visibleSpan))
+      const visit = applyAppointmentEnd(
+        appointment,
+        buildVisit(appointment, occurrence, child, getDisplayName(appointment.therapistId)),
+      );
+      if (visit && isInSpan(visit.localDate, visibleSpan))
         visits.push(isLocked ? { ...visit, isLocked } : visit);
     }
     if (visits.length > MAX_VISITS)

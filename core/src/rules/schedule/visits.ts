@@ -1,4 +1,4 @@
-import { groupBy, mapValues } from "es-toolkit";
+import { groupBy, mapValues, omit } from "es-toolkit";
 import { MINUTE_MS } from "../../durations";
 import { MISSED_STATUSES, type Attendance, type Visit } from "../../validators/schedule";
 
@@ -46,7 +46,7 @@ function isSameTherapist({ therapistId, formerTherapistKey }: Visit, session: Se
 }
 
 interface Candidate {
-  visit: Visit;
+  visit: PossibleVisit;
   session: SessionTime;
 }
 
@@ -63,8 +63,19 @@ function compareCandidates(first: Candidate, second: Candidate): number {
   );
 }
 
-/** Marks visits as delivered by the sessions of the same therapist, child and day, one session to one visit. */
-export function applySessions(visits: Visit[], sessions: SessionTime[]): Visit[] {
+/** `endedAt` is set if the appointment ended before this visit's start. */
+export type PossibleVisit = Visit & { endedAt?: Date };
+
+function canDeliverVisit(session: SessionTime, visit: PossibleVisit): boolean {
+  const isInTime = !visit.endedAt || session.startedAt <= visit.endedAt;
+  return visit.sessionId === null && isInTime && isSameTherapist(visit, session);
+}
+
+/**
+ * Marks visits as delivered by the sessions of the same therapist, child and day, one session to one visit.
+ * A visit with `endedAt` is dropped, unless a session had delivered it by then.
+ */
+export function applySessions(visits: PossibleVisit[], sessions: SessionTime[]): Visit[] {
   const sessionsByChildAndDate = mapValues(
     groupBy(sessions, ({ childId }) => childId),
     (childSessions) => groupBy(childSessions, ({ localDate }) => localDate),
@@ -72,7 +83,7 @@ export function applySessions(visits: Visit[], sessions: SessionTime[]): Visit[]
   const candidates: Candidate[] = [];
   for (const visit of visits) {
     for (const session of sessionsByChildAndDate[visit.childId]?.[visit.localDate] ?? []) {
-      if (visit.sessionId === null && isSameTherapist(visit, session)) candidates.push({ visit, session });
+      if (canDeliverVisit(session, visit)) candidates.push({ visit, session });
     }
   }
 
@@ -81,9 +92,12 @@ export function applySessions(visits: Visit[], sessions: SessionTime[]): Visit[]
   for (const { visit, session } of candidates.sort(compareCandidates)) {
     if (deliveredVisits.has(visit) || usedSessionIds.has(session.id)) continue;
     usedSessionIds.add(session.id);
-    deliveredVisits.set(visit, { ...visit, status: "delivered", sessionId: session.id });
+    const fields = visit.endedAt ? omit(visit, ["endedAt"]) : visit;
+    deliveredVisits.set(visit, { ...fields, status: "delivered", sessionId: session.id });
   }
-  return visits.map((visit) => deliveredVisits.get(visit) ?? visit);
+  return visits
+    .filter((visit) => !visit.endedAt || deliveredVisits.has(visit))
+    .map((visit) => deliveredVisits.get(visit) ?? visit);
 }
 
 export function sumDurations(items: { durationMin: number }[]): number {
