@@ -91,6 +91,29 @@ describeWithEachStore("measures", (server) => {
     expect(result.status).toBe(expectedStatus);
   });
 
+  describe("a queued first entry whose goal has changed", () => {
+    const scoring = { allowsHelp: false, countsDistinct: false, episodeSummary: "total" };
+
+    test.each([
+      [{ episodeSummary: "longest" }, { measureType: "duration" }],
+      [{ countsDistinct: true }, COUNT],
+      [{ allowedHelp: "cues" }, {}],
+    ])("is refused after %j", async (changes, fields) => {
+      const goal = await addGoal(fields);
+      await readSuccessBody(owner.patch(`/goals/${goal.id}`, changes));
+
+      expect((await syncEntry(goal, 50, { scoring })).error?.code).toBe("measure-type-changed");
+    });
+
+    test("is recalculated if it has tries and help is now allowed", async () => {
+      const goal = await addGoal({ allowedHelp: "cues" });
+
+      const { session } = await syncEntry(goal, 0, { scoring, trials: CUED_TRIALS });
+
+      expect(session.entries).toMatchObject([{ value: 90 }]);
+    });
+  });
+
   test.each([
     ["steps", { measureType: "steps" }],
     ["steps", { measureType: "steps", steps: Array(31).fill("Step") }],
@@ -123,6 +146,16 @@ describeWithEachStore("measures", (server) => {
     const sleep = { measureType: "duration", countBasis: "week", target: 60 * 60 * 60 };
 
     expect(await addGoal(sleep)).toMatchObject(sleep);
+  });
+
+  test("next stages that two people add at once are both kept", async () => {
+    const { id: previousGoalId } = await addGoal({});
+    const therapist = await addMember(server, owner, child.id, { access: "full" });
+
+    await Promise.all([owner, therapist].map((user) => createGoal(user, child.id, { previousGoalId })));
+
+    const { goals } = await readSuccessBody(owner.get(`/children/${child.id}/goals`));
+    expect(goals.filter((goal) => goal.previousGoalId === previousGoalId)).toHaveLength(2);
   });
 
   test("a next stage cannot follow another child's goal", async () => {

@@ -228,3 +228,27 @@ describe.each([
     expect(listChangedParts(changed, createDraftFromSession(content, [goal]).baseVersion)).toEqual([goal.id]);
   });
 });
+
+describe("scoring", () => {
+  const typeValue = (entry) => setValue(entry, 50);
+
+  test.each([
+    [false, { allowsHelp: false, countsDistinct: false, episodeSummary: "total" }],
+    [true, undefined],
+  ])("for a goal whose hasEntries is %p, the scoring sent is %j", (hasEntries, expected) => {
+    const { content } = validateEntry({ ...durationGoal, hasEntries }, typeValue);
+    expect(content.entries[0].scoring).toEqual(expected);
+  });
+
+  test.each([
+    [{ episodeSummary: "average" }, durationGoal],
+    [{ countsDistinct: true }, buildGoal({ measureType: "count" })],
+    [{ allowedHelp: "cues" }, buildGoal()],
+  ])("the value of an unsent session is asked for again after %j", (changes, goal) => {
+    const changedGoals = [{ ...goal, ...changes }];
+    const draft = createDraftFromSession(validateEntry(goal, typeValue).content, changedGoals);
+    expect(runValidation(draft, changedGoals).errors).toMatchObject([
+      { message: "This goal is now measured differently. Enter its value again." },
+    ]);
+  });
+});

@@ -1,7 +1,7 @@
 import type { Message, MessageKey } from "../locales";
 import type { ErrorCode } from "../validators/errors";
 import type { Goal, MeasureType } from "../validators/goals";
-import type { EntryInput, Trials } from "../validators/sessionInput";
+import type { EntryInput, Scoring, Trials } from "../validators/sessionInput";
 import { findMeasureRangeError, MEASURES } from "./measures";
 import { calculateTrialPercent, countTrials, matchesTrials, tallySteps } from "./trials";
 
@@ -26,6 +26,23 @@ export function getEntryScale({
   steps = [],
 }: Pick<Goal, "measureType" | "allowedHelp" | "steps">): EntryScale {
   return { measureType, allowsHelp: allowedHelp !== "", stepCount: steps.length };
+}
+
+export function getScoring({
+  allowedHelp = "",
+  countsDistinct = false,
+  episodeSummary = "total",
+}: Goal): Scoring {
+  return { allowsHelp: allowedHelp !== "", countsDistinct, episodeSummary };
+}
+
+/** Tries and steps record the help that was given, so with `hasOutcomes` the value just follows `allowsHelp`. */
+export function hasScoringChanged(entered: Scoring, current: Scoring, hasOutcomes: boolean): boolean {
+  return (
+    entered.countsDistinct !== current.countsDistinct ||
+    entered.episodeSummary !== current.episodeSummary ||
+    (entered.allowsHelp !== current.allowsHelp && !hasOutcomes)
+  );
 }
 
 /** The tally of the entry's tries or observed steps. Null for a typed value. */

@@ -12,7 +12,7 @@ import {
   replaceBlank,
 } from "./fields";
 import { fileIdsField } from "./fileIds";
-import { measureTypeSchema } from "./goals";
+import { episodeSummarySchema, measureTypeSchema } from "./goals";
 
 export const locationTypeSchema = z.enum(
   ["clinic", "home", "school", "online"],
@@ -45,6 +45,14 @@ const markedStepsField = z
   .array(createLineField("fields.step", { max: LIMITS.goalTitleMax }), STEPS_MESSAGE)
   .max(LIMITS.stepsPerGoal, STEPS_MESSAGE);
 
+/** The options of a goal that give a value its meaning. `allowsHelp` is whether it has an `allowedHelp`. */
+export const scoringSchema = z.object({
+  allowsHelp: z.boolean(),
+  countsDistinct: z.boolean(),
+  episodeSummary: episodeSummarySchema,
+});
+export type Scoring = z.infer<typeof scoringSchema>;
+
 export const entryInputSchema = z
   .object({
     id: idField,
@@ -53,6 +61,9 @@ export const entryInputSchema = z
     note: replaceBlank(createTextField("fields.goalNote", { max: LIMITS.shortText }), "").default(""),
     measureType: replaceBlank(measureTypeSchema.optional(), undefined).describe(
       "The entry is refused if the goal's type differs.",
+    ),
+    scoring: replaceBlank(scoringSchema.optional(), undefined).describe(
+      "The goal's options when the value was entered. The entry is refused if they have changed since, which only a goal without entries allows.",
     ),
     trials: trialsSchema.nullable().default(null),
     stepResults: replaceBlank(stepResultsField.optional(), undefined).describe(

@@ -14,10 +14,10 @@ import type { SyncChild, SyncState } from "../../models/sessionSyncModel";
 import { authorize, createForbiddenError, findAuthorizedMembership, type Caller } from "../authorization";
 import type { ServiceContext } from "../context";
 import { parseInput, ServiceError } from "../serviceError";
+import { hasExpectedMeasure, requireExpectedMeasure } from "./expectedMeasure";
 import { findOmittedNotes } from "./sessionEntries";
 import { applyUpsertWithFiles } from "./sessionFiles";
 import { applyDeletion, type RevisionOutcome, type RevisionTarget } from "./sessionRevisions";
-import { hasNamedSteps, requireSameStepOrder } from "./stepOrder";
 
 /** Every conflict means that another write succeeded, so this many writers of one session can all finish. */
 const MAX_WRITE_ATTEMPTS = 20;
@@ -71,7 +71,7 @@ async function insertWithCachedChild(
   revision: SessionUpsert,
 ): Promise<RevisionOutcome> {
   const child = cachedChildrenById.get(revision.childId);
-  if (!child || hasNamedSteps(revision)) return "conflict";
+  if (!child || hasExpectedMeasure(revision)) return "conflict";
   try {
     const membership = authorize(context, caller, revision.childId, "read");
     return await applyUpsertWithFiles(
@@ -132,7 +132,7 @@ async function applyRevision(
 
   const target = { ...buildTarget(context, caller, membership, child), stored, isResponseFull };
   if (revision.deleted) return applyDeletion(context, caller, revision, target);
-  await requireSameStepOrder(context, revision, target);
+  await requireExpectedMeasure(context, revision, target);
   return applyUpsertWithFiles(context, caller, revision, {
     ...target,
     omittedNotes: stored && findOmittedNotes(item, stored),

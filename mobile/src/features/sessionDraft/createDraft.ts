@@ -56,13 +56,14 @@ function expandTrials({ independent, prompted, missed }: Trials): TrialOutcome[]
 }
 
 function createDraftEntry(entry: LocalSession["entries"][number], goals: Goal[]): DraftEntry {
-  const { id, goalId, value, trials, stepResults, steps, note } = entry;
+  const { id, goalId, value, trials, stepResults, steps, scoring, note } = entry;
   const observedMinutes = entry.observedMinutes?.toString();
   const measureType = entry.measureType ?? goals.find((goal) => goal.id === goalId)?.measureType;
   const measurement = trials
     ? { value: "", trialOutcomes: expandTrials(trials), savedTrialCount: countTrials(trials) }
     : { value, trialOutcomes: [], savedTrialCount: 0, stepResults, steps, observedMinutes };
-  if (!measureType || isKnownMeasure(measureType)) return { id, goalId, measureType, note, ...measurement };
+  if (!measureType || isKnownMeasure(measureType))
+    return { id, goalId, measureType, scoring, note, ...measurement };
 
   const { sessionId, voided, ...savedEntry } = entry;
   return { id, goalId, savedEntry, note, ...measurement };

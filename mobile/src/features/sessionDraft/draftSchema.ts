@@ -4,6 +4,7 @@ import {
   instantSchema,
   locationTypeSchema,
   measureTypeSchema,
+  scoringSchema,
   trialsSchema,
   type EntryInput,
 } from "@inchstones/core";
@@ -19,6 +20,8 @@ const draftEntrySchema = z.object({
   goalId: idField,
   /** The goal's measure type when the value was entered. Absent if the goal is not cached, or its measure is unknown. */
   measureType: measureTypeSchema.optional().catch(undefined),
+  /** The goal's when the value was entered. Absent for an entry that the server has. */
+  scoring: scoringSchema.optional().catch(undefined),
   /** A saved entry whose measure is unknown. Unless it is edited, it is sent back with every field that it came with. */
   savedEntry: z.custom<EntryInput>().optional(),
   /** Text as it was typed, or a number that was tapped, confirmed or loaded from a session. */

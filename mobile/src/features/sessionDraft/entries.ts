@@ -3,7 +3,9 @@ import {
   findFractionReadings,
   findMeasureRangeError,
   getEntryScale,
+  getScoring,
   hasMovedStep,
+  hasScoringChanged,
   LIMITS,
   MEASURES,
   parseTypedNumber,
@@ -28,14 +30,15 @@ export function hasResults({ entries, rating, whatHappened, nextSteps }: Session
   return rating !== null || (whatHappened + nextSteps).trim() !== "" || !entries.every(isEntryBlank);
 }
 
-/** True if the goal's measure type, steps or use of episodes changed after the value was entered. */
+/** True if the goal's measure type, steps or scoring changed after the value was entered. */
 export function hasStaleMeasure(entry: DraftEntry, goal: Goal): boolean {
-  const { stepResults, steps = [], episodeSeconds = [], episodeSummary = "total" } = entry;
+  const { stepResults, steps = [], trialOutcomes, measureType = goal.measureType, scoring } = entry;
   if (stepResults && (stepResults.length !== goal.steps.length || hasMovedStep(steps, goal.steps)))
     return true;
-  if (episodeSeconds.length > 1 && episodeSummary !== goal.episodeSummary) return true;
-  const isEntered = hasValue(entry) || isStopwatchRunning(entry);
-  return isEntered && entry.measureType !== undefined && entry.measureType !== goal.measureType;
+  if (!hasValue(entry) && !isStopwatchRunning(entry)) return false;
+  const hasOutcomes = trialOutcomes.length > 0 || stepResults !== undefined;
+  if (scoring && hasScoringChanged(scoring, getScoring(goal), hasOutcomes)) return true;
+  return measureType !== goal.measureType;
 }
 
 export function setValue(entry: DraftEntry, value: string | number): DraftEntry {
@@ -135,14 +138,18 @@ export function findUnconfirmedFraction(entry: DraftEntry): ReturnType<typeof fi
   return findFractionReadings(entry.measureType, entry.value);
 }
 
+function getMeasure(goal: Goal): Pick<DraftEntry, "measureType" | "scoring"> {
+  return { measureType: goal.measureType, scoring: getScoring(goal) };
+}
+
 /** Appends a blank entry for each of `goals` that the draft does not have. */
 export function addGoals(draft: SessionDraft, goals: Goal[], generateId: () => string): SessionDraft {
   const addedEntries = goals
     .filter((goal) => !draft.entries.some((entry) => entry.goalId === goal.id))
-    .map(({ id, measureType }) => ({
+    .map((goal) => ({
       id: generateId(),
-      goalId: id,
-      measureType,
+      goalId: goal.id,
+      ...getMeasure(goal),
       value: "",
       trialOutcomes: [],
       savedTrialCount: 0,
@@ -155,7 +162,7 @@ export function removeGoal(draft: SessionDraft, goalId: string): SessionDraft {
   return { ...draft, entries: draft.entries.filter((entry) => entry.goalId !== goalId) };
 }
 
-/** Applies `update` to the entry of `goal`. The entry takes the goal's measure type unless its value is stale. */
+/** Applies `update` to the entry of `goal`. The entry takes the goal's measure unless its value is stale. */
 export function updateGoalEntry(
   draft: SessionDraft,
   goal: Goal,
@@ -164,7 +171,7 @@ export function updateGoalEntry(
   const entries = draft.entries.map((entry) => {
     if (entry.goalId !== goal.id) return entry;
     const { savedEntry, ...editable } = entry;
-    return update(hasStaleMeasure(entry, goal) ? editable : { ...editable, measureType: goal.measureType });
+    return update(hasStaleMeasure(entry, goal) ? editable : { ...editable, ...getMeasure(goal) });
   });
   return { ...draft, entries };
 }

@@ -74,9 +74,10 @@ function parseEntry(entry: DraftEntry, goal: Goal | undefined): { input: EntryIn
   const value = tally ? calculateTrialPercent(tally, Boolean(goal?.allowedHelp)) : entry.value;
   // Minutes that were typed before the goal stopped being a count are no longer shown.
   const observedMinutes = goal && goal.measureType !== "count" ? undefined : entry.observedMinutes;
-  // The order of a goal's steps is fixed once it has entries, which spares the server that check.
+  // A goal's scoring and order of steps are fixed once it has entries, which spares the server those checks.
   const steps = goal?.hasEntries ? undefined : entry.steps;
-  const result = entryInputSchema.safeParse({ ...entry, trials, value, observedMinutes, steps });
+  const scoring = goal?.hasEntries ? undefined : entry.scoring;
+  const result = entryInputSchema.safeParse({ ...entry, trials, value, observedMinutes, steps, scoring });
   if (!result.success)
     return { message: result.error.issues.map((issue) => translateIssue(issue, t)).join(" ") };
 

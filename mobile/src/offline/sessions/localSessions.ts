@@ -2,8 +2,8 @@ import {
   calculateLockTime,
   resolveSessionCredit,
   type AssignmentHistory,
+  type EntryInput,
   type GoalEntry,
-  type MeasureType,
   type Session,
   type SessionSummary,
   type SessionUpsert,
@@ -28,8 +28,8 @@ export interface QueueStatus {
   needsResolution?: boolean;
 }
 
-/** An unsent entry keeps the measure type and steps that its value was entered in. */
-type LocalEntry = GoalEntry & { measureType?: MeasureType; steps?: string[] };
+/** An unsent entry keeps the measure that its value was entered in. */
+type LocalEntry = GoalEntry & Pick<EntryInput, "measureType" | "scoring" | "steps">;
 
 export type LocalSession = Omit<Session, "entries"> & { entries: LocalEntry[] } & QueueStatus;
 export type LocalSessionSummary = SessionSummary & QueueStatus;
