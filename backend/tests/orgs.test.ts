@@ -1,14 +1,18 @@
+import { SECOND_MS } from "@inchstones/core";
 import { startTestServer } from "../../test/memory/server";
 import { createFamily, generateEmail, signUp, signUpUnconfirmed } from "../../test/support/api";
+import { sendEmailInvite } from "../../test/support/invites";
 import {
   addOrgMember,
   createAssignedFamily,
   createClinic,
   createOrg,
+  joinRoster,
   linkOrg,
 } from "../../test/support/orgs";
 import { runInTransaction } from "../src/services/context";
 import { suspendUserMemberships } from "../src/services/deletion/membershipSuspension";
+import { changeAddress } from "./support/accounts";
 import { describeWithEachStore } from "./support/servers";
 
 describeWithEachStore("organisations", (server) => {
@@ -185,6 +189,28 @@ describeWithEachStore("organisations", (server) => {
       await admin.delete(`/orgs/${org.id}/members/${secondAdmin.id}`).expect(204);
 
       await admin.get(`/orgs/${org.id}/invites`).expect({ invites: [] });
+    });
+
+    test("a removed member cannot use an earlier invite to a second address of theirs", async () => {
+      const { admin, org, therapist } = await createClinic(server);
+      const email = generateEmail();
+      const { code } = await sendEmailInvite(server, admin, email, { orgId: org.id, role: "admin" });
+      server.clock.advanceTime(SECOND_MS);
+      await admin.delete(`/orgs/${org.id}/members/${therapist.id}`).expect(204);
+      await changeAddress(server, therapist, email);
+
+      const { body } = await therapist.post("/invites/accept", { code });
+
+      expect(body.error?.code).toBe("invite-revoked");
+    });
+
+    test("a removed member can use a later invite", async () => {
+      const { admin, org, therapist } = await createClinic(server);
+      await admin.delete(`/orgs/${org.id}/members/${therapist.id}`).expect(204);
+
+      await joinRoster(server, admin, org.id, therapist);
+
+      expect((await therapist.get("/orgs")).body.orgs).toMatchObject([{ id: org.id }]);
     });
 
     test("suspendUserMemberships closes an organisation that is left with no admin", async () => {

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { join } from "node:path";
-import { signIn, signInByEmailLink } from "../../backend/tests/support/accounts";
-import { addMember, createFamily, generateEmail, readMailedCode, signUp } from "../support/api";
+import { changeAddress, signIn, signInByEmailLink } from "../../backend/tests/support/accounts";
+import { addMember, createFamily, generateEmail, signUp } from "../support/api";
 import { createClinic } from "../support/orgs";
 import { signInAgain } from "../support/restore";
 import { enableSecondFactor } from "../support/secondFactor";
@@ -15,11 +15,6 @@ const original = setUpDeployment();
 let archivePath, server;
 let family, coParent, secondFamily, lateParent, clinic, passwordChanger, addressChanger, addressTaker;
 const newAddress = generateEmail();
-
-async function changeAddress(user, email: string) {
-  await user.post("/account/email", { email, password: user.password });
-  await user.post("/account/email/confirm", { code: await readMailedCode(server, email) }).expect(200);
-}
 
 function handOver({ owner, child }, { membershipId }) {
   return owner.post(`/children/${child.id}/owner`, { membershipId }).expect(204);
@@ -53,8 +48,8 @@ beforeAll(async () => {
   await passwordChanger
     .put("/account/password", { currentPassword: passwordChanger.password, newPassword: NEW_PASSWORD })
     .expect(200);
-  await changeAddress(addressChanger, newAddress);
-  await changeAddress(addressTaker, addressChanger.email);
+  await changeAddress(server, addressChanger, newAddress);
+  await changeAddress(server, addressTaker, addressChanger.email);
   await server.kill("SIGKILL");
 }, SETUP_TIMEOUT_MS);
 

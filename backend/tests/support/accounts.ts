@@ -36,3 +36,8 @@ export async function signInByEmailLink(server: ApiServer, email: string, fields
 export async function requestDeletion(user: TestUser, choices = {}) {
   await readSuccessBody(user.delete("/account", { confirmation: "DELETE", ...choices }));
 }
+
+export async function changeAddress(server: ApiServer, user, email: string) {
+  await user.post("/account/email", { email, password: user.password });
+  await user.post("/account/email/confirm", { code: await readMailedCode(server, email) }).expect(200);
+}

@@ -39,6 +39,8 @@ export const orgMembers = pgTable(
     role: orgRole().notNull(),
     status: memberStatus().notNull(),
     createdAt: timestamp(INSTANT).notNull(),
+    /** When the member left or was removed. Closing the organisation does not set it. */
+    removedAt: timestamp(INSTANT),
   },
   (table) => [primaryKey({ columns: [table.orgId, table.userId] }), index().on(table.userId)],
 );

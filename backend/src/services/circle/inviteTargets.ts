@@ -82,6 +82,9 @@ async function lockOrgTarget(
   if (!org || org.closedAt || inviter?.status !== "active" || inviter.role !== "admin") return null;
 
   const existingMember = await store.orgMembers.findOrgMember(orgId, user.id);
+  // Removal revokes only the invites to the address that the user had then.
+  if (existingMember?.removedAt && invite.createdAt < existingMember.removedAt) return null;
+
   return {
     preview: { childFirstName: null, orgName: org.name, inviterRole: "admin" },
     isAlreadyMember: existingMember?.status === "active",
@@ -94,6 +97,7 @@ async function lockOrgTarget(
         role,
         status: "active",
         createdAt: clock.now(),
+        removedAt: null,
       });
       await store.invites.revokePendingInvites({ orgId, emailHash: user.emailHash });
     },

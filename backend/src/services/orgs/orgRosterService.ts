@@ -101,13 +101,13 @@ async function endRosterMembership(
   { orgId, userId }: MemberKey,
   actorId: string,
 ): Promise<string[]> {
-  const { store } = transaction;
+  const { store, clock } = transaction;
   const member = await store.orgMembers.findOrgMember(orgId, userId);
   if (!member) throw createForbiddenError();
   if (member.status === "removed") return [];
   await requireAnotherAdmin(transaction, member);
 
-  await store.orgMembers.saveOrgMember({ ...member, status: "removed" });
+  await store.orgMembers.saveOrgMember({ ...member, status: "removed", removedAt: clock.now() });
   // A pending invite from or to this person would let them rejoin.
   await store.invites.revokePendingInvites({ orgId, invitedBy: userId });
   const user = await store.users.findUser(userId);

@@ -94,6 +94,7 @@ export async function createOrg(
       role: "admin",
       status: "active",
       createdAt,
+      removedAt: null,
     });
     return true;
   });
