@@ -13,6 +13,11 @@ export interface QueryState<Data> {
   refetch(): unknown;
 }
 
+/** False while `query` has no data, or a refetch of its data is pending or has failed. */
+export function isQueryCurrent({ data, error, fetchStatus }: QueryState<unknown>): boolean {
+  return data !== undefined && !error && fetchStatus === "idle";
+}
+
 /**
  * The status to show for `data` that is derived from `query`. A component renders again whenever a query
  * property that it has read changes, so the status is read only while there is no data.

@@ -1,4 +1,4 @@
-import type { EndpointName } from "@inchstones/core";
+import { SECOND_MS, type EndpointName } from "@inchstones/core";
 import { NavigationContext } from "@react-navigation/native";
 import {
   hashKey,
@@ -12,6 +12,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { delay } from "es-toolkit";
 import { use, useEffect } from "react";
 import type { ApiInput, ApiResponse } from "../api/client";
 import { buildEndpointQuery, buildPagedQuery, buildScopeKey } from "../api/queries";
@@ -19,6 +20,8 @@ import type { RequestError } from "../api/requestError";
 import { useAccount } from "../auth/AccountProvider";
 import { isRefetchDue } from "../offline/cache/queryClient";
 import { useOfflineStore } from "./useOfflineStore";
+
+const REFRESH_TIMEOUT_MS = 2 * SECOND_MS;
 
 /** A screen stays mounted under the next one and in other tabs, so returning to it mounts nothing. */
 function useRefetchOnScreenFocus(queryKey: QueryKey): void {
@@ -78,12 +81,18 @@ export function useRefresh(childId: string | null): () => Promise<unknown> {
     );
 }
 
-/** Resolves after the affected data has been refetched, so the next screen already shows the change. */
+/** As `useRefresh`, but a slow refetch goes on in the background, so that a saved form does not wait for it. */
+export function useRefreshAfterSave(childId: string | null): () => Promise<unknown> {
+  const refreshData = useRefresh(childId);
+  return () => Promise.race([refreshData(), delay(REFRESH_TIMEOUT_MS)]);
+}
+
+/** Waits briefly for the affected data to be refetched, so the next screen usually shows the change at once. */
 export function useEndpointMutation<Name extends EndpointName>(
   childId: string | null,
   name: Name,
 ): UseMutationResult<ApiResponse<Name>, RequestError, ApiInput<Name>> {
   const { client } = useAccount();
-  const refreshData = useRefresh(childId);
+  const refreshData = useRefreshAfterSave(childId);
   return useMutation({ mutationFn: (input) => client.callEndpoint(name, input), onSuccess: refreshData });
 }

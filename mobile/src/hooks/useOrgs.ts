@@ -10,7 +10,7 @@ import {
 import { createContext, use, useEffect } from "react";
 import { buildScopeKey } from "../api/queries";
 import { hasErrorCode } from "../api/requestError";
-import type { QueryState } from "../components/QueryContent";
+import { isQueryCurrent, type QueryState } from "../components/QueryContent";
 import { useRequiredContext } from "../utils/useRequiredContext";
 import { buildNamesakeNames } from "../format/childNames";
 import { useEndpointPages, useEndpointQuery } from "./useEndpoint";
@@ -66,7 +66,7 @@ export interface Caseload extends Roster {
 export function useCaseload(orgId: string): QueryState<Caseload> {
   const members = useEndpointQuery(null, "listOrgMembers", { params: { id: orgId } });
   const children = useEndpointQuery(null, "listLinkedChildren", { params: { id: orgId } });
-  const { error, fetchStatus } = members.data ? children : members;
+  const { error, fetchStatus } = isQueryCurrent(members) ? children : members;
   return {
     data: members.data && children.data && { ...members.data, ...children.data },
     error,

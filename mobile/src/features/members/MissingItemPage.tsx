@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
+import { MissingRecord } from "../../components/MissingRecord";
 import { Page } from "../../components/Page";
-import { QueryContent, type QueryState } from "../../components/QueryContent";
+import type { QueryState } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { t } from "../../i18n";
 import type { IconName } from "../../theme";
@@ -19,9 +20,9 @@ export function MissingItemPage({
 }: MissingItemPageProps): ReactNode {
   return (
     <Page>
-      <QueryContent query={query}>
-        {() => <StatusMessage icon={icon} tone="neutral" title={title} message={t("org.missingItem")} />}
-      </QueryContent>
+      <MissingRecord query={query}>
+        <StatusMessage icon={icon} tone="neutral" title={title} message={t("org.missingItem")} />
+      </MissingRecord>
     </Page>
   );
 }

@@ -3,9 +3,9 @@ import { useEffect, type ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 import { ActionButton } from "../../components/ActionButton";
 import { SubmitButton } from "../../components/form/SubmitButton";
+import { MissingRecord } from "../../components/MissingRecord";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { TimetableShareRow } from "../../features/schedule/TimetableShareRow";
 import { usePermission } from "../../hooks/useChildren";
@@ -93,18 +93,16 @@ export function MemberScreen({ navigation, route }: ScreenProps<"Member">): Reac
 
   return (
     <Page>
-      <QueryContent query={query}>
-        {() => (
-          <StatusMessage
-            icon="people-outline"
-            tone="neutral"
-            title={isOwner ? t("circle.member.goneTitle") : t("circle.member.newOwnerTitle")}
-            message={isOwner ? t("circle.member.goneMessage") : t("circle.member.newOwnerMessage")}
-          >
-            <ActionButton label={t("circle.member.back")} onPress={navigation.goBack} />
-          </StatusMessage>
-        )}
-      </QueryContent>
+      <MissingRecord query={query}>
+        <StatusMessage
+          icon="people-outline"
+          tone="neutral"
+          title={isOwner ? t("circle.member.goneTitle") : t("circle.member.newOwnerTitle")}
+          message={isOwner ? t("circle.member.goneMessage") : t("circle.member.newOwnerMessage")}
+        >
+          <ActionButton label={t("circle.member.back")} onPress={navigation.goBack} />
+        </StatusMessage>
+      </MissingRecord>
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import { useAccount } from "../../auth/AccountProvider";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { describeScopeChanges } from "../../features/members/orgText";
 import { useCareAreas } from "../../hooks/useCareAreas";
-import { useEndpointMutation, useRefresh } from "../../hooks/useEndpoint";
+import { useEndpointMutation, useRefreshAfterSave } from "../../hooks/useEndpoint";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { t } from "../../i18n";
 
@@ -20,7 +20,7 @@ export function useLinkChanges(childId: string): LinkChanges {
   const requestConfirmation = useConfirm();
   const updateLink = useEndpointMutation(childId, "updateOrgLink");
   const deleteLink = useEndpointMutation(childId, "unlinkOrg");
-  const refreshData = useRefresh(childId);
+  const refreshData = useRefreshAfterSave(childId);
   const saveChanges = useSaveChanges<Pick<OrgLink, "areaScope">>({
     areaScope: {
       label: t("circle.link.sharedAreas"),

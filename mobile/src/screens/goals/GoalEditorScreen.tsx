@@ -32,7 +32,7 @@ import { useCurrentChild } from "../../hooks/useChildren";
 import { useCreateRecord } from "../../hooks/useCreateRecord";
 import { useDraftedForm } from "../../hooks/useDraftedForm";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
-import { useGoals } from "../../hooks/useGoals";
+import { useAddToGoalList, useGoals } from "../../hooks/useGoals";
 import { useServerClock } from "../../hooks/useServerClock";
 import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
@@ -58,6 +58,7 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
   const { id: childId, membership, timeZone } = useCurrentChild();
   const getServerTime = useServerClock();
   const { crypto } = useDevice();
+  const addToGoalList = useAddToGoalList();
   const requestConfirmation = useConfirm();
   const createGoal = useEndpointMutation(childId, "createGoal");
   const createRecord = useCreateRecord();
@@ -87,16 +88,18 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
     onSubmit: saveGoal,
   });
 
-  function addGoal(values: NewGoal): Promise<Goal> {
+  async function addGoal(values: NewGoal): Promise<Goal> {
     const creation = {
       params: { id: childId },
       body: { ...values, id: newGoalId, previousGoalId: previousGoal?.id },
     };
-    return createRecord({
+    const created = await createRecord({
       values,
       sendCreation: async () => (await createGoal.mutateAsync(creation)).goal,
       sendChanges: (body) => patchGoal.mutateAsync({ params: { id: newGoalId }, body }),
     });
+    addToGoalList(created);
+    return created;
   }
 
   async function saveGoal(values: NewGoal): Promise<void> {
@@ -177,11 +180,11 @@ export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactNod
   const query = useGoals(childId);
   const goal = query.data?.goals.find(({ id }) => id === goalId);
   const previousGoal = query.data?.goals.find(({ id }) => id === previousGoalId);
-  return goal || !goalId ? (
+  if ((goalId && !goal) || (previousGoalId && !previousGoal))
+    return <UnavailableGoalPage goalsQuery={query} />;
+  return (
     <DraftFormBoundary>
       <GoalEditor goal={goal} previousGoal={previousGoal} />
     </DraftFormBoundary>
-  ) : (
-    <UnavailableGoalPage goalsQuery={query} />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { MissingRecord } from "../../components/MissingRecord";
 import { Page } from "../../components/Page";
-import { QueryContent } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { usePracticesQuery } from "../../hooks/usePractices";
@@ -22,16 +22,14 @@ export function PracticeEditorScreen({ route }: ScreenProps<"PracticeEditor">): 
 
   return (
     <Page title={t("practices.editor.editTitle")}>
-      <QueryContent query={query}>
-        {() => (
-          <StatusMessage
-            icon="home-outline"
-            tone="neutral"
-            title={t("practices.editor.missingTitle")}
-            message={t("practices.editor.missingMessage")}
-          />
-        )}
-      </QueryContent>
+      <MissingRecord query={query}>
+        <StatusMessage
+          icon="home-outline"
+          tone="neutral"
+          title={t("practices.editor.missingTitle")}
+          message={t("practices.editor.missingMessage")}
+        />
+      </MissingRecord>
     </Page>
   );
 }

@@ -8,7 +8,7 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDraftStore } from "../../hooks/useDrafts";
 import { useDraftWriter } from "../../hooks/useDraftWriter";
-import { useRefresh } from "../../hooks/useEndpoint";
+import { useRefreshAfterSave } from "../../hooks/useEndpoint";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { t } from "../../i18n";
 
@@ -53,7 +53,7 @@ export function useCommentForm(
   const { id, childId, comments } = review;
   const { userId } = useCurrentChild().membership;
   const { client } = useAccount();
-  const refreshData = useRefresh(childId);
+  const refreshData = useRefreshAfterSave(childId);
   const { readDraft } = useDraftStore("review");
   const writer = useDraftWriter("review", childId, id);
   const saveChanges = useSaveChanges<{ body: string }>({
