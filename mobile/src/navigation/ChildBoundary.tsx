@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { ConfirmProvider } from "../components/ConfirmProvider";
+import { MissingRecord } from "../components/MissingRecord";
 import { Page } from "../components/Page";
-import { QueryContent } from "../components/QueryContent";
+import { KeptDraftNotice } from "../features/sync/KeptDraftNotice";
 import { CurrentChildContext, useChildren } from "../hooks/useChildren";
 import { useRecordOpening } from "../hooks/useRecordOpening";
 import { MissingChildMessage } from "../screens/children/MissingChildMessage";
@@ -21,7 +22,10 @@ export function ChildBoundary({ childId, children }: { childId: string; children
 
   return (
     <Page>
-      <QueryContent query={query}>{() => <MissingChildMessage childId={childId} />}</QueryContent>
+      <MissingRecord query={query}>
+        <KeptDraftNotice childId={childId} />
+        <MissingChildMessage childId={childId} />
+      </MissingRecord>
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { openChildHome, pressButton, pressText, relaunchApp, runServerCommand } from "../support/phoneApp";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
+import { typeDraft, waitForDraftCount } from "../support/drafts";
 
 async function openGoalForm() {
   await pressButton(/^Goals/);
@@ -21,18 +21,6 @@ async function openPostEditor() {
   await pressButton(/^Board/);
   await pressButton(/^More options for post/);
   await pressButton("Edit post");
-}
-
-function waitForDraftCount(expectedCount: number) {
-  return waitFor(async () => {
-    const keys = await AsyncStorage.getAllKeys();
-    expect(keys.filter((key) => key.includes("/draft/"))).toHaveLength(expectedCount);
-  });
-}
-
-async function typeDraft(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await waitForDraftCount(1);
 }
 
 test.each([

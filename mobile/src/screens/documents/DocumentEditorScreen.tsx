@@ -6,9 +6,9 @@ import { DisplayableError, hasErrorCode } from "../../api/requestError";
 import { useAccount } from "../../auth/AccountProvider";
 import { FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
+import { MissingRecord } from "../../components/MissingRecord";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { QueryContent } from "../../components/QueryContent";
 import { useDevice } from "../../device/DeviceContext";
 import { useDraftPhotos } from "../../features/files/useNewPhotos";
 import { AudiencePicker } from "../../features/notes/AudiencePicker";
@@ -18,6 +18,7 @@ import { DraftNotice } from "../../features/sync/DraftNotice";
 import { useCareAreas } from "../../hooks/useCareAreas";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useDocuments } from "../../hooks/useDocuments";
 import { useDraftedForm } from "../../hooks/useDraftedForm";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useOutbox } from "../../hooks/useOutbox";
@@ -25,7 +26,6 @@ import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { DocumentFilesField } from "./DocumentFilesField";
-import { useDocuments } from "./useDocuments";
 import { usePdfUpload } from "./usePdfUpload";
 
 const NEW_DOCUMENT: DocumentFields = { title: "", audience: "parents", areaKey: null, fileIds: [] };
@@ -175,9 +175,9 @@ export function DocumentEditorScreen({ route }: ScreenProps<"DocumentEditor">): 
 
   return (
     <Page title={t("files.documents.edit")}>
-      <QueryContent query={query}>
-        {() => <Notice message={t("files.errors.documentDeleted")} />}
-      </QueryContent>
+      <MissingRecord query={query}>
+        <Notice message={t("files.errors.documentDeleted")} />
+      </MissingRecord>
     </Page>
   );
 }

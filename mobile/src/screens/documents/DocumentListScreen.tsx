@@ -3,13 +3,13 @@ import { ListPage } from "../../components/Page";
 import { QueryStatus } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { usePermission } from "../../hooks/useChildren";
+import { useDocuments } from "../../hooks/useDocuments";
 import { useRefresh } from "../../hooks/useEndpoint";
 import { useUnsentDocuments } from "../../hooks/useFiles";
 import { useRevisionPolling } from "../../hooks/useRevisionPolling";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { DocumentCard, UnsentDocumentCard } from "./DocumentCard";
-import { useDocuments } from "./useDocuments";
 
 export function DocumentListScreen({ navigation, route }: ScreenProps<"Documents">): ReactNode {
   const { childId } = route.params;

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { QueryStatus } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
+import type { useNote } from "../../hooks/useNote";
 import { t } from "../../i18n";
-import type { useNote } from "./useNote";
 
 export function MissingNote({ query }: { query: ReturnType<typeof useNote> }): ReactNode {
   if (!query.isUnavailable) return <QueryStatus query={query} />;

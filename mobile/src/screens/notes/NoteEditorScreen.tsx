@@ -12,11 +12,11 @@ import { OccurredAtField } from "../../features/notes/OccurredAtField";
 import { DraftFormBoundary } from "../../features/sync/DraftFormBoundary";
 import { DraftNotice } from "../../features/sync/DraftNotice";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useNote } from "../../hooks/useNote";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
 import { IncidentFields } from "./IncidentFields";
 import { MissingNote } from "./MissingNote";
-import { useNote } from "./useNote";
 import { useNoteForm, type NoteFormOptions } from "./useNoteForm";
 
 function NoteForm(options: NoteFormOptions): ReactNode {

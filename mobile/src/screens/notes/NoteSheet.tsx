@@ -7,11 +7,11 @@ import { ModalSheet } from "../../components/ModalSheet";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCurrentChild } from "../../hooks/useChildren";
+import { useNote } from "../../hooks/useNote";
 import { useNoteQueue, type LocalNote } from "../../hooks/useNotes";
 import { t } from "../../i18n";
 import { MissingNote } from "./MissingNote";
 import { NoteContent } from "./NoteContent";
-import { useNote } from "./useNote";
 
 interface SheetHandlers {
   onEdit(): void;

@@ -6,8 +6,8 @@ import { isLocalSessionLocked } from "../../features/sessions/sessionAccess";
 import { getDraftLabel } from "../../features/sync/draftLabels";
 import { UnsentCard, type CardAction } from "../../features/sync/UnsentCard";
 import { useDraftText } from "../../features/sync/useDraftText";
-import { useMembership } from "../../features/sync/useMembership";
 import { formatDayAndTime } from "../../format/dates";
+import { CurrentChildContext, useChildren } from "../../hooks/useChildren";
 import { useDraftStore, type Draft } from "../../hooks/useDrafts";
 import { useServerClock } from "../../hooks/useServerClock";
 import { SessionUnavailableError, useSession } from "../../hooks/useSessions";
@@ -77,14 +77,37 @@ function ReviewDraftCard({ draft, reviewId }: { draft: Draft; reviewId: string }
   return <DraftCardView draft={draft} blockedMessage={isClosed ? t("reviews.draft.closed") : undefined} />;
 }
 
-export function DraftCard({ draft }: { draft: Draft }): ReactNode {
-  const membership = useMembership(draft.childId);
-  const { isAllowed, forbiddenMessage = "unsent.draft.forbidden.form" } = DRAFT_EDITORS[draft.kind];
+interface RecordDraftCardProps {
+  draft: Draft;
+  recordId: string;
+  useIsRecordMissing(recordId: string): boolean;
+}
 
-  if (!isAllowed(membership)) return <DraftCardView draft={draft} blockedMessage={t(forbiddenMessage)} />;
+/** The card of a draft that belongs to any other record, which may have gone since. */
+function RecordDraftCard({ draft, recordId, useIsRecordMissing }: RecordDraftCardProps): ReactNode {
+  const blockedMessage = useIsRecordMissing(recordId) ? t("unsent.draft.recordUnavailable") : undefined;
+  return <DraftCardView draft={draft} blockedMessage={blockedMessage} />;
+}
+
+export function DraftCard({ draft }: { draft: Draft }): ReactNode {
+  const child = useChildren().data?.children.find(({ id }) => id === draft.childId);
+  const {
+    isAllowed,
+    useIsRecordMissing,
+    forbiddenMessage = "unsent.draft.forbidden.form",
+  } = DRAFT_EDITORS[draft.kind];
+
+  if (!isAllowed(child?.membership))
+    return <DraftCardView draft={draft} blockedMessage={t(forbiddenMessage)} />;
   if (draft.sessionId && draft.kind === "review")
     return <ReviewDraftCard draft={draft} reviewId={draft.sessionId} />;
   if (draft.sessionId && (draft.kind === "session" || draft.kind === "addendum"))
     return <SessionDraftCard draft={draft} sessionId={draft.sessionId} />;
+  if (child && draft.sessionId && useIsRecordMissing)
+    return (
+      <CurrentChildContext value={child}>
+        <RecordDraftCard draft={draft} recordId={draft.sessionId} useIsRecordMissing={useIsRecordMissing} />
+      </CurrentChildContext>
+    );
   return <DraftCardView draft={draft} />;
 }

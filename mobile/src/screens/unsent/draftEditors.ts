@@ -8,10 +8,19 @@ import {
 } from "@inchstones/core";
 import type { useAppNavigation } from "../../navigation/routes";
 import type { Draft, DraftKind } from "../../offline/drafts";
+import {
+  useIsDocumentMissing,
+  useIsGoalMissing,
+  useIsNoteMissing,
+  useIsPostMissing,
+  useIsPracticeMissing,
+} from "./recordChecks";
 
 interface DraftEditor {
   isAllowed(membership: Membership | undefined): boolean;
   forbiddenMessage?: MessageKey;
+  /** Checks the record that the draft edits or adds to. */
+  useIsRecordMissing?: (recordId: string) => boolean;
   openEditor(navigation: ReturnType<typeof useAppNavigation>, draft: Draft): void;
 }
 
@@ -37,6 +46,7 @@ export const DRAFT_EDITORS: Record<DraftKind, DraftEditor> = {
       sessionId && navigation.navigate("Addendum", { childId, sessionId }),
   },
   note: {
+    useIsRecordMissing: useIsNoteMissing,
     forbiddenMessage: "unsent.draft.forbidden.note",
     isAllowed: createPermissionCheck("logSession"),
     openEditor: (navigation, { childId, sessionId: noteId }) =>
@@ -54,32 +64,38 @@ export const DRAFT_EDITORS: Record<DraftKind, DraftEditor> = {
     openEditor: (navigation, { childId }) => navigation.navigate("Board", { childId }),
   },
   postEdit: {
+    useIsRecordMissing: useIsPostMissing,
     forbiddenMessage: "unsent.draft.forbidden.post",
     isAllowed: createPermissionCheck("writeBoard"),
     openEditor: (navigation, { childId, sessionId: postId }) =>
       navigation.navigate("Board", { childId, postId }),
   },
   goal: {
+    useIsRecordMissing: useIsGoalMissing,
     isAllowed: createPermissionCheck("manageGoals"),
     openEditor: (navigation, { childId, sessionId: goalId }) =>
       navigation.navigate("GoalEditor", { childId, goalId }),
   },
   nextStage: {
+    useIsRecordMissing: useIsGoalMissing,
     isAllowed: createPermissionCheck("manageGoals"),
     openEditor: (navigation, { childId, sessionId: previousGoalId }) =>
       navigation.navigate("GoalEditor", { childId, previousGoalId }),
   },
   newPractice: {
+    useIsRecordMissing: useIsGoalMissing,
     isAllowed: createMemberCheck(canManagePractices),
     openEditor: (navigation, { childId, sessionId: goalId }) =>
       navigation.navigate("PracticeEditor", { childId, goalId }),
   },
   practiceEdit: {
+    useIsRecordMissing: useIsPracticeMissing,
     isAllowed: createMemberCheck(canManagePractices),
     openEditor: (navigation, { childId, sessionId: practiceId }) =>
       navigation.navigate("PracticeEditor", { childId, practiceId }),
   },
   document: {
+    useIsRecordMissing: useIsDocumentMissing,
     isAllowed: createPermissionCheck("logSession"),
     openEditor: (navigation, { childId, sessionId: documentId }) =>
       navigation.navigate("DocumentEditor", { childId, documentId }),

@@ -1,10 +1,10 @@
 import type { NoteKind } from "@inchstones/core";
 import { useMemo } from "react";
-import { hasErrorCode } from "../../api/requestError";
-import type { QueryState } from "../../components/QueryContent";
-import { useCurrentChild } from "../../hooks/useChildren";
-import { useEndpointQuery } from "../../hooks/useEndpoint";
-import { useLocalNotes, useNotes, type LocalNote } from "../../hooks/useNotes";
+import { hasErrorCode } from "../api/requestError";
+import type { QueryState } from "../components/QueryContent";
+import { useCurrentChild } from "./useChildren";
+import { useEndpointQuery } from "./useEndpoint";
+import { useLocalNotes, useNotes, type LocalNote } from "./useNotes";
 
 /** Finds the note in the list of `listKind`, which works offline, and otherwise fetches it. */
 export function useNote(

@@ -1,8 +1,8 @@
 import type { ChildDocument } from "@inchstones/core";
-import type { Pager } from "../../components/Page";
-import type { QueryState } from "../../components/QueryContent";
-import { useCurrentChild } from "../../hooks/useChildren";
-import { useEndpointPages } from "../../hooks/useEndpoint";
+import type { Pager } from "../components/Page";
+import type { QueryState } from "../components/QueryContent";
+import { useCurrentChild } from "./useChildren";
+import { useEndpointPages } from "./useEndpoint";
 
 export function useDocuments(): { documents: ChildDocument[]; query: QueryState<unknown> & Pager } {
   const { id } = useCurrentChild();

@@ -1,0 +1,14 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+export function waitForDraftCount(expectedCount: number) {
+  return waitFor(async () => {
+    const keys = await AsyncStorage.getAllKeys();
+    expect(keys.filter((key) => key.includes("/draft/"))).toHaveLength(expectedCount);
+  });
+}
+
+export async function typeDraft(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await waitForDraftCount(1);
+}
