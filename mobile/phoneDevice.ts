@@ -1,3 +1,4 @@
+import { interceptBackButton } from "./src/device/phone/backButton";
 import "./src/device/phone/intlPolyfills";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { setStringAsync } from "expo-clipboard";
@@ -46,6 +47,7 @@ export function createPhoneDevice(apiUrl: string): Device {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
     copyText: setStringAsync,
     keepScreenAwake,
+    interceptBackButton,
     pickFile: createFilePicker(),
     ...createPhotoPicker(),
     modelName: modelName ?? undefined,

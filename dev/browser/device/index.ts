@@ -68,6 +68,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     announceMessage: createAnnouncer(),
     copyText: (text) => navigator.clipboard.writeText(text),
     keepScreenAwake,
+    interceptBackButton: () => () => {},
     pickFile,
     pickPhoto,
     takeInterruptedPhoto: async () => undefined,

@@ -51,6 +51,8 @@ export interface Device {
   copyText(text: string): Promise<unknown>;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): Unsubscribe;
+  /** Android's Back calls `listener` instead of navigating, until the returned function is called. */
+  interceptBackButton(listener: () => void): Unsubscribe;
   pickFile: PickFile;
   pickPhoto: PickPhoto;
   /** If the app was killed during `pickPhoto`, the first call of the next run gives the `base64` of that photo. */

@@ -1,4 +1,5 @@
 import type { Goal } from "@inchstones/core";
+import { useFocusEffect } from "@react-navigation/native";
 import { use, useCallback, useEffect, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "../../components/ActionButton";
@@ -135,7 +136,7 @@ function WriteUpFields(props: SessionPageProps): ReactNode {
 export function SessionPage({ updateDraft: applyUpdate, ...props }: SessionPageProps): ReactNode {
   const { layout, draft, goals, submission, isFinishing, onFinish, onResume } = props;
   const pageRoute = use(PageRouteContext);
-  const { keepScreenAwake } = useDevice();
+  const { keepScreenAwake, interceptBackButton } = useDevice();
   const updateDraft = useCallback<UpdateDraft>(
     (update) => applyUpdate((current) => syncSummary(current, update(current), goals)),
     [applyUpdate, goals],
@@ -143,6 +144,12 @@ export function SessionPage({ updateDraft: applyUpdate, ...props }: SessionPageP
 
   const isScoring = layout !== "correction" && !isFinishing;
   useEffect(() => (isScoring ? keepScreenAwake() : undefined), [isScoring, keepScreenAwake]);
+  useFocusEffect(
+    useCallback(
+      () => (isFinishing ? interceptBackButton(onResume) : undefined),
+      [isFinishing, interceptBackButton, onResume],
+    ),
+  );
 
   const isWriteUpPending = draft.entries.length > MAX_EXPANDED_GOALS && draft.rating === null;
   const offersFinish = isScoring && (layout === "live" || isWriteUpPending);
