@@ -1,5 +1,5 @@
 import { buildEntry, createFamily, createGoal, logSession, readSuccessBody } from "../../test/support/api";
-import { getInstantDaysAgo } from "../../test/support/progress";
+import { getInstantDaysAgo, logGoalValue } from "../../test/support/progress";
 import { describeWithEachStore } from "./support/servers";
 
 const SPEED = { measureType: "count", baseline: 0, target: 15 };
@@ -51,6 +51,16 @@ describeWithEachStore("a success rule with a paired goal", (server) => {
     const { goal } = await logPair({ ...SPEED, countBasis: "total" }, [PAIRED_UNMEASURED, [80, total]]);
 
     expect((await readSuccess(goal)).met).toBe(expected);
+  });
+
+  test("a paired goal per day may be logged in another session of that day", async () => {
+    const { goal, pairedGoal } = await logPair({ ...SPEED, countBasis: "day" }, []);
+    const startedAt = getInstantDaysAgo(1);
+
+    await logGoalValue(owner, goal, 80, startedAt);
+    await logGoalValue(owner, pairedGoal, 15, startedAt);
+
+    expect((await readSuccess(goal)).sessionsAtTarget).toBe(1);
   });
 
   test.each([

@@ -48,6 +48,7 @@ describe("an averaged rule", () => {
   test.each([
     [[3, 0, 3], true],
     [[3, 1, 3], false],
+    [[0.2, 4.9, 0.9], true],
   ])("with a lower target of 2, over %j, is met: %s", (values, expected) => {
     const goal = buildGoal({ measureType: "count", baseline: 6, target: 2, successRule: rule });
 

@@ -32,7 +32,7 @@ test.each(measureTypeSchema.options)("no option that a %s goal hides stops it fr
     allowedHelp: "cues",
     countsDistinct: true,
     steps: ["Pick one up"],
-    successRule: { sessions: 3, minTrials: 10 },
+    successRule: { sessions: 3, minTrials: 10, days: 2, weeks: 2, withinDays: 7 },
   };
   for (const countBasis of countBasisSchema.options) {
     for (const episodeSummary of episodeSummarySchema.options)

@@ -24,3 +24,9 @@ test.each([
 
   expect(describeSuccessRule({ measureType: "percent", countBasis: "session" }, rule)).toContain(expected);
 });
+
+test("a rule of one session across two people does not speak of the latest session alone", () => {
+  expect(
+    describeSuccessRule({ measureType: "percent", countBasis: "session" }, { sessions: 1, people: 2 }),
+  ).toBe("At target every time, across 2 people.");
+});

@@ -7,6 +7,7 @@ import {
   findMeasureRangeError,
   getMaxLevel,
   listBases,
+  listUnsupportedRuleTerms,
   MEASURES,
   type MeasureOptions,
 } from "./measures";
@@ -50,11 +51,16 @@ function listLabelErrors({ measureType, ratingLabels }: GoalScale): ScaleError[]
 /** Options that the measure lacks, or needs. */
 function listOptionErrors(goal: GoalScale): ScaleError[] {
   const measure = MEASURES[goal.measureType];
+  const unsupportedTerm = listUnsupportedRuleTerms(goal).find((term) => goal.successRule?.[term]);
   const checks: [field: keyof GoalScale, isInvalid: boolean, key: MessageKey][] = [
     ["staysAtOrBelow", goal.staysAtOrBelow && !measure.takesStayAtOrBelow, "validation.staysAtOrBelow"],
     ["ratingLabels", goal.ratingLabels.length === 0 && measure.needsLabels, "validation.attainmentLevels"],
     ["allowedHelp", goal.allowedHelp !== "" && !measure.takesHelp, "validation.allowedHelp"],
-    ["successRule", Boolean(goal.successRule?.minTrials) && !measure.isShare, "validation.minTrials"],
+    [
+      "successRule",
+      unsupportedTerm !== undefined,
+      unsupportedTerm === "minTrials" ? "validation.minTrials" : "goals.errors.ruleTerm",
+    ],
     ["countBasis", !listBases(goal).includes(goal.countBasis), "validation.countBasis"],
     ["countsDistinct", goal.countsDistinct && !canCountDistinct(goal), "goals.errors.countsDistinct"],
     [

@@ -2,6 +2,7 @@ import { omit, round } from "es-toolkit";
 import type { Message, MessageKey } from "../locales";
 import { parseTypedNumber, suggestPercentForFraction } from "../text/numbers";
 import type { CountBasis, Goal, MeasureType } from "../validators/goals";
+import type { SuccessRule } from "../validators/successRule";
 
 export interface MeasureDefinition {
   min: number;
@@ -139,18 +140,35 @@ export function canCountDistinct({
   return MEASURES[measureType].takesItems && (countBasis === "session" || countBasis === "total");
 }
 
+type OptionalRuleTerm = Exclude<keyof SuccessRule, "sessions">;
+
+/** A rule that counts days, weeks or months has no use for a term in that unit or a shorter one. */
+const UNSUPPORTED_RULE_TERMS: Partial<Record<CountBasis, OptionalRuleTerm[]>> = {
+  day: ["days", "withinDays"],
+  week: ["days", "withinDays", "weeks"],
+  month: ["days", "withinDays", "weeks"],
+  total: ["isAverage"],
+};
+
+export function listUnsupportedRuleTerms({
+  measureType,
+  countBasis,
+}: Pick<Goal, "measureType" | "countBasis">): OptionalRuleTerm[] {
+  const basisTerms = UNSUPPORTED_RULE_TERMS[countBasis] ?? [];
+  return MEASURES[measureType].isShare ? basisTerms : [...basisTerms, "minTrials", "poolsTrials"];
+}
+
 /** `goal` with the default of each option that its measure does not take. */
 export function clearUnsupportedOptions<Options extends MeasureOptions>(goal: Options): Options {
-  const { takesLabels, takesHelp, isShare, takesEpisodes, takesSteps } = MEASURES[goal.measureType];
+  const { takesLabels, takesHelp, takesEpisodes, takesSteps } = MEASURES[goal.measureType];
   const countBasis = listBases(goal).includes(goal.countBasis) ? goal.countBasis : "session";
   return {
     ...goal,
     countBasis,
+    successRule:
+      goal.successRule && omit(goal.successRule, listUnsupportedRuleTerms({ ...goal, countBasis })),
     ...(!takesLabels && { ratingLabels: [] }),
     ...(!takesHelp && { allowedHelp: "" }),
-    ...(!isShare && {
-      successRule: goal.successRule && omit(goal.successRule, ["minTrials", "poolsTrials"]),
-    }),
     ...(!canCountDistinct({ ...goal, countBasis }) && { countsDistinct: false }),
     ...(!takesEpisodes && { episodeSummary: "total" }),
     ...(!takesSteps && { steps: [] }),

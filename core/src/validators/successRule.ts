@@ -28,8 +28,11 @@ export const successRuleSchema = z.object({
 });
 export type SuccessRule = z.infer<typeof successRuleSchema>;
 
-function createRuleField(name: keyof typeof SUCCESS_RULE_LIMITS): z.ZodType<number, number | string> {
-  return createIntegerField(`fields.successRule.${name}`, 1, SUCCESS_RULE_LIMITS[name]);
+function createRuleField(
+  name: keyof typeof SUCCESS_RULE_LIMITS,
+  min = 1,
+): z.ZodType<number, number | string> {
+  return createIntegerField(`fields.successRule.${name}`, min, SUCCESS_RULE_LIMITS[name]);
 }
 
 export const successRuleField = z
@@ -44,18 +47,25 @@ export const successRuleField = z
       places: createRuleField("places").optional(),
       days: createRuleField("days").optional(),
       weeks: createRuleField("weeks").optional(),
-      withinDays: createRuleField("withinDays").optional(),
+      withinDays: createRuleField("withinDays", 2).optional(),
       pairedGoalId: idField.optional(),
     },
     encodeMessage("validation.successRule"),
   )
   .refine(
-    ({ sessions, outOf = Infinity, people = 1, places = 1, days = 1 }) =>
-      Math.max(sessions, people, places, days) <= outOf,
+    ({ sessions, isAverage, outOf = Infinity, people = 1, places = 1, days = 1 }) =>
+      Math.max(sessions, people, places, days) <= (isAverage ? sessions : outOf),
     encodeMessage("validation.successRuleOutOf"),
   )
   .refine(
     ({ days = 1, withinDays = Infinity }) => days <= withinDays,
     encodeMessage("validation.successRuleOutOf"),
   )
-  .refine(({ isAverage, outOf }) => !(isAverage && outOf), encodeMessage("goals.errors.ruleAverage"));
+  .refine(
+    ({ weeks = Infinity, withinDays = 0 }) => weeks * 7 > withinDays,
+    encodeMessage("goals.errors.ruleWeeks"),
+  )
+  .refine(
+    ({ sessions, isAverage, outOf }) => !isAverage || (sessions > 1 && !outOf),
+    encodeMessage("goals.errors.ruleAverage"),
+  );

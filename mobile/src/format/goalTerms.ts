@@ -14,10 +14,10 @@ export const RULE_UNITS = {
 } as const;
 
 function describeRequiredResults({ countBasis }: RuleMeasure, rule: SuccessRule): string {
-  const { sessions: count, outOf = count, weeks = 1 } = rule;
-  if (rule.isAverage && count > 1) return t(`goals.rule.${RULE_UNITS[countBasis]}.average`, { count });
+  const { sessions: count, outOf = count, people = 1, places = 1, days = 1, weeks = 1 } = rule;
+  if (rule.isAverage) return t(`goals.rule.${RULE_UNITS[countBasis]}.average`, { count });
   if (rule.withinDays && !rule.outOf) return t("goals.rule.times", { count });
-  if (weeks > 1 && outOf === 1) return t("goals.rule.everyTime");
+  if (outOf === 1 && Math.max(people, places, days, weeks) > 1) return t("goals.rule.everyTime");
   return t(`goals.rule.${RULE_UNITS[countBasis]}.${outOf > count ? "outOf" : "running"}`, { count, outOf });
 }
 

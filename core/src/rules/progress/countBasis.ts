@@ -5,7 +5,7 @@ import type { DayNumberLookup } from "./calendarDays";
 import { NO_AUTHOR_TAG, NO_LOCATION_INDEX, type SeriesEntry } from "./entrySeries";
 
 /** Hides the floating-point error of a sum, so that 0.1 and 0.7 reach a target of 0.8. */
-const SUM_DECIMALS = 6;
+export const SUM_DECIMALS = 6;
 
 /** A basis whose sum is a result only if it covers the whole week or month. */
 export type Span = Extract<CountBasis, "week" | "month">;
@@ -49,6 +49,12 @@ export function getSpanStartDay(
   return day - (span === "month" ? date.getUTCDate() - 1 : (date.getUTCDay() - weekStartDay + 7) % 7);
 }
 
+/** Identifies the day, week or month of `entry`, if `basis` is one of those, and otherwise its session. */
+export function getPeriodKey(basis: CountBasis, entry: SeriesEntry, calendar: Calendar): number | string {
+  if (isSpan(basis)) return getSpanStartDay(basis, entry.time, calendar);
+  return basis === "day" ? calendar.getDayNumber(entry.time) : entry.sessionId;
+}
+
 function sumEntries(entries: SeriesEntry[]): Result {
   const last = entries.at(-1)!;
   return {
@@ -77,12 +83,9 @@ export function listResults(entries: SeriesEntry[], basis: CountBasis, options: 
         .filter(({ sampleSize }) => sampleSize > 0)
         .map((entry) => createResult(entry, calculateHourlyRate(entry.value, entry.sampleSize)));
     case "day":
-      return Object.values(groupBy(entries, ({ time }) => options.getDayNumber(time))).map(sumEntries);
     case "week":
     case "month":
-      return Object.values(groupBy(entries, ({ time }) => getSpanStartDay(basis, time, options))).map(
-        sumEntries,
-      );
+      return Object.values(groupBy(entries, (entry) => getPeriodKey(basis, entry, options))).map(sumEntries);
     case "total":
       return entries.map((entry) => {
         const previousTotal = round(total, SUM_DECIMALS);

@@ -44,6 +44,8 @@ export function buildEntryData(
     goal: paired.goal,
     results: listLatestResults(paired.goal, paired.stored, dependencies),
   };
+  const weekStartDay = (stored.spanBounds ?? paired?.stored.spanBounds)?.weekStartDay;
+  const calendar = { getDayNumber: dependencies.getDayNumber, weekStartDay };
   const openResult = results.findLast(({ isOpen }) => isOpen);
   // Today's sum is a point, but a part of a span would read as a sudden change.
   const openSpan = isSpan(countBasis) ? openResult : undefined;
@@ -56,8 +58,7 @@ export function buildEntryData(
     recentPoints: listRecentPoints(latestSeries).map((point) =>
       point.sessionId === openResult?.sessionId ? { ...point, isOpen: true } : point,
     ),
-    ruleResult:
-      successRule && evaluateSuccessRule(successRule, { goal, results }, pairedResults, dependencies),
+    ruleResult: successRule && evaluateSuccessRule(successRule, { goal, results }, pairedResults, calendar),
     firstEntryAt: stored.firstEntryAt,
     openSpan: openSpan && readPoint(createEntrySeries([openSpan]), 0),
     countedItems: stored.countedItems,

@@ -1,14 +1,14 @@
-import { dropWhile, findKey, meanBy, sumBy, takeRightWhile } from "es-toolkit";
-import { DAY_MS } from "../../durations";
+import { dropWhile, findKey, groupBy, meanBy, round, sumBy, takeRightWhile, uniq } from "es-toolkit";
 import type { Goal } from "../../validators/goals";
 import type { GoalTrend, Success } from "../../validators/progress";
 import type { SuccessRule } from "../../validators/successRule";
+import { MEASURES } from "../measures";
 import { calculatePercentOfTarget, isLowerBetter, type GoalRange } from "../percentOfTarget";
-import type { Result } from "./countBasis";
+import { getPeriodKey, SUM_DECIMALS, type Calendar, type Result } from "./countBasis";
 import { NO_AUTHOR_TAG, NO_LOCATION_INDEX } from "./entrySeries";
-import type { TrendDependencies } from "./trend";
 
 const DAYS_PER_WEEK = 7;
+const SUMMED_BASES_LONGEST_FIRST = ["month", "week", "day"] as const;
 
 type PairableGoal = Pick<Goal, "id" | "areaKey" | "successRule">;
 
@@ -17,9 +17,13 @@ export interface RuleResult extends Pick<GoalTrend, "unmetRuleTerm"> {
 }
 
 interface GoalResults {
-  goal: GoalRange;
+  goal: GoalRange & Pick<Goal, "measureType">;
   /** Oldest first. */
   results: Result[];
+}
+
+interface JudgedResult extends Result {
+  isMiss: boolean;
 }
 
 /** The goal that `goal`'s rule names. It must share the area, so that whoever reads one may read both. */
@@ -30,16 +34,6 @@ export function findPairedGoal<Candidate extends PairableGoal>(
   const pairedGoalId = goal.successRule?.pairedGoalId;
   if (!pairedGoalId || pairedGoalId === goal.id) return undefined;
   return goals.find(({ id, areaKey }) => id === pairedGoalId && areaKey === goal.areaKey);
-}
-
-/** Undefined if `result`'s sessions have no entry for the paired goal. A running total is read as it stands. */
-function judgePairedResult({ goal, results }: GoalResults, result: Result): boolean | undefined {
-  const sessionIds = result.entries.map(({ sessionId }) => sessionId);
-  const pairedResult = results.findLast(
-    ({ entries }) =>
-      goal.countBasis === "total" || entries.some(({ sessionId }) => sessionIds.includes(sessionId)),
-  );
-  return pairedResult && judgeResult(goal, pairedResult);
 }
 
 function isIncompleteSum({ isOpen, lacksStart }: Result): boolean {
@@ -56,7 +50,7 @@ function judgeResult(goal: GoalRange, result: Result): boolean | undefined {
 function takeAveragedRun(goal: GoalRange, results: Result[]): Result[] {
   return dropWhile(results, (_, index) => {
     const mean = meanBy(results.slice(index), ({ value }) => value);
-    return calculatePercentOfTarget(goal, mean) < 100;
+    return calculatePercentOfTarget(goal, round(mean, SUM_DECIMALS)) < 100;
   });
 }
 
@@ -71,7 +65,7 @@ function mergeResults(earlier: Result, later: Result): Result {
 function poolTrials(
   results: Result[],
   minTrials: number,
-  canMerge: (earlier: Result, later: Result) => boolean,
+  canMerge: (earlier: Result, later: Result) => boolean = () => true,
 ): Result[] {
   const pools: Result[] = [];
   for (const result of [...results].reverse()) {
@@ -84,22 +78,86 @@ function poolTrials(
   return pools;
 }
 
-function countDaysBetween(earlier: Result, later: Result): number {
-  return Math.round((later.time - earlier.time) / DAY_MS);
+/** Whether every entry from `earlier` to `later` lies within `rule.withinDays` calendar days. */
+function isWithinDays(rule: SuccessRule, earlier: Result, later: Result, calendar: Calendar): boolean {
+  const { getDayNumber } = calendar;
+  return (
+    !rule.withinDays || getDayNumber(later.time) - getDayNumber(earlier.entries[0]!.time) < rule.withinDays
+  );
 }
 
 /**
- * The whole weeks that `results` cover, since the last gap of two weeks. The latest result covers as many days as
- * the longest gap, up to a week, so four weekly results make four, and ten weekdays make two.
+ * For each of `results`, whether `paired` is at target throughout its sessions, or throughout its day, week or month
+ * if either goal has that basis. Undefined if `paired` was not measured then. A running total is read as it stands.
  */
-function countWeeks(results: Result[]): number {
-  const gapsInDays = takeRightWhile(
-    results.slice(1).map((result, index) => countDaysBetween(results[index]!, result)),
-    (gap) => gap < 2 * DAYS_PER_WEEK,
-  );
-  const latestResultDays = Math.min(DAYS_PER_WEEK, Math.max(1, ...gapsInDays));
-  const spanDays = countDaysBetween(results.at(-1 - gapsInDays.length)!, results.at(-1)!);
-  return Math.max(1, Math.floor((spanDays + latestResultDays) / DAYS_PER_WEEK));
+function judgePairedResults(
+  rule: SuccessRule,
+  { goal, results }: GoalResults,
+  paired: GoalResults,
+  calendar: Calendar,
+): (boolean | undefined)[] {
+  if (paired.goal.countBasis === "total") {
+    const latest = paired.results.at(-1);
+    return results.map(() => latest && judgeResult(paired.goal, latest));
+  }
+  const bases = [goal.countBasis, paired.goal.countBasis];
+  const longerBasis = SUMMED_BASES_LONGEST_FIRST.find((basis) => bases.includes(basis)) ?? "session";
+  const pairedByPeriod = groupBy(paired.results, (result) => getPeriodKey(longerBasis, result, calendar));
+  const poolsPairedTrials = rule.poolsTrials && MEASURES[paired.goal.measureType].isShare;
+  return results.map(({ entries }) => {
+    const periodKeys = uniq(entries.map((entry) => getPeriodKey(longerBasis, entry, calendar)));
+    const matches = periodKeys.flatMap((key) => pairedByPeriod[key] ?? []);
+    const pairedResults = poolsPairedTrials ? poolTrials(matches, Infinity) : matches;
+    const judgements = pairedResults.map((result) => judgeResult(paired.goal, result));
+    return judgements.includes(false) ? false : judgements.at(-1);
+  });
+}
+
+/**
+ * A result short of either target is a miss. Any other is left out if it has too few tries or an unknown number, or
+ * if the `paired` goal was not measured with it. Under `rule.isAverage`, a result that enters the mean is no miss.
+ */
+function listJudgedResults(
+  rule: SuccessRule,
+  { goal, results: unpooledResults }: GoalResults,
+  paired: GoalResults | undefined,
+  calendar: Calendar,
+): JudgedResult[] {
+  const { isAverage, minTrials = 1 } = rule;
+  const results = rule.poolsTrials
+    ? poolTrials(unpooledResults, minTrials, (earlier, later) => isWithinDays(rule, earlier, later, calendar))
+    : unpooledResults;
+  const pairedJudgements = paired ? judgePairedResults(rule, { goal, results }, paired, calendar) : [];
+  return results.flatMap((result, index) => {
+    const lacksTrials = minTrials > 1 && result.sampleSize < minTrials;
+    const isPairedAtTarget = rule.pairedGoalId ? pairedJudgements[index] : true;
+    if (isPairedAtTarget === false) return { ...result, isMiss: true };
+    if (isAverage && (lacksTrials || isIncompleteSum(result))) return [];
+    if (isAverage && isPairedAtTarget) return { ...result, isMiss: false };
+
+    const isAtTarget = judgeResult(goal, result);
+    if (isAtTarget === false) return { ...result, isMiss: true };
+    return isAtTarget && isPairedAtTarget && !lacksTrials ? { ...result, isMiss: false } : [];
+  });
+}
+
+/** The day numbers of the entries of `results`, ascending and without duplicates. */
+function listDays(results: Result[], { getDayNumber }: Calendar): number[] {
+  return uniq(results.flatMap(({ entries }) => entries.map(({ time }) => getDayNumber(time))));
+}
+
+/**
+ * The whole weeks that `days` cover, since the last gap of two weeks. The last day covers the gap that followed it a
+ * week earlier, up to a week, so four weekly results make four, and any ten weekdays in a row make two.
+ */
+function countWeeks(days: number[]): number {
+  const lastDay = days.at(-1)!;
+  const firstDay = days.findLast((day, index) => index === 0 || day - days[index - 1]! >= 2 * DAYS_PER_WEEK)!;
+  if (lastDay - firstDay < DAYS_PER_WEEK) return 1;
+
+  const weekEarlierIndex = days.findLastIndex((day) => day <= lastDay - DAYS_PER_WEEK);
+  const gapInDays = Math.min(DAYS_PER_WEEK, days[weekEarlierIndex + 1]! - days[weekEarlierIndex]!);
+  return Math.floor((lastDay - firstDay + gapInDays) / DAYS_PER_WEEK);
 }
 
 /** An imported entry names no author or location, but it had one. */
@@ -107,67 +165,49 @@ function countDistinct<Value>(values: Value[], unknownValue: Value): number {
   return Math.max(1, new Set(values.filter((value) => value !== unknownValue)).size);
 }
 
-/**
- * A result short of either target always ends a run. One that is at target neither counts nor ends a run if it
- * has too few tries or an unknown number, or if the `paired` goal was not measured with it. If
- * `rule.isAverage`, the mean of a run is compared with the target, and no single result is.
- */
+/** A window is the results that the rule looks at, as of one result. The run is every window since the last short one. */
 export function evaluateSuccessRule(
   rule: SuccessRule,
-  { goal, results }: GoalResults,
+  goalResults: GoalResults,
   paired: GoalResults | undefined,
-  { getDayNumber }: TrendDependencies,
+  calendar: Calendar,
 ): RuleResult {
-  const { sessions, isAverage = false, withinDays = Infinity, minTrials = 0 } = rule;
-  const outOf = rule.outOf ?? (rule.withinDays && !isAverage ? Infinity : sessions);
-  const isWithinDays = (earlier: Result, later: Result): boolean =>
-    getDayNumber(later.time) - getDayNumber(earlier.time) < withinDays;
-  const candidates = rule.poolsTrials ? poolTrials(results, minTrials, isWithinDays) : results;
-  const eligible = candidates.flatMap((result) => {
-    if (isAverage && isIncompleteSum(result)) return [];
-    const judgements = [
-      isAverage || judgeResult(goal, result),
-      rule.pairedGoalId ? paired && judgePairedResult(paired, result) : true,
-    ];
-    if (judgements.includes(false)) return { ...result, isAtTarget: false };
-    return judgements.includes(undefined) || result.sampleSize < minTrials
-      ? []
-      : { ...result, isAtTarget: true };
-  });
-  const isAtTarget = (result: { isAtTarget: boolean }): boolean => result.isAtTarget;
-  /** The results at target among those that the rule looks at, if the last of them is at index `end` − 1. */
-  const listWindowAtTarget = (end: number): Result[] => {
-    const windowResults = eligible
-      .slice(Math.max(0, end - outOf), end)
-      .filter((result) => isWithinDays(result, eligible[end - 1]!));
-    return isAverage
-      ? takeAveragedRun(goal, takeRightWhile(windowResults, isAtTarget))
-      : windowResults.filter(isAtTarget);
-  };
+  const { sessions, isAverage, withinDays } = rule;
+  const windowSize = rule.outOf ?? (withinDays && !isAverage ? Infinity : sessions);
+  const allowsMisses = windowSize > sessions;
+  const results = listJudgedResults(rule, goalResults, paired, calendar);
 
-  const count =
-    isAverage || outOf > sessions
-      ? listWindowAtTarget(eligible.length).length
-      : takeRightWhile(eligible, isAtTarget).length;
-  if (count < sessions) return { success: { met: false, sessionsAtTarget: count } };
+  function listWindow(endIndex: number): JudgedResult[] {
+    const latestResults = results.slice(Math.max(0, endIndex - windowSize), endIndex);
+    return takeRightWhile(latestResults, (result) =>
+      isWithinDays(rule, result, results[endIndex - 1]!, calendar),
+    );
+  }
 
-  let firstWindowEnd = eligible.length;
-  while (listWindowAtTarget(firstWindowEnd - 1).length >= sessions) firstWindowEnd--;
-  const run = [...listWindowAtTarget(firstWindowEnd), ...eligible.slice(firstWindowEnd).filter(isAtTarget)];
-  const counted = outOf > sessions ? listWindowAtTarget(eligible.length) : run;
+  function listCountedResults(endIndex: number): Result[] {
+    if (allowsMisses) return listWindow(endIndex).filter(({ isMiss }) => !isMiss);
+    const sinceLastMiss = takeRightWhile(listWindow(endIndex), ({ isMiss }) => !isMiss);
+    return isAverage ? takeAveragedRun(goalResults.goal, sinceLastMiss) : sinceLastMiss;
+  }
+
+  const latestCounted = listCountedResults(results.length);
+  if (latestCounted.length < sessions)
+    return { success: { met: false, sessionsAtTarget: latestCounted.length } };
+
+  let firstEndIndex = results.length;
+  while (listCountedResults(firstEndIndex - 1).length >= sessions) firstEndIndex--;
+  const run = [...listWindow(firstEndIndex), ...results.slice(firstEndIndex)];
+  // "3 sessions running" is a minimum, but "the last 3 sessions" and "within 7 days" are bounds.
+  const counted = allowsMisses || isAverage || withinDays ? latestCounted : run;
   const entries = counted.flatMap((result) => result.entries);
-  const authorCount = countDistinct(
-    entries.map(({ authorTag }) => authorTag),
-    NO_AUTHOR_TAG,
-  );
-  const locationCount = countDistinct(
-    entries.map(({ locationIndex }) => locationIndex),
-    NO_LOCATION_INDEX,
-  );
-  const dayCount = new Set(entries.map(({ time }) => getDayNumber(time))).size;
-  // The misses that `outOf` allows are part of the weeks, wherever they fall.
-  const weekCount = countWeeks(rule.outOf ? eligible.slice(Math.max(0, firstWindowEnd - outOf)) : run);
-  const counts = { people: authorCount, places: locationCount, days: dayCount, weeks: weekCount };
+  const authorTags = entries.map(({ authorTag }) => authorTag);
+  const locationIndexes = entries.map(({ locationIndex }) => locationIndex);
+  const counts = {
+    people: countDistinct(authorTags, NO_AUTHOR_TAG),
+    places: countDistinct(locationIndexes, NO_LOCATION_INDEX),
+    days: listDays(counted, calendar).length,
+    weeks: countWeeks(listDays(run, calendar)),
+  };
   const unmetRuleTerm = findKey(counts, (termCount, term) => termCount < (rule[term] ?? 1));
   return { success: { met: !unmetRuleTerm, sessionsAtTarget: sessions }, unmetRuleTerm };
 }

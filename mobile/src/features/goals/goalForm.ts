@@ -93,6 +93,11 @@ export function useMeasureOptions({
   });
 }
 
+/** The success rule as it would be saved. */
+export function useSuccessRule({ control }: GoalForm): SuccessRule | null {
+  return useWatch({ control, compute: (values) => clearHiddenFields(values).successRule });
+}
+
 export const goalFormSchema = z
   .preprocess(clearHiddenFields, newGoalSchema)
   .transform((goal): NewGoal => ({ ...goal, staysAtOrBelow: resolveStaysAtOrBelow(goal) }));

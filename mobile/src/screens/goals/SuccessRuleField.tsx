@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { ActionButton } from "../../components/ActionButton";
 import { PickerTile } from "../../components/form/PickerTile";
-import { useMeasureOptions, type GoalForm } from "../../features/goals/goalForm";
+import { useMeasureOptions, useSuccessRule, type GoalForm } from "../../features/goals/goalForm";
 import { describeSuccessRule } from "../../format/goalTerms";
 import { useCurrentChild } from "../../hooks/useChildren";
 import { useGoals } from "../../hooks/useGoals";
@@ -28,8 +28,7 @@ export function SuccessRuleField({
     (goal) => goal.areaKey === areaKey && goal.id !== goalId && goal.status !== "archived",
   );
   const [isOpen, setIsOpen] = useState(false);
-  // Only the sheet sets the rule, so it holds no typed text.
-  const rule = field.value as SuccessRule | null;
+  const rule = useSuccessRule(form);
   if (measure.countBasis === "total") return null;
 
   function addRule(): void {

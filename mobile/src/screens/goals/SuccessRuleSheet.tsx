@@ -1,4 +1,10 @@
-import { isSpan, MEASURES, SUCCESS_RULE_LIMITS, type Goal, type SuccessRule } from "@inchstones/core";
+import {
+  listUnsupportedRuleTerms,
+  MEASURES,
+  SUCCESS_RULE_LIMITS,
+  type Goal,
+  type SuccessRule,
+} from "@inchstones/core";
 import { pick, range } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -126,6 +132,7 @@ export function SuccessRuleSheet({
   };
   const { isShare, takesSteps } = MEASURES[measure.measureType];
   const unit = RULE_UNITS[measure.countBasis];
+  const unsupportedTerms = listUnsupportedRuleTerms(measure);
   const sentence = describeSuccessRule(measure, rule, pairableGoals);
   useAnnouncement(sentence);
 
@@ -173,13 +180,13 @@ export function SuccessRuleSheet({
         )}
         <Stepper {...bindTerm("people")} label={t("goals.rule.labels.people")} />
         <Stepper {...bindTerm("places")} label={t("goals.rule.labels.places")} />
-        {(unit === "sessions" || days > 1) && (
+        {!unsupportedTerms.includes("days") && (
           <Stepper {...bindTerm("days")} label={t("goals.rule.labels.days")} />
         )}
-        {(!isSpan(measure.countBasis) || weeks > 1) && (
+        {!unsupportedTerms.includes("weeks") && (
           <Stepper {...bindTerm("weeks")} label={t("goals.rule.labels.weeks")} />
         )}
-        {(unit === "sessions" || withinDays > 1) && (
+        {!unsupportedTerms.includes("withinDays") && (
           <Stepper
             {...bindTerm("withinDays")}
             options={DAY_LIMITS}
