@@ -1,5 +1,6 @@
 import { countBasisSchema, episodeSummarySchema, measureTypeSchema } from "@inchstones/core";
 import {
+  buildCopiedValues,
   buildDefaultValues,
   goalFormSchema,
   listSaveConfirmations,
@@ -67,3 +68,16 @@ test.each([
     ).toHaveLength(expected);
   },
 );
+
+describe("a copied goal", () => {
+  const terms = { allowedHelp: "cues", target: 90, successRule: { sessions: 3 }, targetDate: "2027-06-01" };
+  const values = buildCopiedValues(buildGoal(terms));
+
+  test("keeps its help, target, rule and date", () => {
+    expect(goalFormSchema.parse({ ...values, baseline: 10 })).toMatchObject(terms);
+  });
+
+  test("needs its own baseline", () => {
+    expect(goalFormSchema.safeParse(values).error.issues).toMatchObject([{ path: ["baseline"] }]);
+  });
+});

@@ -52,16 +52,13 @@ export function buildDefaultValues(
   };
 }
 
-/** A next stage is measured like `previous` until the user changes that, but it starts from its own baseline. */
+/** A copy is measured like `goal` until the user changes that, but it starts from its own baseline. */
+export function buildCopiedValues(goal: Goal): DefaultValues<GoalFormValues> {
+  return { ...buildDefaultValues(goal, goal.areaKey), baseline: "", staysAtOrBelow: undefined };
+}
+
 export function buildNextStageValues(previous: Goal): DefaultValues<GoalFormValues> {
-  return {
-    ...buildDefaultValues(previous, previous.areaKey),
-    title: "",
-    description: "",
-    baseline: "",
-    staysAtOrBelow: undefined,
-    targetDate: null,
-  };
+  return { ...buildCopiedValues(previous), title: "", description: "", targetDate: null };
 }
 
 /** A rule that asks for more observed steps than the goal has could never be met. */

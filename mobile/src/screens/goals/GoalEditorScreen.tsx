@@ -38,6 +38,7 @@ import { t } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 import { ExamplePicker } from "./ExamplePicker";
+import { GoalCopyPicker } from "./GoalCopyPicker";
 import { SuccessRuleField } from "./SuccessRuleField";
 
 function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): string {
@@ -144,6 +145,7 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
         hint={getAreaHint(goal, clinicalTerm)}
       />
       {!original && !previousGoal && <ExamplePicker form={form} />}
+      {!original && !previousGoal && <GoalCopyPicker form={form} />}
       <FormInput
         control={form.control}
         name="title"
