@@ -126,6 +126,9 @@ describeWithEachStore("measures", (server) => {
     ["target", { ...COUNT, countBasis: "total" }],
     ["successRule", { successRule: { sessions: 4, outOf: 3 } }],
     ["successRule", { successRule: { sessions: 3, outOf: 4, isAverage: true } }],
+    ["successRule", { successRule: { sessions: 2, isAverage: true, people: 3 } }],
+    ["successRule", { successRule: { sessions: 1, withinDays: 30, weeks: 4 } }],
+    ["successRule", { ...COUNT, countBasis: "month", successRule: { sessions: 1, weeks: 8 } }],
     ["previousGoalId", { previousGoalId: randomUUID() }],
   ])("refuses a goal because of its %s", async (field, fields) => {
     const body = {
@@ -288,9 +291,13 @@ describeWithEachStore("measures", (server) => {
       expect((await logDates(fields, { "03-07": 3, "03-09": 3 })).success.met).toBe(true);
     });
 
-    test("meets a rule whose months hold more than the latest entries", async () => {
-      const goal = await addGoal({ ...COUNT, countBasis: "month", successRule: { sessions: 3 } });
-      const sessions = [160, 128, 96, 64, ...Array(MAX_SAMPLE_ENTRIES).fill(1)].map((dayCount) =>
+    test.each([
+      [{ countBasis: "month", successRule: { sessions: 3 } }, [160, 128, 96, 64]],
+      [{ countBasis: "day", successRule: { sessions: 3 } }, [3, 2]],
+      [{ successRule: { sessions: 1, weeks: 3 } }, [22, 15, 8]],
+    ])("meets %j, whose period holds more than the latest entries", async (fields, earlierDayCounts) => {
+      const goal = await addGoal({ ...COUNT, ...fields });
+      const sessions = [...earlierDayCounts, ...Array(MAX_SAMPLE_ENTRIES).fill(1)].map((dayCount) =>
         buildSession(child.id, { startedAt: getInstantDaysAgo(dayCount), entries: [buildEntry(goal.id, 0)] }),
       );
       for (const batch of chunk(sessions, 50))

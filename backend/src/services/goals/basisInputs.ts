@@ -6,6 +6,7 @@ import {
   LIMITS,
   listSeriesEntries,
   MAX_SAMPLE_ENTRIES,
+  SUCCESS_RULE_LIMITS,
   type EntrySeries,
   type MeasuredGoal,
   type StoredEntries,
@@ -17,7 +18,7 @@ import { loadItemTally } from "./itemTallies";
 
 const MAX_LISTED_ITEMS = 500;
 /** Twelve whole months, and an incomplete one at each end. */
-const SPAN_HISTORY_MS = 14 * 31 * DAY_MS;
+const SPAN_HISTORY_DAYS = 14 * 31;
 
 /** Counts only the new items of each logged entry. The totals of `stored` are those of the imported entries. */
 async function countNewItems(
@@ -56,21 +57,28 @@ async function countNewItems(
   };
 }
 
-/** The latest entries of a goal that is logged often cover too few weeks or months for its rule and reading. */
+/** How many days of entries `goal`'s rule and reading need, however many entries that is. */
+function getHistoryDays({ countBasis, successRule: rule }: MeasuredGoal): number {
+  if (isSpan(countBasis)) return SPAN_HISTORY_DAYS;
+  const countsDays = rule && (countBasis === "day" || rule.weeks || rule.withinDays);
+  return countsDays ? SUCCESS_RULE_LIMITS.withinDays + 7 * (rule.weeks ?? 0) : 0;
+}
+
+/** The latest entries of a goal that is logged often can cover fewer days than `getHistoryDays`. */
 async function extendLatestSeries(
   { store }: ServiceContext,
-  goalId: string,
+  goal: MeasuredGoal,
   latestSeries: EntrySeries,
   latestBefore: Date,
 ): Promise<EntrySeries> {
-  const from = new Date(latestBefore.getTime() - SPAN_HISTORY_MS);
+  const from = new Date(latestBefore.getTime() - getHistoryDays(goal) * DAY_MS);
   if (latestSeries.entryCount < MAX_SAMPLE_ENTRIES || latestSeries.getTime(0) <= from.getTime())
     return latestSeries;
   const query = { from, to: latestBefore, latestBefore, latestCount: 0 };
-  return (await store.progress.listEntries([goalId], query))[0]!.series;
+  return (await store.progress.listEntries([goal.id], query))[0]!.series;
 }
 
-/** Adds what a goal per week or month, or a running total of different items needs. Any other goal costs no query. */
+/** Adds what `goal`'s basis and rule need beyond `stored`. Most goals cost no query. */
 export async function loadBasisInputs(
   context: ServiceContext,
   childId: string,
@@ -79,9 +87,9 @@ export async function loadBasisInputs(
   query: EntryQuery,
 ): Promise<StoredEntries> {
   if (isDistinctTotal(goal)) return countNewItems(context, goal.id, stored, query);
-  if (!isSpan(goal.countBasis)) return stored;
   const { from, to, latestBefore } = query;
+  const latestSeries = await extendLatestSeries(context, goal, stored.latestSeries, latestBefore);
+  if (!isSpan(goal.countBasis)) return { ...stored, latestSeries };
   const weekStartDay = await context.store.children.findWeekStartDay(childId);
-  const latestSeries = await extendLatestSeries(context, goal.id, stored.latestSeries, latestBefore);
   return { ...stored, latestSeries, spanBounds: { weekStartDay, from, to, latestBefore } };
 }
