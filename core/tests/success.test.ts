@@ -56,6 +56,17 @@ describe("an averaged rule", () => {
   });
 });
 
+test.each([
+  ["8 of 10 tries, although the sessions average 44%", [0, 7], [1, 9], [0, 800 / 9], true],
+  ["7 of 10 tries, although the sessions average 83%", [0, 7], [1, 9], [100, 600 / 9], false],
+  ["typed results, after an earlier miss", [0, 7, 14], [0, 0, 0], [0, 70, 90], true],
+  ["one week at target", [0, 1], [5, 5], [100, 100], false],
+])("averaged over two weeks, %s", (_name, days, sizes, values, expected) => {
+  const fields = sizes.map((sampleSize) => ({ sampleSize }));
+
+  expect(readSuccess({ sessions: 1, isAverage: true, weeks: 2 }, values, fields, days).met).toBe(expected);
+});
+
 describe("with a minimum of tries", () => {
   const rule = { sessions: 3, minTrials: 10 };
   const sizes = [10, 1, 10].map((sampleSize) => ({ sampleSize }));

@@ -30,3 +30,11 @@ test("a rule of one session across two people does not speak of the latest sessi
     describeSuccessRule({ measureType: "percent", countBasis: "session" }, { sessions: 1, people: 2 }),
   ).toBe("At target every time, across 2 people.");
 });
+
+test("an average over weeks names the weeks once", () => {
+  const rule = { sessions: 1, isAverage: true, weeks: 6 };
+
+  expect(describeSuccessRule({ measureType: "percent", countBasis: "session" }, rule)).toBe(
+    "At target on average over the last 6 weeks.",
+  );
+});

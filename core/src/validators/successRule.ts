@@ -16,7 +16,12 @@ export const SUCCESS_RULE_LIMITS = {
 export const successRuleSchema = z.object({
   sessions: z.int().describe("Sessions at target; days, weeks or months, for a goal with that basis."),
   outOf: z.int().optional().describe("Among this many latest sessions. Absent means in a row."),
-  isAverage: z.boolean().optional().describe("Their mean must be at target, not each one. Excludes `outOf`."),
+  isAverage: z
+    .boolean()
+    .optional()
+    .describe(
+      "Their mean must be at target, not each one. Excludes `outOf`. With one session, it is the mean over `weeks`.",
+    ),
   minTrials: z.int().optional().describe("The fewest tries, or observed steps, for a session to count."),
   poolsTrials: z.boolean().optional().describe("Sessions with fewer than `minTrials` are added up into one."),
   people: z.int().optional().describe("The fewest different authors of those sessions."),
@@ -27,6 +32,15 @@ export const successRuleSchema = z.object({
   pairedGoalId: idField.optional().describe("Another goal of the same area, which must be at target too."),
 });
 export type SuccessRule = z.infer<typeof successRuleSchema>;
+
+/** True for "at target on average over the last 4 weeks", however many results they hold. */
+export function isAveragedOverWeeks({ sessions, isAverage = false, weeks = 1 }: SuccessRule): boolean {
+  return isAverage && sessions === 1 && weeks > 1;
+}
+
+function getMaxCountedResults(rule: SuccessRule): number {
+  return rule.isAverage && !isAveragedOverWeeks(rule) ? rule.sessions : (rule.outOf ?? Infinity);
+}
 
 function createRuleField(
   name: keyof typeof SUCCESS_RULE_LIMITS,
@@ -53,8 +67,9 @@ export const successRuleField = z
     encodeMessage("validation.successRule"),
   )
   .refine(
-    ({ sessions, isAverage, outOf = Infinity, people = 1, places = 1, days = 1 }) =>
-      Math.max(sessions, people, places, days) <= (isAverage ? sessions : outOf),
+    (rule) =>
+      Math.max(rule.sessions, rule.people ?? 1, rule.places ?? 1, rule.days ?? 1) <=
+      getMaxCountedResults(rule),
     encodeMessage("validation.successRuleOutOf"),
   )
   .refine(
@@ -66,6 +81,6 @@ export const successRuleField = z
     encodeMessage("goals.errors.ruleWeeks"),
   )
   .refine(
-    ({ sessions, isAverage, outOf }) => !isAverage || (sessions > 1 && !outOf),
+    ({ sessions, isAverage, outOf, withinDays }) => !isAverage || !(outOf || (sessions === 1 && withinDays)),
     encodeMessage("goals.errors.ruleAverage"),
   );

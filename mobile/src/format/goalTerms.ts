@@ -1,4 +1,4 @@
-import { MEASURES, type Goal, type GoalTrend, type SuccessRule } from "@inchstones/core";
+import { isAveragedOverWeeks, MEASURES, type Goal, type GoalTrend, type SuccessRule } from "@inchstones/core";
 import { t } from "../i18n";
 
 type RuleMeasure = Pick<Goal, "measureType" | "countBasis">;
@@ -15,7 +15,8 @@ export const RULE_UNITS = {
 
 function describeRequiredResults({ countBasis }: RuleMeasure, rule: SuccessRule): string {
   const { sessions: count, outOf = count, people = 1, places = 1, days = 1, weeks = 1 } = rule;
-  if (rule.isAverage) return t(`goals.rule.${RULE_UNITS[countBasis]}.average`, { count });
+  if (isAveragedOverWeeks(rule)) return t("goals.rule.averageOfWeeks", { count: weeks });
+  if (rule.isAverage && count > 1) return t(`goals.rule.${RULE_UNITS[countBasis]}.average`, { count });
   if (rule.withinDays && !rule.outOf) return t("goals.rule.times", { count });
   if (outOf === 1 && Math.max(people, places, days, weeks) > 1) return t("goals.rule.everyTime");
   return t(`goals.rule.${RULE_UNITS[countBasis]}.${outOf > count ? "outOf" : "running"}`, { count, outOf });
@@ -29,7 +30,7 @@ export function describeSuccessRule(measure: RuleMeasure, rule: SuccessRule, goa
   let text = describeRequiredResults(measure, rule);
   if (withinDays) text = t("goals.rule.withinDays", { rule: text, count: withinDays });
   if (days > 1) text = t("goals.rule.differentDays", { rule: text, count: days });
-  if (weeks > 1) text = t("goals.rule.weeks", { rule: text, count: weeks });
+  if (weeks > 1 && !isAveragedOverWeeks(rule)) text = t("goals.rule.weeks", { rule: text, count: weeks });
   if (minTrials > 1 && isShare) {
     text = t(`goals.rule.${trialKind}`, { rule: text, count: minTrials });
     if (rule.poolsTrials) text = t("goals.rule.poolsTrials", { rule: text });

@@ -1,4 +1,5 @@
 import {
+  isAveragedOverWeeks,
   listUnsupportedRuleTerms,
   MEASURES,
   SUCCESS_RULE_LIMITS,
@@ -75,9 +76,10 @@ function buildRule({
   isAverage,
   poolsTrials,
 }: RuleTerms): SuccessRule {
+  const averagesWeeks = isAveragedOverWeeks({ sessions, isAverage, weeks });
   return {
     sessions,
-    ...(isAverage && sessions > 1 && { isAverage }),
+    ...(isAverage && (sessions > 1 || averagesWeeks) && { isAverage }),
     ...(!isAverage && outOf > sessions && { outOf }),
     ...(minTrials > 1 && { minTrials }),
     ...(minTrials > 1 && poolsTrials && { poolsTrials }),
@@ -85,7 +87,7 @@ function buildRule({
     ...(places > 1 && { places }),
     ...(days > 1 && { days }),
     ...(weeks > 1 && { weeks }),
-    ...(withinDays > 1 && { withinDays }),
+    ...(withinDays > 1 && !averagesWeeks && { withinDays }),
   };
 }
 
@@ -149,19 +151,21 @@ export function SuccessRuleSheet({
     };
   }
 
+  const averageOption = (
+    <OptionRow
+      role="checkbox"
+      label={t("goals.rule.labels.isAverage")}
+      isChecked={isAverage}
+      onPress={() => changeTerms({ isAverage: !isAverage })}
+    />
+  );
+
   return (
     <ModalSheet title={t("goals.rule.title")} onClose={onClose}>
       <Notice tone="accent" icon="flag-outline" message={sentence} />
       <Column gap="none">
         <Stepper {...bindTerm("sessions")} label={t(`goals.rule.${unit}.label`)} />
-        {sessions > 1 && (
-          <OptionRow
-            role="checkbox"
-            label={t("goals.rule.labels.isAverage")}
-            isChecked={isAverage}
-            onPress={() => changeTerms({ isAverage: !isAverage })}
-          />
-        )}
+        {sessions > 1 && averageOption}
         {!isAverage && <Stepper {...bindTerm("outOf", sessions)} label={t("goals.rule.labels.outOf")} />}
         {isShare && (
           <Stepper
@@ -186,7 +190,8 @@ export function SuccessRuleSheet({
         {!unsupportedTerms.includes("weeks") && (
           <Stepper {...bindTerm("weeks")} label={t("goals.rule.labels.weeks")} />
         )}
-        {!unsupportedTerms.includes("withinDays") && (
+        {sessions === 1 && weeks > 1 && averageOption}
+        {!unsupportedTerms.includes("withinDays") && !isAveragedOverWeeks(rule) && (
           <Stepper
             {...bindTerm("withinDays")}
             options={DAY_LIMITS}
