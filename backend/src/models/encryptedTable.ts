@@ -34,6 +34,10 @@ const getSelectSql = memoize((table: TableWithId): SQL => {
   return sql.raw(`select ${columns.join(", ")} from "${getTableName(table)}"`);
 });
 
+const listPlainColumns = memoize((table: TableWithId) =>
+  Object.entries(getTableColumns(table)).filter(([name]) => name !== "ciphertext"),
+);
+
 export function createEncryptedTable<Row extends { id: string }>(
   { orm, cipher }: Database,
   table: TableWithId,
@@ -42,10 +46,8 @@ export function createEncryptedTable<Row extends { id: string }>(
 
   function readRow(row: Record<string, unknown> & EncryptedRow): Row {
     const record: Record<string, unknown> = {};
-    for (const [name, column] of Object.entries(getTableColumns(table))) {
-      if (name !== "ciphertext")
-        record[name] = row[name] === null ? null : column.mapFromDriverValue(row[name]);
-    }
+    for (const [name, column] of listPlainColumns(table))
+      record[name] = row[name] === null ? null : column.mapFromDriverValue(row[name]);
     return Object.assign(record, isEncrypted && cipher.decryptContent<Row>(table, row)) as Row;
   }
 

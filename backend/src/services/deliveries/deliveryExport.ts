@@ -5,7 +5,6 @@ import {
   needsNote,
   type Delivery,
   type DeliveryFilter,
-  type Translate,
   type Visit,
 } from "@inchstones/core";
 import { chunk, round } from "es-toolkit";
@@ -13,7 +12,7 @@ import { DateTime } from "luxon";
 import type { Caller } from "../authorization";
 import type { ServiceContext } from "../context";
 import { guardDownload } from "../downloadGuard";
-import { generateCsv, type CsvRow } from "../exports/csv";
+import { createLabelTranslator, generateCsv, type CsvRow, type TranslateLabel } from "../exports/csv";
 import { authorizeOrgAdmin } from "../orgs/orgAuthorization";
 import { translatePlaceholders } from "../placeholderText";
 import { extractTherapistKeys, loadDeliveryNames, type NameLookup } from "./deliveryNames";
@@ -60,7 +59,7 @@ function toHours(minutes: number): number {
 }
 
 /** A voided session's duration has its own column, so that the sum of Minutes equals the month's total. */
-function buildCsvRow(line: RecordLine, timeZone: string, t: Translate): CsvRow {
+function buildCsvRow(line: RecordLine, timeZone: string, t: TranslateLabel): CsvRow {
   const start = DateTime.fromISO(line.startedAt, { zone: timeZone });
   const minutes = line.voided ? 0 : line.durationMin;
   return [
@@ -153,8 +152,11 @@ export async function exportDeliveries(
   ];
 
   async function* generateRowBatches(): AsyncGenerator<CsvRow[]> {
+    const translateLabel = createLabelTranslator(language);
     for await (const lines of generateLineBatches(context, deliveryMonth))
-      yield translatePlaceholders(lines, language).map((line) => buildCsvRow(line, org.timeZone, t));
+      yield translatePlaceholders(lines, language).map((line) =>
+        buildCsvRow(line, org.timeZone, translateLabel),
+      );
   }
 
   return {

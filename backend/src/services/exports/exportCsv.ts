@@ -14,12 +14,11 @@ import {
   type GoalEntry,
   type Language,
   type Session,
-  type Translate,
 } from "@inchstones/core";
 import { DateTime } from "luxon";
 import type { ImportedEntryRecord } from "../../models/tables/imports";
 import { translatePlaceholders } from "../placeholderText";
-import { generateCsv, type CsvRow } from "./csv";
+import { createLabelTranslator, generateCsv, type CsvRow, type TranslateLabel } from "./csv";
 
 export type ExportedImportEntry = Pick<
   ImportedEntryRecord,
@@ -82,7 +81,7 @@ function formatLocalTime(instant: string, timeZone: string): { date: string | nu
   };
 }
 
-function buildSessionCells({ firstName, timeZone }: Child, session: Session, t: Translate): Cells {
+function buildSessionCells({ firstName, timeZone }: Child, session: Session, t: TranslateLabel): Cells {
   const { date, time } = formatLocalTime(session.startedAt, timeZone);
   return {
     date: date,
@@ -97,7 +96,7 @@ function buildSessionCells({ firstName, timeZone }: Child, session: Session, t: 
   };
 }
 
-function describeBasis({ measureType, countBasis, episodeSummary }: Goal, t: Translate): string | null {
+function describeBasis({ measureType, countBasis, episodeSummary }: Goal, t: TranslateLabel): string | null {
   if (episodeSummary !== "total") return t(`csv.episodeSummary.${episodeSummary}`);
   return MEASURES[measureType].bases.length > 1 ? t(`csv.countBasis.${countBasis}`) : null;
 }
@@ -117,7 +116,7 @@ function buildResultCells(
     observedMinutes,
     stepResults,
   }: Pick<ExportedImportEntry, "goalId" | "value" | "observedMinutes"> & Pick<GoalEntry, "stepResults">,
-  t: Translate,
+  t: TranslateLabel,
 ): Cells {
   const goal = goals.find(({ id }) => id === goalId);
   // The goal was created after the export began.
@@ -152,7 +151,7 @@ function buildTrialCells({ goals }: ExportSource, { goalId, trials }: GoalEntry)
     : { independentTrials: independent, promptedTrials: prompted, missedTrials: missed };
 }
 
-function buildEntryCells(source: ExportSource, session: Session, entry: GoalEntry, t: Translate): Cells {
+function buildEntryCells(source: ExportSource, session: Session, entry: GoalEntry, t: TranslateLabel): Cells {
   return {
     ...buildResultCells(
       source,
@@ -165,7 +164,7 @@ function buildEntryCells(source: ExportSource, session: Session, entry: GoalEntr
   };
 }
 
-function buildImportedRow(source: ExportSource, entry: ExportedImportEntry, t: Translate): CsvRow {
+function buildImportedRow(source: ExportSource, entry: ExportedImportEntry, t: TranslateLabel): CsvRow {
   const cells: Cells = {
     ...buildResultCells(source, entry, t),
     date: entry.date,
@@ -181,7 +180,7 @@ function buildAddendumCells({ timeZone }: Child, { body, authorName, createdAt }
   return { addedNote: body, addedBy: authorName, addedOn: `${date} ${time}` };
 }
 
-function buildSessionRows(source: ExportSource, session: Session, t: Translate): CsvRow[] {
+function buildSessionRows(source: ExportSource, session: Session, t: TranslateLabel): CsvRow[] {
   const sessionCells = buildSessionCells(source.child, session, t);
   const [firstEntry, ...otherEntries] = session.entries.map((entry) =>
     buildEntryCells(source, session, entry, t),
@@ -204,7 +203,7 @@ async function* generateRowBatches(
   importedPages: AsyncIterable<ExportedImportEntry[]>,
   language: Language,
 ): AsyncGenerator<CsvRow[]> {
-  const t = getTranslator(language);
+  const t = createLabelTranslator(language);
   const source = {
     ...translatePlaceholders({ child, goals }, language),
     careAreas: careAreas.map((area) => localizeCareArea(area, language)),
