@@ -74,6 +74,7 @@ function buildValidParams(endpoint) {
     userId: therapist.id,
     therapistId: therapist.id,
     checkInId: UNKNOWN_ID,
+    commentId: UNKNOWN_ID,
     date: "2027-01-04",
   };
 }

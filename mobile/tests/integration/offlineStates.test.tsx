@@ -51,7 +51,7 @@ test("a post that cannot be shown offline stays unread", async () => {
   });
   launchApp();
   await signIn(member);
-  await pressButton(/^Today/);
+  await pressText("Today");
   const item = await screen.findByText("Please reply");
   switchConnection("none");
 

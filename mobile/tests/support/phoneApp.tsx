@@ -4,7 +4,7 @@ import { once } from "node:events";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { notifyManager } from "@tanstack/react-query";
-import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 import * as accountManager from "../../src/auth/accountManager";
 import { createPhoneDevice } from "../../phoneDevice";
@@ -124,12 +124,21 @@ export async function signIn({ email, password }) {
   await pressText("Sign in");
 }
 
+/** Until then, a relaunch would open Children and not the child's home. */
+function waitForStoredChild({ owner, child }) {
+  const expectedKeys = [child.id, "account"].map((rowId) => `account/${owner.id}/cache/${rowId}`);
+  return waitFor(async () =>
+    expect(await AsyncStorage.getAllKeys()).toEqual(expect.arrayContaining(expectedKeys)),
+  );
+}
+
 /** Signs in as the owner of a new family, and opens the child's home. */
 export async function openChildHome() {
   const family = await runServerCommand("createFamily");
   launchApp();
   await signIn(family.owner);
   await pressText("Robin");
+  await waitForStoredChild(family);
   return family;
 }
 
