@@ -1,4 +1,5 @@
 import { DAY_MS } from "@inchstones/core";
+import { requestGoalAccess } from "../../test/support/accessRequests";
 import {
   addMember,
   buildSession,
@@ -40,6 +41,15 @@ function confirmMembers(caller, path: string, users) {
 async function readAccess(user, child) {
   return (await user.get(`/children/${child.id}`)).body.error?.code ?? "allowed";
 }
+
+test("a restore closes a request to manage goals, which the owner could not grant to a held member", async () => {
+  const { owner, child } = await createFamily(server);
+  await requestGoalAccess(await addMember(server, owner, child.id), child.id);
+
+  await simulateRestore(owner);
+
+  expect((await owner.get("/activity")).body.items).toEqual([]);
+});
 
 describe("a held circle", () => {
   let owner, child, member;

@@ -182,6 +182,26 @@ test("no server starts on a half-finished restore, which a second run finishes",
   expect(secondRun.exitCode).toBe(0);
 });
 
+test("finish-restore refuses an empty database", async () => {
+  const database = await createTemporaryDatabase();
+
+  const result = await restored.runAdmin(["finish-restore", "2030-01-07"], { DATABASE_URL: database.url });
+  await database.drop();
+
+  expect(result).toEqual({ exitCode: 1, output: expect.stringContaining("empty database") });
+});
+
+test("PREVIOUS_DATABASE_URL cannot be another URL of the restored database", async () => {
+  const url = new URL(original.settings.DATABASE_URL);
+  url.searchParams.set("application_name", "alias");
+
+  const result = await original.runAdmin(["finish-restore", "2030-01-07"], {
+    PREVIOUS_DATABASE_URL: url.href,
+  });
+
+  expect(result).toEqual({ exitCode: 1, output: expect.stringContaining("names the restored database") });
+});
+
 test("finish-restore ends the tokens of a database that was restored in another way", async () => {
   await original.runAdmin(["finish-restore", "2030-01-07"]);
 

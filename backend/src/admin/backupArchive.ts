@@ -30,6 +30,12 @@ export async function readArchiveDate(archivePath: string): Promise<string> {
   return date;
 }
 
+/** Migrating an empty database would make a failed restore look finished. */
+export async function requireLoadedBackup(pool: Pool): Promise<void> {
+  const { hasTables } = (await pool.query(DATABASE_STATE_SQL)).rows[0];
+  if (!hasTables) throw new Error("DATABASE_URL names an empty database. Restore the backup into it first.");
+}
+
 /** Loads the archive into the empty database of `pool`, unless an interrupted restore already has. */
 export async function loadArchive(pool: Pool, databaseUrl: string, archivePath: string): Promise<void> {
   const { hasTables, hasServers } = (await pool.query(DATABASE_STATE_SQL)).rows[0];

@@ -4,10 +4,11 @@ import { connectPool, type PooledDatabase } from "../models/openDatabase";
 import { createPool } from "../models/pool";
 import { createRecordCipher } from "../models/recordCipher";
 import { endRestoredPasswords, holdRestoredAccess, listHeldAdmins } from "../models/restoredAccess";
+import { isSameDatabase } from "../models/restoredOwnership";
 import { deleteRestoreMarker } from "../models/restoreMarker";
 import { createPostgresStore, createTransactionStore } from "../models/store";
 import { runPoolTransaction } from "../models/transaction";
-import { loadArchive, readArchiveDate } from "./backupArchive";
+import { loadArchive, readArchiveDate, requireLoadedBackup } from "./backupArchive";
 import type { Command, CommandContext } from "./command";
 import type { Connection } from "./connection";
 import { copyCurrentAccess } from "./previousDatabase";
@@ -44,12 +45,12 @@ async function printHeldAdmins({ connectDatabase, printLine }: CommandContext): 
 
 /** Resolves to the ids of the accounts that were copied from PREVIOUS_DATABASE_URL: none, if it is not set. */
 async function copyFromPreviousDatabase(context: CommandContext, restored: Connection): Promise<Set<string>> {
-  const { PREVIOUS_DATABASE_URL, DATABASE_URL, DATA_KEYS } = context.readSettings();
+  const { PREVIOUS_DATABASE_URL, DATA_KEYS } = context.readSettings();
   if (!PREVIOUS_DATABASE_URL) return new Set();
-  if (PREVIOUS_DATABASE_URL === DATABASE_URL)
-    throw new Error("PREVIOUS_DATABASE_URL must name the database that the restored one replaces.");
   const pool = createPool(PREVIOUS_DATABASE_URL, context.logger);
   try {
+    if (await isSameDatabase(restored.client, pool))
+      throw new Error("it names the restored database, not the one that is replaced.");
     const store = createPostgresStore(pool, createRecordCipher(DATA_KEYS, context.logger));
     return await copyCurrentAccess({ client: pool, store }, restored);
   } catch (error) {
@@ -104,6 +105,8 @@ export const restoreCommands: Command[] = [
     async run(context, [backupDate = ""], flags) {
       if (!z.iso.date().safeParse(backupDate).success)
         throw new Error("backup-date must be a date as YYYY-MM-DD.");
+      const pool = await connectPool(context.readSettings().DATABASE_URL, context.logger);
+      await requireLoadedBackup(pool).finally(() => pool.end());
       await finishRestore(context, backupDate, flags);
     },
   },

@@ -3,14 +3,15 @@ import type { Database } from "./database";
 
 type Client = Database["client"];
 
-/** Any of these may have been revoked, used or sent after the backup was made. */
+/** Any of these may have been revoked, used, sent or answered after the backup was made. */
 const REVOKE_CREDENTIALS_SQL = `
   delete from auth_tokens;
   delete from revoked_tokens;
   delete from email_codes;
   delete from push_devices;
   delete from outgoing_mail;
-  update invites set status = 'revoked' where status = 'pending'`;
+  update invites set status = 'revoked' where status = 'pending';
+  update access_requests set status = 'closed' where status = 'waiting'`;
 
 /**
  * A second factor stays, or a mailbox alone would open the account. Any recovery code, and any authenticator code up

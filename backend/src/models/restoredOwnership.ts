@@ -34,6 +34,13 @@ const CO_PARENTS_SQL = `
   from memberships join children on children.id = child_id
   where role = 'parent' and status <> 'removed' and deleted_at is null order by children.created_at`;
 
+/** A database has many URLs, but one set of advisory locks. `transactionClient` must be inside a transaction. */
+export async function isSameDatabase(transactionClient: Client, otherClient: Client): Promise<boolean> {
+  const lockSql = `select pg_try_advisory_xact_lock(hashtext('inchstones.restore')) as "isAcquired"`;
+  await transactionClient.query(lockSql);
+  return !(await otherClient.query(lockSql)).rows[0].isAcquired;
+}
+
 /** For each child's id, the id of its owner. */
 export async function findCircleOwnerIds(client: Client): Promise<Map<string, string>> {
   const { rows } = await client.query<{ id: string; ownerId: string }>(
