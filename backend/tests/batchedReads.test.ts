@@ -12,6 +12,14 @@ async function readBatch(user, reads) {
 }
 
 describeWithEachStore("a batch of reads", (server) => {
+  test("ignores a query parameter without a value, as a GET does", async () => {
+    const { owner, child } = await createFamily(server);
+
+    const results = await readBatch(owner, [buildRead("notes", child.id, { kind: "" })]);
+
+    expect(results).toMatchObject([{ body: { notes: [] } }]);
+  });
+
   test("gives a scoped member what each GET gives them", async () => {
     const { owner, child } = await createFamily(server);
     await createGoal(owner, child.id, { areaKey: "sensory" });

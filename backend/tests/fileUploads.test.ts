@@ -109,6 +109,12 @@ describeWithEachStore("an upload", (server) => {
     expect(body.error.key).toBe("imports.upload.compressed");
   });
 
+  test("of JSON with a million values is refused as too large", async () => {
+    const body = { id: randomUUID(), entries: Array(1_000_000).fill({}) };
+
+    await owner.post(`/children/${child.id}/imports`, body).expect(413);
+  });
+
   /** Sends the start of a PDF of unknown length. The returned function ends it, and resolves to the status. */
   async function startSlowUpload({ owner, child }) {
     const headers = {

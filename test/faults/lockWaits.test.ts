@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { addMember, buildEntry, buildSession, createClient, createFamily, logSession } from "../support/api";
 import { buildPdf, sendFile } from "../support/files";
+import { buildImport } from "../support/imports";
 import { createOrg } from "../support/orgs";
 import { waitUntil } from "../support/wait";
 import { setUpDeployment } from "./support/deployment";
@@ -57,22 +58,31 @@ test.each([
   expect(await outcomes).not.toContain(false);
 });
 
-test("uploads that wait for one circle stop no other family's", async () => {
-  const childId = family.child.id;
-  const members = await Promise.all(
-    Array.from({ length: 4 }, () => addMember(server, family.owner, childId)),
-  );
-  const lock = await deployment.holdLocks("select from children where id = $1 for update", [childId]);
-  const outcomes = Promise.all(
-    members.map(async (member) => (await sendFile(member, childId, buildPdf())).ok),
-  );
-  await lock.waitUntilBlocking();
+describe("uploads that wait for one circle", () => {
+  let members;
 
-  await expectOthersServed()
-    .then(() => sendFile(otherFamily.owner, otherFamily.child.id, buildPdf()).expect(201))
-    .finally(lock.commit);
+  beforeAll(async () => {
+    members = await Promise.all(
+      Array.from({ length: 4 }, () => addMember(server, family.owner, family.child.id)),
+    );
+  });
 
-  expect(await outcomes).not.toContain(false);
+  test.each([
+    ["file", (user, { child }) => sendFile(user, child.id, buildPdf())],
+    ["import", (user, { child, goal }) => user.post(`/children/${child.id}/imports`, buildImport(goal.id))],
+  ])("stop no other family's %s", async (_kind, sendUpload) => {
+    const lock = await deployment.holdLocks("select from children where id = $1 for update", [
+      family.child.id,
+    ]);
+    const outcomes = Promise.all(members.map(async (member) => (await sendUpload(member, family)).ok));
+    await lock.waitUntilBlocking();
+
+    await expectOthersServed()
+      .then(() => sendUpload(otherFamily.owner, otherFamily).expect(201))
+      .finally(lock.commit);
+
+    expect(await outcomes).not.toContain(false);
+  });
 });
 
 test("a session is saved although it shares its insert with one that waits for a lock", async () => {

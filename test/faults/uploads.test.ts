@@ -1,10 +1,11 @@
 import { execFileSync } from "node:child_process";
 import { randomBytes } from "node:crypto";
+import { join } from "node:path";
 import { LIMITS } from "@inchstones/core";
 import { range } from "es-toolkit";
 import sharp from "sharp";
 import { createClient, createFamily } from "../support/api";
-import { buildPdf, downloadBytes, uploadFile } from "../support/files";
+import { buildPdf, downloadBytes, sendFile, uploadFile } from "../support/files";
 import { generateKey, setUpDeployment } from "./support/deployment";
 
 const MAX_RESIDENT_MEGABYTES = 300;
@@ -41,6 +42,13 @@ test("twenty large uploads at once leave the server under 300 MB", async () => {
 
   expect(Math.max(...samples)).toBeLessThan(MAX_RESIDENT_MEGABYTES);
 }, 240_000);
+
+test("an unusable TMPDIR fails only uploads, with a status that the app retries", async () => {
+  const server = await deployment.startServer({ TMPDIR: join(deployment.buildDirectory, "missing") });
+  const { owner, child } = await createFamily(server);
+
+  await sendFile(owner, child.id, buildPdf()).expect(503);
+});
 
 test("the largest file opens with the new key alone after a rotation", async () => {
   const { owner, child } = await createFamily(await deployment.startServer());

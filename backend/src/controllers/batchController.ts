@@ -13,7 +13,7 @@ import { mapValues } from "es-toolkit";
 import type { Caller } from "../services/authorization";
 import { buildFailedResult } from "../services/batchResults";
 import type { ServiceContext } from "../services/context";
-import { parseInput, ServiceError } from "../services/serviceError";
+import { parseQuery, ServiceError } from "../services/serviceError";
 import type { Controller } from "./types";
 
 type ReadHandler = (context: ServiceContext, request: object) => Promise<unknown>;
@@ -38,7 +38,7 @@ export function createBatchController(
     if (!name || (read.route.includes(":") && !read.params))
       throw new ServiceError("not-found", "errors.notFound");
     const endpoint: Endpoint = endpoints[name];
-    const query = endpoint.query && parseInput(endpoint.query, mapValues(read.query ?? {}, String));
+    const query = endpoint.query && parseQuery(endpoint.query, mapValues(read.query ?? {}, String));
     const handleRead = getControllers()[name] as ReadHandler;
     return { body: await handleRead(context, { caller, params: read.params ?? {}, query }) };
   }

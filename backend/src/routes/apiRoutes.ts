@@ -19,7 +19,7 @@ import { authenticateToken } from "../services/accounts/tokenService";
 import { authorize, createForbiddenError, type Caller } from "../services/authorization";
 import { bindLanguage, type ServiceContext } from "../services/context";
 import { stringifyInLanguage } from "../services/placeholderText";
-import { parseInput } from "../services/serviceError";
+import { parseInput, parseQuery } from "../services/serviceError";
 import { createDownloadLimiter, EXPORT_LIMITS, FILE_LIMITS, streamDownload } from "./downloads";
 import { listRequestedChildIds } from "./requestedChildren";
 import { createUploadQueue, runWithUpload, validateUploadHeaders } from "./uploads";
@@ -48,11 +48,6 @@ function parseParams(params: Request["params"]): Record<string, string> {
   );
 }
 
-/** A parameter without a value, as in `?goalId=`, is the same as an absent one. */
-function omitEmptyValues(query: Request["query"]): Request["query"] {
-  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
-}
-
 async function parseRequestHead(
   context: ServiceContext,
   endpoint: Endpoint,
@@ -63,7 +58,7 @@ async function parseRequestHead(
       ? undefined
       : await authenticateToken(context, readBearerToken(request), listRequestedChildIds(endpoint, request)),
     params: parseParams(request.params),
-    query: endpoint.query && parseInput(endpoint.query, omitEmptyValues(request.query)),
+    query: endpoint.query && parseQuery(endpoint.query, request.query),
     ipAddress: getAddressKey(request),
   };
 }
@@ -108,7 +103,7 @@ export function createApiRoutes(serverContext: ServiceContext): Router {
         validateUploadHeaders(upload, request);
         request.socket.setTimeout(UPLOAD_QUEUE_TIMEOUT_MS);
         await queueUpload(userId, () =>
-          runWithUpload(upload, request, async (rawBody) => {
+          runWithUpload(upload, request, params.id!, async (rawBody) => {
             // The body can take minutes, in which the token or the membership may have ended.
             const head = await parseRequestHead(context, endpoint, request);
             const result = await handleRequest(context, {

@@ -2,13 +2,16 @@ import { text } from "node:stream/consumers";
 import { convertToMegabytes, LIMITS, SECOND_MS, type Upload } from "@inchstones/core";
 import type { Request } from "express";
 import pLimit, { type Limit } from "p-limit";
+import { createChildLimiter } from "../services/childLimiter";
 import { ServiceError } from "../services/serviceError";
 import { runWithSpool, type Spool } from "../services/spool";
 
 const STALL_TIMEOUT_MS = 15 * SECOND_MS;
+/** Three times as many as the largest import has. Megabytes of empty objects would take 100 MB once parsed. */
+const MAX_JSON_VALUES = 15 * LIMITS.entriesPerImport;
 
 /** A parsed body is in memory while it is handled. It has arrived by then, so no slow client holds a slot. */
-const limitJsonBodies = pLimit(3);
+const limitJsonBodies = createChildLimiter(3);
 
 export type UploadQueue = (userId: string, handleUpload: () => Promise<void>) => Promise<void>;
 
@@ -72,6 +75,10 @@ async function* generateBody(upload: Upload, request: Request): AsyncGenerator<B
 }
 
 function parseJson(json: string): unknown {
+  if (json.split(/[[{,]/, MAX_JSON_VALUES).length === MAX_JSON_VALUES)
+    throw new ServiceError("payload-too-large", "imports.errors.tooManyEntries", {
+      max: LIMITS.entriesPerImport,
+    });
   try {
     return JSON.parse(json);
   } catch {
@@ -83,11 +90,12 @@ function parseJson(json: string): unknown {
 export function runWithUpload(
   upload: Upload,
   request: Request,
+  childId: string,
   handleBody: (rawBody: Spool) => Promise<void>,
 ): Promise<void> {
   return runWithSpool(generateBody(upload, request), (rawBody) => {
     if (upload.mediaTypes) return handleBody(rawBody);
-    return limitJsonBodies(async () => {
+    return limitJsonBodies(childId, async () => {
       request.body = parseJson(await text(rawBody.generateChunks()));
       await handleBody(rawBody);
     });

@@ -68,3 +68,8 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
     details,
   );
 }
+
+/** A parameter without a value, as in `?goalId=`, is the same as an absent one. */
+export function parseQuery(schema: z.ZodType, query: object): unknown {
+  return parseInput(schema, Object.fromEntries(Object.entries(query).filter(([, value]) => value !== "")));
+}

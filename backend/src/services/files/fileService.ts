@@ -1,17 +1,15 @@
 import { randomUUID } from "node:crypto";
 import {
   hasPermission,
-  LIMITS,
   type FileHolder,
   type FileMediaType,
   type ThumbnailResponse,
   type FileSummary,
   type UploadQuery,
 } from "@inchstones/core";
-import { LRUCache } from "lru-cache";
-import pLimit, { type Limit } from "p-limit";
 import type { FileRecord } from "../../models/tables/files";
 import { authorize, createForbiddenError, runWithCircleLock, type Caller } from "../authorization";
+import { createChildLimiter } from "../childLimiter";
 import type { ServiceContext } from "../context";
 import { guardDownload } from "../downloadGuard";
 import { ServiceError } from "../serviceError";
@@ -40,12 +38,7 @@ const UNATTACHED = {
 };
 
 /** Storing a large file holds a database connection for about a second. */
-const limitStoring = pLimit(3);
-/** A child takes one of those slots at most, so that a locked circle delays no other. */
-const limitsByChildId = new LRUCache<string, Limit>({
-  max: LIMITS.uploadsPerServer,
-  memoMethod: () => pLimit(1),
-});
+const limitStoring = createChildLimiter(3);
 
 function serializeFile({ id, mediaType, byteCount }: FileRecord): FileSummary {
   return { id, mediaType, byteCount };
@@ -102,9 +95,8 @@ export function uploadFile(
   childId: string,
   { rawBody, ...query }: UploadQuery & { rawBody: Spool },
 ): Promise<FileSummary> {
-  const limitChild = limitsByChildId.memo(childId);
   return runWithConvertedFile(rawBody, (content) =>
-    limitChild(() => limitStoring(() => storeFile(context, caller, childId, query, content))),
+    limitStoring(childId, () => storeFile(context, caller, childId, query, content)),
   );
 }
 
