@@ -7,7 +7,7 @@ import { ActionButton } from "../../components/ActionButton";
 import { AppText } from "../../components/AppText";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { ModalSheet } from "../../components/ModalSheet";
-import { Notice } from "../../components/Notice";
+import { ErrorNotice, Notice } from "../../components/Notice";
 import { QueryStatus } from "../../components/QueryContent";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { buildFileName } from "../../format/fileNames";
@@ -91,7 +91,6 @@ export function FileViewer({ childId, file, title, onRemove, onClose }: FileView
   const preview = query.data;
   const { client } = useAccount();
   const [isDamaged, setIsDamaged] = useState(false);
-  useAnnouncement(isDamaged ? t("files.errors.damaged") : undefined);
 
   /** A native download reports no status, so the server is asked whether the file is at fault. */
   function detectDamage(): Promise<void> {
@@ -128,7 +127,7 @@ export function FileViewer({ childId, file, title, onRemove, onClose }: FileView
           message={t(`files.viewer.${file.syncState}`)}
         />
       )}
-      {isDamaged && <Notice tone="danger" message={t("files.errors.damaged")} />}
+      {isDamaged && <ErrorNotice message={t("files.errors.damaged")} />}
       {preview && !isDamaged && (
         <ShareButton file={preview.file} name={title} onDownloadError={detectDamage} />
       )}
