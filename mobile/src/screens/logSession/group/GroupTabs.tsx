@@ -39,7 +39,7 @@ function findMark({ entries, rating }: SessionDraft, marksRated: boolean): keyof
 export function GroupTabs({ members, selected, marksRated, onSelect }: GroupTabsProps): ReactNode {
   const palette = usePalette();
   const { solid } = palette.tones.accent;
-  const flexBasis = members.length > MAX_TABS_IN_ONE_ROW ? "30%" : "20%";
+  const minWidth = members.length > MAX_TABS_IN_ONE_ROW ? "30%" : "20%";
 
   return (
     <Row wrap gap="xs" role="tablist" style={styles.tabs}>
@@ -57,7 +57,7 @@ export function GroupTabs({ members, selected, marksRated, onSelect }: GroupTabs
             style={[
               styles.tab,
               {
-                flexBasis,
+                minWidth,
                 backgroundColor: isSelected ? solid : palette.card,
                 borderColor: isSelected ? solid : palette.hairline,
               },
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
   tabs: { alignItems: "stretch" },
   tab: {
     flexGrow: 1,
+    maxWidth: "100%",
     minHeight: SIZES.control,
     flexDirection: "row",
     alignItems: "center",
