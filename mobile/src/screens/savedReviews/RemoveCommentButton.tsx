@@ -57,6 +57,8 @@ export function RemoveCommentButton({ review }: { review: SavedReview }): ReactN
   const { membership } = useCurrentChild();
   const [isOpen, setIsOpen] = useState(false);
   const comments = review.comments.filter(({ authorId }) => authorId !== membership.userId);
+  // Otherwise the sheet would reopen with the next comment.
+  if (isOpen && comments.length === 0) setIsOpen(false);
   if (!hasPermission(membership, "manageCircle") || comments.length === 0) return null;
   return (
     <>
