@@ -69,3 +69,17 @@ test.each([
     expect(goal?.id).toBe(expectedId);
   },
 );
+
+test.each(["addenda", "fileIds"])(
+  "an edit of a session without text asks before it shares its %s",
+  (name) => {
+    const areaGoals = [
+      buildGoal({ id: "words", areaKey: "communication" }),
+      buildGoal({ id: "hitting", areaKey: "behavioural" }),
+    ];
+    const edited = { entries: [{ goalId: "words" }], whatHappened: "", nextSteps: "" };
+    const saved = { ...edited, entries: [{ goalId: "words" }, { goalId: "hitting" }], [name]: [{}] };
+
+    expect(findGoalThatHidText(saved, edited, areaGoals)?.id).toBe("hitting");
+  },
+);
