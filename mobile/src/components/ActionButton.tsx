@@ -13,6 +13,8 @@ export interface ActionButtonProps {
   tone?: ToneName;
   icon?: IconName;
   isBusy?: boolean;
+  /** For a button that folds and unfolds content. */
+  isExpanded?: boolean;
   disabled?: boolean;
   /** For a label that is repeated on the screen. It must contain `label`. */
   accessibilityLabel?: string;
@@ -26,6 +28,7 @@ export function ActionButton({
   tone = "accent",
   icon,
   isBusy,
+  isExpanded,
   disabled,
   accessibilityLabel = label,
   style,
@@ -39,6 +42,7 @@ export function ActionButton({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
+      aria-expanded={isExpanded}
       disabled={disabled || isBusy}
       onPress={() => onPress()}
       style={[styles.button, variant === "inline" && styles.inline, { backgroundColor }, style]}

@@ -12,6 +12,7 @@ export function FoldedVisits({
         {...buttonProps}
         icon={isExpanded ? "chevron-up" : "chevron-down"}
         variant="tinted"
+        isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && children}
