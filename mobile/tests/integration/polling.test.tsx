@@ -1,4 +1,11 @@
-import { openChildHome, pressButton, pressText, runServerCommand } from "../support/phoneApp";
+import {
+  launchApp,
+  openChildHome,
+  pressButton,
+  pressText,
+  runServerCommand,
+  signIn,
+} from "../support/phoneApp";
 import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
 
@@ -63,4 +70,28 @@ test("an open review follows its withdrawal on another phone", async () => {
   await runServerCommand("sendRequest", owner, "delete", `/reviews/${review.id}`);
 
   await waitForRemoval("Write your part");
+});
+
+test.each([
+  { isGranted: true, expectedText: /agreed/ },
+  { isGranted: false, expectedText: /has kept your access/ },
+])("an open request to manage goals shows the answer $isGranted", async ({ isGranted, expectedText }) => {
+  const { owner, child } = await runServerCommand("createFamily");
+  const therapist = await runServerCommand("addTherapist", owner, child.id);
+  launchApp();
+  await signIn(therapist);
+  for (const text of ["Robin", "Goals", "Ask to manage goals"]) await pressText(text);
+  await screen.findByText("Withdraw request");
+  const { requests } = await runServerCommand(
+    "sendRequest",
+    owner,
+    "get",
+    `/children/${child.id}/access-requests`,
+  );
+
+  await runServerCommand("sendRequest", owner, "post", `/access-requests/${requests[0].id}/answer`, {
+    isGranted,
+  });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

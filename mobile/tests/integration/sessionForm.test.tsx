@@ -18,7 +18,7 @@ import NativePicker from "@react-native-community/datetimepicker";
 import androidDateDialog from "@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AxiosError } from "axios";
-import { Platform } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 async function openSessionForm() {
   const family = await openChildHome();
@@ -137,17 +137,46 @@ test("a missing rating is reported once", async () => {
   expect(await screen.findAllByText("Choose how the session went overall.")).toHaveLength(1);
 });
 
-test("a group asks before it names a child who has since left the author's list", async () => {
-  const { owner } = await runServerCommand("createFamily");
-  const sibling = { firstName: "Sam", timeZone: "UTC" };
-  const { child } = await runServerCommand("sendRequest", owner, "post", "/children", sibling);
+/** Opens Robin's session, and adds Sam to it. */
+async function openGroupForm() {
+  const { owner, child } = await runServerCommand("createFamily");
+  const body = { firstName: "Sam", timeZone: "UTC" };
+  const { child: sibling } = await runServerCommand("sendRequest", owner, "post", "/children", body);
   launchApp();
   await signIn(owner);
-  for (const text of ["Robin", "Log session", "Group", "Sam", "Done", "Finish", "Good"])
-    await pressText(text);
-  fireEvent.changeText(screen.getByLabelText(/^What happened/), "Took turns with Sam.");
+  for (const text of ["Robin", "Log session", "Group", "Sam", "Done"]) await pressText(text);
+  return { owner, child, sibling };
+}
+
+test("a group can be continued without the child from whom it was opened", async () => {
+  const { owner, child } = await openGroupForm();
+  await pressButton("Start timer");
 
   await runServerCommand("sendRequest", owner, "delete", `/children/${child.id}`);
+  await pressButton("Continue with the others");
+
+  expect(await screen.findByRole("button", { name: "Pause timer" })).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Sam" })).toBeOnTheScreen();
+});
+
+if (Platform.OS === "android") {
+  test("the system's Back from Finish resumes the timer", async () => {
+    await openGroupForm();
+    await pressButton("Start timer");
+    await pressButton("Finish");
+
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+
+    expect(await screen.findByRole("button", { name: "Pause timer" })).toBeOnTheScreen();
+  });
+}
+
+test("a group asks before it names a child who has since left the author's list", async () => {
+  const { owner, sibling } = await openGroupForm();
+  for (const text of ["Finish", "Good"]) await pressText(text);
+  fireEvent.changeText(screen.getByLabelText(/^What happened/), "Took turns with Sam.");
+
+  await runServerCommand("sendRequest", owner, "delete", `/children/${sibling.id}`);
   await pressText("Save session");
 
   expect(await screen.findByText("Robin's notes mention Sam")).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { startTestServer } from "../../../test/memory/server";
 import {
+  addMember,
   buildEntry,
   createClient,
   createFamily,
@@ -20,6 +21,7 @@ async function main() {
     signUp: () => signUp(server),
     sendRequest: ({ token }, method, path, body) =>
       readSuccessBody(createClient(server, token)[method](path, body)),
+    addTherapist: ({ token }, childId) => addMember(server, createClient(server, token), childId),
     uploadFile: ({ token }, childId) => uploadFile(createClient(server, token), childId),
     async createFamily() {
       const { owner, child, goal } = await createFamily(server);
