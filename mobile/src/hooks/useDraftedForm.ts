@@ -1,7 +1,8 @@
 import { isEqual, pick, pickBy } from "es-toolkit";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { DefaultValues, FieldValues } from "react-hook-form";
 import { z } from "zod";
+import { useDevice } from "../device/DeviceContext";
 import type { DraftKind } from "../offline/drafts";
 import { buildDraftId, useDraftStore } from "./useDrafts";
 import { useDraftWriter } from "./useDraftWriter";
@@ -12,6 +13,7 @@ const storedFormSchema = z.object({
   changes: z.record(z.string(), z.unknown()),
   /** The saved values that `changes` replace. */
   replacedValues: z.record(z.string(), z.unknown()),
+  newRecordId: z.string().optional(),
 });
 
 interface DraftedFormOptions<Saved, Input extends FieldValues, Output> {
@@ -43,6 +45,8 @@ interface DraftedForm<Saved, Input extends FieldValues, Output> extends SchemaFo
   /** `saved` as it was when each field was edited, not as a later refetch has it. */
   original: Saved;
   draft: FormDraft;
+  /** For a form that creates a record. Every attempt sends it, so a retry after a lost response creates no duplicate. */
+  newRecordId: string;
 }
 
 function listTexts(value: unknown): string[] {
@@ -71,7 +75,13 @@ export function useDraftedForm<
   const [restored] = useState(() => storedFormSchema.safeParse(readDraft(childId, recordId)?.form).data);
   const [original] = useState<Saved>(() => saved && { ...saved, ...restored?.replacedValues });
   const [initialValues] = useState(() => buildValues(original));
-  const { form, submission } = useSchemaForm(schema, { ...initialValues, ...restored?.changes }, onSubmit);
+  const hasSubmitted = useRef(false);
+  const { form, submission } = useSchemaForm(schema, { ...initialValues, ...restored?.changes }, (values) => {
+    hasSubmitted.current = true;
+    return onSubmit(values);
+  });
+  const [generatedId] = useState(useDevice().crypto.generateUuid);
+  const [newRecordId, setNewRecordId] = useState(restored?.newRecordId ?? generatedId);
   const [hasChangedFields, setHasChangedFields] = useState(restored !== undefined);
   const hasChanges = hasChangedFields || hasPhotos(childId, recordId);
   const writer = useDraftWriter(kind, childId, recordId, { discardsOnLeave: hasChanges });
@@ -85,9 +95,16 @@ export function useDraftedForm<
       ...(hasLinkedEdit && pick<FieldValues, string>(values, linkedFields)),
     };
     const changedNames = Object.keys(changes);
+    // A restored draft may be rewritten as another record, which must not replace the one that it may have created.
+    const nextRecordId = hasSubmitted.current ? newRecordId : generatedId;
+    setNewRecordId(nextRecordId);
     const content = {
       text: listTexts(pick(changes, textFields)).join("\n\n"),
-      form: { changes, replacedValues: pick<FieldValues, string>(original ?? {}, changedNames) },
+      form: {
+        changes,
+        replacedValues: pick<FieldValues, string>(original ?? {}, changedNames),
+        newRecordId: nextRecordId,
+      },
     };
     setHasChangedFields(changedNames.length > 0);
     void writer.writeDraft(changedNames.length > 0 || hasPhotos(childId, recordId) ? content : null);
@@ -100,6 +117,7 @@ export function useDraftedForm<
     form,
     submission: { ...submission, errorMessage: submission.errorMessage ?? writer.errorMessage },
     original,
+    newRecordId,
     draft: {
       id: buildDraftId(childId, recordId, kind),
       isRestored: restored !== undefined,

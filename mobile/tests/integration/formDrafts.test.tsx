@@ -1,4 +1,12 @@
-import { openChildHome, pressButton, pressText, relaunchApp, runServerCommand } from "../support/phoneApp";
+import {
+  network,
+  openChildHome,
+  pressButton,
+  pressText,
+  relaunchApp,
+  runServerCommand,
+  sendToServer,
+} from "../support/phoneApp";
 import { screen } from "@testing-library/react-native";
 import { typeDraft, waitForDraftCount } from "../support/drafts";
 
@@ -89,4 +97,47 @@ test("discarding the changes on the way back removes the draft", async () => {
   await pressButton("Discard");
 
   await waitForDraftCount(0);
+});
+
+describe("a new practice that is restored after a lost response", () => {
+  let family;
+
+  async function openPracticeForm() {
+    await pressText("Stack five blocks");
+    await pressText("Add a home practice");
+  }
+
+  async function saveAndListTitles() {
+    await pressButton("Save practice");
+    await waitForDraftCount(0);
+    const path = `/children/${family.child.id}/practices`;
+    const { practices } = await runServerCommand("sendRequest", family.owner, "get", path);
+    return practices.map(({ title }) => title).sort();
+  }
+
+  beforeEach(async () => {
+    family = await openChildHome();
+    await openPracticeForm();
+    await typeDraft("What to practise", "Cups");
+    network.transport = async (request) => {
+      const response = await sendToServer(request);
+      if (request.method === "post") throw new Error("The response was lost");
+      return response;
+    };
+    await pressButton("Save practice");
+    await screen.findByText("Retry");
+    network.transport = sendToServer;
+    await relaunchApp();
+    await openPracticeForm();
+  });
+
+  test("is stored once", async () => {
+    expect(await saveAndListTitles()).toEqual(["Cups"]);
+  });
+
+  test("does not replace the first if it is rewritten", async () => {
+    await typeDraft("What to practise", "Rings");
+
+    expect(await saveAndListTitles()).toEqual(["Cups", "Rings"]);
+  });
 });

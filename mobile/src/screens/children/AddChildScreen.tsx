@@ -31,16 +31,19 @@ function buildDuplicateConfirmation({ firstName, dob, membership, ownerName }: C
 
 function AddChildForm(): ReactNode {
   const navigation = useAppNavigation();
-  const { crypto, weekStartDay } = useDevice();
-  // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
-  const [childId] = useState(() => crypto.generateUuid());
+  const { weekStartDay } = useDevice();
   const createChild = useEndpointMutation(null, "createChild");
   const updateChild = useEndpointMutation(null, "updateChild");
   const createRecord = useCreateRecord();
-  const otherChildren = useChildren().data?.children.filter(({ id }) => id !== childId) ?? [];
+  const children = useChildren().data?.children ?? [];
   const requestConfirmation = useConfirm();
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
-  const { form, submission, draft } = useDraftedForm({
+  const {
+    form,
+    submission,
+    draft,
+    newRecordId: childId,
+  } = useDraftedForm({
     kind: "newChild",
     childId: "new",
     schema: newChildSchema,
@@ -51,6 +54,7 @@ function AddChildForm(): ReactNode {
   });
 
   async function saveChild(values: NewChild): Promise<void> {
+    const otherChildren = children.filter(({ id }) => id !== childId);
     const duplicate = findPossibleDuplicate(otherChildren, values);
     if (duplicate && !(await requestConfirmation(buildDuplicateConfirmation(duplicate)))) return;
     try {

@@ -1,10 +1,9 @@
 import { hasPermission, practiceFieldsSchema, type Practice, type PracticeFields } from "@inchstones/core";
 import { isEqual, pick } from "es-toolkit";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
-import { useDevice } from "../../device/DeviceContext";
 import { PhotoField } from "../../features/files/PhotoField";
 import { useDraftPhotos } from "../../features/files/useNewPhotos";
 import { DraftNotice } from "../../features/sync/DraftNotice";
@@ -25,8 +24,6 @@ const NEW_PRACTICE: PracticeFields = { title: "", instructions: "", link: "", ti
 export function PracticeForm({ goalId, practice }: { goalId: string; practice?: Practice }): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, membership } = useCurrentChild();
-  const { crypto } = useDevice();
-  const [id] = useState(() => practice?.id ?? crypto.generateUuid());
   const goal = useGoals(childId).data?.goals.find((candidate) => candidate.id === goalId);
   const createPractice = useEndpointMutation(childId, "createPractice");
   const createRecord = useCreateRecord();
@@ -38,7 +35,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
     link: { label: t("practices.editor.link") },
     timesPerWeek: { label: t("practices.editor.timesPerWeek") },
   });
-  const { form, submission, original, draft } = useDraftedForm({
+  const { form, submission, original, draft, newRecordId } = useDraftedForm({
     kind: practice ? "practiceEdit" : "newPractice",
     childId,
     recordId: practice?.id ?? goalId,
@@ -48,6 +45,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
     textFields: ["title", "instructions", "link"],
     onSubmit: savePractice,
   });
+  const id = practice?.id ?? newRecordId;
   const newPhotos = useDraftPhotos({
     draftId: draft.id,
     holder: { type: "practice", id, childId },
