@@ -12,7 +12,6 @@ import { FormChips, FormDate, FormInput } from "../../components/form/FormFields
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { useDevice } from "../../device/DeviceContext";
 import { FoldedFields } from "../../features/goals/FoldedFields";
 import {
   buildDefaultValues,
@@ -58,15 +57,12 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, membership, timeZone } = useCurrentChild();
   const getServerTime = useServerClock();
-  const { crypto } = useDevice();
   const addToGoalList = useAddToGoalList();
   const requestConfirmation = useConfirm();
   const createGoal = useEndpointMutation(childId, "createGoal");
   const createRecord = useCreateRecord();
   const patchGoal = useEndpointMutation(childId, "updateGoal");
   const updateGoal = useSaveGoal(childId);
-  // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
-  const [newGoalId] = useState(() => crypto.generateUuid());
   const [showsAllOptions, setShowsAllOptions] = useState(false);
 
   const areas = useCareAreas();
@@ -74,7 +70,13 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
     .filter(({ key, active }) => key === goal?.areaKey || (active && isAreaInScope(membership, key)))
     .map(({ key, plainName }) => ({ value: key, label: plainName, icon: getAreaStyle(key).icon }));
   const onlyAreaOption = areaOptions.length === 1 ? areaOptions[0] : undefined;
-  const { form, submission, original, draft } = useDraftedForm({
+  const {
+    form,
+    submission,
+    original,
+    draft,
+    newRecordId: newGoalId,
+  } = useDraftedForm({
     kind: previousGoal ? "nextStage" : "goal",
     childId,
     recordId: (previousGoal ?? goal)?.id,
