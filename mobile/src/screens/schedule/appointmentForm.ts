@@ -18,6 +18,7 @@ export const PRIVATE_CREDIT = "private";
 export const appointmentFormSchema = appointmentFieldsSchema.extend({
   therapistId: z.string().min(1, encodeMessage("schedule.errors.therapist")),
   credit: z.string(),
+  time: z.string().min(1, encodeMessage("schedule.errors.time")).pipe(appointmentFieldsSchema.shape.time),
 });
 export type AppointmentFormInput = z.input<typeof appointmentFormSchema>;
 export type AppointmentFormOutput = z.output<typeof appointmentFormSchema>;
