@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { ActionButton } from "../../components/ActionButton";
 import { SubmitButton } from "../../components/form/SubmitButton";
 import { Page } from "../../components/Page";
+import { QueryStatus } from "../../components/QueryContent";
 import { StatusMessage } from "../../components/StatusMessage";
 import { useDevice } from "../../device/DeviceContext";
 import { ConfirmEmailSheet, isEmailUnconfirmedError } from "../../features/auth/ConfirmEmailSheet";
@@ -10,6 +11,7 @@ import { getDeviceTimeZone } from "../../format/dates";
 import { useCreateRecord } from "../../hooks/useCreateRecord";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
+import { useOrgs } from "../../hooks/useOrgs";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import type { ScreenProps } from "../../navigation/routes";
@@ -28,6 +30,7 @@ export function CreateOrgScreen({ navigation }: ScreenProps<"CreateOrg">): React
     { name: "", timeZone: getDeviceTimeZone() },
     saveOrg,
   );
+  const orgsQuery = useOrgs();
   const createdOrg = createOrg.data?.org;
   useDiscardGuard(form.formState.isDirty && !createdOrg);
 
@@ -50,6 +53,8 @@ export function CreateOrgScreen({ navigation }: ScreenProps<"CreateOrg">): React
   }
 
   if (createdOrg) {
+    // The Organisation tab shows only what this list holds.
+    const isListed = orgsQuery.data?.orgs.some((org) => org.id === createdOrg.id);
     return (
       <Page>
         <StatusMessage
@@ -58,8 +63,9 @@ export function CreateOrgScreen({ navigation }: ScreenProps<"CreateOrg">): React
           title={t("org.create.readyTitle", { org: createdOrg.name })}
           message={t("org.create.readyMessage")}
         >
-          <ActionButton label={t("org.create.open")} onPress={() => openOrg(createdOrg.id)} />
+          {isListed && <ActionButton label={t("org.create.open")} onPress={() => openOrg(createdOrg.id)} />}
         </StatusMessage>
+        {!isListed && <QueryStatus query={orgsQuery} />}
       </Page>
     );
   }
