@@ -15,8 +15,6 @@ import { readDisplayName } from "./userNames";
 
 export interface CallerMembership extends Membership {
   childTimeZone: string;
-  /** Organisations that currently assign this member to the child. */
-  assignedOrgIds: string[];
   /** This member's current and latest past assignments to the child, oldest first. */
   assignmentPeriods: AssignmentPeriod[];
 }
@@ -119,10 +117,6 @@ function buildCallersSql(lookups: readonly CallerLookup[]): SQL {
         select m.id, m.child_id as "childId", m.user_id as "userId", m.role, m.access,
           m.area_scope as "areaScope", m.status, m.added_by as "addedBy", m.ends_on as "endsOn",
           c.time_zone as "childTimeZone",
-          array(
-            select a.org_id from assignments a
-            where a.child_id = m.child_id and a.therapist_id = m.user_id and a.active and a.revoked_at is null
-          ) as "assignedOrgIds",
           array(
             select json_build_object('orgId', org_id,
               'from', ${sql.raw(formatInstantSql("started_at"))},

@@ -71,7 +71,7 @@ async function loadChildren(
       revision: revisions[index]!,
       membership: membershipSchema.parse(membership),
       assignedOrgs: orgs
-        .filter(({ id }) => membership.assignedOrgIds.includes(id))
+        .filter(({ id }) => membership.assignmentPeriods.some(({ orgId, to }) => orgId === id && to === null))
         .map(({ id, name }) => ({ id, name })),
       assignmentPeriods: membership.assignmentPeriods.flatMap((period) => {
         const org = orgs.find(({ id }) => id === period.orgId);
@@ -176,7 +176,6 @@ export async function createChild(
   const callerMembership = {
     ...membership,
     childTimeZone: child.timeZone,
-    assignedOrgIds: [],
     assignmentPeriods: [],
   };
   return loadChild(context, callerMembership);
