@@ -1,4 +1,13 @@
-import { buildEntry, createFamily, createGoal, logSession, readSuccessBody } from "../../test/support/api";
+import { MAX_SAMPLE_ENTRIES } from "@inchstones/core";
+import { chunk } from "es-toolkit";
+import {
+  buildEntry,
+  buildSession,
+  createFamily,
+  createGoal,
+  logSession,
+  readSuccessBody,
+} from "../../test/support/api";
 import { getInstantDaysAgo, logGoalValue } from "../../test/support/progress";
 import { describeWithEachStore } from "./support/servers";
 
@@ -42,6 +51,20 @@ describeWithEachStore("a success rule with a paired goal", (server) => {
     const { goal } = await logPair(SPEED, sessions);
 
     expect((await readSuccess(goal)).sessionsAtTarget).toBe(expected);
+  });
+
+  test("reads the paired goal over the rule's whole period, however often it is logged", async () => {
+    const { goal, pairedGoal } = await logPair(SPEED, [BOTH_AT_TARGET, BOTH_AT_TARGET]);
+    await owner
+      .patch(`/goals/${goal.id}`, { successRule: { ...goal.successRule, withinDays: 7 } })
+      .expect(200);
+    const laterSessions = Array.from({ length: MAX_SAMPLE_ENTRIES }, () =>
+      buildSession(child.id, { entries: [buildEntry(pairedGoal.id, 15)] }),
+    );
+    for (const sessions of chunk(laterSessions, 50))
+      await owner.post("/sessions/sync", { sessions }).expect(200);
+
+    expect((await readSuccess(goal)).met).toBe(true);
   });
 
   test.each([

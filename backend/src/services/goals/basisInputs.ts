@@ -20,6 +20,13 @@ const MAX_LISTED_ITEMS = 500;
 /** Twelve whole months, and an incomplete one at each end. */
 const SPAN_HISTORY_DAYS = 14 * 31;
 
+interface GoalContext {
+  childId: string;
+  goal: MeasuredGoal;
+  /** All the goals that are being read. */
+  goals: MeasuredGoal[];
+}
+
 /** Counts only the new items of each logged entry. The totals of `stored` are those of the imported entries. */
 async function countNewItems(
   context: ServiceContext,
@@ -64,31 +71,33 @@ function getHistoryDays({ countBasis, successRule: rule }: MeasuredGoal): number
   return countsDays ? SUCCESS_RULE_LIMITS.withinDays + 7 * (rule.weeks ?? 0) : 0;
 }
 
-/** The latest entries of a goal that is logged often can cover fewer days than `getHistoryDays`. */
+/** The latest entries of a goal that is logged often can cover too few days for the rules of `goals` that read it. */
 async function extendLatestSeries(
   { store }: ServiceContext,
-  goal: MeasuredGoal,
+  { goal, goals }: GoalContext,
   latestSeries: EntrySeries,
   latestBefore: Date,
 ): Promise<EntrySeries> {
-  const from = new Date(latestBefore.getTime() - getHistoryDays(goal) * DAY_MS);
+  const dependentGoals = goals.filter(({ successRule }) => successRule?.pairedGoalId === goal.id);
+  const dayCount = Math.max(...[goal, ...dependentGoals].map(getHistoryDays));
+  const from = new Date(latestBefore.getTime() - dayCount * DAY_MS);
   if (latestSeries.entryCount < MAX_SAMPLE_ENTRIES || latestSeries.getTime(0) <= from.getTime())
     return latestSeries;
   const query = { from, to: latestBefore, latestBefore, latestCount: 0 };
   return (await store.progress.listEntries([goal.id], query))[0]!.series;
 }
 
-/** Adds what `goal`'s basis and rule need beyond `stored`. Most goals cost no query. */
+/** Adds what the goal's basis and rule need beyond `stored`. Most goals cost no query. */
 export async function loadBasisInputs(
   context: ServiceContext,
-  childId: string,
-  goal: MeasuredGoal,
+  goalContext: GoalContext,
   stored: StoredEntries,
   query: EntryQuery,
 ): Promise<StoredEntries> {
+  const { childId, goal } = goalContext;
   if (isDistinctTotal(goal)) return countNewItems(context, goal.id, stored, query);
   const { from, to, latestBefore } = query;
-  const latestSeries = await extendLatestSeries(context, goal, stored.latestSeries, latestBefore);
+  const latestSeries = await extendLatestSeries(context, goalContext, stored.latestSeries, latestBefore);
   if (!isSpan(goal.countBasis)) return { ...stored, latestSeries };
   const weekStartDay = await context.store.children.findWeekStartDay(childId);
   return { ...stored, latestSeries, spanBounds: { weekStartDay, from, to, latestBefore } };

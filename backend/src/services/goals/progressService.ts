@@ -108,7 +108,12 @@ export async function listEntryData(
     const latestSeries = isAllTime
       ? series.slice(Math.max(0, series.entryCount - MAX_SAMPLE_ENTRIES))
       : stored.latestSeries;
-    const inputs = await loadBasisInputs(context, childId, goal, { ...stored, latestSeries }, query);
+    const inputs = await loadBasisInputs(
+      context,
+      { childId, goal, goals },
+      { ...stored, latestSeries },
+      query,
+    );
     inputsByGoalId.set(goal.id, inputs);
   }
 
