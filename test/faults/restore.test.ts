@@ -185,17 +185,23 @@ test("no server starts on a half-finished restore, which a second run finishes",
 test("finish-restore refuses an empty database", async () => {
   const database = await createTemporaryDatabase();
 
-  const result = await restored.runAdmin(["finish-restore", "2030-01-07"], { DATABASE_URL: database.url });
+  const result = await restored.runAdmin(["finish-restore", "2026-01-07"], { DATABASE_URL: database.url });
   await database.drop();
 
   expect(result).toEqual({ exitCode: 1, output: expect.stringContaining("empty database") });
+});
+
+test("finish-restore refuses a date in the future", async () => {
+  const result = await restored.runAdmin(["finish-restore", "2999-01-07"]);
+
+  expect(result).toEqual({ exitCode: 1, output: expect.stringContaining("in the future") });
 });
 
 test("PREVIOUS_DATABASE_URL cannot be another URL of the restored database", async () => {
   const url = new URL(original.settings.DATABASE_URL);
   url.searchParams.set("application_name", "alias");
 
-  const result = await original.runAdmin(["finish-restore", "2030-01-07"], {
+  const result = await original.runAdmin(["finish-restore", "2026-01-07"], {
     PREVIOUS_DATABASE_URL: url.href,
   });
 
@@ -203,7 +209,7 @@ test("PREVIOUS_DATABASE_URL cannot be another URL of the restored database", asy
 });
 
 test("finish-restore ends the tokens of a database that was restored in another way", async () => {
-  await original.runAdmin(["finish-restore", "2030-01-07"]);
+  await original.runAdmin(["finish-restore", "2026-01-07"]);
 
   expect(await original.countRows("select from auth_tokens")).toBe(0);
 });

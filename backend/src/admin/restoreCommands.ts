@@ -1,4 +1,5 @@
 import { emailField } from "@inchstones/core";
+import { DAY_MS } from "@inchstones/core";
 import { z } from "zod";
 import { connectPool, type PooledDatabase } from "../models/openDatabase";
 import { createPool } from "../models/pool";
@@ -105,6 +106,9 @@ export const restoreCommands: Command[] = [
     async run(context, [backupDate = ""], flags) {
       if (!z.iso.date().safeParse(backupDate).success)
         throw new Error("backup-date must be a date as YYYY-MM-DD.");
+      // The operator's time zone can be a day ahead of UTC.
+      if (Date.parse(backupDate) > Date.now() + DAY_MS)
+        throw new Error(`backup-date ${backupDate} is in the future.`);
       const pool = await connectPool(context.readSettings().DATABASE_URL, context.logger);
       await requireLoadedBackup(pool).finally(() => pool.end());
       await finishRestore(context, backupDate, flags);
