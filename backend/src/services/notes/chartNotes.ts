@@ -61,9 +61,13 @@ export async function loadChartChanges(
   { from, to }: Bounds,
   anyOf = buildAudienceFilters(membership),
 ): Promise<LoadedChartChanges> {
-  const query = buildNoteQuery(membership, { kind: "change", occurredAt: { lt: to } });
-  // The extra row, like any before `from`, only bounds its neighbour's comparison.
-  const latestFirst = await store.getModel("notes").listRecords({ ...query, anyOf, limit: MAX_CHANGES + 1 });
+  const listChanges = (occurredAt: NoteFilter["occurredAt"], limit: number): Promise<NoteRecord[]> =>
+    store
+      .getModel("notes")
+      .listRecords({ ...buildNoteQuery(membership, { kind: "change", occurredAt }), anyOf, limit });
+  // The extra row, like the one before `from`, only bounds its neighbour's comparison.
+  const latestFirst = await listChanges({ gte: from, lt: to }, MAX_CHANGES + 1);
+  if (from && latestFirst.length > 0) latestFirst.push(...(await listChanges({ lt: from }, 1)));
   const changes = latestFirst
     .filter(({ occurredAt }, index) => index < MAX_CHANGES && (!from || occurredAt >= from))
     .map((record, index) => ({
