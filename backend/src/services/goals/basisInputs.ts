@@ -14,6 +14,7 @@ import {
 import { sumBy } from "es-toolkit";
 import type { EntryQuery } from "../../models/progressModel";
 import type { ServiceContext } from "../context";
+import { getDayNumberLookup } from "../dayNumbers";
 import { loadItemTally } from "./itemTallies";
 
 const MAX_LISTED_ITEMS = 500;
@@ -22,6 +23,7 @@ const SPAN_HISTORY_DAYS = 14 * 31;
 
 interface GoalContext {
   childId: string;
+  childTimeZone: string;
   goal: MeasuredGoal;
   /** All the goals that are being read. */
   goals: MeasuredGoal[];
@@ -74,14 +76,20 @@ function getHistoryDays({ countBasis, successRule: rule }: MeasuredGoal): number
 /** The latest entries of a goal that is logged often can cover too few days for the rules of `goals` that read it. */
 async function extendLatestSeries(
   { store }: ServiceContext,
-  { goal, goals }: GoalContext,
+  { goal, goals, childTimeZone }: GoalContext,
   latestSeries: EntrySeries,
   latestBefore: Date,
 ): Promise<EntrySeries> {
   const dependentGoals = goals.filter(({ successRule }) => successRule?.pairedGoalId === goal.id);
   const dayCount = Math.max(...[goal, ...dependentGoals].map(getHistoryDays));
-  const from = new Date(latestBefore.getTime() - dayCount * DAY_MS);
-  if (latestSeries.entryCount < MAX_SAMPLE_ENTRIES || latestSeries.getTime(0) <= from.getTime())
+  // Independent of the time of day, because progress is reused within a day. The extra day covers any UTC offset.
+  const lastDay = getDayNumberLookup(childTimeZone)(latestBefore.getTime());
+  const from = new Date((lastDay - dayCount - 1) * DAY_MS);
+  if (
+    dayCount === 0 ||
+    latestSeries.entryCount < MAX_SAMPLE_ENTRIES ||
+    latestSeries.getTime(0) <= from.getTime()
+  )
     return latestSeries;
   const query = { from, to: latestBefore, latestBefore, latestCount: 0 };
   return (await store.progress.listEntries([goal.id], query))[0]!.series;

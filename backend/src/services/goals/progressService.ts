@@ -110,7 +110,7 @@ export async function listEntryData(
       : stored.latestSeries;
     const inputs = await loadBasisInputs(
       context,
-      { childId, goal, goals },
+      { childId, childTimeZone, goal, goals },
       { ...stored, latestSeries },
       query,
     );
