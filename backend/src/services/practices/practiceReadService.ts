@@ -104,13 +104,11 @@ export async function listHomePractices(
       }),
   );
   if (filters.length === 0) return [];
-  const records = await context.store
-    .getModel("practices")
-    .listRecords({
-      where: { deletedAt: null, endedAt: null },
-      anyOf: filters.flat(),
-      limit: LIMITS.practicesPerChild,
-      ...OLDEST_FIRST,
-    });
+  const records = await context.store.getModel("practices").listRecords({
+    where: { deletedAt: null, endedAt: null },
+    anyOf: filters.flat(),
+    limit: LIMITS.practicesPerChild,
+    ...OLDEST_FIRST,
+  });
   return serializePractices(context, records);
 }
