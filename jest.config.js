@@ -2,6 +2,8 @@ module.exports = {
   testTimeout: 60_000,
   // The default is one worker on two cores, and on many cores it exhausts PostgreSQL's connections.
   maxWorkers: 2,
+  // Each test file leaves its modules in the worker, and gigabytes of them slow garbage collection.
+  workerIdleMemoryLimit: "600MB",
   projects: [
     {
       displayName: "node",
