@@ -2,6 +2,7 @@ import {
   launchApp,
   openChildHome,
   pressButton,
+  pressTab,
   pressText,
   runServerCommand,
   signIn,
@@ -51,7 +52,7 @@ test("a post that cannot be shown offline stays unread", async () => {
   });
   launchApp();
   await signIn(member);
-  await pressText("Today");
+  await pressTab(/^Today/);
   const item = await screen.findByText("Please reply");
   switchConnection("none");
 

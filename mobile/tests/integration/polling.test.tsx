@@ -2,6 +2,7 @@ import {
   launchApp,
   openChildHome,
   pressButton,
+  pressTab,
   pressText,
   runServerCommand,
   signIn,
@@ -17,7 +18,7 @@ test("an open Today drops a practice that was deleted on another phone", async (
   const { owner, child, goal } = await openChildHome();
   const practice = { id: randomUUID(), goalId: goal.id, title: "Stack cups", timesPerWeek: 7 };
   await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/practices`, practice);
-  await pressText("Today");
+  await pressTab(/^Today/);
   await screen.findByText("Stack cups");
 
   await runServerCommand("sendRequest", owner, "delete", `/practices/${practice.id}`);

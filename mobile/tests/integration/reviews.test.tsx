@@ -3,6 +3,7 @@ import {
   network,
   openChildHome,
   pressButton,
+  pressTab,
   pressText,
   runServerCommand,
   sendToServer,
@@ -58,7 +59,7 @@ async function saveCommentOnMovedGoal() {
   await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/reviews`, review);
   launchApp();
   await signIn(therapist);
-  await pressText("Today");
+  await pressTab(/^Today/);
   await pressText(/part of a review/);
   await pressButton("Write your part");
   fireEvent.changeText(await screen.findByLabelText(goal.title), "Steadier hands.");

@@ -5,7 +5,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { notifyManager } from "@tanstack/react-query";
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import * as accountManager from "../../src/auth/accountManager";
 import { createPhoneDevice } from "../../phoneDevice";
 import { sendToTestServer } from "./httpAdapter";
@@ -116,6 +116,11 @@ export async function pressText(text: string | RegExp) {
 
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+}
+
+/** React Navigation gives a tab the role of a button on iOS. */
+export async function pressTab(name: RegExp) {
+  fireEvent.press(await screen.findByRole(Platform.OS === "ios" ? "button" : "tab", { name }));
 }
 
 export async function signIn({ email, password }) {
