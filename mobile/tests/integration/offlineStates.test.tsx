@@ -1,8 +1,8 @@
 import {
   launchApp,
   openChildHome,
+  openTodayTab,
   pressButton,
-  pressTab,
   pressText,
   runServerCommand,
   signIn,
@@ -52,7 +52,7 @@ test("a post that cannot be shown offline stays unread", async () => {
   });
   launchApp();
   await signIn(member);
-  await pressTab(/^Today/);
+  await openTodayTab();
   const item = await screen.findByText("Please reply");
   switchConnection("none");
 

@@ -1,8 +1,8 @@
 import {
   launchApp,
   openChildHome,
+  openTodayTab,
   pressButton,
-  pressTab,
   pressText,
   runServerCommand,
   signIn,
@@ -18,7 +18,7 @@ test("an open Today drops a practice that was deleted on another phone", async (
   const { owner, child, goal } = await openChildHome();
   const practice = { id: randomUUID(), goalId: goal.id, title: "Stack cups", timesPerWeek: 7 };
   await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/practices`, practice);
-  await pressTab(/^Today/);
+  await openTodayTab();
   await screen.findByText("Stack cups");
 
   await runServerCommand("sendRequest", owner, "delete", `/practices/${practice.id}`);

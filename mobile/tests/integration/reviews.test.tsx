@@ -2,8 +2,8 @@ import {
   launchApp,
   network,
   openChildHome,
+  openTodayTab,
   pressButton,
-  pressTab,
   pressText,
   runServerCommand,
   sendToServer,
@@ -59,7 +59,7 @@ async function saveCommentOnMovedGoal() {
   await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/reviews`, review);
   launchApp();
   await signIn(therapist);
-  await pressTab(/^Today/);
+  await openTodayTab();
   await pressText(/part of a review/);
   await pressButton("Write your part");
   fireEvent.changeText(await screen.findByLabelText(goal.title), "Steadier hands.");

@@ -5,7 +5,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { notifyManager } from "@tanstack/react-query";
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { DeviceEventEmitter } from "react-native";
 import * as accountManager from "../../src/auth/accountManager";
 import { createPhoneDevice } from "../../phoneDevice";
 import { sendToTestServer } from "./httpAdapter";
@@ -118,9 +118,9 @@ export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
-/** React Navigation gives a tab the role of a button on iOS. */
-export async function pressTab(name: RegExp) {
-  fireEvent.press(await screen.findByRole(Platform.OS === "ios" ? "button" : "tab", { name }));
+/** By its label, because dates have the same text and a tab's role differs by platform. */
+export async function openTodayTab() {
+  fireEvent.press(await screen.findByLabelText(/^Today(, \d+ unread)?$/));
 }
 
 export async function signIn({ email, password }) {
