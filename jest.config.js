@@ -1,3 +1,7 @@
+/** These flows reach no platform-specific code that other tests miss, so one platform is enough. */
+const SHARED_FLOW_PATTERN =
+  "/integration/(formDrafts|lateRequests|missingRecords|offlineStates|polling|reviews)\\.test";
+
 module.exports = {
   testTimeout: 60_000,
   // The default is one worker on two cores, and on many cores it exhausts PostgreSQL's connections.
@@ -26,6 +30,7 @@ module.exports = {
         "/node_modules/@react-native/babel-preset/",
       ],
       testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
+      testPathIgnorePatterns: platform === "android" ? [SHARED_FLOW_PATTERN] : [],
     })),
   ],
 };
