@@ -1,4 +1,5 @@
 import { detectMediaType, LIMITS, type FileMediaType } from "@inchstones/core";
+import { range } from "es-toolkit";
 import sharp, { type Metadata } from "sharp";
 import { runMemoryIntensiveTask } from "../memoryIntensiveTasks";
 import { ServiceError } from "../serviceError";
@@ -10,6 +11,7 @@ const THUMBNAIL_QUALITY = 70;
 export const PIXEL_LIMITS = { jpeg: LIMITS.photoPixels, png: 12_500_000, decodedWhole: 4_000_000 };
 /** Resizing holds hundreds of whole rows, so its memory follows the width. */
 const MAX_WIDTH = 16_384;
+const PART_BYTES = 64 * 1024;
 
 sharp.concurrency(1);
 sharp.cache(false);
@@ -40,18 +42,25 @@ function rejectBadPhoto(error: unknown): never {
 }
 
 /** sharp writes no metadata unless asked to, so the orientation has to be applied to the pixels. */
-async function convertPhoto(input: Uint8Array): Promise<{ bytes: Buffer; thumbnail: Buffer }> {
+async function convertPhoto(input: Uint8Array): Promise<{ bytes: Uint8Array; thumbnail: Buffer }> {
   requireConvertibleSize(await sharp(input, { limitInputPixels: false }).metadata());
-  const bytes = await sharp(input, { autoOrient: true, failOn: "error" })
+  const { data: bytes } = await sharp(input, { autoOrient: true, failOn: "error" })
     // Transparency would double the memory of resizing and encoding.
     .flatten({ background: "white" })
     .resize(PHOTO_SIZE)
     // The type stays as it is. The default options would hold more copies of the photo.
     .jpeg({ force: false, optimiseCoding: false })
     .webp({ force: false, effort: 0 })
-    .toBuffer();
+    .toUint8Array();
   const thumbnail = await sharp(bytes).resize(THUMBNAIL_SIZE).webp({ quality: THUMBNAIL_QUALITY }).toBuffer();
   return { bytes, thumbnail };
+}
+
+/** Yields `bytes` in parts, which must be used at once, and then detaches them. */
+function* drainBytes(bytes: Uint8Array): Generator<Uint8Array> {
+  for (const start of range(0, bytes.length, PART_BYTES)) yield bytes.subarray(start, start + PART_BYTES);
+  // The memory moves to a new object, which the next minor collection frees. A major one would wait for 64 MB.
+  structuredClone(bytes.buffer, { transfer: [bytes.buffer as ArrayBuffer] });
 }
 
 /** Calls `storeFile` with what is stored of `upload`. Its declared media type plays no part. */
@@ -68,5 +77,5 @@ export async function runWithConvertedFile<Result>(
     convertPhoto(input).catch(rejectBadPhoto),
   );
   // The photo may have to wait for the database.
-  return runWithSpool([bytes], (spool) => storeFile({ mediaType, spool, thumbnail }));
+  return runWithSpool(drainBytes(bytes), (spool) => storeFile({ mediaType, spool, thumbnail }));
 }
