@@ -2,6 +2,8 @@
 const SHARED_FLOW_PATTERN =
   "/integration/(formDrafts|lateRequests|missingRecords|offlineStates|polling|reviews)\\.test";
 
+const setupFiles = [require.resolve("./test/support/jestSetup.ts")];
+
 module.exports = {
   testTimeout: 60_000,
   // The default is one worker on two cores, and on many cores it exhausts PostgreSQL's connections.
@@ -11,6 +13,7 @@ module.exports = {
   projects: [
     {
       displayName: "node",
+      setupFiles,
       roots: ["<rootDir>/core", "<rootDir>/backend", "<rootDir>/test", "<rootDir>/bench"],
       testMatch: ["**/*.test.ts"],
       // A lookup of a global is slow in the sandbox, and Drizzle and zod make many.
@@ -21,6 +24,7 @@ module.exports = {
     },
     ...["ios", "android"].map((platform) => ({
       displayName: platform,
+      setupFiles,
       rootDir: "<rootDir>/mobile",
       preset: `jest-expo/${platform}`,
       transform: { "\\.mjs$": "@swc/jest" },

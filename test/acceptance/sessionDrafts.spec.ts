@@ -39,10 +39,12 @@ test("seven trials and a running timer survive a reload, a clock change and a 40
   server,
   openApp,
 }) => {
+  const startTime = new Date("2026-11-02T15:00:00Z");
+  server.clock.setTime(startTime);
   const { owner, child } = await createFamily(server);
   const page = await openApp(owner);
   // The app takes its reference to `Date.now` at launch.
-  await page.clock.install();
+  await page.clock.install({ time: server.clock.now() });
   await page.reload();
   await openChild(page, "Robin", "Log session");
   await pressButton(page, "Start timer");
@@ -63,7 +65,7 @@ test("seven trials and a running timer survive a reload, a clock change and a 40
   await expectRestoredDraft();
   await expectAccessible(page, "log-session-restored");
 
-  await page.clock.setSystemTime(Date.now() - 3_600_000);
+  await page.clock.setSystemTime(startTime.getTime() - 3_600_000);
   await server.pool.query("delete from auth_tokens where user_id = $1", [owner.id]);
   await page.reload();
   await signIn(page, owner);

@@ -5,12 +5,14 @@ import {
   type BrowserContextOptions,
   type Page,
 } from "@playwright/test";
+import { avoidMidnight, MIDNIGHT_MARGIN_MS } from "../../support/midnight";
 import { signIn } from "./actions";
 import { startAcceptanceServer, type AcceptanceServer } from "./server";
 
 export { expect };
 
 interface TestFixtures {
+  stableDate: void;
   /** Opens the app on a new device, and signs in as `user` if one is given. */
   openApp(user?: { email: string; password: string }, options?: BrowserContextOptions): Promise<Page>;
 }
@@ -24,6 +26,15 @@ export const test = base.extend<TestFixtures, { server: AcceptanceServer }>({
       await server.stop();
     },
     { scope: "worker" },
+  ],
+
+  stableDate: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads fixture dependencies from this pattern.
+    async ({}, provide) => {
+      await avoidMidnight();
+      await provide();
+    },
+    { auto: true, timeout: 2 * MIDNIGHT_MARGIN_MS },
   ],
 
   async openApp({ browser, server }, provide) {
