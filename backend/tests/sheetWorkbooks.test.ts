@@ -3,6 +3,7 @@ import { range } from "es-toolkit";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { SOURCE_PATHS } from "../../dev/sourcePaths";
 import { buildWorkbook } from "../../test/support/workbooks";
+import { formatColumnLetter, parseColumnLetter } from "../src/sheets/grid";
 import { createThreadedSheetReader } from "../src/sheets/threadedSheetReader";
 import { readContent, summarizeContent, summarizePreview } from "./support/sheets";
 
@@ -106,6 +107,31 @@ test.each([
   );
 
   expect(await summarizeContent(bytes)).toEqual(["2026-03-04 Words 12"]);
+});
+
+test.each([
+  ["no row or cell", / r="\w+"/g],
+  ["only the first column", / r="B\d+"/g],
+])("reads a large sheet in which %s has an address", async (_, addressPattern) => {
+  const tabs = { Data: [["Date", "Words"], ...range(3000).map((index) => [DATE, index])] };
+  const bytes = await editPart("xl/worksheets/sheet1.xml", (xml) => xml.replace(addressPattern, ""), tabs);
+
+  expect(await readContent(bytes)).toEqual(await readContent(await buildWorkbook(tabs)));
+});
+
+test("reads a sheet that ends in many empty, formatted rows", async () => {
+  const emptyRows = range(3, 30_000).map((row) => `<row r="${row}"><c r="A${row}" s="1"/></row>`);
+  const bytes = await editPart("xl/worksheets/sheet1.xml", (xml) =>
+    xml.replace("</sheetData>", `${emptyRows.join("")}$&`),
+  );
+
+  expect(await summarizeContent(bytes)).toEqual([ENTRY]);
+});
+
+test("a column's letter parses to its index", () => {
+  const indexes = range(16_384);
+
+  expect(indexes.map((index) => parseColumnLetter(formatColumnLetter(index)))).toEqual(indexes);
 });
 
 test("reads a date that a formula gives", async () => {

@@ -49,9 +49,16 @@ export function requireGridSize(rowCount: number, columnCount: number): void {
 
 const ALPHABET = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 
-function formatColumnLetter(index: number): string {
+export function formatColumnLetter(index: number): string {
   const prefix = index < ALPHABET.length ? "" : formatColumnLetter(Math.floor(index / ALPHABET.length) - 1);
   return prefix + ALPHABET.charAt(index % ALPHABET.length);
+}
+
+export function parseColumnLetter(letter: string): number {
+  return [...letter].reduce(
+    (index, character) => (index + 1) * ALPHABET.length + ALPHABET.indexOf(character),
+    -1,
+  );
 }
 
 /** `rowIndexes` and `columnIndexes` give the position in the sheet, from 0, of each row and column of `rows`. */

@@ -1,6 +1,7 @@
 import { PassThrough, Readable } from "node:stream";
 import { escape } from "es-toolkit";
 import { strToU8, Zip, ZipPassThrough } from "fflate";
+import { createAddressWriter } from "./xlsxAddresses";
 import { createEntryStream, type ZipEntry } from "./zipEntries";
 
 /** Several times the longest cell that Excel allows. */
@@ -32,15 +33,19 @@ function quoteEscapedLetters(formatCode: string): string {
   return formatCode.replace(/(\\[a-z%])+/gi, (letters) => `&quot;${letters.replaceAll("\\", "")}&quot;`);
 }
 
+/** After the last `</c>` or `</si>`. A long run without either, as of empty cells, is split before its last tag. */
+function findSplitIndex(xml: string): number {
+  if (xml.length > MAX_FRAGMENT_LENGTH) return xml.lastIndexOf("<") > 0 ? xml.lastIndexOf("<") : xml.length;
+  const suffixIndex = Math.max(xml.lastIndexOf("c>"), xml.lastIndexOf("si>"));
+  return suffixIndex < 0 ? 0 : xml.indexOf(">", suffixIndex) + 1;
+}
+
 /** Splits the text of `entry` between cells or shared strings, so that no rewrite spans two fragments. */
 async function* generateXmlFragments(entry: ZipEntry): AsyncGenerator<string> {
   let xml = "";
   for await (const chunk of createEntryStream(entry).setEncoding("utf8") as AsyncIterable<string>) {
     xml += chunk;
-    const splitIndex =
-      xml.length > MAX_FRAGMENT_LENGTH
-        ? xml.length
-        : Math.max(xml.lastIndexOf("c>"), xml.lastIndexOf("si>"), 0);
+    const splitIndex = findSplitIndex(xml);
     yield xml.slice(0, splitIndex);
     xml = xml.slice(splitIndex);
   }
@@ -66,9 +71,10 @@ async function* generateArchiveChunks(entries: ZipEntry[]): AsyncGenerator<Uint8
   });
   for (const entry of entries) {
     const file = new ZipPassThrough(entry.name);
+    const addAddresses = createAddressWriter();
     archive.add(file);
     for await (const xml of generateXmlFragments(entry)) {
-      file.push(strToU8(normalizeXml(xml)));
+      file.push(strToU8(addAddresses(normalizeXml(xml))));
       yield* outputChunks.splice(0);
     }
     file.push(new Uint8Array(), true);
