@@ -12,6 +12,7 @@ import {
   readSuccessBody,
   syncSession,
 } from "../../test/support/api";
+import { createNote } from "../../test/support/notes";
 import { createPost } from "../../test/support/posts";
 import { describeWithEachStore } from "./support/servers";
 
@@ -82,6 +83,27 @@ describeWithEachStore("news", (server) => {
 
     expect(await listItems(member)).toMatchObject([{ kind: "goal-set", isUnread: false }]);
     expect(await getUnreadCount(member)).toBe(0);
+  });
+
+  test.each([
+    { from: "parents", to: "circle", unreadKinds: ["note"] },
+    { from: "parents", to: "motor", unreadKinds: ["note"] },
+    { from: "sensory", to: "motor", unreadKinds: ["note"] },
+    { from: "circle", to: "motor", unreadKinds: [] },
+    { from: "motor", to: "motor", unreadKinds: [] },
+  ])("an old note whose audience goes from $from to $to leaves $unreadKinds unread", async (testCase) => {
+    const buildAudience = (name: string) =>
+      ["parents", "circle"].includes(name)
+        ? { audience: name, areaKey: null }
+        : { audience: "area", areaKey: name };
+    const { owner, member, child, markSeen } = await createCircle({ areaScope: ["motor"] });
+    const note = await createNote(owner, child.id, buildAudience(testCase.from));
+    await markSeen(member);
+    server.clock.advanceTime(SECOND_MS);
+
+    await owner.patch(`/notes/${note.id}`, { ...buildAudience(testCase.to), body: "Edited" }).expect(200);
+
+    expect(await listUnreadKinds(member)).toEqual(testCase.unreadKinds);
   });
 
   test("a deleted record leaves no item or count", async () => {

@@ -43,7 +43,7 @@ export const ACTIVITY_SOURCES: Record<ActivityKind, ActivitySource> = {
 
   note: defineActivitySource({
     tableName: "notes",
-    arrivalColumn: "createdAt",
+    arrivalColumn: "sharedAt",
     actorColumn: "authorId",
     where: { deletedAt: null },
     describeRecord: (note) => ({ text: note.body, variant: note.kind }),

@@ -23,6 +23,8 @@ export const notes = pgTable(
     areaKey: text().references(() => careAreas.key),
     occurredAt: timestamp(INSTANT).notNull(),
     createdAt: timestamp(INSTANT).notNull(),
+    /** When the note last gained readers: at its creation, or by a change of audience. News is dated by it. */
+    sharedAt: timestamp(INSTANT).notNull(),
     editedAt: timestamp(INSTANT),
     /** Set on a tombstone: a row without content, which stops a replayed request from creating the note again. */
     deletedAt: timestamp(INSTANT),
@@ -31,7 +33,7 @@ export const notes = pgTable(
   (table) => [
     index().on(table.childId, table.occurredAt, table.id),
     index().on(table.childId, table.kind, table.occurredAt, table.id),
-    index().on(table.childId, table.createdAt),
+    index().on(table.childId, table.sharedAt),
     index().on(table.authorId),
   ],
 );

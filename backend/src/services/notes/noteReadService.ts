@@ -13,6 +13,7 @@ import {
   type NoteListQuery,
   type NotePage,
 } from "@inchstones/core";
+import { omit } from "es-toolkit";
 import type { RowOf } from "../../models/declaredTables";
 import { buildReadFilters } from "../../models/readScope";
 import type { Comparison, Filter } from "../../models/recordFilter";
@@ -65,7 +66,7 @@ export async function serializeNotes(context: ServiceContext, records: NoteRecor
   );
   const getFileIds = await loadFileIds(context, "note", records);
   return records.map((record) => ({
-    ...record,
+    ...omit(record, ["sharedAt"]),
     fileIds: getFileIds(record.id),
     authorName: getDisplayName(record.authorId),
     occurredAt: record.occurredAt.toISOString(),

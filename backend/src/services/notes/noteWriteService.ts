@@ -62,6 +62,12 @@ async function validateFields(
     throw createFieldError("occurredAt", "notes.validation.occurredAt");
 }
 
+/** Every other audience includes the parents, and the circle includes every other. */
+function hasNewReaders(previous: NoteFields, next: NoteFields): boolean {
+  if (previous.audience === "circle" || next.audience === "parents") return false;
+  return previous.audience !== next.audience || previous.areaKey !== next.areaKey;
+}
+
 async function insertNote({ store }: ServiceContext, record: NoteRecord): Promise<void> {
   const model = store.getModel("notes");
   requireBelowLimit("notesPerChild", await model.countRecords({ where: { childId: record.childId } }));
@@ -88,13 +94,15 @@ export async function createNote(
       if (stored?.editedAt || stored?.deletedAt) return stored;
       await validateFields(transaction, circle, fields, previous);
 
+      const now = transaction.clock.now();
       const record: NoteRecord = {
         ...fields,
         id,
         childId,
         authorId: caller.userId,
         occurredAt: new Date(fields.occurredAt),
-        createdAt: stored?.createdAt ?? transaction.clock.now(),
+        createdAt: stored?.createdAt ?? now,
+        sharedAt: previous && !hasNewReaders(previous, fields) ? stored.sharedAt : now,
         editedAt: null,
         deletedAt: null,
       };
@@ -132,7 +140,8 @@ export async function updateNote(
     await validateFields(transaction, circle, fields, previous);
 
     const editedAt = transaction.clock.now();
-    const edited = { ...stored, ...fields, occurredAt: new Date(fields.occurredAt), editedAt };
+    const sharedAt = hasNewReaders(previous, fields) ? editedAt : stored.sharedAt;
+    const edited = { ...stored, ...fields, occurredAt: new Date(fields.occurredAt), editedAt, sharedAt };
     await transaction.store.getModel("notes").saveRecord(edited);
     return { ...edited, unreadable: undefined };
   });
@@ -152,6 +161,7 @@ function reserveNoteId(context: ServiceContext, caller: Caller, id: string, chil
       audience: "parents",
       areaKey: null,
       createdAt: now,
+      sharedAt: now,
       editedAt: null,
     });
   });

@@ -1,0 +1,5 @@
+DROP INDEX "notes_child_id_created_at_index";--> statement-breakpoint
+ALTER TABLE "notes" ADD COLUMN "shared_at" timestamp (3) with time zone;--> statement-breakpoint
+UPDATE "notes" SET "shared_at" = "created_at";--> statement-breakpoint
+ALTER TABLE "notes" ALTER COLUMN "shared_at" SET NOT NULL;--> statement-breakpoint
+CREATE INDEX "notes_child_id_shared_at_index" ON "notes" USING btree ("child_id","shared_at");
