@@ -104,8 +104,11 @@ test("a grandparent records a practice in two taps from launch, and corrects it 
   await pressButton(page, "Comentar: Apilar vasos");
   await getInput(page, "¿Cómo fue?").fill("Tenía sueño");
   await expectAccessible(page, "check-in-comment-es");
+  // The layout changes to two columns, as on turning a tablet.
+  await page.setViewportSize({ width: 820, height: 640 });
   await pressButton(page, "Guardar");
   await expect(getButton(page, "Editar comentario: Apilar vasos")).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 640 });
   await expectAccessible(page, "today-checked-in-es");
   await page.context().setOffline(false);
 

@@ -1,31 +1,30 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { SIZES, SPACE } from "../theme";
 
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= SIZES.minTwoColumnWidth;
 }
 
-/** Half of a two-column row. */
-export function GridCell({ index, children }: { index: number; children: ReactNode }): ReactNode {
-  return <View style={[styles.cell, index % 2 === 0 ? styles.startCell : styles.endCell]}>{children}</View>;
+function getCellStyle(index: number): ViewStyle {
+  return index % 2 === 0 ? styles.startCell : styles.endCell;
 }
 
-/** Puts `children` in two columns in a wide window, and otherwise leaves their layout to the parent. */
+/** Two columns in a wide window. The tree is the same at any width, so turning a tablet keeps each child's state. */
 export function Grid({ children }: { children: ReactNode }): ReactNode {
-  if (!useIsWideLayout()) return children;
+  const isWide = useIsWideLayout();
   return (
-    <View style={styles.grid}>
+    <View style={[styles.stack, isWide && styles.columns]}>
       {Children.map(Children.toArray(children), (child, index) => (
-        <GridCell index={index}>{child}</GridCell>
+        <View style={[styles.stack, isWide && getCellStyle(index)]}>{child}</View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.lg },
-  cell: { width: "50%", gap: SPACE.lg },
-  startCell: { paddingEnd: SPACE.sm },
-  endCell: { paddingStart: SPACE.sm },
+  stack: { rowGap: SPACE.lg },
+  columns: { flexDirection: "row", flexWrap: "wrap" },
+  startCell: { width: "50%", paddingEnd: SPACE.sm },
+  endCell: { width: "50%", paddingStart: SPACE.sm },
 });

@@ -1,9 +1,10 @@
-import { memo, useState, type ReactElement, type ReactNode } from "react";
+import { chunk } from "es-toolkit";
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, RefreshControl, StyleSheet, type FlatListProps, type ScrollViewProps } from "react-native";
 import { SPACE } from "../theme";
 import { AppText } from "./AppText";
 import { FormScrollView } from "./FormScrollView";
-import { GridCell, useIsWideLayout } from "./Grid";
+import { Grid, useIsWideLayout } from "./Grid";
 import { Column } from "./Layout";
 import { NextPageButton } from "./NextPageButton";
 import { getPageWidthStyle, PageFrame, type PageFrameProps } from "./PageFrame";
@@ -90,7 +91,7 @@ interface ListPageProps<Item> extends PageProps {
   /** Keeps one column on a page that `hasColumns` widens, for a table. */
   hasFullWidthItems?: boolean;
   /** For items that are expensive to render. */
-  virtualization?: Pick<FlatListProps<Item>, "initialNumToRender" | "maxToRenderPerBatch" | "windowSize">;
+  virtualization?: Pick<FlatListProps<Item[]>, "initialNumToRender" | "maxToRenderPerBatch" | "windowSize">;
 }
 
 type ListItemProps<Item> = Pick<ListPageProps<Item>, "renderItem"> & { item: Item };
@@ -108,6 +109,8 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
   const { frameProps, intro } = getPageLayout(props);
   const scrollProps = useScrollProps(props);
   const columnCount = useIsWideLayout() && props.hasColumns && !props.hasFullWidthItems ? 2 : 1;
+  // A change of FlatList's `numColumns` needs a remount, which would close a sheet that `children` have open.
+  const rows = useMemo(() => chunk(items, columnCount), [items, columnCount]);
 
   function loadNextPage(): void {
     if (pager?.hasNextPage && !pager.isFetching && !pager.isFetchNextPageError) pager.fetchNextPage();
@@ -116,16 +119,15 @@ export function ListPage<Item extends { id: string | number }>(props: ListPagePr
   return (
     <PageFrame {...frameProps}>
       <FlatList
-        // FlatList cannot change `numColumns` once it is mounted.
-        key={columnCount}
         {...scrollProps}
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.listContent]}
-        data={items}
-        keyExtractor={(item) => String(item.id)}
-        numColumns={columnCount}
-        renderItem={({ item, index }) => {
-          const content = <MemoizedListItem item={item} renderItem={renderItem} />;
-          return columnCount === 1 ? content : <GridCell index={index}>{content}</GridCell>;
+        data={rows}
+        keyExtractor={([firstItem]) => String(firstItem!.id)}
+        renderItem={({ item: row }) => {
+          const cells = row.map((item) => (
+            <MemoizedListItem key={item.id} item={item} renderItem={renderItem} />
+          ));
+          return columnCount === 1 ? cells[0]! : <Grid>{cells}</Grid>;
         }}
         initialNumToRender={8}
         windowSize={MOUNTED_SCREEN_COUNT}
