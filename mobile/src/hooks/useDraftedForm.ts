@@ -34,6 +34,8 @@ interface DraftedFormOptions<Saved, Input extends FieldValues, Output> {
 export interface FormDraft {
   id: string;
   isRestored: boolean;
+  /** The id under which the restored draft was sent, if it ever was. */
+  restoredRecordId?: string;
   hasChanges: boolean;
   /** Call it after a change to the draft's photos. */
   storeDraft(): void;
@@ -121,6 +123,7 @@ export function useDraftedForm<
     draft: {
       id: buildDraftId(childId, recordId, kind),
       isRestored: restored !== undefined,
+      restoredRecordId: restored?.newRecordId,
       hasChanges,
       storeDraft,
       closeDraft: writer.closeDraft,

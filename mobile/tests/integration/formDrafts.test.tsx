@@ -8,7 +8,8 @@ import {
   sendToServer,
 } from "../support/phoneApp";
 import { screen } from "@testing-library/react-native";
-import { typeDraft, waitForDraftCount } from "../support/drafts";
+import { pick } from "es-toolkit";
+import { openUnsentWork, typeDraft, waitForDraftCount } from "../support/drafts";
 
 async function openGoalForm() {
   await pressButton(/^Goals/);
@@ -99,6 +100,70 @@ test("discarding the changes on the way back removes the draft", async () => {
   await waitForDraftCount(0);
 });
 
+test("a restored next stage names the one that was added meanwhile", async () => {
+  const { owner, child, goal } = await openChildHome();
+  await runServerCommand("sendRequest", owner, "patch", `/goals/${goal.id}`, { status: "achieved" });
+  await relaunchApp();
+  await pressButton(/^Goals/);
+  await pressText(/^Achieved/);
+  await pressText(goal.title);
+  await pressButton("Add the next stage");
+  await typeDraft("Title", "Stack ten blocks");
+  await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/goals`, {
+    ...pick(goal, ["areaKey", "measureType", "baseline", "target"]),
+    title: "Build a bridge",
+    previousGoalId: goal.id,
+  });
+
+  await relaunchApp();
+  await openUnsentWork();
+  await pressButton(/^Continue/);
+
+  expect(await screen.findByText(/^“Build a bridge” has already been added/)).toBeOnTheScreen();
+});
+
+describe("the draft of a child's details", () => {
+  let family;
+
+  async function expectCopyOnly() {
+    await relaunchApp();
+    await openUnsentWork();
+    await screen.findByText(/^You can't make this change at the moment/);
+    expect(screen.getByText("Loves trains")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^Continue/ })).toBeNull();
+  }
+
+  beforeEach(async () => {
+    family = await openChildHome();
+    await openDetailsForm();
+    await typeDraft("Notes (optional)", "Loves trains");
+  });
+
+  test("can only be copied once the circle is handed over", async () => {
+    const { owner, child } = family;
+    const parent = await runServerCommand("addParent", owner, child.id);
+
+    await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/owner`, {
+      membershipId: parent.membershipId,
+    });
+
+    await expectCopyOnly();
+  });
+
+  test("can be continued again once the deleted child is restored", async () => {
+    const { owner, child } = family;
+    await runServerCommand("sendRequest", owner, "delete", `/children/${child.id}`);
+    await expectCopyOnly();
+
+    await runServerCommand("sendRequest", owner, "post", `/children/${child.id}/restore`);
+    await relaunchApp();
+    await openUnsentWork();
+    await pressButton(/^Continue/);
+
+    expect(await screen.findByLabelText("Notes (optional)")).toHaveDisplayValue("Loves trains");
+  });
+});
+
 describe("a new practice that is restored after a lost response", () => {
   let family;
 
@@ -133,6 +198,10 @@ describe("a new practice that is restored after a lost response", () => {
 
   test("is stored once", async () => {
     expect(await saveAndListTitles()).toEqual(["Cups"]);
+  });
+
+  test("says that it was saved", async () => {
+    expect(await screen.findByText(/^This draft was already saved/)).toBeOnTheScreen();
   });
 
   test("does not replace the first if it is rewritten", async () => {

@@ -10,7 +10,7 @@ import {
 import { randomUUID } from "node:crypto";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { AxiosError } from "axios";
-import { typeDraft } from "../support/drafts";
+import { openUnsentWork, typeDraft } from "../support/drafts";
 
 /** From now on, only POSTs to `path` reach the server. */
 function interceptOtherRequests(path: string, handleRequest) {
@@ -52,8 +52,7 @@ test("a new goal is listed while the list's refetch hangs", async () => {
 
 async function expectUnavailableDraft() {
   await relaunchApp();
-  await pressText("Account");
-  await pressText("Unsent work");
+  await openUnsentWork();
   await screen.findByText(/has been deleted, or is no longer shared/);
   expect(screen.queryByRole("button", { name: /^Continue/ })).toBeNull();
 }

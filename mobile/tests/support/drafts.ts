@@ -12,3 +12,8 @@ export async function typeDraft(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await waitForDraftCount(1);
 }
+
+export async function openUnsentWork() {
+  fireEvent.press(await screen.findByText("Account"));
+  fireEvent.press(await screen.findByText("Unsent work"));
+}

@@ -22,6 +22,8 @@ async function main() {
     sendRequest: ({ token }, method, path, body) =>
       readSuccessBody(createClient(server, token)[method](path, body)),
     addTherapist: ({ token }, childId) => addMember(server, createClient(server, token), childId),
+    addParent: ({ token }, childId) =>
+      addMember(server, createClient(server, token), childId, { role: "parent", access: "full" }),
     uploadFile: ({ token }, childId) => uploadFile(createClient(server, token), childId),
     async createFamily() {
       const { owner, child, goal } = await createFamily(server);

@@ -7,8 +7,14 @@ import { t } from "../../i18n";
 import { useRequiredContext } from "../../utils/useRequiredContext";
 import { ReloadFormContext } from "./DraftFormBoundary";
 
+interface DraftNoticeProps {
+  draft: Pick<FormDraft, "isRestored" | "restoredRecordId" | "closeDraft">;
+  /** For a form that creates a record. One of them is the draft's if its response was lost. */
+  savedRecords?: { id: string }[];
+}
+
 /** Says that the form shows a restored draft, and offers to start again. */
-export function DraftNotice({ draft }: { draft: Pick<FormDraft, "isRestored" | "closeDraft"> }): ReactNode {
+export function DraftNotice({ draft, savedRecords = [] }: DraftNoticeProps): ReactNode {
   const reloadForm = useRequiredContext(ReloadFormContext, "DraftFormBoundary");
   const discarding = useConfirmedAction(
     {
@@ -21,8 +27,13 @@ export function DraftNotice({ draft }: { draft: Pick<FormDraft, "isRestored" | "
   );
   if (!draft.isRestored) return null;
 
+  const isSaved = savedRecords.some(({ id }) => id === draft.restoredRecordId);
   return (
-    <Notice tone="neutral" icon="document-text-outline" message={t("unsent.draft.restored")}>
+    <Notice
+      tone={isSaved ? "warning" : "neutral"}
+      icon="document-text-outline"
+      message={t(isSaved ? "unsent.draft.alreadySaved" : "unsent.draft.restored")}
+    >
       <SubmitButton label={t("unsent.draft.discardAction")} variant="plain" submission={discarding} />
     </Notice>
   );

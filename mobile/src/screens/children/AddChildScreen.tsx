@@ -78,7 +78,7 @@ function AddChildForm(): ReactNode {
       subtitle={t("children.add.subtitle")}
       footer={<SubmitButton label={t("children.add.save")} submission={submission} />}
     >
-      <DraftNotice draft={draft} />
+      <DraftNotice draft={draft} savedRecords={children} />
       <ChildFields control={form.control} />
       {isConfirmingEmail && (
         <ConfirmEmailSheet onConfirmed={submission.submit} onClose={() => setIsConfirmingEmail(false)} />

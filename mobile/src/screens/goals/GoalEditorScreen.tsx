@@ -10,7 +10,6 @@ import { useWatch } from "react-hook-form";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { FormChips, FormDate, FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
-import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { FoldedFields } from "../../features/goals/FoldedFields";
 import {
@@ -38,6 +37,7 @@ import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 import { ExamplePicker } from "./ExamplePicker";
 import { GoalCopyPicker } from "./GoalCopyPicker";
+import { NextStageNotice } from "./NextStageNotice";
 import { SuccessRuleField } from "./SuccessRuleField";
 
 function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): string {
@@ -51,9 +51,10 @@ function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): 
 interface GoalEditorProps {
   goal?: Goal;
   previousGoal?: Goal;
+  goals: Goal[];
 }
 
-function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
+function GoalEditor({ goal, previousGoal, goals }: GoalEditorProps): ReactNode {
   const navigation = useAppNavigation();
   const { id: childId, membership, timeZone } = useCurrentChild();
   const getServerTime = useServerClock();
@@ -130,13 +131,9 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
       title={original ? t("goals.editor.editTitle") : t("goals.editor.newTitle")}
       footer={<SubmitButton label={t("goals.editor.save")} submission={submission} />}
     >
-      <DraftNotice draft={draft} />
+      <DraftNotice draft={draft} savedRecords={goals} />
       {previousGoal && (
-        <Notice
-          icon="trending-up"
-          title={t("goals.stages.editorTitle")}
-          message={t("goals.stages.editorMessage", { title: previousGoal.title })}
-        />
+        <NextStageNotice previousGoal={previousGoal} goals={goals.filter(({ id }) => id !== newGoalId)} />
       )}
       <FormChips
         control={form.control}
@@ -182,13 +179,14 @@ function GoalEditor({ goal, previousGoal }: GoalEditorProps): ReactNode {
 export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactNode {
   const { childId, goalId, previousGoalId } = route.params;
   const query = useGoals(childId);
-  const goal = query.data?.goals.find(({ id }) => id === goalId);
-  const previousGoal = query.data?.goals.find(({ id }) => id === previousGoalId);
+  const goals = query.data?.goals ?? [];
+  const goal = goals.find(({ id }) => id === goalId);
+  const previousGoal = goals.find(({ id }) => id === previousGoalId);
   if ((goalId && !goal) || (previousGoalId && !previousGoal))
     return <UnavailableGoalPage goalsQuery={query} />;
   return (
     <DraftFormBoundary>
-      <GoalEditor goal={goal} previousGoal={previousGoal} />
+      <GoalEditor goal={goal} previousGoal={previousGoal} goals={goals} />
     </DraftFormBoundary>
   );
 }

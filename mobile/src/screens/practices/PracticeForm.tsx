@@ -14,6 +14,7 @@ import { useCreateRecord } from "../../hooks/useCreateRecord";
 import { useDraftedForm } from "../../hooks/useDraftedForm";
 import { useEndpointMutation } from "../../hooks/useEndpoint";
 import { useGoals } from "../../hooks/useGoals";
+import { usePractices } from "../../hooks/usePractices";
 import { useSaveChanges } from "../../hooks/useSaveChanges";
 import { t } from "../../i18n";
 import { useAppNavigation } from "../../navigation/routes";
@@ -25,6 +26,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
   const navigation = useAppNavigation();
   const { id: childId, membership } = useCurrentChild();
   const goal = useGoals(childId).data?.goals.find((candidate) => candidate.id === goalId);
+  const practices = usePractices(childId);
   const createPractice = useEndpointMutation(childId, "createPractice");
   const createRecord = useCreateRecord();
   const updatePractice = useEndpointMutation(childId, "updatePractice");
@@ -101,7 +103,7 @@ export function PracticeForm({ goalId, practice }: { goalId: string; practice?: 
       subtitle={goal && t("practices.editor.goal", { title: goal.title })}
       footer={<SubmitButton label={t("practices.editor.save")} submission={submission} />}
     >
-      <DraftNotice draft={draft} />
+      <DraftNotice draft={draft} savedRecords={practices} />
       <FormInput control={form.control} name="title" label={t("practices.editor.title")} />
       <FormInput
         control={form.control}
