@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "./expo";
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, EXPORT_ARGUMENTS } from "./expo";
 
 const MOBILE_DIRECTORY = join(__dirname, "../mobile");
 const PLATFORMS = ["ios", "android"];
@@ -18,7 +18,7 @@ function listBundledSources(platform: string): string[] {
 }
 
 // The Hermes compiler has no build for Linux on Arm, and store builds compile their own bytecode.
-execFileSync(process.execPath, [EXPO_CLI_PATH, "export", "--source-maps", "--no-bytecode"], {
+execFileSync(process.execPath, [EXPO_CLI_PATH, ...EXPORT_ARGUMENTS, "--source-maps", "--no-bytecode"], {
   cwd: MOBILE_DIRECTORY,
   env: { EXPO_PUBLIC_API_URL: "https://api.inchstones.example", ...process.env, ...EXPO_ENVIRONMENT },
   stdio: "inherit",

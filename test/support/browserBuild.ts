@@ -5,14 +5,14 @@ import type { AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import express from "express";
-import { BROWSER_PROJECT_DIRECTORY, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "../../dev/expo";
+import { BROWSER_PROJECT_DIRECTORY, EXPO_CLI_PATH, EXPO_ENVIRONMENT, EXPORT_ARGUMENTS } from "../../dev/expo";
 
 /** Exports a minified browser build of the app and serves it on loopback. */
 export async function serveBrowserBuild() {
   const outputDirectory = mkdtempSync(join(tmpdir(), "inchstones-browser-"));
   execFileSync(
     process.execPath,
-    [EXPO_CLI_PATH, "export", "--platform", "web", "--output-dir", outputDirectory],
+    [EXPO_CLI_PATH, ...EXPORT_ARGUMENTS, "--platform", "web", "--output-dir", outputDirectory],
     {
       cwd: BROWSER_PROJECT_DIRECTORY,
       env: { ...process.env, ...EXPO_ENVIRONMENT },
