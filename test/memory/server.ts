@@ -29,6 +29,8 @@ export interface TestStorage {
   eventSource: ClusterEventSource;
   /** A snapshot of every table, decrypted. */
   readTables(): Promise<MemoryTables>;
+  /** Every sign-up reads its mail, so this must not cost as much as `readTables`. */
+  listQueuedMail(): Promise<MemoryTables["outgoingMail"]>;
   close(): Promise<void>;
 }
 
@@ -63,6 +65,7 @@ export function createMemoryStorage(): TestStorage {
       },
     },
     readTables: async () => ({ ...database.tables, ...copyTables(database.tables) }),
+    listQueuedMail: async () => [...database.tables.outgoingMail],
     close: async () => {},
   };
 }
@@ -106,7 +109,7 @@ export async function startTestServer(
 
   let mailDelivery = Promise.resolve();
   async function deliverQueuedMail(): Promise<void> {
-    const queued = (await readTables()).outgoingMail.sort(
+    const queued = (await storage.listQueuedMail()).sort(
       (a, b) => a.createdAt.getTime() - b.createdAt.getTime(),
     );
     for (const { id } of queued) await sendQueuedMail(context, id);

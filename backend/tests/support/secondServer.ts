@@ -8,6 +8,7 @@ export function startSecondServer(first: ReturnType<typeof setUpPostgresServer>)
     store: first.context.store,
     eventSource: createPostgresEventSource(first.pool, first.context.logger),
     readTables: first.readTables,
+    listQueuedMail: async () => (await first.readTables()).outgoingMail,
     close: async () => {},
   });
 }

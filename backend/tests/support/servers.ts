@@ -46,6 +46,7 @@ async function createPostgresStorage() {
       for (const name of Object.keys(createMemoryTables())) tables[name] = await readTable(schema[name]);
       return tables as MemoryTables;
     },
+    listQueuedMail: () => readTable(schema.outgoingMail),
     async close() {
       await pool.end();
       await database.drop();
