@@ -4,6 +4,7 @@ import {
   buildEntry,
   createChild,
   createFamily,
+  createGoal,
   logSession,
   readSuccessBody,
   signUp,
@@ -219,6 +220,26 @@ test("the second member to edit a description sees both texts, and other fields 
 
   await pressButton(page, /Target 90%/);
   await expect(getText(page, "Wooden blocks only. Sitting at the table.")).toBeVisible();
+});
+
+test("saving a next stage asks first if another was added meanwhile", async ({ server, openApp }) => {
+  const { owner, child, goal } = await createFamily(server);
+  await owner.patch(`/goals/${goal.id}`, { status: "achieved" }).expect(200);
+  const page = await openApp(owner);
+  await openChild(page, "Robin", "Goals");
+  await getText(page, /^Achieved/).click();
+  await pressButton(page, new RegExp(goal.title));
+  await pressButton(page, "Add the next stage");
+  await getInput(page, "Title").fill("Stack ten blocks");
+  await getInput(page, "Baseline").fill("10");
+  await createGoal(owner, child.id, { title: "Build a bridge", previousGoalId: goal.id });
+
+  await pressButton(page, "Save goal");
+
+  await expect(getText(page, "“Build a bridge” has already been added")).toBeVisible();
+  await expectAccessible(page, "goal-second-next-stage");
+  await pressButton(page, "Add this one too");
+  await expect(getButton(page, /Stack ten blocks/)).toBeVisible();
 });
 
 test("a goal without entries can be deleted", async ({ server, openApp }) => {

@@ -10,6 +10,7 @@ import { useWatch } from "react-hook-form";
 import { useConfirm } from "../../components/ConfirmProvider";
 import { FormChips, FormDate, FormInput } from "../../components/form/FormFields";
 import { SubmitButton } from "../../components/form/SubmitButton";
+import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
 import { FoldedFields } from "../../features/goals/FoldedFields";
 import {
@@ -37,8 +38,8 @@ import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { getAreaStyle } from "../../theme";
 import { ExamplePicker } from "./ExamplePicker";
 import { GoalCopyPicker } from "./GoalCopyPicker";
-import { NextStageNotice } from "./NextStageNotice";
 import { SuccessRuleField } from "./SuccessRuleField";
+import { useNextStageConfirmation } from "./useNextStageConfirmation";
 
 function getAreaHint(goal: Goal | undefined, clinicalTerm: string | undefined): string {
   if (goal?.hasEntries) return t("goals.editor.fixedAreaHint");
@@ -60,6 +61,7 @@ function GoalEditor({ goal, previousGoal, goals }: GoalEditorProps): ReactNode {
   const getServerTime = useServerClock();
   const addToGoalList = useAddToGoalList();
   const requestConfirmation = useConfirm();
+  const confirmNextStage = useNextStageConfirmation();
   const createGoal = useEndpointMutation(childId, "createGoal");
   const createRecord = useCreateRecord();
   const patchGoal = useEndpointMutation(childId, "updateGoal");
@@ -114,6 +116,7 @@ function GoalEditor({ goal, previousGoal, goals }: GoalEditorProps): ReactNode {
     for (const confirmation of listSaveConfirmations(values, original, { now: getServerTime(), timeZone })) {
       if (!(await requestConfirmation(confirmation))) return;
     }
+    if (previousGoal && !(await confirmNextStage(previousGoal, newGoalId))) return;
     const saved = original ? (await updateGoal(original, values)).goal : await addGoal(values);
     await draft.closeDraft();
     navigation.popTo("Goals", { childId, status: saved.status });
@@ -133,7 +136,11 @@ function GoalEditor({ goal, previousGoal, goals }: GoalEditorProps): ReactNode {
     >
       <DraftNotice draft={draft} savedRecords={goals} />
       {previousGoal && (
-        <NextStageNotice previousGoal={previousGoal} goals={goals.filter(({ id }) => id !== newGoalId)} />
+        <Notice
+          icon="trending-up"
+          title={t("goals.stages.editorTitle")}
+          message={t("goals.stages.editorMessage", { title: previousGoal.title })}
+        />
       )}
       <FormChips
         control={form.control}
