@@ -6,7 +6,8 @@ export default defineConfig({
   outputDir: "../../test-results",
   globalSetup: "./support/globalSetup.ts",
   fullyParallel: true,
-  workers: 2,
+  // Tests often wait, so three workers fill two cores.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: "list",
