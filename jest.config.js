@@ -6,8 +6,8 @@ const setupFiles = [require.resolve("./test/support/jestSetup.ts")];
 
 module.exports = {
   testTimeout: 60_000,
-  // Tests often wait, so three workers fill two cores. Many more exhaust PostgreSQL's connections.
-  maxWorkers: 3,
+  // The default is one worker on two cores, and on many cores it exhausts PostgreSQL's connections.
+  maxWorkers: 2,
   // Each test file leaves its modules in the worker, and gigabytes of them slow garbage collection.
   workerIdleMemoryLimit: "600MB",
   projects: [

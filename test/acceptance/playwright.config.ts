@@ -6,8 +6,7 @@ export default defineConfig({
   outputDir: "../../test-results",
   globalSetup: "./support/globalSetup.ts",
   fullyParallel: true,
-  // Tests often wait, so three workers fill two cores.
-  workers: 3,
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: "list",
