@@ -1,5 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 
+/** Importing it would load all of core before every test file and its mocks. */
 const DAY_MS = 86_400_000;
 /** Longer than any Jest file or Chromium test takes. */
 export const MIDNIGHT_MARGIN_MS = 180_000;

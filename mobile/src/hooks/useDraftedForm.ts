@@ -34,7 +34,7 @@ interface DraftedFormOptions<Saved, Input extends FieldValues, Output> {
 export interface FormDraft {
   id: string;
   isRestored: boolean;
-  /** The id under which the restored draft was sent, if it ever was. */
+  /** The `newRecordId` that was stored with the restored draft. */
   restoredRecordId?: string;
   hasChanges: boolean;
   /** Call it after a change to the draft's photos. */
