@@ -19,9 +19,6 @@ import { signInAgain } from "../support/restore";
 import { enableSecondFactor, generateAuthenticatorCode, TOTP_PERIOD_MS } from "../support/secondFactor";
 import { generateKey, setUpDeployment } from "./support/deployment";
 
-/** The setup runs bcrypt about 20 times at its real cost. */
-const SETUP_TIMEOUT_MS = 180_000;
-
 const original = setUpDeployment();
 const restored = setUpDeployment();
 const queuedMailAddress = generateEmail();
@@ -64,7 +61,7 @@ beforeAll(async () => {
   restoreResult = await restored.runAdmin(["restore-backup", archivePath]);
   server = await restored.startServer();
   await signInAgain(server, family.owner, removedMember, clinic.admin, removedAdmin);
-}, SETUP_TIMEOUT_MS);
+});
 
 test("the owner finds the record as it was at the backup", async () => {
   expect(restoreResult.exitCode).toBe(0);

@@ -7,8 +7,6 @@ import { signInAgain } from "../support/restore";
 import { enableSecondFactor } from "../support/secondFactor";
 import { setUpDeployment } from "./support/deployment";
 
-/** The setup runs bcrypt about 25 times at its real cost. */
-const SETUP_TIMEOUT_MS = 180_000;
 const NEW_PASSWORD = "a password that never leaked";
 
 const original = setUpDeployment();
@@ -51,7 +49,7 @@ beforeAll(async () => {
   await changeAddress(server, addressChanger, newAddress);
   await changeAddress(server, addressTaker, addressChanger.email);
   await server.kill("SIGKILL");
-}, SETUP_TIMEOUT_MS);
+});
 
 describe("a restore that can read the previous database", () => {
   const restored = setUpDeployment();
@@ -64,7 +62,7 @@ describe("a restore that can read the previous database", () => {
     await restoreBackup(restored, ["--end-passwords"], { PREVIOUS_DATABASE_URL: DATABASE_URL });
     server = await restored.startServer();
     await signInAgain(server, family.owner, coParent, lateParent, clinic.admin, clinic.therapist);
-  }, SETUP_TIMEOUT_MS);
+  });
 
   test("stops while PREVIOUS_DATABASE_URL is wrong", () => {
     expect(unreadableResult).toEqual({
@@ -117,7 +115,7 @@ describe("a restore from the backup alone", () => {
   beforeAll(async () => {
     await restoreBackup(restored, ["--end-passwords"]);
     server = await restored.startServer();
-  }, SETUP_TIMEOUT_MS);
+  });
 
   test("leaves only the mailbox as a way in, with --end-passwords", async () => {
     const { id, email, password } = passwordChanger;

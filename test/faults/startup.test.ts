@@ -8,7 +8,7 @@ import { createCertificate } from "./support/certificate";
 import { generateKey, setUpDeployment } from "./support/deployment";
 import { startDatabaseProxy } from "./support/tcpProxy";
 
-const deployment = setUpDeployment();
+const deployment = setUpDeployment({ hasRealBcryptCost: true });
 let proxiedServer;
 let family;
 

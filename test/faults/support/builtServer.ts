@@ -1,6 +1,6 @@
 import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtempSync, realpathSync, rmSync } from "node:fs";
+import { copyFileSync, mkdtempSync, realpathSync, renameSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { delimiter, join } from "node:path";
 import { waitUntil } from "../../support/wait";
@@ -22,6 +22,13 @@ export function buildServer() {
     directory: join(parentDirectory, "dist"),
     remove: () => rmSync(parentDirectory, { recursive: true }),
   };
+}
+
+/** At the real cost, hashing takes a third of the time of these tests. */
+export function lowerBcryptCost(buildDirectory: string) {
+  const workerPath = join(buildDirectory, "passwordWorker.js");
+  renameSync(workerPath, join(buildDirectory, "builtPasswordWorker.js"));
+  copyFileSync(join(__dirname, "lowCostPasswordWorker.cjs"), workerPath);
 }
 
 /** Runs `scriptPath` with `settings` and PostgreSQL's own variables as its whole environment. */

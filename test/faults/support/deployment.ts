@@ -5,15 +5,16 @@ import { systemClock } from "../../../backend/src/ports/clock";
 import { createTemporaryDatabase } from "../../../dev/postgres";
 import { startSmtpInbox } from "../../support/smtpInbox";
 import { waitUntil } from "../../support/wait";
-import { buildServer, spawnScript } from "./builtServer";
+import { buildServer, lowerBcryptCost, spawnScript } from "./builtServer";
 
 export function generateKey() {
   return randomBytes(32).toString("base64");
 }
 
 /** A production build, an empty database and an SMTP inbox, on which a test starts server processes. */
-async function createDeployment() {
+async function createDeployment(hasRealBcryptCost: boolean) {
   const build = buildServer();
+  if (!hasRealBcryptCost) lowerBcryptCost(build.directory);
   const database = await createTemporaryDatabase();
   const inbox = await startSmtpInbox();
   const pool = new Pool({ connectionString: database.url });
@@ -96,10 +97,10 @@ async function createDeployment() {
 }
 
 /** Registers hooks that keep one deployment for the enclosing suite. The result is filled in by `beforeAll`. */
-export function setUpDeployment() {
+export function setUpDeployment({ hasRealBcryptCost = false } = {}) {
   const deployment = {} as Awaited<ReturnType<typeof createDeployment>>;
   beforeAll(async () => {
-    Object.assign(deployment, await createDeployment());
+    Object.assign(deployment, await createDeployment(hasRealBcryptCost));
   });
   afterAll(() => deployment.stop());
   return deployment;
