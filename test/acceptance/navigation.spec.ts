@@ -1,6 +1,6 @@
 import { createChild, signUp } from "../support/api";
 import { expectAccessible } from "./support/accessibility";
-import { getInput, goBack, openChild, openTab, pressButton } from "./support/actions";
+import { getInput, goBack, openChild, openTab, pressButton, signIn } from "./support/actions";
 import { waitForCachedText } from "./support/deviceStorage";
 import { expect, test } from "./support/fixtures";
 import { saveSessionForm } from "./support/logSession";
@@ -8,7 +8,8 @@ import { saveSessionForm } from "./support/logSession";
 test("sign-in leads to Children, and a later launch opens the only child", async ({ server, openApp }) => {
   const owner = await signUp(server);
   await createChild(owner);
-  const page = await openApp(owner);
+  const page = await openApp();
+  await signIn(page, owner);
   await waitForCachedText(page, owner.id, "Robin");
   await expect(page.getByRole("heading", { name: "Children" })).toBeVisible();
 

@@ -69,7 +69,8 @@ test("a clinic requires a second factor, and its therapist sets one up in Spanis
 
 test("a lost phone is signed out, and the address is changed", async ({ server, openApp }) => {
   const user = await signUp(server);
-  const lostPhone = await openApp(user);
+  const lostPhone = await openApp();
+  await signIn(lostPhone, user);
   await user.post("/auth/signout").expect(204);
   const page = await openApp(user);
   const email = generateEmail();

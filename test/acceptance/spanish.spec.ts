@@ -1,6 +1,15 @@
 import { generateEmail, readMailedCode, signUp, TEST_PASSWORD } from "../support/api";
 import { expectAccessible } from "./support/accessibility";
-import { chooseOption, getButton, getInput, getText, goBack, openTab, pressButton } from "./support/actions";
+import {
+  chooseOption,
+  getButton,
+  getInput,
+  getText,
+  goBack,
+  openTab,
+  pressButton,
+  signIn,
+} from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { chooseRating, tallyTrials } from "./support/logSession";
 
@@ -99,7 +108,7 @@ test("a parent does the main job in Spanish on a 320-point screen", async ({ ser
 test("mail follows a Spanish phone that signs in to an English account", async ({ server, openApp }) => {
   const user = await signUp(server);
 
-  await openApp(user, SMALL_SPANISH_PHONE);
+  await signIn(await openApp(undefined, SMALL_SPANISH_PHONE), user);
 
   await expect.poll(async () => (await user.get("/account")).body.user.locale).toBe("es");
 });

@@ -53,11 +53,15 @@ export async function pickDateTime(page: Page, label: string, value: string) {
   await pressButton(page, matchMessage("common.done"));
 }
 
+export function expectSignedIn(page: Page) {
+  return expect(page.getByRole("tab", { name: matchMessage("navigation.children") })).toBeVisible();
+}
+
 export async function signIn(page: Page, user: { email: string; password: string }) {
   await getInput(page, matchMessage("auth.fields.email")).fill(user.email);
   await getInput(page, matchMessage("auth.fields.password")).fill(user.password);
   await pressButton(page, matchMessage("auth.signIn.submit"));
-  await expect(page.getByRole("tab", { name: matchMessage("navigation.children") })).toBeVisible();
+  await expectSignedIn(page);
 }
 
 const MORE_DESTINATIONS = Object.values(LANGUAGES).flatMap(({ translation }) =>

@@ -1,9 +1,25 @@
+import type { Credentials } from "@inchstones/core";
 import { expect, type Page } from "@playwright/test";
+import { writeCredentials } from "../../../mobile/src/auth/credentialStore";
 import { nodeCrypto } from "../../support/nodeCrypto";
 
 /** In a browser, AsyncStorage and the stand-in for the keychain are both localStorage. */
 export function readDeviceStorage(page: Page): Promise<Record<string, string>> {
   return page.evaluate(() => ({ ...localStorage }));
+}
+
+/** The items that a sign-in with `credentials` leaves in a new device's storage. */
+export async function buildSignedInStorage(credentials: Credentials) {
+  const items: Record<string, string> = {};
+  const createStore = (prefix: string) => ({
+    getItem: async () => null,
+    setItem: async (key: string, value: string) => void (items[prefix + key] = value),
+  });
+  await writeCredentials(
+    { storage: createStore(""), secrets: createStore("secret:") },
+    { ...credentials, syncedLanguage: credentials.user.locale },
+  );
+  return items;
 }
 
 async function readStoredCache(page: Page, userId: string) {

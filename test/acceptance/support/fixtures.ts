@@ -5,16 +5,30 @@ import {
   type BrowserContextOptions,
   type Page,
 } from "@playwright/test";
+import { createClient, readSuccessBody } from "../../support/api";
 import { avoidMidnight, MIDNIGHT_MARGIN_MS } from "../../support/midnight";
-import { signIn } from "./actions";
+import { expectSignedIn } from "./actions";
+import { buildSignedInStorage } from "./deviceStorage";
 import { startAcceptanceServer, type AcceptanceServer } from "./server";
 
 export { expect };
 
 interface TestFixtures {
   stableDate: void;
-  /** Opens the app on a new device, and signs in as `user` if one is given. */
+  /** Opens the app on a new device, which is signed in as `user` if one is given. */
   openApp(user?: { email: string; password: string }, options?: BrowserContextOptions): Promise<Page>;
+}
+
+/** Signs in through the API, which is quicker than the form, and launches the app with the result stored. */
+async function launchSignedIn(page: Page, appUrl: string, server: AcceptanceServer, { email, password }) {
+  const credentials = await readSuccessBody(createClient(server).post("/auth/signin", { email, password }));
+  const script = await page.addInitScript(
+    (items) => void Object.assign(localStorage, items),
+    await buildSignedInStorage(credentials),
+  );
+  await page.goto(appUrl);
+  await script.dispose();
+  await expectSignedIn(page);
 }
 
 export const test = base.extend<TestFixtures, { server: AcceptanceServer }>({
@@ -54,8 +68,8 @@ export const test = base.extend<TestFixtures, { server: AcceptanceServer }>({
       await context.addInitScript((apiUrl) => (globalThis.inchstonesApiUrl = apiUrl), server.url);
 
       const page = await context.newPage();
-      await page.goto(appUrl);
-      if (user) await signIn(page, user);
+      if (user) await launchSignedIn(page, appUrl, server, user);
+      else await page.goto(appUrl);
       return page;
     });
 
