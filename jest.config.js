@@ -1,8 +1,18 @@
 /** These flows reach no platform-specific code that other tests miss, so one platform is enough. */
 const SHARED_FLOW_PATTERN =
-  "/integration/(formDrafts|lateRequests|missingRecords|offlineStates|polling|reviews)\\.test";
+  "/integration/(formDrafts|lateRequests|links|missingRecords|offlineStates|polling|preferences|reviews)\\.test";
 
 const setupFiles = [require.resolve("./test/support/jestSetup.ts")];
+
+const nodeProject = {
+  setupFiles,
+  testMatch: ["**/*.test.ts"],
+  // A lookup of a global is slow in the sandbox, and Drizzle and zod make many.
+  sandboxInjectedGlobals: ["Array", "JSON", "Math", "Number", "Object", "String"],
+  transform: { "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+  // d3 ships only ES modules.
+  transformIgnorePatterns: ["/node_modules/(?!d3-|internmap)"],
+};
 
 module.exports = {
   testTimeout: 60_000,
@@ -11,16 +21,13 @@ module.exports = {
   // Each test file leaves its modules in the worker, and gigabytes of them slow garbage collection.
   workerIdleMemoryLimit: "600MB",
   projects: [
+    { ...nodeProject, displayName: "node", roots: ["<rootDir>/core", "<rootDir>/test", "<rootDir>/bench"] },
     {
-      displayName: "node",
-      setupFiles,
-      roots: ["<rootDir>/core", "<rootDir>/backend", "<rootDir>/test", "<rootDir>/bench"],
-      testMatch: ["**/*.test.ts"],
-      // A lookup of a global is slow in the sandbox, and Drizzle and zod make many.
-      sandboxInjectedGlobals: ["Array", "JSON", "Math", "Number", "Object", "String"],
-      transform: { "\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }] },
-      // d3 ships only ES modules.
-      transformIgnorePatterns: ["/node_modules/(?!d3-|internmap)"],
+      ...nodeProject,
+      displayName: "backend",
+      roots: ["<rootDir>/backend"],
+      globalSetup: "<rootDir>/backend/tests/support/createTemplateDatabase.ts",
+      globalTeardown: "<rootDir>/backend/tests/support/dropTemplateDatabase.ts",
     },
     ...["ios", "android"].map((platform) => ({
       displayName: platform,

@@ -40,24 +40,27 @@ async function runOnServer(work: (client: Client) => Promise<unknown>): Promise<
   }
 }
 
-export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export function createDatabaseIfMissing(databaseUrl: string, templateName = "template0"): Promise<void> {
   const name = new Client(databaseUrl).database ?? DEV_DATABASE_NAME;
   return runOnServer(async (client) => {
     const { rowCount } = await client.query("select from pg_database where datname = $1", [name]);
     if (rowCount === 0)
-      await client.query(`create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+      await client.query(
+        `create database ${escapeIdentifier(name)} template ${escapeIdentifier(templateName)} encoding 'UTF8'`,
+      );
   });
 }
 
 export interface TemporaryDatabase {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
 
-/** Creates an empty database with a unique name, for one test file or benchmark run. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a database with a unique name, for one test file or benchmark run. It is empty, or a copy of `templateName`. */
+export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
   const name = `inchstones_test_${crypto.randomUUID().replaceAll("-", "")}`;
   const url = buildDatabaseUrl(name);
-  await createDatabaseIfMissing(url);
-  return { url, drop: () => runOnServer((client) => client.query(`drop database ${name}`)) };
+  await createDatabaseIfMissing(url, templateName);
+  return { name, url, drop: () => runOnServer((client) => client.query(`drop database ${name}`)) };
 }

@@ -8,7 +8,7 @@ import {
   sessionUpsertSchema,
   translateMessage,
 } from "@inchstones/core";
-import { uniqBy } from "es-toolkit";
+import { memoize, uniqBy } from "es-toolkit";
 import fc from "fast-check";
 import { z } from "zod";
 import { buildEntry, buildSession, generateEmail, logSession, TEST_PASSWORD } from "../../test/support/api";
@@ -120,11 +120,14 @@ function buildValidFields() {
   };
 }
 
+const listFieldNames = memoize((schema) => {
+  const jsonSchema = schema.toJSONSchema({ io: "input", unrepresentable: "any" });
+  return (jsonSchema.anyOf ?? [jsonSchema]).flatMap(({ properties }) => Object.keys(properties));
+});
+
 function buildValidInput(schema) {
   const validFields = buildValidFields();
-  const jsonSchema = schema.toJSONSchema({ io: "input", unrepresentable: "any" });
-  const fieldNames = (jsonSchema.anyOf ?? [jsonSchema]).flatMap(({ properties }) => Object.keys(properties));
-  return Object.fromEntries(fieldNames.map((name) => [name, validFields[name]]));
+  return Object.fromEntries(listFieldNames(schema).map((name) => [name, validFields[name]]));
 }
 
 /** The path of every value in `input`, at any depth, the empty path included. */

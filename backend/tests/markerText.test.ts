@@ -1,4 +1,5 @@
 import { DAY_MS, endpoints, HOUR_MS, type EndpointName } from "@inchstones/core";
+import { memoize } from "es-toolkit";
 import type { TestServer } from "../../test/memory/server";
 import { buildEntry, buildSession, createGoal, syncSession } from "../../test/support/api";
 import { createPost } from "../../test/support/posts";
@@ -142,14 +143,21 @@ describeWithEachStore("marker text", (server) => {
     scenario = await createMarkedScenario(server);
   });
 
-  /** Maps each match of `pattern` in any response to `user` to an endpoint that returned it. */
-  async function searchResponses(user, pattern: RegExp) {
-    const endpointsByMatch = {};
+  const readResponses = memoize(async (user) => {
+    const responses: { endpoint: EndpointName; text: string }[] = [];
     for (const call of [...listScenarioGetCalls(scenario), ...listPostCalls(scenario)]) {
       const { status, text = "" } = await callEndpoint(user, call.name, call);
       expect(status).toBeLessThan(500);
-      for (const match of text.match(pattern) ?? []) endpointsByMatch[match] = call.name;
+      responses.push({ endpoint: call.name, text });
     }
+    return responses;
+  });
+
+  /** Maps each match of `pattern` in any response to `user` to an endpoint that returned it. */
+  async function searchResponses(user, pattern: RegExp) {
+    const endpointsByMatch = {};
+    for (const { endpoint, text } of await readResponses(user))
+      for (const match of text.match(pattern) ?? []) endpointsByMatch[match] = endpoint;
     return endpointsByMatch;
   }
 

@@ -1,6 +1,6 @@
 import { createSecretKey, randomBytes } from "node:crypto";
 import { once } from "node:events";
-import { createServer } from "node:http";
+import { Agent, createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { buildApp } from "../../backend/src/app";
@@ -36,6 +36,7 @@ export interface TestStorage {
 
 export interface TestServer {
   url: string;
+  httpAgent: Agent;
   context: ServiceContext;
   clock: AdjustableClock;
   pushSender: RecordingPushSender;
@@ -95,12 +96,14 @@ export async function startTestServer(
     publicUrl: "https://inchstones.example",
   });
 
-  const httpServer = createServer(buildApp(context, { rateLimitScale }));
+  // Idle connections stay open, so that no request is sent on one that is closing.
+  const httpServer = createServer({ keepAliveTimeout: 0 }, buildApp(context, { rateLimitScale }));
   const boardSockets = await attachBoardSockets(httpServer, context, {
     eventSource: storage.eventSource,
     rateLimitScale,
   });
   await once(httpServer.listen(0, "127.0.0.1"), "listening");
+  const httpAgent = new Agent({ keepAlive: true });
 
   async function readTables(): Promise<MemoryTables> {
     await context.readRecorder.waitForPendingWrites();
@@ -117,6 +120,7 @@ export async function startTestServer(
 
   return {
     url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
+    httpAgent,
     context,
     clock,
     pushSender,
@@ -130,6 +134,7 @@ export async function startTestServer(
     },
     async stop() {
       await boardSockets.close();
+      httpAgent.destroy();
       httpServer.closeAllConnections();
       await once(httpServer.close(), "close");
       await context.readRecorder.waitForPendingWrites();

@@ -1,19 +1,23 @@
 import { randomUUID } from "node:crypto";
+import type { Agent } from "node:http";
 import supertest from "supertest";
 import { findMailedCode } from "../../dev/mailedCode";
 
 /** Any running server: the in-memory one, one on PostgreSQL, or the built one with an SMTP inbox. */
 export interface ApiServer {
   url: string;
+  /** Without one, each request opens a connection. */
+  httpAgent?: Agent;
   readMail(to: string): Promise<{ subject: string; text: string }[]>;
 }
 
 export const TEST_PASSWORD = "correct horse battery";
 
-export function createClient(server: Pick<ApiServer, "url">, token?: string) {
+export function createClient(server: Pick<ApiServer, "url" | "httpAgent">, token?: string) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  const agent = server.httpAgent ?? false;
   const sendRequest = (method: "get" | "post" | "put" | "patch" | "delete", path: string, body?: object) =>
-    supertest(server.url)[method](path).set(headers).send(body);
+    supertest(server.url)[method](path).agent(agent).set(headers).send(body);
   return {
     get: (path: string) => sendRequest("get", path),
     post: (path: string, body?: object) => sendRequest("post", path, body),

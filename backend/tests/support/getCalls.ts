@@ -1,9 +1,10 @@
 import { endpoints, type Endpoint, type EndpointName } from "@inchstones/core";
+import { uniqBy } from "es-toolkit";
 
 /** Keyed by the first segment of the paths that take the records' ids. */
 export type RecordsByResource = Record<string, { id: string }[]>;
 
-/** Every GET endpoint, with each record that fits its path, and with each of `queries`. */
+/** Every GET endpoint, with each record that fits its path, and with each of `queries` that it tells apart. */
 export function listGetCalls(recordsByResource: RecordsByResource, queries: object[] = [{}]) {
   return Object.entries<Endpoint>(endpoints)
     .filter(([, { method }]) => method === "GET")
@@ -11,8 +12,11 @@ export function listGetCalls(recordsByResource: RecordsByResource, queries: obje
       const records = path.includes(":")
         ? (recordsByResource[path.split("/")[1]] ?? [])
         : [{ id: undefined }];
+      const distinctQueries = querySchema
+        ? uniqBy(queries, (query) => JSON.stringify(querySchema.safeParse(query).data))
+        : [{}];
       return records.flatMap(({ id }) =>
-        (querySchema ? queries : [{}]).map((query) => ({
+        distinctQueries.map((query) => ({
           name: name as EndpointName,
           params: { id },
           query,

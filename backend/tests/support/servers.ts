@@ -1,9 +1,6 @@
 import { createSecretKey, randomBytes } from "node:crypto";
-import { join } from "node:path";
-import { drizzle } from "drizzle-orm/node-postgres";
 import { chunk } from "es-toolkit";
 import { createTemporaryDatabase } from "../../../dev/postgres";
-import { createMemoryTables, type MemoryTables } from "../../../test/memory/database";
 import {
   createMemoryStorage,
   startTestServer,
@@ -11,42 +8,26 @@ import {
   type TestServerOptions,
 } from "../../../test/memory/server";
 import { createLogger } from "../../src/config/logger";
-import { createEncryptedTable } from "../../src/models/encryptedTable";
-import { migrateDatabase } from "../../src/models/migrate";
 import { createPool } from "../../src/models/pool";
 import { createRecordCipher } from "../../src/models/recordCipher";
-import * as schema from "../../src/models/schema";
 import { createPostgresStore } from "../../src/models/store";
 import { createPostgresEventSource } from "../../src/realtime/postgresEventSource";
+import { createTableReader } from "./tableReader";
 
-const MIGRATIONS_DIRECTORY = join(__dirname, "../../migrations");
 const CASES_PER_SERVER = 25;
 
 async function createPostgresStorage() {
-  const database = await createTemporaryDatabase();
+  const database = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_NAME);
   const logger = createLogger({ write: () => {} });
   const pool = createPool(database.url, logger);
-  await migrateDatabase(pool, MIGRATIONS_DIRECTORY);
   const cipher = createRecordCipher([{ id: "test", key: createSecretKey(randomBytes(32)) }]);
-  const orm = drizzle(pool, { casing: "snake_case" });
-
-  function readTable(table) {
-    return table.ciphertext
-      ? createEncryptedTable({ orm, client: pool, cipher }, table).listRecords(undefined)
-      : orm.select().from(table);
-  }
 
   return {
     pool,
     databaseUrl: database.url,
     store: createPostgresStore(pool, cipher),
     eventSource: createPostgresEventSource(pool, logger),
-    async readTables() {
-      const tables = {};
-      for (const name of Object.keys(createMemoryTables())) tables[name] = await readTable(schema[name]);
-      return tables as MemoryTables;
-    },
-    listQueuedMail: () => readTable(schema.outgoingMail),
+    ...createTableReader(pool, cipher),
     async close() {
       await pool.end();
       await database.drop();
