@@ -15,9 +15,10 @@ export const TEST_PASSWORD = "correct horse battery";
 
 export function createClient(server: Pick<ApiServer, "url" | "httpAgent">, token?: string) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  const agent = server.httpAgent ?? false;
-  const sendRequest = (method: "get" | "post" | "put" | "patch" | "delete", path: string, body?: object) =>
-    supertest(server.url)[method](path).agent(agent).set(headers).send(body);
+  function sendRequest(method: "get" | "post" | "put" | "patch" | "delete", path: string, body?: object) {
+    const request = supertest(server.url)[method](path).set(headers).send(body);
+    return server.httpAgent ? request.agent(server.httpAgent) : request;
+  }
   return {
     get: (path: string) => sendRequest("get", path),
     post: (path: string, body?: object) => sendRequest("post", path, body),
