@@ -13,6 +13,7 @@ import {
   openTab,
   pickDateTime,
   pressButton,
+  signIn,
 } from "./support/actions";
 import { setVisibilityState } from "./support/appState";
 import { expect, test } from "./support/fixtures";
