@@ -17,6 +17,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
     contextOptions: { reducedMotion: "reduce" },
-    launchOptions: { executablePath: findChromium() },
+    // A page closes too soon to gain from V8's optimising compilers, so it stops at the baseline one.
+    launchOptions: { executablePath: findChromium(), args: ["--js-flags=--max-opt=1"] },
   },
 });
