@@ -1,4 +1,5 @@
 import {
+  launchApp,
   network,
   openChildHome,
   pressButton,
@@ -6,9 +7,13 @@ import {
   relaunchApp,
   runServerCommand,
   sendToServer,
+  signIn,
 } from "../support/phoneApp";
+import { DAY_MS, PURGE_DELAY_DAYS } from "@inchstones/core";
 import { screen } from "@testing-library/react-native";
 import { openUnsentWork, typeDraft, waitForDraftCount } from "../support/drafts";
+
+afterEach(() => runServerCommand("resetTime"));
 
 async function openGoalForm() {
   await pressButton(/^Goals/);
@@ -99,16 +104,16 @@ test("discarding the changes on the way back removes the draft", async () => {
   await waitForDraftCount(0);
 });
 
+async function expectCopyOnly() {
+  await relaunchApp();
+  await openUnsentWork();
+  await screen.findByText(/^You can't make this change at the moment/);
+  expect(screen.getByText("Loves trains")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Continue/ })).toBeNull();
+}
+
 describe("the draft of a child's details", () => {
   let family;
-
-  async function expectCopyOnly() {
-    await relaunchApp();
-    await openUnsentWork();
-    await screen.findByText(/^You can't make this change at the moment/);
-    expect(screen.getByText("Loves trains")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: /^Continue/ })).toBeNull();
-  }
 
   beforeEach(async () => {
     family = await openChildHome();
@@ -138,6 +143,45 @@ describe("the draft of a child's details", () => {
     await pressButton(/^Continue/);
 
     expect(await screen.findByLabelText("Notes (optional)")).toHaveDisplayValue("Loves trains");
+  });
+
+  test("can still be copied once the deleted child is purged", async () => {
+    await runServerCommand("sendRequest", family.owner, "delete", `/children/${family.child.id}`);
+
+    await runServerCommand("advanceTime", (PURGE_DELAY_DAYS + 1) * DAY_MS);
+    await runServerCommand("purgeExpiredData");
+
+    await expectCopyOnly();
+  });
+});
+
+describe("a member's draft of a goal can only be copied", () => {
+  let family, parent;
+
+  beforeEach(async () => {
+    family = await runServerCommand("createFamily");
+    parent = await runServerCommand("addParent", family.owner, family.child.id);
+    launchApp();
+    await signIn(parent);
+    await pressText("Robin");
+    await openGoalForm();
+    await typeDraft("Description (optional)", "Loves trains");
+  });
+
+  test("after their end date", async () => {
+    const path = `/children/${family.child.id}/members/${parent.membershipId}`;
+    const endsOn = new Date().toISOString().slice(0, 10);
+    await runServerCommand("sendRequest", family.owner, "patch", path, { endsOn });
+
+    await runServerCommand("advanceTime", DAY_MS);
+
+    await expectCopyOnly();
+  });
+
+  test("while a restore holds their access", async () => {
+    await runServerCommand("holdMember", parent);
+
+    await expectCopyOnly();
   });
 });
 

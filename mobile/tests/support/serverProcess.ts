@@ -1,3 +1,4 @@
+import { purgeExpiredData } from "../../../backend/src/services/deletion/purgeService";
 import { startTestServer } from "../../../test/memory/server";
 import {
   addMember,
@@ -18,6 +19,10 @@ async function main() {
   const commands = {
     readMail: server.readMail,
     advanceTime: server.clock.advanceTime,
+    resetTime: server.clock.resetTime,
+    purgeExpiredData: () => purgeExpiredData(server.context),
+    holdMember: ({ membershipId }) =>
+      server.context.store.memberships.updateMembership(membershipId, { status: "held" }),
     signUp: () => signUp(server),
     sendRequest: ({ token }, method, path, body) =>
       readSuccessBody(createClient(server, token)[method](path, body)),
