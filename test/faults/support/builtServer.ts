@@ -24,7 +24,7 @@ export function buildServer() {
   };
 }
 
-/** At the real cost, hashing takes a third of the time of these tests. */
+/** At the real cost, each sign-up and sign-in takes about half a second of CPU time. */
 export function lowerBcryptCost(buildDirectory: string) {
   const workerPath = join(buildDirectory, "passwordWorker.js");
   renameSync(workerPath, join(buildDirectory, "builtPasswordWorker.js"));
