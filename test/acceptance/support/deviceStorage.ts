@@ -3,6 +3,8 @@ import { expect, type Page } from "@playwright/test";
 import { writeCredentials } from "../../../mobile/src/auth/credentialStore";
 import { nodeCrypto } from "../../support/nodeCrypto";
 
+const SECRET_PREFIX = "secret:";
+
 /** In a browser, AsyncStorage and the stand-in for the keychain are both localStorage. */
 export function readDeviceStorage(page: Page): Promise<Record<string, string>> {
   return page.evaluate(() => ({ ...localStorage }));
@@ -16,7 +18,7 @@ export async function buildSignedInStorage(credentials: Credentials) {
     setItem: async (key: string, value: string) => void (items[prefix + key] = value),
   });
   await writeCredentials(
-    { storage: createStore(""), secrets: createStore("secret:") },
+    { storage: createStore(""), secrets: createStore(SECRET_PREFIX) },
     { ...credentials, syncedLanguage: credentials.user.locale },
   );
   return items;
@@ -27,7 +29,7 @@ async function readStoredCache(page: Page, userId: string) {
   const keyPrefix = `account/${userId}/cache/`;
   // A child's row is restored only together with the account's row, which is written last.
   if (!items[`${keyPrefix}account`]) return "";
-  const encryptionKey = items[`secret:storageKey.${userId}`];
+  const encryptionKey = items[`${SECRET_PREFIX}storageKey.${userId}`];
   const rows = Object.entries(items)
     .filter(([key]) => key.startsWith(keyPrefix))
     .map(([key, value]) => nodeCrypto.decryptText(encryptionKey, value.replace("v1:", ""), key));

@@ -5,7 +5,8 @@ import {
   type BrowserContextOptions,
   type Page,
 } from "@playwright/test";
-import { createClient, readSuccessBody } from "../../support/api";
+import { signIn } from "../../../backend/tests/support/accounts";
+import { readSuccessBody } from "../../support/api";
 import { avoidMidnight, MIDNIGHT_MARGIN_MS } from "../../support/midnight";
 import { expectSignedIn } from "./actions";
 import { buildSignedInStorage } from "./deviceStorage";
@@ -21,7 +22,7 @@ interface TestFixtures {
 
 /** Signs in through the API, which is quicker than the form, and launches the app with the result stored. */
 async function launchSignedIn(page: Page, appUrl: string, server: AcceptanceServer, { email, password }) {
-  const credentials = await readSuccessBody(createClient(server).post("/auth/signin", { email, password }));
+  const credentials = await readSuccessBody(signIn(server, email, password));
   const script = await page.addInitScript(
     (items) => void Object.assign(localStorage, items),
     await buildSignedInStorage(credentials),
